@@ -1,0 +1,65 @@
+const nativeOnlyPackages = [
+  '@bam.tech/react-native-image-resizer',
+  '@d11/react-native-fast-image',
+  '@react-native-async-storage/async-storage',
+  '@react-native-clipboard/clipboard',
+  '@react-native-community/netinfo',
+  '@react-native-documents/picker',
+  '@sayem314/react-native-keep-awake',
+  'react-native-date-picker',
+  'react-native-image-picker',
+  'react-native-keychain',
+  'react-native-linear-gradient',
+  'react-native-orientation-locker',
+  'react-native-permissions',
+  'react-native-quick-crypto',
+  'react-native-select-contact',
+  'react-native-share',
+  'react-native-tcp-socket',
+  'react-native-vision-camera',
+  'react-native-webview',
+].map(name => ({name, message: 'Import it in src/device/native and use DeviceServices.'}));
+
+const rootImports = [
+  {name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.'},
+  {name: 'date-fns', message: 'Import date-fns/<function>.'},
+];
+
+const developmentImports = [
+  {
+    group: ['**/dev/**', 'react-dom', 'react-native-web'],
+    message: 'The phone app has no dev code.',
+  },
+];
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['/android', '/ios', '/build', '/src/api/schema.ts'],
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      rules: {'@typescript-eslint/no-explicit-any': 'error'},
+    },
+    {
+      files: ['App.tsx', 'index.js', 'src/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {paths: [...nativeOnlyPackages, ...rootImports], patterns: developmentImports},
+        ],
+        'react-native/no-color-literals': 'error',
+        'react-native/no-unused-styles': 'error',
+      },
+    },
+    {
+      files: ['src/device/native/**'],
+      rules: {
+        'no-restricted-imports': ['error', {paths: rootImports, patterns: developmentImports}],
+      },
+    },
+    {files: ['dev/**', 'e2e/**', 'server/**'], env: {browser: true, node: true, es2022: true}},
+    {files: ['*.mjs'], parserOptions: {ecmaVersion: 'latest', sourceType: 'module'}},
+    {files: ['jest/**'], env: {jest: true}},
+  ],
+};

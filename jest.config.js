@@ -1,0 +1,26 @@
+const transformedPackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'lottie-react-native',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    roots: ['<rootDir>/src'],
+    haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: {'^.+\\.mjs$': 'babel-jest'},
+    transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
+  };
+}
+
+module.exports = {testTimeout: 120000, projects: ['ios', 'android'].map(createProject)};
