@@ -1,0 +1,37 @@
+#!/usr/bin/env bash
+# Renders design/*.svg into the app's and the guest pages' assets. Needs rsvg-convert and pngquant.
+# The patterns have hundreds of nodes, so both draw pre-rendered tiles.
+set -euo pipefail
+cd "$(dirname "$0")/.."
+
+theme_colors=(3434A8 9C1C47 0C7552 C2480F 7229A0 0A6E85 C92A6E 87591A)
+static_directory=server/internal/web/static
+
+# Moves each channel of the hex colour $1 towards the value $2 by $3 percent.
+mix_color() {
+  for offset in 0 2 4; do
+    printf '%02X' $(((16#${1:offset:2} * (100 - $3) + $2 * $3 + 50) / 100))
+  done
+}
+
+# Renders the SVG on standard input at width $1, with at most $2 colours, to the file $3.
+render_png() {
+  rsvg-convert --width "$1" | pngquant --nofs --strip "$2" - >"$3"
+}
+
+for source_path in design/pattern-*.svg; do
+  pattern=$(basename "$source_path" .svg)
+  for color in "${theme_colors[@]}"; do
+    tile=$(sed -e "s/#3434A8/#$color/gI" -e "s/#7B7BC6/#$(mix_color "$color" 255 35)/gI" \
+      -e "s/#242476/#$(mix_color "$color" 0 30)/gI" -e "s/#151543/#$(mix_color "$color" 0 60)/gI" "$source_path")
+    render_png 720 48 "src/assets/patterns/${pattern#pattern-}-$color.png" <<<"$tile"
+    render_png 480 24 "$static_directory/patterns/${pattern#pattern-}-$color.png" <<<"$tile"
+  done
+done
+
+for source_path in design/illustration-*.svg; do
+  name=$(basename "$source_path" .svg)
+  render_png 780 128 "src/assets/illustrations/${name#illustration-}.png" <"$source_path"
+done
+render_png 192 128 src/assets/illustrations/app-icon.png <design/app-icon.svg
+cp design/{app-icon,illustration-error,illustration-gifts,note-*}.svg "$static_directory"
