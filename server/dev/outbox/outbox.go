@@ -1,0 +1,99 @@
+// Package outbox records the SMS, emails and pushes that the server sends in development and tests.
+package outbox
+
+import (
+	"context"
+	"errors"
+	"regexp"
+	"slices"
+	"sync"
+	"time"
+
+	"ariya/internal/notify"
+)
+
+var (
+	codePattern = regexp.MustCompile(`^(\d{6}) is your Ariya code`)
+	linkPattern = regexp.MustCompile(`https?://\S+`)
+
+	errRefusedRecipient = errors.New("the outbox is set to refuse this recipient")
+)
+
+// Message is one recorded delivery.
+type Message struct {
+	Channel   notify.Channel `json:"channel"`
+	Recipient string         `json:"recipient"`
+	Subject   string         `json:"subject"`
+	Body      string         `json:"body"`
+	HTML      string         `json:"html"`
+	InlinePNG []byte         `json:"inlinePng"`
+	// Code and Links are extracted from Body.
+	Code   string    `json:"code"`
+	Links  []string  `json:"links"`
+	SentAt time.Time `json:"sentAt"`
+}
+
+// Outbox holds the recorded messages. Its zero value is ready to use.
+type Outbox struct {
+	mutex             sync.Mutex
+	messages          []Message
+	refusedRecipients []string
+}
+
+// ListMessages returns the messages to recipient, newest first. An empty recipient matches all.
+func (o *Outbox) ListMessages(recipient string) []Message {
+	o.mutex.Lock()
+	defer o.mutex.Unlock()
+	matches := []Message{}
+	for _, message := range slices.Backward(o.messages) {
+		if recipient == "" || message.Recipient == recipient {
+			matches = append(matches, message)
+		}
+	}
+	return matches
+}
+
+// FindCode returns the newest sign-in code sent to recipient, or the empty string.
+func (o *Outbox) FindCode(recipient string) string {
+	for _, message := range o.ListMessages(recipient) {
+		if message.Code != "" {
+			return message.Code
+		}
+	}
+	return ""
+}
+
+// SetRefusedRecipients makes every delivery to the given recipients fail. Call it with none to reset.
+func (o *Outbox) SetRefusedRecipients(recipients ...string) {
+	o.mutex.Lock()
+	defer o.mutex.Unlock()
+	o.refusedRecipients = recipients
+}
+
+// Send implements notify.PushSender.
+func (o *Outbox) Send(_ context.Context, token, title, body string) error {
+	return o.recordMessage(Message{Channel: notify.ChannelPush, Recipient: token, Subject: title, Body: body})
+}
+
+func (o *Outbox) recordMessage(message Message) error {
+	message.SentAt = time.Now()
+	message.Links = linkPattern.FindAllString(message.Body, -1)
+	if match := codePattern.FindStringSubmatch(message.Body); match != nil {
+		message.Code = match[1]
+	}
+
+	o.mutex.Lock()
+	defer o.mutex.Unlock()
+	if slices.Contains(o.refusedRecipients, message.Recipient) {
+		return errRefusedRecipient
+	}
+	o.messages = append(o.messages, message)
+	return nil
+}
+
+// Clear deletes the recorded messages.
+func (o *Outbox) Clear() {
+	o.mutex.Lock()
+	defer o.mutex.Unlock()
+	o.messages = nil
+}

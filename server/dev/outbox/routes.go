@@ -1,0 +1,58 @@
+package outbox
+
+import (
+	_ "embed"
+	"encoding/base64"
+	"encoding/json"
+	"html/template"
+	"net/http"
+	"strings"
+
+	"ariya/internal/clock"
+	"ariya/internal/notify"
+)
+
+const maxListedMessages = 100
+
+//go:embed outbox.html
+var pageSource string
+
+var pageTemplate = template.Must(template.New("outbox").
+	Funcs(template.FuncMap{"formatTime": clock.FormatTime, "inlineImages": inlineImages}).Parse(pageSource))
+
+// RegisterRoutes adds the outbox page, its JSON form and the fake SMS gateway to mux.
+func (o *Outbox) RegisterRoutes(mux *http.ServeMux) {
+	mux.HandleFunc("GET /{$}", func(response http.ResponseWriter, request *http.Request) {
+		_ = pageTemplate.Execute(response, o.listRequestedMessages(request))
+	})
+	mux.HandleFunc("GET /messages", func(response http.ResponseWriter, request *http.Request) {
+		response.Header().Set("Content-Type", "application/json")
+		_ = json.NewEncoder(response).Encode(o.listRequestedMessages(request))
+	})
+	mux.HandleFunc("PUT /refused-recipients", func(_ http.ResponseWriter, request *http.Request) {
+		o.SetRefusedRecipients(request.URL.Query()["recipient"]...)
+	})
+	mux.HandleFunc("POST /sms", o.receiveSMS)
+}
+
+func (o *Outbox) listRequestedMessages(request *http.Request) []Message {
+	messages := o.ListMessages(request.URL.Query().Get("recipient"))
+	return messages[:min(len(messages), maxListedMessages)]
+}
+
+func (o *Outbox) receiveSMS(response http.ResponseWriter, request *http.Request) {
+	var sms notify.SMS
+	if err := json.NewDecoder(request.Body).Decode(&sms); err != nil {
+		http.Error(response, err.Error(), http.StatusBadRequest)
+		return
+	}
+	if err := o.recordMessage(Message{Channel: notify.ChannelSMS, Recipient: sms.To, Body: sms.Body}); err != nil {
+		http.Error(response, err.Error(), http.StatusBadGateway)
+	}
+}
+
+// inlineImages replaces the cid: reference, which only a mail client resolves.
+func inlineImages(message Message) string {
+	dataURL := "data:image/png;base64," + base64.StdEncoding.EncodeToString(message.InlinePNG)
+	return strings.ReplaceAll(message.HTML, "cid:"+notify.InlineImageName, dataURL)
+}

@@ -1,0 +1,3 @@
+package seed
+
+func (s *seeder) seedSprays() {}

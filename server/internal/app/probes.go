@@ -1,0 +1,24 @@
+package app
+
+import (
+	"context"
+
+	"ariya/internal/api"
+	"ariya/internal/apperror"
+	"ariya/internal/infra"
+)
+
+// probeHandler serves the liveness and readiness routes.
+type probeHandler struct{ resources *infra.Resources }
+
+func (probeHandler) GetLiveness(context.Context, api.GetLivenessRequestObject) (api.GetLivenessResponseObject, error) {
+	return api.GetLiveness200JSONResponse{ProbeResultJSONResponse: api.ProbeResultJSONResponse{Status: "ok"}}, nil
+}
+
+// GetReadiness ignores Redis, because webhooks and check-in keep working without it.
+func (h probeHandler) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObject) (api.GetReadinessResponseObject, error) {
+	if err := h.resources.DB.WithContext(ctx).Exec("SELECT 1").Error; err != nil {
+		return nil, apperror.Unavailable("not_ready", "PostgreSQL is not reachable.")
+	}
+	return api.GetReadiness200JSONResponse{ProbeResultJSONResponse: api.ProbeResultJSONResponse{Status: "ok"}}, nil
+}

@@ -1,0 +1,118 @@
+package app
+
+import (
+	"ariya/internal/api"
+	"ariya/internal/auth"
+	"ariya/internal/board"
+	"ariya/internal/cancellation"
+	"ariya/internal/checkins"
+	"ariya/internal/events"
+	"ariya/internal/gifts"
+	"ariya/internal/guestfiles"
+	"ariya/internal/guests"
+	"ariya/internal/infra"
+	"ariya/internal/invitations"
+	"ariya/internal/media"
+	"ariya/internal/notify"
+	"ariya/internal/payments"
+	"ariya/internal/paystack"
+	"ariya/internal/pubsub"
+	"ariya/internal/registry"
+	"ariya/internal/sprays"
+	"ariya/internal/tickets"
+	"ariya/internal/wallet"
+	"ariya/internal/web"
+)
+
+// The aliases give each embedded Handler a distinct field name.
+type (
+	authHandler         = auth.Handler
+	mediaHandler        = media.Handler
+	eventsHandler       = events.Handler
+	guestsHandler       = guests.Handler
+	guestfilesHandler   = guestfiles.Handler
+	invitationsHandler  = invitations.Handler
+	checkinsHandler     = checkins.Handler
+	walletHandler       = wallet.Handler
+	paymentsHandler     = payments.Handler
+	giftsHandler        = gifts.Handler
+	spraysHandler       = sprays.Handler
+	ticketsHandler      = tickets.Handler
+	registryHandler     = registry.Handler
+	boardHandler        = board.Handler
+	cancellationHandler = cancellation.Handler
+)
+
+// apiHandler combines the features' handlers into the interface generated from openapi.yaml.
+type apiHandler struct {
+	probeHandler
+	authHandler
+	mediaHandler
+	eventsHandler
+	guestsHandler
+	guestfilesHandler
+	invitationsHandler
+	checkinsHandler
+	walletHandler
+	paymentsHandler
+	giftsHandler
+	spraysHandler
+	ticketsHandler
+	registryHandler
+	boardHandler
+	cancellationHandler
+}
+
+// wireServices creates every service, each after the ones it depends on.
+func wireServices(resources *infra.Resources, senders notify.Senders) (api.StrictServerInterface, *web.Pages) {
+	paystackClient := paystack.NewClient(resources.Config.PaystackBaseURL, resources.Config.PaystackSecretKey)
+	broker := pubsub.NewBroker(resources)
+	notifyService := notify.NewService(resources, senders)
+	authService := auth.NewService(resources, notifyService)
+	mediaService := media.NewService(resources)
+	eventsService := events.NewService(resources, mediaService, notifyService)
+	guestsService := guests.NewService(resources, authService, eventsService, notifyService)
+	guestfilesService := guestfiles.NewService(resources, eventsService, guestsService)
+	invitationsService := invitations.NewService(resources, eventsService, guestsService, notifyService)
+	checkinsService := checkins.NewService(resources, eventsService, guestsService)
+	walletService := wallet.NewService(resources, eventsService, notifyService, paystackClient)
+	paymentsService := payments.NewService(resources, eventsService, notifyService, paystackClient, walletService)
+	giftsService := gifts.NewService(resources, eventsService, paymentsService, broker)
+	spraysService := sprays.NewService(resources, authService, eventsService, giftsService, paymentsService, broker)
+	ticketsService := tickets.NewService(resources, eventsService, guestsService, notifyService, paymentsService)
+	registryService := registry.NewService(resources, eventsService, giftsService, guestsService, mediaService, paymentsService, broker, spraysService)
+	boardService := board.NewService(resources, eventsService, giftsService, guestsService, broker, registryService, spraysService)
+	cancellationService := cancellation.NewService(resources, eventsService, invitationsService, paymentsService, ticketsService, walletService)
+
+	handler := apiHandler{
+		probeHandler{resources},
+		auth.Handler{Service: authService},
+		media.Handler{Service: mediaService},
+		events.Handler{Service: eventsService},
+		guests.Handler{Service: guestsService},
+		guestfiles.Handler{Service: guestfilesService},
+		invitations.Handler{Service: invitationsService},
+		checkins.Handler{Service: checkinsService},
+		wallet.Handler{Service: walletService},
+		payments.Handler{Service: paymentsService},
+		gifts.Handler{Service: giftsService},
+		sprays.Handler{Service: spraysService},
+		tickets.Handler{Service: ticketsService},
+		registry.Handler{Service: registryService},
+		board.Handler{Service: boardService},
+		cancellation.Handler{Service: cancellationService},
+	}
+	pages := &web.Pages{
+		Resources: resources,
+		Auth:      authService,
+		Events:    eventsService,
+		Guests:    guestsService,
+		Payments:  paymentsService,
+		Gifts:     giftsService,
+		Sprays:    spraysService,
+		Tickets:   ticketsService,
+		Registry:  registryService,
+		Board:     boardService,
+	}
+	return handler, pages
+}

@@ -1,0 +1,4 @@
+package cancellation
+
+// Handler serves the operations of openapi/cancellation.yaml.
+type Handler struct{ Service *Service }

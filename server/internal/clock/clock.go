@@ -1,0 +1,41 @@
+// Package clock provides the injected time source and West Africa Time formatting.
+package clock
+
+import "time"
+
+// WAT is West Africa Time. Nigeria has no daylight saving.
+var WAT = time.FixedZone("WAT", 60*60)
+
+// Clock is the source of the current time for every rule and stored timestamp.
+type Clock interface {
+	Now() time.Time
+}
+
+// System is the operating system's clock.
+type System struct{}
+
+// Now returns the time in UTC at PostgreSQL's precision, so a stored time reads back equal.
+func (System) Now() time.Time {
+	return time.Now().UTC().Truncate(time.Microsecond)
+}
+
+// TruncateToDay returns the start of the Lagos day that contains moment.
+func TruncateToDay(moment time.Time) time.Time {
+	year, month, day := moment.In(WAT).Date()
+	return time.Date(year, month, day, 0, 0, 0, 0, WAT)
+}
+
+// FormatDateTime formats moment as "Sat 13 Feb, 2:00 PM WAT".
+func FormatDateTime(moment time.Time) string {
+	return moment.In(WAT).Format("Mon 2 Jan, 3:04 PM MST")
+}
+
+// FormatDate formats moment as "Saturday, 13 February 2027".
+func FormatDate(moment time.Time) string {
+	return moment.In(WAT).Format("Monday, 2 January 2006")
+}
+
+// FormatTime formats moment as "2:00 PM". The caller adds the zone label.
+func FormatTime(moment time.Time) string {
+	return moment.In(WAT).Format("3:04 PM")
+}

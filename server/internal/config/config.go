@@ -1,0 +1,73 @@
+// Package config reads the server's settings from environment variables.
+package config
+
+import (
+	"fmt"
+	"net/mail"
+	"net/url"
+	"strings"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minAuthSecretLength = 32
+
+// Config holds every setting of `ariya serve`.
+type Config struct {
+	ListenAddress  string   `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	PublicURL      string   `env:"PUBLIC_URL,notEmpty"`
+	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+	AuthSecret     string   `env:"AUTH_SECRET,notEmpty"`
+
+	DatabaseURL      string        `env:"DATABASE_URL,notEmpty"`
+	DatabasePoolSize int           `env:"DATABASE_POOL_SIZE" envDefault:"20"`
+	RedisURL         string        `env:"REDIS_URL,notEmpty"`
+	RedisNamespace   string        `env:"REDIS_NAMESPACE" envDefault:"ariya"`
+	SweepInterval    time.Duration `env:"SWEEP_INTERVAL" envDefault:"30s"`
+
+	PaystackSecretKey     string `env:"PAYSTACK_SECRET_KEY,notEmpty"`
+	PaystackWebhookSecret string `env:"PAYSTACK_WEBHOOK_SECRET"`
+	PaystackBaseURL       string `env:"PAYSTACK_BASE_URL" envDefault:"https://api.paystack.co"`
+	PayerEmailDomain      string `env:"PAYER_EMAIL_DOMAIN"`
+	CheckoutsPerMinute    int    `env:"CHECKOUTS_PER_MINUTE" envDefault:"600"`
+
+	SMTPHost     string `env:"SMTP_HOST,notEmpty"`
+	SMTPPort     int    `env:"SMTP_PORT" envDefault:"587"`
+	SMTPUsername string `env:"SMTP_USERNAME"`
+	SMTPPassword string `env:"SMTP_PASSWORD"`
+	MailFrom     string `env:"MAIL_FROM,notEmpty"`
+
+	SMSGatewayURL        string   `env:"SMS_GATEWAY_URL"`
+	SMSGatewayToken      string   `env:"SMS_GATEWAY_TOKEN"`
+	SMSAllowedRegions    []string `env:"SMS_ALLOWED_REGIONS" envDefault:"NG"`
+	SMSDailyBudget       int      `env:"SMS_DAILY_BUDGET" envDefault:"100000"`
+	SignInSMSDailyBudget int      `env:"SIGN_IN_SMS_DAILY_BUDGET" envDefault:"20000"`
+}
+
+// Parse builds a Config from the given variables and validates it.
+func Parse(variables map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: variables})
+	if err != nil {
+		return Config{}, err
+	}
+	if len(config.AuthSecret) < minAuthSecretLength {
+		return Config{}, fmt.Errorf("AUTH_SECRET must have at least %d characters", minAuthSecretLength)
+	}
+	if config.SweepInterval <= 0 {
+		return Config{}, fmt.Errorf("SWEEP_INTERVAL must be positive, not %s", config.SweepInterval)
+	}
+	if publicURL, err := url.Parse(config.PublicURL); err != nil || publicURL.Host == "" {
+		return Config{}, fmt.Errorf("PUBLIC_URL must be an absolute URL, not %q", config.PublicURL)
+	}
+	sender, err := mail.ParseAddress(config.MailFrom)
+	if err != nil {
+		return Config{}, fmt.Errorf("MAIL_FROM must be an email address, not %q", config.MailFrom)
+	}
+
+	config.PublicURL = strings.TrimSuffix(config.PublicURL, "/")
+	if config.PayerEmailDomain == "" {
+		_, config.PayerEmailDomain, _ = strings.Cut(sender.Address, "@")
+	}
+	return config, nil
+}

@@ -1,0 +1,38 @@
+package database
+
+import (
+	"context"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+// ForUpdate locks the selected rows without blocking inserts that reference them.
+var ForUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
+
+type commitCallbacksKey struct{}
+
+// RunTransaction runs operation in a transaction, then the callbacks given to RunAfterCommit.
+// The operation must use tx alone and make no network call.
+func RunTransaction(ctx context.Context, db *gorm.DB, operation func(tx *gorm.DB) error) error {
+	var callbacks []func()
+	ctx = context.WithValue(ctx, commitCallbacksKey{}, &callbacks)
+	if err := db.WithContext(ctx).Transaction(operation); err != nil {
+		return err
+	}
+	for _, callback := range callbacks {
+		callback()
+	}
+	return nil
+}
+
+// RunAfterCommit defers callback until tx commits. It panics unless RunTransaction started tx.
+func RunAfterCommit(tx *gorm.DB, callback func()) {
+	callbacks := tx.Statement.Context.Value(commitCallbacksKey{}).(*[]func())
+	*callbacks = append(*callbacks, callback)
+}
+
+// LockKey serializes the transactions that lock the same key, until tx ends.
+func LockKey(tx *gorm.DB, key string) error {
+	return tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", key).Error
+}

@@ -1,0 +1,116 @@
+package events
+
+import (
+	"context"
+	"crypto/rand"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/apperror"
+	"ariya/internal/auth"
+	"ariya/internal/text"
+)
+
+const secretLength = 32
+
+// CreateEvent creates a draft that the caller hosts.
+func (s *Service) CreateEvent(ctx context.Context, input api.EventInput) (Event, error) {
+	if input.Type == nil {
+		return Event{}, apperror.InvalidField("type", "Choose the type of event.")
+	}
+	event := Event{
+		ID:            uuid.New(),
+		HostID:        auth.GetCaller(ctx).ID,
+		Schedule:      []api.ScheduleItem{},
+		CoverPattern:  api.CoverPatternAdireRings,
+		ThemeColor:    api.ThemeColorIndigo,
+		Visibility:    api.VisibilityPrivate,
+		RequireTicket: true,
+		Status:        api.EventStatusDraft,
+		Secret:        make([]byte, secretLength),
+		CreatedAt:     s.Clock.Now(),
+	}
+	rand.Read(event.Secret)
+
+	db := s.DB.WithContext(ctx)
+	if err := s.applyInput(db, &event, input); err != nil {
+		return Event{}, err
+	}
+	err := db.Create(&event).Error
+	return event, err
+}
+
+// UpdateEvent changes the fields that input sets.
+func (s *Service) UpdateEvent(ctx context.Context, eventID uuid.UUID, input api.EventInput) (Event, error) {
+	var event Event
+	err := s.RunTransaction(ctx, func(tx *gorm.DB) (err error) {
+		if event, err = s.LockEvent(tx, eventID); err != nil {
+			return err
+		}
+		if event.Status == api.EventStatusEnded || event.Status == api.EventStatusCancelled {
+			return apperror.Conflict("event_closed", "This event is over, so it can’t be edited.")
+		}
+		if err := s.applyInput(tx, &event, input); err != nil {
+			return err
+		}
+		return tx.Select("*").Omit("id").Updates(&event).Error
+	})
+	return event, err
+}
+
+func (s *Service) applyInput(db *gorm.DB, event *Event, input api.EventInput) (err error) {
+	assignIfSet(&event.Title, input.Title)
+	assignIfSet(&event.Type, input.Type)
+	assignIfSet(&event.StartAt, input.StartAt)
+	assignIfSet(&event.EndAt, input.EndAt)
+	assignIfSet(&event.Venue, input.Venue)
+	assignIfSet(&event.Description, input.Description)
+	assignIfSet(&event.InvitationMessage, input.InvitationMessage)
+	assignIfSet(&event.Schedule, input.Schedule)
+	assignIfSet(&event.CoverPattern, input.CoverPattern)
+	assignIfSet(&event.ThemeColor, input.ThemeColor)
+	assignIfSet(&event.Visibility, input.Visibility)
+	assignIfSet(&event.RequireApproval, input.RequireApproval)
+	assignIfSet(&event.RequireTicket, input.RequireTicket)
+	if input.CoverImageID != nil {
+		if event.CoverImageID, err = s.media.ResolveImageID(db, "coverImageId", *input.CoverImageID); err != nil {
+			return err
+		}
+	}
+
+	event.Title = text.CleanLine(event.Title)
+	event.Venue = text.CleanLine(event.Venue)
+	event.SearchText = text.FoldForSearch(event.Title + " " + event.Venue)
+	event.Description = text.CleanParagraphs(event.Description)
+	event.InvitationMessage = text.CleanParagraphs(event.InvitationMessage)
+	for index, item := range event.Schedule {
+		event.Schedule[index] = api.ScheduleItem{Time: item.Time.UTC(), Label: text.CleanLine(item.Label)}
+	}
+	return validateEvent(*event)
+}
+
+func validateEvent(event Event) error {
+	switch {
+	case event.Title == "":
+		return apperror.InvalidField("title", "Give your event a title.")
+	case event.StartAt.IsZero():
+		return apperror.InvalidField("startAt", "Choose when the event starts.")
+	case !event.EndAt.After(event.StartAt):
+		return apperror.InvalidField("endAt", "The event must end after it starts.")
+	}
+	for index, item := range event.Schedule {
+		if item.Label == "" {
+			return apperror.InvalidField(fmt.Sprintf("schedule.%d.label", index), "Give each schedule item a name.")
+		}
+	}
+	return nil
+}
+
+func assignIfSet[Value any](target, value *Value) {
+	if value != nil {
+		*target = *value
+	}
+}

@@ -1,0 +1,70 @@
+package events
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/database"
+	"ariya/internal/infra"
+	"ariya/internal/media"
+	"ariya/internal/notify"
+)
+
+// Service reads and changes events.
+type Service struct {
+	*infra.Resources
+	media  *media.Service
+	notify *notify.Service
+}
+
+// NewService creates the service and registers its status sweep.
+func NewService(resources *infra.Resources, mediaService *media.Service, notifyService *notify.Service) *Service {
+	service := &Service{Resources: resources, media: mediaService, notify: notifyService}
+	resources.Jobs.RegisterSweep("events:advance-status", service.advanceStatuses)
+	return service
+}
+
+// GetEvent returns an event without checking the caller's rights. db may be a transaction.
+func (s *Service) GetEvent(db *gorm.DB, eventID uuid.UUID) (Event, error) {
+	event, err := database.TakeRow[Event](db.Where("id = ?", eventID), "event")
+	return event.AdvanceStatus(s.Clock.Now()), err
+}
+
+// LockEvent is GetEvent with the row locked until tx ends.
+func (s *Service) LockEvent(tx *gorm.DB, eventID uuid.UUID) (Event, error) {
+	return s.GetEvent(tx.Clauses(database.ForUpdate), eventID)
+}
+
+// FilterOpen is a GORM scope that keeps the events that are published or live now.
+func (s *Service) FilterOpen(query *gorm.DB) *gorm.DB {
+	return query.Where("events.status IN ('published', 'live') AND events.end_at > ?", s.Clock.Now().Add(-endDelay))
+}
+
+// ToResponse converts event for a caller with the given role.
+func (s *Service) ToResponse(event Event, role api.Role) api.Event {
+	return api.Event{
+		ID:                event.ID,
+		HostID:            event.HostID,
+		Title:             event.Title,
+		Type:              event.Type,
+		StartAt:           event.StartAt.UTC(),
+		EndAt:             event.EndAt.UTC(),
+		Venue:             event.Venue,
+		Description:       event.Description,
+		InvitationMessage: event.InvitationMessage,
+		Schedule:          event.Schedule,
+		CoverImageID:      event.CoverImageID,
+		CoverURL:          s.media.BuildURL(event.CoverImageID),
+		CoverPattern:      event.CoverPattern,
+		ThemeColor:        event.ThemeColor,
+		Visibility:        event.Visibility,
+		RequireApproval:   event.RequireApproval,
+		RequireTicket:     event.RequireTicket,
+		Status:            event.AdvanceStatus(s.Clock.Now()).Status,
+		Currency:          "NGN",
+		CreatedAt:         event.CreatedAt.UTC(),
+		Role:              role,
+		Permissions:       permissionsByRole[role],
+	}
+}

@@ -1,0 +1,66 @@
+package events_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"ariya/dev/apiclient"
+	"ariya/dev/testserver"
+	"ariya/internal/api"
+)
+
+func TestEventIsLiveFromItsStartTimeWithoutASweep(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+
+	f.Clock.Advance(time.Until(f.Event.StartAt))
+
+	assert.Equal(t, api.EventStatusLive, getEvent(f).Status)
+}
+
+func TestEventEndsSixHoursAfterItsEndTime(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+
+	f.Clock.Advance(time.Until(f.Event.EndAt) + 6*time.Hour - time.Minute)
+	assert.Equal(t, api.EventStatusLive, getEvent(f).Status)
+	f.Clock.Advance(time.Minute)
+	assert.Equal(t, api.EventStatusEnded, getEvent(f).Status)
+}
+
+func TestSweepStoresTheAutomaticStatus(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	f.Clock.Advance(time.Until(f.Event.EndAt) + 6*time.Hour)
+
+	f.RunSweeps()
+
+	var storedStatus string
+	require.NoError(t, f.DB.Raw("SELECT status FROM events").Scan(&storedStatus).Error)
+	assert.Equal(t, "ended", storedStatus)
+}
+
+func TestHostStartsAndEndsAnEventManually(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+
+	assert.Equal(t, api.EventStatusLive, apiclient.Decode[api.Event](f.Host.Post(f.BuildPath("/start"), nil)).Status)
+	assert.Equal(t, api.EventStatusEnded, apiclient.Decode[api.Event](f.Host.Post(f.BuildPath("/end"), nil)).Status)
+}
+
+func TestDraftCannotGoLive(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+
+	response := f.Host.Post(apiclient.BuildEventPath(f.Host.CreateDraftEvent(nil), "/start"), nil)
+
+	assert.Equal(t, "invalid_status", response.RequireError(http.StatusConflict).Code)
+}
+
+func TestEndedEventCannotBeReopenedByAnEdit(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	f.Clock.Advance(72 * time.Hour)
+
+	response := f.Host.Patch(f.BuildPath(""), apiclient.JSON{"endAt": time.Now().AddDate(0, 1, 0)})
+
+	assert.Equal(t, "event_closed", response.RequireError(http.StatusConflict).Code)
+}

@@ -1,0 +1,4 @@
+package guestfiles
+
+// Handler serves the operations of openapi/guestfiles.yaml.
+type Handler struct{ Service *Service }

@@ -1,0 +1,4 @@
+package guests
+
+// Handler serves the operations of openapi/guests.yaml.
+type Handler struct{ Service *Service }

@@ -1,0 +1,4 @@
+package invitations
+
+// Handler serves the operations of openapi/invitations.yaml.
+type Handler struct{ Service *Service }

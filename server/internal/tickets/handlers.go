@@ -1,0 +1,4 @@
+package tickets
+
+// Handler serves the operations of openapi/tickets.yaml.
+type Handler struct{ Service *Service }

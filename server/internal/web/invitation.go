@@ -1,0 +1,5 @@
+package web
+
+import "github.com/gofiber/fiber/v3"
+
+func (p *Pages) registerInvitationRoutes(_ fiber.Router) {}

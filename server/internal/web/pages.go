@@ -1,0 +1,43 @@
+// Package web serves the guest pages, which need no app, no sign-in and no JavaScript.
+// They call the same services as the JSON API.
+package web
+
+import (
+	"github.com/gofiber/fiber/v3"
+
+	"ariya/internal/auth"
+	"ariya/internal/board"
+	"ariya/internal/events"
+	"ariya/internal/gifts"
+	"ariya/internal/guests"
+	"ariya/internal/infra"
+	"ariya/internal/payments"
+	"ariya/internal/registry"
+	"ariya/internal/sprays"
+	"ariya/internal/tickets"
+)
+
+// Pages holds the services that the pages call.
+type Pages struct {
+	*infra.Resources
+	Auth     *auth.Service
+	Events   *events.Service
+	Guests   *guests.Service
+	Payments *payments.Service
+	Gifts    *gifts.Service
+	Sprays   *sprays.Service
+	Tickets  *tickets.Service
+	Registry *registry.Service
+	Board    *board.Service
+}
+
+// RegisterRoutes adds every page and asset to router.
+func (p *Pages) RegisterRoutes(router fiber.Router) {
+	registerAssetRoutes(router)
+	p.registerInvitationRoutes(router)
+	p.registerPaymentRoutes(router)
+	p.registerSprayRoutes(router)
+	p.registerBigScreenRoutes(router)
+	p.registerTicketRoutes(router)
+	p.registerRegistryRoutes(router)
+}

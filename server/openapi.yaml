@@ -1,0 +1,503 @@
+# Code generated from openapi/*.yaml by `npm run generate`. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Ariya API
+  version: 0.1.0
+  description: >-
+    Ids are UUIDs, times RFC 3339 and amounts integer kobo. Lists return `{items, nextCursor}`. Errors return `{code, message, fields?}` with a message written for the user.
+servers:
+  - url: /
+security:
+  - bearerAuth: []
+paths:
+  /auth/code:
+    post:
+      operationId: sendCode
+      summary: Send a 6-digit code to a phone number or an email address
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/Contact'}
+      responses:
+        '204': {description: The code was sent.}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Revoke the current session
+      responses:
+        '204': {description: The session was revoked.}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/verify:
+    post:
+      operationId: verifyCode
+      summary: Exchange a code for a session
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CodeVerification'}
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Session'}
+        default: {$ref: '#/components/responses/Error'}
+  /events:
+    get:
+      operationId: listEvents
+      summary: List the events that the caller hosts or staffs, current ones first
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of events.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/EventPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createEvent
+      summary: Create a draft
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/EventInput'}
+      responses:
+        '201':
+          description: The event.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Event'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}:
+    get:
+      operationId: getEvent
+      summary: Get an event with the caller's role
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Event'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateEvent
+      summary: Edit an event that has not ended
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/EventInput'}
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Event'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/end:
+    post:
+      operationId: endEvent
+      summary: End a live event
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Event'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/publish:
+    post:
+      operationId: publishEvent
+      summary: Publish a draft
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Event'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/staff:
+    get:
+      operationId: listStaff
+      summary: List an event's staff
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of assignments, oldest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/StaffPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: addStaff
+      summary: Assign a role to a phone number or an email address, with or without an account
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/StaffInput'}
+      responses:
+        '201':
+          description: The assignment.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/StaffAssignment'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/staff/{staffId}:
+    delete:
+      operationId: removeStaff
+      summary: Remove a staff member
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/StaffId'
+      responses:
+        '204': {description: The assignment was removed.}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateStaff
+      summary: Change a role or a responsibility
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/StaffId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/StaffChanges'}
+      responses:
+        '200':
+          description: The assignment.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/StaffAssignment'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/start:
+    post:
+      operationId: startEvent
+      summary: Make a published event live before its start time
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Event'}
+        default: {$ref: '#/components/responses/Error'}
+  /healthz:
+    get:
+      operationId: getLiveness
+      summary: Report that the process is running
+      security: []
+      responses:
+        '200': {$ref: '#/components/responses/ProbeResult'}
+        default: {$ref: '#/components/responses/Error'}
+  /images:
+    post:
+      operationId: uploadImage
+      summary: Upload a JPEG, PNG or WebP image of at most 50 megapixels
+      requestBody: {$ref: '#/components/requestBodies/FileUpload'}
+      responses:
+        '201':
+          description: The image, re-encoded without metadata.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/UploadedImage'}
+        default: {$ref: '#/components/responses/Error'}
+  /images/{id}:
+    get:
+      operationId: getImage
+      summary: Download an image
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The image.
+          headers:
+            Cache-Control: {required: true, schema: {type: string}}
+          content:
+            image/jpeg:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Error'}
+  /me:
+    get:
+      operationId: getProfile
+      summary: Get the signed-in user
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateProfile
+      summary: Change the name or the push token
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ProfileChanges'}
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Error'}
+  /me/contacts:
+    post:
+      operationId: addContact
+      summary: Verify a second contact with a code from `/auth/code`
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CodeVerification'}
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Error'}
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Report that PostgreSQL is reachable
+      security: []
+      responses:
+        '200': {$ref: '#/components/responses/ProbeResult'}
+        default: {$ref: '#/components/responses/Error'}
+components:
+  parameters:
+    Cursor: {name: cursor, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 2000}}
+    Id: {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      required: true
+      description: A repeated key returns the first result. With another body it returns 409.
+      schema: {type: string, format: uuid}
+    Limit: {name: limit, in: query, schema: {type: integer, minimum: 1, maximum: 200}}
+    Search: {name: search, in: query, allowEmptyValue: true, schema: {title: Search, type: string, maxLength: 100}}
+    StaffId: {name: staffId, in: path, required: true, schema: {type: string, format: uuid}}
+  requestBodies:
+    FileUpload:
+      required: true
+      content:
+        multipart/form-data:
+          schema:
+            type: object
+            required: [file]
+            properties:
+              file: {type: string, format: binary, description: At most 10 MB.}
+  responses:
+    Error:
+      description: >-
+        400 invalid input, 401 no session, 403 no right, 404 unknown or hidden, 409 refused by the current state, 413 too large, 429 rate limit, 502 or 503 provider or dependency failure.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/Error'}
+    ProbeResult:
+      description: The probe passed.
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [status]
+            properties:
+              status: {type: string}
+  schemas:
+    CodeVerification:
+      type: object
+      additionalProperties: false
+      required: [code]
+      properties:
+        phone: {title: Phone number, type: string, maxLength: 40}
+        email: {title: Email, type: string, maxLength: 254}
+        code: {title: The code, type: string, pattern: '^[0-9]{6}$'}
+    Contact:
+      type: object
+      description: Exactly one of `phone` and `email`.
+      additionalProperties: false
+      properties:
+        phone: {title: Phone number, type: string, maxLength: 40}
+        email: {title: Email, type: string, maxLength: 254}
+    CoverPattern: {type: string, enum: [adire-rings, aso-oke-stripe, adire-grid, gele-fan]}
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: {type: string}
+        message: {type: string}
+        fields: {type: object, additionalProperties: {type: string}}
+    Event:
+      type: object
+      required: [id, hostId, title, type, startAt, endAt, venue, description, invitationMessage, schedule, coverPattern, themeColor, visibility, requireApproval, requireTicket, status, currency, createdAt, role, permissions]
+      properties:
+        id: {type: string, format: uuid}
+        hostId: {type: string, format: uuid}
+        title: {type: string}
+        type: {$ref: '#/components/schemas/EventType'}
+        startAt: {type: string, format: date-time}
+        endAt: {type: string, format: date-time}
+        venue: {type: string, description: Empty while the venue is not announced.}
+        description: {type: string}
+        invitationMessage: {type: string}
+        schedule: {type: array, items: {$ref: '#/components/schemas/ScheduleItem'}}
+        coverImageId: {type: string, format: uuid}
+        coverUrl: {type: string}
+        coverPattern: {$ref: '#/components/schemas/CoverPattern'}
+        themeColor: {$ref: '#/components/schemas/ThemeColor'}
+        visibility: {$ref: '#/components/schemas/Visibility'}
+        requireApproval: {type: boolean}
+        requireTicket: {type: boolean}
+        status: {$ref: '#/components/schemas/EventStatus'}
+        currency: {type: string}
+        createdAt: {type: string, format: date-time}
+        role: {$ref: '#/components/schemas/Role'}
+        permissions: {type: array, items: {$ref: '#/components/schemas/Permission'}}
+    EventInput:
+      type: object
+      description: Creating an event requires `title`, `type`, `startAt` and `endAt`.
+      additionalProperties: false
+      properties:
+        title: {title: The title, type: string, maxLength: 100}
+        type: {$ref: '#/components/schemas/EventType'}
+        startAt: {title: The start time, type: string, format: date-time}
+        endAt: {title: The end time, type: string, format: date-time}
+        venue: {title: The venue, type: string, maxLength: 200}
+        description: {title: The description, type: string, maxLength: 2000}
+        invitationMessage: {title: The invitation message, type: string, maxLength: 500}
+        schedule: {title: Schedule items, type: array, maxItems: 50, items: {$ref: '#/components/schemas/ScheduleItem'}}
+        coverImageId: {type: string, maxLength: 36, description: An id from `/images`. An empty string removes the photo.}
+        coverPattern: {$ref: '#/components/schemas/CoverPattern'}
+        themeColor: {$ref: '#/components/schemas/ThemeColor'}
+        visibility: {$ref: '#/components/schemas/Visibility'}
+        requireApproval: {type: boolean}
+        requireTicket: {type: boolean, description: Whether attending from Discover needs a ticket when the event has tiers.}
+    EventPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Event'}}
+        nextCursor: {type: string, nullable: true}
+    EventStatus: {type: string, enum: [draft, published, live, ended, cancelled]}
+    EventType:
+      type: string
+      enum: [wedding, traditional, birthday, religious, conference, corporate, community, fundraiser, other]
+    Permission:
+      type: string
+      enum:
+        - view_event
+        - manage_event
+        - manage_guests
+        - manage_staff
+        - scan_passes
+        - mark_vendors
+        - manage_vendors
+        - manage_tickets
+        - manage_gifts
+        - view_wallet
+        - manage_payouts
+        - view_reports
+    ProfileChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        displayName: {title: Your name, type: string, maxLength: 80}
+        pushToken: {type: string, maxLength: 4096, description: An empty string removes the token.}
+    Role: {type: string, enum: [host, co_host, checker, vendor_manager, guest, visitor]}
+    ScheduleItem:
+      type: object
+      additionalProperties: false
+      required: [time, label]
+      properties:
+        time: {type: string, format: date-time}
+        label: {title: A schedule item, type: string, maxLength: 80}
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: {type: string}
+        user: {$ref: '#/components/schemas/User'}
+    StaffAssignment:
+      type: object
+      required: [id, eventId, role, responsibility]
+      properties:
+        id: {type: string, format: uuid}
+        eventId: {type: string, format: uuid}
+        userId: {type: string, format: uuid, description: Absent until the contact is verified by an account.}
+        displayName: {type: string}
+        phone: {type: string}
+        email: {type: string}
+        role: {$ref: '#/components/schemas/StaffRole'}
+        responsibility: {type: string}
+    StaffChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        role: {$ref: '#/components/schemas/StaffRole'}
+        responsibility: {title: The responsibility, type: string, maxLength: 100}
+    StaffInput:
+      type: object
+      additionalProperties: false
+      required: [role]
+      properties:
+        phone: {title: Phone number, type: string, maxLength: 40}
+        email: {title: Email, type: string, maxLength: 254}
+        role: {$ref: '#/components/schemas/StaffRole'}
+        responsibility: {title: The responsibility, type: string, maxLength: 100}
+    StaffPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/StaffAssignment'}}
+        nextCursor: {type: string, nullable: true}
+    StaffRole: {title: The role, type: string, enum: [co_host, checker, vendor_manager]}
+    ThemeColor:
+      type: string
+      enum: ['#3434A8', '#9C1C47', '#0C7552', '#C2480F', '#7229A0', '#0A6E85', '#C92A6E', '#87591A']
+      x-enum-varnames: [Indigo, Wine, Emerald, Rust, Plum, Teal, Rose, Bronze]
+    UploadedImage:
+      type: object
+      required: [id, url]
+      properties:
+        id: {type: string, format: uuid}
+        url: {type: string}
+    User:
+      type: object
+      required: [id, displayName, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        displayName: {type: string, description: Empty until the user gives a name.}
+        phone: {type: string}
+        email: {type: string}
+        pushToken: {type: string}
+        createdAt: {type: string, format: date-time}
+    Visibility: {type: string, enum: [public, private]}
+  securitySchemes:
+    bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}

@@ -1,0 +1,186 @@
+paths:
+  /events:
+    get:
+      operationId: listEvents
+      summary: List the events that the caller hosts or staffs, current ones first
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of events.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EventPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createEvent
+      summary: Create a draft
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EventInput' }
+      responses:
+        '201':
+          description: The event.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Event' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}:
+    get:
+      operationId: getEvent
+      summary: Get an event with the caller's role
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Event' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateEvent
+      summary: Edit an event that has not ended
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EventInput' }
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Event' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/publish:
+    post:
+      operationId: publishEvent
+      summary: Publish a draft
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Event' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/start:
+    post:
+      operationId: startEvent
+      summary: Make a published event live before its start time
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Event' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/end:
+    post:
+      operationId: endEvent
+      summary: End a live event
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Event' }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  schemas:
+    EventType:
+      type: string
+      enum: [wedding, traditional, birthday, religious, conference, corporate, community, fundraiser, other]
+    EventStatus: { type: string, enum: [draft, published, live, ended, cancelled] }
+    Visibility: { type: string, enum: [public, private] }
+    CoverPattern: { type: string, enum: [adire-rings, aso-oke-stripe, adire-grid, gele-fan] }
+    ThemeColor:
+      type: string
+      enum: ['#3434A8', '#9C1C47', '#0C7552', '#C2480F', '#7229A0', '#0A6E85', '#C92A6E', '#87591A']
+      x-enum-varnames: [Indigo, Wine, Emerald, Rust, Plum, Teal, Rose, Bronze]
+    Role: { type: string, enum: [host, co_host, checker, vendor_manager, guest, visitor] }
+    Permission:
+      type: string
+      enum:
+        - view_event
+        - manage_event
+        - manage_guests
+        - manage_staff
+        - scan_passes
+        - mark_vendors
+        - manage_vendors
+        - manage_tickets
+        - manage_gifts
+        - view_wallet
+        - manage_payouts
+        - view_reports
+    ScheduleItem:
+      type: object
+      additionalProperties: false
+      required: [time, label]
+      properties:
+        time: { type: string, format: date-time }
+        label: { title: A schedule item, type: string, maxLength: 80 }
+    EventInput:
+      type: object
+      description: Creating an event requires `title`, `type`, `startAt` and `endAt`.
+      additionalProperties: false
+      properties:
+        title: { title: The title, type: string, maxLength: 100 }
+        type: { $ref: '#/components/schemas/EventType' }
+        startAt: { title: The start time, type: string, format: date-time }
+        endAt: { title: The end time, type: string, format: date-time }
+        venue: { title: The venue, type: string, maxLength: 200 }
+        description: { title: The description, type: string, maxLength: 2000 }
+        invitationMessage: { title: The invitation message, type: string, maxLength: 500 }
+        schedule: { title: Schedule items, type: array, maxItems: 50, items: { $ref: '#/components/schemas/ScheduleItem' } }
+        coverImageId: { type: string, maxLength: 36, description: An id from `/images`. An empty string removes the photo. }
+        coverPattern: { $ref: '#/components/schemas/CoverPattern' }
+        themeColor: { $ref: '#/components/schemas/ThemeColor' }
+        visibility: { $ref: '#/components/schemas/Visibility' }
+        requireApproval: { type: boolean }
+        requireTicket: { type: boolean, description: Whether attending from Discover needs a ticket when the event has tiers. }
+    Event:
+      type: object
+      required:
+        [id, hostId, title, type, startAt, endAt, venue, description, invitationMessage, schedule, coverPattern, themeColor, visibility, requireApproval, requireTicket, status, currency, createdAt, role, permissions]
+      properties:
+        id: { type: string, format: uuid }
+        hostId: { type: string, format: uuid }
+        title: { type: string }
+        type: { $ref: '#/components/schemas/EventType' }
+        startAt: { type: string, format: date-time }
+        endAt: { type: string, format: date-time }
+        venue: { type: string, description: Empty while the venue is not announced. }
+        description: { type: string }
+        invitationMessage: { type: string }
+        schedule: { type: array, items: { $ref: '#/components/schemas/ScheduleItem' } }
+        coverImageId: { type: string, format: uuid }
+        coverUrl: { type: string }
+        coverPattern: { $ref: '#/components/schemas/CoverPattern' }
+        themeColor: { $ref: '#/components/schemas/ThemeColor' }
+        visibility: { $ref: '#/components/schemas/Visibility' }
+        requireApproval: { type: boolean }
+        requireTicket: { type: boolean }
+        status: { $ref: '#/components/schemas/EventStatus' }
+        currency: { type: string }
+        createdAt: { type: string, format: date-time }
+        role: { $ref: '#/components/schemas/Role' }
+        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+    EventPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Event' } }
+        nextCursor: { type: string, nullable: true }

@@ -1,0 +1,99 @@
+paths:
+  /events/{id}/staff:
+    get:
+      operationId: listStaff
+      summary: List an event's staff
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of assignments, oldest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StaffPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: addStaff
+      summary: Assign a role to a phone number or an email address, with or without an account
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/StaffInput' }
+      responses:
+        '201':
+          description: The assignment.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StaffAssignment' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/staff/{staffId}:
+    patch:
+      operationId: updateStaff
+      summary: Change a role or a responsibility
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/StaffId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/StaffChanges' }
+      responses:
+        '200':
+          description: The assignment.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StaffAssignment' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeStaff
+      summary: Remove a staff member
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/StaffId'
+      responses:
+        '204': { description: The assignment was removed. }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  parameters:
+    StaffId: { name: staffId, in: path, required: true, schema: { type: string, format: uuid } }
+  schemas:
+    StaffRole: { title: The role, type: string, enum: [co_host, checker, vendor_manager] }
+    StaffInput:
+      type: object
+      additionalProperties: false
+      required: [role]
+      properties:
+        phone: { title: Phone number, type: string, maxLength: 40 }
+        email: { title: Email, type: string, maxLength: 254 }
+        role: { $ref: '#/components/schemas/StaffRole' }
+        responsibility: { title: The responsibility, type: string, maxLength: 100 }
+    StaffChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        role: { $ref: '#/components/schemas/StaffRole' }
+        responsibility: { title: The responsibility, type: string, maxLength: 100 }
+    StaffAssignment:
+      type: object
+      required: [id, eventId, role, responsibility]
+      properties:
+        id: { type: string, format: uuid }
+        eventId: { type: string, format: uuid }
+        userId: { type: string, format: uuid, description: Absent until the contact is verified by an account. }
+        displayName: { type: string }
+        phone: { type: string }
+        email: { type: string }
+        role: { $ref: '#/components/schemas/StaffRole' }
+        responsibility: { type: string }
+    StaffPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/StaffAssignment' } }
+        nextCursor: { type: string, nullable: true }
