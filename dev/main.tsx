@@ -1,0 +1,13 @@
+import {setWasmUrl} from '@lottiefiles/dotlottie-react';
+import {createRoot} from 'react-dom/client';
+import {App} from '../App';
+import lottieWasmUrl from '../node_modules/@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm?url';
+import './fonts.css';
+import {browserDeviceServices} from './standIns';
+
+// Lottie would otherwise load its WebAssembly from a CDN.
+setWasmUrl(lottieWasmUrl);
+
+createRoot(document.getElementById('root')!).render(
+  <App deviceServices={browserDeviceServices} apiUrl={`${window.location.origin}/api`} />,
+);

@@ -1,0 +1,3 @@
+import type {TcpSockets} from '../../src/device/sockets';
+
+export const sockets: TcpSockets = {};

@@ -1,0 +1,55 @@
+import {defineConfig} from '@playwright/test';
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+import {databaseName, ports, previewUrl, toolsUrl} from './support/addresses';
+
+function findChromium() {
+  const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map(name => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
+
+const viteOptions = '--config dev/vite.config.mjs --logLevel error';
+const serverOptions = {
+  cwd: '..',
+  env: ports,
+  timeout: 600_000,
+  gracefulShutdown: {signal: 'SIGTERM', timeout: 10_000},
+};
+
+export default defineConfig({
+  outputDir: '../build/e2e',
+  reporter: 'list',
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  use: {
+    viewport: {width: 390, height: 844},
+    timezoneId: 'Africa/Lagos',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic']},
+  },
+  projects: [
+    {name: 'tests', testMatch: '*.spec.ts'},
+    {name: 'screenshots', testMatch: '*.screenshots.ts'},
+  ],
+  webServer: [
+    {
+      ...serverOptions,
+      command: `go -C server run ./dev/cmd/devserver -reset -database ${databaseName}`,
+      url: `${toolsUrl}/panel`,
+    },
+    {
+      ...serverOptions,
+      command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions}`,
+      url: previewUrl,
+    },
+  ],
+});

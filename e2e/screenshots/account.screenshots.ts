@@ -1,0 +1,39 @@
+import {test} from '@playwright/test';
+import {createDraftEvent, createHostedEvent, createPhoneNumber, waitForCode} from '../support/api';
+import {fillField, openApp, pressButton} from '../support/app';
+import {captureScreen, captureStates, longName} from './capture';
+
+test('sign-in and profile', async ({page}) => {
+  const phone = createPhoneNumber();
+  await openApp(page);
+  await captureScreen(page, 'sign-in');
+
+  await fillField(page, 'Phone number', phone);
+  await pressButton(page, 'Send code');
+  await fillField(page, '6-digit code', '4827');
+  await captureScreen(page, 'sign-in-code');
+
+  await fillField(page, '6-digit code', await waitForCode(phone));
+  await fillField(page, 'Your name', longName);
+  await captureScreen(page, 'sign-in-name');
+
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'home-empty');
+  await page.getByRole('tab', {name: 'Profile'}).click();
+  await captureScreen(page, 'profile');
+});
+
+test('home', async ({page}) => {
+  const {host} = await createHostedEvent();
+  await createDraftEvent(host, {
+    title: 'Mama Àdùkẹ́ at 70',
+    themeColor: '#7229A0',
+    coverPattern: 'gele-fan',
+    startAt: '2037-03-27T12:00:00Z',
+    endAt: '2037-03-27T19:00:00Z',
+  });
+
+  await captureStates(page, 'home', /\/events$/, () => openApp(page, host));
+  await pressButton(page, 'See all my events');
+  await captureScreen(page, 'my-events');
+});

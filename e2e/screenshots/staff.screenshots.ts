@@ -1,0 +1,38 @@
+import {test} from '@playwright/test';
+import {createHostedEvent, createStaff} from '../support/api';
+import {openDashboard, openTile, pressButton} from '../support/app';
+import {captureScreen, captureStates, longName} from './capture';
+
+test('staff list', async ({page}) => {
+  const {host, event} = await createHostedEvent();
+  await createStaff(host, event, 'checker');
+  await createStaff(host, event, 'vendor_manager', longName);
+  await host.post(`/events/${event.id}/staff`, {
+    email: 'segun@example.com',
+    role: 'co_host',
+    responsibility: 'Groom’s family',
+  });
+
+  await captureStates(page, 'staff', /\/staff/, () => openTile(page, host, event, 'Staff'));
+  await pressButton(page, /Musa Garba/);
+  await captureScreen(page, 'staff-edit');
+  await pressButton(page, 'Remove');
+  await captureScreen(page, 'staff-remove');
+});
+
+test('no staff', async ({page}) => {
+  const {host, event} = await createHostedEvent();
+
+  await openTile(page, host, event, 'Staff');
+  await captureScreen(page, 'staff-empty');
+  await pressButton(page, 'Add staff');
+  await pressButton(page, 'Send invite');
+  await captureScreen(page, 'staff-add');
+});
+
+test('a checker’s dashboard', async ({page}) => {
+  const {host, event} = await createHostedEvent();
+
+  await openDashboard(page, await createStaff(host, event, 'checker'), event);
+  await captureScreen(page, 'dashboard-checker');
+});

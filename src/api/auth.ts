@@ -1,0 +1,38 @@
+import {useSession} from '../context/services';
+import {useApiMutation} from './hooks';
+import type {Schemas} from './types';
+
+export function useSendCode() {
+  return useApiMutation((api, body: Schemas['Contact']) =>
+    api.sendRequest('post', '/auth/code', {body}),
+  );
+}
+
+export function useSignIn() {
+  const startSession = useSession(state => state.startSession);
+  return useApiMutation(async (api, body: Schemas['CodeVerification']) =>
+    startSession(await api.sendRequest('post', '/auth/verify', {body})),
+  );
+}
+
+/** Ends the session on this phone, also when the server cannot be reached to revoke it. */
+export function useSignOut() {
+  const endSession = useSession(state => state.endSession);
+  return useApiMutation(api =>
+    api.sendRequest('post', '/auth/sign-out', {}).then(endSession, endSession),
+  );
+}
+
+export function useUpdateProfile() {
+  const updateUser = useSession(state => state.updateUser);
+  return useApiMutation(async (api, body: Schemas['ProfileChanges']) =>
+    updateUser(await api.sendRequest('patch', '/me', {body})),
+  );
+}
+
+export function useAddContact() {
+  const updateUser = useSession(state => state.updateUser);
+  return useApiMutation(async (api, body: Schemas['CodeVerification']) =>
+    updateUser(await api.sendRequest('post', '/me/contacts', {body})),
+  );
+}

@@ -1,0 +1,106 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {useRef} from 'react';
+import {showErrorToast} from '../components/Toast';
+import {useApiClient, useDevice} from '../context/services';
+import type {ApiClient} from './client';
+import type {ApiError} from './errors';
+import type {Path, RequestInput, ResponseBody} from './types';
+
+type QueryOptions<Data> = Pick<
+  UseQueryOptions<Data>,
+  'enabled' | 'meta' | 'refetchInterval' | 'staleTime'
+>;
+
+export function useApiQuery<P extends Path<'get'>>(
+  path: P,
+  input: RequestInput<'get', P>,
+  options?: QueryOptions<ResponseBody<'get', P>>,
+): UseQueryResult<ResponseBody<'get', P>> {
+  const api = useApiClient();
+  return useQuery<ResponseBody<'get', P>>({
+    queryKey: [path, input],
+    queryFn: ({signal}) => api.sendRequest('get', path, {...input, signal}),
+    ...options,
+  });
+}
+
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+type ItemOf<P extends Path<'get'>> = ResponseBody<'get', P> extends Page<infer Item> ? Item : never;
+
+/** A paged read whose `data` holds the items of every page loaded so far. */
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+interface PagedQueryOptions {
+  enabled?: boolean;
+  refetchInterval?: number | false;
+  meta?: {isPersisted?: boolean};
+}
+
+/** Reads a list operation. The previous items stay visible while a changed `input` loads. */
+export function usePagedQuery<P extends Path<'get'>>(
+  path: P,
+  input: RequestInput<'get', P>,
+  options?: PagedQueryOptions,
+): PagedQuery<ItemOf<P>> {
+  const api = useApiClient();
+  return useInfiniteQuery({
+    queryKey: [path, input, 'pages'],
+    queryFn: async ({pageParam, signal}) => {
+      const pageInput: typeof input = {
+        ...input,
+        query: {...(input.query as object), cursor: pageParam},
+      };
+      return (await api.sendRequest('get', path, {...pageInput, signal})) as Page<ItemOf<P>>;
+    },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+    select: data => data.pages.flatMap(page => page.items),
+    placeholderData: keepPreviousData,
+    ...options,
+  });
+}
+
+export type ApiMutation<Result, Variables = void> = UseMutationResult<Result, ApiError, Variables>;
+
+/**
+ * Wraps a write. `mutate` shows a failure as a toast; `mutateAsync` leaves it to the caller.
+ *
+ * `idempotencyKey` stays the same while the same variables are retried after an unknown outcome,
+ * so a request whose response was lost takes effect once.
+ */
+export function useApiMutation<Result, Variables = void>(
+  sendWrite: (api: ApiClient, variables: Variables, idempotencyKey: string) => Promise<Result>,
+): ApiMutation<Result, Variables> {
+  const api = useApiClient();
+  const {crypto} = useDevice();
+  const unresolvedKeys = useRef(new Map<string, string>()).current;
+
+  const mutation = useMutation({
+    mutationFn: (variables: Variables) => {
+      const idempotencyKey = unresolvedKeys.get(JSON.stringify(variables)) ?? crypto.createUuid();
+      unresolvedKeys.set(JSON.stringify(variables), idempotencyKey);
+      return sendWrite(api, variables, idempotencyKey);
+    },
+    onSettled: (_result, error, variables) => {
+      if (!error || error.isRefusal) {
+        unresolvedKeys.delete(JSON.stringify(variables));
+      }
+    },
+  });
+  const mutate: typeof mutation.mutate = (...[variables, options]) =>
+    mutation.mutate(variables as Variables, {onError: showErrorToast, ...options});
+  return {...mutation, mutate};
+}

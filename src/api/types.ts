@@ -1,0 +1,36 @@
+import type {components, paths} from './schema';
+
+export type Schemas = components['schemas'];
+
+export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+
+/** The paths of openapi.yaml that have an operation for the method `M`. */
+export type Path<M extends Method> = {
+  [P in keyof paths]: paths[P][M] extends {responses: unknown} ? P : never;
+}[keyof paths];
+
+type Operation<M extends Method, P extends Path<M>> = paths[P][M];
+
+type PathOption<O> = O extends {parameters: {path: infer Values}} ? {path: Values} : {path?: never};
+
+type QueryOption<O> = O extends {parameters: {query?: infer Values}} ? {query?: Values} : never;
+
+type BodyOption<O> = O extends {requestBody: {content: infer Content}}
+  ? {body: Content extends {'application/json': infer Body} ? Body : FormData}
+  : {body?: never};
+
+/** The `path`, `query` and `body` that an operation takes. */
+export type RequestInput<M extends Method, P extends Path<M>> = PathOption<Operation<M, P>> &
+  QueryOption<Operation<M, P>> &
+  BodyOption<Operation<M, P>>;
+
+type ContentOf<Response> = Response extends {content: infer Content}
+  ? Content[keyof Content]
+  : void;
+
+/** The body of an operation's successful response. */
+export type ResponseBody<M extends Method, P extends Path<M>> = Operation<M, P> extends {
+  responses: infer Responses;
+}
+  ? ContentOf<Responses[keyof Responses & (200 | 201 | 204)]>
+  : never;

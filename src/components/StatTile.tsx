@@ -1,0 +1,61 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {Tone} from '../constants/colors';
+import {spacing} from '../constants/layout';
+import {Card} from './Card';
+import {FittedNumber} from './FittedNumber';
+import {Icon, type IconComponent} from './Icon';
+import {IconBadge} from './IconBadge';
+import {Text} from './Text';
+
+export interface StatTileProps {
+  icon: IconComponent;
+  tone: Tone;
+  label: string;
+  value: string;
+  caption: string;
+  onPress?: () => void;
+}
+
+export function StatTile({icon, tone, label, value, caption, onPress}: StatTileProps) {
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <View style={styles.heading}>
+        <IconBadge icon={icon} tone={tone} size={28} />
+        <Text weight="medium" style={styles.label}>
+          {label}
+        </Text>
+      </View>
+      <View style={styles.figures}>
+        <View style={styles.fill}>
+          <FittedNumber>{value}</FittedNumber>
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        </View>
+        {onPress && <Icon icon={ChevronRight} color="textSecondary" size={16} />}
+      </View>
+    </Card>
+  );
+}
+
+/** Lays StatTiles out in two columns. */
+export function TileGrid({children}: PropsWithChildren) {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  tile: {
+    flexBasis: '45%',
+    flexGrow: 1,
+    gap: spacing.xs,
+    padding: spacing.md,
+    paddingRight: spacing.sm,
+  },
+  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  label: {flex: 1, letterSpacing: -0.1},
+  figures: {flexDirection: 'row', alignItems: 'center'},
+  fill: {flex: 1},
+});

@@ -1,0 +1,77 @@
+import {useState, type PropsWithChildren} from 'react';
+import {FormProvider, useFormState, type FieldValues, type UseFormReturn} from 'react-hook-form';
+import {Button, type ButtonProps} from '../Button';
+import {ButtonRow} from '../ButtonRow';
+import {Sheet} from '../overlays/Sheet';
+import {useOverlay} from '../overlays/useOverlay';
+import {createSubmitHandler} from './createSubmitHandler';
+import {DiscardDialog} from './DiscardDialog';
+import {FormError} from './FormError';
+
+interface FormSheetProps<Values extends FieldValues> {
+  title: string;
+  form: UseFormReturn<Values>;
+  submitLabel: string;
+  /** The sheet closes when it resolves, and shows the error when it rejects. */
+  onSubmit: (values: Values) => Promise<unknown> | void;
+  onClose: () => void;
+  /** A second button, such as Remove. Its `onPress` runs after the sheet has closed. */
+  secondaryAction?: ButtonProps;
+  requiresNetwork?: boolean;
+}
+
+/** A Sheet with a form. It asks before it discards edits. */
+export function FormSheet<Values extends FieldValues>({
+  title,
+  form,
+  submitLabel,
+  onSubmit,
+  onClose,
+  secondaryAction,
+  requiresNetwork = true,
+  children,
+}: PropsWithChildren<FormSheetProps<Values>>) {
+  const overlay = useOverlay(onClose);
+  const {isDirty, isSubmitting} = useFormState({control: form.control});
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const submitForm = createSubmitHandler(form, async values => {
+    await onSubmit(values);
+    overlay.close();
+  });
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <ButtonRow>
+        {secondaryAction && (
+          <Button
+            variant="outline"
+            {...secondaryAction}
+            onPress={() => overlay.close(secondaryAction.onPress)}
+          />
+        )}
+        <Button
+          label={submitLabel}
+          requiresNetwork={requiresNetwork}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <Sheet
+      overlay={overlay}
+      title={title}
+      footer={footer}
+      onDismiss={isDirty ? () => setIsConfirmingDiscard(true) : undefined}>
+      <FormProvider {...form}>{children}</FormProvider>
+      {isConfirmingDiscard && (
+        <DiscardDialog
+          onDiscard={() => overlay.close()}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  type UseControllerProps,
+} from 'react-hook-form';
+import {TextField, type TextFieldProps} from '../TextField';
+
+export interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+  /** Only for what must be checked before a request can be built. The server validates the rest. */
+  rules?: UseControllerProps<Values, FieldPathByValue<Values, string>>['rules'];
+}
+
+/** A TextField bound to a react-hook-form field. */
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  rules,
+  ...props
+}: FormTextFieldProps<Values>) {
+  const {field, fieldState} = useController({control, name, rules});
+  return (
+    <TextField
+      {...props}
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+    />
+  );
+}

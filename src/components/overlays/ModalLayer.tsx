@@ -1,0 +1,65 @@
+import type {PropsWithChildren} from 'react';
+import {KeyboardAvoidingView, StyleSheet, useWindowDimensions} from 'react-native';
+import Modal from 'react-native-modal';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors} from '../../constants/colors';
+import {spacing} from '../../constants/layout';
+import type {Overlay} from './useOverlay';
+
+interface ModalLayerProps {
+  overlay: Overlay;
+  position: 'bottom' | 'center';
+  /** Called for a press on the backdrop and for the hardware back button. */
+  onDismiss: () => void;
+}
+
+/** The only user of react-native-modal. */
+export function ModalLayer({
+  overlay,
+  position,
+  onDismiss,
+  children,
+}: PropsWithChildren<ModalLayerProps>) {
+  const insets = useSafeAreaInsets();
+  const {width, height} = useWindowDimensions();
+  const isSliding = !useReducedMotion() && position === 'bottom';
+  const durationMs = isSliding ? 280 : 150;
+  return (
+    <Modal
+      isVisible={overlay.isVisible}
+      onModalHide={overlay.finishClosing}
+      onBackdropPress={onDismiss}
+      onBackButtonPress={onDismiss}
+      animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
+      animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      backdropColor={colors.surfaceDark}
+      backdropOpacity={0.65}
+      deviceWidth={width}
+      deviceHeight={height + insets.top + insets.bottom}
+      statusBarTranslucent
+      style={styles.modal}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // A closing overlay ignores presses, so a second tap cannot submit it again.
+        pointerEvents={overlay.isVisible ? 'box-none' : 'none'}
+        style={[
+          styles.layer,
+          position === 'center' && styles.centered,
+          {marginTop: insets.top + spacing.sm},
+        ]}>
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: {margin: 0},
+  layer: {flex: 1, justifyContent: 'flex-end'},
+  centered: {justifyContent: 'center', paddingHorizontal: spacing.xxl},
+});

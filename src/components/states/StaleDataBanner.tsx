@@ -1,0 +1,57 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useIsOnline} from '../../api/connectivity';
+import {formatRecentTime} from '../../utils/dates';
+import {Notice} from '../Notice';
+import {Text} from '../Text';
+import {TextButton} from '../TextButton';
+
+/** The part of a query's result that the state components read. */
+export type ReadResult<Data> = Pick<
+  UseQueryResult<Data>,
+  'data' | 'dataUpdatedAt' | 'error' | 'isFetching'
+> & {refetch: () => unknown};
+
+/** Says when cached data was read, while the phone is offline or the last refresh has failed. */
+export function StaleDataBanner({query}: {query: ReadResult<unknown>}) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  if (query.dataUpdatedAt === 0 || (isOnline && !query.error)) {
+    return null;
+  }
+
+  const lastUpdated = t('common.lastUpdated', {time: formatRecentTime(query.dataUpdatedAt)});
+  if (isOnline) {
+    const retryButton = (
+      <TextButton label={t('common.retry')} color="warning" onPress={query.refetch} />
+    );
+    return (
+      <Notice
+        tone="warning"
+        icon={CloudAlert}
+        title={t('common.refreshFailed')}
+        message={lastUpdated}
+        trailing={retryButton}
+      />
+    );
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon={WifiOff}
+      title={t('common.offline')}
+      trailing={
+        <Text variant="caption" weight="medium" color="warning" align="right" style={styles.time}>
+          {lastUpdated}
+        </Text>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  time: {maxWidth: '50%'},
+});

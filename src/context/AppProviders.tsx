@@ -1,0 +1,58 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useEffect, useState, type PropsWithChildren} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {useStore} from 'zustand';
+import {useConnectivityMonitor} from '../api/connectivity';
+import {createQueryClient} from '../api/queryClient';
+import {ToastHost} from '../components/Toast';
+import type {DeviceServices} from '../device/types';
+import {i18n} from '../locales/i18n';
+import {CheckInProvider} from './CheckInProvider';
+import {createServices, ServicesContext, useDevice} from './services';
+
+export interface AppProps {
+  deviceServices: DeviceServices;
+  apiUrl: string;
+}
+
+export function AppProviders({deviceServices, apiUrl, children}: PropsWithChildren<AppProps>) {
+  const [services] = useState(() => createServices(deviceServices, apiUrl));
+  const {isRestored, session, restoreSession} = useStore(services.sessionStore);
+  const {SafeAreaProvider, display} = deviceServices;
+  const userId = session?.user.id;
+
+  useEffect(() => {
+    display.lockOrientation('portrait');
+    restoreSession();
+  }, [display, restoreSession]);
+
+  return (
+    <ServicesContext value={services}>
+      <I18nextProvider i18n={i18n}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            {isRestored && (
+              <UserScope key={userId} userId={userId}>
+                {children}
+              </UserScope>
+            )}
+            <ToastHost />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </ServicesContext>
+  );
+}
+
+/** Holds the state of one user. It is remounted on sign-in and sign-out, so none of it carries over. */
+function UserScope({userId, children}: PropsWithChildren<{userId?: string}>) {
+  const {storage} = useDevice();
+  const [queryClient] = useState(() => createQueryClient(storage, userId));
+  useConnectivityMonitor();
+  return (
+    <QueryClientProvider client={queryClient}>
+      {userId ? <CheckInProvider>{children}</CheckInProvider> : children}
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,5 @@
+import type {PropsWithChildren} from 'react';
+
+export function CheckInProvider({children}: PropsWithChildren) {
+  return children;
+}

@@ -1,0 +1,56 @@
+import {onlineManager} from '@tanstack/react-query';
+import {createContext, useContext} from 'react';
+import {useStore, type StoreApi} from 'zustand';
+import {createApiClient, type ApiClient} from '../api/client';
+import type {Schemas} from '../api/types';
+import type {DeviceServices} from '../device/types';
+import {createSessionStore, type SessionState} from './sessionStore';
+
+/** The objects that live as long as the app. */
+export interface Services {
+  device: DeviceServices;
+  api: ApiClient;
+  sessionStore: StoreApi<SessionState>;
+}
+
+export const ServicesContext = createContext<Services | undefined>(undefined);
+
+export function createServices(device: DeviceServices, apiUrl: string): Services {
+  const sessionStore = createSessionStore(device);
+  const api = createApiClient({
+    baseUrl: apiUrl,
+    getToken: () => sessionStore.getState().session?.token,
+    onSessionRejected: () => sessionStore.getState().endSession(),
+    onReachabilityChange: isReachable => onlineManager.setOnline(isReachable),
+  });
+  return {device, api, sessionStore};
+}
+
+function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) {
+    throw new Error('ServicesContext has no provider');
+  }
+  return services;
+}
+
+export function useDevice(): DeviceServices {
+  return useServices().device;
+}
+
+export function useApiClient(): ApiClient {
+  return useServices().api;
+}
+
+export function useSession<Selected>(selector: (state: SessionState) => Selected): Selected {
+  return useStore(useServices().sessionStore, selector);
+}
+
+/** Returns the signed-in user. Only the screens behind sign-in may call it. */
+export function useCurrentUser(): Schemas['User'] {
+  const user = useSession(state => state.session?.user);
+  if (!user) {
+    throw new Error('useCurrentUser was called without a session');
+  }
+  return user;
+}

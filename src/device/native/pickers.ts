@@ -1,0 +1,58 @@
+import ImageResizer from '@bam.tech/react-native-image-resizer';
+import {errorCodes, isErrorWithCode, pick} from '@react-native-documents/picker';
+import {launchImageLibrary} from 'react-native-image-picker';
+import {selectContact} from 'react-native-select-contact';
+import type {Pickers} from '../types';
+
+const maxImageSide = 1600;
+const jpegQuality = 80;
+
+export const pickers: Pickers = {
+  async pickContact() {
+    const contact = await selectContact();
+    if (!contact) {
+      return null;
+    }
+    return {
+      name: contact.name,
+      phones: contact.phones.map(phone => phone.number),
+      emails: contact.emails.map(email => email.address),
+    };
+  },
+
+  async pickImage() {
+    const result = await launchImageLibrary({mediaType: 'photo', selectionLimit: 1});
+    if (result.errorCode) {
+      throw new Error(`image picker failed with errorCode "${result.errorCode}"`);
+    }
+    const sourceUri = result.assets?.[0]?.uri;
+    if (!sourceUri) {
+      return null;
+    }
+    const {uri, name} = await ImageResizer.createResizedImage(
+      sourceUri,
+      maxImageSide,
+      maxImageSide,
+      'JPEG',
+      jpegQuality,
+    );
+    return {name, formValue: {uri, name, type: 'image/jpeg'}};
+  },
+
+  async pickDocument() {
+    try {
+      // No type filter: Android file providers label CSV files inconsistently.
+      const [file] = await pick();
+      const name = file.name ?? 'document';
+      return {
+        name,
+        formValue: {uri: file.uri, name, type: file.type ?? 'application/octet-stream'},
+      };
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+        return null;
+      }
+      throw error;
+    }
+  },
+};

@@ -1,0 +1,3 @@
+import type {TcpSockets} from '../sockets';
+
+export const sockets: TcpSockets = {};

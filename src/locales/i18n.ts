@@ -1,0 +1,61 @@
+import {createInstance} from 'i18next';
+import analytics from './en/analytics.json';
+import announcements from './en/announcements.json';
+import auth from './en/auth.json';
+import board from './en/board.json';
+import checkout from './en/checkout.json';
+import commandCenter from './en/commandCenter.json';
+import common from './en/common.json';
+import dashboard from './en/dashboard.json';
+import discover from './en/discover.json';
+import events from './en/events.json';
+import guests from './en/guests.json';
+import home from './en/home.json';
+import invitations from './en/invitations.json';
+import profile from './en/profile.json';
+import registry from './en/registry.json';
+import scanner from './en/scanner.json';
+import spray from './en/spray.json';
+import staff from './en/staff.json';
+import tickets from './en/tickets.json';
+import vendors from './en/vendors.json';
+import wallet from './en/wallet.json';
+
+const translation = {
+  analytics,
+  announcements,
+  auth,
+  board,
+  checkout,
+  commandCenter,
+  common,
+  dashboard,
+  discover,
+  events,
+  guests,
+  home,
+  invitations,
+  profile,
+  registry,
+  scanner,
+  spray,
+  staff,
+  tickets,
+  vendors,
+  wallet,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof translation};
+  }
+}
+
+export const i18n = createInstance();
+
+i18n.init({
+  lng: 'en',
+  resources: {en: {translation}},
+  // React Native renders text as text, so HTML escaping would only garble names.
+  interpolation: {escapeValue: false},
+});

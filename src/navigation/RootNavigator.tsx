@@ -1,0 +1,56 @@
+import {useSession} from '../context/services';
+import {nameScreen, signInScreens} from '../screens/Auth/routes';
+import {analyticsScreens} from '../screens/Analytics/routes';
+import {announcementScreens} from '../screens/Announcements/routes';
+import {boardScreens} from '../screens/Board/routes';
+import {checkoutScreens} from '../screens/Checkout/routes';
+import {commandCenterScreens} from '../screens/CommandCenter/routes';
+import {discoverScreens} from '../screens/Discover/routes';
+import {eventScreens} from '../screens/Events/routes';
+import {guestScreens} from '../screens/Guests/routes';
+import {homeScreens} from '../screens/Home/routes';
+import {invitationScreens} from '../screens/Invitations/routes';
+import {profileScreens} from '../screens/Profile/routes';
+import {registryScreens} from '../screens/Registry/routes';
+import {scannerScreens} from '../screens/Scanner/routes';
+import {sprayScreens} from '../screens/Spray/routes';
+import {staffScreens} from '../screens/Staff/routes';
+import {ticketScreens} from '../screens/Tickets/routes';
+import {vendorScreens} from '../screens/Vendors/routes';
+import {walletScreens} from '../screens/Wallet/routes';
+import {Stack} from './Stack';
+import {TabNavigator} from './TabNavigator';
+
+const signedInScreens = (
+  <>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+    {analyticsScreens}
+    {announcementScreens}
+    {boardScreens}
+    {checkoutScreens}
+    {commandCenterScreens}
+    {discoverScreens}
+    {eventScreens}
+    {guestScreens}
+    {homeScreens}
+    {invitationScreens}
+    {profileScreens}
+    {registryScreens}
+    {scannerScreens}
+    {sprayScreens}
+    {staffScreens}
+    {ticketScreens}
+    {vendorScreens}
+    {walletScreens}
+  </>
+);
+
+export function RootNavigator() {
+  const user = useSession(state => state.session?.user);
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      {!user && signInScreens}
+      {user && (user.displayName ? signedInScreens : nameScreen)}
+    </Stack.Navigator>
+  );
+}

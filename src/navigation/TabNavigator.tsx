@@ -1,0 +1,24 @@
+import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {DiscoverScreen} from '../screens/Discover/DiscoverScreen';
+import {HomeScreen} from '../screens/Home/HomeScreen';
+import {PassesScreen} from '../screens/Invitations/PassesScreen';
+import {ProfileScreen} from '../screens/Profile/ProfileScreen';
+import {TabBar} from './TabBar';
+import type {TabRoutes} from './types';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Discover" component={DiscoverScreen} />
+      <Tab.Screen name="Passes" component={PassesScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+export type AnalyticsRoutes = {
+  Analytics: {eventId: string};
+};
+
+export const analyticsScreens = <></>;

@@ -1,0 +1,5 @@
+export type AnnouncementRoutes = {
+  Announcement: {eventId: string; suggestedMessage?: string};
+};
+
+export const announcementScreens = <></>;

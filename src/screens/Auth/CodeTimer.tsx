@@ -1,0 +1,58 @@
+import Timer from 'lucide-react-native/icons/timer';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSendCode} from '../../api/auth';
+import type {Schemas} from '../../api/types';
+import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import {TextButton} from '../../components/TextButton';
+import {showSuccessToast} from '../../components/Toast';
+import {useCurrentTime} from '../../utils/useCurrentTime';
+
+const codeLifetimeSeconds = 600;
+const resendIntervalSeconds = 30;
+
+function formatCountdown(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** The time left on a code, and the button that sends another. */
+export function CodeTimer({contact}: {contact: Schemas['Contact']}) {
+  const {t} = useTranslation();
+  const sendCode = useSendCode();
+  const [sentAt, setSentAt] = useState(Date.now);
+  const elapsedSeconds = Math.max(0, Math.round((useCurrentTime(1000) - sentAt) / 1000));
+  const secondsToExpiry = codeLifetimeSeconds - elapsedSeconds;
+  const secondsToResend = resendIntervalSeconds - elapsedSeconds;
+
+  function restartTimer() {
+    setSentAt(Date.now());
+    showSuccessToast(t('auth.code.resent'));
+  }
+
+  return (
+    <View style={styles.row}>
+      <Icon icon={Timer} size={16} color="textSecondary" />
+      <Text color="textSecondary" isNumeric style={styles.expiry}>
+        {secondsToExpiry > 0
+          ? t('auth.code.expiresIn', {duration: formatCountdown(secondsToExpiry)})
+          : t('auth.code.expired')}
+      </Text>
+      <TextButton
+        label={
+          secondsToResend > 0
+            ? t('auth.code.resendIn', {duration: formatCountdown(secondsToResend)})
+            : t('auth.code.resend')
+        }
+        isDisabled={secondsToResend > 0 || sendCode.isPending}
+        onPress={() => sendCode.mutate(contact, {onSuccess: restartTimer})}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  expiry: {flex: 1},
+});

@@ -1,0 +1,71 @@
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSendCode} from '../../api/auth';
+import {Button} from '../../components/Button';
+import {createSubmitHandler} from '../../components/forms/createSubmitHandler';
+import {
+  emptyContactValues,
+  FormContactField,
+  selectContact,
+} from '../../components/forms/FormContactField';
+import {FormError} from '../../components/forms/FormError';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {Text} from '../../components/Text';
+import {TextButton} from '../../components/TextButton';
+import {Wordmark} from '../../components/Wordmark';
+import {colors} from '../../constants/colors';
+import {useDevice} from '../../context/services';
+import type {ScreenProps} from '../../navigation/types';
+import {SignInArtwork} from './SignInArtwork';
+
+export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
+  const {t} = useTranslation();
+  const {Gradient} = useDevice();
+  const sendCode = useSendCode();
+  const form = useForm({defaultValues: emptyContactValues});
+  const channel = form.watch('channel');
+  const submitForm = createSubmitHandler(form, async values => {
+    const contact = selectContact(values);
+    await sendCode.mutateAsync(contact);
+    navigation.navigate('SignInCode', {contact});
+  });
+
+  const footer = (
+    <>
+      <FormContactField control={form.control} onSubmit={submitForm} />
+      <FormError control={form.control} />
+      {channel === 'phone' && sendCode.error?.code === 'sms_unavailable' && (
+        <TextButton
+          label={t('auth.useEmail')}
+          onPress={() => form.reset({...emptyContactValues, channel: 'email'})}
+        />
+      )}
+      <Button label={t('auth.sendCode')} isLoading={sendCode.isPending} onPress={submitForm} />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t(`auth.hints.${channel}`)}
+      </Text>
+    </>
+  );
+  return (
+    <Screen
+      footer={footer}
+      backdrop={<Gradient colors={[colors.primaryMuted, colors.surface]} locations={[0, 0.6]} />}>
+      <ScrollContent>
+        <Wordmark />
+        <SignInArtwork />
+        <Text role="heading" variant="displayLarge" align="center" style={styles.headline}>
+          {t('auth.headline')}
+        </Text>
+        <Text variant="bodyLarge" color="textSecondary" align="center">
+          {t('auth.tagline')}
+        </Text>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: {maxWidth: 300, alignSelf: 'center'},
+});

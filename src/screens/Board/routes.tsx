@@ -1,0 +1,6 @@
+export type BoardRoutes = {
+  Board: {eventId: string};
+  BigScreen: {eventId: string};
+};
+
+export const boardScreens = <></>;

@@ -1,0 +1,5 @@
+export type CheckoutRoutes = {
+  Checkout: {paymentId: string; checkoutUrl?: string};
+};
+
+export const checkoutScreens = <></>;

@@ -1,0 +1,5 @@
+export type CommandCenterRoutes = {
+  CommandCenter: {eventId: string};
+};
+
+export const commandCenterScreens = <></>;

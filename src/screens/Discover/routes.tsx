@@ -1,0 +1,5 @@
+export type DiscoverRoutes = {
+  PublicEvent: {eventId: string};
+};
+
+export const discoverScreens = <></>;

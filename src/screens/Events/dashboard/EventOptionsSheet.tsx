@@ -1,0 +1,67 @@
+import {useNavigation} from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Flag from 'lucide-react-native/icons/flag';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import Radio from 'lucide-react-native/icons/radio';
+import {useTranslation} from 'react-i18next';
+import type {StatusAction} from '../../../api/events';
+import type {Schemas} from '../../../api/types';
+import {ActionSheet} from '../../../components/overlays/ActionSheet';
+
+interface EventOptionsSheetProps {
+  event: Schemas['Event'];
+  onStatusAction: (action: StatusAction) => void;
+  onClose: () => void;
+}
+
+export function EventOptionsSheet({event, onStatusAction, onClose}: EventOptionsSheetProps) {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {id: eventId, status} = event;
+  const isOver = status === 'ended' || status === 'cancelled';
+  return (
+    <ActionSheet
+      title={t('events.dashboard.options')}
+      onClose={onClose}
+      actions={[
+        {
+          label: t('events.dashboard.board'),
+          icon: PartyPopper,
+          onPress: () => navigate('Board', {eventId}),
+        },
+        {
+          label: t('events.dashboard.gates'),
+          icon: DoorOpen,
+          onPress: () => navigate('Gates', {eventId}),
+        },
+        status !== 'draft' && {
+          label: t('events.dashboard.announce'),
+          icon: Megaphone,
+          requiresNetwork: true,
+          onPress: () => navigate('Announcement', {eventId}),
+        },
+        status === 'published' && {
+          label: t('events.statusActions.start.label'),
+          icon: Radio,
+          requiresNetwork: true,
+          onPress: () => onStatusAction('start'),
+        },
+        status === 'live' && {
+          label: t('events.statusActions.end.label'),
+          icon: Flag,
+          requiresNetwork: true,
+          onPress: () => onStatusAction('end'),
+        },
+        !isOver && {
+          label: t('events.dashboard.cancel'),
+          icon: CalendarX,
+          isDestructive: true,
+          requiresNetwork: true,
+          onPress: () => navigate('CancelEvent', {eventId}),
+        },
+      ]}
+    />
+  );
+}

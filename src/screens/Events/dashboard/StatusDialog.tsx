@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {useChangeEventStatus, type StatusAction} from '../../../api/events';
+import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
+import {showSuccessToast} from '../../../components/Toast';
+
+interface StatusDialogProps {
+  eventId: string;
+  action: StatusAction;
+  onClose: () => void;
+}
+
+export function StatusDialog({eventId, action, onClose}: StatusDialogProps) {
+  const {t} = useTranslation();
+  const changeStatus = useChangeEventStatus();
+  return (
+    <ConfirmDialog
+      title={t(`events.statusActions.${action}.title`)}
+      message={t(`events.statusActions.${action}.message`)}
+      confirmLabel={t(`events.statusActions.${action}.label`)}
+      isDestructive={action === 'end'}
+      sendWrite={() => changeStatus.mutateAsync({id: eventId, action})}
+      onConfirmed={() => showSuccessToast(t(`events.statusActions.${action}.done`))}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import {useNavigation} from '@react-navigation/native';
+import Crown from 'lucide-react-native/icons/crown';
+import IdCard from 'lucide-react-native/icons/id-card';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../api/types';
+import {Cover} from '../../components/covers/Cover';
+import {CoverChip} from '../../components/covers/CoverChip';
+import {EventStatusChip} from '../../components/EventStatusChip';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {formatDateTime} from '../../utils/dates';
+import {joinDetails} from '../../utils/text';
+
+export const eventCardHeight = 300;
+
+export function EventCard({event}: {event: Schemas['Event']}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const chips = (
+    <>
+      <EventStatusChip status={event.status} />
+      <CoverChip
+        themeColor={event.themeColor}
+        icon={event.permissions.includes('manage_event') ? Crown : IdCard}
+        label={t(`events.roles.${event.role}`)}
+      />
+    </>
+  );
+  return (
+    <Touchable onPress={() => navigation.navigate('EventDashboard', {eventId: event.id})}>
+      <Cover branding={event} minHeight={eventCardHeight} top={chips}>
+        <Text variant="displayLarge" color="textOnDark" numberOfLines={2}>
+          {event.title}
+        </Text>
+        <Text color="textOnDarkSecondary" numberOfLines={2}>
+          {joinDetails(formatDateTime(event.startAt), event.venue)}
+        </Text>
+      </Cover>
+    </Touchable>
+  );
+}

@@ -1,0 +1,3 @@
+export function PassesScreen() {
+  return null;
+}

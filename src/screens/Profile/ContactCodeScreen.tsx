@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+import {useAddContact} from '../../api/auth';
+import type {Schemas} from '../../api/types';
+import {showSuccessToast} from '../../components/Toast';
+import type {ScreenProps} from '../../navigation/types';
+import {CodeEntry} from '../Auth/CodeEntry';
+
+export function ContactCodeScreen({route, navigation}: ScreenProps<'ContactCode'>) {
+  const {t} = useTranslation();
+  const addContact = useAddContact();
+
+  async function verifyCode(verification: Schemas['CodeVerification']) {
+    await addContact.mutateAsync(verification);
+    showSuccessToast(t('profile.contactAdded'));
+    navigation.goBack();
+  }
+
+  return <CodeEntry contact={route.params.contact} verifyCode={verifyCode} />;
+}

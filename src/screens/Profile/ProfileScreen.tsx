@@ -1,0 +1,82 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSignOut} from '../../api/auth';
+import {Avatar} from '../../components/Avatar';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {DividedRows} from '../../components/Divider';
+import {IconButton} from '../../components/IconButton';
+import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {SectionHeader} from '../../components/SectionHeader';
+import {Text} from '../../components/Text';
+import {spacing} from '../../constants/layout';
+import {useCurrentUser} from '../../context/services';
+import {formatPhone} from '../../utils/text';
+import {ContactRow} from './ContactRow';
+import {NameSheet} from './NameSheet';
+
+export function ProfileScreen() {
+  const {t} = useTranslation();
+  const user = useCurrentUser();
+  const signOut = useSignOut();
+  const [openOverlay, setOpenOverlay] = useState<'name' | 'signOut'>();
+  const closeOverlay = () => setOpenOverlay(undefined);
+
+  return (
+    <Screen>
+      <ScrollContent>
+        <Text role="heading" variant="displayLarge">
+          {t('profile.title')}
+        </Text>
+        <Card variant="brand" style={styles.identity}>
+          <Avatar name={user.displayName} size={56} />
+          <Text variant="headingSmall" numberOfLines={3} style={styles.name}>
+            {user.displayName}
+          </Text>
+          <IconButton
+            icon={Pencil}
+            label={t('profile.editName')}
+            onPress={() => setOpenOverlay('name')}
+          />
+        </Card>
+        <SectionHeader title={t('profile.contactsTitle')} />
+        <Card hasRows>
+          <DividedRows>
+            <ContactRow channel="phone" value={user.phone && formatPhone(user.phone)} />
+            <ContactRow channel="email" value={user.email} />
+          </DividedRows>
+        </Card>
+        <Text variant="caption" color="textSecondary">
+          {t('profile.contactsHint')}
+        </Text>
+        <Button
+          label={t('profile.signOut')}
+          icon={LogOut}
+          variant="outline"
+          isLoading={signOut.isPending}
+          onPress={() => setOpenOverlay('signOut')}
+        />
+      </ScrollContent>
+      {openOverlay === 'name' && <NameSheet onClose={closeOverlay} />}
+      {openOverlay === 'signOut' && (
+        <ConfirmDialog
+          title={t('profile.signOutTitle')}
+          message={t('profile.signOutMessage')}
+          confirmLabel={t('profile.signOut')}
+          onConfirmed={signOut.mutate}
+          onClose={closeOverlay}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  name: {flex: 1},
+});

@@ -1,0 +1,6 @@
+export type RegistryRoutes = {
+  Registry: {eventId: string};
+  GuestRegistry: {publicSlug: string};
+};
+
+export const registryScreens = <></>;

@@ -1,0 +1,6 @@
+export type ScannerRoutes = {
+  Scanner: {eventId: string};
+  Gates: {eventId: string};
+};
+
+export const scannerScreens = <></>;

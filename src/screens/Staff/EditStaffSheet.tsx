@@ -1,0 +1,37 @@
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useUpdateStaff} from '../../api/staff';
+import type {Schemas} from '../../api/types';
+import {FormSheet} from '../../components/forms/FormSheet';
+import {AssignmentFields, type AssignmentValues} from './AssignmentFields';
+import {getStaffName} from './StaffRow';
+
+interface EditStaffSheetProps {
+  member: Schemas['StaffAssignment'];
+  onRemove: () => void;
+  onClose: () => void;
+}
+
+export function EditStaffSheet({member, onRemove, onClose}: EditStaffSheetProps) {
+  const {t} = useTranslation();
+  const updateStaff = useUpdateStaff(member.eventId, member.id);
+  const form = useForm<AssignmentValues>({
+    defaultValues: {role: member.role, responsibility: member.responsibility},
+  });
+  return (
+    <FormSheet
+      title={getStaffName(member)}
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={updateStaff.mutateAsync}
+      secondaryAction={{
+        label: t('common.remove'),
+        variant: 'danger',
+        requiresNetwork: true,
+        onPress: onRemove,
+      }}
+      onClose={onClose}>
+      <AssignmentFields />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,63 @@
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStaff} from '../../api/staff';
+import type {Schemas} from '../../api/types';
+import {Button} from '../../components/Button';
+import {EventHeader} from '../../components/EventHeader';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
+import type {ScreenProps} from '../../navigation/types';
+import {AddStaffSheet} from './AddStaffSheet';
+import {EditStaffSheet} from './EditStaffSheet';
+import {RemoveStaffDialog} from './RemoveStaffDialog';
+import {StaffRow} from './StaffRow';
+
+type OpenOverlay = {name: 'add'} | {name: 'edit' | 'remove'; member: Schemas['StaffAssignment']};
+
+export function StaffScreen({route}: ScreenProps<'Staff'>) {
+  const {eventId} = route.params;
+  const {t} = useTranslation();
+  const staff = useStaff(eventId);
+  const [openOverlay, setOpenOverlay] = useState<OpenOverlay>();
+  const closeOverlay = () => setOpenOverlay(undefined);
+
+  return (
+    <Screen
+      header={<EventHeader eventId={eventId} title={t('staff.title')} />}
+      footer={
+        <Button
+          label={t('staff.add')}
+          icon={UserRoundPlus}
+          requiresNetwork
+          onPress={() => setOpenOverlay({name: 'add'})}
+        />
+      }>
+      <PagedList
+        query={staff}
+        renderItem={member => (
+          <StaffRow member={member} onPress={() => setOpenOverlay({name: 'edit', member})} />
+        )}
+        empty={
+          <EmptyState
+            illustration="guests"
+            title={t('staff.emptyTitle')}
+            message={t('staff.emptyMessage')}
+          />
+        }
+      />
+      {openOverlay?.name === 'add' && <AddStaffSheet eventId={eventId} onClose={closeOverlay} />}
+      {openOverlay?.name === 'edit' && (
+        <EditStaffSheet
+          member={openOverlay.member}
+          onRemove={() => setOpenOverlay({...openOverlay, name: 'remove'})}
+          onClose={closeOverlay}
+        />
+      )}
+      {openOverlay?.name === 'remove' && (
+        <RemoveStaffDialog member={openOverlay.member} onClose={closeOverlay} />
+      )}
+    </Screen>
+  );
+}

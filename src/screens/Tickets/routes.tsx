@@ -1,0 +1,7 @@
+export type TicketRoutes = {
+  Tickets: {eventId: string};
+  BuyTickets: {eventId: string; inviteToken?: string};
+  TicketOrder: {paymentId: string};
+};
+
+export const ticketScreens = <></>;

@@ -1,0 +1,5 @@
+export type VendorRoutes = {
+  Vendors: {eventId: string};
+};
+
+export const vendorScreens = <></>;

@@ -1,0 +1,6 @@
+export type WalletRoutes = {
+  Wallet: {eventId: string};
+  CancelEvent: {eventId: string};
+};
+
+export const walletScreens = <></>;
