@@ -1,0 +1,100 @@
+package fakepaystack
+
+import (
+	"encoding/json"
+	"net/http"
+	"net/mail"
+	"regexp"
+	"strings"
+	"time"
+)
+
+// The transaction routes, for InjectFault and CountRequests.
+const (
+	RouteInitialize        = "POST /transaction/initialize"
+	RouteVerifyTransaction = "GET /transaction/verify/{reference}"
+)
+
+var transactionReferencePattern = regexp.MustCompile(`^[A-Za-z0-9.=-]+$`)
+
+// Transaction is a charge as the fake stores it.
+type Transaction struct {
+	ID              int64
+	Reference       string
+	Email           string
+	Label           string
+	AmountKobo      int64
+	Currency        string
+	Status          string
+	GatewayResponse string
+	FeeKobo         int64
+	// IsFeeHidden makes webhooks and verification report null fees. A settlement still reports FeeKobo.
+	IsFeeHidden bool
+	CallbackURL string
+	CancelURL   string
+	PaidAt      *time.Time
+}
+
+func (t *Transaction) toJSON() JSON {
+	data := JSON{
+		"id": t.ID, "domain": "test", "reference": t.Reference, "status": t.Status, "amount": t.AmountKobo,
+		"currency": t.Currency, "gateway_response": t.GatewayResponse, "paid_at": t.PaidAt, "fees": nil,
+		"channel": "card", "metadata": "", "authorization": JSON{}, "customer": JSON{"email": t.Email},
+	}
+	if t.PaidAt != nil && !t.IsFeeHidden {
+		data["fees"] = t.FeeKobo
+	}
+	return data
+}
+
+func (s *Server) registerTransactionRoutes() {
+	s.registerAPIRoute(RouteInitialize, s.initializeTransaction)
+	s.registerAPIRoute(RouteVerifyTransaction, s.verifyTransaction)
+}
+
+func (s *Server) initializeTransaction(request *http.Request) response {
+	var input struct {
+		Reference, Email, Label, Currency string
+		Amount                            int64
+		CallbackURL                       string `json:"callback_url"`
+		Metadata                          struct {
+			CancelAction string `json:"cancel_action"`
+		}
+	}
+	decodeError := json.NewDecoder(request.Body).Decode(&input)
+	_, emailError := mail.ParseAddress(input.Email)
+	switch {
+	case decodeError != nil || input.Amount <= 0:
+		return buildError(http.StatusBadRequest, "invalid_amount", "Invalid Amount Sent")
+	case input.Email == "":
+		return buildError(http.StatusBadRequest, "missing_params", "Email Address is required")
+	case emailError != nil || strings.HasSuffix(input.Email, ".local"):
+		return buildError(http.StatusBadRequest, "invalid_email_address", "Invalid Email Address Passed")
+	case input.Currency != "NGN":
+		return buildError(http.StatusForbidden, "unsupported_currency", "Currency not supported by merchant")
+	case !transactionReferencePattern.MatchString(input.Reference):
+		return buildError(http.StatusBadRequest, "invalid_params", "Invalid character in transaction reference")
+	case s.transactions[input.Reference] != nil:
+		return buildError(http.StatusBadRequest, "duplicate_reference", "Duplicate Transaction Reference")
+	}
+
+	s.transactions[input.Reference] = &Transaction{
+		ID: s.generateID(), Reference: input.Reference, Email: input.Email, Label: input.Label,
+		AmountKobo: input.Amount, Currency: input.Currency, Status: "abandoned",
+		GatewayResponse: "The transaction was not completed",
+		CallbackURL:     input.CallbackURL, CancelURL: input.Metadata.CancelAction,
+	}
+	return buildSuccess("Authorization URL created", JSON{
+		"authorization_url": s.options.BaseURL + "/checkout/" + input.Reference,
+		"access_code":       input.Reference,
+		"reference":         input.Reference,
+	})
+}
+
+func (s *Server) verifyTransaction(request *http.Request) response {
+	transaction := s.transactions[request.PathValue("reference")]
+	if transaction == nil {
+		return buildError(http.StatusBadRequest, "transaction_not_found", "Transaction reference not found.")
+	}
+	return buildSuccess("Verification successful", transaction.toJSON())
+}

@@ -1,0 +1,38 @@
+package money
+
+const (
+	basisPointsPerUnit = 10_000
+
+	platformFeeBasisPoints = 200
+	maxPlatformFeeKobo     = 2_000 * KoboPerNaira
+
+	providerFeeBasisPoints       = 150
+	providerFlatFeeKobo          = 100 * KoboPerNaira
+	providerFlatFeeThresholdKobo = 2_500 * KoboPerNaira
+	maxProviderFeeKobo           = 2_000 * KoboPerNaira
+)
+
+// ComputePlatformFee returns Ariya's share of a payment: 2%, rounded down, and at most ₦2,000.
+func ComputePlatformFee(amountKobo int64) int64 {
+	return min(amountKobo*platformFeeBasisPoints/basisPointsPerUnit, maxPlatformFeeKobo)
+}
+
+// EstimateProviderFee returns Paystack's list price for a local payment: 1.5%, rounded up,
+// plus ₦100 from ₦2,500, and at most ₦2,000.
+func EstimateProviderFee(amountKobo int64) int64 {
+	feeKobo := (amountKobo*providerFeeBasisPoints + basisPointsPerUnit - 1) / basisPointsPerUnit
+	if amountKobo >= providerFlatFeeThresholdKobo {
+		feeKobo += providerFlatFeeKobo
+	}
+	return min(feeKobo, maxProviderFeeKobo)
+}
+
+// ComputeShare returns the part at index when totalKobo is split into shareCount parts.
+// The first parts take the remainder, so that the parts add up to totalKobo.
+func ComputeShare(totalKobo int64, index, shareCount int) int64 {
+	shareKobo := totalKobo / int64(shareCount)
+	if int64(index) < totalKobo%int64(shareCount) {
+		shareKobo++
+	}
+	return shareKobo
+}

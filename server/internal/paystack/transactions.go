@@ -1,0 +1,81 @@
+package paystack
+
+import (
+	"context"
+	"errors"
+	"net/http"
+	"net/url"
+)
+
+// The transaction statuses that Ariya acts on. Every other status means that nothing is decided yet.
+const (
+	TransactionAbandoned       = "abandoned"
+	TransactionOngoing         = "ongoing"
+	TransactionFailed          = "failed"
+	TransactionSuccess         = "success"
+	TransactionReversalPending = "reversal-pending"
+	TransactionReversed        = "reversed"
+)
+
+// ErrTransactionNotFound reports a reference that Paystack does not know.
+var ErrTransactionNotFound = errors.New("transaction not found")
+
+// Transaction is a charge. It holds only the fields that Ariya uses, because the others vary in type.
+type Transaction struct {
+	ID        int64  `json:"id"`
+	Reference string `json:"reference"`
+	Status    string `json:"status"`
+	// AmountKobo is what the payer was charged.
+	AmountKobo int64  `json:"amount"`
+	Currency   string `json:"currency"`
+	// FeeKobo is nil until Paystack has computed it, sometimes even after success.
+	FeeKobo *int64 `json:"fees"`
+	// GatewayResponse is the bank's reason for a decline.
+	GatewayResponse string `json:"gateway_response"`
+}
+
+// WasPaid reports whether the payer was charged, whether or not a refund followed.
+func (t Transaction) WasPaid() bool {
+	return t.Status == TransactionSuccess || t.Status == TransactionReversalPending || t.Status == TransactionReversed
+}
+
+// TransactionInput describes a checkout.
+type TransactionInput struct {
+	// Reference can be used once, even when the first request timed out.
+	Reference  string
+	Email      string
+	AmountKobo int64
+	// Label is shown on the checkout page in place of Email.
+	Label       string
+	CallbackURL string
+	CancelURL   string
+}
+
+// InitializeTransaction creates a checkout and returns its URL.
+func (c *Client) InitializeTransaction(ctx context.Context, input TransactionInput) (string, error) {
+	type checkout struct {
+		AuthorizationURL string `json:"authorization_url"`
+	}
+	result, err := sendRequest[checkout](ctx, c, http.MethodPost, "/transaction/initialize", map[string]any{
+		"reference":    input.Reference,
+		"email":        input.Email,
+		"amount":       input.AmountKobo,
+		"currency":     Currency,
+		"label":        input.Label,
+		"callback_url": input.CallbackURL,
+		"metadata":     map[string]string{"cancel_action": input.CancelURL},
+	})
+	if err == nil && result.Data.AuthorizationURL == "" {
+		err = errors.New("response has no authorization_url")
+	}
+	return result.Data.AuthorizationURL, err
+}
+
+// VerifyTransaction returns the current state of a charge, or ErrTransactionNotFound.
+func (c *Client) VerifyTransaction(ctx context.Context, reference string) (Transaction, error) {
+	result, err := sendRequest[Transaction](ctx, c, http.MethodGet, "/transaction/verify/"+url.PathEscape(reference), nil)
+	if HasCode(err, "transaction_not_found") || HasStatus(err, http.StatusNotFound) {
+		err = ErrTransactionNotFound
+	}
+	return result.Data, err
+}
