@@ -1,0 +1,58 @@
+package wallet
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// Totals sums an event's ledger: Collected − Fees − Refunded − PaidOut = Pending + Available.
+type Totals struct {
+	// CollectedKobo is the gross of every credited payment, refunded or not.
+	CollectedKobo   int64
+	ProviderFeeKobo int64
+	PlatformFeeKobo int64
+	// RefundedKobo is the net that refunds and disputes took from the wallet.
+	RefundedKobo int64
+	// PaidOutKobo counts every payout that has not failed.
+	PaidOutKobo   int64
+	PendingKobo   int64
+	AvailableKobo int64
+}
+
+// BalanceKobo returns pending plus available.
+func (t Totals) BalanceKobo() int64 { return t.PendingKobo + t.AvailableKobo }
+
+// SourceTotal is one source's part of Totals.CollectedKobo.
+type SourceTotal struct {
+	Source        Source
+	PaymentCount  int64
+	CollectedKobo int64
+}
+
+// GetTotals sums the ledger of an event in one statement. db may be a transaction.
+func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
+	var totals Totals
+	err := db.Raw(`
+		SELECT coalesce(sum(gross_kobo) FILTER (WHERE kind = 'credit'), 0) AS collected_kobo,
+		       coalesce(sum(provider_fee_kobo), 0) AS provider_fee_kobo,
+		       coalesce(sum(platform_fee_kobo), 0) AS platform_fee_kobo,
+		       coalesce(-sum(pending_kobo + available_kobo)
+		           FILTER (WHERE kind IN ('refund', 'refund_reversal', 'dispute', 'dispute_reversal')), 0) AS refunded_kobo,
+		       coalesce(-sum(available_kobo) FILTER (WHERE kind IN ('payout', 'payout_reversal')), 0) AS paid_out_kobo,
+		       coalesce(sum(pending_kobo), 0) AS pending_kobo,
+		       coalesce(sum(available_kobo), 0) AS available_kobo
+		FROM ledger_entries WHERE event_id = ?`, eventID).Scan(&totals).Error
+	return totals, err
+}
+
+// GetTotalsBySource splits what an event collected by source. A source without payments is absent.
+func GetTotalsBySource(db *gorm.DB, eventID uuid.UUID) (map[Source]SourceTotal, error) {
+	var rows []SourceTotal
+	err := db.Model(&LedgerEntry{}).Select("source, count(*) AS payment_count, sum(gross_kobo) AS collected_kobo").
+		Where("event_id = ? AND kind = 'credit'", eventID).Group("source").Scan(&rows).Error
+	totals := make(map[Source]SourceTotal, len(rows))
+	for _, row := range rows {
+		totals[row.Source] = row
+	}
+	return totals, err
+}
