@@ -1,0 +1,39 @@
+package gifts
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+
+	"ariya/internal/api"
+)
+
+// Status is the state of a Gift. A gift whose payment failed stays pending, because the payment can still succeed.
+type Status string
+
+// The states of a gift. Only StatusSucceeded counts on the board.
+const (
+	StatusPending   Status = "pending"
+	StatusSucceeded Status = "succeeded"
+	StatusRefunded  Status = "refunded"
+)
+
+// Gift is a spray, a contribution to a fund or a registry purchase.
+type Gift struct {
+	ID             uuid.UUID
+	EventID        uuid.UUID
+	PaymentID      uuid.UUID
+	Kind           api.GiftKind
+	FundID         *uuid.UUID
+	RegistryItemID *uuid.UUID
+	AmountKobo     int64
+	Giver          `gorm:"embedded"`
+	// IsHidden keeps the name and message off the board and the gift off the leaderboard.
+	IsHidden bool
+	Status   Status
+	// NoteCount is the number of notes that the payer of a spray can throw, and 0 for other kinds.
+	NoteCount   int
+	ThrownCount int
+	CreatedAt   time.Time
+	SucceededAt *time.Time
+}
