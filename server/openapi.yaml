@@ -134,6 +134,133 @@ paths:
       responses:
         '204': {description: The gift was changed.}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/guests:
+    get:
+      operationId: listGuests
+      summary: List an event's guests
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/GuestFilterParameter'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of guests, by name.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/GuestPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: addGuest
+      summary: Add a guest
+      description: The same name with the same contact returns 409 `duplicate_guest`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/GuestInput'}
+      responses:
+        '201':
+          description: The guest.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Guest'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/guests/assign-table:
+    post:
+      operationId: assignGuestTable
+      summary: Seat several guests at one table
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TableAssignment'}
+      responses:
+        '200':
+          description: The number of guests changed. Ids that are not on the list are ignored.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/BulkGuestResult'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/guests/counts:
+    get:
+      operationId: getGuestCounts
+      summary: Count the guests of each filter
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/GuestCounts'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/guests/ids:
+    get:
+      operationId: listGuestIds
+      summary: List the ids of all guests that match, for a bulk operation
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/GuestFilterParameter'
+      responses:
+        '200':
+          description: The first 20,000 ids by name, which fit one request body.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/GuestIdList'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/guests/remove:
+    post:
+      operationId: removeGuests
+      summary: Remove several guests
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/GuestIdList'}
+      responses:
+        '200':
+          description: The number of guests removed. Holders of a valid ticket stay on the list.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/BulkGuestResult'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/guests/{guestId}:
+    delete:
+      operationId: removeGuest
+      summary: Remove a guest, which revokes their link and pass
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/GuestId'
+      responses:
+        '204': {description: The guest was removed.}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateGuest
+      summary: Edit a guest, reply on their behalf, or approve or reject their request
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/GuestId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/GuestChanges'}
+      responses:
+        '200':
+          description: The guest.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Guest'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/publish:
     post:
       operationId: publishEvent
@@ -309,6 +436,8 @@ paths:
 components:
   parameters:
     Cursor: {name: cursor, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 2000}}
+    GuestFilterParameter: {name: filter, in: query, schema: {$ref: '#/components/schemas/GuestFilter'}}
+    GuestId: {name: guestId, in: path, required: true, schema: {type: string, format: uuid}}
     Id: {name: id, in: path, required: true, schema: {type: string, format: uuid}}
     IdempotencyKey:
       name: Idempotency-Key
@@ -346,6 +475,11 @@ components:
             properties:
               status: {type: string}
   schemas:
+    BulkGuestResult:
+      type: object
+      required: [changedCount]
+      properties:
+        changedCount: {type: integer}
     CodeVerification:
       type: object
       additionalProperties: false
@@ -441,6 +575,100 @@ components:
       type: string
       maxLength: 400
       description: At most 40 code points after NFC. A blank name or "Anonymous" makes the gift anonymous.
+    Guest:
+      type: object
+      required: [id, eventId, name, rsvp, partySize, maxPartySize, groupName, tableLabel, inviteUrl, inviteStatus, needsTicket, isRefunded, admittedCount]
+      properties:
+        id: {type: string, format: uuid}
+        eventId: {type: string, format: uuid}
+        name: {type: string}
+        phone: {type: string}
+        email: {type: string}
+        rsvp: {$ref: '#/components/schemas/Rsvp'}
+        repliedAt: {type: string, format: date-time}
+        partySize: {type: integer}
+        maxPartySize: {type: integer}
+        groupName: {type: string}
+        tableLabel: {type: string}
+        inviteUrl: {type: string}
+        inviteStatus: {$ref: '#/components/schemas/InviteStatus'}
+        inviteChannel: {$ref: '#/components/schemas/InviteChannel'}
+        inviteError: {type: string, description: Why the invitation failed.}
+        inviteSentAt: {type: string, format: date-time}
+        passCode: {type: string, description: Present while the guest is accepted.}
+        cardNumber: {type: integer, description: Present on a numbered card.}
+        needsTicket: {type: boolean, description: The guest asked to attend a ticketed event and accepts by buying a ticket.}
+        ticketId: {type: string, format: uuid}
+        ticketTierName: {type: string}
+        isRefunded: {type: boolean}
+        checkedInAt: {type: string, format: date-time}
+        checkedInBy: {type: string, format: uuid}
+        admittedCount: {type: integer}
+    GuestChanges:
+      type: object
+      additionalProperties: false
+      description: An empty string clears a contact, group or table.
+      properties:
+        name: {title: The name, type: string, maxLength: 100}
+        phone: {title: Phone number, type: string, maxLength: 40}
+        email: {title: Email, type: string, maxLength: 254}
+        maxPartySize: {title: The party size, type: integer, minimum: 1, maximum: 100}
+        partySize: {title: The party size, type: integer, minimum: 1, maximum: 100}
+        groupName: {title: The group, type: string, maxLength: 60}
+        tableLabel: {title: The table, type: string, maxLength: 40}
+        rsvp: {$ref: '#/components/schemas/Rsvp'}
+    GuestCounts:
+      type: object
+      description: '`expectedPeople` and `admittedPeople` count people. The others count guests, one pass each.'
+      required: [all, invited, accepted, declined, pendingRequest, checkedIn, noShow, notSent, inviteFailed, expectedPeople, admittedPeople]
+      properties:
+        all: {type: integer}
+        invited: {type: integer}
+        accepted: {type: integer}
+        declined: {type: integer}
+        pendingRequest: {type: integer}
+        checkedIn: {type: integer}
+        noShow: {type: integer}
+        notSent: {type: integer}
+        inviteFailed: {type: integer}
+        expectedPeople: {type: integer}
+        admittedPeople: {type: integer}
+    GuestFilter:
+      title: The filter
+      type: string
+      description: >-
+        `no_show` is accepted and not checked in, once the event is live. `not_sent` has neither a reply nor an invitation.
+      enum: [all, invited, accepted, declined, pending_request, rejected, checked_in, no_show, not_sent, invite_failed]
+    GuestIdList:
+      type: object
+      additionalProperties: false
+      required: [guestIds]
+      properties:
+        guestIds: {title: The selection, type: array, maxItems: 20000, items: {type: string, format: uuid}}
+    GuestInput:
+      type: object
+      additionalProperties: false
+      required: [name]
+      properties:
+        name: {title: The name, type: string, maxLength: 100}
+        phone: {title: Phone number, type: string, maxLength: 40}
+        email: {title: Email, type: string, maxLength: 254}
+        maxPartySize: {title: The party size, type: integer, minimum: 1, maximum: 100}
+        groupName: {title: The group, type: string, maxLength: 60}
+        tableLabel: {title: The table, type: string, maxLength: 40}
+        rsvp:
+          title: The reply
+          type: string
+          enum: [invited, accepted]
+          description: '`accepted` adds a walk-in whose party is `maxPartySize`.'
+    GuestPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Guest'}}
+        nextCursor: {type: string, nullable: true}
+    InviteChannel: {type: string, enum: [sms, email, whatsapp]}
+    InviteStatus: {type: string, enum: [not_sent, queued, sent, failed]}
     Permission:
       type: string
       enum:
@@ -463,6 +691,7 @@ components:
         displayName: {title: Your name, type: string, maxLength: 80}
         pushToken: {type: string, maxLength: 4096, description: An empty string removes the token.}
     Role: {type: string, enum: [host, co_host, checker, vendor_manager, guest, visitor]}
+    Rsvp: {title: The reply, type: string, enum: [invited, pending_request, accepted, declined, rejected]}
     ScheduleItem:
       type: object
       additionalProperties: false
@@ -510,6 +739,13 @@ components:
         items: {type: array, items: {$ref: '#/components/schemas/StaffAssignment'}}
         nextCursor: {type: string, nullable: true}
     StaffRole: {title: The role, type: string, enum: [co_host, checker, vendor_manager]}
+    TableAssignment:
+      type: object
+      additionalProperties: false
+      required: [guestIds, tableLabel]
+      properties:
+        guestIds: {title: The selection, type: array, maxItems: 20000, items: {type: string, format: uuid}}
+        tableLabel: {title: The table, type: string, maxLength: 40, description: Empty to clear the table.}
     ThemeColor:
       type: string
       enum: ['#3434A8', '#9C1C47', '#0C7552', '#C2480F', '#7229A0', '#0A6E85', '#C92A6E', '#87591A']

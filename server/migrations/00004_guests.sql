@@ -1,5 +1,5 @@
 -- +goose Up
--- Every guest write increments its event's counter first and stamps the rows with the new value.
+-- Every guest write increments its event's counter first and stamps each row with a value of its own.
 CREATE TABLE guest_list_versions (
     event_id uuid PRIMARY KEY REFERENCES events,
     version  bigint NOT NULL
@@ -24,6 +24,8 @@ CREATE TABLE guests (
     invite_channel     text,
     invite_error       text,
     invite_sent_at     timestamptz,
+    card_number        integer,
+    needs_ticket       boolean     NOT NULL DEFAULT false,
     ticket_id          uuid,
     ticket_tier_name   text,
     is_refunded        boolean     NOT NULL,
@@ -35,7 +37,7 @@ CREATE TABLE guests (
     removed_at         timestamptz
 );
 CREATE INDEX guests_by_name ON guests (event_id, search_name, id) WHERE removed_at IS NULL;
-CREATE INDEX guests_by_version ON guests (event_id, version);
+CREATE INDEX guests_by_version ON guests (event_id, version, id);
 CREATE INDEX guests_phone ON guests (phone) WHERE phone IS NOT NULL;
 CREATE INDEX guests_email ON guests (email) WHERE email IS NOT NULL;
 
