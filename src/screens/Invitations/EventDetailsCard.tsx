@@ -1,0 +1,82 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../api/types';
+import {Card} from '../../components/Card';
+import {DetailRow} from '../../components/DetailRow';
+import {DividedRows} from '../../components/Divider';
+import {Sheet} from '../../components/overlays/Sheet';
+import {useOverlay} from '../../components/overlays/useOverlay';
+import {showErrorToast} from '../../components/Toast';
+import {useDevice} from '../../context/services';
+import {formatDateTime, formatLongDate, formatTime, type Moment} from '../../utils/dates';
+import {ThemedRow} from './ThemedRow';
+
+export type EventDetails = Pick<Schemas['Event'], 'startAt' | 'endAt' | 'venue' | 'schedule'>;
+
+/** Formats a moment of the event's first day as its time, and any other with its date. */
+function formatEventTime(moment: Moment, event: EventDetails): string {
+  const isOnFirstDay = formatLongDate(moment) === formatLongDate(event.startAt);
+  return isOnFirstDay ? formatTime(moment) : formatDateTime(moment);
+}
+
+export function EventDetailsCard({
+  event,
+  calendarUrl,
+}: {
+  event: EventDetails;
+  calendarUrl?: string;
+}) {
+  const {t} = useTranslation();
+  const {sharing} = useDevice();
+  const [isScheduleOpen, setIsScheduleOpen] = useState(false);
+  const [venueName, ...addressParts] = event.venue.split(',');
+  const firstLabels = event.schedule.slice(0, 3).map(item => item.label);
+
+  return (
+    <Card variant="onDark" hasRows>
+      <DividedRows isOnDark>
+        <ThemedRow
+          icon={Calendar}
+          title={formatLongDate(event.startAt)}
+          caption={t(calendarUrl ? 'invitations.timeRangeWithCalendar' : 'invitations.timeRange', {
+            start: formatTime(event.startAt),
+            end: formatEventTime(event.endAt, event),
+          })}
+          onPress={
+            calendarUrl ? () => sharing.openUrl(calendarUrl).catch(showErrorToast) : undefined
+          }
+        />
+        <ThemedRow
+          icon={MapPin}
+          title={venueName || t('events.venueNotAnnounced')}
+          caption={addressParts.join(',').trim()}
+        />
+        {event.schedule.length > 0 && (
+          <ThemedRow
+            icon={ListOrdered}
+            title={t('invitations.schedule')}
+            caption={firstLabels.join(', ')}
+            onPress={() => setIsScheduleOpen(true)}
+          />
+        )}
+      </DividedRows>
+      {isScheduleOpen && <ScheduleSheet event={event} onClose={() => setIsScheduleOpen(false)} />}
+    </Card>
+  );
+}
+
+function ScheduleSheet({event, onClose}: {event: EventDetails; onClose: () => void}) {
+  const {t} = useTranslation();
+  return (
+    <Sheet overlay={useOverlay(onClose)} title={t('invitations.schedule')}>
+      <DividedRows>
+        {event.schedule.map((item, index) => (
+          <DetailRow key={index} label={formatEventTime(item.time, event)} value={item.label} />
+        ))}
+      </DividedRows>
+    </Sheet>
+  );
+}

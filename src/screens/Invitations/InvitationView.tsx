@@ -1,0 +1,111 @@
+import {useNavigation} from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {Schemas} from '../../api/types';
+import {Cover} from '../../components/covers/Cover';
+import {IconButton, type IconButtonProps} from '../../components/IconButton';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {Text} from '../../components/Text';
+import {contentWidthStyle, screenPadding, spacing} from '../../constants/layout';
+import {createEventTheme, type Branding} from '../../constants/themes';
+import {EventDetailsCard, type EventDetails} from './EventDetailsCard';
+
+/** Leaves room for the date and venue above the footer. */
+const coverHeightRatio = 0.53;
+
+export interface InvitationViewProps {
+  event: Branding & EventDetails & Pick<Schemas['Event'], 'title' | 'description'>;
+  greeting: string;
+  headerActions?: IconButtonProps[];
+  /** Replaces going back, for a preview that is not a route of its own. */
+  onBack?: () => void;
+  /** Banners, shown under the title. */
+  notices?: ReactNode;
+  /** Makes the date row open this calendar file. */
+  calendarUrl?: string;
+  footer?: ReactNode;
+}
+
+/** The whole Screen of an event as its guests see it. `children` follow the date and venue. */
+export function InvitationView({
+  event,
+  greeting,
+  headerActions = [],
+  onBack,
+  notices,
+  calendarUrl,
+  footer,
+  children,
+}: PropsWithChildren<InvitationViewProps>) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {height} = useWindowDimensions();
+
+  const buttons = (
+    <View style={styles.buttons}>
+      <IconButton
+        icon={ChevronLeft}
+        label={t('common.back')}
+        onPress={onBack ?? navigation.goBack}
+      />
+      <View style={styles.spacer} />
+      {headerActions.map(action => (
+        <IconButton key={action.label} {...action} />
+      ))}
+    </View>
+  );
+  const cover = (
+    <Cover
+      branding={event}
+      minHeight={Math.round(height * coverHeightRatio)}
+      top={buttons}
+      tileSize={390}
+      isFullBleed
+      style={styles.cover}>
+      <Text variant="bodyLarge" weight="semibold" color="accent" align="center">
+        {greeting}
+      </Text>
+      <Text
+        role="heading"
+        variant={event.title.length > 30 ? 'displayMedium' : 'displayLarge'}
+        color="textOnDark"
+        align="center">
+        {event.title}
+      </Text>
+    </Cover>
+  );
+
+  return (
+    <Screen
+      darkBackground={createEventTheme(event.themeColor).background}
+      isFullBleed
+      footer={footer}>
+      <ScrollContent cover={cover} style={styles.content}>
+        {notices}
+        {event.description ? (
+          <Text variant="bodyLarge" color="textOnDarkSecondary" align="center">
+            {event.description}
+          </Text>
+        ) : null}
+        <EventDetailsCard event={event} calendarUrl={calendarUrl} />
+        {children}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {borderRadius: 0},
+  buttons: {
+    ...contentWidthStyle,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: screenPadding,
+    paddingVertical: 6,
+  },
+  spacer: {flex: 1},
+  content: {paddingTop: 0},
+});

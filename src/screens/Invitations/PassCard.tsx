@@ -1,0 +1,162 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import Svg, {Line} from 'react-native-svg';
+import type {Schemas} from '../../api/types';
+import {CoverArt} from '../../components/covers/CoverArt';
+import {QrCode} from '../../components/QrCode';
+import {Text} from '../../components/Text';
+import {colors} from '../../constants/colors';
+import {radii, spacing} from '../../constants/layout';
+import {createEventTheme, type Branding} from '../../constants/themes';
+import {useDevice} from '../../context/services';
+import {formatDateTime, formatTime} from '../../utils/dates';
+import {joinDetails} from '../../utils/text';
+
+const maxQrSize = 231;
+/** Keeps the code and its quiet zone inside the card on a narrow phone. */
+const qrWidthRatio = 0.6;
+const notchSize = 28;
+
+interface PassCardProps {
+  event: Branding & Pick<Schemas['Event'], 'title' | 'startAt' | 'venue'>;
+  guest: {
+    name: string;
+    partySize: number;
+    passCode: string;
+    ticketTierName?: string;
+    tableLabel?: string;
+  };
+  /** A StatusChip beside the name. */
+  chip?: ReactNode;
+}
+
+/** A QR pass. Its notches have the colour of the event theme's `background`, on which it belongs. */
+export function PassCard({event, guest, chip}: PassCardProps) {
+  const {t} = useTranslation();
+  const {width} = useWindowDimensions();
+  return (
+    <View style={styles.card}>
+      <PassCover event={event} />
+      <View style={styles.body}>
+        <QrCode
+          value={guest.passCode}
+          size={Math.min(maxQrSize, width * qrWidthRatio)}
+          label={t('invitations.pass.qrLabel', {name: guest.name})}
+        />
+        <Text color="textSecondary" align="center">
+          {t('invitations.pass.hint')}
+        </Text>
+        <Perforation notchColor={createEventTheme(event.themeColor).background} />
+        <View style={styles.row}>
+          <Text variant="headingSmall" style={styles.name}>
+            {guest.name}
+          </Text>
+          {chip}
+        </View>
+        <View style={styles.row}>
+          <PassField
+            label={t('invitations.pass.admits')}
+            value={t('invitations.personCount', {count: guest.partySize})}
+          />
+          <PassField label={t('invitations.pass.ticket')} value={guest.ticketTierName} />
+          <PassField label={t('invitations.pass.table')} value={guest.tableLabel} />
+          <PassField label={t('invitations.pass.starts')} value={formatTime(event.startAt)} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function PassCover({event}: Pick<PassCardProps, 'event'>) {
+  const {Gradient} = useDevice();
+  return (
+    <View style={styles.cover}>
+      <View style={styles.art}>
+        <CoverArt branding={event} tileSize={176} />
+        <Gradient colors={[`${event.themeColor}00`, event.themeColor]} locations={[0.5, 1]} />
+      </View>
+      <View style={[styles.titles, {backgroundColor: event.themeColor}]}>
+        <Text variant="displayMedium" color="textOnDark" numberOfLines={2}>
+          {event.title}
+        </Text>
+        <Text color="textOnDark" numberOfLines={2}>
+          {joinDetails(formatDateTime(event.startAt), event.venue)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** iOS cannot dash a border on one side, so the line is drawn. */
+function Perforation({notchColor}: {notchColor: string}) {
+  const notch = <View style={[styles.notch, {backgroundColor: notchColor}]} />;
+  return (
+    <View aria-hidden style={styles.perforation}>
+      {notch}
+      <View style={styles.line}>
+        <Svg width="100%" height={2}>
+          <Line
+            x1={0}
+            x2="100%"
+            y1={1}
+            y2={1}
+            stroke={colors.borderButton}
+            strokeWidth={2}
+            strokeDasharray="6 6"
+          />
+        </Svg>
+      </View>
+      {notch}
+    </View>
+  );
+}
+
+function PassField({label, value}: {label: string; value?: string}) {
+  if (!value) {
+    return null;
+  }
+  return (
+    <View style={styles.field}>
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="bodyLarge" weight="semibold">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {width: '100%', maxWidth: 400, alignSelf: 'center'},
+  cover: {borderTopLeftRadius: radii.cover, borderTopRightRadius: radii.cover, overflow: 'hidden'},
+  art: {height: 92},
+  titles: {paddingHorizontal: spacing.xl, paddingBottom: spacing.lg},
+  body: {
+    paddingBottom: spacing.md,
+    borderBottomLeftRadius: radii.cover,
+    borderBottomRightRadius: radii.cover,
+    backgroundColor: colors.surface,
+  },
+  perforation: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+    marginHorizontal: -notchSize / 2,
+  },
+  notch: {width: notchSize, height: notchSize, borderRadius: radii.pill},
+  line: {flex: 1},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxl,
+    paddingBottom: spacing.md,
+  },
+  name: {flexShrink: 1},
+  field: {maxWidth: '100%', gap: 2},
+});

@@ -1,0 +1,47 @@
+import {StyleSheet, View} from 'react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {Icon, type IconComponent} from '../../components/Icon';
+import {IconBadge} from '../../components/IconBadge';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {spacing} from '../../constants/layout';
+
+interface ThemedRowProps {
+  icon: IconComponent;
+  title: string;
+  caption?: string;
+  onPress?: () => void;
+}
+
+/** A row on an event's dark theme. Unlike ListRow it never truncates: a guest needs the whole venue. */
+export function ThemedRow({icon, title, caption, onPress}: ThemedRowProps) {
+  const content = (
+    <>
+      <IconBadge icon={icon} tone="onDark" />
+      <View style={styles.texts}>
+        <Text variant="bodyLarge" weight="semibold" color="textOnDark">
+          {title}
+        </Text>
+        {caption ? (
+          <Text variant="caption" color="textOnDarkSecondary">
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+      <Icon icon={ChevronRight} color="textOnDarkSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md},
+  texts: {flex: 1, gap: 1},
+});
