@@ -21,6 +21,7 @@ CREATE TABLE ticket_tiers (
     sales_start timestamptz,
     sales_end   timestamptz,
     archived_at timestamptz,
+    sequence    bigint GENERATED ALWAYS AS IDENTITY,
     created_at  timestamptz NOT NULL
 );
 CREATE INDEX ticket_tiers_event_id ON ticket_tiers (event_id);

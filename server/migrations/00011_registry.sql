@@ -8,6 +8,7 @@ CREATE TABLE funds (
     goal_kobo   bigint      NOT NULL CHECK (goal_kobo > 0),
     is_featured boolean     NOT NULL,
     archived_at timestamptz CHECK (archived_at IS NULL OR NOT is_featured),
+    sequence    bigint GENERATED ALWAYS AS IDENTITY,
     created_at  timestamptz NOT NULL
 );
 CREATE INDEX funds_event_id ON funds (event_id);
@@ -23,6 +24,7 @@ CREATE TABLE registry_items (
     sold        integer     NOT NULL CHECK (sold >= 0),
     reserved    integer     NOT NULL CHECK (reserved >= 0),
     archived_at timestamptz,
+    sequence    bigint GENERATED ALWAYS AS IDENTITY,
     created_at  timestamptz NOT NULL
 );
 CREATE INDEX registry_items_event_id ON registry_items (event_id);
