@@ -12,6 +12,7 @@ export const colors = {
   textBrand: '#A84300',
   textOnDark: '#FFFFFF',
   textOnDarkSecondary: '#DDD5CE',
+  placeholderOnDark: '#FFFFFFA6',
 
   surface: '#FFFFFF',
   surfaceMuted: '#F8F4F0',

@@ -62,3 +62,8 @@ export function formatElapsedTime(moment: Moment, now: number): string {
     ? i18n.t('common.time.minutesAgo', {minuteCount})
     : formatRecentTime(moment);
 }
+
+/** Formats as "Sat 13 Feb, 2:00 PM WAT", for text that others read later and in any time zone. */
+export function formatMessageDateTime(moment: Moment): string {
+  return i18n.t('common.time.withZone', {time: format(convertToWat(moment), 'EEE d MMM, h:mm a')});
+}

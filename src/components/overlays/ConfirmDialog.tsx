@@ -21,6 +21,8 @@ interface ConfirmDialogProps {
   sendWrite?: () => Promise<unknown>;
   /** Runs after a confirmed dialog has closed. */
   onConfirmed?: () => void;
+  /** Runs after a cancelled or dismissed dialog has closed. */
+  onCancelled?: () => void;
   onClose: () => void;
 }
 
@@ -32,6 +34,7 @@ export function ConfirmDialog({
   isDestructive,
   sendWrite,
   onConfirmed,
+  onCancelled,
   onClose,
 }: ConfirmDialogProps) {
   const {t} = useTranslation();
@@ -53,7 +56,7 @@ export function ConfirmDialog({
 
   function dismissDialog() {
     if (!isPending) {
-      overlay.close();
+      overlay.close(onCancelled);
     }
   }
 

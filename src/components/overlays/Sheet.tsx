@@ -14,6 +14,8 @@ interface SheetProps {
   overlay: Overlay;
   title: string;
   footer?: ReactNode;
+  /** Leaves scrolling and padding to a virtualized list among the children. */
+  hasOwnList?: boolean;
   /** Replaces closing as the response to the close button, the backdrop and hardware back. */
   onDismiss?: () => void;
 }
@@ -23,6 +25,7 @@ export function Sheet({
   overlay,
   title,
   footer,
+  hasOwnList,
   onDismiss = () => overlay.close(),
   children,
 }: PropsWithChildren<SheetProps>) {
@@ -37,9 +40,13 @@ export function Sheet({
           </Text>
           <IconButton icon={X} label={t('common.close')} onPress={onDismiss} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        {hasOwnList ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </ModalLayer>

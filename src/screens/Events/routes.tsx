@@ -1,5 +1,7 @@
 import {Stack} from '../../navigation/Stack';
 import {EventDashboardScreen} from './dashboard/EventDashboardScreen';
+import {CreateEventScreen} from './form/CreateEventScreen';
+import {EditEventScreen} from './form/EditEventScreen';
 
 export type EventRoutes = {
   CreateEvent: undefined;
@@ -9,6 +11,8 @@ export type EventRoutes = {
 
 export const eventScreens = (
   <>
+    <Stack.Screen name="CreateEvent" component={CreateEventScreen} />
+    <Stack.Screen name="EditEvent" component={EditEventScreen} />
     <Stack.Screen name="EventDashboard" component={EventDashboardScreen} />
   </>
 );

@@ -24,26 +24,21 @@ export function DashboardCover({
       isFullBleed
       top={<Header actions={actions} />}
       style={styles.cover}>
-      <View style={styles.heading}>
-        <Text
-          role="heading"
-          variant="displayLarge"
-          color="textOnDark"
-          numberOfLines={2}
-          style={styles.title}>
-          {event.title}
+      <Text role="heading" variant="displayLarge" color="textOnDark" numberOfLines={2}>
+        {event.title}
+      </Text>
+      <View style={styles.details}>
+        <Text color="textOnDarkSecondary" numberOfLines={2} style={styles.caption}>
+          {joinDetails(formatDateTime(event.startAt), event.venue)}
         </Text>
         <EventStatusChip status={event.status} />
       </View>
-      <Text color="textOnDarkSecondary" numberOfLines={2}>
-        {joinDetails(formatDateTime(event.startAt), event.venue)}
-      </Text>
     </Cover>
   );
 }
 
 const styles = StyleSheet.create({
   cover: {marginBottom: spacing.xs},
-  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  title: {flex: 1},
+  details: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  caption: {flex: 1},
 });

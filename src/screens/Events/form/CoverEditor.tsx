@@ -1,0 +1,125 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import {useController, useFormContext, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {useIsOnline} from '../../../api/connectivity';
+import {useUploadImage} from '../../../api/uploads';
+import {Cover} from '../../../components/covers/Cover';
+import {CoverChip} from '../../../components/covers/CoverChip';
+import {FieldError} from '../../../components/FieldError';
+import {Icon} from '../../../components/Icon';
+import {Text} from '../../../components/Text';
+import {showErrorToast} from '../../../components/Toast';
+import {Touchable} from '../../../components/Touchable';
+import {colors} from '../../../constants/colors';
+import {minTouchSize, spacing} from '../../../constants/layout';
+import {coverPatterns} from '../../../constants/themes';
+import {inputTextStyle, typography} from '../../../constants/typography';
+import {useDevice} from '../../../context/services';
+import type {EventValues} from './eventValues';
+
+export function CoverEditor() {
+  const {t} = useTranslation();
+  const {pickers} = useDevice();
+  const isOnline = useIsOnline();
+  const uploadImage = useUploadImage();
+  const {control, setValue} = useFormContext<EventValues>();
+  const title = useController({control, name: 'title'});
+  const [themeColor, coverPattern, coverUrl] = useWatch({
+    control,
+    name: ['themeColor', 'coverPattern', 'coverUrl'],
+  });
+  const photoLabel = t(coverUrl ? 'events.form.changePhoto' : 'events.form.addPhoto');
+
+  function setPhoto({id, url}: {id: string; url: string}) {
+    setValue('coverImageId', id, {shouldDirty: true});
+    setValue('coverUrl', url, {shouldDirty: true});
+  }
+
+  async function choosePhoto() {
+    const file = await pickers.pickImage();
+    if (file) {
+      setPhoto(await uploadImage.mutateAsync(file));
+    }
+  }
+
+  function showNextPattern() {
+    const nextPattern = coverPatterns[coverPatterns.indexOf(coverPattern) + 1] ?? coverPatterns[0];
+    setValue('coverPattern', nextPattern, {shouldDirty: true});
+  }
+
+  const buttons = (
+    <>
+      <Touchable
+        onPress={coverUrl ? () => setPhoto({id: '', url: ''}) : showNextPattern}
+        style={styles.chipButton}>
+        <CoverChip
+          themeColor={themeColor}
+          icon={Shuffle}
+          label={t(coverUrl ? 'events.form.removePhoto' : 'events.form.pattern')}
+        />
+      </Touchable>
+      <Touchable
+        disabled={!isOnline || uploadImage.isPending}
+        onPress={() => choosePhoto().catch(showErrorToast)}
+        style={styles.chipButton}>
+        <CoverChip
+          themeColor={themeColor}
+          icon={ImagePlus}
+          label={uploadImage.isPending ? t('events.form.uploading') : photoLabel}
+        />
+      </Touchable>
+    </>
+  );
+  return (
+    <>
+      <Cover
+        branding={{themeColor, coverPattern, coverUrl}}
+        minHeight={184}
+        tileSize={176}
+        top={buttons}>
+        <Text variant="caption" color="textOnDarkSecondary">
+          {t('events.form.title')}
+        </Text>
+        <View style={styles.titleRow}>
+          <TextInput
+            ref={title.field.ref}
+            aria-label={t('events.form.title')}
+            placeholder={t('events.form.titlePlaceholder')}
+            placeholderTextColor={colors.placeholderOnDark}
+            cursorColor={colors.accent}
+            autoCapitalize="words"
+            value={title.field.value}
+            onChangeText={title.field.onChange}
+            style={styles.titleInput}
+          />
+          <Icon icon={Pencil} color="textOnDark" size={18} />
+        </View>
+      </Cover>
+      <FieldError message={title.fieldState.error?.message} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chipButton: {minHeight: minTouchSize},
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
+  },
+  titleInput: {
+    ...inputTextStyle,
+    ...typography.displayMedium,
+    lineHeight: undefined,
+    flex: 1,
+    minWidth: 0,
+    minHeight: minTouchSize,
+    padding: 0,
+    color: colors.textOnDark,
+  },
+});

@@ -1,0 +1,61 @@
+import Send from 'lucide-react-native/icons/send';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useChangeEventStatus, useSaveEvent} from '../../../api/events';
+import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
+import {createSubmitHandler} from '../../../components/forms/createSubmitHandler';
+import {showSuccessToast} from '../../../components/Toast';
+import type {ScreenProps} from '../../../navigation/types';
+import {EventForm} from './EventForm';
+import {convertToInput, createDefaultValues} from './eventValues';
+
+export function CreateEventScreen({navigation}: ScreenProps<'CreateEvent'>) {
+  const {t} = useTranslation();
+  const form = useForm({defaultValues: createDefaultValues()});
+  const saveEvent = useSaveEvent();
+  const changeStatus = useChangeEventStatus();
+  // A retry after a failed Publish updates this draft and does not create a second one.
+  const [draftId, setDraftId] = useState<string>();
+  const [isPublishing, setIsPublishing] = useState(false);
+  const {isSubmitting} = form.formState;
+
+  function createSaveHandler({shouldPublish}: {shouldPublish: boolean}) {
+    return createSubmitHandler(form, async values => {
+      setIsPublishing(shouldPublish);
+      const {id, status} = await saveEvent.mutateAsync({id: draftId, body: convertToInput(values)});
+      setDraftId(id);
+      if (shouldPublish && status === 'draft') {
+        await changeStatus.mutateAsync({id, action: 'publish'});
+      }
+      showSuccessToast(
+        t(shouldPublish ? 'events.statusActions.publish.done' : 'events.form.saved'),
+      );
+      navigation.replace('EventDashboard', {eventId: id});
+    });
+  }
+
+  return (
+    <EventForm title={t('events.form.createTitle')} form={form}>
+      <ButtonRow>
+        <Button
+          label={t('events.form.saveDraft')}
+          variant="outline"
+          requiresNetwork
+          isLoading={isSubmitting && !isPublishing}
+          isDisabled={isSubmitting && isPublishing}
+          onPress={createSaveHandler({shouldPublish: false})}
+        />
+        <Button
+          label={t('events.statusActions.publish.label')}
+          icon={Send}
+          requiresNetwork
+          isLoading={isSubmitting && isPublishing}
+          isDisabled={isSubmitting && !isPublishing}
+          onPress={createSaveHandler({shouldPublish: true})}
+        />
+      </ButtonRow>
+    </EventForm>
+  );
+}

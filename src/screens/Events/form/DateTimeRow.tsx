@@ -1,0 +1,30 @@
+import {useState} from 'react';
+import {DetailRow} from '../../../components/DetailRow';
+import type {IconComponent} from '../../../components/Icon';
+import {DateTimeSheet} from '../../../components/overlays/DateTimeSheet';
+import {formatDateTime} from '../../../utils/dates';
+
+interface DateTimeRowProps {
+  icon: IconComponent;
+  label: string;
+  value: string;
+  error?: string;
+  onChange: (value: string) => void;
+}
+
+export function DateTimeRow({value, onChange, ...rowProps}: DateTimeRowProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <DetailRow {...rowProps} value={formatDateTime(value)} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <DateTimeSheet
+          title={rowProps.label}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import {useController, useFormContext} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../../components/Card';
+import {DividedRows} from '../../../components/Divider';
+import type {EventValues} from './eventValues';
+import {DateTimeRow} from './DateTimeRow';
+import {moveEventStart} from './moveEventStart';
+import {ScheduleRow} from './ScheduleRow';
+import {TextRow} from './TextRow';
+import {TypeRow} from './TypeRow';
+
+export function DetailCards() {
+  const {t} = useTranslation();
+  const {control, getValues, setValue} = useFormContext<EventValues>();
+  const start = useController({control, name: 'startAt'});
+  const end = useController({control, name: 'endAt'});
+
+  function changeStart(startAt: string) {
+    const {endAt, schedule} = moveEventStart(getValues(), startAt);
+    start.field.onChange(startAt);
+    end.field.onChange(endAt);
+    setValue('schedule', schedule, {shouldDirty: true});
+  }
+
+  return (
+    <>
+      <Card variant="muted" hasRows>
+        <DividedRows>
+          <TypeRow />
+          <DateTimeRow
+            icon={Calendar}
+            label={t('events.form.startAt')}
+            value={start.field.value}
+            error={start.fieldState.error?.message}
+            onChange={changeStart}
+          />
+          <DateTimeRow
+            icon={Clock}
+            label={t('events.form.endAt')}
+            value={end.field.value}
+            error={end.fieldState.error?.message}
+            onChange={end.field.onChange}
+          />
+          <TextRow icon={MapPin} name="venue" />
+        </DividedRows>
+      </Card>
+      <Card variant="muted" hasRows>
+        <DividedRows>
+          <TextRow icon={FileText} name="description" />
+          <TextRow icon={MailOpen} name="invitationMessage" />
+          <ScheduleRow />
+        </DividedRows>
+      </Card>
+    </>
+  );
+}

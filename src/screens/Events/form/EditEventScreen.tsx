@@ -1,0 +1,82 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useEvent, useSaveEvent} from '../../../api/events';
+import type {Schemas} from '../../../api/types';
+import {Button} from '../../../components/Button';
+import {createSubmitHandler} from '../../../components/forms/createSubmitHandler';
+import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
+import {QueryScreen} from '../../../components/states/QueryScreen';
+import {showSuccessToast} from '../../../components/Toast';
+import type {ScreenProps} from '../../../navigation/types';
+import {formatMessageDateTime} from '../../../utils/dates';
+import {EventForm} from './EventForm';
+import {convertToInput, convertToValues} from './eventValues';
+
+export function EditEventScreen({route}: ScreenProps<'EditEvent'>) {
+  return (
+    <QueryScreen query={useEvent(route.params.eventId)}>
+      {event => <EventEditor event={event} />}
+    </QueryScreen>
+  );
+}
+
+function affectsGuests(before: Schemas['Event'], after: Schemas['Event']): boolean {
+  const hasMoved =
+    before.startAt !== after.startAt ||
+    before.endAt !== after.endAt ||
+    before.venue !== after.venue;
+  return hasMoved && after.status !== 'draft';
+}
+
+function EventEditor({event}: {event: Schemas['Event']}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const saveEvent = useSaveEvent();
+  // `event` can be a cached copy at first. A newer one replaces the fields that have not been edited.
+  const form = useForm({values: convertToValues(event), resetOptions: {keepDirtyValues: true}});
+  const [suggestedMessage, setSuggestedMessage] = useState<string>();
+
+  const submitForm = createSubmitHandler(form, async values => {
+    const savedEvent = await saveEvent.mutateAsync({id: event.id, body: convertToInput(values)});
+    showSuccessToast(t('events.form.saved'));
+    if (!affectsGuests(event, savedEvent)) {
+      navigation.goBack();
+      return;
+    }
+    form.reset(convertToValues(savedEvent), {keepDirtyValues: false});
+    setSuggestedMessage(
+      t('events.announce.suggestedMessage', {
+        dateTime: formatMessageDateTime(savedEvent.startAt),
+        venue: savedEvent.venue || t('events.venueNotAnnounced'),
+      }),
+    );
+  });
+
+  return (
+    <EventForm title={t('events.form.editTitle')} form={form}>
+      <Button
+        label={t('events.form.saveChanges')}
+        requiresNetwork
+        isLoading={form.formState.isSubmitting}
+        onPress={submitForm}
+      />
+      {suggestedMessage !== undefined && (
+        <ConfirmDialog
+          title={t('events.announce.title')}
+          message={t('events.announce.message')}
+          confirmLabel={t('events.announce.confirm')}
+          cancelLabel={t('events.announce.cancel')}
+          onConfirmed={() =>
+            navigation.dispatch(
+              StackActions.replace('Announcement', {eventId: event.id, suggestedMessage}),
+            )
+          }
+          onCancelled={navigation.goBack}
+          onClose={() => setSuggestedMessage(undefined)}
+        />
+      )}
+    </EventForm>
+  );
+}

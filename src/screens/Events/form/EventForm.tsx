@@ -1,0 +1,40 @@
+import type {PropsWithChildren} from 'react';
+import {FormProvider, type UseFormReturn} from 'react-hook-form';
+import {DiscardGuard} from '../../../components/forms/DiscardGuard';
+import {FormError} from '../../../components/forms/FormError';
+import {Header} from '../../../components/Header';
+import {Screen} from '../../../components/Screen';
+import {ScrollContent} from '../../../components/ScrollContent';
+import {AccessCard} from './AccessCard';
+import {CoverEditor} from './CoverEditor';
+import {DetailCards} from './DetailCards';
+import type {EventValues} from './eventValues';
+import {ThemePicker} from './ThemePicker';
+
+interface EventFormProps {
+  title: string;
+  form: UseFormReturn<EventValues>;
+}
+
+/** The screen that Create and Edit share. Its children are the submit buttons. */
+export function EventForm({title, form, children}: PropsWithChildren<EventFormProps>) {
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      {children}
+    </>
+  );
+  return (
+    <FormProvider {...form}>
+      <Screen header={<Header title={title} backIcon="close" />} footer={footer}>
+        <ScrollContent>
+          <CoverEditor />
+          <ThemePicker />
+          <DetailCards />
+          <AccessCard />
+        </ScrollContent>
+        <DiscardGuard control={form.control} />
+      </Screen>
+    </FormProvider>
+  );
+}

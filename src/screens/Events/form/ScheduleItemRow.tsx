@@ -1,0 +1,58 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useReorderableDrag} from 'react-native-reorderable-list';
+import type {Schemas} from '../../../api/types';
+import {Card} from '../../../components/Card';
+import {Icon} from '../../../components/Icon';
+import {ListRow} from '../../../components/ListRow';
+import {Touchable} from '../../../components/Touchable';
+import {minTouchSize, spacing} from '../../../constants/layout';
+import {formatTime} from '../../../utils/dates';
+
+interface ScheduleItemRowProps {
+  item: Schemas['ScheduleItem'];
+  onPress: () => void;
+  /** Moves the item without dragging, for screen readers. */
+  onMove: (offset: -1 | 1) => void;
+}
+
+export function ScheduleItemRow({item, onPress, onMove}: ScheduleItemRowProps) {
+  const {t} = useTranslation();
+  const startDrag = useReorderableDrag();
+  const handle = (
+    <Touchable
+      aria-label={t('events.schedule.reorder', {label: item.label})}
+      accessibilityActions={[
+        {name: 'moveUp', label: t('events.schedule.moveUp')},
+        {name: 'moveDown', label: t('events.schedule.moveDown')},
+      ]}
+      onAccessibilityAction={event => onMove(event.nativeEvent.actionName === 'moveUp' ? -1 : 1)}
+      onPressIn={startDrag}
+      style={styles.handle}>
+      <Icon icon={GripVertical} color="textSecondary" />
+    </Touchable>
+  );
+  return (
+    <View style={styles.cell}>
+      <Card variant="muted" hasRows>
+        <ListRow
+          title={item.label}
+          overline={formatTime(item.time)}
+          action={handle}
+          onPress={onPress}
+        />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {paddingTop: spacing.sm},
+  handle: {
+    width: minTouchSize,
+    height: minTouchSize,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,27 @@
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {DetailRow} from '../../../components/DetailRow';
+import type {EventValues} from './eventValues';
+import {ScheduleSheet} from './ScheduleSheet';
+
+export function ScheduleRow() {
+  const {t} = useTranslation();
+  const {field, fieldState} = useController<EventValues, 'schedule'>({name: 'schedule'});
+  const [isOpen, setIsOpen] = useState(false);
+  const count = field.value.length;
+  return (
+    <>
+      <DetailRow
+        icon={ListOrdered}
+        label={t('events.form.schedule')}
+        value={count > 0 ? t('events.form.scheduleCount', {count}) : undefined}
+        placeholder={t('events.form.add')}
+        error={fieldState.error?.message}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <ScheduleSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
