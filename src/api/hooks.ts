@@ -76,7 +76,8 @@ export function usePagedQuery<P extends Path<'get'>>(
 export type ApiMutation<Result, Variables = void> = UseMutationResult<Result, ApiError, Variables>;
 
 /**
- * Wraps a write. `mutate` shows a failure as a toast; `mutateAsync` leaves it to the caller.
+ * Wraps a write. `mutate` shows a failure as a toast unless it is given `onError`;
+ * `mutateAsync` leaves it to the caller.
  *
  * `idempotencyKey` stays the same while the same variables are retried after an unknown outcome,
  * so a request whose response was lost takes effect once.
@@ -100,7 +101,13 @@ export function useApiMutation<Result, Variables = void>(
       }
     },
   });
-  const mutate: typeof mutation.mutate = (...[variables, options]) =>
-    mutation.mutate(variables as Variables, {onError: showErrorToast, ...options});
+  // The promise settles even after the caller has unmounted, unlike the callbacks of `mutate`.
+  const mutate: typeof mutation.mutate = (...[variables, options]) => {
+    mutation.mutateAsync(variables as Variables, options).catch(error => {
+      if (!options?.onError) {
+        showErrorToast(error);
+      }
+    });
+  };
   return {...mutation, mutate};
 }

@@ -70,6 +70,7 @@ func FillEmptyDatabase(db *gorm.DB, standIns *standins.StandIns, serverURL strin
 	s.seedWallet()
 	s.seedSprays()
 	s.seedCheckIns()
+	s.seedVendors()
 	return nil
 }
 

@@ -20,6 +20,7 @@ import (
 	"ariya/internal/registry"
 	"ariya/internal/sprays"
 	"ariya/internal/tickets"
+	"ariya/internal/vendors"
 	"ariya/internal/wallet"
 	"ariya/internal/web"
 )
@@ -41,6 +42,7 @@ type (
 	registryHandler     = registry.Handler
 	boardHandler        = board.Handler
 	cancellationHandler = cancellation.Handler
+	vendorsHandler      = vendors.Handler
 )
 
 // apiHandler combines the features' handlers into the interface generated from openapi.yaml.
@@ -61,6 +63,7 @@ type apiHandler struct {
 	registryHandler
 	boardHandler
 	cancellationHandler
+	vendorsHandler
 }
 
 // wireServices creates every service, each after the ones it depends on.
@@ -83,6 +86,7 @@ func wireServices(resources *infra.Resources, senders notify.Senders) (api.Stric
 	registryService := registry.NewService(resources, eventsService, giftsService, guestsService, mediaService, paymentsService, broker, spraysService)
 	boardService := board.NewService(resources, eventsService, giftsService, guestsService, broker, registryService, spraysService)
 	cancellationService := cancellation.NewService(resources, eventsService, invitationsService, paymentsService, ticketsService, walletService)
+	vendorsService := vendors.NewService(resources, eventsService)
 
 	handler := apiHandler{
 		probeHandler{resources},
@@ -101,6 +105,7 @@ func wireServices(resources *infra.Resources, senders notify.Senders) (api.Stric
 		registry.Handler{Service: registryService},
 		board.Handler{Service: boardService},
 		cancellation.Handler{Service: cancellationService},
+		vendors.Handler{Service: vendorsService},
 	}
 	pages := &web.Pages{
 		Resources: resources,

@@ -11,6 +11,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/apperror"
 	"ariya/internal/auth"
+	"ariya/internal/optional"
 	"ariya/internal/text"
 )
 
@@ -62,30 +63,26 @@ func (s *Service) UpdateEvent(ctx context.Context, eventID uuid.UUID, input api.
 }
 
 func (s *Service) applyInput(db *gorm.DB, event *Event, input api.EventInput) (err error) {
-	assignIfSet(&event.Title, input.Title)
-	assignIfSet(&event.Type, input.Type)
-	assignIfSet(&event.StartAt, input.StartAt)
-	assignIfSet(&event.EndAt, input.EndAt)
-	assignIfSet(&event.Venue, input.Venue)
-	assignIfSet(&event.Description, input.Description)
-	assignIfSet(&event.InvitationMessage, input.InvitationMessage)
-	assignIfSet(&event.Schedule, input.Schedule)
-	assignIfSet(&event.CoverPattern, input.CoverPattern)
-	assignIfSet(&event.ThemeColor, input.ThemeColor)
-	assignIfSet(&event.Visibility, input.Visibility)
-	assignIfSet(&event.RequireApproval, input.RequireApproval)
-	assignIfSet(&event.RequireTicket, input.RequireTicket)
+	event.Title = text.CleanLine(optional.GetOr(input.Title, event.Title))
+	event.Type = optional.GetOr(input.Type, event.Type)
+	event.StartAt = optional.GetOr(input.StartAt, event.StartAt)
+	event.EndAt = optional.GetOr(input.EndAt, event.EndAt)
+	event.Venue = text.CleanLine(optional.GetOr(input.Venue, event.Venue))
+	event.Description = text.CleanParagraphs(optional.GetOr(input.Description, event.Description))
+	event.InvitationMessage = text.CleanParagraphs(optional.GetOr(input.InvitationMessage, event.InvitationMessage))
+	event.Schedule = optional.GetOr(input.Schedule, event.Schedule)
+	event.CoverPattern = optional.GetOr(input.CoverPattern, event.CoverPattern)
+	event.ThemeColor = optional.GetOr(input.ThemeColor, event.ThemeColor)
+	event.Visibility = optional.GetOr(input.Visibility, event.Visibility)
+	event.RequireApproval = optional.GetOr(input.RequireApproval, event.RequireApproval)
+	event.RequireTicket = optional.GetOr(input.RequireTicket, event.RequireTicket)
 	if input.CoverImageID != nil {
 		if event.CoverImageID, err = s.media.ResolveImageID(db, "coverImageId", *input.CoverImageID); err != nil {
 			return err
 		}
 	}
 
-	event.Title = text.CleanLine(event.Title)
-	event.Venue = text.CleanLine(event.Venue)
 	event.SearchText = text.FoldForSearch(event.Title + " " + event.Venue)
-	event.Description = text.CleanParagraphs(event.Description)
-	event.InvitationMessage = text.CleanParagraphs(event.InvitationMessage)
 	for index, item := range event.Schedule {
 		event.Schedule[index] = api.ScheduleItem{Time: item.Time.UTC(), Label: text.CleanLine(item.Label)}
 	}
@@ -107,10 +104,4 @@ func validateEvent(event Event) error {
 		}
 	}
 	return nil
-}
-
-func assignIfSet[Value any](target, value *Value) {
-	if value != nil {
-		*target = *value
-	}
 }

@@ -13,6 +13,7 @@ import (
 	"ariya/internal/auth"
 	"ariya/internal/contact"
 	"ariya/internal/database"
+	"ariya/internal/optional"
 	"ariya/internal/text"
 )
 
@@ -91,9 +92,8 @@ func (s *Service) UpdateStaff(ctx context.Context, eventID, staffID uuid.UUID, c
 	if err != nil {
 		return StaffAssignment{}, err
 	}
-	assignIfSet(&assignment.Role, changes.Role)
-	assignIfSet(&assignment.Responsibility, changes.Responsibility)
-	assignment.Responsibility = text.CleanLine(assignment.Responsibility)
+	assignment.Role = optional.GetOr(changes.Role, assignment.Role)
+	assignment.Responsibility = text.CleanLine(optional.GetOr(changes.Responsibility, assignment.Responsibility))
 	err = db.Select("role", "responsibility").Updates(&assignment).Error
 	return assignment, err
 }

@@ -1,5 +1,9 @@
+import type {Schemas} from '../../api/types';
+import {Stack} from '../../navigation/Stack';
+import {VendorsScreen} from './VendorsScreen';
+
 export type VendorRoutes = {
-  Vendors: {eventId: string};
+  Vendors: {eventId: string; filter?: Schemas['VendorFilter']};
 };
 
-export const vendorScreens = <></>;
+export const vendorScreens = <Stack.Screen name="Vendors" component={VendorsScreen} />;

@@ -1,0 +1,146 @@
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ApiError} from '../../api/errors';
+import type {Schemas} from '../../api/types';
+import {useSaveVendor} from '../../api/vendors';
+import {FilterPill} from '../../components/FilterPill';
+import {FormAmountField} from '../../components/forms/FormAmountField';
+import {FormSheet} from '../../components/forms/FormSheet';
+import {FormTextField} from '../../components/forms/FormTextField';
+import {inputPresets} from '../../components/inputPresets';
+import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
+import {PillScroller} from '../../components/PillScroller';
+import {Text} from '../../components/Text';
+import {spacing} from '../../constants/layout';
+import {formatNaira, parseNaira} from '../../utils/money';
+import {suggestedCategories} from './categories';
+
+interface VendorFormSheetProps {
+  eventId: string;
+  /** Absent for a new vendor. */
+  vendor?: Schemas['Vendor'];
+  onClose: () => void;
+}
+
+function createFormValues(vendor?: Schemas['Vendor']) {
+  const {name = '', category = '', contact = '', assignment = '', feeKobo, paidKobo} = vendor ?? {};
+  return {
+    name,
+    category,
+    contact,
+    assignment,
+    fee: feeKobo ? formatNaira(feeKobo) : '',
+    paid: paidKobo ? formatNaira(paidKobo) : '',
+  };
+}
+
+export function VendorFormSheet({eventId, vendor, onClose}: VendorFormSheetProps) {
+  const {t} = useTranslation();
+  const saveVendor = useSaveVendor(eventId, vendor?.id);
+  const form = useForm({defaultValues: createFormValues(vendor)});
+  const [overpaymentMessage, setOverpaymentMessage] = useState<string>();
+  const {control} = form;
+  const category = form.watch('category');
+
+  function sendVendor({confirmOverpayment}: {confirmOverpayment: boolean}) {
+    const {fee, paid, ...details} = form.getValues();
+    // A blank amount is zero. The fields have already refused any other unreadable one.
+    return saveVendor.mutateAsync({
+      ...details,
+      feeKobo: parseNaira(fee).kobo ?? 0,
+      paidKobo: parseNaira(paid).kobo ?? 0,
+      confirmOverpayment,
+    });
+  }
+
+  async function submitVendor() {
+    try {
+      await sendVendor({confirmOverpayment: false});
+    } catch (error) {
+      if (error instanceof ApiError && error.code === 'overpayment') {
+        setOverpaymentMessage(error.message);
+      }
+      throw error;
+    }
+  }
+
+  return (
+    <FormSheet
+      title={t(vendor ? 'vendors.edit' : 'vendors.add')}
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={submitVendor}
+      onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('vendors.form.name')}
+        {...inputPresets.name}
+      />
+      <View style={styles.category}>
+        <FormTextField control={control} name="category" label={t('vendors.form.category')} />
+        <PillScroller>
+          {suggestedCategories.map(({name}) => (
+            <FilterPill
+              key={name}
+              label={name}
+              isSelected={name === category}
+              onPress={() =>
+                form.setValue('category', name, {shouldDirty: true, shouldValidate: true})
+              }
+            />
+          ))}
+        </PillScroller>
+      </View>
+      <FormTextField
+        control={control}
+        name="contact"
+        label={t('vendors.form.contact')}
+        placeholder={t('common.contact.phonePlaceholder')}
+        autoCapitalize="none"
+        isOptional
+      />
+      <FormTextField
+        control={control}
+        name="assignment"
+        label={t('vendors.form.assignment')}
+        placeholder={t('vendors.form.assignmentPlaceholder')}
+        isOptional
+      />
+      <View style={styles.amounts}>
+        <View style={styles.amount}>
+          <FormAmountField control={control} name="fee" label={t('vendors.form.fee')} isOptional />
+        </View>
+        <View style={styles.amount}>
+          <FormAmountField
+            control={control}
+            name="paid"
+            label={t('vendors.form.paid')}
+            isOptional
+          />
+        </View>
+      </View>
+      <Text variant="caption" color="textSecondary">
+        {t('vendors.form.note')}
+      </Text>
+      {overpaymentMessage !== undefined && (
+        <ConfirmDialog
+          title={t('vendors.overpaymentTitle')}
+          message={overpaymentMessage}
+          confirmLabel={t('vendors.overpaymentConfirm')}
+          sendWrite={() => sendVendor({confirmOverpayment: true})}
+          onConfirmed={onClose}
+          onClose={() => setOverpaymentMessage(undefined)}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  category: {gap: spacing.xs},
+  amounts: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  amount: {flexGrow: 1, flexBasis: 160},
+});

@@ -1,0 +1,109 @@
+import Check from 'lucide-react-native/icons/check';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import Phone from 'lucide-react-native/icons/phone';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../api/types';
+import {useSetVendorArrival} from '../../api/vendors';
+import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
+import {Icon} from '../../components/Icon';
+import {IconBadge} from '../../components/IconBadge';
+import {ProgressRing} from '../../components/Progress';
+import {StatusChip} from '../../components/StatusChip';
+import {Text} from '../../components/Text';
+import {showErrorToast} from '../../components/Toast';
+import {Touchable} from '../../components/Touchable';
+import {colors} from '../../constants/colors';
+import {spacing} from '../../constants/layout';
+import {useDevice} from '../../context/services';
+import {formatTime} from '../../utils/dates';
+import {formatNaira} from '../../utils/money';
+import {getCategoryIcon} from './categories';
+
+export function VendorRow({vendor, onPress}: {vendor: Schemas['Vendor']; onPress: () => void}) {
+  const {t} = useTranslation();
+  const {sharing} = useDevice();
+  const setArrival = useSetVendorArrival(vendor.eventId, vendor.id);
+  const {name, phone, assignment, arrivedAt, feeKobo = 0, paidKobo = 0} = vendor;
+  const icon = getCategoryIcon(vendor.category);
+  const isPaid = paidKobo >= feeKobo;
+
+  return (
+    <>
+      <Touchable onPress={onPress} style={styles.row}>
+        {feeKobo > 0 ? (
+          <ProgressRing
+            label={t('vendors.feeProgress')}
+            value={paidKobo}
+            total={feeKobo}
+            size={44}
+            color={isPaid ? colors.success : colors.primary}>
+            <Icon icon={icon} color={isPaid ? 'success' : 'textBrand'} />
+          </ProgressRing>
+        ) : (
+          <IconBadge icon={icon} size={44} />
+        )}
+        <View style={styles.fill}>
+          <View style={styles.heading}>
+            <Text variant="bodyLarge" weight="semibold" numberOfLines={2} style={styles.fill}>
+              {name}
+            </Text>
+            {arrivedAt ? (
+              <StatusChip tone="success" icon={Check} label={formatTime(arrivedAt)} />
+            ) : (
+              <StatusChip tone="warning" label={t('vendors.filters.expected')} />
+            )}
+          </View>
+          {assignment ? (
+            <Text variant="caption" color="textSecondary">
+              {assignment}
+            </Text>
+          ) : null}
+          {feeKobo + paidKobo > 0 && (
+            <Text variant="caption" color="textSecondary">
+              <Text variant="caption" weight="semibold">
+                {formatNaira(paidKobo)}
+              </Text>{' '}
+              {paidKobo === feeKobo
+                ? t('vendors.paidInFull')
+                : t('vendors.ofFee', {fee: formatNaira(feeKobo)})}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      {!arrivedAt && (
+        <View style={styles.buttons}>
+          <ButtonRow>
+            {phone ? (
+              <Button
+                label={t('vendors.call')}
+                accessibilityLabel={t('vendors.callVendor', {name})}
+                icon={Phone}
+                size="small"
+                variant="outline"
+                onPress={() => sharing.openUrl(`tel:${phone}`).catch(showErrorToast)}
+              />
+            ) : null}
+            <Button
+              label={t('vendors.markArrived')}
+              accessibilityLabel={t('vendors.markVendorArrived', {name})}
+              icon={MapPinCheck}
+              size="small"
+              requiresNetwork
+              isLoading={setArrival.isPending}
+              onPress={() => setArrival.mutate(true)}
+            />
+          </ButtonRow>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10},
+  fill: {flex: 1, gap: 2},
+  heading: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs},
+  buttons: {marginTop: -spacing.sm, marginBottom: spacing.sm},
+});

@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../api/types';
+import {useVendorTotals} from '../../api/vendors';
+import {Card} from '../../components/Card';
+import {FilterPill} from '../../components/FilterPill';
+import {ProgressRing} from '../../components/Progress';
+import {Text} from '../../components/Text';
+import {spacing} from '../../constants/layout';
+import {formatNaira} from '../../utils/money';
+
+interface VendorSummaryProps {
+  eventId: string;
+  filter?: Schemas['VendorFilter'];
+  onFilterChange: (filter?: Schemas['VendorFilter']) => void;
+}
+
+export function VendorSummary({eventId, filter, onFilterChange}: VendorSummaryProps) {
+  const {t} = useTranslation();
+  const totals = useVendorTotals(eventId).data;
+  if (!totals?.vendorCount) {
+    return null;
+  }
+
+  const {vendorCount, arrivedCount, feeKobo, paidKobo = 0} = totals;
+  const arrivals = t('vendors.arrivals', {arrivedCount, vendorCount});
+  const filters = [
+    {value: undefined, count: vendorCount},
+    {value: 'expected', count: vendorCount - arrivedCount},
+    {value: 'arrived', count: arrivedCount},
+  ] as const;
+  return (
+    <View>
+      <Card variant="brand" style={styles.card}>
+        <ProgressRing label={arrivals} value={arrivedCount} total={vendorCount} size={52}>
+          <Text
+            variant={vendorCount > 9 ? 'caption' : 'body'}
+            weight="bold"
+            allowFontScaling={false}>
+            {arrivedCount}/{vendorCount}
+          </Text>
+        </ProgressRing>
+        <View style={styles.texts}>
+          <Text variant="title">{arrivals}</Text>
+          {feeKobo ? (
+            <Text color="textSecondary">
+              {t('vendors.totalPaid', {paid: formatNaira(paidKobo), fee: formatNaira(feeKobo)})}
+            </Text>
+          ) : null}
+        </View>
+      </Card>
+      <View role="radiogroup" style={styles.filters}>
+        {filters.map(({value, count}) => (
+          <FilterPill
+            key={value ?? 'all'}
+            label={t(`vendors.filters.${value ?? 'all'}`)}
+            count={count}
+            isSelected={value === filter}
+            onPress={() => onFilterChange(value)}
+            style={styles.filter}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md},
+  texts: {flex: 1},
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginTop: spacing.sm,
+    marginBottom: -spacing.md,
+  },
+  filter: {flexGrow: 1},
+});
