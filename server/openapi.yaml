@@ -526,6 +526,21 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/User'}
         default: {$ref: '#/components/responses/Error'}
+  /payments/{id}:
+    get:
+      operationId: getPayment
+      summary: Get a payment's status and receipt
+      description: The id is the payer's secret. Polling asks Paystack at most once every 10 seconds.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The payment.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Payment'}
+        default: {$ref: '#/components/responses/Error'}
   /readyz:
     get:
       operationId: getReadiness
@@ -533,6 +548,21 @@ paths:
       security: []
       responses:
         '200': {$ref: '#/components/responses/ProbeResult'}
+        default: {$ref: '#/components/responses/Error'}
+  /webhooks/paystack:
+    post:
+      operationId: receivePaystackWebhook
+      summary: Receive a signed event from Paystack
+      security: []
+      parameters:
+        - {name: X-Paystack-Signature, in: header, x-go-type-skip-optional-pointer: true, schema: {type: string}}
+        - {name: Paystack-Signature, in: header, x-go-type-skip-optional-pointer: true, schema: {type: string}}
+      requestBody:
+        description: The signature covers the raw bytes, so the body is read only after it is verified.
+        content:
+          '*/*': {}
+      responses:
+        '200': {description: Every effect of the event is committed.}
         default: {$ref: '#/components/responses/Error'}
 components:
   parameters:
@@ -582,6 +612,12 @@ components:
       required: [changedCount]
       properties:
         changedCount: {type: integer}
+    Checkout:
+      type: object
+      required: [paymentId, checkoutUrl]
+      properties:
+        paymentId: {type: string, format: uuid}
+        checkoutUrl: {type: string}
     CodeVerification:
       type: object
       additionalProperties: false
@@ -771,6 +807,31 @@ components:
         nextCursor: {type: string, nullable: true}
     InviteChannel: {type: string, enum: [sms, email, whatsapp]}
     InviteStatus: {type: string, enum: [not_sent, queued, sent, failed]}
+    Payment:
+      type: object
+      required: [id, status, amountKobo, kind, eventTitle, providerRef, receiptUrl, isInProgress, refunds, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        status: {$ref: '#/components/schemas/PaymentStatus'}
+        amountKobo: {type: integer, format: int64}
+        kind: {$ref: '#/components/schemas/PaymentKind'}
+        eventTitle: {type: string}
+        providerRef: {type: string}
+        receiptUrl: {type: string, description: The permanent status page.}
+        isInProgress: {type: boolean, description: 'The payer has begun to pay, for example by bank transfer.'}
+        declineReason: {type: string}
+        refusalReason: {$ref: '#/components/schemas/RefusalReason'}
+        refunds: {type: array, items: {$ref: '#/components/schemas/PaymentRefund'}}
+        createdAt: {type: string, format: date-time}
+        completedAt: {type: string, format: date-time}
+    PaymentKind: {type: string, enum: [spray, contribution, registry, ticket]}
+    PaymentRefund:
+      type: object
+      required: [amountKobo, status]
+      properties:
+        amountKobo: {type: integer, format: int64}
+        status: {$ref: '#/components/schemas/RefundStatus'}
+    PaymentStatus: {type: string, enum: [pending, succeeded, failed], description: A failed payment can still succeed.}
     Permission:
       type: string
       enum:
@@ -792,6 +853,11 @@ components:
       properties:
         displayName: {title: Your name, type: string, maxLength: 80}
         pushToken: {type: string, maxLength: 4096, description: An empty string removes the token.}
+    RefundStatus: {type: string, enum: [awaiting_funds, requested, processing, needs_attention, processed, failed]}
+    RefusalReason:
+      type: string
+      enum: [sold_out, event_cancelled]
+      description: Why a succeeded payment bought nothing and is being refunded.
     Role: {type: string, enum: [host, co_host, checker, vendor_manager, guest, visitor]}
     Rsvp: {title: The reply, type: string, enum: [invited, pending_request, accepted, declined, rejected]}
     ScheduleItem:

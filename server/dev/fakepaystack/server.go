@@ -42,6 +42,8 @@ type Server struct {
 	transactions  map[string]*Transaction
 	// paidTransactions is in order of payment.
 	paidTransactions []*Transaction
+	refunds          []*Refund
+	refundDelay      time.Duration
 	wallet           walletState
 }
 
@@ -65,6 +67,8 @@ func NewServer(options Options) *Server {
 	// The development database outlives this process, so ids must not repeat after a restart.
 	s.lastID.Store(time.Now().UnixMilli())
 	s.registerTransactionRoutes()
+	s.registerCheckoutRoutes()
+	s.registerRefundRoutes()
 	s.registerWalletRoutes()
 	return s
 }

@@ -33,6 +33,9 @@ type Transaction struct {
 	CallbackURL string
 	CancelURL   string
 	PaidAt      *time.Time
+
+	refunds   []*Refund
+	disputeID int64
 }
 
 func (t *Transaction) toJSON() JSON {

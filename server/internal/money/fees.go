@@ -26,13 +26,3 @@ func EstimateProviderFee(amountKobo int64) int64 {
 	}
 	return min(feeKobo, maxProviderFeeKobo)
 }
-
-// ComputeShare returns the part at index when totalKobo is split into shareCount parts.
-// The first parts take the remainder, so that the parts add up to totalKobo.
-func ComputeShare(totalKobo int64, index, shareCount int) int64 {
-	shareKobo := totalKobo / int64(shareCount)
-	if int64(index) < totalKobo%int64(shareCount) {
-		shareKobo++
-	}
-	return shareKobo
-}

@@ -2,6 +2,9 @@
 package payments
 
 import (
+	"time"
+
+	"ariya/internal/api"
 	"ariya/internal/events"
 	"ariya/internal/infra"
 	"ariya/internal/notify"
@@ -9,16 +12,24 @@ import (
 	"ariya/internal/wallet"
 )
 
+const (
+	// sweepBatchSize is also the number of concurrent calls that one sweep makes to Paystack.
+	sweepBatchSize = 8
+	// sweepLease hides a claimed row from other sweeps. It outlasts two calls to Paystack.
+	sweepLease = 30 * time.Second
+)
+
 // Service runs checkouts, confirms payments and refunds them.
 type Service struct {
 	*infra.Resources
-	events   *events.Service
-	notify   *notify.Service
-	paystack *paystack.Client
-	wallet   *wallet.Service
+	events     *events.Service
+	notify     *notify.Service
+	paystack   *paystack.Client
+	wallet     *wallet.Service
+	fulfillers map[api.PaymentKind]Fulfiller
 }
 
-// NewService creates the service.
+// NewService creates the service and registers its sweeps.
 func NewService(
 	resources *infra.Resources,
 	eventsService *events.Service,
@@ -26,11 +37,16 @@ func NewService(
 	paystackClient *paystack.Client,
 	walletService *wallet.Service,
 ) *Service {
-	return &Service{
-		Resources: resources,
-		events:    eventsService,
-		notify:    notifyService,
-		paystack:  paystackClient,
-		wallet:    walletService,
+	service := &Service{
+		Resources:  resources,
+		events:     eventsService,
+		notify:     notifyService,
+		paystack:   paystackClient,
+		wallet:     walletService,
+		fulfillers: map[api.PaymentKind]Fulfiller{},
 	}
+	resources.Jobs.RegisterSweep("payments:verify", service.verifyDuePayments)
+	resources.Jobs.RegisterSweep("payments:fund-refunds", service.fundAwaitingRefunds)
+	resources.Jobs.RegisterSweep(refundSweepName, service.processDueRefunds)
+	return service
 }

@@ -7,14 +7,10 @@ import (
 	"net/url"
 )
 
-// The transaction statuses that Ariya acts on. Every other status means that nothing is decided yet.
+// The outcomes of an attempt to pay.
 const (
-	TransactionAbandoned       = "abandoned"
-	TransactionOngoing         = "ongoing"
-	TransactionFailed          = "failed"
-	TransactionSuccess         = "success"
-	TransactionReversalPending = "reversal-pending"
-	TransactionReversed        = "reversed"
+	TransactionFailed  = "failed"
+	TransactionSuccess = "success"
 )
 
 // ErrTransactionNotFound reports a reference that Paystack does not know.
@@ -36,7 +32,12 @@ type Transaction struct {
 
 // WasPaid reports whether the payer was charged, whether or not a refund followed.
 func (t Transaction) WasPaid() bool {
-	return t.Status == TransactionSuccess || t.Status == TransactionReversalPending || t.Status == TransactionReversed
+	return t.Status == TransactionSuccess || t.Status == "reversal-pending" || t.Status == "reversed"
+}
+
+// IsInProgress reports whether a transaction with this status awaits an OTP, a transfer or the bank.
+func IsInProgress(transactionStatus string) bool {
+	return transactionStatus == "ongoing" || transactionStatus == "pending" || transactionStatus == "processing"
 }
 
 // TransactionInput describes a checkout.

@@ -1,0 +1,115 @@
+package payments
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"ariya/internal/api"
+	"ariya/internal/database"
+	"ariya/internal/money"
+	"ariya/internal/paystack"
+	"ariya/internal/wallet"
+)
+
+// confirmPayment is the only way in which a charge succeeds. The webhook, the sweep and the
+// payer's polling may all call it at once: the row lock lets one of them credit the wallet.
+func (s *Service) confirmPayment(ctx context.Context, charge paystack.Transaction) error {
+	return s.RunTransaction(ctx, func(tx *gorm.DB) error {
+		payment, isFound, err := findByReference(tx.Clauses(database.ForUpdate), charge.Reference)
+		if err != nil || !isFound || payment.Status == api.PaymentStatusSucceeded {
+			return err
+		}
+		if !charge.WasPaid() || charge.AmountKobo != payment.AmountKobo || charge.Currency != paystack.Currency {
+			return s.recordMismatch(tx, charge)
+		}
+
+		if err := s.markSucceeded(tx, &payment, charge); err != nil {
+			return err
+		}
+		refusalReason, err := s.fulfillPayment(tx, payment)
+		if err != nil {
+			return err
+		}
+		if refusalReason != "" {
+			return s.refusePayment(tx, payment, refusalReason)
+		}
+		return s.wallet.CreditPayment(tx, wallet.Credit{
+			EventID: payment.EventID, PaymentID: payment.ID, Source: wallet.Source(payment.Kind), Label: payment.PayerName,
+			GrossKobo: payment.AmountKobo, PlatformFeeKobo: payment.PlatformFeeKobo,
+			ProviderFeeKobo: payment.ProviderFeeKobo, IsFeeEstimated: charge.FeeKobo == nil,
+		})
+	})
+}
+
+// recordMismatch leaves the payment pending, because the payer may have been charged.
+func (s *Service) recordMismatch(db *gorm.DB, charge paystack.Transaction) error {
+	mismatch := fmt.Sprintf("Paystack reports status %q, amount %d and currency %q", charge.Status, charge.AmountKobo, charge.Currency)
+	s.Logger.Error("charge does not match its payment", "reference", charge.Reference, "mismatch", mismatch)
+	return selectUnconfirmed(db, charge.Reference).
+		Updates(map[string]any{"mismatch": mismatch, "status": api.PaymentStatusPending, "completed_at": nil}).Error
+}
+
+func selectUnconfirmed(db *gorm.DB, reference string) *gorm.DB {
+	return db.Model(&Payment{}).Where("provider_ref = ? AND status <> 'succeeded'", reference)
+}
+
+func (s *Service) markSucceeded(tx *gorm.DB, payment *Payment, charge paystack.Transaction) error {
+	providerFeeKobo := money.EstimateProviderFee(payment.AmountKobo)
+	if charge.FeeKobo != nil {
+		providerFeeKobo = *charge.FeeKobo
+	}
+	// Updates also assigns the values to payment.
+	return tx.Model(payment).Updates(map[string]any{
+		"status": api.PaymentStatusSucceeded, "completed_at": s.Clock.Now(),
+		"provider_id": charge.ID, "provider_status": charge.Status,
+		"provider_fee_kobo": providerFeeKobo, "platform_fee_kobo": money.ComputePlatformFee(payment.AmountKobo),
+		"decline_reason": "", "mismatch": "", "verify_due_at": nil,
+	}).Error
+}
+
+// fulfillPayment delivers the purchase, or returns the reason why it cannot.
+func (s *Service) fulfillPayment(tx *gorm.DB, payment Payment) (api.RefusalReason, error) {
+	fulfiller := s.fulfillers[payment.Kind]
+	isCancelled, err := isEventCancelled(tx, payment)
+	if err != nil {
+		return "", err
+	}
+	if isCancelled {
+		return api.RefusalReasonEventCancelled, fulfiller.ReleasePayment(tx, payment)
+	}
+	err = fulfiller.FulfillPayment(tx, payment)
+	if errors.Is(err, ErrSoldOut) {
+		return api.RefusalReasonSoldOut, nil
+	}
+	return "", err
+}
+
+func isEventCancelled(tx *gorm.DB, payment Payment) (bool, error) {
+	query := tx.Table("events").Select("status").Where("id = ?", payment.EventID)
+	// A concurrent cancellation must wait for this ticket in order to refund it. It leaves gifts alone.
+	if payment.Kind == api.PaymentKindTicket {
+		query = query.Clauses(clause.Locking{Strength: clause.LockingStrengthShare})
+	}
+	var status string
+	err := query.Scan(&status).Error
+	return api.EventStatus(status) == api.EventStatusCancelled, err
+}
+
+// refusePayment refunds a payment that never entered the wallet, so the refund needs no funds.
+func (s *Service) refusePayment(tx *gorm.DB, payment Payment, reason api.RefusalReason) error {
+	if err := tx.Model(&payment).Update("refusal_reason", reason).Error; err != nil {
+		return err
+	}
+	refund := s.newRefund(payment, payment.AmountKobo)
+	if err := tx.Create(&refund).Error; err != nil {
+		return err
+	}
+	if err := s.queueRefund(tx, &refund); err != nil {
+		return err
+	}
+	return s.notifyPayerOfRefund(tx, payment, refund)
+}
