@@ -47,6 +47,17 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Session'}
         default: {$ref: '#/components/responses/Error'}
+  /banks:
+    get:
+      operationId: listBanks
+      summary: List the banks that can receive a payout
+      responses:
+        '200':
+          description: Every bank by name, on one page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/BankPage'}
+        default: {$ref: '#/components/responses/Error'}
   /events:
     get:
       operationId: listEvents
@@ -105,6 +116,42 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Event'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/bank-account:
+    put:
+      operationId: setBankAccount
+      summary: Resolve an account and send later payouts to it
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/BankAccountInput'}
+      responses:
+        '200':
+          description: The saved account. The host is notified of a change.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/BankAccount'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/bank-account/resolve:
+    post:
+      operationId: resolveBankAccount
+      summary: Look up the name on an account without saving it
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/BankAccountInput'}
+      responses:
+        '200':
+          description: The account, for the host to confirm.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/BankAccount'}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/end:
     post:
@@ -448,6 +495,35 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Vendor'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/wallet:
+    get:
+      operationId: getWallet
+      summary: Read an event's balances, totals and bank account
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The wallet.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Wallet'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/wallet/transactions:
+    get:
+      operationId: listTransactions
+      summary: List the money that entered and left a wallet
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - {name: filter, in: query, schema: {$ref: '#/components/schemas/TransactionFilter'}}
+      responses:
+        '200':
+          description: A page of transactions, newest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/WalletTransactionPage'}
+        default: {$ref: '#/components/responses/Error'}
   /healthz:
     get:
       operationId: getLiveness
@@ -541,6 +617,25 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Payment'}
         default: {$ref: '#/components/responses/Error'}
+  /payouts:
+    post:
+      operationId: requestPayout
+      summary: Withdraw from the available balance
+      description: Returns 409 with `insufficient_funds`, `negative_wallet` or `bank_account_required`.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PayoutInput'}
+      responses:
+        '201':
+          description: The payout. A new one is `requested`.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Payout'}
+        default: {$ref: '#/components/responses/Error'}
   /readyz:
     get:
       operationId: getReadiness
@@ -607,6 +702,34 @@ components:
             properties:
               status: {type: string}
   schemas:
+    Bank:
+      type: object
+      required: [id, code, name]
+      properties:
+        id: {type: integer, format: int64, description: Paystack's id. Several banks can share a code.}
+        code: {type: string}
+        name: {type: string}
+    BankAccount:
+      type: object
+      required: [bankCode, bankName, accountNumber, accountName]
+      properties:
+        bankCode: {type: string}
+        bankName: {type: string}
+        accountNumber: {type: string}
+        accountName: {type: string}
+    BankAccountInput:
+      type: object
+      additionalProperties: false
+      required: [bankCode, accountNumber]
+      properties:
+        bankCode: {title: The bank code, type: string, maxLength: 20}
+        accountNumber: {title: The account number, type: string, maxLength: 10}
+    BankPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Bank'}}
+        nextCursor: {type: string, nullable: true}
     BulkGuestResult:
       type: object
       required: [changedCount]
@@ -832,6 +955,29 @@ components:
         amountKobo: {type: integer, format: int64}
         status: {$ref: '#/components/schemas/RefundStatus'}
     PaymentStatus: {type: string, enum: [pending, succeeded, failed], description: A failed payment can still succeed.}
+    Payout:
+      type: object
+      required: [id, eventId, amountKobo, bankCode, bankName, accountNumber, accountName, status, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        eventId: {type: string, format: uuid}
+        amountKobo: {type: integer, format: int64}
+        bankCode: {type: string}
+        bankName: {type: string}
+        accountNumber: {type: string}
+        accountName: {type: string}
+        status: {$ref: '#/components/schemas/PayoutStatus'}
+        cause: {type: string, description: 'Why the payout is waiting or has failed, written for the host.'}
+        createdAt: {type: string, format: date-time}
+        completedAt: {type: string, format: date-time}
+    PayoutInput:
+      type: object
+      additionalProperties: false
+      required: [eventId, amountKobo]
+      properties:
+        eventId: {type: string, format: uuid}
+        amountKobo: {title: The amount, type: integer, format: int64, maximum: 1000000000000}
+    PayoutStatus: {type: string, enum: [requested, processing, paid, failed]}
     Permission:
       type: string
       enum:
@@ -918,6 +1064,11 @@ components:
       type: string
       enum: ['#3434A8', '#9C1C47', '#0C7552', '#C2480F', '#7229A0', '#0A6E85', '#C92A6E', '#87591A']
       x-enum-varnames: [Indigo, Wine, Emerald, Rust, Plum, Teal, Rose, Bronze]
+    TransactionFilter: {title: The filter, type: string, enum: [spray, contribution, registry, ticket, refund, payout]}
+    TransactionKind:
+      type: string
+      enum: [credit, fee_correction, refund, refund_reversal, dispute, dispute_reversal, payout, payout_reversal]
+    TransactionSource: {type: string, enum: [spray, contribution, registry, ticket]}
     UploadedImage:
       type: object
       required: [id, url]
@@ -980,5 +1131,58 @@ components:
         feeKobo: {type: integer, format: int64}
         paidKobo: {type: integer, format: int64}
     Visibility: {type: string, enum: [public, private]}
+    Wallet:
+      type: object
+      description: collectedKobo − feeKobo − refundedKobo − paidOutKobo = pendingKobo + availableKobo.
+      required:
+        - eventId
+        - availableKobo
+        - pendingKobo
+        - collectedKobo
+        - feeKobo
+        - providerFeeKobo
+        - platformFeeKobo
+        - refundedKobo
+        - paidOutKobo
+        - minPayoutKobo
+      properties:
+        eventId: {type: string, format: uuid}
+        availableKobo: {type: integer, format: int64, description: A refund or dispute can make it negative.}
+        pendingKobo: {type: integer, format: int64}
+        collectedKobo: {type: integer, format: int64, description: 'The gross of every payment, refunded or not.'}
+        feeKobo: {type: integer, format: int64}
+        providerFeeKobo: {type: integer, format: int64}
+        platformFeeKobo: {type: integer, format: int64}
+        refundedKobo: {type: integer, format: int64, description: The net of refunds and disputes.}
+        paidOutKobo: {type: integer, format: int64, description: Every payout that has not failed.}
+        minPayoutKobo: {type: integer, format: int64}
+        expectedSettlementAt:
+          type: string
+          format: date-time
+          description: The day by which pending money usually settles. Absent when nothing is pending or that day has passed.
+        bankAccount: {$ref: '#/components/schemas/BankAccount'}
+    WalletTransaction:
+      type: object
+      required: [id, kind, label, grossKobo, feeKobo, providerFeeKobo, platformFeeKobo, isFeeEstimated, netKobo, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/TransactionKind'}
+        source: {$ref: '#/components/schemas/TransactionSource'}
+        label: {type: string, description: The payer's name or the payout's bank. Empty for an anonymous giver.}
+        grossKobo: {type: integer, format: int64, description: What the payer or the bank sent or received.}
+        feeKobo: {type: integer, format: int64}
+        providerFeeKobo: {type: integer, format: int64}
+        platformFeeKobo: {type: integer, format: int64}
+        isFeeEstimated: {type: boolean, description: Settlement adds a fee_correction when the real fee differs.}
+        netKobo: {type: integer, format: int64, description: The signed change to the wallet.}
+        createdAt: {type: string, format: date-time}
+        settledAt: {type: string, format: date-time, description: When a credit became available.}
+        payout: {$ref: '#/components/schemas/Payout'}
+    WalletTransactionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/WalletTransaction'}}
+        nextCursor: {type: string, nullable: true}
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}

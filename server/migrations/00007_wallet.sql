@@ -40,10 +40,15 @@ CREATE TRIGGER ledger_entries_append_only
         platform_fee_kobo, is_fee_estimated, pending_kobo, available_kobo, created_at
     ON ledger_entries EXECUTE FUNCTION reject_ledger_change();
 
--- The Paystack settlements whose transactions are all in the ledger.
-CREATE TABLE applied_settlements (
-    id         bigint PRIMARY KEY,
-    applied_at timestamptz NOT NULL
+-- The successful Paystack settlements whose transactions were copied to settled_transactions.
+CREATE TABLE imported_settlements (
+    id bigint PRIMARY KEY
+);
+
+-- A row is deleted once its payment is credited and released.
+CREATE TABLE settled_transactions (
+    provider_ref text PRIMARY KEY,
+    fee_kobo     bigint
 );
 
 CREATE TABLE bank_accounts (
@@ -73,9 +78,9 @@ CREATE TABLE payouts (
     created_at      timestamptz NOT NULL,
     completed_at    timestamptz
 );
-CREATE INDEX payouts_by_event ON payouts (event_id, created_at, id);
+CREATE INDEX payouts_event_id ON payouts (event_id);
 CREATE INDEX payouts_check_due_at ON payouts (check_due_at) WHERE check_due_at IS NOT NULL;
 
 -- +goose Down
-DROP TABLE payouts, bank_accounts, applied_settlements, ledger_entries;
+DROP TABLE payouts, bank_accounts, settled_transactions, imported_settlements, ledger_entries;
 DROP FUNCTION reject_ledger_change;

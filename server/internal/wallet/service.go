@@ -2,6 +2,8 @@
 package wallet
 
 import (
+	"sync/atomic"
+
 	"ariya/internal/events"
 	"ariya/internal/infra"
 	"ariya/internal/notify"
@@ -14,19 +16,25 @@ type Service struct {
 	events   *events.Service
 	notify   *notify.Service
 	paystack *paystack.Client
+
+	cachedBanks atomic.Pointer[bankList]
 }
 
-// NewService creates the service.
+// NewService creates the service and registers its settlement and payout jobs.
 func NewService(
 	resources *infra.Resources,
 	eventsService *events.Service,
 	notifyService *notify.Service,
 	paystackClient *paystack.Client,
 ) *Service {
-	return &Service{
+	service := &Service{
 		Resources: resources,
 		events:    eventsService,
 		notify:    notifyService,
 		paystack:  paystackClient,
 	}
+	resources.Jobs.RegisterSweep("wallet:poll-settlements", service.pollSettlements)
+	resources.Jobs.RegisterSweep("wallet:check-payouts", service.checkDuePayouts)
+	resources.Jobs.RegisterTask(payoutTaskName, service.checkPayout)
+	return service
 }

@@ -1,0 +1,90 @@
+paths:
+  /events/{id}/wallet:
+    get:
+      operationId: getWallet
+      summary: Read an event's balances, totals and bank account
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The wallet.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Wallet' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/wallet/transactions:
+    get:
+      operationId: listTransactions
+      summary: List the money that entered and left a wallet
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - { name: filter, in: query, schema: { $ref: '#/components/schemas/TransactionFilter' } }
+      responses:
+        '200':
+          description: A page of transactions, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WalletTransactionPage' }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  schemas:
+    Wallet:
+      type: object
+      description: collectedKobo − feeKobo − refundedKobo − paidOutKobo = pendingKobo + availableKobo.
+      required:
+        - eventId
+        - availableKobo
+        - pendingKobo
+        - collectedKobo
+        - feeKobo
+        - providerFeeKobo
+        - platformFeeKobo
+        - refundedKobo
+        - paidOutKobo
+        - minPayoutKobo
+      properties:
+        eventId: { type: string, format: uuid }
+        availableKobo: { type: integer, format: int64, description: A refund or dispute can make it negative. }
+        pendingKobo: { type: integer, format: int64 }
+        collectedKobo: { type: integer, format: int64, description: 'The gross of every payment, refunded or not.' }
+        feeKobo: { type: integer, format: int64 }
+        providerFeeKobo: { type: integer, format: int64 }
+        platformFeeKobo: { type: integer, format: int64 }
+        refundedKobo: { type: integer, format: int64, description: The net of refunds and disputes. }
+        paidOutKobo: { type: integer, format: int64, description: Every payout that has not failed. }
+        minPayoutKobo: { type: integer, format: int64 }
+        expectedSettlementAt:
+          type: string
+          format: date-time
+          description: The day by which pending money usually settles. Absent when nothing is pending or that day has passed.
+        bankAccount: { $ref: '#/components/schemas/BankAccount' }
+    TransactionFilter: { title: The filter, type: string, enum: [spray, contribution, registry, ticket, refund, payout] }
+    TransactionSource: { type: string, enum: [spray, contribution, registry, ticket] }
+    TransactionKind:
+      type: string
+      enum: [credit, fee_correction, refund, refund_reversal, dispute, dispute_reversal, payout, payout_reversal]
+    WalletTransaction:
+      type: object
+      required: [id, kind, label, grossKobo, feeKobo, providerFeeKobo, platformFeeKobo, isFeeEstimated, netKobo, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/TransactionKind' }
+        source: { $ref: '#/components/schemas/TransactionSource' }
+        label: { type: string, description: The payer's name or the payout's bank. Empty for an anonymous giver. }
+        grossKobo: { type: integer, format: int64, description: What the payer or the bank sent or received. }
+        feeKobo: { type: integer, format: int64 }
+        providerFeeKobo: { type: integer, format: int64 }
+        platformFeeKobo: { type: integer, format: int64 }
+        isFeeEstimated: { type: boolean, description: Settlement adds a fee_correction when the real fee differs. }
+        netKobo: { type: integer, format: int64, description: The signed change to the wallet. }
+        createdAt: { type: string, format: date-time }
+        settledAt: { type: string, format: date-time, description: When a credit became available. }
+        payout: { $ref: '#/components/schemas/Payout' }
+    WalletTransactionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/WalletTransaction' } }
+        nextCursor: { type: string, nullable: true }
