@@ -58,6 +58,23 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/BankPage'}
         default: {$ref: '#/components/responses/Error'}
+  /checkins/sync:
+    post:
+      operationId: syncCheckIns
+      summary: Upload scans and undos, and report the device's queue
+      description: For 24 hours after removal, a checker can still upload what they scanned before it.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ScanBatch'}
+      responses:
+        '200':
+          description: One result for each scan, in request order.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ScanBatchResult'}
+        default: {$ref: '#/components/responses/Error'}
   /events:
     get:
       operationId: listEvents
@@ -320,6 +337,52 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Event'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/scan-conflicts:
+    get:
+      operationId: listScanConflicts
+      summary: List the passes that were admitted twice or after revocation
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of passes, most recently scanned first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ScanConflictPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/scanner:
+    get:
+      operationId: getScannerList
+      summary: Download the event secret and the guests that changed after a version
+      description: >-
+        While `hasMore` is true, repeat the request with the returned `version` as `afterVersion`. A page has at most 1,000 guests.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: afterVersion, in: query, schema: {type: integer, format: int64, minimum: 0}}
+      responses:
+        '200':
+          description: The changed guests, in version order.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ScannerList'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/scanner-devices:
+    get:
+      operationId: listScannerDevices
+      summary: List the phones that have scanned for an event
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of devices, by checker name.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ScannerDevicePage'}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/staff:
     get:
@@ -757,6 +820,15 @@ components:
         phone: {title: Phone number, type: string, maxLength: 40}
         email: {title: Email, type: string, maxLength: 254}
     CoverPattern: {type: string, enum: [adire-rings, aso-oke-stripe, adire-grid, gele-fan]}
+    DeviceReport:
+      type: object
+      description: The state of the device once this batch is acknowledged. Absent means closed, with an empty queue.
+      additionalProperties: false
+      required: [isScannerOpen, queuedCount]
+      properties:
+        isScannerOpen: {type: boolean}
+        queuedCount: {title: The queue size, type: integer, minimum: 0, maximum: 1000000}
+        oldestQueuedAt: {type: string, format: date-time}
     Error:
       type: object
       required: [code, message]
@@ -928,6 +1000,15 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Guest'}}
         nextCursor: {type: string, nullable: true}
+    GuestScan:
+      type: object
+      required: [id, scannedAt, checkerName]
+      properties:
+        id: {type: string, format: uuid}
+        scannedAt: {type: string, format: date-time}
+        checkerName: {type: string}
+        admittedCount: {type: integer, description: Absent means the whole party.}
+        voidedAt: {type: string, format: date-time}
     InviteChannel: {type: string, enum: [sms, email, whatsapp]}
     InviteStatus: {type: string, enum: [not_sent, queued, sent, failed]}
     Payment:
@@ -1006,6 +1087,106 @@ components:
       description: Why a succeeded payment bought nothing and is being refunded.
     Role: {type: string, enum: [host, co_host, checker, vendor_manager, guest, visitor]}
     Rsvp: {title: The reply, type: string, enum: [invited, pending_request, accepted, declined, rejected]}
+    ScanBatch:
+      type: object
+      additionalProperties: false
+      required: [eventId, deviceId, scans]
+      properties:
+        eventId: {type: string, format: uuid}
+        deviceId: {title: The device id, type: string, minLength: 1, maxLength: 100}
+        scans: {title: A batch of scans, type: array, maxItems: 1000, items: {$ref: '#/components/schemas/ScanUpload'}}
+        report: {$ref: '#/components/schemas/DeviceReport'}
+    ScanBatchResult:
+      type: object
+      required: [results]
+      properties:
+        results: {type: array, items: {$ref: '#/components/schemas/ScanUploadResult'}}
+        isCheckerRemoved: {type: boolean, description: When true the device deletes its list and the event secret.}
+    ScanConflict:
+      type: object
+      required: [id, guestName, partySize, kind, scans]
+      properties:
+        id: {type: string, format: uuid, description: The guest's id.}
+        guestName: {type: string}
+        partySize: {type: integer}
+        kind: {$ref: '#/components/schemas/ScanConflictKind'}
+        scans: {type: array, items: {$ref: '#/components/schemas/GuestScan'}}
+    ScanConflictKind: {type: string, enum: [admitted_twice, admitted_after_revocation]}
+    ScanConflictPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ScanConflict'}}
+        nextCursor: {type: string, nullable: true}
+    ScanStatus: {type: string, enum: [checked_in, duplicate, revoked, invalid]}
+    ScanUpload:
+      type: object
+      additionalProperties: false
+      required: [id, passCode, scannedAt]
+      properties:
+        id: {type: string, format: uuid}
+        passCode:
+          type: string
+          description: Limited only by the body size, so that a malformed code is `invalid` and blocks no other scan.
+        scannedAt: {type: string, format: date-time, description: A future time is clamped to the time of receipt.}
+        admittedCount:
+          title: The number admitted
+          type: integer
+          minimum: 1
+          maximum: 10000
+          description: Absent means the whole party.
+        voidedAt:
+          type: string
+          format: date-time
+          description: Undoes the scan, permanently. Only the user who made a scan can undo it.
+    ScanUploadResult:
+      type: object
+      required: [id, status, checkedInAt]
+      properties:
+        id: {type: string, format: uuid}
+        status: {$ref: '#/components/schemas/ScanStatus'}
+        checkedInAt: {type: string, format: date-time, nullable: true, description: The guest's earliest scan that is not voided.}
+    ScannerDevice:
+      type: object
+      required: [id, checkerName, isScannerOpen, queuedCount, scanCount, lastContactAt]
+      properties:
+        id: {type: string, format: uuid}
+        checkerName: {type: string}
+        isScannerOpen: {type: boolean}
+        queuedCount: {type: integer}
+        oldestQueuedAt: {type: string, format: date-time}
+        scanCount: {type: integer, description: The uploaded scans that admitted someone.}
+        lastContactAt: {type: string, format: date-time}
+    ScannerDevicePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ScannerDevice'}}
+        nextCursor: {type: string, nullable: true}
+    ScannerGuest:
+      type: object
+      required: [id, name, status, partySize, scans]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string, description: Empty for a removed guest.}
+        status: {$ref: '#/components/schemas/ScannerGuestStatus'}
+        partySize: {type: integer}
+        phoneSuffix: {type: string, description: The last four digits.}
+        tableLabel: {type: string}
+        ticketTierName: {type: string}
+        scans: {type: array, items: {$ref: '#/components/schemas/GuestScan'}}
+    ScannerGuestStatus:
+      type: string
+      enum: [invited, pending_request, accepted, declined, rejected, refunded, removed]
+    ScannerList:
+      type: object
+      required: [eventSecret, guests, version, hasMore, serverTime]
+      properties:
+        eventSecret: {type: string, description: The 32-byte key of the pass codes in hex.}
+        guests: {type: array, items: {$ref: '#/components/schemas/ScannerGuest'}}
+        version: {type: integer, format: int64, description: Every change up to this version has been returned.}
+        hasMore: {type: boolean}
+        serverTime: {type: string, format: date-time}
     ScheduleItem:
       type: object
       additionalProperties: false

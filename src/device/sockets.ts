@@ -1,1 +1,32 @@
-export interface TcpSockets {}
+/** The part of a TCP socket that react-native-tcp-socket shares with Node's `net`. */
+export interface TcpSocket {
+  write(data: string): unknown;
+  destroy(): unknown;
+  /** A chunk is any part of the byte stream. */
+  on(event: 'data', listener: (chunk: {toString(): string}) => void): unknown;
+  on(event: 'close' | 'error', listener: () => void): unknown;
+}
+
+export interface TcpAddress {
+  host: string;
+  port: number;
+}
+
+export interface TcpServer {
+  port: number;
+  /** Stops accepting connections. */
+  close(): void;
+}
+
+export interface TcpServerHandlers {
+  onConnection(socket: TcpSocket): void;
+  /** Called when the server fails after it began to listen. */
+  onError(): void;
+}
+
+export interface TcpSockets {
+  /** Returns the phone's IPv4 address on Wi-Fi. A phone that provides a hotspot may report none. */
+  findLocalHost(): Promise<string | undefined>;
+  listen(port: number, handlers: TcpServerHandlers): Promise<TcpServer>;
+  connect(address: TcpAddress): Promise<TcpSocket>;
+}

@@ -1,0 +1,185 @@
+paths:
+  /events/{id}/scanner:
+    get:
+      operationId: getScannerList
+      summary: Download the event secret and the guests that changed after a version
+      description: >-
+        While `hasMore` is true, repeat the request with the returned `version` as `afterVersion`.
+        A page has at most 1,000 guests.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: afterVersion, in: query, schema: { type: integer, format: int64, minimum: 0 } }
+      responses:
+        '200':
+          description: The changed guests, in version order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ScannerList' }
+        default: { $ref: '#/components/responses/Error' }
+  /checkins/sync:
+    post:
+      operationId: syncCheckIns
+      summary: Upload scans and undos, and report the device's queue
+      description: For 24 hours after removal, a checker can still upload what they scanned before it.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ScanBatch' }
+      responses:
+        '200':
+          description: One result for each scan, in request order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ScanBatchResult' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/scanner-devices:
+    get:
+      operationId: listScannerDevices
+      summary: List the phones that have scanned for an event
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of devices, by checker name.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ScannerDevicePage' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/scan-conflicts:
+    get:
+      operationId: listScanConflicts
+      summary: List the passes that were admitted twice or after revocation
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of passes, most recently scanned first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ScanConflictPage' }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  schemas:
+    ScannerList:
+      type: object
+      required: [eventSecret, guests, version, hasMore, serverTime]
+      properties:
+        eventSecret: { type: string, description: The 32-byte key of the pass codes in hex. }
+        guests: { type: array, items: { $ref: '#/components/schemas/ScannerGuest' } }
+        version: { type: integer, format: int64, description: Every change up to this version has been returned. }
+        hasMore: { type: boolean }
+        serverTime: { type: string, format: date-time }
+    ScannerGuestStatus:
+      type: string
+      enum: [invited, pending_request, accepted, declined, rejected, refunded, removed]
+    ScannerGuest:
+      type: object
+      required: [id, name, status, partySize, scans]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, description: Empty for a removed guest. }
+        status: { $ref: '#/components/schemas/ScannerGuestStatus' }
+        partySize: { type: integer }
+        phoneSuffix: { type: string, description: The last four digits. }
+        tableLabel: { type: string }
+        ticketTierName: { type: string }
+        scans: { type: array, items: { $ref: '#/components/schemas/GuestScan' } }
+    GuestScan:
+      type: object
+      required: [id, scannedAt, checkerName]
+      properties:
+        id: { type: string, format: uuid }
+        scannedAt: { type: string, format: date-time }
+        checkerName: { type: string }
+        admittedCount: { type: integer, description: Absent means the whole party. }
+        voidedAt: { type: string, format: date-time }
+    ScanBatch:
+      type: object
+      additionalProperties: false
+      required: [eventId, deviceId, scans]
+      properties:
+        eventId: { type: string, format: uuid }
+        deviceId: { title: The device id, type: string, minLength: 1, maxLength: 100 }
+        scans: { title: A batch of scans, type: array, maxItems: 1000, items: { $ref: '#/components/schemas/ScanUpload' } }
+        report: { $ref: '#/components/schemas/DeviceReport' }
+    ScanUpload:
+      type: object
+      additionalProperties: false
+      required: [id, passCode, scannedAt]
+      properties:
+        id: { type: string, format: uuid }
+        passCode:
+          type: string
+          description: Limited only by the body size, so that a malformed code is `invalid` and blocks no other scan.
+        scannedAt: { type: string, format: date-time, description: A future time is clamped to the time of receipt. }
+        admittedCount:
+          title: The number admitted
+          type: integer
+          minimum: 1
+          maximum: 10000
+          description: Absent means the whole party.
+        voidedAt:
+          type: string
+          format: date-time
+          description: Undoes the scan, permanently. Only the user who made a scan can undo it.
+    DeviceReport:
+      type: object
+      description: The state of the device once this batch is acknowledged. Absent means closed, with an empty queue.
+      additionalProperties: false
+      required: [isScannerOpen, queuedCount]
+      properties:
+        isScannerOpen: { type: boolean }
+        queuedCount: { title: The queue size, type: integer, minimum: 0, maximum: 1000000 }
+        oldestQueuedAt: { type: string, format: date-time }
+    ScanStatus: { type: string, enum: [checked_in, duplicate, revoked, invalid] }
+    ScanUploadResult:
+      type: object
+      required: [id, status, checkedInAt]
+      properties:
+        id: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/ScanStatus' }
+        checkedInAt: { type: string, format: date-time, nullable: true, description: The guest's earliest scan that is not voided. }
+    ScanBatchResult:
+      type: object
+      required: [results]
+      properties:
+        results: { type: array, items: { $ref: '#/components/schemas/ScanUploadResult' } }
+        isCheckerRemoved: { type: boolean, description: When true the device deletes its list and the event secret. }
+    ScannerDevice:
+      type: object
+      required: [id, checkerName, isScannerOpen, queuedCount, scanCount, lastContactAt]
+      properties:
+        id: { type: string, format: uuid }
+        checkerName: { type: string }
+        isScannerOpen: { type: boolean }
+        queuedCount: { type: integer }
+        oldestQueuedAt: { type: string, format: date-time }
+        scanCount: { type: integer, description: The uploaded scans that admitted someone. }
+        lastContactAt: { type: string, format: date-time }
+    ScannerDevicePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ScannerDevice' } }
+        nextCursor: { type: string, nullable: true }
+    ScanConflictKind: { type: string, enum: [admitted_twice, admitted_after_revocation] }
+    ScanConflict:
+      type: object
+      required: [id, guestName, partySize, kind, scans]
+      properties:
+        id: { type: string, format: uuid, description: The guest's id. }
+        guestName: { type: string }
+        partySize: { type: integer }
+        kind: { $ref: '#/components/schemas/ScanConflictKind' }
+        scans: { type: array, items: { $ref: '#/components/schemas/GuestScan' } }
+    ScanConflictPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ScanConflict' } }
+        nextCursor: { type: string, nullable: true }

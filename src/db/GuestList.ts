@@ -1,0 +1,130 @@
+import type {Schemas} from '../api/types';
+import type {ScannerGuest} from '../sync/scan';
+import {
+  buildRecordKey,
+  deleteRecords,
+  readRecords,
+  type CheckInDevice,
+  type RecordScope,
+} from './checkInRecords';
+import {encodeRecord, openRecord} from './storedRecord';
+
+/** Small enough that a delta of a few guests rewrites little. */
+const chunkSize = 250;
+
+interface Chunk {
+  index: number;
+  guests: ScannerGuest[];
+}
+
+/** Where the next download continues. */
+interface ListCursor {
+  afterVersion: number;
+  /** Whether a download has ever reached the last page. */
+  isComplete: boolean;
+  /** Server time minus device time. */
+  clockOffsetMs: number;
+}
+
+const initialCursor: ListCursor = {afterVersion: 0, isComplete: false, clockOffsetMs: 0};
+
+/** A smaller change of the clock offset is network jitter, and is not worth a storage write. */
+const clockToleranceMs = 1000;
+
+/** The downloaded guests of one event, and its secret. Reads are served from memory. */
+export class GuestList {
+  eventSecret?: string;
+  cursor = initialCursor;
+  private chunks: Chunk[] = [];
+  private readonly locations = new Map<string, {chunk: Chunk; guestIndex: number}>();
+  private readonly unsavedChunks = new Set<Chunk>();
+
+  constructor(private readonly device: CheckInDevice, private readonly scope: RecordScope) {}
+
+  findGuest(guestId: string): ScannerGuest | undefined {
+    const location = this.locations.get(guestId);
+    return location?.chunk.guests[location.guestIndex];
+  }
+
+  listGuests(): ScannerGuest[] {
+    return this.chunks.flatMap(chunk => chunk.guests);
+  }
+
+  async loadList(): Promise<void> {
+    const {storage} = this.device;
+    const eventSecret = await this.openSecret().read();
+    const cursor = await openRecord<ListCursor>(
+      storage,
+      buildRecordKey(this.scope, 'cursor'),
+    ).read();
+    const chunks = await readRecords<Chunk>(storage, this.scope, 'guests');
+
+    this.eventSecret = eventSecret;
+    this.cursor = cursor ?? initialCursor;
+    this.chunks = chunks.sort((left, right) => left.index - right.index);
+    for (const chunk of chunks) {
+      chunk.guests.forEach((guest, guestIndex) =>
+        this.locations.set(guest.id, {chunk, guestIndex}),
+      );
+    }
+  }
+
+  /** The cursor advances in the same write as the guests, so a failed write repeats the page. */
+  async savePage(page: Schemas['ScannerList'], clockOffsetMs: number): Promise<void> {
+    page.guests.forEach(guest => this.putGuest(guest));
+    if (page.eventSecret !== this.eventSecret) {
+      await this.openSecret().write(page.eventSecret);
+      this.eventSecret = page.eventSecret;
+    }
+    const hasClockMoved = Math.abs(clockOffsetMs - this.cursor.clockOffsetMs) > clockToleranceMs;
+    const cursor = {
+      afterVersion: page.version,
+      isComplete: this.cursor.isComplete || !page.hasMore,
+      clockOffsetMs: hasClockMoved ? clockOffsetMs : this.cursor.clockOffsetMs,
+    };
+    if (this.unsavedChunks.size > 0 || encodeRecord(cursor) !== encodeRecord(this.cursor)) {
+      await this.writeChanges(cursor);
+    }
+  }
+
+  async deleteList(): Promise<void> {
+    this.eventSecret = undefined;
+    this.cursor = initialCursor;
+    this.chunks = [];
+    this.locations.clear();
+    this.unsavedChunks.clear();
+    await this.openSecret().remove();
+    await deleteRecords(this.device.storage, this.scope, 'cursor');
+    await deleteRecords(this.device.storage, this.scope, 'guests');
+  }
+
+  private putGuest(guest: ScannerGuest): void {
+    const location = this.locations.get(guest.id) ?? this.allocateLocation();
+    location.chunk.guests[location.guestIndex] = guest;
+    this.locations.set(guest.id, location);
+    this.unsavedChunks.add(location.chunk);
+  }
+
+  private allocateLocation() {
+    let chunk = this.chunks.at(-1);
+    if (!chunk || chunk.guests.length >= chunkSize) {
+      chunk = {index: this.chunks.length, guests: []};
+      this.chunks.push(chunk);
+    }
+    return {chunk, guestIndex: chunk.guests.length};
+  }
+
+  private async writeChanges(cursor: ListCursor): Promise<void> {
+    const entries = {[buildRecordKey(this.scope, 'cursor')]: encodeRecord(cursor)};
+    for (const chunk of this.unsavedChunks) {
+      entries[buildRecordKey(this.scope, 'guests', chunk.index)] = encodeRecord(chunk);
+    }
+    await this.device.storage.setMany(entries);
+    this.unsavedChunks.clear();
+    this.cursor = cursor;
+  }
+
+  private openSecret() {
+    return openRecord<string>(this.device.secureStorage, buildRecordKey(this.scope, 'secret'));
+  }
+}

@@ -1,0 +1,53 @@
+const firstRetryDelayMs = 2000;
+const maxRetryDelayMs = 30_000;
+
+/** Resolves to the delay before its next run, or to undefined to wait for `runNow`. */
+type Task = () => Promise<number | undefined>;
+
+/** Runs one task at a time, and repeats a failed run with exponential backoff. */
+export class RetryLoop {
+  private timer?: ReturnType<typeof setTimeout>;
+  private failureCount = 0;
+  private isStopped = true;
+  private isRunning = false;
+  private isRerunRequested = false;
+
+  constructor(private readonly runTask: Task) {}
+
+  /** Starts the loop, or skips its current delay. */
+  runNow(): void {
+    this.isStopped = false;
+    if (this.isRunning) {
+      this.isRerunRequested = true;
+    } else {
+      this.scheduleRun(0);
+    }
+  }
+
+  stopLoop(): void {
+    this.isStopped = true;
+    clearTimeout(this.timer);
+  }
+
+  private scheduleRun(delayMs: number | undefined): void {
+    clearTimeout(this.timer);
+    if (!this.isStopped && delayMs !== undefined) {
+      this.timer = setTimeout(() => this.runOnce(), delayMs);
+    }
+  }
+
+  private async runOnce(): Promise<void> {
+    this.isRunning = true;
+    this.isRerunRequested = false;
+    let delayMs;
+    try {
+      delayMs = await this.runTask();
+      this.failureCount = 0;
+    } catch {
+      delayMs = Math.min(firstRetryDelayMs * 2 ** this.failureCount, maxRetryDelayMs);
+      this.failureCount += 1;
+    }
+    this.isRunning = false;
+    this.scheduleRun(this.isRerunRequested ? 0 : delayMs);
+  }
+}

@@ -1,0 +1,113 @@
+import {createStore} from 'zustand/vanilla';
+import type {ApiClient} from '../api/client';
+import {ApiError} from '../api/errors';
+import type {Gate} from './Gate';
+import {RetryLoop} from './RetryLoop';
+import {fetchListPage, uploadBatch} from './serverRequests';
+
+const pollIntervalMs = 2000;
+/** How often an open scanner with nothing to upload tells the host that it is still in contact. */
+const reportIntervalMs = 30_000;
+
+export interface SyncState {
+  /** Why the last download failed. */
+  downloadError?: unknown;
+  hasUploadFailed: boolean;
+  /** Whether the server says that this user may no longer scan for the event. */
+  isAccessRevoked: boolean;
+}
+
+/** Uploads a gate's queue at any time, and downloads its list while the scanner is open. */
+export class ServerSync {
+  readonly store = createStore<SyncState>(() => ({hasUploadFailed: false, isAccessRevoked: false}));
+  private readonly uploadLoop = new RetryLoop(() => this.uploadScans());
+  private readonly downloadLoop = new RetryLoop(() => this.downloadChanges());
+  private unsubscribeFromScans?: () => void;
+  private isScannerOpen = false;
+
+  constructor(private readonly api: ApiClient, private readonly gate: Gate) {}
+
+  startSync(): void {
+    this.unsubscribeFromScans ??= this.gate.subscribeToScans(() => {
+      if (this.gate.queue.countPasses() > 0) {
+        this.uploadLoop.runNow();
+      }
+    });
+    this.syncNow();
+  }
+
+  stopSync(): void {
+    this.unsubscribeFromScans?.();
+    this.unsubscribeFromScans = undefined;
+    this.uploadLoop.stopLoop();
+    this.downloadLoop.stopLoop();
+  }
+
+  setScannerOpen(isScannerOpen: boolean): void {
+    this.isScannerOpen = isScannerOpen;
+    this.downloadLoop.stopLoop();
+    this.syncNow();
+  }
+
+  /** Skips the current delays, as after a reconnection. */
+  syncNow(): void {
+    if (!this.isStarted) {
+      return;
+    }
+    this.uploadLoop.runNow();
+    if (this.isScannerOpen) {
+      this.downloadLoop.runNow();
+    }
+  }
+
+  private get isStarted(): boolean {
+    return this.unsubscribeFromScans !== undefined;
+  }
+
+  private async uploadScans(): Promise<number | undefined> {
+    try {
+      await this.gate.loadQueue();
+      const {isCheckerRemoved} = await uploadBatch(this.api, this.gate, this.isScannerOpen);
+      this.store.setState({hasUploadFailed: false});
+      if (isCheckerRemoved) {
+        await this.revokeAccess();
+      }
+    } catch (error) {
+      this.store.setState({hasUploadFailed: true});
+      return this.handleFailure(error);
+    }
+    if (this.gate.queue.countPasses() > 0) {
+      return 0;
+    }
+    return this.isScannerOpen ? reportIntervalMs : undefined;
+  }
+
+  private async downloadChanges(): Promise<number | undefined> {
+    try {
+      await this.gate.loadGuests();
+      const {page, clockOffsetMs} = await fetchListPage(this.api, this.gate);
+      // A response that arrives after sign-out must not restore the deleted list.
+      if (this.isStarted) {
+        await this.gate.saveListPage(page, clockOffsetMs);
+      }
+      this.store.setState({downloadError: undefined, isAccessRevoked: false});
+      return page.hasMore ? 0 : pollIntervalMs;
+    } catch (error) {
+      this.store.setState({downloadError: error});
+      return this.handleFailure(error);
+    }
+  }
+
+  /** Ends the loop when the server refuses this user. Rethrows any other error, for a retry. */
+  private async handleFailure(error: unknown): Promise<undefined> {
+    if (!(error instanceof ApiError) || (error.status !== 403 && error.status !== 404)) {
+      throw error;
+    }
+    await this.revokeAccess();
+  }
+
+  private async revokeAccess(): Promise<void> {
+    this.store.setState({isAccessRevoked: true});
+    await this.gate.deleteGuestData();
+  }
+}

@@ -1,0 +1,23 @@
+import type {TcpSockets} from '../../device/sockets';
+import type {Gate} from '../Gate';
+
+export const reconnectDelayMs = 1000;
+
+export interface EndpointStatus {
+  /** The linked devices, this one included. It is 0 while neither listening nor connected. */
+  gateCount: number;
+  /** The port on which a LAN server listens. */
+  listeningPort?: number;
+}
+
+export interface EndpointOptions {
+  gate: Gate;
+  sockets: TcpSockets;
+  onStatusChange(status: EndpointStatus): void;
+}
+
+/** One end of a link. It recovers from failures by itself until it is stopped. */
+export interface Endpoint {
+  startEndpoint(): Promise<void>;
+  stopEndpoint(): void;
+}

@@ -1,0 +1,47 @@
+import type {Schemas} from '../api/types';
+
+export type GuestScan = Schemas['GuestScan'];
+export type ScannerGuest = Schemas['ScannerGuest'];
+
+/** One admission. An undo is the same record with `voidedAt` set. */
+export type Scan = GuestScan & {guestId: string};
+
+/** A guest's check-in, derived from the scans that are not voided. */
+export interface CheckIn {
+  firstScan: GuestScan;
+  /** The members of the party who have not been admitted. */
+  remainingCount: number;
+}
+
+export function compareScans(left: GuestScan, right: GuestScan): number {
+  const differenceMs = Date.parse(left.scannedAt) - Date.parse(right.scannedAt);
+  return differenceMs || (left.id < right.id ? -1 : 1);
+}
+
+/**
+ * Combines the copies of each scan from this device, linked devices and the server, earliest first.
+ * Order and repetition do not matter: a scan is voided once any copy is.
+ */
+export function mergeScans<Copy extends GuestScan>(copies: Copy[]): Copy[] {
+  const scansById = new Map<string, Copy>();
+  for (const copy of [...copies].sort(compareScans)) {
+    // The server's copy is the earlier one when it clamped a future time.
+    const earliestCopy = scansById.get(copy.id) ?? copy;
+    scansById.set(copy.id, {
+      ...earliestCopy,
+      admittedCount: earliestCopy.admittedCount ?? copy.admittedCount,
+      voidedAt: earliestCopy.voidedAt ?? copy.voidedAt,
+    });
+  }
+  return [...scansById.values()];
+}
+
+export function findCheckIn(copies: GuestScan[], partySize: number): CheckIn | undefined {
+  const activeScans = mergeScans(copies).filter(scan => !scan.voidedAt);
+  const [firstScan] = activeScans;
+  const admittedCount = activeScans.reduce(
+    (sum, scan) => sum + (scan.admittedCount ?? partySize),
+    0,
+  );
+  return firstScan && {firstScan, remainingCount: Math.max(0, partySize - admittedCount)};
+}

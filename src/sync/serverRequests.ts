@@ -1,0 +1,50 @@
+import type {ApiClient} from '../api/client';
+import type {Schemas} from '../api/types';
+import {getDeviceId} from '../db/checkInRecords';
+import type {Gate} from './Gate';
+
+/** Small enough to cross a slow network within the request timeout. */
+const uploadBatchSize = 200;
+
+export interface ListDownload {
+  page: Schemas['ScannerList'];
+  clockOffsetMs: number;
+}
+
+/** Fetches the guests that changed after the gate's cursor. */
+export async function fetchListPage(api: ApiClient, gate: Gate): Promise<ListDownload> {
+  const {afterVersion} = gate.list.cursor;
+  const sentAtMs = Date.now();
+  const page = await api.sendRequest('get', '/events/{id}/scanner', {
+    path: {id: gate.scope.eventId},
+    query: {afterVersion},
+  });
+  const midpointMs = Math.round((sentAtMs + Date.now()) / 2);
+  return {page, clockOffsetMs: Date.parse(page.serverTime) - midpointMs};
+}
+
+/** Uploads the oldest queued scans with a report of the rest, and dequeues the acknowledged ones. */
+export async function uploadBatch(
+  api: ApiClient,
+  gate: Gate,
+  isScannerOpen: boolean,
+): Promise<Schemas['ScanBatchResult']> {
+  const deviceId = await getDeviceId(gate.device);
+  const scans = gate.queue.listUploads().slice(0, uploadBatchSize);
+  const remainingScans = gate.queue.listUploads().slice(uploadBatchSize);
+  const report = {
+    isScannerOpen,
+    queuedCount: remainingScans.length,
+    oldestQueuedAt: remainingScans[0]?.scannedAt,
+  };
+  const response = await api.sendRequest('post', '/checkins/sync', {
+    body: {eventId: gate.scope.eventId, deviceId, scans, report},
+  });
+  const acknowledgedIds = new Set(response.results.map(result => result.id));
+  const acknowledgedScans = scans.filter(scan => acknowledgedIds.has(scan.id));
+  await gate.acknowledgeUploads(acknowledgedScans);
+  if (acknowledgedScans.length < scans.length) {
+    throw new Error(`server acknowledged ${acknowledgedScans.length} of ${scans.length} scans`);
+  }
+  return response;
+}
