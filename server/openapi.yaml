@@ -75,6 +75,35 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/ScanBatchResult'}
         default: {$ref: '#/components/responses/Error'}
+  /discover:
+    get:
+      operationId: discoverEvents
+      summary: List the public events that are published or live, soonest first
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - {name: type, in: query, schema: {$ref: '#/components/schemas/EventType'}}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of events.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DiscoveredEventPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /discover/{id}:
+    get:
+      operationId: getPublicEvent
+      summary: Get a public event's page
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PublicEvent'}
+        default: {$ref: '#/components/responses/Error'}
   /events:
     get:
       operationId: listEvents
@@ -133,6 +162,76 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Event'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/access-cards:
+    post:
+      operationId: printAccessCards
+      summary: Accept guests or create numbered cards, and get the page that prints them
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AccessCardInput'}
+      responses:
+        '201':
+          description: A link that expires after 15 minutes.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AccessCardLink'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/announcements:
+    get:
+      operationId: listAnnouncements
+      summary: List an event's announcements
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of announcements, newest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AnnouncementPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: sendAnnouncement
+      summary: Send a message to a part of the guest list
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AnnouncementInput'}
+      responses:
+        '201':
+          description: The announcement.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Announcement'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/attendance-requests:
+    post:
+      operationId: requestAttendance
+      summary: Ask to attend a public event
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AttendanceRequestInput'}
+      responses:
+        '201':
+          description: The caller's guest, also on a repeated request.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Guest'}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/bank-account:
     put:
@@ -324,6 +423,52 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Guest'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/guests/{guestId}/whatsapp-link:
+    post:
+      operationId: createWhatsAppLink
+      summary: Get a link that opens WhatsApp with a guest's invitation, and mark it as sent
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/GuestId'
+      responses:
+        '200':
+          description: The link.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/WhatsAppLink'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/invitation-progress:
+    get:
+      operationId: getInvitationProgress
+      summary: Count invitations by status
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/InvitationProgress'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/invitations:
+    post:
+      operationId: sendInvitations
+      summary: Queue invitations by SMS or email
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SendInvitationsInput'}
+      responses:
+        '200':
+          description: What was queued. Each outcome is marked on its guest.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SendInvitationsResult'}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/publish:
     post:
@@ -623,6 +768,54 @@ paths:
             image/jpeg:
               schema: {type: string, format: binary}
         default: {$ref: '#/components/responses/Error'}
+  /invitations:
+    get:
+      operationId: listInvitations
+      summary: List the invitations to the caller's verified contacts, current events first
+      parameters:
+        - {name: hasPass, in: query, description: Keeps the passes to events that are published or live., schema: {type: boolean}}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of invitations.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/InvitationPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /invitations/{token}:
+    get:
+      operationId: getInvitation
+      summary: Get the invitation of a personal link
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/InviteToken'
+      responses:
+        '200':
+          description: The invitation.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Invitation'}
+        default: {$ref: '#/components/responses/Error'}
+  /invitations/{token}/rsvp:
+    post:
+      operationId: replyToInvitation
+      summary: Accept or decline an invitation, or change the reply
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/InviteToken'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ReplyInput'}
+      responses:
+        '200':
+          description: The invitation.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Invitation'}
+        default: {$ref: '#/components/responses/Error'}
   /me:
     get:
       operationId: getProfile
@@ -734,6 +927,7 @@ components:
       required: true
       description: A repeated key returns the first result. With another body it returns 409.
       schema: {type: string, format: uuid}
+    InviteToken: {name: token, in: path, required: true, schema: {title: The link, type: string, maxLength: 200}}
     Limit: {name: limit, in: query, schema: {type: integer, minimum: 1, maximum: 200}}
     Search: {name: search, in: query, allowEmptyValue: true, schema: {title: Search, type: string, maxLength: 100}}
     StaffId: {name: staffId, in: path, required: true, schema: {type: string, format: uuid}}
@@ -765,6 +959,58 @@ components:
             properties:
               status: {type: string}
   schemas:
+    AccessCardInput:
+      type: object
+      additionalProperties: false
+      description: With neither `guestIds` nor `numberedCount`, every invited and accepted guest gets a card.
+      properties:
+        guestIds: {title: The selection, type: array, minItems: 1, maxItems: 5000, items: {type: string, format: uuid}}
+        numberedCount: {title: The number of cards, type: integer, minimum: 1, maximum: 5000}
+        partySize: {title: The party size, type: integer, minimum: 1, maximum: 100, description: The people that a numbered card admits.}
+    AccessCardLink:
+      type: object
+      required: [url, cardCount]
+      properties:
+        url: {type: string}
+        cardCount: {type: integer}
+    Announcement:
+      type: object
+      required: [id, message, audience, reachedCount, unreachableCount, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        message: {type: string}
+        audience: {$ref: '#/components/schemas/AnnouncementAudience'}
+        reachedCount: {type: integer, description: Guests for whom a message was queued.}
+        unreachableCount: {type: integer}
+        createdAt: {type: string, format: date-time}
+    AnnouncementAudience:
+      title: The audience
+      type: string
+      description: A value of `GuestFilter`. No audience includes requests that were not approved, or refunded tickets.
+      enum: [all, accepted, invited, checked_in, no_show]
+    AnnouncementInput:
+      type: object
+      additionalProperties: false
+      required: [message, audience, channel]
+      description: A guest without a contact for `channel` gets the message on the other channel.
+      properties:
+        message: {title: The message, type: string, maxLength: 400}
+        audience: {$ref: '#/components/schemas/AnnouncementAudience'}
+        channel: {$ref: '#/components/schemas/MessageChannel'}
+    AnnouncementPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Announcement'}}
+        nextCursor: {type: string, nullable: true}
+    Attendance:
+      type: object
+      description: The caller's entry on an event's guest list.
+      required: [token, state]
+      properties:
+        token: {type: string}
+        state: {$ref: '#/components/schemas/InvitationState'}
+    AttendanceRequestInput: {type: object, additionalProperties: false}
     Bank:
       type: object
       required: [id, code, name]
@@ -829,6 +1075,19 @@ components:
         isScannerOpen: {type: boolean}
         queuedCount: {title: The queue size, type: integer, minimum: 0, maximum: 1000000}
         oldestQueuedAt: {type: string, format: date-time}
+    DiscoveredEvent:
+      x-go-type: EventWithAttendance
+      allOf:
+        - $ref: '#/components/schemas/Event'
+        - type: object
+          properties:
+            attendance: {$ref: '#/components/schemas/Attendance'}
+    DiscoveredEventPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/DiscoveredEvent'}}
+        nextCursor: {type: string, nullable: true}
     Error:
       type: object
       required: [code, message]
@@ -881,6 +1140,16 @@ components:
         visibility: {$ref: '#/components/schemas/Visibility'}
         requireApproval: {type: boolean}
         requireTicket: {type: boolean, description: Whether attending from Discover needs a ticket when the event has tiers.}
+    EventLinks:
+      type: object
+      description: What a guest can open from the event's page now.
+      required: [hasTickets, hasSpray, hasGifts, hasBoard, publicSlug]
+      properties:
+        hasTickets: {type: boolean}
+        hasSpray: {type: boolean}
+        hasGifts: {type: boolean, description: Funds or registry items.}
+        hasBoard: {type: boolean}
+        publicSlug: {type: string}
     EventPage:
       type: object
       required: [items, nextCursor]
@@ -1009,8 +1278,39 @@ components:
         checkerName: {type: string}
         admittedCount: {type: integer, description: Absent means the whole party.}
         voidedAt: {type: string, format: date-time}
+    Invitation:
+      type: object
+      required: [id, token, state, event, guest]
+      description: Lists omit `links`. The guest has no contacts or group, because a personal link can be forwarded.
+      properties:
+        id: {type: string, format: uuid, description: The guest's id.}
+        token: {type: string}
+        state: {$ref: '#/components/schemas/InvitationState'}
+        event: {$ref: '#/components/schemas/Event'}
+        guest: {$ref: '#/components/schemas/Guest'}
+        links: {$ref: '#/components/schemas/EventLinks'}
+    InvitationPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Invitation'}}
+        nextCursor: {type: string, nullable: true}
+    InvitationProgress:
+      type: object
+      required: [queuedCount, sentCount, failedCount, unsentWithPhoneCount, unsentWithEmailCount]
+      properties:
+        queuedCount: {type: integer}
+        sentCount: {type: integer}
+        failedCount: {type: integer}
+        unsentWithPhoneCount: {type: integer, description: The recipients of an SMS request without `guestIds`.}
+        unsentWithEmailCount: {type: integer, description: The recipients of an email request without `guestIds`.}
+    InvitationState:
+      type: string
+      description: What the guest's reply, ticket and check-in and the event's status add up to.
+      enum: [invited, going, checked_in, declined, awaiting_approval, awaiting_ticket, rejected, refunded, cancelled, ended]
     InviteChannel: {type: string, enum: [sms, email, whatsapp]}
     InviteStatus: {type: string, enum: [not_sent, queued, sent, failed]}
+    MessageChannel: {title: The channel, type: string, enum: [sms, email]}
     Payment:
       type: object
       required: [id, status, amountKobo, kind, eventTitle, providerRef, receiptUrl, isInProgress, refunds, createdAt]
@@ -1080,11 +1380,26 @@ components:
       properties:
         displayName: {title: Your name, type: string, maxLength: 80}
         pushToken: {type: string, maxLength: 4096, description: An empty string removes the token.}
+    PublicEvent:
+      type: object
+      required: [event, hostName, pageUrl, links]
+      properties:
+        event: {$ref: '#/components/schemas/DiscoveredEvent'}
+        hostName: {type: string}
+        pageUrl: {type: string}
+        links: {$ref: '#/components/schemas/EventLinks'}
     RefundStatus: {type: string, enum: [awaiting_funds, requested, processing, needs_attention, processed, failed]}
     RefusalReason:
       type: string
       enum: [sold_out, event_cancelled]
       description: Why a succeeded payment bought nothing and is being refunded.
+    ReplyInput:
+      type: object
+      additionalProperties: false
+      required: [rsvp]
+      properties:
+        rsvp: {$ref: '#/components/schemas/Rsvp'}
+        partySize: {title: The party size, type: integer, minimum: 1, maximum: 100}
     Role: {type: string, enum: [host, co_host, checker, vendor_manager, guest, visitor]}
     Rsvp: {title: The reply, type: string, enum: [invited, pending_request, accepted, declined, rejected]}
     ScanBatch:
@@ -1194,6 +1509,27 @@ components:
       properties:
         time: {type: string, format: date-time}
         label: {title: A schedule item, type: string, maxLength: 80}
+    SendInvitationsInput:
+      type: object
+      additionalProperties: false
+      required: [channel]
+      properties:
+        guestIds:
+          title: The selection
+          type: array
+          minItems: 1
+          maxItems: 20000
+          items: {type: string, format: uuid}
+          description: When absent, every guest with a contact for `channel` whose invitation is unsent or has failed.
+        onlyFailed: {type: boolean, description: Keeps the guests whose invitation has failed.}
+        channel: {$ref: '#/components/schemas/MessageChannel'}
+        message: {title: The message, type: string, maxLength: 500, description: Replaces the event's `invitationMessage`.}
+    SendInvitationsResult:
+      type: object
+      required: [queuedCount, unreachableCount]
+      properties:
+        queuedCount: {type: integer}
+        unreachableCount: {type: integer, description: Guests who cannot receive a message on the channel.}
     Session:
       type: object
       required: [token, user]
@@ -1365,5 +1701,10 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/WalletTransaction'}}
         nextCursor: {type: string, nullable: true}
+    WhatsAppLink:
+      type: object
+      required: [url]
+      properties:
+        url: {type: string}
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}

@@ -76,12 +76,12 @@ func wireServices(resources *infra.Resources, senders notify.Senders) (api.Stric
 	eventsService := events.NewService(resources, mediaService, notifyService)
 	guestsService := guests.NewService(resources, authService, eventsService, notifyService)
 	guestfilesService := guestfiles.NewService(resources, eventsService, guestsService)
-	invitationsService := invitations.NewService(resources, eventsService, guestsService, notifyService)
 	checkinsService := checkins.NewService(resources, eventsService, guestsService)
 	walletService := wallet.NewService(resources, eventsService, notifyService, paystackClient)
 	paymentsService := payments.NewService(resources, eventsService, notifyService, paystackClient, walletService)
 	giftsService := gifts.NewService(resources, eventsService, paymentsService, broker)
 	spraysService := sprays.NewService(resources, authService, eventsService, giftsService, paymentsService, broker)
+	invitationsService := invitations.NewService(resources, authService, eventsService, guestsService, notifyService, spraysService)
 	ticketsService := tickets.NewService(resources, eventsService, guestsService, notifyService, paymentsService)
 	registryService := registry.NewService(resources, eventsService, giftsService, guestsService, mediaService, paymentsService, broker, spraysService)
 	boardService := board.NewService(resources, eventsService, giftsService, guestsService, broker, registryService, spraysService)
@@ -108,16 +108,17 @@ func wireServices(resources *infra.Resources, senders notify.Senders) (api.Stric
 		vendors.Handler{Service: vendorsService},
 	}
 	pages := &web.Pages{
-		Resources: resources,
-		Auth:      authService,
-		Events:    eventsService,
-		Guests:    guestsService,
-		Payments:  paymentsService,
-		Gifts:     giftsService,
-		Sprays:    spraysService,
-		Tickets:   ticketsService,
-		Registry:  registryService,
-		Board:     boardService,
+		Resources:   resources,
+		Auth:        authService,
+		Events:      eventsService,
+		Guests:      guestsService,
+		Invitations: invitationsService,
+		Payments:    paymentsService,
+		Gifts:       giftsService,
+		Sprays:      spraysService,
+		Tickets:     ticketsService,
+		Registry:    registryService,
+		Board:       boardService,
 	}
 	return handler, pages
 }

@@ -11,6 +11,7 @@ import (
 	"ariya/internal/gifts"
 	"ariya/internal/guests"
 	"ariya/internal/infra"
+	"ariya/internal/invitations"
 	"ariya/internal/payments"
 	"ariya/internal/registry"
 	"ariya/internal/sprays"
@@ -20,15 +21,16 @@ import (
 // Pages holds the services that the pages call.
 type Pages struct {
 	*infra.Resources
-	Auth     *auth.Service
-	Events   *events.Service
-	Guests   *guests.Service
-	Payments *payments.Service
-	Gifts    *gifts.Service
-	Sprays   *sprays.Service
-	Tickets  *tickets.Service
-	Registry *registry.Service
-	Board    *board.Service
+	Auth        *auth.Service
+	Events      *events.Service
+	Guests      *guests.Service
+	Invitations *invitations.Service
+	Payments    *payments.Service
+	Gifts       *gifts.Service
+	Sprays      *sprays.Service
+	Tickets     *tickets.Service
+	Registry    *registry.Service
+	Board       *board.Service
 }
 
 // RegisterRoutes adds every page and asset to router.

@@ -1,0 +1,124 @@
+package invitations
+
+import (
+	"context"
+
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/apperror"
+	"ariya/internal/events"
+	"ariya/internal/guests"
+)
+
+// Invitation is an event as one of its guests sees it.
+type Invitation struct {
+	Event events.Event
+	Guest guests.Guest
+	// Links is nil in lists.
+	Links *api.EventLinks
+}
+
+// GetState decides what the app and the web page show. The first matching case wins.
+func (i Invitation) GetState() api.InvitationState {
+	switch {
+	case i.Event.Status == api.EventStatusCancelled:
+		return api.InvitationStateCancelled
+	case i.Guest.IsRefunded:
+		return api.InvitationStateRefunded
+	case i.Guest.Rsvp == api.RsvpRejected:
+		return api.InvitationStateRejected
+	case i.Event.Status == api.EventStatusEnded:
+		return api.InvitationStateEnded
+	case i.Guest.Rsvp == api.RsvpPendingRequest:
+		return api.InvitationStateAwaitingApproval
+	case i.Guest.NeedsTicket:
+		return api.InvitationStateAwaitingTicket
+	case i.Guest.Rsvp == api.RsvpDeclined:
+		return api.InvitationStateDeclined
+	case i.Guest.Rsvp == api.RsvpInvited:
+		return api.InvitationStateInvited
+	case i.Guest.CheckedInAt != nil:
+		return api.InvitationStateCheckedIn
+	default:
+		return api.InvitationStateGoing
+	}
+}
+
+// HasPass reports whether the guest has a pass to show at the gate.
+func (i Invitation) HasPass() bool {
+	return i.Guest.HasPass() && i.Event.IsOpen()
+}
+
+// GetInvitation returns the invitation of a personal link.
+func (s *Service) GetInvitation(ctx context.Context, token string) (Invitation, error) {
+	db := s.DB.WithContext(ctx)
+	guest, err := guests.GetGuestByToken(db, token)
+	if err != nil {
+		return Invitation{}, err
+	}
+	event, err := s.events.GetEvent(db, guest.EventID)
+	if err != nil {
+		return Invitation{}, err
+	}
+	// A request that was not approved gives no access to an event that has since become private.
+	if event.Status == api.EventStatusDraft || (!guest.HasInvitation() && !event.IsPublic()) {
+		return Invitation{}, apperror.NotFound("invitation")
+	}
+	return s.buildInvitation(db, event, guest)
+}
+
+// Reply records the reply of the guest who holds a personal link.
+func (s *Service) Reply(ctx context.Context, token string, input api.ReplyInput) (Invitation, error) {
+	invitation, err := s.GetInvitation(ctx, token)
+	if err != nil {
+		return Invitation{}, err
+	}
+	if err := checkEventOpen(invitation.Event); err != nil {
+		return Invitation{}, err
+	}
+	var guest guests.Guest
+	err = s.RunTransaction(ctx, func(tx *gorm.DB) error {
+		list, err := s.guests.LockList(tx, invitation.Event.ID)
+		if err != nil {
+			return err
+		}
+		guest, err = list.Reply(invitation.Guest.ID, input.Rsvp, input.PartySize)
+		return err
+	})
+	if err != nil {
+		return Invitation{}, err
+	}
+	return s.buildInvitation(s.DB.WithContext(ctx), invitation.Event, guest)
+}
+
+func (s *Service) buildInvitation(db *gorm.DB, event events.Event, guest guests.Guest) (Invitation, error) {
+	links, err := s.findLinks(db, event)
+	links.HasBoard = links.HasSpray && guest.HasPass()
+	return Invitation{Event: event, Guest: guest, Links: &links}, err
+}
+
+func (s *Service) toResponse(invitation Invitation) api.Invitation {
+	role := api.RoleVisitor
+	if invitation.Guest.HasInvitation() {
+		role = api.RoleGuest
+	}
+	return api.Invitation{
+		ID:    invitation.Guest.ID,
+		Token: invitation.Guest.InviteToken,
+		State: invitation.GetState(),
+		Event: s.events.ToResponse(invitation.Event, role),
+		Guest: s.toGuestResponse(invitation.Event, invitation.Guest),
+		Links: invitation.Links,
+	}
+}
+
+// toGuestResponse leaves out the contacts and the host's own notes, because a personal link can be forwarded.
+func (s *Service) toGuestResponse(event events.Event, guest guests.Guest) api.Guest {
+	guest.Phone, guest.Email, guest.GroupName, guest.InviteError, guest.CheckedInBy = nil, nil, "", nil, nil
+	response := s.guests.ToResponse(event, guest)
+	if event.Status == api.EventStatusCancelled {
+		response.PassCode = nil
+	}
+	return response
+}

@@ -1,0 +1,34 @@
+package invitations
+
+import (
+	"time"
+
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/events"
+)
+
+// giftPeriod is how long funds and the registry stay open after an event.
+const giftPeriod = 30 * 24 * time.Hour
+
+// findLinks returns what any visitor can open from the event's page.
+func (s *Service) findLinks(db *gorm.DB, event events.Event) (api.EventLinks, error) {
+	sprayConfig, err := s.sprays.GetConfig(db, event.ID)
+	if err != nil {
+		return api.EventLinks{}, err
+	}
+	var offer struct{ HasTiers, HasGifts bool }
+	err = db.Raw(`
+		SELECT EXISTS (SELECT FROM ticket_tiers WHERE event_id = @id AND archived_at IS NULL) AS has_tiers,
+		       EXISTS (SELECT FROM funds WHERE event_id = @id AND archived_at IS NULL)
+		    OR EXISTS (SELECT FROM registry_items WHERE event_id = @id AND archived_at IS NULL) AS has_gifts`,
+		map[string]any{"id": event.ID}).Scan(&offer).Error
+	isInGiftPeriod := event.Status == api.EventStatusEnded && s.Clock.Now().Before(event.EndAt.Add(giftPeriod))
+	return api.EventLinks{
+		HasTickets: offer.HasTiers && event.IsOpen(),
+		HasSpray:   sprayConfig.IsGiftingOpen(event),
+		HasGifts:   offer.HasGifts && (event.IsOpen() || isInGiftPeriod),
+		PublicSlug: sprayConfig.PublicSlug,
+	}, err
+}

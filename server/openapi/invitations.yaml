@@ -1,0 +1,269 @@
+paths:
+  /events/{id}/invitations:
+    post:
+      operationId: sendInvitations
+      summary: Queue invitations by SMS or email
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SendInvitationsInput' }
+      responses:
+        '200':
+          description: What was queued. Each outcome is marked on its guest.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SendInvitationsResult' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/invitation-progress:
+    get:
+      operationId: getInvitationProgress
+      summary: Count invitations by status
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InvitationProgress' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/guests/{guestId}/whatsapp-link:
+    post:
+      operationId: createWhatsAppLink
+      summary: Get a link that opens WhatsApp with a guest's invitation, and mark it as sent
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/GuestId'
+      responses:
+        '200':
+          description: The link.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WhatsAppLink' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/access-cards:
+    post:
+      operationId: printAccessCards
+      summary: Accept guests or create numbered cards, and get the page that prints them
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AccessCardInput' }
+      responses:
+        '201':
+          description: A link that expires after 15 minutes.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AccessCardLink' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/announcements:
+    get:
+      operationId: listAnnouncements
+      summary: List an event's announcements
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of announcements, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AnnouncementPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: sendAnnouncement
+      summary: Send a message to a part of the guest list
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AnnouncementInput' }
+      responses:
+        '201':
+          description: The announcement.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Announcement' }
+        default: { $ref: '#/components/responses/Error' }
+  /invitations:
+    get:
+      operationId: listInvitations
+      summary: List the invitations to the caller's verified contacts, current events first
+      parameters:
+        - { name: hasPass, in: query, description: Keeps the passes to events that are published or live., schema: { type: boolean } }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of invitations.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InvitationPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /invitations/{token}:
+    get:
+      operationId: getInvitation
+      summary: Get the invitation of a personal link
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/InviteToken'
+      responses:
+        '200':
+          description: The invitation.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Invitation' }
+        default: { $ref: '#/components/responses/Error' }
+  /invitations/{token}/rsvp:
+    post:
+      operationId: replyToInvitation
+      summary: Accept or decline an invitation, or change the reply
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/InviteToken'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReplyInput' }
+      responses:
+        '200':
+          description: The invitation.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Invitation' }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  parameters:
+    InviteToken: { name: token, in: path, required: true, schema: { title: The link, type: string, maxLength: 200 } }
+  schemas:
+    MessageChannel: { title: The channel, type: string, enum: [sms, email] }
+    SendInvitationsInput:
+      type: object
+      additionalProperties: false
+      required: [channel]
+      properties:
+        guestIds:
+          title: The selection
+          type: array
+          minItems: 1
+          maxItems: 20000
+          items: { type: string, format: uuid }
+          description: When absent, every guest with a contact for `channel` whose invitation is unsent or has failed.
+        onlyFailed: { type: boolean, description: Keeps the guests whose invitation has failed. }
+        channel: { $ref: '#/components/schemas/MessageChannel' }
+        message: { title: The message, type: string, maxLength: 500, description: Replaces the event's `invitationMessage`. }
+    SendInvitationsResult:
+      type: object
+      required: [queuedCount, unreachableCount]
+      properties:
+        queuedCount: { type: integer }
+        unreachableCount: { type: integer, description: Guests who cannot receive a message on the channel. }
+    InvitationProgress:
+      type: object
+      required: [queuedCount, sentCount, failedCount, unsentWithPhoneCount, unsentWithEmailCount]
+      properties:
+        queuedCount: { type: integer }
+        sentCount: { type: integer }
+        failedCount: { type: integer }
+        unsentWithPhoneCount: { type: integer, description: The recipients of an SMS request without `guestIds`. }
+        unsentWithEmailCount: { type: integer, description: The recipients of an email request without `guestIds`. }
+    WhatsAppLink:
+      type: object
+      required: [url]
+      properties:
+        url: { type: string }
+    AccessCardInput:
+      type: object
+      additionalProperties: false
+      description: With neither `guestIds` nor `numberedCount`, every invited and accepted guest gets a card.
+      properties:
+        guestIds: { title: The selection, type: array, minItems: 1, maxItems: 5000, items: { type: string, format: uuid } }
+        numberedCount: { title: The number of cards, type: integer, minimum: 1, maximum: 5000 }
+        partySize: { title: The party size, type: integer, minimum: 1, maximum: 100, description: The people that a numbered card admits. }
+    AccessCardLink:
+      type: object
+      required: [url, cardCount]
+      properties:
+        url: { type: string }
+        cardCount: { type: integer }
+    AnnouncementAudience:
+      title: The audience
+      type: string
+      description: A value of `GuestFilter`. No audience includes requests that were not approved, or refunded tickets.
+      enum: [all, accepted, invited, checked_in, no_show]
+    AnnouncementInput:
+      type: object
+      additionalProperties: false
+      required: [message, audience, channel]
+      description: A guest without a contact for `channel` gets the message on the other channel.
+      properties:
+        message: { title: The message, type: string, maxLength: 400 }
+        audience: { $ref: '#/components/schemas/AnnouncementAudience' }
+        channel: { $ref: '#/components/schemas/MessageChannel' }
+    Announcement:
+      type: object
+      required: [id, message, audience, reachedCount, unreachableCount, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        message: { type: string }
+        audience: { $ref: '#/components/schemas/AnnouncementAudience' }
+        reachedCount: { type: integer, description: Guests for whom a message was queued. }
+        unreachableCount: { type: integer }
+        createdAt: { type: string, format: date-time }
+    AnnouncementPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Announcement' } }
+        nextCursor: { type: string, nullable: true }
+    ReplyInput:
+      type: object
+      additionalProperties: false
+      required: [rsvp]
+      properties:
+        rsvp: { $ref: '#/components/schemas/Rsvp' }
+        partySize: { title: The party size, type: integer, minimum: 1, maximum: 100 }
+    InvitationState:
+      type: string
+      description: What the guest's reply, ticket and check-in and the event's status add up to.
+      enum: [invited, going, checked_in, declined, awaiting_approval, awaiting_ticket, rejected, refunded, cancelled, ended]
+    EventLinks:
+      type: object
+      description: What a guest can open from the event's page now.
+      required: [hasTickets, hasSpray, hasGifts, hasBoard, publicSlug]
+      properties:
+        hasTickets: { type: boolean }
+        hasSpray: { type: boolean }
+        hasGifts: { type: boolean, description: Funds or registry items. }
+        hasBoard: { type: boolean }
+        publicSlug: { type: string }
+    Invitation:
+      type: object
+      required: [id, token, state, event, guest]
+      description: Lists omit `links`. The guest has no contacts or group, because a personal link can be forwarded.
+      properties:
+        id: { type: string, format: uuid, description: The guest's id. }
+        token: { type: string }
+        state: { $ref: '#/components/schemas/InvitationState' }
+        event: { $ref: '#/components/schemas/Event' }
+        guest: { $ref: '#/components/schemas/Guest' }
+        links: { $ref: '#/components/schemas/EventLinks' }
+    InvitationPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Invitation' } }
+        nextCursor: { type: string, nullable: true }

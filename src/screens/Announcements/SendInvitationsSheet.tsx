@@ -1,0 +1,102 @@
+import Users from 'lucide-react-native/icons/users';
+import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useInvitationProgress, useSendInvitations} from '../../api/announcements';
+import {ApiError} from '../../api/errors';
+import {useEvent} from '../../api/events';
+import type {Schemas} from '../../api/types';
+import {FormSheet} from '../../components/forms/FormSheet';
+import {FormTextField} from '../../components/forms/FormTextField';
+import {Notice} from '../../components/Notice';
+import {showSuccessToast} from '../../components/Toast';
+import {formatCount} from '../../utils/text';
+import {ChannelField} from './ChannelField';
+
+interface SendInvitationsSheetProps {
+  eventId: string;
+  /** When absent, the sheet invites everyone whose invitation is unsent or has failed. */
+  guestIds?: string[];
+  onlyFailed?: boolean;
+  defaultChannel?: Schemas['MessageChannel'];
+  onSent?: () => void;
+  onClose: () => void;
+}
+
+interface FormValues {
+  channel: Schemas['MessageChannel'];
+  message: string;
+}
+
+export function SendInvitationsSheet({
+  eventId,
+  guestIds,
+  onlyFailed,
+  defaultChannel = 'sms',
+  onSent,
+  onClose,
+}: SendInvitationsSheetProps) {
+  const {t} = useTranslation();
+  const event = useEvent(eventId).data;
+  const progress = useInvitationProgress(eventId).data;
+  const sendInvitations = useSendInvitations(eventId);
+  const form = useForm<FormValues>({
+    values: {channel: defaultChannel, message: event?.invitationMessage ?? ''},
+    resetOptions: {keepDirtyValues: true},
+  });
+  const channel = useWatch({control: form.control, name: 'channel'});
+
+  function describeRecipients() {
+    if (guestIds) {
+      return t('announcements.send.selected', {
+        count: guestIds.length,
+        total: formatCount(guestIds.length),
+      });
+    }
+    if (onlyFailed || !progress) {
+      return t(onlyFailed ? 'announcements.send.failed' : 'announcements.send.everyone');
+    }
+    const count = channel === 'sms' ? progress.unsentWithPhoneCount : progress.unsentWithEmailCount;
+    return t(`announcements.send.unsent.${channel}`, {count, total: formatCount(count)});
+  }
+
+  async function submitInvitations(values: FormValues) {
+    const {queuedCount} = await sendInvitations.mutateAsync({...values, guestIds, onlyFailed});
+    if (queuedCount === 0) {
+      // The sheet stays open with the cause, so the host can choose the other channel.
+      throw new ApiError({
+        code: 'no_recipients',
+        message: t(`announcements.send.nobody.${channel}`),
+      });
+    }
+    showSuccessToast(
+      t('announcements.send.queued', {count: queuedCount, total: formatCount(queuedCount)}),
+    );
+    onSent?.();
+  }
+
+  return (
+    <FormSheet
+      title={t('announcements.send.title')}
+      form={form}
+      submitLabel={t(`announcements.send.submit.${channel}`)}
+      onSubmit={submitInvitations}
+      onClose={onClose}>
+      <ChannelField />
+      <Notice
+        tone="brand"
+        icon={Users}
+        title={describeRecipients()}
+        message={t('announcements.send.linkHint')}
+      />
+      <FormTextField
+        control={form.control}
+        name="message"
+        label={t('announcements.send.message')}
+        hint={t(`announcements.send.messageHint.${channel}`)}
+        maxLength={500}
+        isOptional
+        multiline
+      />
+    </FormSheet>
+  );
+}
