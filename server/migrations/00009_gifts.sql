@@ -8,6 +8,7 @@ CREATE TABLE spray_configs (
     hide_amounts     boolean NOT NULL,
     hide_leaderboard boolean NOT NULL,
     public_slug      text    NOT NULL UNIQUE,
+    slug_replaced_at timestamptz,
     big_screen_token text    NOT NULL UNIQUE
 );
 
@@ -15,7 +16,7 @@ CREATE TABLE spray_configs (
 CREATE TABLE gifts (
     id               uuid PRIMARY KEY,
     event_id         uuid        NOT NULL REFERENCES events,
-    payment_id       uuid        NOT NULL UNIQUE,
+    payment_id       uuid        NOT NULL UNIQUE REFERENCES payments,
     kind             text        NOT NULL CHECK (kind IN ('spray', 'contribution', 'registry')),
     fund_id          uuid CHECK ((fund_id IS NOT NULL) = (kind = 'contribution')),
     registry_item_id uuid CHECK ((registry_item_id IS NOT NULL) = (kind = 'registry')),
@@ -31,7 +32,7 @@ CREATE TABLE gifts (
     created_at       timestamptz NOT NULL,
     succeeded_at     timestamptz CHECK (succeeded_at IS NOT NULL OR status <> 'succeeded')
 );
-CREATE INDEX gifts_feed ON gifts (event_id, succeeded_at DESC, id DESC) INCLUDE (amount_kobo, kind)
+CREATE INDEX gifts_feed ON gifts (event_id, succeeded_at DESC, id DESC) INCLUDE (amount_kobo, kind, is_hidden)
     WHERE status = 'succeeded';
 CREATE INDEX gifts_leaderboard ON gifts (event_id, leaderboard_key, succeeded_at) INCLUDE (amount_kobo)
     WHERE status = 'succeeded' AND leaderboard_key IS NOT NULL AND NOT is_hidden;

@@ -2,6 +2,7 @@
 package gifts
 
 import (
+	"ariya/internal/api"
 	"ariya/internal/events"
 	"ariya/internal/infra"
 	"ariya/internal/payments"
@@ -16,17 +17,20 @@ type Service struct {
 	pubsub   *pubsub.Broker
 }
 
-// NewService creates the service.
+// NewService creates the service and registers it as the fulfiller of the gifts that need no stock.
 func NewService(
 	resources *infra.Resources,
 	eventsService *events.Service,
 	paymentsService *payments.Service,
 	broker *pubsub.Broker,
 ) *Service {
-	return &Service{
+	service := &Service{
 		Resources: resources,
 		events:    eventsService,
 		payments:  paymentsService,
 		pubsub:    broker,
 	}
+	paymentsService.RegisterFulfiller(api.PaymentKindSpray, service)
+	paymentsService.RegisterFulfiller(api.PaymentKindContribution, service)
+	return service
 }

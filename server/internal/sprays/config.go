@@ -4,6 +4,7 @@ import (
 	"crypto/rand"
 	"fmt"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -33,6 +34,7 @@ type SprayConfig struct {
 	HideAmounts     bool
 	HideLeaderboard bool
 	PublicSlug      string
+	SlugReplacedAt *time.Time
 	BigScreenToken  string
 }
 
