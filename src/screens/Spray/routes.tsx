@@ -1,7 +1,20 @@
+import {Stack} from '../../navigation/Stack';
+import {ThrowNotesScreen} from './notes/ThrowNotesScreen';
+import {SpraySetupScreen} from './setup/SpraySetupScreen';
+import {SprayScreen} from './SprayScreen';
+
 export type SprayRoutes = {
   SpraySetup: {eventId: string};
-  Spray: {publicSlug: string};
+  /** A new `previousPaymentId` clears the form for the next spray. */
+  Spray: {publicSlug: string; previousPaymentId?: string};
   ThrowNotes: {paymentId: string};
 };
 
-export const sprayScreens = <></>;
+export const sprayScreens = (
+  <>
+    <Stack.Screen name="SpraySetup" component={SpraySetupScreen} />
+    <Stack.Screen name="Spray" component={SprayScreen} />
+    {/* The iOS back swipe would compete with a diagonal throw. */}
+    <Stack.Screen name="ThrowNotes" component={ThrowNotesScreen} options={{gestureEnabled: false}} />
+  </>
+);

@@ -1,0 +1,27 @@
+{{define "styles"}}{{inlineStyle "note"}}{{inlineStyle "table-cards"}}{{end}}
+
+{{define "content"}}
+<header class="toolbar">
+  <div>
+    <h1 class="display-small">Table cards</h1>
+    <p class="secondary">Print on A4 and cut along the dashed lines. Each copy makes four cards.</p>
+  </div>
+  <button class="button" data-print hidden>{{inlineIcon "printer"}} Print</button>
+</header>
+<main class="sheet">
+  {{- $qrCode := renderQRCode .Data.SprayURL "QR code of the spray link"}}
+  {{- range 4}}
+  <article class="table-card">
+    <h2 class="display-small">{{$.Data.EventTitle}}</h2>
+    <div class="code"><i class="note note-500"></i>{{$qrCode}}<i class="note note-200"></i></div>
+    <div>
+      <p class="display-small call-to-action">Scan to spray</p>
+      <p class="short-url">{{$.Data.ShortURL}}</p>
+      <p class="caption">No app needed. Watch your notes fly on the big screen.</p>
+    </div>
+    {{template "wordmark"}}
+  </article>
+  {{- end}}
+</main>
+<script type="module" src="{{buildAssetURL "print.js"}}"></script>
+{{end}}

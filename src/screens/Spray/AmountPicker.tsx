@@ -1,0 +1,105 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {FittedNumber} from '../../components/FittedNumber';
+import {GiftNote} from '../../components/GiftNote';
+import {inputPresets} from '../../components/inputPresets';
+import {Text} from '../../components/Text';
+import {TextButton} from '../../components/TextButton';
+import {TextField} from '../../components/TextField';
+import {Touchable} from '../../components/Touchable';
+import {colors} from '../../constants/colors';
+import {radii, spacing} from '../../constants/layout';
+import {formatNaira} from '../../utils/money';
+import type {SprayAmount} from './useSprayAmount';
+
+/** Below this window width, four chips fit one row only in the smaller type. */
+const compactWidth = 360;
+
+interface AmountPickerProps {
+  presetsKobo: number[];
+  amount: SprayAmount;
+}
+
+export function AmountPicker({presetsKobo, amount}: AmountPickerProps) {
+  const {t} = useTranslation();
+  const isCompact = useWindowDimensions().width < compactWidth;
+  const selectedKobo = amount.customInput === undefined ? amount.kobo : undefined;
+  return (
+    <>
+      <View style={styles.selection}>
+        {selectedKobo === undefined ? (
+          <TextField
+            {...inputPresets.amount}
+            autoFocus
+            label={t('spray.page.amount')}
+            placeholder={formatNaira(0)}
+            hint={amount.rangeLabel}
+            error={amount.error}
+            value={amount.customInput}
+            onChangeText={amount.setCustomInput}
+          />
+        ) : (
+          <PresetPreview presetKobo={selectedKobo} amount={amount} />
+        )}
+      </View>
+      <View role="radiogroup" aria-label={t('spray.page.presets')} style={styles.chips}>
+        {presetsKobo.map(presetKobo => (
+          <Touchable
+            key={presetKobo}
+            role="radio"
+            aria-checked={presetKobo === selectedKobo}
+            onPress={() => amount.selectPreset(presetKobo)}
+            style={[styles.chip, presetKobo === selectedKobo && styles.selectedChip]}>
+            <Text variant={isCompact ? 'body' : 'bodyLarge'} weight="bold" isNumeric>
+              {formatNaira(presetKobo)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </>
+  );
+}
+
+function PresetPreview({presetKobo, amount}: {presetKobo: number; amount: SprayAmount}) {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.preview}>
+      <GiftNote amountKobo={presetKobo} width={34} style={styles.leftNote} />
+      <View style={styles.previewTexts}>
+        <FittedNumber variant="amountLarge" align="center">
+          {formatNaira(presetKobo)}
+        </FittedNumber>
+        <View style={styles.customButton}>
+          <TextButton icon={Pencil} label={t('spray.page.customAmount')} onPress={() => amount.setCustomInput('')} />
+        </View>
+        <Text variant="caption" color="textSecondary" align="center">
+          {amount.rangeLabel}
+        </Text>
+      </View>
+      <GiftNote amountKobo={presetKobo} width={34} style={styles.rightNote} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  selection: {minHeight: 116, justifyContent: 'center'},
+  preview: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm},
+  previewTexts: {flex: 1},
+  customButton: {marginVertical: -spacing.sm, zIndex: 1},
+  leftNote: {transform: [{rotate: '-18deg'}]},
+  rightNote: {transform: [{rotate: '18deg'}]},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.xs},
+  chip: {
+    flexGrow: 1,
+    minWidth: '20%',
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.borderButton,
+    borderRadius: radii.control,
+  },
+  selectedChip: {borderColor: colors.primary, backgroundColor: colors.primary},
+});

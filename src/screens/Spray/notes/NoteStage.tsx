@@ -1,0 +1,91 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import {memo, useState} from 'react';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
+import Svg, {Circle} from 'react-native-svg';
+import type {Schemas} from '../../../api/types';
+import {GiftNote} from '../../../components/GiftNote';
+import {Icon} from '../../../components/Icon';
+import {Sparkle} from '../../../components/Sparkle';
+import {colors} from '../../../constants/colors';
+import {contentWidthStyle, radii, shadows} from '../../../constants/layout';
+import {createEventTheme} from '../../../constants/themes';
+import {FlyingNote, type Flight, type Offset} from './FlyingNote';
+import {TopNote} from './TopNote';
+
+const maxNoteWidth = 180;
+/** The halo's diameter in note widths. */
+const haloScale = 2.45;
+/** From the back of the stack to the front. */
+const fanAngles = [-22, 22, -10, 10];
+
+interface NoteStageProps {
+  stack: Schemas['NoteStack'];
+  remainingCount: number;
+  flights: Flight[];
+  onThrow: (start?: Offset) => void;
+  onFlightEnd: (id: number) => void;
+}
+
+/** The fanned stack and the notes in the air, scaled to the height that is available. */
+export function NoteStage({stack, remainingCount, flights, onThrow, onFlightEnd}: NoteStageProps) {
+  const [noteWidth, setNoteWidth] = useState(maxNoteWidth);
+  const {noteKobo} = stack;
+  const visibleAngles = fanAngles.filter((_, index) => fanAngles.length - index < remainingCount);
+
+  return (
+    <View
+      style={styles.stage}
+      onLayout={({nativeEvent}) => setNoteWidth(Math.min(maxNoteWidth, nativeEvent.layout.height / haloScale))}>
+      <Halo size={noteWidth * haloScale} themeColor={stack.event.themeColor} />
+      <Sparkle size={20} color="accent" top="6%" left="10%" />
+      <Sparkle size={28} color="primary" top="11%" right="8%" />
+      <Sparkle size={16} color="accent" bottom="12%" left="6%" />
+      <Sparkle size={20} color="primary" bottom="8%" right="7%" />
+      {visibleAngles.map(angle => (
+        <View key={angle} style={[styles.fannedNote, buildFanStyle(angle, noteWidth)]}>
+          <GiftNote amountKobo={noteKobo} width={noteWidth} />
+        </View>
+      ))}
+      {remainingCount > 0 ? (
+        <>
+          <View style={[styles.layer, {transform: [{translateY: -noteWidth * 1.05}]}]}>
+            <Icon icon={ChevronsUp} color="accent" size={30} />
+          </View>
+          <TopNote noteKobo={noteKobo} width={noteWidth} onThrow={onThrow} />
+        </>
+      ) : (
+        <View style={[styles.medallion, {width: noteWidth, height: noteWidth}]}>
+          <Icon icon={Check} size={noteWidth / 2} />
+        </View>
+      )}
+      {flights.map(flight => (
+        <FlyingNote key={flight.id} flight={flight} noteKobo={noteKobo} width={noteWidth} onEnd={onFlightEnd} />
+      ))}
+    </View>
+  );
+}
+
+function buildFanStyle(angle: number, noteWidth: number): ViewStyle {
+  return {transform: [{translateX: (angle / 70) * noteWidth}, {rotate: `${angle}deg`}, {scale: 0.86}]};
+}
+
+const Halo = memo(function HaloView({size, themeColor}: {size: number; themeColor: Schemas['ThemeColor']}) {
+  const {base, light} = createEventTheme(themeColor);
+  return (
+    <View aria-hidden style={styles.layer}>
+      <Svg width={size} height={size} viewBox="-100 -100 200 200" fill="none">
+        <Circle r={97} stroke={light} strokeWidth={2.5} strokeLinecap="round" strokeDasharray={[0.1, 8.365]} />
+        <Circle r={90} stroke={base} />
+        <Circle r={77} stroke={base} strokeWidth={14} strokeDasharray={[2.4, 5.663]} />
+      </Svg>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  stage: {...contentWidthStyle, flex: 1, alignItems: 'center', justifyContent: 'center'},
+  layer: {position: 'absolute', pointerEvents: 'none'},
+  fannedNote: {position: 'absolute', borderRadius: radii.badge, boxShadow: shadows.floating},
+  medallion: {alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.accent},
+});

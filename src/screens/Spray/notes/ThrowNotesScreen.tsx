@@ -1,0 +1,156 @@
+import Check from 'lucide-react-native/icons/check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useIsOnline} from '../../../api/connectivity';
+import {useNoteStack} from '../../../api/sprays';
+import type {Schemas} from '../../../api/types';
+import {Button} from '../../../components/Button';
+import {IconButton} from '../../../components/IconButton';
+import {Notice} from '../../../components/Notice';
+import {Screen} from '../../../components/Screen';
+import {QueryScreen} from '../../../components/states/QueryScreen';
+import {StatusChip} from '../../../components/StatusChip';
+import {Text} from '../../../components/Text';
+import {minTouchSize, screenPadding, spacing} from '../../../constants/layout';
+import {createEventTheme} from '../../../constants/themes';
+import {useDevice} from '../../../context/services';
+import type {ScreenProps} from '../../../navigation/types';
+import {formatNaira} from '../../../utils/money';
+import {useFlights, type Offset} from './FlyingNote';
+import {NoteStage} from './NoteStage';
+import {useThrownNotes} from './useThrownNotes';
+
+type NoteStack = Schemas['NoteStack'];
+
+export function ThrowNotesScreen({navigation, route}: ScreenProps<'ThrowNotes'>) {
+  const {paymentId} = route.params;
+
+  /** Also leaves the form that this spray came from. */
+  function closeScreen() {
+    const {routes} = navigation.getState();
+    navigation.pop(routes[routes.length - 2]?.name === 'Spray' ? 2 : 1);
+  }
+
+  return (
+    <QueryScreen query={useNoteStack(paymentId)}>
+      {stack => (
+        <ThrowNotes
+          key={paymentId}
+          paymentId={paymentId}
+          stack={stack}
+          onClose={closeScreen}
+          onSprayAgain={publicSlug => navigation.popTo('Spray', {publicSlug, previousPaymentId: paymentId})}
+        />
+      )}
+    </QueryScreen>
+  );
+}
+
+interface ThrowNotesProps {
+  paymentId: string;
+  stack: NoteStack;
+  onClose: () => void;
+  onSprayAgain: (publicSlug: string) => void;
+}
+
+function ThrowNotes({paymentId, stack, onClose, onSprayAgain}: ThrowNotesProps) {
+  const {t} = useTranslation();
+  const {Gradient} = useDevice();
+  const {remainingCount, throwNotes} = useThrownNotes(paymentId, stack);
+  const {flights, startFlights, endFlight} = useFlights();
+  const {background, dark} = createEventTheme(stack.event.themeColor);
+  const {publicSlug} = stack;
+
+  function releaseNotes(count: number, start?: Offset) {
+    throwNotes(count);
+    startFlights(count, start);
+  }
+
+  const footer = (
+    <View style={styles.footer}>
+      <StackSummary stack={stack} remainingCount={remainingCount} />
+      {remainingCount > 0 && (
+        <Button label={t('spray.notes.sprayAll')} icon={Sparkles} onPress={() => releaseNotes(remainingCount)} />
+      )}
+      {remainingCount === 0 && publicSlug !== undefined && (
+        <Button label={t('spray.notes.sprayAgain')} icon={Sparkles} onPress={() => onSprayAgain(publicSlug)} />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      darkBackground={background}
+      backdrop={<Gradient colors={[background, dark, background]} locations={[0, 0.65, 1]} />}
+      header={<StackHeader stack={stack} isFinished={remainingCount === 0} onClose={onClose} />}
+      footer={footer}>
+      <NoteStage
+        stack={stack}
+        remainingCount={remainingCount}
+        flights={flights}
+        onThrow={start => releaseNotes(1, start)}
+        onFlightEnd={endFlight}
+      />
+    </Screen>
+  );
+}
+
+interface StackHeaderProps {
+  stack: NoteStack;
+  isFinished: boolean;
+  onClose: () => void;
+}
+
+function StackHeader({stack, isFinished, onClose}: StackHeaderProps) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <View style={styles.header}>
+      <View style={styles.topRow}>
+        <IconButton icon={X} label={t('common.close')} variant="onDark" onPress={onClose} />
+        <View style={styles.paidChip}>
+          <StatusChip tone="success" icon={Check} label={t('spray.notes.paid', {amount: formatNaira(stack.amountKobo)})} />
+        </View>
+      </View>
+      <Text role="heading" variant="displayLarge" color="textOnDark" align="center" maxFontSizeMultiplier={1.3}>
+        {t(isFinished ? 'spray.notes.finishedTitle' : 'spray.notes.title')}
+      </Text>
+      <Text variant="bodyLarge" color="textOnDarkSecondary" align="center" numberOfLines={4} maxFontSizeMultiplier={1.3}>
+        {stack.displayName ? t('spray.notes.onBoard', {name: stack.displayName}) : t('spray.notes.onBoardAnonymous')}
+        {'\n'}
+        {isFinished ? t('spray.notes.finished') : t('spray.notes.instruction')}
+      </Text>
+      {!isOnline && (
+        <Notice tone="warning" icon={WifiOff} title={t('spray.notes.offline')} message={t('spray.notes.offlineHint')} />
+      )}
+    </View>
+  );
+}
+
+function StackSummary({stack, remainingCount}: {stack: NoteStack; remainingCount: number}) {
+  const {t} = useTranslation();
+  const isRounded = stack.noteKobo * stack.noteCount !== stack.amountKobo;
+  return (
+    <View aria-live="polite" style={styles.summary}>
+      <Text variant="title" color="textOnDark" maxFontSizeMultiplier={1.3}>
+        {remainingCount > 0
+          ? t('spray.notes.remaining', {remaining: remainingCount, total: stack.noteCount})
+          : t('spray.notes.thrown', {total: stack.noteCount})}
+      </Text>
+      <Text color="textOnDarkSecondary" maxFontSizeMultiplier={1.3}>
+        {t(isRounded ? 'spray.notes.aboutEach' : 'spray.notes.each', {amount: formatNaira(stack.noteKobo)})}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {gap: spacing.sm, paddingHorizontal: screenPadding},
+  topRow: {minHeight: 56, flexDirection: 'row', alignItems: 'center'},
+  paidChip: {flex: 1, flexDirection: 'row', justifyContent: 'center', marginRight: minTouchSize},
+  footer: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  summary: {flex: 1},
+});

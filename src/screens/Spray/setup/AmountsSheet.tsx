@@ -1,0 +1,71 @@
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ApiError} from '../../../api/errors';
+import {useUpdateSprayConfig} from '../../../api/sprays';
+import type {Schemas} from '../../../api/types';
+import {FormAmountField} from '../../../components/forms/FormAmountField';
+import {FormSheet} from '../../../components/forms/FormSheet';
+import {Text} from '../../../components/Text';
+import {spacing} from '../../../constants/layout';
+import {formatNaira, requireKobo} from '../../../utils/money';
+
+const presetIndexes = [0, 1, 2, 3, 4, 5];
+
+interface AmountValues {
+  presets: string[];
+  minKobo: string;
+  maxKobo: string;
+}
+
+export function AmountsSheet({config, onClose}: {config: Schemas['SprayConfig']; onClose: () => void}) {
+  const {t} = useTranslation();
+  const updateConfig = useUpdateSprayConfig(config.eventId);
+  const formattedPresets = config.presetsKobo.map(formatNaira);
+  const form = useForm<AmountValues>({
+    defaultValues: {
+      presets: presetIndexes.map(index => formattedPresets[index] ?? ''),
+      minKobo: formatNaira(config.minKobo),
+      maxKobo: formatNaira(config.maxKobo),
+    },
+  });
+
+  function saveAmounts({presets, minKobo, maxKobo}: AmountValues) {
+    const presetsKobo = presets.filter(preset => preset.trim() !== '').map(requireKobo);
+    if (presetsKobo.length === 0) {
+      throw new ApiError({code: 'invalid_input', message: t('spray.amounts.presetRequired')});
+    }
+    return updateConfig.mutateAsync({presetsKobo, minKobo: requireKobo(minKobo), maxKobo: requireKobo(maxKobo)});
+  }
+
+  return (
+    <FormSheet title={t('spray.amounts.title')} form={form} submitLabel={t('spray.amounts.save')} onSubmit={saveAmounts} onClose={onClose}>
+      <View style={styles.grid}>
+        <View style={styles.cell}>
+          <FormAmountField control={form.control} name="minKobo" label={t('spray.setup.minimum')} />
+        </View>
+        <View style={styles.cell}>
+          <FormAmountField control={form.control} name="maxKobo" label={t('spray.setup.maximum')} />
+        </View>
+        {presetIndexes.map(index => (
+          <View key={index} style={styles.cell}>
+            <FormAmountField
+              control={form.control}
+              name={`presets.${index}`}
+              label={t('spray.amounts.preset', {number: index + 1})}
+              isOptional
+            />
+          </View>
+        ))}
+      </View>
+      <Text variant="caption" color="textSecondary">
+        {t('spray.amounts.hint')}
+      </Text>
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  cell: {flexGrow: 1, flexBasis: '40%'},
+});

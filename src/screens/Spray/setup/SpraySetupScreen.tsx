@@ -1,0 +1,78 @@
+import Projector from 'lucide-react-native/icons/projector';
+import Share2 from 'lucide-react-native/icons/share-2';
+import {useTranslation} from 'react-i18next';
+import {useEvent} from '../../../api/events';
+import {useSprayConfig} from '../../../api/sprays';
+import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
+import {EventHeader} from '../../../components/EventHeader';
+import {Screen} from '../../../components/Screen';
+import {ScrollContent} from '../../../components/ScrollContent';
+import {getVisibleData, QueryState} from '../../../components/states/QueryState';
+import {Skeleton} from '../../../components/states/Skeleton';
+import {showErrorToast} from '../../../components/Toast';
+import {useDevice} from '../../../context/services';
+import type {ScreenProps} from '../../../navigation/types';
+import {AmountsSection} from './AmountsSection';
+import {PrivacySection} from './PrivacySection';
+import {SprayLinkCard} from './SprayLinkCard';
+import {SprayStatusCard} from './SprayStatusCard';
+import {VenueSection} from './VenueSection';
+
+const skeleton = (
+  <>
+    <Skeleton height={64} />
+    <Skeleton height={284} />
+    <Skeleton height={20} width="45%" />
+    <Skeleton height={60} />
+    <Skeleton height={60} />
+  </>
+);
+
+export function SpraySetupScreen({navigation, route}: ScreenProps<'SpraySetup'>) {
+  const {eventId} = route.params;
+  const {t} = useTranslation();
+  const {sharing} = useDevice();
+  const eventQuery = useEvent(eventId);
+  const configQuery = useSprayConfig(eventId);
+  const sprayUrl = getVisibleData(configQuery)?.sprayUrl;
+
+  function shareLink() {
+    const message = t('spray.setup.shareMessage', {title: eventQuery.data?.title, url: sprayUrl});
+    sharing.shareText(message).catch(showErrorToast);
+  }
+
+  const footer = sprayUrl !== undefined && (
+    <ButtonRow>
+      <Button
+        label={t('spray.setup.bigScreen')}
+        icon={Projector}
+        variant="outline"
+        onPress={() => navigation.navigate('BigScreen', {eventId})}
+      />
+      <Button label={t('spray.setup.share')} icon={Share2} onPress={shareLink} />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen header={<EventHeader eventId={eventId} title={t('spray.setup.title')} />} footer={footer}>
+      <ScrollContent isRefreshable>
+        <QueryState query={configQuery} skeleton={skeleton}>
+          {config => (
+            <QueryState query={eventQuery} skeleton={skeleton} hasBanner={false}>
+              {event => (
+                <>
+                  <SprayStatusCard config={config} eventStatus={event.status} />
+                  <SprayLinkCard url={config.sprayUrl} themeColor={event.themeColor} />
+                  <AmountsSection config={config} />
+                  <VenueSection config={config} eventTitle={event.title} />
+                  <PrivacySection config={config} />
+                </>
+              )}
+            </QueryState>
+          )}
+        </QueryState>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../../api/types';
+import {Card} from '../../../components/Card';
+import {Icon} from '../../../components/Icon';
+import {ListRow} from '../../../components/ListRow';
+import {formatNaira} from '../../../utils/money';
+import {formatCount} from '../../../utils/text';
+import {SettingToggle} from './SettingToggle';
+
+interface SprayStatusCardProps {
+  config: Schemas['SprayConfig'];
+  eventStatus: Schemas['EventStatus'];
+}
+
+export function SprayStatusCard({config, eventStatus}: SprayStatusCardProps) {
+  const {t} = useTranslation();
+  const status = getSprayStatus(config.enabled, eventStatus);
+  return (
+    <Card variant={config.isOpen ? 'brand' : 'muted'} hasRows>
+      <ListRow
+        leading={<Icon icon={config.isOpen ? Sparkles : CirclePause} color="textBrand" size={24} />}
+        title={t(`spray.setup.status.${status}`)}
+        caption={t('spray.setup.total', {
+          count: config.sprayCount,
+          sprayCount: formatCount(config.sprayCount),
+          amount: formatNaira(config.sprayTotalKobo),
+        })}
+        action={status !== 'closed' && <SettingToggle config={config} setting="enabled" label={t('spray.setup.switch')} />}
+      />
+    </Card>
+  );
+}
+
+function getSprayStatus(isEnabled: boolean, eventStatus: Schemas['EventStatus']) {
+  if (eventStatus === 'ended' || eventStatus === 'cancelled') {
+    return 'closed';
+  }
+  if (!isEnabled) {
+    return 'paused';
+  }
+  return eventStatus === 'draft' ? 'draft' : 'on';
+}

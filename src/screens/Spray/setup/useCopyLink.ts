@@ -1,0 +1,12 @@
+import {useTranslation} from 'react-i18next';
+import {showSuccessToast} from '../../../components/Toast';
+import {useDevice} from '../../../context/services';
+
+export function useCopyLink(url: string): () => void {
+  const {t} = useTranslation();
+  const {sharing} = useDevice();
+  return () => {
+    sharing.copyText(url);
+    showSuccessToast(t('spray.setup.copied'));
+  };
+}
