@@ -4,7 +4,11 @@ import type {Schemas} from './types';
 const refreshIntervalMs = 15_000;
 
 export function useSprayConfig(id: string) {
-  return useApiQuery('/events/{id}/spray-config', {path: {id}}, {refetchInterval: refreshIntervalMs});
+  return useApiQuery(
+    '/events/{id}/spray-config',
+    {path: {id}},
+    {refetchInterval: refreshIntervalMs},
+  );
 }
 
 export function useUpdateSprayConfig(id: string) {

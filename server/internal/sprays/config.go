@@ -34,7 +34,7 @@ type SprayConfig struct {
 	HideAmounts     bool
 	HideLeaderboard bool
 	PublicSlug      string
-	SlugReplacedAt *time.Time
+	SlugReplacedAt  *time.Time
 	BigScreenToken  string
 }
 

@@ -12,6 +12,7 @@ import (
 	"ariya/internal/apperror"
 	"ariya/internal/database"
 	"ariya/internal/money"
+	"ariya/internal/optional"
 )
 
 const (
@@ -23,11 +24,11 @@ const (
 // UpdateConfig applies a host's changes.
 func (s *Service) UpdateConfig(ctx context.Context, eventID uuid.UUID, changes api.SprayConfigChanges) (SprayConfig, error) {
 	return s.modifyConfig(ctx, eventID, func(config *SprayConfig) error {
-		assignIfSet(&config.Enabled, changes.Enabled)
-		assignIfSet(&config.HideAmounts, changes.HideAmounts)
-		assignIfSet(&config.HideLeaderboard, changes.HideLeaderboard)
-		assignIfSet(&config.MinKobo, changes.MinKobo)
-		assignIfSet(&config.MaxKobo, changes.MaxKobo)
+		config.Enabled = optional.GetOr(changes.Enabled, config.Enabled)
+		config.HideAmounts = optional.GetOr(changes.HideAmounts, config.HideAmounts)
+		config.HideLeaderboard = optional.GetOr(changes.HideLeaderboard, config.HideLeaderboard)
+		config.MinKobo = optional.GetOr(changes.MinKobo, config.MinKobo)
+		config.MaxKobo = optional.GetOr(changes.MaxKobo, config.MaxKobo)
 		if err := config.validateLimits(); err != nil || changes.PresetsKobo == nil {
 			return err
 		}
@@ -94,10 +95,4 @@ func (c SprayConfig) isOutOfRange(amountKobo int64) bool {
 
 func (c SprayConfig) formatRange() string {
 	return money.FormatNaira(c.MinKobo) + " to " + money.FormatNaira(c.MaxKobo)
-}
-
-func assignIfSet[Value any](target, value *Value) {
-	if value != nil {
-		*target = *value
-	}
 }

@@ -56,7 +56,11 @@ export function FormGiverFields<Values extends GiverValues>(props: {form: UseFor
         title={t('spray.giver.anonymous')}
         caption={t('spray.giver.anonymousHint')}
         action={
-          <Toggle label={t('spray.giver.anonymous')} value={anonymous.value} onChange={anonymous.onChange} />
+          <Toggle
+            label={t('spray.giver.anonymous')}
+            value={anonymous.value}
+            onChange={anonymous.onChange}
+          />
         }
       />
       <FormTextField

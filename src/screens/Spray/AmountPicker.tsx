@@ -71,7 +71,11 @@ function PresetPreview({presetKobo, amount}: {presetKobo: number; amount: SprayA
           {formatNaira(presetKobo)}
         </FittedNumber>
         <View style={styles.customButton}>
-          <TextButton icon={Pencil} label={t('spray.page.customAmount')} onPress={() => amount.setCustomInput('')} />
+          <TextButton
+            icon={Pencil}
+            label={t('spray.page.customAmount')}
+            onPress={() => amount.setCustomInput('')}
+          />
         </View>
         <Text variant="caption" color="textSecondary" align="center">
           {amount.rangeLabel}
@@ -84,7 +88,12 @@ function PresetPreview({presetKobo, amount}: {presetKobo: number; amount: SprayA
 
 const styles = StyleSheet.create({
   selection: {minHeight: 116, justifyContent: 'center'},
-  preview: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm},
+  preview: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
   previewTexts: {flex: 1},
   customButton: {marginVertical: -spacing.sm, zIndex: 1},
   leftNote: {transform: [{rotate: '-18deg'}]},

@@ -14,7 +14,11 @@ import {Cover} from '../../components/covers/Cover';
 import {createSubmitHandler} from '../../components/forms/createSubmitHandler';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
 import {FormError} from '../../components/forms/FormError';
-import {emptyGiverValues, FormGiverFields, selectGiver} from '../../components/forms/FormGiverFields';
+import {
+  emptyGiverValues,
+  FormGiverFields,
+  selectGiver,
+} from '../../components/forms/FormGiverFields';
 import {Header} from '../../components/Header';
 import {Icon} from '../../components/Icon';
 import {IconBadge} from '../../components/IconBadge';
@@ -37,7 +41,11 @@ export function SprayScreen({route}: ScreenProps<'Spray'>) {
   return (
     <QueryScreen query={query}>
       {page => (
-        <SprayForm key={`${publicSlug}:${previousPaymentId}`} publicSlug={publicSlug} page={page} onReload={query.refetch}>
+        <SprayForm
+          key={`${publicSlug}:${previousPaymentId}`}
+          publicSlug={publicSlug}
+          page={page}
+          onReload={query.refetch}>
           <StaleDataBanner query={query} />
         </SprayForm>
       )}
@@ -61,7 +69,11 @@ function SprayForm({publicSlug, page, onReload, children}: PropsWithChildren<Spr
 
   const submitSpray = createSubmitHandler(form, async giver => {
     if (amount.kobo !== undefined) {
-      const checkout = await startSpray.mutateAsync({publicSlug, amountKobo: amount.kobo, ...selectGiver(giver)});
+      const checkout = await startSpray.mutateAsync({
+        publicSlug,
+        amountKobo: amount.kobo,
+        ...selectGiver(giver),
+      });
       form.reset(giver);
       navigation.navigate('Checkout', checkout);
     }
@@ -105,7 +117,12 @@ function SprayForm({publicSlug, page, onReload, children}: PropsWithChildren<Spr
             illustration="gifts"
             title={t('spray.page.closedTitle')}
             message={t('spray.page.closedMessage')}
-            action={{label: t('spray.page.checkAgain'), icon: RotateCw, variant: 'outline', onPress: onReload}}
+            action={{
+              label: t('spray.page.checkAgain'),
+              icon: RotateCw,
+              variant: 'outline',
+              onPress: onReload,
+            }}
           />
         )}
         {page.hasRegistry && (
@@ -133,7 +150,12 @@ function SprayCover({page}: {page: Schemas['SprayPage']}) {
           {t('spray.page.kicker')}
         </Text>
       )}
-      <Text role="heading" variant="displayMedium" color="textOnDark" align="center" numberOfLines={2}>
+      <Text
+        role="heading"
+        variant="displayMedium"
+        color="textOnDark"
+        align="center"
+        numberOfLines={2}>
         {page.event.title}
       </Text>
     </Cover>
@@ -141,5 +163,10 @@ function SprayCover({page}: {page: Schemas['SprayPage']}) {
 }
 
 const styles = StyleSheet.create({
-  securityNote: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs},
+  securityNote: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
 });

@@ -15,6 +15,10 @@ export const sprayScreens = (
     <Stack.Screen name="SpraySetup" component={SpraySetupScreen} />
     <Stack.Screen name="Spray" component={SprayScreen} />
     {/* The iOS back swipe would compete with a diagonal throw. */}
-    <Stack.Screen name="ThrowNotes" component={ThrowNotesScreen} options={{gestureEnabled: false}} />
+    <Stack.Screen
+      name="ThrowNotes"
+      component={ThrowNotesScreen}
+      options={{gestureEnabled: false}}
+    />
   </>
 );

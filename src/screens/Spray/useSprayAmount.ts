@@ -30,7 +30,9 @@ export function useSprayAmount({presetsKobo, minKobo, maxKobo}: Schemas['SprayPa
   }
 
   return {
-    ...(typeof selection === 'number' ? {kobo: selection} : {customInput: selection, ...parseInput(selection)}),
+    ...(typeof selection === 'number'
+      ? {kobo: selection}
+      : {customInput: selection, ...parseInput(selection)}),
     rangeLabel: t('spray.page.range', limits),
     selectPreset: setChoice,
     setCustomInput: setChoice,

@@ -26,7 +26,8 @@ function parseAmount(input) {
     return {error: 'Enter an amount in naira, like 5,000.'};
   }
   const [, whole, decimals = '', thousandsSuffix] = match;
-  const kobo = Number(whole.replace(/[, ]/g, '') + decimals.padEnd(2, '0')) * (thousandsSuffix ? 1000 : 1);
+  const kobo =
+    Number(whole.replace(/[, ]/g, '') + decimals.padEnd(2, '0')) * (thousandsSuffix ? 1000 : 1);
   if (kobo < minKobo || kobo > maxKobo) {
     return {error: `Enter an amount from ${formatNaira(minKobo)} to ${formatNaira(maxKobo)}.`};
   }

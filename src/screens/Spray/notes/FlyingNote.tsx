@@ -48,7 +48,10 @@ export function useFlights() {
     setFlights(current => [...added].reverse().concat(current));
   }
 
-  const endFlight = useCallback((id: number) => setFlights(current => current.filter(flight => flight.id !== id)), []);
+  const endFlight = useCallback(
+    (id: number) => setFlights(current => current.filter(flight => flight.id !== id)),
+    [],
+  );
   return {flights, startFlights, endFlight};
 }
 
@@ -59,7 +62,12 @@ interface FlyingNoteProps {
   onEnd: (id: number) => void;
 }
 
-export const FlyingNote = memo(function FlyingNoteView({flight, noteKobo, width, onEnd}: FlyingNoteProps) {
+export const FlyingNote = memo(function FlyingNoteView({
+  flight,
+  noteKobo,
+  width,
+  onEnd,
+}: FlyingNoteProps) {
   const {id, start, drift, delayMs} = flight;
   const {width: windowWidth, height: windowHeight} = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
@@ -71,7 +79,10 @@ export const FlyingNote = memo(function FlyingNoteView({flight, noteKobo, width,
       easing: Easing.out(Easing.quad),
       reduceMotion: ReduceMotion.Never,
     };
-    progress.value = withDelay(delayMs, withTiming(1, timing, () => scheduleOnRN(onEnd, id)));
+    progress.value = withDelay(
+      delayMs,
+      withTiming(1, timing, () => scheduleOnRN(onEnd, id)),
+    );
   }, [progress, id, delayMs, isMotionReduced, onEnd]);
 
   const flightStyle = useAnimatedStyle(() => {

@@ -36,7 +36,9 @@ export function NoteStage({stack, remainingCount, flights, onThrow, onFlightEnd}
   return (
     <View
       style={styles.stage}
-      onLayout={({nativeEvent}) => setNoteWidth(Math.min(maxNoteWidth, nativeEvent.layout.height / haloScale))}>
+      onLayout={({nativeEvent}) =>
+        setNoteWidth(Math.min(maxNoteWidth, nativeEvent.layout.height / haloScale))
+      }>
       <Halo size={noteWidth * haloScale} themeColor={stack.event.themeColor} />
       <Sparkle size={20} color="accent" top="6%" left="10%" />
       <Sparkle size={28} color="primary" top="11%" right="8%" />
@@ -60,22 +62,42 @@ export function NoteStage({stack, remainingCount, flights, onThrow, onFlightEnd}
         </View>
       )}
       {flights.map(flight => (
-        <FlyingNote key={flight.id} flight={flight} noteKobo={noteKobo} width={noteWidth} onEnd={onFlightEnd} />
+        <FlyingNote
+          key={flight.id}
+          flight={flight}
+          noteKobo={noteKobo}
+          width={noteWidth}
+          onEnd={onFlightEnd}
+        />
       ))}
     </View>
   );
 }
 
 function buildFanStyle(angle: number, noteWidth: number): ViewStyle {
-  return {transform: [{translateX: (angle / 70) * noteWidth}, {rotate: `${angle}deg`}, {scale: 0.86}]};
+  return {
+    transform: [{translateX: (angle / 70) * noteWidth}, {rotate: `${angle}deg`}, {scale: 0.86}],
+  };
 }
 
-const Halo = memo(function HaloView({size, themeColor}: {size: number; themeColor: Schemas['ThemeColor']}) {
+const Halo = memo(function HaloView({
+  size,
+  themeColor,
+}: {
+  size: number;
+  themeColor: Schemas['ThemeColor'];
+}) {
   const {base, light} = createEventTheme(themeColor);
   return (
     <View aria-hidden style={styles.layer}>
       <Svg width={size} height={size} viewBox="-100 -100 200 200" fill="none">
-        <Circle r={97} stroke={light} strokeWidth={2.5} strokeLinecap="round" strokeDasharray={[0.1, 8.365]} />
+        <Circle
+          r={97}
+          stroke={light}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+          strokeDasharray={[0.1, 8.365]}
+        />
         <Circle r={90} stroke={base} />
         <Circle r={77} stroke={base} strokeWidth={14} strokeDasharray={[2.4, 5.663]} />
       </Svg>
@@ -87,5 +109,10 @@ const styles = StyleSheet.create({
   stage: {...contentWidthStyle, flex: 1, alignItems: 'center', justifyContent: 'center'},
   layer: {position: 'absolute', pointerEvents: 'none'},
   fannedNote: {position: 'absolute', borderRadius: radii.badge, boxShadow: shadows.floating},
-  medallion: {alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.accent},
+  medallion: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
 });

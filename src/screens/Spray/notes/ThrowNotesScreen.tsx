@@ -42,7 +42,9 @@ export function ThrowNotesScreen({navigation, route}: ScreenProps<'ThrowNotes'>)
           paymentId={paymentId}
           stack={stack}
           onClose={closeScreen}
-          onSprayAgain={publicSlug => navigation.popTo('Spray', {publicSlug, previousPaymentId: paymentId})}
+          onSprayAgain={publicSlug =>
+            navigation.popTo('Spray', {publicSlug, previousPaymentId: paymentId})
+          }
         />
       )}
     </QueryScreen>
@@ -73,10 +75,18 @@ function ThrowNotes({paymentId, stack, onClose, onSprayAgain}: ThrowNotesProps) 
     <View style={styles.footer}>
       <StackSummary stack={stack} remainingCount={remainingCount} />
       {remainingCount > 0 && (
-        <Button label={t('spray.notes.sprayAll')} icon={Sparkles} onPress={() => releaseNotes(remainingCount)} />
+        <Button
+          label={t('spray.notes.sprayAll')}
+          icon={Sparkles}
+          onPress={() => releaseNotes(remainingCount)}
+        />
       )}
       {remainingCount === 0 && publicSlug !== undefined && (
-        <Button label={t('spray.notes.sprayAgain')} icon={Sparkles} onPress={() => onSprayAgain(publicSlug)} />
+        <Button
+          label={t('spray.notes.sprayAgain')}
+          icon={Sparkles}
+          onPress={() => onSprayAgain(publicSlug)}
+        />
       )}
     </View>
   );
@@ -112,19 +122,40 @@ function StackHeader({stack, isFinished, onClose}: StackHeaderProps) {
       <View style={styles.topRow}>
         <IconButton icon={X} label={t('common.close')} variant="onDark" onPress={onClose} />
         <View style={styles.paidChip}>
-          <StatusChip tone="success" icon={Check} label={t('spray.notes.paid', {amount: formatNaira(stack.amountKobo)})} />
+          <StatusChip
+            tone="success"
+            icon={Check}
+            label={t('spray.notes.paid', {amount: formatNaira(stack.amountKobo)})}
+          />
         </View>
       </View>
-      <Text role="heading" variant="displayLarge" color="textOnDark" align="center" maxFontSizeMultiplier={1.3}>
+      <Text
+        role="heading"
+        variant="displayLarge"
+        color="textOnDark"
+        align="center"
+        maxFontSizeMultiplier={1.3}>
         {t(isFinished ? 'spray.notes.finishedTitle' : 'spray.notes.title')}
       </Text>
-      <Text variant="bodyLarge" color="textOnDarkSecondary" align="center" numberOfLines={4} maxFontSizeMultiplier={1.3}>
-        {stack.displayName ? t('spray.notes.onBoard', {name: stack.displayName}) : t('spray.notes.onBoardAnonymous')}
+      <Text
+        variant="bodyLarge"
+        color="textOnDarkSecondary"
+        align="center"
+        numberOfLines={4}
+        maxFontSizeMultiplier={1.3}>
+        {stack.displayName
+          ? t('spray.notes.onBoard', {name: stack.displayName})
+          : t('spray.notes.onBoardAnonymous')}
         {'\n'}
         {isFinished ? t('spray.notes.finished') : t('spray.notes.instruction')}
       </Text>
       {!isOnline && (
-        <Notice tone="warning" icon={WifiOff} title={t('spray.notes.offline')} message={t('spray.notes.offlineHint')} />
+        <Notice
+          tone="warning"
+          icon={WifiOff}
+          title={t('spray.notes.offline')}
+          message={t('spray.notes.offlineHint')}
+        />
       )}
     </View>
   );
@@ -141,7 +172,9 @@ function StackSummary({stack, remainingCount}: {stack: NoteStack; remainingCount
           : t('spray.notes.thrown', {total: stack.noteCount})}
       </Text>
       <Text color="textOnDarkSecondary" maxFontSizeMultiplier={1.3}>
-        {t(isRounded ? 'spray.notes.aboutEach' : 'spray.notes.each', {amount: formatNaira(stack.noteKobo)})}
+        {t(isRounded ? 'spray.notes.aboutEach' : 'spray.notes.each', {
+          amount: formatNaira(stack.noteKobo),
+        })}
       </Text>
     </View>
   );

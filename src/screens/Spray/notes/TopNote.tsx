@@ -1,6 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {GestureDetector, useCompetingGestures, usePanGesture, useTapGesture} from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {GiftNote} from '../../../components/GiftNote';
@@ -31,7 +36,8 @@ export function TopNote({noteKobo, width, onThrow}: TopNoteProps) {
       offsetY.value = translationY;
     },
     onDeactivate: ({translationX, translationY, velocityY, canceled}) => {
-      const isThrown = !canceled && (-translationY > releaseDistance || -velocityY > releaseVelocity);
+      const isThrown =
+        !canceled && (-translationY > releaseDistance || -velocityY > releaseVelocity);
       if (isThrown) {
         scheduleOnRN(onThrow, {x: translationX, y: translationY});
       }
@@ -43,7 +49,11 @@ export function TopNote({noteKobo, width, onThrow}: TopNoteProps) {
   const gesture = useCompetingGestures(pan, tap);
 
   const dragStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: offsetX.value}, {translateY: offsetY.value}, {rotate: `${offsetX.value / 10}deg`}],
+    transform: [
+      {translateX: offsetX.value},
+      {translateY: offsetY.value},
+      {rotate: `${offsetX.value / 10}deg`},
+    ],
   }));
 
   return (

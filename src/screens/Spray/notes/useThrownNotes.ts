@@ -17,6 +17,8 @@ export function useThrownNotes(paymentId: string, stack: Schemas['NoteStack']) {
   return {
     remainingCount: stack.noteCount - Math.max(localCount, stack.thrownCount),
     throwNotes: (count: number) =>
-      setLocalCount(previous => Math.min(Math.max(previous, stack.thrownCount) + count, stack.noteCount)),
+      setLocalCount(previous =>
+        Math.min(Math.max(previous, stack.thrownCount) + count, stack.noteCount),
+      ),
   };
 }

@@ -24,10 +24,17 @@ export function AmountsSection({config}: {config: Schemas['SprayConfig']}) {
 
   return (
     <>
-      <SectionHeader title={t('spray.setup.presets')} action={{label: t('spray.setup.edit'), onPress: startEditing}} />
+      <SectionHeader
+        title={t('spray.setup.presets')}
+        action={{label: t('spray.setup.edit'), onPress: startEditing}}
+      />
       <View style={styles.row}>
         {config.presetsKobo.map(presetKobo => (
-          <PresetTile key={presetKobo} presetKobo={presetKobo} isWide={config.presetsKobo.length > 4} />
+          <PresetTile
+            key={presetKobo}
+            presetKobo={presetKobo}
+            isWide={config.presetsKobo.length > 4}
+          />
         ))}
       </View>
       <View style={styles.row}>
@@ -51,7 +58,8 @@ export function AmountsSection({config}: {config: Schemas['SprayConfig']}) {
 function PresetTile({presetKobo, isWide}: {presetKobo: number; isWide: boolean}) {
   const noteColors = getNoteColors(presetKobo);
   return (
-    <View style={[styles.tile, isWide && styles.wideTile, {backgroundColor: noteColors.background}]}>
+    <View
+      style={[styles.tile, isWide && styles.wideTile, {backgroundColor: noteColors.background}]}>
       <View aria-hidden style={styles.band}>
         <Svg width="100%" height="100%" viewBox="0 0 120 22" preserveAspectRatio="none">
           <DiamondBand top={0} noteColors={noteColors} />

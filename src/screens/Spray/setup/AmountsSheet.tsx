@@ -18,7 +18,13 @@ interface AmountValues {
   maxKobo: string;
 }
 
-export function AmountsSheet({config, onClose}: {config: Schemas['SprayConfig']; onClose: () => void}) {
+export function AmountsSheet({
+  config,
+  onClose,
+}: {
+  config: Schemas['SprayConfig'];
+  onClose: () => void;
+}) {
   const {t} = useTranslation();
   const updateConfig = useUpdateSprayConfig(config.eventId);
   const formattedPresets = config.presetsKobo.map(formatNaira);
@@ -35,11 +41,20 @@ export function AmountsSheet({config, onClose}: {config: Schemas['SprayConfig'];
     if (presetsKobo.length === 0) {
       throw new ApiError({code: 'invalid_input', message: t('spray.amounts.presetRequired')});
     }
-    return updateConfig.mutateAsync({presetsKobo, minKobo: requireKobo(minKobo), maxKobo: requireKobo(maxKobo)});
+    return updateConfig.mutateAsync({
+      presetsKobo,
+      minKobo: requireKobo(minKobo),
+      maxKobo: requireKobo(maxKobo),
+    });
   }
 
   return (
-    <FormSheet title={t('spray.amounts.title')} form={form} submitLabel={t('spray.amounts.save')} onSubmit={saveAmounts} onClose={onClose}>
+    <FormSheet
+      title={t('spray.amounts.title')}
+      form={form}
+      submitLabel={t('spray.amounts.save')}
+      onSubmit={saveAmounts}
+      onClose={onClose}>
       <View style={styles.grid}>
         <View style={styles.cell}>
           <FormAmountField control={form.control} name="minKobo" label={t('spray.setup.minimum')} />

@@ -44,7 +44,13 @@ export function PrivacySection({config}: {config: Schemas['SprayConfig']}) {
               leading={<IconBadge icon={icon} />}
               title={t(`spray.setup.${setting}`)}
               caption={t(`spray.setup.${setting}Hint`)}
-              action={<SettingToggle config={config} setting={setting} label={t(`spray.setup.${setting}`)} />}
+              action={
+                <SettingToggle
+                  config={config}
+                  setting={setting}
+                  label={t(`spray.setup.${setting}`)}
+                />
+              }
             />
           ))}
           <ListRow

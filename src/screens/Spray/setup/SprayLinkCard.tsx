@@ -25,7 +25,13 @@ export function SprayLinkCard({url, themeColor}: {url: string; themeColor: Schem
         <Text weight="semibold" numberOfLines={2} selectable style={styles.url}>
           {url.replace(/^https?:\/\//, '')}
         </Text>
-        <Button label={t('spray.setup.copy')} icon={Copy} variant="tonal" size="small" onPress={copyLink} />
+        <Button
+          label={t('spray.setup.copy')}
+          icon={Copy}
+          variant="tonal"
+          size="small"
+          onPress={copyLink}
+        />
       </View>
     </View>
   );

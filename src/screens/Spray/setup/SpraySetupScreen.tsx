@@ -55,7 +55,9 @@ export function SpraySetupScreen({navigation, route}: ScreenProps<'SpraySetup'>)
   );
 
   return (
-    <Screen header={<EventHeader eventId={eventId} title={t('spray.setup.title')} />} footer={footer}>
+    <Screen
+      header={<EventHeader eventId={eventId} title={t('spray.setup.title')} />}
+      footer={footer}>
       <ScrollContent isRefreshable>
         <QueryState query={configQuery} skeleton={skeleton}>
           {config => (

@@ -27,7 +27,11 @@ export function SprayStatusCard({config, eventStatus}: SprayStatusCardProps) {
           sprayCount: formatCount(config.sprayCount),
           amount: formatNaira(config.sprayTotalKobo),
         })}
-        action={status !== 'closed' && <SettingToggle config={config} setting="enabled" label={t('spray.setup.switch')} />}
+        action={
+          status !== 'closed' && (
+            <SettingToggle config={config} setting="enabled" label={t('spray.setup.switch')} />
+          )
+        }
       />
     </Card>
   );

@@ -70,7 +70,11 @@ export function VenueSection({config, eventTitle}: VenueSectionProps) {
         </DividedRows>
       </Card>
       {isProjectorSheetOpen && (
-        <ProjectorSheet url={config.bigScreenUrl} eventTitle={eventTitle} onClose={() => setIsProjectorSheetOpen(false)} />
+        <ProjectorSheet
+          url={config.bigScreenUrl}
+          eventTitle={eventTitle}
+          onClose={() => setIsProjectorSheetOpen(false)}
+        />
       )}
     </>
   );
@@ -87,7 +91,10 @@ function ProjectorSheet({url, eventTitle, onClose}: ProjectorSheetProps) {
   const {sharing} = useDevice();
   const overlay = useOverlay(onClose);
   const copyLink = useCopyLink(url);
-  const shareLink = () => sharing.shareText(t('spray.projector.shareMessage', {title: eventTitle, url})).catch(showErrorToast);
+  const shareLink = () =>
+    sharing
+      .shareText(t('spray.projector.shareMessage', {title: eventTitle, url}))
+      .catch(showErrorToast);
 
   return (
     <Sheet overlay={overlay} title={t('spray.setup.projector')}>
