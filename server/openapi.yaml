@@ -920,7 +920,7 @@ paths:
     get:
       operationId: getPayment
       summary: Get a payment's status and receipt
-      description: The id is the payer's secret. Polling asks Paystack at most once every 10 seconds.
+      description: The id is the payer's secret. Polling asks Paystack at most once every 5 seconds.
       security: []
       parameters:
         - $ref: '#/components/parameters/Id'

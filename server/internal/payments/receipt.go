@@ -12,7 +12,7 @@ import (
 
 const (
 	// minPollVerifyInterval keeps payers' polling within Paystack's rate limit.
-	minPollVerifyInterval = 10 * time.Second
+	minPollVerifyInterval = 5 * time.Second
 	pollVerifyTimeout     = 3 * time.Second
 )
 

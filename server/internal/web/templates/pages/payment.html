@@ -1,0 +1,87 @@
+{{define "styles"}}{{inlineStyle "payment"}}{{end}}
+
+{{define "head"}}
+  {{- if .Data.RefreshPath}}
+  <noscript><meta http-equiv="refresh" content="3; url={{.Data.RefreshPath}}"></noscript>
+  <script src="{{buildAssetURL "payment.js"}}" data-payment-id="{{.Data.ID}}" defer></script>
+  {{- end}}
+{{end}}
+
+{{define "content"}}
+<main class="page">
+  <div class="cover">{{template "coverArt" .Theme}}</div>
+  <header class="outcome">
+    <div class="outcome-badge {{.Data.State.Tone}}">{{inlineIcon .Data.State.Icon}}</div>
+    <h1 class="display-large">{{.Title}}</h1>
+    <p class="secondary">{{template "paymentMessage" .Data}}</p>
+  </header>
+  <div class="stack">
+    {{template "paymentActions" .Data}}
+    {{range .Data.Refunds}}{{template "paymentRefund" .}}{{end}}
+    {{template "paymentDetails" .Data}}
+    {{- if ne .Data.State.Name "checking"}}
+    <p class="caption permanent-link">
+      Keep this link to see this payment again. Only you have it.
+      <a href="/p/{{.Data.ID}}">{{.PublicURL}}/p/{{.Data.ID}}</a>
+    </p>
+    {{- end}}
+  </div>
+  <footer class="page-footer">{{template "wordmark"}}</footer>
+</main>
+{{end}}
+
+{{define "paymentMessage"}}
+  {{- $state := .State.Name}}
+  {{- if eq $state "checking"}}This usually takes a few seconds. Please don’t pay again.
+  {{- else if eq $state "unconfirmed"}}A bank transfer can take up to 30 minutes. If you’ve paid, don’t pay again: it counts as soon as it arrives.
+  {{- else if eq $state "unfinished"}}We haven’t received any money from you. If you’ve already sent a transfer, it counts as soon as it arrives.
+  {{- else if eq $state "declined"}}{{with .DeclineReason}}Your bank said: “{{.}}”. {{end}}Try another card or a bank transfer. Nobody else sees this.
+  {{- else if eq .RefusalReason "sold_out"}}What you chose sold out before your payment arrived, so you get all of it back.
+  {{- else if eq .RefusalReason "event_cancelled"}}The event was cancelled before your payment arrived, so you get all of it back.
+  {{- else if eq $state "refunded"}}A refund goes to the card or account that you paid with.
+  {{- else if eq .Kind "ticket"}}Your order is confirmed.
+  {{- else}}Your gift has arrived. This page is your receipt.
+  {{- end}}
+{{end}}
+
+{{define "paymentActions"}}
+  {{- $state := .State.Name}}
+  {{- if eq $state "paid"}}
+    {{- if eq .Kind "spray"}}<a class="button" href="/p/{{.ID}}/notes">{{inlineIcon "sparkles"}}Throw your notes</a>{{end}}
+  {{- else if eq $state "unconfirmed"}}
+    <a class="button" href="/p/{{.ID}}/return">Check again</a>
+    {{- if .CanPay}}<a class="button outline" href="{{.CheckoutURL}}">I haven’t paid yet</a>{{end}}
+  {{- else if and (eq $state "unfinished" "declined") .CanPay}}
+    <a class="button" href="{{.CheckoutURL}}">{{if eq $state "declined"}}Try again{{else}}Continue paying{{end}}</a>
+  {{- end}}
+  {{- if and .IsFulfilled (eq .Kind "ticket")}}<a class="button" href="/p/{{.ID}}/tickets">View your tickets</a>{{end}}
+  {{- if and .OriginPath (not (eq $state "checking" "unconfirmed"))}}
+    <a class="button outline" href="{{.OriginPath}}">Back to the event</a>
+  {{- end}}
+{{end}}
+
+{{define "paymentRefund"}}
+  {{- $amount := formatNaira .AmountKobo}}
+  {{- if eq .Status "processed"}}
+  <p class="notice success"><strong>{{$amount}} refunded.</strong> Your bank can take up to 10 working days to show it.</p>
+  {{- else if eq .Status "awaiting_funds"}}
+  <p class="notice warning"><strong>{{$amount}} is awaiting funds.</strong> We send it as soon as the host’s wallet covers it.</p>
+  {{- else if eq .Status "failed" "needs_attention"}}
+  <p class="notice error"><strong>{{$amount}} couldn’t be sent back.</strong> Contact your host with the reference below.</p>
+  {{- else}}
+  <p class="notice warning"><strong>{{$amount}} is on its way back.</strong> It can take up to 10 working days.</p>
+  {{- end}}
+{{end}}
+
+{{define "paymentDetails"}}
+<section class="card receipt" aria-label="Payment details">
+  <p class="amount">{{if .AmountKobo}}{{formatNaira .AmountKobo}}{{else}}Free{{end}}</p>
+  <dl>
+    <div><dt>For</dt><dd>{{.KindLabel}}</dd></div>
+    <div><dt>Event</dt><dd>{{.Event.Title}}</dd></div>
+    <div><dt>From</dt><dd>{{or .PayerName "Anonymous"}}</dd></div>
+    <div><dt>Date</dt><dd>{{formatDateTime (or .CompletedAt .CreatedAt)}}</dd></div>
+    <div><dt>Reference</dt><dd class="reference">{{.ProviderRef}}</dd></div>
+  </dl>
+</section>
+{{end}}

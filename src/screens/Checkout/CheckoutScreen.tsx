@@ -1,0 +1,128 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {useQueryClient} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../api/types';
+import {Header} from '../../components/Header';
+import {Screen} from '../../components/Screen';
+import {useCurrentUser, useDevice} from '../../context/services';
+import {openPendingPayment} from '../../db/pendingPayments';
+import type {ScreenProps} from '../../navigation/types';
+import {chooseUrlAction} from './checkoutUrls';
+import {getPaymentOutcome, type CheckoutStep, type PaymentOutcome} from './paymentOutcome';
+import {PaymentActions} from './PaymentActions';
+import {PaymentStatus} from './PaymentStatus';
+import {PaystackPage} from './PaystackPage';
+import {usePaymentPolling} from './usePaymentPolling';
+
+type CheckoutParams = ScreenProps<'Checkout'>['route']['params'];
+
+/** The screens that replace the thank-you after a success. */
+const purchaseRoutes: Partial<Record<Schemas['PaymentKind'], 'ThrowNotes' | 'TicketOrder'>> = {
+  spray: 'ThrowNotes',
+  ticket: 'TicketOrder',
+};
+
+export function CheckoutScreen({navigation, route: {params}}: ScreenProps<'Checkout'>) {
+  const {paymentId, checkoutUrl} = params;
+  const {t} = useTranslation();
+  const queryClient = useQueryClient();
+  const [step, setStep] = useState(() => getInitialStep(params));
+  // Going back only hides the page, so that "Continue paying" finds what the payer had typed.
+  const [isPageMounted, setIsPageMounted] = useState(step === 'paying');
+  const {payment, hasTimedOut, startPolling} = usePaymentPolling(paymentId, step !== 'paying');
+  const outcome = getPaymentOutcome(payment, step, hasTimedOut);
+  const isPaying = step === 'paying' && payment?.status !== 'succeeded';
+  const paidKind = outcome === 'paid' ? payment?.kind : undefined;
+
+  function showStatus(nextStep: CheckoutStep) {
+    setStep(nextStep);
+    startPolling();
+  }
+
+  function exitPage(nextStep: CheckoutStep) {
+    setIsPageMounted(false);
+    showStatus(nextStep);
+  }
+
+  function showPage() {
+    setIsPageMounted(true);
+    setStep('paying');
+  }
+
+  usePendingPaymentRecord(params, step, outcome);
+  usePreventRemove(isPaying, () => showStatus('closed'));
+
+  useEffect(() => {
+    if (!paidKind) {
+      return;
+    }
+    // The payment changed totals and stock without any write by this app.
+    queryClient.invalidateQueries();
+    const purchaseRoute = purchaseRoutes[paidKind];
+    if (purchaseRoute) {
+      navigation.replace(purchaseRoute, {paymentId});
+    }
+  }, [paidKind, paymentId, navigation, queryClient]);
+
+  return (
+    <Screen
+      header={
+        <Header title={t('checkout.title')} caption={t('checkout.caption')} backIcon="close" />
+      }
+      footer={
+        !isPaying && (
+          <PaymentActions
+            outcome={outcome}
+            onPay={checkoutUrl ? showPage : undefined}
+            onCheck={startPolling}
+            onLeave={navigation.goBack}
+          />
+        )
+      }>
+      {isPageMounted && checkoutUrl !== undefined && (
+        <View
+          collapsable={false}
+          aria-hidden={!isPaying}
+          style={isPaying ? styles.page : styles.hidden}>
+          <PaystackPage paymentId={paymentId} checkoutUrl={checkoutUrl} onExit={exitPage} />
+        </View>
+      )}
+      {!isPaying && <PaymentStatus outcome={outcome} payment={payment} />}
+    </Screen>
+  );
+}
+
+function getInitialStep({paymentId, checkoutUrl, initialStep}: CheckoutParams): CheckoutStep {
+  // The checkout URL of a free order is the callback itself.
+  const hasPage = checkoutUrl && chooseUrlAction(checkoutUrl, paymentId).type === 'load';
+  return initialStep ?? (hasPage ? 'paying' : 'submitted');
+}
+
+/** Stores the checkout for as long as its outcome is unknown, so that Home can resume it after a restart. */
+function usePendingPaymentRecord(
+  {paymentId, checkoutUrl}: CheckoutParams,
+  step: CheckoutStep,
+  outcome: PaymentOutcome,
+): void {
+  const {storage} = useDevice();
+  const userId = useCurrentUser().id;
+  const isPending = outcome === 'checking' || outcome === 'unconfirmed';
+  const isSubmitted = step === 'submitted';
+
+  useEffect(() => {
+    const record = openPendingPayment(storage, userId, paymentId);
+    const update = isPending
+      ? record.write({paymentId, checkoutUrl, isSubmitted, updatedAt: Date.now()})
+      : record.remove();
+    // A phone whose storage is full can still pay.
+    update.catch(console.warn);
+  }, [storage, userId, paymentId, checkoutUrl, isPending, isSubmitted]);
+}
+
+const styles = StyleSheet.create({
+  page: {flex: 1},
+  // With `display: 'none'`, React Native would destroy the native view and its page.
+  hidden: {height: 0, overflow: 'hidden'},
+});

@@ -1,0 +1,116 @@
+import Copy from 'lucide-react-native/icons/copy';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useIsOnline} from '../../api/connectivity';
+import type {Schemas} from '../../api/types';
+import {Card} from '../../components/Card';
+import {DetailRow} from '../../components/DetailRow';
+import {DividedRows} from '../../components/Divider';
+import {FittedNumber} from '../../components/FittedNumber';
+import {ErrorNotice, Notice} from '../../components/Notice';
+import {ScrollContent} from '../../components/ScrollContent';
+import {Skeleton} from '../../components/states/Skeleton';
+import {Text} from '../../components/Text';
+import {TextButton} from '../../components/TextButton';
+import {showErrorToast, showSuccessToast} from '../../components/Toast';
+import {spacing} from '../../constants/layout';
+import {useDevice} from '../../context/services';
+import {formatDateTime} from '../../utils/dates';
+import {formatNaira} from '../../utils/money';
+import {OutcomeBadge} from './OutcomeBadge';
+import type {PaymentOutcome} from './paymentOutcome';
+
+interface PaymentStatusProps {
+  outcome: PaymentOutcome;
+  payment?: Schemas['Payment'];
+}
+
+export function PaymentStatus({outcome, payment}: PaymentStatusProps) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+
+  return (
+    <ScrollContent style={styles.content}>
+      <OutcomeBadge outcome={outcome} />
+      <View aria-live="polite" style={styles.texts}>
+        <Text role="heading" variant="displayMedium" align="center">
+          {t(`checkout.titles.${outcome}`)}
+        </Text>
+        <Text align="center" color="textSecondary">
+          {payment?.refusalReason
+            ? t(`checkout.refusals.${payment.refusalReason}`)
+            : t(`checkout.messages.${outcome}`)}
+        </Text>
+      </View>
+      {payment?.declineReason ? (
+        <ErrorNotice message={t('checkout.declineReason', {reason: payment.declineReason})} />
+      ) : null}
+      {!isOnline && payment?.status !== 'succeeded' && (
+        <Notice
+          tone="warning"
+          icon={WifiOff}
+          title={t('common.offline')}
+          message={t('checkout.offlineMessage')}
+        />
+      )}
+      {payment && <PaymentDetails payment={payment} />}
+      {payment && <ReceiptLink outcome={outcome} url={payment.receiptUrl} />}
+      {!payment && isOnline && outcome === 'checking' && <Skeleton height={204} />}
+    </ScrollContent>
+  );
+}
+
+function PaymentDetails({payment}: {payment: Schemas['Payment']}) {
+  const {t} = useTranslation();
+  return (
+    <Card variant="muted" hasRows>
+      <DividedRows>
+        <View style={styles.amount}>
+          <FittedNumber variant="headingLarge" align="center">
+            {formatNaira(payment.amountKobo)}
+          </FittedNumber>
+        </View>
+        <DetailRow label={t('checkout.details.kind')} value={t(`checkout.kinds.${payment.kind}`)} />
+        <DetailRow label={t('checkout.details.event')} value={payment.eventTitle} />
+        <DetailRow
+          label={t('checkout.details.date')}
+          value={formatDateTime(payment.completedAt ?? payment.createdAt)}
+        />
+      </DividedRows>
+    </Card>
+  );
+}
+
+function ReceiptLink({outcome, url}: {outcome: PaymentOutcome; url: string}) {
+  const {t} = useTranslation();
+  const {sharing} = useDevice();
+
+  function copyLink() {
+    sharing.copyText(url);
+    showSuccessToast(t('common.linkCopied'));
+  }
+
+  if (outcome === 'unconfirmed' || outcome === 'unfinished') {
+    return <TextButton icon={Copy} label={t('checkout.actions.copyLink')} onPress={copyLink} />;
+  }
+  if (outcome === 'paid' || outcome === 'refunded') {
+    return (
+      <TextButton
+        icon={ExternalLink}
+        label={t(
+          outcome === 'paid' ? 'checkout.actions.viewReceipt' : 'checkout.actions.trackRefund',
+        )}
+        onPress={() => sharing.openUrl(url).catch(showErrorToast)}
+      />
+    );
+  }
+  return null;
+}
+
+const styles = StyleSheet.create({
+  content: {justifyContent: 'center'},
+  texts: {gap: spacing.xs, marginBottom: spacing.xs},
+  amount: {paddingVertical: spacing.lg},
+});

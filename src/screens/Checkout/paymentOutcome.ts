@@ -1,0 +1,29 @@
+import type {Schemas} from '../../api/types';
+
+/** Whether the payer is on Paystack's page, has reached its end, or has left it early. */
+export type CheckoutStep = 'paying' | 'submitted' | 'closed';
+
+export type PaymentOutcome =
+  | 'checking'
+  | 'unconfirmed'
+  | 'unfinished'
+  | 'declined'
+  | 'refunded'
+  | 'paid';
+
+export function getPaymentOutcome(
+  payment: Schemas['Payment'] | undefined,
+  step: CheckoutStep,
+  hasTimedOut: boolean,
+): PaymentOutcome {
+  if (payment?.status === 'succeeded') {
+    return payment.refunds.length > 0 ? 'refunded' : 'paid';
+  }
+  if (payment?.status === 'failed' && step !== 'paying') {
+    return 'declined';
+  }
+  if (payment && !payment.isInProgress && step === 'closed') {
+    return 'unfinished';
+  }
+  return hasTimedOut ? 'unconfirmed' : 'checking';
+}
