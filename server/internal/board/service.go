@@ -14,31 +14,23 @@ import (
 // Service streams the celebration board.
 type Service struct {
 	*infra.Resources
-	events   *events.Service
-	gifts    *gifts.Service
-	guests   *guests.Service
-	pubsub   *pubsub.Broker
-	registry *registry.Service
-	sprays   *sprays.Service
+	events *events.Service
+	sprays *sprays.Service
+	hub    *hub
 }
 
-// NewService creates the service.
+// NewService creates the service and subscribes it to the broker.
 func NewService(
 	resources *infra.Resources,
 	eventsService *events.Service,
-	giftsService *gifts.Service,
-	guestsService *guests.Service,
+	_ *gifts.Service,
+	_ *guests.Service,
 	broker *pubsub.Broker,
-	registryService *registry.Service,
+	_ *registry.Service,
 	spraysService *sprays.Service,
 ) *Service {
-	return &Service{
-		Resources: resources,
-		events:    eventsService,
-		gifts:     giftsService,
-		guests:    guestsService,
-		pubsub:    broker,
-		registry:  registryService,
-		sprays:    spraysService,
-	}
+	service := &Service{Resources: resources, events: eventsService, sprays: spraysService}
+	service.hub = newHub(service)
+	broker.Subscribe(service.hub.handleNotification)
+	return service
 }

@@ -1,5 +1,73 @@
 package web
 
-import "github.com/gofiber/fiber/v3"
+import (
+	"net/url"
 
-func (p *Pages) registerBigScreenRoutes(_ fiber.Router) {}
+	"github.com/gofiber/fiber/v3"
+
+	"ariya/internal/api"
+	"ariya/internal/board"
+	"ariya/internal/events"
+)
+
+// bigScreenFeedSize is the number of gifts under the latest one.
+const bigScreenFeedSize = 3
+
+// bigScreenPage has a fixed number of rows. static/big-screen.js refills them, so the document never grows.
+type bigScreenPage struct {
+	api.BoardSnapshot
+	LatestGift      api.BoardGift
+	FeedRows        [bigScreenFeedSize]api.BoardGift
+	LeaderboardRows [board.LeaderboardSize]api.LeaderboardEntry
+	GiftURL         *url.URL
+	StreamPath      string
+}
+
+func (p *Pages) registerBigScreenRoutes(router fiber.Router) {
+	router.Get("/b/:token", p.useErrorPage, p.showBigScreen)
+	router.Get("/b/:token/qr-code", p.sendBigScreenQRCode)
+}
+
+func (p *Pages) showBigScreen(c fiber.Ctx) error {
+	event, snapshot, err := p.loadBoard(c)
+	if err != nil {
+		return err
+	}
+	page := bigScreenPage{
+		BoardSnapshot: snapshot,
+		StreamPath:    "/events/" + event.ID.String() + "/board?token=" + c.Params("token"),
+	}
+	if page.GiftURL, err = url.Parse(snapshot.Settings.GiftURL); err != nil {
+		return err
+	}
+	if len(snapshot.Gifts) > 0 {
+		page.LatestGift = snapshot.Gifts[0]
+		copy(page.FeedRows[:], snapshot.Gifts[1:])
+	}
+	if snapshot.Leaderboard != nil {
+		copy(page.LeaderboardRows[:], *snapshot.Leaderboard)
+	}
+	return p.renderPage(c, "big-screen", view{Title: event.Title, Theme: newTheme(event), Data: page})
+}
+
+// sendBigScreenQRCode lets an open page replace its code without a reload, which would leave full screen.
+func (p *Pages) sendBigScreenQRCode(c fiber.Ctx) error {
+	_, snapshot, err := p.loadBoard(c)
+	if err != nil {
+		return err
+	}
+	code, err := renderQRCode(snapshot.Settings.GiftURL, "QR code")
+	if err != nil {
+		return err
+	}
+	return c.Type("html").SendString(string(code))
+}
+
+func (p *Pages) loadBoard(c fiber.Ctx) (events.Event, api.BoardSnapshot, error) {
+	_, event, err := p.Sprays.GetConfigByToken(p.DB.WithContext(c.Context()), c.Params("token"))
+	if err != nil {
+		return events.Event{}, api.BoardSnapshot{}, err
+	}
+	snapshot, err := p.Board.GetSnapshot(c.Context(), event.ID)
+	return event, snapshot, err
+}

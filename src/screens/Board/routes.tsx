@@ -1,6 +1,19 @@
+import {Stack} from '../../navigation/Stack';
+import {BigScreen} from './bigScreen/BigScreen';
+import {BoardScreen} from './BoardScreen';
+
 export type BoardRoutes = {
   Board: {eventId: string};
   BigScreen: {eventId: string};
 };
 
-export const boardScreens = <></>;
+export const boardScreens = (
+  <>
+    <Stack.Screen name="Board" component={BoardScreen} />
+    <Stack.Screen
+      name="BigScreen"
+      component={BigScreen}
+      options={{animation: 'fade', autoHideHomeIndicator: true, navigationBarHidden: true}}
+    />
+  </>
+);

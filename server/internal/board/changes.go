@@ -1,0 +1,97 @@
+package board
+
+import (
+	"context"
+	"reflect"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+)
+
+// boardChanges is the difference between two consecutive reads.
+type boardChanges struct {
+	update api.BoardUpdate
+	// needsSnapshot reports a change that an update cannot express.
+	needsSnapshot bool
+}
+
+// changeTracker finds new gifts by id. A time or sequence cursor would skip a gift that commits late.
+type changeTracker struct {
+	service *Service
+	eventID uuid.UUID
+	state   boardState
+	// knownGiftIDs holds every gift that state counts. It is nil before the first read.
+	knownGiftIDs idSet
+}
+
+// readChanges replaces state with a new read. After an error the tracker is unchanged.
+func (t *changeTracker) readChanges(ctx context.Context) (boardChanges, error) {
+	var current boardState
+	var newGifts []api.BoardGift
+	giftIDs := t.knownGiftIDs
+	err := t.service.runConsistentRead(ctx, func(tx *gorm.DB) (err error) {
+		if current, err = t.service.readState(tx, t.eventID); err != nil {
+			return err
+		}
+		newGifts = slices.DeleteFunc(slices.Clone(current.Gifts), func(gift api.BoardGift) bool { return giftIDs[gift.ID] })
+		// The feed does not explain the count after a refund, or when a new gift is not among the latest.
+		if giftIDs == nil || len(giftIDs)+len(newGifts) != current.GiftCount {
+			giftIDs, newGifts, err = t.compareAllGifts(tx, current.Settings)
+		}
+		return err
+	})
+	if err != nil {
+		return boardChanges{}, err
+	}
+
+	for _, gift := range newGifts {
+		giftIDs[gift.ID] = true
+	}
+	changes := compareStates(t.state, current, newGifts)
+	t.state, t.knownGiftIDs = current, giftIDs
+	return changes, nil
+}
+
+// compareAllGifts returns the id of every gift, and the gifts that the previous read did not count.
+func (t *changeTracker) compareAllGifts(tx *gorm.DB, settings api.BoardSettings) (idSet, []api.BoardGift, error) {
+	var ids []uuid.UUID
+	if err := selectGifts(tx, t.eventID).Pluck("id", &ids).Error; err != nil {
+		return nil, nil, err
+	}
+	allIDs := newIDSet(ids)
+	if t.knownGiftIDs == nil {
+		return allIDs, nil, nil
+	}
+	newIDs := slices.DeleteFunc(ids, func(id uuid.UUID) bool { return t.knownGiftIDs[id] })
+	newGifts, err := readGifts(selectGifts(tx, t.eventID).Where("id = ANY(?::uuid[])", formatIDArray(newIDs)), settings)
+	return allIDs, newGifts, err
+}
+
+func compareStates(previous, current boardState, newGifts []api.BoardGift) boardChanges {
+	update := api.BoardUpdate{TotalKobo: current.TotalKobo, GiftCount: current.GiftCount, Gifts: newGifts, Fund: current.Fund}
+	if !reflect.DeepEqual(previous.Leaderboard, current.Leaderboard) {
+		update.Leaderboard = current.Leaderboard
+	}
+	return boardChanges{update: update, needsSnapshot: hasOtherChanges(previous, current, newGifts)}
+}
+
+// hasOtherChanges reports a difference that newGifts do not explain, such as a refund or a new setting.
+func hasOtherChanges(previous, current boardState, newGifts []api.BoardGift) bool {
+	if current.hiddenGiftsChecksum != previous.hiddenGiftsChecksum || current.Settings != previous.Settings {
+		return true
+	}
+	if len(newGifts) == 0 {
+		return !reflect.DeepEqual(previous.BoardSnapshot, current.BoardSnapshot)
+	}
+	if current.Settings.HideAmounts {
+		return current.GiftCount != previous.GiftCount+len(newGifts)
+	}
+	expectedKobo := *previous.TotalKobo
+	for _, gift := range newGifts {
+		expectedKobo += *gift.AmountKobo
+	}
+	return *current.TotalKobo != expectedKobo
+}

@@ -1,0 +1,49 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Radio from 'lucide-react-native/icons/radio';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Board} from '../../api/boardStream';
+import {FittedNumber} from '../../components/FittedNumber';
+import {StatusChip} from '../../components/StatusChip';
+import {Text} from '../../components/Text';
+import {screenPadding} from '../../constants/layout';
+import {formatNaira} from '../../utils/money';
+import {formatCount} from '../../utils/text';
+import {RingOrnament} from './RingOrnament';
+import {useCountUp} from './useCountUp';
+
+export function BoardSummary({board, isConnected}: {board: Board; isConnected: boolean}) {
+  const {t} = useTranslation();
+  const {themeColor, hideAmounts, isGiftingOpen} = board.settings;
+  const totalKobo = useCountUp(board.totalKobo ?? 0);
+  const counts = {count: board.giftCount, formattedCount: formatCount(board.giftCount)};
+
+  return (
+    <View style={styles.summary}>
+      <RingOrnament side="left" themeColor={themeColor} />
+      <RingOrnament side="right" themeColor={themeColor} />
+      <View style={styles.texts}>
+        {!isGiftingOpen && <StatusChip label={t('board.closed')} tone="onDark" icon={Lock} />}
+        {isGiftingOpen && isConnected && (
+          <StatusChip label={t('board.live')} tone="live" icon={Radio} />
+        )}
+        <FittedNumber variant="amountLarge" color="accent" align="center">
+          {hideAmounts ? t('board.sprays', counts) : formatNaira(totalKobo)}
+        </FittedNumber>
+        <Text color="textOnDarkSecondary">
+          {hideAmounts ? t('board.amountsHidden') : t('board.fromSprays', counts)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    minHeight: 140,
+    justifyContent: 'center',
+    marginHorizontal: -screenPadding,
+    overflow: 'hidden',
+  },
+  texts: {alignItems: 'center', gap: 2, marginHorizontal: 48},
+});

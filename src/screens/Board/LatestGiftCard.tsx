@@ -1,0 +1,69 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {FittedNumber} from '../../components/FittedNumber';
+import {GiftNote} from '../../components/GiftNote';
+import {Text} from '../../components/Text';
+import {radii, shadows, spacing} from '../../constants/layout';
+import {formatElapsedTime} from '../../utils/dates';
+import {formatNaira} from '../../utils/money';
+import {joinDetails} from '../../utils/text';
+import {ArrivalCard} from './ArrivalCard';
+import {HideGiftButton, type GiftProps} from './HideGiftButton';
+import type {Arrival} from './useArrival';
+
+const noteWidth = 46;
+
+interface LatestGiftCardProps extends GiftProps {
+  arrival?: Arrival;
+  now: number;
+}
+
+export function LatestGiftCard({gift, arrival, now, onToggleHidden}: LatestGiftCardProps) {
+  const {t} = useTranslation();
+  const otherCount = arrival?.otherCount ?? 0;
+  return (
+    <ArrivalCard arrival={arrival} radius={radii.cover} style={styles.card}>
+      <View style={styles.texts}>
+        <Text variant="caption" weight="semibold">
+          {joinDetails(
+            formatElapsedTime(gift.receivedAt, now),
+            otherCount > 0 && t('board.otherGifts', {count: otherCount}),
+          )}
+        </Text>
+        <Text variant="headingSmall" numberOfLines={3}>
+          {t(`board.headlines.${gift.kind}`, {name: gift.displayName})}
+        </Text>
+        {gift.amountKobo !== undefined && (
+          <FittedNumber variant="amountLarge">{formatNaira(gift.amountKobo)}</FittedNumber>
+        )}
+        {gift.message ? (
+          <Text weight="medium">{t('board.quotedMessage', {message: gift.message})}</Text>
+        ) : null}
+      </View>
+      <View style={styles.fan}>
+        <GiftNote amountKobo={200_00} width={noteWidth} style={[styles.note, styles.leftNote]} />
+        <GiftNote amountKobo={1000_00} width={noteWidth} style={[styles.note, styles.rightNote]} />
+        <GiftNote amountKobo={5000_00} width={noteWidth + 4} style={styles.note} />
+      </View>
+      <View style={styles.hideButton}>
+        <HideGiftButton gift={gift} onToggleHidden={onToggleHidden} variant="tonal" />
+      </View>
+    </ArrivalCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 148,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingLeft: spacing.xl,
+  },
+  texts: {flex: 1, justifyContent: 'center'},
+  fan: {width: 96, alignItems: 'center', justifyContent: 'center'},
+  note: {position: 'absolute', borderRadius: 4, boxShadow: shadows.floating},
+  leftNote: {transform: [{translateX: -20}, {translateY: 5}, {rotate: '-18deg'}]},
+  rightNote: {transform: [{translateX: 20}, {translateY: 5}, {rotate: '18deg'}]},
+  hideButton: {position: 'absolute', right: spacing.sm, bottom: spacing.sm},
+});

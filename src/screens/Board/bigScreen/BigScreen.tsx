@@ -1,0 +1,119 @@
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, StatusBar, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBoard} from '../../../api/board';
+import {Pattern} from '../../../components/covers/Pattern';
+import {IconButton} from '../../../components/IconButton';
+import {ScrollContent} from '../../../components/ScrollContent';
+import {getVisibleData, QueryPlaceholder} from '../../../components/states/QueryState';
+import {Skeleton} from '../../../components/states/Skeleton';
+import {spacing} from '../../../constants/layout';
+import {createEventTheme, themeColors} from '../../../constants/themes';
+import {useDevice} from '../../../context/services';
+import type {ScreenProps} from '../../../navigation/types';
+import {useArrival} from '../useArrival';
+import {FallingNotes} from './FallingNotes';
+import {Stage} from './Stage';
+import {stageLayout} from './stageLayout';
+import {useFallingNotes} from './useFallingNotes';
+
+const notesPerArrival = 6;
+const controlsTimeoutMs = 5000;
+
+export function BigScreen({route, navigation}: ScreenProps<'BigScreen'>) {
+  const {t} = useTranslation();
+  const {Gradient} = useDevice();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const scale = useStageScale();
+  const {isVisible: isCloseVisible, show: showClose} = useTimedVisibility();
+  const {arrival, listener: arrivalListener} = useArrival();
+  const {notes, addNotes, removeNote} = useFallingNotes();
+  const listener = useMemo(
+    () => ({...arrivalListener, onNotes: addNotes}),
+    [arrivalListener, addNotes],
+  );
+  const query = useBoard(route.params.eventId, listener);
+  const board = getVisibleData(query);
+  const themeColor = board?.settings.themeColor ?? themeColors.indigo;
+  const theme = createEventTheme(themeColor);
+  const bandHeight = Math.round(stageLayout.bandHeight * scale);
+
+  useAwakeLandscape();
+  useEffect(() => {
+    if (arrival) {
+      addNotes({count: notesPerArrival});
+    }
+  }, [arrival, addNotes]);
+
+  return (
+    <Pressable accessible={false} onPress={showClose} style={styles.screen}>
+      {isFocused && <StatusBar hidden />}
+      <Gradient colors={[theme.background, theme.dark]} locations={[0.2, 1]} />
+      {board ? (
+        <Stage board={board} arrival={arrival} isConnected={!query.error} scale={scale}>
+          <FallingNotes notes={notes} onFinish={removeNote} />
+        </Stage>
+      ) : (
+        <View style={[StyleSheet.absoluteFill, {paddingTop: bandHeight}]}>
+          <ScrollContent>
+            <QueryPlaceholder isOnDark query={query} skeleton={<Skeleton height={260} />} />
+          </ScrollContent>
+        </View>
+      )}
+      <View style={[styles.band, {height: bandHeight}]}>
+        <Pattern pattern="adire-grid" themeColor={themeColor} tileSize={3 * bandHeight} />
+      </View>
+      <View
+        style={[
+          styles.closeButton,
+          {top: insets.top + bandHeight, right: insets.right},
+          board && !isCloseVisible && styles.transparent,
+        ]}>
+        <IconButton icon={X} label={t('board.bigScreen.close')} onPress={navigation.goBack} />
+      </View>
+    </Pressable>
+  );
+}
+
+function useAwakeLandscape() {
+  const {display} = useDevice();
+  useFocusEffect(
+    useCallback(() => {
+      display.lockOrientation('landscape');
+      display.setKeepAwake(true);
+      return () => {
+        display.lockOrientation('portrait');
+        display.setKeepAwake(false);
+      };
+    }, [display]),
+  );
+}
+
+/** Returns the factor that fits the stage between the notch and its mirror image. */
+function useStageScale(): number {
+  const {width, height} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const safeWidth = width - 2 * Math.max(insets.left, insets.right);
+  return Math.min(safeWidth / stageLayout.width, height / stageLayout.height);
+}
+
+/** The hall sees this screen when the phone is mirrored, so its control shows only after a tap. */
+function useTimedVisibility() {
+  const [isVisible, setIsVisible] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(false), controlsTimeoutMs);
+    return () => clearTimeout(timer);
+  }, [isVisible]);
+  return {isVisible, show: () => setIsVisible(true)};
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+  band: {position: 'absolute', top: 0, width: '100%'},
+  closeButton: {position: 'absolute', margin: spacing.xs},
+  transparent: {opacity: 0},
+});
