@@ -208,7 +208,7 @@ components:
       type: object
       additionalProperties: false
       required: [message, audience, channel]
-      description: A guest without a contact for `channel` gets the message on the other channel.
+      description: With the `sms` channel, a guest who cannot receive an SMS gets an email.
       properties:
         message: { title: The message, type: string, maxLength: 400 }
         audience: { $ref: '#/components/schemas/AnnouncementAudience' }

@@ -66,7 +66,7 @@ func (s *Service) SendAnnouncement(ctx context.Context, event events.Event, key 
 func (s *Service) queueAnnouncement(tx *gorm.DB, event events.Event, audience []guests.Guest, input api.AnnouncementInput) (reachedCount int, err error) {
 	update := s.newBroadcast(event, "announcement", "Update", input.Message)
 	for _, guest := range audience {
-		if update.addRecipient(guest, input.Channel, api.MessageChannelSms, api.MessageChannelEmail) {
+		if update.addRecipient(guest, input.Channel, api.MessageChannelEmail) {
 			reachedCount++
 		}
 	}

@@ -1,7 +1,6 @@
 package invitations
 
 import (
-	"cmp"
 	"context"
 	"slices"
 
@@ -14,6 +13,7 @@ import (
 	"ariya/internal/events"
 	"ariya/internal/guests"
 	"ariya/internal/idempotency"
+	"ariya/internal/optional"
 	"ariya/internal/text"
 )
 
@@ -88,7 +88,7 @@ func (s *Service) issueCards(tx *gorm.DB, eventID uuid.UUID, input api.AccessCar
 		return nil, err
 	}
 	if input.NumberedCount != nil {
-		cards, err := list.CreateNumberedCards(*input.NumberedCount, *cmp.Or(input.PartySize, new(1)))
+		cards, err := list.CreateNumberedCards(*input.NumberedCount, optional.GetOr(input.PartySize, 1))
 		return getGuestIDs(cards), err
 	}
 

@@ -23,11 +23,8 @@ type PublicEvent struct {
 	HostName string
 	PageURL  string
 	Links    api.EventLinks
-}
-
-// IsTicketRequired reports whether attending without an invitation takes a ticket.
-func (p PublicEvent) IsTicketRequired() bool {
-	return p.Event.RequireTicket && p.Links.HasTickets
+	// IsTicketRequired is whether attending without an invitation takes a ticket.
+	IsTicketRequired bool
 }
 
 var discoverOrder = database.Order[events.Event, time.Time]{
@@ -63,7 +60,13 @@ func (s *Service) GetPublicEvent(ctx context.Context, eventID uuid.UUID) (Public
 		return PublicEvent{}, err
 	}
 	links, err := s.findLinks(db, event)
-	return PublicEvent{Event: event, HostName: host.DisplayName, PageURL: s.Config.PublicURL + "/e/" + eventID.String(), Links: links}, err
+	isTicketRequired := event.RequireTicket && links.HasTickets
+	// Approval precedes purchase, so tickets are then offered on the approved guest's invitation.
+	links.HasTickets = links.HasTickets && !event.RequireApproval
+	return PublicEvent{
+		Event: event, HostName: host.DisplayName, PageURL: s.Config.PublicURL + "/e/" + eventID.String(),
+		Links: links, IsTicketRequired: isTicketRequired,
+	}, err
 }
 
 // RequestAttendance puts the caller on the list of a public event. Where a ticket is required,
@@ -76,7 +79,7 @@ func (s *Service) RequestAttendance(ctx context.Context, page PublicEvent) (gues
 	if event.HostID == user.ID {
 		return guests.Guest{}, apperror.Conflict("own_event", "You’re hosting this event.")
 	}
-	if page.IsTicketRequired() && !event.RequireApproval {
+	if page.IsTicketRequired && !event.RequireApproval {
 		return guests.Guest{}, apperror.Conflict("ticket_required", "You need a ticket to attend this event.")
 	}
 	var guest guests.Guest
@@ -86,7 +89,7 @@ func (s *Service) RequestAttendance(ctx context.Context, page PublicEvent) (gues
 			return err
 		}
 		guest, err = list.RequestAttendance(guests.AttendanceRequest{
-			User: user, NeedsApproval: event.RequireApproval, NeedsTicket: page.IsTicketRequired(),
+			User: user, NeedsApproval: event.RequireApproval, NeedsTicket: page.IsTicketRequired,
 		})
 		return err
 	})

@@ -5,6 +5,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/database"
+	"ariya/internal/optional"
 )
 
 // Handler serves the operations of openapi/invitations.yaml and openapi/discover.yaml.
@@ -12,7 +13,7 @@ type Handler struct{ Service *Service }
 
 func (h Handler) ListInvitations(ctx context.Context, request api.ListInvitationsRequestObject) (api.ListInvitationsResponseObject, error) {
 	params := request.Params
-	hasPass := params.HasPass != nil && *params.HasPass
+	hasPass := optional.GetOr(params.HasPass, false)
 	page, err := h.Service.ListInvitations(ctx, hasPass, database.PageRequest{Limit: params.Limit, Cursor: params.Cursor})
 	if err != nil {
 		return nil, err

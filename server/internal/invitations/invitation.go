@@ -94,7 +94,8 @@ func (s *Service) Reply(ctx context.Context, token string, input api.ReplyInput)
 
 func (s *Service) buildInvitation(db *gorm.DB, event events.Event, guest guests.Guest) (Invitation, error) {
 	links, err := s.findLinks(db, event)
-	links.HasBoard = links.HasSpray && guest.HasPass()
+	links.HasTickets = links.HasTickets && guest.HasInvitation()
+	links.HasBoard = (links.HasSpray || links.HasGifts) && guest.HasPass()
 	return Invitation{Event: event, Guest: guest, Links: &links}, err
 }
 

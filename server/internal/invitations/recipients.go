@@ -10,6 +10,7 @@ import (
 	"ariya/internal/events"
 	"ariya/internal/guests"
 	"ariya/internal/notify"
+	"ariya/internal/optional"
 )
 
 const (
@@ -36,7 +37,7 @@ func findInvitationRecipients(tx *gorm.DB, eventID uuid.UUID, input api.SendInvi
 	default:
 		query = query.Where(isUnsentSQL).Where("email IS NOT NULL")
 	}
-	if input.OnlyFailed != nil && *input.OnlyFailed {
+	if optional.GetOr(input.OnlyFailed, false) {
 		query = query.Where("invite_status = 'failed'")
 	}
 	var recipients []guests.Guest

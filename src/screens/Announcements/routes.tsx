@@ -1,5 +1,10 @@
+import {Stack} from '../../navigation/Stack';
+import {AnnouncementScreen} from './AnnouncementScreen';
+
 export type AnnouncementRoutes = {
   Announcement: {eventId: string; suggestedMessage?: string};
 };
 
-export const announcementScreens = <></>;
+export const announcementScreens = (
+  <Stack.Screen name="Announcement" component={AnnouncementScreen} />
+);

@@ -1,5 +1,8 @@
+import {Stack} from '../../navigation/Stack';
+import {PublicEventScreen} from './PublicEventScreen';
+
 export type DiscoverRoutes = {
   PublicEvent: {eventId: string};
 };
 
-export const discoverScreens = <></>;
+export const discoverScreens = <Stack.Screen name="PublicEvent" component={PublicEventScreen} />;

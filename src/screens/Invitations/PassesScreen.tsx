@@ -1,3 +1,86 @@
+import {useNavigation} from '@react-navigation/native';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {usePasses} from '../../api/passes';
+import type {Schemas} from '../../api/types';
+import {Cover} from '../../components/covers/Cover';
+import {CoverChip} from '../../components/covers/CoverChip';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {EmptyState} from '../../components/states/EmptyState';
+import {QueryState} from '../../components/states/QueryState';
+import {Skeleton} from '../../components/states/Skeleton';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {formatDateTime} from '../../utils/dates';
+import {joinDetails} from '../../utils/text';
+import {InvitationChip} from './InvitationState';
+
+const tileHeight = 200;
+
 export function PassesScreen() {
-  return null;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const query = usePasses();
+  const discoverAction = {
+    label: t('invitations.discover'),
+    onPress: () => navigation.navigate('Tabs', {screen: 'Discover'}),
+  };
+  return (
+    <Screen>
+      <ScrollContent isRefreshable>
+        <View>
+          <Text role="heading" variant="displayLarge">
+            {t('invitations.passes.title')}
+          </Text>
+          <Text color="textSecondary">{t('invitations.passes.caption')}</Text>
+        </View>
+        <QueryState query={query} skeleton={<Skeleton height={tileHeight} />}>
+          {passes =>
+            passes.length > 0 ? (
+              passes.map(pass => <PassTile key={pass.id} pass={pass} />)
+            ) : (
+              <EmptyState
+                illustration="guests"
+                title={t('invitations.passes.emptyTitle')}
+                message={t('invitations.passes.emptyMessage')}
+                action={discoverAction}
+              />
+            )
+          }
+        </QueryState>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function PassTile({pass: {event, guest, state, token}}: {pass: Schemas['Invitation']}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const chips = (
+    <>
+      <CoverChip
+        themeColor={event.themeColor}
+        icon={QrCode}
+        label={t('invitations.passes.admits', {count: guest.partySize})}
+      />
+      <InvitationChip state={state} />
+    </>
+  );
+  return (
+    <Touchable onPress={() => navigation.navigate('Pass', {token})}>
+      <Cover branding={event} minHeight={tileHeight} top={chips}>
+        <Text weight="semibold" color="accent">
+          {formatDateTime(event.startAt)}
+        </Text>
+        <Text variant="displayMedium" color="textOnDark" numberOfLines={2}>
+          {event.title}
+        </Text>
+        <Text color="textOnDarkSecondary" numberOfLines={1}>
+          {joinDetails(guest.name, guest.ticketTierName)}
+        </Text>
+      </Cover>
+    </Touchable>
+  );
 }

@@ -1,0 +1,41 @@
+package web
+
+import (
+	"slices"
+
+	"github.com/gofiber/fiber/v3"
+
+	"ariya/internal/database"
+	"ariya/internal/guests"
+)
+
+// cardsPerSheet is the grid of styles/access_cards.css.
+const cardsPerSheet = 8
+
+type accessCardsPage struct {
+	Sheets     [][]passCard
+	CardCount  int
+	PartNumber int
+	PartCount  int
+}
+
+// GetNextPartNumber returns 0 on the last part.
+func (a accessCardsPage) GetNextPartNumber() int {
+	if a.PartNumber == a.PartCount {
+		return 0
+	}
+	return a.PartNumber + 1
+}
+
+func (p *Pages) showAccessCards(c fiber.Ctx) error {
+	partNumber := fiber.Query(c, "part", 1)
+	part, err := p.Invitations.GetCardPart(c.Context(), c.Params("token"), partNumber)
+	if err != nil {
+		return err
+	}
+	cards := database.MapRows(part.Guests, func(guest guests.Guest) passCard { return newPassCard(part.Event, guest) })
+	page := accessCardsPage{
+		Sheets: slices.Collect(slices.Chunk(cards, cardsPerSheet)), CardCount: len(cards), PartNumber: partNumber, PartCount: part.PartCount,
+	}
+	return p.renderPage(c, "access_cards", view{Title: "Access cards for " + part.Event.Title, Theme: newTheme(part.Event), Data: page})
+}

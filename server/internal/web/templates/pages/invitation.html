@@ -1,0 +1,66 @@
+{{define "styles"}}{{inlineStyle "event"}}{{inlineStyle "pass"}}{{end}}
+{{define "bodyClass"}}themed{{end}}
+
+{{define "content"}}
+{{$state := .Data.GetState}}
+<main class="page">
+  {{if not .Data.HasPass}}
+  <header class="cover">
+    {{template "coverArt" .Theme}}
+    <div class="cover-text">
+      <p class="kicker">{{if eq $state "invited"}}{{.Data.Guest.Name}}, you’re invited{{else}}Hello, {{.Data.Guest.Name}}{{end}}</p>
+      <h1 class="display-large">{{.Title}}</h1>
+    </div>
+  </header>
+  {{end}}
+  {{with .Data}}
+  <div class="stack">
+    {{if .HasPass}}
+    <h1 class="pass-heading">Your pass</h1>
+    {{template "passCard" .BuildPassCard}}
+    <a class="button" href="{{.Details.Path}}/pass.png" download="ariya-pass.png">{{inlineIcon "download"}}Save pass as image</a>
+    {{else if eq $state "declined"}}<p class="notice neutral"><b>You declined</b>If your plans change, you can still accept.</p>
+    {{else if eq $state "awaiting_approval"}}<p class="notice warning"><b>Awaiting approval</b>We’ll message you when the host approves your request.</p>
+    {{else if eq $state "awaiting_ticket"}}<p class="notice success"><b>Your request was approved</b>Get a ticket to receive your pass.</p>
+    {{else if eq $state "rejected"}}<p class="notice neutral"><b>Your request wasn’t approved</b>The host couldn’t make room this time.</p>
+    {{else if eq $state "refunded"}}<p class="notice neutral"><b>This ticket was refunded</b>Its pass no longer works.</p>
+    {{else}}{{template "eventClosedNotice" .Details}}
+    {{end}}
+
+    {{template "eventFacts" .Details}}
+    {{if and .Event.InvitationMessage .Event.IsOpen .Guest.HasInvitation}}
+    <div class="rows host-message"><h2 class="kicker">From your host</h2><p>{{.Event.InvitationMessage}}</p></div>
+    {{end}}
+    {{template "eventLinks" .Details}}
+
+    {{if eq $state "invited" "declined"}}
+    <div class="action-bar">{{template "replyForm" .}}</div>
+    {{else if eq $state "awaiting_ticket"}}
+    <div class="action-bar"><a class="button" href="{{.Details.Path}}/tickets">Get tickets</a></div>
+    {{else if and (eq $state "going") (not .Guest.TicketID)}}
+    <div class="rows">
+      <details>
+        <summary class="row"><b class="row-text">Change reply</b>{{inlineIcon "chevron-down"}}</summary>
+        {{template "replyForm" .}}
+      </details>
+    </div>
+    {{end}}
+  </div>
+  {{end}}
+  <footer class="page-footer">{{template "wordmark"}}</footer>
+</main>
+{{end}}
+
+{{define "replyForm"}}
+<form class="reply" method="post" action="{{.Details.Path}}">
+  {{if gt .Guest.MaxPartySize 1}}
+  <label>How many are coming?
+    <select class="input" name="partySize">
+      {{range .ListPartySizes}}<option value="{{.}}"{{if eq . $.Guest.PartySize}} selected{{end}}>{{if eq . 1}}Just me{{else}}{{.}} people{{end}}</option>{{end}}
+    </select>
+  </label>
+  {{end}}
+  <button class="button outline" name="rsvp" value="declined"{{if eq .Guest.Rsvp "declined"}} disabled{{end}}>Decline</button>
+  <button class="button" name="rsvp" value="accepted">{{inlineIcon "check"}}Accept</button>
+</form>
+{{end}}

@@ -1,0 +1,32 @@
+{{define "styles"}}{{inlineStyle "event"}}{{end}}
+{{define "bodyClass"}}themed{{end}}
+
+{{define "content"}}
+<main class="page">
+  <header class="cover">
+    {{template "coverArt" .Theme}}
+    <div class="cover-text">
+      {{with .Data.HostName}}<p class="kicker">Hosted by {{.}}</p>{{end}}
+      <h1 class="display-large">{{.Title}}</h1>
+    </div>
+  </header>
+  {{with .Data}}
+  <div class="stack">
+    {{template "eventClosedNotice" .Details}}
+    {{template "eventFacts" .Details}}
+    {{template "eventLinks" .Details}}
+    {{if .Event.IsOpen}}
+    <div class="action-bar">
+      {{if and .IsTicketRequired .Links.HasTickets}}
+      <a class="button" href="{{.Details.Path}}/tickets">Get tickets</a>
+      {{else}}
+      <a class="button" href="ariya://e/{{.Event.ID}}">Request to attend</a>
+      <p class="caption">Opens the Ariya app, where you sign in with your phone or email.</p>
+      {{end}}
+    </div>
+    {{end}}
+  </div>
+  {{end}}
+  <footer class="page-footer">{{template "wordmark"}}</footer>
+</main>
+{{end}}

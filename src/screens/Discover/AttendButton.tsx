@@ -1,0 +1,69 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useRequestAttendance} from '../../api/discover';
+import {hasPass} from '../../api/passes';
+import type {Schemas} from '../../api/types';
+import {Button} from '../../components/Button';
+import {showErrorToast, showSuccessToast} from '../../components/Toast';
+
+interface AttendButtonProps {
+  event: Schemas['DiscoveredEvent'];
+  /** A list does not know this, and learns it from the refusal of the request. */
+  isTicketRequired?: boolean;
+}
+
+/** The user's next step towards a public event. */
+export function AttendButton({event, isTicketRequired}: AttendButtonProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const request = useRequestAttendance(event.id);
+  const {attendance} = event;
+  const openTickets = () => navigation.navigate('BuyTickets', {eventId: event.id});
+
+  function sendRequest() {
+    request.mutate(undefined, {
+      onSuccess: guest =>
+        showSuccessToast(t(guest.passCode ? 'discover.accepted' : 'discover.requested')),
+      onError: error => (error.code === 'ticket_required' ? openTickets() : showErrorToast(error)),
+    });
+  }
+
+  if (event.role === 'host') {
+    return (
+      <Button
+        label={t('discover.manage')}
+        variant="onDark"
+        onPress={() => navigation.navigate('EventDashboard', {eventId: event.id})}
+      />
+    );
+  }
+  if (attendance && hasPass(attendance)) {
+    return (
+      <Button
+        label={t('invitations.showPass')}
+        onPress={() => navigation.navigate('Pass', {token: attendance.token})}
+      />
+    );
+  }
+  if (attendance) {
+    const isRequest = attendance.state === 'awaiting_approval' || attendance.state === 'rejected';
+    return (
+      <Button
+        label={t(isRequest ? 'discover.viewRequest' : 'invitations.viewInvitation')}
+        variant="onDark"
+        onPress={() => navigation.navigate('Invitation', {token: attendance.token})}
+      />
+    );
+  }
+  if (isTicketRequired) {
+    return <Button label={t('discover.getTickets')} onPress={openTickets} />;
+  }
+  return (
+    <Button
+      label={t('discover.request')}
+      requiresNetwork
+      isLoading={request.isPending}
+      onPress={sendRequest}
+    />
+  );
+}

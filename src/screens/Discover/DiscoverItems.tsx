@@ -1,0 +1,95 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../api/types';
+import {Cover} from '../../components/covers/Cover';
+import {CoverThumbnail} from '../../components/covers/CoverArt';
+import {CoverChip} from '../../components/covers/CoverChip';
+import {EventStatusChip} from '../../components/EventStatusChip';
+import {ListRow} from '../../components/ListRow';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {eventTypeIcons} from '../../constants/eventTypes';
+import {radii, spacing} from '../../constants/layout';
+import {createEventTheme} from '../../constants/themes';
+import {formatDate, formatTime} from '../../utils/dates';
+import {joinDetails} from '../../utils/text';
+import {InvitationChip} from '../Invitations/InvitationState';
+import {AttendButton} from './AttendButton';
+
+export const featuredCoverHeight = 280;
+
+export interface DiscoverItemProps {
+  event: Schemas['DiscoveredEvent'];
+  onPress: () => void;
+}
+
+function formatStart(event: Schemas['Event']): string {
+  return joinDetails(formatDate(event.startAt), formatTime(event.startAt));
+}
+
+function renderChip({attendance, status}: Schemas['DiscoveredEvent']) {
+  if (attendance) {
+    return <InvitationChip state={attendance.state} />;
+  }
+  return status === 'live' ? <EventStatusChip status={status} /> : null;
+}
+
+export function FeaturedEvent({event, onPress}: DiscoverItemProps) {
+  const {t} = useTranslation();
+  const chips = (
+    <>
+      <CoverChip
+        themeColor={event.themeColor}
+        icon={eventTypeIcons[event.type]}
+        label={t(`events.types.${event.type}`)}
+      />
+      {renderChip(event)}
+    </>
+  );
+  return (
+    <View style={[styles.card, {backgroundColor: createEventTheme(event.themeColor).background}]}>
+      <Touchable onPress={onPress}>
+        <Cover
+          branding={event}
+          minHeight={featuredCoverHeight}
+          top={chips}
+          tileSize={350}
+          style={styles.cover}>
+          <Text weight="semibold" color="accent">
+            {formatStart(event)}
+          </Text>
+          <Text variant="displayMedium" color="textOnDark" numberOfLines={2}>
+            {event.title}
+          </Text>
+          <Text color="textOnDarkSecondary" numberOfLines={1}>
+            {event.venue || t('events.venueNotAnnounced')}
+          </Text>
+        </Cover>
+      </Touchable>
+      <View style={styles.action}>
+        <AttendButton event={event} />
+      </View>
+    </View>
+  );
+}
+
+export function DiscoverRow({event, onPress}: DiscoverItemProps) {
+  const chip = renderChip(event);
+  return (
+    <ListRow
+      overline={formatStart(event)}
+      title={event.title}
+      caption={event.venue}
+      leading={<CoverThumbnail branding={event} size={72} />}
+      trailing={chip}
+      hasChevron={!chip}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {marginBottom: spacing.sm, borderRadius: radii.cover},
+  cover: {borderBottomLeftRadius: 0, borderBottomRightRadius: 0},
+  action: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+});

@@ -1,0 +1,53 @@
+import {useNavigation} from '@react-navigation/native';
+import Gift from 'lucide-react-native/icons/gift';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Trophy from 'lucide-react-native/icons/trophy';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../api/types';
+import {Card} from '../../components/Card';
+import {DividedRows} from '../../components/Divider';
+import type {IconComponent} from '../../components/Icon';
+import {ThemedRow} from './ThemedRow';
+
+interface EventLinksCardProps {
+  eventId: string;
+  links: Schemas['EventLinks'];
+  inviteToken?: string;
+}
+
+export function EventLinksCard({eventId, links, inviteToken}: EventLinksCardProps) {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {hasTickets, hasSpray, hasGifts, hasBoard, publicSlug} = links;
+  if (!hasTickets && !hasSpray && !hasGifts && !hasBoard) {
+    return null;
+  }
+
+  function renderLink(
+    name: 'tickets' | 'spray' | 'gifts' | 'board',
+    icon: IconComponent,
+    onPress: () => void,
+  ) {
+    return (
+      <ThemedRow
+        icon={icon}
+        title={t(`invitations.links.${name}.title`)}
+        caption={t(`invitations.links.${name}.caption`)}
+        onPress={onPress}
+      />
+    );
+  }
+
+  return (
+    <Card variant="onDark" hasRows>
+      <DividedRows isOnDark>
+        {hasTickets &&
+          renderLink('tickets', Ticket, () => navigate('BuyTickets', {eventId, inviteToken}))}
+        {hasSpray && renderLink('spray', Sparkles, () => navigate('Spray', {publicSlug}))}
+        {hasGifts && renderLink('gifts', Gift, () => navigate('GuestRegistry', {publicSlug}))}
+        {hasBoard && renderLink('board', Trophy, () => navigate('Board', {eventId}))}
+      </DividedRows>
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Ticket from 'lucide-react-native/icons/ticket';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {hasPass} from '../../api/passes';
+import type {Schemas} from '../../api/types';
+import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
+import {ReplyForm} from './ReplyForm';
+
+export function InvitationFooter({invitation}: {invitation: Schemas['Invitation']}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [isChangingReply, setIsChangingReply] = useState(false);
+  const {event, guest, state, token} = invitation;
+  const canChangeReply = state === 'going' && !guest.ticketId;
+
+  if (state === 'invited' || state === 'declined' || (canChangeReply && isChangingReply)) {
+    return <ReplyForm invitation={invitation} onReplied={() => setIsChangingReply(false)} />;
+  }
+  if (state === 'awaiting_ticket') {
+    return (
+      <Button
+        label={t('discover.getTickets')}
+        icon={Ticket}
+        onPress={() => navigation.navigate('BuyTickets', {eventId: event.id, inviteToken: token})}
+      />
+    );
+  }
+  if (!hasPass(invitation)) {
+    return null;
+  }
+  return (
+    <ButtonRow>
+      {canChangeReply && (
+        <Button
+          label={t('invitations.changeReply')}
+          variant="onDark"
+          onPress={() => setIsChangingReply(true)}
+        />
+      )}
+      <Button
+        label={t('invitations.showPass')}
+        icon={QrCode}
+        onPress={() => navigation.navigate('Pass', {token})}
+      />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,71 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import {useTranslation} from 'react-i18next';
+import {useInvitation} from '../../api/invitations';
+import type {Schemas} from '../../api/types';
+import {Card} from '../../components/Card';
+import {QueryScreen} from '../../components/states/QueryScreen';
+import {StaleDataBanner} from '../../components/states/StaleDataBanner';
+import {Text} from '../../components/Text';
+import {showErrorToast} from '../../components/Toast';
+import {useDevice} from '../../context/services';
+import type {ScreenProps} from '../../navigation/types';
+import {formatLongDate, formatTime} from '../../utils/dates';
+import {joinDetails} from '../../utils/text';
+import {EventLinksCard} from './EventLinksCard';
+import {InvitationFooter} from './InvitationFooter';
+import {InvitationNotice} from './InvitationState';
+import {InvitationView} from './InvitationView';
+
+/** Leaves out the personal link, which would hand the guest's pass to whoever receives it. */
+function buildShareText(event: Schemas['Event']): string {
+  return joinDetails(
+    event.title,
+    formatLongDate(event.startAt),
+    formatTime(event.startAt),
+    event.venue,
+  );
+}
+
+export function InvitationScreen({route}: ScreenProps<'Invitation'>) {
+  const {t} = useTranslation();
+  const {sharing} = useDevice();
+  const query = useInvitation(route.params.token);
+
+  function renderInvitation(invitation: Schemas['Invitation']) {
+    const {event, guest, links, state, token} = invitation;
+    const isExpected = state === 'invited' || state === 'going';
+    const shareAction = {
+      icon: Share2,
+      label: t('invitations.share'),
+      onPress: () => sharing.shareText(buildShareText(event)).catch(showErrorToast),
+    };
+    return (
+      <InvitationView
+        event={event}
+        greeting={t(`invitations.greetings.${isExpected ? state : 'other'}`, {name: guest.name})}
+        headerActions={[shareAction]}
+        calendarUrl={isExpected ? `${guest.inviteUrl}/calendar.ics` : undefined}
+        notices={
+          <>
+            <StaleDataBanner query={query} />
+            <InvitationNotice state={state} />
+          </>
+        }
+        footer={<InvitationFooter key={token} invitation={invitation} />}>
+        {isExpected && event.invitationMessage !== '' && (
+          <Card variant="onDark">
+            <Text weight="semibold" color="accent">
+              {t('invitations.hostMessage')}
+            </Text>
+            <Text variant="bodyLarge" color="textOnDark">
+              {event.invitationMessage}
+            </Text>
+          </Card>
+        )}
+        {links && <EventLinksCard eventId={event.id} links={links} inviteToken={token} />}
+      </InvitationView>
+    );
+  }
+
+  return <QueryScreen query={query}>{renderInvitation}</QueryScreen>;
+}

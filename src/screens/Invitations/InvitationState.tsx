@@ -1,0 +1,52 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import Info from 'lucide-react-native/icons/info';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../api/types';
+import type {IconComponent} from '../../components/Icon';
+import {Notice} from '../../components/Notice';
+import {StatusChip} from '../../components/StatusChip';
+import type {Tone} from '../../constants/colors';
+
+type State = Schemas['InvitationState'];
+
+const appearances: Record<State, {tone: Tone; icon: IconComponent}> = {
+  invited: {tone: 'brand', icon: Info},
+  going: {tone: 'success', icon: Check},
+  checked_in: {tone: 'success', icon: Check},
+  declined: {tone: 'neutral', icon: Info},
+  awaiting_approval: {tone: 'warning', icon: Clock},
+  awaiting_ticket: {tone: 'info', icon: Check},
+  rejected: {tone: 'neutral', icon: Info},
+  refunded: {tone: 'neutral', icon: Info},
+  cancelled: {tone: 'error', icon: Ban},
+  ended: {tone: 'neutral', icon: Info},
+};
+
+export function InvitationChip({state}: {state: State}) {
+  const {t} = useTranslation();
+  const {tone, icon} = appearances[state];
+  return (
+    <StatusChip
+      label={t(`invitations.chips.${state}`)}
+      tone={tone}
+      icon={tone === 'success' ? icon : undefined}
+    />
+  );
+}
+
+/** Explains a state that the greeting and the buttons do not. */
+export function InvitationNotice({state}: {state: State}) {
+  const {t} = useTranslation();
+  if (state === 'invited' || state === 'going') {
+    return null;
+  }
+  return (
+    <Notice
+      {...appearances[state]}
+      title={t(`invitations.notices.${state}.title`)}
+      message={t(`invitations.notices.${state}.message`)}
+    />
+  );
+}

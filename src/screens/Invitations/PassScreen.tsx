@@ -1,0 +1,96 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useInvitation} from '../../api/invitations';
+import {hasPass, useKeepPass} from '../../api/passes';
+import type {Schemas} from '../../api/types';
+import {Header} from '../../components/Header';
+import {Icon} from '../../components/Icon';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {EmptyState} from '../../components/states/EmptyState';
+import {QueryScreen} from '../../components/states/QueryScreen';
+import {StaleDataBanner} from '../../components/states/StaleDataBanner';
+import {Text} from '../../components/Text';
+import {spacing} from '../../constants/layout';
+import {createEventTheme} from '../../constants/themes';
+import type {ScreenProps} from '../../navigation/types';
+import {InvitationChip} from './InvitationState';
+import {PassCard} from './PassCard';
+
+export function PassScreen({navigation, route}: ScreenProps<'Pass'>) {
+  const {t} = useTranslation();
+  const {token} = route.params;
+  const query = useInvitation(token);
+  const invitationAction = {
+    icon: MailOpen,
+    label: t('invitations.viewInvitation'),
+    onPress: () => navigation.popTo('Invitation', {token}),
+  };
+
+  function renderContent({event, guest, state}: Schemas['Invitation']) {
+    if (guest.passCode && hasPass({state})) {
+      return (
+        <>
+          <PassCard
+            event={event}
+            guest={{...guest, passCode: guest.passCode}}
+            chip={<InvitationChip state={state} />}
+          />
+          <SavedNote token={token} />
+        </>
+      );
+    }
+    const reason = state === 'going' ? 'invited' : state;
+    return (
+      <EmptyState
+        illustration="event"
+        title={t(`invitations.notices.${reason}.title`)}
+        message={t(`invitations.notices.${reason}.message`)}
+        action={invitationAction}
+        isOnDark
+      />
+    );
+  }
+
+  return (
+    <QueryScreen query={query}>
+      {invitation => (
+        <Screen
+          darkBackground={createEventTheme(invitation.event.themeColor).background}
+          header={
+            <Header title={t('invitations.pass.title')} actions={[invitationAction]} isOnDark />
+          }>
+          <ScrollContent>
+            {renderContent(invitation)}
+            <StaleDataBanner query={query} />
+          </ScrollContent>
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
+
+function SavedNote({token}: {token: string}) {
+  const {t} = useTranslation();
+  useKeepPass(token);
+  return (
+    <View style={styles.note}>
+      <Icon icon={CircleCheck} color="successStrong" />
+      <Text weight="medium" color="textOnDark" style={styles.noteText}>
+        {t('invitations.pass.saved')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  noteText: {flexShrink: 1},
+});

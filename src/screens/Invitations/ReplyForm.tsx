@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useReply} from '../../api/invitations';
+import type {Schemas} from '../../api/types';
+import {Button} from '../../components/Button';
+import {Stepper} from '../../components/Stepper';
+import {Text} from '../../components/Text';
+import {showErrorToast} from '../../components/Toast';
+import {spacing} from '../../constants/layout';
+
+interface ReplyFormProps {
+  invitation: Schemas['Invitation'];
+  onReplied: () => void;
+}
+
+export function ReplyForm({invitation: {guest, token}, onReplied}: ReplyFormProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const reply = useReply(token);
+  const [partySize, setPartySize] = useState(guest.partySize);
+  const pendingRsvp = reply.isPending ? reply.variables.rsvp : undefined;
+
+  async function sendReply(input: Schemas['ReplyInput']) {
+    await reply.mutateAsync(input);
+    onReplied();
+    if (input.rsvp === 'accepted') {
+      navigation.navigate('Pass', {token});
+    }
+  }
+
+  return (
+    <>
+      {guest.maxPartySize > 1 && (
+        <View style={styles.row}>
+          <View style={styles.question}>
+            <Text weight="semibold" color="textOnDark">
+              {t('invitations.partySizeQuestion')}
+            </Text>
+            <Text variant="caption" color="textOnDarkSecondary">
+              {t('invitations.partySizeLimit', {count: guest.maxPartySize})}
+            </Text>
+          </View>
+          <Stepper
+            label={t('invitations.partySize')}
+            value={partySize}
+            min={1}
+            max={guest.maxPartySize}
+            onChange={setPartySize}
+            isOnDark
+          />
+        </View>
+      )}
+      <View style={styles.row}>
+        {guest.rsvp !== 'declined' && (
+          <Button
+            label={t('invitations.decline')}
+            variant="onDark"
+            requiresNetwork
+            isLoading={pendingRsvp === 'declined'}
+            onPress={() => sendReply({rsvp: 'declined'}).catch(showErrorToast)}
+            style={styles.decline}
+          />
+        )}
+        <Button
+          label={t('invitations.accept')}
+          icon={Check}
+          requiresNetwork
+          isLoading={pendingRsvp === 'accepted'}
+          onPress={() => sendReply({rsvp: 'accepted', partySize}).catch(showErrorToast)}
+          style={styles.accept}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md},
+  question: {flex: 1},
+  decline: {flexGrow: 1},
+  accept: {flexGrow: 3},
+});
