@@ -12,6 +12,7 @@ import (
 	"github.com/getkin/kin-openapi/routers/gorillamux"
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/adaptor"
+	"github.com/google/uuid"
 
 	"ariya/internal/api"
 	"ariya/internal/apperror"
@@ -28,6 +29,7 @@ type Authenticator func(ctx context.Context, bearerToken string) (context.Contex
 
 // LoadOperationRouter returns the router that finds a request's operation in openapi.yaml.
 var LoadOperationRouter = sync.OnceValues(func() (routers.Router, error) {
+	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
 	document, err := api.GetSpec()
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI document: %w", err)

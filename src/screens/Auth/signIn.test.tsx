@@ -1,0 +1,117 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {App} from '../../../App';
+import {createFakeDevice} from '../../../jest/fakeDevice';
+import {buildEvent, buildPage, session} from '../../../jest/fixtures';
+import {getRequestBodies, mockServer} from '../../../jest/mockServer';
+import {advanceTime, apiUrl, pressButton, storeSession} from '../../../jest/renderScreen';
+
+const signInHeadline = 'Every celebration starts here';
+
+async function renderApp(device = createFakeDevice()) {
+  mockServer.onPost('/auth/code').reply(204);
+  render(<App deviceServices={device} apiUrl={apiUrl} />);
+  await advanceTime(0);
+  return device;
+}
+
+async function renderSignedInApp() {
+  const device = createFakeDevice();
+  await storeSession(device);
+  return renderApp(device);
+}
+
+async function requestCode(phone = '8031234567') {
+  fireEvent.changeText(screen.getByLabelText('Phone number'), phone);
+  await pressButton('Send code');
+}
+
+async function enterCode() {
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '482713');
+  await advanceTime(0);
+}
+
+test('asks a new user for a name', async () => {
+  await renderApp();
+  mockServer.onPost('/auth/verify').reply(200, {...session, user: {...session.user, displayName: ''}});
+
+  await requestCode();
+  await enterCode();
+
+  expect(await screen.findByText('What should we call you?')).toBeOnTheScreen();
+});
+
+test('keeps the token in the keychain only', async () => {
+  const device = await renderApp();
+  mockServer.onPost('/auth/verify').reply(200, session);
+
+  await requestCode();
+  await enterCode();
+  await screen.findByText('My events');
+
+  expect([...device.secureStorage.values.values()].join()).toContain(session.token);
+  expect([...device.storage.values.values()].join()).not.toContain(session.token);
+});
+
+test.each(['+2348031234567', '2348031234567'])('does not repeat the country code of the pasted number %s', async phone => {
+  await renderApp();
+
+  await requestCode(phone);
+
+  expect(getRequestBodies('post', '/auth/code')).toEqual([{phone: '+2348031234567'}]);
+});
+
+test('shows the server’s message for a wrong code', async () => {
+  await renderApp();
+  const message = 'That code isn’t right.';
+  mockServer.onPost('/auth/verify').reply(400, {code: 'invalid_input', message, fields: {code: message}});
+
+  await requestCode();
+  await enterCode();
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('sends another code after 30 seconds', async () => {
+  await renderApp();
+  await requestCode();
+  expect(await screen.findByRole('button', {name: /Resend in/})).toBeDisabled();
+
+  await advanceTime(31_000);
+  await pressButton('Resend code');
+
+  expect(getRequestBodies('post', '/auth/code')).toHaveLength(2);
+});
+
+test('offers email when SMS is unavailable', async () => {
+  await renderApp();
+  mockServer.onPost('/auth/code').reply(503, {code: 'sms_unavailable', message: 'No SMS.'});
+
+  await requestCode();
+  await pressButton('Use email instead');
+
+  expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
+});
+
+test('returns to Sign-in after a 401', async () => {
+  mockServer.onGet('/events').reply(401, {code: 'unauthenticated', message: 'Please sign in again.'});
+
+  const device = await renderSignedInApp();
+
+  expect(await screen.findByText(signInHeadline)).toBeOnTheScreen();
+  expect(await device.secureStorage.getItem('session')).toBeNull();
+});
+
+test('deletes cached reads on sign-out', async () => {
+  const event = buildEvent();
+  mockServer.onGet('/events').reply(200, buildPage([event]));
+  mockServer.onPost('/auth/sign-out').reply(204);
+  const device = await renderSignedInApp();
+  await screen.findByText(event.title);
+
+  fireEvent.press(screen.getByRole('tab', {name: 'Profile'}));
+  await pressButton('Sign out');
+  fireEvent.press(screen.getAllByRole('button', {name: 'Sign out'}).at(-1));
+  await screen.findByText(signInHeadline);
+
+  expect([...device.storage.values.values()].join()).not.toContain(event.title);
+});
