@@ -10,6 +10,8 @@ import {Touchable, type TouchableProps} from './Touchable';
 interface ListRowProps
   extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'role' | 'aria-checked' | 'disabled'> {
   title: string;
+  /** A name truncates to the default of one line. A sentence needs more. */
+  maxTitleLines?: number;
   /** A short line above the title. */
   overline?: string;
   caption?: string;
@@ -26,6 +28,7 @@ interface ListRowProps
 
 export function ListRow({
   title,
+  maxTitleLines = 1,
   overline,
   caption,
   captionColor,
@@ -51,7 +54,7 @@ export function ListRow({
           variant="bodyLarge"
           weight="semibold"
           color={titleColor ?? (isOnDark ? 'textOnDark' : 'textPrimary')}
-          numberOfLines={1}>
+          numberOfLines={maxTitleLines}>
           {title}
         </Text>
         {caption ? (

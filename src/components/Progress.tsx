@@ -5,8 +5,8 @@ import {colors} from '../constants/colors';
 import {radii} from '../constants/layout';
 
 interface ProgressProps {
-  /** Read by screen readers. */
-  label: string;
+  /** Read by screen readers. Omit it where the text beside the graphic says the same. */
+  label?: string;
   value: number;
   total: number;
   color?: string;
@@ -18,7 +18,10 @@ export function computePercentage(value: number, total: number): number {
   return total > 0 ? Math.floor((value * 100) / total) : 0;
 }
 
-function describeProgress(label: string, percentage: number) {
+function describeProgress(label: string | undefined, percentage: number) {
+  if (label === undefined) {
+    return {'aria-hidden': true};
+  }
   return {
     role: 'progressbar',
     'aria-label': label,

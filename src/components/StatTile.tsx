@@ -7,6 +7,7 @@ import {Card} from './Card';
 import {FittedNumber} from './FittedNumber';
 import {Icon, type IconComponent} from './Icon';
 import {IconBadge} from './IconBadge';
+import {Skeleton} from './states/Skeleton';
 import {Text} from './Text';
 
 export interface StatTileProps {
@@ -20,7 +21,7 @@ export interface StatTileProps {
 
 export function StatTile({icon, tone, label, value, caption, onPress}: StatTileProps) {
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.cell, styles.tile]}>
       <View style={styles.heading}>
         <IconBadge icon={icon} tone={tone} size={28} />
         <Text weight="medium" style={styles.label}>
@@ -45,11 +46,18 @@ export function TileGrid({children}: PropsWithChildren) {
   return <View style={styles.grid}>{children}</View>;
 }
 
+export function TileGridSkeleton({tileCount}: {tileCount: number}) {
+  return (
+    <TileGrid>
+      {Array.from({length: tileCount}, (_, index) => (<View key={index} style={styles.cell}><Skeleton height={100} /></View>))}
+    </TileGrid>
+  );
+}
+
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  cell: {flexBasis: '45%', flexGrow: 1},
   tile: {
-    flexBasis: '45%',
-    flexGrow: 1,
     gap: spacing.xs,
     padding: spacing.md,
     paddingRight: spacing.sm,

@@ -15,11 +15,15 @@ export function convertToWat(moment: Moment): TZDate {
   return new TZDate(new Date(moment), '+01:00');
 }
 
-/** Formats as "2:00 PM", followed by "WAT" on a device in another time zone. */
-export function formatTime(moment: Moment): string {
-  const time = format(convertToWat(moment), 'h:mm a');
+/** Adds "WAT" to the formatted `time` of `moment` on a device in another time zone. */
+export function appendZoneLabel(time: string, moment: Moment): string {
   const isDeviceInWat = new Date(moment).getTimezoneOffset() === -watOffsetMinutes;
   return isDeviceInWat ? time : i18n.t('common.time.withZone', {time});
+}
+
+/** Formats as "2:00 PM", followed by "WAT" on a device in another time zone. */
+export function formatTime(moment: Moment): string {
+  return appendZoneLabel(format(convertToWat(moment), 'h:mm a'), moment);
 }
 
 /** Formats as "Today" or "Sat 13 Feb", with the year when it is not the current one. */

@@ -1,6 +1,7 @@
 package app
 
 import (
+	"ariya/internal/analytics"
 	"ariya/internal/api"
 	"ariya/internal/auth"
 	"ariya/internal/board"
@@ -43,6 +44,7 @@ type (
 	boardHandler        = board.Handler
 	cancellationHandler = cancellation.Handler
 	vendorsHandler      = vendors.Handler
+analyticsHandler = analytics.Handler
 )
 
 // apiHandler combines the features' handlers into the interface generated from openapi.yaml.
@@ -64,6 +66,7 @@ type apiHandler struct {
 	boardHandler
 	cancellationHandler
 	vendorsHandler
+analyticsHandler
 }
 
 // wireServices creates every service, each after the ones it depends on.
@@ -87,6 +90,7 @@ func wireServices(resources *infra.Resources, senders notify.Senders) (api.Stric
 	boardService := board.NewService(resources, eventsService, giftsService, guestsService, broker, registryService, spraysService)
 	cancellationService := cancellation.NewService(resources, eventsService, invitationsService, paymentsService, ticketsService, walletService)
 	vendorsService := vendors.NewService(resources, eventsService)
+analyticsService := analytics.NewService(resources, eventsService)
 
 	handler := apiHandler{
 		probeHandler{resources},
@@ -106,6 +110,7 @@ func wireServices(resources *infra.Resources, senders notify.Senders) (api.Stric
 		board.Handler{Service: boardService},
 		cancellation.Handler{Service: cancellationService},
 		vendors.Handler{Service: vendorsService},
+analytics.Handler{Service: analyticsService},
 	}
 	pages := &web.Pages{
 		Resources:   resources,

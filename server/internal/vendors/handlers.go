@@ -6,9 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
-	"ariya/internal/contact"
 	"ariya/internal/database"
-	"ariya/internal/events"
 )
 
 // Handler serves the operations of openapi/vendors.yaml.
@@ -20,12 +18,11 @@ func (h Handler) ListVendors(ctx context.Context, request api.ListVendorsRequest
 		return nil, err
 	}
 	pageRequest := database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor}
-	page, err := h.Service.ListVendors(ctx, request.ID, request.Params.Filter, pageRequest)
+	page, err := ListVendors(h.Service.DB.WithContext(ctx), request.ID, request.Params.Filter, pageRequest)
 	if err != nil {
 		return nil, err
 	}
-	items := database.MapRows(page.Rows, func(vendor Vendor) api.Vendor { return ToResponse(vendor, access) })
-	return api.ListVendors200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
+	return api.ListVendors200JSONResponse{Items: toResponses(page.Rows, access), NextCursor: page.NextCursor}, nil
 }
 
 func (h Handler) GetVendorTotals(ctx context.Context, request api.GetVendorTotalsRequestObject) (api.GetVendorTotalsResponseObject, error) {
@@ -53,7 +50,7 @@ func (h Handler) CreateVendor(ctx context.Context, request api.CreateVendorReque
 	if err != nil {
 		return nil, err
 	}
-	return api.CreateVendor201JSONResponse(ToResponse(vendor, access)), nil
+	return api.CreateVendor201JSONResponse(toResponse(vendor, access)), nil
 }
 
 func (h Handler) UpdateVendor(ctx context.Context, request api.UpdateVendorRequestObject) (api.UpdateVendorResponseObject, error) {
@@ -65,7 +62,7 @@ func (h Handler) UpdateVendor(ctx context.Context, request api.UpdateVendorReque
 	if err != nil {
 		return nil, err
 	}
-	return api.UpdateVendor200JSONResponse(ToResponse(vendor, access)), nil
+	return api.UpdateVendor200JSONResponse(toResponse(vendor, access)), nil
 }
 
 func (h Handler) RemoveVendor(ctx context.Context, request api.RemoveVendorRequestObject) (api.RemoveVendorResponseObject, error) {
@@ -91,20 +88,6 @@ func (h Handler) setArrival(ctx context.Context, eventID, vendorID uuid.UUID, ha
 		return api.Vendor{}, err
 	}
 	vendor, err := h.Service.SetArrival(ctx, eventID, vendorID, hasArrived)
-	return ToResponse(vendor, access), err
+	return toResponse(vendor, access), err
 }
 
-// ToResponse converts vendor, with its amounts only for a caller who may see them.
-func ToResponse(vendor Vendor, access events.Access) api.Vendor {
-	response := api.Vendor{
-		ID: vendor.ID, EventID: vendor.EventID, Name: vendor.Name, Category: vendor.Category,
-		Contact: vendor.Contact, Assignment: vendor.Assignment, ArrivedAt: vendor.ArrivedAt,
-	}
-	if phone, err := contact.NormalizePhone("contact", vendor.Contact); err == nil {
-		response.Phone = &phone
-	}
-	if access.HasPermission(api.PermissionManageVendors) {
-		response.FeeKobo, response.PaidKobo = &vendor.FeeKobo, &vendor.PaidKobo
-	}
-	return response
-}

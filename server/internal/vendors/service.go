@@ -57,10 +57,8 @@ func NewService(resources *infra.Resources, eventsService *events.Service) *Serv
 }
 
 // ListVendors returns a page of an event's vendors. A nil filter matches all.
-func (s *Service) ListVendors(
-	ctx context.Context, eventID uuid.UUID, filter *api.VendorFilter, page database.PageRequest,
-) (database.Page[Vendor], error) {
-	query := selectVendors(s.DB.WithContext(ctx), eventID)
+func ListVendors(db *gorm.DB, eventID uuid.UUID, filter *api.VendorFilter, page database.PageRequest) (database.Page[Vendor], error) {
+	query := selectVendors(db, eventID)
 	if filter != nil {
 		query = query.Where("(arrived_at IS NOT NULL) = ?", *filter == api.VendorFilterArrived)
 	}

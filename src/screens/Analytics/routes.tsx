@@ -1,5 +1,8 @@
+import {Stack} from '../../navigation/Stack';
+import {AnalyticsScreen} from './AnalyticsScreen';
+
 export type AnalyticsRoutes = {
   Analytics: {eventId: string};
 };
 
-export const analyticsScreens = <></>;
+export const analyticsScreens = <Stack.Screen name="Analytics" component={AnalyticsScreen} />;

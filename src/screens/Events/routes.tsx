@@ -2,10 +2,13 @@ import {Stack} from '../../navigation/Stack';
 import {EventDashboardScreen} from './dashboard/EventDashboardScreen';
 import {CreateEventScreen} from './form/CreateEventScreen';
 import {EditEventScreen} from './form/EditEventScreen';
+import {EventPreviewScreen} from './form/EventPreviewScreen';
+import type {EventValues} from './form/eventValues';
 
 export type EventRoutes = {
   CreateEvent: undefined;
   EditEvent: {eventId: string};
+  EventPreview: {values: EventValues};
   EventDashboard: {eventId: string};
 };
 
@@ -13,6 +16,7 @@ export const eventScreens = (
   <>
     <Stack.Screen name="CreateEvent" component={CreateEventScreen} />
     <Stack.Screen name="EditEvent" component={EditEventScreen} />
+    <Stack.Screen name="EventPreview" component={EventPreviewScreen} />
     <Stack.Screen name="EventDashboard" component={EventDashboardScreen} />
   </>
 );

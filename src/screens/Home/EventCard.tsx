@@ -10,6 +10,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {formatDateTime} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
+import {LiveFigures} from './LiveFigures';
 
 export const eventCardHeight = 300;
 
@@ -35,7 +36,8 @@ export function EventCard({event}: {event: Schemas['Event']}) {
         <Text color="textOnDarkSecondary" numberOfLines={2}>
           {joinDetails(formatDateTime(event.startAt), event.venue)}
         </Text>
-      </Cover>
+{event.status === 'live' && event.permissions.includes('view_reports') && <LiveFigures eventId={event.id} />}
+</Cover>
     </Touchable>
   );
 }

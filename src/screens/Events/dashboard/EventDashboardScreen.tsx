@@ -17,8 +17,8 @@ import {QueryScreen} from '../../../components/states/QueryScreen';
 import {StaleDataBanner} from '../../../components/states/StaleDataBanner';
 import type {ScreenProps} from '../../../navigation/types';
 import {DashboardCover} from './DashboardCover';
-import {DashboardTiles} from './DashboardTiles';
 import {EventOptionsSheet} from './EventOptionsSheet';
+import {HostOverview} from './HostOverview';
 import {StatusDialog} from './StatusDialog';
 
 export function EventDashboardScreen({route, navigation}: ScreenProps<'EventDashboard'>) {
@@ -54,15 +54,14 @@ export function EventDashboardScreen({route, navigation}: ScreenProps<'EventDash
           <ScrollContent
             isRefreshable
             cover={<DashboardCover event={event} actions={listHeaderActions(event)} />}>
-            <StaleDataBanner query={query} />
             {event.role === 'checker' || event.role === 'vendor_manager' ? (
-              <EmptyState
+              <><StaleDataBanner query={query} /><EmptyState
                 illustration="guests"
                 title={t(`events.dashboard.duties.${event.role}.title`)}
                 message={t(`events.dashboard.duties.${event.role}.message`)}
-              />
+              /></>
             ) : (
-              <DashboardTiles event={event} />
+              <HostOverview event={event} />
             )}
           </ScrollContent>
           {openOverlay === 'options' && (

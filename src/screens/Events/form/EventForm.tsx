@@ -1,5 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
 import type {PropsWithChildren} from 'react';
 import {FormProvider, type UseFormReturn} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {DiscardGuard} from '../../../components/forms/DiscardGuard';
 import {FormError} from '../../../components/forms/FormError';
 import {Header} from '../../../components/Header';
@@ -18,6 +21,10 @@ interface EventFormProps {
 
 /** The screen that Create and Edit share. Its children are the submit buttons. */
 export function EventForm({title, form, children}: PropsWithChildren<EventFormProps>) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const previewAction = {icon: Eye, label: t('events.form.preview'), onPress: () => navigation.navigate('EventPreview', {values: form.getValues()})};
+
   const footer = (
     <>
       <FormError control={form.control} />
@@ -26,7 +33,7 @@ export function EventForm({title, form, children}: PropsWithChildren<EventFormPr
   );
   return (
     <FormProvider {...form}>
-      <Screen header={<Header title={title} backIcon="close" />} footer={footer}>
+      <Screen header={<Header title={title} backIcon="close" actions={[previewAction]} />} footer={footer}>
         <ScrollContent>
           <CoverEditor />
           <ThemePicker />

@@ -1,0 +1,153 @@
+paths:
+  /events/{id}/dashboard:
+    get:
+      operationId: getDashboard
+      summary: Get the values of the dashboard's tiles
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The figures, read from one snapshot.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Dashboard' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/command-center:
+    get:
+      operationId: getCommandCenter
+      summary: Get the live counters, health and latest activity
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The figures, read from one snapshot.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CommandCenter' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/analytics:
+    get:
+      operationId: getAnalytics
+      summary: Get the series behind the charts
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The figures, read from one snapshot.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Analytics' }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  schemas:
+    Health: { type: string, enum: [green, amber, red] }
+    HealthIssue:
+      type: object
+      description: A device issue has `checkerName` and `since`. A payment issue has `failedCount` and `attemptCount`.
+      required: [code]
+      properties:
+        code: { type: string, enum: [event_cancelled, unsynced_scans, silent_scanner, payment_failures] }
+        checkerName: { type: string }
+        since: { type: string, format: date-time }
+        queuedCount: { type: integer }
+        failedCount: { type: integer }
+        attemptCount: { type: integer }
+    Dashboard:
+      type: object
+      required: [health, guests, ticketsSold, ticketCapacity, sprayedKobo, sprayCount, giftedKobo, fundCount, registryItemCount, vendorCount, vendorArrivedCount, staffCount, checkerCount, availableKobo, hasBankAccount]
+      properties:
+        health: { $ref: '#/components/schemas/Health' }
+        guests: { $ref: '#/components/schemas/GuestCounts' }
+        ticketsSold: { type: integer }
+        ticketCapacity: { type: integer }
+        sprayedKobo: { type: integer, format: int64 }
+        sprayCount: { type: integer }
+        giftedKobo: { type: integer, format: int64, description: Contributions and registry gifts. }
+        fundCount: { type: integer }
+        registryItemCount: { type: integer }
+        vendorCount: { type: integer }
+        vendorArrivedCount: { type: integer }
+        staffCount: { type: integer }
+        checkerCount: { type: integer }
+        availableKobo: { type: integer, format: int64 }
+        hasBankAccount: { type: boolean }
+    CommandCenter:
+      type: object
+      description: '`attendanceCount` and `expectedAttendanceCount` count people. The other guest counts count passes.'
+      required: [status, health, healthIssues, confirmedCount, checkedInCount, attendanceCount, expectedAttendanceCount, noShowCount, vendorCount, vendorArrivedCount, expectedVendors, collectedKobo, sprayedKobo, sprayCount, activity]
+      properties:
+        status: { $ref: '#/components/schemas/EventStatus' }
+        health: { $ref: '#/components/schemas/Health' }
+        healthIssues: { type: array, items: { $ref: '#/components/schemas/HealthIssue' } }
+        confirmedCount: { type: integer }
+        checkedInCount: { type: integer }
+        attendanceCount: { type: integer }
+        expectedAttendanceCount: { type: integer }
+        noShowCount: { type: integer }
+        vendorCount: { type: integer }
+        vendorArrivedCount: { type: integer }
+        expectedVendors: { type: array, items: { $ref: '#/components/schemas/Vendor' } }
+        collectedKobo: { type: integer, format: int64 }
+        sprayedKobo: { type: integer, format: int64 }
+        sprayCount: { type: integer }
+        activity: { type: array, items: { $ref: '#/components/schemas/Activity' } }
+    Activity:
+      type: object
+      required: [id, kind, name, detail, amountKobo, occurredAt]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { type: string, enum: [spray, contribution, registry, ticket, check_in, vendor_arrival] }
+        name: { type: string, description: Empty for an anonymous gift. }
+        detail: { type: string, description: "A gift's message, a check-in's checker or a vendor's assignment." }
+        amountKobo: { type: integer, format: int64 }
+        occurredAt: { type: string, format: date-time }
+    TimeSeries:
+      type: object
+      description: Consecutive buckets, aligned to Lagos days. It has none when there is no data.
+      required: [bucketMinutes, buckets]
+      properties:
+        bucketMinutes: { type: integer }
+        buckets: { type: array, items: { $ref: '#/components/schemas/TimeBucket' } }
+    TimeBucket:
+      type: object
+      required: [startAt, count]
+      properties:
+        startAt: { type: string, format: date-time }
+        count: { type: integer }
+    SourceRevenue:
+      type: object
+      required: [source, collectedKobo]
+      properties:
+        source: { type: string, enum: [ticket, spray, contribution, registry] }
+        collectedKobo: { type: integer, format: int64 }
+    TierReport:
+      type: object
+      required: [id, name, sold, quantity, revenueKobo]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        sold: { type: integer }
+        quantity: { type: integer }
+        revenueKobo: { type: integer, format: int64 }
+    FundReport:
+      type: object
+      required: [id, title, raisedKobo, goalKobo]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        raisedKobo: { type: integer, format: int64 }
+        goalKobo: { type: integer, format: int64 }
+    Analytics:
+      type: object
+      description: '`collectedKobo` and `revenue` are gross and include payments that were later refunded, as in the wallet.'
+      required: [guests, acceptances, checkIns, collectedKobo, hasRefunds, revenue, tiers, funds, vendors]
+      properties:
+        guests: { $ref: '#/components/schemas/GuestCounts' }
+        acceptances: { $ref: '#/components/schemas/TimeSeries' }
+        checkIns: { $ref: '#/components/schemas/TimeSeries' }
+        collectedKobo: { type: integer, format: int64 }
+        hasRefunds: { type: boolean }
+        revenue: { type: array, items: { $ref: '#/components/schemas/SourceRevenue' } }
+        tiers: { type: array, items: { $ref: '#/components/schemas/TierReport' } }
+        funds: { type: array, items: { $ref: '#/components/schemas/FundReport' } }
+        vendors: { type: array, items: { $ref: '#/components/schemas/Vendor' } }

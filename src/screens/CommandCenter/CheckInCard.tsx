@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useEvent} from '../../api/events';
+import type {Schemas} from '../../api/types';
+import {Pattern} from '../../components/covers/Pattern';
+import {FittedNumber} from '../../components/FittedNumber';
+import {computePercentage, ProgressRing} from '../../components/Progress';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {colors} from '../../constants/colors';
+import {radii, spacing} from '../../constants/layout';
+import {createEventTheme, themeColors} from '../../constants/themes';
+import {formatCount} from '../../utils/text';
+
+const ornamentSize = 120;
+
+export function CheckInCard({eventId, report}: {eventId: string; report: Schemas['CommandCenter']}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const themeColor = useEvent(eventId).data?.themeColor ?? themeColors.indigo;
+  const {checkedInCount, confirmedCount} = report;
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Guests', {eventId, filter: 'checked_in'})} style={[styles.card, {backgroundColor: createEventTheme(themeColor).background}]}>
+      <View style={styles.ornament}>
+        <Pattern pattern="adire-rings" themeColor={themeColor} tileSize={ornamentSize} />
+      </View>
+      <ProgressRing value={checkedInCount} total={confirmedCount} size={104} trackColor={colors.borderOnDark}>
+        <Text variant="headingMedium" color="textOnDark" allowFontScaling={false}>{computePercentage(checkedInCount, confirmedCount)}%</Text>
+      </ProgressRing>
+      <View style={styles.figures}>
+        <Text color="textOnDarkSecondary">{t('commandCenter.checkedIn')}</Text>
+        <FittedNumber variant="amountLarge" color="textOnDark">{formatCount(checkedInCount)}</FittedNumber>
+        <Text color="textOnDarkSecondary">{t('commandCenter.ofConfirmed', {count: confirmedCount, formattedCount: formatCount(confirmedCount)})}</Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg, borderRadius: radii.cover, overflow: 'hidden'},
+  ornament: {position: 'absolute', top: -50, right: -50, width: ornamentSize, height: ornamentSize, borderRadius: radii.pill, overflow: 'hidden'},
+  figures: {flex: 1},
+});

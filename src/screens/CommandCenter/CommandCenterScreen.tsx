@@ -1,0 +1,50 @@
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import {useTranslation} from 'react-i18next';
+import {useCommandCenter} from '../../api/reports';
+import {EventHeader} from '../../components/EventHeader';
+import type {IconButtonProps} from '../../components/IconButton';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {QueryState} from '../../components/states/QueryState';
+import {Skeleton} from '../../components/states/Skeleton';
+import {TileGridSkeleton} from '../../components/StatTile';
+import type {ScreenProps} from '../../navigation/types';
+import {ActivityList} from './ActivityList';
+import {CheckInCard} from './CheckInCard';
+import {CounterTiles} from './CounterTiles';
+import {ExpectedVendors} from './ExpectedVendors';
+import {HealthNotices} from './HealthNotices';
+
+const skeleton = (
+  <>
+    <Skeleton height={56} />
+    <Skeleton height={140} />
+    <TileGridSkeleton tileCount={6} />
+  </>
+);
+
+export function CommandCenterScreen({route, navigation}: ScreenProps<'CommandCenter'>) {
+  const {eventId} = route.params;
+  const {t} = useTranslation();
+  const query = useCommandCenter(eventId);
+  const canScan = query.data?.status === 'published' || query.data?.status === 'live';
+  const scanAction: IconButtonProps = {icon: ScanLine, label: t('events.dashboard.scan'), variant: 'primary', onPress: () => navigation.navigate('Scanner', {eventId})};
+
+  return (
+    <Screen header={<EventHeader eventId={eventId} title={t('commandCenter.title')} actions={canScan ? [scanAction] : []} />}>
+      <ScrollContent isRefreshable>
+        <QueryState query={query} skeleton={skeleton}>
+          {report => (
+            <>
+              <HealthNotices report={report} isUnreachable={query.isError} />
+              <CheckInCard eventId={eventId} report={report} />
+              <CounterTiles eventId={eventId} report={report} />
+              <ActivityList activity={report.activity} />
+              <ExpectedVendors eventId={eventId} vendors={report.expectedVendors} />
+            </>
+          )}
+        </QueryState>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import {useNavigation} from '@react-navigation/native';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Store from 'lucide-react-native/icons/store';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import Wallet from 'lucide-react-native/icons/wallet';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../api/types';
+import {StatTile, TileGrid} from '../../components/StatTile';
+import {formatNaira} from '../../utils/money';
+import {formatCount} from '../../utils/text';
+
+export function CounterTiles({eventId, report}: {eventId: string; report: Schemas['CommandCenter']}) {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {vendorCount, vendorArrivedCount, sprayCount} = report;
+  const expectedVendorCount = vendorCount - vendorArrivedCount;
+
+  return (
+    <TileGrid>
+      <StatTile icon={UsersRound} tone="brand" label={t('commandCenter.attendance')} value={formatCount(report.attendanceCount)}
+        caption={t('commandCenter.attendanceCaption', {expectedCount: formatCount(report.expectedAttendanceCount)})}
+        onPress={() => navigate('Guests', {eventId, filter: 'checked_in'})} />
+      <StatTile icon={UserRoundCheck} tone="success" label={t('commandCenter.confirmed')} value={formatCount(report.confirmedCount)}
+        caption={t('commandCenter.confirmedCaption')} onPress={() => navigate('Guests', {eventId, filter: 'accepted'})} />
+      <StatTile icon={UserRoundX} tone="warning" label={t('commandCenter.noShows')} value={formatCount(report.noShowCount)}
+        caption={t(`commandCenter.noShowCaptions.${report.status}`)} onPress={() => navigate('Guests', {eventId, filter: 'no_show'})} />
+      <StatTile icon={Store} tone="info" label={t('dashboard.vendors')} value={t('dashboard.fraction', {part: vendorArrivedCount, total: vendorCount})}
+        caption={t('commandCenter.stillExpected', {count: expectedVendorCount})}
+        onPress={() => navigate('Vendors', {eventId, filter: expectedVendorCount > 0 ? 'expected' : undefined})} />
+      <StatTile icon={Wallet} tone="success" label={t('commandCenter.collected')} value={formatNaira(report.collectedKobo)}
+        caption={t('commandCenter.collectedCaption')} onPress={() => navigate('Wallet', {eventId})} />
+      <StatTile icon={Sparkles} tone="brand" label={t('commandCenter.sprayed')} value={formatNaira(report.sprayedKobo)}
+        caption={t('dashboard.sprayCount', {count: sprayCount, formattedCount: formatCount(sprayCount)})} onPress={() => navigate('Board', {eventId})} />
+    </TileGrid>
+  );
+}

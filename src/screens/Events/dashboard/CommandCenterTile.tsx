@@ -1,0 +1,40 @@
+import {useNavigation} from '@react-navigation/native';
+import Activity from 'lucide-react-native/icons/activity';
+import {useTranslation} from 'react-i18next';
+import {useIsOnline} from '../../../api/connectivity';
+import type {Schemas} from '../../../api/types';
+import {Card} from '../../../components/Card';
+import {Icon} from '../../../components/Icon';
+import {ListRow} from '../../../components/ListRow';
+import {ProgressRing} from '../../../components/Progress';
+import {StatusChip} from '../../../components/StatusChip';
+import {formatCount} from '../../../utils/text';
+import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
+import {healthAppearances} from '../../CommandCenter/healthAppearances';
+
+export function CommandCenterTile({eventId, dashboard}: {eventId: string; dashboard: Schemas['Dashboard']}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isCompact = useIsCompactWidth();
+  const health = useIsOnline() ? dashboard.health : 'red';
+  const {checkedIn, accepted} = dashboard.guests;
+  const caption = t('dashboard.checkedIn', {checkedInCount: formatCount(checkedIn), confirmedCount: formatCount(accepted)});
+
+  const ring = (
+    <ProgressRing value={checkedIn} total={accepted} size={48}>
+      <Icon icon={Activity} color="textBrand" />
+    </ProgressRing>
+  );
+  return (
+    <Card variant="brand" hasRows>
+      <ListRow
+        title={t('commandCenter.title')}
+        caption={caption}
+        leading={!isCompact && ring}
+        trailing={<StatusChip {...healthAppearances[health]} label={t(`dashboard.health.${health}`)} />}
+        hasChevron={!isCompact}
+        onPress={() => navigation.navigate('CommandCenter', {eventId})}
+      />
+    </Card>
+  );
+}

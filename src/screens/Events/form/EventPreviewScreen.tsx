@@ -1,0 +1,16 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import type {ScreenProps} from '../../../navigation/types';
+import {InvitationView} from '../../Invitations/InvitationView';
+
+export function EventPreviewScreen({route, navigation}: ScreenProps<'EventPreview'>) {
+  const {t} = useTranslation();
+  const {values} = route.params;
+  return (
+    <InvitationView
+      event={{...values, title: values.title.trim() || t('events.form.titlePlaceholder')}}
+      greeting={t('events.form.previewGreeting')}
+      footer={<Button label={t('common.discard.cancel')} variant="onDark" onPress={navigation.goBack} />}
+    />
+  );
+}
