@@ -32,6 +32,49 @@ const developmentImports = [
   },
 ];
 
+const hermesMessage = 'Hermes lacks it, or it varies between phones.';
+
+const missingGlobals = [
+  'crypto',
+  'document',
+  'EventSource',
+  'FinalizationRegistry',
+  'Intl',
+  'Iterator',
+  'localStorage',
+  'ReadableStream',
+  'structuredClone',
+  'Temporal',
+  'TextDecoder',
+  'WebAssembly',
+  'window',
+].map(name => ({name, message: hermesMessage}));
+
+const missingProperties = [
+  {property: 'toSorted'},
+  {property: 'toHex'},
+  {property: 'throwIfAborted'},
+  {object: 'AbortSignal', property: 'any'},
+  {object: 'AbortSignal', property: 'timeout'},
+  {object: 'Array', property: 'fromAsync'},
+  {object: 'Map', property: 'groupBy'},
+  {object: 'Object', property: 'groupBy'},
+  {object: 'RegExp', property: 'escape'},
+].map(restriction => ({...restriction, message: hermesMessage}));
+
+const restrictedSyntax = [
+  {selector: 'Literal[regex.flags=/v/]', message: 'Hermes does not have the regex flag v.'},
+  {
+    selector:
+      'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+    message: 'Hermes does not have iterator helpers.',
+  },
+  {
+    selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
+    message: 'The phone app has no browser branch.',
+  },
+];
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -48,6 +91,9 @@ module.exports = {
           'error',
           {paths: [...nativeOnlyPackages, ...rootImports], patterns: developmentImports},
         ],
+        'no-restricted-globals': ['error', ...missingGlobals],
+        'no-restricted-properties': ['error', ...missingProperties],
+        'no-restricted-syntax': ['error', ...restrictedSyntax],
         'react-native/no-color-literals': 'error',
         'react-native/no-unused-styles': 'error',
       },

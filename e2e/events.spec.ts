@@ -1,7 +1,15 @@
 import {expect, test} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import {createAccount, createHostedEvent, createPhoneNumber, waitForCode} from './support/api';
-import {fillField, getButton, getText, openApp, openDashboard, openTile, pressButton} from './support/app';
+import {
+  fillField,
+  getButton,
+  getText,
+  openApp,
+  openDashboard,
+  openTile,
+  pressButton,
+} from './support/app';
 
 test('acceptance 1: a new user creates and publishes an event', async ({page}) => {
   const phone = createPhoneNumber();
@@ -69,7 +77,9 @@ test('a host reorders the schedule by dragging', async ({page}) => {
   await pressButton(page, 'Done');
   await pressButton(page, 'Save changes');
 
-  await expect.poll(async () => (await host.get(`/events/${event.id}`)).schedule[0].label).toBe('Ceremony');
+  await expect
+    .poll(async () => (await host.get(`/events/${event.id}`)).schedule[0].label)
+    .toBe('Ceremony');
 });
 
 test('staff invited before signing up find the event on Home', async ({page, context}) => {

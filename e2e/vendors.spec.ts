@@ -19,7 +19,11 @@ test('a host records an overpayment after confirming it', async ({page}) => {
 
 test('a vendor manager marks an arrival and sees no amount', async ({page}) => {
   const {host, event} = await createHostedEvent();
-  await host.post(`/events/${event.id}/vendors`, {name: 'DJ Kọ́lá', category: 'Music', feeKobo: 400_000_00});
+  await host.post(`/events/${event.id}/vendors`, {
+    name: 'DJ Kọ́lá',
+    category: 'Music',
+    feeKobo: 400_000_00,
+  });
   await openDashboard(page, await createStaff(host, event, 'vendor_manager'), event);
 
   await pressButton(page, 'Open vendors');

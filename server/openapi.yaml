@@ -182,6 +182,19 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/AccessCardLink'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/analytics:
+    get:
+      operationId: getAnalytics
+      summary: Get the series behind the charts
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The figures, read from one snapshot.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Analytics'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/announcements:
     get:
       operationId: listAnnouncements
@@ -287,6 +300,32 @@ paths:
           content:
             text/event-stream:
               schema: {type: string}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/command-center:
+    get:
+      operationId: getCommandCenter
+      summary: Get the live counters, health and latest activity
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The figures, read from one snapshot.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CommandCenter'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/dashboard:
+    get:
+      operationId: getDashboard
+      summary: Get the values of the dashboard's tiles
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The figures, read from one snapshot.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Dashboard'}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/end:
     post:
@@ -1125,6 +1164,30 @@ components:
       properties:
         url: {type: string}
         cardCount: {type: integer}
+    Activity:
+      type: object
+      required: [id, kind, name, detail, amountKobo, occurredAt]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {type: string, enum: [spray, contribution, registry, ticket, check_in, vendor_arrival]}
+        name: {type: string, description: Empty for an anonymous gift.}
+        detail: {type: string, description: "A gift's message, a check-in's checker or a vendor's assignment."}
+        amountKobo: {type: integer, format: int64}
+        occurredAt: {type: string, format: date-time}
+    Analytics:
+      type: object
+      description: '`collectedKobo` and `revenue` are gross and include payments that were later refunded, as in the wallet.'
+      required: [guests, acceptances, checkIns, collectedKobo, hasRefunds, revenue, tiers, funds, vendors]
+      properties:
+        guests: {$ref: '#/components/schemas/GuestCounts'}
+        acceptances: {$ref: '#/components/schemas/TimeSeries'}
+        checkIns: {$ref: '#/components/schemas/TimeSeries'}
+        collectedKobo: {type: integer, format: int64}
+        hasRefunds: {type: boolean}
+        revenue: {type: array, items: {$ref: '#/components/schemas/SourceRevenue'}}
+        tiers: {type: array, items: {$ref: '#/components/schemas/TierReport'}}
+        funds: {type: array, items: {$ref: '#/components/schemas/FundReport'}}
+        vendors: {type: array, items: {$ref: '#/components/schemas/Vendor'}}
     Announcement:
       type: object
       required: [id, message, audience, reachedCount, unreachableCount, createdAt]
@@ -1277,6 +1340,26 @@ components:
         phone: {title: Phone number, type: string, maxLength: 40}
         email: {title: Email, type: string, maxLength: 254}
         code: {title: The code, type: string, pattern: '^[0-9]{6}$'}
+    CommandCenter:
+      type: object
+      description: '`attendanceCount` and `expectedAttendanceCount` count people. The other guest counts count passes.'
+      required: [status, health, healthIssues, confirmedCount, checkedInCount, attendanceCount, expectedAttendanceCount, noShowCount, vendorCount, vendorArrivedCount, expectedVendors, collectedKobo, sprayedKobo, sprayCount, activity]
+      properties:
+        status: {$ref: '#/components/schemas/EventStatus'}
+        health: {$ref: '#/components/schemas/Health'}
+        healthIssues: {type: array, items: {$ref: '#/components/schemas/HealthIssue'}}
+        confirmedCount: {type: integer}
+        checkedInCount: {type: integer}
+        attendanceCount: {type: integer}
+        expectedAttendanceCount: {type: integer}
+        noShowCount: {type: integer}
+        vendorCount: {type: integer}
+        vendorArrivedCount: {type: integer}
+        expectedVendors: {type: array, items: {$ref: '#/components/schemas/Vendor'}}
+        collectedKobo: {type: integer, format: int64}
+        sprayedKobo: {type: integer, format: int64}
+        sprayCount: {type: integer}
+        activity: {type: array, items: {$ref: '#/components/schemas/Activity'}}
     Contact:
       type: object
       description: Exactly one of `phone` and `email`.
@@ -1285,6 +1368,25 @@ components:
         phone: {title: Phone number, type: string, maxLength: 40}
         email: {title: Email, type: string, maxLength: 254}
     CoverPattern: {type: string, enum: [adire-rings, aso-oke-stripe, adire-grid, gele-fan]}
+    Dashboard:
+      type: object
+      required: [health, guests, ticketsSold, ticketCapacity, sprayedKobo, sprayCount, giftedKobo, fundCount, registryItemCount, vendorCount, vendorArrivedCount, staffCount, checkerCount, availableKobo, hasBankAccount]
+      properties:
+        health: {$ref: '#/components/schemas/Health'}
+        guests: {$ref: '#/components/schemas/GuestCounts'}
+        ticketsSold: {type: integer}
+        ticketCapacity: {type: integer}
+        sprayedKobo: {type: integer, format: int64}
+        sprayCount: {type: integer}
+        giftedKobo: {type: integer, format: int64, description: Contributions and registry gifts.}
+        fundCount: {type: integer}
+        registryItemCount: {type: integer}
+        vendorCount: {type: integer}
+        vendorArrivedCount: {type: integer}
+        staffCount: {type: integer}
+        checkerCount: {type: integer}
+        availableKobo: {type: integer, format: int64}
+        hasBankAccount: {type: boolean}
     DeviceReport:
       type: object
       description: The state of the device once this batch is acknowledged. Absent means closed, with an empty queue.
@@ -1379,6 +1481,14 @@ components:
     EventType:
       type: string
       enum: [wedding, traditional, birthday, religious, conference, corporate, community, fundraiser, other]
+    FundReport:
+      type: object
+      required: [id, title, raisedKobo, goalKobo]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        raisedKobo: {type: integer, format: int64}
+        goalKobo: {type: integer, format: int64}
     GiftChanges:
       type: object
       additionalProperties: false
@@ -1497,6 +1607,18 @@ components:
         checkerName: {type: string}
         admittedCount: {type: integer, description: Absent means the whole party.}
         voidedAt: {type: string, format: date-time}
+    Health: {type: string, enum: [green, amber, red]}
+    HealthIssue:
+      type: object
+      description: A device issue has `checkerName` and `since`. A payment issue has `failedCount` and `attemptCount`.
+      required: [code]
+      properties:
+        code: {type: string, enum: [event_cancelled, unsynced_scans, silent_scanner, payment_failures]}
+        checkerName: {type: string}
+        since: {type: string, format: date-time}
+        queuedCount: {type: integer}
+        failedCount: {type: integer}
+        attemptCount: {type: integer}
     Invitation:
       type: object
       required: [id, token, state, event, guest]
@@ -1772,6 +1894,12 @@ components:
       properties:
         token: {type: string}
         user: {$ref: '#/components/schemas/User'}
+    SourceRevenue:
+      type: object
+      required: [source, collectedKobo]
+      properties:
+        source: {type: string, enum: [ticket, spray, contribution, registry]}
+        collectedKobo: {type: integer, format: int64}
     SprayConfig:
       type: object
       required:
@@ -1896,6 +2024,28 @@ components:
       type: string
       enum: ['#3434A8', '#9C1C47', '#0C7552', '#C2480F', '#7229A0', '#0A6E85', '#C92A6E', '#87591A']
       x-enum-varnames: [Indigo, Wine, Emerald, Rust, Plum, Teal, Rose, Bronze]
+    TierReport:
+      type: object
+      required: [id, name, sold, quantity, revenueKobo]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        sold: {type: integer}
+        quantity: {type: integer}
+        revenueKobo: {type: integer, format: int64}
+    TimeBucket:
+      type: object
+      required: [startAt, count]
+      properties:
+        startAt: {type: string, format: date-time}
+        count: {type: integer}
+    TimeSeries:
+      type: object
+      description: Consecutive buckets, aligned to Lagos days. It has none when there is no data.
+      required: [bucketMinutes, buckets]
+      properties:
+        bucketMinutes: {type: integer}
+        buckets: {type: array, items: {$ref: '#/components/schemas/TimeBucket'}}
     TransactionFilter: {title: The filter, type: string, enum: [spray, contribution, registry, ticket, refund, payout]}
     TransactionKind:
       type: string

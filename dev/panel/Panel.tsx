@@ -88,6 +88,12 @@ export function Panel() {
         />
       </section>
       <section>
+        <h2>Fake Paystack</h2>
+        <button onClick={() => fetch('/tools/paystack/controls/settle', {method: 'POST'})}>
+          Settle pending money now
+        </button>
+      </section>
+      <section>
         <h2>Open in a new tab</h2>
         {[...data.links, {label: 'Outbox: SMS, email and other codes', url: '/tools/'}].map(
           link => (

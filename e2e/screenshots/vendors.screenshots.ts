@@ -4,9 +4,27 @@ import {openTile, pressButton} from '../support/app';
 import {captureScreen, captureStates, longName, nineDigitKobo} from './capture';
 
 const vendors = [
-  {name: 'Ṣọlá’s Small Chops', category: 'Catering', assignment: 'Puff-puff and suya stand', feeKobo: 450_000_00, paidKobo: 225_000_00},
-  {name: longName, category: 'Catering', assignment: 'Jollof, amala and asun', feeKobo: nineDigitKobo, paidKobo: 100_000_000_00},
-  {name: 'Àyàn Drummers', category: 'Music', assignment: 'Couple’s entrance', feeKobo: 350_000_00, paidKobo: 350_000_00},
+  {
+    name: 'Ṣọlá’s Small Chops',
+    category: 'Catering',
+    assignment: 'Puff-puff and suya stand',
+    feeKobo: 450_000_00,
+    paidKobo: 225_000_00,
+  },
+  {
+    name: longName,
+    category: 'Catering',
+    assignment: 'Jollof, amala and asun',
+    feeKobo: nineDigitKobo,
+    paidKobo: 100_000_000_00,
+  },
+  {
+    name: 'Àyàn Drummers',
+    category: 'Music',
+    assignment: 'Couple’s entrance',
+    feeKobo: 350_000_00,
+    paidKobo: 350_000_00,
+  },
 ];
 
 test('vendor list', async ({page}) => {

@@ -14,7 +14,11 @@ export function useDashboard(id: string) {
 }
 
 export function useCommandCenter(id: string) {
-  return useApiQuery('/events/{id}/command-center', {path: {id}}, usePolling(commandCenterIntervalMs));
+  return useApiQuery(
+    '/events/{id}/command-center',
+    {path: {id}},
+    usePolling(commandCenterIntervalMs),
+  );
 }
 
 export function useAnalytics(id: string) {

@@ -49,7 +49,11 @@ export function TileGrid({children}: PropsWithChildren) {
 export function TileGridSkeleton({tileCount}: {tileCount: number}) {
   return (
     <TileGrid>
-      {Array.from({length: tileCount}, (_, index) => (<View key={index} style={styles.cell}><Skeleton height={100} /></View>))}
+      {Array.from({length: tileCount}, (_, index) => (
+        <View key={index} style={styles.cell}>
+          <Skeleton height={100} />
+        </View>
+      ))}
     </TileGrid>
   );
 }

@@ -44,7 +44,7 @@ type (
 	boardHandler        = board.Handler
 	cancellationHandler = cancellation.Handler
 	vendorsHandler      = vendors.Handler
-analyticsHandler = analytics.Handler
+	analyticsHandler    = analytics.Handler
 )
 
 // apiHandler combines the features' handlers into the interface generated from openapi.yaml.
@@ -66,7 +66,7 @@ type apiHandler struct {
 	boardHandler
 	cancellationHandler
 	vendorsHandler
-analyticsHandler
+	analyticsHandler
 }
 
 // wireServices creates every service, each after the ones it depends on.
@@ -90,7 +90,7 @@ func wireServices(resources *infra.Resources, senders notify.Senders) (api.Stric
 	boardService := board.NewService(resources, eventsService, giftsService, guestsService, broker, registryService, spraysService)
 	cancellationService := cancellation.NewService(resources, eventsService, invitationsService, paymentsService, ticketsService, walletService)
 	vendorsService := vendors.NewService(resources, eventsService)
-analyticsService := analytics.NewService(resources, eventsService)
+	analyticsService := analytics.NewService(resources, eventsService)
 
 	handler := apiHandler{
 		probeHandler{resources},
@@ -110,7 +110,7 @@ analyticsService := analytics.NewService(resources, eventsService)
 		board.Handler{Service: boardService},
 		cancellation.Handler{Service: cancellationService},
 		vendors.Handler{Service: vendorsService},
-analytics.Handler{Service: analyticsService},
+		analytics.Handler{Service: analyticsService},
 	}
 	pages := &web.Pages{
 		Resources:   resources,

@@ -90,4 +90,3 @@ func (h Handler) setArrival(ctx context.Context, eventID, vendorID uuid.UUID, ha
 	vendor, err := h.Service.SetArrival(ctx, eventID, vendorID, hasArrived)
 	return toResponse(vendor, access), err
 }
-

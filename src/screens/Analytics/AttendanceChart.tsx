@@ -11,9 +11,17 @@ import {describeSlices, Legend} from './Legend';
 export function AttendanceChart({report: {guests}}: ChartProps) {
   const {t} = useTranslation();
   const slices = [
-    {label: t('analytics.attendance.checkedIn'), value: guests.checkedIn, color: themeColors.emerald},
+    {
+      label: t('analytics.attendance.checkedIn'),
+      value: guests.checkedIn,
+      color: themeColors.emerald,
+    },
     // The server counts no-shows only once the event is live.
-    {label: t('analytics.attendance.notCheckedIn'), value: Math.max(guests.noShow, guests.accepted - guests.checkedIn), color: themeColors.indigo},
+    {
+      label: t('analytics.attendance.notCheckedIn'),
+      value: Math.max(guests.noShow, guests.accepted - guests.checkedIn),
+      color: themeColors.indigo,
+    },
     {label: t('analytics.attendance.noReply'), value: guests.invited, color: colors.accent},
     {label: t('analytics.attendance.declined'), value: guests.declined, color: colors.borderStrong},
   ].map(slice => ({...slice, formattedValue: formatCount(slice.value)}));
@@ -27,7 +35,15 @@ export function AttendanceChart({report: {guests}}: ChartProps) {
       emptyIcon={UsersRound}
       emptyMessage={t('analytics.attendance.empty')}>
       <View style={styles.bar}>
-        {slices.map(({label, value, color}) => value > 0 && <View key={label} style={[styles.segment, {flexGrow: value, backgroundColor: color}]} />)}
+        {slices.map(
+          ({label, value, color}) =>
+            value > 0 && (
+              <View
+                key={label}
+                style={[styles.segment, {flexGrow: value, backgroundColor: color}]}
+              />
+            ),
+        )}
       </View>
       <Legend slices={slices} />
     </ChartCard>

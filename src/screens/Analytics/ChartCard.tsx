@@ -21,22 +21,45 @@ interface ChartCardProps {
   emptyMessage: string;
 }
 
-export function ChartCard({title, total, unit, pointDescriptions, emptyIcon, emptyMessage, children}: PropsWithChildren<ChartCardProps>) {
+export function ChartCard({
+  title,
+  total,
+  unit,
+  pointDescriptions,
+  emptyIcon,
+  emptyMessage,
+  children,
+}: PropsWithChildren<ChartCardProps>) {
   return (
     <Card style={styles.stack}>
       <View style={styles.heading}>
-        <Text role="heading" weight="semibold">{title}</Text>
+        <Text role="heading" weight="semibold">
+          {title}
+        </Text>
         <Text variant="title" isNumeric>
           {total}
-          {unit ? <Text variant="caption" color="textSecondary"> {unit}</Text> : null}
+          {unit ? (
+            <Text variant="caption" color="textSecondary">
+              {' '}
+              {unit}
+            </Text>
+          ) : null}
         </Text>
       </View>
       {pointDescriptions.length > 0 ? (
-        <View accessible role="img" aria-label={`${title}: ${pointDescriptions.join('; ')}`} style={styles.stack}>{children}</View>
+        <View
+          accessible
+          role="img"
+          aria-label={`${title}: ${pointDescriptions.join('; ')}`}
+          style={styles.stack}>
+          {children}
+        </View>
       ) : (
         <View style={styles.empty}>
           <IconBadge icon={emptyIcon} />
-          <Text color="textSecondary" style={styles.emptyMessage}>{emptyMessage}</Text>
+          <Text color="textSecondary" style={styles.emptyMessage}>
+            {emptyMessage}
+          </Text>
         </View>
       )}
     </Card>
@@ -45,7 +68,13 @@ export function ChartCard({title, total, unit, pointDescriptions, emptyIcon, emp
 
 const styles = StyleSheet.create({
   stack: {gap: spacing.sm},
-  heading: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.sm},
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   empty: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   emptyMessage: {flex: 1},
 });

@@ -37,7 +37,9 @@ export function CheckInChart({report}: ChartProps) {
       title={t('analytics.checkIns.title')}
       total={formatCount(checkedIn)}
       unit={t('analytics.ofTotal', {total: formatCount(accepted)})}
-      pointDescriptions={points.map(({total, endMs}) => t('analytics.checkIns.point', {total: formatCount(total), time: formatRecentTime(endMs)}))}
+      pointDescriptions={points.map(({total, endMs}) =>
+        t('analytics.checkIns.point', {total: formatCount(total), time: formatRecentTime(endMs)}),
+      )}
       emptyIcon={ScanLine}
       emptyMessage={t('analytics.checkIns.empty')}>
       <View style={styles.plot} onLayout={event => setWidth(event.nativeEvent.layout.width)}>

@@ -10,7 +10,9 @@ export interface Slice {
 }
 
 export function describeSlices(slices: Slice[]): string[] {
-  return slices.filter(slice => slice.value > 0).map(slice => `${slice.label} ${slice.formattedValue}`);
+  return slices
+    .filter(slice => slice.value > 0)
+    .map(slice => `${slice.label} ${slice.formattedValue}`);
 }
 
 export function Legend({slices}: {slices: Slice[]}) {
@@ -19,8 +21,12 @@ export function Legend({slices}: {slices: Slice[]}) {
       {slices.map(({label, formattedValue, color}) => (
         <View key={label} style={styles.row}>
           <View style={[styles.swatch, {backgroundColor: color}]} />
-          <Text color="textSecondary" style={styles.label}>{label}</Text>
-          <Text weight="semibold" isNumeric>{formattedValue}</Text>
+          <Text color="textSecondary" style={styles.label}>
+            {label}
+          </Text>
+          <Text weight="semibold" isNumeric>
+            {formattedValue}
+          </Text>
         </View>
       ))}
     </View>

@@ -22,11 +22,24 @@ interface ProgressItem {
 export function TierChart({report: {tiers}}: ChartProps) {
   const {t} = useTranslation();
   const items = tiers.map(({id, name, sold, quantity, revenueKobo}) => ({
-    id, name, amountKobo: revenueKobo, value: sold, total: quantity,
-    caption: t('analytics.tickets.sold', {sold: formatCount(sold), quantity: formatCount(quantity)}),
+    id,
+    name,
+    amountKobo: revenueKobo,
+    value: sold,
+    total: quantity,
+    caption: t('analytics.tickets.sold', {
+      sold: formatCount(sold),
+      quantity: formatCount(quantity),
+    }),
   }));
   return (
-    <ChartCard title={t('analytics.tickets.title')} total={formatCount(sumValues(items))} unit={t('analytics.tickets.unit')} pointDescriptions={items.map(describeItem)} emptyIcon={Ticket} emptyMessage={t('analytics.tickets.empty')}>
+    <ChartCard
+      title={t('analytics.tickets.title')}
+      total={formatCount(sumValues(items))}
+      unit={t('analytics.tickets.unit')}
+      pointDescriptions={items.map(describeItem)}
+      emptyIcon={Ticket}
+      emptyMessage={t('analytics.tickets.empty')}>
       <ProgressRows items={items} color={themeColors.indigo} />
     </ChartCard>
   );
@@ -35,11 +48,23 @@ export function TierChart({report: {tiers}}: ChartProps) {
 export function FundChart({report: {funds}}: ChartProps) {
   const {t} = useTranslation();
   const items = funds.map(({id, title, raisedKobo, goalKobo}) => ({
-    id, name: title, amountKobo: raisedKobo, value: raisedKobo, total: goalKobo,
-    caption: t('analytics.funds.progress', {percentage: computePercentage(raisedKobo, goalKobo), goal: formatNaira(goalKobo)}),
+    id,
+    name: title,
+    amountKobo: raisedKobo,
+    value: raisedKobo,
+    total: goalKobo,
+    caption: t('analytics.funds.progress', {
+      percentage: computePercentage(raisedKobo, goalKobo),
+      goal: formatNaira(goalKobo),
+    }),
   }));
   return (
-    <ChartCard title={t('analytics.funds.title')} total={formatNaira(sumValues(items))} pointDescriptions={items.map(describeItem)} emptyIcon={HandHeart} emptyMessage={t('analytics.funds.empty')}>
+    <ChartCard
+      title={t('analytics.funds.title')}
+      total={formatNaira(sumValues(items))}
+      pointDescriptions={items.map(describeItem)}
+      emptyIcon={HandHeart}
+      emptyMessage={t('analytics.funds.empty')}>
       <ProgressRows items={items} color={themeColors.wine} />
     </ChartCard>
   );
@@ -57,11 +82,17 @@ function ProgressRows({items, color}: {items: ProgressItem[]; color: string}) {
   return items.map(({id, name, amountKobo, value, total, caption}) => (
     <View key={id} style={styles.row}>
       <View style={styles.heading}>
-        <Text numberOfLines={1} style={styles.name}>{name}</Text>
-        <Text weight="semibold" isNumeric>{formatNaira(amountKobo)}</Text>
+        <Text numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+        <Text weight="semibold" isNumeric>
+          {formatNaira(amountKobo)}
+        </Text>
       </View>
       <ProgressBar value={value} total={total} color={color} />
-      <Text variant="caption" color="textSecondary">{caption}</Text>
+      <Text variant="caption" color="textSecondary">
+        {caption}
+      </Text>
     </View>
   ));
 }

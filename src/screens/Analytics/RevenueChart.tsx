@@ -10,7 +10,12 @@ import {formatNaira} from '../../utils/money';
 import {ChartCard, type ChartProps} from './ChartCard';
 import {describeSlices, Legend} from './Legend';
 
-const sourceColors = {ticket: themeColors.indigo, spray: colors.primary, contribution: themeColors.wine, registry: themeColors.emerald};
+const sourceColors = {
+  ticket: themeColors.indigo,
+  spray: colors.primary,
+  contribution: themeColors.wine,
+  registry: themeColors.emerald,
+};
 
 export function RevenueChart({report}: ChartProps) {
   const {t} = useTranslation();
@@ -23,16 +28,38 @@ export function RevenueChart({report}: ChartProps) {
   const arcs = slices.filter(({value}) => value > 0).map(({value, color}) => ({value, color}));
 
   return (
-    <ChartCard title={t('analytics.revenue.title')} total={formatNaira(report.collectedKobo)} pointDescriptions={describeSlices(slices)} emptyIcon={Wallet} emptyMessage={t('analytics.revenue.empty')}>
+    <ChartCard
+      title={t('analytics.revenue.title')}
+      total={formatNaira(report.collectedKobo)}
+      pointDescriptions={describeSlices(slices)}
+      emptyIcon={Wallet}
+      emptyMessage={t('analytics.revenue.empty')}>
       <View style={styles.chart}>
-        <PieChart data={arcs} donut radius={54} innerRadius={32} strokeWidth={arcs.length > 1 ? 2 : 0} strokeColor={colors.surface} />
+        <PieChart
+          data={arcs}
+          donut
+          radius={54}
+          innerRadius={32}
+          strokeWidth={arcs.length > 1 ? 2 : 0}
+          strokeColor={colors.surface}
+        />
         <Legend slices={slices} />
       </View>
-      {report.hasRefunds && <Text variant="caption" color="textSecondary">{t('analytics.revenue.refundNote')}</Text>}
+      {report.hasRefunds && (
+        <Text variant="caption" color="textSecondary">
+          {t('analytics.revenue.refundNote')}
+        </Text>
+      )}
     </ChartCard>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: spacing.lg},
+  chart: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+  },
 });

@@ -29,17 +29,36 @@ export function RsvpChart({report}: ChartProps) {
       title={t('analytics.rsvps.title')}
       total={formatCount(report.guests.accepted)}
       unit={t('analytics.rsvps.unit')}
-      pointDescriptions={buckets.map(({count, startAt}) => t('analytics.rsvps.point', {total: formatCount(count), time: formatDateTime(startAt)}))}
+      pointDescriptions={buckets.map(({count, startAt}) =>
+        t('analytics.rsvps.point', {total: formatCount(count), time: formatDateTime(startAt)}),
+      )}
       emptyIcon={MailOpen}
       emptyMessage={t('analytics.rsvps.empty')}>
       <View style={styles.columns}>
         {buckets.map(({startAt, count}) => (
           <View key={startAt} style={styles.column}>
             <View style={styles.plot}>
-              <Text variant="caption" weight="semibold" align="center" allowFontScaling={false} style={styles.count}>{formatCount(count)}</Text>
-              <View style={[styles.bar, {height: (count / maxCount) * maxBarHeight, backgroundColor: count === maxCount ? barColors.base : barColors.light}]} />
+              <Text
+                variant="caption"
+                weight="semibold"
+                align="center"
+                allowFontScaling={false}
+                style={styles.count}>
+                {formatCount(count)}
+              </Text>
+              <View
+                style={[
+                  styles.bar,
+                  {
+                    height: (count / maxCount) * maxBarHeight,
+                    backgroundColor: count === maxCount ? barColors.base : barColors.light,
+                  },
+                ]}
+              />
             </View>
-            <Text variant="caption" color="textSecondary" align="center" allowFontScaling={false}>{formatBarLabel(startAt, bucketMinutes)}</Text>
+            <Text variant="caption" color="textSecondary" align="center" allowFontScaling={false}>
+              {formatBarLabel(startAt, bucketMinutes)}
+            </Text>
           </View>
         ))}
       </View>

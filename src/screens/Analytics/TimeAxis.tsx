@@ -15,11 +15,17 @@ function choosePattern(spanMs: number): string {
 export function TimeAxis({startMs, endMs}: {startMs: number; endMs: number}) {
   const pattern = choosePattern(endMs - startMs);
   const formatLabel = (momentMs: number) => format(convertToWat(momentMs), pattern);
-  const labels = [formatLabel(startMs), formatLabel((startMs + endMs) / 2), appendZoneLabel(formatLabel(endMs), endMs)];
+  const labels = [
+    formatLabel(startMs),
+    formatLabel((startMs + endMs) / 2),
+    appendZoneLabel(formatLabel(endMs), endMs),
+  ];
   return (
     <View style={styles.axis}>
       {labels.map((label, index) => (
-        <Text key={index} variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>{label}</Text>
+        <Text key={index} variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
       ))}
     </View>
   );

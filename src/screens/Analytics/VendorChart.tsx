@@ -17,20 +17,26 @@ const slotCount = 9;
 export function VendorChart({report}: ChartProps) {
   const {t} = useTranslation();
   const arrivals = report.vendors
-    .flatMap(({name, category, arrivedAt}) => (arrivedAt ? [{name, category, timeMs: Date.parse(arrivedAt)}] : []))
+    .flatMap(({name, category, arrivedAt}) =>
+      arrivedAt ? [{name, category, timeMs: Date.parse(arrivedAt)}] : [],
+    )
     .sort((first, second) => first.timeMs - second.timeMs);
   const hours = arrivals.map(({timeMs}) => Math.floor(timeMs / millisecondsInHour));
   const startMs = Math.min(...hours) * millisecondsInHour;
   const endMs = (Math.max(...hours) + 1) * millisecondsInHour;
   const slotMs = (endMs - startMs) / slotCount;
-  const slots = Array.from({length: slotCount}, (_, index) => arrivals.filter(({timeMs}) => Math.floor((timeMs - startMs) / slotMs) === index));
+  const slots = Array.from({length: slotCount}, (_, index) =>
+    arrivals.filter(({timeMs}) => Math.floor((timeMs - startMs) / slotMs) === index),
+  );
 
   return (
     <ChartCard
       title={t('analytics.vendors.title')}
       total={String(arrivals.length)}
       unit={t('analytics.ofTotal', {total: report.vendors.length})}
-      pointDescriptions={arrivals.map(({name, timeMs}) => t('analytics.vendors.point', {name, time: formatRecentTime(timeMs)}))}
+      pointDescriptions={arrivals.map(({name, timeMs}) =>
+        t('analytics.vendors.point', {name, time: formatRecentTime(timeMs)}),
+      )}
       emptyIcon={Store}
       emptyMessage={t('analytics.vendors.empty')}>
       <View style={styles.timeline}>
@@ -42,7 +48,9 @@ export function VendorChart({report}: ChartProps) {
                 {slot.length === 1 ? (
                   <Icon icon={getCategoryIcon(slot[0].category)} color="textOnDark" size={14} />
                 ) : (
-                  <Text variant="caption" weight="bold" color="textOnDark" allowFontScaling={false}>{slot.length}</Text>
+                  <Text variant="caption" weight="bold" color="textOnDark" allowFontScaling={false}>
+                    {slot.length}
+                  </Text>
                 )}
               </View>
             )}
@@ -56,7 +64,20 @@ export function VendorChart({report}: ChartProps) {
 
 const styles = StyleSheet.create({
   timeline: {flexDirection: 'row', alignItems: 'center'},
-  line: {position: 'absolute', width: '100%', height: 3, borderRadius: radii.pill, backgroundColor: colors.border},
+  line: {
+    position: 'absolute',
+    width: '100%',
+    height: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
   slot: {flex: 1, alignItems: 'center'},
-  marker: {width: 26, height: 26, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.success},
+  marker: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.success,
+  },
 });

@@ -32,7 +32,9 @@ async function enterCode() {
 
 test('asks a new user for a name', async () => {
   await renderApp();
-  mockServer.onPost('/auth/verify').reply(200, {...session, user: {...session.user, displayName: ''}});
+  mockServer
+    .onPost('/auth/verify')
+    .reply(200, {...session, user: {...session.user, displayName: ''}});
 
   await requestCode();
   await enterCode();
@@ -52,18 +54,23 @@ test('keeps the token in the keychain only', async () => {
   expect([...device.storage.values.values()].join()).not.toContain(session.token);
 });
 
-test.each(['+2348031234567', '2348031234567'])('does not repeat the country code of the pasted number %s', async phone => {
-  await renderApp();
+test.each(['+2348031234567', '2348031234567'])(
+  'does not repeat the country code of the pasted number %s',
+  async phone => {
+    await renderApp();
 
-  await requestCode(phone);
+    await requestCode(phone);
 
-  expect(getRequestBodies('post', '/auth/code')).toEqual([{phone: '+2348031234567'}]);
-});
+    expect(getRequestBodies('post', '/auth/code')).toEqual([{phone: '+2348031234567'}]);
+  },
+);
 
 test('shows the server’s message for a wrong code', async () => {
   await renderApp();
   const message = 'That code isn’t right.';
-  mockServer.onPost('/auth/verify').reply(400, {code: 'invalid_input', message, fields: {code: message}});
+  mockServer
+    .onPost('/auth/verify')
+    .reply(400, {code: 'invalid_input', message, fields: {code: message}});
 
   await requestCode();
   await enterCode();
@@ -93,7 +100,9 @@ test('offers email when SMS is unavailable', async () => {
 });
 
 test('returns to Sign-in after a 401', async () => {
-  mockServer.onGet('/events').reply(401, {code: 'unauthenticated', message: 'Please sign in again.'});
+  mockServer
+    .onGet('/events')
+    .reply(401, {code: 'unauthenticated', message: 'Please sign in again.'});
 
   const device = await renderSignedInApp();
 

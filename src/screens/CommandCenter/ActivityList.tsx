@@ -17,19 +17,31 @@ export function ActivityList({activity}: {activity: Schemas['Activity'][]}) {
   const {t} = useTranslation();
   const now = useCurrentTime(clockIntervalMs);
   const [isExpanded, setIsExpanded] = useState(false);
-  const toggleAction = {label: t(isExpanded ? 'commandCenter.showLess' : 'commandCenter.showMore'), onPress: () => setIsExpanded(!isExpanded)};
+  const toggleAction = {
+    label: t(isExpanded ? 'commandCenter.showLess' : 'commandCenter.showMore'),
+    onPress: () => setIsExpanded(!isExpanded),
+  };
   const visibleItems = isExpanded ? activity : activity.slice(0, collapsedRowCount);
 
   return (
     <>
-      <SectionHeader title={t('commandCenter.activityTitle')} action={activity.length > collapsedRowCount ? toggleAction : undefined} />
+      <SectionHeader
+        title={t('commandCenter.activityTitle')}
+        action={activity.length > collapsedRowCount ? toggleAction : undefined}
+      />
       {activity.length > 0 ? (
         <DividedRows>
-          {visibleItems.map(item => <ActivityRow key={item.id} item={item} now={now} />)}
+          {visibleItems.map(item => (
+            <ActivityRow key={item.id} item={item} now={now} />
+          ))}
         </DividedRows>
       ) : (
         <Card variant="muted" hasRows>
-          <ListRow title={t('commandCenter.noActivityTitle')} caption={t('commandCenter.noActivityMessage')} leading={<IconBadge icon={Activity} tone="neutral" />} />
+          <ListRow
+            title={t('commandCenter.noActivityTitle')}
+            caption={t('commandCenter.noActivityMessage')}
+            leading={<IconBadge icon={Activity} tone="neutral" />}
+          />
         </Card>
       )}
     </>

@@ -26,11 +26,22 @@ export function ActivityRow({item, now}: {item: Schemas['Activity']; now: number
   const {icon, tone, detailKey} = appearances[item.kind];
   return (
     <ListRow
-      title={t(`commandCenter.activity.${item.kind}`, {name: item.name || t('commandCenter.anonymous'), amount: formatNaira(item.amountKobo)})}
+      title={t(`commandCenter.activity.${item.kind}`, {
+        name: item.name || t('commandCenter.anonymous'),
+        amount: formatNaira(item.amountKobo),
+      })}
       maxTitleLines={4}
-      caption={item.detail && detailKey ? t(`commandCenter.${detailKey}`, {text: item.detail}) : item.detail}
+      caption={
+        item.detail && detailKey
+          ? t(`commandCenter.${detailKey}`, {text: item.detail})
+          : item.detail
+      }
       leading={<IconBadge icon={icon} tone={tone} />}
-      trailing={<Text variant="caption" color="textSecondary" align="right">{formatElapsedTime(item.occurredAt, now).replace(', ', '\n')}</Text>}
+      trailing={
+        <Text variant="caption" color="textSecondary" align="right">
+          {formatElapsedTime(item.occurredAt, now).replace(', ', '\n')}
+        </Text>
+      }
     />
   );
 }

@@ -15,31 +15,67 @@ import {formatCount} from '../../utils/text';
 
 const ornamentSize = 120;
 
-export function CheckInCard({eventId, report}: {eventId: string; report: Schemas['CommandCenter']}) {
+export function CheckInCard({
+  eventId,
+  report,
+}: {
+  eventId: string;
+  report: Schemas['CommandCenter'];
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const themeColor = useEvent(eventId).data?.themeColor ?? themeColors.indigo;
   const {checkedInCount, confirmedCount} = report;
 
   return (
-    <Touchable onPress={() => navigation.navigate('Guests', {eventId, filter: 'checked_in'})} style={[styles.card, {backgroundColor: createEventTheme(themeColor).background}]}>
+    <Touchable
+      onPress={() => navigation.navigate('Guests', {eventId, filter: 'checked_in'})}
+      style={[styles.card, {backgroundColor: createEventTheme(themeColor).background}]}>
       <View style={styles.ornament}>
         <Pattern pattern="adire-rings" themeColor={themeColor} tileSize={ornamentSize} />
       </View>
-      <ProgressRing value={checkedInCount} total={confirmedCount} size={104} trackColor={colors.borderOnDark}>
-        <Text variant="headingMedium" color="textOnDark" allowFontScaling={false}>{computePercentage(checkedInCount, confirmedCount)}%</Text>
+      <ProgressRing
+        value={checkedInCount}
+        total={confirmedCount}
+        size={104}
+        trackColor={colors.borderOnDark}>
+        <Text variant="headingMedium" color="textOnDark" allowFontScaling={false}>
+          {computePercentage(checkedInCount, confirmedCount)}%
+        </Text>
       </ProgressRing>
       <View style={styles.figures}>
         <Text color="textOnDarkSecondary">{t('commandCenter.checkedIn')}</Text>
-        <FittedNumber variant="amountLarge" color="textOnDark">{formatCount(checkedInCount)}</FittedNumber>
-        <Text color="textOnDarkSecondary">{t('commandCenter.ofConfirmed', {count: confirmedCount, formattedCount: formatCount(confirmedCount)})}</Text>
+        <FittedNumber variant="amountLarge" color="textOnDark">
+          {formatCount(checkedInCount)}
+        </FittedNumber>
+        <Text color="textOnDarkSecondary">
+          {t('commandCenter.ofConfirmed', {
+            count: confirmedCount,
+            formattedCount: formatCount(confirmedCount),
+          })}
+        </Text>
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg, borderRadius: radii.cover, overflow: 'hidden'},
-  ornament: {position: 'absolute', top: -50, right: -50, width: ornamentSize, height: ornamentSize, borderRadius: radii.pill, overflow: 'hidden'},
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.lg,
+    borderRadius: radii.cover,
+    overflow: 'hidden',
+  },
+  ornament: {
+    position: 'absolute',
+    top: -50,
+    right: -50,
+    width: ornamentSize,
+    height: ornamentSize,
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+  },
   figures: {flex: 1},
 });

@@ -28,10 +28,22 @@ export function CommandCenterScreen({route, navigation}: ScreenProps<'CommandCen
   const {t} = useTranslation();
   const query = useCommandCenter(eventId);
   const canScan = query.data?.status === 'published' || query.data?.status === 'live';
-  const scanAction: IconButtonProps = {icon: ScanLine, label: t('events.dashboard.scan'), variant: 'primary', onPress: () => navigation.navigate('Scanner', {eventId})};
+  const scanAction: IconButtonProps = {
+    icon: ScanLine,
+    label: t('events.dashboard.scan'),
+    variant: 'primary',
+    onPress: () => navigation.navigate('Scanner', {eventId}),
+  };
 
   return (
-    <Screen header={<EventHeader eventId={eventId} title={t('commandCenter.title')} actions={canScan ? [scanAction] : []} />}>
+    <Screen
+      header={
+        <EventHeader
+          eventId={eventId}
+          title={t('commandCenter.title')}
+          actions={canScan ? [scanAction] : []}
+        />
+      }>
       <ScrollContent isRefreshable>
         <QueryState query={query} skeleton={skeleton}>
           {report => (

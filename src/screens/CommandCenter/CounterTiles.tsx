@@ -11,7 +11,13 @@ import {StatTile, TileGrid} from '../../components/StatTile';
 import {formatNaira} from '../../utils/money';
 import {formatCount} from '../../utils/text';
 
-export function CounterTiles({eventId, report}: {eventId: string; report: Schemas['CommandCenter']}) {
+export function CounterTiles({
+  eventId,
+  report,
+}: {
+  eventId: string;
+  report: Schemas['CommandCenter'];
+}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {vendorCount, vendorArrivedCount, sprayCount} = report;
@@ -19,20 +25,61 @@ export function CounterTiles({eventId, report}: {eventId: string; report: Schema
 
   return (
     <TileGrid>
-      <StatTile icon={UsersRound} tone="brand" label={t('commandCenter.attendance')} value={formatCount(report.attendanceCount)}
-        caption={t('commandCenter.attendanceCaption', {expectedCount: formatCount(report.expectedAttendanceCount)})}
-        onPress={() => navigate('Guests', {eventId, filter: 'checked_in'})} />
-      <StatTile icon={UserRoundCheck} tone="success" label={t('commandCenter.confirmed')} value={formatCount(report.confirmedCount)}
-        caption={t('commandCenter.confirmedCaption')} onPress={() => navigate('Guests', {eventId, filter: 'accepted'})} />
-      <StatTile icon={UserRoundX} tone="warning" label={t('commandCenter.noShows')} value={formatCount(report.noShowCount)}
-        caption={t(`commandCenter.noShowCaptions.${report.status}`)} onPress={() => navigate('Guests', {eventId, filter: 'no_show'})} />
-      <StatTile icon={Store} tone="info" label={t('dashboard.vendors')} value={t('dashboard.fraction', {part: vendorArrivedCount, total: vendorCount})}
+      <StatTile
+        icon={UsersRound}
+        tone="brand"
+        label={t('commandCenter.attendance')}
+        value={formatCount(report.attendanceCount)}
+        caption={t('commandCenter.attendanceCaption', {
+          expectedCount: formatCount(report.expectedAttendanceCount),
+        })}
+        onPress={() => navigate('Guests', {eventId, filter: 'checked_in'})}
+      />
+      <StatTile
+        icon={UserRoundCheck}
+        tone="success"
+        label={t('commandCenter.confirmed')}
+        value={formatCount(report.confirmedCount)}
+        caption={t('commandCenter.confirmedCaption')}
+        onPress={() => navigate('Guests', {eventId, filter: 'accepted'})}
+      />
+      <StatTile
+        icon={UserRoundX}
+        tone="warning"
+        label={t('commandCenter.noShows')}
+        value={formatCount(report.noShowCount)}
+        caption={t(`commandCenter.noShowCaptions.${report.status}`)}
+        onPress={() => navigate('Guests', {eventId, filter: 'no_show'})}
+      />
+      <StatTile
+        icon={Store}
+        tone="info"
+        label={t('dashboard.vendors')}
+        value={t('dashboard.fraction', {part: vendorArrivedCount, total: vendorCount})}
         caption={t('commandCenter.stillExpected', {count: expectedVendorCount})}
-        onPress={() => navigate('Vendors', {eventId, filter: expectedVendorCount > 0 ? 'expected' : undefined})} />
-      <StatTile icon={Wallet} tone="success" label={t('commandCenter.collected')} value={formatNaira(report.collectedKobo)}
-        caption={t('commandCenter.collectedCaption')} onPress={() => navigate('Wallet', {eventId})} />
-      <StatTile icon={Sparkles} tone="brand" label={t('commandCenter.sprayed')} value={formatNaira(report.sprayedKobo)}
-        caption={t('dashboard.sprayCount', {count: sprayCount, formattedCount: formatCount(sprayCount)})} onPress={() => navigate('Board', {eventId})} />
+        onPress={() =>
+          navigate('Vendors', {eventId, filter: expectedVendorCount > 0 ? 'expected' : undefined})
+        }
+      />
+      <StatTile
+        icon={Wallet}
+        tone="success"
+        label={t('commandCenter.collected')}
+        value={formatNaira(report.collectedKobo)}
+        caption={t('commandCenter.collectedCaption')}
+        onPress={() => navigate('Wallet', {eventId})}
+      />
+      <StatTile
+        icon={Sparkles}
+        tone="brand"
+        label={t('commandCenter.sprayed')}
+        value={formatNaira(report.sprayedKobo)}
+        caption={t('dashboard.sprayCount', {
+          count: sprayCount,
+          formattedCount: formatCount(sprayCount),
+        })}
+        onPress={() => navigate('Board', {eventId})}
+      />
     </TileGrid>
   );
 }

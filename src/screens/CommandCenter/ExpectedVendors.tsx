@@ -10,7 +10,13 @@ import {getCategoryIcon} from '../Vendors/categories';
 
 const maxRowCount = 5;
 
-export function ExpectedVendors({eventId, vendors}: {eventId: string; vendors: Schemas['Vendor'][]}) {
+export function ExpectedVendors({
+  eventId,
+  vendors,
+}: {
+  eventId: string;
+  vendors: Schemas['Vendor'][];
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openVendors = () => navigation.navigate('Vendors', {eventId, filter: 'expected'});
@@ -19,10 +25,20 @@ export function ExpectedVendors({eventId, vendors}: {eventId: string; vendors: S
   }
   return (
     <>
-      <SectionHeader title={t('commandCenter.expectedVendors')} action={{label: t('common.seeAll'), onPress: openVendors}} />
+      <SectionHeader
+        title={t('commandCenter.expectedVendors')}
+        action={{label: t('common.seeAll'), onPress: openVendors}}
+      />
       <DividedRows>
         {vendors.slice(0, maxRowCount).map(({id, name, category, assignment}) => (
-          <ListRow key={id} title={name} caption={joinDetails(category, assignment)} leading={<IconBadge icon={getCategoryIcon(category)} tone="warning" />} hasChevron onPress={openVendors} />
+          <ListRow
+            key={id}
+            title={name}
+            caption={joinDetails(category, assignment)}
+            leading={<IconBadge icon={getCategoryIcon(category)} tone="warning" />}
+            hasChevron
+            onPress={openVendors}
+          />
         ))}
       </DividedRows>
     </>

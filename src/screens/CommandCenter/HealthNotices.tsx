@@ -19,15 +19,34 @@ export function HealthNotices({report, isUnreachable}: HealthNoticesProps) {
   const statusChip = <EventStatusChip status={report.status} />;
 
   if (isUnreachable || !isOnline) {
-    return <Notice {...healthAppearances.red} title={t('commandCenter.issues.unreachable.title')} message={t('commandCenter.issues.unreachable.advice')} />;
+    return (
+      <Notice
+        {...healthAppearances.red}
+        title={t('commandCenter.issues.unreachable.title')}
+        message={t('commandCenter.issues.unreachable.advice')}
+      />
+    );
   }
   if (report.health === 'green') {
-    return <Notice {...appearance} title={t('commandCenter.healthy.title')} message={t('commandCenter.healthy.advice')} trailing={statusChip} />;
+    return (
+      <Notice
+        {...appearance}
+        title={t('commandCenter.healthy.title')}
+        message={t('commandCenter.healthy.advice')}
+        trailing={statusChip}
+      />
+    );
   }
   return report.healthIssues.map(({code, since, ...details}, index) => {
     const values = {...details, since: since && formatRecentTime(since)};
     return (
-      <Notice key={index} {...appearance} title={t(`commandCenter.issues.${code}.title`, values)} message={t(`commandCenter.issues.${code}.advice`, values)} trailing={index === 0 && statusChip} />
+      <Notice
+        key={index}
+        {...appearance}
+        title={t(`commandCenter.issues.${code}.title`, values)}
+        message={t(`commandCenter.issues.${code}.advice`, values)}
+        trailing={index === 0 && statusChip}
+      />
     );
   });
 }

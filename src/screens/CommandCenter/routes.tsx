@@ -5,4 +5,6 @@ export type CommandCenterRoutes = {
   CommandCenter: {eventId: string};
 };
 
-export const commandCenterScreens = <Stack.Screen name="CommandCenter" component={CommandCenterScreen} />;
+export const commandCenterScreens = (
+  <Stack.Screen name="CommandCenter" component={CommandCenterScreen} />
+);

@@ -2,6 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildEvent} from '../../../jest/fixtures';
 import {getRequestBodies, mockServer} from '../../../jest/mockServer';
 import {advanceTime, pressButton, renderScreen} from '../../../jest/renderScreen';
+import {buildDashboard} from '../../../jest/reportFixtures';
 import {moveEventStart} from './form/moveEventStart';
 import {eventScreens} from './routes';
 
@@ -15,7 +16,7 @@ const schedule = [
 async function renderEventScreen(name, overrides = {}) {
   const event = buildEvent(overrides);
   mockServer.onGet(eventPath).reply(200, event);
-  mockServer.onGet().reply(404, {code: 'not_found', message: 'Not found.'});
+  mockServer.onGet(`${eventPath}/dashboard`).reply(200, buildDashboard({checkerCount: 1}));
   mockServer.onPost('/events').reply(201, event);
   mockServer.onPatch(eventPath).reply(request => [200, {...event, ...JSON.parse(request.data)}]);
   return renderScreen(eventScreens, name, {eventId});
@@ -29,7 +30,9 @@ async function closeSheet() {
 describe('Create Event', () => {
   test('a retry after a failed Publish creates no second event', async () => {
     await renderEventScreen('CreateEvent', {status: 'draft'});
-    mockServer.onPost(`${eventPath}/publish`).reply(503, {code: 'unavailable', message: 'Ariya is busy.'});
+    mockServer
+      .onPost(`${eventPath}/publish`)
+      .reply(503, {code: 'unavailable', message: 'Ariya is busy.'});
     await pressButton('Publish');
     await screen.findByText('Ariya is busy.');
 
@@ -75,7 +78,9 @@ describe('Edit Event', () => {
     await renderEventScreen('EditEvent', {schedule});
     await pressButton(/Schedule/);
 
-    fireEvent(screen.getByLabelText('Reorder Reception'), 'accessibilityAction', {nativeEvent: {actionName: 'moveUp'}});
+    fireEvent(screen.getByLabelText('Reorder Reception'), 'accessibilityAction', {
+      nativeEvent: {actionName: 'moveUp'},
+    });
     await closeSheet();
     await pressButton('Save changes');
 
@@ -106,6 +111,12 @@ describe('Edit Event', () => {
 });
 
 describe('Event Dashboard', () => {
+  test('a draft counts the finished steps of its checklist', async () => {
+    await renderEventScreen('EventDashboard', {status: 'draft'});
+
+    expect(await screen.findByText('2 of 4 done')).toBeOnTheScreen();
+  });
+
   test.each([
     ['checker', 'scan_passes', 'Scan guests in'],
     ['vendor_manager', 'mark_vendors', 'Open vendors'],
@@ -113,7 +124,10 @@ describe('Event Dashboard', () => {
     await renderEventScreen('EventDashboard', {role, permissions: ['view_event', permission]});
     await screen.findByText(label);
 
-    expect(screen.getAllByRole('button').map(button => button.props.accessibilityLabel)).toEqual(['Back', label]);
+    expect(screen.getAllByRole('button').map(button => button.props.accessibilityLabel)).toEqual([
+      'Back',
+      label,
+    ]);
   });
 
   test('ends a live event after a confirmation', async () => {

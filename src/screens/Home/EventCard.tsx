@@ -36,8 +36,10 @@ export function EventCard({event}: {event: Schemas['Event']}) {
         <Text color="textOnDarkSecondary" numberOfLines={2}>
           {joinDetails(formatDateTime(event.startAt), event.venue)}
         </Text>
-{event.status === 'live' && event.permissions.includes('view_reports') && <LiveFigures eventId={event.id} />}
-</Cover>
+        {event.status === 'live' && event.permissions.includes('view_reports') && (
+          <LiveFigures eventId={event.id} />
+        )}
+      </Cover>
     </Touchable>
   );
 }

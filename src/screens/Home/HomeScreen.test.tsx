@@ -8,7 +8,12 @@ import {HomeScreen} from './HomeScreen';
 const event = buildEvent();
 
 function renderHome(device) {
-  return renderScreen(<Stack.Screen name="Home" component={HomeScreen} />, 'Home', undefined, device);
+  return renderScreen(
+    <Stack.Screen name="Home" component={HomeScreen} />,
+    'Home',
+    undefined,
+    device,
+  );
 }
 
 function serveEvents(events = [event]) {

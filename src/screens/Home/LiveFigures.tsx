@@ -18,7 +18,11 @@ export function LiveFigures({eventId}: {eventId: string}) {
     return null;
   }
   const figures = [
-    {icon: UserRoundCheck, value: formatCount(dashboard.guests.checkedIn), label: t('dashboard.live.checkedIn')},
+    {
+      icon: UserRoundCheck,
+      value: formatCount(dashboard.guests.checkedIn),
+      label: t('dashboard.live.checkedIn'),
+    },
     {icon: Sparkles, value: formatNaira(dashboard.sprayedKobo), label: t('dashboard.live.sprayed')},
   ];
   return (
@@ -26,7 +30,12 @@ export function LiveFigures({eventId}: {eventId: string}) {
       {figures.map(({icon, value, label}) => (
         <View key={label} style={styles.figure}>
           <Icon icon={icon} color="accent" size={16} />
-          <Text color="textOnDark"><Text weight="semibold" color="textOnDark">{value}</Text> {label}</Text>
+          <Text color="textOnDark">
+            <Text weight="semibold" color="textOnDark">
+              {value}
+            </Text>{' '}
+            {label}
+          </Text>
         </View>
       ))}
     </View>
@@ -34,6 +43,15 @@ export function LiveFigures({eventId}: {eventId: string}) {
 }
 
 const styles = StyleSheet.create({
-  figures: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs, marginTop: 10, paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.borderOnDark},
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    marginTop: 10,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.borderOnDark,
+  },
   figure: {flexDirection: 'row', alignItems: 'center', gap: 6},
 });

@@ -9,13 +9,24 @@ const vendorsPath = `/events/${eventId}/vendors`;
 const vendorPath = `${vendorsPath}/vendor-1`;
 
 function buildVendor(overrides = {}) {
-  return {id: 'vendor-1', eventId, name: 'DJ Kọ́lá', category: 'Music', contact: '0803 123 4567', phone: '+2348031234567', assignment: 'Reception', ...overrides};
+  return {
+    id: 'vendor-1',
+    eventId,
+    name: 'DJ Kọ́lá',
+    category: 'Music',
+    contact: '0803 123 4567',
+    phone: '+2348031234567',
+    assignment: 'Reception',
+    ...overrides,
+  };
 }
 
 function renderVendors(vendors, event = buildEvent()) {
   mockServer.onGet(`/events/${eventId}`).reply(200, event);
   mockServer.onGet(vendorsPath).reply(200, buildPage(vendors));
-  mockServer.onGet(`${vendorsPath}/totals`).reply(200, {vendorCount: vendors.length, arrivedCount: 0});
+  mockServer
+    .onGet(`${vendorsPath}/totals`)
+    .reply(200, {vendorCount: vendors.length, arrivedCount: 0});
   return renderScreen(vendorScreens, 'Vendors', {eventId});
 }
 
@@ -35,7 +46,9 @@ test('calls a vendor', async () => {
 
 test('shows a failed undo although its sheet has closed', async () => {
   await renderVendors([buildVendor({arrivedAt: '2037-02-14T12:25:00Z'})]);
-  mockServer.onDelete(`${vendorPath}/arrival`).reply(503, {code: 'unavailable', message: 'Ariya is busy.'});
+  mockServer
+    .onDelete(`${vendorPath}/arrival`)
+    .reply(503, {code: 'unavailable', message: 'Ariya is busy.'});
 
   await pressButton(/DJ Kọ́lá/);
   await pressButton(/Undo arrival/);
@@ -45,7 +58,9 @@ test('shows a failed undo although its sheet has closed', async () => {
 
 test('sends an overpayment again after a confirmation', async () => {
   await renderVendors([buildVendor()]);
-  mockServer.onPost(vendorsPath).reply(409, {code: 'overpayment', message: 'That is more than the fee.'});
+  mockServer
+    .onPost(vendorsPath)
+    .reply(409, {code: 'overpayment', message: 'That is more than the fee.'});
 
   await pressButton('Add vendor');
   fireEvent.changeText(screen.getByLabelText('Paid so far'), '500k');
@@ -72,7 +87,10 @@ test('refuses an ambiguous fee before sending it', async () => {
 });
 
 test('a vendor manager can mark arrivals but not add vendors', async () => {
-  await renderVendors([buildVendor()], buildEvent({role: 'vendor_manager', permissions: ['view_event', 'mark_vendors']}));
+  await renderVendors(
+    [buildVendor()],
+    buildEvent({role: 'vendor_manager', permissions: ['view_event', 'mark_vendors']}),
+  );
 
   expect(await screen.findByRole('button', {name: 'Mark DJ Kọ́lá arrived'})).toBeEnabled();
   expect(screen.queryByRole('button', {name: 'Add vendor'})).toBeNull();

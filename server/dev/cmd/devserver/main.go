@@ -11,6 +11,7 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
 	"github.com/redis/go-redis/v9/logging"
 
@@ -61,7 +62,7 @@ func runServer() error {
 	if err := seed.FillEmptyDatabase(application.DB, standIns, application.Config.PublicURL); err != nil {
 		return fmt.Errorf("seed the database: %w", err)
 	}
-	standIns.ToolsMux.Handle("GET /panel", panelHandler{application.Resources, standIns.Outbox})
+	standIns.ToolsMux.Handle("GET /panel", panelHandler{application.Resources, standIns.Outbox, time.Now()})
 	fmt.Printf("API and guest pages: http://%s\nOutbox:              %s\n", apiAddress, standIns.ToolsURL)
 	return <-serveResult
 }

@@ -1,19 +1,43 @@
 package main
 
 import (
+	"database/sql"
 	"encoding/json"
 	"net/http"
+	"time"
+
+	"gorm.io/gorm"
 
 	"ariya/dev/outbox"
 	"ariya/dev/seed"
 	"ariya/internal/database"
+	"ariya/internal/events"
+	"ariya/internal/guests"
 	"ariya/internal/infra"
+	"ariya/internal/sprays"
 )
+
+// passSamples selects the seeded guests whose passes show each scan result.
+var passSamples = []struct {
+	labelPrefix, condition string
+	count                  int
+}{
+	{"", "rsvp = 'accepted' AND (checked_in_at IS NULL OR checked_in_at > @started)", 4},
+	{"Already in: ", "checked_in_at < @started", 1},
+	{"Declined: ", "rsvp = 'declined' AND created_at < @started", 1},
+}
 
 // panelHandler serves the data of the panel beside the browser preview.
 type panelHandler struct {
 	*infra.Resources
-	outbox *outbox.Outbox
+	outbox    *outbox.Outbox
+	startedAt time.Time
+}
+
+type panelData struct {
+	Logins []panelLogin `json:"logins"`
+	Passes []panelPass  `json:"passes"`
+	Links  []panelLink  `json:"links"`
 }
 
 type panelLogin struct {
@@ -21,10 +45,66 @@ type panelLogin struct {
 	Code string `json:"code"`
 }
 
-func (h panelHandler) ServeHTTP(response http.ResponseWriter, _ *http.Request) {
-	logins := database.MapRows(seed.Logins, func(login seed.Login) panelLogin {
-		return panelLogin{Login: login, Code: h.outbox.FindCode(login.Phone)}
-	})
+type panelPass struct {
+	Label string `json:"label"`
+	Code  string `json:"code"`
+}
+
+type panelLink struct {
+	Label string `json:"label"`
+	URL   string `json:"url"`
+}
+
+func (h panelHandler) ServeHTTP(response http.ResponseWriter, request *http.Request) {
+	data, err := h.loadData(h.DB.WithContext(request.Context()))
+	if err != nil {
+		http.Error(response, err.Error(), http.StatusInternalServerError)
+		return
+	}
 	response.Header().Set("Content-Type", "application/json")
-	_ = json.NewEncoder(response).Encode(map[string]any{"logins": logins, "passes": []any{}, "links": []any{}})
+	_ = json.NewEncoder(response).Encode(data)
+}
+
+func (h panelHandler) loadData(db *gorm.DB) (panelData, error) {
+	var wedding events.Event
+	if err := db.Order("created_at").Take(&wedding).Error; err != nil {
+		return panelData{}, err
+	}
+	var sprayConfig sprays.SprayConfig
+	if err := db.Where("event_id = ?", wedding.ID).Find(&sprayConfig).Error; err != nil {
+		return panelData{}, err
+	}
+	var invitedGuest guests.Guest
+	if err := guests.SelectGuests(db, wedding.ID).Order("rsvp <> 'invited', id").Limit(1).Find(&invitedGuest).Error; err != nil {
+		return panelData{}, err
+	}
+	passes, err := h.listPasses(db, wedding)
+
+	return panelData{
+		Logins: database.MapRows(seed.Logins, func(login seed.Login) panelLogin {
+			return panelLogin{Login: login, Code: h.outbox.FindCode(login.Phone)}
+		}),
+		Passes: passes,
+		Links: []panelLink{
+			{"Big screen", h.Config.PublicURL + "/b/" + sprayConfig.BigScreenToken},
+			{"Spray page", h.Config.PublicURL + "/s/" + sprayConfig.PublicSlug},
+			{"A guest’s invitation", h.Config.PublicURL + "/i/" + invitedGuest.InviteToken},
+		},
+	}, err
+}
+
+func (h panelHandler) listPasses(db *gorm.DB, wedding events.Event) ([]panelPass, error) {
+	var passes []panelPass
+	for _, sample := range passSamples {
+		var matches []guests.Guest
+		err := guests.SelectGuests(db, wedding.ID).Where(sample.condition, sql.Named("started", h.startedAt)).
+			Order("id").Limit(sample.count).Find(&matches).Error
+		if err != nil {
+			return nil, err
+		}
+		for _, guest := range matches {
+			passes = append(passes, panelPass{sample.labelPrefix + guest.Name, guests.BuildPassCode(wedding.Secret, guest.ID)})
+		}
+	}
+	return append(passes, panelPass{"Forged", guests.BuildPassCode(nil, wedding.ID)}), nil
 }

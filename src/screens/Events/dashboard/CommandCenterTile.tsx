@@ -12,13 +12,22 @@ import {formatCount} from '../../../utils/text';
 import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
 import {healthAppearances} from '../../CommandCenter/healthAppearances';
 
-export function CommandCenterTile({eventId, dashboard}: {eventId: string; dashboard: Schemas['Dashboard']}) {
+export function CommandCenterTile({
+  eventId,
+  dashboard,
+}: {
+  eventId: string;
+  dashboard: Schemas['Dashboard'];
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsCompactWidth();
   const health = useIsOnline() ? dashboard.health : 'red';
   const {checkedIn, accepted} = dashboard.guests;
-  const caption = t('dashboard.checkedIn', {checkedInCount: formatCount(checkedIn), confirmedCount: formatCount(accepted)});
+  const caption = t('dashboard.checkedIn', {
+    checkedInCount: formatCount(checkedIn),
+    confirmedCount: formatCount(accepted),
+  });
 
   const ring = (
     <ProgressRing value={checkedIn} total={accepted} size={48}>
@@ -31,7 +40,9 @@ export function CommandCenterTile({eventId, dashboard}: {eventId: string; dashbo
         title={t('commandCenter.title')}
         caption={caption}
         leading={!isCompact && ring}
-        trailing={<StatusChip {...healthAppearances[health]} label={t(`dashboard.health.${health}`)} />}
+        trailing={
+          <StatusChip {...healthAppearances[health]} label={t(`dashboard.health.${health}`)} />
+        }
         hasChevron={!isCompact}
         onPress={() => navigation.navigate('CommandCenter', {eventId})}
       />

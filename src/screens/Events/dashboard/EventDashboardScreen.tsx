@@ -55,11 +55,14 @@ export function EventDashboardScreen({route, navigation}: ScreenProps<'EventDash
             isRefreshable
             cover={<DashboardCover event={event} actions={listHeaderActions(event)} />}>
             {event.role === 'checker' || event.role === 'vendor_manager' ? (
-              <><StaleDataBanner query={query} /><EmptyState
-                illustration="guests"
-                title={t(`events.dashboard.duties.${event.role}.title`)}
-                message={t(`events.dashboard.duties.${event.role}.message`)}
-              /></>
+              <>
+                <StaleDataBanner query={query} />
+                <EmptyState
+                  illustration="guests"
+                  title={t(`events.dashboard.duties.${event.role}.title`)}
+                  message={t(`events.dashboard.duties.${event.role}.message`)}
+                />
+              </>
             ) : (
               <HostOverview event={event} />
             )}

@@ -10,7 +10,13 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {minTouchSize, spacing} from '../../../constants/layout';
 
-export function SetupChecklist({event, dashboard}: {event: Schemas['Event']; dashboard: Schemas['Dashboard']}) {
+export function SetupChecklist({
+  event,
+  dashboard,
+}: {
+  event: Schemas['Event'];
+  dashboard: Schemas['Dashboard'];
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const allSteps = [
@@ -19,21 +25,36 @@ export function SetupChecklist({event, dashboard}: {event: Schemas['Event']; das
     {name: 'checker', isDone: dashboard.checkerCount > 0, routeName: 'Staff'},
     {name: 'bankAccount', isDone: dashboard.hasBankAccount, routeName: 'Wallet'},
   ] as const;
-  const steps = allSteps.filter(({name}) => name !== 'bankAccount' || event.permissions.includes('manage_payouts'));
+  const steps = allSteps.filter(
+    ({name}) => name !== 'bankAccount' || event.permissions.includes('manage_payouts'),
+  );
   const doneCount = steps.filter(step => step.isDone).length;
 
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <Text role="heading" variant="title" style={styles.fill}>{t('dashboard.checklist.title')}</Text>
-        <Text variant="caption" color="textSecondary">{t('dashboard.checklist.progress', {doneCount, stepCount: steps.length})}</Text>
+        <Text role="heading" variant="title" style={styles.fill}>
+          {t('dashboard.checklist.title')}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {t('dashboard.checklist.progress', {doneCount, stepCount: steps.length})}
+        </Text>
       </View>
       {steps.map(({name, isDone, routeName}) => {
         const step = t(`dashboard.checklist.${name}`);
         return (
-          <Touchable key={name} aria-label={isDone ? t('dashboard.checklist.done', {step}) : step} onPress={() => navigation.navigate(routeName, {eventId: event.id})} style={styles.step}>
+          <Touchable
+            key={name}
+            aria-label={isDone ? t('dashboard.checklist.done', {step}) : step}
+            onPress={() => navigation.navigate(routeName, {eventId: event.id})}
+            style={styles.step}>
             <SelectionMark isSelected={isDone} />
-            <Text weight="medium" color={isDone ? 'textSecondary' : 'textPrimary'} style={[styles.fill, isDone && styles.doneText]}>{step}</Text>
+            <Text
+              weight="medium"
+              color={isDone ? 'textSecondary' : 'textPrimary'}
+              style={[styles.fill, isDone && styles.doneText]}>
+              {step}
+            </Text>
             <Icon icon={ChevronRight} color="textSecondary" size={16} />
           </Touchable>
         );

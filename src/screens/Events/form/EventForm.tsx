@@ -23,7 +23,11 @@ interface EventFormProps {
 export function EventForm({title, form, children}: PropsWithChildren<EventFormProps>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const previewAction = {icon: Eye, label: t('events.form.preview'), onPress: () => navigation.navigate('EventPreview', {values: form.getValues()})};
+  const previewAction = {
+    icon: Eye,
+    label: t('events.form.preview'),
+    onPress: () => navigation.navigate('EventPreview', {values: form.getValues()}),
+  };
 
   const footer = (
     <>
@@ -33,7 +37,9 @@ export function EventForm({title, form, children}: PropsWithChildren<EventFormPr
   );
   return (
     <FormProvider {...form}>
-      <Screen header={<Header title={title} backIcon="close" actions={[previewAction]} />} footer={footer}>
+      <Screen
+        header={<Header title={title} backIcon="close" actions={[previewAction]} />}
+        footer={footer}>
         <ScrollContent>
           <CoverEditor />
           <ThemePicker />

@@ -10,7 +10,9 @@ export function EventPreviewScreen({route, navigation}: ScreenProps<'EventPrevie
     <InvitationView
       event={{...values, title: values.title.trim() || t('events.form.titlePlaceholder')}}
       greeting={t('events.form.previewGreeting')}
-      footer={<Button label={t('common.discard.cancel')} variant="onDark" onPress={navigation.goBack} />}
+      footer={
+        <Button label={t('common.discard.cancel')} variant="onDark" onPress={navigation.goBack} />
+      }
     />
   );
 }

@@ -1,0 +1,122 @@
+package analytics_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"ariya/dev/apiclient"
+	"ariya/dev/testserver"
+	"ariya/internal/api"
+)
+
+func getCommandCenter(f testserver.EventFixture) api.CommandCenter {
+	return apiclient.Decode[api.CommandCenter](f.Host.Get(f.BuildPath("/command-center")))
+}
+
+func sendDeviceReport(f testserver.EventFixture, report api.DeviceReport) {
+	batch := f.Host.BuildScanBatch(f.Event)
+	batch.Report = &report
+	f.Host.Post("/checkins/sync", batch).RequireSuccess()
+}
+
+func attemptPayments(t *testing.T, f testserver.EventFixture, succeededCount, failedCount int) {
+	for range succeededCount {
+		f.PaySpray(nil)
+	}
+	for range failedCount {
+		checkout := f.StartSpray(nil)
+		require.NoError(t, f.Paystack.DeclineCheckout(checkout.CheckoutURL))
+		f.WaitUntil("the payment has failed", func() bool { return f.GetPayment(checkout).Status == api.PaymentStatusFailed })
+	}
+}
+
+// requireAmberIssue returns the only health issue of an amber event.
+func requireAmberIssue(t *testing.T, f testserver.EventFixture, expectedCode api.HealthIssueCode) api.HealthIssue {
+	report := getCommandCenter(f)
+	require.Equal(t, api.HealthAmber, report.Health)
+	require.Len(t, report.HealthIssues, 1)
+	require.Equal(t, expectedCode, report.HealthIssues[0].Code)
+	return report.HealthIssues[0]
+}
+
+func TestQueueYoungerThanTenMinutesIsGreen(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+
+	sendDeviceReport(f, api.DeviceReport{IsScannerOpen: true, QueuedCount: 3, OldestQueuedAt: new(time.Now().Add(-9 * time.Minute))})
+
+	assert.Equal(t, api.HealthGreen, getCommandCenter(f).Health)
+}
+
+func TestQueueOlderThanTenMinutesIsAmberAndNamesTheChecker(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+
+	sendDeviceReport(f, api.DeviceReport{QueuedCount: 3, OldestQueuedAt: new(time.Now().Add(-11 * time.Minute))})
+
+	issue := requireAmberIssue(t, f, api.HealthIssueCodeUnsyncedScans)
+	assert.Equal(t, &f.Host.User.DisplayName, issue.CheckerName)
+}
+
+func TestOpenScannerSilentForTenMinutesIsAmberSinceItsLastContact(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	sendDeviceReport(f, api.DeviceReport{IsScannerOpen: true})
+
+	f.Clock.Advance(10 * time.Minute)
+
+	issue := requireAmberIssue(t, f, api.HealthIssueCodeSilentScanner)
+	assert.WithinDuration(t, time.Now(), *issue.Since, time.Minute)
+}
+
+func TestClosedScannerStaysGreen(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	sendDeviceReport(f, api.DeviceReport{IsScannerOpen: false})
+
+	f.Clock.Advance(time.Hour)
+
+	assert.Equal(t, api.HealthGreen, getCommandCenter(f).Health)
+}
+
+func TestFailureRateOfTwentyPercentIsGreen(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+
+	attemptPayments(t, f, 4, 1)
+
+	assert.Equal(t, api.HealthGreen, getCommandCenter(f).Health)
+}
+
+func TestFailureRateAboveTwentyPercentIsAmber(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+
+	attemptPayments(t, f, 3, 1)
+
+	assert.Equal(t, new(1), requireAmberIssue(t, f, api.HealthIssueCodePaymentFailures).FailedCount)
+}
+
+func TestAbandonedCheckoutsDoNotCountAsAttempts(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	attemptPayments(t, f, 1, 1)
+
+	f.StartSpray(nil)
+
+	assert.Equal(t, new(2), requireAmberIssue(t, f, api.HealthIssueCodePaymentFailures).AttemptCount)
+}
+
+func TestFailuresOlderThanThirtyMinutesAreGreen(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	attemptPayments(t, f, 0, 1)
+
+	f.Clock.Advance(30 * time.Minute)
+	f.RunSweeps()
+
+	assert.Equal(t, api.HealthGreen, getCommandCenter(f).Health)
+}
+
+func TestCancelledEventIsRed(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+
+	f.Host.Post(f.BuildPath("/cancel"), nil).RequireSuccess()
+
+	assert.Equal(t, api.HealthRed, getCommandCenter(f).Health)
+}
