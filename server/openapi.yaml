@@ -301,6 +301,32 @@ paths:
             text/event-stream:
               schema: {type: string}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/cancel:
+    post:
+      operationId: cancelEvent
+      summary: Cancel an event, tell its guests and refund its tickets
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The cancelled event. Messages and refunds follow in the background.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Event'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/cancellation-preview:
+    get:
+      operationId: previewCancellation
+      summary: Show what cancelling an event would do
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The consequences.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CancellationPreview'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/command-center:
     get:
       operationId: getCommandCenter
@@ -832,6 +858,32 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Wallet'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/wallet/gift-list:
+    get:
+      operationId: exportGiftList
+      summary: Export who gave what, for thank-you messages
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: A streamed UTF-8 CSV file, oldest row first, with amounts in naira.
+          content:
+            text/csv:
+              schema: {type: string}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/wallet/statement:
+    get:
+      operationId: exportStatement
+      summary: Export every transaction with a running balance
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: A streamed UTF-8 CSV file, oldest row first, with amounts in naira.
+          content:
+            text/csv:
+              schema: {type: string}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/wallet/transactions:
     get:
       operationId: listTransactions
@@ -1326,6 +1378,17 @@ components:
       required: [changedCount]
       properties:
         changedCount: {type: integer}
+    CancellationPreview:
+      type: object
+      required: [reachableGuestCount, unreachableGuestCount, ticketCount, ticketRefundKobo, walletDebitKobo, shortfallKobo, giftKobo]
+      properties:
+        reachableGuestCount: {type: integer, description: Guests who might come and have a phone number or an email address.}
+        unreachableGuestCount: {type: integer}
+        ticketCount: {type: integer}
+        ticketRefundKobo: {type: integer, format: int64, description: What the buyers get back.}
+        walletDebitKobo: {type: integer, format: int64, description: What the refunds take from the wallet.}
+        shortfallKobo: {type: integer, format: int64, description: The part of walletDebitKobo that the wallet lacks.}
+        giftKobo: {type: integer, format: int64, description: 'The gross of the gifts, which stay with the host.'}
     Checkout:
       type: object
       required: [paymentId, checkoutUrl]
@@ -2126,6 +2189,7 @@ components:
         - platformFeeKobo
         - refundedKobo
         - paidOutKobo
+        - unfundedRefundKobo
         - minPayoutKobo
       properties:
         eventId: {type: string, format: uuid}
@@ -2137,6 +2201,7 @@ components:
         platformFeeKobo: {type: integer, format: int64}
         refundedKobo: {type: integer, format: int64, description: The net of refunds and disputes.}
         paidOutKobo: {type: integer, format: int64, description: Every payout that has not failed.}
+        unfundedRefundKobo: {type: integer, format: int64, description: What buyers are owed in refunds that await funds.}
         minPayoutKobo: {type: integer, format: int64}
         expectedSettlementAt:
           type: string

@@ -28,6 +28,32 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/WalletTransactionPage' }
         default: { $ref: '#/components/responses/Error' }
+  /events/{id}/wallet/statement:
+    get:
+      operationId: exportStatement
+      summary: Export every transaction with a running balance
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: A streamed UTF-8 CSV file, oldest row first, with amounts in naira.
+          content:
+            text/csv:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/wallet/gift-list:
+    get:
+      operationId: exportGiftList
+      summary: Export who gave what, for thank-you messages
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: A streamed UTF-8 CSV file, oldest row first, with amounts in naira.
+          content:
+            text/csv:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
     Wallet:
@@ -43,6 +69,7 @@ components:
         - platformFeeKobo
         - refundedKobo
         - paidOutKobo
+        - unfundedRefundKobo
         - minPayoutKobo
       properties:
         eventId: { type: string, format: uuid }
@@ -54,6 +81,7 @@ components:
         platformFeeKobo: { type: integer, format: int64 }
         refundedKobo: { type: integer, format: int64, description: The net of refunds and disputes. }
         paidOutKobo: { type: integer, format: int64, description: Every payout that has not failed. }
+        unfundedRefundKobo: { type: integer, format: int64, description: What buyers are owed in refunds that await funds. }
         minPayoutKobo: { type: integer, format: int64 }
         expectedSettlementAt:
           type: string

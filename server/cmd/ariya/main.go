@@ -22,6 +22,7 @@ type command struct {
 var commands = []command{
 	{"serve", "Serve the API and the guest pages, and run the background jobs", runServe},
 	{"migrate", "Apply pending database migrations", runMigrate},
+	{"reconcile", "Check the ledger and list what needs an operator", runReconcile},
 }
 
 func main() {

@@ -1,4 +1,34 @@
 package cancellation
 
+import (
+	"context"
+
+	"ariya/internal/api"
+)
+
 // Handler serves the operations of openapi/cancellation.yaml.
 type Handler struct{ Service *Service }
+
+func (h Handler) PreviewCancellation(ctx context.Context, request api.PreviewCancellationRequestObject) (api.PreviewCancellationResponseObject, error) {
+	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageEvent)
+	if err != nil {
+		return nil, err
+	}
+	preview, err := h.Service.PreviewCancellation(ctx, access.Event)
+	if err != nil {
+		return nil, err
+	}
+	return api.PreviewCancellation200JSONResponse(preview), nil
+}
+
+func (h Handler) CancelEvent(ctx context.Context, request api.CancelEventRequestObject) (api.CancelEventResponseObject, error) {
+	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageEvent)
+	if err != nil {
+		return nil, err
+	}
+	event, err := h.Service.CancelEvent(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return api.CancelEvent200JSONResponse(h.Service.events.ToResponse(event, access.Role)), nil
+}

@@ -2,6 +2,12 @@
 package cancellation
 
 import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
 	"ariya/internal/events"
 	"ariya/internal/infra"
 	"ariya/internal/invitations"
@@ -15,9 +21,7 @@ type Service struct {
 	*infra.Resources
 	events      *events.Service
 	invitations *invitations.Service
-	payments    *payments.Service
 	tickets     *tickets.Service
-	wallet      *wallet.Service
 }
 
 // NewService creates the service.
@@ -25,16 +29,26 @@ func NewService(
 	resources *infra.Resources,
 	eventsService *events.Service,
 	invitationsService *invitations.Service,
-	paymentsService *payments.Service,
+	_ *payments.Service,
 	ticketsService *tickets.Service,
-	walletService *wallet.Service,
+	_ *wallet.Service,
 ) *Service {
-	return &Service{
-		Resources:   resources,
-		events:      eventsService,
-		invitations: invitationsService,
-		payments:    paymentsService,
-		tickets:     ticketsService,
-		wallet:      walletService,
-	}
+	return &Service{Resources: resources, events: eventsService, invitations: invitationsService, tickets: ticketsService}
+}
+
+// CancelEvent stops checkouts, tells the guests and starts the refunds of the tickets. Gifts stay with the host.
+func (s *Service) CancelEvent(ctx context.Context, eventID uuid.UUID) (events.Event, error) {
+	var cancelled events.Event
+	err := s.RunTransaction(ctx, func(tx *gorm.DB) error {
+		previous, err := s.events.LockEvent(tx, eventID)
+		if err != nil {
+			return err
+		}
+		cancelled, err = s.events.ChangeStatus(tx, eventID, api.EventStatusCancelled)
+		if err != nil || previous.Status == api.EventStatusDraft {
+			return err
+		}
+		return s.invitations.AnnounceCancellation(tx, cancelled)
+	})
+	return cancelled, err
 }

@@ -38,6 +38,8 @@ func (s *Service) HandleWebhook(ctx context.Context, webhook Webhook) error {
 		return s.handleRefundEvent(ctx, *event.Refund)
 	case event.Dispute != nil:
 		return s.handleDisputeEvent(ctx, *event.Dispute)
+	case event.Transfer != nil:
+		return s.wallet.HandleTransferEvent(ctx, event.Transfer.Reference, event.Transfer.Status)
 	}
 	return nil
 }

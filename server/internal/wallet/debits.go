@@ -63,7 +63,7 @@ func (s *Service) ReverseDebit(tx *gorm.DB, debitID uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	reversal := balance.newEntry(reversalKinds[debit.Kind], debitID, -(debit.PendingKobo + debit.AvailableKobo))
+	reversal := balance.newEntry(reversalKinds[debit.Kind], debitID, -debit.NetKobo())
 	reversal.GrossKobo = debit.GrossKobo
 	return s.appendEntries(tx, reversal)
 }

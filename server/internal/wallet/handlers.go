@@ -33,6 +33,20 @@ func (h Handler) ListTransactions(ctx context.Context, request api.ListTransacti
 	return api.ListTransactions200JSONResponse{Items: database.MapRows(page.Rows, toTransactionResponse), NextCursor: page.NextCursor}, nil
 }
 
+func (h Handler) ExportStatement(ctx context.Context, request api.ExportStatementRequestObject) (api.ExportStatementResponseObject, error) {
+	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionViewWallet); err != nil {
+		return nil, err
+	}
+	return csvResponse{h.Service.OpenStatement(request.ID)}, nil
+}
+
+func (h Handler) ExportGiftList(ctx context.Context, request api.ExportGiftListRequestObject) (api.ExportGiftListResponseObject, error) {
+	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionViewWallet); err != nil {
+		return nil, err
+	}
+	return csvResponse{h.Service.OpenGiftList(request.ID)}, nil
+}
+
 func (h Handler) ListBanks(ctx context.Context, _ api.ListBanksRequestObject) (api.ListBanksResponseObject, error) {
 	banks, err := h.Service.ListBanks(ctx)
 	if err != nil {

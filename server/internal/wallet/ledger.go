@@ -62,6 +62,9 @@ type LedgerEntry struct {
 	CreatedAt     time.Time
 }
 
+// NetKobo returns the entry's change to pending plus available.
+func (e LedgerEntry) NetKobo() int64 { return e.PendingKobo + e.AvailableKobo }
+
 // Credit describes a succeeded payment.
 type Credit struct {
 	EventID   uuid.UUID

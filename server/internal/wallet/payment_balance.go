@@ -29,7 +29,7 @@ func findPaymentBalances(tx *gorm.DB, paymentIDs ...uuid.UUID) (map[uuid.UUID]pa
 }
 
 func (b paymentBalance) addEntry(entry LedgerEntry) paymentBalance {
-	b.remainingNetKobo += entry.PendingKobo + entry.AvailableKobo
+	b.remainingNetKobo += entry.NetKobo()
 	switch entry.Kind {
 	case KindCredit:
 		b.credit = entry

@@ -21,6 +21,7 @@ func toWalletResponse(eventID uuid.UUID, summary Summary) api.Wallet {
 		PlatformFeeKobo:      summary.PlatformFeeKobo,
 		RefundedKobo:         summary.RefundedKobo,
 		PaidOutKobo:          summary.PaidOutKobo,
+		UnfundedRefundKobo:   summary.UnfundedRefundKobo,
 		MinPayoutKobo:        minPayoutKobo,
 		ExpectedSettlementAt: summary.ExpectedSettlementAt,
 	}
@@ -42,7 +43,7 @@ func toTransactionResponse(transaction Transaction) api.WalletTransaction {
 		ProviderFeeKobo: transaction.ProviderFeeKobo,
 		PlatformFeeKobo: transaction.PlatformFeeKobo,
 		IsFeeEstimated:  transaction.IsFeeEstimated,
-		NetKobo:         transaction.PendingKobo + transaction.AvailableKobo,
+		NetKobo:         transaction.NetKobo(),
 		CreatedAt:       transaction.CreatedAt.UTC(),
 		SettledAt:       toOptionalUTC(transaction.SettledAt),
 	}

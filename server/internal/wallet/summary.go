@@ -13,6 +13,8 @@ import (
 // Summary is what the Wallet screen shows above the transactions.
 type Summary struct {
 	Totals
+	// UnfundedRefundKobo is the gross of the refunds that the wallet cannot cover yet.
+	UnfundedRefundKobo int64
 	// Recipient is nil until the host adds a bank account.
 	Recipient *Recipient
 	// ExpectedSettlementAt is nil when nothing is pending or the usual day has passed.
@@ -26,6 +28,11 @@ func (s *Service) GetSummary(ctx context.Context, eventID uuid.UUID) (summary Su
 		return Summary{}, err
 	}
 	if summary.Recipient, err = findRecipient(db, eventID); err != nil {
+		return Summary{}, err
+	}
+	err = db.Table("refunds").Select("coalesce(sum(amount_kobo), 0)").
+		Where("status = 'awaiting_funds' AND event_id = ?", eventID).Scan(&summary.UnfundedRefundKobo).Error
+	if err != nil {
 		return Summary{}, err
 	}
 	if summary.PendingKobo > 0 {

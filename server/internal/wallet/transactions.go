@@ -19,24 +19,26 @@ type Transaction struct {
 	Payout *Payout `gorm:"foreignKey:ReferenceID"`
 }
 
-var newestTransactionFirst = database.Order[Transaction, int64]{
-	KeyColumn:    "sequence",
-	IDColumn:     "id",
-	IsDescending: true,
-	GetPosition:  func(transaction Transaction) (int64, uuid.UUID) { return transaction.Sequence, transaction.ID },
+var transactionOrder = database.Order[Transaction, int64]{
+	KeyColumn:   "sequence",
+	IDColumn:    "id",
+	GetPosition: func(transaction Transaction) (int64, uuid.UUID) { return transaction.Sequence, transaction.ID },
 }
 
 // ListTransactions returns a page of an event's transactions, newest first. A nil filter keeps all.
 func (s *Service) ListTransactions(
 	ctx context.Context, eventID uuid.UUID, filter *api.TransactionFilter, request database.PageRequest,
 ) (database.Page[Transaction], error) {
-	query := s.DB.WithContext(ctx).Table("ledger_entries").Preload("Payout").
-		Select(`*, (
-			SELECT settlement.created_at FROM ledger_entries AS settlement
-			WHERE settlement.reference_id = ledger_entries.reference_id AND settlement.kind = 'settlement'
-		) AS settled_at`).
-		Where("event_id = ? AND kind <> 'settlement'", eventID)
-	return database.FindPage(filterTransactions(query, filter), newestTransactionFirst, request)
+	newestFirst := transactionOrder
+	newestFirst.IsDescending = true
+	return database.FindPage(filterTransactions(selectTransactions(s.DB.WithContext(ctx), eventID), filter), newestFirst, request)
+}
+
+func selectTransactions(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return db.Table("ledger_entries").Preload("Payout").Where("event_id = ? AND kind <> 'settlement'", eventID).Select(`*, (
+		SELECT settlement.created_at FROM ledger_entries AS settlement
+		WHERE settlement.reference_id = ledger_entries.reference_id AND settlement.kind = 'settlement'
+	) AS settled_at`)
 }
 
 func filterTransactions(query *gorm.DB, filter *api.TransactionFilter) *gorm.DB {

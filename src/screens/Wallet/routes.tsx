@@ -1,6 +1,21 @@
+import {Stack} from '../../navigation/Stack';
+import {BankAccountScreen} from './BankAccountScreen';
+import {CancelEventScreen} from './CancelEventScreen';
+import {TransactionsScreen} from './TransactionsScreen';
+import {WalletScreen} from './WalletScreen';
+
 export type WalletRoutes = {
   Wallet: {eventId: string};
+  Transactions: {eventId: string};
+  BankAccount: {eventId: string};
   CancelEvent: {eventId: string};
 };
 
-export const walletScreens = <></>;
+export const walletScreens = (
+  <>
+    <Stack.Screen name="Wallet" component={WalletScreen} />
+    <Stack.Screen name="Transactions" component={TransactionsScreen} />
+    <Stack.Screen name="BankAccount" component={BankAccountScreen} />
+    <Stack.Screen name="CancelEvent" component={CancelEventScreen} />
+  </>
+);

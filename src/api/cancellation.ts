@@ -1,0 +1,13 @@
+import {useApiMutation, useApiQuery} from './hooks';
+
+export function useCancellationPreview(id: string) {
+  return useApiQuery(
+    '/events/{id}/cancellation-preview',
+    {path: {id}},
+    {staleTime: 0, meta: {isPersisted: false}},
+  );
+}
+
+export function useCancelEvent(id: string) {
+  return useApiMutation(api => api.sendRequest('post', '/events/{id}/cancel', {path: {id}}));
+}

@@ -1,0 +1,61 @@
+import Check from 'lucide-react-native/icons/check';
+import Landmark from 'lucide-react-native/icons/landmark';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../api/types';
+import {Card} from '../../components/Card';
+import {IconBadge} from '../../components/IconBadge';
+import {ListRow} from '../../components/ListRow';
+import {StatusChip} from '../../components/StatusChip';
+import {Text} from '../../components/Text';
+import {spacing} from '../../constants/layout';
+
+interface BankAccountCardProps {
+  account: Schemas['BankAccount'];
+  onPress?: () => void;
+}
+
+/** Wraps where a ListRow truncates, because the host must see the last digits. */
+export function BankAccountCard({account, onPress}: BankAccountCardProps) {
+  const {t} = useTranslation();
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <IconBadge icon={Landmark} tone="info" />
+      <View style={styles.texts}>
+        <Text weight="semibold">
+          {t('wallet.bank.summary', {
+            bankName: account.bankName,
+            lastDigits: account.accountNumber.slice(-4),
+          })}
+        </Text>
+        <View style={styles.holder}>
+          <Text variant="caption" color="textSecondary" style={styles.texts}>
+            {account.accountName}
+          </Text>
+          <StatusChip label={t('wallet.bank.verified')} tone="success" icon={Check} />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+export function AddBankAccountCard({onPress}: {onPress: () => void}) {
+  const {t} = useTranslation();
+  return (
+    <Card hasRows>
+      <ListRow
+        title={t('wallet.bank.add')}
+        caption={t('wallet.bank.addCaption')}
+        leading={<IconBadge icon={Landmark} tone="info" />}
+        hasChevron
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md},
+  texts: {flex: 1},
+  holder: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+});

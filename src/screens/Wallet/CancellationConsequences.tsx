@@ -1,0 +1,84 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Gift from 'lucide-react-native/icons/gift';
+import Lock from 'lucide-react-native/icons/lock';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import Ticket from 'lucide-react-native/icons/ticket';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../api/types';
+import {DividedRows} from '../../components/Divider';
+import {IconBadge} from '../../components/IconBadge';
+import {ListRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
+import {Text} from '../../components/Text';
+import {formatNaira} from '../../utils/money';
+import {formatCount} from '../../utils/text';
+
+function buildCountValues(count: number) {
+  return {count, formattedCount: formatCount(count)};
+}
+
+export function CancellationConsequences({preview}: {preview: Schemas['CancellationPreview']}) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <Text role="heading" variant="displayMedium">
+        {t('wallet.cancellation.heading')}
+      </Text>
+      {preview.shortfallKobo > 0 && (
+        <Notice
+          tone="warning"
+          icon={CircleAlert}
+          title={t('wallet.cancellation.shortfallTitle', {
+            amount: formatNaira(preview.shortfallKobo),
+          })}
+          message={t('wallet.cancellation.shortfallMessage')}
+        />
+      )}
+      <DividedRows>
+        <ListRow
+          title={t('wallet.cancellation.closedTitle')}
+          caption={t('wallet.cancellation.closedMessage')}
+          leading={<IconBadge icon={Lock} tone="error" />}
+        />
+        {preview.reachableGuestCount > 0 && (
+          <ListRow
+            title={t(
+              'wallet.cancellation.guestsTitle',
+              buildCountValues(preview.reachableGuestCount),
+            )}
+            caption={t('wallet.cancellation.guestsMessage')}
+            leading={<IconBadge icon={MessageSquare} />}
+          />
+        )}
+        {preview.unreachableGuestCount > 0 && (
+          <ListRow
+            title={t(
+              'wallet.cancellation.unreachableTitle',
+              buildCountValues(preview.unreachableGuestCount),
+            )}
+            caption={t('wallet.cancellation.unreachableMessage')}
+            leading={<IconBadge icon={PhoneOff} tone="warning" />}
+          />
+        )}
+        {preview.ticketCount > 0 && (
+          <ListRow
+            title={t('wallet.cancellation.ticketsTitle', buildCountValues(preview.ticketCount))}
+            caption={t('wallet.cancellation.ticketsMessage', {
+              refund: formatNaira(preview.ticketRefundKobo),
+              debit: formatNaira(preview.walletDebitKobo),
+            })}
+            leading={<IconBadge icon={Ticket} tone="info" />}
+          />
+        )}
+        {preview.giftKobo > 0 && (
+          <ListRow
+            title={t('wallet.cancellation.giftsTitle')}
+            caption={t('wallet.cancellation.giftsMessage', {amount: formatNaira(preview.giftKobo)})}
+            leading={<IconBadge icon={Gift} tone="success" />}
+          />
+        )}
+      </DividedRows>
+    </>
+  );
+}

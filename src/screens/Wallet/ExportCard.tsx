@@ -1,0 +1,49 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Heart from 'lucide-react-native/icons/heart';
+import Share from 'lucide-react-native/icons/share';
+import {useTranslation} from 'react-i18next';
+import {useShareWalletFile, type WalletFile} from '../../api/wallet';
+import {Card} from '../../components/Card';
+import {DividedRows} from '../../components/Divider';
+import type {IconComponent} from '../../components/Icon';
+import {IconBadge} from '../../components/IconBadge';
+import {IconButton} from '../../components/IconButton';
+import {ListRow} from '../../components/ListRow';
+
+export function ExportCard({eventId}: {eventId: string}) {
+  return (
+    <Card hasRows>
+      <DividedRows>
+        <ExportRow eventId={eventId} file="statement" icon={FileSpreadsheet} />
+        <ExportRow eventId={eventId} file="gift-list" icon={Heart} />
+      </DividedRows>
+    </Card>
+  );
+}
+
+interface ExportRowProps {
+  eventId: string;
+  file: WalletFile;
+  icon: IconComponent;
+}
+
+function ExportRow({eventId, file, icon}: ExportRowProps) {
+  const {t} = useTranslation();
+  const shareFile = useShareWalletFile(eventId, file);
+  return (
+    <ListRow
+      title={t(`wallet.exports.${file}.title`)}
+      caption={t(`wallet.exports.${file}.caption`)}
+      leading={<IconBadge icon={icon} />}
+      action={
+        <IconButton
+          icon={Share}
+          label={t(`wallet.exports.${file}.action`)}
+          requiresNetwork
+          isLoading={shareFile.isPending}
+          onPress={shareFile.mutate}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../api/types';
+import {useTransactions} from '../../api/wallet';
+import {EventHeader} from '../../components/EventHeader';
+import {FilterPill} from '../../components/FilterPill';
+import {PagedList} from '../../components/PagedList';
+import {PillScroller} from '../../components/PillScroller';
+import {Screen} from '../../components/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
+import type {ScreenProps} from '../../navigation/types';
+import type {Transaction} from './transactionAppearance';
+import {TransactionRow} from './TransactionRow';
+import {TransactionSheet} from './TransactionSheet';
+
+const filters = [
+  undefined,
+  'spray',
+  'ticket',
+  'contribution',
+  'registry',
+  'payout',
+  'refund',
+] as const;
+
+export function TransactionsScreen({route}: ScreenProps<'Transactions'>) {
+  const {eventId} = route.params;
+  const {t} = useTranslation();
+  const [filter, setFilter] = useState<Schemas['TransactionFilter']>();
+  const [selected, setSelected] = useState<Transaction>();
+  const transactions = useTransactions(eventId, filter);
+
+  return (
+    <Screen header={<EventHeader eventId={eventId} title={t('wallet.transactions.title')} />}>
+      <PagedList
+        query={transactions}
+        header={
+          <PillScroller>
+            {filters.map(option => (
+              <FilterPill
+                key={option ?? 'all'}
+                label={t(`wallet.filters.${option ?? 'all'}`)}
+                isSelected={option === filter}
+                onPress={() => setFilter(option)}
+              />
+            ))}
+          </PillScroller>
+        }
+        renderItem={item => <TransactionRow transaction={item} onPress={() => setSelected(item)} />}
+        empty={
+          <EmptyState
+            illustration="gifts"
+            title={t('wallet.transactions.noMatchTitle')}
+            message={t('wallet.transactions.noMatchMessage')}
+            action={
+              filter && {
+                label: t('wallet.transactions.showAll'),
+                variant: 'tonal',
+                onPress: () => setFilter(undefined),
+              }
+            }
+          />
+        }
+      />
+      {selected && (
+        <TransactionSheet
+          selected={selected}
+          transactions={transactions.data}
+          onClose={() => setSelected(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type {Schemas} from '../../api/types';
+import {i18n} from '../../locales/i18n';
+import {formatNaira, parseNaira, requireKobo} from '../../utils/money';
+
+const roundAmountsKobo = [
+  1_000_00, 5_000_00, 10_000_00, 50_000_00, 100_000_00, 500_000_00, 1_000_000_00, 5_000_000_00,
+];
+
+/** Returns the two largest round amounts below the balance. */
+export function suggestAmounts(availableKobo: number): number[] {
+  return roundAmountsKobo.filter(kobo => kobo < availableKobo).slice(-2);
+}
+
+/** Adds the naira sign and thousands separators while the host types, keeping unfinished decimals. */
+export function formatTypedAmount(input: string): string {
+  const bareInput = input.replace(/[₦,]/g, '');
+  const [, whole, decimals = ''] = /^(\d{1,10})(\.\d*)?$/.exec(bareInput) ?? [];
+  return whole ? formatNaira(requireKobo(whole)) + decimals : bareInput;
+}
+
+/** Returns the kobo of an amount that can be withdrawn, or why it cannot. Empty input has neither. */
+export function validateWithdrawal(
+  input: string,
+  wallet: Schemas['Wallet'],
+): {kobo?: number; error?: string} {
+  if (input === '') {
+    return {};
+  }
+  const {kobo, error} = parseNaira(input);
+  if (error) {
+    return {error: i18n.t(`common.amountErrors.${error}`)};
+  }
+  if (kobo < wallet.minPayoutKobo) {
+    return {
+      error: i18n.t('wallet.withdraw.belowMinimum', {amount: formatNaira(wallet.minPayoutKobo)}),
+    };
+  }
+  if (kobo > wallet.availableKobo) {
+    return {
+      error: i18n.t('wallet.withdraw.aboveAvailable', {amount: formatNaira(wallet.availableKobo)}),
+    };
+  }
+  return {kobo};
+}
