@@ -60,3 +60,9 @@ func BuildGuestPath(guest api.Guest) string {
 func GetInviteToken(guest api.Guest) string {
 	return path.Base(guest.InviteURL)
 }
+
+// ImportGuests imports content, such as one name a line. It is the fast way to fill a long list.
+func (a Account) ImportGuests(event api.Event, content string) api.GuestImport {
+	a.reporter.Helper()
+	return Decode[api.GuestImport](a.PostFile(BuildEventPath(event, "/guests/import"), "guests.csv", []byte(content)))
+}

@@ -1,0 +1,85 @@
+package guestfiles
+
+import (
+	"encoding/csv"
+	"errors"
+	"fmt"
+	"io"
+	"strings"
+)
+
+const (
+	separators     = "\t;,|"
+	maxRecordBytes = 256 << 10
+)
+
+// findDelimitedRecords returns the records under the separator that gives source the most usable columns.
+func findDelimitedRecords(source string) (best recordSource, isDelimited bool) {
+	bestScore := 0
+	for _, separator := range separators {
+		records := readDelimited(source, separator)
+		if score := scoreSample(readSample(records)); score > bestScore {
+			best, bestScore = records, score
+		}
+	}
+	return best, bestScore > 0
+}
+
+// scoreSample counts the usable columns of a table. It is 0 for text that merely contains the separator.
+func scoreSample(sample []record) int {
+	sampleLayout := detectLayout(sample)
+	usedCount := sampleLayout.countUsedColumns()
+	if len(sampleLayout.header.cells) > 1 {
+		return countHeaderNames(sampleLayout.header) + usedCount
+	}
+	for _, current := range sample {
+		if len(current.cells) != len(sample[0].cells) {
+			return 0
+		}
+	}
+	if usedCount < 2 || !sampleLayout.hasName() {
+		return 0
+	}
+	return usedCount
+}
+
+func readDelimited(source string, separator rune) recordSource {
+	return func(yield func(record, error) bool) {
+		input := &io.LimitedReader{R: strings.NewReader(source)}
+		reader := newCSVReader(input, separator)
+		reader.LazyQuotes = true // Nicknames are typed as Ade "Baba" Ola.
+		for {
+			input.N = maxRecordBytes
+			startOffset := reader.InputOffset()
+			cells, err := reader.Read()
+			if errors.Is(err, io.EOF) && input.N > 0 {
+				return
+			}
+			if err != nil || input.N == 0 || hasUnclosedQuote(source[startOffset:reader.InputOffset()], separator) {
+				yield(record{}, newFileError(fmt.Sprintf("Row %d is too long, or has a quotation mark that isn’t closed.",
+					strings.Count(source[:startOffset], "\n")+1)))
+				return
+			}
+			lineNumber, _ := reader.FieldPos(0)
+			if current := newRecord(lineNumber, cells); !current.isEmpty() && !yield(current, nil) {
+				return
+			}
+		}
+	}
+}
+
+// hasUnclosedQuote detects a record into which lazy quoting has merged the rows that follow it.
+func hasUnclosedQuote(rawRecord string, separator rune) bool {
+	if !strings.Contains(strings.Trim(rawRecord, "\n"), "\n") {
+		return false
+	}
+	_, err := newCSVReader(strings.NewReader(rawRecord), separator).Read()
+	return err != nil
+}
+
+func newCSVReader(input io.Reader, separator rune) *csv.Reader {
+	reader := csv.NewReader(input)
+	reader.Comma, reader.FieldsPerRecord = separator, -1
+	reader.TrimLeadingSpace = separator != '\t' // It would also trim the tab of an empty cell.
+	return reader
+}
