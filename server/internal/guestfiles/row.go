@@ -17,7 +17,6 @@ const partyUnits = `(?:guests?|people|persons?|seats?|pax)`
 var (
 	partySizePattern   = regexp.MustCompile(`(?i)^'?(\d{1,3})(?:[.,]0{1,2})? ?` + partyUnits + `?$`)
 	placeholderPattern = regexp.MustCompile(`(?i)^(#?n/?a|nil|null|nan|none|tb[acd]|[?.\p{Pd}]+)$`)
-	totalRowPattern    = regexp.MustCompile(`(?i)^(grand |sub-?)?totals?( guests)?:?$`)
 	phoneListPattern   = regexp.MustCompile(`(?i)^(.{7,}?) ?(?:[/,;&]|\bor\b|\band\b) ?[+(\d]`)
 	emailListPattern   = regexp.MustCompile(`^(\S+?@[^\s/,;]+)[ /,;].*@`)
 )
@@ -42,9 +41,6 @@ func parseEntry(number int, source entry) row {
 	typed := guests.Details{
 		Name: source.name, Phone: phone, Email: strings.TrimPrefix(email, "mailto:"),
 		MaxPartySize: partySize, GroupName: source.groupName, TableLabel: source.tableLabel,
-	}
-	if phone == "" && email == "" && totalRowPattern.MatchString(source.name) {
-		return row{number, typed, api.ImportRowStatusInvalid, "This row is a total, not a guest."}
 	}
 	if !isPartySizeValid {
 		return row{number, typed, api.ImportRowStatusInvalid,

@@ -23,6 +23,8 @@ var (
 
 	// textFormulaPattern matches ="0803…", which exporters write to keep a leading zero.
 	textFormulaPattern = regexp.MustCompile(`^="([\d +]*)"$`)
+	// totalRowPattern matches the joined cells of a row that has only the word "Total" and sums.
+	totalRowPattern = regexp.MustCompile(`(?i)^ *(grand |sub-?)?totals?( guests)?:?[\d .,]*$`)
 )
 
 // record is one row of a table. number is what the user's editor shows for it.
@@ -42,7 +44,7 @@ func parseTable(records recordSource) (parsedFile, error) {
 		if err != nil {
 			return parsedFile{}, err
 		}
-		if current.number < tableLayout.header.number || slices.Equal(current.cells, tableLayout.header.cells) {
+		if current.number < tableLayout.header.number || slices.Equal(current.cells, tableLayout.header.cells) || current.isTotal() {
 			continue
 		}
 		if !tableLayout.hasName() {
@@ -85,6 +87,10 @@ func cleanCell(cell string) string {
 
 func (r record) isEmpty() bool {
 	return !slices.ContainsFunc(r.cells, func(cell string) bool { return cell != "" })
+}
+
+func (r record) isTotal() bool {
+	return totalRowPattern.MatchString(strings.Join(r.cells, " "))
 }
 
 func (r record) getCell(column int) string {

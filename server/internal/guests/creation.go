@@ -9,19 +9,20 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/database"
+	"ariya/internal/optional"
 	"ariya/internal/text"
 )
 
 // AddGuest adds one guest, and refuses a duplicate.
 func (s *Service) AddGuest(ctx context.Context, eventID uuid.UUID, input api.GuestInput) (Guest, error) {
-	details := Details{
-		Name: input.Name, Phone: text.FromOptional(input.Phone), Email: text.FromOptional(input.Email), MaxPartySize: 1,
-		GroupName: text.FromOptional(input.GroupName), TableLabel: text.FromOptional(input.TableLabel),
-	}
-	if input.MaxPartySize != nil {
-		details.MaxPartySize = *input.MaxPartySize
-	}
-	details, err := details.Normalize()
+	details, err := Details{
+		Name:         input.Name,
+		Phone:        text.FromOptional(input.Phone),
+		Email:        text.FromOptional(input.Email),
+		MaxPartySize: optional.GetOr(input.MaxPartySize, 1),
+		GroupName:    text.FromOptional(input.GroupName),
+		TableLabel:   text.FromOptional(input.TableLabel),
+	}.Normalize()
 	if err != nil {
 		return Guest{}, err
 	}

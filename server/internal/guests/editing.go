@@ -1,7 +1,6 @@
 package guests
 
 import (
-	"cmp"
 	"context"
 	"slices"
 
@@ -10,6 +9,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/apperror"
 	"ariya/internal/events"
+	"ariya/internal/optional"
 	"ariya/internal/text"
 )
 
@@ -72,12 +72,12 @@ func (s *Service) RemoveGuest(ctx context.Context, eventID, guestID uuid.UUID) e
 func (l LockedList) applyDetailChanges(guest Guest, changes api.GuestChanges) (Guest, error) {
 	current := guest.GetDetails()
 	details, err := Details{
-		Name:         *cmp.Or(changes.Name, &current.Name),
-		Phone:        *cmp.Or(changes.Phone, &current.Phone),
-		Email:        *cmp.Or(changes.Email, &current.Email),
-		MaxPartySize: *cmp.Or(changes.MaxPartySize, &current.MaxPartySize),
-		GroupName:    *cmp.Or(changes.GroupName, &current.GroupName),
-		TableLabel:   *cmp.Or(changes.TableLabel, &current.TableLabel),
+		Name:         optional.GetOr(changes.Name, current.Name),
+		Phone:        optional.GetOr(changes.Phone, current.Phone),
+		Email:        optional.GetOr(changes.Email, current.Email),
+		MaxPartySize: optional.GetOr(changes.MaxPartySize, current.MaxPartySize),
+		GroupName:    optional.GetOr(changes.GroupName, current.GroupName),
+		TableLabel:   optional.GetOr(changes.TableLabel, current.TableLabel),
 	}.Normalize()
 	if err != nil {
 		return Guest{}, err
@@ -100,7 +100,8 @@ func resolveHostReply(guest Guest, requested *api.Rsvp) (api.Rsvp, error) {
 		return guest.Rsvp, nil
 	case *requested == api.RsvpPendingRequest:
 		return "", apperror.InvalidField("rsvp", "Only a guest can ask to attend.")
-	case *requested == api.RsvpAccepted && guest.NeedsTicket && !guest.HasInvitation():
+	case *requested == api.RsvpAccepted && guest.NeedsTicket:
+		// Approval allows the purchase. Only the ticket gives the pass, however often the host approves.
 		return api.RsvpInvited, nil
 	default:
 		return *requested, nil

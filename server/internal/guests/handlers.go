@@ -1,11 +1,11 @@
 package guests
 
 import (
-	"cmp"
 	"context"
 
 	"ariya/internal/api"
 	"ariya/internal/database"
+	"ariya/internal/optional"
 	"ariya/internal/text"
 )
 
@@ -93,5 +93,5 @@ func (h Handler) RemoveGuests(ctx context.Context, request api.RemoveGuestsReque
 }
 
 func toCriteria(filter *api.GuestFilter, search *string) Criteria {
-	return Criteria{Filter: *cmp.Or(filter, new(api.GuestFilterAll)), Search: text.FromOptional(search)}
+	return Criteria{Filter: optional.GetOr(filter, api.GuestFilterAll), Search: text.FromOptional(search)}
 }

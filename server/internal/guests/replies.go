@@ -110,6 +110,5 @@ func (l LockedList) applyReply(guest Guest, rsvp api.Rsvp, partySize *int) (Gues
 	if rsvp == api.RsvpInvited {
 		guest.RepliedAt = nil
 	}
-	guest.NeedsTicket = guest.NeedsTicket && rsvp != api.RsvpAccepted
 	return guest, nil
 }
