@@ -1,3 +1,6 @@
+import {Buffer} from 'node:buffer';
+import {pressButton} from './app';
+
 export function addGuest(host, event, overrides = {}) {
   return host.post(`/events/${event.id}/guests`, {name: 'Chiamaka Nwosu', ...overrides});
 }
@@ -22,4 +25,11 @@ export async function reloadGuest(host, guest) {
 
 export function getInviteToken(guest) {
   return guest.inviteUrl.split('/').pop();
+}
+
+export async function chooseImportFile(page, content) {
+  const chooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose a file');
+  const file = {name: 'Wedding guests.csv', mimeType: 'text/csv', buffer: Buffer.from(content)};
+  await (await chooser).setFiles(file);
 }

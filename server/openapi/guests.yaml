@@ -139,7 +139,7 @@ components:
       type: string
       description: >-
         `no_show` is accepted and not checked in, once the event is live. `not_sent` has neither a reply nor an invitation.
-      enum: [all, invited, accepted, declined, pending_request, rejected, checked_in, no_show, not_sent, invite_failed]
+      enum: [all, invited, accepted, declined, pending_request, checked_in, no_show, not_sent, invite_failed]
     GuestInput:
       type: object
       additionalProperties: false

@@ -58,23 +58,27 @@ func classifyHeader(cell string) field {
 	return fieldUnknown
 }
 
-// findHeaderIndex returns the record with the most header names above the first contact, or -1.
+// findHeaderIndex returns the record with the most header names near the top of sample, or -1.
 func findHeaderIndex(sample []record) int {
 	bestIndex, bestCount := -1, 0
-	for index, current := range sample {
-		if index > maxHeaderIndex || slices.ContainsFunc(current.cells, isContactLike) && bestIndex >= 0 {
-			break
-		}
+	for index, current := range sample[:min(len(sample), maxHeaderIndex+1)] {
 		if count := countHeaderNames(current); count > bestCount {
 			bestIndex, bestCount = index, count
+		}
+		// The rows above a header are dropped, so below a possible guest one header name is not enough.
+		if slices.ContainsFunc(current.cells, isValueLike) {
+			if bestIndex >= 0 {
+				break
+			}
+			bestCount = 1
 		}
 	}
 	return bestIndex
 }
 
-// countHeaderNames is 0 for a record that names no name or contact column: "Family, Table 1" is a guest's row.
+// countHeaderNames is 0 for a record that names no name or contact column: "Bisi, Family, Table 1" is a guest.
 func countHeaderNames(candidate record) int {
-	if slices.ContainsFunc(candidate.cells, isContactLike) {
+	if slices.ContainsFunc(candidate.cells, isValueLike) {
 		return 0
 	}
 	count, isHeader := 0, false

@@ -155,8 +155,8 @@ func (c column) isIncreasing() bool {
 	return true
 }
 
-func isContactLike(cell string) bool {
-	return phoneCellPattern.MatchString(cell) || emailCellPattern.MatchString(cell)
+func isValueLike(cell string) bool {
+	return phoneCellPattern.MatchString(cell) || emailCellPattern.MatchString(cell) || partySizePattern.MatchString(cell)
 }
 
 func isNameLike(cell string) bool {

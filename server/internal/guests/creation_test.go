@@ -47,7 +47,7 @@ func TestInvalidDetailsAreRefusedWithTheirField(t *testing.T) {
 		"maxPartySize": {"name": "Bisi", "maxPartySize": 0},
 	} {
 		refusal := f.Host.Post(f.BuildPath("/guests"), input).RequireError(http.StatusBadRequest)
-		assert.Contains(t, refusal.Fields, field)
+		assert.Contains(t, *refusal.Fields, field)
 	}
 }
 

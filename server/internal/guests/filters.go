@@ -26,7 +26,6 @@ var (
 		api.GuestFilterAccepted:       "guests.rsvp = 'accepted'",
 		api.GuestFilterDeclined:       "guests.rsvp = 'declined'",
 		api.GuestFilterPendingRequest: "guests.rsvp = 'pending_request'",
-		api.GuestFilterRejected:       "guests.rsvp = 'rejected'",
 		api.GuestFilterCheckedIn:      "guests.checked_in_at IS NOT NULL",
 		api.GuestFilterNoShow:         "guests.rsvp = 'accepted' AND guests.checked_in_at IS NULL",
 		api.GuestFilterNotSent:        "guests.rsvp = 'invited' AND guests.invite_status = 'not_sent'",

@@ -49,7 +49,7 @@ func TestEachFilterListsItsGuests(t *testing.T) {
 
 	for filter, expected := range map[string][]string{
 		"invited": {"Failed", "New"}, "accepted": {"Arrived", "Expected"}, "declined": {"Declined"},
-		"pending_request": {"Requested"}, "rejected": {"Rejected"}, "checked_in": {"Arrived"},
+		"pending_request": {"Requested"}, "checked_in": {"Arrived"},
 		"no_show": {"Expected"}, "not_sent": {"New"}, "invite_failed": {"Failed"},
 	} {
 		assert.Equal(t, expected, listNames(f, "filter="+filter), filter)

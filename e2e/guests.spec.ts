@@ -1,0 +1,93 @@
+import {expect, test} from '@playwright/test';
+import {readFile} from 'node:fs/promises';
+import {createHostedEvent, createPhoneNumber, waitForMessage} from './support/api';
+import {fillField, getText, openTile, pressButton} from './support/app';
+import {addGuest, chooseImportFile, listGuests} from './support/guests';
+
+test('acceptance 2: a guest added with a phone number is invited by SMS', async ({page}) => {
+  const {host, event} = await createHostedEvent();
+  const phone = createPhoneNumber();
+  await openTile(page, host, event, 'Guests');
+
+  await pressButton(page, 'Add guest');
+  await fillField(page, 'Name', 'Chiamaka Nwosu');
+  await fillField(page, 'Phone number', phone.replace('+234', '0'));
+  await pressButton(page, 'Add to list');
+  await pressButton(page, /^Chiamaka Nwosu/);
+  await pressButton(page, 'Send invite');
+  await pressButton(page, 'Send by SMS');
+
+  await expect(getText(page, 'SMS sent · Today')).toBeVisible();
+  const [guest] = await listGuests(host, event);
+  expect(guest).toMatchObject({rsvp: 'invited', inviteStatus: 'sent'});
+  expect((await waitForMessage(phone, /\/i\//)).body).toContain(guest.inviteUrl);
+});
+
+test('a pasted list is previewed and its valid rows are added', async ({page}) => {
+  const {host, event} = await createHostedEvent();
+  await openTile(page, host, event, 'Guests');
+
+  await pressButton(page, 'Import a list');
+  await fillField(
+    page,
+    'Or paste a list',
+    '1. Dr & Mrs Umeh 0805 555 0102 (4)\n2. Musa 0803 555 01',
+  );
+  await pressButton(page, 'Preview list');
+  await expect(getText(page, /Enter a full phone number/)).toBeVisible();
+  await pressButton(page, 'Add 1 guest');
+
+  await expect(getText(page, 'Invite not sent yet')).toBeVisible();
+  expect(await listGuests(host, event)).toMatchObject([{name: 'Dr & Mrs Umeh', maxPartySize: 4}]);
+});
+
+test('an exported list is all duplicates when it is imported again', async ({page}) => {
+  const {host, event} = await createHostedEvent();
+  await addGuest(host, event, {name: 'Fọláṣadé Àjàyí', phone: createPhoneNumber()});
+  await openTile(page, host, event, 'Guests');
+
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Export as CSV');
+  const content = await readFile(await (await download).path());
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Import a list/);
+  await chooseImportFile(page, content);
+
+  await expect(getText(page, 'Already on your guest list.')).toBeVisible();
+});
+
+test('contacts are added several in a row', async ({page}) => {
+  const {host, event} = await createHostedEvent();
+  const names = ['Aunty Bísí', 'Ifeanyi Obi', 'Hauwa Ɗanjuma'];
+  await openTile(page, host, event, 'Guests');
+
+  await pressButton(page, 'From contacts');
+  for (const name of names) {
+    await expect(page.getByRole('textbox', {name: 'Name', exact: true})).toHaveValue(name);
+    await pressButton(page, 'Add and pick next');
+  }
+
+  await expect(getText(page, 'Invite not sent yet')).toHaveCount(names.length);
+});
+
+test('everyone that a search finds is seated at one table', async ({page}) => {
+  const {host, event} = await createHostedEvent();
+  for (const name of ['Ada Okafor', 'Musa Sani', 'Obi Okafor']) {
+    await addGuest(host, event, {name});
+  }
+  await openTile(page, host, event, 'Guests');
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Select guests/);
+  await getText(page, '0 selected').waitFor();
+  await fillField(page, 'Search name or phone', 'okafor');
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Table');
+  await fillField(page, 'Table', '4');
+  await pressButton(page, 'Seat 2 guests');
+
+  await expect(getText(page, /Table 4$/)).toHaveCount(2);
+  expect((await listGuests(host, event)).map(guest => guest.tableLabel)).toEqual(['4', '', '4']);
+});

@@ -1,0 +1,78 @@
+import type {PickedFile} from '../device/types';
+import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
+import type {Schemas} from './types';
+import {createUploadForm} from './uploads';
+
+export interface GuestCriteria {
+  filter: Schemas['GuestFilter'];
+  search: string;
+}
+
+export function useGuests(id: string, criteria: GuestCriteria) {
+  return usePagedQuery(
+    '/events/{id}/guests',
+    {path: {id}, query: criteria},
+    {meta: {isPersisted: criteria.search === ''}},
+  );
+}
+
+export function useGuestCounts(id: string) {
+  return useApiQuery('/events/{id}/guests/counts', {path: {id}});
+}
+
+export function useFirstRequest(id: string) {
+  return useApiQuery('/events/{id}/guests', {
+    path: {id},
+    query: {filter: 'pending_request', limit: 1},
+  });
+}
+
+export function useListGuestIds(id: string) {
+  return useApiMutation((api, query: GuestCriteria) =>
+    api.sendRequest('get', '/events/{id}/guests/ids', {path: {id}, query}),
+  );
+}
+
+export function useAddGuest(id: string) {
+  return useApiMutation((api, body: Schemas['GuestInput']) =>
+    api.sendRequest('post', '/events/{id}/guests', {path: {id}, body}),
+  );
+}
+
+export function useUpdateGuest(id: string, guestId: string) {
+  return useApiMutation((api, body: Schemas['GuestChanges']) =>
+    api.sendRequest('patch', '/events/{id}/guests/{guestId}', {path: {id, guestId}, body}),
+  );
+}
+
+export function useRemoveGuest(id: string, guestId: string) {
+  return useApiMutation(api =>
+    api.sendRequest('delete', '/events/{id}/guests/{guestId}', {path: {id, guestId}}),
+  );
+}
+
+export function useRemoveGuests(id: string) {
+  return useApiMutation((api, body: Schemas['GuestIdList']) =>
+    api.sendRequest('post', '/events/{id}/guests/remove', {path: {id}, body}),
+  );
+}
+
+export function useAssignTable(id: string) {
+  return useApiMutation((api, body: Schemas['TableAssignment']) =>
+    api.sendRequest('post', '/events/{id}/guests/assign-table', {path: {id}, body}),
+  );
+}
+
+export function useImportGuests(id: string, query: {dryRun: boolean}) {
+  return useApiMutation((api, file: PickedFile) =>
+    api.sendRequest('post', '/events/{id}/guests/import', {
+      path: {id},
+      query,
+      body: createUploadForm(file),
+    }),
+  );
+}
+
+export function useExportGuests(id: string) {
+  return useApiMutation(api => api.sendRequest('get', '/events/{id}/guests/export', {path: {id}}));
+}

@@ -1,0 +1,69 @@
+import Check from 'lucide-react-native/icons/check';
+import type {Schemas} from '../../api/types';
+import type {StatusChipProps} from '../../components/StatusChip';
+import type {Tone} from '../../constants/colors';
+import {i18n} from '../../locales/i18n';
+import {formatDate} from '../../utils/dates';
+import {formatCount, joinDetails} from '../../utils/text';
+
+const replyTones: Record<Schemas['Rsvp'], Tone> = {
+  invited: 'warning',
+  pending_request: 'brand',
+  accepted: 'info',
+  declined: 'neutral',
+  rejected: 'neutral',
+};
+
+export function getGuestChip(guest: Schemas['Guest']): StatusChipProps {
+  if (guest.isRefunded) {
+    return {label: i18n.t('guests.statuses.refunded'), tone: 'neutral'};
+  }
+  if (guest.checkedInAt) {
+    return {label: i18n.t('guests.statuses.checkedIn'), tone: 'success', icon: Check};
+  }
+  const status = isAwaitingTicket(guest) ? 'approved' : guest.rsvp;
+  return {label: i18n.t(`guests.statuses.${status}`), tone: replyTones[guest.rsvp]};
+}
+
+/** Returns the line under a guest's name: what the host most needs to know in their state. */
+export function describeGuest(guest: Schemas['Guest']): string {
+  if (guest.inviteStatus === 'failed') {
+    return describeInvitation(guest);
+  }
+  if (guest.rsvp === 'invited') {
+    return isAwaitingTicket(guest)
+      ? i18n.t('guests.awaitingTicket')
+      : joinDetails(describeInvitation(guest), formatTable(guest.tableLabel));
+  }
+  if (guest.rsvp === 'declined' && guest.repliedAt && !guest.isRefunded) {
+    return i18n.t('guests.replied', {date: formatDate(guest.repliedAt)});
+  }
+  return joinDetails(
+    i18n.t('guests.party', {partySize: guest.partySize}),
+    guest.ticketTierName,
+    formatTable(guest.tableLabel),
+  );
+}
+
+export function describeInvitation(guest: Schemas['Guest']): string {
+  return i18n.t(`guests.invite.${guest.inviteStatus}`, {
+    channel: i18n.t(`guests.channels.${guest.inviteChannel ?? 'sms'}`),
+    date: guest.inviteSentAt ? formatDate(guest.inviteSentAt) : '',
+  });
+}
+
+/** Formats "12" as "Table 12". A name such as "High table" stays as it is. */
+export function formatTable(tableLabel: string): string {
+  return /^[a-z]?\d+[a-z]?$|^[a-z]$/i.test(tableLabel)
+    ? i18n.t('guests.tableNumber', {tableLabel})
+    : tableLabel;
+}
+
+/** Returns the values of a plural string: `count` selects the form and `total` is shown. */
+export function toPluralValues(count: number) {
+  return {count, total: formatCount(count)};
+}
+
+function isAwaitingTicket(guest: Schemas['Guest']): boolean {
+  return guest.needsTicket && guest.rsvp === 'invited';
+}

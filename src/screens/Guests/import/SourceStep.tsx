@@ -1,0 +1,112 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileUp from 'lucide-react-native/icons/file-up';
+import {useState} from 'react';
+import {useWatch, type Control} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {getErrorMessage} from '../../../api/errors';
+import {useImportGuests} from '../../../api/guests';
+import type {Schemas} from '../../../api/types';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {EventHeader} from '../../../components/EventHeader';
+import {FormTextField} from '../../../components/forms/FormTextField';
+import {Icon} from '../../../components/Icon';
+import {ErrorNotice} from '../../../components/Notice';
+import {Screen} from '../../../components/Screen';
+import {ScrollContent} from '../../../components/ScrollContent';
+import {Text} from '../../../components/Text';
+import {spacing} from '../../../constants/layout';
+import {useDevice} from '../../../context/services';
+import type {PickedFile} from '../../../device/types';
+
+export interface ImportPreview extends Pick<Schemas['GuestImport'], 'rows' | 'notes'> {
+  file: PickedFile;
+}
+
+type Source = 'file' | 'text';
+
+interface SourceStepProps {
+  eventId: string;
+  control: Control<{pastedText: string}>;
+  onPreview: (preview: ImportPreview) => void;
+}
+
+export function SourceStep({eventId, control, onPreview}: SourceStepProps) {
+  const {t} = useTranslation();
+  const {pickers} = useDevice();
+  const previewImport = useImportGuests(eventId, {dryRun: true});
+  const pastedText = useWatch({control, name: 'pastedText'});
+  const [pendingSource, setPendingSource] = useState<Source>();
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  async function loadPreview(source: Source) {
+    setPendingSource(source);
+    setErrorMessage(undefined);
+    try {
+      const pastedFile = {name: t('guests.import.pastedName'), formValue: pastedText};
+      const file = source === 'file' ? await pickers.pickDocument() : pastedFile;
+      if (file) {
+        onPreview({file, ...(await previewImport.mutateAsync(file))});
+      }
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+    } finally {
+      setPendingSource(undefined);
+    }
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice message={errorMessage} />
+      <Button
+        label={t('guests.import.preview')}
+        requiresNetwork
+        isDisabled={pastedText.trim() === ''}
+        isLoading={pendingSource === 'text'}
+        onPress={() => loadPreview('text')}
+      />
+    </>
+  );
+  return (
+    <Screen
+      header={<EventHeader eventId={eventId} title={t('guests.import.title')} backIcon="close" />}
+      footer={footer}>
+      <ScrollContent style={styles.content}>
+        <Card variant="brand" style={styles.fileCard}>
+          <Icon icon={FileSpreadsheet} color="textBrand" size={32} />
+          <Text role="heading" variant="displaySmall" align="center">
+            {t('guests.import.fileTitle')}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {t('guests.import.fileMessage')}
+          </Text>
+          <Button
+            label={t('guests.import.chooseFile')}
+            icon={FileUp}
+            requiresNetwork
+            isLoading={pendingSource === 'file'}
+            onPress={() => loadPreview('file')}
+            style={styles.fileButton}
+          />
+        </Card>
+        <FormTextField
+          control={control}
+          name="pastedText"
+          label={t('guests.import.paste')}
+          placeholder={t('guests.import.pastePlaceholder')}
+          hint={t('guests.import.pasteHint')}
+          autoCorrect={false}
+          multiline
+          numberOfLines={7}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.xl},
+  fileCard: {alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xl},
+  fileButton: {alignSelf: 'stretch', marginTop: spacing.sm},
+});

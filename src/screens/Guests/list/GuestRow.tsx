@@ -1,0 +1,76 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../../api/types';
+import {Avatar} from '../../../components/Avatar';
+import {Button} from '../../../components/Button';
+import {ListRow} from '../../../components/ListRow';
+import {SelectionMark} from '../../../components/SelectionMark';
+import {StatusChip} from '../../../components/StatusChip';
+import {describeGuest, getGuestChip} from '../guestLabels';
+import {buildSendOverlay, type GuestOverlay} from '../sheets/guestOverlay';
+import {RequestButtons} from './RequestButtons';
+import type {GuestSelection} from './useGuestSelection';
+
+interface GuestRowProps {
+  guest: Schemas['Guest'];
+  selection: GuestSelection;
+  onOpen: (overlay: GuestOverlay) => void;
+}
+
+export function GuestRow({guest, selection, onOpen}: GuestRowProps) {
+  const {t} = useTranslation();
+  const hasFailedInvite = guest.inviteStatus === 'failed';
+  const chip = <StatusChip {...getGuestChip(guest)} />;
+  const toggleGuest = () => selection.toggleGuest(guest.id);
+  const texts = {
+    title: guest.name,
+    caption: describeGuest(guest),
+    captionColor: hasFailedInvite ? 'error' : undefined,
+  } as const;
+
+  function renderAction() {
+    if (guest.rsvp === 'pending_request') {
+      // The list recycles rows, and the key keeps a pending answer from moving to another guest.
+      return <RequestButtons key={guest.id} guest={guest} />;
+    }
+    return (
+      hasFailedInvite && (
+        <Button
+          label={t('common.retry')}
+          accessibilityLabel={t('guests.retryInvite', {name: guest.name})}
+          icon={RotateCw}
+          variant="outline"
+          size="small"
+          requiresNetwork
+          onPress={() => onOpen(buildSendOverlay(guest))}
+        />
+      )
+    );
+  }
+
+  if (selection.isActive) {
+    const isSelected = selection.guestIds.has(guest.id);
+    return (
+      <ListRow
+        {...texts}
+        role="checkbox"
+        aria-checked={isSelected}
+        leading={<SelectionMark isSelected={isSelected} />}
+        trailing={chip}
+        onPress={toggleGuest}
+        onLongPress={toggleGuest}
+      />
+    );
+  }
+  const action = renderAction();
+  return (
+    <ListRow
+      {...texts}
+      leading={<Avatar name={guest.name} />}
+      trailing={!action && chip}
+      action={action}
+      onPress={() => onOpen({name: 'details', guest})}
+      onLongPress={toggleGuest}
+    />
+  );
+}

@@ -1,0 +1,296 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {buildEvent, buildPage} from '../../../../jest/fixtures';
+import {buildGuest} from '../../../../jest/guestFixtures';
+import {getRequestBodies, mockServer} from '../../../../jest/mockServer';
+import {advanceTime, goOffline, pressButton, renderScreen} from '../../../../jest/renderScreen';
+import {guestScreens} from '../routes';
+
+const event = buildEvent();
+const eventPath = `/events/${event.id}`;
+const guestsPath = `${eventPath}/guests`;
+const guestPath = `${guestsPath}/guest-1`;
+const request = buildGuest({name: 'Hauwa Yakubu', rsvp: 'pending_request'});
+
+async function renderGuests(guests = [buildGuest()], params = {}) {
+  const filterGuests = filter => guests.filter(({rsvp}) => filter === 'all' || rsvp === filter);
+  mockServer.onGet(eventPath).reply(200, event);
+  mockServer.onGet(`${eventPath}/invitation-progress`).reply(200, {queuedCount: 0, failedCount: 0});
+  mockServer
+    .onGet(guestsPath)
+    .reply(config => [200, buildPage(filterGuests(config.params.filter))]);
+  mockServer.onGet(`${guestsPath}/counts`).reply(200, {
+    all: guests.length,
+    accepted: filterGuests('accepted').length,
+    pendingRequest: filterGuests('pending_request').length,
+  });
+  mockServer.onPost(guestsPath).reply(201, buildGuest());
+  mockServer.onPatch(guestPath).reply(200, buildGuest());
+  return renderScreen(guestScreens, 'Guests', {eventId: event.id, ...params});
+}
+
+function expectRequests(method, path, expectedBodies) {
+  return waitFor(() => expect(getRequestBodies(method, path)).toMatchObject(expectedBodies));
+}
+
+async function startSelection() {
+  fireEvent(await screen.findByRole('button', {name: /Chiamaka Nwosu/}), 'longPress');
+}
+
+describe('the list', () => {
+  test('offers an import when it is empty', async () => {
+    await renderGuests([]);
+
+    await pressButton('Import a list');
+
+    expect(await screen.findByText('Import guests')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{}, 'Invite not sent yet'],
+    [{inviteStatus: 'failed', inviteChannel: 'sms'}, 'SMS invite failed to send'],
+    [{rsvp: 'accepted', partySize: 2, tableLabel: '12'}, 'Party of 2 · Table 12'],
+    [{rsvp: 'accepted', tableLabel: 'High table'}, 'Party of 1 · High table'],
+    [{rsvp: 'declined', isRefunded: true}, 'Refunded'],
+    [{needsTicket: true}, 'Hasn’t got a ticket yet'],
+  ])('describes a guest with %j', async (overrides, expectedText) => {
+    await renderGuests([buildGuest(overrides)]);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('shows only the guests of the chosen filter', async () => {
+    await renderGuests([buildGuest(), buildGuest({id: 'guest-2', name: 'Osas', rsvp: 'accepted'})]);
+
+    fireEvent.press(await screen.findByRole('radio', {name: /Accepted\s*1/}));
+
+    await waitFor(() => expect(screen.queryByText('Chiamaka Nwosu')).toBeNull());
+    expect(screen.getByText('Osas')).toBeOnTheScreen();
+  });
+
+  test('opens on the filter that another screen names', async () => {
+    await renderGuests([buildGuest()], {filter: 'no_show'});
+
+    expect(await screen.findByRole('radio', {name: /No-shows/})).toBeChecked();
+  });
+
+  test('searches once the host stops typing', async () => {
+    await renderGuests();
+
+    fireEvent.changeText(screen.getByLabelText('Search name or phone'), 'nw');
+    fireEvent.changeText(screen.getByLabelText('Search name or phone'), 'nwosu');
+    await advanceTime(1000);
+
+    const searches = mockServer.history.get.map(({params}) => params?.search).filter(Boolean);
+    expect(searches).toEqual(['nwosu']);
+  });
+
+  test('stays readable and disables adding while offline', async () => {
+    await renderGuests();
+    await screen.findByText('Chiamaka Nwosu');
+
+    await goOffline();
+
+    expect(screen.getByText('Chiamaka Nwosu')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Add guest'})).toBeDisabled();
+  });
+
+  test('exports through the share sheet with a byte order mark', async () => {
+    const {device} = await renderGuests();
+    mockServer.onGet(`${guestsPath}/export`).reply(200, 'Name\r\nBísí\r\n');
+
+    await pressButton('More actions');
+    await pressButton('Export as CSV');
+
+    await waitFor(() =>
+      expect(device.sharing.shareFile).toHaveBeenCalledWith({
+        name: 'guests.csv',
+        mimeType: 'text/csv',
+        text: '\uFEFFName\r\nBísí\r\n',
+      }),
+    );
+  });
+});
+
+describe('adding', () => {
+  const contact = {name: 'Ifeanyi Obi', phones: ['0805 555 0122', '0906 555 0133'], emails: []};
+
+  test('sends the typed name and party size', async () => {
+    await renderGuests();
+
+    await pressButton('Add guest');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Mama Titi');
+    await pressButton('Increase Party size');
+    await pressButton('Add to list');
+
+    await expectRequests('post', guestsPath, [{name: 'Mama Titi', maxPartySize: 2}]);
+  });
+
+  test('keeps the form when the guest is a duplicate', async () => {
+    await renderGuests();
+    const message = 'Mama Titi is already on your guest list.';
+    mockServer.onPost(guestsPath).reply(409, {code: 'duplicate_guest', message});
+
+    await pressButton('Add guest');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Mama Titi');
+    await pressButton('Add to list');
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Mama Titi')).toBeOnTheScreen();
+  });
+
+  test('uses the chosen number of a contact', async () => {
+    const {device} = await renderGuests();
+    device.pickers.pickContact.mockResolvedValueOnce(contact);
+
+    await pressButton('From contacts');
+    fireEvent.press(await screen.findByRole('radio', {name: '0906 555 0133'}));
+    await pressButton('Add and pick next');
+
+    await expectRequests('post', guestsPath, [{name: 'Ifeanyi Obi', phone: '0906 555 0133'}]);
+  });
+
+  test('opens the contact picker again after each contact', async () => {
+    const {device} = await renderGuests();
+    device.pickers.pickContact
+      .mockResolvedValueOnce(contact)
+      .mockResolvedValueOnce({...contact, name: 'Aunty Bísí'});
+
+    await pressButton('From contacts');
+    await pressButton('Add and pick next');
+
+    expect(await screen.findByDisplayValue('Aunty Bísí')).toBeOnTheScreen();
+  });
+
+  test('offers only manual entry when contacts are denied', async () => {
+    const {device} = await renderGuests();
+    device.permissions.requestPermission.mockResolvedValue(false);
+
+    await pressButton('From contacts');
+
+    expect(await screen.findByText('Contacts are off for Ariya')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'From contacts'})).toBeNull();
+    expect(device.pickers.pickContact).not.toHaveBeenCalled();
+  });
+});
+
+describe('one guest', () => {
+  test.each([
+    ['Approve', 'accepted'],
+    ['Reject', 'rejected'],
+  ])('%s answers a request', async (verb, rsvp) => {
+    await renderGuests([request]);
+
+    await pressButton('Review all');
+    await pressButton(`${verb} Hauwa Yakubu`);
+
+    await expectRequests('patch', guestPath, [{rsvp}]);
+  });
+
+  test('a failed invitation is retried on its channel', async () => {
+    const overrides = {email: 'chi@example.com', inviteStatus: 'failed', inviteChannel: 'email'};
+    await renderGuests([buildGuest(overrides)]);
+    mockServer.onPost(`${eventPath}/invitations`).reply(200, {queuedCount: 1});
+
+    await pressButton('Retry the invite to Chiamaka Nwosu');
+    await pressButton('Send by email');
+
+    await expectRequests('post', `${eventPath}/invitations`, [
+      {guestIds: ['guest-1'], channel: 'email'},
+    ]);
+  });
+
+  test('the host accepts for part of a party', async () => {
+    await renderGuests([buildGuest({maxPartySize: 4})]);
+
+    await pressButton(/Chiamaka Nwosu/);
+    await pressButton('Reply for this guest');
+    fireEvent.press(await screen.findByRole('radio', {name: 'Coming'}));
+    await pressButton('Decrease People coming');
+    await pressButton('Save reply');
+
+    await expectRequests('patch', guestPath, [{rsvp: 'accepted', partySize: 3}]);
+  });
+
+  test('an edit keeps the other details', async () => {
+    await renderGuests();
+
+    await pressButton(/Chiamaka Nwosu/);
+    await pressButton('Edit details');
+    fireEvent.changeText(await screen.findByLabelText('Group'), 'Choir');
+    await pressButton('Save');
+
+    await expectRequests('patch', guestPath, [{groupName: 'Choir', phone: '+2348035550146'}]);
+  });
+
+  test('removal follows a confirmation', async () => {
+    await renderGuests();
+    mockServer.onDelete(guestPath).reply(204);
+
+    await pressButton(/Chiamaka Nwosu/);
+    await pressButton('Remove guest');
+    await screen.findByText('Remove Chiamaka Nwosu?');
+    await pressButton('Remove');
+
+    await waitFor(() => expect(mockServer.history.delete).toHaveLength(1));
+  });
+
+  test('a ticket holder has no reply or removal', async () => {
+    await renderGuests([buildGuest({rsvp: 'accepted', ticketId: 'ticket-1'})]);
+
+    await pressButton(/Chiamaka Nwosu/);
+
+    expect(await screen.findByText('Edit details')).toBeOnTheScreen();
+    expect(screen.queryByText(/Reply for this guest|Remove guest/)).toBeNull();
+  });
+});
+
+describe('a selection', () => {
+  test('is seated at one table', async () => {
+    await renderGuests([buildGuest(), buildGuest({id: 'guest-2', name: 'Osas Ehigie'})]);
+    mockServer.onPost(`${guestsPath}/assign-table`).reply(200, {changedCount: 2});
+
+    await startSelection();
+    fireEvent.press(screen.getByRole('checkbox', {name: /Osas Ehigie/}));
+    await pressButton('Table');
+    fireEvent.changeText(screen.getByLabelText('Table'), '4');
+    await pressButton('Seat 2 guests');
+
+    await expectRequests('post', `${guestsPath}/assign-table`, [
+      {guestIds: ['guest-1', 'guest-2'], tableLabel: '4'},
+    ]);
+  });
+
+  test('of all guests includes those that are not loaded', async () => {
+    const guestIds = ['guest-1', 'guest-2', 'guest-3'];
+    await renderGuests();
+    mockServer.onGet(`${guestsPath}/ids`).reply(200, {guestIds});
+    mockServer.onPost(`${guestsPath}/remove`).reply(200, {changedCount: 3});
+
+    await startSelection();
+    await pressButton('Select all');
+    await screen.findByText('3 selected');
+    await pressButton('Remove');
+    await screen.findByText('Remove 3 guests?');
+    fireEvent.press(screen.getByLabelText('Remove'));
+
+    await expectRequests('post', `${guestsPath}/remove`, [{guestIds}]);
+  });
+
+  test('disables its actions while it is empty', async () => {
+    await renderGuests();
+
+    await startSelection();
+    fireEvent.press(screen.getByRole('checkbox', {name: /Chiamaka Nwosu/}));
+
+    expect(screen.getByRole('button', {name: 'Invite'})).toBeDisabled();
+  });
+
+  test('ends on Back, and the screen stays', async () => {
+    const {navigation} = await renderGuests();
+    await startSelection();
+
+    act(() => navigation.goBack());
+
+    expect(await screen.findByRole('button', {name: 'Add guest'})).toBeOnTheScreen();
+  });
+});

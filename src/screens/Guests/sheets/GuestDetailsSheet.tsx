@@ -1,0 +1,123 @@
+import Link from 'lucide-react-native/icons/link';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Printer from 'lucide-react-native/icons/printer';
+import Reply from 'lucide-react-native/icons/reply';
+import Trash from 'lucide-react-native/icons/trash';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../../api/types';
+import {Button, type ButtonProps} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
+import {ActionRows, type SheetAction} from '../../../components/overlays/ActionSheet';
+import {Sheet} from '../../../components/overlays/Sheet';
+import {useOverlay} from '../../../components/overlays/useOverlay';
+import {showSuccessToast} from '../../../components/Toast';
+import {useDevice} from '../../../context/services';
+import {useWhatsAppInvitation} from '../../Announcements/useWhatsAppInvitation';
+import {useAnswerRequest} from '../useAnswerRequest';
+import {buildSendOverlay, type GuestOverlay} from './guestOverlay';
+import {GuestSummary} from './GuestSummary';
+
+interface GuestDetailsSheetProps {
+  guest: Schemas['Guest'];
+  onOpen: (overlay: GuestOverlay) => void;
+  onClose: () => void;
+}
+
+export function GuestDetailsSheet({guest, onOpen, onClose}: GuestDetailsSheetProps) {
+  const overlay = useOverlay(onClose);
+  const actions = useGuestActions(guest, onOpen);
+  const buttons = useGuestButtons(guest, onOpen).map(button => (
+    <Button
+      key={button.label}
+      {...button}
+      requiresNetwork
+      onPress={() => overlay.close(button.onPress)}
+    />
+  ));
+  return (
+    <Sheet overlay={overlay} title={guest.name} footer={<ButtonRow>{buttons}</ButtonRow>}>
+      <GuestSummary guest={guest} />
+      <ActionRows overlay={overlay} actions={actions} />
+    </Sheet>
+  );
+}
+
+type OpenOverlay = GuestDetailsSheetProps['onOpen'];
+
+function useGuestButtons(guest: Schemas['Guest'], onOpen: OpenOverlay): ButtonProps[] {
+  const {t} = useTranslation();
+  const {answerRequest} = useAnswerRequest(guest);
+  const openWhatsApp = useWhatsAppInvitation(guest.eventId);
+  const {approve, reject, whatsApp, send} = {
+    approve: {label: t('guests.requests.approve'), onPress: () => answerRequest('accepted')},
+    reject: {
+      label: t('guests.requests.reject'),
+      variant: 'outline',
+      onPress: () => answerRequest('rejected'),
+    },
+    whatsApp: {
+      label: t('guests.channels.whatsapp'),
+      icon: MessageCircle,
+      variant: 'outline',
+      onPress: () => openWhatsApp(guest.id),
+    },
+    send: {
+      label: t(guest.inviteStatus === 'not_sent' ? 'guests.details.send' : 'guests.details.resend'),
+      onPress: () => onOpen(buildSendOverlay(guest)),
+    },
+  } satisfies Record<string, ButtonProps>;
+
+  if (guest.rsvp === 'pending_request') {
+    return [reject, approve];
+  }
+  if (guest.rsvp === 'rejected') {
+    return [approve];
+  }
+  if (guest.isRefunded) {
+    return [];
+  }
+  return guest.phone || guest.email ? [whatsApp, send] : [whatsApp];
+}
+
+function useGuestActions(guest: Schemas['Guest'], onOpen: OpenOverlay): (SheetAction | false)[] {
+  const {t} = useTranslation();
+  const {sharing} = useDevice();
+  const hasInvitation = guest.rsvp !== 'pending_request' && guest.rsvp !== 'rejected';
+  const canReply = hasInvitation && guest.ticketId === undefined && !guest.needsTicket;
+  const hasValidTicket = guest.ticketId !== undefined && !guest.isRefunded;
+
+  function copyLink() {
+    sharing.copyText(guest.inviteUrl);
+    showSuccessToast(t('common.linkCopied'));
+  }
+
+  return [
+    canReply && {
+      label: t('guests.details.reply'),
+      icon: Reply,
+      requiresNetwork: true,
+      onPress: () => onOpen({name: 'reply', guest}),
+    },
+    {
+      label: t('guests.details.edit'),
+      icon: Pencil,
+      requiresNetwork: true,
+      onPress: () => onOpen({name: 'edit', guest}),
+    },
+    hasInvitation && {label: t('guests.details.copyLink'), icon: Link, onPress: copyLink},
+    (canReply || hasValidTicket) && {
+      label: t('guests.details.print'),
+      icon: Printer,
+      requiresNetwork: true,
+      onPress: () => onOpen({name: 'print', guestIds: [guest.id]}),
+    },
+    !hasValidTicket && {
+      label: t('guests.details.remove'),
+      icon: Trash,
+      isDestructive: true,
+      requiresNetwork: true,
+      onPress: () => onOpen({name: 'removeGuest', guest}),
+    },
+  ];
+}

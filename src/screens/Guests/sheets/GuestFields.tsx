@@ -1,0 +1,88 @@
+import {useController, useFormContext} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../../api/types';
+import {FormTextField} from '../../../components/forms/FormTextField';
+import {inputPresets} from '../../../components/inputPresets';
+import {OptionList} from '../../../components/OptionList';
+import {Text} from '../../../components/Text';
+import {spacing} from '../../../constants/layout';
+import {PartySizeField} from './PartySizeField';
+
+export type GuestValues = Required<Omit<Schemas['GuestInput'], 'rsvp'>>;
+
+const partySizeLimit = 100;
+
+/** With several `phoneChoices`, the host picks one and can still correct it. */
+export function GuestFields({phoneChoices = []}: {phoneChoices?: string[]}) {
+  const {t} = useTranslation();
+  const {control} = useFormContext<GuestValues>();
+  const phone = useController({control, name: 'phone'}).field;
+  const maxPartySize = useController({control, name: 'maxPartySize'}).field;
+  const phoneOptions = [...new Set(phoneChoices)].map(value => ({value, label: value}));
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('guests.form.name')}
+        placeholder={t('guests.form.namePlaceholder')}
+        {...inputPresets.name}
+      />
+      {phoneOptions.length > 1 && (
+        <View>
+          <Text weight="semibold">{t('guests.contacts.chooseNumber')}</Text>
+          <OptionList options={phoneOptions} value={phone.value} onChange={phone.onChange} />
+        </View>
+      )}
+      <FormTextField
+        control={control}
+        name="phone"
+        label={t('common.contact.phoneLabel')}
+        placeholder={t('common.contact.phonePlaceholder')}
+        isOptional
+        {...inputPresets.phone}
+      />
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('common.contact.emailLabel')}
+        placeholder={t('common.contact.emailPlaceholder')}
+        isOptional
+        {...inputPresets.email}
+      />
+      <PartySizeField
+        label={t('guests.form.partySize')}
+        value={maxPartySize.value}
+        max={partySizeLimit}
+        onChange={maxPartySize.onChange}
+      />
+      <View style={styles.seating}>
+        <View style={styles.column}>
+          <FormTextField
+            control={control}
+            name="groupName"
+            label={t('guests.form.group')}
+            placeholder={t('guests.form.groupPlaceholder')}
+            isOptional
+          />
+        </View>
+        <View style={styles.column}>
+          <FormTextField
+            control={control}
+            name="tableLabel"
+            label={t('guests.form.table')}
+            placeholder={t('guests.form.tablePlaceholder')}
+            isOptional
+          />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  seating: {flexDirection: 'row', gap: spacing.md},
+  column: {flex: 1},
+});

@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../../api/types';
+import {Card} from '../../../components/Card';
+import {DetailRow} from '../../../components/DetailRow';
+import {DividedRows} from '../../../components/Divider';
+import {ErrorNotice} from '../../../components/Notice';
+import {StatusChip} from '../../../components/StatusChip';
+import {Text} from '../../../components/Text';
+import {spacing} from '../../../constants/layout';
+import {formatRecentTime} from '../../../utils/dates';
+import {formatPhone} from '../../../utils/text';
+import {describeInvitation, getGuestChip} from '../guestLabels';
+
+export function GuestSummary({guest}: {guest: Schemas['Guest']}) {
+  const {t} = useTranslation();
+  const {partySize, maxPartySize, checkedInAt, admittedCount} = guest;
+  const party = guest.rsvp === 'accepted' ? 'partyOf' : 'partyLimit';
+  const rows = [
+    {label: t('common.contact.phone'), value: formatPhone(guest.phone ?? '')},
+    {label: t('common.contact.email'), value: guest.email},
+    {
+      label: t('guests.form.partySize'),
+      value: maxPartySize === 1 ? '1' : t(`guests.details.${party}`, {partySize, maxPartySize}),
+    },
+    {label: t('guests.details.ticket'), value: guest.ticketTierName},
+    {label: t('guests.form.group'), value: guest.groupName},
+    {label: t('guests.form.table'), value: guest.tableLabel},
+  ].filter(row => row.value);
+
+  function describeProgress() {
+    if (checkedInAt) {
+      return t('guests.details.admitted', {time: formatRecentTime(checkedInAt), admittedCount});
+    }
+    const needsNoInvitation = guest.rsvp !== 'invited' && guest.inviteStatus === 'not_sent';
+    return needsNoInvitation ? '' : describeInvitation(guest);
+  }
+
+  return (
+    <>
+      <View style={styles.status}>
+        <StatusChip {...getGuestChip(guest)} />
+        <Text color="textSecondary">{describeProgress()}</Text>
+      </View>
+      <ErrorNotice message={guest.inviteError} />
+      <Card variant="muted" hasRows>
+        <DividedRows>
+          {rows.map(row => (
+            <DetailRow key={row.label} {...row} />
+          ))}
+        </DividedRows>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm},
+});

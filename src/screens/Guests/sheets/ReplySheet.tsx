@@ -1,0 +1,52 @@
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import X from 'lucide-react-native/icons/x';
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useUpdateGuest} from '../../../api/guests';
+import type {Schemas} from '../../../api/types';
+import {FormSheet} from '../../../components/forms/FormSheet';
+import {OptionList} from '../../../components/OptionList';
+import {PartySizeField} from './PartySizeField';
+
+const replies = [
+  {value: 'accepted', icon: Check},
+  {value: 'declined', icon: X},
+  {value: 'invited', icon: Clock},
+] as const;
+
+export function ReplySheet({guest, onClose}: {guest: Schemas['Guest']; onClose: () => void}) {
+  const {t} = useTranslation();
+  const updateGuest = useUpdateGuest(guest.eventId, guest.id);
+  const form = useForm({
+    defaultValues: {
+      rsvp: guest.rsvp,
+      partySize: guest.rsvp === 'accepted' ? guest.partySize : guest.maxPartySize,
+    },
+  });
+  const rsvp = useController({control: form.control, name: 'rsvp'}).field;
+  const partySize = useController({control: form.control, name: 'partySize'}).field;
+
+  return (
+    <FormSheet
+      title={guest.name}
+      form={form}
+      submitLabel={t('guests.reply.save')}
+      onSubmit={updateGuest.mutateAsync}
+      onClose={onClose}>
+      <OptionList<Schemas['Rsvp']>
+        options={replies.map(reply => ({...reply, label: t(`guests.reply.${reply.value}`)}))}
+        value={rsvp.value}
+        onChange={rsvp.onChange}
+      />
+      {rsvp.value === 'accepted' && guest.maxPartySize > 1 && (
+        <PartySizeField
+          label={t('guests.reply.partySize')}
+          value={partySize.value}
+          max={guest.maxPartySize}
+          onChange={partySize.onChange}
+        />
+      )}
+    </FormSheet>
+  );
+}

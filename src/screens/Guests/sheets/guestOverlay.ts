@@ -1,0 +1,14 @@
+import type {Schemas} from '../../../api/types';
+
+/** The sheet or dialog that is open above the guest list. Without `guestIds`, it acts on the whole list. */
+export type GuestOverlay =
+  | {name: 'options'}
+  | {name: 'details' | 'edit' | 'reply' | 'removeGuest'; guest: Schemas['Guest']}
+  | {name: 'table' | 'remove'; guestIds: string[]}
+  | {name: 'print'; guestIds?: string[]}
+  | {name: 'send'; guestIds?: string[]; channel?: Schemas['MessageChannel']};
+
+export function buildSendOverlay(guest: Schemas['Guest']): GuestOverlay {
+  const prefersEmail = guest.email && (!guest.phone || guest.inviteChannel === 'email');
+  return {name: 'send', guestIds: [guest.id], channel: prefersEmail ? 'email' : 'sms'};
+}
