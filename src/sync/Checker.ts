@@ -1,6 +1,6 @@
 import type {Gate} from './Gate';
 import {verifyPassCode} from './passCode';
-import {compareScans, type Scan} from './scan';
+import {compareScans, type Scan, type ScannerGuest} from './scan';
 import {findRefusal, type AdmittedResult, type ScanResult} from './scanResult';
 
 const recentScanCount = 50;
@@ -22,20 +22,19 @@ export class Checker {
       const guest = gate.list.findGuest(guestId);
       const partySize = guest?.status === 'accepted' ? guest.partySize : undefined;
       return (
-        findRefusal(guest, gate.findCheckIn(guestId)) ?? this.saveAdmission(guestId, partySize)
+        findRefusal(guest, gate.findCheckIn(guestId)) ??
+        this.saveAdmission(guestId, guest, partySize)
       );
     });
   }
 
-  /** Admits a guest found by search, as a scan of their pass would. */
-  admitGuest(guestId: string): Promise<ScanResult> {
+  /** Admits a guest found by search, or a walk-in whom the list does not have yet. */
+  admitGuest(selectedGuest: ScannerGuest): Promise<ScanResult> {
     const {gate} = this;
     return gate.runExclusively(async () => {
-      const guest = gate.list.findGuest(guestId);
-      return (
-        findRefusal(guest, gate.findCheckIn(guestId)) ??
-        this.saveAdmission(guestId, guest?.partySize)
-      );
+      const guest = gate.list.findGuest(selectedGuest.id) ?? selectedGuest;
+      const refusal = findRefusal(guest, gate.findCheckIn(guest.id));
+      return refusal ?? this.saveAdmission(guest.id, guest, guest.partySize);
     });
   }
 
@@ -47,7 +46,7 @@ export class Checker {
       const checkIn = gate.findCheckIn(guestId);
       const remainingCount = checkIn?.remainingCount ?? guest?.partySize;
       const refusal = findRefusal(guest, remainingCount === 0 ? checkIn : undefined);
-      return refusal ?? this.saveAdmission(guestId, remainingCount);
+      return refusal ?? this.saveAdmission(guestId, guest, remainingCount);
     });
   }
 
@@ -75,17 +74,15 @@ export class Checker {
   }
 
   /** Without `admittedCount`, the server admits the party size that it knows. */
-  private async saveAdmission(guestId: string, admittedCount?: number): Promise<AdmittedResult> {
+  private async saveAdmission(
+    guestId: string,
+    guest?: ScannerGuest,
+    admittedCount?: number,
+  ): Promise<AdmittedResult> {
     const {gate, checkerName} = this;
     const id = gate.device.crypto.createUuid();
     const scan = {id, guestId, scannedAt: gate.getCorrectedTime(), checkerName, admittedCount};
     await gate.saveOwnScans([scan]);
-    return {
-      kind: 'admitted',
-      guest: gate.list.findGuest(guestId),
-      scan,
-      maxCount: admittedCount ?? 1,
-      isUnlisted: admittedCount === undefined,
-    };
+    return {kind: 'admitted', guest, scan, maxCount: admittedCount ?? 1};
   }
 }

@@ -24,6 +24,8 @@ export class ServerSync {
   private readonly downloadLoop = new RetryLoop(() => this.downloadChanges());
   private unsubscribeFromScans?: () => void;
   private isScannerOpen = false;
+  /** Whether the server's last report says that the scanner is closed. */
+  private isClosureReported = false;
 
   constructor(private readonly api: ApiClient, private readonly gate: Gate) {}
 
@@ -54,10 +56,17 @@ export class ServerSync {
     if (!this.isStarted) {
       return;
     }
-    this.uploadLoop.runNow();
+    if (this.isScannerOpen || !this.isClosureReported || this.gate.queue.countPasses() > 0) {
+      this.uploadLoop.runNow();
+    }
     if (this.isScannerOpen) {
       this.downloadLoop.runNow();
     }
+  }
+
+  retryDownload(): void {
+    this.store.setState({downloadError: undefined});
+    this.syncNow();
   }
 
   private get isStarted(): boolean {
@@ -67,7 +76,10 @@ export class ServerSync {
   private async uploadScans(): Promise<number | undefined> {
     try {
       await this.gate.loadQueue();
-      const {isCheckerRemoved} = await uploadBatch(this.api, this.gate, this.isScannerOpen);
+      const {isScannerOpen} = this;
+      this.isClosureReported = false;
+      const {isCheckerRemoved} = await uploadBatch(this.api, this.gate, isScannerOpen);
+      this.isClosureReported = !isScannerOpen;
       this.store.setState({hasUploadFailed: false});
       if (isCheckerRemoved) {
         await this.revokeAccess();

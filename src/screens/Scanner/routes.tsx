@@ -1,6 +1,15 @@
+import {Stack} from '../../navigation/Stack';
+import {GatesScreen} from './gates/GatesScreen';
+import {ScannerScreen} from './ScannerScreen';
+
 export type ScannerRoutes = {
   Scanner: {eventId: string};
   Gates: {eventId: string};
 };
 
-export const scannerScreens = <></>;
+export const scannerScreens = (
+  <>
+    <Stack.Screen name="Scanner" component={ScannerScreen} />
+    <Stack.Screen name="Gates" component={GatesScreen} />
+  </>
+);

@@ -1,0 +1,57 @@
+import {eventSecret} from './checkInFixtures';
+
+/** The list versions and scan rows of the server, in memory. The Go tests cover the real ones. */
+export function createFakeCheckInServer(
+  initialGuests,
+  {pageSize = 1000, getTimeMs = () => Date.now()} = {},
+) {
+  const rowsByGuestId = new Map();
+  let lastVersion = 0;
+
+  const getGuest = guestId => rowsByGuestId.get(guestId).guest;
+  const putGuest = guest => rowsByGuestId.set(guest.id, {guest, version: ++lastVersion});
+
+  function getListPage(afterVersion) {
+    const changedRows = [...rowsByGuestId.values()]
+      .filter(row => row.version > afterVersion)
+      .sort((left, right) => left.version - right.version);
+    const pageRows = changedRows.slice(0, pageSize);
+    return {
+      eventSecret,
+      guests: pageRows.map(row => row.guest),
+      version: pageRows.at(-1)?.version ?? afterVersion,
+      hasMore: changedRows.length > pageSize,
+      serverTime: new Date(getTimeMs()).toISOString(),
+    };
+  }
+
+  function recordScan({id, passCode, scannedAt, admittedCount, voidedAt}) {
+    const guest = getGuest(passCode.split('.')[0]);
+    const storedScan = guest.scans.find(scan => scan.id === id) ?? {
+      id,
+      checkerName: 'Musa Garba',
+      admittedCount: admittedCount ?? guest.partySize,
+      scannedAt: new Date(Math.min(Date.parse(scannedAt), getTimeMs())).toISOString(),
+    };
+    const otherScans = guest.scans.filter(scan => scan.id !== id);
+    putGuest({
+      ...guest,
+      scans: [...otherScans, {...storedScan, voidedAt: storedScan.voidedAt ?? voidedAt}],
+    });
+    return {id, status: 'checked_in', checkedInAt: storedScan.scannedAt};
+  }
+
+  const syncScans = ({scans}) => ({results: scans.map(recordScan)});
+
+  /** Replaces the handlers of an axios mock with the two scanner routes. */
+  function serveRequests(mockServer) {
+    mockServer.resetHandlers();
+    mockServer
+      .onGet('/events/event-1/scanner')
+      .reply(({params}) => [200, getListPage(params.afterVersion)]);
+    mockServer.onPost('/checkins/sync').reply(({data}) => [200, syncScans(JSON.parse(data))]);
+  }
+
+  initialGuests.forEach(putGuest);
+  return {getGuest, putGuest, getListPage, syncScans, serveRequests};
+}

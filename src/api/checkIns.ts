@@ -1,0 +1,21 @@
+import {useApiMutation, usePagedQuery} from './hooks';
+import type {Schemas} from './types';
+
+const refetchInterval = 5000;
+
+export function useScannerDevices(id: string) {
+  return usePagedQuery('/events/{id}/scanner-devices', {path: {id}}, {refetchInterval});
+}
+
+export function useScanConflicts(id: string) {
+  return usePagedQuery('/events/{id}/scan-conflicts', {path: {id}}, {refetchInterval});
+}
+
+export function useAddWalkIn(id: string) {
+  return useApiMutation((api, guest: Schemas['GuestInput']) =>
+    api.sendRequest('post', '/events/{id}/guests', {
+      path: {id},
+      body: {...guest, rsvp: 'accepted'},
+    }),
+  );
+}

@@ -1,0 +1,103 @@
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {useIsOnline} from '../../api/connectivity';
+import {Header} from '../../components/Header';
+import type {IconButtonProps} from '../../components/IconButton';
+import {Screen} from '../../components/Screen';
+import {colors} from '../../constants/colors';
+import {useDevice} from '../../context/services';
+import type {SyncedGate} from '../../sync/CheckInSession';
+import {formatCount} from '../../utils/text';
+import {CameraBackdrop} from './CameraBackdrop';
+import {CameraNotice} from './CameraNotice';
+import {resultAppearances} from './result/resultAppearance';
+import {ResultPanel} from './result/ResultPanel';
+import {ScannerOverlay, type OpenOverlay} from './sheets/ScannerOverlay';
+import {SyncBanner} from './SyncBanner';
+import {ToolPanel} from './ToolPanel';
+import {useCameraAccess} from './useCameraAccess';
+import {useGateLink} from './useGateLink';
+import {useScanning} from './useScanning';
+import {Viewfinder} from './Viewfinder';
+
+/** The scanner of a device that has the guest list. */
+export function Scanner({gate, sync, isVisible}: SyncedGate & {isVisible: boolean}) {
+  const {t} = useTranslation();
+  const {CodeScanner} = useDevice();
+  const {checkedInCount, expectedCount, queuedCount} = useStore(gate.store);
+  const hasSyncFailed = useStore(
+    sync.store,
+    state => state.hasUploadFailed || Boolean(state.downloadError),
+  );
+  const isOffline = !useIsOnline() || hasSyncFailed;
+  const link = useGateLink(gate);
+  const camera = useCameraAccess();
+  const scanning = useScanning(gate, link);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [openOverlay, setOpenOverlay] = useState<OpenOverlay>();
+  const {result} = scanning;
+  const hasCamera = camera.status === 'granted';
+
+  const progress = t('scanner.progress', {
+    checkedInCount: formatCount(checkedInCount),
+    expectedCount: formatCount(expectedCount),
+  });
+  const torchAction: IconButtonProps = {
+    icon: Flashlight,
+    label: isTorchOn ? t('scanner.torchOff') : t('scanner.torchOn'),
+    variant: isTorchOn ? 'primary' : 'onDark',
+    onPress: () => setIsTorchOn(!isTorchOn),
+  };
+  const cameraView = hasCamera && (
+    <CodeScanner
+      isActive={isVisible && !openOverlay}
+      isTorchOn={isTorchOn}
+      onCodeRead={scanning.readCode}
+      onUnavailable={camera.reportUnavailable}
+    />
+  );
+
+  return (
+    <Screen
+      darkBackground={colors.surfaceDark}
+      backdrop={<CameraBackdrop>{cameraView}</CameraBackdrop>}
+      header={
+        <Header
+          title={t('scanner.title')}
+          caption={progress}
+          actions={hasCamera ? [torchAction] : []}
+          isOnDark
+        />
+      }>
+      <SyncBanner isOffline={isOffline} queuedCount={queuedCount} link={link} />
+      {camera.status === 'denied' || camera.status === 'unavailable' ? (
+        <CameraNotice status={camera.status} onRetry={camera.requestAccess} />
+      ) : (
+        <Viewfinder color={result ? resultAppearances[result.kind].background : 'textOnDark'} />
+      )}
+      {result ? (
+        <ResultPanel
+          key={scanning.resultCount}
+          result={result}
+          scanning={scanning}
+          isOffline={isOffline}
+          hasCamera={hasCamera}
+          onSearch={() => setOpenOverlay({name: 'search'})}
+        />
+      ) : (
+        <ToolPanel eventId={gate.scope.eventId} hasCamera={hasCamera} onOpen={setOpenOverlay} />
+      )}
+      {openOverlay && (
+        <ScannerOverlay
+          overlay={openOverlay}
+          gate={gate}
+          link={link}
+          scanning={scanning}
+          onChange={setOpenOverlay}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {useStore} from 'zustand';
+import {useIsAppActive} from '../../api/connectivity';
+import {useGate} from '../../context/CheckInProvider';
+import {useDevice} from '../../context/services';
+import type {ScreenProps} from '../../navigation/types';
+import {Scanner} from './Scanner';
+import {ScannerPlaceholder} from './ScannerPlaceholder';
+
+export function ScannerScreen({route}: ScreenProps<'Scanner'>) {
+  const {eventId} = route.params;
+  const {gate, sync} = useGate(eventId);
+  const {display} = useDevice();
+  const isReady = useStore(gate.store, state => state.isReady);
+  const isFocused = useIsFocused();
+  const isVisible = useIsAppActive() && isFocused;
+
+  useEffect(() => {
+    if (!isVisible) {
+      return;
+    }
+    sync.setScannerOpen(true);
+    display.setKeepAwake(true);
+    return () => {
+      sync.setScannerOpen(false);
+      display.setKeepAwake(false);
+    };
+  }, [display, sync, isVisible]);
+
+  if (!isReady) {
+    return <ScannerPlaceholder sync={sync} />;
+  }
+  return <Scanner key={eventId} gate={gate} sync={sync} isVisible={isVisible} />;
+}

@@ -1,0 +1,97 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import {colors} from '../../constants/colors';
+import {
+  contentWidthStyle,
+  minTouchSize,
+  radii,
+  screenPadding,
+  spacing,
+} from '../../constants/layout';
+import type {GateLink} from '../../sync/lan/GateLink';
+import {formatCount} from '../../utils/text';
+import {useLinkStatusText} from './useGateLink';
+
+const onlineColors = {
+  background: 'surfaceDarkRaised',
+  foreground: 'textOnDark',
+  iconColor: 'successStrong',
+} as const;
+
+const appearances = {
+  synced: {icon: CloudCheck, ...onlineColors},
+  syncing: {icon: CloudUpload, ...onlineColors},
+  offline: {
+    icon: WifiOff,
+    background: 'warningSubtle',
+    foreground: 'warning',
+    iconColor: 'warning',
+  },
+} as const;
+
+interface SyncBannerProps {
+  isOffline: boolean;
+  queuedCount: number;
+  link: GateLink;
+}
+
+export function SyncBanner({isOffline, queuedCount, link}: SyncBannerProps) {
+  const {t} = useTranslation();
+  const linkStatus = useLinkStatusText(link);
+  const onlineStatus = queuedCount > 0 ? 'syncing' : 'synced';
+  const status = isOffline ? 'offline' : onlineStatus;
+  const {icon, background, foreground, iconColor} = appearances[status];
+  return (
+    <View style={styles.frame}>
+      <View role="status" style={[styles.banner, {backgroundColor: colors[background]}]}>
+        <Icon icon={icon} color={iconColor} />
+        <View style={styles.texts}>
+          <Text weight="semibold" color={foreground} maxFontSizeMultiplier={1.4}>
+            {t(`scanner.banner.${status}`)}
+          </Text>
+          {linkStatus ? (
+            <Text variant="caption" weight="medium" color={foreground} maxFontSizeMultiplier={1.4}>
+              {linkStatus}
+            </Text>
+          ) : null}
+        </View>
+        {queuedCount > 0 && (
+          <View style={styles.pill}>
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="textOnDark"
+              isNumeric
+              maxFontSizeMultiplier={1.4}>
+              {t('scanner.banner.queued', {queuedCount: formatCount(queuedCount)})}
+            </Text>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {...contentWidthStyle, paddingHorizontal: screenPadding, paddingTop: spacing.sm},
+  banner: {
+    minHeight: minTouchSize,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+  },
+  texts: {flex: 1, paddingVertical: spacing.sm},
+  pill: {
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.warning,
+  },
+});

@@ -1,0 +1,90 @@
+import History from 'lucide-react-native/icons/history';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Search from 'lucide-react-native/icons/search';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useEvent} from '../../api/events';
+import {Button} from '../../components/Button';
+import {useButtonAppearance} from '../../components/buttonAppearance';
+import {Icon} from '../../components/Icon';
+import type {IconButtonProps} from '../../components/IconButton';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {colors} from '../../constants/colors';
+import {radii, spacing} from '../../constants/layout';
+import {BottomPanel} from './BottomPanel';
+import type {OpenOverlay} from './sheets/ScannerOverlay';
+
+interface ToolPanelProps {
+  eventId: string;
+  hasCamera: boolean;
+  onOpen: (overlay: OpenOverlay) => void;
+}
+
+/** The panel while no result is shown. */
+export function ToolPanel({eventId, hasCamera, onOpen}: ToolPanelProps) {
+  const {t} = useTranslation();
+  const canAddGuests = useEvent(eventId).data?.permissions.includes('manage_guests');
+  return (
+    <BottomPanel>
+      {hasCamera && (
+        <Text variant="title" color="textOnDark" align="center" style={styles.hint}>
+          {t('scanner.ready')}
+        </Text>
+      )}
+      <View style={styles.tools}>
+        <Tool
+          icon={History}
+          label={t('scanner.recent.title')}
+          onPress={() => onOpen({name: 'recent'})}
+        />
+        <Tool
+          icon={RadioTower}
+          label={t('scanner.link.title')}
+          onPress={() => onOpen({name: 'link'})}
+        />
+        {canAddGuests && (
+          <Tool
+            icon={UserRoundPlus}
+            label={t('scanner.walkIn.title')}
+            requiresNetwork
+            onPress={() => onOpen({name: 'walkIn'})}
+          />
+        )}
+      </View>
+      <Button
+        label={t('scanner.searchName')}
+        icon={Search}
+        variant={hasCamera ? 'onDark' : 'primary'}
+        onPress={() => onOpen({name: 'search'})}
+      />
+    </BottomPanel>
+  );
+}
+
+function Tool({icon, label, onPress, requiresNetwork}: IconButtonProps) {
+  const {isPressDisabled, foreground} = useButtonAppearance('onDark', {requiresNetwork});
+  return (
+    <Touchable disabled={isPressDisabled} onPress={onPress} style={styles.tool}>
+      <Icon icon={icon} color={isPressDisabled ? foreground : 'accent'} />
+      <Text variant="caption" weight="semibold" color={foreground} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {paddingVertical: spacing.xs},
+  tools: {flexDirection: 'row', gap: spacing.sm},
+  tool: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceOnDark,
+  },
+});

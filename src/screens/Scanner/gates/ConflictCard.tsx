@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../../api/types';
+import {Avatar} from '../../../components/Avatar';
+import {Card} from '../../../components/Card';
+import {Divider} from '../../../components/Divider';
+import {ListRow} from '../../../components/ListRow';
+import {Text} from '../../../components/Text';
+import {spacing} from '../../../constants/layout';
+import {joinDetails} from '../../../utils/text';
+import {formatScanDetails} from '../guestText';
+
+export function ConflictCard({conflict}: {conflict: Schemas['ScanConflict']}) {
+  const {t} = useTranslation();
+  const {guestName, kind, partySize, scans} = conflict;
+  return (
+    <Card hasRows>
+      <ListRow
+        title={guestName}
+        caption={joinDetails(
+          t(`scanner.gates.kinds.${kind}`),
+          t('scanner.party', {count: partySize}),
+        )}
+        captionColor={kind === 'admitted_twice' ? 'warning' : 'error'}
+        leading={<Avatar name={guestName} />}
+      />
+      <Divider />
+      <View style={styles.scans}>
+        {scans.map(scan => (
+          <View key={scan.id} style={styles.scan}>
+            <Text weight="medium" numberOfLines={1} style={styles.checker}>
+              {scan.checkerName}
+            </Text>
+            <Text color="textSecondary" isNumeric>
+              {formatScanDetails(scan)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  scans: {gap: spacing.sm, paddingVertical: spacing.md},
+  scan: {flexDirection: 'row', gap: spacing.md},
+  checker: {flex: 1},
+});

@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../../api/types';
+import {Avatar} from '../../../components/Avatar';
+import {ListRow} from '../../../components/ListRow';
+import {StatusChip} from '../../../components/StatusChip';
+import {formatElapsedTime} from '../../../utils/dates';
+import {formatCount, joinDetails} from '../../../utils/text';
+
+/** An open scanner reports every 30 s, so this is three missed reports. */
+const contactTimeoutMs = 90_000;
+
+const statusTones = {scanning: 'success', silent: 'warning', closed: 'neutral'} as const;
+
+interface DeviceRowProps {
+  device: Schemas['ScannerDevice'];
+  /** When the list was read. The host's own loss of connection says nothing about a gate. */
+  readAtMs: number;
+}
+
+function getStatus({device, readAtMs}: DeviceRowProps): keyof typeof statusTones {
+  if (!device.isScannerOpen) {
+    return 'closed';
+  }
+  return readAtMs - Date.parse(device.lastContactAt) > contactTimeoutMs ? 'silent' : 'scanning';
+}
+
+export function DeviceRow(props: DeviceRowProps) {
+  const {t} = useTranslation();
+  const {checkerName, scanCount, queuedCount, lastContactAt} = props.device;
+  const status = getStatus(props);
+  const counts = joinDetails(
+    t('scanner.gates.scanCount', {count: scanCount, formattedCount: formatCount(scanCount)}),
+    t('scanner.banner.queued', {queuedCount: formatCount(queuedCount)}),
+  );
+  const lastContact = t('scanner.gates.lastContact', {
+    time: formatElapsedTime(lastContactAt, props.readAtMs),
+  });
+  return (
+    <ListRow
+      title={checkerName}
+      caption={`${counts}\n${lastContact}`}
+      captionColor={queuedCount > 0 ? 'warning' : undefined}
+      leading={<Avatar name={checkerName} />}
+      trailing={<StatusChip tone={statusTones[status]} label={t(`scanner.gates.${status}`)} />}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import {useNavigation} from '@react-navigation/native';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useScanConflicts, useScannerDevices} from '../../../api/checkIns';
+import {EventHeader} from '../../../components/EventHeader';
+import {PagedList} from '../../../components/PagedList';
+import {Screen} from '../../../components/Screen';
+import {SegmentedControl} from '../../../components/SegmentedControl';
+import {EmptyState} from '../../../components/states/EmptyState';
+import type {ScreenProps} from '../../../navigation/types';
+import {ConflictCard} from './ConflictCard';
+import {DeviceRow} from './DeviceRow';
+
+const tabs = ['devices', 'conflicts'] as const;
+
+interface TabProps {
+  eventId: string;
+  header: ReactNode;
+}
+
+export function GatesScreen({route}: ScreenProps<'Gates'>) {
+  const {eventId} = route.params;
+  const {t} = useTranslation();
+  const [tab, setTab] = useState<(typeof tabs)[number]>('devices');
+  const options = tabs.map(value => ({value, label: t(`scanner.gates.${value}`)}));
+  const TabList = tab === 'devices' ? DeviceList : ConflictList;
+  return (
+    <Screen header={<EventHeader eventId={eventId} title={t('scanner.gates.title')} />}>
+      <TabList
+        eventId={eventId}
+        header={<SegmentedControl options={options} value={tab} onChange={setTab} />}
+      />
+    </Screen>
+  );
+}
+
+function DeviceList({eventId, header}: TabProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const devices = useScannerDevices(eventId);
+  const {dataUpdatedAt} = devices;
+  return (
+    <PagedList
+      query={devices}
+      header={header}
+      renderItem={device => <DeviceRow device={device} readAtMs={dataUpdatedAt} />}
+      empty={
+        <EmptyState
+          illustration="code"
+          title={t('scanner.gates.noDevicesTitle')}
+          message={t('scanner.gates.noDevicesMessage')}
+          action={{
+            label: t('scanner.gates.openScanner'),
+            icon: ScanLine,
+            onPress: () => navigation.navigate('Scanner', {eventId}),
+          }}
+        />
+      }
+    />
+  );
+}
+
+function ConflictList({eventId, header}: TabProps) {
+  const {t} = useTranslation();
+  return (
+    <PagedList
+      query={useScanConflicts(eventId)}
+      header={header}
+      separator="gap"
+      renderItem={conflict => <ConflictCard conflict={conflict} />}
+      empty={
+        <EmptyState
+          illustration="guests"
+          title={t('scanner.gates.noConflictsTitle')}
+          message={t('scanner.gates.noConflictsMessage')}
+        />
+      }
+    />
+  );
+}

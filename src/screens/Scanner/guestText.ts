@@ -1,0 +1,22 @@
+import {i18n} from '../../locales/i18n';
+import type {GuestScan, ScannerGuest} from '../../sync/scan';
+import {formatRecentTime} from '../../utils/dates';
+import {joinDetails} from '../../utils/text';
+
+/** Formats as "Party of 2 · Table 7 · Aso-ebi pass". A named table, such as "High table", keeps its name. */
+export function formatGuestDetails({
+  partySize,
+  tableLabel = '',
+  ticketTierName,
+}: ScannerGuest): string {
+  const table = /^\d/.test(tableLabel) ? i18n.t('scanner.table', {label: tableLabel}) : tableLabel;
+  return joinDetails(i18n.t('scanner.party', {count: partySize}), table, ticketTierName);
+}
+
+/** Formats as "3:18 PM · 2 people". */
+export function formatScanDetails({scannedAt, admittedCount}: GuestScan): string {
+  return joinDetails(
+    formatRecentTime(scannedAt),
+    admittedCount !== undefined && i18n.t('scanner.people', {count: admittedCount}),
+  );
+}

@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Avatar} from '../../../components/Avatar';
+import {Text} from '../../../components/Text';
+import {spacing} from '../../../constants/layout';
+import type {ScannerGuest} from '../../../sync/scan';
+import {formatGuestDetails} from '../guestText';
+import {useIsSmallScreen} from './resultAppearance';
+
+export function GuestSummary({guest, note}: {guest?: ScannerGuest; note: string}) {
+  const {t} = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
+  return (
+    <View style={styles.row}>
+      {guest && !isSmallScreen && (
+        <View style={styles.avatar}>
+          <Avatar name={guest.name} size={56} />
+        </View>
+      )}
+      <View style={styles.texts}>
+        <Text
+          variant={isSmallScreen ? 'title' : 'headingSmall'}
+          color="textOnDark"
+          numberOfLines={isSmallScreen ? 1 : 2}>
+          {guest?.name ?? t('scanner.unlistedGuest')}
+        </Text>
+        {guest && (
+          <Text variant="bodyLarge" color="textOnDark">
+            {formatGuestDetails(guest)}
+          </Text>
+        )}
+        <Text color="textOnDarkSecondary">{note}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  // As wide as the band's seal, so the texts of both line up.
+  avatar: {padding: 10},
+  texts: {flex: 1},
+});

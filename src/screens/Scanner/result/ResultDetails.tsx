@@ -1,0 +1,139 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Users from 'lucide-react-native/icons/users';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Stepper} from '../../../components/Stepper';
+import {Text} from '../../../components/Text';
+import {spacing} from '../../../constants/layout';
+import type {AdmittedResult, DuplicateResult} from '../../../sync/scanResult';
+import {formatElapsedTime} from '../../../utils/dates';
+import {getFirstName, joinDetails} from '../../../utils/text';
+import type {Scanning} from '../useScanning';
+import {GuestSummary} from './GuestSummary';
+import type {ShownResult} from './resultAppearance';
+
+export interface ResultDetailsProps<Result = ShownResult> {
+  result: Result;
+  scanning: Scanning;
+  isOffline: boolean;
+}
+
+export function ResultDetails({result, ...props}: ResultDetailsProps) {
+  const {t} = useTranslation();
+  switch (result.kind) {
+    case 'admitted':
+      return <AdmittedDetails result={result} {...props} />;
+    case 'duplicate':
+      return <DuplicateDetails result={result} {...props} />;
+    case 'revoked':
+      return result.reason === 'removed' ? (
+        <Advice
+          title={t('scanner.result.removedTitle')}
+          message={t('scanner.result.revokedAdvice')}
+        />
+      ) : (
+        <GuestSummary guest={result.guest} note={t('scanner.result.revokedAdvice')} />
+      );
+    case 'invalid':
+      return (
+        <Advice
+          title={t('scanner.result.invalidTitle')}
+          message={t('scanner.result.invalidAdvice')}
+        />
+      );
+    case 'not_saved':
+      return (
+        <Advice
+          title={t('scanner.result.notSavedTitle')}
+          message={t('scanner.result.notSavedAdvice')}
+        />
+      );
+    case 'foreign_link':
+      return (
+        <Advice
+          title={t('scanner.link.otherEventTitle')}
+          message={t('scanner.link.otherEventAdvice')}
+        />
+      );
+  }
+}
+
+function AdmittedDetails({result, scanning, isOffline}: ResultDetailsProps<AdmittedResult>) {
+  const {t} = useTranslation();
+  const {guest, scan, maxCount} = result;
+  return (
+    <>
+      <GuestSummary
+        guest={guest}
+        note={isOffline ? t('scanner.result.savedOffline') : t('scanner.result.saved')}
+      />
+      <View style={styles.corrections}>
+        <Button
+          label={t('scanner.undo')}
+          icon={Undo2}
+          variant="onDark"
+          size="small"
+          onPress={() => scanning.undoResult(result)}
+        />
+        {maxCount > 1 && (
+          <>
+            <Text variant="caption" color="textOnDarkSecondary" align="right" style={styles.label}>
+              {t('scanner.result.admittedCount')}
+            </Text>
+            <Stepper
+              label={t('scanner.result.admittedCount')}
+              value={scan.admittedCount ?? maxCount}
+              min={1}
+              max={maxCount}
+              onChange={count => scanning.changeAdmittedCount(result, count)}
+              isOnDark
+            />
+          </>
+        )}
+      </View>
+    </>
+  );
+}
+
+function DuplicateDetails({result, scanning}: ResultDetailsProps<DuplicateResult>) {
+  const {t} = useTranslation();
+  const {guest, firstScan, remainingCount} = result;
+  const note = joinDetails(
+    firstScan.checkerName &&
+      t('scanner.result.scannedBy', {name: getFirstName(firstScan.checkerName)}),
+    formatElapsedTime(firstScan.scannedAt, Date.parse(scanning.getCorrectedTime())),
+  );
+  return (
+    <>
+      <GuestSummary guest={guest} note={note} />
+      {guest && remainingCount > 0 && (
+        <Button
+          label={t('scanner.result.admitRemaining', {count: remainingCount})}
+          icon={Users}
+          variant="outline"
+          onPress={() => scanning.admitRemaining(guest.id)}
+        />
+      )}
+    </>
+  );
+}
+
+function Advice({title, message}: {title: string; message: string}) {
+  return (
+    <View style={styles.advice}>
+      <Text variant="title" color="textOnDark">
+        {title}
+      </Text>
+      <Text variant="bodyLarge" color="textOnDarkSecondary">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  corrections: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  label: {flex: 1},
+  advice: {gap: spacing.xs, paddingVertical: spacing.xs},
+});

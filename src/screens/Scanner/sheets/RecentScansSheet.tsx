@@ -1,0 +1,91 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getErrorMessage} from '../../../api/errors';
+import {Avatar} from '../../../components/Avatar';
+import {Button} from '../../../components/Button';
+import {DividedRows} from '../../../components/Divider';
+import {ListRow} from '../../../components/ListRow';
+import {ErrorNotice} from '../../../components/Notice';
+import {Sheet} from '../../../components/overlays/Sheet';
+import {useOverlay} from '../../../components/overlays/useOverlay';
+import {StatusChip} from '../../../components/StatusChip';
+import {Text} from '../../../components/Text';
+import type {Checker} from '../../../sync/Checker';
+import type {Gate} from '../../../sync/Gate';
+import type {Scan} from '../../../sync/scan';
+import {formatScanDetails} from '../guestText';
+
+interface RecentScansSheetProps {
+  gate: Gate;
+  checker: Checker;
+  onClose: () => void;
+}
+
+export function RecentScansSheet({gate, checker, onClose}: RecentScansSheetProps) {
+  const {t} = useTranslation();
+  const overlay = useOverlay(onClose);
+  // An undone row stays in place, so a second tap cannot land on the next guest's button.
+  const [scans] = useState(() => checker.listRecentScans());
+  const [undoneIds, setUndoneIds] = useState<string[]>([]);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  async function undoScan(scan: Scan) {
+    try {
+      await checker.undoScan(scan);
+      setUndoneIds(ids => [...ids, scan.id]);
+      setErrorMessage(undefined);
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <Sheet
+      overlay={overlay}
+      title={t('scanner.recent.title')}
+      footer={errorMessage ? <ErrorNotice message={errorMessage} /> : null}>
+      {scans.length === 0 && <Text color="textSecondary">{t('scanner.recent.empty')}</Text>}
+      <DividedRows>
+        {scans.map(scan => (
+          <RecentScanRow
+            key={scan.id}
+            name={gate.list.findGuest(scan.guestId)?.name || t('scanner.unlistedGuest')}
+            scan={scan}
+            isUndone={undoneIds.includes(scan.id)}
+            onUndo={() => undoScan(scan)}
+          />
+        ))}
+      </DividedRows>
+    </Sheet>
+  );
+}
+
+interface RecentScanRowProps {
+  name: string;
+  scan: Scan;
+  isUndone: boolean;
+  onUndo: () => void;
+}
+
+function RecentScanRow({name, scan, isUndone, onUndo}: RecentScanRowProps) {
+  const {t} = useTranslation();
+  const action = isUndone ? (
+    <StatusChip tone="neutral" label={t('scanner.recent.undone')} />
+  ) : (
+    <Button
+      label={t('scanner.undo')}
+      accessibilityLabel={t('scanner.recent.undoGuest', {name})}
+      size="small"
+      variant="outline"
+      onPress={onUndo}
+    />
+  );
+  return (
+    <ListRow
+      title={name}
+      caption={formatScanDetails(scan)}
+      leading={<Avatar name={name} />}
+      action={action}
+    />
+  );
+}

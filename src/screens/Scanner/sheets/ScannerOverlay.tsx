@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
+import type {Gate} from '../../../sync/Gate';
+import type {GateLink} from '../../../sync/lan/GateLink';
+import type {ScannerGuest} from '../../../sync/scan';
+import type {Scanning} from '../useScanning';
+import {LinkSheet} from './LinkSheet';
+import {RecentScansSheet} from './RecentScansSheet';
+import {SearchSheet} from './SearchSheet';
+import {WalkInSheet} from './WalkInSheet';
+
+export type OpenOverlay =
+  | {name: 'search' | 'recent' | 'walkIn' | 'link'}
+  | {name: 'confirm'; guest: ScannerGuest};
+
+interface ScannerOverlayProps {
+  overlay: OpenOverlay;
+  gate: Gate;
+  link: GateLink;
+  scanning: Scanning;
+  onChange: (overlay: OpenOverlay | undefined) => void;
+}
+
+/** Renders whichever sheet or dialog is open over the scanner. */
+export function ScannerOverlay({overlay, gate, link, scanning, onChange}: ScannerOverlayProps) {
+  const {t} = useTranslation();
+  const closeOverlay = () => onChange(undefined);
+
+  function selectGuest(guest: ScannerGuest) {
+    if (guest.status === 'invited' && !gate.findCheckIn(guest.id)) {
+      onChange({name: 'confirm', guest});
+    } else {
+      scanning.admitGuest(guest);
+    }
+  }
+
+  switch (overlay.name) {
+    case 'search':
+      return <SearchSheet gate={gate} onSelect={selectGuest} onClose={closeOverlay} />;
+    case 'recent':
+      return <RecentScansSheet gate={gate} checker={scanning.checker} onClose={closeOverlay} />;
+    case 'walkIn':
+      return (
+        <WalkInSheet
+          eventId={gate.scope.eventId}
+          onAdded={scanning.admitGuest}
+          onClose={closeOverlay}
+        />
+      );
+    case 'link':
+      return <LinkSheet link={link} onClose={closeOverlay} />;
+    case 'confirm':
+      return (
+        <ConfirmDialog
+          title={t('scanner.search.confirmTitle', {name: overlay.guest.name})}
+          message={t('scanner.search.confirmMessage')}
+          confirmLabel={t('scanner.search.confirm')}
+          onConfirmed={() => scanning.admitGuest(overlay.guest)}
+          onClose={closeOverlay}
+        />
+      );
+  }
+}

@@ -1,0 +1,65 @@
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useAddWalkIn} from '../../../api/checkIns';
+import {FormSheet} from '../../../components/forms/FormSheet';
+import {FormTextField} from '../../../components/forms/FormTextField';
+import {inputPresets} from '../../../components/inputPresets';
+import {ListRow} from '../../../components/ListRow';
+import {Stepper} from '../../../components/Stepper';
+import type {ScannerGuest} from '../../../sync/scan';
+
+const maxPartySize = 100;
+
+interface WalkInSheetProps {
+  eventId: string;
+  onAdded: (guest: ScannerGuest) => Promise<void>;
+  onClose: () => void;
+}
+
+export function WalkInSheet({eventId, onAdded, onClose}: WalkInSheetProps) {
+  const {t} = useTranslation();
+  const addGuest = useAddWalkIn(eventId);
+  const form = useForm({defaultValues: {name: '', phone: '', maxPartySize: 1}});
+  const {field: partyField} = useController({control: form.control, name: 'maxPartySize'});
+
+  async function addWalkIn() {
+    const {id, name, partySize} = await addGuest.mutateAsync(form.getValues());
+    await onAdded({id, name, partySize, status: 'accepted', scans: []});
+  }
+
+  return (
+    <FormSheet
+      title={t('scanner.walkIn.title')}
+      form={form}
+      submitLabel={t('scanner.walkIn.submit')}
+      onSubmit={addWalkIn}
+      onClose={onClose}>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('scanner.walkIn.name')}
+        maxLength={100}
+        {...inputPresets.name}
+      />
+      <FormTextField
+        control={form.control}
+        name="phone"
+        label={t('scanner.walkIn.phone')}
+        isOptional
+        {...inputPresets.phone}
+      />
+      <ListRow
+        title={t('scanner.walkIn.partySize')}
+        action={
+          <Stepper
+            label={t('scanner.walkIn.partySize')}
+            value={partyField.value}
+            min={1}
+            max={maxPartySize}
+            onChange={partyField.onChange}
+          />
+        }
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,39 @@
+import {focusManager} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {useDevice} from '../../context/services';
+import type {Gate} from '../../sync/Gate';
+import {GateLink} from '../../sync/lan/GateLink';
+
+/** Runs the gate's link, if linking is on, for as long as the caller is mounted. */
+export function useGateLink(gate: Gate): GateLink {
+  const {sockets} = useDevice();
+  const [link] = useState(() => new GateLink(gate, sockets));
+
+  useEffect(() => {
+    link.resumeLink();
+    const unsubscribe = focusManager.subscribe(
+      isAppActive => isAppActive && link.restartEndpoint(),
+    );
+    return () => {
+      unsubscribe();
+      link.suspendLink();
+    };
+  }, [link]);
+
+  return link;
+}
+
+/** Returns undefined while linking is off. */
+export function useLinkStatusText(link: GateLink): string | undefined {
+  const {t} = useTranslation();
+  const {settings, gateCount} = useStore(link.store);
+  if (!settings) {
+    return undefined;
+  }
+  if (gateCount > 1) {
+    return t('scanner.link.linked', {gateCount});
+  }
+  return gateCount === 1 ? t('scanner.link.waiting') : t('scanner.link.connecting');
+}

@@ -1,0 +1,79 @@
+import {useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {showErrorToast, showSuccessToast} from '../../components/Toast';
+import {useCurrentUser} from '../../context/services';
+import {Checker} from '../../sync/Checker';
+import type {Gate} from '../../sync/Gate';
+import type {GateLink} from '../../sync/lan/GateLink';
+import {isLinkCode} from '../../sync/lan/linkCode';
+import type {ScannerGuest} from '../../sync/scan';
+import type {AdmittedResult, ScanResult} from '../../sync/scanResult';
+import {createRepeatFilter} from './repeatFilter';
+import {resultAppearances, type ShownResult} from './result/resultAppearance';
+import {playVibration} from './vibration';
+
+export type Scanning = ReturnType<typeof useScanning>;
+
+/** Holds the result on screen, and the checker's actions that change it. */
+export function useScanning(gate: Gate, link: GateLink) {
+  const {t} = useTranslation();
+  const {displayName} = useCurrentUser();
+  const checker = useMemo(() => new Checker(gate, displayName), [gate, displayName]);
+  const [isNewCode] = useState(createRepeatFilter);
+  const [result, setResult] = useState<ShownResult>();
+  const [resultCount, setResultCount] = useState(0);
+  const isCorrecting = useRef(false);
+
+  function showResult(newResult: ShownResult) {
+    setResult(newResult);
+    setResultCount(count => count + 1);
+    playVibration(resultAppearances[newResult.kind].pulseCount);
+  }
+
+  function showOutcome(attempt: Promise<ScanResult>) {
+    return attempt.then(showResult, () => showResult({kind: 'not_saved'}));
+  }
+
+  function readCode(code: string) {
+    if (!isNewCode(code)) {
+      return;
+    }
+    if (!isLinkCode(code)) {
+      showOutcome(checker.scanPass(code));
+    } else if (link.joinByCode(code)) {
+      setResult(undefined);
+      playVibration(1);
+    } else {
+      showResult({kind: 'foreign_link'});
+    }
+  }
+
+  /** Ignores a second tap while the first is being stored, because it refers to a replaced scan. */
+  async function correctResult(applyCorrection: () => Promise<void>) {
+    if (!isCorrecting.current) {
+      isCorrecting.current = true;
+      await applyCorrection().catch(showErrorToast);
+      isCorrecting.current = false;
+    }
+  }
+
+  return {
+    checker,
+    result,
+    resultCount,
+    readCode,
+    getCorrectedTime: () => gate.getCorrectedTime(),
+    clearResult: () => setResult(undefined),
+    admitGuest: (guest: ScannerGuest) => showOutcome(checker.admitGuest(guest)),
+    admitRemaining: (guestId: string) =>
+      correctResult(() => showOutcome(checker.admitRemaining(guestId))),
+    changeAdmittedCount: (admitted: AdmittedResult, count: number) =>
+      correctResult(async () => setResult(await checker.changeAdmittedCount(admitted, count))),
+    undoResult: (admitted: AdmittedResult) =>
+      correctResult(async () => {
+        await checker.undoScan(admitted.scan);
+        setResult(undefined);
+        showSuccessToast(t('scanner.undone'));
+      }),
+  };
+}

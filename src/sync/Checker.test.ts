@@ -1,0 +1,195 @@
+import {
+  buildScannerGuest,
+  createGate,
+  eventSecret,
+  getPassCode,
+  loadGate,
+} from '../../jest/checkInFixtures';
+import {nodeCrypto} from '../../jest/nodeServices';
+import passCodeVectors from '../../server/testdata/pass-codes.json';
+import foldingVectors from '../../server/testdata/search-folding.json';
+import {foldForSearch, searchGuests} from './guestSearch';
+import {verifyPassCode} from './passCode';
+
+const guest = buildScannerGuest({partySize: 3});
+const passCode = getPassCode(guest);
+const otherGateScan = {
+  id: 'scan-1',
+  scannedAt: '2027-01-01T14:18:00Z',
+  checkerName: 'Ngọzị Eze',
+  admittedCount: 3,
+};
+
+describe('pass codes', () => {
+  const {secret, guestId} = passCodeVectors;
+
+  test('accepts the shared test vector', () => {
+    expect(verifyPassCode(nodeCrypto, secret, passCodeVectors.passCode)).toBe(guestId);
+  });
+
+  test.each(passCodeVectors.invalid)('refuses "%s"', code => {
+    expect(verifyPassCode(nodeCrypto, secret, code)).toBeUndefined();
+  });
+});
+
+describe('results', () => {
+  test('an accepted guest is admitted with the whole party', async () => {
+    const {checker} = await createGate([guest]);
+
+    expect(await checker.scanPass(passCode)).toMatchObject({
+      kind: 'admitted',
+      guest,
+      scan: {admittedCount: 3},
+    });
+  });
+
+  test('the pass of another event is invalid and queues nothing', async () => {
+    const {gate, checker} = await createGate([guest]);
+
+    expect(await checker.scanPass(getPassCode(guest, 'b2'.repeat(32)))).toEqual({kind: 'invalid'});
+    expect(gate.queue.countPasses()).toBe(0);
+  });
+
+  test.each(['removed', 'refunded', 'declined', 'rejected', 'pending_request'])(
+    'a %s guest is refused, even after a check-in',
+    async status => {
+      const {checker} = await createGate([{...guest, status, scans: [otherGateScan]}]);
+
+      expect(await checker.scanPass(passCode)).toMatchObject({kind: 'revoked', reason: status});
+    },
+  );
+
+  test('a pass that another gate scanned is a duplicate of that scan', async () => {
+    const {checker} = await createGate([{...guest, scans: [otherGateScan]}]);
+
+    expect(await checker.scanPass(passCode)).toMatchObject({
+      kind: 'duplicate',
+      firstScan: otherGateScan,
+    });
+  });
+
+  test.each([
+    ['absent from the list', []],
+    ['still invited on the list', [{...guest, status: 'invited'}]],
+  ])('a valid pass that is %s is admitted without a count', async (_, guests) => {
+    const {checker} = await createGate(guests);
+
+    expect(await checker.scanPass(passCode)).toMatchObject({
+      kind: 'admitted',
+      scan: {admittedCount: undefined},
+    });
+  });
+
+  test('two simultaneous reads admit a pass once', async () => {
+    const {checker} = await createGate([guest]);
+
+    const results = await Promise.all([checker.scanPass(passCode), checker.scanPass(passCode)]);
+
+    expect(results.map(result => result.kind)).toEqual(['admitted', 'duplicate']);
+  });
+
+  test('a lowered count keeps the time and leaves the rest of the party', async () => {
+    const {checker} = await createGate([guest]);
+    const admitted = await checker.scanPass(passCode);
+
+    await checker.changeAdmittedCount(admitted, 1);
+
+    const firstScan = {scannedAt: admitted.scan.scannedAt};
+    expect(await checker.scanPass(passCode)).toMatchObject({
+      kind: 'duplicate',
+      firstScan,
+      remainingCount: 2,
+    });
+  });
+
+  test('the rest of a party is admitted only once', async () => {
+    const {checker} = await createGate([{...guest, scans: [{...otherGateScan, admittedCount: 1}]}]);
+
+    expect(await checker.admitRemaining(guest.id)).toMatchObject({scan: {admittedCount: 2}});
+    expect(await checker.admitRemaining(guest.id)).toMatchObject({kind: 'duplicate'});
+  });
+
+  test('an undone pass is admitted again', async () => {
+    const {checker} = await createGate([guest]);
+    await checker.undoScan((await checker.scanPass(passCode)).scan);
+
+    expect(await checker.scanPass(passCode)).toMatchObject({kind: 'admitted'});
+  });
+});
+
+describe('storage', () => {
+  test('the list, the scans and the queue survive a restart', async () => {
+    const {device, checker} = await createGate([guest]);
+    await checker.scanPass(passCode);
+
+    const restarted = await loadGate(device);
+
+    expect(restarted.gate.store.getState()).toMatchObject({
+      isReady: true,
+      checkedInCount: 1,
+      queuedCount: 1,
+    });
+    expect(await restarted.checker.scanPass(passCode)).toMatchObject({kind: 'duplicate', guest});
+  });
+
+  test('a scan whose write fails has no effect', async () => {
+    const {device, gate, checker} = await createGate([guest]);
+    jest.spyOn(device.storage, 'setMany').mockRejectedValueOnce(new Error('disk full'));
+
+    await expect(checker.scanPass(passCode)).rejects.toThrow('disk full');
+
+    expect(gate.queue.countPasses()).toBe(0);
+    expect(await checker.scanPass(passCode)).toMatchObject({kind: 'admitted'});
+  });
+
+  test('a page whose write fails does not advance the cursor', async () => {
+    const {device, gate} = await createGate([guest]);
+    jest.spyOn(device.storage, 'setMany').mockRejectedValueOnce(new Error('disk full'));
+
+    await expect(
+      gate.saveListPage({eventSecret, guests: [buildScannerGuest()], version: 2}, 0),
+    ).rejects.toThrow();
+
+    expect(gate.list.cursor.afterVersion).toBe(1);
+  });
+
+  test('an unreadable list is discarded and the queue is kept', async () => {
+    const {device, checker} = await createGate([guest]);
+    await checker.scanPass(passCode);
+    await device.storage.setItem('check-in:user-1:event-1:guests:0', '{');
+
+    const {gate} = await loadGate(device);
+
+    expect(gate.store.getState()).toMatchObject({isReady: false, queuedCount: 1});
+  });
+
+  test('no value exceeds 500 KB with 20,000 checked-in guests', async () => {
+    const guests = Array.from({length: 20_000}, () =>
+      buildScannerGuest({name: 'Ọ'.repeat(100), scans: [otherGateScan]}),
+    );
+
+    const {device} = await createGate(guests);
+
+    const byteCounts = [...device.storage.values.values()].map(value => Buffer.byteLength(value));
+    expect(Math.max(...byteCounts)).toBeLessThan(500_000);
+  });
+
+  test('the secret is only in the keychain', async () => {
+    const {device} = await createGate([guest]);
+
+    expect([...device.secureStorage.values.values()].join()).toContain(eventSecret);
+    expect([...device.storage.values.values()].join()).not.toContain(eventSecret);
+  });
+});
+
+describe('search', () => {
+  const match = buildScannerGuest({name: 'Ọláolúwa Adéṣínà', phoneSuffix: '4567'});
+
+  test.each(foldingVectors)('folds $input as the server does', ({input, expected}) => {
+    expect(foldForSearch(input)).toBe(expected);
+  });
+
+  test.each(['adesina ola', 'ADÉṢÍNÀ', '567', '0803 123 4567'])('finds a guest by "%s"', query => {
+    expect(searchGuests([guest, match], query)).toEqual([match]);
+  });
+});
