@@ -26,6 +26,11 @@ export function createFakeDevice() {
       openUrl: jest.fn(async () => {}),
     },
     display: {lockOrientation: jest.fn(), setKeepAwake: jest.fn()},
+    sockets: {
+      findLocalHost: jest.fn(async () => '127.0.0.1'),
+      listen: jest.fn(async port => ({port, close: jest.fn()})),
+      connect: jest.fn(() => Promise.reject(new Error('connection refused'))),
+    },
     SafeAreaProvider,
     CodeScanner: props => <View testID="code-scanner" {...props} />,
     WebView: props => <View testID="web-view" {...props} />,

@@ -1,14 +1,15 @@
 import {Buffer} from 'buffer';
 import {createHmac, randomUUID} from 'crypto';
+import type {CryptoProvider, KeyValueStorage} from '../src/device/types';
 
-export const nodeCrypto = {
+export const nodeCrypto: CryptoProvider = {
   createUuid: () => randomUUID(),
   computeHmacSha256: (keyHex, message) =>
     createHmac('sha256', Buffer.from(keyHex, 'hex')).update(message).digest('hex'),
 };
 
-export function createMemoryStorage() {
-  const values = new Map();
+export function createMemoryStorage(): KeyValueStorage & {values: Map<string, string>} {
+  const values = new Map<string, string>();
   return {
     values,
     getItem: async key => values.get(key) ?? null,

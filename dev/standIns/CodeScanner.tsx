@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingBottom: '45%',
     backgroundColor: '#2B2019',
   },
   litScene: {backgroundColor: '#5A4636'},

@@ -1,0 +1,151 @@
+import {expect, test} from '@playwright/test';
+import {nodeCrypto} from '../jest/nodeServices';
+import {linkPort} from '../src/sync/lan/GateLink';
+import {createLinkCode, createLinkSigner} from '../src/sync/lan/linkCode';
+import {fillField, getText, openDashboard, presentCode, pressButton} from './support/app';
+import {listGuests, reloadGuest} from './support/guests';
+import {createGateEvent, openScanner, presentCodeUntil, uploadScans} from './support/scanner';
+
+const syncedText = 'Online. All check-ins synced.';
+
+async function waitForCheckIn(host, guest) {
+  await expect.poll(async () => (await reloadGuest(host, guest)).checkedInAt).toBeTruthy();
+  return reloadGuest(host, guest);
+}
+
+test('acceptance 4: an offline scan is queued and syncs on reconnection', async ({
+  page,
+  context,
+}) => {
+  const {host, event, checker, guest} = await createGateEvent();
+  await openScanner(page, checker, event);
+  await context.setOffline(true);
+
+  await presentCode(page, guest.passCode);
+
+  await expect(getText(page, 'Checked in')).toBeVisible();
+  await expect(getText(page, '1 queued')).toBeVisible();
+  expect((await reloadGuest(host, guest)).checkedInAt).toBeFalsy();
+
+  await context.setOffline(false);
+
+  await expect(getText(page, syncedText)).toBeVisible();
+  expect((await reloadGuest(host, guest)).checkedInAt).toBeTruthy();
+});
+
+test('acceptance 5: a second scan is amber with the first time, and a forged code is red', async ({
+  page,
+}) => {
+  const {host, event, checker, guest} = await createGateEvent();
+  await openScanner(page, checker, event);
+  await presentCode(page, guest.passCode);
+  const {checkedInAt} = await waitForCheckIn(host, guest);
+  const firstTime = new Date(checkedInAt).toLocaleTimeString('en-US', {
+    timeZone: 'Africa/Lagos',
+    timeStyle: 'short',
+  });
+
+  await presentCodeUntil(page, guest.passCode, 'Already checked in');
+  await expect(getText(page, `First scanned at ${firstTime}`)).toBeVisible();
+
+  await presentCode(page, `${guest.id}.0123456789abcdef`);
+  await expect(getText(page, 'Invalid pass')).toBeVisible();
+});
+
+test('a pass scanned in one browser turns amber in another', async ({page, browser}) => {
+  const {host, event, checker, guest} = await createGateEvent();
+  const otherPage = await browser.newPage();
+  await openScanner(page, checker, event);
+  await openScanner(otherPage, host, event);
+
+  await presentCode(page, guest.passCode);
+  await expect(getText(otherPage, '1 of 1 checked in')).toBeVisible();
+  await presentCode(otherPage, guest.passCode);
+
+  await expect(getText(otherPage, 'Already checked in')).toBeVisible();
+  await expect(getText(otherPage, /^Scanned by Musa/)).toBeVisible();
+  await otherPage.close();
+});
+
+test('linked tabs share a scan while the server is unreachable', async ({page, context}) => {
+  const {host, event, checker, guest} = await createGateEvent();
+  const {eventSecret} = await host.get(`/events/${event.id}/scanner`);
+  const linkCode = createLinkCode(createLinkSigner(nodeCrypto, eventSecret), {
+    host: '127.0.0.1',
+    port: linkPort,
+  });
+  const otherPage = await context.newPage();
+  await openScanner(page, host, event);
+  await openScanner(otherPage, checker, event);
+  await context.setOffline(true);
+
+  await pressButton(page, 'Link gates');
+  await pressButton(page, 'Start link on this phone');
+  await pressButton(page, 'Done');
+  await presentCode(otherPage, linkCode);
+  await expect(getText(otherPage, '2 gates linked')).toBeVisible();
+  await presentCode(otherPage, guest.passCode);
+  await expect(getText(page, '1 of 1 checked in')).toBeVisible();
+
+  await presentCodeUntil(page, guest.passCode, 'Already checked in');
+  await expect(getText(page, /^Scanned by Musa/)).toBeVisible();
+});
+
+test('the scanner and its queue survive a restart without a route to the server', async ({
+  page,
+}) => {
+  const {event, checker, guest} = await createGateEvent();
+  await openScanner(page, checker, event);
+  await page.route('**/api/**', route => route.abort());
+  await presentCode(page, guest.passCode);
+  await expect(getText(page, '1 queued')).toBeVisible();
+
+  await openScanner(page, checker, event);
+  await presentCode(page, guest.passCode);
+
+  await expect(getText(page, 'Already checked in')).toBeVisible();
+  await expect(getText(page, '1 queued')).toBeVisible();
+});
+
+test('the server records a party that arrives in two parts, without a conflict', async ({page}) => {
+  const {host, event, checker, guest} = await createGateEvent({maxPartySize: 3});
+  const getAdmittedCount = async () => (await reloadGuest(host, guest)).admittedCount;
+  await openScanner(page, checker, event);
+
+  await presentCode(page, guest.passCode);
+  await pressButton(page, 'Decrease Entering now');
+  await expect.poll(getAdmittedCount).toBe(2);
+  await presentCodeUntil(page, guest.passCode, 'Already checked in');
+  await pressButton(page, 'Admit the remaining person');
+
+  await expect.poll(getAdmittedCount).toBe(3);
+  expect((await host.get(`/events/${event.id}/scan-conflicts`)).items).toEqual([]);
+});
+
+test('a host adds a walk-in, who is checked in', async ({page}) => {
+  const {host, event} = await createGateEvent();
+  await openScanner(page, host, event);
+
+  await pressButton(page, 'Add walk-in');
+  await fillField(page, 'Name', 'Emeka Obi');
+  await pressButton(page, 'Increase Party size');
+  await pressButton(page, 'Add and check in');
+
+  await expect(getText(page, 'Welcome! Admit 2 people.')).toBeVisible();
+  await expect
+    .poll(() => listGuests(host, event))
+    .toContainEqual(expect.objectContaining({name: 'Emeka Obi', admittedCount: 2}));
+});
+
+test('the host sees a pass that two disconnected gates admitted', async ({page}) => {
+  const {host, event, checker, guest} = await createGateEvent();
+  await uploadScans(checker, event, [guest]);
+  await uploadScans(host, event, [guest]);
+
+  await openDashboard(page, host, event);
+  await pressButton(page, 'Event options');
+  await pressButton(page, /^Gates/);
+  await page.getByRole('tab', {name: 'Flagged passes'}).click();
+
+  await expect(getText(page, 'Admitted twice · Party of 2')).toBeVisible();
+});

@@ -1,0 +1,405 @@
+import {focusManager} from '@tanstack/react-query';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Platform, Vibration} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import {buildScannerGuest, eventSecret, getPassCode} from '../../../jest/checkInFixtures';
+import {createFakeCheckInServer} from '../../../jest/fakeCheckInServer';
+import {createFakeDevice} from '../../../jest/fakeDevice';
+import {buildEvent} from '../../../jest/fixtures';
+import {getRequestBodies, mockServer} from '../../../jest/mockServer';
+import {nodeCrypto} from '../../../jest/nodeServices';
+import {advanceTime, goOffline, pressButton, renderScreen} from '../../../jest/renderScreen';
+import {linkPort} from '../../sync/lan/GateLink';
+import {createLinkCode, createLinkSigner} from '../../sync/lan/linkCode';
+import {repeatWindowMs} from './repeatFilter';
+import {scannerScreens} from './routes';
+
+const guest = buildScannerGuest({
+  tableLabel: '7',
+  ticketTierName: 'Aso-ebi pass',
+  phoneSuffix: '4567',
+});
+const passCode = getPassCode(guest);
+const checkerEvent = buildEvent({role: 'checker', permissions: ['view_event', 'scan_passes']});
+
+beforeEach(() => {
+  focusManager.setFocused(true);
+  Vibration.vibrate.mockClear();
+});
+
+const openScanner = device => renderScreen(scannerScreens, 'Scanner', {eventId: 'event-1'}, device);
+
+async function renderScanner({
+  guests = [guest],
+  event = buildEvent(),
+  device = createFakeDevice(),
+} = {}) {
+  const server = createFakeCheckInServer(guests);
+  server.serveRequests(mockServer);
+  mockServer.onGet('/events/event-1').reply(200, event);
+  const rendered = await openScanner(device);
+  await screen.findByText('Search name');
+  await advanceTime(100);
+  return {...rendered, server};
+}
+
+async function readCode(code = passCode) {
+  fireEvent(await screen.findByTestId('code-scanner'), 'codeRead', code);
+  await advanceTime(100);
+}
+
+async function searchFor(query) {
+  await pressButton('Search name');
+  fireEvent.changeText(screen.getByLabelText('Name or last digits of phone'), query);
+}
+
+async function setAppActive(isActive) {
+  await act(async () => focusManager.setFocused(isActive));
+  await advanceTime(100);
+}
+
+async function expectText(text) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+describe('results', () => {
+  test('green shows the name, party, table and tier', async () => {
+    await renderScanner();
+
+    await readCode();
+
+    await expectText('Welcome! Admit 2 people.');
+    await expectText('Chiamaka Nwosu');
+    await expectText('Party of 2 · Table 7 · Aso-ebi pass');
+  });
+
+  test('green marks a pass that is newer than the list', async () => {
+    await renderScanner({guests: []});
+
+    await readCode();
+
+    await expectText('Valid pass, not on the downloaded list');
+  });
+
+  test('amber shows the first time and checker', async () => {
+    const scans = [{id: 'scan-1', scannedAt: '2027-01-01T14:18:00Z', checkerName: 'Musa Garba'}];
+    await renderScanner({guests: [{...guest, scans}]});
+
+    await readCode();
+
+    await expectText(/^First scanned at .*3:18 PM/);
+    await expectText(/^Scanned by Musa/);
+  });
+
+  test('red gives the reason for a revoked pass', async () => {
+    await renderScanner({guests: [{...guest, status: 'refunded'}]});
+
+    await readCode();
+
+    await expectText('This ticket was refunded');
+  });
+
+  test('a failed storage write is red, and not green', async () => {
+    const {device} = await renderScanner();
+    jest.spyOn(device.storage, 'setMany').mockRejectedValue(new Error('disk full'));
+
+    await readCode();
+
+    await expectText('Not saved');
+    await expectText('0 of 1 checked in');
+  });
+
+  test('a code that stays in view is read once', async () => {
+    await renderScanner();
+
+    for (let frame = 0; frame < 30; frame++) {
+      await readCode();
+    }
+
+    await expectText('Checked in');
+    expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
+  });
+
+  test('the next guest needs no tap', async () => {
+    const nextGuest = buildScannerGuest({name: 'Emeka Obi'});
+    await renderScanner({guests: [guest, nextGuest]});
+
+    await readCode();
+    await readCode(getPassCode(nextGuest));
+
+    await expectText('Emeka Obi');
+    await expectText('2 of 2 checked in');
+  });
+
+  test('green, amber and red vibrate once, twice and three times', async () => {
+    await renderScanner();
+
+    await readCode();
+    await advanceTime(repeatWindowMs);
+    await readCode();
+    await readCode('forged');
+
+    const entriesPerPulse = Platform.OS === 'ios' ? 1 : 2;
+    expect(
+      Vibration.vibrate.mock.calls.map(([pattern]) => pattern.length / entriesPerPulse),
+    ).toEqual([1, 2, 3]);
+  });
+});
+
+describe('corrections', () => {
+  test('the next scan after a lowered count offers the rest of the party', async () => {
+    await renderScanner({guests: [{...guest, partySize: 4}]});
+    await readCode();
+    await pressButton('Decrease Entering now');
+    await advanceTime(repeatWindowMs);
+
+    await readCode();
+    await pressButton('Admit the remaining person');
+
+    await expectText('Welcome! Admit 1 person.');
+  });
+
+  test('Undo voids the scan on the server', async () => {
+    const {server} = await renderScanner();
+    await readCode();
+
+    await pressButton('Undo');
+    await advanceTime(100);
+
+    expect(server.getGuest(guest.id).scans).toMatchObject([{voidedAt: expect.any(String)}]);
+  });
+
+  test('an earlier scan is undone from Recent scans', async () => {
+    await renderScanner();
+    await readCode();
+    await pressButton('Scan next');
+
+    await pressButton('Recent scans');
+    await pressButton('Undo check-in of Chiamaka Nwosu');
+
+    await expectText('Undone');
+    await expectText('0 of 1 checked in');
+  });
+});
+
+describe('offline', () => {
+  test('the banner counts the queue', async () => {
+    await renderScanner();
+    await goOffline();
+
+    await readCode();
+
+    await expectText('Offline. Keep scanning.');
+    await expectText('1 queued');
+  });
+
+  test('the scanner opens after a restart', async () => {
+    const {device, unmount} = await renderScanner();
+    await goOffline();
+    unmount();
+
+    await openScanner(device);
+    await readCode();
+
+    await expectText('Chiamaka Nwosu');
+  });
+
+  test('a first download can be retried', async () => {
+    await goOffline();
+    await openScanner();
+    await expectText('Connect once to start');
+    createFakeCheckInServer([guest]).serveRequests(mockServer);
+
+    await pressButton('Retry');
+
+    await expectText('0 of 1 checked in');
+  });
+
+  test('search finds a guest by phone digits and checks them in', async () => {
+    await renderScanner();
+    await goOffline();
+
+    await searchFor('4567');
+    await pressButton('Check in Chiamaka Nwosu');
+
+    await expectText('1 queued');
+  });
+});
+
+describe('guests without a pass', () => {
+  test('search admits an invited guest after a confirmation', async () => {
+    await renderScanner({guests: [{...guest, status: 'invited'}]});
+    await searchFor('nwosu');
+
+    await pressButton('Check in Chiamaka Nwosu');
+    await expectText('Admit Chiamaka Nwosu?');
+    await pressButton('Admit');
+
+    await expectText('Checked in');
+  });
+
+  test('a host adds a walk-in, who is checked in', async () => {
+    await renderScanner({guests: []});
+    mockServer
+      .onPost('/events/event-1/guests')
+      .reply(201, {id: guest.id, name: 'Emeka Obi', partySize: 1});
+
+    await pressButton('Add walk-in');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Emeka Obi');
+    await pressButton('Add and check in');
+
+    await expectText('Welcome! Admit 1 person.');
+    expect(getRequestBodies('post', '/events/event-1/guests')).toMatchObject([
+      {name: 'Emeka Obi', rsvp: 'accepted'},
+    ]);
+  });
+
+  test('a walk-in cannot be added offline', async () => {
+    await renderScanner();
+
+    await goOffline();
+
+    expect(screen.getByRole('button', {name: 'Add walk-in'})).toBeDisabled();
+  });
+
+  test('a checker is not offered walk-ins', async () => {
+    await renderScanner({event: checkerEvent});
+
+    expect(screen.queryByText('Add walk-in')).toBeNull();
+  });
+});
+
+describe('the phone', () => {
+  async function renderWithDeniedCamera() {
+    const device = createFakeDevice();
+    device.permissions.requestPermission.mockResolvedValue(false);
+    device.permissions.checkPermission.mockResolvedValue(false);
+    return renderScanner({device});
+  }
+
+  test('a denied camera leaves search and a link to Settings', async () => {
+    const {device} = await renderWithDeniedCamera();
+
+    await pressButton('Open Settings');
+
+    expect(screen.queryByTestId('code-scanner')).toBeNull();
+    expect(device.permissions.openSettings).toHaveBeenCalled();
+  });
+
+  test('the camera starts on return from Settings', async () => {
+    const {device} = await renderWithDeniedCamera();
+    await setAppActive(false);
+    device.permissions.checkPermission.mockResolvedValue(true);
+
+    await setAppActive(true);
+
+    expect(screen.getByTestId('code-scanner')).toHaveProp('isActive', true);
+  });
+
+  test('the torch turns on', async () => {
+    await renderScanner();
+
+    await pressButton('Turn on the torch');
+
+    expect(screen.getByTestId('code-scanner')).toHaveProp('isTorchOn', true);
+  });
+
+  test('the screen stays awake until the scanner closes', async () => {
+    const {device} = await renderScanner();
+
+    await pressButton('Back');
+
+    expect(device.display.setKeepAwake.mock.calls).toEqual([[true], [false]]);
+  });
+
+  test('the camera and polling stop in the background', async () => {
+    await renderScanner();
+
+    await setAppActive(false);
+    mockServer.resetHistory();
+    await advanceTime(10_000);
+
+    expect(screen.getByTestId('code-scanner')).toHaveProp('isActive', false);
+    expect(mockServer.history.get).toHaveLength(0);
+  });
+
+  test('a removed checker loses the scanner', async () => {
+    await renderScanner();
+
+    mockServer
+      .onGet('/events/event-1/scanner')
+      .reply(404, {code: 'not_found', message: 'Not found'});
+
+    await expectText('You can’t scan for this event');
+  });
+});
+
+describe('linking', () => {
+  const address = {host: '127.0.0.1', port: linkPort};
+  const buildLinkCode = (secret = eventSecret) =>
+    createLinkCode(createLinkSigner(nodeCrypto, secret), address);
+
+  async function startLink() {
+    await pressButton('Link gates');
+    await pressButton('Start link on this phone');
+  }
+
+  test('the QR code holds a typed address when the phone reports none', async () => {
+    const {device} = await renderScanner();
+    device.sockets.findLocalHost.mockResolvedValue(undefined);
+    await startLink();
+
+    fireEvent.changeText(screen.getByLabelText('Link address'), address.host);
+
+    expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(buildLinkCode());
+  });
+
+  test('scanning the link code connects to its address', async () => {
+    const {device} = await renderScanner();
+
+    await readCode(buildLinkCode());
+
+    expect(device.sockets.connect).toHaveBeenCalledWith(address);
+    await expectText('Connecting to the other gates…');
+  });
+
+  test('the link code of another event opens no connection', async () => {
+    const {device} = await renderScanner();
+
+    await readCode(buildLinkCode('b2'.repeat(32)));
+
+    await expectText('This link is for another event');
+    expect(device.sockets.connect).not.toHaveBeenCalled();
+  });
+
+  test('a malformed address is refused', async () => {
+    await renderScanner();
+    await pressButton('Link gates');
+    await pressButton('Join by address');
+
+    fireEvent.changeText(screen.getByLabelText('Link address'), '127.0.0');
+    await pressButton('Join');
+
+    await expectText('Enter four numbers with dots between them.');
+  });
+
+  test('closing the scanner stops listening', async () => {
+    const {device, unmount} = await renderScanner();
+    await startLink();
+    const tcpServer = await device.sockets.listen.mock.results[0].value;
+
+    unmount();
+
+    expect(tcpServer.close).toHaveBeenCalled();
+  });
+
+  test('the link resumes after a restart', async () => {
+    const {device, unmount} = await renderScanner();
+    await startLink();
+    unmount();
+
+    await openScanner(device);
+
+    await expectText('Waiting for other gates');
+  });
+});

@@ -1,0 +1,61 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {buildEvent, buildPage} from '../../../../jest/fixtures';
+import {mockServer} from '../../../../jest/mockServer';
+import {renderScreen} from '../../../../jest/renderScreen';
+import {scannerScreens} from '../routes';
+
+function buildDevice(silentMinuteCount, isScannerOpen = true) {
+  const lastContactAt = new Date(Date.now() - silentMinuteCount * 60_000).toISOString();
+  return {
+    id: 'device-1',
+    checkerName: 'Musa Garba',
+    queuedCount: 3,
+    scanCount: 1200,
+    isScannerOpen,
+    lastContactAt,
+  };
+}
+
+async function renderGates({devices = [], conflicts = []}) {
+  mockServer.onGet('/events/event-1').reply(200, buildEvent());
+  mockServer.onGet('/events/event-1/scanner-devices').reply(200, buildPage(devices));
+  mockServer.onGet('/events/event-1/scan-conflicts').reply(200, buildPage(conflicts));
+  await renderScreen(scannerScreens, 'Gates', {eventId: 'event-1'});
+}
+
+test('shows a device’s queue and last contact', async () => {
+  await renderGates({devices: [buildDevice(12)]});
+
+  expect(
+    await screen.findByText('1,200 scans · 3 queued Last contact: 12 min ago'),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['Scanning', 0, true],
+  ['No contact', 12, true],
+  ['Closed', 12, false],
+])('labels a device "%s"', async (expected, silentMinuteCount, isScannerOpen) => {
+  await renderGates({devices: [buildDevice(silentMinuteCount, isScannerOpen)]});
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('names the checker who admitted a withdrawn pass', async () => {
+  const scans = [
+    {id: 'scan-1', scannedAt: '2027-01-01T14:18:00Z', checkerName: 'Ngọzị Eze', admittedCount: 1},
+  ];
+  const conflict = {
+    id: 'guest-1',
+    guestName: 'Emeka Obi',
+    partySize: 1,
+    kind: 'admitted_after_revocation',
+    scans,
+  };
+  await renderGates({conflicts: [conflict]});
+
+  fireEvent.press(await screen.findByRole('tab', {name: 'Flagged passes'}));
+
+  expect(await screen.findByText('Withdrawn pass admitted · Party of 1')).toBeOnTheScreen();
+  expect(screen.getByText('Ngọzị Eze')).toBeOnTheScreen();
+});
