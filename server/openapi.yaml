@@ -75,6 +75,25 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/ScanBatchResult'}
         default: {$ref: '#/components/responses/Error'}
+  /contributions:
+    post:
+      operationId: createContribution
+      summary: Start the checkout of a contribution to a fund
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ContributionInput'}
+      responses:
+        '201':
+          description: The checkout.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Checkout'}
+        default: {$ref: '#/components/responses/Error'}
   /discover:
     get:
       operationId: discoverEvents
@@ -366,6 +385,52 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Event'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/funds:
+    post:
+      operationId: createFund
+      summary: Create a cash fund
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/FundInput'}
+      responses:
+        '201':
+          description: The fund.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Fund'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/funds/{fundId}:
+    delete:
+      operationId: removeFund
+      summary: Delete a fund, or archive it when it has payments
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/FundId'
+      responses:
+        '204': {description: The fund takes no more contributions.}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateFund
+      summary: Change, feature, archive or restore a fund
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/FundId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/FundChanges'}
+      responses:
+        '200':
+          description: The fund.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Fund'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/gifts/{giftId}:
     patch:
       operationId: updateGift
@@ -601,6 +666,80 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Event'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/registry:
+    get:
+      operationId: getRegistry
+      summary: Read an event's funds and registry items, including archived ones
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The registry.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Registry'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/registry-items:
+    post:
+      operationId: createRegistryItem
+      summary: Add an item to the registry
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RegistryItemInput'}
+      responses:
+        '201':
+          description: The item.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/RegistryItem'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/registry-items/{itemId}:
+    delete:
+      operationId: removeRegistryItem
+      summary: Delete a registry item, or archive it when it has payments
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/ItemId'
+      responses:
+        '204': {description: The item can no longer be bought.}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateRegistryItem
+      summary: Change, archive or restore a registry item
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/ItemId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RegistryItemChanges'}
+      responses:
+        '200':
+          description: The item.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/RegistryItem'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/registry/gifts:
+    get:
+      operationId: listRegistryGifts
+      summary: List who contributed to a fund or bought an item
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of paid gifts, newest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/RegistryGiftPage'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/scan-conflicts:
     get:
       operationId: listScanConflicts
@@ -777,6 +916,126 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Event'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/ticket-catalog:
+    get:
+      operationId: getTicketCatalog
+      summary: Read the tiers that a buyer can choose from
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: inviteToken, in: query, schema: {type: string, maxLength: 100}}
+      responses:
+        '200':
+          description: The event and its tiers.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TicketCatalog'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/ticket-sales:
+    get:
+      operationId: getTicketSales
+      summary: Read the sales of every tier and their sums
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The sales.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TicketSales'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/ticket-tiers:
+    get:
+      operationId: listTicketTiers
+      summary: List an event's ticket tiers, including archived ones
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of tiers, oldest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TicketTierPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createTicketTier
+      summary: Create a ticket tier
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TicketTierInput'}
+      responses:
+        '201':
+          description: The tier.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TicketTier'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/ticket-tiers/{tierId}:
+    delete:
+      operationId: removeTicketTier
+      summary: Delete a ticket tier, or archive it when it has orders
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/TierId'
+      responses:
+        '204': {description: The tier is no longer on sale.}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateTicketTier
+      summary: Change, archive or restore a ticket tier
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/TierId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TicketTierChanges'}
+      responses:
+        '200':
+          description: The tier.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TicketTier'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/ticket-tiers/{tierId}/tickets:
+    get:
+      operationId: listTickets
+      summary: List the tickets of a tier with their buyers
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/TierId'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of tickets, newest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TicketPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/tickets/{ticketId}/refund:
+    post:
+      operationId: refundTicket
+      summary: Refund a ticket in full, revoke its pass and release its stock
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: ticketId, in: path, required: true, schema: {type: string, format: uuid}}
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The refunded ticket.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Ticket'}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/vendors:
     get:
@@ -1138,6 +1397,39 @@ paths:
       responses:
         '200': {$ref: '#/components/responses/ProbeResult'}
         default: {$ref: '#/components/responses/Error'}
+  /registries/{publicSlug}:
+    get:
+      operationId: getPublicRegistry
+      summary: Read the funds and items that guests can give to
+      security: []
+      parameters:
+        - {name: publicSlug, in: path, required: true, schema: {type: string, maxLength: 40}}
+      responses:
+        '200':
+          description: The registry.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Registry'}
+        default: {$ref: '#/components/responses/Error'}
+  /registry-purchases:
+    post:
+      operationId: createRegistryPurchase
+      summary: Reserve a registry item for 35 minutes and start its checkout
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RegistryPurchaseInput'}
+      responses:
+        '201':
+          description: The checkout. Without enough stock the response is 409 `sold_out`.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Checkout'}
+        default: {$ref: '#/components/responses/Error'}
   /spray-pages/{publicSlug}:
     get:
       operationId: getSprayPage
@@ -1172,6 +1464,41 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Checkout'}
         default: {$ref: '#/components/responses/Error'}
+  /ticket-orders:
+    post:
+      operationId: createTicketOrder
+      summary: Reserve tickets for 35 minutes and start their checkout
+      description: >-
+        It replaces the contact's open order for the tier. Without enough stock it returns 409 `sold_out`. A free order is complete at once, and its `checkoutUrl` shows the passes.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TicketOrderInput'}
+      responses:
+        '201':
+          description: The checkout.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Checkout'}
+        default: {$ref: '#/components/responses/Error'}
+  /ticket-orders/{id}:
+    get:
+      operationId: getTicketOrder
+      summary: Read an order and its passes by payment id
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The order.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TicketOrder'}
+        default: {$ref: '#/components/responses/Error'}
   /webhooks/paystack:
     post:
       operationId: receivePaystackWebhook
@@ -1190,6 +1517,7 @@ paths:
 components:
   parameters:
     Cursor: {name: cursor, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 2000}}
+    FundId: {name: fundId, in: path, required: true, schema: {type: string, format: uuid}}
     GuestFilterParameter: {name: filter, in: query, schema: {$ref: '#/components/schemas/GuestFilter'}}
     GuestId: {name: guestId, in: path, required: true, schema: {type: string, format: uuid}}
     Id: {name: id, in: path, required: true, schema: {type: string, format: uuid}}
@@ -1200,9 +1528,11 @@ components:
       description: A repeated key returns the first result. With another body it returns 409.
       schema: {type: string, format: uuid}
     InviteToken: {name: token, in: path, required: true, schema: {title: The link, type: string, maxLength: 200}}
+    ItemId: {name: itemId, in: path, required: true, schema: {type: string, format: uuid}}
     Limit: {name: limit, in: query, schema: {type: integer, minimum: 1, maximum: 200}}
     Search: {name: search, in: query, allowEmptyValue: true, schema: {title: Search, type: string, maxLength: 100}}
     StaffId: {name: staffId, in: path, required: true, schema: {type: string, format: uuid}}
+    TierId: {name: tierId, in: path, required: true, schema: {type: string, format: uuid}}
     VendorId: {name: vendorId, in: path, required: true, schema: {type: string, format: uuid}}
   requestBodies:
     FileUpload:
@@ -1464,6 +1794,18 @@ components:
       properties:
         phone: {title: Phone number, type: string, maxLength: 40}
         email: {title: Email, type: string, maxLength: 254}
+    ContributionInput:
+      type: object
+      additionalProperties: false
+      required: [publicSlug, fundId, amountKobo]
+      properties:
+        publicSlug: {type: string, maxLength: 40}
+        fundId: {type: string, format: uuid}
+        amountKobo: {title: The amount, type: integer, format: int64}
+        displayName: {$ref: '#/components/schemas/GiverName'}
+        anonymous: {type: boolean}
+        message: {$ref: '#/components/schemas/GiverMessage'}
+        payerEmail: {title: Email, type: string, maxLength: 254}
     CoverPattern: {type: string, enum: [adire-rings, aso-oke-stripe, adire-grid, gele-fan]}
     Dashboard:
       type: object
@@ -1578,6 +1920,38 @@ components:
     EventType:
       type: string
       enum: [wedding, traditional, birthday, religious, conference, corporate, community, fundraiser, other]
+    Fund:
+      type: object
+      required: [id, eventId, title, description, goalKobo, raisedKobo, isFeatured, isArchived]
+      properties:
+        id: {type: string, format: uuid}
+        eventId: {type: string, format: uuid}
+        title: {type: string}
+        description: {type: string}
+        goalKobo: {type: integer, format: int64}
+        raisedKobo: {type: integer, format: int64}
+        isFeatured: {type: boolean, description: The big screen shows this fund. An event features at most one.}
+        isArchived: {type: boolean}
+    FundChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        title: {$ref: '#/components/schemas/FundTitle'}
+        description: {$ref: '#/components/schemas/FundDescription'}
+        goalKobo: {$ref: '#/components/schemas/FundGoalKobo'}
+        isFeatured: {type: boolean}
+        isArchived: {type: boolean}
+    FundDescription: {title: The description, type: string, maxLength: 300}
+    FundGoalKobo: {title: The goal, type: integer, format: int64, minimum: 10000, maximum: 100000000000}
+    FundInput:
+      type: object
+      additionalProperties: false
+      required: [title, goalKobo]
+      properties:
+        title: {$ref: '#/components/schemas/FundTitle'}
+        description: {$ref: '#/components/schemas/FundDescription'}
+        goalKobo: {$ref: '#/components/schemas/FundGoalKobo'}
+        isFeatured: {type: boolean}
     FundReport:
       type: object
       required: [id, title, raisedKobo, goalKobo]
@@ -1586,6 +1960,7 @@ components:
         title: {type: string}
         raisedKobo: {type: integer, format: int64}
         goalKobo: {type: integer, format: int64}
+    FundTitle: {title: The title, type: string, minLength: 1, maxLength: 60}
     GiftChanges:
       type: object
       additionalProperties: false
@@ -1870,6 +2245,89 @@ components:
       type: string
       enum: [sold_out, event_cancelled]
       description: Why a succeeded payment bought nothing and is being refunded.
+    Registry:
+      type: object
+      required: [title, themeColor, coverPattern, publicSlug, registryUrl, isOpen, presetsKobo, minKobo, maxKobo, funds, items]
+      properties:
+        title: {type: string, description: The event's title.}
+        themeColor: {$ref: '#/components/schemas/ThemeColor'}
+        coverPattern: {$ref: '#/components/schemas/CoverPattern'}
+        coverUrl: {type: string}
+        publicSlug: {type: string}
+        registryUrl: {type: string}
+        isOpen: {type: boolean}
+        presetsKobo: {type: array, description: Suggested contributions., items: {type: integer, format: int64}}
+        minKobo: {type: integer, format: int64, description: The smallest contribution.}
+        maxKobo: {type: integer, format: int64, description: The largest contribution.}
+        funds: {type: array, description: 'The featured fund, then the oldest first.', items: {$ref: '#/components/schemas/Fund'}}
+        items: {type: array, items: {$ref: '#/components/schemas/RegistryItem'}}
+    RegistryGift:
+      type: object
+      required: [id, title, quantity, amountKobo, paidAt]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string, description: The fund's title or the item's name.}
+        quantity: {type: integer}
+        amountKobo: {type: integer, format: int64}
+        displayName: {type: string, description: Absent for an anonymous gift.}
+        message: {type: string}
+        paidAt: {type: string, format: date-time}
+    RegistryGiftPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/RegistryGift'}}
+        nextCursor: {type: string, nullable: true}
+    RegistryItem:
+      type: object
+      required: [id, eventId, name, priceKobo, quantity, purchased, reserved, maxOrderQuantity, isArchived]
+      properties:
+        id: {type: string, format: uuid}
+        eventId: {type: string, format: uuid}
+        name: {type: string}
+        priceKobo: {type: integer, format: int64}
+        quantity: {type: integer}
+        purchased: {type: integer}
+        reserved: {type: integer}
+        maxOrderQuantity: {type: integer, description: Zero when every unit is purchased.}
+        imageId: {type: string, format: uuid}
+        imageUrl: {type: string}
+        isArchived: {type: boolean}
+    RegistryItemChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        name: {$ref: '#/components/schemas/RegistryItemName'}
+        priceKobo: {$ref: '#/components/schemas/RegistryItemPriceKobo'}
+        quantity: {$ref: '#/components/schemas/RegistryItemQuantity'}
+        imageId: {$ref: '#/components/schemas/RegistryItemImageId'}
+        isArchived: {type: boolean}
+    RegistryItemImageId: {title: The photo, type: string, maxLength: 36, description: The id of an uploaded image. An empty string is no image.}
+    RegistryItemInput:
+      type: object
+      additionalProperties: false
+      required: [name, priceKobo, quantity]
+      properties:
+        name: {$ref: '#/components/schemas/RegistryItemName'}
+        priceKobo: {$ref: '#/components/schemas/RegistryItemPriceKobo'}
+        quantity: {$ref: '#/components/schemas/RegistryItemQuantity'}
+        imageId: {$ref: '#/components/schemas/RegistryItemImageId'}
+    RegistryItemName: {title: The name, type: string, minLength: 1, maxLength: 60}
+    RegistryItemPriceKobo: {title: The price, type: integer, format: int64, minimum: 10000, maximum: 1000000000}
+    RegistryItemQuantity: {title: The quantity, type: integer, minimum: 1, maximum: 50000}
+    RegistryPurchaseInput:
+      type: object
+      additionalProperties: false
+      required: [publicSlug, itemId, quantity]
+      properties:
+        publicSlug: {type: string, maxLength: 40}
+        itemId: {type: string, format: uuid}
+        quantity: {title: The quantity, type: integer, minimum: 1, maximum: 10}
+        previousPaymentId: {type: string, format: uuid, description: The giver's abandoned checkout of this item. Its reservation is released first.}
+        displayName: {$ref: '#/components/schemas/GiverName'}
+        anonymous: {type: boolean}
+        message: {$ref: '#/components/schemas/GiverMessage'}
+        payerEmail: {title: Email, type: string, maxLength: 254}
     ReplyInput:
       type: object
       additionalProperties: false
@@ -2143,6 +2601,136 @@ components:
       type: string
       enum: ['#3434A8', '#9C1C47', '#0C7552', '#C2480F', '#7229A0', '#0A6E85', '#C92A6E', '#87591A']
       x-enum-varnames: [Indigo, Wine, Emerald, Rust, Plum, Teal, Rose, Bronze]
+    Ticket:
+      type: object
+      required: [id, tierId, guestId, status, priceKobo, holderName, buyerName, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        tierId: {type: string, format: uuid}
+        guestId: {type: string, format: uuid}
+        status: {$ref: '#/components/schemas/TicketStatus'}
+        refundStatus: {$ref: '#/components/schemas/RefundStatus'}
+        priceKobo: {type: integer, format: int64}
+        holderName: {type: string}
+        buyerName: {type: string}
+        buyerPhone: {type: string}
+        buyerEmail: {type: string}
+        checkedInAt: {type: string, format: date-time}
+        createdAt: {type: string, format: date-time}
+    TicketCatalog:
+      type: object
+      required: [event, tiers, needsApproval]
+      properties:
+        event: {$ref: '#/components/schemas/Event'}
+        tiers: {type: array, items: {$ref: '#/components/schemas/TicketTier'}}
+        needsApproval: {type: boolean, description: The host must approve the caller before an order.}
+    TicketOrder:
+      type: object
+      required: [event, tierName, quantity, totalKobo, passes]
+      properties:
+        event: {$ref: '#/components/schemas/Event'}
+        tierName: {type: string}
+        quantity: {type: integer}
+        totalKobo: {type: integer, format: int64}
+        passes: {type: array, description: Empty until the payment succeeds., items: {$ref: '#/components/schemas/TicketPass'}}
+    TicketOrderInput:
+      type: object
+      additionalProperties: false
+      required: [tierId, quantity, buyerName]
+      properties:
+        tierId: {title: The ticket, type: string, format: uuid}
+        quantity: {title: The number of tickets, type: integer, minimum: 1, maximum: 10}
+        buyerName: {title: Your name, type: string, maxLength: 100}
+        buyerPhone: {title: Phone number, type: string, maxLength: 40}
+        payerEmail: {title: Email, type: string, maxLength: 254}
+        inviteToken: {title: The invitation link, type: string, maxLength: 100}
+        attendeeNames:
+          title: Attendee names
+          description: The name on each pass. A missing or blank one is the buyer's.
+          type: array
+          maxItems: 10
+          items: {title: A name, type: string, maxLength: 100}
+    TicketPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Ticket'}}
+        nextCursor: {type: string, nullable: true}
+    TicketPass:
+      type: object
+      required: [ticketId, guestId, holderName, status, inviteUrl]
+      properties:
+        ticketId: {type: string, format: uuid}
+        guestId: {type: string, format: uuid}
+        holderName: {type: string}
+        status: {$ref: '#/components/schemas/TicketStatus'}
+        refundStatus: {$ref: '#/components/schemas/RefundStatus'}
+        passCode: {type: string, description: Absent once the pass is revoked.}
+        inviteUrl: {type: string, description: The page of this pass alone.}
+    TicketPriceKobo: {title: The price, type: integer, format: int64, minimum: 0, maximum: 1000000000, description: Zero for a free tier.}
+    TicketSales:
+      type: object
+      required: [tiers, sold, capacity, revenueKobo]
+      properties:
+        tiers: {type: array, items: {$ref: '#/components/schemas/TicketTier'}}
+        sold: {type: integer}
+        capacity: {type: integer, description: Leaves out the unsold tickets of archived tiers.}
+        revenueKobo: {type: integer, format: int64}
+        salesUrl: {type: string, description: The web page that sells the tickets of a public event.}
+    TicketStatus: {type: string, enum: [valid, refunded]}
+    TicketTier:
+      type: object
+      required: [id, eventId, name, description, priceKobo, quantity, sold, reserved, status, maxOrderQuantity]
+      properties:
+        id: {type: string, format: uuid}
+        eventId: {type: string, format: uuid}
+        name: {type: string}
+        description: {type: string}
+        priceKobo: {type: integer, format: int64}
+        quantity: {type: integer}
+        sold: {type: integer}
+        reserved: {type: integer}
+        salesStart: {type: string, format: date-time}
+        salesEnd: {type: string, format: date-time}
+        status: {$ref: '#/components/schemas/TicketTierStatus'}
+        maxOrderQuantity: {type: integer, description: Zero when the tier takes no orders.}
+        revenueKobo: {type: integer, format: int64, description: The price paid for the tickets that are not refunded.}
+    TicketTierChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        name: {$ref: '#/components/schemas/TicketTierName'}
+        description: {$ref: '#/components/schemas/TicketTierDescription'}
+        priceKobo: {$ref: '#/components/schemas/TicketPriceKobo'}
+        quantity: {$ref: '#/components/schemas/TicketTierQuantity'}
+        salesStart: {title: The sales start, type: string, format: date-time}
+        salesEnd: {title: The sales end, type: string, format: date-time}
+        clearSalesWindow: {type: boolean, description: Removes the stored times before `salesStart` and `salesEnd` apply.}
+        isArchived: {type: boolean}
+    TicketTierDescription: {title: The description, type: string, maxLength: 140}
+    TicketTierInput:
+      type: object
+      additionalProperties: false
+      required: [name, priceKobo, quantity]
+      properties:
+        name: {$ref: '#/components/schemas/TicketTierName'}
+        description: {$ref: '#/components/schemas/TicketTierDescription'}
+        priceKobo: {$ref: '#/components/schemas/TicketPriceKobo'}
+        quantity: {$ref: '#/components/schemas/TicketTierQuantity'}
+        salesStart: {title: The sales start, type: string, format: date-time}
+        salesEnd: {title: The sales end, type: string, format: date-time}
+    TicketTierName: {title: The name, type: string, minLength: 1, maxLength: 60}
+    TicketTierPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/TicketTier'}}
+        nextCursor: {type: string, nullable: true}
+    TicketTierQuantity: {title: The quantity, type: integer, minimum: 1, maximum: 50000}
+    TicketTierStatus:
+      type: string
+      description: A tier is `reserved` while all of its unsold tickets are in open checkouts.
+      enum: [on_sale, reserved, sold_out, scheduled, ended, archived]
     TierReport:
       type: object
       required: [id, name, sold, quantity, revenueKobo]

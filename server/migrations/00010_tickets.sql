@@ -27,17 +27,21 @@ CREATE TABLE ticket_tiers (
 CREATE INDEX ticket_tiers_event_id ON ticket_tiers (event_id);
 
 CREATE TABLE ticket_orders (
-    payment_id     uuid PRIMARY KEY,
-    event_id       uuid        NOT NULL REFERENCES events,
-    tier_id        uuid        NOT NULL REFERENCES ticket_tiers,
-    quantity       integer     NOT NULL CHECK (quantity > 0),
-    price_kobo     bigint      NOT NULL,
-    buyer_name     text        NOT NULL,
-    buyer_phone    text,
-    buyer_email    text,
-    attendee_names jsonb       NOT NULL,
-    created_at     timestamptz NOT NULL
+    payment_id        uuid PRIMARY KEY REFERENCES payments,
+    event_id          uuid        NOT NULL REFERENCES events,
+    tier_id           uuid        NOT NULL REFERENCES ticket_tiers,
+    tier_name         text        NOT NULL,
+    price_kobo        bigint      NOT NULL,
+    quantity          integer     NOT NULL CHECK (quantity > 0),
+    buyer_name        text        NOT NULL,
+    buyer_phone       text,
+    buyer_email       text,
+    attendee_names    jsonb       NOT NULL,
+    approved_guest_id uuid REFERENCES guests,
+    is_delivery_due   boolean     NOT NULL,
+    created_at        timestamptz NOT NULL
 );
+CREATE INDEX ticket_orders_delivery_due ON ticket_orders (payment_id) WHERE is_delivery_due;
 CREATE INDEX ticket_orders_buyer_phone ON ticket_orders (tier_id, buyer_phone);
 CREATE INDEX ticket_orders_buyer_email ON ticket_orders (tier_id, buyer_email);
 
@@ -56,6 +60,9 @@ CREATE TABLE tickets (
 );
 CREATE INDEX tickets_by_tier ON tickets (tier_id, created_at, id);
 CREATE INDEX tickets_valid ON tickets (event_id, tier_id) INCLUDE (price_kobo) WHERE status = 'valid';
+-- The refund sweep looks for the valid tickets of cancelled events.
+CREATE INDEX events_cancelled ON events (id) WHERE status = 'cancelled';
 
 -- +goose Down
+DROP INDEX events_cancelled;
 DROP TABLE tickets, ticket_orders, ticket_tiers, stock_reservations;

@@ -13,6 +13,7 @@ CREATE TABLE funds (
 );
 CREATE INDEX funds_event_id ON funds (event_id);
 CREATE UNIQUE INDEX funds_featured ON funds (event_id) WHERE is_featured;
+ALTER TABLE gifts ADD CONSTRAINT gifts_fund_id_fkey FOREIGN KEY (fund_id) REFERENCES funds;
 
 CREATE TABLE registry_items (
     id          uuid PRIMARY KEY,
@@ -30,11 +31,15 @@ CREATE TABLE registry_items (
 CREATE INDEX registry_items_event_id ON registry_items (event_id);
 
 CREATE TABLE registry_purchases (
-    payment_id uuid PRIMARY KEY,
-    item_id    uuid    NOT NULL REFERENCES registry_items,
-    quantity   integer NOT NULL CHECK (quantity > 0)
+    payment_id     uuid PRIMARY KEY REFERENCES payments,
+    item_id        uuid    NOT NULL REFERENCES registry_items,
+    quantity       integer NOT NULL CHECK (quantity > 0),
+    refunded_count integer NOT NULL CHECK (refunded_count BETWEEN 0 AND quantity)
 );
 CREATE INDEX registry_purchases_item_id ON registry_purchases (item_id);
+CREATE INDEX gifts_without_sprays ON gifts (event_id, succeeded_at, id) WHERE status = 'succeeded' AND kind <> 'spray';
 
 -- +goose Down
+DROP INDEX gifts_without_sprays;
+ALTER TABLE gifts DROP CONSTRAINT gifts_fund_id_fkey;
 DROP TABLE registry_purchases, registry_items, funds;

@@ -2,6 +2,7 @@
 package registry
 
 import (
+	"ariya/internal/api"
 	"ariya/internal/events"
 	"ariya/internal/gifts"
 	"ariya/internal/guests"
@@ -10,21 +11,23 @@ import (
 	"ariya/internal/payments"
 	"ariya/internal/pubsub"
 	"ariya/internal/sprays"
+	"ariya/internal/stock"
 )
 
 // Service owns cash funds and registry items.
 type Service struct {
 	*infra.Resources
-	events   *events.Service
-	gifts    *gifts.Service
-	guests   *guests.Service
-	media    *media.Service
-	payments *payments.Service
-	pubsub   *pubsub.Broker
-	sprays   *sprays.Service
+	events    *events.Service
+	gifts     *gifts.Service
+	guests    *guests.Service
+	media     *media.Service
+	payments  *payments.Service
+	pubsub    *pubsub.Broker
+	sprays    *sprays.Service
+	inventory *stock.Inventory
 }
 
-// NewService creates the service.
+// NewService creates the service and registers its fulfiller.
 func NewService(
 	resources *infra.Resources,
 	eventsService *events.Service,
@@ -35,7 +38,7 @@ func NewService(
 	broker *pubsub.Broker,
 	spraysService *sprays.Service,
 ) *Service {
-	return &Service{
+	service := &Service{
 		Resources: resources,
 		events:    eventsService,
 		gifts:     giftsService,
@@ -44,5 +47,8 @@ func NewService(
 		payments:  paymentsService,
 		pubsub:    broker,
 		sprays:    spraysService,
+		inventory: stock.NewInventory(resources, itemTable),
 	}
+	paymentsService.RegisterFulfiller(api.PaymentKindRegistry, service)
+	return service
 }

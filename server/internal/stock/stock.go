@@ -15,15 +15,15 @@ import (
 	"ariya/internal/apperror"
 	"ariya/internal/database"
 	"ariya/internal/infra"
+	"ariya/internal/payments"
 )
 
-const reservationDuration = 35 * time.Minute
+// ReservationDuration outlasts a bank transfer, which can take 30 minutes.
+const ReservationDuration = 35 * time.Minute
 
 type stockReservation struct {
-	PaymentID    uuid.UUID `gorm:"primaryKey"`
+	Order
 	ProductTable string
-	ProductID    uuid.UUID
-	Quantity     int
 	ExpiresAt    time.Time
 }
 
@@ -50,72 +50,72 @@ func NewInventory(resources *infra.Resources, productTable string) *Inventory {
 // ReserveUnits reserves the units of order, or refuses with the code "sold_out". In the same
 // statement it releases the product's reservations that belong to replacedPaymentIDs.
 func (i *Inventory) ReserveUnits(tx *gorm.DB, order Order, replacedPaymentIDs ...uuid.UUID) error {
-	releasedCount, err := deleteReservations(tx, order.ProductID, replacedPaymentIDs)
+	releasedCount, err := deleteReservations(tx, order.ProductID, replacedPaymentIDs...)
 	if err != nil {
 		return err
 	}
-	reservation := stockReservation{
-		PaymentID: order.PaymentID, ProductTable: i.productTable, ProductID: order.ProductID,
-		Quantity: order.Quantity, ExpiresAt: i.Clock.Now().Add(reservationDuration),
-	}
+	reservation := stockReservation{Order: order, ProductTable: i.productTable, ExpiresAt: i.Clock.Now().Add(ReservationDuration)}
 	if err := tx.Create(&reservation).Error; err != nil {
 		return err
 	}
-	hasStock, err := i.adjustCounts(tx, order.ProductID, 0, order.Quantity-releasedCount)
-	if err != nil || hasStock {
+	return i.adjustCounts(tx, order, 0, order.Quantity-releasedCount)
+}
+
+// SellUnits moves the units of order from reserved to sold. An order whose reservation has ended
+// takes unreserved stock, or is refused with the code "sold_out".
+func (i *Inventory) SellUnits(tx *gorm.DB, order Order) error {
+	releasedCount, err := deleteReservations(tx, order.ProductID, order.PaymentID)
+	if err != nil {
 		return err
 	}
+	return i.adjustCounts(tx, order, order.Quantity, -releasedCount)
+}
+
+// ReleaseUnits ends the reservation of order, if it still has one.
+func (i *Inventory) ReleaseUnits(tx *gorm.DB, order Order) error {
+	releasedCount, err := deleteReservations(tx, order.ProductID, order.PaymentID)
+	if err != nil {
+		return err
+	}
+	return i.adjustCounts(tx, order, 0, -releasedCount)
+}
+
+// RestockUnits returns unitCount sold units of order to sale.
+func (i *Inventory) RestockUnits(tx *gorm.DB, order Order, unitCount int) error {
+	return i.adjustCounts(tx, order, -unitCount, 0)
+}
+
+// NewSoldOutError refuses an order for more than availableCount units. It wraps payments.ErrSoldOut.
+func NewSoldOutError(availableCount int) error {
+	refusal := apperror.Conflict("sold_out", "Sold out")
+	if availableCount > 0 {
+		refusal.Message = fmt.Sprintf("Only %d left. Choose a smaller quantity.", availableCount)
+	}
+	refusal.Cause = payments.ErrSoldOut
+	return refusal
+}
+
+// adjustCounts applies both deltas in one conditional UPDATE, so concurrent buyers cannot exceed the quantity.
+func (i *Inventory) adjustCounts(tx *gorm.DB, order Order, soldDelta, reservedDelta int) error {
+	neededCount := soldDelta + reservedDelta
+	update := tx.Table(i.productTable).
+		Where("id = ? AND sold + reserved + ? <= quantity", order.ProductID, neededCount).
+		Updates(map[string]any{"sold": gorm.Expr("sold + ?", soldDelta), "reserved": gorm.Expr("reserved + ?", reservedDelta)})
+	if update.Error != nil || update.RowsAffected == 1 {
+		return update.Error
+	}
+
 	counts, err := database.TakeRow[Counts](tx.Table(i.productTable).Where("id = ?", order.ProductID), "item")
 	if err != nil {
 		return err
 	}
-	return NewSoldOutError(counts.CountAvailable() + releasedCount)
-}
-
-// SellUnits moves the units of order from reserved to sold. An order whose reservation has ended
-// takes unreserved stock, and hasStock is false when there is not enough of it.
-func (i *Inventory) SellUnits(tx *gorm.DB, order Order) (hasStock bool, err error) {
-	releasedCount, err := deleteReservations(tx, order.ProductID, []uuid.UUID{order.PaymentID})
-	if err != nil {
-		return false, err
-	}
-	return i.adjustCounts(tx, order.ProductID, order.Quantity, -releasedCount)
-}
-
-// ReleaseReservations ends the reservations that paymentIDs still hold on a product.
-func (i *Inventory) ReleaseReservations(tx *gorm.DB, productID uuid.UUID, paymentIDs ...uuid.UUID) error {
-	releasedCount, err := deleteReservations(tx, productID, paymentIDs)
-	if err != nil {
-		return err
-	}
-	_, err = i.adjustCounts(tx, productID, 0, -releasedCount)
-	return err
-}
-
-// RestockUnits returns unitCount sold units to sale.
-func (i *Inventory) RestockUnits(tx *gorm.DB, productID uuid.UUID, unitCount int) error {
-	_, err := i.adjustCounts(tx, productID, -unitCount, 0)
-	return err
-}
-
-// NewSoldOutError refuses an order for more than availableCount units.
-func NewSoldOutError(availableCount int) error {
-	if availableCount > 0 {
-		return apperror.Conflict("sold_out", fmt.Sprintf("Only %d left. Choose a smaller quantity.", availableCount))
-	}
-	return apperror.Conflict("sold_out", "Sold out")
-}
-
-// adjustCounts applies both deltas, unless the result would exceed the product's quantity.
-func (i *Inventory) adjustCounts(tx *gorm.DB, productID uuid.UUID, soldDelta, reservedDelta int) (hasStock bool, err error) {
-	result := tx.Table(i.productTable).
-		Where("id = ? AND sold + reserved + ? <= quantity", productID, soldDelta+reservedDelta).
-		Updates(map[string]any{"sold": gorm.Expr("sold + ?", soldDelta), "reserved": gorm.Expr("reserved + ?", reservedDelta)})
-	return result.RowsAffected == 1, result.Error
+	// Units released since the UPDATE must not make the message offer the quantity that was refused.
+	missingCount := max(neededCount-counts.CountAvailable(), 1)
+	return NewSoldOutError(order.Quantity - missingCount)
 }
 
 // deleteReservations returns the units that it deleted, so two racing callers release them once.
-func deleteReservations(tx *gorm.DB, productID uuid.UUID, paymentIDs []uuid.UUID) (unitCount int, err error) {
+func deleteReservations(tx *gorm.DB, productID uuid.UUID, paymentIDs ...uuid.UUID) (unitCount int, err error) {
 	if len(paymentIDs) == 0 {
 		return 0, nil
 	}
@@ -132,9 +132,7 @@ func (i *Inventory) releaseExpiredReservations(ctx context.Context) error {
 		return err
 	}
 	for _, reservation := range expired {
-		err := i.RunTransaction(ctx, func(tx *gorm.DB) error {
-			return i.ReleaseReservations(tx, reservation.ProductID, reservation.PaymentID)
-		})
+		err := i.RunTransaction(ctx, func(tx *gorm.DB) error { return i.ReleaseUnits(tx, reservation.Order) })
 		if err != nil {
 			return err
 		}

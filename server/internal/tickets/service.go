@@ -2,23 +2,26 @@
 package tickets
 
 import (
+	"ariya/internal/api"
 	"ariya/internal/events"
 	"ariya/internal/guests"
 	"ariya/internal/infra"
 	"ariya/internal/notify"
 	"ariya/internal/payments"
+	"ariya/internal/stock"
 )
 
 // Service owns ticket tiers, orders and tickets.
 type Service struct {
 	*infra.Resources
-	events   *events.Service
-	guests   *guests.Service
-	notify   *notify.Service
-	payments *payments.Service
+	events    *events.Service
+	guests    *guests.Service
+	notify    *notify.Service
+	payments  *payments.Service
+	inventory *stock.Inventory
 }
 
-// NewService creates the service.
+// NewService creates the service and registers its fulfiller and jobs.
 func NewService(
 	resources *infra.Resources,
 	eventsService *events.Service,
@@ -26,11 +29,17 @@ func NewService(
 	notifyService *notify.Service,
 	paymentsService *payments.Service,
 ) *Service {
-	return &Service{
+	service := &Service{
 		Resources: resources,
 		events:    eventsService,
 		guests:    guestsService,
 		notify:    notifyService,
 		payments:  paymentsService,
+		inventory: stock.NewInventory(resources, tierTable),
 	}
+	paymentsService.RegisterFulfiller(api.PaymentKindTicket, service)
+	resources.Jobs.RegisterTask(deliveryTaskName, service.deliverPasses)
+	resources.Jobs.RegisterSweep("tickets:deliver-due-passes", service.deliverDuePasses)
+	resources.Jobs.RegisterSweep(cancellationSweepName, service.refundCancelledEvents)
+	return service
 }

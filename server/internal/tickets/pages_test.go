@@ -1,0 +1,82 @@
+package tickets_test
+
+import (
+	"net/http"
+	"net/url"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"ariya/dev/apiclient"
+)
+
+func (f fixture) buildSalesPath() string {
+	return "/e/" + f.Event.ID.String() + "/tickets"
+}
+
+func (f fixture) submitOrderForm(idempotencyKey, phone string) apiclient.Response {
+	form := url.Values{"idempotencyKey": {idempotencyKey}, "buyerName": {"Emeka <Okafor>"}, "buyerPhone": {phone}}
+	return f.Public.PostForm(f.buildSalesPath()+"/"+f.tier.ID.String()+"?quantity=2", form)
+}
+
+func TestSalesPageShowsWhyATierIsNotOnSale(t *testing.T) {
+	f := startWithTier(t, apiclient.JSON{"quantity": 1})
+	f.buyTickets(nil)
+	f.Host.CreateTicketTier(f.Event, apiclient.JSON{"salesStart": time.Now().Add(time.Hour)})
+	f.Host.CreateTicketTier(f.Event, apiclient.JSON{"salesEnd": time.Now().Add(-time.Hour)})
+
+	html := string(f.Public.Get(f.buildSalesPath()).RequireSuccess().Body)
+
+	for _, expected := range []string{"Sold out", "Sales start", "Sales ended"} {
+		assert.Contains(t, html, expected)
+	}
+	assert.NotContains(t, html, "<form")
+}
+
+func TestSalesPageOfAPrivateEventNeedsAnInvitationLink(t *testing.T) {
+	f := startWithTier(t, nil)
+	f.updateEvent(apiclient.JSON{"visibility": "private"})
+
+	assert.Equal(t, http.StatusNotFound, f.Public.Get(f.buildSalesPath()).Status)
+	assert.Equal(t, http.StatusOK, f.Public.Get("/i/"+f.inviteGuest()+"/tickets").Status)
+}
+
+func TestOrderFormRefusesAQuantityOutOfRange(t *testing.T) {
+	f := startWithTier(t, nil)
+
+	for _, quantity := range []string{"-1", "0", "999999999"} {
+		assert.Equal(t, http.StatusBadRequest, f.Public.Get(f.buildSalesPath()+"/"+f.tier.ID.String()+"?quantity="+quantity).Status)
+	}
+}
+
+func TestRefusedOrderFormKeepsWhatWasTyped(t *testing.T) {
+	f := startWithTier(t, nil)
+
+	html := string(f.submitOrderForm(uuid.NewString(), "0803").Body)
+
+	assert.Contains(t, html, "Enter a full phone number")
+	assert.Contains(t, html, `value="Emeka &lt;Okafor&gt;"`)
+}
+
+func TestOrderFormSubmittedTwiceStartsOneCheckout(t *testing.T) {
+	f := startWithTier(t, nil)
+	idempotencyKey := uuid.NewString()
+
+	first, second := f.submitOrderForm(idempotencyKey, buyerPhone), f.submitOrderForm(idempotencyKey, buyerPhone)
+
+	assert.Equal(t, http.StatusSeeOther, second.Status)
+	assert.Equal(t, first.Header.Get("Location"), second.Header.Get("Location"))
+}
+
+func TestOrderPageShowsARefundedPassWithoutItsCode(t *testing.T) {
+	f := startWithTier(t, nil)
+	checkout := f.buyTickets(nil)
+	f.refundFirstTicket()
+
+	html := string(f.Public.Get("/p/" + checkout.PaymentID.String() + "/tickets").Body)
+
+	assert.Contains(t, html, "Refunded")
+	assert.NotContains(t, html, `class="qr-code"`)
+}

@@ -1,0 +1,130 @@
+package tickets_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"ariya/dev/apiclient"
+	"ariya/internal/api"
+)
+
+func (f fixture) refundFirstTicket() api.Ticket {
+	return apiclient.Decode[api.Ticket](f.Host.PostTicketRefund(f.Event, f.Host.ListTickets(f.tier)[0]))
+}
+
+func TestRefundReturnsTheFullPriceOfOneTicket(t *testing.T) {
+	f := startWithTier(t, nil)
+	checkout := f.buyTickets(apiclient.JSON{"quantity": 3})
+
+	f.refundFirstTicket()
+
+	assert.Equal(t, priceKobo, f.WaitForRefunds(checkout, 1)[0].AmountKobo)
+}
+
+func TestRefundRevokesThePass(t *testing.T) {
+	f := startWithTier(t, nil)
+	checkout := f.buyTickets(nil)
+
+	f.refundFirstTicket()
+
+	assert.Nil(t, f.Public.ListPasses(checkout)[0].PassCode)
+	assert.True(t, f.Host.ListGuests(f.Event, "")[0].IsRefunded)
+}
+
+func TestRefundReleasesTheStock(t *testing.T) {
+	f := startWithTier(t, apiclient.JSON{"quantity": 1})
+	f.buyTickets(nil)
+
+	f.refundFirstTicket()
+
+	f.Public.PostTicketOrder(f.tier, nil).RequireSuccess()
+}
+
+func TestRefundedTicketLeavesTheRevenue(t *testing.T) {
+	f := startWithTier(t, nil)
+	f.buyTickets(apiclient.JSON{"quantity": 3})
+
+	f.refundFirstTicket()
+
+	assert.Equal(t, 2*priceKobo, f.getSales().RevenueKobo)
+}
+
+func TestBuyerIsToldAboutARefund(t *testing.T) {
+	f := startWithTier(t, nil)
+	f.buyTickets(nil)
+
+	f.refundFirstTicket()
+
+	assert.Contains(t, f.waitForMessage(buyerPhone, "refund"), "N5,000")
+}
+
+func TestConcurrentRefundsOfOneTicketRefundItOnce(t *testing.T) {
+	f := startWithTier(t, nil)
+	f.buyTickets(apiclient.JSON{"quantity": 2})
+	ticket := f.Host.ListTickets(f.tier)[0]
+
+	statusCounts := apiclient.CountConcurrentStatuses(6, func(int) apiclient.Response { return f.Host.PostTicketRefund(f.Event, ticket) })
+
+	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 5}, statusCounts)
+}
+
+func TestRepeatedRefundKeyRefundsOnce(t *testing.T) {
+	f := startWithTier(t, nil)
+	checkout := f.buyTickets(apiclient.JSON{"quantity": 2})
+	host, ticket := f.Host.WithHeader("Idempotency-Key", uuid.NewString()), f.Host.ListTickets(f.tier)[0]
+
+	host.PostTicketRefund(f.Event, ticket).RequireSuccess()
+	host.PostTicketRefund(f.Event, ticket).RequireSuccess()
+
+	assert.Len(t, f.GetPayment(checkout).Refunds, 1)
+}
+
+func TestTicketOfAnotherEventCannotBeRefunded(t *testing.T) {
+	f := startWithTier(t, nil)
+	f.buyTickets(nil)
+	other := f.CreateEventFixture()
+
+	other.Host.PostTicketRefund(other.Event, f.Host.ListTickets(f.tier)[0]).RequireError(http.StatusNotFound)
+}
+
+func TestFreeTicketIsRevokedWithoutARefund(t *testing.T) {
+	f := startWithTier(t, apiclient.JSON{"priceKobo": 0})
+	f.Host.OrderTickets(f.tier, nil)
+
+	ticket := f.refundFirstTicket()
+
+	assert.Equal(t, api.TicketStatusRefunded, ticket.Status)
+	assert.Nil(t, ticket.RefundStatus)
+}
+
+func TestRefundAtPaystackRevokesTheTicketsThatItCovers(t *testing.T) {
+	f := startWithTier(t, nil)
+	checkout := f.buyTickets(apiclient.JSON{"quantity": 3})
+
+	require.NoError(t, f.Paystack.StartRefund(checkout.CheckoutURL, priceKobo*3/2))
+
+	assert.Equal(t, 2, f.reloadTier().Sold)
+}
+
+func TestDisputeRevokesEveryTicketOfTheOrder(t *testing.T) {
+	f := startWithTier(t, nil)
+	checkout := f.buyTickets(apiclient.JSON{"quantity": 3})
+
+	require.NoError(t, f.Paystack.OpenDispute(checkout.CheckoutURL))
+
+	assert.Empty(t, f.Host.ListGuests(f.Event, "filter=accepted"))
+}
+
+func TestSweepRefundsACancelledEventWhoseTaskWasLost(t *testing.T) {
+	f := startWithTier(t, nil)
+	checkout := f.buyTickets(apiclient.JSON{"quantity": 3})
+	require.NoError(t, f.DB.Exec("UPDATE events SET status = 'cancelled'").Error)
+
+	f.RunSweeps()
+
+	assert.Equal(t, 3*priceKobo, f.WaitForRefunds(checkout, 1)[0].AmountKobo)
+}

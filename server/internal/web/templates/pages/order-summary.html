@@ -1,0 +1,26 @@
+{{define "styles"}}{{inlineStyle "order"}}{{inlineStyle "tickets"}}{{end}}
+
+{{define "content"}}{{with .Data}}
+<main class="page">
+  <header class="order-header">
+    <a href="{{.SalesPath}}" aria-label="All tickets">{{inlineIcon "chevron-left"}}</a>
+    <h1>Order summary <span class="caption">{{.Event.Title}}</span></h1>
+  </header>
+  <form class="stack" method="post" novalidate>
+    {{template "checkoutFormState" .}}
+    <dl class="order-lines">
+      <div><dt>Ticket</dt><dd>{{.Tier.Name}}</dd></div>
+      <div><dt>Quantity</dt><dd>{{.Quantity}} × {{template "price" .Tier.PriceKobo}}</dd></div>
+      <div><dt>Total</dt><dd class="amount">{{template "price" .TotalKobo}}</dd></div>
+    </dl>
+    <h2 class="section-title">Your details</h2>
+    {{- range .BuyerFields}}{{template "inputField" .}}{{end}}
+    <h2 class="section-title">Names on the passes <span class="caption">A pass without a name gets yours.</span></h2>
+    {{- range .AttendeeFields}}{{template "inputField" .}}{{end}}
+    {{- if .TotalKobo}}{{template "payBar" (print "Pay " (formatNaira .TotalKobo))}}{{else}}
+    <button class="button">Get free ticket{{if gt .Quantity 1}}s{{end}}</button>
+    {{- end}}
+  </form>
+  <footer class="page-footer">{{template "wordmark"}}</footer>
+</main>
+{{end}}{{end}}

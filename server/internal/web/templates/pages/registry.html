@@ -1,0 +1,59 @@
+{{define "styles"}}{{inlineStyle "order"}}{{inlineStyle "registry"}}{{end}}
+
+{{define "content"}}
+<main class="page">
+  <header class="cover">
+    {{template "coverArt" .Theme}}
+    <div class="cover-text">
+      <p class="kicker">Funds &amp; Registry</p>
+      <h1 class="display-large">{{.Data.Title}}</h1>
+    </div>
+  </header>
+  {{- if or .Data.Funds .Data.Items}}
+  <div class="stack">
+    {{- if not .Data.IsOpen}}{{template "registryClosed"}}{{end}}
+    {{template "funds" .Data}}
+    {{template "items" .Data}}
+  </div>
+  {{- else}}
+  <div class="state">
+    <img src="{{buildAssetURL "illustration-gifts.svg"}}" alt="" width="260" height="200">
+    <h2 class="display-small">No gift list yet</h2>
+    <p class="secondary">The host hasn’t added any funds or gifts. Check again later.</p>
+  </div>
+  {{- end}}
+  <a class="text-link" href="/s/{{.Data.PublicSlug}}">{{inlineIcon "sparkles"}} Spray instead</a>
+  <footer class="page-footer">{{template "wordmark"}}</footer>
+</main>
+{{end}}
+
+{{define "funds"}}
+{{- range $index, $fund := .FundCards}}
+  {{- $path := print "/s/" $.PublicSlug "/funds/" .ID.String}}
+  {{- if eq $index 0}}
+  <section class="fund-hero">
+    {{template "fundProgress" .}}
+    {{- if $.IsOpen}}<a class="button" href="{{$path}}" aria-label="Contribute: {{.Title}}">{{inlineIcon "hand-heart"}} Contribute</a>{{end}}
+  </section>
+  {{- else}}
+  <section class="card fund">
+    <span class="fund-badge">{{inlineIcon "hand-heart"}}</span>
+    <h2>{{.Title}} <span class="caption">{{formatNaira .RaisedKobo}} of {{formatNaira .GoalKobo}}</span></h2>
+    {{- if $.IsOpen}}<a class="button pill tonal" href="{{$path}}" aria-label="Contribute: {{.Title}}">Contribute</a>{{end}}
+    <p class="fund-bar"><progress max="100" value="{{.Percentage}}" aria-label="{{.Title}}"></progress>{{.Percentage}}%</p>
+  </section>
+  {{- end}}
+{{- end}}
+{{end}}
+
+{{define "items"}}
+{{- if .Items}}<h2 class="section-title">Gift registry</h2>{{end}}
+{{- range .Items}}
+<article class="item">
+  {{template "itemSummary" .}}
+  {{- if not .MaxOrderQuantity}}<span class="chip success">{{inlineIcon "check"}} Gifted</span>
+  {{- else if $.IsOpen}}<a class="button pill outline" href="/s/{{$.PublicSlug}}/items/{{.ID}}" aria-label="Buy: {{.Name}}">{{inlineIcon "gift"}} Buy</a>
+  {{- end}}
+</article>
+{{- end}}
+{{end}}

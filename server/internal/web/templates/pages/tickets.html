@@ -1,0 +1,65 @@
+{{define "styles"}}{{inlineStyle "order"}}{{inlineStyle "tickets"}}{{end}}
+
+{{define "content"}}
+<main class="page">
+  <header class="cover">
+    {{template "coverArt" .Theme}}
+    <div class="cover-text">
+      <p class="kicker">Get tickets</p>
+      <h1 class="display-large">{{.Data.Event.Title}}</h1>
+      <p class="secondary">{{formatDateTime .Data.Event.StartAt}} · {{.Data.Event.Venue}}</p>
+    </div>
+  </header>
+  {{- if .Data.Tiers}}{{template "tiers" .Data}}{{else}}
+  <div class="state">
+    <img src="{{buildAssetURL "illustration-gifts.svg"}}" alt="" width="260" height="200">
+    <h2 class="display-small">No tickets on sale</h2>
+    <p class="secondary">The host isn’t selling tickets for this event.</p>
+  </div>
+  {{- end}}
+  <a class="text-link" href="{{.Data.EventPath}}">About this event</a>
+  <footer class="page-footer">{{template "wordmark"}}</footer>
+</main>
+{{end}}
+
+{{define "tiers"}}
+<div class="stack">
+  {{- if .NeedsApproval}}
+  <p class="notice warning"><strong>The host approves guests first.</strong> Ask to attend. Once you’re approved, you can get your ticket.</p>
+  {{- end}}
+  {{- range .Tiers}}
+  <section class="tier" aria-label="{{.Name}}">
+    <div class="tier-heading"><h2>{{.Name}}</h2>{{template "tierStatus" .Status}}</div>
+    <p class="amount tier-price">{{template "price" .PriceKobo}}</p>
+    {{- with .Description}}<p class="secondary">{{.}}</p>{{end}}
+    {{template "tierAvailability" .}}
+    {{- if and .QuantityOptions (not $.NeedsApproval)}}
+      {{- if or .PriceKobo $.HasInvitation}}
+      <form class="tier-form" action="{{$.SalesPath}}/{{.ID}}">
+        <select class="input" name="quantity" aria-label="Quantity">{{range .QuantityOptions}}<option>{{.Quantity}}</option>{{end}}</select>
+        <button class="button">Continue</button>
+      </form>
+      {{- else}}
+      <p class="tier-note">To get this free ticket, open your invitation link or sign in to the Ariya app.</p>
+      {{- end}}
+    {{- end}}
+  </section>
+  {{- end}}
+</div>
+{{end}}
+
+{{define "tierStatus"}}
+  {{- if eq . "on_sale"}}<span class="chip success">On sale</span>
+  {{- else if eq . "reserved"}}<span class="chip warning">All in checkout</span>
+  {{- else if eq . "scheduled"}}<span class="chip warning">Coming soon</span>
+  {{- else if eq . "sold_out"}}<span class="chip closed">Sold out</span>
+  {{- else}}<span class="chip closed">Sales ended</span>
+  {{- end}}
+{{- end}}
+
+{{define "tierAvailability"}}
+  {{- if and (eq .Status "scheduled") .SalesStart}}<p class="tier-note">Sales start {{formatDateTime .SalesStart}}</p>
+  {{- else if eq .Status "reserved"}}<p class="tier-note">The last tickets are in open checkouts. If one is yours, continue with the same phone or email.</p>
+  {{- else if and (eq .Status "on_sale") (le .AvailableCount 10)}}<p class="tier-note">Only {{.AvailableCount}} left</p>
+  {{- end}}
+{{- end}}

@@ -1,0 +1,39 @@
+{{/* A page that uses these partials inlines the "registry" style. */}}
+
+{{/* fundProgress takes a fundCard, and belongs in a .fund-hero element. */}}
+{{define "fundProgress"}}
+<div class="fund-progress">
+  <div>
+    <h2 class="display-small">{{.Title}}</h2>
+    <p class="amount">{{formatNaira .RaisedKobo}}</p>
+    <p class="secondary">raised of {{formatNaira .GoalKobo}}</p>
+  </div>
+  <svg class="fund-ring" viewBox="0 0 84 84" role="img" aria-label="{{.Percentage}}% of the goal">
+    <circle cx="42" cy="42" r="38"/>
+    {{- if .Percentage}}<circle class="filled" cx="42" cy="42" r="38" pathLength="100" stroke-dasharray="{{.Percentage}} 100" transform="rotate(-90 42 42)"/>{{end}}
+    <text x="42" y="48">{{.Percentage}}%</text>
+  </svg>
+</div>
+{{end}}
+
+{{/* itemSummary takes an api.RegistryItem, and belongs in an .item element. */}}
+{{define "itemSummary"}}
+{{- with .ImageID}}<img class="item-image" src="/images/{{.}}" alt="" loading="lazy">{{else}}<span class="item-image medallion">{{inlineIcon "gift"}}</span>{{end}}
+<div class="item-texts">
+  <strong>{{.Name}}</strong>
+  <span class="amount">{{formatNaira .PriceKobo}}</span>
+  <span class="caption">{{formatCount .Purchased}} of {{formatCount .Quantity}} bought{{with .Reserved}} · {{formatCount .}} in checkout{{end}}</span>
+</div>
+{{end}}
+
+{{/* giftFormHeader takes a registryPage. */}}
+{{define "giftFormHeader"}}
+<header class="order-header">
+  <a href="/s/{{.PublicSlug}}/gifts" aria-label="All funds and gifts">{{inlineIcon "chevron-left"}}</a>
+  <h1>Send a gift <span class="caption">{{.Title}}</span></h1>
+</header>
+{{end}}
+
+{{define "registryClosed"}}
+<p class="notice warning"><strong>Gifting is closed.</strong> Gifts are open from the day an event is published until 30 days after it ends.</p>
+{{end}}

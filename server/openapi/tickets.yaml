@@ -1,0 +1,291 @@
+paths:
+  /events/{id}/ticket-tiers:
+    get:
+      operationId: listTicketTiers
+      summary: List an event's ticket tiers, including archived ones
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of tiers, oldest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TicketTierPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createTicketTier
+      summary: Create a ticket tier
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TicketTierInput' }
+      responses:
+        '201':
+          description: The tier.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TicketTier' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/ticket-tiers/{tierId}:
+    patch:
+      operationId: updateTicketTier
+      summary: Change, archive or restore a ticket tier
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/TierId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TicketTierChanges' }
+      responses:
+        '200':
+          description: The tier.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TicketTier' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeTicketTier
+      summary: Delete a ticket tier, or archive it when it has orders
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/TierId'
+      responses:
+        '204': { description: The tier is no longer on sale. }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/ticket-tiers/{tierId}/tickets:
+    get:
+      operationId: listTickets
+      summary: List the tickets of a tier with their buyers
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/TierId'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of tickets, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TicketPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/tickets/{ticketId}/refund:
+    post:
+      operationId: refundTicket
+      summary: Refund a ticket in full, revoke its pass and release its stock
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: ticketId, in: path, required: true, schema: { type: string, format: uuid } }
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The refunded ticket.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Ticket' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/ticket-sales:
+    get:
+      operationId: getTicketSales
+      summary: Read the sales of every tier and their sums
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The sales.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TicketSales' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/ticket-catalog:
+    get:
+      operationId: getTicketCatalog
+      summary: Read the tiers that a buyer can choose from
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: inviteToken, in: query, schema: { type: string, maxLength: 100 } }
+      responses:
+        '200':
+          description: The event and its tiers.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TicketCatalog' }
+        default: { $ref: '#/components/responses/Error' }
+  /ticket-orders:
+    post:
+      operationId: createTicketOrder
+      summary: Reserve tickets for 35 minutes and start their checkout
+      description: >-
+        It replaces the contact's open order for the tier. Without enough stock it returns 409 `sold_out`.
+        A free order is complete at once, and its `checkoutUrl` shows the passes.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TicketOrderInput' }
+      responses:
+        '201':
+          description: The checkout.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Checkout' }
+        default: { $ref: '#/components/responses/Error' }
+  /ticket-orders/{id}:
+    get:
+      operationId: getTicketOrder
+      summary: Read an order and its passes by payment id
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TicketOrder' }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  parameters:
+    TierId: { name: tierId, in: path, required: true, schema: { type: string, format: uuid } }
+  schemas:
+    TicketTierName: { title: The name, type: string, minLength: 1, maxLength: 60 }
+    TicketTierDescription: { title: The description, type: string, maxLength: 140 }
+    TicketPriceKobo: { title: The price, type: integer, format: int64, minimum: 0, maximum: 1000000000, description: Zero for a free tier. }
+    TicketTierQuantity: { title: The quantity, type: integer, minimum: 1, maximum: 50000 }
+    TicketTierInput:
+      type: object
+      additionalProperties: false
+      required: [name, priceKobo, quantity]
+      properties:
+        name: { $ref: '#/components/schemas/TicketTierName' }
+        description: { $ref: '#/components/schemas/TicketTierDescription' }
+        priceKobo: { $ref: '#/components/schemas/TicketPriceKobo' }
+        quantity: { $ref: '#/components/schemas/TicketTierQuantity' }
+        salesStart: { title: The sales start, type: string, format: date-time }
+        salesEnd: { title: The sales end, type: string, format: date-time }
+    TicketTierChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        name: { $ref: '#/components/schemas/TicketTierName' }
+        description: { $ref: '#/components/schemas/TicketTierDescription' }
+        priceKobo: { $ref: '#/components/schemas/TicketPriceKobo' }
+        quantity: { $ref: '#/components/schemas/TicketTierQuantity' }
+        salesStart: { title: The sales start, type: string, format: date-time }
+        salesEnd: { title: The sales end, type: string, format: date-time }
+        clearSalesWindow: { type: boolean, description: Removes the stored times before `salesStart` and `salesEnd` apply. }
+        isArchived: { type: boolean }
+    TicketTierStatus:
+      type: string
+      description: A tier is `reserved` while all of its unsold tickets are in open checkouts.
+      enum: [on_sale, reserved, sold_out, scheduled, ended, archived]
+    TicketTier:
+      type: object
+      required: [id, eventId, name, description, priceKobo, quantity, sold, reserved, status, maxOrderQuantity]
+      properties:
+        id: { type: string, format: uuid }
+        eventId: { type: string, format: uuid }
+        name: { type: string }
+        description: { type: string }
+        priceKobo: { type: integer, format: int64 }
+        quantity: { type: integer }
+        sold: { type: integer }
+        reserved: { type: integer }
+        salesStart: { type: string, format: date-time }
+        salesEnd: { type: string, format: date-time }
+        status: { $ref: '#/components/schemas/TicketTierStatus' }
+        maxOrderQuantity: { type: integer, description: Zero when the tier takes no orders. }
+        revenueKobo: { type: integer, format: int64, description: The price paid for the tickets that are not refunded. }
+    TicketTierPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/TicketTier' } }
+        nextCursor: { type: string, nullable: true }
+    TicketSales:
+      type: object
+      required: [tiers, sold, capacity, revenueKobo]
+      properties:
+        tiers: { type: array, items: { $ref: '#/components/schemas/TicketTier' } }
+        sold: { type: integer }
+        capacity: { type: integer, description: Leaves out the unsold tickets of archived tiers. }
+        revenueKobo: { type: integer, format: int64 }
+        salesUrl: { type: string, description: The web page that sells the tickets of a public event. }
+    TicketStatus: { type: string, enum: [valid, refunded] }
+    Ticket:
+      type: object
+      required: [id, tierId, guestId, status, priceKobo, holderName, buyerName, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        tierId: { type: string, format: uuid }
+        guestId: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/TicketStatus' }
+        refundStatus: { $ref: '#/components/schemas/RefundStatus' }
+        priceKobo: { type: integer, format: int64 }
+        holderName: { type: string }
+        buyerName: { type: string }
+        buyerPhone: { type: string }
+        buyerEmail: { type: string }
+        checkedInAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+    TicketPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Ticket' } }
+        nextCursor: { type: string, nullable: true }
+    TicketCatalog:
+      type: object
+      required: [event, tiers, needsApproval]
+      properties:
+        event: { $ref: '#/components/schemas/Event' }
+        tiers: { type: array, items: { $ref: '#/components/schemas/TicketTier' } }
+        needsApproval: { type: boolean, description: The host must approve the caller before an order. }
+    TicketOrderInput:
+      type: object
+      additionalProperties: false
+      required: [tierId, quantity, buyerName]
+      properties:
+        tierId: { title: The ticket, type: string, format: uuid }
+        quantity: { title: The number of tickets, type: integer, minimum: 1, maximum: 10 }
+        buyerName: { title: Your name, type: string, maxLength: 100 }
+        buyerPhone: { title: Phone number, type: string, maxLength: 40 }
+        payerEmail: { title: Email, type: string, maxLength: 254 }
+        inviteToken: { title: The invitation link, type: string, maxLength: 100 }
+        attendeeNames:
+          title: Attendee names
+          description: The name on each pass. A missing or blank one is the buyer's.
+          type: array
+          maxItems: 10
+          items: { title: A name, type: string, maxLength: 100 }
+    TicketPass:
+      type: object
+      required: [ticketId, guestId, holderName, status, inviteUrl]
+      properties:
+        ticketId: { type: string, format: uuid }
+        guestId: { type: string, format: uuid }
+        holderName: { type: string }
+        status: { $ref: '#/components/schemas/TicketStatus' }
+        refundStatus: { $ref: '#/components/schemas/RefundStatus' }
+        passCode: { type: string, description: Absent once the pass is revoked. }
+        inviteUrl: { type: string, description: The page of this pass alone. }
+    TicketOrder:
+      type: object
+      required: [event, tierName, quantity, totalKobo, passes]
+      properties:
+        event: { $ref: '#/components/schemas/Event' }
+        tierName: { type: string }
+        quantity: { type: integer }
+        totalKobo: { type: integer, format: int64 }
+        passes: { type: array, description: Empty until the payment succeeds., items: { $ref: '#/components/schemas/TicketPass' } }

@@ -1,0 +1,50 @@
+import HandHeart from 'lucide-react-native/icons/hand-heart';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../api/types';
+import {Card} from '../../components/Card';
+import {IconBadge} from '../../components/IconBadge';
+import {ListRow} from '../../components/ListRow';
+import {computePercentage, ProgressBar} from '../../components/Progress';
+import {Text} from '../../components/Text';
+import {colors} from '../../constants/colors';
+import {spacing} from '../../constants/layout';
+import {formatNaira} from '../../utils/money';
+
+export function FundCard({fund, action}: {fund: Schemas['Fund']; action: ReactNode}) {
+  const {t} = useTranslation();
+  return (
+    <Card hasRows>
+      <ListRow
+        title={fund.title}
+        caption={t('registry.fund.progress', {
+          raised: formatNaira(fund.raisedKobo),
+          goal: formatNaira(fund.goalKobo),
+        })}
+        leading={<IconBadge icon={HandHeart} tone="info" />}
+        action={action}
+      />
+      <View style={styles.progress}>
+        <View style={styles.bar}>
+          <ProgressBar
+            label={fund.title}
+            value={fund.raisedKobo}
+            total={fund.goalKobo}
+            color={colors.info}
+          />
+        </View>
+        <Text variant="caption" weight="semibold" isNumeric>
+          {t('registry.percentage', {
+            percentage: computePercentage(fund.raisedKobo, fund.goalKobo),
+          })}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.lg},
+  bar: {flex: 1},
+});

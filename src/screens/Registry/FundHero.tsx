@@ -1,0 +1,72 @@
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../api/types';
+import {Pattern} from '../../components/covers/Pattern';
+import {FittedNumber} from '../../components/FittedNumber';
+import {computePercentage, ProgressRing} from '../../components/Progress';
+import {Text} from '../../components/Text';
+import {colors} from '../../constants/colors';
+import {radii, spacing} from '../../constants/layout';
+import {createEventTheme, themeColors} from '../../constants/themes';
+import {formatNaira} from '../../utils/money';
+
+/** A fund's progress on a dark card, above `children`. */
+export function FundHero({fund, children}: PropsWithChildren<{fund: Schemas['Fund']}>) {
+  const {t} = useTranslation();
+  const percentage = computePercentage(fund.raisedKobo, fund.goalKobo);
+  return (
+    <View style={styles.card}>
+      <View style={styles.band}>
+        <Pattern pattern="adire-grid" themeColor={themeColors.wine} tileSize={174} />
+      </View>
+      <View style={styles.body}>
+        <View style={styles.progress}>
+          <View style={styles.figures}>
+            {fund.isFeatured && (
+              <Text variant="caption" weight="semibold" color="accent">
+                {t('registry.fund.featured')}
+              </Text>
+            )}
+            <Text role="heading" variant="displaySmall" color="textOnDark">
+              {fund.title}
+            </Text>
+            <FittedNumber variant="headingMedium" color="accent">
+              {formatNaira(fund.raisedKobo)}
+            </FittedNumber>
+            <Text color="textOnDarkSecondary">
+              {t('registry.fund.raisedOf', {goal: formatNaira(fund.goalKobo)})}
+            </Text>
+          </View>
+          <ProgressRing
+            label={fund.title}
+            value={fund.raisedKobo}
+            total={fund.goalKobo}
+            size={84}
+            color={colors.accent}
+            trackColor={colors.borderOnDark}>
+            <View style={styles.percentage}>
+              <FittedNumber color="textOnDark" align="center">
+                {t('registry.percentage', {percentage})}
+              </FittedNumber>
+            </View>
+          </ProgressRing>
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderRadius: radii.cover,
+    backgroundColor: createEventTheme(themeColors.wine).background,
+    overflow: 'hidden',
+  },
+  band: {height: 58},
+  body: {gap: spacing.md, padding: spacing.lg},
+  progress: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  figures: {flex: 1},
+  percentage: {width: 56},
+});

@@ -1,0 +1,48 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../api/types';
+import {Text} from '../../components/Text';
+import {spacing} from '../../constants/layout';
+import {formatNaira} from '../../utils/money';
+import {formatCount, joinDetails} from '../../utils/text';
+import {ItemImage} from './ItemImage';
+
+interface ItemRowProps {
+  item: Schemas['RegistryItem'];
+  itemIndex: number;
+  action?: ReactNode;
+}
+
+export function ItemRow({item, itemIndex, action}: ItemRowProps) {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.row}>
+      <ItemImage url={item.imageUrl} itemIndex={itemIndex} />
+      <View style={styles.texts}>
+        <Text variant="bodyLarge" weight="semibold" numberOfLines={3}>
+          {item.name}
+        </Text>
+        <Text weight="semibold" isNumeric>
+          {formatNaira(item.priceKobo)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails(
+            t('registry.item.boughtOf', {
+              purchased: formatCount(item.purchased),
+              quantity: formatCount(item.quantity),
+            }),
+            item.reserved > 0 &&
+              t('registry.item.inCheckout', {reserved: formatCount(item.reserved)}),
+          )}
+        </Text>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  texts: {flex: 1, gap: 2},
+});

@@ -1,0 +1,81 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../api/types';
+import {Header} from '../../components/Header';
+import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {EmptyState} from '../../components/states/EmptyState';
+import {QueryState} from '../../components/states/QueryState';
+import {ListSkeleton, Skeleton} from '../../components/states/Skeleton';
+import type {ReadResult} from '../../components/states/StaleDataBanner';
+import {useDevice} from '../../context/services';
+
+const skeleton = (
+  <>
+    <Skeleton height={236} />
+    <Skeleton height={100} />
+    <ListSkeleton rowCount={3} />
+  </>
+);
+
+interface RegistryFrameProps {
+  query: ReadResult<Schemas['Registry']>;
+  audience: 'host' | 'guest';
+  footer?: ReactNode;
+  /** Renders a registry that is not empty. */
+  children: (registry: Schemas['Registry']) => ReactNode;
+}
+
+/** The Screen around a registry, with its header and every state of its read. */
+export function RegistryFrame({query, audience, footer, children}: RegistryFrameProps) {
+  const {t} = useTranslation();
+  const {sharing} = useDevice();
+  const {title, registryUrl: url} = query.data ?? {};
+  const shareAction = {
+    icon: Share2,
+    label: t('registry.share'),
+    onPress: () => sharing.shareText(t('registry.shareMessage', {title, url})),
+  };
+
+  return (
+    <Screen
+      header={
+        <Header title={t('registry.title')} caption={title} actions={url ? [shareAction] : []} />
+      }
+      footer={footer}>
+      <ScrollContent isRefreshable>
+        <QueryState query={query} skeleton={skeleton}>
+          {registry =>
+            registry.funds.length + registry.items.length === 0 ? (
+              <EmptyState
+                illustration="gifts"
+                title={t(`registry.${audience}EmptyTitle`)}
+                message={t(`registry.${audience}EmptyMessage`)}
+              />
+            ) : (
+              <>
+                {!registry.isOpen && <ClosedNotice />}
+                {children(registry)}
+              </>
+            )
+          }
+        </QueryState>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function ClosedNotice() {
+  const {t} = useTranslation();
+  return (
+    <Notice
+      tone="warning"
+      icon={Lock}
+      title={t('registry.closedTitle')}
+      message={t('registry.closedMessage')}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import Check from 'lucide-react-native/icons/check';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useCreatePurchase, usePublicRegistry} from '../../../api/registry';
+import {Card} from '../../../components/Card';
+import {DetailRow} from '../../../components/DetailRow';
+import {
+  emptyGiverValues,
+  FormGiverFields,
+  selectGiver,
+  type GiverValues,
+} from '../../../components/forms/FormGiverFields';
+import {FormTextField} from '../../../components/forms/FormTextField';
+import {inputPresets} from '../../../components/inputPresets';
+import {StatusChip} from '../../../components/StatusChip';
+import {Stepper} from '../../../components/Stepper';
+import {Text} from '../../../components/Text';
+import type {ScreenProps} from '../../../navigation/types';
+import {ItemRow} from '../ItemRow';
+import {GiftFormScreen} from './GiftFormScreen';
+
+type PurchaseValues = GiverValues & {payerEmail: string};
+
+export function BuyItemScreen({route}: ScreenProps<'BuyItem'>) {
+  const {publicSlug, itemId} = route.params;
+  const {t} = useTranslation();
+  const registryQuery = usePublicRegistry(publicSlug);
+  const createPurchase = useCreatePurchase();
+  const form = useForm<PurchaseValues>({defaultValues: {...emptyGiverValues, payerEmail: ''}});
+  const [chosenQuantity, setChosenQuantity] = useState(1);
+
+  const items = registryQuery.data?.items ?? [];
+  const item = items.find(({id}) => id === itemId);
+  const quantity = Math.min(chosenQuantity, item?.maxOrderQuantity ?? 0);
+  const quantityLabel = t('registry.item.quantity');
+
+  function startCheckout({payerEmail, ...giver}: PurchaseValues, previousPaymentId?: string) {
+    return createPurchase.mutateAsync({
+      publicSlug,
+      itemId,
+      quantity,
+      payerEmail,
+      previousPaymentId,
+      ...selectGiver(giver),
+    });
+  }
+
+  return (
+    <GiftFormScreen
+      title={t('registry.item.buyTitle')}
+      registryQuery={registryQuery}
+      form={form}
+      amountKobo={item && quantity > 0 ? item.priceKobo * quantity : undefined}
+      startCheckout={startCheckout}>
+      {item && (
+        <>
+          <Card variant="muted">
+            <ItemRow
+              item={item}
+              itemIndex={items.indexOf(item)}
+              action={
+                quantity === 0 && (
+                  <StatusChip tone="success" icon={Check} label={t('registry.item.gifted')} />
+                )
+              }
+            />
+            <Text variant="caption" color="textSecondary">
+              {t('registry.item.cashNote')}
+            </Text>
+          </Card>
+          {item.maxOrderQuantity > 1 && (
+            <DetailRow
+              label={quantityLabel}
+              control={
+                <Stepper
+                  label={quantityLabel}
+                  value={quantity}
+                  min={1}
+                  max={item.maxOrderQuantity}
+                  onChange={setChosenQuantity}
+                />
+              }
+            />
+          )}
+          <FormGiverFields form={form} />
+          <FormTextField
+            {...inputPresets.email}
+            control={form.control}
+            name="payerEmail"
+            label={t('common.contact.emailLabel')}
+            hint={t('registry.item.emailHint')}
+            isOptional
+          />
+        </>
+      )}
+    </GiftFormScreen>
+  );
+}

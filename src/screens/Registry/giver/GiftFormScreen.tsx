@@ -1,0 +1,80 @@
+import type {PropsWithChildren} from 'react';
+import {useFormState, type FieldValues, type UseFormReturn} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../../api/types';
+import {Button} from '../../../components/Button';
+import {DiscardGuard} from '../../../components/forms/DiscardGuard';
+import {FormError} from '../../../components/forms/FormError';
+import {Header} from '../../../components/Header';
+import {Screen} from '../../../components/Screen';
+import {ScrollContent} from '../../../components/ScrollContent';
+import {EmptyState} from '../../../components/states/EmptyState';
+import {QueryState} from '../../../components/states/QueryState';
+import type {ReadResult} from '../../../components/states/StaleDataBanner';
+import {formatNaira} from '../../../utils/money';
+import {useCheckoutSubmit, type StartCheckout} from '../../Checkout/useCheckoutSubmit';
+import {ClosedNotice} from '../RegistryFrame';
+
+interface GiftFormScreenProps<Values extends FieldValues> {
+  title: string;
+  registryQuery: ReadResult<Schemas['Registry']>;
+  form: UseFormReturn<Values>;
+  /** Undefined while there is nothing valid to pay. */
+  amountKobo: number | undefined;
+  startCheckout: StartCheckout<Values>;
+}
+
+/** The Screen of a gift's form. It has no `children` when the host has removed the fund or item. */
+export function GiftFormScreen<Values extends FieldValues>({
+  title,
+  registryQuery,
+  form,
+  amountKobo,
+  startCheckout,
+  children,
+}: PropsWithChildren<GiftFormScreenProps<Values>>) {
+  const {t} = useTranslation();
+  const {isSubmitting} = useFormState({control: form.control});
+  const submitGift = useCheckoutSubmit(form, startCheckout);
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <Button
+        label={
+          amountKobo
+            ? t('registry.pay', {amount: formatNaira(amountKobo)})
+            : t('registry.payWithoutAmount')
+        }
+        requiresNetwork
+        isDisabled={!amountKobo || !registryQuery.data?.isOpen}
+        isLoading={isSubmitting}
+        onPress={submitGift}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<Header title={title} caption={registryQuery.data?.title} />}
+      footer={children ? footer : undefined}>
+      <ScrollContent>
+        <QueryState query={registryQuery}>
+          {registry => (
+            <>
+              {!registry.isOpen && <ClosedNotice />}
+              {children ?? (
+                <EmptyState
+                  illustration="gifts"
+                  title={t('registry.missingTitle')}
+                  message={t('registry.missingMessage')}
+                />
+              )}
+            </>
+          )}
+        </QueryState>
+      </ScrollContent>
+      <DiscardGuard control={form.control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import Projector from 'lucide-react-native/icons/projector';
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useSaveFund} from '../../../api/registry';
+import type {Schemas} from '../../../api/types';
+import {FormAmountField} from '../../../components/forms/FormAmountField';
+import {FormSheet} from '../../../components/forms/FormSheet';
+import {FormTextField} from '../../../components/forms/FormTextField';
+import {Icon} from '../../../components/Icon';
+import {ListRow} from '../../../components/ListRow';
+import {Toggle} from '../../../components/Toggle';
+import {formatNaira, requireKobo} from '../../../utils/money';
+import {buildSheetActions, type EntrySheetProps} from './buildSheetActions';
+
+export function FundSheet({
+  eventId,
+  fund,
+  onRemove,
+  onClose,
+}: EntrySheetProps & {fund?: Schemas['Fund']}) {
+  const {t} = useTranslation();
+  const saveFund = useSaveFund(eventId, fund?.id);
+  const form = useForm({
+    defaultValues: {
+      title: fund?.title ?? '',
+      goalKobo: fund ? formatNaira(fund.goalKobo) : '',
+      description: fund?.description ?? '',
+      isFeatured: fund?.isFeatured ?? false,
+    },
+  });
+  const featuredField = useController({control: form.control, name: 'isFeatured'}).field;
+
+  return (
+    <FormSheet
+      title={t(fund ? 'registry.fund.edit' : 'registry.fund.add')}
+      form={form}
+      {...buildSheetActions(fund, onRemove)}
+      onSubmit={values => saveFund.mutateAsync({...values, goalKobo: requireKobo(values.goalKobo)})}
+      onClose={onClose}>
+      <FormTextField
+        control={form.control}
+        name="title"
+        label={t('registry.fund.title')}
+        placeholder={t('registry.fund.titlePlaceholder')}
+      />
+      <FormAmountField
+        control={form.control}
+        name="goalKobo"
+        label={t('registry.fund.goal')}
+        hint={t('registry.fund.goalHint')}
+      />
+      <FormTextField
+        control={form.control}
+        name="description"
+        label={t('registry.fund.description')}
+        isOptional
+        multiline
+      />
+      <ListRow
+        title={t('registry.fund.feature')}
+        caption={t('registry.fund.featureCaption')}
+        leading={<Icon icon={Projector} color="textBrand" />}
+        action={
+          <Toggle
+            label={t('registry.fund.feature')}
+            value={featuredField.value}
+            onChange={featuredField.onChange}
+          />
+        }
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,77 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import {useState} from 'react';
+import {useController, useFormContext} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {getErrorMessage} from '../../../api/errors';
+import {useUploadImage} from '../../../api/uploads';
+import {Button} from '../../../components/Button';
+import {FieldError} from '../../../components/FieldError';
+import {TextButton} from '../../../components/TextButton';
+import {spacing} from '../../../constants/layout';
+import {useDevice} from '../../../context/services';
+import {ItemImage} from '../ItemImage';
+
+/** Uploads a picked photo at once, and keeps its id in the form's `imageId`. */
+export function ItemPhotoField({initialUrl}: {initialUrl?: string}) {
+  const {t} = useTranslation();
+  const {pickers} = useDevice();
+  const uploadImage = useUploadImage();
+  const [url, setUrl] = useState(initialUrl);
+  const {control, setError} = useFormContext<{imageId: string}>();
+  const {field, fieldState} = useController({
+    control,
+    name: 'imageId',
+    rules: {validate: () => !uploadImage.isPending || t('registry.item.uploadPending')},
+  });
+
+  async function choosePhoto() {
+    try {
+      const file = await pickers.pickImage();
+      if (file) {
+        const image = await uploadImage.mutateAsync(file);
+        setUrl(image.url);
+        field.onChange(image.id);
+      }
+    } catch (error) {
+      setError('imageId', {message: getErrorMessage(error)});
+    }
+  }
+
+  function removePhoto() {
+    setUrl(undefined);
+    field.onChange('');
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        <ItemImage url={url} />
+        <View style={styles.buttons}>
+          <Button
+            label={t(url ? 'registry.item.changePhoto' : 'registry.item.addPhoto')}
+            icon={ImagePlus}
+            variant="tonal"
+            size="small"
+            requiresNetwork
+            isLoading={uploadImage.isPending}
+            onPress={choosePhoto}
+          />
+          {url ? (
+            <TextButton
+              label={t('registry.item.removePhoto')}
+              color="error"
+              onPress={removePhoto}
+            />
+          ) : null}
+        </View>
+      </View>
+      <FieldError message={fieldState.error?.message} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
+  buttons: {flexShrink: 1},
+});

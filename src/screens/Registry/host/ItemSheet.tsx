@@ -1,0 +1,58 @@
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useSaveItem} from '../../../api/registry';
+import type {Schemas} from '../../../api/types';
+import {FormAmountField} from '../../../components/forms/FormAmountField';
+import {FormQuantityField} from '../../../components/forms/FormQuantityField';
+import {FormSheet} from '../../../components/forms/FormSheet';
+import {FormTextField} from '../../../components/forms/FormTextField';
+import {formatNaira, requireKobo} from '../../../utils/money';
+import {buildSheetActions, type EntrySheetProps} from './buildSheetActions';
+import {ItemPhotoField} from './ItemPhotoField';
+
+export function ItemSheet({
+  eventId,
+  item,
+  onRemove,
+  onClose,
+}: EntrySheetProps & {item?: Schemas['RegistryItem']}) {
+  const {t} = useTranslation();
+  const saveItem = useSaveItem(eventId, item?.id);
+  const form = useForm({
+    defaultValues: {
+      imageId: item?.imageId ?? '',
+      name: item?.name ?? '',
+      priceKobo: item ? formatNaira(item.priceKobo) : '',
+      quantity: String(item?.quantity ?? 1),
+    },
+  });
+
+  return (
+    <FormSheet
+      title={t(item ? 'registry.item.edit' : 'registry.item.add')}
+      form={form}
+      {...buildSheetActions(item, onRemove)}
+      onSubmit={values =>
+        saveItem.mutateAsync({
+          ...values,
+          priceKobo: requireKobo(values.priceKobo),
+          quantity: Number(values.quantity),
+        })
+      }
+      onClose={onClose}>
+      <ItemPhotoField initialUrl={item?.imageUrl} />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('registry.item.name')}
+        placeholder={t('registry.item.namePlaceholder')}
+      />
+      <FormAmountField control={form.control} name="priceKobo" label={t('registry.item.price')} />
+      <FormQuantityField
+        control={form.control}
+        name="quantity"
+        label={t('registry.item.quantity')}
+      />
+    </FormSheet>
+  );
+}

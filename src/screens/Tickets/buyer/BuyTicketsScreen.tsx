@@ -1,0 +1,96 @@
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useTicketCatalog} from '../../../api/tickets';
+import type {Schemas} from '../../../api/types';
+import {Cover} from '../../../components/covers/Cover';
+import {Header} from '../../../components/Header';
+import {Notice} from '../../../components/Notice';
+import {Screen} from '../../../components/Screen';
+import {ScrollContent} from '../../../components/ScrollContent';
+import {EmptyState} from '../../../components/states/EmptyState';
+import {QueryScreen} from '../../../components/states/QueryScreen';
+import {StaleDataBanner} from '../../../components/states/StaleDataBanner';
+import {Text} from '../../../components/Text';
+import type {ScreenProps} from '../../../navigation/types';
+import {formatDateTime} from '../../../utils/dates';
+import {joinDetails} from '../../../utils/text';
+import {QuantityBar} from './QuantityBar';
+import {TierOption} from './TierOption';
+
+export function BuyTicketsScreen({route, navigation}: ScreenProps<'BuyTickets'>) {
+  const {eventId, inviteToken} = route.params;
+  const {t} = useTranslation();
+  const catalogQuery = useTicketCatalog(eventId, inviteToken);
+  const [selectedTierId, setSelectedTierId] = useState<string>();
+
+  function renderCatalog({event, tiers, needsApproval}: Schemas['TicketCatalog']) {
+    const orderableTiers = needsApproval ? [] : tiers.filter(tier => tier.maxOrderQuantity > 0);
+    const selectedTier =
+      orderableTiers.find(tier => tier.id === selectedTierId) ?? orderableTiers[0];
+    const footer = selectedTier && (
+      <QuantityBar
+        tier={selectedTier}
+        onContinue={quantity =>
+          navigation.navigate('OrderSummary', {
+            eventTitle: event.title,
+            tier: selectedTier,
+            quantity,
+            inviteToken,
+          })
+        }
+      />
+    );
+    return (
+      <Screen isFullBleed footer={footer}>
+        <ScrollContent isRefreshable cover={<CatalogCover event={event} />}>
+          <StaleDataBanner query={catalogQuery} />
+          {needsApproval && (
+            <Notice
+              tone="info"
+              icon={UserRoundCheck}
+              title={t('tickets.buy.approvalTitle')}
+              message={t('tickets.buy.approvalMessage')}
+            />
+          )}
+          {tiers.length === 0 && (
+            <EmptyState
+              illustration="event"
+              title={t('tickets.buy.emptyTitle')}
+              message={t('tickets.buy.emptyMessage')}
+            />
+          )}
+          {tiers.map((tier, index) => (
+            <TierOption
+              key={tier.id}
+              tier={tier}
+              tierIndex={index}
+              isSelected={tier === selectedTier}
+              isDisabled={!orderableTiers.includes(tier)}
+              onSelect={() => setSelectedTierId(tier.id)}
+            />
+          ))}
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  return <QueryScreen query={catalogQuery}>{renderCatalog}</QueryScreen>;
+}
+
+function CatalogCover({event}: {event: Schemas['Event']}) {
+  const {t} = useTranslation();
+  return (
+    <Cover branding={event} minHeight={232} isFullBleed top={<Header />}>
+      <Text weight="semibold" color="accent">
+        {t('tickets.buy.kicker')}
+      </Text>
+      <Text role="heading" variant="displayMedium" color="textOnDark" numberOfLines={2}>
+        {event.title}
+      </Text>
+      <Text color="textOnDarkSecondary" numberOfLines={2}>
+        {joinDetails(formatDateTime(event.startAt), event.venue)}
+      </Text>
+    </Cover>
+  );
+}

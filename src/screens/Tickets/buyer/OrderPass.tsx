@@ -1,0 +1,77 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {Schemas} from '../../../api/types';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {ListRow} from '../../../components/ListRow';
+import {StatusChip} from '../../../components/StatusChip';
+import {Text} from '../../../components/Text';
+import {spacing} from '../../../constants/layout';
+import {useDevice} from '../../../context/services';
+import {PassCard} from '../../Invitations/PassCard';
+import {getRefundOutcome, RefundChip} from '../RefundChip';
+
+interface OrderPassProps {
+  order: Schemas['TicketOrder'];
+  pass: Schemas['TicketPass'];
+  /** The position of `pass` in the order, from 1. */
+  number: number;
+}
+
+export function OrderPass({order, pass, number}: OrderPassProps) {
+  const {t} = useTranslation();
+  const {sharing} = useDevice();
+
+  if (!pass.passCode) {
+    return (
+      <Card variant="onDark" hasRows>
+        <ListRow
+          title={pass.holderName}
+          trailing={<RefundChip status={pass.refundStatus} />}
+          isOnDark
+        />
+        <Text color="textOnDarkSecondary" style={styles.lastChild}>
+          {t(`tickets.refund.buyerNotes.${getRefundOutcome(pass.refundStatus)}`)}
+        </Text>
+      </Card>
+    );
+  }
+  return (
+    <>
+      <PassCard
+        event={order.event}
+        guest={{
+          name: pass.holderName,
+          partySize: 1,
+          passCode: pass.passCode,
+          ticketTierName: order.tierName,
+        }}
+        chip={
+          order.quantity > 1 && (
+            <StatusChip
+              tone="brand"
+              label={t('tickets.order.position', {number, count: order.quantity})}
+            />
+          )
+        }
+      />
+      <Button
+        label={t('tickets.order.share')}
+        accessibilityLabel={t('tickets.order.shareNumbered', {number})}
+        icon={Share2}
+        variant="onDark"
+        onPress={() =>
+          sharing.shareText(
+            t('tickets.order.shareMessage', {title: order.event.title, url: pass.inviteUrl}),
+          )
+        }
+        style={styles.lastChild}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lastChild: {marginBottom: spacing.lg},
+});

@@ -1,0 +1,85 @@
+import {FormProvider, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useCreateTicketOrder} from '../../../api/tickets';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {DetailRow} from '../../../components/DetailRow';
+import {DividedRows} from '../../../components/Divider';
+import {DiscardGuard} from '../../../components/forms/DiscardGuard';
+import {FormError} from '../../../components/forms/FormError';
+import {Header} from '../../../components/Header';
+import {Screen} from '../../../components/Screen';
+import {ScrollContent} from '../../../components/ScrollContent';
+import {Text} from '../../../components/Text';
+import {useSession} from '../../../context/services';
+import type {ScreenProps} from '../../../navigation/types';
+import {useCheckoutSubmit} from '../../Checkout/useCheckoutSubmit';
+import {formatPrice} from '../formatPrice';
+import {BuyerFields, type BuyerValues} from './BuyerFields';
+
+export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
+  const {eventTitle, tier, quantity, inviteToken} = route.params;
+  const {t} = useTranslation();
+  const user = useSession(state => state.session?.user);
+  const createOrder = useCreateTicketOrder();
+  const isFree = tier.priceKobo === 0;
+  const total = formatPrice(tier.priceKobo * quantity);
+  const form = useForm<BuyerValues>({
+    defaultValues: {
+      buyerName: user?.displayName ?? '',
+      buyerPhone: user?.phone ?? '',
+      payerEmail: user?.email ?? '',
+      attendeeNames: Array.from({length: quantity}, () => ''),
+    },
+  });
+
+  const submitOrder = useCheckoutSubmit(form, values =>
+    createOrder.mutateAsync({...values, tierId: tier.id, quantity, inviteToken}),
+  );
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <Button
+        label={
+          isFree
+            ? t('tickets.summary.claim', {count: quantity})
+            : t('tickets.summary.pay', {amount: total})
+        }
+        requiresNetwork
+        isLoading={form.formState.isSubmitting}
+        onPress={submitOrder}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<Header title={t('tickets.summary.title')} caption={eventTitle} />}
+      footer={footer}>
+      <ScrollContent>
+        <Card variant="brand" hasRows>
+          <DividedRows>
+            <DetailRow label={t('tickets.summary.ticket')} value={tier.name} />
+            <DetailRow
+              label={t('tickets.buy.quantity')}
+              value={t('tickets.summary.line', {quantity, name: formatPrice(tier.priceKobo)})}
+            />
+            <DetailRow
+              label={t('tickets.buy.total')}
+              control={
+                <Text variant="headingSmall" isNumeric>
+                  {total}
+                </Text>
+              }
+            />
+          </DividedRows>
+        </Card>
+        <FormProvider {...form}>
+          <BuyerFields quantity={quantity} />
+        </FormProvider>
+      </ScrollContent>
+      <DiscardGuard control={form.control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useTicketOrder} from '../../../api/tickets';
+import type {Schemas} from '../../../api/types';
+import {Header} from '../../../components/Header';
+import {Screen} from '../../../components/Screen';
+import {ScrollContent} from '../../../components/ScrollContent';
+import {Sparkle} from '../../../components/Sparkle';
+import {EmptyState} from '../../../components/states/EmptyState';
+import {QueryScreen} from '../../../components/states/QueryScreen';
+import {StaleDataBanner} from '../../../components/states/StaleDataBanner';
+import {Text} from '../../../components/Text';
+import {createEventTheme} from '../../../constants/themes';
+import type {ScreenProps} from '../../../navigation/types';
+import {joinDetails} from '../../../utils/text';
+import {formatPrice} from '../formatPrice';
+import {OrderPass} from './OrderPass';
+
+export function TicketOrderScreen({route, navigation}: ScreenProps<'TicketOrder'>) {
+  const {t} = useTranslation();
+  const orderQuery = useTicketOrder(route.params.paymentId);
+  return (
+    <QueryScreen query={orderQuery}>
+      {order => (
+        <Screen
+          darkBackground={createEventTheme(order.event.themeColor).background}
+          header={
+            <Header
+              title={t('tickets.order.title', {count: order.quantity})}
+              backIcon="close"
+              onBack={navigation.popToTop}
+              isOnDark
+            />
+          }>
+          <ScrollContent isRefreshable>
+            <StaleDataBanner query={orderQuery} />
+            {order.passes.some(pass => pass.passCode) && <OrderHeadline order={order} />}
+            {order.passes.length === 0 && (
+              <EmptyState
+                illustration="event"
+                title={t('tickets.order.emptyTitle')}
+                message={t('tickets.order.emptyMessage')}
+                isOnDark
+              />
+            )}
+            {order.passes.map((pass, index) => (
+              <OrderPass key={pass.ticketId} order={order} pass={pass} number={index + 1} />
+            ))}
+          </ScrollContent>
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
+
+function OrderHeadline({order}: {order: Schemas['TicketOrder']}) {
+  const {t} = useTranslation();
+  return (
+    <View>
+      <Sparkle size={18} color="accent" top={4} left="4%" />
+      <Sparkle size={12} color="primary" top={24} right="5%" />
+      <Text role="heading" variant="displayLarge" color="textOnDark" align="center">
+        {t('tickets.order.headline')}
+      </Text>
+      <Text color="textOnDarkSecondary" align="center">
+        {joinDetails(
+          t('tickets.ticketCount', {count: order.quantity}),
+          formatPrice(order.totalKobo),
+        )}
+      </Text>
+    </View>
+  );
+}

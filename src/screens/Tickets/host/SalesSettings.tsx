@@ -1,0 +1,41 @@
+import Info from 'lucide-react-native/icons/info';
+import {useTranslation} from 'react-i18next';
+import {useSetRequireTicket} from '../../../api/tickets';
+import type {Schemas} from '../../../api/types';
+import {Card} from '../../../components/Card';
+import {ListRow} from '../../../components/ListRow';
+import {Notice} from '../../../components/Notice';
+import {Toggle} from '../../../components/Toggle';
+
+/** Says who can buy. Only a public event is in Discover, so only it has the `requireTicket` switch. */
+export function SalesSettings({event}: {event: Schemas['Event']}) {
+  const {t} = useTranslation();
+  const setRequireTicket = useSetRequireTicket(event.id);
+  const title = t('tickets.requireTicket.title');
+  return (
+    <>
+      {event.status === 'draft' && (
+        <Notice tone="warning" icon={Info} title={t('tickets.draftNote')} />
+      )}
+      {event.visibility === 'private' ? (
+        <Notice tone="info" icon={Info} title={t('tickets.privateNote')} />
+      ) : (
+        <Card variant="muted" hasRows>
+          <ListRow
+            title={title}
+            caption={t('tickets.requireTicket.caption')}
+            action={
+              <Toggle
+                label={title}
+                value={event.requireTicket}
+                requiresNetwork
+                isLoading={setRequireTicket.isPending}
+                onChange={setRequireTicket.mutate}
+              />
+            }
+          />
+        </Card>
+      )}
+    </>
+  );
+}

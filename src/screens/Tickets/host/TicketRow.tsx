@@ -1,0 +1,37 @@
+import Check from 'lucide-react-native/icons/check';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../../api/types';
+import {Avatar} from '../../../components/Avatar';
+import {ListRow} from '../../../components/ListRow';
+import {StatusChip} from '../../../components/StatusChip';
+import {formatDateTime} from '../../../utils/dates';
+import {RefundChip} from '../RefundChip';
+
+export function TicketRow({ticket, onPress}: {ticket: Schemas['Ticket']; onPress: () => void}) {
+  const {t} = useTranslation();
+  return (
+    <ListRow
+      title={ticket.holderName}
+      caption={
+        ticket.buyerName === ticket.holderName
+          ? formatDateTime(ticket.createdAt)
+          : t('tickets.buyers.boughtBy', {name: ticket.buyerName})
+      }
+      leading={<Avatar name={ticket.holderName} />}
+      trailing={<TicketChip ticket={ticket} />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function TicketChip({ticket}: {ticket: Schemas['Ticket']}) {
+  const {t} = useTranslation();
+  if (ticket.status === 'refunded') {
+    return <RefundChip status={ticket.refundStatus} />;
+  }
+  return ticket.checkedInAt ? (
+    <StatusChip tone="success" icon={Check} label={t('tickets.buyers.checkedIn')} />
+  ) : (
+    <StatusChip tone="info" label={t('tickets.buyers.valid')} />
+  );
+}

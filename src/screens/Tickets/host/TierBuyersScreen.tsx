@@ -1,0 +1,74 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useTicketSales, useTierTickets} from '../../../api/tickets';
+import type {Schemas} from '../../../api/types';
+import {EventHeader} from '../../../components/EventHeader';
+import {PagedList} from '../../../components/PagedList';
+import {Screen} from '../../../components/Screen';
+import {SearchField} from '../../../components/SearchField';
+import {EmptyState} from '../../../components/states/EmptyState';
+import type {ScreenProps} from '../../../navigation/types';
+import {useDebouncedValue} from '../../../utils/useDebouncedValue';
+import {RefundTicketDialog} from './RefundTicketDialog';
+import {SalesSummary} from './SalesSummary';
+import {TicketRow} from './TicketRow';
+import {TicketSheet} from './TicketSheet';
+
+type OpenOverlay = {name: 'details' | 'refund'; ticket: Schemas['Ticket']};
+
+export function TierBuyersScreen({route}: ScreenProps<'TierBuyers'>) {
+  const {eventId, tierId} = route.params;
+  const {t} = useTranslation();
+  const [searchInput, setSearchInput] = useState('');
+  const search = useDebouncedValue(searchInput.trim());
+  const tickets = useTierTickets(eventId, tierId, search);
+  const tier = useTicketSales(eventId).data?.tiers.find(({id}) => id === tierId);
+  const [openOverlay, setOpenOverlay] = useState<OpenOverlay>();
+  const closeOverlay = () => setOpenOverlay(undefined);
+  const emptyReason = search ? 'noMatch' : 'empty';
+
+  return (
+    <Screen header={<EventHeader eventId={eventId} title={t('tickets.buyers.title')} />}>
+      <PagedList
+        query={tickets}
+        header={
+          <>
+            {tier && (
+              <SalesSummary
+                label={tier.name}
+                sold={tier.sold}
+                capacity={tier.quantity}
+                revenueKobo={tier.revenueKobo ?? 0}
+              />
+            )}
+            <SearchField
+              label={t('tickets.buyers.search')}
+              value={searchInput}
+              onChange={setSearchInput}
+            />
+          </>
+        }
+        renderItem={ticket => (
+          <TicketRow ticket={ticket} onPress={() => setOpenOverlay({name: 'details', ticket})} />
+        )}
+        empty={
+          <EmptyState
+            illustration="guests"
+            title={t(`tickets.buyers.${emptyReason}Title`)}
+            message={t(`tickets.buyers.${emptyReason}Message`)}
+          />
+        }
+      />
+      {openOverlay?.name === 'details' && (
+        <TicketSheet
+          ticket={openOverlay.ticket}
+          onRefund={() => setOpenOverlay({...openOverlay, name: 'refund'})}
+          onClose={closeOverlay}
+        />
+      )}
+      {openOverlay?.name === 'refund' && (
+        <RefundTicketDialog eventId={eventId} ticket={openOverlay.ticket} onClose={closeOverlay} />
+      )}
+    </Screen>
+  );
+}
