@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
 	"log/slog"
 
 	"github.com/redis/go-redis/v9"
@@ -18,14 +19,16 @@ import (
 
 // Resources holds the configuration, connections and clock of one server process.
 type Resources struct {
-	Config config.Config
-	Clock  clock.Clock
-	Logger *slog.Logger
-	DB     *gorm.DB
-	Redis  *redis.Client
-	Jobs   *jobs.Runner
+	Config  config.Config
+	Clock   clock.Clock
+	Logger  *slog.Logger
+	DB      *gorm.DB
+	Channel Channel
+	Jobs    JobRunner
 	// ShutdownSignal is closed when the server begins to shut down. Streams and long-lived goroutines end on it.
 	ShutdownSignal chan struct{}
+
+	redisClient io.Closer
 }
 
 // Open connects to a migrated PostgreSQL. Redis connects lazily, so a server starts without it.
@@ -54,9 +57,10 @@ func Open(ctx context.Context, cfg config.Config, timeSource clock.Clock, logger
 		Clock:          timeSource,
 		Logger:         logger,
 		DB:             db,
-		Redis:          redisClient,
+		Channel:        redisChannel{client: redisClient, name: cfg.RedisNamespace + ":notifications"},
 		Jobs:           jobs.NewRunner(redisClient, cfg.RedisNamespace, cfg.SweepInterval, logger),
 		ShutdownSignal: make(chan struct{}),
+		redisClient:    redisClient,
 	}, nil
 }
 
@@ -67,5 +71,5 @@ func (r *Resources) RunTransaction(ctx context.Context, operation func(tx *gorm.
 
 // Close closes the connections.
 func (r *Resources) Close() error {
-	return errors.Join(r.Redis.Close(), database.Close(r.DB))
+	return errors.Join(r.redisClient.Close(), database.Close(r.DB))
 }

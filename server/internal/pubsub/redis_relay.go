@@ -25,10 +25,9 @@ type batch struct {
 // redisRelay exchanges notifications with the other instances over one Redis channel.
 type redisRelay struct {
 	*infra.Resources
-	instanceID  uuid.UUID
-	channelName string
-	queue       chan Notification
-	deliver     func(Notification)
+	instanceID uuid.UUID
+	queue      chan Notification
+	deliver    func(Notification)
 
 	senderStart   sync.Once
 	receiverStart sync.Once
@@ -36,11 +35,10 @@ type redisRelay struct {
 
 func newRedisRelay(resources *infra.Resources, deliver func(Notification)) *redisRelay {
 	return &redisRelay{
-		Resources:   resources,
-		instanceID:  uuid.New(),
-		channelName: resources.Config.RedisNamespace + ":notifications",
-		queue:       make(chan Notification, maxQueuedNotifications),
-		deliver:     deliver,
+		Resources:  resources,
+		instanceID: uuid.New(),
+		queue:      make(chan Notification, maxQueuedNotifications),
+		deliver:    deliver,
 	}
 }
 
@@ -54,7 +52,7 @@ func (r *redisRelay) enqueue(notification Notification) {
 }
 
 func (r *redisRelay) startReceiving() {
-	r.receiverStart.Do(func() { go r.runReceiver() })
+	r.receiverStart.Do(func() { go r.Channel.Receive(r.ShutdownSignal, r.deliverBatch) })
 }
 
 func (r *redisRelay) runSender() {
@@ -84,25 +82,7 @@ func (r *redisRelay) publishBatch(notifications []Notification) error {
 	}
 	ctx, cancel := context.WithTimeout(context.Background(), publishTimeout)
 	defer cancel()
-	return r.Redis.Publish(ctx, r.channelName, payload).Err()
-}
-
-// runReceiver relies on go-redis to reconnect and subscribe again after a failure.
-func (r *redisRelay) runReceiver() {
-	subscription := r.Redis.Subscribe(context.Background(), r.channelName)
-	defer func() { _ = subscription.Close() }()
-	messages := subscription.Channel()
-	for {
-		select {
-		case <-r.ShutdownSignal:
-			return
-		case message, isOpen := <-messages:
-			if !isOpen {
-				return
-			}
-			r.deliverBatch(message.Payload)
-		}
-	}
+	return r.Channel.Publish(ctx, payload)
 }
 
 func (r *redisRelay) deliverBatch(payload string) {
