@@ -8,6 +8,7 @@ export function createFakeDevice() {
     secureStorage: createMemoryStorage(),
     storage: createMemoryStorage(),
     network: {subscribe: jest.fn(() => () => {})},
+    links: {subscribe: jest.fn(() => () => {})},
     crypto: nodeCrypto,
     permissions: {
       requestPermission: jest.fn(async () => true),

@@ -740,6 +740,20 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/RegistryGiftPage'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/reports:
+    post:
+      operationId: reportEvent
+      summary: Report an event to the operator, and optionally block its host
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/EventReportInput'}
+      responses:
+        '204': {description: The report was stored. It replaces the caller's earlier one.}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/scan-conflicts:
     get:
       operationId: listScanConflicts
@@ -1201,6 +1215,18 @@ paths:
       responses:
         '200': {$ref: '#/components/responses/ProbeResult'}
         default: {$ref: '#/components/responses/Error'}
+  /help-links:
+    get:
+      operationId: getHelpLinks
+      summary: Get the operator's terms, privacy and support links
+      security: []
+      responses:
+        '200':
+          description: The links that are configured.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/HelpLinks'}
+        default: {$ref: '#/components/responses/Error'}
   /images:
     post:
       operationId: uploadImage
@@ -1278,6 +1304,13 @@ paths:
               schema: {$ref: '#/components/schemas/Invitation'}
         default: {$ref: '#/components/responses/Error'}
   /me:
+    delete:
+      operationId: deleteAccount
+      summary: Delete the caller's account
+      description: It returns 409 with the reason while the caller hosts an open event or money is outstanding.
+      responses:
+        '204': {description: The account was deleted.}
+        default: {$ref: '#/components/responses/Error'}
     get:
       operationId: getProfile
       summary: Get the signed-in user
@@ -1302,6 +1335,29 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Error'}
+  /me/blocked-hosts:
+    get:
+      operationId: listBlockedHosts
+      summary: List the hosts whose events are hidden from the caller
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of hosts.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/BlockedHostPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /me/blocked-hosts/{id}:
+    delete:
+      operationId: unblockHost
+      summary: Unblock a host
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: The host is not blocked.}
         default: {$ref: '#/components/responses/Error'}
   /me/contacts:
     post:
@@ -1670,6 +1726,18 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Bank'}}
         nextCursor: {type: string, nullable: true}
+    BlockedHost:
+      type: object
+      required: [id, displayName]
+      properties:
+        id: {type: string, format: uuid}
+        displayName: {type: string}
+    BlockedHostPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/BlockedHost'}}
+        nextCursor: {type: string, nullable: true}
     BoardFund:
       type: object
       description: The fund that the big screen shows in place of the total.
@@ -1916,6 +1984,15 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Event'}}
         nextCursor: {type: string, nullable: true}
+    EventReportInput:
+      type: object
+      additionalProperties: false
+      required: [reason]
+      properties:
+        reason: {$ref: '#/components/schemas/ReportReason'}
+        details: {title: The details, type: string, maxLength: 1000}
+        blockHost: {type: boolean}
+        inviteToken: {type: string, maxLength: 100, description: For a private event that the caller knows only by its link.}
     EventStatus: {type: string, enum: [draft, published, live, ended, cancelled]}
     EventType:
       type: string
@@ -2098,6 +2175,12 @@ components:
         queuedCount: {type: integer}
         failedCount: {type: integer}
         attemptCount: {type: integer}
+    HelpLinks:
+      type: object
+      properties:
+        termsUrl: {type: string}
+        privacyUrl: {type: string}
+        supportUrl: {type: string}
     ImportRow:
       type: object
       description: An invalid row holds its cells as they were typed. A missing value is an empty string.
@@ -2335,6 +2418,7 @@ components:
       properties:
         rsvp: {$ref: '#/components/schemas/Rsvp'}
         partySize: {title: The party size, type: integer, minimum: 1, maximum: 100}
+    ReportReason: {title: The reason, type: string, enum: [scam, offensive, spam, other]}
     Role: {type: string, enum: [host, co_host, checker, vendor_manager, guest, visitor]}
     Rsvp: {title: The reply, type: string, enum: [invited, pending_request, accepted, declined, rejected]}
     ScanBatch:

@@ -3,6 +3,7 @@ import {sha256} from '@noble/hashes/sha2';
 import {bytesToHex, hexToBytes} from '@noble/hashes/utils';
 import type {DeviceServices} from '../../src/device/types';
 import {CodeScanner} from './CodeScanner';
+import {links} from './links';
 import {network} from './network';
 import {permissions} from './permissions';
 import {pickers} from './pickers';
@@ -17,6 +18,7 @@ export const browserDeviceServices: DeviceServices = {
   secureStorage: createStorage('keychain:'),
   storage: createStorage('storage:'),
   network,
+  links,
   crypto: {
     createUuid: () => crypto.randomUUID(),
     computeHmacSha256: (keyHex, message) => bytesToHex(hmac(sha256, hexToBytes(keyHex), message)),

@@ -19,13 +19,18 @@ export interface AppProps {
 export function AppProviders({deviceServices, apiUrl, children}: PropsWithChildren<AppProps>) {
   const [services] = useState(() => createServices(deviceServices, apiUrl));
   const {isRestored, session, restoreSession} = useStore(services.sessionStore);
-  const {SafeAreaProvider, display} = deviceServices;
+  const {SafeAreaProvider, display, links} = deviceServices;
   const userId = session?.user.id;
 
   useEffect(() => {
     display.lockOrientation('portrait');
     restoreSession();
   }, [display, restoreSession]);
+
+  useEffect(
+    () => links.subscribe(pendingUrl => services.linkStore.setState({pendingUrl})),
+    [links, services],
+  );
 
   return (
     <ServicesContext value={services}>

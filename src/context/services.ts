@@ -1,6 +1,6 @@
 import {onlineManager} from '@tanstack/react-query';
 import {createContext, useContext} from 'react';
-import {useStore, type StoreApi} from 'zustand';
+import {createStore, useStore, type StoreApi} from 'zustand';
 import {createApiClient, type ApiClient} from '../api/client';
 import type {Schemas} from '../api/types';
 import type {DeviceServices} from '../device/types';
@@ -11,6 +11,8 @@ export interface Services {
   device: DeviceServices;
   api: ApiClient;
   sessionStore: StoreApi<SessionState>;
+  /** Holds a received link until a signed-in user can open it. */
+  linkStore: StoreApi<{pendingUrl?: string}>;
 }
 
 export const ServicesContext = createContext<Services | undefined>(undefined);
@@ -23,7 +25,7 @@ export function createServices(device: DeviceServices, apiUrl: string): Services
     onSessionRejected: () => sessionStore.getState().endSession(),
     onReachabilityChange: isReachable => onlineManager.setOnline(isReachable),
   });
-  return {device, api, sessionStore};
+  return {device, api, sessionStore, linkStore: createStore(() => ({}))};
 }
 
 function useServices(): Services {
@@ -40,6 +42,10 @@ export function useDevice(): DeviceServices {
 
 export function useApiClient(): ApiClient {
   return useServices().api;
+}
+
+export function useLinkStore(): Services['linkStore'] {
+  return useServices().linkStore;
 }
 
 export function useSession<Selected>(selector: (state: SessionState) => Selected): Selected {

@@ -24,6 +24,11 @@ export interface NetworkMonitor {
   subscribe(listener: (isConnected: boolean) => void): () => void;
 }
 
+export interface LinkSource {
+  /** Calls `listener` with the link that started the app and with each later one. Returns the unsubscribe function. */
+  subscribe(listener: (url: string) => void): () => void;
+}
+
 export interface CryptoProvider {
   createUuid(): string;
   /** Returns the MAC of the UTF-8 `message` in lower-case hex. */
@@ -100,6 +105,7 @@ export interface DeviceServices {
   secureStorage: ItemStorage;
   storage: KeyValueStorage;
   network: NetworkMonitor;
+  links: LinkSource;
   crypto: CryptoProvider;
   permissions: PermissionManager;
   pickers: Pickers;

@@ -14,6 +14,7 @@ import home from './en/home.json';
 import invitations from './en/invitations.json';
 import profile from './en/profile.json';
 import registry from './en/registry.json';
+import safety from './en/safety.json';
 import scanner from './en/scanner.json';
 import spray from './en/spray.json';
 import staff from './en/staff.json';
@@ -37,6 +38,7 @@ const translation = {
   invitations,
   profile,
   registry,
+  safety,
   scanner,
   spray,
   staff,

@@ -3,6 +3,7 @@ import {DiscoverScreen} from '../screens/Discover/DiscoverScreen';
 import {HomeScreen} from '../screens/Home/HomeScreen';
 import {PassesScreen} from '../screens/Invitations/PassesScreen';
 import {ProfileScreen} from '../screens/Profile/ProfileScreen';
+import {useIncomingLink} from './links';
 import {TabBar} from './TabBar';
 import type {TabRoutes} from './types';
 
@@ -13,6 +14,7 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+  useIncomingLink();
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
       <Tab.Screen name="Home" component={HomeScreen} />

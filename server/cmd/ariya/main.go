@@ -23,6 +23,9 @@ var commands = []command{
 	{"serve", "Serve the API and the guest pages, and run the background jobs", runServe},
 	{"migrate", "Apply pending database migrations", runMigrate},
 	{"reconcile", "Check the ledger and list what needs an operator", runReconcile},
+	{"reports", "List the events that users have reported", runReports},
+	{"dismiss", "Close the reports of EVENT_ID without action", runDismiss},
+	{"take-down", "Cancel EVENT_ID, refund its tickets and remove its content", runTakeDown},
 }
 
 func main() {

@@ -17,25 +17,31 @@ import (
 )
 
 func runServe(ctx context.Context, _ []string) error {
-	cfg, err := config.Parse(env.ToMap(os.Environ()))
+	application, err := createApp(ctx)
 	if err != nil {
 		return err
 	}
-	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
-	senders := notify.Senders{
-		SMS:    notify.NewSmsSender(cfg),
-		Push:   notify.UnconfiguredPushSender{},
-		Mailer: notify.Mailer{Config: cfg, TLSPolicy: mail.TLSMandatory},
-	}
-
-	application, err := app.New(ctx, cfg, app.Dependencies{Clock: clock.System{}, Logger: logger, Senders: senders})
-	if err != nil {
-		return err
-	}
-	listener, err := net.Listen("tcp", cfg.ListenAddress)
+	listener, err := net.Listen("tcp", application.Config.ListenAddress)
 	if err != nil {
 		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
 	}
-	logger.Info("listening", "address", listener.Addr().String())
+	application.Logger.Info("listening", "address", listener.Addr().String())
 	return application.Serve(ctx, listener)
+}
+
+// createApp builds the server from the environment, with the production dependencies.
+func createApp(ctx context.Context) (*app.App, error) {
+	cfg, err := config.Parse(env.ToMap(os.Environ()))
+	if err != nil {
+		return nil, err
+	}
+	return app.New(ctx, cfg, app.Dependencies{
+		Clock:  clock.System{},
+		Logger: slog.New(slog.NewJSONHandler(os.Stderr, nil)),
+		Senders: notify.Senders{
+			SMS:    notify.NewSmsSender(cfg),
+			Push:   notify.UnconfiguredPushSender{},
+			Mailer: notify.Mailer{Config: cfg, TLSPolicy: mail.TLSMandatory},
+		},
+	})
 }

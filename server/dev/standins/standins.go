@@ -88,6 +88,9 @@ func (s *StandIns) BuildEnvironment(databaseURL, redisURL, redisNamespace string
 		"SMTP_HOST":           "127.0.0.1",
 		"SMTP_PORT":           strconv.Itoa(s.smtpPort),
 		"MAIL_FROM":           "Ariya <hello@example.com>",
+		"TERMS_URL":           "https://ariya.example/terms",
+		"PRIVACY_URL":         "https://ariya.example/privacy",
+		"SUPPORT_URL":         "mailto:support@ariya.example",
 	}
 }
 

@@ -16,6 +16,7 @@ import (
 	"ariya/internal/httpserver"
 	"ariya/internal/infra"
 	"ariya/internal/notify"
+	"ariya/internal/safety"
 )
 
 // requestDrainTimeout and the job runner's own timeout together stay below 10 s.
@@ -31,6 +32,8 @@ type Dependencies struct {
 // App is one server instance.
 type App struct {
 	*infra.Resources
+	// Safety serves the operator commands.
+	Safety *safety.Service
 	server *fiber.App
 }
 
@@ -40,18 +43,18 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 	if err != nil {
 		return nil, err
 	}
-	handler, pages := wireServices(resources, dependencies.Senders)
-	validator, err := httpserver.NewValidator(pages.Auth.Authenticate)
+	services := wireServices(resources, dependencies.Senders)
+	validator, err := httpserver.NewValidator(services.pages.Auth.Authenticate)
 	if err != nil {
 		return nil, errors.Join(err, resources.Close())
 	}
 
 	server := httpserver.New(dependencies.Logger, cfg.TrustedProxies)
 	// The pages come first because the validator refuses every path outside openapi.yaml.
-	pages.RegisterRoutes(server)
+	services.pages.RegisterRoutes(server)
 	server.Use(validator)
-	api.RegisterHandlers(server, api.NewStrictHandler(handler, nil))
-	return &App{Resources: resources, server: server}, nil
+	api.RegisterHandlers(server, api.NewStrictHandler(services.handler, nil))
+	return &App{Resources: resources, Safety: services.safety, server: server}, nil
 }
 
 // Serve runs the jobs and serves listener until ctx is cancelled, then shuts down gracefully.

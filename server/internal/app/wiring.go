@@ -1,8 +1,8 @@
 package app
 
 import (
+	"ariya/internal/accounts"
 	"ariya/internal/analytics"
-	"ariya/internal/api"
 	"ariya/internal/auth"
 	"ariya/internal/board"
 	"ariya/internal/cancellation"
@@ -19,6 +19,7 @@ import (
 	"ariya/internal/paystack"
 	"ariya/internal/pubsub"
 	"ariya/internal/registry"
+	"ariya/internal/safety"
 	"ariya/internal/sprays"
 	"ariya/internal/tickets"
 	"ariya/internal/vendors"
@@ -45,6 +46,8 @@ type (
 	cancellationHandler = cancellation.Handler
 	vendorsHandler      = vendors.Handler
 	analyticsHandler    = analytics.Handler
+	safetyHandler       = safety.Handler
+	accountsHandler     = accounts.Handler
 )
 
 // apiHandler combines the features' handlers into the interface generated from openapi.yaml.
@@ -67,10 +70,19 @@ type apiHandler struct {
 	cancellationHandler
 	vendorsHandler
 	analyticsHandler
+	safetyHandler
+	accountsHandler
+}
+
+// entryPoints holds what the API, the guest pages and the operator commands call.
+type entryPoints struct {
+	handler apiHandler
+	pages   *web.Pages
+	safety  *safety.Service
 }
 
 // wireServices creates every service, each after the ones it depends on.
-func wireServices(resources *infra.Resources, senders notify.Senders) (api.StrictServerInterface, *web.Pages) {
+func wireServices(resources *infra.Resources, senders notify.Senders) entryPoints {
 	paystackClient := paystack.NewClient(resources.Config.PaystackBaseURL, resources.Config.PaystackSecretKey)
 	broker := pubsub.NewBroker(resources)
 	notifyService := notify.NewService(resources, senders)
@@ -91,6 +103,8 @@ func wireServices(resources *infra.Resources, senders notify.Senders) (api.Stric
 	cancellationService := cancellation.NewService(resources, eventsService, invitationsService, paymentsService, ticketsService, walletService)
 	vendorsService := vendors.NewService(resources, eventsService)
 	analyticsService := analytics.NewService(resources, eventsService)
+	safetyService := safety.NewService(resources, eventsService, cancellationService)
+	accountsService := accounts.NewService(resources, authService)
 
 	handler := apiHandler{
 		probeHandler{resources},
@@ -111,6 +125,8 @@ func wireServices(resources *infra.Resources, senders notify.Senders) (api.Stric
 		cancellation.Handler{Service: cancellationService},
 		vendors.Handler{Service: vendorsService},
 		analytics.Handler{Service: analyticsService},
+		safety.Handler{Service: safetyService},
+		accounts.Handler{Service: accountsService},
 	}
 	pages := &web.Pages{
 		Resources:   resources,
@@ -124,6 +140,7 @@ func wireServices(resources *infra.Resources, senders notify.Senders) (api.Stric
 		Tickets:     ticketsService,
 		Registry:    registryService,
 		Board:       boardService,
+		Accounts:    accountsService,
 	}
-	return handler, pages
+	return entryPoints{handler: handler, pages: pages, safety: safetyService}
 }

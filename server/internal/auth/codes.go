@@ -107,8 +107,8 @@ func checkSendRate(recentCodes []signInCode, now time.Time) error {
 	return nil
 }
 
-// consumeCode marks the newest code of destination as used, or counts a failure against it.
-func (s *Service) consumeCode(ctx context.Context, destination contact.Contact, code string) error {
+// ConsumeCode marks the newest code of destination as used, or counts a failure against it.
+func (s *Service) ConsumeCode(ctx context.Context, destination contact.Contact, code string) error {
 	isMatch := false
 	err := s.RunTransaction(ctx, func(tx *gorm.DB) error {
 		recentCodes, err := s.lockRecentCodes(tx, destination)

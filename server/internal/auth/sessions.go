@@ -43,7 +43,7 @@ func GetCaller(ctx context.Context) User {
 
 // SignIn verifies code, creates the account on a first sign-in and returns a session token.
 func (s *Service) SignIn(ctx context.Context, destination contact.Contact, code string) (User, string, error) {
-	if err := s.consumeCode(ctx, destination, code); err != nil {
+	if err := s.ConsumeCode(ctx, destination, code); err != nil {
 		return User{}, "", err
 	}
 	db := s.DB.WithContext(ctx)

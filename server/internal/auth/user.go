@@ -65,7 +65,7 @@ func (s *Service) AddContact(ctx context.Context, destination contact.Contact, c
 	if current != nil {
 		return User{}, apperror.Conflict("contact_exists", "Your account already has a verified "+column+".")
 	}
-	if err := s.consumeCode(ctx, destination, code); err != nil {
+	if err := s.ConsumeCode(ctx, destination, code); err != nil {
 		return User{}, err
 	}
 	err := s.DB.WithContext(ctx).Model(&user).Update(column, destination.String()).Error

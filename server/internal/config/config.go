@@ -43,6 +43,12 @@ type Config struct {
 	SMSAllowedRegions    []string `env:"SMS_ALLOWED_REGIONS" envDefault:"NG"`
 	SMSDailyBudget       int      `env:"SMS_DAILY_BUDGET" envDefault:"100000"`
 	SignInSMSDailyBudget int      `env:"SIGN_IN_SMS_DAILY_BUDGET" envDefault:"20000"`
+
+	TermsURL                string   `env:"TERMS_URL"`
+	PrivacyURL              string   `env:"PRIVACY_URL"`
+	SupportURL              string   `env:"SUPPORT_URL"`
+	AppleTeamID             string   `env:"APPLE_TEAM_ID"`
+	AndroidCertFingerprints []string `env:"ANDROID_CERT_FINGERPRINTS"`
 }
 
 // Parse builds a Config from the given variables and validates it.

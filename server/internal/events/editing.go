@@ -51,7 +51,7 @@ func (s *Service) UpdateEvent(ctx context.Context, eventID uuid.UUID, input api.
 		if event, err = s.LockEvent(tx, eventID); err != nil {
 			return err
 		}
-		if event.Status == api.EventStatusEnded || event.Status == api.EventStatusCancelled {
+		if event.IsOver() {
 			return apperror.Conflict("event_closed", "This event is over, so it can’t be edited.")
 		}
 		if err := s.applyInput(tx, &event, input); err != nil {
@@ -60,6 +60,14 @@ func (s *Service) UpdateEvent(ctx context.Context, eventID uuid.UUID, input api.
 		return tx.Select("*").Omit("id").Updates(&event).Error
 	})
 	return event, err
+}
+
+// RemoveContent deletes what the host wrote or uploaded for an event, and makes it private.
+func RemoveContent(db *gorm.DB, eventID uuid.UUID) error {
+	return db.Exec(`
+		UPDATE events SET title = 'Removed event', venue = '', search_text = '', description = '', invitation_message = '',
+		                  schedule = '[]', cover_image_id = NULL, visibility = 'private'
+		WHERE id = ?`, eventID).Error
 }
 
 func (s *Service) applyInput(db *gorm.DB, event *Event, input api.EventInput) (err error) {

@@ -44,6 +44,11 @@ func (e Event) IsOpen() bool {
 	return e.Status == api.EventStatusPublished || e.Status == api.EventStatusLive
 }
 
+// IsOver reports whether the event has ended or was cancelled.
+func (e Event) IsOver() bool {
+	return e.Status == api.EventStatusEnded || e.Status == api.EventStatusCancelled
+}
+
 // IsPublic reports whether a user with no relation to the event may see it.
 func (e Event) IsPublic() bool {
 	return e.Visibility == api.VisibilityPublic && e.Status != api.EventStatusDraft

@@ -41,6 +41,13 @@ func (s *Service) FilterOpen(query *gorm.DB) *gorm.DB {
 	return query.Where("events.status IN ('published', 'live') AND events.end_at > ?", s.Clock.Now().Add(-endDelay))
 }
 
+// ExcludeBlockedHosts returns a GORM scope that drops the events whose host userID has blocked.
+func ExcludeBlockedHosts(userID uuid.UUID) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		return query.Where("events.host_id NOT IN (SELECT host_id FROM host_blocks WHERE user_id = ?)", userID)
+	}
+}
+
 // ToResponse converts event for a caller with the given role.
 func (s *Service) ToResponse(event Event, role api.Role) api.Event {
 	return api.Event{

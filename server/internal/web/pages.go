@@ -5,6 +5,7 @@ package web
 import (
 	"github.com/gofiber/fiber/v3"
 
+	"ariya/internal/accounts"
 	"ariya/internal/auth"
 	"ariya/internal/board"
 	"ariya/internal/events"
@@ -31,6 +32,7 @@ type Pages struct {
 	Tickets     *tickets.Service
 	Registry    *registry.Service
 	Board       *board.Service
+	Accounts    *accounts.Service
 }
 
 // RegisterRoutes adds every page and asset to router.
@@ -42,4 +44,6 @@ func (p *Pages) RegisterRoutes(router fiber.Router) {
 	p.registerBigScreenRoutes(router)
 	p.registerTicketRoutes(router)
 	p.registerRegistryRoutes(router)
+	p.registerAccountDeletionRoutes(router)
+	p.registerAppLinkRoutes(router)
 }

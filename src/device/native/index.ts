@@ -3,6 +3,7 @@ import type {DeviceServices} from '../types';
 import {CodeScanner} from './CodeScanner';
 import {crypto} from './crypto';
 import {display} from './display';
+import {links} from './links';
 import {network} from './network';
 import {permissions} from './permissions';
 import {pickers} from './pickers';
@@ -16,6 +17,7 @@ export const nativeDeviceServices: DeviceServices = {
   secureStorage,
   storage,
   network,
+  links,
   crypto,
   permissions,
   pickers,

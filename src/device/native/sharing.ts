@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {Buffer} from 'react-native-quick-crypto';
 import Share from 'react-native-share';
 import type {Sharing} from '../types';
@@ -12,7 +12,8 @@ export const sharing: Sharing = {
     await Share.open({
       url: `data:${mimeType};base64,${Buffer.from(text).toString('base64')}`,
       type: mimeType,
-      filename: name,
+      // On Android the library appends the extension of `type`.
+      filename: Platform.OS === 'android' ? name.replace(/\.\w+$/, '') : name,
       useInternalStorage: true,
       failOnCancel: false,
     });

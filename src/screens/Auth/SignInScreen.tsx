@@ -1,6 +1,6 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSendCode} from '../../api/auth';
 import {Button} from '../../components/Button';
 import {createSubmitHandler} from '../../components/forms/createSubmitHandler';
@@ -16,14 +16,17 @@ import {Text} from '../../components/Text';
 import {TextButton} from '../../components/TextButton';
 import {Wordmark} from '../../components/Wordmark';
 import {colors} from '../../constants/colors';
+import {spacing} from '../../constants/layout';
 import {useDevice} from '../../context/services';
 import type {ScreenProps} from '../../navigation/types';
+import {useHelpActions} from '../Profile/useHelpActions';
 import {SignInArtwork} from './SignInArtwork';
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const {t} = useTranslation();
   const {Gradient} = useDevice();
   const sendCode = useSendCode();
+  const legalLinks = useHelpActions(['termsUrl', 'privacyUrl']);
   const form = useForm({defaultValues: emptyContactValues});
   const channel = form.watch('channel');
   const submitForm = createSubmitHandler(form, async values => {
@@ -46,6 +49,11 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
       <Text variant="caption" color="textSecondary" align="center">
         {t(`auth.hints.${channel}`)}
       </Text>
+      <View style={styles.legalLinks}>
+        {legalLinks.map(({label, onPress}) => (
+          <TextButton key={label} label={label} onPress={onPress} />
+        ))}
+      </View>
     </>
   );
   return (
@@ -67,5 +75,12 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
 }
 
 const styles = StyleSheet.create({
+  legalLinks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xl,
+    marginVertical: -spacing.sm,
+  },
   headline: {maxWidth: 300, alignSelf: 'center'},
 });

@@ -9,6 +9,7 @@ const signInHeadline = 'Every celebration starts here';
 
 async function renderApp(device = createFakeDevice()) {
   mockServer.onPost('/auth/code').reply(204);
+  mockServer.onGet('/help-links').reply(200, {});
   render(<App deviceServices={device} apiUrl={apiUrl} />);
   await advanceTime(0);
   return device;
@@ -123,4 +124,22 @@ test('deletes cached reads on sign-out', async () => {
   await screen.findByText(signInHeadline);
 
   expect([...device.storage.values.values()].join()).not.toContain(event.title);
+});
+
+test.each([
+  ['https://ariya.example/i/TOKEN123?from=whatsapp', '/invitations/TOKEN123'],
+  ['ariya://s/k7m2p9xq', 'k7m2p9xq'],
+])('opens the link %s after sign-in', async (url, expectedRequestPath) => {
+  const device = createFakeDevice();
+  device.links.subscribe.mockImplementation(listener => listener(url));
+  await renderApp(device);
+  mockServer.onPost('/auth/verify').reply(200, session);
+
+  await requestCode();
+  await enterCode();
+  await advanceTime(1000);
+
+  expect(mockServer.history.get.map(request => request.url)).toContainEqual(
+    expect.stringContaining(expectedRequestPath),
+  );
 });

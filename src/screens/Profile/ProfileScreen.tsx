@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useDeleteAccount} from '../../api/account';
 import {useSignOut} from '../../api/auth';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
@@ -14,17 +15,21 @@ import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Text} from '../../components/Text';
+import {TextButton} from '../../components/TextButton';
+import {showSuccessToast} from '../../components/Toast';
 import {spacing} from '../../constants/layout';
 import {useCurrentUser} from '../../context/services';
 import {formatPhone} from '../../utils/text';
 import {ContactRow} from './ContactRow';
+import {HelpCard} from './HelpCard';
 import {NameSheet} from './NameSheet';
 
 export function ProfileScreen() {
   const {t} = useTranslation();
   const user = useCurrentUser();
   const signOut = useSignOut();
-  const [openOverlay, setOpenOverlay] = useState<'name' | 'signOut'>();
+  const deleteAccount = useDeleteAccount();
+  const [openOverlay, setOpenOverlay] = useState<'name' | 'signOut' | 'delete'>();
   const closeOverlay = () => setOpenOverlay(undefined);
 
   return (
@@ -54,12 +59,19 @@ export function ProfileScreen() {
         <Text variant="caption" color="textSecondary">
           {t('profile.contactsHint')}
         </Text>
+        <SectionHeader title={t('profile.helpTitle')} />
+        <HelpCard />
         <Button
           label={t('profile.signOut')}
           icon={LogOut}
           variant="outline"
           isLoading={signOut.isPending}
           onPress={() => setOpenOverlay('signOut')}
+        />
+        <TextButton
+          label={t('profile.deleteAccount')}
+          color="error"
+          onPress={() => setOpenOverlay('delete')}
         />
       </ScrollContent>
       {openOverlay === 'name' && <NameSheet onClose={closeOverlay} />}
@@ -69,6 +81,18 @@ export function ProfileScreen() {
           message={t('profile.signOutMessage')}
           confirmLabel={t('profile.signOut')}
           onConfirmed={signOut.mutate}
+          onClose={closeOverlay}
+        />
+      )}
+      {openOverlay === 'delete' && (
+        <ConfirmDialog
+          title={t('profile.deleteTitle')}
+          message={t('profile.deleteMessage')}
+          confirmLabel={t('profile.deleteConfirm')}
+          isDestructive
+          sendWrite={() =>
+            deleteAccount.mutateAsync().then(() => showSuccessToast(t('profile.deleted')))
+          }
           onClose={closeOverlay}
         />
       )}
