@@ -1,4 +1,5 @@
 import {createHostedEvent, publicClient} from './api';
+import {openTile, pressButton} from './app';
 import {payCheckout} from './payments';
 
 export function getSprayConfig(host, event) {
@@ -21,6 +22,16 @@ export async function paySpray({publicSlug}, overrides = {}) {
   });
   await payCheckout(checkout);
   return checkout;
+}
+
+export async function openBoard(page, host, event) {
+  await openTile(page, host, event, 'Spray');
+  await pressButton(page, /^Celebration Board/);
+}
+
+export async function openSprayForm(page, host, event) {
+  await openBoard(page, host, event);
+  await pressButton(page, 'Spray now');
 }
 
 /** Drags the top note up by `distance` and releases it, on the web page or in the app. */
