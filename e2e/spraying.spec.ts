@@ -23,7 +23,10 @@ async function getThrownCount({paymentId}) {
   return (await publicClient.get(`/payments/${paymentId}/notes`)).thrownCount;
 }
 
-test('acceptance 6: a web guest’s spray reaches the board and the leaderboard', async ({page, context}) => {
+test('acceptance 6: a web guest’s spray reaches the board and the leaderboard', async ({
+  page,
+  context,
+}) => {
   const {host, event, config} = await createSprayEvent();
   await openBoard(page, host, event);
 
@@ -41,7 +44,10 @@ test('acceptance 6: a web guest’s spray reaches the board and the leaderboard'
   await expect(getText(page, 'Tola').locator('../..')).toContainText('₦1,000');
 });
 
-test('acceptance 7: an anonymous spray is on the board and not on the leaderboard', async ({page, context}) => {
+test('acceptance 7: an anonymous spray is on the board and not on the leaderboard', async ({
+  page,
+  context,
+}) => {
   const {host, event, config} = await createSprayEvent();
   await paySpray(config);
   await openBoard(page, host, event);
@@ -72,7 +78,9 @@ test('acceptance 8: ₦50 shows an error and disables the pay button', async ({p
   }
 });
 
-test('a guest pays in the app, throws the notes and sprays again under the same name', async ({page}) => {
+test('a guest pays in the app, throws the notes and sprays again under the same name', async ({
+  page,
+}) => {
   const {host, event} = await createSprayEvent();
   await openSprayForm(page, host, event);
 
@@ -99,7 +107,10 @@ test('a swipe on the web throws one note, and a short drag throws none', async (
   await expect.poll(() => getThrownCount(checkout)).toBe(1);
 });
 
-test('notes thrown on the web while offline are sent after reconnecting', async ({page, context}) => {
+test('notes thrown on the web while offline are sent after reconnecting', async ({
+  page,
+  context,
+}) => {
   const checkout = await paySpray((await createSprayEvent()).config);
   await page.goto(`${serverUrl}/p/${checkout.paymentId}/notes`);
 
@@ -115,14 +126,17 @@ test('notes thrown on the web while offline are sent after reconnecting', async 
 test('the web page reads the shared amount vectors', async ({page}) => {
   const {config} = await createSprayEvent();
   await page.goto(config.sprayUrl);
+  await enterCustomAmount(page, '');
 
   for (const [input, kobo] of Object.entries(amounts.valid)) {
-    await enterCustomAmount(page, input);
+    await fillField(page, 'Amount', input);
     const isInRange = kobo >= config.minKobo && kobo <= config.maxKobo;
-    await expect(getButton(page, /^Pay/)).toHaveText(isInRange ? `Pay ${formatNaira(kobo)}` : 'Pay');
+    await expect(getButton(page, /^Pay/)).toHaveText(
+      isInRange ? `Pay ${formatNaira(kobo)}` : 'Pay',
+    );
   }
   for (const input of [...amounts.ambiguous, ...amounts.invalid]) {
-    await enterCustomAmount(page, input);
+    await fillField(page, 'Amount', input);
     await expect(getButton(page, 'Pay')).toBeDisabled();
   }
 });

@@ -11,7 +11,11 @@ const largeAmounts = {
 };
 
 async function createLargeEvent() {
-  const {host, event} = await createSprayEvent({title: longTitle, themeColor: '#9C1C47', coverPattern: 'gele-fan'});
+  const {host, event} = await createSprayEvent({
+    title: longTitle,
+    themeColor: '#9C1C47',
+    coverPattern: 'gele-fan',
+  });
   return {host, event, config: await host.patch(`/events/${event.id}/spray-config`, largeAmounts)};
 }
 
@@ -20,7 +24,9 @@ test('spray setup', async ({page}) => {
   await paySpray(config, {amountKobo: 250_000_00});
   await paySpray(config, {amountKobo: 34_500_00});
 
-  await captureStates(page, 'spray-setup', /spray-config/, () => openTile(page, host, event, 'Spray'));
+  await captureStates(page, 'spray-setup', /spray-config/, () =>
+    openTile(page, host, event, 'Spray'),
+  );
   await pressButton(page, 'Edit');
   await captureScreen(page, 'spray-setup-amounts');
   await pressButton(page, 'Close');

@@ -71,7 +71,7 @@ func TestRepeatedAndLateThrowsSendNoNotesToTheBoard(t *testing.T) {
 		throwNotes(f, checkout, thrownCount).RequireSuccess()
 	}
 
-	assert.Contains(t, string(stream.WaitForEvent("notes").Data), `"count":4`)
+	assert.Equal(t, api.BoardNotes{Count: 4, NoteKobo: new(int64(100_00))}, stream.WaitForNotes())
 }
 
 func TestThrowingChangesNoTotal(t *testing.T) {

@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {FittedNumber} from '../../components/FittedNumber';
 import {GiftNote} from '../../components/GiftNote';
 import {inputPresets} from '../../components/inputPresets';
@@ -11,10 +11,8 @@ import {Touchable} from '../../components/Touchable';
 import {colors} from '../../constants/colors';
 import {radii, spacing} from '../../constants/layout';
 import {formatNaira} from '../../utils/money';
+import {useIsCompact} from './useIsCompact';
 import type {SprayAmount} from './useSprayAmount';
-
-/** Below this window width, four chips fit one row only in the smaller type. */
-const compactWidth = 360;
 
 interface AmountPickerProps {
   presetsKobo: number[];
@@ -23,7 +21,7 @@ interface AmountPickerProps {
 
 export function AmountPicker({presetsKobo, amount}: AmountPickerProps) {
   const {t} = useTranslation();
-  const isCompact = useWindowDimensions().width < compactWidth;
+  const isCompact = useIsCompact();
   const selectedKobo = amount.customInput === undefined ? amount.kobo : undefined;
   return (
     <>
@@ -63,9 +61,10 @@ export function AmountPicker({presetsKobo, amount}: AmountPickerProps) {
 
 function PresetPreview({presetKobo, amount}: {presetKobo: number; amount: SprayAmount}) {
   const {t} = useTranslation();
+  const noteWidth = useIsCompact() ? 26 : 34;
   return (
     <View style={styles.preview}>
-      <GiftNote amountKobo={presetKobo} width={34} style={styles.leftNote} />
+      <GiftNote amountKobo={presetKobo} width={noteWidth} style={styles.leftNote} />
       <View style={styles.previewTexts}>
         <FittedNumber variant="amountLarge" align="center">
           {formatNaira(presetKobo)}
@@ -81,7 +80,7 @@ function PresetPreview({presetKobo, amount}: {presetKobo: number; amount: SprayA
           {amount.rangeLabel}
         </Text>
       </View>
-      <GiftNote amountKobo={presetKobo} width={34} style={styles.rightNote} />
+      <GiftNote amountKobo={presetKobo} width={noteWidth} style={styles.rightNote} />
     </View>
   );
 }
@@ -105,7 +104,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     borderWidth: 1,
     borderColor: colors.borderButton,
     borderRadius: radii.control,

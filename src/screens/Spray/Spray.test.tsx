@@ -49,7 +49,13 @@ describe('Spray', () => {
     await pressButton('Pay ₦5,000');
 
     expect(getRequestBodies('post', '/sprays')).toEqual([
-      {publicSlug, amountKobo: 5_000_00, displayName: 'Tola Adé', anonymous: false, message: 'Dance well'},
+      {
+        publicSlug,
+        amountKobo: 5_000_00,
+        displayName: 'Tola Adé',
+        anonymous: false,
+        message: 'Dance well',
+      },
     ]);
   });
 
@@ -88,7 +94,9 @@ describe('Spray', () => {
     fireEvent.press(screen.getByRole('switch', {name: 'Give anonymously'}));
     await pressButton('Pay ₦1,000');
 
-    expect(getRequestBodies('post', '/sprays')).toEqual([{publicSlug, amountKobo: 1_000_00, anonymous: true, message: ''}]);
+    expect(getRequestBodies('post', '/sprays')).toEqual([
+      {publicSlug, amountKobo: 1_000_00, anonymous: true, message: ''},
+    ]);
   });
 
   test('counts an emoji as one character', async () => {
@@ -158,7 +166,14 @@ describe('Spray', () => {
 
 describe('ThrowNotes', () => {
   async function renderNotes(overrides = {}) {
-    const stack = {event, amountKobo: 5_000_00, noteCount: 10, noteKobo: 500_00, thrownCount: 0, publicSlug};
+    const stack = {
+      event,
+      amountKobo: 5_000_00,
+      noteCount: 10,
+      noteKobo: 500_00,
+      thrownCount: 0,
+      publicSlug,
+    };
     mockServer.onGet(notesPath).reply(200, {...stack, ...overrides});
     mockServer.onPut(notesPath).reply(204);
     await renderScreen(sprayScreens, 'ThrowNotes', {paymentId: checkout.paymentId});

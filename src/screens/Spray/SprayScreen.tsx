@@ -33,6 +33,7 @@ import {spacing} from '../../constants/layout';
 import type {ScreenProps} from '../../navigation/types';
 import {formatNaira} from '../../utils/money';
 import {AmountPicker} from './AmountPicker';
+import {useIsCompact} from './useIsCompact';
 import {useSprayAmount} from './useSprayAmount';
 
 export function SprayScreen({route}: ScreenProps<'Spray'>) {
@@ -143,8 +144,13 @@ function SprayForm({publicSlug, page, onReload, children}: PropsWithChildren<Spr
 
 function SprayCover({page}: {page: Schemas['SprayPage']}) {
   const {t} = useTranslation();
+  const isCompact = useIsCompact();
   return (
-    <Cover branding={page.event} minHeight={228} isFullBleed top={<Header backIcon="close" />}>
+    <Cover
+      branding={page.event}
+      minHeight={isCompact ? 160 : 228}
+      isFullBleed
+      top={<Header backIcon="close" />}>
       {page.isOpen && (
         <Text weight="semibold" color="accent" align="center">
           {t('spray.page.kicker')}

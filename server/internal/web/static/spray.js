@@ -48,6 +48,11 @@ form.addEventListener('submit', () => {
   payButton.textContent = 'Opening Paystack…';
 });
 document.getElementById('custom-choice').addEventListener('click', () => amountInput.focus());
-// A page restored by Back holds an idempotency key that is already used.
-window.addEventListener('pageshow', event => event.persisted && window.location.reload());
+window.addEventListener('pageshow', event => {
+  // A page restored by Back holds an idempotency key that is already used.
+  if (event.persisted && crypto.randomUUID) {
+    form.elements.idempotencyKey.value = crypto.randomUUID();
+  }
+  renderAmount();
+});
 renderAmount();

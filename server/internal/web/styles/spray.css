@@ -1,19 +1,22 @@
 html { scroll-padding-bottom: 104px; }
-.cover { border-radius: 0 0 24px 24px; }
-.cover h1 { font-size: 1.75rem; }
+.cover { min-height: min(200px, 24vh); border-radius: 0 0 24px 24px; }
+.cover h1 { display: -webkit-box; overflow: hidden; font-size: min(1.75rem, 7.5vw); -webkit-box-orient: vertical; -webkit-line-clamp: 2; }
 
 /* The checked radio reveals its .selected-amount in the space above the chips, with no script. */
 .amounts { position: relative; display: flex; flex-wrap: wrap; gap: 8px; padding-top: 60px; }
 .selected-amount { --note-width: 34px; position: absolute; top: 0; left: 0; display: none; align-items: center; justify-content: space-between; width: 100%; height: 60px; padding: 0 12px; font-size: min(2.75rem, 11vw); text-align: center; white-space: nowrap; }
 :checked ~ .selected-amount { display: flex; }
 input.selected-amount { font-size: 2rem; }
-.selected-amount .note { flex: 0 1 auto; margin-top: 28px; box-shadow: 0 4px 10px #24150c26; transform: rotate(-18deg); }
+.selected-amount .note { margin-top: 12px; box-shadow: 0 4px 10px #24150c26; transform: rotate(-18deg); }
 .selected-amount .note:last-child { transform: rotate(18deg); }
-.custom-amount { width: 100%; margin-bottom: 8px; text-align: center; }
+.selected-amount.long { justify-content: center; }
+.long .note, #custom-choice:checked + label { display: none; }
+#custom-choice:checked ~ p { margin-top: 8px; }
+.custom-amount { min-height: 50px; width: 100%; margin-bottom: 8px; text-align: center; }
 .custom-amount label { display: inline-flex; align-items: center; gap: 4px; min-height: 44px; margin-bottom: -10px; padding: 0 8px; border-radius: 16px; color: var(--text-brand); font-size: 0.875rem; font-weight: 600; cursor: pointer; }
 #amount-error:not(:empty) + .caption { display: none; }
 .preset { flex: 1 0 auto; min-width: 20%; }
-.preset label { display: grid; place-items: center; min-height: 48px; padding: 0 4px; border: 1px solid var(--border-button); border-radius: 16px; font-size: min(1rem, 4.4vw); cursor: pointer; transition: transform 0.1s; }
+.preset label { display: grid; place-items: center; min-height: 48px; padding: 0 min(8px, 1.8vw); border: 1px solid var(--border-button); border-radius: 16px; font-size: min(1rem, 4.4vw); cursor: pointer; transition: transform 0.1s; }
 .preset label:active { transform: scale(0.97); }
 .preset :checked + label { border-color: var(--primary); background: var(--primary); }
 .amounts :focus-visible + label { outline: 2px solid var(--text-brand); outline-offset: 2px; }

@@ -18,6 +18,7 @@ const maxNoteWidth = 180;
 const haloScale = 2.45;
 /** From the back of the stack to the front. */
 const fanAngles = [-22, 22, -10, 10];
+const noteAmountsKobo = [20_000, 50_000, 100_000, 500_000];
 
 interface NoteStageProps {
   stack: Schemas['NoteStack'];
@@ -57,9 +58,7 @@ export function NoteStage({stack, remainingCount, flights, onThrow, onFlightEnd}
           <TopNote noteKobo={noteKobo} width={noteWidth} onThrow={onThrow} />
         </>
       ) : (
-        <View style={[styles.medallion, {width: noteWidth, height: noteWidth}]}>
-          <Icon icon={Check} size={noteWidth / 2} />
-        </View>
+        <Medallion size={noteWidth} />
       )}
       {flights.map(flight => (
         <FlyingNote
@@ -78,6 +77,26 @@ function buildFanStyle(angle: number, noteWidth: number): ViewStyle {
   return {
     transform: [{translateX: (angle / 70) * noteWidth}, {rotate: `${angle}deg`}, {scale: 0.86}],
   };
+}
+
+/** Replaces the empty stack: a tick in a ring of small notes. */
+function Medallion({size}: {size: number}) {
+  return (
+    <View style={[styles.medallion, {width: size, height: size}]}>
+      {[...noteAmountsKobo, ...noteAmountsKobo].map((amountKobo, index) => (
+        <GiftNote
+          key={index}
+          amountKobo={amountKobo}
+          width={size / 5}
+          style={[
+            styles.layer,
+            {transform: [{rotate: `${22.5 + index * 45}deg`}, {translateY: -0.86 * size}]},
+          ]}
+        />
+      ))}
+      <Icon icon={Check} size={size / 2} />
+    </View>
+  );
 }
 
 const Halo = memo(function HaloView({

@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  url: {flex: 1},
+  url: {flex: 1, minWidth: 0},
 });

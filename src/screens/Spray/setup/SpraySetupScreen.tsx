@@ -13,6 +13,7 @@ import {Skeleton} from '../../../components/states/Skeleton';
 import {showErrorToast} from '../../../components/Toast';
 import {useDevice} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
+import {useIsCompact} from '../useIsCompact';
 import {AmountsSection} from './AmountsSection';
 import {PrivacySection} from './PrivacySection';
 import {SprayLinkCard} from './SprayLinkCard';
@@ -33,6 +34,7 @@ export function SpraySetupScreen({navigation, route}: ScreenProps<'SpraySetup'>)
   const {eventId} = route.params;
   const {t} = useTranslation();
   const {sharing} = useDevice();
+  const isCompact = useIsCompact();
   const eventQuery = useEvent(eventId);
   const configQuery = useSprayConfig(eventId);
   const sprayUrl = getVisibleData(configQuery)?.sprayUrl;
@@ -46,11 +48,15 @@ export function SpraySetupScreen({navigation, route}: ScreenProps<'SpraySetup'>)
     <ButtonRow>
       <Button
         label={t('spray.setup.bigScreen')}
-        icon={Projector}
+        icon={isCompact ? undefined : Projector}
         variant="outline"
         onPress={() => navigation.navigate('BigScreen', {eventId})}
       />
-      <Button label={t('spray.setup.share')} icon={Share2} onPress={shareLink} />
+      <Button
+        label={t('spray.setup.share')}
+        icon={isCompact ? undefined : Share2}
+        onPress={shareLink}
+      />
     </ButtonRow>
   );
 

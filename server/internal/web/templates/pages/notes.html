@@ -22,7 +22,10 @@
       <button class="note {{.NoteClass}} top-note while-throwing" id="top-note" name="thrownCount" value="{{.NextThrownCount}}" aria-label="Throw a note">
         <span class="amount">{{formatNaira .NoteKobo}}</span>
       </button>
-      <div class="medallion when-finished">{{inlineIcon "check"}}</div>
+      <div class="medallion when-finished">
+        {{- range 2}}<i class="note note-200"></i><i class="note note-500"></i><i class="note note-1000"></i><i class="note note-5000"></i>{{end}}
+        {{inlineIcon "check"}}
+      </div>
     </div>
     <footer>
       <p role="status">

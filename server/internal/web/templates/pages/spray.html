@@ -38,7 +38,7 @@
     <div class="preset">
       <input class="visually-hidden" id="preset-{{$index}}" type="radio" name="preset" value="{{.Amount}}" {{if eq .Amount $.SelectedPreset}}checked{{end}}>
       <label class="amount" for="preset-{{$index}}">{{.Amount}}</label>
-      <p class="amount selected-amount" aria-hidden="true"><i class="note {{.NoteClass}}"></i>{{.Amount}}<i class="note {{.NoteClass}}"></i></p>
+      <p class="amount selected-amount {{if gt (len .Amount) (len "₦50,000")}}long{{end}}" aria-hidden="true"><i class="note {{.NoteClass}}"></i>{{.Amount}}<i class="note {{.NoteClass}}"></i></p>
     </div>
     {{- end}}
   </div>

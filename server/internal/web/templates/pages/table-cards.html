@@ -6,7 +6,7 @@
     <h1 class="display-small">Table cards</h1>
     <p class="secondary">Print on A4 and cut along the dashed lines. Each copy makes four cards.</p>
   </div>
-  <button class="button" data-print hidden>{{inlineIcon "printer"}} Print</button>
+  <button class="button" id="print-button" hidden>{{inlineIcon "printer"}} Print</button>
 </header>
 <main class="sheet">
   {{- $qrCode := renderQRCode .Data.SprayURL "QR code of the spray link"}}

@@ -19,7 +19,7 @@
   <textarea class="input" id="message" name="message" rows="2" placeholder="Say something kind"
     {{- if .Errors.message}} aria-invalid="true" aria-describedby="message-error" autofocus{{end}}>{{.Message}}</textarea>
   {{- with .Errors.message}}<p class="field-error" id="message-error" role="alert">{{.}}</p>{{end}}
-  <p class="caption">Your gift and message appear on the celebration board, and your name on its leaderboard.</p>
+  <p class="caption">Gifts appear on the celebration board and leaderboard.</p>
 </div>
 <script type="module" src="{{buildAssetURL "giver.js"}}"></script>
 {{end}}
