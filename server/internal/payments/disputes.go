@@ -67,7 +67,7 @@ func (s *Service) recordDispute(tx *gorm.DB, payment Payment, reported dispute) 
 		return err
 	}
 	s.Logger.Warn("payment is disputed", "reference", payment.ProviderRef, "status", reported.Status)
-	if err := s.bookExternalDebits(tx, payment); err != nil {
+	if err := s.bookMissingDebits(tx, payment); err != nil {
 		return err
 	}
 	return s.revokePayment(tx, payment)
@@ -87,7 +87,7 @@ func (s *Service) resolveDispute(tx *gorm.DB, payment Payment, stored, reported 
 		// Only part of the claim was accepted. That part is booked as a dispute of its own.
 		return s.recordDispute(tx, payment, reported)
 	}
-	return s.bookExternalDebits(tx, payment)
+	return s.bookMissingDebits(tx, payment)
 }
 
 func findDispute(tx *gorm.DB, payment Payment, providerID int64) (stored dispute, isFound bool, err error) {

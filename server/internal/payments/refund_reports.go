@@ -3,7 +3,6 @@ package payments
 import (
 	"cmp"
 	"context"
-	"slices"
 
 	"gorm.io/gorm"
 
@@ -32,46 +31,63 @@ func (s *Service) applyRefundReport(tx *gorm.DB, payment Payment, report paystac
 	if err != nil {
 		return err
 	}
-	if index := slices.IndexFunc(refunds, func(refund Refund) bool { return refund.matchesReport(report) }); index >= 0 {
-		return s.updateRefund(tx, refunds[index], report)
+	if refund, isFound := findReportedRefund(refunds, report); isFound {
+		return s.updateRefund(tx, refund, report)
 	}
 	// The refund that pays an accepted dispute is already booked as that dispute.
 	_, isDisputed, err := findDispute(tx, payment, int64(report.DisputeID))
 	if err != nil || isDisputed || report.Status == paystack.RefundFailed || report.AmountKobo <= 0 {
 		return err
 	}
-	return s.recordExternalRefund(tx, payment, report)
-}
 
-func (r Refund) matchesReport(report paystack.Refund) bool {
-	switch {
-	case report.HasReference(r.ID.String()):
-		return true
-	case report.ID == 0 || (r.IsExternal && r.ProviderID == 0):
-		// One side comes from a webhook without an id, so only the amount can tell.
-		return r.AmountKobo == int64(report.AmountKobo)
-	default:
-		return r.ProviderID == int64(report.ID)
+	// An operator who pays an unfunded refund at Paystack must not cause a second one.
+	for _, refund := range refunds {
+		if refund.Status == api.RefundStatusAwaitingFunds && refund.AmountKobo == int64(report.AmountKobo) {
+			return s.bookExternalRefund(tx, payment, refund, report)
+		}
 	}
+	return s.createExternalRefund(tx, payment, report)
 }
 
-func (s *Service) recordExternalRefund(tx *gorm.DB, payment Payment, report paystack.Refund) error {
+func findReportedRefund(refunds []Refund, report paystack.Refund) (refund Refund, isFound bool) {
+	for _, refund := range refunds {
+		if report.HasReference(refund.ID.String()) || (report.ID != 0 && refund.ProviderID == int64(report.ID)) {
+			return refund, true
+		}
+	}
+	// When either side comes from a webhook without an id, only the amount can tell.
+	for _, refund := range refunds {
+		isIDMissing := report.ID == 0 || (refund.IsExternal && refund.ProviderID == 0)
+		if isIDMissing && refund.Status != api.RefundStatusAwaitingFunds && refund.AmountKobo == int64(report.AmountKobo) {
+			return refund, true
+		}
+	}
+	return Refund{}, false
+}
+
+func (s *Service) createExternalRefund(tx *gorm.DB, payment Payment, report paystack.Refund) error {
 	refund := s.newRefund(payment, int64(report.AmountKobo))
-	refund.IsExternal, refund.Status = true, api.RefundStatusProcessing
-	refund.AttemptCount, refund.DueAt = 1, new(s.Clock.Now().Add(s.Config.SweepInterval))
 	if err := tx.Create(&refund).Error; err != nil {
 		return err
 	}
-	if err := s.updateRefund(tx, refund, report); err != nil {
-		return err
-	}
-	if err := s.bookExternalDebits(tx, payment); err != nil {
+	if err := s.bookExternalRefund(tx, payment, refund, report); err != nil {
 		return err
 	}
 	if err := s.revokePayment(tx, payment); err != nil {
 		return err
 	}
 	return s.notifyPayerOfRefund(tx, payment, refund)
+}
+
+func (s *Service) bookExternalRefund(tx *gorm.DB, payment Payment, refund Refund, report paystack.Refund) error {
+	changes := map[string]any{"is_external": true, "attempt_count": 1, "due_at": s.Clock.Now().Add(s.Config.SweepInterval)}
+	if err := tx.Model(&refund).Updates(changes).Error; err != nil {
+		return err
+	}
+	if err := s.updateRefund(tx, refund, report); err != nil {
+		return err
+	}
+	return s.bookMissingDebits(tx, payment)
 }
 
 // updateRefund never reopens a refund that has ended, because reports arrive in any order.
@@ -105,15 +121,16 @@ func (s *Service) failRefund(tx *gorm.DB, refund Refund, reason string) error {
 	if err != nil {
 		return err
 	}
-	return s.bookExternalDebits(tx, payment)
+	return s.bookMissingDebits(tx, payment)
 }
 
-// bookExternalDebits debits each dispute and external refund of a payment that is not yet in the ledger.
+// bookMissingDebits debits each dispute and sent refund of a payment that is not yet in the ledger.
 // It also runs after a reversal: debits never exceed the net, so the reversed one may have kept another out.
-func (s *Service) bookExternalDebits(tx *gorm.DB, payment Payment) error {
+func (s *Service) bookMissingDebits(tx *gorm.DB, payment Payment) error {
 	var debits []wallet.Debit
 	err := tx.Raw(`
-		SELECT id, 'refund' AS kind, amount_kobo AS gross_kobo FROM refunds WHERE payment_id = ? AND is_external AND status <> 'failed'
+		SELECT id, 'refund' AS kind, amount_kobo AS gross_kobo FROM refunds
+		WHERE payment_id = ? AND status NOT IN ('awaiting_funds', 'failed')
 		UNION ALL
 		SELECT id, 'dispute', amount_kobo FROM disputes WHERE payment_id = ? AND status <> 'won'`,
 		payment.ID, payment.ID).Scan(&debits).Error

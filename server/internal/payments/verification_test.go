@@ -1,0 +1,132 @@
+package payments_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"ariya/dev/fakepaystack"
+	"ariya/internal/api"
+)
+
+func (f paymentFixture) countVerifications() int {
+	return f.Paystack.CountRequests(fakepaystack.RouteVerifyTransaction)
+}
+
+// startDeclinedSpray returns a checkout whose decline the server has seen.
+func (f paymentFixture) startDeclinedSpray() api.Checkout {
+	checkout := f.StartSpray(nil)
+	require.NoError(f.t, f.Paystack.DeclineCheckout(checkout.CheckoutURL))
+	f.runDueSweeps()
+	return checkout
+}
+
+func TestUnknownPaymentIsNotFound(t *testing.T) {
+	assert.Equal(t, http.StatusNotFound, startFixture(t).Public.Get("/payments/"+uuid.NewString()).Status)
+}
+
+func TestUnpaidCheckoutNeverFails(t *testing.T) {
+	fixture := startFixture(t)
+	checkout := fixture.StartSpray(nil)
+
+	fixture.runDueSweeps()
+
+	assert.Equal(t, api.PaymentStatusPending, fixture.GetPayment(checkout).Status)
+}
+
+func TestPollingConfirmsAPaymentWhoseWebhookWasLost(t *testing.T) {
+	fixture := startFixture(t)
+	checkout := fixture.StartSpray(nil)
+	fixture.payWithoutWebhook(checkout)
+
+	assert.Equal(t, api.PaymentStatusSucceeded, fixture.GetPayment(checkout).Status)
+}
+
+func TestPollingDoesNotCallPaystackEachTime(t *testing.T) {
+	fixture := startFixture(t)
+	checkout := fixture.StartSpray(nil)
+
+	for range 5 {
+		fixture.GetPayment(checkout)
+	}
+
+	assert.Less(t, fixture.countVerifications(), 5)
+}
+
+func TestPollingAnswersWhilePaystackIsDown(t *testing.T) {
+	fixture := startFixture(t)
+	fixture.Paystack.InjectFault(fakepaystack.RouteVerifyTransaction, fakepaystack.FaultTimeout)
+
+	assert.Equal(t, api.PaymentStatusPending, fixture.GetPayment(fixture.StartSpray(nil)).Status)
+}
+
+func TestSweepConfirmsALostWebhookOnceAFaultHasPassed(t *testing.T) {
+	for _, fault := range immediateFaults {
+		t.Run(string(fault), func(t *testing.T) {
+			fixture := startFixture(t)
+			fixture.payWithoutWebhook(fixture.StartSpray(nil))
+			fixture.Paystack.InjectFault(fakepaystack.RouteVerifyTransaction, fault)
+			fixture.runDueSweeps()
+			require.Zero(t, fixture.getTotals().CollectedKobo)
+
+			fixture.runDueSweeps()
+
+			assert.Equal(t, sprayKobo, fixture.getTotals().CollectedKobo)
+		})
+	}
+}
+
+func TestSweepVerifiesWithBackoff(t *testing.T) {
+	fixture := startFixture(t, map[string]string{"SWEEP_INTERVAL": "10m"})
+	fixture.StartSpray(nil)
+
+	var actual []int
+	for range 8 {
+		fixture.Clock.Advance(10 * time.Minute)
+		fixture.RunSweeps()
+		actual = append(actual, fixture.countVerifications())
+	}
+
+	assert.Equal(t, []int{1, 2, 2, 3, 3, 3, 3, 4}, actual)
+}
+
+func TestSweepStopsVerifyingAfterThreeDays(t *testing.T) {
+	fixture := startFixture(t)
+	fixture.StartSpray(nil)
+	fixture.Clock.Advance(72 * time.Hour)
+	fixture.RunSweeps()
+
+	fixture.runDueSweeps()
+
+	assert.Equal(t, 1, fixture.countVerifications())
+}
+
+func TestDeclineIsShownWithItsReason(t *testing.T) {
+	fixture := startFixture(t)
+
+	payment := fixture.GetPayment(fixture.startDeclinedSpray())
+
+	assert.Equal(t, api.PaymentStatusFailed, payment.Status)
+	assert.Equal(t, new("Insufficient Funds"), payment.DeclineReason)
+}
+
+func TestDeclinedPaymentCanSucceed(t *testing.T) {
+	fixture := startFixture(t)
+
+	fixture.PayCheckout(fixture.startDeclinedSpray())
+
+	assert.Equal(t, sprayKobo, fixture.getTotals().CollectedKobo)
+}
+
+func TestBankTransferAfterADeclineIsInProgress(t *testing.T) {
+	fixture := startFixture(t)
+	checkout := fixture.startDeclinedSpray()
+
+	require.NoError(t, fixture.Paystack.StartBankTransfer(checkout.CheckoutURL))
+
+	assert.True(t, fixture.GetPayment(checkout).IsInProgress)
+}
