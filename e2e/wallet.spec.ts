@@ -1,8 +1,8 @@
 import {expect, test} from '@playwright/test';
 import {fillField, getButton, getText, openDashboard, openTile, pressButton} from './support/app';
-import {payCheckout} from './support/payments';
 import {createGateEvent, openScanner, presentCodeUntil} from './support/scanner';
 import {createSprayEvent, paySpray} from './support/sprays';
+import {buyTickets, createTier} from './support/tickets';
 import {addBankAccount, reversingAccountNumber, settlePayments} from './support/wallet';
 
 /** Returns a host whose event has ₦5,000 available after fees. */
@@ -26,7 +26,10 @@ test('acceptance 10: ₦6,000 of ₦5,000 is rejected, and ₦5,000 is requested
   await fillField(page, 'Amount', '5000');
   const payoutResponse = page.waitForResponse('**/payouts');
   await pressButton(page, 'Withdraw ₦5,000');
-  expect(await (await payoutResponse).json()).toMatchObject({status: 'requested', amountKobo: 5_000_00});
+  expect(await (await payoutResponse).json()).toMatchObject({
+    status: 'requested',
+    amountKobo: 5_000_00,
+  });
   await expect(getButton(page, /Payout to.*−₦5,000/)).toBeVisible();
 });
 
@@ -70,9 +73,7 @@ test('a reversed payout shows its cause', async ({page}) => {
 
 async function createTicketedEvent() {
   const {host, event, checker} = await createGateEvent();
-  const tier = await host.post(`/events/${event.id}/ticket-tiers`, {name: 'Regular', priceKobo: 5_000_00, quantity: 10});
-  const order = {tierId: tier.id, quantity: 1, buyerName: 'Zainab Bello', payerEmail: 'zainab@example.com'};
-  await payCheckout(await host.post('/ticket-orders', order));
+  await buyTickets(host, await createTier(host, event), {buyerName: 'Zainab Bello'});
   const {items} = await host.get(`/events/${event.id}/guests?search=Zainab`);
   return {host, event, checker, buyer: items[0]};
 }

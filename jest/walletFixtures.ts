@@ -35,6 +35,7 @@ export function buildTransaction(overrides = {}) {
     providerFeeKobo: 175_00,
     platformFeeKobo: 100_00,
     isFeeEstimated: false,
+    isRefunded: false,
     netKobo: 4_725_00,
     createdAt: '2027-01-02T15:00:00Z',
     ...overrides,
@@ -48,6 +49,12 @@ export function buildPayoutTransaction(payoutOverrides = {}) {
     source: undefined,
     label: bankAccount.bankName,
     netKobo: -2_000_00,
-    payout: {id: 'payout-1', amountKobo: 2_000_00, status: 'paid', ...bankAccount, ...payoutOverrides},
+    payout: {
+      id: 'payout-1',
+      amountKobo: 2_000_00,
+      status: 'paid',
+      ...bankAccount,
+      ...payoutOverrides,
+    },
   });
 }

@@ -2938,7 +2938,7 @@ components:
         bankAccount: {$ref: '#/components/schemas/BankAccount'}
     WalletTransaction:
       type: object
-      required: [id, kind, label, grossKobo, feeKobo, providerFeeKobo, platformFeeKobo, isFeeEstimated, netKobo, createdAt]
+      required: [id, kind, label, grossKobo, feeKobo, providerFeeKobo, platformFeeKobo, isFeeEstimated, isRefunded, netKobo, createdAt]
       properties:
         id: {type: string, format: uuid}
         kind: {$ref: '#/components/schemas/TransactionKind'}
@@ -2949,6 +2949,7 @@ components:
         providerFeeKobo: {type: integer, format: int64}
         platformFeeKobo: {type: integer, format: int64}
         isFeeEstimated: {type: boolean, description: Settlement adds a fee_correction when the real fee differs.}
+        isRefunded: {type: boolean, description: Refunds or disputes took back all of this credit.}
         netKobo: {type: integer, format: int64, description: The signed change to the wallet.}
         createdAt: {type: string, format: date-time}
         settledAt: {type: string, format: date-time, description: When a credit became available.}

@@ -2,17 +2,16 @@ import {test} from '@playwright/test';
 import {createStaff} from '../support/api';
 import {fillField, getButton, getText, openDashboard, openTile, pressButton} from '../support/app';
 import {addGuest} from '../support/guests';
-import {payCheckout} from '../support/payments';
 import {createSprayEvent, paySpray} from '../support/sprays';
+import {buyTickets, createTier} from '../support/tickets';
 import {addBankAccount, getWallet, reversingAccountNumber, settlePayments} from '../support/wallet';
 import {captureScreen, captureStates, longName, nineDigitKobo} from './capture';
 
 async function createBusyWallet(accountNumber = undefined) {
   const {host, event, config} = await createSprayEvent();
-  const tier = await host.post(`/events/${event.id}/ticket-tiers`, {name: 'Table', priceKobo: 250_000_00, quantity: 20});
-  const order = {tierId: tier.id, quantity: 10, buyerName: 'Chiamaka Nwosu', payerEmail: 'chiamaka@example.com'};
+  const tier = await createTier(host, event, {priceKobo: 250_000_00});
   await paySpray(config, {displayName: longName, amountKobo: 1_000_000_00});
-  await payCheckout(await host.post('/ticket-orders', order));
+  await buyTickets(host, tier, {quantity: 10});
   await settlePayments(host, event);
   await addBankAccount(host, event, accountNumber);
   await host.post('/payouts', {eventId: event.id, amountKobo: 1_500_000_00});
@@ -48,7 +47,7 @@ test('transactions', async ({page}) => {
   await captureStates(page, 'transactions', /\/transactions$/, () => pressButton(page, 'See all'));
   await captureSheet(page, /Payout to/, 'transactions-payout');
   await captureSheet(page, /Spray ₦1,000,000/, 'transactions-gift');
-  await page.getByRole('radio', {name: 'Funds'}).click();
+  await page.getByRole('radio', {name: 'Registry'}).click();
   await captureScreen(page, 'transactions-empty');
 });
 
@@ -91,7 +90,9 @@ test('cancel event', async ({page}) => {
   await openDashboard(page, host, event);
   await pressButton(page, 'Event options');
 
-  await captureStates(page, 'cancel-event', /cancellation-preview/, () => pressButton(page, 'Cancel event'));
+  await captureStates(page, 'cancel-event', /cancellation-preview/, () =>
+    pressButton(page, 'Cancel event'),
+  );
   await pressButton(page, 'Cancel event');
   await captureScreen(page, 'cancel-event-confirm');
 });

@@ -48,6 +48,7 @@ func (s *Service) CancelEvent(ctx context.Context, eventID uuid.UUID) (events.Ev
 		if err != nil || previous.Status == api.EventStatusDraft {
 			return err
 		}
+		s.tickets.RefundEventTickets(tx)
 		return s.invitations.AnnounceCancellation(tx, cancelled)
 	})
 	return cancelled, err

@@ -63,7 +63,7 @@ func TestInvalidAccountLeavesTheSavedOneInPlace(t *testing.T) {
 	saved := f.Host.AddBankAccount(f.Event)
 
 	for _, accountNumber := range []string{fakepaystack.UnknownAccountNumber, "12345", "01234five6", ""} {
-		assert.Contains(t, f.putBankAccount(accountNumber).RequireError(http.StatusBadRequest).Fields, "accountNumber")
+		assert.Contains(t, *f.putBankAccount(accountNumber).RequireError(http.StatusBadRequest).Fields, "accountNumber")
 	}
 	assert.Equal(t, &saved, f.Host.GetWallet(f.Event).BankAccount)
 }
@@ -73,7 +73,7 @@ func TestUnlistedBankIsRefused(t *testing.T) {
 
 	response := f.Host.Put(f.BuildPath("/bank-account"), apiclient.JSON{"bankCode": "000", "accountNumber": "0123456789"})
 
-	assert.Contains(t, response.RequireError(http.StatusBadRequest).Fields, "bankCode")
+	assert.Contains(t, *response.RequireError(http.StatusBadRequest).Fields, "bankCode")
 }
 
 func TestPaystackOutageIsNotBlamedOnTheAccountNumber(t *testing.T) {

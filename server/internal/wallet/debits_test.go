@@ -66,3 +66,13 @@ func TestDisputeWonAfterSettlementReturnsToAvailable(t *testing.T) {
 
 	assert.Equal(t, balances{availableKobo: netKobo}, f.getBalances())
 }
+
+func TestOnlyAFullyRefundedCreditIsMarkedRefunded(t *testing.T) {
+	f := startFixture(t)
+	f.refundAtPaystack(f.payGift(), grossKobo/2)
+	f.refundAtPaystack(f.payGift(), grossKobo)
+
+	credits := f.Host.ListTransactions(f.Event, "filter=spray").Items
+
+	assert.Equal(t, []bool{true, false}, []bool{credits[0].IsRefunded, credits[1].IsRefunded})
+}

@@ -50,7 +50,9 @@ func (f fixture) payGift(overrides ...func(*fakepaystack.Transaction)) api.Check
 
 // hideFee makes Paystack report feeKobo only at settlement.
 func hideFee(feeKobo int64) func(*fakepaystack.Transaction) {
-	return func(transaction *fakepaystack.Transaction) { transaction.FeeKobo, transaction.IsFeeHidden = feeKobo, true }
+	return func(transaction *fakepaystack.Transaction) {
+		transaction.FeeKobo, transaction.IsFeeHidden = feeKobo, true
+	}
 }
 
 func (f fixture) refundAtPaystack(checkout api.Checkout, amountKobo int64) {

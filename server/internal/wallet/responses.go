@@ -43,6 +43,7 @@ func toTransactionResponse(transaction Transaction) api.WalletTransaction {
 		ProviderFeeKobo: transaction.ProviderFeeKobo,
 		PlatformFeeKobo: transaction.PlatformFeeKobo,
 		IsFeeEstimated:  transaction.IsFeeEstimated,
+		IsRefunded:      transaction.IsRefunded,
 		NetKobo:         transaction.NetKobo(),
 		CreatedAt:       transaction.CreatedAt.UTC(),
 		SettledAt:       toOptionalUTC(transaction.SettledAt),

@@ -64,6 +64,8 @@ func (t Transaction) describeStatus() string {
 		return string(t.Payout.Status)
 	case t.Kind != KindCredit:
 		return ""
+	case t.IsRefunded:
+		return "refunded"
 	case t.SettledAt == nil:
 		return "pending"
 	default:

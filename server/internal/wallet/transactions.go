@@ -15,6 +15,8 @@ import (
 type Transaction struct {
 	LedgerEntry
 	SettledAt *time.Time
+	// IsRefunded marks a credit that refunds or disputes took back completely.
+	IsRefunded bool
 	// Payout is set for a payout and for its reversal.
 	Payout *Payout `gorm:"foreignKey:ReferenceID"`
 }
@@ -38,7 +40,10 @@ func selectTransactions(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 	return db.Table("ledger_entries").Preload("Payout").Where("event_id = ? AND kind <> 'settlement'", eventID).Select(`*, (
 		SELECT settlement.created_at FROM ledger_entries AS settlement
 		WHERE settlement.reference_id = ledger_entries.reference_id AND settlement.kind = 'settlement'
-	) AS settled_at`)
+	) AS settled_at, kind = 'credit' AND (
+		SELECT sum(related.pending_kobo + related.available_kobo) = 0 FROM ledger_entries AS related
+		WHERE related.payment_id = ledger_entries.payment_id
+	) AS is_refunded`)
 }
 
 func filterTransactions(query *gorm.DB, filter *api.TransactionFilter) *gorm.DB {

@@ -15,25 +15,25 @@ interface BankAccountCardProps {
   onPress?: () => void;
 }
 
-/** Wraps where a ListRow truncates, because the host must see the last digits. */
+/** Wraps where a ListRow truncates, because the host must read the whole name. */
 export function BankAccountCard({account, onPress}: BankAccountCardProps) {
   const {t} = useTranslation();
   return (
     <Card onPress={onPress} style={styles.card}>
       <IconBadge icon={Landmark} tone="info" />
       <View style={styles.texts}>
-        <Text weight="semibold">
-          {t('wallet.bank.summary', {
-            bankName: account.bankName,
-            lastDigits: account.accountNumber.slice(-4),
-          })}
-        </Text>
-        <View style={styles.holder}>
-          <Text variant="caption" color="textSecondary" style={styles.texts}>
-            {account.accountName}
+        <View style={styles.heading}>
+          <Text weight="semibold" style={styles.texts}>
+            {account.bankName}
           </Text>
           <StatusChip label={t('wallet.bank.verified')} tone="success" icon={Check} />
         </View>
+        <Text variant="caption" color="textSecondary">
+          {t('wallet.bank.summary', {
+            lastDigits: account.accountNumber.slice(-4),
+            accountName: account.accountName,
+          })}
+        </Text>
       </View>
     </Card>
   );
@@ -57,5 +57,5 @@ export function AddBankAccountCard({onPress}: {onPress: () => void}) {
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md},
   texts: {flex: 1},
-  holder: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 });

@@ -2,17 +2,29 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {buildEvent, buildPage} from '../../../jest/fixtures';
 import {getRequestBodies, mockServer} from '../../../jest/mockServer';
 import {advanceTime, goOffline, pressButton, renderScreen} from '../../../jest/renderScreen';
-import {bankAccount, buildPayoutTransaction, buildTransaction, buildWallet} from '../../../jest/walletFixtures';
+import {
+  bankAccount,
+  buildPayoutTransaction,
+  buildTransaction,
+  buildWallet,
+} from '../../../jest/walletFixtures';
 import {walletScreens} from './routes';
 
 const eventPath = '/events/event-1';
 
-async function renderWallet({wallet = buildWallet(), transactions = [buildTransaction()], event = buildEvent()} = {}) {
+async function renderWallet({
+  wallet = buildWallet(),
+  transactions = [buildTransaction()],
+  event = buildEvent(),
+} = {}) {
   mockServer.onGet(eventPath).reply(200, event);
   mockServer.onGet(`${eventPath}/wallet`).reply(200, wallet);
   mockServer
     .onGet(`${eventPath}/wallet/transactions`)
-    .reply(({params}) => [200, buildPage(transactions.filter(({kind}) => !params.filter || kind === params.filter))]);
+    .reply(({params}) => [
+      200,
+      buildPage(transactions.filter(({kind}) => !params.filter || kind === params.filter)),
+    ]);
   const rendered = await renderScreen(walletScreens, 'Wallet', {eventId: event.id});
   await screen.findByText('Available balance');
   return rendered;
@@ -74,7 +86,11 @@ describe('the wallet', () => {
 
     await pressButton(buttonName);
 
-    expect(device.sharing.shareFile).toHaveBeenCalledWith({name: `${file}.csv`, mimeType: 'text/csv', text: '\uFEFFName\r\n'});
+    expect(device.sharing.shareFile).toHaveBeenCalledWith({
+      name: `${file}.csv`,
+      mimeType: 'text/csv',
+      text: '\uFEFFName\r\n',
+    });
   });
 });
 
@@ -157,7 +173,9 @@ describe('withdrawing', () => {
     fireEvent.press(screen.getByRole('radio', {name: 'Everything'}));
     await pressButton('Withdraw ₦12,345.67');
 
-    expect(getRequestBodies('post', '/payouts')).toEqual([{eventId: 'event-1', amountKobo: 12_345_67}]);
+    expect(getRequestBodies('post', '/payouts')).toEqual([
+      {eventId: 'event-1', amountKobo: 12_345_67},
+    ]);
   });
 
   test('shows the server’s refusal in the sheet', async () => {
@@ -225,12 +243,16 @@ describe('adding a bank account', () => {
 
     await pressButton('Use this account');
 
-    expect(getRequestBodies('put', accountPath)).toEqual([{bankCode: '058', accountNumber: '0123454821'}]);
+    expect(getRequestBodies('put', accountPath)).toEqual([
+      {bankCode: '058', accountNumber: '0123454821'},
+    ]);
   });
 
   test('cannot save an account that the bank does not know', async () => {
     const message = 'We couldn’t find this account.';
-    mockServer.onPost(`${accountPath}/resolve`).reply(400, {code: 'invalid_input', message, fields: {accountNumber: message}});
+    mockServer
+      .onPost(`${accountPath}/resolve`)
+      .reply(400, {code: 'invalid_input', message, fields: {accountNumber: message}});
 
     await enterAccount();
 

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, TextInput, useWindowDimensions, View} from 'react-native';
 import type {Schemas} from '../../api/types';
 import {FieldError} from '../../components/FieldError';
 import {FilterPill} from '../../components/FilterPill';
@@ -13,6 +13,7 @@ import {formatTypedAmount, suggestAmounts} from './withdrawalAmount';
 
 /** The most characters that fit a 320-point screen at the large size. */
 const maxLargeTextLength = 10;
+const minWidthForThreePills = 375;
 
 interface WithdrawalAmountFieldProps {
   wallet: Schemas['Wallet'];
@@ -29,7 +30,11 @@ export function WithdrawalAmountField({
 }: WithdrawalAmountFieldProps) {
   const {t} = useTranslation();
   const available = formatNaira(wallet.availableKobo);
-  const suggestions = [...suggestAmounts(wallet.availableKobo).map(formatNaira), available];
+  const roundAmountCount = useWindowDimensions().width < minWidthForThreePills ? 1 : 2;
+  const suggestions = [
+    ...suggestAmounts(wallet.availableKobo, roundAmountCount).map(formatNaira),
+    available,
+  ];
   return (
     <>
       <View>

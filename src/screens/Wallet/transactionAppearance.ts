@@ -47,6 +47,7 @@ const statusTones = {
   processing: 'warning',
   paid: 'success',
   failed: 'error',
+  refunded: 'neutral',
   deducted: 'neutral',
   returned: 'neutral',
 } satisfies Record<string, Tone>;
@@ -68,7 +69,16 @@ export function getStatus(transaction: Transaction): {label: string; tone: Tone}
   return {label: i18n.t(`wallet.statuses.${statusName}`), tone: statusTones[statusName]};
 }
 
-function getStatusName({kind, settledAt, payout, netKobo}: Transaction): keyof typeof statusTones {
+function getStatusName({
+  kind,
+  isRefunded,
+  settledAt,
+  payout,
+  netKobo,
+}: Transaction): keyof typeof statusTones {
+  if (isRefunded) {
+    return 'refunded';
+  }
   if (kind === 'credit') {
     return settledAt ? 'available' : 'pending';
   }

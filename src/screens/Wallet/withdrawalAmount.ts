@@ -6,9 +6,9 @@ const roundAmountsKobo = [
   1_000_00, 5_000_00, 10_000_00, 50_000_00, 100_000_00, 500_000_00, 1_000_000_00, 5_000_000_00,
 ];
 
-/** Returns the two largest round amounts below the balance. */
-export function suggestAmounts(availableKobo: number): number[] {
-  return roundAmountsKobo.filter(kobo => kobo < availableKobo).slice(-2);
+/** Returns the `count` largest round amounts below the balance. */
+export function suggestAmounts(availableKobo: number, count: number): number[] {
+  return roundAmountsKobo.filter(kobo => kobo < availableKobo).slice(-count);
 }
 
 /** Adds the naira sign and thousands separators while the host types, keeping unfinished decimals. */
