@@ -32,7 +32,7 @@ test.describe('without JavaScript', () => {
     const guest = await addGuest(host, event, {maxPartySize: 3});
 
     await page.goto(guest.inviteUrl);
-    await page.getByLabel('How many are coming?').selectOption('2');
+    await page.getByLabel('People coming').selectOption('2');
     await pressButton(page, 'Accept');
 
     await expect(getPass(page)).toBeVisible();
@@ -84,6 +84,9 @@ test('the saved image decodes to the pass', async ({page}) => {
   expect(await decodeQrCode(page, savedImage)).toBe(guest.passCode);
 });
 
+test.describe('at the resolution of a printer', () => {
+test.use({deviceScaleFactor: 3});
+
 test('a printed card decodes to the pass', async ({page}) => {
   const {host, event} = await createHostedEvent();
   const guest = await addAcceptedGuest(host, event);
@@ -92,6 +95,7 @@ test('a printed card decodes to the pass', async ({page}) => {
   await page.emulateMedia({media: 'print'});
 
   expect(await decodeQrCode(page, await page.getByRole('article').screenshot())).toBe(guest.passCode);
+});
 });
 
 test('sixteen cards print on two A4 sheets', async ({page}) => {

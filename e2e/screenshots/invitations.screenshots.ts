@@ -87,6 +87,7 @@ test('sending, printing and announcing', async ({page}) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'More actions');
   await pressButton(page, /^Print access cards/);
+  await page.getByRole('radio', {name: /Numbered cards/}).click();
   await captureScreen(page, 'print-cards');
   await pressButton(page, 'Close');
   await pressButton(page, 'More actions');

@@ -1,16 +1,12 @@
 package invitations
 
 import (
-	"time"
-
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/events"
+	"ariya/internal/registry"
 )
-
-// giftPeriod is how long funds and the registry stay open after an event.
-const giftPeriod = 30 * 24 * time.Hour
 
 // findLinks returns what any visitor can open from the event's page.
 func (s *Service) findLinks(db *gorm.DB, event events.Event) (api.EventLinks, error) {
@@ -24,11 +20,10 @@ func (s *Service) findLinks(db *gorm.DB, event events.Event) (api.EventLinks, er
 		       EXISTS (SELECT FROM funds WHERE event_id = @id AND archived_at IS NULL)
 		    OR EXISTS (SELECT FROM registry_items WHERE event_id = @id AND archived_at IS NULL) AS has_gifts`,
 		map[string]any{"id": event.ID}).Scan(&offer).Error
-	isInGiftPeriod := event.Status == api.EventStatusEnded && s.Clock.Now().Before(event.EndAt.Add(giftPeriod))
 	return api.EventLinks{
 		HasTickets: offer.HasTiers && event.IsOpen(),
 		HasSpray:   sprayConfig.IsGiftingOpen(event),
-		HasGifts:   offer.HasGifts && (event.IsOpen() || isInGiftPeriod),
+		HasGifts:   offer.HasGifts && registry.IsOpen(event, s.Clock.Now()),
 		PublicSlug: sprayConfig.PublicSlug,
 	}, err
 }

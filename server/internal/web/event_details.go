@@ -13,6 +13,9 @@ import (
 	"ariya/internal/events"
 )
 
+// firstNightEnd is 6 AM on the second day, counted from the start of the first.
+const firstNightEnd = 30 * time.Hour
+
 // eventDetails is what the invitation and the public page both show of an event.
 type eventDetails struct {
 	events.Event
@@ -21,9 +24,9 @@ type eventDetails struct {
 	Path string
 }
 
-// FormatMoment formats a moment of the event's first day as its time, and any other with its date.
+// FormatMoment formats a moment of the event's first day or night as its time, and any other with its date.
 func (d eventDetails) FormatMoment(moment time.Time) string {
-	if clock.TruncateToDay(moment).Equal(clock.TruncateToDay(d.StartAt)) {
+	if offset := moment.Sub(clock.TruncateToDay(d.StartAt)); offset >= 0 && offset <= firstNightEnd {
 		return clock.FormatTime(moment) + " WAT"
 	}
 	return clock.FormatDateTime(moment)

@@ -1,3 +1,4 @@
+import {startOfDay} from 'date-fns/startOfDay';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -11,15 +12,18 @@ import {Sheet} from '../../components/overlays/Sheet';
 import {useOverlay} from '../../components/overlays/useOverlay';
 import {showErrorToast} from '../../components/Toast';
 import {useDevice} from '../../context/services';
-import {formatDateTime, formatLongDate, formatTime, type Moment} from '../../utils/dates';
+import {convertToWat, formatDateTime, formatLongDate, formatTime} from '../../utils/dates';
 import {ThemedRow} from './ThemedRow';
 
 export type EventDetails = Pick<Schemas['Event'], 'startAt' | 'endAt' | 'venue' | 'schedule'>;
 
-/** Formats a moment of the event's first day as its time, and any other with its date. */
-function formatEventTime(moment: Moment, event: EventDetails): string {
-  const isOnFirstDay = formatLongDate(moment) === formatLongDate(event.startAt);
-  return isOnFirstDay ? formatTime(moment) : formatDateTime(moment);
+/** 6 AM on the second day, counted from the start of the first. */
+const firstNightEndMs = 30 * 60 * 60 * 1000;
+
+/** Formats a moment of the event's first day or night as its time, and any other with its date. */
+function formatEventTime(moment: string, event: EventDetails): string {
+  const offsetMs = Date.parse(moment) - startOfDay(convertToWat(event.startAt)).getTime();
+  return offsetMs >= 0 && offsetMs <= firstNightEndMs ? formatTime(moment) : formatDateTime(moment);
 }
 
 export function EventDetailsCard({

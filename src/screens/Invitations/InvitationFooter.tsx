@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import Ticket from 'lucide-react-native/icons/ticket';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -36,13 +35,12 @@ export function InvitationFooter({invitation}: {invitation: Schemas['Invitation'
       {canChangeReply && (
         <Button
           label={t('invitations.changeReply')}
-          variant="onDark"
+          variant="onDark" requiresNetwork
           onPress={() => setIsChangingReply(true)}
         />
       )}
       <Button
         label={t('invitations.showPass')}
-        icon={QrCode}
         onPress={() => navigation.navigate('Pass', {token})}
       />
     </ButtonRow>

@@ -11,10 +11,18 @@ import {ScrollContent} from '../../components/ScrollContent';
 import {Text} from '../../components/Text';
 import {contentWidthStyle, screenPadding, spacing} from '../../constants/layout';
 import {createEventTheme, type Branding} from '../../constants/themes';
+import type {TextVariant} from '../../constants/typography';
 import {EventDetailsCard, type EventDetails} from './EventDetailsCard';
 
 /** Leaves room for the date and venue above the footer. */
 const coverHeightRatio = 0.53;
+
+function chooseTitleVariant(title: string, screenWidth: number): TextVariant {
+  if (title.length > 30) {
+    return 'displayMedium';
+  }
+  return title.length <= 18 && screenWidth >= 390 ? 'displayExtraLarge' : 'displayLarge';
+}
 
 export interface InvitationViewProps {
   event: Branding & EventDetails & Pick<Schemas['Event'], 'title' | 'description'>;
@@ -42,7 +50,7 @@ export function InvitationView({
 }: PropsWithChildren<InvitationViewProps>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {height} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
 
   const buttons = (
     <View style={styles.buttons}>
@@ -70,7 +78,7 @@ export function InvitationView({
       </Text>
       <Text
         role="heading"
-        variant={event.title.length > 30 ? 'displayMedium' : 'displayLarge'}
+        variant={chooseTitleVariant(event.title, width)}
         color="textOnDark"
         align="center">
         {event.title}

@@ -54,7 +54,7 @@
 {{define "replyForm"}}
 <form class="reply" method="post" action="{{.Details.Path}}">
   {{if gt .Guest.MaxPartySize 1}}
-  <label>How many are coming?
+  <label>People coming
     <select class="input" name="partySize">
       {{range .ListPartySizes}}<option value="{{.}}"{{if eq . $.Guest.PartySize}} selected{{end}}>{{if eq . 1}}Just me{{else}}{{.}} people{{end}}</option>{{end}}
     </select>

@@ -21,7 +21,7 @@
       <a class="button" href="{{.Details.Path}}/tickets">Get tickets</a>
       {{else}}
       <a class="button" href="ariya://e/{{.Event.ID}}">Request to attend</a>
-      <p class="caption">Opens the Ariya app, where you sign in with your phone or email.</p>
+      <p class="caption">Opens in the Ariya app</p>
       {{end}}
     </div>
     {{end}}

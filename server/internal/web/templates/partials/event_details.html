@@ -4,7 +4,7 @@
 <div class="rows">
   <a class="row" href="{{.Path}}/calendar.ics">
     <span class="badge">{{inlineIcon "calendar"}}</span>
-    <span class="row-text"><b>{{formatDate .StartAt}}</b><span class="caption">{{formatTime .StartAt}} to {{.FormatMoment .EndAt}} · Add to calendar</span></span>
+    <span class="row-text"><b>{{formatDate .StartAt}}</b><span class="caption">{{formatTime .StartAt}} to {{.FormatMoment .EndAt}} · Add&nbsp;to&nbsp;calendar</span></span>
     {{inlineIcon "chevron-right"}}
   </a>
   <div class="row">
