@@ -53,7 +53,11 @@ test.describe('without JavaScript', () => {
 test('acceptance 12: the host approves a request from Discover', async ({page, context}) => {
   const visitor = await createAccount('Chiamaka Nwosu');
   const title = `Praise Night ${visitor.phone.slice(-7)}`;
-  const {host, event} = await createHostedEvent({title, visibility: 'public', requireApproval: true});
+  const {host, event} = await createHostedEvent({
+    title,
+    visibility: 'public',
+    requireApproval: true,
+  });
 
   await openApp(page, visitor);
   await page.getByRole('tab', {name: 'Discover'}).click();
@@ -85,17 +89,19 @@ test('the saved image decodes to the pass', async ({page}) => {
 });
 
 test.describe('at the resolution of a printer', () => {
-test.use({deviceScaleFactor: 3});
+  test.use({deviceScaleFactor: 3});
 
-test('a printed card decodes to the pass', async ({page}) => {
-  const {host, event} = await createHostedEvent();
-  const guest = await addAcceptedGuest(host, event);
-  await page.goto((await host.post(`/events/${event.id}/access-cards`, {})).url);
+  test('a printed card decodes to the pass', async ({page}) => {
+    const {host, event} = await createHostedEvent();
+    const guest = await addAcceptedGuest(host, event);
+    await page.goto((await host.post(`/events/${event.id}/access-cards`, {})).url);
 
-  await page.emulateMedia({media: 'print'});
+    await page.emulateMedia({media: 'print'});
 
-  expect(await decodeQrCode(page, await page.getByRole('article').screenshot())).toBe(guest.passCode);
-});
+    expect(await decodeQrCode(page, await page.getByRole('article').screenshot())).toBe(
+      guest.passCode,
+    );
+  });
 });
 
 test('sixteen cards print on two A4 sheets', async ({page}) => {

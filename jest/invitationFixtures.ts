@@ -1,6 +1,12 @@
 import {buildEvent} from './fixtures';
 
-export const noLinks = {hasTickets: false, hasSpray: false, hasGifts: false, hasBoard: false, publicSlug: 'k7m2xq'};
+export const noLinks = {
+  hasTickets: false,
+  hasSpray: false,
+  hasGifts: false,
+  hasBoard: false,
+  publicSlug: 'k7m2xq',
+};
 
 /** Returns an invitation for a party of up to three that awaits its reply. */
 export function buildInvitation(overrides = {}, guestOverrides = {}) {
@@ -25,5 +31,8 @@ export function buildInvitation(overrides = {}, guestOverrides = {}) {
 }
 
 export function buildAcceptedInvitation(guestOverrides = {}) {
-  return buildInvitation({state: 'going'}, {rsvp: 'accepted', passCode: 'guest-1.221f031c4746e518', ...guestOverrides});
+  return buildInvitation(
+    {state: 'going'},
+    {rsvp: 'accepted', passCode: 'guest-1.221f031c4746e518', ...guestOverrides},
+  );
 }

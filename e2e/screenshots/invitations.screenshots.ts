@@ -40,7 +40,11 @@ test('invitation and pass', async ({page}) => {
 
 test('invitation and pass lists', async ({page}) => {
   const account = await createAccount(longName);
-  const first = await createHostedEvent({title: longTitle, themeColor: '#9C1C47', coverPattern: 'gele-fan'});
+  const first = await createHostedEvent({
+    title: longTitle,
+    themeColor: '#9C1C47',
+    coverPattern: 'gele-fan',
+  });
   await addAcceptedGuest(first.host, first.event, {name: longName, phone: account.phone});
   await addGuest(first.host, first.event, {phone: account.phone});
   const second = await createHostedEvent({title: 'Ade’s 40th', themeColor: '#0C7552'});
@@ -79,7 +83,11 @@ test('sending, printing and announcing', async ({page}) => {
   await addGuest(host, event, {phone: createPhoneNumber()});
   const unreachable = await addGuest(host, event, {name: longName});
   await host.post(`/events/${event.id}/invitations`, {guestIds: [unreachable.id], channel: 'sms'});
-  await host.post(`/events/${event.id}/announcements`, {message: 'Parking is behind the chapel.', audience: 'all', channel: 'sms'});
+  await host.post(`/events/${event.id}/announcements`, {
+    message: 'Parking is behind the chapel.',
+    audience: 'all',
+    channel: 'sms',
+  });
   await openTile(page, host, event, 'Guests');
 
   await pressButton(page, 'Retry failed invitations');
@@ -91,7 +99,9 @@ test('sending, printing and announcing', async ({page}) => {
   await captureScreen(page, 'print-cards');
   await pressButton(page, 'Close');
   await pressButton(page, 'More actions');
-  await captureStates(page, 'announcement', /\/announcements/, () => pressButton(page, /^Send an announcement/));
+  await captureStates(page, 'announcement', /\/announcements/, () =>
+    pressButton(page, /^Send an announcement/),
+  );
 });
 
 test('guest pages', async ({page}) => {

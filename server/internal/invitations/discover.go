@@ -35,7 +35,7 @@ var discoverOrder = database.Order[events.Event, time.Time]{
 
 // ListPublicEvents returns a page of the open public events whose title and venue hold every search word.
 func (s *Service) ListPublicEvents(ctx context.Context, params api.DiscoverEventsParams) (database.Page[events.Event], error) {
-	query := s.DB.WithContext(ctx).Scopes(s.events.FilterOpen).Where("visibility = 'public'")
+	query := s.DB.WithContext(ctx).Scopes(s.events.FilterOpen, events.ExcludeBlockedHosts(auth.GetCaller(ctx).ID)).Where("visibility = 'public'")
 	if params.Type != nil {
 		query = query.Where("type = ?", *params.Type)
 	}

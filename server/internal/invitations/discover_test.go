@@ -121,3 +121,14 @@ func TestApprovalAtATicketedEventLeadsToThePurchase(t *testing.T) {
 
 	assert.Equal(t, api.InvitationStateAwaitingTicket, f.getInvitation(guest).State)
 }
+
+func TestBlockingAHostHidesTheirEventsButKeepsThePass(t *testing.T) {
+	f, visitor := startPublicFixture(t, false)
+	visitor.RequestAttendance(f.Event).RequireSuccess()
+
+	visitor.Post(f.BuildPath("/reports"), JSON{"reason": "spam", "blockHost": true}).RequireSuccess()
+
+	assert.Empty(t, listDiscoveredTitles(visitor, ""))
+	assert.Empty(t, listInvitations(visitor, "").Items)
+	assert.Len(t, listInvitations(visitor, "hasPass=true").Items, 1)
+}

@@ -29,13 +29,15 @@ var invitationOrder = database.Order[sortedGuest, int64]{
 
 // ListInvitations returns a page of the caller's invitations. hasPass keeps the passes to open events.
 func (s *Service) ListInvitations(ctx context.Context, hasPass bool, request database.PageRequest) (database.Page[Invitation], error) {
-	db := s.DB.WithContext(ctx)
-	query := selectOwnGuests(db, auth.GetCaller(ctx)).
+	db, user := s.DB.WithContext(ctx), auth.GetCaller(ctx)
+	query := selectOwnGuests(db, user).
 		Select("guests.*, " + sortKeySQL + " AS sort_key").
 		Joins("JOIN events ON events.id = guests.event_id AND events.status <> 'draft'").
 		Where("events.visibility = 'public' OR " + hasInvitationSQL)
 	if hasPass {
 		query = s.events.FilterOpen(query).Where("guests.rsvp = 'accepted'")
+	} else { // Blocking a host hides their invitations, but never a pass that the user holds.
+		query = query.Scopes(events.ExcludeBlockedHosts(user.ID))
 	}
 	page, err := database.FindPage(db.Table("(?) AS invitations", query), invitationOrder, request)
 	if err != nil {

@@ -34,7 +34,10 @@ function renderElement(element) {
 }
 
 function renderAnnouncement() {
-  return renderScreen(announcementScreens, 'Announcement', {eventId: event.id, suggestedMessage: 'New venue: Hall B.'});
+  return renderScreen(announcementScreens, 'Announcement', {
+    eventId: event.id,
+    suggestedMessage: 'New venue: Hall B.',
+  });
 }
 
 test('says how many guests a bulk send invites', async () => {
@@ -51,7 +54,9 @@ test('emails the chosen guests with the event’s message', async () => {
   fireEvent.press(screen.getByRole('tab', {name: 'Email'}));
   await pressButton('Send by email');
 
-  expect(getRequestBodies('post', `${eventPath}/invitations`)).toEqual([{channel: 'email', guestIds: ['guest-1'], message: 'Wear gold.'}]);
+  expect(getRequestBodies('post', `${eventPath}/invitations`)).toEqual([
+    {channel: 'email', guestIds: ['guest-1'], message: 'Wear gold.'},
+  ]);
 });
 
 test('suggests another channel when nothing was queued', async () => {
@@ -87,7 +92,9 @@ test('retries only the failed invitations', async () => {
 
 test('opens the print page of numbered cards', async () => {
   const url = 'https://ariya.example/cards/token';
-  mockServer.onPost(`${eventPath}/access-cards`, {numberedCount: 50, partySize: 1}).reply(201, {url, cardCount: 50});
+  mockServer
+    .onPost(`${eventPath}/access-cards`, {numberedCount: 50, partySize: 1})
+    .reply(201, {url, cardCount: 50});
   const {device} = await renderElement(<PrintCardsSheet {...sheetProps} />);
 
   fireEvent.press(await screen.findByRole('radio', {name: /Numbered cards/}));
@@ -104,7 +111,9 @@ test('announces the suggested message to the chosen audience', async () => {
   fireEvent.press(await screen.findByRole('radio', {name: 'Accepted'}));
   await pressButton('Send announcement');
 
-  expect(getRequestBodies('post', `${eventPath}/announcements`)).toEqual([{message: 'New venue: Hall B.', audience: 'accepted', channel: 'sms'}]);
+  expect(getRequestBodies('post', `${eventPath}/announcements`)).toEqual([
+    {message: 'New venue: Hall B.', audience: 'accepted', channel: 'sms'},
+  ]);
 });
 
 test('keeps a refused announcement with the reason', async () => {

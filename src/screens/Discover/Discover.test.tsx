@@ -31,7 +31,9 @@ test('searches within the chosen type', async () => {
   fireEvent.press(await screen.findByRole('radio', {name: 'Religious'}));
   fireEvent.changeText(screen.getByLabelText('Search events or venues'), 'praise');
 
-  await waitFor(() => expect(mockServer.history.get.at(-1).params).toEqual({search: 'praise', type: 'religious'}));
+  await waitFor(() =>
+    expect(mockServer.history.get.at(-1).params).toEqual({search: 'praise', type: 'religious'}),
+  );
 });
 
 test('clears a search that has no matches', async () => {
@@ -58,7 +60,9 @@ test('opens the tickets when attending requires one', async () => {
 
   await pressButton('Request to attend');
 
-  await waitFor(() => expect(externalRoutes).toEqual([{name: 'BuyTickets', params: {eventId: event.id}}]));
+  await waitFor(() =>
+    expect(externalRoutes).toEqual([{name: 'BuyTickets', params: {eventId: event.id}}]),
+  );
 });
 
 test('an attending user opens the pass from the event', async () => {

@@ -11,6 +11,7 @@ import {EventLinksCard} from '../Invitations/EventLinksCard';
 import {InvitationNotice} from '../Invitations/InvitationState';
 import {InvitationView} from '../Invitations/InvitationView';
 import {AttendButton} from './AttendButton';
+import {ReportEventButton} from './ReportEventButton';
 
 export function PublicEventScreen({route}: ScreenProps<'PublicEvent'>) {
   const {t} = useTranslation();
@@ -49,6 +50,7 @@ export function PublicEventScreen({route}: ScreenProps<'PublicEvent'>) {
           )
         }>
         <EventLinksCard eventId={event.id} links={links} />
+        <ReportEventButton event={event} />
       </InvitationView>
     );
   }

@@ -35,7 +35,8 @@ export function InvitationFooter({invitation}: {invitation: Schemas['Invitation'
       {canChangeReply && (
         <Button
           label={t('invitations.changeReply')}
-          variant="onDark" requiresNetwork
+          variant="onDark"
+          requiresNetwork
           onPress={() => setIsChangingReply(true)}
         />
       )}

@@ -11,6 +11,7 @@ import {useDevice} from '../../context/services';
 import type {ScreenProps} from '../../navigation/types';
 import {formatLongDate, formatTime} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
+import {ReportEventButton} from '../Discover/ReportEventButton';
 import {EventLinksCard} from './EventLinksCard';
 import {InvitationFooter} from './InvitationFooter';
 import {InvitationNotice} from './InvitationState';
@@ -63,6 +64,7 @@ export function InvitationScreen({route}: ScreenProps<'Invitation'>) {
           </Card>
         )}
         {links && <EventLinksCard eventId={event.id} links={links} inviteToken={token} />}
+        <ReportEventButton event={event} inviteToken={token} />
       </InvitationView>
     );
   }
