@@ -12,7 +12,7 @@ import {
 } from './support/app';
 import {expectAccessible} from './support/accessibility';
 import {payInApp, payOnWeb} from './support/payments';
-import {readQrCode} from './support/qrCode';
+import {decodeQrCode} from './support/qrCode';
 import {buyTickets, createTier, openAsInvitedGuest} from './support/tickets';
 
 async function reloadTier(host, event) {
@@ -91,9 +91,9 @@ test('a ticket bought on the web without JavaScript scans green', async ({page, 
   await fillField(buyerPage, 'Phone number', createPhoneNumber());
   await pressButton(buyerPage, 'Pay ₦5,000');
   await payOnWeb(buyerPage);
-  const passCode = await readQrCode(buyerPage.getByRole('img', {name: /Emeka Okafor/}));
+  const passImage = await buyerPage.getByRole('img', {name: /Emeka Okafor/}).screenshot();
   await buyerPage.close();
-  await scanPass(page, host, event, passCode);
+  await scanPass(page, host, event, await decodeQrCode(page, passImage));
 
   await expect(getText(page, 'Checked in')).toBeVisible();
 });

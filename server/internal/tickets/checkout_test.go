@@ -140,3 +140,19 @@ func TestExhaustedSMSBudgetBlocksNoSale(t *testing.T) {
 
 	assert.Equal(t, api.TicketStatusValid, f.Public.ListPasses(checkout)[0].Status)
 }
+
+func TestTicketCreatesNoGiftForTheBoard(t *testing.T) {
+	f := startWithTier(t, nil)
+
+	f.buyTickets(nil)
+
+	assert.Zero(t, f.CountRows("gifts"))
+}
+
+func TestTicketHolderCannotDecline(t *testing.T) {
+	f := startWithTier(t, nil)
+	f.buyTickets(nil)
+	inviteToken := apiclient.GetInviteToken(f.Host.ListGuests(f.Event, "")[0])
+
+	f.Public.Post("/invitations/"+inviteToken+"/rsvp", apiclient.JSON{"rsvp": "declined"}).RequireError(http.StatusConflict)
+}

@@ -128,3 +128,25 @@ func TestSweepRefundsACancelledEventWhoseTaskWasLost(t *testing.T) {
 
 	assert.Equal(t, 3*priceKobo, f.WaitForRefunds(checkout, 1)[0].AmountKobo)
 }
+
+func TestRefundAfterAWithdrawalShowsHostAndBuyerThatItAwaitsFunds(t *testing.T) {
+	f := startWithTier(t, nil)
+	checkout := f.buyTickets(nil)
+	f.WithdrawEverything()
+
+	ticket := f.refundFirstTicket()
+
+	assert.Equal(t, api.RefundStatusAwaitingFunds, *ticket.RefundStatus)
+	assert.Equal(t, api.RefundStatusAwaitingFunds, *f.Public.ListPasses(checkout)[0].RefundStatus)
+}
+
+func TestTicketsOfOneOrderSplitItsNetExactly(t *testing.T) {
+	f := startWithTier(t, apiclient.JSON{"priceKobo": 3_333_33})
+	f.buyTickets(apiclient.JSON{"quantity": 3})
+
+	for _, ticket := range f.Host.ListTickets(f.tier) {
+		f.Host.PostTicketRefund(f.Event, ticket).RequireSuccess()
+	}
+
+	assert.Zero(t, f.Host.GetWallet(f.Event).PendingKobo)
+}

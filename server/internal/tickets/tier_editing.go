@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -99,10 +100,17 @@ func normalizeTier(tier Tier) (Tier, error) {
 		return Tier{}, apperror.InvalidField("name", "The name is required.")
 	case tier.PriceKobo > 0 && tier.PriceKobo < minPaidPriceKobo:
 		return Tier{}, apperror.InvalidField("priceKobo", "A ticket is either free or costs at least ₦100.")
+	case isOutOfRange(tier.SalesStart) || isOutOfRange(tier.SalesEnd):
+		return Tier{}, apperror.Invalid("Sales times must be between the years 2000 and 2100.")
 	case tier.SalesStart != nil && tier.SalesEnd != nil && !tier.SalesEnd.After(*tier.SalesStart):
 		return Tier{}, apperror.InvalidField("salesEnd", "Sales must end after they start.")
 	}
 	return tier, tier.CheckQuantity()
+}
+
+// isOutOfRange excludes the extreme years that PostgreSQL stores but JSON cannot encode.
+func isOutOfRange(moment *time.Time) bool {
+	return moment != nil && (moment.Year() < 2000 || moment.Year() > 2100)
 }
 
 func getTier(db *gorm.DB, eventID, tierID uuid.UUID) (Tier, error) {

@@ -26,6 +26,12 @@ func TestInvalidTierIsRefusedAtItsField(t *testing.T) {
 	}
 }
 
+func TestSalesTimeInAnExtremeYearIsRefused(t *testing.T) {
+	f := startWithTier(t, nil)
+
+	f.Host.Patch(apiclient.BuildTierPath(f.tier), apiclient.JSON{"salesEnd": "9999-12-31T23:59:59-01:00"}).RequireError(http.StatusBadRequest)
+}
+
 func TestEventHasAtMostFiftyTiers(t *testing.T) {
 	f := startWithTier(t, nil)
 	for range 49 {
