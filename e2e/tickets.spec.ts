@@ -112,7 +112,7 @@ test('a ticket that the host refunds shows as refunded and scans red', async ({p
 
   await expect(getButton(page, /Emeka Okafor.*Refunded/)).toBeVisible();
   await scanPass(page, host, event, passes[0].passCode);
-  await expect(getText(page, /refunded/i).first()).toBeVisible();
+  await expect(getText(page, 'This ticket was refunded')).toBeVisible();
 });
 
 test('the ticket pages have no serious accessibility violation', async ({page}) => {

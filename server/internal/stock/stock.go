@@ -47,8 +47,8 @@ func NewInventory(resources *infra.Resources, productTable string) *Inventory {
 	return inventory
 }
 
-// ReserveUnits reserves the units of order, or refuses with the code "sold_out". In the same
-// statement it releases the product's reservations that belong to replacedPaymentIDs.
+// ReserveUnits reserves the units of order, or refuses with the code "sold_out". It also
+// releases the product's reservations that belong to replacedPaymentIDs.
 func (i *Inventory) ReserveUnits(tx *gorm.DB, order Order, replacedPaymentIDs ...uuid.UUID) error {
 	releasedCount, err := deleteReservations(tx, order.ProductID, replacedPaymentIDs...)
 	if err != nil {

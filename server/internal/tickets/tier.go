@@ -26,7 +26,7 @@ type Tier struct {
 	CreatedAt  time.Time
 	// Sequence is the order of creation.
 	Sequence int64 `gorm:"->"`
-	// RevenueKobo is read only for callers who manage tickets.
+	// RevenueKobo is set only by selectTiersWithRevenue, so buyers never receive it.
 	RevenueKobo *int64 `gorm:"->"`
 }
 

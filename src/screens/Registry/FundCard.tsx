@@ -1,7 +1,7 @@
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Schemas} from '../../api/types';
 import {Card} from '../../components/Card';
 import {IconBadge} from '../../components/IconBadge';
@@ -12,8 +12,12 @@ import {colors} from '../../constants/colors';
 import {spacing} from '../../constants/layout';
 import {formatNaira} from '../../utils/money';
 
+/** Below this window width, the badge would truncate the title. */
+const compactWidth = 360;
+
 export function FundCard({fund, action}: {fund: Schemas['Fund']; action: ReactNode}) {
   const {t} = useTranslation();
+  const isCompact = useWindowDimensions().width < compactWidth;
   return (
     <Card hasRows>
       <ListRow
@@ -22,7 +26,7 @@ export function FundCard({fund, action}: {fund: Schemas['Fund']; action: ReactNo
           raised: formatNaira(fund.raisedKobo),
           goal: formatNaira(fund.goalKobo),
         })}
-        leading={<IconBadge icon={HandHeart} tone="info" />}
+        leading={!isCompact && <IconBadge icon={HandHeart} tone="info" />}
         action={action}
       />
       <View style={styles.progress}>

@@ -1,10 +1,10 @@
+import type {Schemas} from '../../api/types';
 import {Stack} from '../../navigation/Stack';
 import {BuyTicketsScreen} from './buyer/BuyTicketsScreen';
 import {OrderSummaryScreen} from './buyer/OrderSummaryScreen';
 import {TicketOrderScreen} from './buyer/TicketOrderScreen';
 import {TicketsScreen} from './host/TicketsScreen';
 import {TierBuyersScreen} from './host/TierBuyersScreen';
-import type {Schemas} from '../../api/types';
 
 export type TicketRoutes = {
   Tickets: {eventId: string};

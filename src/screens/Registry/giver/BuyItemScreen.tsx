@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useCreatePurchase, usePublicRegistry} from '../../../api/registry';
 import {Card} from '../../../components/Card';
 import {DetailRow} from '../../../components/DetailRow';
@@ -16,6 +17,7 @@ import {inputPresets} from '../../../components/inputPresets';
 import {StatusChip} from '../../../components/StatusChip';
 import {Stepper} from '../../../components/Stepper';
 import {Text} from '../../../components/Text';
+import {spacing} from '../../../constants/layout';
 import type {ScreenProps} from '../../../navigation/types';
 import {ItemRow} from '../ItemRow';
 import {GiftFormScreen} from './GiftFormScreen';
@@ -55,7 +57,7 @@ export function BuyItemScreen({route}: ScreenProps<'BuyItem'>) {
       startCheckout={startCheckout}>
       {item && (
         <>
-          <Card variant="muted">
+          <Card variant="muted" style={styles.card}>
             <ItemRow
               item={item}
               itemIndex={items.indexOf(item)}
@@ -97,3 +99,7 @@ export function BuyItemScreen({route}: ScreenProps<'BuyItem'>) {
     </GiftFormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md},
+});

@@ -49,7 +49,7 @@ test('orders the chosen tier, quantity and names', async () => {
         quantity: 2,
         inviteToken: 'token-1',
         buyerName: session.user.displayName,
-        buyerPhone: session.user.phone,
+        buyerPhone: '+234 809 000 0001',
         payerEmail: '',
         attendeeNames: ['', 'Zainab Bello'],
       },

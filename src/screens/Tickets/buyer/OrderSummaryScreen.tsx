@@ -13,6 +13,7 @@ import {ScrollContent} from '../../../components/ScrollContent';
 import {Text} from '../../../components/Text';
 import {useSession} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
+import {formatPhone} from '../../../utils/text';
 import {useCheckoutSubmit} from '../../Checkout/useCheckoutSubmit';
 import {formatPrice} from '../formatPrice';
 import {BuyerFields, type BuyerValues} from './BuyerFields';
@@ -27,7 +28,7 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
   const form = useForm<BuyerValues>({
     defaultValues: {
       buyerName: user?.displayName ?? '',
-      buyerPhone: user?.phone ?? '',
+      buyerPhone: formatPhone(user?.phone ?? ''),
       payerEmail: user?.email ?? '',
       attendeeNames: Array.from({length: quantity}, () => ''),
     },

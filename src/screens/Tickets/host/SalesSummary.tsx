@@ -20,7 +20,7 @@ export function SalesSummary({label, sold, capacity, revenueKobo}: SalesSummaryP
   const {t} = useTranslation();
   const soldLabel = t('tickets.soldOf', {sold: formatCount(sold), capacity: formatCount(capacity)});
   return (
-    <Card variant="brand">
+    <Card variant="brand" style={styles.card}>
       <View>
         <Text color="textSecondary">{label}</Text>
         <View style={styles.figures}>
@@ -43,6 +43,7 @@ export function SalesSummary({label, sold, capacity, revenueKobo}: SalesSummaryP
 }
 
 const styles = StyleSheet.create({
+  card: {gap: spacing.sm},
   figures: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   revenue: {flex: 1},
   sold: {maxWidth: '45%'},
