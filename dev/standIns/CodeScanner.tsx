@@ -49,8 +49,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingBottom: '45%',
-    backgroundColor: '#2B2019',
+    backgroundColor: '#45342A',
   },
-  litScene: {backgroundColor: '#5A4636'},
+  litScene: {backgroundColor: '#735A46'},
   pass: {transform: [{rotate: '-6deg'}]},
 });

@@ -35,7 +35,13 @@ test('scan results', async ({page, context}) => {
   const {host, event, guest, arrived, declined} = await createBusyGate();
   async function captureResult(code, title, name) {
     await presentCodeUntil(page, code, title);
+    // Keeps the code in view while the screenshots are taken.
+    const timer = await page.evaluate(
+      detail => setInterval(() => window.dispatchEvent(new CustomEvent('presentCode', {detail})), 200),
+      code,
+    );
     await captureScreen(page, name);
+    await page.evaluate(id => clearInterval(id), timer);
   }
 
   await openScanner(page, host, event);
@@ -91,16 +97,17 @@ test('linking gates', async ({page, context}) => {
   await captureScreen(otherPage, 'scanner-linked');
 });
 
-test('the first download', async ({page, context}) => {
+test('the first download', async ({page}) => {
   const {event, checker} = await createGateEvent();
-  let heldRoute;
-  await page.route(/\/scanner\?/, route => (heldRoute = route), {times: 1});
+  let failRequests;
+  const failureSignal = new Promise(resolve => (failRequests = resolve));
 
   await openDashboard(page, checker, event);
+  await getText(page, 'Scan guests in').waitFor();
+  await page.route('**/api/**', route => failureSignal.then(() => route.abort()));
   await pressButton(page, 'Scan guests in');
   await captureScreen(page, 'scanner-loading');
-  await context.setOffline(true);
-  await heldRoute.abort();
+  failRequests();
   await captureScreen(page, 'scanner-error');
 });
 

@@ -94,6 +94,15 @@ describe('while connected', () => {
     expect((await scanPass()).scan.scannedAt).toBe(expected);
   });
 
+  test('keeps a correct clock after a slow response', async () => {
+    const {server, gate} = await openScanner();
+    mockServer.onGet(listPath).reply(() => new Promise(resolve => setTimeout(resolve, 14_000, [200, server.getListPage(0)])));
+
+    await advanceTime(17_000);
+
+    expect(gate.getCorrectedTime()).toBe(new Date().toISOString());
+  });
+
   test('reports an idle open scanner every 30 s', async () => {
     await openScanner();
 

@@ -14,13 +14,13 @@ export class RetryLoop {
 
   constructor(private readonly runTask: Task) {}
 
-  /** Starts the loop, or skips its current delay. */
+  /** Starts the loop, or skips its delay. It uses no timer, as Android pauses those in the background. */
   runNow(): void {
     this.isStopped = false;
     if (this.isRunning) {
       this.isRerunRequested = true;
     } else {
-      this.scheduleRun(0);
+      this.runOnce();
     }
   }
 
@@ -29,14 +29,8 @@ export class RetryLoop {
     clearTimeout(this.timer);
   }
 
-  private scheduleRun(delayMs: number | undefined): void {
-    clearTimeout(this.timer);
-    if (!this.isStopped && delayMs !== undefined) {
-      this.timer = setTimeout(() => this.runOnce(), delayMs);
-    }
-  }
-
   private async runOnce(): Promise<void> {
+    clearTimeout(this.timer);
     this.isRunning = true;
     this.isRerunRequested = false;
     let delayMs;
@@ -48,6 +42,16 @@ export class RetryLoop {
       this.failureCount += 1;
     }
     this.isRunning = false;
-    this.scheduleRun(this.isRerunRequested ? 0 : delayMs);
+    if (!this.isStopped) {
+      this.scheduleRun(delayMs);
+    }
+  }
+
+  private scheduleRun(delayMs: number | undefined): void {
+    if (this.isRerunRequested) {
+      this.runOnce();
+    } else if (delayMs !== undefined) {
+      this.timer = setTimeout(() => this.runOnce(), delayMs);
+    }
   }
 }

@@ -13,14 +13,16 @@ export interface ListDownload {
 
 /** Fetches the guests that changed after the gate's cursor. */
 export async function fetchListPage(api: ApiClient, gate: Gate): Promise<ListDownload> {
-  const {afterVersion} = gate.list.cursor;
+  const {afterVersion, clockOffsetMs} = gate.list.cursor;
   const sentAtMs = Date.now();
   const page = await api.sendRequest('get', '/events/{id}/scanner', {
     path: {id: gate.scope.eventId},
     query: {afterVersion},
   });
-  const midpointMs = Math.round((sentAtMs + Date.now()) / 2);
-  return {page, clockOffsetMs: Date.parse(page.serverTime) - midpointMs};
+  // The server read its clock during the request, so the offset moves only as far as that proves.
+  const minOffsetMs = Date.parse(page.serverTime) - Date.now();
+  const maxOffsetMs = Date.parse(page.serverTime) - sentAtMs;
+  return {page, clockOffsetMs: Math.max(minOffsetMs, Math.min(clockOffsetMs, maxOffsetMs))};
 }
 
 /** Uploads the oldest queued scans with a report of the rest, and dequeues the acknowledged ones. */

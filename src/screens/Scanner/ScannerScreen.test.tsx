@@ -120,6 +120,15 @@ describe('results', () => {
     expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
   });
 
+  test('a result disappears after 30 s', async () => {
+    await renderScanner();
+    await readCode();
+
+    await advanceTime(31_000);
+
+    expect(screen.queryByText('Checked in')).toBeNull();
+  });
+
   test('the next guest needs no tap', async () => {
     const nextGuest = buildScannerGuest({name: 'Emeka Obi'});
     await renderScanner({guests: [guest, nextGuest]});

@@ -49,7 +49,7 @@ export function SyncBanner({isOffline, queuedCount, link}: SyncBannerProps) {
   return (
     <View style={styles.frame}>
       <View role="status" style={[styles.banner, {backgroundColor: colors[background]}]}>
-        <Icon icon={icon} color={iconColor} />
+        <Icon icon={icon} color={iconColor} size={18} />
         <View style={styles.texts}>
           <Text weight="semibold" color={foreground} maxFontSizeMultiplier={1.4}>
             {t(`scanner.banner.${status}`)}
@@ -83,13 +83,14 @@ const styles = StyleSheet.create({
     minHeight: minTouchSize,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    gap: 6,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
     borderRadius: radii.control,
   },
   texts: {flex: 1, paddingVertical: spacing.sm},
   pill: {
-    paddingHorizontal: 10,
+    paddingHorizontal: 7,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.warning,

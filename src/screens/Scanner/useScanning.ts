@@ -1,4 +1,4 @@
-import {useMemo, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showErrorToast, showSuccessToast} from '../../components/Toast';
 import {useCurrentUser} from '../../context/services';
@@ -12,6 +12,9 @@ import {createRepeatFilter} from './repeatFilter';
 import {resultAppearances, type ShownResult} from './result/resultAppearance';
 import {playVibration} from './vibration';
 
+/** A result must not stay so long that it passes for the next guest's. */
+const resultTimeoutMs = 30_000;
+
 export type Scanning = ReturnType<typeof useScanning>;
 
 /** Holds the result on screen, and the checker's actions that change it. */
@@ -23,6 +26,11 @@ export function useScanning(gate: Gate, link: GateLink) {
   const [result, setResult] = useState<ShownResult>();
   const [resultCount, setResultCount] = useState(0);
   const isCorrecting = useRef(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setResult(undefined), resultTimeoutMs);
+    return () => clearTimeout(timer);
+  }, [result]);
 
   function showResult(newResult: ShownResult) {
     setResult(newResult);

@@ -47,7 +47,7 @@ function DeviceList({eventId, header}: TabProps) {
       renderItem={device => <DeviceRow device={device} readAtMs={dataUpdatedAt} />}
       empty={
         <EmptyState
-          illustration="code"
+          illustration="event"
           title={t('scanner.gates.noDevicesTitle')}
           message={t('scanner.gates.noDevicesMessage')}
           action={{

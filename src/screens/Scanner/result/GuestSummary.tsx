@@ -5,7 +5,7 @@ import {Text} from '../../../components/Text';
 import {spacing} from '../../../constants/layout';
 import type {ScannerGuest} from '../../../sync/scan';
 import {formatGuestDetails} from '../guestText';
-import {useIsSmallScreen} from './resultAppearance';
+import {useIsSmallScreen} from '../useIsSmallScreen';
 
 export function GuestSummary({guest, note}: {guest?: ScannerGuest; note: string}) {
   const {t} = useTranslation();

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {BottomPanel} from '../BottomPanel';
-import {useIsSmallScreen} from './resultAppearance';
+import {useIsSmallScreen} from '../useIsSmallScreen';
 import {ResultDetails, type ResultDetailsProps} from './ResultDetails';
 import {StatusBand} from './StatusBand';
 

@@ -8,7 +8,8 @@ import {Text} from '../../../components/Text';
 import {colors} from '../../../constants/colors';
 import {contentWidthStyle, screenPadding, spacing} from '../../../constants/layout';
 import {formatRecentTime} from '../../../utils/dates';
-import {resultAppearances, useIsSmallScreen, type ShownResult} from './resultAppearance';
+import {useIsSmallScreen} from '../useIsSmallScreen';
+import {resultAppearances, type ShownResult} from './resultAppearance';
 
 const rayRadius = 33;
 const rayWidth = 1.6;

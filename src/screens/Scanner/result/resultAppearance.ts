@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
-import {useWindowDimensions} from 'react-native';
 import type {ScanResult} from '../../../sync/scanResult';
 
 export type ShownResult = ScanResult | {kind: 'not_saved'} | {kind: 'foreign_link'};
@@ -28,9 +27,3 @@ export const resultAppearances = {
   not_saved: red,
   foreign_link: red,
 } satisfies Record<ShownResult['kind'], unknown>;
-
-/** Whether the result must shrink to leave room for the viewfinder. */
-export function useIsSmallScreen(): boolean {
-  const {width, height} = useWindowDimensions();
-  return width < 375 || height < 700;
-}

@@ -20,6 +20,7 @@ import {findRefusal} from '../../../sync/scanResult';
 import {formatTime} from '../../../utils/dates';
 import {formatCount, joinDetails} from '../../../utils/text';
 import {formatGuestDetails} from '../guestText';
+import {useIsSmallScreen} from '../useIsSmallScreen';
 
 const maxRowCount = 25;
 
@@ -81,11 +82,12 @@ function Matches({gate, query, onSelect}: SelectionProps & {query: string}) {
 
 function MatchRow({gate, guest, onSelect}: SelectionProps & {guest: ScannerGuest}) {
   const {t} = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   const refusal = findRefusal(guest, gate.findCheckIn(guest.id));
   const selectGuest = () => onSelect(guest);
   const rowProps = {
     title: guest.name,
-    leading: <Avatar name={guest.name} />,
+    leading: !isSmallScreen && <Avatar name={guest.name} />,
     caption: joinDetails(
       guest.status === 'invited' && t('scanner.status.invited'),
       formatGuestDetails(guest),
