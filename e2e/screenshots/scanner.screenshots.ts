@@ -37,7 +37,8 @@ test('scan results', async ({page, context}) => {
     await presentCodeUntil(page, code, title);
     // Keeps the code in view while the screenshots are taken.
     const timer = await page.evaluate(
-      detail => setInterval(() => window.dispatchEvent(new CustomEvent('presentCode', {detail})), 200),
+      detail =>
+        setInterval(() => window.dispatchEvent(new CustomEvent('presentCode', {detail})), 200),
       code,
     );
     await captureScreen(page, name);

@@ -96,7 +96,11 @@ describe('while connected', () => {
 
   test('keeps a correct clock after a slow response', async () => {
     const {server, gate} = await openScanner();
-    mockServer.onGet(listPath).reply(() => new Promise(resolve => setTimeout(resolve, 14_000, [200, server.getListPage(0)])));
+    mockServer
+      .onGet(listPath)
+      .reply(
+        () => new Promise(resolve => setTimeout(resolve, 14_000, [200, server.getListPage(0)])),
+      );
 
     await advanceTime(17_000);
 

@@ -6,6 +6,7 @@ import (
 	"os"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -71,6 +72,28 @@ func TestRemovedGuestIsATombstone(t *testing.T) {
 	delta := f.checker.GetScannerList(f.Event, version)
 
 	assert.Equal(t, []api.ScannerGuest{{ID: f.guest.ID, Status: "removed", PartySize: 3, Scans: []api.GuestScan{}}}, delta.Guests)
+}
+
+func TestPagesCoverALargeImportExactlyOnce(t *testing.T) {
+	f := startGate(t)
+	file := []byte("name\n")
+	for index := range 2500 {
+		file = fmt.Appendf(file, "Guest %d\n", index)
+	}
+	f.Host.ImportGuests(f.Event, string(file))
+
+	var pageSizes []int
+	guestIDs := map[uuid.UUID]bool{}
+	for page := (api.ScannerList{HasMore: true}); page.HasMore; {
+		page = f.checker.GetScannerList(f.Event, page.Version)
+		pageSizes = append(pageSizes, len(page.Guests))
+		for _, guest := range page.Guests {
+			guestIDs[guest.ID] = true
+		}
+	}
+
+	assert.Equal(t, []int{1000, 1000, 501}, pageSizes)
+	assert.Len(t, guestIDs, 2501)
 }
 
 func TestServerFoldsNamesAsTheScannerDoes(t *testing.T) {

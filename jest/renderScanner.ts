@@ -1,0 +1,40 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {scannerScreens} from '../src/screens/Scanner/routes';
+import {buildScannerGuest, getPassCode} from './checkInFixtures';
+import {createFakeCheckInServer} from './fakeCheckInServer';
+import {createFakeDevice} from './fakeDevice';
+import {buildEvent} from './fixtures';
+import {mockServer} from './mockServer';
+import {advanceTime, renderScreen} from './renderScreen';
+
+export const guest = buildScannerGuest({
+  tableLabel: '7',
+  ticketTierName: 'Aso-ebi pass',
+  phoneSuffix: '4567',
+});
+
+export const openScanner = device =>
+  renderScreen(scannerScreens, 'Scanner', {eventId: 'event-1'}, device);
+
+export async function renderScanner({
+  guests = [guest],
+  event = buildEvent(),
+  device = createFakeDevice(),
+} = {}) {
+  const server = createFakeCheckInServer(guests);
+  server.serveRequests(mockServer);
+  mockServer.onGet('/events/event-1').reply(200, event);
+  const rendered = await openScanner(device);
+  await screen.findByText('Search name');
+  await advanceTime(100);
+  return {...rendered, server};
+}
+
+export async function readCode(code = getPassCode(guest)) {
+  fireEvent(await screen.findByTestId('code-scanner'), 'codeRead', code);
+  await advanceTime(100);
+}
+
+export async function expectText(text) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
