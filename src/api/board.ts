@@ -3,7 +3,7 @@ import {queryOptions, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import type {ReadResult} from '../components/states/StaleDataBanner';
 import {useApiClient, useSession} from '../context/services';
-import {openBoardStream, type Board, type BoardListener} from './boardStream';
+import {isAccessDenied, openBoardStream, type Board, type BoardListener} from './boardStream';
 import {useIsAppActive, useIsOnline} from './connectivity';
 import type {ApiError} from './errors';
 import {useApiMutation} from './hooks';
@@ -58,7 +58,7 @@ export function useBoard(eventId: string, listener: BoardListener): ReadResult<B
       },
       onError(error) {
         setFailure({error, attemptNumber});
-        if (error.isRefusal) {
+        if (isAccessDenied(error)) {
           queryClient.setQueryData(queryKey, null);
         }
         if (error.status === 401) {

@@ -35,7 +35,7 @@ interface BoardStreamOptions extends BoardListener {
   onError(error: ApiError): void;
 }
 
-/** Follows a board, and reconnects unless the server refuses. Returns the function that closes it. */
+/** Follows a board, and reconnects unless access is denied. Returns the function that closes it. */
 export function openBoardStream(options: BoardStreamOptions): () => void {
   let source: EventSource<keyof StreamEvents>;
   let timer: ReturnType<typeof setTimeout>;
@@ -112,7 +112,7 @@ export function openBoardStream(options: BoardStreamOptions): () => void {
 
   function handleFailure(error: ApiError) {
     disconnect();
-    if (!error.isRefusal || error.status === 429) {
+    if (!isAccessDenied(error)) {
       timer = setTimeout(connect, pickReconnectDelayMs());
     }
     options.onError(error);
@@ -120,6 +120,10 @@ export function openBoardStream(options: BoardStreamOptions): () => void {
 
   connect();
   return disconnect;
+}
+
+export function isAccessDenied({status}: ApiError): boolean {
+  return status === 401 || status === 403 || status === 404;
 }
 
 /** The delay is random so that a hall does not reconnect at one instant. */

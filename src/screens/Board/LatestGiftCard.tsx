@@ -21,6 +21,7 @@ interface LatestGiftCardProps extends GiftProps {
 export function LatestGiftCard({gift, arrival, now, onToggleHidden}: LatestGiftCardProps) {
   const {t} = useTranslation();
   const otherCount = arrival?.otherCount ?? 0;
+  const hasRoomForNotes = gift.displayName.length <= 20 && gift.message.length <= 60;
   return (
     <ArrivalCard arrival={arrival} radius={radii.cover} style={styles.card}>
       <View style={styles.texts}>
@@ -30,7 +31,7 @@ export function LatestGiftCard({gift, arrival, now, onToggleHidden}: LatestGiftC
             otherCount > 0 && t('board.otherGifts', {count: otherCount}),
           )}
         </Text>
-        <Text variant="headingSmall" numberOfLines={3}>
+        <Text variant="headingSmall">
           {t(`board.headlines.${gift.kind}`, {name: gift.displayName})}
         </Text>
         {gift.amountKobo !== undefined && (
@@ -40,15 +41,21 @@ export function LatestGiftCard({gift, arrival, now, onToggleHidden}: LatestGiftC
           <Text weight="medium">{t('board.quotedMessage', {message: gift.message})}</Text>
         ) : null}
       </View>
-      <View style={styles.fan}>
-        <GiftNote amountKobo={200_00} width={noteWidth} style={[styles.note, styles.leftNote]} />
-        <GiftNote amountKobo={1000_00} width={noteWidth} style={[styles.note, styles.rightNote]} />
-        <GiftNote amountKobo={5000_00} width={noteWidth + 4} style={styles.note} />
-      </View>
-      <View style={styles.hideButton}>
+      {hasRoomForNotes && <NoteFan />}
+      <View style={hasRoomForNotes && styles.overNotes}>
         <HideGiftButton gift={gift} onToggleHidden={onToggleHidden} variant="tonal" />
       </View>
     </ArrivalCard>
+  );
+}
+
+function NoteFan() {
+  return (
+    <View style={styles.fan}>
+      <GiftNote amountKobo={200_00} width={noteWidth} style={[styles.note, styles.leftNote]} />
+      <GiftNote amountKobo={1000_00} width={noteWidth} style={[styles.note, styles.rightNote]} />
+      <GiftNote amountKobo={5000_00} width={noteWidth + 4} style={styles.note} />
+    </View>
   );
 }
 
@@ -65,5 +72,5 @@ const styles = StyleSheet.create({
   note: {position: 'absolute', borderRadius: 4, boxShadow: shadows.floating},
   leftNote: {transform: [{translateX: -20}, {translateY: 5}, {rotate: '-18deg'}]},
   rightNote: {transform: [{translateX: 20}, {translateY: 5}, {rotate: '18deg'}]},
-  hideButton: {position: 'absolute', right: spacing.sm, bottom: spacing.sm},
+  overNotes: {position: 'absolute', right: spacing.sm, bottom: spacing.sm},
 });

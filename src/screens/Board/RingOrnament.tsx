@@ -6,7 +6,7 @@ import {colors} from '../../constants/colors';
 import {createEventTheme} from '../../constants/themes';
 
 const size = 140;
-const visibleWidth = 44;
+const visibleWidth = 40;
 
 interface RingOrnamentProps {
   side: 'left' | 'right';

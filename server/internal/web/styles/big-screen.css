@@ -9,10 +9,11 @@ ul, ol { padding: 0; list-style: none; }
 .amount { white-space: nowrap; }
 
 .stage-header { position: absolute; inset: 0.48rem 0.64rem auto; display: flex; align-items: center; justify-content: space-between; gap: 0.4rem; height: 1.52rem; }
-#title { overflow: hidden; font-size: max(0.52rem, 0.96rem * var(--fit, 1)); line-height: 1.52rem; text-overflow: ellipsis; white-space: nowrap; }
+#title { overflow: hidden; font-size: max(0.52rem, 1.04rem * var(--fit, 1)); line-height: 1.52rem; text-overflow: ellipsis; white-space: nowrap; }
 .wordmark { flex: none; gap: 0.16rem; font-size: 0.68rem; }
 .wordmark img { width: 0.64rem; height: 0.64rem; }
 
+.sparkles { display: contents; }
 .sparkles i { position: absolute; aspect-ratio: 1; background: var(--accent); clip-path: polygon(50% 0, 62% 38%, 100% 50%, 62% 62%, 50% 100%, 38% 62%, 0 50%, 38% 38%); }
 .sparkles :nth-child(1) { top: 2.04rem; left: 6.04rem; width: 0.36rem; }
 .sparkles :nth-child(2) { top: 1.6rem; left: 13.26rem; width: 0.28rem; }
@@ -24,9 +25,9 @@ ul, ol { padding: 0; list-style: none; }
 .sparkles :nth-child(n + 6) { width: 0.13rem; background: #ffb3cf; clip-path: circle(); }
 
 .qr-panel { display: flex; flex: none; flex-direction: column; align-items: center; width: 4.92rem; padding: 0.44rem 0 0.4rem; border-radius: 0.4rem; background: var(--surface); color: var(--text-primary); text-align: center; }
-.qr-panel h2 { font-size: 0.66rem; line-height: 0.72rem; }
-#qr-code { width: 4.76rem; }
-.short-url { display: grid; grid-template-columns: 4.4rem; margin-top: -0.1rem; letter-spacing: -0.008rem; line-height: 0.48rem; }
+.qr-panel h2 { z-index: 1; font-size: 0.69rem; line-height: 0.72rem; }
+#qr-code { width: 4.9rem; margin: -0.09rem 0 -0.17rem; }
+.short-url { display: grid; grid-template-columns: 4.4rem; letter-spacing: -0.008rem; line-height: 0.48rem; }
 .short-url span { overflow-x: clip; font-size: calc(0.4rem * var(--fit, 1)); white-space: nowrap; }
 .pill { display: flex; align-items: center; gap: 0.12rem; height: 0.72rem; margin-top: auto; padding: 0 0.32rem; border-radius: 1rem; background: var(--primary); letter-spacing: -0.01em; }
 .pill .icon { width: 0.36rem; height: 0.36rem; }
@@ -35,7 +36,7 @@ ul, ol { padding: 0; list-style: none; }
 #closed-panel h2 { font-size: 0.88rem; line-height: 0.88rem; }
 #closed-panel p { font-weight: 400; }
 
-.gifts { display: grid; flex: 1; grid-template: auto minmax(0, 1fr) 2.63rem / minmax(0, 1fr); min-width: 0; }
+.gifts { display: grid; flex: 1; grid-template: auto minmax(0, 1fr) auto / minmax(0, 1fr); min-width: 0; }
 .summary { padding-bottom: 0.28rem; text-align: center; }
 #total-caption { margin: 0 0.56rem; overflow: hidden; color: var(--text-secondary); font-size: 0.36rem; font-weight: 400; line-height: 0.46rem; text-overflow: ellipsis; white-space: nowrap; }
 #total { overflow-x: clip; color: var(--accent); font-size: calc(1.08rem * var(--fit, 0.7)); line-height: 1.31rem; }
@@ -46,7 +47,7 @@ progress::-webkit-progress-value { border-radius: 1rem; background: var(--accent
 progress::-moz-progress-bar { border-radius: 1rem; background: var(--accent); }
 
 .latest-card { position: relative; z-index: 0; display: flex; flex-direction: column; justify-content: center; padding: 0.16rem 0.32rem; border-radius: 0.4rem; background: linear-gradient(115deg, var(--accent) -20%, var(--primary)); color: var(--text-primary); text-align: center; }
-.latest-card .display { font-size: 0.76rem; }
+.latest-card .display { font-size: 0.84rem; }
 #latest-name, .card-message { display: -webkit-box; flex: none; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; letter-spacing: -0.025em; }
 #latest-name { font-size: 0.6rem; line-height: 1.3; }
 #latest-amount { flex: none; overflow-x: clip; font-size: calc(1.16rem * var(--fit, 0.7)); line-height: 1.22; }
@@ -67,7 +68,9 @@ progress::-moz-progress-bar { border-radius: 1rem; background: var(--accent); }
 .card-notes :nth-child(5) { right: 0.08rem; bottom: 0.02rem; width: 0.38rem; rotate: 55deg; }
 .wide .card-notes { display: none; }
 
-#feed { padding-top: 0.29rem; font-size: 0.4rem; }
+#feed { font-size: 0.4rem; }
+#feed li:first-child { margin-top: 0.29rem; }
+#feed .name { letter-spacing: -0.01em; }
 #feed li { display: flex; align-items: center; gap: 0.16rem; height: 0.78rem; padding: 0 0.08rem; }
 #feed li + li { border-top: 1px solid var(--border); }
 #feed .icon { width: 0.38rem; height: 0.38rem; color: var(--primary); }
@@ -75,7 +78,7 @@ progress::-moz-progress-bar { border-radius: 1rem; background: var(--accent); }
 li .amount { color: var(--accent); }
 
 #leaderboard-panel { flex: none; width: 5.7rem; padding: 0.14rem 0.16rem; border-radius: 0.4rem; background: #ffffff14; }
-#leaderboard-heading { display: flex; align-items: center; gap: 0.18rem; height: 0.86rem; padding-left: 0.14rem; font-size: 0.56rem; }
+#leaderboard-heading { display: flex; align-items: center; gap: 0.18rem; height: 0.86rem; padding-left: 0.14rem; font-size: 0.59rem; }
 #leaderboard-heading .icon { width: 0.44rem; height: 0.44rem; color: var(--accent); }
 #leaderboard li { display: flex; align-items: center; gap: 0.14rem; height: 0.7rem; padding: 0 0.16rem 0 0.12rem; border-radius: 0.22rem; counter-increment: rank; }
 #leaderboard li::before { flex: none; width: 0.5rem; border-radius: 50%; font-size: 0.32rem; line-height: 0.5rem; text-align: center; content: counter(rank); }

@@ -28,11 +28,11 @@ export const QrPanel = memo(function QrPanelView({settings, hasFund}: QrPanelPro
   const {t} = useTranslation();
   return (
     <View style={styles.panel}>
-      <StageText isDisplay size={66} lineHeight={80} color="textPrimary">
+      <StageText isDisplay size={69} lineHeight={80} color="textPrimary">
         {t(hasFund ? 'board.bigScreen.scanToGive' : 'board.bigScreen.scanToSpray')}
       </StageText>
       <View style={styles.code}>
-        <QrCode value={settings.giftUrl} size={385} label={t('board.bigScreen.qrCode')} />
+        <QrCode value={settings.giftUrl} size={382} label={t('board.bigScreen.qrCode')} />
       </View>
       <StageText {...urlTextProps}>{new URL(settings.giftUrl).host}</StageText>
       <StageText {...urlTextProps}>{`/s/${settings.publicSlug}${

@@ -46,7 +46,7 @@ export function Stage({
       <Sparkle size={30} color="primary" top={155} left={1515} />
       <Sparkle size={24} color="accent" top={62} left={1558} />
       <View style={styles.header}>
-        <StageText role="heading" isDisplay size={96} fitWidth={1500} style={styles.title}>
+        <StageText role="heading" isDisplay size={104} fitWidth={1500} style={styles.title}>
           {settings.title}
         </StageText>
         <Wordmark size={64} color="textOnDark" />
@@ -73,7 +73,7 @@ export function Stage({
           ) : (
             <NoGiftsCard isGiftingOpen={settings.isGiftingOpen} />
           )}
-          <StageFeed gifts={feedGifts} />
+          {feedGifts.length > 0 && <StageFeed gifts={feedGifts} />}
         </View>
         {leaderboard && <StageLeaderboard entries={leaderboard} />}
       </View>

@@ -32,7 +32,7 @@ export function StageFeed({gifts}: {gifts: Schemas['BoardGift'][]}) {
 }
 
 const styles = StyleSheet.create({
-  feed: {height: 263, paddingTop: 29},
+  feed: {paddingTop: 29},
   row: {height: 77, flexDirection: 'row', alignItems: 'center', gap: 16, paddingHorizontal: 8},
   name: {flex: 1},
 });

@@ -86,7 +86,7 @@ export function NoGiftsCard({isGiftingOpen}: {isGiftingOpen: boolean}) {
   return (
     <ArrivalCard radius={stageLayout.radius} style={styles.card}>
       <DecorativeNotes />
-      <StageText {...textProps} isDisplay size={76}>
+      <StageText {...textProps} isDisplay size={84}>
         {t('board.noGiftsTitle')}
       </StageText>
       {isGiftingOpen && (

@@ -20,7 +20,7 @@ export const StageLeaderboard = memo(function StageLeaderboardView({entries}: {e
     <View style={styles.panel}>
       <View style={styles.heading}>
         <Icon icon={Crown} color="accent" size={44} />
-        <StageText role="heading" isDisplay size={56}>
+        <StageText role="heading" isDisplay size={59}>
           {t('board.leaderboard')}
         </StageText>
       </View>
@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   },
   leaderRow: {borderRadius: 22, backgroundColor: colors.accentSubtle},
   emptyRow: {opacity: 0.45},
-  emptyLine: {flex: 1, height: 2, backgroundColor: colors.borderButtonOnDark},
+  emptyLine: {flex: 1, height: 3, backgroundColor: colors.borderButtonOnDark},
   name: {flex: 1},
 });

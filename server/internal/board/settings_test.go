@@ -1,0 +1,98 @@
+package board_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"ariya/dev/apiclient"
+	"ariya/dev/testserver"
+	"ariya/internal/api"
+)
+
+func TestNoEventHoldsAnAmountWhileAmountsAreHidden(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	f.Host.CreateFund(f.Event, apiclient.JSON{"isFeatured": true})
+	f.PaySpray(nil)
+	stream := f.Host.WatchBoard(f.Event)
+
+	f.Host.UpdateSprayConfig(f.Event, apiclient.JSON{"hideAmounts": true})
+	assert.NotContains(t, string(stream.WaitForEvent("snapshot").Data), "Kobo")
+
+	checkout := f.PaySpray(nil)
+	assert.NotContains(t, string(stream.WaitForEvent("update").Data), "Kobo")
+
+	throwNotes(f, checkout, 1)
+	assert.NotContains(t, string(stream.WaitForEvent("notes").Data), "Kobo")
+}
+
+func TestNoEventHoldsTheLeaderboardWhileItIsHidden(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	stream := f.Host.WatchBoard(f.Event)
+
+	f.Host.UpdateSprayConfig(f.Event, apiclient.JSON{"hideLeaderboard": true})
+	assert.Nil(t, stream.WaitForSnapshot().Leaderboard)
+
+	f.PaySpray(nil)
+	assert.Nil(t, stream.WaitForUpdate().Leaderboard)
+}
+
+func TestPausingClosesGifting(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	stream := f.Host.WatchBoard(f.Event)
+
+	f.Host.UpdateSprayConfig(f.Event, apiclient.JSON{"enabled": false})
+
+	assert.False(t, stream.WaitForSnapshot().Settings.IsGiftingOpen)
+}
+
+func TestGiftingClosesByTheClockWithoutASweep(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	stream := f.Host.WatchBoard(f.Event)
+
+	f.Clock.Advance(time.Until(f.Event.EndAt) + 6*time.Hour)
+
+	assert.False(t, stream.WaitForSnapshot().Settings.IsGiftingOpen)
+}
+
+func TestReplacedSprayLinkBecomesTheQRTarget(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	stream := f.Host.WatchBoard(f.Event)
+
+	config := f.Host.ReplaceSprayLink(f.Event, api.SprayLinkSpray)
+
+	assert.Equal(t, config.SprayURL, stream.WaitForSnapshot().Settings.GiftURL)
+}
+
+func TestFeaturedFundBecomesTheQRTarget(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	stream := f.Host.WatchBoard(f.Event)
+
+	fund := f.Host.CreateFund(f.Event, apiclient.JSON{"isFeatured": true})
+
+	expectedURL := f.Host.GetSprayConfig(f.Event).SprayURL + "/funds/" + fund.ID.String()
+	assert.Equal(t, expectedURL, stream.WaitForSnapshot().Settings.GiftURL)
+}
+
+func TestContributionAdvancesTheFeaturedFund(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	fund := f.Host.CreateFund(f.Event, apiclient.JSON{"isFeatured": true, "goalKobo": 20_000_00})
+	stream := f.Host.WatchBoard(f.Event)
+
+	response := f.Public.PostContribution(f.GetSpraySlug(), fund, apiclient.JSON{"amountKobo": 5_000_00})
+	f.PayCheckout(apiclient.Decode[api.Checkout](response))
+
+	assert.Equal(t, 25, stream.WaitForUpdate().Fund.Percentage)
+}
+
+func TestFeaturedFundStaysOpenWhileSprayingIsPaused(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	f.Host.CreateFund(f.Event, apiclient.JSON{"isFeatured": true})
+
+	f.Host.UpdateSprayConfig(f.Event, apiclient.JSON{"enabled": false})
+
+	settings := f.Host.GetBoard(f.Event).Settings
+	assert.True(t, settings.IsGiftingOpen)
+	assert.False(t, settings.IsSprayingOpen)
+}
