@@ -35,3 +35,15 @@ for source_path in design/illustration-*.svg; do
 done
 render_png 192 128 src/assets/illustrations/app-icon.png <design/app-icon.svg
 cp design/{app-icon,illustration-error,illustration-gifts,note-*}.svg "$static_directory"
+
+# The launcher icons. An adaptive icon shows the middle two thirds of its foreground layer.
+rounded_icon=$(sed 's/<rect x="0"/<rect rx="230" x="0"/' design/app-icon.svg)
+icon_foreground=$(sed -e 's/<rect x="0"[^>]*>//' -e 's/viewBox="[^"]*"/viewBox="-256 -256 1536 1536"/' design/app-icon.svg)
+for density in mdpi:48 hdpi:72 xhdpi:96 xxhdpi:144 xxxhdpi:192; do
+  directory=android/app/src/main/res/mipmap-${density%:*}
+  rsvg-convert --width "${density#*:}" <<<"$rounded_icon" >"$directory/ic_launcher.png"
+  rsvg-convert --width $((${density#*:} * 9 / 4)) <<<"$icon_foreground" >"$directory/ic_launcher_foreground.png"
+done
+rsvg-convert --width 288 <<<"$rounded_icon" >ios/Ariya/Images.xcassets/LaunchIcon.imageset/icon.png
+# A palette image of an opaque icon has no alpha channel, which the App Store requires.
+render_png 1024 256 ios/Ariya/Images.xcassets/AppIcon.appiconset/icon.png <design/app-icon.svg
