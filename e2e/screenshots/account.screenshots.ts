@@ -1,4 +1,5 @@
 import {test} from '@playwright/test';
+import {serverUrl} from '../support/addresses';
 import {createDraftEvent, createHostedEvent, createPhoneNumber, waitForCode} from '../support/api';
 import {fillField, openApp, pressButton} from '../support/app';
 import {captureScreen, captureStates, longName} from './capture';
@@ -21,6 +22,18 @@ test('sign-in and profile', async ({page}) => {
   await captureScreen(page, 'home-empty');
   await page.getByRole('tab', {name: 'Profile'}).click();
   await captureScreen(page, 'profile');
+  await pressButton(page, 'Delete account');
+  await captureScreen(page, 'profile-delete');
+  await pressButton(page, 'Cancel');
+  await captureStates(page, 'blocked-hosts', /blocked-hosts/, () => pressButton(page, 'Blocked hosts'));
+});
+
+test('account deletion page', async ({page}) => {
+  await page.goto(`${serverUrl}/account/delete`);
+  await captureScreen(page, 'web-account-deletion');
+  await page.getByRole('textbox').fill(createPhoneNumber());
+  await pressButton(page, 'Send code');
+  await captureScreen(page, 'web-account-deletion-code');
 });
 
 test('home', async ({page}) => {
