@@ -25,7 +25,9 @@ test('sign-in and profile', async ({page}) => {
   await pressButton(page, 'Delete account');
   await captureScreen(page, 'profile-delete');
   await pressButton(page, 'Cancel');
-  await captureStates(page, 'blocked-hosts', /blocked-hosts/, () => pressButton(page, 'Blocked hosts'));
+  await captureStates(page, 'blocked-hosts', /blocked-hosts/, () =>
+    pressButton(page, 'Blocked hosts'),
+  );
 });
 
 test('account deletion page', async ({page}) => {

@@ -13,7 +13,7 @@ import (
 )
 
 const (
-	maxAcceptanceBars = 7
+	maxAcceptanceBars = 6
 	maxCheckInPoints  = 24
 	// maxClockError is how long before the event was created a scan time is still plotted as it is.
 	maxClockError = 6 * time.Hour

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"strings"
 	"sync"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -30,12 +31,22 @@ type Authenticator func(ctx context.Context, bearerToken string) (context.Contex
 // LoadOperationRouter returns the router that finds a request's operation in openapi.yaml.
 var LoadOperationRouter = sync.OnceValues(func() (routers.Router, error) {
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
+	openapi3.DefineStringFormatValidator("date-time", openapi3.NewCallbackValidator(validateDateTime))
 	document, err := api.GetSpec()
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI document: %w", err)
 	}
 	return gorillamux.NewRouter(document)
 })
+
+// validateDateTime also refuses the first and last years, which a change of zone moves out of RFC 3339's range.
+func validateDateTime(value string) error {
+	moment, err := time.Parse(time.RFC3339, value)
+	if err == nil && (moment.Year() == 0 || moment.Year() == 9999) {
+		return fmt.Errorf("year %d is out of range", moment.Year())
+	}
+	return err
+}
 
 // NewValidator returns middleware that authenticates a request and validates it against
 // openapi.yaml. It refuses a request that matches no operation.

@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10},
   fill: {flex: 1, gap: 2},
   heading: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs},
-  buttons: {marginTop: -spacing.sm, marginBottom: spacing.sm},
+  buttons: {marginTop: -spacing.xs, marginBottom: spacing.sm},
 });

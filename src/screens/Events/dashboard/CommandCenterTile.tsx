@@ -43,7 +43,7 @@ export function CommandCenterTile({
         trailing={
           <StatusChip {...healthAppearances[health]} label={t(`dashboard.health.${health}`)} />
         }
-        hasChevron={!isCompact}
+        maxTitleLines={2}
         onPress={() => navigation.navigate('CommandCenter', {eventId})}
       />
     </Card>
