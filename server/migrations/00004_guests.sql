@@ -1,4 +1,6 @@
 -- +goose Up
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
 -- Every guest write increments its event's counter first and stamps each row with a value of its own.
 CREATE TABLE guest_list_versions (
     event_id uuid PRIMARY KEY REFERENCES events,
@@ -37,7 +39,11 @@ CREATE TABLE guests (
     removed_at         timestamptz
 );
 CREATE INDEX guests_by_name ON guests (event_id, search_name, id) WHERE removed_at IS NULL;
-CREATE INDEX guests_by_version ON guests (event_id, version, id);
+CREATE INDEX guests_by_reply ON guests (event_id, rsvp, search_name, id) WHERE removed_at IS NULL;
+-- Every search reads the whole pending list, so it is limited to 256 kB.
+CREATE INDEX guests_search ON guests USING gin (search_name gin_trgm_ops, phone gin_trgm_ops)
+    WITH (gin_pending_list_limit = 256) WHERE removed_at IS NULL;
+CREATE INDEX guests_by_version ON guests (event_id, version);
 CREATE INDEX guests_phone ON guests (phone) WHERE phone IS NOT NULL;
 CREATE INDEX guests_email ON guests (email) WHERE email IS NOT NULL;
 

@@ -42,6 +42,7 @@ func listSpellings(tb testing.TB) map[string]string {
 		"unknown header names":  "Orúkọ,Line,Email,Seats\n" + body,
 		"repeated header":       strings.Replace(cleanList, "Iya", header+"\nIya", 1),
 		"total row":             cleanList + "Total,,,8\n",
+		"table from a chat":     "```\n" + strings.ReplaceAll(header+"\n---,---,---,---\n"+body, ",", "|") + "```",
 		"no header":             body,
 		"placeholders":          strings.NewReplacer(",,,", ",-,nil,", ",,", ",N/A,").Replace(cleanList),
 		"numbers from a script": strings.NewReplacer("08035550101", "8035550101.0", "08055550102", `="08055550102"`, ",2\n", ",2.0\n").Replace(cleanList),
@@ -116,6 +117,7 @@ func TestPunctuationInNamesIsKept(t *testing.T) {
 		"Umeh, Chidi\nSani, Musa":          "Umeh, Chidi",
 		"Name,Seats\nAde \"Baba\" Ola,2":   `Ade "Baba" Ola`,
 		"Name,Seats\n\"Ade\nOla\",2":       "Ade Ola",
+		"Ade - 08035550101 (2) and wife":   "Ade, and wife",
 		"Chief (Mrs.) Ade-Ola 08035550101": "Chief (Mrs.) Ade-Ola",
 	} {
 		assert.Equal(t, expected, requireParsed(t, content).rows[0].details.Name)

@@ -12,6 +12,8 @@ import (
 	"ariya/internal/guests"
 )
 
+const minRowsForStatisticsRefresh = 1000
+
 // PreviewImport reports what ImportGuests would do with content, and changes nothing.
 func (s *Service) PreviewImport(ctx context.Context, eventID uuid.UUID, content []byte) (api.GuestImport, error) {
 	file, err := parseFile(content)
@@ -43,6 +45,9 @@ func (s *Service) ImportGuests(ctx context.Context, eventID uuid.UUID, content [
 		}
 		return list.AddInvitedGuests(newGuests)
 	})
+	if err == nil && len(newGuests) >= minRowsForStatisticsRefresh {
+		s.guests.RefreshStatistics(ctx)
+	}
 	return file.toResponse(len(newGuests)), err
 }
 

@@ -19,6 +19,7 @@ var (
 	phoneInLinePattern = regexp.MustCompile(`\(?(` + scientificNotation + `|\+?\d(?:[ ().\p{Pd}]{0,2}\d){6,})\)?`)
 	partyInLinePattern = regexp.MustCompile(
 		`(?i)\(([1-9]\d?)\)|\(?\b(\d{1,3}) ?` + partyUnits + `\b\)?|\(?(?:\bx|×|\bparty of|\badmits?) ?(\d{1,3})\b\)?|(?:[,;|]| [-–]) ?(\d{1,2})$`)
+	cutGapPattern   = regexp.MustCompile(`[ :/\p{Pd}]*,[ ,/]*`)
 	plusOnesPattern = regexp.MustCompile(`\(?\+ ?(\d)\b\)?`)
 )
 
@@ -30,7 +31,7 @@ func parseLines(source string) (parsedFile, error) {
 	for rawLine := range strings.Lines(source) {
 		lineNumber++
 		line := unquoteLine(cleanCell(strings.ReplaceAll(rawLine, "\t", ", ")))
-		if strings.Trim(line, namePunctuation) == "" {
+		if !hasContent(line) {
 			continue
 		}
 		current := splitLine(line)
@@ -77,7 +78,7 @@ func splitLine(line string) entry {
 	if companionCount, err := strconv.Atoi(plusOnes); err == nil && result.partySize == "" {
 		line, result.partySize = remainder, strconv.Itoa(companionCount+1)
 	}
-	result.name = strings.Trim(line, namePunctuation)
+	result.name = strings.Trim(cutGapPattern.ReplaceAllString(line, ", "), namePunctuation)
 	return result
 }
 

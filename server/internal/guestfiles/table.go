@@ -5,6 +5,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"unicode"
 
 	"ariya/internal/csvexport"
 	"ariya/internal/text"
@@ -86,7 +87,12 @@ func cleanCell(cell string) string {
 }
 
 func (r record) isEmpty() bool {
-	return !slices.ContainsFunc(r.cells, func(cell string) bool { return cell != "" })
+	return !slices.ContainsFunc(r.cells, hasContent)
+}
+
+// hasContent is false for decoration, such as a rule of dashes or a chat's code fence.
+func hasContent(cell string) bool {
+	return strings.ContainsFunc(cell, unicode.IsLetter) || strings.ContainsFunc(cell, unicode.IsDigit)
 }
 
 func (r record) isTotal() bool {
