@@ -81,7 +81,7 @@ test('everyone that a search finds is seated at one table', async ({page}) => {
   await pressButton(page, 'More actions');
   await pressButton(page, /^Select guests/);
   await getText(page, '0 selected').waitFor();
-  await fillField(page, 'Search name or phone', 'okafor');
+  await fillField(page, 'Search', 'okafor');
   await expect(page.getByRole('checkbox')).toHaveCount(2);
   await pressButton(page, 'Select all');
   await pressButton(page, 'Table');

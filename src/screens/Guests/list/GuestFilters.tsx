@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {FilterPill} from '../../../components/FilterPill';
+import {PillScroller} from '../../../components/PillScroller';
 import {spacing} from '../../../constants/layout';
 
 type Filter = Schemas['GuestFilter'];
@@ -14,8 +15,8 @@ const mainFilters: Filter[] = [
   'declined',
   'checked_in',
 ];
-/** Choosing one of these reveals the others. */
-const invitationFilters: Filter[] = ['invited', 'not_sent', 'invite_failed'];
+const invitationFilters: Filter[] = ['not_sent', 'invite_failed'];
+const minWidthForTwoRows = 380;
 
 const countKeys: Record<Filter, keyof Schemas['GuestCounts']> = {
   all: 'all',
@@ -37,21 +38,33 @@ interface GuestFiltersProps {
 
 export function GuestFilters({value, counts, onChange}: GuestFiltersProps) {
   const {t} = useTranslation();
-  const extraFilters = invitationFilters.includes(value) ? invitationFilters : [value];
+  const {width} = useWindowDimensions();
+  const pills = listFilters(value).map(filter => (
+    <FilterPill
+      key={filter}
+      label={t(`guests.filters.${filter}`)}
+      count={counts?.[countKeys[filter]]}
+      isSelected={filter === value}
+      onPress={() => onChange(filter)}
+      style={styles.pill}
+    />
+  ));
+  if (width < minWidthForTwoRows) {
+    return <PillScroller>{pills}</PillScroller>;
+  }
   return (
     <View role="radiogroup" style={styles.pills}>
-      {[...new Set([...mainFilters, ...extraFilters])].map(filter => (
-        <FilterPill
-          key={filter}
-          label={t(`guests.filters.${filter}`)}
-          count={counts?.[countKeys[filter]]}
-          isSelected={filter === value}
-          onPress={() => onChange(filter)}
-          style={styles.pill}
-        />
-      ))}
+      {pills}
     </View>
   );
+}
+
+/** Choosing Invited reveals its two subsets. Only the Command Center opens the no-shows. */
+function listFilters(value: Filter): Filter[] {
+  if (value === 'invited' || invitationFilters.includes(value)) {
+    return [...mainFilters, ...invitationFilters];
+  }
+  return value === 'no_show' ? [value, ...mainFilters] : mainFilters;
 }
 
 const styles = StyleSheet.create({

@@ -167,7 +167,7 @@ describe('adding', () => {
 
     await pressButton('From contacts');
 
-    expect(await screen.findByText('Contacts are off for Ariya')).toBeOnTheScreen();
+    expect(await screen.findByText('Contacts are off')).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: 'From contacts'})).toBeNull();
     expect(device.pickers.pickContact).not.toHaveBeenCalled();
   });

@@ -69,7 +69,11 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
     <>
       <View style={styles.searchRow}>
         <View style={styles.search}>
-          <SearchField label={t('guests.search')} value={searchText} onChange={setSearchText} />
+          <SearchField
+            label={t(selection.isActive ? 'guests.selection.search' : 'guests.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
         </View>
         {selection.isActive ? (
           <SelectAllButton eventId={eventId} criteria={criteria} selection={selection} />
