@@ -27,7 +27,10 @@ func (s *Service) CreateFund(ctx context.Context, eventID uuid.UUID, input api.F
 		if err := s.checkLimit(tx, eventID, &Fund{}, maxFundCount, "funds"); err != nil {
 			return err
 		}
-		return s.saveFund(tx, &fund)
+		if err := s.prepareFund(tx, &fund); err != nil {
+			return err
+		}
+		return tx.Create(&fund).Error
 	})
 	return fund, err
 }
@@ -47,7 +50,10 @@ func (s *Service) UpdateFund(ctx context.Context, eventID, fundID uuid.UUID, cha
 		fund.GoalKobo = optional.GetOr(changes.GoalKobo, fund.GoalKobo)
 		fund.ArchivedAt = optional.ResolveTimestamp(changes.IsArchived, fund.ArchivedAt, s.Clock.Now())
 		fund.IsFeatured = optional.GetOr(changes.IsFeatured, fund.IsFeatured) && fund.ArchivedAt == nil
-		return s.saveFund(tx, &fund)
+		if err := s.prepareFund(tx, &fund); err != nil {
+			return err
+		}
+		return tx.Select("title", "description", "goal_kobo", "is_featured", "archived_at").Updates(&fund).Error
 	})
 	return fund, err
 }
@@ -66,9 +72,9 @@ func (s *Service) RemoveFund(ctx context.Context, eventID, fundID uuid.UUID) err
 	return deletion.Error
 }
 
-// saveFund stores fund, and takes any other fund off the big screen when fund is featured.
-// The caller holds the event's lock.
-func (s *Service) saveFund(tx *gorm.DB, fund *Fund) error {
+// prepareFund validates fund before a write, takes any other fund off the big screen when fund
+// is featured, and notifies the board after commit. The caller holds the event's lock.
+func (s *Service) prepareFund(tx *gorm.DB, fund *Fund) error {
 	fund.Title, fund.Description = text.CleanLine(fund.Title), text.CleanLine(fund.Description)
 	if fund.Title == "" {
 		return apperror.InvalidField("title", "The title is required.")
@@ -79,7 +85,7 @@ func (s *Service) saveFund(tx *gorm.DB, fund *Fund) error {
 		}
 	}
 	database.RunAfterCommit(tx, func() { s.pubsub.PublishBoardChanged(fund.EventID) })
-	return tx.Save(fund).Error
+	return nil
 }
 
 // checkLimit locks the event, and refuses when it already has maxCount rows of model.

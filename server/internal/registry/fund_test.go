@@ -135,6 +135,15 @@ func TestArchivedFundIsClosedToGuests(t *testing.T) {
 	f.Public.PostContribution(f.slug, f.fund, nil).RequireError(http.StatusConflict)
 }
 
+func TestRestoredFundIsOpenAgain(t *testing.T) {
+	f := startWithRegistry(t)
+	f.Host.Patch(f.buildFundPath(), apiclient.JSON{"isArchived": true}).RequireSuccess()
+
+	f.Host.Patch(f.buildFundPath(), apiclient.JSON{"isArchived": false}).RequireSuccess()
+
+	f.Public.PostContribution(f.slug, f.fund, nil).RequireSuccess()
+}
+
 func TestHostDoesNotLearnAnAnonymousGiver(t *testing.T) {
 	f := startWithRegistry(t)
 

@@ -46,7 +46,10 @@ func (s *Service) CreateItem(ctx context.Context, eventID uuid.UUID, input api.R
 		if err := s.checkLimit(tx, eventID, &Item{}, maxItemCount, "registry items"); err != nil {
 			return err
 		}
-		return s.saveItem(tx, &item, input.ImageID)
+		if err := s.normalizeItem(tx, &item, input.ImageID); err != nil {
+			return err
+		}
+		return tx.Create(&item).Error
 	})
 	return item, err
 }
@@ -62,7 +65,10 @@ func (s *Service) UpdateItem(ctx context.Context, eventID, itemID uuid.UUID, cha
 		item.PriceKobo = optional.GetOr(changes.PriceKobo, item.PriceKobo)
 		item.Quantity = optional.GetOr(changes.Quantity, item.Quantity)
 		item.ArchivedAt = optional.ResolveTimestamp(changes.IsArchived, item.ArchivedAt, s.Clock.Now())
-		return s.saveItem(tx, &item, changes.ImageID)
+		if err := s.normalizeItem(tx, &item, changes.ImageID); err != nil {
+			return err
+		}
+		return tx.Select("name", "image_id", "price_kobo", "quantity", "archived_at").Updates(&item).Error
 	})
 	return item, err
 }
@@ -81,8 +87,8 @@ func (s *Service) RemoveItem(ctx context.Context, eventID, itemID uuid.UUID) err
 	return err
 }
 
-// saveItem validates and stores item. A nil imageID keeps its image.
-func (s *Service) saveItem(tx *gorm.DB, item *Item, imageID *string) (err error) {
+// normalizeItem cleans and validates item, and sets its image unless imageID is nil.
+func (s *Service) normalizeItem(tx *gorm.DB, item *Item, imageID *string) (err error) {
 	item.Name = text.CleanLine(item.Name)
 	if item.Name == "" {
 		return apperror.InvalidField("name", "The name is required.")
@@ -91,11 +97,9 @@ func (s *Service) saveItem(tx *gorm.DB, item *Item, imageID *string) (err error)
 		return err
 	}
 	if imageID != nil {
-		if item.ImageID, err = s.media.ResolveImageID(tx, "imageId", *imageID); err != nil {
-			return err
-		}
+		item.ImageID, err = s.media.ResolveImageID(tx, "imageId", *imageID)
 	}
-	return tx.Save(item).Error
+	return err
 }
 
 func getItem(db *gorm.DB, eventID, itemID uuid.UUID) (Item, error) {

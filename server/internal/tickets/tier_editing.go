@@ -59,7 +59,7 @@ func (s *Service) UpdateTier(ctx context.Context, eventID, tierID uuid.UUID, cha
 		if tier, err = normalizeTier(s.applyTierChanges(tier, changes)); err != nil {
 			return err
 		}
-		return tx.Save(&tier).Error
+		return tx.Select("name", "description", "price_kobo", "quantity", "sales_start", "sales_end", "archived_at").Updates(&tier).Error
 	})
 	return tier, err
 }
