@@ -24,12 +24,13 @@ test('checkout without a payment', async ({page, context}) => {
   await payCheckout(checkout, 'decline');
   await captureWhenShown(page, 'Payment declined', 'checkout-declined');
 
-  await page.route(checkout.checkoutUrl, async route => {
-    await context.setOffline(true);
-    await route.abort();
+  // The WebView stand-in reads this. A page that is really offline could not fetch the illustration.
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, 'onLine', {value: false});
   });
   await pressButton(page, 'Try again');
   await captureWhenShown(page, 'Paystack didn’t load', 'checkout-error');
+  await context.setOffline(true);
   await pressButton(page, 'Close');
   await captureWhenShown(page, 'Checking payment…', 'checkout-offline');
 });

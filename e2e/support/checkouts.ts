@@ -1,14 +1,12 @@
 import {serverUrl} from './addresses';
 import {publicClient} from './api';
-import {openTile, pressButton} from './app';
-import {createSprayEvent} from './sprays';
+import {pressButton} from './app';
+import {createSprayEvent, openSprayForm} from './sprays';
 
 /** Starts a spray at a new event and leaves the app on the fake Paystack's page. */
 export async function openAppCheckout(page, eventOverrides = {}) {
   const {host, event} = await createSprayEvent(eventOverrides);
-  await openTile(page, host, event, 'Spray');
-  await pressButton(page, /^Celebration Board/);
-  await pressButton(page, 'Spray now');
+  await openSprayForm(page, host, event);
   await pressButton(page, /^Pay ₦/);
   return {checkoutUrl: await page.locator('iframe').getAttribute('src')};
 }

@@ -17,7 +17,6 @@ const checkoutUrl = 'https://checkout.example.com/abc';
 const receiptUrl = `${apiUrl}/p/${paymentId}`;
 const callbackUrl = `${receiptUrl}/return?trxref=A&reference=A`;
 const cancelUrl = `${receiptUrl}/cancel`;
-const twoMinutesMs = 2 * 60 * 1000;
 
 const screens = (
   <>
@@ -52,6 +51,12 @@ async function navigateWebView(url) {
   const isAllowed = await act(async () => screen.getByTestId('web-view').props.shouldLoadUrl(url));
   await advanceTime(10);
   return isAllowed;
+}
+
+/** advanceTime would await each of the 7,000 animation frames. */
+async function skipTwoMinutes() {
+  await act(async () => jest.advanceTimersByTime(2 * 60 * 1000));
+  await advanceTime(10);
 }
 
 async function restartAtHome({device, unmount}, delayMs = 0) {
@@ -176,7 +181,7 @@ describe('the outcome', () => {
     const {device} = await renderCheckout();
     await navigateWebView(callbackUrl);
 
-    await advanceTime(twoMinutesMs);
+    await skipTwoMinutes();
     await pressButton('Copy status link');
 
     expect(screen.getByText('Not confirmed yet')).toBeOnTheScreen();
@@ -186,10 +191,10 @@ describe('the outcome', () => {
   test('polling stops after two minutes', async () => {
     await renderCheckout();
     await navigateWebView(callbackUrl);
-    await advanceTime(twoMinutesMs);
+    await skipTwoMinutes();
     mockServer.resetHistory();
 
-    await advanceTime(twoMinutesMs);
+    await skipTwoMinutes();
 
     expect(mockServer.history.get).toHaveLength(0);
   });
@@ -197,7 +202,7 @@ describe('the outcome', () => {
   test('"Check again" finds a late success', async () => {
     await renderCheckout();
     await navigateWebView(callbackUrl);
-    await advanceTime(twoMinutesMs);
+    await skipTwoMinutes();
 
     mockPayment({status: 'succeeded'});
     await pressButton('Check again');

@@ -111,6 +111,6 @@ function ReceiptLink({outcome, url}: {outcome: PaymentOutcome; url: string}) {
 
 const styles = StyleSheet.create({
   content: {justifyContent: 'center'},
-  texts: {gap: spacing.xs, marginBottom: spacing.xs},
+  texts: {maxWidth: 290, alignSelf: 'center', gap: spacing.xs, marginBottom: spacing.xs},
   amount: {paddingVertical: spacing.lg},
 });

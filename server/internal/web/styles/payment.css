@@ -1,7 +1,7 @@
 .cover { min-height: 112px; border-radius: 0 0 24px 24px; }
 .stack { gap: 12px; }
 
-.outcome { display: grid; justify-items: center; gap: 6px; padding: 0 20px; text-align: center; }
+.outcome { display: grid; justify-items: center; gap: 6px; padding: 0 20px; text-align: center; text-wrap: balance; }
 .outcome h1 { font-size: 1.75rem; }
 .outcome-badge { position: relative; display: grid; place-items: center; width: 80px; height: 80px; margin: -40px 0 12px; border-radius: 50%; box-shadow: 0 0 0 6px var(--surface); font-size: 1.75rem; }
 .checking { background: var(--primary-subtle); color: var(--text-brand); }

@@ -16,8 +16,8 @@
     <p class="secondary">{{template "paymentMessage" .Data}}</p>
   </header>
   <div class="stack">
-    {{template "paymentActions" .Data}}
     {{range .Data.Refunds}}{{template "paymentRefund" .}}{{end}}
+    {{template "paymentActions" .Data}}
     {{template "paymentDetails" .Data}}
     {{- if ne .Data.State.Name "checking"}}
     <p class="caption permanent-link">
