@@ -40,6 +40,7 @@ func (b paymentBalance) addEntry(entry LedgerEntry) paymentBalance {
 		b.remainingGrossKobo += entry.GrossKobo
 	case KindSettlement:
 		b.isSettled = true
+	default: // A fee correction changes only the net.
 	}
 	return b
 }
