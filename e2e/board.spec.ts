@@ -21,7 +21,7 @@ test('a guest pays on the web and swipes, and the hall sees the gift and the not
   const notes = bigScreen.locator('#falling-notes img');
 
   await page.goto(await scanQrCode(bigScreen));
-  await page.getByText('₦5,000', {exact: true}).last().click();
+  await page.locator('label', {hasText: '₦5,000'}).click();
   await page.getByLabel('Name on the board').fill('Tola');
   await page.getByRole('button', {name: /^Pay/}).click();
   await payOnWeb(page);
