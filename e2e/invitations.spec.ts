@@ -2,7 +2,7 @@ import {expect, test} from '@playwright/test';
 import {readFile} from 'node:fs/promises';
 import {expectAccessible} from './support/accessibility';
 import {serverUrl} from './support/addresses';
-import {createAccount, createHostedEvent} from './support/api';
+import {createAccount, createHostedEvent, createPhoneNumber, waitForCode} from './support/api';
 import {fillField, getText, openApp, openTile, pressButton} from './support/app';
 import {addAcceptedGuest, addGuest, listGuests, reloadGuest} from './support/guests';
 import {decodeQrCode} from './support/qrCode';
@@ -126,4 +126,20 @@ test('the invitation, pass, public and print pages are accessible', async ({page
     expect((await page.goto(pageUrl)).ok()).toBe(true);
     await expectAccessible(page);
   }
+});
+
+test('a visitor without the app requests to attend and gets a pass', async ({page}) => {
+  const {event} = await createHostedEvent({visibility: 'public'});
+  const phone = createPhoneNumber();
+  await page.goto(`${serverUrl}/e/${event.id}`);
+
+  await page.getByRole('link', {name: 'Request to attend'}).click();
+  await expectAccessible(page);
+  await page.getByLabel('Your name').fill('Hauwa Yakubu');
+  await page.getByLabel('Your phone number or email address').fill(phone);
+  await pressButton(page, 'Send code');
+  await page.getByLabel('The code sent to').fill(await waitForCode(phone));
+  await pressButton(page, 'Request to attend');
+
+  await expect(page.getByText('Show this at the gate')).toBeVisible();
 });

@@ -52,3 +52,19 @@ test('home', async ({page}) => {
   await pressButton(page, 'See all my events');
   await captureScreen(page, 'my-events');
 });
+
+test('country picker', async ({page}) => {
+  await openApp(page);
+  await pressButton(page, 'Country: Nigeria');
+  await page.getByText('Afghanistan').waitFor();
+  await page.screenshot({
+    path: 'build/screenshots/390/sign-in-country.png',
+    animations: 'disabled',
+  });
+});
+
+test('request to attend on the web', async ({page}) => {
+  const {event} = await createHostedEvent({visibility: 'public', requireApproval: true});
+  await page.goto(`${serverUrl}/e/${event.id}/request`);
+  await captureScreen(page, 'web-attendance-request');
+});

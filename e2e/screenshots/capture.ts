@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
 import {getText} from '../support/app';
+import {expectUsableControls} from './controls';
 
 export const longName = 'Olúwadámilọ́lá Adébánkẹ́ Ọláòṣebìkan';
 export const longTitle = 'Ìgbéyàwó Olúwadámilọ́lá àti Olúwafúnmiláyọ̀ Ọláòṣebìkan';
@@ -19,6 +20,9 @@ export async function captureScreen(page, name, sizes = phoneSizes) {
     await page.setViewportSize(size);
     await page.waitForTimeout(animationDurationMs);
     await page.screenshot({path: `build/screenshots/${size.width}/${name}.png`});
+  }
+  if (page.url().includes('/app.html')) {
+    await expectUsableControls(page, name);
   }
 }
 

@@ -26,6 +26,7 @@ CREATE TABLE events (
     require_approval   boolean     NOT NULL,
     require_ticket     boolean     NOT NULL,
     status             text        NOT NULL CHECK (status IN ('draft', 'published', 'live', 'ended', 'cancelled')),
+    is_cancelled_draft boolean     NOT NULL DEFAULT false,
     secret             bytea       NOT NULL CHECK (length(secret) = 32),
     created_at         timestamptz NOT NULL
 );

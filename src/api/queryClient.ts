@@ -11,9 +11,8 @@ declare module '@tanstack/react-query' {
 }
 
 const cacheKeyPrefix = 'query-cache';
-/** Increment it when a response changes in a way that cached copies cannot satisfy. */
+/** Cached reads include passes, so a release that increments it must migrate them. */
 const cacheVersion = '1';
-const cacheMaxAgeMs = 90 * 24 * 60 * 60 * 1000;
 
 /** Creates the cache of one user. Each query is stored under a key of its own. */
 export function createQueryClient(
@@ -24,7 +23,7 @@ export function createQueryClient(
     storage,
     prefix: `${cacheKeyPrefix}:${userId}`,
     buster: cacheVersion,
-    maxAge: cacheMaxAgeMs,
+    maxAge: Infinity, // A pass must open at the gate however long ago it was stored.
     refetchOnRestore: 'always',
     filters: {predicate: query => query.meta?.isPersisted !== false},
   });

@@ -9,6 +9,10 @@ import {fontFamilies, inputTextStyle} from '../constants/typography';
 import {FieldError} from './FieldError';
 import {Icon} from './Icon';
 import {inputPresets} from './inputPresets';
+import {Text} from './Text';
+
+/** The distance from a capital letter to its regional indicator symbol. Two of those form a flag. */
+const regionalIndicatorOffset = 0x1f1a5;
 
 interface PhoneFieldProps {
   /** Receives the number with its country code. */
@@ -21,6 +25,23 @@ interface PhoneFieldProps {
 export function PhoneField({onChange, error, onSubmit}: PhoneFieldProps) {
   const {t} = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const [country, setCountry] = useState({code: 'NG', name: 'Nigeria'});
+
+  function renderFlag() {
+    const flag = String.fromCodePoint(
+      ...Array.from(country.code, letter => letter.charCodeAt(0) + regionalIndicatorOffset),
+    );
+    return (
+      <Text
+        role="button"
+        aria-label={t('common.contact.country', country)}
+        variant="headingSmall"
+        allowFontScaling={false}
+        style={styles.flag}>
+        {flag}
+      </Text>
+    );
+  }
 
   function reportNumber(prefixedNumber: string) {
     // A pasted number can have its own country code, which replaces the picker's.
@@ -36,10 +57,10 @@ export function PhoneField({onChange, error, onSubmit}: PhoneFieldProps) {
         placeholder={t('common.contact.phonePlaceholder')}
         onChangeFormattedText={reportNumber}
         renderDropdownImage={<Icon icon={ChevronDown} size={16} color="textSecondary" />}
-        // React 19 ignores the defaultProps on which the library's own flag button depends.
+        onChangeCountry={({cca2, name}) => setCountry({code: cca2, name: String(name)})}
         countryPickerProps={{
-          renderFlagButton: undefined,
-          theme: {flagSizeButton: 20, fontFamily: fontFamilies.regular},
+          renderFlagButton: renderFlag,
+          theme: {fontFamily: fontFamilies.regular},
         }}
         textInputProps={{
           ...inputPresets.phone,
@@ -80,6 +101,7 @@ const styles = StyleSheet.create({
     outlineOffset: -1,
     outlineColor: colors.textBrand,
   },
+  flag: {marginRight: spacing.xs},
   flagButton: {width: 72, paddingLeft: spacing.sm},
   textContainer: {
     paddingHorizontal: spacing.xs,

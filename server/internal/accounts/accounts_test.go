@@ -107,7 +107,7 @@ func TestWebPageDeletesNothingWithoutTheRightCode(t *testing.T) {
 	server := testserver.Start(t)
 	account := server.CreateAccount()
 
-	response := server.Public.PostForm("/account/delete/confirm", url.Values{"contact": {*account.User.Phone}, "code": {"123456"}})
+	response := server.Public.PostForm("/account/delete", url.Values{"contact": {*account.User.Phone}, "code": {"123456"}})
 
 	assert.Equal(t, http.StatusBadRequest, response.Status)
 	assert.Equal(t, http.StatusOK, account.Get("/me").Status)

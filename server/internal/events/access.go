@@ -82,7 +82,7 @@ func findRole(db *gorm.DB, event Event, user auth.User) (api.Role, error) {
 	err := db.Table("guests").
 		Where("event_id = ? AND removed_at IS NULL AND rsvp IN ('invited', 'accepted', 'declined')", event.ID).
 		Where("phone = ? OR email = ?", user.Phone, user.Email).Count(&invitationCount).Error
-	if invitationCount > 0 && event.Status != api.EventStatusDraft {
+	if invitationCount > 0 && event.WasPublished() {
 		return api.RoleGuest, err
 	}
 	return api.RoleVisitor, err

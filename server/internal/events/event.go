@@ -34,6 +34,8 @@ type Event struct {
 	// RequireTicket applies only when the event has ticket tiers.
 	RequireTicket bool
 	Status        api.EventStatus
+	// IsCancelledDraft marks an event that was cancelled before it was published.
+	IsCancelledDraft bool
 	// Secret is the 32-byte HMAC key of the event's pass codes.
 	Secret    []byte
 	CreatedAt time.Time
@@ -49,9 +51,14 @@ func (e Event) IsOver() bool {
 	return e.Status == api.EventStatusEnded || e.Status == api.EventStatusCancelled
 }
 
+// WasPublished reports whether anyone but the host and the staff may know of the event.
+func (e Event) WasPublished() bool {
+	return e.Status != api.EventStatusDraft && !e.IsCancelledDraft
+}
+
 // IsPublic reports whether a user with no relation to the event may see it.
 func (e Event) IsPublic() bool {
-	return e.Visibility == api.VisibilityPublic && e.Status != api.EventStatusDraft
+	return e.Visibility == api.VisibilityPublic && e.WasPublished()
 }
 
 // AdvanceStatus returns the event with the automatic transitions up to now applied.

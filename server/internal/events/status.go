@@ -33,13 +33,10 @@ func (s *Service) ChangeStatus(tx *gorm.DB, eventID uuid.UUID, target api.EventS
 		return Event{}, apperror.Conflict("invalid_status",
 			fmt.Sprintf("An event can’t go from %s to %s.", event.Status, target))
 	}
-	// A cancelled draft was never announced, so it must not become visible to the public.
-	if event.Status == api.EventStatusDraft && target == api.EventStatusCancelled {
-		event.Visibility = api.VisibilityPrivate
-	}
+	event.IsCancelledDraft = event.Status == api.EventStatusDraft && target == api.EventStatusCancelled
 	event.Status = target
 	event = event.AdvanceStatus(s.Clock.Now())
-	err = tx.Select("status", "visibility").Updates(&event).Error
+	err = tx.Select("status", "is_cancelled_draft").Updates(&event).Error
 	return event, err
 }
 

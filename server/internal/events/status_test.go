@@ -64,3 +64,14 @@ func TestEndedEventCannotBeReopenedByAnEdit(t *testing.T) {
 
 	assert.Equal(t, "event_closed", response.RequireError(http.StatusConflict).Code)
 }
+
+func TestCancelledDraftStaysHiddenFromItsGuests(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	draft, guest := f.Host.CreateDraftEvent(apiclient.JSON{"visibility": "public"}), f.CreateAccount()
+	f.Host.AddGuest(draft, apiclient.JSON{"name": "Bísí", "phone": guest.User.Phone})
+
+	f.Host.Post(apiclient.BuildEventPath(draft, "/cancel"), nil).RequireSuccess()
+
+	assert.Equal(t, http.StatusNotFound, guest.Get(apiclient.BuildEventPath(draft, "")).Status)
+	assert.NotContains(t, string(guest.Get("/invitations").Body), draft.ID.String())
+}

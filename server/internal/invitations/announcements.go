@@ -45,7 +45,7 @@ func (s *Service) SendAnnouncement(ctx context.Context, event events.Event, key 
 		return Announcement{}, apperror.InvalidField("message", "Write your message.")
 	}
 	// A host may still thank guests after the event, or explain a cancellation.
-	if event.Status == api.EventStatusDraft {
+	if !event.WasPublished() {
 		return Announcement{}, checkEventOpen(event)
 	}
 	request := idempotency.Request{Scope: "announcements:" + event.ID.String(), Key: key, Body: input}

@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/apperror"
@@ -67,33 +66,6 @@ func (s *Service) GetPublicEvent(ctx context.Context, eventID uuid.UUID) (Public
 		Event: event, HostName: host.DisplayName, PageURL: s.Config.PublicURL + "/e/" + eventID.String(),
 		Links: links, IsTicketRequired: isTicketRequired,
 	}, err
-}
-
-// RequestAttendance puts the caller on the list of a public event. Where a ticket is required,
-// a request only asks for the approval that precedes the purchase.
-func (s *Service) RequestAttendance(ctx context.Context, page PublicEvent) (guests.Guest, error) {
-	event, user := page.Event, auth.GetCaller(ctx)
-	if err := checkEventOpen(event); err != nil {
-		return guests.Guest{}, err
-	}
-	if event.HostID == user.ID {
-		return guests.Guest{}, apperror.Conflict("own_event", "You’re hosting this event.")
-	}
-	if page.IsTicketRequired && !event.RequireApproval {
-		return guests.Guest{}, apperror.Conflict("ticket_required", "You need a ticket to attend this event.")
-	}
-	var guest guests.Guest
-	err := s.RunTransaction(ctx, func(tx *gorm.DB) error {
-		list, err := s.guests.LockList(tx, event.ID)
-		if err != nil {
-			return err
-		}
-		guest, err = list.RequestAttendance(guests.AttendanceRequest{
-			User: user, NeedsApproval: event.RequireApproval, NeedsTicket: page.IsTicketRequired,
-		})
-		return err
-	})
-	return guest, err
 }
 
 // toDiscoveredEvents converts publicEvents, each with the caller's entry on its guest list.

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"ariya/internal/api"
+	"ariya/internal/auth"
 	"ariya/internal/database"
 	"ariya/internal/optional"
 )
@@ -60,7 +61,7 @@ func (h Handler) RequestAttendance(ctx context.Context, request api.RequestAtten
 	if err != nil {
 		return nil, err
 	}
-	guest, err := h.Service.RequestAttendance(ctx, page)
+	guest, err := h.Service.RequestAttendance(ctx, page, auth.GetCaller(ctx))
 	if err != nil {
 		return nil, err
 	}

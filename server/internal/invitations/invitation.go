@@ -62,7 +62,7 @@ func (s *Service) GetInvitation(ctx context.Context, token string) (Invitation, 
 		return Invitation{}, err
 	}
 	// A request that was not approved gives no access to an event that has since become private.
-	if event.Status == api.EventStatusDraft || (!guest.HasInvitation() && !event.IsPublic()) {
+	if !event.WasPublished() || (!guest.HasInvitation() && !event.IsPublic()) {
 		return Invitation{}, apperror.NotFound("invitation")
 	}
 	return s.buildInvitation(db, event, guest)

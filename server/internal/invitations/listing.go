@@ -32,7 +32,7 @@ func (s *Service) ListInvitations(ctx context.Context, hasPass bool, request dat
 	db, user := s.DB.WithContext(ctx), auth.GetCaller(ctx)
 	query := selectOwnGuests(db, user).
 		Select("guests.*, " + sortKeySQL + " AS sort_key").
-		Joins("JOIN events ON events.id = guests.event_id AND events.status <> 'draft'").
+		Joins("JOIN events ON events.id = guests.event_id AND events.status <> 'draft' AND NOT events.is_cancelled_draft").
 		Where("events.visibility = 'public' OR " + hasInvitationSQL)
 	if hasPass {
 		query = s.events.FilterOpen(query).Where("guests.rsvp = 'accepted'")

@@ -39,11 +39,14 @@ func (s *Service) CheckSMSRecipient(phone string) error {
 // ReserveHostSMS counts smsCount messages against the host's daily limit and the global budget.
 func (s *Service) ReserveHostSMS(tx *gorm.DB, hostID uuid.UUID, smsCount int) error {
 	hostMessage := "You can send " + text.FormatCount(maxDailySMSPerHost) + " SMS a day. Use email or WhatsApp, or continue tomorrow."
-	if err := s.newDailyQuota("sms:host:"+hostID.String(), maxDailySMSPerHost, hostMessage).Consume(tx, smsCount); err != nil {
-		return err
-	}
-	return s.newDailyQuota("sms:all", s.Config.SMSDailyBudget,
-		"Ariya has reached its SMS limit for today. Use email or WhatsApp, or continue tomorrow.").Consume(tx, smsCount)
+	// The savepoint undoes the host's count when the global budget refuses and the caller still commits.
+	return tx.Transaction(func(tx *gorm.DB) error {
+		if err := s.newDailyQuota("sms:host:"+hostID.String(), maxDailySMSPerHost, hostMessage).Consume(tx, smsCount); err != nil {
+			return err
+		}
+		return s.newDailyQuota("sms:all", s.Config.SMSDailyBudget,
+			"Ariya has reached its SMS limit for today. Use email or WhatsApp, or continue tomorrow.").Consume(tx, smsCount)
+	})
 }
 
 // ReserveSignInSMS counts one code against its own budget, so bulk sending cannot block sign-in.

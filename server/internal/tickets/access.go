@@ -74,7 +74,7 @@ func (s *Service) authorizeInvitation(ctx context.Context, eventID uuid.UUID, in
 	}
 
 	access := buyerAccess{event: event, role: api.RoleVisitor, isIdentified: true}
-	if guest.HasInvitation() && event.Status != api.EventStatusDraft {
+	if guest.HasInvitation() && event.WasPublished() {
 		access.role = api.RoleGuest
 	}
 	if access.role == api.RoleVisitor && !event.IsPublic() {

@@ -22,6 +22,8 @@ func (p *Pages) registerInvitationRoutes(router fiber.Router) {
 	router.Get("/i/:token/pass.png", p.useErrorPage, p.sendPassImage)
 	router.Get("/e/:id", p.useErrorPage, p.showPublicEvent)
 	router.Get("/e/:id/calendar.ics", p.useErrorPage, p.sendPublicCalendar)
+	router.Get("/e/:id/request", p.useErrorPage, p.showAttendanceRequest)
+	router.Post("/e/:id/request", p.useErrorPage, p.submitAttendanceRequest)
 	router.Get("/cards/:token", p.useErrorPage, p.showAccessCards)
 }
 

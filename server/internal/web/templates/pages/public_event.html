@@ -17,11 +17,10 @@
     {{template "eventLinks" .Details}}
     {{if .Event.IsOpen}}
     <div class="action-bar">
-      {{if and .IsTicketRequired .Links.HasTickets}}
+      {{if and .IsTicketRequired .Links.HasTickets (not .Event.RequireApproval)}}
       <a class="button" href="{{.Details.Path}}/tickets">Get tickets</a>
       {{else}}
-      <a class="button" href="ariya://e/{{.Event.ID}}">Request to attend</a>
-      <p class="caption">Opens in the Ariya app</p>
+      <a class="button" href="{{.Details.Path}}/request">Request to attend</a>
       {{end}}
     </div>
     {{end}}

@@ -25,7 +25,7 @@
 {{define "tiers"}}
 <div class="stack">
   {{- if .NeedsApproval}}
-  <p class="notice warning"><strong>The host approves guests first.</strong> Ask to attend. Once you’re approved, you can get your ticket.</p>
+  <p class="notice warning"><strong>The host approves guests first.</strong> <a href="/e/{{.Event.ID}}/request">Ask to attend</a>. Once you’re approved, you can get your ticket.</p>
   {{- end}}
   {{- range .Tiers}}
   <section class="tier" aria-label="{{.Name}}">

@@ -1,0 +1,46 @@
+package web
+
+import (
+	"github.com/gofiber/fiber/v3"
+
+	"ariya/internal/contact"
+	"ariya/internal/guests"
+)
+
+type attendanceRequestPage struct {
+	publicEventPage
+	Name string
+	Form verificationForm
+}
+
+func (p *Pages) showAttendanceRequest(c fiber.Ctx) error {
+	page, err := p.loadPublicEventPage(c)
+	if err != nil {
+		return err
+	}
+	return p.renderAttendanceRequest(c, attendanceRequestPage{publicEventPage: page})
+}
+
+func (p *Pages) submitAttendanceRequest(c fiber.Ctx) error {
+	page, err := p.loadPublicEventPage(c)
+	if err != nil {
+		return err
+	}
+	name := c.FormValue("name")
+	var guest guests.Guest
+	form, err := p.submitVerificationForm(c, func(destination contact.Contact, code string) (err error) {
+		guest, err = p.Invitations.RequestAttendanceByCode(c.Context(), page.PublicEvent, name, destination, code)
+		return err
+	})
+	if err != nil {
+		return err
+	}
+	if form.IsDone {
+		return c.Redirect().To("/i/" + guest.InviteToken)
+	}
+	return p.renderAttendanceRequest(c, attendanceRequestPage{publicEventPage: page, Name: name, Form: form})
+}
+
+func (p *Pages) renderAttendanceRequest(c fiber.Ctx, page attendanceRequestPage) error {
+	return p.renderPage(c, "attendance_request", view{Title: page.Event.Title, Theme: newTheme(page.Event), Data: page})
+}
