@@ -3,11 +3,8 @@ package board
 
 import (
 	"ariya/internal/events"
-	"ariya/internal/gifts"
-	"ariya/internal/guests"
 	"ariya/internal/infra"
 	"ariya/internal/pubsub"
-	"ariya/internal/registry"
 	"ariya/internal/sprays"
 )
 
@@ -20,15 +17,7 @@ type Service struct {
 }
 
 // NewService creates the service and subscribes it to the broker.
-func NewService(
-	resources *infra.Resources,
-	eventsService *events.Service,
-	_ *gifts.Service,
-	_ *guests.Service,
-	broker *pubsub.Broker,
-	_ *registry.Service,
-	spraysService *sprays.Service,
-) *Service {
+func NewService(resources *infra.Resources, eventsService *events.Service, broker *pubsub.Broker, spraysService *sprays.Service) *Service {
 	service := &Service{Resources: resources, events: eventsService, sprays: spraysService}
 	service.hub = newHub(service)
 	broker.Subscribe(service.hub.handleNotification)

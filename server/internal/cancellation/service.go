@@ -11,9 +11,7 @@ import (
 	"ariya/internal/events"
 	"ariya/internal/infra"
 	"ariya/internal/invitations"
-	"ariya/internal/payments"
 	"ariya/internal/tickets"
-	"ariya/internal/wallet"
 )
 
 // Service cancels an event across features.
@@ -25,14 +23,7 @@ type Service struct {
 }
 
 // NewService creates the service.
-func NewService(
-	resources *infra.Resources,
-	eventsService *events.Service,
-	invitationsService *invitations.Service,
-	_ *payments.Service,
-	ticketsService *tickets.Service,
-	_ *wallet.Service,
-) *Service {
+func NewService(resources *infra.Resources, eventsService *events.Service, invitationsService *invitations.Service, ticketsService *tickets.Service) *Service {
 	return &Service{Resources: resources, events: eventsService, invitations: invitationsService, tickets: ticketsService}
 }
 

@@ -56,6 +56,10 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
+	standIns.Paystack.ProcessRefundsAfter(5 * time.Second)
+	if err := standIns.Paystack.RestoreTransactions(application.DB); err != nil {
+		return fmt.Errorf("restore the fake Paystack's transactions: %w", err)
+	}
 
 	serveResult := make(chan error, 1)
 	go func() { serveResult <- application.Serve(ctx, listener) }()
