@@ -9,6 +9,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/stdlib"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -25,7 +26,7 @@ func Open(ctx context.Context, databaseURL string, poolSize int) (*gorm.DB, erro
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	connConfig.ConnectTimeout = connectTimeout
-	pool := stdlib.OpenDB(*connConfig)
+	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(registerTypes))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxIdleTime(time.Minute)
@@ -42,6 +43,12 @@ func Open(ctx context.Context, databaseURL string, poolSize int) (*gorm.DB, erro
 		TranslateError:         true,
 		CreateBatchSize:        1000,
 	})
+}
+
+// registerTypes lets pgx send a uuid.UUID as its 16 bytes, without formatting and parsing it as text.
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	pgxuuid.Register(connection.TypeMap())
+	return nil
 }
 
 // Close closes the connection pool of db.

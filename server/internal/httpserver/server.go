@@ -39,6 +39,8 @@ func New(logger *slog.Logger, trustedProxies []string) *fiber.App {
 		TrustProxyConfig:   fiber.TrustProxyConfig{Proxies: trustedProxies},
 		ProxyHeader:        fiber.HeaderXForwardedFor,
 		EnableIPValidation: true,
+		// An open board stream then holds no read buffer.
+		ReduceMemoryUsage: true,
 		// Handlers read multipart bodies themselves.
 		DisablePreParseMultipartForm: true,
 	})
