@@ -89,7 +89,7 @@ test('staff invited before signing up find the event on Home', async ({page, con
   await pressButton(page, 'Add staff');
   await fillField(page, 'Phone number', phone);
   await pressButton(page, 'Send invite');
-  await expect(getText(page, 'Hasn’t joined Ariya yet')).toBeVisible();
+  await expect(getText(page, 'Hasn’t opened the event yet')).toBeVisible();
 
   const checkerPage = await context.newPage();
   await openApp(checkerPage, await createAccount('Musa Garba', phone));

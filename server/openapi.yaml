@@ -2199,7 +2199,7 @@ components:
     Invitation:
       type: object
       required: [id, token, state, event, guest]
-      description: Lists omit `links`. The guest has no contacts or group, because a personal link can be forwarded.
+      description: Lists omit `links` and `refundStatus`. The guest has no contacts or group, because a personal link can be forwarded.
       properties:
         id: {type: string, format: uuid, description: The guest's id.}
         token: {type: string}
@@ -2207,6 +2207,7 @@ components:
         event: {$ref: '#/components/schemas/Event'}
         guest: {$ref: '#/components/schemas/Guest'}
         links: {$ref: '#/components/schemas/EventLinks'}
+        refundStatus: {$ref: '#/components/schemas/RefundStatus'}
     InvitationPage:
       type: object
       required: [items, nextCursor]
@@ -2326,7 +2327,7 @@ components:
     RefundStatus: {type: string, enum: [awaiting_funds, requested, processing, needs_attention, processed, failed]}
     RefusalReason:
       type: string
-      enum: [sold_out, event_cancelled]
+      enum: [sold_out, event_cancelled, host_deleted, not_approved]
       description: Why a succeeded payment bought nothing and is being refunded.
     Registry:
       type: object
@@ -2511,7 +2512,7 @@ components:
         scans: {type: array, items: {$ref: '#/components/schemas/GuestScan'}}
     ScannerGuestStatus:
       type: string
-      enum: [invited, pending_request, accepted, declined, rejected, refunded, removed]
+      enum: [invited, pending_request, needs_ticket, accepted, declined, rejected, refunded, removed]
     ScannerList:
       type: object
       required: [eventSecret, guests, version, hasMore, serverTime]
@@ -2642,12 +2643,13 @@ components:
         hasRegistry: {type: boolean, description: The event has a fund or a registry item.}
     StaffAssignment:
       type: object
-      required: [id, eventId, role, responsibility]
+      required: [id, eventId, role, responsibility, hasOpenedEvent]
       properties:
         id: {type: string, format: uuid}
         eventId: {type: string, format: uuid}
         userId: {type: string, format: uuid, description: Absent until the contact is verified by an account.}
-        displayName: {type: string}
+        displayName: {type: string, description: Absent until the member has opened the event.}
+        hasOpenedEvent: {type: boolean}
         phone: {type: string}
         email: {type: string}
         role: {$ref: '#/components/schemas/StaffRole'}
@@ -2710,12 +2712,13 @@ components:
         needsApproval: {type: boolean, description: The host must approve the caller before an order.}
     TicketOrder:
       type: object
-      required: [event, tierName, quantity, totalKobo, passes]
+      required: [event, tierName, quantity, totalKobo, passes, isBuyerUnreachable]
       properties:
         event: {$ref: '#/components/schemas/Event'}
         tierName: {type: string}
         quantity: {type: integer}
         totalKobo: {type: integer, format: int64}
+        isBuyerUnreachable: {type: boolean, description: No SMS or email can bring the passes to the buyer.}
         passes: {type: array, description: Empty until the payment succeeds., items: {$ref: '#/components/schemas/TicketPass'}}
     TicketOrderInput:
       type: object

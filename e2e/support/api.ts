@@ -86,5 +86,6 @@ export async function createHostedEvent(overrides = {}) {
 export async function createStaff(host, event, role, displayName = 'Musa Garba') {
   const member = await createAccount(displayName);
   await host.post(`/events/${event.id}/staff`, {phone: member.phone, role});
+  await member.get(`/events/${event.id}`);
   return member;
 }

@@ -22,10 +22,13 @@ CREATE TABLE messages (
     subject       text        NOT NULL,
     body          text        NOT NULL,
     layout        jsonb       NOT NULL,
+    -- Set on a deferred SMS until it is counted against this host's daily limit.
+    quota_host_id uuid,
     attempt_count integer     NOT NULL,
     due_at        timestamptz NOT NULL
 );
 CREATE INDEX messages_due_at ON messages (due_at);
+CREATE INDEX messages_deferred ON messages (quota_host_id, due_at) WHERE quota_host_id IS NOT NULL;
 
 -- +goose Down
 DROP TABLE messages, quota_counters, idempotency_keys;

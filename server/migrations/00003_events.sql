@@ -35,14 +35,16 @@ CREATE INDEX events_open ON events (start_at, id) WHERE status IN ('published', 
 
 -- An assignment belongs to the user who has verified its phone or email.
 CREATE TABLE staff_assignments (
-    id             uuid PRIMARY KEY,
-    event_id       uuid        NOT NULL REFERENCES events,
-    phone          text,
-    email          text CHECK ((phone IS NULL) <> (email IS NULL)),
-    role           text        NOT NULL CHECK (role IN ('co_host', 'checker', 'vendor_manager')),
-    responsibility text        NOT NULL,
-    created_at     timestamptz NOT NULL,
-    removed_at     timestamptz
+    id                uuid PRIMARY KEY,
+    event_id          uuid        NOT NULL REFERENCES events,
+    phone             text,
+    email             text CHECK ((phone IS NULL) <> (email IS NULL)),
+    role              text        NOT NULL CHECK (role IN ('co_host', 'checker', 'vendor_manager')),
+    responsibility    text        NOT NULL,
+    has_opened_event  boolean     NOT NULL DEFAULT false,
+    scanning_ended_at timestamptz,
+    created_at        timestamptz NOT NULL,
+    removed_at        timestamptz
 );
 CREATE INDEX staff_assignments_event_id ON staff_assignments (event_id);
 CREATE INDEX staff_assignments_phone ON staff_assignments (phone);

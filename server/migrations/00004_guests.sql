@@ -27,6 +27,7 @@ CREATE TABLE guests (
     invite_error       text,
     invite_sent_at     timestamptz,
     card_number        integer,
+    is_self_registered boolean     NOT NULL DEFAULT false,
     needs_ticket       boolean     NOT NULL DEFAULT false,
     ticket_id          uuid,
     ticket_tier_name   text,

@@ -18,7 +18,8 @@ CREATE TABLE payments (
     platform_fee_kobo bigint      NOT NULL DEFAULT 0,
     decline_reason    text        NOT NULL DEFAULT '',
     -- Set on a succeeded payment that was refunded in place of being credited.
-    refusal_reason    text        NOT NULL DEFAULT '' CHECK (refusal_reason IN ('', 'sold_out', 'event_cancelled')),
+    refusal_reason    text        NOT NULL DEFAULT '' CHECK (refusal_reason IN (
+        '', 'sold_out', 'event_cancelled', 'host_deleted', 'not_approved')),
     -- How Paystack's charge differs from this row. Such a charge is not credited.
     mismatch          text        NOT NULL DEFAULT '',
     verify_count      integer     NOT NULL DEFAULT 0,

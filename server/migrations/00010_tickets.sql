@@ -37,13 +37,16 @@ CREATE TABLE ticket_orders (
     buyer_phone       text,
     buyer_email       text,
     attendee_names    jsonb       NOT NULL,
-    approved_guest_id uuid REFERENCES guests,
+    buyer_guest_id    uuid REFERENCES guests,
+    -- The user or guest whose allowance a free order uses.
+    claimant_id       uuid,
     is_delivery_due   boolean     NOT NULL,
     created_at        timestamptz NOT NULL
 );
 CREATE INDEX ticket_orders_delivery_due ON ticket_orders (payment_id) WHERE is_delivery_due;
 CREATE INDEX ticket_orders_buyer_phone ON ticket_orders (tier_id, buyer_phone);
 CREATE INDEX ticket_orders_buyer_email ON ticket_orders (tier_id, buyer_email);
+CREATE INDEX ticket_orders_claimant_id ON ticket_orders (tier_id, claimant_id) WHERE claimant_id IS NOT NULL;
 
 CREATE TABLE tickets (
     id          uuid PRIMARY KEY,

@@ -76,7 +76,7 @@ components:
         serverTime: { type: string, format: date-time }
     ScannerGuestStatus:
       type: string
-      enum: [invited, pending_request, accepted, declined, rejected, refunded, removed]
+      enum: [invited, pending_request, needs_ticket, accepted, declined, rejected, refunded, removed]
     ScannerGuest:
       type: object
       required: [id, name, status, partySize, scans]

@@ -253,7 +253,7 @@ components:
     Invitation:
       type: object
       required: [id, token, state, event, guest]
-      description: Lists omit `links`. The guest has no contacts or group, because a personal link can be forwarded.
+      description: Lists omit `links` and `refundStatus`. The guest has no contacts or group, because a personal link can be forwarded.
       properties:
         id: { type: string, format: uuid, description: The guest's id. }
         token: { type: string }
@@ -261,6 +261,7 @@ components:
         event: { $ref: '#/components/schemas/Event' }
         guest: { $ref: '#/components/schemas/Guest' }
         links: { $ref: '#/components/schemas/EventLinks' }
+        refundStatus: { $ref: '#/components/schemas/RefundStatus' }
     InvitationPage:
       type: object
       required: [items, nextCursor]

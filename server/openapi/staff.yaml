@@ -81,12 +81,13 @@ components:
         responsibility: { title: The responsibility, type: string, maxLength: 100 }
     StaffAssignment:
       type: object
-      required: [id, eventId, role, responsibility]
+      required: [id, eventId, role, responsibility, hasOpenedEvent]
       properties:
         id: { type: string, format: uuid }
         eventId: { type: string, format: uuid }
         userId: { type: string, format: uuid, description: Absent until the contact is verified by an account. }
-        displayName: { type: string }
+        displayName: { type: string, description: Absent until the member has opened the event. }
+        hasOpenedEvent: { type: boolean }
         phone: { type: string }
         email: { type: string }
         role: { $ref: '#/components/schemas/StaffRole' }

@@ -282,10 +282,11 @@ components:
         inviteUrl: { type: string, description: The page of this pass alone. }
     TicketOrder:
       type: object
-      required: [event, tierName, quantity, totalKobo, passes]
+      required: [event, tierName, quantity, totalKobo, passes, isBuyerUnreachable]
       properties:
         event: { $ref: '#/components/schemas/Event' }
         tierName: { type: string }
         quantity: { type: integer }
         totalKobo: { type: integer, format: int64 }
+        isBuyerUnreachable: { type: boolean, description: No SMS or email can bring the passes to the buyer. }
         passes: { type: array, description: Empty until the payment succeeds., items: { $ref: '#/components/schemas/TicketPass' } }

@@ -59,6 +59,15 @@ describe('results', () => {
     },
   );
 
+  test('search does not admit a guest who needs a ticket', async () => {
+    const {checker} = await createGate([{...guest, status: 'needs_ticket'}]);
+
+    expect(await checker.admitGuest(guest)).toMatchObject({
+      kind: 'revoked',
+      reason: 'needs_ticket',
+    });
+  });
+
   test('a pass that another gate scanned is a duplicate of that scan', async () => {
     const {checker} = await createGate([{...guest, scans: [otherGateScan]}]);
 
@@ -71,6 +80,7 @@ describe('results', () => {
   test.each([
     ['absent from the list', []],
     ['still invited on the list', [{...guest, status: 'invited'}]],
+    ['listed without a ticket', [{...guest, status: 'needs_ticket'}]],
   ])('a valid pass that is %s is admitted without a count', async (_, guests) => {
     const {checker} = await createGate(guests);
 

@@ -1,7 +1,7 @@
 import type {Gate} from './Gate';
 import {verifyPassCode} from './passCode';
 import {compareScans, type Scan, type ScannerGuest} from './scan';
-import {findRefusal, type AdmittedResult, type ScanResult} from './scanResult';
+import {findRefusal, findSearchRefusal, type AdmittedResult, type ScanResult} from './scanResult';
 
 const recentScanCount = 50;
 
@@ -33,7 +33,7 @@ export class Checker {
     const {gate} = this;
     return gate.runExclusively(async () => {
       const guest = gate.list.findGuest(selectedGuest.id) ?? selectedGuest;
-      const refusal = findRefusal(guest, gate.findCheckIn(guest.id));
+      const refusal = findSearchRefusal(guest, gate.findCheckIn(guest.id));
       return refusal ?? this.saveAdmission(guest.id, guest, guest.partySize);
     });
   }

@@ -6,6 +6,7 @@ import {ScanLog} from '../db/ScanLog';
 import {ScanQueue, type ScanUpload} from '../db/ScanQueue';
 import {createPassCode} from './passCode';
 import {findCheckIn, mergeScans, type CheckIn, type Scan} from './scan';
+import {isPassAdmissible} from './scanResult';
 
 export interface GateState {
   /** Whether the secret and a whole list are on the device, so passes can be checked. */
@@ -165,8 +166,7 @@ export class Gate {
   private publishState(changedGuestIds: string[]): void {
     for (const guestId of changedGuestIds) {
       const status = this.list.findGuest(guestId)?.status ?? 'invited';
-      const isAdmissible = status === 'accepted' || status === 'invited';
-      const isCheckedIn = isAdmissible && this.findCheckIn(guestId) !== undefined;
+      const isCheckedIn = isPassAdmissible(status) && this.findCheckIn(guestId) !== undefined;
       setMembership(this.checkedInIds, guestId, isCheckedIn);
       setMembership(this.expectedIds, guestId, isCheckedIn || status === 'accepted');
     }

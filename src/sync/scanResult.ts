@@ -23,13 +23,29 @@ export interface RevokedResult {
   reason: Exclude<ScannerGuest['status'], 'accepted' | 'invited'>;
 }
 
+/** A valid pass of a guest who is listed as `invited` or `needs_ticket` is newer than the list. */
+export function isPassAdmissible(status: ScannerGuest['status']) {
+  return status === 'accepted' || status === 'invited' || status === 'needs_ticket';
+}
+
 /** Returns the red or amber result for a pass with a valid MAC, or undefined to admit it. */
 export function findRefusal(
   guest: ScannerGuest | undefined,
   checkIn: CheckIn | undefined,
 ): RevokedResult | DuplicateResult | undefined {
-  if (guest && guest.status !== 'accepted' && guest.status !== 'invited') {
+  if (guest && !isPassAdmissible(guest.status)) {
     return {kind: 'revoked', guest, reason: guest.status};
   }
   return checkIn && {kind: 'duplicate', guest, ...checkIn};
+}
+
+/** `findRefusal` for a guest found by search, who shows no pass as proof of payment. */
+export function findSearchRefusal(
+  guest: ScannerGuest,
+  checkIn: CheckIn | undefined,
+): RevokedResult | DuplicateResult | undefined {
+  if (guest.status === 'needs_ticket' && !checkIn) {
+    return {kind: 'revoked', guest, reason: guest.status};
+  }
+  return findRefusal(guest, checkIn);
 }

@@ -35,8 +35,10 @@ func (a Account) CreatePublishedEvent(overrides JSON) api.Event {
 	return Decode[api.Event](a.Post(BuildEventPath(a.CreateDraftEvent(overrides), "/publish"), nil))
 }
 
-// AssignStaff gives member, who signed in by phone, a role at event.
+// AssignStaff gives member, who signed in by phone, a role at event, which member then opens.
 func (a Account) AssignStaff(event api.Event, member Account, role api.StaffRole) api.StaffAssignment {
 	a.reporter.Helper()
-	return Decode[api.StaffAssignment](a.Post(BuildEventPath(event, "/staff"), JSON{"phone": member.User.Phone, "role": role}))
+	assignment := Decode[api.StaffAssignment](a.Post(BuildEventPath(event, "/staff"), JSON{"phone": member.User.Phone, "role": role}))
+	member.Get(BuildEventPath(event, "")).RequireSuccess()
+	return assignment
 }

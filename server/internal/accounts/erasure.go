@@ -49,6 +49,7 @@ var hostedEventStatements = []string{
 var userStatements = []string{
 	"DELETE FROM staff_assignments WHERE phone = @phone OR email = @email",
 	"DELETE FROM sign_in_codes WHERE destination IN (@phone, @email)",
+	"DELETE FROM messages WHERE recipient IN (@phone, @email)",
 	"DELETE FROM scanner_devices WHERE user_id = @user",
 	"DELETE FROM host_blocks WHERE user_id = @user OR host_id = @user",
 	"DELETE FROM images WHERE owner_id = @user",

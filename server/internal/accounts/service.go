@@ -12,6 +12,7 @@ import (
 	"ariya/internal/contact"
 	"ariya/internal/database"
 	"ariya/internal/events"
+	"ariya/internal/guests"
 	"ariya/internal/infra"
 	"ariya/internal/money"
 	"ariya/internal/wallet"
@@ -20,12 +21,13 @@ import (
 // Service deletes accounts.
 type Service struct {
 	*infra.Resources
-	auth *auth.Service
+	auth   *auth.Service
+	guests *guests.Service
 }
 
 // NewService creates the service.
-func NewService(resources *infra.Resources, authService *auth.Service) *Service {
-	return &Service{Resources: resources, auth: authService}
+func NewService(resources *infra.Resources, authService *auth.Service, guestsService *guests.Service) *Service {
+	return &Service{Resources: resources, auth: authService, guests: guestsService}
 }
 
 // DeleteAccountByCode deletes the account of destination, for someone without the app.
@@ -44,6 +46,9 @@ func (s *Service) DeleteAccountByCode(ctx context.Context, destination contact.C
 // DeleteAccount erases the personal data of user and of the events that they hosted.
 func (s *Service) DeleteAccount(ctx context.Context, user auth.User) error {
 	return s.RunTransaction(ctx, func(tx *gorm.DB) error {
+		if err := lockUnconfirmedPayments(tx, user); err != nil {
+			return err
+		}
 		var hostedEvents []events.Event
 		if err := tx.Clauses(database.ForUpdate).Where("host_id = ?", user.ID).Order("id").Find(&hostedEvents).Error; err != nil {
 			return err
@@ -56,8 +61,21 @@ func (s *Service) DeleteAccount(ctx context.Context, user auth.User) error {
 				return err
 			}
 		}
+		if err := s.guests.AnonymizeOwnEntries(tx, user); err != nil {
+			return err
+		}
 		return erasePersonalData(tx, user, s.Clock.Now())
 	})
+}
+
+// lockUnconfirmedPayments comes before every other lock, as in a payment's confirmation. A concurrent
+// confirmation therefore either commits before the balances are read, or sees the deleted account.
+func lockUnconfirmedPayments(tx *gorm.DB, user auth.User) error {
+	return tx.Exec(`
+		SELECT FROM payments
+		WHERE status <> 'succeeded'
+		  AND (event_id IN (SELECT id FROM events WHERE host_id = ?) OR payer_phone = ? OR payer_email = ?)
+		ORDER BY id FOR NO KEY UPDATE`, user.ID, user.Phone, user.Email).Error
 }
 
 // checkEventIsSettled refuses while guests or money still depend on the event's host.

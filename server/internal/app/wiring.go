@@ -104,7 +104,7 @@ func wireServices(resources *infra.Resources, senders notify.Senders) entryPoint
 	vendorsService := vendors.NewService(resources, eventsService)
 	analyticsService := analytics.NewService(resources, eventsService)
 	safetyService := safety.NewService(resources, eventsService, cancellationService)
-	accountsService := accounts.NewService(resources, authService)
+	accountsService := accounts.NewService(resources, authService, guestsService)
 
 	handler := apiHandler{
 		probeHandler{resources},

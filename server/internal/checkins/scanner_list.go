@@ -73,6 +73,8 @@ func getGuestStatus(guest guests.Guest) api.ScannerGuestStatus {
 		return api.ScannerGuestStatusRemoved
 	case guest.IsRefunded:
 		return api.ScannerGuestStatusRefunded
+	case guest.NeedsTicket && guest.Rsvp == api.RsvpInvited:
+		return api.ScannerGuestStatusNeedsTicket
 	default:
 		return api.ScannerGuestStatus(guest.Rsvp)
 	}

@@ -19,7 +19,8 @@ const uploadGracePeriod = 24 * time.Hour
 type Uploader struct {
 	Event  events.Event
 	UserID uuid.UUID
-	// RemovedAt is set for a removed checker. Their later scans and undos have no effect.
+	// RemovedAt is set for a checker who was removed or given a role that cannot scan.
+	// Their later scans and undos have no effect.
 	RemovedAt *time.Time
 }
 
@@ -38,10 +39,10 @@ func (s *Service) AuthorizeUpload(ctx context.Context, eventID uuid.UUID) (Uploa
 	db := s.DB.WithContext(ctx)
 	var removalTimes []time.Time
 	err := db.Table("staff_assignments").
-		Where("event_id = ? AND role IN ?", eventID, []api.StaffRole{api.StaffRoleChecker, api.StaffRoleCoHost}).
+		Where("event_id = ?", eventID).
 		Where("phone = ? OR email = ?", user.Phone, user.Email).
-		Where("removed_at > ?", s.Clock.Now().Add(-uploadGracePeriod)).
-		Order("removed_at DESC").Limit(1).Pluck("removed_at", &removalTimes).Error
+		Where("scanning_ended_at > ?", s.Clock.Now().Add(-uploadGracePeriod)).
+		Order("scanning_ended_at DESC").Limit(1).Pluck("scanning_ended_at", &removalTimes).Error
 	if err != nil {
 		return Uploader{}, err
 	}

@@ -76,3 +76,13 @@ func TestRemovedCheckerCannotDownloadTheList(t *testing.T) {
 
 	f.checker.Get(f.BuildPath("/scanner")).RequireError(http.StatusNotFound)
 }
+
+func TestCheckerMadeVendorManagerUploadsAnEarlierScan(t *testing.T) {
+	f := startGate(t)
+	f.Host.Patch(f.BuildPath("/staff/"+f.assignment.ID.String()), apiclient.JSON{"role": "vendor_manager"}).RequireSuccess()
+	f.Clock.Advance(23 * time.Hour)
+
+	results := f.uploadScans(f.buildScan(0))
+
+	assert.Equal(t, api.ScanStatusCheckedIn, results[0].Status)
+}

@@ -57,7 +57,15 @@ func (s *Service) UpdateEvent(ctx context.Context, eventID uuid.UUID, input api.
 		if err := s.applyInput(tx, &event, input); err != nil {
 			return err
 		}
-		return tx.Select("*").Omit("id").Updates(&event).Error
+		if err := tx.Select("*").Omit("id").Updates(&event).Error; err != nil {
+			return err
+		}
+		for _, handleUpdate := range s.updateHandlers {
+			if err := handleUpdate(tx, eventID); err != nil {
+				return err
+			}
+		}
+		return nil
 	})
 	return event, err
 }

@@ -35,7 +35,7 @@ func (h Handler) GetEvent(ctx context.Context, request api.GetEventRequestObject
 	if err != nil {
 		return nil, err
 	}
-	return api.GetEvent200JSONResponse(h.Service.ToResponse(access.Event, access.Role)), nil
+	return api.GetEvent200JSONResponse(h.Service.ToResponse(access.Event, access.Role)), h.Service.RecordStaffVisit(ctx, access)
 }
 
 func (h Handler) UpdateEvent(ctx context.Context, request api.UpdateEventRequestObject) (api.UpdateEventResponseObject, error) {

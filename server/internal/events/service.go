@@ -11,18 +11,30 @@ import (
 	"ariya/internal/notify"
 )
 
+// IsHostDeletedSQL is a condition on a row of events. Only a deleted account has no contact.
+const IsHostDeletedSQL = "EXISTS (SELECT FROM users WHERE users.id = events.host_id AND phone IS NULL AND email IS NULL)"
+
 // Service reads and changes events.
 type Service struct {
 	*infra.Resources
-	media  *media.Service
-	notify *notify.Service
+	media          *media.Service
+	notify         *notify.Service
+	updateHandlers []UpdateHandler
 }
+
+// UpdateHandler runs in the transaction that edits an event, after the edit is stored.
+type UpdateHandler func(tx *gorm.DB, eventID uuid.UUID) error
 
 // NewService creates the service and registers its status sweep.
 func NewService(resources *infra.Resources, mediaService *media.Service, notifyService *notify.Service) *Service {
 	service := &Service{Resources: resources, media: mediaService, notify: notifyService}
 	resources.Jobs.RegisterSweep("events:advance-status", service.advanceStatuses)
 	return service
+}
+
+// RegisterUpdateHandler adds handle to every UpdateEvent. Call it while the services are being created.
+func (s *Service) RegisterUpdateHandler(handle UpdateHandler) {
+	s.updateHandlers = append(s.updateHandlers, handle)
 }
 
 // GetEvent returns an event without checking the caller's rights. db may be a transaction.

@@ -28,12 +28,20 @@ type StaffAssignment struct {
 	Email          *string
 	Role           api.StaffRole
 	Responsibility string
-	CreatedAt      time.Time
-	RemovedAt      *time.Time
+	// HasOpenedEvent reveals DisplayName to the hosts. Otherwise anyone could look up the name behind a phone number.
+	HasOpenedEvent bool
+	// ScanningEndedAt is when a removal or a change of role last took away the right to scan.
+	ScanningEndedAt *time.Time
+	CreatedAt       time.Time
+	RemovedAt       *time.Time
 
 	// UserID and DisplayName come from the matching account, if there is one.
 	UserID      *uuid.UUID `gorm:"->"`
 	DisplayName *string    `gorm:"->"`
+}
+
+func (a StaffAssignment) canScan() bool {
+	return Access{Role: api.Role(a.Role)}.HasPermission(api.PermissionScanPasses)
 }
 
 var staffOrder = database.Order[StaffAssignment, time.Time]{
@@ -92,9 +100,13 @@ func (s *Service) UpdateStaff(ctx context.Context, eventID, staffID uuid.UUID, c
 	if err != nil {
 		return StaffAssignment{}, err
 	}
+	couldScan := assignment.canScan()
 	assignment.Role = optional.GetOr(changes.Role, assignment.Role)
+	if couldScan && !assignment.canScan() {
+		assignment.ScanningEndedAt = new(s.Clock.Now())
+	}
 	assignment.Responsibility = text.CleanLine(optional.GetOr(changes.Responsibility, assignment.Responsibility))
-	err = db.Select("role", "responsibility").Updates(&assignment).Error
+	err = db.Select("role", "responsibility", "scanning_ended_at").Updates(&assignment).Error
 	return assignment, err
 }
 
@@ -105,7 +117,20 @@ func (s *Service) RemoveStaff(ctx context.Context, eventID, staffID uuid.UUID) e
 	if err != nil {
 		return err
 	}
-	return db.Model(&assignment).Update("removed_at", s.Clock.Now()).Error
+	assignment.RemovedAt = new(s.Clock.Now())
+	if assignment.canScan() {
+		assignment.ScanningEndedAt = assignment.RemovedAt
+	}
+	return db.Select("removed_at", "scanning_ended_at").Updates(&assignment).Error
+}
+
+// RecordStaffVisit sets HasOpenedEvent on the caller's assignments, if the caller is staff.
+func (s *Service) RecordStaffVisit(ctx context.Context, access Access) error {
+	if _, isStaff := staffRoleLabels[api.StaffRole(access.Role)]; !isStaff {
+		return nil
+	}
+	return selectAssignments(s.DB.WithContext(ctx), access.User).
+		Where("event_id = ? AND NOT has_opened_event", access.Event.ID).Update("has_opened_event", true).Error
 }
 
 func checkNewAssignment(tx *gorm.DB, event Event, assignment StaffAssignment) error {

@@ -48,8 +48,12 @@ func (h Handler) RemoveStaff(ctx context.Context, request api.RemoveStaffRequest
 }
 
 func toStaffResponse(assignment StaffAssignment) api.StaffAssignment {
-	return api.StaffAssignment{
-		ID: assignment.ID, EventID: assignment.EventID, UserID: assignment.UserID, DisplayName: assignment.DisplayName,
+	response := api.StaffAssignment{
+		ID: assignment.ID, EventID: assignment.EventID, UserID: assignment.UserID, HasOpenedEvent: assignment.HasOpenedEvent,
 		Phone: assignment.Phone, Email: assignment.Email, Role: assignment.Role, Responsibility: assignment.Responsibility,
 	}
+	if assignment.HasOpenedEvent {
+		response.DisplayName = assignment.DisplayName
+	}
+	return response
 }

@@ -6,7 +6,6 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
-	"ariya/internal/apperror"
 	"ariya/internal/notify"
 )
 
@@ -16,12 +15,11 @@ var staffRoleLabels = map[api.StaffRole]string{
 	api.StaffRoleVendorManager: "vendor manager",
 }
 
-// notifyNewStaff queues a push and an SMS or email. An exhausted SMS quota skips the SMS,
-// so a host can still add a checker on the day.
+// notifyNewStaff queues a push and an SMS or email.
 func (s *Service) notifyNewStaff(tx *gorm.DB, event Event, assignment StaffAssignment, pushToken *string) error {
 	subject := fmt.Sprintf("You’re a %s at %s", staffRoleLabels[assignment.Role], event.Title)
 	queueMessage := func(channel notify.Channel, recipient, body string) error {
-		return s.notify.QueueMessages(tx, notify.Message{
+		return s.notify.QueueHostMessage(tx, event.HostID, notify.Message{
 			Channel: channel, Recipient: recipient, Kind: "staff_assignment", Subject: subject, Body: body,
 			Layout: notify.EmailLayout{HeaderColor: string(event.ThemeColor)},
 		})
@@ -35,15 +33,6 @@ func (s *Service) notifyNewStaff(tx *gorm.DB, event Event, assignment StaffAssig
 	channel, recipient, isReachable := s.notify.ChooseRecipient(assignment.Phone, assignment.Email)
 	if !isReachable {
 		return nil
-	}
-	if channel == notify.ChannelSMS {
-		err := s.notify.ReserveHostSMS(tx, event.HostID, 1)
-		if apperror.HasKind(err, apperror.KindRateLimited) {
-			return nil
-		}
-		if err != nil {
-			return err
-		}
 	}
 	return queueMessage(channel, recipient, fmt.Sprintf("%s. Sign in to the Ariya app with %s to get started.", subject, recipient))
 }

@@ -97,7 +97,7 @@ func TestAssignmentIsLookedUpWithinItsEvent(t *testing.T) {
 	assert.Equal(t, http.StatusNotFound, response.Status)
 }
 
-func TestStaffListNamesMembersWithAnAccount(t *testing.T) {
+func TestStaffListNamesMembersWhoOpenedTheEvent(t *testing.T) {
 	f := testserver.StartWithEvent(t)
 	checker := f.CreateStaff(api.StaffRoleChecker)
 
@@ -105,4 +105,13 @@ func TestStaffListNamesMembersWithAnAccount(t *testing.T) {
 
 	require.Len(t, page.Items, 1)
 	assert.Equal(t, &checker.User.DisplayName, page.Items[0].DisplayName)
+}
+
+func TestAssigningAPhoneNumberDoesNotRevealItsName(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+
+	response := f.Host.Post(f.BuildPath("/staff"), apiclient.JSON{"phone": f.CreateAccount().User.Phone, "role": "checker"})
+
+	assert.Nil(t, apiclient.Decode[api.StaffAssignment](response).DisplayName)
+	assert.Nil(t, apiclient.Decode[api.StaffPage](f.Host.Get(f.BuildPath("/staff"))).Items[0].DisplayName)
 }

@@ -3,7 +3,6 @@ package guests
 import (
 	"gorm.io/gorm"
 
-	"ariya/internal/apperror"
 	"ariya/internal/auth"
 	"ariya/internal/clock"
 	"ariya/internal/contact"
@@ -12,7 +11,7 @@ import (
 	"ariya/internal/text"
 )
 
-// notifyApproval queues a push and an SMS or email. An exhausted SMS quota skips the SMS and blocks no approval.
+// notifyApproval queues a push and an SMS or email.
 func (s *Service) notifyApproval(tx *gorm.DB, event events.Event, guest Guest) error {
 	message := s.buildApprovalMessage(event, guest)
 	if err := s.queuePush(tx, guest, message); err != nil {
@@ -22,15 +21,8 @@ func (s *Service) notifyApproval(tx *gorm.DB, event events.Event, guest Guest) e
 	if !isReachable {
 		return nil
 	}
-	if channel == notify.ChannelSMS {
-		if err := s.notify.ReserveHostSMS(tx, event.HostID, 1); apperror.HasKind(err, apperror.KindRateLimited) {
-			return nil
-		} else if err != nil {
-			return err
-		}
-	}
 	message.Channel, message.Recipient = channel, recipient
-	return s.notify.QueueMessages(tx, message)
+	return s.notify.QueueHostMessage(tx, event.HostID, message)
 }
 
 func (s *Service) buildApprovalMessage(event events.Event, guest Guest) notify.Message {

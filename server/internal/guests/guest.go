@@ -35,6 +35,8 @@ type Guest struct {
 	InviteError   *string
 	InviteSentAt  *time.Time
 	CardNumber    *int
+	// IsSelfRegistered marks an entry that a request to attend or a purchase created, and not a host.
+	IsSelfRegistered bool
 	// NeedsTicket marks a request to attend a ticketed event: approval allows a purchase and gives no pass.
 	NeedsTicket    bool
 	TicketID       *uuid.UUID
@@ -58,6 +60,11 @@ func (g Guest) HasPass() bool {
 // HasInvitation reports whether the host invited or approved the guest.
 func (g Guest) HasInvitation() bool {
 	return g.Rsvp != api.RsvpPendingRequest && g.Rsvp != api.RsvpRejected
+}
+
+// IsApproved reports whether the guest may buy tickets that are not on sale to everyone. A refund ends the approval.
+func (g Guest) IsApproved() bool {
+	return g.HasInvitation() && !g.IsRefunded && g.RemovedAt == nil
 }
 
 // HasValidTicket reports whether the guest holds a ticket that was not refunded.

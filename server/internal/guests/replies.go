@@ -64,8 +64,9 @@ func (l LockedList) AcceptForPrinting(guestIDs []uuid.UUID) error {
 }
 
 func (l LockedList) newRequestingGuest(request AttendanceRequest) Guest {
-	guest := l.newAcceptedGuest(Details{Name: cmp.Or(request.User.DisplayName, "Guest"), MaxPartySize: max(request.PartySize, 1)})
-	guest.Phone, guest.Email, guest.NeedsTicket = request.User.Phone, request.User.Email, request.NeedsTicket
+	guest := l.newAcceptedGuest(Details{Name: cmp.Or(request.User.DisplayName, fallbackName), MaxPartySize: max(request.PartySize, 1)})
+	guest.Phone, guest.Email = request.User.Phone, request.User.Email
+	guest.IsSelfRegistered, guest.NeedsTicket = true, request.NeedsTicket
 	switch {
 	case request.NeedsApproval:
 		guest.Rsvp, guest.RepliedAt = api.RsvpPendingRequest, nil

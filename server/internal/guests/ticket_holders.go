@@ -1,6 +1,8 @@
 package guests
 
 import (
+	"cmp"
+
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
@@ -20,8 +22,8 @@ type TicketHolder struct {
 // the tickets are paid for: a checkout calls CheckCapacity when it starts.
 func (l LockedList) CreateTicketHolders(holders []TicketHolder) ([]Guest, error) {
 	newGuests := database.MapRows(holders, func(holder TicketHolder) Guest {
-		guest := l.newAcceptedGuest(Details{Name: holder.Name, MaxPartySize: 1})
-		guest.Phone, guest.Email = holder.Phone, holder.Email
+		guest := l.newAcceptedGuest(Details{Name: cmp.Or(holder.Name, fallbackName), MaxPartySize: 1})
+		guest.Phone, guest.Email, guest.IsSelfRegistered = holder.Phone, holder.Email, true
 		guest.TicketID, guest.TicketTierName = &holder.TicketID, &holder.TierName
 		return guest
 	})

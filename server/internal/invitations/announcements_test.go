@@ -3,6 +3,7 @@ package invitations_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -86,4 +87,26 @@ func TestCancellationWithdrawsThePass(t *testing.T) {
 	invitation := f.getInvitation(guest)
 	assert.Equal(t, api.InvitationStateCancelled, invitation.State)
 	assert.Nil(t, invitation.Guest.PassCode)
+}
+
+func TestCancellationPastTheSMSLimitContinuesOnTheFollowingDays(t *testing.T) {
+	f := startFixture(t, map[string]string{"SMS_DAILY_BUDGET": "1"})
+	phones := []string{"+2348031234561", "+2348031234562", "+2348031234563"}
+	for _, phone := range phones {
+		f.Host.AddGuest(f.Event, JSON{"name": "Musa Garba", "phone": phone})
+	}
+
+	f.cancelEvent()
+
+	for dayIndex := range phones {
+		f.WaitUntil("the day's one SMS is sent and the rest are deferred", func() bool {
+			f.RunSweeps()
+			isIdle := f.DB.Exec("SELECT FROM messages WHERE attempt_count > 0").RowsAffected == 0
+			return isIdle && f.CountRows("messages") == len(phones)-dayIndex-1
+		})
+		f.Clock.Advance(24 * time.Hour)
+	}
+	for _, phone := range phones {
+		assert.Len(t, f.Outbox.ListMessages(phone), 1)
+	}
 }

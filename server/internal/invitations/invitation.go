@@ -15,8 +15,9 @@ import (
 type Invitation struct {
 	Event events.Event
 	Guest guests.Guest
-	// Links is nil in lists.
-	Links *api.EventLinks
+	// Links and RefundStatus are nil in lists.
+	Links        *api.EventLinks
+	RefundStatus *api.RefundStatus
 }
 
 // GetState decides what the app and the web page show. The first matching case wins.
@@ -48,6 +49,11 @@ func (i Invitation) GetState() api.InvitationState {
 // HasPass reports whether the guest has a pass to show at the gate.
 func (i Invitation) HasPass() bool {
 	return i.Guest.HasPass() && i.Event.IsOpen()
+}
+
+// IsRefundAwaitingFunds reports whether the host's wallet has yet to cover the refund of the guest's ticket.
+func (i Invitation) IsRefundAwaitingFunds() bool {
+	return i.RefundStatus != nil && *i.RefundStatus == api.RefundStatusAwaitingFunds
 }
 
 // GetInvitation returns the invitation of a personal link.
@@ -94,9 +100,23 @@ func (s *Service) Reply(ctx context.Context, token string, input api.ReplyInput)
 
 func (s *Service) buildInvitation(db *gorm.DB, event events.Event, guest guests.Guest) (Invitation, error) {
 	links, err := s.findLinks(db, event)
-	links.HasTickets = links.HasTickets && guest.HasInvitation()
+	if err != nil {
+		return Invitation{}, err
+	}
+	links.HasTickets = links.HasTickets && guest.IsApproved()
 	links.HasBoard = (links.HasSpray || links.HasGifts) && guest.HasPass()
-	return Invitation{Event: event, Guest: guest, Links: &links}, err
+	refundStatus, err := findRefundStatus(db, guest)
+	return Invitation{Event: event, Guest: guest, Links: &links, RefundStatus: refundStatus}, err
+}
+
+// findRefundStatus returns nil unless a refund was requested for the guest's ticket.
+func findRefundStatus(db *gorm.DB, guest guests.Guest) (status *api.RefundStatus, err error) {
+	var refund struct{ Status *api.RefundStatus }
+	if guest.IsRefunded {
+		err = db.Raw("SELECT refunds.status FROM tickets JOIN refunds ON refunds.id = refund_id WHERE tickets.id = ?", guest.TicketID).
+			Scan(&refund).Error
+	}
+	return refund.Status, err
 }
 
 func (s *Service) toResponse(invitation Invitation) api.Invitation {
@@ -105,12 +125,13 @@ func (s *Service) toResponse(invitation Invitation) api.Invitation {
 		role = api.RoleGuest
 	}
 	return api.Invitation{
-		ID:    invitation.Guest.ID,
-		Token: invitation.Guest.InviteToken,
-		State: invitation.GetState(),
-		Event: s.events.ToResponse(invitation.Event, role),
-		Guest: s.toGuestResponse(invitation.Event, invitation.Guest),
-		Links: invitation.Links,
+		ID:           invitation.Guest.ID,
+		Token:        invitation.Guest.InviteToken,
+		State:        invitation.GetState(),
+		Event:        s.events.ToResponse(invitation.Event, role),
+		Guest:        s.toGuestResponse(invitation.Event, invitation.Guest),
+		Links:        invitation.Links,
+		RefundStatus: invitation.RefundStatus,
 	}
 }
 

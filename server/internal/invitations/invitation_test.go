@@ -115,3 +115,25 @@ func TestInvitationLinksToWhatTheEventOffers(t *testing.T) {
 	assert.False(t, before.HasTickets || before.HasGifts)
 	assert.True(t, after.HasTickets && after.HasGifts)
 }
+
+func (f fixture) addHolderOfUnfundedRefund() api.Guest {
+	tier := f.Host.CreateTicketTier(f.Event, nil)
+	f.PayCheckout(f.Host.OrderTickets(tier, nil))
+	f.WithdrawEverything()
+	f.Host.PostTicketRefund(f.Event, f.Host.ListTickets(tier)[0]).RequireSuccess()
+	return f.Host.ListGuests(f.Event, "")[0]
+}
+
+func TestInvitationHasTheStatusOfItsRefund(t *testing.T) {
+	f := startFixture(t)
+
+	assert.Equal(t, new(api.RefundStatusAwaitingFunds), f.getInvitation(f.addHolderOfUnfundedRefund()).RefundStatus)
+}
+
+func TestInvitationPageShowsARefundThatAwaitsFunds(t *testing.T) {
+	f := startFixture(t)
+
+	page := f.Public.Get("/i/" + apiclient.GetInviteToken(f.addHolderOfUnfundedRefund()))
+
+	assert.Contains(t, string(page.Body), "The refund is awaiting funds")
+}

@@ -1,6 +1,7 @@
 package notify
 
 import (
+	"cmp"
 	"context"
 	"time"
 
@@ -29,7 +30,7 @@ func (s *Service) RegisterOutcomeHandler(kind string, handle OutcomeHandler) {
 	s.outcomeHandlers[kind] = handle
 }
 
-// QueueMessages stores messages in tx and delivers them after it commits.
+// QueueMessages stores messages in tx and delivers them after it commits, or at their DueAt if that is set.
 func (s *Service) QueueMessages(tx *gorm.DB, messages ...Message) error {
 	if len(messages) == 0 {
 		return nil
@@ -37,7 +38,7 @@ func (s *Service) QueueMessages(tx *gorm.DB, messages ...Message) error {
 	now := s.Clock.Now()
 	for index := range messages {
 		messages[index].ID = uuid.New()
-		messages[index].DueAt = now
+		messages[index].DueAt = cmp.Or(messages[index].DueAt, now)
 	}
 	database.RunAfterCommit(tx, func() { s.Jobs.EnqueueSweep(deliverySweepName) })
 	return tx.Create(&messages).Error
@@ -73,6 +74,11 @@ func (s *Service) claimDueMessages(ctx context.Context) ([]Message, error) {
 }
 
 func (s *Service) deliverMessage(ctx context.Context, message Message) error {
+	if message.QuotaHostID != nil {
+		if isReserved, err := s.reserveDeferredSMS(ctx, message); err != nil || !isReserved {
+			return err
+		}
+	}
 	handleOutcome := s.outcomeHandlers[message.Kind]
 	deliveryError := s.SendMessage(ctx, message)
 	if deliveryError != nil {

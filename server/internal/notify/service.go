@@ -36,7 +36,9 @@ type Message struct {
 	// Body is the plain text on every channel.
 	Body string
 	// Layout adds branding and a button to the HTML part of an email.
-	Layout       EmailLayout `gorm:"serializer:json"`
+	Layout EmailLayout `gorm:"serializer:json"`
+	// QuotaHostID is set on a deferred SMS until it is counted against that host's daily limit.
+	QuotaHostID  *uuid.UUID
 	AttemptCount int
 	DueAt        time.Time
 }

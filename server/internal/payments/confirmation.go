@@ -10,6 +10,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/database"
+	"ariya/internal/events"
 	"ariya/internal/money"
 	"ariya/internal/paystack"
 	"ariya/internal/wallet"
@@ -74,29 +75,43 @@ func (s *Service) markSucceeded(tx *gorm.DB, payment *Payment, charge paystack.T
 // fulfillPayment delivers the purchase, or returns the reason why it cannot.
 func (s *Service) fulfillPayment(tx *gorm.DB, payment Payment) (api.RefusalReason, error) {
 	fulfiller := s.fulfillers[payment.Kind]
-	isCancelled, err := isEventCancelled(tx, payment)
+	reason, err := findEventRefusal(tx, payment)
 	if err != nil {
 		return "", err
 	}
-	if isCancelled {
-		return api.RefusalReasonEventCancelled, fulfiller.ReleasePayment(tx, payment)
+	if reason != "" {
+		return reason, fulfiller.ReleasePayment(tx, payment)
 	}
-	err = fulfiller.FulfillPayment(tx, payment)
-	if errors.Is(err, ErrSoldOut) {
+	switch err := fulfiller.FulfillPayment(tx, payment); {
+	case errors.Is(err, ErrSoldOut):
 		return api.RefusalReasonSoldOut, nil
+	case errors.Is(err, ErrNotApproved):
+		return api.RefusalReasonNotApproved, fulfiller.ReleasePayment(tx, payment)
+	default:
+		return "", err
 	}
-	return "", err
 }
 
-func isEventCancelled(tx *gorm.DB, payment Payment) (bool, error) {
-	query := tx.Table("events").Select("status").Where("id = ?", payment.EventID)
+// findEventRefusal returns why the payment's event can take no money, or "" when it can.
+func findEventRefusal(tx *gorm.DB, payment Payment) (api.RefusalReason, error) {
+	query := tx.Table("events").Select("status, "+events.IsHostDeletedSQL+" AS is_host_deleted").Where("id = ?", payment.EventID)
 	// A concurrent cancellation must wait for this ticket in order to refund it. It leaves gifts alone.
 	if payment.Kind == api.PaymentKindTicket {
 		query = query.Clauses(clause.Locking{Strength: clause.LockingStrengthShare})
 	}
-	var status string
-	err := query.Scan(&status).Error
-	return api.EventStatus(status) == api.EventStatusCancelled, err
+	var event struct {
+		Status        api.EventStatus
+		IsHostDeleted bool
+	}
+	err := query.Scan(&event).Error
+	switch {
+	case event.Status == api.EventStatusCancelled:
+		return api.RefusalReasonEventCancelled, err
+	case event.IsHostDeleted:
+		return api.RefusalReasonHostDeleted, err
+	default:
+		return "", err
+	}
 }
 
 // refusePayment refunds a payment that never entered the wallet, so the refund needs no funds.

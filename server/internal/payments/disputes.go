@@ -53,12 +53,14 @@ func (s *Service) applyDisputeReport(ctx context.Context, payment Payment, repor
 		case err != nil:
 			return err
 		case !isFound:
-			return s.recordDispute(tx, payment, reported)
+			err = s.recordDispute(tx, payment, reported)
 		case stored.Status == disputeOpen && reported.Status != disputeOpen:
-			return s.resolveDispute(tx, payment, stored, reported)
-		default:
-			return nil
+			err = s.resolveDispute(tx, payment, stored, reported)
 		}
+		if err != nil {
+			return err
+		}
+		return offsetLostDisputes(tx, payment)
 	})
 }
 

@@ -46,6 +46,9 @@ func (s *Service) applyRefundReport(tx *gorm.DB, payment Payment, report paystac
 			return s.bookExternalRefund(tx, payment, refund, report)
 		}
 	}
+	if err := reduceAwaitingRefunds(tx, payment, int64(report.AmountKobo)); err != nil {
+		return err
+	}
 	return s.createExternalRefund(tx, payment, report)
 }
 

@@ -116,7 +116,7 @@ func (s *Service) fundEventRefunds(tx *gorm.DB, eventID uuid.UUID) error {
 	var refunds []Refund
 	err := tx.Where("event_id = ? AND status = 'awaiting_funds'", eventID).
 		// A payer who has gone to their bank in the meantime must not be paid twice.
-		Where("NOT EXISTS (SELECT FROM disputes WHERE disputes.payment_id = refunds.payment_id AND disputes.status <> 'won')").
+		Where("NOT EXISTS (SELECT FROM disputes WHERE disputes.payment_id = refunds.payment_id AND disputes.status = 'open')").
 		Order("amount_kobo, created_at").Find(&refunds).Error
 	if err != nil {
 		return err

@@ -1,5 +1,7 @@
 package reconcile
 
+import "ariya/internal/events"
+
 // check is a query that selects event_id, record_id and detail for each finding.
 type check struct {
 	name  string
@@ -84,6 +86,11 @@ var operatorChecks = []check{
 	{"wallet_negative", `
 		SELECT event_id, event_id AS record_id, format('balance is %s kobo', sum(pending_kobo + available_kobo)) AS detail
 		FROM ledger_entries GROUP BY event_id HAVING sum(pending_kobo + available_kobo) < 0`},
+
+	{"wallet_of_deleted_host", `
+		SELECT event_id, event_id AS record_id, format('balance is %s kobo', sum(pending_kobo + available_kobo)) AS detail
+		FROM ledger_entries JOIN events ON events.id = event_id WHERE ` + events.IsHostDeletedSQL + `
+		GROUP BY event_id HAVING sum(pending_kobo + available_kobo) <> 0`},
 }
 
 // selectRefundsSQL is completed by a quoted refund status.

@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"ariya/dev/apiclient"
 	"ariya/dev/fakepaystack"
 	"ariya/dev/testserver"
 	"ariya/internal/database"
@@ -24,6 +25,10 @@ func TestRecordsThatDisagreeWithTheLedgerAreDifferences(t *testing.T) {
 	for expected, statement := range map[string]string{
 		"credit_differs": "UPDATE payments SET platform_fee_kobo = platform_fee_kobo + 1 WHERE id IN (SELECT payment_id FROM refunds)",
 		"refund_differs": "UPDATE refunds SET amount_kobo = amount_kobo + 1",
+		"payment_balance_invalid": `
+			INSERT INTO ledger_entries (id, event_id, kind, reference_id, payment_id, source, label, gross_kobo,
+				provider_fee_kobo, platform_fee_kobo, is_fee_estimated, pending_kobo, available_kobo, created_at)
+			SELECT gen_random_uuid(), event_id, 'fee_correction', id, payment_id, 'spray', '', 0, 0, 0, false, 1, 0, now() FROM refunds`,
 		"payout_differs": "UPDATE payouts SET amount_kobo = amount_kobo + 1",
 	} {
 		t.Run(expected, func(t *testing.T) {
@@ -38,6 +43,12 @@ func TestRecordsThatDisagreeWithTheLedgerAreDifferences(t *testing.T) {
 			assert.Equal(t, []string{expected}, differences)
 		})
 	}
+}
+
+func finishRefund(t *testing.T, f testserver.EventFixture, providerStatus string) {
+	checkout := f.PaySpray(nil)
+	require.NoError(t, f.Paystack.StartRefund(checkout.CheckoutURL, 500_00))
+	require.NoError(t, f.Paystack.FinishRefunds(checkout.CheckoutURL, providerStatus))
 }
 
 var operatorScenarios = map[string]func(t *testing.T, f testserver.EventFixture){
@@ -58,11 +69,14 @@ var operatorScenarios = map[string]func(t *testing.T, f testserver.EventFixture)
 			return f.Host.ListTransactions(f.Event, "filter=payout").Items[0].Payout.Cause != nil
 		})
 	},
-	"refund_failed": func(t *testing.T, f testserver.EventFixture) {
-		checkout := f.PaySpray(nil)
-		require.NoError(t, f.Paystack.StartRefund(checkout.CheckoutURL, 500_00))
-		require.NoError(t, f.Paystack.FinishRefunds(checkout.CheckoutURL, "failed"))
+	"payout_overdue": func(t *testing.T, f testserver.EventFixture) {
+		f.Paystack.HoldTransfers("pending")
+		f.PaySpray(apiclient.JSON{"amountKobo": 2_000_00})
+		f.WithdrawEverything()
+		require.NoError(t, f.DB.Exec("UPDATE payouts SET created_at = now() - interval '25 hours'").Error)
 	},
+	"refund_needs_bank_details": func(t *testing.T, f testserver.EventFixture) { finishRefund(t, f, "needs-attention") },
+	"refund_failed":             func(t *testing.T, f testserver.EventFixture) { finishRefund(t, f, "failed") },
 	"refund_awaiting_funds": func(_ *testing.T, f testserver.EventFixture) {
 		tier := f.Host.CreateTicketTier(f.Event, nil)
 		f.PayCheckout(f.Host.OrderTickets(tier, nil))

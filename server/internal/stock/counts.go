@@ -7,7 +7,8 @@ import (
 	"ariya/internal/text"
 )
 
-const maxOrderQuantity = 10
+// MaxOrderQuantity is the most units that one order can have.
+const MaxOrderQuantity = 10
 
 // Counts holds a product's stock columns. A check constraint keeps Sold + Reserved within Quantity.
 type Counts struct {
@@ -24,7 +25,7 @@ func (c Counts) CountAvailable() int {
 // ComputeMaxOrderQuantity returns the largest quantity to offer a buyer. It includes reserved
 // units, because they may belong to that buyer's own abandoned checkout.
 func (c Counts) ComputeMaxOrderQuantity() int {
-	return min(c.Quantity-c.Sold, maxOrderQuantity)
+	return min(c.Quantity-c.Sold, MaxOrderQuantity)
 }
 
 // CheckQuantity refuses a Quantity below the units that are sold or reserved.
@@ -40,8 +41,8 @@ func (c Counts) CheckQuantity() error {
 
 // CheckOrderQuantity refuses a quantity that one order cannot have.
 func CheckOrderQuantity(quantity int) error {
-	if quantity < 1 || quantity > maxOrderQuantity {
-		return apperror.InvalidField("quantity", fmt.Sprintf("Choose a quantity from 1 to %d.", maxOrderQuantity))
+	if quantity < 1 || quantity > MaxOrderQuantity {
+		return apperror.InvalidField("quantity", fmt.Sprintf("Choose a quantity from 1 to %d.", MaxOrderQuantity))
 	}
 	return nil
 }

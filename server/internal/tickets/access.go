@@ -2,6 +2,7 @@ package tickets
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -15,10 +16,28 @@ import (
 type buyerAccess struct {
 	event events.Event
 	role  api.Role
-	// isIdentified is true for a buyer with a session or an invitation link.
-	isIdentified bool
-	// approvedGuest is the buyer's approved request to attend, while it still needs a ticket.
+	// buyerID is the guest of the invitation link or the user of the session. It is uuid.Nil without either.
+	buyerID uuid.UUID
+	// approvedGuest is the buyer's entry on the guest list, if the host invited or approved them.
 	approvedGuest *guests.Guest
+}
+
+// withGuest sets the role that guest gives a buyer who is not staff. guest may be nil.
+func (a buyerAccess) withGuest(guest *guests.Guest) (buyerAccess, error) {
+	switch {
+	case guest != nil && guest.IsApproved() && a.event.WasPublished():
+		a.role, a.approvedGuest = api.RoleGuest, guest
+	case a.event.IsPublic():
+		a.role = api.RoleVisitor
+	default:
+		return buyerAccess{}, apperror.NotFound("event")
+	}
+	return a, nil
+}
+
+// dependsOnGuest reports whether fulfilling the buyer's order has to read approvedGuest again.
+func (a buyerAccess) dependsOnGuest() bool {
+	return a.approvedGuest != nil && (a.approvedGuest.NeedsTicket || a.event.RequireApproval || !a.event.IsPublic())
 }
 
 func (a buyerAccess) needsApproval() bool {
@@ -49,17 +68,20 @@ func (s *Service) authorizeBuyer(ctx context.Context, eventID uuid.UUID, inviteT
 	if err != nil {
 		return buyerAccess{}, err
 	}
-	access := buyerAccess{event: caller.Event, role: caller.Role, isIdentified: caller.User.ID != uuid.Nil}
+	access := buyerAccess{event: caller.Event, role: caller.Role, buyerID: caller.User.ID}
 	if caller.Role != api.RoleGuest {
 		return access, nil
 	}
-	var approvedGuests []guests.Guest
+	var ownGuests []guests.Guest
 	err = guests.SelectGuests(s.DB.WithContext(ctx), eventID).Scopes(guests.FilterByUser(caller.User)).
-		Where(awaitsTicketSQL).Find(&approvedGuests).Error
-	if len(approvedGuests) > 0 {
-		access.approvedGuest = &approvedGuests[0]
+		Order("needs_ticket DESC, created_at").Find(&ownGuests).Error
+	if err != nil {
+		return buyerAccess{}, err
 	}
-	return access, err
+	if index := slices.IndexFunc(ownGuests, guests.Guest.IsApproved); index >= 0 {
+		return access.withGuest(&ownGuests[index])
+	}
+	return access.withGuest(nil)
 }
 
 func (s *Service) authorizeInvitation(ctx context.Context, eventID uuid.UUID, inviteToken string) (buyerAccess, error) {
@@ -72,16 +94,5 @@ func (s *Service) authorizeInvitation(ctx context.Context, eventID uuid.UUID, in
 	if err != nil {
 		return buyerAccess{}, err
 	}
-
-	access := buyerAccess{event: event, role: api.RoleVisitor, isIdentified: true}
-	if guest.HasInvitation() && event.WasPublished() {
-		access.role = api.RoleGuest
-	}
-	if access.role == api.RoleVisitor && !event.IsPublic() {
-		return buyerAccess{}, apperror.NotFound("event")
-	}
-	if guest.HasInvitation() && guest.NeedsTicket {
-		access.approvedGuest = &guest
-	}
-	return access, nil
+	return buyerAccess{event: event, buyerID: guest.ID}.withGuest(&guest)
 }

@@ -32,8 +32,8 @@ func (s *Service) CreateOrder(ctx context.Context, idempotencyKey uuid.UUID, inp
 	if err != nil {
 		return api.Checkout{}, err
 	}
-	if access.approvedGuest != nil && order.AttendeeNames[0] == order.BuyerName {
-		order.ApprovedGuestID = &access.approvedGuest.ID
+	if access.dependsOnGuest() {
+		order.BuyerGuestID = &access.approvedGuest.ID
 	}
 
 	return s.payments.StartCheckout(ctx, payments.Order{
@@ -43,6 +43,9 @@ func (s *Service) CreateOrder(ctx context.Context, idempotencyKey uuid.UUID, inp
 		OriginPath: BuildSalesPath(tier.EventID, inviteToken),
 		Prepare: func(tx *gorm.DB, payment payments.Payment) error {
 			if err := s.checkOrderable(tier, access); err != nil {
+				return err
+			}
+			if err := claimFreeTickets(tx, &order, access); err != nil {
 				return err
 			}
 			order.PaymentID, order.CreatedAt = payment.ID, payment.CreatedAt
@@ -64,7 +67,7 @@ func (s *Service) checkOrderable(tier Tier, access buyerAccess) error {
 	switch {
 	case access.needsApproval():
 		return apperror.Forbidden("The host approves guests first. Ask to attend, and get your ticket once you’re approved.")
-	case tier.PriceKobo == 0 && !access.isIdentified:
+	case tier.PriceKobo == 0 && access.buyerID == uuid.Nil:
 		return &apperror.Error{
 			Kind: apperror.KindUnauthenticated, Code: "unauthenticated",
 			Message: "To get a free ticket, open your invitation link or sign in to the Ariya app.",

@@ -11,9 +11,6 @@ import (
 	"ariya/internal/payments"
 )
 
-// awaitsTicketSQL selects the guests whose request is approved and who have bought no ticket yet.
-const awaitsTicketSQL = "needs_ticket AND rsvp IN ('invited', 'declined')"
-
 // FulfillPayment implements payments.Fulfiller. The tier's row is updated last, so its lock is
 // brief. The savepoint undoes the tickets of a late payment that finds no stock.
 func (s *Service) FulfillPayment(tx *gorm.DB, payment payments.Payment) error {
@@ -54,7 +51,7 @@ func (s *Service) RevokePayment(tx *gorm.DB, payment payments.Payment, returnedK
 }
 
 func (s *Service) issueTickets(tx *gorm.DB, order ticketOrder) error {
-	holders := database.MapRows(order.AttendeeNames, func(name string) guests.TicketHolder {
+	holders := database.MapRows(order.listHolderNames(), func(name string) guests.TicketHolder {
 		return guests.TicketHolder{TicketID: uuid.New(), TierName: order.TierName, Name: name, Phone: order.BuyerPhone, Email: order.BuyerEmail}
 	})
 	holderGuests, err := s.storeHolders(tx, order, holders)
@@ -71,28 +68,30 @@ func (s *Service) issueTickets(tx *gorm.DB, order ticketOrder) error {
 	return tx.Create(&tickets).Error
 }
 
-// storeHolders returns one guest for each holder. The first is the order's approved guest, unless
-// that guest has got a ticket or lost the approval since the checkout.
+// storeHolders returns one guest for each holder, and refuses a buyer who has lost their approval since
+// the checkout. A buyer who is listed and needs a ticket holds the first one, if it is in their name.
 func (s *Service) storeHolders(tx *gorm.DB, order ticketOrder, holders []guests.TicketHolder) ([]guests.Guest, error) {
 	list, err := s.guests.LockList(tx, order.EventID)
 	if err != nil {
 		return nil, err
 	}
-	var approvedCount int64
-	if order.ApprovedGuestID != nil {
-		err = guests.SelectGuests(tx, order.EventID).Where("id = ?", order.ApprovedGuestID).Where(awaitsTicketSQL).Count(&approvedCount).Error
-		if err != nil {
-			return nil, err
-		}
+	if order.BuyerGuestID == nil {
+		return list.CreateTicketHolders(holders)
 	}
-	if approvedCount == 0 {
+	buyer, err := database.TakeRow[guests.Guest](tx.Where("id = ?", order.BuyerGuestID), "guest")
+	switch {
+	case err != nil:
+		return nil, err
+	case !buyer.IsApproved():
+		return nil, payments.ErrNotApproved
+	case !buyer.NeedsTicket || holders[0].Name != order.BuyerName:
 		return list.CreateTicketHolders(holders)
 	}
 
-	approvedGuest, err := list.AttachTicket(*order.ApprovedGuestID, holders[0].TicketID, order.TierName)
+	buyer, err = list.AttachTicket(buyer.ID, holders[0].TicketID, order.TierName)
 	if err != nil {
 		return nil, err
 	}
 	newGuests, err := list.CreateTicketHolders(holders[1:])
-	return append([]guests.Guest{approvedGuest}, newGuests...), err
+	return append([]guests.Guest{buyer}, newGuests...), err
 }

@@ -8,7 +8,6 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
-	"ariya/internal/apperror"
 	"ariya/internal/clock"
 	"ariya/internal/database"
 	"ariya/internal/events"
@@ -81,7 +80,7 @@ func (s *Service) queuePassSMS(tx *gorm.DB, event events.Event, order ticketOrde
 	if len(passes) > 1 {
 		body = fmt.Sprintf("Your %d tickets for %s: %s", len(passes), event.Title, s.buildOrderURL(order))
 	}
-	return s.queueWithinQuota(tx, event, notify.Message{Channel: channel, Recipient: recipient, Kind: "pass", Body: body})
+	return s.notify.QueueHostMessage(tx, event.HostID, notify.Message{Channel: channel, Recipient: recipient, Kind: "pass", Body: body})
 }
 
 // notifyRefund bypasses the host's SMS quota, because a buyer must learn what happens to their money.
@@ -104,7 +103,7 @@ func (s *Service) notifyRevocation(tx *gorm.DB, event events.Event, order ticket
 	if !isReachable || event.Status == api.EventStatusCancelled {
 		return nil
 	}
-	return s.queueWithinQuota(tx, event, message)
+	return s.notify.QueueHostMessage(tx, event.HostID, message)
 }
 
 func (s *Service) buildRefundMessage(event events.Event, order ticketOrder, notice string) (message notify.Message, isReachable bool) {
@@ -115,20 +114,6 @@ func (s *Service) buildRefundMessage(event events.Event, order ticketOrder, noti
 		Subject: "A change to your tickets for " + event.Title, Body: notice + " " + orderURL,
 		Layout: notify.EmailLayout{HeaderColor: string(event.ThemeColor), Text: notice, ButtonLabel: "View your order", ButtonURL: orderURL},
 	}, isReachable
-}
-
-// queueWithinQuota drops an SMS past the host's daily limit. The order page still shows the passes.
-func (s *Service) queueWithinQuota(tx *gorm.DB, event events.Event, message notify.Message) error {
-	if message.Channel == notify.ChannelSMS {
-		err := s.notify.ReserveHostSMS(tx, event.HostID, 1)
-		if apperror.HasKind(err, apperror.KindRateLimited) {
-			return nil
-		}
-		if err != nil {
-			return err
-		}
-	}
-	return s.notify.QueueMessages(tx, message)
 }
 
 func (s *Service) buildOrderURL(order ticketOrder) string {

@@ -32,10 +32,12 @@ type ticketOrder struct {
 	BuyerName  string
 	BuyerPhone *string
 	BuyerEmail *string
-	// AttendeeNames has one name for each ticket.
+	// AttendeeNames has one name for each ticket, until the buyer deletes their account.
 	AttendeeNames []string `gorm:"serializer:json"`
-	// ApprovedGuestID is the existing guest who receives the first ticket.
-	ApprovedGuestID *uuid.UUID
+	// BuyerGuestID is the guest whose approval or invitation the order depends on.
+	BuyerGuestID *uuid.UUID
+	// ClaimantID is the user or guest whose allowance a free order uses.
+	ClaimantID *uuid.UUID
 	// IsDeliveryDue is true from the payment until the messages with the passes are queued.
 	IsDeliveryDue bool
 	CreatedAt     time.Time
@@ -47,6 +49,13 @@ func (o ticketOrder) toStockOrder() stock.Order {
 
 func (o ticketOrder) computeTotalKobo() int64 {
 	return o.PriceKobo * int64(o.Quantity)
+}
+
+// listHolderNames returns Quantity names. They are blank when AttendeeNames was erased.
+func (o ticketOrder) listHolderNames() []string {
+	names := make([]string, o.Quantity)
+	copy(names, o.AttendeeNames)
+	return names
 }
 
 func getOrder(db *gorm.DB, paymentID uuid.UUID) (ticketOrder, error) {

@@ -38,6 +38,7 @@ func NewService(
 		inventory: stock.NewInventory(resources, tierTable),
 	}
 	paymentsService.RegisterFulfiller(api.PaymentKindTicket, service)
+	eventsService.RegisterUpdateHandler(service.syncRequirement)
 	resources.Jobs.RegisterTask(deliveryTaskName, service.deliverPasses)
 	resources.Jobs.RegisterSweep("tickets:deliver-due-passes", service.deliverDuePasses)
 	resources.Jobs.RegisterSweep(cancellationSweepName, service.refundCancelledEvents)

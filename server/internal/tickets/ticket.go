@@ -25,6 +25,7 @@ type Ticket struct {
 	PriceKobo  int64
 	Status     api.TicketStatus
 	// RefundID is nil for a free ticket, and for a refund or dispute that started at Paystack.
+	// Its row is gone when one of those has replaced a refund that awaited funds.
 	RefundID  *uuid.UUID
 	CreatedAt time.Time
 }
@@ -64,10 +65,11 @@ func (s *Service) GetOrder(ctx context.Context, paymentID uuid.UUID) (api.Ticket
 	if err != nil {
 		return api.TicketOrder{}, err
 	}
+	_, _, isReachable := s.notify.ChooseRecipient(order.BuyerPhone, order.BuyerEmail)
 	passes, err := s.listPasses(db, event, paymentID)
 	return api.TicketOrder{
 		Event: s.events.ToResponse(event, api.RoleGuest), TierName: order.TierName,
-		Quantity: order.Quantity, TotalKobo: order.computeTotalKobo(), Passes: passes,
+		Quantity: order.Quantity, TotalKobo: order.computeTotalKobo(), Passes: passes, IsBuyerUnreachable: !isReachable,
 	}, err
 }
 

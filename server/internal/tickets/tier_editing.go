@@ -46,7 +46,10 @@ func (s *Service) CreateTier(ctx context.Context, eventID uuid.UUID, input api.T
 		}
 		return tx.Create(&tier).Error
 	})
-	return tier, err
+	if err != nil {
+		return Tier{}, err
+	}
+	return tier, s.syncRequirementAfterTierChange(ctx, eventID)
 }
 
 // UpdateTier changes the fields that changes sets. A new price applies to later orders only.
@@ -61,7 +64,10 @@ func (s *Service) UpdateTier(ctx context.Context, eventID, tierID uuid.UUID, cha
 		}
 		return tx.Select("name", "description", "price_kobo", "quantity", "sales_start", "sales_end", "archived_at").Updates(&tier).Error
 	})
-	return tier, err
+	if err != nil {
+		return Tier{}, err
+	}
+	return tier, s.syncRequirementAfterTierChange(ctx, eventID)
 }
 
 // RemoveTier deletes a tier, or archives it when an order refers to it.
@@ -73,9 +79,12 @@ func (s *Service) RemoveTier(ctx context.Context, eventID, tierID uuid.UUID) err
 	}
 	err = db.Delete(&tier).Error
 	if errors.Is(err, gorm.ErrForeignKeyViolated) {
-		return db.Model(&tier).Update("archived_at", s.Clock.Now()).Error
+		err = db.Model(&tier).Update("archived_at", s.Clock.Now()).Error
 	}
-	return err
+	if err != nil {
+		return err
+	}
+	return s.syncRequirementAfterTierChange(ctx, eventID)
 }
 
 func (s *Service) applyTierChanges(tier Tier, changes api.TicketTierChanges) Tier {

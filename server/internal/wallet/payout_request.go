@@ -49,6 +49,9 @@ func reserveFunds(tx *gorm.DB, event events.Event, amountKobo int64) error {
 	if err := checkNoNegativeWallet(tx, event.HostID); err != nil {
 		return err
 	}
+	if err := checkNoUnfundedRefund(tx, event.ID); err != nil {
+		return err
+	}
 	totals, err := GetTotals(tx, event.ID)
 	if err != nil {
 		return err
@@ -76,6 +79,17 @@ func checkNoNegativeWallet(tx *gorm.DB, hostID uuid.UUID) error {
 	return apperror.Conflict("negative_wallet", fmt.Sprintf(
 		"Withdrawals are paused because the wallet of %s is %s short after a refund or dispute.",
 		overdrawn.Title, money.FormatNaira(overdrawn.DebtKobo)))
+}
+
+func checkNoUnfundedRefund(tx *gorm.DB, eventID uuid.UUID) error {
+	var owedKobo int64
+	err := tx.Table("refunds").Select("coalesce(sum(amount_kobo), 0)").
+		Where("status = 'awaiting_funds' AND event_id = ?", eventID).Scan(&owedKobo).Error
+	if err != nil || owedKobo == 0 {
+		return err
+	}
+	return apperror.Conflict("refunds_awaiting_funds",
+		"Withdrawals are paused until this wallet covers "+money.FormatNaira(owedKobo)+" in refunds that you owe to ticket buyers.")
 }
 
 func (s *Service) createPayout(tx *gorm.DB, payoutID, eventID uuid.UUID, amountKobo int64) (Payout, error) {

@@ -6,8 +6,6 @@ import (
 	"time"
 
 	"github.com/gofiber/fiber/v3"
-
-	"ariya/internal/gifts"
 )
 
 const (
@@ -53,8 +51,4 @@ func (p *Pages) rememberGiver(c fiber.Ctx, form giverForm) {
 		Secure:   strings.HasPrefix(p.Config.PublicURL, "https:"),
 		SameSite: fiber.CookieSameSiteLaxMode,
 	})
-}
-
-func (f giverForm) toInput() gifts.GiverInput {
-	return gifts.GiverInput{DisplayName: &f.DisplayName, Anonymous: &f.IsAnonymous, Message: &f.Message}
 }

@@ -49,7 +49,7 @@ type orderSummaryPage struct {
 var buyerFields = []inputField{
 	{Name: "buyerName", Label: "Your name", Type: "text", Autocomplete: "name"},
 	{Name: "buyerPhone", Label: "Phone number", Type: "tel", Autocomplete: "tel"},
-	{Name: "payerEmail", Label: "Email address", Type: "email", Autocomplete: "email", Hint: "We send your passes to your phone, your email or both."},
+	{Name: "payerEmail", Label: "Email address", Type: "email", Autocomplete: "email", Hint: "We send your passes by email, and by SMS where we can."},
 }
 
 func (p *Pages) registerTicketRoutes(router fiber.Router) {

@@ -14,7 +14,7 @@ import {joinDetails} from '../../utils/text';
 import {ReportEventButton} from '../Discover/ReportEventButton';
 import {EventLinksCard} from './EventLinksCard';
 import {InvitationFooter} from './InvitationFooter';
-import {InvitationNotice} from './InvitationState';
+import {InvitationNotice, UnfundedRefundNotice} from './InvitationState';
 import {InvitationView} from './InvitationView';
 
 /** Leaves out the personal link, which would hand the guest's pass to whoever receives it. */
@@ -50,6 +50,7 @@ export function InvitationScreen({route}: ScreenProps<'Invitation'>) {
           <>
             <StaleDataBanner query={query} />
             <InvitationNotice state={state} />
+            {invitation.refundStatus === 'awaiting_funds' && <UnfundedRefundNotice />}
           </>
         }
         footer={<InvitationFooter key={token} invitation={invitation} />}>

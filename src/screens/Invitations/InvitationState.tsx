@@ -50,3 +50,15 @@ export function InvitationNotice({state}: {state: State}) {
     />
   );
 }
+
+export function UnfundedRefundNotice() {
+  const {t} = useTranslation();
+  return (
+    <Notice
+      tone="warning"
+      icon={Clock}
+      title={t('invitations.notices.awaiting_funds.title')}
+      message={t('invitations.notices.awaiting_funds.message')}
+    />
+  );
+}

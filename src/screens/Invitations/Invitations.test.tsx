@@ -113,6 +113,15 @@ test.each([
   expect(screen.queryByRole('button', {name: 'Accept'})).toBeNull();
 });
 
+test('says that a refund is awaiting funds', async () => {
+  await renderInvitation({
+    ...buildInvitation({state: 'cancelled'}),
+    refundStatus: 'awaiting_funds',
+  });
+
+  expect(await screen.findByText('The refund is awaiting funds')).toBeOnTheScreen();
+});
+
 test.each([
   ['hasTickets', /^Tickets/, 'BuyTickets', {eventId: 'event-1', inviteToken: 'TOKEN'}],
   ['hasSpray', /^Spray/, 'Spray', {publicSlug: noLinks.publicSlug}],

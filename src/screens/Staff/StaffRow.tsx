@@ -29,7 +29,7 @@ export function StaffRow({
   return (
     <ListRow
       title={getStaffName(member)}
-      caption={joinDetails(member.responsibility, !member.userId && t('staff.notSignedUp'))}
+      caption={joinDetails(member.responsibility, !member.hasOpenedEvent && t('staff.notOpened'))}
       leading={
         member.displayName ? (
           <Avatar name={member.displayName} />

@@ -11,6 +11,7 @@ const checker = {
   eventId: event.id,
   userId: 'user-2',
   displayName: 'Musa Garba',
+  hasOpenedEvent: true,
   role: 'checker',
   responsibility: 'Main gate',
 };

@@ -16,7 +16,7 @@ import {screenPadding, spacing} from '../../../constants/layout';
 import type {Gate} from '../../../sync/Gate';
 import {searchGuests} from '../../../sync/guestSearch';
 import type {ScannerGuest} from '../../../sync/scan';
-import {findRefusal} from '../../../sync/scanResult';
+import {findSearchRefusal} from '../../../sync/scanResult';
 import {formatTime} from '../../../utils/dates';
 import {formatCount, joinDetails} from '../../../utils/text';
 import {formatGuestDetails} from '../guestText';
@@ -83,7 +83,7 @@ function Matches({gate, query, onSelect}: SelectionProps & {query: string}) {
 function MatchRow({gate, guest, onSelect}: SelectionProps & {guest: ScannerGuest}) {
   const {t} = useTranslation();
   const isSmallScreen = useIsSmallScreen();
-  const refusal = findRefusal(guest, gate.findCheckIn(guest.id));
+  const refusal = findSearchRefusal(guest, gate.findCheckIn(guest.id));
   const selectGuest = () => onSelect(guest);
   const rowProps = {
     title: guest.name,

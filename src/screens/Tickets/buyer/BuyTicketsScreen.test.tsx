@@ -27,9 +27,9 @@ async function renderCatalog(tiers = [buildTier()], needsApproval = false) {
   return rendered;
 }
 
-function renderOrder(passes) {
+function renderOrder(passes, isBuyerUnreachable = false) {
   const order = {event, tierName: 'After-party', quantity: 2, totalKobo: 10_000_00, passes};
-  mockServer.onGet('/ticket-orders/payment-1').reply(200, order);
+  mockServer.onGet('/ticket-orders/payment-1').reply(200, {...order, isBuyerUnreachable});
   return renderScreen(ticketScreens, 'TicketOrder', {paymentId: 'payment-1'});
 }
 
@@ -134,4 +134,10 @@ test('tells the buyer that a refund awaits funds', async () => {
   ]);
 
   expect(await screen.findByText('Awaiting funds')).toBeOnTheScreen();
+});
+
+test('warns a buyer whom no message can reach', async () => {
+  await renderOrder([pass], true);
+
+  expect(await screen.findByText('We can’t text you these passes')).toBeOnTheScreen();
 });

@@ -1,8 +1,10 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useTicketOrder} from '../../../api/tickets';
 import type {Schemas} from '../../../api/types';
 import {Header} from '../../../components/Header';
+import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {Sparkle} from '../../../components/Sparkle';
@@ -34,7 +36,19 @@ export function TicketOrderScreen({route, navigation}: ScreenProps<'TicketOrder'
           }>
           <ScrollContent isRefreshable>
             <StaleDataBanner query={orderQuery} />
-            {order.passes.some(pass => pass.passCode) && <OrderHeadline order={order} />}
+            {order.passes.some(pass => pass.passCode) && (
+              <>
+                <OrderHeadline order={order} />
+                {order.isBuyerUnreachable && (
+                  <Notice
+                    tone="warning"
+                    icon={CircleAlert}
+                    title={t('tickets.order.unreachableTitle')}
+                    message={t('tickets.order.unreachableMessage')}
+                  />
+                )}
+              </>
+            )}
             {order.passes.length === 0 && (
               <EmptyState
                 illustration="event"

@@ -26,6 +26,7 @@
     {{else if eq $state "refunded"}}<p class="notice neutral"><b>This ticket was refunded</b>Its pass no longer works.</p>
     {{else}}{{template "eventClosedNotice" .Details}}
     {{end}}
+    {{if .IsRefundAwaitingFunds}}<p class="notice warning"><b>The refund is awaiting funds</b>We send it as soon as the host’s wallet covers it.</p>{{end}}
 
     {{template "eventFacts" .Details}}
     {{if and .Event.InvitationMessage .Event.IsOpen .Guest.HasInvitation}}

@@ -37,6 +37,8 @@
   {{- else if eq $state "unfinished"}}We haven’t received any money from you. If you’ve already sent a transfer, it counts as soon as it arrives.
   {{- else if eq $state "declined"}}{{with .DeclineReason}}Your bank said: “{{.}}”. {{end}}Try another card or a bank transfer. Nobody else sees this.
   {{- else if eq .RefusalReason "sold_out"}}What you chose sold out before your payment arrived, so you get all of it back.
+  {{- else if eq .RefusalReason "host_deleted"}}The host closed their account before your payment arrived, so you get all of it back.
+  {{- else if eq .RefusalReason "not_approved"}}You were no longer on the guest list when your payment arrived, so you get all of it back.
   {{- else if eq .RefusalReason "event_cancelled"}}The event was cancelled before your payment arrived, so you get all of it back.
   {{- else if eq $state "refunded"}}A refund goes to the card or account that you paid with.
   {{- else if eq .Kind "ticket"}}Your order is confirmed.
