@@ -52,7 +52,11 @@ const missingGlobals = [
 
 const missingProperties = [
   {property: 'toSorted'},
+  {property: 'toBase64'},
   {property: 'toHex'},
+  {property: 'toLocaleDateString'},
+  {property: 'toLocaleString'},
+  {property: 'toLocaleTimeString'},
   {property: 'throwIfAborted'},
   {object: 'AbortSignal', property: 'any'},
   {object: 'AbortSignal', property: 'timeout'},
@@ -60,13 +64,16 @@ const missingProperties = [
   {object: 'Map', property: 'groupBy'},
   {object: 'Object', property: 'groupBy'},
   {object: 'RegExp', property: 'escape'},
+  {object: 'Uint8Array', property: 'fromBase64'},
+  {object: 'Uint8Array', property: 'fromHex'},
+  ...missingGlobals.map(({name}) => ({object: 'globalThis', property: name})),
 ].map(restriction => ({...restriction, message: hermesMessage}));
 
 const restrictedSyntax = [
   {selector: 'Literal[regex.flags=/v/]', message: 'Hermes does not have the regex flag v.'},
   {
     selector:
-      'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+      'MemberExpression[property.name!="next"] > CallExpression.object:matches([arguments.length=0][callee.property.name=/^(keys|values|entries)$/], [callee.property.name="matchAll"])',
     message: 'Hermes does not have iterator helpers.',
   },
   {

@@ -3,6 +3,25 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset's Modal mock never calls onDismiss, which iOS calls once a modal has left the screen.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const {Component, createElement} = require('react');
+  const {Platform} = require('react-native');
+
+  class Modal extends Component {
+    componentDidUpdate(previousProps) {
+      if (Platform.OS === 'ios' && previousProps.visible && !this.props.visible) {
+        this.props.onDismiss?.();
+      }
+    }
+
+    render() {
+      return this.props.visible ? createElement('Modal', this.props) : null;
+    }
+  }
+  return {__esModule: true, default: Modal};
+});
+
 // react-native-modal and the country picker use these two deprecated exports of React Native.
 const libraryWarningPattern = /^(InteractionManager|SafeAreaView) has been deprecated/;
 const printWarning = console.warn;

@@ -1,9 +1,11 @@
+import {useVoiceOverAnnouncement} from '../utils/useVoiceOverAnnouncement';
 import {Text, type TextProps} from './Text';
 
 export function FieldError({
   message,
   ...props
 }: {message?: string} & Pick<TextProps, 'align' | 'style'>) {
+  useVoiceOverAnnouncement(message);
   if (!message) {
     return null;
   }

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, tones, type Tone} from '../constants/colors';
 import {minTouchSize, radii, spacing} from '../constants/layout';
+import {useVoiceOverAnnouncement} from '../utils/useVoiceOverAnnouncement';
 import {Icon, type IconComponent} from './Icon';
 import {Text} from './Text';
 
@@ -17,6 +18,7 @@ interface NoticeProps {
 /** An inline banner. */
 export function Notice({tone, icon, title, message, trailing}: NoticeProps) {
   const {foreground, background} = tones[tone];
+  useVoiceOverAnnouncement(message ? `${title}. ${message}` : title);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}

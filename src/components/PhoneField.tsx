@@ -1,8 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import PhoneInput from 'react-native-phone-number-input';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../constants/colors';
 import {controlHeight, radii, spacing} from '../constants/layout';
 import {fontFamilies, inputTextStyle} from '../constants/typography';
@@ -24,6 +25,7 @@ interface PhoneFieldProps {
 /** A phone number input with a country picker. */
 export function PhoneField({onChange, error, onSubmit}: PhoneFieldProps) {
   const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
   const [isFocused, setIsFocused] = useState(false);
   const [country, setCountry] = useState({code: 'NG', name: 'Nigeria'});
 
@@ -61,6 +63,10 @@ export function PhoneField({onChange, error, onSubmit}: PhoneFieldProps) {
         countryPickerProps={{
           renderFlagButton: renderFlag,
           theme: {fontFamily: fontFamilies.regular},
+          // The picker's own SafeAreaView works only on iOS.
+          modalProps: Platform.select({
+            android: {style: {paddingTop: insets.top, paddingBottom: insets.bottom}},
+          }),
         }}
         textInputProps={{
           ...inputPresets.phone,

@@ -23,6 +23,7 @@ function describeProgress(label: string | undefined, percentage: number) {
     return {'aria-hidden': true};
   }
   return {
+    accessible: true,
     role: 'progressbar',
     'aria-label': label,
     'aria-valuemin': 0,

@@ -1,4 +1,4 @@
-import {useState, type PropsWithChildren} from 'react';
+import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {FormProvider, useFormState, type FieldValues, type UseFormReturn} from 'react-hook-form';
 import {Button, type ButtonProps} from '../Button';
 import {ButtonRow} from '../ButtonRow';
@@ -18,6 +18,8 @@ interface FormSheetProps<Values extends FieldValues> {
   /** A second button, such as Remove. Its `onPress` runs after the sheet has closed. */
   secondaryAction?: ButtonProps;
   requiresNetwork?: boolean;
+  /** Renders a dialog above the sheet, for a confirmation that can close the sheet. */
+  renderDialog?: (closeSheet: () => void) => ReactNode;
 }
 
 /** A Sheet with a form. It asks before it discards edits. */
@@ -29,6 +31,7 @@ export function FormSheet<Values extends FieldValues>({
   onClose,
   secondaryAction,
   requiresNetwork = true,
+  renderDialog,
   children,
 }: PropsWithChildren<FormSheetProps<Values>>) {
   const overlay = useOverlay(onClose);
@@ -66,6 +69,7 @@ export function FormSheet<Values extends FieldValues>({
       footer={footer}
       onDismiss={isDirty ? () => setIsConfirmingDiscard(true) : undefined}>
       <FormProvider {...form}>{children}</FormProvider>
+      {renderDialog?.(() => overlay.close())}
       {isConfirmingDiscard && (
         <DiscardDialog
           onDiscard={() => overlay.close()}

@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {KeyboardAvoidingView, StyleSheet, useWindowDimensions} from 'react-native';
+import {KeyboardAvoidingView, Platform, StyleSheet, useWindowDimensions} from 'react-native';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -25,10 +25,15 @@ export function ModalLayer({
   const {width, height} = useWindowDimensions();
   const isSliding = !useReducedMotion() && position === 'bottom';
   const durationMs = isSliding ? 280 : 150;
+  // onModalHide runs before UIKit has dismissed the modal. Android never calls onDismiss.
+  const closeHandler =
+    Platform.OS === 'ios'
+      ? {onDismiss: overlay.finishClosing}
+      : {onModalHide: overlay.finishClosing};
   return (
     <Modal
       isVisible={overlay.isVisible}
-      onModalHide={overlay.finishClosing}
+      {...closeHandler}
       onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}

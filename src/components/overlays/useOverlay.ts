@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 
 export interface Overlay {
   isVisible: boolean;
-  /** Starts the exit animation. `afterClose` runs once it has finished. */
+  /** Starts the exit animation. `afterClose` runs once the overlay has left the screen. */
   close(afterClose?: () => void): void;
   finishClosing(): void;
 }

@@ -36,10 +36,31 @@ test('reports a phone without a back camera', () => {
   expect(renderCodeScanner(undefined).onUnavailable).toHaveBeenCalled();
 });
 
-test('reports a camera error', () => {
+test('reports a camera that fails to initialize', () => {
   const {onUnavailable} = renderCodeScanner({hasTorch: true});
 
-  fireEvent(screen.root, 'error', new Error('camera is in use'));
+  fireEvent(screen.root, 'error', {code: 'unknown/unknown'});
 
   expect(onUnavailable).toHaveBeenCalled();
 });
+
+test('reports a fatal error of a running camera', () => {
+  const {onUnavailable} = renderCodeScanner({hasTorch: true});
+  fireEvent(screen.root, 'initialized');
+
+  fireEvent(screen.root, 'error', {code: 'device/fatal-error'});
+
+  expect(onUnavailable).toHaveBeenCalled();
+});
+
+test.each(['unknown/unknown', 'session/recoverable-error', 'device/camera-already-in-use'])(
+  'keeps a running camera after the error %s',
+  code => {
+    const {onUnavailable} = renderCodeScanner({hasTorch: true});
+    fireEvent(screen.root, 'initialized');
+
+    fireEvent(screen.root, 'error', {code});
+
+    expect(onUnavailable).not.toHaveBeenCalled();
+  },
+);

@@ -1,10 +1,23 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Camera, useCameraDevice, useCodeScanner} from 'react-native-vision-camera';
+import {
+  Camera,
+  useCameraDevice,
+  useCodeScanner,
+  type CameraRuntimeError,
+} from 'react-native-vision-camera';
 import type {CodeScannerProps} from '../codeScanner';
+
+/** Android's CameraX reopens the camera by itself after these errors. */
+const recoverableErrorCodes = [
+  'device/camera-already-in-use',
+  'session/recoverable-error',
+  'system/max-cameras-in-use',
+];
 
 export function CodeScanner({isActive, isTorchOn, onCodeRead, onUnavailable}: CodeScannerProps) {
   const camera = useCameraDevice('back');
+  const [isInitialized, setIsInitialized] = useState(false);
   const codeScanner = useCodeScanner({
     codeTypes: ['qr'],
     onCodeScanned([code]) {
@@ -20,6 +33,14 @@ export function CodeScanner({isActive, isTorchOn, onCodeRead, onUnavailable}: Co
     }
   }, [camera, onUnavailable]);
 
+  function handleError({code}: CameraRuntimeError) {
+    // From a running camera, this code is one failed frame (Android) or a session restart (iOS).
+    const isTransient = isInitialized && code === 'unknown/unknown';
+    if (!isTransient && !recoverableErrorCodes.includes(code)) {
+      onUnavailable();
+    }
+  }
+
   if (!camera) {
     return null;
   }
@@ -29,7 +50,8 @@ export function CodeScanner({isActive, isTorchOn, onCodeRead, onUnavailable}: Co
       isActive={isActive}
       torch={isTorchOn && camera.hasTorch ? 'on' : 'off'}
       codeScanner={codeScanner}
-      onError={onUnavailable}
+      onInitialized={() => setIsInitialized(true)}
+      onError={handleError}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -56,6 +56,15 @@ describe('pickImage', () => {
     });
   });
 
+  test('does not enlarge a small photo', async () => {
+    launchImageLibrary.mockResolvedValue({assets: [{uri: 'file:///small.jpg'}]});
+    ImageResizer.createResizedImage.mockResolvedValue({});
+
+    await pickers.pickImage();
+
+    expect(ImageResizer.createResizedImage.mock.lastCall[8]).toEqual({onlyScaleDown: true});
+  });
+
   test('returns null on cancellation', async () => {
     launchImageLibrary.mockResolvedValue({didCancel: true});
 

@@ -35,6 +35,10 @@ export const pickers: Pickers = {
       maxImageSide,
       'JPEG',
       jpegQuality,
+      0, // rotation
+      undefined, // outputPath
+      false, // keepMeta
+      {onlyScaleDown: true},
     );
     return {name, formValue: {uri, name, type: 'image/jpeg'}};
   },

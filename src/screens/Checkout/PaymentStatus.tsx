@@ -19,6 +19,7 @@ import {spacing} from '../../constants/layout';
 import {useDevice} from '../../context/services';
 import {formatDateTime} from '../../utils/dates';
 import {formatNaira} from '../../utils/money';
+import {useVoiceOverAnnouncement} from '../../utils/useVoiceOverAnnouncement';
 import {OutcomeBadge} from './OutcomeBadge';
 import type {PaymentOutcome} from './paymentOutcome';
 
@@ -30,18 +31,21 @@ interface PaymentStatusProps {
 export function PaymentStatus({outcome, payment}: PaymentStatusProps) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
+  const title = t(`checkout.titles.${outcome}`);
+  const message = payment?.refusalReason
+    ? t(`checkout.refusals.${payment.refusalReason}`)
+    : t(`checkout.messages.${outcome}`);
+  useVoiceOverAnnouncement(`${title}. ${message}`);
 
   return (
     <ScrollContent style={styles.content}>
       <OutcomeBadge outcome={outcome} />
       <View aria-live="polite" style={styles.texts}>
         <Text role="heading" variant="displayMedium" align="center">
-          {t(`checkout.titles.${outcome}`)}
+          {title}
         </Text>
         <Text align="center" color="textSecondary">
-          {payment?.refusalReason
-            ? t(`checkout.refusals.${payment.refusalReason}`)
-            : t(`checkout.messages.${outcome}`)}
+          {message}
         </Text>
       </View>
       {payment?.declineReason ? (

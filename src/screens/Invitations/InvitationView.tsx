@@ -91,7 +91,7 @@ export function InvitationView({
       darkBackground={createEventTheme(event.themeColor).background}
       isFullBleed
       footer={footer}>
-      <ScrollContent cover={cover} style={styles.content}>
+      <ScrollContent cover={cover} isRefreshable style={styles.content}>
         {notices}
         {event.description ? (
           <Text variant="bodyLarge" color="textOnDarkSecondary" align="center">

@@ -62,7 +62,7 @@ export function PassScreen({navigation, route}: ScreenProps<'Pass'>) {
           header={
             <Header title={t('invitations.pass.title')} actions={[invitationAction]} isOnDark />
           }>
-          <ScrollContent>
+          <ScrollContent isRefreshable>
             {renderContent(invitation)}
             <StaleDataBanner query={query} />
           </ScrollContent>

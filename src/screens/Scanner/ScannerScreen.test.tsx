@@ -270,6 +270,17 @@ describe('the phone', () => {
     expect(screen.getByTestId('code-scanner')).toHaveProp('isActive', true);
   });
 
+  test('a failed camera restarts when the app resumes', async () => {
+    await renderScanner();
+    fireEvent(screen.getByTestId('code-scanner'), 'unavailable');
+    await setAppActive(false);
+    expect(screen.queryByTestId('code-scanner')).toBeNull();
+
+    await setAppActive(true);
+
+    expect(screen.getByTestId('code-scanner')).toHaveProp('isActive', true);
+  });
+
   test('the torch turns on', async () => {
     await renderScanner();
 

@@ -1,13 +1,12 @@
+import {focusManager} from '@tanstack/react-query';
 import {useCallback, useEffect, useState} from 'react';
-import {useIsAppActive} from '../../api/connectivity';
 import {useDevice} from '../../context/services';
 
 type CameraStatus = 'pending' | 'granted' | 'denied' | 'unavailable';
 
-/** Asks for the camera once, and notices when the user returns from allowing it in Settings. */
+/** Asks for the camera once. After a denial or a failure, it checks again when the app resumes. */
 export function useCameraAccess() {
   const {permissions} = useDevice();
-  const isAppActive = useIsAppActive();
   const [status, setStatus] = useState<CameraStatus>('pending');
 
   const reportUnavailable = useCallback(() => setStatus('unavailable'), []);
@@ -25,10 +24,15 @@ export function useCameraAccess() {
   useEffect(requestAccess, [requestAccess]);
 
   useEffect(() => {
-    if (isAppActive && status === 'denied') {
-      applyPermission(permissions.checkPermission('camera'));
+    if (status !== 'denied' && status !== 'unavailable') {
+      return;
     }
-  }, [applyPermission, permissions, isAppActive, status]);
+    return focusManager.subscribe(isAppActive => {
+      if (isAppActive) {
+        applyPermission(permissions.checkPermission('camera'));
+      }
+    });
+  }, [applyPermission, permissions, status]);
 
   return {status, requestAccess, reportUnavailable};
 }

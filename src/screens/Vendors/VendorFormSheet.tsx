@@ -66,12 +66,29 @@ export function VendorFormSheet({eventId, vendor, onClose}: VendorFormSheetProps
     }
   }
 
+  function renderOverpaymentDialog(closeSheet: () => void) {
+    if (overpaymentMessage === undefined) {
+      return null;
+    }
+    return (
+      <ConfirmDialog
+        title={t('vendors.overpaymentTitle')}
+        message={overpaymentMessage}
+        confirmLabel={t('vendors.overpaymentConfirm')}
+        sendWrite={() => sendVendor({confirmOverpayment: true})}
+        onConfirmed={closeSheet}
+        onClose={() => setOverpaymentMessage(undefined)}
+      />
+    );
+  }
+
   return (
     <FormSheet
       title={t(vendor ? 'vendors.edit' : 'vendors.add')}
       form={form}
       submitLabel={t('common.save')}
       onSubmit={submitVendor}
+      renderDialog={renderOverpaymentDialog}
       onClose={onClose}>
       <FormTextField
         control={control}
@@ -125,16 +142,6 @@ export function VendorFormSheet({eventId, vendor, onClose}: VendorFormSheetProps
       <Text variant="caption" color="textSecondary">
         {t('vendors.form.note')}
       </Text>
-      {overpaymentMessage !== undefined && (
-        <ConfirmDialog
-          title={t('vendors.overpaymentTitle')}
-          message={overpaymentMessage}
-          confirmLabel={t('vendors.overpaymentConfirm')}
-          sendWrite={() => sendVendor({confirmOverpayment: true})}
-          onConfirmed={onClose}
-          onClose={() => setOverpaymentMessage(undefined)}
-        />
-      )}
     </FormSheet>
   );
 }

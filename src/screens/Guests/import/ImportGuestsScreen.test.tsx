@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildEvent} from '../../../../jest/fixtures';
 import {mockServer} from '../../../../jest/mockServer';
 import {pressButton, renderScreen} from '../../../../jest/renderScreen';
@@ -71,6 +71,17 @@ test('keeps the pasted text when no row can be added', async () => {
   await pressButton('Try another list');
 
   expect(screen.getByDisplayValue('Mama Titi')).toBeOnTheScreen();
+});
+
+test('hardware back returns from the preview to the pasted text', async () => {
+  const {navigation} = await renderImport();
+  await previewPastedText();
+  await screen.findByText('1 guest is ready to add');
+
+  act(() => navigation.goBack());
+
+  expect(screen.getByDisplayValue('Mama Titi')).toBeOnTheScreen();
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
 });
 
 test('shows why a list cannot be read', async () => {

@@ -1,3 +1,4 @@
+import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -30,6 +31,8 @@ export function ImportGuestsScreen({route, navigation}: ScreenProps<'ImportGuest
     setPreview(undefined);
   }
 
+  usePreventRemove(preview !== undefined && !isSubmitting, closePreview);
+
   return (
     <>
       {preview ? (
@@ -43,7 +46,7 @@ export function ImportGuestsScreen({route, navigation}: ScreenProps<'ImportGuest
       ) : (
         <SourceStep eventId={eventId} control={form.control} onPreview={setPreview} />
       )}
-      <DiscardGuard control={form.control} />
+      {!preview && <DiscardGuard control={form.control} />}
     </>
   );
 }

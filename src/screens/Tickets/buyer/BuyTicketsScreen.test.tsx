@@ -1,4 +1,5 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import {buildEvent, session} from '../../../../jest/fixtures';
 import {getRequestBodies, mockServer} from '../../../../jest/mockServer';
 import {goOffline, pressButton, renderScreen} from '../../../../jest/renderScreen';
@@ -140,4 +141,15 @@ test('warns a buyer whom no message can reach', async () => {
   await renderOrder([pass], true);
 
   expect(await screen.findByText('We can’t text you these passes')).toBeOnTheScreen();
+});
+
+test('hardware back from an order skips the ticket form', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const {navigation} = await renderCatalog([buildTier()]);
+  await act(async () => navigation.navigate('TicketOrder', {paymentId: 'payment-1'}));
+  const [, pressHardwareBack] = addBackListener.mock.lastCall;
+
+  await act(async () => pressHardwareBack());
+
+  expect(navigation.getCurrentRoute().name).toBe('Tabs');
 });

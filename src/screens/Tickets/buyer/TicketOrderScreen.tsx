@@ -15,12 +15,14 @@ import {Text} from '../../../components/Text';
 import {createEventTheme} from '../../../constants/themes';
 import type {ScreenProps} from '../../../navigation/types';
 import {joinDetails} from '../../../utils/text';
+import {useHardwareBack} from '../../../utils/useHardwareBack';
 import {formatPrice} from '../formatPrice';
 import {OrderPass} from './OrderPass';
 
 export function TicketOrderScreen({route, navigation}: ScreenProps<'TicketOrder'>) {
   const {t} = useTranslation();
   const orderQuery = useTicketOrder(route.params.paymentId);
+  useHardwareBack(navigation.popToTop);
   return (
     <QueryScreen query={orderQuery}>
       {order => (
