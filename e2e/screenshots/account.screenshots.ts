@@ -1,13 +1,13 @@
 import {test} from '@playwright/test';
 import {serverUrl} from '../support/addresses';
-import {createDraftEvent, createHostedEvent, createPhoneNumber, waitForCode} from '../support/api';
+import {createAccount, createDraftEvent, createHostedEvent, createPhoneNumber, waitForCode} from '../support/api';
 import {fillField, openApp, pressButton} from '../support/app';
-import {captureScreen, captureStates, longName} from './capture';
+import {captureOnlineAndOffline, captureScreen, captureStates, longName} from './capture';
 
 test('sign-in and profile', async ({page}) => {
   const phone = createPhoneNumber();
   await openApp(page);
-  await captureScreen(page, 'sign-in');
+  await captureOnlineAndOffline(page, 'sign-in');
 
   await fillField(page, 'Phone number', phone);
   await pressButton(page, 'Send code');
@@ -21,13 +21,31 @@ test('sign-in and profile', async ({page}) => {
   await pressButton(page, 'Continue');
   await captureScreen(page, 'home-empty');
   await page.getByRole('tab', {name: 'Profile'}).click();
-  await captureScreen(page, 'profile');
+  await captureOnlineAndOffline(page, 'profile');
   await pressButton(page, 'Delete account');
   await captureScreen(page, 'profile-delete');
   await pressButton(page, 'Cancel');
   await captureStates(page, 'blocked-hosts', /blocked-hosts/, () =>
     pressButton(page, 'Blocked hosts'),
   );
+});
+
+test('adding a contact', async ({page}) => {
+  const account = await createAccount(longName);
+  await openApp(page, account);
+  await page.getByRole('tab', {name: 'Profile'}).click();
+
+  await pressButton(page, 'Add an email address');
+  await fillField(page, 'Email address', `${account.user.id}@example.com`);
+  await captureScreen(page, 'profile-add-contact');
+  await pressButton(page, 'Send code');
+  await fillField(page, '6-digit code', '48');
+  await captureScreen(page, 'profile-contact-code');
+});
+
+test('error page', async ({page}) => {
+  await page.goto(`${serverUrl}/i/unknown`);
+  await captureScreen(page, 'web-error');
 });
 
 test('account deletion page', async ({page}) => {
@@ -50,7 +68,7 @@ test('home', async ({page}) => {
 
   await captureStates(page, 'home', /\/events$/, () => openApp(page, host));
   await pressButton(page, 'See all my events');
-  await captureScreen(page, 'my-events');
+  await captureOnlineAndOffline(page, 'my-events');
 });
 
 test('country picker', async ({page}) => {

@@ -54,8 +54,12 @@ export async function captureStates(page, name, urlPattern, openScreen) {
   await page.context().setOffline(false);
   await expect(errorTitle).toHaveCount(0);
   await expect(page.getByRole('progressbar', {name: 'Loading'})).toHaveCount(0);
-  await captureScreen(page, name);
+  await captureOnlineAndOffline(page, name);
+}
 
+/** Captures a screen that opens with its data, and so has no loading or error state. */
+export async function captureOnlineAndOffline(page, name) {
+  await captureScreen(page, name);
   await page.context().setOffline(true);
   await captureScreen(page, `${name}-offline`);
   await page.context().setOffline(false);

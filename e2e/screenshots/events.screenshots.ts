@@ -1,7 +1,7 @@
 import {test} from '@playwright/test';
 import {createAccount, createHostedEvent} from '../support/api';
-import {fillField, openApp, openDashboard, pressButton} from '../support/app';
-import {captureScreen, captureStates, longTitle} from './capture';
+import {fillField, getButton, openApp, openDashboard, pressButton} from '../support/app';
+import {captureOnlineAndOffline, captureScreen, captureStates, longTitle} from './capture';
 
 test('create event', async ({page}) => {
   await openApp(page, await createAccount());
@@ -28,7 +28,10 @@ test('create event', async ({page}) => {
   await captureScreen(page, 'event-form-schedule');
   await pressButton(page, 'Done');
   await page.getByRole('radio', {name: 'Public'}).click();
-  await captureScreen(page, 'event-form');
+  await captureOnlineAndOffline(page, 'event-form');
+  await pressButton(page, 'Preview invitation');
+  await captureScreen(page, 'event-preview');
+  await pressButton(page, 'Keep editing');
 
   await pressButton(page, 'Save draft');
   await captureScreen(page, 'dashboard-draft');
@@ -40,4 +43,7 @@ test('dashboard', async ({page}) => {
   await captureStates(page, 'dashboard', /\/dashboard$/, () => openDashboard(page, host, event));
   await pressButton(page, 'Event options');
   await captureScreen(page, 'dashboard-options');
+  await pressButton(page, /^Edit event/);
+  await getButton(page, 'Save changes').waitFor();
+  await captureOnlineAndOffline(page, 'event-edit');
 });

@@ -9,7 +9,7 @@ import {
   pressButton,
 } from '../support/app';
 import {addAcceptedGuest, addGuest, chooseImportFile, updateGuest} from '../support/guests';
-import {captureScreen, captureStates, longName} from './capture';
+import {captureOnlineAndOffline, captureScreen, captureStates, longName} from './capture';
 
 async function createFilledEvent() {
   const {host, event} = await createHostedEvent({visibility: 'public', requireApproval: true});
@@ -99,5 +99,5 @@ test('guest import', async ({page}) => {
   await captureScreen(page, 'guests-import');
   await chooseImportFile(page, rows.join('\n'));
   await getText(page, 'Check your list').waitFor();
-  await captureScreen(page, 'guests-import-preview');
+  await captureOnlineAndOffline(page, 'guests-import-preview');
 });

@@ -3,7 +3,7 @@ import {serverUrl} from '../support/addresses';
 import {createAccount, createHostedEvent, createPhoneNumber} from '../support/api';
 import {openApp, openTile, pressButton} from '../support/app';
 import {addAcceptedGuest, addGuest} from '../support/guests';
-import {captureScreen, captureStates, longName, longTitle} from './capture';
+import {captureOnlineAndOffline, captureScreen, captureStates, longName, longTitle} from './capture';
 
 async function createWedding() {
   const {host, event} = await createHostedEvent({
@@ -33,7 +33,7 @@ test('invitation and pass', async ({page}) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Accept');
   await page.getByRole('img', {name: /^QR pass/}).waitFor();
-  await captureScreen(page, 'pass');
+  await captureOnlineAndOffline(page, 'pass');
   await pressButton(page, 'View invitation');
   await captureScreen(page, 'invitation-accepted');
 });
@@ -53,29 +53,31 @@ test('invitation and pass lists', async ({page}) => {
   await openApp(page, account);
 
   await pressButton(page, 'See all invitations');
-  await captureScreen(page, 'invitations');
+  await captureOnlineAndOffline(page, 'invitations');
   await pressButton(page, /Ade’s 40th/);
   await captureScreen(page, 'invitation-cancelled');
   await page.reload();
   await openTab(page, 'Passes');
-  await captureScreen(page, 'passes');
+  await captureOnlineAndOffline(page, 'passes');
   await pressButton(page, /Admits 1/);
   await captureScreen(page, 'pass-long-names');
 });
 
 test('Discover', async ({page}) => {
-  await openApp(page, await createAccount());
-  await openTab(page, 'Passes');
-  await captureScreen(page, 'passes-empty');
+  await captureStates(page, 'passes-empty', /\/invitations(\?|$)/, async () => {
+    await openApp(page, await createAccount());
+    await openTab(page, 'Passes');
+  });
 
   await captureStates(page, 'discover', /\/discover/, () => openTab(page, 'Discover'));
   await page.getByRole('radio', {name: 'Corporate'}).click();
   await captureScreen(page, 'discover-empty');
   await pressButton(page, 'Show all events');
-  await pressButton(page, /Praise Night Lagos/);
-  await captureScreen(page, 'public-event');
+  await captureStates(page, 'public-event', /\/discover\//, () => pressButton(page, /Praise Night Lagos/));
   await pressButton(page, 'Request to attend');
   await captureScreen(page, 'public-event-requested');
+  await pressButton(page, /^Report/);
+  await captureScreen(page, 'report-event');
 });
 
 test('sending, printing and announcing', async ({page}) => {

@@ -24,7 +24,7 @@ test('checkout without a payment', async ({page, context}) => {
   await payCheckout(checkout, 'decline');
   await captureWhenShown(page, 'Payment declined', 'checkout-declined');
 
-  // The WebView stand-in reads this. A page that is really offline could not fetch the illustration.
+  // The WebView stand-in reads this.
   await page.evaluate(() => {
     Object.defineProperty(navigator, 'onLine', {value: false});
   });
@@ -52,6 +52,13 @@ test('checkout of a contribution', async ({page}) => {
   await openAppCheckout(page);
   await payInApp(page);
   await captureWhenShown(page, 'Thank you!', 'checkout-paid');
+});
+
+test('checkout of a refunded payment', async ({page}) => {
+  const {host, event} = await openAppCheckout(page);
+  await host.post(`/events/${event.id}/cancel`);
+  await payInApp(page);
+  await captureWhenShown(page, 'Your refund', 'checkout-refunded');
 });
 
 test('receipt', async ({page}) => {

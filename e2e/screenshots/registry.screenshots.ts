@@ -4,7 +4,7 @@ import {getText, openTile, pressButton} from '../support/app';
 import {payCheckout} from '../support/payments';
 import {createEventWithRegistry} from '../support/registry';
 import {openAsInvitedGuest} from '../support/tickets';
-import {captureScreen, captureStates, longName, longTitle, nineDigitKobo} from './capture';
+import {captureOnlineAndOffline, captureScreen, captureStates, longName, longTitle, nineDigitKobo} from './capture';
 
 async function createEventWithGifts() {
   const registry = await createEventWithRegistry();
@@ -49,9 +49,7 @@ test('a host’s registry', async ({page}) => {
   await pressButton(page, 'Edit: Dinner set');
   await captureScreen(page, 'registry-item');
   await pressButton(page, 'Close');
-  await pressButton(page, /^Who gave what/);
-  await getText(page, 'Anonymous').waitFor();
-  await captureScreen(page, 'registry-gifts');
+  await captureStates(page, 'registry-gifts', /\/registry\/gifts/, () => pressButton(page, /^Who gave what/));
 });
 
 test('an empty registry', async ({page}) => {
@@ -65,15 +63,13 @@ test('an empty registry', async ({page}) => {
 test('giving in the app', async ({page}) => {
   const {host, event} = await createEventWithGifts();
 
-  await openAsInvitedGuest(page, host, event, 'Funds & Registry');
-  await getText(page, 'Gift registry').waitFor();
-  await captureScreen(page, 'registry-guest');
+  await captureStates(page, 'registry-guest', /\/registries\//, () => openAsInvitedGuest(page, host, event, 'Funds & Registry'));
   await pressButton(page, 'Contribute: Our first home');
   await page.getByRole('radio', {name: '₦10,000'}).click();
-  await captureScreen(page, 'registry-contribute');
+  await captureOnlineAndOffline(page, 'registry-contribute');
   await pressButton(page, 'Back');
   await pressButton(page, 'Buy: Dinner set');
-  await captureScreen(page, 'registry-buy');
+  await captureOnlineAndOffline(page, 'registry-buy');
 });
 
 test('giving on the web', async ({page}) => {

@@ -53,12 +53,7 @@ test('spraying in the app', async ({page}) => {
   await fillField(page, 'Message', 'Dance well, my people!');
   await captureScreen(page, 'spray-filled');
   await pressButton(page, 'Pay ₦5,000');
-  await payInApp(page);
-  await getText(page, 'Oya, spray!').waitFor();
-  await captureScreen(page, 'spray-notes');
-  await page.context().setOffline(true);
-  await captureScreen(page, 'spray-notes-offline');
-  await page.context().setOffline(false);
+  await captureStates(page, 'spray-notes', /\/notes$/, () => payInApp(page));
   await pressButton(page, 'Spray all');
   await page.getByTestId('flying-note').first().waitFor({state: 'detached'});
   await captureScreen(page, 'spray-notes-finished');

@@ -4,7 +4,7 @@ import {createHostedEvent} from '../support/api';
 import {getText, openTile, pressButton} from '../support/app';
 import {payInApp} from '../support/payments';
 import {buyTickets, createTier, openAsInvitedGuest} from '../support/tickets';
-import {captureScreen, captureStates, longName, longTitle} from './capture';
+import {captureOnlineAndOffline, captureScreen, captureStates, longName, longTitle} from './capture';
 
 async function createEventWithSales() {
   const {host, event} = await createHostedEvent({visibility: 'public'});
@@ -43,9 +43,7 @@ test('a host’s tickets', async ({page}) => {
   await pressButton(page, 'Edit Aso-ebi pass');
   await captureScreen(page, 'tickets-edit');
   await pressButton(page, 'Close');
-  await pressButton(page, /^Aso-ebi pass/);
-  await getText(page, 'Osas Ehigie').waitFor();
-  await captureScreen(page, 'tickets-buyers');
+  await captureStates(page, 'tickets-buyers', /\/ticket-tiers\/.+\/tickets/, () => pressButton(page, /^Aso-ebi pass/));
   await pressButton(page, /Osas Ehigie/);
   await captureScreen(page, 'tickets-buyer');
   await pressButton(page, 'Refund ticket');
@@ -69,11 +67,9 @@ test('buying tickets in the app', async ({page}) => {
   );
   await pressButton(page, 'Increase Quantity');
   await pressButton(page, 'Continue');
-  await captureScreen(page, 'tickets-summary');
+  await captureOnlineAndOffline(page, 'tickets-summary');
   await pressButton(page, 'Pay ₦50,000');
-  await payInApp(page);
-  await getText(page, 'You’re going!').waitFor();
-  await captureScreen(page, 'tickets-order');
+  await captureStates(page, 'tickets-order', /\/ticket-orders\//, () => payInApp(page));
 });
 
 test('buying tickets on the web', async ({page}) => {

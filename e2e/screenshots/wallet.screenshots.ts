@@ -5,7 +5,7 @@ import {addGuest} from '../support/guests';
 import {createSprayEvent, paySpray} from '../support/sprays';
 import {buyTickets, createTier} from '../support/tickets';
 import {addBankAccount, getWallet, reversingAccountNumber, settlePayments} from '../support/wallet';
-import {captureScreen, captureStates, longName, nineDigitKobo} from './capture';
+import {captureOnlineAndOffline, captureScreen, captureStates, longName, nineDigitKobo} from './capture';
 
 async function createBusyWallet(accountNumber = undefined) {
   const {host, event, config} = await createSprayEvent();
@@ -65,7 +65,7 @@ test('empty wallet and bank account', async ({page}) => {
   await fillField(page, 'Account number', '0000000000');
   await captureScreen(page, 'bank-account-unknown');
   await fillField(page, 'Account number', '0123454821');
-  await captureScreen(page, 'bank-account');
+  await captureOnlineAndOffline(page, 'bank-account');
 });
 
 test('a co-host’s view of a large, overdrawn wallet', async ({page}) => {

@@ -8,7 +8,7 @@ export async function openAppCheckout(page, eventOverrides = {}) {
   const {host, event} = await createSprayEvent(eventOverrides);
   await openSprayForm(page, host, event);
   await pressButton(page, /^Pay ₦/);
-  return {checkoutUrl: await page.locator('iframe').getAttribute('src')};
+  return {host, event, checkoutUrl: await page.locator('iframe').getAttribute('src')};
 }
 
 /** Starts a spray at a new event and opens the fake Paystack's page in the browser. */

@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {ColorName} from '../constants/colors';
 import {spacing} from '../constants/layout';
+import {useIsLargeText} from '../utils/useIsLargeText';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
@@ -10,7 +11,7 @@ import {Touchable, type TouchableProps} from './Touchable';
 interface ListRowProps
   extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'role' | 'aria-checked' | 'disabled'> {
   title: string;
-  /** A name truncates to the default of one line. A sentence needs more. */
+  /** A name truncates to the default of two lines. A sentence needs more. */
   maxTitleLines?: number;
   /** A short line above the title. */
   overline?: string;
@@ -28,7 +29,7 @@ interface ListRowProps
 
 export function ListRow({
   title,
-  maxTitleLines = 1,
+  maxTitleLines = 2,
   overline,
   caption,
   captionColor,
@@ -40,6 +41,8 @@ export function ListRow({
   isOnDark,
   ...pressProps
 }: ListRowProps) {
+  const hasLineLimit = useWindowDimensions().fontScale <= 1;
+  const isStacked = useIsLargeText();
   const secondaryColor = isOnDark ? 'textOnDarkSecondary' : 'textSecondary';
   const content = (
     <>
@@ -54,7 +57,7 @@ export function ListRow({
           variant="bodyLarge"
           weight="semibold"
           color={titleColor ?? (isOnDark ? 'textOnDark' : 'textPrimary')}
-          numberOfLines={maxTitleLines}>
+          numberOfLines={hasLineLimit ? maxTitleLines : undefined}>
           {title}
         </Text>
         {caption ? (
@@ -62,23 +65,25 @@ export function ListRow({
             variant="caption"
             weight={captionColor ? 'medium' : 'regular'}
             color={captionColor ?? secondaryColor}
-            numberOfLines={3}>
+            numberOfLines={hasLineLimit ? 3 : undefined}>
             {caption}
           </Text>
         ) : null}
+        {isStacked && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
-      {trailing}
+      {!isStacked && trailing}
       {hasChevron && <Icon icon={ChevronRight} color={secondaryColor} />}
     </>
   );
+  const contentStyle = [styles.content, isStacked && styles.stackedContent];
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isStacked && styles.stackedRow]}>
       {pressProps.onPress ? (
-        <Touchable {...pressProps} style={styles.content}>
+        <Touchable {...pressProps} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {action}
     </View>
@@ -96,4 +101,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: {flex: 1, gap: 1},
+  // An action that is wider than a switch wraps below the text.
+  stackedRow: {flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0},
+  stackedContent: {minWidth: '75%'},
+  stackedTrailing: {flexDirection: 'row', marginTop: spacing.xs},
 });

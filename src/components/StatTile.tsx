@@ -3,6 +3,7 @@ import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Tone} from '../constants/colors';
 import {spacing} from '../constants/layout';
+import {useIsLargeText} from '../utils/useIsLargeText';
 import {Card} from './Card';
 import {FittedNumber} from './FittedNumber';
 import {Icon, type IconComponent} from './Icon';
@@ -20,8 +21,9 @@ export interface StatTileProps {
 }
 
 export function StatTile({icon, tone, label, value, caption, onPress}: StatTileProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <Card onPress={onPress} style={[styles.cell, styles.tile]}>
+    <Card onPress={onPress} style={[styles.cell, isLargeText && styles.fullWidth, styles.tile]}>
       <View style={styles.heading}>
         <IconBadge icon={icon} tone={tone} size={28} />
         <Text weight="medium" style={styles.label}>
@@ -41,7 +43,7 @@ export function StatTile({icon, tone, label, value, caption, onPress}: StatTileP
   );
 }
 
-/** Lays StatTiles out in two columns. */
+/** Lays StatTiles out in two columns, or in one when the text is large. */
 export function TileGrid({children}: PropsWithChildren) {
   return <View style={styles.grid}>{children}</View>;
 }
@@ -61,6 +63,7 @@ export function TileGridSkeleton({tileCount}: {tileCount: number}) {
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   cell: {flexBasis: '45%', flexGrow: 1},
+  fullWidth: {flexBasis: '100%'},
   tile: {
     gap: spacing.xs,
     padding: spacing.md,

@@ -1,4 +1,4 @@
-import {StyleSheet, Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
+import {PixelRatio, StyleSheet, Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
 import {colors, type ColorName} from '../constants/colors';
 import {fontFamilies, typography, type FontWeight, type TextVariant} from '../constants/typography';
 
@@ -9,6 +9,17 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
   /** Tabular figures without letter spacing, so ₦ stays clear of the digits. */
   isNumeric?: boolean;
+}
+
+const maxFontScale = 2;
+
+/** Raises `numberOfLines` with the font scale, so that enlarged text shows as many words. */
+function scaleLineLimit({numberOfLines, allowFontScaling, maxFontSizeMultiplier}: NativeTextProps) {
+  if (!numberOfLines || allowFontScaling === false) {
+    return numberOfLines;
+  }
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier ?? maxFontScale);
+  return Math.round(numberOfLines * Math.max(fontScale, 1));
 }
 
 export function Text({
@@ -22,8 +33,9 @@ export function Text({
 }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
+      numberOfLines={scaleLineLimit(props)}
       style={[
         typography[variant],
         {color: colors[color], textAlign: align},

@@ -21,9 +21,9 @@ export function appendZoneLabel(time: string, moment: Moment): string {
   return isDeviceInWat ? time : i18n.t('common.time.withZone', {time});
 }
 
-/** Formats as "2:00 PM", followed by "WAT" on a device in another time zone. */
+/** Formats as "2:00 PM" with a no-break space, followed by "WAT" on a device in another time zone. */
 export function formatTime(moment: Moment): string {
-  return appendZoneLabel(format(convertToWat(moment), 'h:mm a'), moment);
+  return appendZoneLabel(format(convertToWat(moment), 'h:mm\u00A0a'), moment);
 }
 
 /** Formats as "Today" or "Sat 13 Feb", with the year when it is not the current one. */

@@ -9,7 +9,7 @@ import {Text} from '../../components/Text';
 import {screenPadding} from '../../constants/layout';
 import {formatNaira} from '../../utils/money';
 import {formatCount} from '../../utils/text';
-import {RingOrnament} from './RingOrnament';
+import {RingOrnament} from '../../components/RingOrnament';
 import {useCountUp} from './useCountUp';
 
 export function BoardSummary({board, isConnected}: {board: Board; isConnected: boolean}) {
@@ -20,8 +20,8 @@ export function BoardSummary({board, isConnected}: {board: Board; isConnected: b
 
   return (
     <View style={styles.summary}>
-      <RingOrnament side="left" themeColor={themeColor} />
-      <RingOrnament side="right" themeColor={themeColor} />
+      <RingOrnament position="left" themeColor={themeColor} />
+      <RingOrnament position="right" themeColor={themeColor} />
       <View style={styles.texts}>
         {!isGiftingOpen && <StatusChip label={t('board.closed')} tone="onDark" icon={Lock} />}
         {isGiftingOpen && isConnected && (

@@ -3,17 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useEvent} from '../../api/events';
 import type {Schemas} from '../../api/types';
-import {Pattern} from '../../components/covers/Pattern';
 import {FittedNumber} from '../../components/FittedNumber';
 import {computePercentage, ProgressRing} from '../../components/Progress';
+import {RingOrnament} from '../../components/RingOrnament';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {colors} from '../../constants/colors';
 import {radii, spacing} from '../../constants/layout';
 import {createEventTheme, themeColors} from '../../constants/themes';
 import {formatCount} from '../../utils/text';
-
-const ornamentSize = 120;
 
 export function CheckInCard({
   eventId,
@@ -31,9 +29,7 @@ export function CheckInCard({
     <Touchable
       onPress={() => navigation.navigate('Guests', {eventId, filter: 'checked_in'})}
       style={[styles.card, {backgroundColor: createEventTheme(themeColor).background}]}>
-      <View style={styles.ornament}>
-        <Pattern pattern="adire-rings" themeColor={themeColor} tileSize={ornamentSize} />
-      </View>
+      <RingOrnament position="topRight" themeColor={themeColor} />
       <ProgressRing
         value={checkedInCount}
         total={confirmedCount}
@@ -66,15 +62,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.lg,
     borderRadius: radii.cover,
-    overflow: 'hidden',
-  },
-  ornament: {
-    position: 'absolute',
-    top: -50,
-    right: -50,
-    width: ornamentSize,
-    height: ornamentSize,
-    borderRadius: radii.pill,
     overflow: 'hidden',
   },
   figures: {flex: 1},

@@ -1,7 +1,7 @@
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/types';
 import {Card} from '../../components/Card';
 import {IconBadge} from '../../components/IconBadge';
@@ -11,13 +11,11 @@ import {Text} from '../../components/Text';
 import {colors} from '../../constants/colors';
 import {spacing} from '../../constants/layout';
 import {formatNaira} from '../../utils/money';
-
-/** Below this window width, the badge would truncate the title. */
-const compactWidth = 360;
+import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 
 export function FundCard({fund, action}: {fund: Schemas['Fund']; action: ReactNode}) {
   const {t} = useTranslation();
-  const isCompact = useWindowDimensions().width < compactWidth;
+  const isCompact = useIsCompactWidth();
   return (
     <Card hasRows>
       <ListRow

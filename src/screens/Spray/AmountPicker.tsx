@@ -11,7 +11,7 @@ import {Touchable} from '../../components/Touchable';
 import {colors} from '../../constants/colors';
 import {radii, spacing} from '../../constants/layout';
 import {formatNaira} from '../../utils/money';
-import {useIsCompact} from './useIsCompact';
+import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import type {SprayAmount} from './useSprayAmount';
 
 interface AmountPickerProps {
@@ -21,7 +21,7 @@ interface AmountPickerProps {
 
 export function AmountPicker({presetsKobo, amount}: AmountPickerProps) {
   const {t} = useTranslation();
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompactWidth();
   const selectedKobo = amount.customInput === undefined ? amount.kobo : undefined;
   return (
     <>
@@ -61,7 +61,7 @@ export function AmountPicker({presetsKobo, amount}: AmountPickerProps) {
 
 function PresetPreview({presetKobo, amount}: {presetKobo: number; amount: SprayAmount}) {
   const {t} = useTranslation();
-  const noteWidth = useIsCompact() ? 26 : 34;
+  const noteWidth = useIsCompactWidth() ? 26 : 34;
   return (
     <View style={styles.preview}>
       <GiftNote amountKobo={presetKobo} width={noteWidth} style={styles.leftNote} />

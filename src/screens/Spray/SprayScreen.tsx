@@ -33,7 +33,7 @@ import {spacing} from '../../constants/layout';
 import type {ScreenProps} from '../../navigation/types';
 import {formatNaira} from '../../utils/money';
 import {AmountPicker} from './AmountPicker';
-import {useIsCompact} from './useIsCompact';
+import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import {useSprayAmount} from './useSprayAmount';
 
 export function SprayScreen({route}: ScreenProps<'Spray'>) {
@@ -144,7 +144,7 @@ function SprayForm({publicSlug, page, onReload, children}: PropsWithChildren<Spr
 
 function SprayCover({page}: {page: Schemas['SprayPage']}) {
   const {t} = useTranslation();
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompactWidth();
   return (
     <Cover
       branding={page.event}

@@ -43,7 +43,6 @@ export function CommandCenterTile({
         trailing={
           <StatusChip {...healthAppearances[health]} label={t(`dashboard.health.${health}`)} />
         }
-        maxTitleLines={2}
         onPress={() => navigation.navigate('CommandCenter', {eventId})}
       />
     </Card>

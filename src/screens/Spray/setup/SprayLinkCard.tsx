@@ -8,7 +8,7 @@ import {Text} from '../../../components/Text';
 import {colors} from '../../../constants/colors';
 import {radii, spacing} from '../../../constants/layout';
 import {createEventTheme} from '../../../constants/themes';
-import {RingOrnament} from '../../Board/RingOrnament';
+import {RingOrnament} from '../../../components/RingOrnament';
 import {useCopyLink} from './useCopyLink';
 
 export function SprayLinkCard({url, themeColor}: {url: string; themeColor: Schemas['ThemeColor']}) {
@@ -17,8 +17,8 @@ export function SprayLinkCard({url, themeColor}: {url: string; themeColor: Schem
   return (
     <View style={[styles.card, {backgroundColor: createEventTheme(themeColor).background}]}>
       <View style={styles.code}>
-        <RingOrnament side="left" themeColor={themeColor} />
-        <RingOrnament side="right" themeColor={themeColor} />
+        <RingOrnament position="left" themeColor={themeColor} />
+        <RingOrnament position="right" themeColor={themeColor} />
         <QrCode value={url} size={150} label={t('spray.setup.qrCode')} />
       </View>
       <View style={styles.link}>

@@ -13,7 +13,7 @@ import {Skeleton} from '../../../components/states/Skeleton';
 import {showErrorToast} from '../../../components/Toast';
 import {useDevice} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
-import {useIsCompact} from '../useIsCompact';
+import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
 import {AmountsSection} from './AmountsSection';
 import {PrivacySection} from './PrivacySection';
 import {SprayLinkCard} from './SprayLinkCard';
@@ -34,7 +34,7 @@ export function SpraySetupScreen({navigation, route}: ScreenProps<'SpraySetup'>)
   const {eventId} = route.params;
   const {t} = useTranslation();
   const {sharing} = useDevice();
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompactWidth();
   const eventQuery = useEvent(eventId);
   const configQuery = useSprayConfig(eventId);
   const sprayUrl = getVisibleData(configQuery)?.sprayUrl;

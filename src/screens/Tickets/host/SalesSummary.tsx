@@ -43,7 +43,7 @@ export function SalesSummary({label, sold, capacity, revenueKobo}: SalesSummaryP
 }
 
 const styles = StyleSheet.create({
-  card: {gap: spacing.sm},
+  card: {gap: spacing.md},
   figures: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   revenue: {flex: 1},
   sold: {maxWidth: '45%'},

@@ -1,15 +1,19 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
-import type {Schemas} from '../../api/types';
-import {colors} from '../../constants/colors';
-import {createEventTheme} from '../../constants/themes';
+import type {Schemas} from '../api/types';
+import {colors} from '../constants/colors';
+import {createEventTheme} from '../constants/themes';
 
 const size = 140;
-const visibleWidth = 40;
+const offsets = {
+  left: {left: -100},
+  right: {right: -100},
+  topRight: {top: -size / 2, right: -size / 2},
+};
 
 interface RingOrnamentProps {
-  side: 'left' | 'right';
+  position: keyof typeof offsets;
   themeColor: Schemas['ThemeColor'];
 }
 
@@ -19,11 +23,11 @@ function buildDashedCircle(radius: number, count: number, markLength: number) {
   return {r: radius, fill: 'none', strokeDasharray: [markLength, gapLength]};
 }
 
-/** An adire ring that reaches in from one side of a parent that clips it. */
-export const RingOrnament = memo(function RingOrnamentView({side, themeColor}: RingOrnamentProps) {
+/** An adire ring that reaches in from a side or a corner of a parent that clips it. */
+export const RingOrnament = memo(function RingOrnamentView({position, themeColor}: RingOrnamentProps) {
   const theme = createEventTheme(themeColor);
   return (
-    <View aria-hidden style={[styles.ring, {[side]: visibleWidth - size}]}>
+    <View aria-hidden style={[styles.ring, offsets[position]]}>
       <Svg width={size} height={size} viewBox="-70 -70 140 140">
         <Circle
           {...buildDashedCircle(67, 48, 0.1)}
