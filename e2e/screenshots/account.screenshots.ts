@@ -1,6 +1,12 @@
 import {test} from '@playwright/test';
 import {serverUrl} from '../support/addresses';
-import {createAccount, createDraftEvent, createHostedEvent, createPhoneNumber, waitForCode} from '../support/api';
+import {
+  createAccount,
+  createDraftEvent,
+  createHostedEvent,
+  createPhoneNumber,
+  waitForCode,
+} from '../support/api';
 import {fillField, openApp, pressButton} from '../support/app';
 import {captureOnlineAndOffline, captureScreen, captureStates, longName} from './capture';
 

@@ -2,10 +2,16 @@ import {expect} from '@playwright/test';
 
 const minTargetSize = 44;
 
+/**
+ * Elements that libraries make focusable but that are part of another control: the slices of a
+ * labelled chart, and the digit cells that lie under the labelled code input.
+ */
+const controlPartSelector = '[role="img"] *, [data-testid="otp-input"]';
+
 /** Checks that every visible control of the app has a role, a label and a large enough target. */
 export async function expectUsableControls(page, screenName) {
   const problems = await page
-    .locator('[tabindex="0"], [role="button"], input, textarea')
+    .locator(`:is([tabindex="0"], [role="button"], input, textarea):not(${controlPartSelector})`)
     .evaluateAll(
       (controls, minSize) =>
         controls.flatMap(control => {

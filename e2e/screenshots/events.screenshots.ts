@@ -43,7 +43,8 @@ test('dashboard', async ({page}) => {
   await captureStates(page, 'dashboard', /\/dashboard$/, () => openDashboard(page, host, event));
   await pressButton(page, 'Event options');
   await captureScreen(page, 'dashboard-options');
-  await pressButton(page, /^Edit event/);
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Edit event');
   await getButton(page, 'Save changes').waitFor();
   await captureOnlineAndOffline(page, 'event-edit');
 });

@@ -3,7 +3,13 @@ import {serverUrl} from '../support/addresses';
 import {createAccount, createHostedEvent, createPhoneNumber} from '../support/api';
 import {openApp, openTile, pressButton} from '../support/app';
 import {addAcceptedGuest, addGuest} from '../support/guests';
-import {captureOnlineAndOffline, captureScreen, captureStates, longName, longTitle} from './capture';
+import {
+  captureOnlineAndOffline,
+  captureScreen,
+  captureStates,
+  longName,
+  longTitle,
+} from './capture';
 
 async function createWedding() {
   const {host, event} = await createHostedEvent({
@@ -73,7 +79,9 @@ test('Discover', async ({page}) => {
   await page.getByRole('radio', {name: 'Corporate'}).click();
   await captureScreen(page, 'discover-empty');
   await pressButton(page, 'Show all events');
-  await captureStates(page, 'public-event', /\/discover\//, () => pressButton(page, /Praise Night Lagos/));
+  await captureStates(page, 'public-event', /\/discover\//, () =>
+    pressButton(page, /Praise Night Lagos/),
+  );
   await pressButton(page, 'Request to attend');
   await captureScreen(page, 'public-event-requested');
   await pressButton(page, /^Report/);
@@ -100,6 +108,7 @@ test('sending, printing and announcing', async ({page}) => {
   await page.getByRole('radio', {name: /Numbered cards/}).click();
   await captureScreen(page, 'print-cards');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
   await pressButton(page, 'More actions');
   await captureStates(page, 'announcement', /\/announcements/, () =>
     pressButton(page, /^Send an announcement/),

@@ -4,7 +4,14 @@ import {getText, openTile, pressButton} from '../support/app';
 import {payCheckout} from '../support/payments';
 import {createEventWithRegistry} from '../support/registry';
 import {openAsInvitedGuest} from '../support/tickets';
-import {captureOnlineAndOffline, captureScreen, captureStates, longName, longTitle, nineDigitKobo} from './capture';
+import {
+  captureOnlineAndOffline,
+  captureScreen,
+  captureStates,
+  longName,
+  longTitle,
+  nineDigitKobo,
+} from './capture';
 
 async function createEventWithGifts() {
   const registry = await createEventWithRegistry();
@@ -49,7 +56,9 @@ test('a host’s registry', async ({page}) => {
   await pressButton(page, 'Edit: Dinner set');
   await captureScreen(page, 'registry-item');
   await pressButton(page, 'Close');
-  await captureStates(page, 'registry-gifts', /\/registry\/gifts/, () => pressButton(page, /^Who gave what/));
+  await captureStates(page, 'registry-gifts', /\/registry\/gifts/, () =>
+    pressButton(page, /^Who gave what/),
+  );
 });
 
 test('an empty registry', async ({page}) => {
@@ -63,7 +72,9 @@ test('an empty registry', async ({page}) => {
 test('giving in the app', async ({page}) => {
   const {host, event} = await createEventWithGifts();
 
-  await captureStates(page, 'registry-guest', /\/registries\//, () => openAsInvitedGuest(page, host, event, 'Funds & Registry'));
+  await captureStates(page, 'registry-guest', /\/registries\//, () =>
+    openAsInvitedGuest(page, host, event, 'Funds & Registry'),
+  );
   await pressButton(page, 'Contribute: Our first home');
   await page.getByRole('radio', {name: '₦10,000'}).click();
   await captureOnlineAndOffline(page, 'registry-contribute');

@@ -4,7 +4,13 @@ import {createHostedEvent} from '../support/api';
 import {getText, openTile, pressButton} from '../support/app';
 import {payInApp} from '../support/payments';
 import {buyTickets, createTier, openAsInvitedGuest} from '../support/tickets';
-import {captureOnlineAndOffline, captureScreen, captureStates, longName, longTitle} from './capture';
+import {
+  captureOnlineAndOffline,
+  captureScreen,
+  captureStates,
+  longName,
+  longTitle,
+} from './capture';
 
 async function createEventWithSales() {
   const {host, event} = await createHostedEvent({visibility: 'public'});
@@ -43,7 +49,9 @@ test('a host’s tickets', async ({page}) => {
   await pressButton(page, 'Edit Aso-ebi pass');
   await captureScreen(page, 'tickets-edit');
   await pressButton(page, 'Close');
-  await captureStates(page, 'tickets-buyers', /\/ticket-tiers\/.+\/tickets/, () => pressButton(page, /^Aso-ebi pass/));
+  await captureStates(page, 'tickets-buyers', /\/ticket-tiers\/.+\/tickets/, () =>
+    pressButton(page, /^Aso-ebi pass/),
+  );
   await pressButton(page, /Osas Ehigie/);
   await captureScreen(page, 'tickets-buyer');
   await pressButton(page, 'Refund ticket');

@@ -5,7 +5,13 @@ import {addGuest} from '../support/guests';
 import {createSprayEvent, paySpray} from '../support/sprays';
 import {buyTickets, createTier} from '../support/tickets';
 import {addBankAccount, getWallet, reversingAccountNumber, settlePayments} from '../support/wallet';
-import {captureOnlineAndOffline, captureScreen, captureStates, longName, nineDigitKobo} from './capture';
+import {
+  captureOnlineAndOffline,
+  captureScreen,
+  captureStates,
+  longName,
+  nineDigitKobo,
+} from './capture';
 
 async function createBusyWallet(accountNumber = undefined) {
   const {host, event, config} = await createSprayEvent();

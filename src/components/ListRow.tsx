@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {ColorName} from '../constants/colors';
 import {spacing} from '../constants/layout';
+import {useIsCompactWidth} from '../utils/useIsCompactWidth';
 import {useIsLargeText} from '../utils/useIsLargeText';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -19,6 +20,8 @@ interface ListRowProps
   captionColor?: ColorName;
   titleColor?: ColorName;
   leading?: ReactNode;
+  /** Like `leading`, but left out at a compact width, where a name needs the room. */
+  avatar?: ReactNode;
   /** A chip or a value, which is part of the row's touch target. */
   trailing?: ReactNode;
   /** A button, which is a touch target of its own. */
@@ -35,6 +38,7 @@ export function ListRow({
   captionColor,
   titleColor,
   leading,
+  avatar,
   trailing,
   action,
   hasChevron,
@@ -42,11 +46,13 @@ export function ListRow({
   ...pressProps
 }: ListRowProps) {
   const hasLineLimit = useWindowDimensions().fontScale <= 1;
+  const isCompact = useIsCompactWidth();
   const isStacked = useIsLargeText();
   const secondaryColor = isOnDark ? 'textOnDarkSecondary' : 'textSecondary';
   const content = (
     <>
       {leading}
+      {!isCompact && avatar}
       <View style={styles.texts}>
         {overline ? (
           <Text variant="caption" weight="semibold" color={isOnDark ? 'accent' : 'textBrand'}>

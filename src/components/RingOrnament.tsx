@@ -24,7 +24,10 @@ function buildDashedCircle(radius: number, count: number, markLength: number) {
 }
 
 /** An adire ring that reaches in from a side or a corner of a parent that clips it. */
-export const RingOrnament = memo(function RingOrnamentView({position, themeColor}: RingOrnamentProps) {
+export const RingOrnament = memo(function RingOrnamentView({
+  position,
+  themeColor,
+}: RingOrnamentProps) {
   const theme = createEventTheme(themeColor);
   return (
     <View aria-hidden style={[styles.ring, offsets[position]]}>

@@ -1,8 +1,11 @@
-import {Image, StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {illustrations} from '../../assets/illustrations';
 import {spacing} from '../../constants/layout';
 import {Button, type ButtonProps} from '../Button';
 import {Text} from '../Text';
+
+/** Below this window height, a full-size illustration would push the message out of view. */
+const minRegularHeight = 700;
 
 export interface EmptyStateProps {
   illustration: keyof typeof illustrations;
@@ -13,13 +16,15 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({illustration, title, message, action, isOnDark}: EmptyStateProps) {
+  const {height, fontScale} = useWindowDimensions();
+  const isShort = height / fontScale < minRegularHeight;
   return (
     <View style={styles.state}>
       <Image
         aria-hidden
         source={illustrations[illustration]}
         resizeMode="contain"
-        style={styles.illustration}
+        style={[styles.illustration, isShort && styles.shortIllustration]}
       />
       <Text
         role="heading"
@@ -39,5 +44,6 @@ export function EmptyState({illustration, title, message, action, isOnDark}: Emp
 const styles = StyleSheet.create({
   state: {flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.sm},
   illustration: {width: '100%', height: 210, marginBottom: spacing.sm},
+  shortIllustration: {height: 112, marginBottom: 0},
   action: {marginTop: spacing.lg},
 });

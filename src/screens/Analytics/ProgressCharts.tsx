@@ -82,7 +82,7 @@ function ProgressRows({items, color}: {items: ProgressItem[]; color: string}) {
   return items.map(({id, name, amountKobo, value, total, caption}) => (
     <View key={id} style={styles.row}>
       <View style={styles.heading}>
-        <Text numberOfLines={1} style={styles.name}>
+        <Text numberOfLines={2} style={styles.name}>
           {name}
         </Text>
         <Text weight="semibold" isNumeric>

@@ -80,6 +80,6 @@ export function BoardList({board, arrival, header, onToggleHidden}: BoardListPro
 const styles = StyleSheet.create({
   frame: {...contentWidthStyle, flex: 1},
   content: {paddingHorizontal: screenPadding},
-  header: {gap: spacing.md, paddingBottom: spacing.sm},
+  header: {gap: spacing.md, paddingVertical: spacing.sm},
   confettiArea: {position: 'absolute', width: '100%', aspectRatio: 1, pointerEvents: 'none'},
 });

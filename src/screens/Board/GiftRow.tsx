@@ -26,7 +26,7 @@ export function GiftRow({gift, now, onToggleHidden}: GiftProps & {now: number}) 
   return (
     <ListRow
       isOnDark
-      leading={avatar}
+      avatar={avatar}
       title={gift.displayName}
       caption={
         gift.message || t(isHiddenForHost ? 'board.hiddenCaption' : `board.kinds.${gift.kind}`)

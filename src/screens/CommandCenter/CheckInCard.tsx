@@ -12,6 +12,7 @@ import {colors} from '../../constants/colors';
 import {radii, spacing} from '../../constants/layout';
 import {createEventTheme, themeColors} from '../../constants/themes';
 import {formatCount} from '../../utils/text';
+import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 
 export function CheckInCard({
   eventId,
@@ -22,6 +23,7 @@ export function CheckInCard({
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompactWidth();
   const themeColor = useEvent(eventId).data?.themeColor ?? themeColors.indigo;
   const {checkedInCount, confirmedCount} = report;
 
@@ -29,7 +31,7 @@ export function CheckInCard({
     <Touchable
       onPress={() => navigation.navigate('Guests', {eventId, filter: 'checked_in'})}
       style={[styles.card, {backgroundColor: createEventTheme(themeColor).background}]}>
-      <RingOrnament position="topRight" themeColor={themeColor} />
+      {!isCompact && <RingOrnament position="topRight" themeColor={themeColor} />}
       <ProgressRing
         value={checkedInCount}
         total={confirmedCount}

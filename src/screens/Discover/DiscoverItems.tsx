@@ -4,6 +4,7 @@ import type {Schemas} from '../../api/types';
 import {Cover} from '../../components/covers/Cover';
 import {CoverThumbnail} from '../../components/covers/CoverArt';
 import {CoverChip} from '../../components/covers/CoverChip';
+import {CoverTitle} from '../../components/covers/CoverTitle';
 import {EventStatusChip} from '../../components/EventStatusChip';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
@@ -58,9 +59,7 @@ export function FeaturedEvent({event, onPress}: DiscoverItemProps) {
           <Text weight="semibold" color="accent">
             {formatStart(event)}
           </Text>
-          <Text variant="displayMedium" color="textOnDark" numberOfLines={2}>
-            {event.title}
-          </Text>
+          <CoverTitle title={event.title} />
           <Text color="textOnDarkSecondary" numberOfLines={1}>
             {event.venue || t('events.venueNotAnnounced')}
           </Text>

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
 import {Cover} from '../../components/covers/Cover';
 import {CoverChip} from '../../components/covers/CoverChip';
+import {CoverTitle} from '../../components/covers/CoverTitle';
 import {EventStatusChip} from '../../components/EventStatusChip';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -30,9 +31,7 @@ export function EventCard({event}: {event: Schemas['Event']}) {
   return (
     <Touchable onPress={() => navigation.navigate('EventDashboard', {eventId: event.id})}>
       <Cover branding={event} minHeight={eventCardHeight} top={chips}>
-        <Text variant="displayLarge" color="textOnDark" numberOfLines={2}>
-          {event.title}
-        </Text>
+        <CoverTitle variant="displayLarge" title={event.title} />
         <Text color="textOnDarkSecondary" numberOfLines={2}>
           {joinDetails(formatDateTime(event.startAt), event.venue)}
         </Text>

@@ -15,6 +15,7 @@ import {Text} from '../../components/Text';
 import {spacing} from '../../constants/layout';
 import {useCurrentUser} from '../../context/services';
 import {getFirstName} from '../../utils/text';
+import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import {PendingPaymentBanner} from '../Checkout/PendingPaymentBanner';
 import {InvitationsSection} from '../Invitations/InvitationsSection';
 import {EventCard, eventCardHeight} from './EventCard';
@@ -34,6 +35,7 @@ function getPartOfDay() {
 export function HomeScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompactWidth();
   const user = useCurrentUser();
   const events = useMyEvents();
   const eventCount = events.data?.length;
@@ -51,7 +53,10 @@ export function HomeScreen() {
             <Text color="textSecondary">
               {t(`home.greetings.${eventCount === 0 ? 'welcome' : getPartOfDay()}`)}
             </Text>
-            <Text role="heading" variant="displayLarge" numberOfLines={1}>
+            <Text
+              role="heading"
+              variant={isCompact ? 'displaySmall' : 'displayLarge'}
+              numberOfLines={1}>
               {getFirstName(user.displayName)}
             </Text>
           </View>
@@ -92,6 +97,6 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  greeting: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  names: {flex: 1},
+  greeting: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md},
+  names: {flexGrow: 1, maxWidth: '100%'},
 });

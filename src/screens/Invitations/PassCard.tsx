@@ -4,6 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import type {Schemas} from '../../api/types';
 import {CoverArt} from '../../components/covers/CoverArt';
+import {CoverTitle} from '../../components/covers/CoverTitle';
 import {QrCode} from '../../components/QrCode';
 import {Text} from '../../components/Text';
 import {colors} from '../../constants/colors';
@@ -77,9 +78,7 @@ function PassCover({event}: Pick<PassCardProps, 'event'>) {
         <Gradient colors={[`${event.themeColor}00`, event.themeColor]} locations={[0.5, 1]} />
       </View>
       <View style={[styles.titles, {backgroundColor: event.themeColor}]}>
-        <Text variant="displayMedium" color="textOnDark" numberOfLines={2}>
-          {event.title}
-        </Text>
+        <CoverTitle title={event.title} />
         <Text color="textOnDark" numberOfLines={2}>
           {joinDetails(formatDateTime(event.startAt), event.venue)}
         </Text>

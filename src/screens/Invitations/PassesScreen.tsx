@@ -6,6 +6,7 @@ import {usePasses} from '../../api/passes';
 import type {Schemas} from '../../api/types';
 import {Cover} from '../../components/covers/Cover';
 import {CoverChip} from '../../components/covers/CoverChip';
+import {CoverTitle} from '../../components/covers/CoverTitle';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {EmptyState} from '../../components/states/EmptyState';
@@ -74,10 +75,8 @@ function PassTile({pass: {event, guest, state, token}}: {pass: Schemas['Invitati
         <Text weight="semibold" color="accent">
           {formatDateTime(event.startAt)}
         </Text>
-        <Text variant="displayMedium" color="textOnDark" numberOfLines={2}>
-          {event.title}
-        </Text>
-        <Text color="textOnDarkSecondary" numberOfLines={1}>
+        <CoverTitle title={event.title} />
+        <Text color="textOnDarkSecondary" numberOfLines={2}>
           {joinDetails(guest.name, guest.ticketTierName)}
         </Text>
       </Cover>

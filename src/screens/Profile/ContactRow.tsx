@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import {useState} from 'react';
@@ -16,7 +15,6 @@ import {FormTextField} from '../../components/forms/FormTextField';
 import {IconBadge} from '../../components/IconBadge';
 import {inputPresets} from '../../components/inputPresets';
 import {ListRow} from '../../components/ListRow';
-import {StatusChip} from '../../components/StatusChip';
 
 type Channel = ContactValues['channel'];
 
@@ -31,7 +29,8 @@ export function ContactRow({channel, value}: {channel: Channel; value?: string})
       <ListRow
         title={value}
         leading={badge}
-        trailing={<StatusChip tone="success" icon={Check} label={t('profile.verified')} />}
+        caption={t('profile.verified')}
+        captionColor="success"
       />
     );
   }

@@ -20,12 +20,14 @@ import {showSuccessToast} from '../../components/Toast';
 import {spacing} from '../../constants/layout';
 import {useCurrentUser} from '../../context/services';
 import {formatPhone} from '../../utils/text';
+import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import {ContactRow} from './ContactRow';
 import {HelpCard} from './HelpCard';
 import {NameSheet} from './NameSheet';
 
 export function ProfileScreen() {
   const {t} = useTranslation();
+  const isCompact = useIsCompactWidth();
   const user = useCurrentUser();
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
@@ -39,7 +41,7 @@ export function ProfileScreen() {
           {t('profile.title')}
         </Text>
         <Card variant="brand" style={styles.identity}>
-          <Avatar name={user.displayName} size={56} />
+          {!isCompact && <Avatar name={user.displayName} size={56} />}
           <Text variant="headingSmall" numberOfLines={3} style={styles.name}>
             {user.displayName}
           </Text>

@@ -11,11 +11,9 @@ import {Text} from '../../components/Text';
 import {colors} from '../../constants/colors';
 import {spacing} from '../../constants/layout';
 import {formatNaira} from '../../utils/money';
-import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 
 export function FundCard({fund, action}: {fund: Schemas['Fund']; action: ReactNode}) {
   const {t} = useTranslation();
-  const isCompact = useIsCompactWidth();
   return (
     <Card hasRows>
       <ListRow
@@ -24,7 +22,7 @@ export function FundCard({fund, action}: {fund: Schemas['Fund']; action: ReactNo
           raised: formatNaira(fund.raisedKobo),
           goal: formatNaira(fund.goalKobo),
         })}
-        leading={!isCompact && <IconBadge icon={HandHeart} tone="info" />}
+        avatar={<IconBadge icon={HandHeart} tone="info" />}
         action={action}
       />
       <View style={styles.progress}>

@@ -20,7 +20,7 @@ export function ItemRow({item, itemIndex, action}: ItemRowProps) {
     <View style={styles.row}>
       <ItemImage url={item.imageUrl} itemIndex={itemIndex} />
       <View style={styles.texts}>
-        <Text variant="bodyLarge" weight="semibold" numberOfLines={3}>
+        <Text variant="bodyLarge" weight="semibold">
           {item.name}
         </Text>
         <Text weight="semibold" isNumeric>

@@ -11,6 +11,7 @@ import type {Schemas} from '../../api/types';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Cover} from '../../components/covers/Cover';
+import {CoverTitle} from '../../components/covers/CoverTitle';
 import {createSubmitHandler} from '../../components/forms/createSubmitHandler';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
 import {FormError} from '../../components/forms/FormError';
@@ -156,14 +157,7 @@ function SprayCover({page}: {page: Schemas['SprayPage']}) {
           {t('spray.page.kicker')}
         </Text>
       )}
-      <Text
-        role="heading"
-        variant="displayMedium"
-        color="textOnDark"
-        align="center"
-        numberOfLines={2}>
-        {page.event.title}
-      </Text>
+      <CoverTitle role="heading" align="center" title={page.event.title} />
     </Cover>
   );
 }

@@ -46,7 +46,7 @@ export function VendorRow({vendor, onPress}: {vendor: Schemas['Vendor']; onPress
         )}
         <View style={styles.fill}>
           <View style={styles.heading}>
-            <Text variant="bodyLarge" weight="semibold" numberOfLines={2} style={styles.fill}>
+            <Text variant="bodyLarge" weight="semibold" style={styles.name}>
               {name}
             </Text>
             {arrivedAt ? (
@@ -104,6 +104,7 @@ export function VendorRow({vendor, onPress}: {vendor: Schemas['Vendor']; onPress
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10},
   fill: {flex: 1, gap: 2},
-  heading: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs},
+  name: {flexGrow: 1, maxWidth: '100%'},
+  heading: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.xs},
   buttons: {marginTop: -spacing.xs, marginBottom: spacing.sm},
 });

@@ -6,6 +6,7 @@ import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {spacing} from '../../constants/layout';
 import {formatNaira} from '../../utils/money';
+import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import {TotalsSheet} from './TotalsSheet';
 
 export function TotalsCard({wallet}: {wallet: Schemas['Wallet']}) {
@@ -27,8 +28,9 @@ export function TotalsCard({wallet}: {wallet: Schemas['Wallet']}) {
 }
 
 function Total({label, kobo}: {label: string; kobo: number}) {
+  const isCompact = useIsCompactWidth();
   return (
-    <View>
+    <View style={isCompact && styles.totalRow}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -40,6 +42,14 @@ function Total({label, kobo}: {label: string; kobo: number}) {
 }
 
 const styles = StyleSheet.create({
+  totalRow: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -26,7 +26,7 @@ export function TransactionRow({
     <ListRow
       title={getTitle(transaction)}
       caption={getCaption(transaction)}
-      leading={<IconBadge {...getBadge(transaction)} />}
+      avatar={<IconBadge {...getBadge(transaction)} />}
       trailing={
         <View style={styles.amount}>
           <Text variant="bodyLarge" weight="semibold" isNumeric maxFontSizeMultiplier={1.3}>

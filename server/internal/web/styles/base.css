@@ -52,6 +52,7 @@ button, input, select, textarea { color: inherit; font: inherit; }
 .field-label { font-size: 0.875rem; font-weight: 600; }
 .field-error { color: var(--error); font-size: 0.875rem; }
 .input { width: 100%; min-height: 52px; padding: 14px 16px; border: 1px solid var(--border-strong); border-radius: 16px; background: var(--surface); color: var(--text-primary); }
+select.input { padding-right: 36px; background: linear-gradient(45deg, transparent 50%, currentColor 50%) right 19px center / 5px 5px no-repeat, linear-gradient(135deg, currentColor 50%, transparent 50%) right 14px center / 5px 5px no-repeat var(--surface); -webkit-appearance: none; appearance: none; }
 .input:focus { outline: 2px solid var(--text-brand); outline-offset: -1px; }
 .input[aria-invalid='true'] { border-color: var(--error); }
 

@@ -22,7 +22,7 @@ details[open] > summary > .icon { transform: rotate(180deg); }
 .host-message p { white-space: pre-line; }
 .reply { display: grid; grid-template-columns: 1fr 2fr; gap: 12px; padding-bottom: 16px; }
 .reply label { display: flex; grid-column: 1 / -1; align-items: center; justify-content: space-between; gap: 12px; font-weight: 600; }
-.reply select { flex: none; width: auto; min-height: 44px; padding: 8px 12px; }
+.reply select { flex: none; width: auto; min-height: 44px; padding: 8px 36px 8px 14px; }
 .reply .button { padding: 8px; white-space: nowrap; }
 .action-bar { position: sticky; bottom: 0; margin: 0 -20px; padding: 12px 20px; background: var(--theme-background); }
 .action-bar .reply { padding-bottom: 0; }

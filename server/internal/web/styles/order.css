@@ -7,4 +7,3 @@ html { scroll-padding-bottom: 112px; }
 h1 > .caption, h2 > .caption { display: block; font-weight: 400; letter-spacing: 0; }
 .text-link { align-self: center; padding: 12px 20px; font-size: 0.9375rem; text-decoration: none; }
 .pay-bar { position: sticky; bottom: 0; display: grid; gap: 8px; margin: 0 -20px -12px; padding: 8px 20px 12px; background: var(--surface); text-align: center; }
-select.input { padding-right: 36px; background: linear-gradient(45deg, transparent 50%, currentColor 50%) right 19px center / 5px 5px no-repeat, linear-gradient(135deg, currentColor 50%, transparent 50%) right 14px center / 5px 5px no-repeat var(--surface); -webkit-appearance: none; appearance: none; }

@@ -1,6 +1,6 @@
 html { scroll-padding-bottom: 104px; }
 .cover { min-height: min(200px, 24vh); border-radius: 0 0 24px 24px; }
-.cover h1 { display: -webkit-box; overflow: hidden; font-size: min(1.75rem, 7.5vw); -webkit-box-orient: vertical; -webkit-line-clamp: 2; }
+.cover h1 { font-size: min(1.75rem, 7.5vw); }
 
 /* The checked radio reveals its .selected-amount in the space above the chips, with no script. */
 .amounts { position: relative; display: flex; flex-wrap: wrap; gap: 8px; padding-top: 60px; }

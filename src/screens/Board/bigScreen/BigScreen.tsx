@@ -50,7 +50,7 @@ export function BigScreen({route, navigation}: ScreenProps<'BigScreen'>) {
   }, [arrival, addNotes]);
 
   return (
-    <Pressable accessible={false} onPress={showClose} style={styles.screen}>
+    <Pressable accessible={false} tabIndex={-1} onPress={showClose} style={styles.screen}>
       {isFocused && <StatusBar hidden />}
       <Gradient colors={[theme.background, theme.dark]} locations={[0.2, 1]} />
       {board ? (

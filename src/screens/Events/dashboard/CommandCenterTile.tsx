@@ -9,7 +9,6 @@ import {ListRow} from '../../../components/ListRow';
 import {ProgressRing} from '../../../components/Progress';
 import {StatusChip} from '../../../components/StatusChip';
 import {formatCount} from '../../../utils/text';
-import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
 import {healthAppearances} from '../../CommandCenter/healthAppearances';
 
 export function CommandCenterTile({
@@ -21,7 +20,6 @@ export function CommandCenterTile({
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isCompact = useIsCompactWidth();
   const health = useIsOnline() ? dashboard.health : 'red';
   const {checkedIn, accepted} = dashboard.guests;
   const caption = t('dashboard.checkedIn', {
@@ -39,7 +37,7 @@ export function CommandCenterTile({
       <ListRow
         title={t('commandCenter.title')}
         caption={caption}
-        leading={!isCompact && ring}
+        avatar={ring}
         trailing={
           <StatusChip {...healthAppearances[health]} label={t(`dashboard.health.${health}`)} />
         }

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {Cover} from '../../../components/covers/Cover';
+import {CoverTitle} from '../../../components/covers/CoverTitle';
 import {EventStatusChip} from '../../../components/EventStatusChip';
 import {Header} from '../../../components/Header';
 import type {IconButtonProps} from '../../../components/IconButton';
@@ -24,9 +25,7 @@ export function DashboardCover({
       isFullBleed
       top={<Header actions={actions} />}
       style={styles.cover}>
-      <Text role="heading" variant="displayLarge" color="textOnDark" numberOfLines={2}>
-        {event.title}
-      </Text>
+      <CoverTitle role="heading" variant="displayLarge" title={event.title} />
       <View style={styles.details}>
         <Text color="textOnDarkSecondary" numberOfLines={2} style={styles.caption}>
           {joinDetails(formatDateTime(event.startAt), event.venue)}

@@ -5,6 +5,7 @@ import {FormProvider, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {DiscardGuard} from '../../../components/forms/DiscardGuard';
 import {FormError} from '../../../components/forms/FormError';
+import {OfflineNotice} from '../../../components/forms/OfflineNotice';
 import {Header} from '../../../components/Header';
 import {Screen} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
@@ -31,6 +32,7 @@ export function EventForm({title, form, children}: PropsWithChildren<EventFormPr
 
   const footer = (
     <>
+      <OfflineNotice />
       <FormError control={form.control} />
       {children}
     </>

@@ -7,6 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Divider} from '../../../components/Divider';
 import {FilterPill} from '../../../components/FilterPill';
+import {OfflineNotice} from '../../../components/forms/OfflineNotice';
 import {Header} from '../../../components/Header';
 import {ErrorNotice, Notice} from '../../../components/Notice';
 import {PillScroller} from '../../../components/PillScroller';
@@ -71,6 +72,7 @@ export function PreviewStep({
   const footer =
     validCount > 0 ? (
       <>
+        <OfflineNotice />
         <ErrorNotice message={errorMessage} />
         <Button
           label={t('guests.import.submit', toPluralValues(validCount))}

@@ -28,7 +28,7 @@ export function ConflictCard({conflict}: {conflict: Schemas['ScanConflict']}) {
       <View style={styles.scans}>
         {scans.map(scan => (
           <View key={scan.id} style={styles.scan}>
-            <Text weight="medium" numberOfLines={1} style={styles.checker}>
+            <Text weight="medium" style={styles.checker}>
               {scan.checkerName}
             </Text>
             <Text color="textSecondary" isNumeric>
@@ -43,6 +43,6 @@ export function ConflictCard({conflict}: {conflict: Schemas['ScanConflict']}) {
 
 const styles = StyleSheet.create({
   scans: {gap: spacing.sm, paddingVertical: spacing.md},
-  scan: {flexDirection: 'row', gap: spacing.md},
-  checker: {flex: 1},
+  scan: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
+  checker: {flexGrow: 1, maxWidth: '100%'},
 });

@@ -40,7 +40,7 @@ export function DeviceRow(props: DeviceRowProps) {
       title={checkerName}
       caption={`${counts}\n${lastContact}`}
       captionColor={queuedCount > 0 ? 'warning' : undefined}
-      leading={<Avatar name={checkerName} />}
+      avatar={<Avatar name={checkerName} />}
       trailing={<StatusChip tone={statusTones[status]} label={t(`scanner.gates.${status}`)} />}
     />
   );

@@ -21,7 +21,7 @@ export function GuestSummary({guest, note}: {guest?: ScannerGuest; note: string}
         <Text
           variant={isSmallScreen ? 'title' : 'headingSmall'}
           color="textOnDark"
-          numberOfLines={isSmallScreen ? 1 : 2}>
+          numberOfLines={2}>
           {guest?.name ?? t('scanner.unlistedGuest')}
         </Text>
         {guest && (

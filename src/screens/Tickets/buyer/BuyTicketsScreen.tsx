@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useTicketCatalog} from '../../../api/tickets';
 import type {Schemas} from '../../../api/types';
 import {Cover} from '../../../components/covers/Cover';
+import {CoverTitle} from '../../../components/covers/CoverTitle';
 import {Header} from '../../../components/Header';
 import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
@@ -85,9 +86,7 @@ function CatalogCover({event}: {event: Schemas['Event']}) {
       <Text weight="semibold" color="accent">
         {t('tickets.buy.kicker')}
       </Text>
-      <Text role="heading" variant="displayMedium" color="textOnDark" numberOfLines={2}>
-        {event.title}
-      </Text>
+      <CoverTitle role="heading" title={event.title} />
       <Text color="textOnDarkSecondary" numberOfLines={2}>
         {joinDetails(formatDateTime(event.startAt), event.venue)}
       </Text>

@@ -7,6 +7,7 @@ import {DetailRow} from '../../../components/DetailRow';
 import {DividedRows} from '../../../components/Divider';
 import {DiscardGuard} from '../../../components/forms/DiscardGuard';
 import {FormError} from '../../../components/forms/FormError';
+import {OfflineNotice} from '../../../components/forms/OfflineNotice';
 import {Header} from '../../../components/Header';
 import {Screen} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
@@ -40,6 +41,7 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
 
   const footer = (
     <>
+      <OfflineNotice />
       <FormError control={form.control} />
       <Button
         label={

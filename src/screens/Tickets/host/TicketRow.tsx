@@ -17,7 +17,7 @@ export function TicketRow({ticket, onPress}: {ticket: Schemas['Ticket']; onPress
           ? formatDateTime(ticket.createdAt)
           : t('tickets.buyers.boughtBy', {name: ticket.buyerName})
       }
-      leading={<Avatar name={ticket.holderName} />}
+      avatar={<Avatar name={ticket.holderName} />}
       trailing={<TicketChip ticket={ticket} />}
       onPress={onPress}
     />
