@@ -30,7 +30,7 @@ export function StaffRow({
     <ListRow
       title={getStaffName(member)}
       caption={joinDetails(member.responsibility, !member.hasOpenedEvent && t('staff.notOpened'))}
-      leading={
+      avatar={
         member.displayName ? (
           <Avatar name={member.displayName} />
         ) : (

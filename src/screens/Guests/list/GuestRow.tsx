@@ -66,7 +66,7 @@ export function GuestRow({guest, selection, onOpen}: GuestRowProps) {
   return (
     <ListRow
       {...texts}
-      leading={<Avatar name={guest.name} />}
+      avatar={<Avatar name={guest.name} />}
       trailing={!action && chip}
       action={action}
       onPress={() => onOpen({name: 'details', guest})}

@@ -31,7 +31,7 @@ export function RequestsCard({eventId, requestCount, onReviewAll}: RequestsCardP
         <ListRow
           title={guest.name}
           caption={describeGuest(guest)}
-          leading={<Avatar name={guest.name} />}
+          avatar={<Avatar name={guest.name} />}
           action={<RequestButtons key={guest.id} guest={guest} />}
         />
       )}
