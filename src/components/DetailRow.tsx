@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {minTouchSize, spacing} from '../constants/layout';
+import {useIsLargeText} from '../utils/useIsLargeText';
 import {FieldError} from './FieldError';
 import {Icon, type IconComponent} from './Icon';
 import {Text} from './Text';
@@ -29,10 +30,13 @@ export function DetailRow({
   error,
   onPress,
 }: DetailRowProps) {
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
+  const fillStyle = isLargeText ? styles.wrappingFill : styles.fill;
   const content = (
     <>
       {icon && <Icon icon={icon} color="textBrand" size={18} />}
-      <Text color="textSecondary" style={control ? styles.fill : styles.label}>
+      <Text color="textSecondary" style={control ? fillStyle : styles.label}>
         {label}
       </Text>
       {control ?? (
@@ -41,7 +45,7 @@ export function DetailRow({
           color={value ? 'textPrimary' : 'textSecondary'}
           align="right"
           numberOfLines={onPress ? 2 : undefined}
-          style={styles.fill}>
+          style={fillStyle}>
           {value || placeholder}
         </Text>
       )}
@@ -51,11 +55,11 @@ export function DetailRow({
   return (
     <View>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.row}>
+        <Touchable onPress={onPress} style={rowStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={[styles.row, control ? styles.controlRow : null]}>{content}</View>
+        <View style={[rowStyle, control ? styles.controlRow : null]}>{content}</View>
       )}
       <FieldError message={error} style={styles.error} />
     </View>
@@ -73,5 +77,7 @@ const styles = StyleSheet.create({
   controlRow: {paddingVertical: 2},
   label: {maxWidth: '60%'},
   fill: {flex: 1},
+  wrappingRow: {flexWrap: 'wrap', rowGap: 0},
+  wrappingFill: {flexGrow: 1, maxWidth: '100%'},
   error: {marginBottom: spacing.sm},
 });

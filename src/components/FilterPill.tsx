@@ -34,7 +34,12 @@ export function FilterPill({label, count, isSelected, onPress, style}: FilterPil
 }
 
 const styles = StyleSheet.create({
-  target: {minWidth: minTouchSize, minHeight: minTouchSize, justifyContent: 'center'},
+  target: {
+    minWidth: minTouchSize,
+    minHeight: minTouchSize,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   pill: {
     minHeight: 36,
     flexDirection: 'row',

@@ -6,6 +6,8 @@ import {Text, type TextProps} from './Text';
 /** Advance widths in Inter Bold with tabular figures, as fractions of the font size. */
 const digitWidth = 0.66;
 const separatorWidth = 0.3;
+/** How much wider than a digit a ₦ or a % can be. */
+const symbolExtraWidth = 0.4;
 
 interface FittedNumberProps extends Pick<TextProps, 'variant' | 'color' | 'align'> {
   children: string;
@@ -17,9 +19,10 @@ export function FittedNumber({variant = 'headingSmall', children, ...props}: Fit
   const [availableWidth, setAvailableWidth] = useState(0);
   const {fontSize, lineHeight} = typography[variant];
   const separatorCount = children.match(/[,. ]/g)?.length ?? 0;
-  // The extra separator width allows for ₦ and %, which are wider than a digit.
   const relativeWidth =
-    (children.length - separatorCount) * digitWidth + (separatorCount + 1) * separatorWidth;
+    (children.length - separatorCount) * digitWidth +
+    separatorCount * separatorWidth +
+    symbolExtraWidth;
   const scale = availableWidth
     ? Math.min(fontScale, availableWidth / (relativeWidth * fontSize))
     : 1;

@@ -47,7 +47,8 @@ export function ListRow({
 }: ListRowProps) {
   const hasLineLimit = useWindowDimensions().fontScale <= 1;
   const isCompact = useIsCompactWidth();
-  const isStacked = useIsLargeText();
+  // A radio's trailing mark does not grow with the text, so it stays beside it.
+  const isStacked = useIsLargeText() && pressProps.role !== 'radio';
   const secondaryColor = isOnDark ? 'textOnDarkSecondary' : 'textSecondary';
   const content = (
     <>
@@ -108,7 +109,7 @@ const styles = StyleSheet.create({
   },
   texts: {flex: 1, gap: 1},
   // An action that is wider than a switch wraps below the text.
-  stackedRow: {flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0},
+  stackedRow: {flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingBottom: spacing.xs},
   stackedContent: {minWidth: '75%'},
   stackedTrailing: {flexDirection: 'row', marginTop: spacing.xs},
 });

@@ -32,6 +32,7 @@ export function SearchField({label, value, onChange, autoFocus}: SearchFieldProp
         autoCapitalize="none"
         returnKeyType="search"
         maxLength={100}
+        maxFontSizeMultiplier={1.4}
         style={styles.input}
       />
       {value !== '' && (

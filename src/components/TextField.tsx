@@ -46,6 +46,7 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.textBrand}
+        maxFontSizeMultiplier={2}
         {...inputProps}
         onFocus={event => {
           setIsFocused(true);
@@ -74,8 +75,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: {gap: 6},
-  labels: {flexDirection: 'row', alignItems: 'center'},
-  label: {flex: 1},
+  labels: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
+  label: {flexGrow: 1, maxWidth: '100%'},
   input: {
     ...inputTextStyle,
     minHeight: controlHeight,

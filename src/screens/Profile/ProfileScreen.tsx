@@ -42,7 +42,7 @@ export function ProfileScreen() {
         </Text>
         <Card variant="brand" style={styles.identity}>
           {!isCompact && <Avatar name={user.displayName} size={56} />}
-          <Text variant="headingSmall" numberOfLines={3} style={styles.name}>
+          <Text variant="headingSmall" maxFontSizeMultiplier={1.6} style={styles.name}>
             {user.displayName}
           </Text>
           <IconButton

@@ -6,6 +6,7 @@ import {Text} from '../../components/Text';
 import {spacing} from '../../constants/layout';
 import {formatNaira} from '../../utils/money';
 import {formatCount, joinDetails} from '../../utils/text';
+import {useIsLargeText} from '../../utils/useIsLargeText';
 import {ItemImage} from './ItemImage';
 
 interface ItemRowProps {
@@ -16,10 +17,11 @@ interface ItemRowProps {
 
 export function ItemRow({item, itemIndex, action}: ItemRowProps) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
       <ItemImage url={item.imageUrl} itemIndex={itemIndex} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLargeText && styles.wideTexts]}>
         <Text variant="bodyLarge" weight="semibold">
           {item.name}
         </Text>
@@ -45,4 +47,6 @@ export function ItemRow({item, itemIndex, action}: ItemRowProps) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   texts: {flex: 1, gap: 2},
+  wrappingRow: {flexWrap: 'wrap', justifyContent: 'flex-end'},
+  wideTexts: {minWidth: '60%'},
 });

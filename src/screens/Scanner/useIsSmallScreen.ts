@@ -2,6 +2,6 @@ import {useWindowDimensions} from 'react-native';
 
 /** Whether decoration must give way to the viewfinder and to guests' names. */
 export function useIsSmallScreen(): boolean {
-  const {width, height} = useWindowDimensions();
-  return width < 375 || height < 700;
+  const {width, height, fontScale} = useWindowDimensions();
+  return width / fontScale < 375 || height < 700;
 }

@@ -12,6 +12,7 @@ import {colors} from '../../constants/colors';
 import {radii, spacing} from '../../constants/layout';
 import {formatNaira} from '../../utils/money';
 import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
+import {useIsLargeText} from '../../utils/useIsLargeText';
 import type {SprayAmount} from './useSprayAmount';
 
 interface AmountPickerProps {
@@ -61,10 +62,11 @@ export function AmountPicker({presetsKobo, amount}: AmountPickerProps) {
 
 function PresetPreview({presetKobo, amount}: {presetKobo: number; amount: SprayAmount}) {
   const {t} = useTranslation();
+  const hasNotes = !useIsLargeText();
   const noteWidth = useIsCompactWidth() ? 26 : 34;
   return (
     <View style={styles.preview}>
-      <GiftNote amountKobo={presetKobo} width={noteWidth} style={styles.leftNote} />
+      {hasNotes && <GiftNote amountKobo={presetKobo} width={noteWidth} style={styles.leftNote} />}
       <View style={styles.previewTexts}>
         <FittedNumber variant="amountLarge" align="center">
           {formatNaira(presetKobo)}
@@ -80,7 +82,7 @@ function PresetPreview({presetKobo, amount}: {presetKobo: number; amount: SprayA
           {amount.rangeLabel}
         </Text>
       </View>
-      <GiftNote amountKobo={presetKobo} width={noteWidth} style={styles.rightNote} />
+      {hasNotes && <GiftNote amountKobo={presetKobo} width={noteWidth} style={styles.rightNote} />}
     </View>
   );
 }

@@ -38,7 +38,7 @@ interface GuestFiltersProps {
 
 export function GuestFilters({value, counts, onChange}: GuestFiltersProps) {
   const {t} = useTranslation();
-  const {width} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
   const pills = listFilters(value).map(filter => (
     <FilterPill
       key={filter}
@@ -49,7 +49,7 @@ export function GuestFilters({value, counts, onChange}: GuestFiltersProps) {
       style={styles.pill}
     />
   ));
-  if (width < minWidthForTwoRows) {
+  if (width / fontScale < minWidthForTwoRows) {
     return <PillScroller>{pills}</PillScroller>;
   }
   return (

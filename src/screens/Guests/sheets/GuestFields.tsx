@@ -1,12 +1,12 @@
 import {useController, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import type {Schemas} from '../../../api/types';
+import {FieldGrid} from '../../../components/forms/FieldGrid';
 import {FormTextField} from '../../../components/forms/FormTextField';
 import {inputPresets} from '../../../components/inputPresets';
 import {OptionList} from '../../../components/OptionList';
 import {Text} from '../../../components/Text';
-import {spacing} from '../../../constants/layout';
 import {PartySizeField} from './PartySizeField';
 
 export type GuestValues = Required<Omit<Schemas['GuestInput'], 'rsvp'>>;
@@ -58,31 +58,22 @@ export function GuestFields({phoneChoices = []}: {phoneChoices?: string[]}) {
         max={partySizeLimit}
         onChange={maxPartySize.onChange}
       />
-      <View style={styles.seating}>
-        <View style={styles.column}>
-          <FormTextField
-            control={control}
-            name="groupName"
-            label={t('guests.form.group')}
-            placeholder={t('guests.form.groupPlaceholder')}
-            isOptional
-          />
-        </View>
-        <View style={styles.column}>
-          <FormTextField
-            control={control}
-            name="tableLabel"
-            label={t('guests.form.table')}
-            placeholder={t('guests.form.tablePlaceholder')}
-            isOptional
-          />
-        </View>
-      </View>
+      <FieldGrid>
+        <FormTextField
+          control={control}
+          name="groupName"
+          label={t('guests.form.group')}
+          placeholder={t('guests.form.groupPlaceholder')}
+          isOptional
+        />
+        <FormTextField
+          control={control}
+          name="tableLabel"
+          label={t('guests.form.table')}
+          placeholder={t('guests.form.tablePlaceholder')}
+          isOptional
+        />
+      </FieldGrid>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  seating: {flexDirection: 'row', gap: spacing.md},
-  column: {flex: 1},
-});

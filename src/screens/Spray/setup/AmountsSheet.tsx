@@ -1,13 +1,12 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {ApiError} from '../../../api/errors';
 import {useUpdateSprayConfig} from '../../../api/sprays';
 import type {Schemas} from '../../../api/types';
+import {FieldGrid} from '../../../components/forms/FieldGrid';
 import {FormAmountField} from '../../../components/forms/FormAmountField';
 import {FormSheet} from '../../../components/forms/FormSheet';
 import {Text} from '../../../components/Text';
-import {spacing} from '../../../constants/layout';
 import {formatNaira, requireKobo} from '../../../utils/money';
 
 const presetIndexes = [0, 1, 2, 3, 4, 5];
@@ -55,32 +54,22 @@ export function AmountsSheet({
       submitLabel={t('spray.amounts.save')}
       onSubmit={saveAmounts}
       onClose={onClose}>
-      <View style={styles.grid}>
-        <View style={styles.cell}>
-          <FormAmountField control={form.control} name="minKobo" label={t('spray.setup.minimum')} />
-        </View>
-        <View style={styles.cell}>
-          <FormAmountField control={form.control} name="maxKobo" label={t('spray.setup.maximum')} />
-        </View>
+      <FieldGrid>
+        <FormAmountField control={form.control} name="minKobo" label={t('spray.setup.minimum')} />
+        <FormAmountField control={form.control} name="maxKobo" label={t('spray.setup.maximum')} />
         {presetIndexes.map(index => (
-          <View key={index} style={styles.cell}>
-            <FormAmountField
-              control={form.control}
-              name={`presets.${index}`}
-              label={t('spray.amounts.preset', {number: index + 1})}
-              isOptional
-            />
-          </View>
+          <FormAmountField
+            key={index}
+            control={form.control}
+            name={`presets.${index}`}
+            label={t('spray.amounts.preset', {number: index + 1})}
+            isOptional
+          />
         ))}
-      </View>
+      </FieldGrid>
       <Text variant="caption" color="textSecondary">
         {t('spray.amounts.hint')}
       </Text>
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
-  cell: {flexGrow: 1, flexBasis: '40%'},
-});
