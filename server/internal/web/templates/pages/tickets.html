@@ -51,7 +51,7 @@
 {{define "tierStatus"}}
   {{- if eq . "on_sale"}}<span class="chip success">On sale</span>
   {{- else if eq . "reserved"}}<span class="chip warning">All in checkout</span>
-  {{- else if eq . "scheduled"}}<span class="chip warning">Coming soon</span>
+  {{- else if eq . "scheduled"}}<span class="chip warning">Upcoming</span>
   {{- else if eq . "sold_out"}}<span class="chip closed">Sold out</span>
   {{- else}}<span class="chip closed">Sales ended</span>
   {{- end}}
