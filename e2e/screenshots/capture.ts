@@ -15,12 +15,17 @@ const phoneSizes = [
 const animationDurationMs = 450;
 
 /** Saves build/screenshots/<width>/<name>.png for each size. */
-export async function captureScreen(page, name, sizes = phoneSizes) {
+export async function saveScreenshots(page, name, sizes = phoneSizes) {
   for (const size of sizes) {
     await page.setViewportSize(size);
     await page.waitForTimeout(animationDurationMs);
     await page.screenshot({path: `build/screenshots/${size.width}/${name}.png`});
   }
+}
+
+/** Saves the screenshots and, for a screen of the app, checks its controls. */
+export async function captureScreen(page, name, sizes = phoneSizes) {
+  await saveScreenshots(page, name, sizes);
   if (page.url().includes('/app.html')) {
     await expectUsableControls(page, name);
   }

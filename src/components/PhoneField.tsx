@@ -5,8 +5,9 @@ import {Platform, StyleSheet, View} from 'react-native';
 import PhoneInput from 'react-native-phone-number-input';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../constants/colors';
-import {controlHeight, radii, spacing} from '../constants/layout';
+import {controlHeight, minTouchSize, radii, screenPadding, spacing} from '../constants/layout';
 import {fontFamilies, inputTextStyle} from '../constants/typography';
+import {CountrySearchBar, type CountrySearchBarProps} from './CountrySearchBar';
 import {FieldError} from './FieldError';
 import {Icon} from './Icon';
 import {inputPresets} from './inputPresets';
@@ -14,6 +15,18 @@ import {Text} from './Text';
 
 /** The distance from a capital letter to its regional indicator symbol. Two of those form a flag. */
 const regionalIndicatorOffset = 0x1f1a5;
+
+const pickerTheme = {
+  fontFamily: fontFamilies.medium,
+  onBackgroundTextColor: colors.textPrimary,
+  primaryColorVariant: colors.border,
+  itemHeight: controlHeight,
+  flagSize: 22,
+};
+
+function renderSearchBar(props: CountrySearchBarProps) {
+  return <CountrySearchBar {...props} />;
+}
 
 interface PhoneFieldProps {
   /** Receives the number with its country code. */
@@ -62,7 +75,10 @@ export function PhoneField({onChange, error, onSubmit}: PhoneFieldProps) {
         onChangeCountry={({cca2, name}) => setCountry({code: cca2, name: String(name)})}
         countryPickerProps={{
           renderFlagButton: renderFlag,
-          theme: {fontFamily: fontFamilies.regular},
+          renderCountryFilter: renderSearchBar,
+          withCloseButton: false,
+          theme: pickerTheme,
+          flatListProps: {contentContainerStyle: styles.countries},
           // The picker's own SafeAreaView works only on iOS.
           modalProps: Platform.select({
             android: {style: {paddingTop: insets.top, paddingBottom: insets.bottom}},
@@ -72,6 +88,7 @@ export function PhoneField({onChange, error, onSubmit}: PhoneFieldProps) {
           ...inputPresets.phone,
           'aria-label': t('common.contact.phoneLabel'),
           placeholderTextColor: colors.textSecondary,
+          maxFontSizeMultiplier: 1.4,
           onSubmitEditing: onSubmit,
           onFocus: () => setIsFocused(true),
           onBlur: () => setIsFocused(false),
@@ -107,8 +124,14 @@ const styles = StyleSheet.create({
     outlineOffset: -1,
     outlineColor: colors.textBrand,
   },
-  flag: {marginRight: spacing.xs},
-  flagButton: {width: 72, paddingLeft: spacing.sm},
+  flag: {
+    minWidth: minTouchSize,
+    lineHeight: minTouchSize,
+    textAlign: 'center',
+    marginRight: -spacing.xs,
+  },
+  countries: {paddingHorizontal: screenPadding},
+  flagButton: {width: 72},
   textContainer: {
     paddingHorizontal: spacing.xs,
     paddingVertical: 0,

@@ -7,6 +7,7 @@ import {useOverlay} from '../overlays/useOverlay';
 import {createSubmitHandler} from './createSubmitHandler';
 import {DiscardDialog} from './DiscardDialog';
 import {FormError} from './FormError';
+import {OfflineNotice} from './OfflineNotice';
 
 interface FormSheetProps<Values extends FieldValues> {
   title: string;
@@ -44,6 +45,7 @@ export function FormSheet<Values extends FieldValues>({
 
   const footer = (
     <>
+      {requiresNetwork && <OfflineNotice />}
       <FormError control={form.control} />
       <ButtonRow>
         {secondaryAction && (

@@ -1,5 +1,11 @@
 import type {PropsWithChildren} from 'react';
-import {KeyboardAvoidingView, Platform, StyleSheet, useWindowDimensions} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -30,11 +36,15 @@ export function ModalLayer({
     Platform.OS === 'ios'
       ? {onDismiss: overlay.finishClosing}
       : {onModalHide: overlay.finishClosing};
+  // Screen readers use the overlay's own Close or Cancel button.
+  const backdrop = (
+    <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.backdrop} />
+  );
   return (
     <Modal
       isVisible={overlay.isVisible}
       {...closeHandler}
-      onBackdropPress={onDismiss}
+      customBackdrop={backdrop}
       onBackButtonPress={onDismiss}
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
       animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
@@ -42,7 +52,6 @@ export function ModalLayer({
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropColor={colors.surfaceDark}
       backdropOpacity={0.65}
       deviceWidth={width}
       deviceHeight={height + insets.top + insets.bottom}
@@ -65,6 +74,7 @@ export function ModalLayer({
 
 const styles = StyleSheet.create({
   modal: {margin: 0},
+  backdrop: {flex: 1, backgroundColor: colors.surfaceDark},
   layer: {flex: 1, justifyContent: 'flex-end'},
   centered: {justifyContent: 'center', paddingHorizontal: spacing.xxl},
 });

@@ -6,6 +6,7 @@ import {ApiError} from '../../api/errors';
 import type {Schemas} from '../../api/types';
 import {useSaveVendor} from '../../api/vendors';
 import {FilterPill} from '../../components/FilterPill';
+import {FieldGrid} from '../../components/forms/FieldGrid';
 import {FormAmountField} from '../../components/forms/FormAmountField';
 import {FormSheet} from '../../components/forms/FormSheet';
 import {FormTextField} from '../../components/forms/FormTextField';
@@ -126,19 +127,10 @@ export function VendorFormSheet({eventId, vendor, onClose}: VendorFormSheetProps
         placeholder={t('vendors.form.assignmentPlaceholder')}
         isOptional
       />
-      <View style={styles.amounts}>
-        <View style={styles.amount}>
-          <FormAmountField control={control} name="fee" label={t('vendors.form.fee')} isOptional />
-        </View>
-        <View style={styles.amount}>
-          <FormAmountField
-            control={control}
-            name="paid"
-            label={t('vendors.form.paid')}
-            isOptional
-          />
-        </View>
-      </View>
+      <FieldGrid minFieldWidth={160}>
+        <FormAmountField control={control} name="fee" label={t('vendors.form.fee')} isOptional />
+        <FormAmountField control={control} name="paid" label={t('vendors.form.paid')} isOptional />
+      </FieldGrid>
       <Text variant="caption" color="textSecondary">
         {t('vendors.form.note')}
       </Text>
@@ -148,6 +140,4 @@ export function VendorFormSheet({eventId, vendor, onClose}: VendorFormSheetProps
 
 const styles = StyleSheet.create({
   category: {gap: spacing.xs},
-  amounts: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
-  amount: {flexGrow: 1, flexBasis: 160},
 });
