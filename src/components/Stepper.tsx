@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {announceToVoiceOver} from '../utils/useVoiceOverAnnouncement';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
@@ -18,6 +19,12 @@ interface StepperProps {
 export function Stepper({label, value, min, max, onChange, isOnDark}: StepperProps) {
   const {t} = useTranslation();
   const variant = isOnDark ? 'onDark' : 'outline';
+
+  function changeValue(nextValue: number) {
+    onChange(nextValue);
+    announceToVoiceOver(String(nextValue));
+  }
+
   return (
     <View style={styles.row}>
       <IconButton
@@ -25,7 +32,7 @@ export function Stepper({label, value, min, max, onChange, isOnDark}: StepperPro
         label={t('common.decrease', {label})}
         variant={variant}
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
       <Text
         variant="title"
@@ -41,7 +48,7 @@ export function Stepper({label, value, min, max, onChange, isOnDark}: StepperPro
         label={t('common.increase', {label})}
         variant={variant}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -3,7 +3,7 @@ import {Text, type TextProps} from '../Text';
 
 const maxShortTitleLength = 30;
 
-interface CoverTitleProps extends Pick<TextProps, 'role' | 'align'> {
+interface CoverTitleProps extends Pick<TextProps, 'role' | 'align' | 'numberOfLines'> {
   title: string;
   /** The size of a short title at a regular width. */
   variant?: 'displayMedium' | 'displayLarge';

@@ -78,7 +78,8 @@ function PassCover({event}: Pick<PassCardProps, 'event'>) {
         <Gradient colors={[`${event.themeColor}00`, event.themeColor]} locations={[0.5, 1]} />
       </View>
       <View style={[styles.titles, {backgroundColor: event.themeColor}]}>
-        <CoverTitle title={event.title} />
+        {/* More lines would push the QR code off a small screen. */}
+        <CoverTitle title={event.title} numberOfLines={2} />
         <Text color="textOnDark" numberOfLines={2}>
           {joinDetails(formatDateTime(event.startAt), event.venue)}
         </Text>

@@ -19,6 +19,7 @@ import {createEventTheme} from '../../../constants/themes';
 import {useDevice} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
 import {formatNaira} from '../../../utils/money';
+import {useVoiceOverAnnouncement} from '../../../utils/useVoiceOverAnnouncement';
 import {useFlights, type Offset} from './FlyingNote';
 import {NoteStage} from './NoteStage';
 import {useThrownNotes} from './useThrownNotes';
@@ -164,12 +165,15 @@ function StackHeader({stack, isFinished, onClose}: StackHeaderProps) {
 function StackSummary({stack, remainingCount}: {stack: NoteStack; remainingCount: number}) {
   const {t} = useTranslation();
   const isRounded = stack.noteKobo * stack.noteCount !== stack.amountKobo;
+  const countLabel =
+    remainingCount > 0
+      ? t('spray.notes.remaining', {remaining: remainingCount, total: stack.noteCount})
+      : t('spray.notes.thrown', {total: stack.noteCount});
+  useVoiceOverAnnouncement(countLabel);
   return (
     <View aria-live="polite" style={styles.summary}>
       <Text variant="title" color="textOnDark" maxFontSizeMultiplier={1.3}>
-        {remainingCount > 0
-          ? t('spray.notes.remaining', {remaining: remainingCount, total: stack.noteCount})
-          : t('spray.notes.thrown', {total: stack.noteCount})}
+        {countLabel}
       </Text>
       <Text color="textOnDarkSecondary" maxFontSizeMultiplier={1.3}>
         {t(isRounded ? 'spray.notes.aboutEach' : 'spray.notes.each', {
