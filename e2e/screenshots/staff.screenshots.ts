@@ -1,6 +1,6 @@
 import {test} from '@playwright/test';
 import {createHostedEvent, createStaff} from '../support/api';
-import {openDashboard, openTile, pressButton} from '../support/app';
+import {getText, openDashboard, openTile, pressButton} from '../support/app';
 import {captureScreen, captureStates, longName} from './capture';
 
 test('staff list', async ({page}) => {
@@ -17,6 +17,7 @@ test('staff list', async ({page}) => {
   await pressButton(page, /Musa Garba/);
   await captureScreen(page, 'staff-edit');
   await pressButton(page, 'Remove');
+  await getText(page, 'Remove Musa Garba?').waitFor();
   await captureScreen(page, 'staff-remove');
 });
 

@@ -1,6 +1,6 @@
 import {test} from '@playwright/test';
 import {createHostedEvent} from '../support/api';
-import {openTile, pressButton} from '../support/app';
+import {getButton, openTile, pressButton} from '../support/app';
 import {captureScreen, captureStates, longName, nineDigitKobo} from './capture';
 
 const vendors = [
@@ -41,6 +41,7 @@ test('vendor list', async ({page}) => {
   await pressButton(page, /Àyàn Drummers/);
   await captureScreen(page, 'vendors-actions');
   await pressButton(page, 'Edit vendor');
+  await getButton(page, 'Save').waitFor();
   await captureScreen(page, 'vendors-edit');
 });
 

@@ -12,7 +12,7 @@ import {Touchable, type TouchableProps} from './Touchable';
 interface ListRowProps
   extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'role' | 'aria-checked' | 'disabled'> {
   title: string;
-  /** A name truncates to the default of two lines. A sentence needs more. */
+  /** A name truncates to the default of three lines. A sentence needs more. */
   maxTitleLines?: number;
   /** A short line above the title. */
   overline?: string;
@@ -32,7 +32,7 @@ interface ListRowProps
 
 export function ListRow({
   title,
-  maxTitleLines = 2,
+  maxTitleLines = 3,
   overline,
   caption,
   captionColor,

@@ -4,6 +4,7 @@ import type {Schemas} from '../../api/types';
 import {EventStatusChip} from '../../components/EventStatusChip';
 import {Notice} from '../../components/Notice';
 import {formatRecentTime} from '../../utils/dates';
+import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import {healthAppearances} from './healthAppearances';
 
 interface HealthNoticesProps {
@@ -15,6 +16,7 @@ interface HealthNoticesProps {
 export function HealthNotices({report, isUnreachable}: HealthNoticesProps) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactWidth();
   const appearance = healthAppearances[report.health];
   const statusChip = <EventStatusChip status={report.status} />;
 
@@ -45,7 +47,7 @@ export function HealthNotices({report, isUnreachable}: HealthNoticesProps) {
         {...appearance}
         title={t(`commandCenter.issues.${code}.title`, values)}
         message={t(`commandCenter.issues.${code}.advice`, values)}
-        trailing={index === 0 && statusChip}
+        trailing={index === 0 && !isCompact && statusChip}
       />
     );
   });

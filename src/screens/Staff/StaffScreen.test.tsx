@@ -87,3 +87,13 @@ test('disables adding while offline', async () => {
 
   expect(screen.getByRole('button', {name: 'Add staff'})).toBeDisabled();
 });
+
+test('an open form says why it cannot be sent offline', async () => {
+  await renderStaff();
+  await screen.findByText('Musa Garba');
+  await pressButton('Add staff');
+
+  await goOffline();
+
+  expect(screen.getByText('Go online to finish this.')).toBeOnTheScreen();
+});

@@ -79,10 +79,14 @@ export function StatusBand({result}: {result: ShownResult}) {
             role="heading"
             variant={isSmallScreen ? 'headingSmall' : 'headingLarge'}
             color={foreground}
-            maxFontSizeMultiplier={1.3}>
+            maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
-          <Text variant={isSmallScreen ? 'body' : 'bodyLarge'} weight="medium" color={foreground}>
+          <Text
+            variant={isSmallScreen ? 'body' : 'bodyLarge'}
+            weight="medium"
+            color={foreground}
+            maxFontSizeMultiplier={1.5}>
             {detail}
           </Text>
         </View>
