@@ -1,4 +1,5 @@
 import {transformAsync} from '@babel/core';
+import path from 'node:path';
 import {defineConfig} from 'vite';
 
 const {ARIYA_API_PORT = 8080, ARIYA_TOOLS_PORT = 8090, ARIYA_PREVIEW_PORT = 5200} = process.env;
@@ -74,7 +75,7 @@ export default defineConfig(({mode}) => ({
     emptyOutDir: true,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: {moduleTypes, input: ['dev/index.html', 'dev/app.html']},
+    rolldownOptions: {moduleTypes, input: ['index.html', 'app.html'].map(page => path.resolve('dev', page))},
   },
   clearScreen: false,
   server,

@@ -51,6 +51,16 @@ export function Panel() {
         ))}
       </section>
       <section>
+        <h2>Open in a new tab</h2>
+        {[...data.links, {label: 'Outbox: SMS, email and other codes', url: '/tools/'}].map(
+          link => (
+            <a key={link.url} href={link.url} target="_blank" rel="noreferrer">
+              {link.label}
+            </a>
+          ),
+        )}
+      </section>
+      <section>
         <h2>Phone</h2>
         <label>
           <input
@@ -92,16 +102,6 @@ export function Panel() {
         <button onClick={() => fetch('/tools/paystack/controls/settle', {method: 'POST'})}>
           Settle pending money now
         </button>
-      </section>
-      <section>
-        <h2>Open in a new tab</h2>
-        {[...data.links, {label: 'Outbox: SMS, email and other codes', url: '/tools/'}].map(
-          link => (
-            <a key={link.url} href={link.url} target="_blank" rel="noreferrer">
-              {link.label}
-            </a>
-          ),
-        )}
       </section>
     </>
   );

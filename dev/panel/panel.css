@@ -27,6 +27,8 @@ body {
   display: grid;
   gap: 12px;
   width: 380px;
+  max-height: calc(100vh - 32px);
+  overflow-y: auto;
 }
 section {
   padding: 16px;
