@@ -75,7 +75,10 @@ export default defineConfig(({mode}) => ({
     emptyOutDir: true,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: {moduleTypes, input: ['index.html', 'app.html'].map(page => path.resolve('dev', page))},
+    rolldownOptions: {
+      moduleTypes,
+      input: ['index.html', 'app.html'].map(page => path.resolve('dev', page)),
+    },
   },
   clearScreen: false,
   server,
