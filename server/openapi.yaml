@@ -2781,7 +2781,7 @@ components:
         salesEnd: {type: string, format: date-time}
         status: {$ref: '#/components/schemas/TicketTierStatus'}
         maxOrderQuantity: {type: integer, description: Zero when the tier takes no orders.}
-        revenueKobo: {type: integer, format: int64, description: The price paid for the tickets that are not refunded.}
+        revenueKobo: {type: integer, format: int64, description: The price paid for the tickets that are not refunded. Only in ticket sales.}
     TicketTierChanges:
       type: object
       additionalProperties: false

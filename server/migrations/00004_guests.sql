@@ -43,7 +43,7 @@ CREATE INDEX guests_by_name ON guests (event_id, search_name, id) WHERE removed_
 CREATE INDEX guests_by_reply ON guests (event_id, rsvp, search_name, id) WHERE removed_at IS NULL;
 -- Every search reads the whole pending list, so it is limited to 256 kB.
 CREATE INDEX guests_search ON guests USING gin (search_name gin_trgm_ops, phone gin_trgm_ops)
-    WITH (gin_pending_list_limit = 256) WHERE removed_at IS NULL;
+    WITH (gin_pending_list_limit = 256);
 CREATE INDEX guests_by_version ON guests (event_id, version);
 CREATE INDEX guests_phone ON guests (phone) WHERE phone IS NOT NULL;
 CREATE INDEX guests_email ON guests (email) WHERE email IS NOT NULL;

@@ -35,6 +35,7 @@ CREATE TABLE scanner_devices (
     queued_count     integer     NOT NULL,
     oldest_queued_at timestamptz,
     last_contact_at  timestamptz NOT NULL,
+    scan_count       integer     NOT NULL DEFAULT 0,
     UNIQUE (event_id, user_id, device_id)
 );
 

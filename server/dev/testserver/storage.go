@@ -36,12 +36,23 @@ func (migrator) Migrate(ctx context.Context, _ *sql.DB, template pgtestdb.Config
 	return database.Migrate(ctx, template.URL())
 }
 
+// failureLogger prints the database URL that pgtestdb logs only if the test fails.
+type failureLogger struct{ testing.TB }
+
+func (l failureLogger) Logf(format string, args ...any) {
+	l.Cleanup(func() {
+		if l.Failed() {
+			l.TB.Logf(format, args...)
+		}
+	})
+}
+
 // createDatabase returns the URL of a migrated database that is dropped when the test passes.
 func createDatabase(tb testing.TB, addresses localservices.Addresses) string {
 	tb.Helper()
 	admin, err := pgx.ParseConfig(addresses.Database.String())
 	require.NoError(tb, err)
-	return pgtestdb.Custom(tb, pgtestdb.Config{
+	return pgtestdb.Custom(failureLogger{tb}, pgtestdb.Config{
 		DriverName:                "pgx",
 		Host:                      addresses.Database.Hostname(),
 		Port:                      cmp.Or(addresses.Database.Port(), "5432"),

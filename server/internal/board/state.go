@@ -59,6 +59,12 @@ func (s *Service) readState(tx *gorm.DB, eventID uuid.UUID) (boardState, error) 
 	return state, err
 }
 
+// GetSettings returns the settings of an event's board without reading its gifts.
+func (s *Service) GetSettings(ctx context.Context, eventID uuid.UUID) (api.BoardSettings, error) {
+	state, err := s.readSettings(s.DB.WithContext(ctx), eventID)
+	return state.Settings, err
+}
+
 // readSettings returns a state that holds the settings, the token and the featured fund.
 func (s *Service) readSettings(tx *gorm.DB, eventID uuid.UUID) (boardState, error) {
 	event, err := s.events.GetEvent(tx, eventID)

@@ -47,7 +47,8 @@ func selectConflicts(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 	return joinVoids(db).Joins("JOIN guests ON guests.id = scans.guest_id").
 		Select(`guests.id AS guest_id, guests.name AS guest_name, guests.party_size,
 			bool_or(scans.status = 'revoked') AS is_revoked, max(scans.scanned_at) AS last_scanned_at`).
-		Where("scans.guest_id IN (?) AND voided_at IS NULL", candidateIDs).
+		// An array makes the planner look the few candidates up by index in both tables.
+		Where("scans.guest_id = ANY(ARRAY(?)) AND guests.id = ANY(ARRAY(?)) AND voided_at IS NULL", candidateIDs, candidateIDs).
 		Group("guests.id").
 		Having("bool_or(scans.status = 'revoked') OR (count(*) > 1 AND sum(scans.admitted_count) > guests.party_size)")
 }

@@ -22,10 +22,10 @@ type ScannerDevice struct {
 	QueuedCount    int
 	OldestQueuedAt *time.Time
 	LastContactAt  time.Time
+	// ScanCount is the number of the device's scans that admitted a guest and are not voided.
+	ScanCount int
 
 	CheckerName string `gorm:"->"`
-	// ScanCount is set only by ListDevicePage.
-	ScanCount int `gorm:"->"`
 }
 
 var deviceOrder = database.Order[ScannerDevice, string]{
@@ -37,21 +37,13 @@ var deviceOrder = database.Order[ScannerDevice, string]{
 // ListDevices returns every device of an event.
 func ListDevices(db *gorm.DB, eventID uuid.UUID) ([]ScannerDevice, error) {
 	var devices []ScannerDevice
-	err := selectDevices(db, eventID).Select("devices.*, users.display_name AS checker_name").
-		Order("users.display_name, devices.id").Find(&devices).Error
+	err := selectDevices(db, eventID).Order("users.display_name, devices.id").Find(&devices).Error
 	return devices, err
 }
 
-// ListDevicePage returns a page of an event's devices with their ScanCount.
+// ListDevicePage returns a page of an event's devices.
 func (s *Service) ListDevicePage(ctx context.Context, eventID uuid.UUID, page database.PageRequest) (database.Page[ScannerDevice], error) {
-	db := s.DB.WithContext(ctx)
-	scanCounts := joinVoids(db).Select("user_id, device_id, count(*) AS scan_count").
-		Where("scans.event_id = ? AND status IN ? AND voided_at IS NULL", eventID, admittingStatuses).
-		Group("user_id, device_id")
-	query := selectDevices(db, eventID).
-		Joins("LEFT JOIN (?) AS counts USING (user_id, device_id)", scanCounts).
-		Select("devices.*, users.display_name AS checker_name, coalesce(scan_count, 0) AS scan_count")
-	return database.FindPage(query, deviceOrder, page)
+	return database.FindPage(selectDevices(s.DB.WithContext(ctx), eventID), deviceOrder, page)
 }
 
 // saveDeviceReport treats a removed checker's scanner as closed, because it soon cannot report again.
@@ -73,8 +65,21 @@ func (s *Service) saveDeviceReport(tx *gorm.DB, uploader Uploader, request api.S
 	}).Create(&device).Error
 }
 
+// addScanCounts changes the ScanCount of the uploader's devices, whose rows must exist.
+func addScanCounts(tx *gorm.DB, uploader Uploader, deltaByDeviceID map[string]int) error {
+	for deviceID, delta := range deltaByDeviceID {
+		err := tx.Model(&ScannerDevice{}).
+			Where("event_id = ? AND user_id = ? AND device_id = ?", uploader.Event.ID, uploader.UserID, deviceID).
+			Update("scan_count", gorm.Expr("scan_count + ?", delta)).Error
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
 func selectDevices(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
-	return db.Table("scanner_devices AS devices").
+	return db.Table("scanner_devices AS devices").Select("devices.*, users.display_name AS checker_name").
 		Joins("JOIN users ON users.id = devices.user_id").Where("devices.event_id = ?", eventID)
 }
 

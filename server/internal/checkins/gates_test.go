@@ -43,6 +43,16 @@ func TestHostSeesTheLatestReportOfADevice(t *testing.T) {
 	assert.WithinRange(t, devices[0].LastContactAt, sentAt, f.Clock.Now())
 }
 
+func TestDeviceScanCountIgnoresReplays(t *testing.T) {
+	f := startGate(t)
+	scan := f.buildScan(0)
+
+	f.uploadScans(scan)
+	f.uploadScans(scan)
+
+	assert.Equal(t, 1, f.listDevices()[0].ScanCount)
+}
+
 func TestDeviceScanCountOmitsUndoneScans(t *testing.T) {
 	f := startGate(t)
 

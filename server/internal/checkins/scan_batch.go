@@ -151,6 +151,22 @@ func (b *scanBatch) saveChanges(tx *gorm.DB, list guests.LockedList) error {
 	return list.SetCheckInStates(stateByGuestID)
 }
 
+// computeScanCountDeltas is keyed by device id, because a checker can undo a scan from another phone.
+func (b *scanBatch) computeScanCountDeltas() map[string]int {
+	deltaByDeviceID := map[string]int{}
+	for _, added := range b.newScans {
+		if slices.Contains(admittingStatuses, added.Status) {
+			deltaByDeviceID[added.DeviceID]++
+		}
+	}
+	for _, voided := range b.voidedScans {
+		if slices.Contains(admittingStatuses, voided.Status) {
+			deltaByDeviceID[voided.DeviceID]--
+		}
+	}
+	return deltaByDeviceID
+}
+
 func (b *scanBatch) computeGuestCheckIn(guestID uuid.UUID) guests.CheckInState {
 	return computeCheckIn(b.guestsByID[guestID], b.scansByGuestID[guestID])
 }

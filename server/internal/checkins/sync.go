@@ -13,12 +13,11 @@ import (
 func (s *Service) SyncScans(ctx context.Context, uploader Uploader, request api.ScanBatch) ([]api.ScanUploadResult, error) {
 	results := []api.ScanUploadResult{}
 	err := s.RunTransaction(ctx, func(tx *gorm.DB) (err error) {
-		if len(request.Scans) > 0 {
-			if results, err = s.recordScans(tx, uploader, request); err != nil {
-				return err
-			}
+		if len(request.Scans) == 0 {
+			return s.saveDeviceReport(tx, uploader, request)
 		}
-		return s.saveDeviceReport(tx, uploader, request)
+		results, err = s.recordScans(tx, uploader, request)
+		return err
 	})
 	return results, err
 }
@@ -35,6 +34,12 @@ func (s *Service) recordScans(tx *gorm.DB, uploader Uploader, request api.ScanBa
 	}
 	batch.applyUploads(request.Scans)
 	if err := batch.saveChanges(tx, list); err != nil {
+		return nil, err
+	}
+	if err := s.saveDeviceReport(tx, uploader, request); err != nil {
+		return nil, err
+	}
+	if err := addScanCounts(tx, uploader, batch.computeScanCountDeltas()); err != nil {
 		return nil, err
 	}
 	return database.MapRows(request.Scans, batch.buildResult), nil

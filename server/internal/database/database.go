@@ -26,7 +26,7 @@ func Open(ctx context.Context, databaseURL string, poolSize int) (*gorm.DB, erro
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	connConfig.ConnectTimeout = connectTimeout
-	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(registerTypes))
+	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxIdleTime(time.Minute)
@@ -45,10 +45,12 @@ func Open(ctx context.Context, databaseURL string, poolSize int) (*gorm.DB, erro
 	})
 }
 
-// registerTypes lets pgx send a uuid.UUID as its 16 bytes, without formatting and parsing it as text.
-func registerTypes(_ context.Context, connection *pgx.Conn) error {
+func configureConnection(ctx context.Context, connection *pgx.Conn) error {
+	// Sends a uuid.UUID as its 16 bytes, without formatting and parsing it as text.
 	pgxuuid.Register(connection.TypeMap())
-	return nil
+	// PostgreSQL compiles a statement on every execution, which takes longer than any query here.
+	_, err := connection.Exec(ctx, "SET jit = off")
+	return err
 }
 
 // Close closes the connection pool of db.

@@ -135,7 +135,7 @@ func listRefunds(db *gorm.DB, paymentID uuid.UUID) ([]Refund, error) {
 	return refunds, err
 }
 
-// sumReturned returns how much of a payment its payer has got back or is owed.
+// sumReturned returns the amount of a payment that is refunded or due to be refunded.
 func sumReturned(tx *gorm.DB, payment Payment) (int64, error) {
 	var returnedKobo int64
 	err := tx.Raw(`

@@ -41,9 +41,9 @@ var tierOrder = database.Order[Tier, int64]{
 	GetPosition: func(tier Tier) (int64, uuid.UUID) { return tier.Sequence, tier.ID },
 }
 
-// ListTiers returns a page of an event's tiers with their revenue.
+// ListTiers returns a page of an event's tiers without their revenue, which GetSales has.
 func (s *Service) ListTiers(ctx context.Context, eventID uuid.UUID, page database.PageRequest) (database.Page[Tier], error) {
-	return database.FindPage(selectTiersWithRevenue(s.DB.WithContext(ctx), eventID), tierOrder, page)
+	return database.FindPage(s.DB.WithContext(ctx).Model(&Tier{}).Where("event_id = ?", eventID), tierOrder, page)
 }
 
 func selectTiersWithRevenue(db *gorm.DB, eventID uuid.UUID) *gorm.DB {

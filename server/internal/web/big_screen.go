@@ -29,7 +29,11 @@ func (p *Pages) registerBigScreenRoutes(router fiber.Router) {
 }
 
 func (p *Pages) showBigScreen(c fiber.Ctx) error {
-	event, snapshot, err := p.loadBoard(c)
+	event, err := p.getBigScreenEvent(c)
+	if err != nil {
+		return err
+	}
+	snapshot, err := p.Board.GetSnapshot(c.Context(), event.ID)
 	if err != nil {
 		return err
 	}
@@ -52,22 +56,22 @@ func (p *Pages) showBigScreen(c fiber.Ctx) error {
 
 // sendBigScreenQRCode lets an open page replace its code without a reload, which would leave full screen.
 func (p *Pages) sendBigScreenQRCode(c fiber.Ctx) error {
-	_, snapshot, err := p.loadBoard(c)
+	event, err := p.getBigScreenEvent(c)
 	if err != nil {
 		return err
 	}
-	code, err := renderQRCode(snapshot.Settings.GiftURL, "QR code")
+	settings, err := p.Board.GetSettings(c.Context(), event.ID)
+	if err != nil {
+		return err
+	}
+	code, err := renderQRCode(settings.GiftURL, "QR code")
 	if err != nil {
 		return err
 	}
 	return c.Type("html").SendString(string(code))
 }
 
-func (p *Pages) loadBoard(c fiber.Ctx) (events.Event, api.BoardSnapshot, error) {
+func (p *Pages) getBigScreenEvent(c fiber.Ctx) (events.Event, error) {
 	_, event, err := p.Sprays.GetConfigByToken(p.DB.WithContext(c.Context()), c.Params("token"))
-	if err != nil {
-		return events.Event{}, api.BoardSnapshot{}, err
-	}
-	snapshot, err := p.Board.GetSnapshot(c.Context(), event.ID)
-	return event, snapshot, err
+	return event, err
 }
