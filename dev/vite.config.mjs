@@ -51,12 +51,12 @@ const server = {
   proxy: {
     '/api/': {
       target: `http://127.0.0.1:${ARIYA_API_PORT}`,
-      rewrite: path => path.slice('/api'.length),
+      rewrite: url => url.slice('/api'.length),
       bypass: dropInAirplaneMode,
     },
     '/tools/': {
       target: `http://127.0.0.1:${ARIYA_TOOLS_PORT}`,
-      rewrite: path => path.slice('/tools'.length),
+      rewrite: url => url.slice('/tools'.length),
     },
   },
 };

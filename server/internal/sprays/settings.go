@@ -63,7 +63,7 @@ func (s *Service) modifyConfig(ctx context.Context, eventID uuid.UUID, modify fu
 			return err
 		}
 		database.RunAfterCommit(tx, func() { s.pubsub.PublishBoardChanged(eventID) })
-		return tx.Save(&config).Error
+		return tx.Select("*").Updates(&config).Error
 	})
 	return config, err
 }
