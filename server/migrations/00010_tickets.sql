@@ -62,6 +62,7 @@ CREATE TABLE tickets (
     UNIQUE (payment_id, order_index)
 );
 CREATE INDEX tickets_by_tier ON tickets (tier_id, created_at, id);
+CREATE INDEX tickets_guest_id ON tickets (guest_id);
 CREATE INDEX tickets_valid ON tickets (event_id, tier_id) INCLUDE (price_kobo) WHERE status = 'valid';
 -- The refund sweep looks for the valid tickets of cancelled events.
 CREATE INDEX events_cancelled ON events (id) WHERE status = 'cancelled';
