@@ -16,6 +16,8 @@ import {Text} from './Text';
 /** The distance from a capital letter to its regional indicator symbol. Two of those form a flag. */
 const regionalIndicatorOffset = 0x1f1a5;
 
+const countriesWithoutCallingCode = ['AQ', 'BV', 'HM', 'TF', 'UM'];
+
 const pickerTheme = {
   fontFamily: fontFamilies.medium,
   onBackgroundTextColor: colors.textPrimary,
@@ -76,6 +78,7 @@ export function PhoneField({onChange, error, onSubmit}: PhoneFieldProps) {
         countryPickerProps={{
           renderFlagButton: renderFlag,
           renderCountryFilter: renderSearchBar,
+          excludeCountries: countriesWithoutCallingCode,
           withCloseButton: false,
           theme: pickerTheme,
           flatListProps: {contentContainerStyle: styles.countries},
