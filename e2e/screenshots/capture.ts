@@ -15,7 +15,7 @@ const phoneSizes = [
 const animationDurationMs = 450;
 
 /** Saves build/screenshots/<width>/<name>.png for each size. */
-export async function saveScreenshots(page, name, sizes = phoneSizes) {
+async function saveScreenshots(page, name, sizes = phoneSizes) {
   for (const size of sizes) {
     await page.setViewportSize(size);
     await page.waitForTimeout(animationDurationMs);

@@ -7,27 +7,24 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../constants/colors';
 import {controlHeight, minTouchSize, radii, screenPadding, spacing} from '../constants/layout';
 import {fontFamilies, inputTextStyle} from '../constants/typography';
+import {CountryRow, getFlagEmoji, type Country} from './CountryRow';
 import {CountrySearchBar, type CountrySearchBarProps} from './CountrySearchBar';
 import {FieldError} from './FieldError';
 import {Icon} from './Icon';
 import {inputPresets} from './inputPresets';
 import {Text} from './Text';
 
-/** The distance from a capital letter to its regional indicator symbol. Two of those form a flag. */
-const regionalIndicatorOffset = 0x1f1a5;
-
+const defaultCountry: Country = {cca2: 'NG', name: 'Nigeria', callingCode: ['234']};
 const countriesWithoutCallingCode = ['AQ', 'BV', 'HM', 'TF', 'UM'];
-
-const pickerTheme = {
-  fontFamily: fontFamilies.medium,
-  onBackgroundTextColor: colors.textPrimary,
-  primaryColorVariant: colors.border,
-  itemHeight: controlHeight,
-  flagSize: 22,
-};
 
 function renderSearchBar(props: CountrySearchBarProps) {
   return <CountrySearchBar {...props} />;
+}
+
+function addCallingCode(country: Country, typedNumber: string): string {
+  const prefixedNumber = typedNumber && `+${country.callingCode[0]}${typedNumber}`;
+  // A pasted number can have its own country code, which replaces the picker's.
+  return prefixedNumber.replace(/^\+\d+\s*\+/, '+').replace(/^\+234234(?=(\s*\d){10})/, '+234');
 }
 
 interface PhoneFieldProps {
@@ -42,46 +39,60 @@ export function PhoneField({onChange, error, onSubmit}: PhoneFieldProps) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const [isFocused, setIsFocused] = useState(false);
-  const [country, setCountry] = useState({code: 'NG', name: 'Nigeria'});
+  const [country, setCountry] = useState(defaultCountry);
+  const [typedNumber, setTypedNumber] = useState('');
+  const [selectionCount, setSelectionCount] = useState(0);
 
   function renderFlag() {
-    const flag = String.fromCodePoint(
-      ...Array.from(country.code, letter => letter.charCodeAt(0) + regionalIndicatorOffset),
-    );
     return (
       <Text
         role="button"
-        aria-label={t('common.contact.country', country)}
+        aria-label={t('common.contact.country', {name: String(country.name)})}
         variant="headingSmall"
         allowFontScaling={false}
         style={styles.flag}>
-        {flag}
+        {getFlagEmoji(country)}
       </Text>
     );
   }
 
-  function reportNumber(prefixedNumber: string) {
-    // A pasted number can have its own country code, which replaces the picker's.
-    onChange(
-      prefixedNumber.replace(/^\+\d+\s*\+/, '+').replace(/^\+234234(?=(\s*\d){10})/, '+234'),
-    );
+  /** Replaces the picker's own row, which has no role and ignores the text size. */
+  function renderCountryRow({item}: {item: Country}) {
+    return <CountryRow country={item} onSelect={selectCountry} />;
+  }
+
+  function selectCountry(selectedCountry: Country) {
+    setCountry(selectedCountry);
+    setSelectionCount(count => count + 1);
+    onChange(addCallingCode(selectedCountry, typedNumber));
+  }
+
+  function changeNumber(text: string) {
+    setTypedNumber(text);
+    onChange(addCallingCode(country, text));
   }
 
   return (
     <View style={styles.field}>
       <PhoneInput
-        defaultCode="NG"
+        // Remounting applies the selected country and closes the picker.
+        key={selectionCount}
+        defaultCode={country.cca2}
+        defaultValue={typedNumber}
         placeholder={t('common.contact.phonePlaceholder')}
-        onChangeFormattedText={reportNumber}
+        onChangeText={changeNumber}
         renderDropdownImage={<Icon icon={ChevronDown} size={16} color="textSecondary" />}
-        onChangeCountry={({cca2, name}) => setCountry({code: cca2, name: String(name)})}
         countryPickerProps={{
           renderFlagButton: renderFlag,
           renderCountryFilter: renderSearchBar,
           excludeCountries: countriesWithoutCallingCode,
           withCloseButton: false,
-          theme: pickerTheme,
-          flatListProps: {contentContainerStyle: styles.countries},
+          theme: {primaryColorVariant: colors.border},
+          flatListProps: {
+            renderItem: renderCountryRow,
+            getItemLayout: undefined,
+            contentContainerStyle: styles.countries,
+          },
           // The picker's own SafeAreaView works only on iOS.
           modalProps: Platform.select({
             android: {style: {paddingTop: insets.top, paddingBottom: insets.bottom}},

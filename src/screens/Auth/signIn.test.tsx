@@ -66,6 +66,17 @@ test.each(['+2348031234567', '2348031234567'])(
   },
 );
 
+test('applies a selected country to the number that is already typed', async () => {
+  await renderApp();
+  fireEvent.changeText(screen.getByLabelText('Phone number'), '551234567');
+
+  await pressButton('Country: Nigeria');
+  await pressButton(/Algeria/);
+  await pressButton('Send code');
+
+  expect(getRequestBodies('post', '/auth/code')).toEqual([{phone: '+213551234567'}]);
+});
+
 test('shows the server’s message for a wrong code', async () => {
   await renderApp();
   const message = 'That code isn’t right.';
