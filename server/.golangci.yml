@@ -24,9 +24,9 @@ linters:
           deny:
             - {pkg: ariya/dev, desc: stand-ins are handed in by an entry point}
         asynq:
-          files: ['$all', '!**/internal/jobs/**']
+          files: ['$all', '!**/internal/platform/jobs/**']
           deny:
-            - {pkg: github.com/hibiken/asynq, desc: use internal/jobs}
+            - {pkg: github.com/hibiken/asynq, desc: use internal/platform/jobs}
     forbidigo:
       analyze-types: true
       forbid:
@@ -39,7 +39,7 @@ linters:
     presets: [std-error-handling]
     rules:
       - {path: '^(dev|tools)/|_test\.go$', linters: [gosec, forbidigo]}
-      - {path: '^internal/(clock|httpserver)/', linters: [forbidigo]}
+      - {path: '^internal/platform/(clock|httpserver)/', linters: [forbidigo]}
 formatters:
   enable: [gofmt, goimports]
   settings:

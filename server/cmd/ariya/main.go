@@ -10,7 +10,7 @@ import (
 	"strings"
 	"syscall"
 
-	"ariya/internal/database"
+	"ariya/internal/platform/database"
 )
 
 type command struct {

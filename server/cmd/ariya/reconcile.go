@@ -5,8 +5,8 @@ import (
 	"errors"
 	"fmt"
 
-	"ariya/internal/database"
-	"ariya/internal/reconcile"
+	"ariya/internal/finance/reconcile"
+	"ariya/internal/platform/database"
 )
 
 func runReconcile(ctx context.Context, _ []string) (err error) {

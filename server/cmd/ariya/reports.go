@@ -7,8 +7,8 @@ import (
 
 	"github.com/google/uuid"
 
-	"ariya/internal/clock"
-	"ariya/internal/safety"
+	"ariya/internal/management/safety"
+	"ariya/internal/platform/clock"
 )
 
 func runReports(ctx context.Context, _ []string) (err error) {

@@ -11,9 +11,9 @@ import (
 	"github.com/wneessen/go-mail"
 
 	"ariya/internal/app"
-	"ariya/internal/clock"
-	"ariya/internal/config"
-	"ariya/internal/notify"
+	"ariya/internal/core/notify"
+	"ariya/internal/platform/clock"
+	"ariya/internal/platform/config"
 )
 
 func runServe(ctx context.Context, _ []string) error {

@@ -4,7 +4,7 @@ import (
 	"fmt"
 	"path"
 
-	"ariya/internal/money"
+	"ariya/internal/platform/money"
 )
 
 // GetTransaction returns the current state of the charge behind checkoutURL.

@@ -8,7 +8,7 @@ import (
 	"net/url"
 	"time"
 
-	"ariya/internal/money"
+	"ariya/internal/platform/money"
 )
 
 // transferDelay is how long the checkout page's bank transfer takes.

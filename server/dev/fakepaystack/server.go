@@ -9,7 +9,7 @@ import (
 	"sync/atomic"
 	"time"
 
-	"ariya/internal/clock"
+	"ariya/internal/platform/clock"
 )
 
 // JSON is an object in a response or a webhook.

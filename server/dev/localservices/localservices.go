@@ -13,7 +13,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/redis/go-redis/v9"
 
-	"ariya/internal/database"
+	"ariya/internal/platform/database"
 )
 
 // Addresses holds DATABASE_URL and REDIS_URL.

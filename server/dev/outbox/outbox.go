@@ -9,7 +9,7 @@ import (
 	"sync"
 	"time"
 
-	"ariya/internal/notify"
+	"ariya/internal/core/notify"
 )
 
 var (

@@ -8,8 +8,8 @@ import (
 	"net/http"
 	"strings"
 
-	"ariya/internal/clock"
-	"ariya/internal/notify"
+	"ariya/internal/core/notify"
+	"ariya/internal/platform/clock"
 )
 
 const maxListedMessages = 100

@@ -8,7 +8,7 @@ import (
 	"github.com/emersion/go-message/mail"
 	"github.com/emersion/go-smtp"
 
-	"ariya/internal/notify"
+	"ariya/internal/core/notify"
 )
 
 // NewSMTPServer returns an SMTP server that records each email in o.

@@ -8,7 +8,7 @@ import (
 
 	"ariya/dev/apiclient"
 	"ariya/internal/api"
-	"ariya/internal/text"
+	"ariya/internal/platform/text"
 )
 
 const (

@@ -5,7 +5,7 @@ import (
 
 	"ariya/dev/apiclient"
 	"ariya/internal/api"
-	"ariya/internal/clock"
+	"ariya/internal/platform/clock"
 )
 
 type sampleEvent struct {

@@ -4,7 +4,7 @@ import (
 	"sync/atomic"
 	"time"
 
-	"ariya/internal/clock"
+	"ariya/internal/platform/clock"
 )
 
 // Clock runs with the system clock, at an offset that a test can advance.

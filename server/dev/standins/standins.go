@@ -16,8 +16,8 @@ import (
 	"ariya/dev/fakepaystack"
 	"ariya/dev/outbox"
 	"ariya/internal/app"
-	"ariya/internal/config"
-	"ariya/internal/notify"
+	"ariya/internal/core/notify"
+	"ariya/internal/platform/config"
 )
 
 // PaystackSecretKey is the only key that the fake Paystack accepts.

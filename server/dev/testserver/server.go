@@ -20,8 +20,8 @@ import (
 	"ariya/dev/outbox"
 	"ariya/dev/standins"
 	"ariya/internal/app"
-	"ariya/internal/config"
-	"ariya/internal/database"
+	"ariya/internal/platform/config"
+	"ariya/internal/platform/database"
 )
 
 const (

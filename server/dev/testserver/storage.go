@@ -17,7 +17,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ariya/dev/localservices"
-	"ariya/internal/database"
+	"ariya/internal/platform/database"
 	"ariya/migrations"
 )
 

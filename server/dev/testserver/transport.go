@@ -8,7 +8,7 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3filter"
 
-	"ariya/internal/httpserver"
+	"ariya/internal/platform/httpserver"
 )
 
 func newTransport(tb testing.TB) *http.Transport {

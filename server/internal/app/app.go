@@ -11,12 +11,12 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"ariya/internal/api"
-	"ariya/internal/clock"
-	"ariya/internal/config"
-	"ariya/internal/httpserver"
-	"ariya/internal/infra"
-	"ariya/internal/notify"
-	"ariya/internal/safety"
+	"ariya/internal/core/notify"
+	"ariya/internal/management/safety"
+	"ariya/internal/platform/clock"
+	"ariya/internal/platform/config"
+	"ariya/internal/platform/httpserver"
+	"ariya/internal/platform/infra"
 )
 
 // requestDrainTimeout and the job runner's own timeout together stay below 10 s.

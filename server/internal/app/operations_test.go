@@ -14,7 +14,7 @@ import (
 
 	"ariya/dev/apiclient"
 	"ariya/internal/api"
-	"ariya/internal/optional"
+	"ariya/internal/platform/optional"
 )
 
 var pathParameterPattern = regexp.MustCompile(`\{\w+\}`)

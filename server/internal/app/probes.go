@@ -4,8 +4,8 @@ import (
 	"context"
 
 	"ariya/internal/api"
-	"ariya/internal/apperror"
-	"ariya/internal/infra"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/infra"
 )
 
 // probeHandler serves the liveness and readiness routes.

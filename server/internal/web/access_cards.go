@@ -5,8 +5,8 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
-	"ariya/internal/database"
-	"ariya/internal/guests"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/platform/database"
 )
 
 // cardsPerSheet is the grid of styles/access_cards.css.

@@ -3,7 +3,7 @@ package web
 import (
 	"github.com/gofiber/fiber/v3"
 
-	"ariya/internal/contact"
+	"ariya/internal/platform/contact"
 )
 
 type accountDeletionPage struct {

@@ -3,8 +3,8 @@ package web
 import (
 	"github.com/gofiber/fiber/v3"
 
-	"ariya/internal/contact"
-	"ariya/internal/guests"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/platform/contact"
 )
 
 type attendanceRequestPage struct {

@@ -6,8 +6,8 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"ariya/internal/api"
-	"ariya/internal/board"
-	"ariya/internal/events"
+	"ariya/internal/core/events"
+	"ariya/internal/gifting/board"
 )
 
 // bigScreenFeedSize is the number of gifts under the latest one.

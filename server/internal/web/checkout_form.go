@@ -5,7 +5,7 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
-	"ariya/internal/apperror"
+	"ariya/internal/platform/apperror"
 )
 
 // checkoutForm is the state that every form which starts a checkout has.

@@ -9,8 +9,8 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"ariya/internal/api"
-	"ariya/internal/clock"
-	"ariya/internal/events"
+	"ariya/internal/core/events"
+	"ariya/internal/platform/clock"
 )
 
 // firstNightEnd is 6 AM on the second day, counted from the start of the first.

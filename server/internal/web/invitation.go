@@ -6,8 +6,8 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"ariya/internal/api"
-	"ariya/internal/apperror"
-	"ariya/internal/invitations"
+	"ariya/internal/outreach/invitations"
+	"ariya/internal/platform/apperror"
 )
 
 type invitationPage struct {

@@ -5,18 +5,18 @@ package web
 import (
 	"github.com/gofiber/fiber/v3"
 
-	"ariya/internal/accounts"
-	"ariya/internal/auth"
-	"ariya/internal/board"
-	"ariya/internal/events"
-	"ariya/internal/gifts"
-	"ariya/internal/guests"
-	"ariya/internal/infra"
-	"ariya/internal/invitations"
-	"ariya/internal/payments"
-	"ariya/internal/registry"
-	"ariya/internal/sprays"
-	"ariya/internal/tickets"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/auth"
+	"ariya/internal/core/events"
+	"ariya/internal/finance/payments"
+	"ariya/internal/gifting/board"
+	"ariya/internal/gifting/gifts"
+	"ariya/internal/gifting/registry"
+	"ariya/internal/gifting/sprays"
+	"ariya/internal/management/accounts"
+	"ariya/internal/outreach/invitations"
+	"ariya/internal/platform/infra"
+	"ariya/internal/sales/tickets"
 )
 
 // Pages holds the services that the pages call.

@@ -8,12 +8,12 @@ import (
 	"image/png"
 	"strings"
 
-	"ariya/internal/clock"
-	"ariya/internal/events"
-	"ariya/internal/guests"
-	"ariya/internal/invitations"
-	"ariya/internal/passimage"
-	"ariya/internal/text"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/passimage"
+	"ariya/internal/core/events"
+	"ariya/internal/outreach/invitations"
+	"ariya/internal/platform/clock"
+	"ariya/internal/platform/text"
 )
 
 // passCard is the data of the "passCard" template, a printed card and the saved image.

@@ -8,8 +8,8 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
-	"ariya/internal/apperror"
-	"ariya/internal/payments"
+	"ariya/internal/finance/payments"
+	"ariya/internal/platform/apperror"
 )
 
 // paymentCheckTimeout is how long "Checking payment…" is shown.

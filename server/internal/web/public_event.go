@@ -4,8 +4,8 @@ import (
 	"github.com/gofiber/fiber/v3"
 	"github.com/google/uuid"
 
-	"ariya/internal/apperror"
-	"ariya/internal/invitations"
+	"ariya/internal/outreach/invitations"
+	"ariya/internal/platform/apperror"
 )
 
 type publicEventPage struct {

@@ -4,7 +4,7 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"ariya/internal/api"
-	"ariya/internal/database"
+	"ariya/internal/platform/database"
 )
 
 // registryPage is the data of templates/pages/registry.html.

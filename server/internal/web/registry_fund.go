@@ -9,9 +9,9 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
-	"ariya/internal/apperror"
-	"ariya/internal/httpserver"
-	"ariya/internal/money"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/httpserver"
+	"ariya/internal/platform/money"
 )
 
 // fundPage is the data of templates/pages/fund.html.

@@ -9,9 +9,9 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
-	"ariya/internal/apperror"
-	"ariya/internal/httpserver"
-	"ariya/internal/stock"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/httpserver"
+	"ariya/internal/sales/stock"
 )
 
 // purchaseCookieName holds this browser's last checkout of an item, so that a giver who

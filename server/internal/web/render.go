@@ -13,10 +13,10 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"ariya/internal/api"
-	"ariya/internal/clock"
-	"ariya/internal/httpserver"
-	"ariya/internal/money"
-	"ariya/internal/text"
+	"ariya/internal/platform/clock"
+	"ariya/internal/platform/httpserver"
+	"ariya/internal/platform/money"
+	"ariya/internal/platform/text"
 )
 
 // contentSecurityPolicy has no form-action, which browsers also apply to the redirect to Paystack.

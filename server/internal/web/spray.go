@@ -8,11 +8,11 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
-	"ariya/internal/apperror"
-	"ariya/internal/database"
-	"ariya/internal/events"
-	"ariya/internal/httpserver"
-	"ariya/internal/money"
+	"ariya/internal/core/events"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/httpserver"
+	"ariya/internal/platform/money"
 )
 
 // sprayPage is the data of templates/pages/spray.html.

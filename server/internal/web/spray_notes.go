@@ -7,8 +7,8 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
-	"ariya/internal/apperror"
-	"ariya/internal/money"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/money"
 )
 
 // notesPage is the data of templates/pages/notes.html.

@@ -6,7 +6,7 @@ import (
 	"math"
 
 	"ariya/internal/api"
-	"ariya/internal/events"
+	"ariya/internal/core/events"
 )
 
 const (

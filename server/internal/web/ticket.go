@@ -9,13 +9,13 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
-	"ariya/internal/apperror"
-	"ariya/internal/database"
-	"ariya/internal/events"
-	"ariya/internal/guests"
-	"ariya/internal/httpserver"
-	"ariya/internal/stock"
-	"ariya/internal/tickets"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/httpserver"
+	"ariya/internal/sales/stock"
+	"ariya/internal/sales/tickets"
 )
 
 // ticketsPage is the data of templates/pages/tickets.html.

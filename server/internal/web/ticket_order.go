@@ -7,9 +7,9 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
-	"ariya/internal/database"
-	"ariya/internal/guests"
-	"ariya/internal/optional"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/optional"
 )
 
 // ticketOrderPage is the data of templates/pages/ticket-order.html.

@@ -6,9 +6,9 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
-	"ariya/internal/apperror"
-	"ariya/internal/contact"
-	"ariya/internal/httpserver"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/contact"
+	"ariya/internal/platform/httpserver"
 )
 
 // verificationForm is the data of the "verificationFields" partial, with which a visitor proves

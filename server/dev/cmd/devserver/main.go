@@ -19,7 +19,7 @@ import (
 	"ariya/dev/seed"
 	"ariya/dev/standins"
 	"ariya/internal/app"
-	"ariya/internal/config"
+	"ariya/internal/platform/config"
 )
 
 var (

@@ -10,11 +10,11 @@ import (
 
 	"ariya/dev/outbox"
 	"ariya/dev/seed"
-	"ariya/internal/database"
-	"ariya/internal/events"
-	"ariya/internal/guests"
-	"ariya/internal/infra"
-	"ariya/internal/sprays"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
+	"ariya/internal/gifting/sprays"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/infra"
 )
 
 // passSamples selects the seeded guests whose passes show each scan result.

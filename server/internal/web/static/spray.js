@@ -6,7 +6,7 @@ const payButton = document.getElementById('pay-button');
 const minKobo = Number(form.dataset.minKobo);
 const maxKobo = Number(form.dataset.maxKobo);
 
-// The patterns of internal/money. Both are tested against testdata/amounts.json.
+// The patterns of internal/platform/money. Both are tested against testdata/amounts.json.
 const currencyPrefixPattern = /^(₦|ngn|n|#) ?/;
 const amountPattern =
   /^(\d{1,10}|\d{1,3}(?:[, ]\d{3}){1,2}|\d(?:[, ]\d{3}){3})(?:\.(\d{1,2}))? ?(k)?$/;

@@ -1,0 +1,58 @@
+package checkins
+
+import (
+	"context"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/optional"
+)
+
+// Handler serves the operations of openapi/checkins.yaml.
+type Handler struct{ Service *Service }
+
+func (h Handler) GetScannerList(ctx context.Context, request api.GetScannerListRequestObject) (api.GetScannerListResponseObject, error) {
+	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionScanPasses)
+	if err != nil {
+		return nil, err
+	}
+	list, err := h.Service.GetScannerList(ctx, access.Event, optional.GetOr(request.Params.AfterVersion, 0))
+	if err != nil {
+		return nil, err
+	}
+	return api.GetScannerList200JSONResponse(list), nil
+}
+
+func (h Handler) SyncCheckIns(ctx context.Context, request api.SyncCheckInsRequestObject) (api.SyncCheckInsResponseObject, error) {
+	uploader, err := h.Service.AuthorizeUpload(ctx, request.Body.EventID)
+	if err != nil {
+		return nil, err
+	}
+	results, err := h.Service.SyncScans(ctx, uploader, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.SyncCheckIns200JSONResponse{Results: results, IsCheckerRemoved: new(uploader.RemovedAt != nil)}, nil
+}
+
+func (h Handler) ListScannerDevices(ctx context.Context, request api.ListScannerDevicesRequestObject) (api.ListScannerDevicesResponseObject, error) {
+	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionViewReports); err != nil {
+		return nil, err
+	}
+	page, err := h.Service.ListDevicePage(ctx, request.ID, database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor})
+	if err != nil {
+		return nil, err
+	}
+	return api.ListScannerDevices200JSONResponse{Items: database.MapRows(page.Rows, toDeviceResponse), NextCursor: page.NextCursor}, nil
+}
+
+func (h Handler) ListScanConflicts(ctx context.Context, request api.ListScanConflictsRequestObject) (api.ListScanConflictsResponseObject, error) {
+	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionViewReports); err != nil {
+		return nil, err
+	}
+	page, err := h.Service.ListConflicts(ctx, request.ID, database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor})
+	if err != nil {
+		return nil, err
+	}
+	return api.ListScanConflicts200JSONResponse(page), nil
+}

@@ -1,0 +1,92 @@
+package guests
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/optional"
+	"ariya/internal/platform/text"
+)
+
+// AddGuest adds one guest, and refuses a duplicate.
+func (s *Service) AddGuest(ctx context.Context, eventID uuid.UUID, input api.GuestInput) (Guest, error) {
+	details, err := Details{
+		Name:         input.Name,
+		Phone:        text.FromOptional(input.Phone),
+		Email:        text.FromOptional(input.Email),
+		MaxPartySize: optional.GetOr(input.MaxPartySize, 1),
+		GroupName:    text.FromOptional(input.GroupName),
+		TableLabel:   text.FromOptional(input.TableLabel),
+	}.Normalize()
+	if err != nil {
+		return Guest{}, err
+	}
+	return writeList(ctx, s, eventID, func(list LockedList) (Guest, error) {
+		guest := newInvitedGuest(details)
+		if input.Rsvp != nil && *input.Rsvp == api.GuestInputRsvpAccepted {
+			guest = list.newAcceptedGuest(details)
+		}
+		if err := list.checkNotDuplicate(guest); err != nil {
+			return Guest{}, err
+		}
+		return list.addGuest(guest)
+	})
+}
+
+// AddInvitedGuests adds a guest for each of the normalized details. The caller leaves out duplicates.
+func (l LockedList) AddInvitedGuests(details []Details) error {
+	return l.addGuests(database.MapRows(details, newInvitedGuest))
+}
+
+// CreateNumberedCards adds cardCount accepted guests named "Card 001" onwards, after the event's last card.
+func (l LockedList) CreateNumberedCards(cardCount, partySize int) ([]Guest, error) {
+	// Removed cards count too, because their numbers may be in print.
+	var lastNumber int
+	err := l.tx.Model(&Guest{}).Select("coalesce(max(card_number), 0)").Where("event_id = ?", l.eventID).Scan(&lastNumber).Error
+	if err != nil {
+		return nil, err
+	}
+	cards := make([]Guest, cardCount)
+	for index := range cards {
+		number := lastNumber + index + 1
+		cards[index] = l.newAcceptedGuest(Details{Name: fmt.Sprintf("Card %03d", number), MaxPartySize: partySize})
+		cards[index].CardNumber = &number
+	}
+	return cards, l.addGuests(cards)
+}
+
+func (l LockedList) addGuest(guest Guest) (Guest, error) {
+	newGuests := []Guest{guest}
+	err := l.addGuests(newGuests)
+	return newGuests[0], err
+}
+
+func (l LockedList) addGuests(newGuests []Guest) error {
+	if err := CheckCapacity(l.tx, l.eventID, len(newGuests)); err != nil {
+		return err
+	}
+	return l.insertGuests(newGuests)
+}
+
+func (l LockedList) newAcceptedGuest(details Details) Guest {
+	return Guest{Rsvp: api.RsvpAccepted, RepliedAt: &l.now, PartySize: details.MaxPartySize}.withDetails(details)
+}
+
+// writeList runs write in a transaction of its own, with the event's list locked.
+func writeList[Result any](ctx context.Context, s *Service, eventID uuid.UUID, write func(LockedList) (Result, error)) (Result, error) {
+	var result Result
+	err := s.RunTransaction(ctx, func(tx *gorm.DB) error {
+		list, err := s.LockList(tx, eventID)
+		if err != nil {
+			return err
+		}
+		result, err = write(list)
+		return err
+	})
+	return result, err
+}

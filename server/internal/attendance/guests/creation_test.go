@@ -1,0 +1,112 @@
+package guests_test
+
+import (
+	"net/http"
+	"sync"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"ariya/dev/apiclient"
+	"ariya/dev/testserver"
+	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
+)
+
+type JSON = apiclient.JSON
+
+func TestGuestNeedsOnlyAName(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+
+	guest := f.Host.AddGuest(f.Event, JSON{"name": "  Mama   Titi "})
+
+	assert.Equal(t, "Mama Titi", guest.Name)
+	assert.Equal(t, api.RsvpInvited, guest.Rsvp)
+	assert.Equal(t, api.InviteStatusNotSent, guest.InviteStatus)
+	assert.Regexp(t, `/i/[A-Z2-7]{20}$`, guest.InviteURL)
+	assert.Nil(t, guest.PassCode)
+}
+
+func TestContactsAreStoredNormalized(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+
+	guest := f.Host.AddGuest(f.Event, JSON{"name": "Bisi", "phone": "0803 555 0101", "email": "Bisi@Example.com"})
+
+	assert.Equal(t, new("+2348035550101"), guest.Phone)
+	assert.Equal(t, new("bisi@example.com"), guest.Email)
+}
+
+func TestInvalidDetailsAreRefusedWithTheirField(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+
+	for field, input := range map[string]JSON{
+		"name":         {"name": " "},
+		"phone":        {"name": "Bisi", "phone": "0803555010"},
+		"email":        {"name": "Bisi", "email": "bisi@"},
+		"maxPartySize": {"name": "Bisi", "maxPartySize": 0},
+	} {
+		refusal := f.Host.Post(f.BuildPath("/guests"), input).RequireError(http.StatusBadRequest)
+		assert.Contains(t, *refusal.Fields, field)
+	}
+}
+
+func TestDuplicateIsTheSameNameWithTheSameContact(t *testing.T) {
+	server := testserver.Start(t)
+	bisi := JSON{"name": "Bísí Àjàyí", "phone": "08035550101", "email": "bisi@example.com"}
+
+	for name, testCase := range map[string]struct {
+		first, second  JSON
+		expectedStatus int
+	}{
+		"same phone, other spelling": {bisi, JSON{"name": "bisi ajayi", "phone": "+2348035550101"}, http.StatusConflict},
+		"same email":                 {bisi, JSON{"name": "Bísí Àjàyí", "email": "BISI@example.com"}, http.StatusConflict},
+		"both without a contact":     {JSON{"name": "Mama"}, JSON{"name": "Mama"}, http.StatusConflict},
+		"relative on the same phone": {bisi, JSON{"name": "Kúnlé Àjàyí", "phone": "08035550101"}, http.StatusCreated},
+		"namesake on another phone":  {bisi, JSON{"name": "Bísí Àjàyí", "phone": "08035550102"}, http.StatusCreated},
+	} {
+		f := server.CreateEventFixture()
+		f.Host.AddGuest(f.Event, testCase.first)
+
+		assert.Equal(t, testCase.expectedStatus, f.Host.Post(f.BuildPath("/guests"), testCase.second).Status, name)
+	}
+}
+
+func TestConcurrentAddsOfOneGuestCreateOne(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+
+	var requests sync.WaitGroup
+	for range 8 {
+		requests.Go(func() { f.Host.Post(f.BuildPath("/guests"), JSON{"name": "Mama Titi"}) })
+	}
+	requests.Wait()
+
+	assert.Len(t, f.Host.ListGuests(f.Event, ""), 1)
+}
+
+func TestWalkInGetsAPassForTheWholeParty(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+
+	guest := f.Host.AddGuest(f.Event, JSON{"name": "Chief Okafor", "maxPartySize": 3, "rsvp": "accepted"})
+
+	assert.Equal(t, 3, guest.PartySize)
+	assert.NotNil(t, guest.PassCode)
+}
+
+func TestFullListRefusesMoreGuests(t *testing.T) {
+	f := testserver.StartWithEvent(t)
+	f.Host.AddGuest(f.Event, JSON{"name": "A"})
+	require.NoError(t, f.DB.Exec(`
+		INSERT INTO guests SELECT copy.* FROM guests, generate_series(2, ?) AS number,
+			jsonb_populate_record(guests, jsonb_build_object('id', gen_random_uuid(), 'invite_token', number, 'version', number)) AS copy`,
+		guests.MaxGuestCount).Error)
+	require.NoError(t, f.DB.Exec("UPDATE guest_list_versions SET version = ?", guests.MaxGuestCount).Error)
+
+	for _, response := range []apiclient.Response{
+		f.Host.Post(f.BuildPath("/guests"), JSON{"name": "One More"}),
+		f.Host.PostFile(f.BuildPath("/guests/import"), "guests.txt", []byte("One More")),
+		f.Host.PostFile(f.BuildPath("/guests/import?dryRun=true"), "guests.txt", []byte("One More")),
+	} {
+		assert.Equal(t, "An event can have at most 50,000 guests.", response.RequireError(http.StatusConflict).Message)
+	}
+}

@@ -1,0 +1,124 @@
+package guests
+
+import (
+	"crypto/rand"
+	"time"
+
+	"github.com/google/uuid"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+)
+
+// inviteTokenLength base32 characters hold 100 random bits and leave room in a one-segment SMS.
+const inviteTokenLength = 20
+
+// Guest is one entry of a guest list, with one pass. It belongs to the user who has verified its
+// Phone or Email. A removed guest is kept as a tombstone for the scanners.
+type Guest struct {
+	ID      uuid.UUID
+	EventID uuid.UUID
+	Name    string
+	// SearchName is Name folded for search, sorting and duplicate detection.
+	SearchName    string
+	Phone         *string
+	Email         *string
+	Rsvp          api.Rsvp
+	RepliedAt     *time.Time
+	PartySize     int
+	MaxPartySize  int
+	GroupName     string
+	TableLabel    string
+	InviteToken   string
+	InviteStatus  api.InviteStatus
+	InviteChannel *api.InviteChannel
+	InviteError   *string
+	InviteSentAt  *time.Time
+	CardNumber    *int
+	// IsSelfRegistered marks an entry that a request to attend or a purchase created, and not a host.
+	IsSelfRegistered bool
+	// NeedsTicket marks a request to attend a ticketed event: approval allows a purchase and gives no pass.
+	NeedsTicket    bool
+	TicketID       *uuid.UUID
+	TicketTierName *string
+	// IsRefunded implies that Rsvp is declined.
+	IsRefunded    bool
+	CheckedInAt   *time.Time
+	CheckedInBy   *uuid.UUID
+	AdmittedCount int
+	// Version is unique within the event, so it is also the cursor of a list download.
+	Version   int64
+	CreatedAt time.Time
+	RemovedAt *time.Time
+}
+
+// HasPass reports whether the guest's pass admits them.
+func (g Guest) HasPass() bool {
+	return g.Rsvp == api.RsvpAccepted && g.RemovedAt == nil
+}
+
+// HasInvitation reports whether the host invited or approved the guest.
+func (g Guest) HasInvitation() bool {
+	return g.Rsvp != api.RsvpPendingRequest && g.Rsvp != api.RsvpRejected
+}
+
+// IsApproved reports whether the guest may buy tickets that are not on sale to everyone. A refund ends the approval.
+func (g Guest) IsApproved() bool {
+	return g.HasInvitation() && !g.IsRefunded && g.RemovedAt == nil
+}
+
+// HasValidTicket reports whether the guest holds a ticket that was not refunded.
+func (g Guest) HasValidTicket() bool {
+	return g.TicketID != nil && !g.IsRefunded
+}
+
+// BuildInviteURL returns the guest's personal link.
+func (s *Service) BuildInviteURL(guest Guest) string {
+	return s.Config.PublicURL + "/i/" + guest.InviteToken
+}
+
+// ToResponse converts a guest of event, for its hosts and for the guest.
+func (s *Service) ToResponse(event events.Event, guest Guest) api.Guest {
+	response := api.Guest{
+		ID:             guest.ID,
+		EventID:        guest.EventID,
+		Name:           guest.Name,
+		Phone:          guest.Phone,
+		Email:          guest.Email,
+		Rsvp:           guest.Rsvp,
+		RepliedAt:      convertToUTC(guest.RepliedAt),
+		PartySize:      guest.PartySize,
+		MaxPartySize:   guest.MaxPartySize,
+		GroupName:      guest.GroupName,
+		TableLabel:     guest.TableLabel,
+		InviteURL:      s.BuildInviteURL(guest),
+		InviteStatus:   guest.InviteStatus,
+		InviteChannel:  guest.InviteChannel,
+		InviteError:    guest.InviteError,
+		InviteSentAt:   convertToUTC(guest.InviteSentAt),
+		CardNumber:     guest.CardNumber,
+		NeedsTicket:    guest.NeedsTicket,
+		TicketID:       guest.TicketID,
+		TicketTierName: guest.TicketTierName,
+		IsRefunded:     guest.IsRefunded,
+		CheckedInAt:    convertToUTC(guest.CheckedInAt),
+		CheckedInBy:    guest.CheckedInBy,
+		AdmittedCount:  guest.AdmittedCount,
+	}
+	if guest.HasPass() {
+		response.PassCode = new(BuildPassCode(event.Secret, guest.ID))
+	}
+	return response
+}
+
+func generateInviteToken() string {
+	return rand.Text()[:inviteTokenLength]
+}
+
+// convertToUTC also drops the precision that PostgreSQL does not store, so a write and a later read agree.
+func convertToUTC(moment *time.Time) *time.Time {
+	if moment == nil {
+		return nil
+	}
+	return new(moment.UTC().Truncate(time.Microsecond))
+}

@@ -1,0 +1,97 @@
+package guests
+
+import (
+	"context"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/optional"
+	"ariya/internal/platform/text"
+)
+
+// Handler serves the operations of openapi/guests.yaml.
+type Handler struct{ Service *Service }
+
+func (h Handler) ListGuests(ctx context.Context, request api.ListGuestsRequestObject) (api.ListGuestsResponseObject, error) {
+	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
+		return nil, err
+	}
+	params := request.Params
+	page, err := h.Service.ListGuests(ctx, access.Event, toCriteria(params.Filter, params.Search),
+		database.PageRequest{Limit: params.Limit, Cursor: params.Cursor})
+	if err != nil {
+		return nil, err
+	}
+	items := database.MapRows(page.Rows, func(guest Guest) api.Guest { return h.Service.ToResponse(access.Event, guest) })
+	return api.ListGuests200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
+}
+
+func (h Handler) GetGuestCounts(ctx context.Context, request api.GetGuestCountsRequestObject) (api.GetGuestCountsResponseObject, error) {
+	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
+		return nil, err
+	}
+	counts, err := CountGuests(h.Service.DB.WithContext(ctx), access.Event)
+	return api.GetGuestCounts200JSONResponse(counts), err
+}
+
+func (h Handler) ListGuestIds(ctx context.Context, request api.ListGuestIdsRequestObject) (api.ListGuestIdsResponseObject, error) {
+	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
+		return nil, err
+	}
+	guestIDs, err := h.Service.ListGuestIDs(ctx, access.Event, toCriteria(request.Params.Filter, request.Params.Search))
+	return api.ListGuestIds200JSONResponse{GuestIds: guestIDs}, err
+}
+
+func (h Handler) AddGuest(ctx context.Context, request api.AddGuestRequestObject) (api.AddGuestResponseObject, error) {
+	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
+		return nil, err
+	}
+	guest, err := h.Service.AddGuest(ctx, request.ID, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.AddGuest201JSONResponse(h.Service.ToResponse(access.Event, guest)), nil
+}
+
+func (h Handler) UpdateGuest(ctx context.Context, request api.UpdateGuestRequestObject) (api.UpdateGuestResponseObject, error) {
+	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
+		return nil, err
+	}
+	guest, err := h.Service.UpdateGuest(ctx, access.Event, request.GuestID, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.UpdateGuest200JSONResponse(h.Service.ToResponse(access.Event, guest)), nil
+}
+
+func (h Handler) RemoveGuest(ctx context.Context, request api.RemoveGuestRequestObject) (api.RemoveGuestResponseObject, error) {
+	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+		return nil, err
+	}
+	return api.RemoveGuest204Response{}, h.Service.RemoveGuest(ctx, request.ID, request.GuestID)
+}
+
+func (h Handler) AssignGuestTable(ctx context.Context, request api.AssignGuestTableRequestObject) (api.AssignGuestTableResponseObject, error) {
+	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+		return nil, err
+	}
+	changedCount, err := h.Service.AssignTable(ctx, request.ID, request.Body.GuestIds, request.Body.TableLabel)
+	return api.AssignGuestTable200JSONResponse{ChangedCount: changedCount}, err
+}
+
+func (h Handler) RemoveGuests(ctx context.Context, request api.RemoveGuestsRequestObject) (api.RemoveGuestsResponseObject, error) {
+	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+		return nil, err
+	}
+	changedCount, err := h.Service.RemoveGuests(ctx, request.ID, request.Body.GuestIds)
+	return api.RemoveGuests200JSONResponse{ChangedCount: changedCount}, err
+}
+
+func toCriteria(filter *api.GuestFilter, search *string) Criteria {
+	return Criteria{Filter: optional.GetOr(filter, api.GuestFilterAll), Search: text.FromOptional(search)}
+}

@@ -1,0 +1,120 @@
+package guests
+
+import (
+	"maps"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/text"
+)
+
+const (
+	// MaxGuestCount is the size limit of one guest list.
+	MaxGuestCount = 50_000
+	// updateBatchSize bounds the array that each row of an UPDATE searches for its version.
+	updateBatchSize = 1000
+)
+
+// LockedList is the only way to write guests. Each of its writes goes through insertGuests or
+// updateGuests, which increment the event's version counter first. The counter's row stays locked
+// until the transaction ends, so versions become visible in order and a list download misses none.
+type LockedList struct {
+	tx      *gorm.DB
+	eventID uuid.UUID
+	now     time.Time
+}
+
+// LockList locks an event's guest list until tx ends. Call it before reading what a write depends on.
+func (s *Service) LockList(tx *gorm.DB, eventID uuid.UUID) (LockedList, error) {
+	list := LockedList{tx: tx, eventID: eventID, now: s.Clock.Now()}
+	_, err := list.reserveVersions(0)
+	return list, err
+}
+
+// GetListVersion returns the counter of an event's list: 0 before its first write.
+func GetListVersion(db *gorm.DB, eventID uuid.UUID) (int64, error) {
+	var version int64
+	err := db.Table("guest_list_versions").Select("version").Where("event_id = ?", eventID).Scan(&version).Error
+	return version, err
+}
+
+// CheckCapacity refuses to take an event's list past MaxGuestCount with addedCount more guests.
+func CheckCapacity(db *gorm.DB, eventID uuid.UUID, addedCount int) error {
+	// Every guest has used a version, so a low counter proves that there is room without counting rows.
+	version, err := GetListVersion(db, eventID)
+	if err != nil || int(version)+addedCount <= MaxGuestCount {
+		return err
+	}
+	var guestCount int64
+	err = SelectGuests(db, eventID).Count(&guestCount).Error
+	if err == nil && int(guestCount)+addedCount > MaxGuestCount {
+		return apperror.Conflict("guest_limit", "An event can have at most "+text.FormatCount(MaxGuestCount)+" guests.")
+	}
+	return err
+}
+
+// reserveVersions increments the counter by count and returns its previous value.
+func (l LockedList) reserveVersions(count int) (int64, error) {
+	var version int64
+	err := l.tx.Raw(`
+		INSERT INTO guest_list_versions AS counter (event_id, version) VALUES (?, ?)
+		ON CONFLICT (event_id) DO UPDATE SET version = counter.version + excluded.version
+		RETURNING version`, l.eventID, count).Scan(&version).Error
+	return version - int64(count), err
+}
+
+// insertGuests stores newGuests and fills in their generated fields.
+func (l LockedList) insertGuests(newGuests []Guest) error {
+	if len(newGuests) == 0 {
+		return nil
+	}
+	previousVersion, err := l.reserveVersions(len(newGuests))
+	if err != nil {
+		return err
+	}
+	for index := range newGuests {
+		guest := &newGuests[index]
+		guest.ID, guest.EventID, guest.CreatedAt = uuid.New(), l.eventID, l.now
+		guest.InviteToken, guest.InviteStatus = generateInviteToken(), api.InviteStatusNotSent
+		guest.Version = previousVersion + int64(index) + 1
+	}
+	return l.tx.Create(&newGuests).Error
+}
+
+// updateGuests sets columns on the guests of this list among guestIDs, and returns their number.
+func (l LockedList) updateGuests(guestIDs []uuid.UUID, columns map[string]any, conditions ...string) (int, error) {
+	columns = maps.Clone(columns)
+	updatedCount := 0
+	for batch := range slices.Chunk(guestIDs, updateBatchSize) {
+		previousVersion, err := l.reserveVersions(len(batch))
+		if err != nil {
+			return 0, err
+		}
+		columns["version"] = gorm.Expr("?::bigint + array_position(?::uuid[], id)", previousVersion, formatArray(batch))
+		query := l.tx.Model(&Guest{}).Where("event_id = ?", l.eventID).Scopes(FilterByIDs(batch))
+		for _, condition := range conditions {
+			query = query.Where(condition)
+		}
+		result := query.Updates(columns)
+		if result.Error != nil {
+			return 0, result.Error
+		}
+		updatedCount += int(result.RowsAffected)
+	}
+	return updatedCount, nil
+}
+
+func (l LockedList) selectGuests() *gorm.DB {
+	return SelectGuests(l.tx, l.eventID)
+}
+
+// formatArray returns a PostgreSQL array literal, which is one parameter however long ids is.
+func formatArray(ids uuid.UUIDs) string {
+	return "{" + strings.Join(ids.Strings(), ",") + "}"
+}

@@ -1,0 +1,115 @@
+package guests
+
+import (
+	"cmp"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/core/auth"
+	"ariya/internal/platform/apperror"
+)
+
+// AttendanceRequest is a signed-in user's request to attend a public event.
+type AttendanceRequest struct {
+	User auth.User
+	// PartySize defaults to 1.
+	PartySize     int
+	NeedsApproval bool
+	NeedsTicket   bool
+}
+
+// Reply records a guest's own reply. A nil partySize keeps the current one.
+// A guest moves only between invited, accepted and declined, so no reply bypasses approval.
+func (l LockedList) Reply(guestID uuid.UUID, rsvp api.Rsvp, partySize *int) (Guest, error) {
+	guest, err := GetGuest(l.tx, l.eventID, guestID)
+	if err != nil {
+		return Guest{}, err
+	}
+	if err := checkOwnReply(guest, rsvp); err != nil {
+		return Guest{}, err
+	}
+	if guest, err = l.applyReply(guest, rsvp, partySize); err != nil {
+		return Guest{}, err
+	}
+	return guest, l.saveGuest(guest)
+}
+
+// RequestAttendance returns the user's guest, and creates it on a first request.
+// Repeating a request changes nothing, except that a user who holds an invitation accepts it.
+func (l LockedList) RequestAttendance(request AttendanceRequest) (Guest, error) {
+	var existing Guest
+	result := l.selectGuests().Scopes(FilterByUser(request.User)).Where("NOT is_refunded").
+		Order("rsvp = 'accepted' DESC, rsvp = 'rejected' DESC, created_at").Limit(1).Find(&existing)
+	switch {
+	case result.Error != nil:
+		return Guest{}, result.Error
+	case result.RowsAffected == 0:
+		return l.addGuest(l.newRequestingGuest(request))
+	case existing.HasInvitation() && !existing.HasPass() && !existing.NeedsTicket:
+		return l.Reply(existing.ID, api.RsvpAccepted, nil)
+	default:
+		return existing, nil
+	}
+}
+
+// AcceptForPrinting accepts the invited and declined guests among guestIDs with their whole party.
+// Requests and refunded tickets are left as they are, so they get no card.
+func (l LockedList) AcceptForPrinting(guestIDs []uuid.UUID) error {
+	columns := map[string]any{"rsvp": api.RsvpAccepted, "replied_at": l.now, "party_size": gorm.Expr("max_party_size")}
+	_, err := l.updateGuests(guestIDs, columns, isListedSQL, "rsvp IN ('invited', 'declined') AND ticket_id IS NULL AND NOT needs_ticket")
+	return err
+}
+
+func (l LockedList) newRequestingGuest(request AttendanceRequest) Guest {
+	guest := l.newAcceptedGuest(Details{Name: cmp.Or(request.User.DisplayName, fallbackName), MaxPartySize: max(request.PartySize, 1)})
+	guest.Phone, guest.Email = request.User.Phone, request.User.Email
+	guest.IsSelfRegistered, guest.NeedsTicket = true, request.NeedsTicket
+	switch {
+	case request.NeedsApproval:
+		guest.Rsvp, guest.RepliedAt = api.RsvpPendingRequest, nil
+	case request.NeedsTicket:
+		guest.Rsvp, guest.RepliedAt = api.RsvpInvited, nil
+	}
+	return guest
+}
+
+func checkOwnReply(guest Guest, rsvp api.Rsvp) error {
+	switch {
+	case rsvp != api.RsvpInvited && rsvp != api.RsvpAccepted && rsvp != api.RsvpDeclined:
+		return apperror.InvalidField("rsvp", "Choose to accept or decline.")
+	case guest.Rsvp == api.RsvpPendingRequest:
+		return apperror.Conflict("approval_pending", "The host hasn’t approved your request yet.")
+	case guest.Rsvp == api.RsvpRejected:
+		return apperror.Conflict("request_rejected", "The host couldn’t approve your request.")
+	case guest.NeedsTicket && rsvp == api.RsvpAccepted:
+		return apperror.Conflict("ticket_required", "You need a ticket to attend this event.")
+	case guest.CheckedInAt != nil && rsvp != api.RsvpAccepted:
+		return apperror.Conflict("already_checked_in", "You’re already checked in.")
+	default:
+		return nil
+	}
+}
+
+// applyReply returns guest with the reply, under the rules that hold for guests and hosts alike.
+func (l LockedList) applyReply(guest Guest, rsvp api.Rsvp, partySize *int) (Guest, error) {
+	if partySize != nil {
+		if *partySize < 1 || *partySize > guest.MaxPartySize {
+			return Guest{}, apperror.InvalidField("partySize", fmt.Sprintf("This invitation admits at most %d.", guest.MaxPartySize))
+		}
+		guest.PartySize = *partySize
+	}
+	if rsvp == guest.Rsvp {
+		return guest, nil
+	}
+	if guest.TicketID != nil {
+		return Guest{}, apperror.Conflict("ticket_holder", "This pass comes from a ticket, so its reply can’t be changed.")
+	}
+	guest.Rsvp, guest.RepliedAt = rsvp, &l.now
+	if rsvp == api.RsvpInvited {
+		guest.RepliedAt = nil
+	}
+	return guest, nil
+}

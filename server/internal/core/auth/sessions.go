@@ -1,0 +1,83 @@
+package auth
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/contact"
+)
+
+const (
+	sessionAudience = "session"
+	sessionLifetime = 180 * 24 * time.Hour
+)
+
+type session struct {
+	ID        uuid.UUID
+	UserID    uuid.UUID
+	ExpiresAt time.Time
+}
+
+type caller struct {
+	user      User
+	sessionID string
+}
+
+type callerKey struct{}
+
+// FindCaller returns the signed-in user of a request to a public operation, if there is one.
+func FindCaller(ctx context.Context) (User, bool) {
+	current, isSignedIn := ctx.Value(callerKey{}).(caller)
+	return current.user, isSignedIn
+}
+
+// GetCaller returns the signed-in user. It panics in an operation that requires no session.
+func GetCaller(ctx context.Context) User {
+	return ctx.Value(callerKey{}).(caller).user
+}
+
+// SignIn verifies code, creates the account on a first sign-in and returns a session token.
+func (s *Service) SignIn(ctx context.Context, destination contact.Contact, code string) (User, string, error) {
+	if err := s.ConsumeCode(ctx, destination, code); err != nil {
+		return User{}, "", err
+	}
+	db := s.DB.WithContext(ctx)
+	user, err := s.findOrCreateUser(db, destination)
+	if err != nil {
+		return User{}, "", err
+	}
+	newSession := session{ID: uuid.New(), UserID: user.ID, ExpiresAt: s.Clock.Now().Add(sessionLifetime)}
+	if err := db.Create(&newSession).Error; err != nil {
+		return User{}, "", err
+	}
+	token, err := s.signToken(sessionAudience, newSession.ID.String(), newSession.ExpiresAt)
+	return user, token, err
+}
+
+// Authenticate returns ctx with the user of the session that token names.
+func (s *Service) Authenticate(ctx context.Context, token string) (context.Context, error) {
+	sessionID, err := s.parseToken(sessionAudience, token)
+	if err != nil {
+		return nil, apperror.Unauthenticated()
+	}
+	var user User
+	err = s.DB.WithContext(ctx).Where("id = (SELECT user_id FROM sessions WHERE id = ?)", sessionID).Take(&user).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil, apperror.Unauthenticated()
+	}
+	if err != nil {
+		return nil, err
+	}
+	return context.WithValue(ctx, callerKey{}, caller{user: user, sessionID: sessionID}), nil
+}
+
+// SignOut revokes the caller's session.
+func (s *Service) SignOut(ctx context.Context) error {
+	sessionID := ctx.Value(callerKey{}).(caller).sessionID
+	return s.DB.WithContext(ctx).Where("id = ?", sessionID).Delete(&session{}).Error
+}

@@ -1,0 +1,91 @@
+package auth
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/contact"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/text"
+)
+
+// User is an account. Phone and Email are set only once verified, so a guest or staff row
+// with the same contact belongs to this user.
+type User struct {
+	ID          uuid.UUID
+	DisplayName string
+	Phone       *string
+	Email       *string
+	PushToken   *string
+	CreatedAt   time.Time
+}
+
+// GetUser returns the user with the given id.
+func GetUser(db *gorm.DB, userID uuid.UUID) (User, error) {
+	return database.TakeRow[User](db.Where("id = ?", userID), "account")
+}
+
+// FindUserByContact returns the user who has verified destination, if there is one.
+func FindUserByContact(db *gorm.DB, destination contact.Contact) (user User, isFound bool, err error) {
+	result := db.Where("phone = ? OR email = ?", destination.Phone, destination.Email).Limit(1).Find(&user)
+	return user, result.RowsAffected == 1, result.Error
+}
+
+// UpdateProfile changes the caller's name or push token.
+func (s *Service) UpdateProfile(ctx context.Context, changes api.ProfileChanges) (User, error) {
+	user := GetCaller(ctx)
+	columns := map[string]any{}
+	if changes.DisplayName != nil {
+		name := text.CleanLine(*changes.DisplayName)
+		if name == "" {
+			return User{}, apperror.InvalidField("displayName", "Enter your name.")
+		}
+		columns["display_name"] = name
+	}
+	if changes.PushToken != nil {
+		columns["push_token"] = text.ToOptional(*changes.PushToken)
+	}
+	err := s.DB.WithContext(ctx).Model(&user).Updates(columns).Error
+	return user, err
+}
+
+// AddContact verifies destination with code and adds it to the caller's account.
+func (s *Service) AddContact(ctx context.Context, destination contact.Contact, code string) (User, error) {
+	user := GetCaller(ctx)
+	column, current := "email", user.Email
+	if destination.Phone != "" {
+		column, current = "phone", user.Phone
+	}
+	if current != nil {
+		return User{}, apperror.Conflict("contact_exists", "Your account already has a verified "+column+".")
+	}
+	if err := s.ConsumeCode(ctx, destination, code); err != nil {
+		return User{}, err
+	}
+	err := s.DB.WithContext(ctx).Model(&user).Update(column, destination.String()).Error
+	if errors.Is(err, gorm.ErrDuplicatedKey) {
+		return User{}, apperror.Conflict("contact_taken", "This "+column+" belongs to another Ariya account. Sign in with it instead.")
+	}
+	return user, err
+}
+
+func (s *Service) findOrCreateUser(db *gorm.DB, destination contact.Contact) (User, error) {
+	user, isFound, err := FindUserByContact(db, destination)
+	if err != nil || isFound {
+		return user, err
+	}
+	user = User{
+		ID:        uuid.New(),
+		Phone:     text.ToOptional(destination.Phone),
+		Email:     text.ToOptional(destination.Email),
+		CreatedAt: s.Clock.Now(),
+	}
+	err = db.Create(&user).Error
+	return user, err
+}

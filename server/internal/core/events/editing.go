@@ -1,0 +1,123 @@
+package events
+
+import (
+	"context"
+	"crypto/rand"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/core/auth"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/optional"
+	"ariya/internal/platform/text"
+)
+
+const secretLength = 32
+
+// CreateEvent creates a draft that the caller hosts.
+func (s *Service) CreateEvent(ctx context.Context, input api.EventInput) (Event, error) {
+	if input.Type == nil {
+		return Event{}, apperror.InvalidField("type", "Choose the type of event.")
+	}
+	event := Event{
+		ID:            uuid.New(),
+		HostID:        auth.GetCaller(ctx).ID,
+		Schedule:      []api.ScheduleItem{},
+		CoverPattern:  api.CoverPatternAdireRings,
+		ThemeColor:    api.ThemeColorIndigo,
+		Visibility:    api.VisibilityPrivate,
+		RequireTicket: true,
+		Status:        api.EventStatusDraft,
+		Secret:        make([]byte, secretLength),
+		CreatedAt:     s.Clock.Now(),
+	}
+	rand.Read(event.Secret)
+
+	db := s.DB.WithContext(ctx)
+	if err := s.applyInput(db, &event, input); err != nil {
+		return Event{}, err
+	}
+	err := db.Create(&event).Error
+	return event, err
+}
+
+// UpdateEvent changes the fields that input sets.
+func (s *Service) UpdateEvent(ctx context.Context, eventID uuid.UUID, input api.EventInput) (Event, error) {
+	var event Event
+	err := s.RunTransaction(ctx, func(tx *gorm.DB) (err error) {
+		if event, err = s.LockEvent(tx, eventID); err != nil {
+			return err
+		}
+		if event.IsOver() {
+			return apperror.Conflict("event_closed", "This event is over, so it can’t be edited.")
+		}
+		if err := s.applyInput(tx, &event, input); err != nil {
+			return err
+		}
+		if err := tx.Select("*").Omit("id").Updates(&event).Error; err != nil {
+			return err
+		}
+		for _, handleUpdate := range s.updateHandlers {
+			if err := handleUpdate(tx, eventID); err != nil {
+				return err
+			}
+		}
+		return nil
+	})
+	return event, err
+}
+
+// RemoveContent deletes what the host wrote or uploaded for an event, and makes it private.
+func RemoveContent(db *gorm.DB, eventID uuid.UUID) error {
+	return db.Exec(`
+		UPDATE events SET title = 'Removed event', venue = '', search_text = '', description = '', invitation_message = '',
+		                  schedule = '[]', cover_image_id = NULL, visibility = 'private'
+		WHERE id = ?`, eventID).Error
+}
+
+func (s *Service) applyInput(db *gorm.DB, event *Event, input api.EventInput) (err error) {
+	event.Title = text.CleanLine(optional.GetOr(input.Title, event.Title))
+	event.Type = optional.GetOr(input.Type, event.Type)
+	event.StartAt = optional.GetOr(input.StartAt, event.StartAt)
+	event.EndAt = optional.GetOr(input.EndAt, event.EndAt)
+	event.Venue = text.CleanLine(optional.GetOr(input.Venue, event.Venue))
+	event.Description = text.CleanParagraphs(optional.GetOr(input.Description, event.Description))
+	event.InvitationMessage = text.CleanParagraphs(optional.GetOr(input.InvitationMessage, event.InvitationMessage))
+	event.Schedule = optional.GetOr(input.Schedule, event.Schedule)
+	event.CoverPattern = optional.GetOr(input.CoverPattern, event.CoverPattern)
+	event.ThemeColor = optional.GetOr(input.ThemeColor, event.ThemeColor)
+	event.Visibility = optional.GetOr(input.Visibility, event.Visibility)
+	event.RequireApproval = optional.GetOr(input.RequireApproval, event.RequireApproval)
+	event.RequireTicket = optional.GetOr(input.RequireTicket, event.RequireTicket)
+	if input.CoverImageID != nil {
+		if event.CoverImageID, err = s.media.ResolveImageID(db, "coverImageId", *input.CoverImageID); err != nil {
+			return err
+		}
+	}
+
+	event.SearchText = text.FoldForSearch(event.Title + " " + event.Venue)
+	for index, item := range event.Schedule {
+		event.Schedule[index] = api.ScheduleItem{Time: item.Time.UTC(), Label: text.CleanLine(item.Label)}
+	}
+	return validateEvent(*event)
+}
+
+func validateEvent(event Event) error {
+	switch {
+	case event.Title == "":
+		return apperror.InvalidField("title", "Give your event a title.")
+	case event.StartAt.IsZero():
+		return apperror.InvalidField("startAt", "Choose when the event starts.")
+	case !event.EndAt.After(event.StartAt):
+		return apperror.InvalidField("endAt", "The event must end after it starts.")
+	}
+	for index, item := range event.Schedule {
+		if item.Label == "" {
+			return apperror.InvalidField(fmt.Sprintf("schedule.%d.label", index), "Give each schedule item a name.")
+		}
+	}
+	return nil
+}

@@ -1,0 +1,165 @@
+package events
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/core/auth"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/contact"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/optional"
+	"ariya/internal/platform/text"
+)
+
+const maxStaffCount = 100
+
+// StaffAssignment gives a role to the user who has verified its Phone or Email.
+// A removed assignment is kept, because a removed checker may still upload earlier scans.
+type StaffAssignment struct {
+	ID             uuid.UUID
+	EventID        uuid.UUID
+	Phone          *string
+	Email          *string
+	Role           api.StaffRole
+	Responsibility string
+	// HasOpenedEvent reveals DisplayName to the hosts. Otherwise anyone could look up the name behind a phone number.
+	HasOpenedEvent bool
+	// ScanningEndedAt is when a removal or a change of role last took away the right to scan.
+	ScanningEndedAt *time.Time
+	CreatedAt       time.Time
+	RemovedAt       *time.Time
+
+	// UserID and DisplayName come from the matching account, if there is one.
+	UserID      *uuid.UUID `gorm:"->"`
+	DisplayName *string    `gorm:"->"`
+}
+
+func (a StaffAssignment) canScan() bool {
+	return Access{Role: api.Role(a.Role)}.HasPermission(api.PermissionScanPasses)
+}
+
+var staffOrder = database.Order[StaffAssignment, time.Time]{
+	KeyColumn:   "staff.created_at",
+	IDColumn:    "staff.id",
+	GetPosition: func(row StaffAssignment) (time.Time, uuid.UUID) { return row.CreatedAt, row.ID },
+}
+
+// ListStaff returns a page of an event's current staff.
+func (s *Service) ListStaff(ctx context.Context, eventID uuid.UUID, page database.PageRequest) (database.Page[StaffAssignment], error) {
+	return database.FindPage(selectStaff(s.DB.WithContext(ctx), eventID), staffOrder, page)
+}
+
+// AddStaff assigns a role to the contact in input and notifies it.
+func (s *Service) AddStaff(ctx context.Context, eventID uuid.UUID, input api.StaffInput) (StaffAssignment, error) {
+	destination, err := contact.Parse(input.Phone, input.Email)
+	if err != nil {
+		return StaffAssignment{}, err
+	}
+	assignment := StaffAssignment{
+		ID:             uuid.New(),
+		EventID:        eventID,
+		Phone:          text.ToOptional(destination.Phone),
+		Email:          text.ToOptional(destination.Email),
+		Role:           input.Role,
+		Responsibility: text.CleanLine(text.FromOptional(input.Responsibility)),
+		CreatedAt:      s.Clock.Now(),
+	}
+	err = s.RunTransaction(ctx, func(tx *gorm.DB) error {
+		event, err := s.LockEvent(tx, eventID)
+		if err != nil {
+			return err
+		}
+		user, hasAccount, err := auth.FindUserByContact(tx, destination)
+		if err != nil {
+			return err
+		}
+		if hasAccount {
+			assignment.UserID, assignment.DisplayName = &user.ID, &user.DisplayName
+		}
+		if err := checkNewAssignment(tx, event, assignment); err != nil {
+			return err
+		}
+		if err := tx.Create(&assignment).Error; err != nil {
+			return err
+		}
+		return s.notifyNewStaff(tx, event, assignment, user.PushToken)
+	})
+	return assignment, err
+}
+
+// UpdateStaff changes the fields that changes sets.
+func (s *Service) UpdateStaff(ctx context.Context, eventID, staffID uuid.UUID, changes api.StaffChanges) (StaffAssignment, error) {
+	db := s.DB.WithContext(ctx)
+	assignment, err := getAssignment(db, eventID, staffID)
+	if err != nil {
+		return StaffAssignment{}, err
+	}
+	couldScan := assignment.canScan()
+	assignment.Role = optional.GetOr(changes.Role, assignment.Role)
+	if couldScan && !assignment.canScan() {
+		assignment.ScanningEndedAt = new(s.Clock.Now())
+	}
+	assignment.Responsibility = text.CleanLine(optional.GetOr(changes.Responsibility, assignment.Responsibility))
+	err = db.Select("role", "responsibility", "scanning_ended_at").Updates(&assignment).Error
+	return assignment, err
+}
+
+// RemoveStaff ends an assignment. Its holder loses the role with their next request.
+func (s *Service) RemoveStaff(ctx context.Context, eventID, staffID uuid.UUID) error {
+	db := s.DB.WithContext(ctx)
+	assignment, err := getAssignment(db, eventID, staffID)
+	if err != nil {
+		return err
+	}
+	assignment.RemovedAt = new(s.Clock.Now())
+	if assignment.canScan() {
+		assignment.ScanningEndedAt = assignment.RemovedAt
+	}
+	return db.Select("removed_at", "scanning_ended_at").Updates(&assignment).Error
+}
+
+// RecordStaffVisit sets HasOpenedEvent on the caller's assignments, if the caller is staff.
+func (s *Service) RecordStaffVisit(ctx context.Context, access Access) error {
+	if _, isStaff := staffRoleLabels[api.StaffRole(access.Role)]; !isStaff {
+		return nil
+	}
+	return selectAssignments(s.DB.WithContext(ctx), access.User).
+		Where("event_id = ? AND NOT has_opened_event", access.Event.ID).Update("has_opened_event", true).Error
+}
+
+func checkNewAssignment(tx *gorm.DB, event Event, assignment StaffAssignment) error {
+	if assignment.UserID != nil && *assignment.UserID == event.HostID {
+		return apperror.Conflict("already_staff", "This person is the host.")
+	}
+	var staffCount, duplicateCount int64
+	if err := selectStaff(tx, event.ID).Count(&staffCount).Error; err != nil {
+		return err
+	}
+	if staffCount >= maxStaffCount {
+		return apperror.Conflict("staff_limit", fmt.Sprintf("An event can have at most %d staff.", maxStaffCount))
+	}
+	err := selectStaff(tx, event.ID).
+		Where("staff.phone = ? OR staff.email = ? OR users.id = ?", assignment.Phone, assignment.Email, assignment.UserID).
+		Count(&duplicateCount).Error
+	if err == nil && duplicateCount > 0 {
+		return apperror.Conflict("already_staff", "This person is already on your staff.")
+	}
+	return err
+}
+
+func getAssignment(db *gorm.DB, eventID, staffID uuid.UUID) (StaffAssignment, error) {
+	return database.TakeRow[StaffAssignment](selectStaff(db, eventID).Where("staff.id = ?", staffID), "staff member")
+}
+
+func selectStaff(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return db.Table("staff_assignments AS staff").
+		Select("staff.*, users.id AS user_id, users.display_name").
+		Joins("LEFT JOIN users ON users.phone = staff.phone OR users.email = staff.email").
+		Where("staff.event_id = ? AND staff.removed_at IS NULL", eventID)
+}

@@ -1,0 +1,51 @@
+package media
+
+import (
+	"bytes"
+	"context"
+	"image"
+	"image/color"
+
+	"github.com/disintegration/imaging"
+	_ "golang.org/x/image/webp" // Registers the WebP decoder.
+
+	"ariya/internal/platform/apperror"
+)
+
+const (
+	maxPixelCount = 50_000_000
+	maxStoredSide = 1600
+	jpegQuality   = 80
+)
+
+var (
+	acceptedFormats    = map[string]bool{"jpeg": true, "png": true, "webp": true}
+	errUnreadableImage = apperror.InvalidField("file", "We couldn’t read this photo. Use a JPEG, PNG or WebP image.")
+)
+
+// reencodeImage returns upload as an upright JPEG of bounded size, without its metadata.
+func (s *Service) reencodeImage(ctx context.Context, upload []byte) ([]byte, error) {
+	header, format, err := image.DecodeConfig(bytes.NewReader(upload))
+	if err != nil || !acceptedFormats[format] {
+		return nil, errUnreadableImage
+	}
+	pixelCount := int64(header.Width) * int64(header.Height)
+	if pixelCount > maxPixelCount {
+		return nil, apperror.TooLarge("This photo is too large. The limit is 50 megapixels.")
+	}
+	if err := s.pixelBudget.Acquire(ctx, pixelCount); err != nil {
+		return nil, err
+	}
+	defer s.pixelBudget.Release(pixelCount)
+
+	decoded, err := imaging.Decode(bytes.NewReader(upload), imaging.AutoOrientation(true))
+	if err != nil {
+		return nil, errUnreadableImage
+	}
+	scaled := imaging.Fit(decoded, maxStoredSide, maxStoredSide, imaging.Linear)
+	// JPEG has no alpha channel, so transparent pixels would otherwise turn black.
+	background := imaging.New(scaled.Bounds().Dx(), scaled.Bounds().Dy(), color.White)
+	var encoded bytes.Buffer
+	err = imaging.Encode(&encoded, imaging.OverlayCenter(background, scaled, 1), imaging.JPEG, imaging.JPEGQuality(jpegQuality))
+	return encoded.Bytes(), err
+}

@@ -1,0 +1,94 @@
+// Package media stores uploaded images in PostgreSQL.
+package media
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
+	"gorm.io/gorm"
+
+	"ariya/internal/core/auth"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/clock"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/infra"
+	"ariya/internal/platform/quota"
+)
+
+const maxDailyUploadsPerUser = 200
+
+// Image is an immutable JPEG. Its random id is its only access control.
+type Image struct {
+	ID        uuid.UUID
+	OwnerID   uuid.UUID
+	JPEG      []byte `gorm:"column:jpeg"`
+	CreatedAt time.Time
+}
+
+// Service stores and serves images.
+type Service struct {
+	*infra.Resources
+	// pixelBudget bounds the memory of concurrent decodes.
+	pixelBudget *semaphore.Weighted
+}
+
+// NewService creates the service.
+func NewService(resources *infra.Resources) *Service {
+	return &Service{Resources: resources, pixelBudget: semaphore.NewWeighted(maxPixelCount)}
+}
+
+// StoreImage re-encodes upload and stores it for the caller.
+func (s *Service) StoreImage(ctx context.Context, upload []byte) (Image, error) {
+	db, owner, now := s.DB.WithContext(ctx), auth.GetCaller(ctx), s.Clock.Now()
+	uploads := quota.Quota{
+		Key:           "images:" + owner.ID.String(),
+		WindowStart:   clock.TruncateToDay(now),
+		Limit:         maxDailyUploadsPerUser,
+		ExceededError: apperror.RateLimited("You can upload 200 photos a day. Please continue tomorrow."),
+	}
+	if err := uploads.Consume(db, 1); err != nil {
+		return Image{}, err
+	}
+	encoded, err := s.reencodeImage(ctx, upload)
+	if err != nil {
+		return Image{}, err
+	}
+	image := Image{ID: uuid.New(), OwnerID: owner.ID, JPEG: encoded, CreatedAt: now}
+	err = db.Create(&image).Error
+	return image, err
+}
+
+// GetImage returns the image with the given id.
+func (s *Service) GetImage(ctx context.Context, imageID uuid.UUID) (Image, error) {
+	return database.TakeRow[Image](s.DB.WithContext(ctx).Where("id = ?", imageID), "photo")
+}
+
+// ResolveImageID checks the image id in the request field named field. An empty value is no image.
+func (s *Service) ResolveImageID(db *gorm.DB, field, value string) (*uuid.UUID, error) {
+	if value == "" {
+		return nil, nil
+	}
+	errUnknownImage := apperror.InvalidField(field, "We couldn’t find this photo. Add it again.")
+	imageID, err := uuid.Parse(value)
+	if err != nil {
+		return nil, errUnknownImage
+	}
+	var imageCount int64
+	if err := db.Model(&Image{}).Where("id = ?", imageID).Count(&imageCount).Error; err != nil {
+		return nil, err
+	}
+	if imageCount == 0 {
+		return nil, errUnknownImage
+	}
+	return &imageID, nil
+}
+
+// BuildURL returns the public URL of an image, or nil when imageID is nil.
+func (s *Service) BuildURL(imageID *uuid.UUID) *string {
+	if imageID == nil {
+		return nil
+	}
+	return new(s.Config.PublicURL + "/images/" + imageID.String())
+}

@@ -1,0 +1,149 @@
+package payments
+
+import (
+	"context"
+	"crypto/rand"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/idempotency"
+	"ariya/internal/platform/quota"
+	"ariya/internal/platform/text"
+)
+
+const replayPollInterval = 100 * time.Millisecond
+
+// errCheckoutNotReady reports that another request with the same key is still calling Paystack.
+var errCheckoutNotReady = errors.New("checkout is being initialized")
+
+// Order describes what a payer is about to pay for.
+type Order struct {
+	Event events.Event
+	Kind  api.PaymentKind
+	// AmountKobo is zero for a free order, which is fulfilled at once.
+	AmountKobo     int64
+	IdempotencyKey uuid.UUID
+	// RequestBody must be equal, as JSON, in every request with the same IdempotencyKey.
+	RequestBody any
+
+	// PayerName labels the wallet entry. It must be empty for an anonymous payer.
+	PayerName string
+	// PayerEmail and PayerPhone are normalized. They receive the notice of an automatic refund.
+	PayerEmail *string
+	PayerPhone *string
+	// OriginPath is the guest page to which the receipt links back, if any.
+	OriginPath string
+
+	// Prepare checks availability, reserves stock and writes the caller's rows. It runs last in the
+	// transaction that creates the payment, and not on a replay.
+	Prepare func(tx *gorm.DB, payment Payment) error
+}
+
+func (o Order) buildIdempotencyRequest() idempotency.Request {
+	scope := fmt.Sprintf("checkouts:%s:%s", o.Kind, o.Event.ID)
+	return idempotency.Request{Scope: scope, Key: o.IdempotencyKey, Body: o.RequestBody}
+}
+
+// StartCheckout creates a payment and its Paystack checkout. A repeated key returns the same
+// checkout, or a new one when Paystack failed to create the first.
+func (s *Service) StartCheckout(ctx context.Context, order Order) (api.Checkout, error) {
+	for {
+		payment, err := s.attemptCheckout(ctx, order)
+		if !errors.Is(err, errCheckoutNotReady) {
+			return api.Checkout{PaymentID: payment.ID, CheckoutURL: payment.CheckoutURL}, err
+		}
+		select {
+		case <-time.After(replayPollInterval):
+		case <-ctx.Done():
+			return api.Checkout{}, ctx.Err()
+		}
+	}
+}
+
+func (s *Service) attemptCheckout(ctx context.Context, order Order) (Payment, error) {
+	payment, isReplay, err := s.claimPayment(ctx, order)
+	switch {
+	case err != nil || payment.CheckoutURL != "":
+		return payment, err
+	case !isReplay:
+		return s.initializeCheckout(ctx, order, payment)
+	case s.Clock.Now().Sub(payment.CreatedAt) > initializationTimeout:
+		// The instance that created the payment stopped before it stored Paystack's answer.
+		if err := s.abandonCheckout(ctx, order, payment); err != nil {
+			return Payment{}, err
+		}
+	}
+	return Payment{}, errCheckoutNotReady
+}
+
+// claimPayment creates the payment of the order's key, or returns the existing one.
+func (s *Service) claimPayment(ctx context.Context, order Order) (payment Payment, isReplay bool, err error) {
+	// Inside the transaction, the counter's row lock would serialize the event's checkouts.
+	db, limit := s.DB.WithContext(ctx), s.buildCheckoutQuota(order.Event.ID)
+	limitError := limit.Consume(db, 1)
+
+	err = s.RunTransaction(ctx, func(tx *gorm.DB) error {
+		var paymentID uuid.UUID
+		paymentID, isReplay, err = idempotency.ClaimKey(tx, order.buildIdempotencyRequest())
+		switch {
+		case errors.Is(err, gorm.ErrRecordNotFound): // The first request has just released the key.
+			return errCheckoutNotReady
+		case err != nil:
+			return err
+		case isReplay:
+			payment, err = s.GetPayment(tx, paymentID)
+		case limitError != nil:
+			return limitError
+		default:
+			payment, err = s.createPayment(tx, paymentID, order)
+		}
+		return err
+	})
+
+	// Replays and refusals do not count, so a rush for a sold-out tier cannot block spraying.
+	if limitError == nil && (isReplay || err != nil) {
+		err = errors.Join(err, limit.Consume(db, -1))
+	}
+	return payment, isReplay, err
+}
+
+func (s *Service) buildCheckoutQuota(eventID uuid.UUID) quota.Quota {
+	return quota.Quota{
+		Key:         "checkouts:" + eventID.String(),
+		WindowStart: s.Clock.Now().Truncate(time.Minute),
+		Limit:       s.Config.CheckoutsPerMinute,
+		ExceededError: apperror.RateLimited(fmt.Sprintf(
+			"So many people are paying that this event has reached its limit of %s payments a minute. Try again in a moment.",
+			text.FormatCount(s.Config.CheckoutsPerMinute))),
+	}
+}
+
+func (s *Service) createPayment(tx *gorm.DB, paymentID uuid.UUID, order Order) (Payment, error) {
+	now := s.Clock.Now()
+	payment := Payment{
+		ID: paymentID, EventID: order.Event.ID, Kind: order.Kind, AmountKobo: order.AmountKobo,
+		PayerName: order.PayerName, PayerEmail: order.PayerEmail, PayerPhone: order.PayerPhone, OriginPath: order.OriginPath,
+		Status: api.PaymentStatusPending, ProviderRef: rand.Text(),
+		VerifyDueAt: new(now.Add(s.Config.SweepInterval)), CreatedAt: now,
+	}
+	isFree := order.AmountKobo == 0
+	if isFree {
+		payment.Status, payment.CompletedAt, payment.VerifyDueAt = api.PaymentStatusSucceeded, &now, nil
+		payment.CheckoutURL = s.BuildReceiptURL(paymentID) + "/return"
+	}
+
+	if err := tx.Create(&payment).Error; err != nil {
+		return Payment{}, err
+	}
+	if err := order.Prepare(tx, payment); err != nil || !isFree {
+		return payment, err
+	}
+	return payment, s.fulfillers[payment.Kind].FulfillPayment(tx, payment)
+}

@@ -1,0 +1,130 @@
+package payments
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+	"ariya/internal/finance/paystack"
+	"ariya/internal/finance/wallet"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/money"
+)
+
+// confirmPayment is the only way in which a charge succeeds. The webhook, the sweep and the
+// payer's polling may all call it at once: the row lock lets one of them credit the wallet.
+func (s *Service) confirmPayment(ctx context.Context, charge paystack.Transaction) error {
+	return s.RunTransaction(ctx, func(tx *gorm.DB) error {
+		payment, isFound, err := findByReference(tx.Clauses(database.ForUpdate), charge.Reference)
+		if err != nil || !isFound || payment.Status == api.PaymentStatusSucceeded {
+			return err
+		}
+		if !charge.WasPaid() || charge.AmountKobo != payment.AmountKobo || charge.Currency != paystack.Currency {
+			return s.recordMismatch(tx, charge)
+		}
+
+		if err := s.markSucceeded(tx, &payment, charge); err != nil {
+			return err
+		}
+		refusalReason, err := s.fulfillPayment(tx, payment)
+		if err != nil {
+			return err
+		}
+		if refusalReason != "" {
+			return s.refusePayment(tx, payment, refusalReason)
+		}
+		return s.wallet.CreditPayment(tx, wallet.Credit{
+			EventID: payment.EventID, PaymentID: payment.ID, Source: wallet.Source(payment.Kind), Label: payment.PayerName,
+			GrossKobo: payment.AmountKobo, PlatformFeeKobo: payment.PlatformFeeKobo,
+			ProviderFeeKobo: payment.ProviderFeeKobo, IsFeeEstimated: charge.FeeKobo == nil,
+		})
+	})
+}
+
+// recordMismatch leaves the payment pending, because the payer may have been charged.
+func (s *Service) recordMismatch(db *gorm.DB, charge paystack.Transaction) error {
+	mismatch := fmt.Sprintf("Paystack reports status %q, amount %d and currency %q", charge.Status, charge.AmountKobo, charge.Currency)
+	s.Logger.Error("charge does not match its payment", "reference", charge.Reference, "mismatch", mismatch)
+	return selectUnconfirmed(db, charge.Reference).
+		Updates(map[string]any{"mismatch": mismatch, "status": api.PaymentStatusPending, "completed_at": nil}).Error
+}
+
+func selectUnconfirmed(db *gorm.DB, reference string) *gorm.DB {
+	return db.Model(&Payment{}).Where("provider_ref = ? AND status <> 'succeeded'", reference)
+}
+
+func (s *Service) markSucceeded(tx *gorm.DB, payment *Payment, charge paystack.Transaction) error {
+	providerFeeKobo := money.EstimateProviderFee(payment.AmountKobo)
+	if charge.FeeKobo != nil {
+		providerFeeKobo = *charge.FeeKobo
+	}
+	// Updates also assigns the values to payment.
+	return tx.Model(payment).Updates(map[string]any{
+		"status": api.PaymentStatusSucceeded, "completed_at": s.Clock.Now(),
+		"provider_id": charge.ID, "provider_status": charge.Status,
+		"provider_fee_kobo": providerFeeKobo, "platform_fee_kobo": money.ComputePlatformFee(payment.AmountKobo),
+		"decline_reason": "", "mismatch": "", "verify_due_at": nil,
+	}).Error
+}
+
+// fulfillPayment delivers the purchase, or returns the reason why it cannot.
+func (s *Service) fulfillPayment(tx *gorm.DB, payment Payment) (api.RefusalReason, error) {
+	fulfiller := s.fulfillers[payment.Kind]
+	reason, err := findEventRefusal(tx, payment)
+	if err != nil {
+		return "", err
+	}
+	if reason != "" {
+		return reason, fulfiller.ReleasePayment(tx, payment)
+	}
+	switch err := fulfiller.FulfillPayment(tx, payment); {
+	case errors.Is(err, ErrSoldOut):
+		return api.RefusalReasonSoldOut, nil
+	case errors.Is(err, ErrNotApproved):
+		return api.RefusalReasonNotApproved, fulfiller.ReleasePayment(tx, payment)
+	default:
+		return "", err
+	}
+}
+
+// findEventRefusal returns why the payment's event can take no money, or "" when it can.
+func findEventRefusal(tx *gorm.DB, payment Payment) (api.RefusalReason, error) {
+	query := tx.Table("events").Select("status, "+events.IsHostDeletedSQL+" AS is_host_deleted").Where("id = ?", payment.EventID)
+	// A concurrent cancellation must wait for this ticket in order to refund it. It leaves gifts alone.
+	if payment.Kind == api.PaymentKindTicket {
+		query = query.Clauses(clause.Locking{Strength: clause.LockingStrengthShare})
+	}
+	var event struct {
+		Status        api.EventStatus
+		IsHostDeleted bool
+	}
+	err := query.Scan(&event).Error
+	switch {
+	case event.Status == api.EventStatusCancelled:
+		return api.RefusalReasonEventCancelled, err
+	case event.IsHostDeleted:
+		return api.RefusalReasonHostDeleted, err
+	default:
+		return "", err
+	}
+}
+
+// refusePayment refunds a payment that never entered the wallet, so the refund needs no funds.
+func (s *Service) refusePayment(tx *gorm.DB, payment Payment, reason api.RefusalReason) error {
+	if err := tx.Model(&payment).Update("refusal_reason", reason).Error; err != nil {
+		return err
+	}
+	refund := s.newRefund(payment, payment.AmountKobo)
+	if err := tx.Create(&refund).Error; err != nil {
+		return err
+	}
+	if err := s.queueRefund(tx, &refund); err != nil {
+		return err
+	}
+	return s.notifyPayerOfRefund(tx, payment, refund)
+}

@@ -1,0 +1,55 @@
+package payments
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+)
+
+const (
+	// minPollVerifyInterval keeps payers' polling within Paystack's rate limit.
+	minPollVerifyInterval = 5 * time.Second
+	pollVerifyTimeout     = 3 * time.Second
+)
+
+// Receipt is what a payer may see of their payment.
+type Receipt struct {
+	Payment
+	Event   events.Event
+	Refunds []Refund
+}
+
+// GetReceipt returns a payment for its payer, after asking Paystack if it is unconfirmed.
+func (s *Service) GetReceipt(ctx context.Context, paymentID uuid.UUID) (Receipt, error) {
+	payment, err := s.pollPayment(ctx, paymentID)
+	if err != nil {
+		return Receipt{}, err
+	}
+	db, receipt := s.DB.WithContext(ctx), Receipt{Payment: payment}
+	if receipt.Event, err = s.events.GetEvent(db, payment.EventID); err != nil {
+		return Receipt{}, err
+	}
+	receipt.Refunds, err = listRefunds(db, paymentID)
+	return receipt, err
+}
+
+func (s *Service) pollPayment(ctx context.Context, paymentID uuid.UUID) (Payment, error) {
+	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	payment, err := s.GetPayment(db, paymentID)
+	if err != nil || payment.Status == api.PaymentStatusSucceeded {
+		return payment, err
+	}
+	claim := db.Model(&payment).Where("polled_at IS NULL OR polled_at <= ?", now.Add(-minPollVerifyInterval)).Update("polled_at", now)
+	if claim.Error != nil || claim.RowsAffected == 0 {
+		return payment, claim.Error
+	}
+
+	verifyContext, cancel := context.WithTimeout(ctx, pollVerifyTimeout)
+	defer cancel()
+	s.attemptVerification(verifyContext, payment.ProviderRef)
+	return s.GetPayment(db, paymentID)
+}

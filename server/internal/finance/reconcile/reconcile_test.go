@@ -1,0 +1,127 @@
+package reconcile_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"ariya/dev/apiclient"
+	"ariya/dev/fakepaystack"
+	"ariya/dev/testserver"
+	"ariya/internal/finance/reconcile"
+	"ariya/internal/platform/database"
+)
+
+// runChecks returns the names of the checks behind the report's two lists.
+func runChecks(t *testing.T, f testserver.EventFixture) (differences, operatorTasks []string) {
+	report, err := reconcile.BuildReport(t.Context(), f.DB)
+	require.NoError(t, err)
+	getCheck := func(finding reconcile.Finding) string { return finding.Check }
+	return database.MapRows(report.Differences, getCheck), database.MapRows(report.OperatorTasks, getCheck)
+}
+
+func TestRecordsThatDisagreeWithTheLedgerAreDifferences(t *testing.T) {
+	for expected, statement := range map[string]string{
+		"credit_differs": "UPDATE payments SET platform_fee_kobo = platform_fee_kobo + 1 WHERE id IN (SELECT payment_id FROM refunds)",
+		"refund_differs": "UPDATE refunds SET amount_kobo = amount_kobo + 1",
+		"payment_balance_invalid": `
+			INSERT INTO ledger_entries (id, event_id, kind, reference_id, payment_id, source, label, gross_kobo,
+				provider_fee_kobo, platform_fee_kobo, is_fee_estimated, pending_kobo, available_kobo, created_at)
+			SELECT gen_random_uuid(), event_id, 'fee_correction', id, payment_id, 'spray', '', 0, 0, 0, false, 1, 0, now() FROM refunds`,
+		"payout_differs": "UPDATE payouts SET amount_kobo = amount_kobo + 1",
+	} {
+		t.Run(expected, func(t *testing.T) {
+			f := testserver.StartWithEvent(t)
+			f.PaySpray(nil)
+			require.NoError(t, f.Paystack.StartRefund(f.PaySpray(nil).CheckoutURL, 500_00))
+			f.WithdrawEverything()
+			require.NoError(t, f.DB.Exec(statement).Error)
+
+			differences, _ := runChecks(t, f)
+
+			assert.Equal(t, []string{expected}, differences)
+		})
+	}
+}
+
+func finishRefund(t *testing.T, f testserver.EventFixture, providerStatus string) {
+	checkout := f.PaySpray(nil)
+	require.NoError(t, f.Paystack.StartRefund(checkout.CheckoutURL, 500_00))
+	require.NoError(t, f.Paystack.FinishRefunds(checkout.CheckoutURL, providerStatus))
+}
+
+var operatorScenarios = map[string]func(t *testing.T, f testserver.EventFixture){
+	"payment_mismatch": func(_ *testing.T, f testserver.EventFixture) {
+		f.PayCheckout(f.StartSpray(nil), func(transaction *fakepaystack.Transaction) { transaction.AmountKobo-- })
+	},
+	"payment_settled_without_credit": func(_ *testing.T, f testserver.EventFixture) {
+		f.Paystack.HoldWebhooks()
+		f.PaySpray(nil)
+		f.SettlePayments()
+	},
+	"payout_awaiting_otp": func(_ *testing.T, f testserver.EventFixture) {
+		f.Paystack.HoldTransfers("otp")
+		f.PaySpray(nil)
+		f.PaySpray(nil)
+		f.WithdrawEverything()
+		f.WaitUntil("the payout shows its cause", func() bool {
+			return f.Host.ListTransactions(f.Event, "filter=payout").Items[0].Payout.Cause != nil
+		})
+	},
+	"payout_overdue": func(t *testing.T, f testserver.EventFixture) {
+		f.Paystack.HoldTransfers("pending")
+		f.PaySpray(apiclient.JSON{"amountKobo": 2_000_00})
+		f.WithdrawEverything()
+		require.NoError(t, f.DB.Exec("UPDATE payouts SET created_at = now() - interval '25 hours'").Error)
+	},
+	"refund_needs_bank_details": func(t *testing.T, f testserver.EventFixture) { finishRefund(t, f, "needs-attention") },
+	"refund_failed":             func(t *testing.T, f testserver.EventFixture) { finishRefund(t, f, "failed") },
+	"refund_awaiting_funds": func(_ *testing.T, f testserver.EventFixture) {
+		tier := f.Host.CreateTicketTier(f.Event, nil)
+		f.PayCheckout(f.Host.OrderTickets(tier, nil))
+		f.WithdrawEverything()
+		f.Host.PostTicketRefund(f.Event, f.Host.ListTickets(tier)[0]).RequireSuccess()
+	},
+	"dispute_open": func(t *testing.T, f testserver.EventFixture) {
+		require.NoError(t, f.Paystack.OpenDispute(f.PaySpray(nil).CheckoutURL))
+	},
+	"wallet_negative": func(t *testing.T, f testserver.EventFixture) {
+		f.PaySpray(nil)
+		checkout := f.PaySpray(nil)
+		f.WithdrawEverything()
+		require.NoError(t, f.Paystack.StartRefund(checkout.CheckoutURL, 500_00))
+	},
+}
+
+func TestOperatorTasksAreListedWithoutADifference(t *testing.T) {
+	for expected, runScenario := range operatorScenarios {
+		t.Run(expected, func(t *testing.T) {
+			f := testserver.StartWithEvent(t)
+			runScenario(t, f)
+
+			differences, operatorTasks := runChecks(t, f)
+
+			assert.Empty(t, differences)
+			assert.Equal(t, []string{expected}, operatorTasks)
+		})
+	}
+}
+
+func TestCommandExitsNonZeroOnlyOnADifference(t *testing.T) {
+	deployment := testserver.StartDeployment(t)
+	checkout := deployment.CreateEventFixture().PaySpray(nil)
+	runCommand := func() ([]byte, error) {
+		command := deployment.BuildCommand("reconcile")
+		command.Env = []string{"DATABASE_URL=" + deployment.Environment["DATABASE_URL"]}
+		return command.CombinedOutput()
+	}
+	output, err := runCommand()
+	require.NoError(t, err, string(output))
+
+	require.NoError(t, deployment.DB.Exec("UPDATE payments SET amount_kobo = 1").Error)
+	output, err = runCommand()
+
+	assert.EqualError(t, err, "exit status 1")
+	assert.Contains(t, string(output), "credit_differs "+checkout.PaymentID.String())
+}

@@ -1,0 +1,117 @@
+package wallet
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"ariya/internal/platform/database"
+)
+
+// EntryKind is what a ledger entry records.
+type EntryKind string
+
+// The kinds of ledger entry.
+const (
+	KindCredit          EntryKind = "credit"
+	KindSettlement      EntryKind = "settlement"
+	KindFeeCorrection   EntryKind = "fee_correction"
+	KindRefund          EntryKind = "refund"
+	KindRefundReversal  EntryKind = "refund_reversal"
+	KindDispute         EntryKind = "dispute"
+	KindDisputeReversal EntryKind = "dispute_reversal"
+	KindPayout          EntryKind = "payout"
+	KindPayoutReversal  EntryKind = "payout_reversal"
+)
+
+// Source is what a payment was for.
+type Source string
+
+// The sources of money.
+const (
+	SourceSpray        Source = "spray"
+	SourceContribution Source = "contribution"
+	SourceRegistry     Source = "registry"
+	SourceTicket       Source = "ticket"
+)
+
+// LedgerEntry is one immutable change to an event's balances.
+type LedgerEntry struct {
+	ID uuid.UUID
+	// Sequence orders the entries. PostgreSQL assigns it.
+	Sequence int64 `gorm:"->"`
+	EventID  uuid.UUID
+	Kind     EntryKind
+	// ReferenceID is the payment, refund, dispute or payout that caused the entry. It has one entry of each Kind.
+	ReferenceID uuid.UUID
+	// PaymentID and Source are nil for payouts.
+	PaymentID *uuid.UUID
+	Source    *Source
+	// Label is the payer's name or the payout's bank. It is empty for an anonymous giver.
+	Label string
+	// GrossKobo is the unsigned amount that the payer or the bank sent or received.
+	GrossKobo       int64
+	ProviderFeeKobo int64
+	PlatformFeeKobo int64
+	IsFeeEstimated  bool
+	// PendingKobo and AvailableKobo are the signed changes to the two balances.
+	PendingKobo   int64
+	AvailableKobo int64
+	CreatedAt     time.Time
+}
+
+// NetKobo returns the entry's change to pending plus available.
+func (e LedgerEntry) NetKobo() int64 { return e.PendingKobo + e.AvailableKobo }
+
+// Credit describes a succeeded payment.
+type Credit struct {
+	EventID   uuid.UUID
+	PaymentID uuid.UUID
+	Source    Source
+	// Label is the payer's name. It must be empty for an anonymous giver.
+	Label           string
+	GrossKobo       int64
+	ProviderFeeKobo int64
+	// IsFeeEstimated marks ProviderFeeKobo as the list price, which settlement corrects.
+	IsFeeEstimated  bool
+	PlatformFeeKobo int64
+}
+
+// CreditPayment adds the payment's net to the pending balance, once for each payment.
+// It takes no lock, so the confirmations of one event do not wait for each other.
+func (s *Service) CreditPayment(tx *gorm.DB, credit Credit) error {
+	return s.appendEntries(tx, LedgerEntry{
+		EventID:         credit.EventID,
+		Kind:            KindCredit,
+		ReferenceID:     credit.PaymentID,
+		PaymentID:       &credit.PaymentID,
+		Source:          &credit.Source,
+		Label:           credit.Label,
+		GrossKobo:       credit.GrossKobo,
+		ProviderFeeKobo: credit.ProviderFeeKobo,
+		PlatformFeeKobo: credit.PlatformFeeKobo,
+		IsFeeEstimated:  credit.IsFeeEstimated,
+		PendingKobo:     credit.GrossKobo - credit.ProviderFeeKobo - credit.PlatformFeeKobo,
+	})
+}
+
+// appendEntries inserts entries, skipping each one whose Kind and ReferenceID are already booked.
+func (s *Service) appendEntries(tx *gorm.DB, entries ...LedgerEntry) error {
+	if len(entries) == 0 {
+		return nil
+	}
+	for index := range entries {
+		entries[index].ID = uuid.New()
+		entries[index].CreatedAt = s.Clock.Now()
+	}
+	skipBooked := clause.OnConflict{Columns: []clause.Column{{Name: "reference_id"}, {Name: "kind"}}, DoNothing: true}
+	return tx.Clauses(skipBooked).Create(&entries).Error
+}
+
+// lockWallet serializes the debits and settlements of an event until tx ends. Sum the ledger in a
+// later statement: a statement that waits for a lock keeps the snapshot from before the wait.
+func lockWallet(tx *gorm.DB, eventID uuid.UUID) error {
+	return database.LockKey(tx, "wallet:"+eventID.String())
+}

@@ -1,0 +1,106 @@
+package board
+
+import (
+	"context"
+	"database/sql"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/gifting/registry"
+)
+
+// feedSize is the number of gifts in a snapshot.
+const feedSize = 100
+
+// boardState is the result of one read.
+type boardState struct {
+	api.BoardSnapshot
+	bigScreenToken string
+	// hiddenGiftsChecksum changes when any gift is hidden or shown, including one that has left the feed.
+	hiddenGiftsChecksum int64
+}
+
+// GetSnapshot returns the event's board without checking the caller's rights.
+func (s *Service) GetSnapshot(ctx context.Context, eventID uuid.UUID) (api.BoardSnapshot, error) {
+	var state boardState
+	err := s.runConsistentRead(ctx, func(tx *gorm.DB) (err error) {
+		state, err = s.readState(tx, eventID)
+		return err
+	})
+	return state.BoardSnapshot, err
+}
+
+// runConsistentRead gives every query of read the same view, so the total, feed and leaderboard agree.
+func (s *Service) runConsistentRead(ctx context.Context, read func(tx *gorm.DB) error) error {
+	return s.DB.WithContext(ctx).Transaction(read, &sql.TxOptions{Isolation: sql.LevelRepeatableRead})
+}
+
+func (s *Service) readState(tx *gorm.DB, eventID uuid.UUID) (boardState, error) {
+	state, err := s.readSettings(tx, eventID)
+	if err != nil {
+		return boardState{}, err
+	}
+	totals, err := readTotals(tx, eventID)
+	if err != nil {
+		return boardState{}, err
+	}
+	state.GiftCount, state.TotalKobo = totals.GiftCount, toVisibleAmount(totals.TotalKobo, state.Settings)
+	state.hiddenGiftsChecksum = totals.HiddenGiftsChecksum
+	if state.Gifts, err = readGifts(selectGifts(tx, eventID).Limit(feedSize), state.Settings); err != nil {
+		return boardState{}, err
+	}
+	if state.Settings.HideLeaderboard {
+		return state, nil
+	}
+	leaderboard, err := readLeaderboard(tx, eventID, state.Settings)
+	state.Leaderboard = &leaderboard
+	return state, err
+}
+
+// GetSettings returns the settings of an event's board without reading its gifts.
+func (s *Service) GetSettings(ctx context.Context, eventID uuid.UUID) (api.BoardSettings, error) {
+	state, err := s.readSettings(s.DB.WithContext(ctx), eventID)
+	return state.Settings, err
+}
+
+// readSettings returns a state that holds the settings, the token and the featured fund.
+func (s *Service) readSettings(tx *gorm.DB, eventID uuid.UUID) (boardState, error) {
+	event, err := s.events.GetEvent(tx, eventID)
+	if err != nil {
+		return boardState{}, err
+	}
+	config, err := s.sprays.GetConfig(tx, eventID)
+	if err != nil {
+		return boardState{}, err
+	}
+	state := boardState{bigScreenToken: config.BigScreenToken}
+	state.Settings = api.BoardSettings{
+		Title:           event.Title,
+		ThemeColor:      event.ThemeColor,
+		PublicSlug:      config.PublicSlug,
+		GiftURL:         s.sprays.BuildSprayURL(config),
+		IsGiftingOpen:   config.IsGiftingOpen(event),
+		IsSprayingOpen:  config.IsGiftingOpen(event),
+		HideAmounts:     config.HideAmounts,
+		HideLeaderboard: config.HideLeaderboard,
+	}
+
+	fund, hasFund, err := registry.FindFeaturedFund(tx, eventID)
+	if hasFund {
+		state.Fund = toBoardFund(fund, state.Settings)
+		state.Settings.GiftURL += "/funds/" + fund.ID.String()
+		state.Settings.IsGiftingOpen = registry.IsOpen(event, s.Clock.Now())
+	}
+	return state, err
+}
+
+func toBoardFund(fund registry.Fund, settings api.BoardSettings) *api.BoardFund {
+	return &api.BoardFund{
+		Title:      fund.Title,
+		RaisedKobo: toVisibleAmount(fund.RaisedKobo, settings),
+		GoalKobo:   toVisibleAmount(fund.GoalKobo, settings),
+		Percentage: int(fund.RaisedKobo * 100 / fund.GoalKobo),
+	}
+}

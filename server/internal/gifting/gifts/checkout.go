@@ -1,0 +1,112 @@
+package gifts
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+	"ariya/internal/finance/payments"
+	"ariya/internal/platform/contact"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/text"
+)
+
+// Order describes a gift that is about to be paid for.
+type Order struct {
+	Event          events.Event
+	Kind           api.GiftKind
+	FundID         *uuid.UUID
+	RegistryItemID *uuid.UUID
+	AmountKobo     int64
+	// Giver and PayerEmail are as typed. StartCheckout validates them.
+	Giver      GiverInput
+	PayerEmail *string
+
+	// These fields are those of payments.Order.
+	IdempotencyKey uuid.UUID
+	RequestBody    any
+	OriginPath     string
+	Prepare        func(tx *gorm.DB, payment payments.Payment) error
+}
+
+// StartCheckout creates a pending gift and its checkout.
+func (s *Service) StartCheckout(ctx context.Context, order Order) (api.Checkout, error) {
+	giver, err := ParseGiver(order.Giver)
+	if err != nil {
+		return api.Checkout{}, err
+	}
+	payerEmail, err := parsePayerEmail(text.FromOptional(order.PayerEmail))
+	if err != nil {
+		return api.Checkout{}, err
+	}
+	return s.payments.StartCheckout(ctx, payments.Order{
+		Event:          order.Event,
+		Kind:           api.PaymentKind(order.Kind),
+		AmountKobo:     order.AmountKobo,
+		IdempotencyKey: order.IdempotencyKey,
+		RequestBody:    order.RequestBody,
+		PayerName:      text.FromOptional(giver.DisplayName),
+		PayerEmail:     payerEmail,
+		OriginPath:     order.OriginPath,
+		Prepare: func(tx *gorm.DB, payment payments.Payment) error {
+			if err := order.Prepare(tx, payment); err != nil {
+				return err
+			}
+			return tx.Create(newPendingGift(order, giver, payment)).Error
+		},
+	})
+}
+
+func parsePayerEmail(input string) (*string, error) {
+	if text.CleanLine(input) == "" {
+		return nil, nil
+	}
+	email, err := contact.NormalizeEmail("payerEmail", input)
+	return &email, err
+}
+
+func newPendingGift(order Order, giver Giver, payment payments.Payment) *Gift {
+	gift := &Gift{
+		ID:             uuid.New(),
+		EventID:        payment.EventID,
+		PaymentID:      payment.ID,
+		Kind:           order.Kind,
+		FundID:         order.FundID,
+		RegistryItemID: order.RegistryItemID,
+		AmountKobo:     payment.AmountKobo,
+		Giver:          giver,
+		Status:         StatusPending,
+		CreatedAt:      payment.CreatedAt,
+	}
+	if order.Kind == api.GiftKindSpray {
+		gift.NoteCount = countNotes(gift.AmountKobo)
+	}
+	return gift
+}
+
+// FulfillPayment implements payments.Fulfiller: the gift starts to count.
+func (s *Service) FulfillPayment(tx *gorm.DB, payment payments.Payment) error {
+	return s.updateGift(tx, payment, Gift{Status: StatusSucceeded, SucceededAt: new(s.Clock.Now())})
+}
+
+// ReleasePayment implements payments.Fulfiller. A pending gift holds no stock.
+func (s *Service) ReleasePayment(*gorm.DB, payments.Payment) error {
+	return nil
+}
+
+// RevokePayment implements payments.Fulfiller: only the part that was not returned still counts.
+func (s *Service) RevokePayment(tx *gorm.DB, payment payments.Payment, returnedKobo int64) error {
+	if returnedKobo < payment.AmountKobo {
+		return s.updateGift(tx, payment, Gift{Status: StatusSucceeded, AmountKobo: payment.AmountKobo - returnedKobo})
+	}
+	return s.updateGift(tx, payment, Gift{Status: StatusRefunded})
+}
+
+// updateGift writes the non-zero fields of changes and notifies the board after commit.
+func (s *Service) updateGift(tx *gorm.DB, payment payments.Payment, changes Gift) error {
+	database.RunAfterCommit(tx, func() { s.pubsub.PublishBoardChanged(payment.EventID) })
+	return tx.Model(&Gift{}).Where("payment_id = ?", payment.ID).Updates(changes).Error
+}

@@ -1,0 +1,58 @@
+package registry
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+	"ariya/internal/finance/payments"
+	"ariya/internal/gifting/gifts"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/money"
+)
+
+const (
+	minContributionKobo = 100 * money.KoboPerNaira
+	maxContributionKobo = 10_000_000 * money.KoboPerNaira
+)
+
+var contributionPresetsKobo = []int64{5_000_00, 10_000_00, 20_000_00, 50_000_00}
+
+// CreateContribution starts the checkout of a gift to a fund.
+func (s *Service) CreateContribution(ctx context.Context, idempotencyKey uuid.UUID, input api.ContributionInput) (api.Checkout, error) {
+	config, event, err := s.sprays.GetConfigBySlug(s.DB.WithContext(ctx), input.PublicSlug)
+	if err != nil {
+		return api.Checkout{}, err
+	}
+	if input.AmountKobo < minContributionKobo || input.AmountKobo > maxContributionKobo {
+		return api.Checkout{}, apperror.InvalidField("amountKobo",
+			fmt.Sprintf("Enter an amount from %s to %s.", money.FormatNaira(minContributionKobo), money.FormatNaira(maxContributionKobo)))
+	}
+	return s.gifts.StartCheckout(ctx, gifts.Order{
+		Event: event, Kind: api.GiftKindContribution, FundID: &input.FundID, AmountKobo: input.AmountKobo,
+		Giver:      gifts.GiverInput{DisplayName: input.DisplayName, Anonymous: input.Anonymous, Message: input.Message},
+		PayerEmail: input.PayerEmail, IdempotencyKey: idempotencyKey, RequestBody: input, OriginPath: buildRegistryPath(config),
+		Prepare: func(tx *gorm.DB, _ payments.Payment) error {
+			// The lock keeps the fund from being deleted, and blocks no other contribution.
+			query := tx.Clauses(clause.Locking{Strength: "KEY SHARE"}).Where("id = ? AND event_id = ?", input.FundID, event.ID)
+			fund, err := database.TakeRow[Fund](query, "fund")
+			if err != nil {
+				return err
+			}
+			return s.checkOpen(event, fund.ArchivedAt != nil)
+		},
+	})
+}
+
+func (s *Service) checkOpen(event events.Event, isArchived bool) error {
+	if isArchived || !IsOpen(event, s.Clock.Now()) {
+		return apperror.Conflict("gifting_closed", "Gifting is closed")
+	}
+	return nil
+}

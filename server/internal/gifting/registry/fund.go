@@ -1,0 +1,53 @@
+package registry
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+)
+
+// closingDelay is how long funds and items stay open after an event's end time.
+const closingDelay = 30 * 24 * time.Hour
+
+// Fund collects contributions towards a goal, which is not a cap.
+type Fund struct {
+	ID          uuid.UUID
+	EventID     uuid.UUID
+	Title       string
+	Description string
+	GoalKobo    int64
+	// IsFeatured puts the fund on the big screen in place of the spray total.
+	IsFeatured bool
+	ArchivedAt *time.Time
+	CreatedAt  time.Time
+	// RaisedKobo is the gross sum of the fund's paid gifts.
+	RaisedKobo int64 `gorm:"->"`
+}
+
+// IsOpen reports whether the funds and items of event take gifts at now.
+func IsOpen(event events.Event, now time.Time) bool {
+	return event.IsOpen() || (event.Status == api.EventStatusEnded && now.Before(event.EndAt.Add(closingDelay)))
+}
+
+// ListFunds returns an event's funds, including archived ones: the featured fund, then the oldest first.
+func ListFunds(db *gorm.DB, eventID uuid.UUID) ([]Fund, error) {
+	var funds []Fund
+	err := selectFunds(db, eventID).Order("is_featured DESC, sequence").Find(&funds).Error
+	return funds, err
+}
+
+// FindFeaturedFund returns the fund that the big screen shows, if there is one.
+func FindFeaturedFund(db *gorm.DB, eventID uuid.UUID) (fund Fund, isFound bool, err error) {
+	result := selectFunds(db, eventID).Where("is_featured").Find(&fund)
+	return fund, result.RowsAffected == 1, result.Error
+}
+
+func selectFunds(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return db.Model(&Fund{}).Where("event_id = ?", eventID).Select(`*, (
+		SELECT coalesce(sum(amount_kobo), 0) FROM gifts WHERE fund_id = funds.id AND status = 'succeeded'
+	) AS raised_kobo`)
+}

@@ -1,0 +1,107 @@
+package registry
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/optional"
+	"ariya/internal/platform/text"
+	"ariya/internal/sales/stock"
+)
+
+const (
+	itemTable    = "registry_items"
+	maxItemCount = 100
+)
+
+// Item is a gift that the host asks for. Its price goes to the wallet: Ariya ships nothing.
+type Item struct {
+	ID        uuid.UUID
+	EventID   uuid.UUID
+	Name      string
+	ImageID   *uuid.UUID
+	PriceKobo int64
+	stock.Counts
+	ArchivedAt *time.Time
+	CreatedAt  time.Time
+}
+
+// TableName implements gorm's schema.Tabler.
+func (Item) TableName() string { return itemTable }
+
+// CreateItem adds an item to an event's registry.
+func (s *Service) CreateItem(ctx context.Context, eventID uuid.UUID, input api.RegistryItemInput) (Item, error) {
+	item := Item{
+		ID: uuid.New(), EventID: eventID, Name: input.Name, PriceKobo: input.PriceKobo,
+		Counts: stock.Counts{Quantity: input.Quantity}, CreatedAt: s.Clock.Now(),
+	}
+	err := s.RunTransaction(ctx, func(tx *gorm.DB) error {
+		if err := s.checkLimit(tx, eventID, &Item{}, maxItemCount, "registry items"); err != nil {
+			return err
+		}
+		if err := s.normalizeItem(tx, &item, input.ImageID); err != nil {
+			return err
+		}
+		return tx.Create(&item).Error
+	})
+	return item, err
+}
+
+// UpdateItem changes the fields that changes sets.
+func (s *Service) UpdateItem(ctx context.Context, eventID, itemID uuid.UUID, changes api.RegistryItemChanges) (Item, error) {
+	var item Item
+	err := s.RunTransaction(ctx, func(tx *gorm.DB) (err error) {
+		if item, err = getItem(tx.Clauses(database.ForUpdate), eventID, itemID); err != nil {
+			return err
+		}
+		item.Name = optional.GetOr(changes.Name, item.Name)
+		item.PriceKobo = optional.GetOr(changes.PriceKobo, item.PriceKobo)
+		item.Quantity = optional.GetOr(changes.Quantity, item.Quantity)
+		item.ArchivedAt = optional.ResolveTimestamp(changes.IsArchived, item.ArchivedAt, s.Clock.Now())
+		if err := s.normalizeItem(tx, &item, changes.ImageID); err != nil {
+			return err
+		}
+		return tx.Select("name", "image_id", "price_kobo", "quantity", "archived_at").Updates(&item).Error
+	})
+	return item, err
+}
+
+// RemoveItem deletes an item, or archives it when a purchase refers to it.
+func (s *Service) RemoveItem(ctx context.Context, eventID, itemID uuid.UUID) error {
+	db := s.DB.WithContext(ctx)
+	item, err := getItem(db, eventID, itemID)
+	if err != nil {
+		return err
+	}
+	err = db.Delete(&item).Error
+	if errors.Is(err, gorm.ErrForeignKeyViolated) {
+		return db.Model(&item).Update("archived_at", s.Clock.Now()).Error
+	}
+	return err
+}
+
+// normalizeItem cleans and validates item, and sets its image unless imageID is nil.
+func (s *Service) normalizeItem(tx *gorm.DB, item *Item, imageID *string) (err error) {
+	item.Name = text.CleanLine(item.Name)
+	if item.Name == "" {
+		return apperror.InvalidField("name", "The name is required.")
+	}
+	if err := item.CheckQuantity(); err != nil {
+		return err
+	}
+	if imageID != nil {
+		item.ImageID, err = s.media.ResolveImageID(tx, "imageId", *imageID)
+	}
+	return err
+}
+
+func getItem(db *gorm.DB, eventID, itemID uuid.UUID) (Item, error) {
+	return database.TakeRow[Item](db.Where("id = ? AND event_id = ?", itemID, eventID), "item")
+}

@@ -1,0 +1,119 @@
+package registry
+
+import (
+	"context"
+	"errors"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/finance/payments"
+	"ariya/internal/gifting/gifts"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
+	"ariya/internal/sales/stock"
+)
+
+// registryPurchase is the units of one item that one gift pays for.
+type registryPurchase struct {
+	PaymentID     uuid.UUID `gorm:"primaryKey"`
+	ItemID        uuid.UUID
+	Quantity      int
+	RefundedCount int
+}
+
+func (p registryPurchase) toStockOrder() stock.Order {
+	return stock.Order{PaymentID: p.PaymentID, ProductID: p.ItemID, Quantity: p.Quantity}
+}
+
+// CreatePurchase reserves units of an item and starts their checkout.
+func (s *Service) CreatePurchase(ctx context.Context, idempotencyKey uuid.UUID, input api.RegistryPurchaseInput) (api.Checkout, error) {
+	db := s.DB.WithContext(ctx)
+	config, event, err := s.sprays.GetConfigBySlug(db, input.PublicSlug)
+	if err != nil {
+		return api.Checkout{}, err
+	}
+	item, err := getItem(db, event.ID, input.ItemID)
+	if err != nil {
+		return api.Checkout{}, err
+	}
+	if err := stock.CheckOrderQuantity(input.Quantity); err != nil {
+		return api.Checkout{}, err
+	}
+	// A repeated web form names its own first checkout as the previous one, and is still the same request.
+	requestBody := input
+	requestBody.PreviousPaymentID = nil
+
+	return s.gifts.StartCheckout(ctx, gifts.Order{
+		Event: event, Kind: api.GiftKindRegistry, RegistryItemID: &item.ID, AmountKobo: item.PriceKobo * int64(input.Quantity),
+		Giver:      gifts.GiverInput{DisplayName: input.DisplayName, Anonymous: input.Anonymous, Message: input.Message},
+		PayerEmail: input.PayerEmail, IdempotencyKey: idempotencyKey, RequestBody: requestBody, OriginPath: buildRegistryPath(config),
+		Prepare: func(tx *gorm.DB, payment payments.Payment) error {
+			if err := s.checkOpen(event, item.ArchivedAt != nil); err != nil {
+				return err
+			}
+			return s.openPurchase(tx, payment.ID, input)
+		},
+	})
+}
+
+func (s *Service) openPurchase(tx *gorm.DB, paymentID uuid.UUID, input api.RegistryPurchaseInput) error {
+	purchase := registryPurchase{PaymentID: paymentID, ItemID: input.ItemID, Quantity: input.Quantity}
+	err := tx.Create(&purchase).Error
+	if errors.Is(err, gorm.ErrForeignKeyViolated) { // The host has just deleted the item.
+		return apperror.NotFound("item")
+	}
+	if err != nil {
+		return err
+	}
+	if input.PreviousPaymentID != nil {
+		return s.inventory.ReserveUnits(tx, purchase.toStockOrder(), *input.PreviousPaymentID)
+	}
+	return s.inventory.ReserveUnits(tx, purchase.toStockOrder())
+}
+
+// FulfillPayment implements payments.Fulfiller.
+func (s *Service) FulfillPayment(tx *gorm.DB, payment payments.Payment) error {
+	purchase, err := getPurchase(tx, payment.ID)
+	if err != nil {
+		return err
+	}
+	if err := s.inventory.SellUnits(tx, purchase.toStockOrder()); err != nil {
+		return err
+	}
+	return s.gifts.FulfillPayment(tx, payment)
+}
+
+// ReleasePayment implements payments.Fulfiller.
+func (s *Service) ReleasePayment(tx *gorm.DB, payment payments.Payment) error {
+	purchase, err := getPurchase(tx, payment.ID)
+	if err != nil {
+		return err
+	}
+	return s.inventory.ReleaseUnits(tx, purchase.toStockOrder())
+}
+
+// RevokePayment implements payments.Fulfiller. A unit returns to the registry once its whole price is returned.
+func (s *Service) RevokePayment(tx *gorm.DB, payment payments.Payment, returnedKobo int64) error {
+	if err := s.gifts.RevokePayment(tx, payment, returnedKobo); err != nil {
+		return err
+	}
+	purchase, err := getPurchase(tx, payment.ID)
+	if err != nil {
+		return err
+	}
+	refundedCount := int(returnedKobo * int64(purchase.Quantity) / payment.AmountKobo)
+	addedCount := refundedCount - purchase.RefundedCount
+	if addedCount <= 0 {
+		return nil
+	}
+	if err := tx.Model(&purchase).Update("refunded_count", refundedCount).Error; err != nil {
+		return err
+	}
+	return s.inventory.RestockUnits(tx, purchase.toStockOrder(), addedCount)
+}
+
+func getPurchase(db *gorm.DB, paymentID uuid.UUID) (registryPurchase, error) {
+	return database.TakeRow[registryPurchase](db.Where("payment_id = ?", paymentID), "purchase")
+}

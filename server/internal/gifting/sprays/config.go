@@ -1,0 +1,114 @@
+package sprays
+
+import (
+	"crypto/rand"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"ariya/internal/core/events"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/money"
+)
+
+const (
+	// slugAlphabet has no vowels, so a slug spells no word, and none of the look-alikes 0, 1 and l.
+	slugAlphabet = "23456789bcdfghjkmnpqrstvwxyz"
+	slugLength   = 8
+	// maxCreateAttempts bounds the retries after a slug collision.
+	maxCreateAttempts = 3
+)
+
+// SprayConfig holds an event's spray settings and its two links.
+type SprayConfig struct {
+	EventID         uuid.UUID `gorm:"primaryKey"`
+	Enabled         bool
+	PresetsKobo     []int64 `gorm:"serializer:json"`
+	MinKobo         int64
+	MaxKobo         int64
+	HideAmounts     bool
+	HideLeaderboard bool
+	PublicSlug      string
+	SlugReplacedAt  *time.Time
+	BigScreenToken  string
+}
+
+// IsGiftingOpen reports whether event accepts sprays now.
+func (c SprayConfig) IsGiftingOpen(event events.Event) bool {
+	return c.Enabled && event.IsOpen()
+}
+
+// GetConfig returns the settings of an existing event, and creates the defaults on first use.
+// db may be a transaction.
+func (s *Service) GetConfig(db *gorm.DB, eventID uuid.UUID) (SprayConfig, error) {
+	for range maxCreateAttempts {
+		config, err := database.TakeRow[SprayConfig](db.Where("event_id = ?", eventID), "event")
+		if !apperror.HasKind(err, apperror.KindNotFound) {
+			return config, err
+		}
+		if err := db.Clauses(clause.OnConflict{DoNothing: true}).Create(newDefaultConfig(eventID)).Error; err != nil {
+			return SprayConfig{}, err
+		}
+	}
+	return SprayConfig{}, fmt.Errorf("create spray config of event %s: no unique slug in %d attempts", eventID, maxCreateAttempts)
+}
+
+// GetConfigBySlug returns the settings and event of a spray link. The slug may be typed in any case.
+func (s *Service) GetConfigBySlug(db *gorm.DB, publicSlug string) (SprayConfig, events.Event, error) {
+	return s.getConfigWithEvent(db, "public_slug = ?", strings.ToLower(publicSlug))
+}
+
+// GetConfigByToken returns the settings and event of a big-screen link.
+func (s *Service) GetConfigByToken(db *gorm.DB, bigScreenToken string) (SprayConfig, events.Event, error) {
+	return s.getConfigWithEvent(db, "big_screen_token = ?", bigScreenToken)
+}
+
+// BuildSprayURL returns the address of the spray page.
+func (s *Service) BuildSprayURL(config SprayConfig) string {
+	return s.Config.PublicURL + "/s/" + config.PublicSlug
+}
+
+// BuildBigScreenURL returns the address of the projector's page.
+func (s *Service) BuildBigScreenURL(config SprayConfig) string {
+	return s.Config.PublicURL + "/b/" + config.BigScreenToken
+}
+
+func (s *Service) getConfigWithEvent(db *gorm.DB, condition, value string) (SprayConfig, events.Event, error) {
+	config, err := database.TakeRow[SprayConfig](db.Where(condition, value), "link")
+	if err != nil {
+		return SprayConfig{}, events.Event{}, err
+	}
+	event, err := s.events.GetEvent(db, config.EventID)
+	return config, event, err
+}
+
+func newDefaultConfig(eventID uuid.UUID) *SprayConfig {
+	const naira = money.KoboPerNaira
+	return &SprayConfig{
+		EventID:        eventID,
+		Enabled:        true,
+		PresetsKobo:    []int64{200 * naira, 500 * naira, 1_000 * naira, 5_000 * naira},
+		MinKobo:        100 * naira,
+		MaxKobo:        1_000_000 * naira,
+		PublicSlug:     generateSlug(),
+		BigScreenToken: generateBigScreenToken(),
+	}
+}
+
+func generateSlug() string {
+	slug := make([]byte, slugLength)
+	_, _ = rand.Read(slug) // crypto/rand.Read never returns an error.
+	for index, randomByte := range slug {
+		slug[index] = slugAlphabet[int(randomByte)%len(slugAlphabet)]
+	}
+	return string(slug)
+}
+
+func generateBigScreenToken() string {
+	return strings.ToLower(rand.Text())
+}

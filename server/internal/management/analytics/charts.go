@@ -1,0 +1,82 @@
+package analytics
+
+import (
+	"time"
+
+	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/finance/wallet"
+	"ariya/internal/gifting/registry"
+	"ariya/internal/management/vendors"
+	"ariya/internal/platform/database"
+	"ariya/internal/sales/tickets"
+)
+
+const (
+	maxAcceptanceBars = 6
+	maxCheckInPoints  = 24
+	// maxClockError is how long before the event was created a scan time is still plotted as it is.
+	maxClockError = 6 * time.Hour
+)
+
+var revenueSources = []api.SourceRevenueSource{
+	api.SourceRevenueSourceTicket, api.SourceRevenueSourceSpray, api.SourceRevenueSourceContribution, api.SourceRevenueSourceRegistry,
+}
+
+func buildAnalytics(s snapshot) (report api.Analytics, err error) {
+	if err := addGuestCharts(s, &report); err != nil {
+		return api.Analytics{}, err
+	}
+	if err := addRevenue(s, &report); err != nil {
+		return api.Analytics{}, err
+	}
+	if err := addTiersAndFunds(s, &report); err != nil {
+		return api.Analytics{}, err
+	}
+	report.Vendors, err = vendors.ListResponses(s.tx, s.Access, nil)
+	return report, err
+}
+
+func addGuestCharts(s snapshot, report *api.Analytics) (err error) {
+	if report.Guests, err = guests.CountGuests(s.tx, s.Event); err != nil {
+		return err
+	}
+	acceptances := guests.SelectGuests(s.tx, s.Event.ID).Scopes(guests.FilterBy(s.Event, api.GuestFilterAccepted)).
+		Select("coalesce(replied_at, created_at) AS moment")
+	if report.Acceptances, err = readTimeSeries(s.tx, acceptances, maxAcceptanceBars); err != nil {
+		return err
+	}
+	// The server accepts a scan with any past time. One phone with a wrong date must not stretch the axis.
+	checkIns := guests.SelectGuests(s.tx, s.Event.ID).Scopes(guests.FilterBy(s.Event, api.GuestFilterCheckedIn)).
+		Select("greatest(checked_in_at, ?) AS moment", s.Event.CreatedAt.Add(-maxClockError))
+	report.CheckIns, err = readTimeSeries(s.tx, checkIns, maxCheckInPoints)
+	return err
+}
+
+func addRevenue(s snapshot, report *api.Analytics) error {
+	totals, err := wallet.GetTotals(s.tx, s.Event.ID)
+	if err != nil {
+		return err
+	}
+	totalsBySource, err := wallet.GetTotalsBySource(s.tx, s.Event.ID)
+	report.CollectedKobo, report.HasRefunds = totals.CollectedKobo, totals.RefundedKobo > 0
+	report.Revenue = database.MapRows(revenueSources, func(source api.SourceRevenueSource) api.SourceRevenue {
+		return api.SourceRevenue{Source: source, CollectedKobo: totalsBySource[wallet.Source(source)].CollectedKobo}
+	})
+	return err
+}
+
+func addTiersAndFunds(s snapshot, report *api.Analytics) error {
+	sales, err := tickets.GetSales(s.tx, s.Event.ID)
+	if err != nil {
+		return err
+	}
+	report.Tiers = database.MapRows(sales.Tiers, func(tier tickets.Tier) api.TierReport {
+		return api.TierReport{ID: tier.ID, Name: tier.Name, Sold: tier.Sold, Quantity: tier.Quantity, RevenueKobo: *tier.RevenueKobo}
+	})
+	funds, err := registry.ListFunds(s.tx, s.Event.ID)
+	report.Funds = database.MapRows(funds, func(fund registry.Fund) api.FundReport {
+		return api.FundReport{ID: fund.ID, Title: fund.Title, RaisedKobo: fund.RaisedKobo, GoalKobo: fund.GoalKobo}
+	})
+	return err
+}

@@ -1,0 +1,71 @@
+package analytics
+
+import (
+	"time"
+
+	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
+)
+
+const (
+	maxSyncDelay             = 10 * time.Minute
+	paymentWindow            = 30 * time.Minute
+	maxPaymentFailurePercent = 20
+)
+
+// findHealthIssues returns every current issue, with a cancellation first.
+func findHealthIssues(s snapshot) ([]api.HealthIssue, error) {
+	issues := []api.HealthIssue{}
+	if s.Event.Status == api.EventStatusCancelled {
+		issues = append(issues, api.HealthIssue{Code: api.HealthIssueCodeEventCancelled})
+	}
+
+	devices, err := checkins.ListDevices(s.tx, s.Event.ID)
+	if err != nil {
+		return nil, err
+	}
+	for _, device := range devices {
+		if issue, hasIssue := checkDevice(device, s.now); hasIssue {
+			issues = append(issues, issue)
+		}
+	}
+
+	issue, hasIssue, err := checkPayments(s)
+	if hasIssue {
+		issues = append(issues, issue)
+	}
+	return issues, err
+}
+
+func classifyHealth(issues []api.HealthIssue) api.Health {
+	switch {
+	case len(issues) == 0:
+		return api.HealthGreen
+	case issues[0].Code == api.HealthIssueCodeEventCancelled:
+		return api.HealthRed
+	default:
+		return api.HealthAmber
+	}
+}
+
+// checkDevice also reports a silent open scanner, because the server cannot see an offline queue.
+func checkDevice(device checkins.ScannerDevice, now time.Time) (issue api.HealthIssue, hasIssue bool) {
+	issue.CheckerName = &device.CheckerName
+	if device.OldestQueuedAt != nil && now.Sub(*device.OldestQueuedAt) > maxSyncDelay {
+		issue.Code, issue.Since, issue.QueuedCount = api.HealthIssueCodeUnsyncedScans, device.OldestQueuedAt, &device.QueuedCount
+		return issue, true
+	}
+	issue.Code, issue.Since = api.HealthIssueCodeSilentScanner, &device.LastContactAt
+	return issue, device.IsScannerOpen && now.Sub(device.LastContactAt) > maxSyncDelay
+}
+
+// checkPayments counts neither abandoned checkouts, which stay pending, nor free orders.
+func checkPayments(s snapshot) (issue api.HealthIssue, hasIssue bool, err error) {
+	var counts struct{ FailedCount, AttemptCount int }
+	err = s.tx.Raw(`
+		SELECT count(*) FILTER (WHERE status = 'failed') AS failed_count, count(*) AS attempt_count
+		FROM payments WHERE event_id = ? AND completed_at > ? AND status <> 'pending' AND amount_kobo > 0`,
+		s.Event.ID, s.now.Add(-paymentWindow)).Scan(&counts).Error
+	issue = api.HealthIssue{Code: api.HealthIssueCodePaymentFailures, FailedCount: &counts.FailedCount, AttemptCount: &counts.AttemptCount}
+	return issue, counts.FailedCount*100 > counts.AttemptCount*maxPaymentFailurePercent, err
+}

@@ -1,0 +1,69 @@
+package analytics
+
+import (
+	"time"
+
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/clock"
+)
+
+const (
+	day  = 24 * time.Hour
+	week = 7 * day
+)
+
+var (
+	// bucketOrigin is midnight on a Monday in Lagos, so buckets follow Lagos days and weeks.
+	bucketOrigin = time.Date(2001, time.January, 1, 0, 0, 0, 0, clock.WAT)
+	bucketSizes  = []time.Duration{
+		5 * time.Minute, 10 * time.Minute, 15 * time.Minute, 30 * time.Minute,
+		time.Hour, 3 * time.Hour, 6 * time.Hour, day, 2 * day,
+	}
+)
+
+// readTimeSeries counts the column `moment` of the query moments in at most maxBucketCount buckets.
+func readTimeSeries(tx, moments *gorm.DB, maxBucketCount int) (api.TimeSeries, error) {
+	var span struct{ First, Last *time.Time }
+	err := tx.Raw("SELECT min(moment) AS first, max(moment) AS last FROM (?) AS moments", moments).Scan(&span).Error
+	if err != nil || span.First == nil {
+		return api.TimeSeries{Buckets: []api.TimeBucket{}}, err
+	}
+
+	size := chooseBucketSize(*span.First, *span.Last, maxBucketCount)
+	firstStart := truncateToBucket(*span.First, size)
+	series := api.TimeSeries{BucketMinutes: int(size.Minutes())}
+	for start := firstStart; !start.After(*span.Last); start = start.Add(size) {
+		series.Buckets = append(series.Buckets, api.TimeBucket{StartAt: start.UTC()})
+	}
+
+	var filledBuckets []api.TimeBucket
+	err = tx.Raw("SELECT date_bin(make_interval(mins => ?), moment, ?) AS start_at, count(*) FROM (?) AS moments GROUP BY 1",
+		series.BucketMinutes, firstStart, moments).Scan(&filledBuckets).Error
+	for _, bucket := range filledBuckets {
+		series.Buckets[bucket.StartAt.Sub(firstStart)/size].Count = bucket.Count
+	}
+	return series, err
+}
+
+// chooseBucketSize returns the smallest size that covers first to last in maxBucketCount buckets.
+func chooseBucketSize(first, last time.Time, maxBucketCount int) time.Duration {
+	isLargeEnough := func(size time.Duration) bool {
+		return int(last.Sub(truncateToBucket(first, size))/size) < maxBucketCount
+	}
+	for _, size := range bucketSizes {
+		if isLargeEnough(size) {
+			return size
+		}
+	}
+	size := week
+	for !isLargeEnough(size) {
+		size += week
+	}
+	return size
+}
+
+func truncateToBucket(moment time.Time, size time.Duration) time.Time {
+	return bucketOrigin.Add(moment.Sub(bucketOrigin).Truncate(size))
+}

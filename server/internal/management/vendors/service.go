@@ -1,0 +1,105 @@
+// Package vendors tracks an event's vendors, their arrivals and what they have been paid.
+// Vendor payments are the host's own bookkeeping and never touch the wallet.
+package vendors
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/infra"
+)
+
+// Vendor is a supplier of one event.
+type Vendor struct {
+	ID         uuid.UUID
+	EventID    uuid.UUID
+	Name       string
+	Category   string
+	Contact    string
+	Assignment string
+	// SortKey is the folded category followed by the folded name.
+	SortKey   string
+	FeeKobo   int64
+	PaidKobo  int64
+	ArrivedAt *time.Time
+	CreatedAt time.Time
+}
+
+// Totals sums the vendors of an event.
+type Totals struct {
+	VendorCount  int
+	ArrivedCount int
+	FeeKobo      int64
+	PaidKobo     int64
+}
+
+var vendorOrder = database.Order[Vendor, string]{
+	KeyColumn:   "sort_key",
+	IDColumn:    "id",
+	GetPosition: func(vendor Vendor) (string, uuid.UUID) { return vendor.SortKey, vendor.ID },
+}
+
+// Service reads and changes vendors.
+type Service struct {
+	*infra.Resources
+	events *events.Service
+}
+
+// NewService creates the service.
+func NewService(resources *infra.Resources, eventsService *events.Service) *Service {
+	return &Service{Resources: resources, events: eventsService}
+}
+
+// ListVendors returns a page of an event's vendors. A nil filter matches all.
+func ListVendors(db *gorm.DB, eventID uuid.UUID, filter *api.VendorFilter, page database.PageRequest) (database.Page[Vendor], error) {
+	query := selectVendors(db, eventID)
+	if filter != nil {
+		query = query.Where("(arrived_at IS NOT NULL) = ?", *filter == api.VendorFilterArrived)
+	}
+	return database.FindPage(query, vendorOrder, page)
+}
+
+// GetTotals counts an event's vendors and adds up their amounts.
+func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
+	var totals Totals
+	err := selectVendors(db, eventID).Select(`count(*) AS vendor_count, count(arrived_at) AS arrived_count,
+		coalesce(sum(fee_kobo), 0) AS fee_kobo, coalesce(sum(paid_kobo), 0) AS paid_kobo`).Scan(&totals).Error
+	return totals, err
+}
+
+// SetArrival records or undoes an arrival. Repeating an arrival keeps its first time.
+func (s *Service) SetArrival(ctx context.Context, eventID, vendorID uuid.UUID, hasArrived bool) (Vendor, error) {
+	arrivedAt := gorm.Expr("NULL")
+	if hasArrived {
+		arrivedAt = gorm.Expr("coalesce(arrived_at, ?)", s.Clock.Now())
+	}
+	db := s.DB.WithContext(ctx)
+	if err := selectVendors(db, eventID).Where("id = ?", vendorID).Update("arrived_at", arrivedAt).Error; err != nil {
+		return Vendor{}, err
+	}
+	return getVendor(db, eventID, vendorID)
+}
+
+// RemoveVendor deletes a vendor.
+func (s *Service) RemoveVendor(ctx context.Context, eventID, vendorID uuid.UUID) error {
+	db := s.DB.WithContext(ctx)
+	vendor, err := getVendor(db, eventID, vendorID)
+	if err != nil {
+		return err
+	}
+	return db.Delete(&vendor).Error
+}
+
+func getVendor(db *gorm.DB, eventID, vendorID uuid.UUID) (Vendor, error) {
+	return database.TakeRow[Vendor](selectVendors(db, eventID).Where("id = ?", vendorID), "vendor")
+}
+
+func selectVendors(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return db.Model(&Vendor{}).Where("event_id = ?", eventID)
+}

@@ -1,0 +1,146 @@
+package invitations
+
+import (
+	"context"
+
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
+	"ariya/internal/platform/apperror"
+)
+
+// Invitation is an event as one of its guests sees it.
+type Invitation struct {
+	Event events.Event
+	Guest guests.Guest
+	// Links and RefundStatus are nil in lists.
+	Links        *api.EventLinks
+	RefundStatus *api.RefundStatus
+}
+
+// GetState decides what the app and the web page show. The first matching case wins.
+func (i Invitation) GetState() api.InvitationState {
+	switch {
+	case i.Event.Status == api.EventStatusCancelled:
+		return api.InvitationStateCancelled
+	case i.Guest.IsRefunded:
+		return api.InvitationStateRefunded
+	case i.Guest.Rsvp == api.RsvpRejected:
+		return api.InvitationStateRejected
+	case i.Event.Status == api.EventStatusEnded:
+		return api.InvitationStateEnded
+	case i.Guest.Rsvp == api.RsvpPendingRequest:
+		return api.InvitationStateAwaitingApproval
+	case i.Guest.NeedsTicket:
+		return api.InvitationStateAwaitingTicket
+	case i.Guest.Rsvp == api.RsvpDeclined:
+		return api.InvitationStateDeclined
+	case i.Guest.Rsvp == api.RsvpInvited:
+		return api.InvitationStateInvited
+	case i.Guest.CheckedInAt != nil:
+		return api.InvitationStateCheckedIn
+	default:
+		return api.InvitationStateGoing
+	}
+}
+
+// HasPass reports whether the guest has a pass to show at the gate.
+func (i Invitation) HasPass() bool {
+	return i.Guest.HasPass() && i.Event.IsOpen()
+}
+
+// IsRefundAwaitingFunds reports whether the host's wallet has yet to cover the refund of the guest's ticket.
+func (i Invitation) IsRefundAwaitingFunds() bool {
+	return i.RefundStatus != nil && *i.RefundStatus == api.RefundStatusAwaitingFunds
+}
+
+// GetInvitation returns the invitation of a personal link.
+func (s *Service) GetInvitation(ctx context.Context, token string) (Invitation, error) {
+	db := s.DB.WithContext(ctx)
+	guest, err := guests.GetGuestByToken(db, token)
+	if err != nil {
+		return Invitation{}, err
+	}
+	event, err := s.events.GetEvent(db, guest.EventID)
+	if err != nil {
+		return Invitation{}, err
+	}
+	// A request that was not approved gives no access to an event that has since become private.
+	if !event.WasPublished() || (!guest.HasInvitation() && !event.IsPublic()) {
+		return Invitation{}, apperror.NotFound("invitation")
+	}
+	return s.buildInvitation(db, event, guest)
+}
+
+// Reply records the reply of the guest who holds a personal link.
+func (s *Service) Reply(ctx context.Context, token string, input api.ReplyInput) (Invitation, error) {
+	invitation, err := s.GetInvitation(ctx, token)
+	if err != nil {
+		return Invitation{}, err
+	}
+	if err := checkEventOpen(invitation.Event); err != nil {
+		return Invitation{}, err
+	}
+	var guest guests.Guest
+	err = s.RunTransaction(ctx, func(tx *gorm.DB) error {
+		list, err := s.guests.LockList(tx, invitation.Event.ID)
+		if err != nil {
+			return err
+		}
+		guest, err = list.Reply(invitation.Guest.ID, input.Rsvp, input.PartySize)
+		return err
+	})
+	if err != nil {
+		return Invitation{}, err
+	}
+	return s.buildInvitation(s.DB.WithContext(ctx), invitation.Event, guest)
+}
+
+func (s *Service) buildInvitation(db *gorm.DB, event events.Event, guest guests.Guest) (Invitation, error) {
+	links, err := s.findLinks(db, event)
+	if err != nil {
+		return Invitation{}, err
+	}
+	links.HasTickets = links.HasTickets && guest.IsApproved()
+	links.HasBoard = (links.HasSpray || links.HasGifts) && guest.HasPass()
+	refundStatus, err := findRefundStatus(db, guest)
+	return Invitation{Event: event, Guest: guest, Links: &links, RefundStatus: refundStatus}, err
+}
+
+// findRefundStatus returns nil unless a refund was requested for the guest's ticket.
+func findRefundStatus(db *gorm.DB, guest guests.Guest) (status *api.RefundStatus, err error) {
+	var refund struct{ Status *api.RefundStatus }
+	if guest.IsRefunded {
+		err = db.Raw("SELECT refunds.status FROM tickets JOIN refunds ON refunds.id = refund_id WHERE tickets.id = ?", guest.TicketID).
+			Scan(&refund).Error
+	}
+	return refund.Status, err
+}
+
+func (s *Service) toResponse(invitation Invitation) api.Invitation {
+	role := api.RoleVisitor
+	if invitation.Guest.HasInvitation() {
+		role = api.RoleGuest
+	}
+	return api.Invitation{
+		ID:           invitation.Guest.ID,
+		Token:        invitation.Guest.InviteToken,
+		State:        invitation.GetState(),
+		Event:        s.events.ToResponse(invitation.Event, role),
+		Guest:        s.toGuestResponse(invitation.Event, invitation.Guest),
+		Links:        invitation.Links,
+		RefundStatus: invitation.RefundStatus,
+	}
+}
+
+// toGuestResponse leaves out the contacts and the host's own notes, because a personal link can be forwarded.
+func (s *Service) toGuestResponse(event events.Event, guest guests.Guest) api.Guest {
+	guest.Phone, guest.Email, guest.GroupName, guest.InviteError, guest.CheckedInBy = nil, nil, "", nil, nil
+	response := s.guests.ToResponse(event, guest)
+	if event.Status == api.EventStatusCancelled {
+		response.PassCode = nil
+	}
+	return response
+}

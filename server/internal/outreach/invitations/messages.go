@@ -1,0 +1,91 @@
+package invitations
+
+import (
+	"fmt"
+	"slices"
+	"strings"
+
+	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
+	"ariya/internal/core/notify"
+	"ariya/internal/platform/clock"
+	"ariya/internal/platform/text"
+)
+
+const smsEllipsis = "..."
+
+// DescribeTimeAndVenue returns "Sat 13 Feb, 2:00 PM WAT · Ìtura Gardens".
+func DescribeTimeAndVenue(event events.Event) string {
+	return joinNonEmpty(" · ", clock.FormatDateTime(event.StartAt), event.Venue)
+}
+
+func (s *Service) buildInvitationMessage(event events.Event, guest guests.Guest, channel api.MessageChannel) notify.Message {
+	if channel == api.MessageChannelSms {
+		body := buildInvitationSMS(event, guest.Name, s.guests.BuildInviteURL(guest))
+		return notify.Message{Channel: notify.ChannelSMS, Recipient: *guest.Phone, Body: body}
+	}
+
+	subject := "You’re invited to " + event.Title
+	layout := s.buildEmailLayout(event, guest, "You’re invited", buildInvitationText(event, guest))
+	if guest.HasPass() {
+		subject = "Your pass for " + event.Title
+		layout.PassCode = guests.BuildPassCode(event.Secret, guest.ID)
+	}
+	return notify.Message{
+		Channel: notify.ChannelEmail, Recipient: *guest.Email, Subject: subject, Body: s.buildPlainInvitation(event, guest), Layout: layout,
+	}
+}
+
+func (s *Service) buildEmailLayout(event events.Event, guest guests.Guest, kicker, body string) notify.EmailLayout {
+	return notify.EmailLayout{
+		HeaderColor: string(event.ThemeColor), Kicker: kicker, Heading: event.Title, Subheading: DescribeTimeAndVenue(event),
+		Text: body, ButtonLabel: "Open your invitation", ButtonURL: s.guests.BuildInviteURL(guest),
+	}
+}
+
+func buildInvitationText(event events.Event, guest guests.Guest) string {
+	return joinNonEmpty("\n\n", fmt.Sprintf("%s, you’re invited to %s.", guest.Name, event.Title), event.InvitationMessage)
+}
+
+// buildPlainInvitation returns the whole invitation, for WhatsApp and the text part of an email.
+func (s *Service) buildPlainInvitation(event events.Event, guest guests.Guest) string {
+	linkLabel := "Reply and get your pass: "
+	if guest.HasPass() {
+		linkLabel = "Your pass: "
+	}
+	return joinNonEmpty("\n\n", buildInvitationText(event, guest), DescribeTimeAndVenue(event), linkLabel+s.guests.BuildInviteURL(guest))
+}
+
+// buildInvitationSMS returns the fullest wording that fits one GSM-7 segment with inviteURL.
+// It drops the host's message, then guestName, and then shortens the title.
+func buildInvitationSMS(event events.Event, guestName, inviteURL string) string {
+	title, name := convertToSMSLine(event.Title), convertToSMSLine(guestName)
+	date, link := ", "+clock.FormatDateTime(event.StartAt)+".", "RSVP: "+inviteURL
+	opening := "You're invited to "
+
+	personalOpening := opening
+	if name != "" {
+		personalOpening = name + ", you're invited to "
+	}
+	for _, body := range []string{
+		joinNonEmpty(" ", personalOpening+title+date, convertToSMSLine(event.InvitationMessage), link),
+		joinNonEmpty(" ", personalOpening+title+date, link),
+		joinNonEmpty(" ", opening+title+date, link),
+	} {
+		if len(body) <= notify.SegmentLength {
+			return body
+		}
+	}
+	ending := smsEllipsis + date + " " + link
+	titleLength := max(notify.SegmentLength-len(opening)-len(ending), 0)
+	return opening + title[:titleLength] + ending
+}
+
+func convertToSMSLine(value string) string {
+	return text.CleanLine(notify.TransliterateToGSM(value))
+}
+
+func joinNonEmpty(separator string, parts ...string) string {
+	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), separator)
+}

@@ -1,0 +1,46 @@
+package invitations
+
+import (
+	"context"
+	"net/url"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/text"
+)
+
+// CreateWhatsAppLink returns the link that opens a chat with the guest's invitation typed in.
+// WhatsApp reports nothing back, so the invitation counts as sent from now.
+func (s *Service) CreateWhatsAppLink(ctx context.Context, event events.Event, guestID uuid.UUID) (string, error) {
+	if err := checkEventOpen(event); err != nil {
+		return "", err
+	}
+	guest, err := guests.GetGuest(s.DB.WithContext(ctx), event.ID, guestID)
+	if err != nil {
+		return "", err
+	}
+	if !guest.HasInvitation() {
+		return "", apperror.Conflict("not_approved", "Approve this guest’s request first.")
+	}
+	err = s.RunTransaction(ctx, func(tx *gorm.DB) error {
+		list, err := s.guests.LockList(tx, event.ID)
+		if err != nil {
+			return err
+		}
+		return list.SetInviteState([]uuid.UUID{guestID}, guests.InviteState{Status: api.InviteStatusSent, Channel: api.InviteChannelWhatsapp})
+	})
+	return buildWhatsAppURL(text.FromOptional(guest.Phone), s.buildPlainInvitation(event, guest)), err
+}
+
+// buildWhatsAppURL returns a click-to-chat link. With an empty phone, WhatsApp asks for the chat.
+func buildWhatsAppURL(phone, message string) string {
+	// WhatsApp's documented encoding of a space is %20.
+	encodedMessage := strings.ReplaceAll(url.QueryEscape(message), "+", "%20")
+	return "https://wa.me/" + strings.TrimPrefix(phone, "+") + "?text=" + encodedMessage
+}

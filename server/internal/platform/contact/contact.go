@@ -1,0 +1,82 @@
+// Package contact normalizes phone numbers and email addresses.
+package contact
+
+import (
+	"net/mail"
+	"regexp"
+	"strings"
+
+	"github.com/nyaruka/phonenumbers"
+
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/text"
+)
+
+const (
+	defaultRegion  = "NG"
+	maxEmailLength = 254
+)
+
+var (
+	scientificNotationPattern = regexp.MustCompile(`(?i)^\d([.,]\d+)?e\+?\d+$`)
+	// phoneCharactersPattern excludes letters, which the library would map to keypad digits.
+	phoneCharactersPattern = regexp.MustCompile(`^[\d +().\p{Pd}]+$`)
+)
+
+// Contact is a normalized phone number or email address. Exactly one field is set.
+type Contact struct {
+	Phone string
+	Email string
+}
+
+// String returns whichever of Phone and Email is set.
+func (c Contact) String() string { return c.Phone + c.Email }
+
+// Parse normalizes the request fields `phone` and `email`, of which exactly one must be given.
+func Parse(phone, email *string) (Contact, error) {
+	switch {
+	case phone != nil && email == nil:
+		normalized, err := NormalizePhone("phone", *phone)
+		return Contact{Phone: normalized}, err
+	case email != nil && phone == nil:
+		normalized, err := NormalizeEmail("email", *email)
+		return Contact{Email: normalized}, err
+	default:
+		return Contact{}, apperror.Invalid("Enter either a phone number or an email address.")
+	}
+}
+
+// NormalizePhone returns input in E.164. A refusal is attached to the request field named field.
+func NormalizePhone(field, input string) (string, error) {
+	// Spreadsheets prefix text cells with an apostrophe and append ".0" to numeric ones.
+	input = strings.TrimSuffix(strings.TrimPrefix(text.CleanLine(input), "'"), ".0")
+	if scientificNotationPattern.MatchString(input) {
+		return "", apperror.InvalidField(field,
+			"The spreadsheet dropped digits from this phone number. Format the column as Text and type it again.")
+	}
+	number, err := phonenumbers.Parse(input, defaultRegion)
+	if err != nil || !phoneCharactersPattern.MatchString(input) || !phonenumbers.IsValidNumber(number) {
+		return "", apperror.InvalidField(field, "Enter a full phone number, like 0803 123 4567.")
+	}
+	return phonenumbers.Format(number, phonenumbers.E164), nil
+}
+
+// GetPhoneRegion returns the region code of an E.164 number, such as "NG".
+func GetPhoneRegion(phone string) string {
+	number, err := phonenumbers.Parse(phone, defaultRegion)
+	if err != nil {
+		return ""
+	}
+	return phonenumbers.GetRegionCodeForNumber(number)
+}
+
+// NormalizeEmail returns input in lower case. A refusal is attached to the request field named field.
+func NormalizeEmail(field, input string) (string, error) {
+	email := strings.ToLower(text.CleanLine(input))
+	address, err := mail.ParseAddress(email)
+	_, domain, _ := strings.Cut(email, "@")
+	if err != nil || address.Address != email || !strings.Contains(domain, ".") || len(email) > maxEmailLength {
+		return "", apperror.InvalidField(field, "Enter a full email address, like ade@example.com.")
+	}
+	return email, nil
+}

@@ -1,0 +1,71 @@
+// Package pubsub carries notifications about events to this process and, over Redis, to other instances.
+// Delivery is best effort: PostgreSQL holds all state, so a lost notification only causes a delay.
+package pubsub
+
+import (
+	"sync"
+
+	"github.com/google/uuid"
+
+	"ariya/internal/platform/infra"
+)
+
+// ThrownNotes describes notes that a guest has thrown at the big screen.
+type ThrownNotes struct {
+	Count int `json:"count"`
+	// NoteKobo is the value of one note. It selects the note's colour.
+	NoteKobo int64 `json:"noteKobo"`
+}
+
+// Notification reports thrown notes or, when Notes is the zero value, a change of the event's board.
+type Notification struct {
+	EventID uuid.UUID   `json:"eventId"`
+	Notes   ThrownNotes `json:"notes,omitzero"`
+}
+
+// Broker publishes and receives notifications about events. Publishing never blocks and never fails.
+type Broker struct {
+	relay *redisRelay
+
+	mutex    sync.RWMutex
+	handlers []func(Notification)
+}
+
+// NewBroker creates the broker.
+func NewBroker(resources *infra.Resources) *Broker {
+	broker := &Broker{}
+	broker.relay = newRedisRelay(resources, broker.callHandlers)
+	return broker
+}
+
+// PublishBoardChanged makes the event's open boards read their data again. Call it after the commit.
+func (b *Broker) PublishBoardChanged(eventID uuid.UUID) {
+	b.publish(Notification{EventID: eventID})
+}
+
+// PublishNotesThrown shows notes on the event's open boards.
+func (b *Broker) PublishNotesThrown(eventID uuid.UUID, notes ThrownNotes) {
+	b.publish(Notification{EventID: eventID, Notes: notes})
+}
+
+// Subscribe calls handler with every instance's notifications until shutdown. The handler must not block.
+func (b *Broker) Subscribe(handler func(Notification)) {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	b.handlers = append(b.handlers, handler)
+	b.relay.startReceiving()
+}
+
+// publish calls the local handlers directly, so that they do not depend on Redis.
+func (b *Broker) publish(notification Notification) {
+	b.callHandlers(notification)
+	b.relay.enqueue(notification)
+}
+
+func (b *Broker) callHandlers(notification Notification) {
+	b.mutex.RLock()
+	defer b.mutex.RUnlock()
+	for _, handler := range b.handlers {
+		handler(notification)
+	}
+}

@@ -1,0 +1,141 @@
+// Package stock reserves and sells the units of a product: a ticket tier or a registry item.
+//
+// Every buyer of a product contends for its row, so a transaction calls these methods last.
+// They lock reservations before the product, which keeps the lock order the same everywhere.
+package stock
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/finance/payments"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/infra"
+)
+
+// ReservationDuration outlasts a bank transfer, which can take 30 minutes.
+const ReservationDuration = 35 * time.Minute
+
+type stockReservation struct {
+	Order
+	ProductTable string
+	ExpiresAt    time.Time
+}
+
+// Order is the units of one product that one payment buys.
+type Order struct {
+	PaymentID uuid.UUID
+	ProductID uuid.UUID
+	Quantity  int
+}
+
+// Inventory changes the Counts of the rows of one table.
+type Inventory struct {
+	*infra.Resources
+	productTable string
+}
+
+// NewInventory creates the inventory of productTable and registers its expiry sweep.
+func NewInventory(resources *infra.Resources, productTable string) *Inventory {
+	inventory := &Inventory{Resources: resources, productTable: productTable}
+	resources.Jobs.RegisterSweep("stock:expire:"+productTable, inventory.releaseExpiredReservations)
+	return inventory
+}
+
+// ReserveUnits reserves the units of order, or refuses with the code "sold_out". It also
+// releases the product's reservations that belong to replacedPaymentIDs.
+func (i *Inventory) ReserveUnits(tx *gorm.DB, order Order, replacedPaymentIDs ...uuid.UUID) error {
+	releasedCount, err := deleteReservations(tx, order.ProductID, replacedPaymentIDs...)
+	if err != nil {
+		return err
+	}
+	reservation := stockReservation{Order: order, ProductTable: i.productTable, ExpiresAt: i.Clock.Now().Add(ReservationDuration)}
+	if err := tx.Create(&reservation).Error; err != nil {
+		return err
+	}
+	return i.adjustCounts(tx, order, 0, order.Quantity-releasedCount)
+}
+
+// SellUnits moves the units of order from reserved to sold. An order whose reservation has ended
+// takes unreserved stock, or is refused with the code "sold_out".
+func (i *Inventory) SellUnits(tx *gorm.DB, order Order) error {
+	releasedCount, err := deleteReservations(tx, order.ProductID, order.PaymentID)
+	if err != nil {
+		return err
+	}
+	return i.adjustCounts(tx, order, order.Quantity, -releasedCount)
+}
+
+// ReleaseUnits ends the reservation of order, if it still has one.
+func (i *Inventory) ReleaseUnits(tx *gorm.DB, order Order) error {
+	releasedCount, err := deleteReservations(tx, order.ProductID, order.PaymentID)
+	if err != nil {
+		return err
+	}
+	return i.adjustCounts(tx, order, 0, -releasedCount)
+}
+
+// RestockUnits returns unitCount sold units of order to sale.
+func (i *Inventory) RestockUnits(tx *gorm.DB, order Order, unitCount int) error {
+	return i.adjustCounts(tx, order, -unitCount, 0)
+}
+
+// NewSoldOutError refuses an order for more than availableCount units. It wraps payments.ErrSoldOut.
+func NewSoldOutError(availableCount int) error {
+	refusal := apperror.Conflict("sold_out", "Sold out")
+	if availableCount > 0 {
+		refusal.Message = fmt.Sprintf("Only %d left. Choose a smaller quantity.", availableCount)
+	}
+	refusal.Cause = payments.ErrSoldOut
+	return refusal
+}
+
+// adjustCounts applies both deltas in one conditional UPDATE, so concurrent buyers cannot exceed the quantity.
+func (i *Inventory) adjustCounts(tx *gorm.DB, order Order, soldDelta, reservedDelta int) error {
+	neededCount := soldDelta + reservedDelta
+	update := tx.Table(i.productTable).
+		Where("id = ? AND sold + reserved + ? <= quantity", order.ProductID, neededCount).
+		Updates(map[string]any{"sold": gorm.Expr("sold + ?", soldDelta), "reserved": gorm.Expr("reserved + ?", reservedDelta)})
+	if update.Error != nil || update.RowsAffected == 1 {
+		return update.Error
+	}
+
+	counts, err := database.TakeRow[Counts](tx.Table(i.productTable).Where("id = ?", order.ProductID), "item")
+	if err != nil {
+		return err
+	}
+	// Units released since the UPDATE must not make the message offer the quantity that was refused.
+	missingCount := max(neededCount-counts.CountAvailable(), 1)
+	return NewSoldOutError(order.Quantity - missingCount)
+}
+
+// deleteReservations returns the units that it deleted, so two racing callers release them once.
+func deleteReservations(tx *gorm.DB, productID uuid.UUID, paymentIDs ...uuid.UUID) (unitCount int, err error) {
+	if len(paymentIDs) == 0 {
+		return 0, nil
+	}
+	err = tx.Raw(`
+		WITH deleted AS (DELETE FROM stock_reservations WHERE product_id = ? AND payment_id IN ? RETURNING quantity)
+		SELECT coalesce(sum(quantity), 0) FROM deleted`, productID, paymentIDs).Scan(&unitCount).Error
+	return unitCount, err
+}
+
+func (i *Inventory) releaseExpiredReservations(ctx context.Context) error {
+	var expired []stockReservation
+	err := i.DB.WithContext(ctx).Where("product_table = ? AND expires_at <= ?", i.productTable, i.Clock.Now()).Find(&expired).Error
+	if err != nil {
+		return err
+	}
+	for _, reservation := range expired {
+		err := i.RunTransaction(ctx, func(tx *gorm.DB) error { return i.ReleaseUnits(tx, reservation.Order) })
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}

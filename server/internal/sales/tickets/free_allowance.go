@@ -1,0 +1,48 @@
+package tickets
+
+import (
+	"cmp"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
+	"ariya/internal/sales/stock"
+)
+
+// maxFreeTicketCount is the allowance of one user or invitation in one tier.
+const maxFreeTicketCount = stock.MaxOrderQuantity
+
+// claimFreeTickets sets the ClaimantID of a free order, and refuses an order past that claimant's allowance.
+func claimFreeTickets(tx *gorm.DB, order *ticketOrder, access buyerAccess) (err error) {
+	if order.PriceKobo > 0 || access.role == api.RoleHost || access.role == api.RoleCoHost {
+		return nil
+	}
+	if order.ClaimantID, err = findClaimantID(tx, access.buyerID); err != nil {
+		return err
+	}
+	if err := database.LockKey(tx, "free-tickets:"+order.ClaimantID.String()); err != nil {
+		return err
+	}
+	var claimedCount int
+	err = tx.Model(&ticketOrder{}).Select("coalesce(sum(quantity), 0)").
+		Where("tier_id = ? AND claimant_id = ?", order.TierID, order.ClaimantID).Scan(&claimedCount).Error
+	if err == nil && claimedCount+order.Quantity > maxFreeTicketCount {
+		return apperror.Conflict("free_ticket_limit",
+			fmt.Sprintf("One person can get at most %d of these free tickets. You’ve already got %d.", maxFreeTicketCount, claimedCount))
+	}
+	return err
+}
+
+// findClaimantID returns buyerID, unless that guest holds a free ticket: then the claimant of its order.
+// Each ticket comes with an invitation link, which would otherwise have an allowance of its own.
+func findClaimantID(tx *gorm.DB, buyerID uuid.UUID) (*uuid.UUID, error) {
+	var origin struct{ ClaimantID *uuid.UUID }
+	err := tx.Raw(`
+		SELECT claimant_id FROM guests JOIN tickets ON tickets.id = guests.ticket_id JOIN ticket_orders USING (payment_id)
+		WHERE guests.id = ?`, buyerID).Scan(&origin).Error
+	return cmp.Or(origin.ClaimantID, &buyerID), err
+}

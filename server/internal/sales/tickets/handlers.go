@@ -1,0 +1,55 @@
+package tickets
+
+import (
+	"context"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/text"
+)
+
+// Handler serves the operations of openapi/tickets.yaml.
+type Handler struct{ Service *Service }
+
+func (h Handler) GetTicketCatalog(ctx context.Context, request api.GetTicketCatalogRequestObject) (api.GetTicketCatalogResponseObject, error) {
+	catalog, err := h.Service.GetCatalog(ctx, request.ID, text.FromOptional(request.Params.InviteToken))
+	return api.GetTicketCatalog200JSONResponse(catalog), err
+}
+
+func (h Handler) CreateTicketOrder(ctx context.Context, request api.CreateTicketOrderRequestObject) (api.CreateTicketOrderResponseObject, error) {
+	checkout, err := h.Service.CreateOrder(ctx, request.Params.IdempotencyKey, *request.Body)
+	return api.CreateTicketOrder201JSONResponse(checkout), err
+}
+
+func (h Handler) GetTicketOrder(ctx context.Context, request api.GetTicketOrderRequestObject) (api.GetTicketOrderResponseObject, error) {
+	order, err := h.Service.GetOrder(ctx, request.ID)
+	return api.GetTicketOrder200JSONResponse(order), err
+}
+
+func (h Handler) ListTickets(ctx context.Context, request api.ListTicketsRequestObject) (api.ListTicketsResponseObject, error) {
+	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageTickets); err != nil {
+		return nil, err
+	}
+	pageRequest := database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor}
+	page, err := h.Service.ListTickets(ctx, request.ID, request.TierID, text.FromOptional(request.Params.Search), pageRequest)
+	if err != nil {
+		return nil, err
+	}
+	return api.ListTickets200JSONResponse{Items: database.MapRows(page.Rows, toTicketResponse), NextCursor: page.NextCursor}, nil
+}
+
+func (h Handler) RefundTicket(ctx context.Context, request api.RefundTicketRequestObject) (api.RefundTicketResponseObject, error) {
+	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageTickets); err != nil {
+		return nil, err
+	}
+	ticket, err := h.Service.RefundTicket(ctx, request.ID, request.TicketID, request.Params.IdempotencyKey)
+	return api.RefundTicket200JSONResponse(toTicketResponse(ticket)), err
+}
+
+func toTicketResponse(ticket TicketDetails) api.Ticket {
+	return api.Ticket{
+		ID: ticket.ID, TierID: ticket.TierID, GuestID: ticket.GuestID, Status: ticket.Status, RefundStatus: ticket.RefundStatus,
+		PriceKobo: ticket.PriceKobo, HolderName: ticket.HolderName, CheckedInAt: ticket.CheckedInAt,
+		BuyerName: ticket.BuyerName, BuyerPhone: ticket.BuyerPhone, BuyerEmail: ticket.BuyerEmail, CreatedAt: ticket.CreatedAt.UTC(),
+	}
+}

@@ -1,0 +1,117 @@
+package tickets
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
+	"ariya/internal/platform/database"
+)
+
+// Ticket admits one guest. Its PaymentID is the buyer's secret and must not reach the host.
+type Ticket struct {
+	ID        uuid.UUID
+	EventID   uuid.UUID
+	TierID    uuid.UUID
+	PaymentID uuid.UUID
+	// OrderIndex is the ticket's position in its order, from 0.
+	OrderIndex int
+	GuestID    uuid.UUID
+	PriceKobo  int64
+	Status     api.TicketStatus
+	// RefundID is nil for a free ticket, and for a refund or dispute that started at Paystack.
+	// Its row is gone when one of those has replaced a refund that awaited funds.
+	RefundID  *uuid.UUID
+	CreatedAt time.Time
+}
+
+// TicketDetails is a Ticket with the columns of its guest, order and refund.
+type TicketDetails struct {
+	Ticket
+	HolderName   string
+	InviteToken  string
+	CheckedInAt  *time.Time
+	BuyerName    string
+	BuyerPhone   *string
+	BuyerEmail   *string
+	RefundStatus *api.RefundStatus
+}
+
+var newestFirst = database.Order[TicketDetails, time.Time]{
+	KeyColumn:    "tickets.created_at",
+	IDColumn:     "tickets.id",
+	IsDescending: true,
+	GetPosition:  func(ticket TicketDetails) (time.Time, uuid.UUID) { return ticket.CreatedAt, ticket.ID },
+}
+
+// ListTickets returns a page of a tier's tickets whose holder matches search.
+func (s *Service) ListTickets(ctx context.Context, eventID, tierID uuid.UUID, search string, page database.PageRequest) (database.Page[TicketDetails], error) {
+	db := s.DB.WithContext(ctx)
+	if _, err := getTier(db, eventID, tierID); err != nil {
+		return database.Page[TicketDetails]{}, err
+	}
+	return database.FindPage(selectTicketDetails(db).Where("tickets.tier_id = ?", tierID).Scopes(guests.FilterBySearch(search)), newestFirst, page)
+}
+
+// GetOrder returns an order and its passes. Knowing paymentID is the only right that it requires.
+func (s *Service) GetOrder(ctx context.Context, paymentID uuid.UUID) (api.TicketOrder, error) {
+	db := s.DB.WithContext(ctx)
+	order, event, err := s.getOrderWithEvent(db, paymentID)
+	if err != nil {
+		return api.TicketOrder{}, err
+	}
+	_, _, isReachable := s.notify.ChooseRecipient(order.BuyerPhone, order.BuyerEmail)
+	passes, err := s.listPasses(db, event, paymentID)
+	return api.TicketOrder{
+		Event: s.events.ToResponse(event, api.RoleGuest), TierName: order.TierName,
+		Quantity: order.Quantity, TotalKobo: order.computeTotalKobo(), Passes: passes, IsBuyerUnreachable: !isReachable,
+	}, err
+}
+
+func (s *Service) getOrderWithEvent(db *gorm.DB, paymentID uuid.UUID) (ticketOrder, events.Event, error) {
+	order, err := getOrder(db, paymentID)
+	if err != nil {
+		return ticketOrder{}, events.Event{}, err
+	}
+	event, err := s.events.GetEvent(db, order.EventID)
+	return order, event, err
+}
+
+func (s *Service) listPasses(db *gorm.DB, event events.Event, paymentID uuid.UUID) ([]api.TicketPass, error) {
+	var tickets []TicketDetails
+	err := selectTicketDetails(db).Where("tickets.payment_id = ?", paymentID).Order("order_index").Find(&tickets).Error
+	return database.MapRows(tickets, func(ticket TicketDetails) api.TicketPass {
+		pass := api.TicketPass{
+			TicketID: ticket.ID, GuestID: ticket.GuestID, HolderName: ticket.HolderName, Status: ticket.Status, RefundStatus: ticket.RefundStatus,
+			InviteURL: s.guests.BuildInviteURL(guests.Guest{InviteToken: ticket.InviteToken}),
+		}
+		if ticket.Status == api.TicketStatusValid {
+			pass.PassCode = new(guests.BuildPassCode(event.Secret, ticket.GuestID))
+		}
+		return pass
+	}), err
+}
+
+func listValidTickets(db *gorm.DB, paymentID uuid.UUID) ([]Ticket, error) {
+	var tickets []Ticket
+	err := db.Where("payment_id = ? AND status = 'valid'", paymentID).Order("order_index").Find(&tickets).Error
+	return tickets, err
+}
+
+func getTicketDetails(db *gorm.DB, eventID, ticketID uuid.UUID) (TicketDetails, error) {
+	return database.TakeRow[TicketDetails](selectTicketDetails(db).Where("tickets.id = ? AND tickets.event_id = ?", ticketID, eventID), "ticket")
+}
+
+func selectTicketDetails(db *gorm.DB) *gorm.DB {
+	return db.Table("tickets").
+		Select(`tickets.*, guests.name AS holder_name, guests.invite_token, guests.checked_in_at,
+			orders.buyer_name, orders.buyer_phone, orders.buyer_email, refunds.status AS refund_status`).
+		Joins("JOIN guests ON guests.id = tickets.guest_id").
+		Joins("JOIN ticket_orders AS orders ON orders.payment_id = tickets.payment_id").
+		Joins("LEFT JOIN refunds ON refunds.id = tickets.refund_id")
+}

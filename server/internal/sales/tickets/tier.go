@@ -1,0 +1,64 @@
+package tickets
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+	"ariya/internal/sales/stock"
+)
+
+const tierTable = "ticket_tiers"
+
+// Tier is a kind of ticket with a price, a stock and an optional sales window.
+type Tier struct {
+	ID          uuid.UUID
+	EventID     uuid.UUID
+	Name        string
+	Description string
+	PriceKobo   int64
+	stock.Counts
+	SalesStart *time.Time
+	SalesEnd   *time.Time
+	ArchivedAt *time.Time
+	CreatedAt  time.Time
+	// Sequence is the order of creation.
+	Sequence int64 `gorm:"->"`
+	// RevenueKobo is set only by selectTiersWithRevenue, so buyers never receive it.
+	RevenueKobo *int64 `gorm:"->"`
+}
+
+// TableName implements gorm's schema.Tabler.
+func (Tier) TableName() string { return tierTable }
+
+func (t Tier) computeStatus(event events.Event, now time.Time) api.TicketTierStatus {
+	isEventOver := event.Status == api.EventStatusEnded || event.Status == api.EventStatusCancelled
+	switch {
+	case t.ArchivedAt != nil:
+		return api.TicketTierStatusArchived
+	case t.Sold == t.Quantity:
+		return api.TicketTierStatusSoldOut
+	case isEventOver, t.SalesEnd != nil && !now.Before(*t.SalesEnd):
+		return api.TicketTierStatusEnded
+	case event.Status == api.EventStatusDraft, t.SalesStart != nil && now.Before(*t.SalesStart):
+		return api.TicketTierStatusScheduled
+	case t.CountAvailable() == 0:
+		return api.TicketTierStatusReserved
+	default:
+		return api.TicketTierStatusOnSale
+	}
+}
+
+func (s *Service) toTierResponse(tier Tier, event events.Event) api.TicketTier {
+	response := api.TicketTier{
+		ID: tier.ID, EventID: tier.EventID, Name: tier.Name, Description: tier.Description, PriceKobo: tier.PriceKobo,
+		Quantity: tier.Quantity, Sold: tier.Sold, Reserved: tier.Reserved, SalesStart: tier.SalesStart, SalesEnd: tier.SalesEnd,
+		Status: tier.computeStatus(event, s.Clock.Now()), RevenueKobo: tier.RevenueKobo,
+	}
+	if response.Status == api.TicketTierStatusOnSale || response.Status == api.TicketTierStatusReserved {
+		response.MaxOrderQuantity = tier.ComputeMaxOrderQuantity()
+	}
+	return response
+}
