@@ -5,7 +5,7 @@ set -euo pipefail
 cd "$(dirname "$0")/.."
 
 theme_colors=(3434A8 9C1C47 0C7552 C2480F 7229A0 0A6E85 C92A6E 87591A)
-static_directory=server/internal/web/static
+static_directory=server/internal/web/site/static
 
 # Moves each channel of the hex colour $1 towards the value $2 by $3 percent.
 mix_color() {

@@ -7,6 +7,7 @@ linters:
       depguard,
       errorlint,
       exhaustive,
+      exhaustruct,
       forbidigo,
       gosec,
       modernize,
@@ -17,6 +18,9 @@ linters:
   settings:
     exhaustive:
       default-signifies-exhaustive: true
+    exhaustruct:
+      # The wiring sets every dependency.
+      include: ['^ariya/internal/.+\.(Service|Pages|Handler|apiHandler)$']
     depguard:
       rules:
         production:
@@ -27,6 +31,79 @@ linters:
           files: ['$all', '!**/internal/platform/jobs/**']
           deny:
             - {pkg: github.com/hibiken/asynq, desc: use internal/platform/jobs}
+        # A group imports only the groups below it.
+        platform:
+          files: ['**/internal/platform/**', '!$test']
+          deny:
+            - {pkg: ariya/internal/core/, desc: core is above platform}
+            - {pkg: ariya/internal/finance/, desc: finance is above platform}
+            - {pkg: ariya/internal/attendance/, desc: attendance is above platform}
+            - {pkg: ariya/internal/sales/, desc: sales is above platform}
+            - {pkg: ariya/internal/gifting/, desc: gifting is above platform}
+            - {pkg: ariya/internal/outreach/, desc: outreach is above platform}
+            - {pkg: ariya/internal/management/, desc: management is above platform}
+            - {pkg: ariya/internal/web/, desc: web is above platform}
+            - {pkg: ariya/internal/app, desc: app is above platform}
+        core:
+          files: ['**/internal/core/**', '!$test']
+          deny:
+            - {pkg: ariya/internal/finance/, desc: finance is above core}
+            - {pkg: ariya/internal/attendance/, desc: attendance is above core}
+            - {pkg: ariya/internal/sales/, desc: sales is above core}
+            - {pkg: ariya/internal/gifting/, desc: gifting is above core}
+            - {pkg: ariya/internal/outreach/, desc: outreach is above core}
+            - {pkg: ariya/internal/management/, desc: management is above core}
+            - {pkg: ariya/internal/web/, desc: web is above core}
+            - {pkg: ariya/internal/app, desc: app is above core}
+        finance:
+          files: ['**/internal/finance/**', '!$test']
+          deny:
+            - {pkg: ariya/internal/attendance/, desc: attendance is above finance}
+            - {pkg: ariya/internal/sales/, desc: sales is above finance}
+            - {pkg: ariya/internal/gifting/, desc: gifting is above finance}
+            - {pkg: ariya/internal/outreach/, desc: outreach is above finance}
+            - {pkg: ariya/internal/management/, desc: management is above finance}
+            - {pkg: ariya/internal/web/, desc: web is above finance}
+            - {pkg: ariya/internal/app, desc: app is above finance}
+        attendance:
+          files: ['**/internal/attendance/**', '!$test']
+          deny:
+            - {pkg: ariya/internal/sales/, desc: sales is above attendance}
+            - {pkg: ariya/internal/gifting/, desc: gifting is above attendance}
+            - {pkg: ariya/internal/outreach/, desc: outreach is above attendance}
+            - {pkg: ariya/internal/management/, desc: management is above attendance}
+            - {pkg: ariya/internal/web/, desc: web is above attendance}
+            - {pkg: ariya/internal/app, desc: app is above attendance}
+        sales:
+          files: ['**/internal/sales/**', '!$test']
+          deny:
+            - {pkg: ariya/internal/gifting/, desc: gifting is above sales}
+            - {pkg: ariya/internal/outreach/, desc: outreach is above sales}
+            - {pkg: ariya/internal/management/, desc: management is above sales}
+            - {pkg: ariya/internal/web/, desc: web is above sales}
+            - {pkg: ariya/internal/app, desc: app is above sales}
+        gifting:
+          files: ['**/internal/gifting/**', '!$test']
+          deny:
+            - {pkg: ariya/internal/outreach/, desc: outreach is above gifting}
+            - {pkg: ariya/internal/management/, desc: management is above gifting}
+            - {pkg: ariya/internal/web/, desc: web is above gifting}
+            - {pkg: ariya/internal/app, desc: app is above gifting}
+        outreach:
+          files: ['**/internal/outreach/**', '!$test']
+          deny:
+            - {pkg: ariya/internal/management/, desc: management is above outreach}
+            - {pkg: ariya/internal/web/, desc: web is above outreach}
+            - {pkg: ariya/internal/app, desc: app is above outreach}
+        management:
+          files: ['**/internal/management/**', '!$test']
+          deny:
+            - {pkg: ariya/internal/web/, desc: web is above management}
+            - {pkg: ariya/internal/app, desc: app is above management}
+        web:
+          files: ['**/internal/web/**', '!$test']
+          deny:
+            - {pkg: ariya/internal/app, desc: app is above web}
     forbidigo:
       analyze-types: true
       forbid:
@@ -38,7 +115,7 @@ linters:
   exclusions:
     presets: [std-error-handling]
     rules:
-      - {path: '^(dev|tools)/|_test\.go$', linters: [gosec, forbidigo]}
+      - {path: '^(dev|tools)/|_test\.go$', linters: [gosec, forbidigo, exhaustruct]}
       - {path: '^internal/platform/(clock|httpserver)/', linters: [forbidigo]}
 formatters:
   enable: [gofmt, goimports]

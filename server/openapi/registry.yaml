@@ -171,6 +171,19 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Checkout' }
         default: { $ref: '#/components/responses/Error' }
+  /events/{id}/wallet/gift-list:
+    get:
+      operationId: exportGiftList
+      summary: Export who gave what, for thank-you messages
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: A streamed UTF-8 CSV file, oldest row first, with amounts in naira.
+          content:
+            text/csv:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
 components:
   parameters:
     FundId: { name: fundId, in: path, required: true, schema: { type: string, format: uuid } }

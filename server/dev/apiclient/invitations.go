@@ -8,7 +8,7 @@ func BuildInvitationPath(guest api.Guest) string {
 }
 
 // Reply sends guest's own reply, such as JSON{"rsvp": "accepted"}.
-func (c Client) Reply(guest api.Guest, input JSON) Response {
+func (c Client) RecordRsvp(guest api.Guest, input JSON) Response {
 	c.reporter.Helper()
 	return c.Post(BuildInvitationPath(guest)+"/rsvp", input)
 }
@@ -17,4 +17,9 @@ func (c Client) Reply(guest api.Guest, input JSON) Response {
 func (a Account) RequestAttendance(event api.Event) Response {
 	a.reporter.Helper()
 	return a.Post(BuildEventPath(event, "/attendance-requests"), JSON{})
+}
+
+// ListInvitations returns the first page of the invitations that query selects.
+func (a Account) ListInvitations(query string) api.InvitationPage {
+	return Decode[api.InvitationPage](a.Get("/invitations?" + query))
 }

@@ -1,8 +1,10 @@
 package apiclient
 
 import (
+	"encoding/csv"
 	"encoding/json"
 	"net/http"
+	"strings"
 
 	"ariya/internal/api"
 )
@@ -48,4 +50,18 @@ func unmarshalBody[Body any](response Response) Body {
 		response.reporter.Fatalf("%s: decode response: %v", response.requestLine, err)
 	}
 	return body
+}
+
+// ReadCSVRecords returns the rows after the header of a successful CSV response.
+func (r Response) ReadCSVRecords() [][]string {
+	r.reporter.Helper()
+	content, hasByteOrderMark := strings.CutPrefix(string(r.RequireSuccess().Body), "\ufeff")
+	if !hasByteOrderMark {
+		r.reporter.Fatalf("CSV response has no byte order mark")
+	}
+	records, err := csv.NewReader(strings.NewReader(content)).ReadAll()
+	if err != nil {
+		r.reporter.Fatalf("parse CSV response: %v", err)
+	}
+	return records[1:]
 }

@@ -65,8 +65,11 @@ func (s *Server) ListTransfers() []Transfer {
 // SetTransferStatus changes a transfer and returns once its webhook, if that status has one, is answered.
 func (s *Server) SetTransferStatus(reference, status string) error {
 	data, err := s.storeTransferStatus(reference, status)
-	if err != nil || !slices.Contains(announcedTransferStatuses, status) {
+	if err != nil {
 		return err
+	}
+	if !slices.Contains(announcedTransferStatuses, status) {
+		return nil
 	}
 	return s.emitWebhook("transfer."+status, data)
 }

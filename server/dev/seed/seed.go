@@ -57,8 +57,11 @@ func (fatalReporter) Fatalf(format string, arguments ...any) {
 // FillEmptyDatabase creates the sample data, unless db already has a user.
 func FillEmptyDatabase(db *gorm.DB, standIns *standins.StandIns, serverURL string) error {
 	var userCount int64
-	if err := db.Table("users").Count(&userCount).Error; err != nil || userCount > 0 {
+	if err := db.Table("users").Count(&userCount).Error; err != nil {
 		return err
+	}
+	if userCount > 0 {
+		return nil
 	}
 	s := &seeder{StandIns: standIns, db: db, public: apiclient.New(fatalReporter{}, serverURL, http.DefaultTransport)}
 	s.seedAccounts()

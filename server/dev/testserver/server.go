@@ -18,6 +18,7 @@ import (
 
 	"ariya/dev/apiclient"
 	"ariya/dev/outbox"
+	"ariya/dev/ownership"
 	"ariya/dev/standins"
 	"ariya/internal/app"
 	"ariya/internal/platform/config"
@@ -58,6 +59,10 @@ func Start(tb testing.TB, overrides ...map[string]string) *Server {
 	logger := slog.New(slog.NewTextHandler(newLogBuffer(tb), &slog.HandlerOptions{Level: slog.LevelWarn}))
 	server.app, err = app.New(tb.Context(), cfg, server.BuildDependencies(cfg, logger))
 	require.NoError(tb, err)
+
+	if _, isBenchmark := tb.(*testing.B); !isBenchmark {
+		require.NoError(tb, ownership.Watch(server.app.DB, func(violation error) { tb.Error(violation) }))
+	}
 
 	serveResult := make(chan error, 1)
 	go func() { serveResult <- server.app.Serve(tb.Context(), listener) }()
@@ -105,7 +110,7 @@ func (s *Server) CreateAccount() apiclient.Account {
 // RunSweeps runs every sweep of an in-process server once, and returns when they have finished.
 func (s *Server) RunSweeps() {
 	s.tb.Helper()
-	require.NoError(s.tb, s.app.Jobs.RunSweeps(s.tb.Context()))
+	require.NoError(s.tb, s.app.RunSweeps(s.tb.Context()))
 }
 
 // WaitUntil polls condition and fails the test with description on timeout.

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/gofiber/fiber/v3"
+	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/core/notify"
@@ -16,7 +17,6 @@ import (
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/config"
 	"ariya/internal/platform/httpserver"
-	"ariya/internal/platform/infra"
 )
 
 // requestDrainTimeout and the job runner's own timeout together stay below 10 s.
@@ -31,35 +31,42 @@ type Dependencies struct {
 
 // App is one server instance.
 type App struct {
-	*infra.Resources
+	Config config.Config
+	Logger *slog.Logger
+	DB     *gorm.DB
 	// Safety serves the operator commands.
 	Safety *safety.Service
-	server *fiber.App
+
+	resources *resources
+	server    *fiber.App
 }
 
 // New connects to the databases and registers every route and job.
 func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*App, error) {
-	resources, err := infra.Open(ctx, cfg, dependencies.Clock, dependencies.Logger)
+	resources, err := openResources(ctx, cfg, dependencies)
 	if err != nil {
 		return nil, err
 	}
-	services := wireServices(resources, dependencies.Senders)
-	validator, err := httpserver.NewValidator(services.pages.Auth.Authenticate)
+	services := createServices(cfg, resources)
+	registerHooks(resources, services)
+	registerJobs(resources.jobs, services)
+
+	validator, err := httpserver.NewValidator(services.auth.Authenticate)
 	if err != nil {
-		return nil, errors.Join(err, resources.Close())
+		return nil, errors.Join(err, resources.close())
 	}
 
 	server := httpserver.New(dependencies.Logger, cfg.TrustedProxies)
 	// The pages come first because the validator refuses every path outside openapi.yaml.
-	services.pages.RegisterRoutes(server)
+	registerPages(server, cfg, resources, services)
 	server.Use(validator)
-	api.RegisterHandlers(server, api.NewStrictHandler(services.handler, nil))
-	return &App{Resources: resources, Safety: services.safety, server: server}, nil
+	api.RegisterHandlers(server, api.NewStrictHandler(createAPIHandler(resources, services), nil))
+	return &App{Config: cfg, Logger: resources.logger, DB: resources.db, Safety: services.safety, resources: resources, server: server}, nil
 }
 
 // Serve runs the jobs and serves listener until ctx is cancelled, then shuts down gracefully.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
-	if err := a.Jobs.Start(); err != nil {
+	if err := a.resources.jobs.Start(); err != nil {
 		return errors.Join(err, a.Close())
 	}
 	listenResult := make(chan error, 1)
@@ -70,10 +77,20 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	case listenError = <-listenResult:
 	case <-ctx.Done():
 	}
-	close(a.ShutdownSignal)
+	close(a.resources.shutdownSignal)
 	if err := a.server.ShutdownWithTimeout(requestDrainTimeout); err != nil {
 		a.Logger.Warn("connections were still open at shutdown", "error", err)
 	}
-	a.Jobs.Shutdown()
+	a.resources.jobs.Shutdown()
 	return errors.Join(listenError, a.Close())
+}
+
+// RunSweeps runs every sweep once in the calling goroutine.
+func (a *App) RunSweeps(ctx context.Context) error {
+	return a.resources.jobs.RunSweeps(ctx)
+}
+
+// Close closes the connections.
+func (a *App) Close() error {
+	return a.resources.close()
 }

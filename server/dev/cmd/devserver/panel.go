@@ -14,7 +14,6 @@ import (
 	"ariya/internal/core/events"
 	"ariya/internal/gifting/sprays"
 	"ariya/internal/platform/database"
-	"ariya/internal/platform/infra"
 )
 
 // passSamples selects the seeded guests whose passes show each scan result.
@@ -29,7 +28,8 @@ var passSamples = []struct {
 
 // panelHandler serves the data of the panel beside the browser preview.
 type panelHandler struct {
-	*infra.Resources
+	db        *gorm.DB
+	publicURL string
 	outbox    *outbox.Outbox
 	startedAt time.Time
 }
@@ -56,7 +56,7 @@ type panelLink struct {
 }
 
 func (h panelHandler) ServeHTTP(response http.ResponseWriter, request *http.Request) {
-	data, err := h.loadData(h.DB.WithContext(request.Context()))
+	data, err := h.loadData(h.db.WithContext(request.Context()))
 	if err != nil {
 		http.Error(response, err.Error(), http.StatusInternalServerError)
 		return
@@ -86,9 +86,9 @@ func (h panelHandler) loadData(db *gorm.DB) (panelData, error) {
 		}),
 		Passes: passes,
 		Links: []panelLink{
-			{"Big screen", h.Config.PublicURL + "/b/" + sprayConfig.BigScreenToken},
-			{"Spray page", h.Config.PublicURL + "/s/" + sprayConfig.PublicSlug},
-			{"A guest’s invitation", h.Config.PublicURL + "/i/" + invitedGuest.InviteToken},
+			{"Big screen", h.publicURL + "/b/" + sprayConfig.BigScreenToken},
+			{"Spray page", h.publicURL + "/s/" + sprayConfig.PublicSlug},
+			{"A guest’s invitation", h.publicURL + "/i/" + invitedGuest.InviteToken},
 		},
 	}, err
 }

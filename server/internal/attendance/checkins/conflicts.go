@@ -20,7 +20,7 @@ type conflict struct {
 	LastScannedAt time.Time
 }
 
-var conflictOrder = database.Order[conflict, time.Time]{
+var conflictOrder = database.KeysetOrder[conflict, time.Time]{
 	KeyColumn:    "last_scanned_at",
 	IDColumn:     "guest_id",
 	IsDescending: true,

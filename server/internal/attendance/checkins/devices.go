@@ -28,7 +28,7 @@ type ScannerDevice struct {
 	CheckerName string `gorm:"->"`
 }
 
-var deviceOrder = database.Order[ScannerDevice, string]{
+var deviceOrder = database.KeysetOrder[ScannerDevice, string]{
 	KeyColumn:   "users.display_name",
 	IDColumn:    "devices.id",
 	GetPosition: func(device ScannerDevice) (string, uuid.UUID) { return device.CheckerName, device.ID },

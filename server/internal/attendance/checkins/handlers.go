@@ -12,7 +12,7 @@ import (
 type Handler struct{ Service *Service }
 
 func (h Handler) GetScannerList(ctx context.Context, request api.GetScannerListRequestObject) (api.GetScannerListResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionScanPasses)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionScanPasses)
 	if err != nil {
 		return nil, err
 	}
@@ -36,7 +36,7 @@ func (h Handler) SyncCheckIns(ctx context.Context, request api.SyncCheckInsReque
 }
 
 func (h Handler) ListScannerDevices(ctx context.Context, request api.ListScannerDevicesRequestObject) (api.ListScannerDevicesResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionViewReports); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewReports); err != nil {
 		return nil, err
 	}
 	page, err := h.Service.ListDevicePage(ctx, request.ID, database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor})
@@ -47,7 +47,7 @@ func (h Handler) ListScannerDevices(ctx context.Context, request api.ListScanner
 }
 
 func (h Handler) ListScanConflicts(ctx context.Context, request api.ListScanConflictsRequestObject) (api.ListScanConflictsResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionViewReports); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewReports); err != nil {
 		return nil, err
 	}
 	page, err := h.Service.ListConflicts(ctx, request.ID, database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor})

@@ -12,7 +12,7 @@ import (
 // SyncScans records a device's scans and report, and returns one result for each scan.
 func (s *Service) SyncScans(ctx context.Context, uploader Uploader, request api.ScanBatch) ([]api.ScanUploadResult, error) {
 	results := []api.ScanUploadResult{}
-	err := s.RunTransaction(ctx, func(tx *gorm.DB) (err error) {
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
 		if len(request.Scans) == 0 {
 			return s.saveDeviceReport(tx, uploader, request)
 		}
@@ -24,7 +24,7 @@ func (s *Service) SyncScans(ctx context.Context, uploader Uploader, request api.
 
 func (s *Service) recordScans(tx *gorm.DB, uploader Uploader, request api.ScanBatch) ([]api.ScanUploadResult, error) {
 	// The lock serializes an event's batches, so only one scan of a pass can be its first.
-	list, err := s.guests.LockList(tx, uploader.Event.ID)
+	list, err := s.Guests.LockList(tx, uploader.Event.ID)
 	if err != nil {
 		return nil, err
 	}

@@ -218,8 +218,8 @@ func TestBatchOverTheLimitIsRefused(t *testing.T) {
 	f := startGate(t)
 	scans := slices.Repeat([]api.ScanUpload{f.buildScan(0)}, 1001)
 
-	refusal := f.checker.Post(syncPath, f.checker.BuildScanBatch(f.Event, scans...)).RequireError(http.StatusBadRequest)
+	appError := f.checker.Post(syncPath, f.checker.BuildScanBatch(f.Event, scans...)).RequireError(http.StatusBadRequest)
 
-	assert.Contains(t, refusal.Message, "1,000")
+	assert.Contains(t, appError.Message, "1,000")
 	assert.Zero(t, f.CountRows("scans"))
 }

@@ -35,10 +35,13 @@ func parseFile(content []byte) (parsedFile, error) {
 		parse = parseWorkbook
 	}
 	file, err := parse(content)
-	if err == nil && len(file.rows) == 0 {
+	if err != nil {
+		return parsedFile{}, err
+	}
+	if len(file.rows) == 0 {
 		return parsedFile{}, errNoGuests
 	}
-	return file, err
+	return file, nil
 }
 
 func parseText(content []byte) (parsedFile, error) {

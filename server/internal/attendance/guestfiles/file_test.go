@@ -160,8 +160,8 @@ func FuzzParseFile(f *testing.F) {
 	f.Fuzz(func(t *testing.T, content []byte) {
 		file, err := parseFile(content)
 
-		_, isRefusal := errors.AsType[*apperror.Error](err)
-		require.True(t, err == nil || isRefusal, "error without a message for the user: %v", err)
+		_, isAppError := errors.AsType[*apperror.Error](err)
+		require.True(t, err == nil || isAppError, "error without a message for the user: %v", err)
 		for _, parsed := range file.rows {
 			if parsed.status == api.ImportRowStatusInvalid {
 				require.NotEmpty(t, parsed.message)

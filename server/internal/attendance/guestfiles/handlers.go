@@ -12,7 +12,7 @@ import (
 type Handler struct{ Service *Service }
 
 func (h Handler) ImportGuests(ctx context.Context, request api.ImportGuestsRequestObject) (api.ImportGuestsResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
 		return nil, err
 	}
 	content, err := httpserver.ReadUpload(request.Body)
@@ -28,7 +28,7 @@ func (h Handler) ImportGuests(ctx context.Context, request api.ImportGuestsReque
 }
 
 func (h Handler) ExportGuests(ctx context.Context, request api.ExportGuestsRequestObject) (api.ExportGuestsResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
 		return nil, err
 	}
 	var file bytes.Buffer

@@ -35,8 +35,8 @@ func (s *Service) ImportGuests(ctx context.Context, eventID uuid.UUID, content [
 		return api.GuestImport{}, err
 	}
 	var newGuests []guests.Details
-	err = s.RunTransaction(ctx, func(tx *gorm.DB) error {
-		list, err := s.guests.LockList(tx, eventID)
+	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		list, err := s.Guests.LockList(tx, eventID)
 		if err != nil {
 			return err
 		}
@@ -45,10 +45,13 @@ func (s *Service) ImportGuests(ctx context.Context, eventID uuid.UUID, content [
 		}
 		return list.AddInvitedGuests(newGuests)
 	})
-	if err == nil && len(newGuests) >= minRowsForStatisticsRefresh {
-		s.guests.RefreshStatistics(ctx)
+	if err != nil {
+		return api.GuestImport{}, err
 	}
-	return file.toResponse(len(newGuests)), err
+	if len(newGuests) >= minRowsForStatisticsRefresh {
+		s.Jobs.EnqueueTask(guests.AnalyzeTaskName, eventID)
+	}
+	return file.toResponse(len(newGuests)), nil
 }
 
 // markDuplicates marks the rows that repeat a listed guest or an earlier row, and returns the other valid rows.

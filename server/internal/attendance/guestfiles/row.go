@@ -38,17 +38,17 @@ func parseEntry(number int, source entry) row {
 	phone, hasMorePhones := takeFirst(removePlaceholder(source.phone), phoneListPattern)
 	email, hasMoreEmails := takeFirst(removePlaceholder(source.email), emailListPattern)
 	partySize, isPartySizeValid := parsePartySize(removePlaceholder(source.partySize))
-	typed := guests.Details{
+	rawDetails := guests.Details{
 		Name: source.name, Phone: phone, Email: strings.TrimPrefix(email, "mailto:"),
 		MaxPartySize: partySize, GroupName: source.groupName, TableLabel: source.tableLabel,
 	}
 	if !isPartySizeValid {
-		return row{number, typed, api.ImportRowStatusInvalid,
+		return row{number, rawDetails, api.ImportRowStatusInvalid,
 			fmt.Sprintf("“%s” isn’t a party size. Write a whole number, like 2.", truncateCell(source.partySize))}
 	}
-	details, err := typed.Normalize()
-	if refusal, isRefused := errors.AsType[*apperror.Error](err); isRefused {
-		return row{number, typed, api.ImportRowStatusInvalid, refusal.Message}
+	details, err := rawDetails.Normalize()
+	if appError, isRefused := errors.AsType[*apperror.Error](err); isRefused {
+		return row{number, rawDetails, api.ImportRowStatusInvalid, appError.Message}
 	}
 
 	result := row{number: number, details: details, status: api.ImportRowStatusValid}

@@ -2,27 +2,17 @@
 package guestfiles
 
 import (
+	"gorm.io/gorm"
+
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
-	"ariya/internal/platform/infra"
+	"ariya/internal/platform/jobs"
 )
 
 // Service imports and exports guest lists.
 type Service struct {
-	*infra.Resources
-	events *events.Service
-	guests *guests.Service
-}
-
-// NewService creates the service.
-func NewService(
-	resources *infra.Resources,
-	eventsService *events.Service,
-	guestsService *guests.Service,
-) *Service {
-	return &Service{
-		Resources: resources,
-		events:    eventsService,
-		guests:    guestsService,
-	}
+	DB     *gorm.DB
+	Jobs   jobs.Queue
+	Events *events.Service
+	Guests *guests.Service
 }

@@ -17,12 +17,12 @@ func (s *Service) notifyApproval(tx *gorm.DB, event events.Event, guest Guest) e
 	if err := s.queuePush(tx, guest, message); err != nil {
 		return err
 	}
-	channel, recipient, isReachable := s.notify.ChooseRecipient(guest.Phone, guest.Email)
+	channel, recipient, isReachable := s.Notify.ChooseRecipient(guest.Phone, guest.Email)
 	if !isReachable {
 		return nil
 	}
 	message.Channel, message.Recipient = channel, recipient
-	return s.notify.QueueHostMessage(tx, event.HostID, message)
+	return s.Notify.QueueHostMessage(tx, event.HostID, message)
 }
 
 func (s *Service) buildApprovalMessage(event events.Event, guest Guest) notify.Message {
@@ -41,10 +41,13 @@ func (s *Service) buildApprovalMessage(event events.Event, guest Guest) notify.M
 
 func (s *Service) queuePush(tx *gorm.DB, guest Guest, message notify.Message) error {
 	user, _, err := auth.FindUserByContact(tx, contact.Contact{Phone: text.FromOptional(guest.Phone), Email: text.FromOptional(guest.Email)})
-	if err != nil || user.PushToken == nil {
+	if err != nil {
 		return err
 	}
-	return s.notify.QueueMessages(tx, notify.Message{
+	if user.PushToken == nil {
+		return nil
+	}
+	return s.Notify.QueueMessages(tx, notify.Message{
 		Channel: notify.ChannelPush, Recipient: *user.PushToken, Kind: message.Kind, Subject: message.Subject, Body: message.Layout.Text,
 	})
 }

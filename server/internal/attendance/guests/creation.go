@@ -80,7 +80,7 @@ func (l LockedList) newAcceptedGuest(details Details) Guest {
 // writeList runs write in a transaction of its own, with the event's list locked.
 func writeList[Result any](ctx context.Context, s *Service, eventID uuid.UUID, write func(LockedList) (Result, error)) (Result, error) {
 	var result Result
-	err := s.RunTransaction(ctx, func(tx *gorm.DB) error {
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		list, err := s.LockList(tx, eventID)
 		if err != nil {
 			return err

@@ -46,8 +46,8 @@ func TestInvalidDetailsAreRefusedWithTheirField(t *testing.T) {
 		"email":        {"name": "Bisi", "email": "bisi@"},
 		"maxPartySize": {"name": "Bisi", "maxPartySize": 0},
 	} {
-		refusal := f.Host.Post(f.BuildPath("/guests"), input).RequireError(http.StatusBadRequest)
-		assert.Contains(t, *refusal.Fields, field)
+		appError := f.Host.Post(f.BuildPath("/guests"), input).RequireError(http.StatusBadRequest)
+		assert.Contains(t, *appError.Fields, field)
 	}
 }
 

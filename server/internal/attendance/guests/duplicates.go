@@ -54,9 +54,12 @@ func findIdentities(query *gorm.DB) (IdentitySet, error) {
 }
 
 func (l LockedList) checkNotDuplicate(guest Guest) error {
-	namesakes, err := findIdentities(l.selectGuests().Where("search_name = ? AND id <> ?", guest.SearchName, guest.ID))
-	if err == nil && namesakes.Contains(guest.GetDetails()) {
+	sameNameGuests, err := findIdentities(l.selectGuests().Where("search_name = ? AND id <> ?", guest.SearchName, guest.ID))
+	if err != nil {
+		return err
+	}
+	if sameNameGuests.Contains(guest.GetDetails()) {
 		return apperror.Conflict("duplicate_guest", guest.Name+" is already on your guest list.")
 	}
-	return err
+	return nil
 }

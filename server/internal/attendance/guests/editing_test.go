@@ -38,9 +38,9 @@ func TestEditCannotCreateADuplicate(t *testing.T) {
 	f.Host.AddGuest(f.Event, JSON{"name": "Bisi"})
 	other := f.Host.AddGuest(f.Event, JSON{"name": "Kunle"})
 
-	refusal := f.Host.Patch(apiclient.BuildGuestPath(other), JSON{"name": "Bisi"}).RequireError(http.StatusConflict)
+	appError := f.Host.Patch(apiclient.BuildGuestPath(other), JSON{"name": "Bisi"}).RequireError(http.StatusConflict)
 
-	assert.Equal(t, "duplicate_guest", refusal.Code)
+	assert.Equal(t, "duplicate_guest", appError.Code)
 }
 
 func TestHostAcceptsOnAGuestsBehalf(t *testing.T) {
@@ -65,9 +65,9 @@ func TestPartyCannotExceedItsMaximum(t *testing.T) {
 	f := testserver.StartWithEvent(t)
 	guest := f.Host.AddGuest(f.Event, JSON{"name": "Bisi", "maxPartySize": 2})
 
-	refusal := f.Host.Patch(apiclient.BuildGuestPath(guest), JSON{"rsvp": "accepted", "partySize": 3}).RequireError(http.StatusBadRequest)
+	appError := f.Host.Patch(apiclient.BuildGuestPath(guest), JSON{"rsvp": "accepted", "partySize": 3}).RequireError(http.StatusBadRequest)
 
-	assert.Equal(t, "This invitation admits at most 2.", refusal.Message)
+	assert.Equal(t, "This invitation admits at most 2.", appError.Message)
 }
 
 func TestLoweringTheMaximumShrinksTheParty(t *testing.T) {
@@ -118,17 +118,17 @@ func TestRepeatedApprovalForATicketedEventGivesNoPass(t *testing.T) {
 func TestTicketHolderCannotBeDeclined(t *testing.T) {
 	f := testserver.StartWithEvent(t)
 
-	refusal := f.Host.Patch(apiclient.BuildGuestPath(addTicketHolder(t, f)), JSON{"rsvp": "declined"}).RequireError(http.StatusConflict)
+	appError := f.Host.Patch(apiclient.BuildGuestPath(addTicketHolder(t, f)), JSON{"rsvp": "declined"}).RequireError(http.StatusConflict)
 
-	assert.Equal(t, "ticket_holder", refusal.Code)
+	assert.Equal(t, "ticket_holder", appError.Code)
 }
 
 func TestTicketHolderCannotBeRemoved(t *testing.T) {
 	f := testserver.StartWithEvent(t)
 
-	refusal := f.Host.Delete(apiclient.BuildGuestPath(addTicketHolder(t, f))).RequireError(http.StatusConflict)
+	appError := f.Host.Delete(apiclient.BuildGuestPath(addTicketHolder(t, f))).RequireError(http.StatusConflict)
 
-	assert.Equal(t, "ticket_holder", refusal.Code)
+	assert.Equal(t, "ticket_holder", appError.Code)
 }
 
 func TestRemovedGuestCanBeAddedAgainWithANewLink(t *testing.T) {

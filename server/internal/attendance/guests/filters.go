@@ -14,6 +14,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
+	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
 )
 
@@ -44,7 +45,9 @@ func FilterBy(event events.Event, filter api.GuestFilter) Scope {
 
 // FilterByIDs keeps the guests among guestIDs, however many there are.
 func FilterByIDs(guestIDs []uuid.UUID) Scope {
-	return func(query *gorm.DB) *gorm.DB { return query.Where("guests.id = ANY(?::uuid[])", formatArray(guestIDs)) }
+	return func(query *gorm.DB) *gorm.DB {
+		return query.Where("guests.id = ANY(?::uuid[])", database.FormatUUIDArray(guestIDs))
+	}
 }
 
 // FilterByUser keeps the guests that match a verified contact of user.

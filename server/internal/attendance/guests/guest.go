@@ -8,6 +8,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/core/events"
+	"ariya/internal/platform/optional"
 )
 
 // inviteTokenLength base32 characters hold 100 random bits and leave room in a one-segment SMS.
@@ -74,7 +75,7 @@ func (g Guest) HasValidTicket() bool {
 
 // BuildInviteURL returns the guest's personal link.
 func (s *Service) BuildInviteURL(guest Guest) string {
-	return s.Config.PublicURL + "/i/" + guest.InviteToken
+	return s.PublicURL + "/i/" + guest.InviteToken
 }
 
 // ToResponse converts a guest of event, for its hosts and for the guest.
@@ -86,7 +87,7 @@ func (s *Service) ToResponse(event events.Event, guest Guest) api.Guest {
 		Phone:          guest.Phone,
 		Email:          guest.Email,
 		Rsvp:           guest.Rsvp,
-		RepliedAt:      convertToUTC(guest.RepliedAt),
+		RepliedAt:      optional.ConvertToUTC(guest.RepliedAt),
 		PartySize:      guest.PartySize,
 		MaxPartySize:   guest.MaxPartySize,
 		GroupName:      guest.GroupName,
@@ -95,13 +96,13 @@ func (s *Service) ToResponse(event events.Event, guest Guest) api.Guest {
 		InviteStatus:   guest.InviteStatus,
 		InviteChannel:  guest.InviteChannel,
 		InviteError:    guest.InviteError,
-		InviteSentAt:   convertToUTC(guest.InviteSentAt),
+		InviteSentAt:   optional.ConvertToUTC(guest.InviteSentAt),
 		CardNumber:     guest.CardNumber,
 		NeedsTicket:    guest.NeedsTicket,
 		TicketID:       guest.TicketID,
 		TicketTierName: guest.TicketTierName,
 		IsRefunded:     guest.IsRefunded,
-		CheckedInAt:    convertToUTC(guest.CheckedInAt),
+		CheckedInAt:    optional.ConvertToUTC(guest.CheckedInAt),
 		CheckedInBy:    guest.CheckedInBy,
 		AdmittedCount:  guest.AdmittedCount,
 	}
@@ -113,12 +114,4 @@ func (s *Service) ToResponse(event events.Event, guest Guest) api.Guest {
 
 func generateInviteToken() string {
 	return rand.Text()[:inviteTokenLength]
-}
-
-// convertToUTC also drops the precision that PostgreSQL does not store, so a write and a later read agree.
-func convertToUTC(moment *time.Time) *time.Time {
-	if moment == nil {
-		return nil
-	}
-	return new(moment.UTC().Truncate(time.Microsecond))
 }

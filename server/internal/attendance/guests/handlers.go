@@ -13,7 +13,7 @@ import (
 type Handler struct{ Service *Service }
 
 func (h Handler) ListGuests(ctx context.Context, request api.ListGuestsRequestObject) (api.ListGuestsResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
 	if err != nil {
 		return nil, err
 	}
@@ -28,7 +28,7 @@ func (h Handler) ListGuests(ctx context.Context, request api.ListGuestsRequestOb
 }
 
 func (h Handler) GetGuestCounts(ctx context.Context, request api.GetGuestCountsRequestObject) (api.GetGuestCountsResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
 	if err != nil {
 		return nil, err
 	}
@@ -37,7 +37,7 @@ func (h Handler) GetGuestCounts(ctx context.Context, request api.GetGuestCountsR
 }
 
 func (h Handler) ListGuestIds(ctx context.Context, request api.ListGuestIdsRequestObject) (api.ListGuestIdsResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
 	if err != nil {
 		return nil, err
 	}
@@ -46,7 +46,7 @@ func (h Handler) ListGuestIds(ctx context.Context, request api.ListGuestIdsReque
 }
 
 func (h Handler) AddGuest(ctx context.Context, request api.AddGuestRequestObject) (api.AddGuestResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
 	if err != nil {
 		return nil, err
 	}
@@ -58,7 +58,7 @@ func (h Handler) AddGuest(ctx context.Context, request api.AddGuestRequestObject
 }
 
 func (h Handler) UpdateGuest(ctx context.Context, request api.UpdateGuestRequestObject) (api.UpdateGuestResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
 	if err != nil {
 		return nil, err
 	}
@@ -70,14 +70,14 @@ func (h Handler) UpdateGuest(ctx context.Context, request api.UpdateGuestRequest
 }
 
 func (h Handler) RemoveGuest(ctx context.Context, request api.RemoveGuestRequestObject) (api.RemoveGuestResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
 		return nil, err
 	}
 	return api.RemoveGuest204Response{}, h.Service.RemoveGuest(ctx, request.ID, request.GuestID)
 }
 
 func (h Handler) AssignGuestTable(ctx context.Context, request api.AssignGuestTableRequestObject) (api.AssignGuestTableResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
 		return nil, err
 	}
 	changedCount, err := h.Service.AssignTable(ctx, request.ID, request.Body.GuestIds, request.Body.TableLabel)
@@ -85,7 +85,7 @@ func (h Handler) AssignGuestTable(ctx context.Context, request api.AssignGuestTa
 }
 
 func (h Handler) RemoveGuests(ctx context.Context, request api.RemoveGuestsRequestObject) (api.RemoveGuestsResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
 		return nil, err
 	}
 	changedCount, err := h.Service.RemoveGuests(ctx, request.ID, request.Body.GuestIds)

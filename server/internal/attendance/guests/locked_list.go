@@ -3,7 +3,6 @@ package guests
 import (
 	"maps"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,6 +10,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
 )
 
@@ -21,9 +21,9 @@ const (
 	updateBatchSize = 1000
 )
 
-// LockedList is the only way to write guests. Each of its writes goes through insertGuests or
-// updateGuests, which increment the event's version counter first. The counter's row stays locked
-// until the transaction ends, so versions become visible in order and a list download misses none.
+// LockedList writes the guests of an event that staff can download. Each write increments the
+// event's version counter first. The counter's row stays locked until the transaction ends, so
+// versions become visible in order and a list download misses none.
 type LockedList struct {
 	tx      *gorm.DB
 	eventID uuid.UUID
@@ -48,15 +48,21 @@ func GetListVersion(db *gorm.DB, eventID uuid.UUID) (int64, error) {
 func CheckCapacity(db *gorm.DB, eventID uuid.UUID, addedCount int) error {
 	// Every guest has used a version, so a low counter proves that there is room without counting rows.
 	version, err := GetListVersion(db, eventID)
-	if err != nil || int(version)+addedCount <= MaxGuestCount {
+	if err != nil {
 		return err
+	}
+	if int(version)+addedCount <= MaxGuestCount {
+		return nil
 	}
 	var guestCount int64
 	err = SelectGuests(db, eventID).Count(&guestCount).Error
-	if err == nil && int(guestCount)+addedCount > MaxGuestCount {
+	if err != nil {
+		return err
+	}
+	if int(guestCount)+addedCount > MaxGuestCount {
 		return apperror.Conflict("guest_limit", "An event can have at most "+text.FormatCount(MaxGuestCount)+" guests.")
 	}
-	return err
+	return nil
 }
 
 // reserveVersions increments the counter by count and returns its previous value.
@@ -96,7 +102,7 @@ func (l LockedList) updateGuests(guestIDs []uuid.UUID, columns map[string]any, c
 		if err != nil {
 			return 0, err
 		}
-		columns["version"] = gorm.Expr("?::bigint + array_position(?::uuid[], id)", previousVersion, formatArray(batch))
+		columns["version"] = gorm.Expr("?::bigint + array_position(?::uuid[], id)", previousVersion, database.FormatUUIDArray(batch))
 		query := l.tx.Model(&Guest{}).Where("event_id = ?", l.eventID).Scopes(FilterByIDs(batch))
 		for _, condition := range conditions {
 			query = query.Where(condition)
@@ -112,9 +118,4 @@ func (l LockedList) updateGuests(guestIDs []uuid.UUID, columns map[string]any, c
 
 func (l LockedList) selectGuests() *gorm.DB {
 	return SelectGuests(l.tx, l.eventID)
-}
-
-// formatArray returns a PostgreSQL array literal, which is one parameter however long ids is.
-func formatArray(ids uuid.UUIDs) string {
-	return "{" + strings.Join(ids.Strings(), ",") + "}"
 }

@@ -21,9 +21,9 @@ type AttendanceRequest struct {
 	NeedsTicket   bool
 }
 
-// Reply records a guest's own reply. A nil partySize keeps the current one.
+// RecordRsvp records a guest's own reply. A nil partySize keeps the current one.
 // A guest moves only between invited, accepted and declined, so no reply bypasses approval.
-func (l LockedList) Reply(guestID uuid.UUID, rsvp api.Rsvp, partySize *int) (Guest, error) {
+func (l LockedList) RecordRsvp(guestID uuid.UUID, rsvp api.Rsvp, partySize *int) (Guest, error) {
 	guest, err := GetGuest(l.tx, l.eventID, guestID)
 	if err != nil {
 		return Guest{}, err
@@ -49,7 +49,7 @@ func (l LockedList) RequestAttendance(request AttendanceRequest) (Guest, error) 
 	case result.RowsAffected == 0:
 		return l.addGuest(l.newRequestingGuest(request))
 	case existing.HasInvitation() && !existing.HasPass() && !existing.NeedsTicket:
-		return l.Reply(existing.ID, api.RsvpAccepted, nil)
+		return l.RecordRsvp(existing.ID, api.RsvpAccepted, nil)
 	default:
 		return existing, nil
 	}

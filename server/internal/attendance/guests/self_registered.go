@@ -1,11 +1,6 @@
 package guests
 
-import (
-	"github.com/google/uuid"
-	"gorm.io/gorm"
-
-	"ariya/internal/core/auth"
-)
+import "github.com/google/uuid"
 
 // fallbackName names a guest whose account has no name or was deleted.
 const fallbackName = "Guest"
@@ -23,25 +18,4 @@ func (l LockedList) SetTicketRequired(isRequired bool) error {
 	}
 	_, err := l.updateGuests(guestIDs, map[string]any{"needs_ticket": isRequired})
 	return err
-}
-
-// AnonymizeOwnEntries erases the names and contacts that the requests and purchases of user put on
-// guest lists. The passes stay valid.
-func (s *Service) AnonymizeOwnEntries(tx *gorm.DB, user auth.User) error {
-	var entries []Guest
-	if err := tx.Scopes(FilterByUser(user)).Where("is_self_registered").Order("event_id").Find(&entries).Error; err != nil {
-		return err
-	}
-	unnamed := Guest{}.withDetails(Details{Name: fallbackName})
-	columns := map[string]any{"name": unnamed.Name, "search_name": unnamed.SearchName, "phone": nil, "email": nil}
-	for _, entry := range entries {
-		list, err := s.LockList(tx, entry.EventID)
-		if err != nil {
-			return err
-		}
-		if _, err := list.updateGuests([]uuid.UUID{entry.ID}, columns); err != nil {
-			return err
-		}
-	}
-	return nil
 }

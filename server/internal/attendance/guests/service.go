@@ -2,31 +2,18 @@
 package guests
 
 import (
-	"ariya/internal/core/auth"
+	"gorm.io/gorm"
+
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
-	"ariya/internal/platform/infra"
+	"ariya/internal/platform/clock"
 )
 
 // Service owns guest lists, replies and pass codes.
 type Service struct {
-	*infra.Resources
-	auth   *auth.Service
-	events *events.Service
-	notify *notify.Service
-}
-
-// NewService creates the service.
-func NewService(
-	resources *infra.Resources,
-	authService *auth.Service,
-	eventsService *events.Service,
-	notifyService *notify.Service,
-) *Service {
-	return &Service{
-		Resources: resources,
-		auth:      authService,
-		events:    eventsService,
-		notify:    notifyService,
-	}
+	DB        *gorm.DB
+	Clock     clock.Clock
+	PublicURL string
+	Events    *events.Service
+	Notify    *notify.Service
 }

@@ -1,13 +1,10 @@
 package guests
 
 import (
-	"encoding/json"
-	"maps"
-	"slices"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/platform/text"
@@ -44,15 +41,24 @@ func (l LockedList) SetInviteState(guestIDs []uuid.UUID, state InviteState) erro
 
 // SetCheckInStates stores each guest's state, also for a removed guest.
 func (l LockedList) SetCheckInStates(stateByGuestID map[uuid.UUID]CheckInState) error {
-	encoded, err := json.Marshal(stateByGuestID)
+	if len(stateByGuestID) == 0 {
+		return nil
+	}
+	version, err := l.reserveVersions(len(stateByGuestID))
 	if err != nil {
 		return err
 	}
-	states := string(encoded)
-	_, err = l.updateGuests(slices.Collect(maps.Keys(stateByGuestID)), map[string]any{
-		"checked_in_at":  gorm.Expr("(?::jsonb -> id::text ->> 'CheckedInAt')::timestamptz", states),
-		"checked_in_by":  gorm.Expr("(?::jsonb -> id::text ->> 'CheckedInBy')::uuid", states),
-		"admitted_count": gorm.Expr("(?::jsonb -> id::text ->> 'AdmittedCount')::integer", states),
-	})
-	return err
+	var rows []string
+	var values []any
+	for guestID, state := range stateByGuestID {
+		version++
+		rows = append(rows, "(?::uuid, ?::timestamptz, ?::uuid, ?::integer, ?::bigint)")
+		values = append(values, guestID.String(), state.CheckedInAt, state.CheckedInBy, state.AdmittedCount, version)
+	}
+	return l.tx.Exec(`
+		UPDATE guests
+		SET checked_in_at = state.checked_in_at, checked_in_by = state.checked_in_by,
+		    admitted_count = state.admitted_count, version = state.version
+		FROM (VALUES `+strings.Join(rows, ", ")+`) AS state (id, checked_in_at, checked_in_by, admitted_count, version)
+		WHERE guests.id = state.id AND guests.event_id = ?`, append(values, l.eventID)...).Error
 }

@@ -82,8 +82,11 @@ func fitLine(line textLine) (face font.Face, characters []rune, err error) {
 	})
 	for size := line.style.size; size >= line.style.size*minSizeRatio; size-- {
 		face, err = opentype.NewFace(line.style.font, &opentype.FaceOptions{Size: size, DPI: 72})
-		if err != nil || font.MeasureString(face, string(characters)) <= maxLineWidth {
+		if err != nil {
 			return face, characters, err
+		}
+		if font.MeasureString(face, string(characters)) <= maxLineWidth {
+			return face, characters, nil
 		}
 	}
 	for font.MeasureString(face, string(characters)+"…") > maxLineWidth {

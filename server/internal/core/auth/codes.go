@@ -48,7 +48,7 @@ func (s *Service) SendCode(ctx context.Context, destination contact.Contact) err
 	channel := notify.ChannelEmail
 	if destination.Phone != "" {
 		channel = notify.ChannelSMS
-		if err := s.notify.CheckSMSRecipient(destination.Phone); err != nil {
+		if err := s.Notify.CheckSMSRecipient(destination.Phone); err != nil {
 			return err
 		}
 	}
@@ -57,7 +57,7 @@ func (s *Service) SendCode(ctx context.Context, destination contact.Contact) err
 		return err
 	}
 	// The code bypasses the message queue, which would store it in clear text.
-	err = s.notify.SendMessage(ctx, notify.Message{
+	err = s.Notify.SendMessage(ctx, notify.Message{
 		Channel:   channel,
 		Recipient: destination.String(),
 		Kind:      "sign_in_code",
@@ -77,7 +77,7 @@ func (s *Service) createCode(ctx context.Context, destination contact.Contact) (
 		return "", err
 	}
 	code := fmt.Sprintf("%06d", number)
-	return code, s.RunTransaction(ctx, func(tx *gorm.DB) error {
+	return code, database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		recentCodes, err := s.lockRecentCodes(tx, destination)
 		if err != nil {
 			return err
@@ -87,7 +87,7 @@ func (s *Service) createCode(ctx context.Context, destination contact.Contact) (
 			return err
 		}
 		if destination.Phone != "" {
-			if err := s.notify.ReserveSignInSMS(tx); err != nil {
+			if err := s.Notify.ReserveSignInSMS(tx); err != nil {
 				return err
 			}
 		}
@@ -110,7 +110,7 @@ func checkSendRate(recentCodes []signInCode, now time.Time) error {
 // ConsumeCode marks the newest code of destination as used, or counts a failure against it.
 func (s *Service) ConsumeCode(ctx context.Context, destination contact.Contact, code string) error {
 	isMatch := false
-	err := s.RunTransaction(ctx, func(tx *gorm.DB) error {
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		recentCodes, err := s.lockRecentCodes(tx, destination)
 		if err != nil {
 			return err
@@ -132,10 +132,13 @@ func (s *Service) ConsumeCode(ctx context.Context, destination contact.Contact, 
 		}
 		return tx.Model(&newest).Update("is_used", true).Error
 	})
-	if err == nil && !isMatch {
+	if err != nil {
+		return err
+	}
+	if !isMatch {
 		return errWrongCode
 	}
-	return err
+	return nil
 }
 
 // lockRecentCodes returns the last day's codes of destination, newest first. It refuses a
@@ -161,7 +164,7 @@ func (s *Service) lockRecentCodes(tx *gorm.DB, destination contact.Contact) ([]s
 }
 
 func (s *Service) hashCode(destination contact.Contact, code string) []byte {
-	mac := hmac.New(sha256.New, []byte(s.Config.AuthSecret))
+	mac := hmac.New(sha256.New, []byte(s.AuthSecret))
 	mac.Write([]byte("sign-in-code:" + destination.String() + ":" + code))
 	return mac.Sum(nil)
 }

@@ -60,9 +60,9 @@ func TestWrongCodeCreatesNoAccountOrSession(t *testing.T) {
 	server := testserver.Start(t)
 	_, wrongCode := sendCode(server)
 
-	refusal := verifyCode(server, wrongCode).RequireError(http.StatusBadRequest)
+	appError := verifyCode(server, wrongCode).RequireError(http.StatusBadRequest)
 
-	assert.Contains(t, refusal.Message, "isn’t right")
+	assert.Contains(t, appError.Message, "isn’t right")
 	assert.Zero(t, server.CountRows("users")+server.CountRows("sessions"))
 }
 

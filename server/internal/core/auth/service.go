@@ -4,24 +4,22 @@ package auth
 import (
 	"context"
 
+	"gorm.io/gorm"
+
 	"ariya/internal/core/notify"
-	"ariya/internal/platform/infra"
+	"ariya/internal/platform/clock"
 )
 
 // Service signs users in and identifies them.
 type Service struct {
-	*infra.Resources
-	notify *notify.Service
+	DB         *gorm.DB
+	Clock      clock.Clock
+	AuthSecret string
+	Notify     *notify.Service
 }
 
-// NewService creates the service and registers its expiry sweep.
-func NewService(resources *infra.Resources, notifyService *notify.Service) *Service {
-	service := &Service{Resources: resources, notify: notifyService}
-	resources.Jobs.RegisterSweep("auth:delete-expired", service.deleteExpiredRows)
-	return service
-}
-
-func (s *Service) deleteExpiredRows(ctx context.Context) error {
+// DeleteExpiredRows deletes the codes and sessions that no rule reads any more.
+func (s *Service) DeleteExpiredRows(ctx context.Context) error {
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
 	if err := db.Where("created_at < ?", now.Add(-failureWindow)).Delete(&signInCode{}).Error; err != nil {
 		return err

@@ -34,13 +34,13 @@ func (s *Service) signToken(audience, subject string, expiresAt time.Time) (stri
 		Audience:  jwt.ClaimStrings{audience},
 		Subject:   subject,
 		ExpiresAt: jwt.NewNumericDate(expiresAt),
-	}).SignedString([]byte(s.Config.AuthSecret))
+	}).SignedString([]byte(s.AuthSecret))
 }
 
 func (s *Service) parseToken(audience, token string) (subject string, err error) {
 	var claims jwt.RegisteredClaims
 	_, err = jwt.ParseWithClaims(token, &claims,
-		func(*jwt.Token) (any, error) { return []byte(s.Config.AuthSecret), nil },
+		func(*jwt.Token) (any, error) { return []byte(s.AuthSecret), nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}),
 		jwt.WithIssuer(tokenIssuer),
 		jwt.WithAudience(audience),

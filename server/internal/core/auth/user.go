@@ -40,18 +40,23 @@ func FindUserByContact(db *gorm.DB, destination contact.Contact) (user User, isF
 // UpdateProfile changes the caller's name or push token.
 func (s *Service) UpdateProfile(ctx context.Context, changes api.ProfileChanges) (User, error) {
 	user := GetCaller(ctx)
-	columns := map[string]any{}
+	var columns []string
 	if changes.DisplayName != nil {
 		name := text.CleanLine(*changes.DisplayName)
 		if name == "" {
 			return User{}, apperror.InvalidField("displayName", "Enter your name.")
 		}
-		columns["display_name"] = name
+		user.DisplayName = name
+		columns = append(columns, "display_name")
 	}
 	if changes.PushToken != nil {
-		columns["push_token"] = text.ToOptional(*changes.PushToken)
+		user.PushToken = text.ToOptional(*changes.PushToken)
+		columns = append(columns, "push_token")
 	}
-	err := s.DB.WithContext(ctx).Model(&user).Updates(columns).Error
+	if len(columns) == 0 {
+		return user, nil
+	}
+	err := s.DB.WithContext(ctx).Select(columns).Updates(&user).Error
 	return user, err
 }
 
@@ -72,13 +77,19 @@ func (s *Service) AddContact(ctx context.Context, destination contact.Contact, c
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return User{}, apperror.Conflict("contact_taken", "This "+column+" belongs to another Ariya account. Sign in with it instead.")
 	}
-	return user, err
+	if err != nil {
+		return User{}, err
+	}
+	return GetUser(s.DB.WithContext(ctx), user.ID)
 }
 
 func (s *Service) findOrCreateUser(db *gorm.DB, destination contact.Contact) (User, error) {
 	user, isFound, err := FindUserByContact(db, destination)
-	if err != nil || isFound {
+	if err != nil {
 		return user, err
+	}
+	if isFound {
+		return user, nil
 	}
 	user = User{
 		ID:        uuid.New(),

@@ -2,7 +2,9 @@ package events
 
 import (
 	"context"
+	"fmt"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,7 +12,11 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/auth"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
 )
+
+// uploadGracePeriod is how long a removed checker can still upload scans.
+const uploadGracePeriod = 24 * time.Hour
 
 var coHostPermissions = []api.Permission{
 	api.PermissionViewEvent, api.PermissionManageEvent, api.PermissionManageGuests, api.PermissionManageStaff,
@@ -38,8 +44,17 @@ type Access struct {
 
 // HasPermission reports whether the caller's role grants permission.
 func (a Access) HasPermission(permission api.Permission) bool {
-	return slices.Contains(permissionsByRole[a.Role], permission)
+	return HasPermission(a.Role, permission)
 }
+
+// HasPermission reports whether role grants permission.
+func HasPermission(role api.Role, permission api.Permission) bool {
+	return slices.Contains(permissionsByRole[role], permission)
+}
+
+// GuestReplyFinder returns the reply of each of userIDs who is invited to eventID.
+// The owner of the guest list implements it, because that package imports this one.
+type GuestReplyFinder func(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UUID) (map[uuid.UUID]api.Rsvp, error)
 
 // Authorize loads the event and the caller's role, and refuses a role without permission.
 // A private or draft event does not exist for a caller with no relation to it.
@@ -52,7 +67,7 @@ func (s *Service) Authorize(ctx context.Context, eventID uuid.UUID, permission a
 	access := Access{Event: event, Role: api.RoleVisitor}
 	if user, isSignedIn := auth.FindCaller(ctx); isSignedIn {
 		access.User = user
-		if access.Role, err = findRole(db, event, user); err != nil {
+		if access.Role, err = s.findRole(db, event, user); err != nil {
 			return Access{}, err
 		}
 	}
@@ -65,35 +80,91 @@ func (s *Service) Authorize(ctx context.Context, eventID uuid.UUID, permission a
 	return access, nil
 }
 
-func findRole(db *gorm.DB, event Event, user auth.User) (api.Role, error) {
+// findRole reads no more than it needs: a host takes no query, and staff take one.
+func (s *Service) findRole(db *gorm.DB, event Event, user auth.User) (api.Role, error) {
 	if event.HostID == user.ID {
 		return api.RoleHost, nil
 	}
-
 	var staffRoles []api.Role
-	if err := selectStaffRole(db, user).Where("event_id = ?", event.ID).Scan(&staffRoles).Error; err != nil {
+	if err := selectStaffRole(db, user.Phone, user.Email).Where("event_id = ?", event.ID).Scan(&staffRoles).Error; err != nil {
 		return "", err
 	}
 	if len(staffRoles) > 0 {
 		return staffRoles[0], nil
 	}
-
-	var invitationCount int64
-	err := db.Table("guests").
-		Where("event_id = ? AND removed_at IS NULL AND rsvp IN ('invited', 'accepted', 'declined')", event.ID).
-		Where("phone = ? OR email = ?", user.Phone, user.Email).Count(&invitationCount).Error
-	if invitationCount > 0 && event.WasPublished() {
-		return api.RoleGuest, err
+	replies, err := s.FindGuestReplies(db, event.ID, []uuid.UUID{user.ID})
+	if err != nil {
+		return "", err
 	}
-	return api.RoleVisitor, err
+	if _, isInvited := replies[user.ID]; isInvited && event.WasPublished() {
+		return api.RoleGuest, nil
+	}
+	return api.RoleVisitor, nil
 }
 
-// selectAssignments selects the current staff assignments that match a verified contact of user.
-func selectAssignments(db *gorm.DB, user auth.User) *gorm.DB {
-	return db.Table("staff_assignments").Where("removed_at IS NULL").Where("phone = ? OR email = ?", user.Phone, user.Email)
+// FindBoardViewers returns those of userIDs who may watch the board of eventID: the users
+// who manage its gifts, and the guests who have accepted.
+func (s *Service) FindBoardViewers(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UUID) (map[uuid.UUID]bool, error) {
+	roles, err := FindMemberRoles(db, eventID, userIDs)
+	if err != nil {
+		return nil, err
+	}
+	replies, err := s.FindGuestReplies(db, eventID, userIDs)
+	if err != nil {
+		return nil, err
+	}
+	isViewer := make(map[uuid.UUID]bool, len(userIDs))
+	for _, userID := range userIDs {
+		isViewer[userID] = HasPermission(roles[userID], api.PermissionManageGifts) || replies[userID] == api.RsvpAccepted
+	}
+	return isViewer, nil
 }
 
-// selectStaffRole takes the newest assignment when a user's phone and email each have one.
-func selectStaffRole(db *gorm.DB, user auth.User) *gorm.DB {
-	return selectAssignments(db, user).Select("role").Order("created_at DESC").Limit(1)
+// FindMemberRoles returns the role of each of userIDs who hosts or staffs eventID.
+func FindMemberRoles(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UUID) (map[uuid.UUID]api.Role, error) {
+	var members []struct {
+		ID   uuid.UUID
+		Role *api.Role
+	}
+	staffRole := selectStaffRole(db, gorm.Expr("users.phone"), gorm.Expr("users.email")).Where("event_id = events.id")
+	err := db.Raw(`
+		SELECT users.id, CASE WHEN users.id = events.host_id THEN 'host' ELSE (?) END AS role
+		FROM users, events WHERE events.id = ? AND users.id = ANY(?::uuid[])`,
+		staffRole, eventID, database.FormatUUIDArray(userIDs)).Scan(&members).Error
+	if err != nil {
+		return nil, fmt.Errorf("read member roles of event %s: %w", eventID, err)
+	}
+	roles := map[uuid.UUID]api.Role{}
+	for _, member := range members {
+		if member.Role != nil {
+			roles[member.ID] = *member.Role
+		}
+	}
+	return roles, nil
+}
+
+// AuthorizeScanUpload accepts a caller who may scan, or who could until at most uploadGracePeriod ago.
+// scanningEndedAt is when the latter lost the right, and nil for the former.
+func (s *Service) AuthorizeScanUpload(ctx context.Context, eventID uuid.UUID) (event Event, scanningEndedAt *time.Time, err error) {
+	access, accessError := s.Authorize(ctx, eventID, api.PermissionScanPasses)
+	isDenied := apperror.HasKind(accessError, apperror.KindForbidden) || apperror.HasKind(accessError, apperror.KindNotFound)
+	if !isDenied {
+		return access.Event, nil, accessError
+	}
+
+	db, user := s.DB.WithContext(ctx), auth.GetCaller(ctx)
+	var endTimes []time.Time
+	err = db.Model(&StaffAssignment{}).
+		Where("event_id = ?", eventID).
+		Where("phone = ? OR email = ?", user.Phone, user.Email).
+		Where("scanning_ended_at > ?", s.Clock.Now().Add(-uploadGracePeriod)).
+		Order("scanning_ended_at DESC").Limit(1).Pluck("scanning_ended_at", &endTimes).Error
+	if err != nil {
+		return Event{}, nil, err
+	}
+	if len(endTimes) == 0 {
+		return Event{}, nil, accessError
+	}
+	event, err = s.GetEvent(db, eventID)
+	return event, &endTimes[0], err
 }

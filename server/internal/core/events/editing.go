@@ -11,6 +11,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/auth"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
 	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 )
@@ -36,18 +37,22 @@ func (s *Service) CreateEvent(ctx context.Context, input api.EventInput) (Event,
 	}
 	rand.Read(event.Secret)
 
-	db := s.DB.WithContext(ctx)
-	if err := s.applyInput(db, &event, input); err != nil {
-		return Event{}, err
-	}
-	err := db.Create(&event).Error
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		if err := s.applyInput(tx, &event, input); err != nil {
+			return err
+		}
+		if err := tx.Create(&event).Error; err != nil {
+			return err
+		}
+		return runHooks(tx, s.CreateHooks, event.ID)
+	})
 	return event, err
 }
 
 // UpdateEvent changes the fields that input sets.
 func (s *Service) UpdateEvent(ctx context.Context, eventID uuid.UUID, input api.EventInput) (Event, error) {
 	var event Event
-	err := s.RunTransaction(ctx, func(tx *gorm.DB) (err error) {
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
 		if event, err = s.LockEvent(tx, eventID); err != nil {
 			return err
 		}
@@ -60,12 +65,7 @@ func (s *Service) UpdateEvent(ctx context.Context, eventID uuid.UUID, input api.
 		if err := tx.Select("*").Omit("id").Updates(&event).Error; err != nil {
 			return err
 		}
-		for _, handleUpdate := range s.updateHandlers {
-			if err := handleUpdate(tx, eventID); err != nil {
-				return err
-			}
-		}
-		return nil
+		return runHooks(tx, s.UpdateHooks, eventID)
 	})
 	return event, err
 }
@@ -93,7 +93,7 @@ func (s *Service) applyInput(db *gorm.DB, event *Event, input api.EventInput) (e
 	event.RequireApproval = optional.GetOr(input.RequireApproval, event.RequireApproval)
 	event.RequireTicket = optional.GetOr(input.RequireTicket, event.RequireTicket)
 	if input.CoverImageID != nil {
-		if event.CoverImageID, err = s.media.ResolveImageID(db, "coverImageId", *input.CoverImageID); err != nil {
+		if event.CoverImageID, err = s.Media.ResolveImageID(db, "coverImageId", *input.CoverImageID); err != nil {
 			return err
 		}
 	}
@@ -117,6 +117,15 @@ func validateEvent(event Event) error {
 	for index, item := range event.Schedule {
 		if item.Label == "" {
 			return apperror.InvalidField(fmt.Sprintf("schedule.%d.label", index), "Give each schedule item a name.")
+		}
+	}
+	return nil
+}
+
+func runHooks(tx *gorm.DB, hooks []Hook, eventID uuid.UUID) error {
+	for _, hook := range hooks {
+		if err := hook(tx, eventID); err != nil {
+			return err
 		}
 	}
 	return nil

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
+	"ariya/internal/platform/apperror"
 )
 
 // endDelay is how long an event stays live after its end time.
@@ -71,4 +72,18 @@ func (e Event) AdvanceStatus(now time.Time) Event {
 		e.Status = api.EventStatusLive
 	}
 	return e
+}
+
+// CheckOpen returns an error with the reason unless the event is published or live.
+func (e Event) CheckOpen() error {
+	switch e.Status {
+	case api.EventStatusDraft:
+		return apperror.Conflict("event_draft", "Publish your event first. Guests can’t open a draft.")
+	case api.EventStatusCancelled:
+		return apperror.Conflict("event_cancelled", "This event was cancelled.")
+	case api.EventStatusEnded:
+		return apperror.Conflict("event_ended", "This event has ended.")
+	default:
+		return nil
+	}
 }

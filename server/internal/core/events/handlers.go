@@ -35,7 +35,10 @@ func (h Handler) GetEvent(ctx context.Context, request api.GetEventRequestObject
 	if err != nil {
 		return nil, err
 	}
-	return api.GetEvent200JSONResponse(h.Service.ToResponse(access.Event, access.Role)), h.Service.RecordStaffVisit(ctx, access)
+	if err := h.Service.RecordStaffVisit(ctx, access); err != nil {
+		return nil, err
+	}
+	return api.GetEvent200JSONResponse(h.Service.ToResponse(access.Event, access.Role)), nil
 }
 
 func (h Handler) UpdateEvent(ctx context.Context, request api.UpdateEventRequestObject) (api.UpdateEventResponseObject, error) {
@@ -71,7 +74,7 @@ func (h Handler) changeStatus(ctx context.Context, eventID uuid.UUID, target api
 		return api.Event{}, err
 	}
 	var event Event
-	err = h.Service.RunTransaction(ctx, func(tx *gorm.DB) (err error) {
+	err = database.RunTransaction(ctx, h.Service.DB, func(tx *gorm.DB) (err error) {
 		event, err = h.Service.ChangeStatus(tx, eventID, target)
 		return err
 	})

@@ -2,18 +2,23 @@ package events
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"ariya/internal/api"
 	"ariya/internal/core/auth"
 	"ariya/internal/platform/database"
 )
 
-// sortKeySQL orders current events by their start, followed by finished ones, most recent first.
-// The constant exceeds twice any Unix time that a request can hold.
-const sortKeySQL = `CASE WHEN status IN ('ended', 'cancelled') OR end_at <= ?
-	THEN 1e12 - extract(epoch FROM start_at) ELSE extract(epoch FROM start_at) END::bigint`
+// BuildSortKey returns an expression on the events table that orders the events which are current at now
+// by their start, followed by finished ones, most recent first. 1e12 exceeds twice any Unix time in a request.
+func BuildSortKey(now time.Time) clause.Expr {
+	return gorm.Expr(`CASE WHEN events.status IN ('ended', 'cancelled') OR events.end_at <= ?
+		THEN 1e12 - extract(epoch FROM events.start_at) ELSE extract(epoch FROM events.start_at) END::bigint`, now.Add(-endDelay))
+}
 
 // Membership is an event that the caller hosts or staffs.
 type Membership struct {
@@ -22,7 +27,7 @@ type Membership struct {
 	SortKey int64
 }
 
-var membershipOrder = database.Order[Membership, int64]{
+var membershipOrder = database.KeysetOrder[Membership, int64]{
 	KeyColumn:   "sort_key",
 	IDColumn:    "id",
 	GetPosition: func(row Membership) (int64, uuid.UUID) { return row.SortKey, row.ID },
@@ -32,11 +37,11 @@ var membershipOrder = database.Order[Membership, int64]{
 func (s *Service) ListMemberships(ctx context.Context, page database.PageRequest) (database.Page[Membership], error) {
 	db, user := s.DB.WithContext(ctx), auth.GetCaller(ctx)
 	hostedIDs := db.Model(&Event{}).Select("id").Where("host_id = ?", user.ID)
-	staffedIDs := selectAssignments(db, user).Select("event_id")
-	staffRole := selectStaffRole(db, user).Where("event_id = events.id")
+	staffedIDs := selectAssignments(db, user.Phone, user.Email).Select("event_id")
+	staffRole := selectStaffRole(db, user.Phone, user.Email).Where("event_id = events.id")
 	memberships := db.Model(&Event{}).
-		Select("events.*, CASE WHEN host_id = ? THEN 'host' ELSE (?) END AS role, "+sortKeySQL+" AS sort_key",
-			user.ID, staffRole, s.Clock.Now().Add(-endDelay)).
+		Select("events.*, CASE WHEN host_id = ? THEN 'host' ELSE (?) END AS role, ? AS sort_key",
+			user.ID, staffRole, BuildSortKey(s.Clock.Now())).
 		Where("id IN (? UNION ?)", hostedIDs, staffedIDs)
 	return database.FindPage(db.Table("(?) AS memberships", memberships), membershipOrder, page)
 }

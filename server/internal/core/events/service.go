@@ -7,8 +7,8 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/media"
 	"ariya/internal/core/notify"
+	"ariya/internal/platform/clock"
 	"ariya/internal/platform/database"
-	"ariya/internal/platform/infra"
 )
 
 // IsHostDeletedSQL is a condition on a row of events. Only a deleted account has no contact.
@@ -16,26 +16,19 @@ const IsHostDeletedSQL = "EXISTS (SELECT FROM users WHERE users.id = events.host
 
 // Service reads and changes events.
 type Service struct {
-	*infra.Resources
-	media          *media.Service
-	notify         *notify.Service
-	updateHandlers []UpdateHandler
+	DB               *gorm.DB
+	Clock            clock.Clock
+	Media            *media.Service
+	Notify           *notify.Service
+	FindGuestReplies GuestReplyFinder
+
+	// CreateHooks and UpdateHooks run after the event is stored, in the same transaction.
+	CreateHooks []Hook `exhaustruct:"optional"`
+	UpdateHooks []Hook `exhaustruct:"optional"`
 }
 
-// UpdateHandler runs in the transaction that edits an event, after the edit is stored.
-type UpdateHandler func(tx *gorm.DB, eventID uuid.UUID) error
-
-// NewService creates the service and registers its status sweep.
-func NewService(resources *infra.Resources, mediaService *media.Service, notifyService *notify.Service) *Service {
-	service := &Service{Resources: resources, media: mediaService, notify: notifyService}
-	resources.Jobs.RegisterSweep("events:advance-status", service.advanceStatuses)
-	return service
-}
-
-// RegisterUpdateHandler adds handle to every UpdateEvent. Call it while the services are being created.
-func (s *Service) RegisterUpdateHandler(handle UpdateHandler) {
-	s.updateHandlers = append(s.updateHandlers, handle)
-}
+// Hook lets a package above this one react to a change of an event, in the transaction that makes it.
+type Hook func(tx *gorm.DB, eventID uuid.UUID) error
 
 // GetEvent returns an event without checking the caller's rights. db may be a transaction.
 func (s *Service) GetEvent(db *gorm.DB, eventID uuid.UUID) (Event, error) {
@@ -53,13 +46,6 @@ func (s *Service) FilterOpen(query *gorm.DB) *gorm.DB {
 	return query.Where("events.status IN ('published', 'live') AND events.end_at > ?", s.Clock.Now().Add(-endDelay))
 }
 
-// ExcludeBlockedHosts returns a GORM scope that drops the events whose host userID has blocked.
-func ExcludeBlockedHosts(userID uuid.UUID) func(*gorm.DB) *gorm.DB {
-	return func(query *gorm.DB) *gorm.DB {
-		return query.Where("events.host_id NOT IN (SELECT host_id FROM host_blocks WHERE user_id = ?)", userID)
-	}
-}
-
 // ToResponse converts event for a caller with the given role.
 func (s *Service) ToResponse(event Event, role api.Role) api.Event {
 	return api.Event{
@@ -74,7 +60,7 @@ func (s *Service) ToResponse(event Event, role api.Role) api.Event {
 		InvitationMessage: event.InvitationMessage,
 		Schedule:          event.Schedule,
 		CoverImageID:      event.CoverImageID,
-		CoverURL:          s.media.BuildURL(event.CoverImageID),
+		CoverURL:          s.Media.BuildURL(event.CoverImageID),
 		CoverPattern:      event.CoverPattern,
 		ThemeColor:        event.ThemeColor,
 		Visibility:        event.Visibility,

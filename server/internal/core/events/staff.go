@@ -44,7 +44,7 @@ func (a StaffAssignment) canScan() bool {
 	return Access{Role: api.Role(a.Role)}.HasPermission(api.PermissionScanPasses)
 }
 
-var staffOrder = database.Order[StaffAssignment, time.Time]{
+var staffOrder = database.KeysetOrder[StaffAssignment, time.Time]{
 	KeyColumn:   "staff.created_at",
 	IDColumn:    "staff.id",
 	GetPosition: func(row StaffAssignment) (time.Time, uuid.UUID) { return row.CreatedAt, row.ID },
@@ -70,7 +70,7 @@ func (s *Service) AddStaff(ctx context.Context, eventID uuid.UUID, input api.Sta
 		Responsibility: text.CleanLine(text.FromOptional(input.Responsibility)),
 		CreatedAt:      s.Clock.Now(),
 	}
-	err = s.RunTransaction(ctx, func(tx *gorm.DB) error {
+	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		event, err := s.LockEvent(tx, eventID)
 		if err != nil {
 			return err
@@ -129,7 +129,7 @@ func (s *Service) RecordStaffVisit(ctx context.Context, access Access) error {
 	if _, isStaff := staffRoleLabels[api.StaffRole(access.Role)]; !isStaff {
 		return nil
 	}
-	return selectAssignments(s.DB.WithContext(ctx), access.User).
+	return selectAssignments(s.DB.WithContext(ctx), access.User.Phone, access.User.Email).
 		Where("event_id = ? AND NOT has_opened_event", access.Event.ID).Update("has_opened_event", true).Error
 }
 
@@ -147,10 +147,13 @@ func checkNewAssignment(tx *gorm.DB, event Event, assignment StaffAssignment) er
 	err := selectStaff(tx, event.ID).
 		Where("staff.phone = ? OR staff.email = ? OR users.id = ?", assignment.Phone, assignment.Email, assignment.UserID).
 		Count(&duplicateCount).Error
-	if err == nil && duplicateCount > 0 {
+	if err != nil {
+		return err
+	}
+	if duplicateCount > 0 {
 		return apperror.Conflict("already_staff", "This person is already on your staff.")
 	}
-	return err
+	return nil
 }
 
 func getAssignment(db *gorm.DB, eventID, staffID uuid.UUID) (StaffAssignment, error) {
@@ -162,4 +165,25 @@ func selectStaff(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 		Select("staff.*, users.id AS user_id, users.display_name").
 		Joins("LEFT JOIN users ON users.phone = staff.phone OR users.email = staff.email").
 		Where("staff.event_id = ? AND staff.removed_at IS NULL", eventID)
+}
+
+// selectAssignments selects the current staff assignments of phone or email, each a value or an SQL expression.
+func selectAssignments(db *gorm.DB, phone, email any) *gorm.DB {
+	return db.Table("staff_assignments").Where("removed_at IS NULL").Where("phone = ? OR email = ?", phone, email)
+}
+
+// selectStaffRole takes the newest assignment when a user's phone and email each have one.
+func selectStaffRole(db *gorm.DB, phone, email any) *gorm.DB {
+	return selectAssignments(db, phone, email).Select("role").Order("created_at DESC").Limit(1)
+}
+
+// StaffCounts holds the numbers of an event's current staff.
+type StaffCounts struct{ StaffCount, CheckerCount int }
+
+// CountStaff counts the current staff of eventID.
+func CountStaff(db *gorm.DB, eventID uuid.UUID) (StaffCounts, error) {
+	var counts StaffCounts
+	err := db.Model(&StaffAssignment{}).Where("event_id = ? AND removed_at IS NULL", eventID).
+		Select("count(*) AS staff_count, count(*) FILTER (WHERE role = 'checker') AS checker_count").Scan(&counts).Error
+	return counts, err
 }

@@ -19,7 +19,7 @@ var staffRoleLabels = map[api.StaffRole]string{
 func (s *Service) notifyNewStaff(tx *gorm.DB, event Event, assignment StaffAssignment, pushToken *string) error {
 	subject := fmt.Sprintf("You’re a %s at %s", staffRoleLabels[assignment.Role], event.Title)
 	queueMessage := func(channel notify.Channel, recipient, body string) error {
-		return s.notify.QueueHostMessage(tx, event.HostID, notify.Message{
+		return s.Notify.QueueHostMessage(tx, event.HostID, notify.Message{
 			Channel: channel, Recipient: recipient, Kind: "staff_assignment", Subject: subject, Body: body,
 			Layout: notify.EmailLayout{HeaderColor: string(event.ThemeColor)},
 		})
@@ -30,7 +30,7 @@ func (s *Service) notifyNewStaff(tx *gorm.DB, event Event, assignment StaffAssig
 		}
 	}
 
-	channel, recipient, isReachable := s.notify.ChooseRecipient(assignment.Phone, assignment.Email)
+	channel, recipient, isReachable := s.Notify.ChooseRecipient(assignment.Phone, assignment.Email)
 	if !isReachable {
 		return nil
 	}

@@ -40,8 +40,8 @@ func (s *Service) ChangeStatus(tx *gorm.DB, eventID uuid.UUID, target api.EventS
 	return event, err
 }
 
-// advanceStatuses stores the transitions that Event.AdvanceStatus applies on read.
-func (s *Service) advanceStatuses(ctx context.Context) error {
+// AdvanceStatuses stores the transitions that Event.AdvanceStatus applies on read.
+func (s *Service) AdvanceStatuses(ctx context.Context) error {
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
 	err := db.Model(&Event{}).Where("status = 'published' AND start_at <= ?", now).Update("status", api.EventStatusLive).Error
 	if err != nil {

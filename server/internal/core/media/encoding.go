@@ -8,6 +8,7 @@ import (
 
 	"github.com/disintegration/imaging"
 	_ "golang.org/x/image/webp" // Registers the WebP decoder.
+	"golang.org/x/sync/semaphore"
 
 	"ariya/internal/platform/apperror"
 )
@@ -18,13 +19,16 @@ const (
 	jpegQuality   = 80
 )
 
+// pixelBudget bounds the memory of the concurrent decodes of the process.
+var pixelBudget = semaphore.NewWeighted(maxPixelCount)
+
 var (
 	acceptedFormats    = map[string]bool{"jpeg": true, "png": true, "webp": true}
 	errUnreadableImage = apperror.InvalidField("file", "We couldn’t read this photo. Use a JPEG, PNG or WebP image.")
 )
 
 // reencodeImage returns upload as an upright JPEG of bounded size, without its metadata.
-func (s *Service) reencodeImage(ctx context.Context, upload []byte) ([]byte, error) {
+func reencodeImage(ctx context.Context, upload []byte) ([]byte, error) {
 	header, format, err := image.DecodeConfig(bytes.NewReader(upload))
 	if err != nil || !acceptedFormats[format] {
 		return nil, errUnreadableImage
@@ -33,10 +37,10 @@ func (s *Service) reencodeImage(ctx context.Context, upload []byte) ([]byte, err
 	if pixelCount > maxPixelCount {
 		return nil, apperror.TooLarge("This photo is too large. The limit is 50 megapixels.")
 	}
-	if err := s.pixelBudget.Acquire(ctx, pixelCount); err != nil {
+	if err := pixelBudget.Acquire(ctx, pixelCount); err != nil {
 		return nil, err
 	}
-	defer s.pixelBudget.Release(pixelCount)
+	defer pixelBudget.Release(pixelCount)
 
 	decoded, err := imaging.Decode(bytes.NewReader(upload), imaging.AutoOrientation(true))
 	if err != nil {

@@ -6,14 +6,12 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"ariya/internal/core/auth"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/database"
-	"ariya/internal/platform/infra"
 	"ariya/internal/platform/quota"
 )
 
@@ -29,14 +27,9 @@ type Image struct {
 
 // Service stores and serves images.
 type Service struct {
-	*infra.Resources
-	// pixelBudget bounds the memory of concurrent decodes.
-	pixelBudget *semaphore.Weighted
-}
-
-// NewService creates the service.
-func NewService(resources *infra.Resources) *Service {
-	return &Service{Resources: resources, pixelBudget: semaphore.NewWeighted(maxPixelCount)}
+	DB        *gorm.DB
+	Clock     clock.Clock
+	PublicURL string
 }
 
 // StoreImage re-encodes upload and stores it for the caller.
@@ -51,7 +44,7 @@ func (s *Service) StoreImage(ctx context.Context, upload []byte) (Image, error) 
 	if err := uploads.Consume(db, 1); err != nil {
 		return Image{}, err
 	}
-	encoded, err := s.reencodeImage(ctx, upload)
+	encoded, err := reencodeImage(ctx, upload)
 	if err != nil {
 		return Image{}, err
 	}
@@ -90,5 +83,5 @@ func (s *Service) BuildURL(imageID *uuid.UUID) *string {
 	if imageID == nil {
 		return nil
 	}
-	return new(s.Config.PublicURL + "/images/" + imageID.String())
+	return new(s.PublicURL + "/images/" + imageID.String())
 }

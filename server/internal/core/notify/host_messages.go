@@ -9,6 +9,7 @@ import (
 
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/clock"
+	"ariya/internal/platform/database"
 )
 
 // QueueHostMessage is QueueHostMessages for one message.
@@ -44,7 +45,7 @@ func (s *Service) QueueHostMessages(tx *gorm.DB, hostID uuid.UUID, messages []Me
 // it defers all of the host's waiting SMS by another day.
 func (s *Service) reserveDeferredSMS(ctx context.Context, message Message) (isReserved bool, err error) {
 	hostID, resetTime := *message.QuotaHostID, s.computeQuotaResetTime()
-	err = s.RunTransaction(ctx, func(tx *gorm.DB) (err error) {
+	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
 		if isReserved, err = s.tryReserveHostSMS(tx, hostID); err != nil {
 			return err
 		}

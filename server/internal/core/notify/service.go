@@ -4,11 +4,14 @@ package notify
 import (
 	"context"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
-	"ariya/internal/platform/infra"
+	"ariya/internal/platform/clock"
+	"ariya/internal/platform/jobs"
 )
 
 // Channel is the medium of a Message.
@@ -52,16 +55,18 @@ type Senders struct {
 
 // Service sends and queues messages.
 type Service struct {
-	*infra.Resources
-	senders         Senders
-	outcomeHandlers map[string]OutcomeHandler
-}
+	DB                   *gorm.DB
+	Clock                clock.Clock
+	Logger               *slog.Logger
+	Jobs                 jobs.Queue
+	Senders              Senders
+	SMSAllowedRegions    []string
+	SMSDailyBudget       int
+	SignInSMSDailyBudget int
 
-// NewService creates the service and registers its delivery sweep.
-func NewService(resources *infra.Resources, senders Senders) *Service {
-	service := &Service{Resources: resources, senders: senders, outcomeHandlers: map[string]OutcomeHandler{}}
-	resources.Jobs.RegisterSweep(deliverySweepName, service.deliverDueMessages)
-	return service
+	// OutcomeHandlers receive each delivery of their message kind. Such a message is attempted
+	// once, because its owner shows the failure and offers the retry.
+	OutcomeHandlers map[string]OutcomeHandler `exhaustruct:"optional"`
 }
 
 // SendMessage delivers message now, without storing it.
@@ -71,15 +76,15 @@ func (s *Service) SendMessage(ctx context.Context, message Message) error {
 		if err := s.CheckSMSRecipient(message.Recipient); err != nil {
 			return err
 		}
-		return s.senders.SMS.Send(ctx, SMS{To: message.Recipient, Body: TransliterateToGSM(message.Body), Kind: message.Kind})
+		return s.Senders.SMS.Send(ctx, SMS{To: message.Recipient, Body: TransliterateToGSM(message.Body), Kind: message.Kind})
 	case ChannelEmail:
 		email, err := renderEmail(message)
 		if err != nil {
 			return err
 		}
-		return s.senders.Mailer.Send(ctx, email)
+		return s.Senders.Mailer.Send(ctx, email)
 	case ChannelPush:
-		return s.senders.Push.Send(ctx, message.Recipient, message.Subject, message.Body)
+		return s.Senders.Push.Send(ctx, message.Recipient, message.Subject, message.Body)
 	default:
 		return fmt.Errorf("unknown channel %q", message.Channel)
 	}

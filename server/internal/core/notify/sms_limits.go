@@ -17,7 +17,7 @@ const maxDailySMSPerHost = 3000
 
 // CheckSMSAvailable refuses SMS on a deployment without a gateway.
 func (s *Service) CheckSMSAvailable() error {
-	if s.senders.SMS == nil {
+	if s.Senders.SMS == nil {
 		return apperror.Unavailable("sms_unavailable", "SMS isn’t available right now. Use email instead.")
 	}
 	return nil
@@ -28,7 +28,7 @@ func (s *Service) CheckSMSRecipient(phone string) error {
 	if err := s.CheckSMSAvailable(); err != nil {
 		return err
 	}
-	if !slices.Contains(s.Config.SMSAllowedRegions, contact.GetPhoneRegion(phone)) {
+	if !slices.Contains(s.SMSAllowedRegions, contact.GetPhoneRegion(phone)) {
 		return &apperror.Error{
 			Kind: apperror.KindInvalid, Code: "sms_unavailable", Message: "We can’t send SMS to this country. Use email instead.",
 		}
@@ -44,14 +44,14 @@ func (s *Service) ReserveHostSMS(tx *gorm.DB, hostID uuid.UUID, smsCount int) er
 		if err := s.newDailyQuota("sms:host:"+hostID.String(), maxDailySMSPerHost, hostMessage).Consume(tx, smsCount); err != nil {
 			return err
 		}
-		return s.newDailyQuota("sms:all", s.Config.SMSDailyBudget,
+		return s.newDailyQuota("sms:all", s.SMSDailyBudget,
 			"Ariya has reached its SMS limit for today. Use email or WhatsApp, or continue tomorrow.").Consume(tx, smsCount)
 	})
 }
 
 // ReserveSignInSMS counts one code against its own budget, so bulk sending cannot block sign-in.
 func (s *Service) ReserveSignInSMS(tx *gorm.DB) error {
-	return s.newDailyQuota("sms:sign-in", s.Config.SignInSMSDailyBudget,
+	return s.newDailyQuota("sms:sign-in", s.SignInSMSDailyBudget,
 		"We can’t send more codes by SMS today. Use email instead.").Consume(tx, 1)
 }
 

@@ -13,6 +13,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
 	"ariya/internal/platform/idempotency"
 	"ariya/internal/platform/quota"
 	"ariya/internal/platform/text"
@@ -70,8 +71,10 @@ func (s *Service) StartCheckout(ctx context.Context, order Order) (api.Checkout,
 func (s *Service) attemptCheckout(ctx context.Context, order Order) (Payment, error) {
 	payment, isReplay, err := s.claimPayment(ctx, order)
 	switch {
-	case err != nil || payment.CheckoutURL != "":
-		return payment, err
+	case err != nil:
+		return Payment{}, err
+	case payment.CheckoutURL != "":
+		return payment, nil
 	case !isReplay:
 		return s.initializeCheckout(ctx, order, payment)
 	case s.Clock.Now().Sub(payment.CreatedAt) > initializationTimeout:
@@ -89,7 +92,7 @@ func (s *Service) claimPayment(ctx context.Context, order Order) (payment Paymen
 	db, limit := s.DB.WithContext(ctx), s.buildCheckoutQuota(order.Event.ID)
 	limitError := limit.Consume(db, 1)
 
-	err = s.RunTransaction(ctx, func(tx *gorm.DB) error {
+	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		var paymentID uuid.UUID
 		paymentID, isReplay, err = idempotency.ClaimKey(tx, order.buildIdempotencyRequest())
 		switch {
@@ -118,10 +121,10 @@ func (s *Service) buildCheckoutQuota(eventID uuid.UUID) quota.Quota {
 	return quota.Quota{
 		Key:         "checkouts:" + eventID.String(),
 		WindowStart: s.Clock.Now().Truncate(time.Minute),
-		Limit:       s.Config.CheckoutsPerMinute,
+		Limit:       s.CheckoutsPerMinute,
 		ExceededError: apperror.RateLimited(fmt.Sprintf(
 			"So many people are paying that this event has reached its limit of %s payments a minute. Try again in a moment.",
-			text.FormatCount(s.Config.CheckoutsPerMinute))),
+			text.FormatCount(s.CheckoutsPerMinute))),
 	}
 }
 
@@ -131,7 +134,7 @@ func (s *Service) createPayment(tx *gorm.DB, paymentID uuid.UUID, order Order) (
 		ID: paymentID, EventID: order.Event.ID, Kind: order.Kind, AmountKobo: order.AmountKobo,
 		PayerName: order.PayerName, PayerEmail: order.PayerEmail, PayerPhone: order.PayerPhone, OriginPath: order.OriginPath,
 		Status: api.PaymentStatusPending, ProviderRef: rand.Text(),
-		VerifyDueAt: new(now.Add(s.Config.SweepInterval)), CreatedAt: now,
+		VerifyDueAt: new(now.Add(s.SweepInterval)), CreatedAt: now,
 	}
 	isFree := order.AmountKobo == 0
 	if isFree {
@@ -142,8 +145,11 @@ func (s *Service) createPayment(tx *gorm.DB, paymentID uuid.UUID, order Order) (
 	if err := tx.Create(&payment).Error; err != nil {
 		return Payment{}, err
 	}
-	if err := order.Prepare(tx, payment); err != nil || !isFree {
+	if err := order.Prepare(tx, payment); err != nil {
 		return payment, err
 	}
-	return payment, s.fulfillers[payment.Kind].FulfillPayment(tx, payment)
+	if !isFree {
+		return payment, nil
+	}
+	return payment, s.Fulfillers[payment.Kind].FulfillPayment(tx, payment)
 }

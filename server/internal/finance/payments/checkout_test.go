@@ -52,9 +52,9 @@ func TestRepeatedKeyWithAnotherAmountIsRefused(t *testing.T) {
 	client := fixture.createClientWithFixedKey()
 	fixture.postSpray(client, nil).RequireSuccess()
 
-	refusal := fixture.postSpray(client, apiclient.JSON{"amountKobo": 2 * sprayKobo}).RequireError(http.StatusConflict)
+	appError := fixture.postSpray(client, apiclient.JSON{"amountKobo": 2 * sprayKobo}).RequireError(http.StatusConflict)
 
-	assert.Equal(t, "idempotency_conflict", refusal.Code)
+	assert.Equal(t, "idempotency_conflict", appError.Code)
 }
 
 func TestConcurrentSubmitsCreateOneCheckout(t *testing.T) {
@@ -100,9 +100,9 @@ func TestCheckoutPastTheLimitIsRefusedWithTheLimit(t *testing.T) {
 	fixture.StartSpray(nil)
 	fixture.StartSpray(nil)
 
-	refusal := fixture.postSpray(fixture.Public, nil).RequireError(http.StatusTooManyRequests)
+	appError := fixture.postSpray(fixture.Public, nil).RequireError(http.StatusTooManyRequests)
 
-	assert.Contains(t, refusal.Message, "2 payments a minute")
+	assert.Contains(t, appError.Message, "2 payments a minute")
 	assert.Equal(t, 2, fixture.CountRows("payments"))
 }
 

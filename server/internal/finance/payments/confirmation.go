@@ -14,15 +14,19 @@ import (
 	"ariya/internal/finance/wallet"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/money"
+	"ariya/internal/platform/optional"
 )
 
-// confirmPayment is the only way in which a charge succeeds. The webhook, the sweep and the
+// ConfirmPayment is the only way in which a charge succeeds. The webhook, the sweep and the
 // payer's polling may all call it at once: the row lock lets one of them credit the wallet.
-func (s *Service) confirmPayment(ctx context.Context, charge paystack.Transaction) error {
-	return s.RunTransaction(ctx, func(tx *gorm.DB) error {
+func (s *Service) ConfirmPayment(ctx context.Context, charge paystack.Transaction) error {
+	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		payment, isFound, err := findByReference(tx.Clauses(database.ForUpdate), charge.Reference)
-		if err != nil || !isFound || payment.Status == api.PaymentStatusSucceeded {
+		if err != nil {
 			return err
+		}
+		if !isFound || payment.Status == api.PaymentStatusSucceeded {
+			return nil
 		}
 		if !charge.WasPaid() || charge.AmountKobo != payment.AmountKobo || charge.Currency != paystack.Currency {
 			return s.recordMismatch(tx, charge)
@@ -38,7 +42,7 @@ func (s *Service) confirmPayment(ctx context.Context, charge paystack.Transactio
 		if refusalReason != "" {
 			return s.refusePayment(tx, payment, refusalReason)
 		}
-		return s.wallet.CreditPayment(tx, wallet.Credit{
+		return s.Wallet.CreditPayment(tx, wallet.Credit{
 			EventID: payment.EventID, PaymentID: payment.ID, Source: wallet.Source(payment.Kind), Label: payment.PayerName,
 			GrossKobo: payment.AmountKobo, PlatformFeeKobo: payment.PlatformFeeKobo,
 			ProviderFeeKobo: payment.ProviderFeeKobo, IsFeeEstimated: charge.FeeKobo == nil,
@@ -59,23 +63,21 @@ func selectUnconfirmed(db *gorm.DB, reference string) *gorm.DB {
 }
 
 func (s *Service) markSucceeded(tx *gorm.DB, payment *Payment, charge paystack.Transaction) error {
-	providerFeeKobo := money.EstimateProviderFee(payment.AmountKobo)
-	if charge.FeeKobo != nil {
-		providerFeeKobo = *charge.FeeKobo
-	}
-	// Updates also assigns the values to payment.
-	return tx.Model(payment).Updates(map[string]any{
-		"status": api.PaymentStatusSucceeded, "completed_at": s.Clock.Now(),
-		"provider_id": charge.ID, "provider_status": charge.Status,
-		"provider_fee_kobo": providerFeeKobo, "platform_fee_kobo": money.ComputePlatformFee(payment.AmountKobo),
-		"decline_reason": "", "mismatch": "", "verify_due_at": nil,
-	}).Error
+	payment.Status, payment.CompletedAt = api.PaymentStatusSucceeded, new(s.Clock.Now())
+	payment.ProviderID, payment.ProviderStatus = charge.ID, charge.Status
+	payment.ProviderFeeKobo = optional.GetOr(charge.FeeKobo, money.EstimateProviderFee(payment.AmountKobo))
+	payment.PlatformFeeKobo = money.ComputePlatformFee(payment.AmountKobo)
+	payment.DeclineReason, payment.Mismatch, payment.VerifyDueAt = "", "", nil
+	return tx.Select(
+		"status", "completed_at", "provider_id", "provider_status", "provider_fee_kobo", "platform_fee_kobo",
+		"decline_reason", "mismatch", "verify_due_at",
+	).Updates(payment).Error
 }
 
 // fulfillPayment delivers the purchase, or returns the reason why it cannot.
 func (s *Service) fulfillPayment(tx *gorm.DB, payment Payment) (api.RefusalReason, error) {
-	fulfiller := s.fulfillers[payment.Kind]
-	reason, err := findEventRefusal(tx, payment)
+	fulfiller := s.Fulfillers[payment.Kind]
+	reason, err := findEventRefusalReason(tx, payment)
 	if err != nil {
 		return "", err
 	}
@@ -92,8 +94,8 @@ func (s *Service) fulfillPayment(tx *gorm.DB, payment Payment) (api.RefusalReaso
 	}
 }
 
-// findEventRefusal returns why the payment's event can take no money, or "" when it can.
-func findEventRefusal(tx *gorm.DB, payment Payment) (api.RefusalReason, error) {
+// findEventRefusalReason returns why the payment's event can take no money, or "" when it can.
+func findEventRefusalReason(tx *gorm.DB, payment Payment) (api.RefusalReason, error) {
 	query := tx.Table("events").Select("status, "+events.IsHostDeletedSQL+" AS is_host_deleted").Where("id = ?", payment.EventID)
 	// A concurrent cancellation must wait for this ticket in order to refund it. It leaves gifts alone.
 	if payment.Kind == api.PaymentKindTicket {

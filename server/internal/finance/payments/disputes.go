@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/finance/paystack"
+	"ariya/internal/platform/database"
 )
 
 type disputeStatus string
@@ -43,7 +44,7 @@ func (s *Service) newDispute(payment Payment, report paystack.Dispute) dispute {
 }
 
 func (s *Service) applyDisputeReport(ctx context.Context, payment Payment, report paystack.Dispute) error {
-	return s.RunTransaction(ctx, func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		if err := LockRefunds(tx, payment.EventID); err != nil {
 			return err
 		}
@@ -65,8 +66,11 @@ func (s *Service) applyDisputeReport(ctx context.Context, payment Payment, repor
 }
 
 func (s *Service) recordDispute(tx *gorm.DB, payment Payment, reported dispute) error {
-	if err := tx.Create(&reported).Error; err != nil || reported.Status == disputeWon {
+	if err := tx.Create(&reported).Error; err != nil {
 		return err
+	}
+	if reported.Status == disputeWon {
+		return nil
 	}
 	s.Logger.Warn("payment is disputed", "reference", payment.ProviderRef, "status", reported.Status)
 	if err := s.bookMissingDebits(tx, payment); err != nil {
@@ -82,7 +86,7 @@ func (s *Service) resolveDispute(tx *gorm.DB, payment Payment, stored, reported 
 	if err := tx.Model(&stored).Update("status", disputeWon).Error; err != nil {
 		return err
 	}
-	if err := s.wallet.ReverseDebit(tx, stored.ID); err != nil {
+	if err := s.Wallet.ReverseDebit(tx, stored.ID); err != nil {
 		return err
 	}
 	if reported.Status == disputeLost {

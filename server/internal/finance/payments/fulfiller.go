@@ -5,7 +5,6 @@ import (
 
 	"gorm.io/gorm"
 
-	"ariya/internal/api"
 	"ariya/internal/platform/apperror"
 )
 
@@ -27,9 +26,4 @@ type Fulfiller interface {
 	// RevokePayment runs when a refund or dispute of a fulfilled payment starts at Paystack.
 	// returnedKobo is the running total, and includes the refunds of RequestRefund.
 	RevokePayment(tx *gorm.DB, payment Payment, returnedKobo int64) error
-}
-
-// RegisterFulfiller sets the Fulfiller of kind. Call it while the services are being created.
-func (s *Service) RegisterFulfiller(kind api.PaymentKind, fulfiller Fulfiller) {
-	s.fulfillers[kind] = fulfiller
 }

@@ -2,7 +2,6 @@ package payments
 
 import (
 	"context"
-	"io"
 
 	"ariya/internal/api"
 	"ariya/internal/platform/database"
@@ -17,18 +16,6 @@ func (h Handler) GetPayment(ctx context.Context, request api.GetPaymentRequestOb
 		return nil, err
 	}
 	return api.GetPayment200JSONResponse(h.toResponse(receipt)), nil
-}
-
-func (h Handler) ReceivePaystackWebhook(
-	ctx context.Context, request api.ReceivePaystackWebhookRequestObject,
-) (api.ReceivePaystackWebhookResponseObject, error) {
-	body, err := io.ReadAll(request.Body)
-	if err != nil {
-		return nil, err
-	}
-	return api.ReceivePaystackWebhook200Response{}, h.Service.HandleWebhook(ctx, Webhook{
-		Body: body, LegacySignature: request.Params.XPaystackSignature, TimestampedSignature: request.Params.PaystackSignature,
-	})
 }
 
 func (h Handler) toResponse(receipt Receipt) api.Payment {

@@ -11,6 +11,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/finance/paystack"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
 	"ariya/internal/platform/idempotency"
 )
 
@@ -22,7 +23,7 @@ func (s *Service) initializeCheckout(ctx context.Context, order Order, payment P
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), initializationTimeout)
 	defer cancel()
 
-	checkoutURL, err := s.paystack.InitializeTransaction(ctx, paystack.TransactionInput{
+	checkoutURL, err := s.Paystack.InitializeTransaction(ctx, paystack.TransactionInput{
 		Reference:   payment.ProviderRef,
 		Email:       s.choosePayerEmail(payment),
 		AmountKobo:  payment.AmountKobo,
@@ -37,10 +38,14 @@ func (s *Service) initializeCheckout(ctx context.Context, order Order, payment P
 	}
 
 	update := s.DB.WithContext(ctx).Model(&payment).Where("status <> 'failed'").Update("checkout_url", checkoutURL)
-	if update.Error == nil && update.RowsAffected == 0 {
+	if update.Error != nil {
+		return Payment{}, update.Error
+	}
+	if update.RowsAffected == 0 {
 		return Payment{}, errCheckoutNotReady // A replay has abandoned this payment and released its stock.
 	}
-	return payment, update.Error
+	payment.CheckoutURL = checkoutURL
+	return payment, nil
 }
 
 // choosePayerEmail makes up an address when the payer gave none, because Paystack requires one.
@@ -48,21 +53,24 @@ func (s *Service) choosePayerEmail(payment Payment) string {
 	if payment.PayerEmail != nil {
 		return *payment.PayerEmail
 	}
-	return "payer-" + strings.ToLower(payment.ProviderRef) + "@" + s.Config.PayerEmailDomain
+	return "payer-" + strings.ToLower(payment.ProviderRef) + "@" + s.PayerEmailDomain
 }
 
 // abandonCheckout fails a payment whose checkout URL nobody received. Paystack accepts a
 // reference only once, so the key is released and a retry creates another payment.
 func (s *Service) abandonCheckout(ctx context.Context, order Order, payment Payment) error {
-	return s.RunTransaction(ctx, func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		update := tx.Model(&payment).Where("status = 'pending' AND checkout_url = ''").
 			Updates(map[string]any{"status": api.PaymentStatusFailed, "completed_at": s.Clock.Now(), "verify_due_at": nil})
-		if update.Error != nil || update.RowsAffected == 0 {
+		if update.Error != nil {
 			return update.Error
+		}
+		if update.RowsAffected == 0 {
+			return nil
 		}
 		if err := idempotency.ReleaseKey(tx, order.buildIdempotencyRequest(), payment.ID); err != nil {
 			return err
 		}
-		return s.fulfillers[payment.Kind].ReleasePayment(tx, payment)
+		return s.Fulfillers[payment.Kind].ReleasePayment(tx, payment)
 	})
 }

@@ -19,18 +19,18 @@ var refusalExplanations = map[api.RefusalReason]string{
 
 // notifyPayerOfRefund queues an SMS or email, unless the payer gave no contact.
 func (s *Service) notifyPayerOfRefund(tx *gorm.DB, payment Payment, refund Refund) error {
-	channel, recipient, isReachable := s.notify.ChooseRecipient(payment.PayerPhone, payment.PayerEmail)
+	channel, recipient, isReachable := s.Notify.ChooseRecipient(payment.PayerPhone, payment.PayerEmail)
 	if !isReachable {
 		return nil
 	}
-	event, err := s.events.GetEvent(tx, payment.EventID)
+	event, err := s.Events.GetEvent(tx, payment.EventID)
 	if err != nil {
 		return err
 	}
 	notice := fmt.Sprintf("Your %s for %s is being refunded%s. It can take up to 10 working days.",
 		money.FormatNaira(refund.AmountKobo), event.Title, refusalExplanations[payment.RefusalReason])
 	receiptURL := s.BuildReceiptURL(payment.ID)
-	return s.notify.QueueMessages(tx, notify.Message{
+	return s.Notify.QueueMessages(tx, notify.Message{
 		Channel: channel, Recipient: recipient, Kind: "refund",
 		Subject: "Your refund for " + event.Title, Body: notice + " " + receiptURL,
 		Layout: notify.EmailLayout{

@@ -59,7 +59,7 @@ func (p Payment) IsInProgress() bool {
 
 // BuildReceiptURL returns the permanent status page of a payment.
 func (s *Service) BuildReceiptURL(paymentID uuid.UUID) string {
-	return s.Config.PublicURL + "/p/" + paymentID.String()
+	return s.PublicURL + "/p/" + paymentID.String()
 }
 
 // GetPayment returns a payment as it is stored. db may be a transaction.

@@ -30,7 +30,7 @@ func (s *Service) GetReceipt(ctx context.Context, paymentID uuid.UUID) (Receipt,
 		return Receipt{}, err
 	}
 	db, receipt := s.DB.WithContext(ctx), Receipt{Payment: payment}
-	if receipt.Event, err = s.events.GetEvent(db, payment.EventID); err != nil {
+	if receipt.Event, err = s.Events.GetEvent(db, payment.EventID); err != nil {
 		return Receipt{}, err
 	}
 	receipt.Refunds, err = listRefunds(db, paymentID)
@@ -40,16 +40,22 @@ func (s *Service) GetReceipt(ctx context.Context, paymentID uuid.UUID) (Receipt,
 func (s *Service) pollPayment(ctx context.Context, paymentID uuid.UUID) (Payment, error) {
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
 	payment, err := s.GetPayment(db, paymentID)
-	if err != nil || payment.Status == api.PaymentStatusSucceeded {
+	if err != nil {
 		return payment, err
 	}
+	if payment.Status == api.PaymentStatusSucceeded {
+		return payment, nil
+	}
 	claim := db.Model(&payment).Where("polled_at IS NULL OR polled_at <= ?", now.Add(-minPollVerifyInterval)).Update("polled_at", now)
-	if claim.Error != nil || claim.RowsAffected == 0 {
+	if claim.Error != nil {
 		return payment, claim.Error
+	}
+	if claim.RowsAffected == 0 {
+		return payment, nil
 	}
 
 	verifyContext, cancel := context.WithTimeout(ctx, pollVerifyTimeout)
 	defer cancel()
-	s.attemptVerification(verifyContext, payment.ProviderRef)
+	s.AttemptVerification(verifyContext, payment.ProviderRef)
 	return s.GetPayment(db, paymentID)
 }

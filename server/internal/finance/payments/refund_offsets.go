@@ -28,8 +28,11 @@ func offsetLostDisputes(tx *gorm.DB, payment Payment) error {
 		SELECT (SELECT coalesce(sum(amount_kobo), 0) FROM refunds WHERE payment_id = ? AND status <> 'failed')
 		     + (SELECT coalesce(sum(amount_kobo), 0) FROM disputes WHERE payment_id = ? AND status = 'lost')`,
 		payment.ID, payment.ID).Scan(&claimedKobo).Error
-	if err != nil || claimedKobo <= payment.AmountKobo {
+	if err != nil {
 		return err
+	}
+	if claimedKobo <= payment.AmountKobo {
+		return nil
 	}
 	return reduceAwaitingRefunds(tx, payment, claimedKobo-payment.AmountKobo)
 }

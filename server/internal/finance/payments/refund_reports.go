@@ -9,11 +9,12 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/finance/paystack"
 	"ariya/internal/finance/wallet"
+	"ariya/internal/platform/database"
 )
 
 // applyRefundReports brings a payment's refunds in line with what Paystack reports.
 func (s *Service) applyRefundReports(ctx context.Context, payment Payment, reports []paystack.Refund) error {
-	return s.RunTransaction(ctx, func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		if err := LockRefunds(tx, payment.EventID); err != nil {
 			return err
 		}
@@ -36,8 +37,11 @@ func (s *Service) applyRefundReport(tx *gorm.DB, payment Payment, report paystac
 	}
 	// The refund that pays an accepted dispute is already booked as that dispute.
 	_, isDisputed, err := findDispute(tx, payment, int64(report.DisputeID))
-	if err != nil || isDisputed || report.Status == paystack.RefundFailed || report.AmountKobo <= 0 {
+	if err != nil {
 		return err
+	}
+	if isDisputed || report.Status == paystack.RefundFailed || report.AmountKobo <= 0 {
+		return nil
 	}
 
 	// An operator who pays an unfunded refund at Paystack must not cause a second one.
@@ -83,7 +87,7 @@ func (s *Service) createExternalRefund(tx *gorm.DB, payment Payment, report pays
 }
 
 func (s *Service) bookExternalRefund(tx *gorm.DB, payment Payment, refund Refund, report paystack.Refund) error {
-	changes := map[string]any{"is_external": true, "attempt_count": 1, "due_at": s.Clock.Now().Add(s.Config.SweepInterval)}
+	changes := map[string]any{"is_external": true, "attempt_count": 1, "due_at": s.Clock.Now().Add(s.SweepInterval)}
 	if err := tx.Model(&refund).Updates(changes).Error; err != nil {
 		return err
 	}
@@ -117,7 +121,7 @@ func (s *Service) failRefund(tx *gorm.DB, refund Refund, reason string) error {
 	if err := tx.Model(&refund).Updates(changes).Error; err != nil {
 		return err
 	}
-	if err := s.wallet.ReverseDebit(tx, refund.ID); err != nil {
+	if err := s.Wallet.ReverseDebit(tx, refund.ID); err != nil {
 		return err
 	}
 	payment, err := s.GetPayment(tx, refund.PaymentID)
@@ -142,7 +146,7 @@ func (s *Service) bookMissingDebits(tx *gorm.DB, payment Payment) error {
 	}
 	for _, debit := range debits {
 		debit.EventID, debit.PaymentID, debit.CanOverdraw = payment.EventID, payment.ID, true
-		if _, err := s.wallet.DebitPayment(tx, debit); err != nil {
+		if _, err := s.Wallet.DebitPayment(tx, debit); err != nil {
 			return err
 		}
 	}

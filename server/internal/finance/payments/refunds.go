@@ -82,26 +82,31 @@ func (r Refund) toDebit() wallet.Debit {
 
 // fundRefund debits and queues a refund that awaits funds, if the wallet covers it.
 func (s *Service) fundRefund(tx *gorm.DB, refund *Refund) error {
-	isCovered, err := s.wallet.DebitPayment(tx, refund.toDebit())
-	if err != nil || !isCovered {
+	isCovered, err := s.Wallet.DebitPayment(tx, refund.toDebit())
+	if err != nil {
 		return err
+	}
+	if !isCovered {
+		return nil
 	}
 	return s.queueRefund(tx, refund)
 }
 
 func (s *Service) queueRefund(tx *gorm.DB, refund *Refund) error {
-	database.RunAfterCommit(tx, func() { s.Jobs.EnqueueSweep(refundSweepName) })
-	return tx.Model(refund).Updates(map[string]any{"status": api.RefundStatusRequested, "due_at": s.Clock.Now()}).Error
+	database.RunAfterCommit(tx, func() { s.Jobs.EnqueueSweep(RefundSweepName) })
+	refund.Status, refund.DueAt = api.RefundStatusRequested, new(s.Clock.Now())
+	return tx.Select("status", "due_at").Updates(refund).Error
 }
 
-func (s *Service) fundAwaitingRefunds(ctx context.Context) error {
+// FundAwaitingRefunds queues each refund that its wallet now covers.
+func (s *Service) FundAwaitingRefunds(ctx context.Context) error {
 	var eventIDs []uuid.UUID
 	err := s.DB.WithContext(ctx).Model(&Refund{}).Where("status = 'awaiting_funds'").Distinct().Pluck("event_id", &eventIDs).Error
 	if err != nil {
 		return err
 	}
 	for _, eventID := range eventIDs {
-		if err := s.RunTransaction(ctx, func(tx *gorm.DB) error { return s.fundEventRefunds(tx, eventID) }); err != nil {
+		if err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error { return s.fundEventRefunds(tx, eventID) }); err != nil {
 			return err
 		}
 	}
@@ -115,15 +120,18 @@ func (s *Service) fundEventRefunds(tx *gorm.DB, eventID uuid.UUID) error {
 	}
 	var refunds []Refund
 	err := tx.Where("event_id = ? AND status = 'awaiting_funds'", eventID).
-		// A payer who has gone to their bank in the meantime must not be paid twice.
+		// An open dispute can return the same money, so its refund waits until the dispute ends.
 		Where("NOT EXISTS (SELECT FROM disputes WHERE disputes.payment_id = refunds.payment_id AND disputes.status = 'open')").
 		Order("amount_kobo, created_at").Find(&refunds).Error
 	if err != nil {
 		return err
 	}
 	for _, refund := range refunds {
-		if err := s.fundRefund(tx, &refund); err != nil || refund.Status == api.RefundStatusAwaitingFunds {
+		if err := s.fundRefund(tx, &refund); err != nil {
 			return err
+		}
+		if refund.Status == api.RefundStatusAwaitingFunds {
+			return nil
 		}
 	}
 	return nil
@@ -148,8 +156,19 @@ func sumReturned(tx *gorm.DB, payment Payment) (int64, error) {
 // revokePayment takes back the purchase after a refund or dispute that started at Paystack.
 func (s *Service) revokePayment(tx *gorm.DB, payment Payment) error {
 	returnedKobo, err := sumReturned(tx, payment)
-	if err != nil || !payment.IsFulfilled() {
+	if err != nil {
 		return err
 	}
-	return s.fulfillers[payment.Kind].RevokePayment(tx, payment, returnedKobo)
+	if !payment.IsFulfilled() {
+		return nil
+	}
+	return s.Fulfillers[payment.Kind].RevokePayment(tx, payment, returnedKobo)
+}
+
+// SumUnfundedRefunds returns the gross of the refunds that the wallet of eventID cannot cover yet.
+func SumUnfundedRefunds(db *gorm.DB, eventID uuid.UUID) (int64, error) {
+	var unfundedKobo int64
+	err := db.Model(&Refund{}).Select("coalesce(sum(amount_kobo), 0)").
+		Where("status = 'awaiting_funds' AND event_id = ?", eventID).Scan(&unfundedKobo).Error
+	return unfundedKobo, err
 }

@@ -2,14 +2,18 @@
 package payments
 
 import (
+	"log/slog"
 	"time"
+
+	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
 	"ariya/internal/finance/paystack"
 	"ariya/internal/finance/wallet"
-	"ariya/internal/platform/infra"
+	"ariya/internal/platform/clock"
+	"ariya/internal/platform/jobs"
 )
 
 const (
@@ -21,32 +25,19 @@ const (
 
 // Service runs checkouts, confirms payments and refunds them.
 type Service struct {
-	*infra.Resources
-	events     *events.Service
-	notify     *notify.Service
-	paystack   *paystack.Client
-	wallet     *wallet.Service
-	fulfillers map[api.PaymentKind]Fulfiller
-}
+	DB                 *gorm.DB
+	Clock              clock.Clock
+	Logger             *slog.Logger
+	Jobs               jobs.Queue
+	PublicURL          string
+	PayerEmailDomain   string
+	CheckoutsPerMinute int
+	SweepInterval      time.Duration
+	Paystack           *paystack.Client
+	Events             *events.Service
+	Notify             *notify.Service
+	Wallet             *wallet.Service
 
-// NewService creates the service and registers its sweeps.
-func NewService(
-	resources *infra.Resources,
-	eventsService *events.Service,
-	notifyService *notify.Service,
-	paystackClient *paystack.Client,
-	walletService *wallet.Service,
-) *Service {
-	service := &Service{
-		Resources:  resources,
-		events:     eventsService,
-		notify:     notifyService,
-		paystack:   paystackClient,
-		wallet:     walletService,
-		fulfillers: map[api.PaymentKind]Fulfiller{},
-	}
-	resources.Jobs.RegisterSweep("payments:verify", service.verifyDuePayments)
-	resources.Jobs.RegisterSweep("payments:fund-refunds", service.fundAwaitingRefunds)
-	resources.Jobs.RegisterSweep(refundSweepName, service.processDueRefunds)
-	return service
+	// Fulfillers has one entry for each payment kind.
+	Fulfillers map[api.PaymentKind]Fulfiller `exhaustruct:"optional"`
 }

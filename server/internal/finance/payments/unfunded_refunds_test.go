@@ -21,9 +21,9 @@ func TestUnfundedRefundBlocksPayouts(t *testing.T) {
 	fixture.PaySpray(apiclient.JSON{"amountKobo": 2_000_00})
 	fixture.SettlePayments()
 
-	refusal := fixture.Host.PostPayout(fixture.Event, 1_000_00).RequireError(http.StatusConflict)
+	appError := fixture.Host.PostPayout(fixture.Event, 1_000_00).RequireError(http.StatusConflict)
 
-	assert.Equal(t, "refunds_awaiting_funds", refusal.Code)
+	assert.Equal(t, "refunds_awaiting_funds", appError.Code)
 }
 
 func TestLostDisputeReplacesAnUnfundedRefund(t *testing.T) {

@@ -5,47 +5,26 @@ import (
 	"errors"
 	"time"
 
-	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/finance/paystack"
+	"ariya/internal/platform/database"
 )
 
 // verificationWindow is how long the sweep asks about an unpaid checkout. A webhook confirms it at any age.
 const verificationWindow = 72 * time.Hour
 
-// verifyDuePayments finds the successes whose webhook was lost, and the declines, which have no webhook.
-func (s *Service) verifyDuePayments(ctx context.Context) error {
-	startedAt := s.Clock.Now()
-	for {
-		payments, err := s.claimDuePayments(ctx, startedAt)
-		if err != nil || len(payments) == 0 {
-			return err
-		}
-		var verifications errgroup.Group
-		for _, payment := range payments {
-			verifications.Go(func() error {
-				s.attemptVerification(ctx, payment.ProviderRef)
-				return s.scheduleVerification(ctx, payment)
-			})
-		}
-		if err := verifications.Wait(); err != nil {
-			return err
-		}
+// VerifyDuePayments finds the successes whose webhook was lost, and the declines, which have no webhook.
+func (s *Service) VerifyDuePayments(ctx context.Context) error {
+	queue := database.WorkQueue[Payment]{
+		DB: s.DB, Clock: s.Clock, Table: "payments", DueColumn: "verify_due_at", AttemptColumn: "verify_count",
+		LeaseDuration: sweepLease, BatchSize: sweepBatchSize,
 	}
-}
-
-func (s *Service) claimDuePayments(ctx context.Context, dueAt time.Time) ([]Payment, error) {
-	var payments []Payment
-	err := s.DB.WithContext(ctx).Raw(`
-		WITH due AS MATERIALIZED (
-			SELECT id FROM payments WHERE verify_due_at <= ? ORDER BY verify_due_at LIMIT ? FOR NO KEY UPDATE SKIP LOCKED
-		)
-		UPDATE payments SET verify_due_at = ?, verify_count = verify_count + 1
-		FROM due WHERE payments.id = due.id
-		RETURNING payments.*`, dueAt, sweepBatchSize, s.Clock.Now().Add(sweepLease)).Scan(&payments).Error
-	return payments, err
+	return queue.ProcessDueRows(ctx, func(ctx context.Context, payment Payment) error {
+		s.AttemptVerification(ctx, payment.ProviderRef)
+		return s.scheduleVerification(ctx, payment)
+	})
 }
 
 func (s *Service) scheduleVerification(ctx context.Context, payment Payment) error {
@@ -56,8 +35,8 @@ func (s *Service) scheduleVerification(ctx context.Context, payment Payment) err
 	return selectUnconfirmed(s.DB.WithContext(ctx), payment.ProviderRef).Update("verify_due_at", dueAt).Error
 }
 
-// attemptVerification only logs a failure, because the sweep asks again.
-func (s *Service) attemptVerification(ctx context.Context, reference string) {
+// AttemptVerification only logs a failure, because the sweep asks again.
+func (s *Service) AttemptVerification(ctx context.Context, reference string) {
 	if err := s.verifyPayment(ctx, reference); err != nil && !errors.Is(err, paystack.ErrTransactionNotFound) {
 		s.Logger.Warn("payment verification failed", "reference", reference, "error", err)
 	}
@@ -65,7 +44,7 @@ func (s *Service) attemptVerification(ctx context.Context, reference string) {
 
 // verifyPayment copies Paystack's state of a charge to its payment.
 func (s *Service) verifyPayment(ctx context.Context, reference string) error {
-	charge, err := s.paystack.VerifyTransaction(ctx, reference)
+	charge, err := s.Paystack.VerifyTransaction(ctx, reference)
 	if err != nil {
 		return err
 	}
@@ -73,7 +52,7 @@ func (s *Service) verifyPayment(ctx context.Context, reference string) error {
 	changes := map[string]any{"provider_status": charge.Status}
 	switch {
 	case charge.Status == paystack.TransactionSuccess:
-		return s.confirmPayment(ctx, charge)
+		return s.ConfirmPayment(ctx, charge)
 	case charge.WasPaid():
 		// Paystack has already returned the money, as it does with a late bank transfer.
 		return s.recordMismatch(db, charge)

@@ -46,10 +46,13 @@ func (c *Client) ResolveAccountName(ctx context.Context, bankCode, accountNumber
 	}
 	query := url.Values{"bank_code": {bankCode}, "account_number": {accountNumber}}
 	result, err := sendRequest[account](ctx, c, http.MethodGet, "/bank/resolve?"+query.Encode(), nil)
-	if err == nil && result.Data.Name == "" {
-		err = errors.New("response has no account_name")
+	if err != nil {
+		return "", err
 	}
-	return result.Data.Name, err
+	if result.Data.Name == "" {
+		return "", errors.New("response has no account_name")
+	}
+	return result.Data.Name, nil
 }
 
 // CreateRecipient returns the code that transfers to a bank account use. Repeating it returns the same code.
@@ -64,8 +67,11 @@ func (c *Client) CreateRecipient(ctx context.Context, bankCode, accountNumber, a
 		"bank_code":      bankCode,
 		"currency":       Currency,
 	})
-	if err == nil && result.Data.Code == "" {
-		err = errors.New("response has no recipient_code")
+	if err != nil {
+		return "", err
 	}
-	return result.Data.Code, err
+	if result.Data.Code == "" {
+		return "", errors.New("response has no recipient_code")
+	}
+	return result.Data.Code, nil
 }

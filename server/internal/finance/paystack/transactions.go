@@ -66,10 +66,13 @@ func (c *Client) InitializeTransaction(ctx context.Context, input TransactionInp
 		"callback_url": input.CallbackURL,
 		"metadata":     map[string]string{"cancel_action": input.CancelURL},
 	})
-	if err == nil && result.Data.AuthorizationURL == "" {
-		err = errors.New("response has no authorization_url")
+	if err != nil {
+		return "", err
 	}
-	return result.Data.AuthorizationURL, err
+	if result.Data.AuthorizationURL == "" {
+		return "", errors.New("response has no authorization_url")
+	}
+	return result.Data.AuthorizationURL, nil
 }
 
 // VerifyTransaction returns the current state of a charge, or ErrTransactionNotFound.

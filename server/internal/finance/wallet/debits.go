@@ -43,8 +43,11 @@ func (s *Service) DebitPayment(tx *gorm.DB, debit Debit) (isCovered bool, err er
 	netKobo := prorateAmount(balance.remainingNetKobo, grossKobo, balance.remainingGrossKobo)
 	if !debit.CanOverdraw {
 		totals, err := GetTotals(tx, debit.EventID)
-		if err != nil || totals.BalanceKobo() < netKobo {
+		if err != nil {
 			return false, err
+		}
+		if totals.BalanceKobo() < netKobo {
+			return false, nil
 		}
 	}
 	entry := balance.newEntry(debit.Kind, debit.ID, -netKobo)
@@ -56,8 +59,11 @@ func (s *Service) DebitPayment(tx *gorm.DB, debit Debit) (isCovered bool, err er
 // It does nothing when debitID was never booked.
 func (s *Service) ReverseDebit(tx *gorm.DB, debitID uuid.UUID) error {
 	debit, isBooked, err := findDebit(tx, debitID)
-	if err != nil || !isBooked {
+	if err != nil {
 		return err
+	}
+	if !isBooked {
+		return nil
 	}
 	balance, err := lockPaymentBalance(tx, debit.EventID, *debit.PaymentID)
 	if err != nil {
@@ -69,7 +75,7 @@ func (s *Service) ReverseDebit(tx *gorm.DB, debitID uuid.UUID) error {
 }
 
 func lockPaymentBalance(tx *gorm.DB, eventID, paymentID uuid.UUID) (paymentBalance, error) {
-	if err := lockWallet(tx, eventID); err != nil {
+	if err := Lock(tx, eventID); err != nil {
 		return paymentBalance{}, err
 	}
 	balances, err := findPaymentBalances(tx, paymentID)

@@ -5,72 +5,74 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"ariya/dev/testserver"
 )
 
 func TestRefundBeforeSettlementComesFromPending(t *testing.T) {
-	f := startFundedFixture(t)
+	f := testserver.StartWithFundedWallet(t)
 
-	f.refundAtPaystack(f.payGift(), grossKobo)
+	f.RefundAtPaystack(f.PayGift(), testserver.GiftGrossKobo)
 
-	assert.Equal(t, balances{availableKobo: netKobo}, f.getBalances())
+	assert.Equal(t, testserver.Balances{AvailableKobo: testserver.GiftNetKobo}, f.GetBalances())
 }
 
 func TestRefundAfterSettlementComesFromAvailable(t *testing.T) {
-	f := startFixture(t)
-	settled := f.payGift()
+	f := testserver.StartWithWallet(t)
+	settled := f.PayGift()
 	f.SettlePayments()
-	f.payGift()
+	f.PayGift()
 
-	f.refundAtPaystack(settled, grossKobo)
+	f.RefundAtPaystack(settled, testserver.GiftGrossKobo)
 
-	assert.Equal(t, balances{pendingKobo: netKobo}, f.getBalances())
+	assert.Equal(t, testserver.Balances{PendingKobo: testserver.GiftNetKobo}, f.GetBalances())
 }
 
 func TestSettlementReleasesOnlyWhatARefundLeft(t *testing.T) {
-	f := startFixture(t)
-	f.refundAtPaystack(f.payGift(), grossKobo/2)
+	f := testserver.StartWithWallet(t)
+	f.RefundAtPaystack(f.PayGift(), testserver.GiftGrossKobo/2)
 
 	f.SettlePayments()
 
-	assert.Equal(t, balances{availableKobo: netKobo / 2}, f.getBalances())
+	assert.Equal(t, testserver.Balances{AvailableKobo: testserver.GiftNetKobo / 2}, f.GetBalances())
 }
 
 func TestUnevenPartialRefundsAddUpToTheNet(t *testing.T) {
-	f := startFixture(t)
-	checkout := f.payGift()
+	f := testserver.StartWithWallet(t)
+	checkout := f.PayGift()
 
 	for _, amountKobo := range []int64{1_666_65, 1_666_67, 1_666_68} {
-		f.refundAtPaystack(checkout, amountKobo)
+		f.RefundAtPaystack(checkout, amountKobo)
 	}
 
-	assert.Equal(t, netKobo, f.Host.GetWallet(f.Event).RefundedKobo)
+	assert.Equal(t, testserver.GiftNetKobo, f.Host.GetWallet(f.Event).RefundedKobo)
 }
 
 func TestRefundAndDisputeTogetherNeverExceedTheNet(t *testing.T) {
-	f := startFixture(t)
-	checkout := f.payGift()
-	f.refundAtPaystack(checkout, grossKobo/2)
+	f := testserver.StartWithWallet(t)
+	checkout := f.PayGift()
+	f.RefundAtPaystack(checkout, testserver.GiftGrossKobo/2)
 
 	require.NoError(t, f.Paystack.OpenDispute(checkout.CheckoutURL))
 
-	assert.Equal(t, netKobo, f.Host.GetWallet(f.Event).RefundedKobo)
+	assert.Equal(t, testserver.GiftNetKobo, f.Host.GetWallet(f.Event).RefundedKobo)
 }
 
 func TestDisputeWonAfterSettlementReturnsToAvailable(t *testing.T) {
-	f := startFixture(t)
-	checkout := f.payGift()
+	f := testserver.StartWithWallet(t)
+	checkout := f.PayGift()
 	require.NoError(t, f.Paystack.OpenDispute(checkout.CheckoutURL))
 	f.SettlePayments()
 
 	require.NoError(t, f.Paystack.ResolveDispute(checkout.CheckoutURL, 0))
 
-	assert.Equal(t, balances{availableKobo: netKobo}, f.getBalances())
+	assert.Equal(t, testserver.Balances{AvailableKobo: testserver.GiftNetKobo}, f.GetBalances())
 }
 
 func TestOnlyAFullyRefundedCreditIsMarkedRefunded(t *testing.T) {
-	f := startFixture(t)
-	f.refundAtPaystack(f.payGift(), grossKobo/2)
-	f.refundAtPaystack(f.payGift(), grossKobo)
+	f := testserver.StartWithWallet(t)
+	f.RefundAtPaystack(f.PayGift(), testserver.GiftGrossKobo/2)
+	f.RefundAtPaystack(f.PayGift(), testserver.GiftGrossKobo)
 
 	credits := f.Host.ListTransactions(f.Event, "filter=spray").Items
 

@@ -110,8 +110,15 @@ func (s *Service) appendEntries(tx *gorm.DB, entries ...LedgerEntry) error {
 	return tx.Clauses(skipBooked).Create(&entries).Error
 }
 
-// lockWallet serializes the debits and settlements of an event until tx ends. Sum the ledger in a
+// Lock serializes the debits and settlements of an event until tx ends. Sum the ledger in a
 // later statement: a statement that waits for a lock keeps the snapshot from before the wait.
-func lockWallet(tx *gorm.DB, eventID uuid.UUID) error {
+func Lock(tx *gorm.DB, eventID uuid.UUID) error {
 	return database.LockKey(tx, "wallet:"+eventID.String())
 }
+
+var sourceLabels = map[Source]string{
+	SourceSpray: "Spray", SourceContribution: "Contribution", SourceRegistry: "Registry gift", SourceTicket: "Ticket",
+}
+
+// FormatLabel returns the name of the source in an export.
+func (s Source) FormatLabel() string { return sourceLabels[s] }

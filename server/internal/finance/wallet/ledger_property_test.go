@@ -12,6 +12,7 @@ import (
 
 	"ariya/dev/apiclient"
 	"ariya/dev/fakepaystack"
+	"ariya/dev/testserver"
 	"ariya/internal/api"
 	"ariya/internal/finance/reconcile"
 )
@@ -25,9 +26,9 @@ func TestMain(m *testing.M) {
 }
 
 func TestLedgerAccountsForEveryKoboOfARandomHistory(t *testing.T) {
-	f := startFixture(t)
+	f := testserver.StartWithWallet(t)
 	rapid.Check(t, func(t *rapid.T) {
-		h := &history{fixture: f}
+		h := &history{WalletFixture: f}
 		h.EventFixture = f.CreateEventFixture()
 		h.Host.AddBankAccount(h.Event)
 		t.Repeat(map[string]func(*rapid.T){
@@ -52,7 +53,7 @@ type modelGift struct {
 
 // history drives one event and records, independently of the ledger, what happened to it.
 type history struct {
-	fixture
+	testserver.WalletFixture
 	gifts    []*modelGift
 	payouts  []*api.Payout
 	webhooks []fakepaystack.Webhook
@@ -70,7 +71,7 @@ func (h *history) payRandomGift(t *rapid.T) {
 	amountKobo := rapid.Int64Range(2_000_00, 1_000_000_00).Draw(t, "amountKobo")
 	checkout := h.StartSpray(apiclient.JSON{"amountKobo": amountKobo})
 	if rapid.Bool().Draw(t, "isFeeHidden") {
-		h.PayCheckout(checkout, hideFee(rapid.Int64Range(0, amountKobo/10).Draw(t, "feeKobo")))
+		h.PayCheckout(checkout, testserver.HideFee(rapid.Int64Range(0, amountKobo/10).Draw(t, "feeKobo")))
 	} else {
 		h.PayCheckout(checkout)
 	}
@@ -123,14 +124,14 @@ func (h *history) requestPayout(t *rapid.T) {
 	}
 	amountKobo := drawElement(t, []int64{wallet.AvailableKobo, wallet.MinPayoutKobo})
 	payout := apiclient.Decode[api.Payout](h.Host.PostPayout(h.Event, amountKobo))
-	h.waitForFirstCheck(payout)
+	h.WaitForFirstCheck(payout)
 	h.payouts = append(h.payouts, &payout)
 }
 
 func (h *history) finishPayout(t *rapid.T) {
 	payout := drawElement(t, h.payouts)
 	status := drawElement(t, []string{"success", "failed", "reversed"})
-	h.setTransferStatus(*payout, status)
+	h.SetTransferStatus(*payout, status)
 	if status != "success" {
 		payout.Status = api.PayoutStatusFailed
 	}

@@ -56,3 +56,27 @@ func GetTotalsBySource(db *gorm.DB, eventID uuid.UUID) (map[Source]SourceTotal, 
 	}
 	return totals, err
 }
+
+// Overdraft describes a wallet whose pending plus available balance is negative.
+type Overdraft struct {
+	EventTitle string
+	DebtKobo   int64
+}
+
+// FindOverdraft returns one overdrawn wallet among the events of hostID, if there is one.
+func FindOverdraft(db *gorm.DB, hostID uuid.UUID) (overdraft Overdraft, isFound bool, err error) {
+	result := db.Raw(`
+		SELECT events.title AS event_title, -sum(pending_kobo + available_kobo) AS debt_kobo
+		FROM events JOIN ledger_entries ON ledger_entries.event_id = events.id
+		WHERE events.host_id = ?
+		GROUP BY events.id HAVING sum(pending_kobo + available_kobo) < 0 LIMIT 1`, hostID).Scan(&overdraft)
+	return overdraft, result.RowsAffected == 1, result.Error
+}
+
+// SumRemainingNet returns the net of the payments of source that no refund or dispute has debited.
+func SumRemainingNet(db *gorm.DB, eventID uuid.UUID, source Source) (int64, error) {
+	var netKobo int64
+	err := db.Model(&LedgerEntry{}).Select("coalesce(sum(pending_kobo + available_kobo), 0)").
+		Where("event_id = ? AND source = ?", eventID, source).Scan(&netKobo).Error
+	return netKobo, err
+}

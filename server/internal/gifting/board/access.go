@@ -2,7 +2,6 @@ package board
 
 import (
 	"context"
-	"database/sql"
 
 	"github.com/google/uuid"
 
@@ -10,19 +9,6 @@ import (
 	"ariya/internal/core/auth"
 	"ariya/internal/platform/apperror"
 )
-
-const permittedUsersQuery = `
-SELECT id FROM users
-WHERE id = ANY(CAST(@userIDs AS uuid[])) AND (
-	id = (SELECT host_id FROM events WHERE id = @eventID)
-	OR EXISTS (
-		SELECT FROM staff_assignments
-		WHERE event_id = @eventID AND role = 'co_host' AND removed_at IS NULL
-			AND (phone = users.phone OR email = users.email))
-	OR EXISTS (
-		SELECT FROM guests
-		WHERE event_id = @eventID AND rsvp = 'accepted' AND removed_at IS NULL AND NOT is_refunded
-			AND (phone = users.phone OR email = users.email)))`
 
 // viewer holds the credential that opened a stream: a big-screen token, or else a user.
 type viewer struct {
@@ -46,34 +32,26 @@ func (s *Service) authorizeViewer(ctx context.Context, eventID uuid.UUID, bigScr
 }
 
 func (s *Service) authorizeToken(ctx context.Context, eventID uuid.UUID, bigScreenToken string) error {
-	config, _, err := s.sprays.GetConfigByToken(s.DB.WithContext(ctx), bigScreenToken)
-	if err == nil && config.EventID != eventID {
+	config, _, err := s.Sprays.GetConfigByToken(s.DB.WithContext(ctx), bigScreenToken)
+	if err != nil {
+		return err
+	}
+	if config.EventID != eventID {
 		return apperror.NotFound("link")
 	}
-	return err
+	return nil
 }
 
 func (s *Service) authorizeUser(ctx context.Context, eventID, userID uuid.UUID) error {
-	if _, err := s.events.Authorize(ctx, eventID, api.PermissionViewEvent); err != nil {
+	if _, err := s.Events.Authorize(ctx, eventID, api.PermissionViewEvent); err != nil {
 		return err
 	}
-	permittedIDs, err := s.findPermittedUsers(ctx, eventID, []uuid.UUID{userID})
+	permittedIDs, err := s.Events.FindBoardViewers(s.DB.WithContext(ctx), eventID, []uuid.UUID{userID})
 	if err != nil {
 		return err
 	}
 	if !permittedIDs[userID] {
 		return apperror.Forbidden("The board is for the hosts and for guests who have accepted their invitation.")
 	}
-	// The first read creates the settings row. In the reader's transaction that insert could conflict.
-	_, err = s.sprays.GetConfig(s.DB.WithContext(ctx), eventID)
-	return err
-}
-
-// findPermittedUsers returns those of userIDs who may watch the event's board.
-func (s *Service) findPermittedUsers(ctx context.Context, eventID uuid.UUID, userIDs []uuid.UUID) (idSet, error) {
-	var permittedIDs []uuid.UUID
-	err := s.DB.WithContext(ctx).
-		Raw(permittedUsersQuery, sql.Named("eventID", eventID), sql.Named("userIDs", formatIDArray(userIDs))).
-		Scan(&permittedIDs).Error
-	return newIDSet(permittedIDs), err
+	return nil
 }

@@ -9,6 +9,8 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/gifting/gifts"
+	"ariya/internal/platform/database"
 )
 
 // boardChanges is the difference between two consecutive reads.
@@ -58,7 +60,7 @@ func (t *changeTracker) readChanges(ctx context.Context) (boardChanges, error) {
 // compareAllGifts returns the id of every gift, and the gifts that the previous read did not count.
 func (t *changeTracker) compareAllGifts(tx *gorm.DB, settings api.BoardSettings) (idSet, []api.BoardGift, error) {
 	var ids []uuid.UUID
-	if err := selectGifts(tx, t.eventID).Pluck("id", &ids).Error; err != nil {
+	if err := gifts.SelectCounted(tx, t.eventID).Pluck("id", &ids).Error; err != nil {
 		return nil, nil, err
 	}
 	allIDs := newIDSet(ids)
@@ -66,7 +68,7 @@ func (t *changeTracker) compareAllGifts(tx *gorm.DB, settings api.BoardSettings)
 		return allIDs, nil, nil
 	}
 	newIDs := slices.DeleteFunc(ids, func(id uuid.UUID) bool { return t.knownGiftIDs[id] })
-	newGifts, err := readGifts(selectGifts(tx, t.eventID).Where("id = ANY(?::uuid[])", formatIDArray(newIDs)), settings)
+	newGifts, err := readGifts(gifts.SelectCounted(tx, t.eventID).Where("id = ANY(?::uuid[])", database.FormatUUIDArray(newIDs)), settings)
 	return allIDs, newGifts, err
 }
 
@@ -80,7 +82,7 @@ func compareStates(previous, current boardState, newGifts []api.BoardGift) board
 
 // hasOtherChanges reports a difference that newGifts do not explain, such as a refund or a new setting.
 func hasOtherChanges(previous, current boardState, newGifts []api.BoardGift) bool {
-	if current.hiddenGiftsChecksum != previous.hiddenGiftsChecksum || current.Settings != previous.Settings {
+	if !slices.Equal(current.hiddenGiftIDs, previous.hiddenGiftIDs) || current.Settings != previous.Settings {
 		return true
 	}
 	if len(newGifts) == 0 {

@@ -11,14 +11,17 @@ import (
 )
 
 // Handler serves the operations of openapi/board.yaml.
-type Handler struct{ Service *Service }
+type Handler struct {
+	Service *Service
+	Hub     *Hub
+}
 
 func (h Handler) StreamBoard(ctx context.Context, request api.StreamBoardRequestObject) (api.StreamBoardResponseObject, error) {
 	viewer, err := h.Service.authorizeViewer(ctx, request.ID, text.FromOptional(request.Params.Token))
 	if err != nil {
 		return nil, err
 	}
-	return streamResponse{h.Service.hub.subscribe(request.ID, viewer)}, nil
+	return streamResponse{h.Hub.subscribe(request.ID, viewer)}, nil
 }
 
 // streamResponse replaces the generated response, which can only copy from an io.Reader.

@@ -1,6 +1,7 @@
 package board
 
 import (
+	"log/slog"
 	"sync"
 	"time"
 
@@ -26,71 +27,75 @@ type pendingWork struct {
 	isPollDue      bool
 }
 
-// inbox passes work to the goroutine of one event's reader.
-type inbox struct {
+// workQueue passes work to the goroutine of one event's reader.
+type workQueue struct {
 	work       pendingWork
 	wakeSignal chan struct{}
 }
 
-func (i *inbox) wakeReader() {
+func (q *workQueue) wakeReader() {
 	select {
-	case i.wakeSignal <- struct{}{}:
+	case q.wakeSignal <- struct{}{}:
 	default:
 	}
 }
 
-// hub runs one reader for each event that has a subscriber in this process.
-type hub struct {
-	service *Service
-	// mutex guards inboxes and their work.
-	mutex   sync.Mutex
-	inboxes map[uuid.UUID]*inbox
+// Hub runs one reader for each event that has a subscriber in this process.
+type Hub struct {
+	service        *Service
+	logger         *slog.Logger
+	shutdownSignal <-chan struct{}
+	// mutex guards workQueues and their work.
+	mutex      sync.Mutex
+	workQueues map[uuid.UUID]*workQueue
 }
 
-func newHub(service *Service) *hub {
-	return &hub{service: service, inboxes: map[uuid.UUID]*inbox{}}
+// NewHub creates a hub whose streams end when shutdownSignal is closed.
+func NewHub(service *Service, logger *slog.Logger, shutdownSignal <-chan struct{}) *Hub {
+	return &Hub{service: service, logger: logger, shutdownSignal: shutdownSignal, workQueues: map[uuid.UUID]*workQueue{}}
 }
 
 // subscribe returns a subscriber whose first message is a snapshot read after this call.
-func (h *hub) subscribe(eventID uuid.UUID, viewer viewer) *subscriber {
+func (h *Hub) subscribe(eventID uuid.UUID, viewer viewer) *subscriber {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	eventInbox, isWatched := h.inboxes[eventID]
+	queue, isWatched := h.workQueues[eventID]
 	if !isWatched {
-		eventInbox = &inbox{wakeSignal: make(chan struct{}, 1)}
-		h.inboxes[eventID] = eventInbox
-		go h.runReader(eventID, eventInbox.wakeSignal)
+		queue = &workQueue{wakeSignal: make(chan struct{}, 1)}
+		h.workQueues[eventID] = queue
+		go h.runReader(eventID, queue.wakeSignal)
 	}
 	added := newSubscriber(viewer)
-	eventInbox.work.newSubscribers = append(eventInbox.work.newSubscribers, added)
-	eventInbox.wakeReader()
+	queue.work.newSubscribers = append(queue.work.newSubscribers, added)
+	queue.wakeReader()
 	return added
 }
 
-func (h *hub) handleNotification(notification pubsub.Notification) {
+// HandleNotification wakes the reader of the notification's event, if it has one. It never blocks.
+func (h *Hub) HandleNotification(notification pubsub.Notification) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	eventInbox, isWatched := h.inboxes[notification.EventID]
+	queue, isWatched := h.workQueues[notification.EventID]
 	if !isWatched {
 		return
 	}
 	if notification.Notes.Count == 0 {
-		eventInbox.work.hasChanged = true
-	} else if len(eventInbox.work.throws) < maxThrowsPerCycle {
-		eventInbox.work.throws = append(eventInbox.work.throws, notification.Notes)
+		queue.work.hasChanged = true
+	} else if len(queue.work.throws) < maxThrowsPerCycle {
+		queue.work.throws = append(queue.work.throws, notification.Notes)
 	}
-	eventInbox.wakeReader()
+	queue.wakeReader()
 }
 
 // runReader returns once the event has no subscriber, which a shutdown brings about.
-func (h *hub) runReader(eventID uuid.UUID, wakeSignal <-chan struct{}) {
-	eventReader := newReader(h.service, eventID)
+func (h *Hub) runReader(eventID uuid.UUID, wakeSignal <-chan struct{}) {
+	eventReader := newReader(h, eventID)
 	pollTicks := time.Tick(pollInterval)
 	for {
 		isPollDue := false
 		select {
 		case <-wakeSignal:
-		case <-h.service.ShutdownSignal:
+		case <-h.shutdownSignal:
 		case <-pollTicks:
 			isPollDue = true
 		}
@@ -98,28 +103,28 @@ func (h *hub) runReader(eventID uuid.UUID, wakeSignal <-chan struct{}) {
 		work := h.takeWork(eventID)
 		work.isPollDue = isPollDue
 		eventReader.runCycle(work)
-		if len(eventReader.subscribers) == 0 && h.removeIdleInbox(eventID) {
+		if len(eventReader.subscribers) == 0 && h.removeIdleQueue(eventID) {
 			return
 		}
 		<-nextCycle
 	}
 }
 
-func (h *hub) takeWork(eventID uuid.UUID) pendingWork {
+func (h *Hub) takeWork(eventID uuid.UUID) pendingWork {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	work := h.inboxes[eventID].work
-	h.inboxes[eventID].work = pendingWork{}
+	work := h.workQueues[eventID].work
+	h.workQueues[eventID].work = pendingWork{}
 	return work
 }
 
-// removeIdleInbox reports false, and removes nothing, when a subscriber has arrived since takeWork.
-func (h *hub) removeIdleInbox(eventID uuid.UUID) bool {
+// removeIdleQueue reports false, and removes nothing, when a subscriber has arrived since takeWork.
+func (h *Hub) removeIdleQueue(eventID uuid.UUID) bool {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	if len(h.inboxes[eventID].work.newSubscribers) > 0 {
+	if len(h.workQueues[eventID].work.newSubscribers) > 0 {
 		return false
 	}
-	delete(h.inboxes, eventID)
+	delete(h.workQueues, eventID)
 	return true
 }

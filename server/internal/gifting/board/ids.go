@@ -1,10 +1,6 @@
 package board
 
-import (
-	"strings"
-
-	"github.com/google/uuid"
-)
+import "github.com/google/uuid"
 
 type idSet map[uuid.UUID]bool
 
@@ -14,9 +10,4 @@ func newIDSet(ids []uuid.UUID) idSet {
 		set[id] = true
 	}
 	return set
-}
-
-// formatIDArray returns a PostgreSQL array literal. GORM would expand a slice into one parameter for each id.
-func formatIDArray(ids uuid.UUIDs) string {
-	return "{" + strings.Join(ids.Strings(), ",") + "}"
 }

@@ -20,30 +20,30 @@ const (
 
 // reader reads one event's board for all of its subscribers. One goroutine owns it.
 type reader struct {
-	service         *Service
+	hub             *Hub
 	eventID         uuid.UUID
 	tracker         changeTracker
 	subscribers     []*subscriber
 	lastHeartbeatAt time.Time
 }
 
-func newReader(service *Service, eventID uuid.UUID) *reader {
+func newReader(hub *Hub, eventID uuid.UUID) *reader {
 	return &reader{
-		service:         service,
+		hub:             hub,
 		eventID:         eventID,
-		tracker:         changeTracker{service: service, eventID: eventID},
-		lastHeartbeatAt: service.Clock.Now(),
+		tracker:         changeTracker{service: hub.service, eventID: eventID},
+		lastHeartbeatAt: hub.service.Clock.Now(),
 	}
 }
 
 func (r *reader) runCycle(work pendingWork) {
 	select {
-	case <-r.service.ShutdownSignal:
+	case <-r.hub.shutdownSignal:
 		cancelAll(slices.Concat(r.subscribers, work.newSubscribers))
 	default:
 		if err := r.sendMessages(work); err != nil {
 			// The next poll brings the open streams up to date. The new ones have nothing to show until they reconnect.
-			r.service.Logger.Warn("board read failed", "eventId", r.eventID, "error", err)
+			r.hub.logger.Warn("board read failed", "eventId", r.eventID, "error", err)
 			cancelAll(work.newSubscribers)
 		}
 	}
@@ -107,7 +107,7 @@ func (r *reader) appendThrows(message []byte, throws []pubsub.ThrownNotes) []byt
 
 // appendHeartbeat uses an event, because EventSource does not report a comment.
 func (r *reader) appendHeartbeat(message []byte) []byte {
-	now := r.service.Clock.Now()
+	now := r.hub.service.Clock.Now()
 	if now.Sub(r.lastHeartbeatAt) < heartbeatInterval {
 		return message
 	}
@@ -130,7 +130,11 @@ func (r *reader) cancelRevokedUsers(ctx context.Context) error {
 			userIDs = append(userIDs, current.userID)
 		}
 	}
-	permittedIDs, err := r.service.findPermittedUsers(ctx, r.eventID, userIDs)
+	if len(userIDs) == 0 {
+		return nil
+	}
+	service := r.hub.service
+	permittedIDs, err := service.Events.FindBoardViewers(service.DB.WithContext(ctx), r.eventID, userIDs)
 	if err != nil {
 		return err
 	}

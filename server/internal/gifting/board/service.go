@@ -2,24 +2,17 @@
 package board
 
 import (
+	"gorm.io/gorm"
+
 	"ariya/internal/core/events"
 	"ariya/internal/gifting/sprays"
-	"ariya/internal/platform/infra"
-	"ariya/internal/platform/pubsub"
+	"ariya/internal/platform/clock"
 )
 
 // Service streams the celebration board.
 type Service struct {
-	*infra.Resources
-	events *events.Service
-	sprays *sprays.Service
-	hub    *hub
-}
-
-// NewService creates the service and subscribes it to the broker.
-func NewService(resources *infra.Resources, eventsService *events.Service, broker *pubsub.Broker, spraysService *sprays.Service) *Service {
-	service := &Service{Resources: resources, events: eventsService, sprays: spraysService}
-	service.hub = newHub(service)
-	broker.Subscribe(service.hub.handleNotification)
-	return service
+	DB     *gorm.DB
+	Clock  clock.Clock
+	Events *events.Service
+	Sprays *sprays.Service
 }

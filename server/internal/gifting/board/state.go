@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/registry"
 )
 
@@ -18,8 +19,8 @@ const feedSize = 100
 type boardState struct {
 	api.BoardSnapshot
 	bigScreenToken string
-	// hiddenGiftsChecksum changes when any gift is hidden or shown, including one that has left the feed.
-	hiddenGiftsChecksum int64
+	// hiddenGiftIDs is sorted, and includes gifts that have left the feed.
+	hiddenGiftIDs []uuid.UUID
 }
 
 // GetSnapshot returns the event's board without checking the caller's rights.
@@ -42,13 +43,15 @@ func (s *Service) readState(tx *gorm.DB, eventID uuid.UUID) (boardState, error) 
 	if err != nil {
 		return boardState{}, err
 	}
-	totals, err := readTotals(tx, eventID)
+	totals, err := gifts.GetTotals(tx, eventID)
 	if err != nil {
 		return boardState{}, err
 	}
-	state.GiftCount, state.TotalKobo = totals.GiftCount, toVisibleAmount(totals.TotalKobo, state.Settings)
-	state.hiddenGiftsChecksum = totals.HiddenGiftsChecksum
-	if state.Gifts, err = readGifts(selectGifts(tx, eventID).Limit(feedSize), state.Settings); err != nil {
+	state.GiftCount, state.TotalKobo = totals.SumAll().Count, toVisibleAmount(totals.SumAll().Kobo, state.Settings)
+	if state.hiddenGiftIDs, err = readHiddenGiftIDs(tx, eventID); err != nil {
+		return boardState{}, err
+	}
+	if state.Gifts, err = readGifts(gifts.SelectCounted(tx, eventID).Limit(feedSize), state.Settings); err != nil {
 		return boardState{}, err
 	}
 	if state.Settings.HideLeaderboard {
@@ -67,11 +70,11 @@ func (s *Service) GetSettings(ctx context.Context, eventID uuid.UUID) (api.Board
 
 // readSettings returns a state that holds the settings, the token and the featured fund.
 func (s *Service) readSettings(tx *gorm.DB, eventID uuid.UUID) (boardState, error) {
-	event, err := s.events.GetEvent(tx, eventID)
+	event, err := s.Events.GetEvent(tx, eventID)
 	if err != nil {
 		return boardState{}, err
 	}
-	config, err := s.sprays.GetConfig(tx, eventID)
+	config, err := s.Sprays.GetConfig(tx, eventID)
 	if err != nil {
 		return boardState{}, err
 	}
@@ -80,7 +83,7 @@ func (s *Service) readSettings(tx *gorm.DB, eventID uuid.UUID) (boardState, erro
 		Title:           event.Title,
 		ThemeColor:      event.ThemeColor,
 		PublicSlug:      config.PublicSlug,
-		GiftURL:         s.sprays.BuildSprayURL(config),
+		GiftURL:         s.Sprays.BuildSprayURL(config),
 		IsGiftingOpen:   config.IsGiftingOpen(event),
 		IsSprayingOpen:  config.IsGiftingOpen(event),
 		HideAmounts:     config.HideAmounts,

@@ -21,7 +21,7 @@ type Order struct {
 	FundID         *uuid.UUID
 	RegistryItemID *uuid.UUID
 	AmountKobo     int64
-	// Giver and PayerEmail are as typed. StartCheckout validates them.
+	// Giver and PayerEmail are raw input. StartCheckout validates them.
 	Giver      GiverInput
 	PayerEmail *string
 
@@ -42,7 +42,7 @@ func (s *Service) StartCheckout(ctx context.Context, order Order) (api.Checkout,
 	if err != nil {
 		return api.Checkout{}, err
 	}
-	return s.payments.StartCheckout(ctx, payments.Order{
+	return s.Payments.StartCheckout(ctx, payments.Order{
 		Event:          order.Event,
 		Kind:           api.PaymentKind(order.Kind),
 		AmountKobo:     order.AmountKobo,
@@ -107,6 +107,6 @@ func (s *Service) RevokePayment(tx *gorm.DB, payment payments.Payment, returnedK
 
 // updateGift writes the non-zero fields of changes and notifies the board after commit.
 func (s *Service) updateGift(tx *gorm.DB, payment payments.Payment, changes Gift) error {
-	database.RunAfterCommit(tx, func() { s.pubsub.PublishBoardChanged(payment.EventID) })
+	database.RunAfterCommit(tx, func() { s.Broker.PublishBoardChanged(payment.EventID) })
 	return tx.Model(&Gift{}).Where("payment_id = ?", payment.ID).Updates(changes).Error
 }

@@ -20,7 +20,7 @@ const (
 	MaxMessageLength = 140
 )
 
-// GiverInput holds the request fields displayName, anonymous and message as they were typed.
+// GiverInput holds the request fields displayName, anonymous and message as raw input.
 type GiverInput struct {
 	DisplayName *string
 	Anonymous   *bool

@@ -41,16 +41,19 @@ func (g Gift) ComputeNoteKobo() int64 {
 // GetConfirmedSpray returns the spray that paymentID paid for. db may be a transaction.
 func GetConfirmedSpray(db *gorm.DB, paymentID uuid.UUID) (Gift, error) {
 	gift, err := database.TakeRow[Gift](db.Where("payment_id = ? AND kind = ?", paymentID, api.GiftKindSpray), "spray")
-	if err == nil && gift.Status != StatusSucceeded {
+	if err != nil {
+		return Gift{}, err
+	}
+	if gift.Status != StatusSucceeded {
 		return Gift{}, apperror.Conflict("gift_not_counted", "This spray isn’t paid, so it has no notes to throw.")
 	}
-	return gift, err
+	return gift, nil
 }
 
 // ThrowNotes raises a spray's thrown count to thrownCount, at most to its note count,
 // and sends the difference to the big screen.
 func (s *Service) ThrowNotes(ctx context.Context, paymentID uuid.UUID, thrownCount int) error {
-	return s.RunTransaction(ctx, func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		gift, err := GetConfirmedSpray(tx.Clauses(database.ForUpdate), paymentID)
 		if err != nil {
 			return err
@@ -60,7 +63,7 @@ func (s *Service) ThrowNotes(ctx context.Context, paymentID uuid.UUID, thrownCou
 			return nil
 		}
 		database.RunAfterCommit(tx, func() {
-			s.pubsub.PublishNotesThrown(gift.EventID, pubsub.ThrownNotes{Count: addedCount, NoteKobo: gift.ComputeNoteKobo()})
+			s.Broker.PublishNotesThrown(gift.EventID, pubsub.ThrownNotes{Count: addedCount, NoteKobo: gift.ComputeNoteKobo()})
 		})
 		return tx.Model(&gift).Update("thrown_count", gift.ThrownCount+addedCount).Error
 	})

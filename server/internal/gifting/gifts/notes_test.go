@@ -46,9 +46,9 @@ func TestSprayBecomesAStackOfAtMost50Notes(t *testing.T) {
 func TestUnpaidSprayHasNoNotes(t *testing.T) {
 	f := testserver.StartWithEvent(t)
 
-	refusal := throwNotes(f, f.StartSpray(nil), 1).RequireError(http.StatusConflict)
+	appError := throwNotes(f, f.StartSpray(nil), 1).RequireError(http.StatusConflict)
 
-	assert.Equal(t, "gift_not_counted", refusal.Code)
+	assert.Equal(t, "gift_not_counted", appError.Code)
 }
 
 func TestThrowsAreBoundedByTheNoteCount(t *testing.T) {

@@ -26,7 +26,7 @@ var contributionPresetsKobo = []int64{5_000_00, 10_000_00, 20_000_00, 50_000_00}
 
 // CreateContribution starts the checkout of a gift to a fund.
 func (s *Service) CreateContribution(ctx context.Context, idempotencyKey uuid.UUID, input api.ContributionInput) (api.Checkout, error) {
-	config, event, err := s.sprays.GetConfigBySlug(s.DB.WithContext(ctx), input.PublicSlug)
+	config, event, err := s.Sprays.GetConfigBySlug(s.DB.WithContext(ctx), input.PublicSlug)
 	if err != nil {
 		return api.Checkout{}, err
 	}
@@ -34,7 +34,7 @@ func (s *Service) CreateContribution(ctx context.Context, idempotencyKey uuid.UU
 		return api.Checkout{}, apperror.InvalidField("amountKobo",
 			fmt.Sprintf("Enter an amount from %s to %s.", money.FormatNaira(minContributionKobo), money.FormatNaira(maxContributionKobo)))
 	}
-	return s.gifts.StartCheckout(ctx, gifts.Order{
+	return s.Gifts.StartCheckout(ctx, gifts.Order{
 		Event: event, Kind: api.GiftKindContribution, FundID: &input.FundID, AmountKobo: input.AmountKobo,
 		Giver:      gifts.GiverInput{DisplayName: input.DisplayName, Anonymous: input.Anonymous, Message: input.Message},
 		PayerEmail: input.PayerEmail, IdempotencyKey: idempotencyKey, RequestBody: input, OriginPath: buildRegistryPath(config),

@@ -8,6 +8,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/core/events"
+	"ariya/internal/gifting/gifts"
 )
 
 // closingDelay is how long funds and items stay open after an event's end time.
@@ -47,7 +48,5 @@ func FindFeaturedFund(db *gorm.DB, eventID uuid.UUID) (fund Fund, isFound bool, 
 }
 
 func selectFunds(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
-	return db.Model(&Fund{}).Where("event_id = ?", eventID).Select(`*, (
-		SELECT coalesce(sum(amount_kobo), 0) FROM gifts WHERE fund_id = funds.id AND status = 'succeeded'
-	) AS raised_kobo`)
+	return db.Model(&Fund{}).Where("event_id = ?", eventID).Select("*, " + gifts.RaisedKoboSQL + " AS raised_kobo")
 }

@@ -23,7 +23,7 @@ func (s *Service) CreateFund(ctx context.Context, eventID uuid.UUID, input api.F
 		ID: uuid.New(), EventID: eventID, Title: input.Title, Description: text.FromOptional(input.Description),
 		GoalKobo: input.GoalKobo, IsFeatured: optional.GetOr(input.IsFeatured, false), CreatedAt: s.Clock.Now(),
 	}
-	err := s.RunTransaction(ctx, func(tx *gorm.DB) error {
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		if err := s.checkLimit(tx, eventID, &Fund{}, maxFundCount, "funds"); err != nil {
 			return err
 		}
@@ -38,8 +38,8 @@ func (s *Service) CreateFund(ctx context.Context, eventID uuid.UUID, input api.F
 // UpdateFund changes the fields that changes sets.
 func (s *Service) UpdateFund(ctx context.Context, eventID, fundID uuid.UUID, changes api.FundChanges) (Fund, error) {
 	var fund Fund
-	err := s.RunTransaction(ctx, func(tx *gorm.DB) (err error) {
-		if _, err := s.events.LockEvent(tx, eventID); err != nil {
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
+		if _, err := s.Events.LockEvent(tx, eventID); err != nil {
 			return err
 		}
 		if fund, err = database.TakeRow[Fund](selectFunds(tx, eventID).Where("id = ?", fundID), "fund"); err != nil {
@@ -65,11 +65,14 @@ func (s *Service) RemoveFund(ctx context.Context, eventID, fundID uuid.UUID) err
 		_, err := s.UpdateFund(ctx, eventID, fundID, api.FundChanges{IsArchived: new(true)})
 		return err
 	}
-	if deletion.Error == nil && deletion.RowsAffected == 0 {
+	if deletion.Error != nil {
+		return deletion.Error
+	}
+	if deletion.RowsAffected == 0 {
 		return apperror.NotFound("fund")
 	}
-	s.pubsub.PublishBoardChanged(eventID)
-	return deletion.Error
+	s.Broker.PublishBoardChanged(eventID)
+	return nil
 }
 
 // prepareFund validates fund before a write, takes any other fund off the big screen when fund
@@ -84,19 +87,22 @@ func (s *Service) prepareFund(tx *gorm.DB, fund *Fund) error {
 			return err
 		}
 	}
-	database.RunAfterCommit(tx, func() { s.pubsub.PublishBoardChanged(fund.EventID) })
+	database.RunAfterCommit(tx, func() { s.Broker.PublishBoardChanged(fund.EventID) })
 	return nil
 }
 
 // checkLimit locks the event, and refuses when it already has maxCount rows of model.
 func (s *Service) checkLimit(tx *gorm.DB, eventID uuid.UUID, model any, maxCount int64, pluralName string) error {
-	if _, err := s.events.LockEvent(tx, eventID); err != nil {
+	if _, err := s.Events.LockEvent(tx, eventID); err != nil {
 		return err
 	}
 	var rowCount int64
 	err := tx.Model(model).Where("event_id = ?", eventID).Count(&rowCount).Error
-	if err == nil && rowCount >= maxCount {
+	if err != nil {
+		return err
+	}
+	if rowCount >= maxCount {
 		return apperror.Conflict("registry_limit", fmt.Sprintf("An event can have at most %d %s.", maxCount, pluralName))
 	}
-	return err
+	return nil
 }

@@ -35,8 +35,8 @@ func TestContributionOutsideTheLimitsIsRefused(t *testing.T) {
 	f := startWithRegistry(t)
 
 	for _, amountKobo := range []int64{-1, 0, 99_99, 10_000_000_01} {
-		refusal := f.Public.PostContribution(f.slug, f.fund, apiclient.JSON{"amountKobo": amountKobo}).RequireError(http.StatusBadRequest)
-		assert.Equal(t, "Enter an amount from ₦100 to ₦10,000,000.", refusal.Message)
+		appError := f.Public.PostContribution(f.slug, f.fund, apiclient.JSON{"amountKobo": amountKobo}).RequireError(http.StatusBadRequest)
+		assert.Equal(t, "Enter an amount from ₦100 to ₦10,000,000.", appError.Message)
 	}
 }
 
@@ -152,7 +152,7 @@ func TestHostDoesNotLearnAnAnonymousGiver(t *testing.T) {
 	assert.Nil(t, f.listGifts()[0].DisplayName)
 }
 
-func TestFundPagePrefersATypedAmountToAPreset(t *testing.T) {
+func TestFundPagePrefersACustomAmountToAPreset(t *testing.T) {
 	f := startWithRegistry(t)
 	form := url.Values{"idempotencyKey": {uuid.NewString()}, "preset": {"₦5,000"}, "amount": {"7.5k"}}
 

@@ -2,16 +2,20 @@ package registry
 
 import (
 	"context"
+	"io"
+
+	"github.com/gofiber/fiber/v3"
 
 	"ariya/internal/api"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/httpserver"
 )
 
 // Handler serves the operations of openapi/registry.yaml.
 type Handler struct{ Service *Service }
 
 func (h Handler) GetRegistry(ctx context.Context, request api.GetRegistryRequestObject) (api.GetRegistryResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGifts)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGifts)
 	if err != nil {
 		return nil, err
 	}
@@ -20,7 +24,7 @@ func (h Handler) GetRegistry(ctx context.Context, request api.GetRegistryRequest
 }
 
 func (h Handler) ListRegistryGifts(ctx context.Context, request api.ListRegistryGiftsRequestObject) (api.ListRegistryGiftsResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
 		return nil, err
 	}
 	page, err := h.Service.ListGifts(ctx, request.ID, database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor})
@@ -28,7 +32,7 @@ func (h Handler) ListRegistryGifts(ctx context.Context, request api.ListRegistry
 }
 
 func (h Handler) CreateFund(ctx context.Context, request api.CreateFundRequestObject) (api.CreateFundResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
 		return nil, err
 	}
 	fund, err := h.Service.CreateFund(ctx, request.ID, *request.Body)
@@ -36,7 +40,7 @@ func (h Handler) CreateFund(ctx context.Context, request api.CreateFundRequestOb
 }
 
 func (h Handler) UpdateFund(ctx context.Context, request api.UpdateFundRequestObject) (api.UpdateFundResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
 		return nil, err
 	}
 	fund, err := h.Service.UpdateFund(ctx, request.ID, request.FundID, *request.Body)
@@ -44,14 +48,14 @@ func (h Handler) UpdateFund(ctx context.Context, request api.UpdateFundRequestOb
 }
 
 func (h Handler) RemoveFund(ctx context.Context, request api.RemoveFundRequestObject) (api.RemoveFundResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
 		return nil, err
 	}
 	return api.RemoveFund204Response{}, h.Service.RemoveFund(ctx, request.ID, request.FundID)
 }
 
 func (h Handler) CreateRegistryItem(ctx context.Context, request api.CreateRegistryItemRequestObject) (api.CreateRegistryItemResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
 		return nil, err
 	}
 	item, err := h.Service.CreateItem(ctx, request.ID, *request.Body)
@@ -59,7 +63,7 @@ func (h Handler) CreateRegistryItem(ctx context.Context, request api.CreateRegis
 }
 
 func (h Handler) UpdateRegistryItem(ctx context.Context, request api.UpdateRegistryItemRequestObject) (api.UpdateRegistryItemResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
 		return nil, err
 	}
 	item, err := h.Service.UpdateItem(ctx, request.ID, request.ItemID, *request.Body)
@@ -67,7 +71,7 @@ func (h Handler) UpdateRegistryItem(ctx context.Context, request api.UpdateRegis
 }
 
 func (h Handler) RemoveRegistryItem(ctx context.Context, request api.RemoveRegistryItemRequestObject) (api.RemoveRegistryItemResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
 		return nil, err
 	}
 	return api.RemoveRegistryItem204Response{}, h.Service.RemoveItem(ctx, request.ID, request.ItemID)
@@ -86,4 +90,18 @@ func (h Handler) CreateContribution(ctx context.Context, request api.CreateContr
 func (h Handler) CreateRegistryPurchase(ctx context.Context, request api.CreateRegistryPurchaseRequestObject) (api.CreateRegistryPurchaseResponseObject, error) {
 	checkout, err := h.Service.CreatePurchase(ctx, request.Params.IdempotencyKey, *request.Body)
 	return api.CreateRegistryPurchase201JSONResponse(checkout), err
+}
+
+func (h Handler) ExportGiftList(ctx context.Context, request api.ExportGiftListRequestObject) (api.ExportGiftListResponseObject, error) {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewWallet); err != nil {
+		return nil, err
+	}
+	return giftListResponse{h.Service.OpenGiftList(request.ID)}, nil
+}
+
+// giftListResponse replaces the generated response, which copies the whole body into memory.
+type giftListResponse struct{ body io.Reader }
+
+func (r giftListResponse) VisitExportGiftListResponse(c fiber.Ctx) error {
+	return httpserver.SendCSV(c, "gift-list.csv", r.body)
 }

@@ -17,7 +17,8 @@ import (
 )
 
 const (
-	itemTable    = "registry_items"
+	// ItemTable is the table of Item.
+	ItemTable    = "registry_items"
 	maxItemCount = 100
 )
 
@@ -34,7 +35,7 @@ type Item struct {
 }
 
 // TableName implements gorm's schema.Tabler.
-func (Item) TableName() string { return itemTable }
+func (Item) TableName() string { return ItemTable }
 
 // CreateItem adds an item to an event's registry.
 func (s *Service) CreateItem(ctx context.Context, eventID uuid.UUID, input api.RegistryItemInput) (Item, error) {
@@ -42,7 +43,7 @@ func (s *Service) CreateItem(ctx context.Context, eventID uuid.UUID, input api.R
 		ID: uuid.New(), EventID: eventID, Name: input.Name, PriceKobo: input.PriceKobo,
 		Counts: stock.Counts{Quantity: input.Quantity}, CreatedAt: s.Clock.Now(),
 	}
-	err := s.RunTransaction(ctx, func(tx *gorm.DB) error {
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		if err := s.checkLimit(tx, eventID, &Item{}, maxItemCount, "registry items"); err != nil {
 			return err
 		}
@@ -57,7 +58,7 @@ func (s *Service) CreateItem(ctx context.Context, eventID uuid.UUID, input api.R
 // UpdateItem changes the fields that changes sets.
 func (s *Service) UpdateItem(ctx context.Context, eventID, itemID uuid.UUID, changes api.RegistryItemChanges) (Item, error) {
 	var item Item
-	err := s.RunTransaction(ctx, func(tx *gorm.DB) (err error) {
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
 		if item, err = getItem(tx.Clauses(database.ForUpdate), eventID, itemID); err != nil {
 			return err
 		}
@@ -97,7 +98,7 @@ func (s *Service) normalizeItem(tx *gorm.DB, item *Item, imageID *string) (err e
 		return err
 	}
 	if imageID != nil {
-		item.ImageID, err = s.media.ResolveImageID(tx, "imageId", *imageID)
+		item.ImageID, err = s.Media.ResolveImageID(tx, "imageId", *imageID)
 	}
 	return err
 }

@@ -161,7 +161,7 @@ func TestGuestsSeeAnItemsPhoto(t *testing.T) {
 func TestUnknownPhotoIsRefused(t *testing.T) {
 	f := startWithRegistry(t)
 
-	refusal := f.Host.Patch(f.buildItemPath(), apiclient.JSON{"imageId": uuid.New()}).RequireError(http.StatusBadRequest)
+	appError := f.Host.Patch(f.buildItemPath(), apiclient.JSON{"imageId": uuid.New()}).RequireError(http.StatusBadRequest)
 
-	assert.Contains(t, *refusal.Fields, "imageId")
+	assert.Contains(t, *appError.Fields, "imageId")
 }

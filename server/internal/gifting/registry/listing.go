@@ -10,6 +10,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/core/events"
+	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/sprays"
 	"ariya/internal/platform/database"
 )
@@ -17,7 +18,7 @@ import (
 // GetRegistry returns all funds and items of event, for its hosts.
 func (s *Service) GetRegistry(ctx context.Context, event events.Event) (api.Registry, error) {
 	db := s.DB.WithContext(ctx)
-	config, err := s.sprays.GetConfig(db, event.ID)
+	config, err := s.Sprays.GetConfig(db, event.ID)
 	if err != nil {
 		return api.Registry{}, err
 	}
@@ -27,7 +28,7 @@ func (s *Service) GetRegistry(ctx context.Context, event events.Event) (api.Regi
 // GetPublicRegistry returns what the holder of a spray link may see: nothing archived, and nothing of a draft.
 func (s *Service) GetPublicRegistry(ctx context.Context, publicSlug string) (api.Registry, events.Event, error) {
 	db := s.DB.WithContext(ctx)
-	config, event, err := s.sprays.GetConfigBySlug(db, publicSlug)
+	config, event, err := s.Sprays.GetConfigBySlug(db, publicSlug)
 	if err != nil {
 		return api.Registry{}, events.Event{}, err
 	}
@@ -38,7 +39,7 @@ func (s *Service) GetPublicRegistry(ctx context.Context, publicSlug string) (api
 	return registry, event, err
 }
 
-var giftOrder = database.Order[api.RegistryGift, time.Time]{
+var giftOrder = database.KeysetOrder[api.RegistryGift, time.Time]{
 	KeyColumn:    "gifts.succeeded_at",
 	IDColumn:     "gifts.id",
 	IsDescending: true,
@@ -47,13 +48,13 @@ var giftOrder = database.Order[api.RegistryGift, time.Time]{
 
 // ListGifts returns a page of an event's paid contributions and registry purchases.
 func (s *Service) ListGifts(ctx context.Context, eventID uuid.UUID, page database.PageRequest) (database.Page[api.RegistryGift], error) {
-	query := s.DB.WithContext(ctx).Table("gifts").
+	query := gifts.SelectCounted(s.DB.WithContext(ctx), eventID).
 		Select(`gifts.id, gifts.amount_kobo, gifts.display_name, nullif(gifts.message, '') AS message, gifts.succeeded_at AS paid_at,
 			coalesce(funds.title, items.name) AS title, coalesce(purchases.quantity, 1) AS quantity`).
 		Joins("LEFT JOIN funds ON funds.id = gifts.fund_id").
 		Joins("LEFT JOIN registry_items AS items ON items.id = gifts.registry_item_id").
 		Joins("LEFT JOIN registry_purchases AS purchases ON purchases.payment_id = gifts.payment_id").
-		Where("gifts.event_id = ? AND gifts.status = 'succeeded' AND gifts.kind <> 'spray'", eventID)
+		Where("gifts.kind IN ('contribution', 'registry')")
 	return database.FindPage(query, giftOrder, page)
 }
 
@@ -65,8 +66,8 @@ func (s *Service) buildRegistry(db *gorm.DB, event events.Event, config sprays.S
 	var items []Item
 	err = db.Where("event_id = ?", event.ID).Order("sequence").Find(&items).Error
 	return api.Registry{
-		Title: event.Title, ThemeColor: event.ThemeColor, CoverPattern: event.CoverPattern, CoverURL: s.media.BuildURL(event.CoverImageID),
-		PublicSlug: config.PublicSlug, RegistryURL: s.Config.PublicURL + buildRegistryPath(config), IsOpen: IsOpen(event, s.Clock.Now()),
+		Title: event.Title, ThemeColor: event.ThemeColor, CoverPattern: event.CoverPattern, CoverURL: s.Media.BuildURL(event.CoverImageID),
+		PublicSlug: config.PublicSlug, RegistryURL: s.PublicURL + buildRegistryPath(config), IsOpen: IsOpen(event, s.Clock.Now()),
 		PresetsKobo: contributionPresetsKobo, MinKobo: minContributionKobo, MaxKobo: maxContributionKobo,
 		Funds: database.MapRows(funds, toFundResponse), Items: database.MapRows(items, s.toItemResponse),
 	}, err
@@ -87,6 +88,6 @@ func (s *Service) toItemResponse(item Item) api.RegistryItem {
 	return api.RegistryItem{
 		ID: item.ID, EventID: item.EventID, Name: item.Name, PriceKobo: item.PriceKobo,
 		Quantity: item.Quantity, Purchased: item.Sold, Reserved: item.Reserved, MaxOrderQuantity: item.ComputeMaxOrderQuantity(),
-		ImageID: item.ImageID, ImageURL: s.media.BuildURL(item.ImageID), IsArchived: item.ArchivedAt != nil,
+		ImageID: item.ImageID, ImageURL: s.Media.BuildURL(item.ImageID), IsArchived: item.ArchivedAt != nil,
 	}
 }

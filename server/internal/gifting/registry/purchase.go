@@ -30,7 +30,7 @@ func (p registryPurchase) toStockOrder() stock.Order {
 // CreatePurchase reserves units of an item and starts their checkout.
 func (s *Service) CreatePurchase(ctx context.Context, idempotencyKey uuid.UUID, input api.RegistryPurchaseInput) (api.Checkout, error) {
 	db := s.DB.WithContext(ctx)
-	config, event, err := s.sprays.GetConfigBySlug(db, input.PublicSlug)
+	config, event, err := s.Sprays.GetConfigBySlug(db, input.PublicSlug)
 	if err != nil {
 		return api.Checkout{}, err
 	}
@@ -45,7 +45,7 @@ func (s *Service) CreatePurchase(ctx context.Context, idempotencyKey uuid.UUID, 
 	requestBody := input
 	requestBody.PreviousPaymentID = nil
 
-	return s.gifts.StartCheckout(ctx, gifts.Order{
+	return s.Gifts.StartCheckout(ctx, gifts.Order{
 		Event: event, Kind: api.GiftKindRegistry, RegistryItemID: &item.ID, AmountKobo: item.PriceKobo * int64(input.Quantity),
 		Giver:      gifts.GiverInput{DisplayName: input.DisplayName, Anonymous: input.Anonymous, Message: input.Message},
 		PayerEmail: input.PayerEmail, IdempotencyKey: idempotencyKey, RequestBody: requestBody, OriginPath: buildRegistryPath(config),
@@ -68,9 +68,9 @@ func (s *Service) openPurchase(tx *gorm.DB, paymentID uuid.UUID, input api.Regis
 		return err
 	}
 	if input.PreviousPaymentID != nil {
-		return s.inventory.ReserveUnits(tx, purchase.toStockOrder(), *input.PreviousPaymentID)
+		return s.Inventory.ReserveUnits(tx, purchase.toStockOrder(), *input.PreviousPaymentID)
 	}
-	return s.inventory.ReserveUnits(tx, purchase.toStockOrder())
+	return s.Inventory.ReserveUnits(tx, purchase.toStockOrder())
 }
 
 // FulfillPayment implements payments.Fulfiller.
@@ -79,10 +79,10 @@ func (s *Service) FulfillPayment(tx *gorm.DB, payment payments.Payment) error {
 	if err != nil {
 		return err
 	}
-	if err := s.inventory.SellUnits(tx, purchase.toStockOrder()); err != nil {
+	if err := s.Inventory.SellUnits(tx, purchase.toStockOrder()); err != nil {
 		return err
 	}
-	return s.gifts.FulfillPayment(tx, payment)
+	return s.Gifts.FulfillPayment(tx, payment)
 }
 
 // ReleasePayment implements payments.Fulfiller.
@@ -91,12 +91,12 @@ func (s *Service) ReleasePayment(tx *gorm.DB, payment payments.Payment) error {
 	if err != nil {
 		return err
 	}
-	return s.inventory.ReleaseUnits(tx, purchase.toStockOrder())
+	return s.Inventory.ReleaseUnits(tx, purchase.toStockOrder())
 }
 
 // RevokePayment implements payments.Fulfiller. A unit returns to the registry once its whole price is returned.
 func (s *Service) RevokePayment(tx *gorm.DB, payment payments.Payment, returnedKobo int64) error {
-	if err := s.gifts.RevokePayment(tx, payment, returnedKobo); err != nil {
+	if err := s.Gifts.RevokePayment(tx, payment, returnedKobo); err != nil {
 		return err
 	}
 	purchase, err := getPurchase(tx, payment.ID)
@@ -111,7 +111,7 @@ func (s *Service) RevokePayment(tx *gorm.DB, payment payments.Payment, returnedK
 	if err := tx.Model(&purchase).Update("refunded_count", refundedCount).Error; err != nil {
 		return err
 	}
-	return s.inventory.RestockUnits(tx, purchase.toStockOrder(), addedCount)
+	return s.Inventory.RestockUnits(tx, purchase.toStockOrder(), addedCount)
 }
 
 func getPurchase(db *gorm.DB, paymentID uuid.UUID) (registryPurchase, error) {

@@ -19,7 +19,7 @@ func (s *Service) StartSpray(ctx context.Context, idempotencyKey uuid.UUID, inpu
 	if err != nil {
 		return api.Checkout{}, err
 	}
-	return s.gifts.StartCheckout(ctx, gifts.Order{
+	return s.Gifts.StartCheckout(ctx, gifts.Order{
 		Event:          event,
 		Kind:           api.GiftKindSpray,
 		AmountKobo:     input.AmountKobo,

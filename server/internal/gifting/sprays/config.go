@@ -11,7 +11,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"ariya/internal/core/events"
-	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/money"
 )
@@ -43,22 +42,26 @@ func (c SprayConfig) IsGiftingOpen(event events.Event) bool {
 	return c.Enabled && event.IsOpen()
 }
 
-// GetConfig returns the settings of an existing event, and creates the defaults on first use.
-// db may be a transaction.
-func (s *Service) GetConfig(db *gorm.DB, eventID uuid.UUID) (SprayConfig, error) {
+// CreateDefaultConfig stores the settings and links of a new event. It is an events.Hook.
+func CreateDefaultConfig(tx *gorm.DB, eventID uuid.UUID) error {
 	for range maxCreateAttempts {
-		config, err := database.TakeRow[SprayConfig](db.Where("event_id = ?", eventID), "event")
-		if !apperror.HasKind(err, apperror.KindNotFound) {
-			return config, err
+		insert := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(newDefaultConfig(eventID))
+		if insert.Error != nil {
+			return fmt.Errorf("create spray config of event %s: %w", eventID, insert.Error)
 		}
-		if err := db.Clauses(clause.OnConflict{DoNothing: true}).Create(newDefaultConfig(eventID)).Error; err != nil {
-			return SprayConfig{}, err
+		if insert.RowsAffected == 1 {
+			return nil
 		}
 	}
-	return SprayConfig{}, fmt.Errorf("create spray config of event %s: no unique slug in %d attempts", eventID, maxCreateAttempts)
+	return fmt.Errorf("create spray config of event %s: no unique slug in %d attempts", eventID, maxCreateAttempts)
 }
 
-// GetConfigBySlug returns the settings and event of a spray link. The slug may be typed in any case.
+// GetConfig returns the settings of an event. db may be a transaction.
+func (s *Service) GetConfig(db *gorm.DB, eventID uuid.UUID) (SprayConfig, error) {
+	return database.TakeRow[SprayConfig](db.Where("event_id = ?", eventID), "event")
+}
+
+// GetConfigBySlug returns the settings and event of a spray link. The slug is case-insensitive.
 func (s *Service) GetConfigBySlug(db *gorm.DB, publicSlug string) (SprayConfig, events.Event, error) {
 	return s.getConfigWithEvent(db, "public_slug = ?", strings.ToLower(publicSlug))
 }
@@ -70,12 +73,12 @@ func (s *Service) GetConfigByToken(db *gorm.DB, bigScreenToken string) (SprayCon
 
 // BuildSprayURL returns the address of the spray page.
 func (s *Service) BuildSprayURL(config SprayConfig) string {
-	return s.Config.PublicURL + "/s/" + config.PublicSlug
+	return s.PublicURL + "/s/" + config.PublicSlug
 }
 
 // BuildBigScreenURL returns the address of the projector's page.
 func (s *Service) BuildBigScreenURL(config SprayConfig) string {
-	return s.Config.PublicURL + "/b/" + config.BigScreenToken
+	return s.PublicURL + "/b/" + config.BigScreenToken
 }
 
 func (s *Service) getConfigWithEvent(db *gorm.DB, condition, value string) (SprayConfig, events.Event, error) {
@@ -83,7 +86,7 @@ func (s *Service) getConfigWithEvent(db *gorm.DB, condition, value string) (Spra
 	if err != nil {
 		return SprayConfig{}, events.Event{}, err
 	}
-	event, err := s.events.GetEvent(db, config.EventID)
+	event, err := s.Events.GetEvent(db, config.EventID)
 	return config, event, err
 }
 

@@ -10,7 +10,7 @@ import (
 type Handler struct{ Service *Service }
 
 func (h Handler) GetSprayConfig(ctx context.Context, request api.GetSprayConfigRequestObject) (api.GetSprayConfigResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGifts)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGifts)
 	if err != nil {
 		return nil, err
 	}
@@ -23,7 +23,7 @@ func (h Handler) GetSprayConfig(ctx context.Context, request api.GetSprayConfigR
 }
 
 func (h Handler) UpdateSprayConfig(ctx context.Context, request api.UpdateSprayConfigRequestObject) (api.UpdateSprayConfigResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGifts)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGifts)
 	if err != nil {
 		return nil, err
 	}
@@ -36,7 +36,7 @@ func (h Handler) UpdateSprayConfig(ctx context.Context, request api.UpdateSprayC
 }
 
 func (h Handler) ReplaceSprayLink(ctx context.Context, request api.ReplaceSprayLinkRequestObject) (api.ReplaceSprayLinkResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGifts)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGifts)
 	if err != nil {
 		return nil, err
 	}
@@ -49,7 +49,7 @@ func (h Handler) ReplaceSprayLink(ctx context.Context, request api.ReplaceSprayL
 }
 
 func (h Handler) SignTableCardsLink(ctx context.Context, request api.SignTableCardsLinkRequestObject) (api.SignTableCardsLinkResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
 		return nil, err
 	}
 	url, err := h.Service.SignTableCardsURL(ctx, request.ID)
@@ -76,5 +76,5 @@ func (h Handler) GetNoteStack(ctx context.Context, request api.GetNoteStackReque
 }
 
 func (h Handler) ThrowNotes(ctx context.Context, request api.ThrowNotesRequestObject) (api.ThrowNotesResponseObject, error) {
-	return api.ThrowNotes204Response{}, h.Service.gifts.ThrowNotes(ctx, request.ID, request.Body.ThrownCount)
+	return api.ThrowNotes204Response{}, h.Service.Gifts.ThrowNotes(ctx, request.ID, request.Body.ThrownCount)
 }

@@ -74,7 +74,7 @@ func TestSprayFormWithoutAKeyStartsNoCheckout(t *testing.T) {
 	assert.Zero(t, f.CountRows("payments"))
 }
 
-func TestRefusedSprayFormKeepsWhatWasTypedAsText(t *testing.T) {
+func TestRefusedSprayFormKeepsItsInputAsText(t *testing.T) {
 	f := testserver.StartWithEvent(t)
 
 	response := submitSprayForm(f, url.Values{"preset": {""}, "amount": {"5.000"}, "message": {"</textarea><b>Hi"}})

@@ -13,18 +13,18 @@ import (
 
 // BuildSprayPage returns what the holder of the spray link may see: no venue, time or event id.
 func (s *Service) BuildSprayPage(ctx context.Context, config SprayConfig, event events.Event) (api.SprayPage, error) {
-	page := api.SprayPage{
+	hasRegistry, err := s.HasRegistry(s.DB.WithContext(ctx), event.ID)
+	if err != nil {
+		return api.SprayPage{}, err
+	}
+	return api.SprayPage{
 		Event:       s.toSprayEvent(event),
 		IsOpen:      config.IsGiftingOpen(event),
 		PresetsKobo: slices.DeleteFunc(slices.Clone(config.PresetsKobo), config.isOutOfRange),
 		MinKobo:     config.MinKobo,
 		MaxKobo:     config.MaxKobo,
-	}
-	err := s.DB.WithContext(ctx).Raw(`
-		SELECT EXISTS (SELECT FROM funds WHERE event_id = ? AND archived_at IS NULL)
-		    OR EXISTS (SELECT FROM registry_items WHERE event_id = ? AND archived_at IS NULL)`,
-		event.ID, event.ID).Scan(&page.HasRegistry).Error
-	return page, err
+		HasRegistry: hasRegistry,
+	}, nil
 }
 
 // GetNoteStack returns the notes of the spray that paymentID paid for, and its event.
@@ -54,7 +54,11 @@ func (s *Service) GetNoteStack(ctx context.Context, paymentID uuid.UUID) (api.No
 }
 
 func (s *Service) buildConfigResponse(ctx context.Context, config SprayConfig, event events.Event) (api.SprayConfigResultJSONResponse, error) {
-	response := api.SprayConfigResultJSONResponse{
+	totals, err := gifts.GetTotals(s.DB.WithContext(ctx), event.ID)
+	if err != nil {
+		return api.SprayConfigResultJSONResponse{}, err
+	}
+	return api.SprayConfigResultJSONResponse{
 		EventID:         config.EventID,
 		Enabled:         config.Enabled,
 		IsOpen:          config.IsGiftingOpen(event),
@@ -66,12 +70,9 @@ func (s *Service) buildConfigResponse(ctx context.Context, config SprayConfig, e
 		PublicSlug:      config.PublicSlug,
 		SprayURL:        s.BuildSprayURL(config),
 		BigScreenURL:    s.BuildBigScreenURL(config),
-	}
-	err := s.DB.WithContext(ctx).Raw(`
-		SELECT count(*), coalesce(sum(amount_kobo), 0)::bigint FROM gifts
-		WHERE event_id = ? AND status = 'succeeded' AND kind = 'spray'`,
-		event.ID).Row().Scan(&response.SprayCount, &response.SprayTotalKobo)
-	return response, err
+		SprayCount:      totals.Sprays.Count,
+		SprayTotalKobo:  totals.Sprays.Kobo,
+	}, nil
 }
 
 func (s *Service) toSprayEvent(event events.Event) api.SprayEvent {
@@ -79,6 +80,6 @@ func (s *Service) toSprayEvent(event events.Event) api.SprayEvent {
 		Title:        event.Title,
 		ThemeColor:   event.ThemeColor,
 		CoverPattern: event.CoverPattern,
-		CoverURL:     s.events.ToResponse(event, api.RoleVisitor).CoverURL,
+		CoverURL:     s.Events.ToResponse(event, api.RoleVisitor).CoverURL,
 	}
 }

@@ -2,39 +2,25 @@
 package sprays
 
 import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
-	"ariya/internal/finance/payments"
 	"ariya/internal/gifting/gifts"
-	"ariya/internal/platform/infra"
+	"ariya/internal/platform/clock"
 	"ariya/internal/platform/pubsub"
 )
 
 // Service owns an event's spray settings and starts sprays.
 type Service struct {
-	*infra.Resources
-	auth     *auth.Service
-	events   *events.Service
-	gifts    *gifts.Service
-	payments *payments.Service
-	pubsub   *pubsub.Broker
-}
-
-// NewService creates the service.
-func NewService(
-	resources *infra.Resources,
-	authService *auth.Service,
-	eventsService *events.Service,
-	giftsService *gifts.Service,
-	paymentsService *payments.Service,
-	broker *pubsub.Broker,
-) *Service {
-	return &Service{
-		Resources: resources,
-		auth:      authService,
-		events:    eventsService,
-		gifts:     giftsService,
-		payments:  paymentsService,
-		pubsub:    broker,
-	}
+	DB        *gorm.DB
+	Clock     clock.Clock
+	Broker    *pubsub.Broker
+	PublicURL string
+	Auth      *auth.Service
+	Events    *events.Service
+	Gifts     *gifts.Service
+	// HasRegistry reports whether an event has funds or items. Their owner imports this package.
+	HasRegistry func(db *gorm.DB, eventID uuid.UUID) (bool, error)
 }

@@ -29,8 +29,11 @@ func (s *Service) UpdateConfig(ctx context.Context, eventID uuid.UUID, changes a
 		config.HideLeaderboard = optional.GetOr(changes.HideLeaderboard, config.HideLeaderboard)
 		config.MinKobo = optional.GetOr(changes.MinKobo, config.MinKobo)
 		config.MaxKobo = optional.GetOr(changes.MaxKobo, config.MaxKobo)
-		if err := config.validateLimits(); err != nil || changes.PresetsKobo == nil {
+		if err := config.validateLimits(); err != nil {
 			return err
+		}
+		if changes.PresetsKobo == nil {
+			return nil
 		}
 		config.PresetsKobo = slices.Compact(slices.Sorted(slices.Values(*changes.PresetsKobo)))
 		return config.validatePresets()
@@ -52,7 +55,7 @@ func (s *Service) ReplaceLink(ctx context.Context, eventID uuid.UUID, link api.S
 
 func (s *Service) modifyConfig(ctx context.Context, eventID uuid.UUID, modify func(*SprayConfig) error) (SprayConfig, error) {
 	var config SprayConfig
-	err := s.RunTransaction(ctx, func(tx *gorm.DB) (err error) {
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
 		if err := database.LockKey(tx, "spray-config:"+eventID.String()); err != nil {
 			return err
 		}
@@ -62,7 +65,7 @@ func (s *Service) modifyConfig(ctx context.Context, eventID uuid.UUID, modify fu
 		if err := modify(&config); err != nil {
 			return err
 		}
-		database.RunAfterCommit(tx, func() { s.pubsub.PublishBoardChanged(eventID) })
+		database.RunAfterCommit(tx, func() { s.Broker.PublishBoardChanged(eventID) })
 		return tx.Select("*").Updates(&config).Error
 	})
 	return config, err

@@ -76,7 +76,7 @@ func TestGuestsSeeOnlyThePresetsWithinTheLimits(t *testing.T) {
 	assert.Equal(t, []int64{500_00, 1_000_00}, page.PresetsKobo)
 }
 
-func TestSlugCanBeTypedInCapitals(t *testing.T) {
+func TestSlugIsCaseInsensitive(t *testing.T) {
 	f := testserver.StartWithEvent(t)
 
 	f.Public.Get("/s/" + strings.ToUpper(f.GetSpraySlug())).RequireSuccess()

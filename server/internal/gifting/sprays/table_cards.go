@@ -16,13 +16,13 @@ func (s *Service) SignTableCardsURL(ctx context.Context, eventID uuid.UUID) (str
 	if err != nil {
 		return "", err
 	}
-	token, err := s.auth.SignLink(tableCardsPurpose, config.PublicSlug)
-	return s.Config.PublicURL + "/table-cards/" + token, err
+	token, err := s.Auth.SignLink(tableCardsPurpose, config.PublicSlug)
+	return s.PublicURL + "/table-cards/" + token, err
 }
 
 // VerifyTableCardsLink returns the settings and event of a token from SignTableCardsURL.
 func (s *Service) VerifyTableCardsLink(ctx context.Context, token string) (SprayConfig, events.Event, error) {
-	publicSlug, err := s.auth.VerifyLink(tableCardsPurpose, token)
+	publicSlug, err := s.Auth.VerifyLink(tableCardsPurpose, token)
 	if err != nil {
 		return SprayConfig{}, events.Event{}, err
 	}

@@ -5,7 +5,6 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/core/auth"
-	"ariya/internal/platform/text"
 )
 
 // Handler serves the operations of openapi/accounts.yaml.
@@ -16,8 +15,5 @@ func (h Handler) DeleteAccount(ctx context.Context, _ api.DeleteAccountRequestOb
 }
 
 func (h Handler) GetHelpLinks(context.Context, api.GetHelpLinksRequestObject) (api.GetHelpLinksResponseObject, error) {
-	cfg := h.Service.Config
-	return api.GetHelpLinks200JSONResponse{
-		TermsURL: text.ToOptional(cfg.TermsURL), PrivacyURL: text.ToOptional(cfg.PrivacyURL), SupportURL: text.ToOptional(cfg.SupportURL),
-	}, nil
+	return api.GetHelpLinks200JSONResponse(h.Service.HelpLinks), nil
 }

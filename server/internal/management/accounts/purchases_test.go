@@ -88,7 +88,7 @@ func TestScannersReceiveTheAnonymizedRequestOfADeletedUser(t *testing.T) {
 	assert.Nil(t, changedGuests[0].PhoneSuffix)
 }
 
-func TestDeletionKeepsAnEntryThatAHostTyped(t *testing.T) {
+func TestDeletionKeepsAnEntryThatAHostCreated(t *testing.T) {
 	f := testserver.StartWithEvent(t)
 	account := f.CreateAccount()
 	guest := f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Bisi", "phone": account.User.Phone})

@@ -7,75 +7,68 @@ import (
 
 	"gorm.io/gorm"
 
+	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
+	"ariya/internal/finance/payments"
+	"ariya/internal/finance/payouts"
 	"ariya/internal/finance/wallet"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/clock"
 	"ariya/internal/platform/contact"
 	"ariya/internal/platform/database"
-	"ariya/internal/platform/infra"
+	"ariya/internal/platform/erasure"
 	"ariya/internal/platform/money"
 )
 
 // Service deletes accounts.
 type Service struct {
-	*infra.Resources
-	auth   *auth.Service
-	guests *guests.Service
-}
-
-// NewService creates the service.
-func NewService(resources *infra.Resources, authService *auth.Service, guestsService *guests.Service) *Service {
-	return &Service{Resources: resources, auth: authService, guests: guestsService}
+	DB        *gorm.DB
+	Clock     clock.Clock
+	HelpLinks api.HelpLinks
+	Auth      *auth.Service
+	Guests    *guests.Service
 }
 
 // DeleteAccountByCode deletes the account of destination, for someone without the app.
 // It also succeeds when destination has no account.
 func (s *Service) DeleteAccountByCode(ctx context.Context, destination contact.Contact, code string) error {
-	if err := s.auth.ConsumeCode(ctx, destination, code); err != nil {
+	if err := s.Auth.ConsumeCode(ctx, destination, code); err != nil {
 		return err
 	}
 	user, isFound, err := auth.FindUserByContact(s.DB.WithContext(ctx), destination)
-	if err != nil || !isFound {
+	if err != nil {
 		return err
+	}
+	if !isFound {
+		return nil
 	}
 	return s.DeleteAccount(ctx, user)
 }
 
 // DeleteAccount erases the personal data of user and of the events that they hosted.
 func (s *Service) DeleteAccount(ctx context.Context, user auth.User) error {
-	return s.RunTransaction(ctx, func(tx *gorm.DB) error {
-		if err := lockUnconfirmedPayments(tx, user); err != nil {
+	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
+		if err := payments.LockUnconfirmed(tx, user); err != nil {
 			return err
 		}
 		var hostedEvents []events.Event
 		if err := tx.Clauses(database.ForUpdate).Where("host_id = ?", user.ID).Order("id").Find(&hostedEvents).Error; err != nil {
 			return err
 		}
+		subject := erasure.Subject{UserID: user.ID, Phone: user.Phone, Email: user.Email, ErasedAt: s.Clock.Now()}
 		for _, event := range hostedEvents {
-			if err := checkEventIsSettled(tx, event.AdvanceStatus(s.Clock.Now())); err != nil {
+			if err := checkEventIsSettled(tx, event.AdvanceStatus(subject.ErasedAt)); err != nil {
 				return err
 			}
-			if err := events.RemoveContent(tx, event.ID); err != nil {
-				return err
-			}
+			subject.HostedEventIDs = append(subject.HostedEventIDs, event.ID)
 		}
-		if err := s.guests.AnonymizeOwnEntries(tx, user); err != nil {
+		if subject.PaymentIDs, err = payments.ListIDsByPayer(tx, user); err != nil {
 			return err
 		}
-		return erasePersonalData(tx, user, s.Clock.Now())
+		return s.erasePersonalData(tx, subject)
 	})
-}
-
-// lockUnconfirmedPayments comes before every other lock, as in a payment's confirmation. A concurrent
-// confirmation therefore either commits before the balances are read, or sees the deleted account.
-func lockUnconfirmedPayments(tx *gorm.DB, user auth.User) error {
-	return tx.Exec(`
-		SELECT FROM payments
-		WHERE status <> 'succeeded'
-		  AND (event_id IN (SELECT id FROM events WHERE host_id = ?) OR payer_phone = ? OR payer_email = ?)
-		ORDER BY id FOR NO KEY UPDATE`, user.ID, user.Phone, user.Email).Error
 }
 
 // checkEventIsSettled refuses while guests or money still depend on the event's host.
@@ -92,11 +85,16 @@ func checkEventIsSettled(tx *gorm.DB, event events.Event) error {
 			"Withdraw it, or contact support if you can’t.", event.Title, money.FormatNaira(totals.BalanceKobo())))
 	}
 
-	var hasMoneyInTransit bool
-	err = tx.Raw(`SELECT EXISTS (SELECT FROM payouts WHERE event_id = ? AND status IN ('requested', 'processing'))
-		OR EXISTS (SELECT FROM refunds WHERE event_id = ? AND status = 'awaiting_funds')`, event.ID, event.ID).Scan(&hasMoneyInTransit).Error
-	if hasMoneyInTransit {
+	hasOpenPayouts, err := payouts.HasOpenPayouts(tx, event.ID)
+	if err != nil {
+		return err
+	}
+	unfundedKobo, err := payments.SumUnfundedRefunds(tx, event.ID)
+	if err != nil {
+		return err
+	}
+	if hasOpenPayouts || unfundedKobo > 0 {
 		return apperror.Conflict("money_in_transit", fmt.Sprintf("A payout or refund of “%s” hasn’t finished yet.", event.Title))
 	}
-	return err
+	return nil
 }

@@ -42,13 +42,13 @@ func addGuestCharts(s snapshot, report *api.Analytics) (err error) {
 		return err
 	}
 	acceptances := guests.SelectGuests(s.tx, s.Event.ID).Scopes(guests.FilterBy(s.Event, api.GuestFilterAccepted)).
-		Select("coalesce(replied_at, created_at) AS moment")
+		Select("coalesce(replied_at, created_at) AS occurred_at")
 	if report.Acceptances, err = readTimeSeries(s.tx, acceptances, maxAcceptanceBars); err != nil {
 		return err
 	}
 	// The server accepts a scan with any past time. One phone with a wrong date must not stretch the axis.
 	checkIns := guests.SelectGuests(s.tx, s.Event.ID).Scopes(guests.FilterBy(s.Event, api.GuestFilterCheckedIn)).
-		Select("greatest(checked_in_at, ?) AS moment", s.Event.CreatedAt.Add(-maxClockError))
+		Select("greatest(checked_in_at, ?) AS occurred_at", s.Event.CreatedAt.Add(-maxClockError))
 	report.CheckIns, err = readTimeSeries(s.tx, checkIns, maxCheckInPoints)
 	return err
 }

@@ -51,8 +51,8 @@ func buildCommandCenter(s snapshot) (api.CommandCenter, error) {
 		VendorArrivedCount:      totals.vendors.ArrivedCount,
 		ExpectedVendors:         expectedVendors,
 		CollectedKobo:           totals.wallet.CollectedKobo,
-		SprayedKobo:             totals.gifts.SprayedKobo,
-		SprayCount:              totals.gifts.SprayCount,
+		SprayedKobo:             totals.gifts.Sprays.Kobo,
+		SprayCount:              totals.gifts.Sprays.Count,
 		Activity:                activity,
 	}, err
 }

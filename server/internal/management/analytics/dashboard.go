@@ -1,9 +1,10 @@
 package analytics
 
 import (
-	"database/sql"
-
 	"ariya/internal/api"
+	"ariya/internal/core/events"
+	"ariya/internal/finance/payouts"
+	"ariya/internal/gifting/registry"
 	"ariya/internal/sales/tickets"
 )
 
@@ -16,34 +17,31 @@ func buildDashboard(s snapshot) (api.Dashboard, error) {
 	if err != nil {
 		return api.Dashboard{}, err
 	}
-	var setup struct {
-		FundCount, RegistryItemCount, StaffCount, CheckerCount int
-		HasBankAccount                                         bool
+	entries, err := registry.CountEntries(s.tx, s.Event.ID)
+	if err != nil {
+		return api.Dashboard{}, err
 	}
-	err = s.tx.Raw(`
-		SELECT count(*) AS staff_count,
-		       count(*) FILTER (WHERE role = 'checker') AS checker_count,
-		       (SELECT count(*) FROM funds WHERE event_id = @event AND archived_at IS NULL) AS fund_count,
-		       (SELECT count(*) FROM registry_items WHERE event_id = @event AND archived_at IS NULL) AS registry_item_count,
-		       EXISTS (SELECT FROM bank_accounts WHERE event_id = @event) AS has_bank_account
-		FROM staff_assignments WHERE event_id = @event AND removed_at IS NULL`,
-		sql.Named("event", s.Event.ID)).Scan(&setup).Error
+	staff, err := events.CountStaff(s.tx, s.Event.ID)
+	if err != nil {
+		return api.Dashboard{}, err
+	}
+	recipient, err := payouts.FindRecipient(s.tx, s.Event.ID)
 
 	return api.Dashboard{
 		Health:             classifyHealth(totals.healthIssues),
 		Guests:             totals.guests,
 		TicketsSold:        sales.Sold,
 		TicketCapacity:     sales.Capacity,
-		SprayedKobo:        totals.gifts.SprayedKobo,
-		SprayCount:         totals.gifts.SprayCount,
-		GiftedKobo:         totals.gifts.GiftedKobo,
-		FundCount:          setup.FundCount,
-		RegistryItemCount:  setup.RegistryItemCount,
+		SprayedKobo:        totals.gifts.Sprays.Kobo,
+		SprayCount:         totals.gifts.Sprays.Count,
+		GiftedKobo:         totals.gifts.SumRegistry().Kobo,
+		FundCount:          entries.FundCount,
+		RegistryItemCount:  entries.ItemCount,
 		VendorCount:        totals.vendors.VendorCount,
 		VendorArrivedCount: totals.vendors.ArrivedCount,
-		StaffCount:         setup.StaffCount,
-		CheckerCount:       setup.CheckerCount,
+		StaffCount:         staff.StaffCount,
+		CheckerCount:       staff.CheckerCount,
 		AvailableKobo:      totals.wallet.AvailableKobo,
-		HasBankAccount:     setup.HasBankAccount,
+		HasBankAccount:     recipient != nil,
 	}, err
 }

@@ -4,6 +4,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/finance/wallet"
+	"ariya/internal/gifting/gifts"
 	"ariya/internal/management/vendors"
 )
 
@@ -13,15 +14,7 @@ type overview struct {
 	guests       api.GuestCounts
 	vendors      vendors.Totals
 	wallet       wallet.Totals
-	gifts        giftTotals
-}
-
-// giftTotals leaves out refunded gifts, as the board does.
-type giftTotals struct {
-	SprayCount  int
-	SprayedKobo int64
-	// GiftedKobo is the sum of contributions and registry gifts.
-	GiftedKobo int64
+	gifts        gifts.Totals
 }
 
 func readOverview(s snapshot) (result overview, err error) {
@@ -37,10 +30,6 @@ func readOverview(s snapshot) (result overview, err error) {
 	if result.wallet, err = wallet.GetTotals(s.tx, s.Event.ID); err != nil {
 		return overview{}, err
 	}
-	err = s.tx.Raw(`
-		SELECT count(*) FILTER (WHERE kind = 'spray') AS spray_count,
-		       coalesce(sum(amount_kobo) FILTER (WHERE kind = 'spray'), 0) AS sprayed_kobo,
-		       coalesce(sum(amount_kobo) FILTER (WHERE kind <> 'spray'), 0) AS gifted_kobo
-		FROM gifts WHERE event_id = ? AND status = 'succeeded'`, s.Event.ID).Scan(&result.gifts).Error
+	result.gifts, err = gifts.GetTotals(s.tx, s.Event.ID)
 	return result, err
 }

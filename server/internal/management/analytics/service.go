@@ -12,18 +12,14 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/core/events"
-	"ariya/internal/platform/infra"
+	"ariya/internal/platform/clock"
 )
 
 // Service builds reports.
 type Service struct {
-	*infra.Resources
-	events *events.Service
-}
-
-// NewService creates the service.
-func NewService(resources *infra.Resources, eventsService *events.Service) *Service {
-	return &Service{Resources: resources, events: eventsService}
+	DB     *gorm.DB
+	Clock  clock.Clock
+	Events *events.Service
 }
 
 // snapshot is one consistent view of an event, so the figures of a report agree with each other.
@@ -36,7 +32,7 @@ type snapshot struct {
 // readReport authorizes the caller and runs build on a snapshot of the event.
 func readReport[Report any](ctx context.Context, s *Service, eventID uuid.UUID, build func(snapshot) (Report, error)) (Report, error) {
 	var report Report
-	access, err := s.events.Authorize(ctx, eventID, api.PermissionViewReports)
+	access, err := s.Events.Authorize(ctx, eventID, api.PermissionViewReports)
 	if err != nil {
 		return report, err
 	}

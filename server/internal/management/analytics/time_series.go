@@ -23,12 +23,15 @@ var (
 	}
 )
 
-// readTimeSeries counts the column `moment` of the query moments in at most maxBucketCount buckets.
-func readTimeSeries(tx, moments *gorm.DB, maxBucketCount int) (api.TimeSeries, error) {
+// readTimeSeries counts the column `occurred_at` of the query timestamps in at most maxBucketCount buckets.
+func readTimeSeries(tx, timestamps *gorm.DB, maxBucketCount int) (api.TimeSeries, error) {
 	var span struct{ First, Last *time.Time }
-	err := tx.Raw("SELECT min(moment) AS first, max(moment) AS last FROM (?) AS moments", moments).Scan(&span).Error
-	if err != nil || span.First == nil {
+	err := tx.Raw("SELECT min(occurred_at) AS first, max(occurred_at) AS last FROM (?) AS timestamps", timestamps).Scan(&span).Error
+	if err != nil {
 		return api.TimeSeries{Buckets: []api.TimeBucket{}}, err
+	}
+	if span.First == nil {
+		return api.TimeSeries{Buckets: []api.TimeBucket{}}, nil
 	}
 
 	size := chooseBucketSize(*span.First, *span.Last, maxBucketCount)
@@ -39,8 +42,8 @@ func readTimeSeries(tx, moments *gorm.DB, maxBucketCount int) (api.TimeSeries, e
 	}
 
 	var filledBuckets []api.TimeBucket
-	err = tx.Raw("SELECT date_bin(make_interval(mins => ?), moment, ?) AS start_at, count(*) FROM (?) AS moments GROUP BY 1",
-		series.BucketMinutes, firstStart, moments).Scan(&filledBuckets).Error
+	err = tx.Raw("SELECT date_bin(make_interval(mins => ?), occurred_at, ?) AS start_at, count(*) FROM (?) AS timestamps GROUP BY 1",
+		series.BucketMinutes, firstStart, timestamps).Scan(&filledBuckets).Error
 	for _, bucket := range filledBuckets {
 		series.Buckets[bucket.StartAt.Sub(firstStart)/size].Count = bucket.Count
 	}
@@ -64,6 +67,6 @@ func chooseBucketSize(first, last time.Time, maxBucketCount int) time.Duration {
 	return size
 }
 
-func truncateToBucket(moment time.Time, size time.Duration) time.Time {
-	return bucketOrigin.Add(moment.Sub(bucketOrigin).Truncate(size))
+func truncateToBucket(timestamp time.Time, size time.Duration) time.Time {
+	return bucketOrigin.Add(timestamp.Sub(bucketOrigin).Truncate(size))
 }

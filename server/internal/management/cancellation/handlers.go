@@ -10,7 +10,7 @@ import (
 type Handler struct{ Service *Service }
 
 func (h Handler) PreviewCancellation(ctx context.Context, request api.PreviewCancellationRequestObject) (api.PreviewCancellationResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageEvent)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageEvent)
 	if err != nil {
 		return nil, err
 	}
@@ -22,7 +22,7 @@ func (h Handler) PreviewCancellation(ctx context.Context, request api.PreviewCan
 }
 
 func (h Handler) CancelEvent(ctx context.Context, request api.CancelEventRequestObject) (api.CancelEventResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageEvent)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageEvent)
 	if err != nil {
 		return nil, err
 	}
@@ -30,5 +30,5 @@ func (h Handler) CancelEvent(ctx context.Context, request api.CancelEventRequest
 	if err != nil {
 		return nil, err
 	}
-	return api.CancelEvent200JSONResponse(h.Service.events.ToResponse(event, access.Role)), nil
+	return api.CancelEvent200JSONResponse(h.Service.Events.ToResponse(event, access.Role)), nil
 }

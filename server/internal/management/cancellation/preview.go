@@ -9,6 +9,8 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
+	"ariya/internal/finance/wallet"
+	"ariya/internal/gifting/gifts"
 	"ariya/internal/sales/tickets"
 )
 
@@ -26,15 +28,23 @@ func (s *Service) PreviewCancellation(ctx context.Context, event events.Event) (
 	if err != nil {
 		return api.CancellationPreview{}, err
 	}
-	funds, err := sumFunds(db, event.ID)
+	walletTotals, err := wallet.GetTotals(db, event.ID)
+	if err != nil {
+		return api.CancellationPreview{}, err
+	}
+	ticketNetKobo, err := wallet.SumRemainingNet(db, event.ID, wallet.SourceTicket)
+	if err != nil {
+		return api.CancellationPreview{}, err
+	}
+	giftTotals, err := gifts.GetTotals(db, event.ID)
 	return api.CancellationPreview{
 		ReachableGuestCount:   audience.ReachableCount,
 		UnreachableGuestCount: audience.GuestCount - audience.ReachableCount,
 		TicketCount:           sales.Sold,
 		TicketRefundKobo:      sales.RevenueKobo,
-		WalletDebitKobo:       funds.TicketNetKobo,
-		ShortfallKobo:         funds.computeShortfall(),
-		GiftKobo:              funds.GiftKobo,
+		WalletDebitKobo:       ticketNetKobo,
+		ShortfallKobo:         computeShortfall(ticketNetKobo, walletTotals.BalanceKobo()),
+		GiftKobo:              giftTotals.SumAll().Kobo,
 	}, err
 }
 
@@ -50,26 +60,10 @@ func countAudience(db *gorm.DB, eventID uuid.UUID) (audienceCounts, error) {
 	return counts, err
 }
 
-type eventFunds struct {
-	BalanceKobo int64
-	// TicketNetKobo is the ticket money that no refund has debited yet.
-	TicketNetKobo int64
-	GiftKobo      int64
-}
-
-func sumFunds(db *gorm.DB, eventID uuid.UUID) (eventFunds, error) {
-	var funds eventFunds
-	err := db.Raw(`
-		SELECT coalesce(sum(pending_kobo + available_kobo), 0) AS balance_kobo,
-		       coalesce(sum(pending_kobo + available_kobo) FILTER (WHERE source = 'ticket'), 0) AS ticket_net_kobo,
-		       (SELECT coalesce(sum(amount_kobo), 0) FROM gifts WHERE event_id = ? AND status = 'succeeded') AS gift_kobo
-		FROM ledger_entries WHERE event_id = ?`, eventID, eventID).Scan(&funds).Error
-	return funds, err
-}
-
-func (f eventFunds) computeShortfall() int64 {
-	if f.TicketNetKobo == 0 {
+// computeShortfall returns the part of debitKobo that balanceKobo does not cover.
+func computeShortfall(debitKobo, balanceKobo int64) int64 {
+	if debitKobo == 0 {
 		return 0
 	}
-	return max(f.TicketNetKobo-f.BalanceKobo, 0)
+	return max(debitKobo-balanceKobo, 0)
 }

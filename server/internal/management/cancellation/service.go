@@ -9,38 +9,36 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/core/events"
-	"ariya/internal/outreach/invitations"
-	"ariya/internal/platform/infra"
+	"ariya/internal/outreach/announcements"
+	"ariya/internal/platform/database"
 	"ariya/internal/sales/tickets"
 )
 
 // Service cancels an event across features.
 type Service struct {
-	*infra.Resources
-	events      *events.Service
-	invitations *invitations.Service
-	tickets     *tickets.Service
-}
-
-// NewService creates the service.
-func NewService(resources *infra.Resources, eventsService *events.Service, invitationsService *invitations.Service, ticketsService *tickets.Service) *Service {
-	return &Service{Resources: resources, events: eventsService, invitations: invitationsService, tickets: ticketsService}
+	DB            *gorm.DB
+	Events        *events.Service
+	Announcements *announcements.Service
+	Tickets       *tickets.Service
 }
 
 // CancelEvent stops checkouts, tells the guests and starts the refunds of the tickets. Gifts stay with the host.
 func (s *Service) CancelEvent(ctx context.Context, eventID uuid.UUID) (events.Event, error) {
 	var cancelled events.Event
-	err := s.RunTransaction(ctx, func(tx *gorm.DB) error {
-		previous, err := s.events.LockEvent(tx, eventID)
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		previous, err := s.Events.LockEvent(tx, eventID)
 		if err != nil {
 			return err
 		}
-		cancelled, err = s.events.ChangeStatus(tx, eventID, api.EventStatusCancelled)
-		if err != nil || previous.Status == api.EventStatusDraft {
+		cancelled, err = s.Events.ChangeStatus(tx, eventID, api.EventStatusCancelled)
+		if err != nil {
 			return err
 		}
-		s.tickets.RefundEventTickets(tx)
-		return s.invitations.AnnounceCancellation(tx, cancelled)
+		if previous.Status == api.EventStatusDraft {
+			return nil
+		}
+		s.Tickets.RefundEventTickets(tx)
+		return s.Announcements.AnnounceCancellation(tx, cancelled)
 	})
 	return cancelled, err
 }

@@ -4,20 +4,13 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"ariya/internal/core/auth"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/database"
 )
 
-// hostBlock hides a host's events from a user. See events.ExcludeBlockedHosts.
-type hostBlock struct {
-	UserID uuid.UUID
-	HostID uuid.UUID
-}
-
-var hostOrder = database.Order[auth.User, string]{
+var hostOrder = database.KeysetOrder[auth.User, string]{
 	KeyColumn:   "display_name",
 	IDColumn:    "id",
 	GetPosition: func(host auth.User) (string, uuid.UUID) { return host.DisplayName, host.ID },
@@ -31,9 +24,5 @@ func (s *Service) ListBlockedHosts(ctx context.Context, page database.PageReques
 
 // UnblockHost removes the caller's block of a host, if there is one.
 func (s *Service) UnblockHost(ctx context.Context, hostID uuid.UUID) error {
-	return s.DB.WithContext(ctx).Where("user_id = ? AND host_id = ?", auth.GetCaller(ctx).ID, hostID).Delete(&hostBlock{}).Error
-}
-
-func blockHost(tx *gorm.DB, userID, hostID uuid.UUID) error {
-	return tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&hostBlock{UserID: userID, HostID: hostID}).Error
+	return events.UnblockHost(s.DB.WithContext(ctx), auth.GetCaller(ctx).ID, hostID)
 }

@@ -14,6 +14,7 @@ import (
 	"ariya/internal/core/events"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
 	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 )
@@ -43,9 +44,9 @@ func (s *Service) ReportEvent(ctx context.Context, eventID uuid.UUID, input api.
 		EventID: eventID, ReporterID: reporter.ID, EventTitle: event.Title, Reason: input.Reason,
 		Details: text.CleanLine(text.FromOptional(input.Details)), CreatedAt: s.Clock.Now(),
 	}
-	return s.RunTransaction(ctx, func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		if optional.GetOr(input.BlockHost, false) {
-			if err := blockHost(tx, reporter.ID, event.HostID); err != nil {
+			if err := events.BlockHost(tx, reporter.ID, event.HostID); err != nil {
 				return err
 			}
 		}
@@ -55,14 +56,14 @@ func (s *Service) ReportEvent(ctx context.Context, eventID uuid.UUID, input api.
 
 func (s *Service) getVisibleEvent(ctx context.Context, eventID uuid.UUID, inviteToken *string) (events.Event, error) {
 	if inviteToken == nil {
-		access, err := s.events.Authorize(ctx, eventID, api.PermissionViewEvent)
+		access, err := s.Events.Authorize(ctx, eventID, api.PermissionViewEvent)
 		return access.Event, err
 	}
 	db := s.DB.WithContext(ctx)
 	if _, err := guests.GetGuestByToken(db.Where("event_id = ?", eventID), *inviteToken); err != nil {
 		return events.Event{}, err
 	}
-	return s.events.GetEvent(db, eventID)
+	return s.Events.GetEvent(db, eventID)
 }
 
 // ListOpenReports returns the reports that no operator has resolved, oldest first.
@@ -75,7 +76,7 @@ func (s *Service) ListOpenReports(ctx context.Context) ([]EventReport, error) {
 // ResolveReports closes the open reports of an event.
 func (s *Service) ResolveReports(ctx context.Context, eventID uuid.UUID) error {
 	db := s.DB.WithContext(ctx)
-	if _, err := s.events.GetEvent(db, eventID); err != nil {
+	if _, err := s.Events.GetEvent(db, eventID); err != nil {
 		return err
 	}
 	return db.Model(&EventReport{}).Where("event_id = ? AND resolved_at IS NULL", eventID).Update("resolved_at", s.Clock.Now()).Error
@@ -85,12 +86,12 @@ func (s *Service) ResolveReports(ctx context.Context, eventID uuid.UUID) error {
 // It can be repeated after a failure.
 func (s *Service) TakeDownEvent(ctx context.Context, eventID uuid.UUID) error {
 	db := s.DB.WithContext(ctx)
-	event, err := s.events.GetEvent(db, eventID)
+	event, err := s.Events.GetEvent(db, eventID)
 	if err != nil {
 		return err
 	}
 	if !event.IsOver() {
-		if _, err := s.cancellation.CancelEvent(ctx, eventID); err != nil {
+		if _, err := s.Cancellation.CancelEvent(ctx, eventID); err != nil {
 			return err
 		}
 	}

@@ -2,19 +2,17 @@
 package safety
 
 import (
+	"gorm.io/gorm"
+
 	"ariya/internal/core/events"
 	"ariya/internal/management/cancellation"
-	"ariya/internal/platform/infra"
+	"ariya/internal/platform/clock"
 )
 
 // Service records reports and blocks.
 type Service struct {
-	*infra.Resources
-	events       *events.Service
-	cancellation *cancellation.Service
-}
-
-// NewService creates the service.
-func NewService(resources *infra.Resources, eventsService *events.Service, cancellationService *cancellation.Service) *Service {
-	return &Service{Resources: resources, events: eventsService, cancellation: cancellationService}
+	DB           *gorm.DB
+	Clock        clock.Clock
+	Events       *events.Service
+	Cancellation *cancellation.Service
 }

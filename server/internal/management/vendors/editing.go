@@ -20,7 +20,7 @@ const maxVendorCount = 200
 // CreateVendor adds a vendor to an event.
 func (s *Service) CreateVendor(ctx context.Context, eventID uuid.UUID, input api.VendorInput) (Vendor, error) {
 	vendor := Vendor{ID: uuid.New(), EventID: eventID, CreatedAt: s.Clock.Now()}
-	err := s.RunTransaction(ctx, func(tx *gorm.DB) error {
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		if err := database.LockKey(tx, "vendors:"+eventID.String()); err != nil {
 			return err
 		}
@@ -42,7 +42,7 @@ func (s *Service) CreateVendor(ctx context.Context, eventID uuid.UUID, input api
 // UpdateVendor changes the fields that input sets.
 func (s *Service) UpdateVendor(ctx context.Context, eventID, vendorID uuid.UUID, input api.VendorInput) (Vendor, error) {
 	var vendor Vendor
-	err := s.RunTransaction(ctx, func(tx *gorm.DB) (err error) {
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
 		if vendor, err = getVendor(tx.Clauses(database.ForUpdate), eventID, vendorID); err != nil {
 			return err
 		}

@@ -13,7 +13,7 @@ import (
 type Handler struct{ Service *Service }
 
 func (h Handler) ListVendors(ctx context.Context, request api.ListVendorsRequestObject) (api.ListVendorsResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionMarkVendors)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionMarkVendors)
 	if err != nil {
 		return nil, err
 	}
@@ -26,7 +26,7 @@ func (h Handler) ListVendors(ctx context.Context, request api.ListVendorsRequest
 }
 
 func (h Handler) GetVendorTotals(ctx context.Context, request api.GetVendorTotalsRequestObject) (api.GetVendorTotalsResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionMarkVendors)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionMarkVendors)
 	if err != nil {
 		return nil, err
 	}
@@ -42,7 +42,7 @@ func (h Handler) GetVendorTotals(ctx context.Context, request api.GetVendorTotal
 }
 
 func (h Handler) CreateVendor(ctx context.Context, request api.CreateVendorRequestObject) (api.CreateVendorResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageVendors)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageVendors)
 	if err != nil {
 		return nil, err
 	}
@@ -54,7 +54,7 @@ func (h Handler) CreateVendor(ctx context.Context, request api.CreateVendorReque
 }
 
 func (h Handler) UpdateVendor(ctx context.Context, request api.UpdateVendorRequestObject) (api.UpdateVendorResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageVendors)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageVendors)
 	if err != nil {
 		return nil, err
 	}
@@ -66,7 +66,7 @@ func (h Handler) UpdateVendor(ctx context.Context, request api.UpdateVendorReque
 }
 
 func (h Handler) RemoveVendor(ctx context.Context, request api.RemoveVendorRequestObject) (api.RemoveVendorResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageVendors); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageVendors); err != nil {
 		return nil, err
 	}
 	return api.RemoveVendor204Response{}, h.Service.RemoveVendor(ctx, request.ID, request.VendorID)
@@ -83,7 +83,7 @@ func (h Handler) UndoVendorArrival(ctx context.Context, request api.UndoVendorAr
 }
 
 func (h Handler) setArrival(ctx context.Context, eventID, vendorID uuid.UUID, hasArrived bool) (api.Vendor, error) {
-	access, err := h.Service.events.Authorize(ctx, eventID, api.PermissionMarkVendors)
+	access, err := h.Service.Events.Authorize(ctx, eventID, api.PermissionMarkVendors)
 	if err != nil {
 		return api.Vendor{}, err
 	}

@@ -11,8 +11,8 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/core/events"
+	"ariya/internal/platform/clock"
 	"ariya/internal/platform/database"
-	"ariya/internal/platform/infra"
 )
 
 // Vendor is a supplier of one event.
@@ -39,7 +39,7 @@ type Totals struct {
 	PaidKobo     int64
 }
 
-var vendorOrder = database.Order[Vendor, string]{
+var vendorOrder = database.KeysetOrder[Vendor, string]{
 	KeyColumn:   "sort_key",
 	IDColumn:    "id",
 	GetPosition: func(vendor Vendor) (string, uuid.UUID) { return vendor.SortKey, vendor.ID },
@@ -47,13 +47,9 @@ var vendorOrder = database.Order[Vendor, string]{
 
 // Service reads and changes vendors.
 type Service struct {
-	*infra.Resources
-	events *events.Service
-}
-
-// NewService creates the service.
-func NewService(resources *infra.Resources, eventsService *events.Service) *Service {
-	return &Service{Resources: resources, events: eventsService}
+	DB     *gorm.DB
+	Clock  clock.Clock
+	Events *events.Service
 }
 
 // ListVendors returns a page of an event's vendors. A nil filter matches all.

@@ -46,18 +46,18 @@ func TestOverpaymentIsRefusedWithoutConfirmation(t *testing.T) {
 	f := testserver.StartWithEvent(t)
 	path := apiclient.BuildVendorPath(f.Host.CreateVendor(f.Event, nil), "")
 
-	refusal := f.Host.Patch(path, apiclient.JSON{"paidKobo": 500_000_00}).RequireError(http.StatusConflict)
+	appError := f.Host.Patch(path, apiclient.JSON{"paidKobo": 500_000_00}).RequireError(http.StatusConflict)
 
-	assert.Equal(t, "₦500,000 is ₦50,000 more than the agreed fee of ₦450,000.", refusal.Message)
+	assert.Equal(t, "₦500,000 is ₦50,000 more than the agreed fee of ₦450,000.", appError.Message)
 }
 
 func TestLoweringTheFeeBelowTheAmountPaidNeedsConfirmation(t *testing.T) {
 	f := testserver.StartWithEvent(t)
 	path := apiclient.BuildVendorPath(f.Host.CreateVendor(f.Event, apiclient.JSON{"paidKobo": 450_000_00}), "")
 
-	refusal := f.Host.Patch(path, apiclient.JSON{"feeKobo": 400_000_00}).RequireError(http.StatusConflict)
+	appError := f.Host.Patch(path, apiclient.JSON{"feeKobo": 400_000_00}).RequireError(http.StatusConflict)
 
-	assert.Equal(t, "overpayment", refusal.Code)
+	assert.Equal(t, "overpayment", appError.Code)
 }
 
 func TestConfirmedOverpaymentSurvivesLaterEdits(t *testing.T) {

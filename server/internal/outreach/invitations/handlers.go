@@ -4,12 +4,11 @@ import (
 	"context"
 
 	"ariya/internal/api"
-	"ariya/internal/core/auth"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/optional"
 )
 
-// Handler serves the operations of openapi/invitations.yaml and openapi/discover.yaml.
+// Handler serves the operations of openapi/invitations.yaml.
 type Handler struct{ Service *Service }
 
 func (h Handler) ListInvitations(ctx context.Context, request api.ListInvitationsRequestObject) (api.ListInvitationsResponseObject, error) {
@@ -31,39 +30,35 @@ func (h Handler) GetInvitation(ctx context.Context, request api.GetInvitationReq
 }
 
 func (h Handler) ReplyToInvitation(ctx context.Context, request api.ReplyToInvitationRequestObject) (api.ReplyToInvitationResponseObject, error) {
-	invitation, err := h.Service.Reply(ctx, request.Token, *request.Body)
+	invitation, err := h.Service.RecordRsvp(ctx, request.Token, *request.Body)
 	if err != nil {
 		return nil, err
 	}
 	return api.ReplyToInvitation200JSONResponse(h.Service.toResponse(invitation)), nil
 }
 
-func (h Handler) DiscoverEvents(ctx context.Context, request api.DiscoverEventsRequestObject) (api.DiscoverEventsResponseObject, error) {
-	page, err := h.Service.ListPublicEvents(ctx, request.Params)
+func (h Handler) SendInvitations(ctx context.Context, request api.SendInvitationsRequestObject) (api.SendInvitationsResponseObject, error) {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
 	if err != nil {
 		return nil, err
 	}
-	items, err := h.Service.toDiscoveredEvents(ctx, page.Rows...)
-	return api.DiscoverEvents200JSONResponse{Items: items, NextCursor: page.NextCursor}, err
+	result, err := h.Service.SendInvitations(ctx, access.Event, request.Params.IdempotencyKey, *request.Body)
+	return api.SendInvitations200JSONResponse(result), err
 }
 
-func (h Handler) GetPublicEvent(ctx context.Context, request api.GetPublicEventRequestObject) (api.GetPublicEventResponseObject, error) {
-	page, err := h.Service.GetPublicEvent(ctx, request.ID)
-	if err != nil {
+func (h Handler) GetInvitationProgress(ctx context.Context, request api.GetInvitationProgressRequestObject) (api.GetInvitationProgressResponseObject, error) {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
 		return nil, err
 	}
-	items, err := h.Service.toDiscoveredEvents(ctx, page.Event)
-	return api.GetPublicEvent200JSONResponse{Event: items[0], HostName: page.HostName, PageURL: page.PageURL, Links: page.Links}, err
+	progress, err := h.Service.GetProgress(ctx, request.ID)
+	return api.GetInvitationProgress200JSONResponse(progress), err
 }
 
-func (h Handler) RequestAttendance(ctx context.Context, request api.RequestAttendanceRequestObject) (api.RequestAttendanceResponseObject, error) {
-	page, err := h.Service.GetPublicEvent(ctx, request.ID)
+func (h Handler) CreateWhatsAppLink(ctx context.Context, request api.CreateWhatsAppLinkRequestObject) (api.CreateWhatsAppLinkResponseObject, error) {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
 	if err != nil {
 		return nil, err
 	}
-	guest, err := h.Service.RequestAttendance(ctx, page, auth.GetCaller(ctx))
-	if err != nil {
-		return nil, err
-	}
-	return api.RequestAttendance201JSONResponse(h.Service.toGuestResponse(page.Event, guest)), nil
+	url, err := h.Service.CreateWhatsAppLink(ctx, access.Event, request.GuestID)
+	return api.CreateWhatsAppLink200JSONResponse{URL: url}, err
 }

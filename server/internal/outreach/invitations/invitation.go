@@ -9,6 +9,7 @@ import (
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
 )
 
 // Invitation is an event as one of its guests sees it.
@@ -63,7 +64,7 @@ func (s *Service) GetInvitation(ctx context.Context, token string) (Invitation, 
 	if err != nil {
 		return Invitation{}, err
 	}
-	event, err := s.events.GetEvent(db, guest.EventID)
+	event, err := s.Events.GetEvent(db, guest.EventID)
 	if err != nil {
 		return Invitation{}, err
 	}
@@ -74,22 +75,22 @@ func (s *Service) GetInvitation(ctx context.Context, token string) (Invitation, 
 	return s.buildInvitation(db, event, guest)
 }
 
-// Reply records the reply of the guest who holds a personal link.
-func (s *Service) Reply(ctx context.Context, token string, input api.ReplyInput) (Invitation, error) {
+// RecordRsvp records the reply of the guest who holds a personal link.
+func (s *Service) RecordRsvp(ctx context.Context, token string, input api.ReplyInput) (Invitation, error) {
 	invitation, err := s.GetInvitation(ctx, token)
 	if err != nil {
 		return Invitation{}, err
 	}
-	if err := checkEventOpen(invitation.Event); err != nil {
+	if err := invitation.Event.CheckOpen(); err != nil {
 		return Invitation{}, err
 	}
 	var guest guests.Guest
-	err = s.RunTransaction(ctx, func(tx *gorm.DB) error {
-		list, err := s.guests.LockList(tx, invitation.Event.ID)
+	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		list, err := s.Guests.LockList(tx, invitation.Event.ID)
 		if err != nil {
 			return err
 		}
-		guest, err = list.Reply(invitation.Guest.ID, input.Rsvp, input.PartySize)
+		guest, err = list.RecordRsvp(invitation.Guest.ID, input.Rsvp, input.PartySize)
 		return err
 	})
 	if err != nil {
@@ -99,7 +100,7 @@ func (s *Service) Reply(ctx context.Context, token string, input api.ReplyInput)
 }
 
 func (s *Service) buildInvitation(db *gorm.DB, event events.Event, guest guests.Guest) (Invitation, error) {
-	links, err := s.findLinks(db, event)
+	links, err := s.FindLinks(db, event)
 	if err != nil {
 		return Invitation{}, err
 	}
@@ -128,17 +129,17 @@ func (s *Service) toResponse(invitation Invitation) api.Invitation {
 		ID:           invitation.Guest.ID,
 		Token:        invitation.Guest.InviteToken,
 		State:        invitation.GetState(),
-		Event:        s.events.ToResponse(invitation.Event, role),
-		Guest:        s.toGuestResponse(invitation.Event, invitation.Guest),
+		Event:        s.Events.ToResponse(invitation.Event, role),
+		Guest:        s.ToGuestResponse(invitation.Event, invitation.Guest),
 		Links:        invitation.Links,
 		RefundStatus: invitation.RefundStatus,
 	}
 }
 
-// toGuestResponse leaves out the contacts and the host's own notes, because a personal link can be forwarded.
-func (s *Service) toGuestResponse(event events.Event, guest guests.Guest) api.Guest {
+// ToGuestResponse leaves out the contacts and the host's own notes, because a personal link can be forwarded.
+func (s *Service) ToGuestResponse(event events.Event, guest guests.Guest) api.Guest {
 	guest.Phone, guest.Email, guest.GroupName, guest.InviteError, guest.CheckedInBy = nil, nil, "", nil, nil
-	response := s.guests.ToResponse(event, guest)
+	response := s.Guests.ToResponse(event, guest)
 	if event.Status == api.EventStatusCancelled {
 		response.PassCode = nil
 	}

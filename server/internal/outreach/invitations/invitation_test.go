@@ -9,17 +9,14 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ariya/dev/apiclient"
+	"ariya/dev/testserver"
 	"ariya/internal/api"
 )
 
-func listInvitations(account apiclient.Account, query string) api.InvitationPage {
-	return apiclient.Decode[api.InvitationPage](account.Get("/invitations?" + query))
-}
-
 func TestAcceptingIssuesAPassForTheParty(t *testing.T) {
-	f := startFixture(t)
+	f := testserver.StartWithEvent(t)
 
-	invitation := apiclient.Decode[api.Invitation](f.Public.Reply(f.addGuest(), JSON{"rsvp": "accepted", "partySize": 2}))
+	invitation := apiclient.Decode[api.Invitation](f.Public.RecordRsvp(f.AddGuest(), apiclient.JSON{"rsvp": "accepted", "partySize": 2}))
 
 	assert.Equal(t, api.InvitationStateGoing, invitation.State)
 	assert.Equal(t, 2, invitation.Guest.PartySize)
@@ -27,96 +24,96 @@ func TestAcceptingIssuesAPassForTheParty(t *testing.T) {
 }
 
 func TestDecliningWithdrawsThePass(t *testing.T) {
-	f := startFixture(t)
+	f := testserver.StartWithEvent(t)
 
-	invitation := apiclient.Decode[api.Invitation](f.Public.Reply(f.addAcceptedGuest(), JSON{"rsvp": "declined"}))
+	invitation := apiclient.Decode[api.Invitation](f.Public.RecordRsvp(f.AddAcceptedGuest(), apiclient.JSON{"rsvp": "declined"}))
 
 	assert.Nil(t, invitation.Guest.PassCode)
 }
 
 func TestPartyAboveTheHostsLimitIsRefused(t *testing.T) {
-	f := startFixture(t)
+	f := testserver.StartWithEvent(t)
 
-	refusal := f.Public.Reply(f.addGuest(), JSON{"rsvp": "accepted", "partySize": 4}).RequireError(http.StatusBadRequest)
+	appError := f.Public.RecordRsvp(f.AddGuest(), apiclient.JSON{"rsvp": "accepted", "partySize": 4}).RequireError(http.StatusBadRequest)
 
-	assert.Contains(t, refusal.Message, "at most 3")
+	assert.Contains(t, appError.Message, "at most 3")
 }
 
 func TestEndedEventTakesNoReply(t *testing.T) {
-	f := startFixture(t)
-	guest := f.addGuest()
+	f := testserver.StartWithEvent(t)
+	guest := f.AddGuest()
 	f.Clock.Advance(72 * time.Hour)
 
-	refusal := f.Public.Reply(guest, JSON{"rsvp": "accepted"}).RequireError(http.StatusConflict)
+	appError := f.Public.RecordRsvp(guest, apiclient.JSON{"rsvp": "accepted"}).RequireError(http.StatusConflict)
 
-	assert.Equal(t, "event_ended", refusal.Code)
+	assert.Equal(t, "event_ended", appError.Code)
 }
 
 func TestInvitationToADraftIsHidden(t *testing.T) {
-	f := startFixture(t)
+	f := testserver.StartWithEvent(t)
 	f.Event = f.Host.CreateDraftEvent(nil)
-	guest := f.addGuest()
+	guest := f.AddGuest()
 
 	f.Public.Get(apiclient.BuildInvitationPath(guest)).RequireError(http.StatusNotFound)
-	assert.Empty(t, listInvitations(f.SignIn(guestPhone), "").Items)
+	assert.Empty(t, f.SignIn(testserver.GuestPhone).ListInvitations("").Items)
 }
 
 func TestRemovedGuestLosesTheInvitation(t *testing.T) {
-	f := startFixture(t)
-	guest := f.addGuest()
+	f := testserver.StartWithEvent(t)
+	guest := f.AddGuest()
 
 	f.Host.Delete(apiclient.BuildGuestPath(guest)).RequireSuccess()
 
 	f.Public.Get(apiclient.BuildInvitationPath(guest)).RequireError(http.StatusNotFound)
-	assert.Empty(t, listInvitations(f.SignIn(guestEmail), "").Items)
+	assert.Empty(t, f.SignIn(testserver.GuestEmail).ListInvitations("").Items)
 }
 
 func TestPersonalLinkRevealsNoContactOrGroup(t *testing.T) {
-	f := startFixture(t)
-	guest := f.Host.UpdateGuest(f.addGuest(), JSON{"groupName": "Reserve list"})
+	f := testserver.StartWithEvent(t)
+	guest := f.Host.UpdateGuest(f.AddGuest(), apiclient.JSON{"groupName": "Reserve list"})
 
 	body := string(f.Public.Get(apiclient.BuildInvitationPath(guest)).RequireSuccess().Body)
 
-	assert.NotRegexp(t, "Reserve list|8031234567|"+guestEmail, body)
+	assert.NotRegexp(t, "Reserve list|8031234567|"+testserver.GuestEmail, body)
 }
 
 func TestFamilySharingAPhonePagesThroughEachInvitation(t *testing.T) {
-	f := startFixture(t)
-	f.addGuest()
-	f.Host.AddGuest(f.Event, JSON{"name": "Emeka Nwosu", "phone": guestPhone})
-	account := f.SignIn(guestPhone)
+	f := testserver.StartWithEvent(t)
+	f.AddGuest()
+	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Emeka Nwosu", "phone": testserver.GuestPhone})
+	account := f.SignIn(testserver.GuestPhone)
 
-	firstPage := listInvitations(account, "limit=1")
-	secondPage := listInvitations(account, "limit=1&cursor="+*firstPage.NextCursor)
+	firstPage := account.ListInvitations("limit=1")
+	secondPage := account.ListInvitations("limit=1&cursor=" + *firstPage.NextCursor)
 
 	assert.ElementsMatch(t, []string{"Chiamaka Nwosu", "Emeka Nwosu"}, []string{firstPage.Items[0].Guest.Name, secondPage.Items[0].Guest.Name})
 }
 
 func TestPassListHoldsOnlyAcceptedInvitations(t *testing.T) {
-	f := startFixture(t)
-	accepted := f.addAcceptedGuest()
-	f.Host.AddGuest(f.Event, JSON{"name": "Emeka Nwosu", "phone": guestPhone})
+	f := testserver.StartWithEvent(t)
+	accepted := f.AddAcceptedGuest()
+	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Emeka Nwosu", "phone": testserver.GuestPhone})
 
-	passes := listInvitations(f.SignIn(guestPhone), "hasPass=true").Items
+	passes := f.SignIn(testserver.GuestPhone).ListInvitations("hasPass=true").Items
 
 	require.Len(t, passes, 1)
 	assert.Equal(t, accepted.PassCode, passes[0].Guest.PassCode)
 }
 
 func TestInvitationLinksToWhatTheEventOffers(t *testing.T) {
-	f := startFixture(t)
-	guest := f.addAcceptedGuest()
-	before := *f.getInvitation(guest).Links
+	f := testserver.StartWithEvent(t)
+	guest := f.AddAcceptedGuest()
+	before := *f.GetInvitation(guest).Links
 
 	f.Host.CreateTicketTier(f.Event, nil)
 	f.Host.CreateFund(f.Event, nil)
 
-	after := *f.getInvitation(guest).Links
+	after := *f.GetInvitation(guest).Links
 	assert.False(t, before.HasTickets || before.HasGifts)
 	assert.True(t, after.HasTickets && after.HasGifts)
 }
 
-func (f fixture) addHolderOfUnfundedRefund() api.Guest {
+func addHolderOfUnfundedRefund(f testserver.EventFixture) api.Guest {
 	tier := f.Host.CreateTicketTier(f.Event, nil)
 	f.PayCheckout(f.Host.OrderTickets(tier, nil))
 	f.WithdrawEverything()
@@ -125,15 +122,15 @@ func (f fixture) addHolderOfUnfundedRefund() api.Guest {
 }
 
 func TestInvitationHasTheStatusOfItsRefund(t *testing.T) {
-	f := startFixture(t)
+	f := testserver.StartWithEvent(t)
 
-	assert.Equal(t, new(api.RefundStatusAwaitingFunds), f.getInvitation(f.addHolderOfUnfundedRefund()).RefundStatus)
+	assert.Equal(t, new(api.RefundStatusAwaitingFunds), f.GetInvitation(addHolderOfUnfundedRefund(f)).RefundStatus)
 }
 
 func TestInvitationPageShowsARefundThatAwaitsFunds(t *testing.T) {
-	f := startFixture(t)
+	f := testserver.StartWithEvent(t)
 
-	page := f.Public.Get("/i/" + apiclient.GetInviteToken(f.addHolderOfUnfundedRefund()))
+	page := f.Public.Get("/i/" + apiclient.GetInviteToken(addHolderOfUnfundedRefund(f)))
 
 	assert.Contains(t, string(page.Body), "The refund is awaiting funds")
 }

@@ -12,16 +12,12 @@ import (
 	"ariya/internal/platform/database"
 )
 
-// sortKeySQL orders current events by their start, followed by finished ones, most recent first.
-const sortKeySQL = `CASE WHEN events.status IN ('ended', 'cancelled')
-	THEN 1e12 - extract(epoch FROM events.start_at) ELSE extract(epoch FROM events.start_at) END::bigint`
-
 type sortedGuest struct {
 	guests.Guest
 	SortKey int64
 }
 
-var invitationOrder = database.Order[sortedGuest, int64]{
+var invitationOrder = database.KeysetOrder[sortedGuest, int64]{
 	KeyColumn:   "sort_key",
 	IDColumn:    "id",
 	GetPosition: func(row sortedGuest) (int64, uuid.UUID) { return row.SortKey, row.ID },
@@ -30,12 +26,12 @@ var invitationOrder = database.Order[sortedGuest, int64]{
 // ListInvitations returns a page of the caller's invitations. hasPass keeps the passes to open events.
 func (s *Service) ListInvitations(ctx context.Context, hasPass bool, request database.PageRequest) (database.Page[Invitation], error) {
 	db, user := s.DB.WithContext(ctx), auth.GetCaller(ctx)
-	query := selectOwnGuests(db, user).
-		Select("guests.*, " + sortKeySQL + " AS sort_key").
+	query := guests.SelectOwnGuests(db, user).
+		Select("guests.*, ? AS sort_key", events.BuildSortKey(s.Clock.Now())).
 		Joins("JOIN events ON events.id = guests.event_id AND events.status <> 'draft' AND NOT events.is_cancelled_draft").
 		Where("events.visibility = 'public' OR " + hasInvitationSQL)
 	if hasPass {
-		query = s.events.FilterOpen(query).Where("guests.rsvp = 'accepted'")
+		query = s.Events.FilterOpen(query).Where("guests.rsvp = 'accepted'")
 	} else { // Blocking a host hides their invitations, but never a pass that the user holds.
 		query = query.Scopes(events.ExcludeBlockedHosts(user.ID))
 	}
@@ -59,9 +55,4 @@ func (s *Service) findEvents(db *gorm.DB, eventIDs []uuid.UUID) (map[uuid.UUID]e
 		eventsByID[event.ID] = event.AdvanceStatus(s.Clock.Now())
 	}
 	return eventsByID, err
-}
-
-// selectOwnGuests selects the guests of every event that belong to user.
-func selectOwnGuests(db *gorm.DB, user auth.User) *gorm.DB {
-	return db.Model(&guests.Guest{}).Where("guests.removed_at IS NULL").Scopes(guests.FilterByUser(user))
 }

@@ -22,12 +22,12 @@ func DescribeTimeAndVenue(event events.Event) string {
 
 func (s *Service) buildInvitationMessage(event events.Event, guest guests.Guest, channel api.MessageChannel) notify.Message {
 	if channel == api.MessageChannelSms {
-		body := buildInvitationSMS(event, guest.Name, s.guests.BuildInviteURL(guest))
+		body := buildInvitationSMS(event, guest.Name, s.Guests.BuildInviteURL(guest))
 		return notify.Message{Channel: notify.ChannelSMS, Recipient: *guest.Phone, Body: body}
 	}
 
 	subject := "You’re invited to " + event.Title
-	layout := s.buildEmailLayout(event, guest, "You’re invited", buildInvitationText(event, guest))
+	layout := s.BuildEmailLayout(event, guest, "You’re invited", buildInvitationText(event, guest))
 	if guest.HasPass() {
 		subject = "Your pass for " + event.Title
 		layout.PassCode = guests.BuildPassCode(event.Secret, guest.ID)
@@ -37,10 +37,11 @@ func (s *Service) buildInvitationMessage(event events.Event, guest guests.Guest,
 	}
 }
 
-func (s *Service) buildEmailLayout(event events.Event, guest guests.Guest, kicker, body string) notify.EmailLayout {
+// BuildEmailLayout returns the branded layout of an email that links to the invitation of guest.
+func (s *Service) BuildEmailLayout(event events.Event, guest guests.Guest, kicker, body string) notify.EmailLayout {
 	return notify.EmailLayout{
 		HeaderColor: string(event.ThemeColor), Kicker: kicker, Heading: event.Title, Subheading: DescribeTimeAndVenue(event),
-		Text: body, ButtonLabel: "Open your invitation", ButtonURL: s.guests.BuildInviteURL(guest),
+		Text: body, ButtonLabel: "Open your invitation", ButtonURL: s.Guests.BuildInviteURL(guest),
 	}
 }
 
@@ -54,7 +55,7 @@ func (s *Service) buildPlainInvitation(event events.Event, guest guests.Guest) s
 	if guest.HasPass() {
 		linkLabel = "Your pass: "
 	}
-	return joinNonEmpty("\n\n", buildInvitationText(event, guest), DescribeTimeAndVenue(event), linkLabel+s.guests.BuildInviteURL(guest))
+	return joinNonEmpty("\n\n", buildInvitationText(event, guest), DescribeTimeAndVenue(event), linkLabel+s.Guests.BuildInviteURL(guest))
 }
 
 // buildInvitationSMS returns the fullest wording that fits one GSM-7 segment with inviteURL.

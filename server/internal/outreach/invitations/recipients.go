@@ -18,17 +18,17 @@ const (
 	isUnsentSQL      = "(invite_status = 'failed' OR (invite_status = 'not_sent' AND rsvp = 'invited'))"
 )
 
-// selectInvitees selects the guests whom a host can message: no unapproved request and no refunded ticket.
-func selectInvitees(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+// SelectInvitees selects the guests whom a host can message: no unapproved request and no refunded ticket.
+func SelectInvitees(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 	return guests.SelectGuests(db, eventID).Where(hasInvitationSQL).Where("NOT is_refunded")
 }
 
 // findInvitationRecipients leaves out queued invitations, so a double tap with two keys also sends one.
 func findInvitationRecipients(tx *gorm.DB, eventID uuid.UUID, input api.SendInvitationsInput) ([]guests.Guest, error) {
-	query := selectInvitees(tx, eventID).Where("invite_status <> 'queued'")
+	query := SelectInvitees(tx, eventID).Where("invite_status <> 'queued'")
 	switch {
 	case input.GuestIds != nil:
-		if err := checkGuestsListed(tx, eventID, *input.GuestIds); err != nil {
+		if err := guests.CheckListed(tx, eventID, *input.GuestIds); err != nil {
 			return nil, err
 		}
 		query = query.Scopes(guests.FilterByIDs(*input.GuestIds))
@@ -45,22 +45,8 @@ func findInvitationRecipients(tx *gorm.DB, eventID uuid.UUID, input api.SendInvi
 	return recipients, err
 }
 
-// checkGuestsListed refuses guestIDs unless each is on the event's list.
-func checkGuestsListed(db *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UUID) error {
-	distinctIDs := make(map[uuid.UUID]bool, len(guestIDs))
-	for _, guestID := range guestIDs {
-		distinctIDs[guestID] = true
-	}
-	var listedCount int64
-	err := guests.SelectGuests(db, eventID).Scopes(guests.FilterByIDs(guestIDs)).Count(&listedCount).Error
-	if err == nil && int(listedCount) < len(distinctIDs) {
-		return apperror.NotFound("guest")
-	}
-	return err
-}
-
-// checkReachable refuses a guest who cannot receive a message on channel, with the cause.
-func (s *Service) checkReachable(guest guests.Guest, channel api.MessageChannel) error {
+// CheckReachable refuses a guest who cannot receive a message on channel, with the cause.
+func (s *Service) CheckReachable(guest guests.Guest, channel api.MessageChannel) error {
 	switch {
 	case channel == api.MessageChannelEmail && guest.Email == nil:
 		return apperror.Invalid("This guest has no email address.")
@@ -69,14 +55,14 @@ func (s *Service) checkReachable(guest guests.Guest, channel api.MessageChannel)
 	case guest.Phone == nil:
 		return apperror.Invalid("This guest has no phone number.")
 	default:
-		return s.notify.CheckSMSRecipient(*guest.Phone)
+		return s.Notify.CheckSMSRecipient(*guest.Phone)
 	}
 }
 
-// reserveSMS counts the SMS among messages against the daily limits of the event's host.
-func (s *Service) reserveSMS(tx *gorm.DB, event events.Event, messages []notify.Message) error {
+// ReserveSMS counts the SMS among messages against the daily limits of the event's host.
+func (s *Service) ReserveSMS(tx *gorm.DB, event events.Event, messages []notify.Message) error {
 	if smsCount := countSMS(messages); smsCount > 0 {
-		return s.notify.ReserveHostSMS(tx, event.HostID, smsCount)
+		return s.Notify.ReserveHostSMS(tx, event.HostID, smsCount)
 	}
 	return nil
 }
@@ -91,11 +77,11 @@ func countSMS(messages []notify.Message) int {
 	return smsCount
 }
 
-// queuePushes queues push once for each user among recipients who has a push token.
-func (s *Service) queuePushes(tx *gorm.DB, recipients []guests.Guest, push notify.Message) error {
+// QueuePushes queues push once for each user among recipients who has a push token.
+func (s *Service) QueuePushes(tx *gorm.DB, recipients []guests.Guest, push notify.Message) error {
 	selectTokens := func(joinCondition string) *gorm.DB {
 		return tx.Table("guests").Select("users.push_token").Joins("JOIN users ON " + joinCondition).
-			Where("users.push_token IS NOT NULL").Scopes(guests.FilterByIDs(getGuestIDs(recipients)))
+			Where("users.push_token IS NOT NULL").Scopes(guests.FilterByIDs(guests.CollectIDs(recipients)))
 	}
 	var pushTokens []string
 	err := tx.Raw("? UNION ?", selectTokens("users.phone = guests.phone"), selectTokens("users.email = guests.email")).
@@ -103,12 +89,8 @@ func (s *Service) queuePushes(tx *gorm.DB, recipients []guests.Guest, push notif
 	if err != nil {
 		return err
 	}
-	return s.notify.QueueMessages(tx, database.MapRows(pushTokens, func(pushToken string) notify.Message {
+	return s.Notify.QueueMessages(tx, database.MapRows(pushTokens, func(pushToken string) notify.Message {
 		push.Channel, push.Recipient = notify.ChannelPush, pushToken
 		return push
 	})...)
-}
-
-func getGuestIDs(rows []guests.Guest) []uuid.UUID {
-	return database.MapRows(rows, func(guest guests.Guest) uuid.UUID { return guest.ID })
 }

@@ -18,7 +18,8 @@ import (
 )
 
 const (
-	invitationKind = "invitation"
+	// MessageKind marks the messages whose outcome RecordDelivery stores.
+	MessageKind = "invitation"
 	// invitationPushKind has no outcome handler, so a failed push never marks the guest.
 	invitationPushKind = "invitation_push"
 )
@@ -34,7 +35,7 @@ func (s *Service) SendInvitations(ctx context.Context, event events.Event, key u
 		event.InvitationMessage = text.CleanParagraphs(*input.Message)
 	}
 	request := idempotency.Request{Scope: "invitations:" + event.ID.String(), Key: key, Body: input}
-	batch, err := createOnce(ctx, s, request, func(tx *gorm.DB, batchID uuid.UUID) (invitationBatch, error) {
+	batch, err := idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, batchID uuid.UUID) (invitationBatch, error) {
 		result, err := s.inviteGuests(tx, event, input)
 		return invitationBatch{batchID, result}, err
 	})
@@ -44,7 +45,7 @@ func (s *Service) SendInvitations(ctx context.Context, event events.Event, key u
 // GetProgress counts an event's invitations by status.
 func (s *Service) GetProgress(ctx context.Context, eventID uuid.UUID) (api.InvitationProgress, error) {
 	var progress api.InvitationProgress
-	err := selectInvitees(s.DB.WithContext(ctx), eventID).Select(`
+	err := SelectInvitees(s.DB.WithContext(ctx), eventID).Select(`
 		count(*) FILTER (WHERE invite_status = 'queued') AS queued_count,
 		count(*) FILTER (WHERE invite_status = 'sent') AS sent_count,
 		count(*) FILTER (WHERE invite_status = 'failed') AS failed_count,
@@ -57,7 +58,7 @@ func (s *Service) inviteGuests(tx *gorm.DB, event events.Event, input api.SendIn
 	if err := s.checkCanSend(event, input.Channel); err != nil {
 		return result, err
 	}
-	list, err := s.guests.LockList(tx, event.ID)
+	list, err := s.Guests.LockList(tx, event.ID)
 	if err != nil {
 		return result, err
 	}
@@ -70,7 +71,7 @@ func (s *Service) inviteGuests(tx *gorm.DB, event events.Event, input api.SendIn
 		return result, err
 	}
 	queued := guests.InviteState{Status: api.InviteStatusQueued, Channel: api.InviteChannel(input.Channel)}
-	if err := list.SetInviteState(getGuestIDs(reachable), queued); err != nil {
+	if err := list.SetInviteState(guests.CollectIDs(reachable), queued); err != nil {
 		return result, err
 	}
 	result = api.SendInvitationsResult{QueuedCount: len(reachable), UnreachableCount: len(selected) - len(reachable)}
@@ -78,10 +79,13 @@ func (s *Service) inviteGuests(tx *gorm.DB, event events.Event, input api.SendIn
 }
 
 func (s *Service) checkCanSend(event events.Event, channel api.MessageChannel) error {
-	if err := checkEventOpen(event); err != nil || channel == api.MessageChannelEmail {
+	if err := event.CheckOpen(); err != nil {
 		return err
 	}
-	return s.notify.CheckSMSAvailable()
+	if channel == api.MessageChannelEmail {
+		return nil
+	}
+	return s.Notify.CheckSMSAvailable()
 }
 
 // markUnreachable marks the guests who cannot receive a message on channel as failed, and returns the others.
@@ -89,7 +93,7 @@ func (s *Service) markUnreachable(list guests.LockedList, selected []guests.Gues
 	var reachable []guests.Guest
 	failedIDsByCause := map[string][]uuid.UUID{}
 	for _, guest := range selected {
-		err := s.checkReachable(guest, channel)
+		err := s.CheckReachable(guest, channel)
 		if err == nil {
 			reachable = append(reachable, guest)
 		} else if guest.InviteStatus != api.InviteStatusSent { // An invitation that arrived on another channel stands.
@@ -109,27 +113,27 @@ func (s *Service) markUnreachable(list guests.LockedList, selected []guests.Gues
 func (s *Service) queueInvitations(tx *gorm.DB, event events.Event, recipients []guests.Guest, channel api.MessageChannel) error {
 	messages := database.MapRows(recipients, func(guest guests.Guest) notify.Message {
 		message := s.buildInvitationMessage(event, guest, channel)
-		message.Kind, message.ReferenceID = invitationKind, &guest.ID
+		message.Kind, message.ReferenceID = MessageKind, &guest.ID
 		return message
 	})
-	if err := s.reserveSMS(tx, event, messages); err != nil {
+	if err := s.ReserveSMS(tx, event, messages); err != nil {
 		return err
 	}
-	if err := s.notify.QueueMessages(tx, messages...); err != nil {
+	if err := s.Notify.QueueMessages(tx, messages...); err != nil {
 		return err
 	}
-	return s.queuePushes(tx, recipients, notify.Message{
+	return s.QueuePushes(tx, recipients, notify.Message{
 		Kind: invitationPushKind, Subject: "You’re invited to " + event.Title, Body: DescribeTimeAndVenue(event),
 	})
 }
 
-// recordDelivery marks the outcome of an invitation on its guest.
-func (s *Service) recordDelivery(tx *gorm.DB, message notify.Message, deliveryError error) error {
+// RecordDelivery marks the outcome of an invitation on its guest.
+func (s *Service) RecordDelivery(tx *gorm.DB, message notify.Message, deliveryError error) error {
 	var guest guests.Guest
 	if err := tx.Select("id", "event_id").Where("id = ?", message.ReferenceID).Take(&guest).Error; err != nil {
 		return err
 	}
-	list, err := s.guests.LockList(tx, guest.EventID)
+	list, err := s.Guests.LockList(tx, guest.EventID)
 	if err != nil {
 		return err
 	}
@@ -142,8 +146,8 @@ func (s *Service) recordDelivery(tx *gorm.DB, message notify.Message, deliveryEr
 
 // describeFailure returns the cause that the host sees. A provider's own error text stays in the log.
 func describeFailure(err error) string {
-	if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
-		return refusal.Message
+	if appError, isAppError := errors.AsType[*apperror.Error](err); isAppError {
+		return appError.Message
 	}
 	return "We couldn’t deliver it. Check the contact and try again."
 }

@@ -12,13 +12,14 @@ import (
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
 )
 
-// CreateWhatsAppLink returns the link that opens a chat with the guest's invitation typed in.
+// CreateWhatsAppLink returns the link that opens a chat with the guest's invitation prefilled.
 // WhatsApp reports nothing back, so the invitation counts as sent from now.
 func (s *Service) CreateWhatsAppLink(ctx context.Context, event events.Event, guestID uuid.UUID) (string, error) {
-	if err := checkEventOpen(event); err != nil {
+	if err := event.CheckOpen(); err != nil {
 		return "", err
 	}
 	guest, err := guests.GetGuest(s.DB.WithContext(ctx), event.ID, guestID)
@@ -28,8 +29,8 @@ func (s *Service) CreateWhatsAppLink(ctx context.Context, event events.Event, gu
 	if !guest.HasInvitation() {
 		return "", apperror.Conflict("not_approved", "Approve this guest’s request first.")
 	}
-	err = s.RunTransaction(ctx, func(tx *gorm.DB) error {
-		list, err := s.guests.LockList(tx, event.ID)
+	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		list, err := s.Guests.LockList(tx, event.ID)
 		if err != nil {
 			return err
 		}

@@ -19,23 +19,23 @@ func (System) Now() time.Time {
 	return time.Now().UTC().Truncate(time.Microsecond)
 }
 
-// TruncateToDay returns the start of the Lagos day that contains moment.
-func TruncateToDay(moment time.Time) time.Time {
-	year, month, day := moment.In(WAT).Date()
+// TruncateToDay returns the start of the Lagos day that contains timestamp.
+func TruncateToDay(timestamp time.Time) time.Time {
+	year, month, day := timestamp.In(WAT).Date()
 	return time.Date(year, month, day, 0, 0, 0, 0, WAT)
 }
 
-// FormatDateTime formats moment as "Sat 13 Feb, 2:00 PM WAT".
-func FormatDateTime(moment time.Time) string {
-	return moment.In(WAT).Format("Mon 2 Jan, 3:04 PM MST")
+// FormatDateTime formats timestamp as "Sat 13 Feb, 2:00 PM WAT".
+func FormatDateTime(timestamp time.Time) string {
+	return timestamp.In(WAT).Format("Mon 2 Jan, 3:04 PM MST")
 }
 
-// FormatDate formats moment as "Saturday, 13 February 2027".
-func FormatDate(moment time.Time) string {
-	return moment.In(WAT).Format("Monday, 2 January 2006")
+// FormatDate formats timestamp as "Saturday, 13 February 2027".
+func FormatDate(timestamp time.Time) string {
+	return timestamp.In(WAT).Format("Monday, 2 January 2006")
 }
 
-// FormatTime formats moment as "2:00 PM". The caller adds the zone label.
-func FormatTime(moment time.Time) string {
-	return moment.In(WAT).Format("3:04 PM")
+// FormatTime formats timestamp as "2:00 PM". The caller adds the zone label.
+func FormatTime(timestamp time.Time) string {
+	return timestamp.In(WAT).Format("3:04 PM")
 }

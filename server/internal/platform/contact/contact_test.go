@@ -9,7 +9,7 @@ import (
 	"ariya/internal/platform/contact"
 )
 
-func TestNormalizePhoneReadsTypedNumbers(t *testing.T) {
+func TestNormalizePhoneReadsFreeFormNumbers(t *testing.T) {
 	inputsByExpected := map[string][]string{
 		"+2348031234567": {
 			"08031234567", "0803 123 4567", "0803-123-4567", "(0803) 123\u00a04567", "2348031234567", "+234 0803 123 4567",

@@ -25,8 +25,8 @@ type Page[Row any] struct {
 	NextCursor *string
 }
 
-// Order describes a keyset order: by KeyColumn, with IDColumn breaking ties.
-type Order[Row, Key any] struct {
+// KeysetOrder sorts rows by KeyColumn, with IDColumn breaking ties.
+type KeysetOrder[Row, Key any] struct {
 	KeyColumn    string
 	IDColumn     string
 	IsDescending bool
@@ -40,7 +40,7 @@ type cursor[Key any] struct {
 }
 
 // FindPage reads the page of query that follows request.Cursor.
-func FindPage[Row, Key any](query *gorm.DB, order Order[Row, Key], request PageRequest) (Page[Row], error) {
+func FindPage[Row, Key any](query *gorm.DB, order KeysetOrder[Row, Key], request PageRequest) (Page[Row], error) {
 	limit := defaultPageSize
 	if request.Limit != nil {
 		limit = *request.Limit
@@ -60,8 +60,11 @@ func FindPage[Row, Key any](query *gorm.DB, order Order[Row, Key], request PageR
 	var rows []Row
 	err := query.Order(order.KeyColumn + " " + direction).Order(order.IDColumn + " " + direction).
 		Limit(limit + 1).Find(&rows).Error
-	if err != nil || len(rows) <= limit {
+	if err != nil {
 		return Page[Row]{Rows: rows}, err
+	}
+	if len(rows) <= limit {
+		return Page[Row]{Rows: rows}, nil
 	}
 	key, id := order.GetPosition(rows[limit-1])
 	encoded, err := json.Marshal(cursor[Key]{Key: key, ID: id})

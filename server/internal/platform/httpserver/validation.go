@@ -41,11 +41,14 @@ var LoadOperationRouter = sync.OnceValues(func() (routers.Router, error) {
 
 // validateDateTime also refuses the first and last years, which a change of zone moves out of RFC 3339's range.
 func validateDateTime(value string) error {
-	moment, err := time.Parse(time.RFC3339, value)
-	if err == nil && (moment.Year() == 0 || moment.Year() == 9999) {
-		return fmt.Errorf("year %d is out of range", moment.Year())
+	timestamp, err := time.Parse(time.RFC3339, value)
+	if err != nil {
+		return err
 	}
-	return err
+	if timestamp.Year() == 0 || timestamp.Year() == 9999 {
+		return fmt.Errorf("year %d is out of range", timestamp.Year())
+	}
+	return nil
 }
 
 // NewValidator returns middleware that authenticates a request and validates it against

@@ -41,8 +41,11 @@ func ClaimKey(tx *gorm.DB, request Request) (resultID uuid.UUID, isReplay bool, 
 	bodyHash := sha256.Sum256(body)
 	claim := idempotencyKey{Scope: request.Scope, Key: request.Key, BodyHash: bodyHash[:], ResultID: uuid.New()}
 	insert := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&claim)
-	if insert.Error != nil || insert.RowsAffected == 1 {
+	if insert.Error != nil {
 		return claim.ResultID, false, insert.Error
+	}
+	if insert.RowsAffected == 1 {
+		return claim.ResultID, false, nil
 	}
 
 	var first idempotencyKey

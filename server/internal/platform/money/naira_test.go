@@ -27,7 +27,7 @@ func loadVectors(t testing.TB) amountVectors {
 	return vectors
 }
 
-func TestParseNairaReadsTypedAmounts(t *testing.T) {
+func TestParseNairaReadsFreeFormAmounts(t *testing.T) {
 	for input, expected := range loadVectors(t).Valid {
 		actual, err := money.ParseNaira("amount", input)
 		require.NoError(t, err, input)

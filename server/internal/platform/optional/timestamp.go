@@ -14,3 +14,11 @@ func ResolveTimestamp(flag *bool, current *time.Time, now time.Time) *time.Time 
 		return nil
 	}
 }
+
+// ConvertToUTC also drops the precision that PostgreSQL does not store, so a write and a later read agree.
+func ConvertToUTC(timestamp *time.Time) *time.Time {
+	if timestamp == nil {
+		return nil
+	}
+	return new(timestamp.UTC().Truncate(time.Microsecond))
+}

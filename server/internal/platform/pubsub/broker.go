@@ -3,11 +3,10 @@
 package pubsub
 
 import (
+	"log/slog"
 	"sync"
 
 	"github.com/google/uuid"
-
-	"ariya/internal/platform/infra"
 )
 
 // ThrownNotes describes notes that a guest has thrown at the big screen.
@@ -31,10 +30,17 @@ type Broker struct {
 	handlers []func(Notification)
 }
 
-// NewBroker creates the broker.
-func NewBroker(resources *infra.Resources) *Broker {
+// NewBroker creates a broker that relays over channel until shutdownSignal is closed.
+func NewBroker(channel Channel, logger *slog.Logger, shutdownSignal <-chan struct{}) *Broker {
 	broker := &Broker{}
-	broker.relay = newRedisRelay(resources, broker.callHandlers)
+	broker.relay = &redisRelay{
+		channel:        channel,
+		logger:         logger,
+		shutdownSignal: shutdownSignal,
+		instanceID:     uuid.New(),
+		queue:          make(chan Notification, maxQueuedNotifications),
+		deliver:        broker.callHandlers,
+	}
 	return broker
 }
 

@@ -3,12 +3,11 @@ package pubsub
 import (
 	"context"
 	"encoding/json"
+	"log/slog"
 	"sync"
 	"time"
 
 	"github.com/google/uuid"
-
-	"ariya/internal/platform/infra"
 )
 
 const (
@@ -24,22 +23,15 @@ type batch struct {
 
 // redisRelay exchanges notifications with the other instances over one Redis channel.
 type redisRelay struct {
-	*infra.Resources
-	instanceID uuid.UUID
-	queue      chan Notification
-	deliver    func(Notification)
+	channel        Channel
+	logger         *slog.Logger
+	shutdownSignal <-chan struct{}
+	instanceID     uuid.UUID
+	queue          chan Notification
+	deliver        func(Notification)
 
 	senderStart   sync.Once
 	receiverStart sync.Once
-}
-
-func newRedisRelay(resources *infra.Resources, deliver func(Notification)) *redisRelay {
-	return &redisRelay{
-		Resources:  resources,
-		instanceID: uuid.New(),
-		queue:      make(chan Notification, maxQueuedNotifications),
-		deliver:    deliver,
-	}
 }
 
 // enqueue drops the notification when the queue is full, which happens only while Redis is unreachable.
@@ -52,14 +44,14 @@ func (r *redisRelay) enqueue(notification Notification) {
 }
 
 func (r *redisRelay) startReceiving() {
-	r.receiverStart.Do(func() { go r.Channel.Receive(r.ShutdownSignal, r.deliverBatch) })
+	r.receiverStart.Do(func() { go r.channel.Receive(r.shutdownSignal, r.deliverBatch) })
 }
 
 func (r *redisRelay) runSender() {
 	isFailing := false
 	for {
 		select {
-		case <-r.ShutdownSignal:
+		case <-r.shutdownSignal:
 			return
 		case first := <-r.queue:
 			notifications := []Notification{first}
@@ -68,7 +60,7 @@ func (r *redisRelay) runSender() {
 			}
 			err := r.publishBatch(notifications)
 			if err != nil && !isFailing {
-				r.Logger.Warn("notifications are not reaching other instances", "error", err)
+				r.logger.Warn("notifications are not reaching other instances", "error", err)
 			}
 			isFailing = err != nil
 		}
@@ -82,13 +74,13 @@ func (r *redisRelay) publishBatch(notifications []Notification) error {
 	}
 	ctx, cancel := context.WithTimeout(context.Background(), publishTimeout)
 	defer cancel()
-	return r.Channel.Publish(ctx, payload)
+	return r.channel.Publish(ctx, payload)
 }
 
 func (r *redisRelay) deliverBatch(payload string) {
 	var received batch
 	if err := json.Unmarshal([]byte(payload), &received); err != nil {
-		r.Logger.Warn("ignored a malformed notification", "error", err)
+		r.logger.Warn("ignored a malformed notification", "error", err)
 		return
 	}
 	if received.InstanceID == r.instanceID {

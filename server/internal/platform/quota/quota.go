@@ -29,8 +29,11 @@ func (q Quota) Consume(db *gorm.DB, amount int) error {
 		    used = excluded.used + CASE WHEN counter.window_start < excluded.window_start THEN 0 ELSE counter.used END
 		WHERE counter.window_start < excluded.window_start OR counter.used + excluded.used <= ?`,
 		q.Key, q.WindowStart, amount, q.Limit)
-	if result.Error == nil && result.RowsAffected == 0 {
+	if result.Error != nil {
+		return result.Error
+	}
+	if result.RowsAffected == 0 {
 		return q.ExceededError
 	}
-	return result.Error
+	return nil
 }

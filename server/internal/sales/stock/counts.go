@@ -33,10 +33,10 @@ func (c Counts) CheckQuantity() error {
 	if c.CountAvailable() >= 0 {
 		return nil
 	}
-	refusal := apperror.Conflict("quantity_too_low",
+	appError := apperror.Conflict("quantity_too_low",
 		"The quantity can’t be lower than the "+text.FormatCount(c.Sold+c.Reserved)+" already sold or in checkout.")
-	refusal.Fields = map[string]string{"quantity": refusal.Message}
-	return refusal
+	appError.Fields = map[string]string{"quantity": appError.Message}
+	return appError
 }
 
 // CheckOrderQuantity refuses a quantity that one order cannot have.

@@ -14,8 +14,8 @@ import (
 
 	"ariya/internal/finance/payments"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/clock"
 	"ariya/internal/platform/database"
-	"ariya/internal/platform/infra"
 )
 
 // ReservationDuration outlasts a bank transfer, which can take 30 minutes.
@@ -34,27 +34,21 @@ type Order struct {
 	Quantity  int
 }
 
-// Inventory changes the Counts of the rows of one table.
+// Inventory changes the Counts of the rows of ProductTable, on behalf of the package that owns that table.
 type Inventory struct {
-	*infra.Resources
-	productTable string
-}
-
-// NewInventory creates the inventory of productTable and registers its expiry sweep.
-func NewInventory(resources *infra.Resources, productTable string) *Inventory {
-	inventory := &Inventory{Resources: resources, productTable: productTable}
-	resources.Jobs.RegisterSweep("stock:expire:"+productTable, inventory.releaseExpiredReservations)
-	return inventory
+	DB           *gorm.DB
+	Clock        clock.Clock
+	ProductTable string
 }
 
 // ReserveUnits reserves the units of order, or refuses with the code "sold_out". It also
 // releases the product's reservations that belong to replacedPaymentIDs.
-func (i *Inventory) ReserveUnits(tx *gorm.DB, order Order, replacedPaymentIDs ...uuid.UUID) error {
+func (i Inventory) ReserveUnits(tx *gorm.DB, order Order, replacedPaymentIDs ...uuid.UUID) error {
 	releasedCount, err := deleteReservations(tx, order.ProductID, replacedPaymentIDs...)
 	if err != nil {
 		return err
 	}
-	reservation := stockReservation{Order: order, ProductTable: i.productTable, ExpiresAt: i.Clock.Now().Add(ReservationDuration)}
+	reservation := stockReservation{Order: order, ProductTable: i.ProductTable, ExpiresAt: i.Clock.Now().Add(ReservationDuration)}
 	if err := tx.Create(&reservation).Error; err != nil {
 		return err
 	}
@@ -63,7 +57,7 @@ func (i *Inventory) ReserveUnits(tx *gorm.DB, order Order, replacedPaymentIDs ..
 
 // SellUnits moves the units of order from reserved to sold. An order whose reservation has ended
 // takes unreserved stock, or is refused with the code "sold_out".
-func (i *Inventory) SellUnits(tx *gorm.DB, order Order) error {
+func (i Inventory) SellUnits(tx *gorm.DB, order Order) error {
 	releasedCount, err := deleteReservations(tx, order.ProductID, order.PaymentID)
 	if err != nil {
 		return err
@@ -72,7 +66,7 @@ func (i *Inventory) SellUnits(tx *gorm.DB, order Order) error {
 }
 
 // ReleaseUnits ends the reservation of order, if it still has one.
-func (i *Inventory) ReleaseUnits(tx *gorm.DB, order Order) error {
+func (i Inventory) ReleaseUnits(tx *gorm.DB, order Order) error {
 	releasedCount, err := deleteReservations(tx, order.ProductID, order.PaymentID)
 	if err != nil {
 		return err
@@ -81,31 +75,34 @@ func (i *Inventory) ReleaseUnits(tx *gorm.DB, order Order) error {
 }
 
 // RestockUnits returns unitCount sold units of order to sale.
-func (i *Inventory) RestockUnits(tx *gorm.DB, order Order, unitCount int) error {
+func (i Inventory) RestockUnits(tx *gorm.DB, order Order, unitCount int) error {
 	return i.adjustCounts(tx, order, -unitCount, 0)
 }
 
 // NewSoldOutError refuses an order for more than availableCount units. It wraps payments.ErrSoldOut.
 func NewSoldOutError(availableCount int) error {
-	refusal := apperror.Conflict("sold_out", "Sold out")
+	appError := apperror.Conflict("sold_out", "Sold out")
 	if availableCount > 0 {
-		refusal.Message = fmt.Sprintf("Only %d left. Choose a smaller quantity.", availableCount)
+		appError.Message = fmt.Sprintf("Only %d left. Choose a smaller quantity.", availableCount)
 	}
-	refusal.Cause = payments.ErrSoldOut
-	return refusal
+	appError.Cause = payments.ErrSoldOut
+	return appError
 }
 
 // adjustCounts applies both deltas in one conditional UPDATE, so concurrent buyers cannot exceed the quantity.
-func (i *Inventory) adjustCounts(tx *gorm.DB, order Order, soldDelta, reservedDelta int) error {
+func (i Inventory) adjustCounts(tx *gorm.DB, order Order, soldDelta, reservedDelta int) error {
 	neededCount := soldDelta + reservedDelta
-	update := tx.Table(i.productTable).
+	update := tx.Table(i.ProductTable).
 		Where("id = ? AND sold + reserved + ? <= quantity", order.ProductID, neededCount).
 		Updates(map[string]any{"sold": gorm.Expr("sold + ?", soldDelta), "reserved": gorm.Expr("reserved + ?", reservedDelta)})
-	if update.Error != nil || update.RowsAffected == 1 {
+	if update.Error != nil {
 		return update.Error
 	}
+	if update.RowsAffected == 1 {
+		return nil
+	}
 
-	counts, err := database.TakeRow[Counts](tx.Table(i.productTable).Where("id = ?", order.ProductID), "item")
+	counts, err := database.TakeRow[Counts](tx.Table(i.ProductTable).Where("id = ?", order.ProductID), "item")
 	if err != nil {
 		return err
 	}
@@ -125,14 +122,15 @@ func deleteReservations(tx *gorm.DB, productID uuid.UUID, paymentIDs ...uuid.UUI
 	return unitCount, err
 }
 
-func (i *Inventory) releaseExpiredReservations(ctx context.Context) error {
+// ReleaseExpiredReservations returns the units of expired reservations to sale.
+func (i Inventory) ReleaseExpiredReservations(ctx context.Context) error {
 	var expired []stockReservation
-	err := i.DB.WithContext(ctx).Where("product_table = ? AND expires_at <= ?", i.productTable, i.Clock.Now()).Find(&expired).Error
+	err := i.DB.WithContext(ctx).Where("product_table = ? AND expires_at <= ?", i.ProductTable, i.Clock.Now()).Find(&expired).Error
 	if err != nil {
 		return err
 	}
 	for _, reservation := range expired {
-		err := i.RunTransaction(ctx, func(tx *gorm.DB) error { return i.ReleaseUnits(tx, reservation.Order) })
+		err := database.RunTransaction(ctx, i.DB, func(tx *gorm.DB) error { return i.ReleaseUnits(tx, reservation.Order) })
 		if err != nil {
 			return err
 		}

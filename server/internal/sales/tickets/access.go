@@ -53,7 +53,7 @@ func (s *Service) GetCatalog(ctx context.Context, eventID uuid.UUID, inviteToken
 	var tiers []Tier
 	err = s.DB.WithContext(ctx).Where("event_id = ? AND archived_at IS NULL", eventID).Order("sequence").Find(&tiers).Error
 	return api.TicketCatalog{
-		Event:         s.events.ToResponse(access.event, access.role),
+		Event:         s.Events.ToResponse(access.event, access.role),
 		Tiers:         s.toTierResponses(tiers, access.event),
 		NeedsApproval: access.needsApproval(),
 	}, err
@@ -64,7 +64,7 @@ func (s *Service) authorizeBuyer(ctx context.Context, eventID uuid.UUID, inviteT
 	if inviteToken != "" {
 		return s.authorizeInvitation(ctx, eventID, inviteToken)
 	}
-	caller, err := s.events.Authorize(ctx, eventID, api.PermissionViewEvent)
+	caller, err := s.Events.Authorize(ctx, eventID, api.PermissionViewEvent)
 	if err != nil {
 		return buyerAccess{}, err
 	}
@@ -90,7 +90,7 @@ func (s *Service) authorizeInvitation(ctx context.Context, eventID uuid.UUID, in
 	if err != nil {
 		return buyerAccess{}, err
 	}
-	event, err := s.events.GetEvent(db, eventID)
+	event, err := s.Events.GetEvent(db, eventID)
 	if err != nil {
 		return buyerAccess{}, err
 	}

@@ -77,7 +77,7 @@ func TestApprovedGuestCanAcceptOnceNoTicketIsRequired(t *testing.T) {
 
 			endRequirement(f)
 
-			f.Public.Reply(guest, apiclient.JSON{"rsvp": "accepted"}).RequireSuccess()
+			f.Public.RecordRsvp(guest, apiclient.JSON{"rsvp": "accepted"}).RequireSuccess()
 		})
 	}
 }

@@ -36,7 +36,7 @@ func (s *Service) CreateOrder(ctx context.Context, idempotencyKey uuid.UUID, inp
 		order.BuyerGuestID = &access.approvedGuest.ID
 	}
 
-	return s.payments.StartCheckout(ctx, payments.Order{
+	return s.Payments.StartCheckout(ctx, payments.Order{
 		Event: access.event, Kind: api.PaymentKindTicket, AmountKobo: order.computeTotalKobo(),
 		IdempotencyKey: idempotencyKey, RequestBody: input,
 		PayerName: order.BuyerName, PayerPhone: order.BuyerPhone, PayerEmail: order.BuyerEmail,
@@ -93,14 +93,17 @@ func (s *Service) openOrder(tx *gorm.DB, order ticketOrder) error {
 		return apperror.NotFound("ticket")
 	}
 	// A free order needs no reservation, because this transaction also sells its tickets.
-	if err != nil || order.PriceKobo == 0 {
+	if err != nil {
 		return err
+	}
+	if order.PriceKobo == 0 {
+		return nil
 	}
 	replacedPaymentIDs, err := lockOpenOrders(tx, order)
 	if err != nil {
 		return err
 	}
-	return s.inventory.ReserveUnits(tx, order.toStockOrder(), replacedPaymentIDs...)
+	return s.Inventory.ReserveUnits(tx, order.toStockOrder(), replacedPaymentIDs...)
 }
 
 // lockOpenOrders returns the payments that hold a reservation on the tier for a contact of order.

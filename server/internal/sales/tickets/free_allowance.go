@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/sales/stock"
@@ -18,7 +19,7 @@ const maxFreeTicketCount = stock.MaxOrderQuantity
 
 // claimFreeTickets sets the ClaimantID of a free order, and refuses an order past that claimant's allowance.
 func claimFreeTickets(tx *gorm.DB, order *ticketOrder, access buyerAccess) (err error) {
-	if order.PriceKobo > 0 || access.role == api.RoleHost || access.role == api.RoleCoHost {
+	if order.PriceKobo > 0 || events.HasPermission(access.role, api.PermissionManageTickets) {
 		return nil
 	}
 	if order.ClaimantID, err = findClaimantID(tx, access.buyerID); err != nil {
@@ -30,11 +31,14 @@ func claimFreeTickets(tx *gorm.DB, order *ticketOrder, access buyerAccess) (err 
 	var claimedCount int
 	err = tx.Model(&ticketOrder{}).Select("coalesce(sum(quantity), 0)").
 		Where("tier_id = ? AND claimant_id = ?", order.TierID, order.ClaimantID).Scan(&claimedCount).Error
-	if err == nil && claimedCount+order.Quantity > maxFreeTicketCount {
+	if err != nil {
+		return err
+	}
+	if claimedCount+order.Quantity > maxFreeTicketCount {
 		return apperror.Conflict("free_ticket_limit",
 			fmt.Sprintf("One person can get at most %d of these free tickets. You’ve already got %d.", maxFreeTicketCount, claimedCount))
 	}
-	return err
+	return nil
 }
 
 // findClaimantID returns buyerID, unless that guest holds a free ticket: then the claimant of its order.

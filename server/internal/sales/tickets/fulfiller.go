@@ -3,7 +3,6 @@ package tickets
 import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
@@ -15,15 +14,16 @@ import (
 // brief. The savepoint undoes the tickets of a late payment that finds no stock.
 func (s *Service) FulfillPayment(tx *gorm.DB, payment payments.Payment) error {
 	return tx.Transaction(func(tx *gorm.DB) error {
-		order := ticketOrder{PaymentID: payment.ID}
-		if err := tx.Model(&order).Clauses(clause.Returning{}).Update("is_delivery_due", true).Error; err != nil {
+		var order ticketOrder
+		err := tx.Raw("UPDATE ticket_orders SET is_delivery_due = true WHERE payment_id = ? RETURNING *", payment.ID).Scan(&order).Error
+		if err != nil {
 			return err
 		}
 		if err := s.issueTickets(tx, order); err != nil {
 			return err
 		}
-		database.RunAfterCommit(tx, func() { s.Jobs.EnqueueTask(deliveryTaskName, payment.ID) })
-		return s.inventory.SellUnits(tx, order.toStockOrder())
+		database.RunAfterCommit(tx, func() { s.Jobs.EnqueueTask(DeliveryTaskName, payment.ID) })
+		return s.Inventory.SellUnits(tx, order.toStockOrder())
 	})
 }
 
@@ -33,7 +33,7 @@ func (s *Service) ReleasePayment(tx *gorm.DB, payment payments.Payment) error {
 	if err != nil {
 		return err
 	}
-	return s.inventory.ReleaseUnits(tx, order.toStockOrder())
+	return s.Inventory.ReleaseUnits(tx, order.toStockOrder())
 }
 
 // RevokePayment implements payments.Fulfiller. A ticket stays valid until its whole price is returned.
@@ -44,8 +44,11 @@ func (s *Service) RevokePayment(tx *gorm.DB, payment payments.Payment, returnedK
 	}
 	validTickets, err := listValidTickets(tx, payment.ID)
 	paidCount := order.Quantity - int(returnedKobo/order.PriceKobo)
-	if err != nil || len(validTickets) <= paidCount {
+	if err != nil {
 		return err
+	}
+	if len(validTickets) <= paidCount {
+		return nil
 	}
 	return s.revokeTickets(tx, order, validTickets[paidCount:], nil)
 }
@@ -71,7 +74,7 @@ func (s *Service) issueTickets(tx *gorm.DB, order ticketOrder) error {
 // storeHolders returns one guest for each holder, and refuses a buyer who has lost their approval since
 // the checkout. A buyer who is listed and needs a ticket holds the first one, if it is in their name.
 func (s *Service) storeHolders(tx *gorm.DB, order ticketOrder, holders []guests.TicketHolder) ([]guests.Guest, error) {
-	list, err := s.guests.LockList(tx, order.EventID)
+	list, err := s.Guests.LockList(tx, order.EventID)
 	if err != nil {
 		return nil, err
 	}

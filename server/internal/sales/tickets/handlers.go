@@ -27,7 +27,7 @@ func (h Handler) GetTicketOrder(ctx context.Context, request api.GetTicketOrderR
 }
 
 func (h Handler) ListTickets(ctx context.Context, request api.ListTicketsRequestObject) (api.ListTicketsResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageTickets); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageTickets); err != nil {
 		return nil, err
 	}
 	pageRequest := database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor}
@@ -39,7 +39,7 @@ func (h Handler) ListTickets(ctx context.Context, request api.ListTicketsRequest
 }
 
 func (h Handler) RefundTicket(ctx context.Context, request api.RefundTicketRequestObject) (api.RefundTicketResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageTickets); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageTickets); err != nil {
 		return nil, err
 	}
 	ticket, err := h.Service.RefundTicket(ctx, request.ID, request.TicketID, request.Params.IdempotencyKey)

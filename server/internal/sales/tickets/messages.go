@@ -17,28 +17,33 @@ import (
 	"ariya/internal/platform/text"
 )
 
-const deliveryTaskName = "tickets:deliver-passes"
+// DeliveryTaskName is the job of DeliverPasses.
+const DeliveryTaskName = "tickets:deliver-passes"
 
-func (s *Service) deliverDuePasses(ctx context.Context) error {
+// DeliverDuePasses runs DeliverPasses for each order whose task was lost.
+func (s *Service) DeliverDuePasses(ctx context.Context) error {
 	var paymentIDs []uuid.UUID
 	if err := s.DB.WithContext(ctx).Model(&ticketOrder{}).Where("is_delivery_due").Pluck("payment_id", &paymentIDs).Error; err != nil {
 		return err
 	}
 	for _, paymentID := range paymentIDs {
-		if err := s.deliverPasses(ctx, paymentID); err != nil {
+		if err := s.DeliverPasses(ctx, paymentID); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-// deliverPasses queues one SMS for an order and one email for each of its passes. It runs apart
+// DeliverPasses queues one SMS for an order and one email for each of its passes. It runs apart
 // from the payment's transaction, because every event shares the row of the global SMS budget.
-func (s *Service) deliverPasses(ctx context.Context, paymentID uuid.UUID) error {
-	return s.RunTransaction(ctx, func(tx *gorm.DB) error {
+func (s *Service) DeliverPasses(ctx context.Context, paymentID uuid.UUID) error {
+	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		claim := tx.Model(&ticketOrder{PaymentID: paymentID}).Where("is_delivery_due").Update("is_delivery_due", false)
-		if claim.Error != nil || claim.RowsAffected == 0 {
+		if claim.Error != nil {
 			return claim.Error
+		}
+		if claim.RowsAffected == 0 {
+			return nil
 		}
 		order, event, err := s.getOrderWithEvent(tx, paymentID)
 		if err != nil {
@@ -50,7 +55,7 @@ func (s *Service) deliverPasses(ctx context.Context, paymentID uuid.UUID) error 
 		}
 		if order.BuyerEmail != nil {
 			emails := database.MapRows(passes, func(pass api.TicketPass) notify.Message { return buildPassEmail(event, order, pass) })
-			if err := s.notify.QueueMessages(tx, emails...); err != nil {
+			if err := s.Notify.QueueMessages(tx, emails...); err != nil {
 				return err
 			}
 		}
@@ -72,7 +77,7 @@ func buildPassEmail(event events.Event, order ticketOrder, pass api.TicketPass) 
 }
 
 func (s *Service) queuePassSMS(tx *gorm.DB, event events.Event, order ticketOrder, passes []api.TicketPass) error {
-	channel, recipient, isReachable := s.notify.ChooseRecipient(order.BuyerPhone, nil)
+	channel, recipient, isReachable := s.Notify.ChooseRecipient(order.BuyerPhone, nil)
 	if !isReachable {
 		return nil
 	}
@@ -80,7 +85,7 @@ func (s *Service) queuePassSMS(tx *gorm.DB, event events.Event, order ticketOrde
 	if len(passes) > 1 {
 		body = fmt.Sprintf("Your %d tickets for %s: %s", len(passes), event.Title, s.buildOrderURL(order))
 	}
-	return s.notify.QueueHostMessage(tx, event.HostID, notify.Message{Channel: channel, Recipient: recipient, Kind: "pass", Body: body})
+	return s.Notify.QueueHostMessage(tx, event.HostID, notify.Message{Channel: channel, Recipient: recipient, Kind: "pass", Body: body})
 }
 
 // notifyRefund bypasses the host's SMS quota, because a buyer must learn what happens to their money.
@@ -94,7 +99,7 @@ func (s *Service) notifyRefund(tx *gorm.DB, event events.Event, order ticketOrde
 	if !isReachable {
 		return nil
 	}
-	return s.notify.QueueMessages(tx, message)
+	return s.Notify.QueueMessages(tx, message)
 }
 
 // notifyRevocation tells the buyer of a free ticket. The guests of a cancelled event already know.
@@ -103,11 +108,11 @@ func (s *Service) notifyRevocation(tx *gorm.DB, event events.Event, order ticket
 	if !isReachable || event.Status == api.EventStatusCancelled {
 		return nil
 	}
-	return s.notify.QueueHostMessage(tx, event.HostID, message)
+	return s.Notify.QueueHostMessage(tx, event.HostID, message)
 }
 
 func (s *Service) buildRefundMessage(event events.Event, order ticketOrder, notice string) (message notify.Message, isReachable bool) {
-	channel, recipient, isReachable := s.notify.ChooseRecipient(order.BuyerPhone, order.BuyerEmail)
+	channel, recipient, isReachable := s.Notify.ChooseRecipient(order.BuyerPhone, order.BuyerEmail)
 	orderURL := s.buildOrderURL(order)
 	return notify.Message{
 		Channel: channel, Recipient: recipient, Kind: "refund",
@@ -117,5 +122,5 @@ func (s *Service) buildRefundMessage(event events.Event, order ticketOrder, noti
 }
 
 func (s *Service) buildOrderURL(order ticketOrder) string {
-	return s.payments.BuildReceiptURL(order.PaymentID) + "/tickets"
+	return s.Payments.BuildReceiptURL(order.PaymentID) + "/tickets"
 }

@@ -95,12 +95,12 @@ func parseContacts(input api.TicketOrderInput) (buyerPhone, buyerEmail *string, 
 }
 
 func parseAttendeeNames(input api.TicketOrderInput, buyerName string) (names []string, err error) {
-	typedNames := optional.GetOr(input.AttendeeNames, nil)
-	if len(typedNames) > input.Quantity {
+	inputNames := optional.GetOr(input.AttendeeNames, nil)
+	if len(inputNames) > input.Quantity {
 		return nil, apperror.InvalidField("attendeeNames", "There are more names than tickets.")
 	}
 	names = make([]string, input.Quantity)
-	copy(names, typedNames)
+	copy(names, inputNames)
 	for index, name := range names {
 		if names[index], err = parseName(fmt.Sprintf("attendeeNames.%d", index), name, buyerName); err != nil {
 			return nil, err

@@ -51,7 +51,7 @@ func TestOrderFormRefusesAQuantityOutOfRange(t *testing.T) {
 	}
 }
 
-func TestRefusedOrderFormKeepsWhatWasTyped(t *testing.T) {
+func TestRefusedOrderFormKeepsItsInput(t *testing.T) {
 	f := startWithTier(t, nil)
 
 	html := string(f.submitOrderForm(uuid.NewString(), "0803").Body)

@@ -15,14 +15,19 @@ import (
 	"ariya/internal/platform/idempotency"
 )
 
-const cancellationSweepName = "tickets:refund-cancelled"
+// CancellationSweepName is the job of RefundCancelledEvents.
+const CancellationSweepName = "tickets:refund-cancelled"
 
 // RefundTicket returns a ticket's price to its buyer, revokes its pass and releases its stock.
 func (s *Service) RefundTicket(ctx context.Context, eventID, ticketID, idempotencyKey uuid.UUID) (TicketDetails, error) {
-	err := s.RunTransaction(ctx, func(tx *gorm.DB) error {
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		request := idempotency.Request{Scope: "ticket-refunds:" + eventID.String(), Key: idempotencyKey, Body: ticketID}
-		if _, isReplay, err := idempotency.ClaimKey(tx, request); err != nil || isReplay {
+		_, isReplay, err := idempotency.ClaimKey(tx, request)
+		if err != nil {
 			return err
+		}
+		if isReplay {
+			return nil
 		}
 		if err := payments.LockRefunds(tx, eventID); err != nil {
 			return err
@@ -45,10 +50,11 @@ func (s *Service) RefundTicket(ctx context.Context, eventID, ticketID, idempoten
 // RefundEventTickets refunds the tickets of the event that tx cancels, after tx commits. It writes
 // nothing: the event's status is the record of the work, from which the sweep resumes after a crash.
 func (s *Service) RefundEventTickets(tx *gorm.DB) {
-	database.RunAfterCommit(tx, func() { s.Jobs.EnqueueSweep(cancellationSweepName) })
+	database.RunAfterCommit(tx, func() { s.Jobs.EnqueueSweep(CancellationSweepName) })
 }
 
-func (s *Service) refundCancelledEvents(ctx context.Context) error {
+// RefundCancelledEvents refunds the valid tickets of every cancelled event.
+func (s *Service) RefundCancelledEvents(ctx context.Context) error {
 	var paymentIDs []uuid.UUID
 	err := s.DB.WithContext(ctx).Model(&Ticket{}).
 		Where("status = 'valid' AND event_id = ANY (ARRAY(SELECT id FROM events WHERE status = 'cancelled'))").
@@ -59,7 +65,7 @@ func (s *Service) refundCancelledEvents(ctx context.Context) error {
 	// One order's failure must not hold back the other refunds.
 	var failures []error
 	for _, paymentID := range paymentIDs {
-		failures = append(failures, s.RunTransaction(ctx, func(tx *gorm.DB) error { return s.refundOrder(tx, paymentID) }))
+		failures = append(failures, database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error { return s.refundOrder(tx, paymentID) }))
 	}
 	return cmp.Or(ctx.Err(), errors.Join(failures...))
 }
@@ -73,8 +79,11 @@ func (s *Service) refundOrder(tx *gorm.DB, paymentID uuid.UUID) error {
 		return err
 	}
 	validTickets, err := listValidTickets(tx, paymentID)
-	if err != nil || len(validTickets) == 0 {
+	if err != nil {
 		return err
+	}
+	if len(validTickets) == 0 {
+		return nil
 	}
 	return s.refundTickets(tx, paymentID, validTickets)
 }
@@ -92,7 +101,7 @@ func (s *Service) refundTickets(tx *gorm.DB, paymentID uuid.UUID, tickets []Tick
 		return s.notifyRevocation(tx, event, order)
 	}
 
-	refund, err := s.payments.RequestRefund(tx, paymentID, order.PriceKobo*int64(len(tickets)))
+	refund, err := s.Payments.RequestRefund(tx, paymentID, order.PriceKobo*int64(len(tickets)))
 	if err != nil {
 		return err
 	}
@@ -103,7 +112,7 @@ func (s *Service) refundTickets(tx *gorm.DB, paymentID uuid.UUID, tickets []Tick
 }
 
 func (s *Service) revokeTickets(tx *gorm.DB, order ticketOrder, tickets []Ticket, refundID *uuid.UUID) error {
-	list, err := s.guests.LockList(tx, order.EventID)
+	list, err := s.Guests.LockList(tx, order.EventID)
 	if err != nil {
 		return err
 	}
@@ -114,5 +123,5 @@ func (s *Service) revokeTickets(tx *gorm.DB, order ticketOrder, tickets []Ticket
 	if err := tx.Model(&tickets).Updates(map[string]any{"status": api.TicketStatusRefunded, "refund_id": refundID}).Error; err != nil {
 		return err
 	}
-	return s.inventory.RestockUnits(tx, order.toStockOrder(), len(tickets))
+	return s.Inventory.RestockUnits(tx, order.toStockOrder(), len(tickets))
 }

@@ -5,11 +5,13 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"ariya/internal/platform/database"
 )
 
-// syncRequirement tells the guest list whether attending the event takes a ticket now.
-func (s *Service) syncRequirement(tx *gorm.DB, eventID uuid.UUID) error {
-	list, err := s.guests.LockList(tx, eventID)
+// SyncRequirement tells the guest list whether attending the event takes a ticket now.
+func (s *Service) SyncRequirement(tx *gorm.DB, eventID uuid.UUID) error {
+	list, err := s.Guests.LockList(tx, eventID)
 	if err != nil {
 		return err
 	}
@@ -25,5 +27,5 @@ func (s *Service) syncRequirement(tx *gorm.DB, eventID uuid.UUID) error {
 
 // syncRequirementAfterTierChange has a transaction of its own, because a sale locks the list before the tier.
 func (s *Service) syncRequirementAfterTierChange(ctx context.Context, eventID uuid.UUID) error {
-	return s.RunTransaction(context.WithoutCancel(ctx), func(tx *gorm.DB) error { return s.syncRequirement(tx, eventID) })
+	return database.RunTransaction(context.WithoutCancel(ctx), s.DB, func(tx *gorm.DB) error { return s.SyncRequirement(tx, eventID) })
 }

@@ -35,7 +35,7 @@ func GetSales(db *gorm.DB, eventID uuid.UUID) (Sales, error) {
 	return sales, err
 }
 
-var tierOrder = database.Order[Tier, int64]{
+var tierOrder = database.KeysetOrder[Tier, int64]{
 	KeyColumn:   "sequence",
 	IDColumn:    "id",
 	GetPosition: func(tier Tier) (int64, uuid.UUID) { return tier.Sequence, tier.ID },
@@ -51,4 +51,11 @@ func selectTiersWithRevenue(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 		SELECT coalesce(sum(price_kobo), 0) FROM tickets
 		WHERE event_id = ticket_tiers.event_id AND tier_id = ticket_tiers.id AND status = 'valid'
 	) AS revenue_kobo`)
+}
+
+// HasTiers reports whether eventID has a tier that is not archived.
+func HasTiers(db *gorm.DB, eventID uuid.UUID) (bool, error) {
+	var tierCount int64
+	err := db.Model(&Tier{}).Where("event_id = ? AND archived_at IS NULL", eventID).Count(&tierCount).Error
+	return tierCount > 0, err
 }

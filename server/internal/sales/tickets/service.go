@@ -2,45 +2,33 @@
 package tickets
 
 import (
-	"ariya/internal/api"
+	"context"
+
+	"gorm.io/gorm"
+
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
 	"ariya/internal/finance/payments"
-	"ariya/internal/platform/infra"
+	"ariya/internal/platform/clock"
+	"ariya/internal/platform/jobs"
 	"ariya/internal/sales/stock"
 )
 
 // Service owns ticket tiers, orders and tickets.
 type Service struct {
-	*infra.Resources
-	events    *events.Service
-	guests    *guests.Service
-	notify    *notify.Service
-	payments  *payments.Service
-	inventory *stock.Inventory
+	DB        *gorm.DB
+	Clock     clock.Clock
+	Jobs      jobs.Queue
+	PublicURL string
+	Events    *events.Service
+	Guests    *guests.Service
+	Notify    *notify.Service
+	Payments  *payments.Service
+	Inventory stock.Inventory
 }
 
-// NewService creates the service and registers its fulfiller and jobs.
-func NewService(
-	resources *infra.Resources,
-	eventsService *events.Service,
-	guestsService *guests.Service,
-	notifyService *notify.Service,
-	paymentsService *payments.Service,
-) *Service {
-	service := &Service{
-		Resources: resources,
-		events:    eventsService,
-		guests:    guestsService,
-		notify:    notifyService,
-		payments:  paymentsService,
-		inventory: stock.NewInventory(resources, tierTable),
-	}
-	paymentsService.RegisterFulfiller(api.PaymentKindTicket, service)
-	eventsService.RegisterUpdateHandler(service.syncRequirement)
-	resources.Jobs.RegisterTask(deliveryTaskName, service.deliverPasses)
-	resources.Jobs.RegisterSweep("tickets:deliver-due-passes", service.deliverDuePasses)
-	resources.Jobs.RegisterSweep(cancellationSweepName, service.refundCancelledEvents)
-	return service
+// ReleaseExpiredReservations returns the tickets of abandoned checkouts to sale.
+func (s *Service) ReleaseExpiredReservations(ctx context.Context) error {
+	return s.Inventory.ReleaseExpiredReservations(ctx)
 }

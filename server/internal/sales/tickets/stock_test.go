@@ -17,9 +17,9 @@ func TestSoldOutTierMakesNoCharge(t *testing.T) {
 	f := startWithTier(t, apiclient.JSON{"quantity": 1})
 	f.buyTickets(nil)
 
-	refusal := f.Public.PostTicketOrder(f.tier, nil).RequireError(http.StatusConflict)
+	appError := f.Public.PostTicketOrder(f.tier, nil).RequireError(http.StatusConflict)
 
-	assert.Equal(t, api.Error{Code: "sold_out", Message: "Sold out"}, refusal)
+	assert.Equal(t, api.Error{Code: "sold_out", Message: "Sold out"}, appError)
 	assert.Equal(t, 1, f.Paystack.CountRequests(fakepaystack.RouteInitialize))
 }
 
@@ -47,9 +47,9 @@ func TestRefusalNamesTheTicketsThatAreLeft(t *testing.T) {
 	f := startWithTier(t, apiclient.JSON{"quantity": 3})
 	f.Public.OrderTickets(f.tier, apiclient.JSON{"buyerPhone": otherBuyerPhone})
 
-	refusal := f.Public.PostTicketOrder(f.tier, apiclient.JSON{"quantity": 3}).RequireError(http.StatusConflict)
+	appError := f.Public.PostTicketOrder(f.tier, apiclient.JSON{"quantity": 3}).RequireError(http.StatusConflict)
 
-	assert.Contains(t, refusal.Message, "Only 2 left")
+	assert.Contains(t, appError.Message, "Only 2 left")
 }
 
 func TestPaymentMovesReservedTicketsToSold(t *testing.T) {

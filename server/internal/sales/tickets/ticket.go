@@ -42,7 +42,7 @@ type TicketDetails struct {
 	RefundStatus *api.RefundStatus
 }
 
-var newestFirst = database.Order[TicketDetails, time.Time]{
+var newestFirst = database.KeysetOrder[TicketDetails, time.Time]{
 	KeyColumn:    "tickets.created_at",
 	IDColumn:     "tickets.id",
 	IsDescending: true,
@@ -65,10 +65,10 @@ func (s *Service) GetOrder(ctx context.Context, paymentID uuid.UUID) (api.Ticket
 	if err != nil {
 		return api.TicketOrder{}, err
 	}
-	_, _, isReachable := s.notify.ChooseRecipient(order.BuyerPhone, order.BuyerEmail)
+	_, _, isReachable := s.Notify.ChooseRecipient(order.BuyerPhone, order.BuyerEmail)
 	passes, err := s.listPasses(db, event, paymentID)
 	return api.TicketOrder{
-		Event: s.events.ToResponse(event, api.RoleGuest), TierName: order.TierName,
+		Event: s.Events.ToResponse(event, api.RoleGuest), TierName: order.TierName,
 		Quantity: order.Quantity, TotalKobo: order.computeTotalKobo(), Passes: passes, IsBuyerUnreachable: !isReachable,
 	}, err
 }
@@ -78,7 +78,7 @@ func (s *Service) getOrderWithEvent(db *gorm.DB, paymentID uuid.UUID) (ticketOrd
 	if err != nil {
 		return ticketOrder{}, events.Event{}, err
 	}
-	event, err := s.events.GetEvent(db, order.EventID)
+	event, err := s.Events.GetEvent(db, order.EventID)
 	return order, event, err
 }
 
@@ -88,7 +88,7 @@ func (s *Service) listPasses(db *gorm.DB, event events.Event, paymentID uuid.UUI
 	return database.MapRows(tickets, func(ticket TicketDetails) api.TicketPass {
 		pass := api.TicketPass{
 			TicketID: ticket.ID, GuestID: ticket.GuestID, HolderName: ticket.HolderName, Status: ticket.Status, RefundStatus: ticket.RefundStatus,
-			InviteURL: s.guests.BuildInviteURL(guests.Guest{InviteToken: ticket.InviteToken}),
+			InviteURL: s.Guests.BuildInviteURL(guests.Guest{InviteToken: ticket.InviteToken}),
 		}
 		if ticket.Status == api.TicketStatusValid {
 			pass.PassCode = new(guests.BuildPassCode(event.Secret, ticket.GuestID))

@@ -10,7 +10,8 @@ import (
 	"ariya/internal/sales/stock"
 )
 
-const tierTable = "ticket_tiers"
+// TierTable is the table of Tier.
+const TierTable = "ticket_tiers"
 
 // Tier is a kind of ticket with a price, a stock and an optional sales window.
 type Tier struct {
@@ -31,7 +32,7 @@ type Tier struct {
 }
 
 // TableName implements gorm's schema.Tabler.
-func (Tier) TableName() string { return tierTable }
+func (Tier) TableName() string { return TierTable }
 
 func (t Tier) computeStatus(event events.Event, now time.Time) api.TicketTierStatus {
 	isEventOver := event.Status == api.EventStatusEnded || event.Status == api.EventStatusCancelled

@@ -33,8 +33,8 @@ func (s *Service) CreateTier(ctx context.Context, eventID uuid.UUID, input api.T
 	if err != nil {
 		return Tier{}, err
 	}
-	err = s.RunTransaction(ctx, func(tx *gorm.DB) error {
-		if _, err := s.events.LockEvent(tx, eventID); err != nil {
+	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		if _, err := s.Events.LockEvent(tx, eventID); err != nil {
 			return err
 		}
 		var tierCount int64
@@ -55,7 +55,7 @@ func (s *Service) CreateTier(ctx context.Context, eventID uuid.UUID, input api.T
 // UpdateTier changes the fields that changes sets. A new price applies to later orders only.
 func (s *Service) UpdateTier(ctx context.Context, eventID, tierID uuid.UUID, changes api.TicketTierChanges) (Tier, error) {
 	var tier Tier
-	err := s.RunTransaction(ctx, func(tx *gorm.DB) (err error) {
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
 		if tier, err = getTier(tx.Clauses(database.ForUpdate), eventID, tierID); err != nil {
 			return err
 		}
@@ -118,8 +118,8 @@ func normalizeTier(tier Tier) (Tier, error) {
 }
 
 // isOutOfRange excludes the extreme years that PostgreSQL stores but JSON cannot encode.
-func isOutOfRange(moment *time.Time) bool {
-	return moment != nil && (moment.Year() < 2000 || moment.Year() > 2100)
+func isOutOfRange(timestamp *time.Time) bool {
+	return timestamp != nil && (timestamp.Year() < 2000 || timestamp.Year() > 2100)
 }
 
 func getTier(db *gorm.DB, eventID, tierID uuid.UUID) (Tier, error) {

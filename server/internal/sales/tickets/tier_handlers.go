@@ -9,7 +9,7 @@ import (
 )
 
 func (h Handler) ListTicketTiers(ctx context.Context, request api.ListTicketTiersRequestObject) (api.ListTicketTiersResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageTickets)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageTickets)
 	if err != nil {
 		return nil, err
 	}
@@ -21,7 +21,7 @@ func (h Handler) ListTicketTiers(ctx context.Context, request api.ListTicketTier
 }
 
 func (h Handler) GetTicketSales(ctx context.Context, request api.GetTicketSalesRequestObject) (api.GetTicketSalesResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageTickets)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageTickets)
 	if err != nil {
 		return nil, err
 	}
@@ -34,13 +34,13 @@ func (h Handler) GetTicketSales(ctx context.Context, request api.GetTicketSalesR
 		Tiers: h.Service.toTierResponses(sales.Tiers, access.Event),
 	}
 	if access.Event.IsPublic() {
-		response.SalesURL = new(h.Service.Config.PublicURL + BuildSalesPath(request.ID, ""))
+		response.SalesURL = new(h.Service.PublicURL + BuildSalesPath(request.ID, ""))
 	}
 	return response, nil
 }
 
 func (h Handler) CreateTicketTier(ctx context.Context, request api.CreateTicketTierRequestObject) (api.CreateTicketTierResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageTickets)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageTickets)
 	if err != nil {
 		return nil, err
 	}
@@ -52,7 +52,7 @@ func (h Handler) CreateTicketTier(ctx context.Context, request api.CreateTicketT
 }
 
 func (h Handler) UpdateTicketTier(ctx context.Context, request api.UpdateTicketTierRequestObject) (api.UpdateTicketTierResponseObject, error) {
-	access, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageTickets)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageTickets)
 	if err != nil {
 		return nil, err
 	}
@@ -64,7 +64,7 @@ func (h Handler) UpdateTicketTier(ctx context.Context, request api.UpdateTicketT
 }
 
 func (h Handler) RemoveTicketTier(ctx context.Context, request api.RemoveTicketTierRequestObject) (api.RemoveTicketTierResponseObject, error) {
-	if _, err := h.Service.events.Authorize(ctx, request.ID, api.PermissionManageTickets); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageTickets); err != nil {
 		return nil, err
 	}
 	return api.RemoveTicketTier204Response{}, h.Service.RemoveTier(ctx, request.ID, request.TierID)

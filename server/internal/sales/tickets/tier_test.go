@@ -21,8 +21,8 @@ func TestInvalidTierIsRefusedAtItsField(t *testing.T) {
 	}
 
 	for field, changes := range changesByField {
-		refusal := f.Host.Patch(apiclient.BuildTierPath(f.tier), changes).RequireError(http.StatusBadRequest)
-		assert.Contains(t, *refusal.Fields, field)
+		appError := f.Host.Patch(apiclient.BuildTierPath(f.tier), changes).RequireError(http.StatusBadRequest)
+		assert.Contains(t, *appError.Fields, field)
 	}
 }
 
@@ -48,9 +48,9 @@ func TestQuantityCannotFallBelowSoldPlusReserved(t *testing.T) {
 	f.buyTickets(apiclient.JSON{"quantity": 2})
 	f.Public.OrderTickets(f.tier, nil)
 
-	refusal := f.Host.Patch(apiclient.BuildTierPath(f.tier), apiclient.JSON{"quantity": 2}).RequireError(http.StatusConflict)
+	appError := f.Host.Patch(apiclient.BuildTierPath(f.tier), apiclient.JSON{"quantity": 2}).RequireError(http.StatusConflict)
 
-	assert.Contains(t, refusal.Message, "the 3 already sold or in checkout")
+	assert.Contains(t, appError.Message, "the 3 already sold or in checkout")
 }
 
 func TestSalesWindowCanBeCleared(t *testing.T) {

@@ -1,0 +1,67 @@
+// Package ownership checks the SQL that a test server runs: only its owner writes a table, and
+// no package reads the tables of a package above it.
+package ownership
+
+import (
+	"maps"
+	"slices"
+)
+
+// groups lists the directories of internal/, each above the ones before it. .golangci.yml enforces the same order on imports.
+var groups = []string{"platform", "core", "finance", "attendance", "sales", "gifting", "outreach", "management", "web", "app"}
+
+// ownerByTable names the one package that writes each table.
+var ownerByTable = map[string]string{
+	"idempotency_keys": "platform/idempotency",
+	"quota_counters":   "platform/quota",
+
+	"users":             "core/auth",
+	"sessions":          "core/auth",
+	"sign_in_codes":     "core/auth",
+	"events":            "core/events",
+	"staff_assignments": "core/events",
+	"host_blocks":       "core/events",
+	"images":            "core/media",
+	"messages":          "core/notify",
+
+	"payments":             "finance/payments",
+	"refunds":              "finance/payments",
+	"disputes":             "finance/payments",
+	"bank_accounts":        "finance/payouts",
+	"payouts":              "finance/payouts",
+	"imported_settlements": "finance/settlements",
+	"settled_transactions": "finance/settlements",
+	"ledger_entries":       "finance/wallet",
+
+	"scans":               "attendance/checkins",
+	"scan_voids":          "attendance/checkins",
+	"scanner_devices":     "attendance/checkins",
+	"guests":              "attendance/guests",
+	"guest_list_versions": "attendance/guests",
+
+	"stock_reservations": "sales/stock",
+	"ticket_tiers":       "sales/tickets",
+	"ticket_orders":      "sales/tickets",
+	"tickets":            "sales/tickets",
+
+	"gifts":              "gifting/gifts",
+	"funds":              "gifting/registry",
+	"registry_items":     "gifting/registry",
+	"registry_purchases": "gifting/registry",
+	"spray_configs":      "gifting/sprays",
+
+	"card_batches":       "outreach/accesscards",
+	"announcements":      "outreach/announcements",
+	"invitation_batches": "outreach/invitations",
+
+	"event_reports": "management/safety",
+	"vendors":       "management/vendors",
+}
+
+// helperPackages run statements on a table that their caller names. Such a statement belongs to that caller.
+var helperPackages = []string{"platform/csvexport", "platform/database", "platform/erasure", "platform/idempotency", "sales/stock"}
+
+// ListTables returns the tables that have an owner.
+func ListTables() []string {
+	return slices.Sorted(maps.Keys(ownerByTable))
+}

@@ -1,0 +1,115 @@
+package app
+
+import (
+	"ariya/internal/attendance/checkins"
+	"ariya/internal/attendance/guestfiles"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/auth"
+	"ariya/internal/core/events"
+	"ariya/internal/core/media"
+	"ariya/internal/finance/payments"
+	"ariya/internal/finance/payouts"
+	"ariya/internal/finance/statements"
+	"ariya/internal/finance/webhooks"
+	"ariya/internal/gifting/board"
+	"ariya/internal/gifting/gifts"
+	"ariya/internal/gifting/registry"
+	"ariya/internal/gifting/sprays"
+	"ariya/internal/management/accounts"
+	"ariya/internal/management/analytics"
+	"ariya/internal/management/cancellation"
+	"ariya/internal/management/safety"
+	"ariya/internal/management/vendors"
+	"ariya/internal/outreach/accesscards"
+	"ariya/internal/outreach/announcements"
+	"ariya/internal/outreach/discover"
+	"ariya/internal/outreach/invitations"
+	"ariya/internal/sales/tickets"
+)
+
+// The aliases give each embedded Handler a distinct field name.
+type (
+	accesscardsHandler   = accesscards.Handler
+	accountsHandler      = accounts.Handler
+	analyticsHandler     = analytics.Handler
+	announcementsHandler = announcements.Handler
+	authHandler          = auth.Handler
+	boardHandler         = board.Handler
+	cancellationHandler  = cancellation.Handler
+	checkinsHandler      = checkins.Handler
+	discoverHandler      = discover.Handler
+	eventsHandler        = events.Handler
+	giftsHandler         = gifts.Handler
+	guestfilesHandler    = guestfiles.Handler
+	guestsHandler        = guests.Handler
+	invitationsHandler   = invitations.Handler
+	mediaHandler         = media.Handler
+	paymentsHandler      = payments.Handler
+	payoutsHandler       = payouts.Handler
+	registryHandler      = registry.Handler
+	safetyHandler        = safety.Handler
+	spraysHandler        = sprays.Handler
+	statementsHandler    = statements.Handler
+	ticketsHandler       = tickets.Handler
+	vendorsHandler       = vendors.Handler
+	webhooksHandler      = webhooks.Handler
+)
+
+// apiHandler combines the features' handlers into the interface generated from openapi.yaml.
+type apiHandler struct {
+	probeHandler
+	accesscardsHandler
+	accountsHandler
+	analyticsHandler
+	announcementsHandler
+	authHandler
+	boardHandler
+	cancellationHandler
+	checkinsHandler
+	discoverHandler
+	eventsHandler
+	giftsHandler
+	guestfilesHandler
+	guestsHandler
+	invitationsHandler
+	mediaHandler
+	paymentsHandler
+	payoutsHandler
+	registryHandler
+	safetyHandler
+	spraysHandler
+	statementsHandler
+	ticketsHandler
+	vendorsHandler
+	webhooksHandler
+}
+
+func createAPIHandler(r *resources, s *services) apiHandler {
+	return apiHandler{
+		probeHandler:         probeHandler{db: r.db},
+		accesscardsHandler:   accesscards.Handler{Service: s.accesscards},
+		accountsHandler:      accounts.Handler{Service: s.accounts},
+		analyticsHandler:     analytics.Handler{Service: s.analytics},
+		announcementsHandler: announcements.Handler{Service: s.announcements},
+		authHandler:          auth.Handler{Service: s.auth},
+		boardHandler:         board.Handler{Service: s.board, Hub: s.boardHub},
+		cancellationHandler:  cancellation.Handler{Service: s.cancellation},
+		checkinsHandler:      checkins.Handler{Service: s.checkins},
+		discoverHandler:      discover.Handler{Service: s.discover},
+		eventsHandler:        events.Handler{Service: s.events},
+		giftsHandler:         gifts.Handler{Service: s.gifts},
+		guestfilesHandler:    guestfiles.Handler{Service: s.guestfiles},
+		guestsHandler:        guests.Handler{Service: s.guests},
+		invitationsHandler:   invitations.Handler{Service: s.invitations},
+		mediaHandler:         media.Handler{Service: s.media},
+		paymentsHandler:      payments.Handler{Service: s.payments},
+		payoutsHandler:       payouts.Handler{Service: s.payouts},
+		registryHandler:      registry.Handler{Service: s.registry},
+		safetyHandler:        safety.Handler{Service: s.safety},
+		spraysHandler:        sprays.Handler{Service: s.sprays},
+		statementsHandler:    statements.Handler{Service: s.statements},
+		ticketsHandler:       tickets.Handler{Service: s.tickets},
+		vendorsHandler:       vendors.Handler{Service: s.vendors},
+		webhooksHandler:      webhooks.Handler{Service: s.webhooks},
+	}
+}

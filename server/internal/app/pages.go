@@ -1,0 +1,32 @@
+package app
+
+import (
+	"github.com/gofiber/fiber/v3"
+
+	"ariya/internal/platform/config"
+	"ariya/internal/web/accountpages"
+	"ariya/internal/web/applinks"
+	"ariya/internal/web/boardpages"
+	"ariya/internal/web/eventpages"
+	"ariya/internal/web/paymentpages"
+	"ariya/internal/web/registrypages"
+	"ariya/internal/web/site"
+	"ariya/internal/web/spraypages"
+	"ariya/internal/web/ticketpages"
+)
+
+// registerPages adds every guest page and asset to router.
+func registerPages(router fiber.Router, cfg config.Config, r *resources, s *services) {
+	guestSite := site.Site{PublicURL: cfg.PublicURL}
+	site.RegisterSharedAssets(router)
+	eventpages.Pages{
+		Site: guestSite, Clock: r.clock, Auth: s.auth, Invitations: s.invitations, Discover: s.discover, AccessCards: s.accesscards,
+	}.RegisterRoutes(router)
+	paymentpages.Pages{Site: guestSite, Clock: r.clock, Payments: s.payments}.RegisterRoutes(router)
+	spraypages.Pages{Site: guestSite, DB: r.db, Gifts: s.gifts, Sprays: s.sprays}.RegisterRoutes(router)
+	boardpages.Pages{Site: guestSite, DB: r.db, Board: s.board, Sprays: s.sprays}.RegisterRoutes(router)
+	ticketpages.Pages{Site: guestSite, DB: r.db, Events: s.events, Guests: s.guests, Tickets: s.tickets}.RegisterRoutes(router)
+	registrypages.Pages{Site: guestSite, Registry: s.registry}.RegisterRoutes(router)
+	accountpages.Pages{Site: guestSite, SupportURL: cfg.SupportURL, Auth: s.auth, Accounts: s.accounts}.RegisterRoutes(router)
+	applinks.Pages{AppleTeamID: cfg.AppleTeamID, AndroidCertFingerprints: cfg.AndroidCertFingerprints}.RegisterRoutes(router)
+}

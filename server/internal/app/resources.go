@@ -1,0 +1,82 @@
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io"
+	"log/slog"
+
+	"github.com/google/uuid"
+	"github.com/redis/go-redis/v9"
+	"gorm.io/gorm"
+
+	"ariya/internal/core/notify"
+	"ariya/internal/platform/clock"
+	"ariya/internal/platform/config"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/jobs"
+	"ariya/internal/platform/pubsub"
+)
+
+// jobRunner is implemented, and documented, by jobs.Runner. See jobs.Queue for why it is an interface.
+type jobRunner interface {
+	jobs.Queue
+	RegisterTask(name string, handle func(ctx context.Context, id uuid.UUID) error)
+	RegisterSweep(name string, run func(ctx context.Context) error)
+	RunSweeps(ctx context.Context) error
+	Start() error
+	Shutdown()
+}
+
+// resources holds the connections and dependencies of one server process.
+type resources struct {
+	clock   clock.Clock
+	logger  *slog.Logger
+	senders notify.Senders
+	db      *gorm.DB
+	broker  *pubsub.Broker
+	jobs    jobRunner
+	// shutdownSignal is closed when the server begins to shut down. Streams and long-lived goroutines end on it.
+	shutdownSignal chan struct{}
+	redisClient    io.Closer
+}
+
+// openResources connects to a migrated PostgreSQL. Redis connects lazily, so a server starts without it.
+func openResources(ctx context.Context, cfg config.Config, dependencies Dependencies) (*resources, error) {
+	redisOptions, err := redis.ParseURL(cfg.RedisURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
+	}
+	redisOptions.ContextTimeoutEnabled = true
+
+	db, err := database.Open(ctx, cfg.DatabaseURL, cfg.DatabasePoolSize)
+	if err != nil {
+		return nil, err
+	}
+	pool, err := db.DB()
+	if err != nil {
+		return nil, err
+	}
+	if err := database.CheckMigrated(ctx, pool); err != nil {
+		return nil, errors.Join(err, pool.Close())
+	}
+
+	redisClient := redis.NewClient(redisOptions)
+	channel := pubsub.NewRedisChannel(redisClient, cfg.RedisNamespace+":notifications")
+	shutdownSignal := make(chan struct{})
+	return &resources{
+		clock:          dependencies.Clock,
+		logger:         dependencies.Logger,
+		senders:        dependencies.Senders,
+		db:             db,
+		broker:         pubsub.NewBroker(channel, dependencies.Logger, shutdownSignal),
+		jobs:           jobs.NewRunner(redisClient, cfg.RedisNamespace, cfg.SweepInterval, dependencies.Logger),
+		shutdownSignal: shutdownSignal,
+		redisClient:    redisClient,
+	}, nil
+}
+
+func (r *resources) close() error {
+	return errors.Join(r.redisClient.Close(), database.Close(r.db))
+}

@@ -1,0 +1,149 @@
+package app
+
+import (
+	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
+	"ariya/internal/attendance/guestfiles"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/auth"
+	"ariya/internal/core/events"
+	"ariya/internal/core/media"
+	"ariya/internal/core/notify"
+	"ariya/internal/finance/payments"
+	"ariya/internal/finance/payouts"
+	"ariya/internal/finance/paystack"
+	"ariya/internal/finance/settlements"
+	"ariya/internal/finance/statements"
+	"ariya/internal/finance/wallet"
+	"ariya/internal/finance/webhooks"
+	"ariya/internal/gifting/board"
+	"ariya/internal/gifting/gifts"
+	"ariya/internal/gifting/registry"
+	"ariya/internal/gifting/sprays"
+	"ariya/internal/management/accounts"
+	"ariya/internal/management/analytics"
+	"ariya/internal/management/cancellation"
+	"ariya/internal/management/safety"
+	"ariya/internal/management/vendors"
+	"ariya/internal/outreach/accesscards"
+	"ariya/internal/outreach/announcements"
+	"ariya/internal/outreach/discover"
+	"ariya/internal/outreach/invitations"
+	"ariya/internal/platform/config"
+	"ariya/internal/platform/text"
+	"ariya/internal/sales/stock"
+	"ariya/internal/sales/tickets"
+)
+
+// services holds one service of each feature.
+type services struct {
+	notify        *notify.Service
+	auth          *auth.Service
+	media         *media.Service
+	events        *events.Service
+	wallet        *wallet.Service
+	payments      *payments.Service
+	settlements   *settlements.Service
+	payouts       *payouts.Service
+	statements    *statements.Service
+	webhooks      *webhooks.Service
+	guests        *guests.Service
+	guestfiles    *guestfiles.Service
+	checkins      *checkins.Service
+	tickets       *tickets.Service
+	gifts         *gifts.Service
+	sprays        *sprays.Service
+	registry      *registry.Service
+	board         *board.Service
+	invitations   *invitations.Service
+	announcements *announcements.Service
+	discover      *discover.Service
+	accesscards   *accesscards.Service
+	cancellation  *cancellation.Service
+	vendors       *vendors.Service
+	analytics     *analytics.Service
+	safety        *safety.Service
+	accounts      *accounts.Service
+	boardHub      *board.Hub
+}
+
+// createServices creates every service, each after the ones that it depends on.
+func createServices(cfg config.Config, r *resources) *services {
+	paystackClient := paystack.NewClient(cfg.PaystackBaseURL, cfg.PaystackSecretKey)
+	s := &services{}
+
+	s.notify = &notify.Service{
+		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Senders: r.senders,
+		SMSAllowedRegions: cfg.SMSAllowedRegions, SMSDailyBudget: cfg.SMSDailyBudget, SignInSMSDailyBudget: cfg.SignInSMSDailyBudget,
+	}
+	s.auth = &auth.Service{DB: r.db, Clock: r.clock, AuthSecret: cfg.AuthSecret, Notify: s.notify}
+	s.media = &media.Service{DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL}
+	s.events = &events.Service{DB: r.db, Clock: r.clock, Media: s.media, Notify: s.notify, FindGuestReplies: guests.FindReplies}
+
+	s.wallet = &wallet.Service{Clock: r.clock}
+	s.payments = &payments.Service{
+		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Paystack: paystackClient,
+		PublicURL: cfg.PublicURL, PayerEmailDomain: cfg.PayerEmailDomain, CheckoutsPerMinute: cfg.CheckoutsPerMinute, SweepInterval: cfg.SweepInterval,
+		Events: s.events, Notify: s.notify, Wallet: s.wallet,
+	}
+	s.settlements = &settlements.Service{DB: r.db, Logger: r.logger, Paystack: paystackClient, Wallet: s.wallet}
+	s.payouts = &payouts.Service{
+		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Paystack: paystackClient,
+		Events: s.events, Notify: s.notify, Wallet: s.wallet,
+	}
+	s.statements = &statements.Service{DB: r.db, Clock: r.clock, Logger: r.logger, Events: s.events}
+	s.webhooks = &webhooks.Service{
+		Clock: r.clock, Logger: r.logger,
+		PaystackSecretKey: cfg.PaystackSecretKey, PaystackWebhookSecret: cfg.PaystackWebhookSecret,
+		Payments: s.payments, Payouts: s.payouts,
+	}
+
+	s.guests = &guests.Service{DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL, Events: s.events, Notify: s.notify}
+	s.guestfiles = &guestfiles.Service{DB: r.db, Jobs: r.jobs, Events: s.events, Guests: s.guests}
+	s.checkins = &checkins.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests}
+
+	s.tickets = &tickets.Service{
+		DB: r.db, Clock: r.clock, Jobs: r.jobs,
+		PublicURL: cfg.PublicURL,
+		Events:    s.events, Guests: s.guests, Notify: s.notify, Payments: s.payments,
+		Inventory: stock.Inventory{DB: r.db, Clock: r.clock, ProductTable: tickets.TierTable},
+	}
+
+	s.gifts = &gifts.Service{DB: r.db, Clock: r.clock, Broker: r.broker, Events: s.events, Payments: s.payments}
+	s.sprays = &sprays.Service{
+		DB: r.db, Clock: r.clock, Broker: r.broker,
+		PublicURL: cfg.PublicURL,
+		Auth:      s.auth, Events: s.events, Gifts: s.gifts,
+		HasRegistry: registry.HasEntries,
+	}
+	s.registry = &registry.Service{
+		DB: r.db, Clock: r.clock, Logger: r.logger, Broker: r.broker,
+		PublicURL: cfg.PublicURL,
+		Events:    s.events, Gifts: s.gifts, Media: s.media, Sprays: s.sprays,
+		Inventory: stock.Inventory{DB: r.db, Clock: r.clock, ProductTable: registry.ItemTable},
+	}
+	s.board = &board.Service{DB: r.db, Clock: r.clock, Events: s.events, Sprays: s.sprays}
+	s.boardHub = board.NewHub(s.board, r.logger, r.shutdownSignal)
+
+	s.invitations = &invitations.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Sprays: s.sprays}
+	s.announcements = &announcements.Service{DB: r.db, Clock: r.clock, Events: s.events, Notify: s.notify, Invitations: s.invitations}
+	s.discover = &discover.Service{
+		DB:        r.db,
+		PublicURL: cfg.PublicURL,
+		Auth:      s.auth, Events: s.events, Guests: s.guests, Invitations: s.invitations,
+	}
+	s.accesscards = &accesscards.Service{DB: r.db, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events, Guests: s.guests}
+
+	s.cancellation = &cancellation.Service{DB: r.db, Events: s.events, Announcements: s.announcements, Tickets: s.tickets}
+	s.vendors = &vendors.Service{DB: r.db, Clock: r.clock, Events: s.events}
+	s.analytics = &analytics.Service{DB: r.db, Clock: r.clock, Events: s.events}
+	s.safety = &safety.Service{DB: r.db, Clock: r.clock, Events: s.events, Cancellation: s.cancellation}
+	s.accounts = &accounts.Service{DB: r.db, Clock: r.clock, HelpLinks: buildHelpLinks(cfg), Auth: s.auth, Guests: s.guests}
+	return s
+}
+
+func buildHelpLinks(cfg config.Config) api.HelpLinks {
+	return api.HelpLinks{
+		TermsURL: text.ToOptional(cfg.TermsURL), PrivacyURL: text.ToOptional(cfg.PrivacyURL), SupportURL: text.ToOptional(cfg.SupportURL),
+	}
+}

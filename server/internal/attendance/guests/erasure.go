@@ -1,0 +1,42 @@
+package guests
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/core/auth"
+	"ariya/internal/platform/erasure"
+)
+
+// ErasePersonalData anonymizes the subject's own entries, and removes the guests of their events.
+// The removal skips the version counter, because no staff remain to download those lists.
+func (s *Service) ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error {
+	if err := s.anonymizeOwnEntries(tx, auth.User{Phone: subject.Phone, Email: subject.Email}); err != nil {
+		return err
+	}
+	return subject.ExecuteStatements(tx,
+		`UPDATE guests SET name = '', search_name = '', phone = NULL, email = NULL, group_name = '', removed_at = @now
+		 WHERE event_id IN @hostedEvents`,
+	)
+}
+
+// anonymizeOwnEntries erases the names and contacts that the requests and purchases of user put on
+// guest lists. The passes stay valid.
+func (s *Service) anonymizeOwnEntries(tx *gorm.DB, user auth.User) error {
+	var entries []Guest
+	if err := tx.Scopes(FilterByUser(user)).Where("is_self_registered").Order("event_id").Find(&entries).Error; err != nil {
+		return err
+	}
+	unnamed := Guest{}.withDetails(Details{Name: fallbackName})
+	columns := map[string]any{"name": unnamed.Name, "search_name": unnamed.SearchName, "phone": nil, "email": nil}
+	for _, entry := range entries {
+		list, err := s.LockList(tx, entry.EventID)
+		if err != nil {
+			return err
+		}
+		if _, err := list.updateGuests([]uuid.UUID{entry.ID}, columns); err != nil {
+			return err
+		}
+	}
+	return nil
+}

@@ -1,0 +1,15 @@
+package payouts
+
+import (
+	"gorm.io/gorm"
+
+	"ariya/internal/platform/erasure"
+)
+
+// ErasePersonalData removes the subject's bank accounts, also from past payouts.
+func ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error {
+	return subject.ExecuteStatements(tx,
+		"UPDATE payouts SET account_number = '0000000000', account_name = '', recipient_code = '' WHERE event_id IN @hostedEvents",
+		"DELETE FROM bank_accounts WHERE event_id IN @hostedEvents",
+	)
+}

@@ -1,0 +1,112 @@
+package payouts
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+	"ariya/internal/finance/payments"
+	"ariya/internal/finance/wallet"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/idempotency"
+	"ariya/internal/platform/money"
+)
+
+// MinAmountKobo is the smallest withdrawal.
+const MinAmountKobo = 1_000 * money.KoboPerNaira
+
+// RequestPayout debits the available balance and queues the transfer.
+func (s *Service) RequestPayout(ctx context.Context, event events.Event, amountKobo int64, idempotencyKey uuid.UUID) (Payout, error) {
+	if amountKobo < MinAmountKobo {
+		return Payout{}, apperror.InvalidField("amountKobo", "The least you can withdraw is "+money.FormatNaira(MinAmountKobo)+".")
+	}
+	var payout Payout
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		payoutID, isReplay, err := idempotency.ClaimKey(tx,
+			idempotency.Request{Scope: "payouts:" + event.HostID.String(), Key: idempotencyKey, Body: []any{event.ID, amountKobo}})
+		if err != nil {
+			return err
+		}
+		if isReplay {
+			return tx.Where("id = ?", payoutID).Take(&payout).Error
+		}
+		if err := wallet.Lock(tx, event.ID); err != nil {
+			return err
+		}
+		if err := checkWithdrawable(tx, event, amountKobo); err != nil {
+			return err
+		}
+		payout, err = s.createPayout(tx, payoutID, event.ID, amountKobo)
+		return err
+	})
+	return payout, err
+}
+
+// checkWithdrawable returns an error unless the host can withdraw amountKobo. The caller holds wallet.Lock.
+func checkWithdrawable(tx *gorm.DB, event events.Event, amountKobo int64) error {
+	if err := checkNoNegativeWallet(tx, event.HostID); err != nil {
+		return err
+	}
+	if err := checkNoUnfundedRefund(tx, event.ID); err != nil {
+		return err
+	}
+	totals, err := wallet.GetTotals(tx, event.ID)
+	if err != nil {
+		return err
+	}
+	if amountKobo > totals.AvailableKobo {
+		return apperror.Conflict("insufficient_funds",
+			"That’s more than your available balance of "+money.FormatNaira(totals.AvailableKobo)+".")
+	}
+	return nil
+}
+
+func checkNoNegativeWallet(tx *gorm.DB, hostID uuid.UUID) error {
+	overdraft, isFound, err := wallet.FindOverdraft(tx, hostID)
+	if err != nil {
+		return err
+	}
+	if isFound {
+		return apperror.Conflict("negative_wallet", fmt.Sprintf(
+			"Withdrawals are paused because the wallet of %s is %s short after a refund or dispute.",
+			overdraft.EventTitle, money.FormatNaira(overdraft.DebtKobo)))
+	}
+	return nil
+}
+
+func checkNoUnfundedRefund(tx *gorm.DB, eventID uuid.UUID) error {
+	owedKobo, err := payments.SumUnfundedRefunds(tx, eventID)
+	if err != nil {
+		return err
+	}
+	if owedKobo == 0 {
+		return nil
+	}
+	return apperror.Conflict("refunds_awaiting_funds",
+		"Withdrawals are paused until this wallet covers "+money.FormatNaira(owedKobo)+" in refunds that you owe to ticket buyers.")
+}
+
+func (s *Service) createPayout(tx *gorm.DB, payoutID, eventID uuid.UUID, amountKobo int64) (Payout, error) {
+	recipient, err := FindRecipient(tx, eventID)
+	if err != nil {
+		return Payout{}, err
+	}
+	if recipient == nil {
+		return Payout{}, apperror.Conflict("bank_account_required", "Add a bank account before you withdraw.")
+	}
+	now := s.Clock.Now()
+	payout := Payout{
+		ID: payoutID, EventID: eventID, AmountKobo: amountKobo, Recipient: *recipient,
+		Status: api.PayoutStatusRequested, CheckDueAt: &now, CreatedAt: now,
+	}
+	if err := tx.Create(&payout).Error; err != nil {
+		return Payout{}, err
+	}
+	database.RunAfterCommit(tx, func() { s.Jobs.EnqueueTask(CheckTaskName, payoutID) })
+	return payout, s.Wallet.DebitWithdrawal(tx, payout.toWithdrawal())
+}

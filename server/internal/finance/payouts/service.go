@@ -1,0 +1,30 @@
+// Package payouts owns bank accounts and the transfers to them.
+package payouts
+
+import (
+	"log/slog"
+	"sync/atomic"
+
+	"gorm.io/gorm"
+
+	"ariya/internal/core/events"
+	"ariya/internal/core/notify"
+	"ariya/internal/finance/paystack"
+	"ariya/internal/finance/wallet"
+	"ariya/internal/platform/clock"
+	"ariya/internal/platform/jobs"
+)
+
+// Service verifies bank accounts and sends payouts.
+type Service struct {
+	DB       *gorm.DB
+	Clock    clock.Clock
+	Logger   *slog.Logger
+	Jobs     jobs.Queue
+	Paystack *paystack.Client
+	Events   *events.Service
+	Notify   *notify.Service
+	Wallet   *wallet.Service
+
+	cachedBanks atomic.Pointer[bankList]
+}

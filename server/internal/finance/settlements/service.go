@@ -1,0 +1,19 @@
+// Package settlements imports the settlements of Paystack and makes their payments available.
+package settlements
+
+import (
+	"log/slog"
+
+	"gorm.io/gorm"
+
+	"ariya/internal/finance/paystack"
+	"ariya/internal/finance/wallet"
+)
+
+// Service imports settlements.
+type Service struct {
+	DB       *gorm.DB
+	Logger   *slog.Logger
+	Paystack *paystack.Client
+	Wallet   *wallet.Service
+}

@@ -1,0 +1,52 @@
+package statements
+
+import (
+	"context"
+	"io"
+
+	"github.com/gofiber/fiber/v3"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/httpserver"
+)
+
+// Handler serves the operations of openapi/wallet.yaml.
+type Handler struct{ Service *Service }
+
+func (h Handler) GetWallet(ctx context.Context, request api.GetWalletRequestObject) (api.GetWalletResponseObject, error) {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewWallet); err != nil {
+		return nil, err
+	}
+	summary, err := h.Service.GetSummary(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return api.GetWallet200JSONResponse(toWalletResponse(request.ID, summary)), nil
+}
+
+func (h Handler) ListTransactions(ctx context.Context, request api.ListTransactionsRequestObject) (api.ListTransactionsResponseObject, error) {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewWallet); err != nil {
+		return nil, err
+	}
+	pageRequest := database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor}
+	page, err := h.Service.ListTransactions(ctx, request.ID, request.Params.Filter, pageRequest)
+	if err != nil {
+		return nil, err
+	}
+	return api.ListTransactions200JSONResponse{Items: database.MapRows(page.Rows, toTransactionResponse), NextCursor: page.NextCursor}, nil
+}
+
+func (h Handler) ExportStatement(ctx context.Context, request api.ExportStatementRequestObject) (api.ExportStatementResponseObject, error) {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewWallet); err != nil {
+		return nil, err
+	}
+	return statementResponse{h.Service.OpenStatement(request.ID)}, nil
+}
+
+// statementResponse replaces the generated response, which copies the whole body into memory.
+type statementResponse struct{ body io.Reader }
+
+func (r statementResponse) VisitExportStatementResponse(c fiber.Ctx) error {
+	return httpserver.SendCSV(c, "statement.csv", r.body)
+}

@@ -1,0 +1,19 @@
+// Package statements shows the wallet to its hosts: the summary, the transactions and their export. It owns no table.
+package statements
+
+import (
+	"log/slog"
+
+	"gorm.io/gorm"
+
+	"ariya/internal/core/events"
+	"ariya/internal/platform/clock"
+)
+
+// Service reads wallets.
+type Service struct {
+	DB     *gorm.DB
+	Clock  clock.Clock
+	Logger *slog.Logger
+	Events *events.Service
+}

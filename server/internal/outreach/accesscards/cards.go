@@ -1,0 +1,130 @@
+package accesscards
+
+import (
+	"context"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/idempotency"
+	"ariya/internal/platform/optional"
+	"ariya/internal/platform/text"
+)
+
+const (
+	cardLinkPurpose = "access-cards"
+	maxCardCount    = 5000
+	// cardsPerPart bounds the size of one print page, which a phone's browser has to lay out.
+	cardsPerPart = 1000
+	cardOrder    = "card_number NULLS FIRST, search_name, id"
+)
+
+type cardBatch struct {
+	ID       uuid.UUID
+	EventID  uuid.UUID
+	GuestIDs []uuid.UUID `gorm:"column:guest_ids;serializer:json"`
+}
+
+// CardPart is the share of a print link's cards that one page shows.
+type CardPart struct {
+	Event     events.Event
+	Guests    []guests.Guest
+	PartCount int
+}
+
+// PrintCards gives the guests that input selects a pass, and returns the signed link of their print page.
+func (s *Service) PrintCards(ctx context.Context, event events.Event, key uuid.UUID, input api.AccessCardInput) (api.AccessCardLink, error) {
+	if input.GuestIds != nil && input.NumberedCount != nil {
+		return api.AccessCardLink{}, apperror.Invalid("Choose either guests or numbered cards.")
+	}
+	if err := event.CheckOpen(); err != nil {
+		return api.AccessCardLink{}, err
+	}
+	request := idempotency.Request{Scope: "access-cards:" + event.ID.String(), Key: key, Body: input}
+	batch, err := idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, batchID uuid.UUID) (cardBatch, error) {
+		guestIDs, err := s.issueCards(tx, event.ID, input)
+		return cardBatch{ID: batchID, EventID: event.ID, GuestIDs: guestIDs}, err
+	})
+	if err != nil {
+		return api.AccessCardLink{}, err
+	}
+	token, err := s.Auth.SignLink(cardLinkPurpose, batch.ID.String())
+	return api.AccessCardLink{URL: s.PublicURL + "/cards/" + token, CardCount: len(batch.GuestIDs)}, err
+}
+
+// GetCardPart returns part partNumber, from 1, of a print link. It leaves out passes revoked since.
+func (s *Service) GetCardPart(ctx context.Context, token string, partNumber int) (CardPart, error) {
+	batchID, err := s.Auth.VerifyLink(cardLinkPurpose, token)
+	if err != nil {
+		return CardPart{}, err
+	}
+	db := s.DB.WithContext(ctx)
+	batch, err := database.TakeRow[cardBatch](db.Where("id = ?", batchID), "page")
+	if err != nil {
+		return CardPart{}, err
+	}
+	guestIDsByPart := slices.Collect(slices.Chunk(batch.GuestIDs, cardsPerPart))
+	if partNumber < 1 || partNumber > len(guestIDsByPart) {
+		return CardPart{}, apperror.NotFound("page")
+	}
+	part := CardPart{PartCount: len(guestIDsByPart)}
+	if part.Event, err = s.Events.GetEvent(db, batch.EventID); err != nil {
+		return CardPart{}, err
+	}
+	err = selectCardHolders(db, batch.EventID, guestIDsByPart[partNumber-1]).Find(&part.Guests).Error
+	return part, err
+}
+
+// issueCards returns the ids of the guests who get a card, in print order.
+func (s *Service) issueCards(tx *gorm.DB, eventID uuid.UUID, input api.AccessCardInput) ([]uuid.UUID, error) {
+	list, err := s.Guests.LockList(tx, eventID)
+	if err != nil {
+		return nil, err
+	}
+	if input.NumberedCount != nil {
+		cards, err := list.CreateNumberedCards(*input.NumberedCount, optional.GetOr(input.PartySize, 1))
+		return guests.CollectIDs(cards), err
+	}
+
+	selectedIDs, err := findCardCandidates(tx, eventID, input.GuestIds)
+	if err != nil {
+		return nil, err
+	}
+	if err := list.AcceptForPrinting(selectedIDs); err != nil {
+		return nil, err
+	}
+	var holderIDs []uuid.UUID
+	err = selectCardHolders(tx, eventID, selectedIDs).Pluck("id", &holderIDs).Error
+	if err != nil {
+		return nil, err
+	}
+	if len(holderIDs) == 0 {
+		return nil, apperror.Conflict("no_cards", "There are no cards to print. Add guests or approve their requests first.")
+	}
+	return holderIDs, nil
+}
+
+// findCardCandidates returns chosenIDs or, when it is nil, every invited and accepted guest with a name.
+func findCardCandidates(tx *gorm.DB, eventID uuid.UUID, chosenIDs *[]uuid.UUID) ([]uuid.UUID, error) {
+	if chosenIDs != nil {
+		return *chosenIDs, guests.CheckListed(tx, eventID, *chosenIDs)
+	}
+	var guestIDs []uuid.UUID
+	err := guests.SelectGuests(tx, eventID).Where("rsvp IN ('invited', 'accepted') AND card_number IS NULL").
+		Limit(maxCardCount+1).Pluck("id", &guestIDs).Error
+	if len(guestIDs) > maxCardCount {
+		return nil, apperror.Conflict("too_many_cards",
+			"You can print "+text.FormatCount(maxCardCount)+" cards at a time. Select the guests to print.")
+	}
+	return guestIDs, err
+}
+
+func selectCardHolders(db *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UUID) *gorm.DB {
+	return guests.SelectGuests(db, eventID).Scopes(guests.FilterByIDs(guestIDs)).Where("rsvp = 'accepted'").Order(cardOrder)
+}

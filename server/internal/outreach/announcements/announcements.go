@@ -1,0 +1,81 @@
+package announcements
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
+	"ariya/internal/outreach/invitations"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/idempotency"
+	"ariya/internal/platform/text"
+)
+
+// Announcement is a message that a host sent to a part of the guest list.
+type Announcement struct {
+	ID               uuid.UUID
+	EventID          uuid.UUID
+	Message          string
+	Audience         api.AnnouncementAudience
+	ReachedCount     int
+	UnreachableCount int
+	CreatedAt        time.Time
+}
+
+var announcementOrder = database.KeysetOrder[Announcement, time.Time]{
+	KeyColumn:    "created_at",
+	IDColumn:     "id",
+	IsDescending: true,
+	GetPosition:  func(row Announcement) (time.Time, uuid.UUID) { return row.CreatedAt, row.ID },
+}
+
+// ListAnnouncements returns a page of an event's announcements, newest first.
+func (s *Service) ListAnnouncements(ctx context.Context, eventID uuid.UUID, page database.PageRequest) (database.Page[Announcement], error) {
+	return database.FindPage(s.DB.WithContext(ctx).Where("event_id = ?", eventID), announcementOrder, page)
+}
+
+// SendAnnouncement queues a message for an audience. Past the SMS limit it queues nothing.
+func (s *Service) SendAnnouncement(ctx context.Context, event events.Event, key uuid.UUID, input api.AnnouncementInput) (Announcement, error) {
+	if input.Message = text.CleanParagraphs(input.Message); input.Message == "" {
+		return Announcement{}, apperror.InvalidField("message", "Write your message.")
+	}
+	// A host may still thank guests after the event, or explain a cancellation.
+	if !event.WasPublished() {
+		return Announcement{}, event.CheckOpen()
+	}
+	request := idempotency.Request{Scope: "announcements:" + event.ID.String(), Key: key, Body: input}
+	return idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, announcementID uuid.UUID) (Announcement, error) {
+		var audience []guests.Guest
+		err := invitations.SelectInvitees(tx, event.ID).Scopes(guests.FilterBy(event, api.GuestFilter(input.Audience))).Find(&audience).Error
+		if err != nil {
+			return Announcement{}, err
+		}
+		reachedCount, err := s.queueAnnouncement(tx, event, audience, input)
+		return Announcement{
+			ID: announcementID, EventID: event.ID, Message: input.Message, Audience: input.Audience,
+			ReachedCount: reachedCount, UnreachableCount: len(audience) - reachedCount, CreatedAt: s.Clock.Now(),
+		}, err
+	})
+}
+
+func (s *Service) queueAnnouncement(tx *gorm.DB, event events.Event, audience []guests.Guest, input api.AnnouncementInput) (reachedCount int, err error) {
+	update := s.newBroadcast(event, "announcement", "Update", input.Message)
+	for _, guest := range audience {
+		if update.addRecipient(guest, input.Channel, api.MessageChannelEmail) {
+			reachedCount++
+		}
+	}
+	if reachedCount == 0 {
+		return 0, apperror.Conflict("no_recipients", "Nobody in this group has a phone number or email that we can reach.")
+	}
+	if err := s.Invitations.ReserveSMS(tx, event, update.messages); err != nil {
+		return 0, err
+	}
+	return reachedCount, update.queueMessages(tx, audience)
+}

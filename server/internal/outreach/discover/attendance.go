@@ -1,0 +1,68 @@
+package discover
+
+import (
+	"context"
+	"fmt"
+	"unicode/utf8"
+
+	"gorm.io/gorm"
+
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/auth"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/contact"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/text"
+)
+
+const maxRequesterNameLength = 80
+
+// RequestAttendanceByCode is RequestAttendance for a visitor without the app, who proves
+// destination with a sign-in code. It creates no account.
+func (s *Service) RequestAttendanceByCode(
+	ctx context.Context, page PublicEvent, name string, destination contact.Contact, code string,
+) (guests.Guest, error) {
+	name = text.CleanLine(name)
+	if name == "" || utf8.RuneCountInString(name) > maxRequesterNameLength {
+		return guests.Guest{}, apperror.InvalidField("name", fmt.Sprintf("Enter your name, in at most %d characters.", maxRequesterNameLength))
+	}
+	if err := s.Auth.ConsumeCode(ctx, destination, code); err != nil {
+		return guests.Guest{}, err
+	}
+	user, hasAccount, err := auth.FindUserByContact(s.DB.WithContext(ctx), destination)
+	if err != nil {
+		return guests.Guest{}, err
+	}
+	if !hasAccount {
+		user = auth.User{Phone: text.ToOptional(destination.Phone), Email: text.ToOptional(destination.Email)}
+	}
+	user.DisplayName = name
+	return s.RequestAttendance(ctx, page, user)
+}
+
+// RequestAttendance puts user on the list of a public event. Where a ticket is required,
+// a request only asks for the approval that precedes the purchase.
+func (s *Service) RequestAttendance(ctx context.Context, page PublicEvent, user auth.User) (guests.Guest, error) {
+	event := page.Event
+	if err := event.CheckOpen(); err != nil {
+		return guests.Guest{}, err
+	}
+	if event.HostID == user.ID {
+		return guests.Guest{}, apperror.Conflict("own_event", "You’re hosting this event.")
+	}
+	if page.IsTicketRequired && !event.RequireApproval {
+		return guests.Guest{}, apperror.Conflict("ticket_required", "You need a ticket to attend this event.")
+	}
+	var guest guests.Guest
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		list, err := s.Guests.LockList(tx, event.ID)
+		if err != nil {
+			return err
+		}
+		guest, err = list.RequestAttendance(guests.AttendanceRequest{
+			User: user, NeedsApproval: event.RequireApproval, NeedsTicket: page.IsTicketRequired,
+		})
+		return err
+	})
+	return guest, err
+}

@@ -1,0 +1,94 @@
+package discover
+
+import (
+	"context"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+
+	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/auth"
+	"ariya/internal/core/events"
+	"ariya/internal/outreach/invitations"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/text"
+)
+
+// PublicEvent is the page of a public event.
+type PublicEvent struct {
+	Event    events.Event
+	HostName string
+	PageURL  string
+	Links    api.EventLinks
+	// IsTicketRequired is whether attending without an invitation takes a ticket.
+	IsTicketRequired bool
+}
+
+var discoverOrder = database.KeysetOrder[events.Event, time.Time]{
+	KeyColumn:   "start_at",
+	IDColumn:    "id",
+	GetPosition: func(row events.Event) (time.Time, uuid.UUID) { return row.StartAt, row.ID },
+}
+
+// ListPublicEvents returns a page of the open public events whose title and venue hold every search word.
+func (s *Service) ListPublicEvents(ctx context.Context, params api.DiscoverEventsParams) (database.Page[events.Event], error) {
+	query := s.DB.WithContext(ctx).Scopes(s.Events.FilterOpen, events.ExcludeBlockedHosts(auth.GetCaller(ctx).ID)).Where("visibility = 'public'")
+	if params.Type != nil {
+		query = query.Where("type = ?", *params.Type)
+	}
+	for word := range strings.FieldsSeq(text.FoldForSearch(text.FromOptional(params.Search))) {
+		query = query.Where("strpos(search_text, ?) > 0", word)
+	}
+	return database.FindPage(query, discoverOrder, database.PageRequest{Limit: params.Limit, Cursor: params.Cursor})
+}
+
+// GetPublicEvent returns the page of an event. A private or draft event has none.
+func (s *Service) GetPublicEvent(ctx context.Context, eventID uuid.UUID) (PublicEvent, error) {
+	db := s.DB.WithContext(ctx)
+	event, err := s.Events.GetEvent(db, eventID)
+	if err != nil {
+		return PublicEvent{}, err
+	}
+	if !event.IsPublic() {
+		return PublicEvent{}, apperror.NotFound("event")
+	}
+	host, err := auth.GetUser(db, event.HostID)
+	if err != nil {
+		return PublicEvent{}, err
+	}
+	links, err := s.Invitations.FindLinks(db, event)
+	isTicketRequired := event.RequireTicket && links.HasTickets
+	// Approval precedes purchase, so tickets are then offered on the approved guest's invitation.
+	links.HasTickets = links.HasTickets && !event.RequireApproval
+	return PublicEvent{
+		Event: event, HostName: host.DisplayName, PageURL: s.PublicURL + "/e/" + eventID.String(),
+		Links: links, IsTicketRequired: isTicketRequired,
+	}, err
+}
+
+// toDiscoveredEvents converts publicEvents, each with the caller's entry on its guest list.
+func (s *Service) toDiscoveredEvents(ctx context.Context, publicEvents ...events.Event) ([]api.DiscoveredEvent, error) {
+	user := auth.GetCaller(ctx)
+	var ownGuests []guests.Guest
+	// A user with several entries, as in a family, is shown one that has a pass.
+	err := guests.SelectOwnGuests(s.DB.WithContext(ctx), user).Select("DISTINCT ON (event_id) *").
+		Where("event_id IN ?", database.MapRows(publicEvents, func(event events.Event) uuid.UUID { return event.ID })).
+		Where("NOT is_refunded").Order("event_id, rsvp = 'accepted' DESC, created_at").Find(&ownGuests).Error
+
+	return database.MapRows(publicEvents, func(event events.Event) api.DiscoveredEvent {
+		role := api.RoleVisitor
+		if event.HostID == user.ID {
+			role = api.RoleHost
+		}
+		response := api.DiscoveredEvent{Event: s.Events.ToResponse(event, role)}
+		for _, guest := range ownGuests {
+			if guest.EventID == event.ID {
+				response.Attendance = &api.Attendance{Token: guest.InviteToken, State: invitations.Invitation{Event: event, Guest: guest}.GetState()}
+			}
+		}
+		return response
+	}), err
+}

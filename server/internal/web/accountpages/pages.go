@@ -1,0 +1,31 @@
+// Package accountpages serves account deletion.
+package accountpages
+
+import (
+	"embed"
+
+	"github.com/gofiber/fiber/v3"
+
+	"ariya/internal/core/auth"
+	"ariya/internal/management/accounts"
+	"ariya/internal/web/site"
+)
+
+//go:embed templates
+var files embed.FS
+
+var area = site.NewArea(files)
+
+// Pages holds what the pages call.
+type Pages struct {
+	Site       site.Site
+	SupportURL string
+	Auth       *auth.Service
+	Accounts   *accounts.Service
+}
+
+// RegisterRoutes adds the pages to router.
+func (p Pages) RegisterRoutes(router fiber.Router) {
+	router.Get("/account/delete", site.UseErrorPage, func(c fiber.Ctx) error { return p.renderAccountDeletion(c, site.VerificationForm{}) })
+	router.Post("/account/delete", site.UseErrorPage, p.submitAccountDeletion)
+}

@@ -1,0 +1,42 @@
+package eventpages
+
+import (
+	"slices"
+
+	"github.com/gofiber/fiber/v3"
+
+	"ariya/internal/attendance/guests"
+	"ariya/internal/platform/database"
+	"ariya/internal/web/site"
+)
+
+// cardsPerSheet is the grid of styles/access-cards.css.
+const cardsPerSheet = 8
+
+type accessCardsPage struct {
+	Sheets     [][]site.PassCard
+	CardCount  int
+	PartNumber int
+	PartCount  int
+}
+
+// GetNextPartNumber returns 0 on the last part.
+func (a accessCardsPage) GetNextPartNumber() int {
+	if a.PartNumber == a.PartCount {
+		return 0
+	}
+	return a.PartNumber + 1
+}
+
+func (p Pages) showAccessCards(c fiber.Ctx) error {
+	partNumber := fiber.Query(c, "part", 1)
+	part, err := p.AccessCards.GetCardPart(c.Context(), c.Params("token"), partNumber)
+	if err != nil {
+		return err
+	}
+	cards := database.MapRows(part.Guests, func(guest guests.Guest) site.PassCard { return site.NewPassCard(part.Event, guest) })
+	page := accessCardsPage{
+		Sheets: slices.Collect(slices.Chunk(cards, cardsPerSheet)), CardCount: len(cards), PartNumber: partNumber, PartCount: part.PartCount,
+	}
+	return p.Site.RenderPage(c, area, "access-cards", site.View{Title: "Access cards for " + part.Event.Title, Theme: site.NewTheme(part.Event), Data: page})
+}

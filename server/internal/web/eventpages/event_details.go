@@ -1,0 +1,66 @@
+package eventpages
+
+import (
+	"cmp"
+	"strings"
+	"time"
+
+	ics "github.com/arran4/golang-ical"
+	"github.com/gofiber/fiber/v3"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+	"ariya/internal/platform/clock"
+)
+
+// firstNightEnd is 6 AM on the second day, counted from the start of the first.
+const firstNightEnd = 30 * time.Hour
+
+// eventDetails is what the invitation and the public page both show of an event.
+type eventDetails struct {
+	events.Event
+	Links api.EventLinks
+	// Path is the page's own, under which its calendar file and tickets are.
+	Path string
+}
+
+// FormatScheduleTime formats a timestamp in the event's first day or night as its time, and any other with its date.
+func (d eventDetails) FormatScheduleTime(timestamp time.Time) string {
+	if offset := timestamp.Sub(clock.TruncateToDay(d.StartAt)); offset >= 0 && offset <= firstNightEnd {
+		return clock.FormatTime(timestamp) + " WAT"
+	}
+	return clock.FormatDateTime(timestamp)
+}
+
+// GetVenueName returns the venue up to its first comma.
+func (d eventDetails) GetVenueName() string {
+	name, _, _ := strings.Cut(d.Venue, ",")
+	return cmp.Or(name, "Venue to be announced")
+}
+
+// GetVenueAddress returns the venue after its first comma.
+func (d eventDetails) GetVenueAddress() string {
+	_, address, _ := strings.Cut(d.Venue, ",")
+	return address
+}
+
+// sendCalendar sends the event as an iCalendar file. Its UID is constant, so adding it again updates the entry.
+func (p Pages) sendCalendar(c fiber.Ctx, details eventDetails) error {
+	pageURL := p.Site.PublicURL + details.Path
+	calendar := ics.NewCalendarFor("Ariya")
+	calendar.SetMethod(ics.MethodPublish)
+	entry := calendar.AddEvent(details.ID.String())
+	entry.SetDtStampTime(p.Clock.Now())
+	entry.SetStartAt(details.StartAt)
+	entry.SetEndAt(details.EndAt)
+	entry.SetSummary(details.Title)
+	entry.SetLocation(details.Venue)
+	entry.SetDescription(strings.TrimSpace(details.Description + "\n\n" + pageURL))
+	entry.SetURL(pageURL)
+	if details.Status == api.EventStatusCancelled {
+		entry.SetStatus(ics.ObjectStatusCancelled)
+	}
+	c.Set(fiber.HeaderContentType, "text/calendar; charset=utf-8")
+	c.Set(fiber.HeaderXRobotsTag, "noindex")
+	return c.SendString(calendar.Serialize(ics.WithNewLineWindows))
+}

@@ -1,0 +1,88 @@
+package eventpages
+
+import (
+	"strconv"
+
+	"github.com/gofiber/fiber/v3"
+
+	"ariya/internal/api"
+	"ariya/internal/outreach/invitations"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/web/site"
+)
+
+type invitationPage struct {
+	invitations.Invitation
+	Details eventDetails
+}
+
+// BuildPassCard returns the guest's pass.
+func (i invitationPage) BuildPassCard() site.PassCard {
+	return site.NewPassCard(i.Event, i.Guest)
+}
+
+// ListPartySizes returns the choices of the reply form.
+func (i invitationPage) ListPartySizes() []int {
+	sizes := make([]int, i.Guest.MaxPartySize)
+	for index := range sizes {
+		sizes[index] = index + 1
+	}
+	return sizes
+}
+
+func (p Pages) loadInvitationPage(c fiber.Ctx) (invitationPage, error) {
+	invitation, err := p.Invitations.GetInvitation(c.Context(), c.Params("token"))
+	if err != nil {
+		return invitationPage{}, err
+	}
+	details := eventDetails{Event: invitation.Event, Links: *invitation.Links, Path: "/i/" + invitation.Guest.InviteToken}
+	return invitationPage{Invitation: invitation, Details: details}, nil
+}
+
+func (p Pages) showInvitation(c fiber.Ctx) error {
+	page, err := p.loadInvitationPage(c)
+	if err != nil {
+		return err
+	}
+	return p.Site.RenderPage(c, area, "invitation", site.View{Title: page.Event.Title, Theme: site.NewTheme(page.Event), HasLinkPreview: true, Data: page})
+}
+
+func (p Pages) submitReply(c fiber.Ctx) error {
+	input := api.ReplyInput{Rsvp: api.Rsvp(c.FormValue("rsvp"))}
+	if value := c.FormValue("partySize"); value != "" {
+		partySize, err := strconv.Atoi(value)
+		if err != nil {
+			return apperror.InvalidField("partySize", "Choose how many are coming.")
+		}
+		input.PartySize = &partySize
+	}
+	invitation, err := p.Invitations.RecordRsvp(c.Context(), c.Params("token"), input)
+	if err != nil {
+		return err
+	}
+	return c.Redirect().Status(fiber.StatusSeeOther).To("/i/" + invitation.Guest.InviteToken)
+}
+
+func (p Pages) sendInvitationCalendar(c fiber.Ctx) error {
+	page, err := p.loadInvitationPage(c)
+	if err != nil {
+		return err
+	}
+	return p.sendCalendar(c, page.Details)
+}
+
+func (p Pages) sendPassImage(c fiber.Ctx) error {
+	page, err := p.loadInvitationPage(c)
+	if err != nil {
+		return err
+	}
+	if !page.HasPass() {
+		return apperror.NotFound("pass")
+	}
+	picture, err := page.BuildPassCard().EncodePNG(site.NewTheme(page.Event))
+	if err != nil {
+		return err
+	}
+	c.Set(fiber.HeaderXRobotsTag, "noindex")
+	return c.Type("png").Send(picture)
+}

@@ -1,0 +1,43 @@
+// Package eventpages serves an event to its guests: the invitation, the public page, the request to attend and printed cards.
+package eventpages
+
+import (
+	"embed"
+
+	"github.com/gofiber/fiber/v3"
+
+	"ariya/internal/core/auth"
+	"ariya/internal/outreach/accesscards"
+	"ariya/internal/outreach/discover"
+	"ariya/internal/outreach/invitations"
+	"ariya/internal/platform/clock"
+	"ariya/internal/web/site"
+)
+
+//go:embed templates styles
+var files embed.FS
+
+var area = site.NewArea(files)
+
+// Pages holds what the pages call.
+type Pages struct {
+	Site        site.Site
+	Clock       clock.Clock
+	Auth        *auth.Service
+	Invitations *invitations.Service
+	Discover    *discover.Service
+	AccessCards *accesscards.Service
+}
+
+// RegisterRoutes adds the pages to router.
+func (p Pages) RegisterRoutes(router fiber.Router) {
+	router.Get("/i/:token", site.UseErrorPage, p.showInvitation)
+	router.Post("/i/:token", site.UseErrorPage, p.submitReply)
+	router.Get("/i/:token/calendar.ics", site.UseErrorPage, p.sendInvitationCalendar)
+	router.Get("/i/:token/pass.png", site.UseErrorPage, p.sendPassImage)
+	router.Get("/e/:id", site.UseErrorPage, p.showPublicEvent)
+	router.Get("/e/:id/calendar.ics", site.UseErrorPage, p.sendPublicCalendar)
+	router.Get("/e/:id/request", site.UseErrorPage, p.showAttendanceRequest)
+	router.Post("/e/:id/request", site.UseErrorPage, p.submitAttendanceRequest)
+	router.Get("/cards/:token", site.UseErrorPage, p.showAccessCards)
+}

@@ -1,0 +1,43 @@
+package eventpages
+
+import (
+	"github.com/gofiber/fiber/v3"
+	"github.com/google/uuid"
+
+	"ariya/internal/outreach/discover"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/web/site"
+)
+
+type publicEventPage struct {
+	discover.PublicEvent
+	Details eventDetails
+}
+
+func (p Pages) loadPublicEventPage(c fiber.Ctx) (publicEventPage, error) {
+	eventID, err := uuid.Parse(c.Params("id"))
+	if err != nil {
+		return publicEventPage{}, apperror.NotFound("event")
+	}
+	public, err := p.Discover.GetPublicEvent(c.Context(), eventID)
+	details := eventDetails{Event: public.Event, Links: public.Links, Path: "/e/" + eventID.String()}
+	return publicEventPage{PublicEvent: public, Details: details}, err
+}
+
+func (p Pages) showPublicEvent(c fiber.Ctx) error {
+	page, err := p.loadPublicEventPage(c)
+	if err != nil {
+		return err
+	}
+	return p.Site.RenderPage(c, area, "public-event", site.View{
+		Title: page.Event.Title, Theme: site.NewTheme(page.Event), HasLinkPreview: true, IsIndexable: true, Data: page,
+	})
+}
+
+func (p Pages) sendPublicCalendar(c fiber.Ctx) error {
+	page, err := p.loadPublicEventPage(c)
+	if err != nil {
+		return err
+	}
+	return p.sendCalendar(c, page.Details)
+}

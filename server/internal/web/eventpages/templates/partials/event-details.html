@@ -1,0 +1,59 @@
+{{/* Each template takes an eventDetails. The page inlines styles/event.css. */}}
+{{define "eventFacts"}}
+{{with .Description}}<p class="description">{{.}}</p>{{end}}
+<div class="rows">
+  <a class="row" href="{{.Path}}/calendar.ics">
+    <span class="badge">{{inlineIcon "calendar"}}</span>
+    <span class="row-text"><b>{{formatDate .StartAt}}</b><span class="caption">{{formatTime .StartAt}} to {{.FormatScheduleTime .EndAt}} · Add&nbsp;to&nbsp;calendar</span></span>
+    {{inlineIcon "chevron-right"}}
+  </a>
+  <div class="row">
+    <span class="badge">{{inlineIcon "map-pin"}}</span>
+    <span class="row-text"><b>{{.GetVenueName}}</b>{{with .GetVenueAddress}}<span class="caption">{{.}}</span>{{end}}</span>
+  </div>
+  {{if .Schedule}}
+  <details>
+    <summary class="row">
+      <span class="badge">{{inlineIcon "list-ordered"}}</span>
+      <b class="row-text">Order of the day</b>
+      {{inlineIcon "chevron-down"}}
+    </summary>
+    <dl class="schedule">{{range .Schedule}}<dt class="kicker">{{$.FormatScheduleTime .Time}}</dt><dd>{{.Label}}</dd>{{end}}</dl>
+  </details>
+  {{end}}
+</div>
+{{end}}
+
+{{define "eventLinks"}}
+{{if or .Links.HasTickets .Links.HasSpray .Links.HasGifts}}
+<nav class="rows" aria-label="Tickets and gifts">
+  {{if .Links.HasTickets}}
+  <a class="row" href="{{.Path}}/tickets">
+    <span class="badge">{{inlineIcon "ticket"}}</span>
+    <span class="row-text"><b>Tickets</b><span class="caption">Choose a ticket and get your pass</span></span>
+    {{inlineIcon "chevron-right"}}
+  </a>
+  {{end}}
+  {{if .Links.HasSpray}}
+  <a class="row" href="/s/{{.Links.PublicSlug}}">
+    <span class="badge">{{inlineIcon "sparkles"}}</span>
+    <span class="row-text"><b>Spray</b><span class="caption">Send cash to the celebration board</span></span>
+    {{inlineIcon "chevron-right"}}
+  </a>
+  {{end}}
+  {{if .Links.HasGifts}}
+  <a class="row" href="/s/{{.Links.PublicSlug}}/gifts">
+    <span class="badge">{{inlineIcon "gift"}}</span>
+    <span class="row-text"><b>Funds &amp; Registry</b><span class="caption">Contribute or buy a gift</span></span>
+    {{inlineIcon "chevron-right"}}
+  </a>
+  {{end}}
+</nav>
+{{end}}
+{{end}}
+
+{{define "eventClosedNotice"}}
+{{if eq .Status "cancelled"}}<p class="notice error"><b>This event was cancelled</b>Any ticket you paid for will be refunded.</p>
+{{else if eq .Status "ended"}}<p class="notice neutral"><b>This event has ended</b>Thank you for being part of it.</p>
+{{end}}
+{{end}}

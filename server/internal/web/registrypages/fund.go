@@ -1,0 +1,72 @@
+package registrypages
+
+import (
+	"cmp"
+	"slices"
+	"strings"
+
+	"github.com/gofiber/fiber/v3"
+	"github.com/google/uuid"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/httpserver"
+	"ariya/internal/platform/money"
+	"ariya/internal/web/site"
+)
+
+// fundPage is the data of templates/fund.html.
+type fundPage struct {
+	site.GiftForm
+	Registry registryPage
+	Fund     fundCard
+	// SelectedPreset is a formatted amount. A non-empty CustomAmount replaces it.
+	SelectedPreset string
+	CustomAmount   string
+}
+
+func (p Pages) showFund(c fiber.Ctx) error {
+	registry, fund, err := p.loadFund(c)
+	if err != nil {
+		return err
+	}
+	return p.renderFund(c, registry, fund, api.Error{})
+}
+
+func (p Pages) submitContribution(c fiber.Ctx) error {
+	registry, fund, err := p.loadFund(c)
+	if err != nil {
+		return err
+	}
+	httpserver.SetErrorRenderer(c, func(c fiber.Ctx, apiError api.Error) error { return p.renderFund(c, registry, fund, apiError) })
+
+	amountKobo, err := money.ParseNaira("amountKobo", cmp.Or(strings.TrimSpace(c.FormValue("amount")), c.FormValue("preset")))
+	if err != nil {
+		return err
+	}
+
+	return p.Site.SubmitGift(c, func(idempotencyKey uuid.UUID, giver site.GiverForm) (api.Checkout, error) {
+		return p.Registry.CreateContribution(c.Context(), idempotencyKey, api.ContributionInput{
+			PublicSlug: registry.PublicSlug, FundID: fund.ID, AmountKobo: amountKobo,
+			DisplayName: &giver.DisplayName, Anonymous: &giver.IsAnonymous, Message: &giver.Message,
+		})
+	})
+}
+
+func (p Pages) loadFund(c fiber.Ctx) (registryPage, fundCard, error) {
+	registry, err := p.loadRegistryPage(c)
+	if err != nil {
+		return registryPage{}, fundCard{}, err
+	}
+	fundIndex := slices.IndexFunc(registry.FundCards, func(fund fundCard) bool { return fund.ID.String() == c.Params("fundId") })
+	if fundIndex < 0 {
+		return registryPage{}, fundCard{}, apperror.NotFound("fund")
+	}
+	return registry, registry.FundCards[fundIndex], nil
+}
+
+func (p Pages) renderFund(c fiber.Ctx, registry registryPage, fund fundCard, apiError api.Error) error {
+	return p.Site.RenderPage(c, area, "fund", registry.buildView(fundPage{
+		Registry: registry, GiftForm: site.NewGiftForm(c, apiError), Fund: fund, CustomAmount: c.FormValue("amount"), SelectedPreset: c.FormValue("preset"),
+	}))
+}

@@ -1,0 +1,32 @@
+// Package registrypages serves funds and registry items.
+package registrypages
+
+import (
+	"embed"
+
+	"github.com/gofiber/fiber/v3"
+
+	"ariya/internal/gifting/registry"
+	"ariya/internal/web/site"
+)
+
+//go:embed templates styles static
+var files embed.FS
+
+var area = site.NewArea(files)
+
+// Pages holds what the pages call.
+type Pages struct {
+	Site     site.Site
+	Registry *registry.Service
+}
+
+// RegisterRoutes adds the pages to router.
+func (p Pages) RegisterRoutes(router fiber.Router) {
+	area.RegisterAssets(router)
+	router.Get("/s/:slug/gifts", site.UseErrorPage, p.showRegistry)
+	router.Get("/s/:slug/funds/:fundId", site.UseErrorPage, p.showFund)
+	router.Post("/s/:slug/funds/:fundId", site.UseErrorPage, p.submitContribution)
+	router.Get("/s/:slug/items/:itemId", site.UseErrorPage, p.showItem)
+	router.Post("/s/:slug/items/:itemId", site.UseErrorPage, p.submitPurchase)
+}

@@ -1,0 +1,46 @@
+package registrypages
+
+import (
+	"github.com/gofiber/fiber/v3"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/database"
+	"ariya/internal/web/site"
+)
+
+// registryPage is the data of templates/registry.html.
+type registryPage struct {
+	api.Registry
+	FundCards []fundCard
+	theme     site.Theme
+}
+
+// fundCard is the data of the fundHero partial.
+type fundCard struct {
+	api.Fund
+	// Percentage is rounded down, and passes 100 with the goal.
+	Percentage int64
+}
+
+func (p Pages) showRegistry(c fiber.Ctx) error {
+	page, err := p.loadRegistryPage(c)
+	if err != nil {
+		return err
+	}
+	return p.Site.RenderPage(c, area, "registry", page.buildView(page))
+}
+
+func (p Pages) loadRegistryPage(c fiber.Ctx) (registryPage, error) {
+	registry, event, err := p.Registry.GetPublicRegistry(c.Context(), c.Params("slug"))
+	if err != nil {
+		return registryPage{}, err
+	}
+	fundCards := database.MapRows(registry.Funds, func(fund api.Fund) fundCard {
+		return fundCard{Fund: fund, Percentage: fund.RaisedKobo * 100 / fund.GoalKobo}
+	})
+	return registryPage{Registry: registry, FundCards: fundCards, theme: site.NewTheme(event)}, nil
+}
+
+func (r registryPage) buildView(data any) site.View {
+	return site.View{Title: "Gifts for " + r.Title, Theme: r.theme, HasLinkPreview: true, Data: data}
+}

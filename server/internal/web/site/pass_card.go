@@ -1,0 +1,80 @@
+package site
+
+import (
+	"bytes"
+	"encoding/hex"
+	"fmt"
+	"image/color"
+	"image/png"
+	"strings"
+
+	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/passimage"
+	"ariya/internal/core/events"
+	"ariya/internal/outreach/invitations"
+	"ariya/internal/platform/clock"
+	"ariya/internal/platform/text"
+)
+
+// PassCard is the data of the "passCard" template, a printed card and the saved image.
+type PassCard struct {
+	Title        string
+	TimeAndVenue string
+	StartTime    string
+	Name         string
+	Code         string
+	PartySize    int
+	TierName     string
+	TableLabel   string
+	IsCheckedIn  bool
+}
+
+// NewPassCard returns the card of a guest who has a pass.
+func NewPassCard(event events.Event, guest guests.Guest) PassCard {
+	return PassCard{
+		Title:        event.Title,
+		TimeAndVenue: invitations.DescribeTimeAndVenue(event),
+		StartTime:    clock.FormatTime(event.StartAt) + " WAT",
+		Name:         guest.Name,
+		Code:         guests.BuildPassCode(event.Secret, guest.ID),
+		PartySize:    guest.PartySize,
+		TierName:     text.FromOptional(guest.TicketTierName),
+		TableLabel:   guest.TableLabel,
+		IsCheckedIn:  guest.CheckedInAt != nil,
+	}
+}
+
+// DescribeAdmission returns "Admits 2 · VIP · Table 4".
+func (c PassCard) DescribeAdmission() string {
+	parts := []string{fmt.Sprintf("Admits %d", c.PartySize)}
+	if c.TierName != "" {
+		parts = append(parts, c.TierName)
+	}
+	// Hosts write both "4" and "High table".
+	if strings.Contains(strings.ToLower(c.TableLabel), "table") {
+		parts = append(parts, c.TableLabel)
+	} else if c.TableLabel != "" {
+		parts = append(parts, "Table "+c.TableLabel)
+	}
+	return strings.Join(parts, " · ")
+}
+
+// EncodePNG draws the card in cardTheme.
+func (c PassCard) EncodePNG(cardTheme Theme) ([]byte, error) {
+	tileFile, err := sharedFiles.ReadFile(strings.TrimPrefix(cardTheme.BuildPatternPath(cardTheme.Pattern), "/"))
+	if err != nil {
+		return nil, err
+	}
+	tile, err := png.Decode(bytes.NewReader(tileFile))
+	if err != nil {
+		return nil, err
+	}
+	channels, err := hex.DecodeString(cardTheme.Base[1:])
+	if err != nil {
+		return nil, err
+	}
+	return passimage.EncodePNG(passimage.Pass{
+		Title: c.Title, Subtitle: c.TimeAndVenue, Name: c.Name, Details: c.DescribeAdmission(), Code: c.Code,
+		ThemeColor: color.RGBA{R: channels[0], G: channels[1], B: channels[2], A: 0xFF}, PatternTile: tile,
+	})
+}

@@ -1,0 +1,28 @@
+{{/* A page that uses these partials inlines the "order" style. */}}
+
+{{/* checkoutFormState takes a CheckoutForm. */}}
+{{define "checkoutFormState"}}
+<input type="hidden" name="idempotencyKey" value="{{.IdempotencyKey}}">
+{{- with .FormError}}<p class="notice error" role="alert">{{.}}</p>{{end}}
+{{end}}
+
+{{/* inputField takes an InputField. */}}
+{{define "inputField"}}
+<div class="field">
+  <label for="{{.Name}}"><span class="field-label">{{.Label}}</span>{{if .IsOptional}} <span class="secondary">(optional)</span>{{end}}</label>
+  <input class="input" id="{{.Name}}" name="{{.Name}}" type="{{.Type}}" value="{{.Value}}" autocomplete="{{.Autocomplete}}"
+    {{- if .Error}} aria-invalid="true" aria-describedby="{{.Name}}-error" autofocus{{end}}>
+  {{- if .Error}}<p class="field-error" id="{{.Name}}-error" role="alert">{{.Error}}</p>{{else if .Hint}}<p class="caption">{{.Hint}}</p>{{end}}
+</div>
+{{end}}
+
+{{/* payBar takes the label of the submit button. */}}
+{{define "payBar"}}
+<div class="pay-bar">
+  <p class="caption">{{inlineIcon "lock"}} Secure payment with Paystack</p>
+  <button class="button">{{.}}</button>
+</div>
+{{end}}
+
+{{/* price takes an amount in kobo. */}}
+{{define "price"}}{{if .}}{{formatNaira .}}{{else}}Free{{end}}{{end}}

@@ -1,0 +1,58 @@
+package site
+
+import (
+	"encoding/hex"
+	"fmt"
+	"math"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+)
+
+const (
+	blackChannel = 0
+	whiteChannel = 255
+)
+
+var defaultTheme = NewTheme(events.Event{ThemeColor: api.ThemeColorIndigo, CoverPattern: api.CoverPatternAdireRings})
+
+// Theme is an event's branding. The layout exposes it as the --Theme-* CSS properties.
+type Theme struct {
+	Base       string
+	Light      string
+	Dark       string
+	Background string
+	Pattern    api.CoverPattern
+	// PhotoPath is empty for an event without a cover photo.
+	PhotoPath string
+}
+
+// NewTheme returns the branding of event.
+func NewTheme(event events.Event) Theme {
+	base := string(event.ThemeColor)
+	result := Theme{
+		Base:       base,
+		Light:      mixColor(base, whiteChannel, 0.35),
+		Dark:       mixColor(base, blackChannel, 0.3),
+		Background: mixColor(base, blackChannel, 0.6),
+		Pattern:    event.CoverPattern,
+	}
+	if event.CoverImageID != nil {
+		result.PhotoPath = "/images/" + event.CoverImageID.String()
+	}
+	return result
+}
+
+// BuildPatternPath returns the path of a seamless tile in the theme's colour.
+func (t Theme) BuildPatternPath(pattern api.CoverPattern) string {
+	return fmt.Sprintf("/static/patterns/%s-%s.png", pattern, t.Base[1:])
+}
+
+// mixColor moves each channel of the hex colour base towards target by ratio.
+func mixColor(base string, target, ratio float64) string {
+	channels, _ := hex.DecodeString(base[1:]) // base is a value of the ThemeColor enum.
+	for index, channel := range channels {
+		channels[index] = byte(math.Round(float64(channel)*(1-ratio) + target*ratio))
+	}
+	return "#" + hex.EncodeToString(channels)
+}

@@ -1,0 +1,91 @@
+package spraypages
+
+import (
+	"cmp"
+	"slices"
+
+	"github.com/gofiber/fiber/v3"
+	"github.com/google/uuid"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/httpserver"
+	"ariya/internal/platform/money"
+	"ariya/internal/web/site"
+)
+
+// sprayPage is the data of templates/spray.html.
+type sprayPage struct {
+	api.SprayPage
+	site.GiftForm
+	event      events.Event
+	PublicSlug string
+	Presets    []sprayPreset
+	// SelectedPreset is a formatted amount, and empty while the custom amount is selected.
+	SelectedPreset string
+	CustomAmount   string
+}
+
+type sprayPreset struct {
+	Amount    string
+	NoteClass string
+}
+
+func (p Pages) showSprayPage(c fiber.Ctx) error {
+	page, err := p.loadSprayPage(c)
+	if err != nil {
+		return err
+	}
+
+	if len(page.Presets) > 0 {
+		page.SelectedPreset = page.Presets[len(page.Presets)/2].Amount
+	}
+	return p.renderSprayPage(c, page, api.Error{})
+}
+
+func (p Pages) submitSpray(c fiber.Ctx) error {
+	page, err := p.loadSprayPage(c)
+	if err != nil {
+		return err
+	}
+	page.readAmount(c)
+	httpserver.SetErrorRenderer(c, func(c fiber.Ctx, apiError api.Error) error { return p.renderSprayPage(c, page, apiError) })
+
+	amountKobo, err := money.ParseNaira("amountKobo", cmp.Or(page.SelectedPreset, page.CustomAmount))
+	if err != nil {
+		return err
+	}
+	return p.Site.SubmitGift(c, func(idempotencyKey uuid.UUID, giver site.GiverForm) (api.Checkout, error) {
+		return p.Sprays.StartSpray(c.Context(), idempotencyKey, api.SprayInput{
+			PublicSlug: page.PublicSlug, AmountKobo: amountKobo,
+			DisplayName: &giver.DisplayName, Anonymous: &giver.IsAnonymous, Message: &giver.Message,
+		})
+	})
+}
+
+func (p Pages) loadSprayPage(c fiber.Ctx) (*sprayPage, error) {
+	config, event, err := p.Sprays.GetConfigBySlug(p.DB.WithContext(c.Context()), c.Params("slug"))
+	if err != nil {
+		return nil, err
+	}
+	details, err := p.Sprays.BuildSprayPage(c.Context(), config, event)
+	presets := database.MapRows(details.PresetsKobo, func(amountKobo int64) sprayPreset {
+		return sprayPreset{Amount: money.FormatNaira(amountKobo), NoteClass: selectNoteClass(amountKobo)}
+	})
+	return &sprayPage{SprayPage: details, event: event, PublicSlug: config.PublicSlug, Presets: presets}, err
+}
+
+func (p Pages) renderSprayPage(c fiber.Ctx, page *sprayPage, apiError api.Error) error {
+	page.GiftForm = site.NewGiftForm(c, apiError)
+	return p.Site.RenderPage(c, area, "spray", site.View{Title: "Spray " + page.event.Title, Theme: site.NewTheme(page.event), HasLinkPreview: true, Data: page})
+}
+
+func (s *sprayPage) readAmount(c fiber.Ctx) {
+	s.SelectedPreset, s.CustomAmount = c.FormValue("preset"), c.FormValue("amount")
+	// A preset that the host has removed since the page loaded stays as the custom amount.
+	isOffered := slices.ContainsFunc(s.Presets, func(preset sprayPreset) bool { return preset.Amount == s.SelectedPreset })
+	if s.SelectedPreset != "" && !isOffered {
+		s.SelectedPreset, s.CustomAmount = "", s.SelectedPreset
+	}
+}

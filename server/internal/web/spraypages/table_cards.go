@@ -1,0 +1,27 @@
+package spraypages
+
+import (
+	"strings"
+
+	"github.com/gofiber/fiber/v3"
+
+	"ariya/internal/web/site"
+)
+
+// tableCardsPage is the data of templates/table-cards.html.
+type tableCardsPage struct {
+	EventTitle string
+	SprayURL   string
+	// ShortURL is SprayURL without its scheme, for guests who type it.
+	ShortURL string
+}
+
+func (p Pages) showTableCards(c fiber.Ctx) error {
+	config, event, err := p.Sprays.VerifyTableCardsLink(c.Context(), c.Params("token"))
+	if err != nil {
+		return err
+	}
+	page := tableCardsPage{EventTitle: event.Title, SprayURL: p.Sprays.BuildSprayURL(config)}
+	_, page.ShortURL, _ = strings.Cut(page.SprayURL, "://")
+	return p.Site.RenderPage(c, area, "table-cards", site.View{Title: "Table cards for " + event.Title, Theme: site.NewTheme(event), Data: page})
+}

@@ -1,0 +1,60 @@
+{{define "styles"}}{{inlineStyle "note"}}{{inlineStyle "giver"}}{{inlineStyle "spray"}}{{end}}
+
+{{define "content"}}
+<main class="page">
+  <header class="cover">
+    {{template "coverArt" .Theme}}
+    <div class="cover-text">
+      {{- if .Data.IsOpen}}<p class="kicker">You’re spraying</p>{{end}}
+      <h1 class="display-large">{{.Data.Event.Title}}</h1>
+    </div>
+  </header>
+  {{- if .Data.IsOpen}}{{template "sprayForm" .Data}}{{else}}{{template "giftingClosed" .Data}}{{end}}
+  {{- if .Data.HasRegistry}}
+  <a class="card registry-link" href="/s/{{.Data.PublicSlug}}/gifts">
+    {{inlineIcon "gift"}}
+    <span>Funds &amp; Registry <span class="caption">Give towards something they chose</span></span>
+    {{inlineIcon "chevron-right"}}
+  </a>
+  {{- end}}
+  <footer class="page-footer">{{template "wordmark"}}</footer>
+</main>
+{{end}}
+
+{{define "sprayForm"}}
+<form class="stack" id="spray-form" method="post" action="/s/{{.PublicSlug}}" data-min-kobo="{{.MinKobo}}" data-max-kobo="{{.MaxKobo}}">
+  {{template "checkoutFormState" .}}
+  <div class="amounts" role="group" aria-label="Amount to spray">
+    <div class="custom-amount">
+      <input class="visually-hidden" id="custom-choice" type="radio" name="preset" value="" {{if not .SelectedPreset}}checked{{end}}>
+      <label for="custom-choice">{{inlineIcon "pencil"}} Enter a custom amount</label>
+      <input class="input amount selected-amount" name="amount" value="{{.CustomAmount}}" inputmode="decimal" autocomplete="off" placeholder="₦0"
+        aria-label="Amount" aria-describedby="amount-error" {{if .Errors.amountKobo}}aria-invalid="true" autofocus{{end}}>
+      <p class="field-error" id="amount-error" role="alert">{{.Errors.amountKobo}}</p>
+      <p class="caption">{{formatNaira .MinKobo}} to {{formatNaira .MaxKobo}}</p>
+    </div>
+    {{- range $index, $preset := .Presets}}
+    <div class="preset">
+      <input class="visually-hidden" id="preset-{{$index}}" type="radio" name="preset" value="{{.Amount}}" {{if eq .Amount $.SelectedPreset}}checked{{end}}>
+      <label class="amount" for="preset-{{$index}}">{{.Amount}}</label>
+      <p class="amount selected-amount {{if gt (len .Amount) (len "₦50,000")}}long{{end}}" aria-hidden="true"><i class="note {{.NoteClass}}"></i>{{.Amount}}<i class="note {{.NoteClass}}"></i></p>
+    </div>
+    {{- end}}
+  </div>
+  {{template "giverFields" .Giver}}
+  <div class="pay">
+    <p class="caption">{{inlineIcon "lock"}} Secure payment with Paystack</p>
+    <button class="button" id="pay-button">Pay</button>
+  </div>
+</form>
+<script type="module" src="{{buildAssetURL "spray.js"}}"></script>
+{{end}}
+
+{{define "giftingClosed"}}
+<div class="state">
+  <div class="note-fan" aria-hidden="true"><i class="note note-200"></i><i class="note note-5000"></i><i class="note note-1000"></i></div>
+  <h2 class="display-small">Gifting is closed</h2>
+  <p class="secondary">This event isn’t taking sprays right now. Check again when the host opens the floor.</p>
+  <a class="button outline" href="/s/{{.PublicSlug}}">Check again</a>
+</div>
+{{end}}

@@ -1,0 +1,38 @@
+// Package ticketpages serves ticket sales and the passes of an order.
+package ticketpages
+
+import (
+	"embed"
+
+	"github.com/gofiber/fiber/v3"
+	"gorm.io/gorm"
+
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
+	"ariya/internal/sales/tickets"
+	"ariya/internal/web/site"
+)
+
+//go:embed templates styles
+var files embed.FS
+
+var area = site.NewArea(files)
+
+// Pages holds what the pages call.
+type Pages struct {
+	Site    site.Site
+	DB      *gorm.DB
+	Events  *events.Service
+	Guests  *guests.Service
+	Tickets *tickets.Service
+}
+
+// RegisterRoutes adds the pages to router.
+func (p Pages) RegisterRoutes(router fiber.Router) {
+	for _, salesPath := range []string{"/e/:id/tickets", "/i/:token/tickets"} {
+		router.Get(salesPath, site.UseErrorPage, p.showTickets)
+		router.Get(salesPath+"/:tierId", site.UseErrorPage, p.showOrderSummary)
+		router.Post(salesPath+"/:tierId", site.UseErrorPage, p.submitTicketOrder)
+	}
+	router.Get("/p/:id/tickets", site.UseErrorPage, p.showTicketOrder)
+}
