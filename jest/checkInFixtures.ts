@@ -1,10 +1,10 @@
 import {randomUUID} from 'crypto';
 import type {StoreApi} from 'zustand';
 import type {CheckInDevice} from '../src/db/checkInRecords';
-import {Checker} from '../src/sync/Checker';
-import {Gate} from '../src/sync/Gate';
+import {ScanProcessor} from '../src/sync/ScanProcessor';
+import {CheckInStore} from '../src/sync/CheckInStore';
 import {createPassCode} from '../src/sync/passCode';
-import type {ScannerGuest} from '../src/sync/scan';
+import type {ScannerGuest} from '../src/db/scan';
 import {createMemoryStorage, nodeCrypto} from './nodeServices';
 
 export const eventSecret = 'a1'.repeat(32);
@@ -29,11 +29,11 @@ export function createCheckInDevice(): CheckInDevice {
 }
 
 /** Opens the gate that `device` has stored, as the app does after a start. */
-export async function loadGate(device = createCheckInDevice()) {
-  const gate = new Gate(device, {userId: 'user-1', eventId: 'event-1'});
-  await gate.loadQueue();
-  await gate.loadGuests();
-  return {device, gate, checker: new Checker(gate, 'Musa Garba')};
+export async function loadStore(device = createCheckInDevice()) {
+  const checkIns = new CheckInStore(device, {userId: 'user-1', eventId: 'event-1'});
+  await checkIns.loadQueue();
+  await checkIns.loadGuests();
+  return {device, checkIns, processor: new ScanProcessor(checkIns, 'Musa Garba')};
 }
 
 /** Opens a gate that has downloaded `guests`. */
@@ -41,9 +41,9 @@ export async function createGate(
   guests: ScannerGuest[],
   {secret = eventSecret, device = createCheckInDevice()} = {},
 ) {
-  const loaded = await loadGate(device);
+  const loaded = await loadStore(device);
   const serverTime = new Date().toISOString();
-  await loaded.gate.saveListPage(
+  await loaded.checkIns.saveListPage(
     {eventSecret: secret, guests, version: guests.length, hasMore: false, serverTime},
     0,
   );

@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {QrCode} from '../../src/components/QrCode';
+import {QrCode} from '../../src/components/graphics/QrCode';
 import type {CodeScannerProps} from '../../src/device/codeScanner';
 
 const frameIntervalMs = 100;

@@ -74,7 +74,7 @@ test('a board with no gift, then one, then closed', async ({page}) => {
   await getText(page, 'No gifts yet').waitFor();
   await paySpray(config);
   await getText(page, 'Tola sprayed').waitFor();
-  await captureScreen(page, 'board-arrival', [page.viewportSize()]);
+  await captureScreen(page, 'board-highlight', [page.viewportSize()]);
 
   await host.patch(`/events/${event.id}/spray-config`, {enabled: false});
   await getText(page, 'Gifting is closed').waitFor();

@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {queryOptions, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
-import type {ReadResult} from '../components/states/StaleDataBanner';
 import {useApiClient, useSession} from '../context/services';
+import type {ReadResult} from './types';
 import {isAccessDenied, openBoardStream, type Board, type BoardListener} from './boardStream';
 import {useIsAppActive, useIsOnline} from './connectivity';
 import type {ApiError} from './errors';

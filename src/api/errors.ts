@@ -17,7 +17,7 @@ export class ApiError extends Error {
   }
 
   /** Whether the server refused the request, which proves that it had no effect. */
-  get isRefusal(): boolean {
+  get isClientError(): boolean {
     return this.status !== undefined && this.status < 500;
   }
 }

@@ -6,7 +6,7 @@ import {ApiError} from './errors';
 import {useApiMutation} from './hooks';
 
 const timeoutError = new ApiError({code: 'timeout', message: 'Timeout.'});
-const refusalError = new ApiError({code: 'sold_out', message: 'Sold out.'}, 409);
+const conflictError = new ApiError({code: 'sold_out', message: 'Sold out.'}, 409);
 
 /** Sends one write per amount, of which the first ends with `firstError`, and counts distinct keys. */
 async function countIdempotencyKeys(amounts, firstError) {
@@ -35,8 +35,8 @@ test('changed variables get a new key', async () => {
   expect(await countIdempotencyKeys([500, 1000], timeoutError)).toBe(2);
 });
 
-test('a retry after a refusal gets a new key', async () => {
-  expect(await countIdempotencyKeys([500, 500], refusalError)).toBe(2);
+test('a retry after a 4xx response gets a new key', async () => {
+  expect(await countIdempotencyKeys([500, 500], conflictError)).toBe(2);
 });
 
 test('a repeat after a success gets a new key', async () => {

@@ -9,8 +9,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useRef} from 'react';
-import {showErrorToast} from '../components/Toast';
-import {useApiClient, useDevice} from '../context/services';
+import {useApiClient, useDevice, useErrorReporter} from '../context/services';
 import type {ApiClient} from './client';
 import type {ApiError} from './errors';
 import type {Path, RequestInput, ResponseBody} from './types';
@@ -87,6 +86,7 @@ export function useApiMutation<Result, Variables = void>(
 ): ApiMutation<Result, Variables> {
   const api = useApiClient();
   const {crypto} = useDevice();
+  const reportError = useErrorReporter();
   const unresolvedKeys = useRef(new Map<string, string>()).current;
 
   const mutation = useMutation({
@@ -96,7 +96,7 @@ export function useApiMutation<Result, Variables = void>(
       return sendWrite(api, variables, idempotencyKey);
     },
     onSettled: (_result, error, variables) => {
-      if (!error || error.isRefusal) {
+      if (!error || error.isClientError) {
         unresolvedKeys.delete(JSON.stringify(variables));
       }
     },
@@ -105,7 +105,7 @@ export function useApiMutation<Result, Variables = void>(
   const mutate: typeof mutation.mutate = (...[variables, options]) => {
     mutation.mutateAsync(variables as Variables, options).catch(error => {
       if (!options?.onError) {
-        showErrorToast(error);
+        reportError(error);
       }
     });
   };

@@ -1,8 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
-import type {ReadResult} from '../components/states/StaleDataBanner';
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
 import {usePasses} from './passes';
-import type {Schemas} from './types';
+import type {ReadResult, Schemas} from './types';
 
 export function useMyInvitations() {
   return usePagedQuery('/invitations', {});

@@ -1,3 +1,4 @@
+import type {UseQueryResult} from '@tanstack/react-query';
 import type {components, paths} from './schema';
 
 export type Schemas = components['schemas'];
@@ -34,3 +35,9 @@ export type ResponseBody<M extends Method, P extends Path<M>> = Operation<M, P> 
 }
   ? ContentOf<Responses[keyof Responses & (200 | 201 | 204)]>
   : never;
+
+/** The part of a query's result that the state components read. */
+export type ReadResult<Data> = Pick<
+  UseQueryResult<Data>,
+  'data' | 'dataUpdatedAt' | 'error' | 'isFetching'
+> & {refetch: () => unknown};

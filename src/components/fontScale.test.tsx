@@ -1,7 +1,7 @@
 import {render, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
-import {ListRow} from './ListRow';
-import {Text} from './Text';
+import {ListRow} from './lists/ListRow';
+import {Text} from './text/Text';
 
 function setFontScale(fontScale) {
   Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale}});

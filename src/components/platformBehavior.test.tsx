@@ -3,10 +3,10 @@ import {I18nextProvider} from 'react-i18next';
 import {AccessibilityInfo, Modal, Platform} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {i18n} from '../locales/i18n';
-import {FieldError} from './FieldError';
-import {ErrorNotice} from './Notice';
-import {PhoneField} from './PhoneField';
-import {ProgressBar} from './Progress';
+import {FieldError} from './inputs/FieldError';
+import {ErrorNotice} from './indicators/Notice';
+import {PhoneField} from './inputs/PhoneField';
+import {ProgressBar} from './indicators/Progress';
 
 const announceMessage = AccessibilityInfo.announceForAccessibilityWithOptions;
 

@@ -8,7 +8,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type {Schemas} from '../api/types';
-import type {IconComponent} from '../components/Icon';
+import type {IconComponent} from './icons';
 
 export const eventTypeIcons: Record<Schemas['EventType'], IconComponent> = {
   wedding: Heart,

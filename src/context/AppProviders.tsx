@@ -5,7 +5,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useStore} from 'zustand';
 import {useConnectivityMonitor} from '../api/connectivity';
 import {createQueryClient} from '../api/queryClient';
-import {ToastHost} from '../components/Toast';
+import {showErrorToast, ToastHost} from '../components/overlays/Toast';
 import type {DeviceServices} from '../device/types';
 import {i18n} from '../locales/i18n';
 import {CheckInProvider} from './CheckInProvider';
@@ -17,7 +17,7 @@ export interface AppProps {
 }
 
 export function AppProviders({deviceServices, apiUrl, children}: PropsWithChildren<AppProps>) {
-  const [services] = useState(() => createServices(deviceServices, apiUrl));
+  const [services] = useState(() => createServices(deviceServices, apiUrl, showErrorToast));
   const {isRestored, session, restoreSession} = useStore(services.sessionStore);
   const {SafeAreaProvider, display, links} = deviceServices;
   const userId = session?.user.id;

@@ -1,6 +1,6 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {createContext, useContext, useEffect, useState, type PropsWithChildren} from 'react';
-import {CheckInSession, type SyncedGate} from '../sync/CheckInSession';
+import {CheckInSession, type SyncedStore} from '../sync/CheckInSession';
 import {ServicesContext, useApiClient, useCurrentUser, useDevice} from './services';
 
 const CheckInContext = createContext<CheckInSession | undefined>(undefined);
@@ -29,10 +29,10 @@ export function CheckInProvider({children}: PropsWithChildren) {
   return <CheckInContext value={checkIns}>{children}</CheckInContext>;
 }
 
-export function useGate(eventId: string): SyncedGate {
+export function useCheckInStore(eventId: string): SyncedStore {
   const checkIns = useContext(CheckInContext);
   if (!checkIns) {
     throw new Error('CheckInContext has no provider');
   }
-  return checkIns.getGate(eventId);
+  return checkIns.getStore(eventId);
 }

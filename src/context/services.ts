@@ -13,11 +13,17 @@ export interface Services {
   sessionStore: StoreApi<SessionState>;
   /** Holds a received link until a signed-in user can open it. */
   linkStore: StoreApi<{pendingUrl?: string}>;
+  /** Shows the user a failure that no screen handles. */
+  reportError: (error: unknown) => void;
 }
 
 export const ServicesContext = createContext<Services | undefined>(undefined);
 
-export function createServices(device: DeviceServices, apiUrl: string): Services {
+export function createServices(
+  device: DeviceServices,
+  apiUrl: string,
+  reportError: Services['reportError'],
+): Services {
   const sessionStore = createSessionStore(device);
   const api = createApiClient({
     baseUrl: apiUrl,
@@ -25,7 +31,7 @@ export function createServices(device: DeviceServices, apiUrl: string): Services
     onSessionRejected: () => sessionStore.getState().endSession(),
     onReachabilityChange: isReachable => onlineManager.setOnline(isReachable),
   });
-  return {device, api, sessionStore, linkStore: createStore(() => ({}))};
+  return {device, api, sessionStore, linkStore: createStore(() => ({})), reportError};
 }
 
 function useServices(): Services {
@@ -42,6 +48,10 @@ export function useDevice(): DeviceServices {
 
 export function useApiClient(): ApiClient {
   return useServices().api;
+}
+
+export function useErrorReporter(): Services['reportError'] {
+  return useServices().reportError;
 }
 
 export function useLinkStore(): Services['linkStore'] {

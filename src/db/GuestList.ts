@@ -1,5 +1,5 @@
 import type {Schemas} from '../api/types';
-import type {ScannerGuest} from '../sync/scan';
+import type {ScannerGuest} from './scan';
 import {
   buildRecordKey,
   deleteRecords,

@@ -1,5 +1,5 @@
 import type {KeyValueStorage} from '../device/types';
-import {mergeScans, type Scan} from '../sync/scan';
+import {mergeScans, type Scan} from './scan';
 import {buildRecordKey, deleteRecords, readRecords, type RecordScope} from './checkInRecords';
 import {encodeRecord} from './storedRecord';
 

@@ -5,9 +5,9 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../components/Icon';
-import {Text} from '../components/Text';
-import {Touchable} from '../components/Touchable';
+import {Icon} from '../components/graphics/Icon';
+import {Text} from '../components/text/Text';
+import {Touchable} from '../components/buttons/Touchable';
 import {colors} from '../constants/colors';
 import {contentWidthStyle, radii, spacing} from '../constants/layout';
 

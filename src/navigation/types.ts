@@ -1,24 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {AnalyticsRoutes} from '../screens/Analytics/routes';
-import type {AnnouncementRoutes} from '../screens/Announcements/routes';
-import type {AuthRoutes} from '../screens/Auth/routes';
-import type {BoardRoutes} from '../screens/Board/routes';
-import type {CheckoutRoutes} from '../screens/Checkout/routes';
-import type {CommandCenterRoutes} from '../screens/CommandCenter/routes';
-import type {DiscoverRoutes} from '../screens/Discover/routes';
-import type {EventRoutes} from '../screens/Events/routes';
-import type {GuestRoutes} from '../screens/Guests/routes';
-import type {HomeRoutes} from '../screens/Home/routes';
-import type {InvitationRoutes} from '../screens/Invitations/routes';
-import type {ProfileRoutes} from '../screens/Profile/routes';
-import type {RegistryRoutes} from '../screens/Registry/routes';
-import type {ScannerRoutes} from '../screens/Scanner/routes';
-import type {SprayRoutes} from '../screens/Spray/routes';
-import type {StaffRoutes} from '../screens/Staff/routes';
-import type {TicketRoutes} from '../screens/Tickets/routes';
-import type {VendorRoutes} from '../screens/Vendors/routes';
-import type {WalletRoutes} from '../screens/Wallet/routes';
+import type {Schemas} from '../api/types';
 
 export type TabRoutes = {
   Home: undefined;
@@ -27,26 +9,87 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
-/** Each area declares its routes and registers its screens in its own routes.tsx. */
-export type StackRoutes = {Tabs: NavigatorScreenParams<TabRoutes> | undefined} & AuthRoutes &
-  AnalyticsRoutes &
-  AnnouncementRoutes &
-  BoardRoutes &
-  CheckoutRoutes &
-  CommandCenterRoutes &
-  DiscoverRoutes &
-  EventRoutes &
-  GuestRoutes &
-  HomeRoutes &
-  InvitationRoutes &
-  ProfileRoutes &
-  RegistryRoutes &
-  ScannerRoutes &
-  SprayRoutes &
-  StaffRoutes &
-  TicketRoutes &
-  VendorRoutes &
-  WalletRoutes;
+/** Whether the payer is on Paystack's page, has reached its end, or has left it early. */
+export type CheckoutStep = 'paying' | 'submitted' | 'closed';
+
+/** The event form's values: the request body, and the URL that shows the chosen photo. */
+export type EventValues = Required<Omit<Schemas['EventInput'], 'requireTicket'>> & {
+  coverUrl: string;
+};
+
+/** The parameters of every screen. Each area registers its screens in its own routes.tsx. */
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  Analytics: {eventId: string};
+
+  Announcement: {eventId: string; suggestedMessage?: string};
+
+  SignIn: undefined;
+  SignInCode: {contact: Schemas['Contact']};
+  EnterName: undefined;
+
+  Board: {eventId: string};
+  BigScreen: {eventId: string};
+
+  /** `initialStep` resumes a checkout at its status in place of Paystack's page. */
+  Checkout: {paymentId: string; checkoutUrl?: string; initialStep?: CheckoutStep};
+
+  CommandCenter: {eventId: string};
+
+  PublicEvent: {eventId: string};
+
+  CreateEvent: undefined;
+  EditEvent: {eventId: string};
+  EventPreview: {values: EventValues};
+  EventDashboard: {eventId: string};
+
+  Guests: {eventId: string; filter?: Schemas['GuestFilter']};
+  ImportGuests: {eventId: string};
+
+  MyEvents: undefined;
+
+  Invitations: undefined;
+  Invitation: {token: string};
+  Pass: {token: string};
+
+  ContactCode: {contact: Schemas['Contact']};
+  BlockedHosts: undefined;
+
+  Registry: {eventId: string};
+  RegistryGifts: {eventId: string};
+  GuestRegistry: {publicSlug: string};
+  Contribute: {publicSlug: string; fundId: string};
+  BuyItem: {publicSlug: string; itemId: string};
+
+  Scanner: {eventId: string};
+  Gates: {eventId: string};
+
+  SpraySetup: {eventId: string};
+  /** A new `previousPaymentId` clears the form for the next spray. */
+  Spray: {publicSlug: string; previousPaymentId?: string};
+  ThrowNotes: {paymentId: string};
+
+  Staff: {eventId: string};
+
+  Tickets: {eventId: string};
+  TierBuyers: {eventId: string; tierId: string};
+  BuyTickets: {eventId: string; inviteToken?: string};
+  OrderSummary: {
+    eventTitle: string;
+    tier: Pick<Schemas['TicketTier'], 'id' | 'name' | 'priceKobo'>;
+    quantity: number;
+    inviteToken?: string;
+  };
+  TicketOrder: {paymentId: string};
+
+  Vendors: {eventId: string; filter?: Schemas['VendorFilter']};
+
+  Wallet: {eventId: string};
+  Transactions: {eventId: string};
+  BankAccount: {eventId: string};
+  CancelEvent: {eventId: string};
+};
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 

@@ -2,7 +2,7 @@ import {buildScannerGuest, createCheckInDevice, getPassCode} from '../../jest/ch
 import {createFakeCheckInServer} from '../../jest/fakeCheckInServer';
 import {getRequestBodies, mockServer} from '../../jest/mockServer';
 import {createApiClient} from '../api/client';
-import {Checker} from './Checker';
+import {ScanProcessor} from './ScanProcessor';
 import {CheckInSession} from './CheckInSession';
 
 const syncPath = '/checkins/sync';
@@ -32,17 +32,17 @@ async function openScanner(server = createFakeCheckInServer([guest])) {
   server.serveRequests(mockServer);
   const device = createCheckInDevice();
   const session = await startSession(device);
-  const {gate, sync} = session.getGate('event-1');
+  const {checkIns, sync} = session.getStore('event-1');
   sync.setScannerOpen(true);
   await advanceTime(100);
   mockServer.resetHistory();
 
   async function scanPass(code = passCode) {
-    const result = await new Checker(gate, 'Musa Garba').scanPass(code);
+    const result = await new ScanProcessor(checkIns, 'Musa Garba').scanPass(code);
     await advanceTime(1);
     return result;
   }
-  return {server, device, session, gate, sync, scanPass};
+  return {server, device, session, checkIns, sync, scanPass};
 }
 
 function disconnectServer() {
@@ -52,20 +52,20 @@ function disconnectServer() {
 
 describe('while connected', () => {
   test('uploads a scan at once', async () => {
-    const {server, gate, scanPass} = await openScanner();
+    const {server, checkIns, scanPass} = await openScanner();
 
     await scanPass();
 
     expect(server.getGuest(guest.id).scans).toHaveLength(1);
-    expect(gate.queue.countPasses()).toBe(0);
+    expect(checkIns.queue.countPasses()).toBe(0);
   });
 
   test('downloads every page of the list', async () => {
     const guests = Array.from({length: 5}, () => buildScannerGuest());
 
-    const {gate} = await openScanner(createFakeCheckInServer(guests, {pageSize: 2}));
+    const {checkIns} = await openScanner(createFakeCheckInServer(guests, {pageSize: 2}));
 
-    expect(gate.list.listGuests()).toEqual(guests);
+    expect(checkIns.list.listGuests()).toEqual(guests);
   });
 
   test('learns of a change within 2 s', async () => {
@@ -95,7 +95,7 @@ describe('while connected', () => {
   });
 
   test('keeps a correct clock after a slow response', async () => {
-    const {server, gate} = await openScanner();
+    const {server, checkIns} = await openScanner();
     mockServer
       .onGet(listPath)
       .reply(
@@ -104,7 +104,7 @@ describe('while connected', () => {
 
     await advanceTime(17_000);
 
-    expect(gate.getCorrectedTime()).toBe(new Date().toISOString());
+    expect(checkIns.getCorrectedTime()).toBe(new Date().toISOString());
   });
 
   test('reports an idle open scanner every 30 s', async () => {
@@ -145,10 +145,10 @@ describe('after a failure', () => {
     ['a server error', handler => handler.reply(503, {code: 'unavailable', message: 'Busy'})],
     ['a response without its id', handler => handler.reply(200, {results: []})],
   ])('keeps a scan through %s and uploads it later', async (_, installFailure) => {
-    const {server, gate, scanPass} = await openScanner();
+    const {server, checkIns, scanPass} = await openScanner();
     installFailure(mockServer.onPost(syncPath));
     await scanPass();
-    expect(gate.queue.countPasses()).toBe(1);
+    expect(checkIns.queue.countPasses()).toBe(1);
 
     server.serveRequests(mockServer);
     await advanceTime(2000);
@@ -166,24 +166,24 @@ describe('after a failure', () => {
   });
 
   test('counts a scan once when the server answers after the 15 s timeout', async () => {
-    const {server, gate, scanPass} = await openScanner();
+    const {server, checkIns, scanPass} = await openScanner();
     mockServer.onPost(syncPath).reply(({data, timeout}) => {
       setTimeout(() => server.syncScans(JSON.parse(data)), 20_000);
       return new Promise((_, reject) => setTimeout(reject, timeout, new Error('timeout')));
     });
     await scanPass();
     await advanceTime(25_000);
-    expect(gate.queue.countPasses()).toBe(1);
+    expect(checkIns.queue.countPasses()).toBe(1);
 
     server.serveRequests(mockServer);
     await advanceTime(60_000);
 
-    expect(gate.queue.countPasses()).toBe(0);
+    expect(checkIns.queue.countPasses()).toBe(0);
     expect(server.getGuest(guest.id).scans).toHaveLength(1);
   });
 
   test('keeps an undo that was made while its scan was in flight', async () => {
-    const {server, gate, scanPass} = await openScanner();
+    const {server, checkIns, scanPass} = await openScanner();
     mockServer
       .onPost(syncPath)
       .reply(
@@ -193,7 +193,7 @@ describe('after a failure', () => {
           ),
       );
 
-    await new Checker(gate, 'Musa Garba').undoScan((await scanPass()).scan);
+    await new ScanProcessor(checkIns, 'Musa Garba').undoScan((await scanPass()).scan);
     await advanceTime(11_000);
 
     expect(server.getGuest(guest.id).scans).toMatchObject([{voidedAt: expect.any(String)}]);
@@ -262,12 +262,12 @@ describe('after a 401', () => {
 
 describe('after the checker is removed', () => {
   test('the queue still uploads once the list is deleted', async () => {
-    const {server, gate, scanPass} = await openScanner();
+    const {server, checkIns, scanPass} = await openScanner();
     mockServer.onPost(syncPath).networkError();
     await scanPass();
     mockServer.onGet(listPath).reply(404, {code: 'not_found', message: 'Not found'});
     await advanceTime(3000);
-    expect(gate.list.listGuests()).toEqual([]);
+    expect(checkIns.list.listGuests()).toEqual([]);
 
     server.serveRequests(mockServer);
     await advanceTime(30_000);

@@ -1,16 +1,16 @@
 import type {ApiClient} from '../api/client';
 import {listStoredEventIds, type CheckInDevice} from '../db/checkInRecords';
-import {Gate} from './Gate';
+import {CheckInStore} from './CheckInStore';
 import {ServerSync} from './ServerSync';
 
-export interface SyncedGate {
-  gate: Gate;
+export interface SyncedStore {
+  checkIns: CheckInStore;
   sync: ServerSync;
 }
 
 /** The gates of the signed-in user, one for each event. */
 export class CheckInSession {
-  private readonly gatesByEventId = new Map<string, SyncedGate>();
+  private readonly storesByEventId = new Map<string, SyncedStore>();
   private isStarted = false;
 
   constructor(
@@ -19,39 +19,41 @@ export class CheckInSession {
     private readonly userId: string,
   ) {}
 
-  getGate(eventId: string): SyncedGate {
-    let syncedGate = this.gatesByEventId.get(eventId);
-    if (!syncedGate) {
-      const gate = new Gate(this.device, {userId: this.userId, eventId});
-      syncedGate = {gate, sync: new ServerSync(this.api, gate)};
-      this.gatesByEventId.set(eventId, syncedGate);
+  getStore(eventId: string): SyncedStore {
+    let syncedStore = this.storesByEventId.get(eventId);
+    if (!syncedStore) {
+      const checkIns = new CheckInStore(this.device, {userId: this.userId, eventId});
+      syncedStore = {checkIns, sync: new ServerSync(this.api, checkIns)};
+      this.storesByEventId.set(eventId, syncedStore);
       if (this.isStarted) {
-        syncedGate.sync.startSync();
+        syncedStore.sync.startSync();
       }
     }
-    return syncedGate;
+    return syncedStore;
   }
 
   /** Syncs each event that has stored records. That drains its queue and detects a removal. */
   async startSession(): Promise<void> {
     this.isStarted = true;
-    this.gatesByEventId.forEach(({sync}) => sync.startSync());
+    this.storesByEventId.forEach(({sync}) => sync.startSync());
     const eventIds = await listStoredEventIds(this.device.storage, this.userId);
-    eventIds.forEach(eventId => this.getGate(eventId));
+    eventIds.forEach(eventId => this.getStore(eventId));
   }
 
   stopSession(): void {
     this.isStarted = false;
-    this.gatesByEventId.forEach(({sync}) => sync.stopSync());
+    this.storesByEventId.forEach(({sync}) => sync.stopSync());
   }
 
   syncNow(): void {
-    this.gatesByEventId.forEach(({sync}) => sync.syncNow());
+    this.storesByEventId.forEach(({sync}) => sync.syncNow());
   }
 
   /** Deletes the lists and secrets. The queues stay until this user signs in again. */
   async signOut(): Promise<void> {
     this.stopSession();
-    await Promise.all([...this.gatesByEventId.values()].map(({gate}) => gate.deleteGuestData()));
+    await Promise.all(
+      [...this.storesByEventId.values()].map(({checkIns}) => checkIns.deleteGuestData()),
+    );
   }
 }

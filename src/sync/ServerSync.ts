@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import type {ApiClient} from '../api/client';
 import {ApiError} from '../api/errors';
-import type {Gate} from './Gate';
+import type {CheckInStore} from './CheckInStore';
 import {RetryLoop} from './RetryLoop';
 import {fetchListPage, uploadBatch} from './serverRequests';
 
@@ -27,11 +27,11 @@ export class ServerSync {
   /** Whether the server's last report says that the scanner is closed. */
   private isClosureReported = false;
 
-  constructor(private readonly api: ApiClient, private readonly gate: Gate) {}
+  constructor(private readonly api: ApiClient, private readonly checkIns: CheckInStore) {}
 
   startSync(): void {
-    this.unsubscribeFromScans ??= this.gate.subscribeToScans(() => {
-      if (this.gate.queue.countPasses() > 0) {
+    this.unsubscribeFromScans ??= this.checkIns.subscribeToScans(() => {
+      if (this.checkIns.queue.countPasses() > 0) {
         this.uploadLoop.runNow();
       }
     });
@@ -56,7 +56,7 @@ export class ServerSync {
     if (!this.isStarted) {
       return;
     }
-    if (this.isScannerOpen || !this.isClosureReported || this.gate.queue.countPasses() > 0) {
+    if (this.isScannerOpen || !this.isClosureReported || this.checkIns.queue.countPasses() > 0) {
       this.uploadLoop.runNow();
     }
     if (this.isScannerOpen) {
@@ -75,10 +75,10 @@ export class ServerSync {
 
   private async uploadScans(): Promise<number | undefined> {
     try {
-      await this.gate.loadQueue();
+      await this.checkIns.loadQueue();
       const {isScannerOpen} = this;
       this.isClosureReported = false;
-      const {isCheckerRemoved} = await uploadBatch(this.api, this.gate, isScannerOpen);
+      const {isCheckerRemoved} = await uploadBatch(this.api, this.checkIns, isScannerOpen);
       this.isClosureReported = !isScannerOpen;
       this.store.setState({hasUploadFailed: false});
       if (isCheckerRemoved) {
@@ -88,7 +88,7 @@ export class ServerSync {
       this.store.setState({hasUploadFailed: true});
       return this.handleFailure(error);
     }
-    if (this.gate.queue.countPasses() > 0) {
+    if (this.checkIns.queue.countPasses() > 0) {
       return 0;
     }
     return this.isScannerOpen ? reportIntervalMs : undefined;
@@ -96,11 +96,11 @@ export class ServerSync {
 
   private async downloadChanges(): Promise<number | undefined> {
     try {
-      await this.gate.loadGuests();
-      const {page, clockOffsetMs} = await fetchListPage(this.api, this.gate);
+      await this.checkIns.loadGuests();
+      const {page, clockOffsetMs} = await fetchListPage(this.api, this.checkIns);
       // A response that arrives after sign-out must not restore the deleted list.
       if (this.isStarted) {
-        await this.gate.saveListPage(page, clockOffsetMs);
+        await this.checkIns.saveListPage(page, clockOffsetMs);
       }
       this.store.setState({downloadError: undefined, isAccessRevoked: false});
       return page.hasMore ? 0 : pollIntervalMs;
@@ -120,6 +120,6 @@ export class ServerSync {
 
   private async revokeAccess(): Promise<void> {
     this.store.setState({isAccessRevoked: true});
-    await this.gate.deleteGuestData();
+    await this.checkIns.deleteGuestData();
   }
 }

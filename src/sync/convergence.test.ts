@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {buildScannerGuest, createGate, getPassCode, loadGate} from '../../jest/checkInFixtures';
+import {buildScannerGuest, createGate, getPassCode, loadStore} from '../../jest/checkInFixtures';
 import {createFakeCheckInServer} from '../../jest/fakeCheckInServer';
 import {fetchListPage, uploadBatch} from './serverRequests';
 
@@ -22,12 +22,12 @@ async function createVenue() {
   return venue;
 }
 
-function sendBatch(venue, {gate}, respond) {
+function sendBatch(venue, {checkIns}, respond) {
   async function sendRequest(_method, _path, {body}) {
     venue.sentBatches.push(body);
     return respond(body);
   }
-  return uploadBatch({sendRequest}, gate, true);
+  return uploadBatch({sendRequest}, checkIns, true);
 }
 
 function recordResult(venue, actor, result) {
@@ -48,21 +48,25 @@ const pickItem = (items, index) => items[index % items.length];
 
 const actions = {
   async scanPass(venue, actor, {index}) {
-    recordResult(venue, actor, await actor.checker.scanPass(getPassCode(pickItem(guests, index))));
+    recordResult(
+      venue,
+      actor,
+      await actor.processor.scanPass(getPassCode(pickItem(guests, index))),
+    );
   },
   async admitRemaining(venue, actor, {index}) {
-    recordResult(venue, actor, await actor.checker.admitRemaining(pickItem(guests, index).id));
+    recordResult(venue, actor, await actor.processor.admitRemaining(pickItem(guests, index).id));
   },
   async lowerCount(venue, actor) {
     const admission = takeLastAdmission(venue, actor);
     if (admission) {
-      recordResult(venue, actor, await actor.checker.changeAdmittedCount(admission, 1));
+      recordResult(venue, actor, await actor.processor.changeAdmittedCount(admission, 1));
     }
   },
   async undoScan(venue, actor) {
     const admission = takeLastAdmission(venue, actor);
     if (admission) {
-      await actor.checker.undoScan(admission.scan);
+      await actor.processor.undoScan(admission.scan);
     }
   },
   uploadQueue: (venue, actor) => sendBatch(venue, actor, venue.server.syncScans),
@@ -70,17 +74,17 @@ const actions = {
     sendBatch(venue, actor, () => Promise.reject(new Error('timeout'))).catch(() => {}),
   repeatUpload: (venue, _, {index}) =>
     venue.server.syncScans(pickItem(venue.sentBatches, index) ?? {scans: []}),
-  async downloadPage(venue, {gate}) {
+  async downloadPage(venue, {checkIns}) {
     const sendRequest = async (_method, _path, {query}) =>
       venue.server.getListPage(query.afterVersion);
-    const {page, clockOffsetMs} = await fetchListPage({sendRequest}, gate);
-    await gate.saveListPage(page, clockOffsetMs);
+    const {page, clockOffsetMs} = await fetchListPage({sendRequest}, checkIns);
+    await checkIns.saveListPage(page, clockOffsetMs);
     return page.hasMore;
   },
   shareOverLink: (venue, actor, {index}) =>
-    pickItem(venue.gates, index).gate.saveLinkedScans(actor.gate.log.listScans()),
+    pickItem(venue.gates, index).checkIns.saveLinkedScans(actor.checkIns.log.listScans()),
   changeClock: (_, actor, {skewMs}) => Object.assign(actor, {skewMs}),
-  restartApp: async (_, actor) => Object.assign(actor, await loadGate(actor.device)),
+  restartApp: async (_, actor) => Object.assign(actor, await loadStore(actor.device)),
 };
 
 const stepsArbitrary = fc.array(
@@ -131,8 +135,8 @@ test('gates converge on the earliest scan that was not undone', async () => {
     const venue = await simulateEvent(steps);
 
     for (const guest of guests) {
-      const actual = venue.gates.map(({gate}) => {
-        const {firstScan, remainingCount = guest.partySize} = gate.findCheckIn(guest.id) ?? {};
+      const actual = venue.gates.map(({checkIns}) => {
+        const {firstScan, remainingCount = guest.partySize} = checkIns.findCheckIn(guest.id) ?? {};
         return {checkedInAt: firstScan?.scannedAt, remainingCount};
       });
       expect(actual).toEqual(Array(deviceCount).fill(computeExpectedCheckIn(venue, guest)));

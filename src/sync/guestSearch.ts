@@ -1,4 +1,4 @@
-import type {ScannerGuest} from './scan';
+import type {ScannerGuest} from '../db/scan';
 
 /** The Hausa letters that Unicode does not decompose into a base and a mark. */
 const hookedLetters: Record<string, string> = {ɓ: 'b', ɗ: 'd', ƙ: 'k', ƴ: 'y'};

@@ -1,4 +1,4 @@
-import type {CheckIn, Scan, ScannerGuest} from './scan';
+import type {CheckIn, Scan, ScannerGuest} from '../db/scan';
 
 /** `guest` is absent when the downloaded list does not have the pass. */
 export type ScanResult = AdmittedResult | DuplicateResult | RevokedResult | {kind: 'invalid'};
@@ -29,7 +29,7 @@ export function isPassAdmissible(status: ScannerGuest['status']) {
 }
 
 /** Returns the red or amber result for a pass with a valid MAC, or undefined to admit it. */
-export function findRefusal(
+export function findDeniedResult(
   guest: ScannerGuest | undefined,
   checkIn: CheckIn | undefined,
 ): RevokedResult | DuplicateResult | undefined {
@@ -39,13 +39,13 @@ export function findRefusal(
   return checkIn && {kind: 'duplicate', guest, ...checkIn};
 }
 
-/** `findRefusal` for a guest found by search, who shows no pass as proof of payment. */
-export function findSearchRefusal(
+/** `findDeniedResult` for a guest found by search, who shows no pass as proof of payment. */
+export function findDeniedSearchResult(
   guest: ScannerGuest,
   checkIn: CheckIn | undefined,
 ): RevokedResult | DuplicateResult | undefined {
   if (guest.status === 'needs_ticket' && !checkIn) {
     return {kind: 'revoked', guest, reason: guest.status};
   }
-  return findRefusal(guest, checkIn);
+  return findDeniedResult(guest, checkIn);
 }

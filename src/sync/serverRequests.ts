@@ -1,7 +1,7 @@
 import type {ApiClient} from '../api/client';
 import type {Schemas} from '../api/types';
 import {getDeviceId} from '../db/checkInRecords';
-import type {Gate} from './Gate';
+import type {CheckInStore} from './CheckInStore';
 
 /** Small enough to cross a slow network within the request timeout. */
 const uploadBatchSize = 200;
@@ -12,11 +12,11 @@ export interface ListDownload {
 }
 
 /** Fetches the guests that changed after the gate's cursor. */
-export async function fetchListPage(api: ApiClient, gate: Gate): Promise<ListDownload> {
-  const {afterVersion, clockOffsetMs} = gate.list.cursor;
+export async function fetchListPage(api: ApiClient, checkIns: CheckInStore): Promise<ListDownload> {
+  const {afterVersion, clockOffsetMs} = checkIns.list.cursor;
   const sentAtMs = Date.now();
   const page = await api.sendRequest('get', '/events/{id}/scanner', {
-    path: {id: gate.scope.eventId},
+    path: {id: checkIns.scope.eventId},
     query: {afterVersion},
   });
   // The server read its clock during the request, so the offset moves only as far as that proves.
@@ -28,23 +28,23 @@ export async function fetchListPage(api: ApiClient, gate: Gate): Promise<ListDow
 /** Uploads the oldest queued scans with a report of the rest, and dequeues the acknowledged ones. */
 export async function uploadBatch(
   api: ApiClient,
-  gate: Gate,
+  checkIns: CheckInStore,
   isScannerOpen: boolean,
 ): Promise<Schemas['ScanBatchResult']> {
-  const deviceId = await getDeviceId(gate.device);
-  const scans = gate.queue.listUploads().slice(0, uploadBatchSize);
-  const remainingScans = gate.queue.listUploads().slice(uploadBatchSize);
+  const deviceId = await getDeviceId(checkIns.device);
+  const scans = checkIns.queue.listUploads().slice(0, uploadBatchSize);
+  const remainingScans = checkIns.queue.listUploads().slice(uploadBatchSize);
   const report = {
     isScannerOpen,
     queuedCount: remainingScans.length,
     oldestQueuedAt: remainingScans[0]?.scannedAt,
   };
   const response = await api.sendRequest('post', '/checkins/sync', {
-    body: {eventId: gate.scope.eventId, deviceId, scans, report},
+    body: {eventId: checkIns.scope.eventId, deviceId, scans, report},
   });
   const acknowledgedIds = new Set(response.results.map(result => result.id));
   const acknowledgedScans = scans.filter(scan => acknowledgedIds.has(scan.id));
-  await gate.acknowledgeUploads(acknowledgedScans);
+  await checkIns.acknowledgeUploads(acknowledgedScans);
   if (acknowledgedScans.length < scans.length) {
     throw new Error(`server acknowledged ${acknowledgedScans.length} of ${scans.length} scans`);
   }

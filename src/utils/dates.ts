@@ -6,29 +6,29 @@ import {isSameYear} from 'date-fns/isSameYear';
 import {i18n} from '../locales/i18n';
 
 /** An RFC 3339 string, milliseconds since the epoch, or a Date. */
-export type Moment = string | number | Date;
+export type Timestamp = string | number | Date;
 
 export const watOffsetMinutes = 60;
 
-/** Returns `moment` in West Africa Time. A fixed offset needs no time zone data in Hermes. */
-export function convertToWat(moment: Moment): TZDate {
-  return new TZDate(new Date(moment), '+01:00');
+/** Returns `timestamp` in West Africa Time. A fixed offset needs no time zone data in Hermes. */
+export function convertToWat(timestamp: Timestamp): TZDate {
+  return new TZDate(new Date(timestamp), '+01:00');
 }
 
-/** Adds "WAT" to the formatted `time` of `moment` on a device in another time zone. */
-export function appendZoneLabel(time: string, moment: Moment): string {
-  const isDeviceInWat = new Date(moment).getTimezoneOffset() === -watOffsetMinutes;
+/** Adds "WAT" to the formatted `time` of `timestamp` on a device in another time zone. */
+export function appendZoneLabel(time: string, timestamp: Timestamp): string {
+  const isDeviceInWat = new Date(timestamp).getTimezoneOffset() === -watOffsetMinutes;
   return isDeviceInWat ? time : i18n.t('common.time.withZone', {time});
 }
 
 /** Formats as "2:00 PM" with a no-break space, followed by "WAT" on a device in another time zone. */
-export function formatTime(moment: Moment): string {
-  return appendZoneLabel(format(convertToWat(moment), 'h:mm\u00A0a'), moment);
+export function formatTime(timestamp: Timestamp): string {
+  return appendZoneLabel(format(convertToWat(timestamp), 'h:mm\u00A0a'), timestamp);
 }
 
 /** Formats as "Today" or "Sat 13 Feb", with the year when it is not the current one. */
-export function formatDate(moment: Moment): string {
-  const date = convertToWat(moment);
+export function formatDate(timestamp: Timestamp): string {
+  const date = convertToWat(timestamp);
   const now = convertToWat(Date.now());
   if (isSameDay(date, now)) {
     return i18n.t('common.time.today');
@@ -37,8 +37,8 @@ export function formatDate(moment: Moment): string {
 }
 
 /** Formats as "Saturday, 13 February", with the year when it is not the current one. */
-export function formatLongDate(moment: Moment): string {
-  const date = convertToWat(moment);
+export function formatLongDate(timestamp: Timestamp): string {
+  const date = convertToWat(timestamp);
   return format(
     date,
     isSameYear(date, convertToWat(Date.now())) ? 'EEEE, d MMMM' : 'EEEE, d MMMM yyyy',
@@ -46,28 +46,30 @@ export function formatLongDate(moment: Moment): string {
 }
 
 /** Formats as "Sat 13 Feb, 2:00 PM". */
-export function formatDateTime(moment: Moment): string {
-  return `${formatDate(moment)}, ${formatTime(moment)}`;
+export function formatDateTime(timestamp: Timestamp): string {
+  return `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
 }
 
-/** Formats a moment of today as its time, and any other with its date. */
-export function formatRecentTime(moment: Moment): string {
-  const isToday = isSameDay(convertToWat(moment), convertToWat(Date.now()));
-  return isToday ? formatTime(moment) : formatDateTime(moment);
+/** Formats a timestamp of today as its time, and any other with its date. */
+export function formatRecentTime(timestamp: Timestamp): string {
+  const isToday = isSameDay(convertToWat(timestamp), convertToWat(Date.now()));
+  return isToday ? formatTime(timestamp) : formatDateTime(timestamp);
 }
 
 /** Formats the last hour as "Just now" or "5 min ago", and anything earlier as formatRecentTime does. */
-export function formatElapsedTime(moment: Moment, now: number): string {
-  const minuteCount = differenceInMinutes(now, moment);
+export function formatElapsedTime(timestamp: Timestamp, now: number): string {
+  const minuteCount = differenceInMinutes(now, timestamp);
   if (minuteCount < 1) {
     return i18n.t('common.time.justNow');
   }
   return minuteCount < 60
     ? i18n.t('common.time.minutesAgo', {minuteCount})
-    : formatRecentTime(moment);
+    : formatRecentTime(timestamp);
 }
 
 /** Formats as "Sat 13 Feb, 2:00 PM WAT", for text that others read later and in any time zone. */
-export function formatMessageDateTime(moment: Moment): string {
-  return i18n.t('common.time.withZone', {time: format(convertToWat(moment), 'EEE d MMM, h:mm a')});
+export function formatMessageDateTime(timestamp: Timestamp): string {
+  return i18n.t('common.time.withZone', {
+    time: format(convertToWat(timestamp), 'EEE d MMM, h:mm a'),
+  });
 }

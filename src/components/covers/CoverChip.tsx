@@ -1,9 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/types';
+import type {IconComponent} from '../../constants/icons';
 import {radii, spacing} from '../../constants/layout';
 import {createEventTheme} from '../../constants/themes';
-import {Icon, type IconComponent} from '../Icon';
-import {Text} from '../Text';
+import {Icon} from '../graphics/Icon';
+import {Text} from '../text/Text';
 
 interface CoverChipProps {
   themeColor: Schemas['ThemeColor'];

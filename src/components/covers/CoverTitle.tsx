@@ -1,5 +1,5 @@
 import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
-import {Text, type TextProps} from '../Text';
+import {Text, type TextProps} from '../text/Text';
 
 const maxShortTitleLength = 30;
 

@@ -1,10 +1,10 @@
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {formatNaira, parseNaira} from '../../utils/money';
-import {inputPresets} from '../inputPresets';
+import {inputPresets} from '../inputs/inputPresets';
 import {FormTextField, type FormTextFieldProps} from './FormTextField';
 
-/** Holds the typed text of a naira amount. After validation, read it with requireKobo. */
+/** Holds the raw input of a naira amount. After validation, read it with requireKobo. */
 export function FormAmountField<Values extends FieldValues>(
   props: Omit<FormTextFieldProps<Values>, 'rules'>,
 ) {

@@ -6,9 +6,9 @@ import {
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {inputPresets} from '../inputPresets';
-import {PhoneField} from '../PhoneField';
-import {SegmentedControl} from '../SegmentedControl';
+import {inputPresets} from '../inputs/inputPresets';
+import {PhoneField} from '../inputs/PhoneField';
+import {SegmentedControl} from '../inputs/SegmentedControl';
 import {FormTextField} from './FormTextField';
 
 export interface ContactValues {

@@ -1,5 +1,5 @@
 import {useFormState, type Control, type FieldValues} from 'react-hook-form';
-import {ErrorNotice} from '../Notice';
+import {ErrorNotice} from '../indicators/Notice';
 
 /** Shows a failed submission that belongs to no field. */
 export function FormError<Values extends FieldValues>({control}: {control: Control<Values>}) {

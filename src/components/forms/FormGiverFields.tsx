@@ -1,19 +1,13 @@
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import {useController, useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Icon} from '../Icon';
-import {inputPresets} from '../inputPresets';
-import {ListRow} from '../ListRow';
-import {TextField} from '../TextField';
-import {Toggle} from '../Toggle';
+import {Icon} from '../graphics/Icon';
+import {inputPresets} from '../inputs/inputPresets';
+import {ListRow} from '../lists/ListRow';
+import {TextField} from '../inputs/TextField';
+import {Toggle} from '../inputs/Toggle';
 import {FormTextField} from './FormTextField';
-import {useRememberedGiver} from './useRememberedGiver';
-
-export interface GiverValues {
-  displayName: string;
-  anonymous: boolean;
-  message: string;
-}
+import {useRememberedGiver, type GiverValues} from './useRememberedGiver';
 
 export const emptyGiverValues: GiverValues = {displayName: '', anonymous: false, message: ''};
 

@@ -1,9 +1,9 @@
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {inputPresets} from '../inputPresets';
+import {inputPresets} from '../inputs/inputPresets';
 import {FormTextField, type FormTextFieldProps} from './FormTextField';
 
-/** Holds the typed text of a whole number. After validation, read it with Number. */
+/** Holds the raw input of a whole number. After validation, read it with Number. */
 export function FormQuantityField<Values extends FieldValues>(
   props: Omit<FormTextFieldProps<Values>, 'rules'>,
 ) {

@@ -1,7 +1,7 @@
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {FormProvider, useFormState, type FieldValues, type UseFormReturn} from 'react-hook-form';
-import {Button, type ButtonProps} from '../Button';
-import {ButtonRow} from '../ButtonRow';
+import {Button, type ButtonProps} from '../buttons/Button';
+import {ButtonRow} from '../buttons/ButtonRow';
 import {Sheet} from '../overlays/Sheet';
 import {useOverlay} from '../overlays/useOverlay';
 import {createSubmitHandler} from './createSubmitHandler';

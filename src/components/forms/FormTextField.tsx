@@ -5,7 +5,7 @@ import {
   type FieldValues,
   type UseControllerProps,
 } from 'react-hook-form';
-import {TextField, type TextFieldProps} from '../TextField';
+import {TextField, type TextFieldProps} from '../inputs/TextField';
 
 export interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
   control: Control<Values>;

@@ -1,7 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '../../api/connectivity';
-import {Notice} from '../Notice';
+import {Notice} from '../indicators/Notice';
 
 /** Says why a form's `requiresNetwork` button is disabled, where no StaleDataBanner is in view. */
 export function OfflineNotice() {

@@ -2,7 +2,12 @@ import {useEffect, useMemo} from 'react';
 import {useFormState, type UseFormReturn} from 'react-hook-form';
 import {useCurrentUser, useDevice} from '../../context/services';
 import {openRecord} from '../../db/storedRecord';
-import type {GiverValues} from './FormGiverFields';
+
+export interface GiverValues {
+  displayName: string;
+  anonymous: boolean;
+  message: string;
+}
 
 type RememberedGiver = Omit<GiverValues, 'message'>;
 

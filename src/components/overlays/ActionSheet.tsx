@@ -1,8 +1,8 @@
 import {useIsOnline} from '../../api/connectivity';
-import {DividedRows} from '../Divider';
-import type {IconComponent} from '../Icon';
-import {IconBadge} from '../IconBadge';
-import {ListRow} from '../ListRow';
+import type {IconComponent} from '../../constants/icons';
+import {DividedRows} from '../layout/Divider';
+import {IconBadge} from '../graphics/IconBadge';
+import {ListRow} from '../lists/ListRow';
 import {Sheet} from './Sheet';
 import {useOverlay, type Overlay} from './useOverlay';
 

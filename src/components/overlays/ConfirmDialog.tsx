@@ -4,10 +4,10 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {getErrorMessage} from '../../api/errors';
 import {colors} from '../../constants/colors';
 import {radii, spacing} from '../../constants/layout';
-import {Button} from '../Button';
-import {ButtonRow} from '../ButtonRow';
-import {ErrorNotice} from '../Notice';
-import {Text} from '../Text';
+import {Button} from '../buttons/Button';
+import {ButtonRow} from '../buttons/ButtonRow';
+import {ErrorNotice} from '../indicators/Notice';
+import {Text} from '../text/Text';
 import {ModalLayer} from './ModalLayer';
 import {useOverlay} from './useOverlay';
 

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDevice} from '../../context/services';
 import {watOffsetMinutes} from '../../utils/dates';
-import {Button} from '../Button';
-import {Text} from '../Text';
+import {Button} from '../buttons/Button';
+import {Text} from '../text/Text';
 import {Sheet} from './Sheet';
 import {useOverlay} from './useOverlay';
 

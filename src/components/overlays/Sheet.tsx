@@ -5,8 +5,8 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../../constants/colors';
 import {contentWidthStyle, radii, screenPadding, spacing} from '../../constants/layout';
-import {IconButton} from '../IconButton';
-import {Text} from '../Text';
+import {IconButton} from '../buttons/IconButton';
+import {Text} from '../text/Text';
 import {ModalLayer} from './ModalLayer';
 import type {Overlay} from './useOverlay';
 

@@ -1,8 +1,8 @@
 import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {illustrations} from '../../assets/illustrations';
 import {spacing} from '../../constants/layout';
-import {Button, type ButtonProps} from '../Button';
-import {Text} from '../Text';
+import {Button, type ButtonProps} from '../buttons/Button';
+import {Text} from '../text/Text';
 
 /** Below this window height, a full-size illustration would push the message out of view. */
 const minRegularHeight = 700;

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import {Header} from '../Header';
-import {Screen} from '../Screen';
-import {ScrollContent} from '../ScrollContent';
+import type {ReadResult} from '../../api/types';
+import {Header} from '../layout/Header';
+import {Screen} from '../layout/Screen';
+import {ScrollContent} from '../layout/ScrollContent';
 import {getVisibleData, QueryPlaceholder} from './QueryState';
 import {ListSkeleton, Skeleton} from './Skeleton';
-import type {ReadResult} from './StaleDataBanner';
 
 interface QueryScreenProps<Data> {
   query: ReadResult<Data>;

@@ -3,11 +3,12 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getErrorMessage} from '../../api/errors';
+import type {ReadResult} from '../../api/types';
 import {spacing} from '../../constants/layout';
 import {EmptyState} from './EmptyState';
 import {ListSkeleton} from './Skeleton';
 import {SlowRequestSpinner} from './SlowRequestSpinner';
-import {StaleDataBanner, type ReadResult} from './StaleDataBanner';
+import {StaleDataBanner} from './StaleDataBanner';
 
 /** Returns the data to show. Cached data is withheld once the server says that access has ended. */
 export function getVisibleData<Data>(query: ReadResult<Data>): Data | undefined {

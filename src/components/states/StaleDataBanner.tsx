@@ -1,19 +1,13 @@
-import type {UseQueryResult} from '@tanstack/react-query';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useIsOnline} from '../../api/connectivity';
+import type {ReadResult} from '../../api/types';
 import {formatRecentTime} from '../../utils/dates';
-import {Notice} from '../Notice';
-import {Text} from '../Text';
-import {TextButton} from '../TextButton';
-
-/** The part of a query's result that the state components read. */
-export type ReadResult<Data> = Pick<
-  UseQueryResult<Data>,
-  'data' | 'dataUpdatedAt' | 'error' | 'isFetching'
-> & {refetch: () => unknown};
+import {Notice} from '../indicators/Notice';
+import {Text} from '../text/Text';
+import {TextButton} from '../buttons/TextButton';
 
 /** Says when cached data was read, while the phone is offline or the last refresh has failed. */
 export function StaleDataBanner({query}: {query: ReadResult<unknown>}) {

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useAnalytics} from '../../api/reports';
-import {EventHeader} from '../../components/EventHeader';
-import {Screen} from '../../components/Screen';
-import {ScrollContent} from '../../components/ScrollContent';
+import {EventHeader} from '../../components/layout/EventHeader';
+import {Screen} from '../../components/layout/Screen';
+import {ScrollContent} from '../../components/layout/ScrollContent';
 import {QueryState} from '../../components/states/QueryState';
 import {Skeleton} from '../../components/states/Skeleton';
 import type {ScreenProps} from '../../navigation/types';

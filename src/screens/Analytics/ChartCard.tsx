@@ -1,10 +1,10 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/types';
-import {Card} from '../../components/Card';
-import type {IconComponent} from '../../components/Icon';
-import {IconBadge} from '../../components/IconBadge';
-import {Text} from '../../components/Text';
+import {Card} from '../../components/layout/Card';
+import {IconBadge} from '../../components/graphics/IconBadge';
+import {Text} from '../../components/text/Text';
+import type {IconComponent} from '../../constants/icons';
 import {spacing} from '../../constants/layout';
 
 export interface ChartProps {

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
 
 export interface Slice {

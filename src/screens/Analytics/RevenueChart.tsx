@@ -2,7 +2,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {PieChart} from 'react-native-gifted-charts/dist/PieChart';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/text/Text';
 import {colors} from '../../constants/colors';
 import {spacing} from '../../constants/layout';
 import {themeColors} from '../../constants/themes';

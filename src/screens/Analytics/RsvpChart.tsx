@@ -3,7 +3,7 @@ import {format} from 'date-fns/format';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
 import {createEventTheme, themeColors} from '../../constants/themes';
 import {convertToWat, formatDateTime} from '../../utils/dates';

@@ -1,7 +1,7 @@
 import {format} from 'date-fns/format';
 import {millisecondsInDay} from 'date-fns/constants';
 import {StyleSheet, View} from 'react-native';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/text/Text';
 import {appendZoneLabel, convertToWat} from '../../utils/dates';
 
 function choosePattern(spanMs: number): string {
@@ -14,7 +14,7 @@ function choosePattern(spanMs: number): string {
 /** Labels the start, middle and end of a chart, in West Africa Time. */
 export function TimeAxis({startMs, endMs}: {startMs: number; endMs: number}) {
   const pattern = choosePattern(endMs - startMs);
-  const formatLabel = (momentMs: number) => format(convertToWat(momentMs), pattern);
+  const formatLabel = (timestampMs: number) => format(convertToWat(timestampMs), pattern);
   const labels = [
     formatLabel(startMs),
     formatLabel((startMs + endMs) / 2),

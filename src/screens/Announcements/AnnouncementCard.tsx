@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Schemas} from '../../api/types';
-import {Card} from '../../components/Card';
-import {Text} from '../../components/Text';
+import {Card} from '../../components/layout/Card';
+import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
 import {formatRecentTime} from '../../utils/dates';
 import {formatCount, joinDetails} from '../../utils/text';

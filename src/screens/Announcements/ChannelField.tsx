@@ -1,7 +1,7 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {SegmentedControl} from '../../components/SegmentedControl';
+import {SegmentedControl} from '../../components/inputs/SegmentedControl';
 
 const channels = ['sms', 'email'] as const;
 

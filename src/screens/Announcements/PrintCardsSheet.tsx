@@ -3,13 +3,13 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {usePrintCards} from '../../api/announcements';
-import {DetailRow} from '../../components/DetailRow';
+import {DetailRow} from '../../components/lists/DetailRow';
 import {FormSheet} from '../../components/forms/FormSheet';
 import {FormTextField} from '../../components/forms/FormTextField';
-import {inputPresets} from '../../components/inputPresets';
-import {OptionList} from '../../components/OptionList';
-import {Stepper} from '../../components/Stepper';
-import {Text} from '../../components/Text';
+import {inputPresets} from '../../components/inputs/inputPresets';
+import {OptionList} from '../../components/inputs/OptionList';
+import {Stepper} from '../../components/inputs/Stepper';
+import {Text} from '../../components/text/Text';
 import {useDevice} from '../../context/services';
 import {formatCount} from '../../utils/text';
 

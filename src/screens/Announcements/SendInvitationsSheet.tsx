@@ -7,8 +7,8 @@ import {useEvent} from '../../api/events';
 import type {Schemas} from '../../api/types';
 import {FormSheet} from '../../components/forms/FormSheet';
 import {FormTextField} from '../../components/forms/FormTextField';
-import {Notice} from '../../components/Notice';
-import {showSuccessToast} from '../../components/Toast';
+import {Notice} from '../../components/indicators/Notice';
+import {showSuccessToast} from '../../components/overlays/Toast';
 import {formatCount} from '../../utils/text';
 import {ChannelField} from './ChannelField';
 

@@ -1,8 +1,8 @@
 import {useCreateWhatsAppLink} from '../../api/announcements';
-import {showErrorToast} from '../../components/Toast';
+import {showErrorToast} from '../../components/overlays/Toast';
 import {useDevice} from '../../context/services';
 
-/** Returns a function that opens WhatsApp with a guest's personal invitation typed in. */
+/** Returns a function that opens WhatsApp with a guest's personal invitation prefilled. */
 export function useWhatsAppInvitation(eventId: string): (guestId: string) => void {
   const {sharing} = useDevice();
   const createLink = useCreateWhatsAppLink(eventId);

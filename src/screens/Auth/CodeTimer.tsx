@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSendCode} from '../../api/auth';
 import type {Schemas} from '../../api/types';
-import {Icon} from '../../components/Icon';
-import {Text} from '../../components/Text';
-import {TextButton} from '../../components/TextButton';
-import {showSuccessToast} from '../../components/Toast';
+import {Icon} from '../../components/graphics/Icon';
+import {Text} from '../../components/text/Text';
+import {TextButton} from '../../components/buttons/TextButton';
+import {showSuccessToast} from '../../components/overlays/Toast';
 import {useCurrentTime} from '../../utils/useCurrentTime';
 
 const codeLifetimeSeconds = 600;

@@ -2,13 +2,13 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useUpdateProfile} from '../../api/auth';
-import {Button} from '../../components/Button';
+import {Button} from '../../components/buttons/Button';
 import {createSubmitHandler} from '../../components/forms/createSubmitHandler';
 import {FormError} from '../../components/forms/FormError';
 import {FormTextField} from '../../components/forms/FormTextField';
-import {inputPresets} from '../../components/inputPresets';
-import {Screen} from '../../components/Screen';
-import {ScrollContent} from '../../components/ScrollContent';
+import {inputPresets} from '../../components/inputs/inputPresets';
+import {Screen} from '../../components/layout/Screen';
+import {ScrollContent} from '../../components/layout/ScrollContent';
 import {EmptyState} from '../../components/states/EmptyState';
 
 export function EnterNameScreen() {

@@ -2,7 +2,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSendCode} from '../../api/auth';
-import {Button} from '../../components/Button';
+import {Button} from '../../components/buttons/Button';
 import {createSubmitHandler} from '../../components/forms/createSubmitHandler';
 import {
   emptyContactValues,
@@ -10,11 +10,11 @@ import {
   selectContact,
 } from '../../components/forms/FormContactField';
 import {FormError} from '../../components/forms/FormError';
-import {Screen} from '../../components/Screen';
-import {ScrollContent} from '../../components/ScrollContent';
-import {Text} from '../../components/Text';
-import {TextButton} from '../../components/TextButton';
-import {Wordmark} from '../../components/Wordmark';
+import {Screen} from '../../components/layout/Screen';
+import {ScrollContent} from '../../components/layout/ScrollContent';
+import {Text} from '../../components/text/Text';
+import {TextButton} from '../../components/buttons/TextButton';
+import {Wordmark} from '../../components/graphics/Wordmark';
 import {colors} from '../../constants/colors';
 import {spacing} from '../../constants/layout';
 import {useDevice} from '../../context/services';

@@ -1,14 +1,7 @@
-import type {Schemas} from '../../api/types';
 import {Stack} from '../../navigation/Stack';
 import {EnterNameScreen} from './EnterNameScreen';
 import {SignInCodeScreen} from './SignInCodeScreen';
 import {SignInScreen} from './SignInScreen';
-
-export type AuthRoutes = {
-  SignIn: undefined;
-  SignInCode: {contact: Schemas['Contact']};
-  EnterName: undefined;
-};
 
 export const signInScreens = (
   <>

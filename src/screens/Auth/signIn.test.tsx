@@ -66,7 +66,7 @@ test.each(['+2348031234567', '2348031234567'])(
   },
 );
 
-test('applies a selected country to the number that is already typed', async () => {
+test('applies a selected country to the number that is already entered', async () => {
   await renderApp();
   fireEvent.changeText(screen.getByLabelText('Phone number'), '551234567');
 

@@ -264,7 +264,7 @@ describe('stream', () => {
     expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();
   });
 
-  test('does not reconnect after a refusal', async () => {
+  test('does not reconnect after a 4xx response', async () => {
     await renderScreen(boardScreens, 'Board', params);
 
     await refuseStream(403, 'The board is for guests.');

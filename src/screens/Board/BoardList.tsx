@@ -3,8 +3,8 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Board} from '../../api/boardStream';
-import {Divider} from '../../components/Divider';
-import {SegmentedControl} from '../../components/SegmentedControl';
+import {Divider} from '../../components/layout/Divider';
+import {SegmentedControl} from '../../components/inputs/SegmentedControl';
 import {EmptyState} from '../../components/states/EmptyState';
 import {contentWidthStyle, screenPadding, spacing} from '../../constants/layout';
 import {useCurrentTime} from '../../utils/useCurrentTime';
@@ -13,14 +13,14 @@ import {GiftRow} from './GiftRow';
 import type {GiftProps} from './HideGiftButton';
 import {LatestGiftCard} from './LatestGiftCard';
 import {Leaderboard} from './Leaderboard';
-import {splitGifts, type Arrival} from './useArrival';
+import {splitGifts, type GiftHighlight} from './useGiftHighlight';
 
 const tabs = ['feed', 'leaderboard'] as const;
 const clockIntervalMs = 30_000;
 
 interface BoardListProps extends Pick<GiftProps, 'onToggleHidden'> {
   board: Board;
-  arrival?: Arrival;
+  highlight?: GiftHighlight;
   header: ReactNode;
 }
 
@@ -29,15 +29,20 @@ function RowSeparator() {
 }
 
 /** The scrolling body of the board: `header`, then the live feed or the leaderboard. */
-export function BoardList({board, arrival, header, onToggleHidden}: BoardListProps) {
+export function BoardList({board, highlight, header, onToggleHidden}: BoardListProps) {
   const {t} = useTranslation();
   const now = useCurrentTime(clockIntervalMs);
   const [tab, setTab] = useState<(typeof tabs)[number]>('feed');
-  const {latestGift, feedGifts} = splitGifts(board.gifts, arrival);
+  const {latestGift, feedGifts} = splitGifts(board.gifts, highlight);
   const leaderboard = tab === 'leaderboard' ? board.leaderboard : undefined;
 
   const feedHeader = latestGift ? (
-    <LatestGiftCard gift={latestGift} arrival={arrival} now={now} onToggleHidden={onToggleHidden} />
+    <LatestGiftCard
+      gift={latestGift}
+      highlight={highlight}
+      now={now}
+      onToggleHidden={onToggleHidden}
+    />
   ) : (
     <EmptyState
       isOnDark
@@ -72,7 +77,7 @@ export function BoardList({board, arrival, header, onToggleHidden}: BoardListPro
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
       />
-      <View style={styles.confettiArea}>{arrival && <Confetti key={arrival.gift.id} />}</View>
+      <View style={styles.confettiArea}>{highlight && <Confetti key={highlight.gift.id} />}</View>
     </View>
   );
 }

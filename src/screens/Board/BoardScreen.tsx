@@ -4,19 +4,19 @@ import {useTranslation} from 'react-i18next';
 import {useBoard, useSetGiftHidden} from '../../api/board';
 import {useEvent} from '../../api/events';
 import type {Schemas} from '../../api/types';
-import {Button} from '../../components/Button';
-import {Header} from '../../components/Header';
-import {Screen} from '../../components/Screen';
-import {ScrollContent} from '../../components/ScrollContent';
+import {Button} from '../../components/buttons/Button';
+import {Header} from '../../components/layout/Header';
+import {Screen} from '../../components/layout/Screen';
+import {ScrollContent} from '../../components/layout/ScrollContent';
 import {getVisibleData, QueryPlaceholder} from '../../components/states/QueryState';
 import {ListSkeleton, Skeleton} from '../../components/states/Skeleton';
 import {StaleDataBanner} from '../../components/states/StaleDataBanner';
-import {showSuccessToast} from '../../components/Toast';
+import {showSuccessToast} from '../../components/overlays/Toast';
 import {createEventTheme, themeColors} from '../../constants/themes';
 import type {ScreenProps} from '../../navigation/types';
 import {BoardList} from './BoardList';
 import {BoardSummary} from './BoardSummary';
-import {useArrival} from './useArrival';
+import {useGiftHighlight} from './useGiftHighlight';
 
 const boardSkeleton = (
   <>
@@ -31,7 +31,7 @@ export function BoardScreen({route, navigation}: ScreenProps<'Board'>) {
   const {eventId} = route.params;
   const {t} = useTranslation();
   const {data: event} = useEvent(eventId);
-  const {arrival, listener} = useArrival();
+  const {highlight, listener} = useGiftHighlight();
   const query = useBoard(eventId, listener);
   const setGiftHidden = useSetGiftHidden(eventId);
   const board = getVisibleData(query);
@@ -75,7 +75,7 @@ export function BoardScreen({route, navigation}: ScreenProps<'Board'>) {
       {board ? (
         <BoardList
           board={board}
-          arrival={arrival}
+          highlight={highlight}
           onToggleHidden={event?.permissions.includes('manage_gifts') ? toggleHidden : undefined}
           header={
             <>

@@ -3,13 +3,13 @@ import Radio from 'lucide-react-native/icons/radio';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Board} from '../../api/boardStream';
-import {FittedNumber} from '../../components/FittedNumber';
-import {StatusChip} from '../../components/StatusChip';
-import {Text} from '../../components/Text';
+import {FittedNumber} from '../../components/text/FittedNumber';
+import {StatusChip} from '../../components/indicators/StatusChip';
+import {Text} from '../../components/text/Text';
 import {screenPadding} from '../../constants/layout';
 import {formatNaira} from '../../utils/money';
 import {formatCount} from '../../utils/text';
-import {RingOrnament} from '../../components/RingOrnament';
+import {RingOrnament} from '../../components/graphics/RingOrnament';
 import {useCountUp} from './useCountUp';
 
 export function BoardSummary({board, isConnected}: {board: Board; isConnected: boolean}) {

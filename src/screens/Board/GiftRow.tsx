@@ -1,10 +1,10 @@
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Avatar} from '../../components/Avatar';
-import {Icon} from '../../components/Icon';
-import {ListRow} from '../../components/ListRow';
-import {Text} from '../../components/Text';
+import {Avatar} from '../../components/graphics/Avatar';
+import {Icon} from '../../components/graphics/Icon';
+import {ListRow} from '../../components/lists/ListRow';
+import {Text} from '../../components/text/Text';
 import {colors} from '../../constants/colors';
 import {radii} from '../../constants/layout';
 import {formatElapsedTime} from '../../utils/dates';

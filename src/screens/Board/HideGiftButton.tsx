@@ -2,8 +2,8 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import type {ButtonVariant} from '../../components/buttonAppearance';
-import {IconButton} from '../../components/IconButton';
+import type {ButtonVariant} from '../../components/buttons/buttonAppearance';
+import {IconButton} from '../../components/buttons/IconButton';
 
 export interface GiftProps {
   gift: Schemas['BoardGift'];

@@ -1,29 +1,29 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {FittedNumber} from '../../components/FittedNumber';
-import {GiftNote} from '../../components/GiftNote';
-import {Text} from '../../components/Text';
+import {FittedNumber} from '../../components/text/FittedNumber';
+import {GiftNote} from '../../components/graphics/GiftNote';
+import {Text} from '../../components/text/Text';
 import {radii, shadows, spacing} from '../../constants/layout';
 import {formatElapsedTime} from '../../utils/dates';
 import {formatNaira} from '../../utils/money';
 import {joinDetails} from '../../utils/text';
-import {ArrivalCard} from './ArrivalCard';
+import {GiftHighlightCard} from './GiftHighlightCard';
 import {HideGiftButton, type GiftProps} from './HideGiftButton';
-import type {Arrival} from './useArrival';
+import type {GiftHighlight} from './useGiftHighlight';
 
 const noteWidth = 46;
 
 interface LatestGiftCardProps extends GiftProps {
-  arrival?: Arrival;
+  highlight?: GiftHighlight;
   now: number;
 }
 
-export function LatestGiftCard({gift, arrival, now, onToggleHidden}: LatestGiftCardProps) {
+export function LatestGiftCard({gift, highlight, now, onToggleHidden}: LatestGiftCardProps) {
   const {t} = useTranslation();
-  const otherCount = arrival?.otherCount ?? 0;
+  const otherCount = highlight?.otherCount ?? 0;
   const hasRoomForNotes = gift.displayName.length <= 20 && gift.message.length <= 60;
   return (
-    <ArrivalCard arrival={arrival} radius={radii.cover} style={styles.card}>
+    <GiftHighlightCard highlight={highlight} radius={radii.cover} style={styles.card}>
       <View style={styles.texts}>
         <Text variant="caption" weight="semibold">
           {joinDetails(
@@ -45,7 +45,7 @@ export function LatestGiftCard({gift, arrival, now, onToggleHidden}: LatestGiftC
       <View style={hasRoomForNotes && styles.overNotes}>
         <HideGiftButton gift={gift} onToggleHidden={onToggleHidden} variant="tonal" />
       </View>
-    </ArrivalCard>
+    </GiftHighlightCard>
   );
 }
 

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {DividedRows} from '../../components/Divider';
-import {ListRow} from '../../components/ListRow';
+import {DividedRows} from '../../components/layout/Divider';
+import {ListRow} from '../../components/lists/ListRow';
 import {EmptyState} from '../../components/states/EmptyState';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/text/Text';
 import {formatNaira} from '../../utils/money';
 import {RankBadge} from './RankBadge';
 

@@ -2,11 +2,6 @@ import {Stack} from '../../navigation/Stack';
 import {BigScreen} from './bigScreen/BigScreen';
 import {BoardScreen} from './BoardScreen';
 
-export type BoardRoutes = {
-  Board: {eventId: string};
-  BigScreen: {eventId: string};
-};
-
 export const boardScreens = (
   <>
     <Stack.Screen name="Board" component={BoardScreen} />

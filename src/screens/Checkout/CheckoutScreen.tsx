@@ -4,13 +4,13 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/types';
-import {Header} from '../../components/Header';
-import {Screen} from '../../components/Screen';
+import {Header} from '../../components/layout/Header';
+import {Screen} from '../../components/layout/Screen';
 import {useCurrentUser, useDevice} from '../../context/services';
 import {openPendingPayment} from '../../db/pendingPayments';
-import type {ScreenProps} from '../../navigation/types';
+import type {CheckoutStep, ScreenProps} from '../../navigation/types';
 import {chooseUrlAction} from './checkoutUrls';
-import {getPaymentOutcome, type CheckoutStep, type PaymentOutcome} from './paymentOutcome';
+import {getPaymentOutcome, type PaymentOutcome} from './paymentOutcome';
 import {PaymentActions} from './PaymentActions';
 import {PaymentStatus} from './PaymentStatus';
 import {PaystackPage} from './PaystackPage';
@@ -29,7 +29,7 @@ export function CheckoutScreen({navigation, route: {params}}: ScreenProps<'Check
   const {t} = useTranslation();
   const queryClient = useQueryClient();
   const [step, setStep] = useState(() => getInitialStep(params));
-  // Going back only hides the page, so that "Continue paying" finds what the payer had typed.
+  // Going back only hides the page, so that "Continue paying" finds the payer's input.
   const [isPageMounted, setIsPageMounted] = useState(step === 'paying');
   const {payment, hasTimedOut, startPolling} = usePaymentPolling(paymentId, step !== 'paying');
   const outcome = getPaymentOutcome(payment, step, hasTimedOut);

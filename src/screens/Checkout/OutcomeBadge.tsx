@@ -13,9 +13,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, {Circle} from 'react-native-svg';
-import {Icon, type IconComponent} from '../../components/Icon';
-import {Sparkle} from '../../components/Sparkle';
+import {Icon} from '../../components/graphics/Icon';
+import {Sparkle} from '../../components/graphics/Sparkle';
 import {colors, tones, type ColorName, type Tone} from '../../constants/colors';
+import type {IconComponent} from '../../constants/icons';
 import type {PaymentOutcome} from './paymentOutcome';
 
 const size = 128;

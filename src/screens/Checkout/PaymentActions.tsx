@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {TextButton} from '../../components/TextButton';
+import {Button} from '../../components/buttons/Button';
+import {TextButton} from '../../components/buttons/TextButton';
 import type {PaymentOutcome} from './paymentOutcome';
 
 interface PaymentActionsProps {

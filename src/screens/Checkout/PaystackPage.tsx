@@ -2,15 +2,15 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {ErrorNotice} from '../../components/Notice';
-import {ScrollContent} from '../../components/ScrollContent';
+import {ErrorNotice} from '../../components/indicators/Notice';
+import {ScrollContent} from '../../components/layout/ScrollContent';
 import {EmptyState} from '../../components/states/EmptyState';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/text/Text';
 import {colors} from '../../constants/colors';
 import {screenPadding, spacing} from '../../constants/layout';
 import {useDevice} from '../../context/services';
+import type {CheckoutStep} from '../../navigation/types';
 import {chooseUrlAction} from './checkoutUrls';
-import type {CheckoutStep} from './paymentOutcome';
 
 interface PaystackPageProps {
   paymentId: string;

@@ -1,7 +1,5 @@
 import type {Schemas} from '../../api/types';
-
-/** Whether the payer is on Paystack's page, has reached its end, or has left it early. */
-export type CheckoutStep = 'paying' | 'submitted' | 'closed';
+import type {CheckoutStep} from '../../navigation/types';
 
 export type PaymentOutcome =
   | 'checking'

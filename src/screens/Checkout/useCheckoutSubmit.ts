@@ -12,7 +12,7 @@ export type StartCheckout<Values> = (
 
 /**
  * Returns the submit handler of a form that opens Checkout. A payer who comes back without paying
- * finds what they typed. After a payment the form closes, so that it does not invite a second one.
+ * finds their input. After a payment the form closes, so that it does not invite a second one.
  */
 export function useCheckoutSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,

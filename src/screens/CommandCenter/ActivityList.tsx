@@ -2,11 +2,11 @@ import Activity from 'lucide-react-native/icons/activity';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {Card} from '../../components/Card';
-import {DividedRows} from '../../components/Divider';
-import {IconBadge} from '../../components/IconBadge';
-import {ListRow} from '../../components/ListRow';
-import {SectionHeader} from '../../components/SectionHeader';
+import {Card} from '../../components/layout/Card';
+import {DividedRows} from '../../components/layout/Divider';
+import {IconBadge} from '../../components/graphics/IconBadge';
+import {ListRow} from '../../components/lists/ListRow';
+import {SectionHeader} from '../../components/layout/SectionHeader';
 import {useCurrentTime} from '../../utils/useCurrentTime';
 import {ActivityRow} from './ActivityRow';
 

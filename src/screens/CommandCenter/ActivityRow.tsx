@@ -6,9 +6,9 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {IconBadge} from '../../components/IconBadge';
-import {ListRow} from '../../components/ListRow';
-import {Text} from '../../components/Text';
+import {IconBadge} from '../../components/graphics/IconBadge';
+import {ListRow} from '../../components/lists/ListRow';
+import {Text} from '../../components/text/Text';
 import {formatElapsedTime} from '../../utils/dates';
 import {formatNaira} from '../../utils/money';
 

@@ -1,13 +1,13 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useTranslation} from 'react-i18next';
 import {useCommandCenter} from '../../api/reports';
-import {EventHeader} from '../../components/EventHeader';
-import type {IconButtonProps} from '../../components/IconButton';
-import {Screen} from '../../components/Screen';
-import {ScrollContent} from '../../components/ScrollContent';
+import {EventHeader} from '../../components/layout/EventHeader';
+import type {IconButtonProps} from '../../components/buttons/IconButton';
+import {Screen} from '../../components/layout/Screen';
+import {ScrollContent} from '../../components/layout/ScrollContent';
 import {QueryState} from '../../components/states/QueryState';
 import {Skeleton} from '../../components/states/Skeleton';
-import {TileGridSkeleton} from '../../components/StatTile';
+import {TileGridSkeleton} from '../../components/indicators/StatTile';
 import type {ScreenProps} from '../../navigation/types';
 import {ActivityList} from './ActivityList';
 import {CheckInCard} from './CheckInCard';

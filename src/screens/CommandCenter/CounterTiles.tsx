@@ -7,7 +7,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {StatTile, TileGrid} from '../../components/StatTile';
+import {StatTile, TileGrid} from '../../components/indicators/StatTile';
 import {formatNaira} from '../../utils/money';
 import {formatCount} from '../../utils/text';
 

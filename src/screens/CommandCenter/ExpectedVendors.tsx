@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {DividedRows} from '../../components/Divider';
-import {IconBadge} from '../../components/IconBadge';
-import {ListRow} from '../../components/ListRow';
-import {SectionHeader} from '../../components/SectionHeader';
+import {DividedRows} from '../../components/layout/Divider';
+import {IconBadge} from '../../components/graphics/IconBadge';
+import {ListRow} from '../../components/lists/ListRow';
+import {SectionHeader} from '../../components/layout/SectionHeader';
 import {joinDetails} from '../../utils/text';
 import {getCategoryIcon} from '../Vendors/categories';
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '../../api/connectivity';
 import type {Schemas} from '../../api/types';
-import {EventStatusChip} from '../../components/EventStatusChip';
-import {Notice} from '../../components/Notice';
+import {EventStatusChip} from '../../components/indicators/EventStatusChip';
+import {Notice} from '../../components/indicators/Notice';
 import {formatRecentTime} from '../../utils/dates';
 import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import {healthAppearances} from './healthAppearances';

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {useRequestAttendance} from '../../api/discover';
 import {hasPass} from '../../api/passes';
 import type {Schemas} from '../../api/types';
-import {Button} from '../../components/Button';
-import {showErrorToast, showSuccessToast} from '../../components/Toast';
+import {Button} from '../../components/buttons/Button';
+import {showErrorToast, showSuccessToast} from '../../components/overlays/Toast';
 
 interface AttendButtonProps {
   event: Schemas['DiscoveredEvent'];
-  /** A list does not know this, and learns it from the refusal of the request. */
+  /** A list does not know this, and learns it from the request's error. */
   isTicketRequired?: boolean;
 }
 

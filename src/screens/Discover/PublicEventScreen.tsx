@@ -4,7 +4,7 @@ import {usePublicEvent} from '../../api/discover';
 import type {Schemas} from '../../api/types';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {StaleDataBanner} from '../../components/states/StaleDataBanner';
-import {showErrorToast} from '../../components/Toast';
+import {showErrorToast} from '../../components/overlays/Toast';
 import {useDevice} from '../../context/services';
 import type {ScreenProps} from '../../navigation/types';
 import {EventLinksCard} from '../Invitations/EventLinksCard';

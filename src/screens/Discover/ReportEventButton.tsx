@@ -6,11 +6,11 @@ import {useReportEvent} from '../../api/safety';
 import type {Schemas} from '../../api/types';
 import {FormSheet} from '../../components/forms/FormSheet';
 import {FormTextField} from '../../components/forms/FormTextField';
-import {ListRow} from '../../components/ListRow';
-import {OptionList} from '../../components/OptionList';
-import {TextButton} from '../../components/TextButton';
-import {showSuccessToast} from '../../components/Toast';
-import {Toggle} from '../../components/Toggle';
+import {ListRow} from '../../components/lists/ListRow';
+import {OptionList} from '../../components/inputs/OptionList';
+import {TextButton} from '../../components/buttons/TextButton';
+import {showSuccessToast} from '../../components/overlays/Toast';
+import {Toggle} from '../../components/inputs/Toggle';
 import {useCurrentUser} from '../../context/services';
 
 const reasons = ['scam', 'offensive', 'spam', 'other'] as const;

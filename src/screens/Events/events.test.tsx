@@ -54,7 +54,7 @@ describe('Create Event', () => {
     expect(getRequestBodies('post', '/events')).toMatchObject([{coverImageId: 'image-1'}]);
   });
 
-  test('asks before discarding a typed title', async () => {
+  test('asks before discarding an edited title', async () => {
     const {navigation} = await renderEventScreen('CreateEvent');
     fireEvent.changeText(screen.getByLabelText('Event title'), 'Ade’s 40th');
 

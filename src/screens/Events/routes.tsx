@@ -3,14 +3,6 @@ import {EventDashboardScreen} from './dashboard/EventDashboardScreen';
 import {CreateEventScreen} from './form/CreateEventScreen';
 import {EditEventScreen} from './form/EditEventScreen';
 import {EventPreviewScreen} from './form/EventPreviewScreen';
-import type {EventValues} from './form/eventValues';
-
-export type EventRoutes = {
-  CreateEvent: undefined;
-  EditEvent: {eventId: string};
-  EventPreview: {values: EventValues};
-  EventDashboard: {eventId: string};
-};
 
 export const eventScreens = (
   <>

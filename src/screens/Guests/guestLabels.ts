@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type {Schemas} from '../../api/types';
-import type {StatusChipProps} from '../../components/StatusChip';
+import type {StatusChipProps} from '../../components/indicators/StatusChip';
 import type {Tone} from '../../constants/colors';
 import {i18n} from '../../locales/i18n';
 import {formatDate} from '../../utils/dates';

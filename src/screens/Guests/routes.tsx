@@ -1,12 +1,6 @@
-import type {Schemas} from '../../api/types';
 import {Stack} from '../../navigation/Stack';
 import {ImportGuestsScreen} from './import/ImportGuestsScreen';
 import {GuestsScreen} from './list/GuestsScreen';
-
-export type GuestRoutes = {
-  Guests: {eventId: string; filter?: Schemas['GuestFilter']};
-  ImportGuests: {eventId: string};
-};
 
 export const guestScreens = (
   <>

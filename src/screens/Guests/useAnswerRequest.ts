@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useUpdateGuest} from '../../api/guests';
 import type {Schemas} from '../../api/types';
-import {showErrorToast, showSuccessToast} from '../../components/Toast';
+import {showErrorToast, showSuccessToast} from '../../components/overlays/Toast';
 
 export function useAnswerRequest(guest: Schemas['Guest']) {
   const {t} = useTranslation();

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
 import {CoverThumbnail} from '../../components/covers/CoverArt';
-import {EventStatusChip} from '../../components/EventStatusChip';
-import {ListRow} from '../../components/ListRow';
+import {EventStatusChip} from '../../components/indicators/EventStatusChip';
+import {ListRow} from '../../components/lists/ListRow';
 import {formatDate} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 

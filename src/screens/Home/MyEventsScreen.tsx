@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useMyEvents} from '../../api/events';
-import {Header} from '../../components/Header';
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
+import {Header} from '../../components/layout/Header';
+import {PagedList} from '../../components/lists/PagedList';
+import {Screen} from '../../components/layout/Screen';
 import {EventRow} from './EventRow';
 import {NoEventsState} from './NoEventsState';
 

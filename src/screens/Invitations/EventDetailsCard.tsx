@@ -5,12 +5,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {Card} from '../../components/Card';
-import {DetailRow} from '../../components/DetailRow';
-import {DividedRows} from '../../components/Divider';
+import {Card} from '../../components/layout/Card';
+import {DetailRow} from '../../components/lists/DetailRow';
+import {DividedRows} from '../../components/layout/Divider';
 import {Sheet} from '../../components/overlays/Sheet';
 import {useOverlay} from '../../components/overlays/useOverlay';
-import {showErrorToast} from '../../components/Toast';
+import {showErrorToast} from '../../components/overlays/Toast';
 import {useDevice} from '../../context/services';
 import {convertToWat, formatDateTime, formatLongDate, formatTime} from '../../utils/dates';
 import {ThemedRow} from './ThemedRow';
@@ -20,10 +20,12 @@ export type EventDetails = Pick<Schemas['Event'], 'startAt' | 'endAt' | 'venue' 
 /** 6 AM on the second day, counted from the start of the first. */
 const firstNightEndMs = 30 * 60 * 60 * 1000;
 
-/** Formats a moment of the event's first day or night as its time, and any other with its date. */
-function formatEventTime(moment: string, event: EventDetails): string {
-  const offsetMs = Date.parse(moment) - startOfDay(convertToWat(event.startAt)).getTime();
-  return offsetMs >= 0 && offsetMs <= firstNightEndMs ? formatTime(moment) : formatDateTime(moment);
+/** Formats a timestamp of the event's first day or night as its time, and any other with its date. */
+function formatEventTime(timestamp: string, event: EventDetails): string {
+  const offsetMs = Date.parse(timestamp) - startOfDay(convertToWat(event.startAt)).getTime();
+  return offsetMs >= 0 && offsetMs <= firstNightEndMs
+    ? formatTime(timestamp)
+    : formatDateTime(timestamp);
 }
 
 export function EventDetailsCard({

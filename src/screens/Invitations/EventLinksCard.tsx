@@ -5,9 +5,9 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {Card} from '../../components/Card';
-import {DividedRows} from '../../components/Divider';
-import type {IconComponent} from '../../components/Icon';
+import {Card} from '../../components/layout/Card';
+import {DividedRows} from '../../components/layout/Divider';
+import type {IconComponent} from '../../constants/icons';
 import {ThemedRow} from './ThemedRow';
 
 interface EventLinksCardProps {

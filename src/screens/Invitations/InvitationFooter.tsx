@@ -4,8 +4,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasPass} from '../../api/passes';
 import type {Schemas} from '../../api/types';
-import {Button} from '../../components/Button';
-import {ButtonRow} from '../../components/ButtonRow';
+import {Button} from '../../components/buttons/Button';
+import {ButtonRow} from '../../components/buttons/ButtonRow';
 import {ReplyForm} from './ReplyForm';
 
 export function InvitationFooter({invitation}: {invitation: Schemas['Invitation']}) {

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {Button} from '../../components/Button';
+import {Button} from '../../components/buttons/Button';
 import {CoverThumbnail} from '../../components/covers/CoverArt';
-import {ListRow} from '../../components/ListRow';
+import {ListRow} from '../../components/lists/ListRow';
 import {formatDate} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 import {InvitationChip} from './InvitationState';

@@ -4,10 +4,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import type {IconComponent} from '../../components/Icon';
-import {Notice} from '../../components/Notice';
-import {StatusChip} from '../../components/StatusChip';
+import {Notice} from '../../components/indicators/Notice';
+import {StatusChip} from '../../components/indicators/StatusChip';
 import type {Tone} from '../../constants/colors';
+import type {IconComponent} from '../../constants/icons';
 
 type State = Schemas['InvitationState'];
 

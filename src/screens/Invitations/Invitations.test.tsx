@@ -82,7 +82,7 @@ test('a ticket holder cannot change the reply', async () => {
   expect(screen.queryByRole('button', {name: 'Change reply'})).toBeNull();
 });
 
-test('shows the server’s refusal of a reply', async () => {
+test('shows the server’s error for a reply', async () => {
   await renderInvitation(buildInvitation());
   mockServer.onPost(replyPath).reply(409, {code: 'event_ended', message: 'This event has ended.'});
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useMyInvitations} from '../../api/invitations';
-import {Header} from '../../components/Header';
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
+import {Header} from '../../components/layout/Header';
+import {PagedList} from '../../components/lists/PagedList';
+import {Screen} from '../../components/layout/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import type {ScreenProps} from '../../navigation/types';
 import {InvitationRow} from './InvitationRow';

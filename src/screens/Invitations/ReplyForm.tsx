@@ -5,10 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useReply} from '../../api/invitations';
 import type {Schemas} from '../../api/types';
-import {Button} from '../../components/Button';
-import {Stepper} from '../../components/Stepper';
-import {Text} from '../../components/Text';
-import {showErrorToast} from '../../components/Toast';
+import {Button} from '../../components/buttons/Button';
+import {Stepper} from '../../components/inputs/Stepper';
+import {Text} from '../../components/text/Text';
+import {showErrorToast} from '../../components/overlays/Toast';
 import {spacing} from '../../constants/layout';
 
 interface ReplyFormProps {

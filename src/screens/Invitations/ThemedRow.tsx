@@ -1,9 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {Icon, type IconComponent} from '../../components/Icon';
-import {IconBadge} from '../../components/IconBadge';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
+import {Icon} from '../../components/graphics/Icon';
+import {IconBadge} from '../../components/graphics/IconBadge';
+import {Text} from '../../components/text/Text';
+import {Touchable} from '../../components/buttons/Touchable';
+import type {IconComponent} from '../../constants/icons';
 import {spacing} from '../../constants/layout';
 
 interface ThemedRowProps {

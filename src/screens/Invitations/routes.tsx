@@ -3,12 +3,6 @@ import {InvitationScreen} from './InvitationScreen';
 import {InvitationsScreen} from './InvitationsScreen';
 import {PassScreen} from './PassScreen';
 
-export type InvitationRoutes = {
-  Invitations: undefined;
-  Invitation: {token: string};
-  Pass: {token: string};
-};
-
 export const invitationScreens = (
   <>
     <Stack.Screen name="Invitations" component={InvitationsScreen} />

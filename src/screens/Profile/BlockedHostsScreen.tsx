@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {useBlockedHosts, useUnblockHost} from '../../api/safety';
-import {Avatar} from '../../components/Avatar';
-import {Button} from '../../components/Button';
-import {Header} from '../../components/Header';
-import {ListRow} from '../../components/ListRow';
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
+import {Avatar} from '../../components/graphics/Avatar';
+import {Button} from '../../components/buttons/Button';
+import {Header} from '../../components/layout/Header';
+import {ListRow} from '../../components/lists/ListRow';
+import {PagedList} from '../../components/lists/PagedList';
+import {Screen} from '../../components/layout/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 
 export function BlockedHostsScreen() {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useAddContact} from '../../api/auth';
 import type {Schemas} from '../../api/types';
-import {showSuccessToast} from '../../components/Toast';
+import {showSuccessToast} from '../../components/overlays/Toast';
 import type {ScreenProps} from '../../navigation/types';
 import {CodeEntry} from '../Auth/CodeEntry';
 

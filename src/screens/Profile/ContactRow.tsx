@@ -12,9 +12,9 @@ import {
 } from '../../components/forms/FormContactField';
 import {FormSheet} from '../../components/forms/FormSheet';
 import {FormTextField} from '../../components/forms/FormTextField';
-import {IconBadge} from '../../components/IconBadge';
-import {inputPresets} from '../../components/inputPresets';
-import {ListRow} from '../../components/ListRow';
+import {IconBadge} from '../../components/graphics/IconBadge';
+import {inputPresets} from '../../components/inputs/inputPresets';
+import {ListRow} from '../../components/lists/ListRow';
 
 type Channel = ContactValues['channel'];
 

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../components/Card';
-import {DividedRows} from '../../components/Divider';
-import {IconBadge} from '../../components/IconBadge';
-import {ListRow} from '../../components/ListRow';
+import {Card} from '../../components/layout/Card';
+import {DividedRows} from '../../components/layout/Divider';
+import {IconBadge} from '../../components/graphics/IconBadge';
+import {ListRow} from '../../components/lists/ListRow';
 import {useHelpActions} from './useHelpActions';
 
 export function HelpCard() {

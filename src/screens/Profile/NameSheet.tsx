@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useUpdateProfile} from '../../api/auth';
 import {FormSheet} from '../../components/forms/FormSheet';
 import {FormTextField} from '../../components/forms/FormTextField';
-import {inputPresets} from '../../components/inputPresets';
+import {inputPresets} from '../../components/inputs/inputPresets';
 import {useCurrentUser} from '../../context/services';
 
 export function NameSheet({onClose}: {onClose: () => void}) {

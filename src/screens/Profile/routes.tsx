@@ -1,12 +1,6 @@
-import type {Schemas} from '../../api/types';
 import {Stack} from '../../navigation/Stack';
 import {BlockedHostsScreen} from './BlockedHostsScreen';
 import {ContactCodeScreen} from './ContactCodeScreen';
-
-export type ProfileRoutes = {
-  ContactCode: {contact: Schemas['Contact']};
-  BlockedHosts: undefined;
-};
 
 export const profileScreens = (
   <>

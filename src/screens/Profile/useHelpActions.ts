@@ -3,7 +3,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import {useHelpLinks} from '../../api/account';
-import {showErrorToast} from '../../components/Toast';
+import {showErrorToast} from '../../components/overlays/Toast';
 import {useDevice} from '../../context/services';
 
 const linkIcons = {supportUrl: LifeBuoy, termsUrl: FileText, privacyUrl: Lock};

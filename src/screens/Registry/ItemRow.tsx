@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/types';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
 import {formatNaira} from '../../utils/money';
 import {formatCount, joinDetails} from '../../utils/text';

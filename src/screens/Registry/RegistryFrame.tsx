@@ -2,15 +2,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Schemas} from '../../api/types';
-import {Header} from '../../components/Header';
-import {Notice} from '../../components/Notice';
-import {Screen} from '../../components/Screen';
-import {ScrollContent} from '../../components/ScrollContent';
+import type {ReadResult, Schemas} from '../../api/types';
+import {Header} from '../../components/layout/Header';
+import {Notice} from '../../components/indicators/Notice';
+import {Screen} from '../../components/layout/Screen';
+import {ScrollContent} from '../../components/layout/ScrollContent';
 import {EmptyState} from '../../components/states/EmptyState';
 import {QueryState} from '../../components/states/QueryState';
 import {ListSkeleton, Skeleton} from '../../components/states/Skeleton';
-import type {ReadResult} from '../../components/states/StaleDataBanner';
 import {useDevice} from '../../context/services';
 
 const skeleton = (

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {Button, type ButtonProps} from '../../components/Button';
-import {SectionHeader} from '../../components/SectionHeader';
+import {Button, type ButtonProps} from '../../components/buttons/Button';
+import {SectionHeader} from '../../components/layout/SectionHeader';
 import {FundCard} from './FundCard';
 import {FundHero} from './FundHero';
 import {ItemRow} from './ItemRow';

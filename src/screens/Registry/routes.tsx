@@ -5,14 +5,6 @@ import {GuestRegistryScreen} from './giver/GuestRegistryScreen';
 import {RegistryGiftsScreen} from './host/RegistryGiftsScreen';
 import {RegistryScreen} from './host/RegistryScreen';
 
-export type RegistryRoutes = {
-  Registry: {eventId: string};
-  RegistryGifts: {eventId: string};
-  GuestRegistry: {publicSlug: string};
-  Contribute: {publicSlug: string; fundId: string};
-  BuyItem: {publicSlug: string; itemId: string};
-};
-
 export const registryScreens = (
   <>
     <Stack.Screen name="Registry" component={RegistryScreen} />

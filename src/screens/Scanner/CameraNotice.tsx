@@ -1,10 +1,10 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {IconBadge} from '../../components/IconBadge';
-import {Text} from '../../components/Text';
-import {showErrorToast} from '../../components/Toast';
+import {Button} from '../../components/buttons/Button';
+import {IconBadge} from '../../components/graphics/IconBadge';
+import {Text} from '../../components/text/Text';
+import {showErrorToast} from '../../components/overlays/Toast';
 import {spacing} from '../../constants/layout';
 import {useDevice} from '../../context/services';
 

@@ -3,12 +3,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useIsOnline} from '../../api/connectivity';
-import {Header} from '../../components/Header';
-import type {IconButtonProps} from '../../components/IconButton';
-import {Screen} from '../../components/Screen';
+import {Header} from '../../components/layout/Header';
+import type {IconButtonProps} from '../../components/buttons/IconButton';
+import {Screen} from '../../components/layout/Screen';
 import {colors} from '../../constants/colors';
 import {useDevice} from '../../context/services';
-import type {SyncedGate} from '../../sync/CheckInSession';
+import type {SyncedStore} from '../../sync/CheckInSession';
 import {formatCount} from '../../utils/text';
 import {CameraBackdrop} from './CameraBackdrop';
 import {CameraNotice} from './CameraNotice';
@@ -23,18 +23,18 @@ import {useScanning} from './useScanning';
 import {Viewfinder} from './Viewfinder';
 
 /** The scanner of a device that has the guest list. */
-export function Scanner({gate, sync, isVisible}: SyncedGate & {isVisible: boolean}) {
+export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: boolean}) {
   const {t} = useTranslation();
   const {CodeScanner} = useDevice();
-  const {checkedInCount, expectedCount, queuedCount} = useStore(gate.store);
+  const {checkedInCount, expectedCount, queuedCount} = useStore(checkIns.store);
   const hasSyncFailed = useStore(
     sync.store,
     state => state.hasUploadFailed || Boolean(state.downloadError),
   );
   const isOffline = !useIsOnline() || hasSyncFailed;
-  const link = useGateLink(gate);
+  const link = useGateLink(checkIns);
   const camera = useCameraAccess();
-  const scanning = useScanning(gate, link);
+  const scanning = useScanning(checkIns, link);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [openOverlay, setOpenOverlay] = useState<OpenOverlay>();
   const {result} = scanning;
@@ -87,12 +87,12 @@ export function Scanner({gate, sync, isVisible}: SyncedGate & {isVisible: boolea
           onSearch={() => setOpenOverlay({name: 'search'})}
         />
       ) : (
-        <ToolPanel eventId={gate.scope.eventId} hasCamera={hasCamera} onOpen={setOpenOverlay} />
+        <ToolPanel eventId={checkIns.scope.eventId} hasCamera={hasCamera} onOpen={setOpenOverlay} />
       )}
       {openOverlay && (
         <ScannerOverlay
           overlay={openOverlay}
-          gate={gate}
+          checkIns={checkIns}
           link={link}
           scanning={scanning}
           onChange={setOpenOverlay}

@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useStore} from 'zustand';
 import {useIsAppActive} from '../../api/connectivity';
-import {useGate} from '../../context/CheckInProvider';
+import {useCheckInStore} from '../../context/CheckInProvider';
 import {useDevice} from '../../context/services';
 import type {ScreenProps} from '../../navigation/types';
 import {Scanner} from './Scanner';
@@ -10,9 +10,9 @@ import {ScannerPlaceholder} from './ScannerPlaceholder';
 
 export function ScannerScreen({route}: ScreenProps<'Scanner'>) {
   const {eventId} = route.params;
-  const {gate, sync} = useGate(eventId);
+  const {checkIns, sync} = useCheckInStore(eventId);
   const {display} = useDevice();
-  const isReady = useStore(gate.store, state => state.isReady);
+  const isReady = useStore(checkIns.store, state => state.isReady);
   const isFocused = useIsFocused();
   const isVisible = useIsAppActive() && isFocused;
 
@@ -31,5 +31,5 @@ export function ScannerScreen({route}: ScreenProps<'Scanner'>) {
   if (!isReady) {
     return <ScannerPlaceholder sync={sync} />;
   }
-  return <Scanner key={eventId} gate={gate} sync={sync} isVisible={isVisible} />;
+  return <Scanner key={eventId} checkIns={checkIns} sync={sync} isVisible={isVisible} />;
 }

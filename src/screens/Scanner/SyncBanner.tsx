@@ -3,8 +3,8 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../components/Icon';
-import {Text} from '../../components/Text';
+import {Icon} from '../../components/graphics/Icon';
+import {Text} from '../../components/text/Text';
 import {colors} from '../../constants/colors';
 import {
   contentWidthStyle,

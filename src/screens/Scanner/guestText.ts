@@ -1,5 +1,5 @@
 import {i18n} from '../../locales/i18n';
-import type {GuestScan, ScannerGuest} from '../../sync/scan';
+import type {GuestScan, ScannerGuest} from '../../db/scan';
 import {formatRecentTime} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 

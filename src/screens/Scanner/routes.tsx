@@ -2,11 +2,6 @@ import {Stack} from '../../navigation/Stack';
 import {GatesScreen} from './gates/GatesScreen';
 import {ScannerScreen} from './ScannerScreen';
 
-export type ScannerRoutes = {
-  Scanner: {eventId: string};
-  Gates: {eventId: string};
-};
-
 export const scannerScreens = (
   <>
     <Stack.Screen name="Scanner" component={ScannerScreen} />

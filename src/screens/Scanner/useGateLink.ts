@@ -3,13 +3,13 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useDevice} from '../../context/services';
-import type {Gate} from '../../sync/Gate';
+import type {CheckInStore} from '../../sync/CheckInStore';
 import {GateLink} from '../../sync/lan/GateLink';
 
 /** Runs the gate's link, if linking is on, for as long as the caller is mounted. */
-export function useGateLink(gate: Gate): GateLink {
+export function useGateLink(checkIns: CheckInStore): GateLink {
   const {sockets} = useDevice();
-  const [link] = useState(() => new GateLink(gate, sockets));
+  const [link] = useState(() => new GateLink(checkIns, sockets));
 
   useEffect(() => {
     link.resumeLink();

@@ -1,12 +1,12 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {showErrorToast, showSuccessToast} from '../../components/Toast';
+import {showErrorToast, showSuccessToast} from '../../components/overlays/Toast';
 import {useCurrentUser} from '../../context/services';
-import {Checker} from '../../sync/Checker';
-import type {Gate} from '../../sync/Gate';
+import {ScanProcessor} from '../../sync/ScanProcessor';
+import type {CheckInStore} from '../../sync/CheckInStore';
 import type {GateLink} from '../../sync/lan/GateLink';
 import {isLinkCode} from '../../sync/lan/linkCode';
-import type {ScannerGuest} from '../../sync/scan';
+import type {ScannerGuest} from '../../db/scan';
 import type {AdmittedResult, ScanResult} from '../../sync/scanResult';
 import {createRepeatFilter} from './repeatFilter';
 import {resultAppearances, type ShownResult} from './result/resultAppearance';
@@ -18,10 +18,13 @@ const resultTimeoutMs = 30_000;
 export type Scanning = ReturnType<typeof useScanning>;
 
 /** Holds the result on screen, and the checker's actions that change it. */
-export function useScanning(gate: Gate, link: GateLink) {
+export function useScanning(checkIns: CheckInStore, link: GateLink) {
   const {t} = useTranslation();
   const {displayName} = useCurrentUser();
-  const checker = useMemo(() => new Checker(gate, displayName), [gate, displayName]);
+  const processor = useMemo(
+    () => new ScanProcessor(checkIns, displayName),
+    [checkIns, displayName],
+  );
   const [isNewCode] = useState(createRepeatFilter);
   const [result, setResult] = useState<ShownResult>();
   const [resultCount, setResultCount] = useState(0);
@@ -47,7 +50,7 @@ export function useScanning(gate: Gate, link: GateLink) {
       return;
     }
     if (!isLinkCode(code)) {
-      showOutcome(checker.scanPass(code));
+      showOutcome(processor.scanPass(code));
     } else if (link.joinByCode(code)) {
       setResult(undefined);
       playVibration(1);
@@ -66,20 +69,20 @@ export function useScanning(gate: Gate, link: GateLink) {
   }
 
   return {
-    checker,
+    processor,
     result,
     resultCount,
     readCode,
-    getCorrectedTime: () => gate.getCorrectedTime(),
+    getCorrectedTime: () => checkIns.getCorrectedTime(),
     clearResult: () => setResult(undefined),
-    admitGuest: (guest: ScannerGuest) => showOutcome(checker.admitGuest(guest)),
+    admitGuest: (guest: ScannerGuest) => showOutcome(processor.admitGuest(guest)),
     admitRemaining: (guestId: string) =>
-      correctResult(() => showOutcome(checker.admitRemaining(guestId))),
+      correctResult(() => showOutcome(processor.admitRemaining(guestId))),
     changeAdmittedCount: (admitted: AdmittedResult, count: number) =>
-      correctResult(async () => setResult(await checker.changeAdmittedCount(admitted, count))),
+      correctResult(async () => setResult(await processor.changeAdmittedCount(admitted, count))),
     undoResult: (admitted: AdmittedResult) =>
       correctResult(async () => {
-        await checker.undoScan(admitted.scan);
+        await processor.undoScan(admitted.scan);
         setResult(undefined);
         showSuccessToast(t('scanner.undone'));
       }),

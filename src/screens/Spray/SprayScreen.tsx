@@ -8,11 +8,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSprayPage, useStartSpray} from '../../api/sprays';
 import type {Schemas} from '../../api/types';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
+import {Button} from '../../components/buttons/Button';
+import {Card} from '../../components/layout/Card';
 import {Cover} from '../../components/covers/Cover';
 import {CoverTitle} from '../../components/covers/CoverTitle';
-import {createSubmitHandler} from '../../components/forms/createSubmitHandler';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
 import {FormError} from '../../components/forms/FormError';
 import {
@@ -20,19 +19,20 @@ import {
   FormGiverFields,
   selectGiver,
 } from '../../components/forms/FormGiverFields';
-import {Header} from '../../components/Header';
-import {Icon} from '../../components/Icon';
-import {IconBadge} from '../../components/IconBadge';
-import {ListRow} from '../../components/ListRow';
-import {Screen} from '../../components/Screen';
-import {ScrollContent} from '../../components/ScrollContent';
+import {Header} from '../../components/layout/Header';
+import {Icon} from '../../components/graphics/Icon';
+import {IconBadge} from '../../components/graphics/IconBadge';
+import {ListRow} from '../../components/lists/ListRow';
+import {Screen} from '../../components/layout/Screen';
+import {ScrollContent} from '../../components/layout/ScrollContent';
 import {EmptyState} from '../../components/states/EmptyState';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {StaleDataBanner} from '../../components/states/StaleDataBanner';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
 import type {ScreenProps} from '../../navigation/types';
 import {formatNaira} from '../../utils/money';
+import {useCheckoutSubmit} from '../Checkout/useCheckoutSubmit';
 import {AmountPicker} from './AmountPicker';
 import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import {useSprayAmount} from './useSprayAmount';
@@ -61,7 +61,7 @@ interface SprayFormProps {
   onReload: () => void;
 }
 
-/** Stays mounted while gifting is closed, so a pause loses nothing that was typed. */
+/** Stays mounted while gifting is closed, so a pause loses no input. */
 function SprayForm({publicSlug, page, onReload, children}: PropsWithChildren<SprayFormProps>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -69,17 +69,10 @@ function SprayForm({publicSlug, page, onReload, children}: PropsWithChildren<Spr
   const amount = useSprayAmount(page);
   const form = useForm({defaultValues: emptyGiverValues, mode: 'onChange'});
 
-  const submitSpray = createSubmitHandler(form, async giver => {
-    if (amount.kobo !== undefined) {
-      const checkout = await startSpray.mutateAsync({
-        publicSlug,
-        amountKobo: amount.kobo,
-        ...selectGiver(giver),
-      });
-      form.reset(giver);
-      navigation.navigate('Checkout', checkout);
-    }
-  });
+  const submitSpray = useCheckoutSubmit(form, giver =>
+    // Pay is disabled without an amount.
+    startSpray.mutateAsync({publicSlug, amountKobo: amount.kobo ?? 0, ...selectGiver(giver)}),
+  );
 
   const footer = (
     <>

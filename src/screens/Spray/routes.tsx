@@ -3,13 +3,6 @@ import {ThrowNotesScreen} from './notes/ThrowNotesScreen';
 import {SpraySetupScreen} from './setup/SpraySetupScreen';
 import {SprayScreen} from './SprayScreen';
 
-export type SprayRoutes = {
-  SpraySetup: {eventId: string};
-  /** A new `previousPaymentId` clears the form for the next spray. */
-  Spray: {publicSlug: string; previousPaymentId?: string};
-  ThrowNotes: {paymentId: string};
-};
-
 export const sprayScreens = (
   <>
     <Stack.Screen name="SpraySetup" component={SpraySetupScreen} />

@@ -14,7 +14,7 @@ export interface SprayAmount {
   setCustomInput: (input: string) => void;
 }
 
-/** Holds the choice between a preset, at first the middle one, and a typed amount. */
+/** Holds the choice between a preset, at first the middle one, and a custom amount. */
 export function useSprayAmount({presetsKobo, minKobo, maxKobo}: Schemas['SprayPage']): SprayAmount {
   const {t} = useTranslation();
   const [choice, setChoice] = useState<number | string>();

@@ -8,7 +8,7 @@ import {
   type ContactValues,
 } from '../../components/forms/FormContactField';
 import {FormSheet} from '../../components/forms/FormSheet';
-import {showSuccessToast} from '../../components/Toast';
+import {showSuccessToast} from '../../components/overlays/Toast';
 import {AssignmentFields, type AssignmentValues} from './AssignmentFields';
 
 type FormValues = ContactValues & AssignmentValues;

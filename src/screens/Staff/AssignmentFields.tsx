@@ -6,8 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Schemas} from '../../api/types';
 import {FormTextField} from '../../components/forms/FormTextField';
-import {OptionList} from '../../components/OptionList';
-import {Text} from '../../components/Text';
+import {OptionList} from '../../components/inputs/OptionList';
+import {Text} from '../../components/text/Text';
 
 export type AssignmentValues = Required<Schemas['StaffChanges']>;
 

@@ -1,10 +1,10 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {Avatar} from '../../components/Avatar';
-import {IconBadge} from '../../components/IconBadge';
-import {ListRow} from '../../components/ListRow';
-import {StatusChip} from '../../components/StatusChip';
+import {Avatar} from '../../components/graphics/Avatar';
+import {IconBadge} from '../../components/graphics/IconBadge';
+import {ListRow} from '../../components/lists/ListRow';
+import {StatusChip} from '../../components/indicators/StatusChip';
 import type {Tone} from '../../constants/colors';
 import {formatPhone, joinDetails} from '../../utils/text';
 

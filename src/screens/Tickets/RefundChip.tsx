@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {StatusChip} from '../../components/StatusChip';
+import {StatusChip} from '../../components/indicators/StatusChip';
 
 const outcomeTones = {refunded: 'neutral', awaiting_funds: 'warning', failed: 'error'} as const;
 

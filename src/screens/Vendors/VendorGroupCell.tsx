@@ -1,8 +1,8 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/types';
-import {Divider} from '../../components/Divider';
-import {Text} from '../../components/Text';
+import {Divider} from '../../components/layout/Divider';
+import {Text} from '../../components/text/Text';
 import {colors} from '../../constants/colors';
 import {radii, spacing} from '../../constants/layout';
 

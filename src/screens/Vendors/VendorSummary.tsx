@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/types';
 import {useVendorTotals} from '../../api/vendors';
-import {Card} from '../../components/Card';
-import {FilterPill} from '../../components/FilterPill';
-import {ProgressRing} from '../../components/Progress';
-import {Text} from '../../components/Text';
+import {Card} from '../../components/layout/Card';
+import {FilterPill} from '../../components/inputs/FilterPill';
+import {ProgressRing} from '../../components/indicators/Progress';
+import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
 import {formatNaira} from '../../utils/money';
 

@@ -9,7 +9,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Store from 'lucide-react-native/icons/store';
 import Wine from 'lucide-react-native/icons/wine';
-import type {IconComponent} from '../../components/Icon';
+import type {IconComponent} from '../../constants/icons';
 import {i18n} from '../../locales/i18n';
 
 const categoryIcons = {

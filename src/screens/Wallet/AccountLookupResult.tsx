@@ -5,8 +5,8 @@ import Search from 'lucide-react-native/icons/search';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import type {Schemas} from '../../api/types';
-import {Notice} from '../../components/Notice';
-import {TextButton} from '../../components/TextButton';
+import {Notice} from '../../components/indicators/Notice';
+import {TextButton} from '../../components/buttons/TextButton';
 import {colors} from '../../constants/colors';
 
 /** An error in the account number is left to its field. */

@@ -3,11 +3,11 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/types';
-import {Card} from '../../components/Card';
-import {IconBadge} from '../../components/IconBadge';
-import {ListRow} from '../../components/ListRow';
-import {StatusChip} from '../../components/StatusChip';
-import {Text} from '../../components/Text';
+import {Card} from '../../components/layout/Card';
+import {IconBadge} from '../../components/graphics/IconBadge';
+import {ListRow} from '../../components/lists/ListRow';
+import {StatusChip} from '../../components/indicators/StatusChip';
+import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
 
 interface BankAccountCardProps {

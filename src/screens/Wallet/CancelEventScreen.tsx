@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCancelEvent, useCancellationPreview} from '../../api/cancellation';
-import {Button} from '../../components/Button';
-import {ButtonRow} from '../../components/ButtonRow';
-import {EventHeader} from '../../components/EventHeader';
+import {Button} from '../../components/buttons/Button';
+import {ButtonRow} from '../../components/buttons/ButtonRow';
+import {EventHeader} from '../../components/layout/EventHeader';
 import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
-import {Screen} from '../../components/Screen';
-import {ScrollContent} from '../../components/ScrollContent';
+import {Screen} from '../../components/layout/Screen';
+import {ScrollContent} from '../../components/layout/ScrollContent';
 import {QueryState} from '../../components/states/QueryState';
-import {showSuccessToast} from '../../components/Toast';
+import {showSuccessToast} from '../../components/overlays/Toast';
 import type {ScreenProps} from '../../navigation/types';
 import {CancellationConsequences} from './CancellationConsequences';
 

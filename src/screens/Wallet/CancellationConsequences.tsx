@@ -6,11 +6,11 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Ticket from 'lucide-react-native/icons/ticket';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {DividedRows} from '../../components/Divider';
-import {IconBadge} from '../../components/IconBadge';
-import {ListRow} from '../../components/ListRow';
-import {Notice} from '../../components/Notice';
-import {Text} from '../../components/Text';
+import {DividedRows} from '../../components/layout/Divider';
+import {IconBadge} from '../../components/graphics/IconBadge';
+import {ListRow} from '../../components/lists/ListRow';
+import {Notice} from '../../components/indicators/Notice';
+import {Text} from '../../components/text/Text';
 import {formatNaira} from '../../utils/money';
 import {formatCount} from '../../utils/text';
 

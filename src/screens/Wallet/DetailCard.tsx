@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
-import {Card} from '../../components/Card';
-import {DividedRows} from '../../components/Divider';
+import {Card} from '../../components/layout/Card';
+import {DividedRows} from '../../components/layout/Divider';
 
 /** A group of DetailRows in a sheet. */
 export function DetailCard({children}: PropsWithChildren) {

@@ -3,12 +3,12 @@ import Heart from 'lucide-react-native/icons/heart';
 import Share from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
 import {useShareWalletFile, type WalletFile} from '../../api/wallet';
-import {Card} from '../../components/Card';
-import {DividedRows} from '../../components/Divider';
-import type {IconComponent} from '../../components/Icon';
-import {IconBadge} from '../../components/IconBadge';
-import {IconButton} from '../../components/IconButton';
-import {ListRow} from '../../components/ListRow';
+import {Card} from '../../components/layout/Card';
+import {DividedRows} from '../../components/layout/Divider';
+import {IconBadge} from '../../components/graphics/IconBadge';
+import {IconButton} from '../../components/buttons/IconButton';
+import {ListRow} from '../../components/lists/ListRow';
+import type {IconComponent} from '../../constants/icons';
 
 export function ExportCard({eventId}: {eventId: string}) {
   return (

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {DetailRow} from '../../components/DetailRow';
+import {DetailRow} from '../../components/lists/DetailRow';
 import {Sheet} from '../../components/overlays/Sheet';
 import {useOverlay} from '../../components/overlays/useOverlay';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/text/Text';
 import {formatNaira} from '../../utils/money';
 import {DetailCard} from './DetailCard';
 

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {IconBadge} from '../../components/IconBadge';
-import {ListRow} from '../../components/ListRow';
-import {Text} from '../../components/Text';
+import {IconBadge} from '../../components/graphics/IconBadge';
+import {ListRow} from '../../components/lists/ListRow';
+import {Text} from '../../components/text/Text';
 import {tones} from '../../constants/colors';
 import {i18n} from '../../locales/i18n';
 import {formatDateTime} from '../../utils/dates';

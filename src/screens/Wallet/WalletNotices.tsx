@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {Notice} from '../../components/Notice';
+import {Notice} from '../../components/indicators/Notice';
 import {formatNaira} from '../../utils/money';
 
 export function WalletNotices({wallet}: {wallet: Schemas['Wallet']}) {

@@ -178,7 +178,7 @@ describe('withdrawing', () => {
     ]);
   });
 
-  test('shows the server’s refusal in the sheet', async () => {
+  test('shows the server’s error in the sheet', async () => {
     await enterAmount('5000');
     const message = 'Withdrawals are paused.';
     mockServer.onPost('/payouts').reply(409, {code: 'negative_wallet', message});

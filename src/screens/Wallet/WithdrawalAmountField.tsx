@@ -1,15 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, useWindowDimensions, View} from 'react-native';
 import type {Schemas} from '../../api/types';
-import {FieldError} from '../../components/FieldError';
-import {FilterPill} from '../../components/FilterPill';
-import {inputPresets} from '../../components/inputPresets';
-import {Text} from '../../components/Text';
+import {FieldError} from '../../components/inputs/FieldError';
+import {FilterPill} from '../../components/inputs/FilterPill';
+import {inputPresets} from '../../components/inputs/inputPresets';
+import {Text} from '../../components/text/Text';
 import {colors} from '../../constants/colors';
 import {spacing} from '../../constants/layout';
 import {fontFamilies, inputTextStyle, typography} from '../../constants/typography';
 import {formatNaira} from '../../utils/money';
-import {formatTypedAmount, suggestAmounts} from './withdrawalAmount';
+import {formatAmountInput, suggestAmounts} from './withdrawalAmount';
 
 /** The most characters that fit a 320-point screen at the large size. */
 const maxLargeTextLength = 10;
@@ -47,7 +47,7 @@ export function WithdrawalAmountField({
           allowFontScaling={false}
           maxLength={18}
           value={value}
-          onChangeText={text => onChange(formatTypedAmount(text))}
+          onChangeText={text => onChange(formatAmountInput(text))}
           style={[styles.input, value.length > maxLargeTextLength && styles.longInput]}
         />
         <FieldError message={error} align="center" />

@@ -4,13 +4,6 @@ import {CancelEventScreen} from './CancelEventScreen';
 import {TransactionsScreen} from './TransactionsScreen';
 import {WalletScreen} from './WalletScreen';
 
-export type WalletRoutes = {
-  Wallet: {eventId: string};
-  Transactions: {eventId: string};
-  BankAccount: {eventId: string};
-  CancelEvent: {eventId: string};
-};
-
 export const walletScreens = (
   <>
     <Stack.Screen name="Wallet" component={WalletScreen} />

@@ -8,8 +8,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type {Schemas} from '../../api/types';
-import type {IconComponent} from '../../components/Icon';
 import type {Tone} from '../../constants/colors';
+import type {IconComponent} from '../../constants/icons';
 import {i18n} from '../../locales/i18n';
 import {formatNaira} from '../../utils/money';
 

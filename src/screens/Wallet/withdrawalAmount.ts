@@ -12,7 +12,7 @@ export function suggestAmounts(availableKobo: number, count: number): number[] {
 }
 
 /** Adds the naira sign and thousands separators while the host types, keeping unfinished decimals. */
-export function formatTypedAmount(input: string): string {
+export function formatAmountInput(input: string): string {
   const bareInput = input.replace(/[₦,]/g, '');
   const [, whole, decimals = ''] = /^(\d{1,10})(\.\d*)?$/.exec(bareInput) ?? [];
   return whole ? formatNaira(requireKobo(whole)) + decimals : bareInput;

@@ -28,15 +28,15 @@ afterEach(() => {
 
 async function createDevice(secret = eventSecret) {
   const device = await createGate(guests, {secret});
-  const link = new GateLink(device.gate, nodeSockets);
+  const link = new GateLink(device.checkIns, nodeSockets);
   openLinks.push(link);
   return {...device, link};
 }
 
 const waitForGateCount = ({link}, expected) =>
   waitForState(link.store, state => state.gateCount === expected);
-const waitForCheckIns = ({gate}, expected) =>
-  waitForState(gate.store, state => state.checkedInCount === expected);
+const waitForCheckIns = ({checkIns}, expected) =>
+  waitForState(checkIns.store, state => state.checkedInCount === expected);
 
 async function startServer() {
   const device = await createDevice();
@@ -95,11 +95,11 @@ describe('linked gates', () => {
       [1, 2, 3].map(() => joinServer(server)),
     );
 
-    const {scan} = await scanningDevice.checker.scanPass(passCode);
+    const {scan} = await scanningDevice.processor.scanPass(passCode);
 
     for (const device of [server, ...otherClients]) {
       await waitForCheckIns(device, 1);
-      expect(await device.checker.scanPass(passCode)).toMatchObject({
+      expect(await device.processor.scanPass(passCode)).toMatchObject({
         kind: 'duplicate',
         firstScan: scan,
       });
@@ -120,23 +120,23 @@ describe('linked gates', () => {
   test('an undo reaches the other gates', async () => {
     const server = await startServer();
     const client = await joinServer(server);
-    const {scan} = await server.checker.scanPass(passCode);
+    const {scan} = await server.processor.scanPass(passCode);
     await waitForCheckIns(client, 1);
 
-    await server.checker.undoScan(scan);
+    await server.processor.undoScan(scan);
 
     await waitForCheckIns(client, 0);
-    expect(await client.checker.scanPass(passCode)).toMatchObject({kind: 'admitted'});
+    expect(await client.processor.scanPass(passCode)).toMatchObject({kind: 'admitted'});
   });
 
   test('a late joiner receives every earlier scan', async () => {
     const server = await startServer();
-    await Promise.all(guests.map(arrival => server.checker.scanPass(getPassCode(arrival))));
+    await Promise.all(guests.map(arrival => server.processor.scanPass(getPassCode(arrival))));
 
     const client = await joinServer(server);
 
     await waitForCheckIns(client, guests.length);
-    expect(client.checker.listRecentScans()).toEqual([]);
+    expect(client.processor.listRecentScans()).toEqual([]);
   });
 
   test('a gate keeps scanning without the LAN server and catches up when it returns', async () => {
@@ -144,8 +144,8 @@ describe('linked gates', () => {
     const client = await joinServer(server);
     server.link.stopLinking();
     await waitForGateCount(client, 0);
-    expect(await client.checker.scanPass(passCode)).toMatchObject({kind: 'admitted'});
-    await server.checker.scanPass(getPassCode(guests[1]));
+    expect(await client.processor.scanPass(passCode)).toMatchObject({kind: 'admitted'});
+    await server.processor.scanPass(getPassCode(guests[1]));
 
     server.link.startServer(server.address.port);
 
@@ -159,7 +159,7 @@ describe('linked gates', () => {
       .spyOn(client.device.storage, 'setMany')
       .mockRejectedValueOnce(new Error('disk full'));
 
-    await server.checker.scanPass(passCode);
+    await server.processor.scanPass(passCode);
 
     await waitForCheckIns(client, 1);
     expect(setMany).toHaveBeenCalledTimes(2);
@@ -169,13 +169,15 @@ describe('linked gates', () => {
     const server = await startServer();
     const devices = [server, await joinServer(server), await joinServer(server)];
     await Promise.all(
-      devices.map((device, index) => device.checker.scanPass(getPassCode(guests[index]))),
+      devices.map((device, index) => device.processor.scanPass(getPassCode(guests[index]))),
     );
     await Promise.all(devices.map(device => waitForCheckIns(device, 3)));
     const apiServer = createFakeCheckInServer(guests);
     const api = {sendRequest: async (_method, _path, {body}) => apiServer.syncScans(body)};
 
-    const responses = await Promise.all(devices.map(({gate}) => uploadBatch(api, gate, true)));
+    const responses = await Promise.all(
+      devices.map(({checkIns}) => uploadBatch(api, checkIns, true)),
+    );
 
     expect(responses.map(({results}) => results.length)).toEqual([1, 1, 1]);
     expect(guests.slice(0, 3).map(({id}) => apiServer.getGuest(id).scans.length)).toEqual([
@@ -211,7 +213,7 @@ describe('frames', () => {
     );
 
     await waitForCheckIns(server, 2);
-    expect(server.gate.log.listScans()).toHaveLength(2);
+    expect(server.checkIns.log.listScans()).toHaveLength(2);
   });
 
   test('split at every byte are reassembled', async () => {
@@ -224,12 +226,12 @@ describe('frames', () => {
     }
 
     await waitForCheckIns(server, 1);
-    expect(server.gate.findCheckIn(guest.id).firstScan.checkerName).toBe('Ngọzị Eze');
+    expect(server.checkIns.findCheckIn(guest.id).firstScan.checkerName).toBe('Ngọzị Eze');
   });
 
   test('carry no secret, pass code or guest name', async () => {
     const server = await startServer();
-    await server.checker.scanPass(passCode);
+    await server.processor.scanPass(passCode);
     const peer = await connectRawPeer(server);
 
     peer.socket.end(peer.hello + peer.codec.encodeMessage({type: 'ping'}));
@@ -244,12 +246,12 @@ describe('frames', () => {
 
 describe('a peer is disconnected, and exchanges no scan, after it sends', () => {
   async function expectDisconnection(server, peer, text) {
-    await server.checker.scanPass(getPassCode(guests[1]));
+    await server.processor.scanPass(getPassCode(guests[1]));
 
     peer.socket.write(text);
 
     await peer.closed;
-    expect(server.gate.findCheckIn(guest.id)).toBeUndefined();
+    expect(server.checkIns.findCheckIn(guest.id)).toBeUndefined();
     expect(peer.receivedText).not.toContain(guests[1].id);
   }
 
@@ -296,7 +298,7 @@ describe('a peer is disconnected, and exchanges no scan, after it sends', () => 
   test('nothing until the idle timeout', async () => {
     jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate']});
     const server = await startServer();
-    await server.checker.scanPass(passCode);
+    await server.processor.scanPass(passCode);
     const peer = await connectRawPeer(server);
 
     jest.advanceTimersByTime(idleTimeoutMs);

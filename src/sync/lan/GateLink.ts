@@ -2,7 +2,7 @@ import {createStore} from 'zustand/vanilla';
 import {buildRecordKey} from '../../db/checkInRecords';
 import {openRecord, type StoredRecord} from '../../db/storedRecord';
 import type {TcpAddress, TcpSockets} from '../../device/sockets';
-import type {Gate} from '../Gate';
+import type {CheckInStore} from '../CheckInStore';
 import type {Endpoint, EndpointStatus} from './endpoint';
 import {LanClient} from './LanClient';
 import {LanServer} from './LanServer';
@@ -27,8 +27,8 @@ export class GateLink {
   private endpoint?: Endpoint;
   private isSuspended = false;
 
-  constructor(private readonly gate: Gate, private readonly sockets: TcpSockets) {
-    this.record = openRecord(gate.device.storage, buildRecordKey(gate.scope, 'link'));
+  constructor(private readonly checkIns: CheckInStore, private readonly sockets: TcpSockets) {
+    this.record = openRecord(checkIns.device.storage, buildRecordKey(checkIns.scope, 'link'));
   }
 
   startServer(port = linkPort): void {
@@ -91,7 +91,7 @@ export class GateLink {
 
   private createEndpoint(settings: LinkSettings): Endpoint {
     const options = {
-      gate: this.gate,
+      checkIns: this.checkIns,
       sockets: this.sockets,
       onStatusChange: (status: EndpointStatus) => this.store.setState(status),
     };
@@ -107,6 +107,6 @@ export class GateLink {
   }
 
   private createSigner(): Signer {
-    return createLinkSigner(this.gate.device.crypto, this.gate.getEventSecret());
+    return createLinkSigner(this.checkIns.device.crypto, this.checkIns.getEventSecret());
   }
 }

@@ -33,7 +33,7 @@ export class LanClient implements Endpoint {
       socket.destroy();
       return;
     }
-    this.peer = new PeerConnection(this.options.gate, socket, 'client', {
+    this.peer = new PeerConnection(this.options.checkIns, socket, 'client', {
       onMessage: message => this.receiveMessage(message),
       onClose: () => this.scheduleReconnect(),
     });

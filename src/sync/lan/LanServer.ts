@@ -56,7 +56,7 @@ export class LanServer implements Endpoint {
       socket.destroy();
       return;
     }
-    const peer = new PeerConnection(this.options.gate, socket, 'server', {
+    const peer = new PeerConnection(this.options.checkIns, socket, 'server', {
       onMessage: message => {
         if (message.type === 'ping') {
           this.publishGateCount();

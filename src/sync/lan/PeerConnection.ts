@@ -1,6 +1,6 @@
 import type {TcpSocket} from '../../device/sockets';
-import type {Gate} from '../Gate';
-import type {Scan} from '../scan';
+import type {CheckInStore} from '../CheckInStore';
+import type {Scan} from '../../db/scan';
 import {FrameCodec, type LinkRole} from './FrameCodec';
 import {createLinkSigner} from './linkCode';
 import {buildScanMessages, type LinkMessage} from './messages';
@@ -21,14 +21,14 @@ export class PeerConnection {
   private isClosed = false;
 
   constructor(
-    private readonly gate: Gate,
+    private readonly checkIns: CheckInStore,
     private readonly socket: TcpSocket,
     role: LinkRole,
     private readonly handlers: PeerHandlers,
   ) {
-    const {crypto} = gate.device;
+    const {crypto} = checkIns.device;
     this.codec = new FrameCodec(
-      createLinkSigner(crypto, gate.getEventSecret()),
+      createLinkSigner(crypto, checkIns.getEventSecret()),
       role,
       crypto.createUuid(),
     );
@@ -75,12 +75,12 @@ export class PeerConnection {
     }
     this.resetIdleTimer();
     if (message.type !== 'hello' && !this.isAuthenticated) {
-      this.unsubscribeFromScans = this.gate.subscribeToScans(scans => this.sendScans(scans));
-      this.sendScans(this.gate.log.listScans());
+      this.unsubscribeFromScans = this.checkIns.subscribeToScans(scans => this.sendScans(scans));
+      this.sendScans(this.checkIns.log.listScans());
     }
     if (message.type === 'scans') {
       // After a failed write, the reconnection delivers the scans again.
-      this.gate.saveLinkedScans(message.scans).catch(() => this.closeConnection());
+      this.checkIns.saveLinkedScans(message.scans).catch(() => this.closeConnection());
     }
     this.handlers.onMessage(message);
   }

@@ -1,5 +1,5 @@
 import type {TcpSockets} from '../../device/sockets';
-import type {Gate} from '../Gate';
+import type {CheckInStore} from '../CheckInStore';
 
 export const reconnectDelayMs = 1000;
 
@@ -11,7 +11,7 @@ export interface EndpointStatus {
 }
 
 export interface EndpointOptions {
-  gate: Gate;
+  checkIns: CheckInStore;
   sockets: TcpSockets;
   onStatusChange(status: EndpointStatus): void;
 }

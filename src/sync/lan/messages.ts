@@ -1,5 +1,5 @@
 import {uuidPattern} from '../passCode';
-import type {Scan} from '../scan';
+import type {Scan} from '../../db/scan';
 
 export type LinkMessage =
   | {type: 'hello'; nonce: string}

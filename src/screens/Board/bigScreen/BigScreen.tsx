@@ -6,21 +6,21 @@ import {Pressable, StatusBar, StyleSheet, useWindowDimensions, View} from 'react
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBoard} from '../../../api/board';
 import {Pattern} from '../../../components/covers/Pattern';
-import {IconButton} from '../../../components/IconButton';
-import {ScrollContent} from '../../../components/ScrollContent';
+import {IconButton} from '../../../components/buttons/IconButton';
+import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {getVisibleData, QueryPlaceholder} from '../../../components/states/QueryState';
 import {Skeleton} from '../../../components/states/Skeleton';
 import {spacing} from '../../../constants/layout';
 import {createEventTheme, themeColors} from '../../../constants/themes';
 import {useDevice} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
-import {useArrival} from '../useArrival';
+import {useGiftHighlight} from '../useGiftHighlight';
 import {FallingNotes} from './FallingNotes';
-import {Stage} from './Stage';
-import {stageLayout} from './stageLayout';
+import {BigScreenCanvas} from './BigScreenCanvas';
+import {canvasLayout} from './canvasLayout';
 import {useFallingNotes} from './useFallingNotes';
 
-const notesPerArrival = 6;
+const notesPerHighlight = 6;
 const controlsTimeoutMs = 5000;
 
 export function BigScreen({route, navigation}: ScreenProps<'BigScreen'>) {
@@ -28,9 +28,9 @@ export function BigScreen({route, navigation}: ScreenProps<'BigScreen'>) {
   const {Gradient} = useDevice();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const scale = useStageScale();
+  const scale = useCanvasScale();
   const {isVisible: isCloseVisible, show: showClose} = useTimedVisibility();
-  const {arrival, listener: arrivalListener} = useArrival();
+  const {highlight, listener: arrivalListener} = useGiftHighlight();
   const {notes, addNotes, removeNote} = useFallingNotes();
   const listener = useMemo(
     () => ({...arrivalListener, onNotes: addNotes}),
@@ -40,23 +40,27 @@ export function BigScreen({route, navigation}: ScreenProps<'BigScreen'>) {
   const board = getVisibleData(query);
   const themeColor = board?.settings.themeColor ?? themeColors.indigo;
   const theme = createEventTheme(themeColor);
-  const bandHeight = Math.round(stageLayout.bandHeight * scale);
+  const bandHeight = Math.round(canvasLayout.bandHeight * scale);
 
   useAwakeLandscape();
   useEffect(() => {
-    if (arrival) {
-      addNotes({count: notesPerArrival});
+    if (highlight) {
+      addNotes({count: notesPerHighlight});
     }
-  }, [arrival, addNotes]);
+  }, [highlight, addNotes]);
 
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={showClose} style={styles.screen}>
       {isFocused && <StatusBar hidden />}
       <Gradient colors={[theme.background, theme.dark]} locations={[0.2, 1]} />
       {board ? (
-        <Stage board={board} arrival={arrival} isConnected={!query.error} scale={scale}>
+        <BigScreenCanvas
+          board={board}
+          highlight={highlight}
+          isConnected={!query.error}
+          scale={scale}>
           <FallingNotes notes={notes} onFinish={removeNote} />
-        </Stage>
+        </BigScreenCanvas>
       ) : (
         <View style={[StyleSheet.absoluteFill, {paddingTop: bandHeight}]}>
           <ScrollContent>
@@ -93,12 +97,12 @@ function useAwakeLandscape() {
   );
 }
 
-/** Returns the factor that fits the stage between the notch and its mirror image. */
-function useStageScale(): number {
+/** Returns the factor that fits the canvas between the notch and its mirror image. */
+function useCanvasScale(): number {
   const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const safeWidth = width - 2 * Math.max(insets.left, insets.right);
-  return Math.min(safeWidth / stageLayout.width, height / stageLayout.height);
+  return Math.min(safeWidth / canvasLayout.width, height / canvasLayout.height);
 }
 
 /** The hall sees this screen when the phone is mirrored, so its control shows only after a tap. */

@@ -10,15 +10,15 @@ import Animated, {
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
-import {GiftNote} from '../../../components/GiftNote';
-import {stageLayout} from './stageLayout';
+import {GiftNote} from '../../../components/graphics/GiftNote';
+import {canvasLayout} from './canvasLayout';
 import type {FallingNote} from './useFallingNotes';
 
 const fallDurationMs = 2400;
 /** The layer starts to the right of the QR panel and clips its notes, so none covers the code. */
-const layerLeft = stageLayout.margin + stageLayout.qrPanelWidth;
+const layerLeft = canvasLayout.margin + canvasLayout.qrPanelWidth;
 const startY = -200;
-const endY = stageLayout.height + 40;
+const endY = canvasLayout.height + 40;
 
 interface FallingNotesProps {
   notes: FallingNote[];
@@ -42,7 +42,7 @@ function pickNumber(min: number, max: number): number {
 function pickTrajectory() {
   return {
     width: pickNumber(48, 90),
-    x: pickNumber(120, stageLayout.width - layerLeft - 200),
+    x: pickNumber(120, canvasLayout.width - layerLeft - 200),
     drift: pickNumber(-100, 100),
     angle: pickNumber(-60, 60),
     spin: pickNumber(-280, 280),

@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {illustrations} from '../../../assets/illustrations';
-import {Icon} from '../../../components/Icon';
-import {QrCode} from '../../../components/QrCode';
+import {Icon} from '../../../components/graphics/Icon';
+import {QrCode} from '../../../components/graphics/QrCode';
 import {colors} from '../../../constants/colors';
 import {radii} from '../../../constants/layout';
-import {stageLayout} from './stageLayout';
-import {StageText} from './StageText';
+import {canvasLayout} from './canvasLayout';
+import {CanvasText} from './CanvasText';
 
 const urlTextProps = {
   size: 40,
@@ -28,21 +28,21 @@ export const QrPanel = memo(function QrPanelView({settings, hasFund}: QrPanelPro
   const {t} = useTranslation();
   return (
     <View style={styles.panel}>
-      <StageText isDisplay size={69} lineHeight={80} color="textPrimary">
+      <CanvasText isDisplay size={69} lineHeight={80} color="textPrimary">
         {t(hasFund ? 'board.bigScreen.scanToGive' : 'board.bigScreen.scanToSpray')}
-      </StageText>
+      </CanvasText>
       <View style={styles.code}>
         <QrCode value={settings.giftUrl} size={382} label={t('board.bigScreen.qrCode')} />
       </View>
-      <StageText {...urlTextProps}>{new URL(settings.giftUrl).host}</StageText>
-      <StageText {...urlTextProps}>{`/s/${settings.publicSlug}${
+      <CanvasText {...urlTextProps}>{new URL(settings.giftUrl).host}</CanvasText>
+      <CanvasText {...urlTextProps}>{`/s/${settings.publicSlug}${
         hasFund ? '/gifts' : ''
-      }`}</StageText>
+      }`}</CanvasText>
       <View style={styles.pill}>
         <Icon icon={Smartphone} size={36} />
-        <StageText size={34} color="textPrimary">
+        <CanvasText size={34} color="textPrimary">
           {t('board.bigScreen.noAppNeeded')}
-        </StageText>
+        </CanvasText>
       </View>
     </View>
   );
@@ -59,22 +59,22 @@ export function ClosedPanel() {
         resizeMode="contain"
         style={styles.illustration}
       />
-      <StageText {...textProps} isDisplay size={88} lineHeight={96}>
+      <CanvasText {...textProps} isDisplay size={88} lineHeight={96}>
         {t('board.closed')}
-      </StageText>
-      <StageText {...textProps} size={34} weight="regular">
+      </CanvasText>
+      <CanvasText {...textProps} size={34} weight="regular">
         {t('board.bigScreen.closedMessage')}
-      </StageText>
+      </CanvasText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: {
-    width: stageLayout.qrPanelWidth,
+    width: canvasLayout.qrPanelWidth,
     alignItems: 'center',
     paddingVertical: 40,
-    borderRadius: stageLayout.radius,
+    borderRadius: canvasLayout.radius,
     backgroundColor: colors.surface,
   },
   code: {marginTop: -12, marginBottom: -18, zIndex: -1},

@@ -3,11 +3,11 @@ import Activity from 'lucide-react-native/icons/activity';
 import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '../../../api/connectivity';
 import type {Schemas} from '../../../api/types';
-import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
-import {ListRow} from '../../../components/ListRow';
-import {ProgressRing} from '../../../components/Progress';
-import {StatusChip} from '../../../components/StatusChip';
+import {Card} from '../../../components/layout/Card';
+import {Icon} from '../../../components/graphics/Icon';
+import {ListRow} from '../../../components/lists/ListRow';
+import {ProgressRing} from '../../../components/indicators/Progress';
+import {StatusChip} from '../../../components/indicators/StatusChip';
 import {formatCount} from '../../../utils/text';
 import {healthAppearances} from '../../CommandCenter/healthAppearances';
 

@@ -9,8 +9,8 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
-import {computePercentage} from '../../../components/Progress';
-import {StatTile, TileGrid} from '../../../components/StatTile';
+import {computePercentage} from '../../../components/indicators/Progress';
+import {StatTile, TileGrid} from '../../../components/indicators/StatTile';
 import {formatNaira} from '../../../utils/money';
 import {formatCount, joinDetails} from '../../../utils/text';
 

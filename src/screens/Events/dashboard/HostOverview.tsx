@@ -2,7 +2,7 @@ import {useDashboard} from '../../../api/reports';
 import type {Schemas} from '../../../api/types';
 import {QueryState} from '../../../components/states/QueryState';
 import {Skeleton} from '../../../components/states/Skeleton';
-import {TileGridSkeleton} from '../../../components/StatTile';
+import {TileGridSkeleton} from '../../../components/indicators/StatTile';
 import {CommandCenterTile} from './CommandCenterTile';
 import {DashboardTiles} from './DashboardTiles';
 import {SetupChecklist} from './SetupChecklist';

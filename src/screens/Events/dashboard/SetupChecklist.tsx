@@ -3,11 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/types';
-import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
-import {SelectionMark} from '../../../components/SelectionMark';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import {Card} from '../../../components/layout/Card';
+import {Icon} from '../../../components/graphics/Icon';
+import {SelectionMark} from '../../../components/inputs/SelectionMark';
+import {Text} from '../../../components/text/Text';
+import {Touchable} from '../../../components/buttons/Touchable';
 import {minTouchSize, spacing} from '../../../constants/layout';
 
 export function SetupChecklist({

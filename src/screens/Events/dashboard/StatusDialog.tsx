@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useChangeEventStatus, type StatusAction} from '../../../api/events';
 import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
-import {showSuccessToast} from '../../../components/Toast';
+import {showSuccessToast} from '../../../components/overlays/Toast';
 
 interface StatusDialogProps {
   eventId: string;

@@ -3,14 +3,14 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import {useController, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card} from '../../../components/Card';
-import {DetailRow} from '../../../components/DetailRow';
-import {DividedRows} from '../../../components/Divider';
-import {FilterPill} from '../../../components/FilterPill';
-import {Text} from '../../../components/Text';
-import {Toggle} from '../../../components/Toggle';
+import {Card} from '../../../components/layout/Card';
+import {DetailRow} from '../../../components/lists/DetailRow';
+import {DividedRows} from '../../../components/layout/Divider';
+import {FilterPill} from '../../../components/inputs/FilterPill';
+import {Text} from '../../../components/text/Text';
+import {Toggle} from '../../../components/inputs/Toggle';
 import {spacing} from '../../../constants/layout';
-import type {EventValues} from './eventValues';
+import type {EventValues} from '../../../navigation/types';
 
 const visibilities = ['private', 'public'] as const;
 

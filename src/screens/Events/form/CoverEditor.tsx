@@ -8,17 +8,17 @@ import {useIsOnline} from '../../../api/connectivity';
 import {useUploadImage} from '../../../api/uploads';
 import {Cover} from '../../../components/covers/Cover';
 import {CoverChip} from '../../../components/covers/CoverChip';
-import {FieldError} from '../../../components/FieldError';
-import {Icon} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
-import {showErrorToast} from '../../../components/Toast';
-import {Touchable} from '../../../components/Touchable';
+import {FieldError} from '../../../components/inputs/FieldError';
+import {Icon} from '../../../components/graphics/Icon';
+import {Text} from '../../../components/text/Text';
+import {showErrorToast} from '../../../components/overlays/Toast';
+import {Touchable} from '../../../components/buttons/Touchable';
 import {colors} from '../../../constants/colors';
 import {minTouchSize, spacing} from '../../../constants/layout';
 import {coverPatterns} from '../../../constants/themes';
 import {inputTextStyle, typography} from '../../../constants/typography';
 import {useDevice} from '../../../context/services';
-import type {EventValues} from './eventValues';
+import type {EventValues} from '../../../navigation/types';
 
 export function CoverEditor() {
   const {t} = useTranslation();

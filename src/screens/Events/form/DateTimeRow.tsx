@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {DetailRow} from '../../../components/DetailRow';
-import type {IconComponent} from '../../../components/Icon';
+import {DetailRow} from '../../../components/lists/DetailRow';
 import {DateTimeSheet} from '../../../components/overlays/DateTimeSheet';
+import type {IconComponent} from '../../../constants/icons';
 import {formatDateTime} from '../../../utils/dates';
 
 interface DateTimeRowProps {

@@ -6,13 +6,13 @@ import {useTranslation} from 'react-i18next';
 import {DiscardGuard} from '../../../components/forms/DiscardGuard';
 import {FormError} from '../../../components/forms/FormError';
 import {OfflineNotice} from '../../../components/forms/OfflineNotice';
-import {Header} from '../../../components/Header';
-import {Screen} from '../../../components/Screen';
-import {ScrollContent} from '../../../components/ScrollContent';
+import {Header} from '../../../components/layout/Header';
+import {Screen} from '../../../components/layout/Screen';
+import {ScrollContent} from '../../../components/layout/ScrollContent';
+import type {EventValues} from '../../../navigation/types';
 import {AccessCard} from './AccessCard';
 import {CoverEditor} from './CoverEditor';
 import {DetailCards} from './DetailCards';
-import type {EventValues} from './eventValues';
 import {ThemePicker} from './ThemePicker';
 
 interface EventFormProps {

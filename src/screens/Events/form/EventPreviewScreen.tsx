@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
+import {Button} from '../../../components/buttons/Button';
 import type {ScreenProps} from '../../../navigation/types';
 import {InvitationView} from '../../Invitations/InvitationView';
 

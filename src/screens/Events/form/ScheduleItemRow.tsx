@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useReorderableDrag} from 'react-native-reorderable-list';
 import type {Schemas} from '../../../api/types';
-import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
-import {ListRow} from '../../../components/ListRow';
-import {Touchable} from '../../../components/Touchable';
+import {Card} from '../../../components/layout/Card';
+import {Icon} from '../../../components/graphics/Icon';
+import {ListRow} from '../../../components/lists/ListRow';
+import {Touchable} from '../../../components/buttons/Touchable';
 import {minTouchSize, spacing} from '../../../constants/layout';
 import {formatTime} from '../../../utils/dates';
 

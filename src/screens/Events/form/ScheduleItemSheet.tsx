@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
-import {Card} from '../../../components/Card';
+import {Card} from '../../../components/layout/Card';
 import {FormSheet} from '../../../components/forms/FormSheet';
 import {FormTextField} from '../../../components/forms/FormTextField';
 import {DateTimeRow} from './DateTimeRow';

@@ -2,8 +2,8 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {DetailRow} from '../../../components/DetailRow';
-import type {EventValues} from './eventValues';
+import {DetailRow} from '../../../components/lists/DetailRow';
+import type {EventValues} from '../../../navigation/types';
 import {ScheduleSheet} from './ScheduleSheet';
 
 export function ScheduleRow() {

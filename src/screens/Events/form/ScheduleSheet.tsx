@@ -6,13 +6,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
-import {Button} from '../../../components/Button';
-import {ButtonRow} from '../../../components/ButtonRow';
+import {Button} from '../../../components/buttons/Button';
+import {ButtonRow} from '../../../components/buttons/ButtonRow';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
-import {Text} from '../../../components/Text';
+import {Text} from '../../../components/text/Text';
 import {screenPadding} from '../../../constants/layout';
-import type {EventValues} from './eventValues';
+import type {EventValues} from '../../../navigation/types';
 import {ScheduleItemRow} from './ScheduleItemRow';
 import {ScheduleItemSheet} from './ScheduleItemSheet';
 

@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {DetailRow} from '../../../components/DetailRow';
-import type {IconComponent} from '../../../components/Icon';
+import {Button} from '../../../components/buttons/Button';
+import {DetailRow} from '../../../components/lists/DetailRow';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
-import {TextField, type TextFieldProps} from '../../../components/TextField';
-import type {EventValues} from './eventValues';
+import {TextField, type TextFieldProps} from '../../../components/inputs/TextField';
+import type {IconComponent} from '../../../constants/icons';
+import type {EventValues} from '../../../navigation/types';
 
 type TextFieldName = 'venue' | 'description' | 'invitationMessage';
 

@@ -2,12 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Icon} from '../../../components/Icon';
-import {Touchable} from '../../../components/Touchable';
+import {Icon} from '../../../components/graphics/Icon';
+import {Touchable} from '../../../components/buttons/Touchable';
 import {colors} from '../../../constants/colors';
 import {minTouchSize, radii, screenPadding} from '../../../constants/layout';
 import {themeColors} from '../../../constants/themes';
-import type {EventValues} from './eventValues';
+import type {EventValues} from '../../../navigation/types';
 
 const themeNames = Object.keys(themeColors) as (keyof typeof themeColors)[];
 

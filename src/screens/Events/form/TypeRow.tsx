@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
-import {DetailRow} from '../../../components/DetailRow';
-import {OptionList} from '../../../components/OptionList';
+import {DetailRow} from '../../../components/lists/DetailRow';
+import {OptionList} from '../../../components/inputs/OptionList';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
 import {eventTypeIcons, eventTypes} from '../../../constants/eventTypes';
-import type {EventValues} from './eventValues';
+import type {EventValues} from '../../../navigation/types';
 
 export function TypeRow() {
   const {t} = useTranslation();

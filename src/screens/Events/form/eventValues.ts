@@ -4,12 +4,8 @@ import {nextSaturday} from 'date-fns/nextSaturday';
 import {startOfDay} from 'date-fns/startOfDay';
 import type {Schemas} from '../../../api/types';
 import {themeColors} from '../../../constants/themes';
+import type {EventValues} from '../../../navigation/types';
 import {convertToWat} from '../../../utils/dates';
-
-/** The form's values: the request body, and the URL that shows the chosen photo. */
-export type EventValues = Required<Omit<Schemas['EventInput'], 'requireTicket'>> & {
-  coverUrl: string;
-};
 
 const defaultStartHour = 14;
 const defaultEndHour = 21;

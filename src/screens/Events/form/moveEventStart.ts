@@ -2,8 +2,8 @@ import {addMilliseconds} from 'date-fns/addMilliseconds';
 import {millisecondsInDay} from 'date-fns/constants';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {differenceInMilliseconds} from 'date-fns/differenceInMilliseconds';
+import type {EventValues} from '../../../navigation/types';
 import {convertToWat} from '../../../utils/dates';
-import type {EventValues} from './eventValues';
 
 type EventTimes = Pick<EventValues, 'startAt' | 'endAt' | 'schedule'>;
 

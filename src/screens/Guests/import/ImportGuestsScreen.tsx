@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useImportGuests} from '../../../api/guests';
 import {createSubmitHandler} from '../../../components/forms/createSubmitHandler';
 import {DiscardGuard} from '../../../components/forms/DiscardGuard';
-import {showSuccessToast} from '../../../components/Toast';
+import {showSuccessToast} from '../../../components/overlays/Toast';
 import type {PickedFile} from '../../../device/types';
 import type {ScreenProps} from '../../../navigation/types';
 import {toPluralValues} from '../guestLabels';

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/types';
-import {ListRow} from '../../../components/ListRow';
-import {StatusChip} from '../../../components/StatusChip';
-import {Text} from '../../../components/Text';
+import {ListRow} from '../../../components/lists/ListRow';
+import {StatusChip} from '../../../components/indicators/StatusChip';
+import {Text} from '../../../components/text/Text';
 import type {Tone} from '../../../constants/colors';
 import {spacing} from '../../../constants/layout';
 import {formatPhone, joinDetails} from '../../../utils/text';

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Schemas} from '../../../api/types';
-import {FilterPill} from '../../../components/FilterPill';
-import {PillScroller} from '../../../components/PillScroller';
+import {FilterPill} from '../../../components/inputs/FilterPill';
+import {PillScroller} from '../../../components/inputs/PillScroller';
 import {spacing} from '../../../constants/layout';
 
 type Filter = Schemas['GuestFilter'];

@@ -1,11 +1,11 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
-import {Avatar} from '../../../components/Avatar';
-import {Button} from '../../../components/Button';
-import {ListRow} from '../../../components/ListRow';
-import {SelectionMark} from '../../../components/SelectionMark';
-import {StatusChip} from '../../../components/StatusChip';
+import {Avatar} from '../../../components/graphics/Avatar';
+import {Button} from '../../../components/buttons/Button';
+import {ListRow} from '../../../components/lists/ListRow';
+import {SelectionMark} from '../../../components/inputs/SelectionMark';
+import {StatusChip} from '../../../components/indicators/StatusChip';
 import {describeGuest, getGuestChip} from '../guestLabels';
 import {buildSendOverlay, type GuestOverlay} from '../sheets/guestOverlay';
 import {RequestButtons} from './RequestButtons';

@@ -114,7 +114,7 @@ describe('the list', () => {
 describe('adding', () => {
   const contact = {name: 'Ifeanyi Obi', phones: ['0805 555 0122', '0906 555 0133'], emails: []};
 
-  test('sends the typed name and party size', async () => {
+  test('sends the entered name and party size', async () => {
     await renderGuests();
 
     await pressButton('Add guest');

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/types';
-import {IconButton} from '../../../components/IconButton';
+import {IconButton} from '../../../components/buttons/IconButton';
 import {spacing} from '../../../constants/layout';
 import {useAnswerRequest} from '../useAnswerRequest';
 

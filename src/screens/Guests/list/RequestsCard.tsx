@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFirstRequest} from '../../../api/guests';
-import {Avatar} from '../../../components/Avatar';
-import {Card} from '../../../components/Card';
-import {ListRow} from '../../../components/ListRow';
-import {Text} from '../../../components/Text';
-import {TextButton} from '../../../components/TextButton';
+import {Avatar} from '../../../components/graphics/Avatar';
+import {Card} from '../../../components/layout/Card';
+import {ListRow} from '../../../components/lists/ListRow';
+import {Text} from '../../../components/text/Text';
+import {TextButton} from '../../../components/buttons/TextButton';
 import {spacing} from '../../../constants/layout';
 import {describeGuest, toPluralValues} from '../guestLabels';
 import {RequestButtons} from './RequestButtons';

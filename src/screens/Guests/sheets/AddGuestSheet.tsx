@@ -3,7 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useAddGuest} from '../../../api/guests';
 import {FormSheet} from '../../../components/forms/FormSheet';
-import {showSuccessToast} from '../../../components/Toast';
+import {showSuccessToast} from '../../../components/overlays/Toast';
 import type {PickedContact} from '../../../device/types';
 import {GuestFields, type GuestValues} from './GuestFields';
 

@@ -4,9 +4,9 @@ import {View} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {FieldGrid} from '../../../components/forms/FieldGrid';
 import {FormTextField} from '../../../components/forms/FormTextField';
-import {inputPresets} from '../../../components/inputPresets';
-import {OptionList} from '../../../components/OptionList';
-import {Text} from '../../../components/Text';
+import {inputPresets} from '../../../components/inputs/inputPresets';
+import {OptionList} from '../../../components/inputs/OptionList';
+import {Text} from '../../../components/text/Text';
 import {PartySizeField} from './PartySizeField';
 
 export type GuestValues = Required<Omit<Schemas['GuestInput'], 'rsvp'>>;

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/types';
-import {Card} from '../../../components/Card';
-import {DetailRow} from '../../../components/DetailRow';
-import {DividedRows} from '../../../components/Divider';
-import {ErrorNotice} from '../../../components/Notice';
-import {StatusChip} from '../../../components/StatusChip';
-import {Text} from '../../../components/Text';
+import {Card} from '../../../components/layout/Card';
+import {DetailRow} from '../../../components/lists/DetailRow';
+import {DividedRows} from '../../../components/layout/Divider';
+import {ErrorNotice} from '../../../components/indicators/Notice';
+import {StatusChip} from '../../../components/indicators/StatusChip';
+import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
 import {formatRecentTime} from '../../../utils/dates';
 import {formatPhone} from '../../../utils/text';

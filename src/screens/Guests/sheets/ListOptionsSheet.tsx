@@ -7,7 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
 import {useExportGuests} from '../../../api/guests';
 import {ActionSheet} from '../../../components/overlays/ActionSheet';
-import {showErrorToast} from '../../../components/Toast';
+import {showErrorToast} from '../../../components/overlays/Toast';
 import {useDevice} from '../../../context/services';
 import {buildCsvFile} from '../../../utils/csv';
 import type {GuestOverlay} from './guestOverlay';

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {Stepper} from '../../../components/Stepper';
-import {Text} from '../../../components/Text';
+import {Stepper} from '../../../components/inputs/Stepper';
+import {Text} from '../../../components/text/Text';
 
 interface PartySizeFieldProps {
   label: string;

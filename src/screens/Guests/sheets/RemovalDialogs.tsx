@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useRemoveGuest, useRemoveGuests} from '../../../api/guests';
 import type {Schemas} from '../../../api/types';
 import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
-import {showSuccessToast} from '../../../components/Toast';
+import {showSuccessToast} from '../../../components/overlays/Toast';
 import {toPluralValues} from '../guestLabels';
 
 interface RemoveGuestDialogProps {

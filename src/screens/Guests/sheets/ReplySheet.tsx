@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useUpdateGuest} from '../../../api/guests';
 import type {Schemas} from '../../../api/types';
 import {FormSheet} from '../../../components/forms/FormSheet';
-import {OptionList} from '../../../components/OptionList';
+import {OptionList} from '../../../components/inputs/OptionList';
 import {PartySizeField} from './PartySizeField';
 
 const replies = [

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useAssignTable} from '../../../api/guests';
 import {FormSheet} from '../../../components/forms/FormSheet';
 import {FormTextField} from '../../../components/forms/FormTextField';
-import {showSuccessToast} from '../../../components/Toast';
+import {showSuccessToast} from '../../../components/overlays/Toast';
 import {toPluralValues} from '../guestLabels';
 
 interface TableSheetProps {

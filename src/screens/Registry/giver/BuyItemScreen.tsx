@@ -4,19 +4,19 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useCreatePurchase, usePublicRegistry} from '../../../api/registry';
-import {Card} from '../../../components/Card';
-import {DetailRow} from '../../../components/DetailRow';
+import {Card} from '../../../components/layout/Card';
+import {DetailRow} from '../../../components/lists/DetailRow';
 import {
   emptyGiverValues,
   FormGiverFields,
   selectGiver,
-  type GiverValues,
 } from '../../../components/forms/FormGiverFields';
+import type {GiverValues} from '../../../components/forms/useRememberedGiver';
 import {FormTextField} from '../../../components/forms/FormTextField';
-import {inputPresets} from '../../../components/inputPresets';
-import {StatusChip} from '../../../components/StatusChip';
-import {Stepper} from '../../../components/Stepper';
-import {Text} from '../../../components/Text';
+import {inputPresets} from '../../../components/inputs/inputPresets';
+import {StatusChip} from '../../../components/indicators/StatusChip';
+import {Stepper} from '../../../components/inputs/Stepper';
+import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
 import type {ScreenProps} from '../../../navigation/types';
 import {ItemRow} from '../ItemRow';

@@ -2,15 +2,15 @@ import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCreateContribution, usePublicRegistry} from '../../../api/registry';
-import {FilterPill} from '../../../components/FilterPill';
+import {FilterPill} from '../../../components/inputs/FilterPill';
 import {
   emptyGiverValues,
   FormGiverFields,
   selectGiver,
 } from '../../../components/forms/FormGiverFields';
 import {FormTextField} from '../../../components/forms/FormTextField';
-import {inputPresets} from '../../../components/inputPresets';
-import {Text} from '../../../components/Text';
+import {inputPresets} from '../../../components/inputs/inputPresets';
+import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
 import type {ScreenProps} from '../../../navigation/types';
 import {formatNaira, parseNaira, requireKobo} from '../../../utils/money';

@@ -6,9 +6,9 @@ import type {Schemas} from '../../../api/types';
 import {FormAmountField} from '../../../components/forms/FormAmountField';
 import {FormSheet} from '../../../components/forms/FormSheet';
 import {FormTextField} from '../../../components/forms/FormTextField';
-import {Icon} from '../../../components/Icon';
-import {ListRow} from '../../../components/ListRow';
-import {Toggle} from '../../../components/Toggle';
+import {Icon} from '../../../components/graphics/Icon';
+import {ListRow} from '../../../components/lists/ListRow';
+import {Toggle} from '../../../components/inputs/Toggle';
 import {formatNaira, requireKobo} from '../../../utils/money';
 import {buildSheetActions, type EntrySheetProps} from './buildSheetActions';
 

@@ -1,5 +1,5 @@
 import type {RegistryEntry} from '../../../api/registry';
-import type {ButtonProps} from '../../../components/Button';
+import type {ButtonProps} from '../../../components/buttons/Button';
 import {i18n} from '../../../locales/i18n';
 
 export interface EntrySheetProps {

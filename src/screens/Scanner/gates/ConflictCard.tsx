@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/types';
-import {Avatar} from '../../../components/Avatar';
-import {Card} from '../../../components/Card';
-import {Divider} from '../../../components/Divider';
-import {ListRow} from '../../../components/ListRow';
-import {Text} from '../../../components/Text';
+import {Avatar} from '../../../components/graphics/Avatar';
+import {Card} from '../../../components/layout/Card';
+import {Divider} from '../../../components/layout/Divider';
+import {ListRow} from '../../../components/lists/ListRow';
+import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
 import {joinDetails} from '../../../utils/text';
 import {formatScanDetails} from '../guestText';
@@ -28,7 +28,7 @@ export function ConflictCard({conflict}: {conflict: Schemas['ScanConflict']}) {
       <View style={styles.scans}>
         {scans.map(scan => (
           <View key={scan.id} style={styles.scan}>
-            <Text weight="medium" style={styles.checker}>
+            <Text weight="medium" style={styles.processor}>
               {scan.checkerName}
             </Text>
             <Text color="textSecondary" isNumeric>
@@ -44,5 +44,5 @@ export function ConflictCard({conflict}: {conflict: Schemas['ScanConflict']}) {
 const styles = StyleSheet.create({
   scans: {gap: spacing.sm, paddingVertical: spacing.md},
   scan: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
-  checker: {flexGrow: 1, maxWidth: '100%'},
+  processor: {flexGrow: 1, maxWidth: '100%'},
 });

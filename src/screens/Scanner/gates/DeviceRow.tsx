@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
-import {Avatar} from '../../../components/Avatar';
-import {ListRow} from '../../../components/ListRow';
-import {StatusChip} from '../../../components/StatusChip';
+import {Avatar} from '../../../components/graphics/Avatar';
+import {ListRow} from '../../../components/lists/ListRow';
+import {StatusChip} from '../../../components/indicators/StatusChip';
 import {formatElapsedTime} from '../../../utils/dates';
 import {formatCount, joinDetails} from '../../../utils/text';
 

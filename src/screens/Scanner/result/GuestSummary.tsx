@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Avatar} from '../../../components/Avatar';
-import {Text} from '../../../components/Text';
+import {Avatar} from '../../../components/graphics/Avatar';
+import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
-import type {ScannerGuest} from '../../../sync/scan';
+import type {ScannerGuest} from '../../../db/scan';
 import {formatGuestDetails} from '../guestText';
 import {useIsSmallScreen} from '../useIsSmallScreen';
 

@@ -1,8 +1,8 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {ButtonRow} from '../../../components/ButtonRow';
+import {Button} from '../../../components/buttons/Button';
+import {ButtonRow} from '../../../components/buttons/ButtonRow';
 import {BottomPanel} from '../BottomPanel';
 import {useIsSmallScreen} from '../useIsSmallScreen';
 import {ResultDetails, type ResultDetailsProps} from './ResultDetails';

@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {Notice} from '../../../components/Notice';
-import {QrCode} from '../../../components/QrCode';
-import {Text} from '../../../components/Text';
-import {TextField} from '../../../components/TextField';
+import {Button} from '../../../components/buttons/Button';
+import {Notice} from '../../../components/indicators/Notice';
+import {QrCode} from '../../../components/graphics/QrCode';
+import {Text} from '../../../components/text/Text';
+import {TextField} from '../../../components/inputs/TextField';
 import {useDevice} from '../../../context/services';
 import {linkPort, type GateLink} from '../../../sync/lan/GateLink';
 import {isIpv4Address} from '../../../sync/lan/linkCode';

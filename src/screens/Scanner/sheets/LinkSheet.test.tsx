@@ -16,7 +16,7 @@ async function startLink() {
   await pressButton('Start link on this phone');
 }
 
-test('the QR code holds a typed address when the phone reports none', async () => {
+test('the QR code holds an entered address when the phone reports none', async () => {
   const {device} = await renderScanner();
   device.sockets.findLocalHost.mockResolvedValue(undefined);
   await startLink();

@@ -1,37 +1,37 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getErrorMessage} from '../../../api/errors';
-import {Avatar} from '../../../components/Avatar';
-import {Button} from '../../../components/Button';
-import {DividedRows} from '../../../components/Divider';
-import {ListRow} from '../../../components/ListRow';
-import {ErrorNotice} from '../../../components/Notice';
+import {Avatar} from '../../../components/graphics/Avatar';
+import {Button} from '../../../components/buttons/Button';
+import {DividedRows} from '../../../components/layout/Divider';
+import {ListRow} from '../../../components/lists/ListRow';
+import {ErrorNotice} from '../../../components/indicators/Notice';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
-import {StatusChip} from '../../../components/StatusChip';
-import {Text} from '../../../components/Text';
-import type {Checker} from '../../../sync/Checker';
-import type {Gate} from '../../../sync/Gate';
-import type {Scan} from '../../../sync/scan';
+import {StatusChip} from '../../../components/indicators/StatusChip';
+import {Text} from '../../../components/text/Text';
+import type {ScanProcessor} from '../../../sync/ScanProcessor';
+import type {CheckInStore} from '../../../sync/CheckInStore';
+import type {Scan} from '../../../db/scan';
 import {formatScanDetails} from '../guestText';
 
 interface RecentScansSheetProps {
-  gate: Gate;
-  checker: Checker;
+  checkIns: CheckInStore;
+  processor: ScanProcessor;
   onClose: () => void;
 }
 
-export function RecentScansSheet({gate, checker, onClose}: RecentScansSheetProps) {
+export function RecentScansSheet({checkIns, processor, onClose}: RecentScansSheetProps) {
   const {t} = useTranslation();
   const overlay = useOverlay(onClose);
   // An undone row stays in place, so a second tap cannot land on the next guest's button.
-  const [scans] = useState(() => checker.listRecentScans());
+  const [scans] = useState(() => processor.listRecentScans());
   const [undoneIds, setUndoneIds] = useState<string[]>([]);
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function undoScan(scan: Scan) {
     try {
-      await checker.undoScan(scan);
+      await processor.undoScan(scan);
       setUndoneIds(ids => [...ids, scan.id]);
       setErrorMessage(undefined);
     } catch (error) {
@@ -49,7 +49,7 @@ export function RecentScansSheet({gate, checker, onClose}: RecentScansSheetProps
         {scans.map(scan => (
           <RecentScanRow
             key={scan.id}
-            name={gate.list.findGuest(scan.guestId)?.name || t('scanner.unlistedGuest')}
+            name={checkIns.list.findGuest(scan.guestId)?.name || t('scanner.unlistedGuest')}
             scan={scan}
             isUndone={undoneIds.includes(scan.id)}
             onUndo={() => undoScan(scan)}

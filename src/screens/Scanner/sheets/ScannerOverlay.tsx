@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
-import type {Gate} from '../../../sync/Gate';
+import type {CheckInStore} from '../../../sync/CheckInStore';
 import type {GateLink} from '../../../sync/lan/GateLink';
-import type {ScannerGuest} from '../../../sync/scan';
+import type {ScannerGuest} from '../../../db/scan';
 import type {Scanning} from '../useScanning';
 import {LinkSheet} from './LinkSheet';
 import {RecentScansSheet} from './RecentScansSheet';
@@ -15,19 +15,19 @@ export type OpenOverlay =
 
 interface ScannerOverlayProps {
   overlay: OpenOverlay;
-  gate: Gate;
+  checkIns: CheckInStore;
   link: GateLink;
   scanning: Scanning;
   onChange: (overlay: OpenOverlay | undefined) => void;
 }
 
 /** Renders whichever sheet or dialog is open over the scanner. */
-export function ScannerOverlay({overlay, gate, link, scanning, onChange}: ScannerOverlayProps) {
+export function ScannerOverlay({overlay, checkIns, link, scanning, onChange}: ScannerOverlayProps) {
   const {t} = useTranslation();
   const closeOverlay = () => onChange(undefined);
 
   function selectGuest(guest: ScannerGuest) {
-    if (guest.status === 'invited' && !gate.findCheckIn(guest.id)) {
+    if (guest.status === 'invited' && !checkIns.findCheckIn(guest.id)) {
       onChange({name: 'confirm', guest});
     } else {
       scanning.admitGuest(guest);
@@ -36,13 +36,19 @@ export function ScannerOverlay({overlay, gate, link, scanning, onChange}: Scanne
 
   switch (overlay.name) {
     case 'search':
-      return <SearchSheet gate={gate} onSelect={selectGuest} onClose={closeOverlay} />;
+      return <SearchSheet checkIns={checkIns} onSelect={selectGuest} onClose={closeOverlay} />;
     case 'recent':
-      return <RecentScansSheet gate={gate} checker={scanning.checker} onClose={closeOverlay} />;
+      return (
+        <RecentScansSheet
+          checkIns={checkIns}
+          processor={scanning.processor}
+          onClose={closeOverlay}
+        />
+      );
     case 'walkIn':
       return (
         <WalkInSheet
-          eventId={gate.scope.eventId}
+          eventId={checkIns.scope.eventId}
           onAdded={scanning.admitGuest}
           onClose={closeOverlay}
         />

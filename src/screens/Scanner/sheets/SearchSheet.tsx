@@ -3,20 +3,20 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
-import {Avatar} from '../../../components/Avatar';
-import {Button} from '../../../components/Button';
-import {DividedRows} from '../../../components/Divider';
-import {ListRow} from '../../../components/ListRow';
+import {Avatar} from '../../../components/graphics/Avatar';
+import {Button} from '../../../components/buttons/Button';
+import {DividedRows} from '../../../components/layout/Divider';
+import {ListRow} from '../../../components/lists/ListRow';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
-import {SearchField} from '../../../components/SearchField';
-import {StatusChip} from '../../../components/StatusChip';
-import {Text} from '../../../components/Text';
+import {SearchField} from '../../../components/inputs/SearchField';
+import {StatusChip} from '../../../components/indicators/StatusChip';
+import {Text} from '../../../components/text/Text';
 import {screenPadding, spacing} from '../../../constants/layout';
-import type {Gate} from '../../../sync/Gate';
+import type {CheckInStore} from '../../../sync/CheckInStore';
 import {searchGuests} from '../../../sync/guestSearch';
-import type {ScannerGuest} from '../../../sync/scan';
-import {findSearchRefusal} from '../../../sync/scanResult';
+import type {ScannerGuest} from '../../../db/scan';
+import {findDeniedSearchResult} from '../../../sync/scanResult';
 import {formatTime} from '../../../utils/dates';
 import {formatCount, joinDetails} from '../../../utils/text';
 import {formatGuestDetails} from '../guestText';
@@ -25,11 +25,11 @@ import {useIsSmallScreen} from '../useIsSmallScreen';
 const maxRowCount = 25;
 
 interface SelectionProps {
-  gate: Gate;
+  checkIns: CheckInStore;
   onSelect: (guest: ScannerGuest) => void;
 }
 
-export function SearchSheet({gate, onSelect, onClose}: SelectionProps & {onClose: () => void}) {
+export function SearchSheet({checkIns, onSelect, onClose}: SelectionProps & {onClose: () => void}) {
   const {t} = useTranslation();
   const overlay = useOverlay(onClose);
   const {height} = useWindowDimensions();
@@ -47,7 +47,7 @@ export function SearchSheet({gate, onSelect, onClose}: SelectionProps & {onClose
         <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
           {query.trim() ? (
             <Matches
-              gate={gate}
+              checkIns={checkIns}
               query={query}
               onSelect={guest => overlay.close(() => onSelect(guest))}
             />
@@ -60,16 +60,16 @@ export function SearchSheet({gate, onSelect, onClose}: SelectionProps & {onClose
   );
 }
 
-function Matches({gate, query, onSelect}: SelectionProps & {query: string}) {
+function Matches({checkIns, query, onSelect}: SelectionProps & {query: string}) {
   const {t} = useTranslation();
-  useStore(gate.store, state => state.revision);
-  const guests = searchGuests(gate.list.listGuests(), query);
+  useStore(checkIns.store, state => state.revision);
+  const guests = searchGuests(checkIns.list.listGuests(), query);
   const moreCount = guests.length - maxRowCount;
   return (
     <>
       <DividedRows>
         {guests.slice(0, maxRowCount).map(guest => (
-          <MatchRow key={guest.id} gate={gate} guest={guest} onSelect={onSelect} />
+          <MatchRow key={guest.id} checkIns={checkIns} guest={guest} onSelect={onSelect} />
         ))}
       </DividedRows>
       {guests.length === 0 && <Hint message={t('scanner.search.noMatch')} />}
@@ -80,10 +80,10 @@ function Matches({gate, query, onSelect}: SelectionProps & {query: string}) {
   );
 }
 
-function MatchRow({gate, guest, onSelect}: SelectionProps & {guest: ScannerGuest}) {
+function MatchRow({checkIns, guest, onSelect}: SelectionProps & {guest: ScannerGuest}) {
   const {t} = useTranslation();
   const isSmallScreen = useIsSmallScreen();
-  const refusal = findSearchRefusal(guest, gate.findCheckIn(guest.id));
+  const deniedResult = findDeniedSearchResult(guest, checkIns.findCheckIn(guest.id));
   const selectGuest = () => onSelect(guest);
   const rowProps = {
     title: guest.name,
@@ -95,7 +95,7 @@ function MatchRow({gate, guest, onSelect}: SelectionProps & {guest: ScannerGuest
     ),
   };
 
-  if (!refusal) {
+  if (!deniedResult) {
     const admitButton = (
       <Button
         label={t('scanner.search.admit')}
@@ -108,13 +108,13 @@ function MatchRow({gate, guest, onSelect}: SelectionProps & {guest: ScannerGuest
     return <ListRow {...rowProps} action={admitButton} />;
   }
   const chip =
-    refusal.kind === 'revoked' ? (
-      <StatusChip tone="error" label={t(`scanner.status.${refusal.reason}`)} />
+    deniedResult.kind === 'revoked' ? (
+      <StatusChip tone="error" label={t(`scanner.status.${deniedResult.reason}`)} />
     ) : (
       <StatusChip
         tone="success"
         icon={Check}
-        label={t('scanner.search.checkedIn', {time: formatTime(refusal.firstScan.scannedAt)})}
+        label={t('scanner.search.checkedIn', {time: formatTime(deniedResult.firstScan.scannedAt)})}
       />
     );
   return <ListRow {...rowProps} trailing={chip} onPress={selectGuest} />;

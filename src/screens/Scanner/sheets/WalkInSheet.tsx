@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {useAddWalkIn} from '../../../api/checkIns';
 import {FormSheet} from '../../../components/forms/FormSheet';
 import {FormTextField} from '../../../components/forms/FormTextField';
-import {inputPresets} from '../../../components/inputPresets';
-import {ListRow} from '../../../components/ListRow';
-import {Stepper} from '../../../components/Stepper';
-import type {ScannerGuest} from '../../../sync/scan';
+import {inputPresets} from '../../../components/inputs/inputPresets';
+import {ListRow} from '../../../components/lists/ListRow';
+import {Stepper} from '../../../components/inputs/Stepper';
+import type {ScannerGuest} from '../../../db/scan';
 
 const maxPartySize = 100;
 

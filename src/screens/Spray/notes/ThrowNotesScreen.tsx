@@ -7,21 +7,21 @@ import {StyleSheet, View} from 'react-native';
 import {useIsOnline} from '../../../api/connectivity';
 import {useNoteStack} from '../../../api/sprays';
 import type {Schemas} from '../../../api/types';
-import {Button} from '../../../components/Button';
-import {IconButton} from '../../../components/IconButton';
-import {Notice} from '../../../components/Notice';
-import {Screen} from '../../../components/Screen';
+import {Button} from '../../../components/buttons/Button';
+import {IconButton} from '../../../components/buttons/IconButton';
+import {Notice} from '../../../components/indicators/Notice';
+import {Screen} from '../../../components/layout/Screen';
 import {QueryScreen} from '../../../components/states/QueryScreen';
-import {StatusChip} from '../../../components/StatusChip';
-import {Text} from '../../../components/Text';
+import {StatusChip} from '../../../components/indicators/StatusChip';
+import {Text} from '../../../components/text/Text';
 import {minTouchSize, screenPadding, spacing} from '../../../constants/layout';
 import {createEventTheme} from '../../../constants/themes';
 import {useDevice} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
 import {formatNaira} from '../../../utils/money';
 import {useVoiceOverAnnouncement} from '../../../utils/useVoiceOverAnnouncement';
-import {useFlights, type Offset} from './FlyingNote';
-import {NoteStage} from './NoteStage';
+import {useNoteAnimations, type Offset} from './AnimatedNote';
+import {NoteSwipeArea} from './NoteSwipeArea';
 import {useThrownNotes} from './useThrownNotes';
 
 type NoteStack = Schemas['NoteStack'];
@@ -63,13 +63,13 @@ function ThrowNotes({paymentId, stack, onClose, onSprayAgain}: ThrowNotesProps) 
   const {t} = useTranslation();
   const {Gradient} = useDevice();
   const {remainingCount, throwNotes} = useThrownNotes(paymentId, stack);
-  const {flights, startFlights, endFlight} = useFlights();
+  const {animations, startAnimations, endAnimation} = useNoteAnimations();
   const {background, dark} = createEventTheme(stack.event.themeColor);
   const {publicSlug} = stack;
 
   function releaseNotes(count: number, start?: Offset) {
     throwNotes(count);
-    startFlights(count, start);
+    startAnimations(count, start);
   }
 
   const footer = (
@@ -98,12 +98,12 @@ function ThrowNotes({paymentId, stack, onClose, onSprayAgain}: ThrowNotesProps) 
       backdrop={<Gradient colors={[background, dark, background]} locations={[0, 0.65, 1]} />}
       header={<StackHeader stack={stack} isFinished={remainingCount === 0} onClose={onClose} />}
       footer={footer}>
-      <NoteStage
+      <NoteSwipeArea
         stack={stack}
         remainingCount={remainingCount}
-        flights={flights}
+        animations={animations}
         onThrow={start => releaseNotes(1, start)}
-        onFlightEnd={endFlight}
+        onAnimationEnd={endAnimation}
       />
     </Screen>
   );

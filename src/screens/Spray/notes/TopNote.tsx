@@ -8,10 +8,10 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {GiftNote} from '../../../components/GiftNote';
+import {GiftNote} from '../../../components/graphics/GiftNote';
 import {radii, shadows} from '../../../constants/layout';
 import {formatNaira} from '../../../utils/money';
-import type {Offset} from './FlyingNote';
+import type {Offset} from './AnimatedNote';
 
 const releaseDistance = 80;
 /** A flick this fast, in points a second, throws the note from any distance. */

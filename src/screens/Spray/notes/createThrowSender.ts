@@ -4,7 +4,7 @@ const maxFailureCount = 10;
 
 /**
  * Returns a function that reports the running total of thrown notes and never waits.
- * One request is in flight at a time, so the swipes made meanwhile share the next one.
+ * One request is in animation at a time, so the swipes made meanwhile share the next one.
  */
 export function createThrowSender(sendCount: (thrownCount: number) => Promise<unknown>) {
   let latestCount = 0;

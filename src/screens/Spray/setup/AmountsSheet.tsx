@@ -6,7 +6,7 @@ import type {Schemas} from '../../../api/types';
 import {FieldGrid} from '../../../components/forms/FieldGrid';
 import {FormAmountField} from '../../../components/forms/FormAmountField';
 import {FormSheet} from '../../../components/forms/FormSheet';
-import {Text} from '../../../components/Text';
+import {Text} from '../../../components/text/Text';
 import {formatNaira, requireKobo} from '../../../utils/money';
 
 const presetIndexes = [0, 1, 2, 3, 4, 5];

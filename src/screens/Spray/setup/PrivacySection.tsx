@@ -7,14 +7,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useReplaceSprayLink} from '../../../api/sprays';
 import type {Schemas} from '../../../api/types';
-import {Card} from '../../../components/Card';
-import {DividedRows} from '../../../components/Divider';
-import {IconBadge} from '../../../components/IconBadge';
-import {ListRow} from '../../../components/ListRow';
+import {Card} from '../../../components/layout/Card';
+import {DividedRows} from '../../../components/layout/Divider';
+import {IconBadge} from '../../../components/graphics/IconBadge';
+import {ListRow} from '../../../components/lists/ListRow';
 import {ActionSheet} from '../../../components/overlays/ActionSheet';
 import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
-import {SectionHeader} from '../../../components/SectionHeader';
-import {showSuccessToast} from '../../../components/Toast';
+import {SectionHeader} from '../../../components/layout/SectionHeader';
+import {showSuccessToast} from '../../../components/overlays/Toast';
 import {SettingToggle} from './SettingToggle';
 
 const settings = [

@@ -1,6 +1,6 @@
 import {useUpdateSprayConfig} from '../../../api/sprays';
 import type {Schemas} from '../../../api/types';
-import {Toggle} from '../../../components/Toggle';
+import {Toggle} from '../../../components/inputs/Toggle';
 
 interface SettingToggleProps {
   config: Schemas['SprayConfig'];

@@ -2,13 +2,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/types';
-import {Button} from '../../../components/Button';
-import {QrCode} from '../../../components/QrCode';
-import {Text} from '../../../components/Text';
+import {Button} from '../../../components/buttons/Button';
+import {QrCode} from '../../../components/graphics/QrCode';
+import {Text} from '../../../components/text/Text';
 import {colors} from '../../../constants/colors';
 import {radii, spacing} from '../../../constants/layout';
 import {createEventTheme} from '../../../constants/themes';
-import {RingOrnament} from '../../../components/RingOrnament';
+import {RingOrnament} from '../../../components/graphics/RingOrnament';
 import {useCopyLink} from './useCopyLink';
 
 export function SprayLinkCard({url, themeColor}: {url: string; themeColor: Schemas['ThemeColor']}) {

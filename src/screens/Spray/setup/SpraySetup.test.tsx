@@ -61,7 +61,7 @@ test('disables the switches while offline', async () => {
   expect(screen.getByRole('switch', {name: 'Spraying'})).toBeDisabled();
 });
 
-test('saves typed presets and limits in kobo', async () => {
+test('saves entered presets and limits in kobo', async () => {
   await renderSetup();
 
   await pressButton('Edit');

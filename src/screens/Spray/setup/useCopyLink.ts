@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {showSuccessToast} from '../../../components/Toast';
+import {showSuccessToast} from '../../../components/overlays/Toast';
 import {useDevice} from '../../../context/services';
 
 export function useCopyLink(url: string): () => void {

@@ -2,8 +2,8 @@ import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
 import {FormTextField} from '../../../components/forms/FormTextField';
-import {inputPresets} from '../../../components/inputPresets';
-import {SectionHeader} from '../../../components/SectionHeader';
+import {inputPresets} from '../../../components/inputs/inputPresets';
+import {SectionHeader} from '../../../components/layout/SectionHeader';
 
 export type BuyerValues = Required<
   Pick<Schemas['TicketOrderInput'], 'buyerName' | 'buyerPhone' | 'payerEmail' | 'attendeeNames'>

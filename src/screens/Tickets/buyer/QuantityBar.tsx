@@ -2,10 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/types';
-import {Button} from '../../../components/Button';
-import {FittedNumber} from '../../../components/FittedNumber';
-import {Stepper} from '../../../components/Stepper';
-import {Text} from '../../../components/Text';
+import {Button} from '../../../components/buttons/Button';
+import {FittedNumber} from '../../../components/text/FittedNumber';
+import {Stepper} from '../../../components/inputs/Stepper';
+import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
 import {formatPrice} from '../formatPrice';
 

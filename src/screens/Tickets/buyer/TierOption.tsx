@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/types';
-import {FittedNumber} from '../../../components/FittedNumber';
-import {SelectionMark} from '../../../components/SelectionMark';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import {FittedNumber} from '../../../components/text/FittedNumber';
+import {SelectionMark} from '../../../components/inputs/SelectionMark';
+import {Text} from '../../../components/text/Text';
+import {Touchable} from '../../../components/buttons/Touchable';
 import {spacing} from '../../../constants/layout';
 import {i18n} from '../../../locales/i18n';
 import {formatDateTime} from '../../../utils/dates';

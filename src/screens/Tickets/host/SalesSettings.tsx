@@ -2,10 +2,10 @@ import Info from 'lucide-react-native/icons/info';
 import {useTranslation} from 'react-i18next';
 import {useSetRequireTicket} from '../../../api/tickets';
 import type {Schemas} from '../../../api/types';
-import {Card} from '../../../components/Card';
-import {ListRow} from '../../../components/ListRow';
-import {Notice} from '../../../components/Notice';
-import {Toggle} from '../../../components/Toggle';
+import {Card} from '../../../components/layout/Card';
+import {ListRow} from '../../../components/lists/ListRow';
+import {Notice} from '../../../components/indicators/Notice';
+import {Toggle} from '../../../components/inputs/Toggle';
 
 /** Says who can buy. Only a public event is in Discover, so only it has the `requireTicket` switch. */
 export function SalesSettings({event}: {event: Schemas['Event']}) {

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card} from '../../../components/Card';
-import {FittedNumber} from '../../../components/FittedNumber';
-import {ProgressBar} from '../../../components/Progress';
-import {Text} from '../../../components/Text';
+import {Card} from '../../../components/layout/Card';
+import {FittedNumber} from '../../../components/text/FittedNumber';
+import {ProgressBar} from '../../../components/indicators/Progress';
+import {Text} from '../../../components/text/Text';
 import {colors} from '../../../constants/colors';
 import {spacing} from '../../../constants/layout';
 import {formatNaira} from '../../../utils/money';

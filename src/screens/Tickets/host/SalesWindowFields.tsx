@@ -3,11 +3,11 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {DetailRow} from '../../../components/DetailRow';
-import {DividedRows} from '../../../components/Divider';
+import {Card} from '../../../components/layout/Card';
+import {DetailRow} from '../../../components/lists/DetailRow';
+import {DividedRows} from '../../../components/layout/Divider';
 import {DateTimeSheet} from '../../../components/overlays/DateTimeSheet';
-import {TextButton} from '../../../components/TextButton';
+import {TextButton} from '../../../components/buttons/TextButton';
 import {formatDateTime} from '../../../utils/dates';
 
 const icons = {salesStart: CalendarClock, salesEnd: CalendarX};

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
-import {Avatar} from '../../../components/Avatar';
-import {ListRow} from '../../../components/ListRow';
-import {StatusChip} from '../../../components/StatusChip';
+import {Avatar} from '../../../components/graphics/Avatar';
+import {ListRow} from '../../../components/lists/ListRow';
+import {StatusChip} from '../../../components/indicators/StatusChip';
 import {formatDateTime} from '../../../utils/dates';
 import {RefundChip} from '../RefundChip';
 

@@ -1,11 +1,11 @@
 import Info from 'lucide-react-native/icons/info';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {DetailRow} from '../../../components/DetailRow';
-import {DividedRows} from '../../../components/Divider';
-import {Notice} from '../../../components/Notice';
+import {Button} from '../../../components/buttons/Button';
+import {Card} from '../../../components/layout/Card';
+import {DetailRow} from '../../../components/lists/DetailRow';
+import {DividedRows} from '../../../components/layout/Divider';
+import {Notice} from '../../../components/indicators/Notice';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
 import {formatDateTime} from '../../../utils/dates';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
-import {SectionHeader} from '../../../components/SectionHeader';
+import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {TierCard} from './TierCard';
 
 interface TierListProps {

@@ -1,0 +1,56 @@
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {colors} from '../../constants/colors';
+import {minTouchSize, radii, spacing} from '../../constants/layout';
+import {formatCount} from '../../utils/text';
+import {Text} from '../text/Text';
+import {Touchable} from '../buttons/Touchable';
+
+interface FilterPillProps {
+  label: string;
+  count?: number;
+  isSelected: boolean;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function FilterPill({label, count, isSelected, onPress, style}: FilterPillProps) {
+  const weight = isSelected ? 'semibold' : 'medium';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.target, style]}>
+      <View style={[styles.pill, isSelected && styles.selected]}>
+        <Text weight={weight}>{label}</Text>
+        {count !== undefined && (
+          <Text weight={weight} color={isSelected ? 'textPrimary' : 'textSecondary'}>
+            {formatCount(count)}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: minTouchSize,
+    minHeight: minTouchSize,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
+  pill: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.borderButton,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  selected: {borderColor: colors.primary, backgroundColor: colors.primary},
+});

@@ -1,0 +1,3 @@
+import type Check from 'lucide-react-native/icons/check';
+
+export type IconComponent = typeof Check;

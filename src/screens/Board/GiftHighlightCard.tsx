@@ -1,0 +1,61 @@
+import {useEffect, type PropsWithChildren} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import {colors} from '../../constants/colors';
+import {useDevice} from '../../context/services';
+import type {GiftHighlight} from './useGiftHighlight';
+
+const gradientColors = [colors.accent, colors.primary];
+
+interface GiftHighlightCardProps {
+  highlight?: GiftHighlight;
+  radius: number;
+  style: StyleProp<ViewStyle>;
+}
+
+/** The golden card, which springs in for each new `highlight`. */
+export function GiftHighlightCard({
+  highlight,
+  radius,
+  style,
+  children,
+}: PropsWithChildren<GiftHighlightCardProps>) {
+  const {Gradient} = useDevice();
+  const isMotionReduced = useReducedMotion();
+  const scale = useSharedValue(1);
+  const opacity = useSharedValue(1);
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: opacity.value,
+    transform: [{scale: scale.value}],
+  }));
+
+  useEffect(() => {
+    if (highlight && isMotionReduced) {
+      opacity.value = 0;
+      opacity.value = withTiming(1, {duration: 150, reduceMotion: ReduceMotion.Never});
+    } else if (highlight) {
+      scale.value = 0.9;
+      scale.value = withSpring(1, {damping: 16, stiffness: 180, mass: 1});
+    }
+  }, [highlight, isMotionReduced, opacity, scale]);
+
+  return (
+    <Animated.View testID="latest-gift" style={[style, animatedStyle]}>
+      <View style={[styles.background, {borderRadius: radius}]}>
+        <Gradient colors={gradientColors} direction="horizontal" />
+      </View>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {position: 'absolute', inset: 0, overflow: 'hidden'},
+});

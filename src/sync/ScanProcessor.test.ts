@@ -1,0 +1,209 @@
+import {
+  buildScannerGuest,
+  createGate,
+  eventSecret,
+  getPassCode,
+  loadStore,
+} from '../../jest/checkInFixtures';
+import {nodeCrypto} from '../../jest/nodeServices';
+import passCodeVectors from '../../server/testdata/pass-codes.json';
+import foldingVectors from '../../server/testdata/search-folding.json';
+import {foldForSearch, searchGuests} from './guestSearch';
+import {verifyPassCode} from './passCode';
+
+const guest = buildScannerGuest({partySize: 3});
+const passCode = getPassCode(guest);
+const otherGateScan = {
+  id: 'scan-1',
+  scannedAt: '2027-01-01T14:18:00Z',
+  checkerName: 'Ngọzị Eze',
+  admittedCount: 3,
+};
+
+describe('pass codes', () => {
+  const {secret, guestId} = passCodeVectors;
+
+  test('accepts the shared test vector', () => {
+    expect(verifyPassCode(nodeCrypto, secret, passCodeVectors.passCode)).toBe(guestId);
+  });
+
+  test.each(passCodeVectors.invalid)('refuses "%s"', code => {
+    expect(verifyPassCode(nodeCrypto, secret, code)).toBeUndefined();
+  });
+});
+
+describe('results', () => {
+  test('an accepted guest is admitted with the whole party', async () => {
+    const {processor} = await createGate([guest]);
+
+    expect(await processor.scanPass(passCode)).toMatchObject({
+      kind: 'admitted',
+      guest,
+      scan: {admittedCount: 3},
+    });
+  });
+
+  test('the pass of another event is invalid and queues nothing', async () => {
+    const {checkIns, processor} = await createGate([guest]);
+
+    expect(await processor.scanPass(getPassCode(guest, 'b2'.repeat(32)))).toEqual({
+      kind: 'invalid',
+    });
+    expect(checkIns.queue.countPasses()).toBe(0);
+  });
+
+  test.each(['removed', 'refunded', 'declined', 'rejected', 'pending_request'])(
+    'a %s guest is refused, even after a check-in',
+    async status => {
+      const {processor} = await createGate([{...guest, status, scans: [otherGateScan]}]);
+
+      expect(await processor.scanPass(passCode)).toMatchObject({kind: 'revoked', reason: status});
+    },
+  );
+
+  test('search does not admit a guest who needs a ticket', async () => {
+    const {processor} = await createGate([{...guest, status: 'needs_ticket'}]);
+
+    expect(await processor.admitGuest(guest)).toMatchObject({
+      kind: 'revoked',
+      reason: 'needs_ticket',
+    });
+  });
+
+  test('a pass that another gate scanned is a duplicate of that scan', async () => {
+    const {processor} = await createGate([{...guest, scans: [otherGateScan]}]);
+
+    expect(await processor.scanPass(passCode)).toMatchObject({
+      kind: 'duplicate',
+      firstScan: otherGateScan,
+    });
+  });
+
+  test.each([
+    ['absent from the list', []],
+    ['still invited on the list', [{...guest, status: 'invited'}]],
+    ['listed without a ticket', [{...guest, status: 'needs_ticket'}]],
+  ])('a valid pass that is %s is admitted without a count', async (_, guests) => {
+    const {processor} = await createGate(guests);
+
+    expect(await processor.scanPass(passCode)).toMatchObject({
+      kind: 'admitted',
+      scan: {admittedCount: undefined},
+    });
+  });
+
+  test('two simultaneous reads admit a pass once', async () => {
+    const {processor} = await createGate([guest]);
+
+    const results = await Promise.all([processor.scanPass(passCode), processor.scanPass(passCode)]);
+
+    expect(results.map(result => result.kind)).toEqual(['admitted', 'duplicate']);
+  });
+
+  test('a lowered count keeps the time and leaves the rest of the party', async () => {
+    const {processor} = await createGate([guest]);
+    const admitted = await processor.scanPass(passCode);
+
+    await processor.changeAdmittedCount(admitted, 1);
+
+    const firstScan = {scannedAt: admitted.scan.scannedAt};
+    expect(await processor.scanPass(passCode)).toMatchObject({
+      kind: 'duplicate',
+      firstScan,
+      remainingCount: 2,
+    });
+  });
+
+  test('the rest of a party is admitted only once', async () => {
+    const {processor} = await createGate([
+      {...guest, scans: [{...otherGateScan, admittedCount: 1}]},
+    ]);
+
+    expect(await processor.admitRemaining(guest.id)).toMatchObject({scan: {admittedCount: 2}});
+    expect(await processor.admitRemaining(guest.id)).toMatchObject({kind: 'duplicate'});
+  });
+
+  test('an undone pass is admitted again', async () => {
+    const {processor} = await createGate([guest]);
+    await processor.undoScan((await processor.scanPass(passCode)).scan);
+
+    expect(await processor.scanPass(passCode)).toMatchObject({kind: 'admitted'});
+  });
+});
+
+describe('storage', () => {
+  test('the list, the scans and the queue survive a restart', async () => {
+    const {device, processor} = await createGate([guest]);
+    await processor.scanPass(passCode);
+
+    const restarted = await loadStore(device);
+
+    expect(restarted.checkIns.store.getState()).toMatchObject({
+      isReady: true,
+      checkedInCount: 1,
+      queuedCount: 1,
+    });
+    expect(await restarted.processor.scanPass(passCode)).toMatchObject({kind: 'duplicate', guest});
+  });
+
+  test('a scan whose write fails has no effect', async () => {
+    const {device, checkIns, processor} = await createGate([guest]);
+    jest.spyOn(device.storage, 'setMany').mockRejectedValueOnce(new Error('disk full'));
+
+    await expect(processor.scanPass(passCode)).rejects.toThrow('disk full');
+
+    expect(checkIns.queue.countPasses()).toBe(0);
+    expect(await processor.scanPass(passCode)).toMatchObject({kind: 'admitted'});
+  });
+
+  test('a page whose write fails does not advance the cursor', async () => {
+    const {device, checkIns} = await createGate([guest]);
+    jest.spyOn(device.storage, 'setMany').mockRejectedValueOnce(new Error('disk full'));
+
+    await expect(
+      checkIns.saveListPage({eventSecret, guests: [buildScannerGuest()], version: 2}, 0),
+    ).rejects.toThrow();
+
+    expect(checkIns.list.cursor.afterVersion).toBe(1);
+  });
+
+  test('an unreadable list is discarded and the queue is kept', async () => {
+    const {device, processor} = await createGate([guest]);
+    await processor.scanPass(passCode);
+    await device.storage.setItem('check-in:user-1:event-1:guests:0', '{');
+
+    const {checkIns} = await loadStore(device);
+
+    expect(checkIns.store.getState()).toMatchObject({isReady: false, queuedCount: 1});
+  });
+
+  test('no value exceeds 500 KB with 20,000 checked-in guests', async () => {
+    const guests = Array.from({length: 20_000}, () =>
+      buildScannerGuest({name: 'Ọ'.repeat(100), scans: [otherGateScan]}),
+    );
+
+    const {device} = await createGate(guests);
+
+    const byteCounts = [...device.storage.values.values()].map(value => Buffer.byteLength(value));
+    expect(Math.max(...byteCounts)).toBeLessThan(500_000);
+  });
+
+  test('the secret is only in the keychain', async () => {
+    const {device} = await createGate([guest]);
+
+    expect([...device.secureStorage.values.values()].join()).toContain(eventSecret);
+    expect([...device.storage.values.values()].join()).not.toContain(eventSecret);
+  });
+});
+
+describe('search', () => {
+  const match = buildScannerGuest({name: 'Ọláolúwa Adéṣínà', phoneSuffix: '4567'});
+
+  test.each(foldingVectors)('folds $input as the server does', ({input, expected}) => {
+    expect(foldForSearch(input)).toBe(expected);
+  });
+
+  test.each(['adesina ola', 'ADÉṢÍNÀ', '567', '0803 123 4567'])('finds a guest by "%s"', query => {
+    expect(searchGuests([guest, match], query)).toEqual([match]);
+  });
+});
