@@ -7,20 +7,24 @@ linters:
       depguard,
       errorlint,
       exhaustive,
-      exhaustruct,
+      exhaustruct_v5,
       forbidigo,
       gosec,
       modernize,
       nilerr,
+      paralleltest,
       unconvert,
       unparam,
     ]
   settings:
     exhaustive:
       default-signifies-exhaustive: true
-    exhaustruct:
+    exhaustruct_v5:
       # The wiring sets every dependency.
-      include: ['^ariya/internal/.+\.(Service|Pages|Handler|apiHandler)$']
+      explicit-mode: true
+      enforce-patterns: ['^ariya/internal/.+\.(Service|Pages|Handler|apiHandler)$']
+    paralleltest:
+      ignore-missing-subtests: true
     depguard:
       rules:
         production:
@@ -115,7 +119,7 @@ linters:
   exclusions:
     presets: [std-error-handling]
     rules:
-      - {path: '^(dev|tools)/|_test\.go$', linters: [gosec, forbidigo, exhaustruct]}
+      - {path: '^(dev|tools)/|_test\.go$', linters: [gosec, forbidigo, exhaustruct_v5]}
       - {path: '^internal/platform/(clock|httpserver)/', linters: [forbidigo]}
 formatters:
   enable: [gofmt, goimports]

@@ -13,6 +13,8 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+
+	"ariya/internal/platform/clock"
 )
 
 // JSON is a request body.
@@ -30,6 +32,7 @@ type Client struct {
 	baseURL    string
 	httpClient *http.Client
 	header     http.Header
+	clock      clock.Clock
 }
 
 // New creates a client without a session.
@@ -38,7 +41,13 @@ func New(reporter Reporter, baseURL string, transport http.RoundTripper) Client 
 		Transport:     transport,
 		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
 	}
-	return Client{reporter: reporter, baseURL: baseURL, httpClient: httpClient, header: http.Header{}}
+	return Client{reporter: reporter, baseURL: baseURL, httpClient: httpClient, header: http.Header{}, clock: clock.System{}}
+}
+
+// WithClock returns a copy of c that schedules its events by serverClock.
+func (c Client) WithClock(serverClock clock.Clock) Client {
+	c.clock = serverClock
+	return c
 }
 
 // WithHeader returns a copy of c that also sends the given header.

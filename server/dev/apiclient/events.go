@@ -13,8 +13,8 @@ func BuildEventPath(event api.Event, suffix string) string {
 }
 
 // BuildEventInput returns a private wedding that starts in 24 hours and lasts 8, with overrides applied.
-func BuildEventInput(overrides JSON) JSON {
-	startAt := time.Now().Add(24 * time.Hour).Truncate(time.Second)
+func (c Client) BuildEventInput(overrides JSON) JSON {
+	startAt := c.clock.Now().Add(24 * time.Hour).Truncate(time.Second)
 	input := JSON{
 		"title": "Ọláyínká & Ṣẹ́gun", "type": "wedding", "venue": "Ìtura Gardens, Lekki", "visibility": "private",
 		"startAt": startAt, "endAt": startAt.Add(8 * time.Hour),
@@ -26,7 +26,7 @@ func BuildEventInput(overrides JSON) JSON {
 // CreateDraftEvent creates the event of BuildEventInput.
 func (a Account) CreateDraftEvent(overrides JSON) api.Event {
 	a.reporter.Helper()
-	return Decode[api.Event](a.Post("/events", BuildEventInput(overrides)))
+	return Decode[api.Event](a.Post("/events", a.BuildEventInput(overrides)))
 }
 
 // CreatePublishedEvent creates and publishes the event of BuildEventInput.

@@ -11,6 +11,7 @@ import (
 )
 
 func TestRestartedFakeKnowsAnEarlierPayment(t *testing.T) {
+	t.Parallel()
 	fixture := testserver.StartWithEvent(t)
 	checkout := fixture.PaySpray(nil)
 	restarted := fakepaystack.NewServer(fakepaystack.Options{Clock: fixture.Clock})

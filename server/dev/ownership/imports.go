@@ -3,12 +3,13 @@ package ownership
 import (
 	"fmt"
 	"go/build"
-	"os/exec"
 	"path"
 	"path/filepath"
 	"slices"
 	"strings"
 	"sync"
+
+	"ariya/dev/localservices"
 )
 
 // importsByPackage caches listImports.
@@ -26,7 +27,7 @@ func listImports(packagePath string) []string {
 	if cached, isCached := importsByPackage.Load(packagePath); isCached {
 		return cached.([]string)
 	}
-	source, err := build.ImportDir(filepath.Join(findModuleDirectory(), "internal", packagePath), 0)
+	source, err := build.ImportDir(filepath.Join(localservices.FindModuleDirectory(), "internal", packagePath), 0)
 	if err != nil {
 		panic(fmt.Errorf("read imports of %s: %w", packagePath, err))
 	}
@@ -39,11 +40,3 @@ func listImports(packagePath string) []string {
 	importsByPackage.Store(packagePath, imports)
 	return imports
 }
-
-var findModuleDirectory = sync.OnceValue(func() string {
-	moduleFile, err := exec.Command("go", "env", "GOMOD").Output()
-	if err != nil {
-		panic(fmt.Errorf("run go env GOMOD: %w", err))
-	}
-	return filepath.Dir(string(moduleFile))
-})

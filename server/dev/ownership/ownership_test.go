@@ -13,6 +13,7 @@ import (
 )
 
 func TestEveryTableHasAnOwner(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	var tables []string
 
@@ -23,6 +24,7 @@ func TestEveryTableHasAnOwner(t *testing.T) {
 }
 
 func TestForeignWriteIsAViolation(t *testing.T) {
+	t.Parallel()
 	for _, statement := range []string{`INSERT INTO "gifts" ("id") VALUES ($1)`, "UPDATE gifts SET message = ''", "DELETE FROM gifts"} {
 		err := ownership.CheckStatement([]string{"management/accounts"}, statement)
 
@@ -31,6 +33,7 @@ func TestForeignWriteIsAViolation(t *testing.T) {
 }
 
 func TestReadOfAHigherGroupIsAViolation(t *testing.T) {
+	t.Parallel()
 	for _, statement := range []string{`SELECT * FROM "guests"`, "SELECT FROM events JOIN guests ON true", "SELECT FROM events AS hosted, guests"} {
 		err := ownership.CheckStatement([]string{"core/events"}, statement)
 
@@ -39,22 +42,26 @@ func TestReadOfAHigherGroupIsAViolation(t *testing.T) {
 }
 
 func TestReadOfAnImporterInTheSameGroupIsAViolation(t *testing.T) {
+	t.Parallel()
 	err := ownership.CheckStatement([]string{"finance/wallet"}, "SELECT FROM refunds")
 
 	assert.ErrorContains(t, err, "finance/wallet reads table refunds")
 }
 
 func TestReadOfAnImportedPackageIsAllowed(t *testing.T) {
+	t.Parallel()
 	assert.NoError(t, ownership.CheckStatement([]string{"finance/payments"}, "SELECT FROM ledger_entries"))
 }
 
 func TestStatementOfAHelperBelongsToItsCaller(t *testing.T) {
+	t.Parallel()
 	err := ownership.CheckStatement([]string{"platform/database", "core/events"}, "UPDATE messages SET due_at = NULL")
 
 	assert.ErrorContains(t, err, "core/events writes table messages")
 }
 
 func TestWatchReportsAWriteThroughAModel(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	var violation error
 	require.NoError(t, ownership.Watch(server.DB, func(err error) { violation = err }))

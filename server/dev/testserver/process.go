@@ -1,10 +1,10 @@
 package testserver
 
 import (
-	"net"
 	"os"
 	"os/exec"
-	"path/filepath"
+	"strings"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -28,12 +28,19 @@ type Process struct {
 	Log *LogBuffer
 }
 
-// StartDeployment builds cmd/ariya and runs one instance against the stand-ins.
+// buildBinary returns the path of cmd/ariya in the build cache, so all packages share one build.
+var buildBinary = sync.OnceValues(func() (string, error) {
+	command := exec.Command("go", "tool", "-n", "ariya")
+	command.Stderr = os.Stderr
+	binaryPath, err := command.Output()
+	return strings.TrimSpace(string(binaryPath)), err
+})
+
+// StartDeployment runs one instance of cmd/ariya against the stand-ins.
 func StartDeployment(tb testing.TB, overrides ...map[string]string) *Deployment {
 	tb.Helper()
-	binaryPath := filepath.Join(tb.TempDir(), "ariya")
-	output, err := exec.CommandContext(tb.Context(), "go", "build", "-o", binaryPath, "ariya/cmd/ariya").CombinedOutput()
-	require.NoError(tb, err, string(output))
+	binaryPath, err := buildBinary()
+	require.NoError(tb, err)
 
 	server, listener := prepareServer(tb, overrides)
 	server.Public = apiclient.New(tb, server.URL, newTransport(tb))
@@ -64,8 +71,7 @@ func (d *Deployment) StartProcess(listenAddress string) *Process {
 	d.tb.Cleanup(func() { _ = process.Wait() }) // A killed process always returns an error.
 
 	d.WaitUntil("the server listens on "+listenAddress, func() bool {
-		connection, err := net.Dial("tcp", listenAddress)
-		return err == nil && connection.Close() == nil
+		return strings.Contains(process.Log.String(), `"msg":"listening"`)
 	})
 	return process
 }

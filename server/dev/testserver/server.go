@@ -26,6 +26,7 @@ import (
 )
 
 const (
+	poolSize     = "8"
 	waitTimeout  = 30 * time.Second
 	pollInterval = 10 * time.Millisecond
 )
@@ -46,13 +47,17 @@ type Server struct {
 	accountCount atomic.Int64
 }
 
-// Start runs a server in this process, on the stand-ins' clock. Its sweeps run only through
+// Start runs a server in this process, on a stopped clock. Its sweeps run only through
 // RunSweeps. Each map in overrides replaces configuration variables.
 func Start(tb testing.TB, overrides ...map[string]string) *Server {
 	tb.Helper()
-	defaults := map[string]string{"SWEEP_INTERVAL": "10m", "DATABASE_POOL_SIZE": "8"}
+	defaults := map[string]string{"SWEEP_INTERVAL": "10m", "DATABASE_POOL_SIZE": poolSize}
 	server, listener := prepareServer(tb, append([]map[string]string{defaults}, overrides...))
-	server.Public = apiclient.New(tb, server.URL, &contractTransport{tb: tb, serverURL: server.URL, next: newTransport(tb)})
+	server.Public = apiclient.New(tb, server.URL, &contractTransport{tb: tb, serverURL: server.URL, next: newTransport(tb)}).WithClock(server.Clock)
+
+	if !isBenchmark(tb) {
+		server.Clock.Stop()
+	}
 
 	cfg, err := config.Parse(server.Environment)
 	require.NoError(tb, err)
@@ -60,7 +65,7 @@ func Start(tb testing.TB, overrides ...map[string]string) *Server {
 	server.app, err = app.New(tb.Context(), cfg, server.BuildDependencies(cfg, logger))
 	require.NoError(tb, err)
 
-	if _, isBenchmark := tb.(*testing.B); !isBenchmark {
+	if !isBenchmark(tb) {
 		require.NoError(tb, ownership.Watch(server.app.DB, func(violation error) { tb.Error(violation) }))
 	}
 
@@ -75,7 +80,7 @@ func prepareServer(tb testing.TB, overrides []map[string]string) (*Server, net.L
 	tb.Helper()
 	addresses, err := findAddresses()
 	require.NoError(tb, err)
-	databaseURL := createDatabase(tb, addresses)
+	databaseURL := claimDatabase(tb, addresses)
 	db, err := database.Open(tb.Context(), databaseURL, 2)
 	require.NoError(tb, err)
 	tb.Cleanup(func() { assert.NoError(tb, database.Close(db)) })
@@ -89,6 +94,9 @@ func prepareServer(tb testing.TB, overrides []map[string]string) (*Server, net.L
 	context.AfterFunc(tb.Context(), func() { _ = standIns.Close() })
 
 	environment := standIns.BuildEnvironment(databaseURL, addresses.RedisURL, createRedisNamespace(tb, addresses))
+	if !isBenchmark(tb) {
+		environment["DATABASE_POOL_SIZE"] = poolSize
+	}
 	for _, override := range overrides {
 		maps.Copy(environment, override)
 	}

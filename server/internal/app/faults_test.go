@@ -8,7 +8,6 @@ import (
 	"sync"
 	"sync/atomic"
 	"testing"
-	"time"
 
 	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
@@ -51,7 +50,7 @@ func runBurstWithFault(f testserver.EventFixture, injectFault func()) (acknowled
 		})
 		requests.Go(func() {
 			<-startSignal
-			if checker.Post("/checkins/sync", f.Host.BuildScanBatch(f.Event, apiclient.BuildScan(guest, time.Now()))).Status == http.StatusOK {
+			if checker.Post("/checkins/sync", f.Host.BuildScanBatch(f.Event, apiclient.BuildScan(guest, f.Clock.Now()))).Status == http.StatusOK {
 				acknowledgedCount.Add(1)
 			}
 		})
@@ -81,6 +80,7 @@ func assertNothingLost(t *testing.T, deployment *testserver.Deployment, f testse
 }
 
 func TestSIGKILLDuringABurstLosesNothing(t *testing.T) {
+	t.Parallel()
 	deployment := testserver.StartDeployment(t, frequentSweeps)
 	f := deployment.CreateEventFixture()
 
@@ -94,6 +94,7 @@ func TestSIGKILLDuringABurstLosesNothing(t *testing.T) {
 }
 
 func TestCutPostgreSQLConnectionsDuringABurstLoseNothing(t *testing.T) {
+	t.Parallel()
 	deployment := testserver.StartDeployment(t, frequentSweeps, map[string]string{"PGAPPNAME": "ariya-under-test"})
 	f := deployment.CreateEventFixture()
 
@@ -107,6 +108,7 @@ func TestCutPostgreSQLConnectionsDuringABurstLoseNothing(t *testing.T) {
 }
 
 func TestWebhooksAndCheckInKeepWorkingWhenRedisStops(t *testing.T) {
+	t.Parallel()
 	redisURL, stopRedis := startRedisProxy(t)
 	deployment := testserver.StartDeployment(t, frequentSweeps, map[string]string{"REDIS_URL": redisURL})
 	f := deployment.CreateEventFixture()
@@ -118,6 +120,7 @@ func TestWebhooksAndCheckInKeepWorkingWhenRedisStops(t *testing.T) {
 }
 
 func TestSweepsRecoverLostWebhooksAfterRedisIsEmptied(t *testing.T) {
+	t.Parallel()
 	deployment := testserver.StartDeployment(t, frequentSweeps)
 	f := deployment.CreateEventFixture()
 	f.Paystack.HoldWebhooks()

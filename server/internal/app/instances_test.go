@@ -28,6 +28,7 @@ func startTwoInstances(t *testing.T) (testserver.EventFixture, apiclient.Client)
 }
 
 func TestGiftConfirmedOnOneInstanceReachesABoardOnTheOther(t *testing.T) {
+	t.Parallel()
 	f, secondInstance := startTwoInstances(t)
 	stream := secondInstance.WatchBoard(f.Event)
 
@@ -37,6 +38,7 @@ func TestGiftConfirmedOnOneInstanceReachesABoardOnTheOther(t *testing.T) {
 }
 
 func TestTwoInstancesSendEachInvitationOnce(t *testing.T) {
+	t.Parallel()
 	f, _ := startTwoInstances(t)
 	var guestIDs []uuid.UUID
 	for index := range burstSize {
@@ -53,6 +55,7 @@ func TestTwoInstancesSendEachInvitationOnce(t *testing.T) {
 }
 
 func TestTwoInstancesSettleAndPayOutOnce(t *testing.T) {
+	t.Parallel()
 	f, _ := startTwoInstances(t)
 	f.PaySpray(apiclient.JSON{"amountKobo": 5_000_00})
 	netKobo := f.Host.GetWallet(f.Event).PendingKobo
@@ -68,6 +71,7 @@ func TestTwoInstancesSettleAndPayOutOnce(t *testing.T) {
 }
 
 func TestSIGTERMLetsARunningRequestFinish(t *testing.T) {
+	t.Parallel()
 	deployment := testserver.StartDeployment(t)
 	f := deployment.CreateEventFixture()
 	stream := f.Host.WatchBoard(f.Event)

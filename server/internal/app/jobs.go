@@ -5,11 +5,12 @@ import (
 	"ariya/internal/core/notify"
 	"ariya/internal/finance/payments"
 	"ariya/internal/finance/payouts"
+	"ariya/internal/platform/jobs"
 	"ariya/internal/sales/tickets"
 )
 
 // registerJobs lists every sweep and task.
-func registerJobs(runner jobRunner, s *services) {
+func registerJobs(runner *jobs.Runner, s *services) {
 	runner.RegisterSweep(notify.DeliverySweepName, s.notify.DeliverDueMessages)
 	runner.RegisterSweep("auth:delete-expired", s.auth.DeleteExpiredRows)
 	runner.RegisterSweep("events:advance-status", s.events.AdvanceStatuses)

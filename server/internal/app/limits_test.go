@@ -12,7 +12,6 @@ import (
 	"strconv"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -56,10 +55,11 @@ func readResidentMegabytes(t *testing.T, process *testserver.Process) int {
 }
 
 func TestEachSizeLimitIsNamedAndRefusedInBoundedMemory(t *testing.T) {
+	t.Parallel()
 	deployment := testserver.StartDeployment(t)
 	f := deployment.CreateEventFixture()
 	importPath := f.BuildPath("/guests/import")
-	scan := apiclient.BuildScan(f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Adé"}), time.Now())
+	scan := apiclient.BuildScan(f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Adé"}), f.Clock.Now())
 
 	responsesByLimit := map[string]apiclient.Response{
 		"50,000":        f.Host.PostFile(importPath, "guests.csv", []byte("Name\n"+strings.Repeat("Adé\n", 2_000_000))),
@@ -78,6 +78,7 @@ func TestEachSizeLimitIsNamedAndRefusedInBoundedMemory(t *testing.T) {
 }
 
 func TestTwoThousandGuestsBehindOneAddressAreNotThrottled(t *testing.T) {
+	t.Parallel()
 	const guestCount = 2000
 	f := testserver.StartDeployment(t).CreateEventFixture()
 	rows := []string{"Name"}

@@ -12,6 +12,7 @@ import (
 )
 
 func TestLogHoldsNoCodeTokenSecretPhoneOrAccountNumber(t *testing.T) {
+	t.Parallel()
 	const guestPhone, accountNumber = "+2348031234567", "0123454821"
 	deployment := testserver.StartDeployment(t, frequentSweeps)
 	f := deployment.CreateEventFixture()

@@ -28,6 +28,7 @@ func assertNoServerError(t *testing.T, response apiclient.Response, input ...any
 }
 
 func TestMalformedBodyIsNeverAServerError(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	for _, request := range listSampleRequests(t, f.Event.ID) {
@@ -43,6 +44,7 @@ func TestMalformedBodyIsNeverAServerError(t *testing.T) {
 }
 
 func TestMalformedFieldIsNeverAServerError(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	values := malformedValues
 	for _, text := range malformedTexts {
@@ -64,6 +66,7 @@ func TestMalformedFieldIsNeverAServerError(t *testing.T) {
 }
 
 func TestMalformedQueryIsNeverAServerError(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	for _, request := range listSampleRequests(t, f.Event.ID) {
@@ -86,6 +89,7 @@ func TestMalformedQueryIsNeverAServerError(t *testing.T) {
 }
 
 func TestMalformedGuestPageRequestIsNeverAServerError(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	sprayPath := "/s/" + f.GetSpraySlug()
 	invitationPath := "/i/" + apiclient.GetInviteToken(f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Adé"}))

@@ -6,13 +6,13 @@ import (
 	"slices"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"ariya/dev/apiclient"
+	"ariya/dev/standins"
 	"ariya/internal/api"
 	"ariya/internal/platform/optional"
 )
@@ -95,7 +95,7 @@ func buildSampleValue(schema *openapi3.Schema) any {
 	case schema.Format == "uuid":
 		return uuid.New()
 	case schema.Format == "date-time":
-		return time.Now()
+		return standins.StoppedTime
 	case strings.Contains(schema.Pattern, "{10}"):
 		return "0123456789"
 	default:

@@ -4,10 +4,8 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"io"
 	"log/slog"
 
-	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
@@ -19,16 +17,6 @@ import (
 	"ariya/internal/platform/pubsub"
 )
 
-// jobRunner is implemented, and documented, by jobs.Runner. See jobs.Queue for why it is an interface.
-type jobRunner interface {
-	jobs.Queue
-	RegisterTask(name string, handle func(ctx context.Context, id uuid.UUID) error)
-	RegisterSweep(name string, run func(ctx context.Context) error)
-	RunSweeps(ctx context.Context) error
-	Start() error
-	Shutdown()
-}
-
 // resources holds the connections and dependencies of one server process.
 type resources struct {
 	clock   clock.Clock
@@ -36,10 +24,10 @@ type resources struct {
 	senders notify.Senders
 	db      *gorm.DB
 	broker  *pubsub.Broker
-	jobs    jobRunner
+	jobs    *jobs.Runner
 	// shutdownSignal is closed when the server begins to shut down. Streams and long-lived goroutines end on it.
 	shutdownSignal chan struct{}
-	redisClient    io.Closer
+	redisClient    *redis.Client
 }
 
 // openResources connects to a migrated PostgreSQL. Redis connects lazily, so a server starts without it.
@@ -63,7 +51,7 @@ func openResources(ctx context.Context, cfg config.Config, dependencies Dependen
 	}
 
 	redisClient := redis.NewClient(redisOptions)
-	channel := pubsub.NewRedisChannel(redisClient, cfg.RedisNamespace+":notifications")
+	channel := pubsub.Channel{Client: redisClient, Name: cfg.RedisNamespace + ":notifications"}
 	shutdownSignal := make(chan struct{})
 	return &resources{
 		clock:          dependencies.Clock,

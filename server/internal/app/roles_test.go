@@ -78,6 +78,7 @@ func classifyAccess(response apiclient.Response) string {
 }
 
 func TestEveryAuthenticatedOperationHasOneEntry(t *testing.T) {
+	t.Parallel()
 	listedIDs := slices.Clone(sessionOperations)
 	for _, entry := range eventOperations {
 		listedIDs = append(listedIDs, entry.operationIDs...)
@@ -94,6 +95,7 @@ func TestEveryAuthenticatedOperationHasOneEntry(t *testing.T) {
 }
 
 func TestEveryAuthenticatedOperationRefusesARequestWithoutASession(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	for _, request := range listSampleRequests(t, f.Event.ID) {
@@ -104,6 +106,7 @@ func TestEveryAuthenticatedOperationRefusesARequestWithoutASession(t *testing.T)
 }
 
 func TestEveryEventOperationAllowsOnlyItsRoles(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	accounts := map[api.Role]apiclient.Account{
 		api.RoleHost:          f.Host,
@@ -126,6 +129,7 @@ func TestEveryEventOperationAllowsOnlyItsRoles(t *testing.T) {
 }
 
 func TestEveryEventOperationHidesAPrivateEventFromAnUnrelatedUser(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	unrelatedUser := f.CreateAccount()
 

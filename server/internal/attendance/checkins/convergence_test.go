@@ -14,6 +14,7 @@ import (
 )
 
 func TestAnyDeliveryOrderEndsWithTheEarliestScanThatIsNotVoided(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	for seed := range 30 {
 		f.guest = f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": fmt.Sprintf("Guest %d", seed)})

@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"ariya/dev/apiclient"
+	"ariya/dev/standins"
 	"ariya/dev/testserver"
 	"ariya/internal/api"
 	"ariya/internal/platform/database"
@@ -24,7 +25,7 @@ type gateFixture struct {
 
 func startGate(t *testing.T) gateFixture {
 	t.Helper()
-	f := gateFixture{EventFixture: testserver.StartWithEvent(t), startTime: time.Now().UTC().Add(-time.Hour).Truncate(time.Second)}
+	f := gateFixture{EventFixture: testserver.StartWithEvent(t), startTime: standins.StoppedTime.Add(-time.Hour).Truncate(time.Second)}
 	f.checker = f.Public.SignIn(f.Outbox, "+2348035550144", "Musa Garba")
 	f.assignment = f.Host.AssignStaff(f.Event, f.checker, api.StaffRoleChecker)
 	f.guest = f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{

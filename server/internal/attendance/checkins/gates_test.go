@@ -27,6 +27,7 @@ func (f gateFixture) listConflicts() []api.ScanConflict {
 }
 
 func TestHostSeesTheLatestReportOfADevice(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	f.uploadScans(f.buildScan(0))
 	f.Clock.Advance(time.Hour)
@@ -44,6 +45,7 @@ func TestHostSeesTheLatestReportOfADevice(t *testing.T) {
 }
 
 func TestDeviceScanCountIgnoresReplays(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	scan := f.buildScan(0)
 
@@ -54,6 +56,7 @@ func TestDeviceScanCountIgnoresReplays(t *testing.T) {
 }
 
 func TestDeviceScanCountOmitsUndoneScans(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 
 	f.uploadScans(buildUndo(f.buildScan(0)), f.buildScan(1))
@@ -62,6 +65,7 @@ func TestDeviceScanCountOmitsUndoneScans(t *testing.T) {
 }
 
 func TestRemovedCheckersScannerCountsAsClosed(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	f.removeChecker()
 
@@ -71,6 +75,7 @@ func TestRemovedCheckersScannerCountsAsClosed(t *testing.T) {
 }
 
 func TestPassAdmittedAtTwoGatesIsAConflict(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	f.Host.UploadScans(f.Event, f.buildScan(5))
 	f.uploadScans(f.buildScan(0))
@@ -85,6 +90,7 @@ func TestPassAdmittedAtTwoGatesIsAConflict(t *testing.T) {
 }
 
 func TestPassAdmittedAfterRevocationIsAConflict(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	f.Host.Delete(apiclient.BuildGuestPath(f.guest)).RequireSuccess()
 	f.uploadScans(f.buildScan(0))
@@ -96,6 +102,7 @@ func TestPassAdmittedAfterRevocationIsAConflict(t *testing.T) {
 }
 
 func TestPartyAdmittedInPartsIsNoConflict(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 
 	f.uploadScans(f.buildPartialScan(0, 1), f.buildPartialScan(5, 2))
@@ -104,6 +111,7 @@ func TestPartyAdmittedInPartsIsNoConflict(t *testing.T) {
 }
 
 func TestUndoResolvesAConflict(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	first := f.buildScan(0)
 	f.uploadScans(first, f.buildScan(5))
@@ -114,6 +122,7 @@ func TestUndoResolvesAConflict(t *testing.T) {
 }
 
 func TestCheckerCannotSeeDevicesOrConflicts(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 
 	f.checker.Get(f.BuildPath("/scanner-devices")).RequireError(http.StatusForbidden)

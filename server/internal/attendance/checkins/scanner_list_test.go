@@ -16,6 +16,7 @@ import (
 )
 
 func TestListHasOnlyWhatAGateNeeds(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 
 	list := apiclient.Decode[map[string]json.RawMessage](f.checker.Get(f.BuildPath("/scanner")))
@@ -26,6 +27,7 @@ func TestListHasOnlyWhatAGateNeeds(t *testing.T) {
 }
 
 func TestPollWithoutAChangeIsUnderOneKilobyte(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	version := f.checker.GetScannerList(f.Event, 0).Version
 
@@ -38,6 +40,7 @@ func TestPollWithoutAChangeIsUnderOneKilobyte(t *testing.T) {
 }
 
 func TestDeltaCarriesAnotherGatesScan(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Emeka Obi"})
 	version := f.Host.GetScannerList(f.Event, 0).Version
@@ -52,6 +55,7 @@ func TestDeltaCarriesAnotherGatesScan(t *testing.T) {
 }
 
 func TestDeltaCarriesAnUndo(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	scan := f.buildScan(0)
 	f.uploadScans(scan)
@@ -65,6 +69,7 @@ func TestDeltaCarriesAnUndo(t *testing.T) {
 }
 
 func TestRemovedGuestIsATombstone(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	version := f.checker.GetScannerList(f.Event, 0).Version
 	f.Host.Delete(apiclient.BuildGuestPath(f.guest)).RequireSuccess()
@@ -75,6 +80,7 @@ func TestRemovedGuestIsATombstone(t *testing.T) {
 }
 
 func TestPagesCoverALargeImportExactlyOnce(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	file := []byte("name\n")
 	for index := range 2500 {
@@ -97,6 +103,7 @@ func TestPagesCoverALargeImportExactlyOnce(t *testing.T) {
 }
 
 func TestServerFoldsNamesAsTheScannerDoes(t *testing.T) {
+	t.Parallel()
 	content, err := os.ReadFile("../../../testdata/search-folding.json")
 	require.NoError(t, err)
 	var vectors []struct{ Input, Expected string }

@@ -26,6 +26,7 @@ func (f gateFixture) buildScanFromSecret(t *testing.T, guestID uuid.UUID) api.Sc
 }
 
 func TestScanChecksInTheWholeParty(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	scan := f.buildScan(0)
 
@@ -39,6 +40,7 @@ func TestScanChecksInTheWholeParty(t *testing.T) {
 }
 
 func TestSecondScanIsADuplicateWithTheFirstTime(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	first, second := f.buildScan(0), f.buildScan(5)
 	f.uploadScans(first)
@@ -49,6 +51,7 @@ func TestSecondScanIsADuplicateWithTheFirstTime(t *testing.T) {
 }
 
 func TestEarliestScanWinsWhenItArrivesLast(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	f.Host.UploadScans(f.Event, f.buildScan(5))
 	earliest := f.buildScan(0)
@@ -61,6 +64,7 @@ func TestEarliestScanWinsWhenItArrivesLast(t *testing.T) {
 }
 
 func TestEarliestScanOfABatchIsTheCheckIn(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 
 	results := f.uploadScans(f.buildScan(5), f.buildScan(0))
@@ -69,6 +73,7 @@ func TestEarliestScanOfABatchIsTheCheckIn(t *testing.T) {
 }
 
 func TestReplayedScanGetsItsFirstStatus(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	scan := f.buildScan(0)
 	f.uploadScans(scan)
@@ -80,6 +85,7 @@ func TestReplayedScanGetsItsFirstStatus(t *testing.T) {
 }
 
 func TestConcurrentScansOfOnePassCheckItInOnce(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	statuses := make([]api.ScanStatus, 8)
 
@@ -94,6 +100,7 @@ func TestConcurrentScansOfOnePassCheckItInOnce(t *testing.T) {
 }
 
 func TestInvalidScansBlockNoOther(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	other := f.CreateEventFixture()
 	otherGuest := other.Host.AddAcceptedGuest(other.Event, apiclient.JSON{"name": "Emeka Obi"})
@@ -108,6 +115,7 @@ func TestInvalidScansBlockNoOther(t *testing.T) {
 }
 
 func TestScanOfADeclinedGuestIsRevoked(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	f.Host.UpdateGuest(f.guest, apiclient.JSON{"rsvp": "declined"})
 
@@ -118,6 +126,7 @@ func TestScanOfADeclinedGuestIsRevoked(t *testing.T) {
 }
 
 func TestScanOfARemovedGuestIsRevoked(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	f.Host.Delete(apiclient.BuildGuestPath(f.guest)).RequireSuccess()
 
@@ -125,6 +134,7 @@ func TestScanOfARemovedGuestIsRevoked(t *testing.T) {
 }
 
 func TestGuestWhoHasNotRepliedCanBeAdmitted(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	invited := f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Emeka Obi"})
 
@@ -132,21 +142,24 @@ func TestGuestWhoHasNotRepliedCanBeAdmitted(t *testing.T) {
 }
 
 func TestFutureScanTimeIsClampedToTheTimeOfReceipt(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
-	sentAt := time.Now().Truncate(time.Second)
+	sentAt := f.Clock.Now().Truncate(time.Second)
 
 	results := f.uploadScans(apiclient.BuildScan(f.guest, sentAt.Add(48*time.Hour)))
 
-	assert.WithinRange(t, *results[0].CheckedInAt, sentAt, time.Now())
+	assert.WithinRange(t, *results[0].CheckedInAt, sentAt, f.Clock.Now())
 }
 
 func TestScanTimeBeforeTheEpochIsAccepted(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 
 	assert.Equal(t, api.ScanStatusCheckedIn, f.uploadScans(apiclient.BuildScan(f.guest, time.Time{}))[0].Status)
 }
 
 func TestUploadIsAcceptedAfterTheEventEnds(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	f.Clock.Advance(72 * time.Hour)
 
@@ -154,6 +167,7 @@ func TestUploadIsAcceptedAfterTheEventEnds(t *testing.T) {
 }
 
 func TestPartyIsAdmittedInPartsUpToItsSize(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 
 	results := f.uploadScans(f.buildPartialScan(0, 1), f.buildPartialScan(1, 2), f.buildPartialScan(2, 1))
@@ -163,6 +177,7 @@ func TestPartyIsAdmittedInPartsUpToItsSize(t *testing.T) {
 }
 
 func TestLoweredCountReplacesTheScan(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	original := f.buildScan(0)
 	f.uploadScans(original)
@@ -174,6 +189,7 @@ func TestLoweredCountReplacesTheScan(t *testing.T) {
 }
 
 func TestReplayDoesNotRestoreAnUndoneScan(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	scan := f.buildScan(0)
 	f.uploadScans(scan)
@@ -185,6 +201,7 @@ func TestReplayDoesNotRestoreAnUndoneScan(t *testing.T) {
 }
 
 func TestUndoCanArriveBeforeItsScan(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	scan := f.buildScan(0)
 	f.uploadScans(buildUndo(scan))
@@ -195,6 +212,7 @@ func TestUndoCanArriveBeforeItsScan(t *testing.T) {
 }
 
 func TestUndoMakesTheNextScanTheCheckIn(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	first, second := f.buildScan(0), f.buildScan(5)
 	f.uploadScans(first, second)
@@ -205,6 +223,7 @@ func TestUndoMakesTheNextScanTheCheckIn(t *testing.T) {
 }
 
 func TestCheckerCannotUndoAnotherUsersScan(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	scan := f.buildScan(0)
 	f.Host.UploadScans(f.Event, scan)
@@ -215,6 +234,7 @@ func TestCheckerCannotUndoAnotherUsersScan(t *testing.T) {
 }
 
 func TestBatchOverTheLimitIsRefused(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	scans := slices.Repeat([]api.ScanUpload{f.buildScan(0)}, 1001)
 

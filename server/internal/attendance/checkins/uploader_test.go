@@ -12,6 +12,7 @@ import (
 )
 
 func TestVendorManagerCannotUpload(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	manager := f.CreateStaff(api.StaffRoleVendorManager)
 
@@ -19,6 +20,7 @@ func TestVendorManagerCannotUpload(t *testing.T) {
 }
 
 func TestStrangerCannotUpload(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	stranger := f.CreateAccount()
 
@@ -26,6 +28,7 @@ func TestStrangerCannotUpload(t *testing.T) {
 }
 
 func TestRemovedCheckerUploadsAnEarlierScanAndReceivesNoData(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	scan := f.buildScan(0)
 	f.removeChecker()
@@ -39,6 +42,7 @@ func TestRemovedCheckerUploadsAnEarlierScanAndReceivesNoData(t *testing.T) {
 }
 
 func TestScanMadeAfterRemovalIsInvalid(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	f.removeChecker()
 	f.Clock.Advance(time.Hour)
@@ -50,6 +54,7 @@ func TestScanMadeAfterRemovalIsInvalid(t *testing.T) {
 }
 
 func TestUndoMadeAfterRemovalHasNoEffect(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	scan := f.buildScan(0)
 	f.uploadScans(scan)
@@ -63,6 +68,7 @@ func TestUndoMadeAfterRemovalHasNoEffect(t *testing.T) {
 }
 
 func TestRemovedCheckerCannotUploadAfter24Hours(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	f.removeChecker()
 	f.Clock.Advance(24 * time.Hour)
@@ -71,6 +77,7 @@ func TestRemovedCheckerCannotUploadAfter24Hours(t *testing.T) {
 }
 
 func TestRemovedCheckerCannotDownloadTheList(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	f.removeChecker()
 
@@ -78,6 +85,7 @@ func TestRemovedCheckerCannotDownloadTheList(t *testing.T) {
 }
 
 func TestCheckerMadeVendorManagerUploadsAnEarlierScan(t *testing.T) {
+	t.Parallel()
 	f := startGate(t)
 	f.Host.Patch(f.BuildPath("/staff/"+f.assignment.ID.String()), apiclient.JSON{"role": "vendor_manager"}).RequireSuccess()
 	f.Clock.Advance(23 * time.Hour)

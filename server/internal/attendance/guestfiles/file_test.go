@@ -69,6 +69,7 @@ func listDetails(file parsedFile) []guests.Details {
 }
 
 func TestEverySpellingGivesTheSameGuests(t *testing.T) {
+	t.Parallel()
 	for name, content := range listSpellings(t) {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, cleanGuests, listDetails(requireParsed(t, content)))
@@ -77,6 +78,7 @@ func TestEverySpellingGivesTheSameGuests(t *testing.T) {
 }
 
 func TestInvalidRowNamesItsCause(t *testing.T) {
+	t.Parallel()
 	for line, expected := range map[string]string{
 		"Bisi,2.34803E+12,,1":             "dropped digits",
 		"Bisi,0803555010,,1":              "full phone number",
@@ -94,6 +96,7 @@ func TestInvalidRowNamesItsCause(t *testing.T) {
 }
 
 func TestFirstOfTwoPhoneNumbersIsKeptWithAMessage(t *testing.T) {
+	t.Parallel()
 	for _, content := range []string{"Name,Phone\nBisi,08035550101/08055550102", "Bisi 0803 555 0101 / 0805 555 0102"} {
 		actual := requireParsed(t, content).rows[0]
 
@@ -103,14 +106,17 @@ func TestFirstOfTwoPhoneNumbersIsKeptWithAMessage(t *testing.T) {
 }
 
 func TestForeignPhoneNumberKeepsItsCountryCode(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, "+447400123456", requireParsed(t, "Bisi +44 7400 123456").rows[0].details.Phone)
 }
 
 func TestRowNumbersCountTitleAndEmptyRows(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, 5, requireParsed(t, "Our wedding,\n\nName,Phone\n,\nBisi,\n").rows[0].number)
 }
 
 func TestPunctuationInNamesIsKept(t *testing.T) {
+	t.Parallel()
 	for content, expected := range map[string]string{
 		"Name,Seats\n\"Umeh, Chidi\",2":    "Umeh, Chidi",
 		"Name\n\"Umeh, Chidi\"":            "Umeh, Chidi",
@@ -125,18 +131,21 @@ func TestPunctuationInNamesIsKept(t *testing.T) {
 }
 
 func TestHeadingInPastedTextNamesTheGroup(t *testing.T) {
+	t.Parallel()
 	actual := listDetails(requireParsed(t, "Choir:\n1. Bisi\n\n*Office:*\n1. Musa"))
 
 	assert.Equal(t, []guests.Details{{Name: "Bisi", GroupName: "Choir", MaxPartySize: 1}, {Name: "Musa", GroupName: "Office", MaxPartySize: 1}}, actual)
 }
 
 func TestUnusedColumnsAreReported(t *testing.T) {
+	t.Parallel()
 	file := requireParsed(t, "S/N,Name,Age,Address\n1,Bisi,42,Yaba")
 
 	assert.Equal(t, []string{"Columns not imported: Age, Address."}, file.notes)
 }
 
 func TestUnreadableFileIsRefusedWithItsCause(t *testing.T) {
+	t.Parallel()
 	for expected, content := range map[string]string{
 		"no guests":             "Name,Phone\n",
 		"Save it as “CSV UTF-8": "Name,Phone\nAd\xe9,08035550101\n",

@@ -28,6 +28,7 @@ func exportGuests(f testserver.EventFixture) string {
 }
 
 func TestDryRunMarksEachRowAndAddsNobody(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	preview := apiclient.Decode[api.GuestImport](f.Host.PostFile(f.BuildPath("/guests/import?dryRun=true"), "guests.csv", []byte(mixedList)))
@@ -37,6 +38,7 @@ func TestDryRunMarksEachRowAndAddsNobody(t *testing.T) {
 }
 
 func TestImportAddsTheValidRows(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	result := f.Host.ImportGuests(f.Event, mixedList)
@@ -48,6 +50,7 @@ func TestImportAddsTheValidRows(t *testing.T) {
 }
 
 func TestSecondImportAddsNobody(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.ImportGuests(f.Event, mixedList)
 
@@ -58,6 +61,7 @@ func TestSecondImportAddsNobody(t *testing.T) {
 }
 
 func TestConcurrentImportsAddEachGuestOnce(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	var imports sync.WaitGroup
@@ -70,8 +74,10 @@ func TestConcurrentImportsAddEachGuestOnce(t *testing.T) {
 }
 
 func TestImportThatFailsOnItsLastRowAddsNobody(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	require.NoError(t, f.DB.Exec("ALTER TABLE guests ALTER COLUMN name TYPE varchar(10)").Error)
+	t.Cleanup(func() { assert.NoError(t, f.DB.Exec("ALTER TABLE guests ALTER COLUMN name TYPE text").Error) })
 	var list strings.Builder
 	for index := range 1500 {
 		fmt.Fprintln(&list, "Guest", index)
@@ -83,6 +89,7 @@ func TestImportThatFailsOnItsLastRowAddsNobody(t *testing.T) {
 }
 
 func TestFileOverTheSizeLimitIsRefused(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	response := f.Host.PostFile(f.BuildPath("/guests/import"), "guests.csv", bytes.Repeat([]byte("a"), 10<<20+1))
@@ -91,6 +98,7 @@ func TestFileOverTheSizeLimitIsRefused(t *testing.T) {
 }
 
 func TestExportListsRepliesAfterAByteOrderMark(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Bísí Àjàyí", "phone": "08035550101", "maxPartySize": 2, "tableLabel": "4"})
 
@@ -99,6 +107,7 @@ func TestExportListsRepliesAfterAByteOrderMark(t *testing.T) {
 }
 
 func TestExportKeepsFormulasAsText(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "=1+1", "groupName": "@home", "tableLabel": "-2"})
 
@@ -106,6 +115,7 @@ func TestExportKeepsFormulasAsText(t *testing.T) {
 }
 
 func TestExportImportsAgainUnchanged(t *testing.T) {
+	t.Parallel()
 	original := testserver.StartWithEvent(t)
 	for _, input := range []apiclient.JSON{
 		{"name": "Bísí Àjàyí", "phone": "08035550101", "email": "bisi@example.com", "maxPartySize": 3, "groupName": "Choir; altos", "tableLabel": "04"},

@@ -45,12 +45,14 @@ func buildArchiveDeclaring(t *testing.T, partName string, unpackedBytes uint64) 
 }
 
 func TestWorkbookGivesTheSameGuests(t *testing.T) {
+	t.Parallel()
 	file := requireParsed(t, string(encodeWorkbook(t, newCleanWorkbook(t))))
 
 	assert.Equal(t, cleanGuests, listDetails(file))
 }
 
 func TestNumericPhoneCellKeepsEveryDigit(t *testing.T) {
+	t.Parallel()
 	const scientificFormat = 11
 	workbook := newCleanWorkbook(t)
 	style, err := workbook.NewStyle(&excelize.Style{NumFmt: scientificFormat})
@@ -62,6 +64,7 @@ func TestNumericPhoneCellKeepsEveryDigit(t *testing.T) {
 }
 
 func TestSheetWithAHeaderIsReadAndNamed(t *testing.T) {
+	t.Parallel()
 	workbook := newCleanWorkbook(t)
 	notesIndex, err := workbook.NewSheet("Notes")
 	require.NoError(t, err)
@@ -75,12 +78,14 @@ func TestSheetWithAHeaderIsReadAndNamed(t *testing.T) {
 }
 
 func TestWorkbookThatExpandsPastTheLimitIsRefusedUnread(t *testing.T) {
+	t.Parallel()
 	_, err := parseFile(buildArchiveDeclaring(t, "xl/worksheets/sheet1.xml", 5<<30))
 
 	assert.ErrorContains(t, err, "The limit is 100 MB when unpacked.")
 }
 
 func TestWorkbookWithEnormousFormattingIsRefusedUnread(t *testing.T) {
+	t.Parallel()
 	_, err := parseFile(buildArchiveDeclaring(t, "xl/styles.xml", 90<<20))
 
 	assert.ErrorContains(t, err, "more than 4 MB of formatting")

@@ -17,6 +17,7 @@ import (
 type JSON = apiclient.JSON
 
 func TestGuestNeedsOnlyAName(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	guest := f.Host.AddGuest(f.Event, JSON{"name": "  Mama   Titi "})
@@ -29,6 +30,7 @@ func TestGuestNeedsOnlyAName(t *testing.T) {
 }
 
 func TestContactsAreStoredNormalized(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	guest := f.Host.AddGuest(f.Event, JSON{"name": "Bisi", "phone": "0803 555 0101", "email": "Bisi@Example.com"})
@@ -38,6 +40,7 @@ func TestContactsAreStoredNormalized(t *testing.T) {
 }
 
 func TestInvalidDetailsAreRefusedWithTheirField(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	for field, input := range map[string]JSON{
@@ -52,6 +55,7 @@ func TestInvalidDetailsAreRefusedWithTheirField(t *testing.T) {
 }
 
 func TestDuplicateIsTheSameNameWithTheSameContact(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	bisi := JSON{"name": "Bísí Àjàyí", "phone": "08035550101", "email": "bisi@example.com"}
 
@@ -73,6 +77,7 @@ func TestDuplicateIsTheSameNameWithTheSameContact(t *testing.T) {
 }
 
 func TestConcurrentAddsOfOneGuestCreateOne(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	var requests sync.WaitGroup
@@ -85,6 +90,7 @@ func TestConcurrentAddsOfOneGuestCreateOne(t *testing.T) {
 }
 
 func TestWalkInGetsAPassForTheWholeParty(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	guest := f.Host.AddGuest(f.Event, JSON{"name": "Chief Okafor", "maxPartySize": 3, "rsvp": "accepted"})
@@ -94,6 +100,7 @@ func TestWalkInGetsAPassForTheWholeParty(t *testing.T) {
 }
 
 func TestFullListRefusesMoreGuests(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.AddGuest(f.Event, JSON{"name": "A"})
 	require.NoError(t, f.DB.Exec(`

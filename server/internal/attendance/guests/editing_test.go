@@ -24,6 +24,7 @@ func addTicketHolder(t *testing.T, f testserver.EventFixture) api.Guest {
 }
 
 func TestEditChangesOnlyTheGivenFields(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	expected := f.Host.AddGuest(f.Event, JSON{"name": "Bisi", "phone": "08035550101", "email": "bisi@example.com", "groupName": "Church"})
 
@@ -34,6 +35,7 @@ func TestEditChangesOnlyTheGivenFields(t *testing.T) {
 }
 
 func TestEditCannotCreateADuplicate(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.AddGuest(f.Event, JSON{"name": "Bisi"})
 	other := f.Host.AddGuest(f.Event, JSON{"name": "Kunle"})
@@ -44,6 +46,7 @@ func TestEditCannotCreateADuplicate(t *testing.T) {
 }
 
 func TestHostAcceptsOnAGuestsBehalf(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.Host.AddGuest(f.Event, JSON{"name": "Bisi", "maxPartySize": 4})
 
@@ -55,6 +58,7 @@ func TestHostAcceptsOnAGuestsBehalf(t *testing.T) {
 }
 
 func TestDecliningWithdrawsThePassCode(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.Host.AddAcceptedGuest(f.Event, JSON{"name": "Bisi"})
 
@@ -62,6 +66,7 @@ func TestDecliningWithdrawsThePassCode(t *testing.T) {
 }
 
 func TestPartyCannotExceedItsMaximum(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.Host.AddGuest(f.Event, JSON{"name": "Bisi", "maxPartySize": 2})
 
@@ -71,6 +76,7 @@ func TestPartyCannotExceedItsMaximum(t *testing.T) {
 }
 
 func TestLoweringTheMaximumShrinksTheParty(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.Host.AddAcceptedGuest(f.Event, JSON{"name": "Bisi", "maxPartySize": 4})
 
@@ -78,6 +84,7 @@ func TestLoweringTheMaximumShrinksTheParty(t *testing.T) {
 }
 
 func TestApprovalSendsTheGuestTheirLink(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := addGuestInState(t, f, JSON{"name": "Hauwa", "phone": "08035550101"}, "rsvp = 'pending_request'")
 
@@ -87,6 +94,7 @@ func TestApprovalSendsTheGuestTheirLink(t *testing.T) {
 }
 
 func TestApprovalSendsAPush(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	requester := f.CreateAccount()
 	requester.Patch("/me", JSON{"pushToken": "requester-device"}).RequireSuccess()
@@ -98,6 +106,7 @@ func TestApprovalSendsAPush(t *testing.T) {
 }
 
 func TestApprovalForATicketedEventGivesNoPass(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := addGuestInState(t, f, JSON{"name": "Hauwa"}, "rsvp = 'pending_request', needs_ticket = true")
 
@@ -108,6 +117,7 @@ func TestApprovalForATicketedEventGivesNoPass(t *testing.T) {
 }
 
 func TestRepeatedApprovalForATicketedEventGivesNoPass(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := addGuestInState(t, f, JSON{"name": "Hauwa"}, "rsvp = 'pending_request', needs_ticket = true")
 	f.Host.UpdateGuest(guest, JSON{"rsvp": "accepted"})
@@ -116,6 +126,7 @@ func TestRepeatedApprovalForATicketedEventGivesNoPass(t *testing.T) {
 }
 
 func TestTicketHolderCannotBeDeclined(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	appError := f.Host.Patch(apiclient.BuildGuestPath(addTicketHolder(t, f)), JSON{"rsvp": "declined"}).RequireError(http.StatusConflict)
@@ -124,6 +135,7 @@ func TestTicketHolderCannotBeDeclined(t *testing.T) {
 }
 
 func TestTicketHolderCannotBeRemoved(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	appError := f.Host.Delete(apiclient.BuildGuestPath(addTicketHolder(t, f))).RequireError(http.StatusConflict)
@@ -132,6 +144,7 @@ func TestTicketHolderCannotBeRemoved(t *testing.T) {
 }
 
 func TestRemovedGuestCanBeAddedAgainWithANewLink(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	removed := f.Host.AddGuest(f.Event, JSON{"name": "Bisi"})
 	f.Host.Delete(apiclient.BuildGuestPath(removed)).RequireSuccess()
@@ -143,6 +156,7 @@ func TestRemovedGuestCanBeAddedAgainWithANewLink(t *testing.T) {
 }
 
 func TestTableIsAssignedToTheSelectionOnly(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	selected, other := f.Host.AddGuest(f.Event, JSON{"name": "Bisi"}), f.Host.AddGuest(f.Event, JSON{"name": "Kunle"})
 
@@ -153,6 +167,7 @@ func TestTableIsAssignedToTheSelectionOnly(t *testing.T) {
 }
 
 func TestBulkRemovalKeepsTicketHolders(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guestIDs := []any{f.Host.AddGuest(f.Event, JSON{"name": "Bisi"}).ID, addTicketHolder(t, f).ID}
 
@@ -163,6 +178,7 @@ func TestBulkRemovalKeepsTicketHolders(t *testing.T) {
 }
 
 func TestGuestOfAnotherEventCannotBeChanged(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	other := f.CreateEventFixture()
 	guest := other.Host.AddGuest(other.Event, JSON{"name": "Bisi"})

@@ -44,6 +44,7 @@ func startWithEveryState(t *testing.T) testserver.EventFixture {
 }
 
 func TestEachFilterListsItsGuests(t *testing.T) {
+	t.Parallel()
 	f := startWithEveryState(t)
 	f.Host.Post(f.BuildPath("/start"), nil).RequireSuccess()
 
@@ -57,12 +58,14 @@ func TestEachFilterListsItsGuests(t *testing.T) {
 }
 
 func TestNobodyIsANoShowBeforeTheEventIsLive(t *testing.T) {
+	t.Parallel()
 	f := startWithEveryState(t)
 
 	assert.Empty(t, listNames(f, "filter=no_show"))
 }
 
 func TestCountsSeparatePassesFromPeople(t *testing.T) {
+	t.Parallel()
 	f := startWithEveryState(t)
 	f.Host.Post(f.BuildPath("/start"), nil).RequireSuccess()
 
@@ -75,6 +78,7 @@ func TestCountsSeparatePassesFromPeople(t *testing.T) {
 }
 
 func TestSearchFindsNamesAndPhones(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.AddGuest(f.Event, JSON{"name": "Ọláolúwa Adéṣínà", "phone": "08035550167"})
 	f.Host.AddGuest(f.Event, JSON{"name": "Ɗanjuma Bello", "phone": "08050167999"})
@@ -89,6 +93,7 @@ func TestSearchFindsNamesAndPhones(t *testing.T) {
 }
 
 func TestPagesListEveryGuestOnceByName(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	expected := importNumberedGuests(f, 450)
@@ -97,6 +102,7 @@ func TestPagesListEveryGuestOnceByName(t *testing.T) {
 }
 
 func TestSelectingAllFollowsTheFilterAndTheSearch(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	match := f.Host.AddAcceptedGuest(f.Event, JSON{"name": "Ada Okafor"})
 	f.Host.AddAcceptedGuest(f.Event, JSON{"name": "Ada Bello"})

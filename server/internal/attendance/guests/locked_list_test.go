@@ -27,6 +27,7 @@ func getListVersion(t *testing.T, f testserver.EventFixture) int64 {
 }
 
 func TestBulkWriteGivesEachGuestANewVersionOfItsOwn(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	importNumberedGuests(f, 1200)
 	selection := apiclient.Decode[api.GuestIDList](f.Host.Get(f.BuildPath("/guests/ids")))
@@ -39,6 +40,7 @@ func TestBulkWriteGivesEachGuestANewVersionOfItsOwn(t *testing.T) {
 }
 
 func TestRemovalLeavesATombstoneWithANewVersion(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.Host.AddGuest(f.Event, JSON{"name": "Bisi"})
 	versionBefore := getListVersion(t, f)
@@ -49,6 +51,7 @@ func TestRemovalLeavesATombstoneWithANewVersion(t *testing.T) {
 }
 
 func TestReaderThatFollowsVersionsMissesNoConcurrentWrite(t *testing.T) {
+	t.Parallel()
 	const guestCount = 60
 	f := testserver.StartWithEvent(t)
 	var writes sync.WaitGroup

@@ -30,12 +30,14 @@ func loadPassCodeVector(t *testing.T) (vector passCodeVector, secret []byte) {
 }
 
 func TestPassCodeMatchesTheVector(t *testing.T) {
+	t.Parallel()
 	vector, secret := loadPassCodeVector(t)
 
 	assert.Equal(t, vector.PassCode, guests.BuildPassCode(secret, vector.GuestID))
 }
 
 func TestValidPassCodeGivesItsGuestID(t *testing.T) {
+	t.Parallel()
 	vector, secret := loadPassCodeVector(t)
 
 	guestID, isValid := guests.VerifyPassCode(secret, vector.PassCode)
@@ -45,6 +47,7 @@ func TestValidPassCodeGivesItsGuestID(t *testing.T) {
 }
 
 func TestAlteredPassCodesAreInvalid(t *testing.T) {
+	t.Parallel()
 	vector, secret := loadPassCodeVector(t)
 
 	for _, passCode := range vector.Invalid {

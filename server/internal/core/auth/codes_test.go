@@ -36,6 +36,7 @@ func verifyCode(server *testserver.Server, code string) apiclient.Response {
 }
 
 func TestFirstSignInCreatesAnAccountWithoutAName(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	code, _ := sendCode(server)
 
@@ -46,6 +47,7 @@ func TestFirstSignInCreatesAnAccountWithoutAName(t *testing.T) {
 }
 
 func TestEmailSignInIgnoresCase(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	first := server.SignIn("ade@example.com")
 	server.Clock.Advance(time.Minute)
@@ -57,6 +59,7 @@ func TestEmailSignInIgnoresCase(t *testing.T) {
 }
 
 func TestWrongCodeCreatesNoAccountOrSession(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	_, wrongCode := sendCode(server)
 
@@ -67,6 +70,7 @@ func TestWrongCodeCreatesNoAccountOrSession(t *testing.T) {
 }
 
 func TestCodeIsSingleUse(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	code, _ := sendCode(server)
 	verifyCode(server, code).RequireSuccess()
@@ -75,6 +79,7 @@ func TestCodeIsSingleUse(t *testing.T) {
 }
 
 func TestCodeExpiresAfterTenMinutes(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	code, _ := sendCode(server)
 
@@ -84,6 +89,7 @@ func TestCodeExpiresAfterTenMinutes(t *testing.T) {
 }
 
 func TestCodeIsNotStoredInClearText(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	code, _ := sendCode(server)
 
@@ -95,6 +101,7 @@ func TestCodeIsNotStoredInClearText(t *testing.T) {
 }
 
 func TestConcurrentGuessesGetFiveAttempts(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	code, wrongCode := sendCode(server)
 
@@ -114,6 +121,7 @@ func TestConcurrentGuessesGetFiveAttempts(t *testing.T) {
 }
 
 func TestSecondCodeWithinThirtySecondsIsRefused(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	sendCode(server)
 
@@ -121,6 +129,7 @@ func TestSecondCodeWithinThirtySecondsIsRefused(t *testing.T) {
 }
 
 func TestSixthCodeInAnHourIsRefused(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	for range 5 {
 		sendCode(server)
@@ -131,6 +140,7 @@ func TestSixthCodeInAnHourIsRefused(t *testing.T) {
 }
 
 func TestTwentyFailuresAcrossCodesLockADestinationForADay(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	for range 4 {
 		_, wrongCode := sendCode(server)
@@ -146,12 +156,14 @@ func TestTwentyFailuresAcrossCodesLockADestinationForADay(t *testing.T) {
 }
 
 func TestSMSWithoutAGatewayIsRefusedWithAnAlternative(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t, map[string]string{"SMS_GATEWAY_URL": ""})
 
 	assert.Equal(t, "sms_unavailable", requestCode(server).RequireError(http.StatusServiceUnavailable).Code)
 }
 
 func TestSMSOutsideTheAllowedRegionsIsRefused(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 
 	response := server.Public.Post("/auth/code", apiclient.JSON{"phone": "+447400123456"})
@@ -160,6 +172,7 @@ func TestSMSOutsideTheAllowedRegionsIsRefused(t *testing.T) {
 }
 
 func TestSignInCodesHaveTheirOwnSMSBudget(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t, map[string]string{"SMS_DAILY_BUDGET": "0", "SIGN_IN_SMS_DAILY_BUDGET": "1"})
 	server.CreateAccount()
 
@@ -167,6 +180,7 @@ func TestSignInCodesHaveTheirOwnSMSBudget(t *testing.T) {
 }
 
 func TestGatewayFailureIsReported(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	server.Outbox.SetRefusedRecipients(phone)
 

@@ -19,6 +19,7 @@ func addEmail(server *testserver.Server, account apiclient.Account) apiclient.Re
 }
 
 func TestSignOutRevokesOnlyItsOwnSession(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	firstSession := server.SignIn(phone)
 	server.Clock.Advance(time.Minute)
@@ -31,6 +32,7 @@ func TestSignOutRevokesOnlyItsOwnSession(t *testing.T) {
 }
 
 func TestAlteredTokenIsRefused(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	token := server.CreateAccount().Token
 
@@ -40,6 +42,7 @@ func TestAlteredTokenIsRefused(t *testing.T) {
 }
 
 func TestSessionExpires(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	account := server.CreateAccount()
 
@@ -49,6 +52,7 @@ func TestSessionExpires(t *testing.T) {
 }
 
 func TestSecondContactSignsInToTheSameAccount(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	account := server.CreateAccount()
 	addEmail(server, account).RequireSuccess()
@@ -58,6 +62,7 @@ func TestSecondContactSignsInToTheSameAccount(t *testing.T) {
 }
 
 func TestSecondContactNeedsItsCode(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 
 	response := server.CreateAccount().Post("/me/contacts", apiclient.JSON{"email": email, "code": "123456"})
@@ -66,6 +71,7 @@ func TestSecondContactNeedsItsCode(t *testing.T) {
 }
 
 func TestContactOfAnotherAccountCannotBeAdded(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	server.SignIn(email)
 	server.Clock.Advance(time.Minute)
@@ -74,6 +80,7 @@ func TestContactOfAnotherAccountCannotBeAdded(t *testing.T) {
 }
 
 func TestBlankNameIsRefused(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 
 	response := server.CreateAccount().Patch("/me", apiclient.JSON{"displayName": " \u202e "})

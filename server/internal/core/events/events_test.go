@@ -24,12 +24,14 @@ func listTitles(page api.EventPage) []string {
 }
 
 func TestNewEventIsADraft(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	assert.Equal(t, api.EventStatusDraft, f.Host.CreateDraftEvent(nil).Status)
 }
 
 func TestInvalidEventFieldIsNamedInTheError(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	cases := []struct {
 		field           string
@@ -38,12 +40,12 @@ func TestInvalidEventFieldIsNamedInTheError(t *testing.T) {
 	}{
 		{"title", "  ", "Give your event a title."},
 		{"title", strings.Repeat("a", 101), "The title can have at most 100 characters."},
-		{"endAt", time.Now(), "The event must end after it starts."},
+		{"endAt", f.Clock.Now(), "The event must end after it starts."},
 		{"startAt", "tomorrow", "The start time is not valid."},
 		{"coverImageId", "unknown", "We couldn’t find this photo. Add it again."},
 	}
 	for _, testCase := range cases {
-		response := f.Host.Post("/events", apiclient.BuildEventInput(apiclient.JSON{testCase.field: testCase.value}))
+		response := f.Host.Post("/events", f.Host.BuildEventInput(apiclient.JSON{testCase.field: testCase.value}))
 
 		fields := response.RequireError(http.StatusBadRequest).Fields
 		assert.Equal(t, &map[string]string{testCase.field: testCase.expectedMessage}, fields)
@@ -51,6 +53,7 @@ func TestInvalidEventFieldIsNamedInTheError(t *testing.T) {
 }
 
 func TestEditChangesOnlyTheGivenFields(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	expected := getEvent(f)
 	expected.Venue, expected.RequireTicket = "Eko Hotel", false
@@ -61,6 +64,7 @@ func TestEditChangesOnlyTheGivenFields(t *testing.T) {
 }
 
 func TestScheduleKeepsTheHostsOrder(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	schedule := []api.ScheduleItem{{Time: f.Event.EndAt, Label: "After-party"}, {Time: f.Event.StartAt, Label: "Ceremony"}}
 
@@ -70,12 +74,14 @@ func TestScheduleKeepsTheHostsOrder(t *testing.T) {
 }
 
 func TestPrivateEventIsNotFoundForAStranger(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	assert.Equal(t, http.StatusNotFound, f.CreateAccount().Get(f.BuildPath("")).Status)
 }
 
 func TestPublicDraftIsNotFoundForAStranger(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	draft := f.Host.CreateDraftEvent(apiclient.JSON{"visibility": "public"})
 
@@ -83,6 +89,7 @@ func TestPublicDraftIsNotFoundForAStranger(t *testing.T) {
 }
 
 func TestStrangerSeesAPublicEventAsAVisitor(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.Patch(f.BuildPath(""), apiclient.JSON{"visibility": "public"}).RequireSuccess()
 
@@ -92,9 +99,10 @@ func TestStrangerSeesAPublicEventAsAVisitor(t *testing.T) {
 }
 
 func TestEventListPagesCurrentEventsBeforeFinishedOnes(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	for title, dayOffset := range map[string]int{"last year": -365, "last week": -7, "next month": 30} {
-		startAt := time.Now().AddDate(0, 0, dayOffset)
+		startAt := f.Clock.Now().AddDate(0, 0, dayOffset)
 		f.Host.CreatePublishedEvent(apiclient.JSON{"title": title, "startAt": startAt, "endAt": startAt.Add(time.Hour)})
 	}
 

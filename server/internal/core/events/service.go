@@ -23,8 +23,8 @@ type Service struct {
 	FindGuestReplies GuestReplyFinder
 
 	// CreateHooks and UpdateHooks run after the event is stored, in the same transaction.
-	CreateHooks []Hook `exhaustruct:"optional"`
-	UpdateHooks []Hook `exhaustruct:"optional"`
+	CreateHooks []Hook //exhaustruct:optional
+	UpdateHooks []Hook //exhaustruct:optional
 }
 
 // Hook lets a package above this one react to a change of an event, in the transaction that makes it.

@@ -13,6 +13,7 @@ import (
 )
 
 func TestStaffInvitedBeforeSignUpHasTheRoleAfterIt(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.Post(f.BuildPath("/staff"), apiclient.JSON{"phone": "0803 123 4567", "role": "checker"}).RequireSuccess()
 
@@ -24,6 +25,7 @@ func TestStaffInvitedBeforeSignUpHasTheRoleAfterIt(t *testing.T) {
 }
 
 func TestNewStaffIsToldByEmail(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	f.Host.Post(f.BuildPath("/staff"), apiclient.JSON{"email": "Musa@Example.com", "role": "checker"}).RequireSuccess()
@@ -32,6 +34,7 @@ func TestNewStaffIsToldByEmail(t *testing.T) {
 }
 
 func TestNewStaffWithAPushTokenGetsAPush(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	member := f.CreateAccount()
 	member.Patch("/me", apiclient.JSON{"pushToken": "device-token"}).RequireSuccess()
@@ -42,6 +45,7 @@ func TestNewStaffWithAPushTokenGetsAPush(t *testing.T) {
 }
 
 func TestExhaustedSMSBudgetDoesNotBlockAnAssignment(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t, map[string]string{"SMS_DAILY_BUDGET": "0"})
 
 	response := f.Host.Post(f.BuildPath("/staff"), apiclient.JSON{"phone": "08031234567", "role": "checker"})
@@ -50,6 +54,7 @@ func TestExhaustedSMSBudgetDoesNotBlockAnAssignment(t *testing.T) {
 }
 
 func TestSameContactCannotBeAssignedTwice(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	checker := f.CreateStaff(api.StaffRoleChecker)
 
@@ -59,6 +64,7 @@ func TestSameContactCannotBeAssignedTwice(t *testing.T) {
 }
 
 func TestCoHostCannotDemoteTheHost(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	coHost := f.CreateStaff(api.StaffRoleCoHost)
 
@@ -68,6 +74,7 @@ func TestCoHostCannotDemoteTheHost(t *testing.T) {
 }
 
 func TestRoleChangeAppliesToAnExistingSession(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	member := f.CreateAccount()
 	assignment := f.Host.AssignStaff(f.Event, member, api.StaffRoleCoHost)
@@ -78,6 +85,7 @@ func TestRoleChangeAppliesToAnExistingSession(t *testing.T) {
 }
 
 func TestRemovedStaffLosesThePrivateEvent(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	member := f.CreateAccount()
 	assignment := f.Host.AssignStaff(f.Event, member, api.StaffRoleChecker)
@@ -88,6 +96,7 @@ func TestRemovedStaffLosesThePrivateEvent(t *testing.T) {
 }
 
 func TestAssignmentIsLookedUpWithinItsEvent(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	assignment := f.Host.AssignStaff(f.Event, f.CreateAccount(), api.StaffRoleChecker)
 	otherHost := f.CreateAccount()
@@ -98,6 +107,7 @@ func TestAssignmentIsLookedUpWithinItsEvent(t *testing.T) {
 }
 
 func TestStaffListNamesMembersWhoOpenedTheEvent(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	checker := f.CreateStaff(api.StaffRoleChecker)
 
@@ -108,6 +118,7 @@ func TestStaffListNamesMembersWhoOpenedTheEvent(t *testing.T) {
 }
 
 func TestAssigningAPhoneNumberDoesNotRevealItsName(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	response := f.Host.Post(f.BuildPath("/staff"), apiclient.JSON{"phone": f.CreateAccount().User.Phone, "role": "checker"})

@@ -14,25 +14,28 @@ import (
 )
 
 func TestEventIsLiveFromItsStartTimeWithoutASweep(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
-	f.Clock.Advance(time.Until(f.Event.StartAt))
+	f.Clock.Advance(f.Event.StartAt.Sub(f.Clock.Now()))
 
 	assert.Equal(t, api.EventStatusLive, getEvent(f).Status)
 }
 
 func TestEventEndsSixHoursAfterItsEndTime(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
-	f.Clock.Advance(time.Until(f.Event.EndAt) + 6*time.Hour - time.Minute)
+	f.Clock.Advance(f.Event.EndAt.Sub(f.Clock.Now()) + 6*time.Hour - time.Minute)
 	assert.Equal(t, api.EventStatusLive, getEvent(f).Status)
 	f.Clock.Advance(time.Minute)
 	assert.Equal(t, api.EventStatusEnded, getEvent(f).Status)
 }
 
 func TestSweepStoresTheAutomaticStatus(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
-	f.Clock.Advance(time.Until(f.Event.EndAt) + 6*time.Hour)
+	f.Clock.Advance(f.Event.EndAt.Sub(f.Clock.Now()) + 6*time.Hour)
 
 	f.RunSweeps()
 
@@ -42,6 +45,7 @@ func TestSweepStoresTheAutomaticStatus(t *testing.T) {
 }
 
 func TestHostStartsAndEndsAnEventManually(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	assert.Equal(t, api.EventStatusLive, apiclient.Decode[api.Event](f.Host.Post(f.BuildPath("/start"), nil)).Status)
@@ -49,6 +53,7 @@ func TestHostStartsAndEndsAnEventManually(t *testing.T) {
 }
 
 func TestDraftCannotGoLive(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	response := f.Host.Post(apiclient.BuildEventPath(f.Host.CreateDraftEvent(nil), "/start"), nil)
@@ -57,15 +62,17 @@ func TestDraftCannotGoLive(t *testing.T) {
 }
 
 func TestEndedEventCannotBeReopenedByAnEdit(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Clock.Advance(72 * time.Hour)
 
-	response := f.Host.Patch(f.BuildPath(""), apiclient.JSON{"endAt": time.Now().AddDate(0, 1, 0)})
+	response := f.Host.Patch(f.BuildPath(""), apiclient.JSON{"endAt": f.Clock.Now().AddDate(0, 1, 0)})
 
 	assert.Equal(t, "event_closed", response.RequireError(http.StatusConflict).Code)
 }
 
 func TestCancelledDraftStaysHiddenFromItsGuests(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	draft, guest := f.Host.CreateDraftEvent(apiclient.JSON{"visibility": "public"}), f.CreateAccount()
 	f.Host.AddGuest(draft, apiclient.JSON{"name": "Bísí", "phone": guest.User.Phone})

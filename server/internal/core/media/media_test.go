@@ -29,6 +29,7 @@ func uploadAndDownload(server *testserver.Server, content []byte) []byte {
 }
 
 func TestUploadIsScaledDownToAJPEG(t *testing.T) {
+	t.Parallel()
 	stored := uploadAndDownload(testserver.Start(t), encodePNG(t, 3200, 20))
 
 	header, err := jpeg.DecodeConfig(bytes.NewReader(stored))
@@ -38,12 +39,14 @@ func TestUploadIsScaledDownToAJPEG(t *testing.T) {
 }
 
 func TestUploadKeepsOnlyItsPixels(t *testing.T) {
+	t.Parallel()
 	stored := uploadAndDownload(testserver.Start(t), append(encodePNG(t, 8, 8), "GPSLatitude"...))
 
 	assert.NotContains(t, string(stored), "GPSLatitude")
 }
 
 func TestImagePastFiftyMegapixelsIsRefusedFromItsHeader(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	// A JFIF header and a greyscale frame of 60,000 by 60,000 pixels, with no pixel data.
 	header := "\xff\xd8\xff\xe0\x00\x07JFIF\x00" + "\xff\xc0\x00\x0b\x08\xea\x60\xea\x60\x01\x01\x11\x00"
@@ -54,6 +57,7 @@ func TestImagePastFiftyMegapixelsIsRefusedFromItsHeader(t *testing.T) {
 }
 
 func TestFilePastTenMegabytesIsRefused(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 
 	response := server.CreateAccount().PostFile("/images", "cover.png", make([]byte, 10<<20+1))
@@ -62,6 +66,7 @@ func TestFilePastTenMegabytesIsRefused(t *testing.T) {
 }
 
 func TestFileThatIsNotAnImageIsRefused(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 
 	response := server.CreateAccount().PostFile("/images", "cover.png", []byte("<svg/>"))

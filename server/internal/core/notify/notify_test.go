@@ -28,12 +28,14 @@ func waitForEmptyQueue(f testserver.EventFixture) {
 }
 
 func TestTransliterateToGSMKeepsTheTextReadable(t *testing.T) {
+	t.Parallel()
 	actual := notify.TransliterateToGSM("Ọláyínká’s “₦5,000” – Ɗanjuma [VIP]🎉")
 
 	assert.Equal(t, `Olayinka's "N5,000" - Danjuma (VIP)`, actual)
 }
 
 func TestEmailShowsUserTextAsText(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.Patch(f.BuildPath(""), apiclient.JSON{"title": "<b>Party</b>"}).RequireSuccess()
 
@@ -45,6 +47,7 @@ func TestEmailShowsUserTextAsText(t *testing.T) {
 }
 
 func TestFailedMessageIsRetried(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Outbox.SetRefusedRecipients(recipient)
 	queueEmail(f)
@@ -59,6 +62,7 @@ func TestFailedMessageIsRetried(t *testing.T) {
 }
 
 func TestUndeliverableMessageLeavesTheQueue(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Outbox.SetRefusedRecipients(recipient)
 

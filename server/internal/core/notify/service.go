@@ -66,7 +66,7 @@ type Service struct {
 
 	// OutcomeHandlers receive each delivery of their message kind. Such a message is attempted
 	// once, because its owner shows the failure and offers the retry.
-	OutcomeHandlers map[string]OutcomeHandler `exhaustruct:"optional"`
+	OutcomeHandlers map[string]OutcomeHandler //exhaustruct:optional
 }
 
 // SendMessage delivers message now, without storing it.

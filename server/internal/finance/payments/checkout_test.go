@@ -30,6 +30,7 @@ func startLimitedFixture(t *testing.T) paymentFixture {
 }
 
 func TestPayerWithoutAnEmailGetsAnAddressOnThePayerDomain(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t, map[string]string{"PAYER_EMAIL_DOMAIN": "payers.example.com"})
 
 	transaction, err := fixture.Paystack.GetTransaction(fixture.StartSpray(nil).CheckoutURL)
@@ -39,6 +40,7 @@ func TestPayerWithoutAnEmailGetsAnAddressOnThePayerDomain(t *testing.T) {
 }
 
 func TestRepeatedKeyReturnsTheSameCheckout(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	client, slug := fixture.createClientWithFixedKey(), fixture.GetSpraySlug()
 
@@ -48,6 +50,7 @@ func TestRepeatedKeyReturnsTheSameCheckout(t *testing.T) {
 }
 
 func TestRepeatedKeyWithAnotherAmountIsRefused(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	client := fixture.createClientWithFixedKey()
 	fixture.postSpray(client, nil).RequireSuccess()
@@ -58,6 +61,7 @@ func TestRepeatedKeyWithAnotherAmountIsRefused(t *testing.T) {
 }
 
 func TestConcurrentSubmitsCreateOneCheckout(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	client := fixture.createClientWithFixedKey()
 
@@ -68,6 +72,7 @@ func TestConcurrentSubmitsCreateOneCheckout(t *testing.T) {
 }
 
 func TestRetryAfterAPaystackFaultCountsTheGiftOnce(t *testing.T) {
+	t.Parallel()
 	for _, fault := range append([]fakepaystack.Fault{fakepaystack.FaultTimeout}, immediateFaults...) {
 		t.Run(string(fault), func(t *testing.T) {
 			fixture := startFixture(t)
@@ -84,6 +89,7 @@ func TestRetryAfterAPaystackFaultCountsTheGiftOnce(t *testing.T) {
 }
 
 func TestRetryReplacesACheckoutWhoseInstanceStoppedBeforeStoringItsURL(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	client, slug := fixture.createClientWithFixedKey(), fixture.GetSpraySlug()
 	client.StartSpray(slug, nil)
@@ -96,6 +102,7 @@ func TestRetryReplacesACheckoutWhoseInstanceStoppedBeforeStoringItsURL(t *testin
 }
 
 func TestCheckoutPastTheLimitIsRefusedWithTheLimit(t *testing.T) {
+	t.Parallel()
 	fixture := startLimitedFixture(t)
 	fixture.StartSpray(nil)
 	fixture.StartSpray(nil)
@@ -107,6 +114,7 @@ func TestCheckoutPastTheLimitIsRefusedWithTheLimit(t *testing.T) {
 }
 
 func TestCheckoutLimitRestartsEachMinute(t *testing.T) {
+	t.Parallel()
 	fixture := startLimitedFixture(t)
 	fixture.StartSpray(nil)
 	fixture.StartSpray(nil)
@@ -117,6 +125,7 @@ func TestCheckoutLimitRestartsEachMinute(t *testing.T) {
 }
 
 func TestCheckoutLimitIsPerEvent(t *testing.T) {
+	t.Parallel()
 	fixture := startLimitedFixture(t)
 	otherEvent := fixture.CreateEventFixture()
 	otherEvent.StartSpray(nil)
@@ -126,6 +135,7 @@ func TestCheckoutLimitIsPerEvent(t *testing.T) {
 }
 
 func TestReplayDoesNotCountTowardsTheLimit(t *testing.T) {
+	t.Parallel()
 	fixture := startLimitedFixture(t)
 	client := fixture.createClientWithFixedKey()
 	fixture.postSpray(client, nil).RequireSuccess()
@@ -135,6 +145,7 @@ func TestReplayDoesNotCountTowardsTheLimit(t *testing.T) {
 }
 
 func TestReplaySucceedsAtTheLimit(t *testing.T) {
+	t.Parallel()
 	fixture := startLimitedFixture(t)
 	client := fixture.createClientWithFixedKey()
 	fixture.postSpray(client, nil).RequireSuccess()

@@ -15,6 +15,7 @@ import (
 )
 
 func TestPaymentCreditsItsNetAsPending(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 
 	fixture.PaySpray(nil)
@@ -24,6 +25,7 @@ func TestPaymentCreditsItsNetAsPending(t *testing.T) {
 }
 
 func TestCapAppliesOnlyToThePlatformFee(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	checkout := fixture.StartSpray(apiclient.JSON{"amountKobo": 1_000_000_00})
 
@@ -33,6 +35,7 @@ func TestCapAppliesOnlyToThePlatformFee(t *testing.T) {
 }
 
 func TestNullProviderFeeIsBookedAtTheListPrice(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 
 	fixture.PayCheckout(fixture.StartSpray(nil), func(charge *fakepaystack.Transaction) {
@@ -43,6 +46,7 @@ func TestNullProviderFeeIsBookedAtTheListPrice(t *testing.T) {
 }
 
 func TestMismatchedChargeCreditsNothing(t *testing.T) {
+	t.Parallel()
 	overrides := map[string]func(*fakepaystack.Transaction){
 		"lower amount":   func(charge *fakepaystack.Transaction) { charge.AmountKobo-- },
 		"higher amount":  func(charge *fakepaystack.Transaction) { charge.AmountKobo++ },
@@ -60,6 +64,7 @@ func TestMismatchedChargeCreditsNothing(t *testing.T) {
 }
 
 func TestMismatchIsKeptForTheOperator(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 
 	fixture.PayCheckout(fixture.StartSpray(nil), func(charge *fakepaystack.Transaction) { charge.AmountKobo = 777 })
@@ -70,6 +75,7 @@ func TestMismatchIsKeptForTheOperator(t *testing.T) {
 }
 
 func TestSuccessAfterTheEventEndedIsCredited(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	checkout := fixture.StartSpray(nil)
 	fixture.Clock.Advance(5 * 24 * time.Hour)
@@ -88,6 +94,7 @@ func (f paymentFixture) payAfterCancellation(overrides apiclient.JSON) api.Check
 }
 
 func TestSuccessAfterCancellationIsRefundedInFull(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 
 	checkout := fixture.payAfterCancellation(nil)
@@ -96,6 +103,7 @@ func TestSuccessAfterCancellationIsRefundedInFull(t *testing.T) {
 }
 
 func TestSuccessAfterCancellationNeverEntersTheWallet(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	checkout := fixture.payAfterCancellation(nil)
 	fixture.WaitForRefunds(checkout, 1)
@@ -106,6 +114,7 @@ func TestSuccessAfterCancellationNeverEntersTheWallet(t *testing.T) {
 }
 
 func TestSuccessAfterCancellationIsExplainedToThePayer(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 
 	fixture.payAfterCancellation(apiclient.JSON{"payerEmail": "tola@example.com"})

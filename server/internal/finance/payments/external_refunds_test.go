@@ -19,6 +19,7 @@ func (f paymentFixture) deliverHeldWebhooksInReverse() {
 }
 
 func TestRefundAtPaystackDebitsTheNet(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 
 	require.NoError(t, fixture.Paystack.StartRefund(fixture.PaySpray(nil).CheckoutURL, sprayKobo))
@@ -27,6 +28,7 @@ func TestRefundAtPaystackDebitsTheNet(t *testing.T) {
 }
 
 func TestTwoEqualPartialRefundsAreBothDebited(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	checkout := fixture.PaySpray(nil)
 
@@ -37,6 +39,7 @@ func TestTwoEqualPartialRefundsAreBothDebited(t *testing.T) {
 }
 
 func TestRefundEventsThatOvertakeTheChargeDebitOnce(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	fixture.Paystack.HoldWebhooks()
 	checkout := fixture.PaySpray(nil)
@@ -49,6 +52,7 @@ func TestRefundEventsThatOvertakeTheChargeDebitOnce(t *testing.T) {
 }
 
 func TestRefundEventThatPrecedesItsListingDebitsOnce(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	checkout := fixture.PaySpray(nil)
 	data := fakepaystack.JSON{"status": "pending", "amount": sprayKobo / 2, "transaction_reference": fixture.GetPayment(checkout).ProviderRef}
@@ -61,6 +65,7 @@ func TestRefundEventThatPrecedesItsListingDebitsOnce(t *testing.T) {
 }
 
 func TestRefundEventIsNotAcknowledgedWhilePaystackIsDown(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	fixture.Paystack.InjectFault(fakepaystack.RouteListRefunds, fakepaystack.FaultServerError)
 
@@ -70,6 +75,7 @@ func TestRefundEventIsNotAcknowledgedWhilePaystackIsDown(t *testing.T) {
 }
 
 func TestSweepDoesNotCreditAChargeThatIsAlreadyRefunded(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	fixture.Paystack.HoldWebhooks()
 	require.NoError(t, fixture.Paystack.StartRefund(fixture.PaySpray(nil).CheckoutURL, sprayKobo))
@@ -86,6 +92,7 @@ func (f paymentFixture) payDisputedSpray() api.Checkout {
 }
 
 func TestOpenDisputeDebitsTheNet(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 
 	fixture.payDisputedSpray()
@@ -94,6 +101,7 @@ func TestOpenDisputeDebitsTheNet(t *testing.T) {
 }
 
 func TestResolvedDisputeLeavesWhatWasNotAccepted(t *testing.T) {
+	t.Parallel()
 	testCases := map[string]struct{ acceptedKobo, expectedKobo int64 }{
 		"won":             {0, sprayNetKobo},
 		"partly accepted": {sprayKobo / 2, sprayNetKobo / 2},
@@ -111,6 +119,7 @@ func TestResolvedDisputeLeavesWhatWasNotAccepted(t *testing.T) {
 }
 
 func TestLateOpeningEventDoesNotReopenAWonDispute(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	fixture.Paystack.HoldWebhooks()
 	require.NoError(t, fixture.Paystack.ResolveDispute(fixture.payDisputedSpray().CheckoutURL, 0))
@@ -121,6 +130,7 @@ func TestLateOpeningEventDoesNotReopenAWonDispute(t *testing.T) {
 }
 
 func TestDisputeAndRefundTogetherNeverExceedTheNet(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 
 	require.NoError(t, fixture.Paystack.StartRefund(fixture.payDisputedSpray().CheckoutURL, sprayKobo))
@@ -129,6 +139,7 @@ func TestDisputeAndRefundTogetherNeverExceedTheNet(t *testing.T) {
 }
 
 func TestWonDisputeDoesNotRestoreMoneyThatWasRefundedMeanwhile(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	checkout := fixture.payDisputedSpray()
 	require.NoError(t, fixture.Paystack.StartRefund(checkout.CheckoutURL, sprayKobo))
@@ -139,6 +150,7 @@ func TestWonDisputeDoesNotRestoreMoneyThatWasRefundedMeanwhile(t *testing.T) {
 }
 
 func TestDisputeAfterAPayoutMakesTheWalletNegative(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	checkout := fixture.PaySpray(nil)
 	fixture.PaySpray(nil)

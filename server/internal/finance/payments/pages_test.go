@@ -24,12 +24,14 @@ func (f paymentFixture) getPage(checkout api.Checkout, suffix string) string {
 }
 
 func TestCallbackAloneDoesNotConfirmAPayment(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 
 	assert.Contains(t, fixture.getPage(fixture.StartSpray(nil), "/return?reference=A"), "Checking payment…")
 }
 
 func TestCallbackOfAPaidSprayLeadsToItsNotes(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	receiptPath := buildReceiptPath(fixture.PaySpray(nil))
 
@@ -37,6 +39,7 @@ func TestCallbackOfAPaidSprayLeadsToItsNotes(t *testing.T) {
 }
 
 func TestCheckingEndsAsNotConfirmedAfterTwoMinutes(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	refreshPath := refreshPathPattern.FindStringSubmatch(fixture.getPage(fixture.StartSpray(nil), "/return"))[1]
 
@@ -47,6 +50,7 @@ func TestCheckingEndsAsNotConfirmedAfterTwoMinutes(t *testing.T) {
 }
 
 func TestCancelPageDoesNotOfferToPayAgainDuringATransfer(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	checkout := fixture.StartSpray(nil)
 	require.NoError(t, fixture.Paystack.StartBankTransfer(checkout.CheckoutURL))
@@ -55,17 +59,20 @@ func TestCancelPageDoesNotOfferToPayAgainDuringATransfer(t *testing.T) {
 }
 
 func TestReceiptOfAnAnonymousGiftHasNoName(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 
 	assert.NotContains(t, fixture.getPage(fixture.PaySpray(apiclient.JSON{"anonymous": true}), ""), "Tola")
 }
 
 func TestReceiptShowsARefundThatAwaitsFunds(t *testing.T) {
+	t.Parallel()
 	fixture := startUnfundedRefund(t)
 
 	assert.Contains(t, fixture.getPage(fixture.checkout, ""), "₦5,000 is awaiting funds")
 }
 
 func TestMalformedReceiptLinkIsNotFound(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, http.StatusNotFound, startFixture(t).Public.Get("/p/123").Status)
 }

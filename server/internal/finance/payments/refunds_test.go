@@ -56,6 +56,7 @@ func (f refundFixture) assertOnlyRefund(expected api.RefundStatus) {
 }
 
 func TestRefundDebitsItsShareOfTheNetWithTheRequest(t *testing.T) {
+	t.Parallel()
 	fixture := startRefundFixture(t)
 
 	fixture.refundTicket()
@@ -64,6 +65,7 @@ func TestRefundDebitsItsShareOfTheNetWithTheRequest(t *testing.T) {
 }
 
 func TestRefundIsSentOnceDespiteAFault(t *testing.T) {
+	t.Parallel()
 	for _, fault := range immediateFaults {
 		t.Run(string(fault), func(t *testing.T) {
 			fixture := startRefundFixture(t)
@@ -78,6 +80,7 @@ func TestRefundIsSentOnceDespiteAFault(t *testing.T) {
 }
 
 func TestRefundFollowsPaystacksWebhook(t *testing.T) {
+	t.Parallel()
 	expectedStatuses := map[string]api.RefundStatus{
 		"processed": api.RefundStatusProcessed, "failed": api.RefundStatusFailed, "needs-attention": api.RefundStatusNeedsAttention,
 	}
@@ -93,6 +96,7 @@ func TestRefundFollowsPaystacksWebhook(t *testing.T) {
 }
 
 func TestSweepFinishesARefundWhoseWebhookWasLost(t *testing.T) {
+	t.Parallel()
 	fixture := startSentRefund(t)
 	fixture.Paystack.HoldWebhooks()
 
@@ -103,6 +107,7 @@ func TestSweepFinishesARefundWhoseWebhookWasLost(t *testing.T) {
 }
 
 func TestFailedRefundReturnsItsDebit(t *testing.T) {
+	t.Parallel()
 	fixture := startSentRefund(t)
 
 	require.NoError(t, fixture.Paystack.FinishRefunds(fixture.checkout.CheckoutURL, "failed"))
@@ -111,6 +116,7 @@ func TestFailedRefundReturnsItsDebit(t *testing.T) {
 }
 
 func TestRejectedRefundReturnsItsDebit(t *testing.T) {
+	t.Parallel()
 	fixture := startRefundFixture(t)
 	require.NoError(t, fixture.DB.Exec("UPDATE payments SET provider_ref = 'unknown'").Error)
 
@@ -121,6 +127,7 @@ func TestRejectedRefundReturnsItsDebit(t *testing.T) {
 }
 
 func TestFailedRefundRepeatedAtPaystackIsDebitedOnce(t *testing.T) {
+	t.Parallel()
 	fixture := startSentRefund(t)
 	require.NoError(t, fixture.Paystack.FinishRefunds(fixture.checkout.CheckoutURL, "failed"))
 
@@ -130,6 +137,7 @@ func TestFailedRefundRepeatedAtPaystackIsDebitedOnce(t *testing.T) {
 }
 
 func TestRefundThatTheWalletCannotCoverIsNotSent(t *testing.T) {
+	t.Parallel()
 	fixture := startUnfundedRefund(t)
 	fixture.PaySpray(nil)
 
@@ -140,6 +148,7 @@ func TestRefundThatTheWalletCannotCoverIsNotSent(t *testing.T) {
 }
 
 func TestUnfundedRefundIsSentOnceMoneyArrives(t *testing.T) {
+	t.Parallel()
 	fixture := startUnfundedRefund(t)
 	fixture.PaySpray(apiclient.JSON{"amountKobo": 2 * ticketKobo})
 
@@ -149,6 +158,7 @@ func TestUnfundedRefundIsSentOnceMoneyArrives(t *testing.T) {
 }
 
 func TestUnfundedRefundPaidAtPaystackIsNotRepeated(t *testing.T) {
+	t.Parallel()
 	fixture := startUnfundedRefund(t)
 
 	require.NoError(t, fixture.Paystack.StartRefund(fixture.checkout.CheckoutURL, ticketKobo))
@@ -158,6 +168,7 @@ func TestUnfundedRefundPaidAtPaystackIsNotRepeated(t *testing.T) {
 }
 
 func TestUnfundedRefundOfADisputedPaymentIsNotSent(t *testing.T) {
+	t.Parallel()
 	fixture := startUnfundedRefund(t)
 	require.NoError(t, fixture.Paystack.OpenDispute(fixture.checkout.CheckoutURL))
 

@@ -39,5 +39,5 @@ type Service struct {
 	Wallet             *wallet.Service
 
 	// Fulfillers has one entry for each payment kind.
-	Fulfillers map[api.PaymentKind]Fulfiller `exhaustruct:"optional"`
+	Fulfillers map[api.PaymentKind]Fulfiller //exhaustruct:optional
 }

@@ -17,6 +17,7 @@ func (f refundFixture) loseDispute(acceptedKobo int64) {
 }
 
 func TestUnfundedRefundBlocksPayouts(t *testing.T) {
+	t.Parallel()
 	fixture := startUnfundedRefund(t)
 	fixture.PaySpray(apiclient.JSON{"amountKobo": 2_000_00})
 	fixture.SettlePayments()
@@ -27,6 +28,7 @@ func TestUnfundedRefundBlocksPayouts(t *testing.T) {
 }
 
 func TestLostDisputeReplacesAnUnfundedRefund(t *testing.T) {
+	t.Parallel()
 	fixture := startUnfundedRefund(t)
 
 	fixture.loseDispute(2 * ticketKobo)
@@ -35,6 +37,7 @@ func TestLostDisputeReplacesAnUnfundedRefund(t *testing.T) {
 }
 
 func TestUnfundedRefundPaysWhatAPartlyLostDisputeLeft(t *testing.T) {
+	t.Parallel()
 	const remainderKobo = 2_000_00
 	fixture := startUnfundedRefund(t)
 	fixture.loseDispute(2*ticketKobo - remainderKobo)
@@ -60,6 +63,7 @@ func startCombinedRefund(t *testing.T) refundFixture {
 }
 
 func TestCombinedRefundAtPaystackReplacesTheUnfundedRefunds(t *testing.T) {
+	t.Parallel()
 	fixture := startCombinedRefund(t)
 
 	expected := []api.PaymentRefund{{AmountKobo: 2 * ticketKobo, Status: api.RefundStatusProcessing}}
@@ -67,6 +71,7 @@ func TestCombinedRefundAtPaystackReplacesTheUnfundedRefunds(t *testing.T) {
 }
 
 func TestCombinedRefundAtPaystackRevokesNoFurtherTicket(t *testing.T) {
+	t.Parallel()
 	fixture := startCombinedRefund(t)
 
 	assert.Len(t, fixture.Host.ListGuests(fixture.Event, "filter=accepted"), 1)

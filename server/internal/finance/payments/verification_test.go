@@ -26,10 +26,12 @@ func (f paymentFixture) startDeclinedSpray() api.Checkout {
 }
 
 func TestUnknownPaymentIsNotFound(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, http.StatusNotFound, startFixture(t).Public.Get("/payments/"+uuid.NewString()).Status)
 }
 
 func TestUnpaidCheckoutNeverFails(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	checkout := fixture.StartSpray(nil)
 
@@ -39,6 +41,7 @@ func TestUnpaidCheckoutNeverFails(t *testing.T) {
 }
 
 func TestPollingConfirmsAPaymentWhoseWebhookWasLost(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	checkout := fixture.StartSpray(nil)
 	fixture.payWithoutWebhook(checkout)
@@ -47,6 +50,7 @@ func TestPollingConfirmsAPaymentWhoseWebhookWasLost(t *testing.T) {
 }
 
 func TestPollingDoesNotCallPaystackEachTime(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	checkout := fixture.StartSpray(nil)
 
@@ -58,6 +62,7 @@ func TestPollingDoesNotCallPaystackEachTime(t *testing.T) {
 }
 
 func TestPollingAnswersWhilePaystackIsDown(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	fixture.Paystack.InjectFault(fakepaystack.RouteVerifyTransaction, fakepaystack.FaultTimeout)
 
@@ -65,6 +70,7 @@ func TestPollingAnswersWhilePaystackIsDown(t *testing.T) {
 }
 
 func TestSweepConfirmsALostWebhookOnceAFaultHasPassed(t *testing.T) {
+	t.Parallel()
 	for _, fault := range immediateFaults {
 		t.Run(string(fault), func(t *testing.T) {
 			fixture := startFixture(t)
@@ -81,6 +87,7 @@ func TestSweepConfirmsALostWebhookOnceAFaultHasPassed(t *testing.T) {
 }
 
 func TestSweepVerifiesWithBackoff(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t, map[string]string{"SWEEP_INTERVAL": "10m"})
 	fixture.StartSpray(nil)
 
@@ -95,6 +102,7 @@ func TestSweepVerifiesWithBackoff(t *testing.T) {
 }
 
 func TestSweepStopsVerifyingAfterThreeDays(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	fixture.StartSpray(nil)
 	fixture.Clock.Advance(72 * time.Hour)
@@ -106,6 +114,7 @@ func TestSweepStopsVerifyingAfterThreeDays(t *testing.T) {
 }
 
 func TestDeclineIsShownWithItsReason(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 
 	payment := fixture.GetPayment(fixture.startDeclinedSpray())
@@ -115,6 +124,7 @@ func TestDeclineIsShownWithItsReason(t *testing.T) {
 }
 
 func TestDeclinedPaymentCanSucceed(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 
 	fixture.PayCheckout(fixture.startDeclinedSpray())
@@ -123,6 +133,7 @@ func TestDeclinedPaymentCanSucceed(t *testing.T) {
 }
 
 func TestBankTransferAfterADeclineIsInProgress(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	checkout := fixture.startDeclinedSpray()
 

@@ -16,6 +16,7 @@ import (
 const signingSecret = "whsec_test"
 
 func TestForgedWebhookIsRefusedAndCreditsNothing(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	body := fixture.encodeWebhook(fixture.payWithoutWebhook(fixture.StartSpray(nil)))
 	clients := map[string]apiclient.Client{
@@ -32,6 +33,7 @@ func TestForgedWebhookIsRefusedAndCreditsNothing(t *testing.T) {
 }
 
 func TestTimestampedWebhookIsAcceptedWithASigningSecret(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t, map[string]string{"PAYSTACK_WEBHOOK_SECRET": signingSecret})
 	fixture.Paystack.SetSigningSecret(signingSecret)
 
@@ -41,6 +43,7 @@ func TestTimestampedWebhookIsAcceptedWithASigningSecret(t *testing.T) {
 }
 
 func TestLegacyWebhookIsRefusedWithASigningSecret(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t, map[string]string{"PAYSTACK_WEBHOOK_SECRET": signingSecret})
 
 	err := fixture.Paystack.PayCheckout(fixture.StartSpray(nil).CheckoutURL)
@@ -49,6 +52,7 @@ func TestLegacyWebhookIsRefusedWithASigningSecret(t *testing.T) {
 }
 
 func TestStaleTimestampedWebhookIsRefused(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t, map[string]string{"PAYSTACK_WEBHOOK_SECRET": signingSecret})
 	fixture.Paystack.SetSigningSecret(signingSecret)
 	body := fixture.encodeWebhook(fixture.payWithoutWebhook(fixture.StartSpray(nil)))
@@ -60,6 +64,7 @@ func TestStaleTimestampedWebhookIsRefused(t *testing.T) {
 }
 
 func TestConcurrentlyRepeatedWebhookCreditsOnce(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	body := fixture.encodeWebhook(fixture.payWithoutWebhook(fixture.StartSpray(nil)))
 	client := fixture.Public.WithHeader(fixture.Paystack.SignWebhook(body))
@@ -71,6 +76,7 @@ func TestConcurrentlyRepeatedWebhookCreditsOnce(t *testing.T) {
 }
 
 func TestWebhookDelayedPastTheSweepCreditsNothingMore(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	webhook := fixture.payWithoutWebhook(fixture.StartSpray(nil))
 	fixture.runDueSweeps()
@@ -81,6 +87,7 @@ func TestWebhookDelayedPastTheSweepCreditsNothingMore(t *testing.T) {
 }
 
 func TestWebhookWithoutAnEffectIsAcknowledged(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	data := fakepaystack.JSON{"reference": "unknown", "transaction_reference": "unknown", "status": "success"}
 
@@ -90,6 +97,7 @@ func TestWebhookWithoutAnEffectIsAcknowledged(t *testing.T) {
 }
 
 func TestUnreadableSignedWebhookIsRefused(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	body := []byte(`{"event":`)
 
@@ -99,6 +107,7 @@ func TestUnreadableSignedWebhookIsRefused(t *testing.T) {
 }
 
 func TestWebhookWhoseCreditFailsCanBeDeliveredAgain(t *testing.T) {
+	t.Parallel()
 	fixture := startFixture(t)
 	webhook := fixture.payWithoutWebhook(fixture.StartSpray(nil))
 	require.NoError(t, fixture.DB.Exec("ALTER TABLE ledger_entries ADD CONSTRAINT reject_all CHECK (false)").Error)

@@ -31,6 +31,7 @@ func resolveBankAccount(f testserver.WalletFixture) apiclient.Response {
 }
 
 func TestBankListOmitsBanksThatCannotReceiveNaira(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 
 	assert.Equal(t, []string{"Zenith Bank"}, listBankNames(f, "057"))
@@ -38,10 +39,12 @@ func TestBankListOmitsBanksThatCannotReceiveNaira(t *testing.T) {
 }
 
 func TestBankListKeepsBothNamesOfASharedCode(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, []string{"Lagoon Microfinance Bank", "Tide Money"}, listBankNames(testserver.StartWithWallet(t), "59001"))
 }
 
 func TestExpiredBankListIsServedDuringAnOutage(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	expected := listBankNames(f, "035A")
 	f.Clock.Advance(24 * time.Hour)
@@ -51,6 +54,7 @@ func TestExpiredBankListIsServedDuringAnOutage(t *testing.T) {
 }
 
 func TestResolvingShowsTheNameWithoutSavingTheAccount(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 
 	account := apiclient.Decode[api.BankAccount](resolveBankAccount(f))
@@ -60,6 +64,7 @@ func TestResolvingShowsTheNameWithoutSavingTheAccount(t *testing.T) {
 }
 
 func TestInvalidAccountLeavesTheSavedOneInPlace(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	saved := f.Host.AddBankAccount(f.Event)
 
@@ -70,6 +75,7 @@ func TestInvalidAccountLeavesTheSavedOneInPlace(t *testing.T) {
 }
 
 func TestUnlistedBankIsRefused(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 
 	response := f.Host.Put(f.BuildPath("/bank-account"), apiclient.JSON{"bankCode": "000", "accountNumber": "0123456789"})
@@ -78,6 +84,7 @@ func TestUnlistedBankIsRefused(t *testing.T) {
 }
 
 func TestPaystackOutageIsNotBlamedOnTheAccountNumber(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.Paystack.InjectFault(fakepaystack.RouteResolveAccount, fakepaystack.FaultHTMLNotFound)
 
@@ -85,6 +92,7 @@ func TestPaystackOutageIsNotBlamedOnTheAccountNumber(t *testing.T) {
 }
 
 func TestHostIsToldAboutANewAccountByItsLastDigits(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 
 	putBankAccount(f, "0123456789").RequireSuccess()
@@ -93,6 +101,7 @@ func TestHostIsToldAboutANewAccountByItsLastDigits(t *testing.T) {
 }
 
 func TestCoHostCannotSetTheBankAccount(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 
 	response := f.CreateStaff(api.StaffRoleCoHost).Put(f.BuildPath("/bank-account"), apiclient.BuildBankAccountInput("0123456789"))
@@ -101,6 +110,7 @@ func TestCoHostCannotSetTheBankAccount(t *testing.T) {
 }
 
 func TestAccountLookupsAreLimitedPerHour(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	now := f.Clock.Now()
 	f.Clock.Advance(now.Truncate(time.Hour).Add(time.Hour).Sub(now))

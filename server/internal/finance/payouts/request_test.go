@@ -13,6 +13,7 @@ import (
 )
 
 func TestNewPayoutIsRequestedAndDebitedAtOnce(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 
 	payout := f.WithdrawBalance()
@@ -22,6 +23,7 @@ func TestNewPayoutIsRequestedAndDebitedAtOnce(t *testing.T) {
 }
 
 func TestPendingMoneyCannotBeWithdrawn(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	f.PayGift()
 
@@ -31,6 +33,7 @@ func TestPendingMoneyCannotBeWithdrawn(t *testing.T) {
 }
 
 func TestMinimumPayoutIsOneThousandNaira(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 
 	for amountKobo, expected := range map[int64]int{-1_000_00: http.StatusBadRequest, 999_99: http.StatusBadRequest, 1_000_00: http.StatusCreated} {
@@ -39,6 +42,7 @@ func TestMinimumPayoutIsOneThousandNaira(t *testing.T) {
 }
 
 func TestPayoutNeedsABankAccount(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.PayGift()
 	f.SettlePayments()
@@ -47,12 +51,14 @@ func TestPayoutNeedsABankAccount(t *testing.T) {
 }
 
 func TestCoHostCannotWithdraw(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 
 	assert.Equal(t, http.StatusForbidden, f.CreateStaff(api.StaffRoleCoHost).PostPayout(f.Event, testserver.GiftNetKobo).Status)
 }
 
 func TestSixteenConcurrentWithdrawalsOfTheBalanceCreateOnePayout(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 
 	statusCounts := apiclient.CountConcurrentStatuses(16, func(int) apiclient.Response { return f.Host.PostPayout(f.Event, testserver.GiftNetKobo) })
@@ -62,6 +68,7 @@ func TestSixteenConcurrentWithdrawalsOfTheBalanceCreateOnePayout(t *testing.T) {
 }
 
 func TestRepeatedIdempotencyKeyReturnsTheFirstPayout(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	host := f.Host.WithHeader("Idempotency-Key", uuid.NewString())
 
@@ -73,6 +80,7 @@ func TestRepeatedIdempotencyKeyReturnsTheFirstPayout(t *testing.T) {
 }
 
 func TestIdempotencyKeyWithAnotherAmountIsRefused(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	host := f.Host.WithHeader("Idempotency-Key", uuid.NewString())
 	host.PostPayout(f.Event, 1_000_00).RequireSuccess()
@@ -81,6 +89,7 @@ func TestIdempotencyKeyWithAnotherAmountIsRefused(t *testing.T) {
 }
 
 func TestNegativeWalletBlocksPayoutsFromTheHostsOtherEvents(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	overdrawn := f
 	overdrawn.Event = f.Host.CreatePublishedEvent(nil)

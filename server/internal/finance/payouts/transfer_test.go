@@ -15,6 +15,7 @@ import (
 )
 
 func TestTransferCarriesThePayoutIDAndTheWholeAmount(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 
 	payout := f.WithdrawBalance()
@@ -24,6 +25,7 @@ func TestTransferCarriesThePayoutIDAndTheWholeAmount(t *testing.T) {
 }
 
 func TestSuccessWebhookMarksThePayoutPaid(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 
 	f.SetTransferStatus(f.WithdrawBalance(), "success")
@@ -32,6 +34,7 @@ func TestSuccessWebhookMarksThePayoutPaid(t *testing.T) {
 }
 
 func TestInconclusiveStatusesKeepTheFundsDebited(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	payout := f.WithdrawBalance()
 
@@ -45,6 +48,7 @@ func TestInconclusiveStatusesKeepTheFundsDebited(t *testing.T) {
 }
 
 func TestPollingReturnsTheFundsOfEveryConclusiveFailureWithItsCause(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	f.Paystack.HoldWebhooks()
 
@@ -61,6 +65,7 @@ func TestPollingReturnsTheFundsOfEveryConclusiveFailureWithItsCause(t *testing.T
 }
 
 func TestTransferWhoseResponseIsLostIsPaidOnce(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	f.Paystack.HoldTransfers("success")
 	f.Paystack.InjectFault(fakepaystack.RouteCreateTransfer, fakepaystack.FaultLostResponse)
@@ -74,6 +79,7 @@ func TestTransferWhoseResponseIsLostIsPaidOnce(t *testing.T) {
 }
 
 func TestTransferThatNeverArrivedIsResentWithTheSameReference(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	f.Paystack.InjectFault(fakepaystack.RouteCreateTransfer, fakepaystack.FaultServerError)
 	payout := f.WithdrawBalance()
@@ -84,6 +90,7 @@ func TestTransferThatNeverArrivedIsResentWithTheSameReference(t *testing.T) {
 }
 
 func TestHTMLNotFoundDoesNotCauseAResend(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	f.WithdrawBalance()
 	f.Paystack.InjectFault(fakepaystack.RouteVerifyTransfer, fakepaystack.FaultHTMLNotFound)
@@ -94,6 +101,7 @@ func TestHTMLNotFoundDoesNotCauseAResend(t *testing.T) {
 }
 
 func TestChangingTheBankAccountDoesNotRedirectARequestedPayout(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	f.Paystack.InjectFault(fakepaystack.RouteCreateTransfer, fakepaystack.FaultRateLimited)
 	payout := f.WithdrawBalance()
@@ -105,6 +113,7 @@ func TestChangingTheBankAccountDoesNotRedirectARequestedPayout(t *testing.T) {
 }
 
 func TestRejectedTransferReturnsTheFunds(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	f.Paystack.SetBalance(0)
 
@@ -115,6 +124,7 @@ func TestRejectedTransferReturnsTheFunds(t *testing.T) {
 }
 
 func TestRepeatedReversalAfterPaidReturnsTheFundsOnce(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	payout := f.WithdrawBalance()
 
@@ -126,6 +136,7 @@ func TestRepeatedReversalAfterPaidReturnsTheFundsOnce(t *testing.T) {
 }
 
 func TestPollingFindsAReversalWhoseWebhookIsLost(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	payout := f.WithdrawBalance()
 	f.SetTransferStatus(payout, "success")
@@ -138,6 +149,7 @@ func TestPollingFindsAReversalWhoseWebhookIsLost(t *testing.T) {
 }
 
 func TestPollingOfAPaidPayoutEndsAfterTwoDays(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	f.SetTransferStatus(f.WithdrawBalance(), "success")
 	f.Clock.Advance(48 * time.Hour)
@@ -149,6 +161,7 @@ func TestPollingOfAPaidPayoutEndsAfterTwoDays(t *testing.T) {
 }
 
 func TestSuccessDeliveredAfterAReversalIsIgnored(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	payout := f.WithdrawBalance()
 	f.Paystack.HoldWebhooks()
@@ -163,6 +176,7 @@ func TestSuccessDeliveredAfterAReversalIsIgnored(t *testing.T) {
 }
 
 func TestHostIsToldWhyAPayoutFailed(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	f.WaitForMessage(*f.Host.User.Phone)
 	f.Outbox.Clear()
@@ -173,6 +187,7 @@ func TestHostIsToldWhyAPayoutFailed(t *testing.T) {
 }
 
 func TestWebhookOfAnUnknownTransferIsAcknowledged(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 
 	for _, reference := range []string{"office-rent", uuid.NewString()} {

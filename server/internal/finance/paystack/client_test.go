@@ -24,6 +24,7 @@ func createClientWithResponse(t *testing.T, status int, body string) *paystack.C
 }
 
 func TestUnknownReferenceIsNotFoundUnderEitherStatus(t *testing.T) {
+	t.Parallel()
 	bodies := map[int]string{
 		http.StatusBadRequest: `{"status":false,"code":"transaction_not_found"}`,
 		http.StatusNotFound:   `{"status":false}`,
@@ -36,6 +37,7 @@ func TestUnknownReferenceIsNotFoundUnderEitherStatus(t *testing.T) {
 }
 
 func TestHTMLErrorIsNotARejection(t *testing.T) {
+	t.Parallel()
 	_, err := createClientWithResponse(t, http.StatusNotFound, "<html>").CreateRefund(t.Context(), "A", "refund-1", 500)
 
 	require.Error(t, err)
@@ -43,6 +45,7 @@ func TestHTMLErrorIsNotARejection(t *testing.T) {
 }
 
 func TestErrorOmitsTheRequestURL(t *testing.T) {
+	t.Parallel()
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
 
@@ -53,6 +56,7 @@ func TestErrorOmitsTheRequestURL(t *testing.T) {
 }
 
 func TestRefundListOmitsOtherTransactions(t *testing.T) {
+	t.Parallel()
 	client := createClientWithResponse(t, http.StatusOK, `{"status":true,"data":[{"id":1,"transaction":10},{"id":2,"transaction":20}]}`)
 
 	refunds, err := client.ListRefunds(t.Context(), 20)

@@ -19,14 +19,17 @@ const (
 var signedAt = time.Unix(1_800_000_000, 0)
 
 func TestLegacySignatureOfTheBodyIsAccepted(t *testing.T) {
+	t.Parallel()
 	assert.True(t, paystack.VerifyLegacySignature("sk_test_key", legacySignature, []byte(signedBody)))
 }
 
 func TestLegacySignatureOfAnotherBodyIsRefused(t *testing.T) {
+	t.Parallel()
 	assert.False(t, paystack.VerifyLegacySignature("sk_test_key", legacySignature, []byte(signedBody+" ")))
 }
 
 func TestTimestampedSignatureHeaderIsParsed(t *testing.T) {
+	t.Parallel()
 	const validField = "v1=key1:" + timestampedSignature
 	testCases := map[string]struct {
 		header   string
@@ -49,6 +52,7 @@ func TestTimestampedSignatureHeaderIsParsed(t *testing.T) {
 }
 
 func TestTimestampedSignatureIsValidForFiveMinutesEitherWay(t *testing.T) {
+	t.Parallel()
 	header := "t=1800000000,v1=key1:" + timestampedSignature
 	for ageSeconds, expected := range map[int]bool{-301: false, -300: true, 300: true, 301: false} {
 		now := signedAt.Add(time.Duration(ageSeconds) * time.Second)

@@ -37,6 +37,7 @@ var webhookCases = map[string]struct {
 }
 
 func TestWebhookIsParsed(t *testing.T) {
+	t.Parallel()
 	for name, testCase := range webhookCases {
 		actual, err := paystack.ParseEvent([]byte(testCase.body))
 

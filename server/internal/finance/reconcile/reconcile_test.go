@@ -22,6 +22,7 @@ func runChecks(t *testing.T, f testserver.EventFixture) (differences, operatorTa
 }
 
 func TestRecordsThatDisagreeWithTheLedgerAreDifferences(t *testing.T) {
+	t.Parallel()
 	for expected, statement := range map[string]string{
 		"credit_differs": "UPDATE payments SET platform_fee_kobo = platform_fee_kobo + 1 WHERE id IN (SELECT payment_id FROM refunds)",
 		"refund_differs": "UPDATE refunds SET amount_kobo = amount_kobo + 1",
@@ -95,6 +96,7 @@ var operatorScenarios = map[string]func(t *testing.T, f testserver.EventFixture)
 }
 
 func TestOperatorTasksAreListedWithoutADifference(t *testing.T) {
+	t.Parallel()
 	for expected, runScenario := range operatorScenarios {
 		t.Run(expected, func(t *testing.T) {
 			f := testserver.StartWithEvent(t)
@@ -109,6 +111,7 @@ func TestOperatorTasksAreListedWithoutADifference(t *testing.T) {
 }
 
 func TestCommandExitsNonZeroOnlyOnADifference(t *testing.T) {
+	t.Parallel()
 	deployment := testserver.StartDeployment(t)
 	checkout := deployment.CreateEventFixture().PaySpray(nil)
 	runCommand := func() ([]byte, error) {

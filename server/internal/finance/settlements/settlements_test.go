@@ -12,6 +12,7 @@ import (
 )
 
 func TestTimeAloneReleasesNothing(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.PayGift()
 
@@ -22,6 +23,7 @@ func TestTimeAloneReleasesNothing(t *testing.T) {
 }
 
 func TestSettlementReleasesOnlyItsOwnPayments(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.PayGift()
 	f.Paystack.CreateSettlement("success")
@@ -33,6 +35,7 @@ func TestSettlementReleasesOnlyItsOwnPayments(t *testing.T) {
 }
 
 func TestUnsuccessfulSettlementsReleaseNothing(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	for _, status := range []string{"pending", "processing", "failed"} {
 		f.PayGift()
@@ -45,6 +48,7 @@ func TestUnsuccessfulSettlementsReleaseNothing(t *testing.T) {
 }
 
 func TestOldSettlementOnALaterPageIsReleasedWhenItSucceeds(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.Paystack.SetMaxPageSize(1)
 	f.PayGift()
@@ -59,6 +63,7 @@ func TestOldSettlementOnALaterPageIsReleasedWhenItSucceeds(t *testing.T) {
 }
 
 func TestSettlementIsReadAgainAfterOneOfItsPagesFails(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.Paystack.SetMaxPageSize(1)
 	f.PayGift()
@@ -72,6 +77,7 @@ func TestSettlementIsReadAgainAfterOneOfItsPagesFails(t *testing.T) {
 }
 
 func TestImportedSettlementIsNotReadAgain(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 
 	f.RunSweeps()
@@ -80,6 +86,7 @@ func TestImportedSettlementIsNotReadAgain(t *testing.T) {
 }
 
 func TestPaymentConfirmedAfterItsSettlementIsReleased(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.Paystack.HoldWebhooks()
 	f.PayGift()
@@ -93,6 +100,7 @@ func TestPaymentConfirmedAfterItsSettlementIsReleased(t *testing.T) {
 }
 
 func TestSettlementCorrectsAnEstimatedFee(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.PayGift(testserver.HideFee(testserver.GiftProviderFeeKobo + 120_00))
 
@@ -103,6 +111,7 @@ func TestSettlementCorrectsAnEstimatedFee(t *testing.T) {
 }
 
 func TestHostPaysNoFeeCorrectionOnARefundedPayment(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.RefundAtPaystack(f.PayGift(testserver.HideFee(testserver.GiftProviderFeeKobo+120_00)), testserver.GiftGrossKobo)
 

@@ -11,6 +11,7 @@ import (
 )
 
 func TestStatementKeepsARunningBalance(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	f.WithdrawBalance()
 
@@ -22,12 +23,14 @@ func TestStatementKeepsARunningBalance(t *testing.T) {
 }
 
 func TestStatementOfAnEmptyWalletHasOnlyItsHeader(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 
 	assert.Empty(t, f.Host.Get(f.BuildPath("/wallet/statement")).ReadCSVRecords())
 }
 
 func TestStatementContinuesAcrossPages(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	require.NoError(t, f.DB.Exec(`
 		INSERT INTO ledger_entries (id, event_id, kind, reference_id, source, label, gross_kobo, provider_fee_kobo,
@@ -42,6 +45,7 @@ func TestStatementContinuesAcrossPages(t *testing.T) {
 }
 
 func TestExportsKeepAFormulaAsText(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.PaySpray(apiclient.JSON{"displayName": "=SUM(A1)", "message": "+1 from us"})
 

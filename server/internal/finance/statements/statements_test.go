@@ -19,6 +19,7 @@ func getLabels(page api.WalletTransactionPage) []string {
 }
 
 func TestGiftIsPendingAtItsNet(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 
 	f.PayGift()
@@ -27,6 +28,7 @@ func TestGiftIsPendingAtItsNet(t *testing.T) {
 }
 
 func TestTransactionShowsGrossBothFeesAndNet(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.PayGift()
 
@@ -37,6 +39,7 @@ func TestTransactionShowsGrossBothFeesAndNet(t *testing.T) {
 }
 
 func TestSaturdayGiftIsExpectedOnMonday(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	checkout := f.StartSpray(nil)
 	for f.Clock.Now().In(clock.WAT).Weekday() != time.Saturday {
@@ -49,6 +52,7 @@ func TestSaturdayGiftIsExpectedOnMonday(t *testing.T) {
 }
 
 func TestTransactionsArePagedNewestFirst(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	for _, name := range []string{"Tola", "Zainab", "Ifeanyi"} {
 		f.PaySpray(apiclient.JSON{"displayName": name})
@@ -62,6 +66,7 @@ func TestTransactionsArePagedNewestFirst(t *testing.T) {
 }
 
 func TestFilterKeepsOneKindOfTransaction(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 	f.WithdrawBalance()
 	f.RefundAtPaystack(f.PaySpray(apiclient.JSON{"displayName": "Zainab"}), 1_000_00)
@@ -76,6 +81,7 @@ func TestFilterKeepsOneKindOfTransaction(t *testing.T) {
 var readPaths = []string{"/wallet", "/wallet/transactions", "/wallet/statement", "/wallet/gift-list"}
 
 func TestHostLearnsNothingAboutAnAnonymousGiver(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	checkout := f.PaySpray(apiclient.JSON{"anonymous": true, "displayName": "Zainab", "payerEmail": "zainab@example.com"})
 
@@ -86,6 +92,7 @@ func TestHostLearnsNothingAboutAnAnonymousGiver(t *testing.T) {
 }
 
 func TestOnlyHostsReadTheWallet(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 
 	for role, expected := range map[api.StaffRole]int{

@@ -10,6 +10,7 @@ import (
 )
 
 func TestRefundBeforeSettlementComesFromPending(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithFundedWallet(t)
 
 	f.RefundAtPaystack(f.PayGift(), testserver.GiftGrossKobo)
@@ -18,6 +19,7 @@ func TestRefundBeforeSettlementComesFromPending(t *testing.T) {
 }
 
 func TestRefundAfterSettlementComesFromAvailable(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	settled := f.PayGift()
 	f.SettlePayments()
@@ -29,6 +31,7 @@ func TestRefundAfterSettlementComesFromAvailable(t *testing.T) {
 }
 
 func TestSettlementReleasesOnlyWhatARefundLeft(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.RefundAtPaystack(f.PayGift(), testserver.GiftGrossKobo/2)
 
@@ -38,6 +41,7 @@ func TestSettlementReleasesOnlyWhatARefundLeft(t *testing.T) {
 }
 
 func TestUnevenPartialRefundsAddUpToTheNet(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	checkout := f.PayGift()
 
@@ -49,6 +53,7 @@ func TestUnevenPartialRefundsAddUpToTheNet(t *testing.T) {
 }
 
 func TestRefundAndDisputeTogetherNeverExceedTheNet(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	checkout := f.PayGift()
 	f.RefundAtPaystack(checkout, testserver.GiftGrossKobo/2)
@@ -59,6 +64,7 @@ func TestRefundAndDisputeTogetherNeverExceedTheNet(t *testing.T) {
 }
 
 func TestDisputeWonAfterSettlementReturnsToAvailable(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	checkout := f.PayGift()
 	require.NoError(t, f.Paystack.OpenDispute(checkout.CheckoutURL))
@@ -70,6 +76,7 @@ func TestDisputeWonAfterSettlementReturnsToAvailable(t *testing.T) {
 }
 
 func TestOnlyAFullyRefundedCreditIsMarkedRefunded(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.RefundAtPaystack(f.PayGift(), testserver.GiftGrossKobo/2)
 	f.RefundAtPaystack(f.PayGift(), testserver.GiftGrossKobo)

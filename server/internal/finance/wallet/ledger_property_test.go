@@ -26,6 +26,7 @@ func TestMain(m *testing.M) {
 }
 
 func TestLedgerAccountsForEveryKoboOfARandomHistory(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	rapid.Check(t, func(t *rapid.T) {
 		h := &history{WalletFixture: f}

@@ -10,6 +10,7 @@ import (
 )
 
 func TestDatabaseRefusesToRewriteTheLedger(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.PayGift()
 

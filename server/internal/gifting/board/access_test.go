@@ -12,6 +12,7 @@ import (
 )
 
 func TestCoHostCanWatch(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	board := f.CreateStaff(api.StaffRoleCoHost).GetBoard(f.Event)
@@ -20,6 +21,7 @@ func TestCoHostCanWatch(t *testing.T) {
 }
 
 func TestOtherStaffCannotWatch(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	for _, role := range []api.StaffRole{api.StaffRoleChecker, api.StaffRoleVendorManager} {
@@ -28,6 +30,7 @@ func TestOtherStaffCannotWatch(t *testing.T) {
 }
 
 func TestGuestWhoHasNotAcceptedCannotWatch(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	account := f.CreateAccount()
 	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Ada", "phone": account.User.Phone})
@@ -36,18 +39,21 @@ func TestGuestWhoHasNotAcceptedCannotWatch(t *testing.T) {
 }
 
 func TestBoardOfAPrivateEventIsHiddenFromAnUnrelatedUser(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	f.CreateAccount().Get(f.BuildPath("/board")).RequireError(http.StatusNotFound)
 }
 
 func TestBoardNeedsASessionOrAToken(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	f.Public.Get(f.BuildPath("/board")).RequireError(http.StatusUnauthorized)
 }
 
 func TestSpraySlugAndMalformedTokensOpenNoBoard(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	for _, token := range []string{f.GetSpraySlug(), "%00", "%ff"} {
@@ -58,6 +64,7 @@ func TestSpraySlugAndMalformedTokensOpenNoBoard(t *testing.T) {
 }
 
 func TestTokenOfAnotherEventIsRefused(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	otherURL := f.Host.GetSprayConfig(f.Host.CreatePublishedEvent(nil)).BigScreenURL
 
@@ -65,6 +72,7 @@ func TestTokenOfAnotherEventIsRefused(t *testing.T) {
 }
 
 func TestReplacingTheBigScreenLinkEndsItsStream(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	path := buildBigScreenPath(f)
 	stream := f.Public.OpenStream(path)
@@ -76,6 +84,7 @@ func TestReplacingTheBigScreenLinkEndsItsStream(t *testing.T) {
 }
 
 func TestRemovingAGuestEndsOnlyTheirStream(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	account := f.CreateAccount()
 	guest := f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Ada", "phone": account.User.Phone})

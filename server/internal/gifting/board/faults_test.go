@@ -7,7 +7,6 @@ import (
 	"strings"
 	"syscall"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -31,7 +30,7 @@ func stallViewer(t *testing.T, f testserver.EventFixture, readingStream *apiclie
 	_, err = connection.Read(make([]byte, 1))
 	require.NoError(t, err)
 
-	insertGifts(t, f, stallingGiftCount, time.Now())
+	insertGifts(t, f, stallingGiftCount, f.Clock.Now())
 	readingStream.WaitForEvent("update")
 	return connection
 }
@@ -45,6 +44,7 @@ func findUnusedAddress(t *testing.T) string {
 }
 
 func TestStalledViewerIsDisconnectedWhileOthersContinue(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	stream := f.Host.WatchBoard(f.Event)
 	stalledConnection := stallViewer(t, f, stream)
@@ -59,6 +59,7 @@ func TestStalledViewerIsDisconnectedWhileOthersContinue(t *testing.T) {
 }
 
 func TestSIGTERMEndsReadingAndStalledStreams(t *testing.T) {
+	t.Parallel()
 	deployment := testserver.StartDeployment(t)
 	f := deployment.CreateEventFixture()
 	stream := f.Host.WatchBoard(f.Event)
@@ -72,6 +73,7 @@ func TestSIGTERMEndsReadingAndStalledStreams(t *testing.T) {
 
 // Thrown notes are not stored, so unlike a gift they cannot arrive through polling.
 func TestNotesThrownOnOneInstanceReachABoardOnAnother(t *testing.T) {
+	t.Parallel()
 	deployment := testserver.StartDeployment(t)
 	otherInstance := deployment.StartProcess(findUnusedAddress(t))
 	f := deployment.CreateEventFixture()
@@ -85,6 +87,7 @@ func TestNotesThrownOnOneInstanceReachABoardOnAnother(t *testing.T) {
 }
 
 func TestNotesReachTheSameInstanceWhileRedisIsDown(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t, map[string]string{"REDIS_URL": "redis://" + findUnusedAddress(t)})
 	checkout := f.PaySpray(nil)
 	stream := f.Host.WatchBoard(f.Event)

@@ -16,6 +16,7 @@ func getLeaderboard(f testserver.EventFixture) []string {
 }
 
 func TestLeaderboardGroupsSpellingsOfANameUnderTheFirst(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	for _, spelling := range []string{"Chief Adébáyọ̀", "  CHIEF   ADÉBÁYỌ̀ ", norm.NFD.String("chief adébáyọ̀")} {
@@ -26,6 +27,7 @@ func TestLeaderboardGroupsSpellingsOfANameUnderTheFirst(t *testing.T) {
 }
 
 func TestLeaderboardSeparatesNamesThatDifferInMarks(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	payNamedSpray(f, "Ola", 500)
@@ -35,6 +37,7 @@ func TestLeaderboardSeparatesNamesThatDifferInMarks(t *testing.T) {
 }
 
 func TestLeaderboardTieGoesToTheEarlierGift(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	for _, name := range []string{"Musa", "Zainab", "Ada"} {
@@ -45,6 +48,7 @@ func TestLeaderboardTieGoesToTheEarlierGift(t *testing.T) {
 }
 
 func TestLeaderboardHoldsTheTopTen(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	for number := 1; number <= 11; number++ {

@@ -12,6 +12,7 @@ import (
 )
 
 func TestNoEventHoldsAnAmountWhileAmountsAreHidden(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.CreateFund(f.Event, apiclient.JSON{"isFeatured": true})
 	f.PaySpray(nil)
@@ -28,6 +29,7 @@ func TestNoEventHoldsAnAmountWhileAmountsAreHidden(t *testing.T) {
 }
 
 func TestNoEventHoldsTheLeaderboardWhileItIsHidden(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	stream := f.Host.WatchBoard(f.Event)
 
@@ -39,6 +41,7 @@ func TestNoEventHoldsTheLeaderboardWhileItIsHidden(t *testing.T) {
 }
 
 func TestPausingClosesGifting(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	stream := f.Host.WatchBoard(f.Event)
 
@@ -48,15 +51,17 @@ func TestPausingClosesGifting(t *testing.T) {
 }
 
 func TestGiftingClosesByTheClockWithoutASweep(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	stream := f.Host.WatchBoard(f.Event)
 
-	f.Clock.Advance(time.Until(f.Event.EndAt) + 6*time.Hour)
+	f.Clock.Advance(f.Event.EndAt.Sub(f.Clock.Now()) + 6*time.Hour)
 
 	assert.False(t, stream.WaitForSnapshot().Settings.IsGiftingOpen)
 }
 
 func TestReplacedSprayLinkBecomesTheQRTarget(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	stream := f.Host.WatchBoard(f.Event)
 
@@ -66,6 +71,7 @@ func TestReplacedSprayLinkBecomesTheQRTarget(t *testing.T) {
 }
 
 func TestFeaturedFundBecomesTheQRTarget(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	stream := f.Host.WatchBoard(f.Event)
 
@@ -76,6 +82,7 @@ func TestFeaturedFundBecomesTheQRTarget(t *testing.T) {
 }
 
 func TestContributionAdvancesTheFeaturedFund(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	fund := f.Host.CreateFund(f.Event, apiclient.JSON{"isFeatured": true, "goalKobo": 20_000_00})
 	stream := f.Host.WatchBoard(f.Event)
@@ -87,6 +94,7 @@ func TestContributionAdvancesTheFeaturedFund(t *testing.T) {
 }
 
 func TestFeaturedFundStaysOpenWhileSprayingIsPaused(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.CreateFund(f.Event, apiclient.JSON{"isFeatured": true})
 

@@ -12,6 +12,7 @@ import (
 )
 
 func TestStreamOpensWithASnapshotOfEmptyLists(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	event, _ := f.Host.OpenStream(f.BuildPath("/board")).ReadEvent()
@@ -22,6 +23,7 @@ func TestStreamOpensWithASnapshotOfEmptyLists(t *testing.T) {
 }
 
 func TestSnapshotCountsOnlyPaidGifts(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.PaySpray(apiclient.JSON{"message": "Dance well!"})
 	f.StartSpray(nil)
@@ -34,6 +36,7 @@ func TestSnapshotCountsOnlyPaidGifts(t *testing.T) {
 }
 
 func TestUpdateHoldsOnlyNewGiftsWithAbsoluteTotals(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	payNamedSpray(f, "Tola", 1_000)
 	stream := f.Host.WatchBoard(f.Event)
@@ -49,6 +52,7 @@ func TestUpdateHoldsOnlyNewGiftsWithAbsoluteTotals(t *testing.T) {
 }
 
 func TestUpdateForAnAnonymousGiftOmitsTheLeaderboard(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	stream := f.Host.WatchBoard(f.Event)
 
@@ -60,20 +64,22 @@ func TestUpdateForAnAnonymousGiftOmitsTheLeaderboard(t *testing.T) {
 }
 
 func TestBurstLargerThanTheFeedLosesNoGift(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
-	insertGifts(t, f, 150, time.Now())
+	insertGifts(t, f, 150, f.Clock.Now())
 	stream := f.Host.WatchBoard(f.Event)
 
-	insertGifts(t, f, 700, time.Now())
+	insertGifts(t, f, 700, f.Clock.Now())
 
 	assert.Len(t, stream.WaitForUpdate().Gifts, 700)
 }
 
 func TestGiftThatCommitsAfterNewerGiftsIsSent(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
-	insertGifts(t, f, 150, time.Now())
+	insertGifts(t, f, 150, f.Clock.Now())
 	stream := f.Host.WatchBoard(f.Event)
-	paidAt := time.Now().Add(-time.Hour).UTC().Truncate(time.Second)
+	paidAt := f.Clock.Now().Add(-time.Hour).UTC().Truncate(time.Second)
 
 	insertGifts(t, f, 1, paidAt)
 
@@ -83,6 +89,7 @@ func TestGiftThatCommitsAfterNewerGiftsIsSent(t *testing.T) {
 }
 
 func TestHidingSendsASnapshotWithTheMoneyButNotTheText(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.PaySpray(apiclient.JSON{"displayName": "Heckler", "message": "Heckler was here"})
 	stream := f.Host.WatchBoard(f.Event)
@@ -95,10 +102,11 @@ func TestHidingSendsASnapshotWithTheMoneyButNotTheText(t *testing.T) {
 }
 
 func TestHidingAGiftThatHasLeftTheFeedSendsASnapshot(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.PaySpray(apiclient.JSON{"anonymous": true})
 	gift := f.Host.GetBoard(f.Event).Gifts[0]
-	insertGifts(t, f, 100, time.Now())
+	insertGifts(t, f, 100, f.Clock.Now())
 	stream := f.Host.WatchBoard(f.Event)
 
 	hideGift(f, gift)
@@ -107,6 +115,7 @@ func TestHidingAGiftThatHasLeftTheFeedSendsASnapshot(t *testing.T) {
 }
 
 func TestRefundSendsASnapshotWithTheLowerTotal(t *testing.T) {
+	t.Parallel()
 	for name, refundKobo := range map[string]int64{"full": 1_000_00, "partial": 400_00} {
 		t.Run(name, func(t *testing.T) {
 			f := testserver.StartWithEvent(t)
@@ -122,6 +131,7 @@ func TestRefundSendsASnapshotWithTheLowerTotal(t *testing.T) {
 }
 
 func TestThrownNotesReachTheStream(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	checkout := payNamedSpray(f, "Tola", 5_000)
 	stream := f.Host.WatchBoard(f.Event)
@@ -132,6 +142,7 @@ func TestThrownNotesReachTheStream(t *testing.T) {
 }
 
 func TestIdleStreamGetsOnlyAHeartbeat(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.PaySpray(nil)
 	stream := f.Host.WatchBoard(f.Event)

@@ -7,6 +7,7 @@ import (
 )
 
 func TestSubscriberGetsNoMessageAfterOneWasDropped(t *testing.T) {
+	t.Parallel()
 	slow := newSubscriber(viewer{})
 	for range maxQueuedMessages + 1 {
 		slow.send([]byte("earlier"))

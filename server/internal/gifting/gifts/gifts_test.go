@@ -12,6 +12,7 @@ import (
 )
 
 func TestGiftCountsOnlyAfterItsPayment(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	checkout := f.StartSpray(nil)
 	require.Zero(t, f.Host.GetSprayConfig(f.Event).SprayCount)
@@ -24,6 +25,7 @@ func TestGiftCountsOnlyAfterItsPayment(t *testing.T) {
 }
 
 func TestAnonymousGiftStoresNeitherNameNorUser(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	payer := f.CreateAccount()
 
@@ -38,6 +40,7 @@ func TestAnonymousGiftStoresNeitherNameNorUser(t *testing.T) {
 }
 
 func TestRefundedGiftNoLongerCounts(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	checkout := f.PaySpray(nil)
 
@@ -47,6 +50,7 @@ func TestRefundedGiftNoLongerCounts(t *testing.T) {
 }
 
 func TestPartlyRefundedGiftCountsItsRemainder(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	checkout := f.PaySpray(nil)
 
@@ -63,6 +67,7 @@ func getGiftSuffix(t *testing.T, f testserver.EventFixture) string {
 }
 
 func TestHiddenGiftKeepsItsMoney(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.PaySpray(nil)
 
@@ -72,6 +77,7 @@ func TestHiddenGiftKeepsItsMoney(t *testing.T) {
 }
 
 func TestHostCannotHideAnotherEventsGift(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.PaySpray(nil)
 	other := f.CreateEventFixture()

@@ -18,12 +18,14 @@ func parseName(t *testing.T, name string) gifts.Giver {
 }
 
 func TestBlankNamesAndTheWordAnonymousAreAnonymous(t *testing.T) {
+	t.Parallel()
 	for _, name := range []string{"", "   ", "\u3164", "\u200d", "Anonymous", " ANONYMOUS "} {
 		assert.Equal(t, gifts.Giver{}, parseName(t, name), "%q", name)
 	}
 }
 
 func TestAnAnonymousGiversNameIsNeitherCheckedNorKept(t *testing.T) {
+	t.Parallel()
 	giver, err := gifts.ParseGiver(gifts.GiverInput{DisplayName: new("mumu"), Anonymous: new(true), Message: new("Enjoy")})
 
 	require.NoError(t, err)
@@ -31,14 +33,17 @@ func TestAnAnonymousGiversNameIsNeitherCheckedNorKept(t *testing.T) {
 }
 
 func TestLeaderboardKeyIgnoresCaseSpacingAndNormalization(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, parseName(t, "Adé Ọlá").LeaderboardKey, parseName(t, " ADE\u0301   O\u0323LA\u0301").LeaderboardKey)
 }
 
 func TestLeaderboardKeyKeepsMarks(t *testing.T) {
+	t.Parallel()
 	assert.NotEqual(t, parseName(t, "Ọlá").LeaderboardKey, parseName(t, "Ola").LeaderboardKey)
 }
 
 func TestControlAndBidirectionalCharactersAreRemoved(t *testing.T) {
+	t.Parallel()
 	giver, err := gifts.ParseGiver(gifts.GiverInput{DisplayName: new("To\u202ela\x00"), Message: new("Dance\r\nwell\u2066\x07")})
 
 	require.NoError(t, err)
@@ -47,6 +52,7 @@ func TestControlAndBidirectionalCharactersAreRemoved(t *testing.T) {
 }
 
 func TestMessageLimitCountsCodePointsAfterNFC(t *testing.T) {
+	t.Parallel()
 	for _, character := range []string{"🎉", "e\u0301"} {
 		_, err := gifts.ParseGiver(gifts.GiverInput{Message: new(strings.Repeat(character, 140))})
 		require.NoError(t, err)
@@ -57,6 +63,7 @@ func TestMessageLimitCountsCodePointsAfterNFC(t *testing.T) {
 }
 
 func TestNameHasAtMost40CodePoints(t *testing.T) {
+	t.Parallel()
 	parseName(t, strings.Repeat("ọ", 40))
 
 	_, err := gifts.ParseGiver(gifts.GiverInput{DisplayName: new(strings.Repeat("ọ", 41))})

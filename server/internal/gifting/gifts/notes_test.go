@@ -24,6 +24,7 @@ func throwNotes(f testserver.EventFixture, checkout api.Checkout, thrownCount in
 }
 
 func TestSprayBecomesAStackOfAtMost50Notes(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	for _, expected := range []struct {
 		amountKobo, noteKobo int64
@@ -44,6 +45,7 @@ func TestSprayBecomesAStackOfAtMost50Notes(t *testing.T) {
 }
 
 func TestUnpaidSprayHasNoNotes(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	appError := throwNotes(f, f.StartSpray(nil), 1).RequireError(http.StatusConflict)
@@ -52,6 +54,7 @@ func TestUnpaidSprayHasNoNotes(t *testing.T) {
 }
 
 func TestThrowsAreBoundedByTheNoteCount(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	checkout := f.PaySpray(nil)
 
@@ -61,6 +64,7 @@ func TestThrowsAreBoundedByTheNoteCount(t *testing.T) {
 }
 
 func TestRepeatedAndLateThrowsSendNoNotesToTheBoard(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	checkout := f.PaySpray(nil)
 	stream := f.Host.WatchBoard(f.Event)
@@ -75,6 +79,7 @@ func TestRepeatedAndLateThrowsSendNoNotesToTheBoard(t *testing.T) {
 }
 
 func TestThrowingChangesNoTotal(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	throwNotes(f, f.PaySpray(nil), 4).RequireSuccess()
@@ -83,6 +88,7 @@ func TestThrowingChangesNoTotal(t *testing.T) {
 }
 
 func TestPayerOfARevokedLinkDoesNotLearnItsReplacement(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	earlierCheckout := f.PaySpray(nil)
 

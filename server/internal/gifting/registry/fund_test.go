@@ -14,6 +14,7 @@ import (
 )
 
 func TestFundCountsOnlyPaidContributions(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 
 	f.payContribution(apiclient.JSON{"amountKobo": 7_000_00})
@@ -23,6 +24,7 @@ func TestFundCountsOnlyPaidContributions(t *testing.T) {
 }
 
 func TestGoalIsNotACap(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	f.payContribution(apiclient.JSON{"amountKobo": f.fund.GoalKobo})
 
@@ -32,6 +34,7 @@ func TestGoalIsNotACap(t *testing.T) {
 }
 
 func TestContributionOutsideTheLimitsIsRefused(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 
 	for _, amountKobo := range []int64{-1, 0, 99_99, 10_000_000_01} {
@@ -41,9 +44,10 @@ func TestContributionOutsideTheLimitsIsRefused(t *testing.T) {
 }
 
 func TestGiftsCloseThirtyDaysAfterTheEventEnds(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 
-	f.Clock.Advance(time.Until(f.Event.EndAt) + 30*24*time.Hour - time.Hour)
+	f.Clock.Advance(f.Event.EndAt.Sub(f.Clock.Now()) + 30*24*time.Hour - time.Hour)
 	f.Public.PostContribution(f.slug, f.fund, nil).RequireSuccess()
 
 	f.Clock.Advance(time.Hour)
@@ -52,6 +56,7 @@ func TestGiftsCloseThirtyDaysAfterTheEventEnds(t *testing.T) {
 }
 
 func TestPausedSprayingLeavesFundsOpen(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 
 	f.Host.Patch(f.BuildPath("/spray-config"), apiclient.JSON{"enabled": false}).RequireSuccess()
@@ -60,6 +65,7 @@ func TestPausedSprayingLeavesFundsOpen(t *testing.T) {
 }
 
 func TestDraftShowsGuestsNoFunds(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	draft := f.Host.CreateDraftEvent(nil)
 	f.Host.CreateFund(draft, nil)
@@ -69,6 +75,7 @@ func TestDraftShowsGuestsNoFunds(t *testing.T) {
 }
 
 func TestGiftLinkDoesNotRevealTheVenue(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 
 	for _, path := range []string{"/registries/" + f.slug, "/s/" + f.slug + "/gifts"} {
@@ -77,6 +84,7 @@ func TestGiftLinkDoesNotRevealTheVenue(t *testing.T) {
 }
 
 func TestFundOfAnotherEventIsNotFound(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	other := f.CreateEventFixture()
 	f.fund = other.Host.CreateFund(other.Event, nil)
@@ -87,6 +95,7 @@ func TestFundOfAnotherEventIsNotFound(t *testing.T) {
 }
 
 func TestEventHasAtMostTwentyFunds(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	for range 19 {
 		f.Host.CreateFund(f.Event, nil)
@@ -98,6 +107,7 @@ func TestEventHasAtMostTwentyFunds(t *testing.T) {
 }
 
 func TestFeaturingAFundReplacesTheFeaturedOne(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	f.Host.Patch(f.buildFundPath(), apiclient.JSON{"isFeatured": true}).RequireSuccess()
 
@@ -109,6 +119,7 @@ func TestFeaturingAFundReplacesTheFeaturedOne(t *testing.T) {
 }
 
 func TestFundWithoutPaymentsIsDeleted(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 
 	f.Host.Delete(f.buildFundPath()).RequireSuccess()
@@ -117,6 +128,7 @@ func TestFundWithoutPaymentsIsDeleted(t *testing.T) {
 }
 
 func TestFundWithPaymentsIsArchived(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	f.Host.Patch(f.buildFundPath(), apiclient.JSON{"isFeatured": true}).RequireSuccess()
 	f.payContribution(nil)
@@ -127,6 +139,7 @@ func TestFundWithPaymentsIsArchived(t *testing.T) {
 }
 
 func TestArchivedFundIsClosedToGuests(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 
 	f.Host.Patch(f.buildFundPath(), apiclient.JSON{"isArchived": true}).RequireSuccess()
@@ -136,6 +149,7 @@ func TestArchivedFundIsClosedToGuests(t *testing.T) {
 }
 
 func TestRestoredFundIsOpenAgain(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	f.Host.Patch(f.buildFundPath(), apiclient.JSON{"isArchived": true}).RequireSuccess()
 
@@ -145,6 +159,7 @@ func TestRestoredFundIsOpenAgain(t *testing.T) {
 }
 
 func TestHostDoesNotLearnAnAnonymousGiver(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 
 	f.payContribution(apiclient.JSON{"displayName": "Tola", "anonymous": true})
@@ -153,6 +168,7 @@ func TestHostDoesNotLearnAnAnonymousGiver(t *testing.T) {
 }
 
 func TestFundPagePrefersACustomAmountToAPreset(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	form := url.Values{"idempotencyKey": {uuid.NewString()}, "preset": {"₦5,000"}, "amount": {"7.5k"}}
 
@@ -163,6 +179,7 @@ func TestFundPagePrefersACustomAmountToAPreset(t *testing.T) {
 }
 
 func TestRefusedFundPageKeepsTheMessage(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	form := url.Values{"idempotencyKey": {uuid.NewString()}, "amount": {"50"}, "message": {"For the kitchen"}}
 

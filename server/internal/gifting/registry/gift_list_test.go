@@ -10,6 +10,7 @@ import (
 )
 
 func TestGiftListHasEachGiversAmountAndMessage(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.PaySpray(apiclient.JSON{"displayName": "Bísí", "message": "Ẹ kú oríire"})
 	f.PaySpray(apiclient.JSON{"anonymous": true})
@@ -21,6 +22,7 @@ func TestGiftListHasEachGiversAmountAndMessage(t *testing.T) {
 }
 
 func TestGiftListOmitsUnpaidAndRefundedGifts(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	f.StartSpray(nil)
 	f.RefundAtPaystack(f.PayGift(), testserver.GiftGrossKobo)

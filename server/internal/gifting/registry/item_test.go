@@ -18,6 +18,7 @@ import (
 )
 
 func TestGiftListIsEmptyBeforeAPayment(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 
 	f.startPurchase(nil)
@@ -26,6 +27,7 @@ func TestGiftListIsEmptyBeforeAPayment(t *testing.T) {
 }
 
 func TestHostSeesWhoBoughtAnItem(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	f.setItemQuantity(4)
 
@@ -40,6 +42,7 @@ func TestHostSeesWhoBoughtAnItem(t *testing.T) {
 }
 
 func TestPaymentMovesAReservedItemToPurchased(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 
 	f.PayCheckout(f.startPurchase(nil))
@@ -50,6 +53,7 @@ func TestPaymentMovesAReservedItemToPurchased(t *testing.T) {
 }
 
 func TestTwoHundredConcurrentBuyersOfTenItemsStartTenCheckouts(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	f.setItemQuantity(10)
 
@@ -60,6 +64,7 @@ func TestTwoHundredConcurrentBuyersOfTenItemsStartTenCheckouts(t *testing.T) {
 }
 
 func TestGiverReplacesTheirOwnAbandonedCheckout(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	abandoned := f.startPurchase(nil)
 
@@ -69,6 +74,7 @@ func TestGiverReplacesTheirOwnAbandonedCheckout(t *testing.T) {
 }
 
 func TestCheckoutOfAnotherItemReleasesNothing(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	otherCheckout := f.startPurchase(apiclient.JSON{"itemId": f.Host.CreateRegistryItem(f.Event, nil).ID})
 	f.startPurchase(nil)
@@ -79,6 +85,7 @@ func TestCheckoutOfAnotherItemReleasesNothing(t *testing.T) {
 }
 
 func TestPaystackFailureReleasesTheItem(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	f.Paystack.InjectFault(fakepaystack.RouteInitialize, fakepaystack.FaultServerError)
 
@@ -88,6 +95,7 @@ func TestPaystackFailureReleasesTheItem(t *testing.T) {
 }
 
 func TestLatePaymentForAGiftedItemIsRefunded(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	late := f.startPurchase(nil)
 	f.Clock.Advance(35 * time.Minute)
@@ -101,6 +109,7 @@ func TestLatePaymentForAGiftedItemIsRefunded(t *testing.T) {
 }
 
 func TestRefundsAtPaystackReturnEachUnitOnce(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	f.setItemQuantity(3)
 	checkout := f.startPurchase(apiclient.JSON{"quantity": 3})
@@ -113,6 +122,7 @@ func TestRefundsAtPaystackReturnEachUnitOnce(t *testing.T) {
 }
 
 func TestItemQuantityCannotFallBelowItsReservations(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	f.setItemQuantity(2)
 	f.startPurchase(apiclient.JSON{"quantity": 2})
@@ -121,6 +131,7 @@ func TestItemQuantityCannotFallBelowItsReservations(t *testing.T) {
 }
 
 func TestItemWithoutPaymentsIsDeleted(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 
 	f.Host.Delete(f.buildItemPath()).RequireSuccess()
@@ -129,6 +140,7 @@ func TestItemWithoutPaymentsIsDeleted(t *testing.T) {
 }
 
 func TestItemWithPaymentsIsArchived(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	f.PayCheckout(f.startPurchase(nil))
 
@@ -138,6 +150,7 @@ func TestItemWithPaymentsIsArchived(t *testing.T) {
 }
 
 func TestItemOfAnotherEventIsNotFound(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	other := f.CreateEventFixture()
 	f.item = other.Host.CreateRegistryItem(other.Event, nil)
@@ -147,6 +160,7 @@ func TestItemOfAnotherEventIsNotFound(t *testing.T) {
 }
 
 func TestGuestsSeeAnItemsPhoto(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 	var photo bytes.Buffer
 	require.NoError(t, png.Encode(&photo, image.NewGray(image.Rect(0, 0, 8, 8))))
@@ -159,6 +173,7 @@ func TestGuestsSeeAnItemsPhoto(t *testing.T) {
 }
 
 func TestUnknownPhotoIsRefused(t *testing.T) {
+	t.Parallel()
 	f := startWithRegistry(t)
 
 	appError := f.Host.Patch(f.buildItemPath(), apiclient.JSON{"imageId": uuid.New()}).RequireError(http.StatusBadRequest)

@@ -22,6 +22,7 @@ func assertGiftingClosed(t *testing.T, f testserver.EventFixture, publicSlug str
 }
 
 func TestAmountsAtBothLimitsAreAccepted(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	f.StartSpray(apiclient.JSON{"amountKobo": 100_00})
@@ -31,6 +32,7 @@ func TestAmountsAtBothLimitsAreAccepted(t *testing.T) {
 }
 
 func TestInvalidSprayIsRefusedBeforePayment(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	for _, testCase := range []struct {
 		field string
@@ -55,6 +57,7 @@ func TestInvalidSprayIsRefusedBeforePayment(t *testing.T) {
 }
 
 func TestPausedEventTakesNoSprays(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	config := f.Host.UpdateSprayConfig(f.Event, apiclient.JSON{"enabled": false})
@@ -63,21 +66,24 @@ func TestPausedEventTakesNoSprays(t *testing.T) {
 }
 
 func TestDraftTakesNoSprays(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	assertGiftingClosed(t, f, f.Host.GetSprayConfig(f.Host.CreateDraftEvent(nil)).PublicSlug)
 }
 
 func TestGiftingClosesByTheClockWithoutASweep(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	publicSlug := f.GetSpraySlug()
 
-	f.Clock.Advance(time.Until(f.Event.EndAt) + 6*time.Hour)
+	f.Clock.Advance(f.Event.EndAt.Sub(f.Clock.Now()) + 6*time.Hour)
 
 	assertGiftingClosed(t, f, publicSlug)
 }
 
 func TestPaymentThatSucceedsAfterAPauseCounts(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	checkout := f.StartSpray(nil)
 	f.Host.UpdateSprayConfig(f.Event, apiclient.JSON{"enabled": false})
@@ -88,6 +94,7 @@ func TestPaymentThatSucceedsAfterAPauseCounts(t *testing.T) {
 }
 
 func TestRepeatedKeyReturnsTheSameCheckout(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	payer := f.Public.WithHeader("Idempotency-Key", uuid.NewString())
 
@@ -98,6 +105,7 @@ func TestRepeatedKeyReturnsTheSameCheckout(t *testing.T) {
 }
 
 func TestRepeatedKeyWithAnotherAmountIsRefused(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	payer := f.Public.WithHeader("Idempotency-Key", uuid.NewString())
 	payer.StartSpray(f.GetSpraySlug(), nil)

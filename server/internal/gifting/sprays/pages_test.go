@@ -32,6 +32,7 @@ func submitSprayForm(f testserver.EventFixture, overrides url.Values) apiclient.
 }
 
 func TestGuestPagesFitTheirTransferBudget(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	browser := f.Public.WithHeader("Accept-Encoding", "gzip")
 
@@ -47,6 +48,7 @@ func TestGuestPagesFitTheirTransferBudget(t *testing.T) {
 }
 
 func TestSprayFormReadsAnAmountAsPeopleTypeIt(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	response := submitSprayForm(f, url.Values{"preset": {""}, "amount": {"N2.5k"}})
@@ -56,6 +58,7 @@ func TestSprayFormReadsAnAmountAsPeopleTypeIt(t *testing.T) {
 }
 
 func TestSprayFormSubmittedTwiceStartsOneCheckout(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	key := url.Values{"idempotencyKey": {uuid.NewString()}}
 
@@ -66,6 +69,7 @@ func TestSprayFormSubmittedTwiceStartsOneCheckout(t *testing.T) {
 }
 
 func TestSprayFormWithoutAKeyStartsNoCheckout(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	response := submitSprayForm(f, url.Values{"idempotencyKey": {""}})
@@ -75,6 +79,7 @@ func TestSprayFormWithoutAKeyStartsNoCheckout(t *testing.T) {
 }
 
 func TestRefusedSprayFormKeepsItsInputAsText(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	response := submitSprayForm(f, url.Values{"preset": {""}, "amount": {"5.000"}, "message": {"</textarea><b>Hi"}})
@@ -86,6 +91,7 @@ func TestRefusedSprayFormKeepsItsInputAsText(t *testing.T) {
 }
 
 func TestBrowserDoesNotRememberAnAnonymousGiversName(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	response := submitSprayForm(f, url.Values{"anonymous": {"on"}})
@@ -94,6 +100,7 @@ func TestBrowserDoesNotRememberAnAnonymousGiversName(t *testing.T) {
 }
 
 func TestSprayPageLinksToFundsOnlyWhenThereAreSome(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	path := "/s/" + f.GetSpraySlug()
 	require.NotContains(t, string(f.Public.Get(path).Body), path+"/gifts")
@@ -104,6 +111,7 @@ func TestSprayPageLinksToFundsOnlyWhenThereAreSome(t *testing.T) {
 }
 
 func TestNotesPageOfAnUnpaidSprayLeadsToItsStatus(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	statusPath := "/p/" + f.StartSpray(nil).PaymentID.String()
 
@@ -115,6 +123,7 @@ func signTableCardsLink(f testserver.EventFixture) string {
 }
 
 func TestTableCardsShowTheSprayLinkFourTimes(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	page := f.Public.Get(signTableCardsLink(f)).RequireSuccess()
@@ -123,6 +132,7 @@ func TestTableCardsShowTheSprayLinkFourTimes(t *testing.T) {
 }
 
 func TestTableCardsLinkExpiresAfter15Minutes(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	link := signTableCardsLink(f)
 

@@ -15,6 +15,7 @@ import (
 )
 
 func TestNewEventHasTheDefaultSettings(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	config := f.Host.GetSprayConfig(f.Event)
@@ -27,6 +28,7 @@ func TestNewEventHasTheDefaultSettings(t *testing.T) {
 }
 
 func TestConcurrentFirstReadsGetOneSlug(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	slugs := make([]string, 8)
 
@@ -40,6 +42,7 @@ func TestConcurrentFirstReadsGetOneSlug(t *testing.T) {
 }
 
 func TestPresetsAreSortedWithoutDuplicates(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	config := f.Host.UpdateSprayConfig(f.Event, apiclient.JSON{"presetsKobo": []int{900_00, 100_00, 900_00}})
@@ -48,6 +51,7 @@ func TestPresetsAreSortedWithoutDuplicates(t *testing.T) {
 }
 
 func TestInvalidSettingsAreRefusedAndChangeNothing(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	expected := f.Host.GetSprayConfig(f.Event)
 	for _, testCase := range []struct {
@@ -68,6 +72,7 @@ func TestInvalidSettingsAreRefusedAndChangeNothing(t *testing.T) {
 }
 
 func TestGuestsSeeOnlyThePresetsWithinTheLimits(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	config := f.Host.UpdateSprayConfig(f.Event, apiclient.JSON{"minKobo": 500_00, "maxKobo": 2_000_00})
 
@@ -77,12 +82,14 @@ func TestGuestsSeeOnlyThePresetsWithinTheLimits(t *testing.T) {
 }
 
 func TestSlugIsCaseInsensitive(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	f.Public.Get("/s/" + strings.ToUpper(f.GetSpraySlug())).RequireSuccess()
 }
 
 func TestSlugRevealsNeitherVenueNorEventID(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	for _, prefix := range []string{"/spray-pages/", "/s/"} {
@@ -94,6 +101,7 @@ func TestSlugRevealsNeitherVenueNorEventID(t *testing.T) {
 }
 
 func TestReplacingTheSprayLinkRevokesOnlyThatLink(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	previous := f.Host.GetSprayConfig(f.Event)
 
@@ -105,6 +113,7 @@ func TestReplacingTheSprayLinkRevokesOnlyThatLink(t *testing.T) {
 }
 
 func TestReplacingTheBigScreenLinkKeepsTheSprayLink(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	previous := f.Host.GetSprayConfig(f.Event)
 
@@ -115,6 +124,7 @@ func TestReplacingTheBigScreenLinkKeepsTheSprayLink(t *testing.T) {
 }
 
 func TestCheckerCannotReadTheSettings(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	f.CreateStaff(api.StaffRoleChecker).Get(f.BuildPath("/spray-config")).RequireError(http.StatusForbidden)

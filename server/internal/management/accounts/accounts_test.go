@@ -41,6 +41,7 @@ func dumpDatabase(t *testing.T, f testserver.EventFixture) string {
 }
 
 func TestDeletionEndsTheSession(t *testing.T) {
+	t.Parallel()
 	account := testserver.Start(t).CreateAccount()
 
 	account.Delete("/me").RequireSuccess()
@@ -49,12 +50,14 @@ func TestDeletionEndsTheSession(t *testing.T) {
 }
 
 func TestHostOfAnUpcomingEventCannotBeDeleted(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	assert.Contains(t, f.Host.Delete("/me").RequireError(http.StatusConflict).Message, f.Event.Title)
 }
 
 func TestHostWithAWalletBalanceCannotBeDeleted(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.PaySpray(nil)
 	endEvent(f)
@@ -63,6 +66,7 @@ func TestHostWithAWalletBalanceCannotBeDeleted(t *testing.T) {
 }
 
 func TestHostWithAnUnfinishedPayoutCannotBeDeleted(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.PaySpray(apiclient.JSON{"amountKobo": 5_000_00})
 	endEvent(f)
@@ -74,6 +78,7 @@ func TestHostWithAnUnfinishedPayoutCannotBeDeleted(t *testing.T) {
 }
 
 func TestDeletionLeavesNoPersonalDataInAnyTable(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	finishWedding(f)
 	var accountNumber string
@@ -91,6 +96,7 @@ func TestDeletionLeavesNoPersonalDataInAnyTable(t *testing.T) {
 }
 
 func TestDeletionKeepsTheLedgerReconciled(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	finishWedding(f)
 	entryCount := f.CountRows("ledger_entries")
@@ -104,6 +110,7 @@ func TestDeletionKeepsTheLedgerReconciled(t *testing.T) {
 }
 
 func TestWebPageDeletesNothingWithoutTheRightCode(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 	account := server.CreateAccount()
 

@@ -25,6 +25,7 @@ func createVisitor(f testserver.EventFixture) apiclient.Account {
 }
 
 func TestOrderPaidAfterItsBuyerIsDeletedGetsItsTickets(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	buyer, checkout := startOrder(f)
 	buyer.Delete("/me").RequireSuccess()
@@ -35,6 +36,7 @@ func TestOrderPaidAfterItsBuyerIsDeletedGetsItsTickets(t *testing.T) {
 }
 
 func TestPaymentAfterTheHostIsDeletedIsRefunded(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	checkout := f.StartSpray(nil)
 	endEvent(f)
@@ -47,6 +49,7 @@ func TestPaymentAfterTheHostIsDeletedIsRefunded(t *testing.T) {
 }
 
 func TestDeletionWaitsForAPaymentBeforeItLocksTheOrder(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	buyer, _ := startOrder(f)
 	confirmation := f.DB.Begin()
@@ -65,6 +68,7 @@ func TestDeletionWaitsForAPaymentBeforeItLocksTheOrder(t *testing.T) {
 }
 
 func TestDeletionErasesTheContactOfOwnTickets(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	buyer, checkout := startOrder(f)
 	f.PayCheckout(checkout)
@@ -75,6 +79,7 @@ func TestDeletionErasesTheContactOfOwnTickets(t *testing.T) {
 }
 
 func TestScannersReceiveTheAnonymizedRequestOfADeletedUser(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	requester := createVisitor(f)
 	requester.RequestAttendance(f.Event).RequireSuccess()
@@ -89,6 +94,7 @@ func TestScannersReceiveTheAnonymizedRequestOfADeletedUser(t *testing.T) {
 }
 
 func TestDeletionKeepsAnEntryThatAHostCreated(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	account := f.CreateAccount()
 	guest := f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Bisi", "phone": account.User.Phone})
@@ -99,6 +105,7 @@ func TestDeletionKeepsAnEntryThatAHostCreated(t *testing.T) {
 }
 
 func TestPayoutReversedAfterDeletionIsAnOperatorTask(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	finishWedding(f)
 	f.Host.Delete("/me").RequireSuccess()

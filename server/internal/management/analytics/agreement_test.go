@@ -5,7 +5,6 @@ import (
 	"encoding/csv"
 	"slices"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -35,10 +34,10 @@ func runWedding(f testserver.EventFixture) {
 	f.Host.PostTicketRefund(f.Event, f.Host.ListTickets(tier)[0]).RequireSuccess()
 
 	f.Host.Post(f.BuildPath("/start"), nil).RequireSuccess()
-	partialScan := apiclient.BuildScan(family, time.Now())
+	partialScan := apiclient.BuildScan(family, f.Clock.Now())
 	partialScan.AdmittedCount = new(2)
-	f.Host.UploadScans(f.Event, partialScan, apiclient.BuildScan(single, time.Now()), apiclient.BuildScan(removed, time.Now()))
-	f.Host.UploadScans(f.Event, apiclient.BuildScan(single, time.Now()))
+	f.Host.UploadScans(f.Event, partialScan, apiclient.BuildScan(single, f.Clock.Now()), apiclient.BuildScan(removed, f.Clock.Now()))
+	f.Host.UploadScans(f.Event, apiclient.BuildScan(single, f.Clock.Now()))
 	f.Host.Delete(apiclient.BuildGuestPath(removed)).RequireSuccess()
 }
 
@@ -82,6 +81,7 @@ func assertAllEqual[Figure int | int64](t *testing.T, name string, expected Figu
 }
 
 func TestEveryScreenAndExportAgreesOnEveryNumber(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	runWedding(f)
 

@@ -21,7 +21,7 @@ func getAnalytics(f testserver.EventFixture) api.Analytics {
 
 // acceptGuestsAt records one acceptance at each offset from the next Lagos midnight, which it returns.
 func acceptGuestsAt(f testserver.EventFixture, offsets ...time.Duration) time.Time {
-	midnight := clock.TruncateToDay(time.Now()).AddDate(0, 0, 1)
+	midnight := clock.TruncateToDay(f.Clock.Now()).AddDate(0, 0, 1)
 	for index, offset := range offsets {
 		f.Clock.Advance(midnight.Add(offset).Sub(f.Clock.Now()))
 		f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": fmt.Sprint("Guest ", index)})
@@ -34,6 +34,7 @@ func listCounts(series api.TimeSeries) []int {
 }
 
 func TestEventWithoutDataHasNoBuckets(t *testing.T) {
+	t.Parallel()
 	report := getAnalytics(testserver.StartWithEvent(t))
 
 	assert.Empty(t, report.Acceptances.Buckets)
@@ -41,6 +42,7 @@ func TestEventWithoutDataHasNoBuckets(t *testing.T) {
 }
 
 func TestOneAcceptanceGivesOneBucket(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	acceptGuestsAt(f, time.Minute)
@@ -49,8 +51,9 @@ func TestOneAcceptanceGivesOneBucket(t *testing.T) {
 }
 
 func TestDailyBucketsSplitAtLagosMidnight(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
-	f.Host.Patch(f.BuildPath(""), apiclient.JSON{"endAt": time.Now().AddDate(0, 3, 0)}).RequireSuccess()
+	f.Host.Patch(f.BuildPath(""), apiclient.JSON{"endAt": f.Clock.Now().AddDate(0, 3, 0)}).RequireSuccess()
 
 	// 23:30 and 00:30 in Lagos fall on the same day in UTC.
 	midnight := acceptGuestsAt(f, 23*time.Hour+30*time.Minute, 24*time.Hour+30*time.Minute, 80*time.Hour)
@@ -61,8 +64,9 @@ func TestDailyBucketsSplitAtLagosMidnight(t *testing.T) {
 }
 
 func TestMonthOfRepliesIsBucketedByWeeksFromMonday(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
-	f.Host.Patch(f.BuildPath(""), apiclient.JSON{"endAt": time.Now().AddDate(0, 3, 0)}).RequireSuccess()
+	f.Host.Patch(f.BuildPath(""), apiclient.JSON{"endAt": f.Clock.Now().AddDate(0, 3, 0)}).RequireSuccess()
 
 	acceptGuestsAt(f, time.Hour, 30*24*time.Hour)
 
@@ -72,20 +76,22 @@ func TestMonthOfRepliesIsBucketedByWeeksFromMonday(t *testing.T) {
 }
 
 func TestScanFromAPhoneWithAWrongDateDoesNotStretchTheCurve(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	first := f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Adé"})
 	second := f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Bísí"})
 
-	f.Host.UploadScans(f.Event, apiclient.BuildScan(first, time.Unix(0, 0)), apiclient.BuildScan(second, time.Now()))
+	f.Host.UploadScans(f.Event, apiclient.BuildScan(first, time.Unix(0, 0)), apiclient.BuildScan(second, f.Clock.Now()))
 
 	assert.Equal(t, 30, getAnalytics(f).CheckIns.BucketMinutes)
 }
 
 func TestActivityIsNewestFirstAcrossSources(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Adé"})
 
-	f.Host.UploadScans(f.Event, apiclient.BuildScan(guest, time.Now()))
+	f.Host.UploadScans(f.Event, apiclient.BuildScan(guest, f.Clock.Now()))
 	f.PaySpray(apiclient.JSON{"displayName": "Tola"})
 	f.Host.MarkVendorArrived(f.Host.CreateVendor(f.Event, apiclient.JSON{"name": "DJ"}))
 
@@ -94,6 +100,7 @@ func TestActivityIsNewestFirstAcrossSources(t *testing.T) {
 }
 
 func TestActivityDoesNotNameAnAnonymousGiver(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	f.PaySpray(apiclient.JSON{"displayName": "Zainab", "anonymous": true})

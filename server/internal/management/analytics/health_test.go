@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ariya/dev/apiclient"
+	"ariya/dev/standins"
 	"ariya/dev/testserver"
 	"ariya/internal/api"
 )
@@ -41,33 +42,37 @@ func requireAmberIssue(t *testing.T, f testserver.EventFixture, expectedCode api
 }
 
 func TestQueueYoungerThanTenMinutesIsGreen(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
-	sendDeviceReport(f, api.DeviceReport{IsScannerOpen: true, QueuedCount: 3, OldestQueuedAt: new(time.Now().Add(-9 * time.Minute))})
+	sendDeviceReport(f, api.DeviceReport{IsScannerOpen: true, QueuedCount: 3, OldestQueuedAt: new(f.Clock.Now().Add(-9 * time.Minute))})
 
 	assert.Equal(t, api.HealthGreen, getCommandCenter(f).Health)
 }
 
 func TestQueueOlderThanTenMinutesIsAmberAndNamesTheChecker(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
-	sendDeviceReport(f, api.DeviceReport{QueuedCount: 3, OldestQueuedAt: new(time.Now().Add(-11 * time.Minute))})
+	sendDeviceReport(f, api.DeviceReport{QueuedCount: 3, OldestQueuedAt: new(f.Clock.Now().Add(-11 * time.Minute))})
 
 	issue := requireAmberIssue(t, f, api.HealthIssueCodeUnsyncedScans)
 	assert.Equal(t, &f.Host.User.DisplayName, issue.CheckerName)
 }
 
 func TestOpenScannerSilentForTenMinutesIsAmberSinceItsLastContact(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	sendDeviceReport(f, api.DeviceReport{IsScannerOpen: true})
 
 	f.Clock.Advance(10 * time.Minute)
 
 	issue := requireAmberIssue(t, f, api.HealthIssueCodeSilentScanner)
-	assert.WithinDuration(t, time.Now(), *issue.Since, time.Minute)
+	assert.WithinDuration(t, standins.StoppedTime, *issue.Since, time.Minute)
 }
 
 func TestClosedScannerStaysGreen(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	sendDeviceReport(f, api.DeviceReport{IsScannerOpen: false})
 
@@ -77,6 +82,7 @@ func TestClosedScannerStaysGreen(t *testing.T) {
 }
 
 func TestFailureRateOfTwentyPercentIsGreen(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	attemptPaymentsWithOneFailure(t, f, 4)
@@ -85,6 +91,7 @@ func TestFailureRateOfTwentyPercentIsGreen(t *testing.T) {
 }
 
 func TestFailureRateAboveTwentyPercentIsAmber(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	attemptPaymentsWithOneFailure(t, f, 3)
@@ -93,6 +100,7 @@ func TestFailureRateAboveTwentyPercentIsAmber(t *testing.T) {
 }
 
 func TestAbandonedCheckoutsDoNotCountAsAttempts(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	attemptPaymentsWithOneFailure(t, f, 1)
 
@@ -102,6 +110,7 @@ func TestAbandonedCheckoutsDoNotCountAsAttempts(t *testing.T) {
 }
 
 func TestFailuresOlderThanThirtyMinutesAreGreen(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	attemptPaymentsWithOneFailure(t, f, 0)
 
@@ -112,6 +121,7 @@ func TestFailuresOlderThanThirtyMinutesAreGreen(t *testing.T) {
 }
 
 func TestCancelledEventIsRed(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	f.Host.Post(f.BuildPath("/cancel"), nil).RequireSuccess()

@@ -40,6 +40,7 @@ func (f fixture) getPreview() api.CancellationPreview {
 }
 
 func TestPreviewCountsGuestsTicketsAndGifts(t *testing.T) {
+	t.Parallel()
 	f := startFixture(t)
 	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Mama Bísí"})
 	f.sellTicket()
@@ -52,6 +53,7 @@ func TestPreviewCountsGuestsTicketsAndGifts(t *testing.T) {
 }
 
 func TestPreviewWarnsAboutTicketMoneyThatWasWithdrawn(t *testing.T) {
+	t.Parallel()
 	f := startFixture(t)
 	f.sellTicket()
 
@@ -61,6 +63,7 @@ func TestPreviewWarnsAboutTicketMoneyThatWasWithdrawn(t *testing.T) {
 }
 
 func TestCancellingRefundsTicketsInFull(t *testing.T) {
+	t.Parallel()
 	f := startFixture(t)
 	checkout := f.sellTicket()
 
@@ -70,6 +73,7 @@ func TestCancellingRefundsTicketsInFull(t *testing.T) {
 }
 
 func TestGiftsStayWithTheHost(t *testing.T) {
+	t.Parallel()
 	f := startFixture(t)
 	f.PaySpray(nil)
 	giftNetKobo := f.Host.GetWallet(f.Event).PendingKobo
@@ -82,6 +86,7 @@ func TestGiftsStayWithTheHost(t *testing.T) {
 }
 
 func TestWithdrawnTicketMoneyIsNotRefundedFromOtherWallets(t *testing.T) {
+	t.Parallel()
 	f := startFixture(t)
 	checkout := f.sellTicket()
 	f.WithdrawEverything()
@@ -94,6 +99,7 @@ func TestWithdrawnTicketMoneyIsNotRefundedFromOtherWallets(t *testing.T) {
 }
 
 func TestCancellingTellsTheGuests(t *testing.T) {
+	t.Parallel()
 	f := startFixture(t)
 	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Bísí", "phone": guestPhone})
 
@@ -103,6 +109,7 @@ func TestCancellingTellsTheGuests(t *testing.T) {
 }
 
 func TestCancellingADraftTellsNobody(t *testing.T) {
+	t.Parallel()
 	f := startFixture(t)
 	f.Event = f.Host.CreateDraftEvent(nil)
 	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Bísí", "phone": guestPhone})
@@ -114,6 +121,7 @@ func TestCancellingADraftTellsNobody(t *testing.T) {
 }
 
 func TestCancellingStopsCheckouts(t *testing.T) {
+	t.Parallel()
 	f := startFixture(t)
 	input := apiclient.BuildSprayInput(f.GetSpraySlug(), nil)
 
@@ -123,6 +131,7 @@ func TestCancellingStopsCheckouts(t *testing.T) {
 }
 
 func TestEventCannotBeCancelledTwice(t *testing.T) {
+	t.Parallel()
 	f := startFixture(t)
 	f.cancelEvent()
 
@@ -130,6 +139,7 @@ func TestEventCannotBeCancelledTwice(t *testing.T) {
 }
 
 func TestCheckerCannotCancel(t *testing.T) {
+	t.Parallel()
 	f := startFixture(t)
 
 	assert.Equal(t, http.StatusForbidden, f.CreateStaff(api.StaffRoleChecker).Post(f.BuildPath("/cancel"), nil).Status)

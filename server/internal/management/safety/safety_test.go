@@ -36,6 +36,7 @@ func runCommand(t *testing.T, deployment *testserver.Deployment, arguments ...st
 }
 
 func TestBlockHidesTheHostsEventsFromTheReporterOnly(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	reporter := inviteReporter(f)
 
@@ -47,6 +48,7 @@ func TestBlockHidesTheHostsEventsFromTheReporterOnly(t *testing.T) {
 }
 
 func TestUnblockedHostsEventsReturn(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	reporter := inviteReporter(f)
 	reportAndBlock(f, reporter)
@@ -59,6 +61,7 @@ func TestUnblockedHostsEventsReturn(t *testing.T) {
 }
 
 func TestPrivateEventCanBeReportedThroughItsInvitationLink(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	token := apiclient.GetInviteToken(f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Bísí"}))
 
@@ -68,6 +71,7 @@ func TestPrivateEventCanBeReportedThroughItsInvitationLink(t *testing.T) {
 }
 
 func TestLinkOfAnotherEventDoesNotRevealAPrivateEvent(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	other := f.CreateEventFixture()
 	token := apiclient.GetInviteToken(other.Host.AddGuest(other.Event, apiclient.JSON{"name": "Bísí"}))
@@ -78,6 +82,7 @@ func TestLinkOfAnotherEventDoesNotRevealAPrivateEvent(t *testing.T) {
 }
 
 func TestReportIsListedUntilTheOperatorDismissesIt(t *testing.T) {
+	t.Parallel()
 	deployment := testserver.StartDeployment(t)
 	f := deployment.CreateEventFixture()
 	reportAndBlock(f, inviteReporter(f))
@@ -89,6 +94,7 @@ func TestReportIsListedUntilTheOperatorDismissesIt(t *testing.T) {
 }
 
 func TestTakeDownCancelsTheEventAndRemovesItsContent(t *testing.T) {
+	t.Parallel()
 	deployment := testserver.StartDeployment(t)
 	f := deployment.CreateEventFixture()
 

@@ -19,6 +19,7 @@ func listNames(f testserver.EventFixture, query string) []string {
 }
 
 func TestVendorsAreListedByCategoryThenName(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.CreateVendor(f.Event, apiclient.JSON{"name": "DJ Kọ́lá", "category": "Music"})
 	f.Host.CreateVendor(f.Event, apiclient.JSON{"name": "Zobo Stand", "category": "Catering"})
@@ -28,6 +29,7 @@ func TestVendorsAreListedByCategoryThenName(t *testing.T) {
 }
 
 func TestCategoryTakesTheSpellingOfItsGroup(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.CreateVendor(f.Event, apiclient.JSON{"category": "Décor"})
 
@@ -35,6 +37,7 @@ func TestCategoryTakesTheSpellingOfItsGroup(t *testing.T) {
 }
 
 func TestContactThatIsAPhoneNumberCanBeCalled(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	vendor := f.Host.CreateVendor(f.Event, apiclient.JSON{"contact": "0803 123 4567"})
@@ -43,6 +46,7 @@ func TestContactThatIsAPhoneNumberCanBeCalled(t *testing.T) {
 }
 
 func TestOverpaymentIsRefusedWithoutConfirmation(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	path := apiclient.BuildVendorPath(f.Host.CreateVendor(f.Event, nil), "")
 
@@ -52,6 +56,7 @@ func TestOverpaymentIsRefusedWithoutConfirmation(t *testing.T) {
 }
 
 func TestLoweringTheFeeBelowTheAmountPaidNeedsConfirmation(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	path := apiclient.BuildVendorPath(f.Host.CreateVendor(f.Event, apiclient.JSON{"paidKobo": 450_000_00}), "")
 
@@ -61,6 +66,7 @@ func TestLoweringTheFeeBelowTheAmountPaidNeedsConfirmation(t *testing.T) {
 }
 
 func TestConfirmedOverpaymentSurvivesLaterEdits(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	vendor := f.Host.CreateVendor(f.Event, apiclient.JSON{"paidKobo": 500_000_00, "confirmOverpayment": true})
 
@@ -70,6 +76,7 @@ func TestConfirmedOverpaymentSurvivesLaterEdits(t *testing.T) {
 }
 
 func TestRepeatedArrivalKeepsItsFirstTime(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	first := f.Host.MarkVendorArrived(f.Host.CreateVendor(f.Event, nil))
 	f.Clock.Advance(time.Hour)
@@ -81,6 +88,7 @@ func TestRepeatedArrivalKeepsItsFirstTime(t *testing.T) {
 }
 
 func TestUndoneArrivalIsExpectedAgain(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.MarkVendorArrived(f.Host.CreateVendor(f.Event, nil))
 	vendor := f.Host.MarkVendorArrived(f.Host.CreateVendor(f.Event, apiclient.JSON{"name": "DJ Kọ́lá"}))
@@ -91,6 +99,7 @@ func TestUndoneArrivalIsExpectedAgain(t *testing.T) {
 }
 
 func TestVendorManagerReceivesNoAmounts(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	vendor := f.Host.CreateVendor(f.Event, nil)
 	manager := f.CreateStaff(api.StaffRoleVendorManager)
@@ -105,6 +114,7 @@ func TestVendorManagerReceivesNoAmounts(t *testing.T) {
 }
 
 func TestTotalsLeaveOutARemovedVendor(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.MarkVendorArrived(f.Host.CreateVendor(f.Event, apiclient.JSON{"paidKobo": 100_00}))
 	f.Host.CreateVendor(f.Event, nil)
@@ -117,6 +127,7 @@ func TestTotalsLeaveOutARemovedVendor(t *testing.T) {
 }
 
 func TestVendorIsLookedUpWithinItsEvent(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	vendor := f.Host.CreateVendor(f.Event, nil)
 	other := f.CreateEventFixture()

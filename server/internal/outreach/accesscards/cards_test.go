@@ -17,6 +17,7 @@ func printCards(f testserver.EventFixture, input apiclient.JSON) api.AccessCardL
 }
 
 func TestPrintingACardAcceptsTheGuest(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.AddGuest()
 
@@ -26,6 +27,7 @@ func TestPrintingACardAcceptsTheGuest(t *testing.T) {
 }
 
 func TestPrintingForEveryoneSkipsDeclinedGuests(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.UpdateGuest(f.AddGuest(), apiclient.JSON{"rsvp": "declined"})
 	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Mama Titi"})
@@ -37,6 +39,7 @@ func TestPrintingForEveryoneSkipsDeclinedGuests(t *testing.T) {
 }
 
 func TestPrintLinkExpiresAfter15Minutes(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	link := printCards(f, apiclient.JSON{"numberedCount": 1})
 
@@ -46,6 +49,7 @@ func TestPrintLinkExpiresAfter15Minutes(t *testing.T) {
 }
 
 func TestCardsPastAThousandGoToTheNextPart(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	secondPart := f.GetPage(printCards(f, apiclient.JSON{"numberedCount": 1001}).URL + "?part=2")

@@ -18,6 +18,7 @@ func postAnnouncement(f testserver.EventFixture, audience string) apiclient.Resp
 }
 
 func TestAnnouncementReachesOnlyItsAudience(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.AddAcceptedGuest()
 	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Musa Garba", "phone": "+2348031234568"})
@@ -30,6 +31,7 @@ func TestAnnouncementReachesOnlyItsAudience(t *testing.T) {
 }
 
 func TestSharedPhoneGetsOneAnnouncement(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.AddGuest()
 	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Emeka Nwosu", "phone": testserver.GuestPhone})
@@ -41,6 +43,7 @@ func TestSharedPhoneGetsOneAnnouncement(t *testing.T) {
 }
 
 func TestGuestWithoutAPhoneGetsTheAnnouncementByEmail(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Musa Garba", "email": testserver.GuestEmail})
 
@@ -50,6 +53,7 @@ func TestGuestWithoutAPhoneGetsTheAnnouncementByEmail(t *testing.T) {
 }
 
 func TestHistoryCountsUnreachableGuests(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.AddGuest()
 	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Mama Titi"})
@@ -63,12 +67,14 @@ func TestHistoryCountsUnreachableGuests(t *testing.T) {
 }
 
 func TestAnnouncementToAnEmptyAudienceIsRefused(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	assert.Equal(t, "no_recipients", postAnnouncement(f, "checked_in").RequireError(http.StatusConflict).Code)
 }
 
 func TestCancellationPastTheSMSLimitFallsBackToEmail(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t, map[string]string{"SMS_DAILY_BUDGET": "1"})
 	f.AddGuest()
 	f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Musa Garba", "phone": "+2348031234568"})
@@ -80,6 +86,7 @@ func TestCancellationPastTheSMSLimitFallsBackToEmail(t *testing.T) {
 }
 
 func TestCancellationWithdrawsThePass(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.AddAcceptedGuest()
 
@@ -91,6 +98,7 @@ func TestCancellationWithdrawsThePass(t *testing.T) {
 }
 
 func TestCancellationPastTheSMSLimitContinuesOnTheFollowingDays(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t, map[string]string{"SMS_DAILY_BUDGET": "1"})
 	phones := []string{"+2348031234561", "+2348031234562", "+2348031234563"}
 	for _, phone := range phones {

@@ -28,6 +28,7 @@ func listDiscoveredTitles(account apiclient.Account, query string) []string {
 }
 
 func TestDiscoverHidesPrivateEventsAndDrafts(t *testing.T) {
+	t.Parallel()
 	f, visitor := startPublicFixture(t, false)
 	f.Host.CreatePublishedEvent(apiclient.JSON{"title": "Private"})
 	f.Host.CreateDraftEvent(apiclient.JSON{"title": "Draft", "visibility": "public"})
@@ -36,6 +37,7 @@ func TestDiscoverHidesPrivateEventsAndDrafts(t *testing.T) {
 }
 
 func TestDiscoverDropsAnEndedEventWithoutASweep(t *testing.T) {
+	t.Parallel()
 	f, visitor := startPublicFixture(t, false)
 
 	f.Clock.Advance(72 * time.Hour)
@@ -44,6 +46,7 @@ func TestDiscoverDropsAnEndedEventWithoutASweep(t *testing.T) {
 }
 
 func TestDiscoverSearchIgnoresMarksAndWordOrder(t *testing.T) {
+	t.Parallel()
 	f, visitor := startPublicFixture(t, false)
 	f.Host.CreatePublishedEvent(apiclient.JSON{"title": "Book Drive", "visibility": "public"})
 
@@ -51,6 +54,7 @@ func TestDiscoverSearchIgnoresMarksAndWordOrder(t *testing.T) {
 }
 
 func TestDiscoverFiltersByType(t *testing.T) {
+	t.Parallel()
 	f, visitor := startPublicFixture(t, false)
 	f.Host.CreatePublishedEvent(apiclient.JSON{"title": "Book Drive", "type": "fundraiser", "visibility": "public"})
 
@@ -58,6 +62,7 @@ func TestDiscoverFiltersByType(t *testing.T) {
 }
 
 func TestRequestIsAcceptedAtOnceWithoutApproval(t *testing.T) {
+	t.Parallel()
 	f, visitor := startPublicFixture(t, false)
 
 	guest := apiclient.Decode[api.Guest](visitor.RequestAttendance(f.Event))
@@ -66,6 +71,7 @@ func TestRequestIsAcceptedAtOnceWithoutApproval(t *testing.T) {
 }
 
 func TestPublicEventShowsTheCallersPendingRequest(t *testing.T) {
+	t.Parallel()
 	f, visitor := startPublicFixture(t, true)
 
 	visitor.RequestAttendance(f.Event).RequireSuccess()
@@ -75,6 +81,7 @@ func TestPublicEventShowsTheCallersPendingRequest(t *testing.T) {
 }
 
 func TestReplyCannotBypassApproval(t *testing.T) {
+	t.Parallel()
 	f, visitor := startPublicFixture(t, true)
 	guest := apiclient.Decode[api.Guest](visitor.RequestAttendance(f.Event))
 
@@ -82,6 +89,7 @@ func TestReplyCannotBypassApproval(t *testing.T) {
 }
 
 func TestRepeatedRequestStaysRejected(t *testing.T) {
+	t.Parallel()
 	f, visitor := startPublicFixture(t, true)
 	f.Host.UpdateGuest(apiclient.Decode[api.Guest](visitor.RequestAttendance(f.Event)), apiclient.JSON{"rsvp": "rejected"})
 
@@ -91,6 +99,7 @@ func TestRepeatedRequestStaysRejected(t *testing.T) {
 }
 
 func TestPendingRequestLosesAnEventThatBecomesPrivate(t *testing.T) {
+	t.Parallel()
 	f, visitor := startPublicFixture(t, true)
 	guest := apiclient.Decode[api.Guest](visitor.RequestAttendance(f.Event))
 
@@ -101,12 +110,14 @@ func TestPendingRequestLosesAnEventThatBecomesPrivate(t *testing.T) {
 }
 
 func TestPrivateEventTakesNoRequest(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	f.CreateAccount().RequestAttendance(f.Event).RequireError(http.StatusNotFound)
 }
 
 func TestRequestCannotReplaceARequiredTicket(t *testing.T) {
+	t.Parallel()
 	f, visitor := startPublicFixture(t, false)
 	f.Host.CreateTicketTier(f.Event, nil)
 
@@ -114,6 +125,7 @@ func TestRequestCannotReplaceARequiredTicket(t *testing.T) {
 }
 
 func TestApprovalAtATicketedEventLeadsToThePurchase(t *testing.T) {
+	t.Parallel()
 	f, visitor := startPublicFixture(t, true)
 	f.Host.CreateTicketTier(f.Event, nil)
 	guest := apiclient.Decode[api.Guest](visitor.RequestAttendance(f.Event))
@@ -124,6 +136,7 @@ func TestApprovalAtATicketedEventLeadsToThePurchase(t *testing.T) {
 }
 
 func TestBlockingAHostHidesTheirEventsButKeepsThePass(t *testing.T) {
+	t.Parallel()
 	f, visitor := startPublicFixture(t, false)
 	visitor.RequestAttendance(f.Event).RequireSuccess()
 

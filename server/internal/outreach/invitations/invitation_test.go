@@ -14,6 +14,7 @@ import (
 )
 
 func TestAcceptingIssuesAPassForTheParty(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	invitation := apiclient.Decode[api.Invitation](f.Public.RecordRsvp(f.AddGuest(), apiclient.JSON{"rsvp": "accepted", "partySize": 2}))
@@ -24,6 +25,7 @@ func TestAcceptingIssuesAPassForTheParty(t *testing.T) {
 }
 
 func TestDecliningWithdrawsThePass(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	invitation := apiclient.Decode[api.Invitation](f.Public.RecordRsvp(f.AddAcceptedGuest(), apiclient.JSON{"rsvp": "declined"}))
@@ -32,6 +34,7 @@ func TestDecliningWithdrawsThePass(t *testing.T) {
 }
 
 func TestPartyAboveTheHostsLimitIsRefused(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	appError := f.Public.RecordRsvp(f.AddGuest(), apiclient.JSON{"rsvp": "accepted", "partySize": 4}).RequireError(http.StatusBadRequest)
@@ -40,6 +43,7 @@ func TestPartyAboveTheHostsLimitIsRefused(t *testing.T) {
 }
 
 func TestEndedEventTakesNoReply(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.AddGuest()
 	f.Clock.Advance(72 * time.Hour)
@@ -50,6 +54,7 @@ func TestEndedEventTakesNoReply(t *testing.T) {
 }
 
 func TestInvitationToADraftIsHidden(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Event = f.Host.CreateDraftEvent(nil)
 	guest := f.AddGuest()
@@ -59,6 +64,7 @@ func TestInvitationToADraftIsHidden(t *testing.T) {
 }
 
 func TestRemovedGuestLosesTheInvitation(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.AddGuest()
 
@@ -69,6 +75,7 @@ func TestRemovedGuestLosesTheInvitation(t *testing.T) {
 }
 
 func TestPersonalLinkRevealsNoContactOrGroup(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.Host.UpdateGuest(f.AddGuest(), apiclient.JSON{"groupName": "Reserve list"})
 
@@ -78,6 +85,7 @@ func TestPersonalLinkRevealsNoContactOrGroup(t *testing.T) {
 }
 
 func TestFamilySharingAPhonePagesThroughEachInvitation(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.AddGuest()
 	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Emeka Nwosu", "phone": testserver.GuestPhone})
@@ -90,6 +98,7 @@ func TestFamilySharingAPhonePagesThroughEachInvitation(t *testing.T) {
 }
 
 func TestPassListHoldsOnlyAcceptedInvitations(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	accepted := f.AddAcceptedGuest()
 	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Emeka Nwosu", "phone": testserver.GuestPhone})
@@ -101,6 +110,7 @@ func TestPassListHoldsOnlyAcceptedInvitations(t *testing.T) {
 }
 
 func TestInvitationLinksToWhatTheEventOffers(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.AddAcceptedGuest()
 	before := *f.GetInvitation(guest).Links
@@ -122,12 +132,14 @@ func addHolderOfUnfundedRefund(f testserver.EventFixture) api.Guest {
 }
 
 func TestInvitationHasTheStatusOfItsRefund(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	assert.Equal(t, new(api.RefundStatusAwaitingFunds), f.GetInvitation(addHolderOfUnfundedRefund(f)).RefundStatus)
 }
 
 func TestInvitationPageShowsARefundThatAwaitsFunds(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	page := f.Public.Get("/i/" + apiclient.GetInviteToken(addHolderOfUnfundedRefund(f)))

@@ -17,6 +17,7 @@ const sampleURL = "https://ariya.example/i/ABCDEFGHIJKLMNOPQRST"
 var sampleStart = time.Date(2027, 2, 13, 13, 0, 0, 0, time.UTC)
 
 func TestInvitationSMSFitsOneSegmentWithItsLink(t *testing.T) {
+	t.Parallel()
 	sampleText := rapid.OneOf(rapid.StringN(0, 100, -1), rapid.StringMatching(`[a-zọ́Ṣ₦’… ]{40,100}`))
 	rapid.Check(t, func(t *rapid.T) {
 		event := events.Event{Title: sampleText.Draw(t, "title"), InvitationMessage: sampleText.Draw(t, "message"), StartAt: sampleStart}
@@ -29,6 +30,7 @@ func TestInvitationSMSFitsOneSegmentWithItsLink(t *testing.T) {
 }
 
 func TestInvitationSMSIncludesAMessageThatFits(t *testing.T) {
+	t.Parallel()
 	event := events.Event{Title: "Ade’s 40th", InvitationMessage: "Wear white.", StartAt: sampleStart}
 
 	actual := buildInvitationSMS(event, "Tọ́lá", sampleURL)

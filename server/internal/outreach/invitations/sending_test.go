@@ -19,6 +19,7 @@ import (
 )
 
 func TestSMSInvitationCarriesThePersonalLink(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	guest := inviteGuest(f, f.AddGuest(), "sms")
@@ -30,6 +31,7 @@ func TestSMSInvitationCarriesThePersonalLink(t *testing.T) {
 }
 
 func TestEmailShowsTheHostsMessageAsText(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.AddGuest()
 
@@ -41,6 +43,7 @@ func TestEmailShowsTheHostsMessageAsText(t *testing.T) {
 }
 
 func TestEmailedQRCodeDecodesToThePass(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	guest := inviteGuest(f, f.AddAcceptedGuest(), "email")
@@ -51,6 +54,7 @@ func TestEmailedQRCodeDecodesToThePass(t *testing.T) {
 }
 
 func TestEmailHasNoPassBeforeTheGuestAccepts(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	inviteGuest(f, f.AddGuest(), "email")
@@ -59,6 +63,7 @@ func TestEmailHasNoPassBeforeTheGuestAccepts(t *testing.T) {
 }
 
 func TestDraftSendsNoInvitation(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Event = f.Host.CreateDraftEvent(nil)
 	f.AddGuest()
@@ -69,6 +74,7 @@ func TestDraftSendsNoInvitation(t *testing.T) {
 }
 
 func TestRepeatedKeySendsOneInvitation(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.AddGuest()
 	f.Host.Client = f.Host.WithHeader("Idempotency-Key", uuid.NewString())
@@ -80,6 +86,7 @@ func TestRepeatedKeySendsOneInvitation(t *testing.T) {
 }
 
 func TestQueuedInvitationIsNotQueuedAgain(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.AddGuest()
 	// A real delivery leaves the queued state too soon to be observed reliably.
@@ -91,6 +98,7 @@ func TestQueuedInvitationIsNotQueuedAgain(t *testing.T) {
 }
 
 func TestHostSendsAtMost3000SMSADay(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	list := []byte("Name,Phone\n")
 	for index := range 3001 {
@@ -104,6 +112,7 @@ func TestHostSendsAtMost3000SMSADay(t *testing.T) {
 }
 
 func TestInvitingEveryoneSkipsGuestsAlreadyInvited(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	inviteGuest(f, f.AddGuest(), "sms")
 	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Musa Garba", "phone": "08031234568"})
@@ -114,6 +123,7 @@ func TestInvitingEveryoneSkipsGuestsAlreadyInvited(t *testing.T) {
 }
 
 func TestRetrySendsOnlyFailedInvitations(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Outbox.SetRefusedRecipients(testserver.GuestPhone)
 	inviteGuest(f, f.AddGuest(), "sms")
@@ -128,6 +138,7 @@ func TestRetrySendsOnlyFailedInvitations(t *testing.T) {
 }
 
 func TestFailureIsMarkedOnTheGuestWithItsCause(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Outbox.SetRefusedRecipients(testserver.GuestPhone)
 	for phone, expectedCause := range map[string]string{
@@ -143,6 +154,7 @@ func TestFailureIsMarkedOnTheGuestWithItsCause(t *testing.T) {
 }
 
 func TestMissingContactDoesNotUndoASentInvitation(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := inviteGuest(f, f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Musa Garba", "phone": testserver.GuestPhone}), "sms")
 
@@ -150,6 +162,7 @@ func TestMissingContactDoesNotUndoASentInvitation(t *testing.T) {
 }
 
 func TestBatchPastTheSMSLimitQueuesNothing(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t, map[string]string{"SMS_DAILY_BUDGET": "1"})
 	guest := f.AddGuest()
 	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Musa Garba", "phone": "08031234568"})
@@ -160,6 +173,7 @@ func TestBatchPastTheSMSLimitQueuesNothing(t *testing.T) {
 }
 
 func TestGuestOfAnotherEventCannotBeInvited(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	otherGuest := f.CreateEventFixture().AddGuest()
 
@@ -167,6 +181,7 @@ func TestGuestOfAnotherEventCannotBeInvited(t *testing.T) {
 }
 
 func TestGuestWithTheAppAlsoGetsAPush(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.SignIn(testserver.GuestPhone).Patch("/me", apiclient.JSON{"pushToken": "device-1"}).RequireSuccess()
 
@@ -176,6 +191,7 @@ func TestGuestWithTheAppAlsoGetsAPush(t *testing.T) {
 }
 
 func TestFailedPushDoesNotFailTheInvitation(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.SignIn(testserver.GuestPhone).Patch("/me", apiclient.JSON{"pushToken": "device-1"}).RequireSuccess()
 	f.Outbox.SetRefusedRecipients("device-1")
@@ -184,6 +200,7 @@ func TestFailedPushDoesNotFailTheInvitation(t *testing.T) {
 }
 
 func TestWhatsAppLinkOpensTheGuestsChat(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.AddGuest()
 

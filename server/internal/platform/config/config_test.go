@@ -22,6 +22,7 @@ func buildRequiredVariables() map[string]string {
 }
 
 func TestEachMissingRequiredVariableIsNamed(t *testing.T) {
+	t.Parallel()
 	for name := range buildRequiredVariables() {
 		variables := buildRequiredVariables()
 		delete(variables, name)
@@ -33,6 +34,7 @@ func TestEachMissingRequiredVariableIsNamed(t *testing.T) {
 }
 
 func TestEachInvalidVariableIsNamed(t *testing.T) {
+	t.Parallel()
 	invalidValues := map[string]string{"AUTH_SECRET": "short", "PUBLIC_URL": "ariya.example", "MAIL_FROM": "Ariya", "SWEEP_INTERVAL": "0s"}
 	for name, value := range invalidValues {
 		variables := buildRequiredVariables()
@@ -45,6 +47,7 @@ func TestEachInvalidVariableIsNamed(t *testing.T) {
 }
 
 func TestPayerEmailDomainDefaultsToTheDomainOfMailFrom(t *testing.T) {
+	t.Parallel()
 	cfg, err := config.Parse(buildRequiredVariables())
 
 	require.NoError(t, err)

@@ -10,6 +10,7 @@ import (
 )
 
 func TestNormalizePhoneReadsFreeFormNumbers(t *testing.T) {
+	t.Parallel()
 	inputsByExpected := map[string][]string{
 		"+2348031234567": {
 			"08031234567", "0803 123 4567", "0803-123-4567", "(0803) 123\u00a04567", "2348031234567", "+234 0803 123 4567",
@@ -28,12 +29,14 @@ func TestNormalizePhoneReadsFreeFormNumbers(t *testing.T) {
 }
 
 func TestNormalizePhoneNeverExpandsScientificNotation(t *testing.T) {
+	t.Parallel()
 	_, err := contact.NormalizePhone("phone", "2.34803E+12")
 
 	assert.ErrorContains(t, err, "dropped digits")
 }
 
 func TestNormalizePhoneRefusesIncompleteNumbers(t *testing.T) {
+	t.Parallel()
 	for _, input := range []string{"", "0803123456", "0803 CALL ADE", "080312345678901"} {
 		_, err := contact.NormalizePhone("phone", input)
 		assert.ErrorContains(t, err, "full phone number", input)
@@ -41,6 +44,7 @@ func TestNormalizePhoneRefusesIncompleteNumbers(t *testing.T) {
 }
 
 func TestNormalizeEmailAcceptsOnlyABareAddress(t *testing.T) {
+	t.Parallel()
 	for _, input := range []string{"ade", "ade@example", "Ade <ade@example.com>", "ade@example.com\r\nBcc: bisi@example.com"} {
 		_, err := contact.NormalizeEmail("email", input)
 		assert.ErrorContains(t, err, "full email address", input)

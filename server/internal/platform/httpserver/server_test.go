@@ -12,18 +12,21 @@ import (
 )
 
 func TestUnknownRouteIsNotFound(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 
 	assert.Equal(t, "not_found", server.Public.Get("/unknown").RequireError(http.StatusNotFound).Code)
 }
 
 func TestMalformedIDIsNotFound(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 
 	assert.Equal(t, http.StatusNotFound, server.CreateAccount().Get("/events/1").Status)
 }
 
 func TestUnknownFieldIsNamed(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 
 	response := server.Public.Post("/auth/code", apiclient.JSON{"telephone": "08031234567"})
@@ -32,6 +35,7 @@ func TestUnknownFieldIsNamed(t *testing.T) {
 }
 
 func TestJSONBodyPastTheLimitIsRefused(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 
 	response := server.Public.Post("/auth/code", apiclient.JSON{"email": strings.Repeat("a", 1<<20)})
@@ -40,6 +44,7 @@ func TestJSONBodyPastTheLimitIsRefused(t *testing.T) {
 }
 
 func TestPageSizePastTheLimitIsRefused(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 
 	response := server.CreateAccount().Get("/events?limit=201")
@@ -48,6 +53,7 @@ func TestPageSizePastTheLimitIsRefused(t *testing.T) {
 }
 
 func TestResponseCarriesARequestID(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t)
 
 	assert.NotEmpty(t, server.Public.Get("/readyz").RequireSuccess().Header.Get("X-Request-ID"))

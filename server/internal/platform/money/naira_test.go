@@ -28,6 +28,7 @@ func loadVectors(t testing.TB) amountVectors {
 }
 
 func TestParseNairaReadsFreeFormAmounts(t *testing.T) {
+	t.Parallel()
 	for input, expected := range loadVectors(t).Valid {
 		actual, err := money.ParseNaira("amount", input)
 		require.NoError(t, err, input)
@@ -36,6 +37,7 @@ func TestParseNairaReadsFreeFormAmounts(t *testing.T) {
 }
 
 func TestParseNairaNamesAmbiguousSeparators(t *testing.T) {
+	t.Parallel()
 	for _, input := range loadVectors(t).Ambiguous {
 		_, err := money.ParseNaira("amount", input)
 		assert.ErrorContains(t, err, "ambiguous", input)
@@ -43,6 +45,7 @@ func TestParseNairaNamesAmbiguousSeparators(t *testing.T) {
 }
 
 func TestParseNairaRefusesOtherInput(t *testing.T) {
+	t.Parallel()
 	for _, input := range loadVectors(t).Invalid {
 		_, err := money.ParseNaira("amount", input)
 		assert.ErrorContains(t, err, "Enter an amount", input)
@@ -50,6 +53,7 @@ func TestParseNairaRefusesOtherInput(t *testing.T) {
 }
 
 func TestFormatNairaShowsKoboOnlyWhenPresent(t *testing.T) {
+	t.Parallel()
 	for kobo, expected := range loadVectors(t).Formatted {
 		assert.Equal(t, expected, money.FormatNaira(kobo))
 	}

@@ -44,7 +44,7 @@ func (r *redisRelay) enqueue(notification Notification) {
 }
 
 func (r *redisRelay) startReceiving() {
-	r.receiverStart.Do(func() { go r.channel.Receive(r.shutdownSignal, r.deliverBatch) })
+	r.receiverStart.Do(func() { go r.channel.receive(r.shutdownSignal, r.deliverBatch) })
 }
 
 func (r *redisRelay) runSender() {
@@ -74,7 +74,7 @@ func (r *redisRelay) publishBatch(notifications []Notification) error {
 	}
 	ctx, cancel := context.WithTimeout(context.Background(), publishTimeout)
 	defer cancel()
-	return r.channel.Publish(ctx, payload)
+	return r.channel.publish(ctx, payload)
 }
 
 func (r *redisRelay) deliverBatch(payload string) {

@@ -15,6 +15,7 @@ import (
 var tenPerWindow = quota.Quota{Key: "test", WindowStart: time.Unix(0, 0), Limit: 10, ExceededError: errors.New("limit exceeded")}
 
 func TestRefusedAmountIsNotCounted(t *testing.T) {
+	t.Parallel()
 	db := testserver.Start(t).DB
 	require.NoError(t, tenPerWindow.Consume(db, 7))
 
@@ -24,6 +25,7 @@ func TestRefusedAmountIsNotCounted(t *testing.T) {
 }
 
 func TestCounterRestartsInTheNextWindow(t *testing.T) {
+	t.Parallel()
 	db := testserver.Start(t).DB
 	require.NoError(t, tenPerWindow.Consume(db, 10))
 

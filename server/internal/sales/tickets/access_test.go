@@ -18,18 +18,21 @@ func (f fixture) requestAttendance() (apiclient.Account, api.Guest) {
 }
 
 func TestFreeOrderIsRefusedWithoutASessionOrInvitation(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"priceKobo": 0})
 
 	f.Public.PostTicketOrder(f.tier, nil).RequireError(http.StatusUnauthorized)
 }
 
 func TestInvitationLinkAllowsAFreeOrder(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"priceKobo": 0})
 
 	f.Public.PostTicketOrder(f.tier, apiclient.JSON{"inviteToken": f.inviteGuest()}).RequireSuccess()
 }
 
 func TestPrivateEventSellsOnlyThroughAnInvitationLink(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	f.updateEvent(apiclient.JSON{"visibility": "private"})
 
@@ -38,6 +41,7 @@ func TestPrivateEventSellsOnlyThroughAnInvitationLink(t *testing.T) {
 }
 
 func TestInvitationToAnotherEventIsRefused(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	otherToken := fixture{EventFixture: f.CreateEventFixture()}.inviteGuest()
 
@@ -45,6 +49,7 @@ func TestInvitationToAnotherEventIsRefused(t *testing.T) {
 }
 
 func TestApprovalPrecedesPurchase(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	requester, request := f.requestAttendance()
 
@@ -54,6 +59,7 @@ func TestApprovalPrecedesPurchase(t *testing.T) {
 }
 
 func TestApprovedGuestHoldsTheirOwnTicket(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	requester, request := f.requestAttendance()
 	f.Host.UpdateGuest(request, apiclient.JSON{"rsvp": "accepted"})
@@ -67,6 +73,7 @@ func TestApprovedGuestHoldsTheirOwnTicket(t *testing.T) {
 }
 
 func TestApprovedGuestsSecondOrderCreatesAnotherGuest(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	requester, request := f.requestAttendance()
 	f.Host.UpdateGuest(request, apiclient.JSON{"rsvp": "accepted"})

@@ -31,6 +31,7 @@ func (f fixture) refundApprovedBuyer() (apiclient.Account, api.Guest) {
 }
 
 func TestPaymentOfAGuestRejectedDuringCheckoutIsRefunded(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	checkout := f.payAfterRejection()
@@ -40,6 +41,7 @@ func TestPaymentOfAGuestRejectedDuringCheckoutIsRefunded(t *testing.T) {
 }
 
 func TestPaymentOfAGuestRejectedDuringCheckoutReleasesItsStock(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	f.payAfterRejection()
@@ -48,6 +50,7 @@ func TestPaymentOfAGuestRejectedDuringCheckoutReleasesItsStock(t *testing.T) {
 }
 
 func TestRefundEndsTheApproval(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	buyer, guest := f.refundApprovedBuyer()
@@ -57,6 +60,7 @@ func TestRefundEndsTheApproval(t *testing.T) {
 }
 
 func TestRefundedBuyerCanAskAgain(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	buyer, _ := f.refundApprovedBuyer()
 
@@ -66,6 +70,7 @@ func TestRefundedBuyerCanAskAgain(t *testing.T) {
 }
 
 func TestApprovedGuestCanAcceptOnceNoTicketIsRequired(t *testing.T) {
+	t.Parallel()
 	for name, endRequirement := range map[string]func(fixture){
 		"setting off":   func(f fixture) { f.updateEvent(apiclient.JSON{"requireTicket": false}) },
 		"tier deleted":  func(f fixture) { f.Host.Delete(apiclient.BuildTierPath(f.tier)) },
@@ -83,6 +88,7 @@ func TestApprovedGuestCanAcceptOnceNoTicketIsRequired(t *testing.T) {
 }
 
 func TestReplacingTheOnlyTierKeepsTheTicketRequired(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	_, guest := f.approveRequester()
 
@@ -93,6 +99,7 @@ func TestReplacingTheOnlyTierKeepsTheTicketRequired(t *testing.T) {
 }
 
 func TestScannerListMarksAnApprovedGuestWithoutATicket(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	f.approveRequester()

@@ -11,11 +11,13 @@ import (
 
 	"ariya/dev/apiclient"
 	"ariya/dev/fakepaystack"
+	"ariya/dev/standins"
 	"ariya/dev/testserver"
 	"ariya/internal/api"
 )
 
 func TestServerPricesTheOrder(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	checkout := f.Public.OrderTickets(f.tier, apiclient.JSON{"quantity": 3})
@@ -24,12 +26,14 @@ func TestServerPricesTheOrder(t *testing.T) {
 }
 
 func TestUnpaidOrderHasNoPasses(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	assert.Empty(t, f.Public.ListPasses(f.Public.OrderTickets(f.tier, nil)))
 }
 
 func TestEachTicketIsOneGuestWithItsOwnPass(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	passes := f.Public.ListPasses(f.buyTickets(apiclient.JSON{"quantity": 2, "attendeeNames": []string{"", "Zainab Bello"}}))
@@ -43,6 +47,7 @@ func TestEachTicketIsOneGuestWithItsOwnPass(t *testing.T) {
 }
 
 func TestInvalidOrderIsRefusedAtItsField(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	overridesByField := map[string]apiclient.JSON{
 		"buyerName":     {"buyerName": " "},
@@ -58,13 +63,15 @@ func TestInvalidOrderIsRefusedAtItsField(t *testing.T) {
 }
 
 func TestOrderBeforeTheSalesWindowIsRefused(t *testing.T) {
-	f := startWithTier(t, apiclient.JSON{"salesStart": time.Now().Add(time.Hour)})
+	t.Parallel()
+	f := startWithTier(t, apiclient.JSON{"salesStart": standins.StoppedTime.Add(time.Hour)})
 
 	assert.Equal(t, "sales_not_started", f.Public.PostTicketOrder(f.tier, nil).RequireError(http.StatusConflict).Code)
 }
 
 func TestOrderAfterTheSalesWindowIsRefused(t *testing.T) {
-	f := startWithTier(t, apiclient.JSON{"salesEnd": time.Now().Add(time.Hour)})
+	t.Parallel()
+	f := startWithTier(t, apiclient.JSON{"salesEnd": standins.StoppedTime.Add(time.Hour)})
 
 	f.Clock.Advance(time.Hour)
 
@@ -72,6 +79,7 @@ func TestOrderAfterTheSalesWindowIsRefused(t *testing.T) {
 }
 
 func TestSalesEndWithTheEvent(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	f.Clock.Advance(48 * time.Hour)
@@ -80,6 +88,7 @@ func TestSalesEndWithTheEvent(t *testing.T) {
 }
 
 func TestDraftSellsNoTickets(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	draftTier := f.Host.CreateTicketTier(f.Host.CreateDraftEvent(nil), nil)
 
@@ -87,6 +96,7 @@ func TestDraftSellsNoTickets(t *testing.T) {
 }
 
 func TestRepeatedKeyReturnsTheCheckoutOfTheLastTicket(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"quantity": 1})
 	buyer := f.Public.WithHeader("Idempotency-Key", uuid.NewString())
 	expected := buyer.OrderTickets(f.tier, nil)
@@ -95,6 +105,7 @@ func TestRepeatedKeyReturnsTheCheckoutOfTheLastTicket(t *testing.T) {
 }
 
 func TestFreeOrderIssuesPassesWithoutPaystack(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"priceKobo": 0})
 
 	checkout := f.CreateAccount().OrderTickets(f.tier, apiclient.JSON{"quantity": 2})
@@ -104,6 +115,7 @@ func TestFreeOrderIssuesPassesWithoutPaystack(t *testing.T) {
 }
 
 func TestSMSOfOneTicketLinksToItsPass(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	passes := f.Public.ListPasses(f.buyTickets(nil))
@@ -112,6 +124,7 @@ func TestSMSOfOneTicketLinksToItsPass(t *testing.T) {
 }
 
 func TestSMSOfSeveralTicketsLinksToTheOrder(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	checkout := f.buyTickets(apiclient.JSON{"quantity": 3})
@@ -120,6 +133,7 @@ func TestSMSOfSeveralTicketsLinksToTheOrder(t *testing.T) {
 }
 
 func TestEachPassIsEmailedWithItsOwnQRCode(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	f.buyTickets(apiclient.JSON{"quantity": 2, "payerEmail": "emeka@example.com"})
@@ -130,6 +144,7 @@ func TestEachPassIsEmailedWithItsOwnQRCode(t *testing.T) {
 }
 
 func TestExhaustedSMSBudgetBlocksNoSale(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t, map[string]string{"SMS_DAILY_BUDGET": "1"})
 	tier := f.Host.CreateTicketTier(f.Event, nil)
 	f.PayCheckout(f.Host.OrderTickets(tier, nil))
@@ -142,6 +157,7 @@ func TestExhaustedSMSBudgetBlocksNoSale(t *testing.T) {
 }
 
 func TestTicketCreatesNoGiftForTheBoard(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	f.buyTickets(nil)
@@ -150,6 +166,7 @@ func TestTicketCreatesNoGiftForTheBoard(t *testing.T) {
 }
 
 func TestTicketHolderCannotDecline(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	f.buyTickets(nil)
 	inviteToken := apiclient.GetInviteToken(f.Host.ListGuests(f.Event, "")[0])

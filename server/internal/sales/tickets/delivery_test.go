@@ -13,6 +13,7 @@ import (
 )
 
 func TestPassPastTheSMSLimitIsSentTheNextDay(t *testing.T) {
+	t.Parallel()
 	f := fixture{EventFixture: testserver.StartWithEvent(t, map[string]string{"SMS_DAILY_BUDGET": "1"})}
 	f.CreateStaff(api.StaffRoleChecker) // Its notice uses the day's one SMS.
 	f.PayCheckout(f.Host.OrderTickets(f.Host.CreateTicketTier(f.Event, nil), nil))
@@ -27,6 +28,7 @@ func TestPassPastTheSMSLimitIsSentTheNextDay(t *testing.T) {
 }
 
 func TestOrderPageWarnsOnlyABuyerWhomNoMessageReaches(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	for phone, expected := range map[string]bool{"+447400123456": true, buyerPhone: false} {
 		checkout := f.buyTickets(apiclient.JSON{"buyerPhone": phone})

@@ -14,6 +14,7 @@ func startWithLargeFreeTier(t *testing.T) fixture {
 }
 
 func TestConcurrentFreeOrdersOfOneAccountStopAtTenTickets(t *testing.T) {
+	t.Parallel()
 	f := startWithLargeFreeTier(t)
 	buyer := f.CreateAccount()
 
@@ -25,6 +26,7 @@ func TestConcurrentFreeOrdersOfOneAccountStopAtTenTickets(t *testing.T) {
 }
 
 func TestLinkOfAFreeTicketSharesTheAllowanceOfItsOrder(t *testing.T) {
+	t.Parallel()
 	f := startWithLargeFreeTier(t)
 	f.Public.OrderTickets(f.tier, apiclient.JSON{"quantity": 10, "inviteToken": f.inviteGuest()})
 	holder := f.Host.ListGuests(f.Event, "filter=accepted")[0]
@@ -35,6 +37,7 @@ func TestLinkOfAFreeTicketSharesTheAllowanceOfItsOrder(t *testing.T) {
 }
 
 func TestHostHasNoLimitOnFreeTickets(t *testing.T) {
+	t.Parallel()
 	f := startWithLargeFreeTier(t)
 	f.Host.OrderTickets(f.tier, apiclient.JSON{"quantity": 10})
 

@@ -22,10 +22,11 @@ func (f fixture) submitOrderForm(idempotencyKey, phone string) apiclient.Respons
 }
 
 func TestSalesPageShowsWhyATierIsNotOnSale(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"quantity": 1})
 	f.buyTickets(nil)
-	f.Host.CreateTicketTier(f.Event, apiclient.JSON{"salesStart": time.Now().Add(time.Hour)})
-	f.Host.CreateTicketTier(f.Event, apiclient.JSON{"salesEnd": time.Now().Add(-time.Hour)})
+	f.Host.CreateTicketTier(f.Event, apiclient.JSON{"salesStart": f.Clock.Now().Add(time.Hour)})
+	f.Host.CreateTicketTier(f.Event, apiclient.JSON{"salesEnd": f.Clock.Now().Add(-time.Hour)})
 
 	html := string(f.Public.Get(f.buildSalesPath()).RequireSuccess().Body)
 
@@ -36,6 +37,7 @@ func TestSalesPageShowsWhyATierIsNotOnSale(t *testing.T) {
 }
 
 func TestSalesPageOfAPrivateEventNeedsAnInvitationLink(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	f.updateEvent(apiclient.JSON{"visibility": "private"})
 
@@ -44,6 +46,7 @@ func TestSalesPageOfAPrivateEventNeedsAnInvitationLink(t *testing.T) {
 }
 
 func TestOrderFormRefusesAQuantityOutOfRange(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	for _, quantity := range []string{"-1", "0", "999999999"} {
@@ -52,6 +55,7 @@ func TestOrderFormRefusesAQuantityOutOfRange(t *testing.T) {
 }
 
 func TestRefusedOrderFormKeepsItsInput(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	html := string(f.submitOrderForm(uuid.NewString(), "0803").Body)
@@ -61,6 +65,7 @@ func TestRefusedOrderFormKeepsItsInput(t *testing.T) {
 }
 
 func TestOrderFormSubmittedTwiceStartsOneCheckout(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	idempotencyKey := uuid.NewString()
 
@@ -71,6 +76,7 @@ func TestOrderFormSubmittedTwiceStartsOneCheckout(t *testing.T) {
 }
 
 func TestOrderPageShowsARefundedPassWithoutItsCode(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	checkout := f.buyTickets(nil)
 	f.refundFirstTicket()

@@ -17,6 +17,7 @@ func (f fixture) refundFirstTicket() api.Ticket {
 }
 
 func TestRefundReturnsTheFullPriceOfOneTicket(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	checkout := f.buyTickets(apiclient.JSON{"quantity": 3})
 
@@ -26,6 +27,7 @@ func TestRefundReturnsTheFullPriceOfOneTicket(t *testing.T) {
 }
 
 func TestRefundRevokesThePass(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	checkout := f.buyTickets(nil)
 
@@ -36,6 +38,7 @@ func TestRefundRevokesThePass(t *testing.T) {
 }
 
 func TestRefundReleasesTheStock(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"quantity": 1})
 	f.buyTickets(nil)
 
@@ -45,6 +48,7 @@ func TestRefundReleasesTheStock(t *testing.T) {
 }
 
 func TestRefundedTicketLeavesTheRevenue(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	f.buyTickets(apiclient.JSON{"quantity": 3})
 
@@ -54,6 +58,7 @@ func TestRefundedTicketLeavesTheRevenue(t *testing.T) {
 }
 
 func TestBuyerIsToldAboutARefund(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	f.buyTickets(nil)
 
@@ -63,6 +68,7 @@ func TestBuyerIsToldAboutARefund(t *testing.T) {
 }
 
 func TestConcurrentRefundsOfOneTicketRefundItOnce(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	f.buyTickets(apiclient.JSON{"quantity": 2})
 	ticket := f.Host.ListTickets(f.tier)[0]
@@ -73,6 +79,7 @@ func TestConcurrentRefundsOfOneTicketRefundItOnce(t *testing.T) {
 }
 
 func TestRepeatedRefundKeyRefundsOnce(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	checkout := f.buyTickets(apiclient.JSON{"quantity": 2})
 	host, ticket := f.Host.WithHeader("Idempotency-Key", uuid.NewString()), f.Host.ListTickets(f.tier)[0]
@@ -84,6 +91,7 @@ func TestRepeatedRefundKeyRefundsOnce(t *testing.T) {
 }
 
 func TestTicketOfAnotherEventCannotBeRefunded(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	f.buyTickets(nil)
 	other := f.CreateEventFixture()
@@ -92,6 +100,7 @@ func TestTicketOfAnotherEventCannotBeRefunded(t *testing.T) {
 }
 
 func TestFreeTicketIsRevokedWithoutARefund(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"priceKobo": 0})
 	f.Host.OrderTickets(f.tier, nil)
 
@@ -102,6 +111,7 @@ func TestFreeTicketIsRevokedWithoutARefund(t *testing.T) {
 }
 
 func TestRefundAtPaystackRevokesTheTicketsThatItCovers(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	checkout := f.buyTickets(apiclient.JSON{"quantity": 3})
 
@@ -111,6 +121,7 @@ func TestRefundAtPaystackRevokesTheTicketsThatItCovers(t *testing.T) {
 }
 
 func TestDisputeRevokesEveryTicketOfTheOrder(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	checkout := f.buyTickets(apiclient.JSON{"quantity": 3})
 
@@ -120,6 +131,7 @@ func TestDisputeRevokesEveryTicketOfTheOrder(t *testing.T) {
 }
 
 func TestSweepRefundsACancelledEventWhoseTaskWasLost(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	checkout := f.buyTickets(apiclient.JSON{"quantity": 3})
 	require.NoError(t, f.DB.Exec("UPDATE events SET status = 'cancelled'").Error)
@@ -130,6 +142,7 @@ func TestSweepRefundsACancelledEventWhoseTaskWasLost(t *testing.T) {
 }
 
 func TestRefundAfterAWithdrawalShowsHostAndBuyerThatItAwaitsFunds(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	checkout := f.buyTickets(nil)
 	f.WithdrawEverything()
@@ -141,6 +154,7 @@ func TestRefundAfterAWithdrawalShowsHostAndBuyerThatItAwaitsFunds(t *testing.T) 
 }
 
 func TestTicketsOfOneOrderSplitItsNetExactly(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"priceKobo": 3_333_33})
 	f.buyTickets(apiclient.JSON{"quantity": 3})
 

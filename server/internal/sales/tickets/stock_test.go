@@ -14,6 +14,7 @@ import (
 )
 
 func TestSoldOutTierMakesNoCharge(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"quantity": 1})
 	f.buyTickets(nil)
 
@@ -24,6 +25,7 @@ func TestSoldOutTierMakesNoCharge(t *testing.T) {
 }
 
 func TestTwoHundredConcurrentBuyersOfTenTicketsStartTenCheckouts(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"quantity": 10})
 
 	statusCounts := apiclient.CountConcurrentStatuses(200, func(index int) apiclient.Response {
@@ -35,6 +37,7 @@ func TestTwoHundredConcurrentBuyersOfTenTicketsStartTenCheckouts(t *testing.T) {
 }
 
 func TestConcurrentFreeOrdersStayWithinTheQuantity(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"priceKobo": 0, "quantity": 5})
 
 	statusCounts := apiclient.CountConcurrentStatuses(30, func(int) apiclient.Response { return f.Host.PostTicketOrder(f.tier, nil) })
@@ -44,6 +47,7 @@ func TestConcurrentFreeOrdersStayWithinTheQuantity(t *testing.T) {
 }
 
 func TestRefusalNamesTheTicketsThatAreLeft(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"quantity": 3})
 	f.Public.OrderTickets(f.tier, apiclient.JSON{"buyerPhone": otherBuyerPhone})
 
@@ -53,6 +57,7 @@ func TestRefusalNamesTheTicketsThatAreLeft(t *testing.T) {
 }
 
 func TestPaymentMovesReservedTicketsToSold(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	f.buyTickets(apiclient.JSON{"quantity": 2})
@@ -63,6 +68,7 @@ func TestPaymentMovesReservedTicketsToSold(t *testing.T) {
 }
 
 func TestReservationExpiresAfterThirtyFiveMinutes(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"quantity": 1})
 	f.Public.OrderTickets(f.tier, nil)
 
@@ -76,6 +82,7 @@ func TestReservationExpiresAfterThirtyFiveMinutes(t *testing.T) {
 }
 
 func TestPaystackFailureReleasesTheReservation(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	f.Paystack.InjectFault(fakepaystack.RouteInitialize, fakepaystack.FaultServerError)
 
@@ -85,6 +92,7 @@ func TestPaystackFailureReleasesTheReservation(t *testing.T) {
 }
 
 func TestBuyerWhoAbandonedTheLastTicketGetsANewCheckout(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"quantity": 1})
 	abandoned := f.Public.OrderTickets(f.tier, apiclient.JSON{"buyerPhone": buyerPhone})
 
@@ -94,6 +102,7 @@ func TestBuyerWhoAbandonedTheLastTicketGetsANewCheckout(t *testing.T) {
 }
 
 func TestConcurrentOrdersOfOneContactHoldOneReservation(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	apiclient.CountConcurrentStatuses(8, func(int) apiclient.Response {
@@ -104,6 +113,7 @@ func TestConcurrentOrdersOfOneContactHoldOneReservation(t *testing.T) {
 }
 
 func TestLatePaymentTakesUnreservedStock(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"quantity": 1})
 	checkout := f.Public.OrderTickets(f.tier, nil)
 	f.expireReservations()
@@ -125,24 +135,28 @@ func payAfterLosingTheLastTicket(t *testing.T) (fixture, api.Checkout) {
 }
 
 func TestLatePaymentWithoutStockIsRefunded(t *testing.T) {
+	t.Parallel()
 	f, checkout := payAfterLosingTheLastTicket(t)
 
 	assert.Equal(t, priceKobo, f.WaitForRefunds(checkout, 1)[0].AmountKobo)
 }
 
 func TestLatePaymentWithoutStockIsExplainedToItsPayer(t *testing.T) {
+	t.Parallel()
 	f, _ := payAfterLosingTheLastTicket(t)
 
 	assert.Contains(t, f.WaitForMessage(buyerPhone).Body, "sold out")
 }
 
 func TestLatePaymentWithoutStockCreatesNoGuest(t *testing.T) {
+	t.Parallel()
 	f, _ := payAfterLosingTheLastTicket(t)
 
 	assert.Empty(t, f.Host.ListGuests(f.Event, ""))
 }
 
 func TestLatePaymentWithoutStockNeverEntersTheWallet(t *testing.T) {
+	t.Parallel()
 	f, _ := payAfterLosingTheLastTicket(t)
 
 	assert.Zero(t, f.CountRows("ledger_entries"))

@@ -8,10 +8,12 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"ariya/dev/apiclient"
+	"ariya/dev/standins"
 	"ariya/internal/api"
 )
 
 func TestInvalidTierIsRefusedAtItsField(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	changesByField := map[string]apiclient.JSON{
 		"name":      {"name": "  "},
@@ -27,12 +29,14 @@ func TestInvalidTierIsRefusedAtItsField(t *testing.T) {
 }
 
 func TestSalesTimeInAnExtremeYearIsRefused(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	f.Host.Patch(apiclient.BuildTierPath(f.tier), apiclient.JSON{"salesEnd": "9999-12-31T23:59:59-01:00"}).RequireError(http.StatusBadRequest)
 }
 
 func TestEventHasAtMostFiftyTiers(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	for range 49 {
 		f.Host.CreateTicketTier(f.Event, nil)
@@ -44,6 +48,7 @@ func TestEventHasAtMostFiftyTiers(t *testing.T) {
 }
 
 func TestQuantityCannotFallBelowSoldPlusReserved(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	f.buyTickets(apiclient.JSON{"quantity": 2})
 	f.Public.OrderTickets(f.tier, nil)
@@ -54,7 +59,8 @@ func TestQuantityCannotFallBelowSoldPlusReserved(t *testing.T) {
 }
 
 func TestSalesWindowCanBeCleared(t *testing.T) {
-	f := startWithTier(t, apiclient.JSON{"salesStart": time.Now().Add(time.Hour)})
+	t.Parallel()
+	f := startWithTier(t, apiclient.JSON{"salesStart": standins.StoppedTime.Add(time.Hour)})
 
 	f.Host.Patch(apiclient.BuildTierPath(f.tier), apiclient.JSON{"clearSalesWindow": true}).RequireSuccess()
 
@@ -62,6 +68,7 @@ func TestSalesWindowCanBeCleared(t *testing.T) {
 }
 
 func TestTierWithoutOrdersIsDeleted(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	f.Host.Delete(apiclient.BuildTierPath(f.tier)).RequireSuccess()
@@ -70,6 +77,7 @@ func TestTierWithoutOrdersIsDeleted(t *testing.T) {
 }
 
 func TestTierWithPaymentsIsArchived(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	f.buyTickets(nil)
 
@@ -79,6 +87,7 @@ func TestTierWithPaymentsIsArchived(t *testing.T) {
 }
 
 func TestArchivedTierIsNotOnSale(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	f.Host.Patch(apiclient.BuildTierPath(f.tier), apiclient.JSON{"isArchived": true}).RequireSuccess()
@@ -88,6 +97,7 @@ func TestArchivedTierIsNotOnSale(t *testing.T) {
 }
 
 func TestRevenueUsesThePriceAtCheckout(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	checkout := f.Public.OrderTickets(f.tier, apiclient.JSON{"quantity": 2})
 	f.Host.Patch(apiclient.BuildTierPath(f.tier), apiclient.JSON{"priceKobo": 9_000_00}).RequireSuccess()
@@ -98,6 +108,7 @@ func TestRevenueUsesThePriceAtCheckout(t *testing.T) {
 }
 
 func TestTierOfAnotherEventIsNotFound(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	other := f.CreateEventFixture()
 	path := other.BuildPath("/ticket-tiers/" + f.tier.ID.String())
@@ -108,12 +119,14 @@ func TestTierOfAnotherEventIsNotFound(t *testing.T) {
 }
 
 func TestCheckerCannotReadSales(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 
 	f.CreateStaff(api.StaffRoleChecker).Get(f.BuildPath("/ticket-sales")).RequireError(http.StatusForbidden)
 }
 
 func TestBuyerListOmitsThePaymentID(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	checkout := f.buyTickets(nil)
 
@@ -124,6 +137,7 @@ func TestBuyerListOmitsThePaymentID(t *testing.T) {
 }
 
 func TestBuyerListIsSearchedByHolder(t *testing.T) {
+	t.Parallel()
 	f := startWithTier(t, nil)
 	f.buyTickets(apiclient.JSON{"quantity": 2, "attendeeNames": []string{"", "Ọláolúwa Adéṣínà"}})
 

@@ -10,6 +10,7 @@ import (
 )
 
 func TestAppleAssociationFileNamesTheApp(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t, map[string]string{"APPLE_TEAM_ID": "ABCDE12345"})
 
 	response := server.Public.Get("/.well-known/apple-app-site-association").RequireSuccess()
@@ -18,6 +19,7 @@ func TestAppleAssociationFileNamesTheApp(t *testing.T) {
 }
 
 func TestAndroidAssociationFileListsEachCertificate(t *testing.T) {
+	t.Parallel()
 	server := testserver.Start(t, map[string]string{"ANDROID_CERT_FINGERPRINTS": "AA:01,BB:02"})
 
 	response := server.Public.Get("/.well-known/assetlinks.json").RequireSuccess()
@@ -26,5 +28,6 @@ func TestAndroidAssociationFileListsEachCertificate(t *testing.T) {
 }
 
 func TestUnconfiguredAssociationFileIsNotFound(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, http.StatusNotFound, testserver.Start(t).Public.Get("/.well-known/assetlinks.json").Status)
 }

@@ -12,6 +12,7 @@ import (
 )
 
 func TestOpeningALinkChangesNothing(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.AddGuest()
 
@@ -23,6 +24,7 @@ func TestOpeningALinkChangesNothing(t *testing.T) {
 }
 
 func TestLinkPreviewShowsOnlyTitleAndCover(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	head, _, _ := strings.Cut(f.GetPage(f.AddGuest().InviteURL), "</head>")
@@ -32,6 +34,7 @@ func TestLinkPreviewShowsOnlyTitleAndCover(t *testing.T) {
 }
 
 func TestInvitationPageIsKeptFromSearchEnginesAndReferrers(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	header := f.Public.Get(f.AddGuest().InviteURL).Header
@@ -41,6 +44,7 @@ func TestInvitationPageIsKeptFromSearchEnginesAndReferrers(t *testing.T) {
 }
 
 func TestCalendarFileKeepsTheHostsTextInItsFields(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.UpdateEvent(apiclient.JSON{"title": "Ade; 40", "description": "Hi\nEND:VEVENT"})
 
@@ -51,6 +55,7 @@ func TestCalendarFileKeepsTheHostsTextInItsFields(t *testing.T) {
 }
 
 func TestCalendarFileStartsAtTheEventsTime(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	calendar := f.GetPage(f.AddGuest().InviteURL + "/calendar.ics")
@@ -59,12 +64,14 @@ func TestCalendarFileStartsAtTheEventsTime(t *testing.T) {
 }
 
 func TestPassImageNeedsAnAcceptedInvitation(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	assert.Equal(t, http.StatusNotFound, f.Public.Get(f.AddGuest().InviteURL+"/pass.png").Status)
 }
 
 func TestPassImageIsDrawnForTheLongestName(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	guest := f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "🎉" + strings.Repeat("Wẹ́", 33)})
 
@@ -74,6 +81,7 @@ func TestPassImageIsDrawnForTheLongestName(t *testing.T) {
 }
 
 func TestPrivateEventHasNoPublicPage(t *testing.T) {
+	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
 	assert.Equal(t, http.StatusNotFound, f.Public.Get("/e/"+f.Event.ID.String()).Status)
