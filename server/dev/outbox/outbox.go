@@ -7,6 +7,7 @@ import (
 	"regexp"
 	"slices"
 	"sync"
+	"sync/atomic"
 	"time"
 
 	"ariya/internal/core/notify"
@@ -38,6 +39,8 @@ type Outbox struct {
 	mutex             sync.Mutex
 	messages          []Message
 	refusedRecipients []string
+	unblockSignal     <-chan struct{}
+	blockedCount      atomic.Int64
 }
 
 // ListMessages returns the messages to recipient, newest first. An empty recipient matches all.
@@ -76,6 +79,7 @@ func (o *Outbox) Send(_ context.Context, token, title, body string) error {
 }
 
 func (o *Outbox) recordMessage(message Message) error {
+	o.waitUntilUnblocked()
 	message.SentAt = time.Now()
 	message.Links = linkPattern.FindAllString(message.Body, -1)
 	if match := codePattern.FindStringSubmatch(message.Body); match != nil {

@@ -3,6 +3,7 @@ package testserver
 import (
 	"context"
 	"crypto/rand"
+	"strings"
 	"sync"
 	"testing"
 
@@ -29,7 +30,11 @@ func createRedisNamespace(tb testing.TB, addresses localservices.Addresses) stri
 		for _, key := range client.Keys(ctx, "*"+namespace+"*").Val() {
 			assert.NoError(tb, client.Del(ctx, key).Err())
 		}
-		assert.NoError(tb, client.SRem(ctx, "asynq:queues", namespace).Err())
+		for _, queue := range client.SMembers(ctx, "asynq:queues").Val() {
+			if strings.HasPrefix(queue, namespace) {
+				assert.NoError(tb, client.SRem(ctx, "asynq:queues", queue).Err())
+			}
+		}
 	})
 	return namespace
 }

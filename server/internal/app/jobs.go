@@ -11,23 +11,25 @@ import (
 
 // registerJobs lists every sweep and task.
 func registerJobs(runner *jobs.Runner, s *services) {
-	runner.RegisterSweep(notify.DeliverySweepName, s.notify.DeliverDueMessages)
-	runner.RegisterSweep("auth:delete-expired", s.auth.DeleteExpiredRows)
-	runner.RegisterSweep("events:advance-status", s.events.AdvanceStatuses)
+	runner.RegisterSweep(jobs.QueueSMS, notify.ChannelSMS.GetSweepName(), s.notify.CreateDeliverySweep(notify.ChannelSMS))
+	runner.RegisterSweep(jobs.QueueEmail, notify.ChannelEmail.GetSweepName(), s.notify.CreateDeliverySweep(notify.ChannelEmail))
+	runner.RegisterSweep(jobs.QueueDefault, notify.ChannelPush.GetSweepName(), s.notify.CreateDeliverySweep(notify.ChannelPush))
+	runner.RegisterSweep(jobs.QueueDefault, "auth:delete-expired", s.auth.DeleteExpiredRows)
+	runner.RegisterSweep(jobs.QueueDefault, "events:advance-status", s.events.AdvanceStatuses)
 
-	runner.RegisterSweep("wallet:poll-settlements", s.settlements.PollSettlements)
-	runner.RegisterSweep("wallet:check-payouts", s.payouts.CheckDuePayouts)
-	runner.RegisterTask(payouts.CheckTaskName, s.payouts.CheckPayout)
-	runner.RegisterSweep("payments:verify", s.payments.VerifyDuePayments)
-	runner.RegisterSweep("payments:fund-refunds", s.payments.FundAwaitingRefunds)
-	runner.RegisterSweep(payments.RefundSweepName, s.payments.ProcessDueRefunds)
+	runner.RegisterSweep(jobs.QueueMoney, "wallet:poll-settlements", s.settlements.PollSettlements)
+	runner.RegisterSweep(jobs.QueueMoney, "wallet:check-payouts", s.payouts.CheckDuePayouts)
+	runner.RegisterTask(jobs.QueueMoney, payouts.CheckTaskName, s.payouts.CheckPayout)
+	runner.RegisterSweep(jobs.QueueMoney, "payments:verify", s.payments.VerifyDuePayments)
+	runner.RegisterSweep(jobs.QueueMoney, "payments:fund-refunds", s.payments.FundAwaitingRefunds)
+	runner.RegisterSweep(jobs.QueueMoney, payments.RefundSweepName, s.payments.ProcessDueRefunds)
 
-	runner.RegisterTask(guests.AnalyzeTaskName, s.guests.AnalyzeTable)
+	runner.RegisterTask(jobs.QueueDefault, guests.AnalyzeTaskName, s.guests.AnalyzeTable)
 
-	runner.RegisterSweep("stock:expire:ticket_tiers", s.tickets.ReleaseExpiredReservations)
-	runner.RegisterTask(tickets.DeliveryTaskName, s.tickets.DeliverPasses)
-	runner.RegisterSweep("tickets:deliver-due-passes", s.tickets.DeliverDuePasses)
-	runner.RegisterSweep(tickets.CancellationSweepName, s.tickets.RefundCancelledEvents)
+	runner.RegisterSweep(jobs.QueueMoney, "stock:expire:ticket_tiers", s.tickets.ReleaseExpiredReservations)
+	runner.RegisterTask(jobs.QueueDefault, tickets.DeliveryTaskName, s.tickets.DeliverPasses)
+	runner.RegisterSweep(jobs.QueueDefault, "tickets:deliver-due-passes", s.tickets.DeliverDuePasses)
+	runner.RegisterSweep(jobs.QueueMoney, tickets.CancellationSweepName, s.tickets.RefundCancelledEvents)
 
-	runner.RegisterSweep("stock:expire:registry_items", s.registry.ReleaseExpiredReservations)
+	runner.RegisterSweep(jobs.QueueMoney, "stock:expire:registry_items", s.registry.ReleaseExpiredReservations)
 }

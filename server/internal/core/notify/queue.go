@@ -12,8 +12,6 @@ import (
 )
 
 const (
-	// DeliverySweepName is the job of DeliverDueMessages.
-	DeliverySweepName = "notify:deliver"
 	// deliveryBatchSize is also the number of concurrent sends of one sweep.
 	deliveryBatchSize = 8
 	// deliveryLease is how long a claimed message is hidden from other sweeps.
@@ -30,21 +28,30 @@ func (s *Service) QueueMessages(tx *gorm.DB, messages ...Message) error {
 		return nil
 	}
 	now := s.Clock.Now()
+	channels := map[Channel]bool{}
 	for index := range messages {
+		channels[messages[index].Channel] = true
 		messages[index].ID = uuid.New()
 		messages[index].DueAt = cmp.Or(messages[index].DueAt, now)
 	}
-	database.RunAfterCommit(tx, func() { s.Jobs.EnqueueSweep(DeliverySweepName) })
+	for channel := range channels {
+		database.RunAfterCommit(tx, func() { s.Jobs.EnqueueSweep(channel.GetSweepName()) })
+	}
 	return tx.Create(&messages).Error
 }
 
-// DeliverDueMessages sends every queued message that is due.
-func (s *Service) DeliverDueMessages(ctx context.Context) error {
+// GetSweepName returns the name of the job that CreateDeliverySweep returns for c.
+func (c Channel) GetSweepName() string {
+	return "notify:deliver:" + string(c)
+}
+
+// CreateDeliverySweep returns the job that sends the due messages of channel.
+func (s *Service) CreateDeliverySweep(channel Channel) func(ctx context.Context) error {
 	queue := database.WorkQueue[Message]{
 		DB: s.DB, Clock: s.Clock, Table: "messages", DueColumn: "due_at", AttemptColumn: "attempt_count",
-		LeaseDuration: deliveryLease, BatchSize: deliveryBatchSize,
+		Filter: gorm.Expr("channel = ?", channel), LeaseDuration: deliveryLease, BatchSize: deliveryBatchSize,
 	}
-	return queue.ProcessDueRows(ctx, s.deliverMessage)
+	return func(ctx context.Context) error { return queue.ProcessDueRows(ctx, s.deliverMessage) }
 }
 
 func (s *Service) deliverMessage(ctx context.Context, message Message) error {

@@ -10,6 +10,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -18,55 +19,70 @@ import (
 )
 
 const (
-	workerCount     = 16
+	// taskWorkerCount is how many workers a queue has beyond one for each of its sweeps.
+	taskWorkerCount = 8
+	pollInterval    = 100 * time.Millisecond
 	enqueueTimeout  = 2 * time.Second
 	taskTimeout     = 10 * time.Minute
 	shutdownTimeout = 3 * time.Second
 	maxBackoff      = time.Hour
 )
 
-type sweep struct {
-	name string
-	run  func(ctx context.Context) error
+// QueueName selects an asynq queue. Each has its own workers, so a hanging gateway delays no other queue.
+type QueueName string
+
+// The queues.
+const (
+	QueueMoney   QueueName = "money"
+	QueueSMS     QueueName = "sms"
+	QueueEmail   QueueName = "email"
+	QueueDefault QueueName = "default"
+)
+
+var queueNames = []QueueName{QueueMoney, QueueSMS, QueueEmail, QueueDefault}
+
+// addNamespace returns the name that the queue has in Redis.
+func (q QueueName) addNamespace(namespace string) string {
+	return namespace + ":" + string(q)
 }
 
 // Runner registers, enqueues and executes tasks.
 type Runner struct {
-	queue         string
+	redisClient   *redis.Client
+	namespace     string
 	sweepInterval time.Duration
 	logger        *slog.Logger
 	client        *asynq.Client
-	server        *asynq.Server
 	scheduler     *asynq.Scheduler
 	mux           *asynq.ServeMux
-	sweeps        []sweep
+	servers       []*asynq.Server
+	queueByTask   map[string]QueueName
+	sweeps        []*sweep
+	// shutdownSignal is closed by Shutdown.
+	shutdownSignal chan struct{}
 }
 
-// NewRunner creates a Runner on the named queue. Register handlers before calling Start.
-func NewRunner(redisClient *redis.Client, queue string, sweepInterval time.Duration, logger *slog.Logger) *Runner {
+// NewRunner creates a Runner whose queues are prefixed with namespace. Register handlers before calling Start.
+func NewRunner(redisClient *redis.Client, namespace string, sweepInterval time.Duration, logger *slog.Logger) *Runner {
 	return &Runner{
-		queue:         queue,
-		sweepInterval: sweepInterval,
-		logger:        logger,
-		mux:           asynq.NewServeMux(),
-		client:        asynq.NewClientFromRedisClient(redisClient),
+		redisClient:    redisClient,
+		namespace:      namespace,
+		sweepInterval:  sweepInterval,
+		logger:         logger,
+		mux:            asynq.NewServeMux(),
+		queueByTask:    map[string]QueueName{},
+		shutdownSignal: make(chan struct{}),
+		client:         asynq.NewClientFromRedisClient(redisClient),
 		scheduler: asynq.NewSchedulerFromRedisClient(redisClient, &asynq.SchedulerOpts{
 			Logger:   asynqLogger{logger},
-			LogLevel: asynq.FatalLevel, // The server below already reports an unreachable Redis.
-		}),
-		server: asynq.NewServerFromRedisClient(redisClient, asynq.Config{
-			Concurrency:       workerCount,
-			Queues:            map[string]int{queue: 1},
-			TaskCheckInterval: 100 * time.Millisecond,
-			ShutdownTimeout:   shutdownTimeout,
-			Logger:            asynqLogger{logger},
-			LogLevel:          asynq.WarnLevel,
+			LogLevel: asynq.FatalLevel, // The servers already report an unreachable Redis.
 		}),
 	}
 }
 
 // RegisterTask sets the handler of the tasks that EnqueueTask creates under name.
-func (r *Runner) RegisterTask(name string, handle func(ctx context.Context, id uuid.UUID) error) {
+func (r *Runner) RegisterTask(queue QueueName, name string, handle func(ctx context.Context, id uuid.UUID) error) {
+	r.queueByTask[name] = queue
 	r.mux.HandleFunc(name, func(ctx context.Context, task *asynq.Task) error {
 		id, err := uuid.ParseBytes(task.Payload())
 		if err != nil {
@@ -77,34 +93,9 @@ func (r *Runner) RegisterTask(name string, handle func(ctx context.Context, id u
 	})
 }
 
-// RegisterSweep runs run every sweep interval, and on EnqueueSweep.
-func (r *Runner) RegisterSweep(name string, run func(ctx context.Context) error) {
-	r.sweeps = append(r.sweeps, sweep{name, run})
-	r.mux.HandleFunc(name, func(ctx context.Context, _ *asynq.Task) error {
-		r.logFailure(name, run(ctx))
-		return nil
-	})
-}
-
 // EnqueueTask requests the named task for the row id. It returns without waiting for Redis.
 func (r *Runner) EnqueueTask(name string, id uuid.UUID) {
 	go r.sendTask(r.newTask(name, []byte(id.String())))
-}
-
-// EnqueueSweep requests the named sweep ahead of its interval. It returns without waiting for Redis.
-func (r *Runner) EnqueueSweep(name string) {
-	go r.sendTask(r.newTask(name, nil))
-}
-
-// RunSweeps runs every sweep once in the calling goroutine, in registration order.
-func (r *Runner) RunSweeps(ctx context.Context) error {
-	var failures []error
-	for _, sweep := range r.sweeps {
-		if err := sweep.run(ctx); err != nil {
-			failures = append(failures, fmt.Errorf("sweep %s: %w", sweep.name, err))
-		}
-	}
-	return errors.Join(failures...)
 }
 
 // ComputeBackoff returns the delay after attemptCount attempts: the sweep interval, doubled
@@ -119,33 +110,55 @@ func (r *Runner) ComputeBackoff(attemptCount int) time.Duration {
 
 // Start starts the workers and the sweep schedule.
 func (r *Runner) Start() error {
-	for _, sweep := range r.sweeps {
-		if _, err := r.scheduler.Register("@every "+r.sweepInterval.String(), r.newTask(sweep.name, nil)); err != nil {
-			return fmt.Errorf("schedule sweep %s: %w", sweep.name, err)
-		}
-	}
-	if err := r.scheduler.Start(); err != nil {
+	if err := r.scheduleSweeps(); err != nil {
 		return err
 	}
-	return r.server.Start(r.mux)
+	// An asynq server shares its workers among its queues, so each queue gets a server.
+	for _, queue := range queueNames {
+		server := asynq.NewServerFromRedisClient(r.redisClient, asynq.Config{
+			Concurrency:       r.countSweeps(queue) + taskWorkerCount,
+			Queues:            map[string]int{queue.addNamespace(r.namespace): 1},
+			TaskCheckInterval: pollInterval,
+			ShutdownTimeout:   shutdownTimeout,
+			Logger:            asynqLogger{r.logger},
+			LogLevel:          asynq.WarnLevel,
+		})
+		if err := server.Start(r.mux); err != nil {
+			return fmt.Errorf("start workers of queue %s: %w", queue, err)
+		}
+		r.servers = append(r.servers, server)
+	}
+	return nil
 }
 
-// Shutdown stops the schedule and waits briefly for running tasks.
+// Shutdown stops the schedule and waits up to shutdownTimeout for running tasks.
 func (r *Runner) Shutdown() {
-	r.scheduler.Shutdown()
-	r.server.Shutdown()
+	close(r.shutdownSignal)
+	var shutdowns sync.WaitGroup
+	shutdowns.Go(r.scheduler.Shutdown)
+	for _, server := range r.servers {
+		shutdowns.Go(server.Shutdown)
+	}
+	shutdowns.Wait()
 }
 
-func (r *Runner) newTask(name string, payload []byte) *asynq.Task {
-	return asynq.NewTask(name, payload, asynq.Queue(r.queue), asynq.MaxRetry(0), asynq.Timeout(taskTimeout))
+func (r *Runner) newTask(name string, payload []byte, options ...asynq.Option) *asynq.Task {
+	queue := asynq.Queue(r.queueByTask[name].addNamespace(r.namespace))
+	return asynq.NewTask(name, payload, append(options, queue, asynq.MaxRetry(0), asynq.Timeout(taskTimeout))...)
 }
 
-func (r *Runner) sendTask(task *asynq.Task) {
+// sendTask reports whether a uniqueness lock refused task, and logs any other failure.
+func (r *Runner) sendTask(task *asynq.Task) (isDuplicate bool) {
 	ctx, cancel := context.WithTimeout(context.Background(), enqueueTimeout)
 	defer cancel()
-	if _, err := r.client.EnqueueContext(ctx, task); err != nil {
+	_, err := r.client.EnqueueContext(ctx, task)
+	if errors.Is(err, asynq.ErrDuplicateTask) {
+		return true
+	}
+	if err != nil {
 		r.logger.Warn("enqueue failed; the next sweep recovers the work", "task", task.Type(), "error", err)
 	}
+	return false
 }
 
 // logFailure keeps a failure out of asynq's retry queue and archive: the sweeps retry from PostgreSQL.
