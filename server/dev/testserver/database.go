@@ -3,6 +3,7 @@ package testserver
 import (
 	"context"
 	"crypto/sha256"
+	"database/sql"
 	"encoding/hex"
 	"fmt"
 	"io/fs"
@@ -11,6 +12,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/pressly/goose/v3"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -61,8 +63,10 @@ var hashMigrations = sync.OnceValues(func() (string, error) {
 
 // claimDatabase returns the URL of an empty, migrated database that tb has to itself. Creating one takes
 // longer than most tests, so a test that passes empties it for the next. A benchmark gets a new one.
-func claimDatabase(tb testing.TB, addresses localservices.Addresses) string {
+func claimDatabase(tb testing.TB) string {
 	tb.Helper()
+	addresses, err := findAddresses()
+	require.NoError(tb, err)
 	ctx := context.Background() // The test's context ends before its cleanup.
 	admin, err := pgx.Connect(ctx, addresses.BuildDatabaseURL("postgres"))
 	require.NoError(tb, err)
@@ -133,6 +137,23 @@ func deleteAllRows(tb testing.TB, databaseURL string) (isEmpty bool) {
 	}
 	_, err = connection.Exec(ctx, deleteAllRowsSQL)
 	return assert.NoError(tb, err)
+}
+
+// restoreDatabase replaces the schema with that of schemaVersion, and executes rowsSQL.
+func restoreDatabase(tb testing.TB, databaseURL string, schemaVersion int64, rowsSQL string) {
+	tb.Helper()
+	pool, err := sql.Open("pgx", databaseURL)
+	require.NoError(tb, err)
+	defer pool.Close()
+	_, err = pool.ExecContext(tb.Context(), "DROP SCHEMA public CASCADE; CREATE SCHEMA public")
+	require.NoError(tb, err)
+
+	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files)
+	require.NoError(tb, err)
+	_, err = provider.UpTo(tb.Context(), schemaVersion)
+	require.NoError(tb, err)
+	_, err = pool.ExecContext(tb.Context(), rowsSQL)
+	require.NoError(tb, err)
 }
 
 func isBenchmark(tb testing.TB) bool {

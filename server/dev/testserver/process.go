@@ -42,18 +42,18 @@ func StartDeployment(tb testing.TB, overrides ...map[string]string) *Deployment 
 	binaryPath, err := buildBinary()
 	require.NoError(tb, err)
 
-	server, listener := prepareServer(tb, overrides)
+	listenAddress := ReserveAddress(tb)
+	server := prepareServer(tb, listenAddress, claimDatabase(tb), overrides)
 	server.Public = apiclient.New(tb, server.URL, newTransport(tb))
 	deployment := &Deployment{Server: server, binaryPath: binaryPath}
-	require.NoError(tb, listener.Close())
-	deployment.Process = deployment.StartProcess(listener.Addr().String())
+	deployment.Process = deployment.StartProcess(listenAddress)
 	return deployment
 }
 
 // BuildCommand returns `ariya <arguments>` with the deployment's environment.
 func (d *Deployment) BuildCommand(arguments ...string) *exec.Cmd {
 	command := exec.CommandContext(d.tb.Context(), d.binaryPath, arguments...)
-	command.Env = os.Environ()
+	command.Env = append(os.Environ(), "GOGC=") // The test command raises it for the linker.
 	for name, value := range d.Environment {
 		command.Env = append(command.Env, name+"="+value)
 	}

@@ -51,8 +51,24 @@ type Server struct {
 // RunSweeps. Each map in overrides replaces configuration variables.
 func Start(tb testing.TB, overrides ...map[string]string) *Server {
 	tb.Helper()
+	return startInProcess(tb, claimDatabase(tb), overrides)
+}
+
+// StartAfterUpgrade is Start on a database that held the rows of rowsSQL at schemaVersion and was then migrated.
+func StartAfterUpgrade(tb testing.TB, schemaVersion int64, rowsSQL string) *Server {
+	tb.Helper()
+	databaseURL := claimDatabase(tb)
+	restoreDatabase(tb, databaseURL, schemaVersion, rowsSQL)
+	require.NoError(tb, database.Migrate(tb.Context(), databaseURL))
+	return startInProcess(tb, databaseURL, nil)
+}
+
+func startInProcess(tb testing.TB, databaseURL string, overrides []map[string]string) *Server {
+	tb.Helper()
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(tb, err)
 	defaults := map[string]string{"SWEEP_INTERVAL": "10m", "DATABASE_POOL_SIZE": poolSize}
-	server, listener := prepareServer(tb, append([]map[string]string{defaults}, overrides...))
+	server := prepareServer(tb, listener.Addr().String(), databaseURL, append([]map[string]string{defaults}, overrides...))
 	server.Public = apiclient.New(tb, server.URL, &contractTransport{tb: tb, serverURL: server.URL, next: newTransport(tb)}).WithClock(server.Clock)
 
 	if !isBenchmark(tb) {
@@ -76,18 +92,15 @@ func Start(tb testing.TB, overrides ...map[string]string) *Server {
 	return server
 }
 
-func prepareServer(tb testing.TB, overrides []map[string]string) (*Server, net.Listener) {
+func prepareServer(tb testing.TB, listenAddress, databaseURL string, overrides []map[string]string) *Server {
 	tb.Helper()
 	addresses, err := findAddresses()
 	require.NoError(tb, err)
-	databaseURL := claimDatabase(tb, addresses)
 	db, err := database.Open(tb.Context(), databaseURL, 2)
 	require.NoError(tb, err)
 	tb.Cleanup(func() { assert.NoError(tb, database.Close(db)) })
 
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(tb, err)
-	serverURL := "http://" + listener.Addr().String()
+	serverURL := "http://" + listenAddress
 	standIns, err := standins.Start("127.0.0.1:0", serverURL)
 	require.NoError(tb, err)
 	// The test's context ends before any cleanup, so the fakes stop while the server drains.
@@ -100,7 +113,7 @@ func prepareServer(tb testing.TB, overrides []map[string]string) (*Server, net.L
 	for _, override := range overrides {
 		maps.Copy(environment, override)
 	}
-	return &Server{StandIns: standIns, URL: serverURL, DB: db, Environment: environment, tb: tb}, listener
+	return &Server{StandIns: standIns, URL: serverURL, DB: db, Environment: environment, tb: tb}
 }
 
 // SignIn signs in with an E.164 phone number or an email address.
@@ -119,6 +132,17 @@ func (s *Server) CreateAccount() apiclient.Account {
 func (s *Server) RunSweeps() {
 	s.tb.Helper()
 	require.NoError(s.tb, s.app.RunSweeps(s.tb.Context()))
+}
+
+// InterruptSweeps runs the sweeps until condition holds. As after a crash, they write nothing from then on.
+func (s *Server) InterruptSweeps(description string, condition func() bool) {
+	s.tb.Helper()
+	ctx, cancel := context.WithCancel(s.tb.Context())
+	result := make(chan error, 1)
+	go func() { result <- s.app.RunSweeps(ctx) }()
+	s.WaitUntil(description, condition)
+	cancel()
+	require.ErrorIs(s.tb, <-result, context.Canceled)
 }
 
 // WaitUntil polls condition and fails the test with description on timeout.

@@ -2,7 +2,6 @@ package app_test
 
 import (
 	"fmt"
-	"net"
 	"net/http"
 	"syscall"
 	"testing"
@@ -18,10 +17,7 @@ import (
 // startTwoInstances returns an event on the first instance, and its host's client for the second.
 func startTwoInstances(t *testing.T) (testserver.EventFixture, apiclient.Client) {
 	deployment := testserver.StartDeployment(t, frequentSweeps)
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	require.NoError(t, listener.Close())
-	second := deployment.StartProcess(listener.Addr().String())
+	second := deployment.StartProcess(testserver.ReserveAddress(t))
 
 	f := deployment.CreateEventFixture()
 	return f, apiclient.New(t, second.URL, &http.Transport{}).WithHeader("Authorization", "Bearer "+f.Host.Token)

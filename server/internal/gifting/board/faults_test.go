@@ -35,14 +35,6 @@ func stallViewer(t *testing.T, f testserver.EventFixture, readingStream *apiclie
 	return connection
 }
 
-func findUnusedAddress(t *testing.T) string {
-	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	require.NoError(t, listener.Close())
-	return listener.Addr().String()
-}
-
 func TestStalledViewerIsDisconnectedWhileOthersContinue(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)
@@ -75,7 +67,7 @@ func TestSIGTERMEndsReadingAndStalledStreams(t *testing.T) {
 func TestNotesThrownOnOneInstanceReachABoardOnAnother(t *testing.T) {
 	t.Parallel()
 	deployment := testserver.StartDeployment(t)
-	otherInstance := deployment.StartProcess(findUnusedAddress(t))
+	otherInstance := deployment.StartProcess(testserver.ReserveAddress(t))
 	f := deployment.CreateEventFixture()
 	stream := apiclient.New(t, otherInstance.URL, &http.Transport{}).OpenStream(buildBigScreenPath(f))
 	checkout := f.PaySpray(nil)
@@ -88,7 +80,7 @@ func TestNotesThrownOnOneInstanceReachABoardOnAnother(t *testing.T) {
 
 func TestNotesReachTheSameInstanceWhileRedisIsDown(t *testing.T) {
 	t.Parallel()
-	f := testserver.StartWithEvent(t, map[string]string{"REDIS_URL": "redis://" + findUnusedAddress(t)})
+	f := testserver.StartWithEvent(t, map[string]string{"REDIS_URL": "redis://" + testserver.ReserveAddress(t)})
 	checkout := f.PaySpray(nil)
 	stream := f.Host.WatchBoard(f.Event)
 
