@@ -19,7 +19,8 @@ const verificationWindow = 72 * time.Hour
 func (s *Service) VerifyDuePayments(ctx context.Context) error {
 	queue := database.WorkQueue[Payment]{
 		DB: s.DB, Clock: s.Clock, Table: "payments", DueColumn: "verify_due_at", AttemptColumn: "verify_count",
-		LeaseDuration: sweepLease, BatchSize: sweepBatchSize,
+		// A verification is safe to repeat, so the next sweep takes over one that a crash interrupted.
+		LeaseDuration: s.SweepInterval / 2, BatchSize: sweepBatchSize,
 	}
 	return queue.ProcessDueRows(ctx, func(ctx context.Context, payment Payment) error {
 		s.AttemptVerification(ctx, payment.ProviderRef)

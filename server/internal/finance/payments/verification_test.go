@@ -49,7 +49,7 @@ func TestPollingConfirmsAPaymentWhoseWebhookWasLost(t *testing.T) {
 	assert.Equal(t, api.PaymentStatusSucceeded, fixture.GetPayment(checkout).Status)
 }
 
-func TestPollingDoesNotCallPaystackEachTime(t *testing.T) {
+func TestPollsWithinFiveSecondsCallPaystackOnce(t *testing.T) {
 	t.Parallel()
 	fixture := startFixture(t)
 	checkout := fixture.StartSpray(nil)
@@ -58,7 +58,19 @@ func TestPollingDoesNotCallPaystackEachTime(t *testing.T) {
 		fixture.GetPayment(checkout)
 	}
 
-	assert.Less(t, fixture.countVerifications(), 5)
+	assert.Equal(t, 1, fixture.countVerifications())
+}
+
+func TestPollAfterFiveSecondsCallsPaystackAgain(t *testing.T) {
+	t.Parallel()
+	fixture := startFixture(t)
+	checkout := fixture.StartSpray(nil)
+	fixture.GetPayment(checkout)
+	fixture.Clock.Advance(5 * time.Second)
+
+	fixture.GetPayment(checkout)
+
+	assert.Equal(t, 2, fixture.countVerifications())
 }
 
 func TestPollingAnswersWhilePaystackIsDown(t *testing.T) {
@@ -84,6 +96,21 @@ func TestSweepConfirmsALostWebhookOnceAFaultHasPassed(t *testing.T) {
 			assert.Equal(t, sprayKobo, fixture.getTotals().CollectedKobo)
 		})
 	}
+}
+
+func TestNextSweepRepeatsAVerificationThatACrashInterrupted(t *testing.T) {
+	t.Parallel()
+	const sweepInterval = 20 * time.Second
+	fixture := startFixture(t, map[string]string{"SWEEP_INTERVAL": sweepInterval.String()})
+	fixture.payWithoutWebhook(fixture.StartSpray(nil))
+	fixture.Paystack.InjectFault(fakepaystack.RouteVerifyTransaction, fakepaystack.FaultTimeout)
+	fixture.Clock.Advance(sweepInterval)
+	fixture.InterruptSweeps("the sweep has claimed the payment", func() bool { return fixture.countVerifications() == 1 })
+
+	fixture.Clock.Advance(sweepInterval)
+	fixture.RunSweeps()
+
+	assert.Equal(t, sprayKobo, fixture.getTotals().CollectedKobo)
 }
 
 func TestSweepVerifiesWithBackoff(t *testing.T) {
