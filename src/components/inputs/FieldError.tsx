@@ -1,4 +1,5 @@
 import {useVoiceOverAnnouncement} from '../../utils/useVoiceOverAnnouncement';
+import {ErrorAnchor} from '../layout/ErrorScrollView';
 import {Text, type TextProps} from '../text/Text';
 
 export function FieldError({
@@ -10,8 +11,10 @@ export function FieldError({
     return null;
   }
   return (
-    <Text role="alert" aria-live="polite" color="error" {...props}>
-      {message}
-    </Text>
+    <ErrorAnchor>
+      <Text role="alert" aria-live="polite" color="error" {...props}>
+        {message}
+      </Text>
+    </ErrorAnchor>
   );
 }

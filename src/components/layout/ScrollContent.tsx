@@ -1,6 +1,5 @@
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {
-  ScrollView,
   StyleSheet,
   View,
   type NativeScrollEvent,
@@ -11,6 +10,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../../constants/colors';
 import {contentWidthStyle, screenPadding, spacing} from '../../constants/layout';
+import {ErrorScrollView} from './ErrorScrollView';
 import {useRefreshControl} from './useRefreshControl';
 
 interface ScrollContentProps {
@@ -37,7 +37,7 @@ export function ScrollContent({
 
   return (
     <>
-      <ScrollView
+      <ErrorScrollView
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         refreshControl={isRefreshable ? refreshControl : undefined}
@@ -46,7 +46,7 @@ export function ScrollContent({
         contentContainerStyle={styles.container}>
         {cover}
         <View style={[styles.content, style]}>{children}</View>
-      </ScrollView>
+      </ErrorScrollView>
       {isUnderStatusBar && <View style={[styles.statusBarBackdrop, {height: insets.top}]} />}
     </>
   );

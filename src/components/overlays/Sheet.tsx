@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../../constants/colors';
 import {contentWidthStyle, radii, screenPadding, spacing} from '../../constants/layout';
 import {IconButton} from '../buttons/IconButton';
+import {ErrorScrollView} from '../layout/ErrorScrollView';
 import {Text} from '../text/Text';
 import {ModalLayer} from './ModalLayer';
 import type {Overlay} from './useOverlay';
@@ -43,9 +44,11 @@ export function Sheet({
         {hasOwnList ? (
           children
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ErrorScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </ErrorScrollView>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>

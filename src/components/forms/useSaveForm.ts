@@ -1,0 +1,36 @@
+import {useState} from 'react';
+import type {FieldValues, UseFormReturn} from 'react-hook-form';
+import {useApiMutation} from '../../api/hooks';
+import {RecordSaver, type RecordRequests} from '../../api/RecordSaver';
+import {useApiClient, useDevice} from '../../context/services';
+
+interface SaveFormOptions<Values, Input, Saved> {
+  requests: RecordRequests<Input, Saved>;
+  /** The record that the form's default values came from. Without it, the form creates one. */
+  recordId?: string;
+  /** Converts valid values to the request body. */
+  convertToInput: (values: Values) => NoInfer<Input>;
+}
+
+/**
+ * Returns the function that saves a form's values, for FormSheet or createSubmitHandler.
+ * An edit sends only the changed fields, and a create takes effect once.
+ */
+export function useSaveForm<Values extends FieldValues, Input extends object, Saved>(
+  form: UseFormReturn<Values>,
+  {requests, recordId, convertToInput}: SaveFormOptions<Values, Input, Saved>,
+): (values: Values) => Promise<Saved> {
+  const api = useApiClient();
+  const {crypto} = useDevice();
+  const [saver] = useState(() => new RecordSaver<Input, Saved>(api, crypto.createUuid()));
+
+  const mutation = useApiMutation((_api, values: Values) => {
+    const input = convertToInput(values);
+    if (recordId === undefined) {
+      return saver.createRecord(requests, input);
+    }
+    const savedInput = convertToInput(form.formState.defaultValues as Values);
+    return saver.updateRecord(requests, recordId, savedInput, input);
+  });
+  return values => mutation.mutateAsync(values);
+}
