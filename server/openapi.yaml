@@ -1363,6 +1363,7 @@ paths:
     post:
       operationId: addContact
       summary: Verify a second contact with a code from `/auth/code`
+      description: Needs a fresh code for the first contact; see `/me/verification`.
       requestBody:
         required: true
         content:
@@ -1374,6 +1375,19 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Error'}
+  /me/verification:
+    post:
+      operationId: verifyFreshCode
+      summary: Verify a code from `/auth/code` for one of the caller's own contacts
+      description: Lifts 403 `verification_required` from this session for 15 minutes, as signing in does.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CodeVerification'}
+      responses:
+        '204': {description: The code was verified.}
         default: {$ref: '#/components/responses/Error'}
   /payments/{id}:
     get:

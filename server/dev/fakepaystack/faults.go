@@ -19,7 +19,10 @@ const (
 	FaultHTMLForbidden Fault = "HTML 403"
 	FaultHTMLNotFound  Fault = "HTML 404"
 	FaultRateLimited   Fault = "429"
-	FaultServerError   Fault = "500"
+	// FaultRateLimitedFor30Seconds has the reset header that FaultRateLimited lacks.
+	FaultRateLimitedFor30Seconds Fault = "429 with reset"
+	FaultInvalidAmount           Fault = "invalid amount"
+	FaultServerError             Fault = "500"
 )
 
 // InjectFault makes the next requests to route fail, one for each fault.
@@ -73,6 +76,11 @@ func (s *Server) writeFault(writer http.ResponseWriter, request *http.Request, f
 		writeHTMLError(writer, http.StatusForbidden)
 	case FaultHTMLNotFound:
 		writeHTMLError(writer, http.StatusNotFound)
+	case FaultInvalidAmount:
+		writeResponse(writer, buildError(http.StatusBadRequest, "invalid_amount", "Invalid Amount Sent"))
+	case FaultRateLimitedFor30Seconds:
+		writer.Header().Set("X-Ratelimit-Reset", "30")
+		fallthrough
 	case FaultRateLimited:
 		writeResponse(writer, buildError(http.StatusTooManyRequests, "rate_limited", "Rate limit exceeded"))
 	default:

@@ -14,6 +14,8 @@ type settlement struct {
 	status       string
 	date         time.Time
 	transactions []*Transaction
+	// listedTransactions, when set, is what the pages show in place of transactions.
+	listedTransactions []*Transaction
 }
 
 func (b *settlement) toJSON() JSON {
@@ -49,7 +51,19 @@ func (s *Server) SetSettlementStatus(settlementID int64, status string) {
 	s.findSettlement(settlementID).status = status
 }
 
-// SetMaxPageSize caps the pages of settlements and of their transactions.
+// SetSettlementListing makes the pages of a settlement show its transactions at the given indexes, as when
+// rows shift between pages. Its totals do not change. Call it with no index to reset.
+func (s *Server) SetSettlementListing(settlementID int64, indexes ...int) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	found := s.findSettlement(settlementID)
+	found.listedTransactions = nil
+	for _, index := range indexes {
+		found.listedTransactions = append(found.listedTransactions, found.transactions[index])
+	}
+}
+
+// SetMaxPageSize caps the pages of settlements and of transactions.
 func (s *Server) SetMaxPageSize(rowCount int) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
@@ -71,7 +85,11 @@ func (s *Server) listSettledTransactions(request *http.Request) response {
 	if err != nil || found == nil {
 		return buildError(http.StatusNotFound, "not_found", "Settlement not found")
 	}
-	return buildPage(request, s.wallet.maxPageSize, found.transactions, func(transaction *Transaction) JSON {
+	rows := found.transactions
+	if found.listedTransactions != nil {
+		rows = found.listedTransactions
+	}
+	return buildPage(request, s.wallet.maxPageSize, rows, func(transaction *Transaction) JSON {
 		data := transaction.toJSON()
 		data["fees"] = transaction.FeeKobo
 		return data

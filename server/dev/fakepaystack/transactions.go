@@ -1,10 +1,13 @@
 package fakepaystack
 
 import (
+	"cmp"
 	"encoding/json"
 	"net/http"
 	"net/mail"
 	"regexp"
+	"slices"
+	"strconv"
 	"strings"
 	"time"
 )
@@ -13,6 +16,7 @@ import (
 const (
 	RouteInitialize        = "POST /transaction/initialize"
 	RouteVerifyTransaction = "GET /transaction/verify/{reference}"
+	RouteListTransactions  = "GET /transaction"
 )
 
 var transactionReferencePattern = regexp.MustCompile(`^[A-Za-z0-9.=-]+$`)
@@ -32,7 +36,10 @@ type Transaction struct {
 	IsFeeHidden bool
 	CallbackURL string
 	CancelURL   string
+	CreatedAt   time.Time
 	PaidAt      *time.Time
+	// Domain replaces "test" when it is set.
+	Domain string
 
 	refunds   []*Refund
 	disputeID int64
@@ -40,7 +47,7 @@ type Transaction struct {
 
 func (t *Transaction) toJSON() JSON {
 	data := JSON{
-		"id": t.ID, "domain": "test", "reference": t.Reference, "status": t.Status, "amount": t.AmountKobo,
+		"id": t.ID, "domain": cmp.Or(t.Domain, "test"), "reference": t.Reference, "status": t.Status, "amount": t.AmountKobo,
 		"currency": t.Currency, "gateway_response": t.GatewayResponse, "paid_at": t.PaidAt, "fees": nil,
 		"channel": "card", "metadata": "", "authorization": JSON{}, "customer": JSON{"email": t.Email},
 	}
@@ -53,6 +60,7 @@ func (t *Transaction) toJSON() JSON {
 func (s *Server) registerTransactionRoutes() {
 	s.registerAPIRoute(RouteInitialize, s.initializeTransaction)
 	s.registerAPIRoute(RouteVerifyTransaction, s.verifyTransaction)
+	s.registerAPIRoute(RouteListTransactions, s.listTransactions)
 }
 
 func (s *Server) initializeTransaction(request *http.Request) response {
@@ -83,7 +91,7 @@ func (s *Server) initializeTransaction(request *http.Request) response {
 
 	s.transactions[input.Reference] = &Transaction{
 		ID: s.generateID(), Reference: input.Reference, Email: input.Email, Label: input.Label,
-		AmountKobo: input.Amount, Currency: input.Currency, Status: "abandoned",
+		AmountKobo: input.Amount, Currency: input.Currency, Status: "abandoned", CreatedAt: s.options.Clock.Now(),
 		GatewayResponse: "The transaction was not completed",
 		CallbackURL:     input.CallbackURL, CancelURL: input.Metadata.CancelAction,
 	}
@@ -100,4 +108,29 @@ func (s *Server) verifyTransaction(request *http.Request) response {
 		return buildError(http.StatusBadRequest, "transaction_not_found", "Transaction reference not found.")
 	}
 	return buildSuccess("Verification successful", transaction.toJSON())
+}
+
+// listTransactions returns a page of charges, newest first. The cursor is the id of a page's first row.
+func (s *Server) listTransactions(request *http.Request) response {
+	from, err := time.Parse(time.RFC3339, cmp.Or(request.FormValue("from"), time.Time{}.Format(time.RFC3339)))
+	if err != nil {
+		return buildError(http.StatusBadRequest, "invalid_params", "From must be a valid date")
+	}
+	status, cursor := request.FormValue("status"), int64(readQueryInt(request, "next", int(s.lastID.Load())))
+	var matches []*Transaction
+	for _, transaction := range s.transactions {
+		if (status == "" || transaction.Status == status) && !transaction.CreatedAt.Before(from) && transaction.ID <= cursor {
+			matches = append(matches, transaction)
+		}
+	}
+	slices.SortFunc(matches, func(first, second *Transaction) int { return cmp.Compare(second.ID, first.ID) })
+
+	pageSize := min(readQueryInt(request, "perPage", defaultPageSize), s.wallet.maxPageSize)
+	meta := JSON{"next": nil, "perPage": pageSize}
+	if len(matches) > pageSize {
+		meta["next"] = strconv.FormatInt(matches[pageSize].ID, 10)
+	}
+	result := buildPage(request, pageSize, matches, (*Transaction).toJSON)
+	result.body["meta"] = meta
+	return result
 }

@@ -12,7 +12,11 @@ import (
 	"ariya/internal/platform/clock"
 )
 
-const maxListedMessages = 100
+const (
+	// SMSGatewayToken is the only token that the fake SMS gateway accepts.
+	SMSGatewayToken   = "development"
+	maxListedMessages = 100
+)
 
 //go:embed outbox.html
 var pageSource string
@@ -41,9 +45,17 @@ func (o *Outbox) listRequestedMessages(request *http.Request) []Message {
 }
 
 func (o *Outbox) receiveSMS(response http.ResponseWriter, request *http.Request) {
+	if request.Header.Get("Authorization") != "Bearer "+SMSGatewayToken {
+		http.Error(response, "wrong bearer token", http.StatusUnauthorized)
+		return
+	}
 	var sms notify.SMS
 	if err := json.NewDecoder(request.Body).Decode(&sms); err != nil {
 		http.Error(response, err.Error(), http.StatusBadRequest)
+		return
+	}
+	if sms.To == "" {
+		http.Error(response, `field "to" is empty`, http.StatusBadRequest)
 		return
 	}
 	if err := o.recordMessage(Message{Channel: notify.ChannelSMS, Recipient: sms.To, Body: sms.Body}); err != nil {

@@ -30,6 +30,8 @@ var ownerByTable = map[string]string{
 	"bank_accounts":        "finance/payouts",
 	"payouts":              "finance/payouts",
 	"imported_settlements": "finance/settlements",
+	"settlement_imports":   "finance/settlements",
+	"settlement_rows":      "finance/settlements",
 	"settled_transactions": "finance/settlements",
 	"ledger_entries":       "finance/wallet",
 

@@ -77,20 +77,22 @@ func Start(toolsAddress, serverURL string) (*StandIns, error) {
 // BuildEnvironment returns the variables that configure a server to use these fakes.
 func (s *StandIns) BuildEnvironment(databaseURL, redisURL, redisNamespace string) map[string]string {
 	return map[string]string{
-		"PUBLIC_URL":          s.serverURL,
-		"AUTH_SECRET":         "development-only-secret-of-32-characters",
-		"DATABASE_URL":        databaseURL,
-		"REDIS_URL":           redisURL,
-		"REDIS_NAMESPACE":     redisNamespace,
-		"PAYSTACK_SECRET_KEY": PaystackSecretKey,
-		"PAYSTACK_BASE_URL":   s.ToolsURL + "/paystack",
-		"SMS_GATEWAY_URL":     s.ToolsURL + "/sms",
-		"SMTP_HOST":           "127.0.0.1",
-		"SMTP_PORT":           strconv.Itoa(s.smtpPort),
-		"MAIL_FROM":           "Ariya <hello@example.com>",
-		"TERMS_URL":           "https://ariya.example/terms",
-		"PRIVACY_URL":         "https://ariya.example/privacy",
-		"SUPPORT_URL":         "mailto:support@ariya.example",
+		"PUBLIC_URL":              s.serverURL,
+		"AUTH_SECRET":             "development-only-secret-of-32-characters",
+		"DATABASE_URL":            databaseURL,
+		"REDIS_URL":               redisURL,
+		"REDIS_NAMESPACE":         redisNamespace,
+		"PAYSTACK_SECRET_KEY":     PaystackSecretKey,
+		"PAYSTACK_ALLOW_TEST_KEY": "true",
+		"PAYSTACK_BASE_URL":       s.ToolsURL + "/paystack",
+		"SMS_GATEWAY_URL":         s.ToolsURL + "/sms",
+		"SMS_GATEWAY_TOKEN":       outbox.SMSGatewayToken,
+		"SMTP_HOST":               "127.0.0.1",
+		"SMTP_PORT":               strconv.Itoa(s.smtpPort),
+		"MAIL_FROM":               "Ariya <hello@example.com>",
+		"TERMS_URL":               "https://ariya.example/terms",
+		"PRIVACY_URL":             "https://ariya.example/privacy",
+		"SUPPORT_URL":             "mailto:support@ariya.example",
 	}
 }
 

@@ -69,7 +69,9 @@ type services struct {
 
 // createServices creates every service, each after the ones that it depends on.
 func createServices(cfg config.Config, r *resources) *services {
-	paystackClient := paystack.NewClient(cfg.PaystackBaseURL, cfg.PaystackSecretKey)
+	paystackClient := paystack.NewClient(cfg.PaystackBaseURL, cfg.PaystackSecretKey, &paystack.Pacer{
+		Redis: r.redisClient, Namespace: cfg.RedisNamespace, Clock: r.clock, CheckoutsPerMinute: cfg.CheckoutsPerMinute,
+	})
 	s := &services{}
 
 	s.notify = &notify.Service{
@@ -86,10 +88,10 @@ func createServices(cfg config.Config, r *resources) *services {
 		PublicURL: cfg.PublicURL, PayerEmailDomain: cfg.PayerEmailDomain, CheckoutsPerMinute: cfg.CheckoutsPerMinute, SweepInterval: cfg.SweepInterval,
 		Events: s.events, Notify: s.notify, Wallet: s.wallet,
 	}
-	s.settlements = &settlements.Service{DB: r.db, Logger: r.logger, Paystack: paystackClient, Wallet: s.wallet}
+	s.settlements = &settlements.Service{DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Paystack: paystackClient, Wallet: s.wallet}
 	s.payouts = &payouts.Service{
 		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Paystack: paystackClient,
-		Events: s.events, Notify: s.notify, Wallet: s.wallet,
+		Auth: s.auth, Events: s.events, Notify: s.notify, Wallet: s.wallet,
 	}
 	s.statements = &statements.Service{DB: r.db, Clock: r.clock, Logger: r.logger, Events: s.events}
 	s.webhooks = &webhooks.Service{

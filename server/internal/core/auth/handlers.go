@@ -58,6 +58,14 @@ func (h Handler) AddContact(ctx context.Context, request api.AddContactRequestOb
 	return api.AddContact200JSONResponse(toUserResponse(user)), nil
 }
 
+func (h Handler) VerifyFreshCode(ctx context.Context, request api.VerifyFreshCodeRequestObject) (api.VerifyFreshCodeResponseObject, error) {
+	destination, err := contact.Parse(request.Body.Phone, request.Body.Email)
+	if err != nil {
+		return nil, err
+	}
+	return api.VerifyFreshCode204Response{}, h.Service.VerifyFreshCode(ctx, destination, request.Body.Code)
+}
+
 func toUserResponse(user User) api.User {
 	return api.User{
 		ID: user.ID, DisplayName: user.DisplayName, Phone: user.Phone, Email: user.Email,

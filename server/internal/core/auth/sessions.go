@@ -21,6 +21,8 @@ type session struct {
 	ID        uuid.UUID
 	UserID    uuid.UUID
 	ExpiresAt time.Time
+	// VerifiedAt is when the user last entered a code in this session.
+	VerifiedAt *time.Time
 }
 
 type caller struct {
@@ -51,7 +53,8 @@ func (s *Service) SignIn(ctx context.Context, destination contact.Contact, code 
 	if err != nil {
 		return User{}, "", err
 	}
-	newSession := session{ID: uuid.New(), UserID: user.ID, ExpiresAt: s.Clock.Now().Add(sessionLifetime)}
+	now := s.Clock.Now()
+	newSession := session{ID: uuid.New(), UserID: user.ID, ExpiresAt: now.Add(sessionLifetime), VerifiedAt: &now}
 	if err := db.Create(&newSession).Error; err != nil {
 		return User{}, "", err
 	}

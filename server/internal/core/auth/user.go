@@ -70,6 +70,10 @@ func (s *Service) AddContact(ctx context.Context, destination contact.Contact, c
 	if current != nil {
 		return User{}, apperror.Conflict("contact_exists", "Your account already has a verified "+column+".")
 	}
+	// Otherwise anyone holding the phone could add their own contact and receive fresh codes there.
+	if err := s.RequireFreshCode(ctx); err != nil {
+		return User{}, err
+	}
 	if err := s.ConsumeCode(ctx, destination, code); err != nil {
 		return User{}, err
 	}

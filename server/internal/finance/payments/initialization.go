@@ -3,6 +3,7 @@ package payments
 import (
 	"context"
 	"errors"
+	"fmt"
 	"strings"
 	"time"
 
@@ -13,6 +14,8 @@ import (
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/idempotency"
+	"ariya/internal/platform/money"
+	"ariya/internal/platform/text"
 )
 
 // initializationTimeout covers the call to Paystack and the write of its result.
@@ -32,9 +35,9 @@ func (s *Service) initializeCheckout(ctx context.Context, order Order, payment P
 		CancelURL:   s.BuildReceiptURL(payment.ID) + "/cancel",
 	})
 	if err != nil {
-		return Payment{}, apperror.ProviderFailed(
-			"We couldn’t reach Paystack, and you haven’t been charged. Please try again.",
-			errors.Join(err, s.abandonCheckout(ctx, order, payment)))
+		refusal := s.toCheckoutError(payment, err)
+		refusal.Cause = errors.Join(err, s.abandonCheckout(ctx, order, payment))
+		return Payment{}, refusal
 	}
 
 	update := s.DB.WithContext(ctx).Model(&payment).Where("status <> 'failed'").Update("checkout_url", checkoutURL)
@@ -46,6 +49,26 @@ func (s *Service) initializeCheckout(ctx context.Context, order Order, payment P
 	}
 	payment.CheckoutURL = checkoutURL
 	return payment, nil
+}
+
+// toCheckoutError tells the payer why Paystack created no checkout, and what they can do about it.
+func (s *Service) toCheckoutError(payment Payment, err error) *apperror.Error {
+	switch {
+	case paystack.HasCode(err, paystack.CodeInvalidEmail) && payment.PayerEmail != nil:
+		return apperror.InvalidField("payerEmail", "Paystack doesn’t accept this email address. Check it or use another.")
+	case paystack.HasCode(err, paystack.CodeInvalidAmount):
+		return apperror.Invalid("Paystack can’t take a payment of " + money.FormatNaira(payment.AmountKobo) + ". Try a different amount.")
+	case errors.Is(err, paystack.ErrBudgetExhausted):
+		return apperror.RateLimited(fmt.Sprintf(
+			"So many people are paying that Ariya has reached its limit of %s payments a minute. Try again in a moment.",
+			text.FormatCount(paystack.CheckoutLimitFactor*s.CheckoutsPerMinute)))
+	case paystack.IsRateLimited(err):
+		return apperror.ProviderFailed("Paystack is busy, and you haven’t been charged. Try again in a moment.", err)
+	case paystack.IsRejected(err):
+		return apperror.ProviderFailed("Paystack couldn’t start this payment, and you haven’t been charged. Please try again later.", err)
+	default:
+		return apperror.ProviderFailed("We couldn’t reach Paystack, and you haven’t been charged. Please try again.", err)
+	}
 }
 
 // choosePayerEmail makes up an address when the payer gave none, because Paystack requires one.

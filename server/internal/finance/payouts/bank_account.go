@@ -64,7 +64,7 @@ func (s *Service) ResolveBankAccount(ctx context.Context, hostID uuid.UUID, inpu
 	return Recipient{BankCode: input.BankCode, BankName: bankName, AccountNumber: input.AccountNumber, AccountName: accountName}, nil
 }
 
-// SetBankAccount resolves an account, makes it the destination of later payouts and tells the host.
+// SetBankAccount resolves an account, makes it the destination of later payouts and tells the host and co-hosts.
 func (s *Service) SetBankAccount(ctx context.Context, event events.Event, input api.BankAccountInput) (Recipient, error) {
 	recipient, err := s.ResolveBankAccount(ctx, event.HostID, input)
 	if err != nil {

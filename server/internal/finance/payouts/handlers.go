@@ -35,6 +35,9 @@ func (h Handler) SetBankAccount(ctx context.Context, request api.SetBankAccountR
 	if err != nil {
 		return nil, err
 	}
+	if err := h.Service.Auth.RequireFreshCode(ctx); err != nil {
+		return nil, err
+	}
 	recipient, err := h.Service.SetBankAccount(ctx, access.Event, *request.Body)
 	if err != nil {
 		return nil, err

@@ -17,8 +17,12 @@ import (
 	"ariya/internal/platform/money"
 )
 
-// MinAmountKobo is the smallest withdrawal.
-const MinAmountKobo = 1_000 * money.KoboPerNaira
+const (
+	// MinAmountKobo is the smallest withdrawal.
+	MinAmountKobo = 1_000 * money.KoboPerNaira
+	// MaxAmountKobo is Paystack's limit for one transfer.
+	MaxAmountKobo = 10_000_000 * money.KoboPerNaira
+)
 
 // RequestPayout debits the available balance and queues the transfer.
 func (s *Service) RequestPayout(ctx context.Context, event events.Event, amountKobo int64, idempotencyKey uuid.UUID) (Payout, error) {
@@ -92,6 +96,10 @@ func checkNoUnfundedRefund(tx *gorm.DB, eventID uuid.UUID) error {
 }
 
 func (s *Service) createPayout(tx *gorm.DB, payoutID, eventID uuid.UUID, amountKobo int64) (Payout, error) {
+	if amountKobo > MaxAmountKobo {
+		return Payout{}, apperror.InvalidField("amountKobo",
+			"You can withdraw up to "+money.FormatNaira(MaxAmountKobo)+" at a time. Withdraw that now and the rest straight after.")
+	}
 	recipient, err := FindRecipient(tx, eventID)
 	if err != nil {
 		return Payout{}, err
@@ -108,5 +116,8 @@ func (s *Service) createPayout(tx *gorm.DB, payoutID, eventID uuid.UUID, amountK
 		return Payout{}, err
 	}
 	database.RunAfterCommit(tx, func() { s.Jobs.EnqueueTask(CheckTaskName, payoutID) })
-	return payout, s.Wallet.DebitWithdrawal(tx, payout.toWithdrawal())
+	if err := s.Wallet.DebitWithdrawal(tx, payout.toWithdrawal()); err != nil {
+		return Payout{}, err
+	}
+	return payout, s.notifyPayoutRequested(tx, payout)
 }

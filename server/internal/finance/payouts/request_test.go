@@ -100,3 +100,16 @@ func TestNegativeWalletBlocksPayoutsFromTheHostsOtherEvents(t *testing.T) {
 
 	assert.Equal(t, "negative_wallet", f.Host.PostPayout(f.Event, testserver.GiftNetKobo).RequireError(http.StatusConflict).Code)
 }
+
+func TestWithdrawalOverPaystacksLimitIsRefusedWithTheLimit(t *testing.T) {
+	t.Parallel()
+	const limitKobo = 10_000_000_00
+	f := testserver.StartWithFundedWallet(t)
+	for range 11 {
+		f.PaySpray(apiclient.JSON{"amountKobo": 1_000_000_00})
+	}
+	f.SettlePayments()
+
+	assert.Contains(t, f.Host.PostPayout(f.Event, limitKobo+1).RequireError(http.StatusBadRequest).Message, "₦10,000,000")
+	assert.Equal(t, http.StatusCreated, f.Host.PostPayout(f.Event, limitKobo).Status)
+}

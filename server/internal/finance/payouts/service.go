@@ -7,6 +7,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
 	"ariya/internal/finance/paystack"
@@ -22,6 +23,7 @@ type Service struct {
 	Logger   *slog.Logger
 	Jobs     jobs.Queue
 	Paystack *paystack.Client
+	Auth     *auth.Service
 	Events   *events.Service
 	Notify   *notify.Service
 	Wallet   *wallet.Service

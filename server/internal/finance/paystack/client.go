@@ -12,6 +12,8 @@ import (
 	"net/url"
 	"strings"
 	"time"
+
+	"ariya/internal/platform/config"
 )
 
 const (
@@ -28,18 +30,28 @@ const (
 type Client struct {
 	baseURL    string
 	secretKey  string
+	pacer      *Pacer
 	httpClient *http.Client
 }
 
-// NewClient creates a client for the API at baseURL.
-func NewClient(baseURL, secretKey string) *Client {
+// NewClient creates a client for the API at baseURL. pacer may be nil.
+func NewClient(baseURL, secretKey string, pacer *Pacer) *Client {
 	transport := http.DefaultTransport.(*http.Transport).Clone()
 	transport.MaxIdleConnsPerHost = maxIdleConnections
 	return &Client{
 		baseURL:    strings.TrimSuffix(baseURL, "/"),
 		secretKey:  secretKey,
+		pacer:      pacer,
 		httpClient: &http.Client{Transport: transport, Timeout: requestTimeout},
 	}
+}
+
+// GetDomain returns the mode of the secret key as Paystack names it: "test" or "live".
+func (c *Client) GetDomain() string {
+	if config.IsPaystackTestKey(c.secretKey) {
+		return "test"
+	}
+	return "live"
 }
 
 // envelope is the body of a successful response.
@@ -59,6 +71,10 @@ func sendRequest[Data any](ctx context.Context, c *Client, method, path string, 
 	if err != nil {
 		return envelope[Data]{}, err
 	}
+	target := findEndpoint(method, path)
+	if err := c.pacer.admitRequest(ctx, target); err != nil {
+		return envelope[Data]{}, fmt.Errorf("call %s: %w", target, err)
+	}
 	response, err := c.httpClient.Do(request)
 	if err != nil {
 		// The URL can hold an account number, which must not reach the log.
@@ -68,6 +84,7 @@ func sendRequest[Data any](ctx context.Context, c *Client, method, path string, 
 		return envelope[Data]{}, fmt.Errorf("call Paystack: %w", err)
 	}
 	defer response.Body.Close()
+	c.pacer.recordResponse(ctx, target, response)
 	content, err := io.ReadAll(io.LimitReader(response.Body, maxResponseBytes))
 	if err != nil {
 		return envelope[Data]{}, fmt.Errorf("read Paystack response: %w", err)

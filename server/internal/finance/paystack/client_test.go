@@ -20,7 +20,7 @@ func createClientWithResponse(t *testing.T, status int, body string) *paystack.C
 		_, _ = io.WriteString(writer, body)
 	}))
 	t.Cleanup(server.Close)
-	return paystack.NewClient(server.URL, "sk_test_key")
+	return paystack.NewClient(server.URL, "sk_test_key", nil)
 }
 
 func TestUnknownReferenceIsNotFoundUnderEitherStatus(t *testing.T) {

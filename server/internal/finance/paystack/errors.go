@@ -37,3 +37,8 @@ func HasStatus(err error, statusCodes ...int) bool {
 func IsRejected(err error) bool {
 	return HasStatus(err, http.StatusBadRequest, http.StatusNotFound, http.StatusUnprocessableEntity)
 }
+
+// IsRateLimited reports whether Paystack or the Pacer refused the request for its rate. It had no effect.
+func IsRateLimited(err error) bool {
+	return errors.Is(err, ErrBudgetExhausted) || HasStatus(err, http.StatusTooManyRequests)
+}

@@ -13,28 +13,31 @@ const SettlementSuccess = "success"
 type Settlement struct {
 	ID     int64  `json:"id"`
 	Status string `json:"status"`
+	// GrossKobo is the sum of the transactions' amounts.
+	GrossKobo LenientInt `json:"total_processed"`
 }
 
 // ListSettlements returns every page of settlements.
 func (c *Client) ListSettlements(ctx context.Context) ([]Settlement, error) {
-	return listAllPages[Settlement](ctx, c, "/settlement")
-}
-
-// ListSettledTransactions returns every page of a settlement's transactions.
-func (c *Client) ListSettledTransactions(ctx context.Context, settlementID int64) ([]Transaction, error) {
-	return listAllPages[Transaction](ctx, c, fmt.Sprintf("/settlement/%d/transactions", settlementID))
-}
-
-func listAllPages[Row any](ctx context.Context, c *Client, path string) ([]Row, error) {
-	var rows []Row
+	var settlements []Settlement
 	for page := 1; ; page++ {
-		result, err := sendRequest[[]Row](ctx, c, http.MethodGet, fmt.Sprintf("%s?perPage=100&page=%d", path, page), nil)
+		rows, isLastPage, err := fetchPage[Settlement](ctx, c, "/settlement", page)
 		if err != nil {
 			return nil, err
 		}
-		rows = append(rows, result.Data...)
-		if page >= int(result.Meta.PageCount) {
-			return rows, nil
+		settlements = append(settlements, rows...)
+		if isLastPage {
+			return settlements, nil
 		}
 	}
+}
+
+// ListSettledTransactions returns one page of a settlement's transactions. The first page is 1.
+func (c *Client) ListSettledTransactions(ctx context.Context, settlementID int64, page int) (rows []Transaction, isLastPage bool, err error) {
+	return fetchPage[Transaction](ctx, c, fmt.Sprintf("/settlement/%d/transactions", settlementID), page)
+}
+
+func fetchPage[Row any](ctx context.Context, c *Client, path string, page int) (rows []Row, isLastPage bool, err error) {
+	result, err := sendRequest[[]Row](ctx, c, http.MethodGet, fmt.Sprintf("%s?perPage=100&page=%d", path, page), nil)
+	return result.Data, page >= int(result.Meta.PageCount), err
 }

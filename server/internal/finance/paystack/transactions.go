@@ -3,14 +3,22 @@ package paystack
 import (
 	"context"
 	"errors"
+	"iter"
 	"net/http"
 	"net/url"
+	"time"
 )
 
 // The outcomes of an attempt to pay.
 const (
 	TransactionFailed  = "failed"
 	TransactionSuccess = "success"
+)
+
+// The error codes of InitializeTransaction that Ariya tells apart.
+const (
+	CodeInvalidEmail  = "invalid_email_address"
+	CodeInvalidAmount = "invalid_amount"
 )
 
 // ErrTransactionNotFound reports a reference that Paystack does not know.
@@ -21,6 +29,8 @@ type Transaction struct {
 	ID        int64  `json:"id"`
 	Reference string `json:"reference"`
 	Status    string `json:"status"`
+	// Domain is "live", or "test" for a charge that moved no money.
+	Domain string `json:"domain"`
 	// AmountKobo is what the payer was charged.
 	AmountKobo int64  `json:"amount"`
 	Currency   string `json:"currency"`
@@ -82,4 +92,26 @@ func (c *Client) VerifyTransaction(ctx context.Context, reference string) (Trans
 		err = ErrTransactionNotFound
 	}
 	return result.Data, err
+}
+
+// ListSuccessfulTransactions yields the pages of successful charges from createdAfter on. An error ends the sequence.
+func (c *Client) ListSuccessfulTransactions(ctx context.Context, createdAfter time.Time) iter.Seq2[[]Transaction, error] {
+	return func(yield func([]Transaction, error) bool) {
+		query := url.Values{
+			"status": {TransactionSuccess}, "from": {createdAfter.UTC().Format(time.RFC3339)}, "use_cursor": {"true"},
+			// Paystack's OpenAPI file spells it per_page for this route, and perPage for the other lists.
+			"per_page": {"100"}, "perPage": {"100"},
+		}
+		for {
+			result, err := sendRequest[[]Transaction](ctx, c, http.MethodGet, "/transaction?"+query.Encode(), nil)
+			if err != nil {
+				yield(nil, err)
+				return
+			}
+			if !yield(result.Data, nil) || result.Meta.Next == "" {
+				return
+			}
+			query.Set("next", result.Meta.Next)
+		}
+	}
 }

@@ -7,26 +7,15 @@ import (
 	"slices"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"ariya/internal/finance/paystack"
 	"ariya/internal/platform/database"
 )
 
-type importedSettlement struct {
-	ID int64 `gorm:"primaryKey;autoIncrement:false"`
-}
-
-// settledTransaction waits for releaseSettledPayments, which needs the payment to be credited first.
-type settledTransaction struct {
-	ProviderRef string `gorm:"primaryKey"`
-	FeeKobo     *int64
-}
-
 // PollSettlements makes settled payments available. Paystack has no settlement webhook.
 func (s *Service) PollSettlements(ctx context.Context) error {
 	if err := s.importSettlements(ctx); err != nil {
-		s.Logger.Warn("settlement import failed; the next sweep retries", "error", err)
+		s.Logger.Warn("settlement import stopped; the next sweep resumes it", "error", err)
 	}
 	return s.releaseSettledPayments(ctx)
 }
@@ -44,29 +33,54 @@ func (s *Service) importSettlements(ctx context.Context) error {
 	var failures []error
 	for _, settlement := range settlements {
 		if settlement.Status == paystack.SettlementSuccess && !slices.Contains(importedIDs, settlement.ID) {
-			failures = append(failures, s.importSettlement(ctx, settlement.ID))
+			failures = append(failures, s.importSettlement(ctx, settlement))
 		}
 	}
 	return errors.Join(failures...)
 }
 
-func (s *Service) importSettlement(ctx context.Context, settlementID int64) error {
-	transactions, err := s.Paystack.ListSettledTransactions(ctx, settlementID)
+// importSettlement continues from the first page that is not stored yet.
+func (s *Service) importSettlement(ctx context.Context, settlement paystack.Settlement) error {
+	progress, err := s.findOrCreateImport(s.DB.WithContext(ctx), settlement.ID)
 	if err != nil {
-		return fmt.Errorf("list transactions of settlement %d: %w", settlementID, err)
+		return fmt.Errorf("start import of settlement %d: %w", settlement.ID, err)
 	}
-	rows := database.MapRows(transactions, func(transaction paystack.Transaction) settledTransaction {
-		return settledTransaction{ProviderRef: transaction.Reference, FeeKobo: transaction.FeeKobo}
-	})
-	skipExisting := clause.OnConflict{DoNothing: true}
-	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		claim := tx.Clauses(skipExisting).Create(&importedSettlement{ID: settlementID})
+	if progress.DueAt.After(s.Clock.Now()) {
+		return nil
+	}
+	for page := progress.NextPage; ; page++ {
+		hasMorePages, err := s.importPage(ctx, settlement, page)
+		if err != nil {
+			return fmt.Errorf("import page %d of settlement %d: %w", page, settlement.ID, err)
+		}
+		if !hasMorePages {
+			return nil
+		}
+	}
+}
+
+// importPage reports no more pages when another instance has stored page, which leaves the rest to that instance.
+func (s *Service) importPage(ctx context.Context, settlement paystack.Settlement, page int) (hasMorePages bool, err error) {
+	transactions, isLastPage, err := s.Paystack.ListSettledTransactions(ctx, settlement.ID, page)
+	if err != nil {
+		return false, err
+	}
+	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		claim := tx.Model(&settlementImport{ID: settlement.ID}).Where("next_page = ?", page).Update("next_page", page+1)
 		if claim.Error != nil {
 			return claim.Error
 		}
-		if claim.RowsAffected == 0 || len(rows) == 0 {
+		if claim.RowsAffected == 0 {
 			return nil
 		}
-		return tx.Clauses(skipExisting).Create(&rows).Error
+		if err := storeTransactions(tx, settlement.ID, transactions); err != nil {
+			return err
+		}
+		if isLastPage {
+			return s.finishImport(tx, settlement)
+		}
+		hasMorePages = true
+		return nil
 	})
+	return hasMorePages, err
 }

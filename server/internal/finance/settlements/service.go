@@ -8,11 +8,15 @@ import (
 
 	"ariya/internal/finance/paystack"
 	"ariya/internal/finance/wallet"
+	"ariya/internal/platform/clock"
+	"ariya/internal/platform/jobs"
 )
 
 // Service imports settlements.
 type Service struct {
 	DB       *gorm.DB
+	Clock    clock.Clock
+	Jobs     jobs.Queue
 	Logger   *slog.Logger
 	Paystack *paystack.Client
 	Wallet   *wallet.Service

@@ -62,18 +62,45 @@ func TestOldSettlementOnALaterPageIsReleasedWhenItSucceeds(t *testing.T) {
 	assert.Equal(t, testserver.Balances{AvailableKobo: 2 * testserver.GiftNetKobo}, f.GetBalances())
 }
 
-func TestSettlementIsReadAgainAfterOneOfItsPagesFails(t *testing.T) {
-	t.Parallel()
+// startWithTwoPages has two paid gifts, which a settlement lists on a page each.
+func startWithTwoPages(t *testing.T) testserver.WalletFixture {
 	f := testserver.StartWithWallet(t)
 	f.Paystack.SetMaxPageSize(1)
 	f.PayGift()
 	f.PayGift()
-	f.Paystack.InjectFault(fakepaystack.RouteListSettledTransactions, fakepaystack.FaultNone, fakepaystack.FaultServerError)
+	return f
+}
+
+func TestImportResumesAtThePageThatWasRateLimited(t *testing.T) {
+	t.Parallel()
+	f := startWithTwoPages(t)
+	f.Paystack.InjectFault(fakepaystack.RouteListSettledTransactions, fakepaystack.FaultNone, fakepaystack.FaultRateLimited)
 	f.SettlePayments()
 
+	f.Clock.Advance(time.Minute)
 	f.RunSweeps()
 
 	assert.Equal(t, testserver.Balances{AvailableKobo: 2 * testserver.GiftNetKobo}, f.GetBalances())
+	assert.Equal(t, 3, f.Paystack.CountRequests(fakepaystack.RouteListSettledTransactions))
+}
+
+func TestSettlementWhoseRowsDifferFromItsTotalIsReadAgain(t *testing.T) {
+	t.Parallel()
+	for name, listedIndexes := range map[string][]int{"missing row": {0}, "repeated row": {0, 0}} {
+		t.Run(name, func(t *testing.T) {
+			f := startWithTwoPages(t)
+			settlementID := f.Paystack.CreateSettlement("success")
+			f.Paystack.SetSettlementListing(settlementID, listedIndexes...)
+			f.RunSweeps()
+			require.Zero(t, f.CountRows("imported_settlements"))
+
+			f.Paystack.SetSettlementListing(settlementID)
+			f.Clock.Advance(time.Hour)
+			f.RunSweeps()
+
+			assert.Equal(t, testserver.Balances{AvailableKobo: 2 * testserver.GiftNetKobo}, f.GetBalances())
+		})
+	}
 }
 
 func TestImportedSettlementIsNotReadAgain(t *testing.T) {

@@ -2,6 +2,7 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 	"net/mail"
 	"net/url"
@@ -27,6 +28,7 @@ type Config struct {
 	SweepInterval    time.Duration `env:"SWEEP_INTERVAL" envDefault:"30s"`
 
 	PaystackSecretKey     string `env:"PAYSTACK_SECRET_KEY,notEmpty"`
+	PaystackAllowTestKey  bool   `env:"PAYSTACK_ALLOW_TEST_KEY"`
 	PaystackWebhookSecret string `env:"PAYSTACK_WEBHOOK_SECRET"`
 	PaystackBaseURL       string `env:"PAYSTACK_BASE_URL" envDefault:"https://api.paystack.co"`
 	PayerEmailDomain      string `env:"PAYER_EMAIL_DOMAIN"`
@@ -60,6 +62,10 @@ func Parse(variables map[string]string) (Config, error) {
 	if len(config.AuthSecret) < minAuthSecretLength {
 		return Config{}, fmt.Errorf("AUTH_SECRET must have at least %d characters", minAuthSecretLength)
 	}
+	if IsPaystackTestKey(config.PaystackSecretKey) && !config.PaystackAllowTestKey {
+		return Config{}, errors.New("PAYSTACK_SECRET_KEY is a test key, with which Paystack's public test card buys real passes; " +
+			"use a live key, or set PAYSTACK_ALLOW_TEST_KEY=true on a test deployment")
+	}
 	if config.SweepInterval <= 0 {
 		return Config{}, fmt.Errorf("SWEEP_INTERVAL must be positive, not %s", config.SweepInterval)
 	}
@@ -76,4 +82,9 @@ func Parse(variables map[string]string) (Config, error) {
 		_, config.PayerEmailDomain, _ = strings.Cut(sender.Address, "@")
 	}
 	return config, nil
+}
+
+// IsPaystackTestKey reports whether key is a secret or restricted key of Paystack's test mode.
+func IsPaystackTestKey(key string) bool {
+	return strings.HasPrefix(key, "sk_test_") || strings.HasPrefix(key, "rk_test_")
 }

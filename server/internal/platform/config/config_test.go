@@ -15,7 +15,7 @@ func buildRequiredVariables() map[string]string {
 		"REDIS_URL":           "redis://127.0.0.1",
 		"PUBLIC_URL":          "https://ariya.example/",
 		"AUTH_SECRET":         "0123456789abcdef0123456789abcdef",
-		"PAYSTACK_SECRET_KEY": "sk_test_key",
+		"PAYSTACK_SECRET_KEY": "sk_live_key",
 		"SMTP_HOST":           "127.0.0.1",
 		"MAIL_FROM":           "Ariya <hello@mail.ariya.example>",
 	}
@@ -52,4 +52,26 @@ func TestPayerEmailDomainDefaultsToTheDomainOfMailFrom(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, "mail.ariya.example", cfg.PayerEmailDomain)
+}
+
+func TestPaystackTestKeyIsRefused(t *testing.T) {
+	t.Parallel()
+	for _, key := range []string{"sk_test_key", "rk_test_key"} {
+		variables := buildRequiredVariables()
+		variables["PAYSTACK_SECRET_KEY"] = key
+
+		_, err := config.Parse(variables)
+
+		assert.ErrorContains(t, err, "PAYSTACK_ALLOW_TEST_KEY")
+	}
+}
+
+func TestPaystackTestKeyCanBeAllowed(t *testing.T) {
+	t.Parallel()
+	variables := buildRequiredVariables()
+	variables["PAYSTACK_SECRET_KEY"], variables["PAYSTACK_ALLOW_TEST_KEY"] = "sk_test_key", "true"
+
+	_, err := config.Parse(variables)
+
+	assert.NoError(t, err)
 }
