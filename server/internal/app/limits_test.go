@@ -54,14 +54,12 @@ func readResidentMegabytes(t *testing.T, process *testserver.Process) int {
 	return kilobytes / 1024
 }
 
-func TestEachSizeLimitIsNamedAndRefusedInBoundedMemory(t *testing.T) {
-	t.Parallel()
-	deployment := testserver.StartDeployment(t)
-	f := deployment.CreateEventFixture()
+// sendOversizedInputs exceeds each size limit, and returns the responses by the limit's value.
+func sendOversizedInputs(t *testing.T, f testserver.EventFixture) map[string]apiclient.Response {
 	importPath := f.BuildPath("/guests/import")
 	scan := apiclient.BuildScan(f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Adé"}), f.Clock.Now())
 
-	responsesByLimit := map[string]apiclient.Response{
+	return map[string]apiclient.Response{
 		"50,000":        f.Host.PostFile(importPath, "guests.csv", []byte("Name\n"+strings.Repeat("Adé\n", 2_000_000))),
 		"10 MB":         f.Host.PostFile(importPath, "guests.csv", make([]byte, 10<<20+1)),
 		"100 MB":        f.Host.PostFile(importPath, "guests.xlsx", buildExpandingWorkbook(t, 201)),
@@ -69,11 +67,22 @@ func TestEachSizeLimitIsNamedAndRefusedInBoundedMemory(t *testing.T) {
 		"1 MB":          f.Host.Post("/events", apiclient.JSON{"title": strings.Repeat("a", 1<<20)}),
 		"1,000":         f.Host.Post("/checkins/sync", f.Host.BuildScanBatch(f.Event, slices.Repeat([]api.ScanUpload{scan}, 1001)...)),
 	}
+}
 
-	for limit, response := range responsesByLimit {
+func TestOversizedInputIsRefusedWithItsLimit(t *testing.T) {
+	t.Parallel()
+	for limit, response := range sendOversizedInputs(t, testserver.StartDeployment(t).CreateEventFixture()) {
 		assert.Contains(t, []int{http.StatusBadRequest, http.StatusRequestEntityTooLarge}, response.Status, limit)
 		assert.Contains(t, string(response.Body), limit)
 	}
+}
+
+func TestOversizedInputIsNotExpandedInMemory(t *testing.T) {
+	t.Parallel()
+	deployment := testserver.StartDeployment(t)
+
+	sendOversizedInputs(t, deployment.CreateEventFixture())
+
 	assert.Less(t, readResidentMegabytes(t, deployment.Process), maxResidentMegabytes)
 }
 

@@ -6,12 +6,29 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"ariya/dev/apiclient"
 	"ariya/dev/testserver"
 )
 
-func TestLogHoldsNoCodeTokenSecretPhoneOrAccountNumber(t *testing.T) {
+func TestLogHoldsNoSignInCode(t *testing.T) {
+	t.Parallel()
+	deployment := testserver.StartDeployment(t)
+	phone := *deployment.CreateAccount().User.Phone
+	code := deployment.Outbox.FindCode(phone)
+	require.Len(t, code, 6)
+	deployment.Public.Post("/auth/verify", apiclient.JSON{"phone": phone, "code": code}) // A second use is refused.
+
+	// The log is complete only once the process has exited.
+	require.NoError(t, deployment.Process.Process.Kill())
+	require.Error(t, deployment.Process.Wait())
+
+	// The word boundaries exclude the digits of a timestamp.
+	assert.NotRegexp(t, `\b`+code+`\b`, deployment.Process.Log.String())
+}
+
+func TestLogHoldsNoTokenSecretPhoneOrAccountNumber(t *testing.T) {
 	t.Parallel()
 	const guestPhone, accountNumber = "+2348031234567", "0123454821"
 	deployment := testserver.StartDeployment(t, frequentSweeps)
@@ -33,7 +50,7 @@ func TestLogHoldsNoCodeTokenSecretPhoneOrAccountNumber(t *testing.T) {
 	f.WaitUntil("the failed request is logged", func() bool { return strings.Contains(deployment.Process.Log.String(), "request failed") })
 
 	for _, secret := range []string{
-		guestPhone[4:], (*f.Host.User.Phone)[4:], accountNumber, f.Outbox.FindCode(*f.Host.User.Phone) + " is",
+		guestPhone[4:], (*f.Host.User.Phone)[4:], accountNumber,
 		f.Host.Token, path.Base(guest.InviteURL), path.Base(bigScreenURL), checkout.PaymentID.String(),
 		f.Host.GetScannerList(f.Event, 0).EventSecret, f.Environment["AUTH_SECRET"], f.Environment["PAYSTACK_SECRET_KEY"],
 	} {

@@ -15,9 +15,10 @@ import (
 	"ariya/internal/platform/money"
 )
 
-// runWedding leaves 4 passes for 7 people, of which 2 passes and 3 people are checked in.
+// startWedding returns an event with 4 passes for 7 people, of which 2 passes and 3 people are checked in.
 // It collects ₦61,500: ₦1,500 of sprays, ₦10,000 of tickets with one refunded, ₦5,000 for a fund and ₦45,000 for an item.
-func runWedding(f testserver.EventFixture) {
+func startWedding(t *testing.T) testserver.EventFixture {
+	f := testserver.StartWithEvent(t)
 	family := f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Adé", "maxPartySize": 3})
 	single := f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Bísí"})
 	removed := f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Chidi"})
@@ -39,6 +40,7 @@ func runWedding(f testserver.EventFixture) {
 	f.Host.UploadScans(f.Event, partialScan, apiclient.BuildScan(single, f.Clock.Now()), apiclient.BuildScan(removed, f.Clock.Now()))
 	f.Host.UploadScans(f.Event, apiclient.BuildScan(single, f.Clock.Now()))
 	f.Host.Delete(apiclient.BuildGuestPath(removed)).RequireSuccess()
+	return f
 }
 
 // readExportColumn returns the cells of one column of a CSV export that are not empty.
@@ -75,38 +77,139 @@ func countScannerGuests(f testserver.EventFixture) (confirmedCount, checkedInCou
 	return confirmedCount, checkedInCount
 }
 
-func assertAllEqual[Figure int | int64](t *testing.T, name string, expected Figure, actualFigures ...Figure) {
-	t.Helper()
-	assert.Equal(t, slices.Repeat([]Figure{expected}, len(actualFigures)), actualFigures, name)
+func getDashboard(f testserver.EventFixture) api.Dashboard {
+	return apiclient.Decode[api.Dashboard](f.Host.Get(f.BuildPath("/dashboard")))
 }
 
-func TestEveryScreenAndExportAgreesOnEveryNumber(t *testing.T) {
+func assertAllEqual[Figure int | int64](t *testing.T, expected Figure, figuresBySource map[string]Figure) {
+	t.Helper()
+	for source, actual := range figuresBySource {
+		assert.Equal(t, expected, actual, source)
+	}
+}
+
+func TestEverySourceAgreesOnTheGuestCount(t *testing.T) {
 	t.Parallel()
-	f := testserver.StartWithEvent(t)
-	runWedding(f)
+	f := startWedding(t)
 
-	center, charts, wallet := getCommandCenter(f), getAnalytics(f), f.Host.GetWallet(f.Event)
-	dashboard := apiclient.Decode[api.Dashboard](f.Host.Get(f.BuildPath("/dashboard")))
-	scannerConfirmedCount, scannerCheckedInCount := countScannerGuests(f)
-	countListed := func(filter string) int { return len(f.Host.ListGuests(f.Event, "filter="+filter)) }
-	readGuestColumn := func(header string) []string { return readExportColumn(t, f, "/guests/export", header) }
+	assertAllEqual(t, 6, map[string]int{
+		"guest list": len(f.Host.ListGuests(f.Event, "filter=all")),
+		"dashboard":  getDashboard(f).Guests.All,
+		"analytics":  getAnalytics(f).Guests.All,
+		"export":     len(readExportColumn(t, f, "/guests/export", "Reply")),
+	})
+}
+
+func TestEverySourceAgreesOnTheConfirmedCount(t *testing.T) {
+	t.Parallel()
+	f := startWedding(t)
+	scannerCount, _ := countScannerGuests(f)
+
+	assertAllEqual(t, 4, map[string]int{
+		"guest list":     len(f.Host.ListGuests(f.Event, "filter=accepted")),
+		"scanner":        scannerCount,
+		"command center": getCommandCenter(f).ConfirmedCount,
+		"dashboard":      getDashboard(f).Guests.Accepted,
+		"analytics":      sumBuckets(getAnalytics(f).Acceptances),
+	})
+}
+
+func TestEverySourceAgreesOnTheCheckedInCount(t *testing.T) {
+	t.Parallel()
+	f := startWedding(t)
+	_, scannerCount := countScannerGuests(f)
+
+	assertAllEqual(t, 2, map[string]int{
+		"guest list":     len(f.Host.ListGuests(f.Event, "filter=checked_in")),
+		"scanner":        scannerCount,
+		"command center": getCommandCenter(f).CheckedInCount,
+		"dashboard":      getDashboard(f).Guests.CheckedIn,
+		"analytics":      sumBuckets(getAnalytics(f).CheckIns),
+		"export":         len(readExportColumn(t, f, "/guests/export", "Checked in (WAT)")),
+	})
+}
+
+func TestEverySourceAgreesOnTheNoShowCount(t *testing.T) {
+	t.Parallel()
+	f := startWedding(t)
+
+	assertAllEqual(t, 2, map[string]int{
+		"guest list":     len(f.Host.ListGuests(f.Event, "filter=no_show")),
+		"command center": getCommandCenter(f).NoShowCount,
+		"analytics":      getAnalytics(f).Guests.NoShow,
+	})
+}
+
+func TestEverySourceAgreesOnTheAttendance(t *testing.T) {
+	t.Parallel()
+	f := startWedding(t)
+
+	assertAllEqual(t, 3, map[string]int{
+		"command center": getCommandCenter(f).AttendanceCount,
+		"analytics":      getAnalytics(f).Guests.AdmittedPeople,
+		"export":         int(sumCells(t, readExportColumn(t, f, "/guests/export", "Admitted")...) / 100),
+	})
+}
+
+func TestEverySourceAgreesOnTheTicketsSold(t *testing.T) {
+	t.Parallel()
+	f := startWedding(t)
+
+	assertAllEqual(t, 1, map[string]int{
+		"dashboard": getDashboard(f).TicketsSold,
+		"analytics": getAnalytics(f).Tiers[0].Sold,
+	})
+}
+
+func TestEverySourceAgreesOnTheAmountCollected(t *testing.T) {
+	t.Parallel()
+	f := startWedding(t)
+	var revenueKobo int64
+	for _, source := range getAnalytics(f).Revenue {
+		revenueKobo += source.CollectedKobo
+	}
+
+	assertAllEqual(t, 61_500_00, map[string]int64{
+		"wallet":         f.Host.GetWallet(f.Event).CollectedKobo,
+		"command center": getCommandCenter(f).CollectedKobo,
+		"analytics":      getAnalytics(f).CollectedKobo,
+		"revenue chart":  revenueKobo,
+	})
+}
+
+func TestEverySourceAgreesOnTheAmountSprayed(t *testing.T) {
+	t.Parallel()
+	f := startWedding(t)
+
+	assertAllEqual(t, 1_500_00, map[string]int64{
+		"command center": getCommandCenter(f).SprayedKobo,
+		"dashboard":      getDashboard(f).SprayedKobo,
+		"revenue chart":  getAnalytics(f).Revenue[1].CollectedKobo,
+	})
+}
+
+func TestEverySourceAgreesOnTheAmountGifted(t *testing.T) {
+	t.Parallel()
+	f := startWedding(t)
+	dashboard := getDashboard(f)
+
+	assertAllEqual(t, 51_500_00, map[string]int64{
+		"dashboard": dashboard.SprayedKobo + dashboard.GiftedKobo,
+		"board":     *f.Host.GetBoard(f.Event).TotalKobo,
+		"gift list": sumCells(t, readExportColumn(t, f, "/wallet/gift-list", "Amount (NGN)")...),
+	})
+}
+
+func TestEverySourceAgreesOnTheBalance(t *testing.T) {
+	t.Parallel()
+	f := startWedding(t)
+	wallet := f.Host.GetWallet(f.Event)
 	balances := readExportColumn(t, f, "/wallet/statement", "Balance (NGN)")
-	revenue := charts.Revenue
 
-	assertAllEqual(t, "guests", 6, countListed("all"), dashboard.Guests.All, charts.Guests.All, len(readGuestColumn("Reply")))
-	assertAllEqual(t, "confirmed", 4, countListed("accepted"), scannerConfirmedCount, center.ConfirmedCount,
-		dashboard.Guests.Accepted, sumBuckets(charts.Acceptances))
-	assertAllEqual(t, "checked in", 2, countListed("checked_in"), scannerCheckedInCount, center.CheckedInCount,
-		dashboard.Guests.CheckedIn, sumBuckets(charts.CheckIns), len(readGuestColumn("Checked in (WAT)")))
-	assertAllEqual(t, "no-shows", 2, countListed("no_show"), center.NoShowCount, charts.Guests.NoShow)
-	assertAllEqual(t, "attendance", 3, center.AttendanceCount, charts.Guests.AdmittedPeople, int(sumCells(t, readGuestColumn("Admitted")...)/100))
-	assertAllEqual(t, "tickets sold", 1, dashboard.TicketsSold, charts.Tiers[0].Sold)
-	assertAllEqual(t, "collected", 61_500_00, wallet.CollectedKobo, center.CollectedKobo, charts.CollectedKobo,
-		revenue[0].CollectedKobo+revenue[1].CollectedKobo+revenue[2].CollectedKobo+revenue[3].CollectedKobo)
-	assertAllEqual(t, "sprayed", 1_500_00, center.SprayedKobo, dashboard.SprayedKobo, revenue[1].CollectedKobo)
-	assertAllEqual(t, "gifts", 51_500_00, dashboard.SprayedKobo+dashboard.GiftedKobo, *f.Host.GetBoard(f.Event).TotalKobo,
-		sumCells(t, readExportColumn(t, f, "/wallet/gift-list", "Amount (NGN)")...))
-	assertAllEqual(t, "balance", wallet.CollectedKobo-wallet.FeeKobo-wallet.RefundedKobo, wallet.PendingKobo, sumCells(t, balances[len(balances)-1]))
+	assertAllEqual(t, wallet.CollectedKobo-wallet.FeeKobo-wallet.RefundedKobo, map[string]int64{
+		"wallet":    wallet.PendingKobo,
+		"statement": sumCells(t, balances[len(balances)-1]),
+	})
 }
 
 func sumBuckets(series api.TimeSeries) int {

@@ -1,0 +1,64 @@
+package app_test
+
+import (
+	"net/http"
+	"net/url"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"ariya/dev/apiclient"
+	"ariya/dev/testserver"
+)
+
+// listValidForms returns, by path, the fields of a submission that each guest form accepts.
+func listValidForms(f testserver.EventFixture) map[string]map[string]string {
+	f.UpdateEvent(apiclient.JSON{"visibility": "public", "endAt": f.Clock.Now().AddDate(0, 1, 0)})
+	sprayPath, eventPath := "/s/"+f.GetSpraySlug(), "/e/"+f.Event.ID.String()
+	invitationPath := "/i/" + apiclient.GetInviteToken(f.AddGuest())
+	fundPath := sprayPath + "/funds/" + f.Host.CreateFund(f.Event, nil).ID.String()
+	itemPath := sprayPath + "/items/" + f.Host.CreateRegistryItem(f.Event, apiclient.JSON{"quantity": 100}).ID.String()
+	ticketPath := eventPath + "/tickets/" + f.Host.CreateTicketTier(f.Event, apiclient.JSON{"quantity": 1000}).ID.String() + "?quantity=2"
+	notesPath := "/p/" + f.PaySpray(nil).PaymentID.String() + "/notes"
+
+	return map[string]map[string]string{
+		sprayPath:              {"amount": "", "preset": "1000", "displayName": "Tola", "anonymous": "", "message": "Congratulations"},
+		fundPath:               {"amount": "", "preset": "5000", "displayName": "Tola", "message": "Congratulations"},
+		itemPath:               {"quantity": "1", "displayName": "Tola", "message": "Congratulations", "payerEmail": "tola@example.com"},
+		ticketPath:             {"buyerName": "Tola", "buyerPhone": "08035550199", "payerEmail": "tola@example.com", "attendeeNames.1": "Bísí"},
+		notesPath:              {"thrownCount": "1"},
+		invitationPath:         {"rsvp": "accepted", "partySize": "2"},
+		eventPath + "/request": {"name": "Tola", "contact": "visitor@example.com", "code": ""},
+		"/account/delete":      {"contact": "user@example.com", "code": ""},
+	}
+}
+
+// buildForm adds a new idempotency key, without which a checkout form is refused before its fields are read.
+func buildForm(fields map[string]string) url.Values {
+	form := url.Values{"idempotencyKey": {uuid.NewString()}}
+	for name, value := range fields {
+		form.Set(name, value)
+	}
+	return form
+}
+
+func TestMalformedFormFieldIsNeverAServerError(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+
+	for path, fields := range listValidForms(f) {
+		for name := range buildForm(fields) {
+			f.Clock.Advance(time.Hour) // No rate limit may answer in place of the parser.
+			response := f.Public.PostForm(path, buildForm(fields))
+			require.Less(t, response.Status, http.StatusBadRequest, "the valid form of %s is refused", path)
+
+			for _, text := range malformedTexts {
+				form := buildForm(fields)
+				form.Set(name, text)
+				assertNoServerError(t, f.Public.PostForm(path, form), path, name, text)
+			}
+		}
+	}
+}
