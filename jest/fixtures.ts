@@ -1,3 +1,5 @@
+import rulesByStatus from '../server/testdata/event-actions.json';
+
 export const session = {
   token: 'session-token',
   user: {
@@ -46,6 +48,7 @@ export function buildEvent(overrides = {}) {
     createdAt: '2027-01-01T09:00:00Z',
     role: 'host',
     permissions: hostPermissions,
+    ...rulesByStatus[overrides.status ?? 'published'],
     ...overrides,
   };
 }

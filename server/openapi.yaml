@@ -168,6 +168,7 @@ paths:
     patch:
       operationId: updateEvent
       summary: Edit an event that has not ended
+      description: A new `startAt` moves the sales windows, and the schedule unless the request has one. The schedule is sorted by time.
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -876,6 +877,7 @@ paths:
     post:
       operationId: addStaff
       summary: Assign a role to a phone number or an email address, with or without an account
+      description: A number that SMS cannot reach could not sign in, and is refused with `sms_unavailable`.
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -1362,8 +1364,8 @@ paths:
   /me/contacts:
     post:
       operationId: addContact
-      summary: Verify a second contact with a code from `/auth/code`
-      description: Needs a fresh code for the first contact; see `/me/verification`.
+      summary: Add or replace the phone number or email address, with a code from `/auth/code`
+      description: Needs a fresh code for a current contact; see `/me/verification`.
       requestBody:
         required: true
         content:
@@ -1789,6 +1791,7 @@ components:
         publicSlug: {type: string}
         giftUrl: {type: string, description: "The QR code's target: the featured fund's page, or else the spray page."}
         isGiftingOpen: {type: boolean, description: Whether the page at `giftUrl` accepts gifts.}
+        restriction: {$ref: '#/components/schemas/Restriction'}
         isSprayingOpen: {type: boolean}
         hideAmounts: {type: boolean}
         hideLeaderboard: {type: boolean}
@@ -1939,7 +1942,7 @@ components:
         fields: {type: object, additionalProperties: {type: string}}
     Event:
       type: object
-      required: [id, hostId, title, type, startAt, endAt, venue, description, invitationMessage, schedule, coverPattern, themeColor, visibility, requireApproval, requireTicket, status, currency, createdAt, role, permissions]
+      required: [id, hostId, title, type, startAt, endAt, venue, description, invitationMessage, schedule, coverPattern, themeColor, visibility, requireApproval, requireTicket, status, currency, createdAt, role, permissions, allowedActions, restriction]
       properties:
         id: {type: string, format: uuid}
         hostId: {type: string, format: uuid}
@@ -1963,6 +1966,31 @@ components:
         createdAt: {type: string, format: date-time}
         role: {$ref: '#/components/schemas/Role'}
         permissions: {type: array, items: {$ref: '#/components/schemas/Permission'}}
+        responsibility: {type: string, description: 'What the caller does as staff. Only `GET /events/{id}` returns it.'}
+        allowedActions: {type: array, items: {$ref: '#/components/schemas/EventAction'}}
+        restriction: {$ref: '#/components/schemas/Restriction'}
+    EventAction:
+      type: string
+      description: Something that an event's status and the time permit or refuse, whatever the caller's role.
+      enum:
+        - publish
+        - start
+        - end
+        - cancel
+        - edit
+        - show_to_guests
+        - invite
+        - announce
+        - reply
+        - request
+        - sell_tickets
+        - issue_tickets
+        - spray
+        - give
+        - credit_gifts
+        - scan
+        - record_scans
+        - count_no_shows
     EventInput:
       type: object
       description: Creating an event requires `title`, `type`, `startAt` and `endAt`.
@@ -2341,7 +2369,7 @@ components:
     RefundStatus: {type: string, enum: [awaiting_funds, requested, processing, needs_attention, processed, failed]}
     RefusalReason:
       type: string
-      enum: [sold_out, event_cancelled, host_deleted, not_approved]
+      enum: [sold_out, event_cancelled, event_ended, host_deleted, not_approved]
       description: Why a succeeded payment bought nothing and is being refunded.
     Registry:
       type: object
@@ -2354,6 +2382,7 @@ components:
         publicSlug: {type: string}
         registryUrl: {type: string}
         isOpen: {type: boolean}
+        restriction: {$ref: '#/components/schemas/Restriction'}
         presetsKobo: {type: array, description: Suggested contributions., items: {type: integer, format: int64}}
         minKobo: {type: integer, format: int64, description: The smallest contribution.}
         maxKobo: {type: integer, format: int64, description: The largest contribution.}
@@ -2434,6 +2463,16 @@ components:
         rsvp: {$ref: '#/components/schemas/Rsvp'}
         partySize: {title: The party size, type: integer, minimum: 1, maximum: 100}
     ReportReason: {title: The reason, type: string, enum: [scam, offensive, spam, other]}
+    Restriction:
+      type: object
+      description: Why an action is refused now.
+      required: [code, reason, isTemporary]
+      properties:
+        code:
+          type: string
+          enum: [event_draft, event_published, event_live, end_time_passed, event_ended, event_cancelled, spraying_paused]
+        reason: {type: string, description: 'A sentence for the user, without its full stop.'}
+        isTemporary: {type: boolean, description: Whether the host can lift it by publishing or resuming.}
     Role: {type: string, enum: [host, co_host, checker, vendor_manager, guest, visitor]}
     Rsvp: {title: The reply, type: string, enum: [invited, pending_request, accepted, declined, rejected]}
     ScanBatch:
@@ -2536,6 +2575,7 @@ components:
         version: {type: integer, format: int64, description: Every change up to this version has been returned.}
         hasMore: {type: boolean}
         serverTime: {type: string, format: date-time}
+        restriction: {$ref: '#/components/schemas/Restriction'}
     ScheduleItem:
       type: object
       additionalProperties: false
@@ -2648,6 +2688,7 @@ components:
       properties:
         event: {$ref: '#/components/schemas/SprayEvent'}
         isOpen: {type: boolean}
+        restriction: {$ref: '#/components/schemas/Restriction'}
         presetsKobo:
           type: array
           description: The presets that are within the limits.
@@ -2664,6 +2705,10 @@ components:
         userId: {type: string, format: uuid, description: Absent until the contact is verified by an account.}
         displayName: {type: string, description: Absent until the member has opened the event.}
         hasOpenedEvent: {type: boolean}
+        isInvitationDeferred:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+          description: Set on creation when a daily limit defers the SMS.
         phone: {type: string}
         email: {type: string}
         role: {$ref: '#/components/schemas/StaffRole'}

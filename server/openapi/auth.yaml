@@ -65,8 +65,8 @@ paths:
   /me/contacts:
     post:
       operationId: addContact
-      summary: Verify a second contact with a code from `/auth/code`
-      description: Needs a fresh code for the first contact; see `/me/verification`.
+      summary: Add or replace the phone number or email address, with a code from `/auth/code`
+      description: Needs a fresh code for a current contact; see `/me/verification`.
       requestBody:
         required: true
         content:

@@ -91,6 +91,7 @@ components:
         publicSlug: { type: string }
         giftUrl: { type: string, description: "The QR code's target: the featured fund's page, or else the spray page." }
         isGiftingOpen: { type: boolean, description: Whether the page at `giftUrl` accepts gifts. }
+        restriction: { $ref: '#/components/schemas/Restriction' }
         isSprayingOpen: { type: boolean }
         hideAmounts: { type: boolean }
         hideLeaderboard: { type: boolean }

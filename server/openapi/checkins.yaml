@@ -74,6 +74,7 @@ components:
         version: { type: integer, format: int64, description: Every change up to this version has been returned. }
         hasMore: { type: boolean }
         serverTime: { type: string, format: date-time }
+        restriction: { $ref: '#/components/schemas/Restriction' }
     ScannerGuestStatus:
       type: string
       enum: [invited, pending_request, needs_ticket, accepted, declined, rejected, refunded, removed]

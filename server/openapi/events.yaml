@@ -44,6 +44,7 @@ paths:
     patch:
       operationId: updateEvent
       summary: Edit an event that has not ended
+      description: A new `startAt` moves the sales windows, and the schedule unless the request has one. The schedule is sorted by time.
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -103,6 +104,38 @@ components:
       type: string
       enum: [wedding, traditional, birthday, religious, conference, corporate, community, fundraiser, other]
     EventStatus: { type: string, enum: [draft, published, live, ended, cancelled] }
+    EventAction:
+      type: string
+      description: Something that an event's status and the time permit or refuse, whatever the caller's role.
+      enum:
+        - publish
+        - start
+        - end
+        - cancel
+        - edit
+        - show_to_guests
+        - invite
+        - announce
+        - reply
+        - request
+        - sell_tickets
+        - issue_tickets
+        - spray
+        - give
+        - credit_gifts
+        - scan
+        - record_scans
+        - count_no_shows
+    Restriction:
+      type: object
+      description: Why an action is refused now.
+      required: [code, reason, isTemporary]
+      properties:
+        code:
+          type: string
+          enum: [event_draft, event_published, event_live, end_time_passed, event_ended, event_cancelled, spraying_paused]
+        reason: { type: string, description: 'A sentence for the user, without its full stop.' }
+        isTemporary: { type: boolean, description: Whether the host can lift it by publishing or resuming. }
     Visibility: { type: string, enum: [public, private] }
     CoverPattern: { type: string, enum: [adire-rings, aso-oke-stripe, adire-grid, gele-fan] }
     ThemeColor:
@@ -154,7 +187,7 @@ components:
     Event:
       type: object
       required:
-        [id, hostId, title, type, startAt, endAt, venue, description, invitationMessage, schedule, coverPattern, themeColor, visibility, requireApproval, requireTicket, status, currency, createdAt, role, permissions]
+        [id, hostId, title, type, startAt, endAt, venue, description, invitationMessage, schedule, coverPattern, themeColor, visibility, requireApproval, requireTicket, status, currency, createdAt, role, permissions, allowedActions, restriction]
       properties:
         id: { type: string, format: uuid }
         hostId: { type: string, format: uuid }
@@ -178,6 +211,9 @@ components:
         createdAt: { type: string, format: date-time }
         role: { $ref: '#/components/schemas/Role' }
         permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        responsibility: { type: string, description: 'What the caller does as staff. Only `GET /events/{id}` returns it.' }
+        allowedActions: { type: array, items: { $ref: '#/components/schemas/EventAction' } }
+        restriction: { $ref: '#/components/schemas/Restriction' }
     EventPage:
       type: object
       required: [items, nextCursor]

@@ -26,7 +26,7 @@ components:
     PaymentStatus: { type: string, enum: [pending, succeeded, failed], description: A failed payment can still succeed. }
     RefusalReason:
       type: string
-      enum: [sold_out, event_cancelled, host_deleted, not_approved]
+      enum: [sold_out, event_cancelled, event_ended, host_deleted, not_approved]
       description: Why a succeeded payment bought nothing and is being refunded.
     RefundStatus: { type: string, enum: [awaiting_funds, requested, processing, needs_attention, processed, failed] }
     PaymentRefund:

@@ -270,6 +270,7 @@ components:
         publicSlug: { type: string }
         registryUrl: { type: string }
         isOpen: { type: boolean }
+        restriction: { $ref: '#/components/schemas/Restriction' }
         presetsKobo: { type: array, description: Suggested contributions., items: { type: integer, format: int64 } }
         minKobo: { type: integer, format: int64, description: The smallest contribution. }
         maxKobo: { type: integer, format: int64, description: The largest contribution. }

@@ -197,6 +197,7 @@ components:
       properties:
         event: { $ref: '#/components/schemas/SprayEvent' }
         isOpen: { type: boolean }
+        restriction: { $ref: '#/components/schemas/Restriction' }
         presetsKobo:
           type: array
           description: The presets that are within the limits.

@@ -17,6 +17,7 @@ paths:
     post:
       operationId: addStaff
       summary: Assign a role to a phone number or an email address, with or without an account
+      description: A number that SMS cannot reach could not sign in, and is refused with `sms_unavailable`.
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -88,6 +89,10 @@ components:
         userId: { type: string, format: uuid, description: Absent until the contact is verified by an account. }
         displayName: { type: string, description: Absent until the member has opened the event. }
         hasOpenedEvent: { type: boolean }
+        isInvitationDeferred:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+          description: Set on creation when a daily limit defers the SMS.
         phone: { type: string }
         email: { type: string }
         role: { $ref: '#/components/schemas/StaffRole' }

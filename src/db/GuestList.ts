@@ -24,6 +24,8 @@ interface ListCursor {
   isComplete: boolean;
   /** Server time minus device time. */
   clockOffsetMs: number;
+  /** Why the event admits nobody. */
+  restriction?: Schemas['Restriction'];
 }
 
 const initialCursor: ListCursor = {afterVersion: 0, isComplete: false, clockOffsetMs: 0};
@@ -81,6 +83,7 @@ export class GuestList {
       afterVersion: page.version,
       isComplete: this.cursor.isComplete || !page.hasMore,
       clockOffsetMs: hasClockMoved ? clockOffsetMs : this.cursor.clockOffsetMs,
+      restriction: page.restriction,
     };
     if (this.unsavedChunks.size > 0 || encodeRecord(cursor) !== encodeRecord(this.cursor)) {
       await this.writeChanges(cursor);

@@ -19,7 +19,7 @@ export class ScanProcessor {
 
   scanPass(code: string): Promise<ScanResult> {
     const {checkIns} = this;
-    return checkIns.runExclusively(async () => {
+    return this.attemptAdmission(async () => {
       const guestId = verifyPassCode(checkIns.device.crypto, checkIns.getEventSecret(), code);
       if (!guestId) {
         return {kind: 'invalid'};
@@ -36,7 +36,7 @@ export class ScanProcessor {
   /** Admits a guest found by search, or a walk-in whom the list does not have yet. */
   admitGuest(selectedGuest: ScannerGuest): Promise<ScanResult> {
     const {checkIns} = this;
-    return checkIns.runExclusively(async () => {
+    return this.attemptAdmission(async () => {
       const guest = checkIns.list.findGuest(selectedGuest.id) ?? selectedGuest;
       const deniedResult = findDeniedSearchResult(guest, checkIns.findCheckIn(guest.id));
       return deniedResult ?? this.saveAdmission(guest.id, guest, guest.partySize);
@@ -46,7 +46,7 @@ export class ScanProcessor {
   /** Admits the members of a party whom its earlier scans left out. */
   admitRemaining(guestId: string): Promise<ScanResult> {
     const {checkIns} = this;
-    return checkIns.runExclusively(async () => {
+    return this.attemptAdmission(async () => {
       const guest = checkIns.list.findGuest(guestId);
       const checkIn = checkIns.findCheckIn(guestId);
       const remainingCount = checkIn?.remainingCount ?? guest?.partySize;
@@ -76,6 +76,14 @@ export class ScanProcessor {
   listRecentScans(): Scan[] {
     const ownScans = this.checkIns.log.listScans().filter(scan => scan.isOwn && !scan.voidedAt);
     return ownScans.sort(compareScans).reverse().slice(0, recentScanCount);
+  }
+
+  /** Runs `decideResult` exclusively, unless the event admits nobody. */
+  private attemptAdmission(decideResult: () => Promise<ScanResult>): Promise<ScanResult> {
+    return this.checkIns.runExclusively(async () => {
+      const {restriction} = this.checkIns.list.cursor;
+      return restriction ? {kind: 'closed', reason: restriction.reason} : decideResult();
+    });
   }
 
   /** Without `admittedCount`, the server admits the party size that it knows. */

@@ -1,7 +1,12 @@
 import type {CheckIn, Scan, ScannerGuest} from '../db/scan';
 
 /** `guest` is absent when the downloaded list does not have the pass. */
-export type ScanResult = AdmittedResult | DuplicateResult | RevokedResult | {kind: 'invalid'};
+export type ScanResult =
+  | AdmittedResult
+  | DuplicateResult
+  | RevokedResult
+  | ClosedResult
+  | {kind: 'invalid'};
 
 export interface AdmittedResult {
   kind: 'admitted';
@@ -21,6 +26,12 @@ export interface RevokedResult {
   kind: 'revoked';
   guest: ScannerGuest;
   reason: Exclude<ScannerGuest['status'], 'accepted' | 'invited'>;
+}
+
+/** The event admits nobody, for the server's `reason`. */
+interface ClosedResult {
+  kind: 'closed';
+  reason: string;
 }
 
 /** A valid pass of a guest who is listed as `invited` or `needs_ticket` is newer than the list. */

@@ -2,18 +2,24 @@ package app
 
 import (
 	"ariya/internal/api"
+	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
 	"ariya/internal/finance/payments"
 	"ariya/internal/gifting/sprays"
 	"ariya/internal/outreach/invitations"
+	"ariya/internal/sales/tickets"
 )
 
 // registerHooks connects each package to the packages above it that react to its changes.
 func registerHooks(r *resources, s *services) {
 	s.notify.OutcomeHandlers = map[string]notify.OutcomeHandler{invitations.MessageKind: s.invitations.RecordDelivery}
+	s.auth.ContactChangeHooks = []auth.ContactChangeHook{
+		payments.ApplyContactChange, tickets.ApplyContactChange, events.ApplyContactChange, s.guests.ApplyContactChange,
+	}
 	s.events.CreateHooks = []events.Hook{sprays.CreateDefaultConfig}
 	s.events.UpdateHooks = []events.Hook{s.tickets.SyncRequirement}
+	s.events.MoveHooks = []events.MoveHook{s.tickets.MoveSalesWindows}
 	s.payments.Fulfillers = map[api.PaymentKind]payments.Fulfiller{
 		api.PaymentKindSpray:        s.gifts,
 		api.PaymentKindContribution: s.gifts,

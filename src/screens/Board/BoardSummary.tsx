@@ -14,7 +14,7 @@ import {useCountUp} from './useCountUp';
 
 export function BoardSummary({board, isConnected}: {board: Board; isConnected: boolean}) {
   const {t} = useTranslation();
-  const {themeColor, hideAmounts, isGiftingOpen} = board.settings;
+  const {themeColor, hideAmounts, isGiftingOpen, restriction} = board.settings;
   const totalKobo = useCountUp(board.totalKobo ?? 0);
   const counts = {count: board.giftCount, formattedCount: formatCount(board.giftCount)};
 
@@ -24,6 +24,11 @@ export function BoardSummary({board, isConnected}: {board: Board; isConnected: b
       <RingOrnament position="right" themeColor={themeColor} />
       <View style={styles.texts}>
         {!isGiftingOpen && <StatusChip label={t('board.closed')} tone="onDark" icon={Lock} />}
+        {restriction && (
+          <Text variant="caption" color="textOnDarkSecondary" align="center">
+            {restriction.reason}
+          </Text>
+        )}
         {isGiftingOpen && isConnected && (
           <StatusChip label={t('board.live')} tone="live" icon={Radio} />
         )}

@@ -1,5 +1,7 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useTranslation} from 'react-i18next';
+import {isActionAllowed} from '../../api/eventActions';
+import {useEvent} from '../../api/events';
 import {useCommandCenter} from '../../api/reports';
 import {EventHeader} from '../../components/layout/EventHeader';
 import type {IconButtonProps} from '../../components/buttons/IconButton';
@@ -27,7 +29,8 @@ export function CommandCenterScreen({route, navigation}: ScreenProps<'CommandCen
   const {eventId} = route.params;
   const {t} = useTranslation();
   const query = useCommandCenter(eventId);
-  const canScan = query.data?.status === 'published' || query.data?.status === 'live';
+  const event = useEvent(eventId).data;
+  const canScan = event !== undefined && isActionAllowed(event, 'scan');
   const scanAction: IconButtonProps = {
     icon: ScanLine,
     label: t('events.dashboard.scan'),

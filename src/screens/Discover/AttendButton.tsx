@@ -28,10 +28,12 @@ export function AttendButton({event, isTicketRequired}: AttendButtonProps) {
     });
   }
 
-  if (event.role === 'host') {
+  if (event.role !== 'visitor' && event.role !== 'guest') {
     return (
       <Button
-        label={t('discover.manage')}
+        label={t(
+          event.permissions.includes('manage_event') ? 'discover.manage' : 'discover.openDashboard',
+        )}
         variant="onDark"
         onPress={() => navigation.navigate('EventDashboard', {eventId: event.id})}
       />

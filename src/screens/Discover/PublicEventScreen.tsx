@@ -1,7 +1,9 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 import {usePublicEvent} from '../../api/discover';
+import {findRestriction} from '../../api/eventActions';
 import type {Schemas} from '../../api/types';
+import {RestrictionNotice} from '../../components/indicators/RestrictionNotice';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {StaleDataBanner} from '../../components/states/StaleDataBanner';
 import {showErrorToast} from '../../components/overlays/Toast';
@@ -19,9 +21,8 @@ export function PublicEventScreen({route}: ScreenProps<'PublicEvent'>) {
   const query = usePublicEvent(route.params.eventId);
 
   function renderEvent({event, hostName, links, pageUrl}: Schemas['PublicEvent']) {
-    const closedState =
-      event.status === 'ended' || event.status === 'cancelled' ? event.status : undefined;
-    const state = closedState ?? event.attendance?.state;
+    // A user who is already on the list keeps their invitation after requests close.
+    const restriction = findRestriction(event, event.attendance ? 'reply' : 'request');
     const shareAction = {
       icon: Share2,
       label: t('invitations.share'),
@@ -34,15 +35,18 @@ export function PublicEventScreen({route}: ScreenProps<'PublicEvent'>) {
           hostName ? t('discover.hostedBy', {name: hostName}) : t(`events.types.${event.type}`)
         }
         headerActions={[shareAction]}
-        calendarUrl={closedState ? undefined : `${pageUrl}/calendar.ics`}
+        calendarUrl={restriction ? undefined : `${pageUrl}/calendar.ics`}
         notices={
           <>
             <StaleDataBanner query={query} />
-            {state ? <InvitationNotice state={state} /> : null}
+            <RestrictionNotice restriction={restriction} />
+            {!restriction && event.attendance && (
+              <InvitationNotice state={event.attendance.state} />
+            )}
           </>
         }
         footer={
-          !closedState && (
+          !restriction && (
             <AttendButton
               event={event}
               isTicketRequired={event.requireTicket && links.hasTickets}

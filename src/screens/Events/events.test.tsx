@@ -65,16 +65,16 @@ describe('Create Event', () => {
     await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Tabs'));
   });
 
-  test('moving the start keeps the duration and the schedule’s times of day', () => {
+  test('moving the start moves the end and the schedule as far', () => {
     const moved = moveEventStart(buildEvent({schedule}), '2037-02-21T11:00:00Z');
 
     expect(moved.endAt).toBe('2037-02-21T20:00:00.000Z');
-    expect(moved.schedule[1].time).toBe('2037-02-21T15:00:00.000Z');
+    expect(moved.schedule[1].time).toBe('2037-02-21T13:00:00.000Z');
   });
 });
 
 describe('Edit Event', () => {
-  test('a screen reader can reorder the schedule', async () => {
+  test('reordering the schedule keeps its times in order', async () => {
     await renderEventScreen('EditEvent', {schedule});
     await pressButton(/Schedule/);
 
@@ -84,7 +84,10 @@ describe('Edit Event', () => {
     await closeSheet();
     await pressButton('Save changes');
 
-    expect(getRequestBodies('patch', eventPath)[0].schedule).toEqual([schedule[1], schedule[0]]);
+    expect(getRequestBodies('patch', eventPath)[0].schedule).toEqual([
+      {time: schedule[0].time, label: 'Reception'},
+      {time: schedule[1].time, label: 'Ceremony'},
+    ]);
   });
 
   test('offers an announcement after a change of venue', async () => {
@@ -111,6 +114,8 @@ describe('Edit Event', () => {
 });
 
 describe('Event Dashboard', () => {
+  const checkerAccess = {role: 'checker', permissions: ['view_event', 'scan_passes']};
+
   test('a draft counts the finished steps of its checklist', async () => {
     await renderEventScreen('EventDashboard', {status: 'draft'});
 
@@ -128,6 +133,29 @@ describe('Event Dashboard', () => {
       'Back',
       label,
     ]);
+  });
+
+  test.each([
+    ['draft', 'This event isn’t published yet'],
+    ['ended', 'This event has ended'],
+    ['cancelled', 'This event was cancelled'],
+  ])('a checker is told why a %s event has no scanner', async (status, expectedReason) => {
+    await renderEventScreen('EventDashboard', {...checkerAccess, status});
+
+    expect(await screen.findByText(expectedReason)).toBeOnTheScreen();
+    expect(screen.queryByText('Scan guests in')).toBeNull();
+  });
+
+  test('a member sees their responsibility', async () => {
+    await renderEventScreen('EventDashboard', {...checkerAccess, responsibility: 'Main gate'});
+
+    expect(await screen.findByText('Main gate')).toBeOnTheScreen();
+  });
+
+  test('an event cached in format 1 still leads to the scanner', async () => {
+    await renderEventScreen('EventDashboard', {allowedActions: undefined, restriction: undefined});
+
+    expect(await screen.findByText('Scan guests in')).toBeOnTheScreen();
   });
 
   test('ends a live event after a confirmation', async () => {

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Crown from 'lucide-react-native/icons/crown';
 import IdCard from 'lucide-react-native/icons/id-card';
 import {useTranslation} from 'react-i18next';
+import {isActionAllowed} from '../../api/eventActions';
 import type {Schemas} from '../../api/types';
 import {Cover} from '../../components/covers/Cover';
 import {CoverChip} from '../../components/covers/CoverChip';
@@ -35,7 +36,7 @@ export function EventCard({event}: {event: Schemas['Event']}) {
         <Text color="textOnDarkSecondary" numberOfLines={2}>
           {joinDetails(formatDateTime(event.startAt), event.venue)}
         </Text>
-        {event.status === 'live' && event.permissions.includes('view_reports') && (
+        {isActionAllowed(event, 'end') && event.permissions.includes('view_reports') && (
           <LiveFigures eventId={event.id} />
         )}
       </Cover>

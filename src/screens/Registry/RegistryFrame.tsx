@@ -47,34 +47,27 @@ export function RegistryFrame({query, audience, footer, children}: RegistryFrame
       footer={footer}>
       <ScrollContent isRefreshable>
         <QueryState query={query} skeleton={skeleton}>
-          {registry =>
-            registry.funds.length + registry.items.length === 0 ? (
-              <EmptyState
-                illustration="gifts"
-                title={t(`registry.${audience}EmptyTitle`)}
-                message={t(`registry.${audience}EmptyMessage`)}
-              />
-            ) : (
-              <>
-                {!registry.isOpen && <ClosedNotice />}
-                {children(registry)}
-              </>
-            )
-          }
+          {registry => (
+            <>
+              {!registry.isOpen && <ClosedNotice reason={registry.restriction?.reason} />}
+              {registry.funds.length + registry.items.length === 0 ? (
+                <EmptyState
+                  illustration="gifts"
+                  title={t(`registry.${audience}EmptyTitle`)}
+                  message={t(`registry.${audience}EmptyMessage`)}
+                />
+              ) : (
+                children(registry)
+              )}
+            </>
+          )}
         </QueryState>
       </ScrollContent>
     </Screen>
   );
 }
 
-export function ClosedNotice() {
+export function ClosedNotice({reason}: {reason?: string}) {
   const {t} = useTranslation();
-  return (
-    <Notice
-      tone="warning"
-      icon={Lock}
-      title={t('registry.closedTitle')}
-      message={t('registry.closedMessage')}
-    />
-  );
+  return <Notice tone="warning" icon={Lock} title={t('registry.closedTitle')} message={reason} />;
 }

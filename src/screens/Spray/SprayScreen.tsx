@@ -111,13 +111,17 @@ function SprayForm({publicSlug, page, onReload, children}: PropsWithChildren<Spr
           <EmptyState
             illustration="gifts"
             title={t('spray.page.closedTitle')}
-            message={t('spray.page.closedMessage')}
-            action={{
-              label: t('spray.page.checkAgain'),
-              icon: RotateCw,
-              variant: 'outline',
-              onPress: onReload,
-            }}
+            message={page.restriction?.reason ?? ''}
+            action={
+              page.restriction?.isTemporary
+                ? {
+                    label: t('spray.page.checkAgain'),
+                    icon: RotateCw,
+                    variant: 'outline',
+                    onPress: onReload,
+                  }
+                : undefined
+            }
           />
         )}
         {page.hasRegistry && (

@@ -21,12 +21,12 @@ export function AddStaffSheet({eventId, onClose}: {eventId: string; onClose: () 
   });
 
   async function inviteMember(values: FormValues) {
-    await addStaff.mutateAsync({
+    const {isInvitationDeferred} = await addStaff.mutateAsync({
       ...selectContact(values),
       role: values.role,
       responsibility: values.responsibility,
     });
-    showSuccessToast(t('staff.added'));
+    showSuccessToast(t(isInvitationDeferred ? 'staff.addedWithoutSms' : 'staff.added'));
   }
 
   return (

@@ -109,7 +109,7 @@ func (b *scanBatch) addScan(upload api.ScanUpload) {
 func (b *scanBatch) decideStatus(guest guests.Guest, admittedCount int) api.ScanStatus {
 	checkIn := b.computeGuestCheckIn(guest.ID)
 	switch {
-	case !isAdmissible(guest):
+	case !b.uploader.Event.Allows(api.EventActionRecordScans), !isAdmissible(guest):
 		return api.ScanStatusRevoked
 	case checkIn.CheckedInAt != nil && checkIn.AdmittedCount+admittedCount > guest.PartySize:
 		return api.ScanStatusDuplicate

@@ -41,6 +41,7 @@ func (s *Service) GetScannerList(ctx context.Context, event events.Event, afterV
 		Version:     afterVersion,
 		HasMore:     len(changedGuests) > listPageSize,
 		ServerTime:  s.Clock.Now(),
+		Restriction: event.FindRestriction(api.EventActionRecordScans),
 	}
 	for index, guest := range page {
 		list.Guests[index] = toScannerGuest(guest, scansByGuestID[guest.ID])

@@ -21,15 +21,18 @@ func (s *Service) ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 }
 
 // anonymizeOwnEntries erases the names and contacts that the requests and purchases of user put on
-// guest lists. The passes stay valid.
+// guest lists. The passes stay valid, and a request that has no pass is removed.
 func (s *Service) anonymizeOwnEntries(tx *gorm.DB, user auth.User) error {
 	var entries []Guest
 	if err := tx.Scopes(FilterByUser(user)).Where("is_self_registered").Order("event_id").Find(&entries).Error; err != nil {
 		return err
 	}
 	unnamed := Guest{}.withDetails(Details{Name: fallbackName})
-	columns := map[string]any{"name": unnamed.Name, "search_name": unnamed.SearchName, "phone": nil, "email": nil}
 	for _, entry := range entries {
+		columns := map[string]any{"name": unnamed.Name, "search_name": unnamed.SearchName, "phone": nil, "email": nil}
+		if !entry.HasPass() && entry.TicketID == nil && entry.CheckedInAt == nil && entry.RemovedAt == nil {
+			columns["removed_at"] = s.Clock.Now()
+		}
 		list, err := s.LockList(tx, entry.EventID)
 		if err != nil {
 			return err

@@ -90,8 +90,7 @@ func CountGuests(db *gorm.DB, event events.Event) (api.GuestCounts, error) {
 }
 
 func getCondition(event events.Event, filter api.GuestFilter) string {
-	hasStarted := event.Status == api.EventStatusLive || event.Status == api.EventStatusEnded
-	if filter == api.GuestFilterNoShow && !hasStarted {
+	if filter == api.GuestFilterNoShow && !event.Allows(api.EventActionCountNoShows) {
 		return "1 = 0"
 	}
 	return cmp.Or(conditionByFilter[filter], "1 = 1")

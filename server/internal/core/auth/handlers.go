@@ -51,7 +51,7 @@ func (h Handler) AddContact(ctx context.Context, request api.AddContactRequestOb
 	if err != nil {
 		return nil, err
 	}
-	user, err := h.Service.AddContact(ctx, destination, request.Body.Code)
+	user, err := h.Service.SetContact(ctx, destination, request.Body.Code)
 	if err != nil {
 		return nil, err
 	}

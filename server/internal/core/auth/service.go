@@ -16,6 +16,9 @@ type Service struct {
 	Clock      clock.Clock
 	AuthSecret string
 	Notify     *notify.Service
+
+	// ContactChangeHooks run when a user replaces a verified contact.
+	ContactChangeHooks []ContactChangeHook //exhaustruct:optional
 }
 
 // DeleteExpiredRows deletes the codes and sessions that no rule reads any more.

@@ -2,7 +2,6 @@ package auth
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -58,33 +57,6 @@ func (s *Service) UpdateProfile(ctx context.Context, changes api.ProfileChanges)
 	}
 	err := s.DB.WithContext(ctx).Select(columns).Updates(&user).Error
 	return user, err
-}
-
-// AddContact verifies destination with code and adds it to the caller's account.
-func (s *Service) AddContact(ctx context.Context, destination contact.Contact, code string) (User, error) {
-	user := GetCaller(ctx)
-	column, current := "email", user.Email
-	if destination.Phone != "" {
-		column, current = "phone", user.Phone
-	}
-	if current != nil {
-		return User{}, apperror.Conflict("contact_exists", "Your account already has a verified "+column+".")
-	}
-	// Otherwise anyone holding the phone could add their own contact and receive fresh codes there.
-	if err := s.RequireFreshCode(ctx); err != nil {
-		return User{}, err
-	}
-	if err := s.ConsumeCode(ctx, destination, code); err != nil {
-		return User{}, err
-	}
-	err := s.DB.WithContext(ctx).Model(&user).Update(column, destination.String()).Error
-	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return User{}, apperror.Conflict("contact_taken", "This "+column+" belongs to another Ariya account. Sign in with it instead.")
-	}
-	if err != nil {
-		return User{}, err
-	}
-	return GetUser(s.DB.WithContext(ctx), user.ID)
 }
 
 func (s *Service) findOrCreateUser(db *gorm.DB, destination contact.Contact) (User, error) {

@@ -4,6 +4,7 @@ import (
 	"context"
 	"crypto/rand"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -52,20 +53,32 @@ func (s *Service) CreateEvent(ctx context.Context, input api.EventInput) (Event,
 // UpdateEvent changes the fields that input sets.
 func (s *Service) UpdateEvent(ctx context.Context, eventID uuid.UUID, input api.EventInput) (Event, error) {
 	var event Event
-	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
-		if event, err = s.LockEvent(tx, eventID); err != nil {
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		previous, err := s.LockEvent(tx, eventID)
+		if err != nil {
 			return err
 		}
-		if event.IsOver() {
-			return apperror.Conflict("event_closed", "This event is over, so it can’t be edited.")
+		if err := previous.CheckAction(api.EventActionEdit); err != nil {
+			return err
+		}
+		event = previous
+		if input.StartAt != nil {
+			event.Schedule = shiftSchedule(previous.Schedule, input.StartAt.Sub(previous.StartAt))
 		}
 		if err := s.applyInput(tx, &event, input); err != nil {
 			return err
 		}
+		if event, err = applyMove(previous, event, s.Clock.Now()); err != nil {
+			return err
+		}
+		event.Revision++
 		if err := tx.Select("*").Omit("id").Updates(&event).Error; err != nil {
 			return err
 		}
-		return runHooks(tx, s.UpdateHooks, eventID)
+		if err := runHooks(tx, s.UpdateHooks, eventID); err != nil {
+			return err
+		}
+		return s.runMoveHooks(tx, previous, event)
 	})
 	return event, err
 }
@@ -102,7 +115,12 @@ func (s *Service) applyInput(db *gorm.DB, event *Event, input api.EventInput) (e
 	for index, item := range event.Schedule {
 		event.Schedule[index] = api.ScheduleItem{Time: item.Time.UTC(), Label: text.CleanLine(item.Label)}
 	}
-	return validateEvent(*event)
+	// An error names an item by its index in input, so sorting follows validation.
+	if err := validateEvent(*event); err != nil {
+		return err
+	}
+	slices.SortStableFunc(event.Schedule, func(left, right api.ScheduleItem) int { return left.Time.Compare(right.Time) })
+	return nil
 }
 
 func validateEvent(event Event) error {

@@ -7,7 +7,6 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
-	"ariya/internal/platform/apperror"
 )
 
 // endDelay is how long an event stays live after its end time.
@@ -38,23 +37,23 @@ type Event struct {
 	// IsCancelledDraft marks an event that was cancelled before it was published.
 	IsCancelledDraft bool
 	// Secret is the 32-byte HMAC key of the event's pass codes.
-	Secret    []byte
+	Secret []byte
+	// Revision increases with each edit and each change of status by a host.
+	Revision  int
 	CreatedAt time.Time
+
+	// advancedAt is the time for which Status holds.
+	advancedAt time.Time
 }
 
-// IsOpen reports whether the event is published or live.
-func (e Event) IsOpen() bool {
-	return e.Status == api.EventStatusPublished || e.Status == api.EventStatusLive
-}
-
-// IsOver reports whether the event has ended or was cancelled.
-func (e Event) IsOver() bool {
-	return e.Status == api.EventStatusEnded || e.Status == api.EventStatusCancelled
+// IsCancelled reports a cancellation to code that describes it. Allows decides what it forbids.
+func (e Event) IsCancelled() bool {
+	return e.Status == api.EventStatusCancelled
 }
 
 // WasPublished reports whether anyone but the host and the staff may know of the event.
 func (e Event) WasPublished() bool {
-	return e.Status != api.EventStatusDraft && !e.IsCancelledDraft
+	return e.Allows(api.EventActionShowToGuests)
 }
 
 // IsPublic reports whether a user with no relation to the event may see it.
@@ -65,25 +64,13 @@ func (e Event) IsPublic() bool {
 // AdvanceStatus returns the event with the automatic transitions up to now applied.
 // Reads apply it too, so a late sweep cannot leave an event open.
 func (e Event) AdvanceStatus(now time.Time) Event {
+	e.advancedAt = now
+	isOpen := e.Status == api.EventStatusPublished || e.Status == api.EventStatusLive
 	switch {
-	case e.IsOpen() && !now.Before(e.EndAt.Add(endDelay)):
+	case isOpen && !now.Before(e.EndAt.Add(endDelay)):
 		e.Status = api.EventStatusEnded
 	case e.Status == api.EventStatusPublished && !now.Before(e.StartAt):
 		e.Status = api.EventStatusLive
 	}
 	return e
-}
-
-// CheckOpen returns an error with the reason unless the event is published or live.
-func (e Event) CheckOpen() error {
-	switch e.Status {
-	case api.EventStatusDraft:
-		return apperror.Conflict("event_draft", "Publish your event first. Guests can’t open a draft.")
-	case api.EventStatusCancelled:
-		return apperror.Conflict("event_cancelled", "This event was cancelled.")
-	case api.EventStatusEnded:
-		return apperror.Conflict("event_ended", "This event has ended.")
-	default:
-		return nil
-	}
 }

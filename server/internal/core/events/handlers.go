@@ -8,6 +8,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/text"
 )
 
 // Handler serves the operations of openapi/events.yaml and openapi/staff.yaml.
@@ -38,7 +39,10 @@ func (h Handler) GetEvent(ctx context.Context, request api.GetEventRequestObject
 	if err := h.Service.RecordStaffVisit(ctx, access); err != nil {
 		return nil, err
 	}
-	return api.GetEvent200JSONResponse(h.Service.ToResponse(access.Event, access.Role)), nil
+	responsibility, err := h.Service.FindResponsibility(ctx, access)
+	response := h.Service.ToResponse(access.Event, access.Role)
+	response.Responsibility = text.ToOptional(responsibility)
+	return api.GetEvent200JSONResponse(response), err
 }
 
 func (h Handler) UpdateEvent(ctx context.Context, request api.UpdateEventRequestObject) (api.UpdateEventResponseObject, error) {

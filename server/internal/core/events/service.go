@@ -14,6 +14,9 @@ import (
 // IsHostDeletedSQL is a condition on a row of events. Only a deleted account has no contact.
 const IsHostDeletedSQL = "EXISTS (SELECT FROM users WHERE users.id = events.host_id AND phone IS NULL AND email IS NULL)"
 
+// WasPublishedSQL is Event.WasPublished as a condition on a row of events.
+const WasPublishedSQL = "events.status <> 'draft' AND NOT events.is_cancelled_draft"
+
 // Service reads and changes events.
 type Service struct {
 	DB               *gorm.DB
@@ -25,10 +28,15 @@ type Service struct {
 	// CreateHooks and UpdateHooks run after the event is stored, in the same transaction.
 	CreateHooks []Hook //exhaustruct:optional
 	UpdateHooks []Hook //exhaustruct:optional
+	// MoveHooks run after UpdateHooks when the start or the end has changed.
+	MoveHooks []MoveHook //exhaustruct:optional
 }
 
 // Hook lets a package above this one react to a change of an event, in the transaction that makes it.
 type Hook func(tx *gorm.DB, eventID uuid.UUID) error
+
+// MoveHook is a Hook for times that follow the event's.
+type MoveHook func(tx *gorm.DB, previous, moved Event) error
 
 // GetEvent returns an event without checking the caller's rights. db may be a transaction.
 func (s *Service) GetEvent(db *gorm.DB, eventID uuid.UUID) (Event, error) {
@@ -48,6 +56,7 @@ func (s *Service) FilterOpen(query *gorm.DB) *gorm.DB {
 
 // ToResponse converts event for a caller with the given role.
 func (s *Service) ToResponse(event Event, role api.Role) api.Event {
+	event = event.AdvanceStatus(s.Clock.Now())
 	return api.Event{
 		ID:                event.ID,
 		HostID:            event.HostID,
@@ -66,10 +75,12 @@ func (s *Service) ToResponse(event Event, role api.Role) api.Event {
 		Visibility:        event.Visibility,
 		RequireApproval:   event.RequireApproval,
 		RequireTicket:     event.RequireTicket,
-		Status:            event.AdvanceStatus(s.Clock.Now()).Status,
+		Status:            event.Status,
 		Currency:          "NGN",
 		CreatedAt:         event.CreatedAt.UTC(),
 		Role:              role,
 		Permissions:       permissionsByRole[role],
+		AllowedActions:    event.listAllowedActions(),
+		Restriction:       restrictionsByPhase[event.getPhase()],
 	}
 }

@@ -38,6 +38,8 @@ type StaffAssignment struct {
 	// UserID and DisplayName come from the matching account, if there is one.
 	UserID      *uuid.UUID `gorm:"->"`
 	DisplayName *string    `gorm:"->"`
+	// IsInvitationDeferred is set by AddStaff when a daily limit defers the SMS.
+	IsInvitationDeferred bool `gorm:"-"`
 }
 
 func (a StaffAssignment) canScan() bool {
@@ -60,6 +62,12 @@ func (s *Service) AddStaff(ctx context.Context, eventID uuid.UUID, input api.Sta
 	destination, err := contact.Parse(input.Phone, input.Email)
 	if err != nil {
 		return StaffAssignment{}, err
+	}
+	// A number that receives no SMS gets neither the invitation nor a sign-in code.
+	if destination.Phone != "" {
+		if err := s.Notify.CheckSMSRecipient(destination.Phone); err != nil {
+			return StaffAssignment{}, err
+		}
 	}
 	assignment := StaffAssignment{
 		ID:             uuid.New(),
@@ -88,7 +96,8 @@ func (s *Service) AddStaff(ctx context.Context, eventID uuid.UUID, input api.Sta
 		if err := tx.Create(&assignment).Error; err != nil {
 			return err
 		}
-		return s.notifyNewStaff(tx, event, assignment, user.PushToken)
+		assignment.IsInvitationDeferred, err = s.notifyNewStaff(tx, event, assignment, user.PushToken)
+		return err
 	})
 	return assignment, err
 }
@@ -126,7 +135,7 @@ func (s *Service) RemoveStaff(ctx context.Context, eventID, staffID uuid.UUID) e
 
 // RecordStaffVisit sets HasOpenedEvent on the caller's assignments, if the caller is staff.
 func (s *Service) RecordStaffVisit(ctx context.Context, access Access) error {
-	if _, isStaff := staffRoleLabels[api.StaffRole(access.Role)]; !isStaff {
+	if !access.isStaff() {
 		return nil
 	}
 	return selectAssignments(s.DB.WithContext(ctx), access.User.Phone, access.User.Email).

@@ -51,6 +51,7 @@ func toStaffResponse(assignment StaffAssignment) api.StaffAssignment {
 	response := api.StaffAssignment{
 		ID: assignment.ID, EventID: assignment.EventID, UserID: assignment.UserID, HasOpenedEvent: assignment.HasOpenedEvent,
 		Phone: assignment.Phone, Email: assignment.Email, Role: assignment.Role, Responsibility: assignment.Responsibility,
+		IsInvitationDeferred: assignment.IsInvitationDeferred,
 	}
 	if assignment.HasOpenedEvent {
 		response.DisplayName = assignment.DisplayName

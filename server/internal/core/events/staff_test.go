@@ -44,13 +44,13 @@ func TestNewStaffWithAPushTokenGetsAPush(t *testing.T) {
 	assert.Contains(t, f.WaitForMessage("device-token").Subject, "co-host")
 }
 
-func TestExhaustedSMSBudgetDoesNotBlockAnAssignment(t *testing.T) {
+func TestExhaustedSMSBudgetDefersTheStaffInvitation(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t, map[string]string{"SMS_DAILY_BUDGET": "0"})
 
 	response := f.Host.Post(f.BuildPath("/staff"), apiclient.JSON{"phone": "08031234567", "role": "checker"})
 
-	assert.Equal(t, http.StatusCreated, response.Status)
+	assert.True(t, apiclient.Decode[api.StaffAssignment](response).IsInvitationDeferred)
 }
 
 func TestSameContactCannotBeAssignedTwice(t *testing.T) {

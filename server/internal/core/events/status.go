@@ -2,8 +2,6 @@ package events
 
 import (
 	"context"
-	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,12 +10,12 @@ import (
 	"ariya/internal/platform/apperror"
 )
 
-// sourceStatuses lists, for each status, the statuses from which a host can move to it.
-var sourceStatuses = map[api.EventStatus][]api.EventStatus{
-	api.EventStatusPublished: {api.EventStatusDraft},
-	api.EventStatusLive:      {api.EventStatusPublished},
-	api.EventStatusEnded:     {api.EventStatusLive},
-	api.EventStatusCancelled: {api.EventStatusDraft, api.EventStatusPublished, api.EventStatusLive},
+// actionsByTargetStatus holds the action with which a host reaches each status.
+var actionsByTargetStatus = map[api.EventStatus]api.EventAction{
+	api.EventStatusPublished: api.EventActionPublish,
+	api.EventStatusLive:      api.EventActionStart,
+	api.EventStatusEnded:     api.EventActionEnd,
+	api.EventStatusCancelled: api.EventActionCancel,
 }
 
 // ChangeStatus locks the event and moves it to target, or refuses a transition that is not allowed.
@@ -26,17 +24,18 @@ func (s *Service) ChangeStatus(tx *gorm.DB, eventID uuid.UUID, target api.EventS
 	if err != nil {
 		return Event{}, err
 	}
-	if event.Status == target {
-		return Event{}, apperror.Conflict("invalid_status", fmt.Sprintf("This event is already %s.", target))
+	if err := event.CheckAction(actionsByTargetStatus[target]); err != nil {
+		return Event{}, err
 	}
-	if !slices.Contains(sourceStatuses[target], event.Status) {
-		return Event{}, apperror.Conflict("invalid_status",
-			fmt.Sprintf("An event can’t go from %s to %s.", event.Status, target))
+	now := s.Clock.Now()
+	if target == api.EventStatusPublished && !event.EndAt.After(now) {
+		return Event{}, apperror.Conflict(string(api.RestrictionCodeEndTimePassed), describePastEnd(event))
 	}
-	event.IsCancelledDraft = event.Status == api.EventStatusDraft && target == api.EventStatusCancelled
+	event.IsCancelledDraft = target == api.EventStatusCancelled && !event.WasPublished()
 	event.Status = target
-	event = event.AdvanceStatus(s.Clock.Now())
-	err = tx.Select("status", "is_cancelled_draft").Updates(&event).Error
+	event.Revision++
+	event = event.AdvanceStatus(now)
+	err = tx.Select("status", "is_cancelled_draft", "revision").Updates(&event).Error
 	return event, err
 }
 

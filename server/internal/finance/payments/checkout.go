@@ -36,6 +36,8 @@ type Order struct {
 
 	// PayerName labels the wallet entry. It must be empty for an anonymous payer.
 	PayerName string
+	// PayerUserID must be nil for an anonymous payer.
+	PayerUserID *uuid.UUID
 	// PayerEmail and PayerPhone are normalized. They receive the notice of an automatic refund.
 	PayerEmail *string
 	PayerPhone *string
@@ -133,7 +135,7 @@ func (s *Service) createPayment(tx *gorm.DB, paymentID uuid.UUID, order Order) (
 	payment := Payment{
 		ID: paymentID, EventID: order.Event.ID, Kind: order.Kind, AmountKobo: order.AmountKobo,
 		PayerName: order.PayerName, PayerEmail: order.PayerEmail, PayerPhone: order.PayerPhone, OriginPath: order.OriginPath,
-		Status: api.PaymentStatusPending, ProviderRef: rand.Text(),
+		PayerUserID: order.PayerUserID, Status: api.PaymentStatusPending, ProviderRef: rand.Text(),
 		VerifyDueAt: new(now.Add(s.SweepInterval)), CreatedAt: now,
 	}
 	isFree := order.AmountKobo == 0

@@ -77,7 +77,7 @@ func (s *Service) markSucceeded(tx *gorm.DB, payment *Payment, charge paystack.T
 // fulfillPayment delivers the purchase, or returns the reason why it cannot.
 func (s *Service) fulfillPayment(tx *gorm.DB, payment Payment) (api.RefusalReason, error) {
 	fulfiller := s.Fulfillers[payment.Kind]
-	reason, err := findEventRefusalReason(tx, payment)
+	reason, err := s.findEventRefusalReason(tx, payment)
 	if err != nil {
 		return "", err
 	}
@@ -94,26 +94,38 @@ func (s *Service) fulfillPayment(tx *gorm.DB, payment Payment) (api.RefusalReaso
 	}
 }
 
-// findEventRefusalReason returns why the payment's event can take no money, or "" when it can.
-func findEventRefusalReason(tx *gorm.DB, payment Payment) (api.RefusalReason, error) {
-	query := tx.Table("events").Select("status, "+events.IsHostDeletedSQL+" AS is_host_deleted").Where("id = ?", payment.EventID)
+// findEventRefusalReason returns why the payment's event cannot take it, or "" when it can.
+func (s *Service) findEventRefusalReason(tx *gorm.DB, payment Payment) (api.RefusalReason, error) {
+	query := tx.Table("events").Select("*, "+events.IsHostDeletedSQL+" AS is_host_deleted").Where("id = ?", payment.EventID)
 	// A concurrent cancellation must wait for this ticket in order to refund it. It leaves gifts alone.
 	if payment.Kind == api.PaymentKindTicket {
 		query = query.Clauses(clause.Locking{Strength: clause.LockingStrengthShare})
 	}
-	var event struct {
-		Status        api.EventStatus
+	var row struct {
+		events.Event
 		IsHostDeleted bool
 	}
-	err := query.Scan(&event).Error
-	switch {
-	case event.Status == api.EventStatusCancelled:
-		return api.RefusalReasonEventCancelled, err
-	case event.IsHostDeleted:
-		return api.RefusalReasonHostDeleted, err
-	default:
+	if err := query.Scan(&row).Error; err != nil {
 		return "", err
 	}
+	switch restriction := payment.FindRestriction(row.AdvanceStatus(s.Clock.Now())); {
+	case restriction != nil && restriction.Code == api.RestrictionCodeEventCancelled:
+		return api.RefusalReasonEventCancelled, nil
+	case restriction != nil:
+		return api.RefusalReasonEventEnded, nil
+	case row.IsHostDeleted:
+		return api.RefusalReasonHostDeleted, nil
+	default:
+		return "", nil
+	}
+}
+
+// FindRestriction returns why event would not honour the payment if it succeeded now, or nil.
+func (p Payment) FindRestriction(event events.Event) *api.Restriction {
+	if p.Kind == api.PaymentKindTicket {
+		return event.FindRestriction(api.EventActionIssueTickets)
+	}
+	return event.FindRestriction(api.EventActionCreditGifts)
 }
 
 // refusePayment refunds a payment that never entered the wallet, so the refund needs no funds.

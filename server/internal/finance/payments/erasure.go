@@ -11,7 +11,7 @@ import (
 // ErasePersonalData removes the payers from the payments to and from the subject.
 func ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error {
 	return subject.ExecuteStatements(tx,
-		`UPDATE payments SET payer_name = '', payer_phone = NULL, payer_email = NULL
+		`UPDATE payments SET payer_name = '', payer_phone = NULL, payer_email = NULL, payer_user_id = NULL
 		 WHERE event_id IN @hostedEvents OR id IN @payments`,
 	)
 }
@@ -19,7 +19,8 @@ func ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error {
 // ListIDsByPayer returns the payments that user made.
 func ListIDsByPayer(db *gorm.DB, user auth.User) ([]uuid.UUID, error) {
 	var paymentIDs []uuid.UUID
-	err := db.Model(&Payment{}).Where("payer_phone = ? OR payer_email = ?", user.Phone, user.Email).Pluck("id", &paymentIDs).Error
+	err := db.Model(&Payment{}).
+		Where("payer_user_id = ? OR payer_phone = ? OR payer_email = ?", user.ID, user.Phone, user.Email).Pluck("id", &paymentIDs).Error
 	return paymentIDs, err
 }
 
@@ -29,6 +30,6 @@ func LockUnconfirmed(tx *gorm.DB, user auth.User) error {
 	return tx.Exec(`
 		SELECT FROM payments
 		WHERE status <> 'succeeded'
-		  AND (event_id IN (SELECT id FROM events WHERE host_id = ?) OR payer_phone = ? OR payer_email = ?)
-		ORDER BY id FOR NO KEY UPDATE`, user.ID, user.Phone, user.Email).Error
+		  AND (event_id IN (SELECT id FROM events WHERE host_id = ?) OR payer_user_id = ? OR payer_phone = ? OR payer_email = ?)
+		ORDER BY id FOR NO KEY UPDATE`, user.ID, user.ID, user.Phone, user.Email).Error
 }

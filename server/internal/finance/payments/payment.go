@@ -24,6 +24,8 @@ type Payment struct {
 	PayerEmail *string
 	PayerPhone *string
 	OriginPath string
+	// PayerUserID is the signed-in giver of a named gift.
+	PayerUserID *uuid.UUID
 
 	// CheckoutURL is empty until Paystack has created the checkout.
 	CheckoutURL     string

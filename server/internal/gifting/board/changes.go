@@ -82,7 +82,7 @@ func compareStates(previous, current boardState, newGifts []api.BoardGift) board
 
 // hasOtherChanges reports a difference that newGifts do not explain, such as a refund or a new setting.
 func hasOtherChanges(previous, current boardState, newGifts []api.BoardGift) bool {
-	if !slices.Equal(current.hiddenGiftIDs, previous.hiddenGiftIDs) || current.Settings != previous.Settings {
+	if !slices.Equal(current.hiddenGiftIDs, previous.hiddenGiftIDs) || !reflect.DeepEqual(current.Settings, previous.Settings) {
 		return true
 	}
 	if len(newGifts) == 0 {

@@ -84,7 +84,7 @@ func (s *Service) readSettings(tx *gorm.DB, eventID uuid.UUID) (boardState, erro
 		ThemeColor:      event.ThemeColor,
 		PublicSlug:      config.PublicSlug,
 		GiftURL:         s.Sprays.BuildSprayURL(config),
-		IsGiftingOpen:   config.IsGiftingOpen(event),
+		Restriction:     config.FindRestriction(event),
 		IsSprayingOpen:  config.IsGiftingOpen(event),
 		HideAmounts:     config.HideAmounts,
 		HideLeaderboard: config.HideLeaderboard,
@@ -94,8 +94,9 @@ func (s *Service) readSettings(tx *gorm.DB, eventID uuid.UUID) (boardState, erro
 	if hasFund {
 		state.Fund = toBoardFund(fund, state.Settings)
 		state.Settings.GiftURL += "/funds/" + fund.ID.String()
-		state.Settings.IsGiftingOpen = registry.IsOpen(event, s.Clock.Now())
+		state.Settings.Restriction = event.FindRestriction(api.EventActionGive)
 	}
+	state.Settings.IsGiftingOpen = state.Settings.Restriction == nil
 	return state, err
 }
 

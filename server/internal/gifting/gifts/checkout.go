@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/finance/payments"
 	"ariya/internal/platform/contact"
@@ -49,6 +50,7 @@ func (s *Service) StartCheckout(ctx context.Context, order Order) (api.Checkout,
 		IdempotencyKey: order.IdempotencyKey,
 		RequestBody:    order.RequestBody,
 		PayerName:      text.FromOptional(giver.DisplayName),
+		PayerUserID:    findGiverUserID(ctx, giver),
 		PayerEmail:     payerEmail,
 		OriginPath:     order.OriginPath,
 		Prepare: func(tx *gorm.DB, payment payments.Payment) error {
@@ -58,6 +60,15 @@ func (s *Service) StartCheckout(ctx context.Context, order Order) (api.Checkout,
 			return tx.Create(newPendingGift(order, giver, payment)).Error
 		},
 	})
+}
+
+// findGiverUserID returns nil for an anonymous gift, even from a signed-in caller.
+func findGiverUserID(ctx context.Context, giver Giver) *uuid.UUID {
+	user, isSignedIn := auth.FindCaller(ctx)
+	if !isSignedIn || giver.DisplayName == nil {
+		return nil
+	}
+	return &user.ID
 }
 
 func parsePayerEmail(input string) (*string, error) {

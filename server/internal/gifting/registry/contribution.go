@@ -51,8 +51,11 @@ func (s *Service) CreateContribution(ctx context.Context, idempotencyKey uuid.UU
 }
 
 func (s *Service) checkOpen(event events.Event, isArchived bool) error {
-	if isArchived || !IsOpen(event, s.Clock.Now()) {
-		return apperror.Conflict("gifting_closed", "Gifting is closed")
+	if err := event.CheckAction(api.EventActionGive); err != nil {
+		return err
+	}
+	if isArchived {
+		return apperror.Conflict("gifting_closed", "The host has taken this off the gift list.")
 	}
 	return nil
 }

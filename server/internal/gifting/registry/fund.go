@@ -6,13 +6,8 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"ariya/internal/api"
-	"ariya/internal/core/events"
 	"ariya/internal/gifting/gifts"
 )
-
-// closingDelay is how long funds and items stay open after an event's end time.
-const closingDelay = 30 * 24 * time.Hour
 
 // Fund collects contributions towards a goal, which is not a cap.
 type Fund struct {
@@ -27,11 +22,6 @@ type Fund struct {
 	CreatedAt  time.Time
 	// RaisedKobo is the gross sum of the fund's paid gifts.
 	RaisedKobo int64 `gorm:"->"`
-}
-
-// IsOpen reports whether the funds and items of event take gifts at now.
-func IsOpen(event events.Event, now time.Time) bool {
-	return event.IsOpen() || (event.Status == api.EventStatusEnded && now.Before(event.EndAt.Add(closingDelay)))
 }
 
 // ListFunds returns an event's funds, including archived ones: the featured fund, then the oldest first.

@@ -33,7 +33,7 @@ func (s *Service) GetPublicRegistry(ctx context.Context, publicSlug string) (api
 		return api.Registry{}, events.Event{}, err
 	}
 	registry, err := s.buildRegistry(db, event, config)
-	isDraft := event.Status == api.EventStatusDraft
+	isDraft := !event.WasPublished()
 	registry.Funds = slices.DeleteFunc(registry.Funds, func(fund api.Fund) bool { return isDraft || fund.IsArchived })
 	registry.Items = slices.DeleteFunc(registry.Items, func(item api.RegistryItem) bool { return isDraft || item.IsArchived })
 	return registry, event, err
@@ -67,7 +67,8 @@ func (s *Service) buildRegistry(db *gorm.DB, event events.Event, config sprays.S
 	err = db.Where("event_id = ?", event.ID).Order("sequence").Find(&items).Error
 	return api.Registry{
 		Title: event.Title, ThemeColor: event.ThemeColor, CoverPattern: event.CoverPattern, CoverURL: s.Media.BuildURL(event.CoverImageID),
-		PublicSlug: config.PublicSlug, RegistryURL: s.PublicURL + buildRegistryPath(config), IsOpen: IsOpen(event, s.Clock.Now()),
+		PublicSlug: config.PublicSlug, RegistryURL: s.PublicURL + buildRegistryPath(config),
+		IsOpen: event.Allows(api.EventActionGive), Restriction: event.FindRestriction(api.EventActionGive),
 		PresetsKobo: contributionPresetsKobo, MinKobo: minContributionKobo, MaxKobo: maxContributionKobo,
 		Funds: database.MapRows(funds, toFundResponse), Items: database.MapRows(items, s.toItemResponse),
 	}, err

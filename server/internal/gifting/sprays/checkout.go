@@ -34,8 +34,8 @@ func (s *Service) StartSpray(ctx context.Context, idempotencyKey uuid.UUID, inpu
 }
 
 func (c SprayConfig) validateSpray(event events.Event, amountKobo int64) error {
-	if !c.IsGiftingOpen(event) {
-		return apperror.Conflict("gifting_closed", "Gifting is closed.")
+	if restriction := c.FindRestriction(event); restriction != nil {
+		return apperror.Conflict("gifting_closed", "Gifting is closed. "+restriction.Reason+".")
 	}
 	if c.isOutOfRange(amountKobo) {
 		return apperror.InvalidField("amountKobo", "Enter an amount from "+c.formatRange()+".")

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"ariya/internal/api"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/money"
@@ -39,7 +40,16 @@ type SprayConfig struct {
 
 // IsGiftingOpen reports whether event accepts sprays now.
 func (c SprayConfig) IsGiftingOpen(event events.Event) bool {
-	return c.Enabled && event.IsOpen()
+	return c.FindRestriction(event) == nil
+}
+
+// FindRestriction returns why event accepts no sprays now, or nil. The event's own reason precedes a pause.
+func (c SprayConfig) FindRestriction(event events.Event) *api.Restriction {
+	restriction := event.FindRestriction(api.EventActionSpray)
+	if restriction == nil && !c.Enabled {
+		return &api.Restriction{Code: api.RestrictionCodeSprayingPaused, Reason: "The host has paused spraying", IsTemporary: true}
+	}
+	return restriction
 }
 
 // CreateDefaultConfig stores the settings and links of a new event. It is an events.Hook.

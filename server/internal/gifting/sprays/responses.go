@@ -20,6 +20,7 @@ func (s *Service) BuildSprayPage(ctx context.Context, config SprayConfig, event 
 	return api.SprayPage{
 		Event:       s.toSprayEvent(event),
 		IsOpen:      config.IsGiftingOpen(event),
+		Restriction: config.FindRestriction(event),
 		PresetsKobo: slices.DeleteFunc(slices.Clone(config.PresetsKobo), config.isOutOfRange),
 		MinKobo:     config.MinKobo,
 		MaxKobo:     config.MaxKobo,

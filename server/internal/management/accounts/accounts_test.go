@@ -14,18 +14,13 @@ import (
 	"ariya/internal/finance/reconcile"
 )
 
-func endEvent(f testserver.EventFixture) {
-	f.Host.Post(f.BuildPath("/start"), nil).RequireSuccess()
-	f.Host.Post(f.BuildPath("/end"), nil).RequireSuccess()
-}
-
 // finishWedding runs an event to its end, with all of its money paid out.
 func finishWedding(f testserver.EventFixture) {
 	f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Chiamaka", "email": "chiamaka@example.com"})
 	f.Host.CreateVendor(f.Event, apiclient.JSON{"name": "Kolawole"})
 	f.PaySpray(apiclient.JSON{"displayName": "Zainab", "message": "Dance well", "amountKobo": 5_000_00})
 	f.PayCheckout(f.Host.OrderTickets(f.Host.CreateTicketTier(f.Event, nil), apiclient.JSON{"buyerName": "Emeka"}))
-	endEvent(f)
+	f.EndEvent()
 	f.SettlePayments()
 	f.WithdrawEverything()
 	f.WaitUntil("the payout is paid and every message is sent", func() bool {
@@ -60,7 +55,7 @@ func TestHostWithAWalletBalanceCannotBeDeleted(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.PaySpray(nil)
-	endEvent(f)
+	f.EndEvent()
 
 	assert.Equal(t, "wallet_not_empty", f.Host.Delete("/me").RequireError(http.StatusConflict).Code)
 }
@@ -69,7 +64,7 @@ func TestHostWithAnUnfinishedPayoutCannotBeDeleted(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.PaySpray(apiclient.JSON{"amountKobo": 5_000_00})
-	endEvent(f)
+	f.EndEvent()
 	f.SettlePayments()
 	f.Paystack.HoldTransfers("pending")
 	f.WithdrawEverything()
@@ -118,4 +113,16 @@ func TestWebPageDeletesNothingWithoutTheRightCode(t *testing.T) {
 
 	assert.Equal(t, http.StatusBadRequest, response.Status)
 	assert.Equal(t, http.StatusOK, account.Get("/me").Status)
+}
+
+func TestWebPageReportsThatNoAccountExisted(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	form := url.Values{"contact": {testserver.GuestPhone}}
+	server.Public.PostForm("/account/delete", form).RequireSuccess()
+	form.Set("code", server.Outbox.FindCode(testserver.GuestPhone))
+
+	response := server.Public.PostForm("/account/delete", form).RequireSuccess()
+
+	assert.Contains(t, string(response.Body), "nothing was deleted")
 }

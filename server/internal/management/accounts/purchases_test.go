@@ -39,7 +39,7 @@ func TestPaymentAfterTheHostIsDeletedIsRefunded(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	checkout := f.StartSpray(nil)
-	endEvent(f)
+	f.EndEvent()
 	f.Host.Delete("/me").RequireSuccess()
 
 	f.PayCheckout(checkout)

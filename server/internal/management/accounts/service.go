@@ -32,19 +32,19 @@ type Service struct {
 }
 
 // DeleteAccountByCode deletes the account of destination, for someone without the app.
-// It also succeeds when destination has no account.
-func (s *Service) DeleteAccountByCode(ctx context.Context, destination contact.Contact, code string) error {
+// hadAccount is false when there was nothing to delete. Only the holder of the code learns that.
+func (s *Service) DeleteAccountByCode(ctx context.Context, destination contact.Contact, code string) (hadAccount bool, err error) {
 	if err := s.Auth.ConsumeCode(ctx, destination, code); err != nil {
-		return err
+		return false, err
 	}
 	user, isFound, err := auth.FindUserByContact(s.DB.WithContext(ctx), destination)
 	if err != nil {
-		return err
+		return false, err
 	}
 	if !isFound {
-		return nil
+		return false, nil
 	}
-	return s.DeleteAccount(ctx, user)
+	return true, s.DeleteAccount(ctx, user)
 }
 
 // DeleteAccount erases the personal data of user and of the events that they hosted.
@@ -73,7 +73,7 @@ func (s *Service) DeleteAccount(ctx context.Context, user auth.User) error {
 
 // checkEventIsSettled refuses while guests or money still depend on the event's host.
 func checkEventIsSettled(tx *gorm.DB, event events.Event) error {
-	if event.IsOpen() {
+	if event.Allows(api.EventActionScan) {
 		return apperror.Conflict("hosting_event", fmt.Sprintf("You’re hosting “%s”. End or cancel it first.", event.Title))
 	}
 	totals, err := wallet.GetTotals(tx, event.ID)

@@ -16,7 +16,7 @@ const (
 // findHealthIssues returns every current issue, with a cancellation first.
 func findHealthIssues(s snapshot) ([]api.HealthIssue, error) {
 	issues := []api.HealthIssue{}
-	if s.Event.Status == api.EventStatusCancelled {
+	if s.Event.IsCancelled() {
 		issues = append(issues, api.HealthIssue{Code: api.HealthIssueCodeEventCancelled})
 	}
 

@@ -16,7 +16,7 @@ import (
 
 // PreviewCancellation computes what CancelEvent would do now.
 func (s *Service) PreviewCancellation(ctx context.Context, event events.Event) (api.CancellationPreview, error) {
-	if event.Status == api.EventStatusDraft {
+	if !event.WasPublished() {
 		return api.CancellationPreview{}, nil
 	}
 	db := s.DB.WithContext(ctx)

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/outreach/announcements"
 	"ariya/internal/platform/database"
@@ -22,23 +23,22 @@ type Service struct {
 	Tickets       *tickets.Service
 }
 
-// CancelEvent stops checkouts, tells the guests and starts the refunds of the tickets. Gifts stay with the host.
+// CancelEvent stops checkouts, tells the guests and staff, and starts the refunds of the tickets. Gifts stay with the host.
 func (s *Service) CancelEvent(ctx context.Context, eventID uuid.UUID) (events.Event, error) {
 	var cancelled events.Event
-	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		previous, err := s.Events.LockEvent(tx, eventID)
-		if err != nil {
-			return err
-		}
+	canceller, _ := auth.FindCaller(ctx) // An operator's takedown has no caller.
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
 		cancelled, err = s.Events.ChangeStatus(tx, eventID, api.EventStatusCancelled)
 		if err != nil {
 			return err
 		}
-		if previous.Status == api.EventStatusDraft {
-			return nil
+		if cancelled.WasPublished() {
+			s.Tickets.RefundEventTickets(tx)
+			if err := s.Announcements.AnnounceCancellation(tx, cancelled); err != nil {
+				return err
+			}
 		}
-		s.Tickets.RefundEventTickets(tx)
-		return s.Announcements.AnnounceCancellation(tx, cancelled)
+		return s.Events.NotifyMembersOfCancellation(tx, cancelled, canceller.ID)
 	})
 	return cancelled, err
 }

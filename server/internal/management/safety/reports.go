@@ -90,7 +90,7 @@ func (s *Service) TakeDownEvent(ctx context.Context, eventID uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	if !event.IsOver() {
+	if event.Allows(api.EventActionCancel) {
 		if _, err := s.Cancellation.CancelEvent(ctx, eventID); err != nil {
 			return err
 		}

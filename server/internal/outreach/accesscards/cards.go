@@ -43,7 +43,7 @@ func (s *Service) PrintCards(ctx context.Context, event events.Event, key uuid.U
 	if input.GuestIds != nil && input.NumberedCount != nil {
 		return api.AccessCardLink{}, apperror.Invalid("Choose either guests or numbered cards.")
 	}
-	if err := event.CheckOpen(); err != nil {
+	if err := event.CheckAction(api.EventActionInvite); err != nil {
 		return api.AccessCardLink{}, err
 	}
 	request := idempotency.Request{Scope: "access-cards:" + event.ID.String(), Key: key, Body: input}
@@ -75,6 +75,9 @@ func (s *Service) GetCardPart(ctx context.Context, token string, partNumber int)
 	}
 	part := CardPart{PartCount: len(guestIDsByPart)}
 	if part.Event, err = s.Events.GetEvent(db, batch.EventID); err != nil {
+		return CardPart{}, err
+	}
+	if err := part.Event.CheckAction(api.EventActionInvite); err != nil {
 		return CardPart{}, err
 	}
 	err = selectCardHolders(db, batch.EventID, guestIDsByPart[partNumber-1]).Find(&part.Guests).Error

@@ -45,9 +45,8 @@ func (s *Service) SendAnnouncement(ctx context.Context, event events.Event, key 
 	if input.Message = text.CleanParagraphs(input.Message); input.Message == "" {
 		return Announcement{}, apperror.InvalidField("message", "Write your message.")
 	}
-	// A host may still thank guests after the event, or explain a cancellation.
-	if !event.WasPublished() {
-		return Announcement{}, event.CheckOpen()
+	if err := event.CheckAction(api.EventActionAnnounce); err != nil {
+		return Announcement{}, err
 	}
 	request := idempotency.Request{Scope: "announcements:" + event.ID.String(), Key: key, Body: input}
 	return idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, announcementID uuid.UUID) (Announcement, error) {

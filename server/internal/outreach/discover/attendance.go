@@ -7,8 +7,10 @@ import (
 
 	"gorm.io/gorm"
 
+	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/auth"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/contact"
 	"ariya/internal/platform/database"
@@ -44,17 +46,21 @@ func (s *Service) RequestAttendanceByCode(
 // a request only asks for the approval that precedes the purchase.
 func (s *Service) RequestAttendance(ctx context.Context, page PublicEvent, user auth.User) (guests.Guest, error) {
 	event := page.Event
-	if err := event.CheckOpen(); err != nil {
+	if err := event.CheckAction(api.EventActionRequest); err != nil {
 		return guests.Guest{}, err
 	}
-	if event.HostID == user.ID {
-		return guests.Guest{}, apperror.Conflict("own_event", "You’re hosting this event.")
+	roles, err := events.FindOwnRoles(s.DB.WithContext(ctx), user, event)
+	if err != nil {
+		return guests.Guest{}, err
+	}
+	if _, isMember := roles[event.ID]; isMember {
+		return guests.Guest{}, apperror.Conflict("own_event", "You’re on this event’s team, so you don’t need to ask.")
 	}
 	if page.IsTicketRequired && !event.RequireApproval {
 		return guests.Guest{}, apperror.Conflict("ticket_required", "You need a ticket to attend this event.")
 	}
 	var guest guests.Guest
-	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		list, err := s.Guests.LockList(tx, event.ID)
 		if err != nil {
 			return err

@@ -1,6 +1,7 @@
 package discover
 
 import (
+	"cmp"
 	"context"
 	"strings"
 	"time"
@@ -72,18 +73,18 @@ func (s *Service) GetPublicEvent(ctx context.Context, eventID uuid.UUID) (Public
 // toDiscoveredEvents converts publicEvents, each with the caller's entry on its guest list.
 func (s *Service) toDiscoveredEvents(ctx context.Context, publicEvents ...events.Event) ([]api.DiscoveredEvent, error) {
 	user := auth.GetCaller(ctx)
+	roles, err := events.FindOwnRoles(s.DB.WithContext(ctx), user, publicEvents...)
+	if err != nil {
+		return nil, err
+	}
 	var ownGuests []guests.Guest
 	// A user with several entries, as in a family, is shown one that has a pass.
-	err := guests.SelectOwnGuests(s.DB.WithContext(ctx), user).Select("DISTINCT ON (event_id) *").
+	err = guests.SelectOwnGuests(s.DB.WithContext(ctx), user).Select("DISTINCT ON (event_id) *").
 		Where("event_id IN ?", database.MapRows(publicEvents, func(event events.Event) uuid.UUID { return event.ID })).
 		Where("NOT is_refunded").Order("event_id, rsvp = 'accepted' DESC, created_at").Find(&ownGuests).Error
 
 	return database.MapRows(publicEvents, func(event events.Event) api.DiscoveredEvent {
-		role := api.RoleVisitor
-		if event.HostID == user.ID {
-			role = api.RoleHost
-		}
-		response := api.DiscoveredEvent{Event: s.Events.ToResponse(event, role)}
+		response := api.DiscoveredEvent{Event: s.Events.ToResponse(event, cmp.Or(roles[event.ID], api.RoleVisitor))}
 		for _, guest := range ownGuests {
 			if guest.EventID == event.ID {
 				response.Attendance = &api.Attendance{Token: guest.InviteToken, State: invitations.Invitation{Event: event, Guest: guest}.GetState()}

@@ -24,13 +24,13 @@ type Invitation struct {
 // GetState decides what the app and the web page show. The first matching case wins.
 func (i Invitation) GetState() api.InvitationState {
 	switch {
-	case i.Event.Status == api.EventStatusCancelled:
+	case i.Event.IsCancelled():
 		return api.InvitationStateCancelled
 	case i.Guest.IsRefunded:
 		return api.InvitationStateRefunded
 	case i.Guest.Rsvp == api.RsvpRejected:
 		return api.InvitationStateRejected
-	case i.Event.Status == api.EventStatusEnded:
+	case !i.Event.Allows(api.EventActionReply):
 		return api.InvitationStateEnded
 	case i.Guest.Rsvp == api.RsvpPendingRequest:
 		return api.InvitationStateAwaitingApproval
@@ -49,7 +49,7 @@ func (i Invitation) GetState() api.InvitationState {
 
 // HasPass reports whether the guest has a pass to show at the gate.
 func (i Invitation) HasPass() bool {
-	return i.Guest.HasPass() && i.Event.IsOpen()
+	return i.Guest.HasPass() && i.Event.Allows(api.EventActionScan)
 }
 
 // IsRefundAwaitingFunds reports whether the host's wallet has yet to cover the refund of the guest's ticket.
@@ -81,7 +81,7 @@ func (s *Service) RecordRsvp(ctx context.Context, token string, input api.ReplyI
 	if err != nil {
 		return Invitation{}, err
 	}
-	if err := invitation.Event.CheckOpen(); err != nil {
+	if err := invitation.Event.CheckAction(api.EventActionReply); err != nil {
 		return Invitation{}, err
 	}
 	var guest guests.Guest
@@ -140,7 +140,7 @@ func (s *Service) toResponse(invitation Invitation) api.Invitation {
 func (s *Service) ToGuestResponse(event events.Event, guest guests.Guest) api.Guest {
 	guest.Phone, guest.Email, guest.GroupName, guest.InviteError, guest.CheckedInBy = nil, nil, "", nil, nil
 	response := s.Guests.ToResponse(event, guest)
-	if event.Status == api.EventStatusCancelled {
+	if !event.Allows(api.EventActionRecordScans) {
 		response.PassCode = nil
 	}
 	return response

@@ -21,9 +21,9 @@ func (s *Service) FindLinks(db *gorm.DB, event events.Event) (api.EventLinks, er
 	}
 	hasGifts, err := registry.HasEntries(db, event.ID)
 	return api.EventLinks{
-		HasTickets: hasTiers && event.IsOpen(),
+		HasTickets: hasTiers && event.Allows(api.EventActionSellTickets),
 		HasSpray:   sprayConfig.IsGiftingOpen(event),
-		HasGifts:   hasGifts && registry.IsOpen(event, s.Clock.Now()),
+		HasGifts:   hasGifts && event.Allows(api.EventActionGive),
 		PublicSlug: sprayConfig.PublicSlug,
 	}, err
 }

@@ -28,7 +28,7 @@ func (s *Service) ListInvitations(ctx context.Context, hasPass bool, request dat
 	db, user := s.DB.WithContext(ctx), auth.GetCaller(ctx)
 	query := guests.SelectOwnGuests(db, user).
 		Select("guests.*, ? AS sort_key", events.BuildSortKey(s.Clock.Now())).
-		Joins("JOIN events ON events.id = guests.event_id AND events.status <> 'draft' AND NOT events.is_cancelled_draft").
+		Joins("JOIN events ON events.id = guests.event_id AND " + events.WasPublishedSQL).
 		Where("events.visibility = 'public' OR " + hasInvitationSQL)
 	if hasPass {
 		query = s.Events.FilterOpen(query).Where("guests.rsvp = 'accepted'")

@@ -79,7 +79,7 @@ func (s *Service) inviteGuests(tx *gorm.DB, event events.Event, input api.SendIn
 }
 
 func (s *Service) checkCanSend(event events.Event, channel api.MessageChannel) error {
-	if err := event.CheckOpen(); err != nil {
+	if err := event.CheckAction(api.EventActionInvite); err != nil {
 		return err
 	}
 	if channel == api.MessageChannelEmail {

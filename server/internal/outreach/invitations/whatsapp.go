@@ -19,7 +19,7 @@ import (
 // CreateWhatsAppLink returns the link that opens a chat with the guest's invitation prefilled.
 // WhatsApp reports nothing back, so the invitation counts as sent from now.
 func (s *Service) CreateWhatsAppLink(ctx context.Context, event events.Event, guestID uuid.UUID) (string, error) {
-	if err := event.CheckOpen(); err != nil {
+	if err := event.CheckAction(api.EventActionInvite); err != nil {
 		return "", err
 	}
 	guest, err := guests.GetGuest(s.DB.WithContext(ctx), event.ID, guestID)

@@ -64,7 +64,12 @@ func BuildSalesPath(eventID uuid.UUID, inviteToken string) string {
 
 func (s *Service) checkOrderable(tier Tier, access buyerAccess) error {
 	status := tier.computeStatus(access.event, s.Clock.Now())
+	restriction := access.event.FindRestriction(api.EventActionSellTickets)
 	switch {
+	case restriction != nil && restriction.IsTemporary:
+		return apperror.Conflict("sales_not_started", restriction.Reason+".")
+	case restriction != nil:
+		return apperror.Conflict("sales_ended", restriction.Reason+".")
 	case access.needsApproval():
 		return apperror.Forbidden("The host approves guests first. Ask to attend, and get your ticket once you’re approved.")
 	case tier.PriceKobo == 0 && access.buyerID == uuid.Nil:
@@ -76,8 +81,6 @@ func (s *Service) checkOrderable(tier Tier, access buyerAccess) error {
 		return stock.NewSoldOutError(0)
 	case status == api.TicketTierStatusEnded, status == api.TicketTierStatusArchived:
 		return apperror.Conflict("sales_ended", "Sales ended")
-	case access.event.Status == api.EventStatusDraft:
-		return apperror.Conflict("sales_not_started", "Sales start when the event is published.")
 	case status == api.TicketTierStatusScheduled:
 		return apperror.Conflict("sales_not_started", "Sales start "+clock.FormatDateTime(*tier.SalesStart)+".")
 	}

@@ -105,7 +105,7 @@ func (s *Service) notifyRefund(tx *gorm.DB, event events.Event, order ticketOrde
 // notifyRevocation tells the buyer of a free ticket. The guests of a cancelled event already know.
 func (s *Service) notifyRevocation(tx *gorm.DB, event events.Event, order ticketOrder) error {
 	message, isReachable := s.buildRefundMessage(event, order, "The host has revoked your ticket for "+event.Title+".")
-	if !isReachable || event.Status == api.EventStatusCancelled {
+	if !isReachable || event.IsCancelled() {
 		return nil
 	}
 	return s.Notify.QueueHostMessage(tx, event.HostID, message)

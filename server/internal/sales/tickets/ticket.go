@@ -90,7 +90,7 @@ func (s *Service) listPasses(db *gorm.DB, event events.Event, paymentID uuid.UUI
 			TicketID: ticket.ID, GuestID: ticket.GuestID, HolderName: ticket.HolderName, Status: ticket.Status, RefundStatus: ticket.RefundStatus,
 			InviteURL: s.Guests.BuildInviteURL(guests.Guest{InviteToken: ticket.InviteToken}),
 		}
-		if ticket.Status == api.TicketStatusValid {
+		if ticket.Status == api.TicketStatusValid && event.Allows(api.EventActionRecordScans) {
 			pass.PassCode = new(guests.BuildPassCode(event.Secret, ticket.GuestID))
 		}
 		return pass

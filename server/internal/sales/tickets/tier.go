@@ -35,15 +35,15 @@ type Tier struct {
 func (Tier) TableName() string { return TierTable }
 
 func (t Tier) computeStatus(event events.Event, now time.Time) api.TicketTierStatus {
-	isEventOver := event.Status == api.EventStatusEnded || event.Status == api.EventStatusCancelled
+	restriction := event.FindRestriction(api.EventActionSellTickets)
 	switch {
 	case t.ArchivedAt != nil:
 		return api.TicketTierStatusArchived
 	case t.Sold == t.Quantity:
 		return api.TicketTierStatusSoldOut
-	case isEventOver, t.SalesEnd != nil && !now.Before(*t.SalesEnd):
+	case restriction != nil && !restriction.IsTemporary, t.SalesEnd != nil && !now.Before(*t.SalesEnd):
 		return api.TicketTierStatusEnded
-	case event.Status == api.EventStatusDraft, t.SalesStart != nil && now.Before(*t.SalesStart):
+	case restriction != nil, t.SalesStart != nil && now.Before(*t.SalesStart):
 		return api.TicketTierStatusScheduled
 	case t.CountAvailable() == 0:
 		return api.TicketTierStatusReserved

@@ -8,21 +8,25 @@ import (
 )
 
 type accountDeletionPage struct {
-	Form       site.VerificationForm
+	Form site.VerificationForm
+	// HadAccount tells, once Form is done, whether an account was deleted.
+	HadAccount bool
 	SupportURL string
 }
 
 func (p Pages) submitAccountDeletion(c fiber.Ctx) error {
-	form, err := site.SubmitVerificationForm(c, p.Auth, func(destination contact.Contact, code string) error {
-		return p.Accounts.DeleteAccountByCode(c.Context(), destination, code)
+	var hadAccount bool
+	form, err := site.SubmitVerificationForm(c, p.Auth, func(destination contact.Contact, code string) (err error) {
+		hadAccount, err = p.Accounts.DeleteAccountByCode(c.Context(), destination, code)
+		return err
 	})
 	if err != nil {
 		return err
 	}
-	return p.renderAccountDeletion(c, form)
+	return p.renderAccountDeletion(c, accountDeletionPage{Form: form, HadAccount: hadAccount})
 }
 
-func (p Pages) renderAccountDeletion(c fiber.Ctx, form site.VerificationForm) error {
-	page := accountDeletionPage{Form: form, SupportURL: p.SupportURL}
+func (p Pages) renderAccountDeletion(c fiber.Ctx, page accountDeletionPage) error {
+	page.SupportURL = p.SupportURL
 	return p.Site.RenderPage(c, area, "account-deletion", site.View{Title: "Delete your Ariya account", Data: page})
 }

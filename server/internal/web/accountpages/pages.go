@@ -26,6 +26,6 @@ type Pages struct {
 
 // RegisterRoutes adds the pages to router.
 func (p Pages) RegisterRoutes(router fiber.Router) {
-	router.Get("/account/delete", site.UseErrorPage, func(c fiber.Ctx) error { return p.renderAccountDeletion(c, site.VerificationForm{}) })
+	router.Get("/account/delete", site.UseErrorPage, func(c fiber.Ctx) error { return p.renderAccountDeletion(c, accountDeletionPage{}) })
 	router.Post("/account/delete", site.UseErrorPage, p.submitAccountDeletion)
 }

@@ -3,6 +3,7 @@ package eventpages
 import (
 	"github.com/gofiber/fiber/v3"
 
+	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/platform/contact"
 	"ariya/internal/web/site"
@@ -26,6 +27,9 @@ func (p Pages) submitAttendanceRequest(c fiber.Ctx) error {
 	page, err := p.loadPublicEventPage(c)
 	if err != nil {
 		return err
+	}
+	if !page.Event.Allows(api.EventActionRequest) {
+		return p.renderAttendanceRequest(c.Status(fiber.StatusConflict), attendanceRequestPage{publicEventPage: page})
 	}
 	name := c.FormValue("name")
 	var guest guests.Guest

@@ -44,12 +44,14 @@ func (d eventDetails) GetVenueAddress() string {
 	return address
 }
 
-// sendCalendar sends the event as an iCalendar file. Its UID is constant, so adding it again updates the entry.
+// sendCalendar sends the event as an iCalendar file. A calendar replaces its entry
+// when the UID is equal and the SEQUENCE is higher.
 func (p Pages) sendCalendar(c fiber.Ctx, details eventDetails) error {
 	pageURL := p.Site.PublicURL + details.Path
 	calendar := ics.NewCalendarFor("Ariya")
 	calendar.SetMethod(ics.MethodPublish)
 	entry := calendar.AddEvent(details.ID.String())
+	entry.SetSequence(details.Revision)
 	entry.SetDtStampTime(p.Clock.Now())
 	entry.SetStartAt(details.StartAt)
 	entry.SetEndAt(details.EndAt)
@@ -57,7 +59,7 @@ func (p Pages) sendCalendar(c fiber.Ctx, details eventDetails) error {
 	entry.SetLocation(details.Venue)
 	entry.SetDescription(strings.TrimSpace(details.Description + "\n\n" + pageURL))
 	entry.SetURL(pageURL)
-	if details.Status == api.EventStatusCancelled {
+	if details.IsCancelled() {
 		entry.SetStatus(ics.ObjectStatusCancelled)
 	}
 	c.Set(fiber.HeaderContentType, "text/calendar; charset=utf-8")

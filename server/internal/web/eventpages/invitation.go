@@ -76,6 +76,9 @@ func (p Pages) sendPassImage(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
+	if err := page.Event.CheckAction(api.EventActionScan); err != nil {
+		return err
+	}
 	if !page.HasPass() {
 		return apperror.NotFound("pass")
 	}

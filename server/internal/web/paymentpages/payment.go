@@ -48,7 +48,7 @@ type receiptPage struct {
 
 // CanPay reports whether the page offers the way back to Paystack.
 func (page receiptPage) CanPay() bool {
-	return page.CheckoutURL != "" && !page.IsInProgress() && page.Event.Status != api.EventStatusCancelled
+	return page.CheckoutURL != "" && !page.IsInProgress() && page.FindRestriction(page.Event) == nil
 }
 
 // showReceipt shows idleState for a pending payment of which Paystack reports no attempt.

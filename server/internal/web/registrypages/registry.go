@@ -12,6 +12,7 @@ import (
 type registryPage struct {
 	api.Registry
 	FundCards []fundCard
+	CanSpray  bool
 	theme     site.Theme
 }
 
@@ -38,7 +39,7 @@ func (p Pages) loadRegistryPage(c fiber.Ctx) (registryPage, error) {
 	fundCards := database.MapRows(registry.Funds, func(fund api.Fund) fundCard {
 		return fundCard{Fund: fund, Percentage: fund.RaisedKobo * 100 / fund.GoalKobo}
 	})
-	return registryPage{Registry: registry, FundCards: fundCards, theme: site.NewTheme(event)}, nil
+	return registryPage{Registry: registry, FundCards: fundCards, CanSpray: event.Allows(api.EventActionSpray), theme: site.NewTheme(event)}, nil
 }
 
 func (r registryPage) buildView(data any) site.View {

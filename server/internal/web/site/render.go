@@ -53,7 +53,10 @@ func (s Site) RenderPage(c fiber.Ctx, area *Area, name string, page View) error 
 func UseErrorPage(c fiber.Ctx) error {
 	httpserver.SetErrorRenderer(c, func(c fiber.Ctx, body api.Error) error {
 		title := "We couldn’t load this"
-		if c.Response().StatusCode() == fiber.StatusNotFound {
+		switch c.Response().StatusCode() {
+		case fiber.StatusConflict:
+			title = "That isn’t possible now"
+		case fiber.StatusNotFound:
 			title = "This link doesn’t work"
 			body.Message += " Check the link, or ask your host to send it again."
 		}

@@ -27,6 +27,8 @@ type ticketsPage struct {
 	HasInvitation bool
 	SalesPath     string
 	EventPath     string
+	// Restriction is nil while the event sells tickets.
+	Restriction *api.Restriction
 }
 
 type tierCard struct {
@@ -45,6 +47,7 @@ type orderSummaryPage struct {
 	SalesPath      string
 	BuyerFields    []site.InputField
 	AttendeeFields []site.InputField
+	Restriction    *api.Restriction
 }
 
 var buyerFields = []site.InputField{
@@ -97,9 +100,13 @@ func (p Pages) loadTicketsPage(c fiber.Ctx) (ticketsPage, error) {
 	}
 	catalog, err := p.Tickets.GetCatalog(c.Context(), eventID, inviteToken)
 	salesPath := tickets.BuildSalesPath(eventID, inviteToken)
+	var restriction *api.Restriction
+	if !slices.Contains(catalog.Event.AllowedActions, api.EventActionSellTickets) {
+		restriction = &catalog.Event.Restriction
+	}
 	return ticketsPage{
 		Event: catalog.Event, Tiers: database.MapRows(catalog.Tiers, newTierCard), NeedsApproval: catalog.NeedsApproval,
-		HasInvitation: inviteToken != "", SalesPath: salesPath, EventPath: path.Dir(salesPath),
+		HasInvitation: inviteToken != "", SalesPath: salesPath, EventPath: path.Dir(salesPath), Restriction: restriction,
 	}, err
 }
 
@@ -115,6 +122,7 @@ func (p Pages) loadOrderSummary(c fiber.Ctx) (orderSummaryPage, error) {
 	tier, quantity := page.Tiers[tierIndex].TicketTier, fiber.Query(c, "quantity", 1)
 	return orderSummaryPage{
 		Event: page.Event, Tier: tier, Quantity: quantity, TotalKobo: tier.PriceKobo * int64(quantity), SalesPath: page.SalesPath,
+		Restriction: page.Restriction,
 	}, stock.CheckOrderQuantity(quantity)
 }
 

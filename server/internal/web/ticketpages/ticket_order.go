@@ -19,6 +19,8 @@ type ticketOrderPage struct {
 	PassCards    []orderPass
 	HasValidPass bool
 	ReceiptPath  string
+	// Restriction is nil while the passes admit their holders.
+	Restriction *api.Restriction
 }
 
 type orderPass struct {
@@ -42,13 +44,13 @@ func (p Pages) showTicketOrder(c fiber.Ctx) error {
 		return err
 	}
 
-	page := ticketOrderPage{TicketOrder: order, ReceiptPath: "/p/" + paymentID.String()}
+	page := ticketOrderPage{TicketOrder: order, ReceiptPath: "/p/" + paymentID.String(), Restriction: event.FindRestriction(api.EventActionScan)}
 	for index, pass := range order.Passes {
 		guest, err := database.TakeRow[guests.Guest](db.Where("id = ?", pass.GuestID), "pass")
 		if err != nil {
 			return err
 		}
-		page.HasValidPass = page.HasValidPass || pass.PassCode != nil
+		page.HasValidPass = page.HasValidPass || (pass.PassCode != nil && page.Restriction == nil)
 		page.PassCards = append(page.PassCards, orderPass{
 			TicketPass: pass, Number: index + 1, Card: site.NewPassCard(event, guest), RefundStatus: optional.GetOr(pass.RefundStatus, ""),
 			ShareMessage: fmt.Sprintf("Here’s your pass for %s: %s", event.Title, pass.InviteURL),

@@ -55,7 +55,7 @@ export function BigScreenCanvas({
         {settings.isGiftingOpen ? (
           <QrPanel settings={settings} hasFund={fund !== undefined} />
         ) : (
-          <ClosedPanel />
+          <ClosedPanel reason={settings.restriction?.reason} />
         )}
         <View style={{width}}>
           {fund ? (

@@ -48,7 +48,7 @@ export const QrPanel = memo(function QrPanelView({settings, hasFund}: QrPanelPro
   );
 });
 
-export function ClosedPanel() {
+export function ClosedPanel({reason}: {reason?: string}) {
   const {t} = useTranslation();
   const textProps = {color: 'textPrimary', align: 'center', numberOfLines: 2} as const;
   return (
@@ -63,7 +63,7 @@ export function ClosedPanel() {
         {t('board.closed')}
       </CanvasText>
       <CanvasText {...textProps} size={34} weight="regular">
-        {t('board.bigScreen.closedMessage')}
+        {reason ?? ''}
       </CanvasText>
     </View>
   );

@@ -6,19 +6,21 @@ import Send from 'lucide-react-native/icons/send';
 import Store from 'lucide-react-native/icons/store';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {isActionAllowed} from '../../../api/eventActions';
 import {useEvent, type StatusAction} from '../../../api/events';
 import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/buttons/Button';
 import type {IconButtonProps} from '../../../components/buttons/IconButton';
 import {Screen} from '../../../components/layout/Screen';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
-import {EmptyState} from '../../../components/states/EmptyState';
 import {QueryScreen} from '../../../components/states/QueryScreen';
 import {StaleDataBanner} from '../../../components/states/StaleDataBanner';
 import type {ScreenProps} from '../../../navigation/types';
 import {DashboardCover} from './DashboardCover';
 import {EventOptionsSheet} from './EventOptionsSheet';
 import {HostOverview} from './HostOverview';
+import {ResponsibilityCard} from './ResponsibilityCard';
+import {StaffDuty} from './StaffDuty';
 import {StatusDialog} from './StatusDialog';
 
 export function EventDashboardScreen({route, navigation}: ScreenProps<'EventDashboard'>) {
@@ -28,8 +30,8 @@ export function EventDashboardScreen({route, navigation}: ScreenProps<'EventDash
   const [openOverlay, setOpenOverlay] = useState<'options' | StatusAction>();
   const closeOverlay = () => setOpenOverlay(undefined);
 
-  function listHeaderActions({permissions, status}: Schemas['Event']): IconButtonProps[] {
-    if (!permissions.includes('manage_event')) {
+  function listHeaderActions(event: Schemas['Event']): IconButtonProps[] {
+    if (!event.permissions.includes('manage_event')) {
       return [];
     }
     const edit = {
@@ -42,7 +44,7 @@ export function EventDashboardScreen({route, navigation}: ScreenProps<'EventDash
       label: t('events.dashboard.options'),
       onPress: () => setOpenOverlay('options'),
     };
-    return status === 'ended' || status === 'cancelled' ? [options] : [edit, options];
+    return isActionAllowed(event, 'edit') ? [edit, options] : [options];
   }
 
   return (
@@ -54,14 +56,11 @@ export function EventDashboardScreen({route, navigation}: ScreenProps<'EventDash
           <ScrollContent
             isRefreshable
             cover={<DashboardCover event={event} actions={listHeaderActions(event)} />}>
+            <ResponsibilityCard responsibility={event.responsibility} />
             {event.role === 'checker' || event.role === 'vendor_manager' ? (
               <>
                 <StaleDataBanner query={query} />
-                <EmptyState
-                  illustration="guests"
-                  title={t(`events.dashboard.duties.${event.role}.title`)}
-                  message={t(`events.dashboard.duties.${event.role}.message`)}
-                />
+                <StaffDuty event={event} role={event.role} />
               </>
             ) : (
               <HostOverview event={event} />
@@ -86,9 +85,9 @@ export function EventDashboardScreen({route, navigation}: ScreenProps<'EventDash
 function MainAction({event, onPublish}: {event: Schemas['Event']; onPublish: () => void}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {id: eventId, status, permissions, role} = event;
+  const {id: eventId, permissions, role} = event;
 
-  if (status === 'draft' && permissions.includes('manage_event')) {
+  if (isActionAllowed(event, 'publish') && permissions.includes('manage_event')) {
     return (
       <Button
         label={t('events.statusActions.publish.label')}
@@ -98,7 +97,7 @@ function MainAction({event, onPublish}: {event: Schemas['Event']; onPublish: () 
       />
     );
   }
-  if ((status === 'published' || status === 'live') && permissions.includes('scan_passes')) {
+  if (isActionAllowed(event, 'scan') && permissions.includes('scan_passes')) {
     return (
       <Button
         label={t('events.dashboard.scan')}

@@ -6,6 +6,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Radio from 'lucide-react-native/icons/radio';
 import {useTranslation} from 'react-i18next';
+import {isActionAllowed} from '../../../api/eventActions';
 import type {StatusAction} from '../../../api/events';
 import type {Schemas} from '../../../api/types';
 import {ActionSheet} from '../../../components/overlays/ActionSheet';
@@ -19,8 +20,7 @@ interface EventOptionsSheetProps {
 export function EventOptionsSheet({event, onStatusAction, onClose}: EventOptionsSheetProps) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const {id: eventId, status} = event;
-  const isOver = status === 'ended' || status === 'cancelled';
+  const eventId = event.id;
   return (
     <ActionSheet
       title={t('events.dashboard.options')}
@@ -36,25 +36,25 @@ export function EventOptionsSheet({event, onStatusAction, onClose}: EventOptions
           icon: DoorOpen,
           onPress: () => navigate('Gates', {eventId}),
         },
-        status !== 'draft' && {
+        isActionAllowed(event, 'announce') && {
           label: t('events.dashboard.announce'),
           icon: Megaphone,
           requiresNetwork: true,
           onPress: () => navigate('Announcement', {eventId}),
         },
-        status === 'published' && {
+        isActionAllowed(event, 'start') && {
           label: t('events.statusActions.start.label'),
           icon: Radio,
           requiresNetwork: true,
           onPress: () => onStatusAction('start'),
         },
-        status === 'live' && {
+        isActionAllowed(event, 'end') && {
           label: t('events.statusActions.end.label'),
           icon: Flag,
           requiresNetwork: true,
           onPress: () => onStatusAction('end'),
         },
-        !isOver && {
+        isActionAllowed(event, 'cancel') && {
           label: t('events.dashboard.cancel'),
           icon: CalendarX,
           isDestructive: true,

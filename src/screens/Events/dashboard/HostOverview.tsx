@@ -1,5 +1,7 @@
+import {findRestriction, isActionAllowed} from '../../../api/eventActions';
 import {useDashboard} from '../../../api/reports';
 import type {Schemas} from '../../../api/types';
+import {RestrictionNotice} from '../../../components/indicators/RestrictionNotice';
 import {QueryState} from '../../../components/states/QueryState';
 import {Skeleton} from '../../../components/states/Skeleton';
 import {TileGridSkeleton} from '../../../components/indicators/StatTile';
@@ -20,7 +22,11 @@ export function HostOverview({event}: {event: Schemas['Event']}) {
     <QueryState query={useDashboard(event.id)} skeleton={skeleton}>
       {dashboard => (
         <>
-          {event.status === 'draft' && <SetupChecklist event={event} dashboard={dashboard} />}
+          {isActionAllowed(event, 'publish') ? (
+            <SetupChecklist event={event} dashboard={dashboard} />
+          ) : (
+            <RestrictionNotice restriction={findRestriction(event, 'edit')} />
+          )}
           <CommandCenterTile eventId={event.id} dashboard={dashboard} />
           <DashboardTiles eventId={event.id} dashboard={dashboard} />
         </>

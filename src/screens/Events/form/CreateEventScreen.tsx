@@ -2,6 +2,7 @@ import Send from 'lucide-react-native/icons/send';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {isActionAllowed} from '../../../api/eventActions';
 import {useChangeEventStatus, useSaveEvent} from '../../../api/events';
 import {Button} from '../../../components/buttons/Button';
 import {ButtonRow} from '../../../components/buttons/ButtonRow';
@@ -24,15 +25,15 @@ export function CreateEventScreen({navigation}: ScreenProps<'CreateEvent'>) {
   function createSaveHandler({shouldPublish}: {shouldPublish: boolean}) {
     return createSubmitHandler(form, async values => {
       setIsPublishing(shouldPublish);
-      const {id, status} = await saveEvent.mutateAsync({id: draftId, body: convertToInput(values)});
-      setDraftId(id);
-      if (shouldPublish && status === 'draft') {
-        await changeStatus.mutateAsync({id, action: 'publish'});
+      const event = await saveEvent.mutateAsync({id: draftId, body: convertToInput(values)});
+      setDraftId(event.id);
+      if (shouldPublish && isActionAllowed(event, 'publish')) {
+        await changeStatus.mutateAsync({id: event.id, action: 'publish'});
       }
       showSuccessToast(
         t(shouldPublish ? 'events.statusActions.publish.done' : 'events.form.saved'),
       );
-      navigation.replace('EventDashboard', {eventId: id});
+      navigation.replace('EventDashboard', {eventId: event.id});
     });
   }
 

@@ -2,6 +2,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {isActionAllowed} from '../../../api/eventActions';
 import {useEvent, useSaveEvent} from '../../../api/events';
 import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/buttons/Button';
@@ -27,7 +28,7 @@ function affectsGuests(before: Schemas['Event'], after: Schemas['Event']): boole
     before.startAt !== after.startAt ||
     before.endAt !== after.endAt ||
     before.venue !== after.venue;
-  return hasMoved && after.status !== 'draft';
+  return hasMoved && isActionAllowed(after, 'announce');
 }
 
 function EventEditor({event}: {event: Schemas['Event']}) {

@@ -15,12 +15,13 @@ import {screenPadding} from '../../../constants/layout';
 import type {EventValues} from '../../../navigation/types';
 import {ScheduleItemRow} from './ScheduleItemRow';
 import {ScheduleItemSheet} from './ScheduleItemSheet';
+import {moveScheduleItem, sortSchedule} from './scheduleOrder';
 
 export function ScheduleSheet({onClose}: {onClose: () => void}) {
   const {t} = useTranslation();
   const overlay = useOverlay(onClose);
   const {control, getValues} = useFormContext<EventValues>();
-  const {fields: items, append, update, remove, move} = useFieldArray({control, name: 'schedule'});
+  const {fields: items, remove, replace} = useFieldArray({control, name: 'schedule'});
   const [editedIndex, setEditedIndex] = useState<number | 'new'>();
   const closeEditor = () => setEditedIndex(undefined);
   const lastItem = items.at(-1);
@@ -28,8 +29,14 @@ export function ScheduleSheet({onClose}: {onClose: () => void}) {
 
   function moveItem(fromIndex: number, toIndex: number) {
     if (toIndex >= 0 && toIndex < items.length) {
-      move(fromIndex, toIndex);
+      replace(moveScheduleItem(getValues('schedule'), fromIndex, toIndex));
     }
+  }
+
+  function saveItem(index: number, item: EventValues['schedule'][number]) {
+    const schedule = [...getValues('schedule')];
+    schedule[index] = item;
+    replace(sortSchedule(schedule));
   }
 
   const footer = (
@@ -69,14 +76,14 @@ export function ScheduleSheet({onClose}: {onClose: () => void}) {
       {editedIndex === 'new' && (
         <ScheduleItemSheet
           item={{label: '', time: nextTime}}
-          onSave={append}
+          onSave={item => saveItem(items.length, item)}
           onClose={closeEditor}
         />
       )}
       {typeof editedIndex === 'number' && (
         <ScheduleItemSheet
           item={getValues(`schedule.${editedIndex}`)}
-          onSave={item => update(editedIndex, item)}
+          onSave={item => saveItem(editedIndex, item)}
           onRemove={() => remove(editedIndex)}
           onClose={closeEditor}
         />

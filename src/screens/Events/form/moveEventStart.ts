@@ -1,22 +1,16 @@
 import {addMilliseconds} from 'date-fns/addMilliseconds';
-import {millisecondsInDay} from 'date-fns/constants';
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {differenceInMilliseconds} from 'date-fns/differenceInMilliseconds';
 import type {EventValues} from '../../../navigation/types';
-import {convertToWat} from '../../../utils/dates';
 
 type EventTimes = Pick<EventValues, 'startAt' | 'endAt' | 'schedule'>;
 
-/** Moves an event to `startAt`. It keeps its duration, and each schedule item keeps its time of day. */
+/** Moves an event to `startAt`. Its end and each schedule item move by the same offset. */
 export function moveEventStart(times: EventTimes, startAt: string): EventTimes {
-  const durationMs = differenceInMilliseconds(times.endAt, times.startAt);
-  const dayCount = differenceInCalendarDays(convertToWat(startAt), convertToWat(times.startAt));
+  const offsetMs = differenceInMilliseconds(startAt, times.startAt);
+  const shiftTime = (time: string) => addMilliseconds(time, offsetMs).toISOString();
   return {
     startAt,
-    endAt: addMilliseconds(startAt, durationMs).toISOString(),
-    schedule: times.schedule.map(({label, time}) => ({
-      label,
-      time: addMilliseconds(time, dayCount * millisecondsInDay).toISOString(),
-    })),
+    endAt: shiftTime(times.endAt),
+    schedule: times.schedule.map(({label, time}) => ({label, time: shiftTime(time)})),
   };
 }

@@ -61,7 +61,7 @@ export function GiftFormScreen<Values extends FieldValues>({
         <QueryState query={registryQuery}>
           {registry => (
             <>
-              {!registry.isOpen && <ClosedNotice />}
+              {!registry.isOpen && <ClosedNotice reason={registry.restriction?.reason} />}
               {children ?? (
                 <EmptyState
                   illustration="gifts"

@@ -35,6 +35,13 @@ export function ResultDetails({result, ...props}: ResultDetailsProps) {
       ) : (
         <GuestSummary guest={result.guest} note={t('scanner.result.revokedAdvice')} />
       );
+    case 'closed':
+      return (
+        <Advice
+          title={t('scanner.result.closedTitle')}
+          message={t('scanner.result.closedAdvice')}
+        />
+      );
     case 'invalid':
       return (
         <Advice

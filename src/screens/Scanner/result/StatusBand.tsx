@@ -31,6 +31,8 @@ function describeResult(result: ShownResult, t: TFunction): [title: string, deta
     }
     case 'revoked':
       return [t('scanner.result.revoked'), t(`scanner.result.reasons.${result.reason}`)];
+    case 'closed':
+      return [result.reason, t('scanner.result.nobodyAdmitted')];
     case 'invalid':
       return [t('scanner.result.invalid'), t('scanner.result.nobodyAdmitted')];
     case 'not_saved':

@@ -23,6 +23,7 @@ export const resultAppearances = {
   admitted: green,
   duplicate: amber,
   revoked: red,
+  closed: red,
   invalid: red,
   not_saved: red,
   foreign_link: red,

@@ -70,7 +70,7 @@ export function SpraySetupScreen({navigation, route}: ScreenProps<'SpraySetup'>)
             <QueryState query={eventQuery} skeleton={skeleton} hasBanner={false}>
               {event => (
                 <>
-                  <SprayStatusCard config={config} eventStatus={event.status} />
+                  <SprayStatusCard config={config} event={event} />
                   <SprayLinkCard url={config.sprayUrl} themeColor={event.themeColor} />
                   <AmountsSection config={config} />
                   <VenueSection config={config} eventTitle={event.title} />

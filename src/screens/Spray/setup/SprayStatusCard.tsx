@@ -1,6 +1,7 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import {useTranslation} from 'react-i18next';
+import {findRestriction} from '../../../api/eventActions';
 import type {Schemas} from '../../../api/types';
 import {Card} from '../../../components/layout/Card';
 import {Icon} from '../../../components/graphics/Icon';
@@ -11,12 +12,12 @@ import {SettingToggle} from './SettingToggle';
 
 interface SprayStatusCardProps {
   config: Schemas['SprayConfig'];
-  eventStatus: Schemas['EventStatus'];
+  event: Schemas['Event'];
 }
 
-export function SprayStatusCard({config, eventStatus}: SprayStatusCardProps) {
+export function SprayStatusCard({config, event}: SprayStatusCardProps) {
   const {t} = useTranslation();
-  const status = getSprayStatus(config.enabled, eventStatus);
+  const status = getSprayStatus(config.enabled, event);
   return (
     <Card variant={config.isOpen ? 'brand' : 'muted'} hasRows>
       <ListRow
@@ -37,12 +38,13 @@ export function SprayStatusCard({config, eventStatus}: SprayStatusCardProps) {
   );
 }
 
-function getSprayStatus(isEnabled: boolean, eventStatus: Schemas['EventStatus']) {
-  if (eventStatus === 'ended' || eventStatus === 'cancelled') {
+function getSprayStatus(isEnabled: boolean, event: Schemas['Event']) {
+  const restriction = findRestriction(event, 'spray');
+  if (restriction && !restriction.isTemporary) {
     return 'closed';
   }
   if (!isEnabled) {
     return 'paused';
   }
-  return eventStatus === 'draft' ? 'draft' : 'on';
+  return restriction ? 'draft' : 'on';
 }

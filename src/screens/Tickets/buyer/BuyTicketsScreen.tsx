@@ -1,10 +1,12 @@
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {findRestriction} from '../../../api/eventActions';
 import {useTicketCatalog} from '../../../api/tickets';
 import type {Schemas} from '../../../api/types';
 import {Cover} from '../../../components/covers/Cover';
 import {CoverTitle} from '../../../components/covers/CoverTitle';
+import {RestrictionNotice} from '../../../components/indicators/RestrictionNotice';
 import {Header} from '../../../components/layout/Header';
 import {Notice} from '../../../components/indicators/Notice';
 import {Screen} from '../../../components/layout/Screen';
@@ -26,6 +28,7 @@ export function BuyTicketsScreen({route, navigation}: ScreenProps<'BuyTickets'>)
   const [selectedTierId, setSelectedTierId] = useState<string>();
 
   function renderCatalog({event, tiers, needsApproval}: Schemas['TicketCatalog']) {
+    const restriction = findRestriction(event, 'sell_tickets');
     const orderableTiers = needsApproval ? [] : tiers.filter(tier => tier.maxOrderQuantity > 0);
     const selectedTier =
       orderableTiers.find(tier => tier.id === selectedTierId) ?? orderableTiers[0];
@@ -46,7 +49,8 @@ export function BuyTicketsScreen({route, navigation}: ScreenProps<'BuyTickets'>)
       <Screen isFullBleed footer={footer}>
         <ScrollContent isRefreshable cover={<CatalogCover event={event} />}>
           <StaleDataBanner query={catalogQuery} />
-          {needsApproval && (
+          <RestrictionNotice restriction={restriction} />
+          {needsApproval && !restriction && (
             <Notice
               tone="info"
               icon={UserRoundCheck}

@@ -1,8 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {findRestriction, isActionAllowed} from '../../../api/eventActions';
 import {useTicketOrder} from '../../../api/tickets';
 import type {Schemas} from '../../../api/types';
+import {RestrictionNotice} from '../../../components/indicators/RestrictionNotice';
 import {Header} from '../../../components/layout/Header';
 import {Notice} from '../../../components/indicators/Notice';
 import {Screen} from '../../../components/layout/Screen';
@@ -38,7 +40,8 @@ export function TicketOrderScreen({route, navigation}: ScreenProps<'TicketOrder'
           }>
           <ScrollContent isRefreshable>
             <StaleDataBanner query={orderQuery} />
-            {order.passes.some(pass => pass.passCode) && (
+            <RestrictionNotice restriction={findRestriction(order.event, 'scan')} />
+            {isActionAllowed(order.event, 'scan') && order.passes.some(pass => pass.passCode) && (
               <>
                 <OrderHeadline order={order} />
                 {order.isBuyerUnreachable && (

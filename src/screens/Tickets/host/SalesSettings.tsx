@@ -1,7 +1,9 @@
 import Info from 'lucide-react-native/icons/info';
 import {useTranslation} from 'react-i18next';
+import {findRestriction} from '../../../api/eventActions';
 import {useSetRequireTicket} from '../../../api/tickets';
 import type {Schemas} from '../../../api/types';
+import {RestrictionNotice} from '../../../components/indicators/RestrictionNotice';
 import {Card} from '../../../components/layout/Card';
 import {ListRow} from '../../../components/lists/ListRow';
 import {Notice} from '../../../components/indicators/Notice';
@@ -12,11 +14,13 @@ export function SalesSettings({event}: {event: Schemas['Event']}) {
   const {t} = useTranslation();
   const setRequireTicket = useSetRequireTicket(event.id);
   const title = t('tickets.requireTicket.title');
+  const restriction = findRestriction(event, 'sell_tickets');
   return (
     <>
-      {event.status === 'draft' && (
-        <Notice tone="warning" icon={Info} title={t('tickets.draftNote')} />
-      )}
+      <RestrictionNotice
+        restriction={restriction}
+        message={t(restriction?.isTemporary ? 'tickets.draftNote' : 'tickets.closedNote')}
+      />
       {event.visibility === 'private' ? (
         <Notice tone="info" icon={Info} title={t('tickets.privateNote')} />
       ) : (

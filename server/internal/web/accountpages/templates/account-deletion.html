@@ -3,7 +3,11 @@
   <div class="stack">
     <header>{{template "wordmark"}}</header>
     {{- with .Data.Form}}
-    {{- if .IsDone}}
+    {{- if and .IsDone (not $.Data.HadAccount)}}
+    <h1 class="display-large">No account found</h1>
+    <p class="notice warning" role="status">There is no Ariya account for {{.Contact}}, so nothing was deleted.</p>
+    <a class="button outline" href="/account/delete">Try another number or email</a>
+    {{- else if .IsDone}}
     <h1 class="display-large">Your account is deleted</h1>
     <p class="notice success" role="status">{{inlineIcon "check"}} There is no longer an Ariya account for {{.Contact}}.</p>
     {{- else}}

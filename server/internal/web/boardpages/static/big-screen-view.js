@@ -47,6 +47,7 @@ window.bigScreenView = (() => {
   function renderSettings({settings, fund}) {
     getElement('open-panel').hidden = !settings.isGiftingOpen;
     getElement('closed-panel').hidden = settings.isGiftingOpen;
+    getElement('closed-reason').textContent = settings.restriction?.reason ?? '';
     getElement('first-gift-hint').hidden = !settings.isGiftingOpen;
     getElement('leaderboard-panel').hidden = settings.hideLeaderboard;
     getElement('qr-heading').textContent = fund ? 'Scan to give' : 'Scan to spray';

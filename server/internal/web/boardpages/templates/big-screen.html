@@ -28,7 +28,7 @@
   <section id="closed-panel" class="qr-panel" {{if .Settings.IsGiftingOpen}}hidden{{end}}>
     <img src="{{buildAssetURL "illustration-gifts.svg"}}" alt="" loading="lazy">
     <h2 class="display">Gifting is closed</h2>
-    <p>Thank you for celebrating with us.</p>
+    <p id="closed-reason">{{with .Settings.Restriction}}{{.Reason}}{{end}}</p>
   </section>
 
   <section class="gifts" aria-label="Gifts">

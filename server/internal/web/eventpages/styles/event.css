@@ -4,8 +4,6 @@
 .cover-text .kicker { font-size: 1rem; }
 .stack { gap: 12px; padding-top: 12px; }
 .description { color: var(--text-secondary); text-align: center; white-space: pre-line; }
-.notice b { display: block; }
-.neutral { background: var(--surface-muted); color: var(--text-primary); }
 
 .rows { padding: 0 16px; border-radius: 20px; background: #ffffff14; }
 .rows > * + * { border-top: 1px solid var(--border); }

@@ -7,7 +7,12 @@
       <h1 class="display-large">{{.Title}}</h1>
     </div>
   </header>
-  {{- with .Data}}
+  {{- with .Data.Event.FindRestriction "request"}}
+  <div class="stack">
+    {{template "restrictionNotice" .}}
+    <a class="button outline" href="{{$.Data.Details.Path}}">About this event</a>
+  </div>
+  {{- else with .Data}}
   <form class="stack" method="post">
     <p class="secondary">{{if .Event.RequireApproval}}The host approves each request. We’ll message you when they do.{{else}}You’ll get your pass straight away.{{end}}</p>
     <div class="field">

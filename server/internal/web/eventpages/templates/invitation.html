@@ -24,12 +24,12 @@
     {{else if eq $state "awaiting_ticket"}}<p class="notice success"><b>Your request was approved</b>Get a ticket to receive your pass.</p>
     {{else if eq $state "rejected"}}<p class="notice neutral"><b>Your request wasn’t approved</b>The host couldn’t make room this time.</p>
     {{else if eq $state "refunded"}}<p class="notice neutral"><b>This ticket was refunded</b>Its pass no longer works.</p>
-    {{else}}{{template "eventClosedNotice" .Details}}
+    {{else}}{{template "restrictionNotice" .Event.FindRestriction "reply"}}
     {{end}}
     {{if .IsRefundAwaitingFunds}}<p class="notice warning"><b>The refund is awaiting funds</b>We send it as soon as the host’s wallet covers it.</p>{{end}}
 
     {{template "eventFacts" .Details}}
-    {{if and .Event.InvitationMessage .Event.IsOpen .Guest.HasInvitation}}
+    {{if and .Event.InvitationMessage (.Event.Allows "reply") .Guest.HasInvitation}}
     <div class="rows host-message"><h2 class="kicker">From your host</h2><p>{{.Event.InvitationMessage}}</p></div>
     {{end}}
     {{template "eventLinks" .Details}}

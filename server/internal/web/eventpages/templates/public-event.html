@@ -12,10 +12,10 @@
   </header>
   {{with .Data}}
   <div class="stack">
-    {{template "eventClosedNotice" .Details}}
+    {{template "restrictionNotice" .Event.FindRestriction "request"}}
     {{template "eventFacts" .Details}}
     {{template "eventLinks" .Details}}
-    {{if .Event.IsOpen}}
+    {{if .Event.Allows "request"}}
     <div class="action-bar">
       {{if and .IsTicketRequired .Links.HasTickets (not .Event.RequireApproval)}}
       <a class="button" href="{{.Details.Path}}/tickets">Get tickets</a>

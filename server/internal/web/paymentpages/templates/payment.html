@@ -17,6 +17,7 @@
   </header>
   <div class="stack">
     {{range .Data.Refunds}}{{template "paymentRefund" .}}{{end}}
+    {{- if ne .Data.Status "succeeded"}}{{template "restrictionNotice" .Data.FindRestriction .Data.Event}}{{end}}
     {{template "paymentActions" .Data}}
     {{template "paymentDetails" .Data}}
     {{- if ne .Data.State.Name "checking"}}
@@ -40,6 +41,7 @@
   {{- else if eq .RefusalReason "host_deleted"}}The host closed their account before your payment arrived, so you get all of it back.
   {{- else if eq .RefusalReason "not_approved"}}You were no longer on the guest list when your payment arrived, so you get all of it back.
   {{- else if eq .RefusalReason "event_cancelled"}}The event was cancelled before your payment arrived, so you get all of it back.
+  {{- else if eq .RefusalReason "event_ended"}}The event ended before your payment arrived, so you get all of it back.
   {{- else if eq $state "refunded"}}A refund goes to the card or account that you paid with.
   {{- else if eq .Kind "ticket"}}Your order is confirmed.
   {{- else}}Your gift has arrived. This page is your receipt.

@@ -13,7 +13,7 @@
     {{template "contributionAmount" .}}
     {{template "giverFields" .Giver}}
     {{template "payBar" "Contribute"}}
-    {{- else}}{{template "registryClosed"}}{{end}}
+    {{- else}}{{template "registryClosed" .Registry.Restriction}}{{end}}
   </form>
   <footer class="page-footer">{{template "wordmark"}}</footer>
 </main>

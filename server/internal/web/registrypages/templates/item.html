@@ -6,7 +6,7 @@
   <form class="stack" method="post" novalidate>
     {{template "checkoutFormState" .}}
     <article class="card item">{{template "itemSummary" .Item}}</article>
-    {{- if not .Registry.IsOpen}}{{template "registryClosed"}}
+    {{- if not .Registry.IsOpen}}{{template "registryClosed" .Registry.Restriction}}
     {{- else if not .QuantityOptions}}<p class="notice success">This has been gifted. Choose something else from the list.</p>
     {{- else}}{{template "purchaseFields" .}}
     {{- end}}

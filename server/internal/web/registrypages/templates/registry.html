@@ -11,18 +11,23 @@
   </header>
   {{- if or .Data.Funds .Data.Items}}
   <div class="stack">
-    {{- if not .Data.IsOpen}}{{template "registryClosed"}}{{end}}
+    {{- with .Data.Restriction}}{{template "registryClosed" .}}{{end}}
     {{template "funds" .Data}}
     {{template "items" .Data}}
   </div>
   {{- else}}
   <div class="state">
     <img src="{{buildAssetURL "illustration-gifts.svg"}}" alt="" width="260" height="200">
+    {{- with .Data.Restriction}}
+    <h2 class="display-small">Gifting is closed</h2>
+    <p class="secondary">{{.Reason}}.</p>
+    {{- else}}
     <h2 class="display-small">No gift list yet</h2>
     <p class="secondary">The host hasn’t added any funds or gifts. Check again later.</p>
+    {{- end}}
   </div>
   {{- end}}
-  <a class="text-link" href="/s/{{.Data.PublicSlug}}">{{inlineIcon "sparkles"}} Spray instead</a>
+  {{- if .Data.CanSpray}}<a class="text-link" href="/s/{{.Data.PublicSlug}}">{{inlineIcon "sparkles"}} Spray instead</a>{{end}}
   <footer class="page-footer">{{template "wordmark"}}</footer>
 </main>
 {{end}}

@@ -58,6 +58,8 @@ select.input { padding-right: 36px; background: linear-gradient(45deg, transpare
 
 .chip { display: inline-flex; align-items: center; gap: 4px; padding: 4px 10px; border-radius: 999px; font-size: 0.75rem; font-weight: 600; white-space: nowrap; }
 .notice { padding: 12px 16px; border-radius: 16px; font-size: 0.875rem; }
+.notice b { display: block; }
+.neutral { background: var(--surface-muted); color: var(--text-primary); }
 .success { background: var(--success-subtle); color: var(--success); }
 .warning { background: var(--warning-subtle); color: var(--warning); }
 .error { background: var(--error-subtle); color: var(--error); }

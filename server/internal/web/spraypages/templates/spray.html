@@ -54,7 +54,7 @@
 <div class="state">
   <div class="note-fan" aria-hidden="true"><i class="note note-200"></i><i class="note note-5000"></i><i class="note note-1000"></i></div>
   <h2 class="display-small">Gifting is closed</h2>
-  <p class="secondary">This event isn’t taking sprays right now. Check again when the host opens the floor.</p>
-  <a class="button outline" href="/s/{{.PublicSlug}}">Check again</a>
+  <p class="secondary">{{.Restriction.Reason}}.</p>
+  {{- if .Restriction.IsTemporary}}<a class="button outline" href="/s/{{.PublicSlug}}">Check again</a>{{end}}
 </div>
 {{end}}

@@ -6,6 +6,7 @@
     <a href="{{.SalesPath}}" aria-label="All tickets">{{inlineIcon "chevron-left"}}</a>
     <h1>Order summary <span class="caption">{{.Event.Title}}</span></h1>
   </header>
+  {{- with .Restriction}}<div class="stack">{{template "restrictionNotice" .}}</div>{{else}}
   <form class="stack" method="post" novalidate>
     {{template "checkoutFormState" .}}
     <dl class="order-lines">
@@ -21,6 +22,7 @@
     <button class="button">Get free ticket{{if gt .Quantity 1}}s{{end}}</button>
     {{- end}}
   </form>
+  {{- end}}
   <footer class="page-footer">{{template "wordmark"}}</footer>
 </main>
 {{end}}{{end}}

@@ -8,6 +8,7 @@
       <h1 class="display-large">{{if .HasValidPass}}You’re going!{{else}}Your tickets{{end}}</h1>
       <p class="secondary">{{.Quantity}} × {{.TierName}} · {{template "price" .TotalKobo}}</p>
     </header>
+    {{- template "restrictionNotice" .Restriction}}
     {{- if and .HasValidPass .IsBuyerUnreachable}}
     <p class="notice warning"><strong>We can’t text you these passes.</strong> Keep this page’s link, or open each pass and save it now.</p>
     {{- end}}

@@ -10,7 +10,7 @@
       <p class="secondary">{{formatDateTime .Data.Event.StartAt}} · {{.Data.Event.Venue}}</p>
     </div>
   </header>
-  {{- if .Data.Tiers}}{{template "tiers" .Data}}{{else}}
+  {{- if or .Data.Tiers .Data.Restriction}}{{template "tiers" .Data}}{{else}}
   <div class="state">
     <img src="{{buildAssetURL "illustration-gifts.svg"}}" alt="" width="260" height="200">
     <h2 class="display-small">No tickets on sale</h2>
@@ -24,7 +24,8 @@
 
 {{define "tiers"}}
 <div class="stack">
-  {{- if .NeedsApproval}}
+  {{- if .Restriction}}{{template "restrictionNotice" .Restriction}}
+  {{- else if .NeedsApproval}}
   <p class="notice warning"><strong>The host approves guests first.</strong> <a href="/e/{{.Event.ID}}/request">Ask to attend</a>. Once you’re approved, you can get your ticket.</p>
   {{- end}}
   {{- range .Tiers}}

@@ -51,9 +51,3 @@
 </nav>
 {{end}}
 {{end}}
-
-{{define "eventClosedNotice"}}
-{{if eq .Status "cancelled"}}<p class="notice error"><b>This event was cancelled</b>Any ticket you paid for will be refunded.</p>
-{{else if eq .Status "ended"}}<p class="notice neutral"><b>This event has ended</b>Thank you for being part of it.</p>
-{{end}}
-{{end}}

@@ -34,6 +34,7 @@
 </header>
 {{end}}
 
+{{/* registryClosed takes an api.Restriction. */}}
 {{define "registryClosed"}}
-<p class="notice warning"><strong>Gifting is closed.</strong> Gifts are open from the day an event is published until 30 days after it ends.</p>
+<p class="notice warning"><strong>Gifting is closed.</strong> {{.Reason}}.</p>
 {{end}}

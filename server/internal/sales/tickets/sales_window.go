@@ -1,0 +1,47 @@
+package tickets
+
+import (
+	"fmt"
+	"time"
+
+	"gorm.io/gorm"
+
+	"ariya/internal/core/events"
+	"ariya/internal/platform/database"
+)
+
+// MoveSalesWindows makes the sales windows of an event follow its new times. It is an events.MoveHook.
+func (s *Service) MoveSalesWindows(tx *gorm.DB, previous, moved events.Event) error {
+	var tiers []Tier
+	if err := tx.Clauses(database.ForUpdate).Where("event_id = ?", moved.ID).Order("id").Find(&tiers).Error; err != nil {
+		return fmt.Errorf("lock tiers of event %s: %w", moved.ID, err)
+	}
+	for _, tier := range tiers {
+		tier.SalesStart, tier.SalesEnd = tier.moveSalesWindow(previous, moved, s.Clock.Now())
+		if err := tx.Select("sales_start", "sales_end").Updates(&tier).Error; err != nil {
+			return fmt.Errorf("move sales window of tier %s: %w", tier.ID, err)
+		}
+	}
+	return nil
+}
+
+// moveSalesWindow shifts each bound as far as the event's start. A bound that passed before the
+// event began stays, so a postponement neither suspends open sales nor reopens an early-bird tier.
+func (t Tier) moveSalesWindow(previous, moved events.Event, now time.Time) (salesStart, salesEnd *time.Time) {
+	moveBound := func(bound *time.Time) *time.Time {
+		switch {
+		case bound == nil, !bound.After(now) && bound.Before(previous.StartAt):
+			return bound
+		case bound.Equal(previous.EndAt):
+			return &moved.EndAt
+		default:
+			return new(bound.Add(moved.StartAt.Sub(previous.StartAt)))
+		}
+	}
+	salesStart, salesEnd = moveBound(t.SalesStart), moveBound(t.SalesEnd)
+	// A window that the move would invert keeps its duration.
+	if salesStart != nil && salesEnd != nil && !salesEnd.After(*salesStart) {
+		salesStart = new(salesEnd.Add(-t.SalesEnd.Sub(*t.SalesStart)))
+	}
+	return salesStart, salesEnd
+}
