@@ -22,7 +22,9 @@ function renderSearchBar(props: CountrySearchBarProps) {
 }
 
 function addCallingCode(country: Country, inputNumber: string): string {
-  const prefixedNumber = inputNumber && `+${country.callingCode[0]}${inputNumber}`;
+  // A spreadsheet's cell can start with an apostrophe, and 00 or 009 stands for a plus sign.
+  const number = inputNumber.replace(/^[\s'‘’]+/, '').replace(/^00(9(?=\s*234))?/, '+');
+  const prefixedNumber = number && `+${country.callingCode[0]}${number}`;
   // A pasted number can have its own country code, which replaces the picker's.
   return prefixedNumber.replace(/^\+\d+\s*\+/, '+').replace(/^\+234234(?=(\s*\d){10})/, '+234');
 }

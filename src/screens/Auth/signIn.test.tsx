@@ -55,7 +55,7 @@ test('keeps the token in the keychain only', async () => {
   expect([...device.storage.values.values()].join()).not.toContain(session.token);
 });
 
-test.each(['+2348031234567', '2348031234567'])(
+test.each(['+2348031234567', '2348031234567', '002348031234567', "'+2348031234567"])(
   'does not repeat the country code of the pasted number %s',
   async phone => {
     await renderApp();

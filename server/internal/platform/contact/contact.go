@@ -21,6 +21,10 @@ var (
 	scientificNotationPattern = regexp.MustCompile(`(?i)^\d([.,]\d+)?e\+?\d+$`)
 	// phoneCharactersPattern excludes letters, which the library would map to keypad digits.
 	phoneCharactersPattern = regexp.MustCompile(`^[\d +().\p{Pd}]+$`)
+	// nigerianMobilePattern also covers new ranges, such as 0910, that the library's metadata lacks.
+	nigerianMobilePattern = regexp.MustCompile(`^\+234[789][01]\d{8}$`)
+	decimalSuffixPattern  = regexp.MustCompile(`(\d{10})\.0+$`)
+	letterOReplacer       = strings.NewReplacer("O", "0", "o", "0")
 )
 
 // Contact is a normalized phone number or email address. Exactly one field is set.
@@ -49,16 +53,33 @@ func Parse(phone, email *string) (Contact, error) {
 // NormalizePhone returns input in E.164. A refusal is attached to the request field named field.
 func NormalizePhone(field, input string) (string, error) {
 	// Spreadsheets prefix text cells with an apostrophe and append ".0" to numeric ones.
-	input = strings.TrimSuffix(strings.TrimPrefix(text.CleanLine(input), "'"), ".0")
+	input = decimalSuffixPattern.ReplaceAllString(strings.TrimLeft(text.CleanLine(input), "'‘’"), "$1")
 	if scientificNotationPattern.MatchString(input) {
 		return "", apperror.InvalidField(field,
 			"The spreadsheet dropped digits from this phone number. Format the column as Text and type it again.")
 	}
-	number, err := phonenumbers.Parse(input, defaultRegion)
-	if err != nil || !phoneCharactersPattern.MatchString(input) || !phonenumbers.IsValidNumber(number) {
+	input = letterOReplacer.Replace(input)
+	phone, isValid := parsePhone(input)
+	// The library knows only Nigeria's international prefix, 009, and people also write 00.
+	if withoutPrefix, hasPrefix := strings.CutPrefix(input, "00"); hasPrefix && !isValid {
+		phone, isValid = parsePhone("+" + withoutPrefix)
+	}
+	if !isValid {
 		return "", apperror.InvalidField(field, "Enter a full phone number, like 0803 123 4567.")
 	}
-	return phonenumbers.Format(number, phonenumbers.E164), nil
+	return phone, nil
+}
+
+func parsePhone(input string) (phone string, isValid bool) {
+	if !phoneCharactersPattern.MatchString(input) {
+		return "", false
+	}
+	number, err := phonenumbers.Parse(input, defaultRegion)
+	if err != nil {
+		return "", false
+	}
+	phone = phonenumbers.Format(number, phonenumbers.E164)
+	return phone, nigerianMobilePattern.MatchString(phone) || phonenumbers.IsValidNumber(number)
 }
 
 // GetPhoneRegion returns the region code of an E.164 number, such as "NG".
