@@ -2112,6 +2112,7 @@ components:
         maxPartySize: {type: integer}
         groupName: {type: string}
         tableLabel: {type: string}
+        note: {type: string, description: Sent only to the host and co-hosts. Absent when empty.}
         inviteUrl: {type: string}
         inviteStatus: {$ref: '#/components/schemas/InviteStatus'}
         inviteChannel: {$ref: '#/components/schemas/InviteChannel'}
@@ -2129,7 +2130,7 @@ components:
     GuestChanges:
       type: object
       additionalProperties: false
-      description: An empty string clears a contact, group or table.
+      description: An empty string clears a contact, group, table or note.
       properties:
         name: {title: The name, type: string, maxLength: 100}
         phone: {title: Phone number, type: string, maxLength: 40}
@@ -2138,6 +2139,7 @@ components:
         partySize: {title: The party size, type: integer, minimum: 1, maximum: 100}
         groupName: {title: The group, type: string, maxLength: 60}
         tableLabel: {title: The table, type: string, maxLength: 40}
+        note: {title: The note, type: string, maxLength: 500}
         rsvp: {$ref: '#/components/schemas/Rsvp'}
     GuestCounts:
       type: object
@@ -2185,6 +2187,7 @@ components:
         maxPartySize: {title: The party size, type: integer, minimum: 1, maximum: 100}
         groupName: {title: The group, type: string, maxLength: 60}
         tableLabel: {title: The table, type: string, maxLength: 40}
+        note: {title: The note, type: string, maxLength: 500}
         rsvp:
           title: The reply
           type: string

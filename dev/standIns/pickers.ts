@@ -28,5 +28,5 @@ function pickFile(accept: string): Promise<PickedFile | null> {
 export const pickers: Pickers = {
   pickContact: async () => contactResults[pickCount++ % contactResults.length] ?? null,
   pickImage: () => pickFile('image/*'),
-  pickDocument: () => pickFile('.csv,.tsv,.txt,.xlsx'),
+  pickDocument: () => pickFile('.csv,.tsv,.txt,.vcf,.xlsx'),
 };

@@ -56,11 +56,16 @@ func (s *Service) ImportGuests(ctx context.Context, eventID uuid.UUID, content [
 
 // markDuplicates marks the rows that repeat a listed guest or an earlier row, and returns the other valid rows.
 func markDuplicates(db *gorm.DB, eventID uuid.UUID, rows []row) ([]guests.Details, error) {
-	listed, err := guests.LoadIdentities(db, eventID)
+	stored, err := guests.ListWithRemoved(db, eventID)
 	if err != nil {
 		return nil, err
 	}
-	imported := guests.IdentitySet{}
+	listed, imported := identitySet{}, identitySet{}
+	for _, guest := range stored {
+		if guest.RemovedAt == nil {
+			listed.Add(guest.GetDetails())
+		}
+	}
 	var newGuests []guests.Details
 	for index := range rows {
 		switch row := &rows[index]; {

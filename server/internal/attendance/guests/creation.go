@@ -22,6 +22,7 @@ func (s *Service) AddGuest(ctx context.Context, eventID uuid.UUID, input api.Gue
 		MaxPartySize: optional.GetOr(input.MaxPartySize, 1),
 		GroupName:    text.FromOptional(input.GroupName),
 		TableLabel:   text.FromOptional(input.TableLabel),
+		Note:         text.FromOptional(input.Note),
 	}.Normalize()
 	if err != nil {
 		return Guest{}, err

@@ -63,11 +63,13 @@ func TestDuplicateIsTheSameNameWithTheSameContact(t *testing.T) {
 		first, second  JSON
 		expectedStatus int
 	}{
-		"same phone, other spelling": {bisi, JSON{"name": "bisi ajayi", "phone": "+2348035550101"}, http.StatusConflict},
-		"same email":                 {bisi, JSON{"name": "Bísí Àjàyí", "email": "BISI@example.com"}, http.StatusConflict},
-		"both without a contact":     {JSON{"name": "Mama"}, JSON{"name": "Mama"}, http.StatusConflict},
-		"relative on the same phone": {bisi, JSON{"name": "Kúnlé Àjàyí", "phone": "08035550101"}, http.StatusCreated},
-		"namesake on another phone":  {bisi, JSON{"name": "Bísí Àjàyí", "phone": "08035550102"}, http.StatusCreated},
+		"same phone, other spelling":   {bisi, JSON{"name": "bisi ajayi", "phone": "+2348035550101"}, http.StatusConflict},
+		"same phone, title and order":  {bisi, JSON{"name": "Mrs. Ajayi, Bisi", "phone": "08035550101"}, http.StatusConflict},
+		"apostrophe without a contact": {JSON{"name": "Sa’id & Amina"}, JSON{"name": "Said and Amina"}, http.StatusConflict},
+		"same email":                   {bisi, JSON{"name": "Bísí Àjàyí", "email": "BISI@example.com"}, http.StatusConflict},
+		"both without a contact":       {JSON{"name": "Mama"}, JSON{"name": "Mama"}, http.StatusConflict},
+		"relative on the same phone":   {bisi, JSON{"name": "Kúnlé Àjàyí", "phone": "08035550101"}, http.StatusCreated},
+		"namesake on another phone":    {bisi, JSON{"name": "Bísí Àjàyí", "phone": "08035550102"}, http.StatusCreated},
 	} {
 		f := server.CreateEventFixture()
 		f.Host.AddGuest(f.Event, testCase.first)

@@ -16,6 +16,8 @@ const (
 	maxNameLength  = 100
 	maxGroupLength = 60
 	maxTableLength = 40
+	// MaxNoteLength is the most characters in a private note.
+	MaxNoteLength = 500
 	// MaxPartySize is the most people that one pass admits.
 	MaxPartySize = 100
 )
@@ -28,11 +30,13 @@ type Details struct {
 	MaxPartySize int
 	GroupName    string
 	TableLabel   string
+	Note         string
 }
 
 // Normalize returns the details as they are stored, or the refusal of the first invalid field.
 func (d Details) Normalize() (Details, error) {
 	d.Name, d.GroupName, d.TableLabel = text.CleanLine(d.Name), text.CleanLine(d.GroupName), text.CleanLine(d.TableLabel)
+	d.Note = text.CleanLine(d.Note)
 	err := d.checkLimits()
 	if err != nil {
 		return Details{}, err
@@ -60,6 +64,8 @@ func (d Details) checkLimits() error {
 		return newLengthError("groupName", "group", maxGroupLength)
 	case utf8.RuneCountInString(d.TableLabel) > maxTableLength:
 		return newLengthError("tableLabel", "table", maxTableLength)
+	case utf8.RuneCountInString(d.Note) > MaxNoteLength:
+		return newLengthError("note", "note", MaxNoteLength)
 	case d.MaxPartySize < 1 || d.MaxPartySize > MaxPartySize:
 		return apperror.InvalidField("maxPartySize", fmt.Sprintf("The party size must be from 1 to %d.", MaxPartySize))
 	default:
@@ -75,7 +81,7 @@ func newLengthError(field, label string, maxLength int) error {
 func (g Guest) GetDetails() Details {
 	return Details{
 		Name: g.Name, Phone: text.FromOptional(g.Phone), Email: text.FromOptional(g.Email),
-		MaxPartySize: g.MaxPartySize, GroupName: g.GroupName, TableLabel: g.TableLabel,
+		MaxPartySize: g.MaxPartySize, GroupName: g.GroupName, TableLabel: g.TableLabel, Note: g.Note,
 	}
 }
 
@@ -83,7 +89,7 @@ func (g Guest) GetDetails() Details {
 func (g Guest) withDetails(details Details) Guest {
 	g.Name, g.SearchName = details.Name, text.FoldForSearch(details.Name)
 	g.Phone, g.Email = text.ToOptional(details.Phone), text.ToOptional(details.Email)
-	g.GroupName, g.TableLabel = details.GroupName, details.TableLabel
+	g.GroupName, g.TableLabel, g.Note = details.GroupName, details.TableLabel, details.Note
 	g.MaxPartySize, g.PartySize = details.MaxPartySize, min(g.PartySize, details.MaxPartySize)
 	return g
 }

@@ -1,64 +1,48 @@
 package guests
 
 import (
-	"github.com/google/uuid"
-	"gorm.io/gorm"
+	"fmt"
+	"slices"
 
+	"ariya/internal/attendance/guestnames"
 	"ariya/internal/platform/apperror"
-	"ariya/internal/platform/text"
 )
 
-type identity struct{ searchName, contact string }
-
-// IdentitySet finds duplicates: guests with the same name who share a contact, or who both have none.
-type IdentitySet map[identity]bool
-
-// LoadIdentities returns the identities on an event's list.
-func LoadIdentities(db *gorm.DB, eventID uuid.UUID) (IdentitySet, error) {
-	return findIdentities(SelectGuests(db, eventID))
+// ListContactKeys returns the phone and the email, or one empty key for a guest with neither.
+// Guests with the same name are duplicates if they have a key in common.
+func (d Details) ListContactKeys() []string {
+	if d.Phone != "" && d.Email != "" {
+		return []string{d.Phone, d.Email}
+	}
+	return []string{d.Phone + d.Email}
 }
 
-// Add records a guest with normalized details.
-func (s IdentitySet) Add(details Details) {
-	for _, key := range listIdentities(details) {
-		s[key] = true
-	}
+func (d Details) isDuplicateOf(other Details) bool {
+	hasCommonKey := slices.ContainsFunc(d.ListContactKeys(), func(key string) bool { return slices.Contains(other.ListContactKeys(), key) })
+	return hasCommonKey && guestnames.IsSame(d.Name, other.Name)
 }
 
-// Contains reports whether normalized details duplicate a recorded guest.
-func (s IdentitySet) Contains(details Details) bool {
-	for _, key := range listIdentities(details) {
-		if s[key] {
-			return true
-		}
-	}
-	return false
-}
-
-func listIdentities(details Details) []identity {
-	searchName := text.FoldForSearch(details.Name)
-	if details.Phone != "" && details.Email != "" {
-		return []identity{{searchName, details.Phone}, {searchName, details.Email}}
-	}
-	return []identity{{searchName, details.Phone + details.Email}}
-}
-
-func findIdentities(query *gorm.DB) (IdentitySet, error) {
-	var rows []Details
-	err := query.Select("name, coalesce(phone, '') AS phone, coalesce(email, '') AS email").Scan(&rows).Error
-	identities := make(IdentitySet, len(rows))
-	for _, details := range rows {
-		identities.Add(details)
-	}
-	return identities, err
+// HasSameIdentity reports whether an edit from d to edited leaves the name and the contacts as they compare.
+func (d Details) HasSameIdentity(edited Details) bool {
+	return d.Phone == edited.Phone && d.Email == edited.Email &&
+		(d.Name == edited.Name || guestnames.Parse(d.Name).Equals(guestnames.Parse(edited.Name)))
 }
 
 func (l LockedList) checkNotDuplicate(guest Guest) error {
-	sameNameGuests, err := findIdentities(l.selectGuests().Where("search_name = ? AND id <> ?", guest.SearchName, guest.ID))
-	if err != nil {
-		return err
+	query := l.selectGuests().Where("id <> ?", guest.ID)
+	if guest.Phone == nil && guest.Email == nil {
+		query = query.Where("phone IS NULL AND email IS NULL")
+	} else {
+		query = query.Where("phone = ? OR email = ?", guest.Phone, guest.Email)
 	}
-	if sameNameGuests.Contains(guest.GetDetails()) {
+	for _, word := range guestnames.Parse(guest.Name).Words {
+		query = query.Where("strpos(replace(search_name, ?, ''), ?) > 0", "'", word)
+	}
+	var candidates []Details
+	if err := query.Select("name, coalesce(phone, '') AS phone, coalesce(email, '') AS email").Scan(&candidates).Error; err != nil {
+		return fmt.Errorf("find duplicates in event %s: %w", l.eventID, err)
+	}
+	if slices.ContainsFunc(candidates, guest.GetDetails().isDuplicateOf) {
 		return apperror.Conflict("duplicate_guest", guest.Name+" is already on your guest list.")
 	}
 	return nil

@@ -2,7 +2,6 @@ package guests
 
 import (
 	"context"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -78,6 +77,7 @@ func (l LockedList) applyDetailChanges(guest Guest, changes api.GuestChanges) (G
 		MaxPartySize: optional.GetOr(changes.MaxPartySize, current.MaxPartySize),
 		GroupName:    optional.GetOr(changes.GroupName, current.GroupName),
 		TableLabel:   optional.GetOr(changes.TableLabel, current.TableLabel),
+		Note:         optional.GetOr(changes.Note, current.Note),
 	}.Normalize()
 	if err != nil {
 		return Guest{}, err
@@ -87,7 +87,7 @@ func (l LockedList) applyDetailChanges(guest Guest, changes api.GuestChanges) (G
 	}
 	guest = guest.withDetails(details)
 	// The holders of one order's tickets share an identity, and each must stay editable.
-	if slices.Equal(listIdentities(details), listIdentities(current)) {
+	if current.HasSameIdentity(details) {
 		return guest, nil
 	}
 	return guest, l.checkNotDuplicate(guest)
@@ -112,7 +112,7 @@ func resolveHostReply(guest Guest, requested *api.Rsvp) (api.Rsvp, error) {
 func (l LockedList) saveGuest(guest Guest) error {
 	_, err := l.updateGuests([]uuid.UUID{guest.ID}, map[string]any{
 		"name": guest.Name, "search_name": guest.SearchName, "phone": guest.Phone, "email": guest.Email,
-		"max_party_size": guest.MaxPartySize, "group_name": guest.GroupName, "table_label": guest.TableLabel,
+		"max_party_size": guest.MaxPartySize, "group_name": guest.GroupName, "table_label": guest.TableLabel, "note": guest.Note,
 		"rsvp": guest.Rsvp, "replied_at": guest.RepliedAt, "party_size": guest.PartySize, "needs_ticket": guest.NeedsTicket,
 	})
 	return err

@@ -15,7 +15,7 @@ func (s *Service) ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 		return err
 	}
 	return subject.ExecuteStatements(tx,
-		`UPDATE guests SET name = '', search_name = '', phone = NULL, email = NULL, group_name = '', removed_at = @now
+		`UPDATE guests SET name = '', search_name = '', phone = NULL, email = NULL, group_name = '', note = '', removed_at = @now
 		 WHERE event_id IN @hostedEvents`,
 	)
 }
@@ -29,7 +29,7 @@ func (s *Service) anonymizeOwnEntries(tx *gorm.DB, user auth.User) error {
 	}
 	unnamed := Guest{}.withDetails(Details{Name: fallbackName})
 	for _, entry := range entries {
-		columns := map[string]any{"name": unnamed.Name, "search_name": unnamed.SearchName, "phone": nil, "email": nil}
+		columns := map[string]any{"name": unnamed.Name, "search_name": unnamed.SearchName, "phone": nil, "email": nil, "note": ""}
 		if !entry.HasPass() && entry.TicketID == nil && entry.CheckedInAt == nil && entry.RemovedAt == nil {
 			columns["removed_at"] = s.Clock.Now()
 		}

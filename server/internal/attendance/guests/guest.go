@@ -9,6 +9,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/optional"
+	"ariya/internal/platform/text"
 )
 
 // inviteTokenLength base32 characters hold 100 random bits and leave room in a one-segment SMS.
@@ -21,15 +22,17 @@ type Guest struct {
 	EventID uuid.UUID
 	Name    string
 	// SearchName is Name folded for search, sorting and duplicate detection.
-	SearchName    string
-	Phone         *string
-	Email         *string
-	Rsvp          api.Rsvp
-	RepliedAt     *time.Time
-	PartySize     int
-	MaxPartySize  int
-	GroupName     string
-	TableLabel    string
+	SearchName   string
+	Phone        *string
+	Email        *string
+	Rsvp         api.Rsvp
+	RepliedAt    *time.Time
+	PartySize    int
+	MaxPartySize int
+	GroupName    string
+	TableLabel   string
+	// Note is private to the host and the co-hosts.
+	Note          string
 	InviteToken   string
 	InviteStatus  api.InviteStatus
 	InviteChannel *api.InviteChannel
@@ -78,7 +81,14 @@ func (s *Service) BuildInviteURL(guest Guest) string {
 	return s.PublicURL + "/i/" + guest.InviteToken
 }
 
-// ToResponse converts a guest of event, for its hosts and for the guest.
+// ToHostResponse is ToResponse with the private note, for a caller who manages the event's guests.
+func (s *Service) ToHostResponse(event events.Event, guest Guest) api.Guest {
+	response := s.ToResponse(event, guest)
+	response.Note = text.ToOptional(guest.Note)
+	return response
+}
+
+// ToResponse converts a guest of event to what the guest may see.
 func (s *Service) ToResponse(event events.Event, guest Guest) api.Guest {
 	response := api.Guest{
 		ID:             guest.ID,

@@ -23,7 +23,7 @@ func (h Handler) ListGuests(ctx context.Context, request api.ListGuestsRequestOb
 	if err != nil {
 		return nil, err
 	}
-	items := database.MapRows(page.Rows, func(guest Guest) api.Guest { return h.Service.ToResponse(access.Event, guest) })
+	items := database.MapRows(page.Rows, func(guest Guest) api.Guest { return h.Service.ToHostResponse(access.Event, guest) })
 	return api.ListGuests200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
@@ -54,7 +54,7 @@ func (h Handler) AddGuest(ctx context.Context, request api.AddGuestRequestObject
 	if err != nil {
 		return nil, err
 	}
-	return api.AddGuest201JSONResponse(h.Service.ToResponse(access.Event, guest)), nil
+	return api.AddGuest201JSONResponse(h.Service.ToHostResponse(access.Event, guest)), nil
 }
 
 func (h Handler) UpdateGuest(ctx context.Context, request api.UpdateGuestRequestObject) (api.UpdateGuestResponseObject, error) {
@@ -66,7 +66,7 @@ func (h Handler) UpdateGuest(ctx context.Context, request api.UpdateGuestRequest
 	if err != nil {
 		return nil, err
 	}
-	return api.UpdateGuest200JSONResponse(h.Service.ToResponse(access.Event, guest)), nil
+	return api.UpdateGuest200JSONResponse(h.Service.ToHostResponse(access.Event, guest)), nil
 }
 
 func (h Handler) RemoveGuest(ctx context.Context, request api.RemoveGuestRequestObject) (api.RemoveGuestResponseObject, error) {

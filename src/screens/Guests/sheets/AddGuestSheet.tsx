@@ -27,6 +27,7 @@ export function AddGuestSheet({eventId, contact, onAdded, onClose}: AddGuestShee
       maxPartySize: 1,
       groupName: '',
       tableLabel: '',
+      note: '',
     },
   });
 

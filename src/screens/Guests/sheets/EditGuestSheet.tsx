@@ -8,9 +8,9 @@ import {GuestFields, type GuestValues} from './GuestFields';
 export function EditGuestSheet({guest, onClose}: {guest: Schemas['Guest']; onClose: () => void}) {
   const {t} = useTranslation();
   const updateGuest = useUpdateGuest(guest.eventId, guest.id);
-  const {name, phone = '', email = '', maxPartySize, groupName, tableLabel} = guest;
+  const {name, phone = '', email = '', maxPartySize, groupName, tableLabel, note = ''} = guest;
   const form = useForm<GuestValues>({
-    defaultValues: {name, phone, email, maxPartySize, groupName, tableLabel},
+    defaultValues: {name, phone, email, maxPartySize, groupName, tableLabel, note},
   });
   return (
     <FormSheet

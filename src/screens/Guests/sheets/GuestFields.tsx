@@ -74,6 +74,14 @@ export function GuestFields({phoneChoices = []}: {phoneChoices?: string[]}) {
           isOptional
         />
       </FieldGrid>
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('guests.form.note')}
+        hint={t('guests.form.noteHint')}
+        isOptional
+        multiline
+      />
     </>
   );
 }

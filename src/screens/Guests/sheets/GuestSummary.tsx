@@ -26,6 +26,7 @@ export function GuestSummary({guest}: {guest: Schemas['Guest']}) {
     {label: t('guests.details.ticket'), value: guest.ticketTierName},
     {label: t('guests.form.group'), value: guest.groupName},
     {label: t('guests.form.table'), value: guest.tableLabel},
+    {label: t('guests.form.note'), value: guest.note},
   ].filter(row => row.value);
 
   function describeProgress() {
