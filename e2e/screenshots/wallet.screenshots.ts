@@ -74,6 +74,26 @@ test('empty wallet and bank account', async ({page}) => {
   await captureOnlineAndOffline(page, 'bank-account');
 });
 
+test('fresh code for a bank account', async ({page}) => {
+  const {host, event} = await createSprayEvent();
+  // The host has just signed in, so the server would neither ask for a code nor send another.
+  const json = {code: 'verification_required', message: 'Confirm it’s you with a new code first.'};
+  await page.route(/\/bank-account$/, route => route.fulfill({status: 403, json}));
+  await openTile(page, host, event, 'Wallet');
+  await page.route(/\/auth\/code$/, route => route.fulfill({status: 204}));
+  await pressButton(page, 'Bank account');
+  await pressButton(page, /Choose your bank/);
+  await pressButton(page, /Guaranty/);
+  await getButton(page, 'Close').waitFor({state: 'hidden'});
+  await fillField(page, 'Account number', '0123454821');
+
+  await pressButton(page, 'Use this account');
+  await captureScreen(page, 'fresh-code');
+  await pressButton(page, /me a code/);
+  await page.getByLabel('6-digit code').fill('123456');
+  await captureScreen(page, 'fresh-code-refused');
+});
+
 test('a co-host’s view of a large, overdrawn wallet', async ({page}) => {
   const {host, event} = await createBusyWallet();
   const json = {

@@ -36,3 +36,9 @@ export function useAddContact() {
     updateUser(await api.sendRequest('post', '/me/contacts', {body})),
   );
 }
+
+export function useVerifyFreshCode() {
+  return useApiMutation((api, body: Schemas['CodeVerification']) =>
+    api.sendRequest('post', '/me/verification', {body}),
+  );
+}

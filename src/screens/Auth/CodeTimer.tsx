@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSendCode} from '../../api/auth';
 import type {Schemas} from '../../api/types';
 import {Icon} from '../../components/graphics/Icon';
+import {ErrorNotice} from '../../components/indicators/Notice';
 import {Text} from '../../components/text/Text';
 import {TextButton} from '../../components/buttons/TextButton';
 import {showSuccessToast} from '../../components/overlays/Toast';
@@ -22,6 +23,7 @@ export function CodeTimer({contact}: {contact: Schemas['Contact']}) {
   const {t} = useTranslation();
   const sendCode = useSendCode();
   const [sentAt, setSentAt] = useState(Date.now);
+  const [errorMessage, setErrorMessage] = useState<string>();
   const elapsedSeconds = Math.max(0, Math.round((useCurrentTime(1000) - sentAt) / 1000));
   const secondsToExpiry = codeLifetimeSeconds - elapsedSeconds;
   const secondsToResend = resendIntervalSeconds - elapsedSeconds;
@@ -31,24 +33,35 @@ export function CodeTimer({contact}: {contact: Schemas['Contact']}) {
     showSuccessToast(t('auth.code.resent'));
   }
 
+  function resendCode() {
+    setErrorMessage(undefined);
+    sendCode.mutate(contact, {
+      onSuccess: restartTimer,
+      onError: ({message}) => setErrorMessage(message),
+    });
+  }
+
   return (
-    <View style={styles.row}>
-      <Icon icon={Timer} size={16} color="textSecondary" />
-      <Text color="textSecondary" isNumeric style={styles.expiry}>
-        {secondsToExpiry > 0
-          ? t('auth.code.expiresIn', {duration: formatCountdown(secondsToExpiry)})
-          : t('auth.code.expired')}
-      </Text>
-      <TextButton
-        label={
-          secondsToResend > 0
-            ? t('auth.code.resendIn', {duration: formatCountdown(secondsToResend)})
-            : t('auth.code.resend')
-        }
-        isDisabled={secondsToResend > 0 || sendCode.isPending}
-        onPress={() => sendCode.mutate(contact, {onSuccess: restartTimer})}
-      />
-    </View>
+    <>
+      <ErrorNotice message={errorMessage} />
+      <View style={styles.row}>
+        <Icon icon={Timer} size={16} color="textSecondary" />
+        <Text color="textSecondary" isNumeric style={styles.expiry}>
+          {secondsToExpiry > 0
+            ? t('auth.code.expiresIn', {duration: formatCountdown(secondsToExpiry)})
+            : t('auth.code.expired')}
+        </Text>
+        <TextButton
+          label={
+            secondsToResend > 0
+              ? t('auth.code.resendIn', {duration: formatCountdown(secondsToResend)})
+              : t('auth.code.resend')
+          }
+          isDisabled={secondsToResend > 0 || sendCode.isPending}
+          onPress={resendCode}
+        />
+      </View>
+    </>
   );
 }
 

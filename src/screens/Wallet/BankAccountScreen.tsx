@@ -15,7 +15,9 @@ import {StaleDataBanner} from '../../components/states/StaleDataBanner';
 import {Text} from '../../components/text/Text';
 import {TextField} from '../../components/inputs/TextField';
 import {showSuccessToast} from '../../components/overlays/Toast';
+import {useErrorReporter} from '../../context/services';
 import type {ScreenProps} from '../../navigation/types';
+import {useFreshCode} from '../Auth/useFreshCode';
 import {AccountLookupResult} from './AccountLookupResult';
 import {BankAccountCard} from './BankAccountCard';
 import {BankPickerSheet} from './BankPickerSheet';
@@ -32,14 +34,15 @@ export function BankAccountScreen({route, navigation}: ScreenProps<'BankAccount'
   const isComplete = bank !== undefined && accountNumber.length === accountNumberLength;
   const lookup = useResolvedAccount(eventId, input, isComplete);
   const setBankAccount = useSetBankAccount(eventId);
+  const {sendWithFreshCode, freshCodeSheet} = useFreshCode();
+  const reportError = useErrorReporter();
 
-  function saveAccount() {
-    setBankAccount.mutate(input, {
-      onSuccess: () => {
-        showSuccessToast(t('wallet.bank.saved'));
-        navigation.goBack();
-      },
-    });
+  async function saveAccount() {
+    await sendWithFreshCode(() => setBankAccount.mutateAsync(input));
+    showSuccessToast(t('wallet.bank.saved'));
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   return (
@@ -51,7 +54,7 @@ export function BankAccountScreen({route, navigation}: ScreenProps<'BankAccount'
           requiresNetwork
           isDisabled={!lookup.data}
           isLoading={setBankAccount.isPending}
-          onPress={saveAccount}
+          onPress={() => saveAccount().catch(reportError)}
         />
       }>
       <ScrollContent>
@@ -81,6 +84,7 @@ export function BankAccountScreen({route, navigation}: ScreenProps<'BankAccount'
       {isPickingBank && (
         <BankPickerSheet onSelect={setBank} onClose={() => setIsPickingBank(false)} />
       )}
+      {freshCodeSheet}
     </Screen>
   );
 }
