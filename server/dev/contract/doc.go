@@ -1,4 +1,4 @@
 // Package contract tests the production clients of Paystack, the SMS gateway and the mail server.
 // Each runs against its fake, unless CONTRACT_ variables name the real service.
-// docs/launch-checklist.md lists them.
+// docs/contract-tests.md lists them.
 package contract
