@@ -21,9 +21,15 @@ func (s *Service) VerifyDuePayments(ctx context.Context) error {
 		DB: s.DB, Clock: s.Clock, Table: "payments", DueColumn: "verify_due_at", AttemptColumn: "verify_count",
 		// A verification is safe to repeat, so the next sweep takes over one that a crash interrupted.
 		LeaseDuration: s.SweepInterval / 2, BatchSize: sweepBatchSize,
+		// Someone is waiting on a fresh payment, while an old one is most likely abandoned.
+		OrderBy: "created_at DESC",
 	}
-	return queue.ProcessDueRows(ctx, func(ctx context.Context, payment Payment) error {
-		s.AttemptVerification(ctx, payment.ProviderRef)
+	return queue.ProcessDueRows(paystack.WithLowPriority(ctx), func(ctx context.Context, payment Payment) error {
+		err := s.verifyPayment(ctx, payment.ProviderRef)
+		if paystack.IsRateLimited(err) {
+			return database.ErrPostponed
+		}
+		s.logVerificationFailure(payment.ProviderRef, err)
 		return s.scheduleVerification(ctx, payment)
 	})
 }
@@ -38,7 +44,11 @@ func (s *Service) scheduleVerification(ctx context.Context, payment Payment) err
 
 // AttemptVerification only logs a failure, because the sweep asks again.
 func (s *Service) AttemptVerification(ctx context.Context, reference string) {
-	if err := s.verifyPayment(ctx, reference); err != nil && !errors.Is(err, paystack.ErrTransactionNotFound) {
+	s.logVerificationFailure(reference, s.verifyPayment(ctx, reference))
+}
+
+func (s *Service) logVerificationFailure(reference string, err error) {
+	if err != nil && !errors.Is(err, paystack.ErrTransactionNotFound) {
 		s.Logger.Warn("payment verification failed", "reference", reference, "error", err)
 	}
 }

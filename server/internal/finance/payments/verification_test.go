@@ -2,6 +2,7 @@ package payments_test
 
 import (
 	"net/http"
+	"slices"
 	"testing"
 	"time"
 
@@ -138,6 +139,39 @@ func TestSweepStopsVerifyingAfterThreeDays(t *testing.T) {
 	fixture.runDueSweeps()
 
 	assert.Equal(t, 1, fixture.countVerifications())
+}
+
+func TestFreshPaymentIsVerifiedBeforeABacklogThatMeetsTheRateLimit(t *testing.T) {
+	t.Parallel()
+	const admittedCount = 8
+	fixture := startFixture(t)
+	for range 2 * admittedCount {
+		fixture.StartSpray(nil)
+	}
+	fixture.Clock.Advance(time.Hour)
+	fixture.Paystack.InjectFault(fakepaystack.RouteVerifyTransaction, slices.Repeat([]fakepaystack.Fault{fakepaystack.FaultNone}, admittedCount)...)
+	fixture.Paystack.InjectFault(fakepaystack.RouteVerifyTransaction, fakepaystack.FaultRateLimitedFor30Seconds)
+
+	fresh := fixture.startDeclinedSpray()
+
+	assert.Equal(t, api.PaymentStatusFailed, fixture.GetPayment(fresh).Status)
+}
+
+func TestRateLimitedVerificationResumesWhenTheLimitResets(t *testing.T) {
+	t.Parallel()
+	fixture := startFixture(t)
+	fixture.StartSpray(nil)
+	fixture.Paystack.InjectFault(fakepaystack.RouteVerifyTransaction, fakepaystack.FaultRateLimitedFor30Seconds)
+	fixture.runDueSweeps()
+
+	var actual []int
+	for range 2 {
+		fixture.Clock.Advance(15 * time.Second)
+		fixture.RunSweeps()
+		actual = append(actual, fixture.countVerifications())
+	}
+
+	assert.Equal(t, []int{1, 2}, actual)
 }
 
 func TestDeclineIsShownWithItsReason(t *testing.T) {
