@@ -56,3 +56,5 @@ export function buildEvent(overrides = {}) {
 export function buildPage(items, nextCursor = null) {
   return {items, nextCursor};
 }
+
+export const cancellationRestriction = rulesByStatus.cancelled.restriction;

@@ -8,7 +8,7 @@ import {
   sendStreamEvent,
   streamRequests,
 } from '../../../jest/boardFixtures';
-import {buildEvent} from '../../../jest/fixtures';
+import {buildEvent, cancellationRestriction} from '../../../jest/fixtures';
 import {getRequestBodies, mockServer} from '../../../jest/mockServer';
 import {advanceTime, goOffline, pressButton, renderScreen} from '../../../jest/renderScreen';
 import {boardScreens} from './routes';
@@ -139,6 +139,15 @@ describe.each(['Board', 'BigScreen'])('%s', name => {
 
     expect(screen.getByText('Gifting is closed')).toBeOnTheScreen();
     expect(screen.queryByText(/Spray now|Scan to spray/)).toBeNull();
+  });
+
+  test('says why gifting is closed', async () => {
+    await openScreen(
+      name,
+      buildBoard({}, {isGiftingOpen: false, restriction: cancellationRestriction}),
+    );
+
+    expect(screen.getByText('This event was cancelled')).toBeOnTheScreen();
   });
 
   test('removes the text of an arriving gift as soon as it is hidden', async () => {

@@ -7,7 +7,8 @@ import {Stack} from '../../navigation/Stack';
 import {DiscoverScreen} from './DiscoverScreen';
 import {discoverScreens} from './routes';
 
-const event = buildEvent({title: 'Praise Night', visibility: 'public', role: 'visitor'});
+const publicFields = {title: 'Praise Night', visibility: 'public', role: 'visitor'};
+const event = buildEvent(publicFields);
 const requestPath = `/events/${event.id}/attendance-requests`;
 
 function renderDiscover(events = [event]) {
@@ -17,7 +18,7 @@ function renderDiscover(events = [event]) {
 
 function renderPublicEvent(eventOverrides) {
   mockServer.onGet(`/discover/${event.id}`).reply(200, {
-    event: {...event, ...eventOverrides},
+    event: buildEvent({...publicFields, ...eventOverrides}),
     hostName: 'Adé',
     pageUrl: 'https://ariya.example/e/event-1',
     links: noLinks,
@@ -78,5 +79,12 @@ test('a cancelled event takes no request', async () => {
 
   await screen.findByText('This event was cancelled');
 
+  expect(screen.queryByRole('button', {name: 'Request to attend'})).toBeNull();
+});
+
+test('a co-host manages their event and cannot request to attend it', async () => {
+  await renderPublicEvent({role: 'co_host'});
+
+  expect(await screen.findByRole('button', {name: 'Manage event'})).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Request to attend'})).toBeNull();
 });

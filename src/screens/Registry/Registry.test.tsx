@@ -1,5 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {buildEvent, buildPage} from '../../../jest/fixtures';
+import {buildEvent, buildPage, cancellationRestriction} from '../../../jest/fixtures';
 import {getRequestBodies, mockServer} from '../../../jest/mockServer';
 import {pressButton, renderScreen} from '../../../jest/renderScreen';
 import {registryScreens} from './routes';
@@ -215,9 +215,9 @@ describe('a guest', () => {
   });
 
   test('cannot contribute once gifting is closed', async () => {
-    await renderRegistry({isOpen: false});
+    await renderRegistry({isOpen: false, restriction: cancellationRestriction});
 
-    expect(await screen.findByText('Gifting is closed')).toBeOnTheScreen();
+    expect(await screen.findByText('This event was cancelled')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Contribute: Our first home'})).toBeDisabled();
   });
 });

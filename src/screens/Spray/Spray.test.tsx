@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createGestureController} from 'react-native-gesture-handler/jest-utils';
+import {cancellationRestriction} from '../../../jest/fixtures';
 import {getRequestBodies, mockServer} from '../../../jest/mockServer';
 import {advanceTime, goOffline, pressButton, renderScreen} from '../../../jest/renderScreen';
 import {sprayScreens} from './routes';
@@ -145,6 +146,13 @@ describe('Spray', () => {
 
     expect(screen.getByText('Gifting is closed')).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: /^Pay/})).toBeNull();
+  });
+
+  test('gives the reason for a final closure, and does not offer to check again', async () => {
+    await renderSpray({isOpen: false, restriction: cancellationRestriction});
+
+    expect(screen.getByText('This event was cancelled')).toBeOnTheScreen();
+    expect(screen.queryByText('Check again')).toBeNull();
   });
 
   test('disables paying while offline', async () => {

@@ -15,7 +15,7 @@ export function StaffDuty({event, role}: StaffDutyProps) {
   if (restriction) {
     return (
       <EmptyState
-        illustration="event"
+        illustration="guests"
         title={restriction.reason}
         message={t(`events.dashboard.${restriction.isTemporary ? 'gateNotOpen' : 'gateClosed'}`)}
       />
