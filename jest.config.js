@@ -18,7 +18,11 @@ function createProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     transform: {'^.+\\.mjs$': 'babel-jest'},
     transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],
-    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+      '<rootDir>/jest/hermesIntl.js',
+    ],
     setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
   };
 }
