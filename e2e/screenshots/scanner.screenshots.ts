@@ -96,6 +96,9 @@ test('linking gates', async ({page, context}) => {
   await pressButton(otherPage, 'Join');
   await pressButton(otherPage, 'Done');
   await captureScreen(otherPage, 'scanner-linked');
+  await pressButton(page, 'Stop linking');
+  await getText(otherPage, 'Start a new link here').waitFor();
+  await captureScreen(otherPage, 'scanner-link-unreachable');
 });
 
 test('the first download', async ({page}) => {

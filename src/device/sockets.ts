@@ -4,7 +4,8 @@ export interface TcpSocket {
   destroy(): unknown;
   /** A chunk is any part of the byte stream. */
   on(event: 'data', listener: (chunk: {toString(): string}) => void): unknown;
-  on(event: 'close' | 'error', listener: () => void): unknown;
+  /** `end` is the peer's FIN. The socket accepts no write after it, although `close` comes later. */
+  on(event: 'end' | 'close' | 'error', listener: () => void): unknown;
 }
 
 export interface TcpAddress {
@@ -25,7 +26,7 @@ export interface TcpServerHandlers {
 }
 
 export interface TcpSockets {
-  /** Returns the phone's IPv4 address on Wi-Fi. A phone that provides a hotspot may report none. */
+  /** Returns the phone's IPv4 address on its own hotspot, or else on Wi-Fi. */
   findLocalHost(): Promise<string | undefined>;
   listen(port: number, handlers: TcpServerHandlers): Promise<TcpServer>;
   connect(address: TcpAddress): Promise<TcpSocket>;

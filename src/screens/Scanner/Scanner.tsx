@@ -12,6 +12,7 @@ import type {SyncedStore} from '../../sync/CheckInSession';
 import {formatCount} from '../../utils/text';
 import {CameraBackdrop} from './CameraBackdrop';
 import {CameraNotice} from './CameraNotice';
+import {NewLinkButton} from './NewLinkButton';
 import {resultAppearances} from './result/resultAppearance';
 import {ResultPanel} from './result/ResultPanel';
 import {ScannerOverlay, type OpenOverlay} from './sheets/ScannerOverlay';
@@ -77,6 +78,7 @@ export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: b
       ) : (
         <Viewfinder color={result ? resultAppearances[result.kind].background : 'textOnDark'} />
       )}
+      <NewLinkButton link={link} onStarted={() => setOpenOverlay({name: 'link'})} />
       {result ? (
         <ResultPanel
           key={scanning.resultCount}

@@ -28,9 +28,12 @@ export function useGateLink(checkIns: CheckInStore): GateLink {
 /** Returns undefined while linking is off. */
 export function useLinkStatusText(link: GateLink): string | undefined {
   const {t} = useTranslation();
-  const {settings, gateCount} = useStore(link.store);
+  const {settings, gateCount, isServerUnreachable} = useStore(link.store);
   if (!settings) {
     return undefined;
+  }
+  if (isServerUnreachable) {
+    return t('scanner.link.unreachable');
   }
   if (gateCount > 1) {
     return t('scanner.link.linked', {gateCount});

@@ -7,13 +7,18 @@ import {
   waitForState,
 } from '../../../jest/checkInFixtures';
 import {createFakeCheckInServer} from '../../../jest/fakeCheckInServer';
+import {tcpModuleState, waitForTcpEvent} from '../../../jest/fakeTcpModule';
 import {nodeCrypto} from '../../../jest/nodeServices';
 import {loopbackHost, nodeSockets} from '../../../jest/nodeSockets';
+import {sockets} from '../../device/native/sockets';
 import {uploadBatch} from '../serverRequests';
 import {FrameCodec, maxFrameLength} from './FrameCodec';
 import {GateLink} from './GateLink';
+import {unreachableTimeoutMs} from './LanClient';
 import {createLinkSigner} from './linkCode';
 import {idleTimeoutMs} from './PeerConnection';
+
+jest.mock('../../device/native/specs/NativeAriyaDevice', () => ({}));
 
 const guests = Array.from({length: 120}, () => buildScannerGuest());
 const [guest] = guests;
@@ -24,11 +29,12 @@ const openLinks = [];
 afterEach(() => {
   openLinks.splice(0).forEach(link => link.suspendLink());
   jest.useRealTimers();
+  expect(tcpModuleState.exceptions).toEqual([]);
 });
 
 async function createDevice(secret = eventSecret) {
   const device = await createGate(guests, {secret});
-  const link = new GateLink(device.checkIns, nodeSockets);
+  const link = new GateLink(device.checkIns, sockets);
   openLinks.push(link);
   return {...device, link};
 }
@@ -115,6 +121,33 @@ describe('linked gates', () => {
 
     await waitForGateCount(staying, 2);
     expect(server.link.store.getState().gateCount).toBe(2);
+  });
+
+  test('a scan is not written to a peer that has just sent its FIN', async () => {
+    const server = await startServer();
+    const client = await joinServer(server);
+    client.link.stopLinking();
+    await waitForTcpEvent('end');
+
+    await server.processor.scanPass(passCode);
+
+    expect(tcpModuleState.exceptions).toEqual([]);
+  });
+
+  test('a gate reports the LAN server as unreachable until it returns', async () => {
+    jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate']});
+    const server = await startServer();
+    const client = await joinServer(server);
+    server.link.stopLinking();
+    await waitForGateCount(client, 0);
+    server.link.startServer(server.address.port);
+    await waitForGateCount(server, 1);
+
+    jest.advanceTimersByTime(unreachableTimeoutMs);
+
+    expect(client.link.store.getState().isServerUnreachable).toBe(true);
+    await waitForGateCount(client, 2);
+    expect(client.link.store.getState().isServerUnreachable).toBe(false);
   });
 
   test('an undo reaches the other gates', async () => {

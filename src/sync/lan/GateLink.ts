@@ -84,7 +84,7 @@ export class GateLink {
   restartEndpoint(): void {
     const {settings} = this.store.getState();
     this.endpoint?.stopEndpoint();
-    this.store.setState({gateCount: 0, listeningPort: undefined});
+    this.store.setState({gateCount: 0, listeningPort: undefined, isServerUnreachable: false});
     this.endpoint = settings && !this.isSuspended ? this.createEndpoint(settings) : undefined;
     this.endpoint?.startEndpoint();
   }

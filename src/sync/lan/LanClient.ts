@@ -4,12 +4,14 @@ import type {LinkMessage} from './messages';
 import {PeerConnection} from './PeerConnection';
 
 const pingIntervalMs = 3000;
+export const unreachableTimeoutMs = 10_000;
 
 /** Keeps one connection to the LAN server. */
 export class LanClient implements Endpoint {
   private peer?: PeerConnection;
   private pingTimer?: ReturnType<typeof setInterval>;
   private retryTimer?: ReturnType<typeof setTimeout>;
+  private unreachableTimer?: ReturnType<typeof setTimeout>;
   private isStopped = false;
 
   constructor(private readonly options: EndpointOptions, private readonly address: TcpAddress) {}
@@ -25,6 +27,7 @@ export class LanClient implements Endpoint {
   stopEndpoint(): void {
     this.isStopped = true;
     clearTimeout(this.retryTimer);
+    clearTimeout(this.unreachableTimer);
     this.peer?.closeConnection();
   }
 
@@ -45,7 +48,9 @@ export class LanClient implements Endpoint {
       this.pingTimer = setInterval(sendPing, pingIntervalMs);
       sendPing();
     } else if (message.type === 'status') {
-      this.options.onStatusChange({gateCount: message.gateCount});
+      clearTimeout(this.unreachableTimer);
+      this.unreachableTimer = undefined;
+      this.options.onStatusChange({gateCount: message.gateCount, isServerUnreachable: false});
     }
   }
 
@@ -54,6 +59,10 @@ export class LanClient implements Endpoint {
     if (!this.isStopped) {
       this.options.onStatusChange({gateCount: 0});
       this.retryTimer = setTimeout(() => this.startEndpoint(), reconnectDelayMs);
+      this.unreachableTimer ??= setTimeout(
+        () => this.options.onStatusChange({gateCount: 0, isServerUnreachable: true}),
+        unreachableTimeoutMs,
+      );
     }
   }
 }

@@ -33,6 +33,7 @@ export class PeerConnection {
       crypto.createUuid(),
     );
     socket.on('data', chunk => this.receiveChunk(chunk.toString()));
+    socket.on('end', () => this.closeConnection());
     socket.on('error', () => this.closeConnection());
     socket.on('close', () => this.closeConnection());
     this.resetIdleTimer();

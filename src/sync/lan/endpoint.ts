@@ -8,6 +8,8 @@ export interface EndpointStatus {
   gateCount: number;
   /** The port on which a LAN server listens. */
   listeningPort?: number;
+  /** Whether a client has been without its LAN server for `unreachableTimeoutMs`. */
+  isServerUnreachable?: boolean;
 }
 
 export interface EndpointOptions {

@@ -10,6 +10,9 @@ import {useDevice} from '../../../context/services';
 import {linkPort, type GateLink} from '../../../sync/lan/GateLink';
 import {isIpv4Address} from '../../../sync/lan/linkCode';
 
+/** The hotspot can be turned on while the sheet is open. */
+const hostPollIntervalMs = 2000;
+
 interface ServerCodeProps {
   link: GateLink;
   port: number;
@@ -24,7 +27,11 @@ export function ServerCode({link, port, correctedHost}: ServerCodeProps) {
   const host = correctedHost ?? reportedHost ?? '';
 
   useEffect(() => {
-    sockets.findLocalHost().then(setReportedHost, () => setReportedHost(undefined));
+    const updateHost = () =>
+      sockets.findLocalHost().then(setReportedHost, () => setReportedHost(undefined));
+    updateHost();
+    const timer = setInterval(updateHost, hostPollIntervalMs);
+    return () => clearInterval(timer);
   }, [sockets]);
 
   return (
@@ -45,7 +52,7 @@ export function ServerCode({link, port, correctedHost}: ServerCodeProps) {
           tone="warning"
           icon={CircleAlert}
           title={t('scanner.link.addressMissing')}
-          message={t('scanner.link.addressInvalid')}
+          message={t('scanner.link.addressMissingAdvice')}
         />
       )}
       <HostField

@@ -3,8 +3,9 @@ import QRCode from 'react-native-qrcode-svg';
 import {eventSecret} from '../../../../jest/checkInFixtures';
 import {nodeCrypto} from '../../../../jest/nodeServices';
 import {expectText, openScanner, readCode, renderScanner} from '../../../../jest/renderScanner';
-import {pressButton} from '../../../../jest/renderScreen';
+import {advanceTime, pressButton} from '../../../../jest/renderScreen';
 import {linkPort} from '../../../sync/lan/GateLink';
+import {unreachableTimeoutMs} from '../../../sync/lan/LanClient';
 import {createLinkCode, createLinkSigner} from '../../../sync/lan/linkCode';
 
 const address = {host: '127.0.0.1', port: linkPort};
@@ -22,6 +23,26 @@ test('the QR code holds an entered address when the phone reports none', async (
   await startLink();
 
   fireEvent.changeText(screen.getByLabelText('Link address'), address.host);
+
+  expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(buildLinkCode());
+});
+
+test('the QR code appears when the hotspot is turned on later', async () => {
+  const {device} = await renderScanner();
+  device.sockets.findLocalHost.mockResolvedValueOnce(undefined);
+
+  await startLink();
+
+  expect(await screen.findByLabelText('QR code that links another gate')).toBeOnTheScreen();
+});
+
+test('a gate that cannot reach the LAN server starts a new link in one tap', async () => {
+  await renderScanner();
+  await readCode(buildLinkCode());
+  await advanceTime(unreachableTimeoutMs);
+  await expectText('Can’t reach the phone that links the gates');
+
+  await pressButton('Start a new link here');
 
   expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(buildLinkCode());
 });
