@@ -26,7 +26,7 @@ export function createFakeDevice() {
       copyText: jest.fn(),
       openUrl: jest.fn(async () => {}),
     },
-    display: {lockOrientation: jest.fn(), setKeepAwake: jest.fn()},
+    display: {lockOrientation: jest.fn(), setKeepAwake: jest.fn(), setFullBrightness: jest.fn()},
     sockets: {
       findLocalHost: jest.fn(async () => '127.0.0.1'),
       listen: jest.fn(async port => ({port, close: jest.fn()})),

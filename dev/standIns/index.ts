@@ -30,6 +30,7 @@ export const browserDeviceServices: DeviceServices = {
     lockOrientation: orientation =>
       window.frameElement?.setAttribute('data-orientation', orientation),
     setKeepAwake: () => {},
+    setFullBrightness: () => {},
   },
   sockets,
   SafeAreaProvider,

@@ -19,7 +19,7 @@ function pickFile(accept: string): Promise<PickedFile | null> {
     input.addEventListener('cancel', () => resolve(null));
     input.addEventListener('change', () => {
       const file = input.files?.[0];
-      resolve(file ? {name: file.name, formValue: file} : null);
+      resolve(file ? {name: file.name, byteCount: file.size, formValue: file} : null);
     });
     input.click();
   });

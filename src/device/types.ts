@@ -53,6 +53,8 @@ export interface PickedContact {
 
 export interface PickedFile {
   name: string;
+  /** Absent when the file's provider reports no size. */
+  byteCount?: number;
   /** What the platform's FormData accepts as a file. */
   formValue: unknown;
 }
@@ -84,6 +86,7 @@ export interface Sharing {
 export interface Display {
   lockOrientation(orientation: 'portrait' | 'landscape'): void;
   setKeepAwake(isEnabled: boolean): void;
+  setFullBrightness(isEnabled: boolean): void;
 }
 
 export interface DatePickerProps {

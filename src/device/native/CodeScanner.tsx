@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   Camera,
@@ -15,9 +15,31 @@ const recoverableErrorCodes = [
   'system/max-cameras-in-use',
 ];
 
-export function CodeScanner({isActive, isTorchOn, onCodeRead, onUnavailable}: CodeScannerProps) {
+export const maxRestartCount = 3;
+const restartDelayMs = 1000;
+
+/** Remounts a failed camera, which makes CameraX start again, before it reports the failure. */
+export function CodeScanner({onUnavailable, ...props}: CodeScannerProps) {
+  const [restartCount, setRestartCount] = useState(0);
+  const [failureCount, setFailureCount] = useState(0);
+  const recordFailure = useCallback(() => setFailureCount(restartCount + 1), [restartCount]);
+
+  useEffect(() => {
+    if (failureCount > maxRestartCount) {
+      onUnavailable();
+      return;
+    }
+    const timer = setTimeout(() => setRestartCount(failureCount), restartDelayMs);
+    return () => clearTimeout(timer);
+  }, [failureCount, onUnavailable]);
+
+  return <CameraSession key={restartCount} {...props} onUnavailable={recordFailure} />;
+}
+
+function CameraSession({isActive, isTorchOn, onCodeRead, onUnavailable}: CodeScannerProps) {
   const camera = useCameraDevice('back');
   const [isInitialized, setIsInitialized] = useState(false);
+  const [isStreaming, setIsStreaming] = useState(false);
   const codeScanner = useCodeScanner({
     codeTypes: ['qr'],
     onCodeScanned([code]) {
@@ -48,9 +70,12 @@ export function CodeScanner({isActive, isTorchOn, onCodeRead, onUnavailable}: Co
     <Camera
       device={camera}
       isActive={isActive}
-      torch={isTorchOn && camera.hasTorch ? 'on' : 'off'}
+      // Android turns the torch off with the camera, and ignores a change until it streams again.
+      torch={isTorchOn && isActive && isStreaming && camera.hasTorch ? 'on' : 'off'}
       codeScanner={codeScanner}
       onInitialized={() => setIsInitialized(true)}
+      onStarted={() => setIsStreaming(true)}
+      onStopped={() => setIsStreaming(false)}
       onError={handleError}
       style={StyleSheet.absoluteFill}
     />

@@ -1,19 +1,22 @@
 import {render, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import {WebView} from './WebView';
 
 jest.mock('react-native-webview', () => ({WebView: 'NativeWebView'}));
 
-function renderWebView() {
+function renderWebView(shouldLoadUrl = () => false) {
+  const injectJavaScript = jest.fn();
   const onLoadError = jest.fn();
   render(
     <WebView
       url="https://checkout.example.com"
-      shouldLoadUrl={() => false}
+      shouldLoadUrl={shouldLoadUrl}
       onLoadEnd={jest.fn()}
       onLoadError={onLoadError}
     />,
+    {createNodeMock: () => ({injectJavaScript})},
   );
-  return {nativeProps: screen.root.props, onLoadError};
+  return {nativeProps: screen.root.props, onLoadError, injectJavaScript};
 }
 
 test.each([
@@ -50,4 +53,37 @@ test.each([
   nativeProps.onHttpError({nativeEvent: {statusCode}});
 
   expect(onLoadError).toHaveBeenCalledTimes(expectedCount);
+});
+
+describe('a new window on Android', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  function openWindow(targetUrl, isAllowed) {
+    const shouldLoadUrl = jest.fn(() => isAllowed);
+    const {nativeProps, injectJavaScript} = renderWebView(shouldLoadUrl);
+    nativeProps.onOpenWindow({nativeEvent: {targetUrl}});
+    return {shouldLoadUrl, injectJavaScript};
+  }
+
+  test('passes an app link to shouldLoadUrl and keeps the page', () => {
+    const {shouldLoadUrl, injectJavaScript} = openWindow('bankapp://pay', false);
+
+    expect(shouldLoadUrl).toHaveBeenCalledWith('bankapp://pay');
+    expect(injectJavaScript).not.toHaveBeenCalled();
+  });
+
+  test('loads a web page in the same view', () => {
+    const {injectJavaScript} = openWindow('https://bank.example.com/pay', true);
+
+    expect(injectJavaScript).toHaveBeenCalledWith(
+      'location.assign("https://bank.example.com/pay");',
+    );
+  });
+
+  test('does not replace the page with a blank one', () => {
+    expect(openWindow('about:blank', true).injectJavaScript).not.toHaveBeenCalled();
+  });
 });

@@ -1,11 +1,24 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
-import {errorCodes, isErrorWithCode, pick} from '@react-native-documents/picker';
+import {errorCodes, isErrorWithCode, keepLocalCopy, pick} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {selectContact} from 'react-native-select-contact';
 import type {Pickers} from '../types';
 
 const maxImageSide = 1600;
 const jpegQuality = 80;
+
+/** iOS soon deletes its temporary copy of a picked file. Android's URI lasts as long as the activity. */
+async function keepPickedFile(uri: string, fileName: string): Promise<string> {
+  if (Platform.OS === 'android') {
+    return uri;
+  }
+  const [copy] = await keepLocalCopy({files: [{uri, fileName}], destination: 'cachesDirectory'});
+  if (copy.status === 'error') {
+    throw new Error(`keepLocalCopy failed for "${fileName}": ${copy.copyError}`);
+  }
+  return copy.localUri;
+}
 
 export const pickers: Pickers = {
   async pickContact() {
@@ -29,7 +42,7 @@ export const pickers: Pickers = {
     if (!sourceUri) {
       return null;
     }
-    const {uri, name} = await ImageResizer.createResizedImage(
+    const {uri, name, size} = await ImageResizer.createResizedImage(
       sourceUri,
       maxImageSide,
       maxImageSide,
@@ -40,7 +53,7 @@ export const pickers: Pickers = {
       false, // keepMeta
       {onlyScaleDown: true},
     );
-    return {name, formValue: {uri, name, type: 'image/jpeg'}};
+    return {name, byteCount: size, formValue: {uri, name, type: 'image/jpeg'}};
   },
 
   async pickDocument() {
@@ -48,9 +61,11 @@ export const pickers: Pickers = {
       // No type filter: Android file providers label CSV files inconsistently.
       const [file] = await pick();
       const name = file.name ?? 'document';
+      const uri = await keepPickedFile(file.uri, name);
       return {
         name,
-        formValue: {uri: file.uri, name, type: file.type ?? 'application/octet-stream'},
+        byteCount: file.size ?? undefined,
+        formValue: {uri, name, type: file.type ?? 'application/octet-stream'},
       };
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {

@@ -23,10 +23,14 @@ jest.mock('react-native-keychain', () => ({
   getGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
 }));
-jest.mock('react-native-orientation-locker', () => ({lockToLandscape: jest.fn()}));
+jest.mock('react-native-orientation-locker', () => ({
+  lockToLandscape: jest.fn(),
+  lockToLandscapeLeft: jest.fn(),
+}));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('react-native-quick-crypto', () => ({...require('crypto'), ...require('buffer')}));
 jest.mock('react-native-share', () => ({open: jest.fn()}));
+jest.mock('./specs/NativeAriyaDevice', () => ({}));
 
 describe('secureStorage', () => {
   test('reads the value stored for a key', async () => {
@@ -119,8 +123,10 @@ test('reports the link that started the app', async () => {
   expect(await new Promise(links.subscribe)).toBe('ariya://s/k7m2p9xq');
 });
 
-test('locks the display to landscape', () => {
+test('locks the display to landscape with a method that rotates it', () => {
   display.lockOrientation('landscape');
 
-  expect(Orientation.lockToLandscape).toHaveBeenCalled();
+  expect(
+    Platform.select({ios: Orientation.lockToLandscapeLeft, android: Orientation.lockToLandscape}),
+  ).toHaveBeenCalled();
 });

@@ -13,6 +13,7 @@ import {createEventTheme, type Branding} from '../../constants/themes';
 import {useDevice} from '../../context/services';
 import {formatDateTime, formatTime} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
+import {usePassDisplay} from './usePassDisplay';
 
 const maxQrSize = 231;
 /** Keeps the code and its quiet zone inside the card on a narrow phone. */
@@ -36,6 +37,7 @@ interface PassCardProps {
 export function PassCard({event, guest, chip}: PassCardProps) {
   const {t} = useTranslation();
   const {width} = useWindowDimensions();
+  usePassDisplay();
   return (
     <View style={styles.card}>
       <PassCover event={event} />
