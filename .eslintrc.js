@@ -25,6 +25,12 @@ const rootImports = [
   {name: 'date-fns', message: 'Import date-fns/<function>.'},
 ];
 
+const statusBarImport = {
+  name: 'react-native',
+  importNames: ['StatusBar'],
+  message: "It has no effect with the iOS 27 SDK. Use native-stack's status bar options.",
+};
+
 const developmentImports = [
   {
     group: ['**/dev/**', 'react-dom', 'react-native-web'],
@@ -82,6 +88,39 @@ const restrictedSyntax = [
   },
 ];
 
+/** Styles and props that a phone renders differently from the preview. */
+const phoneDifferences = [
+  {
+    selector: 'Property[key.name="zIndex"] UnaryExpression[operator="-"]',
+    message: "Fabric can draw it behind its parent's background. Raise the siblings instead.",
+  },
+  {
+    selector: 'Property[key.name=/^font(Weight|Style)$/][value.value!="normal"]',
+    message: 'Android falls back to the system font. Choose a fontFamily.',
+  },
+  {
+    selector: 'Property[key.name=/^(elevation|shadow(Color|Offset|Opacity|Radius))$/]',
+    message: 'It works on one platform only. Use boxShadow.',
+  },
+  {
+    selector:
+      'ObjectExpression:has(Property[key.name=/^border(Top|Right|Bottom|Left)Width$/]) > Property[key.name="borderStyle"]',
+    message: 'iOS cannot dash a border on one side. Draw an SVG line.',
+  },
+  {
+    selector: 'Property[key.name="overflow"][value.value="scroll"]',
+    message: 'A View does not scroll on a phone. Use a ScrollView.',
+  },
+  {
+    selector: 'JSXAttribute[name.name="adjustsFontSizeToFit"]',
+    message: 'The preview ignores it. Use FittedNumber.',
+  },
+  {
+    selector: 'JSXOpeningElement[name.name="TextInput"] > JSXAttribute[name.name="autoFocus"]',
+    message: 'In a sheet on Android it can open no keyboard. Use useAutoFocus.',
+  },
+];
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -96,11 +135,14 @@ module.exports = {
       rules: {
         'no-restricted-imports': [
           'error',
-          {paths: [...nativeOnlyPackages, ...rootImports], patterns: developmentImports},
+          {
+            paths: [...nativeOnlyPackages, ...rootImports, statusBarImport],
+            patterns: developmentImports,
+          },
         ],
         'no-restricted-globals': ['error', ...missingGlobals],
         'no-restricted-properties': ['error', ...missingProperties],
-        'no-restricted-syntax': ['error', ...restrictedSyntax],
+        'no-restricted-syntax': ['error', ...restrictedSyntax, ...phoneDifferences],
         'react-native/no-color-literals': 'error',
         'react-native/no-unused-styles': 'error',
       },

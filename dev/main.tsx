@@ -5,6 +5,7 @@ import lottieWasmUrl from '../node_modules/@lottiefiles/dotlottie-web/dist/dotlo
 import './fonts.css';
 import {preloadImages} from './preloadImages';
 import {browserDeviceServices} from './standIns';
+import './textLayout.css';
 
 // Lottie would otherwise load its WebAssembly from a CDN.
 setWasmUrl(lottieWasmUrl);

@@ -31,7 +31,7 @@ export function TextButton({
       onPress={() => onPress()}
       style={styles.button}>
       {icon && <Icon icon={icon} color={foreground} size={16} />}
-      <Text weight="semibold" color={foreground}>
+      <Text weight="semibold" color={foreground} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -47,4 +47,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
   },
+  label: {flexShrink: 1},
 });

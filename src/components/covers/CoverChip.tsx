@@ -17,7 +17,7 @@ export function CoverChip({themeColor, icon, label}: CoverChipProps) {
   return (
     <View style={[styles.chip, {backgroundColor: createEventTheme(themeColor).background}]}>
       <Icon icon={icon} color="accent" size={15} />
-      <Text variant="caption" weight="semibold" color="textOnDark">
+      <Text variant="caption" weight="semibold" color="textOnDark" style={styles.label}>
         {label}
       </Text>
     </View>
@@ -33,4 +33,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
+  label: {flexShrink: 1},
 });

@@ -16,7 +16,12 @@ export function StatusChip({label, tone, icon}: StatusChipProps) {
   return (
     <View style={[styles.chip, {backgroundColor: colors[background]}]}>
       {icon && <Icon icon={icon} color={foreground} size={13} />}
-      <Text variant="caption" weight="semibold" color={foreground} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={foreground}
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}>
         {label}
       </Text>
     </View>
@@ -32,4 +37,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 9,
     borderRadius: radii.pill,
   },
+  label: {flexShrink: 1},
 });

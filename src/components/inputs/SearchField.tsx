@@ -7,6 +7,7 @@ import {minTouchSize, radii, spacing} from '../../constants/layout';
 import {inputTextStyle} from '../../constants/typography';
 import {Icon} from '../graphics/Icon';
 import {Touchable} from '../buttons/Touchable';
+import {useAutoFocus} from './useAutoFocus';
 
 interface SearchFieldProps {
   /** The placeholder, which is also the accessible name. */
@@ -18,16 +19,17 @@ interface SearchFieldProps {
 
 export function SearchField({label, value, onChange, autoFocus}: SearchFieldProps) {
   const {t} = useTranslation();
+  const inputRef = useAutoFocus(autoFocus);
   return (
     <View style={styles.field}>
       <Icon icon={Search} color="textSecondary" size={18} />
       <TextInput
+        ref={inputRef}
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textSecondary}
         value={value}
         onChangeText={onChange}
-        autoFocus={autoFocus}
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"

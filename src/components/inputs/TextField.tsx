@@ -1,4 +1,4 @@
-import {useState, type Ref} from 'react';
+import {useImperativeHandle, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {colors} from '../../constants/colors';
@@ -6,6 +6,7 @@ import {controlHeight, radii, spacing} from '../../constants/layout';
 import {inputTextStyle} from '../../constants/typography';
 import {FieldError} from './FieldError';
 import {Text} from '../text/Text';
+import {useAutoFocus} from './useAutoFocus';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -23,12 +24,16 @@ export function TextField({
   counter,
   hint,
   error,
+  autoFocus,
+  ref,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps) {
   const {t} = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useAutoFocus(autoFocus);
+  useImperativeHandle(ref, () => inputRef.current!, [inputRef]);
   return (
     <View style={styles.field}>
       <View style={styles.labels}>
@@ -43,6 +48,7 @@ export function TextField({
         ) : null}
       </View>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.textBrand}

@@ -1,10 +1,10 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useIsFocused} from '@react-navigation/native';
 import {useContext, type PropsWithChildren, type ReactNode} from 'react';
-import {KeyboardAvoidingView, StatusBar, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../../constants/colors';
 import {contentWidthStyle, screenPadding, spacing} from '../../constants/layout';
+import {useStatusBarStyle} from './useStatusBarStyle';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -28,7 +28,7 @@ export function Screen({
   children,
 }: PropsWithChildren<ScreenProps>) {
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
+  useStatusBarStyle(darkBackground || isFullBleed ? 'light' : 'dark');
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const frameStyle = {
     backgroundColor: darkBackground ?? colors.surface,
@@ -39,9 +39,6 @@ export function Screen({
   return (
     <View style={[styles.fill, frameStyle]}>
       {backdrop}
-      {isFocused && (
-        <StatusBar barStyle={darkBackground || isFullBleed ? 'light-content' : 'dark-content'} />
-      )}
       {/* Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}

@@ -1,5 +1,9 @@
 import {render, screen, waitFor} from '@testing-library/react-native';
-import {Platform} from 'react-native';
+import {I18nextProvider} from 'react-i18next';
+import {Animated, Platform, TextInput} from 'react-native';
+import {i18n} from '../../locales/i18n';
+import {SearchField} from '../inputs/SearchField';
+import {TextField} from '../inputs/TextField';
 import {ModalLayer} from './ModalLayer';
 
 // Unlike the mock in jest/setup.js, this one leaves the call of onDismiss to the test.
@@ -26,4 +30,32 @@ test('closing has finished once after the native dismissal', async () => {
   screen.root.props.onDismiss?.();
 
   expect(finishClosing).toHaveBeenCalledTimes(1);
+});
+
+test('every animation runs on the native thread', async () => {
+  const startTiming = jest.spyOn(Animated, 'timing');
+
+  await runExitAnimation();
+
+  expect(new Set(startTiming.mock.calls.map(([, config]) => config.useNativeDriver))).toEqual(
+    new Set([true]),
+  );
+});
+
+test.each([
+  ['TextField', TextField],
+  ['SearchField', SearchField],
+])('a %s with autoFocus is focused only once the modal is shown', async (_, Field) => {
+  const focusInput = TextInput.prototype.focus.mockClear();
+
+  render(
+    <I18nextProvider i18n={i18n}>
+      <ModalLayer overlay={{isVisible: true}} position="bottom">
+        <Field label="Name" value="" autoFocus />
+      </ModalLayer>
+    </I18nextProvider>,
+  );
+
+  expect(focusInput).not.toHaveBeenCalled();
+  await waitFor(() => expect(focusInput).toHaveBeenCalledTimes(1));
 });

@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import {useState, type PropsWithChildren} from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -11,6 +11,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../../constants/colors';
 import {spacing} from '../../constants/layout';
+import {IsModalOpeningContext} from '../inputs/useAutoFocus';
 import type {Overlay} from './useOverlay';
 
 interface ModalLayerProps {
@@ -29,6 +30,7 @@ export function ModalLayer({
 }: PropsWithChildren<ModalLayerProps>) {
   const insets = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
+  const [isOpening, setIsOpening] = useState(true);
   const isSliding = !useReducedMotion() && position === 'bottom';
   const durationMs = isSliding ? 280 : 150;
   // onModalHide runs before UIKit has dismissed the modal. Android never calls onDismiss.
@@ -43,9 +45,13 @@ export function ModalLayer({
   return (
     <Modal
       isVisible={overlay.isVisible}
+      onModalShow={() => setIsOpening(false)}
       {...closeHandler}
       customBackdrop={backdrop}
       onBackButtonPress={onDismiss}
+      useNativeDriver
+      // The library's remedy for a flash of the content under the native driver.
+      hideModalContentWhileAnimating
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
       animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={durationMs}
@@ -66,7 +72,7 @@ export function ModalLayer({
           position === 'center' && styles.centered,
           {marginTop: insets.top + spacing.sm},
         ]}>
-        {children}
+        <IsModalOpeningContext value={isOpening}>{children}</IsModalOpeningContext>
       </KeyboardAvoidingView>
     </Modal>
   );

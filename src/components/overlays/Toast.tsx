@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {getErrorMessage} from '../../api/errors';
@@ -46,18 +46,23 @@ function renderToast({type, text1, isVisible}: ToastConfigParams<unknown>) {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
-    <View style={styles.host}>
-      <Toast
-        config={{success: renderToast, error: renderToast}}
-        position="bottom"
-        bottomOffset={insets.bottom + bottomOffset}
-      />
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={styles.host}>
+      <View style={styles.area}>
+        <Toast
+          // The library's own keyboard avoidance works only on iOS.
+          avoidKeyboard={false}
+          config={{success: renderToast, error: renderToast}}
+          position="bottom"
+          bottomOffset={insets.bottom + bottomOffset}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   host: {position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none'},
+  area: {flex: 1},
   toast: {
     maxWidth: 480,
     flexDirection: 'row',

@@ -8,7 +8,12 @@ export const boardScreens = (
     <Stack.Screen
       name="BigScreen"
       component={BigScreen}
-      options={{animation: 'fade', autoHideHomeIndicator: true, navigationBarHidden: true}}
+      options={{
+        animation: 'fade',
+        autoHideHomeIndicator: true,
+        navigationBarHidden: true,
+        statusBarHidden: true,
+      }}
     />
   </>
 );

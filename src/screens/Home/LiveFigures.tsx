@@ -30,7 +30,7 @@ export function LiveFigures({eventId}: {eventId: string}) {
       {figures.map(({icon, value, label}) => (
         <View key={label} style={styles.figure}>
           <Icon icon={icon} color="accent" size={16} />
-          <Text color="textOnDark">
+          <Text color="textOnDark" style={styles.label}>
             <Text weight="semibold" color="textOnDark">
               {value}
             </Text>{' '}
@@ -54,4 +54,5 @@ const styles = StyleSheet.create({
     borderColor: colors.borderOnDark,
   },
   figure: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  label: {flexShrink: 1},
 });

@@ -1,8 +1,8 @@
-import {useFocusEffect, useIsFocused} from '@react-navigation/native';
+import {useFocusEffect} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StatusBar, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBoard} from '../../../api/board';
 import {Pattern} from '../../../components/covers/Pattern';
@@ -27,7 +27,6 @@ export function BigScreen({route, navigation}: ScreenProps<'BigScreen'>) {
   const {t} = useTranslation();
   const {Gradient} = useDevice();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const scale = useCanvasScale();
   const {isVisible: isCloseVisible, show: showClose} = useTimedVisibility();
   const {highlight, listener: arrivalListener} = useGiftHighlight();
@@ -51,7 +50,6 @@ export function BigScreen({route, navigation}: ScreenProps<'BigScreen'>) {
 
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={showClose} style={styles.screen}>
-      {isFocused && <StatusBar hidden />}
       <Gradient colors={[theme.background, theme.dark]} locations={[0.2, 1]} />
       {board ? (
         <BigScreenCanvas

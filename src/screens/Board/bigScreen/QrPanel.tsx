@@ -28,7 +28,7 @@ export const QrPanel = memo(function QrPanelView({settings, hasFund}: QrPanelPro
   const {t} = useTranslation();
   return (
     <View style={styles.panel}>
-      <CanvasText isDisplay size={69} lineHeight={80} color="textPrimary">
+      <CanvasText isDisplay size={69} lineHeight={80} color="textPrimary" style={styles.title}>
         {t(hasFund ? 'board.bigScreen.scanToGive' : 'board.bigScreen.scanToSpray')}
       </CanvasText>
       <View style={styles.code}>
@@ -77,7 +77,9 @@ const styles = StyleSheet.create({
     borderRadius: canvasLayout.radius,
     backgroundColor: colors.surface,
   },
-  code: {marginTop: -12, marginBottom: -18, zIndex: -1},
+  // The code's quiet zone overlaps the title's descenders.
+  title: {zIndex: 1},
+  code: {marginTop: -12, marginBottom: -18},
   pill: {
     height: 72,
     flexDirection: 'row',
