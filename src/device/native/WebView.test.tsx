@@ -55,6 +55,10 @@ test.each([
   expect(onLoadError).toHaveBeenCalledTimes(expectedCount);
 });
 
+test('leaves new windows to iOS, which keeps the body of a form that opens one', () => {
+  expect(Boolean(renderWebView().nativeProps.onOpenWindow)).toBe(Platform.OS === 'android');
+});
+
 describe('a new window on Android', () => {
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android');
