@@ -79,7 +79,7 @@ function SprayForm({publicSlug, page, onReload, children}: PropsWithChildren<Spr
       <FormError control={form.control} />
       <View style={styles.securityNote}>
         <Icon icon={Lock} color="textSecondary" size={14} />
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" style={styles.securityText}>
           {t('spray.page.secure')}
         </Text>
       </View>
@@ -166,4 +166,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
   },
+  securityText: {flexShrink: 1},
 });
