@@ -1,6 +1,6 @@
 import {transformAsync} from '@babel/core';
 import path from 'node:path';
-import {defineConfig} from 'vite';
+import {createLogger, defineConfig} from 'vite';
 
 const {ARIYA_API_PORT = 8080, ARIYA_TOOLS_PORT = 8090, ARIYA_PREVIEW_PORT = 5200} = process.env;
 
@@ -44,6 +44,20 @@ function dropInAirplaneMode(request) {
   }
 }
 
+/** Prints one line, in place of a stack trace for each request, while the server does not listen. */
+function createProxyLogger() {
+  const logger = createLogger();
+  const printError = logger.error;
+  logger.error = (message, options) => {
+    if (options?.error?.code === 'ECONNREFUSED') {
+      logger.warnOnce('Waiting for the server. Its first build takes a few minutes.');
+    } else {
+      printError(message, options);
+    }
+  };
+  return logger;
+}
+
 const server = {
   host: '127.0.0.1',
   port: Number(ARIYA_PREVIEW_PORT),
@@ -81,6 +95,7 @@ export default defineConfig(({mode}) => ({
     },
   },
   clearScreen: false,
+  customLogger: mode === 'development' ? createProxyLogger() : undefined,
   server,
   preview: server,
 }));
