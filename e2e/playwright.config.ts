@@ -27,7 +27,7 @@ export default defineConfig({
   reporter: 'list',
   timeout: 120_000,
   expect: {timeout: 20_000},
-  workers: 2,
+  workers: 4,
   forbidOnly: Boolean(process.env.CI),
   use: {
     viewport: {width: 390, height: 844},
@@ -37,7 +37,7 @@ export default defineConfig({
     launchOptions: {executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic']},
   },
   projects: [
-    {name: 'tests', testMatch: '*.spec.ts'},
+    {name: 'tests', testMatch: '*.spec.ts', fullyParallel: true},
     {name: 'screenshots', testMatch: '*.screenshots.ts'},
   ],
   webServer: [

@@ -52,6 +52,11 @@ export async function waitForCode(recipient) {
   return (await waitForMessage(recipient, /is your Ariya code/)).code;
 }
 
+/** Lifts the 30-second pause between two codes to `recipient`. */
+export async function deleteSignInCodes(recipient) {
+  await fetch(`${toolsUrl}/sign-in-codes/${encodeURIComponent(recipient)}`, {method: 'DELETE'});
+}
+
 /** Signs up through the real code flow, and returns a client with that session. */
 export async function createAccount(
   displayName = 'Ọláyínká Akíntọ́lá',

@@ -53,7 +53,7 @@ func StartDeployment(tb testing.TB, overrides ...map[string]string) *Deployment 
 // BuildCommand returns `ariya <arguments>` with the deployment's environment.
 func (d *Deployment) BuildCommand(arguments ...string) *exec.Cmd {
 	command := exec.CommandContext(d.tb.Context(), d.binaryPath, arguments...)
-	command.Env = append(os.Environ(), "GOGC=") // The test command raises it for the linker.
+	command.Env = append(os.Environ(), "GOGC=") // An inherited value would change the memory that tests measure.
 	for name, value := range d.Environment {
 		command.Env = append(command.Env, name+"="+value)
 	}

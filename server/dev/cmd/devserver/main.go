@@ -66,6 +66,7 @@ func runServer() error {
 	if err := seed.FillEmptyDatabase(application.DB, standIns, application.Config.PublicURL); err != nil {
 		return fmt.Errorf("seed the database: %w", err)
 	}
+	standIns.ToolsMux.Handle("DELETE /sign-in-codes/{destination}", codeResetHandler{application.DB})
 	standIns.ToolsMux.Handle("GET /panel", panelHandler{application.DB, application.Config.PublicURL, standIns.Outbox, time.Now()})
 	fmt.Printf("API and guest pages: http://%s\nOutbox:              %s\n", apiAddress, standIns.ToolsURL)
 	return <-serveResult
