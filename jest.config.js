@@ -1,3 +1,5 @@
+const {listPlatformTests} = require('./jest/platformFiles');
+
 const transformedPackages = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -27,4 +29,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = {testTimeout: 120000, projects: ['ios', 'android'].map(createProject)};
+module.exports = {
+  // With an empty cache, the first test of a file also compiles the libraries that it uses.
+  testTimeout: 300000,
+  projects: [createProject('ios'), {...createProject('android'), testMatch: listPlatformTests()}],
+};

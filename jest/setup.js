@@ -30,3 +30,6 @@ console.warn = (message, ...details) => {
     printWarning(message, ...details);
   }
 };
+
+// React and Reanimated record a stack trace for each element and worklet. Jest's 100 frames make that slow.
+Error.stackTraceLimit = 10;

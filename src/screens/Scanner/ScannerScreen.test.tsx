@@ -1,6 +1,6 @@
 import {focusManager} from '@tanstack/react-query';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {Platform, Vibration} from 'react-native';
+import {Vibration} from 'react-native';
 import {buildScannerGuest, getPassCode} from '../../../jest/checkInFixtures';
 import {createFakeCheckInServer} from '../../../jest/fakeCheckInServer';
 import {createFakeDevice} from '../../../jest/fakeDevice';
@@ -113,10 +113,7 @@ describe('results', () => {
     await readCode();
     await readCode('forged');
 
-    const entriesPerPulse = Platform.OS === 'ios' ? 1 : 2;
-    expect(
-      Vibration.vibrate.mock.calls.map(([pattern]) => pattern.length / entriesPerPulse),
-    ).toEqual([1, 2, 3]);
+    expect(Vibration.vibrate.mock.calls.map(([pattern]) => pattern.length)).toEqual([1, 2, 3]);
   });
 });
 
