@@ -32,6 +32,7 @@ func (s *seeder) seedGuests() {
 
 	s.host.AddAcceptedGuest(s.wedding, apiclient.JSON{
 		"name": guestLogin.Name, "phone": guestLogin.Phone, "maxPartySize": 2, "groupName": "Friends", "tableLabel": "12",
+		"note": "Aso-ebi: Paid",
 	})
 	unreached := s.host.AddGuest(s.wedding, apiclient.JSON{"name": "Abasi Etim", "phone": "+2348025550199"})
 	s.executeSQL(`UPDATE guests SET invite_status = 'failed', invite_channel = 'sms', invite_error = 'The SMS could not be delivered.'

@@ -16,9 +16,10 @@ import (
 )
 
 var (
-	// An import reads the first six columns.
+	// An import reads the first six columns and the last two.
 	exportHeader = []string{
 		"Name", "Phone", "Email", "Party size", "Group", "Table", "Reply", "Coming", "Ticket", "Invitation", "Checked in (WAT)", "Admitted",
+		"Note", "Guest ID",
 	}
 	replyLabels = map[api.Rsvp]string{
 		api.RsvpInvited: "No reply", api.RsvpPendingRequest: "Requested", api.RsvpAccepted: "Accepted",
@@ -56,6 +57,6 @@ func formatGuest(guest guests.Guest) []string {
 	return database.MapRows([]string{
 		guest.Name, text.FromOptional(guest.Phone), text.FromOptional(guest.Email), strconv.Itoa(guest.MaxPartySize),
 		guest.GroupName, guest.TableLabel, reply, strconv.Itoa(comingCount), text.FromOptional(guest.TicketTierName),
-		inviteLabels[guest.InviteStatus], checkedInAt, strconv.Itoa(guest.AdmittedCount),
+		inviteLabels[guest.InviteStatus], checkedInAt, strconv.Itoa(guest.AdmittedCount), guest.Note, guest.ID.String(),
 	}, csvexport.EscapeText)
 }

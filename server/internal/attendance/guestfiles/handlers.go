@@ -3,10 +3,14 @@ package guestfiles
 import (
 	"bytes"
 	"context"
+	"encoding/json"
 
 	"ariya/internal/api"
+	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/httpserver"
 )
+
+var errInvalidChoices = apperror.InvalidField("choices", "We couldn’t read your column and row choices. Start the import again.")
 
 // Handler serves the operations of openapi/guestfiles.yaml.
 type Handler struct{ Service *Service }
@@ -15,15 +19,19 @@ func (h Handler) ImportGuests(ctx context.Context, request api.ImportGuestsReque
 	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
 		return nil, err
 	}
-	content, err := httpserver.ReadUpload(request.Body)
+	content, encodedChoices, err := httpserver.ReadUploadWithField(request.Body, "choices")
+	if err != nil {
+		return nil, err
+	}
+	choices, err := decodeChoices(encodedChoices)
 	if err != nil {
 		return nil, err
 	}
 	if request.Params.DryRun != nil && *request.Params.DryRun {
-		preview, err := h.Service.PreviewImport(ctx, request.ID, content)
+		preview, err := h.Service.PreviewImport(ctx, request.ID, content, choices)
 		return api.ImportGuests200JSONResponse(preview), err
 	}
-	result, err := h.Service.ImportGuests(ctx, request.ID, content)
+	result, err := h.Service.ImportGuests(ctx, request.ID, content, choices)
 	return api.ImportGuests201JSONResponse(result), err
 }
 
@@ -34,4 +42,26 @@ func (h Handler) ExportGuests(ctx context.Context, request api.ExportGuestsReque
 	var file bytes.Buffer
 	err := h.Service.ExportGuests(ctx, request.ID, &file)
 	return api.ExportGuests200TextCsvResponse{Body: &file, ContentLength: int64(file.Len())}, err
+}
+
+// decodeChoices checks the enums itself, because request validation skips multipart bodies.
+func decodeChoices(encoded []byte) (api.ImportChoices, error) {
+	var choices api.ImportChoices
+	if len(encoded) == 0 {
+		return choices, nil
+	}
+	if err := json.Unmarshal(encoded, &choices); err != nil {
+		return choices, errInvalidChoices
+	}
+	for _, field := range choices.Columns {
+		if !field.Valid() {
+			return choices, errInvalidChoices
+		}
+	}
+	for _, action := range choices.Actions {
+		if !action.Valid() {
+			return choices, errInvalidChoices
+		}
+	}
+	return choices, nil
 }

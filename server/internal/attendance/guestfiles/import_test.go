@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"fmt"
 	"net/http"
+	"regexp"
 	"strings"
 	"sync"
 	"testing"
@@ -18,6 +19,8 @@ import (
 )
 
 const mixedList = "Name,Phone,Seats,Group,Table\nBísí Àjàyí,08035550101,2,Choir,4\nBisi Ajayi,+2348035550101\nMusa,0803\nIya Beji\n"
+
+var guestIDPattern = regexp.MustCompile(`[0-9a-f-]{36}`)
 
 func listStatuses(result api.GuestImport) []api.ImportRowStatus {
 	return database.MapRows(result.Rows, func(row api.ImportRow) api.ImportRowStatus { return row.Status })
@@ -100,10 +103,10 @@ func TestFileOverTheSizeLimitIsRefused(t *testing.T) {
 func TestExportListsRepliesAfterAByteOrderMark(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)
-	f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Bísí Àjàyí", "phone": "08035550101", "maxPartySize": 2, "tableLabel": "4"})
+	guest := f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Bísí Àjàyí", "phone": "08035550101", "maxPartySize": 2, "tableLabel": "4", "note": "Vegan"})
 
-	assert.Equal(t, "\ufeffName,Phone,Email,Party size,Group,Table,Reply,Coming,Ticket,Invitation,Checked in (WAT),Admitted\r\n"+
-		"Bísí Àjàyí,'+2348035550101,,2,,4,Accepted,2,,Not sent,,0\r\n", exportGuests(f))
+	assert.Equal(t, "\ufeffName,Phone,Email,Party size,Group,Table,Reply,Coming,Ticket,Invitation,Checked in (WAT),Admitted,Note,Guest ID\r\n"+
+		"Bísí Àjàyí,'+2348035550101,,2,,4,Accepted,2,,Not sent,,0,Vegan,"+guest.ID.String()+"\r\n", exportGuests(f))
 }
 
 func TestExportKeepsFormulasAsText(t *testing.T) {
@@ -119,7 +122,7 @@ func TestExportImportsAgainUnchanged(t *testing.T) {
 	original := testserver.StartWithEvent(t)
 	for _, input := range []apiclient.JSON{
 		{"name": "Bísí Àjàyí", "phone": "08035550101", "email": "bisi@example.com", "maxPartySize": 3, "groupName": "Choir; altos", "tableLabel": "04"},
-		{"name": `Umeh, Chidi "Oga"`, "phone": "+447400123456"},
+		{"name": `Umeh, Chidi "Oga"`, "phone": "+447400123456", "note": "+1 is \"maybe\"; call"},
 		{"name": "=1+1", "groupName": `="12"`, "tableLabel": "-"},
 		{"name": "'Tunde"}, {"name": "Name"}, {"name": "N/A"}, {"name": "Total"}, {"name": "1. First (2)"},
 	} {
@@ -129,5 +132,5 @@ func TestExportImportsAgainUnchanged(t *testing.T) {
 
 	copied.Host.ImportGuests(copied.Event, exportGuests(original))
 
-	assert.Equal(t, exportGuests(original), exportGuests(copied))
+	assert.Equal(t, guestIDPattern.ReplaceAllString(exportGuests(original), ""), guestIDPattern.ReplaceAllString(exportGuests(copied), ""))
 }

@@ -3,80 +3,97 @@ package guestfiles
 import (
 	"errors"
 	"fmt"
-	"regexp"
 	"strconv"
-	"strings"
+
+	"github.com/google/uuid"
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/listparser"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/optional"
 )
 
-const partyUnits = `(?:guests?|people|persons?|seats?|pax)`
-
-var (
-	partySizePattern   = regexp.MustCompile(`(?i)^'?(\d{1,3})(?:[.,]0{1,2})? ?` + partyUnits + `?$`)
-	placeholderPattern = regexp.MustCompile(`(?i)^(#?n/?a|nil|null|nan|none|tb[acd]|[?.\p{Pd}]+)$`)
-	phoneListPattern   = regexp.MustCompile(`(?i)^(.{7,}?) ?(?:[/,;&]|\bor\b|\band\b) ?[+(\d]`)
-	emailListPattern   = regexp.MustCompile(`^(\S+?@[^\s/,;]+)[ /,;].*@`)
-)
-
-// entry is one guest as the file spells it.
-type entry struct {
-	name, phone, email, partySize, groupName, tableLabel string
-}
-
-// row is a checked entry. Its details are normalized unless it is invalid.
+// row is a checked entry of the file. Its details are normalized unless it is invalid.
 type row struct {
-	number  int
-	details guests.Details
-	status  api.ImportRowStatus
-	message string
+	person
+	key          string
+	sheetName    string
+	number       int
+	exportedID   uuid.UUID
+	hasPartySize bool
+	// canRename is false where the name itself found the guest, so that a plainer spelling does not replace the stored one.
+	canRename    bool
+	status       api.ImportRowStatus
+	message      string
+	invalidField *api.GuestDetailName
+	// match is the guest, or the other row, that this row is or may be.
+	match *person
 }
 
-func parseEntry(number int, source entry) row {
-	phone, hasMorePhones := takeFirst(removePlaceholder(source.phone), phoneListPattern)
-	email, hasMoreEmails := takeFirst(removePlaceholder(source.email), emailListPattern)
-	partySize, isPartySizeValid := parsePartySize(removePlaceholder(source.partySize))
-	rawDetails := guests.Details{
-		Name: source.name, Phone: phone, Email: strings.TrimPrefix(email, "mailto:"),
-		MaxPartySize: partySize, GroupName: source.groupName, TableLabel: source.tableLabel,
+func newRow(entry listparser.Entry, correction api.ImportCorrection) *row {
+	if correction.MaxPartySize != nil {
+		entry.PartySize = strconv.Itoa(*correction.MaxPartySize)
 	}
-	if !isPartySizeValid {
-		return row{number, rawDetails, api.ImportRowStatusInvalid,
-			fmt.Sprintf("“%s” isn’t a party size. Write a whole number, like 2.", truncateCell(source.partySize))}
+	result := &row{
+		key: entry.Key, sheetName: entry.SheetName, number: entry.RowNumber, exportedID: entry.GuestID,
+		hasPartySize: entry.PartySize != "", canRename: correction.Name != nil, status: api.ImportRowStatusValid, message: entry.Warning,
 	}
-	details, err := rawDetails.Normalize()
-	if appError, isRefused := errors.AsType[*apperror.Error](err); isRefused {
-		return row{number, rawDetails, api.ImportRowStatusInvalid, appError.Message}
+	result.details = guests.Details{
+		Name: optional.GetOr(correction.Name, entry.Name), MaxPartySize: 1,
+		Phone: optional.GetOr(correction.Phone, entry.Phone), Email: optional.GetOr(correction.Email, entry.Email),
+		GroupName: optional.GetOr(correction.GroupName, entry.GroupName), TableLabel: optional.GetOr(correction.TableLabel, entry.TableLabel),
+		Note: optional.GetOr(correction.Note, entry.Note),
 	}
-
-	result := row{number: number, details: details, status: api.ImportRowStatusValid}
-	if hasMorePhones {
-		result.message = "Only the first phone number is kept."
-	} else if hasMoreEmails {
-		result.message = "Only the first email address is kept."
+	if result.hasPartySize {
+		partySize, isValid := listparser.ParsePartySize(entry.PartySize)
+		if !isValid {
+			result.markInvalid(api.GuestDetailNameMaxPartySize,
+				fmt.Sprintf("“%s” isn’t a party size. Write a whole number, like 2.", truncateCell(entry.PartySize)))
+			return result
+		}
+		result.details.MaxPartySize = partySize
 	}
+	details, err := result.details.Normalize()
+	if refusal, isRefused := errors.AsType[*apperror.Error](err); isRefused {
+		for field, message := range refusal.Fields {
+			result.markInvalid(api.GuestDetailName(field), message)
+		}
+		return result
+	}
+	result.person = newPerson(details)
+	result.location = formatLocation(entry)
 	return result
 }
 
-// removePlaceholder returns the empty string for a cell such as "N/A".
-func removePlaceholder(cell string) string {
-	return placeholderPattern.ReplaceAllString(cell, "")
+func formatLocation(entry listparser.Entry) string {
+	if entry.SheetName == "" {
+		return fmt.Sprintf("row %d", entry.RowNumber)
+	}
+	return fmt.Sprintf("row %d of “%s”", entry.RowNumber, entry.SheetName)
 }
 
-func takeFirst(cell string, listPattern *regexp.Regexp) (first string, hasMore bool) {
-	if match := listPattern.FindStringSubmatch(cell); match != nil {
-		return match[1], true
-	}
-	return cell, false
+func (r *row) markInvalid(field api.GuestDetailName, message string) {
+	r.status, r.invalidField, r.message, r.match = api.ImportRowStatusInvalid, &field, message, nil
 }
 
-func parsePartySize(cell string) (partySize int, isValid bool) {
-	match := partySizePattern.FindStringSubmatch(cell)
-	if match == nil {
-		return 1, cell == ""
+func (r *row) markPossibleDuplicate(match *person, message string) {
+	r.status, r.match, r.message, r.canRename = api.ImportRowStatusPossibleDuplicate, match, message, true
+}
+
+// markMatched makes the row an update of listed, or a duplicate if it changes nothing.
+func (r *row) markMatched(listed *person) {
+	r.match, r.status, listed.isMatched = listed, api.ImportRowStatusUpdated, true
+	merged := r.mergeDetails()
+	switch {
+	case merged == listed.details:
+		r.status, r.message = api.ImportRowStatusDuplicate, "Already on your guest list."
+	case listed.guest.HasPass() && merged.MaxPartySize < listed.guest.PartySize:
+		r.message = fmt.Sprintf("They accepted for %d. Their pass will admit %d.", listed.guest.PartySize, merged.MaxPartySize)
 	}
-	partySize, err := strconv.Atoi(match[1])
-	return partySize, err == nil
+	r.details.MaxPartySize = merged.MaxPartySize
+}
+
+func (r *row) hasListedMatch() bool {
+	return r.match != nil && r.match.guest != nil && r.match.guest.RemovedAt == nil
 }

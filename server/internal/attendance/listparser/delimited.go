@@ -1,10 +1,11 @@
-package guestfiles
+package listparser
 
 import (
 	"encoding/csv"
 	"errors"
 	"fmt"
 	"io"
+	"slices"
 	"strings"
 )
 
@@ -28,19 +29,26 @@ func findDelimitedRecords(source string) (best recordSource, isDelimited bool) {
 // scoreSample counts the usable columns of a table. It is 0 for text that merely contains the separator.
 func scoreSample(sample []record) int {
 	sampleLayout := detectLayout(sample)
-	usedCount := sampleLayout.countUsedColumns()
-	if len(sampleLayout.header.cells) > 1 {
-		return countHeaderNames(sampleLayout.header) + usedCount
+	usedCount := len(sampleLayout.columns) - len(sampleLayout.findColumns(FieldIgnored))
+	if header := sampleLayout.header; len(header.cells) > 1 && !isChatOpening(header, sample) {
+		return countHeaderNames(header) + usedCount
 	}
-	for _, current := range sample {
-		if len(current.cells) != len(sample[0].cells) {
-			return 0
-		}
-	}
-	if usedCount < 2 || !sampleLayout.hasName() {
+	// "Umeh, Chidi" is one name, and not a table of two columns.
+	if isRagged(sample) || usedCount-len(sampleLayout.findColumns(FieldLastName)) < 2 || !sampleLayout.hasName() {
 		return 0
 	}
 	return usedCount
+}
+
+// isChatOpening detects a header that is really a sentence, such as "Please add your name, phone and table".
+func isChatOpening(header record, sample []record) bool {
+	const maxClauseCount = 4
+	headerIndex := slices.IndexFunc(sample, func(current record) bool { return current.number == header.number })
+	return len(header.cells) <= maxClauseCount && slices.ContainsFunc(header.cells, chatterPattern.MatchString) && isRagged(sample[headerIndex:])
+}
+
+func isRagged(records []record) bool {
+	return slices.ContainsFunc(records, func(current record) bool { return len(current.cells) != len(records[0].cells) })
 }
 
 func readDelimited(source string, separator rune) recordSource {

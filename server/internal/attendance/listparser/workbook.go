@@ -1,11 +1,9 @@
-package guestfiles
+package listparser
 
 import (
 	"archive/zip"
 	"bytes"
-	"fmt"
 	"regexp"
-	"slices"
 	"strconv"
 	"strings"
 
@@ -18,47 +16,43 @@ const (
 	maxUnpackedBytes = 100 << 20
 	// maxLoadedPartBytes is the largest part that is parsed in memory. Larger sheets and string tables are streamed from disk.
 	maxLoadedPartBytes = 4 << 20
-	maxSheetCount      = 50
+	maxSheetCount      = 200
 )
 
 var (
 	errDamagedWorkbook    = newFileError("We can’t open this workbook. Save it again as XLSX or “CSV UTF-8”.")
 	errWorkbookTooLarge   = apperror.TooLarge("This workbook is too large. The limit is 100 MB when unpacked.")
+	errTooManySheets      = apperror.TooLarge("This workbook has too many sheets. The limit is 200.")
 	errFormattingTooLarge = apperror.TooLarge("This workbook has more than 4 MB of formatting. Save the guest sheet as “CSV UTF-8”.")
 
 	storedNumberPattern = regexp.MustCompile(`^\d\.\d{7,}E\+?\d{1,2}$`)
 )
 
-func parseWorkbook(content []byte) (parsedFile, error) {
-	if err := checkUnpackedSize(content); err != nil {
-		return parsedFile{}, err
+func parseWorkbook(content []byte, mapping Mapping) (File, error) {
+	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
+	if err != nil {
+		return File{}, errDamagedWorkbook
+	}
+	if err := checkUnpackedSize(archive); err != nil {
+		return File{}, err
 	}
 	workbook, err := excelize.OpenReader(bytes.NewReader(content),
 		excelize.Options{UnzipSizeLimit: maxUnpackedBytes, UnzipXMLSizeLimit: maxLoadedPartBytes})
 	if workbook != nil {
 		defer workbook.Close() // A failed open can also have left temporary files.
 	}
-	if err != nil || len(workbook.GetSheetList()) == 0 {
-		return parsedFile{}, errDamagedWorkbook
+	if err != nil {
+		return File{}, errDamagedWorkbook
 	}
-	sheets := listCandidateSheets(workbook)
-	if len(sheets) == 0 {
-		return parsedFile{}, errNoGuests
+	sources, err := listVisibleSheets(archive, workbook)
+	if err != nil {
+		return File{}, err
 	}
-	file, err := parseTable(readSheet(workbook, sheets[0]))
-	if len(sheets) > 1 {
-		file.notes = append(file.notes,
-			fmt.Sprintf("Only the sheet “%s” was read. To import another, save the workbook with that sheet open.", sheets[0]))
-	}
-	return file, err
+	return parseTables(sources, mapping)
 }
 
 // checkUnpackedSize reads only the archive's directory. archive/zip fails on a part that exceeds its declared size.
-func checkUnpackedSize(content []byte) error {
-	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
-	if err != nil {
-		return errDamagedWorkbook
-	}
+func checkUnpackedSize(archive *zip.Reader) error {
 	remainingBytes := uint64(maxUnpackedBytes)
 	for _, part := range archive.File {
 		if part.UncompressedSize64 > remainingBytes {
@@ -76,23 +70,39 @@ func isParsedInMemory(partName string) bool {
 	return partName != "xl/sharedstrings.xml" && !strings.HasPrefix(partName, "xl/worksheets/sheet") && !strings.HasPrefix(partName, "xl/media/")
 }
 
-// listCandidateSheets returns the visible sheets that have content: those with a header first,
-// and among equals the one that was open when the workbook was saved.
-func listCandidateSheets(workbook *excelize.File) []string {
-	activeSheet := workbook.GetSheetName(workbook.GetActiveSheetIndex())
-	otherSheets := slices.DeleteFunc(workbook.GetSheetList(), func(sheet string) bool { return sheet == activeSheet })
-	var withHeader, withoutHeader []string
-	for _, sheet := range append([]string{activeSheet}, otherSheets[:min(len(otherSheets), maxSheetCount)]...) {
-		if isVisible, err := workbook.GetSheetVisible(sheet); err != nil || !isVisible {
+func listVisibleSheets(archive *zip.Reader, workbook *excelize.File) ([]tableSource, error) {
+	sheetNames := workbook.GetSheetList()
+	if len(sheetNames) == 0 {
+		return nil, errDamagedWorkbook
+	}
+	if len(sheetNames) > maxSheetCount {
+		return nil, errTooManySheets
+	}
+	pathByName, err := findSheetPaths(archive, workbook)
+	if err != nil {
+		return nil, errDamagedWorkbook
+	}
+	var sources []tableSource
+	for _, sheetName := range sheetNames {
+		isVisible, err := workbook.GetSheetVisible(sheetName)
+		if err != nil {
+			return nil, errDamagedWorkbook
+		}
+		if !isVisible {
 			continue
 		}
-		if sample := readSample(readSheet(workbook, sheet)); findHeaderIndex(sample) >= 0 {
-			withHeader = append(withHeader, sheet)
-		} else if len(sample) > 0 {
-			withoutHeader = append(withoutHeader, sheet)
+		mergesByRow, err := readMerges(archive, pathByName[sheetName])
+		if err != nil {
+			return nil, errDamagedWorkbook
 		}
+		sources = append(sources, tableSource{sheetName: sheetName, records: fillMergedCells(readSheet(workbook, sheetName), mergesByRow)})
 	}
-	return append(withHeader, withoutHeader...)
+	return sources, nil
+}
+
+func formatColumnLetters(columnIndex int) string {
+	letters, _ := excelize.ColumnNumberToName(columnIndex + 1) // maxColumnCount is within the valid range.
+	return letters
 }
 
 func readSheet(workbook *excelize.File, sheet string) recordSource {
