@@ -63,14 +63,17 @@ export function useAssignTable(id: string) {
   );
 }
 
+interface ImportInput {
+  file: PickedFile;
+  choices: Schemas['ImportChoices'];
+}
+
 export function useImportGuests(id: string, query: {dryRun: boolean}) {
-  return useApiMutation((api, file: PickedFile) =>
-    api.sendRequest('post', '/events/{id}/guests/import', {
-      path: {id},
-      query,
-      body: createUploadForm(file),
-    }),
-  );
+  return useApiMutation((api, {file, choices}: ImportInput) => {
+    const body = createUploadForm(file);
+    body.append('choices', JSON.stringify(choices));
+    return api.sendRequest('post', '/events/{id}/guests/import', {path: {id}, query, body});
+  });
 }
 
 export function useExportGuests(id: string) {

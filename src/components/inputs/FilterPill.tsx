@@ -1,7 +1,9 @@
+import Check from 'lucide-react-native/icons/check';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {colors} from '../../constants/colors';
 import {minTouchSize, radii, spacing} from '../../constants/layout';
 import {formatCount} from '../../utils/text';
+import {Icon} from '../graphics/Icon';
 import {Text} from '../text/Text';
 import {Touchable} from '../buttons/Touchable';
 
@@ -9,19 +11,29 @@ interface FilterPillProps {
   label: string;
   count?: number;
   isSelected: boolean;
+  /** A checkbox pill shows a tick, because several can be selected. */
+  role?: 'radio' | 'checkbox';
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function FilterPill({label, count, isSelected, onPress, style}: FilterPillProps) {
+export function FilterPill({
+  label,
+  count,
+  isSelected,
+  role = 'radio',
+  onPress,
+  style,
+}: FilterPillProps) {
   const weight = isSelected ? 'semibold' : 'medium';
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.target, style]}>
       <View style={[styles.pill, isSelected && styles.selected]}>
+        {role === 'checkbox' && isSelected && <Icon icon={Check} size={15} />}
         <Text weight={weight}>{label}</Text>
         {count !== undefined && (
           <Text weight={weight} color={isSelected ? 'textPrimary' : 'textSecondary'}>

@@ -1,52 +1,30 @@
-import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {useImportGuests} from '../../../api/guests';
-import {createSubmitHandler} from '../../../components/forms/createSubmitHandler';
 import {DiscardGuard} from '../../../components/forms/DiscardGuard';
-import {showSuccessToast} from '../../../components/overlays/Toast';
 import type {PickedFile} from '../../../device/types';
 import type {ScreenProps} from '../../../navigation/types';
-import {toPluralValues} from '../guestLabels';
-import {PreviewStep} from './PreviewStep';
-import {SourceStep, type ImportPreview} from './SourceStep';
+import {ImportSteps} from './ImportSteps';
+import {SourceStep} from './SourceStep';
+import type {ImportSource} from './useImportDraft';
 
-export function ImportGuestsScreen({route, navigation}: ScreenProps<'ImportGuests'>) {
+export function ImportGuestsScreen({route}: ScreenProps<'ImportGuests'>) {
   const {eventId} = route.params;
-  const {t} = useTranslation();
-  const importGuests = useImportGuests(eventId, {dryRun: false});
-  const form = useForm({defaultValues: {pastedText: ''}});
-  const {isSubmitting, errors} = form.formState;
-  const [preview, setPreview] = useState<ImportPreview>();
+  const previewImport = useImportGuests(eventId, {dryRun: true});
+  const {control} = useForm({defaultValues: {pastedText: ''}});
+  const [source, setSource] = useState<ImportSource>();
 
-  async function importFile(file: PickedFile) {
-    const {createdCount} = await importGuests.mutateAsync(file);
-    showSuccessToast(t('guests.import.done', toPluralValues(createdCount)));
-    navigation.goBack();
+  async function loadSource(file: PickedFile) {
+    setSource({file, preview: await previewImport.mutateAsync({file, choices: {}})});
   }
 
-  function closePreview() {
-    form.clearErrors();
-    setPreview(undefined);
+  if (source) {
+    return <ImportSteps eventId={eventId} source={source} onClose={() => setSource(undefined)} />;
   }
-
-  usePreventRemove(preview !== undefined && !isSubmitting, closePreview);
-
   return (
     <>
-      {preview ? (
-        <PreviewStep
-          preview={preview}
-          isImporting={isSubmitting}
-          errorMessage={errors.root?.message}
-          onImport={createSubmitHandler(form, () => importFile(preview.file))}
-          onBack={closePreview}
-        />
-      ) : (
-        <SourceStep eventId={eventId} control={form.control} onPreview={setPreview} />
-      )}
-      {!preview && <DiscardGuard control={form.control} />}
+      <SourceStep eventId={eventId} control={control} onPreview={loadSource} />
+      <DiscardGuard control={control} />
     </>
   );
 }

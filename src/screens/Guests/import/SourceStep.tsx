@@ -5,8 +5,6 @@ import {useWatch, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getErrorMessage} from '../../../api/errors';
-import {useImportGuests} from '../../../api/guests';
-import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/buttons/Button';
 import {Card} from '../../../components/layout/Card';
 import {EventHeader} from '../../../components/layout/EventHeader';
@@ -20,22 +18,17 @@ import {spacing} from '../../../constants/layout';
 import {useDevice} from '../../../context/services';
 import type {PickedFile} from '../../../device/types';
 
-export interface ImportPreview extends Pick<Schemas['GuestImport'], 'rows' | 'notes'> {
-  file: PickedFile;
-}
-
 type Source = 'file' | 'text';
 
 interface SourceStepProps {
   eventId: string;
   control: Control<{pastedText: string}>;
-  onPreview: (preview: ImportPreview) => void;
+  onPreview: (file: PickedFile) => Promise<void>;
 }
 
 export function SourceStep({eventId, control, onPreview}: SourceStepProps) {
   const {t} = useTranslation();
   const {pickers} = useDevice();
-  const previewImport = useImportGuests(eventId, {dryRun: true});
   const pastedText = useWatch({control, name: 'pastedText'});
   const [pendingSource, setPendingSource] = useState<Source>();
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -47,7 +40,7 @@ export function SourceStep({eventId, control, onPreview}: SourceStepProps) {
       const pastedFile = {name: t('guests.import.pastedName'), formValue: pastedText};
       const file = source === 'file' ? await pickers.pickDocument() : pastedFile;
       if (file) {
-        onPreview({file, ...(await previewImport.mutateAsync(file))});
+        await onPreview(file);
       }
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
