@@ -25,8 +25,8 @@ export function createFakeCheckInServer(
     };
   }
 
-  function recordScan({id, passCode, scannedAt, admittedCount, voidedAt}) {
-    const guest = getGuest(passCode.split('.')[0]);
+  function recordScan({id, guestId, scannedAt, admittedCount, voidedAt}) {
+    const guest = getGuest(guestId);
     const storedScan = guest.scans.find(scan => scan.id === id) ?? {
       id,
       checkerName: 'Musa Garba',

@@ -1,4 +1,5 @@
 import {buildEvent} from './fixtures';
+import {buildGuest} from './guestFixtures';
 
 export const noLinks = {
   hasTickets: false,
@@ -15,16 +16,11 @@ export function buildInvitation(overrides = {}, guestOverrides = {}) {
     token: 'TOKEN',
     state: 'invited',
     event: buildEvent({role: 'guest', permissions: ['view_event']}),
-    guest: {
-      id: 'guest-1',
-      name: 'Chiamaka Nwosu',
-      rsvp: 'invited',
-      partySize: 1,
+    guest: buildGuest({
       maxPartySize: 3,
-      tableLabel: '',
       inviteUrl: 'https://ariya.example/i/TOKEN',
       ...guestOverrides,
-    },
+    }),
     links: noLinks,
     ...overrides,
   };

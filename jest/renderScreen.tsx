@@ -4,7 +4,7 @@ import {act, configure, fireEvent, render, screen} from '@testing-library/react-
 import {View} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
 import {AppProviders} from '../src/context/AppProviders';
-import {openRecord} from '../src/db/storedRecord';
+import {openSession} from '../src/db/session';
 import {Stack} from '../src/navigation/Stack';
 import {createFakeDevice} from './fakeDevice';
 import {session} from './fixtures';
@@ -22,7 +22,7 @@ beforeEach(() => {
 });
 
 export async function storeSession(device, storedSession = session) {
-  await openRecord(device.secureStorage, 'session').write(storedSession);
+  await openSession(device.secureStorage).write(storedSession);
 }
 
 /**

@@ -1,3 +1,4 @@
+import {sessionFormat} from '../../src/db/session';
 import {encodeRecord} from '../../src/db/storedRecord';
 import {previewUrl} from './addresses';
 
@@ -12,7 +13,7 @@ export async function openApp(page, account) {
         sessionStorage.setItem('isInstalled', 'true');
         sessionStorage.setItem('keychain:session', storedSession);
       }
-    }, encodeRecord({token: account.token, user: account.user}));
+    }, encodeRecord(sessionFormat, {token: account.token, user: account.user}));
   }
   await page.goto(`${previewUrl}/app.html`);
 }

@@ -111,11 +111,17 @@ components:
     ScanUpload:
       type: object
       additionalProperties: false
-      required: [id, passCode, scannedAt]
+      description: Names the guest by `passCode` or by `guestId`.
+      required: [id, scannedAt]
       properties:
         id: { type: string, format: uuid }
+        guestId:
+          type: string
+          format: uuid
+          description: Replaces `passCode`, so that a device's queue need not store pass codes.
         passCode:
           type: string
+          x-go-type-skip-optional-pointer: true
           description: Limited only by the body size, so that a malformed code is `invalid` and blocks no other scan.
         scannedAt: { type: string, format: date-time, description: A future time is clamped to the time of receipt. }
         admittedCount:

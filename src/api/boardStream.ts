@@ -1,6 +1,5 @@
 import EventSource, {type EventSourceEvent} from 'react-native-sse';
-import {i18n} from '../locales/i18n';
-import {ApiError} from './errors';
+import {createConnectionError, createResponseError, type ApiError} from './errors';
 import type {Schemas} from './types';
 
 export type Board = Schemas['BoardSnapshot'];
@@ -131,16 +130,10 @@ function pickReconnectDelayMs(): number {
   return minReconnectDelayMs * (1 + 2 * Math.random());
 }
 
-function createConnectionError(code: 'timeout' | 'unreachable'): ApiError {
-  return new ApiError({code, message: i18n.t(`common.errors.${code}`)});
-}
-
-/** A response without an error body comes from a proxy or a captive portal, not from the server. */
 function parseError(responseText: string, status: number): ApiError {
   try {
-    const body: Schemas['Error'] = JSON.parse(responseText);
-    return body.code ? new ApiError(body, status) : createConnectionError('unreachable');
+    return createResponseError(status, JSON.parse(responseText));
   } catch {
-    return createConnectionError('unreachable');
+    return createResponseError(status, undefined);
   }
 }

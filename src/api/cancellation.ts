@@ -1,11 +1,7 @@
 import {useApiMutation, useApiQuery} from './hooks';
 
 export function useCancellationPreview(id: string) {
-  return useApiQuery(
-    '/events/{id}/cancellation-preview',
-    {path: {id}},
-    {staleTime: 0, meta: {isPersisted: false}},
-  );
+  return useApiQuery('/events/{id}/cancellation-preview', {path: {id}}, {staleTime: 0});
 }
 
 export function useCancelEvent(id: string) {

@@ -1,5 +1,5 @@
-import axios, {isCancel} from 'axios';
-import {convertToApiError} from './errors';
+import axios, {isCancel, type AxiosResponse} from 'axios';
+import {convertToApiError, createConnectionError} from './errors';
 import type {Method, Path, RequestInput, ResponseBody} from './types';
 
 const requestTimeoutMs = 15_000;
@@ -57,6 +57,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
           'Idempotency-Key': input.idempotencyKey,
         },
       });
+      if (!isApiResponse(response)) {
+        throw createConnectionError('unreachable');
+      }
       options.onReachabilityChange(true);
       return response.data;
     } catch (cause) {
@@ -64,7 +67,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         throw cause;
       }
       const error = convertToApiError(cause);
-      options.onReachabilityChange(error.status !== undefined);
+      options.onReachabilityChange(!error.isConnectionError);
       // A late 401 for an earlier session must not end the current one.
       if (error.status === 401 && token === options.getToken()) {
         options.onSessionRejected();
@@ -74,6 +77,12 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   }
 
   return {baseUrl: options.baseUrl, sendRequest};
+}
+
+/** The API sends JSON, CSV or no content. Other text is a captive portal's page or a truncated body. */
+function isApiResponse({status, headers, data}: AxiosResponse<unknown>): boolean {
+  const isCsv = String(headers['content-type']).startsWith('text/csv');
+  return typeof data !== 'string' || isCsv || status === 204;
 }
 
 function fillPathParameters(path: string, values: Record<string, string>): string {

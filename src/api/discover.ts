@@ -2,7 +2,7 @@ import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
 import type {Schemas} from './types';
 
 export function useDiscoveredEvents(search: string, type: Schemas['EventType'] | undefined) {
-  return usePagedQuery('/discover', {query: {search, type}}, {meta: {isPersisted: search === ''}});
+  return usePagedQuery('/discover', {query: {search, type}});
 }
 
 export function usePublicEvent(id: string) {

@@ -1,4 +1,5 @@
 import {useQueryClient} from '@tanstack/react-query';
+import type {Pass} from '../db/passes';
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
 import {usePasses} from './passes';
 import type {ReadResult, Schemas} from './types';
@@ -7,19 +8,26 @@ export function useMyInvitations() {
   return usePagedQuery('/invitations', {});
 }
 
-/** Reads an invitation. Until the server answers, a newer saved pass stands in, so it opens offline. */
+/** Reads an invitation. Until the server answers, a newer copy from the user's list stands in. */
 export function useInvitation(token: string): ReadResult<Schemas['Invitation']> {
+  const query = useApiQuery('/invitations/{token}', {path: {token}});
+  const list = useMyInvitations();
+  const listed = list.data?.find(invitation => invitation.token === token);
+  if (!listed || query.dataUpdatedAt >= list.dataUpdatedAt) {
+    return query;
+  }
+  return {...query, data: {...query.data, ...listed}, dataUpdatedAt: list.dataUpdatedAt};
+}
+
+/** Reads a pass. Until the server answers, a newer saved copy stands in, so it opens offline. */
+export function usePass(token: string): ReadResult<Pass> {
   const query = useApiQuery('/invitations/{token}', {path: {token}});
   const passes = usePasses();
   const savedPass = passes.data?.find(pass => pass.token === token);
   if (!savedPass || query.dataUpdatedAt >= passes.dataUpdatedAt) {
     return query;
   }
-  return {
-    ...query,
-    data: {...savedPass, links: query.data?.links},
-    dataUpdatedAt: passes.dataUpdatedAt,
-  };
+  return {...query, data: savedPass, dataUpdatedAt: passes.dataUpdatedAt};
 }
 
 export function useReply(token: string) {

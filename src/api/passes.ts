@@ -1,11 +1,12 @@
 import {useQuery} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
-import {useApiClient, useCurrentUser, useDevice} from '../context/services';
-import {openPassTokens} from '../db/passes';
+import * as v from 'valibot';
+import {useApiClient, useCurrentUser, useDevice, useErrorReporter} from '../context/services';
+import {openPasses, openPassTokens, passSchema, type Pass} from '../db/passes';
 import type {StoredRecord} from '../db/storedRecord';
 import type {ApiClient} from './client';
 import {ApiError} from './errors';
-import type {Schemas} from './types';
+import type {ReadResult, Schemas} from './types';
 
 type Invitation = Schemas['Invitation'];
 type TokenRecord = StoredRecord<string[]>;
@@ -14,11 +15,32 @@ export function hasPass(invitation: Pick<Invitation, 'state'>): boolean {
   return invitation.state === 'going' || invitation.state === 'checked_in';
 }
 
-/** Reads every current pass as one query, which the query cache stores for offline use. */
-export function usePasses() {
+/** Reads every current pass and saves them in the keychain. The saved ones stand in until then. */
+export function usePasses(): ReadResult<Pass[]> {
   const api = useApiClient();
+  const reportError = useErrorReporter();
   const tokenRecord = useTokenRecord();
-  return useQuery({queryKey: ['passes'], queryFn: () => fetchPasses(api, tokenRecord)});
+  const passRecord = openPasses(useDevice().secureStorage, useCurrentUser().id);
+  const saved = useQuery({
+    queryKey: ['saved-passes'],
+    queryFn: async () => (await passRecord.read()) ?? null,
+  });
+  const fetched = useQuery({
+    queryKey: ['passes'],
+    queryFn: async ({signal}) => {
+      const passes = v.parse(v.array(passSchema), await fetchPasses(api, tokenRecord));
+      // A sign-out aborts the query, and its late result must not restore the deleted record.
+      if (!signal.aborted) {
+        await passRecord.write({passes, updatedAt: Date.now()}).catch(reportError);
+      }
+      return passes;
+    },
+    enabled: !saved.isPending,
+  });
+  if (fetched.data || !saved.data) {
+    return fetched;
+  }
+  return {...fetched, data: saved.data.passes, dataUpdatedAt: saved.data.updatedAt};
 }
 
 /** Adds a pass that was opened by link to the user's passes. */
@@ -34,9 +56,9 @@ export function useKeepPass(token: string): void {
 }
 
 function useTokenRecord(): TokenRecord {
-  const {storage} = useDevice();
+  const {secureStorage} = useDevice();
   const userId = useCurrentUser().id;
-  return useMemo(() => openPassTokens(storage, userId), [storage, userId]);
+  return useMemo(() => openPassTokens(secureStorage, userId), [secureStorage, userId]);
 }
 
 async function updateTokens(tokenRecord: TokenRecord, update: (tokens: string[]) => string[]) {

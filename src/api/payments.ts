@@ -13,7 +13,6 @@ export function usePayment(id: string, {isEnabled, pollIntervalMs}: PaymentQuery
     {
       enabled: isEnabled,
       refetchInterval: query => query.state.data?.status !== 'succeeded' && pollIntervalMs,
-      meta: {isPersisted: false},
     },
   );
 }

@@ -1,37 +1,23 @@
-import {MutationCache, QueryClient} from '@tanstack/react-query';
+import {MutationCache, QueryClient, type QueryPersister} from '@tanstack/react-query';
 import {experimental_createQueryPersister} from '@tanstack/react-query-persist-client';
-import type {KeyValueStorage} from '../device/types';
+import * as v from 'valibot';
+import {openCachedQuery, type CacheDevice, type CachedQuery} from '../db/queryCache';
 import type {ApiError} from './errors';
+import {findStoredDataSchema} from './storedQueries';
 
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;
-    queryMeta: {isPersisted?: boolean};
   }
 }
 
-const cacheKeyPrefix = 'query-cache';
-/** Cached reads include passes, so a release that increments it must migrate them. */
-const cacheVersion = '1';
-
-/** Creates the cache of one user. Each query is stored under a key of its own. */
-export function createQueryClient(
-  storage: KeyValueStorage,
-  userId: string | undefined,
-): QueryClient {
-  const {persisterFn} = experimental_createQueryPersister({
-    storage,
-    prefix: `${cacheKeyPrefix}:${userId}`,
-    buster: cacheVersion,
-    maxAge: Infinity, // A pass must open at the gate however long ago it was stored.
-    refetchOnRestore: 'always',
-    filters: {predicate: query => query.meta?.isPersisted !== false},
-  });
+/** Creates the cache of one user. Without `userId`, nothing is stored. */
+export function createQueryClient(device: CacheDevice, userId: string | undefined): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     // With networkMode "always", a request fails while offline and is never paused or sent later.
     defaultOptions: {
       queries: {
-        persister: persisterFn,
+        persister: userId ? createPersister(device, userId) : undefined,
         networkMode: 'always',
         retry: false,
         refetchOnReconnect: true,
@@ -48,7 +34,29 @@ export function createQueryClient(
   return queryClient;
 }
 
-export async function deleteCachedQueries(storage: KeyValueStorage): Promise<void> {
-  const keys = await storage.getAllKeys();
-  await storage.removeMany(keys.filter(key => key.startsWith(cacheKeyPrefix)));
+/** Each stored query has its own record and schema, so each gets its own library persister. */
+function createPersister(device: CacheDevice, userId: string): QueryPersister {
+  return (queryFn, context, query) => {
+    const {queryKey, queryHash} = query;
+    const dataSchema = findStoredDataSchema(queryKey);
+    if (!dataSchema) {
+      return queryFn(context);
+    }
+    const record = openCachedQuery(device, userId, queryHash);
+    const {persisterFn} = experimental_createQueryPersister<CachedQuery>({
+      storage: {
+        getItem: record.read,
+        setItem: (_key, cached) => record.write(cached),
+        removeItem: record.remove,
+      },
+      serialize: ({state}) => ({data: state.data, dataUpdatedAt: state.dataUpdatedAt}),
+      deserialize: cached => {
+        v.assert(dataSchema, cached.data); // The library deletes an entry that throws here.
+        return {queryKey, queryHash, buster: '', state: {...query.state, ...cached}};
+      },
+      maxAge: Infinity,
+      refetchOnRestore: 'always',
+    });
+    return persisterFn(queryFn, context, query);
+  };
 }

@@ -40,7 +40,6 @@ export function useResolvedAccount(
     enabled,
     // Each lookup counts against the host's hourly limit.
     staleTime: 'static',
-    meta: {isPersisted: false},
   });
 }
 

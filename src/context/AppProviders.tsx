@@ -6,6 +6,7 @@ import {useStore} from 'zustand';
 import {useConnectivityMonitor} from '../api/connectivity';
 import {createQueryClient} from '../api/queryClient';
 import {showErrorToast, ToastHost} from '../components/overlays/Toast';
+import {upgradeStorage} from '../db/upgradeStorage';
 import type {DeviceServices} from '../device/types';
 import {i18n} from '../locales/i18n';
 import {CheckInProvider} from './CheckInProvider';
@@ -24,8 +25,9 @@ export function AppProviders({deviceServices, apiUrl, children}: PropsWithChildr
 
   useEffect(() => {
     display.lockOrientation('portrait');
-    restoreSession();
-  }, [display, restoreSession]);
+    // A storage failure must not keep the app from starting.
+    upgradeStorage(deviceServices).then(restoreSession, restoreSession);
+  }, [deviceServices, display, restoreSession]);
 
   useEffect(
     () => links.subscribe(pendingUrl => services.linkStore.setState({pendingUrl})),
@@ -52,8 +54,8 @@ export function AppProviders({deviceServices, apiUrl, children}: PropsWithChildr
 
 /** Holds the state of one user. It is remounted on sign-in and sign-out, so none of it carries over. */
 function UserScope({userId, children}: PropsWithChildren<{userId?: string}>) {
-  const {storage} = useDevice();
-  const [queryClient] = useState(() => createQueryClient(storage, userId));
+  const device = useDevice();
+  const [queryClient] = useState(() => createQueryClient(device, userId));
   useConnectivityMonitor();
   return (
     <QueryClientProvider client={queryClient}>

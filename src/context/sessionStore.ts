@@ -1,7 +1,8 @@
 import {createStore, type StoreApi} from 'zustand';
-import {deleteCachedQueries} from '../api/queryClient';
 import type {Schemas} from '../api/types';
-import {openRecord} from '../db/storedRecord';
+import {openPasses} from '../db/passes';
+import {deleteCachedQueries} from '../db/queryCache';
+import {openSession} from '../db/session';
 import type {DeviceServices} from '../device/types';
 
 export interface SessionState {
@@ -15,7 +16,7 @@ export interface SessionState {
 }
 
 export function createSessionStore(device: DeviceServices): StoreApi<SessionState> {
-  const record = openRecord<Schemas['Session']>(device.secureStorage, 'session');
+  const record = openSession(device.secureStorage);
 
   return createStore<SessionState>((set, get) => ({
     isRestored: false,
@@ -35,9 +36,13 @@ export function createSessionStore(device: DeviceServices): StoreApi<SessionStat
       }
     },
     async endSession() {
+      const userId = get().session?.user.id;
       set({session: undefined});
       await record.remove();
-      await deleteCachedQueries(device.storage);
+      await deleteCachedQueries(device);
+      if (userId) {
+        await openPasses(device.secureStorage, userId).remove();
+      }
     },
   }));
 }

@@ -1,13 +1,19 @@
+import * as v from 'valibot';
 import type {Schemas} from '../api/types';
-import type {ScannerGuest} from './scan';
+import {scannerGuestSchema, type ScannerGuest} from './scan';
 import {
   buildRecordKey,
   deleteRecords,
-  readRecords,
   type CheckInDevice,
   type RecordScope,
 } from './checkInRecords';
-import {encodeRecord, openRecord} from './storedRecord';
+import {
+  createOpenEnumSchema,
+  encodeRecord,
+  openRecord,
+  readRecords,
+  type RecordFormat,
+} from './storedRecord';
 
 /** Small enough that a delta of a few guests rewrites little. */
 const chunkSize = 250;
@@ -27,6 +33,29 @@ interface ListCursor {
   /** Why the event admits nobody. */
   restriction?: Schemas['Restriction'];
 }
+
+const chunkFormat: RecordFormat<Chunk> = {
+  version: 1,
+  schema: v.object({index: v.number(), guests: v.array(scannerGuestSchema)}),
+};
+
+const cursorFormat: RecordFormat<ListCursor> = {
+  version: 1,
+  schema: v.object({
+    afterVersion: v.number(),
+    isComplete: v.boolean(),
+    clockOffsetMs: v.number(),
+    restriction: v.optional(
+      v.object({
+        code: createOpenEnumSchema<Schemas['Restriction']['code']>(),
+        reason: v.string(),
+        isTemporary: v.boolean(),
+      }),
+    ),
+  }),
+};
+
+const secretFormat: RecordFormat<string> = {version: 1, schema: v.string()};
 
 const initialCursor: ListCursor = {afterVersion: 0, isComplete: false, clockOffsetMs: 0};
 
@@ -55,11 +84,16 @@ export class GuestList {
   async loadList(): Promise<void> {
     const {storage} = this.device;
     const eventSecret = await this.openSecret().read();
-    const cursor = await openRecord<ListCursor>(
+    const cursor = await openRecord(
       storage,
       buildRecordKey(this.scope, 'cursor'),
+      cursorFormat,
     ).read();
-    const chunks = await readRecords<Chunk>(storage, this.scope, 'guests');
+    const chunkPrefix = buildRecordKey(this.scope, 'guests');
+    const {values: chunks, invalidKeys} = await readRecords(storage, chunkPrefix, chunkFormat);
+    if (invalidKeys.length > 0) {
+      throw new Error(`guest list chunks are invalid: ${invalidKeys.join(', ')}`);
+    }
 
     this.eventSecret = eventSecret;
     this.cursor = cursor ?? initialCursor;
@@ -85,7 +119,8 @@ export class GuestList {
       clockOffsetMs: hasClockMoved ? clockOffsetMs : this.cursor.clockOffsetMs,
       restriction: page.restriction,
     };
-    if (this.unsavedChunks.size > 0 || encodeRecord(cursor) !== encodeRecord(this.cursor)) {
+    const hasCursorChanged = JSON.stringify(cursor) !== JSON.stringify(this.cursor);
+    if (this.unsavedChunks.size > 0 || hasCursorChanged) {
       await this.writeChanges(cursor);
     }
   }
@@ -118,9 +153,9 @@ export class GuestList {
   }
 
   private async writeChanges(cursor: ListCursor): Promise<void> {
-    const entries = {[buildRecordKey(this.scope, 'cursor')]: encodeRecord(cursor)};
+    const entries = {[buildRecordKey(this.scope, 'cursor')]: encodeRecord(cursorFormat, cursor)};
     for (const chunk of this.unsavedChunks) {
-      entries[buildRecordKey(this.scope, 'guests', chunk.index)] = encodeRecord(chunk);
+      entries[buildRecordKey(this.scope, 'guests', chunk.index)] = encodeRecord(chunkFormat, chunk);
     }
     await this.device.storage.setMany(entries);
     this.unsavedChunks.clear();
@@ -128,6 +163,10 @@ export class GuestList {
   }
 
   private openSecret() {
-    return openRecord<string>(this.device.secureStorage, buildRecordKey(this.scope, 'secret'));
+    return openRecord(
+      this.device.secureStorage,
+      buildRecordKey(this.scope, 'secret'),
+      secretFormat,
+    );
   }
 }

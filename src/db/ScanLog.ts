@@ -1,10 +1,16 @@
+import * as v from 'valibot';
 import type {KeyValueStorage} from '../device/types';
-import {mergeScans, type Scan} from './scan';
-import {buildRecordKey, deleteRecords, readRecords, type RecordScope} from './checkInRecords';
-import {encodeRecord} from './storedRecord';
+import {mergeScans, scanSchema, type Scan} from './scan';
+import {buildRecordKey, deleteRecords, type RecordScope} from './checkInRecords';
+import {encodeRecord, readRecords, type RecordFormat} from './storedRecord';
 
 /** `isOwn` is false for a scan that a linked device made. */
 export type LoggedScan = Scan & {isOwn: boolean};
+
+export const loggedScanFormat: RecordFormat<LoggedScan> = {
+  version: 1,
+  schema: v.object({...scanSchema.entries, isOwn: v.boolean()}),
+};
 
 /** The scans made on this device and on linked devices, one storage key each. */
 export class ScanLog {
@@ -26,14 +32,20 @@ export class ScanLog {
     return !knownScan || (Boolean(scan.voidedAt) && !knownScan.voidedAt);
   }
 
+  /** Skips an invalid scan. The queue has its own copy, and the list gets it from the server. */
   async loadLog(): Promise<void> {
-    this.addStoredScans(await readRecords<LoggedScan>(this.storage, this.scope, 'scan'));
+    const prefix = buildRecordKey(this.scope, 'scan');
+    const {values} = await readRecords(this.storage, prefix, loggedScanFormat);
+    this.addStoredScans(values);
   }
 
   /** Returns the storage entries of `scans`. The caller writes them, then calls addStoredScans. */
   encodeScans(scans: LoggedScan[]): Record<string, string> {
     return Object.fromEntries(
-      scans.map(scan => [buildRecordKey(this.scope, 'scan', scan.id), encodeRecord(scan)]),
+      scans.map(scan => [
+        buildRecordKey(this.scope, 'scan', scan.id),
+        encodeRecord(loggedScanFormat, scan),
+      ]),
     );
   }
 

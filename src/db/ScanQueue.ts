@@ -1,23 +1,49 @@
-import type {Schemas} from '../api/types';
+import * as v from 'valibot';
 import type {KeyValueStorage} from '../device/types';
-import {buildRecordKey, readRecords, type RecordScope} from './checkInRecords';
-import {encodeRecord} from './storedRecord';
+import {buildRecordKey, type RecordScope} from './checkInRecords';
+import {scanSchema, type Scan} from './scan';
+import {loggedScanFormat} from './ScanLog';
+import {encodeRecord, openRecord, readRecords, type RecordFormat} from './storedRecord';
 
-export type ScanUpload = Schemas['ScanUpload'];
+/** An upload names its guest by id, so that the queue holds no pass code. */
+export type ScanUpload = Omit<Scan, 'checkerName'>;
+
+export const queuedScanFormat: RecordFormat<ScanUpload> = {
+  version: 2,
+  schema: v.omit(scanSchema, ['checkerName']),
+  migrations: {
+    2: value => {
+      const {passCode, ...scan} = v.parse(v.looseObject({passCode: v.string()}), value);
+      return {...scan, guestId: passCode.split('.')[0]};
+    },
+  },
+};
+
+export function convertToUpload({
+  id,
+  guestId,
+  scannedAt,
+  admittedCount,
+  voidedAt,
+}: Scan): ScanUpload {
+  return {id, guestId, scannedAt, admittedCount, voidedAt};
+}
 
 /**
  * The scans and undos that the server has not acknowledged. Each has a storage key of its own,
  * so adding one costs the same at any queue length.
  */
 export class ScanQueue {
+  /** The entries that are invalid in both the queue and the log. They stay in storage. */
+  unreadableCount = 0;
   private uploads: ScanUpload[] = [];
-  private passCodes = new Set<string>();
+  private guestIds = new Set<string>();
 
   constructor(private readonly storage: KeyValueStorage, private readonly scope: RecordScope) {}
 
   /** Counts passes, so a scan and its corrections count once. */
   countPasses(): number {
-    return this.passCodes.size;
+    return this.guestIds.size;
   }
 
   /** Returns the uploads, oldest first. */
@@ -26,7 +52,11 @@ export class ScanQueue {
   }
 
   async loadQueue(): Promise<void> {
-    const uploads = await readRecords<ScanUpload>(this.storage, this.scope, 'queue');
+    const prefix = buildRecordKey(this.scope, 'queue');
+    const {values, invalidKeys} = await readRecords(this.storage, prefix, queuedScanFormat);
+    const rebuilt = await Promise.all(invalidKeys.map(key => this.rebuildUpload(key)));
+    const uploads = [...values, ...rebuilt.filter(upload => upload !== undefined)];
+    this.unreadableCount = rebuilt.filter(upload => upload === undefined).length;
     this.setUploads(
       uploads.sort((left, right) => Date.parse(left.scannedAt) - Date.parse(right.scannedAt)),
     );
@@ -34,11 +64,14 @@ export class ScanQueue {
 
   /** Stores `uploads` in one transaction with `otherEntries`. */
   async addUploads(uploads: ScanUpload[], otherEntries: Record<string, string>): Promise<void> {
-    const entries = uploads.map(upload => [this.buildKey(upload), encodeRecord(upload)]);
+    const entries = uploads.map(upload => [
+      this.buildKey(upload),
+      encodeRecord(queuedScanFormat, upload),
+    ]);
     await this.storage.setMany({...otherEntries, ...Object.fromEntries(entries)});
     for (const upload of uploads) {
       this.uploads.push(upload);
-      this.passCodes.add(upload.passCode);
+      this.guestIds.add(upload.guestId);
     }
   }
 
@@ -50,7 +83,15 @@ export class ScanQueue {
 
   private setUploads(uploads: ScanUpload[]): void {
     this.uploads = uploads;
-    this.passCodes = new Set(uploads.map(upload => upload.passCode));
+    this.guestIds = new Set(uploads.map(upload => upload.guestId));
+  }
+
+  /** Rebuilds the invalid entry under `key` from the log, which has a copy of every queued scan. */
+  private async rebuildUpload(key: string): Promise<ScanUpload | undefined> {
+    const [scanId, voidSuffix] = key.slice(buildRecordKey(this.scope, 'queue').length).split(':');
+    const logKey = buildRecordKey(this.scope, 'scan', scanId);
+    const scan = await openRecord(this.storage, logKey, loggedScanFormat).read();
+    return scan && convertToUpload(voidSuffix ? scan : {...scan, voidedAt: undefined});
   }
 
   /** An undo has its own key, so the acknowledgement of its scan cannot remove it. */

@@ -1,5 +1,6 @@
+import * as v from 'valibot';
 import type {DeviceServices, KeyValueStorage} from '../device/types';
-import {decodeRecord, openRecord} from './storedRecord';
+import {listKeys, openRecord, type RecordFormat} from './storedRecord';
 
 export type CheckInDevice = Pick<DeviceServices, 'storage' | 'secureStorage' | 'crypto'>;
 
@@ -17,18 +18,6 @@ export function buildRecordKey(
   id: string | number = '',
 ): string {
   return `check-in:${userId}:${eventId}:${kind}:${id}`;
-}
-
-/** Returns every record of one kind, in no particular order. */
-export async function readRecords<Value>(
-  storage: KeyValueStorage,
-  scope: RecordScope,
-  kind: RecordKind,
-): Promise<Value[]> {
-  const encodedValues = await storage.getMany(await listKeys(storage, buildRecordKey(scope, kind)));
-  return Object.values(encodedValues)
-    .filter(encoded => encoded !== null)
-    .map(encoded => decodeRecord<Value>(encoded));
 }
 
 export async function deleteRecords(
@@ -49,9 +38,11 @@ export async function listStoredEventIds(
   return [...new Set(keys.map(key => key.slice(prefix.length, key.indexOf(':', prefix.length))))];
 }
 
+const deviceIdFormat: RecordFormat<string> = {version: 1, schema: v.string()};
+
 /** Returns the id of this installation, which is created on first use. */
 export async function getDeviceId({storage, crypto}: CheckInDevice): Promise<string> {
-  const record = openRecord<string>(storage, 'device-id');
+  const record = openRecord(storage, 'device-id', deviceIdFormat);
   const storedId = await record.read();
   if (storedId) {
     return storedId;
@@ -59,9 +50,4 @@ export async function getDeviceId({storage, crypto}: CheckInDevice): Promise<str
   const deviceId = crypto.createUuid();
   await record.write(deviceId);
   return deviceId;
-}
-
-async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
-  const keys = await storage.getAllKeys();
-  return keys.filter(key => key.startsWith(prefix));
 }

@@ -1,5 +1,6 @@
+import * as v from 'valibot';
 import type {KeyValueStorage} from '../device/types';
-import {decodeRecord, openRecord, type StoredRecord} from './storedRecord';
+import {openRecord, readRecords, type RecordFormat, type StoredRecord} from './storedRecord';
 
 /** A checkout whose outcome the payer has not seen. */
 export interface PendingPayment {
@@ -9,6 +10,16 @@ export interface PendingPayment {
   isSubmitted: boolean;
   updatedAt: number;
 }
+
+const paymentFormat: RecordFormat<PendingPayment> = {
+  version: 1,
+  schema: v.object({
+    paymentId: v.string(),
+    checkoutUrl: v.optional(v.string()),
+    isSubmitted: v.boolean(),
+    updatedAt: v.number(),
+  }),
+};
 
 const maxAgeMs = 3 * 24 * 60 * 60 * 1000;
 
@@ -21,23 +32,23 @@ export function openPendingPayment(
   userId: string,
   paymentId: string,
 ): StoredRecord<PendingPayment> {
-  return openRecord(storage, buildKey(userId, paymentId));
+  return openRecord(storage, buildKey(userId, paymentId), paymentFormat);
 }
 
-/** Returns a user's pending payments, newest first, and deletes the expired ones. */
+/** Returns a user's pending payments, newest first, and deletes the expired and invalid ones. */
 export async function listPendingPayments(
   storage: KeyValueStorage,
   userId: string,
 ): Promise<PendingPayment[]> {
-  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(buildKey(userId)));
-  const payments = Object.values(await storage.getMany(keys))
-    .filter(encoded => encoded !== null)
-    .map(encoded => decodeRecord<PendingPayment>(encoded));
+  const {values: payments, invalidKeys} = await readRecords(
+    storage,
+    buildKey(userId),
+    paymentFormat,
+  );
   const isExpired = (payment: PendingPayment) => Date.now() - payment.updatedAt > maxAgeMs;
 
-  await storage.removeMany(
-    payments.filter(isExpired).map(({paymentId}) => buildKey(userId, paymentId)),
-  );
+  const expiredKeys = payments.filter(isExpired).map(({paymentId}) => buildKey(userId, paymentId));
+  await storage.removeMany([...expiredKeys, ...invalidKeys]);
   return payments
     .filter(payment => !isExpired(payment))
     .sort((first, second) => second.updatedAt - first.updatedAt);

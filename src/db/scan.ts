@@ -1,10 +1,38 @@
+import * as v from 'valibot';
 import type {Schemas} from '../api/types';
+import {createOpenEnumSchema} from './storedRecord';
 
 export type GuestScan = Schemas['GuestScan'];
 export type ScannerGuest = Schemas['ScannerGuest'];
 
 /** One admission. An undo is the same record with `voidedAt` set. */
 export type Scan = GuestScan & {guestId: string};
+
+const timeSchema = v.pipe(
+  v.string(),
+  v.check(time => !Number.isNaN(Date.parse(time))),
+);
+
+const guestScanSchema = v.object({
+  id: v.string(),
+  scannedAt: timeSchema,
+  checkerName: v.string(),
+  admittedCount: v.optional(v.number()),
+  voidedAt: v.optional(timeSchema),
+});
+
+export const scanSchema = v.object({...guestScanSchema.entries, guestId: v.string()});
+
+export const scannerGuestSchema: v.GenericSchema<ScannerGuest> = v.object({
+  id: v.string(),
+  name: v.string(),
+  status: createOpenEnumSchema<ScannerGuest['status']>(),
+  partySize: v.number(),
+  phoneSuffix: v.optional(v.string()),
+  tableLabel: v.optional(v.string()),
+  ticketTierName: v.optional(v.string()),
+  scans: v.array(guestScanSchema),
+});
 
 /** A guest's check-in, derived from the scans that are not voided. */
 export interface CheckIn {

@@ -1,3 +1,4 @@
+import {renderErrorBoundary} from '../components/states/ScreenErrorBoundary';
 import {useSession} from '../context/services';
 import {nameScreen, signInScreens} from '../screens/Auth/routes';
 import {analyticsScreens} from '../screens/Analytics/routes';
@@ -48,7 +49,7 @@ const signedInScreens = (
 export function RootNavigator() {
   const user = useSession(state => state.session?.user);
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={{headerShown: false}} screenLayout={renderErrorBoundary}>
       {!user && signInScreens}
       {user && (user.displayName ? signedInScreens : nameScreen)}
     </Stack.Navigator>

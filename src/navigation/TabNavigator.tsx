@@ -1,4 +1,5 @@
 import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {renderErrorBoundary} from '../components/states/ScreenErrorBoundary';
 import {DiscoverScreen} from '../screens/Discover/DiscoverScreen';
 import {HomeScreen} from '../screens/Home/HomeScreen';
 import {PassesScreen} from '../screens/Invitations/PassesScreen';
@@ -16,7 +17,10 @@ function renderTabBar(props: BottomTabBarProps) {
 export function TabNavigator() {
   useIncomingLink();
   return (
-    <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+    <Tab.Navigator
+      screenOptions={{headerShown: false}}
+      screenLayout={renderErrorBoundary}
+      tabBar={renderTabBar}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Discover" component={DiscoverScreen} />
       <Tab.Screen name="Passes" component={PassesScreen} />

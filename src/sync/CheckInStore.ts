@@ -3,8 +3,7 @@ import type {Schemas} from '../api/types';
 import {deleteRecords, type CheckInDevice, type RecordScope} from '../db/checkInRecords';
 import {GuestList} from '../db/GuestList';
 import {ScanLog} from '../db/ScanLog';
-import {ScanQueue, type ScanUpload} from '../db/ScanQueue';
-import {createPassCode} from './passCode';
+import {convertToUpload, ScanQueue, type ScanUpload} from '../db/ScanQueue';
 import {findCheckIn, mergeScans, type CheckIn, type Scan} from '../db/scan';
 import {isPassAdmissible} from './scanResult';
 
@@ -15,6 +14,8 @@ export interface CheckInStoreState {
   /** The guests who have accepted or are checked in. */
   expectedCount: number;
   queuedCount: number;
+  /** The queued scans that are damaged in storage, and so cannot be uploaded. */
+  unreadableCount: number;
   /** Increases whenever a guest or a scan changes. */
   revision: number;
 }
@@ -31,6 +32,7 @@ export class CheckInStore {
     checkedInCount: 0,
     expectedCount: 0,
     queuedCount: 0,
+    unreadableCount: 0,
     revision: 0,
   }));
   private readonly checkedInIds = new Set<string>();
@@ -108,11 +110,7 @@ export class CheckInStore {
   /** Logs and queues this device's `scans` in one write. Call it inside runExclusively. */
   async saveOwnScans(scans: Scan[]): Promise<void> {
     const loggedScans = scans.map(scan => ({...scan, isOwn: true}));
-    const uploads = scans.map(({id, guestId, scannedAt, admittedCount, voidedAt}) => {
-      const passCode = createPassCode(this.device.crypto, this.getEventSecret(), guestId);
-      return {id, passCode, scannedAt, admittedCount, voidedAt};
-    });
-    await this.queue.addUploads(uploads, this.log.encodeScans(loggedScans));
+    await this.queue.addUploads(scans.map(convertToUpload), this.log.encodeScans(loggedScans));
     this.log.addStoredScans(loggedScans);
     this.publishScans(scans);
   }
@@ -175,6 +173,7 @@ export class CheckInStore {
       checkedInCount: this.checkedInIds.size,
       expectedCount: this.expectedIds.size,
       queuedCount: this.queue.countPasses(),
+      unreadableCount: this.queue.unreadableCount,
       revision: changedGuestIds.length > 0 ? revision + 1 : revision,
     }));
   }

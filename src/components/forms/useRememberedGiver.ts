@@ -1,7 +1,7 @@
 import {useEffect, useMemo} from 'react';
 import {useFormState, type UseFormReturn} from 'react-hook-form';
 import {useCurrentUser, useDevice} from '../../context/services';
-import {openRecord} from '../../db/storedRecord';
+import {openRememberedGiver} from '../../db/rememberedGiver';
 
 export interface GiverValues {
   displayName: string;
@@ -9,17 +9,12 @@ export interface GiverValues {
   message: string;
 }
 
-type RememberedGiver = Omit<GiverValues, 'message'>;
-
 /** Starts `form` with the name and anonymity of the user's previous gift, or the account's name. */
 export function useRememberedGiver({control, getValues, resetField}: UseFormReturn<GiverValues>) {
   const {storage} = useDevice();
   const {id: userId, displayName: accountName} = useCurrentUser();
   const {isSubmitting} = useFormState({control});
-  const record = useMemo(
-    () => openRecord<RememberedGiver>(storage, `giver:${userId}`),
-    [storage, userId],
-  );
+  const record = useMemo(() => openRememberedGiver(storage, userId), [storage, userId]);
 
   useEffect(() => {
     record

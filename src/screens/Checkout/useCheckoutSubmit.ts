@@ -25,7 +25,7 @@ export function useCheckoutSubmit<Values extends FieldValues>(
   const payment = useApiQuery(
     '/payments/{id}',
     {path: {id: paymentId ?? ''}},
-    {enabled: hasReturned, meta: {isPersisted: false}},
+    {enabled: hasReturned},
   ).data;
   const shouldClose = hasReturned && payment?.status === 'succeeded';
 

@@ -2,9 +2,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useInvitation} from '../../api/invitations';
+import {usePass} from '../../api/invitations';
 import {hasPass, useKeepPass} from '../../api/passes';
-import type {Schemas} from '../../api/types';
 import {Header} from '../../components/layout/Header';
 import {Icon} from '../../components/graphics/Icon';
 import {Screen} from '../../components/layout/Screen';
@@ -15,6 +14,7 @@ import {StaleDataBanner} from '../../components/states/StaleDataBanner';
 import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
 import {createEventTheme} from '../../constants/themes';
+import type {Pass} from '../../db/passes';
 import type {ScreenProps} from '../../navigation/types';
 import {InvitationChip} from './InvitationState';
 import {PassCard} from './PassCard';
@@ -22,14 +22,14 @@ import {PassCard} from './PassCard';
 export function PassScreen({navigation, route}: ScreenProps<'Pass'>) {
   const {t} = useTranslation();
   const {token} = route.params;
-  const query = useInvitation(token);
+  const query = usePass(token);
   const invitationAction = {
     icon: MailOpen,
     label: t('invitations.viewInvitation'),
     onPress: () => navigation.popTo('Invitation', {token}),
   };
 
-  function renderContent({event, guest, state}: Schemas['Invitation']) {
+  function renderContent({event, guest, state}: Pass) {
     if (guest.passCode && hasPass({state})) {
       return (
         <>

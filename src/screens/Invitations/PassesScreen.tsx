@@ -3,7 +3,6 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {usePasses} from '../../api/passes';
-import type {Schemas} from '../../api/types';
 import {Cover} from '../../components/covers/Cover';
 import {CoverChip} from '../../components/covers/CoverChip';
 import {CoverTitle} from '../../components/covers/CoverTitle';
@@ -14,6 +13,7 @@ import {QueryState} from '../../components/states/QueryState';
 import {Skeleton} from '../../components/states/Skeleton';
 import {Text} from '../../components/text/Text';
 import {Touchable} from '../../components/buttons/Touchable';
+import type {Pass} from '../../db/passes';
 import {formatDateTime} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 import {InvitationChip} from './InvitationState';
@@ -56,7 +56,7 @@ export function PassesScreen() {
   );
 }
 
-function PassTile({pass: {event, guest, state, token}}: {pass: Schemas['Invitation']}) {
+function PassTile({pass: {event, guest, state, token}}: {pass: Pass}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const chips = (

@@ -27,7 +27,7 @@ import {Viewfinder} from './Viewfinder';
 export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: boolean}) {
   const {t} = useTranslation();
   const {CodeScanner} = useDevice();
-  const {checkedInCount, expectedCount, queuedCount} = useStore(checkIns.store);
+  const {checkedInCount, expectedCount, queuedCount, unreadableCount} = useStore(checkIns.store);
   const hasSyncFailed = useStore(
     sync.store,
     state => state.hasUploadFailed || Boolean(state.downloadError),
@@ -72,7 +72,12 @@ export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: b
           isOnDark
         />
       }>
-      <SyncBanner isOffline={isOffline} queuedCount={queuedCount} link={link} />
+      <SyncBanner
+        isOffline={isOffline}
+        queuedCount={queuedCount}
+        unreadableCount={unreadableCount}
+        link={link}
+      />
       {camera.status === 'denied' || camera.status === 'unavailable' ? (
         <CameraNotice status={camera.status} onRetry={camera.requestAccess} />
       ) : (

@@ -1,5 +1,6 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -23,27 +24,31 @@ const onlineColors = {
   iconColor: 'successStrong',
 } as const;
 
+const warningColors = {
+  background: 'warningSubtle',
+  foreground: 'warning',
+  iconColor: 'warning',
+} as const;
+
 const appearances = {
   synced: {icon: CloudCheck, ...onlineColors},
   syncing: {icon: CloudUpload, ...onlineColors},
-  offline: {
-    icon: WifiOff,
-    background: 'warningSubtle',
-    foreground: 'warning',
-    iconColor: 'warning',
-  },
+  offline: {icon: WifiOff, ...warningColors},
+  unreadable: {icon: TriangleAlert, ...warningColors},
 } as const;
 
 interface SyncBannerProps {
   isOffline: boolean;
   queuedCount: number;
+  unreadableCount: number;
   link: GateLink;
 }
 
-export function SyncBanner({isOffline, queuedCount, link}: SyncBannerProps) {
+export function SyncBanner({isOffline, queuedCount, unreadableCount, link}: SyncBannerProps) {
   const {t} = useTranslation();
   const linkStatus = useLinkStatusText(link);
-  const onlineStatus = queuedCount > 0 ? 'syncing' : 'synced';
+  const idleStatus = unreadableCount > 0 ? 'unreadable' : 'synced';
+  const onlineStatus = queuedCount > 0 ? 'syncing' : idleStatus;
   const status = isOffline ? 'offline' : onlineStatus;
   const {icon, background, foreground, iconColor} = appearances[status];
   return (
@@ -52,7 +57,7 @@ export function SyncBanner({isOffline, queuedCount, link}: SyncBannerProps) {
         <Icon icon={icon} color={iconColor} size={18} />
         <View style={styles.texts}>
           <Text weight="semibold" color={foreground} maxFontSizeMultiplier={1.4}>
-            {t(`scanner.banner.${status}`)}
+            {t(`scanner.banner.${status}`, {count: unreadableCount})}
           </Text>
           {linkStatus ? (
             <Text variant="caption" weight="medium" color={foreground} maxFontSizeMultiplier={1.4}>

@@ -82,7 +82,9 @@ describe('the wallet', () => {
     ['Export gift list', 'gift-list'],
   ])('"%s" shares a CSV file', async (buttonName, file) => {
     const {device} = await renderWallet();
-    mockServer.onGet(`${eventPath}/wallet/${file}`).reply(200, 'Name\r\n');
+    mockServer
+      .onGet(`${eventPath}/wallet/${file}`)
+      .reply(200, 'Name\r\n', {'content-type': 'text/csv'});
 
     await pressButton(buttonName);
 

@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
-import {buildRecordKey} from '../../db/checkInRecords';
-import {openRecord, type StoredRecord} from '../../db/storedRecord';
+import {openLinkSettings, type LinkSettings} from '../../db/linkSettings';
+import type {StoredRecord} from '../../db/storedRecord';
 import type {TcpAddress, TcpSockets} from '../../device/sockets';
 import type {CheckInStore} from '../CheckInStore';
 import type {Endpoint, EndpointStatus} from './endpoint';
@@ -10,10 +10,6 @@ import {createLinkCode, createLinkSigner, verifyLinkCode, type Signer} from './l
 
 /** Fixed, so that gates find a restarted LAN server again and a checker types only the host. */
 export const linkPort = 47810;
-
-export type LinkSettings =
-  /** `correctedHost` replaces the address that the phone reports. */
-  {role: 'server'; port: number; correctedHost?: string} | {role: 'client'; address: TcpAddress};
 
 export interface LinkState extends EndpointStatus {
   /** Absent while linking is off. */
@@ -28,7 +24,7 @@ export class GateLink {
   private isSuspended = false;
 
   constructor(private readonly checkIns: CheckInStore, private readonly sockets: TcpSockets) {
-    this.record = openRecord(checkIns.device.storage, buildRecordKey(checkIns.scope, 'link'));
+    this.record = openLinkSettings(checkIns.device.storage, checkIns.scope);
   }
 
   startServer(port = linkPort): void {

@@ -66,7 +66,11 @@ func (b *scanBatch) loadGuests(tx *gorm.DB, uploads []api.ScanUpload) error {
 }
 
 // getGuestID returns uuid.Nil, which no guest has, for an invalid pass code.
+// GuestID needs no MAC, because an uploader holds the event's secret and could compute it.
 func (b *scanBatch) getGuestID(upload api.ScanUpload) uuid.UUID {
+	if upload.GuestID != nil {
+		return *upload.GuestID
+	}
 	guestID, _ := guests.VerifyPassCode(b.uploader.Event.Secret, upload.PassCode)
 	return guestID
 }

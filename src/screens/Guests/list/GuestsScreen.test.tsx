@@ -96,7 +96,9 @@ describe('the list', () => {
 
   test('exports through the share sheet with a byte order mark', async () => {
     const {device} = await renderGuests();
-    mockServer.onGet(`${guestsPath}/export`).reply(200, 'Name\r\nBísí\r\n');
+    mockServer
+      .onGet(`${guestsPath}/export`)
+      .reply(200, 'Name\r\nBísí\r\n', {'content-type': 'text/csv'});
 
     await pressButton('More actions');
     await pressButton('Export as CSV');

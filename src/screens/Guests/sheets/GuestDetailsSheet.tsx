@@ -86,6 +86,8 @@ function useGuestActions(guest: Schemas['Guest'], onOpen: OpenOverlay): (SheetAc
   const hasInvitation = guest.rsvp !== 'pending_request' && guest.rsvp !== 'rejected';
   const canReply = hasInvitation && guest.ticketId === undefined && !guest.needsTicket;
   const hasValidTicket = guest.ticketId !== undefined && !guest.isRefunded;
+  // A list that was restored from storage has no personal links.
+  const canCopyLink = hasInvitation && guest.inviteUrl !== '';
 
   function copyLink() {
     sharing.copyText(guest.inviteUrl);
@@ -105,7 +107,7 @@ function useGuestActions(guest: Schemas['Guest'], onOpen: OpenOverlay): (SheetAc
       requiresNetwork: true,
       onPress: () => onOpen({name: 'edit', guest}),
     },
-    hasInvitation && {label: t('guests.details.copyLink'), icon: Link, onPress: copyLink},
+    canCopyLink && {label: t('guests.details.copyLink'), icon: Link, onPress: copyLink},
     (canReply || hasValidTicket) && {
       label: t('guests.details.print'),
       icon: Printer,

@@ -1,0 +1,63 @@
+import type {QueryKey} from '@tanstack/react-query';
+import * as v from 'valibot';
+import {responseValidators, validators} from './schema';
+
+/** The reads that open offline. A query is stored only when its key starts with one of these. */
+const storedPaths: (keyof typeof responseValidators)[] = [
+  '/banks',
+  '/discover',
+  '/discover/{id}',
+  '/events',
+  '/events/{id}',
+  '/events/{id}/analytics',
+  '/events/{id}/announcements',
+  '/events/{id}/command-center',
+  '/events/{id}/dashboard',
+  '/events/{id}/guests',
+  '/events/{id}/guests/counts',
+  '/events/{id}/invitation-progress',
+  '/events/{id}/registry',
+  '/events/{id}/registry/gifts',
+  '/events/{id}/scan-conflicts',
+  '/events/{id}/scanner-devices',
+  '/events/{id}/spray-config',
+  '/events/{id}/staff',
+  '/events/{id}/ticket-catalog',
+  '/events/{id}/ticket-sales',
+  '/events/{id}/ticket-tiers/{tierId}/tickets',
+  '/events/{id}/vendors',
+  '/events/{id}/vendors/totals',
+  '/events/{id}/wallet',
+  '/events/{id}/wallet/transactions',
+  '/help-links',
+  '/invitations',
+  '/invitations/{token}',
+  '/me/blocked-hosts',
+  '/payments/{id}/notes',
+  '/registries/{publicSlug}',
+  '/spray-pages/{publicSlug}',
+  '/ticket-orders/{id}',
+];
+
+/** The board is stored too. Its query holds the stream's last state, not a response. */
+const boardPath = '/events/{id}/board';
+const boardSchema = v.nullable(v.object({board: validators.BoardSnapshot, receivedAt: v.number()}));
+
+/** Searches are not stored, because each keystroke is another query. */
+const searchInputSchema = v.object({query: v.object({search: v.pipe(v.string(), v.nonEmpty())})});
+
+/** Returns the schema of the data under `queryKey`, or undefined when that query is not stored. */
+export function findStoredDataSchema(queryKey: QueryKey): v.GenericSchema | undefined {
+  const [keyPath, input, variant] = queryKey;
+  if (keyPath === boardPath) {
+    return boardSchema;
+  }
+  const path = storedPaths.find(storedPath => storedPath === keyPath);
+  if (!path || v.is(searchInputSchema, input)) {
+    return undefined;
+  }
+  const responseSchema: v.GenericSchema = responseValidators[path];
+  return variant === 'pages'
+    ? v.object({pages: v.array(responseSchema), pageParams: v.array(v.unknown())})
+    : responseSchema;
+}

@@ -1,0 +1,73 @@
+import * as v from 'valibot';
+import type {DeviceServices, ItemStorage} from '../device/types';
+import {listKeys, openRecord, type RecordFormat, type StoredRecord} from './storedRecord';
+
+export type CacheDevice = Pick<DeviceServices, 'storage' | 'secureStorage' | 'crypto'>;
+
+/** One stored read. The caller validates `data` against the response's current schema. */
+export interface CachedQuery {
+  data: unknown;
+  dataUpdatedAt: number;
+}
+
+const cachedQueryFormat: RecordFormat<CachedQuery> = {
+  version: 1,
+  schema: v.object({data: v.unknown(), dataUpdatedAt: v.number()}),
+};
+
+const keyPrefix = 'cached-query:';
+/** The HMAC serves as a plain hash, so its key is not a secret. */
+const hashKeyHex = '00'.repeat(32);
+/** Stands in plain storage for an entry that is in the keychain, whose keys cannot be listed. */
+const keychainMarker = 'keychain';
+/** Matches a non-empty JSON field that grants access: a pass code, a private link or a token. */
+const secretFieldPattern = /"(passCode|inviteUrl|bigScreenUrl|\w*[tT]oken)":"[^"]+"/g;
+/** A host's guest list is too large for the keychain, and opens without its secret fields. */
+const guestListHashPrefix = '["/events/{id}/guests"';
+
+/** Returns the entry of one query. Its key is hashed, because `queryHash` can contain a token. */
+export function openCachedQuery(
+  device: CacheDevice,
+  userId: string,
+  queryHash: string,
+): StoredRecord<CachedQuery> {
+  const key = `${keyPrefix}${userId}:${device.crypto.computeHmacSha256(hashKeyHex, queryHash)}`;
+  const isGuestList = queryHash.startsWith(guestListHashPrefix);
+  const storage: ItemStorage = {
+    getItem: () => readEntry(device, key),
+    setItem: (_key, json) => writeEntry(device, key, isGuestList ? redactSecrets(json) : json),
+    removeItem: () => removeEntries(device, [key]),
+  };
+  return openRecord(storage, key, cachedQueryFormat);
+}
+
+export async function deleteCachedQueries(device: CacheDevice): Promise<void> {
+  await removeEntries(device, await listKeys(device.storage, keyPrefix));
+}
+
+function redactSecrets(json: string): string {
+  return json.replace(secretFieldPattern, '"$1":""');
+}
+
+async function readEntry({storage, secureStorage}: CacheDevice, key: string) {
+  const json = await storage.getItem(key);
+  return json === keychainMarker ? secureStorage.getItem(key) : json;
+}
+
+/** An entry moves to the keychain with its first secret, and stays there. */
+async function writeEntry({storage, secureStorage}: CacheDevice, key: string, json: string) {
+  const hasSecret = json.search(secretFieldPattern) >= 0;
+  if (hasSecret || (await storage.getItem(key)) === keychainMarker) {
+    await storage.setItem(key, keychainMarker);
+    await secureStorage.setItem(key, json);
+  } else {
+    await storage.setItem(key, json);
+  }
+}
+
+async function removeEntries({storage, secureStorage}: CacheDevice, keys: string[]) {
+  const entries = await storage.getMany(keys);
+  const keychainKeys = keys.filter(key => entries[key] === keychainMarker);
+  await Promise.all(keychainKeys.map(key => secureStorage.removeItem(key)));
+  await storage.removeMany(keys);
+}
