@@ -254,6 +254,7 @@ paths:
       summary: Ask to attend a public event
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:
@@ -392,6 +393,7 @@ paths:
       summary: Create a cash fund
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:
@@ -470,6 +472,7 @@ paths:
       description: The same name with the same contact returns 409 `duplicate_guest`.
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:
@@ -550,6 +553,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Id'
         - {name: dryRun, in: query, schema: {type: boolean}}
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:
@@ -696,6 +700,7 @@ paths:
       summary: Add an item to the registry
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:
@@ -890,6 +895,7 @@ paths:
       description: A number that SMS cannot reach could not sign in, and is refused with `sms_unavailable`.
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:
@@ -1084,6 +1090,7 @@ paths:
       summary: Add a vendor
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:
@@ -1243,6 +1250,8 @@ paths:
     post:
       operationId: uploadImage
       summary: Upload a JPEG, PNG or WebP image of at most 50 megapixels
+      parameters:
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody: {$ref: '#/components/requestBodies/FileUpload'}
       responses:
         '201':
@@ -1612,6 +1621,11 @@ components:
     InviteToken: {name: token, in: path, required: true, schema: {title: The link, type: string, maxLength: 200}}
     ItemId: {name: itemId, in: path, required: true, schema: {type: string, format: uuid}}
     Limit: {name: limit, in: query, schema: {type: integer, minimum: 1, maximum: 200}}
+    OptionalIdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      description: A repeated key returns what the first request created. With another body it returns 409.
+      schema: {type: string, format: uuid}
     Search: {name: search, in: query, allowEmptyValue: true, schema: {title: Search, type: string, maxLength: 100}}
     StaffId: {name: staffId, in: path, required: true, schema: {type: string, format: uuid}}
     TierId: {name: tierId, in: path, required: true, schema: {type: string, format: uuid}}
@@ -2610,11 +2624,17 @@ components:
     ScanUpload:
       type: object
       additionalProperties: false
-      required: [id, passCode, scannedAt]
+      description: Names the guest by `passCode` or by `guestId`.
+      required: [id, scannedAt]
       properties:
         id: {type: string, format: uuid}
+        guestId:
+          type: string
+          format: uuid
+          description: Replaces `passCode`, so that a device's queue need not store pass codes.
         passCode:
           type: string
+          x-go-type-skip-optional-pointer: true
           description: Limited only by the body size, so that a malformed code is `invalid` and blocks no other scan.
         scannedAt: {type: string, format: date-time, description: A future time is clamped to the time of receipt.}
         admittedCount:
@@ -3049,7 +3069,7 @@ components:
         paidKobo: {title: The amount paid, type: integer, format: int64, minimum: 0, maximum: 100000000000}
         confirmOverpayment:
           type: boolean
-          description: Without it, a change that leaves `paidKobo` above `feeKobo` returns 409 `overpayment`.
+          description: Without it, a change that leaves `paidKobo` above a non-zero `feeKobo` returns 409 `overpayment`.
     VendorPage:
       type: object
       required: [items, nextCursor]
@@ -3065,6 +3085,7 @@ components:
         arrivedCount: {type: integer}
         feeKobo: {type: integer, format: int64}
         paidKobo: {type: integer, format: int64}
+        owedKobo: {type: integer, format: int64, description: The sum of each vendor's unpaid fee.}
     Visibility: {type: string, enum: [public, private]}
     Wallet:
       type: object

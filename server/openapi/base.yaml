@@ -40,6 +40,11 @@ components:
       required: true
       description: A repeated key returns the first result. With another body it returns 409.
       schema: { type: string, format: uuid }
+    OptionalIdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      description: A repeated key returns what the first request created. With another body it returns 409.
+      schema: { type: string, format: uuid }
   requestBodies:
     FileUpload:
       required: true

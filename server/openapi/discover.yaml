@@ -34,6 +34,7 @@ paths:
       summary: Ask to attend a public event
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:

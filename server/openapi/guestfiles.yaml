@@ -9,6 +9,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Id'
         - { name: dryRun, in: query, schema: { type: boolean } }
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:

@@ -22,6 +22,7 @@ paths:
       description: The same name with the same contact returns 409 `duplicate_guest`.
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:

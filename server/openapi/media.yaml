@@ -3,6 +3,8 @@ paths:
     post:
       operationId: uploadImage
       summary: Upload a JPEG, PNG or WebP image of at most 50 megapixels
+      parameters:
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody: { $ref: '#/components/requestBodies/FileUpload' }
       responses:
         '201':

@@ -20,6 +20,7 @@ paths:
       description: A number that SMS cannot reach could not sign in, and is refused with `sms_unavailable`.
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:

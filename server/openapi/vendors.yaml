@@ -20,6 +20,7 @@ paths:
       summary: Add a vendor
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:
@@ -118,7 +119,7 @@ components:
         paidKobo: { title: The amount paid, type: integer, format: int64, minimum: 0, maximum: 100000000000 }
         confirmOverpayment:
           type: boolean
-          description: Without it, a change that leaves `paidKobo` above `feeKobo` returns 409 `overpayment`.
+          description: Without it, a change that leaves `paidKobo` above a non-zero `feeKobo` returns 409 `overpayment`.
     Vendor:
       type: object
       description: A vendor manager receives no amounts.
@@ -149,3 +150,4 @@ components:
         arrivedCount: { type: integer }
         feeKobo: { type: integer, format: int64 }
         paidKobo: { type: integer, format: int64 }
+        owedKobo: { type: integer, format: int64, description: The sum of each vendor's unpaid fee. }

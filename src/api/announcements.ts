@@ -1,4 +1,5 @@
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
+import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
 
 const progressPollIntervalMs = 1500;
@@ -34,8 +35,11 @@ export function useAnnouncements(id: string) {
   return usePagedQuery('/events/{id}/announcements', {path: {id}});
 }
 
-export function useSendAnnouncement(id: string) {
-  return useApiMutation((api, body: Schemas['AnnouncementInput'], idempotencyKey) =>
-    api.sendRequest('post', '/events/{id}/announcements', {path: {id}, body, idempotencyKey}),
-  );
+export function buildAnnouncementRequests(
+  id: string,
+): RecordRequests<Schemas['AnnouncementInput'], Schemas['Announcement']> {
+  return {
+    create: (api, body, idempotencyKey) =>
+      api.sendRequest('post', '/events/{id}/announcements', {path: {id}, body, idempotencyKey}),
+  };
 }

@@ -1,4 +1,5 @@
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
+import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
 
 export function useMyEvents() {
@@ -9,14 +10,10 @@ export function useEvent(id: string) {
   return useApiQuery('/events/{id}', {path: {id}});
 }
 
-/** Updates the event `id`, or creates a draft when there is none. */
-export function useSaveEvent() {
-  return useApiMutation((api, {id, body}: {id?: string; body: Schemas['EventInput']}) =>
-    id
-      ? api.sendRequest('patch', '/events/{id}', {path: {id}, body})
-      : api.sendRequest('post', '/events', {body}),
-  );
-}
+export const eventRequests: RecordRequests<Schemas['EventInput'], Schemas['Event']> = {
+  create: (api, body, idempotencyKey) => api.sendRequest('post', '/events', {body, idempotencyKey}),
+  update: (api, id, body) => api.sendRequest('patch', '/events/{id}', {path: {id}, body}),
+};
 
 export type StatusAction = 'publish' | 'start' | 'end';
 

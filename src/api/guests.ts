@@ -1,5 +1,6 @@
 import type {PickedFile} from '../device/types';
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
+import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
 import {createUploadForm} from './uploads';
 
@@ -9,11 +10,7 @@ export interface GuestCriteria {
 }
 
 export function useGuests(id: string, criteria: GuestCriteria) {
-  return usePagedQuery(
-    '/events/{id}/guests',
-    {path: {id}, query: criteria},
-    {meta: {isPersisted: criteria.search === ''}},
-  );
+  return usePagedQuery('/events/{id}/guests', {path: {id}, query: criteria});
 }
 
 export function useGuestCounts(id: string) {
@@ -33,10 +30,15 @@ export function useListGuestIds(id: string) {
   );
 }
 
-export function useAddGuest(id: string) {
-  return useApiMutation((api, body: Schemas['GuestInput']) =>
-    api.sendRequest('post', '/events/{id}/guests', {path: {id}, body}),
-  );
+export function buildGuestRequests(
+  id: string,
+): RecordRequests<Schemas['GuestInput'], Schemas['Guest']> {
+  return {
+    create: (api, body, idempotencyKey) =>
+      api.sendRequest('post', '/events/{id}/guests', {path: {id}, body, idempotencyKey}),
+    update: (api, guestId, body) =>
+      api.sendRequest('patch', '/events/{id}/guests/{guestId}', {path: {id, guestId}, body}),
+  };
 }
 
 export function useUpdateGuest(id: string, guestId: string) {
@@ -69,10 +71,15 @@ interface ImportInput {
 }
 
 export function useImportGuests(id: string, query: {dryRun: boolean}) {
-  return useApiMutation((api, {file, choices}: ImportInput) => {
+  return useApiMutation((api, {file, choices}: ImportInput, idempotencyKey) => {
     const body = createUploadForm(file);
     body.append('choices', JSON.stringify(choices));
-    return api.sendRequest('post', '/events/{id}/guests/import', {path: {id}, query, body});
+    return api.sendRequest('post', '/events/{id}/guests/import', {
+      path: {id},
+      query,
+      body,
+      idempotencyKey,
+    });
   });
 }
 

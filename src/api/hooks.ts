@@ -14,10 +14,7 @@ import type {ApiClient} from './client';
 import type {ApiError} from './errors';
 import type {Path, RequestInput, ResponseBody} from './types';
 
-type QueryOptions<Data> = Pick<
-  UseQueryOptions<Data>,
-  'enabled' | 'meta' | 'refetchInterval' | 'staleTime'
->;
+type QueryOptions<Data> = Pick<UseQueryOptions<Data>, 'enabled' | 'refetchInterval' | 'staleTime'>;
 
 export function useApiQuery<P extends Path<'get'>>(
   path: P,
@@ -42,17 +39,18 @@ type ItemOf<P extends Path<'get'>> = ResponseBody<'get', P> extends Page<infer I
 /** A paged read whose `data` holds the items of every page loaded so far. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-interface PagedQueryOptions {
+interface PagedQueryOptions<Item> {
+  /** Filters the loaded items on the phone, which also works offline. */
+  isIncluded?: (item: Item) => boolean;
   enabled?: boolean;
   refetchInterval?: number | false;
-  meta?: {isPersisted?: boolean};
 }
 
 /** Reads a list operation. The previous items stay visible while a changed `input` loads. */
 export function usePagedQuery<P extends Path<'get'>>(
   path: P,
   input: RequestInput<'get', P>,
-  options?: PagedQueryOptions,
+  {isIncluded = () => true, ...options}: PagedQueryOptions<ItemOf<P>> = {},
 ): PagedQuery<ItemOf<P>> {
   const api = useApiClient();
   return useInfiniteQuery({
@@ -66,7 +64,7 @@ export function usePagedQuery<P extends Path<'get'>>(
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
-    select: data => data.pages.flatMap(page => page.items),
+    select: data => data.pages.flatMap(page => page.items).filter(isIncluded),
     placeholderData: keepPreviousData,
     ...options,
   });

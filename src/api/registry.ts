@@ -1,4 +1,5 @@
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
+import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
 
 export function useRegistry(id: string) {
@@ -13,28 +14,36 @@ export function useRegistryGifts(id: string) {
   return usePagedQuery('/events/{id}/registry/gifts', {path: {id}});
 }
 
-/** Updates and restores the fund `fundId`, or creates a fund when there is none. */
-export function useSaveFund(id: string, fundId?: string) {
-  return useApiMutation((api, body: Schemas['FundInput']) =>
-    fundId
-      ? api.sendRequest('patch', '/events/{id}/funds/{fundId}', {
-          path: {id, fundId},
-          body: {...body, isArchived: false},
-        })
-      : api.sendRequest('post', '/events/{id}/funds', {path: {id}, body}),
-  );
+/** `extraChanges` go with each update, such as the one that restores an archived fund. */
+export function buildFundRequests(
+  id: string,
+  extraChanges: Schemas['FundChanges'],
+): RecordRequests<Schemas['FundInput'], Schemas['Fund']> {
+  return {
+    create: (api, body, idempotencyKey) =>
+      api.sendRequest('post', '/events/{id}/funds', {path: {id}, body, idempotencyKey}),
+    update: (api, fundId, changes) =>
+      api.sendRequest('patch', '/events/{id}/funds/{fundId}', {
+        path: {id, fundId},
+        body: {...changes, ...extraChanges},
+      }),
+  };
 }
 
-/** Updates and restores the item `itemId`, or creates an item when there is none. */
-export function useSaveItem(id: string, itemId?: string) {
-  return useApiMutation((api, body: Schemas['RegistryItemInput']) =>
-    itemId
-      ? api.sendRequest('patch', '/events/{id}/registry-items/{itemId}', {
-          path: {id, itemId},
-          body: {...body, isArchived: false},
-        })
-      : api.sendRequest('post', '/events/{id}/registry-items', {path: {id}, body}),
-  );
+/** `extraChanges` go with each update, such as the one that restores an archived item. */
+export function buildItemRequests(
+  id: string,
+  extraChanges: Schemas['RegistryItemChanges'],
+): RecordRequests<Schemas['RegistryItemInput'], Schemas['RegistryItem']> {
+  return {
+    create: (api, body, idempotencyKey) =>
+      api.sendRequest('post', '/events/{id}/registry-items', {path: {id}, body, idempotencyKey}),
+    update: (api, itemId, changes) =>
+      api.sendRequest('patch', '/events/{id}/registry-items/{itemId}', {
+        path: {id, itemId},
+        body: {...changes, ...extraChanges},
+      }),
+  };
 }
 
 export type RegistryEntry = Schemas['Fund'] | Schemas['RegistryItem'];

@@ -1,20 +1,28 @@
 import {useApiMutation, usePagedQuery} from './hooks';
+import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
 
 export function useStaff(id: string) {
   return usePagedQuery('/events/{id}/staff', {path: {id}});
 }
 
-export function useAddStaff(id: string) {
-  return useApiMutation((api, body: Schemas['StaffInput']) =>
-    api.sendRequest('post', '/events/{id}/staff', {path: {id}, body}),
-  );
+/** A member's contact cannot be changed, so the form that adds one has no `update`. */
+export function buildNewStaffRequests(
+  id: string,
+): RecordRequests<Schemas['StaffInput'], Schemas['StaffAssignment']> {
+  return {
+    create: (api, body, idempotencyKey) =>
+      api.sendRequest('post', '/events/{id}/staff', {path: {id}, body, idempotencyKey}),
+  };
 }
 
-export function useUpdateStaff(id: string, staffId: string) {
-  return useApiMutation((api, body: Schemas['StaffChanges']) =>
-    api.sendRequest('patch', '/events/{id}/staff/{staffId}', {path: {id, staffId}, body}),
-  );
+export function buildAssignmentRequests(
+  id: string,
+): RecordRequests<Schemas['StaffChanges'], Schemas['StaffAssignment']> {
+  return {
+    update: (api, staffId, body) =>
+      api.sendRequest('patch', '/events/{id}/staff/{staffId}', {path: {id, staffId}, body}),
+  };
 }
 
 export function useRemoveStaff(id: string, staffId: string) {

@@ -1,20 +1,34 @@
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
+import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
 
 export function useTicketSales(id: string) {
   return useApiQuery('/events/{id}/ticket-sales', {path: {id}});
 }
 
-/** Updates the tier `tierId` and puts it on sale again, or creates a tier when there is none. */
-export function useSaveTier(id: string, tierId?: string) {
-  return useApiMutation((api, body: Schemas['TicketTierInput']) =>
-    tierId
-      ? api.sendRequest('patch', '/events/{id}/ticket-tiers/{tierId}', {
-          path: {id, tierId},
-          body: {...body, clearSalesWindow: true, isArchived: false},
-        })
-      : api.sendRequest('post', '/events/{id}/ticket-tiers', {path: {id}, body}),
-  );
+type TierInput = Schemas['TicketTierInput'];
+
+/** `extraChanges` go with each update, such as the one that puts an archived tier on sale again. */
+export function buildTierRequests(
+  id: string,
+  extraChanges: Schemas['TicketTierChanges'],
+): RecordRequests<TierInput, Schemas['TicketTier']> {
+  return {
+    create: (api, body, idempotencyKey) =>
+      api.sendRequest('post', '/events/{id}/ticket-tiers', {path: {id}, body, idempotencyKey}),
+    update: (api, tierId, changes, input) =>
+      api.sendRequest('patch', '/events/{id}/ticket-tiers/{tierId}', {
+        path: {id, tierId},
+        body: {...changes, ...buildWindowReset(changes, input), ...extraChanges},
+      }),
+  };
+}
+
+/** The API clears both sales times together, so a time that remains is sent again. */
+function buildWindowReset(changes: Partial<TierInput>, {salesStart, salesEnd}: TierInput) {
+  const isTimeCleared =
+    ('salesStart' in changes && !salesStart) || ('salesEnd' in changes && !salesEnd);
+  return isTimeCleared ? {clearSalesWindow: true, salesStart, salesEnd} : {};
 }
 
 export function useRemoveTier(id: string, tierId: string) {
@@ -30,11 +44,10 @@ export function useSetRequireTicket(id: string) {
 }
 
 export function useTierTickets(id: string, tierId: string, search: string) {
-  return usePagedQuery(
-    '/events/{id}/ticket-tiers/{tierId}/tickets',
-    {path: {id, tierId}, query: {search}},
-    {meta: {isPersisted: search === ''}},
-  );
+  return usePagedQuery('/events/{id}/ticket-tiers/{tierId}/tickets', {
+    path: {id, tierId},
+    query: {search},
+  });
 }
 
 export function useRefundTicket(id: string, ticketId: string) {

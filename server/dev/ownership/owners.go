@@ -39,6 +39,7 @@ var ownerByTable = map[string]string{
 	"scan_voids":          "attendance/checkins",
 	"scanner_devices":     "attendance/checkins",
 	"guests":              "attendance/guests",
+	"guest_imports":       "attendance/guestfiles",
 	"guest_list_versions": "attendance/guests",
 
 	"stock_reservations": "sales/stock",

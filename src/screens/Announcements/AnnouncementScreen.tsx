@@ -2,7 +2,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import {FormProvider, useController, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useAnnouncements, useSendAnnouncement} from '../../api/announcements';
+import {buildAnnouncementRequests, useAnnouncements} from '../../api/announcements';
 import type {Schemas} from '../../api/types';
 import {Button} from '../../components/buttons/Button';
 import {EventHeader} from '../../components/layout/EventHeader';
@@ -11,6 +11,7 @@ import {createSubmitHandler} from '../../components/forms/createSubmitHandler';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
 import {FormError} from '../../components/forms/FormError';
 import {FormTextField} from '../../components/forms/FormTextField';
+import {useSaveForm} from '../../components/forms/useSaveForm';
 import {PagedList} from '../../components/lists/PagedList';
 import {PillScroller} from '../../components/inputs/PillScroller';
 import {Screen} from '../../components/layout/Screen';
@@ -31,16 +32,19 @@ export function AnnouncementScreen({navigation, route}: ScreenProps<'Announcemen
   const {t} = useTranslation();
   const {eventId, suggestedMessage = ''} = route.params;
   const history = useAnnouncements(eventId);
-  const sendAnnouncement = useSendAnnouncement(eventId);
   const form = useForm<Schemas['AnnouncementInput']>({
     defaultValues: {message: suggestedMessage, audience: 'all', channel: 'sms'},
+  });
+  const sendAnnouncement = useSaveForm(form, {
+    requests: buildAnnouncementRequests(eventId),
+    convertToInput: values => values,
   });
   const {control} = form;
   const audience = useController({control, name: 'audience'}).field;
   const [message, channel] = useWatch({control, name: ['message', 'channel']});
 
   const submitAnnouncement = createSubmitHandler(form, async values => {
-    const {reachedCount} = await sendAnnouncement.mutateAsync(values);
+    const {reachedCount} = await sendAnnouncement(values);
     showSuccessToast(
       t('announcements.queued', {count: reachedCount, total: formatCount(reachedCount)}),
     );
@@ -89,7 +93,7 @@ export function AnnouncementScreen({navigation, route}: ScreenProps<'Announcemen
         label={t('announcements.submit')}
         icon={Megaphone}
         requiresNetwork
-        isLoading={sendAnnouncement.isPending}
+        isLoading={form.formState.isSubmitting}
         onPress={submitAnnouncement}
       />
     </>

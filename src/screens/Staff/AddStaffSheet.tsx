@@ -1,6 +1,6 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useAddStaff} from '../../api/staff';
+import {buildNewStaffRequests} from '../../api/staff';
 import {
   emptyContactValues,
   FormContactField,
@@ -8,6 +8,7 @@ import {
   type ContactValues,
 } from '../../components/forms/FormContactField';
 import {FormSheet} from '../../components/forms/FormSheet';
+import {useSaveForm} from '../../components/forms/useSaveForm';
 import {showSuccessToast} from '../../components/overlays/Toast';
 import {AssignmentFields, type AssignmentValues} from './AssignmentFields';
 
@@ -15,17 +16,20 @@ type FormValues = ContactValues & AssignmentValues;
 
 export function AddStaffSheet({eventId, onClose}: {eventId: string; onClose: () => void}) {
   const {t} = useTranslation();
-  const addStaff = useAddStaff(eventId);
   const form = useForm<FormValues>({
     defaultValues: {...emptyContactValues, role: 'checker', responsibility: ''},
   });
-
-  async function inviteMember(values: FormValues) {
-    const {isInvitationDeferred} = await addStaff.mutateAsync({
+  const addStaff = useSaveForm(form, {
+    requests: buildNewStaffRequests(eventId),
+    convertToInput: values => ({
       ...selectContact(values),
       role: values.role,
       responsibility: values.responsibility,
-    });
+    }),
+  });
+
+  async function inviteMember(values: FormValues) {
+    const {isInvitationDeferred} = await addStaff(values);
     showSuccessToast(t(isInvitationDeferred ? 'staff.addedWithoutSms' : 'staff.added'));
   }
 

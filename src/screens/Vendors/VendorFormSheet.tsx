@@ -4,11 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ApiError} from '../../api/errors';
 import type {Schemas} from '../../api/types';
-import {useSaveVendor} from '../../api/vendors';
+import {buildVendorRequests} from '../../api/vendors';
 import {FilterPill} from '../../components/inputs/FilterPill';
 import {FieldGrid} from '../../components/forms/FieldGrid';
 import {FormAmountField} from '../../components/forms/FormAmountField';
 import {FormSheet} from '../../components/forms/FormSheet';
+import {useSaveForm} from '../../components/forms/useSaveForm';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {inputPresets} from '../../components/inputs/inputPresets';
 import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
@@ -34,31 +35,32 @@ function createFormValues(vendor?: Schemas['Vendor']) {
     assignment,
     fee: feeKobo ? formatNaira(feeKobo) : '',
     paid: paidKobo ? formatNaira(paidKobo) : '',
+    confirmOverpayment: false,
   };
+}
+
+type VendorValues = ReturnType<typeof createFormValues>;
+
+/** A blank amount is zero. The fields have already refused any other unreadable one. */
+function convertToInput({fee, paid, ...details}: VendorValues): Schemas['VendorInput'] {
+  return {...details, feeKobo: parseNaira(fee).kobo ?? 0, paidKobo: parseNaira(paid).kobo ?? 0};
 }
 
 export function VendorFormSheet({eventId, vendor, onClose}: VendorFormSheetProps) {
   const {t} = useTranslation();
-  const saveVendor = useSaveVendor(eventId, vendor?.id);
   const form = useForm({defaultValues: createFormValues(vendor)});
+  const saveVendor = useSaveForm(form, {
+    requests: buildVendorRequests(eventId),
+    recordId: vendor?.id,
+    convertToInput,
+  });
   const [overpaymentMessage, setOverpaymentMessage] = useState<string>();
   const {control} = form;
   const category = form.watch('category');
 
-  function sendVendor({confirmOverpayment}: {confirmOverpayment: boolean}) {
-    const {fee, paid, ...details} = form.getValues();
-    // A blank amount is zero. The fields have already refused any other unreadable one.
-    return saveVendor.mutateAsync({
-      ...details,
-      feeKobo: parseNaira(fee).kobo ?? 0,
-      paidKobo: parseNaira(paid).kobo ?? 0,
-      confirmOverpayment,
-    });
-  }
-
-  async function submitVendor() {
+  async function submitVendor(values: VendorValues) {
     try {
-      await sendVendor({confirmOverpayment: false});
+      await saveVendor(values);
     } catch (error) {
       if (error instanceof ApiError && error.code === 'overpayment') {
         setOverpaymentMessage(error.message);
@@ -76,7 +78,7 @@ export function VendorFormSheet({eventId, vendor, onClose}: VendorFormSheetProps
         title={t('vendors.overpaymentTitle')}
         message={overpaymentMessage}
         confirmLabel={t('vendors.overpaymentConfirm')}
-        sendWrite={() => sendVendor({confirmOverpayment: true})}
+        sendWrite={() => saveVendor({...form.getValues(), confirmOverpayment: true})}
         onConfirmed={closeSheet}
         onClose={() => setOverpaymentMessage(undefined)}
       />

@@ -29,6 +29,15 @@ export function VendorRow({vendor, onPress}: {vendor: Schemas['Vendor']; onPress
   const icon = getCategoryIcon(vendor.category);
   const isPaid = paidKobo >= feeKobo;
 
+  function describeFee() {
+    if (feeKobo === 0) {
+      return t('vendors.deposit');
+    }
+    return paidKobo === feeKobo
+      ? t('vendors.paidInFull')
+      : t('vendors.ofFee', {fee: formatNaira(feeKobo)});
+  }
+
   return (
     <>
       <Touchable onPress={onPress} style={styles.row}>
@@ -65,9 +74,7 @@ export function VendorRow({vendor, onPress}: {vendor: Schemas['Vendor']; onPress
               <Text variant="caption" weight="semibold">
                 {formatNaira(paidKobo)}
               </Text>{' '}
-              {paidKobo === feeKobo
-                ? t('vendors.paidInFull')
-                : t('vendors.ofFee', {fee: formatNaira(feeKobo)})}
+              {describeFee()}
             </Text>
           )}
         </View>

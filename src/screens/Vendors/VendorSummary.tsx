@@ -7,12 +7,25 @@ import {FilterPill} from '../../components/inputs/FilterPill';
 import {ProgressRing} from '../../components/indicators/Progress';
 import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
+import {i18n} from '../../locales/i18n';
 import {formatNaira} from '../../utils/money';
 
 interface VendorSummaryProps {
   eventId: string;
   filter?: Schemas['VendorFilter'];
   onFilterChange: (filter?: Schemas['VendorFilter']) => void;
+}
+
+function describePayments({feeKobo = 0, paidKobo = 0, owedKobo = 0}: Schemas['VendorTotals']) {
+  const paid = formatNaira(paidKobo);
+  // Beside an overpayment or a deposit, "paid of fee" would understate the debt.
+  if (owedKobo > Math.max(0, feeKobo - paidKobo)) {
+    return i18n.t('vendors.totalOwed', {paid, owed: formatNaira(owedKobo)});
+  }
+  if (feeKobo > 0) {
+    return i18n.t('vendors.totalPaid', {paid, fee: formatNaira(feeKobo)});
+  }
+  return paidKobo > 0 ? i18n.t('vendors.totalDeposits', {paid}) : undefined;
 }
 
 export function VendorSummary({eventId, filter, onFilterChange}: VendorSummaryProps) {
@@ -22,7 +35,8 @@ export function VendorSummary({eventId, filter, onFilterChange}: VendorSummaryPr
     return null;
   }
 
-  const {vendorCount, arrivedCount, feeKobo, paidKobo = 0} = totals;
+  const {vendorCount, arrivedCount} = totals;
+  const payments = describePayments(totals);
   const arrivals = t('vendors.arrivals', {arrivedCount, vendorCount});
   const filters = [
     {value: undefined, count: vendorCount},
@@ -42,11 +56,7 @@ export function VendorSummary({eventId, filter, onFilterChange}: VendorSummaryPr
         </ProgressRing>
         <View style={styles.texts}>
           <Text variant="title">{arrivals}</Text>
-          {feeKobo ? (
-            <Text color="textSecondary">
-              {t('vendors.totalPaid', {paid: formatNaira(paidKobo), fee: formatNaira(feeKobo)})}
-            </Text>
-          ) : null}
+          {payments ? <Text color="textSecondary">{payments}</Text> : null}
         </View>
       </Card>
       <View role="radiogroup" style={styles.filters}>

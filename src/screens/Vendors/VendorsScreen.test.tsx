@@ -1,7 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildEvent, buildPage} from '../../../jest/fixtures';
 import {getRequestBodies, mockServer} from '../../../jest/mockServer';
-import {pressButton, renderScreen} from '../../../jest/renderScreen';
+import {goOffline, pressButton, renderScreen} from '../../../jest/renderScreen';
 import {vendorScreens} from './routes';
 
 const eventId = buildEvent().id;
@@ -21,12 +21,12 @@ function buildVendor(overrides = {}) {
   };
 }
 
-function renderVendors(vendors, event = buildEvent()) {
+function renderVendors(vendors, event = buildEvent(), totals = {}) {
   mockServer.onGet(`/events/${eventId}`).reply(200, event);
   mockServer.onGet(vendorsPath).reply(200, buildPage(vendors));
   mockServer
     .onGet(`${vendorsPath}/totals`)
-    .reply(200, {vendorCount: vendors.length, arrivedCount: 0});
+    .reply(200, {vendorCount: vendors.length, arrivedCount: 0, ...totals});
   return renderScreen(vendorScreens, 'Vendors', {eventId});
 }
 
@@ -94,4 +94,34 @@ test('a vendor manager can mark arrivals but not add vendors', async () => {
 
   expect(await screen.findByRole('button', {name: 'Mark DJ Kọ́lá arrived'})).toBeEnabled();
   expect(screen.queryByRole('button', {name: 'Add vendor'})).toBeNull();
+});
+
+test('filters vendors offline', async () => {
+  await renderVendors([
+    buildVendor(),
+    buildVendor({id: 'vendor-2', name: 'Àyàn Drummers', arrivedAt: '2037-02-14T12:25:00Z'}),
+  ]);
+  await screen.findByText('DJ Kọ́lá');
+  await goOffline();
+
+  fireEvent.press(screen.getByRole('radio', {name: /Arrived/}));
+
+  expect(await screen.findByText('Àyàn Drummers')).toBeOnTheScreen();
+  expect(screen.queryByText('DJ Kọ́lá')).toBeNull();
+});
+
+test('shows a debt beside another vendor’s overpayment', async () => {
+  await renderVendors([buildVendor()], buildEvent(), {
+    feeKobo: 300_00,
+    paidKobo: 300_00,
+    owedKobo: 200_00,
+  });
+
+  expect(await screen.findByText('₦300 paid · ₦200 still owed')).toBeOnTheScreen();
+});
+
+test('shows a deposit without a fee', async () => {
+  await renderVendors([buildVendor({feeKobo: 0, paidKobo: 500_00})]);
+
+  expect(await screen.findByText('₦500 paid, no fee agreed yet')).toBeOnTheScreen();
 });

@@ -31,7 +31,7 @@ func (h Handler) ImportGuests(ctx context.Context, request api.ImportGuestsReque
 		preview, err := h.Service.PreviewImport(ctx, request.ID, content, choices)
 		return api.ImportGuests200JSONResponse(preview), err
 	}
-	result, err := h.Service.ImportGuests(ctx, request.ID, content, choices)
+	result, err := h.Service.ImportGuests(ctx, request.ID, request.Params.IdempotencyKey, content, choices)
 	return api.ImportGuests201JSONResponse(result), err
 }
 

@@ -2,6 +2,7 @@ package guestfiles
 
 import (
 	"context"
+	"crypto/sha256"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -12,6 +13,7 @@ import (
 	"ariya/internal/attendance/listparser"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/idempotency"
 )
 
 const minRowsForStatisticsRefresh = 1000
@@ -32,36 +34,40 @@ func (s *Service) PreviewImport(ctx context.Context, eventID uuid.UUID, content 
 	return review, guests.CheckCapacity(db, eventID, len(listAdditions(rows, choices.Actions)))
 }
 
+// guestImport holds the counts of one import, which a repeated Idempotency-Key returns again.
+type guestImport struct {
+	ID           uuid.UUID
+	CreatedCount int
+	UpdatedCount int
+}
+
 // ImportGuests adds and updates the guests of content in one transaction.
-func (s *Service) ImportGuests(ctx context.Context, eventID uuid.UUID, content []byte, choices api.ImportChoices) (api.GuestImport, error) {
+// A repeated key returns the first counts, with the rows as they compare to the list now.
+func (s *Service) ImportGuests(
+	ctx context.Context, eventID uuid.UUID, key *uuid.UUID, content []byte, choices api.ImportChoices,
+) (api.GuestImport, error) {
 	file, rows, err := readRows(content, choices)
 	if err != nil {
 		return api.GuestImport{}, err
 	}
-	var result api.GuestImport
-	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		list, err := s.Guests.LockList(tx, eventID)
+	create := func(tx *gorm.DB, importID uuid.UUID) (api.GuestImport, error) {
+		result, err := s.writeRows(tx, eventID, file, rows, choices)
 		if err != nil {
-			return err
+			return api.GuestImport{}, err
 		}
-		if result, err = reviewRows(tx, eventID, file, rows); err != nil {
-			return err
+		return result, tx.Create(&guestImport{ID: importID, CreatedCount: result.CreatedCount, UpdatedCount: result.UpdatedCount}).Error
+	}
+	load := func(tx *gorm.DB, importID uuid.UUID) (api.GuestImport, error) {
+		var first guestImport
+		if err := tx.Where("id = ?", importID).Take(&first).Error; err != nil {
+			return api.GuestImport{}, err
 		}
-		additions := listAdditions(rows, choices.Actions)
-		updates, err := listUpdates(rows, choices.Actions)
-		if err != nil {
-			return err
-		}
-		// A repeat after a lost response also has an outdated token, but nothing left to write.
-		if choices.ReviewToken != nil && *choices.ReviewToken != result.ReviewToken && len(additions)+len(updates) > 0 {
-			return errListChanged
-		}
-		result.CreatedCount, result.UpdatedCount = len(additions), len(updates)
-		if err := list.UpdateDetails(updates); err != nil {
-			return err
-		}
-		return list.AddInvitedGuests(additions)
-	})
+		result, err := reviewRows(tx, eventID, file, rows)
+		result.CreatedCount, result.UpdatedCount = first.CreatedCount, first.UpdatedCount
+		return result, err
+	}
+	request := idempotency.NewRequest("guest-imports:"+eventID.String(), key, []any{sha256.Sum256(content), choices})
+	result, err := idempotency.RunOnce(ctx, s.DB, request, create, load)
 	if err != nil {
 		return api.GuestImport{}, err
 	}
@@ -69,6 +75,33 @@ func (s *Service) ImportGuests(ctx context.Context, eventID uuid.UUID, content [
 		s.Jobs.EnqueueTask(guests.AnalyzeTaskName, eventID)
 	}
 	return result, nil
+}
+
+func (s *Service) writeRows(
+	tx *gorm.DB, eventID uuid.UUID, file listparser.File, rows []*row, choices api.ImportChoices,
+) (api.GuestImport, error) {
+	list, err := s.Guests.LockList(tx, eventID)
+	if err != nil {
+		return api.GuestImport{}, err
+	}
+	result, err := reviewRows(tx, eventID, file, rows)
+	if err != nil {
+		return api.GuestImport{}, err
+	}
+	additions := listAdditions(rows, choices.Actions)
+	updates, err := listUpdates(rows, choices.Actions)
+	if err != nil {
+		return api.GuestImport{}, err
+	}
+	// A repeat without an Idempotency-Key also has an outdated token, but nothing left to write.
+	if choices.ReviewToken != nil && *choices.ReviewToken != result.ReviewToken && len(additions)+len(updates) > 0 {
+		return api.GuestImport{}, errListChanged
+	}
+	result.CreatedCount, result.UpdatedCount = len(additions), len(updates)
+	if err := list.UpdateDetails(updates); err != nil {
+		return api.GuestImport{}, err
+	}
+	return result, list.AddInvitedGuests(additions)
 }
 
 func readRows(content []byte, choices api.ImportChoices) (listparser.File, []*row, error) {

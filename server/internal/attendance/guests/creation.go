@@ -9,12 +9,13 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/idempotency"
 	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 )
 
 // AddGuest adds one guest, and refuses a duplicate.
-func (s *Service) AddGuest(ctx context.Context, eventID uuid.UUID, input api.GuestInput) (Guest, error) {
+func (s *Service) AddGuest(ctx context.Context, eventID uuid.UUID, key *uuid.UUID, input api.GuestInput) (Guest, error) {
 	details, err := Details{
 		Name:         input.Name,
 		Phone:        text.FromOptional(input.Phone),
@@ -27,7 +28,11 @@ func (s *Service) AddGuest(ctx context.Context, eventID uuid.UUID, input api.Gue
 	if err != nil {
 		return Guest{}, err
 	}
-	return writeList(ctx, s, eventID, func(list LockedList) (Guest, error) {
+	insert := func(tx *gorm.DB, guestID uuid.UUID) (Guest, error) {
+		list, err := s.LockList(tx, eventID)
+		if err != nil {
+			return Guest{}, err
+		}
 		guest := newInvitedGuest(details)
 		if input.Rsvp != nil && *input.Rsvp == api.GuestInputRsvpAccepted {
 			guest = list.newAcceptedGuest(details)
@@ -35,8 +40,11 @@ func (s *Service) AddGuest(ctx context.Context, eventID uuid.UUID, input api.Gue
 		if err := list.checkNotDuplicate(guest); err != nil {
 			return Guest{}, err
 		}
+		guest.ID = guestID
 		return list.addGuest(guest)
-	})
+	}
+	load := func(tx *gorm.DB, guestID uuid.UUID) (Guest, error) { return GetGuest(tx, eventID, guestID) }
+	return idempotency.RunOnce(ctx, s.DB, idempotency.NewRequest("guests:"+eventID.String(), key, input), insert, load)
 }
 
 // AddInvitedGuests adds a guest for each of the normalized details. The caller leaves out duplicates.

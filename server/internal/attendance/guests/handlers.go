@@ -50,7 +50,7 @@ func (h Handler) AddGuest(ctx context.Context, request api.AddGuestRequestObject
 	if err != nil {
 		return nil, err
 	}
-	guest, err := h.Service.AddGuest(ctx, request.ID, *request.Body)
+	guest, err := h.Service.AddGuest(ctx, request.ID, request.Params.IdempotencyKey, *request.Body)
 	if err != nil {
 		return nil, err
 	}

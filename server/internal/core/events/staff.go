@@ -13,6 +13,7 @@ import (
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/contact"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/idempotency"
 	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 )
@@ -58,7 +59,7 @@ func (s *Service) ListStaff(ctx context.Context, eventID uuid.UUID, page databas
 }
 
 // AddStaff assigns a role to the contact in input and notifies it.
-func (s *Service) AddStaff(ctx context.Context, eventID uuid.UUID, input api.StaffInput) (StaffAssignment, error) {
+func (s *Service) AddStaff(ctx context.Context, eventID uuid.UUID, key *uuid.UUID, input api.StaffInput) (StaffAssignment, error) {
 	destination, err := contact.Parse(input.Phone, input.Email)
 	if err != nil {
 		return StaffAssignment{}, err
@@ -70,7 +71,6 @@ func (s *Service) AddStaff(ctx context.Context, eventID uuid.UUID, input api.Sta
 		}
 	}
 	assignment := StaffAssignment{
-		ID:             uuid.New(),
 		EventID:        eventID,
 		Phone:          text.ToOptional(destination.Phone),
 		Email:          text.ToOptional(destination.Email),
@@ -78,59 +78,75 @@ func (s *Service) AddStaff(ctx context.Context, eventID uuid.UUID, input api.Sta
 		Responsibility: text.CleanLine(text.FromOptional(input.Responsibility)),
 		CreatedAt:      s.Clock.Now(),
 	}
-	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		event, err := s.LockEvent(tx, eventID)
-		if err != nil {
-			return err
-		}
-		user, hasAccount, err := auth.FindUserByContact(tx, destination)
-		if err != nil {
-			return err
-		}
-		if hasAccount {
-			assignment.UserID, assignment.DisplayName = &user.ID, &user.DisplayName
-		}
-		if err := checkNewAssignment(tx, event, assignment); err != nil {
-			return err
-		}
-		if err := tx.Create(&assignment).Error; err != nil {
-			return err
-		}
-		assignment.IsInvitationDeferred, err = s.notifyNewStaff(tx, event, assignment, user.PushToken)
-		return err
-	})
+	insert := func(tx *gorm.DB, staffID uuid.UUID) (StaffAssignment, error) {
+		assignment.ID = staffID
+		return s.insertAssignment(tx, assignment, destination)
+	}
+	load := func(tx *gorm.DB, staffID uuid.UUID) (StaffAssignment, error) {
+		return getAssignment(tx, eventID, staffID)
+	}
+	return idempotency.RunOnce(ctx, s.DB, idempotency.NewRequest("staff:"+eventID.String(), key, input), insert, load)
+}
+
+func (s *Service) insertAssignment(tx *gorm.DB, assignment StaffAssignment, destination contact.Contact) (StaffAssignment, error) {
+	event, err := s.LockEvent(tx, assignment.EventID)
+	if err != nil {
+		return StaffAssignment{}, err
+	}
+	user, hasAccount, err := auth.FindUserByContact(tx, destination)
+	if err != nil {
+		return StaffAssignment{}, err
+	}
+	if hasAccount {
+		assignment.UserID, assignment.DisplayName = &user.ID, &user.DisplayName
+	}
+	if err := checkNewAssignment(tx, event, assignment); err != nil {
+		return StaffAssignment{}, err
+	}
+	if err := tx.Create(&assignment).Error; err != nil {
+		return StaffAssignment{}, err
+	}
+	assignment.IsInvitationDeferred, err = s.notifyNewStaff(tx, event, assignment, user.PushToken)
 	return assignment, err
 }
 
 // UpdateStaff changes the fields that changes sets.
 func (s *Service) UpdateStaff(ctx context.Context, eventID, staffID uuid.UUID, changes api.StaffChanges) (StaffAssignment, error) {
-	db := s.DB.WithContext(ctx)
-	assignment, err := getAssignment(db, eventID, staffID)
-	if err != nil {
-		return StaffAssignment{}, err
-	}
-	couldScan := assignment.canScan()
-	assignment.Role = optional.GetOr(changes.Role, assignment.Role)
-	if couldScan && !assignment.canScan() {
-		assignment.ScanningEndedAt = new(s.Clock.Now())
-	}
-	assignment.Responsibility = text.CleanLine(optional.GetOr(changes.Responsibility, assignment.Responsibility))
-	err = db.Select("role", "responsibility", "scanning_ended_at").Updates(&assignment).Error
-	return assignment, err
+	return s.modifyAssignment(ctx, eventID, staffID, func(assignment *StaffAssignment) {
+		couldScan := assignment.canScan()
+		assignment.Role = optional.GetOr(changes.Role, assignment.Role)
+		if couldScan && !assignment.canScan() {
+			assignment.ScanningEndedAt = new(s.Clock.Now())
+		}
+		assignment.Responsibility = text.CleanLine(optional.GetOr(changes.Responsibility, assignment.Responsibility))
+	})
 }
 
 // RemoveStaff ends an assignment. Its holder loses the role with their next request.
 func (s *Service) RemoveStaff(ctx context.Context, eventID, staffID uuid.UUID) error {
-	db := s.DB.WithContext(ctx)
-	assignment, err := getAssignment(db, eventID, staffID)
-	if err != nil {
-		return err
-	}
-	assignment.RemovedAt = new(s.Clock.Now())
-	if assignment.canScan() {
-		assignment.ScanningEndedAt = assignment.RemovedAt
-	}
-	return db.Select("removed_at", "scanning_ended_at").Updates(&assignment).Error
+	_, err := s.modifyAssignment(ctx, eventID, staffID, func(assignment *StaffAssignment) {
+		assignment.RemovedAt = new(s.Clock.Now())
+		if assignment.canScan() {
+			assignment.ScanningEndedAt = assignment.RemovedAt
+		}
+	})
+	return err
+}
+
+// modifyAssignment reads and writes an assignment under the event's lock, so that it undoes no concurrent change.
+func (s *Service) modifyAssignment(ctx context.Context, eventID, staffID uuid.UUID, modify func(*StaffAssignment)) (StaffAssignment, error) {
+	var assignment StaffAssignment
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
+		if _, err := s.LockEvent(tx, eventID); err != nil {
+			return err
+		}
+		if assignment, err = getAssignment(tx, eventID, staffID); err != nil {
+			return err
+		}
+		modify(&assignment)
+		return tx.Select("role", "responsibility", "scanning_ended_at", "removed_at").Updates(&assignment).Error
+	})
+	return assignment, err
 }
 
 // RecordStaffVisit sets HasOpenedEvent on the caller's assignments, if the caller is staff.

@@ -22,7 +22,7 @@ func (h Handler) AddStaff(ctx context.Context, request api.AddStaffRequestObject
 	if _, err := h.Service.Authorize(ctx, request.ID, api.PermissionManageStaff); err != nil {
 		return nil, err
 	}
-	assignment, err := h.Service.AddStaff(ctx, request.ID, *request.Body)
+	assignment, err := h.Service.AddStaff(ctx, request.ID, request.Params.IdempotencyKey, *request.Body)
 	if err != nil {
 		return nil, err
 	}

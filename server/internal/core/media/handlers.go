@@ -16,7 +16,7 @@ func (h Handler) UploadImage(ctx context.Context, request api.UploadImageRequest
 	if err != nil {
 		return nil, err
 	}
-	image, err := h.Service.StoreImage(ctx, upload)
+	image, err := h.Service.StoreImage(ctx, request.Params.IdempotencyKey, upload)
 	if err != nil {
 		return nil, err
 	}

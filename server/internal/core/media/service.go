@@ -3,6 +3,7 @@ package media
 
 import (
 	"context"
+	"crypto/sha256"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,6 +13,7 @@ import (
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/idempotency"
 	"ariya/internal/platform/quota"
 )
 
@@ -33,7 +35,7 @@ type Service struct {
 }
 
 // StoreImage re-encodes upload and stores it for the caller.
-func (s *Service) StoreImage(ctx context.Context, upload []byte) (Image, error) {
+func (s *Service) StoreImage(ctx context.Context, key *uuid.UUID, upload []byte) (Image, error) {
 	db, owner, now := s.DB.WithContext(ctx), auth.GetCaller(ctx), s.Clock.Now()
 	uploads := quota.Quota{
 		Key:           "images:" + owner.ID.String(),
@@ -48,9 +50,10 @@ func (s *Service) StoreImage(ctx context.Context, upload []byte) (Image, error) 
 	if err != nil {
 		return Image{}, err
 	}
-	image := Image{ID: uuid.New(), OwnerID: owner.ID, JPEG: encoded, CreatedAt: now}
-	err = db.Create(&image).Error
-	return image, err
+	request := idempotency.NewRequest("images:"+owner.ID.String(), key, sha256.Sum256(upload))
+	return idempotency.CreateOnce(ctx, s.DB, request, func(_ *gorm.DB, imageID uuid.UUID) (Image, error) {
+		return Image{ID: imageID, OwnerID: owner.ID, JPEG: encoded, CreatedAt: now}, nil
+	})
 }
 
 // GetImage returns the image with the given id.

@@ -11,6 +11,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/idempotency"
 	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 )
@@ -18,21 +19,20 @@ import (
 const maxFundCount = 20
 
 // CreateFund adds a fund to an event.
-func (s *Service) CreateFund(ctx context.Context, eventID uuid.UUID, input api.FundInput) (Fund, error) {
+func (s *Service) CreateFund(ctx context.Context, eventID uuid.UUID, key *uuid.UUID, input api.FundInput) (Fund, error) {
 	fund := Fund{
-		ID: uuid.New(), EventID: eventID, Title: input.Title, Description: text.FromOptional(input.Description),
+		EventID: eventID, Title: input.Title, Description: text.FromOptional(input.Description),
 		GoalKobo: input.GoalKobo, IsFeatured: optional.GetOr(input.IsFeatured, false), CreatedAt: s.Clock.Now(),
 	}
-	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+	request := idempotency.NewRequest("funds:"+eventID.String(), key, input)
+	return idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, fundID uuid.UUID) (Fund, error) {
 		if err := s.checkLimit(tx, eventID, &Fund{}, maxFundCount, "funds"); err != nil {
-			return err
+			return Fund{}, err
 		}
-		if err := s.prepareFund(tx, &fund); err != nil {
-			return err
-		}
-		return tx.Create(&fund).Error
+		fund.ID = fundID
+		err := s.prepareFund(tx, &fund)
+		return fund, err
 	})
-	return fund, err
 }
 
 // UpdateFund changes the fields that changes sets.

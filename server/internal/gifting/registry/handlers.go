@@ -35,7 +35,7 @@ func (h Handler) CreateFund(ctx context.Context, request api.CreateFundRequestOb
 	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
 		return nil, err
 	}
-	fund, err := h.Service.CreateFund(ctx, request.ID, *request.Body)
+	fund, err := h.Service.CreateFund(ctx, request.ID, request.Params.IdempotencyKey, *request.Body)
 	return api.CreateFund201JSONResponse(toFundResponse(fund)), err
 }
 
@@ -58,7 +58,7 @@ func (h Handler) CreateRegistryItem(ctx context.Context, request api.CreateRegis
 	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
 		return nil, err
 	}
-	item, err := h.Service.CreateItem(ctx, request.ID, *request.Body)
+	item, err := h.Service.CreateItem(ctx, request.ID, request.Params.IdempotencyKey, *request.Body)
 	return api.CreateRegistryItem201JSONResponse(h.Service.toItemResponse(item)), err
 }
 

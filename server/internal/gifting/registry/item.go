@@ -11,6 +11,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/idempotency"
 	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 	"ariya/internal/sales/stock"
@@ -38,21 +39,20 @@ type Item struct {
 func (Item) TableName() string { return ItemTable }
 
 // CreateItem adds an item to an event's registry.
-func (s *Service) CreateItem(ctx context.Context, eventID uuid.UUID, input api.RegistryItemInput) (Item, error) {
+func (s *Service) CreateItem(ctx context.Context, eventID uuid.UUID, key *uuid.UUID, input api.RegistryItemInput) (Item, error) {
 	item := Item{
-		ID: uuid.New(), EventID: eventID, Name: input.Name, PriceKobo: input.PriceKobo,
+		EventID: eventID, Name: input.Name, PriceKobo: input.PriceKobo,
 		Counts: stock.Counts{Quantity: input.Quantity}, CreatedAt: s.Clock.Now(),
 	}
-	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+	request := idempotency.NewRequest("registry-items:"+eventID.String(), key, input)
+	return idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, itemID uuid.UUID) (Item, error) {
 		if err := s.checkLimit(tx, eventID, &Item{}, maxItemCount, "registry items"); err != nil {
-			return err
+			return Item{}, err
 		}
-		if err := s.normalizeItem(tx, &item, input.ImageID); err != nil {
-			return err
-		}
-		return tx.Create(&item).Error
+		item.ID = itemID
+		err := s.normalizeItem(tx, &item, input.ImageID)
+		return item, err
 	})
-	return item, err
 }
 
 // UpdateItem changes the fields that changes sets.

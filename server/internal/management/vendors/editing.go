@@ -10,6 +10,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/idempotency"
 	"ariya/internal/platform/money"
 	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
@@ -18,25 +19,23 @@ import (
 const maxVendorCount = 200
 
 // CreateVendor adds a vendor to an event.
-func (s *Service) CreateVendor(ctx context.Context, eventID uuid.UUID, input api.VendorInput) (Vendor, error) {
-	vendor := Vendor{ID: uuid.New(), EventID: eventID, CreatedAt: s.Clock.Now()}
-	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+func (s *Service) CreateVendor(ctx context.Context, eventID uuid.UUID, key *uuid.UUID, input api.VendorInput) (Vendor, error) {
+	request := idempotency.NewRequest("vendors:"+eventID.String(), key, input)
+	return idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, vendorID uuid.UUID) (Vendor, error) {
 		if err := database.LockKey(tx, "vendors:"+eventID.String()); err != nil {
-			return err
+			return Vendor{}, err
 		}
 		totals, err := GetTotals(tx, eventID)
 		if err != nil {
-			return err
+			return Vendor{}, err
 		}
 		if totals.VendorCount >= maxVendorCount {
-			return apperror.Conflict("vendor_limit", fmt.Sprintf("An event can have at most %d vendors.", maxVendorCount))
+			return Vendor{}, apperror.Conflict("vendor_limit", fmt.Sprintf("An event can have at most %d vendors.", maxVendorCount))
 		}
-		if err := applyInput(tx, &vendor, input); err != nil {
-			return err
-		}
-		return tx.Create(&vendor).Error
+		vendor := Vendor{ID: vendorID, EventID: eventID, CreatedAt: s.Clock.Now()}
+		err = applyInput(tx, &vendor, input)
+		return vendor, err
 	})
-	return vendor, err
 }
 
 // UpdateVendor changes the fields that input sets.
@@ -73,10 +72,11 @@ func applyInput(tx *gorm.DB, vendor *Vendor, input api.VendorInput) (err error) 
 }
 
 // applyAmounts asks for a confirmation only when an amount changes, so an overpaid vendor stays editable.
+// A zero fee is one that has not been agreed, so a deposit cannot exceed it.
 func applyAmounts(vendor *Vendor, input api.VendorInput) error {
 	feeKobo, paidKobo := optional.GetOr(input.FeeKobo, vendor.FeeKobo), optional.GetOr(input.PaidKobo, vendor.PaidKobo)
 	hasChanged := feeKobo != vendor.FeeKobo || paidKobo != vendor.PaidKobo
-	if hasChanged && paidKobo > feeKobo && !optional.GetOr(input.ConfirmOverpayment, false) {
+	if hasChanged && feeKobo > 0 && paidKobo > feeKobo && !optional.GetOr(input.ConfirmOverpayment, false) {
 		return apperror.Conflict("overpayment", fmt.Sprintf("%s is %s more than the agreed fee of %s.",
 			money.FormatNaira(paidKobo), money.FormatNaira(paidKobo-feeKobo), money.FormatNaira(feeKobo)))
 	}

@@ -36,7 +36,7 @@ func (h Handler) GetVendorTotals(ctx context.Context, request api.GetVendorTotal
 	}
 	response := api.GetVendorTotals200JSONResponse{VendorCount: totals.VendorCount, ArrivedCount: totals.ArrivedCount}
 	if access.HasPermission(api.PermissionManageVendors) {
-		response.FeeKobo, response.PaidKobo = &totals.FeeKobo, &totals.PaidKobo
+		response.FeeKobo, response.PaidKobo, response.OwedKobo = &totals.FeeKobo, &totals.PaidKobo, &totals.OwedKobo
 	}
 	return response, nil
 }
@@ -46,7 +46,7 @@ func (h Handler) CreateVendor(ctx context.Context, request api.CreateVendorReque
 	if err != nil {
 		return nil, err
 	}
-	vendor, err := h.Service.CreateVendor(ctx, request.ID, *request.Body)
+	vendor, err := h.Service.CreateVendor(ctx, request.ID, request.Params.IdempotencyKey, *request.Body)
 	if err != nil {
 		return nil, err
 	}

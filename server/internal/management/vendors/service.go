@@ -37,6 +37,8 @@ type Totals struct {
 	ArrivedCount int
 	FeeKobo      int64
 	PaidKobo     int64
+	// OwedKobo sums each vendor's unpaid fee, so an overpayment offsets no other vendor's.
+	OwedKobo int64
 }
 
 var vendorOrder = database.KeysetOrder[Vendor, string]{
@@ -65,7 +67,8 @@ func ListVendors(db *gorm.DB, eventID uuid.UUID, filter *api.VendorFilter, page 
 func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
 	var totals Totals
 	err := selectVendors(db, eventID).Select(`count(*) AS vendor_count, count(arrived_at) AS arrived_count,
-		coalesce(sum(fee_kobo), 0) AS fee_kobo, coalesce(sum(paid_kobo), 0) AS paid_kobo`).Scan(&totals).Error
+		coalesce(sum(fee_kobo), 0) AS fee_kobo, coalesce(sum(paid_kobo), 0) AS paid_kobo,
+		coalesce(sum(greatest(fee_kobo - paid_kobo, 0)), 0) AS owed_kobo`).Scan(&totals).Error
 	return totals, err
 }
 

@@ -122,8 +122,30 @@ func TestTotalsLeaveOutARemovedVendor(t *testing.T) {
 
 	actual := apiclient.Decode[api.VendorTotals](f.Host.Get(f.BuildPath("/vendors/totals")))
 
-	expected := api.VendorTotals{VendorCount: 2, ArrivedCount: 1, FeeKobo: new(int64(900_000_00)), PaidKobo: new(int64(100_00))}
+	expected := api.VendorTotals{
+		VendorCount: 2, ArrivedCount: 1, FeeKobo: new(int64(900_000_00)), PaidKobo: new(int64(100_00)), OwedKobo: new(int64(899_900_00)),
+	}
 	assert.Equal(t, expected, actual)
+}
+
+func TestOverpaymentHidesNoOtherVendorsDebt(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	f.Host.CreateVendor(f.Event, apiclient.JSON{"feeKobo": 100_00, "paidKobo": 300_00, "confirmOverpayment": true})
+	f.Host.CreateVendor(f.Event, apiclient.JSON{"feeKobo": 200_00})
+
+	totals := apiclient.Decode[api.VendorTotals](f.Host.Get(f.BuildPath("/vendors/totals")))
+
+	assert.Equal(t, new(int64(200_00)), totals.OwedKobo)
+}
+
+func TestDepositWithoutAFeeNeedsNoConfirmation(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+
+	vendor := f.Host.CreateVendor(f.Event, apiclient.JSON{"feeKobo": 0, "paidKobo": 50_000_00})
+
+	assert.Equal(t, new(int64(50_000_00)), vendor.PaidKobo)
 }
 
 func TestVendorIsLookedUpWithinItsEvent(t *testing.T) {

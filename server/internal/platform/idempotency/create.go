@@ -2,31 +2,61 @@ package idempotency
 
 import (
 	"context"
+	"errors"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/optional"
 )
 
-// CreateOnce runs operation in a transaction and stores the row that it returns under rowID.
-// A repeated request returns that row and does not run operation.
-func CreateOnce[Row any](
-	ctx context.Context, db *gorm.DB, request Request, operation func(tx *gorm.DB, rowID uuid.UUID) (Row, error),
-) (Row, error) {
-	var row Row
+// NewRequest returns the Request of an operation whose key is optional. A nil key repeats no request.
+func NewRequest(scope string, key *uuid.UUID, body any) Request {
+	return Request{Scope: scope, Key: optional.GetOr(key, uuid.New()), Body: body}
+}
+
+// RunOnce runs create in a transaction. A repeated request runs load instead, with the same resultID.
+func RunOnce[Result any](
+	ctx context.Context, db *gorm.DB, request Request, create, load func(tx *gorm.DB, resultID uuid.UUID) (Result, error),
+) (Result, error) {
+	var result Result
 	err := database.RunTransaction(ctx, db, func(tx *gorm.DB) error {
-		rowID, isReplay, err := ClaimKey(tx, request)
+		resultID, isReplay, err := ClaimKey(tx, request)
 		if err != nil {
 			return err
 		}
 		if isReplay {
-			return tx.Where("id = ?", rowID).Take(&row).Error
+			result, err = load(tx, resultID)
+		} else {
+			result, err = create(tx, resultID)
 		}
-		if row, err = operation(tx, rowID); err != nil {
-			return err
-		}
-		return tx.Create(&row).Error
+		return err
 	})
+	return result, err
+}
+
+// CreateOnce is RunOnce for one row: it inserts the row that build returns, which must have rowID.
+func CreateOnce[Row any](
+	ctx context.Context, db *gorm.DB, request Request, build func(tx *gorm.DB, rowID uuid.UUID) (Row, error),
+) (Row, error) {
+	insertRow := func(tx *gorm.DB, rowID uuid.UUID) (Row, error) {
+		row, err := build(tx, rowID)
+		if err != nil {
+			return row, err
+		}
+		err = tx.Create(&row).Error
+		return row, err
+	}
+	return RunOnce(ctx, db, request, insertRow, loadRow[Row])
+}
+
+func loadRow[Row any](tx *gorm.DB, rowID uuid.UUID) (Row, error) {
+	var row Row
+	err := tx.Where("id = ?", rowID).Take(&row).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return row, apperror.Conflict("already_removed", "This was already added, and has since been removed.")
+	}
 	return row, err
 }

@@ -5,9 +5,9 @@ import {useController, useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useIsOnline} from '../../../api/connectivity';
-import {useUploadImage} from '../../../api/uploads';
 import {Cover} from '../../../components/covers/Cover';
 import {CoverChip} from '../../../components/covers/CoverChip';
+import {useImageUpload} from '../../../components/forms/useImageUpload';
 import {FieldError} from '../../../components/inputs/FieldError';
 import {Icon} from '../../../components/graphics/Icon';
 import {Text} from '../../../components/text/Text';
@@ -17,15 +17,13 @@ import {colors} from '../../../constants/colors';
 import {minTouchSize, spacing} from '../../../constants/layout';
 import {coverPatterns} from '../../../constants/themes';
 import {inputTextStyle, typography} from '../../../constants/typography';
-import {useDevice} from '../../../context/services';
 import type {EventValues} from '../../../navigation/types';
 
 export function CoverEditor() {
   const {t} = useTranslation();
-  const {pickers} = useDevice();
   const isOnline = useIsOnline();
-  const uploadImage = useUploadImage();
   const {control, setValue} = useFormContext<EventValues>();
+  const {chooseImage, isUploading} = useImageUpload(control, setPhoto);
   const title = useController({control, name: 'title'});
   const [themeColor, coverPattern, coverUrl] = useWatch({
     control,
@@ -36,13 +34,6 @@ export function CoverEditor() {
   function setPhoto({id, url}: {id: string; url: string}) {
     setValue('coverImageId', id, {shouldDirty: true});
     setValue('coverUrl', url, {shouldDirty: true});
-  }
-
-  async function choosePhoto() {
-    const file = await pickers.pickImage();
-    if (file) {
-      setPhoto(await uploadImage.mutateAsync(file));
-    }
   }
 
   function showNextPattern() {
@@ -62,13 +53,13 @@ export function CoverEditor() {
         />
       </Touchable>
       <Touchable
-        disabled={!isOnline || uploadImage.isPending}
-        onPress={() => choosePhoto().catch(showErrorToast)}
+        disabled={!isOnline || isUploading}
+        onPress={() => chooseImage().catch(showErrorToast)}
         style={styles.chipButton}>
         <CoverChip
           themeColor={themeColor}
           icon={ImagePlus}
-          label={uploadImage.isPending ? t('events.form.uploading') : photoLabel}
+          label={isUploading ? t('events.form.uploading') : photoLabel}
         />
       </Touchable>
     </>

@@ -3,10 +3,11 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {isActionAllowed} from '../../../api/eventActions';
-import {useChangeEventStatus, useSaveEvent} from '../../../api/events';
+import {eventRequests, useChangeEventStatus} from '../../../api/events';
 import {Button} from '../../../components/buttons/Button';
 import {ButtonRow} from '../../../components/buttons/ButtonRow';
 import {createSubmitHandler} from '../../../components/forms/createSubmitHandler';
+import {useSaveForm} from '../../../components/forms/useSaveForm';
 import {showSuccessToast} from '../../../components/overlays/Toast';
 import type {ScreenProps} from '../../../navigation/types';
 import {EventForm} from './EventForm';
@@ -15,18 +16,15 @@ import {convertToInput, createDefaultValues} from './eventValues';
 export function CreateEventScreen({navigation}: ScreenProps<'CreateEvent'>) {
   const {t} = useTranslation();
   const form = useForm({defaultValues: createDefaultValues()});
-  const saveEvent = useSaveEvent();
+  const saveEvent = useSaveForm(form, {requests: eventRequests, convertToInput});
   const changeStatus = useChangeEventStatus();
-  // A retry after a failed Publish updates this draft and does not create a second one.
-  const [draftId, setDraftId] = useState<string>();
   const [isPublishing, setIsPublishing] = useState(false);
   const {isSubmitting} = form.formState;
 
   function createSaveHandler({shouldPublish}: {shouldPublish: boolean}) {
     return createSubmitHandler(form, async values => {
       setIsPublishing(shouldPublish);
-      const event = await saveEvent.mutateAsync({id: draftId, body: convertToInput(values)});
-      setDraftId(event.id);
+      const event = await saveEvent(values);
       if (shouldPublish && isActionAllowed(event, 'publish')) {
         await changeStatus.mutateAsync({id: event.id, action: 'publish'});
       }

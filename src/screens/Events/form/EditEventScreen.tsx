@@ -3,10 +3,11 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {isActionAllowed} from '../../../api/eventActions';
-import {useEvent, useSaveEvent} from '../../../api/events';
+import {eventRequests, useEvent} from '../../../api/events';
 import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/buttons/Button';
 import {createSubmitHandler} from '../../../components/forms/createSubmitHandler';
+import {useSaveForm} from '../../../components/forms/useSaveForm';
 import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
 import {QueryScreen} from '../../../components/states/QueryScreen';
 import {showSuccessToast} from '../../../components/overlays/Toast';
@@ -34,13 +35,17 @@ function affectsGuests(before: Schemas['Event'], after: Schemas['Event']): boole
 function EventEditor({event}: {event: Schemas['Event']}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const saveEvent = useSaveEvent();
   // `event` can be a cached copy at first. A newer one replaces the fields that have not been edited.
   const form = useForm({values: convertToValues(event), resetOptions: {keepDirtyValues: true}});
+  const saveEvent = useSaveForm(form, {
+    requests: eventRequests,
+    recordId: event.id,
+    convertToInput,
+  });
   const [suggestedMessage, setSuggestedMessage] = useState<string>();
 
   const submitForm = createSubmitHandler(form, async values => {
-    const savedEvent = await saveEvent.mutateAsync({id: event.id, body: convertToInput(values)});
+    const savedEvent = await saveEvent(values);
     showSuccessToast(t('events.form.saved'));
     if (!affectsGuests(event, savedEvent)) {
       navigation.goBack();

@@ -1,8 +1,9 @@
 import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useAddGuest} from '../../../api/guests';
+import {buildGuestRequests} from '../../../api/guests';
 import {FormSheet} from '../../../components/forms/FormSheet';
+import {useSaveForm} from '../../../components/forms/useSaveForm';
 import {showSuccessToast} from '../../../components/overlays/Toast';
 import type {PickedContact} from '../../../device/types';
 import {GuestFields, type GuestValues} from './GuestFields';
@@ -17,7 +18,6 @@ interface AddGuestSheetProps {
 
 export function AddGuestSheet({eventId, contact, onAdded, onClose}: AddGuestSheetProps) {
   const {t} = useTranslation();
-  const addGuest = useAddGuest(eventId);
   const isAdded = useRef(false);
   const form = useForm<GuestValues>({
     defaultValues: {
@@ -30,9 +30,13 @@ export function AddGuestSheet({eventId, contact, onAdded, onClose}: AddGuestShee
       note: '',
     },
   });
+  const addGuest = useSaveForm(form, {
+    requests: buildGuestRequests(eventId),
+    convertToInput: values => values,
+  });
 
   async function submitGuest(values: GuestValues) {
-    const guest = await addGuest.mutateAsync(values);
+    const guest = await addGuest(values);
     isAdded.current = true;
     showSuccessToast(t('guests.added', {name: guest.name}));
   }

@@ -1,10 +1,11 @@
 import Projector from 'lucide-react-native/icons/projector';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useSaveFund} from '../../../api/registry';
+import {buildFundRequests} from '../../../api/registry';
 import type {Schemas} from '../../../api/types';
 import {FormAmountField} from '../../../components/forms/FormAmountField';
 import {FormSheet} from '../../../components/forms/FormSheet';
+import {useSaveForm} from '../../../components/forms/useSaveForm';
 import {FormTextField} from '../../../components/forms/FormTextField';
 import {Icon} from '../../../components/graphics/Icon';
 import {ListRow} from '../../../components/lists/ListRow';
@@ -19,7 +20,6 @@ export function FundSheet({
   onClose,
 }: EntrySheetProps & {fund?: Schemas['Fund']}) {
   const {t} = useTranslation();
-  const saveFund = useSaveFund(eventId, fund?.id);
   const form = useForm({
     defaultValues: {
       title: fund?.title ?? '',
@@ -28,6 +28,11 @@ export function FundSheet({
       isFeatured: fund?.isFeatured ?? false,
     },
   });
+  const saveFund = useSaveForm(form, {
+    requests: buildFundRequests(eventId, fund?.isArchived ? {isArchived: false} : {}),
+    recordId: fund?.id,
+    convertToInput: values => ({...values, goalKobo: requireKobo(values.goalKobo)}),
+  });
   const featuredField = useController({control: form.control, name: 'isFeatured'}).field;
 
   return (
@@ -35,7 +40,7 @@ export function FundSheet({
       title={t(fund ? 'registry.fund.edit' : 'registry.fund.add')}
       form={form}
       {...buildSheetActions(fund, onRemove)}
-      onSubmit={values => saveFund.mutateAsync({...values, goalKobo: requireKobo(values.goalKobo)})}
+      onSubmit={saveFund}
       onClose={onClose}>
       <FormTextField
         control={form.control}

@@ -4,38 +4,26 @@ import {useController, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getErrorMessage} from '../../../api/errors';
-import {useUploadImage} from '../../../api/uploads';
 import {Button} from '../../../components/buttons/Button';
+import {useImageUpload} from '../../../components/forms/useImageUpload';
 import {FieldError} from '../../../components/inputs/FieldError';
 import {TextButton} from '../../../components/buttons/TextButton';
 import {spacing} from '../../../constants/layout';
-import {useDevice} from '../../../context/services';
 import {ItemImage} from '../ItemImage';
 
 /** Uploads a picked photo at once, and keeps its id in the form's `imageId`. */
 export function ItemPhotoField({initialUrl}: {initialUrl?: string}) {
   const {t} = useTranslation();
-  const {pickers} = useDevice();
-  const uploadImage = useUploadImage();
   const [url, setUrl] = useState(initialUrl);
   const {control, setError} = useFormContext<{imageId: string}>();
-  const {field, fieldState} = useController({
-    control,
-    name: 'imageId',
-    rules: {validate: () => !uploadImage.isPending || t('registry.item.uploadPending')},
+  const {field, fieldState} = useController({control, name: 'imageId'});
+  const {chooseImage, isUploading} = useImageUpload(control, image => {
+    setUrl(image.url);
+    field.onChange(image.id);
   });
 
-  async function choosePhoto() {
-    try {
-      const file = await pickers.pickImage();
-      if (file) {
-        const image = await uploadImage.mutateAsync(file);
-        setUrl(image.url);
-        field.onChange(image.id);
-      }
-    } catch (error) {
-      setError('imageId', {message: getErrorMessage(error)});
-    }
+  function choosePhoto() {
+    chooseImage().catch(error => setError('imageId', {message: getErrorMessage(error)}));
   }
 
   function removePhoto() {
@@ -54,7 +42,7 @@ export function ItemPhotoField({initialUrl}: {initialUrl?: string}) {
             variant="tonal"
             size="small"
             requiresNetwork
-            isLoading={uploadImage.isPending}
+            isLoading={isUploading}
             onPress={choosePhoto}
           />
           {url ? (

@@ -1,10 +1,11 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useSaveItem} from '../../../api/registry';
+import {buildItemRequests} from '../../../api/registry';
 import type {Schemas} from '../../../api/types';
 import {FormAmountField} from '../../../components/forms/FormAmountField';
 import {FormQuantityField} from '../../../components/forms/FormQuantityField';
 import {FormSheet} from '../../../components/forms/FormSheet';
+import {useSaveForm} from '../../../components/forms/useSaveForm';
 import {FormTextField} from '../../../components/forms/FormTextField';
 import {formatNaira, requireKobo} from '../../../utils/money';
 import {buildSheetActions, type EntrySheetProps} from './buildSheetActions';
@@ -17,7 +18,6 @@ export function ItemSheet({
   onClose,
 }: EntrySheetProps & {item?: Schemas['RegistryItem']}) {
   const {t} = useTranslation();
-  const saveItem = useSaveItem(eventId, item?.id);
   const form = useForm({
     defaultValues: {
       imageId: item?.imageId ?? '',
@@ -26,19 +26,22 @@ export function ItemSheet({
       quantity: String(item?.quantity ?? 1),
     },
   });
+  const saveItem = useSaveForm(form, {
+    requests: buildItemRequests(eventId, item?.isArchived ? {isArchived: false} : {}),
+    recordId: item?.id,
+    convertToInput: values => ({
+      ...values,
+      priceKobo: requireKobo(values.priceKobo),
+      quantity: Number(values.quantity),
+    }),
+  });
 
   return (
     <FormSheet
       title={t(item ? 'registry.item.edit' : 'registry.item.add')}
       form={form}
       {...buildSheetActions(item, onRemove)}
-      onSubmit={values =>
-        saveItem.mutateAsync({
-          ...values,
-          priceKobo: requireKobo(values.priceKobo),
-          quantity: Number(values.quantity),
-        })
-      }
+      onSubmit={saveItem}
       onClose={onClose}>
       <ItemPhotoField initialUrl={item?.imageUrl} />
       <FormTextField

@@ -1,11 +1,13 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ApiError} from '../../../api/errors';
+import type {RecordRequests} from '../../../api/RecordSaver';
 import {useUpdateSprayConfig} from '../../../api/sprays';
 import type {Schemas} from '../../../api/types';
 import {FieldGrid} from '../../../components/forms/FieldGrid';
 import {FormAmountField} from '../../../components/forms/FormAmountField';
 import {FormSheet} from '../../../components/forms/FormSheet';
+import {useSaveForm} from '../../../components/forms/useSaveForm';
 import {Text} from '../../../components/text/Text';
 import {formatNaira, requireKobo} from '../../../utils/money';
 
@@ -15,6 +17,14 @@ interface AmountValues {
   presets: string[];
   minKobo: string;
   maxKobo: string;
+}
+
+function convertToInput({presets, minKobo, maxKobo}: AmountValues) {
+  return {
+    presetsKobo: presets.filter(preset => preset.trim() !== '').map(requireKobo),
+    minKobo: requireKobo(minKobo),
+    maxKobo: requireKobo(maxKobo),
+  };
 }
 
 export function AmountsSheet({
@@ -34,17 +44,16 @@ export function AmountsSheet({
       maxKobo: formatNaira(config.maxKobo),
     },
   });
+  const requests: RecordRequests<Schemas['SprayConfigChanges'], Schemas['SprayConfig']> = {
+    update: (_api, _id, changes) => updateConfig.mutateAsync(changes),
+  };
+  const saveConfig = useSaveForm(form, {requests, recordId: config.eventId, convertToInput});
 
-  function saveAmounts({presets, minKobo, maxKobo}: AmountValues) {
-    const presetsKobo = presets.filter(preset => preset.trim() !== '').map(requireKobo);
-    if (presetsKobo.length === 0) {
+  function saveAmounts(values: AmountValues) {
+    if (convertToInput(values).presetsKobo.length === 0) {
       throw new ApiError({code: 'invalid_input', message: t('spray.amounts.presetRequired')});
     }
-    return updateConfig.mutateAsync({
-      presetsKobo,
-      minKobo: requireKobo(minKobo),
-      maxKobo: requireKobo(maxKobo),
-    });
+    return saveConfig(values);
   }
 
   return (

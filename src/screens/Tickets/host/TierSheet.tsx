@@ -1,10 +1,11 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useSaveTier} from '../../../api/tickets';
+import {buildTierRequests} from '../../../api/tickets';
 import type {Schemas} from '../../../api/types';
 import {FormAmountField} from '../../../components/forms/FormAmountField';
 import {FormQuantityField} from '../../../components/forms/FormQuantityField';
 import {FormSheet} from '../../../components/forms/FormSheet';
+import {useSaveForm} from '../../../components/forms/useSaveForm';
 import {FormTextField} from '../../../components/forms/FormTextField';
 import {formatNaira, requireKobo} from '../../../utils/money';
 import {SalesWindowFields} from './SalesWindowFields';
@@ -19,7 +20,6 @@ interface TierSheetProps {
 
 export function TierSheet({eventId, tier, onRemove, onClose}: TierSheetProps) {
   const {t} = useTranslation();
-  const saveTier = useSaveTier(eventId, tier?.id);
   const isArchived = tier?.status === 'archived';
   const form = useForm({
     defaultValues: {
@@ -31,21 +31,24 @@ export function TierSheet({eventId, tier, onRemove, onClose}: TierSheetProps) {
       salesEnd: tier?.salesEnd ?? '',
     },
   });
+  const saveTier = useSaveForm(form, {
+    requests: buildTierRequests(eventId, isArchived ? {isArchived: false} : {}),
+    recordId: tier?.id,
+    convertToInput: values => ({
+      ...values,
+      priceKobo: requireKobo(values.priceKobo),
+      quantity: Number(values.quantity),
+      salesStart: values.salesStart || undefined,
+      salesEnd: values.salesEnd || undefined,
+    }),
+  });
 
   return (
     <FormSheet
       title={t(tier ? 'tickets.tier.edit' : 'tickets.tier.add')}
       form={form}
       submitLabel={t(isArchived ? 'tickets.tier.restore' : 'common.save')}
-      onSubmit={values =>
-        saveTier.mutateAsync({
-          ...values,
-          priceKobo: requireKobo(values.priceKobo),
-          quantity: Number(values.quantity),
-          salesStart: values.salesStart || undefined,
-          salesEnd: values.salesEnd || undefined,
-        })
-      }
+      onSubmit={saveTier}
       secondaryAction={
         tier && !isArchived
           ? {
