@@ -17,7 +17,13 @@ export function buildWallet(overrides = {}) {
     refundedKobo: 0,
     paidOutKobo: 2_000_00,
     unfundedRefundKobo: 0,
+    toppedUpKobo: 0,
+    failedRefundKobo: 0,
+    openDisputeKobo: 0,
+    shortfallKobo: 0,
     minPayoutKobo: 1_000_00,
+    canClose: false,
+    isClosed: false,
     bankAccount,
     ...overrides,
   };

@@ -668,6 +668,21 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/SendInvitationsResult'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/owed-refunds:
+    get:
+      operationId: listOwedRefunds
+      summary: List the refunds that have failed or await funds
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of refunds, oldest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/OwedRefundPage'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/publish:
     post:
       operationId: publishEvent
@@ -680,6 +695,18 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Event'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/refunds/{refundId}/retry:
+    post:
+      operationId: retryRefund
+      summary: Send a failed refund again
+      description: Returns 409 with `refund_not_failed` or `dispute_open`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: refundId, in: path, required: true, schema: {type: string, format: uuid}}
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '204': {description: The refund is `requested` again.}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/registry:
     get:
@@ -1069,6 +1096,20 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Ticket'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/tickets/{ticketId}/refund-preview:
+    get:
+      operationId: previewTicketRefund
+      summary: Show what refunding a ticket would do to the wallet
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: ticketId, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: The consequences.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/RefundPreview'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/vendors:
     get:
       operationId: listVendors
@@ -1184,6 +1225,22 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Wallet'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/wallet/close:
+    post:
+      operationId: closeWallet
+      summary: End the gifting of an event that is over, and pay out its whole balance
+      description: >-
+        It has no minimum, and can be repeated when money comes back. Returns 409 with `event_not_over`, `funds_pending`, `refunds_owed`, `wallet_empty`, `negative_wallet` or `bank_account_required`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '201':
+          description: The payout.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Payout'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/wallet/gift-list:
     get:
       operationId: exportGiftList
@@ -1209,6 +1266,21 @@ paths:
           content:
             text/csv:
               schema: {type: string}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/wallet/top-ups:
+    post:
+      operationId: startTopUp
+      summary: Start a checkout that pays the wallet's shortfall
+      description: It charges the wallet's `topUpPriceKobo`. Returns 409 with `no_shortfall`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '201':
+          description: The checkout.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Checkout'}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/wallet/transactions:
     get:
@@ -1853,14 +1925,23 @@ components:
         changedCount: {type: integer}
     CancellationPreview:
       type: object
-      required: [reachableGuestCount, unreachableGuestCount, ticketCount, ticketRefundKobo, walletDebitKobo, shortfallKobo, giftKobo]
+      required:
+        - reachableGuestCount
+        - unreachableGuestCount
+        - ticketCount
+        - ticketRefundKobo
+        - walletDebitKobo
+        - unfundedDebitKobo
+        - shortfallKobo
+        - giftKobo
       properties:
         reachableGuestCount: {type: integer, description: Guests who might come and have a phone number or an email address.}
         unreachableGuestCount: {type: integer}
         ticketCount: {type: integer}
         ticketRefundKobo: {type: integer, format: int64, description: What the buyers get back.}
         walletDebitKobo: {type: integer, format: int64, description: What the refunds take from the wallet.}
-        shortfallKobo: {type: integer, format: int64, description: The part of walletDebitKobo that the wallet lacks.}
+        unfundedDebitKobo: {type: integer, format: int64, description: What earlier refunds that await funds will also take.}
+        shortfallKobo: {type: integer, format: int64, description: The part of both debits that the wallet lacks.}
         giftKobo: {type: integer, format: int64, description: 'The gross of the gifts, which stay with the host.'}
     Checkout:
       type: object
@@ -2015,6 +2096,7 @@ components:
         - scan
         - record_scans
         - count_no_shows
+        - close_wallet
     EventInput:
       type: object
       description: Creating an event requires `title`, `type`, `startAt` and `endAt`.
@@ -2403,6 +2485,21 @@ components:
         noteKobo: {type: integer, format: int64, description: 'The amount divided by `noteCount`, rounded down.'}
         thrownCount: {type: integer}
         publicSlug: {type: string, description: Absent when the host has replaced the link that this payer used.}
+    OwedRefund:
+      type: object
+      required: [id, payerName, amountKobo, status, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        payerName: {type: string, description: Empty for an anonymous giver.}
+        amountKobo: {type: integer, format: int64}
+        status: {$ref: '#/components/schemas/RefundStatus'}
+        createdAt: {type: string, format: date-time}
+    OwedRefundPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/OwedRefund'}}
+        nextCursor: {type: string, nullable: true}
     Payment:
       type: object
       required: [id, status, amountKobo, kind, eventTitle, providerRef, receiptUrl, isInProgress, refunds, createdAt]
@@ -2414,13 +2511,15 @@ components:
         eventTitle: {type: string}
         providerRef: {type: string}
         receiptUrl: {type: string, description: The permanent status page.}
+        originUrl: {type: string, description: The guest page on which a new payment can be started.}
         isInProgress: {type: boolean, description: 'The payer has begun to pay, for example by bank transfer.'}
         declineReason: {type: string}
         refusalReason: {$ref: '#/components/schemas/RefusalReason'}
+        returnReason: {$ref: '#/components/schemas/ReturnReason'}
         refunds: {type: array, items: {$ref: '#/components/schemas/PaymentRefund'}}
         createdAt: {type: string, format: date-time}
         completedAt: {type: string, format: date-time}
-    PaymentKind: {type: string, enum: [spray, contribution, registry, ticket]}
+    PaymentKind: {type: string, enum: [spray, contribution, registry, ticket, top_up]}
     PaymentRefund:
       type: object
       required: [amountKobo, status]
@@ -2480,6 +2579,12 @@ components:
         hostName: {type: string}
         pageUrl: {type: string}
         links: {$ref: '#/components/schemas/EventLinks'}
+    RefundPreview:
+      type: object
+      required: [walletDebitKobo, shortfallKobo]
+      properties:
+        walletDebitKobo: {type: integer, format: int64, description: What the refund takes from the wallet.}
+        shortfallKobo: {type: integer, format: int64, description: The wallet's shortfall after the refund.}
     RefundStatus: {type: string, enum: [awaiting_funds, requested, processing, needs_attention, processed, failed]}
     RefusalReason:
       type: string
@@ -2587,6 +2692,10 @@ components:
           enum: [event_draft, event_published, event_live, end_time_passed, event_ended, event_cancelled, spraying_paused]
         reason: {type: string, description: 'A sentence for the user, without its full stop.'}
         isTemporary: {type: boolean, description: Whether the host can lift it by publishing or resuming.}
+    ReturnReason:
+      type: string
+      enum: [transfer_rejected, charge_reversed]
+      description: How Paystack sent back the money of a failed payment. Its checkout can still be paid after `transfer_rejected`.
     Role: {type: string, enum: [host, co_host, checker, vendor_manager, guest, visitor]}
     Rsvp: {title: The reply, type: string, enum: [invited, pending_request, accepted, declined, rejected]}
     ScanBatch:
@@ -2868,12 +2977,13 @@ components:
       x-enum-varnames: [Indigo, Wine, Emerald, Rust, Plum, Teal, Rose, Bronze]
     Ticket:
       type: object
-      required: [id, tierId, guestId, status, priceKobo, holderName, buyerName, createdAt]
+      required: [id, tierId, guestId, status, isDisputed, priceKobo, holderName, buyerName, createdAt]
       properties:
         id: {type: string, format: uuid}
         tierId: {type: string, format: uuid}
         guestId: {type: string, format: uuid}
         status: {$ref: '#/components/schemas/TicketStatus'}
+        isDisputed: {type: boolean, description: 'The status is `refunded` for now, and `valid` again if the dispute is won.'}
         refundStatus: {$ref: '#/components/schemas/RefundStatus'}
         priceKobo: {type: integer, format: int64}
         holderName: {type: string}
@@ -2924,12 +3034,13 @@ components:
         nextCursor: {type: string, nullable: true}
     TicketPass:
       type: object
-      required: [ticketId, guestId, holderName, status, inviteUrl]
+      required: [ticketId, guestId, holderName, status, isDisputed, inviteUrl]
       properties:
         ticketId: {type: string, format: uuid}
         guestId: {type: string, format: uuid}
         holderName: {type: string}
         status: {$ref: '#/components/schemas/TicketStatus'}
+        isDisputed: {type: boolean, description: 'The status is `refunded` for now, and `valid` again if the dispute is won.'}
         refundStatus: {$ref: '#/components/schemas/RefundStatus'}
         passCode: {type: string, description: Absent once the pass is revoked.}
         inviteUrl: {type: string, description: The page of this pass alone.}
@@ -3023,7 +3134,7 @@ components:
     TransactionKind:
       type: string
       enum: [credit, fee_correction, refund, refund_reversal, dispute, dispute_reversal, payout, payout_reversal]
-    TransactionSource: {type: string, enum: [spray, contribution, registry, ticket]}
+    TransactionSource: {type: string, enum: [spray, contribution, registry, ticket, top_up]}
     UploadedImage:
       type: object
       required: [id, url]
@@ -3089,31 +3200,44 @@ components:
     Visibility: {type: string, enum: [public, private]}
     Wallet:
       type: object
-      description: collectedKobo − feeKobo − refundedKobo − paidOutKobo = pendingKobo + availableKobo.
+      description: collectedKobo + toppedUpKobo − feeKobo − refundedKobo − paidOutKobo = pendingKobo + availableKobo.
       required:
         - eventId
         - availableKobo
         - pendingKobo
         - collectedKobo
+        - toppedUpKobo
         - feeKobo
         - providerFeeKobo
         - platformFeeKobo
         - refundedKobo
         - paidOutKobo
         - unfundedRefundKobo
+        - failedRefundKobo
+        - openDisputeKobo
+        - shortfallKobo
         - minPayoutKobo
+        - canClose
+        - isClosed
       properties:
         eventId: {type: string, format: uuid}
         availableKobo: {type: integer, format: int64, description: A refund or dispute can make it negative.}
         pendingKobo: {type: integer, format: int64}
-        collectedKobo: {type: integer, format: int64, description: 'The gross of every payment, refunded or not.'}
+        collectedKobo: {type: integer, format: int64, description: 'The gross of every payment by a guest, refunded or not.'}
+        toppedUpKobo: {type: integer, format: int64, description: The gross of the hosts' top-ups.}
         feeKobo: {type: integer, format: int64}
         providerFeeKobo: {type: integer, format: int64}
         platformFeeKobo: {type: integer, format: int64}
         refundedKobo: {type: integer, format: int64, description: The net of refunds and disputes.}
         paidOutKobo: {type: integer, format: int64, description: Every payout that has not failed.}
         unfundedRefundKobo: {type: integer, format: int64, description: What buyers are owed in refunds that await funds.}
+        failedRefundKobo: {type: integer, format: int64, description: 'What payers are owed in failed refunds, which stay debited.'}
+        openDisputeKobo: {type: integer, format: int64, description: 'What payers claim in open disputes, which are debited.'}
+        shortfallKobo: {type: integer, format: int64, description: What the wallet lacks to pay its refunds and not be negative.}
+        topUpPriceKobo: {type: integer, format: int64, description: The shortfall plus Paystack's fee. Absent without a shortfall.}
         minPayoutKobo: {type: integer, format: int64}
+        canClose: {type: boolean, description: 'The event is over, money is available, and nothing is pending or owed.'}
+        isClosed: {type: boolean}
         expectedSettlementAt:
           type: string
           format: date-time

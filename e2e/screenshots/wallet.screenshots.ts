@@ -103,6 +103,8 @@ test('a co-host’s view of a large, overdrawn wallet', async ({page}) => {
     paidOutKobo: nineDigitKobo,
     refundedKobo: nineDigitKobo,
     unfundedRefundKobo: 25_000_00,
+    shortfallKobo: nineDigitKobo,
+    topUpPriceKobo: nineDigitKobo,
   };
   await page.route(/\/wallet$/, route => route.fulfill({json}));
 

@@ -1,6 +1,7 @@
 const buttonNames = {
   success: /^Pay ₦/,
   transfer: 'Send a delayed transfer',
+  'wrong-amount': 'Transfer the wrong amount',
   decline: 'Decline the card',
   cancel: 'Cancel payment',
 };

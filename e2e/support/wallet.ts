@@ -17,3 +17,6 @@ export function addBankAccount(host, event, accountNumber = '0123454821') {
 
 /** The fake Paystack reverses every transfer to this account. */
 export const reversingAccountNumber = '9999999999';
+
+/** The fake Paystack fails the first refund of each payment by this payer. */
+export const failingRefundEmail = 'refund-fails@example.com';

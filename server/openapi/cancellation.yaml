@@ -29,12 +29,21 @@ components:
   schemas:
     CancellationPreview:
       type: object
-      required: [reachableGuestCount, unreachableGuestCount, ticketCount, ticketRefundKobo, walletDebitKobo, shortfallKobo, giftKobo]
+      required:
+        - reachableGuestCount
+        - unreachableGuestCount
+        - ticketCount
+        - ticketRefundKobo
+        - walletDebitKobo
+        - unfundedDebitKobo
+        - shortfallKobo
+        - giftKobo
       properties:
         reachableGuestCount: { type: integer, description: Guests who might come and have a phone number or an email address. }
         unreachableGuestCount: { type: integer }
         ticketCount: { type: integer }
         ticketRefundKobo: { type: integer, format: int64, description: What the buyers get back. }
         walletDebitKobo: { type: integer, format: int64, description: What the refunds take from the wallet. }
-        shortfallKobo: { type: integer, format: int64, description: The part of walletDebitKobo that the wallet lacks. }
+        unfundedDebitKobo: { type: integer, format: int64, description: What earlier refunds that await funds will also take. }
+        shortfallKobo: { type: integer, format: int64, description: The part of both debits that the wallet lacks. }
         giftKobo: { type: integer, format: int64, description: 'The gross of the gifts, which stay with the host.' }

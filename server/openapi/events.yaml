@@ -126,6 +126,7 @@ components:
         - scan
         - record_scans
         - count_no_shows
+        - close_wallet
     Restriction:
       type: object
       description: Why an action is refused now.

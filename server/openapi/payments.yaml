@@ -14,6 +14,48 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Payment' }
         default: { $ref: '#/components/responses/Error' }
+  /events/{id}/owed-refunds:
+    get:
+      operationId: listOwedRefunds
+      summary: List the refunds that have failed or await funds
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of refunds, oldest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OwedRefundPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/refunds/{refundId}/retry:
+    post:
+      operationId: retryRefund
+      summary: Send a failed refund again
+      description: Returns 409 with `refund_not_failed` or `dispute_open`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: refundId, in: path, required: true, schema: { type: string, format: uuid } }
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '204': { description: The refund is `requested` again. }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/wallet/top-ups:
+    post:
+      operationId: startTopUp
+      summary: Start a checkout that pays the wallet's shortfall
+      description: It charges the wallet's `topUpPriceKobo`. Returns 409 with `no_shortfall`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '201':
+          description: The checkout.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Checkout' }
+        default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
     Checkout:
@@ -22,12 +64,16 @@ components:
       properties:
         paymentId: { type: string, format: uuid }
         checkoutUrl: { type: string }
-    PaymentKind: { type: string, enum: [spray, contribution, registry, ticket] }
+    PaymentKind: { type: string, enum: [spray, contribution, registry, ticket, top_up] }
     PaymentStatus: { type: string, enum: [pending, succeeded, failed], description: A failed payment can still succeed. }
     RefusalReason:
       type: string
       enum: [sold_out, event_cancelled, event_ended, host_deleted, not_approved]
       description: Why a succeeded payment bought nothing and is being refunded.
+    ReturnReason:
+      type: string
+      enum: [transfer_rejected, charge_reversed]
+      description: How Paystack sent back the money of a failed payment. Its checkout can still be paid after `transfer_rejected`.
     RefundStatus: { type: string, enum: [awaiting_funds, requested, processing, needs_attention, processed, failed] }
     PaymentRefund:
       type: object
@@ -35,6 +81,21 @@ components:
       properties:
         amountKobo: { type: integer, format: int64 }
         status: { $ref: '#/components/schemas/RefundStatus' }
+    OwedRefund:
+      type: object
+      required: [id, payerName, amountKobo, status, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        payerName: { type: string, description: Empty for an anonymous giver. }
+        amountKobo: { type: integer, format: int64 }
+        status: { $ref: '#/components/schemas/RefundStatus' }
+        createdAt: { type: string, format: date-time }
+    OwedRefundPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/OwedRefund' } }
+        nextCursor: { type: string, nullable: true }
     Payment:
       type: object
       required: [id, status, amountKobo, kind, eventTitle, providerRef, receiptUrl, isInProgress, refunds, createdAt]
@@ -46,9 +107,11 @@ components:
         eventTitle: { type: string }
         providerRef: { type: string }
         receiptUrl: { type: string, description: The permanent status page. }
+        originUrl: { type: string, description: The guest page on which a new payment can be started. }
         isInProgress: { type: boolean, description: 'The payer has begun to pay, for example by bank transfer.' }
         declineReason: { type: string }
         refusalReason: { $ref: '#/components/schemas/RefusalReason' }
+        returnReason: { $ref: '#/components/schemas/ReturnReason' }
         refunds: { type: array, items: { $ref: '#/components/schemas/PaymentRefund' } }
         createdAt: { type: string, format: date-time }
         completedAt: { type: string, format: date-time }

@@ -65,6 +65,23 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Payout' }
         default: { $ref: '#/components/responses/Error' }
+  /events/{id}/wallet/close:
+    post:
+      operationId: closeWallet
+      summary: End the gifting of an event that is over, and pay out its whole balance
+      description: >-
+        It has no minimum, and can be repeated when money comes back. Returns 409 with `event_not_over`, `funds_pending`,
+        `refunds_owed`, `wallet_empty`, `negative_wallet` or `bank_account_required`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '201':
+          description: The payout.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Payout' }
+        default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
     Bank:

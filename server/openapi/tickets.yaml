@@ -76,6 +76,20 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/TicketPage' }
         default: { $ref: '#/components/responses/Error' }
+  /events/{id}/tickets/{ticketId}/refund-preview:
+    get:
+      operationId: previewTicketRefund
+      summary: Show what refunding a ticket would do to the wallet
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: ticketId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The consequences.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RefundPreview' }
+        default: { $ref: '#/components/responses/Error' }
   /events/{id}/tickets/{ticketId}/refund:
     post:
       operationId: refundTicket
@@ -225,12 +239,13 @@ components:
     TicketStatus: { type: string, enum: [valid, refunded] }
     Ticket:
       type: object
-      required: [id, tierId, guestId, status, priceKobo, holderName, buyerName, createdAt]
+      required: [id, tierId, guestId, status, isDisputed, priceKobo, holderName, buyerName, createdAt]
       properties:
         id: { type: string, format: uuid }
         tierId: { type: string, format: uuid }
         guestId: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/TicketStatus' }
+        isDisputed: { type: boolean, description: 'The status is `refunded` for now, and `valid` again if the dispute is won.' }
         refundStatus: { $ref: '#/components/schemas/RefundStatus' }
         priceKobo: { type: integer, format: int64 }
         holderName: { type: string }
@@ -239,6 +254,12 @@ components:
         buyerEmail: { type: string }
         checkedInAt: { type: string, format: date-time }
         createdAt: { type: string, format: date-time }
+    RefundPreview:
+      type: object
+      required: [walletDebitKobo, shortfallKobo]
+      properties:
+        walletDebitKobo: { type: integer, format: int64, description: What the refund takes from the wallet. }
+        shortfallKobo: { type: integer, format: int64, description: The wallet's shortfall after the refund. }
     TicketPage:
       type: object
       required: [items, nextCursor]
@@ -271,12 +292,13 @@ components:
           items: { title: A name, type: string, maxLength: 100 }
     TicketPass:
       type: object
-      required: [ticketId, guestId, holderName, status, inviteUrl]
+      required: [ticketId, guestId, holderName, status, isDisputed, inviteUrl]
       properties:
         ticketId: { type: string, format: uuid }
         guestId: { type: string, format: uuid }
         holderName: { type: string }
         status: { $ref: '#/components/schemas/TicketStatus' }
+        isDisputed: { type: boolean, description: 'The status is `refunded` for now, and `valid` again if the dispute is won.' }
         refundStatus: { $ref: '#/components/schemas/RefundStatus' }
         passCode: { type: string, description: Absent once the pass is revoked. }
         inviteUrl: { type: string, description: The page of this pass alone. }

@@ -45,38 +45,51 @@ components:
   schemas:
     Wallet:
       type: object
-      description: collectedKobo − feeKobo − refundedKobo − paidOutKobo = pendingKobo + availableKobo.
+      description: collectedKobo + toppedUpKobo − feeKobo − refundedKobo − paidOutKobo = pendingKobo + availableKobo.
       required:
         - eventId
         - availableKobo
         - pendingKobo
         - collectedKobo
+        - toppedUpKobo
         - feeKobo
         - providerFeeKobo
         - platformFeeKobo
         - refundedKobo
         - paidOutKobo
         - unfundedRefundKobo
+        - failedRefundKobo
+        - openDisputeKobo
+        - shortfallKobo
         - minPayoutKobo
+        - canClose
+        - isClosed
       properties:
         eventId: { type: string, format: uuid }
         availableKobo: { type: integer, format: int64, description: A refund or dispute can make it negative. }
         pendingKobo: { type: integer, format: int64 }
-        collectedKobo: { type: integer, format: int64, description: 'The gross of every payment, refunded or not.' }
+        collectedKobo: { type: integer, format: int64, description: 'The gross of every payment by a guest, refunded or not.' }
+        toppedUpKobo: { type: integer, format: int64, description: The gross of the hosts' top-ups. }
         feeKobo: { type: integer, format: int64 }
         providerFeeKobo: { type: integer, format: int64 }
         platformFeeKobo: { type: integer, format: int64 }
         refundedKobo: { type: integer, format: int64, description: The net of refunds and disputes. }
         paidOutKobo: { type: integer, format: int64, description: Every payout that has not failed. }
         unfundedRefundKobo: { type: integer, format: int64, description: What buyers are owed in refunds that await funds. }
+        failedRefundKobo: { type: integer, format: int64, description: 'What payers are owed in failed refunds, which stay debited.' }
+        openDisputeKobo: { type: integer, format: int64, description: 'What payers claim in open disputes, which are debited.' }
+        shortfallKobo: { type: integer, format: int64, description: What the wallet lacks to pay its refunds and not be negative. }
+        topUpPriceKobo: { type: integer, format: int64, description: The shortfall plus Paystack's fee. Absent without a shortfall. }
         minPayoutKobo: { type: integer, format: int64 }
+        canClose: { type: boolean, description: 'The event is over, money is available, and nothing is pending or owed.' }
+        isClosed: { type: boolean }
         expectedSettlementAt:
           type: string
           format: date-time
           description: The day by which pending money usually settles. Absent when nothing is pending or that day has passed.
         bankAccount: { $ref: '#/components/schemas/BankAccount' }
     TransactionFilter: { title: The filter, type: string, enum: [spray, contribution, registry, ticket, refund, payout] }
-    TransactionSource: { type: string, enum: [spray, contribution, registry, ticket] }
+    TransactionSource: { type: string, enum: [spray, contribution, registry, ticket, top_up] }
     TransactionKind:
       type: string
       enum: [credit, fee_correction, refund, refund_reversal, dispute, dispute_reversal, payout, payout_reversal]

@@ -28,6 +28,7 @@ const storedPaths: (keyof typeof responseValidators)[] = [
   '/events/{id}/vendors',
   '/events/{id}/vendors/totals',
   '/events/{id}/wallet',
+  '/events/{id}/owed-refunds',
   '/events/{id}/wallet/transactions',
   '/help-links',
   '/invitations',

@@ -87,6 +87,7 @@ export type StackRoutes = {
 
   Wallet: {eventId: string};
   Transactions: {eventId: string};
+  OwedRefunds: {eventId: string};
   BankAccount: {eventId: string};
   CancelEvent: {eventId: string};
 };

@@ -50,6 +50,7 @@
     <form method="post">
       <button name="outcome" value="success">Pay {{formatNaira .AmountKobo}}</button>
       <button name="outcome" value="transfer">Send a delayed transfer</button>
+      <button name="outcome" value="wrong-amount">Transfer the wrong amount</button>
       <button name="outcome" value="decline">Decline the card</button>
       <button name="outcome" value="cancel">Cancel payment</button>
     </form>

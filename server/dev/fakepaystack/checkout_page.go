@@ -55,6 +55,8 @@ func (s *Server) submitCheckout(writer http.ResponseWriter, request *http.Reques
 	case "transfer":
 		logCheckoutError(s.StartBankTransfer(reference))
 		s.runLater(transferDelay, func() { logCheckoutError(s.PayCheckout(reference)) })
+	case "wrong-amount":
+		logCheckoutError(s.RejectBankTransfer(reference))
 	case "decline":
 		// Like Paystack, the page shows the decline and lets the payer try again.
 		logCheckoutError(s.DeclineCheckout(reference))

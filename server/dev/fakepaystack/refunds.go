@@ -15,6 +15,9 @@ const (
 	RouteListRefunds  = "GET /refund"
 )
 
+// FailingRefundEmail is the payer whose first refund of each payment fails under ProcessRefundsAfter.
+const FailingRefundEmail = "refund-fails@example.com"
+
 // Refund is a refund as the fake stores it.
 type Refund struct {
 	ID         int64
@@ -108,6 +111,8 @@ func (s *Server) addRefund(transaction *Transaction, reference string, amountKob
 func (s *Server) registerRefundRoutes() {
 	s.registerAPIRoute(RouteCreateRefund, s.createRefund)
 	s.registerAPIRoute(RouteListRefunds, s.listRefunds)
+	s.registerAPIRoute(RouteGetDispute, s.getDispute)
+	s.registerAPIRoute(RouteGetTransaction, s.getTransactionByID)
 }
 
 func (s *Server) createRefund(request *http.Request) response {
@@ -127,17 +132,28 @@ func (s *Server) createRefund(request *http.Request) response {
 		return buildError(http.StatusConflict, "", "A refund with this reference already exists")
 	case transaction.sumRefunds()+input.Amount > transaction.AmountKobo:
 		return buildError(http.StatusBadRequest, "invalid_amount", "Refund amount cannot be greater than transaction amount")
+	case s.wallet.balanceKobo < input.Amount && s.isSettled(transaction):
+		return buildError(http.StatusBadRequest, "unknown", "Insufficient balance to process refund")
 	}
 	data := s.addRefund(transaction, input.Reference, input.Amount).toJSON()
 	data["transaction"] = transaction.toJSON()
 	if s.refundDelay > 0 {
+		status := "processed"
+		if transaction.Email == FailingRefundEmail && len(transaction.refunds) == 1 {
+			status = "failed"
+		}
 		// Without the webhook, the server's sweep still finds the result.
-		s.runLater(s.refundDelay, func() { _ = s.FinishRefunds(input.Transaction, "processed") })
+		s.runLater(s.refundDelay, func() { _ = s.FinishRefunds(input.Transaction, status) })
 	}
 	return buildSuccess("Refund has been queued for processing", data)
 }
 
-// ProcessRefundsAfter makes each requested refund succeed by itself. Tests call FinishRefunds instead.
+// isSettled reports whether the charge has left the pending payout, so that its refund draws on the balance of SetBalance.
+func (s *Server) isSettled(transaction *Transaction) bool {
+	return slices.Contains(s.paidTransactions[:s.wallet.settledCount], transaction)
+}
+
+// ProcessRefundsAfter makes each requested refund end by itself. Tests call FinishRefunds instead.
 func (s *Server) ProcessRefundsAfter(delay time.Duration) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()

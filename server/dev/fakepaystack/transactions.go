@@ -41,8 +41,8 @@ type Transaction struct {
 	// Domain replaces "test" when it is set.
 	Domain string
 
-	refunds   []*Refund
-	disputeID int64
+	refunds []*Refund
+	dispute dispute
 }
 
 func (t *Transaction) toJSON() JSON {

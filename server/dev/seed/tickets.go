@@ -4,6 +4,7 @@ import (
 	"fmt"
 
 	"ariya/dev/apiclient"
+	"ariya/dev/fakepaystack"
 	"ariya/internal/api"
 )
 
@@ -42,7 +43,13 @@ func (s *seeder) seedTickets() {
 
 	fair := s.publicEvents[0]
 	s.organizer.CreateTicketTier(fair, apiclient.JSON{"name": "Day visitor", "description": "The market and the dye pits", "priceKobo": 0, "quantity": 500})
-	s.organizer.CreateTicketTier(fair, apiclient.JSON{"name": "Dyeing workshop", "description": "Dye a wrapper and take it home", "priceKobo": 12_000_00, "quantity": 40})
+	workshop := s.organizer.CreateTicketTier(fair, apiclient.JSON{
+		"name": "Dyeing workshop", "description": "Dye a wrapper and take it home", "priceKobo": 12_000_00, "quantity": 40,
+	})
+
+	// This refund fails, so the organizer's wallet has one to send again.
+	s.payForPurchase(s.organizer.PostTicketOrder(workshop, apiclient.JSON{"buyerPhone": "", "payerEmail": fakepaystack.FailingRefundEmail}))
+	s.organizer.PostTicketRefund(fair, s.organizer.ListTickets(workshop)[0]).RequireSuccess()
 }
 
 // buildSampleOrder returns the order of a family that shares a surname.

@@ -25,6 +25,7 @@ func registerHooks(r *resources, s *services) {
 		api.PaymentKindContribution: s.gifts,
 		api.PaymentKindRegistry:     s.registry,
 		api.PaymentKindTicket:       s.tickets,
+		api.PaymentKindTopUp:        payments.TopUpFulfiller{Service: s.payments},
 	}
 	r.broker.Subscribe(s.boardHub.HandleNotification)
 }

@@ -19,7 +19,7 @@ var eventOperations = []struct {
 	allowedRoles []api.Role
 	operationIDs []string
 }{
-	{[]api.Role{api.RoleHost}, []string{"RequestPayout", "SetBankAccount", "ResolveBankAccount"}},
+	{[]api.Role{api.RoleHost}, []string{"RequestPayout", "CloseWallet", "SetBankAccount", "ResolveBankAccount"}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost}, []string{
 		"UpdateEvent", "PublishEvent", "StartEvent", "EndEvent", "PreviewCancellation", "CancelEvent",
 		"ListStaff", "AddStaff", "UpdateStaff", "RemoveStaff",
@@ -33,6 +33,7 @@ var eventOperations = []struct {
 		"CreateRegistryItem", "UpdateRegistryItem", "RemoveRegistryItem",
 		"CreateVendor", "UpdateVendor", "RemoveVendor",
 		"GetWallet", "ListTransactions", "ExportStatement", "ExportGiftList",
+		"PreviewTicketRefund", "ListOwedRefunds", "RetryRefund", "StartTopUp",
 		"GetDashboard", "GetCommandCenter", "GetAnalytics",
 	}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleChecker}, []string{"GetScannerList", "SyncCheckIns"}},

@@ -13,6 +13,7 @@ import (
 	"ariya/dev/fakepaystack"
 	"ariya/dev/testserver"
 	"ariya/internal/api"
+	"ariya/internal/gifting/gifts"
 )
 
 const format1SchemaVersion = 13
@@ -79,6 +80,12 @@ func (f upgradeFixture) repeatRead(read recordedRead) any {
 func (f upgradeFixture) deliverWebhook(name string) {
 	require.Contains(f.t, f.Webhooks, name)
 	require.NoError(f.t, f.Paystack.DeliverWebhooks(f.Webhooks[name]))
+}
+
+func (f upgradeFixture) sumGifts() int64 {
+	totals, err := gifts.GetTotals(f.DB, f.Event.ID)
+	require.NoError(f.t, err)
+	return totals.SumAll().Kobo
 }
 
 // removeAddedFields deletes the fields of the decoded JSON value actual that recorded does not have.

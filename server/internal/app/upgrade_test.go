@@ -94,6 +94,7 @@ func TestFormat1TicketCanBeRefunded(t *testing.T) {
 	t.Parallel()
 	const ticketNetKobo = 4_775_00
 	f := startFromFormat1(t)
+	f.RunSweeps() // Debits the refund that had failed.
 	require.NoError(t, f.Paystack.RestoreTransactions(f.DB))
 	expectedKobo := f.Host.GetWallet(f.Event).RefundedKobo + ticketNetKobo
 
@@ -107,9 +108,11 @@ func TestFormat1OpenDisputeReturnsItsDebitWhenWon(t *testing.T) {
 	t.Parallel()
 	const disputedNetKobo = 3_760_00
 	f := startFromFormat1(t)
+	require.NoError(t, f.Paystack.RestoreTransactions(f.DB))
 	expectedKobo := f.Host.GetWallet(f.Event).PendingKobo + disputedNetKobo
 
-	f.deliverWebhook("openDisputeWon")
+	charge := f.Webhooks["openDisputeWon"].Data["transaction"].(map[string]any)
+	require.NoError(t, f.Paystack.ResolveDispute(charge["reference"].(string), 0))
 
 	assert.Equal(t, expectedKobo, f.Host.GetWallet(f.Event).PendingKobo)
 }
@@ -118,11 +121,34 @@ func TestFormat1OpenDisputeReturnsItsDebitWhenWon(t *testing.T) {
 func TestFormat1PartlyLostDisputeIsNotBookedAgain(t *testing.T) {
 	t.Parallel()
 	f := startFromFormat1(t)
+	require.NoError(t, f.Paystack.RestoreTransactions(f.DB))
 	expected := f.Host.GetWallet(f.Event)
 
 	f.deliverWebhook("disputePartlyLost")
 
 	assert.Equal(t, expected, f.Host.GetWallet(f.Event))
+}
+
+func TestFormat1FailedRefundIsDebitedAgain(t *testing.T) {
+	t.Parallel()
+	f := startFromFormat1(t)
+	require.NoError(t, f.Paystack.RestoreTransactions(f.DB))
+	expectedKobo := f.Host.GetWallet(f.Event).RefundedKobo + 4_725_00
+
+	f.RunSweeps()
+
+	assert.Equal(t, expectedKobo, f.Host.GetWallet(f.Event).RefundedKobo)
+}
+
+func TestFormat1GiftOfAWonDisputeIsRestored(t *testing.T) {
+	t.Parallel()
+	f := startFromFormat1(t)
+	require.NoError(t, f.Paystack.RestoreTransactions(f.DB))
+	expectedKobo := f.sumGifts() + 4_000_00
+
+	f.RunSweeps()
+
+	assert.Equal(t, expectedKobo, f.sumGifts())
 }
 
 func TestFormat1PayoutInProgressCompletes(t *testing.T) {

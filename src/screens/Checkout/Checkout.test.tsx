@@ -275,3 +275,27 @@ describe('after a restart', () => {
     expect(screen.queryByRole('button', {name: 'View payment'})).toBeNull();
   });
 });
+
+describe('a returned transfer', () => {
+  test('can be paid again on the same page', async () => {
+    await renderCheckout({status: 'failed', returnReason: 'transfer_rejected'});
+    await navigateWebView(cancelUrl);
+    await screen.findByText('Your transfer was returned');
+
+    await pressButton('Pay again');
+
+    expect(screen.getByTestId('web-view')).toBeOnTheScreen();
+  });
+
+  test('leads to a new payment when its charge was reversed', async () => {
+    const originUrl = `${apiUrl}/s/abc`;
+    mockPayment({status: 'failed', returnReason: 'charge_reversed', originUrl});
+    const rendered = await renderScreen(screens, 'Checkout', {paymentId, checkoutUrl});
+    await restartAtHome(rendered);
+    await pressButton('View payment');
+
+    await pressButton('Pay again');
+
+    expect(rendered.device.sharing.openUrl).toHaveBeenCalledWith(originUrl);
+  });
+});

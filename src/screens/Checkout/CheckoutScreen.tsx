@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/types';
 import {Header} from '../../components/layout/Header';
 import {Screen} from '../../components/layout/Screen';
+import {showErrorToast} from '../../components/overlays/Toast';
 import {useCurrentUser, useDevice} from '../../context/services';
 import {openPendingPayment} from '../../db/pendingPayments';
 import type {CheckoutStep, ScreenProps} from '../../navigation/types';
@@ -27,6 +28,7 @@ const purchaseRoutes: Partial<Record<Schemas['PaymentKind'], 'ThrowNotes' | 'Tic
 export function CheckoutScreen({navigation, route: {params}}: ScreenProps<'Checkout'>) {
   const {paymentId, checkoutUrl} = params;
   const {t} = useTranslation();
+  const {sharing} = useDevice();
   const queryClient = useQueryClient();
   const [step, setStep] = useState(() => getInitialStep(params));
   // Going back only hides the page, so that "Continue paying" finds the payer's input.
@@ -34,6 +36,7 @@ export function CheckoutScreen({navigation, route: {params}}: ScreenProps<'Check
   const {payment, hasTimedOut, startPolling} = usePaymentPolling(paymentId, step !== 'paying');
   const outcome = getPaymentOutcome(payment, step, hasTimedOut);
   const isPaying = step === 'paying' && payment?.status !== 'succeeded';
+  const payAgain = payment?.returnReason === 'charge_reversed' ? startNewPayment : showPage;
   const paidKind = outcome === 'paid' ? payment?.kind : undefined;
 
   function showStatus(nextStep: CheckoutStep) {
@@ -49,6 +52,14 @@ export function CheckoutScreen({navigation, route: {params}}: ScreenProps<'Check
   function showPage() {
     setIsPageMounted(true);
     setStep('paying');
+  }
+
+  /** A reversed charge cannot be paid again. Its form is below this screen, unless Home resumed the checkout. */
+  function startNewPayment() {
+    if (params.initialStep && payment?.originUrl) {
+      sharing.openUrl(payment.originUrl).catch(showErrorToast);
+    }
+    navigation.goBack();
   }
 
   usePendingPaymentRecord(params, step, outcome);
@@ -75,7 +86,7 @@ export function CheckoutScreen({navigation, route: {params}}: ScreenProps<'Check
         !isPaying && (
           <PaymentActions
             outcome={outcome}
-            onPay={checkoutUrl ? showPage : undefined}
+            onPay={checkoutUrl ? payAgain : undefined}
             onCheck={startPolling}
             onLeave={navigation.goBack}
           />

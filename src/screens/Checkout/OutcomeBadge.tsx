@@ -28,6 +28,7 @@ const appearances: Record<PaymentOutcome, {icon: IconComponent; tone: Tone; ring
     unconfirmed: {icon: Clock, tone: 'warning', ringColor: 'accent'},
     unfinished: {icon: Clock, tone: 'neutral', ringColor: 'borderButton'},
     declined: {icon: X, tone: 'error', ringColor: 'borderButton'},
+    returned: {icon: Undo2, tone: 'warning', ringColor: 'borderButton'},
     refunded: {icon: Undo2, tone: 'warning', ringColor: 'accent'},
     paid: {icon: Check, tone: 'success', ringColor: 'primary'},
   };

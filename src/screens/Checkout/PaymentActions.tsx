@@ -5,11 +5,17 @@ import type {PaymentOutcome} from './paymentOutcome';
 
 interface PaymentActionsProps {
   outcome: PaymentOutcome;
-  /** Reopens Paystack's page. It is absent when the checkout URL is unknown. */
+  /** Lets the payer pay. It is absent when there is no way to. */
   onPay?: () => void;
   onCheck: () => void;
   onLeave: () => void;
 }
+
+const payLabelKeys = {
+  unfinished: 'checkout.actions.continuePaying',
+  declined: 'checkout.actions.tryAgain',
+  returned: 'checkout.actions.payAgain',
+} as const;
 
 export function PaymentActions({outcome, onPay, onCheck, onLeave}: PaymentActionsProps) {
   const {t} = useTranslation();
@@ -25,19 +31,10 @@ export function PaymentActions({outcome, onPay, onCheck, onLeave}: PaymentAction
       );
     case 'unfinished':
     case 'declined':
+    case 'returned':
       return (
         <>
-          {onPay && (
-            <Button
-              label={t(
-                outcome === 'declined'
-                  ? 'checkout.actions.tryAgain'
-                  : 'checkout.actions.continuePaying',
-              )}
-              requiresNetwork
-              onPress={onPay}
-            />
-          )}
+          {onPay && <Button label={t(payLabelKeys[outcome])} requiresNetwork onPress={onPay} />}
           <TextButton label={t('checkout.actions.leave')} onPress={onLeave} />
         </>
       );

@@ -32,9 +32,7 @@ export function PaymentStatus({outcome, payment}: PaymentStatusProps) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const title = t(`checkout.titles.${outcome}`);
-  const message = payment?.refusalReason
-    ? t(`checkout.refusals.${payment.refusalReason}`)
-    : t(`checkout.messages.${outcome}`);
+  const message = t(getMessageKey(outcome, payment));
   useVoiceOverAnnouncement(`${title}. ${message}`);
 
   return (
@@ -64,6 +62,14 @@ export function PaymentStatus({outcome, payment}: PaymentStatusProps) {
       {!payment && isOnline && outcome === 'checking' && <Skeleton height={204} />}
     </ScrollContent>
   );
+}
+
+function getMessageKey(outcome: PaymentOutcome, payment?: Schemas['Payment']) {
+  if (payment?.refusalReason) {
+    return `checkout.refusals.${payment.refusalReason}` as const;
+  }
+  const isPaidTopUp = outcome === 'paid' && payment?.kind === 'top_up';
+  return `checkout.messages.${isPaidTopUp ? 'toppedUp' : outcome}` as const;
 }
 
 function PaymentDetails({payment}: {payment: Schemas['Payment']}) {

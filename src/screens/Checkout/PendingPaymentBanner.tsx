@@ -6,6 +6,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePayment} from '../../api/payments';
+import type {Schemas} from '../../api/types';
 import {Notice} from '../../components/indicators/Notice';
 import {TextButton} from '../../components/buttons/TextButton';
 import {useCurrentUser, useDevice} from '../../context/services';
@@ -19,6 +20,7 @@ const appearances = {
   pending: {tone: 'warning', icon: Clock},
   succeeded: {tone: 'success', icon: CircleCheck},
   failed: {tone: 'error', icon: CircleAlert},
+  returned: {tone: 'warning', icon: Undo2},
   refunded: {tone: 'warning', icon: Undo2},
 } as const;
 
@@ -37,11 +39,18 @@ export function PendingPaymentBanner() {
   return pendingPayments.map(pending => <PaymentNotice key={pending.paymentId} {...pending} />);
 }
 
+function getBannerStatus(payment?: Schemas['Payment']): keyof typeof appearances {
+  if (payment?.returnReason) {
+    return 'returned';
+  }
+  return payment?.refunds.length ? 'refunded' : payment?.status ?? 'pending';
+}
+
 function PaymentNotice({paymentId, checkoutUrl, isSubmitted}: PendingPayment) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {data: payment} = usePayment(paymentId, {isEnabled: useIsFocused(), pollIntervalMs});
-  const status = payment?.refunds.length ? 'refunded' : payment?.status ?? 'pending';
+  const status = getBannerStatus(payment);
   const initialStep = isSubmitted ? 'submitted' : 'closed';
 
   return (

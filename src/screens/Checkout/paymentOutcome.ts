@@ -6,6 +6,7 @@ export type PaymentOutcome =
   | 'unconfirmed'
   | 'unfinished'
   | 'declined'
+  | 'returned'
   | 'refunded'
   | 'paid';
 
@@ -18,7 +19,7 @@ export function getPaymentOutcome(
     return payment.refunds.length > 0 ? 'refunded' : 'paid';
   }
   if (payment?.status === 'failed' && step !== 'paying') {
-    return 'declined';
+    return payment.returnReason ? 'returned' : 'declined';
   }
   if (payment && !payment.isInProgress && step === 'closed') {
     return 'unfinished';

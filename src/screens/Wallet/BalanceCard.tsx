@@ -104,7 +104,16 @@ function findBlockReason(wallet: Schemas['Wallet'], canWithdraw: boolean, isOnli
   if (!isOnline) {
     return 'offline';
   }
-  return wallet.availableKobo < wallet.minPayoutKobo ? 'belowMinimum' : undefined;
+  if (wallet.shortfallKobo > 0 || wallet.unfundedRefundKobo > 0) {
+    return 'refundsOwed';
+  }
+  if (wallet.availableKobo >= wallet.minPayoutKobo) {
+    return undefined;
+  }
+  if (wallet.canClose) {
+    return 'closable';
+  }
+  return wallet.isClosed ? 'closed' : 'belowMinimum';
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Gift from 'lucide-react-native/icons/gift';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
@@ -69,6 +70,15 @@ export function CancellationConsequences({preview}: {preview: Schemas['Cancellat
               debit: formatNaira(preview.walletDebitKobo),
             })}
             leading={<IconBadge icon={Ticket} tone="info" />}
+          />
+        )}
+        {preview.unfundedDebitKobo > 0 && (
+          <ListRow
+            title={t('wallet.cancellation.unfundedTitle')}
+            caption={t('wallet.cancellation.unfundedMessage', {
+              debit: formatNaira(preview.unfundedDebitKobo),
+            })}
+            leading={<IconBadge icon={Hourglass} tone="warning" />}
           />
         )}
         {preview.giftKobo > 0 && (

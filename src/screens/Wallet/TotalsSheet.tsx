@@ -14,6 +14,9 @@ export function TotalsSheet({wallet, onClose}: {wallet: Schemas['Wallet']; onClo
     <Sheet overlay={overlay} title={t('wallet.totals.title')}>
       <DetailCard>
         <DetailRow label={t('wallet.totals.collected')} value={formatNaira(wallet.collectedKobo)} />
+        {wallet.toppedUpKobo > 0 && (
+          <DetailRow label={t('wallet.totals.toppedUp')} value={formatNaira(wallet.toppedUpKobo)} />
+        )}
         <DetailRow
           label={t('wallet.totals.providerFees')}
           value={formatNaira(-wallet.providerFeeKobo)}

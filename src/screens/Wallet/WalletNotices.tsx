@@ -1,31 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Info from 'lucide-react-native/icons/info';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
+import {TextButton} from '../../components/buttons/TextButton';
 import {Notice} from '../../components/indicators/Notice';
 import {formatNaira} from '../../utils/money';
+import {ShortfallCard} from './ShortfallCard';
 
 export function WalletNotices({wallet}: {wallet: Schemas['Wallet']}) {
   const {t} = useTranslation();
-  const balanceKobo = wallet.pendingKobo + wallet.availableKobo;
+  const {eventId, availableKobo, pendingKobo} = wallet;
   return (
     <>
-      {balanceKobo < 0 && (
-        <Notice
-          tone="error"
-          icon={CircleAlert}
-          title={t('wallet.negativeTitle', {amount: formatNaira(-balanceKobo)})}
-          message={t('wallet.negativeMessage')}
-        />
+      <ShortfallCard wallet={wallet} />
+      {wallet.failedRefundKobo > 0 && (
+        <RefundNotice eventId={eventId} status="failed" kobo={wallet.failedRefundKobo} />
       )}
       {wallet.unfundedRefundKobo > 0 && (
+        <RefundNotice eventId={eventId} status="unfunded" kobo={wallet.unfundedRefundKobo} />
+      )}
+      {wallet.openDisputeKobo > 0 && (
         <Notice
           tone="warning"
-          icon={Hourglass}
-          title={t('wallet.unfundedTitle', {amount: formatNaira(wallet.unfundedRefundKobo)})}
-          message={t('wallet.unfundedMessage')}
+          icon={ShieldAlert}
+          title={t('wallet.disputeTitle', {amount: formatNaira(wallet.openDisputeKobo)})}
+          message={t('wallet.disputeMessage')}
+        />
+      )}
+      {availableKobo < 0 && pendingKobo + availableKobo >= 0 && (
+        <Notice
+          tone="info"
+          icon={Info}
+          title={t('wallet.belowZeroTitle')}
+          message={t('wallet.belowZeroMessage')}
         />
       )}
     </>
+  );
+}
+
+const refundAppearances = {
+  failed: {tone: 'error', icon: CircleAlert},
+  unfunded: {tone: 'warning', icon: Hourglass},
+} as const;
+
+interface RefundNoticeProps {
+  eventId: string;
+  status: keyof typeof refundAppearances;
+  kobo: number;
+}
+
+function RefundNotice({eventId, status, kobo}: RefundNoticeProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Notice
+      {...refundAppearances[status]}
+      title={t(`wallet.${status}Title`, {amount: formatNaira(kobo)})}
+      message={t(`wallet.${status}Message`)}
+      trailing={
+        <TextButton
+          label={t('wallet.owed.view')}
+          accessibilityLabel={t('wallet.owed.viewLabel')}
+          color={refundAppearances[status].tone}
+          onPress={() => navigation.navigate('OwedRefunds', {eventId})}
+        />
+      }
+    />
   );
 }

@@ -13,6 +13,7 @@ import {themeColors} from '../../constants/themes';
 import type {ScreenProps} from '../../navigation/types';
 import {BalanceCard} from './BalanceCard';
 import {AddBankAccountCard, BankAccountCard} from './BankAccountCard';
+import {CloseWalletCard} from './CloseWalletCard';
 import {LatestTransactions} from './LatestTransactions';
 import {TotalsCard} from './TotalsCard';
 import {WalletNotices} from './WalletNotices';
@@ -56,6 +57,9 @@ export function WalletScreen({route, navigation}: ScreenProps<'Wallet'>) {
                 canWithdraw={canWithdraw}
                 onWithdraw={wallet.bankAccount ? () => setIsWithdrawing(true) : openBankAccount}
               />
+              {canWithdraw && (
+                <CloseWalletCard wallet={wallet} onAddBankAccount={openBankAccount} />
+              )}
               <TotalsCard wallet={wallet} />
               {wallet.bankAccount && (
                 <BankAccountCard

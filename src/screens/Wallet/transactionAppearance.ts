@@ -2,6 +2,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Gift from 'lucide-react-native/icons/gift';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Percent from 'lucide-react-native/icons/percent';
+import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -25,6 +26,7 @@ const sourceBadges: Record<Schemas['TransactionSource'], Badge> = {
   contribution: {icon: HandHeart, tone: 'warning'},
   registry: {icon: Gift, tone: 'success'},
   ticket: {icon: Ticket, tone: 'info'},
+  top_up: {icon: Plus, tone: 'neutral'},
 };
 
 const reversalBadge: Badge = {icon: RotateCcw, tone: 'neutral'};

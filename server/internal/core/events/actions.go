@@ -23,6 +23,8 @@ const (
 	// overtime is live, and past the end time.
 	overtime
 	ended
+	// closed is ended, with its wallet closed.
+	closed
 	// expired is ended, and past giftClosingDelay.
 	expired
 	cancelled
@@ -36,9 +38,9 @@ var phasesByAction = map[api.EventAction][]phase{
 	api.EventActionEnd:          {live, overtime},
 	api.EventActionCancel:       {draft, published, live, overtime},
 	api.EventActionEdit:         {draft, published, live, overtime},
-	api.EventActionShowToGuests: {published, live, overtime, ended, expired, cancelled},
+	api.EventActionShowToGuests: {published, live, overtime, ended, closed, expired, cancelled},
 	api.EventActionInvite:       {published, live, overtime},
-	api.EventActionAnnounce:     {published, live, overtime, ended, expired, cancelled},
+	api.EventActionAnnounce:     {published, live, overtime, ended, closed, expired, cancelled},
 	api.EventActionReply:        {published, live, overtime},
 	// Requests close with ticket sales. Otherwise a late request would need no ticket.
 	api.EventActionRequest:      {published, live},
@@ -46,12 +48,13 @@ var phasesByAction = map[api.EventAction][]phase{
 	api.EventActionSpray:        {published, live, overtime},
 	api.EventActionGive:         {published, live, overtime, ended},
 	api.EventActionScan:         {published, live, overtime},
-	api.EventActionCountNoShows: {live, overtime, ended, expired},
+	api.EventActionCountNoShows: {live, overtime, ended, closed, expired},
+	api.EventActionCloseWallet:  {ended, closed, expired, cancelled},
 
 	// These complete a checkout or a scan that began earlier.
 	api.EventActionIssueTickets: {published, live, overtime},
-	api.EventActionCreditGifts:  {published, live, overtime, ended, expired},
-	api.EventActionRecordScans:  {draft, published, live, overtime, ended, expired},
+	api.EventActionCreditGifts:  {published, live, overtime, ended, closed, expired},
+	api.EventActionRecordScans:  {draft, published, live, overtime, ended, closed, expired},
 }
 
 var sortedActions = slices.Sorted(maps.Keys(phasesByAction))
@@ -62,6 +65,7 @@ var restrictionsByPhase = map[phase]api.Restriction{
 	live:           {Code: api.RestrictionCodeEventLive, Reason: "This event is already live"},
 	overtime:       {Code: api.RestrictionCodeEndTimePassed, Reason: "This event is past its end time"},
 	ended:          {Code: api.RestrictionCodeEventEnded, Reason: "This event has ended"},
+	closed:         {Code: api.RestrictionCodeEventEnded, Reason: "This event has ended"},
 	expired:        {Code: api.RestrictionCodeEventEnded, Reason: "This event ended over 30 days ago"},
 	cancelled:      {Code: api.RestrictionCodeEventCancelled, Reason: "This event was cancelled"},
 	cancelledDraft: {Code: api.RestrictionCodeEventCancelled, Reason: "This event was cancelled"},
@@ -117,6 +121,8 @@ func (e Event) getPhase() phase {
 		return live
 	case e.Status == api.EventStatusLive:
 		return overtime
+	case e.IsWalletClosed:
+		return closed
 	case e.advancedAt.Before(e.EndAt.Add(giftClosingDelay)):
 		return ended
 	default:

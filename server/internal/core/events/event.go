@@ -36,6 +36,8 @@ type Event struct {
 	Status        api.EventStatus
 	// IsCancelledDraft marks an event that was cancelled before it was published.
 	IsCancelledDraft bool
+	// IsWalletClosed ends the gifting of an event that is over.
+	IsWalletClosed bool
 	// Secret is the 32-byte HMAC key of the event's pass codes.
 	Secret []byte
 	// Revision increases with each edit and each change of status by a host.

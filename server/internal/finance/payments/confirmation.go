@@ -17,36 +17,46 @@ import (
 	"ariya/internal/platform/optional"
 )
 
-// ConfirmPayment is the only way in which a charge succeeds. The webhook, the sweep and the
-// payer's polling may all call it at once: the row lock lets one of them credit the wallet.
+// ConfirmPayment credits a charge that was just read from Paystack. The webhook, the sweep and the
+// payer's polling may all confirm it at once: the row lock lets one of them credit the wallet.
 func (s *Service) ConfirmPayment(ctx context.Context, charge paystack.Transaction) error {
+	return s.updateUnconfirmed(ctx, charge.Reference, func(tx *gorm.DB, payment Payment) error { return s.confirmCharge(tx, payment, charge) })
+}
+
+// updateUnconfirmed runs update on the locked payment of reference, unless that is unknown or has succeeded.
+func (s *Service) updateUnconfirmed(ctx context.Context, reference string, update func(tx *gorm.DB, payment Payment) error) error {
 	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		payment, isFound, err := findByReference(tx.Clauses(database.ForUpdate), charge.Reference)
+		payment, isFound, err := findByReference(tx.Clauses(database.ForUpdate), reference)
 		if err != nil {
 			return err
 		}
 		if !isFound || payment.Status == api.PaymentStatusSucceeded {
 			return nil
 		}
-		if !charge.WasPaid() || charge.AmountKobo != payment.AmountKobo || charge.Currency != paystack.Currency {
-			return s.recordMismatch(tx, charge)
-		}
+		return update(tx, payment)
+	})
+}
 
-		if err := s.markSucceeded(tx, &payment, charge); err != nil {
-			return err
-		}
-		refusalReason, err := s.fulfillPayment(tx, payment)
-		if err != nil {
-			return err
-		}
-		if refusalReason != "" {
-			return s.refusePayment(tx, payment, refusalReason)
-		}
-		return s.Wallet.CreditPayment(tx, wallet.Credit{
-			EventID: payment.EventID, PaymentID: payment.ID, Source: wallet.Source(payment.Kind), Label: payment.PayerName,
-			GrossKobo: payment.AmountKobo, PlatformFeeKobo: payment.PlatformFeeKobo,
-			ProviderFeeKobo: payment.ProviderFeeKobo, IsFeeEstimated: charge.FeeKobo == nil,
-		})
+// confirmCharge is the only way in which a charge succeeds.
+func (s *Service) confirmCharge(tx *gorm.DB, payment Payment, charge paystack.Transaction) error {
+	if !charge.WasPaid() || charge.AmountKobo != payment.AmountKobo || charge.Currency != paystack.Currency {
+		return s.recordMismatch(tx, charge)
+	}
+
+	if err := s.markSucceeded(tx, &payment, charge); err != nil {
+		return err
+	}
+	refusalReason, err := s.fulfillPayment(tx, payment)
+	if err != nil {
+		return err
+	}
+	if refusalReason != "" {
+		return s.refusePayment(tx, payment, refusalReason)
+	}
+	return s.Wallet.CreditPayment(tx, wallet.Credit{
+		EventID: payment.EventID, PaymentID: payment.ID, Source: wallet.Source(payment.Kind), Label: payment.PayerName,
+		GrossKobo: payment.AmountKobo, PlatformFeeKobo: payment.PlatformFeeKobo,
+		ProviderFeeKobo: payment.ProviderFeeKobo, IsFeeEstimated: charge.FeeKobo == nil,
 	})
 }
 
@@ -55,7 +65,7 @@ func (s *Service) recordMismatch(db *gorm.DB, charge paystack.Transaction) error
 	mismatch := fmt.Sprintf("Paystack reports status %q, amount %d and currency %q", charge.Status, charge.AmountKobo, charge.Currency)
 	s.Logger.Error("charge does not match its payment", "reference", charge.Reference, "mismatch", mismatch)
 	return selectUnconfirmed(db, charge.Reference).
-		Updates(map[string]any{"mismatch": mismatch, "status": api.PaymentStatusPending, "completed_at": nil}).Error
+		Updates(map[string]any{"mismatch": mismatch, "status": api.PaymentStatusPending, "return_reason": "", "completed_at": nil}).Error
 }
 
 func selectUnconfirmed(db *gorm.DB, reference string) *gorm.DB {
@@ -66,11 +76,13 @@ func (s *Service) markSucceeded(tx *gorm.DB, payment *Payment, charge paystack.T
 	payment.Status, payment.CompletedAt = api.PaymentStatusSucceeded, new(s.Clock.Now())
 	payment.ProviderID, payment.ProviderStatus = charge.ID, charge.Status
 	payment.ProviderFeeKobo = optional.GetOr(charge.FeeKobo, money.EstimateProviderFee(payment.AmountKobo))
-	payment.PlatformFeeKobo = money.ComputePlatformFee(payment.AmountKobo)
-	payment.DeclineReason, payment.Mismatch, payment.VerifyDueAt = "", "", nil
+	if payment.Kind != api.PaymentKindTopUp {
+		payment.PlatformFeeKobo = money.ComputePlatformFee(payment.AmountKobo)
+	}
+	payment.DeclineReason, payment.ReturnReason, payment.Mismatch, payment.VerifyDueAt = "", "", "", nil
 	return tx.Select(
 		"status", "completed_at", "provider_id", "provider_status", "provider_fee_kobo", "platform_fee_kobo",
-		"decline_reason", "mismatch", "verify_due_at",
+		"decline_reason", "return_reason", "mismatch", "verify_due_at",
 	).Updates(payment).Error
 }
 
@@ -122,10 +134,14 @@ func (s *Service) findEventRefusalReason(tx *gorm.DB, payment Payment) (api.Refu
 
 // FindRestriction returns why event would not honour the payment if it succeeded now, or nil.
 func (p Payment) FindRestriction(event events.Event) *api.Restriction {
-	if p.Kind == api.PaymentKindTicket {
+	switch p.Kind {
+	case api.PaymentKindTopUp: // It pays the refunds of an event in any status.
+		return nil
+	case api.PaymentKindTicket:
 		return event.FindRestriction(api.EventActionIssueTickets)
+	default:
+		return event.FindRestriction(api.EventActionCreditGifts)
 	}
-	return event.FindRestriction(api.EventActionCreditGifts)
 }
 
 // refusePayment refunds a payment that never entered the wallet, so the refund needs no funds.

@@ -7,10 +7,15 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"ariya/internal/finance/paystack"
+	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 )
+
+// maxDisputeBackoffStep keeps the checks of an open dispute at most eight sweep intervals apart.
+const maxDisputeBackoffStep = 4
 
 type disputeStatus string
 
@@ -20,83 +25,90 @@ const (
 	disputeLost disputeStatus = "lost"
 )
 
-// dispute is debited when it opens, so that the host cannot withdraw the money before it ends.
+// dispute is the last state that Paystack reported for one of its disputes. Any status can follow any other.
 type dispute struct {
-	ID         uuid.UUID
-	PaymentID  uuid.UUID
-	ProviderID int64
+	ID             uuid.UUID
+	PaymentID      uuid.UUID
+	ProviderID     int64
+	ProviderStatus string
+	// AmountKobo is the claim, or the accepted part of it once the dispute is lost.
 	AmountKobo int64
 	Status     disputeStatus
+	// DeadlineAt is when Paystack accepts the dispute unless the operator has answered it.
+	DeadlineAt *time.Time
+	CheckCount int
+	// CheckDueAt is when the sweep next asks Paystack. It is nil once the dispute has ended.
+	CheckDueAt *time.Time
 	CreatedAt  time.Time
 }
 
-func (s *Service) newDispute(payment Payment, report paystack.Dispute) dispute {
-	status := disputeOpen
-	if report.IsWon() {
-		status = disputeWon
-	} else if report.IsResolved() {
-		status = disputeLost
+// HandleDisputeEvent applies a dispute webhook. Events arrive in any order, so it asks Paystack for the current state.
+func (s *Service) HandleDisputeEvent(ctx context.Context, event paystack.Dispute) error {
+	payment, isPaid, err := s.findPaidPayment(ctx, event.Transaction.Reference, 0)
+	if err != nil {
+		return err
 	}
-	return dispute{
-		ID: uuid.New(), PaymentID: payment.ID, ProviderID: int64(report.ID), Status: status,
-		AmountKobo: cmp.Or(int64(report.AmountKobo), payment.AmountKobo), CreatedAt: s.Clock.Now(),
+	if !isPaid {
+		return nil
 	}
+	return s.syncDispute(ctx, payment, int64(event.ID))
 }
 
-func (s *Service) applyDisputeReport(ctx context.Context, payment Payment, report paystack.Dispute) error {
-	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		if err := LockRefunds(tx, payment.EventID); err != nil {
-			return err
-		}
-		reported := s.newDispute(payment, report)
-		stored, isFound, err := findDispute(tx, payment, reported.ProviderID)
-		switch {
-		case err != nil:
-			return err
-		case !isFound:
-			err = s.recordDispute(tx, payment, reported)
-		case stored.Status == disputeOpen && reported.Status != disputeOpen:
-			err = s.resolveDispute(tx, payment, stored, reported)
-		}
+// CheckDueDisputes polls the open disputes, in case the webhook of their outcome is lost.
+func (s *Service) CheckDueDisputes(ctx context.Context) error {
+	queue := database.WorkQueue[dispute]{
+		DB: s.DB, Clock: s.Clock, Table: "disputes", DueColumn: "check_due_at", AttemptColumn: "check_count",
+		LeaseDuration: sweepLease, BatchSize: sweepBatchSize,
+	}
+	return queue.ProcessDueRows(paystack.WithLowPriority(ctx), func(ctx context.Context, due dispute) error {
+		db := s.DB.WithContext(ctx)
+		payment, err := s.GetPayment(db, due.PaymentID)
 		if err != nil {
 			return err
 		}
-		return offsetLostDisputes(tx, payment)
+		if err := s.syncDispute(ctx, payment, due.ProviderID); paystack.IsRateLimited(err) {
+			return database.ErrPostponed
+		} else if err != nil {
+			s.Logger.Warn("dispute check failed", "disputeId", due.ID, "error", err)
+		}
+		dueAt := s.Clock.Now().Add(s.Jobs.ComputeBackoff(min(due.CheckCount, maxDisputeBackoffStep)))
+		return db.Model(&due).Where("check_due_at IS NOT NULL").Update("check_due_at", dueAt).Error
 	})
 }
 
-func (s *Service) recordDispute(tx *gorm.DB, payment Payment, reported dispute) error {
-	if err := tx.Create(&reported).Error; err != nil {
-		return err
+func (s *Service) syncDispute(ctx context.Context, payment Payment, providerID int64) error {
+	report, err := s.Paystack.GetDispute(ctx, providerID)
+	if err != nil {
+		return apperror.ProviderFailed("The dispute could not be read.", err)
 	}
-	if reported.Status == disputeWon {
-		return nil
+	replaceState := clause.OnConflict{
+		Columns:   []clause.Column{{Name: "payment_id"}, {Name: "provider_id"}},
+		DoUpdates: clause.AssignmentColumns([]string{"provider_status", "amount_kobo", "status", "deadline_at", "check_due_at"}),
 	}
-	s.Logger.Warn("payment is disputed", "reference", payment.ProviderRef, "status", reported.Status)
-	if err := s.bookMissingDebits(tx, payment); err != nil {
-		return err
-	}
-	return s.revokePayment(tx, payment)
+	return s.changeClaims(ctx, payment, func(tx *gorm.DB) error {
+		return tx.Clauses(replaceState).Create(s.newDispute(payment, report)).Error
+	})
 }
 
-func (s *Service) resolveDispute(tx *gorm.DB, payment Payment, stored, reported dispute) error {
-	if reported.Status == disputeLost && reported.AmountKobo == stored.AmountKobo {
-		return tx.Model(&stored).Update("status", disputeLost).Error
+func (s *Service) newDispute(payment Payment, report paystack.Dispute) *dispute {
+	now := s.Clock.Now()
+	reported := &dispute{
+		ID: uuid.New(), PaymentID: payment.ID, ProviderID: int64(report.ID), ProviderStatus: report.Status,
+		AmountKobo: cmp.Or(int64(report.AmountKobo), payment.AmountKobo), DeadlineAt: report.DueAt, CreatedAt: now,
 	}
-	if err := tx.Model(&stored).Update("status", disputeWon).Error; err != nil {
-		return err
+	switch {
+	case report.IsOpen():
+		reported.Status, reported.CheckDueAt = disputeOpen, new(now.Add(s.SweepInterval))
+	case report.IsWon():
+		reported.Status = disputeWon
+	default:
+		reported.Status = disputeLost
 	}
-	if err := s.Wallet.ReverseDebit(tx, stored.ID); err != nil {
-		return err
-	}
-	if reported.Status == disputeLost {
-		// Only part of the claim was accepted. That part is booked as a dispute of its own.
-		return s.recordDispute(tx, payment, reported)
-	}
-	return s.bookMissingDebits(tx, payment)
+	return reported
 }
 
-func findDispute(tx *gorm.DB, payment Payment, providerID int64) (stored dispute, isFound bool, err error) {
-	result := tx.Where("payment_id = ? AND provider_id = ?", payment.ID, providerID).Limit(1).Find(&stored)
-	return stored, result.RowsAffected == 1, result.Error
+func hasDispute(db *gorm.DB, payment Payment, providerID int64) (bool, error) {
+	var disputeCount int64
+	err := db.Model(&dispute{}).Where("payment_id = ? AND provider_id = ?", payment.ID, providerID).Count(&disputeCount).Error
+	return disputeCount > 0, err
 }

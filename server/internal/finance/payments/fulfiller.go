@@ -23,7 +23,16 @@ type Fulfiller interface {
 	// ReleasePayment frees the stock of a payment that will never be fulfilled, because its
 	// checkout could not be created or it was refused.
 	ReleasePayment(tx *gorm.DB, payment Payment) error
-	// RevokePayment runs when a refund or dispute of a fulfilled payment starts at Paystack.
-	// returnedKobo is the running total, and includes the refunds of RequestRefund.
-	RevokePayment(tx *gorm.DB, payment Payment, returnedKobo int64) error
+	// AdjustPurchase revokes or restores a fulfilled purchase so that it matches remainder, and returns
+	// the price of what the payer keeps, disputed or not. It runs after each of Paystack's reports of a
+	// refund or dispute, so repeating it must change nothing.
+	AdjustPurchase(tx *gorm.DB, payment Payment, remainder Remainder) (deliveredKobo int64, err error)
+}
+
+// Remainder is what refunds and disputes have left of a payment.
+type Remainder struct {
+	// PaidKobo is neither returned nor owed to the payer. Its stock stays sold.
+	PaidKobo int64
+	// UndisputedKobo is the part of PaidKobo that no open dispute claims. Only it counts as a gift or admits a guest.
+	UndisputedKobo int64
 }

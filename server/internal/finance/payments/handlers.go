@@ -18,6 +18,40 @@ func (h Handler) GetPayment(ctx context.Context, request api.GetPaymentRequestOb
 	return api.GetPayment200JSONResponse(h.toResponse(receipt)), nil
 }
 
+func (h Handler) ListOwedRefunds(ctx context.Context, request api.ListOwedRefundsRequestObject) (api.ListOwedRefundsResponseObject, error) {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewWallet); err != nil {
+		return nil, err
+	}
+	page, err := h.Service.ListOwedRefunds(ctx, request.ID, database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor})
+	if err != nil {
+		return nil, err
+	}
+	return api.ListOwedRefunds200JSONResponse{Items: database.MapRows(page.Rows, toOwedRefundResponse), NextCursor: page.NextCursor}, nil
+}
+
+func (h Handler) RetryRefund(ctx context.Context, request api.RetryRefundRequestObject) (api.RetryRefundResponseObject, error) {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageEvent); err != nil {
+		return nil, err
+	}
+	return api.RetryRefund204Response{}, h.Service.RetryRefundOnce(ctx, request.ID, request.RefundID, request.Params.IdempotencyKey)
+}
+
+func (h Handler) StartTopUp(ctx context.Context, request api.StartTopUpRequestObject) (api.StartTopUpResponseObject, error) {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageEvent)
+	if err != nil {
+		return nil, err
+	}
+	checkout, err := h.Service.StartTopUp(ctx, access, request.Params.IdempotencyKey)
+	return api.StartTopUp201JSONResponse(checkout), err
+}
+
+// toOwedRefundResponse omits PaymentID, which opens the payer's receipt.
+func toOwedRefundResponse(refund OwedRefund) api.OwedRefund {
+	return api.OwedRefund{
+		ID: refund.ID, PayerName: refund.PayerName, AmountKobo: refund.AmountKobo, Status: refund.Status, CreatedAt: refund.CreatedAt.UTC(),
+	}
+}
+
 func (h Handler) toResponse(receipt Receipt) api.Payment {
 	response := api.Payment{
 		ID:           receipt.ID,
@@ -41,6 +75,12 @@ func (h Handler) toResponse(receipt Receipt) api.Payment {
 	}
 	if receipt.RefusalReason != "" {
 		response.RefusalReason = &receipt.RefusalReason
+	}
+	if receipt.OriginPath != "" {
+		response.OriginURL = new(h.Service.PublicURL + receipt.OriginPath)
+	}
+	if receipt.ReturnReason != "" {
+		response.ReturnReason = &receipt.ReturnReason
 	}
 	return response
 }

@@ -1,11 +1,14 @@
 package payments
 
 import (
+	"cmp"
 	"fmt"
 
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/auth"
+	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
 	"ariya/internal/platform/money"
 )
@@ -18,24 +21,63 @@ var refusalExplanations = map[api.RefusalReason]string{
 	api.RefusalReasonNotApproved:    " because you’re no longer on the guest list",
 }
 
-// notifyPayerOfRefund queues an SMS or email, unless the payer gave no contact.
 func (s *Service) notifyPayerOfRefund(tx *gorm.DB, payment Payment, refund Refund) error {
-	channel, recipient, isReachable := s.Notify.ChooseRecipient(payment.PayerPhone, payment.PayerEmail)
-	if !isReachable {
-		return nil
-	}
 	event, err := s.Events.GetEvent(tx, payment.EventID)
 	if err != nil {
 		return err
 	}
-	notice := fmt.Sprintf("Your %s for %s is being refunded%s. It can take up to 10 working days.",
-		money.FormatNaira(refund.AmountKobo), event.Title, refusalExplanations[payment.RefusalReason])
-	receiptURL := s.BuildReceiptURL(payment.ID)
-	return s.Notify.QueueMessages(tx, notify.Message{
-		Channel: channel, Recipient: recipient, Kind: "refund",
-		Subject: "Your refund for " + event.Title, Body: notice + " " + receiptURL,
-		Layout: notify.EmailLayout{
-			HeaderColor: string(event.ThemeColor), Text: notice, ButtonLabel: "Track your refund", ButtonURL: receiptURL,
-		},
+	return s.notifyPayer(tx, event, payment, "Your refund for "+event.Title, fmt.Sprintf(
+		"Your %s for %s is being refunded%s. It can take up to 10 working days.",
+		money.FormatNaira(refund.AmountKobo), event.Title, refusalExplanations[payment.RefusalReason]))
+}
+
+func (s *Service) notifyPayerOfReturn(tx *gorm.DB, payment Payment) error {
+	event, err := s.Events.GetEvent(tx, payment.EventID)
+	if err != nil {
+		return err
+	}
+	return s.notifyPayer(tx, event, payment, "Your transfer was returned",
+		"Your transfer for "+event.Title+" was returned because it arrived late or wasn’t the exact amount.")
+}
+
+// notifyRefundFailure tells the payer and the host.
+func (s *Service) notifyRefundFailure(tx *gorm.DB, payment Payment, refund Refund) error {
+	event, err := s.Events.GetEvent(tx, payment.EventID)
+	if err != nil {
+		return err
+	}
+	amount := money.FormatNaira(refund.AmountKobo)
+	err = s.notifyPayer(tx, event, payment, "Your refund for "+event.Title, fmt.Sprintf(
+		"Your refund of %s for %s didn’t go through. The money is set aside for you and will be sent again.", amount, event.Title))
+	if err != nil {
+		return err
+	}
+	host, err := auth.GetUser(tx, event.HostID)
+	if err != nil {
+		return err
+	}
+	return s.queueMessage(tx, host.Phone, host.Email, notify.Message{
+		Subject: "A refund didn’t go through",
+		Body: fmt.Sprintf("%s: The refund of %s to %s didn’t go through. Open Wallet in Ariya to send it again.",
+			event.Title, amount, cmp.Or(payment.PayerName, "an anonymous giver")),
+		Layout: notify.EmailLayout{HeaderColor: string(event.ThemeColor)},
 	})
+}
+
+func (s *Service) notifyPayer(tx *gorm.DB, event events.Event, payment Payment, subject, notice string) error {
+	receiptURL := s.BuildReceiptURL(payment.ID)
+	return s.queueMessage(tx, payment.PayerPhone, payment.PayerEmail, notify.Message{
+		Subject: subject, Body: notice + " " + receiptURL,
+		Layout: notify.EmailLayout{HeaderColor: string(event.ThemeColor), Text: notice, ButtonLabel: "View your payment", ButtonURL: receiptURL},
+	})
+}
+
+// queueMessage queues message as an SMS or an email, unless neither contact can be reached.
+func (s *Service) queueMessage(tx *gorm.DB, phone, email *string, message notify.Message) error {
+	channel, recipient, isReachable := s.Notify.ChooseRecipient(phone, email)
+	if !isReachable {
+		return nil
+	}
+	message.Channel, message.Recipient, message.Kind = channel, recipient, "refund"
+	return s.Notify.QueueMessages(tx, message)
 }

@@ -38,6 +38,8 @@ type Payment struct {
 	DeclineReason string
 	// RefusalReason is set on a succeeded payment that was refunded in place of being credited.
 	RefusalReason api.RefusalReason
+	// ReturnReason is set on an unconfirmed payment whose money Paystack has sent back.
+	ReturnReason api.ReturnReason
 	// Mismatch tells the operator why a charge was not credited.
 	Mismatch string
 

@@ -2,6 +2,7 @@ package payments
 
 import (
 	"context"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,22 +12,35 @@ import (
 	"ariya/internal/finance/wallet"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/idempotency"
 )
 
-// ErrNotRefundable refuses a refund of a payment that has nothing left to return.
-var ErrNotRefundable = apperror.Conflict("not_refundable", "This payment has already been refunded or disputed.")
+// FundingSweepName is the job of FundAwaitingRefunds.
+const FundingSweepName = "payments:fund-refunds"
 
-// Refund returns all or part of a payment to its payer.
+var (
+	// ErrNotRefundable refuses a refund of a payment that has nothing left to return.
+	ErrNotRefundable = apperror.Conflict("not_refundable", "This payment has already been refunded or disputed.")
+
+	errDisputeOpen = apperror.Conflict("dispute_open",
+		"The payer’s bank is disputing this payment. The refund can be sent once the dispute ends.")
+)
+
+// Refund is money that is owed to a payer, from its creation until it is processed.
+// The wallet is debited in every status but awaiting_funds, so a failed refund cannot be withdrawn.
 type Refund struct {
 	ID         uuid.UUID
 	PaymentID  uuid.UUID
 	EventID    uuid.UUID
 	AmountKobo int64
 	Status     api.RefundStatus
+	// Reference identifies the current attempt at Paystack, which accepts a reference once.
+	Reference uuid.UUID
 	// IsExternal marks a refund that started at Paystack.
 	IsExternal bool
 	// ProviderID is zero until Paystack has reported it.
-	ProviderID    int64
+	ProviderID int64
+	// FailureReason is set on a failed refund, and on a requested one that Paystack's balance does not cover.
 	FailureReason string
 	AttemptCount  int
 	// DueAt is when the sweep next sends the refund or asks for its status.
@@ -34,13 +48,25 @@ type Refund struct {
 	CreatedAt time.Time
 }
 
-// LockRefunds serializes the refunds and disputes of an event until tx ends. A caller of
-// RequestRefund takes it before any lock that its Fulfiller's RevokePayment takes.
-func LockRefunds(tx *gorm.DB, eventID uuid.UUID) error {
-	return database.LockKey(tx, "refunds:"+eventID.String())
+// isUnsent reports whether Paystack is not known to be paying the refund.
+func (r Refund) isUnsent() bool {
+	return r.Status == api.RefundStatusAwaitingFunds || r.Status == api.RefundStatusRequested || r.Status == api.RefundStatusFailed
 }
 
-// RequestRefund returns amountKobo of a fulfilled payment, or what is left of it, and debits the
+// startNewAttempt detaches the refund from its earlier attempt, which AttemptCount still counts.
+func (r *Refund) startNewAttempt() {
+	r.Reference, r.IsExternal, r.ProviderID, r.FailureReason, r.AttemptCount = uuid.New(), false, 0, "", 1
+}
+
+func (s *Service) newRefund(payment Payment, amountKobo int64) Refund {
+	refundID := uuid.New()
+	return Refund{
+		ID: refundID, Reference: refundID, PaymentID: payment.ID, EventID: payment.EventID, AmountKobo: amountKobo,
+		Status: api.RefundStatusAwaitingFunds, CreatedAt: s.Clock.Now(),
+	}
+}
+
+// RequestRefund returns amountKobo of a succeeded payment, or what is left of it, and debits the
 // wallet by that share of the net. The refund is sent after tx commits, or awaits funds when the
 // wallet cannot cover it. The caller revokes the purchase and tells the payer.
 func (s *Service) RequestRefund(tx *gorm.DB, paymentID uuid.UUID, amountKobo int64) (Refund, error) {
@@ -51,51 +77,84 @@ func (s *Service) RequestRefund(tx *gorm.DB, paymentID uuid.UUID, amountKobo int
 	if err := LockRefunds(tx, payment.EventID); err != nil {
 		return Refund{}, err
 	}
-	returnedKobo, err := sumReturned(tx, payment)
+	claims, err := sumClaims(tx, paymentID)
 	if err != nil {
 		return Refund{}, err
 	}
-	refund := s.newRefund(payment, min(amountKobo, payment.AmountKobo-returnedKobo))
-	if !payment.IsFulfilled() || refund.AmountKobo <= 0 {
+	refund := s.newRefund(payment, min(amountKobo, payment.AmountKobo-claims.sumReturned()))
+	if payment.Status != api.PaymentStatusSucceeded || refund.AmountKobo <= 0 {
 		return Refund{}, ErrNotRefundable
 	}
 	if err := tx.Create(&refund).Error; err != nil {
-		return Refund{}, err
+		return Refund{}, fmt.Errorf("create refund of payment %s: %w", payment.ProviderRef, err)
+	}
+	if claims.hasOpenDispute() {
+		return refund, nil
 	}
 	err = s.fundRefund(tx, &refund)
 	return refund, err
 }
 
-func (s *Service) newRefund(payment Payment, amountKobo int64) Refund {
-	return Refund{
-		ID: uuid.New(), PaymentID: payment.ID, EventID: payment.EventID, AmountKobo: amountKobo,
-		Status: api.RefundStatusAwaitingFunds, CreatedAt: s.Clock.Now(),
-	}
-}
-
-func (r Refund) toDebit() wallet.Debit {
-	return wallet.Debit{
-		EventID: r.EventID, PaymentID: r.PaymentID, ID: r.ID,
-		Kind: wallet.KindRefund, GrossKobo: r.AmountKobo, CanOverdraw: r.IsExternal,
-	}
-}
-
-// fundRefund debits and queues a refund that awaits funds, if the wallet covers it.
-func (s *Service) fundRefund(tx *gorm.DB, refund *Refund) error {
-	isCovered, err := s.Wallet.DebitPayment(tx, refund.toDebit())
+// RetryRefund sends a failed refund of eventID again, after tx commits. Its debit is already booked.
+func (s *Service) RetryRefund(tx *gorm.DB, eventID, refundID uuid.UUID) (Refund, error) {
+	refund, err := lockSendableRefund(tx, eventID, refundID)
 	if err != nil {
-		return err
+		return Refund{}, err
 	}
-	if !isCovered {
-		return nil
+	if refund.Status != api.RefundStatusFailed {
+		return Refund{}, apperror.Conflict("refund_not_failed", "This refund doesn’t need another try.")
 	}
-	return s.queueRefund(tx, refund)
+	refund.startNewAttempt()
+	err = s.queueRefund(tx, &refund)
+	return refund, err
 }
 
-func (s *Service) queueRefund(tx *gorm.DB, refund *Refund) error {
-	database.RunAfterCommit(tx, func() { s.Jobs.EnqueueSweep(RefundSweepName) })
-	refund.Status, refund.DueAt = api.RefundStatusRequested, new(s.Clock.Now())
-	return tx.Select("status", "due_at").Updates(refund).Error
+// RetryRefundOnce is RetryRefund for a request that can be repeated.
+func (s *Service) RetryRefundOnce(ctx context.Context, eventID, refundID, idempotencyKey uuid.UUID) error {
+	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		request := idempotency.Request{Scope: "refund-retries:" + eventID.String(), Key: idempotencyKey, Body: refundID}
+		_, isReplay, err := idempotency.ClaimKey(tx, request)
+		if err != nil {
+			return err
+		}
+		if !isReplay {
+			_, err = s.RetryRefund(tx, eventID, refundID)
+		}
+		return err
+	})
+}
+
+// PayUnfundedRefund debits and sends a refund of eventID that awaits funds, even if that overdraws the wallet.
+// It spends other hosts' money, so only an operator may call it.
+func (s *Service) PayUnfundedRefund(tx *gorm.DB, eventID, refundID uuid.UUID) (Refund, error) {
+	refund, err := lockSendableRefund(tx, eventID, refundID)
+	if err != nil {
+		return Refund{}, err
+	}
+	if refund.Status != api.RefundStatusAwaitingFunds {
+		return Refund{}, apperror.Conflict("refund_not_awaiting_funds", "This refund isn’t waiting for funds any more.")
+	}
+	err = s.debitRefund(tx, &refund)
+	return refund, err
+}
+
+// lockSendableRefund returns a refund under LockRefunds, unless its payment has an open dispute.
+func lockSendableRefund(tx *gorm.DB, eventID, refundID uuid.UUID) (Refund, error) {
+	if err := LockRefunds(tx, eventID); err != nil {
+		return Refund{}, err
+	}
+	refund, err := database.TakeRow[Refund](tx.Where("id = ? AND event_id = ?", refundID, eventID), "refund")
+	if err != nil {
+		return Refund{}, err
+	}
+	claims, err := sumClaims(tx, refund.PaymentID)
+	if err != nil {
+		return Refund{}, err
+	}
+	if claims.hasOpenDispute() {
+		return Refund{}, errDisputeOpen
+	}
+	return refund, nil
 }
 
 // FundAwaitingRefunds queues each refund that its wallet now covers.
@@ -107,7 +166,7 @@ func (s *Service) FundAwaitingRefunds(ctx context.Context) error {
 	}
 	for _, eventID := range eventIDs {
 		if err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error { return s.fundEventRefunds(tx, eventID) }); err != nil {
-			return err
+			return fmt.Errorf("fund refunds of event %s: %w", eventID, err)
 		}
 	}
 	return nil
@@ -119,9 +178,7 @@ func (s *Service) fundEventRefunds(tx *gorm.DB, eventID uuid.UUID) error {
 		return err
 	}
 	var refunds []Refund
-	err := tx.Where("event_id = ? AND status = 'awaiting_funds'", eventID).
-		// An open dispute can return the same money, so its refund waits until the dispute ends.
-		Where("NOT EXISTS (SELECT FROM disputes WHERE disputes.payment_id = refunds.payment_id AND disputes.status = 'open')").
+	err := tx.Where("event_id = ? AND status = 'awaiting_funds'", eventID).Where(isUndisputedSQL).
 		Order("amount_kobo, created_at").Find(&refunds).Error
 	if err != nil {
 		return err
@@ -137,38 +194,41 @@ func (s *Service) fundEventRefunds(tx *gorm.DB, eventID uuid.UUID) error {
 	return nil
 }
 
+// fundRefund debits and queues a refund that awaits funds, if pending plus available covers it.
+func (s *Service) fundRefund(tx *gorm.DB, refund *Refund) error {
+	if err := wallet.Lock(tx, refund.EventID); err != nil {
+		return err
+	}
+	debitKobo, err := wallet.ComputeRefundDebit(tx, map[uuid.UUID]int64{refund.PaymentID: refund.AmountKobo})
+	if err != nil {
+		return err
+	}
+	totals, err := wallet.GetTotals(tx, refund.EventID)
+	if err != nil {
+		return err
+	}
+	// A payment that never entered the wallet has no debit, so even a negative wallet covers it.
+	if debitKobo > max(totals.BalanceKobo(), 0) {
+		return nil
+	}
+	return s.debitRefund(tx, refund)
+}
+
+func (s *Service) debitRefund(tx *gorm.DB, refund *Refund) error {
+	if err := s.queueRefund(tx, refund); err != nil {
+		return err
+	}
+	return s.bookClaims(tx, refund.EventID, refund.PaymentID)
+}
+
+func (s *Service) queueRefund(tx *gorm.DB, refund *Refund) error {
+	database.RunAfterCommit(tx, func() { s.Jobs.EnqueueSweep(RefundSweepName) })
+	refund.Status, refund.DueAt = api.RefundStatusRequested, new(s.Clock.Now())
+	return tx.Save(refund).Error
+}
+
 func listRefunds(db *gorm.DB, paymentID uuid.UUID) ([]Refund, error) {
 	var refunds []Refund
 	err := db.Where("payment_id = ?", paymentID).Order("created_at, id").Find(&refunds).Error
 	return refunds, err
-}
-
-// sumReturned returns the amount of a payment that is refunded or due to be refunded.
-func sumReturned(tx *gorm.DB, payment Payment) (int64, error) {
-	var returnedKobo int64
-	err := tx.Raw(`
-		SELECT (SELECT coalesce(sum(amount_kobo), 0) FROM refunds WHERE payment_id = ? AND status <> 'failed')
-		     + (SELECT coalesce(sum(amount_kobo), 0) FROM disputes WHERE payment_id = ? AND status <> 'won')`,
-		payment.ID, payment.ID).Scan(&returnedKobo).Error
-	return min(returnedKobo, payment.AmountKobo), err
-}
-
-// revokePayment takes back the purchase after a refund or dispute that started at Paystack.
-func (s *Service) revokePayment(tx *gorm.DB, payment Payment) error {
-	returnedKobo, err := sumReturned(tx, payment)
-	if err != nil {
-		return err
-	}
-	if !payment.IsFulfilled() {
-		return nil
-	}
-	return s.Fulfillers[payment.Kind].RevokePayment(tx, payment, returnedKobo)
-}
-
-// SumUnfundedRefunds returns the gross of the refunds that the wallet of eventID cannot cover yet.
-func SumUnfundedRefunds(db *gorm.DB, eventID uuid.UUID) (int64, error) {
-	var unfundedKobo int64
-	err := db.Model(&Refund{}).Select("coalesce(sum(amount_kobo), 0)").
-		Where("status = 'awaiting_funds' AND event_id = ?", eventID).Scan(&unfundedKobo).Error
-	return unfundedKobo, err
 }

@@ -59,19 +59,19 @@ func (s *Service) verifyPayment(ctx context.Context, reference string) error {
 	if err != nil {
 		return err
 	}
-	db := s.DB.WithContext(ctx)
 	changes := map[string]any{"provider_status": charge.Status}
 	switch {
 	case charge.Status == paystack.TransactionSuccess:
 		return s.ConfirmPayment(ctx, charge)
-	case charge.WasPaid():
+	case charge.IsReversed():
 		// Paystack has already returned the money, as it does with a late bank transfer.
-		return s.recordMismatch(db, charge)
+		return s.recordReturn(ctx, charge)
 	case charge.Status == paystack.TransactionFailed:
 		changes["status"], changes["decline_reason"] = api.PaymentStatusFailed, charge.GatewayResponse
 		changes["completed_at"] = gorm.Expr("coalesce(completed_at, ?)", s.Clock.Now())
 	case paystack.IsInProgress(charge.Status):
 		changes["status"], changes["decline_reason"], changes["completed_at"] = api.PaymentStatusPending, "", nil
 	}
-	return selectUnconfirmed(db, reference).Updates(changes).Error
+	// The charge of a rejected transfer can stay "ongoing", which must not hide the return.
+	return selectUnconfirmed(s.DB.WithContext(ctx), reference).Where("return_reason = ''").Updates(changes).Error
 }

@@ -56,3 +56,15 @@ func (h Handler) RequestPayout(ctx context.Context, request api.RequestPayoutReq
 	}
 	return api.RequestPayout201JSONResponse(ToResponse(payout)), nil
 }
+
+func (h Handler) CloseWallet(ctx context.Context, request api.CloseWalletRequestObject) (api.CloseWalletResponseObject, error) {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManagePayouts)
+	if err != nil {
+		return nil, err
+	}
+	payout, err := h.Service.CloseWallet(ctx, access.Event, request.Params.IdempotencyKey)
+	if err != nil {
+		return nil, err
+	}
+	return api.CloseWallet201JSONResponse(ToResponse(payout)), nil
+}

@@ -29,17 +29,25 @@ func (s *Service) RequestPayout(ctx context.Context, event events.Event, amountK
 	if amountKobo < MinAmountKobo {
 		return Payout{}, apperror.InvalidField("amountKobo", "The least you can withdraw is "+money.FormatNaira(MinAmountKobo)+".")
 	}
+	request := idempotency.Request{Scope: "payouts:" + event.HostID.String(), Key: idempotencyKey, Body: []any{event.ID, amountKobo}}
+	return s.requestPayoutOnce(ctx, event, request, func(tx *gorm.DB) (int64, error) { return amountKobo, wallet.Lock(tx, event.ID) })
+}
+
+// requestPayoutOnce creates the payout of request, or returns the existing one. lockAmount takes wallet.Lock and returns the amount.
+func (s *Service) requestPayoutOnce(
+	ctx context.Context, event events.Event, request idempotency.Request, lockAmount func(tx *gorm.DB) (amountKobo int64, err error),
+) (Payout, error) {
 	var payout Payout
 	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		payoutID, isReplay, err := idempotency.ClaimKey(tx,
-			idempotency.Request{Scope: "payouts:" + event.HostID.String(), Key: idempotencyKey, Body: []any{event.ID, amountKobo}})
+		payoutID, isReplay, err := idempotency.ClaimKey(tx, request)
 		if err != nil {
 			return err
 		}
 		if isReplay {
 			return tx.Where("id = ?", payoutID).Take(&payout).Error
 		}
-		if err := wallet.Lock(tx, event.ID); err != nil {
+		amountKobo, err := lockAmount(tx)
+		if err != nil {
 			return err
 		}
 		if err := checkWithdrawable(tx, event, amountKobo); err != nil {
@@ -84,15 +92,15 @@ func checkNoNegativeWallet(tx *gorm.DB, hostID uuid.UUID) error {
 }
 
 func checkNoUnfundedRefund(tx *gorm.DB, eventID uuid.UUID) error {
-	owedKobo, err := payments.SumUnfundedRefunds(tx, eventID)
+	obligations, err := payments.GetObligations(tx, eventID)
 	if err != nil {
 		return err
 	}
-	if owedKobo == 0 {
+	if obligations.UnfundedRefundKobo == 0 {
 		return nil
 	}
 	return apperror.Conflict("refunds_awaiting_funds",
-		"Withdrawals are paused until this wallet covers "+money.FormatNaira(owedKobo)+" in refunds that you owe to ticket buyers.")
+		"Withdrawals are paused until this wallet covers "+money.FormatNaira(obligations.UnfundedRefundKobo)+" in refunds. Top it up first.")
 }
 
 func (s *Service) createPayout(tx *gorm.DB, payoutID, eventID uuid.UUID, amountKobo int64) (Payout, error) {

@@ -2,8 +2,10 @@ package paystack
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"net/http"
+	"strings"
 )
 
 // The refund statuses that Ariya tells apart. Every other status means that the refund is under way.
@@ -39,7 +41,15 @@ func (c *Client) CreateRefund(ctx context.Context, transactionReference, referen
 		// Some of Paystack's responses omit the reference but keep the note.
 		"merchant_note": reference,
 	})
+	result.Data.Reference = reference
 	return result.Data, err
+}
+
+// IsBalanceInsufficient reports whether CreateRefund failed because Ariya's balance at Paystack is too low.
+// Paystack documents no code for this error, so its message decides.
+func IsBalanceInsufficient(err error) bool {
+	apiError, ok := errors.AsType[*APIError](err)
+	return ok && strings.Contains(strings.ToLower(apiError.Message), "insufficient balance")
 }
 
 // ListRefunds returns the refunds of one transaction.

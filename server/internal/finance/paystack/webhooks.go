@@ -8,11 +8,12 @@ import (
 
 // Event is a webhook. At most one field is set, and none for an event that Ariya does not use.
 type Event struct {
-	SucceededCharge *Transaction
-	FailedCharge    *Transaction
-	Refund          *RefundEvent
-	Dispute         *Dispute
-	Transfer        *TransferEvent
+	SucceededCharge  *Transaction
+	FailedCharge     *Transaction
+	RejectedTransfer *RejectedTransferEvent
+	Refund           *RefundEvent
+	Dispute          *Dispute
+	Transfer         *TransferEvent
 }
 
 // RefundEvent reports a change to one of a transaction's refunds. Its ID is often absent.
@@ -27,22 +28,6 @@ type TransferEvent struct {
 	// Status comes from the name of the event.
 	Status string `json:"-"`
 }
-
-// Dispute is a payer's claim, through their bank, against a transaction.
-type Dispute struct {
-	ID         LenientInt `json:"id"`
-	Status     string     `json:"status"`
-	Resolution string     `json:"resolution"`
-	// AmountKobo is zero when Paystack does not report it.
-	AmountKobo  LenientInt  `json:"refund_amount"`
-	Transaction Transaction `json:"transaction"`
-}
-
-// IsResolved reports whether the dispute has ended.
-func (d Dispute) IsResolved() bool { return d.Status == "resolved" }
-
-// IsWon reports whether the dispute ended with the merchant keeping the money.
-func (d Dispute) IsWon() bool { return d.IsResolved() && d.Resolution == "declined" }
 
 // ParseEvent decodes the body of a webhook.
 func ParseEvent(body []byte) (Event, error) {
@@ -61,6 +46,8 @@ func ParseEvent(body []byte) (Event, error) {
 		target = &event.SucceededCharge
 	case "charge.failed":
 		target = &event.FailedCharge
+	case "bank.transfer.rejected":
+		target = &event.RejectedTransfer
 	case "refund.pending", "refund.processing", "refund.processed", "refund.failed", "refund.needs-attention":
 		target = &event.Refund
 	case "charge.dispute.create", "charge.dispute.remind", "charge.dispute.resolve":

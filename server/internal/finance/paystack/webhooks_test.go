@@ -29,6 +29,10 @@ var webhookCases = map[string]struct {
 		`{"event":"charge.dispute.create","data":{"id":3,"status":"pending","resolution":null,"refund_amount":null,"transaction":{"reference":"A"}}}`,
 		paystack.Event{Dispute: &paystack.Dispute{ID: 3, Status: "pending", Transaction: paystack.Transaction{Reference: "A"}}},
 	},
+	"rejected bank transfer": {
+		`{"event":"bank.transfer.rejected","data":{"bank_transfer":{"amount":"300","transaction_id":"9000000000"}}}`,
+		paystack.Event{RejectedTransfer: &paystack.RejectedTransferEvent{BankTransfer: paystack.BankTransfer{TransactionID: 9_000_000_000}}},
+	},
 	"transfer": {
 		`{"event":"transfer.reversed","data":{"reference":"A","recipient":{}}}`,
 		paystack.Event{Transfer: &paystack.TransferEvent{Reference: "A", Status: "reversed"}},

@@ -6,6 +6,7 @@ import (
 	"database/sql"
 	"fmt"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -19,30 +20,32 @@ type Finding struct {
 	// RecordID is the payment, refund, dispute or payout.
 	RecordID uuid.UUID
 	Detail   string
+	// DeadlineAt is when an operator task can no longer be done. It is nil for most.
+	DeadlineAt *time.Time
 }
 
 // Report is the result of all checks.
 type Report struct {
 	// Differences are disagreements between the ledger and the other tables. Each is a defect.
 	Differences []Finding
-	// OperatorTasks are consistent states that only a person can move on.
-	OperatorTasks []Finding
+	// OperatorTasks is most urgent first.
+	OperatorTasks []Task
 }
 
 // BuildReport runs every check on one snapshot, so it is safe beside running servers.
 func BuildReport(ctx context.Context, db *gorm.DB) (Report, error) {
 	var report Report
 	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if report.Differences, err = runChecks(tx, ledgerChecks); err != nil {
+		if report.Differences, err = runChecks(tx, ledgerChecks...); err != nil {
 			return err
 		}
-		report.OperatorTasks, err = runChecks(tx, operatorChecks)
+		report.OperatorTasks, err = ListTasks(tx)
 		return err
 	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 	return report, err
 }
 
-func runChecks(tx *gorm.DB, checks []check) ([]Finding, error) {
+func runChecks(tx *gorm.DB, checks ...check) ([]Finding, error) {
 	var findings []Finding
 	for _, check := range checks {
 		var rows []Finding
@@ -62,11 +65,20 @@ func (r Report) String() string {
 	return formatSection("Ledger differences", r.Differences) + formatSection("Operator tasks", r.OperatorTasks)
 }
 
-func formatSection(title string, findings []Finding) string {
+// String formats the finding as one line.
+func (f Finding) String() string {
+	line := fmt.Sprintf("%s %s (event %s): %s", f.Check, f.RecordID, f.EventID, f.Detail)
+	if f.DeadlineAt != nil {
+		line += "; deadline " + f.DeadlineAt.UTC().Format(time.RFC3339)
+	}
+	return line
+}
+
+func formatSection[Line fmt.Stringer](title string, lines []Line) string {
 	var section strings.Builder
-	fmt.Fprintf(&section, "%s: %d\n", title, len(findings))
-	for _, finding := range findings {
-		fmt.Fprintf(&section, "  %s %s (event %s): %s\n", finding.Check, finding.RecordID, finding.EventID, finding.Detail)
+	fmt.Fprintf(&section, "%s: %d\n", title, len(lines))
+	for _, line := range lines {
+		fmt.Fprintf(&section, "  %s\n", line)
 	}
 	return section.String()
 }

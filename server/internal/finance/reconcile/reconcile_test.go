@@ -1,7 +1,9 @@
 package reconcile_test
 
 import (
+	"slices"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -18,7 +20,8 @@ func runChecks(t *testing.T, f testserver.EventFixture) (differences, operatorTa
 	report, err := reconcile.BuildReport(t.Context(), f.DB)
 	require.NoError(t, err)
 	getCheck := func(finding reconcile.Finding) string { return finding.Check }
-	return database.MapRows(report.Differences, getCheck), database.MapRows(report.OperatorTasks, getCheck)
+	getTaskCheck := func(task reconcile.Task) string { return task.Check }
+	return database.MapRows(report.Differences, getCheck), database.MapRows(report.OperatorTasks, getTaskCheck)
 }
 
 func TestRecordsThatDisagreeWithTheLedgerAreDifferences(t *testing.T) {
@@ -50,6 +53,25 @@ func finishRefund(t *testing.T, f testserver.EventFixture, providerStatus string
 	checkout := f.PaySpray(nil)
 	require.NoError(t, f.Paystack.StartRefund(checkout.CheckoutURL, 500_00))
 	require.NoError(t, f.Paystack.FinishRefunds(checkout.CheckoutURL, providerStatus))
+}
+
+// refundSettledTicket runs the sweeps until the refund is an operator task.
+func refundSettledTicket(t *testing.T, f testserver.EventFixture) {
+	tier := f.Host.CreateTicketTier(f.Event, nil)
+	f.PayCheckout(f.Host.OrderTickets(tier, nil))
+	f.SettlePayments()
+	f.Host.PostTicketRefund(f.Event, f.Host.ListTickets(tier)[0]).RequireSuccess()
+	f.WaitUntil("the refund is a task", func() bool {
+		f.Clock.Advance(time.Hour)
+		f.RunSweeps()
+		return len(listTasks(t, f)) > 0
+	})
+}
+
+func listTasks(t *testing.T, f testserver.EventFixture) []reconcile.Task {
+	tasks, err := reconcile.ListTasks(f.DB)
+	require.NoError(t, err)
+	return tasks
 }
 
 var operatorScenarios = map[string]func(t *testing.T, f testserver.EventFixture){
@@ -87,6 +109,25 @@ var operatorScenarios = map[string]func(t *testing.T, f testserver.EventFixture)
 	"dispute_open": func(t *testing.T, f testserver.EventFixture) {
 		require.NoError(t, f.Paystack.OpenDispute(f.PaySpray(nil).CheckoutURL))
 	},
+	"dispute_awaiting_bank": func(t *testing.T, f testserver.EventFixture) {
+		checkout := f.PaySpray(nil)
+		require.NoError(t, f.Paystack.OpenDispute(checkout.CheckoutURL))
+		require.NoError(t, f.Paystack.AnswerDispute(checkout.CheckoutURL))
+		f.Clock.Advance(time.Hour)
+		f.RunSweeps()
+	},
+	"refund_awaiting_paystack_balance": func(t *testing.T, f testserver.EventFixture) {
+		f.Paystack.SetBalance(0)
+		refundSettledTicket(t, f)
+	},
+	"refund_overdue": func(t *testing.T, f testserver.EventFixture) {
+		f.Paystack.InjectFault(fakepaystack.RouteCreateRefund, slices.Repeat([]fakepaystack.Fault{fakepaystack.FaultServerError}, 20)...)
+		refundSettledTicket(t, f)
+	},
+	"closed_wallet_not_empty": func(t *testing.T, f testserver.EventFixture) {
+		f.PaySpray(nil)
+		require.NoError(t, f.DB.Exec("UPDATE events SET is_wallet_closed = true").Error)
+	},
 	"wallet_negative": func(t *testing.T, f testserver.EventFixture) {
 		f.PaySpray(nil)
 		checkout := f.PaySpray(nil)
@@ -108,6 +149,30 @@ func TestOperatorTasksAreListedWithoutADifference(t *testing.T) {
 			assert.Equal(t, []string{expected}, operatorTasks)
 		})
 	}
+}
+
+func TestDisputeIsListedFirstWithItsDeadline(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	finishRefund(t, f, "failed")
+	checkout := f.PaySpray(nil)
+	require.NoError(t, f.Paystack.OpenDispute(checkout.CheckoutURL))
+	f.Clock.Advance(time.Hour)
+
+	require.NoError(t, f.Paystack.OpenDispute(checkout.CheckoutURL))
+
+	assert.WithinDuration(t, f.Clock.Now().Add(fakepaystack.DisputeResponsePeriod), *listTasks(t, f)[0].DeadlineAt, time.Second)
+}
+
+func TestTaskKeepsItsIDWhenOthersAreAdded(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	finishRefund(t, f, "failed")
+	expectedID := listTasks(t, f)[0].ID()
+
+	require.NoError(t, f.Paystack.OpenDispute(f.PaySpray(nil).CheckoutURL))
+
+	assert.Equal(t, expectedID, listTasks(t, f)[1].ID())
 }
 
 func TestCommandExitsNonZeroOnlyOnADifference(t *testing.T) {

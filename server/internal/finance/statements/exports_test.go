@@ -19,7 +19,17 @@ func TestStatementKeepsARunningBalance(t *testing.T) {
 
 	require.Len(t, records, 2)
 	assert.Equal(t, []string{"Spray", "Tola", "settled", "5000.00", "175.00", "100.00", "4725.00", "4725.00"}, records[0][1:])
-	assert.Equal(t, []string{"Payout", "Guaranty Trust Bank", "processing", "4725.00", "0.00", "0.00", "-4725.00", "0.00"}, records[1][1:])
+	assert.Equal(t, []string{"Payout", "Guaranty Trust Bank", "processing", "-4725.00", "0.00", "0.00", "-4725.00", "0.00"}, records[1][1:])
+}
+
+func TestStatementRowOfARefundCancelsTheGrossAndFeesOfItsPayment(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithWallet(t)
+	f.RefundAtPaystack(f.PayGift(), testserver.GiftGrossKobo)
+
+	records := f.Host.Get(f.BuildPath("/wallet/statement")).ReadCSVRecords()
+
+	assert.Equal(t, []string{"-5000.00", "0.00", "-275.00", "-4725.00", "0.00"}, records[1][4:])
 }
 
 func TestStatementOfAnEmptyWalletHasOnlyItsHeader(t *testing.T) {

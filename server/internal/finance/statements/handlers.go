@@ -15,14 +15,15 @@ import (
 type Handler struct{ Service *Service }
 
 func (h Handler) GetWallet(ctx context.Context, request api.GetWalletRequestObject) (api.GetWalletResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewWallet); err != nil {
-		return nil, err
-	}
-	summary, err := h.Service.GetSummary(ctx, request.ID)
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewWallet)
 	if err != nil {
 		return nil, err
 	}
-	return api.GetWallet200JSONResponse(toWalletResponse(request.ID, summary)), nil
+	summary, err := h.Service.GetSummary(ctx, access.Event)
+	if err != nil {
+		return nil, err
+	}
+	return api.GetWallet200JSONResponse(toWalletResponse(access.Event, summary)), nil
 }
 
 func (h Handler) ListTransactions(ctx context.Context, request api.ListTransactionsRequestObject) (api.ListTransactionsResponseObject, error) {

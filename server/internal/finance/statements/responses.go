@@ -1,27 +1,36 @@
 package statements
 
 import (
-	"github.com/google/uuid"
-
 	"ariya/internal/api"
+	"ariya/internal/core/events"
+	"ariya/internal/finance/payments"
 	"ariya/internal/finance/payouts"
 	"ariya/internal/platform/optional"
 )
 
-func toWalletResponse(eventID uuid.UUID, summary Summary) api.Wallet {
+func toWalletResponse(event events.Event, summary Summary) api.Wallet {
 	response := api.Wallet{
-		EventID:              eventID,
+		EventID:              event.ID,
 		AvailableKobo:        summary.AvailableKobo,
 		PendingKobo:          summary.PendingKobo,
 		CollectedKobo:        summary.CollectedKobo,
+		ToppedUpKobo:         summary.ToppedUpKobo,
 		FeeKobo:              summary.ProviderFeeKobo + summary.PlatformFeeKobo,
 		ProviderFeeKobo:      summary.ProviderFeeKobo,
 		PlatformFeeKobo:      summary.PlatformFeeKobo,
 		RefundedKobo:         summary.RefundedKobo,
 		PaidOutKobo:          summary.PaidOutKobo,
 		UnfundedRefundKobo:   summary.UnfundedRefundKobo,
+		FailedRefundKobo:     summary.FailedRefundKobo,
+		OpenDisputeKobo:      summary.OpenDisputeKobo,
+		ShortfallKobo:        summary.ShortfallKobo,
+		CanClose:             summary.CanClose,
+		IsClosed:             event.IsWalletClosed,
 		MinPayoutKobo:        payouts.MinAmountKobo,
 		ExpectedSettlementAt: summary.ExpectedSettlementAt,
+	}
+	if summary.ShortfallKobo > 0 {
+		response.TopUpPriceKobo = new(payments.ComputeTopUpPrice(summary.ShortfallKobo))
 	}
 	if summary.Recipient != nil {
 		response.BankAccount = new(payouts.ToBankAccountResponse(*summary.Recipient))

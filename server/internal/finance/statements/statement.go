@@ -42,10 +42,14 @@ func (s *Service) OpenStatement(eventID uuid.UUID) io.Reader {
 	}
 }
 
+// toStatementRecord signs every amount so that gross − both fees = net, in each row and so in the sums of the columns.
 func (t Transaction) toStatementRecord(balanceKobo int64) []string {
+	// Ariya bears both fees of a refund, so its fee is negative there.
+	platformFeeKobo := t.SignedGrossKobo() - t.ProviderFeeKobo - t.NetKobo()
 	return []string{
 		csvexport.FormatTimeCell(t.CreatedAt), t.describeType(), csvexport.FormatNameCell(t.Label), t.describeStatus(),
-		csvexport.FormatAmountCell(t.GrossKobo), csvexport.FormatAmountCell(t.ProviderFeeKobo), csvexport.FormatAmountCell(t.PlatformFeeKobo),
+		csvexport.FormatAmountCell(t.SignedGrossKobo()),
+		csvexport.FormatAmountCell(t.ProviderFeeKobo), csvexport.FormatAmountCell(platformFeeKobo),
 		csvexport.FormatAmountCell(t.NetKobo()), csvexport.FormatAmountCell(balanceKobo),
 	}
 }

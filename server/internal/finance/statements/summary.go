@@ -7,37 +7,50 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ariya/internal/core/events"
 	"ariya/internal/finance/payments"
 	"ariya/internal/finance/payouts"
 	"ariya/internal/finance/wallet"
+	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/clock"
 )
 
 // Summary is what the Wallet screen shows above the transactions.
 type Summary struct {
 	wallet.Totals
-	// UnfundedRefundKobo is the gross of the refunds that the wallet cannot cover yet.
-	UnfundedRefundKobo int64
+	payments.Obligations
+	// ShortfallKobo is what a top-up would add.
+	ShortfallKobo int64
+	CanClose      bool
 	// Recipient is nil until the host adds a bank account.
 	Recipient *payouts.Recipient
 	// ExpectedSettlementAt is nil when nothing is pending or the usual day has passed.
 	ExpectedSettlementAt *time.Time
 }
 
-// GetSummary returns an event's balances and bank account.
-func (s *Service) GetSummary(ctx context.Context, eventID uuid.UUID) (summary Summary, err error) {
+// GetSummary returns an event's balances, debts and bank account.
+func (s *Service) GetSummary(ctx context.Context, event events.Event) (summary Summary, err error) {
 	db := s.DB.WithContext(ctx)
-	if summary.Totals, err = wallet.GetTotals(db, eventID); err != nil {
+	if summary.Totals, err = wallet.GetTotals(db, event.ID); err != nil {
 		return Summary{}, err
 	}
-	if summary.Recipient, err = payouts.FindRecipient(db, eventID); err != nil {
+	if summary.Recipient, err = payouts.FindRecipient(db, event.ID); err != nil {
 		return Summary{}, err
 	}
-	if summary.UnfundedRefundKobo, err = payments.SumUnfundedRefunds(db, eventID); err != nil {
+	if summary.Obligations, err = payments.GetObligations(db, event.ID); err != nil {
 		return Summary{}, err
 	}
+	preview, err := payments.PreviewRefunds(db, event.ID, summary.Totals, nil)
+	if err != nil {
+		return Summary{}, err
+	}
+	closingError := payouts.CheckClosable(db, event, summary.Totals)
+	if closingError != nil && !apperror.HasKind(closingError, apperror.KindConflict) {
+		return Summary{}, closingError
+	}
+	summary.ShortfallKobo, summary.CanClose = preview.ShortfallKobo, closingError == nil
 	if summary.PendingKobo > 0 {
-		summary.ExpectedSettlementAt, err = s.estimateSettlementDay(db, eventID)
+		summary.ExpectedSettlementAt, err = s.estimateSettlementDay(db, event.ID)
 	}
 	return summary, err
 }

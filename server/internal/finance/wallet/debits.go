@@ -1,88 +1,68 @@
 package wallet
 
 import (
+	"maps"
+	"slices"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 )
 
-var reversalKinds = map[EntryKind]EntryKind{KindRefund: KindRefundReversal, KindDispute: KindDisputeReversal}
-
-// Debit describes a refund or dispute of all or part of a payment.
-type Debit struct {
-	EventID   uuid.UUID
-	PaymentID uuid.UUID
-	// ID identifies the refund or dispute. It is debited once, even after a reversal.
-	ID uuid.UUID
-	// Kind is KindRefund or KindDispute.
-	Kind EntryKind
-	// GrossKobo is what the payer gets back.
-	GrossKobo int64
-	// CanOverdraw is set when Paystack has already taken the money.
-	CanOverdraw bool
+// Debits is the gross that the refunds and the disputes of one payment take from it, in total.
+type Debits struct {
+	RefundKobo  int64
+	DisputeKobo int64
 }
 
-// DebitPayment debits the share of the payment's net that debit.GrossKobo stands for. The last
-// share takes the remainder, so the debits of a payment add up to its net and never exceed it.
-//
-// When the debit cannot overdraw and pending plus available is too low, it books nothing and
-// returns false. A payment that was never credited, or has nothing left, needs no funds.
-func (s *Service) DebitPayment(tx *gorm.DB, debit Debit) (isCovered bool, err error) {
-	balance, err := lockPaymentBalance(tx, debit.EventID, debit.PaymentID)
-	if err != nil {
-		return false, err
-	}
-	_, isBooked, err := findDebit(tx, debit.ID)
-	if err != nil {
-		return false, err
-	}
-	grossKobo := min(debit.GrossKobo, balance.remainingGrossKobo)
-	if isBooked || grossKobo <= 0 {
-		return true, nil
-	}
-
-	netKobo := prorateAmount(balance.remainingNetKobo, grossKobo, balance.remainingGrossKobo)
-	if !debit.CanOverdraw {
-		totals, err := GetTotals(tx, debit.EventID)
-		if err != nil {
-			return false, err
-		}
-		if totals.BalanceKobo() < netKobo {
-			return false, nil
-		}
-	}
-	entry := balance.newEntry(debit.Kind, debit.ID, -netKobo)
-	entry.GrossKobo = grossKobo
-	return true, s.appendEntries(tx, entry)
-}
-
-// ReverseDebit returns the money of a failed refund or a won dispute, once.
-// It does nothing when debitID was never booked.
-func (s *Service) ReverseDebit(tx *gorm.DB, debitID uuid.UUID) error {
-	debit, isBooked, err := findDebit(tx, debitID)
-	if err != nil {
-		return err
-	}
-	if !isBooked {
-		return nil
-	}
-	balance, err := lockPaymentBalance(tx, debit.EventID, *debit.PaymentID)
-	if err != nil {
-		return err
-	}
-	reversal := balance.newEntry(reversalKinds[debit.Kind], debitID, -debit.NetKobo())
-	reversal.GrossKobo = debit.GrossKobo
-	return s.appendEntries(tx, reversal)
-}
-
-func lockPaymentBalance(tx *gorm.DB, eventID, paymentID uuid.UUID) (paymentBalance, error) {
+// SetDebits books the difference between debits and what the ledger already holds for the payment,
+// so repeating it changes nothing. It can overdraw the wallet, and ignores a payment that was never credited.
+func (s *Service) SetDebits(tx *gorm.DB, eventID, paymentID uuid.UUID, debits Debits) error {
 	if err := Lock(tx, eventID); err != nil {
-		return paymentBalance{}, err
+		return err
 	}
 	balances, err := findPaymentBalances(tx, paymentID)
-	return balances[paymentID], err
+	if err != nil {
+		return err
+	}
+	return s.appendEntries(tx, balances[paymentID].buildDebitEntries(debits)...)
 }
 
-func findDebit(tx *gorm.DB, debitID uuid.UUID) (entry LedgerEntry, isBooked bool, err error) {
-	result := tx.Where("reference_id = ? AND kind IN ('refund', 'dispute')", debitID).Limit(1).Find(&entry)
-	return entry, result.RowsAffected == 1, result.Error
+// buildDebitEntries converts each change of gross to its share of the net. The last share takes
+// the remainder, so the debits of a payment add up to its net and never exceed it.
+func (b paymentBalance) buildDebitEntries(debits Debits) []LedgerEntry {
+	refundKobo := min(debits.RefundKobo, b.credit.GrossKobo)
+	disputeKobo := min(debits.DisputeKobo, b.credit.GrossKobo-refundKobo)
+
+	var entries []LedgerEntry
+	addEntry := func(kind EntryKind, grossKobo, netKobo int64) {
+		entry := b.newEntry(kind, uuid.New(), netKobo)
+		entry.GrossKobo = grossKobo
+		entries, b = append(entries, entry), b.addEntry(entry)
+	}
+	// Reversals come first, because a debit can need what they return.
+	if grossKobo := b.refunded.grossKobo - refundKobo; grossKobo > 0 {
+		addEntry(KindRefundReversal, grossKobo, b.refunded.prorateNet(grossKobo))
+	}
+	if grossKobo := b.disputed.grossKobo - disputeKobo; grossKobo > 0 {
+		addEntry(KindDisputeReversal, grossKobo, b.disputed.prorateNet(grossKobo))
+	}
+	if grossKobo := refundKobo - b.refunded.grossKobo; grossKobo > 0 {
+		addEntry(KindRefund, grossKobo, -b.remaining.prorateNet(grossKobo))
+	}
+	if grossKobo := disputeKobo - b.disputed.grossKobo; grossKobo > 0 {
+		addEntry(KindDispute, grossKobo, -b.remaining.prorateNet(grossKobo))
+	}
+	return entries
+}
+
+// ComputeRefundDebit returns the net that further refunds of grossKoboByPaymentID would take from their wallet.
+func ComputeRefundDebit(db *gorm.DB, grossKoboByPaymentID map[uuid.UUID]int64) (netKobo int64, err error) {
+	if len(grossKoboByPaymentID) == 0 {
+		return 0, nil
+	}
+	balances, err := findPaymentBalances(db, slices.Collect(maps.Keys(grossKoboByPaymentID))...)
+	for paymentID, balance := range balances {
+		netKobo += balance.remaining.prorateNet(grossKoboByPaymentID[paymentID])
+	}
+	return netKobo, err
 }

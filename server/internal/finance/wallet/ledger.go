@@ -35,6 +35,7 @@ const (
 	SourceContribution Source = "contribution"
 	SourceRegistry     Source = "registry"
 	SourceTicket       Source = "ticket"
+	SourceTopUp        Source = "top_up"
 )
 
 // LedgerEntry is one immutable change to an event's balances.
@@ -44,7 +45,8 @@ type LedgerEntry struct {
 	Sequence int64 `gorm:"->"`
 	EventID  uuid.UUID
 	Kind     EntryKind
-	// ReferenceID is the payment, refund, dispute or payout that caused the entry. It has one entry of each Kind.
+	// ReferenceID is the payment or payout that caused the entry, and has one entry of each Kind.
+	// The entries of refunds and disputes each have their own, because a dispute can open and end repeatedly.
 	ReferenceID uuid.UUID
 	// PaymentID and Source are nil for payouts.
 	PaymentID *uuid.UUID
@@ -64,6 +66,14 @@ type LedgerEntry struct {
 
 // NetKobo returns the entry's change to pending plus available.
 func (e LedgerEntry) NetKobo() int64 { return e.PendingKobo + e.AvailableKobo }
+
+// SignedGrossKobo returns GrossKobo, negative when the money left the wallet.
+func (e LedgerEntry) SignedGrossKobo() int64 {
+	if e.Kind == KindRefund || e.Kind == KindDispute || e.Kind == KindPayout {
+		return -e.GrossKobo
+	}
+	return e.GrossKobo
+}
 
 // Credit describes a succeeded payment.
 type Credit struct {
@@ -118,6 +128,7 @@ func Lock(tx *gorm.DB, eventID uuid.UUID) error {
 
 var sourceLabels = map[Source]string{
 	SourceSpray: "Spray", SourceContribution: "Contribution", SourceRegistry: "Registry gift", SourceTicket: "Ticket",
+	SourceTopUp: "Top-up",
 }
 
 // FormatLabel returns the name of the source in an export.

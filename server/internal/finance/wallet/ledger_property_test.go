@@ -7,11 +7,11 @@ import (
 	"slices"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
 	"ariya/dev/apiclient"
-	"ariya/dev/fakepaystack"
 	"ariya/dev/testserver"
 	"ariya/internal/api"
 	"ariya/internal/finance/reconcile"
@@ -25,140 +25,62 @@ func TestMain(m *testing.M) {
 	m.Run()
 }
 
-func TestLedgerAccountsForEveryKoboOfARandomHistory(t *testing.T) {
+func TestEveryKoboOfARandomHistoryEndsWithItsOwnerOrOnAnOperatorTask(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithWallet(t)
 	rapid.Check(t, func(t *rapid.T) {
 		h := &history{WalletFixture: f}
 		h.EventFixture = f.CreateEventFixture()
 		h.Host.AddBankAccount(h.Event)
+		h.tier = h.Host.CreateTicketTier(h.Event, apiclient.JSON{"priceKobo": ticketPriceKobo, "quantity": 4})
+		h.Paystack.SetBalance(ampleBalanceKobo)
+		// Few short histories would reach a shortfall by themselves.
+		h.buyTickets(t)
+		h.deliverNewWebhooks(t)
+		if rapid.Bool().Draw(t, "startsWithPayout") {
+			h.settlePayments(t)
+			h.requestPayout(t)
+		}
 		t.Repeat(map[string]func(*rapid.T){
-			"gift":           h.payRandomGift,
-			"settlement":     h.settleGifts,
-			"refund":         h.startRefund,
-			"refund outcome": h.finishRefunds,
-			"dispute":        h.advanceDispute,
-			"payout":         h.requestPayout,
-			"payout outcome": h.finishPayout,
-			"replay":         h.replayWebhook,
-			"":               h.checkInvariants,
+			"gift":              h.payRandomGift,
+			"ticket order":      h.buyTickets,
+			"returned transfer": h.returnTransfer,
+			"settlement":        h.settlePayments,
+			"ticket refund":     h.refundTicket,
+			"external refund":   h.startExternalRefund,
+			"refund outcome":    h.finishRefunds,
+			"refund retry":      h.retryRefund,
+			"Paystack balance":  h.setPaystackBalance,
+			"top-up":            h.payTopUp,
+			"dispute":           h.openDispute,
+			"dispute outcome":   h.endDispute,
+			"payout":            h.requestPayout,
+			"payout outcome":    h.finishPayout,
+			"cancellation":      h.cancelEvent,
+			"closing":           h.closeWallet,
+			"sweeps":            h.runDueSweeps,
+			"replay":            h.replayWebhook,
+			"":                  h.checkInvariants,
 		})
+
+		h.cancelEvent(t)
+		h.settlePayments(t)
+		h.waitForRequestedRefunds(t)
+		h.closeWallet(t)
+		h.checkInvariants(t)
+		h.checkOwners(t)
 	})
-}
-
-type modelGift struct {
-	checkoutURL                          string
-	grossKobo                            int64
-	isSettled, isDisputed, isDisputeOver bool
-}
-
-// history drives one event and records, independently of the ledger, what happened to it.
-type history struct {
-	testserver.WalletFixture
-	gifts    []*modelGift
-	payouts  []*api.Payout
-	webhooks []fakepaystack.Webhook
-}
-
-// drawElement skips the step when elements is empty.
-func drawElement[Element any](t *rapid.T, elements []Element) Element {
-	if len(elements) == 0 {
-		t.Skip("no element to act on")
-	}
-	return elements[rapid.IntRange(0, len(elements)-1).Draw(t, "index")]
-}
-
-func (h *history) payRandomGift(t *rapid.T) {
-	amountKobo := rapid.Int64Range(2_000_00, 1_000_000_00).Draw(t, "amountKobo")
-	checkout := h.StartSpray(apiclient.JSON{"amountKobo": amountKobo})
-	if rapid.Bool().Draw(t, "isFeeHidden") {
-		h.PayCheckout(checkout, testserver.HideFee(rapid.Int64Range(0, amountKobo/10).Draw(t, "feeKobo")))
-	} else {
-		h.PayCheckout(checkout)
-	}
-	h.gifts = append(h.gifts, &modelGift{checkoutURL: checkout.CheckoutURL, grossKobo: amountKobo})
-}
-
-func (h *history) settleGifts(*rapid.T) {
-	h.SettlePayments()
-	for _, gift := range h.gifts {
-		gift.isSettled = true
-	}
-}
-
-func (h *history) startRefund(t *rapid.T) {
-	gift := drawElement(t, h.gifts)
-	refundableKobo := gift.grossKobo
-	for _, refund := range h.Paystack.ListRefunds(gift.checkoutURL) {
-		refundableKobo -= refund.AmountKobo
-	}
-	amountKobo := refundableKobo / rapid.Int64Range(1, 3).Draw(t, "divisor")
-	if amountKobo == 0 {
-		t.Skip("the gift is fully refunded")
-	}
-	require.NoError(t, h.Paystack.StartRefund(gift.checkoutURL, amountKobo))
-}
-
-func (h *history) finishRefunds(t *rapid.T) {
-	gift := drawElement(t, h.gifts)
-	require.NoError(t, h.Paystack.FinishRefunds(gift.checkoutURL, drawElement(t, []string{"processed", "failed"})))
-}
-
-func (h *history) advanceDispute(t *rapid.T) {
-	switch gift := drawElement(t, h.gifts); {
-	case !gift.isDisputed:
-		gift.isDisputed = true
-		require.NoError(t, h.Paystack.OpenDispute(gift.checkoutURL))
-	case !gift.isDisputeOver:
-		gift.isDisputeOver = true
-		acceptedKobo := drawElement(t, []int64{0, gift.grossKobo / 3, gift.grossKobo})
-		require.NoError(t, h.Paystack.ResolveDispute(gift.checkoutURL, acceptedKobo))
-	default:
-		t.Skip("the dispute is resolved")
-	}
-}
-
-func (h *history) requestPayout(t *rapid.T) {
-	wallet := h.Host.GetWallet(h.Event)
-	if wallet.AvailableKobo < wallet.MinPayoutKobo {
-		t.Skip("the balance is below the minimum")
-	}
-	amountKobo := drawElement(t, []int64{wallet.AvailableKobo, wallet.MinPayoutKobo})
-	payout := apiclient.Decode[api.Payout](h.Host.PostPayout(h.Event, amountKobo))
-	h.WaitForFirstCheck(payout)
-	h.payouts = append(h.payouts, &payout)
-}
-
-func (h *history) finishPayout(t *rapid.T) {
-	payout := drawElement(t, h.payouts)
-	status := drawElement(t, []string{"success", "failed", "reversed"})
-	h.SetTransferStatus(*payout, status)
-	if status != "success" {
-		payout.Status = api.PayoutStatusFailed
-	}
-}
-
-func (h *history) replayWebhook(t *rapid.T) {
-	require.NoError(t, h.Paystack.DeliverWebhooks(drawElement(t, h.webhooks)))
-}
-
-// deliverNewWebhooks delivers what the last step emitted and keeps it for replayWebhook.
-func (h *history) deliverNewWebhooks(t *rapid.T) {
-	webhooks := h.Paystack.TakeHeldWebhooks()
-	h.Paystack.HoldWebhooks()
-	h.webhooks = append(h.webhooks, webhooks...)
-	require.NoError(t, h.Paystack.DeliverWebhooks(webhooks...))
 }
 
 func (h *history) checkInvariants(t *rapid.T) {
 	h.deliverNewWebhooks(t)
 	actual := h.Host.GetWallet(h.Event)
-	collectedKobo, paidOutKobo := h.sumTotals()
+	paidInKobo, paidOutKobo := h.sumTotals()
 
-	require.Equal(t, collectedKobo, actual.CollectedKobo)
+	require.Equal(t, paidInKobo, actual.CollectedKobo+actual.ToppedUpKobo)
 	require.Equal(t, paidOutKobo, actual.PaidOutKobo)
-	require.Equal(t, collectedKobo-actual.FeeKobo-actual.RefundedKobo-paidOutKobo, actual.PendingKobo+actual.AvailableKobo)
-	if !slices.ContainsFunc(h.gifts, func(gift *modelGift) bool { return !gift.isSettled }) {
+	require.Equal(t, paidInKobo-actual.FeeKobo-actual.RefundedKobo-paidOutKobo, actual.PendingKobo+actual.AvailableKobo)
+	if !slices.ContainsFunc(h.payments, func(payment *modelPayment) bool { return !payment.isSettled }) {
 		require.Zero(t, actual.PendingKobo)
 	}
 	report, err := reconcile.BuildReport(t.Context(), h.DB)
@@ -166,14 +88,85 @@ func (h *history) checkInvariants(t *rapid.T) {
 	require.Empty(t, report.Differences)
 }
 
-func (h *history) sumTotals() (collectedKobo, paidOutKobo int64) {
-	for _, gift := range h.gifts {
-		collectedKobo += gift.grossKobo
+func (h *history) sumTotals() (paidInKobo, paidOutKobo int64) {
+	for _, payment := range h.payments {
+		paidInKobo += payment.grossKobo
 	}
 	for _, payout := range h.payouts {
 		if payout.Status != api.PayoutStatusFailed {
 			paidOutKobo += payout.AmountKobo
 		}
 	}
-	return collectedKobo, paidOutKobo
+	return paidInKobo, paidOutKobo
+}
+
+// waitForRequestedRefunds runs the sweeps until each refund that they can send has been offered to Paystack.
+func (h *history) waitForRequestedRefunds(t *rapid.T) {
+	h.runDueSweeps(t)
+	h.WaitUntil("every requested refund is sent, refused or disputed", func() (isIdle bool) {
+		h.runDueSweeps(t)
+		require.NoError(t, h.DB.Raw(`
+			SELECT count(*) = 0 FROM refunds WHERE event_id = ? AND status = 'requested' AND failure_reason = ''
+			AND payment_id NOT IN (SELECT payment_id FROM disputes WHERE status = 'open')`, h.Event.ID).Scan(&isIdle).Error)
+		return isIdle
+	})
+}
+
+// checkOwners requires that nobody is left without their money, unless an operator task lists it.
+func (h *history) checkOwners(t *rapid.T) {
+	taskRecordIDs := h.listTaskRecordIDs(t)
+	for _, payment := range h.payments {
+		stored, returnedKobo := h.readStoredAmounts(t, payment, taskRecordIDs), h.sumReturnedByPaystack(payment)
+		require.GreaterOrEqual(t, stored.WalletKobo+returnedKobo+stored.TaskKobo, payment.grossKobo, "Ariya keeps money of %+v", payment)
+		if !payment.isTopUp {
+			require.GreaterOrEqual(t, stored.PurchaseKobo+returnedKobo+stored.TaskKobo, payment.grossKobo, "the payer lacks money of %+v", payment)
+			require.LessOrEqual(t, stored.WalletKobo, stored.PurchaseKobo+stored.UnfundedKobo, "the host keeps money of %+v", payment)
+		}
+	}
+	for _, checkout := range h.returnedCheckouts {
+		require.NotNil(t, h.GetPayment(checkout).ReturnReason)
+	}
+	if actual := h.Host.GetWallet(h.Event); len(taskRecordIDs) == 0 {
+		require.Zero(t, actual.PendingKobo+actual.AvailableKobo, "the host cannot take the remainder")
+	}
+}
+
+func (h *history) listTaskRecordIDs(t *rapid.T) (recordIDs []uuid.UUID) {
+	report, err := reconcile.BuildReport(t.Context(), h.DB)
+	require.NoError(t, err)
+	for _, task := range report.OperatorTasks {
+		if task.EventID == h.Event.ID {
+			recordIDs = append(recordIDs, task.RecordID)
+		}
+	}
+	return recordIDs
+}
+
+// storedAmounts is where Ariya's tables have the gross of one payment.
+type storedAmounts struct {
+	// PurchaseKobo is the gift that counts, or the price of the valid tickets.
+	PurchaseKobo, WalletKobo, UnfundedKobo, TaskKobo int64
+}
+
+func (h *history) readStoredAmounts(t *rapid.T, payment *modelPayment, taskRecordIDs []uuid.UUID) (amounts storedAmounts) {
+	require.NoError(t, h.DB.Raw(`
+		SELECT (SELECT coalesce(sum(amount_kobo), 0) FROM gifts WHERE payment_id = @id AND status = 'succeeded')
+		     + (SELECT coalesce(sum(price_kobo), 0) FROM tickets WHERE payment_id = @id AND status = 'valid') AS purchase_kobo,
+		       (SELECT sum(CASE WHEN kind IN ('refund', 'dispute') THEN -gross_kobo ELSE gross_kobo END)
+		        FROM ledger_entries WHERE payment_id = @id) AS wallet_kobo,
+		       (SELECT coalesce(sum(amount_kobo), 0) FROM refunds WHERE payment_id = @id AND status = 'awaiting_funds') AS unfunded_kobo,
+		       (SELECT coalesce(sum(amount_kobo), 0) FROM refunds WHERE payment_id = @id AND id IN @tasks)
+		     + (SELECT coalesce(sum(amount_kobo), 0) FROM disputes WHERE payment_id = @id AND id IN @tasks) AS task_kobo`,
+		map[string]any{"id": payment.PaymentID, "tasks": taskRecordIDs}).Scan(&amounts).Error)
+	return amounts
+}
+
+func (h *history) sumReturnedByPaystack(payment *modelPayment) int64 {
+	returnedKobo := payment.lostDisputeKobo
+	for _, refund := range h.Paystack.ListRefunds(payment.CheckoutURL) {
+		if refund.Status != "failed" {
+			returnedKobo += refund.AmountKobo
+		}
+	}
+	return returnedKobo
 }

@@ -5,20 +5,38 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"ariya/internal/platform/database"
 )
 
-// paymentBalance is what the ledger still holds of one credited payment.
+// share is a part of a payment, as the payer paid it and as the wallet received it.
+type share struct{ grossKobo, netKobo int64 }
+
+func (s share) add(grossKobo, netKobo int64) share {
+	return share{s.grossKobo + grossKobo, s.netKobo + netKobo}
+}
+
+// prorateNet returns the net that grossKobo of the share stands for, and at most all of it.
+func (s share) prorateNet(grossKobo int64) int64 {
+	if grossKobo >= s.grossKobo {
+		return s.netKobo
+	}
+	return prorateAmount(s.netKobo, grossKobo, s.grossKobo)
+}
+
+// paymentBalance is how the ledger divides one credited payment.
 type paymentBalance struct {
-	credit             LedgerEntry
-	remainingGrossKobo int64
-	remainingNetKobo   int64
-	isSettled          bool
+	credit    LedgerEntry
+	remaining share
+	refunded  share
+	disputed  share
+	isSettled bool
 }
 
 // findPaymentBalances returns the balance of each of paymentIDs that was credited.
 func findPaymentBalances(tx *gorm.DB, paymentIDs ...uuid.UUID) (map[uuid.UUID]paymentBalance, error) {
 	var entries []LedgerEntry
-	if err := tx.Where("payment_id IN ?", paymentIDs).Find(&entries).Error; err != nil {
+	if err := tx.Where("payment_id = ANY(?::uuid[])", database.FormatUUIDArray(paymentIDs)).Find(&entries).Error; err != nil {
 		return nil, err
 	}
 	balances := make(map[uuid.UUID]paymentBalance, len(paymentIDs))
@@ -29,15 +47,15 @@ func findPaymentBalances(tx *gorm.DB, paymentIDs ...uuid.UUID) (map[uuid.UUID]pa
 }
 
 func (b paymentBalance) addEntry(entry LedgerEntry) paymentBalance {
-	b.remainingNetKobo += entry.NetKobo()
+	grossKobo, netKobo := entry.SignedGrossKobo(), entry.NetKobo()
+	b.remaining = b.remaining.add(grossKobo, netKobo)
 	switch entry.Kind {
 	case KindCredit:
 		b.credit = entry
-		b.remainingGrossKobo += entry.GrossKobo
-	case KindRefund, KindDispute:
-		b.remainingGrossKobo -= entry.GrossKobo
-	case KindRefundReversal, KindDisputeReversal:
-		b.remainingGrossKobo += entry.GrossKobo
+	case KindRefund, KindRefundReversal:
+		b.refunded = b.refunded.add(-grossKobo, -netKobo)
+	case KindDispute, KindDisputeReversal:
+		b.disputed = b.disputed.add(-grossKobo, -netKobo)
 	case KindSettlement:
 		b.isSettled = true
 	default: // A fee correction changes only the net.

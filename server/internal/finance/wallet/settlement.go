@@ -37,7 +37,7 @@ func (b paymentBalance) buildSettlementEntries(reportedFeeKobo *int64) []LedgerE
 		return nil
 	}
 	extraFeeKobo := b.computeFeeCorrection(reportedFeeKobo)
-	releasedKobo := b.remainingNetKobo - extraFeeKobo
+	releasedKobo := b.remaining.netKobo - extraFeeKobo
 	release := b.newEntry(KindSettlement, b.credit.ReferenceID, -releasedKobo)
 	release.AvailableKobo = releasedKobo
 	if extraFeeKobo == 0 {
@@ -53,5 +53,5 @@ func (b paymentBalance) computeFeeCorrection(reportedFeeKobo *int64) int64 {
 	if !b.credit.IsFeeEstimated || reportedFeeKobo == nil {
 		return 0
 	}
-	return prorateAmount(*reportedFeeKobo-b.credit.ProviderFeeKobo, b.remainingGrossKobo, b.credit.GrossKobo)
+	return prorateAmount(*reportedFeeKobo-b.credit.ProviderFeeKobo, b.remaining.grossKobo, b.credit.GrossKobo)
 }

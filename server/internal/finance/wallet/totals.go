@@ -5,10 +5,12 @@ import (
 	"gorm.io/gorm"
 )
 
-// Totals sums an event's ledger: Collected − Fees − Refunded − PaidOut = Pending + Available.
+// Totals sums an event's ledger: Collected + ToppedUp − Fees − Refunded − PaidOut = Pending + Available.
 type Totals struct {
-	// CollectedKobo is the gross of every credited payment, refunded or not.
-	CollectedKobo   int64
+	// CollectedKobo is the gross of every guest's credited payment, refunded or not.
+	CollectedKobo int64
+	// ToppedUpKobo is the gross that the hosts have paid in.
+	ToppedUpKobo    int64
 	ProviderFeeKobo int64
 	PlatformFeeKobo int64
 	// RefundedKobo is the net that refunds and disputes took from the wallet.
@@ -33,7 +35,8 @@ type SourceTotal struct {
 func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
 	var totals Totals
 	err := db.Raw(`
-		SELECT coalesce(sum(gross_kobo) FILTER (WHERE kind = 'credit'), 0) AS collected_kobo,
+		SELECT coalesce(sum(gross_kobo) FILTER (WHERE kind = 'credit' AND source <> 'top_up'), 0) AS collected_kobo,
+		       coalesce(sum(gross_kobo) FILTER (WHERE kind = 'credit' AND source = 'top_up'), 0) AS topped_up_kobo,
 		       coalesce(sum(provider_fee_kobo), 0) AS provider_fee_kobo,
 		       coalesce(sum(platform_fee_kobo), 0) AS platform_fee_kobo,
 		       coalesce(-sum(pending_kobo + available_kobo)
@@ -49,7 +52,7 @@ func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
 func GetTotalsBySource(db *gorm.DB, eventID uuid.UUID) (map[Source]SourceTotal, error) {
 	var rows []SourceTotal
 	err := db.Model(&LedgerEntry{}).Select("source, count(*) AS payment_count, sum(gross_kobo) AS collected_kobo").
-		Where("event_id = ? AND kind = 'credit'", eventID).Group("source").Scan(&rows).Error
+		Where("event_id = ? AND kind = 'credit' AND source <> 'top_up'", eventID).Group("source").Scan(&rows).Error
 	totals := make(map[Source]SourceTotal, len(rows))
 	for _, row := range rows {
 		totals[row.Source] = row

@@ -29,10 +29,12 @@ func (s *Service) HandleWebhook(ctx context.Context, webhook Webhook) error {
 		s.Logger.Error("signed webhook is unreadable", "error", err)
 		return apperror.Invalid("The body is not a Paystack event.")
 	case event.SucceededCharge != nil:
-		return s.Payments.ConfirmPayment(ctx, *event.SucceededCharge)
+		return s.Payments.HandleChargeEvent(ctx, *event.SucceededCharge)
 	case event.FailedCharge != nil:
 		// The payload of this event is undocumented, so it only prompts a verification.
 		s.Payments.AttemptVerification(ctx, event.FailedCharge.Reference)
+	case event.RejectedTransfer != nil:
+		return s.Payments.HandleRejectedTransfer(ctx, *event.RejectedTransfer)
 	case event.Refund != nil:
 		return s.Payments.HandleRefundEvent(ctx, *event.Refund)
 	case event.Dispute != nil:

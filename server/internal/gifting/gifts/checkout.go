@@ -108,12 +108,13 @@ func (s *Service) ReleasePayment(*gorm.DB, payments.Payment) error {
 	return nil
 }
 
-// RevokePayment implements payments.Fulfiller: only the part that was not returned still counts.
-func (s *Service) RevokePayment(tx *gorm.DB, payment payments.Payment, returnedKobo int64) error {
-	if returnedKobo < payment.AmountKobo {
-		return s.updateGift(tx, payment, Gift{Status: StatusSucceeded, AmountKobo: payment.AmountKobo - returnedKobo})
+// AdjustPurchase implements payments.Fulfiller: only the part that is neither returned nor disputed counts.
+func (s *Service) AdjustPurchase(tx *gorm.DB, payment payments.Payment, remainder payments.Remainder) (deliveredKobo int64, err error) {
+	changes := Gift{Status: StatusSucceeded, AmountKobo: remainder.UndisputedKobo}
+	if remainder.UndisputedKobo == 0 {
+		changes.Status = StatusRefunded
 	}
-	return s.updateGift(tx, payment, Gift{Status: StatusRefunded})
+	return remainder.PaidKobo, s.updateGift(tx, payment, changes)
 }
 
 // updateGift writes the non-zero fields of changes and notifies the board after commit.

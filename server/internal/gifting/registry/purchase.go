@@ -94,24 +94,30 @@ func (s *Service) ReleasePayment(tx *gorm.DB, payment payments.Payment) error {
 	return s.Inventory.ReleaseUnits(tx, purchase.toStockOrder())
 }
 
-// RevokePayment implements payments.Fulfiller. A unit returns to the registry once its whole price is returned.
-func (s *Service) RevokePayment(tx *gorm.DB, payment payments.Payment, returnedKobo int64) error {
-	if err := s.Gifts.RevokePayment(tx, payment, returnedKobo); err != nil {
-		return err
+// AdjustPurchase implements payments.Fulfiller. A unit returns to the registry once its whole price is returned.
+func (s *Service) AdjustPurchase(tx *gorm.DB, payment payments.Payment, remainder payments.Remainder) (deliveredKobo int64, err error) {
+	if _, err := s.Gifts.AdjustPurchase(tx, payment, remainder); err != nil {
+		return 0, err
 	}
 	purchase, err := getPurchase(tx, payment.ID)
 	if err != nil {
-		return err
+		return 0, err
 	}
-	refundedCount := int(returnedKobo * int64(purchase.Quantity) / payment.AmountKobo)
-	addedCount := refundedCount - purchase.RefundedCount
-	if addedCount <= 0 {
-		return nil
+	priceKobo := payment.AmountKobo / int64(purchase.Quantity)
+	refundedCount, err := s.adjustStock(tx, purchase, int((payment.AmountKobo-remainder.PaidKobo)/priceKobo))
+	if err != nil {
+		return 0, err
 	}
-	if err := tx.Model(&purchase).Update("refunded_count", refundedCount).Error; err != nil {
-		return err
+	return int64(purchase.Quantity-refundedCount) * priceKobo, tx.Model(&purchase).Update("refunded_count", refundedCount).Error
+}
+
+// adjustStock restocks or reclaims units until targetCount of the purchase are refunded, or none is left to reclaim.
+func (s *Service) adjustStock(tx *gorm.DB, purchase registryPurchase, targetCount int) (refundedCount int, err error) {
+	if targetCount >= purchase.RefundedCount {
+		return targetCount, s.Inventory.RestockUnits(tx, purchase.toStockOrder(), targetCount-purchase.RefundedCount)
 	}
-	return s.Inventory.RestockUnits(tx, purchase.toStockOrder(), addedCount)
+	reclaimedCount, err := s.Inventory.ReclaimUnits(tx, purchase.toStockOrder(), purchase.RefundedCount-targetCount)
+	return purchase.RefundedCount - reclaimedCount, err
 }
 
 func getPurchase(db *gorm.DB, paymentID uuid.UUID) (registryPurchase, error) {

@@ -82,18 +82,18 @@ func checkEventIsSettled(tx *gorm.DB, event events.Event) error {
 	}
 	if totals.BalanceKobo() != 0 {
 		return apperror.Conflict("wallet_not_empty", fmt.Sprintf("The wallet of “%s” has a balance of %s, which must be zero first. "+
-			"Withdraw it, or contact support if you can’t.", event.Title, money.FormatNaira(totals.BalanceKobo())))
+			"Open its Wallet to close it or top it up.", event.Title, money.FormatNaira(totals.BalanceKobo())))
 	}
 
 	hasOpenPayouts, err := payouts.HasOpenPayouts(tx, event.ID)
 	if err != nil {
 		return err
 	}
-	unfundedKobo, err := payments.SumUnfundedRefunds(tx, event.ID)
+	obligations, err := payments.GetObligations(tx, event.ID)
 	if err != nil {
 		return err
 	}
-	if hasOpenPayouts || unfundedKobo > 0 {
+	if hasOpenPayouts || obligations.UnfundedRefundKobo > 0 {
 		return apperror.Conflict("money_in_transit", fmt.Sprintf("A payout or refund of “%s” hasn’t finished yet.", event.Title))
 	}
 	return nil

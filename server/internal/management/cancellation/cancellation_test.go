@@ -62,6 +62,21 @@ func TestPreviewWarnsAboutTicketMoneyThatWasWithdrawn(t *testing.T) {
 	assert.Equal(t, ticketNetKobo, f.getPreview().ShortfallKobo)
 }
 
+func TestPreviewListsARefundThatAwaitsFundsApartFromTheTickets(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.sellTicket()
+	tier := f.Host.CreateTicketTier(f.Event, apiclient.JSON{"name": "Balcony", "priceKobo": 1_000_00})
+	f.PayCheckout(f.Host.OrderTickets(tier, nil))
+	f.WithdrawEverything()
+	f.Host.PostTicketRefund(f.Event, f.Host.ListTickets(tier)[0]).RequireSuccess()
+
+	actual := f.getPreview()
+
+	assert.Equal(t, []int64{ticketPriceKobo, ticketNetKobo, 965_00, ticketNetKobo + 965_00},
+		[]int64{actual.TicketRefundKobo, actual.WalletDebitKobo, actual.UnfundedDebitKobo, actual.ShortfallKobo})
+}
+
 func TestCancellingRefundsTicketsInFull(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)

@@ -9,7 +9,6 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
-	"ariya/internal/finance/wallet"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/sales/tickets"
 )
@@ -24,15 +23,7 @@ func (s *Service) PreviewCancellation(ctx context.Context, event events.Event) (
 	if err != nil {
 		return api.CancellationPreview{}, err
 	}
-	sales, err := tickets.GetSales(db, event.ID)
-	if err != nil {
-		return api.CancellationPreview{}, err
-	}
-	walletTotals, err := wallet.GetTotals(db, event.ID)
-	if err != nil {
-		return api.CancellationPreview{}, err
-	}
-	ticketNetKobo, err := wallet.SumRemainingNet(db, event.ID, wallet.SourceTicket)
+	refunds, err := tickets.PreviewEventRefunds(db, event.ID)
 	if err != nil {
 		return api.CancellationPreview{}, err
 	}
@@ -40,10 +31,11 @@ func (s *Service) PreviewCancellation(ctx context.Context, event events.Event) (
 	return api.CancellationPreview{
 		ReachableGuestCount:   audience.ReachableCount,
 		UnreachableGuestCount: audience.GuestCount - audience.ReachableCount,
-		TicketCount:           sales.Sold,
-		TicketRefundKobo:      sales.RevenueKobo,
-		WalletDebitKobo:       ticketNetKobo,
-		ShortfallKobo:         computeShortfall(ticketNetKobo, walletTotals.BalanceKobo()),
+		TicketCount:           refunds.TicketCount,
+		TicketRefundKobo:      refunds.RefundKobo,
+		WalletDebitKobo:       refunds.DebitKobo,
+		UnfundedDebitKobo:     refunds.UnfundedDebitKobo,
+		ShortfallKobo:         refunds.ShortfallKobo,
 		GiftKobo:              giftTotals.SumAll().Kobo,
 	}, err
 }
@@ -58,12 +50,4 @@ func countAudience(db *gorm.DB, eventID uuid.UUID) (audienceCounts, error) {
 	err := guests.SelectGuests(db, eventID).Where("rsvp IN ('invited', 'accepted', 'pending_request')").
 		Select("count(*) AS guest_count, count(coalesce(phone, email)) AS reachable_count").Scan(&counts).Error
 	return counts, err
-}
-
-// computeShortfall returns the part of debitKobo that balanceKobo does not cover.
-func computeShortfall(debitKobo, balanceKobo int64) int64 {
-	if debitKobo == 0 {
-		return 0
-	}
-	return max(debitKobo-balanceKobo, 0)
 }

@@ -79,6 +79,16 @@ func (i Inventory) RestockUnits(tx *gorm.DB, order Order, unitCount int) error {
 	return i.adjustCounts(tx, order, -unitCount, 0)
 }
 
+// ReclaimUnits sells up to unitCount restocked units to order again, and returns how many were still available.
+func (i Inventory) ReclaimUnits(tx *gorm.DB, order Order, unitCount int) (reclaimedCount int, err error) {
+	counts, err := database.TakeRow[Counts](tx.Table(i.ProductTable).Clauses(database.ForUpdate).Where("id = ?", order.ProductID), "item")
+	if err != nil {
+		return 0, err
+	}
+	reclaimedCount = min(unitCount, counts.CountAvailable())
+	return reclaimedCount, i.adjustCounts(tx, order, reclaimedCount, 0)
+}
+
 // NewSoldOutError refuses an order for more than availableCount units. It wraps payments.ErrSoldOut.
 func NewSoldOutError(availableCount int) error {
 	appError := apperror.Conflict("sold_out", "Sold out")

@@ -36,23 +36,6 @@ func (s *Service) ReleasePayment(tx *gorm.DB, payment payments.Payment) error {
 	return s.Inventory.ReleaseUnits(tx, order.toStockOrder())
 }
 
-// RevokePayment implements payments.Fulfiller. A ticket stays valid until its whole price is returned.
-func (s *Service) RevokePayment(tx *gorm.DB, payment payments.Payment, returnedKobo int64) error {
-	order, err := getOrder(tx, payment.ID)
-	if err != nil {
-		return err
-	}
-	validTickets, err := listValidTickets(tx, payment.ID)
-	paidCount := order.Quantity - int(returnedKobo/order.PriceKobo)
-	if err != nil {
-		return err
-	}
-	if len(validTickets) <= paidCount {
-		return nil
-	}
-	return s.revokeTickets(tx, order, validTickets[paidCount:], nil)
-}
-
 func (s *Service) issueTickets(tx *gorm.DB, order ticketOrder) error {
 	holders := database.MapRows(order.listHolderNames(), func(name string) guests.TicketHolder {
 		return guests.TicketHolder{TicketID: uuid.New(), TierName: order.TierName, Name: name, Phone: order.BuyerPhone, Email: order.BuyerEmail}

@@ -38,6 +38,16 @@ func (h Handler) ListTickets(ctx context.Context, request api.ListTicketsRequest
 	return api.ListTickets200JSONResponse{Items: database.MapRows(page.Rows, toTicketResponse), NextCursor: page.NextCursor}, nil
 }
 
+func (h Handler) PreviewTicketRefund(
+	ctx context.Context, request api.PreviewTicketRefundRequestObject,
+) (api.PreviewTicketRefundResponseObject, error) {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageTickets); err != nil {
+		return nil, err
+	}
+	preview, err := h.Service.PreviewTicketRefund(ctx, request.ID, request.TicketID)
+	return api.PreviewTicketRefund200JSONResponse{WalletDebitKobo: preview.DebitKobo, ShortfallKobo: preview.ShortfallKobo}, err
+}
+
 func (h Handler) RefundTicket(ctx context.Context, request api.RefundTicketRequestObject) (api.RefundTicketResponseObject, error) {
 	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageTickets); err != nil {
 		return nil, err
@@ -49,7 +59,7 @@ func (h Handler) RefundTicket(ctx context.Context, request api.RefundTicketReque
 func toTicketResponse(ticket TicketDetails) api.Ticket {
 	return api.Ticket{
 		ID: ticket.ID, TierID: ticket.TierID, GuestID: ticket.GuestID, Status: ticket.Status, RefundStatus: ticket.RefundStatus,
-		PriceKobo: ticket.PriceKobo, HolderName: ticket.HolderName, CheckedInAt: ticket.CheckedInAt,
+		IsDisputed: ticket.IsDisputed, PriceKobo: ticket.PriceKobo, HolderName: ticket.HolderName, CheckedInAt: ticket.CheckedInAt,
 		BuyerName: ticket.BuyerName, BuyerPhone: ticket.BuyerPhone, BuyerEmail: ticket.BuyerEmail, CreatedAt: ticket.CreatedAt.UTC(),
 	}
 }

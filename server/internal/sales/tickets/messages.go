@@ -89,12 +89,13 @@ func (s *Service) queuePassSMS(tx *gorm.DB, event events.Event, order ticketOrde
 }
 
 // notifyRefund bypasses the host's SMS quota, because a buyer must learn what happens to their money.
-func (s *Service) notifyRefund(tx *gorm.DB, event events.Event, order ticketOrder, refund payments.Refund) error {
+func (s *Service) notifyRefund(tx *gorm.DB, event events.Event, order ticketOrder, tickets []TicketDetails, refund payments.Refund) error {
 	progress := "It can take up to 10 working days."
 	if refund.Status == api.RefundStatusAwaitingFunds {
 		progress = "It is sent as soon as the host’s wallet covers it."
 	}
-	notice := fmt.Sprintf("Your ticket refund of %s for %s has started. %s", money.FormatNaira(refund.AmountKobo), event.Title, progress)
+	notice := fmt.Sprintf("Your refund of %s for %s to %s has started. %s",
+		money.FormatNaira(refund.AmountKobo), describeTickets(tickets), event.Title, progress)
 	message, isReachable := s.buildRefundMessage(event, order, notice)
 	if !isReachable {
 		return nil
@@ -103,12 +104,21 @@ func (s *Service) notifyRefund(tx *gorm.DB, event events.Event, order ticketOrde
 }
 
 // notifyRevocation tells the buyer of a free ticket. The guests of a cancelled event already know.
-func (s *Service) notifyRevocation(tx *gorm.DB, event events.Event, order ticketOrder) error {
-	message, isReachable := s.buildRefundMessage(event, order, "The host has revoked your ticket for "+event.Title+".")
+func (s *Service) notifyRevocation(tx *gorm.DB, event events.Event, order ticketOrder, tickets []TicketDetails) error {
+	message, isReachable := s.buildRefundMessage(event, order, "The host has revoked "+describeTickets(tickets)+" to "+event.Title+".")
 	if !isReachable || event.IsCancelled() {
 		return nil
 	}
 	return s.Notify.QueueHostMessage(tx, event.HostID, message)
+}
+
+// describeTickets names the holder, because one buyer can have ordered for several people.
+func describeTickets(tickets []TicketDetails) string {
+	description := tickets[0].HolderName + "’s ticket"
+	if len(tickets) > 1 {
+		description += fmt.Sprintf(" and %d more", len(tickets)-1)
+	}
+	return description
 }
 
 func (s *Service) buildRefundMessage(event events.Event, order ticketOrder, notice string) (message notify.Message, isReachable bool) {

@@ -4,12 +4,14 @@ import (
 	"cmp"
 	"context"
 	"errors"
+	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/finance/payments"
+	"ariya/internal/finance/wallet"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/idempotency"
@@ -17,6 +19,62 @@ import (
 
 // CancellationSweepName is the job of RefundCancelledEvents.
 const CancellationSweepName = "tickets:refund-cancelled"
+
+// PreviewTicketRefund computes what RefundTicket would do to the wallet now.
+func (s *Service) PreviewTicketRefund(ctx context.Context, eventID, ticketID uuid.UUID) (payments.RefundPreview, error) {
+	db := s.DB.WithContext(ctx)
+	ticket, err := getTicketDetails(db, eventID, ticketID)
+	if err != nil {
+		return payments.RefundPreview{}, err
+	}
+	if err := ticket.checkRefundable(); err != nil {
+		return payments.RefundPreview{}, err
+	}
+	return previewRefunds(db, eventID, map[uuid.UUID]int64{ticket.PaymentID: ticket.PriceKobo})
+}
+
+// EventRefundPreview is the effect of refunding every valid ticket of an event.
+type EventRefundPreview struct {
+	payments.RefundPreview
+	TicketCount int
+	// RefundKobo is what the buyers get back.
+	RefundKobo int64
+}
+
+// PreviewEventRefunds computes what cancelling eventID would refund now.
+func PreviewEventRefunds(db *gorm.DB, eventID uuid.UUID) (preview EventRefundPreview, err error) {
+	var tickets []Ticket
+	if err := db.Select("payment_id", "price_kobo").Where("event_id = ? AND status = 'valid'", eventID).Find(&tickets).Error; err != nil {
+		return EventRefundPreview{}, fmt.Errorf("list valid tickets of event %s: %w", eventID, err)
+	}
+	grossKoboByPaymentID := map[uuid.UUID]int64{}
+	for _, ticket := range tickets {
+		grossKoboByPaymentID[ticket.PaymentID] += ticket.PriceKobo
+		preview.RefundKobo += ticket.PriceKobo
+	}
+	preview.TicketCount = len(tickets)
+	preview.RefundPreview, err = previewRefunds(db, eventID, grossKoboByPaymentID)
+	return preview, err
+}
+
+func previewRefunds(db *gorm.DB, eventID uuid.UUID, grossKoboByPaymentID map[uuid.UUID]int64) (payments.RefundPreview, error) {
+	totals, err := wallet.GetTotals(db, eventID)
+	if err != nil {
+		return payments.RefundPreview{}, err
+	}
+	return payments.PreviewRefunds(db, eventID, totals, grossKoboByPaymentID)
+}
+
+func (t Ticket) checkRefundable() error {
+	switch {
+	case t.IsDisputed:
+		return apperror.Conflict("dispute_open", "The buyer’s bank is disputing this ticket. You can refund it once the dispute ends.")
+	case t.Status == api.TicketStatusRefunded:
+		return apperror.Conflict("already_refunded", "This ticket has already been refunded.")
+	default:
+		return nil
+	}
+}
 
 // RefundTicket returns a ticket's price to its buyer, revokes its pass and releases its stock.
 func (s *Service) RefundTicket(ctx context.Context, eventID, ticketID, idempotencyKey uuid.UUID) (TicketDetails, error) {
@@ -36,10 +94,10 @@ func (s *Service) RefundTicket(ctx context.Context, eventID, ticketID, idempoten
 		if err != nil {
 			return err
 		}
-		if ticket.Status == api.TicketStatusRefunded {
-			return apperror.Conflict("already_refunded", "This ticket has already been refunded.")
+		if err := ticket.checkRefundable(); err != nil {
+			return err
 		}
-		return s.refundTickets(tx, ticket.PaymentID, []Ticket{ticket.Ticket})
+		return s.refundTickets(tx, ticket.PaymentID, []TicketDetails{ticket})
 	})
 	if err != nil {
 		return TicketDetails{}, err
@@ -89,7 +147,7 @@ func (s *Service) refundOrder(tx *gorm.DB, paymentID uuid.UUID) error {
 }
 
 // refundTickets requests one refund for valid tickets of one order. The caller holds payments.LockRefunds.
-func (s *Service) refundTickets(tx *gorm.DB, paymentID uuid.UUID, tickets []Ticket) error {
+func (s *Service) refundTickets(tx *gorm.DB, paymentID uuid.UUID, tickets []TicketDetails) error {
 	order, event, err := s.getOrderWithEvent(tx, paymentID)
 	if err != nil {
 		return err
@@ -98,7 +156,7 @@ func (s *Service) refundTickets(tx *gorm.DB, paymentID uuid.UUID, tickets []Tick
 		if err := s.revokeTickets(tx, order, tickets, nil); err != nil {
 			return err
 		}
-		return s.notifyRevocation(tx, event, order)
+		return s.notifyRevocation(tx, event, order, tickets)
 	}
 
 	refund, err := s.Payments.RequestRefund(tx, paymentID, order.PriceKobo*int64(len(tickets)))
@@ -108,19 +166,21 @@ func (s *Service) refundTickets(tx *gorm.DB, paymentID uuid.UUID, tickets []Tick
 	if err := s.revokeTickets(tx, order, tickets, &refund.ID); err != nil {
 		return err
 	}
-	return s.notifyRefund(tx, event, order, refund)
+	return s.notifyRefund(tx, event, order, tickets, refund)
 }
 
-func (s *Service) revokeTickets(tx *gorm.DB, order ticketOrder, tickets []Ticket, refundID *uuid.UUID) error {
+func (s *Service) revokeTickets(tx *gorm.DB, order ticketOrder, tickets []TicketDetails, refundID *uuid.UUID) error {
 	list, err := s.Guests.LockList(tx, order.EventID)
 	if err != nil {
 		return err
 	}
-	guestIDs := database.MapRows(tickets, func(ticket Ticket) uuid.UUID { return ticket.GuestID })
+	guestIDs := database.MapRows(tickets, func(ticket TicketDetails) uuid.UUID { return ticket.GuestID })
 	if err := list.SetRefunded(guestIDs, true); err != nil {
 		return err
 	}
-	if err := tx.Model(&tickets).Updates(map[string]any{"status": api.TicketStatusRefunded, "refund_id": refundID}).Error; err != nil {
+	ticketIDs := database.MapRows(tickets, func(ticket TicketDetails) uuid.UUID { return ticket.ID })
+	changes := map[string]any{"status": api.TicketStatusRefunded, "refund_id": refundID}
+	if err := tx.Model(&Ticket{}).Where("id IN ?", ticketIDs).Updates(changes).Error; err != nil {
 		return err
 	}
 	return s.Inventory.RestockUnits(tx, order.toStockOrder(), len(tickets))

@@ -67,6 +67,28 @@ func TestBuyerIsToldAboutARefund(t *testing.T) {
 	assert.Contains(t, f.waitForMessage(buyerPhone, "refund"), "N5,000")
 }
 
+func TestRefundMessageNamesTheTicketsHolder(t *testing.T) {
+	t.Parallel()
+	f := startWithTier(t, nil)
+	f.buyTickets(apiclient.JSON{"quantity": 2, "attendeeNames": []string{"Zainab Bello", "Sani Bello"}})
+
+	ticket := f.refundFirstTicket()
+
+	assert.Contains(t, f.waitForMessage(buyerPhone, "refund"), "for "+ticket.HolderName+"'s ticket")
+}
+
+func TestRefundPreviewShowsTheShortfallAfterAWithdrawal(t *testing.T) {
+	t.Parallel()
+	f := startWithTier(t, nil)
+	f.buyTickets(nil)
+	f.WithdrawEverything()
+	f.PaySpray(nil)
+
+	response := f.Host.Get(f.BuildPath("/tickets/" + f.Host.ListTickets(f.tier)[0].ID.String() + "/refund-preview"))
+
+	assert.Equal(t, api.RefundPreview{WalletDebitKobo: 4_725_00, ShortfallKobo: 4_725_00 - 965_00}, apiclient.Decode[api.RefundPreview](response))
+}
+
 func TestConcurrentRefundsOfOneTicketRefundItOnce(t *testing.T) {
 	t.Parallel()
 	f := startWithTier(t, nil)

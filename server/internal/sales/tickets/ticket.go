@@ -24,8 +24,10 @@ type Ticket struct {
 	GuestID    uuid.UUID
 	PriceKobo  int64
 	Status     api.TicketStatus
+	// IsDisputed marks a ticket whose pass is revoked, and whose stock is held, until a dispute ends.
+	IsDisputed bool
 	// RefundID is nil for a free ticket, and for a refund or dispute that started at Paystack.
-	// Its row is gone when one of those has replaced a refund that awaited funds.
+	// Its row is gone when one of those has replaced an unsent refund.
 	RefundID  *uuid.UUID
 	CreatedAt time.Time
 }
@@ -33,13 +35,14 @@ type Ticket struct {
 // TicketDetails is a Ticket with the columns of its guest, order and refund.
 type TicketDetails struct {
 	Ticket
-	HolderName   string
-	InviteToken  string
-	CheckedInAt  *time.Time
-	BuyerName    string
-	BuyerPhone   *string
-	BuyerEmail   *string
-	RefundStatus *api.RefundStatus
+	HolderName      string
+	IsHolderRemoved bool
+	InviteToken     string
+	CheckedInAt     *time.Time
+	BuyerName       string
+	BuyerPhone      *string
+	BuyerEmail      *string
+	RefundStatus    *api.RefundStatus
 }
 
 var newestFirst = database.KeysetOrder[TicketDetails, time.Time]{
@@ -88,7 +91,7 @@ func (s *Service) listPasses(db *gorm.DB, event events.Event, paymentID uuid.UUI
 	return database.MapRows(tickets, func(ticket TicketDetails) api.TicketPass {
 		pass := api.TicketPass{
 			TicketID: ticket.ID, GuestID: ticket.GuestID, HolderName: ticket.HolderName, Status: ticket.Status, RefundStatus: ticket.RefundStatus,
-			InviteURL: s.Guests.BuildInviteURL(guests.Guest{InviteToken: ticket.InviteToken}),
+			IsDisputed: ticket.IsDisputed, InviteURL: s.Guests.BuildInviteURL(guests.Guest{InviteToken: ticket.InviteToken}),
 		}
 		if ticket.Status == api.TicketStatusValid && event.Allows(api.EventActionRecordScans) {
 			pass.PassCode = new(guests.BuildPassCode(event.Secret, ticket.GuestID))
@@ -97,9 +100,9 @@ func (s *Service) listPasses(db *gorm.DB, event events.Event, paymentID uuid.UUI
 	}), err
 }
 
-func listValidTickets(db *gorm.DB, paymentID uuid.UUID) ([]Ticket, error) {
-	var tickets []Ticket
-	err := db.Where("payment_id = ? AND status = 'valid'", paymentID).Order("order_index").Find(&tickets).Error
+func listValidTickets(db *gorm.DB, paymentID uuid.UUID) ([]TicketDetails, error) {
+	var tickets []TicketDetails
+	err := selectTicketDetails(db).Where("tickets.payment_id = ? AND tickets.status = 'valid'", paymentID).Order("order_index").Find(&tickets).Error
 	return tickets, err
 }
 
@@ -109,7 +112,8 @@ func getTicketDetails(db *gorm.DB, eventID, ticketID uuid.UUID) (TicketDetails, 
 
 func selectTicketDetails(db *gorm.DB) *gorm.DB {
 	return db.Table("tickets").
-		Select(`tickets.*, guests.name AS holder_name, guests.invite_token, guests.checked_in_at,
+		Select(`tickets.*, guests.name AS holder_name, guests.removed_at IS NOT NULL AS is_holder_removed,
+			guests.invite_token, guests.checked_in_at,
 			orders.buyer_name, orders.buyer_phone, orders.buyer_email, refunds.status AS refund_status`).
 		Joins("JOIN guests ON guests.id = tickets.guest_id").
 		Joins("JOIN ticket_orders AS orders ON orders.payment_id = tickets.payment_id").

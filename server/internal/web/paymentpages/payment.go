@@ -24,6 +24,7 @@ var (
 	paymentUnconfirmed = paymentState{"unconfirmed", "Not confirmed yet", "clock", "warning"}
 	paymentUnfinished  = paymentState{"unfinished", "Payment not finished", "clock", "warning"}
 	paymentDeclined    = paymentState{"declined", "Payment declined", "x", "error"}
+	paymentReturned    = paymentState{"returned", "Your transfer was returned", "undo-2", "warning"}
 	paymentRefunded    = paymentState{"refunded", "Your refund", "undo-2", "warning"}
 	paymentPaid        = paymentState{"paid", "Thank you!", "check", "success"}
 )
@@ -33,6 +34,7 @@ var paymentKindLabels = map[api.PaymentKind]string{
 	api.PaymentKindContribution: "Contribution",
 	api.PaymentKindRegistry:     "Registry gift",
 	api.PaymentKindTicket:       "Tickets",
+	api.PaymentKindTopUp:        "Wallet top-up",
 }
 
 // purchasePathSuffixes holds, for the kinds that have one, the page that follows a successful payment.
@@ -48,7 +50,8 @@ type receiptPage struct {
 
 // CanPay reports whether the page offers the way back to Paystack.
 func (page receiptPage) CanPay() bool {
-	return page.CheckoutURL != "" && !page.IsInProgress() && page.FindRestriction(page.Event) == nil
+	isCheckoutOpen := page.CheckoutURL != "" && page.ReturnReason != api.ReturnReasonChargeReversed
+	return isCheckoutOpen && !page.IsInProgress() && page.FindRestriction(page.Event) == nil
 }
 
 // showReceipt shows idleState for a pending payment of which Paystack reports no attempt.
@@ -99,6 +102,8 @@ func choosePaymentState(receipt payments.Receipt, idleState paymentState) paymen
 		return paymentRefunded
 	case receipt.Status == api.PaymentStatusSucceeded:
 		return paymentPaid
+	case receipt.ReturnReason != "":
+		return paymentReturned
 	case receipt.Status == api.PaymentStatusFailed:
 		return paymentDeclined
 	case receipt.IsInProgress():

@@ -26,13 +26,9 @@ export function OrderPass({order, pass, number}: OrderPassProps) {
   if (!pass.passCode) {
     return (
       <Card variant="onDark" hasRows>
-        <ListRow
-          title={pass.holderName}
-          trailing={<RefundChip status={pass.refundStatus} />}
-          isOnDark
-        />
+        <ListRow title={pass.holderName} trailing={<RefundChip ticket={pass} />} isOnDark />
         <Text color="textOnDarkSecondary" style={styles.lastChild}>
-          {t(`tickets.refund.buyerNotes.${getRefundOutcome(pass.refundStatus)}`)}
+          {t(`tickets.refund.buyerNotes.${getRefundOutcome(pass)}`)}
         </Text>
       </Card>
     );

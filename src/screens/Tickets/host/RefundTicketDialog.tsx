@@ -7,6 +7,9 @@ import {formatNaira} from '../../../utils/money';
 interface RefundTicketDialogProps {
   eventId: string;
   ticket: Schemas['Ticket'];
+  preview: Schemas['RefundPreview'];
+  /** Runs after a refund that the wallet cannot cover. */
+  onShortfall: () => void;
   onClose: () => void;
 }
 
@@ -14,17 +17,32 @@ export function getRefundKind(ticket: Schemas['Ticket']) {
   return ticket.priceKobo === 0 ? 'free' : 'paid';
 }
 
-export function RefundTicketDialog({eventId, ticket, onClose}: RefundTicketDialogProps) {
+export function RefundTicketDialog({
+  eventId,
+  ticket,
+  preview,
+  onShortfall,
+  onClose,
+}: RefundTicketDialogProps) {
   const {t} = useTranslation();
   const refundTicket = useRefundTicket(eventId, ticket.id);
   const kind = getRefundKind(ticket);
+  const hasShortfall = kind === 'paid' && preview.shortfallKobo > 0;
   return (
     <ConfirmDialog
       title={t(`tickets.refund.${kind}.title`, {amount: formatNaira(ticket.priceKobo)})}
-      message={t(`tickets.refund.${kind}.message`, {buyerName: ticket.buyerName})}
+      message={t(
+        hasShortfall ? 'tickets.refund.paid.shortfallMessage' : `tickets.refund.${kind}.message`,
+        {
+          buyerName: ticket.buyerName,
+          debit: formatNaira(preview.walletDebitKobo),
+          shortfall: formatNaira(preview.shortfallKobo),
+        },
+      )}
       confirmLabel={t(`tickets.refund.${kind}.action`)}
       isDestructive
       sendWrite={refundTicket.mutateAsync}
+      onConfirmed={hasShortfall ? onShortfall : undefined}
       onClose={onClose}
     />
   );

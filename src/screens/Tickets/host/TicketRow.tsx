@@ -27,7 +27,7 @@ export function TicketRow({ticket, onPress}: {ticket: Schemas['Ticket']; onPress
 export function TicketChip({ticket}: {ticket: Schemas['Ticket']}) {
   const {t} = useTranslation();
   if (ticket.status === 'refunded') {
-    return <RefundChip status={ticket.refundStatus} />;
+    return <RefundChip ticket={ticket} />;
   }
   return ticket.checkedInAt ? (
     <StatusChip tone="success" icon={Check} label={t('tickets.buyers.checkedIn')} />

@@ -1,11 +1,13 @@
 import Info from 'lucide-react-native/icons/info';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFetchRefundPreview} from '../../../api/refunds';
 import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/buttons/Button';
 import {Card} from '../../../components/layout/Card';
 import {DetailRow} from '../../../components/lists/DetailRow';
 import {DividedRows} from '../../../components/layout/Divider';
-import {Notice} from '../../../components/indicators/Notice';
+import {ErrorNotice, Notice} from '../../../components/indicators/Notice';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
 import {formatDateTime} from '../../../utils/dates';
@@ -16,29 +18,40 @@ import {getRefundKind} from './RefundTicketDialog';
 import {TicketChip} from './TicketRow';
 
 interface TicketSheetProps {
+  eventId: string;
   ticket: Schemas['Ticket'];
-  onRefund: () => void;
+  onRefund: (preview: Schemas['RefundPreview']) => void;
+  onViewOwedRefunds: () => void;
   onClose: () => void;
 }
 
-export function TicketSheet({ticket, onRefund, onClose}: TicketSheetProps) {
+export function TicketSheet({
+  eventId,
+  ticket,
+  onRefund,
+  onViewOwedRefunds,
+  onClose,
+}: TicketSheetProps) {
   const {t} = useTranslation();
   const overlay = useOverlay(onClose);
-  const refundOutcome = getRefundOutcome(ticket.refundStatus);
+  const refundOutcome = getRefundOutcome(ticket);
+  const isOwed = refundOutcome === 'failed' || refundOutcome === 'awaiting_funds';
   const refundButton = (
-    <Button
-      label={t(`tickets.refund.${getRefundKind(ticket)}.action`)}
-      variant="danger"
-      requiresNetwork
-      onPress={() => overlay.close(onRefund)}
+    <RefundButton
+      eventId={eventId}
+      ticket={ticket}
+      onRefund={preview => overlay.close(() => onRefund(preview))}
     />
+  );
+  const owedButton = isOwed && (
+    <Button label={t('wallet.owed.viewLabel')} onPress={() => overlay.close(onViewOwedRefunds)} />
   );
 
   return (
     <Sheet
       overlay={overlay}
       title={ticket.holderName}
-      footer={ticket.status === 'valid' && refundButton}>
+      footer={ticket.status === 'valid' ? refundButton : owedButton}>
       {refundOutcome !== 'refunded' && (
         <Notice tone="warning" icon={Info} title={t(`tickets.refund.hostNotes.${refundOutcome}`)} />
       )}
@@ -57,5 +70,35 @@ export function TicketSheet({ticket, onRefund, onClose}: TicketSheetProps) {
         </DividedRows>
       </Card>
     </Sheet>
+  );
+}
+
+type RefundButtonProps = Pick<TicketSheetProps, 'eventId' | 'ticket' | 'onRefund'>;
+
+/** Reads what the refund would do to the wallet, so that its confirmation can say so. */
+function RefundButton({eventId, ticket, onRefund}: RefundButtonProps) {
+  const {t} = useTranslation();
+  const fetchPreview = useFetchRefundPreview(eventId, ticket.id);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  function startRefund() {
+    setErrorMessage(undefined);
+    fetchPreview.mutate(undefined, {
+      onSuccess: onRefund,
+      onError: ({message}) => setErrorMessage(message),
+    });
+  }
+
+  return (
+    <>
+      <ErrorNotice message={errorMessage} />
+      <Button
+        label={t(`tickets.refund.${getRefundKind(ticket)}.action`)}
+        variant="danger"
+        requiresNetwork
+        isLoading={fetchPreview.isPending}
+        onPress={startRefund}
+      />
+    </>
   );
 }

@@ -152,6 +152,9 @@ test('disables adding while offline', async () => {
 test('refunds a ticket after confirming the amount', async () => {
   await openTicket();
   const refundPath = `${eventPath}/tickets/ticket-1/refund`;
+  mockServer
+    .onGet(`${refundPath}-preview`)
+    .reply(200, {walletDebitKobo: 4_725_00, shortfallKobo: 0});
   mockServer.onPost(refundPath).reply(200, {});
 
   await pressButton('Refund ticket');
@@ -159,6 +162,23 @@ test('refunds a ticket after confirming the amount', async () => {
   await pressButton('Refund ticket');
 
   await waitFor(() => expect(getRequestBodies('post', refundPath)).toHaveLength(1));
+});
+
+test('shows the shortfall before a refund', async () => {
+  await openTicket();
+  mockServer
+    .onGet(`${eventPath}/tickets/ticket-1/refund-preview`)
+    .reply(200, {walletDebitKobo: 4_725_00, shortfallKobo: 725_00});
+
+  await pressButton('Refund ticket');
+
+  expect(await screen.findByText(/Your wallet is ₦725 short/)).toBeOnTheScreen();
+});
+
+test('explains a disputed ticket', async () => {
+  await openTicket({status: 'refunded', isDisputed: true});
+
+  expect(screen.getByText(/The pass is paused and its seat is held/)).toBeOnTheScreen();
 });
 
 test('explains a refund that awaits funds', async () => {

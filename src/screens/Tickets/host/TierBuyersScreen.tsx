@@ -14,9 +14,11 @@ import {SalesSummary} from './SalesSummary';
 import {TicketRow} from './TicketRow';
 import {TicketSheet} from './TicketSheet';
 
-type OpenOverlay = {name: 'details' | 'refund'; ticket: Schemas['Ticket']};
+type OpenOverlay =
+  | {name: 'details'; ticket: Schemas['Ticket']}
+  | {name: 'refund'; ticket: Schemas['Ticket']; preview: Schemas['RefundPreview']};
 
-export function TierBuyersScreen({route}: ScreenProps<'TierBuyers'>) {
+export function TierBuyersScreen({route, navigation}: ScreenProps<'TierBuyers'>) {
   const {eventId, tierId} = route.params;
   const {t} = useTranslation();
   const [searchInput, setSearchInput] = useState('');
@@ -25,6 +27,7 @@ export function TierBuyersScreen({route}: ScreenProps<'TierBuyers'>) {
   const tier = useTicketSales(eventId).data?.tiers.find(({id}) => id === tierId);
   const [openOverlay, setOpenOverlay] = useState<OpenOverlay>();
   const closeOverlay = () => setOpenOverlay(undefined);
+  const openOwedRefunds = () => navigation.navigate('OwedRefunds', {eventId});
   const emptyReason = search ? 'noMatch' : 'empty';
 
   return (
@@ -61,13 +64,21 @@ export function TierBuyersScreen({route}: ScreenProps<'TierBuyers'>) {
       />
       {openOverlay?.name === 'details' && (
         <TicketSheet
+          eventId={eventId}
           ticket={openOverlay.ticket}
-          onRefund={() => setOpenOverlay({...openOverlay, name: 'refund'})}
+          onRefund={preview => setOpenOverlay({...openOverlay, name: 'refund', preview})}
+          onViewOwedRefunds={openOwedRefunds}
           onClose={closeOverlay}
         />
       )}
       {openOverlay?.name === 'refund' && (
-        <RefundTicketDialog eventId={eventId} ticket={openOverlay.ticket} onClose={closeOverlay} />
+        <RefundTicketDialog
+          eventId={eventId}
+          ticket={openOverlay.ticket}
+          preview={openOverlay.preview}
+          onShortfall={openOwedRefunds}
+          onClose={closeOverlay}
+        />
       )}
     </Screen>
   );

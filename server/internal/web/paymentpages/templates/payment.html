@@ -36,6 +36,7 @@
   {{- if eq $state "checking"}}This usually takes a few seconds. Please don’t pay again.
   {{- else if eq $state "unconfirmed"}}A bank transfer can take up to 30 minutes. If you’ve paid, don’t pay again: it counts as soon as it arrives.
   {{- else if eq $state "unfinished"}}We haven’t received any money from you. If you’ve already sent a transfer, it counts as soon as it arrives.
+  {{- else if eq $state "returned"}}It arrived late or wasn’t the exact amount, so Paystack is sending it back to your bank. If you’ve already paid again, that counts as soon as it arrives.
   {{- else if eq $state "declined"}}{{with .DeclineReason}}Your bank said: “{{.}}”. {{end}}Try another card or a bank transfer. Nobody else sees this.
   {{- else if eq .RefusalReason "sold_out"}}What you chose sold out before your payment arrived, so you get all of it back.
   {{- else if eq .RefusalReason "host_deleted"}}The host closed their account before your payment arrived, so you get all of it back.
@@ -44,6 +45,7 @@
   {{- else if eq .RefusalReason "event_ended"}}The event ended before your payment arrived, so you get all of it back.
   {{- else if eq $state "refunded"}}A refund goes to the card or account that you paid with.
   {{- else if eq .Kind "ticket"}}Your order is confirmed.
+  {{- else if eq .Kind "top_up"}}Your top-up is in the wallet. This page is your receipt.
   {{- else}}Your gift has arrived. This page is your receipt.
   {{- end}}
 {{end}}
@@ -57,9 +59,13 @@
     {{- if .CanPay}}<a class="button outline" href="{{.CheckoutURL}}">I haven’t paid yet</a>{{end}}
   {{- else if and (eq $state "unfinished" "declined") .CanPay}}
     <a class="button" href="{{.CheckoutURL}}">{{if eq $state "declined"}}Try again{{else}}Continue paying{{end}}</a>
+  {{- else if and (eq $state "returned") .CanPay}}
+    <a class="button" href="{{.CheckoutURL}}">Pay again</a>
   {{- end}}
   {{- if and .IsFulfilled (eq .Kind "ticket")}}<a class="button" href="/p/{{.ID}}/tickets">View your tickets</a>{{end}}
-  {{- if and .OriginPath (not (eq $state "checking" "unconfirmed"))}}
+  {{- if and .OriginPath (eq .ReturnReason "charge_reversed") (not (.FindRestriction .Event))}}
+    <a class="button" href="{{.OriginPath}}">Start a new payment</a>
+  {{- else if and .OriginPath (not (eq $state "checking" "unconfirmed"))}}
     <a class="button outline" href="{{.OriginPath}}">Back to the event</a>
   {{- end}}
 {{end}}
@@ -70,8 +76,10 @@
   <p class="notice success"><strong>{{$amount}} refunded.</strong> Your bank can take up to 10 working days to show it.</p>
   {{- else if eq .Status "awaiting_funds"}}
   <p class="notice warning"><strong>{{$amount}} is awaiting funds.</strong> We send it as soon as the host’s wallet covers it.</p>
-  {{- else if eq .Status "failed" "needs_attention"}}
-  <p class="notice error"><strong>{{$amount}} couldn’t be sent back.</strong> Contact your host with the reference below.</p>
+  {{- else if eq .Status "failed"}}
+  <p class="notice error"><strong>{{$amount}} couldn’t be sent back yet.</strong> It’s set aside for you, and the host or Ariya will send it again.</p>
+  {{- else if eq .Status "needs_attention"}}
+  <p class="notice error"><strong>We need your bank details to send back {{$amount}}.</strong> Contact your host with the reference below.</p>
   {{- else}}
   <p class="notice warning"><strong>{{$amount}} is on its way back.</strong> It can take up to 10 working days.</p>
   {{- end}}

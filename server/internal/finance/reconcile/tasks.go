@@ -1,0 +1,116 @@
+package reconcile
+
+import (
+	"slices"
+
+	"gorm.io/gorm"
+
+	"ariya/internal/core/events"
+)
+
+// Urgency is how soon a Task needs an operator.
+type Urgency string
+
+// The urgencies, highest first.
+const (
+	// UrgencyCritical marks a task that cannot be done after its DeadlineAt.
+	UrgencyCritical Urgency = "critical"
+	// UrgencyHigh marks a payer or host who is without their money until the operator acts.
+	UrgencyHigh Urgency = "high"
+	// UrgencyNormal marks a task that a host or a bank can also end.
+	UrgencyNormal Urgency = "normal"
+)
+
+// Task is a consistent state that only a person can move on. It is listed for as long as that state lasts.
+type Task struct {
+	Finding
+	Urgency Urgency
+}
+
+// ID is the same in every report that lists the task.
+func (t Task) ID() string { return t.Check + ":" + t.RecordID.String() }
+
+// ListTasks returns every operator task, most urgent first. db may be a transaction.
+func ListTasks(db *gorm.DB) ([]Task, error) {
+	var tasks []Task
+	for _, group := range taskGroups {
+		findings, err := runChecks(db, group.checks...)
+		if err != nil {
+			return nil, err
+		}
+		if group.urgency == UrgencyCritical {
+			slices.SortStableFunc(findings, func(a, b Finding) int { return a.DeadlineAt.Compare(*b.DeadlineAt) })
+		}
+		for _, finding := range findings {
+			tasks = append(tasks, Task{Finding: finding, Urgency: group.urgency})
+		}
+	}
+	return tasks, nil
+}
+
+var taskGroups = []struct {
+	urgency Urgency
+	checks  []check
+}{{UrgencyCritical, criticalChecks}, {UrgencyHigh, highChecks}, {UrgencyNormal, normalChecks}}
+
+// criticalChecks also select a deadline_at that is not null.
+var criticalChecks = []check{
+	{"payout_awaiting_otp", `
+		SELECT event_id, id AS record_id, format('transfer of %s kobo has status %s', amount_kobo, provider_status) AS detail,
+		       created_at + interval '30 minutes' AS deadline_at
+		FROM payouts WHERE provider_status IN ('otp', 'received')`},
+
+	{"dispute_open", `
+		SELECT event_id, disputes.id AS record_id, format('%s kobo of transaction %s', disputes.amount_kobo, provider_ref) AS detail,
+		       coalesce(deadline_at, disputes.created_at + interval '16 hours') AS deadline_at
+		FROM disputes JOIN payments ON payments.id = payment_id
+		WHERE disputes.status = 'open' AND disputes.provider_status <> 'awaiting-bank-feedback'`},
+}
+
+var highChecks = []check{
+	{"refund_awaiting_paystack_balance", buildRefundQuery("refunds.status = 'requested' AND failure_reason <> ''")},
+	{"refund_failed", buildRefundQuery("refunds.status = 'failed'")},
+	{"refund_needs_bank_details", buildRefundQuery("refunds.status = 'needs_attention'")},
+	// With the default SWEEP_INTERVAL, ten attempts take three hours.
+	{"refund_overdue", buildRefundQuery("refunds.status = 'requested' AND failure_reason = '' AND attempt_count >= 10")},
+
+	{"payment_mismatch", `
+		SELECT event_id, id AS record_id, format('transaction %s: %s', provider_ref, mismatch) AS detail
+		FROM payments WHERE mismatch <> '' AND status <> 'succeeded' ORDER BY created_at`},
+
+	{"payment_settled_without_credit", `
+		SELECT event_id, id AS record_id, format('transaction %s of %s kobo is %s', provider_ref, amount_kobo, status) AS detail
+		FROM settled_transactions JOIN payments USING (provider_ref)
+		WHERE mismatch = '' AND status <> 'succeeded' ORDER BY created_at`},
+
+	{"payout_overdue", `
+		SELECT event_id, id AS record_id, format('transfer of %s kobo is unresolved after %s checks', amount_kobo, attempt_count) AS detail
+		FROM payouts WHERE status IN ('requested', 'processing') AND created_at < now() - interval '1 day' ORDER BY created_at`},
+
+	{"wallet_of_deleted_host", buildWalletQuery(events.IsHostDeletedSQL, "<> 0")},
+}
+
+var normalChecks = []check{
+	{"refund_awaiting_funds", buildRefundQuery("refunds.status = 'awaiting_funds'")},
+	{"wallet_negative", buildWalletQuery("true", "< 0")},
+	{"closed_wallet_not_empty", buildWalletQuery("is_wallet_closed", "> 0")},
+
+	{"dispute_awaiting_bank", `
+		SELECT event_id, disputes.id AS record_id, format('%s kobo of transaction %s', disputes.amount_kobo, provider_ref) AS detail
+		FROM disputes JOIN payments ON payments.id = payment_id
+		WHERE disputes.status = 'open' AND disputes.provider_status = 'awaiting-bank-feedback' ORDER BY disputes.created_at`},
+}
+
+func buildRefundQuery(condition string) string {
+	return `
+		SELECT refunds.event_id, refunds.id AS record_id,
+		       concat_ws(': ', format('%s kobo of transaction %s', refunds.amount_kobo, provider_ref), nullif(failure_reason, '')) AS detail
+		FROM refunds JOIN payments ON payments.id = payment_id WHERE ` + condition + ` ORDER BY refunds.created_at, refunds.id`
+}
+
+func buildWalletQuery(eventCondition, balanceComparison string) string {
+	return `
+		SELECT event_id, event_id AS record_id, format('balance is %s kobo', sum(pending_kobo + available_kobo)) AS detail
+		FROM ledger_entries JOIN events ON events.id = event_id WHERE ` + eventCondition + `
+		GROUP BY event_id HAVING sum(pending_kobo + available_kobo) ` + balanceComparison + ` ORDER BY event_id`
+}
