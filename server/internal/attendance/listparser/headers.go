@@ -69,7 +69,7 @@ var (
 		newHeaderRule(FieldEmail, `\b(e ?mail|gmail|eml\b)|^mail( id| address)?$`),
 		newHeaderRule(FieldIgnored, `\baddress\b`),
 		newHeaderRule(FieldPhone, `phone|\b(mobile|whats ?app|gsm)|\b(tel|cell|mob|ph|phn|wa)(no)?\b|\bcontacts?( ?(nos?|num|numbers?|info|details))?( \d)?$|`+
-			`\byour number\b|\bnumber.*\b(reach|call|text)\b|^line$`),
+			`\byour number\b|\bnumber.*\b(reach|call|text)\b|^line$|^(home|work|office) (no|number)$`),
 		{FieldNote, noteHeaderPattern},
 	}
 )

@@ -54,7 +54,7 @@ func (r *listReader) readRecord(current record) (headingColumn int, isHeading bo
 			return filled[0], true
 		}
 		r.table.reportHeading(current.cells[filled[0]])
-	case r.isSectionHeading(current, filled):
+	case !r.table.isGenerated && (r.isSectionHeading(current, filled) || isRepeatedHeading(current, filled)):
 		return filled[len(filled)-1], true
 	default:
 		r.table.collectSamples(current, filled)
@@ -79,7 +79,7 @@ func (r *listReader) isHeadingAboveHeader(current record, filled []int) bool {
 
 func (r *listReader) isSectionHeading(current record, filled []int) bool {
 	isNumbered := len(filled) == 2 && r.table.columns[filled[0]].isSerialNumber
-	if r.table.isGenerated || len(filled) > 1 && !isNumbered {
+	if len(filled) > 1 && !isNumbered {
 		return false
 	}
 	index := filled[len(filled)-1]
@@ -96,6 +96,13 @@ func (r *listReader) isSectionHeading(current record, filled []int) bool {
 			!isNumbered && (r.hasSerialNumbers || isUpperCase(cell) && !r.hasUpperCaseNames)
 		return isHeading(cell, isEmphasized)
 	}
+}
+
+// isRepeatedHeading detects a merged heading that an exporter copied into each of its cells.
+func isRepeatedHeading(current record, filled []int) bool {
+	first := current.cells[filled[0]]
+	return len(filled) > 1 && !slices.ContainsFunc(filled, func(index int) bool { return current.cells[index] != first }) &&
+		isHeading(first, len(filled) > 2)
 }
 
 func (r *listReader) addEntry(current record) {

@@ -26,11 +26,11 @@ func parseTables(sources []tableSource, mapping Mapping) (File, error) {
 
 	var file File
 	for _, current := range tables {
-		var initialSection section
-		if max(len(guestSheets), len(selectedSheets)) > 1 && !genericSheetPattern.MatchString(current.sheetName) {
-			initialSection = initialSection.withHeading(current.sheetName)
-		}
 		current.applyMapping(mapping)
+		var initialSection section
+		if max(len(guestSheets), len(selectedSheets)) > 1 {
+			initialSection = current.getSheetSection()
+		}
 		// A sheet that is left out is read for its row count and samples, and its errors do not matter.
 		readErr := current.readEntries(initialSection)
 		isSelected := slices.Contains(selectedSheets, current.sheetName)
@@ -46,6 +46,19 @@ func parseTables(sources []tableSource, mapping Mapping) (File, error) {
 		current.entries = nil
 	}
 	return file, nil
+}
+
+// getSheetSection reads the sheet's name as a heading. It names no group beside a group column,
+// because an empty cell of that column would then replace the guest's group.
+func (t *table) getSheetSection() section {
+	if genericSheetPattern.MatchString(t.sheetName) {
+		return section{}
+	}
+	named := section{}.withHeading(t.sheetName)
+	if t.hasField(FieldGroup) {
+		return section{tableLabel: named.tableLabel}
+	}
+	return named
 }
 
 // findGuestSheets returns the names of the tables that look most like guest lists.

@@ -104,6 +104,15 @@ func TestEachGuestSheetIsReadAsAGroup(t *testing.T) {
 	assert.False(t, file.Sheets[0].IsSelected)
 }
 
+func TestSheetNameDoesNotFillAnEmptyGroupCell(t *testing.T) {
+	t.Parallel()
+	file := requireParsed(t, buildWorkbook(t,
+		sheetFixture{name: "Bride", cells: "Name,Group\nKemi Lawal"}, sheetFixture{name: "Table 4", cells: "Name,Group\nUche Eze,Choir"},
+	))
+
+	assert.Equal(t, []string{"Kemi Lawal", "Uche Eze|group Choir|table 4"}, formatEntries(file))
+}
+
 func TestHostChoosesTheSheets(t *testing.T) {
 	t.Parallel()
 	file, err := Parse([]byte(buildPlanningWorkbook(t)), Mapping{SheetNames: []string{"Vendors"}})
