@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {ApiError} from '../../../api/errors';
 import {useImportGuests} from '../../../api/guests';
 import type {Schemas} from '../../../api/types';
@@ -48,13 +48,13 @@ export function useImportDraft(eventId: string, {file, preview: firstPreview}: I
     }
   }
 
-  function chooseAction(rows: ImportRow[], action: Schemas['ImportAction']) {
+  const chooseAction = useCallback((rows: ImportRow[], action: Schemas['ImportAction']) => {
     setActions(current => {
       const next = new Map(current);
       rows.forEach(row => next.set(row.key, action));
       return next;
     });
-  }
+  }, []);
 
   async function saveGuests() {
     try {

@@ -8,10 +8,8 @@ import {SearchField} from '../../../../components/inputs/SearchField';
 import {Text} from '../../../../components/text/Text';
 import {contentWidthStyle, screenPadding, spacing} from '../../../../constants/layout';
 import type {ImportDraft} from '../useImportDraft';
-import {DuplicateCard} from './DuplicateCard';
-import {ProblemCard} from './ProblemCard';
-import {ReviewRow} from './ReviewRow';
-import {resolveAction, type ImportRow, type RowAction} from './rowActions';
+import {ReviewItem} from './ReviewItem';
+import {resolveAction, type ImportRow} from './rowActions';
 import {SectionHeading} from './SectionHeading';
 import {
   collapsedRowCount,
@@ -54,18 +52,14 @@ export function ReviewList({draft, sections, expandedSection, onExpand, onEdit}:
         />
       );
     }
-    const choice = {
-      action: resolveAction(item, draft.actions),
-      onChoose: (action: RowAction) => draft.chooseAction([item], action),
-    };
-    switch (getSectionName(item)) {
-      case 'invalid':
-        return <ProblemCard row={item} onEdit={() => onEdit(item)} />;
-      case 'possibleDuplicate':
-        return <DuplicateCard row={item} {...choice} />;
-      default:
-        return <ReviewRow row={item} {...choice} onEdit={() => onEdit(item)} />;
-    }
+    return (
+      <ReviewItem
+        row={item}
+        action={resolveAction(item, draft.actions)}
+        onChoose={draft.chooseAction}
+        onEdit={onEdit}
+      />
+    );
   }
 
   const footer = (
