@@ -1,3 +1,4 @@
+import {nitroProxy} from './nitro.mjs';
 import {createStub} from './stub.mjs';
 
 const screenSize = {width: 390, height: 844, scale: 3, fontScale: 1};
@@ -20,6 +21,7 @@ const silentModuleNames = [
   'NativeIdleCallbacksCxx',
   'NativeReactNativeFeatureFlagsCxx',
   'Orientation',
+  'QuickBase64',
   'RNCClipboard',
   'RNDatePicker',
   'RNPermissions',
@@ -66,6 +68,11 @@ export function createNativeModules({platform, session, globals}) {
     LinkingManager: linking,
     NativeMicrotasksCxx: {queueMicrotask},
     Networking: createNetworking(platform, emitEvent),
+    NitroModules: {
+      install() {
+        globals.NitroModulesProxy = nitroProxy;
+      },
+    },
     PlatformConstants: withConstants({
       Version: 36,
       osVersion: '26.0',
