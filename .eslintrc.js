@@ -124,7 +124,7 @@ const phoneDifferences = [
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['/android', '/ios', '/build', '/src/api/schema.ts'],
+  ignorePatterns: ['!/.ci', '/android', '/ios', '/build', '/src/api/schema.ts'],
   overrides: [
     {
       files: ['*.ts', '*.tsx'],

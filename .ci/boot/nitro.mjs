@@ -1,3 +1,4 @@
+import {Buffer} from 'node:buffer';
 import {createHmac} from 'node:crypto';
 import {createStub} from './stub.mjs';
 
@@ -21,4 +22,5 @@ const hybridObjectFactories = {
 /** Stands in for the C++ objects behind react-native-quick-crypto's HMAC. */
 export const nitroProxy = createStub({
   box: value => ({unbox: () => value}),
-  createHybridObject: name => hybridObjectFactories[name]?.() ?? {}});
+  createHybridObject: name => hybridObjectFactories[name]?.() ?? {},
+});

@@ -49,7 +49,9 @@ const signedInScreens = (
 export function RootNavigator() {
   const user = useSession(state => state.session?.user);
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}} screenLayout={renderErrorBoundary}>
+    <Stack.Navigator
+      screenOptions={{headerShown: false, statusBarStyle: 'dark'}}
+      screenLayout={renderErrorBoundary}>
       {!user && signInScreens}
       {user && (user.displayName ? signedInScreens : nameScreen)}
     </Stack.Navigator>
