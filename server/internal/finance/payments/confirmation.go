@@ -39,7 +39,7 @@ func (s *Service) updateUnconfirmed(ctx context.Context, reference string, updat
 
 // confirmCharge is the only way in which a charge succeeds.
 func (s *Service) confirmCharge(tx *gorm.DB, payment Payment, charge paystack.Transaction) error {
-	if !charge.WasPaid() || charge.AmountKobo != payment.AmountKobo || charge.Currency != paystack.Currency {
+	if !s.isMatchingCharge(charge, payment) {
 		return s.recordMismatch(tx, charge)
 	}
 
@@ -60,9 +60,16 @@ func (s *Service) confirmCharge(tx *gorm.DB, payment Payment, charge paystack.Tr
 	})
 }
 
+// isMatchingCharge also compares the domain, because a charge in test mode moved no money.
+func (s *Service) isMatchingCharge(charge paystack.Transaction, payment Payment) bool {
+	return charge.WasPaid() && charge.AmountKobo == payment.AmountKobo &&
+		charge.Currency == paystack.Currency && charge.Domain == s.Paystack.GetDomain()
+}
+
 // recordMismatch leaves the payment pending, because the payer may have been charged.
 func (s *Service) recordMismatch(db *gorm.DB, charge paystack.Transaction) error {
-	mismatch := fmt.Sprintf("Paystack reports status %q, amount %d and currency %q", charge.Status, charge.AmountKobo, charge.Currency)
+	mismatch := fmt.Sprintf("Paystack reports status %q, amount %d, currency %q and domain %q",
+		charge.Status, charge.AmountKobo, charge.Currency, charge.Domain)
 	s.Logger.Error("charge does not match its payment", "reference", charge.Reference, "mismatch", mismatch)
 	return selectUnconfirmed(db, charge.Reference).
 		Updates(map[string]any{"mismatch": mismatch, "status": api.PaymentStatusPending, "return_reason": "", "completed_at": nil}).Error

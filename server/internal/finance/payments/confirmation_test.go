@@ -51,6 +51,7 @@ func TestMismatchedChargeCreditsNothing(t *testing.T) {
 		"lower amount":   func(charge *fakepaystack.Transaction) { charge.AmountKobo-- },
 		"higher amount":  func(charge *fakepaystack.Transaction) { charge.AmountKobo++ },
 		"other currency": func(charge *fakepaystack.Transaction) { charge.Currency = "USD" },
+		"other domain":   func(charge *fakepaystack.Transaction) { charge.Domain = "live" },
 		"unpaid status":  func(charge *fakepaystack.Transaction) { charge.Status = "abandoned" },
 	}
 	fixture := startFixture(t)

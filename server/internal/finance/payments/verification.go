@@ -12,8 +12,11 @@ import (
 	"ariya/internal/platform/database"
 )
 
-// verificationWindow is how long the sweep asks about an unpaid checkout. A webhook confirms it at any age.
-const verificationWindow = 72 * time.Hour
+// How long the sweep asks about one checkout. After that, ConfirmLateSuccesses covers it.
+const (
+	idleVerificationWindow       = 3 * time.Hour
+	inProgressVerificationWindow = 72 * time.Hour
+)
 
 // VerifyDuePayments finds the successes whose webhook was lost, and the declines, which have no webhook.
 func (s *Service) VerifyDuePayments(ctx context.Context) error {
@@ -35,8 +38,12 @@ func (s *Service) VerifyDuePayments(ctx context.Context) error {
 }
 
 func (s *Service) scheduleVerification(ctx context.Context, payment Payment) error {
+	window := idleVerificationWindow
+	if payment.IsInProgress() {
+		window = inProgressVerificationWindow
+	}
 	var dueAt *time.Time
-	if now := s.Clock.Now(); now.Sub(payment.CreatedAt) < verificationWindow {
+	if now := s.Clock.Now(); now.Sub(payment.CreatedAt) < window {
 		dueAt = new(now.Add(s.Jobs.ComputeBackoff(payment.VerifyCount)))
 	}
 	return selectUnconfirmed(s.DB.WithContext(ctx), payment.ProviderRef).Update("verify_due_at", dueAt).Error

@@ -53,7 +53,9 @@ func (s *Service) confirmListedCharges(ctx context.Context, charges []paystack.T
 	return err
 }
 
+// selectAwaitingSuccess leaves a payment's first sweep interval to its webhook.
 func (s *Service) selectAwaitingSuccess(ctx context.Context) *gorm.DB {
-	return s.DB.WithContext(ctx).Model(&Payment{}).
-		Where("status <> 'succeeded' AND mismatch = '' AND created_at > ?", s.Clock.Now().Add(-lateSuccessWindow))
+	now := s.Clock.Now()
+	return s.DB.WithContext(ctx).Model(&Payment{}).Where("status <> 'succeeded' AND mismatch = ''").
+		Where("created_at BETWEEN ? AND ?", now.Add(-lateSuccessWindow), now.Add(-s.SweepInterval))
 }
