@@ -22,6 +22,7 @@ export function buildWallet(overrides = {}) {
     openDisputeKobo: 0,
     shortfallKobo: 0,
     minPayoutKobo: 1_000_00,
+    maxPayoutKobo: 10_000_000_00,
     canClose: false,
     isClosed: false,
     bankAccount,

@@ -62,6 +62,7 @@ components:
         - openDisputeKobo
         - shortfallKobo
         - minPayoutKobo
+        - maxPayoutKobo
         - canClose
         - isClosed
       properties:
@@ -81,6 +82,7 @@ components:
         shortfallKobo: { type: integer, format: int64, description: What the wallet lacks to pay its refunds and not be negative. }
         topUpPriceKobo: { type: integer, format: int64, description: The shortfall plus Paystack's fee. Absent without a shortfall. }
         minPayoutKobo: { type: integer, format: int64 }
+        maxPayoutKobo: { type: integer, format: int64 }
         canClose: { type: boolean, description: 'The event is over, money is available, and nothing is pending or owed.' }
         isClosed: { type: boolean }
         expectedSettlementAt:

@@ -33,7 +33,7 @@ export function WithdrawalAmountField({
   const roundAmountCount = useWindowDimensions().width < minWidthForThreePills ? 1 : 2;
   const suggestions = [
     ...suggestAmounts(wallet.availableKobo, roundAmountCount).map(formatNaira),
-    available,
+    wallet.availableKobo > wallet.maxPayoutKobo ? formatNaira(wallet.maxPayoutKobo) : available,
   ];
   return (
     <>

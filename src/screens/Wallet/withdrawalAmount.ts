@@ -40,5 +40,10 @@ export function validateWithdrawal(
       error: i18n.t('wallet.withdraw.aboveAvailable', {amount: formatNaira(wallet.availableKobo)}),
     };
   }
+  if (kobo > wallet.maxPayoutKobo) {
+    return {
+      error: i18n.t('wallet.withdraw.aboveMaximum', {amount: formatNaira(wallet.maxPayoutKobo)}),
+    };
+  }
   return {kobo};
 }

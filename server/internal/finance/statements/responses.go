@@ -27,6 +27,7 @@ func toWalletResponse(event events.Event, summary Summary) api.Wallet {
 		CanClose:             summary.CanClose,
 		IsClosed:             event.IsWalletClosed,
 		MinPayoutKobo:        payouts.MinAmountKobo,
+		MaxPayoutKobo:        payouts.MaxAmountKobo,
 		ExpectedSettlementAt: summary.ExpectedSettlementAt,
 	}
 	if summary.ShortfallKobo > 0 {
