@@ -6,6 +6,7 @@ import (
 	"fmt"
 
 	"ariya/internal/finance/reconcile"
+	"ariya/internal/platform/clock"
 	"ariya/internal/platform/database"
 )
 
@@ -20,7 +21,7 @@ func runReconcile(ctx context.Context, _ []string) (err error) {
 	}
 	defer func() { err = errors.Join(err, database.Close(db)) }()
 
-	report, err := reconcile.BuildReport(ctx, db)
+	report, err := reconcile.BuildReport(ctx, db, clock.System{}.Now())
 	if err != nil {
 		return err
 	}

@@ -54,7 +54,9 @@ func TestFormat1PassesScanByTheirStoredState(t *testing.T) {
 
 func TestFormat1LedgerReconciles(t *testing.T) {
 	t.Parallel()
-	report, err := reconcile.BuildReport(t.Context(), startFromFormat1(t).DB)
+	f := startFromFormat1(t)
+
+	report, err := reconcile.BuildReport(t.Context(), f.DB, f.Clock.Now())
 
 	require.NoError(t, err)
 	assert.Empty(t, report.Differences)

@@ -1,6 +1,6 @@
 package reconcile
 
-// check is a query that selects event_id, record_id and detail for each finding.
+// check is a query that selects event_id, record_id and detail for each finding. @now is the current time.
 type check struct {
 	name  string
 	query string

@@ -10,6 +10,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 // Finding is one row that a check selected.
@@ -33,23 +34,24 @@ type Report struct {
 }
 
 // BuildReport runs every check on one snapshot, so it is safe beside running servers.
-func BuildReport(ctx context.Context, db *gorm.DB) (Report, error) {
+func BuildReport(ctx context.Context, db *gorm.DB, now time.Time) (Report, error) {
 	var report Report
 	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if report.Differences, err = runChecks(tx, ledgerChecks...); err != nil {
+		if report.Differences, err = runChecks(tx, now, ledgerChecks...); err != nil {
 			return err
 		}
-		report.OperatorTasks, err = ListTasks(tx)
+		report.OperatorTasks, err = ListTasks(tx, now)
 		return err
 	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 	return report, err
 }
 
-func runChecks(tx *gorm.DB, checks ...check) ([]Finding, error) {
+func runChecks(tx *gorm.DB, now time.Time, checks ...check) ([]Finding, error) {
 	var findings []Finding
 	for _, check := range checks {
 		var rows []Finding
-		if err := tx.Raw(check.query).Scan(&rows).Error; err != nil {
+		query := clause.NamedExpr{SQL: check.query, Vars: []any{sql.Named("now", now)}}
+		if err := tx.Raw("?", query).Scan(&rows).Error; err != nil {
 			return nil, fmt.Errorf("run check %s: %w", check.name, err)
 		}
 		for _, row := range rows {

@@ -17,7 +17,7 @@ import (
 
 // runChecks returns the names of the checks behind the report's two lists.
 func runChecks(t *testing.T, f testserver.EventFixture) (differences, operatorTasks []string) {
-	report, err := reconcile.BuildReport(t.Context(), f.DB)
+	report, err := reconcile.BuildReport(t.Context(), f.DB, f.Clock.Now())
 	require.NoError(t, err)
 	getCheck := func(finding reconcile.Finding) string { return finding.Check }
 	getTaskCheck := func(task reconcile.Task) string { return task.Check }
@@ -69,7 +69,7 @@ func refundSettledTicket(t *testing.T, f testserver.EventFixture) {
 }
 
 func listTasks(t *testing.T, f testserver.EventFixture) []reconcile.Task {
-	tasks, err := reconcile.ListTasks(f.DB)
+	tasks, err := reconcile.ListTasks(f.DB, f.Clock.Now())
 	require.NoError(t, err)
 	return tasks
 }
@@ -92,11 +92,16 @@ var operatorScenarios = map[string]func(t *testing.T, f testserver.EventFixture)
 			return f.Host.ListTransactions(f.Event, "filter=payout").Items[0].Payout.Cause != nil
 		})
 	},
-	"payout_overdue": func(t *testing.T, f testserver.EventFixture) {
+	"payout_overdue": func(_ *testing.T, f testserver.EventFixture) {
 		f.Paystack.HoldTransfers("pending")
 		f.PaySpray(apiclient.JSON{"amountKobo": 2_000_00})
 		f.WithdrawEverything()
-		require.NoError(t, f.DB.Exec("UPDATE payouts SET created_at = now() - interval '25 hours'").Error)
+		f.Clock.Advance(25 * time.Hour)
+	},
+	"settlement_overdue": func(_ *testing.T, f testserver.EventFixture) {
+		f.PaySpray(nil)
+		f.PaySpray(nil)
+		f.Clock.Advance(5 * 24 * time.Hour)
 	},
 	"refund_needs_bank_details": func(t *testing.T, f testserver.EventFixture) { finishRefund(t, f, "needs-attention") },
 	"refund_failed":             func(t *testing.T, f testserver.EventFixture) { finishRefund(t, f, "failed") },
@@ -192,4 +197,18 @@ func TestCommandExitsNonZeroOnlyOnADifference(t *testing.T) {
 
 	assert.EqualError(t, err, "exit status 1")
 	assert.Contains(t, string(output), "credit_differs "+checkout.PaymentID.String())
+}
+
+func TestSettledRefundedAndRecentPaymentsAreNotOverdue(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithWallet(t)
+	f.PayGift()
+	f.SettlePayments()
+	f.RefundAtPaystack(f.PayGift(), testserver.GiftGrossKobo)
+	f.Clock.Advance(24 * time.Hour)
+	f.PayGift()
+
+	f.Clock.Advance(5*24*time.Hour - time.Minute)
+
+	assert.Empty(t, listTasks(t, f.EventFixture))
 }

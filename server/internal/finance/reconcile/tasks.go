@@ -2,6 +2,7 @@ package reconcile
 
 import (
 	"slices"
+	"time"
 
 	"gorm.io/gorm"
 
@@ -31,10 +32,10 @@ type Task struct {
 func (t Task) ID() string { return t.Check + ":" + t.RecordID.String() }
 
 // ListTasks returns every operator task, most urgent first. db may be a transaction.
-func ListTasks(db *gorm.DB) ([]Task, error) {
+func ListTasks(db *gorm.DB, now time.Time) ([]Task, error) {
 	var tasks []Task
 	for _, group := range taskGroups {
-		findings, err := runChecks(db, group.checks...)
+		findings, err := runChecks(db, now, group.checks...)
 		if err != nil {
 			return nil, err
 		}
@@ -85,7 +86,21 @@ var highChecks = []check{
 
 	{"payout_overdue", `
 		SELECT event_id, id AS record_id, format('transfer of %s kobo is unresolved after %s checks', amount_kobo, attempt_count) AS detail
-		FROM payouts WHERE status IN ('requested', 'processing') AND created_at < now() - interval '1 day' ORDER BY created_at`},
+		FROM payouts WHERE status IN ('requested', 'processing') AND created_at + interval '1 day' < @now ORDER BY created_at`},
+
+	// One task for each event, because a lost settlement can hold thousands of payments.
+	{"settlement_overdue", `
+		SELECT event_id, event_id AS record_id,
+		       format('%s payments with %s kobo are pending for over 5 days; the oldest is transaction %s',
+		              count(*), sum(pending_kobo), (array_agg(provider_ref ORDER BY credited_at))[1]) AS detail
+		FROM (
+			SELECT payment_id, created_at AS credited_at,
+			       (SELECT sum(pending_kobo) FROM ledger_entries WHERE payment_id = credit.payment_id) AS pending_kobo
+			FROM ledger_entries AS credit
+			WHERE kind = 'credit' AND created_at + interval '5 days' < @now
+			  AND NOT EXISTS (SELECT 1 FROM ledger_entries WHERE reference_id = credit.reference_id AND kind = 'settlement')
+		) AS unsettled JOIN payments ON payments.id = payment_id
+		WHERE pending_kobo > 0 GROUP BY event_id ORDER BY min(credited_at)`},
 
 	{"wallet_of_deleted_host", buildWalletQuery(events.IsHostDeletedSQL, "<> 0")},
 }

@@ -83,7 +83,7 @@ func (h *history) checkInvariants(t *rapid.T) {
 	if !slices.ContainsFunc(h.payments, func(payment *modelPayment) bool { return !payment.isSettled }) {
 		require.Zero(t, actual.PendingKobo)
 	}
-	report, err := reconcile.BuildReport(t.Context(), h.DB)
+	report, err := reconcile.BuildReport(t.Context(), h.DB, h.Clock.Now())
 	require.NoError(t, err)
 	require.Empty(t, report.Differences)
 }
@@ -132,7 +132,7 @@ func (h *history) checkOwners(t *rapid.T) {
 }
 
 func (h *history) listTaskRecordIDs(t *rapid.T) (recordIDs []uuid.UUID) {
-	report, err := reconcile.BuildReport(t.Context(), h.DB)
+	report, err := reconcile.BuildReport(t.Context(), h.DB, h.Clock.Now())
 	require.NoError(t, err)
 	for _, task := range report.OperatorTasks {
 		if task.EventID == h.Event.ID {

@@ -98,7 +98,7 @@ func TestDeletionKeepsTheLedgerReconciled(t *testing.T) {
 
 	f.Host.Delete("/me").RequireSuccess()
 
-	report, err := reconcile.BuildReport(t.Context(), f.DB)
+	report, err := reconcile.BuildReport(t.Context(), f.DB, f.Clock.Now())
 	require.NoError(t, err)
 	assert.Empty(t, report.Differences)
 	assert.Equal(t, entryCount, f.CountRows("ledger_entries"))

@@ -112,7 +112,7 @@ func TestPayoutReversedAfterDeletionIsAnOperatorTask(t *testing.T) {
 
 	require.NoError(t, f.Paystack.SetTransferStatus(f.Paystack.ListTransfers()[0].Reference, "reversed"))
 
-	report, err := reconcile.BuildReport(t.Context(), f.DB)
+	report, err := reconcile.BuildReport(t.Context(), f.DB, f.Clock.Now())
 	require.NoError(t, err)
 	assert.Contains(t, report.String(), "wallet_of_deleted_host")
 }
