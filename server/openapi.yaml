@@ -140,6 +140,8 @@ paths:
     post:
       operationId: createEvent
       summary: Create a draft
+      parameters:
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:
@@ -153,6 +155,14 @@ paths:
               schema: {$ref: '#/components/schemas/Event'}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}:
+    delete:
+      operationId: deleteEvent
+      summary: Delete an event that was never published, with everything in it
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: The draft was deleted.}
+        default: {$ref: '#/components/responses/Error'}
     get:
       operationId: getEvent
       summary: Get an event with the caller's role
@@ -1024,6 +1034,7 @@ paths:
       summary: Create a ticket tier
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:
@@ -2082,6 +2093,7 @@ components:
         - start
         - end
         - cancel
+        - delete
         - edit
         - show_to_guests
         - invite

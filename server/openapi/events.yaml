@@ -16,6 +16,8 @@ paths:
     post:
       operationId: createEvent
       summary: Create a draft
+      parameters:
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:
@@ -58,6 +60,14 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Event' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteEvent
+      summary: Delete an event that was never published, with everything in it
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The draft was deleted. }
         default: { $ref: '#/components/responses/Error' }
   /events/{id}/publish:
     post:
@@ -112,6 +122,7 @@ components:
         - start
         - end
         - cancel
+        - delete
         - edit
         - show_to_guests
         - invite

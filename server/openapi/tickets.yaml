@@ -19,6 +19,7 @@ paths:
       summary: Create a ticket tier
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
       requestBody:
         required: true
         content:

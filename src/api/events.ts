@@ -1,3 +1,4 @@
+import type {ApiError} from './errors';
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
 import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
@@ -14,6 +15,17 @@ export const eventRequests: RecordRequests<Schemas['EventInput'], Schemas['Event
   create: (api, body, idempotencyKey) => api.sendRequest('post', '/events', {body, idempotencyKey}),
   update: (api, id, body) => api.sendRequest('patch', '/events/{id}', {path: {id}, body}),
 };
+
+/** A draft that is already gone, as after a lost response, counts as deleted. */
+export function useDeleteDraft(id: string) {
+  return useApiMutation(api =>
+    api.sendRequest('delete', '/events/{id}', {path: {id}}).catch((error: ApiError) => {
+      if (error.status !== 404) {
+        throw error;
+      }
+    }),
+  );
+}
 
 export type StatusAction = 'publish' | 'start' | 'end';
 

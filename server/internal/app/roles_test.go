@@ -21,7 +21,7 @@ var eventOperations = []struct {
 }{
 	{[]api.Role{api.RoleHost}, []string{"RequestPayout", "CloseWallet", "SetBankAccount", "ResolveBankAccount"}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost}, []string{
-		"UpdateEvent", "PublishEvent", "StartEvent", "EndEvent", "PreviewCancellation", "CancelEvent",
+		"UpdateEvent", "DeleteEvent", "PublishEvent", "StartEvent", "EndEvent", "PreviewCancellation", "CancelEvent",
 		"ListStaff", "AddStaff", "UpdateStaff", "RemoveStaff",
 		"ListGuests", "ListGuestIds", "GetGuestCounts", "AddGuest", "UpdateGuest", "RemoveGuest", "RemoveGuests", "AssignGuestTable",
 		"ImportGuests", "ExportGuests",

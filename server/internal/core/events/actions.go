@@ -37,6 +37,7 @@ var phasesByAction = map[api.EventAction][]phase{
 	api.EventActionStart:        {published},
 	api.EventActionEnd:          {live, overtime},
 	api.EventActionCancel:       {draft, published, live, overtime},
+	api.EventActionDelete:       {draft, cancelledDraft},
 	api.EventActionEdit:         {draft, published, live, overtime},
 	api.EventActionShowToGuests: {published, live, overtime, ended, closed, expired, cancelled},
 	api.EventActionInvite:       {published, live, overtime},
@@ -90,6 +91,7 @@ var errorCodesByAction = map[api.EventAction]string{
 	api.EventActionStart:   "invalid_status",
 	api.EventActionEnd:     "invalid_status",
 	api.EventActionCancel:  "invalid_status",
+	api.EventActionDelete:  "invalid_status",
 	api.EventActionEdit:    "event_closed",
 	api.EventActionGive:    "gifting_closed",
 }

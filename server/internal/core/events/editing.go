@@ -13,6 +13,7 @@ import (
 	"ariya/internal/core/auth"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/idempotency"
 	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 )
@@ -20,12 +21,11 @@ import (
 const secretLength = 32
 
 // CreateEvent creates a draft that the caller hosts.
-func (s *Service) CreateEvent(ctx context.Context, input api.EventInput) (Event, error) {
+func (s *Service) CreateEvent(ctx context.Context, key *uuid.UUID, input api.EventInput) (Event, error) {
 	if input.Type == nil {
 		return Event{}, apperror.InvalidField("type", "Choose the type of event.")
 	}
 	event := Event{
-		ID:            uuid.New(),
 		HostID:        auth.GetCaller(ctx).ID,
 		Schedule:      []api.ScheduleItem{},
 		CoverPattern:  api.CoverPatternAdireRings,
@@ -38,16 +38,18 @@ func (s *Service) CreateEvent(ctx context.Context, input api.EventInput) (Event,
 	}
 	rand.Read(event.Secret)
 
-	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+	insertEvent := func(tx *gorm.DB, eventID uuid.UUID) (Event, error) {
+		event.ID = eventID
 		if err := s.applyInput(tx, &event, input); err != nil {
-			return err
+			return Event{}, err
 		}
 		if err := tx.Create(&event).Error; err != nil {
-			return err
+			return Event{}, err
 		}
-		return runHooks(tx, s.CreateHooks, event.ID)
-	})
-	return event, err
+		return event, runHooks(tx, s.CreateHooks, eventID)
+	}
+	request := idempotency.NewRequest("events:"+event.HostID.String(), key, input)
+	return idempotency.RunOnce(ctx, s.DB, request, insertEvent, s.GetEvent)
 }
 
 // UpdateEvent changes the fields that input sets.
@@ -81,6 +83,20 @@ func (s *Service) UpdateEvent(ctx context.Context, eventID uuid.UUID, input api.
 		return s.runMoveHooks(tx, previous, event)
 	})
 	return event, err
+}
+
+// DeleteDraft deletes an event that was never published. The foreign keys delete every owner's rows with it.
+func (s *Service) DeleteDraft(ctx context.Context, eventID uuid.UUID) error {
+	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		event, err := s.LockEvent(tx, eventID)
+		if err != nil {
+			return err
+		}
+		if err := event.CheckAction(api.EventActionDelete); err != nil {
+			return err
+		}
+		return tx.Delete(&event).Error
+	})
 }
 
 // RemoveContent deletes what the host wrote or uploaded for an event, and makes it private.

@@ -24,7 +24,7 @@ func (h Handler) ListEvents(ctx context.Context, request api.ListEventsRequestOb
 }
 
 func (h Handler) CreateEvent(ctx context.Context, request api.CreateEventRequestObject) (api.CreateEventResponseObject, error) {
-	event, err := h.Service.CreateEvent(ctx, *request.Body)
+	event, err := h.Service.CreateEvent(ctx, request.Params.IdempotencyKey, *request.Body)
 	if err != nil {
 		return nil, err
 	}
@@ -55,6 +55,13 @@ func (h Handler) UpdateEvent(ctx context.Context, request api.UpdateEventRequest
 		return nil, err
 	}
 	return api.UpdateEvent200JSONResponse(h.Service.ToResponse(event, access.Role)), nil
+}
+
+func (h Handler) DeleteEvent(ctx context.Context, request api.DeleteEventRequestObject) (api.DeleteEventResponseObject, error) {
+	if _, err := h.Service.Authorize(ctx, request.ID, api.PermissionManageEvent); err != nil {
+		return nil, err
+	}
+	return api.DeleteEvent204Response{}, h.Service.DeleteDraft(ctx, request.ID)
 }
 
 func (h Handler) PublishEvent(ctx context.Context, request api.PublishEventRequestObject) (api.PublishEventResponseObject, error) {

@@ -13,6 +13,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/idempotency"
 	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 	"ariya/internal/sales/stock"
@@ -24,32 +25,39 @@ const (
 )
 
 // CreateTier adds a tier to an event.
-func (s *Service) CreateTier(ctx context.Context, eventID uuid.UUID, input api.TicketTierInput) (Tier, error) {
+func (s *Service) CreateTier(ctx context.Context, eventID uuid.UUID, key *uuid.UUID, input api.TicketTierInput) (Tier, error) {
 	tier, err := normalizeTier(Tier{
-		ID: uuid.New(), EventID: eventID, Name: input.Name, Description: text.FromOptional(input.Description),
+		EventID: eventID, Name: input.Name, Description: text.FromOptional(input.Description),
 		PriceKobo: input.PriceKobo, Counts: stock.Counts{Quantity: input.Quantity},
 		SalesStart: input.SalesStart, SalesEnd: input.SalesEnd, CreatedAt: s.Clock.Now(),
 	})
 	if err != nil {
 		return Tier{}, err
 	}
-	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		if _, err := s.Events.LockEvent(tx, eventID); err != nil {
-			return err
-		}
-		var tierCount int64
-		if err := tx.Model(&Tier{}).Where("event_id = ?", eventID).Count(&tierCount).Error; err != nil {
-			return err
-		}
-		if tierCount >= maxTierCount {
-			return apperror.Conflict("tier_limit", fmt.Sprintf("An event can have at most %d ticket tiers.", maxTierCount))
-		}
-		return tx.Create(&tier).Error
+	request := idempotency.NewRequest("ticket-tiers:"+eventID.String(), key, input)
+	tier, err = idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, tierID uuid.UUID) (Tier, error) {
+		tier.ID = tierID
+		return tier, s.checkTierLimit(tx, eventID)
 	})
 	if err != nil {
 		return Tier{}, err
 	}
 	return tier, s.syncRequirementAfterTierChange(ctx, eventID)
+}
+
+// checkTierLimit locks the event, and refuses when it already has maxTierCount tiers.
+func (s *Service) checkTierLimit(tx *gorm.DB, eventID uuid.UUID) error {
+	if _, err := s.Events.LockEvent(tx, eventID); err != nil {
+		return err
+	}
+	var tierCount int64
+	if err := tx.Model(&Tier{}).Where("event_id = ?", eventID).Count(&tierCount).Error; err != nil {
+		return err
+	}
+	if tierCount >= maxTierCount {
+		return apperror.Conflict("tier_limit", fmt.Sprintf("An event can have at most %d ticket tiers.", maxTierCount))
+	}
+	return nil
 }
 
 // UpdateTier changes the fields that changes sets. A new price applies to later orders only.

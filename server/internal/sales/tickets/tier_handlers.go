@@ -44,7 +44,7 @@ func (h Handler) CreateTicketTier(ctx context.Context, request api.CreateTicketT
 	if err != nil {
 		return nil, err
 	}
-	tier, err := h.Service.CreateTier(ctx, request.ID, *request.Body)
+	tier, err := h.Service.CreateTier(ctx, request.ID, request.Params.IdempotencyKey, *request.Body)
 	if err != nil {
 		return nil, err
 	}

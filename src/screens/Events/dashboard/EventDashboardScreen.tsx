@@ -17,6 +17,7 @@ import {QueryScreen} from '../../../components/states/QueryScreen';
 import {StaleDataBanner} from '../../../components/states/StaleDataBanner';
 import type {ScreenProps} from '../../../navigation/types';
 import {DashboardCover} from './DashboardCover';
+import {DeleteDraftDialog} from './DeleteDraftDialog';
 import {EventOptionsSheet} from './EventOptionsSheet';
 import {HostOverview} from './HostOverview';
 import {ResponsibilityCard} from './ResponsibilityCard';
@@ -27,7 +28,7 @@ export function EventDashboardScreen({route, navigation}: ScreenProps<'EventDash
   const {eventId} = route.params;
   const {t} = useTranslation();
   const query = useEvent(eventId);
-  const [openOverlay, setOpenOverlay] = useState<'options' | StatusAction>();
+  const [openOverlay, setOpenOverlay] = useState<'options' | 'delete' | StatusAction>();
   const closeOverlay = () => setOpenOverlay(undefined);
 
   function listHeaderActions(event: Schemas['Event']): IconButtonProps[] {
@@ -70,10 +71,12 @@ export function EventDashboardScreen({route, navigation}: ScreenProps<'EventDash
             <EventOptionsSheet
               event={event}
               onStatusAction={setOpenOverlay}
+              onDelete={() => setOpenOverlay('delete')}
               onClose={closeOverlay}
             />
           )}
-          {openOverlay && openOverlay !== 'options' && (
+          {openOverlay === 'delete' && <DeleteDraftDialog event={event} onClose={closeOverlay} />}
+          {openOverlay && openOverlay !== 'options' && openOverlay !== 'delete' && (
             <StatusDialog eventId={eventId} action={openOverlay} onClose={closeOverlay} />
           )}
         </Screen>

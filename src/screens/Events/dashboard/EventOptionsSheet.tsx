@@ -5,6 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Radio from 'lucide-react-native/icons/radio';
+import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {isActionAllowed} from '../../../api/eventActions';
 import type {StatusAction} from '../../../api/events';
@@ -14,10 +15,16 @@ import {ActionSheet} from '../../../components/overlays/ActionSheet';
 interface EventOptionsSheetProps {
   event: Schemas['Event'];
   onStatusAction: (action: StatusAction) => void;
+  onDelete: () => void;
   onClose: () => void;
 }
 
-export function EventOptionsSheet({event, onStatusAction, onClose}: EventOptionsSheetProps) {
+export function EventOptionsSheet({
+  event,
+  onStatusAction,
+  onDelete,
+  onClose,
+}: EventOptionsSheetProps) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const eventId = event.id;
@@ -60,6 +67,13 @@ export function EventOptionsSheet({event, onStatusAction, onClose}: EventOptions
           isDestructive: true,
           requiresNetwork: true,
           onPress: () => navigate('CancelEvent', {eventId}),
+        },
+        isActionAllowed(event, 'delete') && {
+          label: t('events.deleteDraft.label'),
+          icon: Trash,
+          isDestructive: true,
+          requiresNetwork: true,
+          onPress: onDelete,
         },
       ]}
     />
