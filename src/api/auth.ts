@@ -15,14 +15,6 @@ export function useSignIn() {
   );
 }
 
-/** Ends the session on this phone, also when the server cannot be reached to revoke it. */
-export function useSignOut() {
-  const endSession = useSession(state => state.endSession);
-  return useApiMutation(api =>
-    api.sendRequest('post', '/auth/sign-out', {}).then(endSession, endSession),
-  );
-}
-
 export function useUpdateProfile() {
   const updateUser = useSession(state => state.updateUser);
   return useApiMutation(async (api, body: Schemas['ProfileChanges']) =>

@@ -9,6 +9,8 @@ const uploadTimeoutMs = 120_000;
 interface RequestOptions {
   idempotencyKey?: string;
   signal?: AbortSignal;
+  /** Replaces the current session's token. */
+  token?: string;
 }
 
 export interface ApiClient {
@@ -41,7 +43,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     path: string,
     input: UntypedInput,
   ): Promise<Body> {
-    const token = options.getToken();
+    const token = input.token ?? options.getToken();
     const isUpload = input.body instanceof FormData;
     try {
       const response = await http.request<Body>({

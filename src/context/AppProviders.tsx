@@ -5,6 +5,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useStore} from 'zustand';
 import {useConnectivityMonitor} from '../api/connectivity';
 import {createQueryClient} from '../api/queryClient';
+import {useSignOutSender} from '../api/signOut';
 import {showErrorToast, ToastHost} from '../components/overlays/Toast';
 import {upgradeStorage} from '../db/upgradeStorage';
 import type {DeviceServices} from '../device/types';
@@ -57,6 +58,7 @@ function UserScope({userId, children}: PropsWithChildren<{userId?: string}>) {
   const device = useDevice();
   const [queryClient] = useState(() => createQueryClient(device, userId));
   useConnectivityMonitor();
+  useSignOutSender();
   return (
     <QueryClientProvider client={queryClient}>
       {userId ? <CheckInProvider>{children}</CheckInProvider> : children}

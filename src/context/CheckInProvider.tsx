@@ -29,10 +29,14 @@ export function CheckInProvider({children}: PropsWithChildren) {
   return <CheckInContext value={checkIns}>{children}</CheckInContext>;
 }
 
-export function useCheckInStore(eventId: string): SyncedStore {
+export function useCheckInSession(): CheckInSession {
   const checkIns = useContext(CheckInContext);
   if (!checkIns) {
     throw new Error('CheckInContext has no provider');
   }
-  return checkIns.getStore(eventId);
+  return checkIns;
+}
+
+export function useCheckInStore(eventId: string): SyncedStore {
+  return useCheckInSession().getStore(eventId);
 }

@@ -1,5 +1,6 @@
 import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {renderErrorBoundary} from '../components/states/ScreenErrorBoundary';
+import {useCodeScreenRestoration} from '../screens/Auth/pendingCode';
 import {DiscoverScreen} from '../screens/Discover/DiscoverScreen';
 import {HomeScreen} from '../screens/Home/HomeScreen';
 import {PassesScreen} from '../screens/Invitations/PassesScreen';
@@ -16,6 +17,7 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function TabNavigator() {
   useIncomingLink();
+  useCodeScreenRestoration('ContactCode');
   return (
     <Tab.Navigator
       screenOptions={{headerShown: false}}

@@ -49,6 +49,12 @@ export class CheckInSession {
     this.storesByEventId.forEach(({sync}) => sync.syncNow());
   }
 
+  /** Counts the scans of all events that the server has not acknowledged. */
+  countQueuedScans(): number {
+    const stores = [...this.storesByEventId.values()];
+    return stores.reduce((count, {checkIns}) => count + checkIns.store.getState().queuedCount, 0);
+  }
+
   /** Deletes the lists and secrets. The queues stay until this user signs in again. */
   async signOut(): Promise<void> {
     this.stopSession();

@@ -9,15 +9,17 @@ import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
 import {CodeDestination} from './CodeDestination';
 import {CodeForm, type CodeFormProps} from './CodeForm';
+import {usePendingCode} from './pendingCode';
 
 /** Below this height the illustration would push the input under the keyboard. */
 const minIllustratedHeight = 700;
 
 /** The screen on which a user enters the code that was sent to `contact`. */
-export function CodeEntry({contact, verifyCode}: CodeFormProps) {
+export function CodeEntry({contact, verifyCode}: Pick<CodeFormProps, 'contact' | 'verifyCode'>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {height} = useWindowDimensions();
+  const {sentAt, recordResend, removePendingCode} = usePendingCode(contact);
 
   return (
     <Screen header={<Header />}>
@@ -36,7 +38,12 @@ export function CodeEntry({contact, verifyCode}: CodeFormProps) {
           </Text>
           <CodeDestination contact={contact} onChange={navigation.goBack} />
         </View>
-        <CodeForm contact={contact} verifyCode={verifyCode} />
+        <CodeForm
+          contact={contact}
+          sentAt={sentAt}
+          onResent={recordResend}
+          verifyCode={verification => verifyCode(verification).then(removePendingCode)}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -10,17 +10,16 @@ import {FieldError} from '../../components/inputs/FieldError';
 import {colors} from '../../constants/colors';
 import {radii, spacing} from '../../constants/layout';
 import {typography} from '../../constants/typography';
-import {CodeTimer} from './CodeTimer';
+import {CodeTimer, type CodeTimerProps} from './CodeTimer';
 
 const codeLength = 6;
 
-export interface CodeFormProps {
-  contact: Schemas['Contact'];
+export interface CodeFormProps extends CodeTimerProps {
   verifyCode: (verification: Schemas['CodeVerification']) => Promise<unknown>;
 }
 
 /** The digits, timer and button for a code that was sent to `contact`. */
-export function CodeForm({contact, verifyCode}: CodeFormProps) {
+export function CodeForm({contact, sentAt, onResent, verifyCode}: CodeFormProps) {
   const {t} = useTranslation();
   const form = useForm({defaultValues: {code: ''}});
   const {field, fieldState} = useController({control: form.control, name: 'code'});
@@ -46,7 +45,7 @@ export function CodeForm({contact, verifyCode}: CodeFormProps) {
       />
       <FieldError message={fieldState.error?.message} align="center" />
       <FormError control={form.control} />
-      <CodeTimer contact={contact} />
+      <CodeTimer contact={contact} sentAt={sentAt} onResent={onResent} />
       <Button
         label={t('common.continue')}
         isDisabled={field.value.length < codeLength}

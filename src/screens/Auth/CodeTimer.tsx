@@ -3,33 +3,36 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSendCode} from '../../api/auth';
-import type {Schemas} from '../../api/types';
 import {Icon} from '../../components/graphics/Icon';
 import {ErrorNotice} from '../../components/indicators/Notice';
 import {Text} from '../../components/text/Text';
 import {TextButton} from '../../components/buttons/TextButton';
 import {showSuccessToast} from '../../components/overlays/Toast';
+import type {PendingCode} from '../../db/pendingCode';
 import {useCurrentTime} from '../../utils/useCurrentTime';
 
-const codeLifetimeSeconds = 600;
+export const codeLifetimeSeconds = 600;
 const resendIntervalSeconds = 30;
 
 function formatCountdown(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
+export interface CodeTimerProps extends PendingCode {
+  onResent: () => void;
+}
+
 /** The time left on a code, and the button that sends another. */
-export function CodeTimer({contact}: {contact: Schemas['Contact']}) {
+export function CodeTimer({contact, sentAt, onResent}: CodeTimerProps) {
   const {t} = useTranslation();
   const sendCode = useSendCode();
-  const [sentAt, setSentAt] = useState(Date.now);
   const [errorMessage, setErrorMessage] = useState<string>();
   const elapsedSeconds = Math.max(0, Math.round((useCurrentTime(1000) - sentAt) / 1000));
   const secondsToExpiry = codeLifetimeSeconds - elapsedSeconds;
   const secondsToResend = resendIntervalSeconds - elapsedSeconds;
 
   function restartTimer() {
-    setSentAt(Date.now());
+    onResent();
     showSuccessToast(t('auth.code.resent'));
   }
 

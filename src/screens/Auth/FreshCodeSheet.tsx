@@ -14,6 +14,7 @@ import {useOverlay} from '../../components/overlays/useOverlay';
 import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
 import {useSession} from '../../context/services';
+import type {PendingCode} from '../../db/pendingCode';
 import {CodeDestination} from './CodeDestination';
 import {CodeForm} from './CodeForm';
 
@@ -28,7 +29,8 @@ export function FreshCodeSheet({onFinished, onClose}: FreshCodeSheetProps) {
   const {t} = useTranslation();
   const overlay = useOverlay(onClose);
   const verifyFreshCode = useVerifyFreshCode();
-  const [contact, setContact] = useState<Schemas['Contact']>();
+  const [pendingCode, setPendingCode] = useState<PendingCode>();
+  const recordSend = (contact: Schemas['Contact']) => setPendingCode({contact, sentAt: Date.now()});
 
   async function verifyCode(verification: Schemas['CodeVerification']) {
     await verifyFreshCode.mutateAsync(verification);
@@ -43,13 +45,20 @@ export function FreshCodeSheet({onFinished, onClose}: FreshCodeSheetProps) {
 
   return (
     <Sheet overlay={overlay} title={t('auth.freshCode.title')} onDismiss={dismissSheet}>
-      {contact ? (
+      {pendingCode ? (
         <View>
-          <CodeDestination contact={contact} onChange={() => setContact(undefined)} />
-          <CodeForm contact={contact} verifyCode={verifyCode} />
+          <CodeDestination
+            contact={pendingCode.contact}
+            onChange={() => setPendingCode(undefined)}
+          />
+          <CodeForm
+            {...pendingCode}
+            onResent={() => recordSend(pendingCode.contact)}
+            verifyCode={verifyCode}
+          />
         </View>
       ) : (
-        <ContactChoice onCodeSent={setContact} />
+        <ContactChoice onCodeSent={recordSend} />
       )}
     </Sheet>
   );

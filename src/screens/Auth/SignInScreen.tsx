@@ -20,12 +20,14 @@ import {spacing} from '../../constants/layout';
 import {useDevice} from '../../context/services';
 import type {ScreenProps} from '../../navigation/types';
 import {useHelpActions} from '../Profile/useHelpActions';
+import {useCodeScreenRestoration} from './pendingCode';
 import {SignInArtwork} from './SignInArtwork';
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const {t} = useTranslation();
   const {Gradient} = useDevice();
   const sendCode = useSendCode();
+  useCodeScreenRestoration('SignInCode');
   const legalLinks = useHelpActions(['termsUrl', 'privacyUrl']);
   const form = useForm({defaultValues: emptyContactValues});
   const channel = form.watch('channel');

@@ -1,9 +1,16 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../../../App';
+import {buildScannerGuest, createGate} from '../../../jest/checkInFixtures';
 import {createFakeDevice} from '../../../jest/fakeDevice';
 import {buildEvent, buildPage, session} from '../../../jest/fixtures';
 import {getRequestBodies, mockServer} from '../../../jest/mockServer';
-import {advanceTime, apiUrl, pressButton, storeSession} from '../../../jest/renderScreen';
+import {
+  advanceTime,
+  apiUrl,
+  goOffline,
+  pressButton,
+  storeSession,
+} from '../../../jest/renderScreen';
 
 const signInHeadline = 'Every celebration starts here';
 
@@ -29,6 +36,22 @@ async function requestCode(phone = '8031234567') {
 async function enterCode() {
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), '482713');
   await advanceTime(0);
+}
+
+async function restartApp(device) {
+  screen.unmount();
+  await renderApp(device);
+}
+
+async function openProfile() {
+  fireEvent.press(await screen.findByRole('tab', {name: 'Profile'}));
+}
+
+async function signOut() {
+  await openProfile();
+  await pressButton('Sign out');
+  fireEvent.press(screen.getAllByRole('button', {name: 'Sign out'}).at(-1));
+  await screen.findByText(signInHeadline);
 }
 
 test('asks a new user for a name', async () => {
@@ -129,10 +152,7 @@ test('deletes cached reads on sign-out', async () => {
   const device = await renderSignedInApp();
   await screen.findByText(event.title);
 
-  fireEvent.press(screen.getByRole('tab', {name: 'Profile'}));
-  await pressButton('Sign out');
-  fireEvent.press(screen.getAllByRole('button', {name: 'Sign out'}).at(-1));
-  await screen.findByText(signInHeadline);
+  await signOut();
 
   expect([...device.storage.values.values()].join()).not.toContain(event.title);
 });
@@ -153,4 +173,75 @@ test.each([
   expect(mockServer.history.get.map(request => request.url)).toContainEqual(
     expect.stringContaining(expectedRequestPath),
   );
+});
+
+test('an offline sign-out is sent after a restart with a connection', async () => {
+  const device = await renderSignedInApp();
+  await goOffline();
+  await signOut();
+  mockServer.reset();
+  mockServer.onGet('/healthz').reply(204);
+  mockServer.onPost('/auth/sign-out').reply(204);
+
+  await restartApp(device);
+  await advanceTime(3000);
+
+  expect(mockServer.history.post).toMatchObject([
+    {url: '/auth/sign-out', headers: {Authorization: `Bearer ${session.token}`}},
+  ]);
+  expect([...device.secureStorage.values.values()].join()).not.toContain(session.token);
+});
+
+test('sign-out warns of unsent scans', async () => {
+  const device = createFakeDevice();
+  const guest = buildScannerGuest();
+  await (await createGate([guest], {device})).processor.admitGuest(guest);
+  mockServer.onPost('/checkins/sync').reply(503, {code: 'unavailable', message: 'Ariya is busy.'});
+  await storeSession(device);
+  await renderApp(device);
+
+  await openProfile();
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/1 check-in hasn’t reached the host/)).toBeOnTheScreen();
+});
+
+describe('after a restart', () => {
+  test('the code screen returns with its remaining time', async () => {
+    const device = await renderApp();
+    await requestCode();
+    jest.setSystemTime(Date.now() + 4 * 60_000);
+
+    await restartApp(device);
+
+    expect(await screen.findByText(/6:00/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['has expired', () => jest.setSystemTime(Date.now() + 10 * 60_000)],
+    ['was abandoned', () => pressButton('Back')],
+  ])('the screen of a code that %s stays closed', async (_, endCode) => {
+    const device = await renderApp();
+    await requestCode();
+    await endCode();
+
+    await restartApp(device);
+    await advanceTime(0);
+
+    expect(screen.queryByLabelText('6-digit code')).not.toBeOnTheScreen();
+  });
+
+  test('a change of phone number can be finished', async () => {
+    const phone = '+2348035550000';
+    mockServer.onPost('/me/contacts').reply(200, {...session.user, phone});
+    const device = await renderSignedInApp();
+    await openProfile();
+    await pressButton(/Verified/);
+    await requestCode(phone);
+
+    await restartApp(device);
+    await enterCode();
+
+    expect(getRequestBodies('post', '/me/contacts')).toEqual([{phone, code: '482713'}]);
+  });
 });

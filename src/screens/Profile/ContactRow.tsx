@@ -15,39 +15,42 @@ import {FormTextField} from '../../components/forms/FormTextField';
 import {IconBadge} from '../../components/graphics/IconBadge';
 import {inputPresets} from '../../components/inputs/inputPresets';
 import {ListRow} from '../../components/lists/ListRow';
+import {Text} from '../../components/text/Text';
 
 type Channel = ContactValues['channel'];
 
-/** A verified contact, or the way to add one. */
+/** A verified contact and the way to change it, or the way to add one. */
 export function ContactRow({channel, value}: {channel: Channel; value?: string}) {
   const {t} = useTranslation();
-  const [isAdding, setIsAdding] = useState(false);
-  const badge = <IconBadge icon={channel === 'phone' ? Phone : Mail} />;
-
-  if (value) {
-    return (
-      <ListRow
-        title={value}
-        leading={badge}
-        caption={t('profile.verified')}
-        captionColor="success"
-      />
-    );
-  }
+  const [isEditing, setIsEditing] = useState(false);
   return (
     <>
       <ListRow
-        title={t(`profile.addContact.${channel}`)}
-        leading={badge}
+        title={value ?? t(`profile.addContact.${channel}`)}
+        leading={<IconBadge icon={channel === 'phone' ? Phone : Mail} />}
+        caption={value && t('profile.verified')}
+        captionColor="success"
         hasChevron
-        onPress={() => setIsAdding(true)}
+        onPress={() => setIsEditing(true)}
       />
-      {isAdding && <AddContactSheet channel={channel} onClose={() => setIsAdding(false)} />}
+      {isEditing && (
+        <ContactSheet
+          channel={channel}
+          isReplacing={value !== undefined}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </>
   );
 }
 
-function AddContactSheet({channel, onClose}: {channel: Channel; onClose: () => void}) {
+interface ContactSheetProps {
+  channel: Channel;
+  isReplacing: boolean;
+  onClose: () => void;
+}
+
+function ContactSheet({channel, isReplacing, onClose}: ContactSheetProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const sendCode = useSendCode();
@@ -61,11 +64,12 @@ function AddContactSheet({channel, onClose}: {channel: Channel; onClose: () => v
 
   return (
     <FormSheet
-      title={t(`profile.addContact.${channel}`)}
+      title={t(`profile.${isReplacing ? 'changeContact' : 'addContact'}.${channel}`)}
       form={form}
       submitLabel={t('auth.sendCode')}
       onSubmit={requestCode}
       onClose={onClose}>
+      {isReplacing && <Text color="textSecondary">{t('profile.changeContact.effect')}</Text>}
       <FormTextField
         control={form.control}
         name={channel}

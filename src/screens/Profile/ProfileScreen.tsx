@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useDeleteAccount} from '../../api/account';
-import {useSignOut} from '../../api/auth';
+import {useSignOut} from '../../api/signOut';
 import {Avatar} from '../../components/graphics/Avatar';
 import {Button} from '../../components/buttons/Button';
 import {Card} from '../../components/layout/Card';
@@ -18,6 +18,7 @@ import {Text} from '../../components/text/Text';
 import {TextButton} from '../../components/buttons/TextButton';
 import {showSuccessToast} from '../../components/overlays/Toast';
 import {spacing} from '../../constants/layout';
+import {useCheckInSession} from '../../context/CheckInProvider';
 import {useCurrentUser} from '../../context/services';
 import {formatPhone} from '../../utils/text';
 import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
@@ -33,6 +34,9 @@ export function ProfileScreen() {
   const deleteAccount = useDeleteAccount();
   const [openOverlay, setOpenOverlay] = useState<'name' | 'signOut' | 'delete'>();
   const closeOverlay = () => setOpenOverlay(undefined);
+  const queuedScanCount = useCheckInSession().countQueuedScans();
+  const scanWarning =
+    queuedScanCount > 0 ? `${t('profile.unsentScans', {count: queuedScanCount})}\n\n` : '';
 
   return (
     <Screen>
@@ -80,8 +84,11 @@ export function ProfileScreen() {
       {openOverlay === 'signOut' && (
         <ConfirmDialog
           title={t('profile.signOutTitle')}
-          message={t('profile.signOutMessage')}
+          message={
+            scanWarning + t(scanWarning ? 'profile.unsentScansKept' : 'profile.signOutMessage')
+          }
           confirmLabel={t('profile.signOut')}
+          isDestructive={queuedScanCount > 0}
           onConfirmed={signOut.mutate}
           onClose={closeOverlay}
         />
@@ -89,7 +96,7 @@ export function ProfileScreen() {
       {openOverlay === 'delete' && (
         <ConfirmDialog
           title={t('profile.deleteTitle')}
-          message={t('profile.deleteMessage')}
+          message={scanWarning + t('profile.deleteMessage')}
           confirmLabel={t('profile.deleteConfirm')}
           isDestructive
           sendWrite={() =>
