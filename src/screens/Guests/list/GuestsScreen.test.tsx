@@ -213,7 +213,7 @@ describe('one guest', () => {
     await expectRequests('patch', guestPath, [{rsvp: 'accepted', partySize: 3}]);
   });
 
-  test('an edit keeps the other details', async () => {
+  test('an edit sends only the changed field', async () => {
     await renderGuests();
 
     await pressButton(/Chiamaka Nwosu/);
@@ -221,7 +221,9 @@ describe('one guest', () => {
     fireEvent.changeText(await screen.findByLabelText('Group'), 'Choir');
     await pressButton('Save');
 
-    await expectRequests('patch', guestPath, [{groupName: 'Choir', phone: '+2348035550146'}]);
+    await waitFor(() =>
+      expect(getRequestBodies('patch', guestPath)).toEqual([{groupName: 'Choir'}]),
+    );
   });
 
   test('removal follows a confirmation', async () => {
