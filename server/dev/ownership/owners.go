@@ -36,6 +36,7 @@ var ownerByTable = map[string]string{
 	"ledger_entries":       "finance/wallet",
 
 	"scans":               "attendance/checkins",
+	"scan_reinstatements": "attendance/checkins",
 	"scan_voids":          "attendance/checkins",
 	"scanner_devices":     "attendance/checkins",
 	"guests":              "attendance/guests",

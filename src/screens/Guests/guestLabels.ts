@@ -19,10 +19,18 @@ export function getGuestChip(guest: Schemas['Guest']): StatusChipProps {
     return {label: i18n.t('guests.statuses.refunded'), tone: 'neutral'};
   }
   if (guest.checkedInAt) {
-    return {label: i18n.t('guests.statuses.checkedIn'), tone: 'success', icon: Check};
+    return getCheckInChip(guest);
   }
   const status = isAwaitingTicket(guest) ? 'approved' : guest.rsvp;
   return {label: i18n.t(`guests.statuses.${status}`), tone: replyTones[guest.rsvp]};
+}
+
+function getCheckInChip(guest: Schemas['Guest']): StatusChipProps {
+  const {admittedCount} = guest;
+  const passSize = guest.rsvp === 'invited' ? guest.maxPartySize : guest.partySize;
+  return admittedCount < passSize
+    ? {label: i18n.t('guests.statuses.partlyCheckedIn', {admittedCount, passSize}), tone: 'warning'}
+    : {label: i18n.t('guests.statuses.checkedIn'), tone: 'success', icon: Check};
 }
 
 /** Returns the line under a guest's name: what the host most needs to know in their state. */

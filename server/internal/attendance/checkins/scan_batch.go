@@ -101,7 +101,7 @@ func (b *scanBatch) addScan(upload api.ScanUpload) {
 		EventID: b.uploader.Event.ID, ID: upload.ID, UserID: b.uploader.UserID, DeviceID: b.deviceID,
 		Status: api.ScanStatusInvalid, ScannedAt: clampTime(upload.ScannedAt, b.receivedAt), ReceivedAt: b.receivedAt,
 	}
-	if guest, isKnown := b.guestsByID[b.getGuestID(upload)]; isKnown && b.uploader.wasStaffAt(added.ScannedAt) {
+	if guest, isKnown := b.guestsByID[b.getGuestID(upload)]; isKnown && b.uploader.WasStaffAt(added.ScannedAt) {
 		added.GuestID, added.AdmittedCount = &guest.ID, optional.GetOr(upload.AdmittedCount, guest.PartySize)
 		added.Status = b.decideStatus(guest, added.AdmittedCount)
 		b.scansByGuestID[guest.ID] = append(b.scansByGuestID[guest.ID], added)
@@ -126,7 +126,7 @@ func (b *scanBatch) decideStatus(guest guests.Guest, admittedCount int) api.Scan
 func (b *scanBatch) voidScan(upload api.ScanUpload) {
 	target, voidedAt := b.scansByID[upload.ID], clampTime(*upload.VoidedAt, b.receivedAt)
 	isOwnScan := target.UserID == b.uploader.UserID && target.GuestID != nil && *target.GuestID == b.getGuestID(upload)
-	if isOwnScan && target.VoidedAt == nil && b.uploader.wasStaffAt(voidedAt) {
+	if isOwnScan && target.VoidedAt == nil && b.uploader.WasStaffAt(voidedAt) {
 		target.VoidedAt = &voidedAt
 		b.voidedScans = append(b.voidedScans, target)
 	}

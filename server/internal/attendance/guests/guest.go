@@ -50,6 +50,8 @@ type Guest struct {
 	CheckedInAt   *time.Time
 	CheckedInBy   *uuid.UUID
 	AdmittedCount int
+	// LastAdmissibleAt is the time of the last write that found the guest admissible, such as their decline.
+	LastAdmissibleAt *time.Time
 	// Version is unique within the event, so it is also the cursor of a list download.
 	Version   int64
 	CreatedAt time.Time

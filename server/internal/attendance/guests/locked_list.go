@@ -26,14 +26,15 @@ const (
 // event's version counter first. The counter's row stays locked until the transaction ends, so
 // versions become visible in order and a list download misses none.
 type LockedList struct {
-	tx      *gorm.DB
-	eventID uuid.UUID
-	now     time.Time
+	tx        *gorm.DB
+	eventID   uuid.UUID
+	now       time.Time
+	replyHook ReplyHook
 }
 
 // LockList locks an event's guest list until tx ends. Call it before reading what a write depends on.
 func (s *Service) LockList(tx *gorm.DB, eventID uuid.UUID) (LockedList, error) {
-	list := LockedList{tx: tx, eventID: eventID, now: s.Clock.Now()}
+	list := LockedList{tx: tx, eventID: eventID, now: s.Clock.Now(), replyHook: s.ReplyHook}
 	_, err := list.reserveVersions(0)
 	return list, err
 }
@@ -97,6 +98,8 @@ func (l LockedList) insertGuests(newGuests []Guest) error {
 // updateGuests sets columns on the guests of this list among guestIDs, and returns their number.
 func (l LockedList) updateGuests(guestIDs []uuid.UUID, columns map[string]any, conditions ...string) (int, error) {
 	columns = maps.Clone(columns)
+	// The expression reads the row as it was before this update.
+	columns["last_admissible_at"] = gorm.Expr("CASE WHEN "+isAdmissibleSQL+" THEN ?::timestamptz ELSE last_admissible_at END", l.now)
 	updatedCount := 0
 	for batch := range slices.Chunk(guestIDs, updateBatchSize) {
 		previousVersion, err := l.reserveVersions(len(batch))
@@ -113,6 +116,9 @@ func (l LockedList) updateGuests(guestIDs []uuid.UUID, columns map[string]any, c
 			return 0, result.Error
 		}
 		updatedCount += int(result.RowsAffected)
+	}
+	if _, hasReply := columns["rsvp"]; hasReply && l.replyHook != nil {
+		return updatedCount, l.replyHook(l.tx, l.eventID, guestIDs)
 	}
 	return updatedCount, nil
 }

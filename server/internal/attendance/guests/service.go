@@ -16,4 +16,6 @@ type Service struct {
 	PublicURL string
 	Events    *events.Service
 	Notify    *notify.Service
+	// ReplyHook is supplied by the owner of scans, which imports this package.
+	ReplyHook ReplyHook
 }

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -14,9 +13,6 @@ import (
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 )
-
-// uploadGracePeriod is how long a removed checker can still upload scans.
-const uploadGracePeriod = 24 * time.Hour
 
 var coHostPermissions = []api.Permission{
 	api.PermissionViewEvent, api.PermissionManageEvent, api.PermissionManageGuests, api.PermissionManageStaff,
@@ -141,30 +137,4 @@ func FindMemberRoles(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UUID) (map[u
 		}
 	}
 	return roles, nil
-}
-
-// AuthorizeScanUpload accepts a caller who may scan, or who could until at most uploadGracePeriod ago.
-// scanningEndedAt is when the latter lost the right, and nil for the former.
-func (s *Service) AuthorizeScanUpload(ctx context.Context, eventID uuid.UUID) (event Event, scanningEndedAt *time.Time, err error) {
-	access, accessError := s.Authorize(ctx, eventID, api.PermissionScanPasses)
-	isDenied := apperror.HasKind(accessError, apperror.KindForbidden) || apperror.HasKind(accessError, apperror.KindNotFound)
-	if !isDenied {
-		return access.Event, nil, accessError
-	}
-
-	db, user := s.DB.WithContext(ctx), auth.GetCaller(ctx)
-	var endTimes []time.Time
-	err = db.Model(&StaffAssignment{}).
-		Where("event_id = ?", eventID).
-		Where("phone = ? OR email = ?", user.Phone, user.Email).
-		Where("scanning_ended_at > ?", s.Clock.Now().Add(-uploadGracePeriod)).
-		Order("scanning_ended_at DESC").Limit(1).Pluck("scanning_ended_at", &endTimes).Error
-	if err != nil {
-		return Event{}, nil, err
-	}
-	if len(endTimes) == 0 {
-		return Event{}, nil, accessError
-	}
-	event, err = s.GetEvent(db, eventID)
-	return event, &endTimes[0], err
 }

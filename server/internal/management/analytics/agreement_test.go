@@ -35,11 +35,11 @@ func startWedding(t *testing.T) testserver.EventFixture {
 	f.Host.PostTicketRefund(f.Event, f.Host.ListTickets(tier)[0]).RequireSuccess()
 
 	f.Host.Post(f.BuildPath("/start"), nil).RequireSuccess()
+	f.Host.Delete(apiclient.BuildGuestPath(removed)).RequireSuccess()
 	partialScan := apiclient.BuildScan(family, f.Clock.Now())
 	partialScan.AdmittedCount = new(2)
 	f.Host.UploadScans(f.Event, partialScan, apiclient.BuildScan(single, f.Clock.Now()), apiclient.BuildScan(removed, f.Clock.Now()))
 	f.Host.UploadScans(f.Event, apiclient.BuildScan(single, f.Clock.Now()))
-	f.Host.Delete(apiclient.BuildGuestPath(removed)).RequireSuccess()
 	return f
 }
 

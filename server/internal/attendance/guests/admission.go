@@ -1,0 +1,39 @@
+package guests
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+)
+
+const (
+	// isAdmissibleSQL is Guest.IsAdmissible in SQL.
+	isAdmissibleSQL = "guests.rsvp IN ('invited', 'accepted') AND " + isListedSQL
+	// PassSizeSQL is Guest.GetPassSize in SQL.
+	PassSizeSQL = "CASE WHEN guests.rsvp = 'invited' THEN guests.max_party_size ELSE guests.party_size END"
+)
+
+// ReplyHook runs in the transaction that wrote the reply of guestIDs, with their list locked.
+type ReplyHook func(tx *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UUID) error
+
+// IsAdmissible reports whether a gate admits the guest. A printed card or a search admits one who has not replied.
+func (g Guest) IsAdmissible() bool {
+	return (g.Rsvp == api.RsvpInvited || g.Rsvp == api.RsvpAccepted) && g.RemovedAt == nil
+}
+
+// WasAdmissibleAfter reports whether a write later than timestamp found the guest admissible.
+// A timestamp before the guest's creation comes from a wrong clock, and proves nothing.
+func (g Guest) WasAdmissibleAfter(timestamp time.Time) bool {
+	return g.LastAdmissibleAt != nil && timestamp.Before(*g.LastAdmissibleAt) && !timestamp.Before(g.CreatedAt)
+}
+
+// GetPassSize returns the most people whom the pass admits: the whole invitation until the guest replies.
+func (g Guest) GetPassSize() int {
+	if g.Rsvp == api.RsvpInvited {
+		return g.MaxPartySize
+	}
+	return g.PartySize
+}

@@ -1,0 +1,90 @@
+package events
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/core/auth"
+	"ariya/internal/platform/apperror"
+)
+
+// uploadGracePeriod is how long the scans of a removed checker can still be uploaded.
+const uploadGracePeriod = 24 * time.Hour
+
+// Checker is a user who may scan for an event, or who could until at most uploadGracePeriod ago.
+type Checker struct {
+	UserID uuid.UUID
+	// CanUndoAnyScan is false for a user who can undo only their own scans.
+	CanUndoAnyScan bool
+	// RemovedAt is set for a user who was removed or given a role that cannot scan.
+	RemovedAt *time.Time
+}
+
+// WasStaffAt reports whether a scan or an undo that the checker made at timestamp has an effect.
+func (c Checker) WasStaffAt(timestamp time.Time) bool {
+	return c.RemovedAt == nil || timestamp.Before(*c.RemovedAt)
+}
+
+// AuthorizeScanUpload refuses a caller who is not a Checker of eventID.
+func (s *Service) AuthorizeScanUpload(ctx context.Context, eventID uuid.UUID) (Event, Checker, error) {
+	access, accessError := s.Authorize(ctx, eventID, api.PermissionScanPasses)
+	isDenied := apperror.HasKind(accessError, apperror.KindForbidden) || apperror.HasKind(accessError, apperror.KindNotFound)
+	if !isDenied {
+		return access.Event, newChecker(access.User.ID, access.Role), accessError
+	}
+
+	db := s.DB.WithContext(ctx)
+	removed, err := s.listRemovedCheckers(db, eventID, []uuid.UUID{auth.GetCaller(ctx).ID})
+	if err != nil {
+		return Event{}, Checker{}, err
+	}
+	if len(removed) == 0 {
+		return Event{}, Checker{}, accessError
+	}
+	event, err := s.GetEvent(db, eventID)
+	return event, removed[0], err
+}
+
+// FindCheckers returns those of userIDs who are a Checker of eventID.
+func (s *Service) FindCheckers(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UUID) (map[uuid.UUID]Checker, error) {
+	checkers := map[uuid.UUID]Checker{}
+	if len(userIDs) == 0 {
+		return checkers, nil
+	}
+	removed, err := s.listRemovedCheckers(db, eventID, userIDs)
+	if err != nil {
+		return nil, err
+	}
+	for _, checker := range removed {
+		checkers[checker.UserID] = checker
+	}
+	roles, err := FindMemberRoles(db, eventID, userIDs)
+	for userID, role := range roles {
+		if HasPermission(role, api.PermissionScanPasses) {
+			checkers[userID] = newChecker(userID, role)
+		}
+	}
+	return checkers, err
+}
+
+func newChecker(userID uuid.UUID, role api.Role) Checker {
+	return Checker{UserID: userID, CanUndoAnyScan: HasPermission(role, api.PermissionManageGuests)}
+}
+
+func (s *Service) listRemovedCheckers(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UUID) ([]Checker, error) {
+	var checkers []Checker
+	err := db.Raw(`
+		SELECT users.id AS user_id, max(staff.scanning_ended_at) AS removed_at
+		FROM users JOIN staff_assignments AS staff ON staff.phone = users.phone OR staff.email = users.email
+		WHERE staff.event_id = ? AND users.id IN ? AND staff.scanning_ended_at > ?
+		GROUP BY users.id`, eventID, userIDs, s.Clock.Now().Add(-uploadGracePeriod)).Scan(&checkers).Error
+	if err != nil {
+		return nil, fmt.Errorf("read removed checkers of event %s: %w", eventID, err)
+	}
+	return checkers, nil
+}
