@@ -121,6 +121,23 @@ const phoneDifferences = [
   },
 ];
 
+/** What Chrome added after version 66, the oldest that the guest pages' modules support. */
+const recentBrowserProperties = [
+  'allSettled',
+  'at',
+  'findLast',
+  'flat',
+  'flatMap',
+  'fromEntries',
+  'hasOwn',
+  'matchAll',
+  'randomUUID',
+  'replaceAll',
+  'replaceChildren',
+  'requestSubmit',
+  'toSorted',
+].map(property => ({property, message: 'Old browsers lack it.'}));
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -154,6 +171,17 @@ module.exports = {
       },
     },
     {files: ['dev/**', 'e2e/**', 'server/**'], env: {browser: true, node: true, es2022: true}},
+    {
+      files: ['server/internal/web/**/*.js'],
+      parser: 'espree',
+      parserOptions: {ecmaVersion: 2018},
+      rules: {'no-restricted-properties': ['error', ...recentBrowserProperties]},
+    },
+    {
+      // A payment depends on these, so they also run in browsers that ignore modules.
+      files: ['server/internal/web/**/{checkout-form,payment}.js'],
+      parserOptions: {ecmaVersion: 5, sourceType: 'script'},
+    },
     {files: ['*.mjs'], parserOptions: {ecmaVersion: 'latest', sourceType: 'module'}},
     {files: ['jest/**'], env: {jest: true}},
   ],

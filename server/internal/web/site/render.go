@@ -1,9 +1,9 @@
 package site
 
 import (
-	"bytes"
 	"crypto/rand"
 	"fmt"
+	"strings"
 
 	"github.com/gofiber/fiber/v3"
 
@@ -37,7 +37,7 @@ func (s Site) RenderPage(c fiber.Ctx, area *Area, name string, page View) error 
 	if page.Theme == (Theme{}) {
 		page.Theme = defaultTheme
 	}
-	var html bytes.Buffer
+	var html strings.Builder
 	if err := area.templates[name].Execute(&html, page); err != nil {
 		return fmt.Errorf("render page %s: %w", name, err)
 	}
@@ -46,7 +46,7 @@ func (s Site) RenderPage(c fiber.Ctx, area *Area, name string, page View) error 
 	if !page.IsIndexable {
 		c.Set(fiber.HeaderXRobotsTag, "noindex")
 	}
-	return c.Send(html.Bytes())
+	return c.SendString(resolveStyleTokens(html.String(), page.Theme))
 }
 
 // UseErrorPage is the first handler of each page route. It shows a returned error as HTML.

@@ -16,7 +16,7 @@ const (
 
 var defaultTheme = NewTheme(events.Event{ThemeColor: api.ThemeColorIndigo, CoverPattern: api.CoverPatternAdireRings})
 
-// Theme is an event's branding. The layout exposes it as the --Theme-* CSS properties.
+// Theme is an event's branding. A stylesheet reads it as the --theme-* tokens.
 type Theme struct {
 	Base       string
 	Light      string

@@ -18,7 +18,7 @@ window.bigScreenNotes = (() => {
   /** `noteKobo` is undefined while amounts are hidden, and the colour is then random. */
   function createNote(noteKobo) {
     const image =
-      noteImages.find(({dataset}) => noteKobo >= Number(dataset.minKobo)) ??
+      noteImages.find(({dataset}) => noteKobo >= Number(dataset.minKobo)) ||
       noteImages[Math.floor(pickNumber(0, noteImages.length))];
     const note = document.importNode(image);
     note.style.width = `${pickNumber(0.48, 0.9)}rem`;

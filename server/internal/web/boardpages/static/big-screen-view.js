@@ -1,6 +1,7 @@
 // Writes a board into the elements of templates/pages/big-screen.html. It adds no element.
 window.bigScreenView = (() => {
   const countUpDurationMs = 600;
+  const minTitleRatio = 0.5;
   /** Longer headlines and amounts would run into the notes that decorate the card. */
   const maxNarrowLengths = {headline: 14, amount: 7, message: 26};
   const giftVerbs = {spray: 'sprayed', contribution: 'gave', registry: 'bought a gift'};
@@ -21,13 +22,20 @@ window.bigScreenView = (() => {
     return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
   }
 
-  /** Sets one line of text, and the --fit factor by which its font shrinks to the element's width. */
-  function setFittedText(id, text) {
+  function getFontSize(element) {
+    return parseFloat(getComputedStyle(element).fontSize);
+  }
+
+  /** Sets one line of text, and shrinks its font to the element's width, at most to `minRatio`. */
+  function setFittedText(id, text, minRatio = 0) {
     const element = getElement(id);
     element.textContent = text;
-    element.style.setProperty('--fit', 1);
+    element.classList.add('fitted');
+    element.style.fontSize = '';
     if (element.scrollWidth > element.clientWidth) {
-      element.style.setProperty('--fit', (element.clientWidth / element.scrollWidth) * 0.98);
+      const ratio = Math.max((element.clientWidth / element.scrollWidth) * 0.98, minRatio);
+      const fullSizeRem = getFontSize(element) / getFontSize(document.documentElement);
+      element.style.fontSize = `${fullSizeRem * ratio}rem`;
     }
   }
 
@@ -47,17 +55,20 @@ window.bigScreenView = (() => {
   function renderSettings({settings, fund}) {
     getElement('open-panel').hidden = !settings.isGiftingOpen;
     getElement('closed-panel').hidden = settings.isGiftingOpen;
-    getElement('closed-reason').textContent = settings.restriction?.reason ?? '';
+    getElement('closed-reason').textContent = settings.restriction
+      ? settings.restriction.reason
+      : '';
     getElement('first-gift-hint').hidden = !settings.isGiftingOpen;
     getElement('leaderboard-panel').hidden = settings.hideLeaderboard;
     getElement('qr-heading').textContent = fund ? 'Scan to give' : 'Scan to spray';
-    setFittedText('title', settings.title);
+    setFittedText('title', settings.title, minTitleRatio);
     setFittedText('short-host', new URL(settings.giftUrl).host);
     setFittedText('short-path', `/s/${settings.publicSlug}${fund ? '/gifts' : ''}`);
   }
 
   function countUpTotal(targetKobo) {
-    const startKobo = reducedMotion.matches ? targetKobo : displayedKobo ?? targetKobo;
+    const startKobo =
+      reducedMotion.matches || displayedKobo === undefined ? targetKobo : displayedKobo;
     const startTime = performance.now();
     setFittedText('total', formatNaira(targetKobo));
     (function renderFrame() {
@@ -98,7 +109,7 @@ window.bigScreenView = (() => {
   }
 
   function fillRow(row, name, kobo) {
-    row.querySelector('.name').textContent = name ?? '';
+    row.querySelector('.name').textContent = name || '';
     row.querySelector('.amount').textContent = formatNaira(kobo);
   }
 
@@ -122,25 +133,26 @@ window.bigScreenView = (() => {
 
   /** The card shows the gift of `highlight`, or else the newest. The feed shows the others. */
   function renderGifts(gifts, highlight) {
-    const latestGift = highlight?.gift ?? gifts[0];
+    const {gift: latestGift, otherCount} = highlight || {gift: gifts[0]};
     getElement('first-gift-prompt').hidden = Boolean(latestGift);
     getElement('latest-gift').hidden = !latestGift;
     if (latestGift) {
-      renderLatestGift(latestGift, highlight?.otherCount);
+      renderLatestGift(latestGift, otherCount);
     }
     const feedGifts = gifts.filter(gift => gift.id !== latestGift.id);
     [...getElement('feed').children].forEach((row, index) => {
-      const gift = feedGifts[index];
-      row.hidden = !gift;
-      row.classList.toggle('anonymous', Boolean(gift?.anonymous));
-      fillRow(row, gift?.displayName, gift?.amountKobo);
+      const gift = feedGifts[index] || {};
+      row.hidden = !gift.id;
+      row.classList.toggle('anonymous', Boolean(gift.anonymous));
+      fillRow(row, gift.displayName, gift.amountKobo);
     });
   }
 
   function renderLeaderboard(entries = []) {
     [...getElement('leaderboard').children].forEach((row, index) => {
       row.setAttribute('aria-hidden', !entries[index]);
-      fillRow(row, entries[index]?.displayName, entries[index]?.totalKobo);
+      const {displayName, totalKobo} = entries[index] || {};
+      fillRow(row, displayName, totalKobo);
     });
   }
 
@@ -156,7 +168,8 @@ window.bigScreenView = (() => {
     if (reducedMotion.matches) {
       card.animate({opacity: [0, 1]}, 150);
     } else {
-      card.animate({scale: [0.9, 1.015, 1]}, {duration: 500, easing: 'ease-out'});
+      const transform = ['scale(0.9)', 'scale(1.015)', 'scale(1)'];
+      card.animate({transform}, {duration: 500, easing: 'ease-out'});
     }
   }
 

@@ -1,7 +1,7 @@
 // Keeps the big screen connected to the board stream, awake and ready for full screen.
 (() => {
   /** The server sends a heartbeat about every 10 s. */
-  const silenceTimeoutMs = 30_000;
+  const silenceTimeoutMs = 30000;
   const reconnectDelayMs = 2000;
   const minHighlightDurationMs = 2400;
   const pointerIdleTimeoutMs = 5000;
@@ -93,14 +93,16 @@
   /** The server answers a replaced link with its error page. */
   async function reloadIfRevoked() {
     const response = await fetch(location.href, {method: 'HEAD'}).catch(() => undefined);
-    if (response?.status === 404) {
+    if (response && response.status === 404) {
       location.reload();
     }
   }
 
   /** Browsers release the lock of a hidden tab, and may refuse it on a low battery. */
   function requestWakeLock() {
-    navigator.wakeLock?.request('screen').catch(() => {});
+    if (navigator.wakeLock) {
+      navigator.wakeLock.request('screen').catch(() => {});
+    }
   }
 
   function setUpFullScreenButton() {

@@ -1,7 +1,7 @@
 @page { size: A4; margin: 10mm; }
 body { -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 .toolbar { display: grid; gap: 12px; max-width: 30rem; margin: 0 auto; padding: 24px 20px; text-align: center; }
-.sheet { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(85mm, 100%), 1fr)); grid-auto-rows: 66mm; max-width: 190mm; margin: 0 auto; }
+.sheet { display: grid; grid-template-columns: repeat(auto-fill, minmax(85mm, 1fr)); grid-template-columns: repeat(auto-fill, minmax(min(85mm, 100%), 1fr)); grid-auto-rows: 66mm; max-width: 190mm; margin: 0 auto; }
 .access-card { display: grid; grid-template: 8mm 40mm 1fr / minmax(0, 1fr) 40mm; overflow: hidden; border: 0.2mm dashed var(--border-strong); }
 .card-band { grid-column: 1 / -1; background-position: center; background-size: 16mm; }
 .card-event { align-self: center; padding-left: 5mm; }

@@ -1,24 +1,22 @@
 // Polls in place of reloading, so that a dropped connection does not leave the payer on a browser error.
-const pollIntervalMs = 2000;
-const checkTimeoutMs = 2 * 60 * 1000;
-const {paymentId} = document.currentScript.dataset;
+(function () {
+  var pollIntervalMs = 2000;
+  var requestTimeoutMs = 15000;
+  var paymentId = document.querySelector('[data-payment-id]').getAttribute('data-payment-id');
 
-async function fetchStatus() {
-  try {
-    const response = await fetch(`/payments/${paymentId}`);
-    return response.ok ? (await response.json()).status : 'pending';
-  } catch {
-    return 'pending';
+  function pollPayment() {
+    var request = new XMLHttpRequest();
+    request.open('GET', '/payments/' + paymentId);
+    request.timeout = requestTimeoutMs;
+    request.onloadend = function () {
+      if (request.status === 200 && JSON.parse(request.responseText).status !== 'pending') {
+        location.replace('/p/' + paymentId + '/return');
+      } else {
+        setTimeout(pollPayment, pollIntervalMs);
+      }
+    };
+    request.send();
   }
-}
 
-async function pollPayment() {
-  if ((await fetchStatus()) === 'pending') {
-    setTimeout(pollPayment, pollIntervalMs);
-  } else {
-    location.replace(`/p/${paymentId}/return`);
-  }
-}
-
-setTimeout(pollPayment, pollIntervalMs);
-setTimeout(() => location.replace(`/p/${paymentId}`), checkTimeoutMs);
+  setTimeout(pollPayment, pollIntervalMs);
+})();

@@ -3,6 +3,7 @@
 {{define "head"}}
   {{- if .Data.RefreshPath}}
   <noscript><meta http-equiv="refresh" content="3; url={{.Data.RefreshPath}}"></noscript>
+  <meta http-equiv="refresh" content="120; url=/p/{{.Data.ID}}">
   <script src="{{buildAssetURL "payment.js"}}" data-payment-id="{{.Data.ID}}" defer></script>
   {{- end}}
 {{end}}

@@ -2,22 +2,12 @@
 @font-face { font-family: Inter; font-weight: 600 700; font-display: swap; src: url('/static/fonts/Inter-Bold.woff2'); }
 @font-face { font-family: Playfair; font-weight: 800; font-display: swap; src: url('/static/fonts/Playfair-ExtraBold.woff2'); }
 
-:root {
-  --primary: #ff8a3c; --primary-pressed: #f07422; --primary-subtle: #fff3ea; --primary-muted: #ffe0cc;
-  --text-brand: #a84300; --text-primary: #24150c; --text-secondary: #6b5e55; --text-on-dark-secondary: #ddd5ce;
-  --surface: #fff; --surface-muted: #f8f4f0; --border: #efe8de; --border-button: #e4dad0; --border-strong: #968a80;
-  --success: #116b3c; --success-subtle: #e2f5e9; --warning: #805200; --warning-subtle: #fff1cc;
-  --error: #b82219; --error-subtle: #fdebe8; --accent: #ffc24b; --accent-subtle: #fff1dc;
-}
 * { box-sizing: border-box; margin: 0; }
 [hidden] { display: none !important; }
 :focus-visible { outline: 2px solid var(--text-brand); outline-offset: 2px; }
 body { background: var(--surface); color: var(--text-primary); font: 1rem/1.375 Inter, system-ui, sans-serif; overflow-wrap: anywhere; }
 a { color: var(--text-brand); font-weight: 600; }
 button, input, select, textarea { color: inherit; font: inherit; }
-
-/* A page on the event's dark theme sets this class on its body. */
-.themed { --text-secondary: var(--text-on-dark-secondary); --text-brand: var(--accent); --border: #ffffff24; --border-button: #ffffff47; background: var(--theme-background); color: #fff; }
 
 .page { display: flex; flex-direction: column; max-width: 30rem; min-height: 100vh; margin: 0 auto; }
 .page-footer { margin-top: auto; padding: 20px; text-align: center; }
@@ -33,17 +23,18 @@ button, input, select, textarea { color: inherit; font: inherit; }
 .kicker { color: var(--accent); font-size: 0.875rem; font-weight: 600; }
 .secondary, .caption { color: var(--text-secondary); font-size: 0.875rem; }
 .caption { font-size: 0.75rem; }
-.wordmark { display: inline-flex; align-items: center; gap: 0.35em; font-size: 1.25rem; }
-.wordmark img { border-radius: 24%; }
+.wordmark { display: inline-flex; align-items: center; font-size: 1.25rem; }
+.wordmark img { margin-right: 0.35em; border-radius: 24%; }
 .icon { flex: none; width: 1.25em; height: 1.25em; vertical-align: -0.25em; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
 .qr-code { display: block; width: 100%; }
 
 .cover { position: relative; display: flex; flex-direction: column; justify-content: flex-end; min-height: 200px; overflow: hidden; background: var(--theme-background); color: #fff; }
 .cover-art { position: absolute; top: 0; left: 0; width: 100%; height: 100%; object-fit: cover; }
 .pattern { background: var(--theme-base) var(--theme-pattern) center top / 240px; }
-.cover-text { position: relative; padding: 72px 20px 16px; background: linear-gradient(transparent, var(--theme-background) 80px); text-align: center; }
+.cover-text { position: relative; padding: 72px 20px 16px; background: rgba(0, 0, 0, 0.7); background: linear-gradient(transparent, var(--theme-background) 80px); text-align: center; }
 
-.button { display: flex; align-items: center; justify-content: center; gap: 8px; width: 100%; min-height: 52px; padding: 8px 16px; border: 1px solid transparent; border-radius: 16px; background: var(--primary); color: var(--text-primary); font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; transition: transform 0.1s; }
+.button { display: flex; align-items: center; justify-content: center; width: 100%; min-height: 52px; padding: 8px 16px; border: 1px solid transparent; border-radius: 16px; background: var(--primary); color: var(--text-primary); font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; transition: transform 0.1s; }
+.button > .icon { margin-right: 8px; }
 .button:active { transform: scale(0.97); }
 .button:disabled { background: var(--border); color: var(--text-secondary); cursor: default; }
 .button.outline { border-color: var(--border-button); background: none; color: inherit; }
@@ -52,14 +43,30 @@ button, input, select, textarea { color: inherit; font: inherit; }
 .field-label { font-size: 0.875rem; font-weight: 600; }
 .field-error { color: var(--error); font-size: 0.875rem; }
 .input { width: 100%; min-height: 52px; padding: 14px 16px; border: 1px solid var(--border-strong); border-radius: 16px; background: var(--surface); color: var(--text-primary); }
-select.input { padding-right: 36px; background: linear-gradient(45deg, transparent 50%, currentColor 50%) right 19px center / 5px 5px no-repeat, linear-gradient(135deg, currentColor 50%, transparent 50%) right 14px center / 5px 5px no-repeat var(--surface); -webkit-appearance: none; appearance: none; }
+select.input { padding-right: 36px; background: var(--surface); background: linear-gradient(45deg, transparent 50%, currentColor 50%) right 19px center / 5px 5px no-repeat, linear-gradient(135deg, currentColor 50%, transparent 50%) right 14px center / 5px 5px no-repeat var(--surface); -webkit-appearance: none; appearance: none; }
 .input:focus { outline: 2px solid var(--text-brand); outline-offset: -1px; }
 .input[aria-invalid='true'] { border-color: var(--error); }
 
-.chip { display: inline-flex; align-items: center; gap: 4px; padding: 4px 10px; border-radius: 999px; font-size: 0.75rem; font-weight: 600; white-space: nowrap; }
+.chip { display: inline-flex; align-items: center; padding: 4px 10px; border-radius: 999px; font-size: 0.75rem; font-weight: 600; white-space: nowrap; }
+.chip > .icon { margin-right: 4px; }
 .notice { padding: 12px 16px; border-radius: 16px; font-size: 0.875rem; }
 .notice b { display: block; }
 .neutral { background: var(--surface-muted); color: var(--text-primary); }
 .success { background: var(--success-subtle); color: var(--success); }
 .warning { background: var(--warning-subtle); color: var(--warning); }
 .error { background: var(--error-subtle); color: var(--error); }
+
+/* A page on the event's dark theme sets this class on its body. */
+.themed { background: var(--theme-background); color: #fff; }
+.themed .secondary, .themed .caption, .cover .secondary { color: var(--text-on-dark-secondary); }
+.themed a:not([class]), .themed .text-link { color: var(--accent); }
+.themed .card { border-color: var(--border-on-dark); }
+.themed .button.outline { border-color: var(--border-button-on-dark); }
+.themed :focus-visible { outline-color: var(--accent); }
+
+/* Opera Mini has no grid, and does not restyle a label when its radio is checked. */
+@supports not (display: grid) {
+  .stack > * + *, .state > * + * { margin-top: 16px; }
+  .field > * { display: block; margin-bottom: 8px; }
+  input.visually-hidden { position: static; width: auto; height: auto; }
+}

@@ -1,7 +1,7 @@
 html { scroll-padding-bottom: 112px; }
-.page > .cover { --text-secondary: var(--text-on-dark-secondary); min-height: 232px; border-radius: 0 0 24px 24px; }
-.order-header { display: grid; grid-template-columns: 44px minmax(0, 1fr) 44px; align-items: center; gap: 8px; padding: 52px 20px 0; background: linear-gradient(transparent 40px, var(--surface) 40px), var(--theme-band) center top / 120px; }
-.order-header a { display: grid; place-items: center; height: 44px; border: 1px solid var(--border-button); border-radius: 50%; color: inherit; }
+.page > .cover { min-height: 232px; border-radius: 0 0 24px 24px; }
+.order-header { display: grid; grid-template-columns: 44px minmax(0, 1fr) 44px; align-items: center; gap: 8px; padding: 52px 20px 0; background: var(--surface); background: linear-gradient(transparent 40px, var(--surface) 40px), var(--theme-band) center top / 120px; }
+.order-header a { display: flex; align-items: center; justify-content: center; height: 44px; border: 1px solid var(--border-button); border-radius: 50%; color: inherit; }
 .order-header h1 { font-size: 1.125rem; text-align: center; }
 .section-title { margin-top: 4px; font-size: 1.125rem; letter-spacing: -0.02em; }
 h1 > .caption, h2 > .caption { display: block; font-weight: 400; letter-spacing: 0; }

@@ -1,4 +1,5 @@
-.pass { --text-secondary: #6b5e55; overflow: hidden; border-radius: 24px; color: var(--text-primary); }
+.pass { overflow: hidden; border-radius: 24px; color: var(--text-primary); }
+.pass .secondary, .pass .caption { color: var(--text-secondary); }
 .pass-art { height: 92px; background-size: 176px; box-shadow: inset 0 -40px 24px -16px var(--theme-base); }
 .pass-titles { padding: 0 20px 16px; background: var(--theme-base); color: #fff; font-size: 0.875rem; }
 .pass-code { padding: 8px 0 20px; background: var(--surface); text-align: center; }
@@ -7,6 +8,7 @@
 .pass-stub::before, .pass-stub::after { content: ''; position: absolute; top: -15px; width: 28px; height: 28px; border-radius: 50%; background: var(--theme-background); }
 .pass-stub::before { left: -14px; }
 .pass-stub::after { right: -14px; }
-.pass-row { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 8px; }
+.pass-row { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; margin: -4px; }
+.pass-row > * { margin: 4px; }
 .pass-row dd { font-weight: 600; }
 .pass-name { font-size: 1.25rem; font-weight: 700; letter-spacing: -0.02em; }

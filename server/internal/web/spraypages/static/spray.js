@@ -48,11 +48,5 @@ form.addEventListener('submit', () => {
   payButton.textContent = 'Opening Paystack…';
 });
 document.getElementById('custom-choice').addEventListener('click', () => amountInput.focus());
-window.addEventListener('pageshow', event => {
-  // A page restored by Back holds an idempotency key that is already used.
-  if (event.persisted && crypto.randomUUID) {
-    form.elements.idempotencyKey.value = crypto.randomUUID();
-  }
-  renderAmount();
-});
+window.addEventListener('pageshow', renderAmount);
 renderAmount();

@@ -12,14 +12,6 @@
   <meta property="og:image" content="{{.PublicURL}}{{or .Theme.PhotoPath (.Theme.BuildPatternPath .Theme.Pattern)}}">
   {{- end}}
   <style nonce="{{.StyleNonce}}">
-    :root {
-      --theme-base: {{.Theme.Base}};
-      --theme-light: {{.Theme.Light}};
-      --theme-dark: {{.Theme.Dark}};
-      --theme-background: {{.Theme.Background}};
-      --theme-pattern: url("{{.Theme.BuildPatternPath .Theme.Pattern}}");
-      --theme-band: url("{{.Theme.BuildPatternPath "adire-grid"}}");
-    }
     {{inlineStyle "base"}}
     {{block "styles" .}}{{end}}
   </style>

@@ -2,7 +2,8 @@
 
 {{/* checkoutFormState takes a CheckoutForm. */}}
 {{define "checkoutFormState"}}
-<input type="hidden" name="idempotencyKey" value="{{.IdempotencyKey}}">
+<input type="hidden" name="idempotencyKey" value="{{.IdempotencyKey}}" autocomplete="off">
+<script src="{{buildAssetURL "checkout-form.js"}}" defer></script>
 {{- with .FormError}}<p class="notice error" role="alert">{{.}}</p>{{end}}
 {{end}}
 
