@@ -72,6 +72,14 @@ test('an invitation leaves no secret in a plain key or value', async () => {
   expect([...device.storage.values].join()).not.toMatch(secretPattern);
 });
 
+test('a read without parameters needs no crypto library, which is slow to load at startup', async () => {
+  device = {...device, crypto: undefined};
+
+  await storeQuery(['/events', {}], buildPage([]));
+
+  expect(await restoreQuery(['/events', {}])).toEqual(buildPage([]));
+});
+
 test('deleting the cache empties the keychain too', async () => {
   await storeQuery(invitationKey, invitation);
 

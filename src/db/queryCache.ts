@@ -24,14 +24,15 @@ const keychainMarker = 'keychain';
 const secretFieldPattern = /"(passCode|inviteUrl|bigScreenUrl|\w*[tT]oken)":"[^"]+"/g;
 /** A host's guest list is too large for the keychain, and opens without its secret fields. */
 const guestListHashPrefix = '["/events/{id}/guests"';
+/** Matches the hash of a query without parameters, such as `["/events",{},"pages"]`. */
+const emptyInputPattern = /^\["[^"]+",\{\}/;
 
-/** Returns the entry of one query. Its key is hashed, because `queryHash` can contain a token. */
 export function openCachedQuery(
   device: CacheDevice,
   userId: string,
   queryHash: string,
 ): StoredRecord<CachedQuery> {
-  const key = `${keyPrefix}${userId}:${device.crypto.computeHmacSha256(hashKeyHex, queryHash)}`;
+  const key = `${keyPrefix}${userId}:${buildEntryId(device, queryHash)}`;
   const isGuestList = queryHash.startsWith(guestListHashPrefix);
   const storage: ItemStorage = {
     getItem: () => readEntry(device, key),
@@ -43,6 +44,15 @@ export function openCachedQuery(
 
 export async function deleteCachedQueries(device: CacheDevice): Promise<void> {
   await removeEntries(device, await listKeys(device.storage, keyPrefix));
+}
+
+/**
+ * Hashes a query with parameters, because one can be a token. Home's lists have none, so they are
+ * restored before the crypto library is loaded.
+ */
+function buildEntryId({crypto}: CacheDevice, queryHash: string): string {
+  const hasParameters = !emptyInputPattern.test(queryHash);
+  return hasParameters ? crypto.computeHmacSha256(hashKeyHex, queryHash) : queryHash;
 }
 
 function redactSecrets(json: string): string {
