@@ -36,6 +36,10 @@ linters:
           deny:
             - {pkg: github.com/hibiken/asynq, desc: use internal/platform/jobs}
         # A group imports only the groups below it.
+        api:
+          files: ['**/internal/api/**', '!$test']
+          deny:
+            - {pkg: ariya/internal/, desc: every group is above api}
         platform:
           files: ['**/internal/platform/**', '!$test']
           deny:

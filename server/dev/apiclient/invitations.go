@@ -7,7 +7,7 @@ func BuildInvitationPath(guest api.Guest) string {
 	return "/invitations/" + GetInviteToken(guest)
 }
 
-// Reply sends guest's own reply, such as JSON{"rsvp": "accepted"}.
+// RecordRsvp sends guest's own reply, such as JSON{"rsvp": "accepted"}.
 func (c Client) RecordRsvp(guest api.Guest, input JSON) Response {
 	c.reporter.Helper()
 	return c.Post(BuildInvitationPath(guest)+"/rsvp", input)

@@ -89,9 +89,11 @@ func createRecipient(request *http.Request) response {
 		AccountNumber string `json:"account_number"`
 		BankCode      string `json:"bank_code"`
 	}
-	err := json.NewDecoder(request.Body).Decode(&input)
+	if err := json.NewDecoder(request.Body).Decode(&input); err != nil {
+		return buildError(http.StatusBadRequest, "missing_params", "Request body is not JSON")
+	}
 	switch {
-	case err != nil || input.Type != "nuban" || input.Name == "" || input.AccountNumber == "":
+	case input.Type != "nuban" || input.Name == "" || input.AccountNumber == "":
 		return buildError(http.StatusBadRequest, "missing_params", "Type, name and account number are required")
 	case !hasBank(input.BankCode):
 		return buildError(http.StatusBadRequest, "invalid_bank_code", "Bank is invalid")

@@ -81,8 +81,11 @@ func (s *Server) listSettlements(request *http.Request) response {
 
 func (s *Server) listSettledTransactions(request *http.Request) response {
 	settlementID, err := strconv.ParseInt(request.PathValue("id"), 10, 64)
+	if err != nil {
+		return buildError(http.StatusNotFound, "not_found", "Settlement not found")
+	}
 	found := s.findSettlement(settlementID)
-	if err != nil || found == nil {
+	if found == nil {
 		return buildError(http.StatusNotFound, "not_found", "Settlement not found")
 	}
 	rows := found.transactions
@@ -123,7 +126,10 @@ func buildPage[Row any](request *http.Request, maxPageSize int, rows []Row, toJS
 // readQueryInt returns fallback unless the parameter is a positive integer.
 func readQueryInt(request *http.Request, name string, fallback int) int {
 	value, err := strconv.Atoi(request.FormValue(name))
-	if err != nil || value < 1 {
+	if err != nil {
+		return fallback
+	}
+	if value < 1 {
 		return fallback
 	}
 	return value

@@ -92,9 +92,11 @@ func (s *Server) createTransfer(request *http.Request) response {
 		Source, Reference, Recipient string
 		Amount                       int64
 	}
-	err := json.NewDecoder(request.Body).Decode(&input)
+	if err := json.NewDecoder(request.Body).Decode(&input); err != nil {
+		return buildError(http.StatusBadRequest, "invalid_params", "Request body is not JSON")
+	}
 	switch {
-	case err != nil || input.Amount <= 0 || input.Source != "balance" || !transferReferencePattern.MatchString(input.Reference):
+	case input.Amount <= 0 || input.Source != "balance" || !transferReferencePattern.MatchString(input.Reference):
 		return buildError(http.StatusBadRequest, "invalid_params", "Source, amount or reference is invalid")
 	case !strings.HasPrefix(input.Recipient, recipientCodePrefix):
 		return buildError(http.StatusBadRequest, "invalid_transfer_recipient", "Recipient specified is invalid")

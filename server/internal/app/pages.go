@@ -25,7 +25,7 @@ func registerPages(router fiber.Router, cfg config.Config, r *resources, s *serv
 	paymentpages.Pages{Site: guestSite, Clock: r.clock, Payments: s.payments}.RegisterRoutes(router)
 	spraypages.Pages{Site: guestSite, DB: r.db, Gifts: s.gifts, Sprays: s.sprays}.RegisterRoutes(router)
 	boardpages.Pages{Site: guestSite, DB: r.db, Board: s.board, Sprays: s.sprays}.RegisterRoutes(router)
-	ticketpages.Pages{Site: guestSite, DB: r.db, Events: s.events, Guests: s.guests, Tickets: s.tickets}.RegisterRoutes(router)
+	ticketpages.Pages{Site: guestSite, DB: r.db, Events: s.events, Tickets: s.tickets}.RegisterRoutes(router)
 	registrypages.Pages{Site: guestSite, Registry: s.registry}.RegisterRoutes(router)
 	accountpages.Pages{Site: guestSite, SupportURL: cfg.SupportURL, Auth: s.auth, Accounts: s.accounts}.RegisterRoutes(router)
 	applinks.Pages{AppleTeamID: cfg.AppleTeamID, AndroidCertFingerprints: cfg.AndroidCertFingerprints}.RegisterRoutes(router)

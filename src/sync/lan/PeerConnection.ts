@@ -5,7 +5,7 @@ import {FrameCodec, type LinkRole} from './FrameCodec';
 import {createLinkSigner} from './linkCode';
 import {buildScanMessages, type LinkMessage} from './messages';
 
-/** A phone that walks out of range sends no FIN, so only silence reveals it. */
+/** A peer that leaves the network sends no FIN, so only a timeout detects it. */
 export const idleTimeoutMs = 10_000;
 
 export interface PeerHandlers {

@@ -21,7 +21,7 @@ export function isIpv4Address(host: string): boolean {
   );
 }
 
-/** The code is signed, so that a stranger's QR code cannot make a scanner open a connection. */
+/** The code is signed, so that a forged QR code cannot make a scanner open a connection. */
 export function createLinkCode(signMessage: Signer, {host, port}: TcpAddress): string {
   const body = `${linkCodePrefix}${host}:${port}`;
   return `${body}:${signMessage(body).slice(0, macLength)}`;

@@ -120,9 +120,9 @@ func (m matcher) findRemovedByID(current *row) []*person {
 func (m matcher) markRemoved() {
 	removedByIdentity, removedByName := newPersonIndex(m.removed, listIdentityKeys), newPersonIndex(m.removed, listNameKeys)
 	for _, current := range m.listUnmatchedRows() {
-		namesakes := slices.DeleteFunc(removedByName.findSameName(&current.person),
+		nameMatches := slices.DeleteFunc(removedByName.findSameName(&current.person),
 			func(removed *person) bool { return removed.hasContact() && current.hasContact() })
-		if candidates := slices.Concat(m.findRemovedByID(current), removedByIdentity.findSameName(&current.person), namesakes); len(candidates) > 0 {
+		if candidates := slices.Concat(m.findRemovedByID(current), removedByIdentity.findSameName(&current.person), nameMatches); len(candidates) > 0 {
 			current.markPossibleDuplicate(candidates[0], "Removed from your list. Tick to add them again, with a new link.")
 		}
 	}

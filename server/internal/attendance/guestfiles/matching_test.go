@@ -41,7 +41,7 @@ func TestMatchingRules(t *testing.T) {
 	t.Parallel()
 	tayo := []guests.Guest{newGuest("Mr. Tayo Sowole", phone)}
 	nameOnly := []guests.Guest{newGuest("Musa Sani", "")}
-	namesakes := []guests.Guest{newGuest("Musa Sani", phone), newGuest("Musa Sani", otherPhone)}
+	sameNameGuests := []guests.Guest{newGuest("Musa Sani", phone), newGuest("Musa Sani", otherPhone)}
 	couple := []guests.Guest{newGuest("Mr Tayo Sowole", phone), newGuest("Mrs Tayo Sowole", phone)}
 	for name, testCase := range map[string]struct {
 		stored          []guests.Guest
@@ -56,9 +56,9 @@ func TestMatchingRules(t *testing.T) {
 		"unique name without a contact":  {tayo, "Tayo Sowole,,2", "updated"},
 		"unique name gains a contact":    {nameOnly, "Musa Sani," + phone, "updated"},
 		"name twice in the file":         {nameOnly, "Musa Sani," + phone + "\nMusa Sani," + otherPhone, "possible_duplicate possible_duplicate"},
-		"name twice on the list":         {namesakes, "Musa Sani,,2", "possible_duplicate"},
+		"name twice on the list":         {sameNameGuests, "Musa Sani,,2", "possible_duplicate"},
 		"same name on another phone":     {tayo, "Tayo Sowole," + otherPhone, "possible_duplicate"},
-		"namesake beside the guest":      {tayo, "Tayo Sowole," + otherPhone + "\nTayo Sowole," + phone, "valid duplicate"},
+		"same name beside the guest":     {tayo, "Tayo Sowole," + otherPhone + "\nTayo Sowole," + phone, "valid duplicate"},
 		"typing error":                   {tayo, "Tayo Showole,,1", "possible_duplicate"},
 		"name again without its contact": {nil, "Musa Sani," + phone + "\nMusa Sani", "valid possible_duplicate"},
 	} {

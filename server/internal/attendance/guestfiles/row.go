@@ -55,8 +55,8 @@ func newRow(entry listparser.Entry, correction api.ImportCorrection) *row {
 		result.details.MaxPartySize = partySize
 	}
 	details, err := result.details.Normalize()
-	if refusal, isRefused := errors.AsType[*apperror.Error](err); isRefused {
-		for field, message := range refusal.Fields {
+	if validationError, isInvalid := errors.AsType[*apperror.Error](err); isInvalid {
+		for field, message := range validationError.Fields {
 			result.markInvalid(api.GuestDetailName(field), message)
 		}
 		return result

@@ -69,7 +69,7 @@ func TestDuplicateIsTheSameNameWithTheSameContact(t *testing.T) {
 		"same email":                   {bisi, JSON{"name": "Bísí Àjàyí", "email": "BISI@example.com"}, http.StatusConflict},
 		"both without a contact":       {JSON{"name": "Mama"}, JSON{"name": "Mama"}, http.StatusConflict},
 		"relative on the same phone":   {bisi, JSON{"name": "Kúnlé Àjàyí", "phone": "08035550101"}, http.StatusCreated},
-		"namesake on another phone":    {bisi, JSON{"name": "Bísí Àjàyí", "phone": "08035550102"}, http.StatusCreated},
+		"same name on another phone":   {bisi, JSON{"name": "Bísí Àjàyí", "phone": "08035550102"}, http.StatusCreated},
 	} {
 		f := server.CreateEventFixture()
 		f.Host.AddGuest(f.Event, testCase.first)

@@ -22,7 +22,10 @@ func BuildPassCode(eventSecret []byte, guestID uuid.UUID) string {
 func VerifyPassCode(eventSecret []byte, passCode string) (guestID uuid.UUID, isValid bool) {
 	encodedID, _, _ := strings.Cut(passCode, ".")
 	guestID, err := uuid.Parse(encodedID)
-	if err != nil || !hmac.Equal([]byte(passCode), []byte(BuildPassCode(eventSecret, guestID))) {
+	if err != nil {
+		return uuid.Nil, false
+	}
+	if !hmac.Equal([]byte(passCode), []byte(BuildPassCode(eventSecret, guestID))) {
 		return uuid.Nil, false
 	}
 	return guestID, true

@@ -63,9 +63,12 @@ func readDelimited(source string, separator rune) recordSource {
 			if errors.Is(err, io.EOF) && input.N > 0 {
 				return
 			}
-			if err != nil || input.N == 0 || hasUnclosedQuote(source[startOffset:reader.InputOffset()], separator) {
-				yield(record{}, newFileError(fmt.Sprintf("Row %d is too long, or has a quotation mark that isn’t closed.",
-					strings.Count(source[:startOffset], "\n")+1)))
+			if err != nil {
+				yield(record{}, newRecordError(source, startOffset))
+				return
+			}
+			if input.N == 0 || hasUnclosedQuote(source[startOffset:reader.InputOffset()], separator) {
+				yield(record{}, newRecordError(source, startOffset))
 				return
 			}
 			lineNumber, _ := reader.FieldPos(0)
@@ -74,6 +77,11 @@ func readDelimited(source string, separator rune) recordSource {
 			}
 		}
 	}
+}
+
+func newRecordError(source string, startOffset int64) error {
+	rowNumber := strings.Count(source[:startOffset], "\n") + 1
+	return newFileError(fmt.Sprintf("Row %d is too long, or has a quotation mark that isn’t closed.", rowNumber))
 }
 
 // hasUnclosedQuote detects a record into which lazy quoting has merged the rows that follow it.

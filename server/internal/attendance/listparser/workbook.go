@@ -116,7 +116,11 @@ func readSheet(workbook *excelize.File, sheet string) recordSource {
 		for number := 1; rows.Next(); number++ {
 			// A formatted value shows a phone number as 2.34803E+12, although the cell holds every digit.
 			cells, err := rows.Columns(excelize.Options{RawCellValue: true})
-			if err != nil || number > excelize.TotalRows {
+			if err != nil {
+				yield(record{}, errDamagedWorkbook)
+				return
+			}
+			if number > excelize.TotalRows {
 				yield(record{}, errDamagedWorkbook)
 				return
 			}

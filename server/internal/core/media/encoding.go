@@ -30,7 +30,10 @@ var (
 // reencodeImage returns upload as an upright JPEG of bounded size, without its metadata.
 func reencodeImage(ctx context.Context, upload []byte) ([]byte, error) {
 	header, format, err := image.DecodeConfig(bytes.NewReader(upload))
-	if err != nil || !acceptedFormats[format] {
+	if err != nil {
+		return nil, errUnreadableImage
+	}
+	if !acceptedFormats[format] {
 		return nil, errUnreadableImage
 	}
 	pixelCount := int64(header.Width) * int64(header.Height)

@@ -112,8 +112,9 @@ func (s *Service) claimPayment(ctx context.Context, order Order) (payment Paymen
 		return err
 	})
 
-	// Replays and refusals do not count, so a rush for a sold-out tier cannot block spraying.
-	if limitError == nil && (isReplay || err != nil) {
+	// Only created payments count, so requests for a sold-out tier cannot exhaust the event's quota.
+	isCreated := err == nil && !isReplay
+	if limitError == nil && !isCreated {
 		err = errors.Join(err, limit.Consume(db, -1))
 	}
 	return payment, isReplay, err

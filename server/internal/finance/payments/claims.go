@@ -40,7 +40,7 @@ func sumClaims(db *gorm.DB, paymentID uuid.UUID) (claimTotals, error) {
 
 func (c claimTotals) hasOpenDispute() bool { return c.OpenDisputeKobo > 0 }
 
-// sumReturned returns what the payer has got back or is owed.
+// sumReturned returns the amount that is refunded or owed to the payer.
 func (c claimTotals) sumReturned() int64 {
 	return c.FundedRefundKobo + c.UnfundedRefundKobo + c.LostDisputeKobo
 }

@@ -153,7 +153,8 @@ func (p Payment) FindRestriction(event events.Event) *api.Restriction {
 
 // refusePayment refunds a payment that never entered the wallet, so the refund needs no funds.
 func (s *Service) refusePayment(tx *gorm.DB, payment Payment, reason api.RefusalReason) error {
-	if err := tx.Model(&payment).Update("refusal_reason", reason).Error; err != nil {
+	payment.RefusalReason = reason
+	if err := tx.Select("refusal_reason").Updates(&payment).Error; err != nil {
 		return err
 	}
 	refund := s.newRefund(payment, payment.AmountKobo)

@@ -35,9 +35,9 @@ func (s *Service) initializeCheckout(ctx context.Context, order Order, payment P
 		CancelURL:   s.BuildReceiptURL(payment.ID) + "/cancel",
 	})
 	if err != nil {
-		refusal := s.toCheckoutError(payment, err)
-		refusal.Cause = errors.Join(err, s.abandonCheckout(ctx, order, payment))
-		return Payment{}, refusal
+		checkoutError := s.toCheckoutError(payment, err)
+		checkoutError.Cause = errors.Join(err, s.abandonCheckout(ctx, order, payment))
+		return Payment{}, checkoutError
 	}
 
 	update := s.DB.WithContext(ctx).Model(&payment).Where("status <> 'failed'").Update("checkout_url", checkoutURL)

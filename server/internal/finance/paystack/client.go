@@ -116,7 +116,10 @@ func decodeResponse[Data any](statusCode int, content []byte) (envelope[Data], e
 		Code    string `json:"code"`
 		Message string `json:"message"`
 	}
-	if err := json.Unmarshal(content, &outcome); err != nil || outcome.Status == nil {
+	if err := json.Unmarshal(content, &outcome); err != nil {
+		return result, fmt.Errorf("decode Paystack response with status %d: %w", statusCode, err)
+	}
+	if outcome.Status == nil {
 		return result, fmt.Errorf("response with status %d is not a Paystack envelope", statusCode)
 	}
 	if !*outcome.Status || statusCode >= http.StatusMultipleChoices {

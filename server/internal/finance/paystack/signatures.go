@@ -30,7 +30,10 @@ func VerifyTimestampedSignature(signingSecret, header string, body []byte, now t
 	}
 	timestamp := fields["t"][0]
 	seconds, err := strconv.ParseInt(timestamp, 10, 64)
-	if err != nil || now.Sub(time.Unix(seconds, 0)).Abs() > timestampTolerance {
+	if err != nil {
+		return false
+	}
+	if now.Sub(time.Unix(seconds, 0)).Abs() > timestampTolerance {
 		return false
 	}
 

@@ -4,6 +4,7 @@ import (
 	"database/sql"
 
 	"ariya/internal/api"
+	"ariya/internal/gifting/gifts"
 	"ariya/internal/management/vendors"
 )
 
@@ -13,7 +14,7 @@ const maxActivityCount = 20
 const activitySQL = `
 	(SELECT id, kind, coalesce(display_name, '') AS name, CASE WHEN is_hidden THEN '' ELSE message END AS detail,
 	        amount_kobo, succeeded_at AS occurred_at
-	 FROM gifts WHERE event_id = @event AND status = 'succeeded' ORDER BY succeeded_at DESC LIMIT @limit)
+	 FROM (@gifts) AS gifts ORDER BY succeeded_at DESC LIMIT @limit)
 	UNION ALL
 	(SELECT id, 'ticket', label, '', gross_kobo, created_at
 	 FROM ledger_entries WHERE event_id = @event AND kind = 'credit' AND source = 'ticket' ORDER BY sequence DESC LIMIT @limit)
@@ -36,7 +37,8 @@ func buildCommandCenter(s snapshot) (api.CommandCenter, error) {
 		return api.CommandCenter{}, err
 	}
 	activity := []api.Activity{}
-	err = s.tx.Raw(activitySQL, sql.Named("event", s.Event.ID), sql.Named("limit", maxActivityCount)).Scan(&activity).Error
+	err = s.tx.Raw(activitySQL, sql.Named("event", s.Event.ID), sql.Named("limit", maxActivityCount),
+		sql.Named("gifts", gifts.SelectCounted(s.tx, s.Event.ID))).Scan(&activity).Error
 
 	return api.CommandCenter{
 		Status:                  s.Event.Status,

@@ -50,7 +50,7 @@ func Parse(phone, email *string) (Contact, error) {
 	}
 }
 
-// NormalizePhone returns input in E.164. A refusal is attached to the request field named field.
+// NormalizePhone returns input in E.164. An error is attached to the request field named field.
 func NormalizePhone(field, input string) (string, error) {
 	// Spreadsheets prefix text cells with an apostrophe and append ".0" to numeric ones.
 	input = decimalSuffixPattern.ReplaceAllString(strings.TrimLeft(text.CleanLine(input), "'‘’"), "$1")
@@ -91,13 +91,20 @@ func GetPhoneRegion(phone string) string {
 	return phonenumbers.GetRegionCodeForNumber(number)
 }
 
-// NormalizeEmail returns input in lower case. A refusal is attached to the request field named field.
+// NormalizeEmail returns input in lower case. An error is attached to the request field named field.
 func NormalizeEmail(field, input string) (string, error) {
 	email := strings.ToLower(text.CleanLine(input))
-	address, err := mail.ParseAddress(email)
-	_, domain, _ := strings.Cut(email, "@")
-	if err != nil || address.Address != email || !strings.Contains(domain, ".") || len(email) > maxEmailLength {
+	if !isValidEmail(email) {
 		return "", apperror.InvalidField(field, "Enter a full email address, like ade@example.com.")
 	}
 	return email, nil
+}
+
+func isValidEmail(email string) bool {
+	address, err := mail.ParseAddress(email)
+	if err != nil {
+		return false
+	}
+	_, domain, _ := strings.Cut(email, "@")
+	return address.Address == email && strings.Contains(domain, ".") && len(email) <= maxEmailLength
 }

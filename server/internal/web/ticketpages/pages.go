@@ -7,7 +7,6 @@ import (
 	"github.com/gofiber/fiber/v3"
 	"gorm.io/gorm"
 
-	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/sales/tickets"
 	"ariya/internal/web/site"
@@ -23,7 +22,6 @@ type Pages struct {
 	Site    site.Site
 	DB      *gorm.DB
 	Events  *events.Service
-	Guests  *guests.Service
 	Tickets *tickets.Service
 }
 
