@@ -31,6 +31,8 @@ var guestPages = []guestPage{
 	{"POST /i/:token", api.EventActionReply, true},
 	{"GET /i/:token/calendar.ics", api.EventActionShowToGuests, true},
 	{"GET /i/:token/pass.png", api.EventActionScan, true},
+	{"GET /i/:token/spray", api.EventActionSpray, true},
+	{"GET /i/:token/gifts", api.EventActionGive, true},
 	{"GET /i/:token/tickets", api.EventActionSellTickets, true},
 	{"GET /i/:token/tickets/:tierId", api.EventActionSellTickets, true},
 	{"POST /i/:token/tickets/:tierId", api.EventActionSellTickets, true},
@@ -38,6 +40,8 @@ var guestPages = []guestPage{
 	{"GET /e/:id/calendar.ics", api.EventActionShowToGuests, true},
 	{"GET /e/:id/request", api.EventActionRequest, true},
 	{"POST /e/:id/request", api.EventActionRequest, true},
+	{"GET /e/:id/spray", api.EventActionSpray, true},
+	{"GET /e/:id/gifts", api.EventActionGive, true},
 	{"GET /e/:id/tickets", api.EventActionSellTickets, true},
 	{"GET /e/:id/tickets/:tierId", api.EventActionSellTickets, true},
 	{"POST /e/:id/tickets/:tierId", api.EventActionSellTickets, true},
@@ -155,11 +159,15 @@ func storePhase(t *testing.T, f testserver.EventFixture, phase eventPhase) api.E
 	return apiclient.Decode[api.Event](f.Host.Get(f.BuildPath("")))
 }
 
-// requestPage sends a POST with a valid value for the fields of every form.
+// requestPage follows the redirect of a GET, and sends a POST with a valid value for the fields of every form.
 func requestPage(f testserver.EventFixture, route string) apiclient.Response {
 	method, target, _ := strings.Cut(route, " ")
 	if method == http.MethodGet {
-		return f.Public.Get(target)
+		response := f.Public.Get(target)
+		if response.Status == http.StatusSeeOther {
+			return f.Public.Get(response.Header.Get("Location"))
+		}
+		return response
 	}
 	return f.Public.PostForm(target, url.Values{
 		"idempotencyKey": {uuid.NewString()}, "rsvp": {"accepted"}, "amount": {"1000"}, "thrownCount": {"1"},

@@ -5,11 +5,12 @@
   <header class="cover">
     {{template "coverArt" .Theme}}
     <div class="cover-text">
-      {{- if .Data.IsOpen}}<p class="kicker">You’re spraying</p>{{end}}
+      <p class="kicker" id="kicker" {{if not .Data.IsOpen}}hidden{{end}}>You’re spraying</p>
       <h1 class="display-large">{{.Data.Event.Title}}</h1>
     </div>
   </header>
-  {{- if .Data.IsOpen}}{{template "sprayForm" .Data}}{{else}}{{template "giftingClosed" .Data}}{{end}}
+  {{- if or .Data.IsOpen .Data.Restriction.IsTemporary}}{{template "sprayForm" .Data}}{{end}}
+  {{- template "giftingClosed" .Data}}
   {{- if .Data.HasRegistry}}
   <a class="card registry-link" href="/s/{{.Data.PublicSlug}}/gifts">
     {{inlineIcon "gift"}}
@@ -22,7 +23,8 @@
 {{end}}
 
 {{define "sprayForm"}}
-<form class="stack" id="spray-form" method="post" action="/s/{{.PublicSlug}}" data-min-kobo="{{.MinKobo}}" data-max-kobo="{{.MaxKobo}}">
+<form class="stack" id="spray-form" method="post" action="/s/{{.PublicSlug}}" data-min-kobo="{{.MinKobo}}" data-max-kobo="{{.MaxKobo}}"
+  data-status-path="/spray-pages/{{.PublicSlug}}" {{if not .IsOpen}}hidden{{end}}>
   {{template "checkoutFormState" .}}
   <div class="amounts" role="group" aria-label="Amount to spray">
     <div class="custom-amount">
@@ -48,13 +50,14 @@
   </div>
 </form>
 <script type="module" src="{{buildAssetURL "spray.js"}}"></script>
+<script type="module" src="{{buildAssetURL "spray-status.js"}}"></script>
 {{end}}
 
 {{define "giftingClosed"}}
-<div class="state">
+<div class="state" id="gifting-closed" role="status" {{if .IsOpen}}hidden{{end}}>
   <div class="note-fan" aria-hidden="true"><i class="note note-200"></i><i class="note note-5000"></i><i class="note note-1000"></i></div>
   <h2 class="display-small">Gifting is closed</h2>
-  <p class="secondary">{{.Restriction.Reason}}.</p>
-  {{- if .Restriction.IsTemporary}}<a class="button outline" href="/s/{{.PublicSlug}}">Check again</a>{{end}}
+  <p class="secondary" id="closed-reason">{{with .Restriction}}{{.Reason}}.{{end}}</p>
+  {{- if or .IsOpen .Restriction.IsTemporary}}<a class="button outline" id="check-again" href="/s/{{.PublicSlug}}">Check again</a>{{end}}
 </div>
 {{end}}

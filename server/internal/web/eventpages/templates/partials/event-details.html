@@ -35,14 +35,14 @@
   </a>
   {{end}}
   {{if .Links.HasSpray}}
-  <a class="row" href="/s/{{.Links.PublicSlug}}">
+  <a class="row" href="{{.Path}}/spray">
     <span class="badge">{{inlineIcon "sparkles"}}</span>
     <span class="row-text"><b>Spray</b><span class="caption">Send cash to the celebration board</span></span>
     {{inlineIcon "chevron-right"}}
   </a>
   {{end}}
   {{if .Links.HasGifts}}
-  <a class="row" href="/s/{{.Links.PublicSlug}}/gifts">
+  <a class="row" href="{{.Path}}/gifts">
     <span class="badge">{{inlineIcon "gift"}}</span>
     <span class="row-text"><b>Funds &amp; Registry</b><span class="caption">Contribute or buy a gift</span></span>
     {{inlineIcon "chevron-right"}}

@@ -1,0 +1,26 @@
+package eventpages
+
+import "github.com/gofiber/fiber/v3"
+
+// newInvitationRedirect returns a handler that leads to suffix under the event's current spray link,
+// which the host can replace while the invitation is open.
+func (p Pages) newInvitationRedirect(suffix string) fiber.Handler {
+	return func(c fiber.Ctx) error {
+		page, err := p.loadInvitationPage(c)
+		if err != nil {
+			return err
+		}
+		return c.Redirect().To("/s/" + page.Details.Links.PublicSlug + suffix)
+	}
+}
+
+// newPublicEventRedirect is newInvitationRedirect for the public page.
+func (p Pages) newPublicEventRedirect(suffix string) fiber.Handler {
+	return func(c fiber.Ctx) error {
+		page, err := p.loadPublicEventPage(c)
+		if err != nil {
+			return err
+		}
+		return c.Redirect().To("/s/" + page.Details.Links.PublicSlug + suffix)
+	}
+}

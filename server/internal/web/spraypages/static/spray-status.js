@@ -1,0 +1,27 @@
+// Hides the form while the host has paused gifting. The form stays in the page, so no input is lost.
+const pollIntervalMs = 5000;
+const form = document.getElementById('spray-form');
+
+function showStatus({isOpen, restriction}) {
+  form.hidden = !isOpen;
+  document.getElementById('kicker').hidden = !isOpen;
+  document.getElementById('gifting-closed').hidden = isOpen;
+  document.getElementById('closed-reason').textContent = isOpen ? '' : `${restriction.reason}.`;
+  document.getElementById('check-again').hidden = isOpen || !restriction.isTemporary;
+}
+
+/** A failed request changes nothing: the next poll tries again, and the server checks a submitted form. */
+async function refreshStatus() {
+  if (document.hidden) {
+    return;
+  }
+  const page = await fetch(form.dataset.statusPath)
+    .then(response => response.ok && response.json())
+    .catch(() => undefined);
+  if (page) {
+    showStatus(page);
+  }
+}
+
+setInterval(refreshStatus, pollIntervalMs);
+document.addEventListener('visibilitychange', refreshStatus);
