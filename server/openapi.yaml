@@ -358,6 +358,20 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/CancellationPreview'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/changes:
+    get:
+      operationId: streamChanges
+      summary: Stream the topics that change to the event's host and staff
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: >-
+            Server-sent events: `change` (EventChange) at most once a second and, about every 10 s, `heartbeat`. The first `change` names every topic of the caller's role. Signing out or a change of role ends the stream.
+          content:
+            text/event-stream:
+              schema: {type: string}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/command-center:
     get:
       operationId: getCommandCenter
@@ -2109,6 +2123,11 @@ components:
         - record_scans
         - count_no_shows
         - close_wallet
+    EventChange:
+      type: object
+      required: [topics]
+      properties:
+        topics: {type: array, items: {$ref: '#/components/schemas/Topic'}}
     EventInput:
       type: object
       description: Creating an event requires `title`, `type`, `startAt` and `endAt`.
@@ -3142,6 +3161,11 @@ components:
       properties:
         bucketMinutes: {type: integer}
         buckets: {type: array, items: {$ref: '#/components/schemas/TimeBucket'}}
+    Topic:
+      type: string
+      description: >-
+        A part of an event's data. The response to a write lists the topics that it changed, separated by commas, in its `Changed-Topics` header.
+      enum: [announcements, checkins, event, gifts, guests, registry, spray, staff, tickets, vendors, wallet]
     TransactionFilter: {title: The filter, type: string, enum: [spray, contribution, registry, ticket, refund, payout]}
     TransactionKind:
       type: string

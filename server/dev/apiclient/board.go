@@ -24,8 +24,8 @@ type StreamEvent struct {
 	Data []byte
 }
 
-// BoardStream reads an open stream. It ends with Close or with the server.
-type BoardStream struct {
+// Stream reads an open stream. It ends with Close or with the server.
+type Stream struct {
 	client  Client
 	ctx     context.Context
 	scanner *bufio.Scanner
@@ -46,7 +46,7 @@ func (c Client) GetBoard(event api.Event) api.BoardSnapshot {
 }
 
 // WatchBoard opens the event's board and skips its first snapshot.
-func (c Client) WatchBoard(event api.Event) *BoardStream {
+func (c Client) WatchBoard(event api.Event) *Stream {
 	c.reporter.Helper()
 	stream := c.OpenStream(BuildEventPath(event, "/board"))
 	stream.WaitForSnapshot()
@@ -54,7 +54,7 @@ func (c Client) WatchBoard(event api.Event) *BoardStream {
 }
 
 // OpenStream fails unless the server accepts the request for streamPath.
-func (c Client) OpenStream(streamPath string) *BoardStream {
+func (c Client) OpenStream(streamPath string) *Stream {
 	c.reporter.Helper()
 	ctx, cancel := context.WithCancel(context.Background())
 	defer time.AfterFunc(streamTimeout, cancel).Stop()
@@ -70,11 +70,11 @@ func (c Client) OpenStream(streamPath string) *BoardStream {
 	}
 	scanner := bufio.NewScanner(response.Body)
 	scanner.Buffer(nil, maxStreamLineLength)
-	return &BoardStream{client: c, ctx: ctx, scanner: scanner, Close: cancel}
+	return &Stream{client: c, ctx: ctx, scanner: scanner, Close: cancel}
 }
 
 // ReadEvent blocks until the next event, and reports false when the stream has ended.
-func (s *BoardStream) ReadEvent() (StreamEvent, bool) {
+func (s *Stream) ReadEvent() (StreamEvent, bool) {
 	var event StreamEvent
 	for s.scanner.Scan() {
 		line := s.scanner.Bytes()
@@ -90,25 +90,25 @@ func (s *BoardStream) ReadEvent() (StreamEvent, bool) {
 }
 
 // WaitForSnapshot skips other events and returns the next snapshot.
-func (s *BoardStream) WaitForSnapshot() api.BoardSnapshot {
+func (s *Stream) WaitForSnapshot() api.BoardSnapshot {
 	s.client.reporter.Helper()
 	return waitForPayload[api.BoardSnapshot](s, "snapshot")
 }
 
 // WaitForUpdate skips other events and returns the next update.
-func (s *BoardStream) WaitForUpdate() api.BoardUpdate {
+func (s *Stream) WaitForUpdate() api.BoardUpdate {
 	s.client.reporter.Helper()
 	return waitForPayload[api.BoardUpdate](s, "update")
 }
 
 // WaitForNotes skips other events and returns the next thrown notes.
-func (s *BoardStream) WaitForNotes() api.BoardNotes {
+func (s *Stream) WaitForNotes() api.BoardNotes {
 	s.client.reporter.Helper()
 	return waitForPayload[api.BoardNotes](s, "notes")
 }
 
 // WaitForEvent skips other events and returns the next one with the given name.
-func (s *BoardStream) WaitForEvent(name string) StreamEvent {
+func (s *Stream) WaitForEvent(name string) StreamEvent {
 	s.client.reporter.Helper()
 	defer time.AfterFunc(streamTimeout, s.Close).Stop()
 	for event, isOpen := s.ReadEvent(); isOpen; event, isOpen = s.ReadEvent() {
@@ -121,7 +121,7 @@ func (s *BoardStream) WaitForEvent(name string) StreamEvent {
 }
 
 // RequireEnd skips all events, and fails unless the server ends the stream.
-func (s *BoardStream) RequireEnd() {
+func (s *Stream) RequireEnd() {
 	s.client.reporter.Helper()
 	defer time.AfterFunc(streamTimeout, s.Close).Stop()
 	for isOpen := true; isOpen; {
@@ -132,7 +132,7 @@ func (s *BoardStream) RequireEnd() {
 	}
 }
 
-func waitForPayload[Payload any](stream *BoardStream, name string) Payload {
+func waitForPayload[Payload any](stream *Stream, name string) Payload {
 	stream.client.reporter.Helper()
 	var payload Payload
 	stream.client.checkError(json.Unmarshal(stream.WaitForEvent(name).Data, &payload))

@@ -131,8 +131,12 @@ func (c Client) Send(method, path, contentType string, body []byte) Response {
 	response, err := c.httpClient.Do(request)
 	c.checkError(err)
 	defer response.Body.Close()
-	content, err := io.ReadAll(response.Body)
-	c.checkError(err)
+	var content []byte
+	// A stream has no end; OpenStream reads one.
+	if response.Header.Get("Content-Type") != "text/event-stream" {
+		content, err = io.ReadAll(response.Body)
+		c.checkError(err)
+	}
 	return Response{Status: response.StatusCode, Header: response.Header, Body: content, reporter: c.reporter, requestLine: method + " " + path}
 }
 

@@ -18,6 +18,7 @@ import (
 	"ariya/internal/management/accounts"
 	"ariya/internal/management/analytics"
 	"ariya/internal/management/cancellation"
+	"ariya/internal/management/changes"
 	"ariya/internal/management/safety"
 	"ariya/internal/management/vendors"
 	"ariya/internal/outreach/accesscards"
@@ -36,6 +37,7 @@ type (
 	authHandler          = auth.Handler
 	boardHandler         = board.Handler
 	cancellationHandler  = cancellation.Handler
+	changesHandler       = changes.Handler
 	checkinsHandler      = checkins.Handler
 	discoverHandler      = discover.Handler
 	eventsHandler        = events.Handler
@@ -65,6 +67,7 @@ type apiHandler struct {
 	authHandler
 	boardHandler
 	cancellationHandler
+	changesHandler
 	checkinsHandler
 	discoverHandler
 	eventsHandler
@@ -94,6 +97,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		authHandler:          auth.Handler{Service: s.auth},
 		boardHandler:         board.Handler{Service: s.board, Hub: s.boardHub},
 		cancellationHandler:  cancellation.Handler{Service: s.cancellation},
+		changesHandler:       changes.Handler{Events: s.events, Hub: s.changesHub},
 		checkinsHandler:      checkins.Handler{Service: s.checkins},
 		discoverHandler:      discover.Handler{Service: s.discover},
 		eventsHandler:        events.Handler{Service: s.events},

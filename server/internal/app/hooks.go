@@ -28,4 +28,5 @@ func registerHooks(r *resources, s *services) {
 		api.PaymentKindTopUp:        payments.TopUpFulfiller{Service: s.payments},
 	}
 	r.broker.Subscribe(s.boardHub.HandleNotification)
+	r.broker.Subscribe(s.changesHub.HandleNotification)
 }

@@ -38,7 +38,30 @@ func openResources(ctx context.Context, cfg config.Config, dependencies Dependen
 	}
 	redisOptions.ContextTimeoutEnabled = true
 
-	db, err := database.Open(ctx, cfg.DatabaseURL, cfg.DatabasePoolSize)
+	redisClient := redis.NewClient(redisOptions)
+	channel := pubsub.Channel{Client: redisClient, Name: cfg.RedisNamespace + ":notifications"}
+	shutdownSignal := make(chan struct{})
+	broker := pubsub.NewBroker(channel, dependencies.Logger, shutdownSignal)
+
+	db, err := openMigratedDatabase(ctx, cfg, broker)
+	if err != nil {
+		return nil, errors.Join(err, redisClient.Close())
+	}
+	return &resources{
+		clock:          dependencies.Clock,
+		logger:         dependencies.Logger,
+		senders:        dependencies.Senders,
+		db:             db,
+		broker:         broker,
+		jobs:           jobs.NewRunner(redisClient, cfg.RedisNamespace, cfg.SweepInterval, dependencies.Logger),
+		shutdownSignal: shutdownSignal,
+		redisClient:    redisClient,
+	}, nil
+}
+
+// openMigratedDatabase returns a database whose committed changes go to broker.
+func openMigratedDatabase(ctx context.Context, cfg config.Config, broker *pubsub.Broker) (*gorm.DB, error) {
+	db, err := database.Open(ctx, cfg.DatabaseURL, cfg.DatabasePoolSize, database.WithChangeHandler(broker.PublishChange))
 	if err != nil {
 		return nil, err
 	}
@@ -49,20 +72,7 @@ func openResources(ctx context.Context, cfg config.Config, dependencies Dependen
 	if err := database.CheckMigrated(ctx, pool); err != nil {
 		return nil, errors.Join(err, pool.Close())
 	}
-
-	redisClient := redis.NewClient(redisOptions)
-	channel := pubsub.Channel{Client: redisClient, Name: cfg.RedisNamespace + ":notifications"}
-	shutdownSignal := make(chan struct{})
-	return &resources{
-		clock:          dependencies.Clock,
-		logger:         dependencies.Logger,
-		senders:        dependencies.Senders,
-		db:             db,
-		broker:         pubsub.NewBroker(channel, dependencies.Logger, shutdownSignal),
-		jobs:           jobs.NewRunner(redisClient, cfg.RedisNamespace, cfg.SweepInterval, dependencies.Logger),
-		shutdownSignal: shutdownSignal,
-		redisClient:    redisClient,
-	}, nil
+	return db, nil
 }
 
 func (r *resources) close() error {

@@ -40,6 +40,7 @@ var eventOperations = []struct {
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleVendorManager}, []string{
 		"ListVendors", "GetVendorTotals", "MarkVendorArrived", "UndoVendorArrival",
 	}},
+	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleChecker, api.RoleVendorManager}, []string{"StreamChanges"}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleChecker, api.RoleVendorManager, api.RoleGuest}, []string{"GetEvent", "ReportEvent"}},
 }
 

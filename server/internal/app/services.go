@@ -23,6 +23,7 @@ import (
 	"ariya/internal/management/accounts"
 	"ariya/internal/management/analytics"
 	"ariya/internal/management/cancellation"
+	"ariya/internal/management/changes"
 	"ariya/internal/management/safety"
 	"ariya/internal/management/vendors"
 	"ariya/internal/outreach/accesscards"
@@ -30,6 +31,7 @@ import (
 	"ariya/internal/outreach/discover"
 	"ariya/internal/outreach/invitations"
 	"ariya/internal/platform/config"
+	"ariya/internal/platform/streams"
 	"ariya/internal/platform/text"
 	"ariya/internal/sales/stock"
 	"ariya/internal/sales/tickets"
@@ -65,6 +67,7 @@ type services struct {
 	safety        *safety.Service
 	accounts      *accounts.Service
 	boardHub      *board.Hub
+	changesHub    *changes.Hub
 }
 
 // createServices creates every service, each after the ones that it depends on.
@@ -113,19 +116,18 @@ func createServices(cfg config.Config, r *resources) *services {
 
 	s.gifts = &gifts.Service{DB: r.db, Clock: r.clock, Broker: r.broker, Events: s.events, Payments: s.payments}
 	s.sprays = &sprays.Service{
-		DB: r.db, Clock: r.clock, Broker: r.broker,
+		DB: r.db, Clock: r.clock,
 		PublicURL: cfg.PublicURL,
 		Auth:      s.auth, Events: s.events, Gifts: s.gifts,
 		HasRegistry: registry.HasEntries,
 	}
 	s.registry = &registry.Service{
-		DB: r.db, Clock: r.clock, Logger: r.logger, Broker: r.broker,
+		DB: r.db, Clock: r.clock, Logger: r.logger,
 		PublicURL: cfg.PublicURL,
 		Events:    s.events, Gifts: s.gifts, Media: s.media, Sprays: s.sprays,
 		Inventory: stock.Inventory{DB: r.db, Clock: r.clock, ProductTable: registry.ItemTable},
 	}
 	s.board = &board.Service{DB: r.db, Clock: r.clock, Events: s.events, Sprays: s.sprays}
-	s.boardHub = board.NewHub(s.board, r.logger, r.shutdownSignal)
 
 	s.invitations = &invitations.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Sprays: s.sprays}
 	s.announcements = &announcements.Service{DB: r.db, Clock: r.clock, Events: s.events, Notify: s.notify, Invitations: s.invitations}
@@ -141,6 +143,12 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.analytics = &analytics.Service{DB: r.db, Clock: r.clock, Events: s.events}
 	s.safety = &safety.Service{DB: r.db, Clock: r.clock, Events: s.events, Cancellation: s.cancellation}
 	s.accounts = &accounts.Service{DB: r.db, Clock: r.clock, HelpLinks: buildHelpLinks(cfg), Auth: s.auth, Guests: s.guests}
+
+	streamDependencies := streams.Dependencies{
+		Clock: r.clock, Logger: r.logger, ShutdownSignal: r.shutdownSignal, FindEndedSessions: s.auth.FindEndedSessions,
+	}
+	s.boardHub = board.NewHub(s.board, streamDependencies)
+	s.changesHub = changes.NewHub(r.db, streamDependencies)
 	return s
 }
 

@@ -19,7 +19,7 @@ import (
 const stallingGiftCount = 10_000
 
 // stallViewer opens a stream that is not read, and returns once the server has more to write than fits.
-func stallViewer(t *testing.T, f testserver.EventFixture, readingStream *apiclient.BoardStream) net.Conn {
+func stallViewer(t *testing.T, f testserver.EventFixture, readingStream *apiclient.Stream) net.Conn {
 	t.Helper()
 	connection, err := net.Dial("tcp", strings.TrimPrefix(f.URL, "http://"))
 	require.NoError(t, err)

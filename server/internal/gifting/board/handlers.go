@@ -6,7 +6,7 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"ariya/internal/api"
-	"ariya/internal/platform/httpserver"
+	"ariya/internal/core/auth"
 	"ariya/internal/platform/text"
 )
 
@@ -21,12 +21,12 @@ func (h Handler) StreamBoard(ctx context.Context, request api.StreamBoardRequest
 	if err != nil {
 		return nil, err
 	}
-	return streamResponse{h.Hub.subscribe(request.ID, viewer)}, nil
+	return streamResponse{h.Hub.Subscribe(request.ID, viewer, auth.FindSessionID(ctx))}, nil
 }
 
 // streamResponse replaces the generated response, which can only copy from an io.Reader.
 type streamResponse struct{ subscriber *subscriber }
 
 func (r streamResponse) VisitStreamBoardResponse(c fiber.Ctx) error {
-	return httpserver.SendEventStream(c, r.subscriber.messages, r.subscriber.cancel)
+	return r.subscriber.SendResponse(c)
 }

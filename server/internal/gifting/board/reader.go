@@ -10,74 +10,61 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/platform/httpserver"
 	"ariya/internal/platform/pubsub"
+	"ariya/internal/platform/streams"
 )
 
-const (
-	// cycleTimeout is below the shutdown's drain timeout.
-	cycleTimeout      = 5 * time.Second
-	heartbeatInterval = 10 * time.Second
-)
+// minCycleInterval condenses a burst of notifications into one read and one write for each subscriber.
+const minCycleInterval = 100 * time.Millisecond
 
-// reader reads one event's board for all of its subscribers. One goroutine owns it.
+type subscriber = streams.Subscriber[viewer]
+
+// Hub holds the open boards of this process.
+type Hub = streams.Hub[viewer]
+
+// NewHub creates a hub whose streams start with a snapshot.
+func NewHub(service *Service, dependencies streams.Dependencies) *Hub {
+	return &Hub{
+		Dependencies:     dependencies,
+		Topics:           []api.Topic{api.TopicEvent, api.TopicGifts, api.TopicRegistry, api.TopicSpray},
+		MinCycleInterval: minCycleInterval,
+		NewReader: func(eventID uuid.UUID) streams.Reader[viewer] {
+			return &reader{service: service, eventID: eventID, tracker: changeTracker{service: service, eventID: eventID}}
+		},
+	}
+}
+
+// reader reads one event's board for all of its subscribers.
 type reader struct {
-	hub             *Hub
-	eventID         uuid.UUID
-	tracker         changeTracker
-	subscribers     []*subscriber
-	lastHeartbeatAt time.Time
+	service *Service
+	eventID uuid.UUID
+	tracker changeTracker
 }
 
-func newReader(hub *Hub, eventID uuid.UUID) *reader {
-	return &reader{
-		hub:             hub,
-		eventID:         eventID,
-		tracker:         changeTracker{service: hub.service, eventID: eventID},
-		lastHeartbeatAt: hub.service.Clock.Now(),
-	}
-}
-
-func (r *reader) runCycle(work pendingWork) {
-	select {
-	case <-r.hub.shutdownSignal:
-		cancelAll(slices.Concat(r.subscribers, work.newSubscribers))
-	default:
-		if err := r.sendMessages(work); err != nil {
-			// The next poll brings the open streams up to date. The new ones have nothing to show until they reconnect.
-			r.hub.logger.Warn("board read failed", "eventId", r.eventID, "error", err)
-			cancelAll(work.newSubscribers)
-		}
-	}
-	r.subscribers = append(r.subscribers, work.newSubscribers...)
-	r.removeCancelledSubscribers()
-}
-
-// sendMessages serializes one message for all open streams, and one snapshot for all new ones.
-func (r *reader) sendMessages(work pendingWork) error {
-	ctx, cancel := context.WithTimeout(context.Background(), cycleTimeout)
-	defer cancel()
-	if work.isPollDue {
-		if err := r.cancelRevokedUsers(ctx); err != nil {
+// SendMessages serializes one message for all open streams, and one snapshot for all new ones.
+// The poll bounds the delay of a change whose notification was lost.
+func (r *reader) SendMessages(ctx context.Context, subscribers []*subscriber, work streams.Work[viewer]) error {
+	if work.IsPollDue {
+		if err := r.cancelRevokedUsers(ctx, subscribers); err != nil {
 			return err
 		}
 	}
 
 	var message []byte
-	if work.hasChanged || work.isPollDue || len(work.newSubscribers) > 0 {
+	if len(work.ChangedTopics) > 0 || work.IsPollDue || len(work.NewSubscribers) > 0 {
 		changes, err := r.tracker.readChanges(ctx)
 		if err != nil {
 			return err
 		}
-		r.cancelRevokedTokens(slices.Concat(r.subscribers, work.newSubscribers))
+		r.cancelRevokedTokens(slices.Concat(subscribers, work.NewSubscribers))
 		message = r.appendChanges(message, changes)
 	}
-	message = r.appendThrows(message, work.throws)
-	message = r.appendHeartbeat(message)
+	message = r.appendThrows(message, work.Throws)
 
 	if len(message) > 0 {
-		sendToAll(r.subscribers, message)
+		streams.SendToAll(subscribers, message)
 	}
-	if len(work.newSubscribers) > 0 {
-		sendToAll(work.newSubscribers, r.appendSnapshot(nil))
+	if len(work.NewSubscribers) > 0 {
+		streams.SendToAll(work.NewSubscribers, r.appendSnapshot(nil))
 	}
 	return nil
 }
@@ -105,53 +92,32 @@ func (r *reader) appendThrows(message []byte, throws []pubsub.ThrownNotes) []byt
 	return message
 }
 
-// appendHeartbeat uses an event, because EventSource does not report a comment.
-func (r *reader) appendHeartbeat(message []byte) []byte {
-	now := r.hub.service.Clock.Now()
-	if now.Sub(r.lastHeartbeatAt) < heartbeatInterval {
-		return message
-	}
-	r.lastHeartbeatAt = now
-	return httpserver.AppendEvent(message, "heartbeat", struct{}{})
-}
-
 func (r *reader) cancelRevokedTokens(subscribers []*subscriber) {
 	for _, current := range subscribers {
-		if !current.isUser() && current.bigScreenToken != r.tracker.state.bigScreenToken {
-			current.cancel()
+		if !current.Viewer.isUser() && current.Viewer.bigScreenToken != r.tracker.state.bigScreenToken {
+			current.Cancel()
 		}
 	}
 }
 
-func (r *reader) cancelRevokedUsers(ctx context.Context) error {
+func (r *reader) cancelRevokedUsers(ctx context.Context, subscribers []*subscriber) error {
 	var userIDs []uuid.UUID
-	for _, current := range r.subscribers {
-		if current.isUser() {
-			userIDs = append(userIDs, current.userID)
+	for _, current := range subscribers {
+		if current.Viewer.isUser() {
+			userIDs = append(userIDs, current.Viewer.userID)
 		}
 	}
 	if len(userIDs) == 0 {
 		return nil
 	}
-	service := r.hub.service
-	permittedIDs, err := service.Events.FindBoardViewers(service.DB.WithContext(ctx), r.eventID, userIDs)
+	permittedIDs, err := r.service.Events.FindBoardViewers(r.service.DB.WithContext(ctx), r.eventID, userIDs)
 	if err != nil {
 		return err
 	}
-	for _, current := range r.subscribers {
-		if current.isUser() && !permittedIDs[current.userID] {
-			current.cancel()
+	for _, current := range subscribers {
+		if current.Viewer.isUser() && !permittedIDs[current.Viewer.userID] {
+			current.Cancel()
 		}
 	}
 	return nil
-}
-
-func (r *reader) removeCancelledSubscribers() {
-	r.subscribers = slices.DeleteFunc(r.subscribers, func(current *subscriber) bool {
-		isCancelled := current.isCancelled.Load()
-		if isCancelled {
-			close(current.messages)
-		}
-		return isCancelled
-	})
 }

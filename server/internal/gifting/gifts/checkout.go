@@ -11,7 +11,6 @@ import (
 	"ariya/internal/core/events"
 	"ariya/internal/finance/payments"
 	"ariya/internal/platform/contact"
-	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
 )
 
@@ -119,6 +118,5 @@ func (s *Service) AdjustPurchase(tx *gorm.DB, payment payments.Payment, remainde
 
 // updateGift writes the non-zero fields of changes and notifies the board after commit.
 func (s *Service) updateGift(tx *gorm.DB, payment payments.Payment, changes Gift) error {
-	database.RunAfterCommit(tx, func() { s.Broker.PublishBoardChanged(payment.EventID) })
 	return tx.Model(&Gift{}).Where("payment_id = ?", payment.ID).Updates(changes).Error
 }

@@ -17,6 +17,5 @@ func (s *Service) SetHidden(ctx context.Context, eventID, giftID uuid.UUID, isHi
 	if result.RowsAffected == 0 {
 		return apperror.NotFound("gift")
 	}
-	s.Broker.PublishBoardChanged(eventID)
 	return nil
 }

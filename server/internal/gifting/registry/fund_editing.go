@@ -71,12 +71,11 @@ func (s *Service) RemoveFund(ctx context.Context, eventID, fundID uuid.UUID) err
 	if deletion.RowsAffected == 0 {
 		return apperror.NotFound("fund")
 	}
-	s.Broker.PublishBoardChanged(eventID)
 	return nil
 }
 
-// prepareFund validates fund before a write, takes any other fund off the big screen when fund
-// is featured, and notifies the board after commit. The caller holds the event's lock.
+// prepareFund validates fund before a write, and takes any other fund off the big screen when fund
+// is featured. The caller holds the event's lock.
 func (s *Service) prepareFund(tx *gorm.DB, fund *Fund) error {
 	fund.Title, fund.Description = text.CleanLine(fund.Title), text.CleanLine(fund.Description)
 	if fund.Title == "" {
@@ -87,7 +86,6 @@ func (s *Service) prepareFund(tx *gorm.DB, fund *Fund) error {
 			return err
 		}
 	}
-	database.RunAfterCommit(tx, func() { s.Broker.PublishBoardChanged(fund.EventID) })
 	return nil
 }
 

@@ -12,7 +12,6 @@ import (
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/sprays"
 	"ariya/internal/platform/clock"
-	"ariya/internal/platform/pubsub"
 	"ariya/internal/sales/stock"
 )
 
@@ -21,7 +20,6 @@ type Service struct {
 	DB        *gorm.DB
 	Clock     clock.Clock
 	Logger    *slog.Logger
-	Broker    *pubsub.Broker
 	PublicURL string
 	Events    *events.Service
 	Gifts     *gifts.Service

@@ -9,14 +9,12 @@ import (
 	"ariya/internal/core/events"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/platform/clock"
-	"ariya/internal/platform/pubsub"
 )
 
 // Service owns an event's spray settings and starts sprays.
 type Service struct {
 	DB        *gorm.DB
 	Clock     clock.Clock
-	Broker    *pubsub.Broker
 	PublicURL string
 	Auth      *auth.Service
 	Events    *events.Service

@@ -65,7 +65,6 @@ func (s *Service) modifyConfig(ctx context.Context, eventID uuid.UUID, modify fu
 		if err := modify(&config); err != nil {
 			return err
 		}
-		database.RunAfterCommit(tx, func() { s.Broker.PublishBoardChanged(eventID) })
 		return tx.Select("*").Updates(&config).Error
 	})
 	return config, err

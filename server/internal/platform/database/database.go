@@ -19,13 +19,19 @@ import (
 
 const connectTimeout = 5 * time.Second
 
+// Option changes the configuration of every connection.
+type Option func(*pgx.ConnConfig)
+
 // Open connects to databaseURL with at most poolSize connections.
-func Open(ctx context.Context, databaseURL string, poolSize int) (*gorm.DB, error) {
+func Open(ctx context.Context, databaseURL string, poolSize int, options ...Option) (*gorm.DB, error) {
 	connConfig, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	connConfig.ConnectTimeout = connectTimeout
+	for _, applyOption := range options {
+		applyOption(connConfig)
+	}
 	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)

@@ -4,6 +4,7 @@ package httpserver
 import (
 	"context"
 	"log/slog"
+	"slices"
 	"strings"
 	"time"
 
@@ -13,7 +14,9 @@ import (
 	"github.com/gofiber/fiber/v3/middleware/recover"
 	"github.com/google/uuid"
 
+	"ariya/internal/api"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
 )
 
 const (
@@ -44,7 +47,7 @@ func New(logger *slog.Logger, trustedProxies []string) *fiber.App {
 		// Handlers read multipart bodies themselves.
 		DisablePreParseMultipartForm: true,
 	})
-	server.Use(newRequestLogger(logger), recover.New(), prepareRequest, newFloodLimiter())
+	server.Use(newRequestLogger(logger), recover.New(), prepareRequest, reportChangedTopics, newFloodLimiter())
 	server.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
 	return server
 }
@@ -83,6 +86,21 @@ func prepareRequest(c fiber.Ctx) error {
 	defer cancel()
 	c.SetContext(ctx)
 	return c.Next()
+}
+
+// reportChangedTopics tells the sender of a write which topics it changed.
+func reportChangedTopics(c fiber.Ctx) error {
+	if c.Method() == fiber.MethodGet {
+		return c.Next()
+	}
+	ctx, recorder := database.WithTopicRecorder(c.Context())
+	c.SetContext(ctx)
+	err := c.Next()
+	topics := slices.DeleteFunc(recorder.ListTopics(), func(topic string) bool { return !api.Topic(topic).Valid() })
+	if len(topics) > 0 {
+		c.Set("Changed-Topics", strings.Join(topics, ","))
+	}
+	return err
 }
 
 func newFloodLimiter() fiber.Handler {

@@ -7,7 +7,13 @@ import (
 	"sync"
 
 	"github.com/google/uuid"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/database"
 )
+
+// sessionTopic is the topic of the trigger on the sessions table.
+const sessionTopic = "session"
 
 // ThrownNotes describes notes that a guest has thrown at the big screen.
 type ThrownNotes struct {
@@ -16,10 +22,12 @@ type ThrownNotes struct {
 	NoteKobo int64 `json:"noteKobo"`
 }
 
-// Notification reports thrown notes or, when Notes is the zero value, a change of the event's board.
+// Notification reports a changed topic of an event, notes thrown at its big screen, or an ended session.
 type Notification struct {
-	EventID uuid.UUID   `json:"eventId"`
-	Notes   ThrownNotes `json:"notes,omitzero"`
+	EventID        uuid.UUID   `json:"eventId,omitzero"`
+	Topic          api.Topic   `json:"topic,omitzero"`
+	Notes          ThrownNotes `json:"notes,omitzero"`
+	EndedSessionID uuid.UUID   `json:"endedSessionId,omitzero"`
 }
 
 // Broker publishes and receives notifications about events. Publishing never blocks and never fails.
@@ -44,9 +52,13 @@ func NewBroker(channel Channel, logger *slog.Logger, shutdownSignal <-chan struc
 	return broker
 }
 
-// PublishBoardChanged makes the event's open boards read their data again. Call it after the commit.
-func (b *Broker) PublishBoardChanged(eventID uuid.UUID) {
-	b.publish(Notification{EventID: eventID})
+// PublishChange is the database's change handler. No feature calls it.
+func (b *Broker) PublishChange(change database.Change) {
+	if change.Topic == sessionTopic {
+		b.publish(Notification{EndedSessionID: change.SubjectID})
+	} else {
+		b.publish(Notification{EventID: change.SubjectID, Topic: api.Topic(change.Topic)})
+	}
 }
 
 // PublishNotesThrown shows notes on the event's open boards.

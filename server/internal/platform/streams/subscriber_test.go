@@ -1,20 +1,21 @@
-package board
+package streams
 
 import (
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 )
 
 func TestSubscriberGetsNoMessageAfterOneWasDropped(t *testing.T) {
 	t.Parallel()
-	slow := newSubscriber(viewer{})
+	slow := newSubscriber("viewer", uuid.Nil)
 	for range maxQueuedMessages + 1 {
-		slow.send([]byte("earlier"))
+		slow.Send([]byte("earlier"))
 	}
 
 	<-slow.messages
-	slow.send([]byte("later"))
+	slow.Send([]byte("later"))
 
 	assert.True(t, slow.isCancelled.Load())
 	assert.Len(t, slow.messages, maxQueuedMessages-1)

@@ -1,0 +1,34 @@
+// Package changes streams the names of the topics that change to an event's host and staff.
+package changes
+
+import (
+	"maps"
+	"slices"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+)
+
+// permissionByTopic holds the permission that a role needs to learn of a topic's changes.
+var permissionByTopic = map[api.Topic]api.Permission{
+	api.TopicAnnouncements: api.PermissionManageGuests,
+	api.TopicCheckins:      api.PermissionScanPasses,
+	api.TopicEvent:         api.PermissionViewEvent,
+	api.TopicGifts:         api.PermissionManageGifts,
+	api.TopicGuests:        api.PermissionScanPasses,
+	api.TopicRegistry:      api.PermissionManageGifts,
+	api.TopicSpray:         api.PermissionManageGifts,
+	api.TopicStaff:         api.PermissionManageStaff,
+	api.TopicTickets:       api.PermissionManageTickets,
+	api.TopicVendors:       api.PermissionMarkVendors,
+	api.TopicWallet:        api.PermissionViewWallet,
+}
+
+var allTopics = slices.Sorted(maps.Keys(permissionByTopic))
+
+// filterTopics returns those of topics that role may learn of, sorted.
+func filterTopics(topics []api.Topic, role api.Role) []api.Topic {
+	return slices.DeleteFunc(slices.Clone(allTopics), func(topic api.Topic) bool {
+		return !slices.Contains(topics, topic) || !events.HasPermission(role, permissionByTopic[topic])
+	})
+}

@@ -1,0 +1,29 @@
+paths:
+  /events/{id}/changes:
+    get:
+      operationId: streamChanges
+      summary: Stream the topics that change to the event's host and staff
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: >-
+            Server-sent events: `change` (EventChange) at most once a second and, about every 10 s, `heartbeat`.
+            The first `change` names every topic of the caller's role. Signing out or a change of role ends the stream.
+          content:
+            text/event-stream:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  schemas:
+    EventChange:
+      type: object
+      required: [topics]
+      properties:
+        topics: { type: array, items: { $ref: '#/components/schemas/Topic' } }
+    Topic:
+      type: string
+      description: >-
+        A part of an event's data. The response to a write lists the topics that it changed, separated by commas,
+        in its `Changed-Topics` header.
+      enum: [announcements, checkins, event, gifts, guests, registry, spray, staff, tickets, vendors, wallet]
