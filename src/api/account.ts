@@ -1,5 +1,18 @@
-import {useSession} from '../context/services';
+import {useEffect} from 'react';
+import {useCurrentUser, useSession} from '../context/services';
 import {useApiMutation, useApiQuery} from './hooks';
+
+/** Returns the signed-in user, and replaces the session's copy with the server's. */
+export function useProfile() {
+  const updateUser = useSession(state => state.updateUser);
+  const {data: user} = useApiQuery('/me', {});
+  useEffect(() => {
+    if (user) {
+      updateUser(user);
+    }
+  }, [user, updateUser]);
+  return useCurrentUser();
+}
 
 export function useHelpLinks() {
   return useApiQuery('/help-links', {});

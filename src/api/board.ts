@@ -1,12 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
 import {queryOptions, useQuery, useQueryClient} from '@tanstack/react-query';
-import {useEffect, useState} from 'react';
-import {useApiClient, useSession} from '../context/services';
-import type {ReadResult} from './types';
-import {isAccessDenied, openBoardStream, type Board, type BoardListener} from './boardStream';
-import {useIsAppActive, useIsOnline} from './connectivity';
+import {useEffect, useMemo, useState} from 'react';
+import {createBoardHandlers, type Board, type BoardListener} from './boardStream';
+import {useIsAppActive} from './connectivity';
 import type {ApiError} from './errors';
+import {isAccessDenied, type StreamListener} from './eventStream';
 import {useApiMutation} from './hooks';
+import type {ReadResult} from './types';
+import {useEventStream} from './useEventStream';
 
 const persistIntervalMs = 10_000;
 
@@ -28,60 +29,43 @@ function buildCacheOptions(eventId: string) {
  * A new `listener` object opens a new connection.
  */
 export function useBoard(eventId: string, listener: BoardListener): ReadResult<Board> {
-  const {baseUrl} = useApiClient();
   const queryClient = useQueryClient();
-  const sessionToken = useSession(state => state.session?.token);
-  const endSession = useSession(state => state.endSession);
   const {data: cached, isPending: isRestoring} = useQuery(buildCacheOptions(eventId));
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
-  const isOnline = useIsOnline();
   const [attemptNumber, setAttemptNumber] = useState(0);
   const [failure, setFailure] = useState<{error: ApiError; attemptNumber: number}>();
   const shouldStream = isFocused && isAppActive && !isRestoring;
 
-  // A change of isOnline also replaces the connection, which may have died with the network.
-  useEffect(() => {
-    if (!shouldStream || !sessionToken) {
-      return;
-    }
+  const streamListener = useMemo((): StreamListener => {
     const {queryKey} = buildCacheOptions(eventId);
-    const persistBoard = () => queryClient.refetchQueries({queryKey});
-    const persistTimer = setInterval(persistBoard, persistIntervalMs);
-    const closeStream = openBoardStream({
-      ...listener,
-      url: `${baseUrl}/events/${eventId}/board`,
-      sessionToken,
-      onBoard(board) {
+    return {
+      handlers: createBoardHandlers(listener, board => {
         queryClient.setQueryData(queryKey, {board, receivedAt: Date.now()});
         setFailure(undefined);
-      },
+      }),
       onError(error) {
         setFailure({error, attemptNumber});
         if (isAccessDenied(error)) {
           queryClient.setQueryData(queryKey, null);
         }
-        if (error.status === 401) {
-          endSession();
-        }
       },
-    });
+    };
+  }, [attemptNumber, eventId, listener, queryClient]);
+  useEventStream(shouldStream ? `/events/${eventId}/board` : undefined, streamListener);
+
+  useEffect(() => {
+    if (!shouldStream) {
+      return;
+    }
+    const {queryKey} = buildCacheOptions(eventId);
+    const persistBoard = () => queryClient.refetchQueries({queryKey});
+    const persistTimer = setInterval(persistBoard, persistIntervalMs);
     return () => {
-      closeStream();
       clearInterval(persistTimer);
       persistBoard();
     };
-  }, [
-    shouldStream,
-    isOnline,
-    attemptNumber,
-    eventId,
-    listener,
-    baseUrl,
-    sessionToken,
-    endSession,
-    queryClient,
-  ]);
+  }, [shouldStream, eventId, queryClient]);
 
   return {
     data: cached?.board,

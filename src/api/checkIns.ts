@@ -1,14 +1,21 @@
 import {useApiMutation, usePagedQuery} from './hooks';
+import {fallbackPollIntervalMs} from './topics';
 import type {Schemas} from './types';
 
-const refetchInterval = 5000;
-
 export function useScannerDevices(id: string) {
-  return usePagedQuery('/events/{id}/scanner-devices', {path: {id}}, {refetchInterval});
+  return usePagedQuery(
+    '/events/{id}/scanner-devices',
+    {path: {id}},
+    {refetchInterval: fallbackPollIntervalMs},
+  );
 }
 
 export function useScanConflicts(id: string) {
-  return usePagedQuery('/events/{id}/scan-conflicts', {path: {id}}, {refetchInterval});
+  return usePagedQuery(
+    '/events/{id}/scan-conflicts',
+    {path: {id}},
+    {refetchInterval: fallbackPollIntervalMs},
+  );
 }
 
 export function useAddWalkIn(id: string) {

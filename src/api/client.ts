@@ -1,5 +1,6 @@
 import axios, {isCancel, type AxiosResponse} from 'axios';
 import {convertToApiError, createConnectionError} from './errors';
+import type {Topic} from './topics';
 import type {Method, Path, RequestInput, ResponseBody} from './types';
 
 const requestTimeoutMs = 15_000;
@@ -9,6 +10,8 @@ const uploadTimeoutMs = 120_000;
 interface RequestOptions {
   idempotencyKey?: string;
   signal?: AbortSignal;
+  /** Receives each topic that a successful write has changed. */
+  onTopicChanged?: (topic: Topic) => void;
   /** Replaces the current session's token. */
   token?: string;
 }
@@ -63,6 +66,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         throw createConnectionError('unreachable');
       }
       options.onReachabilityChange(true);
+      const changedTopics: Topic[] = response.headers['changed-topics']?.split(',') ?? [];
+      changedTopics.forEach(topic => input.onTopicChanged?.(topic));
       return response.data;
     } catch (cause) {
       if (isCancel(cause)) {

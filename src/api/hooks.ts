@@ -3,6 +3,7 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
+  useQueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryOptions,
@@ -12,21 +13,25 @@ import {useRef} from 'react';
 import {useApiClient, useDevice, useErrorReporter} from '../context/services';
 import type {ApiClient} from './client';
 import type {ApiError} from './errors';
-import type {Path, RequestInput, ResponseBody} from './types';
+import {useRefetchOnFocus, writeAndRefetch} from './refetching';
+import type {QueryPath} from './topics';
+import type {RequestInput, ResponseBody} from './types';
 
 type QueryOptions<Data> = Pick<UseQueryOptions<Data>, 'enabled' | 'refetchInterval' | 'staleTime'>;
 
-export function useApiQuery<P extends Path<'get'>>(
+export function useApiQuery<P extends QueryPath>(
   path: P,
   input: RequestInput<'get', P>,
   options?: QueryOptions<ResponseBody<'get', P>>,
 ): UseQueryResult<ResponseBody<'get', P>> {
   const api = useApiClient();
-  return useQuery<ResponseBody<'get', P>>({
+  const query = useQuery<ResponseBody<'get', P>>({
     queryKey: [path, input],
     queryFn: ({signal}) => api.sendRequest('get', path, {...input, signal}),
     ...options,
   });
+  useRefetchOnFocus(query);
+  return query;
 }
 
 interface Page<Item> {
@@ -34,7 +39,7 @@ interface Page<Item> {
   nextCursor: string | null;
 }
 
-type ItemOf<P extends Path<'get'>> = ResponseBody<'get', P> extends Page<infer Item> ? Item : never;
+type ItemOf<P extends QueryPath> = ResponseBody<'get', P> extends Page<infer Item> ? Item : never;
 
 /** A paged read whose `data` holds the items of every page loaded so far. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
@@ -47,13 +52,13 @@ interface PagedQueryOptions<Item> {
 }
 
 /** Reads a list operation. The previous items stay visible while a changed `input` loads. */
-export function usePagedQuery<P extends Path<'get'>>(
+export function usePagedQuery<P extends QueryPath>(
   path: P,
   input: RequestInput<'get', P>,
   {isIncluded = () => true, ...options}: PagedQueryOptions<ItemOf<P>> = {},
 ): PagedQuery<ItemOf<P>> {
   const api = useApiClient();
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: [path, input, 'pages'],
     queryFn: async ({pageParam, signal}) => {
       const pageInput: typeof input = {
@@ -68,6 +73,8 @@ export function usePagedQuery<P extends Path<'get'>>(
     placeholderData: keepPreviousData,
     ...options,
   });
+  useRefetchOnFocus(query);
+  return query;
 }
 
 export type ApiMutation<Result, Variables = void> = UseMutationResult<Result, ApiError, Variables>;
@@ -83,6 +90,7 @@ export function useApiMutation<Result, Variables = void>(
   sendWrite: (api: ApiClient, variables: Variables, idempotencyKey: string) => Promise<Result>,
 ): ApiMutation<Result, Variables> {
   const api = useApiClient();
+  const queryClient = useQueryClient();
   const {crypto} = useDevice();
   const reportError = useErrorReporter();
   const unresolvedKeys = useRef(new Map<string, string>()).current;
@@ -91,7 +99,9 @@ export function useApiMutation<Result, Variables = void>(
     mutationFn: (variables: Variables) => {
       const idempotencyKey = unresolvedKeys.get(JSON.stringify(variables)) ?? crypto.createUuid();
       unresolvedKeys.set(JSON.stringify(variables), idempotencyKey);
-      return sendWrite(api, variables, idempotencyKey);
+      return writeAndRefetch(api, queryClient, writeApi =>
+        sendWrite(writeApi, variables, idempotencyKey),
+      );
     },
     onSettled: (_result, error, variables) => {
       if (!error || error.isClientError) {

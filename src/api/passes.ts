@@ -6,6 +6,7 @@ import {openPasses, openPassTokens, passSchema, type Pass} from '../db/passes';
 import type {StoredRecord} from '../db/storedRecord';
 import type {ApiClient} from './client';
 import {ApiError} from './errors';
+import {useRefetchOnFocus} from './refetching';
 import type {ReadResult, Schemas} from './types';
 
 type Invitation = Schemas['Invitation'];
@@ -37,6 +38,7 @@ export function usePasses(): ReadResult<Pass[]> {
     },
     enabled: !saved.isPending,
   });
+  useRefetchOnFocus(fetched);
   if (fetched.data || !saved.data) {
     return fetched;
   }

@@ -1,19 +1,21 @@
-import {MutationCache, QueryClient, type QueryPersister} from '@tanstack/react-query';
+import {QueryClient, type QueryPersister} from '@tanstack/react-query';
 import {experimental_createQueryPersister} from '@tanstack/react-query-persist-client';
 import * as v from 'valibot';
 import {openCachedQuery, type CacheDevice, type CachedQuery} from '../db/queryCache';
 import type {ApiError} from './errors';
 import {findStoredDataSchema} from './storedQueries';
+import type {QueryName} from './topics';
 
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;
+    queryKey: readonly [QueryName, ...unknown[]];
   }
 }
 
 /** Creates the cache of one user. Without `userId`, nothing is stored. */
 export function createQueryClient(device: CacheDevice, userId: string | undefined): QueryClient {
-  const queryClient: QueryClient = new QueryClient({
+  return new QueryClient({
     // With networkMode "always", a request fails while offline and is never paused or sent later.
     defaultOptions: {
       queries: {
@@ -24,14 +26,7 @@ export function createQueryClient(device: CacheDevice, userId: string | undefine
       },
       mutations: {networkMode: 'always'},
     },
-    // Any write can change any read, so no mutation lists the queries that it affects.
-    mutationCache: new MutationCache({
-      onSettled: () => {
-        queryClient.invalidateQueries();
-      },
-    }),
   });
-  return queryClient;
 }
 
 /** Each stored query has its own record and schema, so each gets its own library persister. */

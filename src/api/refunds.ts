@@ -1,10 +1,12 @@
 import {useApiMutation, usePagedQuery} from './hooks';
-
-/** Refunds are funded, and fail, on the server, so an open list polls. */
-const refetchInterval = 5000;
+import {fallbackPollIntervalMs} from './topics';
 
 export function useOwedRefunds(id: string) {
-  return usePagedQuery('/events/{id}/owed-refunds', {path: {id}}, {refetchInterval});
+  return usePagedQuery(
+    '/events/{id}/owed-refunds',
+    {path: {id}},
+    {refetchInterval: fallbackPollIntervalMs},
+  );
 }
 
 export function useRetryRefund(id: string) {

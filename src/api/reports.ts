@@ -1,24 +1,18 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useApiQuery} from './hooks';
+import {fallbackPollIntervalMs} from './topics';
 
-const commandCenterIntervalMs = 2000;
-const dashboardIntervalMs = 5000;
-
-/** Polls while the screen is on top. TanStack Query also pauses the interval in the background. */
-function usePolling(intervalMs: number) {
-  return {enabled: useIsFocused(), refetchInterval: intervalMs};
+/** Nearly every change concerns a report, so one is refetched only while its screen is on top. */
+function useLiveOptions() {
+  return {enabled: useIsFocused(), refetchInterval: fallbackPollIntervalMs};
 }
 
 export function useDashboard(id: string) {
-  return useApiQuery('/events/{id}/dashboard', {path: {id}}, usePolling(dashboardIntervalMs));
+  return useApiQuery('/events/{id}/dashboard', {path: {id}}, useLiveOptions());
 }
 
 export function useCommandCenter(id: string) {
-  return useApiQuery(
-    '/events/{id}/command-center',
-    {path: {id}},
-    usePolling(commandCenterIntervalMs),
-  );
+  return useApiQuery('/events/{id}/command-center', {path: {id}}, useLiveOptions());
 }
 
 export function useAnalytics(id: string) {

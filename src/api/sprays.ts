@@ -1,13 +1,15 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useApiMutation, useApiQuery} from './hooks';
+import {fallbackPollIntervalMs} from './topics';
 import type {Schemas} from './types';
 
-const refreshIntervalMs = 15_000;
+const sprayPagePollIntervalMs = 5000;
 
 export function useSprayConfig(id: string) {
   return useApiQuery(
     '/events/{id}/spray-config',
     {path: {id}},
-    {refetchInterval: refreshIntervalMs},
+    {refetchInterval: fallbackPollIntervalMs},
   );
 }
 
@@ -29,12 +31,12 @@ export function useSignTableCardsLink(id: string) {
   );
 }
 
-/** Polls while gifting is closed, so the form appears when the host resumes it. */
+/** Guests have no change stream, so the form polls to notice a pause and its end. */
 export function useSprayPage(publicSlug: string) {
   return useApiQuery(
     '/spray-pages/{publicSlug}',
     {path: {publicSlug}},
-    {refetchInterval: query => query.state.data?.isOpen === false && refreshIntervalMs},
+    {refetchInterval: useIsFocused() && sprayPagePollIntervalMs},
   );
 }
 

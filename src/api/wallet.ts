@@ -2,20 +2,22 @@ import {useQuery} from '@tanstack/react-query';
 import {useApiClient, useDevice} from '../context/services';
 import {buildCsvFile} from '../utils/csv';
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
+import {fallbackPollIntervalMs} from './topics';
 import type {Schemas} from './types';
 
-/** Settlements and payouts finish on the server, so an open wallet polls. */
-const refetchInterval = 5000;
-
 export function useWallet(id: string) {
-  return useApiQuery('/events/{id}/wallet', {path: {id}}, {refetchInterval});
+  return useApiQuery(
+    '/events/{id}/wallet',
+    {path: {id}},
+    {refetchInterval: fallbackPollIntervalMs},
+  );
 }
 
 export function useLatestTransactions(id: string) {
   return useApiQuery(
     '/events/{id}/wallet/transactions',
     {path: {id}, query: {limit: 5}},
-    {refetchInterval},
+    {refetchInterval: fallbackPollIntervalMs},
   );
 }
 

@@ -1,4 +1,3 @@
-import {renderErrorBoundary} from '../components/states/ScreenErrorBoundary';
 import {useSession} from '../context/services';
 import {nameScreen, signInScreens} from '../screens/Auth/routes';
 import {analyticsScreens} from '../screens/Analytics/routes';
@@ -19,6 +18,7 @@ import {staffScreens} from '../screens/Staff/routes';
 import {ticketScreens} from '../screens/Tickets/routes';
 import {vendorScreens} from '../screens/Vendors/routes';
 import {walletScreens} from '../screens/Wallet/routes';
+import {renderScreenLayout, renderStackLayout} from './openEvent';
 import {Stack} from './Stack';
 import {TabNavigator} from './TabNavigator';
 
@@ -51,7 +51,8 @@ export function RootNavigator() {
   return (
     <Stack.Navigator
       screenOptions={{headerShown: false, statusBarStyle: 'dark'}}
-      screenLayout={renderErrorBoundary}>
+      layout={renderStackLayout}
+      screenLayout={renderScreenLayout}>
       {!user && signInScreens}
       {user && (user.displayName ? signedInScreens : nameScreen)}
     </Stack.Navigator>

@@ -2,6 +2,7 @@ import {buildScannerGuest, createCheckInDevice, getPassCode} from '../../jest/ch
 import {createFakeCheckInServer} from '../../jest/fakeCheckInServer';
 import {getRequestBodies, mockServer} from '../../jest/mockServer';
 import {createApiClient} from '../api/client';
+import {fallbackPollIntervalMs} from '../api/topics';
 import {ScanProcessor} from './ScanProcessor';
 import {CheckInSession} from './CheckInSession';
 
@@ -68,11 +69,24 @@ describe('while connected', () => {
     expect(checkIns.list.listGuests()).toEqual(guests);
   });
 
-  test('learns of a change within 2 s', async () => {
+  test.each([
+    ['guests', 1],
+    ['event', 1],
+    ['checkins', 0],
+  ])('a change of %s causes %d downloads', async (topic, downloadCount) => {
+    const {sync} = await openScanner();
+
+    sync.handleChange([topic]);
+    await advanceTime(1);
+
+    expect(mockServer.history.get).toHaveLength(downloadCount);
+  });
+
+  test('learns of a change without the stream', async () => {
     const {server, scanPass} = await openScanner();
     server.putGuest({...guest, status: 'refunded'});
 
-    await advanceTime(2000);
+    await advanceTime(fallbackPollIntervalMs);
 
     expect(await scanPass()).toMatchObject({kind: 'revoked'});
   });
@@ -81,7 +95,7 @@ describe('while connected', () => {
     const {device} = await openScanner();
     const setMany = jest.spyOn(device.storage, 'setMany');
 
-    await advanceTime(10_000);
+    await advanceTime(fallbackPollIntervalMs);
 
     expect(setMany).not.toHaveBeenCalled();
   });
@@ -102,7 +116,7 @@ describe('while connected', () => {
         () => new Promise(resolve => setTimeout(resolve, 14_000, [200, server.getListPage(0)])),
       );
 
-    await advanceTime(17_000);
+    await advanceTime(fallbackPollIntervalMs + 15_000);
 
     expect(checkIns.getCorrectedTime()).toBe(new Date().toISOString());
   });
@@ -160,7 +174,7 @@ describe('after a failure', () => {
     const {scanPass} = await openScanner();
     mockServer.onGet(listPath).reply(200, '<html>Sign in</html>');
 
-    await advanceTime(2000);
+    await advanceTime(fallbackPollIntervalMs);
 
     expect(await scanPass()).toMatchObject({kind: 'admitted', guest});
   });
@@ -266,7 +280,7 @@ describe('after the checker is removed', () => {
     mockServer.onPost(syncPath).networkError();
     await scanPass();
     mockServer.onGet(listPath).reply(404, {code: 'not_found', message: 'Not found'});
-    await advanceTime(3000);
+    await advanceTime(fallbackPollIntervalMs);
     expect(checkIns.list.listGuests()).toEqual([]);
 
     server.serveRequests(mockServer);

@@ -1,11 +1,11 @@
 import {createStore} from 'zustand/vanilla';
 import type {ApiClient} from '../api/client';
 import {ApiError} from '../api/errors';
+import {fallbackPollIntervalMs, type Topic} from '../api/topics';
 import type {CheckInStore} from './CheckInStore';
 import {RetryLoop} from './RetryLoop';
 import {fetchListPage, uploadBatch} from './serverRequests';
 
-const pollIntervalMs = 2000;
 /** How often an open scanner with nothing to upload tells the host that it is still in contact. */
 const reportIntervalMs = 30_000;
 
@@ -64,6 +64,14 @@ export class ServerSync {
     }
   }
 
+  /** Downloads at once when the change stream names a topic of the list. */
+  readonly handleChange = (topics: Topic[]): void => {
+    const hasListChanged = topics.includes('guests') || topics.includes('event');
+    if (hasListChanged && this.isStarted && this.isScannerOpen) {
+      this.downloadLoop.runNow();
+    }
+  };
+
   retryDownload(): void {
     this.store.setState({downloadError: undefined});
     this.syncNow();
@@ -103,7 +111,7 @@ export class ServerSync {
         await this.checkIns.saveListPage(page, clockOffsetMs);
       }
       this.store.setState({downloadError: undefined, isAccessRevoked: false});
-      return page.hasMore ? 0 : pollIntervalMs;
+      return page.hasMore ? 0 : fallbackPollIntervalMs;
     } catch (error) {
       this.store.setState({downloadError: error});
       return this.handleFailure(error);

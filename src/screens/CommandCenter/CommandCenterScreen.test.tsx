@@ -4,6 +4,7 @@ import {buildEvent} from '../../../jest/fixtures';
 import {mockServer} from '../../../jest/mockServer';
 import {advanceTime, goOffline, pressButton, renderScreen} from '../../../jest/renderScreen';
 import {buildCommandCenter} from '../../../jest/reportFixtures';
+import {fallbackPollIntervalMs} from '../../api/topics';
 import {commandCenterScreens} from './routes';
 
 const eventId = buildEvent().id;
@@ -19,11 +20,11 @@ async function renderCommandCenter(overrides = {}) {
 
 beforeEach(() => focusManager.setFocused(true));
 
-test('shows a new check-in within 3 seconds', async () => {
+test('shows a new check-in without the change stream', async () => {
   await renderCommandCenter();
   mockServer.onGet(reportPath).reply(200, buildCommandCenter({checkedInCount: 249}));
 
-  await advanceTime(3000);
+  await advanceTime(fallbackPollIntervalMs + 1000);
 
   expect(screen.getByText('249')).toBeOnTheScreen();
 });
@@ -33,7 +34,7 @@ test('stops polling in the background', async () => {
 
   act(() => focusManager.setFocused(false));
   mockServer.resetHistory();
-  await advanceTime(10_000);
+  await advanceTime(2 * fallbackPollIntervalMs);
 
   expect(mockServer.history.get).toHaveLength(0);
 });

@@ -53,7 +53,7 @@ export function PublicEventScreen({route}: ScreenProps<'PublicEvent'>) {
             />
           )
         }>
-        <EventLinksCard eventId={event.id} links={links} />
+        <EventLinksCard eventId={event.id} links={links} refetchLinks={query.refetch} />
         <ReportEventButton event={event} />
       </InvitationView>
     );

@@ -9,17 +9,20 @@ import {Card} from '../../components/layout/Card';
 import {DividedRows} from '../../components/layout/Divider';
 import type {IconComponent} from '../../constants/icons';
 import {ThemedRow} from './ThemedRow';
+import {useCurrentSprayLink} from './useCurrentSprayLink';
 
 interface EventLinksCardProps {
   eventId: string;
   links: Schemas['EventLinks'];
   inviteToken?: string;
+  refetchLinks: () => unknown;
 }
 
-export function EventLinksCard({eventId, links, inviteToken}: EventLinksCardProps) {
+export function EventLinksCard({eventId, links, inviteToken, refetchLinks}: EventLinksCardProps) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {hasTickets, hasSpray, hasGifts, hasBoard, publicSlug} = links;
+  useCurrentSprayLink(publicSlug, refetchLinks);
   if (!hasTickets && !hasSpray && !hasGifts && !hasBoard) {
     return null;
   }

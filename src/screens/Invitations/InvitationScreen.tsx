@@ -64,7 +64,14 @@ export function InvitationScreen({route}: ScreenProps<'Invitation'>) {
             </Text>
           </Card>
         )}
-        {links && <EventLinksCard eventId={event.id} links={links} inviteToken={token} />}
+        {links && (
+          <EventLinksCard
+            eventId={event.id}
+            links={links}
+            refetchLinks={query.refetch}
+            inviteToken={token}
+          />
+        )}
         <ReportEventButton event={event} inviteToken={token} />
       </InvitationView>
     );

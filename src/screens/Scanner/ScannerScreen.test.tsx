@@ -8,6 +8,7 @@ import {buildEvent} from '../../../jest/fixtures';
 import {getRequestBodies, mockServer} from '../../../jest/mockServer';
 import {expectText, guest, openScanner, readCode, renderScanner} from '../../../jest/renderScanner';
 import {advanceTime, goOffline, pressButton} from '../../../jest/renderScreen';
+import {fallbackPollIntervalMs} from '../../api/topics';
 import {repeatWindowMs} from './repeatFilter';
 
 const checkerEvent = buildEvent({role: 'checker', permissions: ['view_event', 'scan_passes']});
@@ -299,7 +300,7 @@ describe('the phone', () => {
 
     await setAppActive(false);
     mockServer.resetHistory();
-    await advanceTime(10_000);
+    await advanceTime(2 * fallbackPollIntervalMs);
 
     expect(screen.getByTestId('code-scanner')).toHaveProp('isActive', false);
     expect(mockServer.history.get).toHaveLength(0);
@@ -311,6 +312,7 @@ describe('the phone', () => {
     mockServer
       .onGet('/events/event-1/scanner')
       .reply(404, {code: 'not_found', message: 'Not found'});
+    await advanceTime(fallbackPollIntervalMs);
 
     await expectText('You can’t scan for this event');
   });

@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useStore} from 'zustand';
 import {useIsAppActive} from '../../api/connectivity';
+import {useChangeListener} from '../../api/eventChanges';
 import {useCheckInStore} from '../../context/CheckInProvider';
 import {useDevice} from '../../context/services';
 import type {ScreenProps} from '../../navigation/types';
@@ -15,6 +16,7 @@ export function ScannerScreen({route}: ScreenProps<'Scanner'>) {
   const isReady = useStore(checkIns.store, state => state.isReady);
   const isFocused = useIsFocused();
   const isVisible = useIsAppActive() && isFocused;
+  useChangeListener(sync.handleChange);
 
   useEffect(() => {
     if (!isVisible) {

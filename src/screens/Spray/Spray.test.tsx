@@ -42,6 +42,19 @@ describe('Spray', () => {
     await typeText('Amount', input);
   }
 
+  test('notices a pause and its end, and keeps the message', async () => {
+    await renderSpray();
+    await typeText('Message', 'Dance well');
+
+    serveSprayPage({isOpen: false});
+    await advanceTime(6000);
+    expect(screen.getByText('Gifting is closed')).toBeOnTheScreen();
+
+    serveSprayPage();
+    await advanceTime(6000);
+    expect(screen.getByDisplayValue('Dance well')).toBeOnTheScreen();
+  });
+
   test('sends the chosen preset with the account’s name', async () => {
     await renderSpray();
 

@@ -8,6 +8,7 @@ import {
   buildTransaction,
   buildWallet,
 } from '../../../jest/walletFixtures';
+import {fallbackPollIntervalMs} from '../../api/topics';
 import {walletScreens} from './routes';
 
 const eventPath = '/events/event-1';
@@ -118,7 +119,7 @@ describe('transactions', () => {
     await screen.findByText('Processing');
 
     transactions[0] = buildPayoutTransaction({status: 'paid'});
-    await advanceTime(5000);
+    await advanceTime(fallbackPollIntervalMs);
 
     expect(await screen.findByText('Paid')).toBeOnTheScreen();
   });

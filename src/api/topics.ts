@@ -1,0 +1,74 @@
+import type {Query} from '@tanstack/react-query';
+import type {Path, Schemas} from './types';
+
+export type Topic = Schemas['Topic'];
+
+/** How often a live screen reloads by itself, for what depends on the time and for a lost change. */
+export const fallbackPollIntervalMs = 30_000;
+
+const reportTopics: Topic[] = [
+  'event',
+  'staff',
+  'guests',
+  'checkins',
+  'tickets',
+  'gifts',
+  'spray',
+  'registry',
+  'vendors',
+  'wallet',
+];
+
+/** The topics whose changes make each query stale. A query key does not compile without an entry. */
+const topicsByQuery = {
+  '/banks': [],
+  '/discover': ['event', 'guests', 'tickets'],
+  '/discover/{id}': ['event', 'guests', 'tickets', 'spray', 'registry'],
+  '/events': ['event', 'staff'],
+  '/events/{id}': ['event', 'staff'],
+  '/events/{id}/analytics': reportTopics,
+  '/events/{id}/announcements': ['announcements'],
+  '/events/{id}/bank-account/resolve': [],
+  '/events/{id}/board': [], // It has a stream of its own.
+  '/events/{id}/cancellation-preview': ['event', 'guests', 'tickets', 'gifts', 'wallet'],
+  '/events/{id}/command-center': reportTopics,
+  '/events/{id}/dashboard': [...reportTopics, 'announcements'],
+  '/events/{id}/guests': ['event', 'guests'],
+  '/events/{id}/guests/counts': ['event', 'guests'],
+  '/events/{id}/invitation-progress': ['guests'],
+  '/events/{id}/owed-refunds': ['wallet'],
+  '/events/{id}/registry': ['event', 'registry', 'gifts', 'spray'],
+  '/events/{id}/registry/gifts': ['registry', 'gifts'],
+  '/events/{id}/scan-conflicts': ['checkins', 'guests'],
+  '/events/{id}/scanner-devices': ['checkins'],
+  '/events/{id}/spray-config': ['event', 'spray', 'gifts', 'registry'],
+  '/events/{id}/staff': ['staff'],
+  '/events/{id}/ticket-catalog': ['event', 'tickets', 'guests'],
+  '/events/{id}/ticket-sales': ['event', 'tickets', 'wallet'],
+  '/events/{id}/ticket-tiers/{tierId}/tickets': ['tickets', 'guests', 'wallet'],
+  '/events/{id}/vendors': ['vendors'],
+  '/events/{id}/vendors/totals': ['vendors'],
+  '/events/{id}/wallet': ['event', 'wallet'],
+  '/events/{id}/wallet/transactions': ['wallet'],
+  '/help-links': [],
+  '/invitations': ['event', 'guests', 'tickets'],
+  '/invitations/{token}': ['event', 'guests', 'tickets', 'spray', 'registry'],
+  '/me': [],
+  '/me/blocked-hosts': [],
+  '/payments/{id}': ['wallet'],
+  '/payments/{id}/notes': ['gifts'],
+  '/registries/{publicSlug}': ['event', 'registry', 'gifts', 'spray'],
+  '/spray-pages/{publicSlug}': ['event', 'spray', 'registry'],
+  '/ticket-orders/{id}': ['event', 'tickets', 'guests'],
+  passes: ['event', 'guests', 'tickets'],
+  'saved-passes': [],
+} satisfies Record<string, Topic[]>;
+
+export type QueryName = keyof typeof topicsByQuery;
+
+export type QueryPath = Extract<Path<'get'>, QueryName>;
+
+export function dependsOnTopics({queryKey}: Query, changedTopics: ReadonlySet<Topic>): boolean {
+  const topics: Topic[] = topicsByQuery[queryKey[0]];
+  return topics.some(topic => changedTopics.has(topic));
+}
