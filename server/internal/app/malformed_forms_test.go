@@ -24,7 +24,7 @@ func listValidForms(f testserver.EventFixture) map[string]map[string]string {
 	notesPath := "/p/" + f.PaySpray(nil).PaymentID.String() + "/notes"
 
 	return map[string]map[string]string{
-		sprayPath:              {"amount": "", "preset": "1000", "displayName": "Tola", "anonymous": "", "message": "Congratulations"},
+		sprayPath:              {"amount": "1000", "preset": "", "displayName": "Tola", "anonymous": "", "message": "Congratulations"},
 		fundPath:               {"amount": "", "preset": "5000", "displayName": "Tola", "message": "Congratulations"},
 		itemPath:               {"quantity": "1", "displayName": "Tola", "message": "Congratulations", "payerEmail": "tola@example.com"},
 		ticketPath:             {"buyerName": "Tola", "buyerPhone": "08035550199", "payerEmail": "tola@example.com", "attendeeNames.1": "Bísí"},
