@@ -14,7 +14,8 @@ type Operation<M extends Method, P extends Path<M>> = paths[P][M];
 
 type PathOption<O> = O extends {parameters: {path: infer Values}} ? {path: Values} : {path?: never};
 
-type QueryOption<O> = O extends {parameters: {query?: infer Values}} ? {query?: Values} : never;
+/** Not distributed over `O`: a third union in RequestInput would exceed the compiler's size limit. */
+type QueryOption<O> = {query?: O extends {parameters: {query?: infer Values}} ? Values : never};
 
 type BodyOption<O> = O extends {requestBody: {content: infer Content}}
   ? {body: Content extends {'application/json': infer Body} ? Body : FormData}
