@@ -25,6 +25,7 @@ export function buildWallet(overrides = {}) {
     maxPayoutKobo: 10_000_000_00,
     canClose: false,
     isClosed: false,
+    isFrozen: false,
     bankAccount,
     ...overrides,
   };

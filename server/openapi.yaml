@@ -3256,6 +3256,7 @@ components:
         - maxPayoutKobo
         - canClose
         - isClosed
+        - isFrozen
       properties:
         eventId: {type: string, format: uuid}
         availableKobo: {type: integer, format: int64, description: A refund or dispute can make it negative.}
@@ -3276,6 +3277,7 @@ components:
         maxPayoutKobo: {type: integer, format: int64}
         canClose: {type: boolean, description: 'The event is over, money is available, and nothing is pending or owed.'}
         isClosed: {type: boolean}
+        isFrozen: {type: boolean, description: 'An operator has blocked payouts, which are refused with 409 `wallet_frozen`.'}
         expectedSettlementAt:
           type: string
           format: date-time

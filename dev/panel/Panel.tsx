@@ -6,6 +6,7 @@ const pollIntervalMs = 1000;
 
 interface PanelData {
   logins: {role: string; name: string; phone: string; code: string}[];
+  operator: {email: string; code: string};
   passes: {label: string; code: string}[];
   links: {label: string; url: string}[];
 }
@@ -49,6 +50,11 @@ export function Panel() {
             <code className="code">{login.code}</code>
           </div>
         ))}
+        <div className="login operator">
+          <span>Operator</span>
+          <code>{data.operator.email}</code>
+          <code className="code">{data.operator.code}</code>
+        </div>
       </section>
       <section>
         <h2>Open in a new tab</h2>

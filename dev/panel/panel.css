@@ -89,3 +89,7 @@ button {
   padding: 5px 0;
   border-top: 1px solid #efe8de;
 }
+
+.login.operator {
+  grid-template-columns: 1fr 190px 60px;
+}

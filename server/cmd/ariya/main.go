@@ -24,8 +24,8 @@ var commands = []command{
 	{"migrate", "Apply pending database migrations", runMigrate},
 	{"reconcile", "Check the ledger and list what needs an operator", runReconcile},
 	{"reports", "List the events that users have reported", runReports},
-	{"dismiss", "Close the reports of EVENT_ID without action", runDismiss},
-	{"take-down", "Cancel EVENT_ID, refund its tickets and remove its content", runTakeDown},
+	{"dismiss", "Close the reports of EVENT_ID without action, with an optional REASON", runDismiss},
+	{"take-down", "Cancel EVENT_ID, refund its tickets, remove its content and freeze its wallet, with an optional REASON", runTakeDown},
 }
 
 func main() {

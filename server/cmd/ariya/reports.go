@@ -7,6 +7,8 @@ import (
 
 	"github.com/google/uuid"
 
+	"ariya/internal/core/audit"
+	"ariya/internal/management/operator"
 	"ariya/internal/management/safety"
 	"ariya/internal/platform/clock"
 )
@@ -18,7 +20,7 @@ func runReports(ctx context.Context, _ []string) (err error) {
 	}
 	defer func() { err = errors.Join(err, application.Close()) }()
 
-	reports, err := application.Safety.ListOpenReports(ctx)
+	reports, err := safety.ListOpenReports(application.DB.WithContext(ctx))
 	if err != nil {
 		return err
 	}
@@ -30,24 +32,28 @@ func runReports(ctx context.Context, _ []string) (err error) {
 }
 
 func runDismiss(ctx context.Context, arguments []string) error {
-	return runEventAction(ctx, arguments, (*safety.Service).ResolveReports)
+	return runEventAction(ctx, arguments, audit.ActionDismissReports)
 }
 
 func runTakeDown(ctx context.Context, arguments []string) error {
-	return runEventAction(ctx, arguments, (*safety.Service).TakeDownEvent)
+	return runEventAction(ctx, arguments, audit.ActionTakeDown)
 }
 
-func runEventAction(ctx context.Context, arguments []string, action func(*safety.Service, context.Context, uuid.UUID) error) error {
-	if len(arguments) != 1 {
-		return errors.New("expected one argument, the event id")
+func runEventAction(ctx context.Context, arguments []string, action audit.Action) error {
+	if len(arguments) == 0 || len(arguments) > 2 {
+		return errors.New(`expected the arguments EVENT_ID ["REASON"]`)
 	}
 	eventID, err := uuid.Parse(arguments[0])
 	if err != nil {
 		return fmt.Errorf("parse event id %q: %w", arguments[0], err)
 	}
+	request := operator.ActionRequest{Operator: "Command line", Action: action, EventID: eventID, Reason: "No reason given"}
+	if len(arguments) == 2 {
+		request.Reason = arguments[1]
+	}
 	application, err := createApp(ctx)
 	if err != nil {
 		return err
 	}
-	return errors.Join(action(application.Safety, ctx, eventID), application.Close())
+	return errors.Join(application.Operator.PerformAction(ctx, request), application.Close())
 }

@@ -21,6 +21,7 @@ var ownerByTable = map[string]string{
 	"events":            "core/events",
 	"staff_assignments": "core/events",
 	"host_blocks":       "core/events",
+	"audit_entries":     "core/audit",
 	"images":            "core/media",
 	"messages":          "core/notify",
 
@@ -58,8 +59,11 @@ var ownerByTable = map[string]string{
 	"announcements":      "outreach/announcements",
 	"invitation_batches": "outreach/invitations",
 
-	"event_reports": "management/safety",
-	"vendors":       "management/vendors",
+	"operator_sessions":  "management/operator",
+	"task_alerts":        "management/operator",
+	"ledger_differences": "management/operator",
+	"event_reports":      "management/safety",
+	"vendors":            "management/vendors",
 }
 
 // helperPackages run statements on a table that their caller names. Such a statement belongs to that caller.

@@ -74,6 +74,7 @@ func FillEmptyDatabase(db *gorm.DB, standIns *standins.StandIns, serverURL strin
 	s.seedSprays()
 	s.seedCheckIns()
 	s.seedVendors()
+	s.seedReports()
 	return nil
 }
 

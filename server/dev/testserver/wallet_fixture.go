@@ -24,8 +24,8 @@ type WalletFixture struct{ EventFixture }
 
 type Balances struct{ PendingKobo, AvailableKobo int64 }
 
-func StartWithWallet(t *testing.T) WalletFixture {
-	f := WalletFixture{StartWithEvent(t)}
+func StartWithWallet(t *testing.T, overrides ...map[string]string) WalletFixture {
+	f := WalletFixture{StartWithEvent(t, overrides...)}
 	f.Paystack.HoldTransfers("pending")
 	return f
 }

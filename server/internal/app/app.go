@@ -13,7 +13,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/core/notify"
-	"ariya/internal/management/safety"
+	"ariya/internal/management/operator"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/config"
 	"ariya/internal/platform/httpserver"
@@ -34,8 +34,8 @@ type App struct {
 	Config config.Config
 	Logger *slog.Logger
 	DB     *gorm.DB
-	// Safety serves the operator commands.
-	Safety *safety.Service
+	// Operator serves the operator commands.
+	Operator *operator.Service
 
 	resources *resources
 	server    *fiber.App
@@ -61,7 +61,7 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 	registerPages(server, cfg, resources, services)
 	server.Use(validator)
 	api.RegisterHandlers(server, api.NewStrictHandler(createAPIHandler(resources, services), nil))
-	return &App{Config: cfg, Logger: resources.logger, DB: resources.db, Safety: services.safety, resources: resources, server: server}, nil
+	return &App{Config: cfg, Logger: resources.logger, DB: resources.db, Operator: services.operator, resources: resources, server: server}, nil
 }
 
 // Serve runs the jobs and serves listener until ctx is cancelled, then shuts down gracefully.

@@ -34,4 +34,9 @@ func registerJobs(runner *jobs.Runner, s *services) {
 	runner.RegisterSweep(jobs.QueueMoney, tickets.CancellationSweepName, s.tickets.RefundCancelledEvents)
 
 	runner.RegisterSweep(jobs.QueueMoney, "stock:expire:registry_items", s.registry.ReleaseExpiredReservations)
+
+	if len(s.operator.OperatorEmails) > 0 {
+		runner.RegisterSlowSweep(jobs.QueueDefault, "operator:check-ledger", s.operator.StoreLedgerDifferences)
+		runner.RegisterSweep(jobs.QueueDefault, "operator:send-alerts", s.operator.SendAlerts)
+	}
 }

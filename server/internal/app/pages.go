@@ -7,6 +7,7 @@ import (
 	"ariya/internal/web/accountpages"
 	"ariya/internal/web/applinks"
 	"ariya/internal/web/boardpages"
+	"ariya/internal/web/console"
 	"ariya/internal/web/eventpages"
 	"ariya/internal/web/paymentpages"
 	"ariya/internal/web/registrypages"
@@ -29,4 +30,10 @@ func registerPages(router fiber.Router, cfg config.Config, r *resources, s *serv
 	registrypages.Pages{Site: guestSite, Registry: s.registry}.RegisterRoutes(router)
 	accountpages.Pages{Site: guestSite, SupportURL: cfg.SupportURL, Auth: s.auth, Accounts: s.accounts}.RegisterRoutes(router)
 	applinks.Pages{AppleTeamID: cfg.AppleTeamID, AndroidCertFingerprints: cfg.AndroidCertFingerprints}.RegisterRoutes(router)
+	if len(cfg.OperatorEmails) > 0 {
+		console.Pages{
+			Site: guestSite, DB: r.db, Clock: r.clock,
+			Auth: s.auth, Events: s.events, Payments: s.payments, Statements: s.statements, Operator: s.operator,
+		}.RegisterRoutes(router)
+	}
 }

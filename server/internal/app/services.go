@@ -24,6 +24,7 @@ import (
 	"ariya/internal/management/analytics"
 	"ariya/internal/management/cancellation"
 	"ariya/internal/management/changes"
+	"ariya/internal/management/operator"
 	"ariya/internal/management/safety"
 	"ariya/internal/management/vendors"
 	"ariya/internal/outreach/accesscards"
@@ -65,6 +66,7 @@ type services struct {
 	vendors       *vendors.Service
 	analytics     *analytics.Service
 	safety        *safety.Service
+	operator      *operator.Service
 	accounts      *accounts.Service
 	boardHub      *board.Hub
 	changesHub    *changes.Hub
@@ -142,6 +144,11 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.vendors = &vendors.Service{DB: r.db, Clock: r.clock, Events: s.events}
 	s.analytics = &analytics.Service{DB: r.db, Clock: r.clock, Events: s.events}
 	s.safety = &safety.Service{DB: r.db, Clock: r.clock, Events: s.events, Cancellation: s.cancellation}
+	s.operator = &operator.Service{
+		DB: r.db, Clock: r.clock,
+		PublicURL: cfg.PublicURL, AuthSecret: cfg.AuthSecret, OperatorEmails: cfg.OperatorEmails,
+		Auth: s.auth, Events: s.events, Notify: s.notify, Payments: s.payments, Safety: s.safety,
+	}
 	s.accounts = &accounts.Service{DB: r.db, Clock: r.clock, HelpLinks: buildHelpLinks(cfg), Auth: s.auth, Guests: s.guests}
 
 	streamDependencies := streams.Dependencies{

@@ -101,6 +101,9 @@ function findBlockReason(wallet: Schemas['Wallet'], canWithdraw: boolean, isOnli
   if (!canWithdraw) {
     return 'hostOnly';
   }
+  if (wallet.isFrozen) {
+    return 'frozen';
+  }
   if (!isOnline) {
     return 'offline';
   }

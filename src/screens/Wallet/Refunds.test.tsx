@@ -44,10 +44,17 @@ test.each([
   [{availableKobo: -900_00}, 'Your available balance is below zero'],
   [{failedRefundKobo: 5_000_00}, '₦5,000 in refunds didn’t go through'],
   [{openDisputeKobo: 5_000_00}, '₦5,000 is disputed'],
+  [{isFrozen: true}, 'Ariya has paused withdrawals'],
 ])('a wallet with %j says %s', async (overrides, expected) => {
   await renderWallet(overrides);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('a frozen wallet disables Withdraw', async () => {
+  await renderWallet({isFrozen: true});
+
+  expect(await screen.findByRole('button', {name: 'Withdraw'})).toBeDisabled();
 });
 
 describe('a shortfall', () => {

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Snowflake from 'lucide-react-native/icons/snowflake';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
 import {TextButton} from '../../components/buttons/TextButton';
@@ -15,6 +16,14 @@ export function WalletNotices({wallet}: {wallet: Schemas['Wallet']}) {
   const {eventId, availableKobo, pendingKobo} = wallet;
   return (
     <>
+      {wallet.isFrozen && (
+        <Notice
+          tone="warning"
+          icon={Snowflake}
+          title={t('wallet.frozenTitle')}
+          message={t('wallet.frozenMessage')}
+        />
+      )}
       <ShortfallCard wallet={wallet} />
       {wallet.failedRefundKobo > 0 && (
         <RefundNotice eventId={eventId} status="failed" kobo={wallet.failedRefundKobo} />

@@ -89,6 +89,7 @@ func createApp(ctx context.Context, standIns *standins.StandIns) (*app.App, erro
 
 	environment := standIns.BuildEnvironment(addresses.BuildDatabaseURL(databaseName), addresses.RedisURL, databaseName)
 	environment["SWEEP_INTERVAL"] = "2s"
+	environment["OPERATOR_EMAILS"] = seed.OperatorEmail
 	cfg, err := config.Parse(environment)
 	if err != nil {
 		return nil, err

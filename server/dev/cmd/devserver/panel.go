@@ -35,14 +35,20 @@ type panelHandler struct {
 }
 
 type panelData struct {
-	Logins []panelLogin `json:"logins"`
-	Passes []panelPass  `json:"passes"`
-	Links  []panelLink  `json:"links"`
+	Logins   []panelLogin  `json:"logins"`
+	Operator panelOperator `json:"operator"`
+	Passes   []panelPass   `json:"passes"`
+	Links    []panelLink   `json:"links"`
 }
 
 type panelLogin struct {
 	seed.Login
 	Code string `json:"code"`
+}
+
+type panelOperator struct {
+	Email string `json:"email"`
+	Code  string `json:"code"`
 }
 
 type panelPass struct {
@@ -84,11 +90,13 @@ func (h panelHandler) loadData(db *gorm.DB) (panelData, error) {
 		Logins: database.MapRows(seed.Logins, func(login seed.Login) panelLogin {
 			return panelLogin{Login: login, Code: h.outbox.FindCode(login.Phone)}
 		}),
-		Passes: passes,
+		Operator: panelOperator{Email: seed.OperatorEmail, Code: h.outbox.FindCode(seed.OperatorEmail)},
+		Passes:   passes,
 		Links: []panelLink{
 			{"Big screen", h.publicURL + "/b/" + sprayConfig.BigScreenToken},
 			{"Spray page", h.publicURL + "/s/" + sprayConfig.PublicSlug},
 			{"A guest’s invitation", h.publicURL + "/i/" + invitedGuest.InviteToken},
+			{"Operator console", h.publicURL + "/operator"},
 		},
 	}, err
 }

@@ -36,7 +36,7 @@ func (s *Service) buildApprovalMessage(event events.Event, guest Guest) notify.M
 		layout.PassCode = BuildPassCode(event.Secret, guest.ID)
 	}
 	subject := "You’re approved for " + event.Title
-	return notify.Message{Kind: "approval", Subject: subject, Body: subject + ". " + layout.Text + " " + layout.ButtonURL, Layout: layout}
+	return notify.Message{Kind: "approval", EventID: &event.ID, Subject: subject, Body: subject + ". " + layout.Text + " " + layout.ButtonURL, Layout: layout}
 }
 
 func (s *Service) queuePush(tx *gorm.DB, guest Guest, message notify.Message) error {
@@ -48,6 +48,7 @@ func (s *Service) queuePush(tx *gorm.DB, guest Guest, message notify.Message) er
 		return nil
 	}
 	return s.Notify.QueueMessages(tx, notify.Message{
-		Channel: notify.ChannelPush, Recipient: *user.PushToken, Kind: message.Kind, Subject: message.Subject, Body: message.Layout.Text,
+		Channel: notify.ChannelPush, Recipient: *user.PushToken, Kind: message.Kind, EventID: message.EventID,
+		Subject: message.Subject, Body: message.Layout.Text,
 	})
 }

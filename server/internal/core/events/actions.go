@@ -58,6 +58,9 @@ var phasesByAction = map[api.EventAction][]phase{
 	api.EventActionRecordScans:  {draft, published, live, overtime, ended, closed, expired},
 }
 
+// actionsEndedByTakeDown would let a host go on reaching the guests of an event that is over.
+var actionsEndedByTakeDown = []api.EventAction{api.EventActionAnnounce, api.EventActionGive}
+
 var sortedActions = slices.Sorted(maps.Keys(phasesByAction))
 
 var restrictionsByPhase = map[phase]api.Restriction{
@@ -74,6 +77,9 @@ var restrictionsByPhase = map[phase]api.Restriction{
 
 // Allows reports whether the event permits action at the time of its last AdvanceStatus.
 func (e Event) Allows(action api.EventAction) bool {
+	if e.IsTakenDown && slices.Contains(actionsEndedByTakeDown, action) {
+		return false
+	}
 	return slices.Contains(phasesByAction[action], e.getPhase())
 }
 

@@ -38,6 +38,10 @@ type Event struct {
 	IsCancelledDraft bool
 	// IsWalletClosed ends the gifting of an event that is over.
 	IsWalletClosed bool
+	// IsWalletFrozen is set by an operator, and blocks the event's payouts.
+	IsWalletFrozen bool
+	// IsTakenDown marks an event that an operator has removed. It is also cancelled or ended.
+	IsTakenDown bool
 	// Secret is the 32-byte HMAC key of the event's pass codes.
 	Secret []byte
 	// Revision increases with each edit and each change of status by a host.

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/audit"
 	"ariya/internal/core/auth"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/contact"
@@ -106,13 +107,16 @@ func (s *Service) insertAssignment(tx *gorm.DB, assignment StaffAssignment, dest
 	if err := tx.Create(&assignment).Error; err != nil {
 		return StaffAssignment{}, err
 	}
+	if err := s.recordStaffAction(tx, audit.ActionAddStaff, assignment); err != nil {
+		return StaffAssignment{}, err
+	}
 	assignment.IsInvitationDeferred, err = s.notifyNewStaff(tx, event, assignment, user.PushToken)
 	return assignment, err
 }
 
 // UpdateStaff changes the fields that changes sets.
 func (s *Service) UpdateStaff(ctx context.Context, eventID, staffID uuid.UUID, changes api.StaffChanges) (StaffAssignment, error) {
-	return s.modifyAssignment(ctx, eventID, staffID, func(assignment *StaffAssignment) {
+	return s.modifyAssignment(ctx, eventID, staffID, audit.ActionChangeStaff, func(assignment *StaffAssignment) {
 		couldScan := assignment.canScan()
 		assignment.Role = optional.GetOr(changes.Role, assignment.Role)
 		if couldScan && !assignment.canScan() {
@@ -124,7 +128,7 @@ func (s *Service) UpdateStaff(ctx context.Context, eventID, staffID uuid.UUID, c
 
 // RemoveStaff ends an assignment. Its holder loses the role with their next request.
 func (s *Service) RemoveStaff(ctx context.Context, eventID, staffID uuid.UUID) error {
-	_, err := s.modifyAssignment(ctx, eventID, staffID, func(assignment *StaffAssignment) {
+	_, err := s.modifyAssignment(ctx, eventID, staffID, audit.ActionRemoveStaff, func(assignment *StaffAssignment) {
 		assignment.RemovedAt = new(s.Clock.Now())
 		if assignment.canScan() {
 			assignment.ScanningEndedAt = assignment.RemovedAt
@@ -134,7 +138,9 @@ func (s *Service) RemoveStaff(ctx context.Context, eventID, staffID uuid.UUID) e
 }
 
 // modifyAssignment reads and writes an assignment under the event's lock, so that it undoes no concurrent change.
-func (s *Service) modifyAssignment(ctx context.Context, eventID, staffID uuid.UUID, modify func(*StaffAssignment)) (StaffAssignment, error) {
+func (s *Service) modifyAssignment(
+	ctx context.Context, eventID, staffID uuid.UUID, action audit.Action, modify func(*StaffAssignment),
+) (StaffAssignment, error) {
 	var assignment StaffAssignment
 	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
 		if _, err := s.LockEvent(tx, eventID); err != nil {
@@ -144,9 +150,18 @@ func (s *Service) modifyAssignment(ctx context.Context, eventID, staffID uuid.UU
 			return err
 		}
 		modify(&assignment)
+		if err := s.recordStaffAction(tx, action, assignment); err != nil {
+			return err
+		}
 		return tx.Select("role", "responsibility", "scanning_ended_at", "removed_at").Updates(&assignment).Error
 	})
 	return assignment, err
+}
+
+func (s *Service) recordStaffAction(tx *gorm.DB, action audit.Action, assignment StaffAssignment) error {
+	return audit.Record(tx, audit.Entry{
+		EventID: assignment.EventID, Action: action, ReferenceID: &assignment.ID, Detail: "Role: " + staffRoleLabels[assignment.Role], CreatedAt: s.Clock.Now(),
+	})
 }
 
 // RecordStaffVisit sets HasOpenedEvent on the caller's assignments, if the caller is staff.

@@ -54,7 +54,7 @@ func (s *Service) NotifyMembersOfCancellation(tx *gorm.DB, event Event, cancelle
 
 // notifyMember queues message as a push and as an SMS or email. isDeferred reports an SMS past a daily limit.
 func (s *Service) notifyMember(tx *gorm.DB, event Event, member memberContacts, message notify.Message) (isDeferred bool, err error) {
-	message.Layout = notify.EmailLayout{HeaderColor: string(event.ThemeColor)}
+	message.EventID, message.Layout = &event.ID, notify.EmailLayout{HeaderColor: string(event.ThemeColor)}
 	var messages []notify.Message
 	if member.PushToken != nil {
 		message.Channel, message.Recipient = notify.ChannelPush, *member.PushToken

@@ -2,11 +2,13 @@ package events
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/audit"
 	"ariya/internal/platform/apperror"
 )
 
@@ -30,6 +32,10 @@ func (s *Service) ChangeStatus(tx *gorm.DB, eventID uuid.UUID, target api.EventS
 	now := s.Clock.Now()
 	if target == api.EventStatusPublished && !event.EndAt.After(now) {
 		return Event{}, apperror.Conflict(string(api.RestrictionCodeEndTimePassed), describePastEnd(event))
+	}
+	entry := audit.Entry{EventID: eventID, Action: audit.ActionChangeStatus, Detail: fmt.Sprintf("From %s to %s", event.Status, target), CreatedAt: now}
+	if err := audit.Record(tx, entry); err != nil {
+		return Event{}, err
 	}
 	event.IsCancelledDraft = target == api.EventStatusCancelled && !event.WasPublished()
 	event.Status = target

@@ -22,6 +22,11 @@ func TransferImages(tx *gorm.DB, uses []ImageUse) error {
 	return nil
 }
 
+// DeleteImages deletes images, so their URLs stop working. The foreign keys clear every reference to them.
+func DeleteImages(tx *gorm.DB, imageIDs []uuid.UUID) error {
+	return tx.Where("id IN ?", imageIDs).Delete(&Image{}).Error
+}
+
 // ErasePersonalData deletes the images that the subject owns.
 func ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error {
 	return subject.ExecuteStatements(tx, "DELETE FROM images WHERE owner_id = @user")

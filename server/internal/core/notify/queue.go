@@ -40,6 +40,11 @@ func (s *Service) QueueMessages(tx *gorm.DB, messages ...Message) error {
 	return tx.Create(&messages).Error
 }
 
+// DeleteEventMessages deletes the queued messages that quote the content of eventID.
+func DeleteEventMessages(tx *gorm.DB, eventID uuid.UUID) error {
+	return tx.Where("event_id = ?", eventID).Delete(&Message{}).Error
+}
+
 // GetSweepName returns the name of the job that CreateDeliverySweep returns for c.
 func (c Channel) GetSweepName() string {
 	return "notify:deliver:" + string(c)

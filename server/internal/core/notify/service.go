@@ -34,6 +34,8 @@ type Message struct {
 	Kind string
 	// ReferenceID is the row that the message is about, for its OutcomeHandler.
 	ReferenceID *uuid.UUID
+	// EventID is the event whose content the message quotes, for DeleteEventMessages.
+	EventID *uuid.UUID
 	// Subject is the email subject or the push title.
 	Subject string
 	// Body is the plain text on every channel.

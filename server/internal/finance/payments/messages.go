@@ -57,7 +57,7 @@ func (s *Service) notifyRefundFailure(tx *gorm.DB, payment Payment, refund Refun
 		return err
 	}
 	return s.queueMessage(tx, host.Phone, host.Email, notify.Message{
-		Subject: "A refund didn’t go through",
+		EventID: &event.ID, Subject: "A refund didn’t go through",
 		Body: fmt.Sprintf("%s: The refund of %s to %s didn’t go through. Open Wallet in Ariya to send it again.",
 			event.Title, amount, cmp.Or(payment.PayerName, "an anonymous giver")),
 		Layout: notify.EmailLayout{HeaderColor: string(event.ThemeColor)},
@@ -67,7 +67,7 @@ func (s *Service) notifyRefundFailure(tx *gorm.DB, payment Payment, refund Refun
 func (s *Service) notifyPayer(tx *gorm.DB, event events.Event, payment Payment, subject, notice string) error {
 	receiptURL := s.BuildReceiptURL(payment.ID)
 	return s.queueMessage(tx, payment.PayerPhone, payment.PayerEmail, notify.Message{
-		Subject: subject, Body: notice + " " + receiptURL,
+		EventID: &event.ID, Subject: subject, Body: notice + " " + receiptURL,
 		Layout: notify.EmailLayout{HeaderColor: string(event.ThemeColor), Text: notice, ButtonLabel: "View your payment", ButtonURL: receiptURL},
 	})
 }

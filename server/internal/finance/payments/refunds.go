@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/audit"
 	"ariya/internal/finance/wallet"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
@@ -117,10 +118,16 @@ func (s *Service) RetryRefundOnce(ctx context.Context, eventID, refundID, idempo
 		if err != nil {
 			return err
 		}
-		if !isReplay {
-			_, err = s.RetryRefund(tx, eventID, refundID)
+		if isReplay {
+			return nil
 		}
-		return err
+		refund, err := s.RetryRefund(tx, eventID, refundID)
+		if err != nil {
+			return err
+		}
+		return audit.Record(tx, audit.Entry{
+			EventID: eventID, Action: audit.ActionRetryRefund, ReferenceID: &refundID, AmountKobo: refund.AmountKobo, CreatedAt: s.Clock.Now(),
+		})
 	})
 }
 

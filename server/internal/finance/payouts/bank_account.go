@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"ariya/internal/api"
+	"ariya/internal/core/audit"
 	"ariya/internal/core/events"
 	"ariya/internal/finance/paystack"
 	"ariya/internal/platform/apperror"
@@ -86,8 +87,22 @@ func (s *Service) SetBankAccount(ctx context.Context, event events.Event, input 
 		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&account).Error; err != nil {
 			return err
 		}
+		err = audit.Record(tx, audit.Entry{
+			EventID: event.ID, Action: audit.ActionSetBankAccount, Detail: describeAccountChange(current, recipient), CreatedAt: s.Clock.Now(),
+		})
+		if err != nil {
+			return err
+		}
 		return s.notifyBankAccountChanged(tx, account)
 	})
+}
+
+func describeAccountChange(previous *Recipient, next Recipient) string {
+	description := next.describeAccount() + " (" + next.AccountName + ")"
+	if previous == nil {
+		return description
+	}
+	return "From " + previous.describeAccount() + " to " + description
 }
 
 // FindRecipient returns nil when the event has no bank account.

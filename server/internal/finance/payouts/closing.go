@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/audit"
 	"ariya/internal/core/events"
 	"ariya/internal/finance/payments"
 	"ariya/internal/finance/wallet"
@@ -25,6 +26,9 @@ func (s *Service) CloseWallet(ctx context.Context, event events.Event, idempoten
 		if err := events.MarkWalletClosed(tx, event.ID); err != nil {
 			return 0, err
 		}
+		if err := audit.Record(tx, audit.Entry{EventID: event.ID, Action: audit.ActionCloseWallet, CreatedAt: s.Clock.Now()}); err != nil {
+			return 0, err
+		}
 		if err := wallet.Lock(tx, event.ID); err != nil {
 			return 0, err
 		}
@@ -39,6 +43,8 @@ func (s *Service) CloseWallet(ctx context.Context, event events.Event, idempoten
 // CheckClosable returns a conflict with the reason unless the wallet of event, whose ledger sums to totals, can be closed.
 func CheckClosable(db *gorm.DB, event events.Event, totals wallet.Totals) error {
 	switch {
+	case event.IsWalletFrozen:
+		return errWalletFrozen
 	case !event.Allows(api.EventActionCloseWallet):
 		return apperror.Conflict("event_not_over", "You can close this wallet once the event has ended or is cancelled.")
 	case totals.PendingKobo != 0:

@@ -70,7 +70,7 @@ func (s *Service) notifyUser(tx *gorm.DB, userID uuid.UUID, message notify.Messa
 }
 
 func addEventHeading(event events.Event, message notify.Message) notify.Message {
-	message.Body = event.Title + ": " + message.Body
+	message.EventID, message.Body = &event.ID, event.Title+": "+message.Body
 	message.Layout = notify.EmailLayout{HeaderColor: string(event.ThemeColor)}
 	return message
 }

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/audit"
 	"ariya/internal/core/events"
 	"ariya/internal/finance/payments"
 	"ariya/internal/finance/wallet"
@@ -50,7 +51,7 @@ func (s *Service) requestPayoutOnce(
 		if err != nil {
 			return err
 		}
-		if err := checkWithdrawable(tx, event, amountKobo); err != nil {
+		if err := s.checkWithdrawable(tx, event, amountKobo); err != nil {
 			return err
 		}
 		payout, err = s.createPayout(tx, payoutID, event.ID, amountKobo)
@@ -60,7 +61,10 @@ func (s *Service) requestPayoutOnce(
 }
 
 // checkWithdrawable returns an error unless the host can withdraw amountKobo. The caller holds wallet.Lock.
-func checkWithdrawable(tx *gorm.DB, event events.Event, amountKobo int64) error {
+func (s *Service) checkWithdrawable(tx *gorm.DB, event events.Event, amountKobo int64) error {
+	if err := s.checkNotFrozen(tx, event.ID); err != nil {
+		return err
+	}
 	if err := checkNoNegativeWallet(tx, event.HostID); err != nil {
 		return err
 	}
@@ -125,6 +129,13 @@ func (s *Service) createPayout(tx *gorm.DB, payoutID, eventID uuid.UUID, amountK
 	}
 	database.RunAfterCommit(tx, func() { s.Jobs.EnqueueTask(CheckTaskName, payoutID) })
 	if err := s.Wallet.DebitWithdrawal(tx, payout.toWithdrawal()); err != nil {
+		return Payout{}, err
+	}
+	err = audit.Record(tx, audit.Entry{
+		EventID: eventID, Action: audit.ActionWithdraw, ReferenceID: &payoutID, AmountKobo: amountKobo,
+		Detail: "To " + payout.describeAccount(), CreatedAt: now,
+	})
+	if err != nil {
 		return Payout{}, err
 	}
 	return payout, s.notifyPayoutRequested(tx, payout)

@@ -25,7 +25,7 @@ const (
 // CheckDuePayouts runs CheckPayout for the payouts that are due.
 func (s *Service) CheckDuePayouts(ctx context.Context) error {
 	var payoutIDs []uuid.UUID
-	err := s.DB.WithContext(ctx).Model(&Payout{}).Where("check_due_at <= ?", s.Clock.Now()).
+	err := s.DB.WithContext(ctx).Model(&Payout{}).Where("check_due_at <= ? AND NOT "+IsHeldSQL, s.Clock.Now()).
 		Order("check_due_at").Limit(payoutsPerSweep).Pluck("id", &payoutIDs).Error
 	for _, payoutID := range payoutIDs {
 		err = errors.Join(err, s.CheckPayout(ctx, payoutID))
@@ -55,7 +55,7 @@ func (s *Service) claimPayout(ctx context.Context, payoutID uuid.UUID) (payout P
 		UPDATE payouts
 		SET attempt_count = attempt_count + 1, check_due_at = ?,
 		    status = CASE status WHEN 'requested' THEN 'processing' ELSE status END
-		WHERE id = ? AND check_due_at <= ? RETURNING *`, now.Add(payoutLeaseDuration), payoutID, now).Scan(&payout)
+		WHERE id = ? AND check_due_at <= ? AND NOT `+IsHeldSQL+` RETURNING *`, now.Add(payoutLeaseDuration), payoutID, now).Scan(&payout)
 	return payout, result.RowsAffected == 1, result.Error
 }
 
@@ -65,6 +65,9 @@ func (s *Service) syncTransfer(ctx context.Context, payout Payout) error {
 	}
 	err := s.verifyTransfer(ctx, payout)
 	if errors.Is(err, paystack.ErrTransferNotFound) && payout.Status == api.PayoutStatusProcessing {
+		if err := s.checkNotFrozen(s.DB.WithContext(ctx), payout.EventID); err != nil {
+			return err
+		}
 		return s.sendTransfer(ctx, payout)
 	}
 	return err

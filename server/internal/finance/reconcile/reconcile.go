@@ -21,6 +21,8 @@ type Finding struct {
 	// RecordID is the payment, refund, dispute or payout.
 	RecordID uuid.UUID
 	Detail   string
+	// AmountKobo is the money that an operator task concerns.
+	AmountKobo int64
 	// DeadlineAt is when an operator task can no longer be done. It is nil for most.
 	DeadlineAt *time.Time
 }
@@ -37,13 +39,18 @@ type Report struct {
 func BuildReport(ctx context.Context, db *gorm.DB, now time.Time) (Report, error) {
 	var report Report
 	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if report.Differences, err = runChecks(tx, now, ledgerChecks...); err != nil {
+		if report.Differences, err = ListDifferences(tx, now); err != nil {
 			return err
 		}
 		report.OperatorTasks, err = ListTasks(tx, now)
 		return err
 	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 	return report, err
+}
+
+// ListDifferences returns the disagreements between the ledger and the other tables. It reads the whole ledger.
+func ListDifferences(db *gorm.DB, now time.Time) ([]Finding, error) {
+	return runChecks(db, now, ledgerChecks...)
 }
 
 func runChecks(tx *gorm.DB, now time.Time, checks ...check) ([]Finding, error) {

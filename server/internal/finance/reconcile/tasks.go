@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/core/events"
+	"ariya/internal/finance/payouts"
 )
 
 // Urgency is how soon a Task needs an operator.
@@ -49,6 +50,16 @@ func ListTasks(db *gorm.DB, now time.Time) ([]Task, error) {
 	return tasks, nil
 }
 
+// ListTaskChecks returns the name of every check that yields a Task.
+func ListTaskChecks() (names []string) {
+	for _, group := range taskGroups {
+		for _, check := range group.checks {
+			names = append(names, check.name)
+		}
+	}
+	return names
+}
+
 var taskGroups = []struct {
 	urgency Urgency
 	checks  []check
@@ -57,12 +68,13 @@ var taskGroups = []struct {
 // criticalChecks also select a deadline_at that is not null.
 var criticalChecks = []check{
 	{"payout_awaiting_otp", `
-		SELECT event_id, id AS record_id, format('transfer of %s kobo has status %s', amount_kobo, provider_status) AS detail,
+		SELECT event_id, id AS record_id, amount_kobo, format('transfer of %s kobo has status %s', amount_kobo, provider_status) AS detail,
 		       created_at + interval '30 minutes' AS deadline_at
 		FROM payouts WHERE provider_status IN ('otp', 'received')`},
 
 	{"dispute_open", `
-		SELECT event_id, disputes.id AS record_id, format('%s kobo of transaction %s', disputes.amount_kobo, provider_ref) AS detail,
+		SELECT event_id, disputes.id AS record_id, disputes.amount_kobo,
+		       format('%s kobo of transaction %s', disputes.amount_kobo, provider_ref) AS detail,
 		       coalesce(deadline_at, disputes.created_at + interval '16 hours') AS deadline_at
 		FROM disputes JOIN payments ON payments.id = payment_id
 		WHERE disputes.status = 'open' AND disputes.provider_status <> 'awaiting-bank-feedback'`},
@@ -76,21 +88,22 @@ var highChecks = []check{
 	{"refund_overdue", buildRefundQuery("refunds.status = 'requested' AND failure_reason = '' AND attempt_count >= 10")},
 
 	{"payment_mismatch", `
-		SELECT event_id, id AS record_id, format('transaction %s: %s', provider_ref, mismatch) AS detail
+		SELECT event_id, id AS record_id, amount_kobo, format('transaction %s: %s', provider_ref, mismatch) AS detail
 		FROM payments WHERE mismatch <> '' AND status <> 'succeeded' ORDER BY created_at`},
 
 	{"payment_settled_without_credit", `
-		SELECT event_id, id AS record_id, format('transaction %s of %s kobo is %s', provider_ref, amount_kobo, status) AS detail
+		SELECT event_id, id AS record_id, amount_kobo, format('transaction %s of %s kobo is %s', provider_ref, amount_kobo, status) AS detail
 		FROM settled_transactions JOIN payments USING (provider_ref)
 		WHERE mismatch = '' AND status <> 'succeeded' ORDER BY created_at`},
 
 	{"payout_overdue", `
-		SELECT event_id, id AS record_id, format('transfer of %s kobo is unresolved after %s checks', amount_kobo, attempt_count) AS detail
-		FROM payouts WHERE status IN ('requested', 'processing') AND created_at + interval '1 day' < @now ORDER BY created_at`},
+		SELECT event_id, id AS record_id, amount_kobo, format('transfer of %s kobo is unresolved after %s checks', amount_kobo, attempt_count) AS detail
+		FROM payouts WHERE status IN ('requested', 'processing') AND created_at + interval '1 day' < @now
+		  AND NOT ` + payouts.IsHeldSQL + ` ORDER BY created_at`},
 
 	// One task for each event, because a lost settlement can hold thousands of payments.
 	{"settlement_overdue", `
-		SELECT event_id, event_id AS record_id,
+		SELECT event_id, event_id AS record_id, sum(pending_kobo) AS amount_kobo,
 		       format('%s payments with %s kobo are pending for over 5 days; the oldest is transaction %s',
 		              count(*), sum(pending_kobo), (array_agg(provider_ref ORDER BY credited_at))[1]) AS detail
 		FROM (
@@ -110,22 +123,28 @@ var normalChecks = []check{
 	{"wallet_negative", buildWalletQuery("true", "< 0")},
 	{"closed_wallet_not_empty", buildWalletQuery("is_wallet_closed", "> 0")},
 
+	{"payout_held", `
+		SELECT event_id, id AS record_id, amount_kobo, format('transfer of %s kobo is unsent while the wallet is frozen', amount_kobo) AS detail
+		FROM payouts WHERE ` + payouts.IsHeldSQL + ` ORDER BY created_at`},
+
 	{"dispute_awaiting_bank", `
-		SELECT event_id, disputes.id AS record_id, format('%s kobo of transaction %s', disputes.amount_kobo, provider_ref) AS detail
+		SELECT event_id, disputes.id AS record_id, disputes.amount_kobo,
+		       format('%s kobo of transaction %s', disputes.amount_kobo, provider_ref) AS detail
 		FROM disputes JOIN payments ON payments.id = payment_id
 		WHERE disputes.status = 'open' AND disputes.provider_status = 'awaiting-bank-feedback' ORDER BY disputes.created_at`},
 }
 
 func buildRefundQuery(condition string) string {
 	return `
-		SELECT refunds.event_id, refunds.id AS record_id,
+		SELECT refunds.event_id, refunds.id AS record_id, refunds.amount_kobo,
 		       concat_ws(': ', format('%s kobo of transaction %s', refunds.amount_kobo, provider_ref), nullif(failure_reason, '')) AS detail
 		FROM refunds JOIN payments ON payments.id = payment_id WHERE ` + condition + ` ORDER BY refunds.created_at, refunds.id`
 }
 
 func buildWalletQuery(eventCondition, balanceComparison string) string {
 	return `
-		SELECT event_id, event_id AS record_id, format('balance is %s kobo', sum(pending_kobo + available_kobo)) AS detail
+		SELECT event_id, event_id AS record_id, abs(sum(pending_kobo + available_kobo)) AS amount_kobo,
+		       format('balance is %s kobo', sum(pending_kobo + available_kobo)) AS detail
 		FROM ledger_entries JOIN events ON events.id = event_id WHERE ` + eventCondition + `
 		GROUP BY event_id HAVING sum(pending_kobo + available_kobo) ` + balanceComparison + ` ORDER BY event_id`
 }

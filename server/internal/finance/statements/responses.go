@@ -26,6 +26,7 @@ func toWalletResponse(event events.Event, summary Summary) api.Wallet {
 		ShortfallKobo:        summary.ShortfallKobo,
 		CanClose:             summary.CanClose,
 		IsClosed:             event.IsWalletClosed,
+		IsFrozen:             event.IsWalletFrozen,
 		MinPayoutKobo:        payouts.MinAmountKobo,
 		MaxPayoutKobo:        payouts.MaxAmountKobo,
 		ExpectedSettlementAt: summary.ExpectedSettlementAt,

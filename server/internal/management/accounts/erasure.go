@@ -4,6 +4,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/attendance/checkins"
+	"ariya/internal/core/audit"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/core/media"
@@ -33,6 +34,7 @@ func (s *Service) erasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 		announcements.ErasePersonalData,
 		vendors.ErasePersonalData,
 		checkins.ErasePersonalData,
+		audit.ErasePersonalData,
 		notify.ErasePersonalData,
 		media.ErasePersonalData,
 		auth.ErasePersonalData,

@@ -3,7 +3,11 @@ package cancellation
 import (
 	"context"
 
+	"gorm.io/gorm"
+
 	"ariya/internal/api"
+	"ariya/internal/core/events"
+	"ariya/internal/platform/database"
 )
 
 // Handler serves the operations of openapi/cancellation.yaml.
@@ -26,7 +30,11 @@ func (h Handler) CancelEvent(ctx context.Context, request api.CancelEventRequest
 	if err != nil {
 		return nil, err
 	}
-	event, err := h.Service.CancelEvent(ctx, request.ID)
+	var event events.Event
+	err = database.RunTransaction(ctx, h.Service.DB, func(tx *gorm.DB) (err error) {
+		event, err = h.Service.CancelEvent(tx, request.ID, access.User.ID)
+		return err
+	})
 	if err != nil {
 		return nil, err
 	}

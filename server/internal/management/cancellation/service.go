@@ -2,16 +2,12 @@
 package cancellation
 
 import (
-	"context"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
-	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/outreach/announcements"
-	"ariya/internal/platform/database"
 	"ariya/internal/sales/tickets"
 )
 
@@ -24,21 +20,17 @@ type Service struct {
 }
 
 // CancelEvent stops checkouts, tells the guests and staff, and starts the refunds of the tickets. Gifts stay with the host.
-func (s *Service) CancelEvent(ctx context.Context, eventID uuid.UUID) (events.Event, error) {
-	var cancelled events.Event
-	canceller, _ := auth.FindCaller(ctx) // An operator's takedown has no caller.
-	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
-		cancelled, err = s.Events.ChangeStatus(tx, eventID, api.EventStatusCancelled)
-		if err != nil {
-			return err
+// cancellerID is the user who needs no notice, or uuid.Nil for an operator.
+func (s *Service) CancelEvent(tx *gorm.DB, eventID, cancellerID uuid.UUID) (events.Event, error) {
+	cancelled, err := s.Events.ChangeStatus(tx, eventID, api.EventStatusCancelled)
+	if err != nil {
+		return events.Event{}, err
+	}
+	if cancelled.WasPublished() {
+		s.Tickets.RefundEventTickets(tx)
+		if err := s.Announcements.AnnounceCancellation(tx, cancelled); err != nil {
+			return events.Event{}, err
 		}
-		if cancelled.WasPublished() {
-			s.Tickets.RefundEventTickets(tx)
-			if err := s.Announcements.AnnounceCancellation(tx, cancelled); err != nil {
-				return err
-			}
-		}
-		return s.Events.NotifyMembersOfCancellation(tx, cancelled, canceller.ID)
-	})
-	return cancelled, err
+	}
+	return cancelled, s.Events.NotifyMembersOfCancellation(tx, cancelled, cancellerID)
 }

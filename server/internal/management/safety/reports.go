@@ -12,7 +12,6 @@ import (
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
-	"ariya/internal/gifting/registry"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/optional"
@@ -67,40 +66,13 @@ func (s *Service) getVisibleEvent(ctx context.Context, eventID uuid.UUID, invite
 }
 
 // ListOpenReports returns the reports that no operator has resolved, oldest first.
-func (s *Service) ListOpenReports(ctx context.Context) ([]EventReport, error) {
+func ListOpenReports(db *gorm.DB) ([]EventReport, error) {
 	var reports []EventReport
-	err := s.DB.WithContext(ctx).Where("resolved_at IS NULL").Order("created_at").Find(&reports).Error
+	err := db.Where("resolved_at IS NULL").Order("created_at").Find(&reports).Error
 	return reports, err
 }
 
 // ResolveReports closes the open reports of an event.
-func (s *Service) ResolveReports(ctx context.Context, eventID uuid.UUID) error {
-	db := s.DB.WithContext(ctx)
-	if _, err := s.Events.GetEvent(db, eventID); err != nil {
-		return err
-	}
-	return db.Model(&EventReport{}).Where("event_id = ? AND resolved_at IS NULL", eventID).Update("resolved_at", s.Clock.Now()).Error
-}
-
-// TakeDownEvent cancels an event that is not over, removes its content and resolves its reports.
-// It can be repeated after a failure.
-func (s *Service) TakeDownEvent(ctx context.Context, eventID uuid.UUID) error {
-	db := s.DB.WithContext(ctx)
-	event, err := s.Events.GetEvent(db, eventID)
-	if err != nil {
-		return err
-	}
-	if event.Allows(api.EventActionCancel) {
-		if _, err := s.Cancellation.CancelEvent(ctx, eventID); err != nil {
-			return err
-		}
-	}
-	if err := events.RemoveContent(db, eventID); err != nil {
-		return err
-	}
-	// An ended event would otherwise keep taking gifts for 30 days.
-	if err := registry.ArchiveAll(db, eventID, s.Clock.Now()); err != nil {
-		return err
-	}
-	return s.ResolveReports(ctx, eventID)
+func (s *Service) ResolveReports(tx *gorm.DB, eventID uuid.UUID) error {
+	return tx.Model(&EventReport{}).Where("event_id = ? AND resolved_at IS NULL", eventID).Update("resolved_at", s.Clock.Now()).Error
 }

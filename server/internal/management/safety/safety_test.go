@@ -104,3 +104,14 @@ func TestTakeDownCancelsTheEventAndRemovesItsContent(t *testing.T) {
 	assert.Equal(t, api.EventStatusCancelled, event.Status)
 	assert.Equal(t, "Removed event", event.Title)
 }
+
+func TestCommandRecordsItsReason(t *testing.T) {
+	t.Parallel()
+	deployment := testserver.StartDeployment(t)
+
+	runCommand(t, deployment, "dismiss", deployment.CreateEventFixture().Event.ID.String(), "The hall exists")
+
+	var reasons []string
+	require.NoError(t, deployment.DB.Raw("SELECT reason FROM audit_entries WHERE operator = 'Command line'").Scan(&reasons).Error)
+	assert.Equal(t, []string{"The hall exists"}, reasons)
+}

@@ -35,6 +35,7 @@ func (b *broadcast) addRecipient(guest guests.Guest, channels ...api.MessageChan
 		// Family members who share a contact get one copy.
 		if message := b.buildMessage(guest, channel); !b.recipients[message.Recipient] {
 			b.recipients[message.Recipient] = true
+			message.EventID = &b.event.ID
 			b.messages = append(b.messages, message)
 		}
 		return true
@@ -47,7 +48,7 @@ func (b *broadcast) queueMessages(tx *gorm.DB, audience []guests.Guest) error {
 	if err := b.service.Notify.QueueMessages(tx, b.messages...); err != nil {
 		return err
 	}
-	return b.service.Invitations.QueuePushes(tx, audience, notify.Message{Kind: b.kind, Subject: b.buildSubject(), Body: b.body})
+	return b.service.Invitations.QueuePushes(tx, audience, notify.Message{Kind: b.kind, EventID: &b.event.ID, Subject: b.buildSubject(), Body: b.body})
 }
 
 func (b *broadcast) buildMessage(guest guests.Guest, channel api.MessageChannel) notify.Message {

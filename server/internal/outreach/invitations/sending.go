@@ -113,7 +113,7 @@ func (s *Service) markUnreachable(list guests.LockedList, selected []guests.Gues
 func (s *Service) queueInvitations(tx *gorm.DB, event events.Event, recipients []guests.Guest, channel api.MessageChannel) error {
 	messages := database.MapRows(recipients, func(guest guests.Guest) notify.Message {
 		message := s.buildInvitationMessage(event, guest, channel)
-		message.Kind, message.ReferenceID = MessageKind, &guest.ID
+		message.Kind, message.ReferenceID, message.EventID = MessageKind, &guest.ID, &event.ID
 		return message
 	})
 	if err := s.ReserveSMS(tx, event, messages); err != nil {
@@ -123,7 +123,7 @@ func (s *Service) queueInvitations(tx *gorm.DB, event events.Event, recipients [
 		return err
 	}
 	return s.QueuePushes(tx, recipients, notify.Message{
-		Kind: invitationPushKind, Subject: "You’re invited to " + event.Title, Body: DescribeTimeAndVenue(event),
+		Kind: invitationPushKind, EventID: &event.ID, Subject: "You’re invited to " + event.Title, Body: DescribeTimeAndVenue(event),
 	})
 }
 

@@ -10,6 +10,8 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+
+	"ariya/internal/platform/contact"
 )
 
 const minAuthSecretLength = 32
@@ -46,6 +48,9 @@ type Config struct {
 	SMSDailyBudget       int      `env:"SMS_DAILY_BUDGET" envDefault:"100000"`
 	SignInSMSDailyBudget int      `env:"SIGN_IN_SMS_DAILY_BUDGET" envDefault:"20000"`
 
+	// OperatorEmails can sign in to the operator console, which is not served without any.
+	OperatorEmails []string `env:"OPERATOR_EMAILS"`
+
 	TermsURL                string   `env:"TERMS_URL"`
 	PrivacyURL              string   `env:"PRIVACY_URL"`
 	SupportURL              string   `env:"SUPPORT_URL"`
@@ -75,6 +80,11 @@ func Parse(variables map[string]string) (Config, error) {
 	sender, err := mail.ParseAddress(config.MailFrom)
 	if err != nil {
 		return Config{}, fmt.Errorf("MAIL_FROM must be an email address, not %q", config.MailFrom)
+	}
+	for index, email := range config.OperatorEmails {
+		if config.OperatorEmails[index], err = contact.NormalizeEmail("OPERATOR_EMAILS", email); err != nil {
+			return Config{}, fmt.Errorf("OPERATOR_EMAILS must be email addresses separated by commas, not %q", email)
+		}
 	}
 
 	config.PublicURL = strings.TrimSuffix(config.PublicURL, "/")

@@ -35,7 +35,9 @@ func TestEachMissingRequiredVariableIsNamed(t *testing.T) {
 
 func TestEachInvalidVariableIsNamed(t *testing.T) {
 	t.Parallel()
-	invalidValues := map[string]string{"AUTH_SECRET": "short", "PUBLIC_URL": "ariya.example", "MAIL_FROM": "Ariya", "SWEEP_INTERVAL": "0s"}
+	invalidValues := map[string]string{
+		"AUTH_SECRET": "short", "PUBLIC_URL": "ariya.example", "MAIL_FROM": "Ariya", "SWEEP_INTERVAL": "0s", "OPERATOR_EMAILS": "ada@ariya.example,",
+	}
 	for name, value := range invalidValues {
 		variables := buildRequiredVariables()
 		variables[name] = value
@@ -74,4 +76,15 @@ func TestPaystackTestKeyCanBeAllowed(t *testing.T) {
 	_, err := config.Parse(variables)
 
 	assert.NoError(t, err)
+}
+
+func TestOperatorEmailsAreNormalized(t *testing.T) {
+	t.Parallel()
+	variables := buildRequiredVariables()
+	variables["OPERATOR_EMAILS"] = "Ada@Ariya.example, sani@ariya.example"
+
+	parsed, err := config.Parse(variables)
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"ada@ariya.example", "sani@ariya.example"}, parsed.OperatorEmails)
 }

@@ -67,7 +67,7 @@ func buildPassEmail(event events.Event, order ticketOrder, pass api.TicketPass) 
 	instruction := fmt.Sprintf("This pass admits %s. Show it at the gate.", pass.HolderName)
 	return notify.Message{
 		Channel: notify.ChannelEmail, Recipient: *order.BuyerEmail, Kind: "pass",
-		Subject: "Your ticket for " + event.Title, Body: instruction + " " + pass.InviteURL,
+		EventID: &event.ID, Subject: "Your ticket for " + event.Title, Body: instruction + " " + pass.InviteURL,
 		Layout: notify.EmailLayout{
 			HeaderColor: string(event.ThemeColor), Kicker: order.TierName, Heading: event.Title,
 			Subheading: clock.FormatDateTime(event.StartAt) + " · " + event.Venue,
@@ -85,7 +85,7 @@ func (s *Service) queuePassSMS(tx *gorm.DB, event events.Event, order ticketOrde
 	if len(passes) > 1 {
 		body = fmt.Sprintf("Your %d tickets for %s: %s", len(passes), event.Title, s.buildOrderURL(order))
 	}
-	return s.Notify.QueueHostMessage(tx, event.HostID, notify.Message{Channel: channel, Recipient: recipient, Kind: "pass", Body: body})
+	return s.Notify.QueueHostMessage(tx, event.HostID, notify.Message{Channel: channel, Recipient: recipient, Kind: "pass", EventID: &event.ID, Body: body})
 }
 
 // notifyRefund bypasses the host's SMS quota, because a buyer must learn what happens to their money.
@@ -126,7 +126,7 @@ func (s *Service) buildRefundMessage(event events.Event, order ticketOrder, noti
 	orderURL := s.buildOrderURL(order)
 	return notify.Message{
 		Channel: channel, Recipient: recipient, Kind: "refund",
-		Subject: "A change to your tickets for " + event.Title, Body: notice + " " + orderURL,
+		EventID: &event.ID, Subject: "A change to your tickets for " + event.Title, Body: notice + " " + orderURL,
 		Layout: notify.EmailLayout{HeaderColor: string(event.ThemeColor), Text: notice, ButtonLabel: "View your order", ButtonURL: orderURL},
 	}, isReachable
 }

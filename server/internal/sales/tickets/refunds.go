@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/audit"
 	"ariya/internal/finance/payments"
 	"ariya/internal/finance/wallet"
 	"ariya/internal/platform/apperror"
@@ -95,6 +96,12 @@ func (s *Service) RefundTicket(ctx context.Context, eventID, ticketID, idempoten
 			return err
 		}
 		if err := ticket.checkRefundable(); err != nil {
+			return err
+		}
+		err = audit.Record(tx, audit.Entry{
+			EventID: eventID, Action: audit.ActionRefundTicket, ReferenceID: &ticketID, AmountKobo: ticket.PriceKobo, CreatedAt: s.Clock.Now(),
+		})
+		if err != nil {
 			return err
 		}
 		return s.refundTickets(tx, ticket.PaymentID, []TicketDetails{ticket})

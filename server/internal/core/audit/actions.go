@@ -1,0 +1,48 @@
+package audit
+
+// Action is the kind of an Entry. Its values are stored, so they never change.
+type Action string
+
+// The actions of hosts and co-hosts. An operator can also retry a refund.
+const (
+	ActionChangeStatus   Action = "change_status"
+	ActionAddStaff       Action = "add_staff"
+	ActionChangeStaff    Action = "change_staff"
+	ActionRemoveStaff    Action = "remove_staff"
+	ActionSetBankAccount Action = "set_bank_account"
+	ActionWithdraw       Action = "withdraw"
+	ActionCloseWallet    Action = "close_wallet"
+	ActionRefundTicket   Action = "refund_ticket"
+	ActionRetryRefund    Action = "retry_refund"
+)
+
+// The actions of operators.
+const (
+	ActionFreezeWallet   Action = "freeze_wallet"
+	ActionUnfreezeWallet Action = "unfreeze_wallet"
+	ActionPayRefund      Action = "pay_refund"
+	ActionDismissReports Action = "dismiss_reports"
+	ActionTakeDown       Action = "take_down"
+	ActionAddNote        Action = "add_note"
+)
+
+var descriptionsByAction = map[Action]string{
+	ActionChangeStatus:   "Changed the status",
+	ActionAddStaff:       "Added staff",
+	ActionChangeStaff:    "Changed staff",
+	ActionRemoveStaff:    "Removed staff",
+	ActionSetBankAccount: "Set the bank account",
+	ActionWithdraw:       "Withdrew",
+	ActionCloseWallet:    "Closed the wallet",
+	ActionRefundTicket:   "Refunded a ticket",
+	ActionRetryRefund:    "Retried a refund",
+	ActionFreezeWallet:   "Froze payouts",
+	ActionUnfreezeWallet: "Unfroze payouts",
+	ActionPayRefund:      "Paid an unfunded refund",
+	ActionDismissReports: "Dismissed the reports",
+	ActionTakeDown:       "Took the event down",
+	ActionAddNote:        "Added a note",
+}
+
+// Describe returns the action as the console shows it.
+func (a Action) Describe() string { return descriptionsByAction[a] }
