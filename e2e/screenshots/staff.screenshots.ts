@@ -37,3 +37,15 @@ test('a checker’s dashboard', async ({page}) => {
   await openDashboard(page, await createStaff(host, event, 'checker'), event);
   await captureScreen(page, 'dashboard-checker');
 });
+
+test('a removed member', async ({page}) => {
+  const {host, event} = await createHostedEvent();
+  const streamResponse = page.waitForResponse(/\/changes$/);
+  await openDashboard(page, await createStaff(host, event, 'co_host'), event);
+  await streamResponse;
+
+  const {items: staff} = await host.get(`/events/${event.id}/staff`);
+  await host.delete(`/events/${event.id}/staff/${staff[0].id}`);
+  await getText(page, 'Back to Home').waitFor();
+  await captureScreen(page, 'staff-role-ended');
+});

@@ -2,6 +2,7 @@ import {focusManager, onlineManager} from '@tanstack/react-query';
 import {useEffect, useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
 import {useApiClient, useDevice} from '../context/services';
+import type {ApiClient} from './client';
 
 const probeIntervalMs = 3000;
 
@@ -13,6 +14,11 @@ export function useIsOnline(): boolean {
 /** Whether the app is in the foreground. Polls, streams and the camera stop when it is not. */
 export function useIsAppActive(): boolean {
   return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+}
+
+/** The client reports the outcome of every request, so the probe needs no handler. */
+export function probeServer(api: ApiClient): void {
+  api.sendRequest('get', '/healthz', {}).catch(() => {});
 }
 
 /** Keeps both values current, probing the server while it is unreachable. Mount it once. */
@@ -38,11 +44,7 @@ export function useConnectivityMonitor(): void {
     if (isOnline || !isAppActive) {
       return;
     }
-    // The client reports the outcome of every request, so the probe needs no handler.
-    const timer = setInterval(
-      () => api.sendRequest('get', '/healthz', {}).catch(() => {}),
-      probeIntervalMs,
-    );
+    const timer = setInterval(() => probeServer(api), probeIntervalMs);
     return () => clearInterval(timer);
   }, [api, isOnline, isAppActive]);
 }

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useApiClient, useErrorReporter, useSession} from '../context/services';
-import {useIsAppActive, useIsOnline} from './connectivity';
+import {probeServer, useIsAppActive, useIsOnline} from './connectivity';
 import {openEventStream, type StreamListener} from './eventStream';
 
 /**
@@ -8,7 +8,7 @@ import {openEventStream, type StreamListener} from './eventStream';
  * A new `listener` object opens a new connection.
  */
 export function useEventStream(path: string | undefined, listener: StreamListener): void {
-  const {baseUrl} = useApiClient();
+  const api = useApiClient();
   const reportError = useErrorReporter();
   const sessionToken = useSession(state => state.session?.token);
   const endSession = useSession(state => state.endSession);
@@ -20,15 +20,18 @@ export function useEventStream(path: string | undefined, listener: StreamListene
     if (!path || !isAppActive || !sessionToken) {
       return;
     }
-    return openEventStream(baseUrl + path, sessionToken, {
+    return openEventStream(api.baseUrl + path, sessionToken, {
       handlers: listener.handlers,
       onError(error) {
         listener.onError(error);
         if (error.status === 401) {
           reportError(error);
           endSession();
+        } else if (error.isConnectionError && isOnline) {
+          // An idle screen sends no other request that would notice the lost route.
+          probeServer(api);
         }
       },
     });
-  }, [path, listener, isAppActive, isOnline, baseUrl, sessionToken, endSession, reportError]);
+  }, [path, listener, isAppActive, isOnline, api, sessionToken, endSession, reportError]);
 }

@@ -1,4 +1,4 @@
-import {focusManager} from '@tanstack/react-query';
+import {focusManager, onlineManager} from '@tanstack/react-query';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../../App';
 import {dropStream, refuseStream, sendStreamEvent, streamRequests} from '../../jest/boardFixtures';
@@ -168,6 +168,16 @@ describe('while staff have an event open', () => {
     await sendChange('event', 'vendors');
 
     expect(await screen.findByText('DJ Ayo')).toBeOnTheScreen();
+  });
+
+  test('a dropped stream reveals that the phone is offline', async () => {
+    await openEvent();
+    mockServer.resetHandlers();
+    mockServer.onAny().networkError();
+
+    await dropStream();
+
+    expect(onlineManager.isOnline()).toBe(false);
   });
 
   test('the screen says that the role has ended, and leads Home', async () => {
