@@ -1494,6 +1494,32 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/User'}
         default: {$ref: '#/components/responses/Error'}
+  /me/payments/search:
+    post:
+      operationId: listOwnPayments
+      summary: List the caller's payments
+      description: >-
+        The server does not know who gave an anonymous gift, so the client adds the ids that it has kept. They are secrets, which is why they are in a body, and they are not stored.
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [paymentIds]
+              properties:
+                paymentIds: {title: The payments, type: array, maxItems: 500, items: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: A page of payments, newest first. An unpaid checkout is listed for three days.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PaymentPage'}
+        default: {$ref: '#/components/responses/Error'}
   /me/verification:
     post:
       operationId: verifyFreshCode
@@ -1657,7 +1683,7 @@ paths:
       operationId: createTicketOrder
       summary: Reserve tickets for 35 minutes and start their checkout
       description: >-
-        It replaces the contact's open order for the tier. Without enough stock it returns 409 `sold_out`. A free order is complete at once, and its `checkoutUrl` shows the passes.
+        Without enough stock it returns 409 `sold_out`. A free order is complete at once, and its `checkoutUrl` shows the passes.
       security: []
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -2176,6 +2202,11 @@ components:
     EventType:
       type: string
       enum: [wedding, traditional, birthday, religious, conference, corporate, community, fundraiser, other]
+    ExpectedAmount:
+      title: The total
+      type: integer
+      format: int64
+      description: The total in kobo that the payer was shown. At another total the response is 409 `price_changed`.
     Fund:
       type: object
       required: [id, eventId, title, description, goalKobo, raisedKobo, isFeatured, isArchived]
@@ -2542,7 +2573,8 @@ components:
         eventTitle: {type: string}
         providerRef: {type: string}
         receiptUrl: {type: string, description: The permanent status page.}
-        originUrl: {type: string, description: The guest page on which a new payment can be started.}
+        checkoutUrl: {type: string, description: Present while the payment can still be made.}
+        originUrl: {type: string, description: 'The guest page on which a new payment can be started. Absent in a list, and once its link is revoked.'}
         isInProgress: {type: boolean, description: 'The payer has begun to pay, for example by bank transfer.'}
         declineReason: {type: string}
         refusalReason: {$ref: '#/components/schemas/RefusalReason'}
@@ -2551,6 +2583,12 @@ components:
         createdAt: {type: string, format: date-time}
         completedAt: {type: string, format: date-time}
     PaymentKind: {type: string, enum: [spray, contribution, registry, ticket, top_up]}
+    PaymentPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Payment'}}
+        nextCursor: {type: string, nullable: true}
     PaymentRefund:
       type: object
       required: [amountKobo, status]
@@ -2596,6 +2634,10 @@ components:
         - view_wallet
         - manage_payouts
         - view_reports
+    PreviousPaymentId:
+      type: string
+      format: uuid
+      description: The payer's earlier checkout of this product. The new one takes its reservation, unless its money is on its way.
     ProfileChanges:
       type: object
       additionalProperties: false
@@ -2700,7 +2742,8 @@ components:
         publicSlug: {type: string, maxLength: 40}
         itemId: {type: string, format: uuid}
         quantity: {title: The quantity, type: integer, minimum: 1, maximum: 10}
-        previousPaymentId: {type: string, format: uuid, description: The giver's abandoned checkout of this item. Its reservation is released first.}
+        previousPaymentId: {$ref: '#/components/schemas/PreviousPaymentId'}
+        expectedAmountKobo: {$ref: '#/components/schemas/ExpectedAmount'}
         displayName: {$ref: '#/components/schemas/GiverName'}
         anonymous: {type: boolean}
         message: {$ref: '#/components/schemas/GiverMessage'}
@@ -3030,6 +3073,7 @@ components:
         event: {$ref: '#/components/schemas/Event'}
         tiers: {type: array, items: {$ref: '#/components/schemas/TicketTier'}}
         needsApproval: {type: boolean, description: The host must approve the caller before an order.}
+        guestName: {type: string, description: The caller's name on the guest list. A ticket in that name joins their entry.}
     TicketOrder:
       type: object
       required: [event, tierName, quantity, totalKobo, passes, isBuyerUnreachable]
@@ -3051,6 +3095,8 @@ components:
         buyerPhone: {title: Phone number, type: string, maxLength: 40}
         payerEmail: {title: Email, type: string, maxLength: 254}
         inviteToken: {title: The invitation link, type: string, maxLength: 100}
+        previousPaymentId: {$ref: '#/components/schemas/PreviousPaymentId'}
+        expectedAmountKobo: {$ref: '#/components/schemas/ExpectedAmount'}
         attendeeNames:
           title: Attendee names
           description: The name on each pass. A missing or blank one is the buyer's.

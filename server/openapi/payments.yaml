@@ -14,6 +14,33 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Payment' }
         default: { $ref: '#/components/responses/Error' }
+  /me/payments/search:
+    post:
+      operationId: listOwnPayments
+      summary: List the caller's payments
+      description: >-
+        The server does not know who gave an anonymous gift, so the client adds the ids that it has kept.
+        They are secrets, which is why they are in a body, and they are not stored.
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [paymentIds]
+              properties:
+                paymentIds: { title: The payments, type: array, maxItems: 500, items: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: A page of payments, newest first. An unpaid checkout is listed for three days.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PaymentPage' }
+        default: { $ref: '#/components/responses/Error' }
   /events/{id}/owed-refunds:
     get:
       operationId: listOwedRefunds
@@ -64,6 +91,15 @@ components:
       properties:
         paymentId: { type: string, format: uuid }
         checkoutUrl: { type: string }
+    ExpectedAmount:
+      title: The total
+      type: integer
+      format: int64
+      description: The total in kobo that the payer was shown. At another total the response is 409 `price_changed`.
+    PreviousPaymentId:
+      type: string
+      format: uuid
+      description: The payer's earlier checkout of this product. The new one takes its reservation, unless its money is on its way.
     PaymentKind: { type: string, enum: [spray, contribution, registry, ticket, top_up] }
     PaymentStatus: { type: string, enum: [pending, succeeded, failed], description: A failed payment can still succeed. }
     RefusalReason:
@@ -96,6 +132,12 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/OwedRefund' } }
         nextCursor: { type: string, nullable: true }
+    PaymentPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Payment' } }
+        nextCursor: { type: string, nullable: true }
     Payment:
       type: object
       required: [id, status, amountKobo, kind, eventTitle, providerRef, receiptUrl, isInProgress, refunds, createdAt]
@@ -107,7 +149,8 @@ components:
         eventTitle: { type: string }
         providerRef: { type: string }
         receiptUrl: { type: string, description: The permanent status page. }
-        originUrl: { type: string, description: The guest page on which a new payment can be started. }
+        checkoutUrl: { type: string, description: Present while the payment can still be made. }
+        originUrl: { type: string, description: 'The guest page on which a new payment can be started. Absent in a list, and once its link is revoked.' }
         isInProgress: { type: boolean, description: 'The payer has begun to pay, for example by bank transfer.' }
         declineReason: { type: string }
         refusalReason: { $ref: '#/components/schemas/RefusalReason' }

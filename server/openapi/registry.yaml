@@ -315,7 +315,8 @@ components:
         publicSlug: { type: string, maxLength: 40 }
         itemId: { type: string, format: uuid }
         quantity: { title: The quantity, type: integer, minimum: 1, maximum: 10 }
-        previousPaymentId: { type: string, format: uuid, description: The giver's abandoned checkout of this item. Its reservation is released first. }
+        previousPaymentId: { $ref: '#/components/schemas/PreviousPaymentId' }
+        expectedAmountKobo: { $ref: '#/components/schemas/ExpectedAmount' }
         displayName: { $ref: '#/components/schemas/GiverName' }
         anonymous: { type: boolean }
         message: { $ref: '#/components/schemas/GiverMessage' }

@@ -139,7 +139,7 @@ paths:
       operationId: createTicketOrder
       summary: Reserve tickets for 35 minutes and start their checkout
       description: >-
-        It replaces the contact's open order for the tier. Without enough stock it returns 409 `sold_out`.
+        Without enough stock it returns 409 `sold_out`.
         A free order is complete at once, and its `checkoutUrl` shows the passes.
       security: []
       parameters:
@@ -274,6 +274,7 @@ components:
         event: { $ref: '#/components/schemas/Event' }
         tiers: { type: array, items: { $ref: '#/components/schemas/TicketTier' } }
         needsApproval: { type: boolean, description: The host must approve the caller before an order. }
+        guestName: { type: string, description: The caller's name on the guest list. A ticket in that name joins their entry. }
     TicketOrderInput:
       type: object
       additionalProperties: false
@@ -285,6 +286,8 @@ components:
         buyerPhone: { title: Phone number, type: string, maxLength: 40 }
         payerEmail: { title: Email, type: string, maxLength: 254 }
         inviteToken: { title: The invitation link, type: string, maxLength: 100 }
+        previousPaymentId: { $ref: '#/components/schemas/PreviousPaymentId' }
+        expectedAmountKobo: { $ref: '#/components/schemas/ExpectedAmount' }
         attendeeNames:
           title: Attendee names
           description: The name on each pass. A missing or blank one is the buyer's.

@@ -20,6 +20,12 @@ func registerHooks(r *resources, s *services) {
 	s.events.CreateHooks = []events.Hook{sprays.CreateDefaultConfig}
 	s.events.UpdateHooks = []events.Hook{s.tickets.SyncRequirement}
 	s.events.MoveHooks = []events.MoveHook{s.tickets.MoveSalesWindows}
+	s.payments.OriginCheckers = map[api.PaymentKind]payments.OriginChecker{
+		api.PaymentKindSpray:        s.sprays.CheckOrigin,
+		api.PaymentKindContribution: s.sprays.CheckOrigin,
+		api.PaymentKindRegistry:     s.sprays.CheckOrigin,
+		api.PaymentKindTicket:       s.tickets.CheckOrigin,
+	}
 	s.payments.Fulfillers = map[api.PaymentKind]payments.Fulfiller{
 		api.PaymentKindSpray:        s.gifts,
 		api.PaymentKindContribution: s.gifts,

@@ -24,10 +24,10 @@ func registerPages(router fiber.Router, cfg config.Config, r *resources, s *serv
 		Site: guestSite, Clock: r.clock, Auth: s.auth, Invitations: s.invitations, Discover: s.discover, AccessCards: s.accesscards,
 	}.RegisterRoutes(router)
 	paymentpages.Pages{Site: guestSite, Clock: r.clock, Payments: s.payments}.RegisterRoutes(router)
-	spraypages.Pages{Site: guestSite, DB: r.db, Gifts: s.gifts, Sprays: s.sprays}.RegisterRoutes(router)
+	spraypages.Pages{Site: guestSite, DB: r.db, Gifts: s.gifts, Sprays: s.sprays, Payments: s.payments}.RegisterRoutes(router)
 	boardpages.Pages{Site: guestSite, DB: r.db, Board: s.board, Sprays: s.sprays}.RegisterRoutes(router)
-	ticketpages.Pages{Site: guestSite, DB: r.db, Events: s.events, Tickets: s.tickets}.RegisterRoutes(router)
-	registrypages.Pages{Site: guestSite, Registry: s.registry}.RegisterRoutes(router)
+	ticketpages.Pages{Site: guestSite, DB: r.db, Events: s.events, Tickets: s.tickets, Auth: s.auth, Payments: s.payments}.RegisterRoutes(router)
+	registrypages.Pages{Site: guestSite, Registry: s.registry, Payments: s.payments}.RegisterRoutes(router)
 	accountpages.Pages{Site: guestSite, SupportURL: cfg.SupportURL, Auth: s.auth, Accounts: s.accounts}.RegisterRoutes(router)
 	applinks.Pages{AppleTeamID: cfg.AppleTeamID, AndroidCertFingerprints: cfg.AndroidCertFingerprints}.RegisterRoutes(router)
 	if len(cfg.OperatorEmails) > 0 {

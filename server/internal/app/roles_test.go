@@ -47,7 +47,7 @@ var eventOperations = []struct {
 // sessionOperations need a session and no role: they concern the caller or public events.
 var sessionOperations = []string{
 	"SignOut", "GetProfile", "UpdateProfile", "AddContact", "VerifyFreshCode", "DeleteAccount", "ListBlockedHosts", "UnblockHost", "UploadImage",
-	"ListEvents", "CreateEvent", "ListInvitations", "DiscoverEvents", "GetPublicEvent", "RequestAttendance", "ListBanks",
+	"ListEvents", "CreateEvent", "ListInvitations", "DiscoverEvents", "GetPublicEvent", "RequestAttendance", "ListBanks", "ListOwnPayments",
 }
 
 func findAllowedRoles(operationID string) []api.Role {

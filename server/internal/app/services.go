@@ -112,7 +112,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.tickets = &tickets.Service{
 		DB: r.db, Clock: r.clock, Jobs: r.jobs,
 		PublicURL: cfg.PublicURL,
-		Events:    s.events, Guests: s.guests, Notify: s.notify, Payments: s.payments,
+		Auth:      s.auth, Events: s.events, Guests: s.guests, Notify: s.notify, Payments: s.payments,
 		Inventory: stock.Inventory{DB: r.db, Clock: r.clock, ProductTable: tickets.TierTable},
 	}
 

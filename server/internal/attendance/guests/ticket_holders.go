@@ -4,6 +4,7 @@ import (
 	"cmp"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/platform/database"
@@ -30,11 +31,14 @@ func (l LockedList) CreateTicketHolders(holders []TicketHolder) ([]Guest, error)
 	return newGuests, l.insertGuests(newGuests)
 }
 
-// AttachTicket makes a guest without a valid ticket the holder of this one, with a party of one.
+// AttachTicket makes a guest without a valid ticket the holder of this one. An invited guest keeps the
+// party that the host invited. A guest who needed the ticket has a party of one.
 func (l LockedList) AttachTicket(guestID, ticketID uuid.UUID, tierName string) (Guest, error) {
 	_, err := l.updateGuests([]uuid.UUID{guestID}, map[string]any{
 		"ticket_id": ticketID, "ticket_tier_name": tierName, "is_refunded": false, "needs_ticket": false,
-		"rsvp": api.RsvpAccepted, "replied_at": l.now, "party_size": 1, "max_party_size": 1,
+		"rsvp": api.RsvpAccepted, "replied_at": l.now,
+		"party_size":     gorm.Expr("CASE WHEN needs_ticket THEN 1 ELSE party_size END"),
+		"max_party_size": gorm.Expr("CASE WHEN needs_ticket THEN 1 ELSE max_party_size END"),
 	}, isListedSQL)
 	if err != nil {
 		return Guest{}, err

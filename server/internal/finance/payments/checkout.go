@@ -15,6 +15,7 @@ import (
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/idempotency"
+	"ariya/internal/platform/money"
 	"ariya/internal/platform/quota"
 	"ariya/internal/platform/text"
 )
@@ -29,8 +30,12 @@ type Order struct {
 	Event events.Event
 	Kind  api.PaymentKind
 	// AmountKobo is zero for a free order, which is fulfilled at once.
-	AmountKobo     int64
-	IdempotencyKey uuid.UUID
+	AmountKobo int64
+	// ExpectedAmountKobo is the total that the payer was shown, if the client sent it.
+	ExpectedAmountKobo *int64
+	// PreviousPaymentID is verified with Paystack first, so that Prepare knows whether it is in progress.
+	PreviousPaymentID *uuid.UUID
+	IdempotencyKey    uuid.UUID
 	// RequestBody must be equal, as JSON, in every request with the same IdempotencyKey.
 	RequestBody any
 
@@ -57,6 +62,11 @@ func (o Order) buildIdempotencyRequest() idempotency.Request {
 // StartCheckout creates a payment and its Paystack checkout. A repeated key returns the same
 // checkout, or a new one when Paystack failed to create the first.
 func (s *Service) StartCheckout(ctx context.Context, order Order) (api.Checkout, error) {
+	if order.PreviousPaymentID != nil {
+		if _, err := s.pollPayment(ctx, *order.PreviousPaymentID); err != nil && !apperror.HasKind(err, apperror.KindNotFound) {
+			return api.Checkout{}, fmt.Errorf("verify the previous payment of a %s checkout: %w", order.Kind, err)
+		}
+	}
 	for {
 		payment, err := s.attemptCheckout(ctx, order)
 		if !errors.Is(err, errCheckoutNotReady) {
@@ -132,6 +142,9 @@ func (s *Service) buildCheckoutQuota(eventID uuid.UUID) quota.Quota {
 }
 
 func (s *Service) createPayment(tx *gorm.DB, paymentID uuid.UUID, order Order) (Payment, error) {
+	if order.ExpectedAmountKobo != nil && *order.ExpectedAmountKobo != order.AmountKobo {
+		return Payment{}, apperror.Conflict("price_changed", "The price has changed. Your total is now "+money.FormatNaira(order.AmountKobo)+".")
+	}
 	now := s.Clock.Now()
 	payment := Payment{
 		ID: paymentID, EventID: order.Event.ID, Kind: order.Kind, AmountKobo: order.AmountKobo,

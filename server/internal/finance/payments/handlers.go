@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"ariya/internal/api"
+	"ariya/internal/core/auth"
 	"ariya/internal/platform/database"
 )
 
@@ -15,7 +16,21 @@ func (h Handler) GetPayment(ctx context.Context, request api.GetPaymentRequestOb
 	if err != nil {
 		return nil, err
 	}
-	return api.GetPayment200JSONResponse(h.toResponse(receipt)), nil
+	response := h.toResponse(receipt)
+	originPath, err := h.Service.FindOriginPath(ctx, receipt.Payment)
+	if originPath != "" {
+		response.OriginURL = new(h.Service.PublicURL + originPath)
+	}
+	return api.GetPayment200JSONResponse(response), err
+}
+
+func (h Handler) ListOwnPayments(ctx context.Context, request api.ListOwnPaymentsRequestObject) (api.ListOwnPaymentsResponseObject, error) {
+	pageRequest := database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor}
+	page, err := h.Service.ListOwnPayments(ctx, auth.GetCaller(ctx).ID, request.Body.PaymentIds, pageRequest)
+	if err != nil {
+		return nil, err
+	}
+	return api.ListOwnPayments200JSONResponse{Items: database.MapRows(page.Rows, h.toResponse), NextCursor: page.NextCursor}, nil
 }
 
 func (h Handler) ListOwedRefunds(ctx context.Context, request api.ListOwedRefundsRequestObject) (api.ListOwedRefundsResponseObject, error) {
@@ -76,8 +91,8 @@ func (h Handler) toResponse(receipt Receipt) api.Payment {
 	if receipt.RefusalReason != "" {
 		response.RefusalReason = &receipt.RefusalReason
 	}
-	if receipt.OriginPath != "" {
-		response.OriginURL = new(h.Service.PublicURL + receipt.OriginPath)
+	if receipt.IsPayable() {
+		response.CheckoutURL = &receipt.CheckoutURL
 	}
 	if receipt.ReturnReason != "" {
 		response.ReturnReason = &receipt.ReturnReason

@@ -24,7 +24,7 @@ type Payment struct {
 	PayerEmail *string
 	PayerPhone *string
 	OriginPath string
-	// PayerUserID is the signed-in giver of a named gift.
+	// PayerUserID is the signed-in payer. It is nil for an anonymous gift.
 	PayerUserID *uuid.UUID
 
 	// CheckoutURL is empty until Paystack has created the checkout.

@@ -8,6 +8,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/core/events"
+	"ariya/internal/platform/apperror"
 )
 
 const (
@@ -21,6 +22,27 @@ type Receipt struct {
 	Payment
 	Event   events.Event
 	Refunds []Refund
+}
+
+// IsPayable reports whether the checkout can still be paid, and would be honoured.
+func (r Receipt) IsPayable() bool {
+	isCheckoutOpen := r.CheckoutURL != "" && r.ReturnReason != api.ReturnReasonChargeReversed
+	return isCheckoutOpen && r.Status != api.PaymentStatusSucceeded && r.FindRestriction(r.Event) == nil
+}
+
+// OriginChecker returns an error of apperror.KindNotFound when the OriginPath of payment no longer opens.
+type OriginChecker func(ctx context.Context, payment Payment) error
+
+// FindOriginPath returns the guest page that payment started on, or "" once its link is revoked.
+func (s *Service) FindOriginPath(ctx context.Context, payment Payment) (string, error) {
+	if payment.OriginPath == "" {
+		return "", nil
+	}
+	err := s.OriginCheckers[payment.Kind](ctx, payment)
+	if apperror.HasKind(err, apperror.KindNotFound) {
+		return "", nil
+	}
+	return payment.OriginPath, err
 }
 
 // GetReceipt returns a payment for its payer, after asking Paystack if it is unconfirmed.
@@ -46,7 +68,7 @@ func (s *Service) pollPayment(ctx context.Context, paymentID uuid.UUID) (Payment
 	if payment.Status == api.PaymentStatusSucceeded {
 		return payment, nil
 	}
-	claim := db.Model(&payment).Where("polled_at IS NULL OR polled_at <= ?", now.Add(-minPollVerifyInterval)).Update("polled_at", now)
+	claim := db.Model(&Payment{ID: paymentID}).Where("polled_at IS NULL OR polled_at <= ?", now.Add(-minPollVerifyInterval)).Update("polled_at", now)
 	if claim.Error != nil {
 		return payment, claim.Error
 	}

@@ -40,4 +40,6 @@ type Service struct {
 
 	// Fulfillers has one entry for each payment kind.
 	Fulfillers map[api.PaymentKind]Fulfiller //exhaustruct:optional
+	// OriginCheckers has an entry for each payment kind that has an OriginPath.
+	OriginCheckers map[api.PaymentKind]OriginChecker //exhaustruct:optional
 }

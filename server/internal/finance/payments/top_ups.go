@@ -41,7 +41,7 @@ func (s *Service) StartTopUp(ctx context.Context, access events.Access, idempote
 	return s.StartCheckout(ctx, Order{
 		Event: access.Event, Kind: api.PaymentKindTopUp, AmountKobo: ComputeTopUpPrice(preview.ShortfallKobo),
 		IdempotencyKey: idempotencyKey, RequestBody: access.User.ID,
-		PayerName: access.User.DisplayName, PayerEmail: access.User.Email, PayerPhone: access.User.Phone,
+		PayerName: access.User.DisplayName, PayerEmail: access.User.Email, PayerPhone: access.User.Phone, PayerUserID: &access.User.ID,
 		// A replay skips Prepare, so it returns its checkout even after that has covered the shortfall.
 		Prepare: func(*gorm.DB, Payment) error {
 			if preview.ShortfallKobo == 0 {

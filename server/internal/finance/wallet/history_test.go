@@ -31,6 +31,7 @@ type history struct {
 	testserver.WalletFixture
 	tier              api.TicketTier
 	payments          []*modelPayment
+	refusedPayments   []*modelPayment
 	returnedCheckouts []api.Checkout
 	payouts           []*api.Payout
 	webhooks          []fakepaystack.Webhook

@@ -44,6 +44,8 @@ func TestEveryKoboOfARandomHistoryEndsWithItsOwnerOrOnAnOperatorTask(t *testing.
 		t.Repeat(map[string]func(*rapid.T){
 			"gift":              h.payRandomGift,
 			"ticket order":      h.buyTickets,
+			"two checkouts":     h.payFirstOfTwoCheckouts,
+			"repeated order":    h.orderDuringTransfer,
 			"returned transfer": h.returnTransfer,
 			"settlement":        h.settlePayments,
 			"ticket refund":     h.refundTicket,
@@ -122,6 +124,11 @@ func (h *history) checkOwners(t *rapid.T) {
 			require.GreaterOrEqual(t, stored.PurchaseKobo+returnedKobo+stored.TaskKobo, payment.grossKobo, "the payer lacks money of %+v", payment)
 			require.LessOrEqual(t, stored.WalletKobo, stored.PurchaseKobo+stored.UnfundedKobo, "the host keeps money of %+v", payment)
 		}
+	}
+	for _, payment := range h.refusedPayments {
+		stored := h.readStoredAmounts(t, payment, taskRecordIDs)
+		require.Zero(t, stored.WalletKobo, "the host keeps money of %+v", payment)
+		require.GreaterOrEqual(t, h.sumReturnedByPaystack(payment)+stored.TaskKobo, payment.grossKobo, "the payer lacks money of %+v", payment)
 	}
 	for _, checkout := range h.returnedCheckouts {
 		require.NotNil(t, h.GetPayment(checkout).ReturnReason)

@@ -26,10 +26,12 @@ type Order struct {
 	PayerEmail *string
 
 	// These fields are those of payments.Order.
-	IdempotencyKey uuid.UUID
-	RequestBody    any
-	OriginPath     string
-	Prepare        func(tx *gorm.DB, payment payments.Payment) error
+	ExpectedAmountKobo *int64
+	PreviousPaymentID  *uuid.UUID
+	IdempotencyKey     uuid.UUID
+	RequestBody        any
+	OriginPath         string
+	Prepare            func(tx *gorm.DB, payment payments.Payment) error
 }
 
 // StartCheckout creates a pending gift and its checkout.
@@ -43,15 +45,17 @@ func (s *Service) StartCheckout(ctx context.Context, order Order) (api.Checkout,
 		return api.Checkout{}, err
 	}
 	return s.Payments.StartCheckout(ctx, payments.Order{
-		Event:          order.Event,
-		Kind:           api.PaymentKind(order.Kind),
-		AmountKobo:     order.AmountKobo,
-		IdempotencyKey: order.IdempotencyKey,
-		RequestBody:    order.RequestBody,
-		PayerName:      text.FromOptional(giver.DisplayName),
-		PayerUserID:    findGiverUserID(ctx, giver),
-		PayerEmail:     payerEmail,
-		OriginPath:     order.OriginPath,
+		Event:              order.Event,
+		Kind:               api.PaymentKind(order.Kind),
+		AmountKobo:         order.AmountKobo,
+		ExpectedAmountKobo: order.ExpectedAmountKobo,
+		PreviousPaymentID:  order.PreviousPaymentID,
+		IdempotencyKey:     order.IdempotencyKey,
+		RequestBody:        order.RequestBody,
+		PayerName:          text.FromOptional(giver.DisplayName),
+		PayerUserID:        findGiverUserID(ctx, giver),
+		PayerEmail:         payerEmail,
+		OriginPath:         order.OriginPath,
 		Prepare: func(tx *gorm.DB, payment payments.Payment) error {
 			if err := order.Prepare(tx, payment); err != nil {
 				return err

@@ -49,6 +49,7 @@ func (s *Service) CreatePurchase(ctx context.Context, idempotencyKey uuid.UUID, 
 		Event: event, Kind: api.GiftKindRegistry, RegistryItemID: &item.ID, AmountKobo: item.PriceKobo * int64(input.Quantity),
 		Giver:      gifts.GiverInput{DisplayName: input.DisplayName, Anonymous: input.Anonymous, Message: input.Message},
 		PayerEmail: input.PayerEmail, IdempotencyKey: idempotencyKey, RequestBody: requestBody, OriginPath: buildRegistryPath(config),
+		ExpectedAmountKobo: input.ExpectedAmountKobo, PreviousPaymentID: input.PreviousPaymentID,
 		Prepare: func(tx *gorm.DB, payment payments.Payment) error {
 			if err := s.checkOpen(event, item.ArchivedAt != nil); err != nil {
 				return err
@@ -67,10 +68,7 @@ func (s *Service) openPurchase(tx *gorm.DB, paymentID uuid.UUID, input api.Regis
 	if err != nil {
 		return err
 	}
-	if input.PreviousPaymentID != nil {
-		return s.Inventory.ReserveUnits(tx, purchase.toStockOrder(), *input.PreviousPaymentID)
-	}
-	return s.Inventory.ReserveUnits(tx, purchase.toStockOrder())
+	return s.Inventory.ReserveUnits(tx, purchase.toStockOrder(), input.PreviousPaymentID)
 }
 
 // FulfillPayment implements payments.Fulfiller.

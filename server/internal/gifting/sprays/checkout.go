@@ -2,6 +2,7 @@ package sprays
 
 import (
 	"context"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -11,6 +12,7 @@ import (
 	"ariya/internal/finance/payments"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
 )
 
 // StartSpray creates a pending spray and its checkout.
@@ -31,6 +33,13 @@ func (s *Service) StartSpray(ctx context.Context, idempotencyKey uuid.UUID, inpu
 		// A replay skips Prepare, so it returns its checkout even after the settings have changed.
 		Prepare: func(*gorm.DB, payments.Payment) error { return config.validateSpray(event, input.AmountKobo) },
 	})
+}
+
+// CheckOrigin is the payments.OriginChecker of the pages under a spray link.
+func (s *Service) CheckOrigin(ctx context.Context, payment payments.Payment) error {
+	publicSlug, _, _ := strings.Cut(strings.TrimPrefix(payment.OriginPath, "/s/"), "/")
+	_, err := database.TakeRow[SprayConfig](s.DB.WithContext(ctx).Where("public_slug = ?", publicSlug), "link")
+	return err
 }
 
 func (c SprayConfig) validateSpray(event events.Event, amountKobo int64) error {

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/guestnames"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
@@ -78,18 +79,30 @@ func (s *Service) toDiscoveredEvents(ctx context.Context, publicEvents ...events
 		return nil, err
 	}
 	var ownGuests []guests.Guest
-	// A user with several entries, as in a family, is shown one that has a pass.
-	err = guests.SelectOwnGuests(s.DB.WithContext(ctx), user).Select("DISTINCT ON (event_id) *").
+	err = guests.SelectOwnGuests(s.DB.WithContext(ctx), user).
 		Where("event_id IN ?", database.MapRows(publicEvents, func(event events.Event) uuid.UUID { return event.ID })).
-		Where("NOT is_refunded").Order("event_id, rsvp = 'accepted' DESC, created_at").Find(&ownGuests).Error
+		Where("NOT is_refunded").Order("rsvp = 'accepted' DESC, created_at").Find(&ownGuests).Error
 
 	return database.MapRows(publicEvents, func(event events.Event) api.DiscoveredEvent {
 		response := api.DiscoveredEvent{Event: s.Events.ToResponse(event, cmp.Or(roles[event.ID], api.RoleVisitor))}
-		for _, guest := range ownGuests {
-			if guest.EventID == event.ID {
-				response.Attendance = &api.Attendance{Token: guest.InviteToken, State: invitations.Invitation{Event: event, Guest: guest}.GetState()}
-			}
+		if guest, isListed := chooseOwnGuest(ownGuests, event.ID, user.DisplayName); isListed {
+			response.Attendance = &api.Attendance{Token: guest.InviteToken, State: invitations.Invitation{Event: event, Guest: guest}.GetState()}
 		}
 		return response
 	}), err
+}
+
+// chooseOwnGuest returns the event's first entry in userName, or else its first. The user's relatives,
+// and the friends for whom they bought tickets, share their contact.
+func chooseOwnGuest(ownGuests []guests.Guest, eventID uuid.UUID, userName string) (chosen guests.Guest, isListed bool) {
+	for _, guest := range ownGuests {
+		switch {
+		case guest.EventID != eventID:
+		case guestnames.IsSame(guest.Name, userName):
+			return guest, true
+		case !isListed:
+			chosen, isListed = guest, true
+		}
+	}
+	return chosen, isListed
 }

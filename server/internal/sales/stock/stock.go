@@ -6,6 +6,7 @@ package stock
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -21,12 +22,6 @@ import (
 // ReservationDuration outlasts a bank transfer, which can take 30 minutes.
 const ReservationDuration = 35 * time.Minute
 
-type stockReservation struct {
-	Order
-	ProductTable string
-	ExpiresAt    time.Time
-}
-
 // Order is the units of one product that one payment buys.
 type Order struct {
 	PaymentID uuid.UUID
@@ -41,33 +36,60 @@ type Inventory struct {
 	ProductTable string
 }
 
-// ReserveUnits reserves the units of order, or refuses with the code "sold_out". It also
-// releases the product's reservations that belong to replacedPaymentIDs.
-func (i Inventory) ReserveUnits(tx *gorm.DB, order Order, replacedPaymentIDs ...uuid.UUID) error {
-	releasedCount, err := deleteReservations(tx, order.ProductID, replacedPaymentIDs...)
+// ReserveUnits reserves the units of order, or refuses with the code "sold_out". The order takes over the
+// reservation of previousPaymentID, which only its buyer knows, unless that payment's money is on its way.
+func (i Inventory) ReserveUnits(tx *gorm.DB, order Order, previousPaymentID *uuid.UUID) error {
+	previous, isReplaceable, err := lockReplaceableReservation(tx, order.ProductID, previousPaymentID)
 	if err != nil {
 		return err
 	}
-	reservation := stockReservation{Order: order, ProductTable: i.ProductTable, ExpiresAt: i.Clock.Now().Add(ReservationDuration)}
-	if err := tx.Create(&reservation).Error; err != nil {
+	expiresAt := i.Clock.Now().Add(ReservationDuration)
+	if !isReplaceable {
+		if err := tx.Create(&stockReservation{Order: order, ProductTable: i.ProductTable, ExpiresAt: expiresAt}).Error; err != nil {
+			return err
+		}
+		return i.adjustCounts(tx, order, 0, order.Quantity)
+	}
+	// The row is updated in place, so a concurrent confirmation of a replaced payment still finds it.
+	err = tx.Model(&stockReservation{}).Where("payment_id = ?", previous.PaymentID).Updates(map[string]any{
+		"payment_id": order.PaymentID, "quantity": order.Quantity, "expires_at": expiresAt,
+		"replaced_payment_ids": gorm.Expr("array_append(replaced_payment_ids, payment_id)"),
+	}).Error
+	if err != nil {
 		return err
 	}
-	return i.adjustCounts(tx, order, 0, order.Quantity-releasedCount)
+	return i.adjustCounts(tx, order, 0, order.Quantity-previous.Quantity)
 }
 
-// SellUnits moves the units of order from reserved to sold. An order whose reservation has ended
-// takes unreserved stock, or is refused with the code "sold_out".
+// SellUnits moves the units of order from reserved to sold. An order without its reservation takes
+// unreserved stock, then the reservation of the checkout that replaced it, or is refused with the code "sold_out".
 func (i Inventory) SellUnits(tx *gorm.DB, order Order) error {
-	releasedCount, err := deleteReservations(tx, order.ProductID, order.PaymentID)
+	releasedCount, err := deleteReservation(tx, order.PaymentID)
 	if err != nil {
 		return err
 	}
-	return i.adjustCounts(tx, order, order.Quantity, -releasedCount)
+	if releasedCount > 0 {
+		return i.adjustCounts(tx, order, order.Quantity, -releasedCount)
+	}
+
+	replacement, isReplaced, err := lockReservation(tx, order.ProductID, order.PaymentID)
+	if err != nil {
+		return err
+	}
+	err = i.adjustCounts(tx, order, order.Quantity, 0)
+	if needsReplacement := isReplaced && errors.Is(err, payments.ErrSoldOut); !needsReplacement {
+		return err
+	}
+	if err := i.adjustCounts(tx, order, order.Quantity, -replacement.Quantity); err != nil {
+		return err
+	}
+	_, err = deleteReservation(tx, replacement.PaymentID)
+	return err
 }
 
 // ReleaseUnits ends the reservation of order, if it still has one.
 func (i Inventory) ReleaseUnits(tx *gorm.DB, order Order) error {
-	releasedCount, err := deleteReservations(tx, order.ProductID, order.PaymentID)
+	releasedCount, err := deleteReservation(tx, order.PaymentID)
 	if err != nil {
 		return err
 	}
@@ -89,11 +111,14 @@ func (i Inventory) ReclaimUnits(tx *gorm.DB, order Order, unitCount int) (reclai
 	return reclaimedCount, i.adjustCounts(tx, order, reclaimedCount, 0)
 }
 
-// NewSoldOutError refuses an order for more than availableCount units. It wraps payments.ErrSoldOut.
-func NewSoldOutError(availableCount int) error {
+// NewSoldOutError refuses an order for more than availableCount units of a product. It wraps payments.ErrSoldOut.
+func NewSoldOutError(counts Counts, availableCount int) error {
 	appError := apperror.Conflict("sold_out", "Sold out")
 	if availableCount > 0 {
 		appError.Message = fmt.Sprintf("Only %d left. Choose a smaller quantity.", availableCount)
+	} else if counts.Sold < counts.Quantity {
+		appError.Message = fmt.Sprintf(
+			"The last ones are in other checkouts. Any that aren’t paid for come back within %.0f minutes.", ReservationDuration.Minutes())
 	}
 	appError.Cause = payments.ErrSoldOut
 	return appError
@@ -118,18 +143,7 @@ func (i Inventory) adjustCounts(tx *gorm.DB, order Order, soldDelta, reservedDel
 	}
 	// Units released since the UPDATE must not make the message offer the quantity that was refused.
 	missingCount := max(neededCount-counts.CountAvailable(), 1)
-	return NewSoldOutError(order.Quantity - missingCount)
-}
-
-// deleteReservations returns the units that it deleted, so two racing callers release them once.
-func deleteReservations(tx *gorm.DB, productID uuid.UUID, paymentIDs ...uuid.UUID) (unitCount int, err error) {
-	if len(paymentIDs) == 0 {
-		return 0, nil
-	}
-	err = tx.Raw(`
-		WITH deleted AS (DELETE FROM stock_reservations WHERE product_id = ? AND payment_id IN ? RETURNING quantity)
-		SELECT coalesce(sum(quantity), 0) FROM deleted`, productID, paymentIDs).Scan(&unitCount).Error
-	return unitCount, err
+	return NewSoldOutError(counts, order.Quantity-missingCount)
 }
 
 // ReleaseExpiredReservations returns the units of expired reservations to sale.

@@ -16,17 +16,18 @@ import (
 type buyerAccess struct {
 	event events.Event
 	role  api.Role
-	// buyerID is the guest of the invitation link or the user of the session. It is uuid.Nil without either.
+	// buyerID identifies the invitation link, the session or the verified contact. It is uuid.Nil without any.
 	buyerID uuid.UUID
-	// approvedGuest is the buyer's entry on the guest list, if the host invited or approved them.
-	approvedGuest *guests.Guest
+	// ownGuests are the buyer's entries on the guest list that the host invited or approved.
+	ownGuests []guests.Guest
 }
 
-// withGuest sets the role that guest gives a buyer who is not staff. guest may be nil.
-func (a buyerAccess) withGuest(guest *guests.Guest) (buyerAccess, error) {
+// withGuests sets the role that entries give a buyer who is not staff.
+func (a buyerAccess) withGuests(entries ...guests.Guest) (buyerAccess, error) {
+	approvedEntries := slices.DeleteFunc(entries, func(entry guests.Guest) bool { return !entry.IsApproved() })
 	switch {
-	case guest != nil && guest.IsApproved() && a.event.WasPublished():
-		a.role, a.approvedGuest = api.RoleGuest, guest
+	case len(approvedEntries) > 0 && a.event.WasPublished():
+		a.role, a.ownGuests = api.RoleGuest, approvedEntries
 	case a.event.IsPublic():
 		a.role = api.RoleVisitor
 	default:
@@ -35,13 +36,21 @@ func (a buyerAccess) withGuest(guest *guests.Guest) (buyerAccess, error) {
 	return a, nil
 }
 
-// dependsOnGuest reports whether fulfilling the buyer's order has to read approvedGuest again.
+// dependsOnGuest reports whether the buyer's order needs the first of ownGuests to stay approved.
 func (a buyerAccess) dependsOnGuest() bool {
-	return a.approvedGuest != nil && (a.approvedGuest.NeedsTicket || a.event.RequireApproval || !a.event.IsPublic())
+	return len(a.ownGuests) > 0 && (a.ownGuests[0].NeedsTicket || a.event.RequireApproval || !a.event.IsPublic())
 }
 
 func (a buyerAccess) needsApproval() bool {
 	return a.event.RequireApproval && a.role == api.RoleVisitor
+}
+
+// findGuestName returns nil for a buyer with no entry, or with several, as in a family.
+func (a buyerAccess) findGuestName() *string {
+	if len(a.ownGuests) != 1 {
+		return nil
+	}
+	return &a.ownGuests[0].Name
 }
 
 // GetCatalog returns the tiers that the caller, or the holder of inviteToken, can choose from.
@@ -56,6 +65,7 @@ func (s *Service) GetCatalog(ctx context.Context, eventID uuid.UUID, inviteToken
 		Event:         s.Events.ToResponse(access.event, access.role),
 		Tiers:         s.toTierResponses(tiers, access.event),
 		NeedsApproval: access.needsApproval(),
+		GuestName:     access.findGuestName(),
 	}, err
 }
 
@@ -78,10 +88,7 @@ func (s *Service) authorizeBuyer(ctx context.Context, eventID uuid.UUID, inviteT
 	if err != nil {
 		return buyerAccess{}, err
 	}
-	if index := slices.IndexFunc(ownGuests, guests.Guest.IsApproved); index >= 0 {
-		return access.withGuest(&ownGuests[index])
-	}
-	return access.withGuest(nil)
+	return access.withGuests(ownGuests...)
 }
 
 func (s *Service) authorizeInvitation(ctx context.Context, eventID uuid.UUID, inviteToken string) (buyerAccess, error) {
@@ -94,5 +101,5 @@ func (s *Service) authorizeInvitation(ctx context.Context, eventID uuid.UUID, in
 	if err != nil {
 		return buyerAccess{}, err
 	}
-	return buyerAccess{event: event, buyerID: guest.ID}.withGuest(&guest)
+	return buyerAccess{event: event, buyerID: guest.ID}.withGuests(guest)
 }

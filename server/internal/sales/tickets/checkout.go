@@ -3,55 +3,119 @@ package tickets
 import (
 	"context"
 	"errors"
+	"path"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/core/auth"
 	"ariya/internal/finance/payments"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/clock"
+	"ariya/internal/platform/contact"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
 	"ariya/internal/sales/stock"
 )
 
+// orderRequest is a valid order of an identified buyer.
+type orderRequest struct {
+	input  api.TicketOrderInput
+	tier   Tier
+	access buyerAccess
+	order  ticketOrder
+	// codeError is why the buyer's code was not accepted. A replay ignores it, because the first request used the code.
+	codeError error
+}
+
 // CreateOrder reserves the tickets of input and starts their checkout. A free order is fulfilled at once.
 func (s *Service) CreateOrder(ctx context.Context, idempotencyKey uuid.UUID, input api.TicketOrderInput) (api.Checkout, error) {
-	tier, err := database.TakeRow[Tier](s.DB.WithContext(ctx).Where("id = ?", input.TierID), "ticket")
+	request, err := s.parseRequest(ctx, input)
 	if err != nil {
 		return api.Checkout{}, err
 	}
-	inviteToken := text.FromOptional(input.InviteToken)
-	access, err := s.authorizeBuyer(ctx, tier.EventID, inviteToken)
+	return s.startCheckout(ctx, idempotencyKey, request)
+}
+
+// CreateOrderByCode is CreateOrder for a visitor who proves with code that destination is theirs.
+func (s *Service) CreateOrderByCode(
+	ctx context.Context, idempotencyKey uuid.UUID, input api.TicketOrderInput, destination contact.Contact, code string,
+) (api.Checkout, error) {
+	input.BuyerPhone, input.PayerEmail = &destination.Phone, &destination.Email
+	request, err := s.parseRequest(ctx, input)
 	if err != nil {
 		return api.Checkout{}, err
+	}
+	if request.access.buyerID, err = identifyContact(s.DB.WithContext(ctx), request.tier, destination); err != nil {
+		return api.Checkout{}, err
+	}
+	request.codeError = s.Auth.ConsumeCode(ctx, destination, code)
+	return s.startCheckout(ctx, idempotencyKey, request)
+}
+
+func (s *Service) parseRequest(ctx context.Context, input api.TicketOrderInput) (orderRequest, error) {
+	tier, err := database.TakeRow[Tier](s.DB.WithContext(ctx).Where("id = ?", input.TierID), "ticket")
+	if err != nil {
+		return orderRequest{}, err
+	}
+	access, err := s.authorizeBuyer(ctx, tier.EventID, text.FromOptional(input.InviteToken))
+	if err != nil {
+		return orderRequest{}, err
 	}
 	order, err := parseOrder(tier, input)
 	if err != nil {
-		return api.Checkout{}, err
+		return orderRequest{}, err
 	}
+	order.OwnGuestIDs = database.MapRows(access.ownGuests, func(guest guests.Guest) uuid.UUID { return guest.ID })
 	if access.dependsOnGuest() {
-		order.BuyerGuestID = &access.approvedGuest.ID
+		order.BuyerGuestID = &order.OwnGuestIDs[0]
+	}
+	return orderRequest{input: input, tier: tier, access: access, order: order}, nil
+}
+
+func (s *Service) startCheckout(ctx context.Context, idempotencyKey uuid.UUID, request orderRequest) (api.Checkout, error) {
+	input, order := request.input, request.order
+	// A repeated web form names its own first checkout as the previous one, and is still the same request.
+	requestBody := input
+	requestBody.PreviousPaymentID = nil
+	var payerUserID *uuid.UUID
+	if user, isSignedIn := auth.FindCaller(ctx); isSignedIn {
+		payerUserID = &user.ID
 	}
 
 	return s.Payments.StartCheckout(ctx, payments.Order{
-		Event: access.event, Kind: api.PaymentKindTicket, AmountKobo: order.computeTotalKobo(),
-		IdempotencyKey: idempotencyKey, RequestBody: input,
-		PayerName: order.BuyerName, PayerPhone: order.BuyerPhone, PayerEmail: order.BuyerEmail,
-		OriginPath: BuildSalesPath(tier.EventID, inviteToken),
+		Event: request.access.event, Kind: api.PaymentKindTicket, AmountKobo: order.computeTotalKobo(),
+		ExpectedAmountKobo: input.ExpectedAmountKobo, PreviousPaymentID: input.PreviousPaymentID,
+		IdempotencyKey: idempotencyKey, RequestBody: requestBody,
+		PayerName: order.BuyerName, PayerPhone: order.BuyerPhone, PayerEmail: order.BuyerEmail, PayerUserID: payerUserID,
+		OriginPath: BuildSalesPath(order.EventID, text.FromOptional(input.InviteToken)),
 		Prepare: func(tx *gorm.DB, payment payments.Payment) error {
-			if err := s.checkOrderable(tier, access); err != nil {
+			if request.codeError != nil {
+				return request.codeError
+			}
+			if err := s.checkOrderable(request.tier, request.access); err != nil {
 				return err
 			}
-			if err := claimFreeTickets(tx, &order, access); err != nil {
+			if err := claimFreeTickets(tx, &order, request.access); err != nil {
 				return err
 			}
 			order.PaymentID, order.CreatedAt = payment.ID, payment.CreatedAt
-			return s.openOrder(tx, order)
+			return s.openOrder(tx, order, input.PreviousPaymentID)
 		},
 	})
+}
+
+// CheckOrigin is the payments.OriginChecker of a path from BuildSalesPath.
+func (s *Service) CheckOrigin(ctx context.Context, payment payments.Payment) error {
+	inviteToken, isInvitation := strings.CutPrefix(path.Dir(payment.OriginPath), "/i/")
+	if !isInvitation {
+		inviteToken = ""
+	}
+	_, err := s.authorizeBuyer(ctx, payment.EventID, inviteToken)
+	return err
 }
 
 // BuildSalesPath returns the web page that sells an event's tickets. inviteToken may be empty.
@@ -72,22 +136,22 @@ func (s *Service) checkOrderable(tier Tier, access buyerAccess) error {
 		return apperror.Conflict("sales_ended", restriction.Reason+".")
 	case access.needsApproval():
 		return apperror.Forbidden("The host approves guests first. Ask to attend, and get your ticket once you’re approved.")
-	case tier.PriceKobo == 0 && access.buyerID == uuid.Nil:
-		return &apperror.Error{
-			Kind: apperror.KindUnauthenticated, Code: "unauthenticated",
-			Message: "To get a free ticket, open your invitation link or sign in to the Ariya app.",
-		}
 	case status == api.TicketTierStatusSoldOut:
-		return stock.NewSoldOutError(0)
+		return stock.NewSoldOutError(tier.Counts, 0)
 	case status == api.TicketTierStatusEnded, status == api.TicketTierStatusArchived:
 		return apperror.Conflict("sales_ended", "Sales ended")
 	case status == api.TicketTierStatusScheduled:
 		return apperror.Conflict("sales_not_started", "Sales start "+clock.FormatDateTime(*tier.SalesStart)+".")
+	case tier.PriceKobo == 0 && access.buyerID == uuid.Nil:
+		return &apperror.Error{
+			Kind: apperror.KindUnauthenticated, Code: "unauthenticated",
+			Message: "To get a free ticket, confirm your phone number or email address.",
+		}
 	}
 	return nil
 }
 
-func (s *Service) openOrder(tx *gorm.DB, order ticketOrder) error {
+func (s *Service) openOrder(tx *gorm.DB, order ticketOrder, previousPaymentID *uuid.UUID) error {
 	if err := guests.CheckCapacity(tx, order.EventID, order.Quantity); err != nil {
 		return err
 	}
@@ -95,35 +159,12 @@ func (s *Service) openOrder(tx *gorm.DB, order ticketOrder) error {
 	if errors.Is(err, gorm.ErrForeignKeyViolated) { // The host has just deleted the tier.
 		return apperror.NotFound("ticket")
 	}
-	// A free order needs no reservation, because this transaction also sells its tickets.
 	if err != nil {
 		return err
 	}
+	// A free order needs no reservation, because this transaction also sells its tickets.
 	if order.PriceKobo == 0 {
 		return nil
 	}
-	replacedPaymentIDs, err := lockOpenOrders(tx, order)
-	if err != nil {
-		return err
-	}
-	return s.Inventory.ReserveUnits(tx, order.toStockOrder(), replacedPaymentIDs...)
-}
-
-// lockOpenOrders returns the payments that hold a reservation on the tier for a contact of order.
-// The caller replaces them. Refusing would lock out a buyer who abandoned a checkout, and returning
-// the earlier checkout would give its payment id to anyone who knows the contact.
-func lockOpenOrders(tx *gorm.DB, order ticketOrder) ([]uuid.UUID, error) {
-	for _, buyerContact := range []*string{order.BuyerPhone, order.BuyerEmail} {
-		if buyerContact == nil {
-			continue
-		}
-		if err := database.LockKey(tx, "ticket-orders:"+order.TierID.String()+":"+*buyerContact); err != nil {
-			return nil, err
-		}
-	}
-	var paymentIDs []uuid.UUID
-	err := tx.Model(&ticketOrder{}).Joins("JOIN stock_reservations USING (payment_id)").
-		Where("tier_id = ?", order.TierID).Where("buyer_phone = ? OR buyer_email = ?", order.BuyerPhone, order.BuyerEmail).
-		Pluck("payment_id", &paymentIDs).Error
-	return paymentIDs, err
+	return s.Inventory.ReserveUnits(tx, order.toStockOrder(), previousPaymentID)
 }

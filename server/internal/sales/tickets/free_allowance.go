@@ -8,13 +8,15 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/contact"
 	"ariya/internal/platform/database"
 	"ariya/internal/sales/stock"
 )
 
-// maxFreeTicketCount is the allowance of one user or invitation in one tier.
+// maxFreeTicketCount is the allowance of one user, contact or invitation in one tier.
 const maxFreeTicketCount = stock.MaxOrderQuantity
 
 // claimFreeTickets sets the ClaimantID of a free order, and refuses an order past that claimant's allowance.
@@ -49,4 +51,13 @@ func findClaimantID(tx *gorm.DB, buyerID uuid.UUID) (*uuid.UUID, error) {
 		SELECT claimant_id FROM guests JOIN tickets ON tickets.id = guests.ticket_id JOIN ticket_orders USING (payment_id)
 		WHERE guests.id = ?`, buyerID).Scan(&origin).Error
 	return cmp.Or(origin.ClaimantID, &buyerID), err
+}
+
+// identifyContact returns the buyer id of a verified contact: its user, or else an id that is stable within tier.
+func identifyContact(db *gorm.DB, tier Tier, destination contact.Contact) (uuid.UUID, error) {
+	user, hasAccount, err := auth.FindUserByContact(db, destination)
+	if hasAccount {
+		return user.ID, err
+	}
+	return uuid.NewSHA1(tier.ID, []byte(destination.Phone+destination.Email)), err
 }

@@ -40,44 +40,16 @@ func (s *Service) issueTickets(tx *gorm.DB, order ticketOrder) error {
 	holders := database.MapRows(order.listHolderNames(), func(name string) guests.TicketHolder {
 		return guests.TicketHolder{TicketID: uuid.New(), TierName: order.TierName, Name: name, Phone: order.BuyerPhone, Email: order.BuyerEmail}
 	})
-	holderGuests, err := s.storeHolders(tx, order, holders)
+	guestIDsByTicketID, err := s.storeHolders(tx, order, holders)
 	if err != nil {
 		return err
 	}
-	tickets := make([]Ticket, len(holderGuests))
-	for index, guest := range holderGuests {
+	tickets := make([]Ticket, len(holders))
+	for index, holder := range holders {
 		tickets[index] = Ticket{
-			ID: *guest.TicketID, EventID: order.EventID, TierID: order.TierID, PaymentID: order.PaymentID, OrderIndex: index,
-			GuestID: guest.ID, PriceKobo: order.PriceKobo, Status: api.TicketStatusValid, CreatedAt: s.Clock.Now(),
+			ID: holder.TicketID, EventID: order.EventID, TierID: order.TierID, PaymentID: order.PaymentID, OrderIndex: index,
+			GuestID: guestIDsByTicketID[holder.TicketID], PriceKobo: order.PriceKobo, Status: api.TicketStatusValid, CreatedAt: s.Clock.Now(),
 		}
 	}
 	return tx.Create(&tickets).Error
-}
-
-// storeHolders returns one guest for each holder, and refuses a buyer who has lost their approval since
-// the checkout. A buyer who is listed and needs a ticket holds the first one, if it is in their name.
-func (s *Service) storeHolders(tx *gorm.DB, order ticketOrder, holders []guests.TicketHolder) ([]guests.Guest, error) {
-	list, err := s.Guests.LockList(tx, order.EventID)
-	if err != nil {
-		return nil, err
-	}
-	if order.BuyerGuestID == nil {
-		return list.CreateTicketHolders(holders)
-	}
-	buyer, err := database.TakeRow[guests.Guest](tx.Where("id = ?", order.BuyerGuestID), "guest")
-	switch {
-	case err != nil:
-		return nil, err
-	case !buyer.IsApproved():
-		return nil, payments.ErrNotApproved
-	case !buyer.NeedsTicket || holders[0].Name != order.BuyerName:
-		return list.CreateTicketHolders(holders)
-	}
-
-	buyer, err = list.AttachTicket(buyer.ID, holders[0].TicketID, order.TierName)
-	if err != nil {
-		return nil, err
-	}
-	newGuests, err := list.CreateTicketHolders(holders[1:])
-	return append([]guests.Guest{buyer}, newGuests...), err
 }

@@ -36,7 +36,9 @@ type ticketOrder struct {
 	AttendeeNames []string `gorm:"serializer:json"`
 	// BuyerGuestID is the guest whose approval or invitation the order depends on.
 	BuyerGuestID *uuid.UUID
-	// ClaimantID is the user or guest whose allowance a free order uses.
+	// OwnGuestIDs are the buyer's entries on the guest list. Each holds the ticket that is in its name.
+	OwnGuestIDs []uuid.UUID `gorm:"serializer:json"`
+	// ClaimantID is the user, guest or verified contact whose allowance a free order uses.
 	ClaimantID *uuid.UUID
 	// IsDeliveryDue is true from the payment until the messages with the passes are queued.
 	IsDeliveryDue bool

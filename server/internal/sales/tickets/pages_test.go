@@ -16,9 +16,13 @@ func (f fixture) buildSalesPath() string {
 	return "/e/" + f.Event.ID.String() + "/tickets"
 }
 
+func (f fixture) buildFormPath() string {
+	return f.buildSalesPath() + "/" + f.tier.ID.String()
+}
+
 func (f fixture) submitOrderForm(idempotencyKey, phone string) apiclient.Response {
 	form := url.Values{"idempotencyKey": {idempotencyKey}, "buyerName": {"Emeka <Okafor>"}, "buyerPhone": {phone}}
-	return f.Public.PostForm(f.buildSalesPath()+"/"+f.tier.ID.String()+"?quantity=2", form)
+	return f.Public.PostForm(f.buildFormPath()+"?quantity=2", form)
 }
 
 func TestSalesPageShowsWhyATierIsNotOnSale(t *testing.T) {
@@ -50,7 +54,7 @@ func TestOrderFormRefusesAQuantityOutOfRange(t *testing.T) {
 	f := startWithTier(t, nil)
 
 	for _, quantity := range []string{"-1", "0", "999999999"} {
-		assert.Equal(t, http.StatusBadRequest, f.Public.Get(f.buildSalesPath()+"/"+f.tier.ID.String()+"?quantity="+quantity).Status)
+		assert.Equal(t, http.StatusBadRequest, f.Public.Get(f.buildFormPath()+"?quantity="+quantity).Status)
 	}
 }
 

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/attendance/guests"
+	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
 	"ariya/internal/finance/payments"
@@ -21,6 +22,7 @@ type Service struct {
 	Clock     clock.Clock
 	Jobs      jobs.Queue
 	PublicURL string
+	Auth      *auth.Service
 	Events    *events.Service
 	Guests    *guests.Service
 	Notify    *notify.Service

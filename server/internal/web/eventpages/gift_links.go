@@ -10,6 +10,7 @@ func (p Pages) newInvitationRedirect(suffix string) fiber.Handler {
 		if err != nil {
 			return err
 		}
+		p.Site.SuggestGiverName(c, page.Guest.Name)
 		return c.Redirect().To("/s/" + page.Details.Links.PublicSlug + suffix)
 	}
 }

@@ -2,6 +2,7 @@ package paymentpages
 
 import (
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
@@ -13,8 +14,12 @@ import (
 	"ariya/internal/web/site"
 )
 
-// paymentCheckTimeout is how long "Checking payment…" is shown.
-const paymentCheckTimeout = 2 * time.Minute
+const (
+	// paymentCheckTimeout is how long "Checking payment…" is shown.
+	paymentCheckTimeout = 2 * time.Minute
+	fastRefreshSeconds  = 2
+	slowRefreshSeconds  = 15
+)
 
 // paymentState is what the page tells the payer. Name selects the text in the template.
 type paymentState struct{ Name, Title, Icon, Tone string }
@@ -44,14 +49,27 @@ type receiptPage struct {
 	payments.Receipt
 	State     paymentState
 	KindLabel string
-	// RefreshPath is loaded after a pause by a browser without JavaScript.
-	RefreshPath string
+	// BackPath is the page that the payment started on. It is empty once that link is revoked.
+	BackPath string
+	// Refresh is nil once the payment has succeeded.
+	Refresh *refreshPlan
+	// IsOperaMini marks a browser that runs scripts, and so ignores noscript, but stops their timers.
+	IsOperaMini bool
+}
+
+// refreshPlan is how a page follows its payment. static/payment.js polls, and other browsers reload.
+type refreshPlan struct {
+	Path            string
+	IntervalSeconds int
+	// Status is the one that the page shows. The script loads Path when the payment has another.
+	Status api.PaymentStatus
+	// TimeoutMs is when the script loads Path in any case, or 0 for never.
+	TimeoutMs int64
 }
 
 // CanPay reports whether the page offers the way back to Paystack.
 func (page receiptPage) CanPay() bool {
-	isCheckoutOpen := page.CheckoutURL != "" && page.ReturnReason != api.ReturnReasonChargeReversed
-	return isCheckoutOpen && !page.IsInProgress() && page.FindRestriction(page.Event) == nil
+	return page.IsPayable() && !page.IsInProgress()
 }
 
 // showReceipt shows idleState for a pending payment of which Paystack reports no attempt.
@@ -61,26 +79,41 @@ func (p Pages) showReceipt(idleState paymentState) fiber.Handler {
 		if err != nil {
 			return err
 		}
-		return p.renderReceipt(c, receiptPage{Receipt: receipt, State: choosePaymentState(receipt, idleState)})
+		page := receiptPage{Receipt: receipt, State: choosePaymentState(receipt, idleState)}
+		if receipt.Status != api.PaymentStatusSucceeded {
+			page.Refresh = &refreshPlan{Path: c.Path(), IntervalSeconds: slowRefreshSeconds, Status: receipt.Status}
+		}
+		return p.renderReceipt(c, page)
 	}
 }
 
 // showPaymentCheck is Paystack's callback. Reaching it proves nothing, so it waits for the confirmation.
 func (p Pages) showPaymentCheck(c fiber.Ctx) error {
+	now := p.Clock.Now()
+	startedAt := time.UnixMilli(fiber.Query(c, "startedAt", now.UnixMilli()))
 	receipt, err := p.loadReceipt(c)
 	if err != nil {
 		return err
 	}
-	receiptPath, now := "/p/"+receipt.ID.String(), p.Clock.Now()
-	startedAt := time.Unix(fiber.Query(c, "startedAt", now.Unix()), 0)
+	receiptPath, remainingTime := "/p/"+receipt.ID.String(), paymentCheckTimeout-now.Sub(startedAt)
 	switch {
 	case receipt.IsFulfilled() && len(receipt.Refunds) == 0:
 		return c.Redirect().To(receiptPath + purchasePathSuffixes[receipt.Kind])
-	case receipt.Status != api.PaymentStatusPending || now.Sub(startedAt) >= paymentCheckTimeout:
+	case hasOutcomeSince(receipt.Payment, startedAt) || remainingTime < time.Millisecond:
 		return c.Redirect().To(receiptPath)
 	}
-	refreshPath := fmt.Sprintf("%s/return?startedAt=%d", receiptPath, startedAt.Unix())
-	return p.renderReceipt(c, receiptPage{Receipt: receipt, State: paymentChecking, RefreshPath: refreshPath})
+	return p.renderReceipt(c, receiptPage{Receipt: receipt, State: paymentChecking, Refresh: &refreshPlan{
+		Path:            fmt.Sprintf("%s/return?startedAt=%d", receiptPath, startedAt.UnixMilli()),
+		IntervalSeconds: fastRefreshSeconds, Status: api.PaymentStatusPending, TimeoutMs: remainingTime.Milliseconds(),
+	}})
+}
+
+// hasOutcomeSince ignores a decline that Paystack has not confirmed since startedAt: it can be that of an earlier attempt.
+func hasOutcomeSince(payment payments.Payment, startedAt time.Time) bool {
+	if payment.Status == api.PaymentStatusFailed && payment.ReturnReason == "" {
+		return payment.PolledAt != nil && !payment.PolledAt.Before(startedAt)
+	}
+	return payment.Status != api.PaymentStatusPending
 }
 
 func (p Pages) loadReceipt(c fiber.Ctx) (payments.Receipt, error) {
@@ -91,7 +124,11 @@ func (p Pages) loadReceipt(c fiber.Ctx) (payments.Receipt, error) {
 	return p.Payments.GetReceipt(c.Context(), paymentID)
 }
 
-func (p Pages) renderReceipt(c fiber.Ctx, page receiptPage) error {
+func (p Pages) renderReceipt(c fiber.Ctx, page receiptPage) (err error) {
+	if page.BackPath, err = p.Payments.FindOriginPath(c.Context(), page.Payment); err != nil {
+		return err
+	}
+	page.IsOperaMini = strings.Contains(c.Get(fiber.HeaderUserAgent), "Opera Mini")
 	page.KindLabel = paymentKindLabels[page.Kind]
 	return p.Site.RenderPage(c, area, "payment", site.View{Title: page.State.Title, Theme: site.NewTheme(page.Event), Data: page})
 }

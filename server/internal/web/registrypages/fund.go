@@ -67,6 +67,7 @@ func (p Pages) loadFund(c fiber.Ctx) (registryPage, fundCard, error) {
 
 func (p Pages) renderFund(c fiber.Ctx, registry registryPage, fund fundCard, apiError api.Error) error {
 	return p.Site.RenderPage(c, area, "fund", registry.buildView(fundPage{
-		Registry: registry, GiftForm: site.NewGiftForm(c, apiError), Fund: fund, CustomAmount: c.FormValue("amount"), SelectedPreset: c.FormValue("preset"),
+		Registry: registry, GiftForm: site.NewGiftForm(c, apiError), Fund: fund,
+		CustomAmount: site.ReadField(c, "amount"), SelectedPreset: site.ReadField(c, "preset"),
 	}))
 }

@@ -1,6 +1,7 @@
 package registrypages
 
 import (
+	"cmp"
 	"slices"
 	"strconv"
 
@@ -10,13 +11,8 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/httpserver"
-	"ariya/internal/sales/stock"
 	"ariya/internal/web/site"
 )
-
-// purchaseCookieName holds this browser's last checkout of an item, so that a giver who
-// abandons it is not refused because of their own reservation.
-const purchaseCookieName = "purchase"
 
 var refundEmailField = site.InputField{
 	Name: "payerEmail", Label: "Email address", Type: "email", Autocomplete: "email", IsOptional: true,
@@ -50,19 +46,11 @@ func (p Pages) submitPurchase(c fiber.Ctx) error {
 
 	input := api.RegistryPurchaseInput{
 		PublicSlug: registry.PublicSlug, ItemID: item.ID, Quantity: readQuantity(c), PayerEmail: new(c.FormValue(refundEmailField.Name)),
-	}
-	if previousPaymentID, err := uuid.Parse(c.Cookies(purchaseCookieName)); err == nil {
-		input.PreviousPaymentID = &previousPaymentID
+		PreviousPaymentID: site.FindPreviousPaymentID(c), ExpectedAmountKobo: site.ReadExpectedAmount(c, readQuantity(c)),
 	}
 	return p.Site.SubmitGift(c, func(idempotencyKey uuid.UUID, giver site.GiverForm) (api.Checkout, error) {
 		input.DisplayName, input.Anonymous, input.Message = &giver.DisplayName, &giver.IsAnonymous, &giver.Message
-		checkout, err := p.Registry.CreatePurchase(c.Context(), idempotencyKey, input)
-		if err == nil {
-			p.Site.SetCookie(c, site.Cookie{
-				Name: purchaseCookieName, Value: checkout.PaymentID.String(), Path: c.Path(), Lifetime: stock.ReservationDuration,
-			})
-		}
-		return checkout, err
+		return p.Registry.CreatePurchase(c.Context(), idempotencyKey, input)
 	})
 }
 
@@ -88,6 +76,6 @@ func (p Pages) renderItem(c fiber.Ctx, registry registryPage, item api.RegistryI
 
 // readQuantity returns 0 for a malformed quantity, which the purchase then refuses.
 func readQuantity(c fiber.Ctx) int {
-	quantity, _ := strconv.Atoi(c.FormValue("quantity", "1"))
+	quantity, _ := strconv.Atoi(cmp.Or(site.ReadField(c, "quantity"), "1"))
 	return quantity
 }

@@ -6,6 +6,7 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
+	"ariya/internal/finance/payments"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/web/site"
 )
@@ -19,14 +20,16 @@ var area = site.NewArea(files)
 type Pages struct {
 	Site     site.Site
 	Registry *registry.Service
+	Payments *payments.Service
 }
 
 // RegisterRoutes adds the pages to router.
 func (p Pages) RegisterRoutes(router fiber.Router) {
+	loadDraft := site.NewDraftLoader(p.Payments)
 	area.RegisterAssets(router)
 	router.Get("/s/:slug/gifts", site.UseErrorPage, p.showRegistry)
-	router.Get("/s/:slug/funds/:fundId", site.UseErrorPage, p.showFund)
-	router.Post("/s/:slug/funds/:fundId", site.UseErrorPage, p.submitContribution)
-	router.Get("/s/:slug/items/:itemId", site.UseErrorPage, p.showItem)
-	router.Post("/s/:slug/items/:itemId", site.UseErrorPage, p.submitPurchase)
+	router.Get("/s/:slug/funds/:fundId", site.UseErrorPage, loadDraft, p.showFund)
+	router.Post("/s/:slug/funds/:fundId", site.UseErrorPage, loadDraft, p.submitContribution)
+	router.Get("/s/:slug/items/:itemId", site.UseErrorPage, loadDraft, p.showItem)
+	router.Post("/s/:slug/items/:itemId", site.UseErrorPage, loadDraft, p.submitPurchase)
 }

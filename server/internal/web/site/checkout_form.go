@@ -1,10 +1,13 @@
 package site
 
 import (
+	"strconv"
+
 	"github.com/gofiber/fiber/v3"
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
+	"ariya/internal/finance/payments"
 	"ariya/internal/platform/apperror"
 )
 
@@ -15,6 +18,8 @@ type CheckoutForm struct {
 	Errors map[string]string
 	// FormError is a refusal that belongs to no field.
 	FormError string
+	// PendingPayment is the form's previous payment, while its money is on its way.
+	PendingPayment *payments.Payment
 }
 
 // InputField is the data of the inputField partial.
@@ -25,29 +30,52 @@ type InputField struct {
 }
 
 // NewCheckoutForm returns a form that shows apiError, which is the zero value before the first submission.
-func NewCheckoutForm(apiError api.Error) CheckoutForm {
+func NewCheckoutForm(c fiber.Ctx, apiError api.Error) CheckoutForm {
+	form := CheckoutForm{IdempotencyKey: uuid.New(), PendingPayment: getDraft(c).pendingPayment}
 	if apiError.Fields != nil {
-		return CheckoutForm{IdempotencyKey: uuid.New(), Errors: *apiError.Fields}
+		form.Errors = *apiError.Fields
+	} else {
+		form.FormError = apiError.Message
 	}
-	return CheckoutForm{IdempotencyKey: uuid.New(), FormError: apiError.Message}
+	return form
 }
 
-// FillField adds the submitted value and its error to field.
+// FillField adds the payer's input and its error to field.
 func (f CheckoutForm) FillField(c fiber.Ctx, field InputField) InputField {
-	field.Value, field.Error = c.FormValue(field.Name), f.Errors[field.Name]
+	field.Value, field.Error = ReadField(c, field.Name), f.Errors[field.Name]
 	return field
 }
 
-// SubmitCheckout calls startCheckout with the form's idempotency key, and redirects to the checkout.
-func SubmitCheckout(c fiber.Ctx, startCheckout func(idempotencyKey uuid.UUID) (api.Checkout, error)) error {
+// ReadIdempotencyKey returns the key of the checkoutFormState partial.
+func ReadIdempotencyKey(c fiber.Ctx) (uuid.UUID, error) {
 	idempotencyKey, err := uuid.Parse(c.FormValue("idempotencyKey"))
 	if err != nil {
-		return apperror.Invalid("This page was out of date. Please check it and pay again.")
+		return uuid.Nil, apperror.Invalid("This page was out of date. Please check it and pay again.")
 	}
-	checkout, err := startCheckout(idempotencyKey)
+	return idempotencyKey, nil
+}
+
+// ReadExpectedAmount returns the total of quantity units at the price that the form showed, or nil without one.
+func ReadExpectedAmount(c fiber.Ctx, quantity int) *int64 {
+	priceKobo, err := strconv.ParseInt(c.FormValue("priceKobo"), 10, 64)
+	if err != nil {
+		return nil
+	}
+	return new(priceKobo * int64(quantity))
+}
+
+// SubmitCheckout calls startCheckout with the form's idempotency key, saves the form's draft, and redirects to the checkout.
+func (s Site) SubmitCheckout(c fiber.Ctx, startCheckout func(idempotencyKey uuid.UUID) (api.Checkout, error)) error {
+	idempotencyKey, err := ReadIdempotencyKey(c)
 	if err != nil {
 		return err
 	}
+	checkout, err := startCheckout(idempotencyKey)
+	if err != nil {
+		s.saveDraft(c, FindPreviousPaymentID(c))
+		return err
+	}
+	s.saveDraft(c, &checkout.PaymentID)
 	return c.Redirect().Status(fiber.StatusSeeOther).To(checkout.CheckoutURL)
 }
 

@@ -1,6 +1,7 @@
 package site
 
 import (
+	"cmp"
 	"net/url"
 	"time"
 
@@ -12,6 +13,7 @@ import (
 
 const (
 	giverCookieName     = "giver"
+	guestCookieName     = "guest"
 	giverCookieLifetime = 24 * time.Hour
 )
 
@@ -24,19 +26,25 @@ type GiverForm struct {
 	Errors map[string]string
 }
 
-// readGiverForm returns the submitted values of the giverFields partial.
+// readGiverForm returns the payer's input in the giverFields partial.
 func readGiverForm(c fiber.Ctx) GiverForm {
 	return GiverForm{
-		DisplayName: c.FormValue("displayName"),
-		IsAnonymous: c.FormValue("anonymous") != "",
-		Message:     c.FormValue("message"),
+		DisplayName: ReadField(c, "displayName"),
+		IsAnonymous: ReadField(c, "anonymous") != "",
+		Message:     ReadField(c, "message"),
 	}
 }
 
-// readRememberedGiver returns the name and anonymity of this browser's previous gift.
+// readRememberedGiver returns the name and anonymity of this browser's previous gift, or else its invitation's name.
 func readRememberedGiver(c fiber.Ctx) GiverForm {
 	values, _ := url.ParseQuery(c.Cookies(giverCookieName)) // A malformed cookie leaves the form empty.
-	return GiverForm{DisplayName: values.Get("displayName"), IsAnonymous: values.Has("anonymous")}
+	guestName, _ := url.QueryUnescape(c.Cookies(guestCookieName))
+	return GiverForm{DisplayName: cmp.Or(values.Get("displayName"), guestName), IsAnonymous: values.Has("anonymous")}
+}
+
+// SuggestGiverName fills guestName into this browser's gift forms. A cookie keeps it out of the URL, which guests share.
+func (s Site) SuggestGiverName(c fiber.Ctx, guestName string) {
+	s.SetCookie(c, Cookie{Name: guestCookieName, Value: url.QueryEscape(guestName), Path: "/s", Lifetime: giverCookieLifetime})
 }
 
 func (s Site) rememberGiver(c fiber.Ctx, form GiverForm) {
@@ -55,8 +63,8 @@ type GiftForm struct {
 
 // NewGiftForm returns a form that shows apiError. Its giver is the submitted one, or else this browser's previous one.
 func NewGiftForm(c fiber.Ctx, apiError api.Error) GiftForm {
-	form := GiftForm{CheckoutForm: NewCheckoutForm(apiError), Giver: readRememberedGiver(c)}
-	if c.Method() == fiber.MethodPost {
+	form := GiftForm{CheckoutForm: NewCheckoutForm(c, apiError), Giver: readRememberedGiver(c)}
+	if HasInput(c) {
 		form.Giver = readGiverForm(c)
 	}
 	form.Giver.Errors = form.Errors
@@ -66,10 +74,11 @@ func NewGiftForm(c fiber.Ctx, apiError api.Error) GiftForm {
 // SubmitGift is SubmitCheckout for a GiftForm. It remembers the giver for this browser's next gift.
 func (s Site) SubmitGift(c fiber.Ctx, startCheckout func(idempotencyKey uuid.UUID, giver GiverForm) (api.Checkout, error)) error {
 	giver := readGiverForm(c)
-	err := SubmitCheckout(c, func(idempotencyKey uuid.UUID) (api.Checkout, error) { return startCheckout(idempotencyKey, giver) })
-	if err != nil {
-		return err
-	}
-	s.rememberGiver(c, giver)
-	return nil
+	return s.SubmitCheckout(c, func(idempotencyKey uuid.UUID) (api.Checkout, error) {
+		checkout, err := startCheckout(idempotencyKey, giver)
+		if err == nil {
+			s.rememberGiver(c, giver)
+		}
+		return checkout, err
+	})
 }

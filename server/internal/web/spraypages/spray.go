@@ -38,7 +38,9 @@ func (p Pages) showSprayPage(c fiber.Ctx) error {
 		return err
 	}
 
-	if len(page.Presets) > 0 {
+	if site.HasInput(c) {
+		page.readAmount(c)
+	} else if len(page.Presets) > 0 {
 		page.SelectedPreset = page.Presets[len(page.Presets)/2].Amount
 	}
 	return p.renderSprayPage(c, page, api.Error{})
@@ -82,7 +84,7 @@ func (p Pages) renderSprayPage(c fiber.Ctx, page *sprayPage, apiError api.Error)
 }
 
 func (s *sprayPage) readAmount(c fiber.Ctx) {
-	s.SelectedPreset, s.CustomAmount = c.FormValue("preset"), c.FormValue("amount")
+	s.SelectedPreset, s.CustomAmount = site.ReadField(c, "preset"), site.ReadField(c, "amount")
 	// A preset that the host has removed since the page loaded stays as the custom amount.
 	isOffered := slices.ContainsFunc(s.Presets, func(preset sprayPreset) bool { return preset.Amount == s.SelectedPreset })
 	if s.SelectedPreset != "" && !isOffered {

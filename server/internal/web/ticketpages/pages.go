@@ -7,7 +7,9 @@ import (
 	"github.com/gofiber/fiber/v3"
 	"gorm.io/gorm"
 
+	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
+	"ariya/internal/finance/payments"
 	"ariya/internal/sales/tickets"
 	"ariya/internal/web/site"
 )
@@ -19,18 +21,21 @@ var area = site.NewArea(files)
 
 // Pages holds what the pages call.
 type Pages struct {
-	Site    site.Site
-	DB      *gorm.DB
-	Events  *events.Service
-	Tickets *tickets.Service
+	Site     site.Site
+	DB       *gorm.DB
+	Auth     *auth.Service
+	Events   *events.Service
+	Tickets  *tickets.Service
+	Payments *payments.Service
 }
 
 // RegisterRoutes adds the pages to router.
 func (p Pages) RegisterRoutes(router fiber.Router) {
+	loadDraft := site.NewDraftLoader(p.Payments)
 	for _, salesPath := range []string{"/e/:id/tickets", "/i/:token/tickets"} {
 		router.Get(salesPath, site.UseErrorPage, p.showTickets)
-		router.Get(salesPath+"/:tierId", site.UseErrorPage, p.showOrderSummary)
-		router.Post(salesPath+"/:tierId", site.UseErrorPage, p.submitTicketOrder)
+		router.Get(salesPath+"/:tierId", site.UseErrorPage, loadDraft, p.showOrderSummary)
+		router.Post(salesPath+"/:tierId", site.UseErrorPage, loadDraft, p.submitTicketOrder)
 	}
 	router.Get("/p/:id/tickets", site.UseErrorPage, p.showTicketOrder)
 }

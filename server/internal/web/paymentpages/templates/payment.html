@@ -1,12 +1,16 @@
 {{define "styles"}}{{inlineStyle "payment"}}{{end}}
 
 {{define "head"}}
-  {{- if .Data.RefreshPath}}
-  <noscript><meta http-equiv="refresh" content="3; url={{.Data.RefreshPath}}"></noscript>
-  <meta http-equiv="refresh" content="120; url=/p/{{.Data.ID}}">
-  <script src="{{buildAssetURL "payment.js"}}" data-payment-id="{{.Data.ID}}" defer></script>
+  {{- with .Data.Refresh}}
+    {{- if $.Data.IsOperaMini}}{{template "refreshTag" .}}{{else}}
+  <noscript>{{template "refreshTag" .}}</noscript>
+  <script src="{{buildAssetURL "payment.js"}}" data-payment-id="{{$.Data.ID}}" data-status="{{.Status}}" data-refresh-path="{{.Path}}"
+    data-interval-seconds="{{.IntervalSeconds}}" data-timeout-ms="{{.TimeoutMs}}" defer></script>
+    {{- end}}
   {{- end}}
 {{end}}
+
+{{define "refreshTag"}}<meta http-equiv="refresh" content="{{.IntervalSeconds}}; url={{.Path}}">{{end}}
 
 {{define "content"}}
 <main class="page">
@@ -55,6 +59,8 @@
   {{- $state := .State.Name}}
   {{- if eq $state "paid"}}
     {{- if eq .Kind "spray"}}<a class="button" href="/p/{{.ID}}/notes">{{inlineIcon "sparkles"}}Throw your notes</a>{{end}}
+  {{- else if eq $state "checking"}}
+    <a class="button outline" href="{{.Refresh.Path}}">Check now</a>
   {{- else if eq $state "unconfirmed"}}
     <a class="button" href="/p/{{.ID}}/return">Check again</a>
     {{- if .CanPay}}<a class="button outline" href="{{.CheckoutURL}}">I haven’t paid yet</a>{{end}}
@@ -64,10 +70,12 @@
     <a class="button" href="{{.CheckoutURL}}">Pay again</a>
   {{- end}}
   {{- if and .IsFulfilled (eq .Kind "ticket")}}<a class="button" href="/p/{{.ID}}/tickets">View your tickets</a>{{end}}
-  {{- if and .OriginPath (eq .ReturnReason "charge_reversed") (not (.FindRestriction .Event))}}
-    <a class="button" href="{{.OriginPath}}">Start a new payment</a>
-  {{- else if and .OriginPath (not (eq $state "checking" "unconfirmed"))}}
-    <a class="button outline" href="{{.OriginPath}}">Back to the event</a>
+  {{- if and .BackPath (eq .ReturnReason "charge_reversed") (not (.FindRestriction .Event))}}
+    <a class="button" href="{{.BackPath}}">Start a new payment</a>
+  {{- else if and .BackPath (not (eq $state "checking" "unconfirmed"))}}
+    <a class="button outline" href="{{.BackPath}}">Back to the event</a>
+  {{- else if and .OriginPath (not .BackPath)}}
+    <p class="notice neutral">The link that you paid from no longer works. Ask your host for the current one.</p>
   {{- end}}
 {{end}}
 

@@ -17,6 +17,7 @@
 
 {{define "purchaseFields"}}
 {{- $hasChoice := gt (len .QuantityOptions) 1}}
+<input type="hidden" name="priceKobo" value="{{.Item.PriceKobo}}">
 <p class="secondary">The host receives the money and buys it.</p>
 {{- if $hasChoice}}
 <div class="field">

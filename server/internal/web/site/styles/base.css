@@ -51,6 +51,7 @@ select.input { padding-right: 36px; background: var(--surface); background: line
 .chip > .icon { margin-right: 4px; }
 .notice { padding: 12px 16px; border-radius: 16px; font-size: 0.875rem; }
 .notice b { display: block; }
+.pending-payment .button { min-height: 44px; margin-top: 8px; }
 .neutral { background: var(--surface-muted); color: var(--text-primary); }
 .success { background: var(--success-subtle); color: var(--success); }
 .warning { background: var(--warning-subtle); color: var(--warning); }

@@ -8,7 +8,6 @@ const maxBurstSize = 16;
 const batchIntervalMs = 200;
 const retryDelayMs = 3000;
 const requestTimeoutMs = 15000;
-const maxFailureCount = 10;
 
 const form = document.getElementById('notes-form');
 const swipeArea = document.getElementById('swipe-area');
@@ -34,7 +33,7 @@ function sendCount(count) {
     body: JSON.stringify({thrownCount: count}),
     keepalive: true,
   });
-  const isAnswered = request.then(response => response.status < 500).catch(() => false);
+  const isAnswered = request.then(({status}) => status < 500 && status !== 429).catch(() => false);
   return Promise.race([isAnswered, waitForDuration(requestTimeoutMs)]);
 }
 
@@ -44,11 +43,10 @@ async function sendThrows() {
     return;
   }
   isSending = true;
-  for (let failureCount = 0; sentCount < thrownCount && failureCount < maxFailureCount; ) {
+  while (sentCount < thrownCount) {
     const count = thrownCount;
     const isSent = await sendCount(count);
     sentCount = isSent ? count : sentCount;
-    failureCount = isSent ? 0 : failureCount + 1;
     await waitForDuration(isSent ? batchIntervalMs : retryDelayMs);
   }
   isSending = false;

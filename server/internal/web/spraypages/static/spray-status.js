@@ -25,3 +25,8 @@ async function refreshStatus() {
 
 setInterval(refreshStatus, pollIntervalMs);
 document.addEventListener('visibilitychange', refreshStatus);
+document.getElementById('check-again').addEventListener('click', event => {
+  // Following the link would lose the input.
+  event.preventDefault();
+  refreshStatus();
+});

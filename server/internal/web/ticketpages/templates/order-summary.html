@@ -9,16 +9,23 @@
   {{- with .Restriction}}<div class="stack">{{template "restrictionNotice" .}}</div>{{else}}
   <form class="stack" method="post" novalidate>
     {{template "checkoutFormState" .}}
+    <input type="hidden" name="priceKobo" value="{{.Tier.PriceKobo}}">
     <dl class="order-lines">
       <div><dt>Ticket</dt><dd>{{.Tier.Name}}</dd></div>
       <div><dt>Quantity</dt><dd>{{.Quantity}} × {{template "price" .Tier.PriceKobo}}</dd></div>
       <div><dt>Total</dt><dd class="amount">{{template "price" .TotalKobo}}</dd></div>
     </dl>
     <h2 class="section-title">Your details</h2>
-    {{- range .BuyerFields}}{{template "inputField" .}}{{end}}
+    {{template "inputField" .NameField}}
+    {{- if .NeedsCode}}<div class="field">{{template "verificationFields" .Verification}}</div>
+    {{- else}}{{range .ContactFields}}{{template "inputField" .}}{{end}}
+    {{- end}}
     <h2 class="section-title">Names on the passes <span class="caption">A pass without a name gets yours.</span></h2>
     {{- range .AttendeeFields}}{{template "inputField" .}}{{end}}
-    {{- if .TotalKobo}}{{template "payBar" (print "Pay " (formatNaira .TotalKobo))}}{{else}}
+    {{- if .TotalKobo}}{{template "payBar" (print "Pay " (formatNaira .TotalKobo))}}
+    {{- else if and .NeedsCode (not .Verification.IsCodeSent)}}
+    <button class="button">Send code</button>
+    {{- else}}
     <button class="button">Get free ticket{{if gt .Quantity 1}}s{{end}}</button>
     {{- end}}
   </form>

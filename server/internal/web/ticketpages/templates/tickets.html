@@ -35,14 +35,10 @@
     {{- with .Description}}<p class="secondary">{{.}}</p>{{end}}
     {{template "tierAvailability" .}}
     {{- if and .QuantityOptions (not $.NeedsApproval)}}
-      {{- if or .PriceKobo $.HasInvitation}}
       <form class="tier-form" action="{{$.SalesPath}}/{{.ID}}">
         <select class="input" name="quantity" aria-label="Quantity">{{range .QuantityOptions}}<option>{{.Quantity}}</option>{{end}}</select>
         <button class="button">Continue</button>
       </form>
-      {{- else}}
-      <p class="tier-note">To get this free ticket, open your invitation link or sign in to the Ariya app.</p>
-      {{- end}}
     {{- end}}
   </section>
   {{- end}}
@@ -60,7 +56,7 @@
 
 {{define "tierAvailability"}}
   {{- if and (eq .Status "scheduled") .SalesStart}}<p class="tier-note">Sales start {{formatDateTime .SalesStart}}</p>
-  {{- else if eq .Status "reserved"}}<p class="tier-note">The last tickets are in open checkouts. If one is yours, continue with the same phone or email.</p>
+  {{- else if eq .Status "reserved"}}<p class="tier-note">The last tickets are in open checkouts. If you started one in this browser, you can continue.</p>
   {{- else if and (eq .Status "on_sale") (le .AvailableCount 10)}}<p class="tier-note">Only {{.AvailableCount}} left</p>
   {{- end}}
 {{- end}}

@@ -4,6 +4,12 @@
 {{define "checkoutFormState"}}
 <input type="hidden" name="idempotencyKey" value="{{.IdempotencyKey}}" autocomplete="off">
 <script src="{{buildAssetURL "checkout-form.js"}}" defer></script>
+{{- with .PendingPayment}}
+<div class="notice warning pending-payment" role="status">
+  <b>Your {{formatNaira .AmountKobo}} payment isn’t confirmed yet</b>If you’ve paid, don’t pay again: it counts as soon as it arrives.
+  <a class="button" href="/p/{{.ID}}">View payment</a>
+</div>
+{{- end}}
 {{- with .FormError}}<p class="notice error" role="alert">{{.}}</p>{{end}}
 {{end}}
 

@@ -1,0 +1,72 @@
+package tickets
+
+import (
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/attendance/guestnames"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/finance/payments"
+)
+
+// storeHolders gives each ticket to the buyer's entry of that name, or else to a new guest.
+func (s *Service) storeHolders(tx *gorm.DB, order ticketOrder, holders []guests.TicketHolder) (map[uuid.UUID]uuid.UUID, error) {
+	list, err := s.Guests.LockList(tx, order.EventID)
+	if err != nil {
+		return nil, err
+	}
+	entries, err := listEntriesWithoutTicket(tx, order)
+	if err != nil {
+		return nil, err
+	}
+
+	guestIDsByTicketID := map[uuid.UUID]uuid.UUID{}
+	var newHolders []guests.TicketHolder
+	for _, holder := range holders {
+		index := findEntryIndex(entries, holder.Name, order.BuyerName)
+		if index < 0 {
+			newHolders = append(newHolders, holder)
+			continue
+		}
+		if _, err := list.AttachTicket(entries[index].ID, holder.TicketID, holder.TierName); err != nil {
+			return nil, err
+		}
+		guestIDsByTicketID[holder.TicketID] = entries[index].ID
+		entries = slices.Delete(entries, index, index+1)
+	}
+	newGuests, err := list.CreateTicketHolders(newHolders)
+	for _, guest := range newGuests {
+		guestIDsByTicketID[*guest.TicketID] = guest.ID
+	}
+	return guestIDsByTicketID, err
+}
+
+// listEntriesWithoutTicket returns the buyer's entries that can take a ticket, and refuses a buyer
+// who has lost the approval that their order depends on.
+func listEntriesWithoutTicket(tx *gorm.DB, order ticketOrder) ([]guests.Guest, error) {
+	if len(order.OwnGuestIDs) == 0 {
+		return nil, nil
+	}
+	var entries []guests.Guest
+	if err := tx.Where("id IN ?", order.OwnGuestIDs).Order("created_at").Find(&entries).Error; err != nil {
+		return nil, err
+	}
+	for _, entry := range entries {
+		if order.BuyerGuestID != nil && entry.ID == *order.BuyerGuestID && !entry.IsApproved() {
+			return nil, payments.ErrNotApproved
+		}
+	}
+	return slices.DeleteFunc(entries, func(entry guests.Guest) bool { return !entry.IsApproved() || entry.TicketID != nil }), nil
+}
+
+// findEntryIndex returns the index of the entry that a ticket for holderName belongs to, or -1. An entry
+// that needs a ticket is the buyer's own request, so it also matches the name that they buy under.
+func findEntryIndex(entries []guests.Guest, holderName, buyerName string) int {
+	index := slices.IndexFunc(entries, func(entry guests.Guest) bool { return guestnames.IsSame(entry.Name, holderName) })
+	if index < 0 && guestnames.IsSame(holderName, buyerName) {
+		return slices.IndexFunc(entries, func(entry guests.Guest) bool { return entry.NeedsTicket })
+	}
+	return index
+}

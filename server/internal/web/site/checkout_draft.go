@@ -1,0 +1,107 @@
+package site
+
+import (
+	"encoding/base64"
+	"encoding/json"
+	"fmt"
+	"hash/crc32"
+	"time"
+
+	"github.com/gofiber/fiber/v3"
+	"github.com/google/uuid"
+
+	"ariya/internal/api"
+	"ariya/internal/finance/payments"
+	"ariya/internal/platform/apperror"
+)
+
+const (
+	// draftLifetime outlasts a bank transfer and a reservation.
+	draftLifetime = time.Hour
+	// maxDraftByteCount keeps the cookies of a request within the server's 4 KB for headers.
+	maxDraftByteCount = 950
+)
+
+type draftKey struct{}
+
+// checkoutDraft is this browser's last submission of one checkout form. A cookie holds it until it is paid.
+type checkoutDraft struct {
+	Fields    map[string]string
+	PaymentID *uuid.UUID
+	// pendingPayment is the payment of PaymentID while its money is on its way.
+	pendingPayment *payments.Payment
+}
+
+// NewDraftLoader returns the handler that precedes the GET and the POST of a checkout form.
+func NewDraftLoader(paymentService *payments.Service) fiber.Handler {
+	return func(c fiber.Ctx) error {
+		draft := readDraftCookie(c)
+		if draft.PaymentID != nil {
+			switch receipt, err := paymentService.GetReceipt(c.Context(), *draft.PaymentID); {
+			case apperror.HasKind(err, apperror.KindNotFound), receipt.Status == api.PaymentStatusSucceeded:
+				draft = checkoutDraft{}
+			case err != nil:
+				return err
+			case receipt.IsInProgress():
+				draft = checkoutDraft{PaymentID: draft.PaymentID, pendingPayment: &receipt.Payment}
+			}
+		}
+		c.Locals(draftKey{}, draft)
+		return c.Next()
+	}
+}
+
+// HasInput reports whether the form is being submitted, or has a draft.
+func HasInput(c fiber.Ctx) bool {
+	return c.Method() == fiber.MethodPost || len(getDraft(c).Fields) > 0
+}
+
+// ReadField returns the submitted value of a checkout form's field, or else that of its draft.
+func ReadField(c fiber.Ctx, name string) string {
+	if c.Method() == fiber.MethodPost {
+		return c.FormValue(name)
+	}
+	return getDraft(c).Fields[name]
+}
+
+// FindPreviousPaymentID returns the unpaid checkout that this browser started from the form, or nil.
+func FindPreviousPaymentID(c fiber.Ctx) *uuid.UUID {
+	return getDraft(c).PaymentID
+}
+
+func getDraft(c fiber.Ctx) checkoutDraft {
+	return fiber.Locals[checkoutDraft](c, draftKey{})
+}
+
+// buildDraftCookieName differs for each form, because a cookie is also sent to the paths below its own.
+func buildDraftCookieName(c fiber.Ctx) string {
+	return fmt.Sprintf("draft-%x", crc32.ChecksumIEEE([]byte(c.Path())))
+}
+
+// readDraftCookie returns an empty draft for a missing or malformed cookie.
+func readDraftCookie(c fiber.Ctx) (draft checkoutDraft) {
+	encoded, _ := base64.RawURLEncoding.DecodeString(c.Cookies(buildDraftCookieName(c)))
+	if json.Unmarshal(encoded, &draft) != nil {
+		return checkoutDraft{}
+	}
+	return draft
+}
+
+// saveDraft stores the submitted fields, without the name of an anonymous giver.
+func (s Site) saveDraft(c fiber.Ctx, paymentID *uuid.UUID) {
+	fields := map[string]string{}
+	for name, value := range c.Request().PostArgs().All() {
+		fields[string(name)] = string(value)
+	}
+	delete(fields, "idempotencyKey")
+	if fields["anonymous"] != "" {
+		delete(fields, "displayName")
+	}
+	encoded, _ := json.Marshal(checkoutDraft{Fields: fields, PaymentID: paymentID}) // Strings always encode.
+	if len(encoded) > maxDraftByteCount {
+		encoded, _ = json.Marshal(checkoutDraft{PaymentID: paymentID})
+	}
+	s.SetCookie(c, Cookie{
+		Name: buildDraftCookieName(c), Value: base64.RawURLEncoding.EncodeToString(encoded), Path: c.Path(), Lifetime: draftLifetime,
+	})
+}

@@ -1,0 +1,131 @@
+package ticketpages
+
+import (
+	"cmp"
+	"fmt"
+	"slices"
+
+	"github.com/gofiber/fiber/v3"
+	"github.com/google/uuid"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/contact"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/httpserver"
+	"ariya/internal/sales/stock"
+	"ariya/internal/web/site"
+)
+
+// orderSummaryPage is the data of templates/order-summary.html.
+type orderSummaryPage struct {
+	ticketsPage
+	site.CheckoutForm
+	Tier           api.TicketTier
+	Quantity       int
+	TotalKobo      int64
+	NameField      site.InputField
+	ContactFields  []site.InputField
+	AttendeeFields []site.InputField
+	// Verification replaces ContactFields when NeedsCode.
+	Verification site.VerificationForm
+}
+
+// NeedsCode reports whether the tickets are free, and a verified contact is all that the buyer lacks.
+func (page orderSummaryPage) NeedsCode() bool {
+	return page.TotalKobo == 0 && !page.HasInvitation && !page.NeedsApproval && page.Tier.MaxOrderQuantity > 0
+}
+
+var nameField = site.InputField{Name: "buyerName", Label: "Your name", Type: "text", Autocomplete: "name"}
+
+var contactFields = []site.InputField{
+	{Name: "buyerPhone", Label: "Phone number", Type: "tel", Autocomplete: "tel"},
+	{Name: "payerEmail", Label: "Email address", Type: "email", Autocomplete: "email", Hint: "We send your passes by email, and by SMS where we can."},
+}
+
+func (p Pages) showOrderSummary(c fiber.Ctx) error {
+	page, err := p.loadOrderSummary(c)
+	if err != nil {
+		return err
+	}
+	return p.renderOrderSummary(c, page, api.Error{})
+}
+
+func (p Pages) submitTicketOrder(c fiber.Ctx) error {
+	page, err := p.loadOrderSummary(c)
+	if err != nil {
+		return err
+	}
+	httpserver.SetErrorRenderer(c, func(c fiber.Ctx, apiError api.Error) error { return p.renderOrderSummary(c, page, apiError) })
+
+	attendeeNames := database.MapRows(listAttendeeFields(page.Quantity), func(field site.InputField) string { return c.FormValue(field.Name) })
+	input := api.TicketOrderInput{
+		TierID: page.Tier.ID, Quantity: page.Quantity, InviteToken: new(c.Params("token")), AttendeeNames: &attendeeNames,
+		BuyerName: c.FormValue("buyerName"), BuyerPhone: new(c.FormValue("buyerPhone")), PayerEmail: new(c.FormValue("payerEmail")),
+		PreviousPaymentID: site.FindPreviousPaymentID(c), ExpectedAmountKobo: site.ReadExpectedAmount(c, page.Quantity),
+	}
+	// The code of a repeated submission still leads to its order, even if that took the last ticket.
+	if page.NeedsCode() || c.FormValue("code") != "" {
+		return p.submitOrderByCode(c, page, input)
+	}
+	return p.Site.SubmitCheckout(c, func(idempotencyKey uuid.UUID) (api.Checkout, error) {
+		return p.Tickets.CreateOrder(c.Context(), idempotencyKey, input)
+	})
+}
+
+func (p Pages) submitOrderByCode(c fiber.Ctx, page orderSummaryPage, input api.TicketOrderInput) error {
+	idempotencyKey, err := site.ReadIdempotencyKey(c)
+	if err != nil {
+		return err
+	}
+	var checkout api.Checkout
+	page.Verification, err = site.SubmitVerificationForm(c, p.Auth, func(destination contact.Contact, code string) (err error) {
+		checkout, err = p.Tickets.CreateOrderByCode(c.Context(), idempotencyKey, input, destination, code)
+		return err
+	})
+	switch {
+	case err != nil:
+		return err
+	case page.Verification.IsDone:
+		return c.Redirect().Status(fiber.StatusSeeOther).To(checkout.CheckoutURL)
+	case page.NeedsCode():
+		return p.renderOrderSummary(c, page, api.Error{})
+	default: // The tier has sold out or has a price now, so the page has no code field to show the refusal at.
+		return p.renderOrderSummary(c, page, api.Error{Message: page.Verification.Error})
+	}
+}
+
+func (p Pages) loadOrderSummary(c fiber.Ctx) (orderSummaryPage, error) {
+	page, err := p.loadTicketsPage(c)
+	if err != nil {
+		return orderSummaryPage{}, err
+	}
+	tierIndex := slices.IndexFunc(page.Tiers, func(tier tierCard) bool { return tier.ID.String() == c.Params("tierId") })
+	if tierIndex < 0 {
+		return orderSummaryPage{}, apperror.NotFound("ticket")
+	}
+	tier, quantity := page.Tiers[tierIndex].TicketTier, fiber.Query(c, "quantity", 1)
+	return orderSummaryPage{
+		ticketsPage: page, Tier: tier, Quantity: quantity, TotalKobo: tier.PriceKobo * int64(quantity),
+	}, stock.CheckOrderQuantity(quantity)
+}
+
+func (p Pages) renderOrderSummary(c fiber.Ctx, page orderSummaryPage, apiError api.Error) error {
+	page.CheckoutForm = site.NewCheckoutForm(c, apiError)
+	fillField := func(field site.InputField) site.InputField { return page.FillField(c, field) }
+	page.NameField = fillField(nameField)
+	page.NameField.Value = cmp.Or(page.NameField.Value, page.GuestName)
+	page.ContactFields = database.MapRows(contactFields, fillField)
+	page.AttendeeFields = database.MapRows(listAttendeeFields(page.Quantity), fillField)
+	return p.Site.RenderPage(c, area, "order-summary", site.View{Title: "Tickets for " + page.Event.Title, Theme: newResponseTheme(page.Event), Data: page})
+}
+
+func listAttendeeFields(quantity int) []site.InputField {
+	fields := make([]site.InputField, quantity)
+	for index := range fields {
+		fields[index] = site.InputField{
+			Name: fmt.Sprintf("attendeeNames.%d", index), Label: fmt.Sprintf("Ticket %d", index+1), Type: "text", Autocomplete: "off", IsOptional: true,
+		}
+	}
+	return fields
+}
