@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
-import {useCurrentUser, useSession} from '../context/services';
+import {useCurrentUser, useDevice, useSession} from '../context/services';
+import {openOwnPaymentIds} from '../db/ownPaymentIds';
 import {useApiMutation, useApiQuery} from './hooks';
 
 /** Returns the signed-in user, and replaces the session's copy with the server's. */
@@ -20,5 +21,8 @@ export function useHelpLinks() {
 
 export function useDeleteAccount() {
   const endSession = useSession(state => state.endSession);
-  return useApiMutation(api => api.sendRequest('delete', '/me', {}).then(endSession));
+  const ownIds = openOwnPaymentIds(useDevice().secureStorage, useCurrentUser().id);
+  return useApiMutation(api =>
+    api.sendRequest('delete', '/me', {}).then(endSession).then(ownIds.removeAll),
+  );
 }

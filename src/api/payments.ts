@@ -1,4 +1,9 @@
-import {useApiQuery} from './hooks';
+import {useInfiniteQuery} from '@tanstack/react-query';
+import {useApiClient, useCurrentUser, useDevice} from '../context/services';
+import {openOwnPaymentIds} from '../db/ownPaymentIds';
+import {useApiQuery, type PagedQuery} from './hooks';
+import {useRefetchOnFocus} from './refetching';
+import type {Schemas} from './types';
 
 interface PaymentQueryOptions {
   isEnabled: boolean;
@@ -15,4 +20,24 @@ export function usePayment(id: string, {isEnabled, pollIntervalMs}: PaymentQuery
       refetchInterval: query => query.state.data?.status !== 'succeeded' && pollIntervalMs,
     },
   );
+}
+
+/** Lists the account's payments, and the anonymous gifts that were made on this phone. */
+export function useOwnPayments(): PagedQuery<Schemas['Payment']> {
+  const api = useApiClient();
+  const ownIds = openOwnPaymentIds(useDevice().secureStorage, useCurrentUser().id);
+  const query = useInfiniteQuery({
+    queryKey: ['own-payments'],
+    queryFn: async ({pageParam, signal}) =>
+      api.sendRequest('post', '/me/payments/search', {
+        query: {cursor: pageParam},
+        body: {paymentIds: await ownIds.listIds()},
+        signal,
+      }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+    select: data => data.pages.flatMap(page => page.items),
+  });
+  useRefetchOnFocus(query);
+  return query;
 }

@@ -53,12 +53,17 @@ export function findStoredDataSchema(queryKey: QueryKey): v.GenericSchema | unde
   if (keyPath === boardPath) {
     return boardSchema;
   }
+  if (keyPath === 'own-payments') {
+    return createPagesSchema(validators.PaymentPage);
+  }
   const path = storedPaths.find(storedPath => storedPath === keyPath);
   if (!path || v.is(searchInputSchema, input)) {
     return undefined;
   }
   const responseSchema: v.GenericSchema = responseValidators[path];
-  return variant === 'pages'
-    ? v.object({pages: v.array(responseSchema), pageParams: v.array(v.unknown())})
-    : responseSchema;
+  return variant === 'pages' ? createPagesSchema(responseSchema) : responseSchema;
+}
+
+function createPagesSchema(pageSchema: v.GenericSchema): v.GenericSchema {
+  return v.object({pages: v.array(pageSchema), pageParams: v.array(v.unknown())});
 }

@@ -60,6 +60,7 @@ const topicsByQuery = {
   '/registries/{publicSlug}': ['event', 'registry', 'gifts', 'spray'],
   '/spray-pages/{publicSlug}': ['event', 'spray', 'registry'],
   '/ticket-orders/{id}': ['event', 'tickets', 'guests'],
+  'own-payments': ['wallet'],
   passes: ['event', 'guests', 'tickets'],
   'saved-passes': [],
 } satisfies Record<string, Topic[]>;

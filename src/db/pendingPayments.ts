@@ -2,12 +2,16 @@ import * as v from 'valibot';
 import type {KeyValueStorage} from '../device/types';
 import {openRecord, readRecords, type RecordFormat, type StoredRecord} from './storedRecord';
 
-/** A checkout whose outcome the payer has not seen. */
+/** A checkout that the payer has not seen succeed. */
 export interface PendingPayment {
   paymentId: string;
   checkoutUrl?: string;
   /** Whether the payer reached the end of Paystack's page. */
   isSubmitted: boolean;
+  /** Whether the payer has seen that it was not paid. It can still succeed, and hold a reservation. */
+  isDismissed?: boolean;
+  /** What it pays for: the id of a tier, fund, item or wallet, or a spray link's slug. */
+  productId?: string;
   updatedAt: number;
 }
 
@@ -17,6 +21,8 @@ const paymentFormat: RecordFormat<PendingPayment> = {
     paymentId: v.string(),
     checkoutUrl: v.optional(v.string()),
     isSubmitted: v.boolean(),
+    isDismissed: v.optional(v.boolean()),
+    productId: v.optional(v.string()),
     updatedAt: v.number(),
   }),
 };

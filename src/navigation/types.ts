@@ -34,6 +34,8 @@ export type StackRoutes = {
 
   /** `initialStep` resumes a checkout at its status in place of Paystack's page. */
   Checkout: {paymentId: string; checkoutUrl?: string; initialStep?: CheckoutStep};
+  Payments: undefined;
+  Receipt: {paymentId: string};
 
   CommandCenter: {eventId: string};
 
@@ -77,7 +79,7 @@ export type StackRoutes = {
   BuyTickets: {eventId: string; inviteToken?: string};
   OrderSummary: {
     eventTitle: string;
-    tier: Pick<Schemas['TicketTier'], 'id' | 'name' | 'priceKobo'>;
+    tier: Pick<Schemas['TicketTier'], 'id' | 'eventId' | 'name' | 'priceKobo'>;
     quantity: number;
     inviteToken?: string;
   };

@@ -7,7 +7,7 @@ import {ListRow} from '../lists/ListRow';
 import {TextField} from '../inputs/TextField';
 import {Toggle} from '../inputs/Toggle';
 import {FormTextField} from './FormTextField';
-import {useRememberedGiver, type GiverValues} from './useRememberedGiver';
+import type {GiverValues} from './useGiverForm';
 
 export const emptyGiverValues: GiverValues = {displayName: '', anonymous: false, message: ''};
 
@@ -27,7 +27,6 @@ export function FormGiverFields<Values extends GiverValues>(props: {form: UseFor
   const anonymous = useController({control, name: 'anonymous'}).field;
   const name = useController({control, name: 'displayName'});
   const message = useWatch({control, name: 'message'});
-  useRememberedGiver(form);
 
   const validateMessage = (value: string) =>
     countCodePoints(value) <= maxMessageLength ||

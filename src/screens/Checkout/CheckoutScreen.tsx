@@ -7,15 +7,15 @@ import type {Schemas} from '../../api/types';
 import {Header} from '../../components/layout/Header';
 import {Screen} from '../../components/layout/Screen';
 import {showErrorToast} from '../../components/overlays/Toast';
-import {useCurrentUser, useDevice} from '../../context/services';
-import {openPendingPayment} from '../../db/pendingPayments';
+import {useDevice} from '../../context/services';
 import type {CheckoutStep, ScreenProps} from '../../navigation/types';
 import {chooseUrlAction} from './checkoutUrls';
-import {getPaymentOutcome, type PaymentOutcome} from './paymentOutcome';
+import {getPaymentOutcome} from './paymentOutcome';
 import {PaymentActions} from './PaymentActions';
 import {PaymentStatus} from './PaymentStatus';
 import {PaystackPage} from './PaystackPage';
 import {usePaymentPolling} from './usePaymentPolling';
+import {usePendingPaymentRecord} from './usePendingPayments';
 
 type CheckoutParams = ScreenProps<'Checkout'>['route']['params'];
 
@@ -41,7 +41,7 @@ export function CheckoutScreen({navigation, route: {params}}: ScreenProps<'Check
 
   function showStatus(nextStep: CheckoutStep) {
     setStep(nextStep);
-    startPolling();
+    startPolling({isAfterAttempt: nextStep === 'submitted'});
   }
 
   function exitPage(nextStep: CheckoutStep) {
@@ -87,7 +87,7 @@ export function CheckoutScreen({navigation, route: {params}}: ScreenProps<'Check
           <PaymentActions
             outcome={outcome}
             onPay={checkoutUrl ? payAgain : undefined}
-            onCheck={startPolling}
+            onCheck={() => startPolling()}
             onLeave={navigation.goBack}
           />
         )
@@ -109,27 +109,6 @@ function getInitialStep({paymentId, checkoutUrl, initialStep}: CheckoutParams): 
   // The checkout URL of a free order is the callback itself.
   const hasPage = checkoutUrl && chooseUrlAction(checkoutUrl, paymentId).type === 'load';
   return initialStep ?? (hasPage ? 'paying' : 'submitted');
-}
-
-/** Stores the checkout for as long as its outcome is unknown, so that Home can resume it after a restart. */
-function usePendingPaymentRecord(
-  {paymentId, checkoutUrl}: CheckoutParams,
-  step: CheckoutStep,
-  outcome: PaymentOutcome,
-): void {
-  const {storage} = useDevice();
-  const userId = useCurrentUser().id;
-  const isPending = outcome === 'checking' || outcome === 'unconfirmed';
-  const isSubmitted = step === 'submitted';
-
-  useEffect(() => {
-    const record = openPendingPayment(storage, userId, paymentId);
-    const update = isPending
-      ? record.write({paymentId, checkoutUrl, isSubmitted, updatedAt: Date.now()})
-      : record.remove();
-    // A phone whose storage is full can still pay.
-    update.catch(console.warn);
-  }, [storage, userId, paymentId, checkoutUrl, isPending, isSubmitted]);
 }
 
 const styles = StyleSheet.create({

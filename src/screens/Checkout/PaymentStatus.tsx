@@ -68,8 +68,10 @@ function getMessageKey(outcome: PaymentOutcome, payment?: Schemas['Payment']) {
   if (payment?.refusalReason) {
     return `checkout.refusals.${payment.refusalReason}` as const;
   }
-  const isPaidTopUp = outcome === 'paid' && payment?.kind === 'top_up';
-  return `checkout.messages.${isPaidTopUp ? 'toppedUp' : outcome}` as const;
+  if (outcome === 'paid' && (payment?.kind === 'top_up' || payment?.kind === 'ticket')) {
+    return `checkout.messages.${payment.kind}` as const;
+  }
+  return `checkout.messages.${outcome}` as const;
 }
 
 function PaymentDetails({payment}: {payment: Schemas['Payment']}) {

@@ -10,10 +10,11 @@ export type PaymentOutcome =
   | 'refunded'
   | 'paid';
 
+/** The defaults describe a payment outside its checkout. */
 export function getPaymentOutcome(
   payment: Schemas['Payment'] | undefined,
-  step: CheckoutStep,
-  hasTimedOut: boolean,
+  step: CheckoutStep = 'closed',
+  hasTimedOut = true,
 ): PaymentOutcome {
   if (payment?.status === 'succeeded') {
     return payment.refunds.length > 0 ? 'refunded' : 'paid';

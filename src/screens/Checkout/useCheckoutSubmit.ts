@@ -1,9 +1,9 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
-import {useApiQuery} from '../../api/hooks';
 import type {Schemas} from '../../api/types';
 import {createSubmitHandler} from '../../components/forms/createSubmitHandler';
+import type {ProductCheckout} from './useProductCheckout';
 
 export type StartCheckout<Values> = (
   values: Values,
@@ -16,29 +16,20 @@ export type StartCheckout<Values> = (
  */
 export function useCheckoutSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
+  {previousPaymentId, isComplete, openCheckout}: ProductCheckout,
   startCheckout: StartCheckout<Values>,
 ): () => Promise<void> {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  const [paymentId, setPaymentId] = useState<string>();
-  const hasReturned = isFocused && paymentId !== undefined;
-  const payment = useApiQuery(
-    '/payments/{id}',
-    {path: {id: paymentId ?? ''}},
-    {enabled: hasReturned},
-  ).data;
-  const shouldClose = hasReturned && payment?.status === 'succeeded';
 
   useEffect(() => {
-    if (shouldClose) {
+    if (isComplete) {
       navigation.goBack();
     }
-  }, [shouldClose, navigation]);
+  }, [isComplete, navigation]);
 
   return createSubmitHandler(form, async values => {
-    const checkout = await startCheckout(values, paymentId);
+    const checkout = await startCheckout(values, previousPaymentId);
+    await openCheckout(checkout);
     form.reset(values);
-    navigation.navigate('Checkout', checkout);
-    setPaymentId(checkout.paymentId);
   });
 }

@@ -3,21 +3,26 @@ import {useIsAppActive} from '../../api/connectivity';
 import {usePayment} from '../../api/payments';
 
 const pollIntervalMs = 2000;
+const slowPollIntervalMs = 15_000;
 const pollTimeoutMs = 2 * 60 * 1000;
+/** The server asks Paystack about a payment at most once in this time. */
+const verifyIntervalMs = 5000;
 
-/** Polls a payment for two minutes after each `startPolling`, and after each return from another app. */
+/** Polls quickly for two minutes after each `startPolling` and each return from another app, then slowly. */
 export function usePaymentPolling(paymentId: string, startsAtOnce: boolean) {
   const [period, setPeriod] = useState(() => (startsAtOnce ? createPeriod() : undefined));
-  const isPolling = period !== undefined && !period.hasTimedOut;
   const {data, dataUpdatedAt, refetch} = usePayment(paymentId, {
     isEnabled: period !== undefined,
-    pollIntervalMs: isPolling && pollIntervalMs,
+    pollIntervalMs: period?.hasTimedOut ? slowPollIntervalMs : pollIntervalMs,
   });
 
-  const startPolling = useCallback(() => {
-    setPeriod(createPeriod());
-    refetch();
-  }, [refetch]);
+  const startPolling = useCallback(
+    ({isAfterAttempt} = {isAfterAttempt: false}) => {
+      setPeriod(createPeriod(isAfterAttempt));
+      refetch();
+    },
+    [refetch],
+  );
   useAppResume(startPolling);
 
   useEffect(() => {
@@ -29,7 +34,10 @@ export function usePaymentPolling(paymentId: string, startsAtOnce: boolean) {
   }, [period]);
 
   // An older answer can be the decline of an attempt that the payer has since repeated.
-  const isCurrent = data?.status === 'succeeded' || (period && dataUpdatedAt >= period.startedAt);
+  const isDeclined = data?.status === 'failed' && !data.returnReason;
+  const delayMs = isDeclined && period?.isAfterAttempt ? verifyIntervalMs : 0;
+  const isCurrent =
+    data?.status === 'succeeded' || (period && dataUpdatedAt >= period.startedAt + delayMs);
   return {
     payment: isCurrent ? data : undefined,
     hasTimedOut: period?.hasTimedOut ?? false,
@@ -37,8 +45,8 @@ export function usePaymentPolling(paymentId: string, startsAtOnce: boolean) {
   };
 }
 
-function createPeriod() {
-  return {startedAt: Date.now(), hasTimedOut: false};
+function createPeriod(isAfterAttempt = false) {
+  return {startedAt: Date.now(), isAfterAttempt, hasTimedOut: false};
 }
 
 function useAppResume(onResume: () => void): void {

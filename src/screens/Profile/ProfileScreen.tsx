@@ -24,6 +24,7 @@ import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import {ContactRow} from './ContactRow';
 import {HelpCard} from './HelpCard';
 import {NameSheet} from './NameSheet';
+import {PaymentsCard} from './PaymentsCard';
 
 export function ProfileScreen() {
   const {t} = useTranslation();
@@ -54,6 +55,7 @@ export function ProfileScreen() {
             onPress={() => setOpenOverlay('name')}
           />
         </Card>
+        <PaymentsCard />
         <SectionHeader title={t('profile.contactsTitle')} />
         <Card hasRows>
           <DividedRows>

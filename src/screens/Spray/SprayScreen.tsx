@@ -3,7 +3,7 @@ import Gift from 'lucide-react-native/icons/gift';
 import Lock from 'lucide-react-native/icons/lock';
 import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren} from 'react';
-import {useForm} from 'react-hook-form';
+import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSprayPage, useStartSpray} from '../../api/sprays';
@@ -19,6 +19,7 @@ import {
   FormGiverFields,
   selectGiver,
 } from '../../components/forms/FormGiverFields';
+import {useGiverForm, type GiverValues} from '../../components/forms/useGiverForm';
 import {Header} from '../../components/layout/Header';
 import {Icon} from '../../components/graphics/Icon';
 import {IconBadge} from '../../components/graphics/IconBadge';
@@ -32,22 +33,25 @@ import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
 import type {ScreenProps} from '../../navigation/types';
 import {formatNaira} from '../../utils/money';
+import {RepeatPaymentGuard} from '../Checkout/RepeatPaymentGuard';
 import {useCheckoutSubmit} from '../Checkout/useCheckoutSubmit';
+import {useProductCheckout} from '../Checkout/useProductCheckout';
 import {AmountPicker} from './AmountPicker';
 import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import {useSprayAmount} from './useSprayAmount';
 
-export function SprayScreen({route}: ScreenProps<'Spray'>) {
-  const {publicSlug, previousPaymentId} = route.params;
+export function SprayScreen({route: {params}}: ScreenProps<'Spray'>) {
+  return <SprayDraft key={params.previousPaymentId} publicSlug={params.publicSlug} />;
+}
+
+/** Holds the giver's input outside the page's states, so neither a pause nor a new link resets it. */
+function SprayDraft({publicSlug}: {publicSlug: string}) {
   const query = useSprayPage(publicSlug);
+  const form = useGiverForm({defaultValues: emptyGiverValues, mode: 'onChange'});
   return (
     <QueryScreen query={query}>
       {page => (
-        <SprayForm
-          key={`${publicSlug}:${previousPaymentId}`}
-          publicSlug={publicSlug}
-          page={page}
-          onReload={query.refetch}>
+        <SprayForm form={form} publicSlug={publicSlug} page={page} onReload={query.refetch}>
           <StaleDataBanner query={query} />
         </SprayForm>
       )}
@@ -56,26 +60,33 @@ export function SprayScreen({route}: ScreenProps<'Spray'>) {
 }
 
 interface SprayFormProps {
+  form: UseFormReturn<GiverValues>;
   publicSlug: string;
   page: Schemas['SprayPage'];
   onReload: () => void;
 }
 
-/** Stays mounted while gifting is closed, so a pause loses no input. */
-function SprayForm({publicSlug, page, onReload, children}: PropsWithChildren<SprayFormProps>) {
+/** Stays mounted while gifting is closed, so a pause keeps the amount. */
+function SprayForm({
+  form,
+  publicSlug,
+  page,
+  onReload,
+  children,
+}: PropsWithChildren<SprayFormProps>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const startSpray = useStartSpray();
   const amount = useSprayAmount(page);
-  const form = useForm({defaultValues: emptyGiverValues, mode: 'onChange'});
+  const checkout = useProductCheckout(publicSlug);
 
-  const submitSpray = useCheckoutSubmit(form, giver =>
+  const submitSpray = useCheckoutSubmit(form, checkout, giver =>
     // Pay is disabled without an amount.
     startSpray.mutateAsync({publicSlug, amountKobo: amount.kobo ?? 0, ...selectGiver(giver)}),
   );
 
   const footer = (
-    <>
+    <RepeatPaymentGuard checkout={checkout}>
       <FormError control={form.control} />
       <View style={styles.securityNote}>
         <Icon icon={Lock} color="textSecondary" size={14} />
@@ -94,7 +105,7 @@ function SprayForm({publicSlug, page, onReload, children}: PropsWithChildren<Spr
         isLoading={form.formState.isSubmitting}
         onPress={submitSpray}
       />
-    </>
+    </RepeatPaymentGuard>
   );
 
   return (

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
@@ -11,23 +10,19 @@ import {Card} from '../../components/layout/Card';
 import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
 import {formatNaira} from '../../utils/money';
+import {RepeatPaymentGuard} from '../Checkout/RepeatPaymentGuard';
+import {useProductCheckout} from '../Checkout/useProductCheckout';
 
 /** Explains the wallet's shortfall and offers the top-up that covers it. Renders nothing without one. */
 export function ShortfallCard({wallet}: {wallet: Schemas['Wallet']}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const checkout = useProductCheckout(wallet.eventId);
   const startTopUp = useStartTopUp(wallet.eventId);
   const {shortfallKobo, topUpPriceKobo} = wallet;
   if (topUpPriceKobo === undefined) {
     return null;
   }
   const cause = wallet.pendingKobo + wallet.availableKobo < 0 ? 'negative' : 'unfunded';
-
-  function openCheckout() {
-    startTopUp.mutate(undefined, {
-      onSuccess: checkout => navigation.navigate('Checkout', checkout),
-    });
-  }
 
   return (
     <Card style={styles.card}>
@@ -38,17 +33,19 @@ export function ShortfallCard({wallet}: {wallet: Schemas['Wallet']}) {
         </Text>
       </View>
       <Text color="textSecondary">{t(`wallet.shortfall.${cause}`)}</Text>
-      <Button
-        label={t('wallet.shortfall.topUp', {amount: formatNaira(topUpPriceKobo)})}
-        icon={Plus}
-        requiresNetwork
-        isLoading={startTopUp.isPending}
-        onPress={openCheckout}
-        style={styles.button}
-      />
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('wallet.shortfall.feeNote')}
-      </Text>
+      <RepeatPaymentGuard checkout={checkout}>
+        <Button
+          label={t('wallet.shortfall.topUp', {amount: formatNaira(topUpPriceKobo)})}
+          icon={Plus}
+          requiresNetwork
+          isLoading={startTopUp.isPending}
+          onPress={() => startTopUp.mutate(undefined, {onSuccess: checkout.openCheckout})}
+          style={styles.button}
+        />
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('wallet.shortfall.feeNote')}
+        </Text>
+      </RepeatPaymentGuard>
     </Card>
   );
 }

@@ -1,8 +1,6 @@
-import {StyleSheet, View} from 'react-native';
 import {IconBadge} from '../../components/graphics/IconBadge';
+import {AmountStatus} from '../../components/lists/AmountStatus';
 import {ListRow} from '../../components/lists/ListRow';
-import {Text} from '../../components/text/Text';
-import {tones} from '../../constants/colors';
 import {i18n} from '../../locales/i18n';
 import {formatDateTime} from '../../utils/dates';
 import {formatNaira} from '../../utils/money';
@@ -27,16 +25,7 @@ export function TransactionRow({
       title={getTitle(transaction)}
       caption={getCaption(transaction)}
       avatar={<IconBadge {...getBadge(transaction)} />}
-      trailing={
-        <View style={styles.amount}>
-          <Text variant="bodyLarge" weight="semibold" isNumeric maxFontSizeMultiplier={1.3}>
-            {formatSignedNaira(transaction.netKobo)}
-          </Text>
-          <Text variant="caption" weight="medium" color={tones[status.tone].foreground}>
-            {status.label}
-          </Text>
-        </View>
-      }
+      trailing={<AmountStatus amount={formatSignedNaira(transaction.netKobo)} {...status} />}
       onPress={onPress}
     />
   );
@@ -52,7 +41,3 @@ function getCaption({kind, source, grossKobo, feeKobo, createdAt}: Transaction):
     fee: formatNaira(feeKobo),
   });
 }
-
-const styles = StyleSheet.create({
-  amount: {alignItems: 'flex-end'},
-});

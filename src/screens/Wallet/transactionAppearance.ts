@@ -21,7 +21,7 @@ interface Badge {
   tone: Tone;
 }
 
-const sourceBadges: Record<Schemas['TransactionSource'], Badge> = {
+export const sourceBadges: Record<Schemas['TransactionSource'], Badge> = {
   spray: {icon: Sparkles, tone: 'brand'},
   contribution: {icon: HandHeart, tone: 'warning'},
   registry: {icon: Gift, tone: 'success'},

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import {useState} from 'react';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useCreatePurchase, usePublicRegistry} from '../../../api/registry';
@@ -11,7 +10,7 @@ import {
   FormGiverFields,
   selectGiver,
 } from '../../../components/forms/FormGiverFields';
-import type {GiverValues} from '../../../components/forms/useRememberedGiver';
+import {useGiverForm, type GiverValues} from '../../../components/forms/useGiverForm';
 import {FormTextField} from '../../../components/forms/FormTextField';
 import {inputPresets} from '../../../components/inputs/inputPresets';
 import {StatusChip} from '../../../components/indicators/StatusChip';
@@ -29,12 +28,13 @@ export function BuyItemScreen({route}: ScreenProps<'BuyItem'>) {
   const {t} = useTranslation();
   const registryQuery = usePublicRegistry(publicSlug);
   const createPurchase = useCreatePurchase();
-  const form = useForm<PurchaseValues>({defaultValues: {...emptyGiverValues, payerEmail: ''}});
+  const form = useGiverForm<PurchaseValues>({defaultValues: {...emptyGiverValues, payerEmail: ''}});
   const [chosenQuantity, setChosenQuantity] = useState(1);
 
   const items = registryQuery.data?.items ?? [];
   const item = items.find(({id}) => id === itemId);
   const quantity = Math.min(chosenQuantity, item?.maxOrderQuantity ?? 0);
+  const amountKobo = item && quantity > 0 ? item.priceKobo * quantity : undefined;
   const quantityLabel = t('registry.item.quantity');
 
   function startCheckout({payerEmail, ...giver}: PurchaseValues, previousPaymentId?: string) {
@@ -44,6 +44,7 @@ export function BuyItemScreen({route}: ScreenProps<'BuyItem'>) {
       quantity,
       payerEmail,
       previousPaymentId,
+      expectedAmountKobo: amountKobo,
       ...selectGiver(giver),
     });
   }
@@ -51,9 +52,10 @@ export function BuyItemScreen({route}: ScreenProps<'BuyItem'>) {
   return (
     <GiftFormScreen
       title={t('registry.item.buyTitle')}
+      productId={itemId}
       registryQuery={registryQuery}
       form={form}
-      amountKobo={item && quantity > 0 ? item.priceKobo * quantity : undefined}
+      amountKobo={amountKobo}
       startCheckout={startCheckout}>
       {item && (
         <>

@@ -1,4 +1,4 @@
-import {useForm, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCreateContribution, usePublicRegistry} from '../../../api/registry';
@@ -9,6 +9,7 @@ import {
   selectGiver,
 } from '../../../components/forms/FormGiverFields';
 import {FormTextField} from '../../../components/forms/FormTextField';
+import {useGiverForm} from '../../../components/forms/useGiverForm';
 import {inputPresets} from '../../../components/inputs/inputPresets';
 import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
@@ -22,7 +23,10 @@ export function ContributeScreen({route}: ScreenProps<'Contribute'>) {
   const {t} = useTranslation();
   const registryQuery = usePublicRegistry(publicSlug);
   const createContribution = useCreateContribution();
-  const form = useForm({defaultValues: {...emptyGiverValues, amountKobo: ''}, mode: 'onTouched'});
+  const form = useGiverForm({
+    defaultValues: {...emptyGiverValues, amountKobo: ''},
+    mode: 'onTouched',
+  });
   const {funds = [], presetsKobo = [], minKobo = 0, maxKobo = 0} = registryQuery.data ?? {};
   const fund = funds.find(({id}) => id === fundId);
   const range = {min: formatNaira(minKobo), max: formatNaira(maxKobo)};
@@ -36,6 +40,7 @@ export function ContributeScreen({route}: ScreenProps<'Contribute'>) {
   return (
     <GiftFormScreen
       title={t('registry.fund.contribute')}
+      productId={fundId}
       registryQuery={registryQuery}
       form={form}
       amountKobo={amountKobo}

@@ -11,11 +11,15 @@ import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {QueryState} from '../../../components/states/QueryState';
 import {formatNaira} from '../../../utils/money';
+import {RepeatPaymentGuard} from '../../Checkout/RepeatPaymentGuard';
 import {useCheckoutSubmit, type StartCheckout} from '../../Checkout/useCheckoutSubmit';
+import {useProductCheckout} from '../../Checkout/useProductCheckout';
 import {ClosedNotice} from '../RegistryFrame';
 
 interface GiftFormScreenProps<Values extends FieldValues> {
   title: string;
+  /** The id of the fund or item. */
+  productId: string;
   registryQuery: ReadResult<Schemas['Registry']>;
   form: UseFormReturn<Values>;
   /** Undefined while there is nothing valid to pay. */
@@ -26,6 +30,7 @@ interface GiftFormScreenProps<Values extends FieldValues> {
 /** The Screen of a gift's form. It has no `children` when the host has removed the fund or item. */
 export function GiftFormScreen<Values extends FieldValues>({
   title,
+  productId,
   registryQuery,
   form,
   amountKobo,
@@ -34,10 +39,11 @@ export function GiftFormScreen<Values extends FieldValues>({
 }: PropsWithChildren<GiftFormScreenProps<Values>>) {
   const {t} = useTranslation();
   const {isSubmitting} = useFormState({control: form.control});
-  const submitGift = useCheckoutSubmit(form, startCheckout);
+  const checkout = useProductCheckout(productId);
+  const submitGift = useCheckoutSubmit(form, checkout, startCheckout);
 
   const footer = (
-    <>
+    <RepeatPaymentGuard checkout={checkout}>
       <FormError control={form.control} />
       <Button
         label={
@@ -50,7 +56,7 @@ export function GiftFormScreen<Values extends FieldValues>({
         isLoading={isSubmitting}
         onPress={submitGift}
       />
-    </>
+    </RepeatPaymentGuard>
   );
 
   return (

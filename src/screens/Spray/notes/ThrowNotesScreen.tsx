@@ -1,4 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
@@ -14,7 +16,7 @@ import {Screen} from '../../../components/layout/Screen';
 import {QueryScreen} from '../../../components/states/QueryScreen';
 import {StatusChip} from '../../../components/indicators/StatusChip';
 import {Text} from '../../../components/text/Text';
-import {minTouchSize, screenPadding, spacing} from '../../../constants/layout';
+import {screenPadding, spacing} from '../../../constants/layout';
 import {createEventTheme} from '../../../constants/themes';
 import {useDevice} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
@@ -96,7 +98,14 @@ function ThrowNotes({paymentId, stack, onClose, onSprayAgain}: ThrowNotesProps) 
     <Screen
       darkBackground={background}
       backdrop={<Gradient colors={[background, dark, background]} locations={[0, 0.65, 1]} />}
-      header={<StackHeader stack={stack} isFinished={remainingCount === 0} onClose={onClose} />}
+      header={
+        <StackHeader
+          paymentId={paymentId}
+          stack={stack}
+          isFinished={remainingCount === 0}
+          onClose={onClose}
+        />
+      }
       footer={footer}>
       <NoteSwipeArea
         stack={stack}
@@ -110,13 +119,15 @@ function ThrowNotes({paymentId, stack, onClose, onSprayAgain}: ThrowNotesProps) 
 }
 
 interface StackHeaderProps {
+  paymentId: string;
   stack: NoteStack;
   isFinished: boolean;
   onClose: () => void;
 }
 
-function StackHeader({stack, isFinished, onClose}: StackHeaderProps) {
+function StackHeader({paymentId, stack, isFinished, onClose}: StackHeaderProps) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   return (
     <View style={styles.header}>
@@ -129,6 +140,12 @@ function StackHeader({stack, isFinished, onClose}: StackHeaderProps) {
             label={t('spray.notes.paid', {amount: formatNaira(stack.amountKobo)})}
           />
         </View>
+        <IconButton
+          icon={ReceiptText}
+          label={t('checkout.receipt')}
+          variant="onDark"
+          onPress={() => navigation.navigate('Receipt', {paymentId})}
+        />
       </View>
       <Text
         role="heading"
@@ -187,7 +204,7 @@ function StackSummary({stack, remainingCount}: {stack: NoteStack; remainingCount
 const styles = StyleSheet.create({
   header: {gap: spacing.sm, paddingHorizontal: screenPadding},
   topRow: {minHeight: 56, flexDirection: 'row', alignItems: 'center'},
-  paidChip: {flex: 1, flexDirection: 'row', justifyContent: 'center', marginRight: minTouchSize},
+  paidChip: {flex: 1, flexDirection: 'row', justifyContent: 'center'},
   footer: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   summary: {flex: 1},
 });

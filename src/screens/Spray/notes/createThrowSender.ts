@@ -1,10 +1,13 @@
+import {HttpStatusCode} from 'axios';
+import {convertToApiError} from '../../../api/errors';
+
 const batchIntervalMs = 200;
 const retryDelayMs = 3000;
-const maxFailureCount = 10;
 
 /**
  * Returns a function that reports the running total of thrown notes and never waits.
- * One request is in animation at a time, so the swipes made meanwhile share the next one.
+ * One request is in flight at a time, so the swipes made meanwhile share the next one.
+ * It retries through an outage of any length, also after the screen has closed.
  */
 export function createThrowSender(sendCount: (thrownCount: number) => Promise<unknown>) {
   let latestCount = 0;
@@ -13,14 +16,16 @@ export function createThrowSender(sendCount: (thrownCount: number) => Promise<un
 
   async function sendPendingThrows() {
     isSending = true;
-    for (let failureCount = 0; sentCount < latestCount && failureCount < maxFailureCount; ) {
+    while (sentCount < latestCount) {
       const count = latestCount;
       try {
         await sendCount(count);
         sentCount = count;
         await waitForDuration(batchIntervalMs);
-      } catch {
-        failureCount += 1;
+      } catch (error) {
+        if (isFinalRefusal(error)) {
+          break;
+        }
         await waitForDuration(retryDelayMs);
       }
     }
@@ -33,6 +38,11 @@ export function createThrowSender(sendCount: (thrownCount: number) => Promise<un
       sendPendingThrows();
     }
   };
+}
+
+function isFinalRefusal(error: unknown): boolean {
+  const {isClientError, status} = convertToApiError(error);
+  return isClientError && status !== HttpStatusCode.TooManyRequests;
 }
 
 function waitForDuration(durationMs: number): Promise<void> {

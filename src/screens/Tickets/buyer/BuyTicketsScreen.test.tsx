@@ -48,6 +48,7 @@ test('orders the chosen tier, quantity and names', async () => {
       {
         tierId: 'tier-2',
         quantity: 2,
+        expectedAmountKobo: 40_000_00,
         inviteToken: 'token-1',
         buyerName: session.user.displayName,
         buyerPhone: '+234 809 000 0001',

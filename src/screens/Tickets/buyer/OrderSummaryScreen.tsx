@@ -1,6 +1,6 @@
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useCreateTicketOrder} from '../../../api/tickets';
+import {useCreateTicketOrder, useTicketCatalog} from '../../../api/tickets';
 import {Button} from '../../../components/buttons/Button';
 import {Card} from '../../../components/layout/Card';
 import {DetailRow} from '../../../components/lists/DetailRow';
@@ -15,32 +15,45 @@ import {Text} from '../../../components/text/Text';
 import {useSession} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
 import {formatPhone} from '../../../utils/text';
+import {RepeatPaymentGuard} from '../../Checkout/RepeatPaymentGuard';
 import {useCheckoutSubmit} from '../../Checkout/useCheckoutSubmit';
+import {useProductCheckout} from '../../Checkout/useProductCheckout';
 import {formatPrice} from '../formatPrice';
 import {BuyerFields, type BuyerValues} from './BuyerFields';
 
 export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
-  const {eventTitle, tier, quantity, inviteToken} = route.params;
+  const {eventTitle, tier: chosenTier, quantity, inviteToken} = route.params;
   const {t} = useTranslation();
   const user = useSession(state => state.session?.user);
   const createOrder = useCreateTicketOrder();
+  const catalog = useTicketCatalog(chosenTier.eventId, inviteToken).data;
+  const tier = catalog?.tiers.find(({id}) => id === chosenTier.id) ?? chosenTier;
+  const checkout = useProductCheckout(tier.id);
+  const expectedAmountKobo = tier.priceKobo * quantity;
   const isFree = tier.priceKobo === 0;
-  const total = formatPrice(tier.priceKobo * quantity);
+  const total = formatPrice(expectedAmountKobo);
   const form = useForm<BuyerValues>({
     defaultValues: {
-      buyerName: user?.displayName ?? '',
+      buyerName: catalog?.guestName ?? user?.displayName ?? '',
       buyerPhone: formatPhone(user?.phone ?? ''),
       payerEmail: user?.email ?? '',
       attendeeNames: Array.from({length: quantity}, () => ''),
     },
   });
 
-  const submitOrder = useCheckoutSubmit(form, values =>
-    createOrder.mutateAsync({...values, tierId: tier.id, quantity, inviteToken}),
+  const submitOrder = useCheckoutSubmit(form, checkout, (values, previousPaymentId) =>
+    createOrder.mutateAsync({
+      ...values,
+      tierId: tier.id,
+      quantity,
+      inviteToken,
+      previousPaymentId,
+      expectedAmountKobo,
+    }),
   );
 
   const footer = (
-    <>
+    <RepeatPaymentGuard checkout={checkout}>
       <OfflineNotice />
       <FormError control={form.control} />
       <Button
@@ -53,7 +66,7 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
         isLoading={form.formState.isSubmitting}
         onPress={submitOrder}
       />
-    </>
+    </RepeatPaymentGuard>
   );
 
   return (

@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../api/types';
+import {IconBadge} from '../../components/graphics/IconBadge';
+import {AmountStatus} from '../../components/lists/AmountStatus';
+import {ListRow} from '../../components/lists/ListRow';
+import type {Tone} from '../../constants/colors';
+import {formatDateTime} from '../../utils/dates';
+import {joinDetails} from '../../utils/text';
+import {formatPrice} from '../Tickets/formatPrice';
+import {sourceBadges} from '../Wallet/transactionAppearance';
+import {getPaymentOutcome, type PaymentOutcome} from './paymentOutcome';
+
+const outcomeTones: Record<PaymentOutcome, Tone> = {
+  checking: 'warning',
+  unconfirmed: 'warning',
+  unfinished: 'neutral',
+  declined: 'error',
+  returned: 'neutral',
+  refunded: 'neutral',
+  paid: 'success',
+};
+
+export function PaymentRow({payment, onPress}: {payment: Schemas['Payment']; onPress: () => void}) {
+  const {t} = useTranslation();
+  const outcome = getPaymentOutcome(payment);
+  return (
+    <ListRow
+      title={payment.eventTitle}
+      caption={joinDetails(t(`checkout.kinds.${payment.kind}`), formatDateTime(payment.createdAt))}
+      avatar={<IconBadge {...sourceBadges[payment.kind]} />}
+      trailing={
+        <AmountStatus
+          amount={formatPrice(payment.amountKobo)}
+          label={t(`checkout.list.outcomes.${outcome}`)}
+          tone={outcomeTones[outcome]}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}
