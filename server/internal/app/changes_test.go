@@ -26,6 +26,7 @@ var tablesWithoutTopic = []string{
 	"imported_settlements", "settlement_imports", "settlement_rows", "settled_transactions",
 	"guest_imports", "guest_list_versions", "card_batches", "invitation_batches",
 	"stock_reservations", "ticket_orders", "registry_purchases",
+	"operator_sessions", "audit_entries", "task_alerts", "ledger_differences",
 }
 
 func selectChangeTriggers(db *gorm.DB) *gorm.DB {
