@@ -44,13 +44,16 @@ func listOldBrowserFaults(stylesheet string) (faults []string) {
 	return faults
 }
 
-func TestEveryStylesheetWorksInOldBrowsers(t *testing.T) {
+func TestEveryGuestStylesheetWorksInOldBrowsers(t *testing.T) {
 	t.Parallel()
 	paths, err := filepath.Glob("../*/styles/*.css")
 	require.NoError(t, err)
 	require.NotEmpty(t, paths)
 
 	for _, path := range paths {
+		if strings.HasPrefix(filepath.ToSlash(path), "../console/") {
+			continue // Operators use a current browser.
+		}
 		stylesheet, err := os.ReadFile(filepath.Clean(path))
 		require.NoError(t, err)
 		assert.Empty(t, listOldBrowserFaults(string(stylesheet)), path)
