@@ -43,10 +43,11 @@ components:
     Health: { type: string, enum: [green, amber, red] }
     HealthIssue:
       type: object
-      description: A device issue has `checkerName` and `since`. A payment issue has `failedCount` and `attemptCount`.
+      description: A device issue has `deviceId`, `checkerName` and `since`. A payment issue has `failedCount` and `attemptCount`.
       required: [code]
       properties:
         code: { type: string, enum: [event_cancelled, unsynced_scans, silent_scanner, payment_failures] }
+        deviceId: { type: string, format: uuid, description: The id of the ScannerDevice. }
         checkerName: { type: string }
         since: { type: string, format: date-time }
         queuedCount: { type: integer }

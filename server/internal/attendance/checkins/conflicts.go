@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
 	"ariya/internal/platform/database"
 )
 
@@ -19,6 +20,8 @@ type conflict struct {
 	IsRevoked     bool
 	LastScannedAt time.Time
 }
+
+const isRevokedSQL = "NOT bool_and(" + hasValidPassSQL + ")"
 
 var conflictOrder = database.KeysetOrder[conflict, time.Time]{
 	KeyColumn:    "last_scanned_at",
@@ -44,13 +47,13 @@ func (s *Service) ListConflicts(ctx context.Context, eventID uuid.UUID, request 
 
 func selectConflicts(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 	candidateIDs := db.Table("scans").Select("guest_id").Where("event_id = ? AND status IN ('duplicate', 'revoked')", eventID)
-	return joinVoids(db).Joins("JOIN guests ON guests.id = scans.guest_id").
-		Select(`guests.id AS guest_id, guests.name AS guest_name, guests.party_size,
-			bool_or(scans.status = 'revoked') AS is_revoked, max(scans.scanned_at) AS last_scanned_at`).
+	return joinCorrections(db).Joins("JOIN guests ON guests.id = scans.guest_id").
+		Select("guests.id AS guest_id, guests.name AS guest_name, max(scans.scanned_at) AS last_scanned_at, "+
+			guests.PassSizeSQL+" AS party_size, "+isRevokedSQL+" AS is_revoked").
 		// An array makes the planner look the few candidates up by index in both tables.
 		Where("scans.guest_id = ANY(ARRAY(?)) AND guests.id = ANY(ARRAY(?)) AND voided_at IS NULL", candidateIDs, candidateIDs).
 		Group("guests.id").
-		Having("bool_or(scans.status = 'revoked') OR (count(*) > 1 AND sum(scans.admitted_count) > guests.party_size)")
+		Having(isRevokedSQL + " OR (count(*) > 1 AND sum(scans.admitted_count) > guests.admitted_count)")
 }
 
 func toConflictResponse(row conflict, guestScans []*scan) api.ScanConflict {

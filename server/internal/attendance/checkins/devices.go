@@ -2,6 +2,9 @@ package checkins
 
 import (
 	"context"
+	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -9,6 +12,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"ariya/internal/api"
+	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 )
 
@@ -27,6 +31,8 @@ type ScannerDevice struct {
 
 	CheckerName string `gorm:"->"`
 }
+
+var deviceKeyColumns = []clause.Column{{Name: "event_id"}, {Name: "user_id"}, {Name: "device_id"}}
 
 var deviceOrder = database.KeysetOrder[ScannerDevice, string]{
 	KeyColumn:   "users.display_name",
@@ -60,16 +66,64 @@ func (s *Service) saveDeviceReport(tx *gorm.DB, uploader Uploader, request api.S
 		}
 	}
 	return tx.Clauses(clause.OnConflict{
-		Columns:   []clause.Column{{Name: "event_id"}, {Name: "user_id"}, {Name: "device_id"}},
+		Columns:   deviceKeyColumns,
 		DoUpdates: clause.AssignmentColumns([]string{"is_scanner_open", "queued_count", "oldest_queued_at", "last_contact_at"}),
 	}).Create(&device).Error
 }
 
-// addScanCounts changes the ScanCount of the uploader's devices, whose rows must exist.
-func addScanCounts(tx *gorm.DB, uploader Uploader, deltaByDeviceID map[string]int) error {
-	for deviceID, delta := range deltaByDeviceID {
+// DismissDevice marks a device as closed and its queue as not overdue. Its next report replaces both.
+func (s *Service) DismissDevice(ctx context.Context, eventID, deviceID uuid.UUID) error {
+	result := s.DB.WithContext(ctx).Model(&ScannerDevice{}).Where("event_id = ? AND id = ?", eventID, deviceID).
+		Updates(map[string]any{"is_scanner_open": false, "oldest_queued_at": nil})
+	if result.Error != nil {
+		return fmt.Errorf("dismiss scanner device %s: %w", deviceID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return apperror.NotFound("phone")
+	}
+	return nil
+}
+
+type deviceKey struct {
+	eventID  uuid.UUID
+	userID   uuid.UUID
+	deviceID string
+}
+
+func (s scan) getDeviceKey() deviceKey {
+	return deviceKey{s.EventID, s.UserID, s.DeviceID}
+}
+
+// recordContacts treats each scan as contact with the device that made it, so a gate that is
+// online only through a link is not silent.
+func recordContacts(tx *gorm.DB, newScans []*scan) error {
+	devicesByKey := map[deviceKey]ScannerDevice{}
+	for _, added := range slices.SortedFunc(slices.Values(newScans), compareScans) {
+		devicesByKey[added.getDeviceKey()] = ScannerDevice{
+			ID: uuid.New(), EventID: added.EventID, UserID: added.UserID, DeviceID: added.DeviceID, LastContactAt: added.ScannedAt,
+		}
+	}
+	lastContactAt := gorm.Expr("greatest(scanner_devices.last_contact_at, excluded.last_contact_at)")
+	upsert := clause.OnConflict{Columns: deviceKeyColumns, DoUpdates: clause.Assignments(map[string]any{"last_contact_at": lastContactAt})}
+	return insertRows(tx.Clauses(upsert), slices.Collect(maps.Values(devicesByKey)))
+}
+
+// updateScanCounts changes the ScanCount of the devices that made the scans, whichever device uploaded them.
+func updateScanCounts(tx *gorm.DB, countedScans, voidedScans []*scan) error {
+	deltaByKey := map[deviceKey]int{}
+	for _, counted := range countedScans {
+		if counted.hasValidPass() {
+			deltaByKey[counted.getDeviceKey()]++
+		}
+	}
+	for _, voided := range voidedScans {
+		if voided.hasValidPass() {
+			deltaByKey[voided.getDeviceKey()]--
+		}
+	}
+	for key, delta := range deltaByKey {
 		err := tx.Model(&ScannerDevice{}).
-			Where("event_id = ? AND user_id = ? AND device_id = ?", uploader.Event.ID, uploader.UserID, deviceID).
+			Where("event_id = ? AND user_id = ? AND device_id = ?", key.eventID, key.userID, key.deviceID).
 			Update("scan_count", gorm.Expr("scan_count + ?", delta)).Error
 		if err != nil {
 			return err

@@ -16,7 +16,7 @@ func (h Handler) GetScannerList(ctx context.Context, request api.GetScannerListR
 	if err != nil {
 		return nil, err
 	}
-	list, err := h.Service.GetScannerList(ctx, access.Event, optional.GetOr(request.Params.AfterVersion, 0))
+	list, err := h.Service.GetScannerList(ctx, access, optional.GetOr(request.Params.AfterVersion, 0))
 	if err != nil {
 		return nil, err
 	}
@@ -44,6 +44,13 @@ func (h Handler) ListScannerDevices(ctx context.Context, request api.ListScanner
 		return nil, err
 	}
 	return api.ListScannerDevices200JSONResponse{Items: database.MapRows(page.Rows, toDeviceResponse), NextCursor: page.NextCursor}, nil
+}
+
+func (h Handler) DismissScannerDevice(ctx context.Context, request api.DismissScannerDeviceRequestObject) (api.DismissScannerDeviceResponseObject, error) {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageStaff); err != nil {
+		return nil, err
+	}
+	return api.DismissScannerDevice204Response{}, h.Service.DismissDevice(ctx, request.ID, request.DeviceID)
 }
 
 func (h Handler) ListScanConflicts(ctx context.Context, request api.ListScanConflictsRequestObject) (api.ListScanConflictsResponseObject, error) {

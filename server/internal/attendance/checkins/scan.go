@@ -3,17 +3,15 @@ package checkins
 import (
 	"bytes"
 	"cmp"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
-	"ariya/internal/attendance/guests"
 )
 
-// scan is one read of a pass. Its row never changes; an undo adds a scanVoid.
+// scan is one read of a pass. Its row never changes; a scanVoid or a scanReinstatement corrects it.
 type scan struct {
 	EventID uuid.UUID
 	ID      uuid.UUID
@@ -27,6 +25,7 @@ type scan struct {
 	ReceivedAt    time.Time
 
 	VoidedAt    *time.Time `gorm:"->"`
+	ReinstatedAt *time.Time `gorm:"->"`
 	CheckerName string     `gorm:"->"`
 }
 
@@ -36,11 +35,16 @@ type scanVoid struct {
 	VoidedAt time.Time
 }
 
-// admittingStatuses belong to scans of a valid pass. A duplicate can still be the earliest scan.
-var admittingStatuses = []api.ScanStatus{api.ScanStatusCheckedIn, api.ScanStatusDuplicate}
+// hasValidPassSQL is scan.hasValidPass in SQL.
+const hasValidPassSQL = "(scans.status IN ('checked_in', 'duplicate') OR reinstated_at IS NOT NULL)"
+
+// hasValidPass includes a duplicate, which can still be the earliest scan.
+func (s scan) hasValidPass() bool {
+	return s.Status == api.ScanStatusCheckedIn || s.Status == api.ScanStatusDuplicate || s.ReinstatedAt != nil
+}
 
 func (s scan) isAdmission() bool {
-	return s.VoidedAt == nil && slices.Contains(admittingStatuses, s.Status)
+	return s.VoidedAt == nil && s.hasValidPass()
 }
 
 // compareScans orders by time, then by id, as the app does.
@@ -48,29 +52,16 @@ func compareScans(left, right *scan) int {
 	return cmp.Or(left.ScannedAt.Compare(right.ScannedAt), bytes.Compare(left.ID[:], right.ID[:]))
 }
 
-// computeCheckIn adds up the scans of one guest. The earliest admission wins.
-func computeCheckIn(guest guests.Guest, guestScans []*scan) guests.CheckInState {
-	var state guests.CheckInState
-	for _, guestScan := range slices.SortedFunc(slices.Values(guestScans), compareScans) {
-		if !guestScan.isAdmission() {
-			continue
-		}
-		if state.CheckedInAt == nil {
-			state.CheckedInAt, state.CheckedInBy = new(guestScan.ScannedAt.UTC()), &guestScan.UserID
-		}
-		state.AdmittedCount = min(state.AdmittedCount+guestScan.AdmittedCount, guest.PartySize)
-	}
-	return state
-}
-
-func joinVoids(db *gorm.DB) *gorm.DB {
+// joinCorrections joins each scan to its undo and its reinstatement.
+func joinCorrections(db *gorm.DB) *gorm.DB {
 	return db.Table("scans").
-		Joins("LEFT JOIN scan_voids ON scan_voids.event_id = scans.event_id AND scan_voids.scan_id = scans.id")
+		Joins("LEFT JOIN scan_voids ON scan_voids.event_id = scans.event_id AND scan_voids.scan_id = scans.id").
+		Joins("LEFT JOIN scan_reinstatements ON scan_reinstatements.event_id = scans.event_id AND scan_reinstatements.scan_id = scans.id")
 }
 
 func selectScans(db *gorm.DB) *gorm.DB {
-	return joinVoids(db).Joins("JOIN users ON users.id = scans.user_id").
-		Select("scans.*, scan_voids.voided_at, users.display_name AS checker_name")
+	return joinCorrections(db).Joins("JOIN users ON users.id = scans.user_id").
+		Select("scans.*, voided_at, reinstated_at, users.display_name AS checker_name")
 }
 
 // findScansByGuest returns the scans of guestIDs that query selects, earliest first.

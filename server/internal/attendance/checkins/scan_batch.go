@@ -1,7 +1,6 @@
 package checkins
 
 import (
-	"maps"
 	"slices"
 	"time"
 
@@ -10,59 +9,66 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/optional"
 )
 
-// scanBatch applies the uploads of one request in memory, so that its number of
-// SQL statements does not depend on the number of scans.
+// author is who made a scan or an undo, and on which device.
+type author struct {
+	events.Checker
+	deviceID string
+}
+
+// scanBatch applies the uploads of one request to a scanLog.
 type scanBatch struct {
-	uploader   Uploader
-	deviceID   string
+	event      events.Event
+	uploader   author
+	authSecret string
 	receivedAt time.Time
 
-	guestsByID     map[uuid.UUID]guests.Guest
-	scansByID      map[uuid.UUID]*scan
-	scansByGuestID map[uuid.UUID][]*scan
-
-	newScans    []*scan
-	voidedScans []*scan
+	log         *scanLog
+	scansByID   map[uuid.UUID]*scan
+	signersByID map[uuid.UUID]events.Checker
 }
 
-// loadRows reads the scans that uploads replay, their guests, and every scan of those guests.
-func (b *scanBatch) loadRows(tx *gorm.DB, uploads []api.ScanUpload) (err error) {
-	event := b.uploader.Event
+// loadScanBatch reads the guests of the request's scans, the scans that it replays, and its signers.
+func (s *Service) loadScanBatch(tx *gorm.DB, uploader Uploader, request api.ScanBatch) (batch *scanBatch, err error) {
+	eventID := uploader.Event.ID
+	batch = &scanBatch{
+		event: uploader.Event, uploader: author{uploader.Checker, request.DeviceID}, authSecret: s.AuthSecret,
+		receivedAt: s.Clock.Now(), scansByID: map[uuid.UUID]*scan{},
+	}
+	if batch.signersByID, err = s.Events.FindCheckers(tx, eventID, listSignerIDs(request.Scans)); err != nil {
+		return nil, err
+	}
+	if batch.log, err = s.lockScanLog(tx, eventID, database.MapRows(request.Scans, batch.getGuestID)); err != nil {
+		return nil, err
+	}
 	var replayedScans []*scan
-	scanIDs := database.MapRows(uploads, func(upload api.ScanUpload) uuid.UUID { return upload.ID })
-	if err := selectScans(tx).Where("scans.event_id = ? AND scans.id IN ?", event.ID, scanIDs).Find(&replayedScans).Error; err != nil {
-		return err
-	}
-	if err := b.loadGuests(tx, uploads); err != nil {
-		return err
-	}
-	b.scansByGuestID, err = findScansByGuest(selectScans(tx), slices.Collect(maps.Keys(b.guestsByID)))
-
-	b.scansByID = map[uuid.UUID]*scan{}
+	scanIDs := database.MapRows(request.Scans, func(upload api.ScanUpload) uuid.UUID { return upload.ID })
+	err = selectScans(tx).Where("scans.event_id = ? AND scans.id IN ?", eventID, scanIDs).Find(&replayedScans).Error
 	for _, stored := range replayedScans {
-		b.scansByID[stored.ID] = stored
+		batch.scansByID[stored.ID] = stored
 	}
-	for _, guestScans := range b.scansByGuestID {
+	// An undo must change the log's own copy of a scan.
+	for _, guestScans := range batch.log.scansByGuestID {
 		for _, stored := range guestScans {
-			b.scansByID[stored.ID] = stored
+			batch.scansByID[stored.ID] = stored
 		}
 	}
-	return err
+	return batch, err
 }
 
-func (b *scanBatch) loadGuests(tx *gorm.DB, uploads []api.ScanUpload) error {
-	var rows []guests.Guest
-	err := tx.Where("event_id = ?", b.uploader.Event.ID).
-		Scopes(guests.FilterByIDs(database.MapRows(uploads, b.getGuestID))).Find(&rows).Error
-	b.guestsByID = map[uuid.UUID]guests.Guest{}
-	for _, guest := range rows {
-		b.guestsByID[guest.ID] = guest
+func listSignerIDs(uploads []api.ScanUpload) (userIDs []uuid.UUID) {
+	for _, upload := range uploads {
+		for _, text := range []*string{upload.Signature, upload.VoidSignature} {
+			if text != nil {
+				userIDs = append(userIDs, parseSignature(*text).userID)
+			}
+		}
 	}
-	return err
+	return userIDs
 }
 
 // getGuestID returns uuid.Nil, which no guest has, for an invalid pass code.
@@ -71,8 +77,19 @@ func (b *scanBatch) getGuestID(upload api.ScanUpload) uuid.UUID {
 	if upload.GuestID != nil {
 		return *upload.GuestID
 	}
-	guestID, _ := guests.VerifyPassCode(b.uploader.Event.Secret, upload.PassCode)
+	guestID, _ := guests.VerifyPassCode(b.event.Secret, upload.PassCode)
 	return guestID
+}
+
+// findAuthor returns the signer of statement, or defaultAuthor when there is no signature.
+func (b *scanBatch) findAuthor(signatureText *string, statement string, defaultAuthor author) (found author, isVerified bool) {
+	if signatureText == nil {
+		return defaultAuthor, true
+	}
+	parsed := parseSignature(*signatureText)
+	signer, isChecker := b.signersByID[parsed.userID]
+	signingKey := deriveSigningKey(b.authSecret, b.event.ID, parsed.userID)
+	return author{signer, parsed.deviceID}, isChecker && parsed.isValid(signingKey, statement)
 }
 
 // applyUploads applies undos first and then scans by time, so that the order within a request
@@ -83,104 +100,66 @@ func (b *scanBatch) applyUploads(uploads []api.ScanUpload) {
 	})
 	for _, upload := range uploads {
 		if upload.VoidedAt != nil {
-			b.addScan(upload)
-			b.voidScan(upload)
+			b.applyUndo(upload)
 		}
 	}
 	for _, upload := range uploads {
-		b.addScan(upload)
+		if upload.VoidedAt == nil {
+			b.applyScan(upload, b.uploader)
+		}
 	}
 }
 
-// addScan records upload unless its id is known.
-func (b *scanBatch) addScan(upload api.ScanUpload) {
-	if b.scansByID[upload.ID] != nil {
+// applyScan records upload unless its id is known. A wrong signature records nothing,
+// so that it cannot take the id of the real scan.
+func (b *scanBatch) applyScan(upload api.ScanUpload, defaultAuthor author) {
+	guestID := b.getGuestID(upload)
+	scanAuthor, isVerified := b.findAuthor(upload.Signature, formatScanStatement(upload, guestID), defaultAuthor)
+	if !isVerified || b.scansByID[upload.ID] != nil {
 		return
 	}
 	added := &scan{
-		EventID: b.uploader.Event.ID, ID: upload.ID, UserID: b.uploader.UserID, DeviceID: b.deviceID,
-		Status: api.ScanStatusInvalid, ScannedAt: clampTime(upload.ScannedAt, b.receivedAt), ReceivedAt: b.receivedAt,
+		EventID: b.event.ID, ID: upload.ID, UserID: scanAuthor.UserID, DeviceID: scanAuthor.deviceID,
+		ScannedAt: clampTime(upload.ScannedAt, b.receivedAt), ReceivedAt: b.receivedAt,
 	}
-	if guest, isKnown := b.guestsByID[b.getGuestID(upload)]; isKnown && b.uploader.WasStaffAt(added.ScannedAt) {
-		added.GuestID, added.AdmittedCount = &guest.ID, optional.GetOr(upload.AdmittedCount, guest.PartySize)
-		added.Status = b.decideStatus(guest, added.AdmittedCount)
-		b.scansByGuestID[guest.ID] = append(b.scansByGuestID[guest.ID], added)
+	request := admissionRequest{isEventOpen: b.event.Allows(api.EventActionRecordScans), scannedAt: added.ScannedAt}
+	if guest := b.log.guestsByID[guestID]; guest != nil && scanAuthor.WasStaffAt(added.ScannedAt) {
+		added.GuestID, added.AdmittedCount = &guest.ID, optional.GetOr(upload.AdmittedCount, guest.GetPassSize())
+		request.guest, request.enteringCount = guest, added.AdmittedCount
+		request.admittedCount = b.log.computeGuestCheckIn(guestID).AdmittedCount
 	}
+	added.Status = decideScan(request)
 	b.scansByID[added.ID] = added
-	b.newScans = append(b.newScans, added)
+	b.log.addScan(added)
 }
 
-func (b *scanBatch) decideStatus(guest guests.Guest, admittedCount int) api.ScanStatus {
-	checkIn := b.computeGuestCheckIn(guest.ID)
-	switch {
-	case !b.uploader.Event.Allows(api.EventActionRecordScans), !isAdmissible(guest):
-		return api.ScanStatusRevoked
-	case checkIn.CheckedInAt != nil && checkIn.AdmittedCount+admittedCount > guest.PartySize:
-		return api.ScanStatusDuplicate
-	default:
-		return api.ScanStatusCheckedIn
+// applyUndo voids the scan of upload, and first records it if the undo has overtaken it.
+func (b *scanBatch) applyUndo(upload api.ScanUpload) {
+	undoAuthor, isVerified := b.findAuthor(upload.VoidSignature, formatVoidStatement(upload), b.uploader)
+	if !isVerified {
+		return
 	}
-}
-
-// voidScan voids the scan of upload if the uploader made it, for the same pass.
-func (b *scanBatch) voidScan(upload api.ScanUpload) {
+	b.applyScan(upload, undoAuthor)
 	target, voidedAt := b.scansByID[upload.ID], clampTime(*upload.VoidedAt, b.receivedAt)
-	isOwnScan := target.UserID == b.uploader.UserID && target.GuestID != nil && *target.GuestID == b.getGuestID(upload)
-	if isOwnScan && target.VoidedAt == nil && b.uploader.WasStaffAt(voidedAt) {
-		target.VoidedAt = &voidedAt
-		b.voidedScans = append(b.voidedScans, target)
+	if target == nil || target.VoidedAt != nil {
+		return
 	}
-}
-
-func (b *scanBatch) saveChanges(tx *gorm.DB, list guests.LockedList) error {
-	if len(b.newScans) > 0 {
-		if err := tx.Create(b.newScans).Error; err != nil {
-			return err
-		}
+	isSamePass := target.GuestID != nil && *target.GuestID == b.getGuestID(upload)
+	isAllowed := undoAuthor.CanUndoAnyScan || undoAuthor.UserID == target.UserID
+	if isSamePass && isAllowed && undoAuthor.WasStaffAt(voidedAt) {
+		b.log.voidScan(target, voidedAt)
 	}
-	if len(b.voidedScans) > 0 {
-		voids := database.MapRows(b.voidedScans, func(voided *scan) scanVoid {
-			return scanVoid{EventID: voided.EventID, ScanID: voided.ID, VoidedAt: *voided.VoidedAt}
-		})
-		if err := tx.Create(voids).Error; err != nil {
-			return err
-		}
-	}
-	stateByGuestID := map[uuid.UUID]guests.CheckInState{}
-	for _, changed := range slices.Concat(b.newScans, b.voidedScans) {
-		if changed.GuestID != nil {
-			stateByGuestID[*changed.GuestID] = b.computeGuestCheckIn(*changed.GuestID)
-		}
-	}
-	return list.SetCheckInStates(stateByGuestID)
-}
-
-// computeScanCountDeltas is keyed by device id, because a checker can undo a scan from another phone.
-func (b *scanBatch) computeScanCountDeltas() map[string]int {
-	deltaByDeviceID := map[string]int{}
-	for _, added := range b.newScans {
-		if slices.Contains(admittingStatuses, added.Status) {
-			deltaByDeviceID[added.DeviceID]++
-		}
-	}
-	for _, voided := range b.voidedScans {
-		if slices.Contains(admittingStatuses, voided.Status) {
-			deltaByDeviceID[voided.DeviceID]--
-		}
-	}
-	return deltaByDeviceID
-}
-
-func (b *scanBatch) computeGuestCheckIn(guestID uuid.UUID) guests.CheckInState {
-	return computeCheckIn(b.guestsByID[guestID], b.scansByGuestID[guestID])
 }
 
 // buildResult withholds the check-in time from a removed checker.
 func (b *scanBatch) buildResult(upload api.ScanUpload) api.ScanUploadResult {
 	stored := b.scansByID[upload.ID]
+	if stored == nil {
+		return api.ScanUploadResult{ID: upload.ID, Status: api.ScanStatusInvalid}
+	}
 	result := api.ScanUploadResult{ID: stored.ID, Status: stored.Status}
 	if stored.GuestID != nil && b.uploader.RemovedAt == nil {
-		result.CheckedInAt = b.computeGuestCheckIn(*stored.GuestID).CheckedInAt
+		result.CheckedInAt = b.log.computeGuestCheckIn(*stored.GuestID).CheckedInAt
 	}
 	return result
 }

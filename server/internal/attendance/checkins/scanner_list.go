@@ -20,8 +20,8 @@ const (
 
 // GetScannerList returns the next page of the guests whose version is above afterVersion.
 // No two guests of an event share a version, so a page can end at any guest.
-func (s *Service) GetScannerList(ctx context.Context, event events.Event, afterVersion int64) (api.ScannerList, error) {
-	db := s.DB.WithContext(ctx)
+func (s *Service) GetScannerList(ctx context.Context, access events.Access, afterVersion int64) (api.ScannerList, error) {
+	db, event := s.DB.WithContext(ctx), access.Event
 	var changedGuests []guests.Guest
 	err := db.Where("event_id = ? AND version > ?", event.ID, afterVersion).
 		Order("version").Limit(listPageSize + 1).Find(&changedGuests).Error
@@ -30,13 +30,14 @@ func (s *Service) GetScannerList(ctx context.Context, event events.Event, afterV
 	}
 	page := changedGuests[:min(len(changedGuests), listPageSize)]
 	guestIDs := database.MapRows(page, func(guest guests.Guest) uuid.UUID { return guest.ID })
-	scansByGuestID, err := findScansByGuest(selectScans(db).Where("scans.status IN ?", admittingStatuses), guestIDs)
+	scansByGuestID, err := findScansByGuest(selectScans(db).Where(hasValidPassSQL), guestIDs)
 	if err != nil {
 		return api.ScannerList{}, err
 	}
 
 	list := api.ScannerList{
 		EventSecret: hex.EncodeToString(event.Secret),
+		SigningKey: hex.EncodeToString(deriveSigningKey(s.AuthSecret, event.ID, access.User.ID)),
 		Guests:      make([]api.ScannerGuest, len(page)),
 		Version:     afterVersion,
 		HasMore:     len(changedGuests) > listPageSize,
@@ -60,7 +61,7 @@ func toScannerGuest(guest guests.Guest, guestScans []*scan) api.ScannerGuest {
 		ID:             guest.ID,
 		Name:           guest.Name,
 		Status:         status,
-		PartySize:      guest.PartySize,
+		PartySize:      guest.GetPassSize(),
 		PhoneSuffix:    text.ToOptional(phone[max(0, len(phone)-phoneSuffixLength):]),
 		TableLabel:     text.ToOptional(guest.TableLabel),
 		TicketTierName: guest.TicketTierName,
@@ -79,10 +80,4 @@ func getGuestStatus(guest guests.Guest) api.ScannerGuestStatus {
 	default:
 		return api.ScannerGuestStatus(guest.Rsvp)
 	}
-}
-
-// isAdmissible includes a guest who has not replied, because a checker may admit one by search.
-func isAdmissible(guest guests.Guest) bool {
-	status := getGuestStatus(guest)
-	return status == api.ScannerGuestStatusAccepted || status == api.ScannerGuestStatusInvited
 }

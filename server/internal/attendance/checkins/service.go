@@ -13,6 +13,8 @@ import (
 type Service struct {
 	DB     *gorm.DB
 	Clock  clock.Clock
+	// AuthSecret derives each checker's signing key.
+	AuthSecret string
 	Events *events.Service
 	Guests *guests.Service
 }

@@ -23,24 +23,13 @@ func (s *Service) SyncScans(ctx context.Context, uploader Uploader, request api.
 }
 
 func (s *Service) recordScans(tx *gorm.DB, uploader Uploader, request api.ScanBatch) ([]api.ScanUploadResult, error) {
-	// The lock serializes an event's batches, so only one scan of a pass can be its first.
-	list, err := s.Guests.LockList(tx, uploader.Event.ID)
+	batch, err := s.loadScanBatch(tx, uploader, request)
 	if err != nil {
 		return nil, err
 	}
-	batch := &scanBatch{uploader: uploader, deviceID: request.DeviceID, receivedAt: s.Clock.Now()}
-	if err := batch.loadRows(tx, request.Scans); err != nil {
-		return nil, err
-	}
 	batch.applyUploads(request.Scans)
-	if err := batch.saveChanges(tx, list); err != nil {
+	if err := batch.log.saveChanges(); err != nil {
 		return nil, err
 	}
-	if err := s.saveDeviceReport(tx, uploader, request); err != nil {
-		return nil, err
-	}
-	if err := addScanCounts(tx, uploader, batch.computeScanCountDeltas()); err != nil {
-		return nil, err
-	}
-	return database.MapRows(request.Scans, batch.buildResult), nil
+	return database.MapRows(request.Scans, batch.buildResult), s.saveDeviceReport(tx, uploader, request)
 }

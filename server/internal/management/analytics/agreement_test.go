@@ -67,16 +67,6 @@ func sumCells(t *testing.T, cells ...string) int64 {
 	return sum
 }
 
-func countScannerGuests(f testserver.EventFixture) (confirmedCount, checkedInCount int) {
-	for _, guest := range f.Host.GetScannerList(f.Event, 0).Guests {
-		if guest.Status == api.ScannerGuestStatusAccepted {
-			confirmedCount++
-			checkedInCount += min(len(guest.Scans), 1)
-		}
-	}
-	return confirmedCount, checkedInCount
-}
-
 func getDashboard(f testserver.EventFixture) api.Dashboard {
 	return apiclient.Decode[api.Dashboard](f.Host.Get(f.BuildPath("/dashboard")))
 }
@@ -103,7 +93,7 @@ func TestEverySourceAgreesOnTheGuestCount(t *testing.T) {
 func TestEverySourceAgreesOnTheConfirmedCount(t *testing.T) {
 	t.Parallel()
 	f := startWedding(t)
-	scannerCount, _ := countScannerGuests(f)
+	scannerCount := countScannerPasses(f).confirmedCount
 
 	assertAllEqual(t, 4, map[string]int{
 		"guest list":     len(f.Host.ListGuests(f.Event, "filter=accepted")),
@@ -117,7 +107,7 @@ func TestEverySourceAgreesOnTheConfirmedCount(t *testing.T) {
 func TestEverySourceAgreesOnTheCheckedInCount(t *testing.T) {
 	t.Parallel()
 	f := startWedding(t)
-	_, scannerCount := countScannerGuests(f)
+	scannerCount := countScannerPasses(f).checkedInCount
 
 	assertAllEqual(t, 2, map[string]int{
 		"guest list":     len(f.Host.ListGuests(f.Event, "filter=checked_in")),

@@ -41,8 +41,9 @@ func addGuestCharts(s snapshot, report *api.Analytics) (err error) {
 	if report.Guests, err = guests.CountGuests(s.tx, s.Event); err != nil {
 		return err
 	}
+	// A guest who was admitted without accepting is confirmed by the check-in.
 	acceptances := guests.SelectGuests(s.tx, s.Event.ID).Scopes(guests.FilterBy(s.Event, api.GuestFilterAccepted)).
-		Select("coalesce(replied_at, created_at) AS occurred_at")
+		Select("CASE WHEN rsvp = 'accepted' THEN coalesce(replied_at, created_at) ELSE greatest(checked_in_at, created_at) END AS occurred_at")
 	if report.Acceptances, err = readTimeSeries(s.tx, acceptances, maxAcceptanceBars); err != nil {
 		return err
 	}

@@ -50,7 +50,7 @@ func classifyHealth(issues []api.HealthIssue) api.Health {
 
 // checkDevice also reports a silent open scanner, because the server cannot see an offline queue.
 func checkDevice(device checkins.ScannerDevice, now time.Time) (issue api.HealthIssue, hasIssue bool) {
-	issue.CheckerName = &device.CheckerName
+	issue.DeviceID, issue.CheckerName = &device.ID, &device.CheckerName
 	if device.OldestQueuedAt != nil && now.Sub(*device.OldestQueuedAt) > maxSyncDelay {
 		issue.Code, issue.Since, issue.QueuedCount = api.HealthIssueCodeUnsyncedScans, device.OldestQueuedAt, &device.QueuedCount
 		return issue, true

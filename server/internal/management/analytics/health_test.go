@@ -109,3 +109,29 @@ func TestCancelledEventIsRed(t *testing.T) {
 
 	assert.Equal(t, api.HealthRed, getCommandCenter(f).Health)
 }
+
+func startWithDismissedDevice(t *testing.T) (testserver.EventFixture, api.DeviceReport) {
+	f := testserver.StartWithEvent(t)
+	report := api.DeviceReport{IsScannerOpen: true, QueuedCount: 3, OldestQueuedAt: new(f.Clock.Now())}
+	sendDeviceReport(f, report)
+	f.Clock.Advance(time.Hour)
+	deviceID := getCommandCenter(f).HealthIssues[0].DeviceID
+	f.Host.Put(f.BuildPath("/scanner-devices/"+deviceID.String()+"/dismissal"), nil).RequireSuccess()
+	return f, report
+}
+
+func TestDismissedDeviceNoLongerMakesHealthAmber(t *testing.T) {
+	t.Parallel()
+	f, _ := startWithDismissedDevice(t)
+
+	assert.Equal(t, api.HealthGreen, getCommandCenter(f).Health)
+}
+
+func TestDismissalEndsWithTheDevicesNextReport(t *testing.T) {
+	t.Parallel()
+	f, report := startWithDismissedDevice(t)
+
+	sendDeviceReport(f, report)
+
+	assert.Equal(t, api.HealthAmber, getCommandCenter(f).Health)
+}
