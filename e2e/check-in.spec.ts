@@ -2,8 +2,12 @@ import {expect, test} from '@playwright/test';
 import {nodeCrypto} from '../jest/nodeServices';
 import {linkPort} from '../src/sync/lan/GateLink';
 import {createLinkCode, createLinkSigner} from '../src/sync/lan/linkCode';
+import {createPassCode} from '../src/sync/passCode';
+import {createStaff} from './support/api';
 import {fillField, getText, openDashboard, presentCode, pressButton} from './support/app';
-import {listGuests, reloadGuest} from './support/guests';
+import {addGuest, listGuests, reloadGuest} from './support/guests';
+import {dropNextResponse} from './support/network';
+import {createPhone} from './support/phones';
 import {createGateEvent, openScanner, presentCodeUntil, uploadScans} from './support/scanner';
 
 const syncedText = 'Online. All check-ins synced.';
@@ -11,6 +15,16 @@ const syncedText = 'Online. All check-ins synced.';
 async function waitForCheckIn(host, guest) {
   await expect.poll(async () => (await reloadGuest(host, guest)).checkedInAt).toBeTruthy();
   return reloadGuest(host, guest);
+}
+
+async function linkGates(serverPage, clientPage, host, event) {
+  const {eventSecret} = await host.get(`/events/${event.id}/scanner`);
+  const address = {host: '127.0.0.1', port: linkPort};
+  await pressButton(serverPage, 'Link gates');
+  await pressButton(serverPage, 'Start link on this phone');
+  await pressButton(serverPage, 'Done');
+  await presentCode(clientPage, createLinkCode(createLinkSigner(nodeCrypto, eventSecret), address));
+  await expect(getText(clientPage, '2 gates linked')).toBeVisible();
 }
 
 test('acceptance 4: an offline scan is queued and syncs on reconnection', async ({
@@ -45,6 +59,7 @@ test('acceptance 5: a second scan is amber with the first time, and a forged cod
     timeStyle: 'short',
   });
 
+  await pressButton(page, 'Scan next');
   await presentCodeUntil(page, guest.passCode, 'Already checked in');
   await expect(getText(page, `First scanned at ${firstTime}`)).toBeVisible();
 
@@ -69,26 +84,42 @@ test('a pass scanned in one browser turns amber in another', async ({page, brows
 
 test('linked tabs share a scan while the server is unreachable', async ({page, context}) => {
   const {host, event, checker, guest} = await createGateEvent();
-  const {eventSecret} = await host.get(`/events/${event.id}/scanner`);
-  const linkCode = createLinkCode(createLinkSigner(nodeCrypto, eventSecret), {
-    host: '127.0.0.1',
-    port: linkPort,
-  });
-  const otherPage = await context.newPage();
+  const otherPage = await createPhone(page);
   await openScanner(page, host, event);
   await openScanner(otherPage, checker, event);
   await context.setOffline(true);
 
-  await pressButton(page, 'Link gates');
-  await pressButton(page, 'Start link on this phone');
-  await pressButton(page, 'Done');
-  await presentCode(otherPage, linkCode);
-  await expect(getText(otherPage, '2 gates linked')).toBeVisible();
+  await linkGates(page, otherPage, host, event);
   await presentCode(otherPage, guest.passCode);
   await expect(getText(page, '1 of 1 checked in')).toBeVisible();
 
   await presentCodeUntil(page, guest.passCode, 'Already checked in');
   await expect(getText(page, /^Scanned by Musa/)).toBeVisible();
+});
+
+test('an unreplied party admitted at an offline gate counts once, through a link and a dropped response', async ({page}) => {
+  const {host, event, checker} = await createGateEvent();
+  const guest = await addGuest(host, event, {name: 'Emeka Obi', maxPartySize: 4});
+  const {eventSecret} = await host.get(`/events/${event.id}/scanner`);
+  const getReport = () => host.get(`/events/${event.id}/command-center`);
+  const offlinePage = await createPhone(page);
+  await openScanner(page, await createStaff(host, event, 'checker', 'Ngọzị Eze'), event);
+  await openScanner(offlinePage, checker, event);
+  await linkGates(page, offlinePage, host, event);
+  await offlinePage.route('**/api/**', route => route.abort());
+  await dropNextResponse(page, 'POST', /\/checkins\/sync$/);
+
+  await presentCode(offlinePage, createPassCode(nodeCrypto, eventSecret, guest.id));
+
+  await expect(getText(page, '1 queued')).toBeVisible();
+  await expect(getText(page, syncedText)).toBeVisible();
+  await expect(getText(page, '1 of 2 checked in')).toBeVisible();
+  expect(await getReport()).toMatchObject({checkedInCount: 1, confirmedCount: 2, attendanceCount: 4, expectedAttendanceCount: 6});
+  expect((await reloadGuest(host, guest)).checkedInBy).toBe(checker.user.id);
+
+  await pressButton(offlinePage, 'Undo');
+
+  await expect.poll(getReport).toMatchObject({checkedInCount: 0, confirmedCount: 1});
 });
 
 test('the scanner and its queue survive a restart without a route to the server', async ({
@@ -115,7 +146,8 @@ test('the server records a party that arrives in two parts, without a conflict',
   await presentCode(page, guest.passCode);
   await pressButton(page, 'Decrease Entering now');
   await expect.poll(getAdmittedCount).toBe(2);
-  await presentCodeUntil(page, guest.passCode, 'Already checked in');
+  await pressButton(page, 'Scan next');
+  await presentCodeUntil(page, guest.passCode, '2 of 3 are in');
   await pressButton(page, 'Admit the remaining person');
 
   await expect.poll(getAdmittedCount).toBe(3);

@@ -8,6 +8,7 @@ import type {ScannerGuest} from '../src/db/scan';
 import {createMemoryStorage, nodeCrypto} from './nodeServices';
 
 export const eventSecret = 'a1'.repeat(32);
+export const signingKey = 'c3'.repeat(32);
 
 export function buildScannerGuest(overrides: Partial<ScannerGuest> = {}): ScannerGuest {
   return {
@@ -44,7 +45,7 @@ export async function createGate(
   const loaded = await loadStore(device);
   const serverTime = new Date().toISOString();
   await loaded.checkIns.saveListPage(
-    {eventSecret: secret, guests, version: guests.length, hasMore: false, serverTime},
+    {eventSecret: secret, signingKey, guests, version: guests.length, hasMore: false, serverTime},
     0,
   );
   return loaded;

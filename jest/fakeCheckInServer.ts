@@ -1,4 +1,4 @@
-import {eventSecret} from './checkInFixtures';
+import {eventSecret, signingKey} from './checkInFixtures';
 
 /** The list versions and scan rows of the server, in memory. The Go tests cover the real ones. */
 export function createFakeCheckInServer(
@@ -18,6 +18,7 @@ export function createFakeCheckInServer(
     const pageRows = changedRows.slice(0, pageSize);
     return {
       eventSecret,
+      signingKey,
       guests: pageRows.map(row => row.guest),
       version: pageRows.at(-1)?.version ?? afterVersion,
       hasMore: changedRows.length > pageSize,

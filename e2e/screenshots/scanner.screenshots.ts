@@ -1,4 +1,6 @@
 import {test} from '@playwright/test';
+import {nodeCrypto} from '../../jest/nodeServices';
+import {createPassCode} from '../../src/sync/passCode';
 import {createStaff} from '../support/api';
 import {denyPermissions, fillField, getText, openDashboard, pressButton} from '../support/app';
 import {addAcceptedGuest, addGuest, updateGuest} from '../support/guests';
@@ -20,9 +22,9 @@ async function createBusyGate() {
     phone: '08031234567',
   });
   await updateGuest(host, declined, {rsvp: 'declined'});
-  await addGuest(host, event, {name: 'Ọláolúwa Adéṣínà', phone: '08059876543'});
+  const unreplied = await addGuest(host, event, {name: 'Ọláolúwa Adéṣínà', phone: '08059876543', maxPartySize: 4});
   await uploadScans(checker, event, [arrived], {scannedAt: new Date(Date.now() - 13 * minuteMs)});
-  return {...gateEvent, arrived, declined};
+  return {...gateEvent, arrived, declined, unreplied};
 }
 
 async function openGates(page, host, event) {
@@ -32,7 +34,8 @@ async function openGates(page, host, event) {
 }
 
 test('scan results', async ({page, context}) => {
-  const {host, event, guest, arrived, declined} = await createBusyGate();
+  const {host, event, guest, arrived, declined, unreplied} = await createBusyGate();
+  const {eventSecret} = await host.get(`/events/${event.id}/scanner`);
   async function captureResult(code, title, name) {
     await presentCodeUntil(page, code, title);
     // Keeps the code in view while the screenshots are taken.
@@ -50,10 +53,13 @@ test('scan results', async ({page, context}) => {
   await captureResult(arrived.passCode, 'Already checked in', 'scanner-duplicate');
   await captureResult('https://example.com/menu', 'Invalid pass', 'scanner-invalid');
   await captureResult(declined.passCode, 'Pass not valid', 'scanner-revoked');
+  await captureResult(createPassCode(nodeCrypto, eventSecret, unreplied.id), 'Checked in', 'scanner-unreplied');
+  await pressButton(page, 'Scan next');
   await context.setOffline(true);
   await captureResult(guest.passCode, 'Checked in', 'scanner-valid-offline');
   await pressButton(page, 'Decrease Entering now');
-  await captureResult(guest.passCode, 'Already checked in', 'scanner-partial-party');
+  await pressButton(page, 'Scan next');
+  await captureResult(guest.passCode, '1 of 2 is in', 'scanner-partial-party');
   await pressButton(page, 'Scan next');
   await pressButton(page, 'Recent scans');
   await captureScreen(page, 'scanner-recent');

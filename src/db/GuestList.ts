@@ -62,9 +62,11 @@ const initialCursor: ListCursor = {afterVersion: 0, isComplete: false, clockOffs
 /** A smaller change of the clock offset is network jitter, and is not worth a storage write. */
 const clockToleranceMs = 1000;
 
-/** The downloaded guests of one event, and its secret. Reads are served from memory. */
+/** The downloaded guests of one event, and its secrets. Reads are served from memory. */
 export class GuestList {
   eventSecret?: string;
+  /** This user's own key for scan signatures. */
+  signingKey?: string;
   cursor = initialCursor;
   private chunks: Chunk[] = [];
   private readonly locations = new Map<string, {chunk: Chunk; guestIndex: number}>();
@@ -83,7 +85,8 @@ export class GuestList {
 
   async loadList(): Promise<void> {
     const {storage} = this.device;
-    const eventSecret = await this.openSecret().read();
+    const eventSecret = await this.openSecret('secret').read();
+    const signingKey = await this.openSecret('signing-key').read();
     const cursor = await openRecord(
       storage,
       buildRecordKey(this.scope, 'cursor'),
@@ -96,6 +99,7 @@ export class GuestList {
     }
 
     this.eventSecret = eventSecret;
+    this.signingKey = signingKey;
     this.cursor = cursor ?? initialCursor;
     this.chunks = chunks.sort((left, right) => left.index - right.index);
     for (const chunk of chunks) {
@@ -109,8 +113,12 @@ export class GuestList {
   async savePage(page: Schemas['ScannerList'], clockOffsetMs: number): Promise<void> {
     page.guests.forEach(guest => this.putGuest(guest));
     if (page.eventSecret !== this.eventSecret) {
-      await this.openSecret().write(page.eventSecret);
+      await this.openSecret('secret').write(page.eventSecret);
       this.eventSecret = page.eventSecret;
+    }
+    if (page.signingKey !== this.signingKey) {
+      await this.openSecret('signing-key').write(page.signingKey);
+      this.signingKey = page.signingKey;
     }
     const hasClockMoved = Math.abs(clockOffsetMs - this.cursor.clockOffsetMs) > clockToleranceMs;
     const cursor = {
@@ -127,11 +135,13 @@ export class GuestList {
 
   async deleteList(): Promise<void> {
     this.eventSecret = undefined;
+    this.signingKey = undefined;
     this.cursor = initialCursor;
     this.chunks = [];
     this.locations.clear();
     this.unsavedChunks.clear();
-    await this.openSecret().remove();
+    await this.openSecret('secret').remove();
+    await this.openSecret('signing-key').remove();
     await deleteRecords(this.device.storage, this.scope, 'cursor');
     await deleteRecords(this.device.storage, this.scope, 'guests');
   }
@@ -162,10 +172,10 @@ export class GuestList {
     this.cursor = cursor;
   }
 
-  private openSecret() {
+  private openSecret(kind: 'secret' | 'signing-key') {
     return openRecord(
       this.device.secureStorage,
-      buildRecordKey(this.scope, 'secret'),
+      buildRecordKey(this.scope, kind),
       secretFormat,
     );
   }

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type {KeyValueStorage} from '../device/types';
 import {buildRecordKey, type RecordScope} from './checkInRecords';
 import {scanSchema, type Scan} from './scan';
-import {loggedScanFormat} from './ScanLog';
+import {loggedScanFormat, type LoggedScan} from './ScanLog';
 import {encodeRecord, openRecord, readRecords, type RecordFormat} from './storedRecord';
 
 /** An upload names its guest by id, so that the queue holds no pass code. */
@@ -19,14 +19,11 @@ export const queuedScanFormat: RecordFormat<ScanUpload> = {
   },
 };
 
-export function convertToUpload({
-  id,
-  guestId,
-  scannedAt,
-  admittedCount,
-  voidedAt,
-}: Scan): ScanUpload {
-  return {id, guestId, scannedAt, admittedCount, voidedAt};
+/** The session proves who made this device's own scans, so they are uploaded without signatures. */
+export function convertToUpload(scan: LoggedScan): ScanUpload {
+  const {id, guestId, scannedAt, admittedCount, voidedAt, signature, voidSignature} = scan;
+  const upload = {id, guestId, scannedAt, admittedCount, voidedAt};
+  return scan.isOwn ? upload : {...upload, signature, voidSignature};
 }
 
 /**

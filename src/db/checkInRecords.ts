@@ -10,7 +10,7 @@ export interface RecordScope {
   eventId: string;
 }
 
-export type RecordKind = 'secret' | 'cursor' | 'guests' | 'scan' | 'queue' | 'link';
+export type RecordKind = 'secret' | 'signing-key' | 'cursor' | 'guests' | 'scan' | 'queue' | 'link';
 
 export function buildRecordKey(
   {userId, eventId}: RecordScope,

@@ -6,7 +6,13 @@ export type GuestScan = Schemas['GuestScan'];
 export type ScannerGuest = Schemas['ScannerGuest'];
 
 /** One admission. An undo is the same record with `voidedAt` set. */
-export type Scan = GuestScan & {guestId: string};
+export type Scan = GuestScan & Signatures & {guestId: string};
+
+/** Prove to the server who made a scan and its undo, so that a linked device can upload them. */
+interface Signatures {
+  signature?: string;
+  voidSignature?: string;
+}
 
 const timeSchema = v.pipe(
   v.string(),
@@ -21,7 +27,7 @@ const guestScanSchema = v.object({
   voidedAt: v.optional(timeSchema),
 });
 
-export const scanSchema = v.object({...guestScanSchema.entries, guestId: v.string()});
+export const scanSchema = v.object({...guestScanSchema.entries, guestId: v.string(), signature: v.optional(v.string()), voidSignature: v.optional(v.string())});
 
 export const scannerGuestSchema: v.GenericSchema<ScannerGuest> = v.object({
   id: v.string(),
@@ -37,6 +43,7 @@ export const scannerGuestSchema: v.GenericSchema<ScannerGuest> = v.object({
 /** A guest's check-in, derived from the scans that are not voided. */
 export interface CheckIn {
   firstScan: GuestScan;
+  admittedCount: number;
   /** The members of the party who have not been admitted. */
   remainingCount: number;
 }
@@ -50,26 +57,28 @@ export function compareScans(left: GuestScan, right: GuestScan): number {
  * Combines the copies of each scan from this device, linked devices and the server, earliest first.
  * Order and repetition do not matter: a scan is voided once any copy is.
  */
-export function mergeScans<Copy extends GuestScan>(copies: Copy[]): Copy[] {
+export function mergeScans<Copy extends GuestScan & Signatures>(copies: Copy[]): Copy[] {
   const scansById = new Map<string, Copy>();
   for (const copy of [...copies].sort(compareScans)) {
     // The server's copy is the earlier one when it clamped a future time.
     const earliestCopy = scansById.get(copy.id) ?? copy;
+    const {voidedAt, voidSignature} = earliestCopy.voidedAt ? earliestCopy : copy;
     scansById.set(copy.id, {
       ...earliestCopy,
       admittedCount: earliestCopy.admittedCount ?? copy.admittedCount,
-      voidedAt: earliestCopy.voidedAt ?? copy.voidedAt,
+      voidedAt,
+voidSignature,
     });
   }
   return [...scansById.values()];
 }
 
-export function findCheckIn(copies: GuestScan[], partySize: number): CheckIn | undefined {
-  const activeScans = mergeScans(copies).filter(scan => !scan.voidedAt);
+/** `activeScans` are a guest's merged scans that are not voided. */
+export function findCheckIn(activeScans: GuestScan[], partySize: number): CheckIn | undefined {
   const [firstScan] = activeScans;
   const admittedCount = activeScans.reduce(
     (sum, scan) => sum + (scan.admittedCount ?? partySize),
     0,
   );
-  return firstScan && {firstScan, remainingCount: Math.max(0, partySize - admittedCount)};
+  return firstScan && {firstScan, admittedCount, remainingCount: Math.max(0, partySize - admittedCount)};
 }

@@ -1,11 +1,12 @@
 import {createStore} from 'zustand/vanilla';
 import type {Schemas} from '../api/types';
-import {deleteRecords, type CheckInDevice, type RecordScope} from '../db/checkInRecords';
+import {deleteRecords, getDeviceId, type CheckInDevice, type RecordScope} from '../db/checkInRecords';
 import {GuestList} from '../db/GuestList';
-import {ScanLog} from '../db/ScanLog';
+import {ScanLog, type LoggedScan} from '../db/ScanLog';
 import {convertToUpload, ScanQueue, type ScanUpload} from '../db/ScanQueue';
 import {findCheckIn, mergeScans, type CheckIn, type Scan} from '../db/scan';
-import {isPassAdmissible} from './scanResult';
+import {isPassAdmissible, type AdmissionRequest} from './scanResult';
+import {isSigned, type ScanAuthor} from './scanSignature';
 
 export interface CheckInStoreState {
   /** Whether the secret and a whole list are on the device, so passes can be checked. */
@@ -16,6 +17,8 @@ export interface CheckInStoreState {
   queuedCount: number;
   /** The queued scans that are damaged in storage, and so cannot be uploaded. */
   unreadableCount: number;
+  /** The passes that a linked device scanned without a signature, and has yet to upload itself. */
+  unsignedCount: number;
   /** Increases whenever a guest or a scan changes. */
   revision: number;
 }
@@ -33,12 +36,15 @@ export class CheckInStore {
     expectedCount: 0,
     queuedCount: 0,
     unreadableCount: 0,
+    unsignedCount: 0,
     revision: 0,
   }));
   private readonly checkedInIds = new Set<string>();
   private readonly expectedIds = new Set<string>();
+  private readonly unsignedIds = new Set<string>();
   private readonly scanListeners = new Set<ScanListener>();
   private lastOperation: Promise<unknown> = Promise.resolve();
+  private deviceId?: string;
   private isQueueLoaded = false;
   private areGuestsLoaded = false;
 
@@ -93,12 +99,29 @@ export class CheckInStore {
     return new Date(Date.now() + this.list.cursor.clockOffsetMs).toISOString();
   }
 
+  async getScanAuthor(): Promise<ScanAuthor> {
+    const {device, list, scope} = this;
+    this.deviceId ??= await getDeviceId(device);
+    return {crypto: device.crypto, userId: scope.userId, deviceId: this.deviceId, signingKey: list.signingKey};
+  }
+
+  /** Returns the scans of a guest that are not voided, from every source. */
+  listActiveScans(guestId: string): Scan[] {
+    const copies = [...this.listServerScans(guestId), ...this.log.listGuestScans(guestId)];
+    return mergeScans(copies).filter(scan => !scan.voidedAt);
+  }
+
   findCheckIn(guestId: string): CheckIn | undefined {
-    const guest = this.list.findGuest(guestId);
-    return findCheckIn(
-      [...(guest?.scans ?? []), ...this.log.listGuestScans(guestId)],
-      guest?.partySize ?? 1,
-    );
+    return findCheckIn(this.listActiveScans(guestId), this.list.findGuest(guestId)?.partySize ?? 1);
+  }
+
+  buildAdmissionRequest(guestId: string): AdmissionRequest {
+    return {
+      guestId,
+      guest: this.list.findGuest(guestId),
+      checkIn: this.findCheckIn(guestId),
+      restriction: this.list.cursor.restriction,
+    };
   }
 
   /** Calls `listener` with each stored scan or undo. Returns the unsubscribe function. */
@@ -107,23 +130,24 @@ export class CheckInStore {
     return () => this.scanListeners.delete(listener);
   }
 
-  /** Logs and queues this device's `scans` in one write. Call it inside runExclusively. */
-  async saveOwnScans(scans: Scan[]): Promise<void> {
-    const loggedScans = scans.map(scan => ({...scan, isOwn: true}));
-    await this.queue.addUploads(scans.map(convertToUpload), this.log.encodeScans(loggedScans));
-    this.log.addStoredScans(loggedScans);
-    this.publishScans(scans);
+  /** Logs and queues scans and undos that were made on this device. Call it inside runExclusively. */
+  saveScans(scans: Scan[]): Promise<void> {
+    const loggedScans = scans.map(scan => ({
+      ...scan,
+      isOwn: !scan.voidedAt || this.log.findScan(scan)?.isOwn === true,
+    }));
+    return this.writeScans(loggedScans, loggedScans);
   }
 
-  /** Logs the scans of linked devices. They are not queued: each device uploads its own. */
+  /** Logs the scans of linked devices, and queues them too, since those devices may stay offline. */
   saveLinkedScans(scans: Scan[]): Promise<void> {
     return this.runExclusively(async () => {
-      const newScans = mergeScans(scans).filter(scan => this.log.isChangedBy(scan));
+      const newScans = mergeScans(scans)
+        .filter(scan => this.log.isChangedBy(scan))
+        .map(scan => ({...scan, isOwn: false}));
       if (newScans.length > 0) {
-        const loggedScans = newScans.map(scan => ({...scan, isOwn: false}));
-        await this.device.storage.setMany(this.log.encodeScans(loggedScans));
-        this.log.addStoredScans(loggedScans);
-        this.publishScans(newScans);
+        const queuedScans = newScans.filter(scan => isSigned(scan) && !this.isOnServer(scan));
+        await this.writeScans(newScans, queuedScans);
       }
     });
   }
@@ -146,6 +170,7 @@ export class CheckInStore {
       this.store.setState({isReady: false});
       this.checkedInIds.clear();
       this.expectedIds.clear();
+      this.unsignedIds.clear();
       await this.list.deleteList();
       await deleteRecords(this.device.storage, this.scope, 'link');
       // Until the queue is uploaded, only the log knows that its passes were admitted.
@@ -155,25 +180,46 @@ export class CheckInStore {
     });
   }
 
-  private publishScans(scans: Scan[]): void {
+  /** Stores the log entries and the queue entries in one write. */
+  private async writeScans(scans: LoggedScan[], queuedScans: LoggedScan[]): Promise<void> {
+    await this.queue.addUploads(queuedScans.map(convertToUpload), this.log.encodeScans(scans));
+    this.log.addStoredScans(scans);
     this.publishState(scans.map(scan => scan.guestId));
     this.scanListeners.forEach(listener => listener(scans));
   }
 
+  private listServerScans(guestId: string): Scan[] {
+    return (this.list.findGuest(guestId)?.scans ?? []).map(scan => ({...scan, guestId}));
+  }
+
+  private isOnServer({id, guestId, voidedAt}: Scan): boolean {
+    return this.listServerScans(guestId).some(copy => copy.id === id && (!voidedAt || copy.voidedAt));
+  }
+
+  /** Counts a guest as the server's CountGuests will once every scan is uploaded. */
+  private recountGuest(guestId: string): void {
+    const status = this.list.findGuest(guestId)?.status ?? 'invited';
+    const isAdmissible = isPassAdmissible(status) && !this.list.cursor.restriction;
+    // Only the server knows whether a revoked pass was still valid when it was scanned.
+    const isCheckedIn = this.listActiveScans(guestId).some(scan => isAdmissible || this.isOnServer(scan));
+    const hasUnsignedScan = this.log
+      .listGuestScans(guestId)
+      .some(scan => !scan.isOwn && !isSigned(scan) && !this.isOnServer(scan));
+    setMembership(this.checkedInIds, guestId, isCheckedIn);
+    setMembership(this.expectedIds, guestId, isCheckedIn || status === 'accepted');
+    setMembership(this.unsignedIds, guestId, isAdmissible && hasUnsignedScan);
+  }
+
   /** Recounts only `changedGuestIds`, so a scan costs the same at any list size. */
   private publishState(changedGuestIds: string[]): void {
-    for (const guestId of changedGuestIds) {
-      const status = this.list.findGuest(guestId)?.status ?? 'invited';
-      const isCheckedIn = isPassAdmissible(status) && this.findCheckIn(guestId) !== undefined;
-      setMembership(this.checkedInIds, guestId, isCheckedIn);
-      setMembership(this.expectedIds, guestId, isCheckedIn || status === 'accepted');
-    }
+    changedGuestIds.forEach(guestId => this.recountGuest(guestId));
     this.store.setState(({revision}) => ({
       isReady: this.list.eventSecret !== undefined && this.list.cursor.isComplete,
       checkedInCount: this.checkedInIds.size,
       expectedCount: this.expectedIds.size,
       queuedCount: this.queue.countPasses(),
       unreadableCount: this.queue.unreadableCount,
+      unsignedCount: this.unsignedIds.size,
       revision: changedGuestIds.length > 0 ? revision + 1 : revision,
     }));
   }

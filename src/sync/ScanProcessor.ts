@@ -1,12 +1,15 @@
+import {compareScans, type Scan, type ScannerGuest} from '../db/scan';
 import type {CheckInStore} from './CheckInStore';
 import {verifyPassCode} from './passCode';
-import {compareScans, type Scan, type ScannerGuest} from '../db/scan';
 import {
-  findDeniedResult,
-  findDeniedSearchResult,
+  decideScan,
+  decideSearch,
+  type Admission,
   type AdmittedResult,
+  type Decision,
   type ScanResult,
 } from './scanResult';
+import {signScan, voidScan} from './scanSignature';
 
 const recentScanCount = 50;
 
@@ -19,39 +22,25 @@ export class ScanProcessor {
 
   scanPass(code: string): Promise<ScanResult> {
     const {checkIns} = this;
-    return this.attemptAdmission(async () => {
+    return this.attemptAdmission(() => {
       const guestId = verifyPassCode(checkIns.device.crypto, checkIns.getEventSecret(), code);
-      if (!guestId) {
-        return {kind: 'invalid'};
-      }
-      const guest = checkIns.list.findGuest(guestId);
-      const partySize = guest?.status === 'accepted' ? guest.partySize : undefined;
-      return (
-        findDeniedResult(guest, checkIns.findCheckIn(guestId)) ??
-        this.saveAdmission(guestId, guest, partySize)
-      );
+      return decideScan(guestId ? checkIns.buildAdmissionRequest(guestId) : {});
     });
   }
 
   /** Admits a guest found by search, or a walk-in whom the list does not have yet. */
   admitGuest(selectedGuest: ScannerGuest): Promise<ScanResult> {
-    const {checkIns} = this;
-    return this.attemptAdmission(async () => {
-      const guest = checkIns.list.findGuest(selectedGuest.id) ?? selectedGuest;
-      const deniedResult = findDeniedSearchResult(guest, checkIns.findCheckIn(guest.id));
-      return deniedResult ?? this.saveAdmission(guest.id, guest, guest.partySize);
+    return this.attemptAdmission(() => {
+      const request = this.checkIns.buildAdmissionRequest(selectedGuest.id);
+      return decideSearch({...request, guest: request.guest ?? selectedGuest});
     });
   }
 
   /** Admits the members of a party whom its earlier scans left out. */
   admitRemaining(guestId: string): Promise<ScanResult> {
-    const {checkIns} = this;
-    return this.attemptAdmission(async () => {
-      const guest = checkIns.list.findGuest(guestId);
-      const checkIn = checkIns.findCheckIn(guestId);
-      const remainingCount = checkIn?.remainingCount ?? guest?.partySize;
-      const deniedResult = findDeniedResult(guest, remainingCount === 0 ? checkIn : undefined);
-      return deniedResult ?? this.saveAdmission(guestId, guest, remainingCount);
+    return this.attemptAdmission(() => {
+      const request = this.checkIns.buildAdmissionRequest(guestId);
+      return decideScan({...request, enteringCount: request.checkIn?.remainingCount});
     });
   }
 
@@ -59,43 +48,52 @@ export class ScanProcessor {
   changeAdmittedCount(result: AdmittedResult, admittedCount: number): Promise<AdmittedResult> {
     const {checkIns} = this;
     return checkIns.runExclusively(async () => {
-      const scan = {...result.scan, id: checkIns.device.crypto.createUuid(), admittedCount};
-      await checkIns.saveOwnScans([{...result.scan, voidedAt: checkIns.getCorrectedTime()}, scan]);
+      const author = await checkIns.getScanAuthor();
+      const scan = signScan(author, {...result.scan, id: author.crypto.createUuid(), admittedCount});
+      await checkIns.saveScans([voidScan(author, result.scan, checkIns.getCorrectedTime()), scan]);
       return {...result, scan};
     });
   }
 
   undoScan(scan: Scan): Promise<void> {
+    return this.checkIns.runExclusively(() => this.saveUndos([scan]));
+  }
+
+  /** Undoes every scan of a guest. The server accepts that only from a host or a co-host. */
+  undoCheckIn(guestId: string): Promise<void> {
     const {checkIns} = this;
-    return checkIns.runExclusively(() =>
-      checkIns.saveOwnScans([{...scan, voidedAt: checkIns.getCorrectedTime()}]),
-    );
+    return checkIns.runExclusively(() => this.saveUndos(checkIns.listActiveScans(guestId)));
   }
 
   /** Returns this device's latest admissions, newest first. */
   listRecentScans(): Scan[] {
-    const ownScans = this.checkIns.log.listScans().filter(scan => scan.isOwn && !scan.voidedAt);
+    const {checkIns} = this;
+    const isActive = (scan: Scan) =>
+      checkIns.listActiveScans(scan.guestId).some(({id}) => id === scan.id);
+    const ownScans = checkIns.log.listScans().filter(scan => scan.isOwn && isActive(scan));
     return ownScans.sort(compareScans).reverse().slice(0, recentScanCount);
   }
 
-  /** Runs `decideResult` exclusively, unless the event admits nobody. */
-  private attemptAdmission(decideResult: () => Promise<ScanResult>): Promise<ScanResult> {
+  private attemptAdmission(decideAdmission: () => Decision): Promise<ScanResult> {
     return this.checkIns.runExclusively(async () => {
-      const {restriction} = this.checkIns.list.cursor;
-      return restriction ? {kind: 'closed', reason: restriction.reason} : decideResult();
+      const decision = decideAdmission();
+      return decision.kind === 'admissible' ? this.saveAdmission(decision) : decision;
     });
   }
 
-  /** Without `admittedCount`, the server admits the party size that it knows. */
-  private async saveAdmission(
-    guestId: string,
-    guest?: ScannerGuest,
-    admittedCount?: number,
-  ): Promise<AdmittedResult> {
+  private async saveAdmission({guestId, guest, admittedCount}: Admission): Promise<AdmittedResult> {
     const {checkIns, checkerName} = this;
-    const id = checkIns.device.crypto.createUuid();
-    const scan = {id, guestId, scannedAt: checkIns.getCorrectedTime(), checkerName, admittedCount};
-    await checkIns.saveOwnScans([scan]);
+    const author = await checkIns.getScanAuthor();
+    const id = author.crypto.createUuid();
+    const scannedAt = checkIns.getCorrectedTime();
+    const scan = signScan(author, {id, guestId, scannedAt, checkerName, admittedCount});
+    await checkIns.saveScans([scan]);
     return {kind: 'admitted', guest, scan, maxCount: admittedCount ?? 1};
+  }
+
+  private async saveUndos(scans: Scan[]): Promise<void> {
+    const {checkIns} = this;
+    const author = await checkIns.getScanAuthor();
+    await checkIns.saveScans(scans.map(scan => voidScan(author, scan, checkIns.getCorrectedTime())));
   }
 }

@@ -19,7 +19,7 @@ export function AttendanceChart({report: {guests}}: ChartProps) {
     // The server counts no-shows only once the event is live.
     {
       label: t('analytics.attendance.notCheckedIn'),
-      value: Math.max(guests.noShow, guests.accepted - guests.checkedIn),
+      value: guests.accepted - guests.checkedIn,
       color: themeColors.indigo,
     },
     {label: t('analytics.attendance.noReply'), value: guests.invited, color: colors.accent},
@@ -30,7 +30,7 @@ export function AttendanceChart({report: {guests}}: ChartProps) {
     <ChartCard
       title={t('analytics.attendance.title')}
       total={formatCount(guests.admittedPeople)}
-      unit={t('analytics.attendance.unit', {total: formatCount(guests.expectedPeople)})}
+      unit={t('analytics.attendance.unit', {count: guests.expectedPeople, total: formatCount(guests.expectedPeople)})}
       pointDescriptions={describeSlices(slices)}
       emptyIcon={UsersRound}
       emptyMessage={t('analytics.attendance.empty')}>

@@ -36,7 +36,7 @@ export function CheckInChart({report}: ChartProps) {
     <ChartCard
       title={t('analytics.checkIns.title')}
       total={formatCount(checkedIn)}
-      unit={t('analytics.ofTotal', {total: formatCount(accepted)})}
+      unit={t('analytics.checkIns.unit', {count: accepted, total: formatCount(accepted)})}
       pointDescriptions={points.map(({total, endMs}) =>
         t('analytics.checkIns.point', {total: formatCount(total), time: formatRecentTime(endMs)}),
       )}

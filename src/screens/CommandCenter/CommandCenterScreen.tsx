@@ -1,5 +1,7 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDismissDevice} from '../../api/checkIns';
 import {isActionAllowed} from '../../api/eventActions';
 import {useEvent} from '../../api/events';
 import {useCommandCenter} from '../../api/reports';
@@ -7,6 +9,7 @@ import {EventHeader} from '../../components/layout/EventHeader';
 import type {IconButtonProps} from '../../components/buttons/IconButton';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
+import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
 import {QueryState} from '../../components/states/QueryState';
 import {Skeleton} from '../../components/states/Skeleton';
 import {TileGridSkeleton} from '../../components/indicators/StatTile';
@@ -30,6 +33,8 @@ export function CommandCenterScreen({route, navigation}: ScreenProps<'CommandCen
   const {t} = useTranslation();
   const query = useCommandCenter(eventId);
   const event = useEvent(eventId).data;
+  const dismissDevice = useDismissDevice(eventId);
+  const [selectedDeviceId, setSelectedDeviceId] = useState<string>();
   const canScan = event !== undefined && isActionAllowed(event, 'scan');
   const scanAction: IconButtonProps = {
     icon: ScanLine,
@@ -51,7 +56,7 @@ export function CommandCenterScreen({route, navigation}: ScreenProps<'CommandCen
         <QueryState query={query} skeleton={skeleton}>
           {report => (
             <>
-              <HealthNotices report={report} isUnreachable={query.isError} />
+              <HealthNotices report={report} isUnreachable={query.isError} onDismiss={setSelectedDeviceId} />
               <CheckInCard eventId={eventId} report={report} />
               <CounterTiles eventId={eventId} report={report} />
               <ActivityList activity={report.activity} />
@@ -60,6 +65,7 @@ export function CommandCenterScreen({route, navigation}: ScreenProps<'CommandCen
           )}
         </QueryState>
       </ScrollContent>
+{selectedDeviceId ? (<ConfirmDialog title={t('commandCenter.dismissal.title')} message={t('commandCenter.dismissal.message')} confirmLabel={t('commandCenter.dismissal.confirm')} sendWrite={() => dismissDevice.mutateAsync(selectedDeviceId)} onClose={() => setSelectedDeviceId(undefined)} />) : null}
     </Screen>
   );
 }

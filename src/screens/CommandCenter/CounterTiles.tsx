@@ -31,7 +31,8 @@ export function CounterTiles({
         label={t('commandCenter.attendance')}
         value={formatCount(report.attendanceCount)}
         caption={t('commandCenter.attendanceCaption', {
-          expectedCount: formatCount(report.expectedAttendanceCount),
+          count: report.expectedAttendanceCount,
+          formattedCount: formatCount(report.expectedAttendanceCount),
         })}
         onPress={() => navigate('Guests', {eventId, filter: 'checked_in'})}
       />
@@ -40,7 +41,7 @@ export function CounterTiles({
         tone="success"
         label={t('commandCenter.confirmed')}
         value={formatCount(report.confirmedCount)}
-        caption={t('commandCenter.confirmedCaption')}
+        caption={t('commandCenter.confirmedCaption', {count: report.confirmedCount})}
         onPress={() => navigate('Guests', {eventId, filter: 'accepted'})}
       />
       <StatTile
@@ -48,7 +49,7 @@ export function CounterTiles({
         tone="warning"
         label={t('commandCenter.noShows')}
         value={formatCount(report.noShowCount)}
-        caption={t(`commandCenter.noShowCaptions.${report.status}`)}
+        caption={t(`commandCenter.noShowCaptions.${report.status}`, {count: report.noShowCount})}
         onPress={() => navigate('Guests', {eventId, filter: 'no_show'})}
       />
       <StatTile

@@ -1,6 +1,8 @@
+import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '../../api/connectivity';
 import type {Schemas} from '../../api/types';
+import {IconButton} from '../../components/buttons/IconButton';
 import {EventStatusChip} from '../../components/indicators/EventStatusChip';
 import {Notice} from '../../components/indicators/Notice';
 import {formatRecentTime} from '../../utils/dates';
@@ -11,9 +13,10 @@ interface HealthNoticesProps {
   report: Schemas['CommandCenter'];
   /** Whether the last poll failed. The server cannot report this about itself. */
   isUnreachable: boolean;
+  onDismiss: (deviceId: string) => void;
 }
 
-export function HealthNotices({report, isUnreachable}: HealthNoticesProps) {
+export function HealthNotices({report, isUnreachable, onDismiss}: HealthNoticesProps) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const isCompact = useIsCompactWidth();
@@ -39,15 +42,19 @@ export function HealthNotices({report, isUnreachable}: HealthNoticesProps) {
       />
     );
   }
-  return report.healthIssues.map(({code, since, ...details}, index) => {
-    const values = {...details, since: since && formatRecentTime(since)};
+  return report.healthIssues.map((issue, index) => {
+    const {code, since, deviceId} = issue;
+    const values = {...issue, since: since && formatRecentTime(since)};
+    const dismissButton = deviceId && (
+      <IconButton icon={X} label={t('commandCenter.dismissal.label', values)} onPress={() => onDismiss(deviceId)} />
+    );
     return (
       <Notice
-        key={index}
+        key={deviceId ?? code}
         {...appearance}
         title={t(`commandCenter.issues.${code}.title`, values)}
         message={t(`commandCenter.issues.${code}.advice`, values)}
-        trailing={index === 0 && !isCompact && statusChip}
+        trailing={dismissButton || (index === 0 && !isCompact && statusChip)}
       />
     );
   });

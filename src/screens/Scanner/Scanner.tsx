@@ -3,6 +3,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useIsOnline} from '../../api/connectivity';
+import {ApiError} from '../../api/errors';
+import {useEvent} from '../../api/events';
 import {Header} from '../../components/layout/Header';
 import type {IconButtonProps} from '../../components/buttons/IconButton';
 import {Screen} from '../../components/layout/Screen';
@@ -27,12 +29,10 @@ import {Viewfinder} from './Viewfinder';
 export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: boolean}) {
   const {t} = useTranslation();
   const {CodeScanner} = useDevice();
-  const {checkedInCount, expectedCount, queuedCount, unreadableCount} = useStore(checkIns.store);
-  const hasSyncFailed = useStore(
-    sync.store,
-    state => state.hasUploadFailed || Boolean(state.downloadError),
-  );
-  const isOffline = !useIsOnline() || hasSyncFailed;
+  const counts = useStore(checkIns.store);
+  const syncError = useStore(sync.store, state => state.uploadError ?? state.downloadError);
+  const isOffline = !useIsOnline() || (syncError instanceof ApiError && syncError.isConnectionError);
+  const canUndoAnyScan = useEvent(checkIns.scope.eventId).data?.permissions.includes('manage_guests');
   const link = useGateLink(checkIns);
   const camera = useCameraAccess();
   const scanning = useScanning(checkIns, link);
@@ -42,8 +42,8 @@ export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: b
   const hasCamera = camera.status === 'granted';
 
   const progress = t('scanner.progress', {
-    checkedInCount: formatCount(checkedInCount),
-    expectedCount: formatCount(expectedCount),
+    checkedInCount: formatCount(counts.checkedInCount),
+    expectedCount: formatCount(counts.expectedCount),
   });
   const torchAction: IconButtonProps = {
     icon: Flashlight,
@@ -72,12 +72,7 @@ export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: b
           isOnDark
         />
       }>
-      <SyncBanner
-        isOffline={isOffline}
-        queuedCount={queuedCount}
-        unreadableCount={unreadableCount}
-        link={link}
-      />
+      <SyncBanner isOffline={isOffline} hasSyncFailed={Boolean(syncError)} counts={counts} link={link} />
       {camera.status === 'denied' || camera.status === 'unavailable' ? (
         <CameraNotice status={camera.status} onRetry={camera.requestAccess} />
       ) : (
@@ -91,6 +86,7 @@ export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: b
           scanning={scanning}
           isOffline={isOffline}
           hasCamera={hasCamera}
+          onUndoCheckIn={canUndoAnyScan ? guestId => setOpenOverlay({name: 'undo', guestId}) : undefined}
           onSearch={() => setOpenOverlay({name: 'search'})}
         />
       ) : (

@@ -10,8 +10,11 @@ import {expectText, guest, openScanner, readCode, renderScanner} from '../../../
 import {advanceTime, goOffline, pressButton} from '../../../jest/renderScreen';
 import {fallbackPollIntervalMs} from '../../api/topics';
 import {repeatWindowMs} from './repeatFilter';
+import {admissionHoldMs} from './useScanning';
 
 const checkerEvent = buildEvent({role: 'checker', permissions: ['view_event', 'scan_passes']});
+const partialScan = {id: 'scan-1', scannedAt: '2027-01-01T14:18:00Z', checkerName: 'Ngọzị Eze', admittedCount: 2};
+const halfAdmittedGuest = {...guest, partySize: 4, scans: [partialScan]};
 
 beforeEach(() => {
   focusManager.setFocused(true);
@@ -37,6 +40,15 @@ describe('results', () => {
     await expectText('Welcome! Admit 2 people.');
     await expectText('Chiamaka Nwosu');
     await expectText('Party of 2 · Table 7 · Aso-ebi pass');
+  });
+
+  test('green admits the whole party of a guest who has not replied', async () => {
+    await renderScanner({guests: [{...guest, status: 'invited', partySize: 4}]});
+
+    await readCode();
+
+    await expectText('Welcome! Admit 4 people.');
+    await expectText(/^No reply · Party of up to 4/);
   });
 
   test('green marks a pass that is newer than the list', async () => {
@@ -123,7 +135,8 @@ describe('corrections', () => {
     await renderScanner({guests: [{...guest, partySize: 4}]});
     await readCode();
     await pressButton('Decrease Entering now');
-    await advanceTime(repeatWindowMs);
+    await advanceTime(100);
+    await advanceTime(admissionHoldMs);
 
     await readCode();
     await pressButton('Admit the remaining person');
@@ -139,6 +152,59 @@ describe('corrections', () => {
     await advanceTime(100);
 
     expect(server.getGuest(guest.id).scans).toMatchObject([{voidedAt: expect.any(String)}]);
+  });
+
+  test('the same pass seen again leaves green and its controls', async () => {
+    await renderScanner();
+    await readCode();
+    await advanceTime(repeatWindowMs);
+
+    await readCode();
+
+    await expectText('Same pass again. Counted once.');
+    expect(screen.getByRole('button', {name: 'Undo'})).toBeOnTheScreen();
+  });
+
+  test('a double tap on "Admit the remaining" does not undo', async () => {
+    await renderScanner({guests: [halfAdmittedGuest]});
+    await readCode();
+
+    await pressButton('Admit the remaining 2');
+    await advanceTime(100);
+    await pressButton('Undo');
+    await advanceTime(100);
+
+    expect(screen.getByText('Welcome! Admit 2 people.')).toBeOnTheScreen();
+  });
+
+  test('amber and search say how much of a party is in', async () => {
+    await renderScanner({guests: [halfAdmittedGuest]});
+
+    await readCode();
+    await expectText('2 of 4 are in');
+
+    await searchFor('nwosu');
+    await expectText('2 of 4 in');
+  });
+
+  test('a host undoes another checker’s scan', async () => {
+    const {server} = await renderScanner({guests: [halfAdmittedGuest]});
+    await readCode();
+
+    await pressButton('Undo check-in');
+    await pressButton('Undo');
+
+    await expectText('0 of 1 checked in');
+    await advanceTime(100);
+    expect(server.getGuest(guest.id).scans).toMatchObject([{voidedAt: expect.any(String)}]);
+  });
+
+  test('a checker is not offered that undo', async () => {
+    await renderScanner({guests: [halfAdmittedGuest], event: checkerEvent});
+
+    await readCode();
+
+    expect(screen.queryByRole('button', {name: 'Undo check-in'})).toBeNull();
   });
 
   test('an earlier scan is undone from Recent scans', async () => {
@@ -163,6 +229,15 @@ describe('offline', () => {
 
     await expectText('Offline. Keep scanning.');
     await expectText('1 queued');
+  });
+
+  test('a server error does not read as offline', async () => {
+    await renderScanner();
+    mockServer.onPost('/checkins/sync').reply(500, {code: 'internal', message: 'Try again.'});
+
+    await readCode();
+
+    await expectText('Can’t sync yet. Keep scanning.');
   });
 
   test('the scanner opens after a restart', async () => {

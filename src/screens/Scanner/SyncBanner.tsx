@@ -14,6 +14,7 @@ import {
   screenPadding,
   spacing,
 } from '../../constants/layout';
+import type {CheckInStoreState} from '../../sync/CheckInStore';
 import type {GateLink} from '../../sync/lan/GateLink';
 import {formatCount} from '../../utils/text';
 import {useLinkStatusText} from './useGateLink';
@@ -34,22 +35,39 @@ const appearances = {
   synced: {icon: CloudCheck, ...onlineColors},
   syncing: {icon: CloudUpload, ...onlineColors},
   offline: {icon: WifiOff, ...warningColors},
+  failing: {icon: TriangleAlert, ...warningColors},
+  waiting: {icon: CloudUpload, ...warningColors},
   unreadable: {icon: TriangleAlert, ...warningColors},
 } as const;
 
 interface SyncBannerProps {
   isOffline: boolean;
-  queuedCount: number;
-  unreadableCount: number;
+  hasSyncFailed: boolean;
+  counts: CheckInStoreState;
   link: GateLink;
 }
 
-export function SyncBanner({isOffline, queuedCount, unreadableCount, link}: SyncBannerProps) {
+function getStatus({isOffline, hasSyncFailed, counts}: SyncBannerProps): keyof typeof appearances {
+  if (isOffline) {
+    return 'offline';
+  }
+  if (hasSyncFailed) {
+    return 'failing';
+  }
+  if (counts.queuedCount > 0) {
+    return 'syncing';
+  }
+  if (counts.unreadableCount > 0) {
+    return 'unreadable';
+  }
+  return counts.unsignedCount > 0 ? 'waiting' : 'synced';
+}
+
+export function SyncBanner(props: SyncBannerProps) {
   const {t} = useTranslation();
-  const linkStatus = useLinkStatusText(link);
-  const idleStatus = unreadableCount > 0 ? 'unreadable' : 'synced';
-  const onlineStatus = queuedCount > 0 ? 'syncing' : idleStatus;
-  const status = isOffline ? 'offline' : onlineStatus;
+  const {queuedCount, unreadableCount} = props.counts;
+  const linkStatus = useLinkStatusText(props.link);
+  const status = getStatus(props);
   const {icon, background, foreground, iconColor} = appearances[status];
   return (
     <View style={styles.frame}>

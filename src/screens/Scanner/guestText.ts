@@ -5,12 +5,17 @@ import {joinDetails} from '../../utils/text';
 
 /** Formats as "Party of 2 · Table 7 · Aso-ebi pass". A named table, such as "High table", keeps its name. */
 export function formatGuestDetails({
+  status,
   partySize,
   tableLabel = '',
   ticketTierName,
 }: ScannerGuest): string {
   const table = /^\d/.test(tableLabel) ? i18n.t('scanner.table', {label: tableLabel}) : tableLabel;
-  return joinDetails(i18n.t('scanner.party', {count: partySize}), table, ticketTierName);
+  const party =
+    status === 'invited'
+ ? joinDetails(i18n.t('scanner.status.invited'), i18n.t('scanner.invitedParty', {count: partySize}))
+ : i18n.t('scanner.party', {count: partySize});
+  return joinDetails(party, table, ticketTierName);
 }
 
 /** Formats as "3:18 PM · 2 people". */

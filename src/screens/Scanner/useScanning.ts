@@ -14,6 +14,9 @@ import {playVibration} from './vibration';
 
 /** A result must not stay so long that it passes for the next guest's. */
 const resultTimeoutMs = 30_000;
+/** For this long after green appears or changes, its own pass does not replace it with amber. */
+export const admissionHoldMs = 10_000;
+const doubleTapWindowMs = 700;
 
 export type Scanning = ReturnType<typeof useScanning>;
 
@@ -28,16 +31,29 @@ export function useScanning(checkIns: CheckInStore, link: GateLink) {
   const [isNewCode] = useState(createRepeatFilter);
   const [result, setResult] = useState<ShownResult>();
   const [resultCount, setResultCount] = useState(0);
+  const [isPassRepeated, setIsPassRepeated] = useState(false);
   const isCorrecting = useRef(false);
+  const remainderAdmittedAtMs = useRef(0);
+  const heldGuestId = useRef<string | undefined>(undefined);
 
   useEffect(() => {
     const timer = setTimeout(() => setResult(undefined), resultTimeoutMs);
     return () => clearTimeout(timer);
   }, [result]);
 
+  useEffect(() => {
+    heldGuestId.current = result?.kind === 'admitted' ? result.scan.guestId : undefined;
+    const timer = setTimeout(() => (heldGuestId.current = undefined), admissionHoldMs);
+    return () => clearTimeout(timer);
+  }, [result]);
+
   function showResult(newResult: ShownResult) {
-    setResult(newResult);
-    setResultCount(count => count + 1);
+    const isHeld = newResult.kind === 'duplicate' && newResult.guestId === heldGuestId.current;
+    setIsPassRepeated(isHeld);
+    if (!isHeld) {
+      setResult(newResult);
+      setResultCount(count => count + 1);
+    }
     playVibration(resultAppearances[newResult.kind].pulseCount);
   }
 
@@ -59,32 +75,49 @@ export function useScanning(checkIns: CheckInStore, link: GateLink) {
     }
   }
 
-  /** Ignores a second tap while the first is being stored, because it refers to a replaced scan. */
+  /**
+   * Ignores a second tap while the first is being stored, because it refers to a replaced scan.
+   * It also ignores one that lands on Undo, which appears where "Admit the remaining" was.
+   */
   async function correctResult(applyCorrection: () => Promise<void>) {
-    if (!isCorrecting.current) {
+    const isDoubleTap = Math.abs(Date.now() - remainderAdmittedAtMs.current) < doubleTapWindowMs;
+    if (!isCorrecting.current && !isDoubleTap) {
       isCorrecting.current = true;
       await applyCorrection().catch(showErrorToast);
       isCorrecting.current = false;
     }
   }
 
+  function admitGuest(guest: ScannerGuest) {
+    heldGuestId.current = undefined;
+    return showOutcome(processor.admitGuest(guest));
+  }
+
+  function undoResult(saveUndo: () => Promise<void>) {
+    return correctResult(async () => {
+      await saveUndo();
+      setResult(undefined);
+      showSuccessToast(t('scanner.undone'));
+    });
+  }
+
   return {
     processor,
     result,
     resultCount,
+    isPassRepeated,
     readCode,
     getCorrectedTime: () => checkIns.getCorrectedTime(),
     clearResult: () => setResult(undefined),
-    admitGuest: (guest: ScannerGuest) => showOutcome(processor.admitGuest(guest)),
+    admitGuest,
     admitRemaining: (guestId: string) =>
-      correctResult(() => showOutcome(processor.admitRemaining(guestId))),
+      correctResult(async () => {
+        await showOutcome(processor.admitRemaining(guestId));
+        remainderAdmittedAtMs.current = Date.now();
+      }),
     changeAdmittedCount: (admitted: AdmittedResult, count: number) =>
       correctResult(async () => setResult(await processor.changeAdmittedCount(admitted, count))),
-    undoResult: (admitted: AdmittedResult) =>
-      correctResult(async () => {
-        await processor.undoScan(admitted.scan);
-        setResult(undefined);
-        showSuccessToast(t('scanner.undone'));
-      }),
+    undoAdmission: ({scan}: AdmittedResult) => undoResult(() => processor.undoScan(scan)),
+    undoCheckIn: (guestId: string) => undoResult(() => processor.undoCheckIn(guestId)),
   };
 }

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import {uuidPattern} from '../passCode';
 import type {Scan} from '../../db/scan';
 
@@ -10,7 +11,36 @@ export type LinkMessage =
 
 /** Keeps a message under the frame limit even when every checker name has the maximum length. */
 const maxScansPerMessage = 50;
-const maxCheckerNameLength = 200;
+const maxTextLength = 200;
+const maxAdmittedCount = 10_000;
+
+const uuidSchema = v.pipe(v.string(), v.regex(uuidPattern));
+const textSchema = v.pipe(v.string(), v.maxLength(maxTextLength));
+const countSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
+const timeSchema = v.pipe(
+  v.string(),
+  v.transform(time => new Date(time).toISOString()),
+  v.isoTimestamp(),
+);
+
+/** As strict as the API's ScanUpload, because one scan that it refuses would block this device's queue. */
+const linkedScanSchema = v.object({
+  id: uuidSchema,
+  guestId: uuidSchema,
+  scannedAt: timeSchema,
+  checkerName: textSchema,
+  admittedCount: v.optional(v.pipe(countSchema, v.maxValue(maxAdmittedCount))),
+  voidedAt: v.optional(timeSchema),
+  signature: v.optional(textSchema),
+  voidSignature: v.optional(textSchema),
+});
+
+const messageSchema = v.variant('type', [
+  v.object({type: v.literal('hello'), nonce: uuidSchema}),
+  v.object({type: v.literal('ping')}),
+  v.object({type: v.literal('status'), gateCount: countSchema}),
+  v.object({type: v.literal('scans'), scans: v.array(linkedScanSchema)}),
+]);
 
 export function buildScanMessages(scans: Scan[]): LinkMessage[] {
   return Array.from({length: Math.ceil(scans.length / maxScansPerMessage)}, (_, index) => ({
@@ -23,57 +53,10 @@ export function buildScanMessages(scans: Scan[]): LinkMessage[] {
 
 /** Parses a message from a peer. Throws unless it is well formed. */
 export function parseMessage(json: string): LinkMessage {
-  const {type, nonce, gateCount, scans} = JSON.parse(json) as Record<string, unknown>;
-  if (type === 'hello' && isUuid(nonce)) {
-    return {type, nonce};
-  }
-  if (type === 'ping') {
-    return {type};
-  }
-  if (type === 'status' && isPositiveInteger(gateCount)) {
-    return {type, gateCount};
-  }
-  if (type === 'scans' && Array.isArray(scans) && scans.every(isScan)) {
-    return {type, scans: scans.map(selectSharedFields)};
-  }
-  throw new Error('link message is malformed');
+  return v.parse(messageSchema, JSON.parse(json));
 }
 
-function selectSharedFields({
-  id,
-  guestId,
-  scannedAt,
-  checkerName,
-  admittedCount,
-  voidedAt,
-}: Scan): Scan {
-  return {id, guestId, scannedAt, checkerName, admittedCount, voidedAt};
-}
-
-function isScan(value: unknown): value is Scan {
-  const {id, guestId, scannedAt, checkerName, admittedCount, voidedAt} = (value ?? {}) as Record<
-    string,
-    unknown
-  >;
-  return (
-    isUuid(id) &&
-    isUuid(guestId) &&
-    isTime(scannedAt) &&
-    typeof checkerName === 'string' &&
-    checkerName.length <= maxCheckerNameLength &&
-    (admittedCount === undefined || isPositiveInteger(admittedCount)) &&
-    (voidedAt === undefined || isTime(voidedAt))
-  );
-}
-
-function isUuid(value: unknown): value is string {
-  return typeof value === 'string' && uuidPattern.test(value);
-}
-
-function isTime(value: unknown): value is string {
-  return typeof value === 'string' && !Number.isNaN(Date.parse(value));
-}
-
-function isPositiveInteger(value: unknown): value is number {
-  return typeof value === 'number' && Number.isInteger(value) && value > 0;
+function selectSharedFields(scan: Scan): Scan {
+  const {id, guestId, scannedAt, checkerName, admittedCount, voidedAt, signature, voidSignature} = scan;
+  return {id, guestId, scannedAt, checkerName, admittedCount, voidedAt, signature, voidSignature};
 }

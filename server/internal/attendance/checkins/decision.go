@@ -18,7 +18,7 @@ type admissionRequest struct {
 	enteringCount int
 }
 
-// decideScan is the server's copy of the app's findDeniedResult. testdata/scan-decisions.json tests both.
+// decideScan has a twin of the same name in the app. testdata/scan-decisions.json tests both.
 func decideScan(request admissionRequest) api.ScanStatus {
 	switch {
 	case request.guest == nil:

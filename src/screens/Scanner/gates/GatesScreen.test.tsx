@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildEvent, buildPage} from '../../../../jest/fixtures';
-import {mockServer} from '../../../../jest/mockServer';
-import {renderScreen} from '../../../../jest/renderScreen';
+import {getRequestBodies, mockServer} from '../../../../jest/mockServer';
+import {advanceTime, pressButton, renderScreen} from '../../../../jest/renderScreen';
 import {scannerScreens} from '../routes';
 
 function buildDevice(silentMinuteCount, isScannerOpen = true) {
@@ -41,7 +41,7 @@ test.each([
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
-test('names the checker who admitted a withdrawn pass', async () => {
+async function renderFlaggedPass() {
   const scans = [
     {id: 'scan-1', scannedAt: '2027-01-01T14:18:00Z', checkerName: 'Ngọzị Eze', admittedCount: 1},
   ];
@@ -55,7 +55,24 @@ test('names the checker who admitted a withdrawn pass', async () => {
   await renderGates({conflicts: [conflict]});
 
   fireEvent.press(await screen.findByRole('tab', {name: 'Flagged passes'}));
+}
+
+test('names the checker who admitted a withdrawn pass', async () => {
+  await renderFlaggedPass();
 
   expect(await screen.findByText('Withdrawn pass admitted · Party of 1')).toBeOnTheScreen();
   expect(screen.getByText('Ngọzị Eze')).toBeOnTheScreen();
+});
+
+test('undoes a flagged scan', async () => {
+  await renderFlaggedPass();
+  mockServer.onPost('/checkins/sync').reply(200, {results: []});
+
+  await pressButton('Undo the scan by Ngọzị Eze');
+  await pressButton('Undo');
+  await advanceTime(100);
+
+  expect(getRequestBodies('post', '/checkins/sync')).toMatchObject([
+    {scans: [{id: 'scan-1', guestId: 'guest-1', voidedAt: expect.any(String)}]},
+  ]);
 });

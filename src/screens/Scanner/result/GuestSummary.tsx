@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../../components/graphics/Avatar';
@@ -7,7 +8,14 @@ import type {ScannerGuest} from '../../../db/scan';
 import {formatGuestDetails} from '../guestText';
 import {useIsSmallScreen} from '../useIsSmallScreen';
 
-export function GuestSummary({guest, note}: {guest?: ScannerGuest; note: string}) {
+interface GuestSummaryProps {
+  guest?: ScannerGuest;
+  note: string;
+  isWarning?: boolean;
+  action?: ReactNode;
+}
+
+export function GuestSummary({guest, note, isWarning, action}: GuestSummaryProps) {
   const {t} = useTranslation();
   const isSmallScreen = useIsSmallScreen();
   return (
@@ -29,8 +37,9 @@ export function GuestSummary({guest, note}: {guest?: ScannerGuest; note: string}
             {formatGuestDetails(guest)}
           </Text>
         )}
-        <Text color="textOnDarkSecondary">{note}</Text>
+        <Text color={isWarning ? 'warningStrong' : 'textOnDarkSecondary'}>{note}</Text>
       </View>
+{action}
     </View>
   );
 }

@@ -3,10 +3,11 @@ import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/buttons/Button';
+import {IconButton} from '../../../components/buttons/IconButton';
 import {Stepper} from '../../../components/inputs/Stepper';
 import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
-import type {AdmittedResult, DuplicateResult} from '../../../sync/scanResult';
+import type {AdmittedResult, DuplicateResult, RevokedResult} from '../../../sync/scanResult';
 import {formatElapsedTime} from '../../../utils/dates';
 import {getFirstName, joinDetails} from '../../../utils/text';
 import type {Scanning} from '../useScanning';
@@ -17,6 +18,8 @@ export interface ResultDetailsProps<Result = ShownResult> {
   result: Result;
   scanning: Scanning;
   isOffline: boolean;
+  /** Absent for a user who can undo only their own scans. */
+  onUndoCheckIn?: (guestId: string) => void;
 }
 
 export function ResultDetails({result, ...props}: ResultDetailsProps) {
@@ -33,7 +36,7 @@ export function ResultDetails({result, ...props}: ResultDetailsProps) {
           message={t('scanner.result.revokedAdvice')}
         />
       ) : (
-        <GuestSummary guest={result.guest} note={t('scanner.result.revokedAdvice')} />
+        <RevokedDetails result={result} {...props} />
       );
     case 'closed':
       return (
@@ -69,20 +72,20 @@ export function ResultDetails({result, ...props}: ResultDetailsProps) {
 function AdmittedDetails({result, scanning, isOffline}: ResultDetailsProps<AdmittedResult>) {
   const {t} = useTranslation();
   const {guest, scan, maxCount} = result;
+  const remainingCount = maxCount - (scan.admittedCount ?? maxCount);
+  const note = joinDetails(
+    remainingCount > 0 && t('scanner.result.stillToCome', {count: remainingCount}),
+    isOffline ? t('scanner.result.savedOffline') : t('scanner.result.saved'),
+  );
   return (
     <>
       <GuestSummary
         guest={guest}
-        note={isOffline ? t('scanner.result.savedOffline') : t('scanner.result.saved')}
+        note={scanning.isPassRepeated ? t('scanner.result.repeated') : note}
+        isWarning={scanning.isPassRepeated}
       />
       <View style={styles.corrections}>
-        <Button
-          label={t('scanner.undo')}
-          icon={Undo2}
-          variant="onDark"
-          size="small"
-          onPress={() => scanning.undoResult(result)}
-        />
+        <Button label={t('scanner.undo')} icon={Undo2} variant="onDark" size="small" onPress={() => scanning.undoAdmission(result)} />
         {maxCount > 1 && (
           <>
             <Text variant="caption" color="textOnDarkSecondary" align="right" style={styles.label}>
@@ -103,9 +106,9 @@ function AdmittedDetails({result, scanning, isOffline}: ResultDetailsProps<Admit
   );
 }
 
-function DuplicateDetails({result, scanning}: ResultDetailsProps<DuplicateResult>) {
+function DuplicateDetails({result, scanning, onUndoCheckIn}: ResultDetailsProps<DuplicateResult>) {
   const {t} = useTranslation();
-  const {guest, firstScan, remainingCount} = result;
+  const {guestId, guest, firstScan, remainingCount} = result;
   const note = joinDetails(
     firstScan.checkerName &&
       t('scanner.result.scannedBy', {name: getFirstName(firstScan.checkerName)}),
@@ -113,17 +116,34 @@ function DuplicateDetails({result, scanning}: ResultDetailsProps<DuplicateResult
   );
   return (
     <>
-      <GuestSummary guest={guest} note={note} />
-      {guest && remainingCount > 0 && (
+      <GuestSummary guest={guest} note={note} action={onUndoCheckIn && <UndoCheckInButton onPress={() => onUndoCheckIn(guestId)} />} />
+      {remainingCount > 0 && (
         <Button
           label={t('scanner.result.admitRemaining', {count: remainingCount})}
           icon={Users}
           variant="outline"
-          onPress={() => scanning.admitRemaining(guest.id)}
+          onPress={() => scanning.admitRemaining(guestId)}
         />
       )}
     </>
   );
+}
+
+function RevokedDetails({result, onUndoCheckIn}: ResultDetailsProps<RevokedResult>) {
+  const {t} = useTranslation();
+  const {guest, isCheckedIn} = result;
+  return (
+    <GuestSummary
+      guest={guest}
+      note={isCheckedIn ? t('scanner.result.revokedAfterCheckIn') : t('scanner.result.revokedAdvice')}
+      action={isCheckedIn && onUndoCheckIn && <UndoCheckInButton onPress={() => onUndoCheckIn(guest.id)} />}
+    />
+  );
+}
+
+function UndoCheckInButton({onPress}: {onPress: () => void}) {
+  const {t} = useTranslation();
+  return <IconButton icon={Undo2} label={t('scanner.undoCheckIn.label')} variant="onDark" onPress={onPress} />;
 }
 
 function Advice({title, message}: {title: string; message: string}) {

@@ -27,7 +27,12 @@ function describeResult(result: ShownResult, t: TFunction): [title: string, deta
     }
     case 'duplicate': {
       const time = formatRecentTime(result.firstScan.scannedAt);
-      return [t('scanner.result.duplicate'), t('scanner.result.firstScanned', {time})];
+      const {admittedCount, remainingCount} = result;
+      const title =
+        remainingCount > 0
+          ? t('scanner.result.partlyIn', {count: admittedCount, partySize: admittedCount + remainingCount})
+          : t('scanner.result.duplicate');
+      return [title, t('scanner.result.firstScanned', {time})];
     }
     case 'revoked':
       return [t('scanner.result.revoked'), t(`scanner.result.reasons.${result.reason}`)];

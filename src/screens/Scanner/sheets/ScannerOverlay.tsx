@@ -11,7 +11,8 @@ import {WalkInSheet} from './WalkInSheet';
 
 export type OpenOverlay =
   | {name: 'search' | 'recent' | 'walkIn' | 'link'}
-  | {name: 'confirm'; guest: ScannerGuest};
+  | {name: 'confirm'; guest: ScannerGuest}
+  | {name: 'undo'; guestId: string};
 
 interface ScannerOverlayProps {
   overlay: OpenOverlay;
@@ -55,6 +56,17 @@ export function ScannerOverlay({overlay, checkIns, link, scanning, onChange}: Sc
       );
     case 'link':
       return <LinkSheet link={link} onClose={closeOverlay} />;
+    case 'undo':
+      return (
+        <ConfirmDialog
+          title={t('scanner.undoCheckIn.title')}
+          message={t('scanner.undoCheckIn.message')}
+          confirmLabel={t('scanner.undo')}
+          isDestructive
+          onConfirmed={() => scanning.undoCheckIn(overlay.guestId)}
+          onClose={closeOverlay}
+        />
+      );
     case 'confirm':
       return (
         <ConfirmDialog

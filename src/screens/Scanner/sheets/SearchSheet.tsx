@@ -16,7 +16,7 @@ import {screenPadding, spacing} from '../../../constants/layout';
 import type {CheckInStore} from '../../../sync/CheckInStore';
 import {searchGuests} from '../../../sync/guestSearch';
 import type {ScannerGuest} from '../../../db/scan';
-import {findDeniedSearchResult} from '../../../sync/scanResult';
+import {decideSearch, type Decision} from '../../../sync/scanResult';
 import {formatTime} from '../../../utils/dates';
 import {formatCount, joinDetails} from '../../../utils/text';
 import {formatGuestDetails} from '../guestText';
@@ -83,19 +83,18 @@ function Matches({checkIns, query, onSelect}: SelectionProps & {query: string}) 
 function MatchRow({checkIns, guest, onSelect}: SelectionProps & {guest: ScannerGuest}) {
   const {t} = useTranslation();
   const isSmallScreen = useIsSmallScreen();
-  const deniedResult = findDeniedSearchResult(guest, checkIns.findCheckIn(guest.id));
+  const decision = decideSearch(checkIns.buildAdmissionRequest(guest.id));
   const selectGuest = () => onSelect(guest);
   const rowProps = {
     title: guest.name,
     leading: !isSmallScreen && <Avatar name={guest.name} />,
     caption: joinDetails(
-      guest.status === 'invited' && t('scanner.status.invited'),
       formatGuestDetails(guest),
       guest.phoneSuffix && t('scanner.search.phoneSuffix', {digits: guest.phoneSuffix}),
     ),
   };
 
-  if (!deniedResult) {
+  if (decision.kind === 'admissible') {
     const admitButton = (
       <Button
         label={t('scanner.search.admit')}
@@ -107,17 +106,26 @@ function MatchRow({checkIns, guest, onSelect}: SelectionProps & {guest: ScannerG
     );
     return <ListRow {...rowProps} action={admitButton} />;
   }
-  const chip =
-    deniedResult.kind === 'revoked' ? (
-      <StatusChip tone="error" label={t(`scanner.status.${deniedResult.reason}`)} />
-    ) : (
-      <StatusChip
-        tone="success"
-        icon={Check}
-        label={t('scanner.search.checkedIn', {time: formatTime(deniedResult.firstScan.scannedAt)})}
-      />
-    );
-  return <ListRow {...rowProps} trailing={chip} onPress={selectGuest} />;
+  return <ListRow {...rowProps} trailing={<DenialChip decision={decision} />} onPress={selectGuest} />;
+}
+
+function DenialChip({decision}: {decision: Decision}) {
+  const {t} = useTranslation();
+  if (decision.kind !== 'duplicate') {
+    const reason = decision.kind === 'revoked' ? decision.reason : 'closed';
+    return <StatusChip tone="error" label={t(`scanner.status.${reason}`)} />;
+  }
+  const {firstScan, admittedCount, remainingCount} = decision;
+  const partySize = admittedCount + remainingCount;
+  return remainingCount > 0 ? (
+    <StatusChip tone="warning" label={t('scanner.search.partlyIn', {admittedCount, partySize})} />
+  ) : (
+    <StatusChip
+      tone="success"
+      icon={Check}
+      label={t('scanner.search.checkedIn', {time: formatTime(firstScan.scannedAt)})}
+    />
+  );
 }
 
 function Hint({message}: {message: string}) {
