@@ -1,4 +1,5 @@
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
+import {buildPass, useSavePasses} from './savedPasses';
 import type {Schemas} from './types';
 
 export function useDiscoveredEvents(search: string, type: Schemas['EventType'] | undefined) {
@@ -9,8 +10,13 @@ export function usePublicEvent(id: string) {
   return useApiQuery('/discover/{id}', {path: {id}});
 }
 
-export function useRequestAttendance(id: string) {
-  return useApiMutation(api =>
-    api.sendRequest('post', '/events/{id}/attendance-requests', {path: {id}, body: {}}),
-  );
+export function useRequestAttendance(event: Schemas['Event']) {
+  const savePasses = useSavePasses();
+  return useApiMutation(async api => {
+    const guest = await api.sendRequest('post', '/events/{id}/attendance-requests', {path: {id: event.id}, body: {}});
+    if (guest.passCode) {
+      await savePasses([buildPass(event, guest)]);
+    }
+    return guest;
+  });
 }

@@ -2,6 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import type {Pass} from '../db/passes';
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
 import {usePasses} from './passes';
+import {useSavePasses} from './savedPasses';
 import type {ReadResult, Schemas} from './types';
 
 export function useMyInvitations() {
@@ -32,11 +33,13 @@ export function usePass(token: string): ReadResult<Pass> {
 
 export function useReply(token: string) {
   const queryClient = useQueryClient();
+  const savePasses = useSavePasses();
   return useApiMutation(async (api, body: Schemas['ReplyInput']) => {
     const invitation = await api.sendRequest('post', '/invitations/{token}/rsvp', {
       path: {token},
       body,
     });
+    await savePasses([invitation]);
     // The Pass screen opens before the refetch has finished.
     queryClient.setQueryData(['/invitations/{token}', {path: {token}}], invitation);
   });

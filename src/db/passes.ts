@@ -33,7 +33,7 @@ export const passSchema = v.object({
 
 export type Pass = v.InferOutput<typeof passSchema>;
 
-interface SavedPasses {
+export interface SavedPasses {
   passes: Pass[];
   updatedAt: number;
 }

@@ -16,7 +16,7 @@ interface AttendButtonProps {
 export function AttendButton({event, isTicketRequired}: AttendButtonProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const request = useRequestAttendance(event.id);
+  const request = useRequestAttendance(event);
   const {attendance} = event;
   const openTickets = () => navigation.navigate('BuyTickets', {eventId: event.id});
 

@@ -3,7 +3,8 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {usePass} from '../../api/invitations';
-import {hasPass, useKeepPass} from '../../api/passes';
+import {hasPass} from '../../api/passes';
+import {useKeepPasses} from '../../api/savedPasses';
 import {Header} from '../../components/layout/Header';
 import {Icon} from '../../components/graphics/Icon';
 import {Screen} from '../../components/layout/Screen';
@@ -29,7 +30,8 @@ export function PassScreen({navigation, route}: ScreenProps<'Pass'>) {
     onPress: () => navigation.popTo('Invitation', {token}),
   };
 
-  function renderContent({event, guest, state}: Pass) {
+  function renderContent(pass: Pass) {
+    const {event, guest, state} = pass;
     if (guest.passCode && hasPass({state})) {
       return (
         <>
@@ -38,7 +40,7 @@ export function PassScreen({navigation, route}: ScreenProps<'Pass'>) {
             guest={{...guest, passCode: guest.passCode}}
             chip={<InvitationChip state={state} />}
           />
-          <SavedNote token={token} />
+          <SavedNote pass={pass} />
         </>
       );
     }
@@ -72,9 +74,12 @@ export function PassScreen({navigation, route}: ScreenProps<'Pass'>) {
   );
 }
 
-function SavedNote({token}: {token: string}) {
+function SavedNote({pass}: {pass: Pass}) {
   const {t} = useTranslation();
-  useKeepPass(token);
+  const isSaved = useKeepPasses([pass]);
+  if (!isSaved) {
+    return null;
+  }
   return (
     <View style={styles.note}>
       <Icon icon={CircleCheck} color="successStrong" />

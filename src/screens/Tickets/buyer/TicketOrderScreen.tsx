@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {findRestriction, isActionAllowed} from '../../../api/eventActions';
+import {listOrderPasses, useKeepPasses} from '../../../api/savedPasses';
 import {useTicketOrder} from '../../../api/tickets';
 import type {Schemas} from '../../../api/types';
 import {RestrictionNotice} from '../../../components/indicators/RestrictionNotice';
@@ -24,6 +25,7 @@ import {OrderPass} from './OrderPass';
 export function TicketOrderScreen({route, navigation}: ScreenProps<'TicketOrder'>) {
   const {t} = useTranslation();
   const orderQuery = useTicketOrder(route.params.paymentId);
+  useKeepPasses(orderQuery.data ? listOrderPasses(orderQuery.data) : []);
   useHardwareBack(navigation.popToTop);
   return (
     <QueryScreen query={orderQuery}>
