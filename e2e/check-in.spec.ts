@@ -97,7 +97,9 @@ test('linked tabs share a scan while the server is unreachable', async ({page, c
   await expect(getText(page, /^Scanned by Musa/)).toBeVisible();
 });
 
-test('an unreplied party admitted at an offline gate counts once, through a link and a dropped response', async ({page}) => {
+test('an unreplied party admitted at an offline gate counts once, through a link and a dropped response', async ({
+  page,
+}) => {
   const {host, event, checker} = await createGateEvent();
   const guest = await addGuest(host, event, {name: 'Emeka Obi', maxPartySize: 4});
   const {eventSecret} = await host.get(`/events/${event.id}/scanner`);
@@ -114,7 +116,12 @@ test('an unreplied party admitted at an offline gate counts once, through a link
   await expect(getText(page, '1 queued')).toBeVisible();
   await expect(getText(page, syncedText)).toBeVisible();
   await expect(getText(page, '1 of 2 checked in')).toBeVisible();
-  expect(await getReport()).toMatchObject({checkedInCount: 1, confirmedCount: 2, attendanceCount: 4, expectedAttendanceCount: 6});
+  expect(await getReport()).toMatchObject({
+    checkedInCount: 1,
+    confirmedCount: 2,
+    attendanceCount: 4,
+    expectedAttendanceCount: 6,
+  });
   expect((await reloadGuest(host, guest)).checkedInBy).toBe(checker.user.id);
 
   await pressButton(offlinePage, 'Undo');

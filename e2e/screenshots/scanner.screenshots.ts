@@ -22,7 +22,11 @@ async function createBusyGate() {
     phone: '08031234567',
   });
   await updateGuest(host, declined, {rsvp: 'declined'});
-  const unreplied = await addGuest(host, event, {name: 'Ọláolúwa Adéṣínà', phone: '08059876543', maxPartySize: 4});
+  const unreplied = await addGuest(host, event, {
+    name: 'Ọláolúwa Adéṣínà',
+    phone: '08059876543',
+    maxPartySize: 4,
+  });
   await uploadScans(checker, event, [arrived], {scannedAt: new Date(Date.now() - 13 * minuteMs)});
   return {...gateEvent, arrived, declined, unreplied};
 }
@@ -53,7 +57,11 @@ test('scan results', async ({page, context}) => {
   await captureResult(arrived.passCode, 'Already checked in', 'scanner-duplicate');
   await captureResult('https://example.com/menu', 'Invalid pass', 'scanner-invalid');
   await captureResult(declined.passCode, 'Pass not valid', 'scanner-revoked');
-  await captureResult(createPassCode(nodeCrypto, eventSecret, unreplied.id), 'Checked in', 'scanner-unreplied');
+  await captureResult(
+    createPassCode(nodeCrypto, eventSecret, unreplied.id),
+    'Checked in',
+    'scanner-unreplied',
+  );
   await pressButton(page, 'Scan next');
   await context.setOffline(true);
   await captureResult(guest.passCode, 'Checked in', 'scanner-valid-offline');

@@ -1,3 +1,6 @@
+import {useDevice} from '../context/services';
+import {getDeviceId} from '../db/checkInRecords';
+import type {Scan} from '../db/scan';
 import {useApiMutation, usePagedQuery} from './hooks';
 import {fallbackPollIntervalMs} from './topics';
 import type {Schemas} from './types';
@@ -25,4 +28,22 @@ export function useAddWalkIn(id: string) {
       body: {...guest, rsvp: 'accepted'},
     }),
   );
+}
+
+export function useDismissDevice(id: string) {
+  return useApiMutation((api, deviceId: string) =>
+    api.sendRequest('put', '/events/{id}/scanner-devices/{deviceId}/dismissal', {
+      path: {id, deviceId},
+    }),
+  );
+}
+
+/** Undoes a scan that the server has, from outside the scanner. */
+export function useUndoScan(eventId: string) {
+  const device = useDevice();
+  return useApiMutation(async (api, {id, guestId, scannedAt}: Scan) => {
+    const scans = [{id, guestId, scannedAt, voidedAt: new Date().toISOString()}];
+    const deviceId = await getDeviceId(device);
+    return api.sendRequest('post', '/checkins/sync', {body: {eventId, deviceId, scans}});
+  });
 }

@@ -13,7 +13,10 @@ export function usePublicEvent(id: string) {
 export function useRequestAttendance(event: Schemas['Event']) {
   const savePasses = useSavePasses();
   return useApiMutation(async api => {
-    const guest = await api.sendRequest('post', '/events/{id}/attendance-requests', {path: {id: event.id}, body: {}});
+    const guest = await api.sendRequest('post', '/events/{id}/attendance-requests', {
+      path: {id: event.id},
+      body: {},
+    });
     if (guest.passCode) {
       await savePasses([buildPass(event, guest)]);
     }

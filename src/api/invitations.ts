@@ -25,7 +25,7 @@ export function usePass(token: string): ReadResult<Pass> {
   const query = useApiQuery('/invitations/{token}', {path: {token}});
   const passes = usePasses();
   const savedPass = passes.data?.find(pass => pass.token === token);
-  if (!savedPass || query.dataUpdatedAt >= passes.dataUpdatedAt) {
+  if (!savedPass || query.dataUpdatedAt > passes.dataUpdatedAt) {
     return query;
   }
   return {...query, data: savedPass, dataUpdatedAt: passes.dataUpdatedAt};

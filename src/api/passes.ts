@@ -1,16 +1,14 @@
-import {useQuery} from '@tanstack/react-query';
-import {useEffect, useMemo} from 'react';
+import {useQuery, useQueryClient} from '@tanstack/react-query';
 import * as v from 'valibot';
 import {useApiClient, useCurrentUser, useDevice, useErrorReporter} from '../context/services';
-import {openPasses, openPassTokens, passSchema, type Pass} from '../db/passes';
-import type {StoredRecord} from '../db/storedRecord';
+import {openPasses, openPassTokens, passSchema, type Pass, type SavedPasses} from '../db/passes';
 import type {ApiClient} from './client';
 import {ApiError} from './errors';
 import {useRefetchOnFocus} from './refetching';
 import type {ReadResult, Schemas} from './types';
 
 type Invitation = Schemas['Invitation'];
-type TokenRecord = StoredRecord<string[]>;
+type PassStorage = ReturnType<typeof usePassStorage>;
 
 export function hasPass(invitation: Pick<Invitation, 'state'>): boolean {
   return invitation.state === 'going' || invitation.state === 'checked_in';
@@ -20,19 +18,15 @@ export function hasPass(invitation: Pick<Invitation, 'state'>): boolean {
 export function usePasses(): ReadResult<Pass[]> {
   const api = useApiClient();
   const reportError = useErrorReporter();
-  const tokenRecord = useTokenRecord();
-  const passRecord = openPasses(useDevice().secureStorage, useCurrentUser().id);
-  const saved = useQuery({
-    queryKey: ['saved-passes'],
-    queryFn: async () => (await passRecord.read()) ?? null,
-  });
+  const storage = usePassStorage();
+  const saved = useSavedPasses();
   const fetched = useQuery({
     queryKey: ['passes'],
     queryFn: async ({signal}) => {
-      const passes = v.parse(v.array(passSchema), await fetchPasses(api, tokenRecord));
+      const passes = v.parse(v.array(passSchema), await fetchPasses(api, storage));
       // A sign-out aborts the query, and its late result must not restore the deleted record.
       if (!signal.aborted) {
-        await passRecord.write({passes, updatedAt: Date.now()}).catch(reportError);
+        await storage.writePasses({passes, updatedAt: Date.now()}).catch(reportError);
       }
       return passes;
     },
@@ -45,42 +39,51 @@ export function usePasses(): ReadResult<Pass[]> {
   return {...fetched, data: saved.data.passes, dataUpdatedAt: saved.data.updatedAt};
 }
 
-/** Adds a pass that was opened by link to the user's passes. */
-export function useKeepPass(token: string): void {
-  const {data, refetch} = usePasses();
-  const tokenRecord = useTokenRecord();
-  const isMissing = data?.every(pass => pass.token !== token);
-  useEffect(() => {
-    if (isMissing) {
-      updateTokens(tokenRecord, tokens => [...new Set([...tokens, token])]).then(() => refetch());
-    }
-  }, [isMissing, refetch, token, tokenRecord]);
+export function useSavedPasses() {
+  const {readPasses} = usePassStorage();
+  return useQuery({queryKey: ['saved-passes'], queryFn: async () => (await readPasses()) ?? null});
 }
 
-function useTokenRecord(): TokenRecord {
+/** The user's passes in the keychain, and the tokens of those that the server does not list. */
+export function usePassStorage() {
+  const queryClient = useQueryClient();
   const {secureStorage} = useDevice();
   const userId = useCurrentUser().id;
-  return useMemo(() => openPassTokens(secureStorage, userId), [secureStorage, userId]);
+  const passRecord = openPasses(secureStorage, userId);
+  const tokenRecord = openPassTokens(secureStorage, userId);
+  const readTokens = async () => (await tokenRecord.read()) ?? [];
+  return {
+    readPasses: passRecord.read,
+    async writePasses(saved: SavedPasses) {
+      await passRecord.write(saved);
+      queryClient.setQueryData(['saved-passes'], saved);
+    },
+    readTokens,
+    async updateTokens(update: (tokens: string[]) => string[]) {
+      await tokenRecord.write(update(await readTokens()));
+    },
+  };
 }
 
-async function updateTokens(tokenRecord: TokenRecord, update: (tokens: string[]) => string[]) {
-  await tokenRecord.write(update((await tokenRecord.read()) ?? []));
+/** Sorts by the event's start, soonest first. */
+export function sortPasses(passes: Pass[]): Pass[] {
+  return passes.sort(
+    (first, second) => Date.parse(first.event.startAt) - Date.parse(second.event.startAt),
+  );
 }
 
-async function fetchPasses(api: ApiClient, tokenRecord: TokenRecord): Promise<Invitation[]> {
+async function fetchPasses(api: ApiClient, storage: PassStorage): Promise<Pass[]> {
   const passes = await fetchOwnPasses(api);
-  for (const token of (await tokenRecord.read()) ?? []) {
+  for (const token of await storage.readTokens()) {
     const isOwn = passes.some(pass => pass.token === token);
     const invitation = isOwn ? undefined : await findInvitation(api, token);
     if (invitation && hasPass(invitation)) {
       passes.push(invitation);
     } else {
-      await updateTokens(tokenRecord, tokens => tokens.filter(other => other !== token));
+      await storage.updateTokens(tokens => tokens.filter(other => other !== token));
     }
   }
-  return passes.sort(
-    (first, second) => Date.parse(first.event.startAt) - Date.parse(second.event.startAt),
-  );
+  return sortPasses(passes);
 }
 
 async function fetchOwnPasses(api: ApiClient, cursor?: string): Promise<Invitation[]> {

@@ -19,13 +19,16 @@ export function useSavePasses(): (invitations: Pass[]) => Promise<void> {
   async function savePasses(invitations: Pass[]) {
     const addedPasses = v.parse(v.array(passSchema), invitations.filter(hasPass));
     const isUnchanged = (pass: Pass) => invitations.every(({token}) => token !== pass.token);
-    const applyChanges = (passes: Pass[]) => sortPasses([...passes.filter(isUnchanged), ...addedPasses]);
+    const applyChanges = (passes: Pass[]) =>
+      sortPasses([...passes.filter(isUnchanged), ...addedPasses]);
 
     // A list that was requested earlier must not replace the record.
     await queryClient.cancelQueries({queryKey: ['passes']});
-    await storage.updateTokens(tokens => [...new Set([...tokens, ...addedPasses.map(pass => pass.token)])]);
-    const saved = (await storage.readPasses()) ?? {passes: [], updatedAt: Date.now()};
-    await storage.writePasses({...saved, passes: applyChanges(saved.passes)});
+    await storage.updateTokens(tokens => [
+      ...new Set([...tokens, ...addedPasses.map(pass => pass.token)]),
+    ]);
+    const savedPasses = (await storage.readPasses())?.passes ?? [];
+    await storage.writePasses({passes: applyChanges(savedPasses), updatedAt: Date.now()});
     queryClient.setQueryData<Pass[]>(['passes'], passes => passes && applyChanges(passes));
   }
 
@@ -41,7 +44,9 @@ export function useKeepPasses(passes: Pass[]): boolean {
   const savePasses = useSavePasses();
   // Each pass is saved once, because the next fetch deletes one that the server has revoked.
   const attemptedTokens = useRef(new Set<string>()).current;
-  const missingPasses = passes.filter(({token}) => !saved.data?.passes.some(pass => pass.token === token));
+  const missingPasses = passes.filter(
+    ({token}) => !saved.data?.passes.some(pass => pass.token === token),
+  );
 
   useEffect(() => {
     const newPasses = missingPasses.filter(({token}) => !attemptedTokens.has(token));
@@ -64,6 +69,14 @@ export function listOrderPasses({event, passes, tierName}: Schemas['TicketOrder'
   return passes
     .filter(pass => pass.passCode && isActionAllowed(event, 'scan'))
     .map(({guestId, holderName, inviteUrl, passCode}) =>
-      buildPass(event, {id: guestId, name: holderName, inviteUrl, passCode, partySize: 1, tableLabel: '', ticketTierName: tierName}),
+      buildPass(event, {
+        id: guestId,
+        name: holderName,
+        inviteUrl,
+        passCode,
+        partySize: 1,
+        tableLabel: '',
+        ticketTierName: tierName,
+      }),
     );
 }

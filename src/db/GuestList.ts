@@ -173,10 +173,6 @@ export class GuestList {
   }
 
   private openSecret(kind: 'secret' | 'signing-key') {
-    return openRecord(
-      this.device.secureStorage,
-      buildRecordKey(this.scope, kind),
-      secretFormat,
-    );
+    return openRecord(this.device.secureStorage, buildRecordKey(this.scope, kind), secretFormat);
   }
 }

@@ -26,9 +26,13 @@ export class ScanLog {
     return this.scansByGuestId.get(guestId) ?? [];
   }
 
+  findScan(scan: Scan): LoggedScan | undefined {
+    return this.listGuestScans(scan.guestId).find(({id}) => id === scan.id);
+  }
+
   /** Whether `scan` is unknown, or voids a scan that is still active here. */
   isChangedBy(scan: Scan): boolean {
-    const knownScan = this.listGuestScans(scan.guestId).find(({id}) => id === scan.id);
+    const knownScan = this.findScan(scan);
     return !knownScan || (Boolean(scan.voidedAt) && !knownScan.voidedAt);
   }
 

@@ -27,7 +27,12 @@ const guestScanSchema = v.object({
   voidedAt: v.optional(timeSchema),
 });
 
-export const scanSchema = v.object({...guestScanSchema.entries, guestId: v.string(), signature: v.optional(v.string()), voidSignature: v.optional(v.string())});
+export const scanSchema = v.object({
+  ...guestScanSchema.entries,
+  guestId: v.string(),
+  signature: v.optional(v.string()),
+  voidSignature: v.optional(v.string()),
+});
 
 export const scannerGuestSchema: v.GenericSchema<ScannerGuest> = v.object({
   id: v.string(),
@@ -67,7 +72,7 @@ export function mergeScans<Copy extends GuestScan & Signatures>(copies: Copy[]):
       ...earliestCopy,
       admittedCount: earliestCopy.admittedCount ?? copy.admittedCount,
       voidedAt,
-voidSignature,
+      voidSignature,
     });
   }
   return [...scansById.values()];
@@ -80,5 +85,7 @@ export function findCheckIn(activeScans: GuestScan[], partySize: number): CheckI
     (sum, scan) => sum + (scan.admittedCount ?? partySize),
     0,
   );
-  return firstScan && {firstScan, admittedCount, remainingCount: Math.max(0, partySize - admittedCount)};
+  return (
+    firstScan && {firstScan, admittedCount, remainingCount: Math.max(0, partySize - admittedCount)}
+  );
 }

@@ -46,7 +46,9 @@ describe('the scans of a linked gate', () => {
     const {peer, scan} = await scanAtPeer();
     await peer.processor.undoScan(scan);
 
-    const {checkIns} = await receiveScans(peer.checkIns.log.listScans(), [{...guest, scans: [scan]}]);
+    const {checkIns} = await receiveScans(peer.checkIns.log.listScans(), [
+      {...guest, scans: [scan]},
+    ]);
 
     expect(checkIns.queue.listUploads()).toMatchObject([{voidSignature: expect.any(String)}]);
   });
@@ -93,6 +95,9 @@ test.each([
 
     await peer.checkIns.saveListPage(server.getListPage(0), 0);
 
-    expect(peer.checkIns.store.getState()).toMatchObject({checkedInCount: count, expectedCount: count});
+    expect(peer.checkIns.store.getState()).toMatchObject({
+      checkedInCount: count,
+      expectedCount: count,
+    });
   },
 );

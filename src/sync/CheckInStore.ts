@@ -1,6 +1,11 @@
 import {createStore} from 'zustand/vanilla';
 import type {Schemas} from '../api/types';
-import {deleteRecords, getDeviceId, type CheckInDevice, type RecordScope} from '../db/checkInRecords';
+import {
+  deleteRecords,
+  getDeviceId,
+  type CheckInDevice,
+  type RecordScope,
+} from '../db/checkInRecords';
 import {GuestList} from '../db/GuestList';
 import {ScanLog, type LoggedScan} from '../db/ScanLog';
 import {convertToUpload, ScanQueue, type ScanUpload} from '../db/ScanQueue';
@@ -102,7 +107,12 @@ export class CheckInStore {
   async getScanAuthor(): Promise<ScanAuthor> {
     const {device, list, scope} = this;
     this.deviceId ??= await getDeviceId(device);
-    return {crypto: device.crypto, userId: scope.userId, deviceId: this.deviceId, signingKey: list.signingKey};
+    return {
+      crypto: device.crypto,
+      userId: scope.userId,
+      deviceId: this.deviceId,
+      signingKey: list.signingKey,
+    };
   }
 
   /** Returns the scans of a guest that are not voided, from every source. */
@@ -193,7 +203,9 @@ export class CheckInStore {
   }
 
   private isOnServer({id, guestId, voidedAt}: Scan): boolean {
-    return this.listServerScans(guestId).some(copy => copy.id === id && (!voidedAt || copy.voidedAt));
+    return this.listServerScans(guestId).some(
+      copy => copy.id === id && (!voidedAt || copy.voidedAt),
+    );
   }
 
   /** Counts a guest as the server's CountGuests will once every scan is uploaded. */
@@ -201,7 +213,9 @@ export class CheckInStore {
     const status = this.list.findGuest(guestId)?.status ?? 'invited';
     const isAdmissible = isPassAdmissible(status) && !this.list.cursor.restriction;
     // Only the server knows whether a revoked pass was still valid when it was scanned.
-    const isCheckedIn = this.listActiveScans(guestId).some(scan => isAdmissible || this.isOnServer(scan));
+    const isCheckedIn = this.listActiveScans(guestId).some(
+      scan => isAdmissible || this.isOnServer(scan),
+    );
     const hasUnsignedScan = this.log
       .listGuestScans(guestId)
       .some(scan => !scan.isOwn && !isSigned(scan) && !this.isOnServer(scan));

@@ -34,15 +34,18 @@ describe('pass codes', () => {
 });
 
 describe('results', () => {
-  test.each(['accepted', 'invited'])('an %s guest is admitted with the whole party', async status => {
-    const {processor} = await createGate([{...guest, status}]);
+  test.each(['accepted', 'invited'])(
+    'an %s guest is admitted with the whole party',
+    async status => {
+      const {processor} = await createGate([{...guest, status}]);
 
-    expect(await processor.scanPass(passCode)).toMatchObject({
-      kind: 'admitted',
-      guest: {id: guest.id},
-      scan: {admittedCount: 3},
-    });
-  });
+      expect(await processor.scanPass(passCode)).toMatchObject({
+        kind: 'admitted',
+        guest: {id: guest.id},
+        scan: {admittedCount: 3},
+      });
+    },
+  );
 
   test('the pass of another event is invalid and queues nothing', async () => {
     const {checkIns, processor} = await createGate([guest]);
@@ -161,7 +164,10 @@ describe('storage', () => {
     jest.spyOn(device.storage, 'setMany').mockRejectedValueOnce(new Error('disk full'));
 
     await expect(
-      checkIns.saveListPage({eventSecret, signingKey, guests: [buildScannerGuest()], version: 2}, 0),
+      checkIns.saveListPage(
+        {eventSecret, signingKey, guests: [buildScannerGuest()], version: 2},
+        0,
+      ),
     ).rejects.toThrow();
 
     expect(checkIns.list.cursor.afterVersion).toBe(1);

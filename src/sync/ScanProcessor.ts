@@ -49,7 +49,11 @@ export class ScanProcessor {
     const {checkIns} = this;
     return checkIns.runExclusively(async () => {
       const author = await checkIns.getScanAuthor();
-      const scan = signScan(author, {...result.scan, id: author.crypto.createUuid(), admittedCount});
+      const scan = signScan(author, {
+        ...result.scan,
+        id: author.crypto.createUuid(),
+        admittedCount,
+      });
       await checkIns.saveScans([voidScan(author, result.scan, checkIns.getCorrectedTime()), scan]);
       return {...result, scan};
     });
@@ -94,6 +98,8 @@ export class ScanProcessor {
   private async saveUndos(scans: Scan[]): Promise<void> {
     const {checkIns} = this;
     const author = await checkIns.getScanAuthor();
-    await checkIns.saveScans(scans.map(scan => voidScan(author, scan, checkIns.getCorrectedTime())));
+    await checkIns.saveScans(
+      scans.map(scan => voidScan(author, scan, checkIns.getCorrectedTime())),
+    );
   }
 }

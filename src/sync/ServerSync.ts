@@ -12,14 +12,15 @@ const reportIntervalMs = 30_000;
 export interface SyncState {
   /** Why the last download failed. */
   downloadError?: unknown;
-  hasUploadFailed: boolean;
+  /** Why the last upload failed. */
+  uploadError?: unknown;
   /** Whether the server says that this user may no longer scan for the event. */
   isAccessRevoked: boolean;
 }
 
 /** Uploads a gate's queue at any time, and downloads its list while the scanner is open. */
 export class ServerSync {
-  readonly store = createStore<SyncState>(() => ({hasUploadFailed: false, isAccessRevoked: false}));
+  readonly store = createStore<SyncState>(() => ({isAccessRevoked: false}));
   private readonly uploadLoop = new RetryLoop(() => this.uploadScans());
   private readonly downloadLoop = new RetryLoop(() => this.downloadChanges());
   private unsubscribeFromScans?: () => void;
@@ -88,12 +89,12 @@ export class ServerSync {
       this.isClosureReported = false;
       const {isCheckerRemoved} = await uploadBatch(this.api, this.checkIns, isScannerOpen);
       this.isClosureReported = !isScannerOpen;
-      this.store.setState({hasUploadFailed: false});
+      this.store.setState({uploadError: undefined});
       if (isCheckerRemoved) {
         await this.revokeAccess();
       }
     } catch (error) {
-      this.store.setState({hasUploadFailed: true});
+      this.store.setState({uploadError: error});
       return this.handleFailure(error);
     }
     if (this.checkIns.queue.countPasses() > 0) {

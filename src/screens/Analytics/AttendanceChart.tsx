@@ -30,7 +30,10 @@ export function AttendanceChart({report: {guests}}: ChartProps) {
     <ChartCard
       title={t('analytics.attendance.title')}
       total={formatCount(guests.admittedPeople)}
-      unit={t('analytics.attendance.unit', {count: guests.expectedPeople, total: formatCount(guests.expectedPeople)})}
+      unit={t('analytics.attendance.unit', {
+        count: guests.expectedPeople,
+        total: formatCount(guests.expectedPeople),
+      })}
       pointDescriptions={describeSlices(slices)}
       emptyIcon={UsersRound}
       emptyMessage={t('analytics.attendance.empty')}>

@@ -56,7 +56,11 @@ export function CommandCenterScreen({route, navigation}: ScreenProps<'CommandCen
         <QueryState query={query} skeleton={skeleton}>
           {report => (
             <>
-              <HealthNotices report={report} isUnreachable={query.isError} onDismiss={setSelectedDeviceId} />
+              <HealthNotices
+                report={report}
+                isUnreachable={query.isError}
+                onDismiss={setSelectedDeviceId}
+              />
               <CheckInCard eventId={eventId} report={report} />
               <CounterTiles eventId={eventId} report={report} />
               <ActivityList activity={report.activity} />
@@ -65,7 +69,15 @@ export function CommandCenterScreen({route, navigation}: ScreenProps<'CommandCen
           )}
         </QueryState>
       </ScrollContent>
-{selectedDeviceId ? (<ConfirmDialog title={t('commandCenter.dismissal.title')} message={t('commandCenter.dismissal.message')} confirmLabel={t('commandCenter.dismissal.confirm')} sendWrite={() => dismissDevice.mutateAsync(selectedDeviceId)} onClose={() => setSelectedDeviceId(undefined)} />) : null}
+      {selectedDeviceId ? (
+        <ConfirmDialog
+          title={t('commandCenter.dismissal.title')}
+          message={t('commandCenter.dismissal.message')}
+          confirmLabel={t('commandCenter.dismissal.confirm')}
+          sendWrite={() => dismissDevice.mutateAsync(selectedDeviceId)}
+          onClose={() => setSelectedDeviceId(undefined)}
+        />
+      ) : null}
     </Screen>
   );
 }

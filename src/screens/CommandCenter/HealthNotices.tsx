@@ -46,7 +46,11 @@ export function HealthNotices({report, isUnreachable, onDismiss}: HealthNoticesP
     const {code, since, deviceId} = issue;
     const values = {...issue, since: since && formatRecentTime(since)};
     const dismissButton = deviceId && (
-      <IconButton icon={X} label={t('commandCenter.dismissal.label', values)} onPress={() => onDismiss(deviceId)} />
+      <IconButton
+        icon={X}
+        label={t('commandCenter.dismissal.label', values)}
+        onPress={() => onDismiss(deviceId)}
+      />
     );
     return (
       <Notice

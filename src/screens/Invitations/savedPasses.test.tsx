@@ -23,7 +23,9 @@ const screens = (
   </>
 );
 
-beforeEach(() => mockServer.onGet('/invitations').reply(503, {code: 'unavailable', message: 'Busy'}));
+beforeEach(() =>
+  mockServer.onGet('/invitations').reply(503, {code: 'unavailable', message: 'Busy'}),
+);
 
 async function acceptInvitation() {
   mockServer.onGet('/invitations/TOKEN').replyOnce(200, buildInvitation());
@@ -46,7 +48,9 @@ async function requestAttendance() {
 async function openTicketOrder() {
   const {id, name, passCode, inviteUrl} = accepted.guest;
   const passes = [{ticketId: 'ticket-1', guestId: id, holderName: name, passCode, inviteUrl}];
-  mockServer.onGet('/ticket-orders/payment-1').reply(200, {event, tierName: 'After-party', quantity: 1, totalKobo: 0, passes});
+  mockServer
+    .onGet('/ticket-orders/payment-1')
+    .reply(200, {event, tierName: 'After-party', quantity: 1, totalKobo: 0, passes});
   const app = await renderScreen(screens, 'TicketOrder', {paymentId: 'payment-1'});
   await screen.findByLabelText(passLabel);
   return app;
@@ -72,7 +76,9 @@ test('a pass that the keychain refuses is not called saved', async () => {
   const device = createFakeDevice();
   const {setItem} = device.secureStorage;
   device.secureStorage.setItem = (key, value) =>
-    key.startsWith('passes:') ? Promise.reject(new Error('keychain is locked')) : setItem(key, value);
+    key.startsWith('passes:')
+      ? Promise.reject(new Error('keychain is locked'))
+      : setItem(key, value);
   mockServer.onGet('/invitations/TOKEN').reply(200, accepted);
 
   await renderScreen(screens, 'Pass', {token: 'TOKEN'}, device);

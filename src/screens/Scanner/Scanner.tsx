@@ -31,8 +31,11 @@ export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: b
   const {CodeScanner} = useDevice();
   const counts = useStore(checkIns.store);
   const syncError = useStore(sync.store, state => state.uploadError ?? state.downloadError);
-  const isOffline = !useIsOnline() || (syncError instanceof ApiError && syncError.isConnectionError);
-  const canUndoAnyScan = useEvent(checkIns.scope.eventId).data?.permissions.includes('manage_guests');
+  const isOffline =
+    !useIsOnline() || (syncError instanceof ApiError && syncError.isConnectionError);
+  const canUndoAnyScan = useEvent(checkIns.scope.eventId).data?.permissions.includes(
+    'manage_guests',
+  );
   const link = useGateLink(checkIns);
   const camera = useCameraAccess();
   const scanning = useScanning(checkIns, link);
@@ -72,7 +75,12 @@ export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: b
           isOnDark
         />
       }>
-      <SyncBanner isOffline={isOffline} hasSyncFailed={Boolean(syncError)} counts={counts} link={link} />
+      <SyncBanner
+        isOffline={isOffline}
+        hasSyncFailed={Boolean(syncError)}
+        counts={counts}
+        link={link}
+      />
       {camera.status === 'denied' || camera.status === 'unavailable' ? (
         <CameraNotice status={camera.status} onRetry={camera.requestAccess} />
       ) : (
@@ -86,7 +94,9 @@ export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: b
           scanning={scanning}
           isOffline={isOffline}
           hasCamera={hasCamera}
-          onUndoCheckIn={canUndoAnyScan ? guestId => setOpenOverlay({name: 'undo', guestId}) : undefined}
+          onUndoCheckIn={
+            canUndoAnyScan ? guestId => setOpenOverlay({name: 'undo', guestId}) : undefined
+          }
           onSearch={() => setOpenOverlay({name: 'search'})}
         />
       ) : (

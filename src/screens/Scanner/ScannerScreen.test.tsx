@@ -13,7 +13,12 @@ import {repeatWindowMs} from './repeatFilter';
 import {admissionHoldMs} from './useScanning';
 
 const checkerEvent = buildEvent({role: 'checker', permissions: ['view_event', 'scan_passes']});
-const partialScan = {id: 'scan-1', scannedAt: '2027-01-01T14:18:00Z', checkerName: 'Ngọzị Eze', admittedCount: 2};
+const partialScan = {
+  id: 'scan-1',
+  scannedAt: '2027-01-01T14:18:00Z',
+  checkerName: 'Ngọzị Eze',
+  admittedCount: 2,
+};
 const halfAdmittedGuest = {...guest, partySize: 4, scans: [partialScan]};
 
 beforeEach(() => {

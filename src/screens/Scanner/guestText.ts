@@ -13,8 +13,11 @@ export function formatGuestDetails({
   const table = /^\d/.test(tableLabel) ? i18n.t('scanner.table', {label: tableLabel}) : tableLabel;
   const party =
     status === 'invited'
- ? joinDetails(i18n.t('scanner.status.invited'), i18n.t('scanner.invitedParty', {count: partySize}))
- : i18n.t('scanner.party', {count: partySize});
+      ? joinDetails(
+          i18n.t('scanner.status.invited'),
+          i18n.t('scanner.invitedParty', {count: partySize}),
+        )
+      : i18n.t('scanner.party', {count: partySize});
   return joinDetails(party, table, ticketTierName);
 }
 

@@ -57,6 +57,7 @@ export function parseMessage(json: string): LinkMessage {
 }
 
 function selectSharedFields(scan: Scan): Scan {
-  const {id, guestId, scannedAt, checkerName, admittedCount, voidedAt, signature, voidSignature} = scan;
+  const {id, guestId, scannedAt, checkerName, admittedCount, voidedAt, signature, voidSignature} =
+    scan;
   return {id, guestId, scannedAt, checkerName, admittedCount, voidedAt, signature, voidSignature};
 }

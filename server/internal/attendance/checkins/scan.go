@@ -24,9 +24,9 @@ type scan struct {
 	ScannedAt     time.Time
 	ReceivedAt    time.Time
 
-	VoidedAt    *time.Time `gorm:"->"`
+	VoidedAt     *time.Time `gorm:"->"`
 	ReinstatedAt *time.Time `gorm:"->"`
-	CheckerName string     `gorm:"->"`
+	CheckerName  string     `gorm:"->"`
 }
 
 type scanVoid struct {

@@ -37,7 +37,7 @@ func (s *Service) GetScannerList(ctx context.Context, access events.Access, afte
 
 	list := api.ScannerList{
 		EventSecret: hex.EncodeToString(event.Secret),
-		SigningKey: hex.EncodeToString(deriveSigningKey(s.AuthSecret, event.ID, access.User.ID)),
+		SigningKey:  hex.EncodeToString(deriveSigningKey(s.AuthSecret, event.ID, access.User.ID)),
 		Guests:      make([]api.ScannerGuest, len(page)),
 		Version:     afterVersion,
 		HasMore:     len(changedGuests) > listPageSize,

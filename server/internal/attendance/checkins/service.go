@@ -11,10 +11,10 @@ import (
 
 // Service records scans and serves the scanner list.
 type Service struct {
-	DB     *gorm.DB
-	Clock  clock.Clock
+	DB    *gorm.DB
+	Clock clock.Clock
 	// AuthSecret derives each checker's signing key.
 	AuthSecret string
-	Events *events.Service
-	Guests *guests.Service
+	Events     *events.Service
+	Guests     *guests.Service
 }

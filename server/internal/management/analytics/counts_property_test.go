@@ -49,7 +49,9 @@ func (h *guestHistory) scanOffline(personCount int) {
 }
 
 var guestActions = map[string]func(h *guestHistory, personCount int){
-	"accept":       func(h *guestHistory, count int) { h.changeGuest(apiclient.JSON{"rsvp": "accepted", "partySize": count}) },
+	"accept": func(h *guestHistory, count int) {
+		h.changeGuest(apiclient.JSON{"rsvp": "accepted", "partySize": count})
+	},
 	"decline":      func(h *guestHistory, _ int) { h.changeGuest(apiclient.JSON{"rsvp": "declined"}) },
 	"clear reply":  func(h *guestHistory, _ int) { h.changeGuest(apiclient.JSON{"rsvp": "invited"}) },
 	"resize":       func(h *guestHistory, count int) { h.changeGuest(apiclient.JSON{"maxPartySize": count}) },

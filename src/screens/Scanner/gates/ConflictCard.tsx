@@ -36,13 +36,17 @@ export function ConflictCard({conflict, onUndo}: ConflictCardProps) {
       <View style={styles.scans}>
         {scans.map(scan => (
           <View key={scan.id} style={styles.scan}>
-<View style={styles.texts}><Text weight="medium">
-              {scan.checkerName}
-            </Text>
-            <Text color="textSecondary" isNumeric>
-              {formatScanDetails(scan)}
-            </Text></View>
-<IconButton icon={Undo2} label={t('scanner.gates.undoScan', {name: scan.checkerName})} onPress={() => onUndo({...scan, guestId: conflict.id})} />
+            <View style={styles.texts}>
+              <Text weight="medium">{scan.checkerName}</Text>
+              <Text color="textSecondary" isNumeric>
+                {formatScanDetails(scan)}
+              </Text>
+            </View>
+            <IconButton
+              icon={Undo2}
+              label={t('scanner.gates.undoScan', {name: scan.checkerName})}
+              onPress={() => onUndo({...scan, guestId: conflict.id})}
+            />
           </View>
         ))}
       </View>

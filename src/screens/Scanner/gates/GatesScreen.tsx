@@ -68,21 +68,31 @@ function ConflictList({eventId, header}: TabProps) {
   const conflicts = useScanConflicts(eventId);
   const undoScan = useUndoScan(eventId);
   const [selectedScan, setSelectedScan] = useState<Scan>();
-  return (<>
-    <PagedList
-      query={conflicts}
-      header={header}
-      separator="gap"
-      renderItem={conflict => <ConflictCard conflict={conflict} onUndo={setSelectedScan} />}
-      empty={
-        <EmptyState
-          illustration="guests"
-          title={t('scanner.gates.noConflictsTitle')}
-          message={t('scanner.gates.noConflictsMessage')}
+  return (
+    <>
+      <PagedList
+        query={conflicts}
+        header={header}
+        separator="gap"
+        renderItem={conflict => <ConflictCard conflict={conflict} onUndo={setSelectedScan} />}
+        empty={
+          <EmptyState
+            illustration="guests"
+            title={t('scanner.gates.noConflictsTitle')}
+            message={t('scanner.gates.noConflictsMessage')}
+          />
+        }
+      />
+      {selectedScan && (
+        <ConfirmDialog
+          title={t('scanner.gates.undoTitle', {name: selectedScan.checkerName})}
+          message={t('scanner.gates.undoMessage')}
+          confirmLabel={t('scanner.undo')}
+          isDestructive
+          sendWrite={() => undoScan.mutateAsync(selectedScan)}
+          onClose={() => setSelectedScan(undefined)}
         />
-      }
-    />
-{selectedScan && (<ConfirmDialog title={t('scanner.gates.undoTitle', {name: selectedScan.checkerName})} message={t('scanner.gates.undoMessage')} confirmLabel={t('scanner.undo')} isDestructive sendWrite={() => undoScan.mutateAsync(selectedScan)} onClose={() => setSelectedScan(undefined)} />)}
-</>
+      )}
+    </>
   );
 }

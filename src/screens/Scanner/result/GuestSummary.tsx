@@ -39,7 +39,7 @@ export function GuestSummary({guest, note, isWarning, action}: GuestSummaryProps
         )}
         <Text color={isWarning ? 'warningStrong' : 'textOnDarkSecondary'}>{note}</Text>
       </View>
-{action}
+      {action}
     </View>
   );
 }

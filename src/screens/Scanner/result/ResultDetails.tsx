@@ -85,7 +85,13 @@ function AdmittedDetails({result, scanning, isOffline}: ResultDetailsProps<Admit
         isWarning={scanning.isPassRepeated}
       />
       <View style={styles.corrections}>
-        <Button label={t('scanner.undo')} icon={Undo2} variant="onDark" size="small" onPress={() => scanning.undoAdmission(result)} />
+        <Button
+          label={t('scanner.undo')}
+          icon={Undo2}
+          variant="onDark"
+          size="small"
+          onPress={() => scanning.undoAdmission(result)}
+        />
         {maxCount > 1 && (
           <>
             <Text variant="caption" color="textOnDarkSecondary" align="right" style={styles.label}>
@@ -116,7 +122,11 @@ function DuplicateDetails({result, scanning, onUndoCheckIn}: ResultDetailsProps<
   );
   return (
     <>
-      <GuestSummary guest={guest} note={note} action={onUndoCheckIn && <UndoCheckInButton onPress={() => onUndoCheckIn(guestId)} />} />
+      <GuestSummary
+        guest={guest}
+        note={note}
+        action={onUndoCheckIn && <UndoCheckInButton onPress={() => onUndoCheckIn(guestId)} />}
+      />
       {remainingCount > 0 && (
         <Button
           label={t('scanner.result.admitRemaining', {count: remainingCount})}
@@ -135,15 +145,27 @@ function RevokedDetails({result, onUndoCheckIn}: ResultDetailsProps<RevokedResul
   return (
     <GuestSummary
       guest={guest}
-      note={isCheckedIn ? t('scanner.result.revokedAfterCheckIn') : t('scanner.result.revokedAdvice')}
-      action={isCheckedIn && onUndoCheckIn && <UndoCheckInButton onPress={() => onUndoCheckIn(guest.id)} />}
+      note={
+        isCheckedIn ? t('scanner.result.revokedAfterCheckIn') : t('scanner.result.revokedAdvice')
+      }
+      action={
+        isCheckedIn &&
+        onUndoCheckIn && <UndoCheckInButton onPress={() => onUndoCheckIn(guest.id)} />
+      }
     />
   );
 }
 
 function UndoCheckInButton({onPress}: {onPress: () => void}) {
   const {t} = useTranslation();
-  return <IconButton icon={Undo2} label={t('scanner.undoCheckIn.label')} variant="onDark" onPress={onPress} />;
+  return (
+    <IconButton
+      icon={Undo2}
+      label={t('scanner.undoCheckIn.label')}
+      variant="onDark"
+      onPress={onPress}
+    />
+  );
 }
 
 function Advice({title, message}: {title: string; message: string}) {

@@ -30,7 +30,10 @@ function describeResult(result: ShownResult, t: TFunction): [title: string, deta
       const {admittedCount, remainingCount} = result;
       const title =
         remainingCount > 0
-          ? t('scanner.result.partlyIn', {count: admittedCount, partySize: admittedCount + remainingCount})
+          ? t('scanner.result.partlyIn', {
+              count: admittedCount,
+              partySize: admittedCount + remainingCount,
+            })
           : t('scanner.result.duplicate');
       return [title, t('scanner.result.firstScanned', {time})];
     }

@@ -106,7 +106,9 @@ function MatchRow({checkIns, guest, onSelect}: SelectionProps & {guest: ScannerG
     );
     return <ListRow {...rowProps} action={admitButton} />;
   }
-  return <ListRow {...rowProps} trailing={<DenialChip decision={decision} />} onPress={selectGuest} />;
+  return (
+    <ListRow {...rowProps} trailing={<DenialChip decision={decision} />} onPress={selectGuest} />
+  );
 }
 
 function DenialChip({decision}: {decision: Decision}) {
