@@ -55,7 +55,7 @@ func TestEditingADeclinedGuestReinstatesNothing(t *testing.T) {
 	f.setReply(api.RsvpDeclined)
 	f.uploadScans(f.scanNow())
 
-	f.Host.UpdateGuest(f.guest, apiclient.JSON{"name": "Chiamaka Obi"})
+	f.Host.UpdateGuest(f.guest, apiclient.JSON{"note": "Bride’s aunt"})
 
 	assert.Nil(t, f.reloadGuest().CheckedInAt)
 }
