@@ -69,3 +69,26 @@ test.each([
 
   expect(externalRoutes).toEqual([{name, params: {eventId, filter}}]);
 });
+
+test('says which figures are passes and which are people', async () => {
+  await renderCommandCenter({status: 'live', expectedAttendanceCount: 540, noShowCount: 64});
+
+  expect(screen.getByText('of 312 confirmed passes')).toBeOnTheScreen();
+  expect(screen.getByText('of 540 people')).toBeOnTheScreen();
+  expect(screen.getByText('passes not used yet')).toBeOnTheScreen();
+});
+
+test('dismisses the warning about a dead phone', async () => {
+  const issue = {code: 'silent_scanner', checkerName: 'Musa', deviceId: 'device-1'};
+  const dismissalPath = `/events/${eventId}/scanner-devices/device-1/dismissal`;
+  await renderCommandCenter({health: 'amber', healthIssues: [issue]});
+  mockServer.onPut(dismissalPath).reply(() => {
+    mockServer.onGet(reportPath).reply(200, buildCommandCenter());
+    return [204];
+  });
+
+  await pressButton('Dismiss the warning about Musa’s phone');
+  await pressButton('Dismiss');
+
+  expect(await screen.findByText('Everything is healthy')).toBeOnTheScreen();
+});
