@@ -62,7 +62,8 @@ paths:
     post:
       operationId: syncCheckIns
       summary: Upload scans and undos, and report the device's queue
-      description: For 24 hours after removal, a checker can still upload what they scanned before it.
+      description: >-
+        A device also uploads the signed scans of linked devices. For 24 hours after removal, a checker can still upload what they scanned before it.
       requestBody:
         required: true
         content:
@@ -866,6 +867,16 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/ScannerDevicePage'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/scanner-devices/{deviceId}/dismissal:
+    put:
+      operationId: dismissScannerDevice
+      summary: Stop warning about a phone until it reports again
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: deviceId, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '204': {description: The phone no longer affects the event's health.}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/spray-config:
     get:
@@ -2384,10 +2395,11 @@ components:
     Health: {type: string, enum: [green, amber, red]}
     HealthIssue:
       type: object
-      description: A device issue has `checkerName` and `since`. A payment issue has `failedCount` and `attemptCount`.
+      description: A device issue has `deviceId`, `checkerName` and `since`. A payment issue has `failedCount` and `attemptCount`.
       required: [code]
       properties:
         code: {type: string, enum: [event_cancelled, unsynced_scans, silent_scanner, payment_failures]}
+        deviceId: {type: string, format: uuid, description: The id of the ScannerDevice.}
         checkerName: {type: string}
         since: {type: string, format: date-time}
         queuedCount: {type: integer}
@@ -2829,7 +2841,12 @@ components:
         voidedAt:
           type: string
           format: date-time
-          description: Undoes the scan, permanently. Only the user who made a scan can undo it.
+          description: Undoes the scan, permanently. A checker can undo only their own scans.
+        signature:
+          type: string
+          description: >-
+            Attributes the scan to the user of a linked device. A scan whose signature does not verify is `invalid` and is not stored. docs/check-in.md has the format.
+        voidSignature: {type: string, description: The same for the undo.}
     ScanUploadResult:
       type: object
       required: [id, status, checkedInAt]
@@ -2861,7 +2878,7 @@ components:
         id: {type: string, format: uuid}
         name: {type: string, description: Empty for a removed guest.}
         status: {$ref: '#/components/schemas/ScannerGuestStatus'}
-        partySize: {type: integer}
+        partySize: {type: integer, description: The whole invitation while the guest has not replied.}
         phoneSuffix: {type: string, description: The last four digits.}
         tableLabel: {type: string}
         ticketTierName: {type: string}
@@ -2871,9 +2888,10 @@ components:
       enum: [invited, pending_request, needs_ticket, accepted, declined, rejected, refunded, removed]
     ScannerList:
       type: object
-      required: [eventSecret, guests, version, hasMore, serverTime]
+      required: [eventSecret, signingKey, guests, version, hasMore, serverTime]
       properties:
         eventSecret: {type: string, description: The 32-byte key of the pass codes in hex.}
+        signingKey: {type: string, description: The caller's own 32-byte key for scan signatures in hex.}
         guests: {type: array, items: {$ref: '#/components/schemas/ScannerGuest'}}
         version: {type: integer, format: int64, description: Every change up to this version has been returned.}
         hasMore: {type: boolean}
