@@ -26,6 +26,7 @@ func registerHooks(r *resources, s *services) {
 		api.PaymentKindRegistry:     s.sprays.CheckOrigin,
 		api.PaymentKindTicket:       s.tickets.CheckOrigin,
 	}
+	s.guests.ReplyHook = s.checkins.ReinstateScans
 	s.payments.Fulfillers = map[api.PaymentKind]payments.Fulfiller{
 		api.PaymentKindSpray:        s.gifts,
 		api.PaymentKindContribution: s.gifts,

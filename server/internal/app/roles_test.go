@@ -26,7 +26,7 @@ var eventOperations = []struct {
 		"ListGuests", "ListGuestIds", "GetGuestCounts", "AddGuest", "UpdateGuest", "RemoveGuest", "RemoveGuests", "AssignGuestTable",
 		"ImportGuests", "ExportGuests",
 		"SendInvitations", "GetInvitationProgress", "CreateWhatsAppLink", "PrintAccessCards", "ListAnnouncements", "SendAnnouncement",
-		"ListScannerDevices", "ListScanConflicts",
+		"ListScannerDevices", "DismissScannerDevice", "ListScanConflicts",
 		"GetSprayConfig", "UpdateSprayConfig", "ReplaceSprayLink", "SignTableCardsLink", "UpdateGift",
 		"ListTicketTiers", "CreateTicketTier", "UpdateTicketTier", "RemoveTicketTier", "ListTickets", "GetTicketSales", "RefundTicket",
 		"GetRegistry", "ListRegistryGifts", "CreateFund", "UpdateFund", "RemoveFund",
