@@ -7,32 +7,36 @@ import (
 	"image/color"
 	"image/draw"
 	"image/png"
+	"strings"
+	"unicode"
 
 	"github.com/skip2/go-qrcode"
 )
 
-// The layout, in pixels.
+// The layout, in pixels. The height follows the text, which wraps and is never cut.
 const (
-	width        = 780
-	height       = 1300
-	margin       = 48
-	patternEnd   = 180
-	coverEnd     = 350
-	qrSize       = 574
-	perforationY = 1000
-	dashLength   = 12
+	width      = 780
+	margin     = 48
+	gap        = 24
+	patternEnd = 180
+	qrSize     = 574
+	dashLength = 12
 )
+
+// passNumberLength characters of a pass code are the start of the guest's id.
+const passNumberLength = 8
 
 var (
 	primaryColor   = color.RGBA{0x24, 0x15, 0x0C, 0xFF}
 	secondaryColor = color.RGBA{0x6B, 0x5E, 0x55, 0xFF}
 	borderColor    = color.RGBA{0xE4, 0xDA, 0xD0, 0xFF}
 
-	titleStyle    = textStyle{font: displayFont, size: 60, color: color.White}
-	subtitleStyle = textStyle{font: regularFont, size: 28, color: color.White}
-	hintStyle     = textStyle{font: regularFont, size: 28, color: secondaryColor}
-	nameStyle     = textStyle{font: boldFont, size: 42, color: primaryColor}
-	wordmarkStyle = textStyle{font: displayFont, size: 36, color: secondaryColor}
+	titleStyle    = textStyle{font: displayFont, size: 56, lineHeight: 72, color: color.White}
+	subtitleStyle = textStyle{font: regularFont, size: 28, lineHeight: 40, color: color.White}
+	hintStyle     = textStyle{font: regularFont, size: 28, lineHeight: 40, color: secondaryColor}
+	nameStyle     = textStyle{font: boldFont, size: 46, lineHeight: 64, color: primaryColor}
+	detailsStyle  = textStyle{font: boldFont, size: 32, lineHeight: 44, color: secondaryColor}
+	wordmarkStyle = textStyle{font: displayFont, size: 36, lineHeight: 48, color: secondaryColor}
 )
 
 // Pass is the content of the picture.
@@ -54,34 +58,48 @@ func EncodePNG(pass Pass) ([]byte, error) {
 	if err != nil {
 		return nil, err
 	}
-	canvas := image.NewRGBA(image.Rect(0, 0, width, height))
-	fillArea(canvas, canvas.Bounds(), color.White)
-	drawCover(canvas, pass)
-	qrArea := image.Rect(0, 0, qrSize, qrSize).Add(image.Pt((width-qrSize)/2, coverEnd))
-	draw.Draw(canvas, qrArea, code.Image(qrSize), image.Point{}, draw.Src)
-	for x := margin; x < width-margin; x += 2 * dashLength {
-		fillArea(canvas, image.Rect(x, perforationY, x+dashLength, perforationY+4), borderColor)
-	}
-
-	for _, line := range []textLine{
-		{pass.Title, titleStyle, 262},
-		{pass.Subtitle, subtitleStyle, 316},
-		{"Show this at the gate", hintStyle, 950},
-		{pass.Name, nameStyle, 1090},
-		{pass.Details, hintStyle, 1145},
-		{"Ariya", wordmarkStyle, 1250},
-	} {
-		if err := drawCenteredLine(canvas, line); err != nil {
-			return nil, err
-		}
-	}
-
 	var encoded bytes.Buffer
-	err = (&png.Encoder{CompressionLevel: png.BestSpeed}).Encode(&encoded, canvas)
+	err = (&png.Encoder{CompressionLevel: png.BestSpeed}).Encode(&encoded, drawPass(pass, code.Image(qrSize)))
 	return encoded.Bytes(), err
 }
 
-func drawCover(canvas draw.Image, pass Pass) {
+// getDrawableName returns the name, or "Guest 3F2B8C1E" when the fonts have none of its letters.
+func (p Pass) getDrawableName() string {
+	isAlphanumeric := func(character rune) bool { return unicode.In(character, unicode.Letter, unicode.Number) }
+	if strings.ContainsFunc(nameStyle.removeUndrawable(p.Name), isAlphanumeric) {
+		return p.Name
+	}
+	return "Guest " + strings.ToUpper(p.Code[:passNumberLength])
+}
+
+func drawPass(pass Pass, code image.Image) image.Image {
+	title, subtitle := titleStyle.layOutText(pass.Title), subtitleStyle.layOutText(pass.Subtitle)
+	name, details := nameStyle.layOutText(pass.getDrawableName()), detailsStyle.layOutText(pass.Details)
+	hint, wordmark := hintStyle.layOutText("Show this at the gate"), wordmarkStyle.layOutText("Ariya")
+
+	titleTop := patternEnd + gap
+	coverEnd := titleTop + title.getHeight() + subtitle.getHeight() + gap
+	perforationY := coverEnd + qrSize + hint.getHeight() + gap
+	nameTop := perforationY + margin
+	wordmarkTop := nameTop + name.getHeight() + details.getHeight() + margin
+
+	canvas := image.NewRGBA(image.Rect(0, 0, width, wordmarkTop+wordmark.getHeight()+margin))
+	fillArea(canvas, canvas.Bounds(), color.White)
+	drawCover(canvas, pass, coverEnd)
+	draw.Draw(canvas, code.Bounds().Add(image.Pt((width-qrSize)/2, coverEnd)), code, image.Point{}, draw.Src)
+	for x := margin; x < width-margin; x += 2 * dashLength {
+		fillArea(canvas, image.Rect(x, perforationY, x+dashLength, perforationY+4), borderColor)
+	}
+	title.drawCentered(canvas, titleTop)
+	subtitle.drawCentered(canvas, titleTop+title.getHeight())
+	hint.drawCentered(canvas, coverEnd+qrSize)
+	name.drawCentered(canvas, nameTop)
+	details.drawCentered(canvas, nameTop+name.getHeight())
+	wordmark.drawCentered(canvas, wordmarkTop)
+	return canvas
+}
+
+func drawCover(canvas draw.Image, pass Pass, coverEnd int) {
 	tileWidth := pass.PatternTile.Bounds().Dx()
 	// Starting one tile left of a centred one keeps the pattern symmetrical.
 	for x := (width-tileWidth)/2 - tileWidth; x < width; x += tileWidth {

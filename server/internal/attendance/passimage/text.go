@@ -1,108 +1,111 @@
 package passimage
 
 import (
-	"embed"
+	"cmp"
 	"image"
 	"image/color"
 	"image/draw"
 	"slices"
-	"unicode"
+	"strings"
 
-	"golang.org/x/image/font"
-	"golang.org/x/image/font/opentype"
+	"github.com/go-text/typesetting/font"
+	"github.com/go-text/typesetting/font/opentype"
+	"github.com/go-text/typesetting/shaping"
 	"golang.org/x/image/math/fixed"
+	"golang.org/x/image/vector"
 )
 
-// minSizeRatio is how far a long line shrinks before it is truncated.
-const minSizeRatio = 0.6
-
-// The app's fonts, reduced to Latin with
-// `pyftsubset --unicodes=20-24F,253,257,300-323,1E00-1EFF,2010-2027,20A6 --layout-features= --no-hinting`.
-//
-//go:embed fonts
-var fontFiles embed.FS
-
-var (
-	regularFont = mustLoadFont("Inter-Regular")
-	boldFont    = mustLoadFont("Inter-Bold")
-	displayFont = mustLoadFont("Playfair-ExtraBold")
-
-	maxLineWidth = fixed.I(width - 2*margin)
-)
+const maxLineWidth = width - 2*margin
 
 type textStyle struct {
-	font  *opentype.Font
-	size  float64
-	color color.Color
+	font       *font.Font
+	size       int
+	lineHeight int
+	color      color.Color
 }
 
-type textLine struct {
-	text     string
-	style    textStyle
-	baseline int
+// paragraph is text that is shaped and wrapped to maxLineWidth.
+type paragraph struct {
+	lines []shaping.Line
+	style textStyle
 }
 
-func drawCenteredLine(canvas draw.Image, line textLine) error {
-	face, characters, err := fitLine(line)
-	if err != nil {
-		return err
+// removeUndrawable removes the characters that no font has, such as Chinese and most emoji.
+func (s textStyle) removeUndrawable(text string) string {
+	fonts := newFontStack(s.font)
+	drawable := slices.DeleteFunc([]rune(text), func(character rune) bool { return !fonts.hasGlyph(character) })
+	return strings.Join(strings.Fields(string(drawable)), " ")
+}
+
+func (s textStyle) layOutText(text string) paragraph {
+	characters := []rune(s.removeUndrawable(text))
+	if len(characters) == 0 {
+		return paragraph{style: s}
 	}
-	drawer := font.Drawer{Dst: canvas, Src: image.NewUniform(line.style.color), Face: face}
-	drawer.Dot = fixed.Point26_6{X: (fixed.I(width) - drawer.MeasureString(string(characters))) / 2, Y: fixed.I(line.baseline)}
+	var (
+		segmenter shaping.Segmenter
+		shaper    shaping.HarfbuzzShaper
+		wrapper   shaping.LineWrapper
+		runs      []shaping.Output
+	)
+	for _, input := range segmenter.Split(shaping.Input{Text: characters, RunEnd: len(characters), Size: fixed.I(s.size)}, newFontStack(s.font)) {
+		runs = append(runs, shaper.Shape(input))
+	}
+	lines, _ := wrapper.WrapParagraph(shaping.WrapConfig{}, maxLineWidth, characters, shaping.NewSliceIterator(runs))
+	return paragraph{lines: lines, style: s}
+}
 
-	var baseBounds fixed.Rectangle26_6
-	for _, character := range characters {
-		if unicode.Is(unicode.Mn, character) {
-			drawMark(drawer, character, baseBounds)
-			continue
+func (p paragraph) getHeight() int {
+	return len(p.lines) * p.style.lineHeight
+}
+
+// drawCentered draws the paragraph below top.
+func (p paragraph) drawCentered(canvas draw.Image, top int) {
+	// Stacked marks reach past their line, so the area has one more line above and below.
+	area := image.Rect(0, top-p.style.lineHeight, width, top+p.getHeight()+p.style.lineHeight)
+	rasterizer := vector.NewRasterizer(area.Dx(), area.Dy())
+	for index, line := range p.lines {
+		traceLine(rasterizer, line, fixed.I((index+1)*p.style.lineHeight+p.style.size))
+	}
+	rasterizer.Draw(canvas, area, image.NewUniform(p.style.color), image.Point{})
+}
+
+func traceLine(rasterizer *vector.Rasterizer, line shaping.Line, baseline fixed.Int26_6) {
+	x := fixed.I(width) / 2
+	for _, run := range line {
+		x -= run.Advance / 2
+	}
+	slices.SortFunc(line, func(left, right shaping.Output) int { return cmp.Compare(left.VisualIndex, right.VisualIndex) })
+	for _, run := range line {
+		scale := toPixels(run.Size) / float32(run.Face.Upem())
+		for _, glyph := range run.Glyphs {
+			if outline, isOutline := run.Face.GlyphData(glyph.GlyphID).(font.GlyphOutline); isOutline {
+				traceOutline(rasterizer, outline, toPixels(x+glyph.XOffset), toPixels(baseline-glyph.YOffset), scale)
+			}
+			x += glyph.Advance
 		}
-		baseBounds, _ = drawer.BoundString(string(character))
-		drawer.DrawString(string(character))
 	}
-	return nil
 }
 
-// drawMark centres a combining mark over its letter. Yoruba's ẹ́ and ọ̀ have no precomposed
-// form, and x/image does not apply a font's own mark positions.
-func drawMark(drawer font.Drawer, mark rune, baseBounds fixed.Rectangle26_6) {
-	markBounds, _, _ := drawer.Face.GlyphBounds(mark)
-	lowerCaseBounds, _, _ := drawer.Face.GlyphBounds('o')
-	drawer.Dot = fixed.Point26_6{
-		X: (baseBounds.Min.X + baseBounds.Max.X - markBounds.Min.X - markBounds.Max.X) / 2,
-		Y: baseBounds.Min.Y - lowerCaseBounds.Min.Y,
-	}
-	drawer.DrawString(string(mark))
-}
-
-// fitLine shrinks and then truncates line to maxLineWidth. It drops characters without a glyph, such as emoji.
-func fitLine(line textLine) (face font.Face, characters []rune, err error) {
-	characters = slices.DeleteFunc([]rune(line.text), func(character rune) bool {
-		glyphIndex, err := line.style.font.GlyphIndex(nil, character)
-		return err != nil || glyphIndex == 0
-	})
-	for size := line.style.size; size >= line.style.size*minSizeRatio; size-- {
-		face, err = opentype.NewFace(line.style.font, &opentype.FaceOptions{Size: size, DPI: 72})
-		if err != nil {
-			return face, characters, err
+func traceOutline(rasterizer *vector.Rasterizer, outline font.GlyphOutline, originX, originY, scale float32) {
+	for _, segment := range outline.Segments {
+		var x, y [3]float32
+		for index, point := range segment.Args {
+			x[index], y[index] = originX+point.X*scale, originY-point.Y*scale
 		}
-		if font.MeasureString(face, string(characters)) <= maxLineWidth {
-			return face, characters, nil
+		switch segment.Op {
+		case opentype.SegmentOpMoveTo:
+			rasterizer.MoveTo(x[0], y[0])
+		case opentype.SegmentOpLineTo:
+			rasterizer.LineTo(x[0], y[0])
+		case opentype.SegmentOpQuadTo:
+			rasterizer.QuadTo(x[0], y[0], x[1], y[1])
+		case opentype.SegmentOpCubeTo:
+			rasterizer.CubeTo(x[0], y[0], x[1], y[1], x[2], y[2])
 		}
 	}
-	for font.MeasureString(face, string(characters)+"…") > maxLineWidth {
-		characters = characters[:len(characters)-1]
-	}
-	return face, append(characters, '…'), nil
 }
 
-func mustLoadFont(name string) *opentype.Font {
-	content, err := fontFiles.ReadFile("fonts/" + name + ".ttf")
-	if err != nil {
-		panic(err)
-	}
-	parsed, err := opentype.Parse(content)
-	if err != nil {
-		panic(err)
-	}
-	return parsed
+func toPixels(length fixed.Int26_6) float32 {
+	return float32(length) / float32(fixed.I(1))
 }
