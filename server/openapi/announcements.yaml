@@ -47,6 +47,8 @@ components:
       properties:
         message: { title: The message, type: string, maxLength: 400 }
         audience: { $ref: '#/components/schemas/AnnouncementAudience' }
+        groupName: { $ref: '#/components/schemas/GroupFilter' }
+        tableLabel: { $ref: '#/components/schemas/TableFilter' }
         channel: { $ref: '#/components/schemas/MessageChannel' }
     Announcement:
       type: object
@@ -55,6 +57,8 @@ components:
         id: { type: string, format: uuid }
         message: { type: string }
         audience: { $ref: '#/components/schemas/AnnouncementAudience' }
+        groupName: { $ref: '#/components/schemas/GroupFilter' }
+        tableLabel: { $ref: '#/components/schemas/TableFilter' }
         reachedCount: { type: integer, description: Guests for whom a message was queued. }
         unreachableCount: { type: integer }
         createdAt: { type: string, format: date-time }

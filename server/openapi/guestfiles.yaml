@@ -38,6 +38,8 @@ paths:
       summary: Download the guest list
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/GroupParameter'
+        - $ref: '#/components/parameters/TableParameter'
       responses:
         '200':
           description: UTF-8 CSV with a byte order mark.

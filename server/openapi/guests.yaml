@@ -7,6 +7,8 @@ paths:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/Search'
         - $ref: '#/components/parameters/GuestFilterParameter'
+        - $ref: '#/components/parameters/GroupParameter'
+        - $ref: '#/components/parameters/TableParameter'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -41,6 +43,8 @@ paths:
       summary: Count the guests of each filter
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/GroupParameter'
+        - $ref: '#/components/parameters/TableParameter'
       responses:
         '200':
           description: The counts.
@@ -56,6 +60,8 @@ paths:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/Search'
         - $ref: '#/components/parameters/GuestFilterParameter'
+        - $ref: '#/components/parameters/GroupParameter'
+        - $ref: '#/components/parameters/TableParameter'
       responses:
         '200':
           description: The first 20,000 ids by name, which fit one request body.
@@ -127,8 +133,41 @@ paths:
       responses:
         '204': { description: The guest was removed. }
         default: { $ref: '#/components/responses/Error' }
+  /events/{id}/guest-groups:
+    get:
+      operationId: listGuestGroups
+      summary: List the groups that an event's guests are in
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Every group, by name.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuestGroupList' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/guest-groups/rename:
+    post:
+      operationId: renameGuestGroup
+      summary: Rename a group, or merge it into the group that has the new name
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/GroupRename' }
+      responses:
+        '200':
+          description: The number of guests changed.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BulkGuestResult' }
+        default: { $ref: '#/components/responses/Error' }
 components:
   parameters:
+    GroupParameter: { name: groupName, in: query, allowEmptyValue: true, schema: { $ref: '#/components/schemas/GroupFilter' } }
+    TableParameter: { name: tableLabel, in: query, allowEmptyValue: true, schema: { $ref: '#/components/schemas/TableFilter' } }
     GuestId: { name: guestId, in: path, required: true, schema: { type: string, format: uuid } }
     GuestFilterParameter: { name: filter, in: query, schema: { $ref: '#/components/schemas/GuestFilter' } }
   schemas:
@@ -141,6 +180,27 @@ components:
       description: >-
         `no_show` is accepted and not checked in, once the event is live. `not_sent` has neither a reply nor an invitation.
       enum: [all, invited, accepted, declined, pending_request, checked_in, no_show, not_sent, invite_failed]
+    GroupFilter: { title: The group, type: string, maxLength: 60, description: Keeps one group. Empty keeps the guests without a group. }
+    TableFilter: { title: The table, type: string, maxLength: 40, description: Keeps one table. Empty keeps the guests who need a seat and have none. }
+    GuestGroup:
+      type: object
+      required: [name, guestCount, seatCount]
+      properties:
+        name: { type: string }
+        guestCount: { type: integer }
+        seatCount: { type: integer, description: The seats that its guests need. }
+    GuestGroupList:
+      type: object
+      required: [groups]
+      properties:
+        groups: { type: array, items: { $ref: '#/components/schemas/GuestGroup' } }
+    GroupRename:
+      type: object
+      additionalProperties: false
+      required: [groupName, newName]
+      properties:
+        groupName: { title: The group, type: string, minLength: 1, maxLength: 60 }
+        newName: { title: The name, type: string, maxLength: 60 }
     GuestInput:
       type: object
       additionalProperties: false
@@ -188,6 +248,7 @@ components:
         maxPartySize: { type: integer }
         groupName: { type: string }
         tableLabel: { type: string }
+        seatCount: { type: integer, description: The seats that the guest needs. Sent only to the host and co-hosts. }
         note: { type: string, description: Sent only to the host and co-hosts. Absent when empty. }
         inviteUrl: { type: string }
         inviteStatus: { $ref: '#/components/schemas/InviteStatus' }
@@ -237,7 +298,7 @@ components:
       required: [guestIds, tableLabel]
       properties:
         guestIds: { title: The selection, type: array, maxItems: 20000, items: { type: string, format: uuid } }
-        tableLabel: { title: The table, type: string, maxLength: 40, description: Empty to clear the table. }
+        tableLabel: { title: The table, type: string, maxLength: 40, description: A new label creates a table. Empty to clear the table. }
     BulkGuestResult:
       type: object
       required: [changedCount]

@@ -24,6 +24,8 @@ paths:
       summary: Count invitations by status
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/GroupParameter'
+        - $ref: '#/components/parameters/TableParameter'
       responses:
         '200':
           description: The counts.
@@ -110,6 +112,8 @@ components:
           maxItems: 20000
           items: { type: string, format: uuid }
           description: When absent, every guest with a contact for `channel` whose invitation is unsent or has failed.
+        groupName: { $ref: '#/components/schemas/GroupFilter' }
+        tableLabel: { $ref: '#/components/schemas/TableFilter' }
         onlyFailed: { type: boolean, description: Keeps the guests whose invitation has failed. }
         channel: { $ref: '#/components/schemas/MessageChannel' }
         message: { title: The message, type: string, maxLength: 500, description: Replaces the event's `invitationMessage`. }

@@ -43,6 +43,8 @@ var ownerByTable = map[string]string{
 	"guests":              "attendance/guests",
 	"guest_imports":       "attendance/guestfiles",
 	"guest_list_versions": "attendance/guests",
+	"seating_tables":      "attendance/seating",
+	"seating_runs":        "attendance/seating",
 
 	"stock_reservations": "sales/stock",
 	"ticket_tiers":       "sales/tickets",

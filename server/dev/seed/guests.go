@@ -34,20 +34,29 @@ func (s *seeder) seedGuests() {
 		"name": guestLogin.Name, "phone": guestLogin.Phone, "maxPartySize": 2, "groupName": "Friends", "tableLabel": "12",
 		"note": "Aso-ebi: Paid",
 	})
+	s.seedTables()
 	unreached := s.host.AddGuest(s.wedding, apiclient.JSON{"name": "Abasi Etim", "phone": "+2348025550199"})
 	s.executeSQL(`UPDATE guests SET invite_status = 'failed', invite_channel = 'sms', invite_error = 'The SMS could not be delivered.'
 		WHERE id = ?`, unreached.ID)
 }
 
+// seedTables seats everyone so far, with a few tables to spare.
+func (s *seeder) seedTables() {
+	highTable := s.host.CreateTables(s.wedding, 1, 12)[0]
+	s.host.UpdateTable(s.wedding, highTable, apiclient.JSON{"label": "High table", "groupName": guestGroups[0]})
+	s.host.CreateTables(s.wedding, 76, 10)
+	s.host.SeatAutomatically(s.wedding)
+}
+
 // buildSampleGuestList pairs 10 first names with 11 last names in step, which repeats no pair within 110 guests.
 func buildSampleGuestList() string {
 	var list strings.Builder
-	list.WriteString("name,phone,party size,group,table\n")
+	list.WriteString("name,phone,party size,group\n")
 	for index := range sampleGuestCount {
 		firstNames, lastNames := guestFirstNames[index%len(guestFirstNames)], guestLastNames[index%len(guestLastNames)]
 		nameIndex := index / len(guestFirstNames)
-		fmt.Fprintf(&list, "%s %s,0802555%04d,%d,%s,%d\n", firstNames[nameIndex%len(firstNames)], lastNames[nameIndex%len(lastNames)],
-			1000+index, guestPartySizes[index%len(guestPartySizes)], guestGroups[index%len(guestGroups)], 1+index/8)
+		fmt.Fprintf(&list, "%s %s,0802555%04d,%d,%s\n", firstNames[nameIndex%len(firstNames)], lastNames[nameIndex%len(lastNames)],
+			1000+index, guestPartySizes[index%len(guestPartySizes)], guestGroups[index%len(guestGroups)])
 	}
 	return list.String()
 }
@@ -63,7 +72,6 @@ func (s *seeder) seedGuestHistory() {
 			rsvp = CASE WHEN rank <= 8 THEN 'pending_request' WHEN rank <= 80 THEN 'invited' WHEN rank <= 106 THEN 'declined' ELSE 'accepted' END,
 			replied_at = CASE WHEN rank > 80 THEN now() - interval '28 days' + interval '27 days' * power(rank * 37 % 100 / 100.0, 2) END,
 			party_size = max_party_size,
-			table_label = CASE WHEN rank > 106 THEN table_label ELSE '' END,
 			group_name = CASE WHEN rank > 8 THEN group_name ELSE '' END
 		FROM shuffled WHERE guests.id = shuffled.id`, s.wedding.ID)
 	s.executeSQL(`

@@ -4,6 +4,7 @@ import (
 	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guestfiles"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/seating"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/core/media"
@@ -50,6 +51,7 @@ type (
 	payoutsHandler       = payouts.Handler
 	registryHandler      = registry.Handler
 	safetyHandler        = safety.Handler
+	seatingHandler       = seating.Handler
 	spraysHandler        = sprays.Handler
 	statementsHandler    = statements.Handler
 	ticketsHandler       = tickets.Handler
@@ -80,6 +82,7 @@ type apiHandler struct {
 	payoutsHandler
 	registryHandler
 	safetyHandler
+	seatingHandler
 	spraysHandler
 	statementsHandler
 	ticketsHandler
@@ -110,6 +113,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		payoutsHandler:       payouts.Handler{Service: s.payouts},
 		registryHandler:      registry.Handler{Service: s.registry},
 		safetyHandler:        safety.Handler{Service: s.safety},
+		seatingHandler:       seating.Handler{Service: s.seating},
 		spraysHandler:        sprays.Handler{Service: s.sprays},
 		statementsHandler:    statements.Handler{Service: s.statements},
 		ticketsHandler:       tickets.Handler{Service: s.tickets},

@@ -2,6 +2,8 @@ package app
 
 import (
 	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/seating"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
@@ -27,6 +29,8 @@ func registerHooks(r *resources, s *services) {
 		api.PaymentKindTicket:       s.tickets.CheckOrigin,
 	}
 	s.guests.ReplyHook = s.checkins.ReinstateScans
+	s.guests.ResolveTables = seating.ResolveTables
+	s.guests.GroupRenameHooks = []guests.GroupRenameHook{seating.RenameGroup}
 	s.payments.Fulfillers = map[api.PaymentKind]payments.Fulfiller{
 		api.PaymentKindSpray:        s.gifts,
 		api.PaymentKindContribution: s.gifts,

@@ -18,10 +18,11 @@ import (
 	"ariya/internal/api"
 )
 
-// createResult identifies what a request created: one record, or the guests of an import.
+// createResult identifies what a request created: one record, several, or the guests of an import.
 type createResult struct {
 	ID           uuid.UUID
 	CreatedCount int
+	Items        []struct{ ID uuid.UUID }
 }
 
 type createFunc func(t *testing.T, f testserver.EventFixture, host apiclient.Client) apiclient.Response
@@ -33,6 +34,7 @@ var createsByOperationID = map[string]createFunc{
 	"AddStaff":           postToEvent("/staff", apiclient.JSON{"phone": "+2348035550144", "role": "checker"}),
 	"CreateFund":         postToEvent("/funds", apiclient.JSON{"title": "Our home", "goalKobo": 100_000_00}),
 	"CreateRegistryItem": postToEvent("/registry-items", apiclient.JSON{"name": "Plates", "priceKobo": 5_000_00, "quantity": 1}),
+	"CreateTables":       postToEvent("/tables", apiclient.JSON{"count": 2, "capacity": 10}),
 	"CreateTicketTier":   postToEvent("/ticket-tiers", apiclient.JSON{"name": "Regular", "priceKobo": 5_000_00, "quantity": 10}),
 	"CreateVendor":       postToEvent("/vendors", apiclient.JSON{"name": "DJ Kọ́lá", "category": "Music"}),
 	"CreateEvent": func(_ *testing.T, _ testserver.EventFixture, host apiclient.Client) apiclient.Response {

@@ -64,6 +64,7 @@ var guestPages = []guestPage{
 	{route: "POST /p/:id/notes"},
 	{route: "GET /b/:token/qr-code"},
 	{route: "GET /table-cards/:token"},
+	{route: "GET /guest-lists/:token"},
 }
 
 // eventlessPaths belong to no event.
@@ -134,12 +135,14 @@ func createPageResources(f testserver.EventFixture) *strings.Replacer {
 	f.PayCheckout(paidOrder)
 	cards := apiclient.Decode[api.AccessCardLink](f.Host.Post(f.BuildPath("/access-cards"), apiclient.JSON{}))
 	tableCards := apiclient.Decode[api.SignTableCardsLink200JSONResponse](f.Host.Post(f.BuildPath("/spray-config/table-cards"), nil))
+	guestList := apiclient.Decode[api.PrintedListLink](f.Host.Post(f.BuildPath("/seating/print-link"), apiclient.JSON{"order": "name"}))
 	return strings.NewReplacer(
 		"/i/:token", guest.InviteURL,
 		"/e/:id", "/e/"+f.Event.ID.String(),
 		"/b/:token", config.BigScreenURL,
 		"/cards/:token", cards.URL,
 		"/table-cards/:token", tableCards.URL,
+		"/guest-lists/:token", guestList.URL,
 		":id/tickets", paidOrder.PaymentID.String()+"/tickets",
 		":id/notes", f.PaySpray(nil).PaymentID.String()+"/notes",
 		":paymentId", f.Public.OrderTickets(tier, nil).PaymentID.String(),

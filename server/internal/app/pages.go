@@ -21,7 +21,7 @@ func registerPages(router fiber.Router, cfg config.Config, r *resources, s *serv
 	guestSite := site.Site{PublicURL: cfg.PublicURL}
 	site.RegisterSharedAssets(router)
 	eventpages.Pages{
-		Site: guestSite, Clock: r.clock, Auth: s.auth, Invitations: s.invitations, Discover: s.discover, AccessCards: s.accesscards,
+		Site: guestSite, Clock: r.clock, Auth: s.auth, Invitations: s.invitations, Discover: s.discover, AccessCards: s.accesscards, Seating: s.seating,
 	}.RegisterRoutes(router)
 	paymentpages.Pages{Site: guestSite, Clock: r.clock, Payments: s.payments}.RegisterRoutes(router)
 	spraypages.Pages{Site: guestSite, DB: r.db, Gifts: s.gifts, Sprays: s.sprays, Payments: s.payments}.RegisterRoutes(router)

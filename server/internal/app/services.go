@@ -5,6 +5,7 @@ import (
 	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guestfiles"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/seating"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/core/media"
@@ -52,6 +53,7 @@ type services struct {
 	webhooks      *webhooks.Service
 	guests        *guests.Service
 	guestfiles    *guestfiles.Service
+	seating       *seating.Service
 	checkins      *checkins.Service
 	tickets       *tickets.Service
 	gifts         *gifts.Service
@@ -108,6 +110,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.guests = &guests.Service{DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL, Events: s.events, Notify: s.notify}
 	s.guestfiles = &guestfiles.Service{DB: r.db, Jobs: r.jobs, Events: s.events, Guests: s.guests}
 	s.checkins = &checkins.Service{DB: r.db, Clock: r.clock, AuthSecret: cfg.AuthSecret, Events: s.events, Guests: s.guests}
+	s.seating = &seating.Service{DB: r.db, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events, Guests: s.guests}
 
 	s.tickets = &tickets.Service{
 		DB: r.db, Clock: r.clock, Jobs: r.jobs,

@@ -13,8 +13,10 @@ import (
 func (r *row) mergeDetails() guests.Details {
 	merged := r.match.details
 	merged.Phone, merged.Email = cmp.Or(r.details.Phone, merged.Phone), cmp.Or(r.details.Email, merged.Email)
-	merged.GroupName, merged.TableLabel = cmp.Or(r.details.GroupName, merged.GroupName), cmp.Or(r.details.TableLabel, merged.TableLabel)
-	merged.Note = cmp.Or(r.details.Note, merged.Note)
+	merged.GroupName, merged.Note = cmp.Or(r.details.GroupName, merged.GroupName), cmp.Or(r.details.Note, merged.Note)
+	if !guests.IsSameTable(r.details.TableLabel, merged.TableLabel) {
+		merged.TableLabel = cmp.Or(r.details.TableLabel, merged.TableLabel)
+	}
 	if r.canRename {
 		merged.Name = r.details.Name
 	}

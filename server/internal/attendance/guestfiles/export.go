@@ -30,10 +30,10 @@ var (
 	}
 )
 
-// ExportGuests writes the guest list as CSV. It leaves out links and pass codes, because exports get forwarded.
-func (s *Service) ExportGuests(ctx context.Context, eventID uuid.UUID, output io.Writer) error {
+// ExportGuests writes the guests of segment as CSV. It leaves out links and pass codes, because exports get forwarded.
+func (s *Service) ExportGuests(ctx context.Context, eventID uuid.UUID, segment guests.Segment, output io.Writer) error {
 	var listed []guests.Guest
-	if err := guests.SelectGuests(s.DB.WithContext(ctx), eventID).Order("search_name, id").Find(&listed).Error; err != nil {
+	if err := guests.SelectGuests(s.DB.WithContext(ctx), eventID).Scopes(guests.FilterBySegment(segment)).Order("search_name, id").Find(&listed).Error; err != nil {
 		return err
 	}
 	writer, err := csvexport.NewWriter(output)

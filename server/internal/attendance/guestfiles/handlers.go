@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/httpserver"
 )
@@ -40,7 +41,8 @@ func (h Handler) ExportGuests(ctx context.Context, request api.ExportGuestsReque
 		return nil, err
 	}
 	var file bytes.Buffer
-	err := h.Service.ExportGuests(ctx, request.ID, &file)
+	segment := guests.Segment{GroupName: request.Params.GroupName, TableLabel: request.Params.TableLabel}
+	err := h.Service.ExportGuests(ctx, request.ID, segment, &file)
 	return api.ExportGuests200TextCsvResponse{Body: &file, ContentLength: int64(file.Len())}, err
 }
 

@@ -6,6 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"ariya/internal/platform/database"
 )
 
 // DetailsUpdate gives Guest, which was read under the list's lock, new normalized Details.
@@ -28,13 +30,16 @@ func (l LockedList) UpdateDetails(updates []DetailsUpdate) error {
 	if len(updates) == 0 {
 		return nil
 	}
+	changed := database.MapRows(updates, func(update DetailsUpdate) Guest { return update.Guest.withDetails(update.Details) })
+	if err := l.resolveTableLabels(changed); err != nil {
+		return err
+	}
 	previousVersion, err := l.reserveVersions(len(updates))
 	if err != nil {
 		return err
 	}
 	rows := make([]map[string]any, len(updates))
-	for index, update := range updates {
-		guest := update.Guest.withDetails(update.Details)
+	for index, guest := range changed {
 		// As an SQL condition, event_id would make the join quadratic while the table's statistics are stale.
 		if guest.EventID != l.eventID {
 			return fmt.Errorf("update guest %s: not in event %s", guest.ID, l.eventID)

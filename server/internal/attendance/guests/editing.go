@@ -43,7 +43,7 @@ func (s *Service) UpdateGuest(ctx context.Context, event events.Event, guestID u
 // AssignTable seats the guests among guestIDs at one table, and returns their number.
 func (s *Service) AssignTable(ctx context.Context, eventID uuid.UUID, guestIDs []uuid.UUID, tableLabel string) (int, error) {
 	return writeList(ctx, s, eventID, func(list LockedList) (int, error) {
-		return list.updateGuests(guestIDs, map[string]any{"table_label": text.CleanLine(tableLabel)}, isListedSQL)
+		return list.AssignTable(guestIDs, text.CleanLine(tableLabel))
 	})
 }
 
@@ -90,6 +90,11 @@ func (l LockedList) applyDetailChanges(guest Guest, changes api.GuestChanges) (G
 		return Guest{}, apperror.Conflict("ticket_holder", "A ticket admits one person.")
 	}
 	guest = guest.withDetails(details)
+	if details.TableLabel != current.TableLabel {
+		if guest, err = l.resolveTableLabel(guest); err != nil {
+			return Guest{}, err
+		}
+	}
 	// The holders of one order's tickets share an identity, and each must stay editable.
 	if current.HasSameIdentity(details) {
 		return guest, nil

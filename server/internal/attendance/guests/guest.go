@@ -78,15 +78,21 @@ func (g Guest) HasValidTicket() bool {
 	return g.TicketID != nil && !g.IsRefunded
 }
 
+// GetPhoneSuffix returns the digits with which a gate tells namesakes apart.
+func (g Guest) GetPhoneSuffix() string {
+	phone := text.FromOptional(g.Phone)
+	return phone[max(0, len(phone)-phoneSuffixLength):]
+}
+
 // BuildInviteURL returns the guest's personal link.
 func (s *Service) BuildInviteURL(guest Guest) string {
 	return s.PublicURL + "/i/" + guest.InviteToken
 }
 
-// ToHostResponse is ToResponse with the private note, for a caller who manages the event's guests.
+// ToHostResponse is ToResponse with the private note and the seats, for a caller who manages the event's guests.
 func (s *Service) ToHostResponse(event events.Event, guest Guest) api.Guest {
 	response := s.ToResponse(event, guest)
-	response.Note = text.ToOptional(guest.Note)
+	response.Note, response.SeatCount = text.ToOptional(guest.Note), new(guest.CountSeats())
 	return response
 }
 

@@ -18,7 +18,8 @@ func (h Handler) ListGuests(ctx context.Context, request api.ListGuestsRequestOb
 		return nil, err
 	}
 	params := request.Params
-	page, err := h.Service.ListGuests(ctx, access.Event, toCriteria(params.Filter, params.Search),
+	segment := Segment{GroupName: params.GroupName, TableLabel: params.TableLabel}
+	page, err := h.Service.ListGuests(ctx, access.Event, toCriteria(params.Filter, params.Search, segment),
 		database.PageRequest{Limit: params.Limit, Cursor: params.Cursor})
 	if err != nil {
 		return nil, err
@@ -32,7 +33,8 @@ func (h Handler) GetGuestCounts(ctx context.Context, request api.GetGuestCountsR
 	if err != nil {
 		return nil, err
 	}
-	counts, err := CountGuests(h.Service.DB.WithContext(ctx), access.Event)
+	segment := Segment{GroupName: request.Params.GroupName, TableLabel: request.Params.TableLabel}
+	counts, err := CountGuests(h.Service.DB.WithContext(ctx).Scopes(FilterBySegment(segment)), access.Event)
 	return api.GetGuestCounts200JSONResponse(counts), err
 }
 
@@ -41,7 +43,8 @@ func (h Handler) ListGuestIds(ctx context.Context, request api.ListGuestIdsReque
 	if err != nil {
 		return nil, err
 	}
-	guestIDs, err := h.Service.ListGuestIDs(ctx, access.Event, toCriteria(request.Params.Filter, request.Params.Search))
+	segment := Segment{GroupName: request.Params.GroupName, TableLabel: request.Params.TableLabel}
+	guestIDs, err := h.Service.ListGuestIDs(ctx, access.Event, toCriteria(request.Params.Filter, request.Params.Search, segment))
 	return api.ListGuestIds200JSONResponse{GuestIds: guestIDs}, err
 }
 
@@ -92,6 +95,22 @@ func (h Handler) RemoveGuests(ctx context.Context, request api.RemoveGuestsReque
 	return api.RemoveGuests200JSONResponse{ChangedCount: changedCount}, err
 }
 
-func toCriteria(filter *api.GuestFilter, search *string) Criteria {
-	return Criteria{Filter: optional.GetOr(filter, api.GuestFilterAll), Search: text.FromOptional(search)}
+func (h Handler) ListGuestGroups(ctx context.Context, request api.ListGuestGroupsRequestObject) (api.ListGuestGroupsResponseObject, error) {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+		return nil, err
+	}
+	groups, err := h.Service.ListGroups(ctx, request.ID)
+	return api.ListGuestGroups200JSONResponse{Groups: groups}, err
+}
+
+func (h Handler) RenameGuestGroup(ctx context.Context, request api.RenameGuestGroupRequestObject) (api.RenameGuestGroupResponseObject, error) {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+		return nil, err
+	}
+	changedCount, err := h.Service.RenameGroup(ctx, request.ID, request.Body.GroupName, request.Body.NewName)
+	return api.RenameGuestGroup200JSONResponse{ChangedCount: changedCount}, err
+}
+
+func toCriteria(filter *api.GuestFilter, search *string, segment Segment) Criteria {
+	return Criteria{Filter: optional.GetOr(filter, api.GuestFilterAll), Search: text.FromOptional(search), Segment: segment}
 }

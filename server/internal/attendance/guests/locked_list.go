@@ -26,15 +26,16 @@ const (
 // event's version counter first. The counter's row stays locked until the transaction ends, so
 // versions become visible in order and a list download misses none.
 type LockedList struct {
-	tx        *gorm.DB
-	eventID   uuid.UUID
-	now       time.Time
-	replyHook ReplyHook
+	tx            *gorm.DB
+	eventID       uuid.UUID
+	now           time.Time
+	replyHook     ReplyHook
+	resolveTables TableResolver
 }
 
 // LockList locks an event's guest list until tx ends. Call it before reading what a write depends on.
 func (s *Service) LockList(tx *gorm.DB, eventID uuid.UUID) (LockedList, error) {
-	list := LockedList{tx: tx, eventID: eventID, now: s.Clock.Now(), replyHook: s.ReplyHook}
+	list := LockedList{tx: tx, eventID: eventID, now: s.Clock.Now(), replyHook: s.ReplyHook, resolveTables: s.ResolveTables}
 	_, err := list.reserveVersions(0)
 	return list, err
 }
@@ -81,6 +82,9 @@ func (l LockedList) reserveVersions(count int) (int64, error) {
 func (l LockedList) insertGuests(newGuests []Guest) error {
 	if len(newGuests) == 0 {
 		return nil
+	}
+	if err := l.resolveTableLabels(newGuests); err != nil {
+		return err
 	}
 	previousVersion, err := l.reserveVersions(len(newGuests))
 	if err != nil {

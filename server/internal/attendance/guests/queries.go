@@ -22,8 +22,9 @@ const (
 
 // Criteria narrows a guest list. Its zero value matches every guest.
 type Criteria struct {
-	Filter api.GuestFilter
-	Search string
+	Filter  api.GuestFilter
+	Search  string
+	Segment Segment
 }
 
 var nameOrder = database.KeysetOrder[Guest, string]{
@@ -56,7 +57,11 @@ func (s *Service) ListGuests(ctx context.Context, event events.Event, criteria C
 		if err != nil {
 			return err
 		}
-		matches, err = database.FindPage(selectMatches(tx, event, criteria), nameOrder, page)
+		query, err := selectMatches(tx, event, criteria)
+		if err != nil {
+			return err
+		}
+		matches, err = database.FindPage(query, nameOrder, page)
 		return err
 	})
 	return matches, err
@@ -64,8 +69,12 @@ func (s *Service) ListGuests(ctx context.Context, event events.Event, criteria C
 
 // ListGuestIDs returns the ids of the first maxSelectionSize guests that match criteria.
 func (s *Service) ListGuestIDs(ctx context.Context, event events.Event, criteria Criteria) ([]uuid.UUID, error) {
+	query, err := selectMatches(s.DB.WithContext(ctx), event, criteria)
+	if err != nil {
+		return nil, err
+	}
 	guestIDs := []uuid.UUID{}
-	err := selectMatches(s.DB.WithContext(ctx), event, criteria).Order("search_name, id").Limit(maxSelectionSize).Pluck("id", &guestIDs).Error
+	err = query.Order("search_name, id").Limit(maxSelectionSize).Pluck("id", &guestIDs).Error
 	return guestIDs, err
 }
 
@@ -78,8 +87,12 @@ func (s *Service) AnalyzeTable(ctx context.Context, _ uuid.UUID) error {
 	return s.DB.WithContext(ctx).Exec("ANALYZE (SKIP_LOCKED) guests").Error
 }
 
-func selectMatches(db *gorm.DB, event events.Event, criteria Criteria) *gorm.DB {
-	return SelectGuests(db, event.ID).Scopes(FilterBy(event, criteria.Filter), FilterBySearch(criteria.Search))
+func selectMatches(db *gorm.DB, event events.Event, criteria Criteria) (*gorm.DB, error) {
+	labels, err := loadSearchLabels(db, event.ID, criteria.Search)
+	if err != nil {
+		return nil, err
+	}
+	return SelectGuests(db, event.ID).Scopes(FilterBy(event, criteria.Filter), FilterBySegment(criteria.Segment), labels.filterBySearch(criteria.Search)), nil
 }
 
 // CheckListed refuses guestIDs unless each is on the event's list.

@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/core/auth"
@@ -53,14 +52,6 @@ func (l LockedList) RequestAttendance(request AttendanceRequest) (Guest, error) 
 	default:
 		return existing, nil
 	}
-}
-
-// AcceptForPrinting accepts the invited and declined guests among guestIDs with their whole party.
-// Requests and refunded tickets are left as they are, so they get no card.
-func (l LockedList) AcceptForPrinting(guestIDs []uuid.UUID) error {
-	columns := map[string]any{"rsvp": api.RsvpAccepted, "replied_at": l.now, "party_size": gorm.Expr("max_party_size")}
-	_, err := l.updateGuests(guestIDs, columns, isListedSQL, "rsvp IN ('invited', 'declined') AND ticket_id IS NULL AND NOT needs_ticket")
-	return err
 }
 
 func (l LockedList) newRequestingGuest(request AttendanceRequest) Guest {

@@ -18,4 +18,7 @@ type Service struct {
 	Notify    *notify.Service
 	// ReplyHook is supplied by the owner of scans, which imports this package.
 	ReplyHook ReplyHook
+	// ResolveTables is supplied by the owner of tables, for the same reason.
+	ResolveTables    TableResolver
+	GroupRenameHooks []GroupRenameHook
 }

@@ -4,6 +4,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/attendance/checkins"
+	"ariya/internal/attendance/seating"
 	"ariya/internal/core/audit"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
@@ -25,6 +26,7 @@ func (s *Service) erasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 	erasers := []func(*gorm.DB, erasure.Subject) error{
 		events.ErasePersonalData,
 		s.Guests.ErasePersonalData,
+		seating.ErasePersonalData,
 		wallet.ErasePersonalData,
 		gifts.ErasePersonalData,
 		tickets.ErasePersonalData,

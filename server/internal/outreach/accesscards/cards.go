@@ -2,6 +2,7 @@ package accesscards
 
 import (
 	"context"
+	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
@@ -38,7 +39,7 @@ type CardPart struct {
 	PartCount int
 }
 
-// PrintCards gives the guests that input selects a pass, and returns the signed link of their print page.
+// PrintCards returns the signed link of the page that prints the cards that input selects. It changes no reply.
 func (s *Service) PrintCards(ctx context.Context, event events.Event, key uuid.UUID, input api.AccessCardInput) (api.AccessCardLink, error) {
 	if input.GuestIds != nil && input.NumberedCount != nil {
 		return api.AccessCardLink{}, apperror.Invalid("Choose either guests or numbered cards.")
@@ -55,7 +56,7 @@ func (s *Service) PrintCards(ctx context.Context, event events.Event, key uuid.U
 		return api.AccessCardLink{}, err
 	}
 	token, err := s.Auth.SignLink(cardLinkPurpose, batch.ID.String())
-	return api.AccessCardLink{URL: s.PublicURL + "/cards/" + token, CardCount: len(batch.GuestIDs)}, err
+	return api.AccessCardLink{ID: batch.ID, URL: s.PublicURL + "/cards/" + token, CardCount: len(batch.GuestIDs)}, err
 }
 
 // GetCardPart returns part partNumber, from 1, of a print link. It leaves out passes revoked since.
@@ -80,54 +81,49 @@ func (s *Service) GetCardPart(ctx context.Context, token string, partNumber int)
 	if err := part.Event.CheckAction(api.EventActionInvite); err != nil {
 		return CardPart{}, err
 	}
-	err = selectCardHolders(db, batch.EventID, guestIDsByPart[partNumber-1]).Find(&part.Guests).Error
+	err = selectCardHolders(db, batch.EventID).Scopes(guests.FilterByIDs(guestIDsByPart[partNumber-1])).Find(&part.Guests).Error
 	return part, err
 }
 
 // issueCards returns the ids of the guests who get a card, in print order.
 func (s *Service) issueCards(tx *gorm.DB, eventID uuid.UUID, input api.AccessCardInput) ([]uuid.UUID, error) {
+	if input.NumberedCount == nil {
+		return findCardHolders(tx, eventID, input)
+	}
 	list, err := s.Guests.LockList(tx, eventID)
 	if err != nil {
 		return nil, err
 	}
-	if input.NumberedCount != nil {
-		cards, err := list.CreateNumberedCards(*input.NumberedCount, optional.GetOr(input.PartySize, 1))
-		return guests.CollectIDs(cards), err
-	}
+	cards, err := list.CreateNumberedCards(*input.NumberedCount, optional.GetOr(input.PartySize, 1))
+	return guests.CollectIDs(cards), err
+}
 
-	selectedIDs, err := findCardCandidates(tx, eventID, input.GuestIds)
-	if err != nil {
-		return nil, err
-	}
-	if err := list.AcceptForPrinting(selectedIDs); err != nil {
-		return nil, err
+// findCardHolders includes a numbered card only when input selects it by id, group or table.
+func findCardHolders(tx *gorm.DB, eventID uuid.UUID, input api.AccessCardInput) ([]uuid.UUID, error) {
+	segment := guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel}
+	query := selectCardHolders(tx, eventID).Scopes(guests.FilterBySegment(segment))
+	if input.GuestIds != nil {
+		if err := guests.CheckListed(tx, eventID, *input.GuestIds); err != nil {
+			return nil, err
+		}
+		query = query.Scopes(guests.FilterByIDs(*input.GuestIds))
+	} else if segment == (guests.Segment{}) {
+		query = query.Where("card_number IS NULL")
 	}
 	var holderIDs []uuid.UUID
-	err = selectCardHolders(tx, eventID, selectedIDs).Pluck("id", &holderIDs).Error
-	if err != nil {
-		return nil, err
-	}
-	if len(holderIDs) == 0 {
-		return nil, apperror.Conflict("no_cards", "There are no cards to print. Add guests or approve their requests first.")
-	}
-	return holderIDs, nil
-}
-
-// findCardCandidates returns chosenIDs or, when it is nil, every invited and accepted guest with a name.
-func findCardCandidates(tx *gorm.DB, eventID uuid.UUID, chosenIDs *[]uuid.UUID) ([]uuid.UUID, error) {
-	if chosenIDs != nil {
-		return *chosenIDs, guests.CheckListed(tx, eventID, *chosenIDs)
-	}
-	var guestIDs []uuid.UUID
-	err := guests.SelectGuests(tx, eventID).Where("rsvp IN ('invited', 'accepted') AND card_number IS NULL").
-		Limit(maxCardCount+1).Pluck("id", &guestIDs).Error
-	if len(guestIDs) > maxCardCount {
+	switch err := query.Limit(maxCardCount+1).Pluck("id", &holderIDs).Error; {
+	case err != nil:
+		return nil, fmt.Errorf("find card holders of event %s: %w", eventID, err)
+	case len(holderIDs) == 0:
+		return nil, apperror.Conflict("no_cards", "There are no cards to print. Only guests who have accepted or haven’t replied get one.")
+	case len(holderIDs) > maxCardCount:
 		return nil, apperror.Conflict("too_many_cards",
-			"You can print "+text.FormatCount(maxCardCount)+" cards at a time. Select the guests to print.")
+			"You can print "+text.FormatCount(maxCardCount)+" cards at a time. Choose a group, or select the guests to print.")
+	default:
+		return holderIDs, nil
 	}
-	return guestIDs, err
 }
 
-func selectCardHolders(db *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UUID) *gorm.DB {
-	return guests.SelectGuests(db, eventID).Scopes(guests.FilterByIDs(guestIDs)).Where("rsvp = 'accepted'").Order(cardOrder)
+func selectCardHolders(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return guests.SelectGuests(db, eventID).Where(guests.NeedsSeatSQL).Order(cardOrder)
 }

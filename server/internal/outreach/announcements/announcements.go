@@ -19,6 +19,7 @@ import (
 
 // Announcement is a message that a host sent to a part of the guest list.
 type Announcement struct {
+	guests.Segment
 	ID               uuid.UUID
 	EventID          uuid.UUID
 	Message          string
@@ -50,14 +51,16 @@ func (s *Service) SendAnnouncement(ctx context.Context, event events.Event, key 
 	}
 	request := idempotency.Request{Scope: "announcements:" + event.ID.String(), Key: key, Body: input}
 	return idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, announcementID uuid.UUID) (Announcement, error) {
+		segment := guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel}
 		var audience []guests.Guest
-		err := invitations.SelectInvitees(tx, event.ID).Scopes(guests.FilterBy(event, api.GuestFilter(input.Audience))).Find(&audience).Error
+		err := invitations.SelectInvitees(tx, event.ID).
+			Scopes(guests.FilterBy(event, api.GuestFilter(input.Audience)), guests.FilterBySegment(segment)).Find(&audience).Error
 		if err != nil {
 			return Announcement{}, err
 		}
 		reachedCount, err := s.queueAnnouncement(tx, event, audience, input)
 		return Announcement{
-			ID: announcementID, EventID: event.ID, Message: input.Message, Audience: input.Audience,
+			ID: announcementID, EventID: event.ID, Message: input.Message, Audience: input.Audience, Segment: segment,
 			ReachedCount: reachedCount, UnreachableCount: len(audience) - reachedCount, CreatedAt: s.Clock.Now(),
 		}, err
 	})

@@ -30,6 +30,7 @@ func (h Handler) SendAnnouncement(ctx context.Context, request api.SendAnnouncem
 func toAnnouncementResponse(announcement Announcement) api.Announcement {
 	return api.Announcement{
 		ID: announcement.ID, Message: announcement.Message, Audience: announcement.Audience,
+		GroupName: announcement.GroupName, TableLabel: announcement.TableLabel,
 		ReachedCount: announcement.ReachedCount, UnreachableCount: announcement.UnreachableCount, CreatedAt: announcement.CreatedAt.UTC(),
 	}
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/optional"
 )
@@ -50,7 +51,8 @@ func (h Handler) GetInvitationProgress(ctx context.Context, request api.GetInvit
 	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
 		return nil, err
 	}
-	progress, err := h.Service.GetProgress(ctx, request.ID)
+	segment := guests.Segment{GroupName: request.Params.GroupName, TableLabel: request.Params.TableLabel}
+	progress, err := h.Service.GetProgress(ctx, request.ID, segment)
 	return api.GetInvitationProgress200JSONResponse(progress), err
 }
 

@@ -25,7 +25,8 @@ func SelectInvitees(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 
 // findInvitationRecipients leaves out queued invitations, so a double tap with two keys also sends one.
 func findInvitationRecipients(tx *gorm.DB, eventID uuid.UUID, input api.SendInvitationsInput) ([]guests.Guest, error) {
-	query := SelectInvitees(tx, eventID).Where("invite_status <> 'queued'")
+	segment := guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel}
+	query := SelectInvitees(tx, eventID).Scopes(guests.FilterBySegment(segment)).Where("invite_status <> 'queued'")
 	switch {
 	case input.GuestIds != nil:
 		if err := guests.CheckListed(tx, eventID, *input.GuestIds); err != nil {

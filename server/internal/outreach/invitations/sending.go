@@ -42,10 +42,10 @@ func (s *Service) SendInvitations(ctx context.Context, event events.Event, key u
 	return batch.SendInvitationsResult, err
 }
 
-// GetProgress counts an event's invitations by status.
-func (s *Service) GetProgress(ctx context.Context, eventID uuid.UUID) (api.InvitationProgress, error) {
+// GetProgress counts the invitations of segment by status.
+func (s *Service) GetProgress(ctx context.Context, eventID uuid.UUID, segment guests.Segment) (api.InvitationProgress, error) {
 	var progress api.InvitationProgress
-	err := SelectInvitees(s.DB.WithContext(ctx), eventID).Select(`
+	err := SelectInvitees(s.DB.WithContext(ctx), eventID).Scopes(guests.FilterBySegment(segment)).Select(`
 		count(*) FILTER (WHERE invite_status = 'queued') AS queued_count,
 		count(*) FILTER (WHERE invite_status = 'sent') AS sent_count,
 		count(*) FILTER (WHERE invite_status = 'failed') AS failed_count,

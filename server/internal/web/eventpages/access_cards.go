@@ -2,6 +2,7 @@ package eventpages
 
 import (
 	"slices"
+	"unicode/utf8"
 
 	"github.com/gofiber/fiber/v3"
 
@@ -13,8 +14,31 @@ import (
 // cardsPerSheet is the grid of styles/access-cards.css.
 const cardsPerSheet = 8
 
+// The most characters that fit a card at the regular type size.
+const (
+	regularEventLength = 140
+	regularGuestLength = 44
+)
+
+type accessCard struct{ site.PassCard }
+
+// DescribeTable returns an empty string for a guest without a table.
+func (a accessCard) DescribeTable() string {
+	return site.FormatTable(a.TableLabel)
+}
+
+// HasLongEventText reports whether the title and the venue need smaller type.
+func (a accessCard) HasLongEventText() bool {
+	return utf8.RuneCountInString(a.Title+a.TimeAndVenue) > regularEventLength
+}
+
+// HasLongGuestText reports whether the name and the table need smaller type.
+func (a accessCard) HasLongGuestText() bool {
+	return utf8.RuneCountInString(a.Name+a.DescribeTable()) > regularGuestLength
+}
+
 type accessCardsPage struct {
-	Sheets     [][]site.PassCard
+	Sheets     [][]accessCard
 	CardCount  int
 	PartNumber int
 	PartCount  int
@@ -34,7 +58,7 @@ func (p Pages) showAccessCards(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	cards := database.MapRows(part.Guests, func(guest guests.Guest) site.PassCard { return site.NewPassCard(part.Event, guest) })
+	cards := database.MapRows(part.Guests, func(guest guests.Guest) accessCard { return accessCard{site.NewPassCard(part.Event, guest)} })
 	page := accessCardsPage{
 		Sheets: slices.Collect(slices.Chunk(cards, cardsPerSheet)), CardCount: len(cards), PartNumber: partNumber, PartCount: part.PartCount,
 	}

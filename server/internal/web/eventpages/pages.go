@@ -1,4 +1,4 @@
-// Package eventpages serves an event to its guests: the invitation, the public page, the request to attend and printed cards.
+// Package eventpages serves an event to its guests: the invitation, the public page, the request to attend, and printed cards and lists.
 package eventpages
 
 import (
@@ -6,6 +6,7 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
+	"ariya/internal/attendance/seating"
 	"ariya/internal/core/auth"
 	"ariya/internal/outreach/accesscards"
 	"ariya/internal/outreach/discover"
@@ -27,6 +28,7 @@ type Pages struct {
 	Invitations *invitations.Service
 	Discover    *discover.Service
 	AccessCards *accesscards.Service
+	Seating     *seating.Service
 }
 
 // RegisterRoutes adds the pages to router.
@@ -44,4 +46,5 @@ func (p Pages) RegisterRoutes(router fiber.Router) {
 	router.Get("/e/:id/request", site.UseErrorPage, p.showAttendanceRequest)
 	router.Post("/e/:id/request", site.UseErrorPage, p.submitAttendanceRequest)
 	router.Get("/cards/:token", site.UseErrorPage, p.showAccessCards)
+	router.Get("/guest-lists/:token", site.UseErrorPage, p.showGuestList)
 }

@@ -29,7 +29,7 @@ type PassCard struct {
 	IsCheckedIn  bool
 }
 
-// NewPassCard returns the card of a guest who has a pass.
+// NewPassCard returns the card of an admissible guest.
 func NewPassCard(event events.Event, guest guests.Guest) PassCard {
 	return PassCard{
 		Title:        event.Title,
@@ -37,7 +37,7 @@ func NewPassCard(event events.Event, guest guests.Guest) PassCard {
 		StartTime:    clock.FormatTime(event.StartAt) + " WAT",
 		Name:         guest.Name,
 		Code:         guests.BuildPassCode(event.Secret, guest.ID),
-		PartySize:    guest.PartySize,
+		PartySize:    guest.GetPassSize(),
 		TierName:     text.FromOptional(guest.TicketTierName),
 		TableLabel:   guest.TableLabel,
 		IsCheckedIn:  guest.CheckedInAt != nil,
@@ -50,13 +50,18 @@ func (c PassCard) DescribeAdmission() string {
 	if c.TierName != "" {
 		parts = append(parts, c.TierName)
 	}
-	// Hosts write both "4" and "High table".
-	if strings.Contains(strings.ToLower(c.TableLabel), "table") {
-		parts = append(parts, c.TableLabel)
-	} else if c.TableLabel != "" {
-		parts = append(parts, "Table "+c.TableLabel)
+	if c.TableLabel != "" {
+		parts = append(parts, FormatTable(c.TableLabel))
 	}
 	return strings.Join(parts, " · ")
+}
+
+// FormatTable returns "Table 4" for "4". An empty label and one such as "High table" stay as they are.
+func FormatTable(label string) string {
+	if label == "" || strings.Contains(strings.ToLower(label), "table") {
+		return label
+	}
+	return "Table " + label
 }
 
 // EncodePNG draws the card in cardTheme.

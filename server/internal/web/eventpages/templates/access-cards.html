@@ -1,4 +1,4 @@
-{{define "styles"}}{{inlineStyle "access-cards"}}{{end}}
+{{define "styles"}}{{inlineStyle "print"}}{{inlineStyle "access-cards"}}{{end}}
 {{define "head"}}<script src="{{buildAssetURL "print.js"}}" defer></script>{{end}}
 
 {{define "content"}}
@@ -18,12 +18,16 @@
     {{- range .}}
     <article class="access-card">
       <div class="card-band pattern"></div>
-      <div class="card-event">
+      <div class="card-event{{if .HasLongEventText}} long{{end}}">
         <p class="display-small">{{.Title}}</p>
         <p class="caption">{{.TimeAndVenue}}</p>
       </div>
+      <div class="card-guest{{if .HasLongGuestText}} long{{end}}">
+        <b><bdi>{{.Name}}</bdi></b>
+        {{with .DescribeTable}}<b class="card-table">{{.}}</b>{{end}}
+        <span class="caption">Admits {{.PartySize}}{{with .TierName}} · {{.}}{{end}}</span>
+      </div>
       {{renderQRCode .Code (printf "QR pass for %s" .Name)}}
-      <div class="card-guest"><b>{{.Name}}</b><span class="caption">{{.DescribeAdmission}}</span></div>
     </article>
     {{- end}}
   </div>
