@@ -20,3 +20,16 @@ export function buildGuest(overrides = {}) {
     ...overrides,
   };
 }
+
+/** Returns an empty table of ten seats. */
+export function buildTable(label, overrides = {}) {
+  return {
+    id: `table-${label}`,
+    label,
+    capacity: 10,
+    groupName: '',
+    seatedCount: 0,
+    seatedGroupNames: [],
+    ...overrides,
+  };
+}

@@ -197,7 +197,8 @@ paths:
   /events/{id}/access-cards:
     post:
       operationId: printAccessCards
-      summary: Accept guests or create numbered cards, and get the page that prints them
+      summary: Get the page that prints the cards of guests, or of new numbered cards
+      description: No reply changes. Only accepted and unreplied guests get a card.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -474,6 +475,37 @@ paths:
       responses:
         '204': {description: The gift was changed.}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/guest-groups:
+    get:
+      operationId: listGuestGroups
+      summary: List the groups that an event's guests are in
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Every group, by name.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/GuestGroupList'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/guest-groups/rename:
+    post:
+      operationId: renameGuestGroup
+      summary: Rename a group, or merge it into the group that has the new name
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/GroupRename'}
+      responses:
+        '200':
+          description: The number of guests changed.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/BulkGuestResult'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/guests:
     get:
       operationId: listGuests
@@ -482,6 +514,8 @@ paths:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/Search'
         - $ref: '#/components/parameters/GuestFilterParameter'
+        - $ref: '#/components/parameters/GroupParameter'
+        - $ref: '#/components/parameters/TableParameter'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -534,6 +568,8 @@ paths:
       summary: Count the guests of each filter
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/GroupParameter'
+        - $ref: '#/components/parameters/TableParameter'
       responses:
         '200':
           description: The counts.
@@ -547,6 +583,8 @@ paths:
       summary: Download the guest list
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/GroupParameter'
+        - $ref: '#/components/parameters/TableParameter'
       responses:
         '200':
           description: UTF-8 CSV with a byte order mark.
@@ -562,6 +600,8 @@ paths:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/Search'
         - $ref: '#/components/parameters/GuestFilterParameter'
+        - $ref: '#/components/parameters/GroupParameter'
+        - $ref: '#/components/parameters/TableParameter'
       responses:
         '200':
           description: The first 20,000 ids by name, which fit one request body.
@@ -667,6 +707,8 @@ paths:
       summary: Count invitations by status
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/GroupParameter'
+        - $ref: '#/components/parameters/TableParameter'
       responses:
         '200':
           description: The counts.
@@ -878,6 +920,47 @@ paths:
       responses:
         '204': {description: The phone no longer affects the event's health.}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/seating:
+    get:
+      operationId: getSeatingPlan
+      summary: Get every table and the totals
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The plan.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SeatingPlan'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/seating/print-link:
+    post:
+      operationId: signGuestListLink
+      summary: Get the page that prints the guests by name or by table
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PrintedListInput'}
+      responses:
+        '200':
+          description: A link that expires after 15 minutes.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PrintedListLink'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/seating/runs/{runId}:
+    delete:
+      operationId: undoSeatingRun
+      summary: Unseat the guests who are still at the table that an automatic seating gave them
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: runId, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '204': {description: The run is undone. Repeating the request changes nothing.}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/spray-config:
     get:
       operationId: getSprayConfig
@@ -1010,6 +1093,101 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Event'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/tables:
+    get:
+      operationId: listTables
+      summary: List an event's tables
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of tables. Named tables come first, then the others by number.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TablePage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createTables
+      summary: Add tables with the lowest unused numbers
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TablesInput'}
+      responses:
+        '201':
+          description: Every new table.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TablePage'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/tables/auto-assign:
+    post:
+      operationId: autoAssignTables
+      summary: Seat the accepted and unreplied guests who have no table
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
+      responses:
+        '200':
+          description: The result.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SeatingRun'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/tables/{tableId}:
+    delete:
+      operationId: removeTable
+      summary: Delete a table and unseat its guests
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/TableId'
+      responses:
+        '204': {description: The table does not exist any more.}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateTable
+      summary: Edit a table. A new label reaches its guests' passes and the scanners
+      description: The label of another table returns 409 `duplicate_table`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/TableId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TableChanges'}
+      responses:
+        '200':
+          description: The table.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Table'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/tables/{tableId}/guests:
+    post:
+      operationId: seatGuests
+      summary: Move guests to a table, even past its capacity
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/TableId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/GuestIdList'}
+      responses:
+        '200':
+          description: The table. Ids that are not on the list are ignored.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Table'}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/ticket-catalog:
     get:
@@ -1743,6 +1921,7 @@ components:
   parameters:
     Cursor: {name: cursor, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 2000}}
     FundId: {name: fundId, in: path, required: true, schema: {type: string, format: uuid}}
+    GroupParameter: {name: groupName, in: query, allowEmptyValue: true, schema: {$ref: '#/components/schemas/GroupFilter'}}
     GuestFilterParameter: {name: filter, in: query, schema: {$ref: '#/components/schemas/GuestFilter'}}
     GuestId: {name: guestId, in: path, required: true, schema: {type: string, format: uuid}}
     Id: {name: id, in: path, required: true, schema: {type: string, format: uuid}}
@@ -1762,6 +1941,8 @@ components:
       schema: {type: string, format: uuid}
     Search: {name: search, in: query, allowEmptyValue: true, schema: {title: Search, type: string, maxLength: 100}}
     StaffId: {name: staffId, in: path, required: true, schema: {type: string, format: uuid}}
+    TableId: {name: tableId, in: path, required: true, schema: {type: string, format: uuid}}
+    TableParameter: {name: tableLabel, in: query, allowEmptyValue: true, schema: {$ref: '#/components/schemas/TableFilter'}}
     TierId: {name: tierId, in: path, required: true, schema: {type: string, format: uuid}}
     VendorId: {name: vendorId, in: path, required: true, schema: {type: string, format: uuid}}
   requestBodies:
@@ -1802,12 +1983,15 @@ components:
       description: With neither `guestIds` nor `numberedCount`, every invited and accepted guest gets a card.
       properties:
         guestIds: {title: The selection, type: array, minItems: 1, maxItems: 5000, items: {type: string, format: uuid}}
+        groupName: {$ref: '#/components/schemas/GroupFilter'}
+        tableLabel: {$ref: '#/components/schemas/TableFilter'}
         numberedCount: {title: The number of cards, type: integer, minimum: 1, maximum: 5000}
         partySize: {title: The party size, type: integer, minimum: 1, maximum: 100, description: The people that a numbered card admits.}
     AccessCardLink:
       type: object
-      required: [url, cardCount]
+      required: [id, url, cardCount]
       properties:
+        id: {type: string, format: uuid}
         url: {type: string}
         cardCount: {type: integer}
     Activity:
@@ -1841,6 +2025,8 @@ components:
         id: {type: string, format: uuid}
         message: {type: string}
         audience: {$ref: '#/components/schemas/AnnouncementAudience'}
+        groupName: {$ref: '#/components/schemas/GroupFilter'}
+        tableLabel: {$ref: '#/components/schemas/TableFilter'}
         reachedCount: {type: integer, description: Guests for whom a message was queued.}
         unreachableCount: {type: integer}
         createdAt: {type: string, format: date-time}
@@ -1857,6 +2043,8 @@ components:
       properties:
         message: {title: The message, type: string, maxLength: 400}
         audience: {$ref: '#/components/schemas/AnnouncementAudience'}
+        groupName: {$ref: '#/components/schemas/GroupFilter'}
+        tableLabel: {$ref: '#/components/schemas/TableFilter'}
         channel: {$ref: '#/components/schemas/MessageChannel'}
     AnnouncementPage:
       type: object
@@ -2276,6 +2464,14 @@ components:
       type: string
       maxLength: 400
       description: At most 40 code points after NFC. A blank name or "Anonymous" makes the gift anonymous.
+    GroupFilter: {title: The group, type: string, maxLength: 60, description: Keeps one group. Empty keeps the guests without a group.}
+    GroupRename:
+      type: object
+      additionalProperties: false
+      required: [groupName, newName]
+      properties:
+        groupName: {title: The group, type: string, minLength: 1, maxLength: 60}
+        newName: {title: The name, type: string, maxLength: 60}
     Guest:
       type: object
       required: [id, eventId, name, rsvp, partySize, maxPartySize, groupName, tableLabel, inviteUrl, inviteStatus, needsTicket, isRefunded, admittedCount]
@@ -2291,6 +2487,7 @@ components:
         maxPartySize: {type: integer}
         groupName: {type: string}
         tableLabel: {type: string}
+        seatCount: {type: integer, description: The seats that the guest needs. Sent only to the host and co-hosts.}
         note: {type: string, description: Sent only to the host and co-hosts. Absent when empty.}
         inviteUrl: {type: string}
         inviteStatus: {$ref: '#/components/schemas/InviteStatus'}
@@ -2343,6 +2540,18 @@ components:
       description: >-
         `no_show` is accepted and not checked in, once the event is live. `not_sent` has neither a reply nor an invitation.
       enum: [all, invited, accepted, declined, pending_request, checked_in, no_show, not_sent, invite_failed]
+    GuestGroup:
+      type: object
+      required: [name, guestCount, seatCount]
+      properties:
+        name: {type: string}
+        guestCount: {type: integer}
+        seatCount: {type: integer, description: The seats that its guests need.}
+    GuestGroupList:
+      type: object
+      required: [groups]
+      properties:
+        groups: {type: array, items: {$ref: '#/components/schemas/GuestGroup'}}
     GuestIdList:
       type: object
       additionalProperties: false
@@ -2650,6 +2859,20 @@ components:
       type: string
       format: uuid
       description: The payer's earlier checkout of this product. The new one takes its reservation, unless its money is on its way.
+    PrintedListInput:
+      type: object
+      additionalProperties: false
+      required: [order]
+      properties:
+        order: {$ref: '#/components/schemas/PrintedListOrder'}
+        groupName: {$ref: '#/components/schemas/GroupFilter'}
+        tableLabel: {$ref: '#/components/schemas/TableFilter'}
+    PrintedListLink:
+      type: object
+      required: [url]
+      properties:
+        url: {type: string}
+    PrintedListOrder: {title: The order, type: string, enum: [name, table]}
     ProfileChanges:
       type: object
       additionalProperties: false
@@ -2904,6 +3127,22 @@ components:
       properties:
         time: {type: string, format: date-time}
         label: {title: A schedule item, type: string, maxLength: 80}
+    SeatingPlan:
+      type: object
+      description: The counts are people. `undoableRun` is the latest run that seated someone and was not undone.
+      required: [tables, seatedCount, unseatedCount]
+      properties:
+        tables: {type: array, items: {$ref: '#/components/schemas/Table'}}
+        seatedCount: {type: integer}
+        unseatedCount: {type: integer}
+        undoableRun: {$ref: '#/components/schemas/SeatingRun'}
+    SeatingRun:
+      type: object
+      required: [id, seatedCount, unseatedCount]
+      properties:
+        id: {type: string, format: uuid}
+        seatedCount: {type: integer, description: The people whom this run seated.}
+        unseatedCount: {type: integer, description: The people whom it left without a table.}
     SendInvitationsInput:
       type: object
       additionalProperties: false
@@ -2916,6 +3155,8 @@ components:
           maxItems: 20000
           items: {type: string, format: uuid}
           description: When absent, every guest with a contact for `channel` whose invitation is unsent or has failed.
+        groupName: {$ref: '#/components/schemas/GroupFilter'}
+        tableLabel: {$ref: '#/components/schemas/TableFilter'}
         onlyFailed: {type: boolean, description: Keeps the guests whose invitation has failed.}
         channel: {$ref: '#/components/schemas/MessageChannel'}
         message: {title: The message, type: string, maxLength: 500, description: Replaces the event's `invitationMessage`.}
@@ -3056,13 +3297,45 @@ components:
         items: {type: array, items: {$ref: '#/components/schemas/StaffAssignment'}}
         nextCursor: {type: string, nullable: true}
     StaffRole: {title: The role, type: string, enum: [co_host, checker, vendor_manager]}
+    Table:
+      type: object
+      required: [id, label, capacity, groupName, seatedCount, seatedGroupNames]
+      properties:
+        id: {type: string, format: uuid}
+        label: {type: string, description: The `tableLabel` of its guests.}
+        capacity: {type: integer}
+        groupName: {type: string, description: Automatic seating puts only this group here. Empty for any group.}
+        seatedCount: {type: integer, description: People. A guest who has not replied counts with their largest party.}
+        seatedGroupNames: {type: array, items: {type: string}, description: 'The groups at the table, largest first.'}
     TableAssignment:
       type: object
       additionalProperties: false
       required: [guestIds, tableLabel]
       properties:
         guestIds: {title: The selection, type: array, maxItems: 20000, items: {type: string, format: uuid}}
-        tableLabel: {title: The table, type: string, maxLength: 40, description: Empty to clear the table.}
+        tableLabel: {title: The table, type: string, maxLength: 40, description: A new label creates a table. Empty to clear the table.}
+    TableChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        label: {title: The name, type: string, maxLength: 40}
+        capacity: {title: The number of seats, type: integer, minimum: 1, maximum: 1000}
+        groupName: {title: The group, type: string, maxLength: 60, description: Empty to open the table to everyone.}
+    TableFilter: {title: The table, type: string, maxLength: 40, description: Keeps one table. Empty keeps the guests who need a seat and have none.}
+    TablePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Table'}}
+        nextCursor: {type: string, nullable: true}
+    TablesInput:
+      type: object
+      additionalProperties: false
+      required: [count, capacity]
+      properties:
+        count: {title: The number of tables, type: integer, minimum: 1, maximum: 10000}
+        capacity: {title: The number of seats, type: integer, minimum: 1, maximum: 1000}
+        groupName: {title: The group, type: string, maxLength: 60}
     ThemeColor:
       type: string
       enum: ['#3434A8', '#9C1C47', '#0C7552', '#C2480F', '#7229A0', '#0A6E85', '#C92A6E', '#87591A']

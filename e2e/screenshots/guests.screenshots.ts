@@ -42,7 +42,7 @@ test('guest list', async ({page}) => {
   await captureStates(page, 'guests', /\/guests\?/, () => openTile(page, host, event, 'Guests'));
   await pressButton(page, 'Review all');
   await captureScreen(page, 'guests-requests');
-  await fillField(page, 'Search name or phone', 'zz');
+  await fillField(page, 'Search guests', 'zz');
   await getText(page, 'Nobody found').waitFor();
   await captureScreen(page, 'guests-no-match');
 });

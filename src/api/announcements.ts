@@ -1,3 +1,4 @@
+import {convertToQuery, type GuestSegment} from './guests';
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
 import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
@@ -5,18 +6,27 @@ import type {Schemas} from './types';
 const progressPollIntervalMs = 1500;
 
 /** Polls while invitations are queued. */
-export function useInvitationProgress(id: string) {
+export function useInvitationProgress(id: string, segment?: GuestSegment) {
   return useApiQuery(
     '/events/{id}/invitation-progress',
-    {path: {id}},
+    {path: {id}, query: convertToQuery(segment)},
     {refetchInterval: query => (query.state.data?.queuedCount ? progressPollIntervalMs : false)},
   );
 }
 
-export function useSendInvitations(id: string) {
-  return useApiMutation((api, body: Schemas['SendInvitationsInput'], idempotencyKey) =>
-    api.sendRequest('post', '/events/{id}/invitations', {path: {id}, body, idempotencyKey}),
-  );
+export function buildInvitationRequests(
+  id: string,
+): RecordRequests<Schemas['SendInvitationsInput'], Schemas['SendInvitationsResult']> {
+  return {
+    create: async (api, body, idempotencyKey) => ({
+      ...(await api.sendRequest('post', '/events/{id}/invitations', {
+        path: {id},
+        body,
+        idempotencyKey,
+      })),
+      id: idempotencyKey,
+    }),
+  };
 }
 
 export function useCreateWhatsAppLink(id: string) {
@@ -25,10 +35,13 @@ export function useCreateWhatsAppLink(id: string) {
   );
 }
 
-export function usePrintCards(id: string) {
-  return useApiMutation((api, body: Schemas['AccessCardInput'], idempotencyKey) =>
-    api.sendRequest('post', '/events/{id}/access-cards', {path: {id}, body, idempotencyKey}),
-  );
+export function buildCardRequests(
+  id: string,
+): RecordRequests<Schemas['AccessCardInput'], Schemas['AccessCardLink']> {
+  return {
+    create: (api, body, idempotencyKey) =>
+      api.sendRequest('post', '/events/{id}/access-cards', {path: {id}, body, idempotencyKey}),
+  };
 }
 
 export function useAnnouncements(id: string) {

@@ -4,7 +4,13 @@ import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
 import {createUploadForm} from './uploads';
 
-export interface GuestCriteria {
+/** A group, a table or both. An empty string means the guests without a group, or the unseated. */
+export interface GuestSegment {
+  groupName?: string;
+  tableLabel?: string;
+}
+
+export interface GuestCriteria extends GuestSegment {
   filter: Schemas['GuestFilter'];
   search: string;
 }
@@ -13,8 +19,23 @@ export function useGuests(id: string, criteria: GuestCriteria) {
   return usePagedQuery('/events/{id}/guests', {path: {id}, query: criteria});
 }
 
-export function useGuestCounts(id: string) {
-  return useApiQuery('/events/{id}/guests/counts', {path: {id}});
+export function useGuestCounts(id: string, segment?: GuestSegment) {
+  return useApiQuery('/events/{id}/guests/counts', {path: {id}, query: convertToQuery(segment)});
+}
+
+/** Returns undefined for the whole list, so that it has one query key however it is described. */
+export function convertToQuery(segment: GuestSegment = {}): GuestSegment | undefined {
+  return segment.groupName === undefined && segment.tableLabel === undefined ? undefined : segment;
+}
+
+export function useGuestGroups(id: string) {
+  return useApiQuery('/events/{id}/guest-groups', {path: {id}});
+}
+
+export function useRenameGroup(id: string) {
+  return useApiMutation((api, body: Schemas['GroupRename']) =>
+    api.sendRequest('post', '/events/{id}/guest-groups/rename', {path: {id}, body}),
+  );
 }
 
 export function useFirstRequest(id: string) {
@@ -36,6 +57,14 @@ export function buildGuestRequests(
   return {
     create: (api, body, idempotencyKey) =>
       api.sendRequest('post', '/events/{id}/guests', {path: {id}, body, idempotencyKey}),
+    update: buildGuestChangeRequests(id).update,
+  };
+}
+
+export function buildGuestChangeRequests(
+  id: string,
+): RecordRequests<Schemas['GuestChanges'], Schemas['Guest']> {
+  return {
     update: (api, guestId, body) =>
       api.sendRequest('patch', '/events/{id}/guests/{guestId}', {path: {id, guestId}, body}),
   };
@@ -83,6 +112,8 @@ export function useImportGuests(id: string, query: {dryRun: boolean}) {
   });
 }
 
-export function useExportGuests(id: string) {
-  return useApiMutation(api => api.sendRequest('get', '/events/{id}/guests/export', {path: {id}}));
+export function useExportGuests(id: string, query: GuestSegment) {
+  return useApiMutation(api =>
+    api.sendRequest('get', '/events/{id}/guests/export', {path: {id}, query}),
+  );
 }

@@ -18,6 +18,7 @@ import safety from './en/safety.json';
 import scanner from './en/scanner.json';
 import spray from './en/spray.json';
 import staff from './en/staff.json';
+import tables from './en/tables.json';
 import tickets from './en/tickets.json';
 import vendors from './en/vendors.json';
 import wallet from './en/wallet.json';
@@ -42,6 +43,7 @@ const translation = {
   scanner,
   spray,
   staff,
+  tables,
   tickets,
   vendors,
   wallet,

@@ -15,6 +15,7 @@ import {registryScreens} from '../screens/Registry/routes';
 import {scannerScreens} from '../screens/Scanner/routes';
 import {sprayScreens} from '../screens/Spray/routes';
 import {staffScreens} from '../screens/Staff/routes';
+import {tableScreens} from '../screens/Tables/routes';
 import {ticketScreens} from '../screens/Tickets/routes';
 import {vendorScreens} from '../screens/Vendors/routes';
 import {walletScreens} from '../screens/Wallet/routes';
@@ -40,6 +41,7 @@ const signedInScreens = (
     {scannerScreens}
     {sprayScreens}
     {staffScreens}
+    {tableScreens}
     {ticketScreens}
     {vendorScreens}
     {walletScreens}

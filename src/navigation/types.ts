@@ -23,7 +23,11 @@ export type StackRoutes = {
 
   Analytics: {eventId: string};
 
-  Announcement: {eventId: string; suggestedMessage?: string};
+  Announcement: {
+    eventId: string;
+    suggestedMessage?: string;
+    segment?: Pick<Schemas['AnnouncementInput'], 'groupName' | 'tableLabel'>;
+  };
 
   SignIn: undefined;
   SignInCode: {contact: Schemas['Contact']};
@@ -73,6 +77,10 @@ export type StackRoutes = {
   ThrowNotes: {paymentId: string};
 
   Staff: {eventId: string};
+
+  Tables: {eventId: string};
+  /** With `tableId`, one tap seats a guest at that table. */
+  UnseatedGuests: {eventId: string; tableId?: string};
 
   Tickets: {eventId: string};
   TierBuyers: {eventId: string; tierId: string};

@@ -10,6 +10,8 @@ interface SaveFormOptions<Values, Input, Saved> {
   recordId?: string;
   /** Converts valid values to the request body. */
   convertToInput: (values: Values) => NoInfer<Input>;
+  /** Whether a create made nothing, so that the form may create again. */
+  isEmptyResult?: (saved: NoInfer<Saved>) => boolean;
 }
 
 /**
@@ -18,16 +20,21 @@ interface SaveFormOptions<Values, Input, Saved> {
  */
 export function useSaveForm<Values extends FieldValues, Input extends object, Saved>(
   form: UseFormReturn<Values>,
-  {requests, recordId, convertToInput}: SaveFormOptions<Values, Input, Saved>,
+  {requests, recordId, convertToInput, isEmptyResult}: SaveFormOptions<Values, Input, Saved>,
 ): (values: Values) => Promise<Saved> {
   const api = useApiClient();
   const {crypto} = useDevice();
-  const [saver] = useState(() => new RecordSaver<Input, Saved>(api, crypto.createUuid()));
+  const createSaver = () => new RecordSaver<Input, Saved>(api, crypto.createUuid());
+  const [saver, setSaver] = useState(createSaver);
 
-  const mutation = useApiMutation((_api, values: Values) => {
+  const mutation = useApiMutation(async (_api, values: Values) => {
     const input = convertToInput(values);
     if (recordId === undefined) {
-      return saver.createRecord(requests, input);
+      const saved = await saver.createRecord(requests, input);
+      if (isEmptyResult?.(saved)) {
+        setSaver(createSaver());
+      }
+      return saved;
     }
     const savedInput = convertToInput(form.formState.defaultValues as Values);
     return saver.updateRecord(requests, recordId, savedInput, input);

@@ -12,7 +12,14 @@ const palettes = [
   {foreground: 'textBrand', background: 'primaryMuted'},
 ] as const;
 
-export function Avatar({name, size = 40}: {name: string; size?: number}) {
+interface AvatarProps {
+  name: string;
+  /** Replaces the initials. */
+  text?: string;
+  size?: number;
+}
+
+export function Avatar({name, text = getInitials(name), size = 40}: AvatarProps) {
   const codePointSum = Array.from(name).reduce(
     (sum, character) => sum + character.charCodeAt(0),
     0,
@@ -27,7 +34,7 @@ export function Avatar({name, size = 40}: {name: string; size?: number}) {
         weight="semibold"
         color={foreground}
         allowFontScaling={false}>
-        {getInitials(name)}
+        {text}
       </Text>
     </View>
   );

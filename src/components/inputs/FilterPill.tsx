@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {colors} from '../../constants/colors';
+import type {IconComponent} from '../../constants/icons';
 import {minTouchSize, radii, spacing} from '../../constants/layout';
 import {formatCount} from '../../utils/text';
 import {Icon} from '../graphics/Icon';
@@ -9,17 +10,21 @@ import {Touchable} from '../buttons/Touchable';
 
 interface FilterPillProps {
   label: string;
+  accessibilityLabel?: string;
   count?: number;
+  trailingIcon?: IconComponent;
   isSelected: boolean;
   /** A checkbox pill shows a tick, because several can be selected. */
-  role?: 'radio' | 'checkbox';
+  role?: 'radio' | 'checkbox' | 'button';
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 export function FilterPill({
   label,
+  accessibilityLabel,
   count,
+  trailingIcon,
   isSelected,
   role = 'radio',
   onPress,
@@ -29,7 +34,8 @@ export function FilterPill({
   return (
     <Touchable
       role={role}
-      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
+      aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
       style={[styles.target, style]}>
       <View style={[styles.pill, isSelected && styles.selected]}>
@@ -40,6 +46,7 @@ export function FilterPill({
             {formatCount(count)}
           </Text>
         )}
+        {trailingIcon && <Icon icon={trailingIcon} size={15} />}
       </View>
     </Touchable>
   );

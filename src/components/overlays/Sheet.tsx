@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../../constants/colors';
 import {contentWidthStyle, radii, screenPadding, spacing} from '../../constants/layout';
-import {IconButton} from '../buttons/IconButton';
+import {IconButton, type IconButtonProps} from '../buttons/IconButton';
 import {ErrorScrollView} from '../layout/ErrorScrollView';
 import {Text} from '../text/Text';
 import {ModalLayer} from './ModalLayer';
@@ -14,6 +14,9 @@ import type {Overlay} from './useOverlay';
 interface SheetProps {
   overlay: Overlay;
   title: string;
+  caption?: string;
+  /** A button beside Close. */
+  action?: IconButtonProps;
   footer?: ReactNode;
   /** Leaves scrolling and padding to a virtualized list among the children. */
   hasOwnList?: boolean;
@@ -25,6 +28,8 @@ interface SheetProps {
 export function Sheet({
   overlay,
   title,
+  caption,
+  action,
   footer,
   hasOwnList,
   onDismiss = () => overlay.close(),
@@ -36,9 +41,17 @@ export function Sheet({
     <ModalLayer overlay={overlay} position="bottom" onDismiss={onDismiss}>
       <View style={[styles.sheet, {paddingBottom: insets.bottom + spacing.sm}]}>
         <View style={styles.header}>
-          <Text role="heading" variant="displayMedium" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
+          <View style={styles.title}>
+            <Text role="heading" variant="displayMedium" numberOfLines={2}>
+              {title}
+            </Text>
+            {caption ? (
+              <Text color="textSecondary" numberOfLines={2}>
+                {caption}
+              </Text>
+            ) : null}
+          </View>
+          {action && <IconButton {...action} />}
           <IconButton icon={X} label={t('common.close')} onPress={onDismiss} />
         </View>
         {hasOwnList ? (

@@ -6,6 +6,7 @@ import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
 import {formatRecentTime} from '../../utils/dates';
 import {formatCount, joinDetails} from '../../utils/text';
+import {describeSegment} from '../Guests/guestLabels';
 
 export function AnnouncementCard({announcement}: {announcement: Schemas['Announcement']}) {
   const {t} = useTranslation();
@@ -16,6 +17,7 @@ export function AnnouncementCard({announcement}: {announcement: Schemas['Announc
       <Text variant="caption" color="textSecondary">
         {joinDetails(
           formatRecentTime(createdAt),
+          describeSegment(announcement),
           t(`announcements.audiences.${audience}`),
           t('announcements.reached', {count: reachedCount, total: formatCount(reachedCount)}),
           unreachableCount > 0 &&

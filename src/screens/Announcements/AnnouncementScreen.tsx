@@ -1,4 +1,5 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import {useState} from 'react';
 import {FormProvider, useController, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -22,6 +23,7 @@ import {showSuccessToast} from '../../components/overlays/Toast';
 import {spacing} from '../../constants/layout';
 import type {ScreenProps} from '../../navigation/types';
 import {formatCount} from '../../utils/text';
+import {SegmentPills} from '../Guests/groups/SegmentPills';
 import {AnnouncementCard} from './AnnouncementCard';
 import {ChannelField} from './ChannelField';
 
@@ -31,13 +33,14 @@ const audiences = ['all', 'accepted', 'invited', 'checked_in', 'no_show'] as con
 export function AnnouncementScreen({navigation, route}: ScreenProps<'Announcement'>) {
   const {t} = useTranslation();
   const {eventId, suggestedMessage = ''} = route.params;
+  const [segment, setSegment] = useState(route.params.segment ?? {});
   const history = useAnnouncements(eventId);
   const form = useForm<Schemas['AnnouncementInput']>({
     defaultValues: {message: suggestedMessage, audience: 'all', channel: 'sms'},
   });
   const sendAnnouncement = useSaveForm(form, {
     requests: buildAnnouncementRequests(eventId),
-    convertToInput: values => values,
+    convertToInput: values => ({...values, ...segment}),
   });
   const {control} = form;
   const audience = useController({control, name: 'audience'}).field;
@@ -75,6 +78,7 @@ export function AnnouncementScreen({navigation, route}: ScreenProps<'Announcemen
             />
           ))}
         </PillScroller>
+        <SegmentPills eventId={eventId} segment={segment} onChange={setSegment} />
       </View>
       <View style={styles.channel}>
         <Text weight="semibold">{t('announcements.channel')}</Text>

@@ -69,6 +69,19 @@ test('suggests another channel when nothing was queued', async () => {
   expect(await screen.findByText(/Try email or WhatsApp/)).toBeOnTheScreen();
 });
 
+test('sends by email after SMS reached nobody', async () => {
+  mockServer.onPost().replyOnce(200, {queuedCount: 0, unreachableCount: 1});
+  mockServer.onPost().replyOnce(200, {queuedCount: 1, unreachableCount: 0});
+  await renderElement(<SendInvitationsSheet {...sheetProps} guestIds={['guest-1']} />);
+  await pressButton('Send by SMS');
+  await screen.findByText(/Try email or WhatsApp/);
+
+  fireEvent.press(screen.getByRole('tab', {name: 'Email'}));
+  await pressButton('Send by email');
+
+  expect(await screen.findByText('Sending 1 invitation')).toBeOnTheScreen();
+});
+
 test('follows a send until it ends with its failures', async () => {
   mockProgress({queuedCount: 600, sentCount: 300});
   await renderElement(<InvitationProgress eventId={event.id} />);
@@ -102,6 +115,22 @@ test('opens the print page of numbered cards', async () => {
   await pressButton('Open print page');
 
   await waitFor(() => expect(device.sharing.openUrl).toHaveBeenCalledWith(url));
+});
+
+test('an edited retry of numbered cards keeps the key of the lost request', async () => {
+  mockServer.onPost().reply(502);
+  await renderElement(<PrintCardsSheet {...sheetProps} />);
+  fireEvent.press(await screen.findByRole('radio', {name: /Numbered cards/}));
+
+  for (const cardCount of ['50', '60']) {
+    fireEvent.changeText(await screen.findByLabelText('Number of cards'), cardCount);
+    await pressButton('Open print page');
+  }
+
+  const [firstKey, secondKey] = mockServer.history.post.map(
+    ({headers}) => headers?.['Idempotency-Key'],
+  );
+  expect([firstKey, secondKey]).toEqual([expect.any(String), firstKey]);
 });
 
 test('announces the suggested message to the chosen audience', async () => {

@@ -2,23 +2,27 @@ import Hash from 'lucide-react-native/icons/hash';
 import IdCard from 'lucide-react-native/icons/id-card';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {usePrintCards} from '../../api/announcements';
+import {buildCardRequests} from '../../api/announcements';
+import type {GuestSegment} from '../../api/guests';
 import {DetailRow} from '../../components/lists/DetailRow';
 import {FormSheet} from '../../components/forms/FormSheet';
 import {FormTextField} from '../../components/forms/FormTextField';
+import {useSaveForm} from '../../components/forms/useSaveForm';
 import {inputPresets} from '../../components/inputs/inputPresets';
 import {OptionList} from '../../components/inputs/OptionList';
 import {Stepper} from '../../components/inputs/Stepper';
 import {Text} from '../../components/text/Text';
 import {useDevice} from '../../context/services';
-import {formatCount} from '../../utils/text';
+import {formatCount, joinDetails} from '../../utils/text';
+import {describeSegment} from '../Guests/guestLabels';
 
 const maxPartySize = 100;
 
 interface PrintCardsSheetProps {
   eventId: string;
-  /** When absent, named cards are for every invited and accepted guest. */
+  /** When absent, named cards are for every invited and accepted guest of `segment`. */
   guestIds?: string[];
+  segment?: GuestSegment;
   onClose: () => void;
 }
 
@@ -28,12 +32,18 @@ interface FormValues {
   partySize: number;
 }
 
-export function PrintCardsSheet({eventId, guestIds, onClose}: PrintCardsSheetProps) {
+export function PrintCardsSheet({eventId, guestIds, segment = {}, onClose}: PrintCardsSheetProps) {
   const {t} = useTranslation();
   const {sharing} = useDevice();
-  const printCards = usePrintCards(eventId);
   const form = useForm<FormValues>({
     defaultValues: {kind: 'named', numberedCount: '', partySize: 1},
+  });
+  const printCards = useSaveForm(form, {
+    requests: buildCardRequests(eventId),
+    convertToInput: values =>
+      values.kind === 'named'
+        ? {guestIds, ...segment}
+        : {numberedCount: Number(values.numberedCount), partySize: values.partySize},
   });
   const kind = useController({control: form.control, name: 'kind'}).field;
   const partySize = useController({control: form.control, name: 'partySize'}).field;
@@ -42,14 +52,10 @@ export function PrintCardsSheet({eventId, guestIds, onClose}: PrintCardsSheetPro
         count: guestIds.length,
         total: formatCount(guestIds.length),
       })
-    : t('announcements.cards.everyone');
+    : joinDetails(describeSegment(segment), t('announcements.cards.everyone'));
 
   async function openPrintPage(values: FormValues) {
-    const link = await printCards.mutateAsync(
-      values.kind === 'named'
-        ? {guestIds}
-        : {numberedCount: Number(values.numberedCount), partySize: values.partySize},
-    );
+    const link = await printCards(values);
     await sharing.openUrl(link.url);
   }
 

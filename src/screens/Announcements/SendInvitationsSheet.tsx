@@ -1,21 +1,25 @@
 import Users from 'lucide-react-native/icons/users';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useInvitationProgress, useSendInvitations} from '../../api/announcements';
+import {buildInvitationRequests, useInvitationProgress} from '../../api/announcements';
 import {ApiError} from '../../api/errors';
 import {useEvent} from '../../api/events';
+import type {GuestSegment} from '../../api/guests';
 import type {Schemas} from '../../api/types';
 import {FormSheet} from '../../components/forms/FormSheet';
 import {FormTextField} from '../../components/forms/FormTextField';
+import {useSaveForm} from '../../components/forms/useSaveForm';
 import {Notice} from '../../components/indicators/Notice';
 import {showSuccessToast} from '../../components/overlays/Toast';
-import {formatCount} from '../../utils/text';
+import {formatCount, joinDetails} from '../../utils/text';
+import {describeSegment} from '../Guests/guestLabels';
 import {ChannelField} from './ChannelField';
 
 interface SendInvitationsSheetProps {
   eventId: string;
-  /** When absent, the sheet invites everyone whose invitation is unsent or has failed. */
+  /** When absent, the sheet invites everyone in `segment` whose invitation is unsent or has failed. */
   guestIds?: string[];
+  segment?: GuestSegment;
   onlyFailed?: boolean;
   defaultChannel?: Schemas['MessageChannel'];
   onSent?: () => void;
@@ -30,6 +34,7 @@ interface FormValues {
 export function SendInvitationsSheet({
   eventId,
   guestIds,
+  segment = {},
   onlyFailed,
   defaultChannel = 'sms',
   onSent,
@@ -37,11 +42,15 @@ export function SendInvitationsSheet({
 }: SendInvitationsSheetProps) {
   const {t} = useTranslation();
   const event = useEvent(eventId).data;
-  const progress = useInvitationProgress(eventId).data;
-  const sendInvitations = useSendInvitations(eventId);
+  const progress = useInvitationProgress(eventId, segment).data;
   const form = useForm<FormValues>({
     values: {channel: defaultChannel, message: event?.invitationMessage ?? ''},
     resetOptions: {keepDirtyValues: true},
+  });
+  const sendInvitations = useSaveForm(form, {
+    requests: buildInvitationRequests(eventId),
+    convertToInput: values => ({...values, ...segment, guestIds, onlyFailed}),
+    isEmptyResult: result => result.queuedCount === 0,
   });
   const channel = useWatch({control: form.control, name: 'channel'});
 
@@ -60,7 +69,7 @@ export function SendInvitationsSheet({
   }
 
   async function submitInvitations(values: FormValues) {
-    const {queuedCount} = await sendInvitations.mutateAsync({...values, guestIds, onlyFailed});
+    const {queuedCount} = await sendInvitations(values);
     if (queuedCount === 0) {
       // The sheet stays open with the cause, so the host can choose the other channel.
       throw new ApiError({
@@ -85,7 +94,7 @@ export function SendInvitationsSheet({
       <Notice
         tone="brand"
         icon={Users}
-        title={describeRecipients()}
+        title={joinDetails(describeSegment(segment), describeRecipients())}
         message={t('announcements.send.linkHint')}
       />
       <FormTextField

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import type {GuestSegment} from '../../api/guests';
 import type {Schemas} from '../../api/types';
 import type {StatusChipProps} from '../../components/indicators/StatusChip';
 import type {Tone} from '../../constants/colors';
@@ -65,6 +66,14 @@ export function formatTable(tableLabel: string): string {
   return /^[a-z]?\d+[a-z]?$|^[a-z]$/i.test(tableLabel)
     ? i18n.t('guests.tableNumber', {tableLabel})
     : tableLabel;
+}
+
+/** Returns "Choir · Table 4", or an empty string for the whole list. */
+export function describeSegment({groupName, tableLabel}: GuestSegment): string {
+  return joinDetails(
+    groupName === '' ? i18n.t('guests.segment.noGroup') : groupName,
+    tableLabel === '' ? i18n.t('tables.unseated.title') : formatTable(tableLabel ?? ''),
+  );
 }
 
 /** Returns the values of a plural string: `count` selects the form and `total` is shown. */

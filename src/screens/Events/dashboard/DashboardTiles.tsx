@@ -13,6 +13,7 @@ import {computePercentage} from '../../../components/indicators/Progress';
 import {StatTile, TileGrid} from '../../../components/indicators/StatTile';
 import {formatNaira} from '../../../utils/money';
 import {formatCount, joinDetails} from '../../../utils/text';
+import {TablesTile} from '../../Tables/TablesTile';
 
 export function DashboardTiles({
   eventId,
@@ -108,6 +109,7 @@ export function DashboardTiles({
         caption={t('dashboard.attendance')}
         onPress={() => navigate('Analytics', {eventId})}
       />
+      <TablesTile eventId={eventId} />
     </TileGrid>
   );
 }

@@ -18,11 +18,15 @@ async function renderGuests(guests = [buildGuest()], params = {}) {
   mockServer
     .onGet(guestsPath)
     .reply(config => [200, buildPage(filterGuests(config.params.filter))]);
-  mockServer.onGet(`${guestsPath}/counts`).reply(200, {
-    all: guests.length,
-    accepted: filterGuests('accepted').length,
-    pendingRequest: filterGuests('pending_request').length,
-  });
+  mockServer.onGet(`${guestsPath}/counts`).reply(config => [
+    200,
+    {
+      expectedPeople: params?.groupName ? 138 : 522,
+      all: guests.length,
+      accepted: filterGuests('accepted').length,
+      pendingRequest: filterGuests('pending_request').length,
+    },
+  ]);
   mockServer.onPost(guestsPath).reply(201, buildGuest());
   mockServer.onPatch(guestPath).reply(200, buildGuest());
   return renderScreen(guestScreens, 'Guests', {eventId: event.id, ...params});
@@ -76,8 +80,8 @@ describe('the list', () => {
   test('searches once the host stops typing', async () => {
     await renderGuests();
 
-    fireEvent.changeText(screen.getByLabelText('Search name or phone'), 'nw');
-    fireEvent.changeText(screen.getByLabelText('Search name or phone'), 'nwosu');
+    fireEvent.changeText(screen.getByLabelText('Search guests'), 'nw');
+    fireEvent.changeText(screen.getByLabelText('Search guests'), 'nwosu');
     await advanceTime(1000);
 
     const searches = mockServer.history.get.map(({params}) => params?.search).filter(Boolean);
@@ -110,6 +114,52 @@ describe('the list', () => {
         text: '\uFEFFName\r\nBísí\r\n',
       }),
     );
+  });
+});
+
+describe('a group', () => {
+  async function renderGroups() {
+    const groups = ['Choir', 'Church'].map(name => ({name, guestCount: 1, seatCount: 2}));
+    mockServer.onGet(`${eventPath}/guest-groups`).reply(200, {groups});
+    await renderGuests();
+  }
+
+  async function renderChoir() {
+    await renderGroups();
+    await pressButton('Choose a group');
+    await pressButton(/Choir/);
+    await screen.findByRole('button', {name: 'Clear the filter Choir'});
+  }
+
+  test('shows its people coming beside those of the whole list', async () => {
+    await renderChoir();
+
+    expect(await screen.findByText('138')).toBeOnTheScreen();
+    expect(screen.getByText('of 522 in all')).toBeOnTheScreen();
+  });
+
+  test('is invited on its own', async () => {
+    mockServer.onPost(`${eventPath}/invitations`).reply(200, {queuedCount: 1});
+    await renderChoir();
+
+    await pressButton('Send invitations');
+    await pressButton('Send by SMS');
+
+    await expectRequests('post', `${eventPath}/invitations`, [{groupName: 'Choir'}]);
+  });
+
+  test('is merged into another', async () => {
+    const renamePath = `${eventPath}/guest-groups/rename`;
+    mockServer.onPost(renamePath).reply(200, {changedCount: 1});
+    await renderGroups();
+
+    await pressButton('More actions');
+    await pressButton('Rename or merge groups');
+    await pressButton(/Choir/);
+    fireEvent.press(await screen.findByRole('radio', {name: 'Church'}));
+    await pressButton('Merge groups');
+
+    await expectRequests('post', renamePath, [{groupName: 'Choir', newName: 'Church'}]);
   });
 });
 

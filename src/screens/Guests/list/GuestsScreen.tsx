@@ -3,24 +3,28 @@ import Send from 'lucide-react-native/icons/send';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useGuestCounts, useGuests} from '../../../api/guests';
+import {useGuestCounts, useGuests, type GuestSegment} from '../../../api/guests';
 import type {Schemas} from '../../../api/types';
 import {EventHeader} from '../../../components/layout/EventHeader';
 import type {HeaderProps} from '../../../components/layout/Header';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {PagedList} from '../../../components/lists/PagedList';
 import {Screen} from '../../../components/layout/Screen';
+import {FilterPill} from '../../../components/inputs/FilterPill';
 import {SearchField} from '../../../components/inputs/SearchField';
 import {spacing} from '../../../constants/layout';
 import type {ScreenProps} from '../../../navigation/types';
 import {formatCount} from '../../../utils/text';
 import {useDebouncedValue} from '../../../utils/useDebouncedValue';
 import {InvitationProgress} from '../../Announcements/InvitationProgress';
+import {SegmentPills} from '../groups/SegmentPills';
+import {describeSegment} from '../guestLabels';
 import type {GuestOverlay} from '../sheets/guestOverlay';
 import {GuestOverlays} from '../sheets/GuestOverlays';
 import {AddGuestButtons} from './AddGuestButtons';
-import {GuestFilters} from './GuestFilters';
+import {countKeys, listExtraFilters} from './guestFilters';
 import {GuestRow} from './GuestRow';
+import {GuestTotals} from './GuestTotals';
 import {NoGuestsState} from './NoGuestsState';
 import {RequestsCard} from './RequestsCard';
 import {SelectAllButton, SelectionActions} from './SelectionActions';
@@ -31,12 +35,15 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [overlay, setOverlay] = useState<GuestOverlay>();
-  const criteria = {filter, search: useDebouncedValue(searchText.trim())};
+  const [segment, setSegment] = useState<GuestSegment>({});
+  const criteria = {filter, search: useDebouncedValue(searchText.trim()), ...segment};
   const guests = useGuests(eventId, criteria);
-  const counts = useGuestCounts(eventId).data;
+  const overallCounts = useGuestCounts(eventId).data;
+  const counts = useGuestCounts(eventId, segment).data;
   const selection = useGuestSelection();
   const requestCount = counts?.pendingRequest ?? 0;
-  const isOverview = filter === 'all' && criteria.search === '';
+  const hasSegment = describeSegment(segment) !== '';
+  const isOverview = filter === 'all' && criteria.search === '' && !hasSegment;
 
   function changeFilter(newFilter: Schemas['GuestFilter']) {
     navigation.setParams({filter: newFilter});
@@ -45,6 +52,7 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
   function showAllGuests() {
     changeFilter('all');
     setSearchText('');
+    setSegment({});
   }
 
   const headerProps: HeaderProps = selection.isActive
@@ -67,6 +75,14 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
 
   const listHeader = (
     <>
+      {overallCounts?.all !== 0 && (
+        <GuestTotals
+          counts={counts}
+          overallCounts={hasSegment ? overallCounts : undefined}
+          filter={filter}
+          onChange={changeFilter}
+        />
+      )}
       <View style={styles.searchRow}>
         <View style={styles.search}>
           <SearchField
@@ -85,7 +101,17 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
           />
         )}
       </View>
-      {counts?.all !== 0 && <GuestFilters value={filter} counts={counts} onChange={changeFilter} />}
+      <SegmentPills eventId={eventId} segment={segment} onChange={setSegment}>
+        {listExtraFilters(filter)?.map(extraFilter => (
+          <FilterPill
+            key={extraFilter}
+            label={t(`guests.filters.${extraFilter}`)}
+            count={counts?.[countKeys[extraFilter]]}
+            isSelected={extraFilter === filter}
+            onPress={() => changeFilter(extraFilter)}
+          />
+        ))}
+      </SegmentPills>
       <InvitationProgress eventId={eventId} />
       {isOverview && requestCount > 0 && (
         <RequestsCard
@@ -117,7 +143,9 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
         <GuestOverlays
           eventId={eventId}
           overlay={overlay}
+          segment={segment}
           selection={selection}
+          onGroupRenamed={() => setSegment({...segment, groupName: undefined})}
           onChange={setOverlay}
         />
       )}

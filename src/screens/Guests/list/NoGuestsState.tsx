@@ -3,6 +3,8 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import {useTranslation} from 'react-i18next';
 import type {GuestCriteria} from '../../../api/guests';
 import {EmptyState} from '../../../components/states/EmptyState';
+import {joinDetails} from '../../../utils/text';
+import {describeSegment} from '../guestLabels';
 
 interface NoGuestsStateProps {
   eventId: string;
@@ -13,8 +15,9 @@ interface NoGuestsStateProps {
 export function NoGuestsState({eventId, criteria, onShowAll}: NoGuestsStateProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const segmentLabel = describeSegment(criteria);
 
-  if (criteria.search === '' && criteria.filter === 'all') {
+  if (criteria.search === '' && criteria.filter === 'all' && !segmentLabel) {
     return (
       <EmptyState
         illustration="guests"
@@ -35,7 +38,9 @@ export function NoGuestsState({eventId, criteria, onShowAll}: NoGuestsStateProps
     <EmptyState
       illustration="guests"
       title={t(`guests.empty.${cause}Title`)}
-      message={t(`guests.empty.${cause}Message`, {filter: t(`guests.filters.${criteria.filter}`)})}
+      message={t(`guests.empty.${cause}Message`, {
+        filter: joinDetails(segmentLabel, t(`guests.filters.${criteria.filter}`)),
+      })}
       action={{label: t('guests.empty.showAll'), variant: 'tonal', onPress: onShowAll}}
     />
   );

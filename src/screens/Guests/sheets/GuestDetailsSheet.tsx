@@ -1,3 +1,4 @@
+import Armchair from 'lucide-react-native/icons/armchair';
 import Link from 'lucide-react-native/icons/link';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -5,6 +6,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
+import {useSeatingPlan} from '../../../api/seating';
 import type {Schemas} from '../../../api/types';
 import {Button, type ButtonProps} from '../../../components/buttons/Button';
 import {ButtonRow} from '../../../components/buttons/ButtonRow';
@@ -83,6 +85,7 @@ function useGuestButtons(guest: Schemas['Guest'], onOpen: OpenOverlay): ButtonPr
 function useGuestActions(guest: Schemas['Guest'], onOpen: OpenOverlay): (SheetAction | false)[] {
   const {t} = useTranslation();
   const {sharing} = useDevice();
+  const hasTables = Boolean(useSeatingPlan(guest.eventId).data?.tables.length);
   const hasInvitation = guest.rsvp !== 'pending_request' && guest.rsvp !== 'rejected';
   const canReply = hasInvitation && guest.ticketId === undefined && !guest.needsTicket;
   const hasValidTicket = guest.ticketId !== undefined && !guest.isRefunded;
@@ -107,6 +110,13 @@ function useGuestActions(guest: Schemas['Guest'], onOpen: OpenOverlay): (SheetAc
       requiresNetwork: true,
       onPress: () => onOpen({name: 'edit', guest}),
     },
+    hasTables &&
+      Boolean(guest.seatCount) && {
+        label: t('guests.details.move'),
+        icon: Armchair,
+        requiresNetwork: true,
+        onPress: () => onOpen({name: 'move', guest}),
+      },
     canCopyLink && {label: t('guests.details.copyLink'), icon: Link, onPress: copyLink},
     (canReply || hasValidTicket) && {
       label: t('guests.details.print'),

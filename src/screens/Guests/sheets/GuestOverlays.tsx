@@ -1,5 +1,10 @@
+import type {GuestSegment} from '../../../api/guests';
 import {PrintCardsSheet} from '../../Announcements/PrintCardsSheet';
 import {SendInvitationsSheet} from '../../Announcements/SendInvitationsSheet';
+import {MovePartySheet} from '../../Tables/MovePartySheet';
+import {PrintListSheet} from '../../Tables/PrintListSheet';
+import {GroupsSheet} from '../groups/GroupsSheet';
+import {RenameGroupSheet} from '../groups/RenameGroupSheet';
 import type {GuestSelection} from '../list/useGuestSelection';
 import {EditGuestSheet} from './EditGuestSheet';
 import {GuestDetailsSheet} from './GuestDetailsSheet';
@@ -12,20 +17,50 @@ import {TableSheet} from './TableSheet';
 interface GuestOverlaysProps {
   eventId: string;
   overlay: GuestOverlay;
+  segment: GuestSegment;
   selection: GuestSelection;
+  onGroupRenamed: () => void;
   onChange: (overlay: GuestOverlay | undefined) => void;
 }
 
-export function GuestOverlays({eventId, overlay, selection, onChange}: GuestOverlaysProps) {
+export function GuestOverlays({
+  eventId,
+  overlay,
+  segment,
+  selection,
+  onGroupRenamed,
+  onChange,
+}: GuestOverlaysProps) {
   const onClose = () => onChange(undefined);
   const listProps = {eventId, onClose};
   const {endSelection, selectGuests} = selection;
+  const selectTarget = (guestIds?: string[]) => (guestIds ? {guestIds} : {segment});
 
   switch (overlay.name) {
     case 'options':
       return (
-        <ListOptionsSheet {...listProps} onSelect={() => selectGuests([])} onOpen={onChange} />
+        <ListOptionsSheet
+          {...listProps}
+          segment={segment}
+          onSelect={() => selectGuests([])}
+          onOpen={onChange}
+        />
       );
+    case 'groups':
+      return (
+        <GroupsSheet
+          {...listProps}
+          onChosen={groupName => onChange({name: 'renameGroup', groupName})}
+        />
+      );
+    case 'renameGroup':
+      return (
+        <RenameGroupSheet {...listProps} groupName={overlay.groupName} onRenamed={onGroupRenamed} />
+      );
+    case 'printList':
+      return <PrintListSheet {...listProps} segment={segment} />;
+    case 'move':
+      return <MovePartySheet guest={overlay.guest} onClose={onClose} />;
     case 'details':
       return <GuestDetailsSheet guest={overlay.guest} onOpen={onChange} onClose={onClose} />;
     case 'edit':
@@ -45,12 +80,12 @@ export function GuestOverlays({eventId, overlay, selection, onChange}: GuestOver
         />
       );
     case 'print':
-      return <PrintCardsSheet {...listProps} guestIds={overlay.guestIds} />;
+      return <PrintCardsSheet {...listProps} {...selectTarget(overlay.guestIds)} />;
     case 'send':
       return (
         <SendInvitationsSheet
           {...listProps}
-          guestIds={overlay.guestIds}
+          {...selectTarget(overlay.guestIds)}
           defaultChannel={overlay.channel}
           onSent={endSelection}
         />

@@ -1,29 +1,42 @@
 import {useNavigation} from '@react-navigation/native';
+import Armchair from 'lucide-react-native/icons/armchair';
 import FileUp from 'lucide-react-native/icons/file-up';
+import IdCard from 'lucide-react-native/icons/id-card';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import {useTranslation} from 'react-i18next';
-import {useExportGuests} from '../../../api/guests';
+import {useExportGuests, useGuestGroups, type GuestSegment} from '../../../api/guests';
 import {ActionSheet} from '../../../components/overlays/ActionSheet';
 import {showErrorToast} from '../../../components/overlays/Toast';
 import {useDevice} from '../../../context/services';
 import {buildCsvFile} from '../../../utils/csv';
+import {describeSegment} from '../guestLabels';
 import type {GuestOverlay} from './guestOverlay';
 
 interface ListOptionsSheetProps {
   eventId: string;
+  segment: GuestSegment;
   onSelect: () => void;
   onOpen: (overlay: GuestOverlay) => void;
   onClose: () => void;
 }
 
-export function ListOptionsSheet({eventId, onSelect, onOpen, onClose}: ListOptionsSheetProps) {
+export function ListOptionsSheet({
+  eventId,
+  segment,
+  onSelect,
+  onOpen,
+  onClose,
+}: ListOptionsSheetProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {sharing} = useDevice();
-  const exportGuests = useExportGuests(eventId);
+  const exportGuests = useExportGuests(eventId, segment);
+  const hasGroups = Boolean(useGuestGroups(eventId).data?.groups.length);
+  const caption = describeSegment(segment);
 
   function shareExport() {
     exportGuests
@@ -46,17 +59,40 @@ export function ListOptionsSheet({eventId, onSelect, onOpen, onClose}: ListOptio
       onPress: () => navigation.navigate('ImportGuests', {eventId}),
     },
     {
-      label: t('guests.options.announce'),
-      icon: Megaphone,
-      onPress: () => navigation.navigate('Announcement', {eventId}),
+      label: t('tables.title'),
+      icon: Armchair,
+      requiresNetwork: false,
+      onPress: () => navigation.navigate('Tables', {eventId}),
     },
-    {label: t('guests.options.print'), icon: Printer, onPress: () => onOpen({name: 'print'})},
-    {label: t('guests.options.export'), icon: Share, onPress: shareExport},
+    hasGroups && {
+      label: t('guests.options.groups'),
+      icon: UsersRound,
+      onPress: () => onOpen({name: 'groups'}),
+    },
+    {
+      label: t('guests.options.announce'),
+      caption,
+      icon: Megaphone,
+      onPress: () => navigation.navigate('Announcement', {eventId, segment}),
+    },
+    {
+      label: t('guests.options.print'),
+      caption,
+      icon: IdCard,
+      onPress: () => onOpen({name: 'print'}),
+    },
+    {
+      label: t('tables.print.title'),
+      caption,
+      icon: Printer,
+      onPress: () => onOpen({name: 'printList'}),
+    },
+    {label: t('guests.options.export'), caption, icon: Share, onPress: shareExport},
   ];
   return (
     <ActionSheet
       title={t('guests.options.title')}
-      actions={actions.map(action => ({...action, requiresNetwork: true}))}
+      actions={actions.map(action => action && {requiresNetwork: true, ...action})}
       onClose={onClose}
     />
   );

@@ -3,9 +3,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useUpdateGuest} from '../../../api/guests';
+import {buildGuestChangeRequests} from '../../../api/guests';
 import type {Schemas} from '../../../api/types';
 import {FormSheet} from '../../../components/forms/FormSheet';
+import {useSaveForm} from '../../../components/forms/useSaveForm';
 import {OptionList} from '../../../components/inputs/OptionList';
 import {PartySizeField} from './PartySizeField';
 
@@ -17,12 +18,16 @@ const replies = [
 
 export function ReplySheet({guest, onClose}: {guest: Schemas['Guest']; onClose: () => void}) {
   const {t} = useTranslation();
-  const updateGuest = useUpdateGuest(guest.eventId, guest.id);
   const form = useForm({
     defaultValues: {
       rsvp: guest.rsvp,
       partySize: guest.rsvp === 'accepted' ? guest.partySize : guest.maxPartySize,
     },
+  });
+  const saveReply = useSaveForm(form, {
+    requests: buildGuestChangeRequests(guest.eventId),
+    recordId: guest.id,
+    convertToInput: values => (values.rsvp === 'accepted' ? values : {rsvp: values.rsvp}),
   });
   const rsvp = useController({control: form.control, name: 'rsvp'}).field;
   const partySize = useController({control: form.control, name: 'partySize'}).field;
@@ -32,7 +37,7 @@ export function ReplySheet({guest, onClose}: {guest: Schemas['Guest']; onClose: 
       title={guest.name}
       form={form}
       submitLabel={t('guests.reply.save')}
-      onSubmit={updateGuest.mutateAsync}
+      onSubmit={saveReply}
       onClose={onClose}>
       <OptionList<Schemas['Rsvp']>
         options={replies.map(reply => ({...reply, label: t(`guests.reply.${reply.value}`)}))}

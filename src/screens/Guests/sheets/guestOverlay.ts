@@ -1,9 +1,10 @@
 import type {Schemas} from '../../../api/types';
 
-/** The sheet or dialog that is open above the guest list. Without `guestIds`, it acts on the whole list. */
+/** The sheet or dialog that is open above the guest list. Without `guestIds`, it acts on the chosen group and table. */
 export type GuestOverlay =
-  | {name: 'options'}
-  | {name: 'details' | 'edit' | 'reply' | 'removeGuest'; guest: Schemas['Guest']}
+  | {name: 'options' | 'groups' | 'printList'}
+  | {name: 'renameGroup'; groupName: string}
+  | {name: 'details' | 'edit' | 'reply' | 'move' | 'removeGuest'; guest: Schemas['Guest']}
   | {name: 'table' | 'remove'; guestIds: string[]}
   | {name: 'print'; guestIds?: string[]}
   | {name: 'send'; guestIds?: string[]; channel?: Schemas['MessageChannel']};

@@ -1,0 +1,60 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useTranslation} from 'react-i18next';
+import {useSeatAutomatically} from '../../api/seating';
+import type {Schemas} from '../../api/types';
+import {Button} from '../../components/buttons/Button';
+import {ButtonRow} from '../../components/buttons/ButtonRow';
+import {Notice} from '../../components/indicators/Notice';
+import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
+import {toPluralValues} from '../Guests/guestLabels';
+
+interface SeatingActionsProps {
+  eventId: string;
+  plan: Schemas['SeatingPlan'];
+  onAdd: () => void;
+}
+
+export function SeatingActions({eventId, plan, onAdd}: SeatingActionsProps) {
+  const {t} = useTranslation();
+  const seatAutomatically = useSeatAutomatically(eventId);
+  const isCompact = useIsCompactWidth();
+  const {unseatedCount} = plan;
+  const canSeat = plan.tables.length > 0 && unseatedCount > 0;
+  const size = isCompact && canSeat ? 'small' : 'regular';
+
+  function addTables() {
+    seatAutomatically.reset();
+    onAdd();
+  }
+
+  return (
+    <>
+      {canSeat && seatAutomatically.data?.unseatedCount === unseatedCount && (
+        <Notice
+          tone="warning"
+          icon={TriangleAlert}
+          title={t('tables.auto.noRoom', toPluralValues(unseatedCount))}
+          message={t('tables.auto.noRoomHint')}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          label={t('tables.add.title')}
+          variant={plan.tables.length > 0 ? 'outline' : 'primary'}
+          size={size}
+          requiresNetwork
+          onPress={addTables}
+        />
+        {canSeat && (
+          <Button
+            label={t('tables.auto.submit')}
+            size={size}
+            requiresNetwork
+            isLoading={seatAutomatically.isPending}
+            onPress={seatAutomatically.mutate}
+          />
+        )}
+      </ButtonRow>
+    </>
+  );
+}
