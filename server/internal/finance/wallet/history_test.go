@@ -12,6 +12,7 @@ import (
 	"ariya/dev/fakepaystack"
 	"ariya/dev/testserver"
 	"ariya/internal/api"
+	"ariya/internal/core/audit"
 )
 
 const (
@@ -115,6 +116,15 @@ func (h *history) retryRefund(t *rapid.T) {
 	if isAccepted(h.Host.PostRefundRetry(h.Event, drawElement(t, h.Host.ListOwedRefunds(h.Event)))) {
 		h.RunSweeps()
 	}
+}
+
+// payUnfundedRefund is the operator's overdraw.
+func (h *history) payUnfundedRefund(t *rapid.T) {
+	isFailed := func(refund api.OwedRefund) bool { return refund.Status == api.RefundStatusFailed }
+	refund := drawElement(t, slices.DeleteFunc(h.Host.ListOwedRefunds(h.Event), isFailed))
+	response := h.SignInOperator().PostRefundAction(h.Event, audit.ActionPayRefund, refund.ID, "The host can’t be reached")
+	require.Contains(t, []int{http.StatusSeeOther, http.StatusConflict}, response.Status)
+	h.RunSweeps()
 }
 
 func (h *history) cancelEvent(*rapid.T) {

@@ -27,7 +27,7 @@ func TestMain(m *testing.M) {
 
 func TestEveryKoboOfARandomHistoryEndsWithItsOwnerOrOnAnOperatorTask(t *testing.T) {
 	t.Parallel()
-	f := testserver.StartWithWallet(t)
+	f := testserver.StartWithWallet(t, testserver.ConsoleSettings)
 	rapid.Check(t, func(t *rapid.T) {
 		h := &history{WalletFixture: f}
 		h.EventFixture = f.CreateEventFixture()
@@ -52,6 +52,7 @@ func TestEveryKoboOfARandomHistoryEndsWithItsOwnerOrOnAnOperatorTask(t *testing.
 			"external refund":   h.startExternalRefund,
 			"refund outcome":    h.finishRefunds,
 			"refund retry":      h.retryRefund,
+			"operator overdraw": h.payUnfundedRefund,
 			"Paystack balance":  h.setPaystackBalance,
 			"top-up":            h.payTopUp,
 			"dispute":           h.openDispute,
@@ -66,6 +67,9 @@ func TestEveryKoboOfARandomHistoryEndsWithItsOwnerOrOnAnOperatorTask(t *testing.
 		})
 
 		h.cancelEvent(t)
+		if h.Host.GetWallet(h.Event).UnfundedRefundKobo > 0 && rapid.Bool().Draw(t, "endsWithOverdraw") {
+			h.payUnfundedRefund(t)
+		}
 		h.settlePayments(t)
 		h.waitForRequestedRefunds(t)
 		h.closeWallet(t)
