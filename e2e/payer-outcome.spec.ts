@@ -1,13 +1,32 @@
 import {expect, test} from '@playwright/test';
+import {serverUrl} from './support/addresses';
+import {publicClient} from './support/api';
 import {fillField, getButton, getText, pressButton} from './support/app';
 import {openWebCheckout} from './support/checkouts';
 import {dropNextResponse} from './support/network';
 import {payCheckout, payInApp, payOnWeb} from './support/payments';
 import {createPhone} from './support/phones';
 import {createEventWithRegistry} from './support/registry';
-import {createSprayEvent, getSprayConfig, openBoard, openSprayForm} from './support/sprays';
+import {
+  createSprayEvent,
+  getSprayConfig,
+  openBoard,
+  openSprayForm,
+  paySpray,
+} from './support/sprays';
 
-const paymentUrlPattern = /\/payments\/[\w-]+$/;
+/** Fails the matching requests until the result's `isOver` is set. */
+async function startOutage(page, urlPattern) {
+  const outage = {failureCount: 0, isOver: false};
+  await page.route(urlPattern, route => {
+    if (outage.isOver) {
+      return route.fallback();
+    }
+    outage.failureCount += 1;
+    return route.abort('connectionreset');
+  });
+  return outage;
+}
 
 test('a payer whose responses are dropped gives once and is told so', async ({page}) => {
   const {host, event} = await createSprayEvent();
@@ -19,13 +38,13 @@ test('a payer whose responses are dropped gives once and is told so', async ({pa
   await page.getByRole('alert').waitFor();
   await pressButton(page, 'Pay ₦1,000');
 
-  await page.route(paymentUrlPattern, route => route.abort('connectionreset'));
+  const outage = await startOutage(page, /\/payments\/[\w-]+$/);
   await payInApp(page);
   await getText(page, 'Checking payment…').waitFor();
   await pressButton(page, 'Close');
   await expect(getText(page, 'Payment not confirmed yet')).toBeVisible();
   await expect(getButton(page, 'Pay ₦1,000')).toHaveCount(0);
-  await page.unroute(paymentUrlPattern);
+  outage.isOver = true;
 
   await expect(getText(page, 'Your payment is confirmed')).toBeVisible();
   await expect(getText(boardPage, `${host.user.displayName} sprayed`)).toBeVisible();
@@ -74,4 +93,20 @@ test('a giver who cancels on the web finds the amount and message', async ({page
 
   await expect(page.getByLabel('Or enter an amount')).toHaveValue('7,500');
   await expect(page.getByLabel(/^Message/)).toHaveValue('For the sofa');
+});
+
+test('notes thrown on the web are sent after an outage of 45 seconds', async ({page}) => {
+  const {paymentId} = await paySpray((await createSprayEvent()).config);
+  const notesPath = `/payments/${paymentId}/notes`;
+  await page.clock.install();
+  await page.goto(`${serverUrl}/p/${paymentId}/notes`);
+  const outage = await startOutage(page, serverUrl + notesPath);
+  const pollAfterRetry = readValue =>
+    expect.poll(() => page.clock.fastForward(3000).then(readValue), {intervals: [20]});
+
+  await pressButton(page, 'Spray all');
+  await pollAfterRetry(() => outage.failureCount).toBeGreaterThan(15);
+  outage.isOver = true;
+
+  await pollAfterRetry(() => publicClient.get(notesPath)).toMatchObject({thrownCount: 10});
 });

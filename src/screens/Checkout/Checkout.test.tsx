@@ -151,7 +151,7 @@ describe('the outcome', () => {
     const {device} = await renderCheckout({status: 'succeeded'});
     await navigateWebView(callbackUrl);
 
-    await pressButton('View receipt');
+    await pressButton('Open full receipt');
 
     expect(device.sharing.openUrl).toHaveBeenCalledWith(receiptUrl);
   });

@@ -1,4 +1,6 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {usePayment} from '../../api/payments';
 import type {Schemas} from '../../api/types';
 import {IconBadge} from '../../components/graphics/IconBadge';
 import {AmountStatus} from '../../components/lists/AmountStatus';
@@ -9,6 +11,8 @@ import {joinDetails} from '../../utils/text';
 import {formatPrice} from '../Tickets/formatPrice';
 import {sourceBadges} from '../Wallet/transactionAppearance';
 import {getPaymentOutcome, type PaymentOutcome} from './paymentOutcome';
+
+const pollIntervalMs = 30_000;
 
 const outcomeTones: Record<PaymentOutcome, Tone> = {
   checking: 'warning',
@@ -22,7 +26,13 @@ const outcomeTones: Record<PaymentOutcome, Tone> = {
 
 export function PaymentRow({payment, onPress}: {payment: Schemas['Payment']; onPress: () => void}) {
   const {t} = useTranslation();
-  const outcome = getPaymentOutcome(payment);
+  // The list holds the stored state, and reading one payment asks Paystack.
+  const isUnconfirmed = payment.status !== 'succeeded';
+  const {data: current = payment} = usePayment(payment.id, {
+    isEnabled: useIsFocused() && isUnconfirmed,
+    pollIntervalMs,
+  });
+  const outcome = getPaymentOutcome(isUnconfirmed ? current : payment);
   return (
     <ListRow
       title={payment.eventTitle}

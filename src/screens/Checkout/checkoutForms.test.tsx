@@ -204,6 +204,15 @@ describe('the list of payments', () => {
     expect(screen.getByRole('button', {name: 'Throw your notes'})).toBeOnTheScreen();
   });
 
+  test('shows a transfer that the server has not yet seen', async () => {
+    servePayments();
+    mockPayment({isInProgress: true});
+
+    await renderForm('Payments');
+
+    expect(await screen.findByText('Not confirmed')).toBeOnTheScreen();
+  });
+
   test('resumes an unfinished checkout', async () => {
     servePayments({checkoutUrl});
     await renderForm('Payments');

@@ -131,3 +131,12 @@ test('replaces the chosen link after a confirmation', async () => {
 
   expect(getRequestBodies('post', `${configPath}/replace-link`)).toEqual([{link: 'big_screen'}]);
 });
+
+test('warns that replacing the spray link also replaces the gift link', async () => {
+  await renderSetup();
+
+  await pressButton(/^Replace a link/);
+  await pressButton(/^Replace the spray link/);
+
+  expect(await screen.findByText(/Funds & Registry link is replaced too/)).toBeOnTheScreen();
+});
