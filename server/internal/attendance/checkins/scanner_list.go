@@ -13,10 +13,7 @@ import (
 	"ariya/internal/platform/text"
 )
 
-const (
-	listPageSize      = 1000
-	phoneSuffixLength = 4
-)
+const listPageSize = 1000
 
 // GetScannerList returns the next page of the guests whose version is above afterVersion.
 // No two guests of an event share a version, so a page can end at any guest.
@@ -56,13 +53,12 @@ func toScannerGuest(guest guests.Guest, guestScans []*scan) api.ScannerGuest {
 	if status == api.ScannerGuestStatusRemoved {
 		return api.ScannerGuest{ID: guest.ID, Status: status, PartySize: guest.PartySize, Scans: []api.GuestScan{}}
 	}
-	phone := text.FromOptional(guest.Phone)
 	return api.ScannerGuest{
 		ID:             guest.ID,
 		Name:           guest.Name,
 		Status:         status,
 		PartySize:      guest.GetPassSize(),
-		PhoneSuffix:    text.ToOptional(phone[max(0, len(phone)-phoneSuffixLength):]),
+		PhoneSuffix:    text.ToOptional(guest.GetPhoneSuffix()),
 		TableLabel:     text.ToOptional(guest.TableLabel),
 		TicketTierName: guest.TicketTierName,
 		Scans:          database.MapRows(guestScans, toScanResponse),

@@ -36,7 +36,10 @@ export function DashboardTiles({
         caption={
           guests.pendingRequest > 0
             ? t('dashboard.requestsWaiting', {count: guests.pendingRequest})
-            : t('dashboard.accepted', {acceptedCount: formatCount(guests.accepted)})
+            : t('dashboard.peopleComing', {
+                count: guests.expectedPeople,
+                formattedCount: formatCount(guests.expectedPeople),
+              })
         }
         onPress={() => navigate('Guests', {eventId})}
       />

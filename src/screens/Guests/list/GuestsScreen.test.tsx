@@ -21,7 +21,7 @@ async function renderGuests(guests = [buildGuest()], params = {}) {
   mockServer.onGet(`${guestsPath}/counts`).reply(config => [
     200,
     {
-      expectedPeople: params?.groupName ? 138 : 522,
+      expectedPeople: config.params?.groupName ? 138 : 522,
       all: guests.length,
       accepted: filterGuests('accepted').length,
       pendingRequest: filterGuests('pending_request').length,
