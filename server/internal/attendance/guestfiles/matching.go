@@ -19,6 +19,7 @@ type matcher struct {
 
 // matchRows sets the status and the match of each row. Every pass sees only the rows that the stricter passes left.
 func matchRows(rows []*row, stored []guests.Guest) {
+	unifyGroupNames(rows, stored)
 	m := matcher{rows: rows, personByID: make(map[uuid.UUID]*person, len(stored))}
 	for index, guest := range stored {
 		current := newPerson(guest.GetDetails())
@@ -78,7 +79,7 @@ func (m matcher) markRepeats() []*person {
 	rowsByIdentity := newPersonIndex(distinct, listIdentityKeys)
 	for _, current := range m.listUnmatchedRows() {
 		if originals := rowsByIdentity.findSameName(&current.person); len(originals) > 0 {
-			current.status, current.message = api.ImportRowStatusDuplicate, "Repeats "+originals[0].location+"."
+			current.markRepeated(originals[0])
 			continue
 		}
 		rowsByIdentity.addPerson(&current.person)

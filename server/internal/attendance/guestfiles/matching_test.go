@@ -16,7 +16,7 @@ import (
 )
 
 const (
-	testHeader = "Name,Phone,Seats,Table,Email,Guest ID\n"
+	testHeader = "Name,Phone,Seats,Table,Email,Guest ID,Group\n"
 	phone      = "+2348025550111"
 	otherPhone = "+2348025550112"
 )
@@ -73,6 +73,11 @@ func TestUpdateChangesOnlyTheFilledCells(t *testing.T) {
 	assert.Equal(t, []api.ImportChange{{Field: "tableLabel", From: "4", To: "5"}}, rows[0].Match.Changes)
 }
 
+func TestRepeatedNameWithoutAContactSaysHowToKeepBoth(t *testing.T) {
+	t.Parallel()
+	assert.Contains(t, matchLines(t, "Mama Tobi,,,1\nMama Tobi,,,2")[1].Message, "If this is someone else")
+}
+
 func TestCopiedExportRowIsANewGuest(t *testing.T) {
 	t.Parallel()
 	guest := newGuest("Musa Sani", phone)
@@ -80,6 +85,41 @@ func TestCopiedExportRowIsANewGuest(t *testing.T) {
 	rows := matchLines(t, "Kemi Lawal,,,,,"+guest.ID.String()+"\nMusa Sani,,,,,"+guest.ID.String(), guest)
 
 	assert.Equal(t, "valid duplicate", joinStatuses(rows))
+}
+
+func TestAnotherPersonTypedOverAnExportedRowIsPointedOut(t *testing.T) {
+	t.Parallel()
+	guest := newGuest("Musa Sani", phone)
+
+	rows := matchLines(t, "Kemi Lawal,"+otherPhone+",,,,"+guest.ID.String(), guest)
+
+	assert.Contains(t, rows[0].Message, "Kemi Lawal takes over the reply, link and pass of Musa Sani")
+}
+
+func TestCorrectedSpellingOnAnExportedRowHasNoWarning(t *testing.T) {
+	t.Parallel()
+	guest := newGuest("Musa Sani", phone)
+
+	assert.Empty(t, matchLines(t, "Musa Sanni,,,,,"+guest.ID.String(), guest)[0].Message)
+}
+
+func TestGroupNamesThatDifferInCaseAreOneGroup(t *testing.T) {
+	t.Parallel()
+	guest := newGuest("Musa Sani", phone)
+	guest.GroupName = "Choir"
+
+	rows := matchLines(t, "Kemi,,,,,,CHOIR\nUche,,,,,,Bride’s family\nDayo,,,,,,bride's Family", guest)
+
+	assert.Equal(t, []string{"Choir", "Bride’s family", "Bride’s family"},
+		database.MapRows(rows, func(current api.ImportRow) string { return current.GroupName }))
+}
+
+func TestListedGroupsThatDifferInCaseStayApart(t *testing.T) {
+	t.Parallel()
+	musa, kemi := newGuest("Musa", ""), newGuest("Kemi", "")
+	musa.GroupName, kemi.GroupName = "Choir", "CHOIR"
+
+	assert.Equal(t, "duplicate duplicate", joinStatuses(matchLines(t, "Musa,,,,,,Choir\nKemi,,,,,,CHOIR", musa, kemi)))
 }
 
 func TestRenamingIntoAnotherGuestIsInvalid(t *testing.T) {

@@ -81,6 +81,13 @@ func (r *row) markPossibleDuplicate(match *person, message string) {
 	r.status, r.match, r.message, r.canRename = api.ImportRowStatusPossibleDuplicate, match, message, true
 }
 
+func (r *row) markRepeated(original *person) {
+	r.status, r.message = api.ImportRowStatusDuplicate, "Repeats "+original.location+"."
+	if !r.hasContact() {
+		r.message += " If this is someone else, add to their name or give a phone number."
+	}
+}
+
 // markMatched makes the row an update of listed, or a duplicate if it changes nothing.
 func (r *row) markMatched(listed *person) {
 	r.match, r.status, listed.isMatched = listed, api.ImportRowStatusUpdated, true
@@ -88,6 +95,8 @@ func (r *row) markMatched(listed *person) {
 	switch {
 	case merged == listed.details:
 		r.status, r.message = api.ImportRowStatusDuplicate, "Already on your guest list."
+	case !r.name.IsSimilar(listed.name, r.findSharedContact(listed) != ""): // Only an exported id matches such a row.
+		r.message = fmt.Sprintf("%s takes over the reply, link and pass of %s. Untick this row if they are two people.", merged.Name, listed.details.Name)
 	case listed.guest.HasPass() && merged.MaxPartySize < listed.guest.PartySize:
 		r.message = fmt.Sprintf("They accepted for %d. Their pass will admit %d.", listed.guest.PartySize, merged.MaxPartySize)
 	}

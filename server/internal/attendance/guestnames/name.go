@@ -2,6 +2,7 @@
 package guestnames
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 	"unicode"
@@ -17,7 +18,8 @@ var titleByWord = map[string]string{
 	"chief": "chief", "otunba": "otunba", "lolo": "lolo", "mazi": "mazi", "hrh": "hrh", "dame": "dame",
 	"alhaji": "alhaji", "alh": "alhaji", "alhaja": "alhaja", "hajia": "hajia", "hajiya": "hajia", "mallam": "mallam", "malam": "mallam",
 	"pastor": "pastor", "pst": "pastor", "rev": "rev", "revd": "rev", "reverend": "rev", "evang": "evang", "evangelist": "evang",
-	"deacon": "deacon", "deaconess": "deaconess", "elder": "elder", "uncle": "uncle", "aunty": "aunty", "auntie": "aunty",
+	"deacon": "deacon", "dcn": "deacon", "deaconess": "deaconess", "dcns": "deaconess",
+	"elder": "elder", "uncle": "uncle", "aunty": "aunty", "auntie": "aunty",
 }
 
 // Name is a guest's name without case, marks, punctuation or word order.
@@ -62,9 +64,20 @@ func HasTitle(spelling string) bool {
 	return slices.ContainsFunc(splitWords(text.FoldForSearch(spelling)), func(word string) bool { return titleByWord[word] != "" })
 }
 
-// Contains reports whether every word of part, titles included, is a word of spelling.
+// Contains reports whether every word of part is a word of spelling. "Dr. Umeh" contains "Doctor".
 func Contains(spelling, part string) bool {
-	return len(subtractWords(splitWords(text.FoldForSearch(part)), splitWords(text.FoldForSearch(spelling)))) == 0
+	return len(subtractWords(listCanonicalWords(part), listCanonicalWords(spelling))) == 0
+}
+
+// listCanonicalWords returns the folded words of spelling without "and", and each title in its canonical spelling.
+func listCanonicalWords(spelling string) []string {
+	var words []string
+	for _, word := range splitWords(text.FoldForSearch(spelling)) {
+		if word != "and" {
+			words = append(words, cmp.Or(titleByWord[word], word))
+		}
+	}
+	return words
 }
 
 // Equals reports whether the names have the same words and the same titles.

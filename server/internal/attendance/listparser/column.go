@@ -46,7 +46,7 @@ func (c *column) resolveHeader(isBeforeName bool) {
 		c.field = FieldEmail
 	case c.isNamedAfterSide():
 		c.field = FieldName
-	case c.contradictsHeader(), c.field == fieldUnknown && (c.isMostly(isPhoneLike) || c.isMostly(emailCellPattern.MatchString)):
+	case c.contradictsHeader(), c.field == fieldUnknown && (hasCounts || c.isMostly(isPhoneLike) || c.isMostly(emailCellPattern.MatchString)):
 		c.setUncertainField(FieldIgnored)
 	case c.field == fieldUnknown, c.field == fieldNumber, c.field == fieldParty:
 		c.field = FieldIgnored

@@ -130,6 +130,22 @@ func TestHeadingInPastedTextNamesTheGroup(t *testing.T) {
 	assert.Equal(t, []string{"Bisi|group Choir", "Musa|group Office"}, actual)
 }
 
+func TestUnnumberedLineInANumberedListHasAWarning(t *testing.T) {
+	t.Parallel()
+	entries := requireParsed(t, "1. Bisi\n2. Musa\nI will send mine tomorrow").Entries
+
+	assert.Empty(t, entries[1].Warning)
+	assert.Contains(t, entries[2].Warning, "may be a message")
+}
+
+func TestCountsUnderAnUnknownHeaderAreMarkedUncertain(t *testing.T) {
+	t.Parallel()
+	actual := requireParsed(t, "Name,Plates\nBisi,2\nMusa,4").Columns[1]
+
+	assert.Equal(t, FieldIgnored, actual.Field)
+	assert.True(t, actual.IsUncertain)
+}
+
 func TestUnreadableFileIsRefusedWithItsCause(t *testing.T) {
 	t.Parallel()
 	for expected, content := range map[string]string{

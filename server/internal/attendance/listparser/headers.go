@@ -23,9 +23,10 @@ const (
 	maxHeaderIndex = 20
 	maxHeaderBytes = 200
 
-	guestWords     = `(guest|invitee|attendee|participant|registrant|member)s?`
-	companionWords = `(partner|spouse|wife|husband|companions?|plus ones?|child(ren)?|kids?|(additional|extra|other) (guests?|people|persons?)|(guest|attendee) [2-9])`
-	countedWords   = `(guests?|people|persons?|ppl|invitees|invited|attendees|attending|party|group|family|cards?|ivs?|invites?|tickets)`
+	guestWords      = `(guest|invitee|attendee|participant|registrant|member)s?`
+	companionWords  = `(partner|spouse|wife|husband|companions?|plus ones?|child(ren)?|kids?|(additional|extra|other) (guests?|people|persons?)|(guest|attendee) [2-9])`
+	attendanceWords = `(names?|how many|no|num|number|bring(ing)?|com(e|ing)|attend(ing)?|join(ing)?|invited)`
+	countedWords    = `(guests?|people|persons?|pers|ppl|invitees|invited|attendees|attending|party|group|family|cards?|ivs?|invites?|tickets)`
 )
 
 var (
@@ -46,18 +47,23 @@ var (
 		// Another person's details, or a description of another column.
 		newHeaderRule(FieldIgnored, `\b(phonetic|yomi|nick ?name|maiden|short name|user ?name|assistant|manager|emergency|next of kin|`+
 			`buyer|purchaser|billing|shipping|fax|pager|tty|invited (by|you))\b|(mail|phone).* (type|label|display name)$`),
-		newHeaderRule(FieldIgnored, `\b`+companionWords+`\b.*\b(title|last name|surname|suffix|phone|e ?mail|age|meal|rsvp)\b`),
+		newHeaderRule(FieldIgnored, `\b`+companionWords+`\b.*\b(title|last name|surname|suffix|phone|e ?mail|age|meal|rsvp|dietary|allergy|allergies)s?\b`),
 		newHeaderRule(FieldPartySize, `\bincl(uding)? (you|yourself|child(ren)?|kids)\b`),
-		newHeaderRule(FieldCompanions, `\b`+companionWords+`\b|\baccompan|\bbring(ing)? (a |any )?guest|(how many|number of) (guests|people).*\b(bring(ing)?|with)\b`),
+		newHeaderRule(FieldCompanions, `^(\w+ )?`+companionWords+`( \w+)?$|\bplus ones?\b|`+
+			`\b`+companionWords+`\b.*\b`+attendanceWords+`\b|\b`+attendanceWords+`\b.*\b`+companionWords+`\b`),
+		newHeaderRule(FieldCompanions, `\baccompan|\b(bring(ing)?|coming with) ((a |any )?guest|anyone|someone)|`+
+			`(how many|number of) (guests|people).*\b(bring(ing)?|with)\b`),
+		// A question that only mentions companions, such as "Any advice for the new wife?".
+		newHeaderRule(FieldIgnored, `\b`+companionWords+`\b`),
 		newHeaderRule(fieldSerialNumber, `^(s ?no?|sr no|sl no|id|index|row|serial( no| number)?)$`),
 		newHeaderRule(fieldNumber, `^(guests? )?(nos?|num|numbers?)$|^(invited|attending|allowed)$`),
 		newHeaderRule(FieldTable, `^(\w+ ){0,2}(table|tbl|seating)( ?(no|num|number|name|label|assignment|assigned|allocation))?$`),
 		newHeaderRule(FieldIgnored, `\b(order|account|acct|bank|bvn|nin|ref|reference|barcode|invoice|transaction|passport|matric|id|`+
 			`(seat|ticket|attendee|card|house|room) (no|num|number))\b`),
-		newHeaderRule(FieldPartySize, `\b((party|group|family|household) ?(size|count)|how many .*\b(attend(ing)?|come|coming|of you)|seats|pax|admits?|head ?count|qty|quantity|slots?|adults?|guests? ?count|guests allowed)\b|`+
+		newHeaderRule(FieldPartySize, `\b((party|group|family|household) ?(size|count)|how many .*\b(attend(ing)?|come|coming|of you)|seats|pax|admits?|head ?count|qty|quantity|slots?|adults?|guests? ?count|guests allowed|(guests|people) in (the |your )?party)\b|`+
 			`\b(how many|no|num|number|total|max) ?(of|in)? ?(\w+ )?`+countedWords+`\b|^(people|persons|ppl|size|count|seat|cards)$`),
 		newHeaderRule(fieldParty, `^(party|household|total)$`),
-		newHeaderRule(FieldTitle, `^(`+guestWords+` |name )?(title|salutation|honorific|prefix)$`),
+		newHeaderRule(FieldTitle, `^(`+guestWords+` |name )?(title|ttl|salutation|honorific|prefix)$`),
 		newHeaderRule(FieldName, `\bfirst\b.*\b(last|sur) ?name|\b(sur|last )name\b.*\b(first|other)\b|^names? (and )?surname`),
 		newHeaderRule(FieldFirstName, `\b(first|given|fore|christian|1st|f) ?names?\b|^(name )?first$`),
 		newHeaderRule(FieldMiddleName, `\b(middle|other|additional|m) ?names?\b|^(name )?middle$`),
@@ -67,7 +73,7 @@ var (
 		newHeaderRule(FieldName, exactNamePattern.String()+`|\bnames?\b|^who (is|are|will)\b`),
 		newHeaderRule(fieldUnknown, `^no (phone|e ?mail|contact|whats ?app)`),
 		newHeaderRule(FieldEmail, `\b(e ?mail|gmail|eml\b)|^mail( id| address)?$`),
-		newHeaderRule(FieldIgnored, `\baddress\b`),
+		newHeaderRule(FieldIgnored, `\baddress\b|^age$`),
 		newHeaderRule(FieldPhone, `phone|\b(mobile|whats ?app|gsm)|\b(tel|cell|mob|ph|phn|wa)(no)?\b|\bcontacts?( ?(nos?|num|numbers?|info|details))?( \d)?$|`+
 			`\byour number\b|\bnumber.*\b(reach|call|text)\b|^line$|^(home|work|office) (no|number)$`),
 		{FieldNote, noteHeaderPattern},

@@ -24,6 +24,7 @@ var (
 	impersonalPattern = regexp.MustCompile(`^((` + collectiveWords + `|` + qualifierWords + `)( |$))+$`)
 	titlePattern      = regexp.MustCompile(`(?i)\b(guests?|invitation|invitees?|wedding|iv|the|my|our) list\b|^list of\b|\bseating (plan|chart|arrangement)|` +
 		`^\W*(wedding |invited )?(guests|invitees|names?)\W*$|^\W*names?\W+(and\W+)?(phone|number|contact)`)
+	unseatedPattern = regexp.MustCompile(`(?i)^\W*` + unseatedWords + `\W*$`)
 	// totalPattern matches a row that has only the word "Total" and sums.
 	totalPattern = regexp.MustCompile(`(?i)^\W*(grand |sub-? ?)?totals?( guests)?[\d\W]*` + partyUnits + `?\W*$`)
 )
@@ -39,13 +40,10 @@ type section struct {
 // isHeading reports whether line, which stands without a contact or a count, names a section.
 // "Bride’s family" always does. "The Obi Family" is a guest unless its layout or case emphasizes it.
 func isHeading(line string, isEmphasized bool) bool {
-	if strings.HasSuffix(strings.TrimRight(line, "*_"), ":") {
+	if strings.HasSuffix(strings.TrimRight(line, "*_"), ":") || isTableReference(line) || unseatedPattern.MatchString(line) {
 		return true
 	}
-	remainder, tableLabel := cutTable(line)
-	if tableLabel != "" && !hasContent(remainder) {
-		return true
-	}
+	remainder, _ := cutTable(line)
 	words := normalizeHeader(remainder)
 	return collectivePattern.MatchString(words) && (isEmphasized || impersonalPattern.MatchString(words))
 }
@@ -54,9 +52,12 @@ func isHeading(line string, isEmphasized bool) bool {
 func (s section) withHeading(heading string) section {
 	parts := splitLine(heading)
 	switch {
-	case utf8.RuneCountInString(parts.Name) > maxGroupHeadingLength, titlePattern.MatchString(heading) && !sidePattern.MatchString(heading):
+	case utf8.RuneCountInString(parts.Name) > maxGroupHeadingLength, chatterPattern.MatchString(heading),
+		titlePattern.MatchString(heading) && !sidePattern.MatchString(heading):
 		return s
-	case parts.TableLabel != "":
+	case unseatedPattern.MatchString(heading):
+		return section{groupName: s.groupName}
+	case parts.TableLabel != "", isTableReference(heading):
 		return section{groupName: s.groupName, tableGroupName: parts.Name, tableLabel: parts.TableLabel}
 	default:
 		return section{groupName: parts.Name}

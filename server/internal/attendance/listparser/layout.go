@@ -10,6 +10,8 @@ var (
 	// partialCountPattern matches a header that counts only a part of the party.
 	partialCountPattern = regexp.MustCompile(`\b(adults?|definitely|maybe)\b`)
 	childCountPattern   = regexp.MustCompile(`\b(child(ren)?|kids?)\b`)
+	// followUpPattern matches a question that takes its subject from the previous one.
+	followUpPattern = regexp.MustCompile(`^if (yes|so) how many\b`)
 )
 
 // layout is the guessed meaning of a table's columns.
@@ -30,6 +32,9 @@ func detectLayout(sample []record) layout {
 	for index, cell := range result.header.cells {
 		header := normalizeHeader(cell)
 		result.columns[index] = column{header: header, field: classifyHeader(header)}
+		if index > 0 && result.columns[index-1].field == FieldCompanions && followUpPattern.MatchString(header) {
+			result.columns[index] = column{header: result.columns[index-1].header + " " + header, field: FieldCompanions}
+		}
 	}
 	for _, current := range sample[headerIndex+1:] {
 		for index, cell := range current.cells {
@@ -110,13 +115,18 @@ func (l layout) chooseNameColumns() {
 // keepListStarts ignores each of candidates that is neither primary nor its counterpart in an adjacent list.
 func (l layout) keepListStarts(candidates []int, primary int) {
 	l.ignoreColumns(slices.DeleteFunc(slices.Clone(candidates), func(index int) bool {
-		if index <= primary {
-			return index == primary
-		}
-		hasOwnPhone := l.columns[index+1].field == FieldPhone && l.columns[primary+1].field == FieldPhone
-		return l.columns[index].header == l.columns[primary].header || l.columns[index].isNamedAfterSide() || hasOwnPhone ||
-			l.findLastGap(primary, index) >= 0
+		return index == primary || index > primary && l.startsAdjacentList(index, primary)
 	}))
+}
+
+// startsAdjacentList reports whether the name column at index belongs to another list than the one at primary.
+func (l layout) startsAdjacentList(index, primary int) bool {
+	names, next := &l.columns[index], l.columns[index+1]
+	primaryNames, primaryNext := l.columns[primary], l.columns[primary+1]
+	repeatsHeader := names.header == primaryNames.header || next.header != "" && next.header == primaryNext.header
+	namesSide := names.isNamedAfterSide() || sidePattern.MatchString(names.header) && sidePattern.MatchString(primaryNames.header)
+	hasOwnPhone := next.field == FieldPhone && primaryNext.field == FieldPhone
+	return repeatsHeader || namesSide || hasOwnPhone || l.findLastGap(primary, index) >= 0
 }
 
 // findLastGap returns the last empty column between start and end, or -1.
@@ -150,10 +160,9 @@ func (l layout) choosePartySizeColumns(current list) {
 		l.ignoreColumns(slices.Delete(counts, totalPosition, totalPosition+1))
 		return
 	}
-	for _, index := range current.columnsByField[FieldCompanions] {
-		companions := &l.columns[index]
-		if len(counts) > 0 && childCountPattern.MatchString(companions.header) && companions.isMostly(partySizePattern.MatchString) {
-			companions.field = FieldPartySize
+	for _, index := range current.columnsByField[fieldChildren] {
+		if children := &l.columns[index]; len(counts) > 0 && children.isMostly(partySizePattern.MatchString) {
+			children.field = FieldPartySize
 		}
 	}
 }

@@ -6,8 +6,11 @@ import (
 	"strings"
 )
 
-// namePunctuation is what is left around a name once the other parts of its line are cut out.
-const namePunctuation = " ,;:|/-–—=*_~<>"
+const (
+	// namePunctuation is what is left around a name once the other parts of its line are cut out.
+	namePunctuation = " ,;:|/-–—=*_~<>"
+	numberWords     = `(?:one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|[a-z]+teen)`
+)
 
 var (
 	listMarkerPattern = regexp.MustCompile(`^(?:\d{1,5}(?:[.):,;]{1,2} ?| ?- ?| )|[-–•·] ?|\* ?)(\pL|["“*_~])|^\d{1,3}[.)] `)
@@ -22,9 +25,9 @@ var (
 		`\(?(?i:\b(?:tel|phone|mobile|whatsapp)[.:]? ?)?(` + scientificNotation + `|(?:\+|\bO)?\d(?:[ ().\p{Pd}]{0,2}\d){6,})\)?`)
 	partyInLinePattern = regexp.MustCompile(
 		`(?i)\(([1-9]\d?)\)|\(?\b(\d{1,3}) ?` + partyUnits + `\b\)?|\(?(?:\bx|×|\bparty of|\badmits?) ?(\d{1,3})\b\)?|(?:[,;|=]| [-–]) ?(\d{1,2})[ ,\p{Pd}]*$`)
-	plusOnesPattern    = regexp.MustCompile(`(?i)\(?(?:\+ ?|\bplus )(\d|one|guest|wife|husband|spouse)\b\)?`)
+	plusOnesPattern    = regexp.MustCompile(`(?i)\(?(?:\+ ?|\bplus )(\d|one|guest|wife|husband|spouse)\b(?: others?\b)?\)?|(?:&|\band|\bwith) (\d) others?\b`)
 	tableInLinePattern = regexp.MustCompile(`(?i)[(\[]?(?:\b(?:at|on) )?\b(?:(?:table|tbl)\.? ?(?:no\.?|number|[#:-])? ?(\d{1,3}[a-z]?)|` +
-		`table:? (n/a|tb[acd]|[a-z]\d{0,3})|((?:high|head|top|vip|main) table)|T(\d{1,3}))\b[)\]]?`)
+		`table:? (n/a|tb[acd]|[a-z]\d{0,3})|((?:high|head|top|vip|main) table|table ` + numberWords + `)|T(\d{1,3}))\b[)\]]?`)
 	// statusInLinePattern matches a remark that stands in place of a value.
 	statusInLinePattern = regexp.MustCompile(
 		`(?i)(?:[,;|(]| \p{Pd}) ?(?:n/a|tb[acd]|nil|no (?:phone|number|table)(?: yet)?|confirmed|paid|coming|yes)\)? ?(?:,|\p{Pd}|$)`)

@@ -13,8 +13,8 @@ var (
 	// chatPrefixPattern matches the time and the sender that WhatsApp puts before a copied or exported message.
 	chatPrefixPattern = regexp.MustCompile(`(?im)^\x{200E}?(\[[\d/.,\pZ]*\d:\d\d[\d/.,:apm\pZ]*\]|[\d/.]{6,10},? \d\d?:\d\d[\d:apm\pZ]* -) [^:\n]{1,60}: ?`)
 	// chatterPattern matches a line that addresses the reader.
-	chatterPattern = regexp.MustCompile(`(?i)\b(please|pls|kindly|thanks|thank you|good (morning|afternoon|evening|day)|hello|here (is|are)|` +
-		`(media|image|sticker) omitted|message was deleted)\b`)
+	chatterPattern = regexp.MustCompile(`(?i)\b(please|pls|kindly|thanks|thank you|good (morning|afternoon|evening|day)|hello|(here|this|these) (is|are)|` +
+		`(media|image|sticker) omitted|message was deleted)\b|^(ok|okay|alright|noted|done|yes)( (ma|sir))?\W*$`)
 	numberedLinePattern = regexp.MustCompile(`(?m)^\W*\d{1,3}[.)] ?\pL`)
 	boldLinePattern     = regexp.MustCompile(`^\*+[^*]+\*+$`)
 	// tableLinePattern matches "Table 4: Uncle Joe, Aunty Bisi".
@@ -79,6 +79,9 @@ func (r *lineReader) readLine(lineNumber int, line string) {
 		}
 	case !listMarkerPattern.MatchString(plainLine) && r.isRemark(plainLine):
 		r.file.Headings = append(r.file.Headings, strings.Trim(plainLine, namePunctuation))
+	case r.isNumbered && entry == Entry{Name: plainLine}:
+		entry.Warning = "This line isn’t numbered, so it may be a message. Untick it if it isn’t a guest."
+		r.addEntry(lineNumber, entry)
 	default:
 		r.addEntry(lineNumber, entry)
 	}

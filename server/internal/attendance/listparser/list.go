@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"regexp"
 	"slices"
-	"strconv"
 	"strings"
 
 	"github.com/google/uuid"
@@ -12,6 +11,9 @@ import (
 	"ariya/internal/attendance/guestnames"
 	"ariya/internal/platform/csvexport"
 )
+
+// fieldChildren is the key in list.columnsByField of the FieldCompanions columns that hold children.
+const fieldChildren Field = "children"
 
 // landlineHeaderPattern matches the phone columns that are least likely to receive an SMS.
 var landlineHeaderPattern = regexp.MustCompile(`\b(home|business|work|office|company|car|other|alt\w*)\b`)
@@ -58,6 +60,8 @@ func (l layout) newList(start, end int) list {
 		case current.field == FieldIgnored:
 		case current.field == FieldPhone && landlineHeaderPattern.MatchString(current.header):
 			landlines = append(landlines, index)
+		case current.field == FieldCompanions && childCountPattern.MatchString(current.header):
+			result.columnsByField[fieldChildren] = append(result.columnsByField[fieldChildren], index)
 		default:
 			result.columnsByField[current.field] = append(result.columnsByField[current.field], index)
 		}
@@ -115,27 +119,6 @@ func (l list) readName(current record) string {
 		return title + " " + name
 	}
 	return name
-}
-
-// readPartySize returns the sum of the party size cells, or else the guest plus the companions.
-// It returns a cell that is not a number unchanged, for the row's error.
-func (l list) readPartySize(current record) string {
-	counts, companions := l.readValues(current, FieldPartySize), l.readValues(current, FieldCompanions)
-	if len(counts)+len(companions) == 0 {
-		return ""
-	}
-	partySize := 0
-	for _, cell := range counts {
-		count, isValid := ParsePartySize(cell)
-		if !isValid {
-			return cell
-		}
-		partySize += count
-	}
-	if len(counts) == 0 {
-		partySize = 1 + countCompanions(companions)
-	}
-	return strconv.Itoa(partySize)
 }
 
 // readNote keeps the header with a value that means nothing alone: "Aso-ebi: Paid".
