@@ -6,7 +6,10 @@ import {payCheckout} from '../support/payments';
 import {createSprayEvent, paySpray} from '../support/sprays';
 import {captureScreen, captureStates, longName, longTitle} from './capture';
 
-const landscapePhoneSize = {width: 844, height: 390};
+const landscapePhoneSizes = [
+  {width: 568, height: 320},
+  {width: 844, height: 390},
+];
 const longMessage =
   'Ẹ kú oríire o! May your home be full of laughter, your pots never run dry, and your love outlast every aso-ebi that we bought for today.';
 
@@ -39,7 +42,7 @@ async function captureBoards(page, config, name) {
 async function captureBigScreens(page, config, name) {
   await pressButton(page, 'Big screen');
   await getText(page, 'Ariya').waitFor();
-  await captureScreen(page, name, [landscapePhoneSize]);
+  await captureScreen(page, name, landscapePhoneSizes);
   await pressButton(page, 'Close big screen');
 
   const projector = await page.context().newPage();

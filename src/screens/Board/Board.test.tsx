@@ -1,5 +1,6 @@
 import {focusManager} from '@tanstack/react-query';
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {
   buildBoard,
   buildGift,
@@ -168,6 +169,31 @@ describe.each(['Board', 'BigScreen'])('%s', name => {
 
     expect(screen.getByText('The board is for guests.')).toBeOnTheScreen();
     expect(screen.queryByText('Tola sprayed')).toBeNull();
+  });
+});
+
+describe('the big screen’s logo', () => {
+  const initialWindow = Dimensions.get('window');
+  afterEach(() => act(() => Dimensions.set({window: initialWindow})));
+
+  function openAtSize(width, height) {
+    Dimensions.set({window: {...initialWindow, width, height}});
+    return openScreen('BigScreen');
+  }
+
+  test('is hidden on a 16:9 phone until the close button disappears', async () => {
+    await openAtSize(568, 320);
+    expect(screen.getByText('Ariya')).not.toBeVisible();
+
+    await advanceTime(5000);
+
+    expect(screen.getByText('Ariya')).toBeVisible();
+  });
+
+  test('stays beside the close button on a wider phone', async () => {
+    await openAtSize(844, 390);
+
+    expect(screen.getByText('Ariya')).toBeVisible();
   });
 });
 

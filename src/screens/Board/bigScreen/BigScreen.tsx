@@ -10,7 +10,7 @@ import {IconButton} from '../../../components/buttons/IconButton';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {getVisibleData, QueryPlaceholder} from '../../../components/states/QueryState';
 import {Skeleton} from '../../../components/states/Skeleton';
-import {spacing} from '../../../constants/layout';
+import {minTouchSize, spacing} from '../../../constants/layout';
 import {createEventTheme, themeColors} from '../../../constants/themes';
 import {useDevice} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
@@ -29,6 +29,7 @@ export function BigScreen({route, navigation}: ScreenProps<'BigScreen'>) {
   const insets = useSafeAreaInsets();
   const scale = useCanvasScale();
   const {isVisible: isCloseVisible, show: showClose} = useTimedVisibility();
+  const isCloseOverLogo = useIsCloseOverLogo(scale);
   const {highlight, listener: arrivalListener} = useGiftHighlight();
   const {notes, addNotes, removeNote} = useFallingNotes();
   const listener = useMemo(
@@ -56,6 +57,7 @@ export function BigScreen({route, navigation}: ScreenProps<'BigScreen'>) {
           board={board}
           highlight={highlight}
           isConnected={!query.error}
+          isLogoHidden={isCloseVisible && isCloseOverLogo}
           scale={scale}>
           <FallingNotes notes={notes} onFinish={removeNote} />
         </BigScreenCanvas>
@@ -103,6 +105,14 @@ function useCanvasScale(): number {
   return Math.min(safeWidth / canvasLayout.width, height / canvasLayout.height);
 }
 
+/** A 16:9 screen has no room for the close button beside the canvas. */
+function useIsCloseOverLogo(scale: number): boolean {
+  const {width} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const widthBesideLogo = (width - canvasLayout.width * scale) / 2 + canvasLayout.margin * scale;
+  return widthBesideLogo < insets.right + spacing.xs + minTouchSize;
+}
+
 /** The hall sees this screen when the phone is mirrored, so its control shows only after a tap. */
 function useTimedVisibility() {
   const [isVisible, setIsVisible] = useState(true);
@@ -116,6 +126,6 @@ function useTimedVisibility() {
 const styles = StyleSheet.create({
   screen: {flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
   band: {position: 'absolute', top: 0, width: '100%'},
-  closeButton: {position: 'absolute', margin: spacing.xs},
+  closeButton: {position: 'absolute', marginRight: spacing.xs},
   transparent: {opacity: 0},
 });

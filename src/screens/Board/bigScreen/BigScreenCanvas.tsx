@@ -22,6 +22,7 @@ interface BigScreenCanvasProps {
   board: Board;
   highlight?: GiftHighlight;
   isConnected: boolean;
+  isLogoHidden: boolean;
   scale: number;
 }
 
@@ -30,6 +31,7 @@ export function BigScreenCanvas({
   board,
   highlight,
   isConnected,
+  isLogoHidden,
   scale,
   children,
 }: PropsWithChildren<BigScreenCanvasProps>) {
@@ -49,7 +51,9 @@ export function BigScreenCanvas({
         <CanvasText role="heading" isDisplay size={104} fitWidth={1500} style={styles.title}>
           {settings.title}
         </CanvasText>
-        <Wordmark size={64} color="textOnDark" />
+        <View style={isLogoHidden && styles.transparent}>
+          <Wordmark size={64} color="textOnDark" />
+        </View>
       </View>
       <View style={styles.columns}>
         {settings.isGiftingOpen ? (
@@ -102,6 +106,7 @@ const styles = StyleSheet.create({
   },
   header: {height: 152, flexDirection: 'row', alignItems: 'center', gap},
   title: {flex: 1},
+  transparent: {opacity: 0},
   columns: {flex: 1, flexDirection: 'row', gap},
   footer: {height: 56, flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: 16},
 });
