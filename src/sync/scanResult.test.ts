@@ -1,7 +1,7 @@
 import {buildScannerGuest} from '../../jest/checkInFixtures';
 import decisions from '../../server/testdata/scan-decisions.json';
 import {findCheckIn} from '../db/scan';
-import {decideScan} from './scanResult';
+import {decideScan, decideSearch} from './scanResult';
 
 const statusByKind = {
   admissible: 'checked_in',
@@ -15,9 +15,10 @@ const vectors = decisions.vectors.map(overrides => ({...decisions.defaults, ...o
 
 test.each(vectors)('$name is $expected, as on the server', vector => {
   const {guestStatus, partySize, admittedCount, enteringCount} = vector;
-  const guest = buildScannerGuest({status: guestStatus, partySize});
+  const guest = buildScannerGuest({status: vector.downloadedStatus ?? guestStatus, partySize});
+  const decideAdmission = vector.isSearch ? decideSearch : decideScan;
 
-  const decision = decideScan({
+  const decision = decideAdmission({
     guestId: vector.isMacValid ? guest.id : undefined,
     guest: vector.isOnDownloadedList ? guest : undefined,
     checkIn: findCheckIn(admittedCount > 0 ? [{admittedCount}] : [], partySize),

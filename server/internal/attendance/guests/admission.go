@@ -11,17 +11,17 @@ import (
 
 const (
 	// isAdmissibleSQL is Guest.IsAdmissible in SQL.
-	isAdmissibleSQL = "guests.rsvp IN ('invited', 'accepted') AND " + isListedSQL
+	isAdmissibleSQL = "guests.rsvp IN ('invited', 'accepted') AND NOT guests.needs_ticket AND " + isListedSQL
 	// PassSizeSQL is Guest.GetPassSize in SQL.
 	PassSizeSQL = "CASE WHEN guests.rsvp = 'invited' THEN guests.max_party_size ELSE guests.party_size END"
 )
 
-// ReplyHook runs in the transaction that wrote the reply of guestIDs, with their list locked.
+// ReplyHook runs in the transaction that wrote the reply or the ticket requirement of guestIDs, with their list locked.
 type ReplyHook func(tx *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UUID) error
 
 // IsAdmissible reports whether a gate admits the guest. A printed card or a search admits one who has not replied.
 func (g Guest) IsAdmissible() bool {
-	return (g.Rsvp == api.RsvpInvited || g.Rsvp == api.RsvpAccepted) && g.RemovedAt == nil
+	return (g.Rsvp == api.RsvpInvited || g.Rsvp == api.RsvpAccepted) && !g.NeedsTicket && g.RemovedAt == nil
 }
 
 // WasAdmissibleAfter reports whether a write later than timestamp found the guest admissible.

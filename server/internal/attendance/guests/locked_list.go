@@ -121,7 +121,9 @@ func (l LockedList) updateGuests(guestIDs []uuid.UUID, columns map[string]any, c
 		}
 		updatedCount += int(result.RowsAffected)
 	}
-	if _, hasReply := columns["rsvp"]; hasReply && l.replyHook != nil {
+	_, hasReply := columns["rsvp"]
+	_, hasTicketRequirement := columns["needs_ticket"]
+	if (hasReply || hasTicketRequirement) && l.replyHook != nil {
 		return updatedCount, l.replyHook(l.tx, l.eventID, guestIDs)
 	}
 	return updatedCount, nil

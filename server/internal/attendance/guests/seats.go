@@ -13,7 +13,7 @@ import (
 
 const (
 	// NeedsSeatSQL matches the guests who get a printed card and PassSizeSQL seats.
-	NeedsSeatSQL = isAdmissibleSQL + " AND NOT guests.needs_ticket"
+	NeedsSeatSQL = isAdmissibleSQL
 	// IsUnseatedSQL matches the guests who need a seat and have no table.
 	IsUnseatedSQL = "guests.table_label = '' AND " + NeedsSeatSQL
 )
@@ -30,7 +30,7 @@ type TableChange struct {
 
 // CountSeats returns the seats that the guest needs. One who has not replied may bring their largest party.
 func (g Guest) CountSeats() int {
-	if !g.IsAdmissible() || g.NeedsTicket {
+	if !g.IsAdmissible() {
 		return 0
 	}
 	return g.GetPassSize()

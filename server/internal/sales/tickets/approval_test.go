@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"ariya/dev/apiclient"
@@ -105,4 +106,39 @@ func TestScannerListMarksAnApprovedGuestWithoutATicket(t *testing.T) {
 	f.approveRequester()
 
 	assert.Equal(t, api.ScannerGuestStatusNeedsTicket, f.Host.GetScannerList(f.Event, 0).Guests[0].Status)
+}
+
+// admitBySearch uploads what a gate with an outdated list records for guest.
+func (f fixture) admitBySearch(guest api.Guest) api.ScanStatus {
+	return f.Host.UploadScans(f.Event, api.ScanUpload{ID: uuid.New(), GuestID: &guest.ID, ScannedAt: f.Clock.Now()})[0].Status
+}
+
+func TestAdmissionOfAGuestWithoutATicketIsRevoked(t *testing.T) {
+	t.Parallel()
+	f := startWithTier(t, nil)
+	_, guest := f.approveRequester()
+
+	assert.Equal(t, api.ScanStatusRevoked, f.admitBySearch(guest))
+}
+
+func TestGuestAdmittedWithoutATicketIsCheckedInOnceTheyPay(t *testing.T) {
+	t.Parallel()
+	f := startWithTier(t, nil)
+	requester, guest := f.approveRequester()
+	f.admitBySearch(guest)
+
+	f.PayCheckout(requester.OrderTickets(f.tier, nil))
+
+	assert.NotNil(t, f.Host.ReloadGuest(guest).CheckedInAt)
+}
+
+func TestGuestAdmittedWithoutATicketIsCheckedInOnceNoneIsRequired(t *testing.T) {
+	t.Parallel()
+	f := startWithTier(t, nil)
+	_, guest := f.approveRequester()
+	f.admitBySearch(guest)
+
+	f.updateEvent(apiclient.JSON{"requireTicket": false})
+
+	assert.NotNil(t, f.Host.ReloadGuest(guest).CheckedInAt)
 }
