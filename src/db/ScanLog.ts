@@ -4,12 +4,22 @@ import {mergeScans, scanSchema, type Scan} from './scan';
 import {buildRecordKey, deleteRecords, type RecordScope} from './checkInRecords';
 import {encodeRecord, readRecords, type RecordFormat} from './storedRecord';
 
-/** `isOwn` is false for a scan that a linked device made. */
-export type LoggedScan = Scan & {isOwn: boolean};
+export interface LoggedScan extends Scan {
+  /** False for a scan that a linked device made. */
+  isOwn: boolean;
+  /** Whether the server answered its upload with `invalid` or `revoked`. */
+  isRejected?: boolean;
+}
+
+type ScanIdentity = Pick<Scan, 'id' | 'guestId'>;
 
 export const loggedScanFormat: RecordFormat<LoggedScan> = {
   version: 1,
-  schema: v.object({...scanSchema.entries, isOwn: v.boolean()}),
+  schema: v.object({
+    ...scanSchema.entries,
+    isOwn: v.boolean(),
+    isRejected: v.optional(v.boolean()),
+  }),
 };
 
 /** The scans made on this device and on linked devices, one storage key each. */
@@ -26,7 +36,7 @@ export class ScanLog {
     return this.scansByGuestId.get(guestId) ?? [];
   }
 
-  findScan(scan: Scan): LoggedScan | undefined {
+  findScan(scan: ScanIdentity): LoggedScan | undefined {
     return this.listGuestScans(scan.guestId).find(({id}) => id === scan.id);
   }
 
@@ -59,6 +69,14 @@ export class ScanLog {
         scan.guestId,
         mergeScans([...this.listGuestScans(scan.guestId), scan]),
       );
+    }
+  }
+
+  async markRejected(uploads: ScanIdentity[]): Promise<void> {
+    const scans = uploads.flatMap(upload => this.findScan(upload) ?? []);
+    if (scans.length > 0) {
+      scans.forEach(scan => (scan.isRejected = true));
+      await this.storage.setMany(this.encodeScans(scans));
     }
   }
 

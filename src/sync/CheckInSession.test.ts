@@ -1,4 +1,9 @@
-import {buildScannerGuest, createCheckInDevice, getPassCode} from '../../jest/checkInFixtures';
+import {
+  buildScannerGuest,
+  createCheckInDevice,
+  getPassCode,
+  loadStore,
+} from '../../jest/checkInFixtures';
 import {createFakeCheckInServer} from '../../jest/fakeCheckInServer';
 import {getRequestBodies, mockServer} from '../../jest/mockServer';
 import {createApiClient} from '../api/client';
@@ -297,5 +302,48 @@ describe('after the checker is removed', () => {
     await advanceTime(100);
 
     expect(device.secureStorage.values.size).toBe(0);
+  });
+});
+
+test('a queue that the server refuses is kept, but not counted as waiting for a connection', async () => {
+  const {session, checkIns, scanPass} = await openScanner();
+  mockServer.onPost(syncPath).reply(404, {code: 'not_found', message: 'Not found.'});
+
+  await scanPass();
+
+  expect(checkIns.queue.countPasses()).toBe(1);
+  expect(session.countQueuedScans()).toBe(0);
+});
+
+describe.each(['invalid', 'revoked'])('a scan that the server answers as %s', status => {
+  async function uploadRejectedScan() {
+    const scanner = await openScanner();
+    mockServer
+      .onPost(syncPath)
+      .reply(({data}) => [200, {results: JSON.parse(data).scans.map(({id}) => ({id, status}))}]);
+    const {scan} = await scanner.scanPass();
+    return {...scanner, scan};
+  }
+
+  test('leaves the count, also after a restart', async () => {
+    const {checkIns, device} = await uploadRejectedScan();
+
+    expect(checkIns.store.getState().checkedInCount).toBe(0);
+    expect((await loadStore(device)).checkIns.store.getState().checkedInCount).toBe(0);
+  });
+
+  test('still makes the next scan a duplicate', async () => {
+    const {scanPass} = await uploadRejectedScan();
+
+    expect(await scanPass()).toMatchObject({kind: 'duplicate'});
+  });
+
+  test('counts once the list has it', async () => {
+    const {server, checkIns, scan} = await uploadRejectedScan();
+
+    server.putGuest({...guest, scans: [scan]});
+    await advanceTime(fallbackPollIntervalMs);
+
+    expect(checkIns.store.getState().checkedInCount).toBe(1);
   });
 });

@@ -49,9 +49,9 @@ export class CheckInSession {
     this.storesByEventId.forEach(({sync}) => sync.syncNow());
   }
 
-  /** Counts the scans of all events that the server has not acknowledged. */
+  /** Counts the scans of all events that wait for a connection. */
   countQueuedScans(): number {
-    const stores = [...this.storesByEventId.values()];
+    const stores = [...this.storesByEventId.values()].filter(({sync}) => !sync.isUploadRefused);
     return stores.reduce((count, {checkIns}) => count + checkIns.store.getState().queuedCount, 0);
   }
 

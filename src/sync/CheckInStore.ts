@@ -169,9 +169,17 @@ export class CheckInStore {
     });
   }
 
-  async acknowledgeUploads(uploads: ScanUpload[]): Promise<void> {
-    await this.queue.removeUploads(uploads);
-    this.publishState([]);
+  /** Dequeues `uploads`. `rejectedUploads` are those among them that the server does not count. */
+  async acknowledgeUploads(uploads: ScanUpload[], rejectedUploads: ScanUpload[]): Promise<void> {
+    if (rejectedUploads.length > 0) {
+      // A queue also drains before the scanner has opened and loaded the log.
+      await this.loadGuests();
+    }
+    await this.runExclusively(async () => {
+      await this.log.markRejected(rejectedUploads);
+      await this.queue.removeUploads(uploads);
+      this.publishState(rejectedUploads.map(upload => upload.guestId));
+    });
   }
 
   /** Deletes everything except the queue. */
@@ -214,7 +222,7 @@ export class CheckInStore {
     const isAdmissible = isPassAdmissible(status) && !this.list.cursor.restriction;
     // Only the server knows whether a revoked pass was still valid when it was scanned.
     const isCheckedIn = this.listActiveScans(guestId).some(
-      scan => isAdmissible || this.isOnServer(scan),
+      scan => this.isOnServer(scan) || (isAdmissible && !this.log.findScan(scan)?.isRejected),
     );
     const hasUnsignedScan = this.log
       .listGuestScans(guestId)

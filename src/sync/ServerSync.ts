@@ -78,6 +78,11 @@ export class ServerSync {
     this.syncNow();
   }
 
+  /** Whether the server refuses this user's uploads, so that no connection would drain the queue. */
+  get isUploadRefused(): boolean {
+    return isRefusal(this.store.getState().uploadError);
+  }
+
   private get isStarted(): boolean {
     return this.unsubscribeFromScans !== undefined;
   }
@@ -121,7 +126,7 @@ export class ServerSync {
 
   /** Ends the loop when the server refuses this user. Rethrows any other error, for a retry. */
   private async handleFailure(error: unknown): Promise<undefined> {
-    if (!(error instanceof ApiError) || (error.status !== 403 && error.status !== 404)) {
+    if (!isRefusal(error)) {
       throw error;
     }
     await this.revokeAccess();
@@ -131,4 +136,8 @@ export class ServerSync {
     this.store.setState({isAccessRevoked: true});
     await this.checkIns.deleteGuestData();
   }
+}
+
+function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 403 || error.status === 404);
 }

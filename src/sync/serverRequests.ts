@@ -42,11 +42,16 @@ export async function uploadBatch(
   const response = await api.sendRequest('post', '/checkins/sync', {
     body: {eventId: checkIns.scope.eventId, deviceId, scans, report},
   });
-  const acknowledgedIds = new Set(response.results.map(result => result.id));
-  const acknowledgedScans = scans.filter(scan => acknowledgedIds.has(scan.id));
-  await checkIns.acknowledgeUploads(acknowledgedScans);
+  const statusById = new Map(response.results.map(({id, status}) => [id, status]));
+  const acknowledgedScans = scans.filter(scan => statusById.has(scan.id));
+  const rejectedScans = scans.filter(scan => isRejection(statusById.get(scan.id)));
+  await checkIns.acknowledgeUploads(acknowledgedScans, rejectedScans);
   if (acknowledgedScans.length < scans.length) {
     throw new Error(`server acknowledged ${acknowledgedScans.length} of ${scans.length} scans`);
   }
   return response;
+}
+
+function isRejection(status: Schemas['ScanStatus'] | undefined): boolean {
+  return status === 'invalid' || status === 'revoked';
 }

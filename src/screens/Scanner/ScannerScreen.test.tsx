@@ -9,6 +9,7 @@ import {getRequestBodies, mockServer} from '../../../jest/mockServer';
 import {expectText, guest, openScanner, readCode, renderScanner} from '../../../jest/renderScanner';
 import {advanceTime, goOffline, pressButton} from '../../../jest/renderScreen';
 import {fallbackPollIntervalMs} from '../../api/topics';
+import {buildRecordKey} from '../../db/checkInRecords';
 import {repeatWindowMs} from './repeatFilter';
 import {admissionHoldMs} from './useScanning';
 
@@ -170,6 +171,17 @@ describe('corrections', () => {
     expect(screen.getByRole('button', {name: 'Undo'})).toBeOnTheScreen();
   });
 
+  test('a count lowered after the same pass was seen again says who is still to come', async () => {
+    await renderScanner();
+    await readCode();
+    await advanceTime(repeatWindowMs);
+    await readCode();
+
+    await pressButton('Decrease Entering now');
+
+    await expectText(/^1 still to come/);
+  });
+
   test('a double tap on "Admit the remaining" does not undo', async () => {
     await renderScanner({guests: [halfAdmittedGuest]});
     await readCode();
@@ -243,6 +255,16 @@ describe('offline', () => {
     await readCode();
 
     await expectText('Can’t sync yet. Keep scanning.');
+  });
+
+  test('the banner reports a scan that is damaged in storage', async () => {
+    const device = createFakeDevice();
+    const scope = {userId: 'user-1', eventId: 'event-1'};
+    await device.storage.setItem(buildRecordKey(scope, 'queue', 'scan-1'), '{"formatVers');
+
+    await renderScanner({device});
+
+    await expectText('1 saved check-in is damaged and can’t sync. Tell the host.');
   });
 
   test('the scanner opens after a restart', async () => {

@@ -116,7 +116,10 @@ export function useScanning(checkIns: CheckInStore, link: GateLink) {
         remainderAdmittedAtMs.current = Date.now();
       }),
     changeAdmittedCount: (admitted: AdmittedResult, count: number) =>
-      correctResult(async () => setResult(await processor.changeAdmittedCount(admitted, count))),
+      correctResult(async () => {
+        setResult(await processor.changeAdmittedCount(admitted, count));
+        setIsPassRepeated(false);
+      }),
     undoAdmission: ({scan}: AdmittedResult) => undoResult(() => processor.undoScan(scan)),
     undoCheckIn: (guestId: string) => undoResult(() => processor.undoCheckIn(guestId)),
   };
