@@ -4,7 +4,7 @@ import {linkPort} from '../src/sync/lan/GateLink';
 import {createLinkCode, createLinkSigner} from '../src/sync/lan/linkCode';
 import {createPassCode} from '../src/sync/passCode';
 import {createStaff} from './support/api';
-import {fillField, getText, openDashboard, presentCode, pressButton} from './support/app';
+import {fillField, getText, openDashboard, openTile, presentCode, pressButton} from './support/app';
 import {addGuest, listGuests, reloadGuest} from './support/guests';
 import {dropNextResponse} from './support/network';
 import {createPhone} from './support/phones';
@@ -126,6 +126,27 @@ test('an unreplied party admitted at an offline gate counts once, through a link
   await pressButton(offlinePage, 'Undo');
 
   await expect.poll(getReport).toMatchObject({checkedInCount: 0, confirmedCount: 1});
+});
+
+test('a checked-in party that the host removes leaves both gates’ counts', async ({page}) => {
+  const {host, event, checker, guest} = await createGateEvent();
+  const gates = [await createPhone(page), await createPhone(page)];
+  await openScanner(gates[0], checker, event);
+  await openScanner(gates[1], await createStaff(host, event, 'checker', 'Ngọzị Eze'), event);
+  await dropNextResponse(gates[0], 'POST', /\/checkins\/sync$/);
+  await presentCode(gates[0], guest.passCode);
+  await expect(getText(gates[1], '1 of 1 checked in')).toBeVisible();
+
+  await openTile(page, host, event, 'Guests');
+  await pressButton(page, new RegExp(guest.name));
+  await pressButton(page, 'Remove guest');
+  await expect(getText(page, /^This guest is already checked in/)).toBeVisible();
+  await pressButton(page, 'Remove');
+
+  for (const gate of gates) {
+    await expect(getText(gate, '0 of 0 checked in')).toBeVisible();
+  }
+  await presentCodeUntil(gates[1], guest.passCode, 'Removed from the guest list');
 });
 
 test('the scanner and its queue survive a restart without a route to the server', async ({

@@ -45,6 +45,10 @@ export function useFirstRequest(id: string) {
   });
 }
 
+export function useCheckedInGuestIds(id: string) {
+  return useApiQuery('/events/{id}/guests/ids', {path: {id}, query: {filter: 'checked_in'}});
+}
+
 export function useListGuestIds(id: string) {
   return useApiMutation((api, query: GuestCriteria) =>
     api.sendRequest('get', '/events/{id}/guests/ids', {path: {id}, query}),

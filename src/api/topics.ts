@@ -36,6 +36,7 @@ const topicsByQuery = {
   '/events/{id}/guest-groups': ['guests'],
   '/events/{id}/guests': ['event', 'guests'],
   '/events/{id}/guests/counts': ['event', 'guests'],
+  '/events/{id}/guests/ids': ['event', 'guests'],
   '/events/{id}/invitation-progress': ['guests'],
   '/events/{id}/owed-refunds': ['wallet'],
   '/events/{id}/registry': ['event', 'registry', 'gifts', 'spray'],

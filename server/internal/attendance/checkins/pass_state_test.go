@@ -1,7 +1,6 @@
 package checkins_test
 
 import (
-	"net/http"
 	"testing"
 	"time"
 
@@ -79,14 +78,14 @@ func TestScanMadeBeforeThePartyShrankCountsEveryone(t *testing.T) {
 	assert.Equal(t, 3, f.reloadGuest().AdmittedCount)
 }
 
-func TestCheckedInGuestCannotBeRemoved(t *testing.T) {
+func TestRemovingACheckedInGuestRevokesTheirPass(t *testing.T) {
 	t.Parallel()
 	f := startGate(t)
-	f.uploadScans(f.buildScan(0))
+	f.uploadScans(f.buildPartialScan(0, 1))
 
-	appError := f.Host.Delete(apiclient.BuildGuestPath(f.guest)).RequireError(http.StatusConflict)
+	f.Host.Delete(apiclient.BuildGuestPath(f.guest)).RequireSuccess()
 
-	assert.Equal(t, "already_checked_in", appError.Code)
+	assert.Equal(t, api.ScanStatusRevoked, f.uploadScans(f.scanNow())[0].Status)
 }
 
 func TestPassOfAGuestWhoHasNotRepliedAdmitsTheWholeInvitation(t *testing.T) {

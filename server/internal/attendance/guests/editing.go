@@ -49,10 +49,9 @@ func (s *Service) AssignTable(ctx context.Context, eventID uuid.UUID, guestIDs [
 
 // RemoveGuests revokes the links and passes of guestIDs, and returns the number removed.
 // The holder of a valid ticket stays, because only a refund takes away a pass that was paid for.
-// So does a guest who is checked in, because everyone admitted is counted.
 func (s *Service) RemoveGuests(ctx context.Context, eventID uuid.UUID, guestIDs []uuid.UUID) (int, error) {
 	return writeList(ctx, s, eventID, func(list LockedList) (int, error) {
-		return list.updateGuests(guestIDs, map[string]any{"removed_at": list.now}, isListedSQL, isNotCheckedInSQL, "ticket_id IS NULL OR is_refunded")
+		return list.updateGuests(guestIDs, map[string]any{"removed_at": list.now}, isListedSQL, "ticket_id IS NULL OR is_refunded")
 	})
 }
 
@@ -64,9 +63,6 @@ func (s *Service) RemoveGuest(ctx context.Context, eventID, guestID uuid.UUID) e
 	}
 	if guest.HasValidTicket() {
 		return apperror.Conflict("ticket_holder", "This guest has a ticket. Refund it in Tickets first.")
-	}
-	if guest.CheckedInAt != nil {
-		return apperror.Conflict("already_checked_in", "This guest is checked in. Find them in the scanner and undo the check-in first.")
 	}
 	_, err = s.RemoveGuests(ctx, eventID, []uuid.UUID{guestID})
 	return err

@@ -10,6 +10,7 @@ const eventPath = `/events/${event.id}`;
 const guestsPath = `${eventPath}/guests`;
 const guestPath = `${guestsPath}/guest-1`;
 const request = buildGuest({name: 'Hauwa Yakubu', rsvp: 'pending_request'});
+const checkIn = {checkedInAt: '2027-02-13T14:18:00Z', admittedCount: 2, maxPartySize: 4};
 
 async function renderGuests(guests = [buildGuest()], params = {}) {
   const filterGuests = filter => guests.filter(({rsvp}) => filter === 'all' || rsvp === filter);
@@ -56,6 +57,8 @@ describe('the list', () => {
     [{rsvp: 'accepted', tableLabel: 'High table'}, 'Party of 1 · High table'],
     [{rsvp: 'declined', isRefunded: true}, 'Refunded'],
     [{needsTicket: true}, 'Hasn’t got a ticket yet'],
+    [checkIn, '2 of 4 in'],
+    [{...checkIn, rsvp: 'accepted', partySize: 3}, '2 of 3 in'],
   ])('describes a guest with %j', async (overrides, expectedText) => {
     await renderGuests([buildGuest(overrides)]);
 
@@ -288,6 +291,15 @@ describe('one guest', () => {
     await waitFor(() => expect(mockServer.history.delete).toHaveLength(1));
   });
 
+  test('removal says that the guest is already checked in', async () => {
+    await renderGuests([buildGuest(checkIn)]);
+
+    await pressButton(/Chiamaka Nwosu/);
+    await pressButton('Remove guest');
+
+    expect(await screen.findByText(/^This guest is already checked in/)).toBeOnTheScreen();
+  });
+
   test('a ticket holder has no reply or removal', async () => {
     await renderGuests([buildGuest({rsvp: 'accepted', ticketId: 'ticket-1'})]);
 
@@ -328,6 +340,16 @@ describe('a selection', () => {
     fireEvent.press(screen.getByLabelText('Remove'));
 
     await expectRequests('post', `${guestsPath}/remove`, [{guestIds}]);
+  });
+
+  test('says before its removal how many are already checked in', async () => {
+    await renderGuests();
+    mockServer.onGet(`${guestsPath}/ids`).reply(200, {guestIds: ['guest-1', 'guest-2']});
+
+    await startSelection();
+    await pressButton('Remove');
+
+    expect(await screen.findByText(/1 guest is already checked in/)).toBeOnTheScreen();
   });
 
   test('disables its actions while it is empty', async () => {

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useRemoveGuest, useRemoveGuests} from '../../../api/guests';
+import {useCheckedInGuestIds, useRemoveGuest, useRemoveGuests} from '../../../api/guests';
 import type {Schemas} from '../../../api/types';
 import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
 import {showSuccessToast} from '../../../components/overlays/Toast';
@@ -16,7 +16,9 @@ export function RemoveGuestDialog({guest, onClose}: RemoveGuestDialogProps) {
   return (
     <ConfirmDialog
       title={t('guests.remove.guestTitle', {name: guest.name})}
-      message={t('guests.remove.guestMessage')}
+      message={t(
+        guest.checkedInAt ? 'guests.remove.checkedInGuestMessage' : 'guests.remove.guestMessage',
+      )}
       confirmLabel={t('common.remove')}
       isDestructive
       sendWrite={removeGuest.mutateAsync}
@@ -40,6 +42,10 @@ export function RemoveSelectionDialog({
 }: RemoveSelectionDialogProps) {
   const {t} = useTranslation();
   const removeGuests = useRemoveGuests(eventId);
+  const checkedInIds = new Set(useCheckedInGuestIds(eventId).data?.guestIds);
+  const checkedInCount = guestIds.filter(guestId => checkedInIds.has(guestId)).length;
+  const checkInWarning =
+    checkedInCount > 0 ? `${t('guests.remove.checkedIn', toPluralValues(checkedInCount))}\n\n` : '';
 
   async function removeSelection() {
     const {changedCount} = await removeGuests.mutateAsync({guestIds});
@@ -49,7 +55,7 @@ export function RemoveSelectionDialog({
   return (
     <ConfirmDialog
       title={t('guests.remove.title', toPluralValues(guestIds.length))}
-      message={t('guests.remove.message')}
+      message={checkInWarning + t('guests.remove.message')}
       confirmLabel={t('common.remove')}
       isDestructive
       sendWrite={removeSelection}
