@@ -68,9 +68,11 @@ END
 $$;
 -- +goose StatementEnd
 
--- The rest is still owed. Its debit was reversed, so it is debited and sent again once its wallet covers it.
+-- The rest is still owed. Its debit was reversed, so it awaits funds, which blocks payouts.
+-- Once its wallet covers it, its failure_reason returns it to failed, and only a person sends it.
 UPDATE refunds
-SET status = 'awaiting_funds', reference = gen_random_uuid(), is_external = false, provider_id = 0, failure_reason = '', attempt_count = 1
+SET status = 'awaiting_funds', reference = gen_random_uuid(), is_external = false, provider_id = 0, attempt_count = 1,
+    failure_reason = 'It failed before the upgrade. Before sending it, ask whether the host has repaid it by hand'
 WHERE status = 'failed';
 
 -- +goose Down

@@ -2,6 +2,14 @@
 ALTER TABLE events
     ADD COLUMN is_wallet_frozen boolean NOT NULL DEFAULT false,
     ADD COLUMN is_taken_down boolean NOT NULL DEFAULT false;
+-- Only a take-down empties search_text, which otherwise contains the title.
+UPDATE events SET is_taken_down = true, is_wallet_frozen = true WHERE title = 'Removed event' AND search_text = '';
+-- It also unlinked the cover, which is therefore among the host's images that no other event shows.
+DELETE FROM images
+WHERE owner_id IN (SELECT host_id FROM events WHERE is_taken_down)
+  AND NOT EXISTS (SELECT FROM events WHERE cover_image_id = images.id AND NOT is_taken_down)
+  AND NOT EXISTS (SELECT FROM registry_items JOIN events ON events.id = event_id WHERE image_id = images.id AND NOT is_taken_down);
+
 -- The event whose content the message quotes.
 ALTER TABLE messages ADD COLUMN event_id uuid;
 

@@ -34,6 +34,14 @@ func (s *Server) InjectFault(route string, faults ...Fault) {
 	s.faults[route] = append(s.faults[route], faults...)
 }
 
+// DelayResponse runs action between building the next response of route and sending it, so that response is stale.
+func (s *Server) DelayResponse(route string, action func()) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.requireRoute(route)
+	s.responseDelays.Store(route, action)
+}
+
 // CountRequests returns the number of authenticated requests to route.
 func (s *Server) CountRequests(route string) int {
 	s.mutex.Lock()

@@ -33,6 +33,8 @@ type Server struct {
 	lifetime context.Context
 	cancel   context.CancelFunc
 	lastID   atomic.Int64
+	// responseDelays maps a route to the action of DelayResponse.
+	responseDelays sync.Map
 
 	// mutex guards every field below. It is never held while a webhook is delivered.
 	mutex         sync.Mutex
@@ -95,7 +97,11 @@ func (s *Server) registerAPIRoute(pattern string, handle func(request *http.Requ
 		}
 		fault := s.takeFault(pattern)
 		if fault == FaultNone {
-			writeResponse(writer, runHandler(request))
+			result := runHandler(request)
+			if action, isSet := s.responseDelays.LoadAndDelete(pattern); isSet {
+				action.(func())()
+			}
+			writeResponse(writer, result)
 			return
 		}
 		if fault == FaultLostResponse || fault == FaultTimeout {

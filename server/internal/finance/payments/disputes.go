@@ -3,6 +3,7 @@ package payments
 import (
 	"cmp"
 	"context"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -36,7 +37,9 @@ type dispute struct {
 	Status     disputeStatus
 	// DeadlineAt is when Paystack accepts the dispute unless the operator has answered it.
 	DeadlineAt *time.Time
-	CheckCount int
+	// ReadSequence is higher for a request to Paystack that started later.
+	ReadSequence int64
+	CheckCount   int
 	// CheckDueAt is when the sweep next asks Paystack. It is nil once the dispute has ended.
 	CheckDueAt *time.Time
 	CreatedAt  time.Time
@@ -76,25 +79,31 @@ func (s *Service) CheckDueDisputes(ctx context.Context) error {
 	})
 }
 
+// syncDispute adopts the state that Paystack reports, unless a request that started later has been answered first.
 func (s *Service) syncDispute(ctx context.Context, payment Payment, providerID int64) error {
+	var readSequence int64
+	if err := s.DB.WithContext(ctx).Raw("SELECT nextval('dispute_read_sequence')").Scan(&readSequence).Error; err != nil {
+		return fmt.Errorf("number the read of dispute %d: %w", providerID, err)
+	}
 	report, err := s.Paystack.GetDispute(ctx, providerID)
 	if err != nil {
 		return apperror.ProviderFailed("The dispute could not be read.", err)
 	}
 	replaceState := clause.OnConflict{
 		Columns:   []clause.Column{{Name: "payment_id"}, {Name: "provider_id"}},
-		DoUpdates: clause.AssignmentColumns([]string{"provider_status", "amount_kobo", "status", "deadline_at", "check_due_at"}),
+		DoUpdates: clause.AssignmentColumns([]string{"provider_status", "amount_kobo", "status", "deadline_at", "check_due_at", "read_sequence"}),
+		Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr("disputes.read_sequence < excluded.read_sequence")}},
 	}
 	return s.changeClaims(ctx, payment, func(tx *gorm.DB) error {
-		return tx.Clauses(replaceState).Create(s.newDispute(payment, report)).Error
+		return tx.Clauses(replaceState).Create(s.newDispute(payment, report, readSequence)).Error
 	})
 }
 
-func (s *Service) newDispute(payment Payment, report paystack.Dispute) *dispute {
+func (s *Service) newDispute(payment Payment, report paystack.Dispute, readSequence int64) *dispute {
 	now := s.Clock.Now()
 	reported := &dispute{
 		ID: uuid.New(), PaymentID: payment.ID, ProviderID: int64(report.ID), ProviderStatus: report.Status,
-		AmountKobo: cmp.Or(int64(report.AmountKobo), payment.AmountKobo), DeadlineAt: report.DueAt, CreatedAt: now,
+		AmountKobo: cmp.Or(int64(report.AmountKobo), payment.AmountKobo), DeadlineAt: report.DueAt, ReadSequence: readSequence, CreatedAt: now,
 	}
 	switch {
 	case report.IsOpen():

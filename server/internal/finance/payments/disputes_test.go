@@ -163,3 +163,16 @@ func TestRefundReplacedByALostDisputeIsOwedAgainWhenThatIsWon(t *testing.T) {
 
 	fixture.assertOnlyRefund(api.RefundStatusAwaitingFunds)
 }
+
+func TestStaleResponseDoesNotEndAReopenedDispute(t *testing.T) {
+	t.Parallel()
+	fixture := startFixture(t)
+	checkout := fixture.payDisputedSpray()
+	fixture.Paystack.DelayResponse(fakepaystack.RouteGetDispute, func() {
+		assert.NoError(t, fixture.Paystack.OpenDispute(checkout.CheckoutURL))
+	})
+
+	require.NoError(t, fixture.Paystack.ResolveDispute(checkout.CheckoutURL, 0))
+
+	assert.Zero(t, fixture.getTotals().BalanceKobo())
+}

@@ -145,6 +145,33 @@ func TestRefundAtPaystackPaysAFailedRefund(t *testing.T) {
 	assert.Equal(t, ticketNetKobo, fixture.getTotals().RefundedKobo)
 }
 
+func TestStaleReportOfAFailedAttemptCreatesNoSecondRefund(t *testing.T) {
+	t.Parallel()
+	fixture := startRefundFixture(t)
+	require.NoError(t, fixture.Paystack.StartRefund(fixture.checkout.CheckoutURL, ticketKobo))
+	fixture.Paystack.DelayResponse(fakepaystack.RouteListRefunds, func() {
+		assert.NoError(t, fixture.Paystack.FinishRefunds(fixture.checkout.CheckoutURL, "failed"))
+		assert.NoError(t, fixture.Paystack.StartRefund(fixture.checkout.CheckoutURL, ticketKobo))
+	})
+
+	fixture.runDueSweeps()
+
+	require.Len(t, fixture.Paystack.ListRefunds(fixture.checkout.CheckoutURL), 2)
+	fixture.assertOnlyRefund(api.RefundStatusProcessing)
+}
+
+func TestRefundThatFailedInFormat1IsDebitedButNotSentOnceFunded(t *testing.T) {
+	t.Parallel()
+	fixture := startUnfundedRefund(t)
+	require.NoError(t, fixture.DB.Exec("UPDATE refunds SET failure_reason = 'failed before the upgrade'").Error)
+	fixture.PaySpray(apiclient.JSON{"amountKobo": 2 * ticketKobo})
+
+	fixture.runDueSweeps()
+
+	fixture.assertOnlyRefund(api.RefundStatusFailed)
+	assert.Equal(t, ticketNetKobo, fixture.getTotals().RefundedKobo)
+}
+
 func TestLostDisputeReplacesAFailedRefund(t *testing.T) {
 	t.Parallel()
 	fixture := startFailedRefund(t)
@@ -183,4 +210,16 @@ func TestRefundIsSentOncePaystacksBalanceCoversIt(t *testing.T) {
 
 	fixture.waitForRefundStatus(fixture.checkout, api.RefundStatusProcessing)
 	assert.Len(t, fixture.Paystack.ListRefunds(fixture.checkout.CheckoutURL), 1)
+}
+
+func TestRequestedRefundIsNotSentWhileADisputeIsOpen(t *testing.T) {
+	t.Parallel()
+	fixture := startFailedRefund(t)
+	require.NoError(t, fixture.Paystack.OpenDispute(fixture.checkout.CheckoutURL))
+	require.NoError(t, fixture.DB.Exec(
+		"UPDATE refunds SET status = 'requested', reference = gen_random_uuid(), provider_id = 0, due_at = ?", fixture.Clock.Now()).Error)
+
+	fixture.runDueSweeps()
+
+	assert.Equal(t, 1, fixture.Paystack.CountRequests(fakepaystack.RouteCreateRefund))
 }

@@ -17,11 +17,16 @@ const format1MigrationCount = 13
 
 // format1RowsSQL has one payment of 1000 kobo for each history, whose name is its reference.
 const format1RowsSQL = `
-	ALTER TABLE payments DROP CONSTRAINT payments_event_id_fkey;
-	ALTER TABLE refunds DROP CONSTRAINT refunds_event_id_fkey;
+	ALTER TABLE events DROP CONSTRAINT events_host_id_fkey;
+
+	INSERT INTO events (id, host_id, title, type, start_at, end_at, venue, search_text, description, invitation_message, schedule,
+	                    cover_pattern, theme_color, visibility, require_approval, require_ticket, status, secret, created_at)
+	SELECT gen_random_uuid(), gen_random_uuid(), 'Removed event', 'wedding', now(), now() + interval '1 hour', '', search_text, description, '', '[]',
+	       '', '', 'private', false, false, 'cancelled', sha256(''), now()
+	FROM (VALUES ('', ''), ('removed event', 'named by its host')) AS event (search_text, description);
 
 	INSERT INTO payments (id, event_id, kind, amount_kobo, status, provider_ref, created_at)
-	SELECT gen_random_uuid(), gen_random_uuid(), 'ticket', 1000, 'succeeded', name, now()
+	SELECT gen_random_uuid(), (SELECT id FROM events LIMIT 1), 'ticket', 1000, 'succeeded', name, now()
 	FROM unnest(ARRAY['failed', 'repeated', 'partly repeated', 'failed twice', 'partly lost', 'won', 'reversed']) AS name;
 
 	UPDATE payments SET status = 'pending', mismatch = 'Paystack reports status "reversed", amount 1000' WHERE provider_ref = 'reversed';
@@ -41,7 +46,7 @@ const format1RowsSQL = `
 	FROM payments JOIN (VALUES ('partly lost', 1000, 'won'), ('partly lost', 900, 'lost'), ('won', 1000, 'won'))
 		AS dispute (provider_ref, amount_kobo, status) USING (provider_ref)`
 
-// migrateFormat1Rows applies the migration of refunds and disputes to format1RowsSQL, in a schema that is rolled back.
+// migrateFormat1Rows applies the later migrations to format1RowsSQL, in a schema that is rolled back.
 func migrateFormat1Rows(t *testing.T) *gorm.DB {
 	tx := testserver.Start(t).DB.Begin()
 	t.Cleanup(func() { tx.Rollback() })
@@ -63,7 +68,9 @@ func migrateFormat1Rows(t *testing.T) *gorm.DB {
 		applyMigration(name)
 	}
 	executeScript(format1RowsSQL)
-	applyMigration("00021_refunds_and_disputes.sql")
+	for _, name := range names[format1MigrationCount:] {
+		applyMigration(name)
+	}
 	return tx
 }
 
@@ -81,6 +88,14 @@ func TestMigrationOfFormat1(t *testing.T) {
 				"failed, 500, awaiting_funds", "partly repeated, 300, awaiting_funds",
 				"failed twice, 500, awaiting_funds", "partly lost, 100, awaiting_funds",
 			},
+		},
+		"a failed refund keeps a reason, which stops it from being sent automatically": {
+			"SELECT DISTINCT (failure_reason <> '')::text FROM refunds WHERE status = 'awaiting_funds'",
+			[]string{"true"},
+		},
+		"an event that was taken down has a frozen wallet, unlike one that its host named so": {
+			"SELECT concat_ws(', ', description, is_taken_down::text, is_wallet_frozen::text) FROM events",
+			[]string{", true, true", "named by its host, false, false"},
 		},
 		"a dispute has one row, which is due for a check": {
 			"SELECT concat_ws(', ', provider_ref, disputes.amount_kobo, disputes.status) FROM disputes JOIN payments ON payments.id = payment_id " +

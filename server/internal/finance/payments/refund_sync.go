@@ -123,6 +123,10 @@ func (s *Service) applyRefundReport(tx *gorm.DB, payment Payment, report paystac
 	if err != nil {
 		return err
 	}
+	// A slow response can still show an attempt as pending after it has failed and been repeated.
+	if slices.ContainsFunc(refunds, func(refund Refund) bool { return slices.Contains(refund.ReplacedProviderIDs, int64(report.ID)) }) {
+		return nil
+	}
 	if refund, isFound := findReportedRefund(refunds, report); isFound {
 		if report.Status == paystack.RefundFailed {
 			return s.failRefund(tx, payment, refund, "Paystack could not return the money")

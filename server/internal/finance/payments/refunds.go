@@ -41,7 +41,10 @@ type Refund struct {
 	IsExternal bool
 	// ProviderID is zero until Paystack has reported it.
 	ProviderID int64
-	// FailureReason is set on a failed refund, and on a requested one that Paystack's balance does not cover.
+	// ReplacedProviderIDs are the ProviderIDs of the earlier attempts.
+	ReplacedProviderIDs []int64 `gorm:"serializer:json"`
+	// FailureReason is set on a failed refund, on a requested one that Paystack's balance does not cover,
+	// and on one that awaits funds because it failed in format 1, which reversed its debit.
 	FailureReason string
 	AttemptCount  int
 	// DueAt is when the sweep next sends the refund or asks for its status.
@@ -56,6 +59,9 @@ func (r Refund) isUnsent() bool {
 
 // startNewAttempt detaches the refund from its earlier attempt, which AttemptCount still counts.
 func (r *Refund) startNewAttempt() {
+	if r.ProviderID != 0 {
+		r.ReplacedProviderIDs = append(r.ReplacedProviderIDs, r.ProviderID)
+	}
 	r.Reference, r.IsExternal, r.ProviderID, r.FailureReason, r.AttemptCount = uuid.New(), false, 0, "", 1
 }
 
@@ -141,6 +147,7 @@ func (s *Service) PayUnfundedRefund(tx *gorm.DB, eventID, refundID uuid.UUID) (R
 	if refund.Status != api.RefundStatusAwaitingFunds {
 		return Refund{}, apperror.Conflict("refund_not_awaiting_funds", "This refund isn’t waiting for funds any more.")
 	}
+	refund.FailureReason = ""
 	err = s.debitRefund(tx, &refund)
 	return refund, err
 }
@@ -218,7 +225,19 @@ func (s *Service) fundRefund(tx *gorm.DB, refund *Refund) error {
 	if debitKobo > max(totals.BalanceKobo(), 0) {
 		return nil
 	}
+	if refund.FailureReason != "" {
+		return s.debitFailedRefund(tx, refund)
+	}
 	return s.debitRefund(tx, refund)
+}
+
+// debitFailedRefund leaves the sending to a person, because the host may have repaid the payer by hand since the failure.
+func (s *Service) debitFailedRefund(tx *gorm.DB, refund *Refund) error {
+	refund.Status = api.RefundStatusFailed
+	if err := tx.Save(refund).Error; err != nil {
+		return err
+	}
+	return s.bookClaims(tx, refund.EventID, refund.PaymentID)
 }
 
 func (s *Service) debitRefund(tx *gorm.DB, refund *Refund) error {
