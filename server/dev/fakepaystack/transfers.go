@@ -11,7 +11,10 @@ import (
 	"time"
 )
 
-const maxTransferKobo = 10_000_000_00
+const (
+	minTransferKobo = 100_00
+	maxTransferKobo = 10_000_000_00
+)
 
 // transferDuration is long enough to see a payout in progress in the app.
 const transferDuration = 3 * time.Second
@@ -102,6 +105,8 @@ func (s *Server) createTransfer(request *http.Request) response {
 		return buildError(http.StatusBadRequest, "invalid_transfer_recipient", "Recipient specified is invalid")
 	case s.findTransfer(input.Reference) != nil:
 		return buildError(http.StatusBadRequest, "duplicate_transfer_reference", "Please provide a unique reference")
+	case input.Amount < minTransferKobo:
+		return buildError(http.StatusBadRequest, "invalid_amount", "Amount is below the minimum for a single transfer")
 	case input.Amount > maxTransferKobo:
 		return buildError(http.StatusBadRequest, "invalid_amount", "Amount is above the maximum for a single transfer")
 	case input.Amount > s.computeRemainingBalance():

@@ -53,6 +53,9 @@ func CheckClosable(db *gorm.DB, event events.Event, totals wallet.Totals) error 
 	if err := checkNothingOwed(db, event); err != nil {
 		return err
 	}
+	if totals.AvailableKobo > MaxAmountKobo {
+		return apperror.Conflict("balance_too_large", "You can close this wallet once it holds "+money.FormatNaira(MaxAmountKobo)+" or less. Withdraw first.")
+	}
 	if totals.AvailableKobo <= 0 {
 		return apperror.Conflict("wallet_empty", "This wallet has nothing to pay out.")
 	}
@@ -67,11 +70,7 @@ func checkNothingOwed(db *gorm.DB, event events.Event) error {
 	if obligations != (payments.Obligations{}) {
 		return errRefundsOwed
 	}
-	if !event.IsCancelled() {
-		return nil
-	}
-	// A sweep creates the refunds of a cancelled event, so its ticket money is owed before they exist.
-	ticketKobo, err := wallet.SumRemainingNet(db, event.ID, wallet.SourceTicket)
+	ticketKobo, err := sumOwedTicketNet(db, event)
 	if err != nil {
 		return err
 	}
@@ -79,4 +78,12 @@ func checkNothingOwed(db *gorm.DB, event events.Event) error {
 		return errRefundsOwed
 	}
 	return nil
+}
+
+// sumOwedTicketNet returns the ticket money that a cancelled event still holds. A sweep creates its refunds, so it is owed before they exist.
+func sumOwedTicketNet(db *gorm.DB, event events.Event) (int64, error) {
+	if !event.IsCancelled() {
+		return 0, nil
+	}
+	return wallet.SumRemainingNet(db, event.ID, wallet.SourceTicket)
 }

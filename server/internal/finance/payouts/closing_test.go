@@ -40,6 +40,18 @@ func TestClosingPaysOutARemainderBelowTheMinimum(t *testing.T) {
 	assert.Equal(t, remainderKobo, payout.AmountKobo)
 }
 
+func TestRemainderThatPaystackRefusesAsTooSmallIsRoundedUp(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithFundedWallet(t)
+	f.WaitForFirstCheck(apiclient.Decode[api.Payout](f.Host.PostPayout(f.Event, testserver.GiftNetKobo-25_00)))
+	endEvent(f)
+
+	f.WaitForFirstCheck(apiclient.Decode[api.Payout](f.Host.PostWalletClosing(f.Event)))
+
+	require.Zero(t, f.GetBalances())
+	assert.EqualValues(t, 100_00, f.Paystack.ListTransfers()[1].AmountKobo)
+}
+
 func TestClosedWalletAllowsAccountDeletion(t *testing.T) {
 	t.Parallel()
 	f := startWithRemainder(t)
@@ -104,6 +116,13 @@ func TestClosingIsRefusedWithItsReason(t *testing.T) {
 		"upcoming event": {"event_not_over", func(*testing.T, testserver.WalletFixture) {}},
 		"unsettled gift": {"funds_pending", func(_ *testing.T, f testserver.WalletFixture) {
 			f.PayGift()
+			endEvent(f)
+		}},
+		"balance above one transfer's limit": {"balance_too_large", func(_ *testing.T, f testserver.WalletFixture) {
+			for range 11 {
+				f.PaySpray(apiclient.JSON{"amountKobo": 1_000_000_00})
+			}
+			f.SettlePayments()
 			endEvent(f)
 		}},
 		"open dispute": {"refunds_owed", func(t *testing.T, f testserver.WalletFixture) {

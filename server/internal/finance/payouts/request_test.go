@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"ariya/dev/apiclient"
 	"ariya/dev/testserver"
@@ -112,4 +113,15 @@ func TestWithdrawalOverPaystacksLimitIsRefusedWithTheLimit(t *testing.T) {
 
 	assert.Contains(t, f.Host.PostPayout(f.Event, limitKobo+1).RequireError(http.StatusBadRequest).Message, "₦10,000,000")
 	assert.Equal(t, http.StatusCreated, f.Host.PostPayout(f.Event, limitKobo).Status)
+}
+
+func TestOnlyGiftsCanBeWithdrawnBeforeACancellationsRefundsStart(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithFundedWallet(t)
+	f.PayCheckout(f.Host.OrderTickets(f.Host.CreateTicketTier(f.Event, nil), nil))
+	f.SettlePayments()
+	require.NoError(t, f.DB.Exec("UPDATE events SET status = 'cancelled'").Error)
+
+	assert.Equal(t, "refunds_owed", f.Host.PostPayout(f.Event, testserver.GiftNetKobo+1).RequireError(http.StatusConflict).Code)
+	f.Host.PostPayout(f.Event, testserver.GiftNetKobo).RequireSuccess()
 }

@@ -10,6 +10,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/finance/paystack"
+	"ariya/internal/platform/money"
 )
 
 const (
@@ -20,6 +21,8 @@ const (
 	// reversalPollingPeriod is how long a paid payout is still verified, in case the webhook of a reversal is lost.
 	reversalPollingPeriod = 48 * time.Hour
 	payoutsPerSweep       = 200
+	// minTransferKobo is the higher of the two minimums that Paystack documents.
+	minTransferKobo = 100 * money.KoboPerNaira
 )
 
 // CheckDuePayouts runs CheckPayout for the payouts that are due.
@@ -81,10 +84,22 @@ func (s *Service) verifyTransfer(ctx context.Context, payout Payout) error {
 	return s.applyTransferStatus(ctx, payout.ID, status)
 }
 
-func (s *Service) sendTransfer(ctx context.Context, payout Payout) error {
-	status, err := s.Paystack.CreateTransfer(ctx, paystack.TransferInput{
+// createTransfer rounds up, at Ariya's cost, the remainder of a closed wallet that is too small for Paystack.
+// Both requests have one reference, so at most one creates a transfer.
+func (s *Service) createTransfer(ctx context.Context, payout Payout) (status string, err error) {
+	input := paystack.TransferInput{
 		Reference: payout.ID.String(), RecipientCode: payout.RecipientCode, AmountKobo: payout.AmountKobo, Reason: "Ariya payout",
-	})
+	}
+	status, err = s.Paystack.CreateTransfer(ctx, input)
+	if paystack.IsRejected(err) && input.AmountKobo < minTransferKobo {
+		input.AmountKobo = minTransferKobo
+		return s.Paystack.CreateTransfer(ctx, input)
+	}
+	return status, err
+}
+
+func (s *Service) sendTransfer(ctx context.Context, payout Payout) error {
+	status, err := s.createTransfer(ctx, payout)
 	if err == nil {
 		return s.applyTransferStatus(ctx, payout.ID, status)
 	}
