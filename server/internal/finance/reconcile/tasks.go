@@ -122,6 +122,7 @@ var normalChecks = []check{
 	{"refund_awaiting_funds", buildRefundQuery("refunds.status = 'awaiting_funds'")},
 	{"wallet_negative", buildWalletQuery("true", "< 0")},
 	{"closed_wallet_not_empty", buildWalletQuery("is_wallet_closed", "> 0")},
+	{"frozen_wallet_not_empty", buildWalletQuery("is_wallet_frozen", "> 0")},
 
 	{"payout_held", `
 		SELECT event_id, id AS record_id, amount_kobo, format('transfer of %s kobo is unsent while the wallet is frozen', amount_kobo) AS detail

@@ -42,6 +42,12 @@ func TestFrozenWalletRefusesAWithdrawal(t *testing.T) {
 	assert.Equal(t, "wallet_frozen", response.RequireError(http.StatusConflict).Code)
 }
 
+func TestMoneyInAFrozenWalletIsATask(t *testing.T) {
+	t.Parallel()
+
+	assert.Contains(t, startWithFrozenWallet(t).getEventPageText(), "Frozen wallet holds money · ₦4,725")
+}
+
 func TestFrozenWalletCannotBeClosed(t *testing.T) {
 	t.Parallel()
 	f := startWithFrozenWallet(t)

@@ -39,4 +39,5 @@ var kindsByCheck = map[string]TaskKind{
 	"wallet_of_deleted_host":  {"Wallet of a deleted host", "wallet", "Trace the transfer in Paystack’s dashboard."},
 	"wallet_negative":         {"Overdrawn wallet", "wallet", "Ask the host to top up."},
 	"closed_wallet_not_empty": {"Closed wallet holds money", "wallet", "Ask the host to close it again."},
+	"frozen_wallet_not_empty": {"Frozen wallet holds money", "snowflake", "Unfreeze payouts, or refund its payers in Paystack’s dashboard."},
 }
