@@ -4,9 +4,9 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"sync"
 	"time"
 
+	"github.com/bsm/redislock"
 	"github.com/hibiken/asynq"
 )
 
@@ -18,19 +18,14 @@ const (
 	maxLockTTL = 15 * time.Second
 )
 
-// sweep is a periodic job. asynq's uniqueness lock admits one copy across all instances, but
-// expires soon because a killed process never releases it. When a run outlasts the lock,
-// isRunning keeps the sweep to one worker of each instance.
+// sweep is a periodic job. asynq's uniqueness lock keeps one copy in the queue, but expires soon
+// because a killed process never releases it. runExclusively covers a run that outlasts it.
 type sweep struct {
 	task   *asynq.Task
 	period time.Duration
 	run    func(ctx context.Context) error
 	// requests holds at most one request that has yet to be enqueued.
 	requests chan struct{}
-
-	mutex         sync.Mutex
-	isRunning     bool
-	hasSkippedRun bool
 }
 
 // RegisterSweep runs run every sweep interval, and on EnqueueSweep.
@@ -69,10 +64,12 @@ func (r *Runner) addSweep(queue QueueName, name string, period time.Duration, ru
 	added := &sweep{task: r.newTask(name, nil, asynq.Unique(lockTTL)), period: period, run: run, requests: make(chan struct{}, 1)}
 	r.sweeps = append(r.sweeps, added)
 	r.mux.HandleFunc(name, func(ctx context.Context, _ *asynq.Task) error {
-		if added.tryStartRun() {
-			defer added.finishRun()
-			r.logFailure(name, run(ctx))
+		err := r.runExclusively(ctx, name, run)
+		if errors.Is(err, redislock.ErrNotObtained) {
+			added.repeatRequest()
+			return nil
 		}
+		r.logFailure(name, err)
 		return nil
 	})
 }
@@ -96,8 +93,6 @@ func (r *Runner) scheduleSweeps() error {
 	return r.scheduler.Start()
 }
 
-// enqueueRequests repeats a request that the uniqueness lock refuses, because the copy that
-// holds the lock may already have looked for due rows.
 func (r *Runner) enqueueRequests(sweep *sweep) {
 	for {
 		select {
@@ -105,8 +100,7 @@ func (r *Runner) enqueueRequests(sweep *sweep) {
 			return
 		case <-sweep.requests:
 			if isDuplicate := r.sendTask(sweep.task); isDuplicate {
-				time.Sleep(pollInterval)
-				sweep.requestRun()
+				sweep.repeatRequest()
 			}
 		}
 	}
@@ -119,22 +113,8 @@ func (s *sweep) requestRun() {
 	}
 }
 
-func (s *sweep) tryStartRun() (isStarted bool) {
-	s.mutex.Lock()
-	defer s.mutex.Unlock()
-	if s.isRunning {
-		s.hasSkippedRun = true
-		return false
-	}
-	s.isRunning = true
-	return true
-}
-
-func (s *sweep) finishRun() {
-	s.mutex.Lock()
-	defer s.mutex.Unlock()
-	if s.hasSkippedRun {
-		s.requestRun()
-	}
-	s.isRunning, s.hasSkippedRun = false, false
+// repeatRequest follows a request that a lock has refused, because the copy that holds the lock may already have looked for due rows.
+func (s *sweep) repeatRequest() {
+	time.Sleep(pollInterval)
+	s.requestRun()
 }
