@@ -38,3 +38,22 @@ func (h *history) orderLastTicketTwice(t *rapid.T, beginPayment func(first api.C
 		h.refusedPayments = append(h.refusedPayments, &modelPayment{Checkout: second, grossKobo: ticketPriceKobo})
 	}
 }
+
+// returnToAbandonedRegistryCheckout requires that a giver's own reservation of the last unit does not stop her from paying.
+func (h *history) returnToAbandonedRegistryCheckout(t *rapid.T) {
+	itemResponse := h.Host.Post(h.BuildPath("/registry-items"), apiclient.JSON{"name": "Dinner set", "priceKobo": 45_000_00, "quantity": 1})
+	if !isAccepted(itemResponse) {
+		return
+	}
+	item := apiclient.Decode[api.RegistryItem](itemResponse)
+	abandonedResponse := h.Public.PostRegistryPurchase(h.GetSpraySlug(), item, nil)
+	if !isAccepted(abandonedResponse) {
+		return
+	}
+	abandoned := apiclient.Decode[api.Checkout](abandonedResponse)
+
+	response := h.Public.PostRegistryPurchase(h.GetSpraySlug(), item, apiclient.JSON{"previousPaymentId": abandoned.PaymentID})
+
+	require.True(t, isAccepted(response))
+	h.payAcceptedCheckout(response)
+}

@@ -46,6 +46,7 @@ func TestEveryKoboOfARandomHistoryEndsWithItsOwnerOrOnAnOperatorTask(t *testing.
 			"ticket order":      h.buyTickets,
 			"two checkouts":     h.payFirstOfTwoCheckouts,
 			"repeated order":    h.orderDuringTransfer,
+			"registry return":   h.returnToAbandonedRegistryCheckout,
 			"returned transfer": h.returnTransfer,
 			"settlement":        h.settlePayments,
 			"ticket refund":     h.refundTicket,
