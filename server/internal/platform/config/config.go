@@ -74,7 +74,11 @@ func Parse(variables map[string]string) (Config, error) {
 	if config.SweepInterval <= 0 {
 		return Config{}, fmt.Errorf("SWEEP_INTERVAL must be positive, not %s", config.SweepInterval)
 	}
-	if publicURL, err := url.Parse(config.PublicURL); err != nil || publicURL.Host == "" {
+	publicURL, err := url.Parse(config.PublicURL)
+	if err != nil {
+		return Config{}, fmt.Errorf("PUBLIC_URL must be a URL: %w", err)
+	}
+	if publicURL.Host == "" {
 		return Config{}, fmt.Errorf("PUBLIC_URL must be an absolute URL, not %q", config.PublicURL)
 	}
 	sender, err := mail.ParseAddress(config.MailFrom)
