@@ -48,12 +48,30 @@ func HasPermission(role api.Role, permission api.Permission) bool {
 	return slices.Contains(permissionsByRole[role], permission)
 }
 
+// IsMember reports whether the caller hosts or staffs the event.
+func (a Access) IsMember() bool {
+	return a.Role == api.RoleHost || a.isStaff()
+}
+
+// GetAttendeeRole returns the role of someone who neither hosts nor staffs the event.
+// isInvited is whether the host invited or approved them.
+func (e Event) GetAttendeeRole(isInvited bool) api.Role {
+	if isInvited && e.WasPublished() {
+		return api.RoleGuest
+	}
+	return api.RoleVisitor
+}
+
+// IsVisibleTo reports whether the event exists for role. A private or draft event does not for a visitor.
+func (e Event) IsVisibleTo(role api.Role) bool {
+	return role != api.RoleVisitor || e.IsPublic()
+}
+
 // GuestReplyFinder returns the reply of each of userIDs who is invited to eventID.
 // The owner of the guest list implements it, because that package imports this one.
 type GuestReplyFinder func(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UUID) (map[uuid.UUID]api.Rsvp, error)
 
 // Authorize loads the event and the caller's role, and refuses a role without permission.
-// A private or draft event does not exist for a caller with no relation to it.
 func (s *Service) Authorize(ctx context.Context, eventID uuid.UUID, permission api.Permission) (Access, error) {
 	db := s.DB.WithContext(ctx)
 	event, err := s.GetEvent(db, eventID)
@@ -67,7 +85,7 @@ func (s *Service) Authorize(ctx context.Context, eventID uuid.UUID, permission a
 			return Access{}, err
 		}
 	}
-	if access.Role == api.RoleVisitor && !event.IsPublic() {
+	if !event.IsVisibleTo(access.Role) {
 		return Access{}, apperror.NotFound("event")
 	}
 	if !access.HasPermission(permission) {
@@ -92,10 +110,8 @@ func (s *Service) findRole(db *gorm.DB, event Event, user auth.User) (api.Role, 
 	if err != nil {
 		return "", err
 	}
-	if _, isInvited := replies[user.ID]; isInvited && event.WasPublished() {
-		return api.RoleGuest, nil
-	}
-	return api.RoleVisitor, nil
+	_, isInvited := replies[user.ID]
+	return event.GetAttendeeRole(isInvited), nil
 }
 
 // FindBoardViewers returns those of userIDs who may watch the board of eventID: the users

@@ -50,3 +50,15 @@ func TestDiscoverReturnsTheRoleOfStaff(t *testing.T) {
 
 	assert.Equal(t, api.RoleCoHost, page.Items[0].Role)
 }
+
+func TestDiscoverReturnsTheRoleOfAGuest(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	f.UpdateEvent(apiclient.JSON{"visibility": "public"})
+	account := f.CreateAccount()
+	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Bísí", "phone": account.User.Phone})
+
+	page := apiclient.Decode[api.DiscoveredEventPage](account.Get("/discover"))
+
+	assert.Equal(t, api.RoleGuest, page.Items[0].Role)
+}

@@ -22,7 +22,7 @@ func (h Handler) StreamChanges(ctx context.Context, request api.StreamChangesReq
 	if err != nil {
 		return nil, err
 	}
-	if access.Role == api.RoleGuest || access.Role == api.RoleVisitor {
+	if !access.IsMember() {
 		return nil, apperror.Forbidden("You’re not on this event’s team.")
 	}
 	viewer := member{userID: access.User.ID, role: access.Role}

@@ -3,6 +3,7 @@ package discover
 import (
 	"cmp"
 	"context"
+	"slices"
 	"strings"
 	"time"
 
@@ -84,7 +85,8 @@ func (s *Service) toDiscoveredEvents(ctx context.Context, publicEvents ...events
 		Where("NOT is_refunded").Order("rsvp = 'accepted' DESC, created_at").Find(&ownGuests).Error
 
 	return database.MapRows(publicEvents, func(event events.Event) api.DiscoveredEvent {
-		response := api.DiscoveredEvent{Event: s.Events.ToResponse(event, cmp.Or(roles[event.ID], api.RoleVisitor))}
+		isInvited := slices.ContainsFunc(ownGuests, func(guest guests.Guest) bool { return guest.EventID == event.ID && guest.HasInvitation() })
+		response := api.DiscoveredEvent{Event: s.Events.ToResponse(event, cmp.Or(roles[event.ID], event.GetAttendeeRole(isInvited)))}
 		if guest, isListed := chooseOwnGuest(ownGuests, event.ID, user.DisplayName); isListed {
 			response.Attendance = &api.Attendance{Token: guest.InviteToken, State: invitations.Invitation{Event: event, Guest: guest}.GetState()}
 		}

@@ -69,7 +69,7 @@ func (s *Service) GetInvitation(ctx context.Context, token string) (Invitation, 
 		return Invitation{}, err
 	}
 	// A request that was not approved gives no access to an event that has since become private.
-	if !event.WasPublished() || (!guest.HasInvitation() && !event.IsPublic()) {
+	if !event.IsVisibleTo(event.GetAttendeeRole(guest.HasInvitation())) {
 		return Invitation{}, apperror.NotFound("invitation")
 	}
 	return s.buildInvitation(db, event, guest)
@@ -121,10 +121,7 @@ func findRefundStatus(db *gorm.DB, guest guests.Guest) (status *api.RefundStatus
 }
 
 func (s *Service) toResponse(invitation Invitation) api.Invitation {
-	role := api.RoleVisitor
-	if invitation.Guest.HasInvitation() {
-		role = api.RoleGuest
-	}
+	role := invitation.Event.GetAttendeeRole(invitation.Guest.HasInvitation())
 	return api.Invitation{
 		ID:           invitation.Guest.ID,
 		Token:        invitation.Guest.InviteToken,

@@ -24,13 +24,9 @@ type buyerAccess struct {
 
 // withGuests sets the role that entries give a buyer who is not staff.
 func (a buyerAccess) withGuests(entries ...guests.Guest) (buyerAccess, error) {
-	approvedEntries := slices.DeleteFunc(entries, func(entry guests.Guest) bool { return !entry.IsApproved() })
-	switch {
-	case len(approvedEntries) > 0 && a.event.WasPublished():
-		a.role, a.ownGuests = api.RoleGuest, approvedEntries
-	case a.event.IsPublic():
-		a.role = api.RoleVisitor
-	default:
+	a.ownGuests = slices.DeleteFunc(entries, func(entry guests.Guest) bool { return !entry.IsApproved() })
+	a.role = a.event.GetAttendeeRole(len(a.ownGuests) > 0)
+	if !a.event.IsVisibleTo(a.role) {
 		return buyerAccess{}, apperror.NotFound("event")
 	}
 	return a, nil

@@ -71,7 +71,7 @@ func (s *Service) GetOrder(ctx context.Context, paymentID uuid.UUID) (api.Ticket
 	_, _, isReachable := s.Notify.ChooseRecipient(order.BuyerPhone, order.BuyerEmail)
 	passes, err := s.listPasses(db, event, paymentID)
 	return api.TicketOrder{
-		Event: s.Events.ToResponse(event, api.RoleGuest), TierName: order.TierName,
+		Event: s.Events.ToResponse(event, event.GetAttendeeRole(len(passes) > 0)), TierName: order.TierName,
 		Quantity: order.Quantity, TotalKobo: order.computeTotalKobo(), Passes: passes, IsBuyerUnreachable: !isReachable,
 	}, err
 }
