@@ -1,5 +1,5 @@
 // Package pubsub carries notifications about events to this process and, over Redis, to other instances.
-// Delivery is best effort: PostgreSQL holds all state, so a lost notification only causes a delay.
+// Delivery is best effort: PostgreSQL holds all state, and subscribers are told of a loss.
 package pubsub
 
 import (
@@ -22,12 +22,14 @@ type ThrownNotes struct {
 	NoteKobo int64 `json:"noteKobo"`
 }
 
-// Notification reports a changed topic of an event, notes thrown at its big screen, or an ended session.
+// Notification reports a changed topic of an event, notes thrown at its big screen, an ended session, or a loss.
 type Notification struct {
 	EventID        uuid.UUID   `json:"eventId,omitzero"`
 	Topic          api.Topic   `json:"topic,omitzero"`
 	Notes          ThrownNotes `json:"notes,omitzero"`
 	EndedSessionID uuid.UUID   `json:"endedSessionId,omitzero"`
+	// IsLoss reports that notifications of another instance may not have arrived, so anything may have changed.
+	IsLoss bool `json:"-"`
 }
 
 // Broker publishes and receives notifications about events. Publishing never blocks and never fails.
@@ -48,6 +50,7 @@ func NewBroker(channel Channel, logger *slog.Logger, shutdownSignal <-chan struc
 		instanceID:     uuid.New(),
 		queue:          make(chan Notification, maxQueuedNotifications),
 		deliver:        broker.callHandlers,
+		lastSequences:  map[uuid.UUID]uint64{},
 	}
 	return broker
 }
@@ -71,6 +74,7 @@ func (b *Broker) Subscribe(handler func(Notification)) {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	b.handlers = append(b.handlers, handler)
+	b.relay.startSending()
 	b.relay.startReceiving()
 }
 

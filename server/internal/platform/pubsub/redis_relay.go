@@ -13,11 +13,15 @@ import (
 const (
 	maxQueuedNotifications = 4096
 	publishTimeout         = time.Second
+	// heartbeatInterval bounds the time until a loss is detected.
+	heartbeatInterval = 30 * time.Second
 )
 
 // batch is the payload of one Redis message.
 type batch struct {
-	InstanceID    uuid.UUID      `json:"instanceId"`
+	InstanceID uuid.UUID `json:"instanceId"`
+	// Sequence counts the batches of the instance from 1, including those that it failed to publish.
+	Sequence      uint64         `json:"sequence"`
 	Notifications []Notification `json:"notifications"`
 }
 
@@ -30,17 +34,25 @@ type redisRelay struct {
 	queue          chan Notification
 	deliver        func(Notification)
 
+	// sequence belongs to the sender's goroutine, and lastSequences, by instance id, to the receiver's.
+	sequence      uint64
+	lastSequences map[uuid.UUID]uint64
+
 	senderStart   sync.Once
 	receiverStart sync.Once
 }
 
 // enqueue drops the notification when the queue is full, which happens only while Redis is unreachable.
 func (r *redisRelay) enqueue(notification Notification) {
-	r.senderStart.Do(func() { go r.runSender() })
+	r.startSending()
 	select {
 	case r.queue <- notification:
 	default:
 	}
+}
+
+func (r *redisRelay) startSending() {
+	r.senderStart.Do(func() { go r.runSender() })
 }
 
 func (r *redisRelay) startReceiving() {
@@ -48,8 +60,10 @@ func (r *redisRelay) startReceiving() {
 }
 
 func (r *redisRelay) runSender() {
+	heartbeats := time.Tick(heartbeatInterval)
 	isFailing := false
 	for {
+		var err error
 		select {
 		case <-r.shutdownSignal:
 			return
@@ -58,17 +72,23 @@ func (r *redisRelay) runSender() {
 			for range len(r.queue) {
 				notifications = append(notifications, <-r.queue)
 			}
-			err := r.publishBatch(notifications)
-			if err != nil && !isFailing {
-				r.logger.Warn("notifications are not reaching other instances", "error", err)
+			err = r.publishBatch(notifications)
+		case <-heartbeats:
+			// An instance that cannot publish cannot receive either.
+			if err = r.publishBatch(nil); err != nil {
+				r.deliver(Notification{IsLoss: true})
 			}
-			isFailing = err != nil
 		}
+		if err != nil && !isFailing {
+			r.logger.Warn("notifications are not reaching other instances", "error", err)
+		}
+		isFailing = err != nil
 	}
 }
 
 func (r *redisRelay) publishBatch(notifications []Notification) error {
-	payload, err := json.Marshal(batch{InstanceID: r.instanceID, Notifications: notifications})
+	r.sequence++
+	payload, err := json.Marshal(batch{InstanceID: r.instanceID, Sequence: r.sequence, Notifications: notifications})
 	if err != nil {
 		return err
 	}
@@ -86,6 +106,10 @@ func (r *redisRelay) deliverBatch(payload string) {
 	if received.InstanceID == r.instanceID {
 		return
 	}
+	if received.Sequence > r.lastSequences[received.InstanceID]+1 {
+		r.deliver(Notification{IsLoss: true})
+	}
+	r.lastSequences[received.InstanceID] = received.Sequence
 	for _, notification := range received.Notifications {
 		r.deliver(notification)
 	}

@@ -106,6 +106,13 @@ func (h *Hub[Viewer]) HandleNotification(notification pubsub.Notification) {
 		}
 		return
 	}
+	if notification.IsLoss {
+		for _, queue := range h.workQueues {
+			queue.work.ChangedTopics = slices.Clone(h.Topics)
+			queue.requestCycle()
+		}
+		return
+	}
 	queue, isWatched := h.workQueues[notification.EventID]
 	if !isWatched {
 		return
