@@ -141,6 +141,18 @@ func TestCheckerLearnsOfNoGiftAndNoVendor(t *testing.T) {
 	assert.Equal(t, []api.Topic{api.TopicGuests}, stream.WaitForChange())
 }
 
+func TestCheckerLearnsOfANewResponsibilityAsAChangeOfTheEvent(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	checker := f.CreateAccount()
+	assignment := f.Host.AssignStaff(f.Event, checker, api.StaffRoleChecker)
+	stream := checker.WatchChanges(f.Event)
+
+	f.Host.Patch(f.BuildPath("/staff/"+assignment.ID.String()), apiclient.JSON{"responsibility": "Main gate"}).RequireSuccess()
+
+	assert.Equal(t, []api.Topic{api.TopicEvent}, stream.WaitForChange())
+}
+
 func TestChangeOfAnotherEventIsNotSent(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)

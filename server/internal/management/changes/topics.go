@@ -28,6 +28,10 @@ var allTopics = slices.Sorted(maps.Keys(permissionByTopic))
 
 // filterTopics returns those of topics that role may learn of, sorted.
 func filterTopics(topics []api.Topic, role api.Role) []api.Topic {
+	// A member who cannot see the staff list reads their own responsibility with the event.
+	if slices.Contains(topics, api.TopicStaff) && !events.HasPermission(role, permissionByTopic[api.TopicStaff]) {
+		topics = append([]api.Topic{api.TopicEvent}, topics...)
+	}
 	return slices.DeleteFunc(slices.Clone(allTopics), func(topic api.Topic) bool {
 		return !slices.Contains(topics, topic) || !events.HasPermission(role, permissionByTopic[topic])
 	})
