@@ -11,6 +11,7 @@ import (
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/contact"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/text"
 )
 
 // ContactChange is the replacement of a verified contact.
@@ -26,6 +27,10 @@ type ContactChangeHook func(tx *gorm.DB, change ContactChange) error
 
 // SetContact verifies destination with code and makes it the caller's phone number or email address.
 func (s *Service) SetContact(ctx context.Context, destination contact.Contact, code string) (User, error) {
+	// A retry after a lost response repeats a code that is already used.
+	if GetCaller(ctx).hasContact(destination) {
+		return GetCaller(ctx), nil
+	}
 	// Otherwise anyone holding the phone could add their own contact and receive fresh codes there.
 	if err := s.RequireFreshCode(ctx); err != nil {
 		return User{}, err
@@ -45,6 +50,10 @@ func (s *Service) SetContact(ctx context.Context, destination contact.Contact, c
 		return User{}, err
 	}
 	return GetUser(s.DB.WithContext(ctx), userID)
+}
+
+func (u User) hasContact(destination contact.Contact) bool {
+	return destination.String() == text.FromOptional(u.Phone) || destination.String() == text.FromOptional(u.Email)
 }
 
 func (s *Service) storeContact(tx *gorm.DB, user User, destination contact.Contact) error {

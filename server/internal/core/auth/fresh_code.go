@@ -9,7 +9,6 @@ import (
 
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/contact"
-	"ariya/internal/platform/text"
 )
 
 const freshCodePeriod = 15 * time.Minute
@@ -33,8 +32,7 @@ func (s *Service) RequireFreshCode(ctx context.Context) error {
 
 // VerifyFreshCode satisfies RequireFreshCode with a code that was sent to one of the caller's own contacts.
 func (s *Service) VerifyFreshCode(ctx context.Context, destination contact.Contact, code string) error {
-	user, address := GetCaller(ctx), destination.String()
-	if address != text.FromOptional(user.Phone) && address != text.FromOptional(user.Email) {
+	if !GetCaller(ctx).hasContact(destination) {
 		return apperror.Invalid("Use the phone number or email address on your account.")
 	}
 	if err := s.ConsumeCode(ctx, destination, code); err != nil {

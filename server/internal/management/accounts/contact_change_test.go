@@ -56,6 +56,18 @@ func TestIgnoredHostDoesNotLearnAChangedNumber(t *testing.T) {
 	}
 }
 
+func TestRepeatedContactChangeSucceedsWithItsUsedCode(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	f.Host.Post("/auth/code", apiclient.JSON{"phone": newPhone}).RequireSuccess()
+	verification := apiclient.JSON{"phone": newPhone, "code": f.Outbox.FindCode(newPhone)}
+	f.Host.Post("/me/contacts", verification).RequireSuccess()
+
+	user := apiclient.Decode[api.User](f.Host.Post("/me/contacts", verification))
+
+	assert.Equal(t, newPhone, *user.Phone)
+}
+
 func TestPreviousNumberIsToldOfTheChange(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)
