@@ -1,6 +1,7 @@
 import type {ApiError} from './errors';
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
 import type {RecordRequests} from './RecordSaver';
+import {convertToTimes, type EventDetails} from './relativeSchedule';
 import type {Schemas} from './types';
 
 export function useMyEvents() {
@@ -11,10 +12,20 @@ export function useEvent(id: string) {
   return useApiQuery('/events/{id}', {path: {id}});
 }
 
-export const eventRequests: RecordRequests<Schemas['EventInput'], Schemas['Event']> = {
-  create: (api, body, idempotencyKey) => api.sendRequest('post', '/events', {body, idempotencyKey}),
-  update: (api, id, body) => api.sendRequest('patch', '/events/{id}', {path: {id}, body}),
+/** A move is sent without the schedule, which the server shifts. */
+export const eventRequests: RecordRequests<EventDetails, Schemas['Event']> = {
+  create: (api, details, idempotencyKey) =>
+    api.sendRequest('post', '/events', {body: buildBody(details, details.startAt), idempotencyKey}),
+  update: (api, id, changes, {startAt}) =>
+    api.sendRequest('patch', '/events/{id}', {path: {id}, body: buildBody(changes, startAt)}),
 };
+
+function buildBody(
+  {schedule, ...fields}: Partial<EventDetails>,
+  startAt: string,
+): Schemas['EventInput'] {
+  return {...fields, schedule: schedule && convertToTimes(schedule, startAt)};
+}
 
 /** A draft that is already gone, as after a lost response, counts as deleted. */
 export function useDeleteDraft(id: string) {

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {EventDetails} from '../api/relativeSchedule';
 import type {Schemas} from '../api/types';
 
 export type TabRoutes = {
@@ -12,10 +13,8 @@ export type TabRoutes = {
 /** Whether the payer is on Paystack's page, has reached its end, or has left it early. */
 export type CheckoutStep = 'paying' | 'submitted' | 'closed';
 
-/** The event form's values: the request body, and the URL that shows the chosen photo. */
-export type EventValues = Required<Omit<Schemas['EventInput'], 'requireTicket'>> & {
-  coverUrl: string;
-};
+/** The event form's values: what it saves, and the URL that shows the chosen photo. */
+export type EventValues = EventDetails & {coverUrl: string};
 
 /** The parameters of every screen. Each area registers its screens in its own routes.tsx. */
 export type StackRoutes = {

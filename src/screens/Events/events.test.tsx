@@ -1,16 +1,16 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {focusManager} from '@tanstack/react-query';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildEvent} from '../../../jest/fixtures';
 import {getRequestBodies, mockServer} from '../../../jest/mockServer';
 import {advanceTime, pressButton, renderScreen} from '../../../jest/renderScreen';
 import {buildDashboard} from '../../../jest/reportFixtures';
-import {moveEventStart} from './form/moveEventStart';
 import {eventScreens} from './routes';
 
 const eventId = buildEvent().id;
 const eventPath = `/events/${eventId}`;
 const schedule = [
-  {time: '2037-02-14T13:00:00Z', label: 'Ceremony'},
-  {time: '2037-02-14T15:00:00Z', label: 'Reception'},
+  {time: '2037-02-14T13:00:00.000Z', label: 'Ceremony'},
+  {time: '2037-02-14T15:00:00.000Z', label: 'Reception'},
 ];
 
 async function renderEventScreen(name, overrides = {}) {
@@ -25,6 +25,34 @@ async function renderEventScreen(name, overrides = {}) {
 async function closeSheet() {
   await pressButton('Done');
   await advanceTime(1000);
+}
+
+async function moveReceptionUp() {
+  await pressButton(/Schedule/);
+  fireEvent(screen.getByLabelText('Reorder Reception'), 'accessibilityAction', {
+    nativeEvent: {actionName: 'moveUp'},
+  });
+  await closeSheet();
+}
+
+async function changeStart(startAt) {
+  await pressButton(/^Start/);
+  fireEvent(screen.getByTestId('date-picker'), 'change', new Date(startAt));
+  await closeSheet();
+}
+
+async function changeVenue(venue) {
+  await pressButton(/Venue/);
+  fireEvent.changeText(screen.getByLabelText('Venue'), venue);
+  await closeSheet();
+}
+
+/** Makes the open screen read the event again, as it does after another person's edit. */
+async function refetchEvent(overrides) {
+  mockServer.onGet(eventPath).reply(200, buildEvent(overrides));
+  await act(async () => focusManager.setFocused(false));
+  await act(async () => focusManager.setFocused(true));
+  await advanceTime(100);
 }
 
 describe('Create Event', () => {
@@ -64,24 +92,13 @@ describe('Create Event', () => {
 
     await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Tabs'));
   });
-
-  test('moving the start moves the end and the schedule as far', () => {
-    const moved = moveEventStart(buildEvent({schedule}), '2037-02-21T11:00:00Z');
-
-    expect(moved.endAt).toBe('2037-02-21T20:00:00.000Z');
-    expect(moved.schedule[1].time).toBe('2037-02-21T13:00:00.000Z');
-  });
 });
 
 describe('Edit Event', () => {
   test('reordering the schedule keeps its times in order', async () => {
     await renderEventScreen('EditEvent', {schedule});
-    await pressButton(/Schedule/);
 
-    fireEvent(screen.getByLabelText('Reorder Reception'), 'accessibilityAction', {
-      nativeEvent: {actionName: 'moveUp'},
-    });
-    await closeSheet();
+    await moveReceptionUp();
     await pressButton('Save changes');
 
     expect(getRequestBodies('patch', eventPath)[0].schedule).toEqual([
@@ -90,11 +107,55 @@ describe('Edit Event', () => {
     ]);
   });
 
+  test('an edited schedule survives a co-host’s change of venue', async () => {
+    await renderEventScreen('EditEvent', {schedule});
+    await moveReceptionUp();
+
+    await refetchEvent({schedule, venue: 'Eko Hotel'});
+    await screen.findByText('Eko Hotel');
+    await pressButton('Save changes');
+
+    const [changes] = getRequestBodies('patch', eventPath);
+    expect(Object.keys(changes)).toEqual(['schedule']);
+    expect(changes.schedule[0].label).toBe('Reception');
+  });
+
+  test('the schedule follows the start', async () => {
+    await renderEventScreen('EditEvent', {schedule});
+
+    await changeStart('2037-02-14T17:00:00Z');
+    await pressButton(/Schedule/);
+
+    expect(screen.getByText(/^8:00\sPM/)).toBeOnTheScreen();
+  });
+
+  test('moving the start sends the end and no schedule, which a co-host may have edited', async () => {
+    await renderEventScreen('EditEvent', {schedule});
+
+    await changeStart('2037-02-21T11:00:00Z');
+    await pressButton('Save changes');
+
+    expect(getRequestBodies('patch', eventPath)).toEqual([
+      {startAt: '2037-02-21T11:00:00.000Z', endAt: '2037-02-21T20:00:00.000Z'},
+    ]);
+  });
+
+  test('offers an announcement when the response to the change was lost', async () => {
+    await renderEventScreen('EditEvent');
+    await changeVenue('Eko Hotel');
+    mockServer.onPatch(eventPath).reply(504);
+    await pressButton('Save changes');
+    await refetchEvent({venue: 'Eko Hotel'});
+    mockServer.onPatch(eventPath).reply(200, buildEvent({venue: 'Eko Hotel'}));
+
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('Tell guests')).toBeOnTheScreen();
+  });
+
   test('offers an announcement after a change of venue', async () => {
     const {externalRoutes} = await renderEventScreen('EditEvent');
-    await pressButton(/Venue/);
-    fireEvent.changeText(screen.getByLabelText('Venue'), 'Eko Hotel');
-    await closeSheet();
+    await changeVenue('Eko Hotel');
 
     await pressButton('Save changes');
     await pressButton('Tell guests');

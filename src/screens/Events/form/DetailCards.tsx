@@ -1,3 +1,5 @@
+import {addMilliseconds} from 'date-fns/addMilliseconds';
+import {differenceInMilliseconds} from 'date-fns/differenceInMilliseconds';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -9,22 +11,20 @@ import {Card} from '../../../components/layout/Card';
 import {DividedRows} from '../../../components/layout/Divider';
 import type {EventValues} from '../../../navigation/types';
 import {DateTimeRow} from './DateTimeRow';
-import {moveEventStart} from './moveEventStart';
 import {ScheduleRow} from './ScheduleRow';
 import {TextRow} from './TextRow';
 import {TypeRow} from './TypeRow';
 
 export function DetailCards() {
   const {t} = useTranslation();
-  const {control, getValues, setValue} = useFormContext<EventValues>();
+  const {control} = useFormContext<EventValues>();
   const start = useController({control, name: 'startAt'});
   const end = useController({control, name: 'endAt'});
 
   function changeStart(startAt: string) {
-    const {endAt, schedule} = moveEventStart(getValues(), startAt);
+    const durationMs = differenceInMilliseconds(end.field.value, start.field.value);
     start.field.onChange(startAt);
-    end.field.onChange(endAt);
-    setValue('schedule', schedule, {shouldDirty: true});
+    end.field.onChange(addMilliseconds(startAt, durationMs).toISOString());
   }
 
   return (

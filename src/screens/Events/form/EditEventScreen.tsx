@@ -1,5 +1,5 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {isActionAllowed} from '../../../api/eventActions';
@@ -43,11 +43,14 @@ function EventEditor({event}: {event: Schemas['Event']}) {
     convertToInput,
   });
   const [suggestedMessage, setSuggestedMessage] = useState<string>();
+  // After a lost response, `event` is refetched and already holds the change.
+  const eventBeforeSaving = useRef<Schemas['Event']>(undefined);
 
   const submitForm = createSubmitHandler(form, async values => {
+    eventBeforeSaving.current ??= event;
     const savedEvent = await saveEvent(values);
     showSuccessToast(t('events.form.saved'));
-    if (!affectsGuests(event, savedEvent)) {
+    if (!affectsGuests(eventBeforeSaving.current, savedEvent)) {
       navigation.goBack();
       return;
     }

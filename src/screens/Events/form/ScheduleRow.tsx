@@ -1,14 +1,17 @@
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import {useState} from 'react';
-import {useController} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {convertToOffsets, convertToTimes} from '../../../api/relativeSchedule';
 import {DetailRow} from '../../../components/lists/DetailRow';
 import type {EventValues} from '../../../navigation/types';
 import {ScheduleSheet} from './ScheduleSheet';
 
 export function ScheduleRow() {
   const {t} = useTranslation();
+  // The schedule is one field, because a refetch of the event would discard the edits of useFieldArray.
   const {field, fieldState} = useController<EventValues, 'schedule'>({name: 'schedule'});
+  const startAt = useWatch<EventValues, 'startAt'>({name: 'startAt'});
   const [isOpen, setIsOpen] = useState(false);
   const count = field.value.length;
   return (
@@ -21,7 +24,14 @@ export function ScheduleRow() {
         error={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <ScheduleSheet onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <ScheduleSheet
+          items={convertToTimes(field.value, startAt)}
+          startAt={startAt}
+          onChange={items => field.onChange(convertToOffsets(items, startAt))}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,42 +1,40 @@
 import {addHours} from 'date-fns/addHours';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
-import {useFieldArray, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
+import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/buttons/Button';
 import {ButtonRow} from '../../../components/buttons/ButtonRow';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
 import {Text} from '../../../components/text/Text';
 import {screenPadding} from '../../../constants/layout';
-import type {EventValues} from '../../../navigation/types';
 import {ScheduleItemRow} from './ScheduleItemRow';
 import {ScheduleItemSheet} from './ScheduleItemSheet';
-import {moveScheduleItem, sortSchedule} from './scheduleOrder';
+import {moveScheduleItem, replaceScheduleItem, sortSchedule} from './scheduleOrder';
 
-export function ScheduleSheet({onClose}: {onClose: () => void}) {
+interface ScheduleSheetProps {
+  items: Schemas['ScheduleItem'][];
+  startAt: string;
+  onChange: (items: Schemas['ScheduleItem'][]) => void;
+  onClose: () => void;
+}
+
+export function ScheduleSheet({items, startAt, onChange, onClose}: ScheduleSheetProps) {
   const {t} = useTranslation();
   const overlay = useOverlay(onClose);
-  const {control, getValues} = useFormContext<EventValues>();
-  const {fields: items, remove, replace} = useFieldArray({control, name: 'schedule'});
-  const [editedIndex, setEditedIndex] = useState<number | 'new'>();
-  const closeEditor = () => setEditedIndex(undefined);
+  const [editedItem, setEditedItem] = useState<Schemas['ScheduleItem'] | 'new'>();
+  const closeEditor = () => setEditedItem(undefined);
   const lastItem = items.at(-1);
-  const nextTime = lastItem ? addHours(lastItem.time, 1).toISOString() : getValues('startAt');
+  const nextTime = lastItem ? addHours(lastItem.time, 1).toISOString() : startAt;
 
   function moveItem(fromIndex: number, toIndex: number) {
     if (toIndex >= 0 && toIndex < items.length) {
-      replace(moveScheduleItem(getValues('schedule'), fromIndex, toIndex));
+      onChange(moveScheduleItem(items, fromIndex, toIndex));
     }
-  }
-
-  function saveItem(index: number, item: EventValues['schedule'][number]) {
-    const schedule = [...getValues('schedule')];
-    schedule[index] = item;
-    replace(sortSchedule(schedule));
   }
 
   const footer = (
@@ -45,7 +43,7 @@ export function ScheduleSheet({onClose}: {onClose: () => void}) {
         label={t('events.schedule.add')}
         icon={Plus}
         variant="outline"
-        onPress={() => setEditedIndex('new')}
+        onPress={() => setEditedItem('new')}
       />
       <Button label={t('common.done')} onPress={overlay.close} />
     </ButtonRow>
@@ -56,12 +54,12 @@ export function ScheduleSheet({onClose}: {onClose: () => void}) {
       <GestureHandlerRootView style={styles.listFrame}>
         <ReorderableList
           data={items}
-          keyExtractor={item => item.id}
+          keyExtractor={(item, index) => `${index} ${item.label}`}
           onReorder={({from, to}) => moveItem(from, to)}
           renderItem={({item, index}) => (
             <ScheduleItemRow
               item={item}
-              onPress={() => setEditedIndex(index)}
+              onPress={() => setEditedItem(item)}
               onMove={offset => moveItem(index, index + offset)}
             />
           )}
@@ -73,18 +71,18 @@ export function ScheduleSheet({onClose}: {onClose: () => void}) {
           contentContainerStyle={styles.list}
         />
       </GestureHandlerRootView>
-      {editedIndex === 'new' && (
+      {editedItem === 'new' && (
         <ScheduleItemSheet
           item={{label: '', time: nextTime}}
-          onSave={item => saveItem(items.length, item)}
+          onSave={item => onChange(sortSchedule([...items, item]))}
           onClose={closeEditor}
         />
       )}
-      {typeof editedIndex === 'number' && (
+      {typeof editedItem === 'object' && (
         <ScheduleItemSheet
-          item={getValues(`schedule.${editedIndex}`)}
-          onSave={item => saveItem(editedIndex, item)}
-          onRemove={() => remove(editedIndex)}
+          item={editedItem}
+          onSave={item => onChange(replaceScheduleItem(items, editedItem, [item]))}
+          onRemove={() => onChange(replaceScheduleItem(items, editedItem, []))}
           onClose={closeEditor}
         />
       )}

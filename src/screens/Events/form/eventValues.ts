@@ -2,6 +2,7 @@ import {addDays} from 'date-fns/addDays';
 import {addHours} from 'date-fns/addHours';
 import {nextSaturday} from 'date-fns/nextSaturday';
 import {startOfDay} from 'date-fns/startOfDay';
+import {convertToOffsets, type EventDetails} from '../../../api/relativeSchedule';
 import type {Schemas} from '../../../api/types';
 import {themeColors} from '../../../constants/themes';
 import type {EventValues} from '../../../navigation/types';
@@ -40,7 +41,7 @@ export function convertToValues(event: Schemas['Event']): EventValues {
     venue: event.venue,
     description: event.description,
     invitationMessage: event.invitationMessage,
-    schedule: event.schedule,
+    schedule: convertToOffsets(event.schedule, event.startAt),
     coverImageId: event.coverImageId ?? '',
     coverUrl: event.coverUrl ?? '',
     coverPattern: event.coverPattern,
@@ -50,8 +51,8 @@ export function convertToValues(event: Schemas['Event']): EventValues {
   };
 }
 
-export function convertToInput(values: EventValues): Schemas['EventInput'] {
-  const input: Partial<EventValues> = {...values};
+export function convertToInput(values: EventValues): EventDetails {
+  const input: EventDetails & {coverUrl?: string} = {...values};
   delete input.coverUrl;
   return input;
 }

@@ -15,3 +15,17 @@ export function moveScheduleItem(schedule: Schedule, fromIndex: number, toIndex:
     time: times[index] ?? item.time,
   }));
 }
+
+/** Finds `previous` by its value, because another person's edit can change its index or remove it. */
+export function replaceScheduleItem(
+  schedule: Schedule,
+  previous: Schemas['ScheduleItem'],
+  replacements: Schedule,
+): Schedule {
+  const index = schedule.findIndex(
+    ({label, time}) => label === previous.label && time === previous.time,
+  );
+  const items = [...schedule];
+  items.splice(index === -1 ? items.length : index, 1, ...replacements);
+  return sortSchedule(items);
+}
