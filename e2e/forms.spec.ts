@@ -11,6 +11,7 @@ import {
 } from './support/app';
 import {dropNextResponse, holdRequests} from './support/network';
 import {createPhone} from './support/phones';
+import {openScanner} from './support/scanner';
 import {createSprayEvent, openSprayForm} from './support/sprays';
 
 const connectionError = 'Check your connection and try again.';
@@ -66,6 +67,23 @@ test('an edited retry after a lost response leaves one vendor, with the edit', a
   expect((await host.get(`/events/${event.id}/vendors`)).items).toMatchObject([
     {feeKobo: 400_000_00},
   ]);
+});
+
+test('an edited retry after a lost response checks in one walk-in', async ({page}) => {
+  const {host, event} = await createHostedEvent();
+  await openScanner(page, host, event);
+  await pressButton(page, 'Add walk-in');
+  await fillField(page, 'Name', 'Emeka Obi');
+  await dropNextResponse(page, 'POST', /\/guests$/);
+  await pressButton(page, 'Add and check in');
+  await getText(page, connectionError).waitFor();
+
+  await pressButton(page, 'Increase Party size');
+  await pressButton(page, 'Add and check in');
+
+  await expect
+    .poll(() => host.get(`/events/${event.id}/guests`))
+    .toMatchObject({items: [{name: 'Emeka Obi', admittedCount: 2}]});
 });
 
 test('publishing again after a lost response leaves one event', async ({page}) => {

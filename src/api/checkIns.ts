@@ -2,6 +2,7 @@ import {useDevice} from '../context/services';
 import {getDeviceId} from '../db/checkInRecords';
 import type {Scan} from '../db/scan';
 import {useApiMutation, usePagedQuery} from './hooks';
+import type {RecordRequests} from './RecordSaver';
 import {fallbackPollIntervalMs} from './topics';
 import type {Schemas} from './types';
 
@@ -21,13 +22,23 @@ export function useScanConflicts(id: string) {
   );
 }
 
-export function useAddWalkIn(id: string) {
-  return useApiMutation((api, guest: Schemas['GuestInput']) =>
-    api.sendRequest('post', '/events/{id}/guests', {
-      path: {id},
-      body: {...guest, rsvp: 'accepted'},
-    }),
-  );
+/** A walk-in is accepted with their whole party. */
+export function buildWalkInRequests(
+  id: string,
+): RecordRequests<Schemas['GuestInput'], Schemas['Guest']> {
+  return {
+    create: (api, guest, idempotencyKey) =>
+      api.sendRequest('post', '/events/{id}/guests', {
+        path: {id},
+        body: {...guest, rsvp: 'accepted'},
+        idempotencyKey,
+      }),
+    update: (api, guestId, changes) =>
+      api.sendRequest('patch', '/events/{id}/guests/{guestId}', {
+        path: {id, guestId},
+        body: {...changes, partySize: changes.maxPartySize},
+      }),
+  };
 }
 
 export function useDismissDevice(id: string) {

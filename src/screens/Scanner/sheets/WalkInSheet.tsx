@@ -1,8 +1,9 @@
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useAddWalkIn} from '../../../api/checkIns';
+import {buildWalkInRequests} from '../../../api/checkIns';
 import {FormSheet} from '../../../components/forms/FormSheet';
 import {FormTextField} from '../../../components/forms/FormTextField';
+import {useSaveForm} from '../../../components/forms/useSaveForm';
 import {inputPresets} from '../../../components/inputs/inputPresets';
 import {ListRow} from '../../../components/lists/ListRow';
 import {Stepper} from '../../../components/inputs/Stepper';
@@ -18,12 +19,15 @@ interface WalkInSheetProps {
 
 export function WalkInSheet({eventId, onAdded, onClose}: WalkInSheetProps) {
   const {t} = useTranslation();
-  const addGuest = useAddWalkIn(eventId);
   const form = useForm({defaultValues: {name: '', phone: '', maxPartySize: 1}});
+  const saveGuest = useSaveForm(form, {
+    requests: buildWalkInRequests(eventId),
+    convertToInput: values => values,
+  });
   const {field: partyField} = useController({control: form.control, name: 'maxPartySize'});
 
   async function addWalkIn() {
-    const {id, name, partySize} = await addGuest.mutateAsync(form.getValues());
+    const {id, name, partySize} = await saveGuest(form.getValues());
     await onAdded({id, name, partySize, status: 'accepted', scans: []});
   }
 
