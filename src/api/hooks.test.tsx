@@ -8,13 +8,14 @@ import {useApiMutation} from './hooks';
 const timeoutError = new ApiError({code: 'timeout', message: 'Timeout.'});
 const conflictError = new ApiError({code: 'sold_out', message: 'Sold out.'}, 409);
 
-/** Sends one write per amount, of which the first ends with `firstError`, and counts distinct keys. */
-async function countIdempotencyKeys(amounts, firstError) {
+/** Sends one write per amount, of which the first ones end with `errors`, and counts distinct keys. */
+async function countIdempotencyKeys(amounts, ...errors) {
   const keys = [];
   const device = createFakeDevice();
   const sendWrite = async (_api, _amount, key) => {
-    if (keys.push(key) === 1 && firstError) {
-      throw firstError;
+    keys.push(key);
+    if (errors.length > 0) {
+      throw errors.shift();
     }
   };
   const {result} = renderHook(() => useApiMutation(sendWrite), {
@@ -31,11 +32,17 @@ test('a retry after a timeout reuses the idempotency key', async () => {
   expect(await countIdempotencyKeys([500, 500], timeoutError)).toBe(1);
 });
 
+test.each([403, 429])('a %i after a timeout keeps the idempotency key', async status => {
+  const refusal = new ApiError({code: 'refused', message: 'Not now.'}, status);
+
+  expect(await countIdempotencyKeys([500, 500, 500], timeoutError, refusal)).toBe(1);
+});
+
 test('changed variables get a new key', async () => {
   expect(await countIdempotencyKeys([500, 1000], timeoutError)).toBe(2);
 });
 
-test('a retry after a 4xx response gets a new key', async () => {
+test('a retry after a conflict gets a new key', async () => {
   expect(await countIdempotencyKeys([500, 500], conflictError)).toBe(2);
 });
 

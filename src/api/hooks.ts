@@ -79,6 +79,15 @@ export function usePagedQuery<P extends QueryPath>(
 
 export type ApiMutation<Result, Variables = void> = UseMutationResult<Result, ApiError, Variables>;
 
+/** The server refuses with these before it reads the idempotency key, so they resolve no earlier attempt. */
+const earlyRefusalStatuses = [403, 429];
+
+function isOutcomeKnown(error: ApiError | null): boolean {
+  return (
+    !error || (error.isClientError && !earlyRefusalStatuses.some(status => status === error.status))
+  );
+}
+
 /**
  * Wraps a write. `mutate` shows a failure as a toast unless it is given `onError`;
  * `mutateAsync` leaves it to the caller.
@@ -104,7 +113,7 @@ export function useApiMutation<Result, Variables = void>(
       );
     },
     onSettled: (_result, error, variables) => {
-      if (!error || error.isClientError) {
+      if (isOutcomeKnown(error)) {
         unresolvedKeys.delete(JSON.stringify(variables));
       }
     },
