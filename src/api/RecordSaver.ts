@@ -32,29 +32,40 @@ export class RecordSaver<Input extends object, Saved> {
   /** The record that this form created, with the last input that the server confirmed. */
   private created?: {id: string; input: Input};
 
-  constructor(private readonly api: ApiClient, private readonly idempotencyKey: string) {}
+  constructor(private readonly idempotencyKey: string) {}
 
   /** Creates the record once. A later call updates it. */
-  async createRecord(requests: RecordRequests<Input, Saved>, input: Input): Promise<Saved> {
+  async createRecord(
+    api: ApiClient,
+    requests: RecordRequests<Input, Saved>,
+    input: Input,
+  ): Promise<Saved> {
     if (!this.created) {
       try {
-        const saved = await this.trackRequest(input, this.sendCreate(requests, input));
+        const saved = await this.trackRequest(input, this.sendCreate(api, requests, input));
         this.created = {id: saved.id, input};
         return saved;
       } catch (error) {
         if (!isKeyConflict(error)) {
           throw error;
         }
-        this.created = await this.findCreatedRecord(requests);
+        this.created = await this.findCreatedRecord(api, requests);
       }
     }
-    const saved = await this.updateRecord(requests, this.created.id, this.created.input, input);
+    const saved = await this.updateRecord(
+      api,
+      requests,
+      this.created.id,
+      this.created.input,
+      input,
+    );
     this.created.input = input;
     return saved;
   }
 
   /** Sends the fields in which `input` differs from `savedInput`, so that it undoes no other person's edit. */
   async updateRecord(
+    api: ApiClient,
     requests: RecordRequests<Input, Saved>,
     recordId: string,
     savedInput: Input,
@@ -64,22 +75,22 @@ export class RecordSaver<Input extends object, Saved> {
       throw createAlreadySavedError();
     }
     const changes = selectChanges(input, [savedInput, ...this.unconfirmedInputs]);
-    return this.trackRequest(input, requests.update(this.api, recordId, changes, input));
+    return this.trackRequest(input, requests.update(api, recordId, changes, input));
   }
 
   /** Every attempt has the same key, so an edited retry cannot create a second record. */
-  private sendCreate(requests: RecordRequests<Input, Saved>, input: Input) {
+  private sendCreate(api: ApiClient, requests: RecordRequests<Input, Saved>, input: Input) {
     if (!requests.create) {
       throw new Error('requests.create is required for a form without a recordId');
     }
-    return requests.create(this.api, input, this.idempotencyKey);
+    return requests.create(api, input, this.idempotencyKey);
   }
 
   /** Repeats the unconfirmed inputs. The one that took effect returns its record, and the others conflict. */
-  private async findCreatedRecord(requests: RecordRequests<Input, Saved>) {
+  private async findCreatedRecord(api: ApiClient, requests: RecordRequests<Input, Saved>) {
     for (const input of this.unconfirmedInputs) {
       try {
-        return {id: (await this.sendCreate(requests, input)).id, input};
+        return {id: (await this.sendCreate(api, requests, input)).id, input};
       } catch (error) {
         if (!isKeyConflict(error)) {
           throw error;

@@ -1,9 +1,15 @@
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
 import type {RecordRequests} from './RecordSaver';
+import {fallbackPollIntervalMs} from './topics';
 import type {Schemas} from './types';
 
+/** Polls, because a sales window opens and closes without a write. */
 export function useTicketSales(id: string) {
-  return useApiQuery('/events/{id}/ticket-sales', {path: {id}});
+  return useApiQuery(
+    '/events/{id}/ticket-sales',
+    {path: {id}},
+    {refetchInterval: fallbackPollIntervalMs},
+  );
 }
 
 type TierInput = Schemas['TicketTierInput'];

@@ -9,6 +9,7 @@ import {buildAcceptedInvitation, noLinks} from '../../jest/invitationFixtures';
 import {mockServer} from '../../jest/mockServer';
 import {advanceTime, apiUrl, pressButton, storeSession} from '../../jest/renderScreen';
 import {buildDashboard} from '../../jest/reportFixtures';
+import {fallbackPollIntervalMs} from '../api/topics';
 
 const event = buildEvent({status: 'live'});
 const eventPath = `/events/${event.id}`;
@@ -135,6 +136,23 @@ describe('while staff have an event open', () => {
     await pressButton('Mark DJ Kola arrived');
 
     expect(listReadPaths()).toEqual(['/vendors', '/vendors/totals']);
+  });
+
+  test('a saved form refetches only the topics that its response names', async () => {
+    await openEvent(/^Vendors/, 'Add vendor');
+    mockServer.onPost().reply(201, vendor, {'changed-topics': 'vendors'});
+
+    await pressButton('Save');
+
+    expect(listReadPaths()).toEqual(['/vendors', '/vendors/totals']);
+  });
+
+  test('Tickets polls, because a sales window opens and closes without a write', async () => {
+    await openEvent(/^Tickets/);
+
+    await advanceTime(fallbackPollIntervalMs);
+
+    expect(listReadPaths()).toContain('/ticket-sales');
   });
 
   test('changes during a slow refetch cause one more', async () => {

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
 import {useApiMutation} from '../../api/hooks';
 import {RecordSaver, type RecordRequests} from '../../api/RecordSaver';
-import {useApiClient, useDevice} from '../../context/services';
+import {useDevice} from '../../context/services';
 
 interface SaveFormOptions<Values, Input, Saved> {
   requests: RecordRequests<Input, Saved>;
@@ -22,22 +22,21 @@ export function useSaveForm<Values extends FieldValues, Input extends object, Sa
   form: UseFormReturn<Values>,
   {requests, recordId, convertToInput, isEmptyResult}: SaveFormOptions<Values, Input, Saved>,
 ): (values: Values) => Promise<Saved> {
-  const api = useApiClient();
   const {crypto} = useDevice();
-  const createSaver = () => new RecordSaver<Input, Saved>(api, crypto.createUuid());
+  const createSaver = () => new RecordSaver<Input, Saved>(crypto.createUuid());
   const [saver, setSaver] = useState(createSaver);
 
-  const mutation = useApiMutation(async (_api, values: Values) => {
+  const mutation = useApiMutation(async (api, values: Values) => {
     const input = convertToInput(values);
     if (recordId === undefined) {
-      const saved = await saver.createRecord(requests, input);
+      const saved = await saver.createRecord(api, requests, input);
       if (isEmptyResult?.(saved)) {
         setSaver(createSaver());
       }
       return saved;
     }
     const savedInput = convertToInput(form.formState.defaultValues as Values);
-    return saver.updateRecord(requests, recordId, savedInput, input);
+    return saver.updateRecord(api, requests, recordId, savedInput, input);
   });
   return values => mutation.mutateAsync(values);
 }
