@@ -1,9 +1,11 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useApiMutation, useApiQuery} from './hooks';
 import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
 
+/** Every check-in changes its topic, so it is refetched only while its screen is on top. */
 export function useSeatingPlan(id: string) {
-  return useApiQuery('/events/{id}/seating', {path: {id}});
+  return useApiQuery('/events/{id}/seating', {path: {id}}, {enabled: useIsFocused()});
 }
 
 export function buildNewTablesRequests(

@@ -161,7 +161,7 @@ describe('while staff have an event open', () => {
       .onGet(`${eventPath}/dashboard`)
       .reply(() => new Promise(resolve => setTimeout(resolve, 3000, [200, buildDashboard()])));
 
-    for (const topic of ['gifts', 'gifts', 'guests', 'gifts']) {
+    for (const topic of ['gifts', 'gifts', 'wallet', 'gifts']) {
       await sendChange(topic);
     }
     await advanceTime(10_000);
