@@ -328,6 +328,21 @@ describe('guests without a pass', () => {
     ]);
   });
 
+  test('a walk-in whose response was lost is added again with the same key', async () => {
+    await renderScanner({guests: []});
+    mockServer.onPost('/events/event-1/guests').reply(504);
+    await pressButton('Add walk-in');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Emeka Obi');
+    await pressButton('Add and check in');
+
+    await pressButton('Add and check in');
+
+    const keys = mockServer.history.post
+      .filter(({url}) => url === '/events/event-1/guests')
+      .map(({headers}) => headers['Idempotency-Key']);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
+
   test('a walk-in cannot be added offline', async () => {
     await renderScanner();
 
