@@ -8,6 +8,7 @@ import {
   waitForCode,
 } from '../support/api';
 import {fillField, openApp, pressButton} from '../support/app';
+import {createGateEvent, openScanner, presentCodeUntil} from '../support/scanner';
 import {captureOnlineAndOffline, captureScreen, captureStates, longName} from './capture';
 
 test('sign-in and profile', async ({page}) => {
@@ -47,6 +48,32 @@ test('adding a contact', async ({page}) => {
   await pressButton(page, 'Send code');
   await fillField(page, '6-digit code', '48');
   await captureScreen(page, 'profile-contact-code');
+});
+
+test('changing a contact, across a restart', async ({page}) => {
+  await openApp(page, await createAccount());
+  await page.getByRole('tab', {name: 'Profile'}).click();
+
+  await pressButton(page, /Verified/);
+  await fillField(page, 'Phone number', createPhoneNumber());
+  await captureScreen(page, 'profile-change-contact');
+  await pressButton(page, 'Send code');
+  await fillField(page, '6-digit code', '48');
+  await page.reload();
+  await fillField(page, '6-digit code', '48');
+  await captureScreen(page, 'profile-restored-code');
+});
+
+test('signing out with an unsent scan', async ({page}) => {
+  const {event, checker, guest} = await createGateEvent();
+  await openScanner(page, checker, event);
+  await page.route(`${serverUrl}/**`, route => route.abort());
+  await presentCodeUntil(page, guest.passCode, 'Checked in');
+  await openApp(page, checker);
+  await page.getByRole('tab', {name: 'Profile'}).click();
+
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'profile-unsent-scans');
 });
 
 test('error page', async ({page}) => {

@@ -27,16 +27,19 @@ test('guest pages after a cancellation', async ({page}) => {
   const {host, event} = await createHostedEvent({visibility: 'public'});
   const eventPath = `/events/${event.id}`;
   await host.post(`${eventPath}/ticket-tiers`, {name: 'Regular', priceKobo: 500_000, quantity: 50});
-  const {sprayUrl} = await host.get(`${eventPath}/spray-config`);
+  const {sprayUrl, bigScreenUrl} = await host.get(`${eventPath}/spray-config`);
   await host.post(`${eventPath}/cancel`);
   const urlsByName = {
     request: `${serverUrl}/e/${event.id}/request`,
     tickets: `${serverUrl}/e/${event.id}/tickets`,
     spray: sprayUrl,
+    gifts: `${sprayUrl}/gifts`,
   };
 
   for (const [name, url] of Object.entries(urlsByName)) {
     await page.goto(url);
     await captureScreen(page, `web-${name}-cancelled`);
   }
+  await page.goto(bigScreenUrl);
+  await captureScreen(page, 'web-big-screen-cancelled', [{width: 1920, height: 1080}]);
 });

@@ -45,6 +45,22 @@ test('vendor list', async ({page}) => {
   await captureScreen(page, 'vendors-edit');
 });
 
+test('a deposit and an overpayment', async ({page}) => {
+  const {host, event} = await createHostedEvent();
+  const amounts = [{}, {feeKobo: 0, paidKobo: 50_000_00}, {paidKobo: 600_000_00}];
+  for (const [index, vendor] of vendors.entries()) {
+    await host.post(`/events/${event.id}/vendors`, {
+      ...vendor,
+      ...amounts[index],
+      confirmOverpayment: true,
+    });
+  }
+
+  await openTile(page, host, event, 'Vendors');
+  await getButton(page, 'Mark Àyàn Drummers arrived').waitFor();
+  await captureScreen(page, 'vendors-overpaid');
+});
+
 test('no vendors', async ({page}) => {
   const {host, event} = await createHostedEvent();
 
