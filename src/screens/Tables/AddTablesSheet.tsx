@@ -9,25 +9,24 @@ import {useSaveForm} from '../../components/forms/useSaveForm';
 import {Text} from '../../components/text/Text';
 import {formatCount} from '../../utils/text';
 import {ReservedGroupField} from './ReservedGroupField';
-import {countFreeSeats} from './tableLabels';
 
 const defaultCapacity = 10;
 
 interface AddTablesSheetProps {
   eventId: string;
   plan: Schemas['SeatingPlan'];
+  /** Negative when seats are spare. */
+  missingSeatCount: number;
   onClose: () => void;
 }
 
 /** Suggests as many tables as the unseated guests need. */
-export function AddTablesSheet({eventId, plan, onClose}: AddTablesSheetProps) {
+export function AddTablesSheet({eventId, plan, missingSeatCount, onClose}: AddTablesSheetProps) {
   const {t} = useTranslation();
-  const freeCount = plan.tables.reduce((sum, table) => sum + Math.max(countFreeSeats(table), 0), 0);
-  const missingCount = plan.unseatedCount - freeCount;
   const suggestedCapacity = plan.tables[plan.tables.length - 1]?.capacity ?? defaultCapacity;
   const form = useForm({
     defaultValues: {
-      count: String(Math.max(Math.ceil(missingCount / suggestedCapacity), 1)),
+      count: String(Math.max(Math.ceil(missingSeatCount / suggestedCapacity), 1)),
       capacity: String(suggestedCapacity),
       groupName: '',
     },
@@ -55,9 +54,9 @@ export function AddTablesSheet({eventId, plan, onClose}: AddTablesSheetProps) {
         <FormQuantityField control={control} name="capacity" label={t('tables.add.capacity')} />
       </FieldGrid>
       <Text color="textSecondary">
-        {t(missingCount > 0 ? 'tables.add.hint' : 'tables.add.hintEnough', {
+        {t(missingSeatCount > 0 ? 'tables.add.hint' : 'tables.add.hintEnough', {
           addedCount: formatCount(Number(count) * Number(capacity) || 0),
-          missingCount: formatCount(missingCount),
+          missingCount: formatCount(missingSeatCount),
         })}
       </Text>
       <ReservedGroupField eventId={eventId} />

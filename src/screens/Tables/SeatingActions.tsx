@@ -7,11 +7,12 @@ import {ButtonRow} from '../../components/buttons/ButtonRow';
 import {Notice} from '../../components/indicators/Notice';
 import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import {toPluralValues} from '../Guests/guestLabels';
+import {sumFreeSeats} from './tableLabels';
 
 interface SeatingActionsProps {
   eventId: string;
   plan: Schemas['SeatingPlan'];
-  onAdd: () => void;
+  onAdd: (missingSeatCount: number) => void;
 }
 
 export function SeatingActions({eventId, plan, onAdd}: SeatingActionsProps) {
@@ -20,21 +21,27 @@ export function SeatingActions({eventId, plan, onAdd}: SeatingActionsProps) {
   const isCompact = useIsCompactWidth();
   const {unseatedCount} = plan;
   const canSeat = plan.tables.length > 0 && unseatedCount > 0;
+  const hasNoRoom = canSeat && seatAutomatically.data?.unseatedCount === unseatedCount;
+  const reservedSeatCount = sumFreeSeats(plan.tables.filter(table => table.groupName !== ''));
   const size = isCompact && canSeat ? 'small' : 'regular';
 
   function addTables() {
     seatAutomatically.reset();
-    onAdd();
+    onAdd(hasNoRoom ? unseatedCount : unseatedCount - sumFreeSeats(plan.tables));
   }
 
   return (
     <>
-      {canSeat && seatAutomatically.data?.unseatedCount === unseatedCount && (
+      {hasNoRoom && (
         <Notice
           tone="warning"
           icon={TriangleAlert}
           title={t('tables.auto.noRoom', toPluralValues(unseatedCount))}
-          message={t('tables.auto.noRoomHint')}
+          message={
+            reservedSeatCount > 0
+              ? t('tables.auto.reservedHint', toPluralValues(reservedSeatCount))
+              : t('tables.auto.noRoomHint')
+          }
         />
       )}
       <ButtonRow>

@@ -8,7 +8,8 @@ import {RemoveTableDialog, UndoSeatingDialog} from './TableDialogs';
 
 /** The sheet or dialog that is open above the tables. */
 export type TableOverlay =
-  | {name: 'add' | 'print'}
+  | {name: 'add'; missingSeatCount: number}
+  | {name: 'print'}
   | {name: 'details' | 'edit' | 'remove'; table: Schemas['Table']}
   | {name: 'move'; guest: Schemas['Guest']}
   | {name: 'undo'; runId: string};
@@ -26,7 +27,7 @@ export function TableOverlays({eventId, plan, overlay, onChange}: TableOverlaysP
 
   switch (overlay.name) {
     case 'add':
-      return <AddTablesSheet {...props} plan={plan} />;
+      return <AddTablesSheet {...props} plan={plan} missingSeatCount={overlay.missingSeatCount} />;
     case 'print':
       return <PrintListSheet {...props} />;
     case 'details': {

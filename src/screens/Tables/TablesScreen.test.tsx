@@ -12,10 +12,10 @@ const guests = [
   buildGuest({id: 'guest-2', name: 'Osas Ehigie', seatCount: 4}),
 ];
 
-function renderTables() {
+function renderTables(secondTable = buildTable('2')) {
   mockServer.onGet(eventPath).reply(200, event);
   mockServer.onGet(`${eventPath}/seating`).reply(200, {
-    tables: [buildTable('1', {seatedCount: 12}), buildTable('2')],
+    tables: [buildTable('1', {seatedCount: 12}), secondTable],
     seatedCount: 12,
     unseatedCount: 42,
   });
@@ -56,6 +56,26 @@ test('says what to do when automatic seating leaves people out', async () => {
   await pressButton('Seat automatically');
 
   expect(await screen.findByText('No table has room for 42 people')).toBeOnTheScreen();
+});
+
+test('names the kept seats when automatic seating leaves people out', async () => {
+  mockServer.onPost().reply(200, {id: 'run-1', seatedCount: 0, unseatedCount: 42});
+  await renderTables(buildTable('2', {capacity: 50, groupName: 'Choir'}));
+
+  await pressButton('Seat automatically');
+
+  expect(await screen.findByText(/^50 free seats are kept for a group/)).toBeOnTheScreen();
+});
+
+test('suggests tables for everyone whom automatic seating left out', async () => {
+  mockServer.onPost().reply(200, {id: 'run-1', seatedCount: 0, unseatedCount: 42});
+  await renderTables(buildTable('2', {groupName: 'Choir'}));
+  await pressButton('Seat automatically');
+  await screen.findByText('No table has room for 42 people');
+
+  await pressButton('Add tables');
+
+  expect(await screen.findByLabelText('Number of tables')).toHaveDisplayValue('5');
 });
 
 test('keeps a refused move open with the reason', async () => {

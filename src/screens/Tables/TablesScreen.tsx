@@ -61,7 +61,11 @@ export function TablesScreen({route}: ScreenProps<'Tables'>) {
     <Screen
       header={<EventHeader eventId={eventId} title={t('tables.title')} actions={[printAction]} />}
       footer={
-        <SeatingActions eventId={eventId} plan={plan} onAdd={() => setOverlay({name: 'add'})} />
+        <SeatingActions
+          eventId={eventId}
+          plan={plan}
+          onAdd={missingSeatCount => setOverlay({name: 'add', missingSeatCount})}
+        />
       }>
       <TableGrid
         tables={plan.tables}

@@ -10,6 +10,10 @@ export function countFreeSeats(table: Schemas['Table']): number {
   return table.capacity - table.seatedCount;
 }
 
+export function sumFreeSeats(tables: Schemas['Table'][]): number {
+  return tables.reduce((sum, table) => sum + Math.max(countFreeSeats(table), 0), 0);
+}
+
 export function getTableState(table: Schemas['Table']): TableState {
   if (countFreeSeats(table) === 0) {
     return 'full';
