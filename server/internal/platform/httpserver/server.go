@@ -24,6 +24,8 @@ const (
 	maxUploadBytes = maxFileBytes + 64<<10
 	// requestTimeout is below the app's 15 s, so the app receives the server's message.
 	requestTimeout = 14 * time.Second
+	// uploadTimeout lets a busy server import the largest guest list.
+	uploadTimeout = 55 * time.Second
 	// maxRequestsPerMinute is flood protection only: a whole hall shares one IP address.
 	maxRequestsPerMinute = 300_000
 )
@@ -82,7 +84,11 @@ func prepareRequest(c fiber.Ctx) error {
 	c.Set(fiber.HeaderXContentTypeOptions, "nosniff")
 	c.Set(fiber.HeaderReferrerPolicy, "no-referrer")
 
-	ctx, cancel := context.WithTimeout(c.Context(), requestTimeout)
+	timeout := requestTimeout
+	if strings.HasPrefix(c.Get(fiber.HeaderContentType), fiber.MIMEMultipartForm) {
+		timeout = uploadTimeout
+	}
+	ctx, cancel := context.WithTimeout(c.Context(), timeout)
 	defer cancel()
 	c.SetContext(ctx)
 	return c.Next()

@@ -1,14 +1,20 @@
 package httpserver_test
 
 import (
+	"log/slog"
 	"net/http"
+	"net/http/httptest"
 	"strings"
 	"testing"
+	"time"
 
+	"github.com/gofiber/fiber/v3"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"ariya/dev/apiclient"
 	"ariya/dev/testserver"
+	"ariya/internal/platform/httpserver"
 )
 
 func TestUnknownRouteIsNotFound(t *testing.T) {
@@ -41,6 +47,26 @@ func TestJSONBodyPastTheLimitIsRefused(t *testing.T) {
 	response := server.Public.Post("/auth/code", apiclient.JSON{"email": strings.Repeat("a", 1<<20)})
 
 	assert.Contains(t, response.RequireError(http.StatusRequestEntityTooLarge).Message, "1 MB")
+}
+
+func TestUploadHasALongerTimeoutThanOtherRequests(t *testing.T) {
+	t.Parallel()
+	server := httpserver.New(slog.New(slog.DiscardHandler), nil)
+	deadlineByType := map[string]time.Time{}
+	server.Post("/", func(c fiber.Ctx) error {
+		deadlineByType[c.Get(fiber.HeaderContentType)], _ = c.Context().Deadline()
+		return nil
+	})
+
+	for _, contentType := range []string{fiber.MIMEApplicationJSON, fiber.MIMEMultipartForm} {
+		request := httptest.NewRequestWithContext(t.Context(), http.MethodPost, "/", nil)
+		request.Header.Set(fiber.HeaderContentType, contentType)
+		response, err := server.Test(request, fiber.TestConfig{})
+		require.NoError(t, err)
+		require.NoError(t, response.Body.Close())
+	}
+
+	assert.Greater(t, deadlineByType[fiber.MIMEMultipartForm].Sub(deadlineByType[fiber.MIMEApplicationJSON]), 40*time.Second)
 }
 
 func TestPageSizePastTheLimitIsRefused(t *testing.T) {
