@@ -1,11 +1,9 @@
 package guests
 
 import (
-	"fmt"
 	"regexp"
 	"strings"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -21,37 +19,9 @@ var (
 	nonDigitPattern    = regexp.MustCompile(`\D`)
 )
 
-// searchLabels holds an event's group names and table labels, each with its folded form.
-// They are matched here, because only a guest's name is stored folded.
-type searchLabels struct {
-	foldedByGroupName  map[string]string
-	foldedByTableLabel map[string]string
-}
-
 // FilterBySearch keeps the guests whose name or email contains every word of search, or whose phone matches it.
 func FilterBySearch(search string) Scope {
 	return searchLabels{}.filterBySearch(search)
-}
-
-// loadSearchLabels runs no query for an empty search.
-func loadSearchLabels(db *gorm.DB, eventID uuid.UUID, search string) (searchLabels, error) {
-	labels := searchLabels{foldedByGroupName: map[string]string{}, foldedByTableLabel: map[string]string{}}
-	if search == "" {
-		return labels, nil
-	}
-	var rows []Segment
-	err := SelectGuests(db, eventID).Select("group_name", "table_label").Group("GROUPING SETS (group_name, table_label)").Scan(&rows).Error
-	if err != nil {
-		return labels, fmt.Errorf("list groups and tables of event %s: %w", eventID, err)
-	}
-	for _, row := range rows {
-		if row.GroupName != nil {
-			labels.foldedByGroupName[*row.GroupName] = text.FoldForSearch(*row.GroupName)
-		} else {
-			labels.foldedByTableLabel[*row.TableLabel] = text.FoldForSearch(*row.TableLabel)
-		}
-	}
-	return labels, nil
 }
 
 // filterBySearch is FilterBySearch in which a word can also match the group, and the whole search the table.
@@ -74,28 +44,6 @@ func (l searchLabels) filterBySearch(search string) Scope {
 		}
 		return query
 	}
-}
-
-func (l searchLabels) findGroups(word string) []string {
-	var groupNames []string
-	for groupName, folded := range l.foldedByGroupName {
-		if strings.Contains(folded, word) {
-			groupNames = append(groupNames, groupName)
-		}
-	}
-	return groupNames
-}
-
-// findTables matches a numbered table exactly, so "table 4" leaves out table 40, and a named one by any part.
-func (l searchLabels) findTables(search string) []string {
-	var tableLabels []string
-	for tableLabel, folded := range l.foldedByTableLabel {
-		isNumbered := strings.ContainsAny(folded, "0123456789")
-		if IsSameTable(folded, search) || (!isNumbered && strings.Contains(folded, search)) {
-			tableLabels = append(tableLabels, tableLabel)
-		}
-	}
-	return tableLabels
 }
 
 // buildPhoneCondition matches the stored +234803… when it is typed as 0803… or as the app shows it, +234 803….
