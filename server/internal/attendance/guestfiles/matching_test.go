@@ -78,6 +78,14 @@ func TestRepeatedNameWithoutAContactSaysHowToKeepBoth(t *testing.T) {
 	assert.Contains(t, matchLines(t, "Mama Tobi,,,1\nMama Tobi,,,2")[1].Message, "If this is someone else")
 }
 
+func TestEmptyCellsEraseNoField(t *testing.T) {
+	t.Parallel()
+	guest := newGuest("Musa Sani", phone)
+	guest.Email, guest.GroupName, guest.Note = new("musa@example.com"), "Choir", "Arrives late"
+
+	assert.Empty(t, matchLines(t, "Musa Sani,,,,,"+guest.ID.String(), guest)[0].Match.Changes)
+}
+
 func TestCopiedExportRowIsANewGuest(t *testing.T) {
 	t.Parallel()
 	guest := newGuest("Musa Sani", phone)
