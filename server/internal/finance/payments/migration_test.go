@@ -25,6 +25,13 @@ const format1RowsSQL = `
 	       '', '', 'private', false, false, 'cancelled', sha256(''), now()
 	FROM (VALUES ('', ''), ('removed event', 'named by its host')) AS event (search_text, description);
 
+	ALTER TABLE images DROP CONSTRAINT images_owner_id_fkey;
+	INSERT INTO images (id, owner_id, jpeg, created_at)
+	SELECT gen_random_uuid(), host_id, name::bytea, now()
+	FROM events JOIN (VALUES ('', 'removed cover'), ('', 'shown cover'), ('removed event', 'unused by another host'))
+		AS image (search_text, name) USING (search_text);
+	UPDATE events SET cover_image_id = (SELECT id FROM images WHERE jpeg = 'shown cover') WHERE search_text <> '';
+
 	INSERT INTO payments (id, event_id, kind, amount_kobo, status, provider_ref, created_at)
 	SELECT gen_random_uuid(), (SELECT id FROM events LIMIT 1), 'ticket', 1000, 'succeeded', name, now()
 	FROM unnest(ARRAY['failed', 'repeated', 'partly repeated', 'failed twice', 'partly lost', 'won', 'reversed']) AS name;
@@ -96,6 +103,10 @@ func TestMigrationOfFormat1(t *testing.T) {
 		"an event that was taken down has a frozen wallet, unlike one that its host named so": {
 			"SELECT concat_ws(', ', description, is_taken_down::text, is_wallet_frozen::text) FROM events",
 			[]string{", true, true", "named by its host, false, false"},
+		},
+		"only the cover of an event that was taken down is deleted": {
+			"SELECT encode(jpeg, 'escape') FROM images",
+			[]string{"shown cover", "unused by another host"},
 		},
 		"a dispute has one row, which is due for a check": {
 			"SELECT concat_ws(', ', provider_ref, disputes.amount_kobo, disputes.status) FROM disputes JOIN payments ON payments.id = payment_id " +
