@@ -41,4 +41,9 @@ test('the operator console, and a wallet that it has frozen', async ({page}) => 
   await openTile(page, host, event, 'Wallet');
   await getText(page, 'Ariya has paused withdrawals').waitFor();
   await captureScreen(page, 'wallet-frozen');
+
+  await page.goto(`${serverUrl}/operator/events/${event.id}`);
+  await page.getByRole('button', {name: 'Take down'}).click();
+  await confirmAction(page, 'Take down', 'The venue confirms that it is a scam');
+  await captureScreen(page, 'console-taken-down', consoleSizes);
 });

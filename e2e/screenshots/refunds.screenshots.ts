@@ -4,7 +4,13 @@ import {openAppCheckout, openWebCheckout} from '../support/checkouts';
 import {payInApp, payOnWeb} from '../support/payments';
 import {createSprayEvent, paySpray} from '../support/sprays';
 import {buyTickets, createTier} from '../support/tickets';
-import {addBankAccount, failingRefundEmail, getWallet, settlePayments} from '../support/wallet';
+import {
+  addBankAccount,
+  failingRefundEmail,
+  getWallet,
+  openDispute,
+  settlePayments,
+} from '../support/wallet';
 import {captureScreen, longName} from './capture';
 
 /** Returns an empty wallet with one valid ticket, and one whose refund is about to fail. */
@@ -42,6 +48,25 @@ test('a refund after a withdrawal, and its top-up', async ({page}) => {
   await pressButton(page, 'Done');
   await getText(page, 'Your available balance is below zero').waitFor();
   await captureScreen(page, 'refunds-topped-up');
+
+  await pressButton(page, /^View/);
+  await pressButton(page, /^Send again/);
+  await expect.poll(async () => (await getWallet(host, event)).failedRefundKobo).toBe(0);
+  await captureScreen(page, 'refunds-retried');
+});
+
+test('a disputed ticket', async ({page}) => {
+  const {host, event} = await createSprayEvent();
+  await openDispute(await buyTickets(host, await createTier(host, event), {buyerName: longName}));
+
+  await openTile(page, host, event, 'Tickets');
+  await pressButton(page, /^After-party/);
+  await getText(page, 'Disputed').waitFor();
+  await captureScreen(page, 'dispute-buyers');
+
+  await openTile(page, host, event, 'Wallet');
+  await getText(page, '₦5,000 is disputed').waitFor();
+  await captureScreen(page, 'dispute-wallet');
 });
 
 test('close wallet', async ({page}) => {

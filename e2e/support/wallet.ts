@@ -11,6 +11,13 @@ export async function settlePayments(host, event) {
   await expect.poll(async () => (await getWallet(host, event)).pendingKobo).toBe(0);
 }
 
+export function openDispute({checkoutUrl}) {
+  return fetch(`${toolsUrl}/paystack/controls/dispute`, {
+    method: 'POST',
+    body: new URLSearchParams({checkoutUrl}),
+  });
+}
+
 export function addBankAccount(host, event, accountNumber = '0123454821') {
   return host.put(`/events/${event.id}/bank-account`, {bankCode: '058', accountNumber});
 }

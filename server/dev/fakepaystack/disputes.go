@@ -35,6 +35,14 @@ func (s *Server) OpenDispute(checkoutURL string) error {
 	})
 }
 
+func (s *Server) handleDisputeControl(writer http.ResponseWriter, request *http.Request) {
+	if err := s.OpenDispute(request.FormValue("checkoutUrl")); err != nil {
+		http.Error(writer, err.Error(), http.StatusBadRequest)
+		return
+	}
+	writer.WriteHeader(http.StatusNoContent)
+}
+
 // AnswerDispute passes a checkout's dispute to the payer's bank, as an operator's answer does. It sends no webhook.
 func (s *Server) AnswerDispute(checkoutURL string) error {
 	_, err := s.updateTransaction(checkoutURL, func(transaction *Transaction) { transaction.dispute.status = "awaiting-bank-feedback" })

@@ -39,4 +39,5 @@ func (s *Server) registerWalletRoutes() {
 	s.registerAPIRoute(RouteListSettlements, s.listSettlements)
 	s.registerAPIRoute(RouteListSettledTransactions, s.listSettledTransactions)
 	s.HandleFunc("POST /controls/settle", s.handleSettleControl)
+	s.HandleFunc("POST /controls/dispute", s.handleDisputeControl)
 }
