@@ -88,6 +88,23 @@ func TestRemovingACheckedInGuestRevokesTheirPass(t *testing.T) {
 	assert.Equal(t, api.ScanStatusRevoked, f.uploadScans(f.scanNow())[0].Status)
 }
 
+func TestScanMadeBeforeACancellationChecksIn(t *testing.T) {
+	t.Parallel()
+	f := startGate(t)
+	scan := f.scanNow()
+	f.CancelEvent()
+
+	assert.Equal(t, api.ScanStatusCheckedIn, f.uploadScans(scan)[0].Status)
+}
+
+func TestScanDatedBeforeACancelledEventExistedIsRevoked(t *testing.T) {
+	t.Parallel()
+	f := startGate(t)
+	f.CancelEvent()
+
+	assert.Equal(t, api.ScanStatusRevoked, f.uploadScans(apiclient.BuildScan(f.guest, time.Unix(0, 0)))[0].Status)
+}
+
 func TestPassOfAGuestWhoHasNotRepliedAdmitsTheWholeInvitation(t *testing.T) {
 	t.Parallel()
 	f := startGate(t)

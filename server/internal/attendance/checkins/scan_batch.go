@@ -122,7 +122,7 @@ func (b *scanBatch) applyScan(upload api.ScanUpload, defaultAuthor author) {
 		EventID: b.event.ID, ID: upload.ID, UserID: scanAuthor.UserID, DeviceID: scanAuthor.deviceID,
 		ScannedAt: clampTime(upload.ScannedAt, b.receivedAt), ReceivedAt: b.receivedAt,
 	}
-	request := admissionRequest{isEventOpen: b.event.Allows(api.EventActionRecordScans), scannedAt: added.ScannedAt}
+	request := admissionRequest{isEventOpen: b.event.WasOpenAt(added.ScannedAt), scannedAt: added.ScannedAt}
 	if guest := b.log.guestsByID[guestID]; guest != nil && scanAuthor.WasStaffAt(added.ScannedAt) {
 		added.GuestID, added.AdmittedCount = &guest.ID, optional.GetOr(upload.AdmittedCount, guest.GetPassSize())
 		request.guest, request.enteringCount = guest, added.AdmittedCount

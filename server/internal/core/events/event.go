@@ -36,6 +36,8 @@ type Event struct {
 	Status        api.EventStatus
 	// IsCancelledDraft marks an event that was cancelled before it was published.
 	IsCancelledDraft bool
+	// CancelledAt is nil unless the event is cancelled. It is also nil for a cancellation that predates the column.
+	CancelledAt *time.Time
 	// IsWalletClosed ends the gifting of an event that is over.
 	IsWalletClosed bool
 	// IsWalletFrozen is set by an operator, and blocks the event's payouts.

@@ -30,6 +30,13 @@ func (c Checker) WasStaffAt(timestamp time.Time) bool {
 	return c.RemovedAt == nil || timestamp.Before(*c.RemovedAt)
 }
 
+// WasOpenAt reports whether the event admitted guests at timestamp.
+// A timestamp before the event's creation comes from a wrong clock, and proves nothing.
+func (e Event) WasOpenAt(timestamp time.Time) bool {
+	isBeforeCancellation := e.CancelledAt != nil && timestamp.Before(*e.CancelledAt) && !timestamp.Before(e.CreatedAt)
+	return e.Allows(api.EventActionRecordScans) || isBeforeCancellation
+}
+
 // AuthorizeScanUpload refuses a caller who is not a Checker of eventID.
 func (s *Service) AuthorizeScanUpload(ctx context.Context, eventID uuid.UUID) (Event, Checker, error) {
 	access, accessError := s.Authorize(ctx, eventID, api.PermissionScanPasses)

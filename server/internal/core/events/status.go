@@ -37,11 +37,13 @@ func (s *Service) ChangeStatus(tx *gorm.DB, eventID uuid.UUID, target api.EventS
 	if err := audit.Record(tx, entry); err != nil {
 		return Event{}, err
 	}
-	event.IsCancelledDraft = target == api.EventStatusCancelled && !event.WasPublished()
+	if target == api.EventStatusCancelled {
+		event.CancelledAt, event.IsCancelledDraft = &now, !event.WasPublished()
+	}
 	event.Status = target
 	event.Revision++
 	event = event.AdvanceStatus(now)
-	err = tx.Select("status", "is_cancelled_draft", "revision").Updates(&event).Error
+	err = tx.Select("status", "cancelled_at", "is_cancelled_draft", "revision").Updates(&event).Error
 	return event, err
 }
 
