@@ -29,7 +29,7 @@ export function GuestSummary({guest, note, isWarning, action}: GuestSummaryProps
         <Text
           variant={isSmallScreen ? 'title' : 'headingSmall'}
           color="textOnDark"
-          numberOfLines={2}>
+          numberOfLines={isSmallScreen ? 2 : 3}>
           {guest?.name ?? t('scanner.unlistedGuest')}
         </Text>
         {guest && (
