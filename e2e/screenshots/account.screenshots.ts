@@ -67,12 +67,13 @@ test('changing a contact, across a restart', async ({page}) => {
 test('signing out with an unsent scan', async ({page}) => {
   const {event, checker, guest} = await createGateEvent();
   await openScanner(page, checker, event);
-  await page.route(`${serverUrl}/**`, route => route.abort());
+  await page.route(/\/checkins\/sync$/, route => route.abort());
   await presentCodeUntil(page, guest.passCode, 'Checked in');
   await openApp(page, checker);
   await page.getByRole('tab', {name: 'Profile'}).click();
 
   await pressButton(page, 'Sign out');
+  await page.getByText('1 check-in hasn’t reached the host yet').waitFor();
   await captureScreen(page, 'profile-unsent-scans');
 });
 

@@ -74,6 +74,12 @@ describe('results', () => {
     });
   });
 
+  test('a walk-in is admitted with their saved party, not that of an older list', async () => {
+    const {processor} = await createGate([{...guest, partySize: 1}]);
+
+    expect(await processor.admitWalkIn(guest)).toMatchObject({scan: {admittedCount: 3}});
+  });
+
   test('a pass that another gate scanned is a duplicate of that scan', async () => {
     const {processor} = await createGate([{...guest, scans: [otherGateScan]}]);
 

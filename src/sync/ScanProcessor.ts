@@ -28,12 +28,19 @@ export class ScanProcessor {
     });
   }
 
-  /** Admits a guest found by search, or a walk-in whom the list does not have yet. */
+  /** Admits a guest found by search. */
   admitGuest(selectedGuest: ScannerGuest): Promise<ScanResult> {
     return this.attemptAdmission(() => {
       const request = this.checkIns.buildAdmissionRequest(selectedGuest.id);
       return decideSearch({...request, guest: request.guest ?? selectedGuest});
     });
+  }
+
+  /** Admits a guest as the server just returned them. The list has an older copy, or none. */
+  admitWalkIn(guest: ScannerGuest): Promise<ScanResult> {
+    return this.attemptAdmission(() =>
+      decideSearch({...this.checkIns.buildAdmissionRequest(guest.id), guest}),
+    );
   }
 
   /** Admits the members of a party whom its earlier scans left out. */

@@ -93,6 +93,11 @@ export function useScanning(checkIns: CheckInStore, link: GateLink) {
     return showOutcome(processor.admitGuest(guest));
   }
 
+  function admitWalkIn(guest: ScannerGuest) {
+    heldGuestId.current = undefined;
+    return showOutcome(processor.admitWalkIn(guest));
+  }
+
   function undoResult(saveUndo: () => Promise<void>) {
     return correctResult(async () => {
       await saveUndo();
@@ -110,6 +115,7 @@ export function useScanning(checkIns: CheckInStore, link: GateLink) {
     getCorrectedTime: () => checkIns.getCorrectedTime(),
     clearResult: () => setResult(undefined),
     admitGuest,
+    admitWalkIn,
     admitRemaining: (guestId: string) =>
       correctResult(async () => {
         await showOutcome(processor.admitRemaining(guestId));

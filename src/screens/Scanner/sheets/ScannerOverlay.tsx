@@ -50,7 +50,7 @@ export function ScannerOverlay({overlay, checkIns, link, scanning, onChange}: Sc
       return (
         <WalkInSheet
           eventId={checkIns.scope.eventId}
-          onAdded={scanning.admitGuest}
+          onAdded={scanning.admitWalkIn}
           onClose={closeOverlay}
         />
       );
