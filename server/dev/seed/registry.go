@@ -16,7 +16,7 @@ func (s *seeder) seedRegistry() {
 		s.public.PostContribution(slug, home, apiclient.JSON{"amountKobo": 150_000_00, "anonymous": true}),
 		s.public.PostContribution(slug, honeymoon, apiclient.JSON{"amountKobo": 260_000_00, "displayName": "The groomsmen", "message": "Send photos!"}),
 		s.public.PostContribution(slug, honeymoon, apiclient.JSON{"amountKobo": 100_000_00, "displayName": "Zainab Bello"}),
-		s.public.PostRegistryPurchase(slug, dinnerSet, apiclient.JSON{"quantity": 2, "displayName": "Chiamaka Nwosu", "message": "For Sunday rice."}),
+		s.guest.PostRegistryPurchase(slug, dinnerSet, apiclient.JSON{"quantity": 2, "displayName": guestLogin.Name, "message": "For Sunday rice."}),
 		s.public.PostRegistryPurchase(slug, yamPounder, apiclient.JSON{"displayName": "Mama Àdùkẹ́"}),
 	} {
 		s.payForPurchase(response)

@@ -69,6 +69,9 @@ func (s *seeder) seedSprays() {
 	if err := group.Wait(); err != nil {
 		fatalReporter{}.Fatalf("pay a spray: %v", err)
 	}
+
+	birthdaySlug := s.organizer.GetSprayConfig(s.privateEvents[0]).PublicSlug
+	s.payForPurchase(s.guest.Post("/sprays", apiclient.BuildSprayInput(birthdaySlug, apiclient.JSON{"displayName": guestLogin.Name})))
 }
 
 func (s *seeder) paySpray(publicSlug string, spray sampleSpray, paidAt time.Time) error {

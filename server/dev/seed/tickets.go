@@ -50,6 +50,8 @@ func (s *seeder) seedTickets() {
 	// This refund fails, so the organizer's wallet has one to send again.
 	s.payForPurchase(s.organizer.PostTicketOrder(workshop, apiclient.JSON{"buyerPhone": "", "payerEmail": fakepaystack.FailingRefundEmail}))
 	s.organizer.PostTicketRefund(fair, s.organizer.ListTickets(workshop)[0]).RequireSuccess()
+
+	s.payForPurchase(s.guest.PostTicketOrder(workshop, apiclient.JSON{"buyerName": guestLogin.Name, "buyerPhone": guestLogin.Phone}))
 }
 
 // buildSampleOrder returns the order of a family that shares a surname.
