@@ -13,7 +13,7 @@ export function InvitationFooter({invitation}: {invitation: Schemas['Invitation'
   const navigation = useNavigation();
   const [isChangingReply, setIsChangingReply] = useState(false);
   const {event, guest, state, token} = invitation;
-  const canChangeReply = state === 'going' && !guest.ticketId;
+  const canChangeReply = state === 'going' && (!guest.ticketId || guest.maxPartySize > 1);
 
   if (state === 'invited' || state === 'declined' || (canChangeReply && isChangingReply)) {
     return <ReplyForm invitation={invitation} onReplied={() => setIsChangingReply(false)} />;

@@ -54,7 +54,7 @@ export function ReplyForm({invitation: {guest, token}, onReplied}: ReplyFormProp
         </View>
       )}
       <View style={styles.row}>
-        {guest.rsvp !== 'declined' && (
+        {guest.rsvp !== 'declined' && !guest.ticketId && (
           <Button
             label={t('invitations.decline')}
             variant="onDark"

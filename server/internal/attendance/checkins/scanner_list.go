@@ -60,7 +60,7 @@ func toScannerGuest(guest guests.Guest, guestScans []*scan) api.ScannerGuest {
 		PartySize:      guest.GetPassSize(),
 		PhoneSuffix:    text.ToOptional(guest.GetPhoneSuffix()),
 		TableLabel:     text.ToOptional(guest.TableLabel),
-		TicketTierName: guest.TicketTierName,
+		TicketTierName: guest.DescribeTicket(),
 		Scans:          database.MapRows(guestScans, toScanResponse),
 	}
 }

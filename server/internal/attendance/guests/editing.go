@@ -82,7 +82,7 @@ func (l LockedList) applyDetailChanges(guest Guest, changes api.GuestChanges) (G
 	if err != nil {
 		return Guest{}, err
 	}
-	if guest.TicketID != nil && details.MaxPartySize != current.MaxPartySize {
+	if guest.TicketID != nil && guest.IsSelfRegistered && details.MaxPartySize != current.MaxPartySize {
 		return Guest{}, apperror.Conflict("ticket_holder", "A ticket admits one person.")
 	}
 	guest = guest.withDetails(details)
@@ -113,12 +113,14 @@ func resolveHostReply(guest Guest, requested *api.Rsvp) (api.Rsvp, error) {
 	}
 }
 
-// saveGuest stores the details and the reply of guest.
+// saveGuest stores the details, the reply and the ticket of guest.
 func (l LockedList) saveGuest(guest Guest) error {
 	_, err := l.updateGuests([]uuid.UUID{guest.ID}, map[string]any{
 		"name": guest.Name, "search_name": guest.SearchName, "phone": guest.Phone, "email": guest.Email,
 		"max_party_size": guest.MaxPartySize, "group_name": guest.GroupName, "table_label": guest.TableLabel, "note": guest.Note,
 		"rsvp": guest.Rsvp, "replied_at": guest.RepliedAt, "party_size": guest.PartySize, "needs_ticket": guest.NeedsTicket,
+		"ticket_id": guest.TicketID, "ticket_tier_name": guest.TicketTierName,
+		"is_refunded": guest.IsRefunded, "keeps_pass_after_refund": guest.KeepsPassAfterRefund,
 	})
 	return err
 }

@@ -45,6 +45,8 @@ type Guest struct {
 	NeedsTicket    bool
 	TicketID       *uuid.UUID
 	TicketTierName *string
+	// KeepsPassAfterRefund marks a ticket holder who has also accepted without that ticket.
+	KeepsPassAfterRefund bool
 	// IsRefunded implies that Rsvp is declined.
 	IsRefunded    bool
 	CheckedInAt   *time.Time
@@ -68,9 +70,9 @@ func (g Guest) HasInvitation() bool {
 	return g.Rsvp != api.RsvpPendingRequest && g.Rsvp != api.RsvpRejected
 }
 
-// IsApproved reports whether the guest may buy tickets that are not on sale to everyone. A refund ends the approval.
+// IsApproved reports whether the guest may buy tickets that are not on sale to everyone.
 func (g Guest) IsApproved() bool {
-	return g.HasInvitation() && !g.IsRefunded && g.RemovedAt == nil
+	return g.HasInvitation() && !g.IsVoided() && g.RemovedAt == nil
 }
 
 // HasValidTicket reports whether the guest holds a ticket that was not refunded.
@@ -118,7 +120,7 @@ func (s *Service) ToResponse(event events.Event, guest Guest) api.Guest {
 		CardNumber:     guest.CardNumber,
 		NeedsTicket:    guest.NeedsTicket,
 		TicketID:       guest.TicketID,
-		TicketTierName: guest.TicketTierName,
+		TicketTierName: guest.DescribeTicket(),
 		IsRefunded:     guest.IsRefunded,
 		CheckedInAt:    optional.ConvertToUTC(guest.CheckedInAt),
 		CheckedInBy:    guest.CheckedInBy,

@@ -33,6 +33,9 @@ func (l LockedList) RecordRsvp(guestID uuid.UUID, rsvp api.Rsvp, partySize *int)
 	if guest, err = l.applyReply(guest, rsvp, partySize); err != nil {
 		return Guest{}, err
 	}
+	if guest.HasValidTicket() && !guest.IsSelfRegistered {
+		guest.KeepsPassAfterRefund = true
+	}
 	return guest, l.saveGuest(guest)
 }
 
@@ -40,7 +43,7 @@ func (l LockedList) RecordRsvp(guestID uuid.UUID, rsvp api.Rsvp, partySize *int)
 // Repeating a request changes nothing, except that a user who holds an invitation accepts it.
 func (l LockedList) RequestAttendance(request AttendanceRequest) (Guest, error) {
 	var existing Guest
-	result := l.selectGuests().Scopes(FilterByUser(request.User)).Where("NOT is_refunded").
+	result := l.selectGuests().Scopes(FilterByUser(request.User)).Where("NOT " + IsVoidedSQL).
 		Order("rsvp = 'accepted' DESC, rsvp = 'rejected' DESC, created_at").Limit(1).Find(&existing)
 	switch {
 	case result.Error != nil:
@@ -94,6 +97,9 @@ func (l LockedList) applyReply(guest Guest, rsvp api.Rsvp, partySize *int) (Gues
 	}
 	if rsvp == guest.Rsvp {
 		return guest, nil
+	}
+	if guest.IsRefunded && !guest.IsVoided() {
+		guest.TicketID, guest.TicketTierName, guest.IsRefunded = nil, nil, false
 	}
 	if guest.TicketID != nil {
 		return Guest{}, apperror.Conflict("ticket_holder", "This pass comes from a ticket, so its reply can’t be changed.")

@@ -10,6 +10,22 @@ import (
 	"ariya/internal/platform/database"
 )
 
+// IsVoidedSQL is Guest.IsVoided in SQL.
+const IsVoidedSQL = "(guests.is_refunded AND guests.is_self_registered)"
+
+// IsVoided reports whether a refund has ended the entry and its approval. A host's invitation outlasts a refund.
+func (g Guest) IsVoided() bool {
+	return g.IsRefunded && g.IsSelfRegistered
+}
+
+// DescribeTicket returns the ticket's tier, or nil without one. The tier covers one person, whatever the invited party.
+func (g Guest) DescribeTicket() *string {
+	if g.TicketTierName == nil || g.PartySize == 1 {
+		return g.TicketTierName
+	}
+	return new(*g.TicketTierName + " for 1")
+}
+
 // TicketHolder is the guest that one ticket admits. Phone and Email are normalized.
 type TicketHolder struct {
 	TicketID uuid.UUID
@@ -33,25 +49,22 @@ func (l LockedList) CreateTicketHolders(holders []TicketHolder) ([]Guest, error)
 
 // AttachTicket makes a guest without a valid ticket the holder of this one. An invited guest keeps the
 // party that the host invited. A guest who needed the ticket has a party of one.
-func (l LockedList) AttachTicket(guestID, ticketID uuid.UUID, tierName string) (Guest, error) {
+func (l LockedList) AttachTicket(guestID, ticketID uuid.UUID, tierName string) error {
 	_, err := l.updateGuests([]uuid.UUID{guestID}, map[string]any{
 		"ticket_id": ticketID, "ticket_tier_name": tierName, "is_refunded": false, "needs_ticket": false,
-		"rsvp": api.RsvpAccepted, "replied_at": l.now,
+		"rsvp": api.RsvpAccepted, "replied_at": l.now, "keeps_pass_after_refund": gorm.Expr("rsvp = 'accepted'"),
 		"party_size":     gorm.Expr("CASE WHEN needs_ticket THEN 1 ELSE party_size END"),
 		"max_party_size": gorm.Expr("CASE WHEN needs_ticket THEN 1 ELSE max_party_size END"),
 	}, isListedSQL)
-	if err != nil {
-		return Guest{}, err
-	}
-	return GetGuest(l.tx, l.eventID, guestID)
+	return err
 }
 
-// SetRefunded revokes the passes of ticket holders, or restores them after a failed refund.
-func (l LockedList) SetRefunded(guestIDs []uuid.UUID, isRefunded bool) error {
-	rsvp := api.RsvpAccepted
-	if isRefunded {
-		rsvp = api.RsvpDeclined
+// RevokeTickets takes the tickets of guestIDs, and each pass that only its ticket gave.
+func (l LockedList) RevokeTickets(guestIDs []uuid.UUID) error {
+	_, err := l.updateGuests(guestIDs, map[string]any{"ticket_id": nil, "ticket_tier_name": nil}, "keeps_pass_after_refund")
+	if err != nil {
+		return err
 	}
-	_, err := l.updateGuests(guestIDs, map[string]any{"is_refunded": isRefunded, "rsvp": rsvp}, "ticket_id IS NOT NULL")
+	_, err = l.updateGuests(guestIDs, map[string]any{"is_refunded": true, "rsvp": api.RsvpDeclined}, "ticket_id IS NOT NULL")
 	return err
 }

@@ -82,7 +82,7 @@ func (s *Service) toDiscoveredEvents(ctx context.Context, publicEvents ...events
 	var ownGuests []guests.Guest
 	err = guests.SelectOwnGuests(s.DB.WithContext(ctx), user).
 		Where("event_id IN ?", database.MapRows(publicEvents, func(event events.Event) uuid.UUID { return event.ID })).
-		Where("NOT is_refunded").Order("rsvp = 'accepted' DESC, created_at").Find(&ownGuests).Error
+		Where("NOT " + guests.IsVoidedSQL).Order("rsvp = 'accepted' DESC, created_at").Find(&ownGuests).Error
 
 	return database.MapRows(publicEvents, func(event events.Event) api.DiscoveredEvent {
 		isInvited := slices.ContainsFunc(ownGuests, func(guest guests.Guest) bool { return guest.EventID == event.ID && guest.HasInvitation() })

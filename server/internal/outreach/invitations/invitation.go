@@ -26,7 +26,7 @@ func (i Invitation) GetState() api.InvitationState {
 	switch {
 	case i.Event.IsCancelled():
 		return api.InvitationStateCancelled
-	case i.Guest.IsRefunded:
+	case i.Guest.IsVoided():
 		return api.InvitationStateRefunded
 	case i.Guest.Rsvp == api.RsvpRejected:
 		return api.InvitationStateRejected
@@ -36,10 +36,10 @@ func (i Invitation) GetState() api.InvitationState {
 		return api.InvitationStateAwaitingApproval
 	case i.Guest.NeedsTicket:
 		return api.InvitationStateAwaitingTicket
+	case i.Guest.Rsvp == api.RsvpInvited, i.Guest.IsRefunded:
+		return api.InvitationStateInvited
 	case i.Guest.Rsvp == api.RsvpDeclined:
 		return api.InvitationStateDeclined
-	case i.Guest.Rsvp == api.RsvpInvited:
-		return api.InvitationStateInvited
 	case i.Guest.CheckedInAt != nil:
 		return api.InvitationStateCheckedIn
 	default:

@@ -18,9 +18,9 @@ const (
 	isUnsentSQL      = "(invite_status = 'failed' OR (invite_status = 'not_sent' AND rsvp = 'invited'))"
 )
 
-// SelectInvitees selects the guests whom a host can message: no unapproved request and no refunded ticket.
+// SelectInvitees selects the guests whom a host can message: no unapproved request and no voided entry.
 func SelectInvitees(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
-	return guests.SelectGuests(db, eventID).Where(hasInvitationSQL).Where("NOT is_refunded")
+	return guests.SelectGuests(db, eventID).Where(hasInvitationSQL).Where("NOT " + guests.IsVoidedSQL)
 }
 
 // findInvitationRecipients leaves out queued invitations, so a double tap with two keys also sends one.

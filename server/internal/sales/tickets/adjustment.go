@@ -32,13 +32,13 @@ func (s *Service) AdjustPurchase(tx *gorm.DB, payment payments.Payment, remainde
 		return 0, err
 	}
 	for _, ticket := range tickets {
-		hasHolder := ticket.Status == api.TicketStatusValid || !ticket.IsHolderRemoved
+		hasHolder := ticket.Status == api.TicketStatusValid || ticket.CanBeRestored
 		hasStock, err := s.adjustStock(tx, order, ticket.Ticket, hasHolder && deliveredKobo < remainder.PaidKobo)
 		if err != nil {
 			return 0, err
 		}
 		isValid := hasStock && deliveredKobo < remainder.UndisputedKobo
-		if err := setTicketState(tx, list, ticket.Ticket, isValid, hasStock); err != nil {
+		if err := setTicketState(tx, list, order, ticket.Ticket, isValid, hasStock); err != nil {
 			return 0, err
 		}
 		if hasStock {
@@ -61,7 +61,7 @@ func (s *Service) adjustStock(tx *gorm.DB, order ticketOrder, ticket Ticket, nee
 	}
 }
 
-func setTicketState(tx *gorm.DB, list guests.LockedList, ticket Ticket, isValid, hasStock bool) error {
+func setTicketState(tx *gorm.DB, list guests.LockedList, order ticketOrder, ticket Ticket, isValid, hasStock bool) error {
 	status, isDisputed := api.TicketStatusValid, false
 	if !isValid {
 		status, isDisputed = api.TicketStatusRefunded, hasStock
@@ -69,8 +69,19 @@ func setTicketState(tx *gorm.DB, list guests.LockedList, ticket Ticket, isValid,
 	if status == ticket.Status && isDisputed == ticket.IsDisputed {
 		return nil
 	}
-	if err := list.SetRefunded([]uuid.UUID{ticket.GuestID}, !isValid); err != nil {
+	if err := updateHolder(list, order, ticket, status); err != nil {
 		return err
 	}
 	return tx.Model(&ticket).Updates(map[string]any{"status": status, "is_disputed": isDisputed}).Error
+}
+
+func updateHolder(list guests.LockedList, order ticketOrder, ticket Ticket, newStatus api.TicketStatus) error {
+	// The former holder of a revoked ticket may have bought another one since.
+	if newStatus == ticket.Status {
+		return nil
+	}
+	if newStatus == api.TicketStatusValid {
+		return list.AttachTicket(ticket.GuestID, ticket.ID, order.TierName)
+	}
+	return list.RevokeTickets([]uuid.UUID{ticket.GuestID})
 }

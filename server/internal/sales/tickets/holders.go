@@ -30,7 +30,7 @@ func (s *Service) storeHolders(tx *gorm.DB, order ticketOrder, holders []guests.
 			newHolders = append(newHolders, holder)
 			continue
 		}
-		if _, err := list.AttachTicket(entries[index].ID, holder.TicketID, holder.TierName); err != nil {
+		if err := list.AttachTicket(entries[index].ID, holder.TicketID, holder.TierName); err != nil {
 			return nil, err
 		}
 		guestIDsByTicketID[holder.TicketID] = entries[index].ID
@@ -58,7 +58,7 @@ func listEntriesWithoutTicket(tx *gorm.DB, order ticketOrder) ([]guests.Guest, e
 			return nil, payments.ErrNotApproved
 		}
 	}
-	return slices.DeleteFunc(entries, func(entry guests.Guest) bool { return !entry.IsApproved() || entry.TicketID != nil }), nil
+	return slices.DeleteFunc(entries, func(entry guests.Guest) bool { return !entry.IsApproved() || entry.HasValidTicket() }), nil
 }
 
 // findEntryIndex returns the index of the entry that a ticket for holderName belongs to, or -1. An entry

@@ -41,3 +41,16 @@ func TestOrderFormAtAnOldPriceShowsTheNewTotal(t *testing.T) {
 	assert.Equal(t, http.StatusConflict, response.Status)
 	assert.Contains(t, string(response.Body), "Pay ₦8,000")
 }
+
+func TestOrderReplayedAfterAPriceChangeReturnsItsCheckout(t *testing.T) {
+	t.Parallel()
+	f := startWithTier(t, nil)
+	form := url.Values{"idempotencyKey": {uuid.NewString()}, "priceKobo": {"500000"}, "buyerName": {"Emeka"}, "buyerPhone": {buyerPhone}}
+	first := f.Public.PostForm(f.buildFormPath(), form)
+	f.raisePrice()
+
+	replay := f.Public.WithCookies(first).PostForm(f.buildFormPath(), form)
+
+	assert.Equal(t, http.StatusSeeOther, replay.Status)
+	assert.Equal(t, first.Header.Get("Location"), replay.Header.Get("Location"))
+}

@@ -77,7 +77,7 @@ func (t Ticket) checkRefundable() error {
 	}
 }
 
-// RefundTicket returns a ticket's price to its buyer, revokes its pass and releases its stock.
+// RefundTicket returns a ticket's price to its buyer, revokes it and releases its stock.
 func (s *Service) RefundTicket(ctx context.Context, eventID, ticketID, idempotencyKey uuid.UUID) (TicketDetails, error) {
 	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		request := idempotency.Request{Scope: "ticket-refunds:" + eventID.String(), Key: idempotencyKey, Body: ticketID}
@@ -182,7 +182,7 @@ func (s *Service) revokeTickets(tx *gorm.DB, order ticketOrder, tickets []Ticket
 		return err
 	}
 	guestIDs := database.MapRows(tickets, func(ticket TicketDetails) uuid.UUID { return ticket.GuestID })
-	if err := list.SetRefunded(guestIDs, true); err != nil {
+	if err := list.RevokeTickets(guestIDs); err != nil {
 		return err
 	}
 	ticketIDs := database.MapRows(tickets, func(ticket TicketDetails) uuid.UUID { return ticket.ID })

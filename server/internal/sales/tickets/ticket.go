@@ -35,14 +35,15 @@ type Ticket struct {
 // TicketDetails is a Ticket with the columns of its guest, order and refund.
 type TicketDetails struct {
 	Ticket
-	HolderName      string
-	IsHolderRemoved bool
-	InviteToken     string
-	CheckedInAt     *time.Time
-	BuyerName       string
-	BuyerPhone      *string
-	BuyerEmail      *string
-	RefundStatus    *api.RefundStatus
+	HolderName   string
+	InviteToken  string
+	CheckedInAt  *time.Time
+	BuyerName    string
+	BuyerPhone   *string
+	BuyerEmail   *string
+	RefundStatus *api.RefundStatus
+	// CanBeRestored is true while the holder is listed and has no valid ticket.
+	CanBeRestored bool
 }
 
 var newestFirst = database.KeysetOrder[TicketDetails, time.Time]{
@@ -112,8 +113,8 @@ func getTicketDetails(db *gorm.DB, eventID, ticketID uuid.UUID) (TicketDetails, 
 
 func selectTicketDetails(db *gorm.DB) *gorm.DB {
 	return db.Table("tickets").
-		Select(`tickets.*, guests.name AS holder_name, guests.removed_at IS NOT NULL AS is_holder_removed,
-			guests.invite_token, guests.checked_in_at,
+		Select(`tickets.*, guests.name AS holder_name, guests.invite_token, guests.checked_in_at,
+			guests.removed_at IS NULL AND (guests.ticket_id IS NULL OR guests.is_refunded) AS can_be_restored,
 			orders.buyer_name, orders.buyer_phone, orders.buyer_email, refunds.status AS refund_status`).
 		Joins("JOIN guests ON guests.id = tickets.guest_id").
 		Joins("JOIN ticket_orders AS orders ON orders.payment_id = tickets.payment_id").

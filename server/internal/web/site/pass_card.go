@@ -38,7 +38,7 @@ func NewPassCard(event events.Event, guest guests.Guest) PassCard {
 		Name:         guest.Name,
 		Code:         guests.BuildPassCode(event.Secret, guest.ID),
 		PartySize:    guest.GetPassSize(),
-		TierName:     text.FromOptional(guest.TicketTierName),
+		TierName:     text.FromOptional(guest.DescribeTicket()),
 		TableLabel:   guest.TableLabel,
 		IsCheckedIn:  guest.CheckedInAt != nil,
 	}

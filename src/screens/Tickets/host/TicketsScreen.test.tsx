@@ -178,7 +178,7 @@ test('shows the shortfall before a refund', async () => {
 test('explains a disputed ticket', async () => {
   await openTicket({status: 'refunded', isDisputed: true});
 
-  expect(screen.getByText(/The pass is paused and its seat is held/)).toBeOnTheScreen();
+  expect(screen.getByText(/The ticket is paused and its seat is held/)).toBeOnTheScreen();
 });
 
 test('explains a refund that awaits funds', async () => {

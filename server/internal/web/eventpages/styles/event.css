@@ -24,6 +24,7 @@ details[open] > summary > .icon { transform: rotate(180deg); }
 .reply label { display: flex; grid-column: 1 / -1; align-items: center; justify-content: space-between; font-weight: 600; }
 .reply select { flex: none; width: auto; min-height: 44px; margin-left: 12px; padding: 8px 36px 8px 14px; }
 .reply .button { padding: 8px; white-space: nowrap; }
+.reply .button:only-of-type { grid-column: 1 / -1; }
 .action-bar { position: sticky; bottom: 0; margin: 0 -20px; padding: 12px 20px; background: var(--theme-background); }
 .action-bar .reply { padding-bottom: 0; }
 .action-bar .caption { margin-top: 8px; text-align: center; }

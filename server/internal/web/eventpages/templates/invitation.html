@@ -38,7 +38,7 @@
     <div class="action-bar">{{template "replyForm" .}}</div>
     {{else if eq $state "awaiting_ticket"}}
     <div class="action-bar"><a class="button" href="{{.Details.Path}}/tickets">Get tickets</a></div>
-    {{else if and (eq $state "going") (not .Guest.TicketID)}}
+    {{else if and (eq $state "going") (or (not .Guest.TicketID) (gt .Guest.MaxPartySize 1))}}
     <div class="rows">
       <details>
         <summary class="row"><b class="row-text">Change reply</b>{{inlineIcon "chevron-down"}}</summary>
@@ -61,7 +61,9 @@
     </select>
   </label>
   {{end}}
+  {{if not .Guest.TicketID}}
   <button class="button outline" name="rsvp" value="declined"{{if eq .Guest.Rsvp "declined"}} disabled{{end}}>Decline</button>
+  {{end}}
   <button class="button" name="rsvp" value="accepted">{{inlineIcon "check"}}Accept</button>
 </form>
 {{end}}

@@ -36,16 +36,16 @@
   <strong>{{.HolderName}}</strong>
   {{- if .IsDisputed}}
   <span class="chip warning">Disputed</span>
-  <p class="secondary">This pass is paused while your bank disputes the payment. It works again if the payment stands.</p>
+  <p class="secondary">This ticket is paused while your bank disputes the payment. It works again if the payment stands.</p>
   {{- else if eq .RefundStatus "awaiting_funds"}}
   <span class="chip warning">Awaiting funds</span>
-  <p class="secondary">This pass no longer works. Your refund is sent as soon as the host’s wallet covers it.</p>
+  <p class="secondary">This ticket no longer works. Your refund is sent as soon as the host’s wallet covers it.</p>
   {{- else if eq .RefundStatus "failed"}}
   <span class="chip error">Refund failed</span>
-  <p class="secondary">This pass no longer works, and the refund didn’t go through. Your money is set aside, and the host or Ariya will send it again.</p>
+  <p class="secondary">This ticket no longer works, and the refund didn’t go through. Your money is set aside, and the host or Ariya will send it again.</p>
   {{- else}}
   <span class="chip closed">Refunded</span>
-  <p class="secondary">This pass no longer works. Any money you paid returns the way you paid it.</p>
+  <p class="secondary">This ticket no longer works. Any money you paid returns the way you paid it.</p>
   {{- end}}
 </div>
 {{end}}
