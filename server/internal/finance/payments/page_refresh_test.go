@@ -51,3 +51,13 @@ func TestOperaMiniRefreshesWithoutAScript(t *testing.T) {
 	assert.Contains(t, html, `http-equiv="refresh"`)
 	assert.NotContains(t, html, "script>")
 }
+
+func TestStatusPageOfACancelledEventDoesNotSayThatATransferCounts(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	checkout := f.StartSpray(nil)
+
+	f.Host.Post(f.BuildPath("/cancel"), nil).RequireSuccess()
+
+	assert.Contains(t, f.getPage(checkout, ""), "no longer takes this payment")
+}

@@ -48,6 +48,51 @@ func TestFormShowsATransferThatIsUnderWay(t *testing.T) {
 	assert.Contains(t, reopenSprayForm(f, response), "Your ₦1,000 payment isn’t confirmed yet")
 }
 
+func TestFormLeadsBackToATransferThatWasNeverSent(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	response := submitSprayForm(f, nil)
+	checkoutURL := response.Header.Get("Location")
+
+	require.NoError(t, f.Paystack.StartBankTransfer(checkoutURL))
+
+	assert.Contains(t, reopenSprayForm(f, response), checkoutURL)
+}
+
+func TestFormShowsAPaymentThatHasArrived(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	response := submitSprayForm(f, nil)
+
+	require.NoError(t, f.Paystack.PayCheckout(response.Header.Get("Location")))
+
+	assert.Contains(t, reopenSprayForm(f, response), "Your ₦1,000 payment is confirmed")
+}
+
+func TestBrowserKeepsNoDraftOfAPaymentThatItHasShown(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	submission := submitSprayForm(f, nil)
+	require.NoError(t, f.Paystack.PayCheckout(submission.Header.Get("Location")))
+
+	response := f.Public.WithCookies(submission).Get("/s/" + f.GetSpraySlug())
+
+	assert.Regexp(t, `^draft-\w+=; max-age=0`, response.Header.Get("Set-Cookie"))
+}
+
+// The server stores a hash of each request, which a name would let its reader match against the guest list.
+func TestNameOfAnAnonymousGiverIsNoPartOfTheRequest(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	form := buildSprayForm(url.Values{"anonymous": {"on"}})
+	first := submitSprayForm(f, form)
+	form.Set("displayName", "")
+
+	replay := submitSprayForm(f, form)
+
+	assert.Equal(t, first.Header.Get("Location"), replay.Header.Get("Location"))
+}
+
 func TestFormRefusedDuringAPauseStaysAnonymous(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)

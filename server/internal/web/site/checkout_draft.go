@@ -24,12 +24,12 @@ const (
 
 type draftKey struct{}
 
-// checkoutDraft is this browser's last submission of one checkout form. A cookie holds it until it is paid.
+// checkoutDraft is this browser's last submission of one checkout form. A cookie holds it until the form has shown it paid.
 type checkoutDraft struct {
 	Fields    map[string]string
 	PaymentID *uuid.UUID
-	// pendingPayment is the payment of PaymentID while its money is on its way.
-	pendingPayment *payments.Payment
+	// sentPayment is the draft's payment, when its money is on its way or has arrived.
+	sentPayment *payments.Receipt
 }
 
 // NewDraftLoader returns the handler that precedes the GET and the POST of a checkout form.
@@ -38,12 +38,15 @@ func NewDraftLoader(paymentService *payments.Service) fiber.Handler {
 		draft := readDraftCookie(c)
 		if draft.PaymentID != nil {
 			switch receipt, err := paymentService.GetReceipt(c.Context(), *draft.PaymentID); {
-			case apperror.HasKind(err, apperror.KindNotFound), receipt.Status == api.PaymentStatusSucceeded:
+			case apperror.HasKind(err, apperror.KindNotFound):
 				draft = checkoutDraft{}
 			case err != nil:
 				return err
+			case receipt.Status == api.PaymentStatusSucceeded:
+				draft = checkoutDraft{sentPayment: &receipt}
+				deleteDraftCookie(c)
 			case receipt.IsInProgress():
-				draft = checkoutDraft{PaymentID: draft.PaymentID, pendingPayment: &receipt.Payment}
+				draft = checkoutDraft{PaymentID: draft.PaymentID, sentPayment: &receipt}
 			}
 		}
 		c.Locals(draftKey{}, draft)
@@ -85,6 +88,10 @@ func readDraftCookie(c fiber.Ctx) (draft checkoutDraft) {
 		return checkoutDraft{}
 	}
 	return draft
+}
+
+func deleteDraftCookie(c fiber.Ctx) {
+	c.Cookie(&fiber.Cookie{Name: buildDraftCookieName(c), Path: c.Path(), MaxAge: -1})
 }
 
 // saveDraft stores the submitted fields, without the name of an anonymous giver.

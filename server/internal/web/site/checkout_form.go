@@ -18,8 +18,8 @@ type CheckoutForm struct {
 	Errors map[string]string
 	// FormError is a refusal that belongs to no field.
 	FormError string
-	// PendingPayment is the form's previous payment, while its money is on its way.
-	PendingPayment *payments.Payment
+	// SentPayment is the form's previous payment, when its money is on its way or has arrived.
+	SentPayment *payments.Receipt
 }
 
 // InputField is the data of the inputField partial.
@@ -31,7 +31,7 @@ type InputField struct {
 
 // NewCheckoutForm returns a form that shows apiError, which is the zero value before the first submission.
 func NewCheckoutForm(c fiber.Ctx, apiError api.Error) CheckoutForm {
-	form := CheckoutForm{IdempotencyKey: uuid.New(), PendingPayment: getDraft(c).pendingPayment}
+	form := CheckoutForm{IdempotencyKey: uuid.New(), SentPayment: getDraft(c).sentPayment}
 	if apiError.Fields != nil {
 		form.Errors = *apiError.Fields
 	} else {

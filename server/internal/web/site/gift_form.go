@@ -71,9 +71,12 @@ func NewGiftForm(c fiber.Ctx, apiError api.Error) GiftForm {
 	return form
 }
 
-// SubmitGift is SubmitCheckout for a GiftForm. It remembers the giver for this browser's next gift.
+// SubmitGift is SubmitCheckout for a GiftForm. It drops an anonymous giver's name, and remembers the giver for this browser's next gift.
 func (s Site) SubmitGift(c fiber.Ctx, startCheckout func(idempotencyKey uuid.UUID, giver GiverForm) (api.Checkout, error)) error {
 	giver := readGiverForm(c)
+	if giver.IsAnonymous {
+		giver.DisplayName = ""
+	}
 	return s.SubmitCheckout(c, func(idempotencyKey uuid.UUID) (api.Checkout, error) {
 		checkout, err := startCheckout(idempotencyKey, giver)
 		if err == nil {

@@ -38,7 +38,8 @@
 
 {{define "paymentMessage"}}
   {{- $state := .State.Name}}
-  {{- if eq $state "checking"}}This usually takes a few seconds. Please don’t pay again.
+  {{- if and (eq $state "checking" "unconfirmed" "unfinished" "declined") (.FindRestriction .Event)}}The event no longer takes this payment. If money from you still arrives, you get all of it back.
+  {{- else if eq $state "checking"}}This usually takes a few seconds. Please don’t pay again.
   {{- else if eq $state "unconfirmed"}}A bank transfer can take up to 30 minutes. If you’ve paid, don’t pay again: it counts as soon as it arrives.
   {{- else if eq $state "unfinished"}}We haven’t received any money from you. If you’ve already sent a transfer, it counts as soon as it arrives.
   {{- else if eq $state "returned"}}It arrived late or wasn’t the exact amount, so Paystack is sending it back to your bank. If you’ve already paid again, that counts as soon as it arrives.

@@ -4,13 +4,24 @@
 {{define "checkoutFormState"}}
 <input type="hidden" name="idempotencyKey" value="{{.IdempotencyKey}}" autocomplete="off">
 <script src="{{buildAssetURL "checkout-form.js"}}" defer></script>
-{{- with .PendingPayment}}
-<div class="notice warning pending-payment" role="status">
+{{- with .SentPayment}}{{template "sentPayment" .}}{{end}}
+{{- with .FormError}}<p class="notice error" role="alert">{{.}}</p>{{end}}
+{{end}}
+
+{{/* sentPayment takes a payments.Receipt. */}}
+{{define "sentPayment"}}
+{{- if .IsInProgress}}
+<div class="notice warning sent-payment" role="status">
   <b>Your {{formatNaira .AmountKobo}} payment isn’t confirmed yet</b>If you’ve paid, don’t pay again: it counts as soon as it arrives.
   <a class="button" href="/p/{{.ID}}">View payment</a>
+  {{- if .IsPayable}}<a class="resume-link" href="{{.CheckoutURL}}">I haven’t paid yet</a>{{end}}
+</div>
+{{- else if .AmountKobo}}
+<div class="notice {{if .Refunds}}warning{{else}}success{{end}} sent-payment" role="status">
+  <b>Your {{formatNaira .AmountKobo}} payment is {{if .Refunds}}being refunded{{else}}confirmed{{end}}</b>
+  <a class="button outline" href="/p/{{.ID}}">View payment</a>
 </div>
 {{- end}}
-{{- with .FormError}}<p class="notice error" role="alert">{{.}}</p>{{end}}
 {{end}}
 
 {{/* inputField takes an InputField. */}}
