@@ -17,6 +17,7 @@ export function buildPayment(overrides = {}) {
     eventTitle: 'Ọláyínká & Ṣẹ́gun',
     providerRef: 'A',
     receiptUrl,
+    checkoutUrl,
     isInProgress: false,
     refunds: [],
     createdAt: '2027-01-09T15:00:00Z',

@@ -1,6 +1,8 @@
 import {useEffect} from 'react';
 import {useCurrentUser, useDevice, useSession} from '../context/services';
 import {openOwnPaymentIds} from '../db/ownPaymentIds';
+import {removePendingPayments} from '../db/pendingPayments';
+import {openRememberedGiver} from '../db/rememberedGiver';
 import {useApiMutation, useApiQuery} from './hooks';
 
 /** Returns the signed-in user, and replaces the session's copy with the server's. */
@@ -21,8 +23,15 @@ export function useHelpLinks() {
 
 export function useDeleteAccount() {
   const endSession = useSession(state => state.endSession);
-  const ownIds = openOwnPaymentIds(useDevice().secureStorage, useCurrentUser().id);
-  return useApiMutation(api =>
-    api.sendRequest('delete', '/me', {}).then(endSession).then(ownIds.removeAll),
-  );
+  const {storage, secureStorage} = useDevice();
+  const userId = useCurrentUser().id;
+  return useApiMutation(async api => {
+    await api.sendRequest('delete', '/me', {});
+    await endSession();
+    await Promise.all([
+      openOwnPaymentIds(secureStorage, userId).removeAll(),
+      removePendingPayments(storage, userId),
+      openRememberedGiver(storage, userId).remove(),
+    ]);
+  });
 }

@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 import type {KeyValueStorage} from '../device/types';
-import {openRecord, readRecords, type RecordFormat, type StoredRecord} from './storedRecord';
+import {
+  listKeys,
+  openRecord,
+  readRecords,
+  type RecordFormat,
+  type StoredRecord,
+} from './storedRecord';
 
 /** A checkout that the payer has not seen succeed. */
 export interface PendingPayment {
@@ -58,4 +64,11 @@ export async function listPendingPayments(
   return payments
     .filter(payment => !isExpired(payment))
     .sort((first, second) => second.updatedAt - first.updatedAt);
+}
+
+export async function removePendingPayments(
+  storage: KeyValueStorage,
+  userId: string,
+): Promise<void> {
+  await storage.removeMany(await listKeys(storage, buildKey(userId)));
 }

@@ -63,16 +63,17 @@ export type StackRoutes = {
 
   Registry: {eventId: string};
   RegistryGifts: {eventId: string};
-  GuestRegistry: {publicSlug: string};
-  Contribute: {publicSlug: string; fundId: string};
-  BuyItem: {publicSlug: string; itemId: string};
+  /** `guestName` is the name on the invitation that leads to a gift. */
+  GuestRegistry: {publicSlug: string; guestName?: string};
+  Contribute: {publicSlug: string; fundId: string; guestName?: string};
+  BuyItem: {publicSlug: string; itemId: string; guestName?: string};
 
   Scanner: {eventId: string};
   Gates: {eventId: string};
 
   SpraySetup: {eventId: string};
   /** A new `previousPaymentId` clears the form for the next spray. */
-  Spray: {publicSlug: string; previousPaymentId?: string};
+  Spray: {publicSlug: string; guestName?: string; previousPaymentId?: string};
   ThrowNotes: {paymentId: string};
 
   Staff: {eventId: string};

@@ -9,16 +9,17 @@ export interface GiverValues {
   message: string;
 }
 
-/** Creates a form that starts with the name and anonymity of the user's previous gift, or the account's name. */
+/** Creates a form that starts with the name and anonymity of the user's previous gift, or else `guestName` or the account's. */
 export function useGiverForm<Values extends GiverValues>(
   options: UseFormProps<Values>,
+  guestName?: string,
 ): UseFormReturn<Values> {
   const form = useForm(options);
-  const {control, getValues, reset} = form;
+  const {control, getValues, reset, watch} = form;
   const {storage} = useDevice();
   const user = useCurrentUser();
   // A name that changes later must not reset the form.
-  const [accountName] = useState(user.displayName);
+  const [suggestedName] = useState(guestName ?? user.displayName);
   const {isSubmitting} = useFormState({control});
   const record = useMemo(() => openRememberedGiver(storage, user.id), [storage, user.id]);
 
@@ -26,15 +27,23 @@ export function useGiverForm<Values extends GiverValues>(
     record
       .read()
       .catch(ignoreStorageError)
-      .then(giver => reset(values => ({...values, displayName: accountName, ...giver})));
-  }, [record, reset, accountName]);
+      .then(giver =>
+        reset(values => ({...values, ...giver, displayName: giver?.displayName || suggestedName})),
+      );
+  }, [record, reset, suggestedName]);
 
   useEffect(() => {
-    if (isSubmitting) {
+    function rememberGiver() {
       const {displayName, anonymous} = getValues();
       record.write({displayName, anonymous}).catch(ignoreStorageError);
     }
-  }, [record, getValues, isSubmitting]);
+
+    if (isSubmitting) {
+      rememberGiver();
+    }
+    // A giver who leaves during a pause must not come back to a form that publishes their name.
+    return watch((_values, {name}) => name === 'anonymous' && rememberGiver()).unsubscribe;
+  }, [record, getValues, watch, isSubmitting]);
 
   return form;
 }

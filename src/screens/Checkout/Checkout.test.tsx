@@ -229,6 +229,15 @@ describe('the outcome', () => {
     expect(screen.getByText('Checking payment…')).toBeOnTheScreen();
   });
 
+  test('a checkout that its event no longer honours cannot be continued', async () => {
+    await renderCheckout({checkoutUrl: undefined});
+
+    await navigateWebView(cancelUrl);
+
+    expect(screen.getByText(/no longer takes this payment/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Continue paying'})).toBeNull();
+  });
+
   test('a ticket that sold out explains its refund', async () => {
     const refunds = [{amountKobo: 500_000, status: 'requested'}];
     await renderCheckout({status: 'succeeded', kind: 'ticket', refusalReason: 'sold_out', refunds});

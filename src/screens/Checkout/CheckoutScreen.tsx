@@ -10,7 +10,7 @@ import {showErrorToast} from '../../components/overlays/Toast';
 import {useDevice} from '../../context/services';
 import type {CheckoutStep, ScreenProps} from '../../navigation/types';
 import {chooseUrlAction} from './checkoutUrls';
-import {getPaymentOutcome} from './paymentOutcome';
+import {getPaymentOutcome, isCheckoutClosed} from './paymentOutcome';
 import {PaymentActions} from './PaymentActions';
 import {PaymentStatus} from './PaymentStatus';
 import {PaystackPage} from './PaystackPage';
@@ -36,7 +36,6 @@ export function CheckoutScreen({navigation, route: {params}}: ScreenProps<'Check
   const {payment, hasTimedOut, startPolling} = usePaymentPolling(paymentId, step !== 'paying');
   const outcome = getPaymentOutcome(payment, step, hasTimedOut);
   const isPaying = step === 'paying' && payment?.status !== 'succeeded';
-  const payAgain = payment?.returnReason === 'charge_reversed' ? startNewPayment : showPage;
   const paidKind = outcome === 'paid' ? payment?.kind : undefined;
 
   function showStatus(nextStep: CheckoutStep) {
@@ -54,12 +53,19 @@ export function CheckoutScreen({navigation, route: {params}}: ScreenProps<'Check
     setStep('paying');
   }
 
-  /** A reversed charge cannot be paid again. Its form is below this screen, unless Home resumed the checkout. */
+  /** A reversed charge cannot be paid again. Its form is below this screen, unless the checkout was resumed. */
   function startNewPayment() {
     if (params.initialStep && payment?.originUrl) {
       sharing.openUrl(payment.originUrl).catch(showErrorToast);
     }
     navigation.goBack();
+  }
+
+  function choosePayAction() {
+    if (payment?.returnReason === 'charge_reversed') {
+      return startNewPayment;
+    }
+    return checkoutUrl && !isCheckoutClosed(payment) ? showPage : undefined;
   }
 
   usePendingPaymentRecord(params, step, outcome);
@@ -86,7 +92,7 @@ export function CheckoutScreen({navigation, route: {params}}: ScreenProps<'Check
         !isPaying && (
           <PaymentActions
             outcome={outcome}
-            onPay={checkoutUrl ? payAgain : undefined}
+            onPay={choosePayAction()}
             onCheck={() => startPolling()}
             onLeave={navigation.goBack}
           />

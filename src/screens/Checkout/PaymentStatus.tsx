@@ -21,7 +21,7 @@ import {formatDateTime} from '../../utils/dates';
 import {formatNaira} from '../../utils/money';
 import {useVoiceOverAnnouncement} from '../../utils/useVoiceOverAnnouncement';
 import {OutcomeBadge} from './OutcomeBadge';
-import type {PaymentOutcome} from './paymentOutcome';
+import {isCheckoutClosed, type PaymentOutcome} from './paymentOutcome';
 
 interface PaymentStatusProps {
   outcome: PaymentOutcome;
@@ -67,6 +67,9 @@ export function PaymentStatus({outcome, payment}: PaymentStatusProps) {
 function getMessageKey(outcome: PaymentOutcome, payment?: Schemas['Payment']) {
   if (payment?.refusalReason) {
     return `checkout.refusals.${payment.refusalReason}` as const;
+  }
+  if (isCheckoutClosed(payment) && outcome !== 'returned') {
+    return 'checkout.messages.closed';
   }
   if (outcome === 'paid' && (payment?.kind === 'top_up' || payment?.kind === 'ticket')) {
     return `checkout.messages.${payment.kind}` as const;

@@ -8,10 +8,14 @@ import {
   navigateWebView,
   paymentId,
 } from '../../../jest/checkout';
-import {buildEvent, buildPage} from '../../../jest/fixtures';
+import {buildEvent, buildPage, session} from '../../../jest/fixtures';
 import {getRequestBodies, mockServer} from '../../../jest/mockServer';
 import {advanceTime, goOffline, pressButton, renderScreen} from '../../../jest/renderScreen';
 import {buildTier} from '../../../jest/ticketFixtures';
+import {useDeleteAccount} from '../../api/account';
+import {Button} from '../../components/buttons/Button';
+import {useSession} from '../../context/services';
+import {openOwnPaymentIds} from '../../db/ownPaymentIds';
 import {Stack} from '../../navigation/Stack';
 import {registryScreens} from '../Registry/routes';
 import {sprayScreens} from '../Spray/routes';
@@ -29,6 +33,15 @@ function TopUpScreen({route}) {
   return <ShortfallCard wallet={route.params} />;
 }
 
+function DeleteAccountScreen() {
+  return useSession(state => state.session) ? <DeleteAccountButton /> : null;
+}
+
+function DeleteAccountButton() {
+  const deleteAccount = useDeleteAccount();
+  return <Button label="Delete account" onPress={() => deleteAccount.mutate()} />;
+}
+
 const screens = (
   <>
     {checkoutScreens}
@@ -36,6 +49,7 @@ const screens = (
     {sprayScreens}
     {ticketScreens}
     <Stack.Screen name="Wallet" component={TopUpScreen} />
+    <Stack.Screen name="Profile" component={DeleteAccountScreen} />
   </>
 );
 
@@ -164,6 +178,47 @@ test('a ticket is offered in the buyer’s name on the guest list', async () => 
   expect(screen.getByDisplayValue('Ada Buyer')).toBeOnTheScreen();
 });
 
+test.each(['Spray', 'Contribute', 'BuyItem'])(
+  '%s starts with the invitation’s name',
+  async name => {
+    await renderScreen(screens, name, {...paramsByForm[name], guestName: 'Aunty Ngọzị'});
+
+    expect(await screen.findByDisplayValue('Aunty Ngọzị')).toBeOnTheScreen();
+  },
+);
+
+test('an earlier gift without a name leaves the next one named', async () => {
+  const app = await renderForm('Spray');
+  fireEvent.changeText(screen.getByDisplayValue(session.user.displayName), '');
+  await pressButton(payLabel);
+
+  await restartAt('BuyItem', app);
+
+  expect(screen.getByDisplayValue(session.user.displayName)).toBeOnTheScreen();
+});
+
+test('a spray stays anonymous when its form is closed before paying', async () => {
+  const app = await renderForm('Spray');
+  fireEvent.press(screen.getByRole('switch', {name: 'Give anonymously'}));
+  await advanceTime(10);
+
+  await restartAt('Spray', app);
+
+  expect(screen.getByRole('switch', {name: 'Give anonymously'})).toBeChecked();
+});
+
+test('deleting the account leaves no payment id or giver on the phone', async () => {
+  mockServer.onDelete('/me').reply(204);
+  const {device} = await restartAt('Profile', await closeDuringTransfer('Spray'));
+
+  await pressButton('Delete account');
+  await advanceTime(10);
+
+  const keys = await device.storage.getAllKeys();
+  expect(keys.filter(key => key.includes(session.user.id))).toEqual([]);
+  expect(await openOwnPaymentIds(device.secureStorage, session.user.id).listIds()).toEqual([]);
+});
+
 test('a spray stays anonymous through a pause', async () => {
   await renderForm('Spray');
   fireEvent.press(screen.getByRole('switch', {name: 'Give anonymously'}));
@@ -213,8 +268,21 @@ describe('the list of payments', () => {
     expect(await screen.findByText('Not confirmed')).toBeOnTheScreen();
   });
 
+  test('offers a way to pay after a reversed charge', async () => {
+    const reversal = {status: 'failed', returnReason: 'charge_reversed', checkoutUrl: undefined};
+    const originUrl = `https://ariya.example.com/s/${publicSlug}`;
+    servePayments(reversal);
+    mockPayment({...reversal, originUrl});
+    const {device} = await renderForm('Payments');
+
+    await pressButton(/Returned/);
+    await pressButton('Pay again');
+
+    expect(device.sharing.openUrl).toHaveBeenCalledWith(originUrl);
+  });
+
   test('resumes an unfinished checkout', async () => {
-    servePayments({checkoutUrl});
+    servePayments();
     await renderForm('Payments');
 
     await pressButton(/Not finished/);

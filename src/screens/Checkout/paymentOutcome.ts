@@ -27,3 +27,8 @@ export function getPaymentOutcome(
   }
   return hasTimedOut ? 'unconfirmed' : 'checking';
 }
+
+/** The server withholds the checkout of an unpaid payment that it would refund, as after a cancellation. */
+export function isCheckoutClosed(payment?: Schemas['Payment']): boolean {
+  return payment !== undefined && payment.status !== 'succeeded' && !payment.checkoutUrl;
+}

@@ -15,10 +15,17 @@ interface EventLinksCardProps {
   eventId: string;
   links: Schemas['EventLinks'];
   inviteToken?: string;
+  guestName?: string;
   refetchLinks: () => unknown;
 }
 
-export function EventLinksCard({eventId, links, inviteToken, refetchLinks}: EventLinksCardProps) {
+export function EventLinksCard({
+  eventId,
+  links,
+  inviteToken,
+  guestName,
+  refetchLinks,
+}: EventLinksCardProps) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {hasTickets, hasSpray, hasGifts, hasBoard, publicSlug} = links;
@@ -47,8 +54,10 @@ export function EventLinksCard({eventId, links, inviteToken, refetchLinks}: Even
       <DividedRows isOnDark>
         {hasTickets &&
           renderLink('tickets', Ticket, () => navigate('BuyTickets', {eventId, inviteToken}))}
-        {hasSpray && renderLink('spray', Sparkles, () => navigate('Spray', {publicSlug}))}
-        {hasGifts && renderLink('gifts', Gift, () => navigate('GuestRegistry', {publicSlug}))}
+        {hasSpray &&
+          renderLink('spray', Sparkles, () => navigate('Spray', {publicSlug, guestName}))}
+        {hasGifts &&
+          renderLink('gifts', Gift, () => navigate('GuestRegistry', {publicSlug, guestName}))}
         {hasBoard && renderLink('board', Trophy, () => navigate('Board', {eventId}))}
       </DividedRows>
     </Card>

@@ -70,6 +70,7 @@ export function InvitationScreen({route}: ScreenProps<'Invitation'>) {
             links={links}
             refetchLinks={query.refetch}
             inviteToken={token}
+            guestName={guest.name}
           />
         )}
         <ReportEventButton event={event} inviteToken={token} />

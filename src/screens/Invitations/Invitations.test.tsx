@@ -75,11 +75,20 @@ test('an accepted guest can change the reply', async () => {
 });
 
 test('a ticket holder cannot change the reply', async () => {
-  await renderInvitation(buildAcceptedInvitation({ticketId: 'ticket-1'}));
+  await renderInvitation(buildAcceptedInvitation({ticketId: 'ticket-1', maxPartySize: 1}));
 
   await screen.findByRole('button', {name: 'Show pass'});
 
   expect(screen.queryByRole('button', {name: 'Change reply'})).toBeNull();
+});
+
+test('an invited ticket holder can change the party but not decline', async () => {
+  await renderInvitation(buildAcceptedInvitation({ticketId: 'ticket-1', maxPartySize: 3}));
+
+  await pressButton('Change reply');
+
+  expect(screen.getByRole('button', {name: 'Accept'})).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Decline'})).toBeNull();
 });
 
 test('shows the server’s error for a reply', async () => {
@@ -122,10 +131,12 @@ test('says that a refund is awaiting funds', async () => {
   expect(await screen.findByText('The refund is awaiting funds')).toBeOnTheScreen();
 });
 
+const giftParams = {publicSlug: noLinks.publicSlug, guestName: accepted.guest.name};
+
 test.each([
   ['hasTickets', /^Tickets/, 'BuyTickets', {eventId: 'event-1', inviteToken: 'TOKEN'}],
-  ['hasSpray', /^Spray/, 'Spray', {publicSlug: noLinks.publicSlug}],
-  ['hasGifts', /^Funds/, 'GuestRegistry', {publicSlug: noLinks.publicSlug}],
+  ['hasSpray', /^Spray/, 'Spray', giftParams],
+  ['hasGifts', /^Funds/, 'GuestRegistry', giftParams],
   ['hasBoard', /^Celebration Board/, 'Board', {eventId: 'event-1'}],
 ])('%s leads to its screen', async (link, label, name, params) => {
   const {externalRoutes} = await renderInvitation({...accepted, links: {...noLinks, [link]: true}});

@@ -41,13 +41,19 @@ import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import {useSprayAmount} from './useSprayAmount';
 
 export function SprayScreen({route: {params}}: ScreenProps<'Spray'>) {
-  return <SprayDraft key={params.previousPaymentId} publicSlug={params.publicSlug} />;
+  return (
+    <SprayDraft
+      key={params.previousPaymentId}
+      publicSlug={params.publicSlug}
+      guestName={params.guestName}
+    />
+  );
 }
 
 /** Holds the giver's input outside the page's states, so neither a pause nor a new link resets it. */
-function SprayDraft({publicSlug}: {publicSlug: string}) {
+function SprayDraft({publicSlug, guestName}: {publicSlug: string; guestName?: string}) {
   const query = useSprayPage(publicSlug);
-  const form = useGiverForm({defaultValues: emptyGiverValues, mode: 'onChange'});
+  const form = useGiverForm({defaultValues: emptyGiverValues, mode: 'onChange'}, guestName);
   return (
     <QueryScreen query={query}>
       {page => (

@@ -24,11 +24,14 @@ import {GiftFormScreen} from './GiftFormScreen';
 type PurchaseValues = GiverValues & {payerEmail: string};
 
 export function BuyItemScreen({route}: ScreenProps<'BuyItem'>) {
-  const {publicSlug, itemId} = route.params;
+  const {publicSlug, itemId, guestName} = route.params;
   const {t} = useTranslation();
   const registryQuery = usePublicRegistry(publicSlug);
   const createPurchase = useCreatePurchase();
-  const form = useGiverForm<PurchaseValues>({defaultValues: {...emptyGiverValues, payerEmail: ''}});
+  const form = useGiverForm<PurchaseValues>(
+    {defaultValues: {...emptyGiverValues, payerEmail: ''}},
+    guestName,
+  );
   const [chosenQuantity, setChosenQuantity] = useState(1);
 
   const items = registryQuery.data?.items ?? [];

@@ -19,14 +19,14 @@ import {FundHero} from '../FundHero';
 import {GiftFormScreen} from './GiftFormScreen';
 
 export function ContributeScreen({route}: ScreenProps<'Contribute'>) {
-  const {publicSlug, fundId} = route.params;
+  const {publicSlug, fundId, guestName} = route.params;
   const {t} = useTranslation();
   const registryQuery = usePublicRegistry(publicSlug);
   const createContribution = useCreateContribution();
-  const form = useGiverForm({
-    defaultValues: {...emptyGiverValues, amountKobo: ''},
-    mode: 'onTouched',
-  });
+  const form = useGiverForm(
+    {defaultValues: {...emptyGiverValues, amountKobo: ''}, mode: 'onTouched'},
+    guestName,
+  );
   const {funds = [], presetsKobo = [], minKobo = 0, maxKobo = 0} = registryQuery.data ?? {};
   const fund = funds.find(({id}) => id === fundId);
   const range = {min: formatNaira(minKobo), max: formatNaira(maxKobo)};

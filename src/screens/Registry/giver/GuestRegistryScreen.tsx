@@ -31,7 +31,7 @@ export function GuestRegistryScreen({route, navigation}: ScreenProps<'GuestRegis
         variant="outline"
         size="small"
         {...buttonState}
-        onPress={() => navigation.navigate('BuyItem', {publicSlug, itemId: item.id})}
+        onPress={() => navigation.navigate('BuyItem', {...route.params, itemId: item.id})}
       />
     );
   }
@@ -43,7 +43,9 @@ export function GuestRegistryScreen({route, navigation}: ScreenProps<'GuestRegis
           funds={funds}
           items={items}
           fundButton={{label: t('registry.fund.contribute'), icon: HandHeart, ...buttonState}}
-          onPressFund={fund => navigation.navigate('Contribute', {publicSlug, fundId: fund.id})}
+          onPressFund={fund =>
+            navigation.navigate('Contribute', {...route.params, fundId: fund.id})
+          }
           renderItemAction={renderItemAction}
         />
       )}
