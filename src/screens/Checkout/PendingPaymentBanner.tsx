@@ -4,6 +4,7 @@ import {usePayment} from '../../api/payments';
 import {TextButton} from '../../components/buttons/TextButton';
 import type {PendingPayment} from '../../db/pendingPayments';
 import {PaymentNotice} from './PaymentNotice';
+import {omitEarlierDecline} from './paymentOutcome';
 import {buildResumeParams, usePendingPayments} from './usePendingPayments';
 
 const pollIntervalMs = 30_000;
@@ -18,10 +19,8 @@ export function PendingPaymentBanner() {
 function PendingPaymentNotice({pending}: {pending: PendingPayment}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {data: payment} = usePayment(pending.paymentId, {
-    isEnabled: useIsFocused(),
-    pollIntervalMs,
-  });
+  const query = usePayment(pending.paymentId, {isEnabled: useIsFocused(), pollIntervalMs});
+  const payment = omitEarlierDecline(query, pending.isSubmitted ? pending.updatedAt : undefined);
 
   return (
     <PaymentNotice

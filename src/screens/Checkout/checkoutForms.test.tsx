@@ -129,6 +129,18 @@ describe('a transfer that is under way', () => {
     expect(screen.getByText('Your payment is confirmed')).toBeOnTheScreen();
   });
 
+  test('is not shown as the decline that preceded it', async () => {
+    await renderForm('Spray');
+    await pressButton(payLabel);
+    mockPayment({status: 'failed'});
+    await navigateWebView(callbackUrl);
+
+    await pressButton('Close');
+    await advanceTime(10);
+
+    expect(screen.getByText('Payment not confirmed yet')).toBeOnTheScreen();
+  });
+
   test('lets the payer start another payment on purpose', async () => {
     await closeDuringTransfer('Spray');
 

@@ -1,12 +1,11 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useIsAppActive} from '../../api/connectivity';
 import {usePayment} from '../../api/payments';
+import {omitEarlierDecline} from './paymentOutcome';
 
 const pollIntervalMs = 2000;
 const slowPollIntervalMs = 15_000;
 const pollTimeoutMs = 2 * 60 * 1000;
-/** The server asks Paystack about a payment at most once in this time. */
-const verifyIntervalMs = 5000;
 
 /** Polls quickly for two minutes after each `startPolling` and each return from another app, then slowly. */
 export function usePaymentPolling(paymentId: string, startsAtOnce: boolean) {
@@ -33,13 +32,10 @@ export function usePaymentPolling(paymentId: string, startsAtOnce: boolean) {
     return () => clearTimeout(timer);
   }, [period]);
 
-  // An older answer can be the decline of an attempt that the payer has since repeated.
-  const isDeclined = data?.status === 'failed' && !data.returnReason;
-  const delayMs = isDeclined && period?.isAfterAttempt ? verifyIntervalMs : 0;
-  const isCurrent =
-    data?.status === 'succeeded' || (period && dataUpdatedAt >= period.startedAt + delayMs);
+  const attemptedAt = period?.isAfterAttempt ? period.startedAt : undefined;
+  const isCurrent = data?.status === 'succeeded' || (period && dataUpdatedAt >= period.startedAt);
   return {
-    payment: isCurrent ? data : undefined,
+    payment: isCurrent ? omitEarlierDecline({data, dataUpdatedAt}, attemptedAt) : undefined,
     hasTimedOut: period?.hasTimedOut ?? false,
     startPolling,
   };

@@ -5,6 +5,7 @@ import type {Schemas} from '../../api/types';
 import {useCurrentUser, useDevice} from '../../context/services';
 import {openOwnPaymentIds} from '../../db/ownPaymentIds';
 import {openPendingPayment, type PendingPayment} from '../../db/pendingPayments';
+import {omitEarlierDecline} from './paymentOutcome';
 import {usePendingPayments} from './usePendingPayments';
 
 const pollIntervalMs = 5000;
@@ -32,10 +33,11 @@ export function useProductCheckout(productId: string): ProductCheckout {
     startedId ? candidate.paymentId === startedId : candidate.productId === productId,
   );
   const previousPaymentId = startedId ?? pending?.paymentId;
-  const {data: payment} = usePayment(previousPaymentId ?? '', {
+  const query = usePayment(previousPaymentId ?? '', {
     isEnabled: isFocused && previousPaymentId !== undefined,
     pollIntervalMs: pending?.isDismissed ? dismissedPollIntervalMs : pollIntervalMs,
   });
+  const payment = omitEarlierDecline(query, pending?.isSubmitted ? pending.updatedAt : undefined);
 
   async function openCheckout(checkout: Schemas['Checkout']) {
     const record = openPendingPayment(storage, userId, checkout.paymentId);

@@ -52,6 +52,7 @@ select.input { padding-right: 36px; background: var(--surface); background: line
 .notice { padding: 12px 16px; border-radius: 16px; font-size: 0.875rem; }
 .notice b { display: block; }
 .sent-payment .button { min-height: 44px; margin-top: 8px; }
+.sent-payment .button.outline { border-color: currentColor; }
 .sent-payment .resume-link { display: block; margin-bottom: -12px; color: inherit; font-weight: 600; line-height: 44px; text-align: center; }
 .neutral { background: var(--surface-muted); color: var(--text-primary); }
 .success { background: var(--success-subtle); color: var(--success); }
