@@ -50,7 +50,9 @@ paths:
     post:
       operationId: requestPayout
       summary: Withdraw from the available balance
-      description: Returns 409 with `insufficient_funds`, `negative_wallet` or `bank_account_required`.
+      description: >-
+        Returns 409 with `insufficient_funds`, `refunds_awaiting_funds`, `refunds_owed`, `negative_wallet`, `wallet_frozen`
+        or `bank_account_required`.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -71,7 +73,7 @@ paths:
       summary: End the gifting of an event that is over, and pay out its whole balance
       description: >-
         It has no minimum, and can be repeated when money comes back. Returns 409 with `event_not_over`, `funds_pending`,
-        `refunds_owed`, `wallet_empty`, `negative_wallet` or `bank_account_required`.
+        `refunds_owed`, `wallet_empty`, `balance_too_large`, `negative_wallet`, `wallet_frozen` or `bank_account_required`.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'

@@ -60,6 +60,20 @@ func (s *Server) ResolveDispute(checkoutURL string, acceptedKobo int64) error {
 	})
 }
 
+// StartDisputeRefund starts the refund that pays amountKobo of a checkout's accepted dispute.
+func (s *Server) StartDisputeRefund(checkoutURL string, amountKobo int64) error {
+	var event JSON
+	_, err := s.updateTransaction(checkoutURL, func(transaction *Transaction) {
+		refund := s.addRefund(transaction, "", amountKobo)
+		refund.disputeID = new(transaction.dispute.id)
+		event = refund.toEventJSON()
+	})
+	if err != nil {
+		return err
+	}
+	return s.emitWebhook("refund.pending", event)
+}
+
 // ArchiveDispute ends a checkout's dispute without a resolution, an amount or a webhook.
 func (s *Server) ArchiveDispute(checkoutURL string) error {
 	_, err := s.updateTransaction(checkoutURL, func(transaction *Transaction) {

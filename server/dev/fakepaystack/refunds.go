@@ -26,12 +26,14 @@ type Refund struct {
 	Status     string
 
 	transaction *Transaction
+	// disputeID is set on the refund that pays an accepted dispute.
+	disputeID *int64
 }
 
 func (r *Refund) toJSON() JSON {
 	return JSON{
 		"id": r.ID, "reference": r.Reference, "amount": r.AmountKobo, "status": r.Status, "currency": "NGN",
-		"transaction": r.transaction.ID, "dispute": nil, "domain": "test",
+		"transaction": r.transaction.ID, "dispute": r.disputeID, "domain": "test",
 	}
 }
 

@@ -17,8 +17,8 @@ type Service struct {
 	Events    *events.Service
 	Notify    *notify.Service
 	// ReplyHook is supplied by the owner of scans, which imports this package.
-	ReplyHook ReplyHook
+	ReplyHook ReplyHook //exhaustruct:optional
 	// ResolveTables is supplied by the owner of tables, for the same reason.
-	ResolveTables    TableResolver
-	GroupRenameHooks []GroupRenameHook
+	ResolveTables    TableResolver     //exhaustruct:optional
+	GroupRenameHooks []GroupRenameHook //exhaustruct:optional
 }

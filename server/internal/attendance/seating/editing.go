@@ -32,7 +32,7 @@ func (s *Service) UpdateTable(ctx context.Context, eventID, tableID uuid.UUID, c
 		}
 		table.Capacity = optional.GetOr(changes.Capacity, table.Capacity)
 		table.GroupName = text.CleanLine(optional.GetOr(changes.GroupName, table.GroupName))
-		if err := tx.Save(&table).Error; err != nil {
+		if err := tx.Select("*").Updates(&table).Error; err != nil {
 			return fmt.Errorf("update table %s: %w", tableID, err)
 		}
 		updated, err = describeTable(tx, table)

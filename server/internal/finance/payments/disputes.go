@@ -115,9 +115,3 @@ func (s *Service) newDispute(payment Payment, report paystack.Dispute, readSeque
 	}
 	return reported
 }
-
-func hasDispute(db *gorm.DB, payment Payment, providerID int64) (bool, error) {
-	var disputeCount int64
-	err := db.Model(&dispute{}).Where("payment_id = ? AND provider_id = ?", payment.ID, providerID).Count(&disputeCount).Error
-	return disputeCount > 0, err
-}

@@ -1,11 +1,13 @@
 package payments_test
 
 import (
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"ariya/dev/apiclient"
 	"ariya/dev/fakepaystack"
 	"ariya/internal/api"
 )
@@ -111,6 +113,21 @@ func TestWonDisputeThatIsReopenedAndLostIsDebitedAsOneDispute(t *testing.T) {
 
 	assert.Equal(t, sprayNetKobo/2, fixture.getTotals().BalanceKobo())
 	assert.Equal(t, 1, fixture.CountRows("disputes"))
+}
+
+func TestRefundOfADisputeThatOvertakesItsDisputeEventsIsDebitedOnce(t *testing.T) {
+	t.Parallel()
+	fixture := startFixture(t)
+	checkout := fixture.PaySpray(apiclient.JSON{"amountKobo": sprayKobo})
+	fixture.Paystack.HoldWebhooks()
+	require.NoError(t, fixture.Paystack.OpenDispute(checkout.CheckoutURL))
+	require.NoError(t, fixture.Paystack.ResolveDispute(checkout.CheckoutURL, sprayKobo/2))
+	disputeEvents := fixture.Paystack.TakeHeldWebhooks()
+	require.NoError(t, fixture.Paystack.StartDisputeRefund(checkout.CheckoutURL, sprayKobo/2))
+
+	require.NoError(t, fixture.Paystack.DeliverWebhooks(slices.Concat(fixture.Paystack.TakeHeldWebhooks(), disputeEvents)...))
+
+	assert.Equal(t, sprayNetKobo/2, fixture.getTotals().BalanceKobo())
 }
 
 func TestSweepFindsTheOutcomeOfADisputeWhoseWebhookWasLost(t *testing.T) {

@@ -106,6 +106,15 @@ func (s *Service) HandleRefundEvent(ctx context.Context, event paystack.RefundEv
 
 // applyRefundReports brings a payment's refunds in line with what Paystack reports.
 func (s *Service) applyRefundReports(ctx context.Context, payment Payment, reports ...paystack.Refund) error {
+	// The refund that pays an accepted dispute is booked as that dispute, whose own event can arrive later.
+	for _, report := range reports {
+		if report.DisputeID == 0 {
+			continue
+		}
+		if err := s.syncDispute(ctx, payment, int64(report.DisputeID)); err != nil {
+			return err
+		}
+	}
 	// Oldest first, so that a failure is known before the refund that repeats it.
 	slices.SortFunc(reports, func(a, b paystack.Refund) int { return cmp.Compare(a.ID, b.ID) })
 	return s.changeClaims(ctx, payment, func(tx *gorm.DB) error {
@@ -133,12 +142,7 @@ func (s *Service) applyRefundReport(tx *gorm.DB, payment Payment, report paystac
 		}
 		return updateRefund(tx, refund, report)
 	}
-	// The refund that pays an accepted dispute is already booked as that dispute.
-	isDisputed, err := hasDispute(tx, payment, int64(report.DisputeID))
-	if err != nil {
-		return err
-	}
-	if isDisputed || report.Status == paystack.RefundFailed || report.AmountKobo <= 0 {
+	if report.DisputeID != 0 || report.Status == paystack.RefundFailed || report.AmountKobo <= 0 {
 		return nil
 	}
 	return s.recordExternalRefund(tx, payment, refunds, report)
@@ -171,6 +175,9 @@ func (s *Service) recordExternalRefund(tx *gorm.DB, payment Payment, refunds []R
 		if err := reduceUnsentRefunds(tx, payment, refund.AmountKobo); err != nil {
 			return err
 		}
+		if err := tx.Create(&refund).Error; err != nil {
+			return err
+		}
 		if err := s.notifyPayerOfRefund(tx, payment, refund); err != nil {
 			return err
 		}
@@ -195,7 +202,7 @@ func updateRefund(tx *gorm.DB, refund Refund, report paystack.Refund) error {
 	refund.ProviderID, refund.FailureReason = cmp.Or(refund.ProviderID, int64(report.ID)), ""
 	// reduceUnsentRefunds can have lowered the amount while the request was in flight.
 	refund.AmountKobo = cmp.Or(int64(report.AmountKobo), refund.AmountKobo)
-	return tx.Save(&refund).Error
+	return tx.Select("*").Updates(&refund).Error
 }
 
 // failRefund keeps the debit and tells payer and host, unless the refund has changed since it was read.

@@ -234,7 +234,7 @@ func (s *Service) fundRefund(tx *gorm.DB, refund *Refund) error {
 // debitFailedRefund leaves the sending to a person, because the host may have repaid the payer by hand since the failure.
 func (s *Service) debitFailedRefund(tx *gorm.DB, refund *Refund) error {
 	refund.Status = api.RefundStatusFailed
-	if err := tx.Save(refund).Error; err != nil {
+	if err := tx.Select("*").Updates(refund).Error; err != nil {
 		return err
 	}
 	return s.bookClaims(tx, refund.EventID, refund.PaymentID)
@@ -250,7 +250,7 @@ func (s *Service) debitRefund(tx *gorm.DB, refund *Refund) error {
 func (s *Service) queueRefund(tx *gorm.DB, refund *Refund) error {
 	database.RunAfterCommit(tx, func() { s.Jobs.EnqueueSweep(RefundSweepName) })
 	refund.Status, refund.DueAt = api.RefundStatusRequested, new(s.Clock.Now())
-	return tx.Save(refund).Error
+	return tx.Select("*").Updates(refund).Error
 }
 
 func listRefunds(db *gorm.DB, paymentID uuid.UUID) ([]Refund, error) {
