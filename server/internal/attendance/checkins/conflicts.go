@@ -21,7 +21,7 @@ type conflict struct {
 	LastScannedAt time.Time
 }
 
-const isRevokedSQL = "NOT bool_and(" + hasValidPassSQL + ")"
+const isRevokedSQL = "NOT bool_and(" + isAdmittingSQL + ")"
 
 var conflictOrder = database.KeysetOrder[conflict, time.Time]{
 	KeyColumn:    "last_scanned_at",

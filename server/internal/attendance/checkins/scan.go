@@ -35,8 +35,8 @@ type scanVoid struct {
 	VoidedAt time.Time
 }
 
-// hasValidPassSQL is scan.hasValidPass in SQL.
-const hasValidPassSQL = "(scans.status IN ('checked_in', 'duplicate') OR reinstated_at IS NOT NULL)"
+// isAdmittingSQL is scan.hasValidPass in SQL.
+const isAdmittingSQL = "(scans.status IN ('checked_in', 'duplicate') OR reinstated_at IS NOT NULL)"
 
 // hasValidPass includes a duplicate, which can still be the earliest scan.
 func (s scan) hasValidPass() bool {

@@ -27,7 +27,7 @@ func (s *Service) GetScannerList(ctx context.Context, access events.Access, afte
 	}
 	page := changedGuests[:min(len(changedGuests), listPageSize)]
 	guestIDs := database.MapRows(page, func(guest guests.Guest) uuid.UUID { return guest.ID })
-	scansByGuestID, err := findScansByGuest(selectScans(db).Where(hasValidPassSQL), guestIDs)
+	scansByGuestID, err := findScansByGuest(selectScans(db).Where(isAdmittingSQL), guestIDs)
 	if err != nil {
 		return api.ScannerList{}, err
 	}
