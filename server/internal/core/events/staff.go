@@ -174,6 +174,10 @@ func (s *Service) RecordStaffVisit(ctx context.Context, access Access) error {
 }
 
 func checkNewAssignment(tx *gorm.DB, event Event, assignment StaffAssignment) error {
+	// The invitation would carry the host's text to any contact, as an announcement does.
+	if event.IsTakenDown {
+		return event.CheckAction(api.EventActionAnnounce)
+	}
 	if assignment.UserID != nil && *assignment.UserID == event.HostID {
 		return apperror.Conflict("already_staff", "This person is the host.")
 	}

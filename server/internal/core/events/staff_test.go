@@ -126,3 +126,13 @@ func TestAssigningAPhoneNumberDoesNotRevealItsName(t *testing.T) {
 	assert.Nil(t, apiclient.Decode[api.StaffAssignment](response).DisplayName)
 	assert.Nil(t, apiclient.Decode[api.StaffPage](f.Host.Get(f.BuildPath("/staff"))).Items[0].DisplayName)
 }
+
+func TestTakenDownEventSendsNoStaffInvitation(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	require.NoError(t, f.DB.Exec("UPDATE events SET status = 'cancelled', is_taken_down = true").Error)
+
+	response := f.Host.Post(f.BuildPath("/staff"), apiclient.JSON{"phone": "+2348035550144", "role": "checker"})
+
+	assert.Equal(t, http.StatusConflict, response.Status)
+}
