@@ -151,6 +151,12 @@ describe.each(['Board', 'BigScreen'])('%s', name => {
     expect(screen.getByText('This event was cancelled')).toBeOnTheScreen();
   });
 
+  test('an empty board offers nobody the floor once gifting is closed', async () => {
+    await openScreen(name, buildBoard({giftCount: 0, gifts: []}, {isGiftingOpen: false}));
+
+    expect(screen.getByText('The floor is closed')).toBeOnTheScreen();
+  });
+
   test('removes the text of an arriving gift as soon as it is hidden', async () => {
     await openScreen(name);
     await sendGifts({displayName: 'Heckler'});

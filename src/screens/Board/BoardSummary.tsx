@@ -18,6 +18,8 @@ export function BoardSummary({board, isConnected}: {board: Board; isConnected: b
   const totalKobo = useCountUp(board.totalKobo ?? 0);
   const counts = {count: board.giftCount, formattedCount: formatCount(board.giftCount)};
 
+  const emptyCaption = t(isGiftingOpen ? 'board.floorOpen' : 'board.floorClosed');
+  const caption = board.giftCount === 0 ? emptyCaption : t('board.fromSprays', counts);
   return (
     <View style={styles.summary}>
       <RingOrnament position="left" themeColor={themeColor} />
@@ -35,9 +37,7 @@ export function BoardSummary({board, isConnected}: {board: Board; isConnected: b
         <FittedNumber variant="amountLarge" color="accent" align="center">
           {hideAmounts ? t('board.sprays', counts) : formatNaira(totalKobo)}
         </FittedNumber>
-        <Text color="textOnDarkSecondary">
-          {hideAmounts ? t('board.amountsHidden') : t('board.fromSprays', counts)}
-        </Text>
+        <Text color="textOnDarkSecondary">{hideAmounts ? t('board.amountsHidden') : caption}</Text>
       </View>
     </View>
   );

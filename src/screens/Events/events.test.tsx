@@ -120,6 +120,22 @@ describe('Edit Event', () => {
     expect(changes.schedule[0].label).toBe('Reception');
   });
 
+  test('an open schedule item is replaced, although a co-host added one before it', async () => {
+    await renderEventScreen('EditEvent', {schedule});
+    await pressButton(/Schedule/);
+    fireEvent.press(screen.getByText('Reception'));
+    fireEvent.changeText(await screen.findByLabelText('What’s happening'), 'Party');
+
+    await refetchEvent({schedule: [{time: '2037-02-14T12:00:00Z', label: 'Arrival'}, ...schedule]});
+    await pressButton('Save');
+    await advanceTime(1000);
+    await closeSheet();
+    await pressButton('Save changes');
+
+    const labels = getRequestBodies('patch', eventPath)[0].schedule.map(({label}) => label);
+    expect(labels).toEqual(['Arrival', 'Ceremony', 'Party']);
+  });
+
   test('the schedule follows the start', async () => {
     await renderEventScreen('EditEvent', {schedule});
 

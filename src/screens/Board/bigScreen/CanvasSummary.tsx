@@ -13,12 +13,13 @@ export function GiftSummary({board, width}: {board: Board; width: number}) {
   const {t} = useTranslation();
   const {giftCount, totalKobo} = board;
   const sprays = t('board.sprays', {count: giftCount, formattedCount: formatCount(giftCount)});
+  const emptyCaption = t(board.settings.isGiftingOpen ? 'board.floorOpen' : 'board.floorClosed');
   const caption = board.settings.hideAmounts
     ? t('board.bigScreen.hiddenTotalCaption')
     : t('board.bigScreen.totalCaption', {sprays});
   return (
     <Total
-      caption={giftCount === 0 ? t('board.bigScreen.noGiftsCaption') : caption}
+      caption={giftCount === 0 ? emptyCaption : caption}
       kobo={totalKobo}
       textWithoutAmount={sprays}
       width={width}

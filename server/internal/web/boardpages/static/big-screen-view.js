@@ -93,7 +93,7 @@ window.bigScreenView = (() => {
     }
   }
 
-  function renderSummary({fund, giftCount, totalKobo}) {
+  function renderSummary({fund, giftCount, totalKobo, settings}) {
     getElement('fund').hidden = !fund;
     if (fund) {
       renderTotal(fund.title, fund.raisedKobo, `${fund.percentage}%`);
@@ -105,7 +105,8 @@ window.bigScreenView = (() => {
     }
     const sprayCount = formatCount(giftCount, 'spray');
     const caption = totalKobo === undefined ? 'Thank you for' : `${sprayCount} so far`;
-    renderTotal(giftCount === 0 ? 'The floor is yours' : caption, totalKobo, sprayCount);
+    const emptyCaption = settings.isGiftingOpen ? 'The floor is yours' : 'The floor is closed';
+    renderTotal(giftCount === 0 ? emptyCaption : caption, totalKobo, sprayCount);
   }
 
   function fillRow(row, name, kobo) {
