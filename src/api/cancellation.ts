@@ -1,3 +1,4 @@
+import {changeEventStatus} from './events';
 import {useApiMutation, useApiQuery} from './hooks';
 
 export function useCancellationPreview(id: string) {
@@ -5,5 +6,5 @@ export function useCancellationPreview(id: string) {
 }
 
 export function useCancelEvent(id: string) {
-  return useApiMutation(api => api.sendRequest('post', '/events/{id}/cancel', {path: {id}}));
+  return useApiMutation(api => changeEventStatus(api, id, 'cancel'));
 }

@@ -1,3 +1,4 @@
+import type {ApiClient} from './client';
 import type {ApiError} from './errors';
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
 import type {RecordRequests} from './RecordSaver';
@@ -40,8 +41,34 @@ export function useDeleteDraft(id: string) {
 
 export type StatusAction = 'publish' | 'start' | 'end';
 
+const resultingStatuses: Record<StatusAction | 'cancel', Schemas['EventStatus'][]> = {
+  publish: ['published', 'live'],
+  start: ['live'],
+  end: ['ended'],
+  cancel: ['cancelled'],
+};
+
+/** An event that already has the resulting status, as after a lost response, counts as changed. */
+export function changeEventStatus(
+  api: ApiClient,
+  id: string,
+  action: StatusAction | 'cancel',
+): Promise<Schemas['Event']> {
+  return api
+    .sendRequest('post', `/events/{id}/${action}`, {path: {id}})
+    .catch(async (error: ApiError) => {
+      if (error.code === 'invalid_status') {
+        const event = await api.sendRequest('get', '/events/{id}', {path: {id}});
+        if (resultingStatuses[action].includes(event.status)) {
+          return event;
+        }
+      }
+      throw error;
+    });
+}
+
 export function useChangeEventStatus() {
   return useApiMutation((api, {id, action}: {id: string; action: StatusAction}) =>
-    api.sendRequest('post', `/events/{id}/${action}`, {path: {id}}),
+    changeEventStatus(api, id, action),
   );
 }

@@ -229,6 +229,21 @@ describe('Event Dashboard', () => {
     expect(await screen.findByText('Main gate')).toBeOnTheScreen();
   });
 
+  test('a retry of End succeeds when the lost first request has ended the event', async () => {
+    await renderEventScreen('EventDashboard', {status: 'live'});
+    await pressButton('Event options');
+    await pressButton('End event');
+    await screen.findByText('End this event?');
+    mockServer
+      .onPost(`${eventPath}/end`)
+      .reply(409, {code: 'invalid_status', message: 'This event has ended.'});
+    mockServer.onGet(eventPath).reply(200, buildEvent({status: 'ended'}));
+
+    await pressButton('End event');
+
+    expect(await screen.findByText('Your event has ended')).toBeOnTheScreen();
+  });
+
   test('ends a live event after a confirmation', async () => {
     await renderEventScreen('EventDashboard', {status: 'live'});
     mockServer.onPost(`${eventPath}/end`).reply(200, buildEvent({status: 'ended'}));
