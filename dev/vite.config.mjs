@@ -97,5 +97,6 @@ export default defineConfig(({mode}) => ({
   clearScreen: false,
   customLogger: mode === 'development' ? createProxyLogger() : undefined,
   server,
-  preview: server,
+  // Without this header, Vite compresses the bundle again for each test.
+  preview: {...server, headers: {'Content-Encoding': 'identity'}},
 }));

@@ -4,8 +4,11 @@ import path from 'node:path';
 import {databaseName, ports, previewUrl, toolsUrl} from './support/addresses';
 
 function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
-    ['chromium', 'chromium-browser', 'google-chrome'].map(name => path.join(directory, name)),
+  // The headless shell needs a third less CPU time than the whole browser.
+  const names = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+  const directories = process.env.PATH.split(path.delimiter);
+  const candidates = names.flatMap(name =>
+    directories.map(directory => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {

@@ -24,7 +24,7 @@ const (
 	// databaseCount bounds the servers that run at once, over all packages, so that they stay within PostgreSQL's 100 connections.
 	databaseCount = 12
 	// maxReusableBytes is the size above which creating a database is faster than emptying it.
-	maxReusableBytes = 16 << 20
+	maxReusableBytes = 32 << 20
 )
 
 // deleteAllRowsSQL uses one DELETE statement, at whose end the foreign keys hold again.

@@ -115,7 +115,7 @@ func TestWonDisputeThatIsReopenedAndLostIsDebitedAsOneDispute(t *testing.T) {
 	assert.Equal(t, 1, fixture.CountRows("disputes"))
 }
 
-func TestRefundOfADisputeThatOvertakesItsDisputeEventsIsDebitedOnce(t *testing.T) {
+func TestDisputeWhoseRefundIsReportedFirstIsDebitedOnce(t *testing.T) {
 	t.Parallel()
 	fixture := startFixture(t)
 	checkout := fixture.PaySpray(apiclient.JSON{"amountKobo": sprayKobo})

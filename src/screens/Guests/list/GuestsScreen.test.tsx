@@ -70,7 +70,7 @@ describe('the list', () => {
 
     fireEvent.press(await screen.findByRole('radio', {name: 'Accepted'}));
 
-    await waitFor(() => expect(screen.queryByText('Chiamaka Nwosu')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Chiamaka Nwosu')).not.toBeOnTheScreen());
     expect(screen.getByText('Osas')).toBeOnTheScreen();
   });
 
