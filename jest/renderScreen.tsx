@@ -3,8 +3,6 @@ import {onlineManager} from '@tanstack/react-query';
 import {act, configure, fireEvent, render, screen} from '@testing-library/react-native';
 import {View} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
-// Loaded under fake timers, it would replace their 16 ms frames with 1 ms ones.
-import 'react-native-worklets';
 import {AppProviders} from '../src/context/AppProviders';
 import {openSession} from '../src/db/session';
 import {Stack} from '../src/navigation/Stack';
