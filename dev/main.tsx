@@ -9,7 +9,9 @@ import './textLayout.css';
 
 // Lottie would otherwise load its WebAssembly from a CDN.
 setWasmUrl(lottieWasmUrl);
-preloadImages();
+if (!new URLSearchParams(window.location.search).has('skipImagePreload')) {
+  preloadImages();
+}
 
 createRoot(document.getElementById('root')!).render(
   <App deviceServices={browserDeviceServices} apiUrl={`${window.location.origin}/api`} />,

@@ -7,6 +7,8 @@ import {payOnWeb} from './support/payments';
 import {decodeQrCode} from './support/qrCode';
 import {createSprayEvent, paySpray, swipeNote} from './support/sprays';
 
+test.use({contextOptions: {reducedMotion: 'no-preference'}});
+
 async function scanQrCode(page) {
   return decodeQrCode(page, await page.locator('#qr-code').screenshot());
 }

@@ -37,10 +37,20 @@ export default defineConfig({
     timezoneId: 'Africa/Lagos',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic']},
+    launchOptions: {
+      executablePath: findChromium(),
+      // A page closes before V8's optimizing compilers would repay their CPU time.
+      args: ['--disable-gpu', '--disable-quic', '--js-flags=--max-opt=1'],
+    },
   },
   projects: [
-    {name: 'tests', testMatch: '*.spec.ts', fullyParallel: true},
+    // The files that test animations turn motion back on.
+    {
+      name: 'tests',
+      testMatch: '*.spec.ts',
+      fullyParallel: true,
+      use: {contextOptions: {reducedMotion: 'reduce'}},
+    },
     {name: 'screenshots', testMatch: '*.screenshots.ts'},
   ],
   webServer: [

@@ -8,6 +8,8 @@ import {fillField, getButton, getSharedText, getText, openTile, pressButton} fro
 import {payInApp, payOnWeb} from './support/payments';
 import {createSprayEvent, openBoard, openSprayForm, paySpray, swipeNote} from './support/sprays';
 
+test.use({contextOptions: {reducedMotion: 'no-preference'}});
+
 async function openWebPage(context, url) {
   const page = await context.newPage();
   await page.goto(url);

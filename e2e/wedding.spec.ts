@@ -13,6 +13,8 @@ import {payOnWeb} from './support/payments';
 import {decodeQrCode} from './support/qrCode';
 import {settlePayments} from './support/wallet';
 
+test.use({contextOptions: {reducedMotion: 'no-preference'}});
+
 test('a whole wedding runs through the screens, from creation to payout', async ({
   page,
   browser,

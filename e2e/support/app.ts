@@ -1,3 +1,4 @@
+import {test} from '@playwright/test';
 import {sessionFormat} from '../../src/db/session';
 import {encodeRecord} from '../../src/db/storedRecord';
 import {previewUrl} from './addresses';
@@ -15,7 +16,9 @@ export async function openApp(page, account) {
       }
     }, encodeRecord(sessionFormat, {token: account.token, user: account.user}));
   }
-  await page.goto(`${previewUrl}/app.html`);
+  // Only a screenshot needs the images while offline.
+  const query = test.info().project.name === 'tests' ? '?skipImagePreload' : '';
+  await page.goto(`${previewUrl}/app.html${query}`);
 }
 
 export function getButton(page, name) {

@@ -20,12 +20,28 @@ var (
 	readPattern = regexp.MustCompile(`(?:FROM|JOIN|USING)\s+"?(\w+(?:(?: AS \w+)?, \w+)*)`)
 )
 
+// call is a statement with the stack that ran it.
+type call struct {
+	statement       string
+	programCounters [32]uintptr
+}
+
+// validCalls caches each call that has passed CheckStatement.
+var validCalls sync.Map
+
 // Watch calls report for each statement on db that violates a rule.
 func Watch(db *gorm.DB, report func(violation error)) error {
 	check := func(tx *gorm.DB) {
-		if err := CheckStatement(listCallingPackages(), tx.Statement.SQL.String()); err != nil {
-			report(err)
+		current := call{statement: tx.Statement.SQL.String()}
+		frameCount := runtime.Callers(0, current.programCounters[:])
+		if _, isValid := validCalls.Load(current); isValid {
+			return
 		}
+		if err := CheckStatement(listCallingPackages(current.programCounters[:frameCount]), current.statement); err != nil {
+			report(err)
+			return
+		}
+		validCalls.Store(current, true)
 	}
 	const name = "ownership:check"
 	callbacks := db.Callback()
@@ -88,9 +104,8 @@ func isAbove(owner, caller string) bool {
 	return slices.Index(groups, ownerGroup) > slices.Index(groups, callerGroup)
 }
 
-func listCallingPackages() []string {
-	programCounters := make([]uintptr, 32)
-	frames := runtime.CallersFrames(programCounters[:runtime.Callers(0, programCounters)])
+func listCallingPackages(programCounters []uintptr) []string {
+	frames := runtime.CallersFrames(programCounters)
 	var packages []string
 	for hasMore := true; hasMore; {
 		var frame runtime.Frame

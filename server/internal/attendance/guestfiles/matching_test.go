@@ -95,7 +95,7 @@ func TestCopiedExportRowIsANewGuest(t *testing.T) {
 	assert.Equal(t, "valid duplicate", joinStatuses(rows))
 }
 
-func TestAnotherPersonTypedOverAnExportedRowIsPointedOut(t *testing.T) {
+func TestAnotherPersonOnAnExportedRowHasAWarning(t *testing.T) {
 	t.Parallel()
 	guest := newGuest("Musa Sani", phone)
 
@@ -147,7 +147,7 @@ func TestTicketHolderKeepsAPartyOfOne(t *testing.T) {
 	assert.Equal(t, "duplicate", joinStatuses(matchLines(t, "Musa Sani,,4", holder)))
 }
 
-func TestSmallerPartyThanAcceptedIsPointedOut(t *testing.T) {
+func TestSmallerPartyThanAcceptedHasAWarning(t *testing.T) {
 	t.Parallel()
 	guest := newGuest("Musa Sani", phone)
 	guest.Rsvp, guest.PartySize = api.RsvpAccepted, 3

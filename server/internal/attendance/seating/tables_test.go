@@ -57,7 +57,7 @@ func TestUpdatingImportCreatesTablesAndIgnoresAnotherSpelling(t *testing.T) {
 	assert.Equal(t, []string{"4", "7"}, listLabels(listTables(f)))
 }
 
-func TestTypedLabelTakesTheSpellingOfItsTable(t *testing.T) {
+func TestEnteredLabelTakesTheSpellingOfItsTable(t *testing.T) {
 	t.Parallel()
 	f, _, _ := startWithSeatedGuest(t)
 
