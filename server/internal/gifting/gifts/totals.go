@@ -6,8 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-
-	"ariya/internal/api"
 )
 
 // Total is the number and the gross amount of some gifts.
@@ -43,26 +41,16 @@ func SelectCounted(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 
 // GetTotals sums the gifts of eventID. db may be a transaction.
 func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
-	var rows []struct {
-		Kind api.GiftKind
-		Total
-	}
-	err := SelectCounted(db, eventID).Select("kind, count(*) AS count, sum(amount_kobo) AS kobo").Group("kind").Scan(&rows).Error
+	var t Totals
+	err := SelectCounted(db, eventID).Select(`
+		count(*) FILTER (WHERE kind = 'spray'), coalesce(sum(amount_kobo) FILTER (WHERE kind = 'spray'), 0)::bigint,
+		count(*) FILTER (WHERE kind = 'contribution'), coalesce(sum(amount_kobo) FILTER (WHERE kind = 'contribution'), 0)::bigint,
+		count(*) FILTER (WHERE kind = 'registry'), coalesce(sum(amount_kobo) FILTER (WHERE kind = 'registry'), 0)::bigint`).
+		Row().Scan(&t.Sprays.Count, &t.Sprays.Kobo, &t.Contributions.Count, &t.Contributions.Kobo, &t.Purchases.Count, &t.Purchases.Kobo)
 	if err != nil {
 		return Totals{}, fmt.Errorf("sum gifts of event %s: %w", eventID, err)
 	}
-	var totals Totals
-	for _, row := range rows {
-		switch row.Kind {
-		case api.GiftKindSpray:
-			totals.Sprays = row.Total
-		case api.GiftKindContribution:
-			totals.Contributions = row.Total
-		case api.GiftKindRegistry:
-			totals.Purchases = row.Total
-		}
-	}
-	return totals, nil
+	return t, nil
 }
 
 // RaisedKoboSQL is an expression on a row of funds: the sum of its contributions.
