@@ -33,7 +33,8 @@ test('invitation and pass', async ({page}) => {
   await addGuest(host, event, {phone: account.phone, maxPartySize: 2, tableLabel: '12'});
   await openApp(page, account);
 
-  await captureStates(page, 'invitation', /\/invitations\//, () => pressButton(page, /^Reply to/));
+  await pressButton(page, /^Reply to/);
+  await captureOnlineAndOffline(page, 'invitation');
   await pressButton(page, /^Order of the day/);
   await captureScreen(page, 'invitation-schedule');
   await pressButton(page, 'Close');
