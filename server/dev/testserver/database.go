@@ -22,7 +22,7 @@ import (
 
 const (
 	// databaseCount bounds the servers that run at once, over all packages, so that they stay within PostgreSQL's 100 connections.
-	databaseCount = 12
+	databaseCount = 9
 	// maxReusableBytes is the size above which creating a database is faster than emptying it.
 	maxReusableBytes = 32 << 20
 )
@@ -68,8 +68,7 @@ func claimDatabase(tb testing.TB) string {
 	addresses, err := findAddresses()
 	require.NoError(tb, err)
 	ctx := context.Background() // The test's context ends before its cleanup.
-	admin, err := pgx.Connect(ctx, addresses.BuildDatabaseURL("postgres"))
-	require.NoError(tb, err)
+	name, admin := lockDatabaseName(tb, addresses)
 	tb.Cleanup(func() { assert.NoError(tb, admin.Close(ctx)) })
 	execute := func(format string, arguments ...any) {
 		_, err := admin.Exec(ctx, fmt.Sprintf(format, arguments...))
@@ -77,7 +76,6 @@ func claimDatabase(tb testing.TB) string {
 	}
 	execute("SET synchronous_commit = off")
 
-	name := lockDatabaseName(tb, admin)
 	schemaHash, err := hashMigrations()
 	require.NoError(tb, err)
 	var isReusable bool
@@ -106,19 +104,24 @@ func claimDatabase(tb testing.TB) string {
 }
 
 // lockDatabaseName waits for a database of this checkout that no test uses, and locks it until admin is closed.
-func lockDatabaseName(tb testing.TB, admin *pgx.Conn) string {
+// It holds no connection while it waits.
+func lockDatabaseName(tb testing.TB, addresses localservices.Addresses) (name string, admin *pgx.Conn) {
 	tb.Helper()
+	ctx := tb.Context()
 	checkoutHash := sha256.Sum256([]byte(localservices.FindModuleDirectory()))
 	for {
+		admin, err := pgx.Connect(ctx, addresses.BuildDatabaseURL("postgres"))
+		require.NoError(tb, err)
 		for index := range databaseCount {
 			name := fmt.Sprintf("ariya_test_%.4x_%d", checkoutHash, index)
 			var isLocked bool
-			require.NoError(tb, admin.QueryRow(tb.Context(), "SELECT pg_try_advisory_lock(hashtextextended($1, 0))", name).Scan(&isLocked))
+			require.NoError(tb, admin.QueryRow(ctx, "SELECT pg_try_advisory_lock(hashtextextended($1, 0))", name).Scan(&isLocked))
 			if isLocked {
-				return name
+				return name, admin
 			}
 		}
-		time.Sleep(10 * pollInterval)
+		require.NoError(tb, admin.Close(ctx))
+		time.Sleep(time.Second)
 	}
 }
 

@@ -89,6 +89,7 @@ func createApp(ctx context.Context, standIns *standins.StandIns) (*app.App, erro
 
 	environment := standIns.BuildEnvironment(addresses.BuildDatabaseURL(databaseName), addresses.RedisURL, databaseName)
 	environment["SWEEP_INTERVAL"] = "2s"
+	environment["DATABASE_POOL_SIZE"] = "8" // The Go tests share PostgreSQL's 100 connections.
 	environment["OPERATOR_EMAILS"] = seed.OperatorEmail
 	cfg, err := config.Parse(environment)
 	if err != nil {
