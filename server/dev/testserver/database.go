@@ -31,7 +31,7 @@ const (
 const deleteAllRowsSQL = `
 	DO $$
 	DECLARE
-		append_only_tables regclass[] := ARRAY(SELECT DISTINCT tgrelid FROM pg_trigger WHERE NOT tgisinternal);
+		append_only_tables regclass[] := ARRAY(SELECT tgrelid FROM pg_trigger WHERE tgname LIKE '%append_only');
 		table_id regclass;
 	BEGIN
 		FOREACH table_id IN ARRAY append_only_tables LOOP
