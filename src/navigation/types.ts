@@ -22,8 +22,11 @@ export type StackRoutes = {
 
   Analytics: {eventId: string};
 
+  Messages: {eventId: string};
+  WhatsAppQueue: {eventId: string; queueId: string};
   Announcement: {
     eventId: string;
+    audience?: Schemas['AnnouncementAudience'];
     suggestedMessage?: string;
     segment?: Pick<Schemas['AnnouncementInput'], 'groupName' | 'tableLabel'>;
   };

@@ -2,8 +2,6 @@ package invitations
 
 import (
 	"context"
-	"net/url"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,6 +10,7 @@ import (
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/contact"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
 )
@@ -36,12 +35,5 @@ func (s *Service) CreateWhatsAppLink(ctx context.Context, event events.Event, gu
 		}
 		return list.SetInviteState([]uuid.UUID{guestID}, guests.InviteState{Status: api.InviteStatusSent, Channel: api.InviteChannelWhatsapp})
 	})
-	return buildWhatsAppURL(text.FromOptional(guest.Phone), s.buildPlainInvitation(event, guest)), err
-}
-
-// buildWhatsAppURL returns a click-to-chat link. With an empty phone, WhatsApp asks for the chat.
-func buildWhatsAppURL(phone, message string) string {
-	// WhatsApp's documented encoding of a space is %20.
-	encodedMessage := strings.ReplaceAll(url.QueryEscape(message), "+", "%20")
-	return "https://wa.me/" + strings.TrimPrefix(phone, "+") + "?text=" + encodedMessage
+	return contact.BuildWhatsAppURL(text.FromOptional(guest.Phone), s.buildPlainInvitation(event, guest)), err
 }
