@@ -76,6 +76,8 @@ export function buildBoard(overrides = {}, settingOverrides = {}) {
     settings: {
       title: 'Ọláyínká & Ṣẹ́gun',
       themeColor: '#3434A8',
+      coverPattern: 'adire-rings',
+      giftStyle: 'festive',
       publicSlug: 'k7m2x9qp',
       giftUrl: 'https://ariya.example/s/k7m2x9qp',
       isGiftingOpen: true,

@@ -2131,10 +2131,12 @@ components:
         noteKobo: {type: integer, format: int64}
     BoardSettings:
       type: object
-      required: [title, themeColor, publicSlug, giftUrl, isGiftingOpen, isSprayingOpen, hideAmounts, hideLeaderboard]
+      required: [title, themeColor, coverPattern, giftStyle, publicSlug, giftUrl, isGiftingOpen, isSprayingOpen, hideAmounts, hideLeaderboard]
       properties:
         title: {type: string}
         themeColor: {$ref: '#/components/schemas/ThemeColor'}
+        coverPattern: {$ref: '#/components/schemas/CoverPattern'}
+        giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         publicSlug: {type: string}
         giftUrl: {type: string, description: "The QR code's target: the featured fund's page, or else the spray page."}
         isGiftingOpen: {type: boolean, description: Whether the page at `giftUrl` accepts gifts.}
@@ -2455,6 +2457,11 @@ components:
       properties:
         hidden: {type: boolean}
     GiftKind: {type: string, enum: [spray, contribution, registry]}
+    GiftStyle:
+      title: The style
+      type: string
+      description: The wording and look of an event's gifts. The calm style says "gave" and has no notes.
+      enum: [festive, calm]
     GiverMessage:
       title: Your message
       type: string
@@ -3188,6 +3195,7 @@ components:
         - presetsKobo
         - minKobo
         - maxKobo
+        - giftStyle
         - hideAmounts
         - hideLeaderboard
         - publicSlug
@@ -3202,6 +3210,7 @@ components:
         presetsKobo: {type: array, items: {type: integer, format: int64}}
         minKobo: {type: integer, format: int64}
         maxKobo: {type: integer, format: int64}
+        giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         hideAmounts: {type: boolean}
         hideLeaderboard: {type: boolean}
         publicSlug: {type: string}
@@ -3223,16 +3232,18 @@ components:
           items: {type: integer, format: int64}
         minKobo: {type: integer, format: int64, description: At least ₦50.}
         maxKobo: {type: integer, format: int64, description: 'At most ₦100,000,000.'}
+        giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         hideAmounts: {type: boolean}
         hideLeaderboard: {type: boolean}
     SprayEvent:
       type: object
-      required: [title, themeColor, coverPattern]
+      required: [title, themeColor, coverPattern, giftStyle]
       properties:
         title: {type: string}
         themeColor: {$ref: '#/components/schemas/ThemeColor'}
         coverPattern: {$ref: '#/components/schemas/CoverPattern'}
         coverUrl: {type: string}
+        giftStyle: {$ref: '#/components/schemas/GiftStyle'}
     SprayInput:
       type: object
       additionalProperties: false

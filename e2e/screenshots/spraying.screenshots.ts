@@ -27,7 +27,7 @@ test('spray setup', async ({page}) => {
   await captureStates(page, 'spray-setup', /spray-config/, () =>
     openTile(page, host, event, 'Spray'),
   );
-  await pressButton(page, 'Edit');
+  await pressButton(page, /^Preset amounts/);
   await captureScreen(page, 'spray-setup-amounts');
   await pressButton(page, 'Close');
   await pressButton(page, /^Projector link/);

@@ -84,10 +84,12 @@ components:
         percentage: { type: integer, description: It exceeds 100 once the goal is passed. }
     BoardSettings:
       type: object
-      required: [title, themeColor, publicSlug, giftUrl, isGiftingOpen, isSprayingOpen, hideAmounts, hideLeaderboard]
+      required: [title, themeColor, coverPattern, giftStyle, publicSlug, giftUrl, isGiftingOpen, isSprayingOpen, hideAmounts, hideLeaderboard]
       properties:
         title: { type: string }
         themeColor: { $ref: '#/components/schemas/ThemeColor' }
+        coverPattern: { $ref: '#/components/schemas/CoverPattern' }
+        giftStyle: { $ref: '#/components/schemas/GiftStyle' }
         publicSlug: { type: string }
         giftUrl: { type: string, description: "The QR code's target: the featured fund's page, or else the spray page." }
         isGiftingOpen: { type: boolean, description: Whether the page at `giftUrl` accepts gifts. }

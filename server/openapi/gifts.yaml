@@ -17,6 +17,11 @@ paths:
 components:
   schemas:
     GiftKind: { type: string, enum: [spray, contribution, registry] }
+    GiftStyle:
+      title: The style
+      type: string
+      description: The wording and look of an event's gifts. The calm style says "gave" and has no notes.
+      enum: [festive, calm]
     GiftChanges:
       type: object
       additionalProperties: false

@@ -146,6 +146,7 @@ components:
         - presetsKobo
         - minKobo
         - maxKobo
+        - giftStyle
         - hideAmounts
         - hideLeaderboard
         - publicSlug
@@ -160,6 +161,7 @@ components:
         presetsKobo: { type: array, items: { type: integer, format: int64 } }
         minKobo: { type: integer, format: int64 }
         maxKobo: { type: integer, format: int64 }
+        giftStyle: { $ref: '#/components/schemas/GiftStyle' }
         hideAmounts: { type: boolean }
         hideLeaderboard: { type: boolean }
         publicSlug: { type: string }
@@ -181,16 +183,18 @@ components:
           items: { type: integer, format: int64 }
         minKobo: { type: integer, format: int64, description: At least ₦50. }
         maxKobo: { type: integer, format: int64, description: 'At most ₦100,000,000.' }
+        giftStyle: { $ref: '#/components/schemas/GiftStyle' }
         hideAmounts: { type: boolean }
         hideLeaderboard: { type: boolean }
     SprayEvent:
       type: object
-      required: [title, themeColor, coverPattern]
+      required: [title, themeColor, coverPattern, giftStyle]
       properties:
         title: { type: string }
         themeColor: { $ref: '#/components/schemas/ThemeColor' }
         coverPattern: { $ref: '#/components/schemas/CoverPattern' }
         coverUrl: { type: string }
+        giftStyle: { $ref: '#/components/schemas/GiftStyle' }
     SprayPage:
       type: object
       required: [event, isOpen, presetsKobo, minKobo, maxKobo, hasRegistry]

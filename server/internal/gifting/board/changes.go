@@ -68,7 +68,7 @@ func (t *changeTracker) compareAllGifts(tx *gorm.DB, settings api.BoardSettings)
 		return allIDs, nil, nil
 	}
 	newIDs := slices.DeleteFunc(ids, func(id uuid.UUID) bool { return t.knownGiftIDs[id] })
-	newGifts, err := readGifts(gifts.SelectCounted(tx, t.eventID).Where("id = ANY(?::uuid[])", database.FormatUUIDArray(newIDs)), settings)
+	newGifts, err := ReadGifts(gifts.SelectCounted(tx, t.eventID).Where("id = ANY(?::uuid[])", database.FormatUUIDArray(newIDs)), settings)
 	return allIDs, newGifts, err
 }
 

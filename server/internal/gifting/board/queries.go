@@ -35,8 +35,8 @@ func readHiddenGiftIDs(tx *gorm.DB, eventID uuid.UUID) ([]uuid.UUID, error) {
 	return giftIDs, err
 }
 
-// readGifts returns the gifts of query, newest first.
-func readGifts(query *gorm.DB, settings api.BoardSettings) ([]api.BoardGift, error) {
+// ReadGifts returns the gifts of query, newest first, with only the name, message and amount that the hall may see.
+func ReadGifts(query *gorm.DB, settings api.BoardSettings) ([]api.BoardGift, error) {
 	var rows []giftRow
 	err := query.Select("id, kind, amount_kobo, display_name, message, is_hidden, succeeded_at").
 		Order("succeeded_at DESC, id DESC").Find(&rows).Error
@@ -46,7 +46,7 @@ func readGifts(query *gorm.DB, settings api.BoardSettings) ([]api.BoardGift, err
 func readLeaderboard(tx *gorm.DB, eventID uuid.UUID, settings api.BoardSettings) ([]api.LeaderboardEntry, error) {
 	rows, err := gifts.ListLeaders(tx, eventID, LeaderboardSize)
 	return database.MapRows(rows, func(row gifts.Leader) api.LeaderboardEntry {
-		return api.LeaderboardEntry{DisplayName: row.DisplayName, TotalKobo: toVisibleAmount(row.TotalKobo, settings)}
+		return api.LeaderboardEntry{DisplayName: row.DisplayName, TotalKobo: ToVisibleAmount(row.TotalKobo, settings)}
 	}), err
 }
 
@@ -54,7 +54,7 @@ func toBoardGift(row giftRow, settings api.BoardSettings) api.BoardGift {
 	gift := api.BoardGift{
 		ID:         row.ID,
 		Kind:       row.Kind,
-		AmountKobo: toVisibleAmount(row.AmountKobo, settings),
+		AmountKobo: ToVisibleAmount(row.AmountKobo, settings),
 		ReceivedAt: row.SucceededAt.UTC().Truncate(time.Second),
 	}
 	switch {
@@ -68,8 +68,8 @@ func toBoardGift(row giftRow, settings api.BoardSettings) api.BoardGift {
 	return gift
 }
 
-// toVisibleAmount returns nil while the host hides amounts. Every amount on the board passes through it.
-func toVisibleAmount(kobo int64, settings api.BoardSettings) *int64 {
+// ToVisibleAmount returns nil while the host hides amounts. Every amount on the board passes through it.
+func ToVisibleAmount(kobo int64, settings api.BoardSettings) *int64 {
 	if settings.HideAmounts {
 		return nil
 	}

@@ -86,7 +86,7 @@ func (r *reader) appendSnapshot(message []byte) []byte {
 
 func (r *reader) appendThrows(message []byte, throws []pubsub.ThrownNotes) []byte {
 	for _, throw := range throws {
-		notes := api.BoardNotes{Count: throw.Count, NoteKobo: toVisibleAmount(throw.NoteKobo, r.tracker.state.Settings)}
+		notes := api.BoardNotes{Count: throw.Count, NoteKobo: ToVisibleAmount(throw.NoteKobo, r.tracker.state.Settings)}
 		message = httpserver.AppendEvent(message, "notes", notes)
 	}
 	return message

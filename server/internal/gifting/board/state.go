@@ -47,11 +47,11 @@ func (s *Service) readState(tx *gorm.DB, eventID uuid.UUID) (boardState, error) 
 	if err != nil {
 		return boardState{}, err
 	}
-	state.GiftCount, state.TotalKobo = totals.SumAll().Count, toVisibleAmount(totals.SumAll().Kobo, state.Settings)
+	state.GiftCount, state.TotalKobo = totals.SumAll().Count, ToVisibleAmount(totals.SumAll().Kobo, state.Settings)
 	if state.hiddenGiftIDs, err = readHiddenGiftIDs(tx, eventID); err != nil {
 		return boardState{}, err
 	}
-	if state.Gifts, err = readGifts(gifts.SelectCounted(tx, eventID).Limit(feedSize), state.Settings); err != nil {
+	if state.Gifts, err = ReadGifts(gifts.SelectCounted(tx, eventID).Limit(feedSize), state.Settings); err != nil {
 		return boardState{}, err
 	}
 	if state.Settings.HideLeaderboard {
@@ -82,6 +82,8 @@ func (s *Service) readSettings(tx *gorm.DB, eventID uuid.UUID) (boardState, erro
 	state.Settings = api.BoardSettings{
 		Title:           event.Title,
 		ThemeColor:      event.ThemeColor,
+		CoverPattern:    event.CoverPattern,
+		GiftStyle:       config.GetGiftStyle(event),
 		PublicSlug:      config.PublicSlug,
 		GiftURL:         s.Sprays.BuildSprayURL(config),
 		Restriction:     config.FindRestriction(event),
@@ -103,8 +105,8 @@ func (s *Service) readSettings(tx *gorm.DB, eventID uuid.UUID) (boardState, erro
 func toBoardFund(fund registry.Fund, settings api.BoardSettings) *api.BoardFund {
 	return &api.BoardFund{
 		Title:      fund.Title,
-		RaisedKobo: toVisibleAmount(fund.RaisedKobo, settings),
-		GoalKobo:   toVisibleAmount(fund.GoalKobo, settings),
+		RaisedKobo: ToVisibleAmount(fund.RaisedKobo, settings),
+		GoalKobo:   ToVisibleAmount(fund.GoalKobo, settings),
 		Percentage: int(fund.RaisedKobo * 100 / fund.GoalKobo),
 	}
 }

@@ -36,6 +36,8 @@ type SprayConfig struct {
 	PublicSlug      string
 	SlugReplacedAt  *time.Time
 	BigScreenToken  string
+	// ChosenGiftStyle is nil until a host chooses one. GetGiftStyle returns the style in effect.
+	ChosenGiftStyle *api.GiftStyle `gorm:"column:gift_style"`
 }
 
 // IsGiftingOpen reports whether event accepts sprays now.

@@ -18,7 +18,7 @@ func (s *Service) BuildSprayPage(ctx context.Context, config SprayConfig, event 
 		return api.SprayPage{}, err
 	}
 	return api.SprayPage{
-		Event:       s.toSprayEvent(event),
+		Event:       s.toSprayEvent(config, event),
 		IsOpen:      config.IsGiftingOpen(event),
 		Restriction: config.FindRestriction(event),
 		PresetsKobo: slices.DeleteFunc(slices.Clone(config.PresetsKobo), config.isOutOfRange),
@@ -40,7 +40,7 @@ func (s *Service) GetNoteStack(ctx context.Context, paymentID uuid.UUID) (api.No
 		return api.NoteStack{}, events.Event{}, err
 	}
 	stack := api.NoteStack{
-		Event:       s.toSprayEvent(event),
+		Event:       s.toSprayEvent(config, event),
 		AmountKobo:  gift.AmountKobo,
 		DisplayName: gift.DisplayName,
 		NoteCount:   gift.NoteCount,
@@ -66,6 +66,7 @@ func (s *Service) buildConfigResponse(ctx context.Context, config SprayConfig, e
 		PresetsKobo:     config.PresetsKobo,
 		MinKobo:         config.MinKobo,
 		MaxKobo:         config.MaxKobo,
+		GiftStyle:       config.GetGiftStyle(event),
 		HideAmounts:     config.HideAmounts,
 		HideLeaderboard: config.HideLeaderboard,
 		PublicSlug:      config.PublicSlug,
@@ -76,11 +77,12 @@ func (s *Service) buildConfigResponse(ctx context.Context, config SprayConfig, e
 	}, nil
 }
 
-func (s *Service) toSprayEvent(event events.Event) api.SprayEvent {
+func (s *Service) toSprayEvent(config SprayConfig, event events.Event) api.SprayEvent {
 	return api.SprayEvent{
 		Title:        event.Title,
 		ThemeColor:   event.ThemeColor,
 		CoverPattern: event.CoverPattern,
+		GiftStyle:    config.GetGiftStyle(event),
 		CoverURL:     s.Events.ToResponse(event, api.RoleVisitor).CoverURL,
 	}
 }

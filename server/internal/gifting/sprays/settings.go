@@ -1,6 +1,7 @@
 package sprays
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"slices"
@@ -27,6 +28,7 @@ func (s *Service) UpdateConfig(ctx context.Context, eventID uuid.UUID, changes a
 		config.Enabled = optional.GetOr(changes.Enabled, config.Enabled)
 		config.HideAmounts = optional.GetOr(changes.HideAmounts, config.HideAmounts)
 		config.HideLeaderboard = optional.GetOr(changes.HideLeaderboard, config.HideLeaderboard)
+		config.ChosenGiftStyle = cmp.Or(changes.GiftStyle, config.ChosenGiftStyle)
 		config.MinKobo = optional.GetOr(changes.MinKobo, config.MinKobo)
 		config.MaxKobo = optional.GetOr(changes.MaxKobo, config.MaxKobo)
 		if err := config.validateLimits(); err != nil {

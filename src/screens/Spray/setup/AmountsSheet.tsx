@@ -58,7 +58,7 @@ export function AmountsSheet({
 
   return (
     <FormSheet
-      title={t('spray.amounts.title')}
+      title={t('spray.amounts.title', {context: config.giftStyle})}
       form={form}
       submitLabel={t('spray.amounts.save')}
       onSubmit={saveAmounts}

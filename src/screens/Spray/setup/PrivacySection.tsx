@@ -32,6 +32,10 @@ export function PrivacySection({config}: {config: Schemas['SprayConfig']}) {
   const replaceLink = useReplaceSprayLink(config.eventId);
   const [isChoosingLink, setIsChoosingLink] = useState(false);
   const [linkToReplace, setLinkToReplace] = useState<Schemas['SprayLink']>();
+  const linkNames = {
+    spray: t('spray.replace.spray.name', {context: config.giftStyle}),
+    big_screen: t('spray.replace.big_screen.name'),
+  };
 
   return (
     <>
@@ -66,7 +70,7 @@ export function PrivacySection({config}: {config: Schemas['SprayConfig']}) {
         <ActionSheet
           title={t('spray.setup.replaceLinks')}
           actions={links.map(({link, icon}) => ({
-            label: t(`spray.replace.${link}.action`),
+            label: t('spray.replace.action', {name: linkNames[link]}),
             caption: t(`spray.replace.${link}.hint`),
             icon,
             requiresNetwork: true,
@@ -77,7 +81,7 @@ export function PrivacySection({config}: {config: Schemas['SprayConfig']}) {
       )}
       {linkToReplace !== undefined && (
         <ConfirmDialog
-          title={t(`spray.replace.${linkToReplace}.title`)}
+          title={t('spray.replace.title', {name: linkNames[linkToReplace]})}
           message={t(`spray.replace.${linkToReplace}.message`)}
           confirmLabel={t('spray.replace.confirm')}
           isDestructive

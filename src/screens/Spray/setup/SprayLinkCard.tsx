@@ -5,25 +5,36 @@ import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/buttons/Button';
 import {QrCode} from '../../../components/graphics/QrCode';
 import {Text} from '../../../components/text/Text';
-import {colors} from '../../../constants/colors';
 import {radii, spacing} from '../../../constants/layout';
 import {createEventTheme} from '../../../constants/themes';
-import {RingOrnament} from '../../../components/graphics/RingOrnament';
+import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
+import {useIsLargeText} from '../../../utils/useIsLargeText';
 import {useCopyLink} from './useCopyLink';
 
-export function SprayLinkCard({url, themeColor}: {url: string; themeColor: Schemas['ThemeColor']}) {
+interface SprayLinkCardProps {
+  config: Schemas['SprayConfig'];
+  themeColor: Schemas['ThemeColor'];
+}
+
+export function SprayLinkCard({config: {sprayUrl, giftStyle}, themeColor}: SprayLinkCardProps) {
   const {t} = useTranslation();
-  const copyLink = useCopyLink(url);
+  const copyLink = useCopyLink(sprayUrl);
+  const codeSize = useIsCompactWidth() ? 84 : 100;
+  const isStacked = useIsLargeText();
+  const backgroundColor = createEventTheme(themeColor).background;
   return (
-    <View style={[styles.card, {backgroundColor: createEventTheme(themeColor).background}]}>
-      <View style={styles.code}>
-        <RingOrnament position="left" themeColor={themeColor} />
-        <RingOrnament position="right" themeColor={themeColor} />
-        <QrCode value={url} size={150} label={t('spray.setup.qrCode')} />
-      </View>
-      <View style={styles.link}>
-        <Text weight="semibold" numberOfLines={2} selectable style={styles.url}>
-          {url.replace(/^https?:\/\//, '')}
+    <View style={[styles.card, !isStacked && styles.row, {backgroundColor}]}>
+      <QrCode
+        value={sprayUrl}
+        size={codeSize}
+        label={t('spray.setup.qrCode', {context: giftStyle})}
+      />
+      <View style={styles.texts}>
+        <Text variant="displaySmall" color="textOnDark">
+          {t('spray.setup.scan', {context: giftStyle})}
+        </Text>
+        <Text variant="caption" color="textOnDarkSecondary" selectable style={styles.url}>
+          {sprayUrl.replace(/^https?:\/\//, '')}
         </Text>
         <Button
           label={t('spray.setup.copy')}
@@ -38,18 +49,8 @@ export function SprayLinkCard({url, themeColor}: {url: string; themeColor: Schem
 }
 
 const styles = StyleSheet.create({
-  card: {paddingTop: spacing.lg, borderRadius: radii.cover, overflow: 'hidden'},
-  code: {justifyContent: 'center'},
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    margin: spacing.md,
-    paddingVertical: 2,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
-    borderRadius: radii.control,
-    backgroundColor: colors.surface,
-  },
-  url: {flex: 1, minWidth: 0},
+  card: {gap: spacing.md, padding: spacing.md, borderRadius: radii.cover},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  texts: {flexShrink: 1, alignItems: 'flex-start', gap: spacing.xs},
+  url: {alignSelf: 'stretch'},
 });

@@ -13,6 +13,7 @@ const config = {
   presetsKobo: [200_00, 500_00],
   minKobo: 100_00,
   maxKobo: 1_000_000_00,
+  giftStyle: 'festive',
   hideAmounts: false,
   hideLeaderboard: false,
   publicSlug: 'k7mq2xdp',
@@ -43,6 +44,7 @@ test.each([
 
 test.each([
   ['Spraying', {enabled: false}],
+  ['Calm style', {giftStyle: 'calm'}],
   ['Hide amounts', {hideAmounts: true}],
   ['Hide leaderboard', {hideLeaderboard: true}],
 ])('saves the switch "%s" at once', async (name, expectedChanges) => {
@@ -64,7 +66,7 @@ test('disables the switches while offline', async () => {
 test('saves the changed presets and limits in kobo', async () => {
   await renderSetup();
 
-  await pressButton('Edit');
+  await pressButton(/^Preset amounts/);
   fireEvent.changeText(screen.getByLabelText('Preset 1'), '');
   fireEvent.changeText(screen.getByLabelText('Preset 3'), '10k');
   fireEvent.changeText(screen.getByLabelText('Minimum'), '500');
@@ -78,7 +80,7 @@ test('saves the changed presets and limits in kobo', async () => {
 test('asks for at least one preset', async () => {
   await renderSetup();
 
-  await pressButton('Edit');
+  await pressButton(/^Preset amounts/);
   fireEvent.changeText(screen.getByLabelText('Preset 1'), '');
   fireEvent.changeText(screen.getByLabelText('Preset 2'), '');
   await pressButton('Save amounts');
@@ -89,7 +91,7 @@ test('asks for at least one preset', async () => {
 test('copies the spray link', async () => {
   const {device} = await renderSetup();
 
-  await pressButton('Copy');
+  await pressButton('Copy link');
 
   expect(device.sharing.copyText).toHaveBeenCalledWith(config.sprayUrl);
 });
@@ -106,7 +108,7 @@ test('copies the projector link', async () => {
   const {device} = await renderSetup();
 
   await pressButton(/^Projector link/);
-  await pressButton('Copy link');
+  await pressButton('Copy projector link');
 
   await waitFor(() => expect(device.sharing.copyText).toHaveBeenCalledWith(config.bigScreenUrl));
 });
@@ -139,4 +141,14 @@ test('warns that replacing the spray link also replaces the gift link', async ()
   await pressButton(/^Replace the spray link/);
 
   expect(await screen.findByText(/Funds & Registry link is replaced too/)).toBeOnTheScreen();
+});
+
+test('speaks of giving in the calm style', async () => {
+  mockServer.onGet(`/events/${eventId}`).reply(200, buildEvent());
+  mockServer.onGet(configPath).reply(200, {...config, giftStyle: 'calm'});
+
+  await renderScreen(sprayScreens, 'SpraySetup', {eventId});
+
+  expect(await screen.findByText('₦1,284,500 from 1,860 gifts')).toBeOnTheScreen();
+  expect(screen.queryAllByText(/spray/i)).toHaveLength(0);
 });

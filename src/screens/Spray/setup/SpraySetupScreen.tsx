@@ -5,16 +5,19 @@ import {useEvent} from '../../../api/events';
 import {useSprayConfig} from '../../../api/sprays';
 import {Button} from '../../../components/buttons/Button';
 import {ButtonRow} from '../../../components/buttons/ButtonRow';
+import {DividedRows} from '../../../components/layout/Divider';
 import {EventHeader} from '../../../components/layout/EventHeader';
 import {Screen} from '../../../components/layout/Screen';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {getVisibleData, QueryState} from '../../../components/states/QueryState';
 import {Skeleton} from '../../../components/states/Skeleton';
 import {showErrorToast} from '../../../components/overlays/Toast';
+import {Text} from '../../../components/text/Text';
 import {useDevice} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
 import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
-import {AmountsSection} from './AmountsSection';
+import {AmountsRow} from './AmountsRow';
+import {GiftStyleRow} from './GiftStyleRow';
 import {PrivacySection} from './PrivacySection';
 import {SprayLinkCard} from './SprayLinkCard';
 import {SprayStatusCard} from './SprayStatusCard';
@@ -23,8 +26,8 @@ import {VenueSection} from './VenueSection';
 const skeleton = (
   <>
     <Skeleton height={64} />
-    <Skeleton height={284} />
-    <Skeleton height={20} width="45%" />
+    <Skeleton height={152} />
+    <Skeleton height={120} />
     <Skeleton height={60} />
     <Skeleton height={60} />
   </>
@@ -37,10 +40,14 @@ export function SpraySetupScreen({navigation, route}: ScreenProps<'SpraySetup'>)
   const isCompact = useIsCompactWidth();
   const eventQuery = useEvent(eventId);
   const configQuery = useSprayConfig(eventId);
-  const sprayUrl = getVisibleData(configQuery)?.sprayUrl;
+  const {sprayUrl, giftStyle = 'festive'} = getVisibleData(configQuery) ?? {};
 
   function shareLink() {
-    const message = t('spray.setup.shareMessage', {title: eventQuery.data?.title, url: sprayUrl});
+    const message = t('spray.setup.shareMessage', {
+      context: giftStyle,
+      title: eventQuery.data?.title,
+      url: sprayUrl,
+    });
     sharing.shareText(message).catch(showErrorToast);
   }
 
@@ -62,7 +69,9 @@ export function SpraySetupScreen({navigation, route}: ScreenProps<'SpraySetup'>)
 
   return (
     <Screen
-      header={<EventHeader eventId={eventId} title={t('spray.setup.title')} />}
+      header={
+        <EventHeader eventId={eventId} title={t('spray.setup.title', {context: giftStyle})} />
+      }
       footer={footer}>
       <ScrollContent isRefreshable>
         <QueryState query={configQuery} skeleton={skeleton}>
@@ -71,8 +80,14 @@ export function SpraySetupScreen({navigation, route}: ScreenProps<'SpraySetup'>)
               {event => (
                 <>
                   <SprayStatusCard config={config} event={event} />
-                  <SprayLinkCard url={config.sprayUrl} themeColor={event.themeColor} />
-                  <AmountsSection config={config} />
+                  <SprayLinkCard config={config} themeColor={event.themeColor} />
+                  <DividedRows>
+                    <AmountsRow config={config} />
+                    <GiftStyleRow config={config} />
+                  </DividedRows>
+                  <Text variant="caption" color="textSecondary">
+                    {t('spray.setup.fees')}
+                  </Text>
                   <VenueSection config={config} eventTitle={event.title} />
                   <PrivacySection config={config} />
                 </>

@@ -1,4 +1,5 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import {useTranslation} from 'react-i18next';
 import {findRestriction} from '../../../api/eventActions';
@@ -18,19 +19,32 @@ interface SprayStatusCardProps {
 export function SprayStatusCard({config, event}: SprayStatusCardProps) {
   const {t} = useTranslation();
   const status = getSprayStatus(config.enabled, event);
+  const context = config.giftStyle;
+  const openIcon = context === 'calm' ? HandHeart : Sparkles;
+  const titles = {
+    on: t('spray.setup.status.on', {context}),
+    paused: t('spray.setup.status.paused', {context}),
+    draft: t('spray.setup.status.draft'),
+    closed: t('spray.setup.status.closed'),
+  };
   return (
     <Card variant={config.isOpen ? 'brand' : 'muted'} hasRows>
       <ListRow
-        leading={<Icon icon={config.isOpen ? Sparkles : CirclePause} color="textBrand" size={24} />}
-        title={t(`spray.setup.status.${status}`)}
+        leading={<Icon icon={config.isOpen ? openIcon : CirclePause} color="textBrand" size={24} />}
+        title={titles[status]}
         caption={t('spray.setup.total', {
+          context,
           count: config.sprayCount,
           sprayCount: formatCount(config.sprayCount),
           amount: formatNaira(config.sprayTotalKobo),
         })}
         action={
           status !== 'closed' && (
-            <SettingToggle config={config} setting="enabled" label={t('spray.setup.switch')} />
+            <SettingToggle
+              config={config}
+              setting="enabled"
+              label={t('spray.setup.switch', {context})}
+            />
           )
         }
       />
