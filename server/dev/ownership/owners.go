@@ -55,6 +55,10 @@ var ownerByTable = map[string]string{
 	"funds":              "gifting/registry",
 	"registry_items":     "gifting/registry",
 	"registry_purchases": "gifting/registry",
+	"rounds":             "gifting/rounds",
+	"round_periods":      "gifting/rounds",
+	"mc_links":           "gifting/emcee",
+	"read_marks":         "gifting/emcee",
 	"spray_configs":      "gifting/sprays",
 
 	"card_batches":       "outreach/accesscards",

@@ -25,7 +25,7 @@ var tablesWithoutTopic = []string{
 	"users", "sign_in_codes", "host_blocks", "event_reports",
 	"imported_settlements", "settlement_imports", "settlement_rows", "settled_transactions",
 	"guest_imports", "guest_list_versions", "card_batches", "invitation_batches",
-	"stock_reservations", "ticket_orders", "registry_purchases",
+	"stock_reservations", "ticket_orders", "registry_purchases", "read_marks",
 	"operator_sessions", "audit_entries", "task_alerts", "ledger_differences",
 }
 

@@ -15,6 +15,7 @@ import (
 	"ariya/internal/gifting/board"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/registry"
+	"ariya/internal/gifting/rounds"
 	"ariya/internal/gifting/sprays"
 	"ariya/internal/management/accounts"
 	"ariya/internal/management/analytics"
@@ -50,6 +51,7 @@ type (
 	paymentsHandler      = payments.Handler
 	payoutsHandler       = payouts.Handler
 	registryHandler      = registry.Handler
+	roundsHandler        = rounds.Handler
 	safetyHandler        = safety.Handler
 	seatingHandler       = seating.Handler
 	spraysHandler        = sprays.Handler
@@ -81,6 +83,7 @@ type apiHandler struct {
 	paymentsHandler
 	payoutsHandler
 	registryHandler
+	roundsHandler
 	safetyHandler
 	seatingHandler
 	spraysHandler
@@ -112,6 +115,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		paymentsHandler:      payments.Handler{Service: s.payments},
 		payoutsHandler:       payouts.Handler{Service: s.payouts},
 		registryHandler:      registry.Handler{Service: s.registry},
+		roundsHandler:        rounds.Handler{Service: s.rounds},
 		safetyHandler:        safety.Handler{Service: s.safety},
 		seatingHandler:       seating.Handler{Service: s.seating},
 		spraysHandler:        sprays.Handler{Service: s.sprays},

@@ -22,6 +22,7 @@ func registerHooks(r *resources, s *services) {
 	s.events.CreateHooks = []events.Hook{sprays.CreateDefaultConfig}
 	s.events.UpdateHooks = []events.Hook{s.tickets.SyncRequirement}
 	s.events.MoveHooks = []events.MoveHook{s.tickets.MoveSalesWindows}
+	s.events.EndHooks = []events.Hook{s.rounds.EndActiveRound}
 	s.payments.OriginCheckers = map[api.PaymentKind]payments.OriginChecker{
 		api.PaymentKindSpray:        s.sprays.CheckOrigin,
 		api.PaymentKindContribution: s.sprays.CheckOrigin,

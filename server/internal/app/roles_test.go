@@ -30,6 +30,7 @@ var eventOperations = []struct {
 		"SendInvitations", "GetInvitationProgress", "CreateWhatsAppLink", "PrintAccessCards", "ListAnnouncements", "SendAnnouncement",
 		"ListScannerDevices", "DismissScannerDevice", "ListScanConflicts",
 		"GetSprayConfig", "UpdateSprayConfig", "ReplaceSprayLink", "SignTableCardsLink", "UpdateGift",
+		"ListRounds", "CreateRound", "UpdateRound", "RemoveRound", "StartRound", "EndRound",
 		"ListTicketTiers", "CreateTicketTier", "UpdateTicketTier", "RemoveTicketTier", "ListTickets", "GetTicketSales", "RefundTicket",
 		"GetRegistry", "ListRegistryGifts", "CreateFund", "UpdateFund", "RemoveFund",
 		"CreateRegistryItem", "UpdateRegistryItem", "RemoveRegistryItem",

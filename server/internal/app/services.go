@@ -20,6 +20,7 @@ import (
 	"ariya/internal/gifting/board"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/registry"
+	"ariya/internal/gifting/rounds"
 	"ariya/internal/gifting/sprays"
 	"ariya/internal/management/accounts"
 	"ariya/internal/management/analytics"
@@ -57,6 +58,7 @@ type services struct {
 	checkins      *checkins.Service
 	tickets       *tickets.Service
 	gifts         *gifts.Service
+	rounds        *rounds.Service
 	sprays        *sprays.Service
 	registry      *registry.Service
 	board         *board.Service
@@ -119,7 +121,8 @@ func createServices(cfg config.Config, r *resources) *services {
 		Inventory: stock.Inventory{DB: r.db, Clock: r.clock, ProductTable: tickets.TierTable},
 	}
 
-	s.gifts = &gifts.Service{DB: r.db, Clock: r.clock, Broker: r.broker, Events: s.events, Payments: s.payments}
+	s.gifts = &gifts.Service{DB: r.db, Clock: r.clock, Broker: r.broker, Events: s.events, Payments: s.payments, FindRoundID: rounds.FindIDAt}
+	s.rounds = &rounds.Service{DB: r.db, Clock: r.clock, Events: s.events}
 	s.sprays = &sprays.Service{
 		DB: r.db, Clock: r.clock,
 		PublicURL: cfg.PublicURL,

@@ -69,13 +69,18 @@ func (e Event) IsPublic() bool {
 	return e.Visibility == api.VisibilityPublic && e.WasPublished()
 }
 
+// GetAutomaticEndTime returns when the event ends unless its host ends it earlier.
+func (e Event) GetAutomaticEndTime() time.Time {
+	return e.EndAt.Add(endDelay)
+}
+
 // AdvanceStatus returns the event with the automatic transitions up to now applied.
 // Reads apply it too, so a late sweep cannot leave an event open.
 func (e Event) AdvanceStatus(now time.Time) Event {
 	e.advancedAt = now
 	isOpen := e.Status == api.EventStatusPublished || e.Status == api.EventStatusLive
 	switch {
-	case isOpen && !now.Before(e.EndAt.Add(endDelay)):
+	case isOpen && !now.Before(e.GetAutomaticEndTime()):
 		e.Status = api.EventStatusEnded
 	case e.Status == api.EventStatusPublished && !now.Before(e.StartAt):
 		e.Status = api.EventStatusLive

@@ -30,6 +30,8 @@ type Service struct {
 	UpdateHooks []Hook //exhaustruct:optional
 	// MoveHooks run after UpdateHooks when the start or the end has changed.
 	MoveHooks []MoveHook //exhaustruct:optional
+	// EndHooks run when a person ends or cancels the event. They do not run when it ends by the clock.
+	EndHooks []Hook //exhaustruct:optional
 }
 
 // Hook lets a package above this one react to a change of an event, in the transaction that makes it.

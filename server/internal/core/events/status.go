@@ -40,6 +40,13 @@ func (s *Service) ChangeStatus(tx *gorm.DB, eventID uuid.UUID, target api.EventS
 	if target == api.EventStatusCancelled {
 		event.CancelledAt, event.IsCancelledDraft = &now, !event.WasPublished()
 	}
+	if target == api.EventStatusEnded || target == api.EventStatusCancelled {
+		for _, hook := range s.EndHooks {
+			if err := hook(tx, eventID); err != nil {
+				return Event{}, err
+			}
+		}
+	}
 	event.Status = target
 	event.Revision++
 	event = event.AdvanceStatus(now)

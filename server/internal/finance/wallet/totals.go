@@ -83,3 +83,10 @@ func SumRemainingNet(db *gorm.DB, eventID uuid.UUID, source Source) (int64, erro
 		Where("event_id = ? AND source = ?", eventID, source).Scan(&netKobo).Error
 	return netKobo, err
 }
+
+// SelectNetByPayment selects payment_id and net_kobo: what each payment of an event has left in the
+// wallet after fees, fee corrections, refunds and disputes.
+func SelectNetByPayment(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return db.Model(&LedgerEntry{}).Select("payment_id, sum(pending_kobo + available_kobo)::bigint AS net_kobo").
+		Where("event_id = ? AND kind <> 'settlement'", eventID).Group("payment_id")
+}

@@ -2,6 +2,7 @@ package gifts
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -60,9 +61,19 @@ func (s *Service) StartCheckout(ctx context.Context, order Order) (api.Checkout,
 			if err := order.Prepare(tx, payment); err != nil {
 				return err
 			}
-			return tx.Create(newPendingGift(order, giver, payment)).Error
+			return s.insertGift(tx, order.Event, newPendingGift(order, giver, payment), payment.CreatedAt)
 		},
 	})
+}
+
+// insertGift stores gift in the round that was active at givenAt. A registry purchase pays for an item, so it takes no round.
+func (s *Service) insertGift(tx *gorm.DB, event events.Event, gift *Gift, givenAt time.Time) (err error) {
+	if gift.Kind != api.GiftKindRegistry {
+		if gift.RoundID, err = s.FindRoundID(tx, event, givenAt); err != nil {
+			return err
+		}
+	}
+	return tx.Create(gift).Error
 }
 
 // findGiverUserID returns nil for an anonymous gift, even from a signed-in caller.

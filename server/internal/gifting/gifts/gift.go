@@ -26,8 +26,10 @@ type Gift struct {
 	Kind           api.GiftKind
 	FundID         *uuid.UUID
 	RegistryItemID *uuid.UUID
-	AmountKobo     int64
-	Giver          `gorm:"embedded"`
+	// RoundID is nil for a gift outside rounds. It never changes.
+	RoundID    *uuid.UUID
+	AmountKobo int64
+	Giver      `gorm:"embedded"`
 	// IsHidden keeps the name and message off the board and the gift off the leaderboard.
 	IsHidden bool
 	Status   Status

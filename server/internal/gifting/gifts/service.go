@@ -2,6 +2,9 @@
 package gifts
 
 import (
+	"time"
+
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/core/events"
@@ -17,4 +20,6 @@ type Service struct {
 	Broker   *pubsub.Broker
 	Events   *events.Service
 	Payments *payments.Service
+	// FindRoundID returns the round that was active at a time, or nil. The owner of rounds imports this package.
+	FindRoundID func(db *gorm.DB, event events.Event, at time.Time) (*uuid.UUID, error)
 }

@@ -15,6 +15,7 @@ import (
 	"ariya/internal/finance/wallet"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/registry"
+	"ariya/internal/gifting/rounds"
 	"ariya/internal/management/vendors"
 	"ariya/internal/outreach/announcements"
 	"ariya/internal/platform/erasure"
@@ -29,6 +30,7 @@ func (s *Service) erasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 		seating.ErasePersonalData,
 		wallet.ErasePersonalData,
 		gifts.ErasePersonalData,
+		rounds.ErasePersonalData,
 		tickets.ErasePersonalData,
 		payments.ErasePersonalData,
 		payouts.ErasePersonalData,
