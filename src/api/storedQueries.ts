@@ -17,6 +17,7 @@ const storedPaths: (keyof typeof responseValidators)[] = [
   '/events/{id}/guests',
   '/events/{id}/guests/counts',
   '/events/{id}/invitation-progress',
+  '/events/{id}/invite-links',
   '/events/{id}/registry',
   '/events/{id}/registry/gifts',
   '/events/{id}/scan-conflicts',

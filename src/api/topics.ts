@@ -38,6 +38,7 @@ const topicsByQuery = {
   '/events/{id}/guests/counts': ['event', 'guests'],
   '/events/{id}/guests/ids': ['event', 'guests'],
   '/events/{id}/invitation-progress': ['guests'],
+  '/events/{id}/invite-links': ['event', 'guests'],
   '/events/{id}/owed-refunds': ['wallet'],
   '/events/{id}/registry': ['event', 'registry', 'gifts', 'spray'],
   '/events/{id}/registry/gifts': ['registry', 'gifts'],

@@ -12,6 +12,7 @@ import events from './en/events.json';
 import guests from './en/guests.json';
 import home from './en/home.json';
 import invitations from './en/invitations.json';
+import inviteLinks from './en/inviteLinks.json';
 import profile from './en/profile.json';
 import registry from './en/registry.json';
 import safety from './en/safety.json';
@@ -37,6 +38,7 @@ const translation = {
   guests,
   home,
   invitations,
+  inviteLinks,
   profile,
   registry,
   safety,

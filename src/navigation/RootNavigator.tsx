@@ -10,6 +10,7 @@ import {eventScreens} from '../screens/Events/routes';
 import {guestScreens} from '../screens/Guests/routes';
 import {homeScreens} from '../screens/Home/routes';
 import {invitationScreens} from '../screens/Invitations/routes';
+import {inviteLinkScreens} from '../screens/InviteLinks/routes';
 import {profileScreens} from '../screens/Profile/routes';
 import {registryScreens} from '../screens/Registry/routes';
 import {scannerScreens} from '../screens/Scanner/routes';
@@ -36,6 +37,7 @@ const signedInScreens = (
     {guestScreens}
     {homeScreens}
     {invitationScreens}
+    {inviteLinkScreens}
     {profileScreens}
     {registryScreens}
     {scannerScreens}

@@ -61,6 +61,8 @@ export type StackRoutes = {
   Invitation: {token: string};
   Pass: {token: string};
 
+  ShareInvitation: {eventId: string};
+
   ContactCode: {contact: Schemas['Contact']};
   BlockedHosts: undefined;
 

@@ -26,3 +26,8 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 export function formatPhone(phone: string): string {
   return phone.replace(/[\s-]/g, '').replace(/^\+2340?(\d{3})(\d{3})(\d{4})$/, '+234 $1 $2 $3');
 }
+
+/** Returns a link as people read and type it. */
+export function removeUrlScheme(url: string): string {
+  return url.replace(/^https?:\/\//, '');
+}

@@ -62,6 +62,7 @@ var ownerByTable = map[string]string{
 	"spray_configs":      "gifting/sprays",
 
 	"card_batches":       "outreach/accesscards",
+	"invite_links":       "outreach/invitelinks",
 	"announcements":      "outreach/announcements",
 	"invitation_batches": "outreach/invitations",
 

@@ -27,6 +27,7 @@ import (
 	"ariya/internal/outreach/announcements"
 	"ariya/internal/outreach/discover"
 	"ariya/internal/outreach/invitations"
+	"ariya/internal/outreach/invitelinks"
 	"ariya/internal/sales/tickets"
 )
 
@@ -47,6 +48,7 @@ type (
 	guestfilesHandler    = guestfiles.Handler
 	guestsHandler        = guests.Handler
 	invitationsHandler   = invitations.Handler
+	invitelinksHandler   = invitelinks.Handler
 	mediaHandler         = media.Handler
 	paymentsHandler      = payments.Handler
 	payoutsHandler       = payouts.Handler
@@ -79,6 +81,7 @@ type apiHandler struct {
 	guestfilesHandler
 	guestsHandler
 	invitationsHandler
+	invitelinksHandler
 	mediaHandler
 	paymentsHandler
 	payoutsHandler
@@ -111,6 +114,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		guestfilesHandler:    guestfiles.Handler{Service: s.guestfiles},
 		guestsHandler:        guests.Handler{Service: s.guests},
 		invitationsHandler:   invitations.Handler{Service: s.invitations},
+		invitelinksHandler:   invitelinks.Handler{Service: s.invitelinks},
 		mediaHandler:         media.Handler{Service: s.media},
 		paymentsHandler:      payments.Handler{Service: s.payments},
 		payoutsHandler:       payouts.Handler{Service: s.payouts},

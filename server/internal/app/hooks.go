@@ -10,6 +10,7 @@ import (
 	"ariya/internal/finance/payments"
 	"ariya/internal/gifting/sprays"
 	"ariya/internal/outreach/invitations"
+	"ariya/internal/outreach/invitelinks"
 	"ariya/internal/sales/tickets"
 )
 
@@ -19,7 +20,7 @@ func registerHooks(r *resources, s *services) {
 	s.auth.ContactChangeHooks = []auth.ContactChangeHook{
 		payments.ApplyContactChange, tickets.ApplyContactChange, events.ApplyContactChange, s.guests.ApplyContactChange,
 	}
-	s.events.CreateHooks = []events.Hook{sprays.CreateDefaultConfig}
+	s.events.CreateHooks = []events.Hook{sprays.CreateDefaultConfig, invitelinks.CreateMainLink}
 	s.events.UpdateHooks = []events.Hook{s.tickets.SyncRequirement}
 	s.events.MoveHooks = []events.MoveHook{s.tickets.MoveSalesWindows}
 	s.events.EndHooks = []events.Hook{s.rounds.EndActiveRound}
@@ -31,7 +32,8 @@ func registerHooks(r *resources, s *services) {
 	}
 	s.guests.ReplyHook = s.checkins.ReinstateScans
 	s.guests.ResolveTables = seating.ResolveTables
-	s.guests.GroupRenameHooks = []guests.GroupRenameHook{seating.RenameGroup}
+	s.guests.FindSeatLimit = invitelinks.FindSeatLimit
+	s.guests.GroupRenameHooks = []guests.GroupRenameHook{seating.RenameGroup, invitelinks.RenameGroup}
 	s.payments.Fulfillers = map[api.PaymentKind]payments.Fulfiller{
 		api.PaymentKindSpray:        s.gifts,
 		api.PaymentKindContribution: s.gifts,

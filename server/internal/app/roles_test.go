@@ -29,6 +29,7 @@ var eventOperations = []struct {
 		"GetSeatingPlan", "AutoAssignTables", "UndoSeatingRun", "SignGuestListLink",
 		"SendInvitations", "GetInvitationProgress", "CreateWhatsAppLink", "PrintAccessCards", "ListAnnouncements", "SendAnnouncement",
 		"ListScannerDevices", "DismissScannerDevice", "ListScanConflicts",
+		"ListInviteLinks", "CreateInviteLink", "UpdateInviteLink", "ReplaceInviteLink", "RemoveInviteLink",
 		"GetSprayConfig", "UpdateSprayConfig", "ReplaceSprayLink", "SignTableCardsLink", "UpdateGift",
 		"ListRounds", "CreateRound", "UpdateRound", "RemoveRound", "StartRound", "EndRound",
 		"ListTicketTiers", "CreateTicketTier", "UpdateTicketTier", "RemoveTicketTier", "ListTickets", "GetTicketSales", "RefundTicket",

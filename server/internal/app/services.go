@@ -33,6 +33,7 @@ import (
 	"ariya/internal/outreach/announcements"
 	"ariya/internal/outreach/discover"
 	"ariya/internal/outreach/invitations"
+	"ariya/internal/outreach/invitelinks"
 	"ariya/internal/platform/config"
 	"ariya/internal/platform/streams"
 	"ariya/internal/platform/text"
@@ -63,6 +64,7 @@ type services struct {
 	registry      *registry.Service
 	board         *board.Service
 	invitations   *invitations.Service
+	invitelinks   *invitelinks.Service
 	announcements *announcements.Service
 	discover      *discover.Service
 	accesscards   *accesscards.Service
@@ -139,6 +141,10 @@ func createServices(cfg config.Config, r *resources) *services {
 
 	s.invitations = &invitations.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Sprays: s.sprays}
 	s.announcements = &announcements.Service{DB: r.db, Clock: r.clock, Events: s.events, Notify: s.notify, Invitations: s.invitations}
+	s.invitelinks = &invitelinks.Service{
+		DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL,
+		Auth: s.auth, Events: s.events, Guests: s.guests, Invitations: s.invitations, Notify: s.notify,
+	}
 	s.discover = &discover.Service{
 		DB:        r.db,
 		PublicURL: cfg.PublicURL,

@@ -115,6 +115,9 @@ func resolveHostReply(guest Guest, requested *api.Rsvp) (api.Rsvp, error) {
 
 // saveGuest stores the details, the reply and the ticket of guest.
 func (l LockedList) saveGuest(guest Guest) error {
+	if err := l.checkLinkSeats(guest); err != nil {
+		return err
+	}
 	_, err := l.updateGuests([]uuid.UUID{guest.ID}, map[string]any{
 		"name": guest.Name, "search_name": guest.SearchName, "phone": guest.Phone, "email": guest.Email,
 		"max_party_size": guest.MaxPartySize, "group_name": guest.GroupName, "table_label": guest.TableLabel, "note": guest.Note,

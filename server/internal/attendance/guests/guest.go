@@ -41,6 +41,12 @@ type Guest struct {
 	CardNumber    *int
 	// IsSelfRegistered marks an entry that a request to attend or a purchase created, and not a host.
 	IsSelfRegistered bool
+	// InviteLinkID is the invite link whose reply created the entry, and whose seats it takes. The link may have been removed.
+	InviteLinkID *uuid.UUID
+	// IsContactUnverified marks an entry whose contact was typed on an invite link, by anyone, and never proved.
+	IsContactUnverified bool
+	// NeedsApproval marks a guest who declined before the host had approved them. Accepting makes them a request.
+	NeedsApproval bool
 	// NeedsTicket marks a request to attend a ticketed event: approval allows a purchase and gives no pass.
 	NeedsTicket    bool
 	TicketID       *uuid.UUID

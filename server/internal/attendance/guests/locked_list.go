@@ -31,11 +31,12 @@ type LockedList struct {
 	now           time.Time
 	replyHook     ReplyHook
 	resolveTables TableResolver
+	findSeatLimit SeatLimitFinder
 }
 
 // LockList locks an event's guest list until tx ends. Call it before reading what a write depends on.
 func (s *Service) LockList(tx *gorm.DB, eventID uuid.UUID) (LockedList, error) {
-	list := LockedList{tx: tx, eventID: eventID, now: s.Clock.Now(), replyHook: s.ReplyHook, resolveTables: s.ResolveTables}
+	list := LockedList{tx: tx, eventID: eventID, now: s.Clock.Now(), replyHook: s.ReplyHook, resolveTables: s.ResolveTables, findSeatLimit: s.FindSeatLimit}
 	_, err := list.reserveVersions(0)
 	return list, err
 }

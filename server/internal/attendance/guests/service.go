@@ -18,6 +18,8 @@ type Service struct {
 	Notify    *notify.Service
 	// ReplyHook is supplied by the owner of scans, which imports this package.
 	ReplyHook ReplyHook //exhaustruct:optional
+	// FindSeatLimit is supplied by the owner of invite links, for the same reason.
+	FindSeatLimit SeatLimitFinder //exhaustruct:optional
 	// ResolveTables is supplied by the owner of tables, for the same reason.
 	ResolveTables    TableResolver     //exhaustruct:optional
 	GroupRenameHooks []GroupRenameHook //exhaustruct:optional

@@ -14,12 +14,11 @@ import (
 	"ariya/internal/core/events"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/money"
+	"ariya/internal/platform/slug"
 )
 
 const (
-	// slugAlphabet has no vowels, so a slug spells no word, and none of the look-alikes 0, 1 and l.
-	slugAlphabet = "23456789bcdfghjkmnpqrstvwxyz"
-	slugLength   = 8
+	slugLength = 8
 	// maxCreateAttempts bounds the retries after a slug collision.
 	maxCreateAttempts = 3
 )
@@ -110,18 +109,9 @@ func newDefaultConfig(eventID uuid.UUID) *SprayConfig {
 		PresetsKobo:    []int64{200 * naira, 500 * naira, 1_000 * naira, 5_000 * naira},
 		MinKobo:        100 * naira,
 		MaxKobo:        1_000_000 * naira,
-		PublicSlug:     generateSlug(),
+		PublicSlug:     slug.Generate(slugLength),
 		BigScreenToken: generateBigScreenToken(),
 	}
-}
-
-func generateSlug() string {
-	slug := make([]byte, slugLength)
-	_, _ = rand.Read(slug) // crypto/rand.Read never returns an error.
-	for index, randomByte := range slug {
-		slug[index] = slugAlphabet[int(randomByte)%len(slugAlphabet)]
-	}
-	return string(slug)
 }
 
 func generateBigScreenToken() string {

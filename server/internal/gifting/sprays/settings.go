@@ -14,6 +14,7 @@ import (
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/money"
 	"ariya/internal/platform/optional"
+	"ariya/internal/platform/slug"
 )
 
 const (
@@ -47,7 +48,7 @@ func (s *Service) ReplaceLink(ctx context.Context, eventID uuid.UUID, link api.S
 	return s.modifyConfig(ctx, eventID, func(config *SprayConfig) error {
 		switch link {
 		case api.SprayLinkSpray:
-			config.PublicSlug, config.SlugReplacedAt = generateSlug(), new(s.Clock.Now())
+			config.PublicSlug, config.SlugReplacedAt = slug.Generate(slugLength), new(s.Clock.Now())
 		case api.SprayLinkBigScreen:
 			config.BigScreenToken = generateBigScreenToken()
 		}

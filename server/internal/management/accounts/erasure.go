@@ -18,6 +18,7 @@ import (
 	"ariya/internal/gifting/rounds"
 	"ariya/internal/management/vendors"
 	"ariya/internal/outreach/announcements"
+	"ariya/internal/outreach/invitelinks"
 	"ariya/internal/platform/erasure"
 	"ariya/internal/sales/tickets"
 )
@@ -36,6 +37,7 @@ func (s *Service) erasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 		payouts.ErasePersonalData,
 		registry.ErasePersonalData,
 		announcements.ErasePersonalData,
+		invitelinks.ErasePersonalData,
 		vendors.ErasePersonalData,
 		checkins.ErasePersonalData,
 		audit.ErasePersonalData,

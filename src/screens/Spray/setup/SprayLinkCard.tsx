@@ -7,9 +7,10 @@ import {QrCode} from '../../../components/graphics/QrCode';
 import {Text} from '../../../components/text/Text';
 import {radii, spacing} from '../../../constants/layout';
 import {createEventTheme} from '../../../constants/themes';
+import {removeUrlScheme} from '../../../utils/text';
 import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
 import {useIsLargeText} from '../../../utils/useIsLargeText';
-import {useCopyLink} from './useCopyLink';
+import {useCopyLink} from '../../../components/buttons/useCopyLink';
 
 interface SprayLinkCardProps {
   config: Schemas['SprayConfig'];

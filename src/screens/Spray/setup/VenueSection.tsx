@@ -19,7 +19,7 @@ import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {Text} from '../../../components/text/Text';
 import {showErrorToast} from '../../../components/overlays/Toast';
 import {useDevice} from '../../../context/services';
-import {useCopyLink} from './useCopyLink';
+import {useCopyLink} from '../../../components/buttons/useCopyLink';
 
 interface VenueSectionProps {
   config: Schemas['SprayConfig'];

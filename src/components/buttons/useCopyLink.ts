@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {showSuccessToast} from '../../../components/overlays/Toast';
-import {useDevice} from '../../../context/services';
+import {showSuccessToast} from '../overlays/Toast';
+import {useDevice} from '../../context/services';
 
 export function useCopyLink(url: string): () => void {
   const {t} = useTranslation();
   const {sharing} = useDevice();
   return () => {
     sharing.copyText(url);
-    showSuccessToast(t('spray.setup.copied'));
+    showSuccessToast(t('common.linkCopied'));
   };
 }
