@@ -22,7 +22,9 @@ const (
 	// FaultRateLimitedFor30Seconds has the reset header that FaultRateLimited lacks.
 	FaultRateLimitedFor30Seconds Fault = "429 with reset"
 	FaultInvalidAmount           Fault = "invalid amount"
-	FaultServerError             Fault = "500"
+	// FaultFeatureDisabled is the answer for a feature that Paystack has not enabled for the business.
+	FaultFeatureDisabled Fault = "feature disabled"
+	FaultServerError     Fault = "500"
 )
 
 // InjectFault makes the next requests to route fail, one for each fault.
@@ -84,6 +86,8 @@ func (s *Server) writeFault(writer http.ResponseWriter, request *http.Request, f
 		writeHTMLError(writer, http.StatusForbidden)
 	case FaultHTMLNotFound:
 		writeHTMLError(writer, http.StatusNotFound)
+	case FaultFeatureDisabled:
+		writeResponse(writer, buildError(http.StatusForbidden, "", "This feature is not available for your business"))
 	case FaultInvalidAmount:
 		writeResponse(writer, buildError(http.StatusBadRequest, "invalid_amount", "Invalid Amount Sent"))
 	case FaultRateLimitedFor30Seconds:

@@ -27,6 +27,22 @@ func (s *Server) RestoreTransactions(db *gorm.DB) error {
 	return err
 }
 
+// RestoreAccounts rebuilds the customers and accounts of a development database, so that a transfer still finds its event.
+func (s *Server) RestoreAccounts(db *gorm.DB) error {
+	var accounts []*DedicatedAccount
+	err := db.Raw(`
+		SELECT provider_id AS id, customer_code, bank_name, account_number AS number, account_name AS name, status = 'active' AS is_assigned
+		FROM transfer_accounts WHERE customer_code IS NOT NULL`).Scan(&accounts).Error
+
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.accounts = append(s.accounts, accounts...)
+	for _, account := range accounts {
+		s.customers = append(s.customers, customer{id: s.generateID(), code: account.CustomerCode, name: "Event Gifts"})
+	}
+	return err
+}
+
 // readDisputes returns the stored disputes by the reference of their transaction.
 func readDisputes(db *gorm.DB) (map[string]dispute, error) {
 	var rows []struct {

@@ -47,6 +47,8 @@ type Server struct {
 	refunds          []*Refund
 	refundDelay      time.Duration
 	wallet           walletState
+	customers        []customer
+	accounts         []*DedicatedAccount
 }
 
 // response is the status and JSON body that an API route returns.
@@ -72,6 +74,7 @@ func NewServer(options Options) *Server {
 	s.registerCheckoutRoutes()
 	s.registerRefundRoutes()
 	s.registerWalletRoutes()
+	s.registerAccountRoutes()
 	return s
 }
 

@@ -93,7 +93,7 @@ func (s *Server) listSettledTransactions(request *http.Request) response {
 		rows = found.listedTransactions
 	}
 	return buildPage(request, s.wallet.maxPageSize, rows, func(transaction *Transaction) JSON {
-		data := transaction.toJSON()
+		data := transaction.toRowJSON()
 		data["fees"] = transaction.FeeKobo
 		return data
 	})

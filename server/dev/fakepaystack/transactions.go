@@ -41,6 +41,12 @@ type Transaction struct {
 	// Domain replaces "test" when it is set.
 	Domain string
 
+	// These are set on a transfer to a DedicatedAccount.
+	Channel               string
+	CustomerCode          string
+	SenderName            string
+	ReceiverAccountNumber string
+
 	refunds []*Refund
 	dispute dispute
 }
@@ -49,11 +55,19 @@ func (t *Transaction) toJSON() JSON {
 	data := JSON{
 		"id": t.ID, "domain": cmp.Or(t.Domain, "test"), "reference": t.Reference, "status": t.Status, "amount": t.AmountKobo,
 		"currency": t.Currency, "gateway_response": t.GatewayResponse, "paid_at": t.PaidAt, "fees": nil,
-		"channel": "card", "metadata": "", "authorization": JSON{}, "customer": JSON{"email": t.Email},
+		"channel": t.getChannel(), "metadata": "", "authorization": t.toAuthorizationJSON(),
+		"customer": JSON{"email": t.Email, "customer_code": t.CustomerCode},
 	}
 	if t.PaidAt != nil && !t.IsFeeHidden {
 		data["fees"] = t.FeeKobo
 	}
+	return data
+}
+
+// toRowJSON omits the sender, because Paystack does not document that a list includes it.
+func (t *Transaction) toRowJSON() JSON {
+	data := t.toJSON()
+	data["authorization"] = JSON{}
 	return data
 }
 
@@ -119,7 +133,8 @@ func (s *Server) listTransactions(request *http.Request) response {
 	status, cursor := request.FormValue("status"), int64(readQueryInt(request, "next", int(s.lastID.Load())))
 	var matches []*Transaction
 	for _, transaction := range s.transactions {
-		if (status == "" || transaction.Status == status) && !transaction.CreatedAt.Before(from) && transaction.ID <= cursor {
+		isInChannel := request.FormValue("channel") == "" || transaction.getChannel() == request.FormValue("channel")
+		if (status == "" || transaction.Status == status) && isInChannel && !transaction.CreatedAt.Before(from) && transaction.ID <= cursor {
 			matches = append(matches, transaction)
 		}
 	}
@@ -130,7 +145,7 @@ func (s *Server) listTransactions(request *http.Request) response {
 	if len(matches) > pageSize {
 		meta["next"] = strconv.FormatInt(matches[pageSize].ID, 10)
 	}
-	result := buildPage(request, pageSize, matches, (*Transaction).toJSON)
+	result := buildPage(request, pageSize, matches, (*Transaction).toRowJSON)
 	result.body["meta"] = meta
 	return result
 }

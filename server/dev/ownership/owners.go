@@ -28,6 +28,7 @@ var ownerByTable = map[string]string{
 	"payments":             "finance/payments",
 	"refunds":              "finance/payments",
 	"disputes":             "finance/payments",
+	"unmatched_transfers":  "finance/payments",
 	"bank_accounts":        "finance/payouts",
 	"payouts":              "finance/payouts",
 	"imported_settlements": "finance/settlements",
@@ -60,6 +61,7 @@ var ownerByTable = map[string]string{
 	"mc_links":           "gifting/emcee",
 	"read_marks":         "gifting/emcee",
 	"spray_configs":      "gifting/sprays",
+	"transfer_accounts":  "gifting/transferaccounts",
 
 	"card_batches":       "outreach/accesscards",
 	"invite_links":       "outreach/invitelinks",

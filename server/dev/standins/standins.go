@@ -85,6 +85,7 @@ func (s *StandIns) BuildEnvironment(databaseURL, redisURL, redisNamespace string
 		"PAYSTACK_SECRET_KEY":     PaystackSecretKey,
 		"PAYSTACK_ALLOW_TEST_KEY": "true",
 		"PAYSTACK_BASE_URL":       s.ToolsURL + "/paystack",
+		"PAYSTACK_TRANSFER_BANK":  "wema-bank",
 		"SMS_GATEWAY_URL":         s.ToolsURL + "/sms",
 		"SMS_GATEWAY_TOKEN":       outbox.SMSGatewayToken,
 		"SMTP_HOST":               "127.0.0.1",

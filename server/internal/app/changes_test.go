@@ -23,7 +23,7 @@ import (
 var tablesWithoutTopic = []string{
 	"idempotency_keys", "quota_counters", "messages", "images",
 	"users", "sign_in_codes", "host_blocks", "event_reports",
-	"imported_settlements", "settlement_imports", "settlement_rows", "settled_transactions",
+	"imported_settlements", "settlement_imports", "settlement_rows", "settled_transactions", "unmatched_transfers",
 	"guest_imports", "guest_list_versions", "card_batches", "invitation_batches",
 	"stock_reservations", "ticket_orders", "registry_purchases", "read_marks",
 	"operator_sessions", "audit_entries", "task_alerts", "ledger_differences",

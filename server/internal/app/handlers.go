@@ -17,6 +17,7 @@ import (
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/rounds"
 	"ariya/internal/gifting/sprays"
+	"ariya/internal/gifting/transferaccounts"
 	"ariya/internal/management/accounts"
 	"ariya/internal/management/analytics"
 	"ariya/internal/management/cancellation"
@@ -59,6 +60,7 @@ type (
 	spraysHandler        = sprays.Handler
 	statementsHandler    = statements.Handler
 	ticketsHandler       = tickets.Handler
+	transfersHandler     = transferaccounts.Handler
 	vendorsHandler       = vendors.Handler
 	webhooksHandler      = webhooks.Handler
 )
@@ -92,6 +94,7 @@ type apiHandler struct {
 	spraysHandler
 	statementsHandler
 	ticketsHandler
+	transfersHandler
 	vendorsHandler
 	webhooksHandler
 }
@@ -125,6 +128,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		spraysHandler:        sprays.Handler{Service: s.sprays},
 		statementsHandler:    statements.Handler{Service: s.statements},
 		ticketsHandler:       tickets.Handler{Service: s.tickets},
+		transfersHandler:     transferaccounts.Handler{Service: s.transfers},
 		vendorsHandler:       vendors.Handler{Service: s.vendors},
 		webhooksHandler:      webhooks.Handler{Service: s.webhooks},
 	}

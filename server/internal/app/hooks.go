@@ -34,6 +34,7 @@ func registerHooks(r *resources, s *services) {
 	s.guests.ResolveTables = seating.ResolveTables
 	s.guests.FindSeatLimit = invitelinks.FindSeatLimit
 	s.guests.GroupRenameHooks = []guests.GroupRenameHook{seating.RenameGroup, invitelinks.RenameGroup}
+	s.payments.MatchTransfer = s.transfers.MatchTransfer
 	s.payments.Fulfillers = map[api.PaymentKind]payments.Fulfiller{
 		api.PaymentKindSpray:        s.gifts,
 		api.PaymentKindContribution: s.gifts,

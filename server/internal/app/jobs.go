@@ -5,6 +5,7 @@ import (
 	"ariya/internal/core/notify"
 	"ariya/internal/finance/payments"
 	"ariya/internal/finance/payouts"
+	"ariya/internal/gifting/transferaccounts"
 	"ariya/internal/platform/jobs"
 	"ariya/internal/sales/tickets"
 )
@@ -34,6 +35,11 @@ func registerJobs(runner *jobs.Runner, s *services) {
 	runner.RegisterSweep(jobs.QueueMoney, tickets.CancellationSweepName, s.tickets.RefundCancelledEvents)
 
 	runner.RegisterSweep(jobs.QueueMoney, "stock:expire:registry_items", s.registry.ReleaseExpiredReservations)
+
+	runner.RegisterSweep(jobs.QueueMoney, "transfer-accounts:close-ended", s.transfers.CloseEndedAccounts)
+	runner.RegisterSweep(jobs.QueueMoney, transferaccounts.SyncSweepName, s.transfers.SyncDueAccounts)
+	runner.RegisterSweep(jobs.QueueMoney, "transfer-accounts:find-recent", s.transfers.CreateLostTransferSweep(transferaccounts.RecentWindow))
+	runner.RegisterSlowSweep(jobs.QueueMoney, "transfer-accounts:find-delayed", s.transfers.CreateLostTransferSweep(transferaccounts.DelayedWindow))
 
 	if len(s.operator.OperatorEmails) > 0 {
 		runner.RegisterSlowSweep(jobs.QueueDefault, "operator:check-ledger", s.operator.StoreLedgerDifferences)

@@ -32,6 +32,7 @@ var eventOperations = []struct {
 		"ListInviteLinks", "CreateInviteLink", "UpdateInviteLink", "ReplaceInviteLink", "RemoveInviteLink",
 		"GetSprayConfig", "UpdateSprayConfig", "ReplaceSprayLink", "SignTableCardsLink", "UpdateGift",
 		"ListRounds", "CreateRound", "UpdateRound", "RemoveRound", "StartRound", "EndRound",
+		"GetTransferAccount", "UpdateTransferAccount", "CloseTransferAccount",
 		"ListTicketTiers", "CreateTicketTier", "UpdateTicketTier", "RemoveTicketTier", "ListTickets", "GetTicketSales", "RefundTicket",
 		"GetRegistry", "ListRegistryGifts", "CreateFund", "UpdateFund", "RemoveFund",
 		"CreateRegistryItem", "UpdateRegistryItem", "RemoveRegistryItem",

@@ -22,6 +22,7 @@ import (
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/rounds"
 	"ariya/internal/gifting/sprays"
+	"ariya/internal/gifting/transferaccounts"
 	"ariya/internal/management/accounts"
 	"ariya/internal/management/analytics"
 	"ariya/internal/management/cancellation"
@@ -62,6 +63,7 @@ type services struct {
 	rounds        *rounds.Service
 	sprays        *sprays.Service
 	registry      *registry.Service
+	transfers     *transferaccounts.Service
 	board         *board.Service
 	invitations   *invitations.Service
 	invitelinks   *invitelinks.Service
@@ -99,7 +101,10 @@ func createServices(cfg config.Config, r *resources) *services {
 		PublicURL: cfg.PublicURL, PayerEmailDomain: cfg.PayerEmailDomain, CheckoutsPerMinute: cfg.CheckoutsPerMinute, SweepInterval: cfg.SweepInterval,
 		Events: s.events, Notify: s.notify, Wallet: s.wallet,
 	}
-	s.settlements = &settlements.Service{DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Paystack: paystackClient, Wallet: s.wallet}
+	s.settlements = &settlements.Service{
+		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Paystack: paystackClient,
+		Payments: s.payments, Wallet: s.wallet,
+	}
 	s.payouts = &payouts.Service{
 		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Paystack: paystackClient,
 		Auth: s.auth, Events: s.events, Notify: s.notify, Wallet: s.wallet,
@@ -136,6 +141,11 @@ func createServices(cfg config.Config, r *resources) *services {
 		PublicURL: cfg.PublicURL,
 		Events:    s.events, Gifts: s.gifts, Media: s.media, Sprays: s.sprays,
 		Inventory: stock.Inventory{DB: r.db, Clock: r.clock, ProductTable: registry.ItemTable},
+	}
+	s.transfers = &transferaccounts.Service{
+		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Paystack: paystackClient,
+		BankSlug: cfg.PaystackTransferBank, PayerEmailDomain: cfg.PayerEmailDomain,
+		Events: s.events, Payments: s.payments, Gifts: s.gifts, Sprays: s.sprays,
 	}
 	s.board = &board.Service{DB: r.db, Clock: r.clock, Events: s.events, Sprays: s.sprays}
 

@@ -60,6 +60,9 @@ func runServer() error {
 	if err := standIns.Paystack.RestoreTransactions(application.DB); err != nil {
 		return fmt.Errorf("restore the fake Paystack's transactions: %w", err)
 	}
+	if err := standIns.Paystack.RestoreAccounts(application.DB); err != nil {
+		return fmt.Errorf("restore the fake Paystack's accounts: %w", err)
+	}
 
 	serveResult := make(chan error, 1)
 	go func() { serveResult <- application.Serve(ctx, listener) }()

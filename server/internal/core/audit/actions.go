@@ -14,6 +14,9 @@ const (
 	ActionCloseWallet    Action = "close_wallet"
 	ActionRefundTicket   Action = "refund_ticket"
 	ActionRetryRefund    Action = "retry_refund"
+
+	ActionOpenTransferAccount  Action = "open_transfer_account"
+	ActionCloseTransferAccount Action = "close_transfer_account"
 )
 
 // The actions of operators.
@@ -42,6 +45,9 @@ var descriptionsByAction = map[Action]string{
 	ActionDismissReports: "Dismissed the reports",
 	ActionTakeDown:       "Took the event down",
 	ActionAddNote:        "Added a note",
+
+	ActionOpenTransferAccount:  "Asked for a transfer account",
+	ActionCloseTransferAccount: "Closed the transfer account",
 }
 
 // Describe returns the action as the console shows it.

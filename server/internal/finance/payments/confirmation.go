@@ -20,13 +20,13 @@ import (
 // ConfirmPayment credits a charge that was just read from Paystack. The webhook, the sweep and the
 // payer's polling may all confirm it at once: the row lock lets one of them credit the wallet.
 func (s *Service) ConfirmPayment(ctx context.Context, charge paystack.Transaction) error {
-	return s.updateUnconfirmed(ctx, charge.Reference, func(tx *gorm.DB, payment Payment) error { return s.confirmCharge(tx, payment, charge) })
+	return s.updateUnconfirmed(ctx, charge, func(tx *gorm.DB, payment Payment) error { return s.confirmCharge(tx, payment, charge) })
 }
 
-// updateUnconfirmed runs update on the locked payment of reference, unless that is unknown or has succeeded.
-func (s *Service) updateUnconfirmed(ctx context.Context, reference string, update func(tx *gorm.DB, payment Payment) error) error {
+// updateUnconfirmed runs update on the locked payment of charge, unless that is unknown or has succeeded.
+func (s *Service) updateUnconfirmed(ctx context.Context, charge paystack.Transaction, update func(tx *gorm.DB, payment Payment) error) error {
 	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		payment, isFound, err := findByReference(tx.Clauses(database.ForUpdate), reference)
+		payment, isFound, err := s.lockPayment(tx, charge)
 		if err != nil {
 			return err
 		}
@@ -35,6 +35,18 @@ func (s *Service) updateUnconfirmed(ctx context.Context, reference string, updat
 		}
 		return update(tx, payment)
 	})
+}
+
+// lockPayment first creates the payment of a transfer to an event's account, which no checkout has announced.
+func (s *Service) lockPayment(tx *gorm.DB, charge paystack.Transaction) (payment Payment, isFound bool, err error) {
+	payment, isFound, err = findByReference(tx.Clauses(database.ForUpdate), charge.Reference)
+	if err != nil || isFound || !charge.IsAccountTransfer() {
+		return payment, isFound, err
+	}
+	if err := s.admitTransfer(tx, charge); err != nil {
+		return Payment{}, false, err
+	}
+	return findByReference(tx.Clauses(database.ForUpdate), charge.Reference)
 }
 
 // confirmCharge is the only way in which a charge succeeds.
@@ -82,7 +94,7 @@ func selectUnconfirmed(db *gorm.DB, reference string) *gorm.DB {
 func (s *Service) markSucceeded(tx *gorm.DB, payment *Payment, charge paystack.Transaction) error {
 	payment.Status, payment.CompletedAt = api.PaymentStatusSucceeded, new(s.Clock.Now())
 	payment.ProviderID, payment.ProviderStatus = charge.ID, charge.Status
-	payment.ProviderFeeKobo = optional.GetOr(charge.FeeKobo, money.EstimateProviderFee(payment.AmountKobo))
+	payment.ProviderFeeKobo = optional.GetOr(charge.FeeKobo, payment.estimateProviderFee())
 	if payment.Kind != api.PaymentKindTopUp {
 		payment.PlatformFeeKobo = money.ComputePlatformFee(payment.AmountKobo)
 	}
@@ -91,6 +103,13 @@ func (s *Service) markSucceeded(tx *gorm.DB, payment *Payment, charge paystack.T
 		"status", "completed_at", "provider_id", "provider_status", "provider_fee_kobo", "platform_fee_kobo",
 		"decline_reason", "return_reason", "mismatch", "verify_due_at",
 	).Updates(payment).Error
+}
+
+func (p Payment) estimateProviderFee() int64 {
+	if p.IsAccountTransfer {
+		return money.EstimateAccountTransferFee(p.AmountKobo)
+	}
+	return money.EstimateProviderFee(p.AmountKobo)
 }
 
 // fulfillPayment delivers the purchase, or returns the reason why it cannot.

@@ -11,7 +11,7 @@ import (
 // ErasePersonalData removes the payers from the payments to and from the subject.
 func ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error {
 	return subject.ExecuteStatements(tx,
-		`UPDATE payments SET payer_name = '', payer_phone = NULL, payer_email = NULL, payer_user_id = NULL
+		`UPDATE payments SET payer_name = '', sender_name = '', payer_phone = NULL, payer_email = NULL, payer_user_id = NULL
 		 WHERE event_id IN @hostedEvents OR id IN @payments`,
 	)
 }

@@ -11,7 +11,7 @@ import (
 	"ariya/internal/platform/database"
 )
 
-// Payment is one checkout. Its ID is the payer's secret and must not reach the host.
+// Payment is one checkout, or one transfer to an event's account. Its ID is the payer's secret and must not reach the host.
 type Payment struct {
 	ID         uuid.UUID
 	EventID    uuid.UUID
@@ -26,6 +26,11 @@ type Payment struct {
 	OriginPath string
 	// PayerUserID is the signed-in payer. It is nil for an anonymous gift.
 	PayerUserID *uuid.UUID
+
+	// IsAccountTransfer marks a payment without a checkout. Its CreatedAt is Paystack's paid_at.
+	IsAccountTransfer bool
+	// SenderName keeps the PayerName of a transfer while the host hides it.
+	SenderName string
 
 	// CheckoutURL is empty until Paystack has created the checkout.
 	CheckoutURL     string
@@ -71,7 +76,7 @@ func (s *Service) GetPayment(db *gorm.DB, paymentID uuid.UUID) (Payment, error) 
 	return database.TakeRow[Payment](db.Where("id = ?", paymentID), "payment")
 }
 
-// findByReference finds nothing for a charge that another product made on the same Paystack account.
+// findByReference finds nothing for a new transfer, and for a charge that another product made on the same Paystack account.
 func findByReference(db *gorm.DB, reference string) (payment Payment, isFound bool, err error) {
 	result := db.Where("provider_ref = ?", reference).Find(&payment)
 	return payment, result.RowsAffected == 1, result.Error

@@ -13,7 +13,7 @@ import (
 
 // HandleChargeEvent applies a charge.success webhook.
 func (s *Service) HandleChargeEvent(ctx context.Context, charge paystack.Transaction) error {
-	return s.updateUnconfirmed(ctx, charge.Reference, func(tx *gorm.DB, payment Payment) error {
+	return s.updateUnconfirmed(ctx, charge, func(tx *gorm.DB, payment Payment) error {
 		if payment.ReturnReason == api.ReturnReasonChargeReversed {
 			// The event can be older than the reversal, so only a verification may credit this charge.
 			return tx.Model(&payment).Update("verify_due_at", s.Clock.Now()).Error
@@ -44,7 +44,7 @@ func (s *Service) recordReturn(ctx context.Context, charge paystack.Transaction)
 	if charge.IsReversed() {
 		reason = api.ReturnReasonChargeReversed
 	}
-	return s.updateUnconfirmed(ctx, charge.Reference, func(tx *gorm.DB, payment Payment) error {
+	return s.updateUnconfirmed(ctx, charge, func(tx *gorm.DB, payment Payment) error {
 		if payment.ReturnReason == reason {
 			return nil
 		}
@@ -64,27 +64,39 @@ func (s *Service) recordReturn(ctx context.Context, charge paystack.Transaction)
 	})
 }
 
-// findPaidPayment first confirms a payment whose refund or dispute event has overtaken its success event,
-// unless refundedKobo, the amount of that refund, is the whole charge: Paystack returns a late transfer that way.
+// findPaidPayment first confirms a charge whose refund or dispute event has overtaken its success event.
+// refundedKobo is the amount of that refund. An unknown reference is verified too, because it can be a new transfer.
 func (s *Service) findPaidPayment(ctx context.Context, reference string, refundedKobo int64) (payment Payment, isPaid bool, err error) {
-	db := s.DB.WithContext(ctx)
-	payment, isFound, err := findByReference(db, reference)
+	payment, isFound, err := findByReference(s.DB.WithContext(ctx), reference)
 	if err != nil {
-		return payment, isFound, err
+		return Payment{}, false, err
 	}
-	if !isFound || payment.Status == api.PaymentStatusSucceeded {
+	if reference == "" || payment.Status == api.PaymentStatusSucceeded {
 		return payment, isFound, nil
 	}
 	charge, err := s.Paystack.VerifyTransaction(ctx, reference)
+	if !isFound && errors.Is(err, paystack.ErrTransactionNotFound) {
+		return Payment{}, false, nil
+	}
 	if err != nil {
 		return Payment{}, false, apperror.ProviderFailed("The transaction could not be verified.", err)
 	}
+	return s.confirmClaimedCharge(ctx, charge, refundedKobo)
+}
+
+// confirmClaimedCharge confirms a charge that already has a refund or a dispute, unless
+// refundedKobo is the whole charge: Paystack returns a late transfer that way.
+func (s *Service) confirmClaimedCharge(ctx context.Context, charge paystack.Transaction, refundedKobo int64) (payment Payment, isPaid bool, err error) {
+	db := s.DB.WithContext(ctx)
 	if charge.IsReversed() && refundedKobo >= charge.AmountKobo {
-		return Payment{}, false, s.recordReturn(ctx, charge)
+		if err := s.recordReturn(ctx, charge); err != nil {
+			return Payment{}, false, err
+		}
+		return Payment{}, false, markUnmatchedTransferRefunded(db, charge)
 	}
 	if err := s.ConfirmPayment(ctx, charge); err != nil {
 		return Payment{}, false, err
 	}
-	payment, err = s.GetPayment(db, payment.ID)
+	payment, _, err = findByReference(db, charge.Reference)
 	return payment, payment.Status == api.PaymentStatusSucceeded, err
 }

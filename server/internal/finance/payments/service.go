@@ -42,4 +42,5 @@ type Service struct {
 	Fulfillers map[api.PaymentKind]Fulfiller //exhaustruct:optional
 	// OriginCheckers has an entry for each payment kind that has an OriginPath.
 	OriginCheckers map[api.PaymentKind]OriginChecker //exhaustruct:optional
+	MatchTransfer  TransferMatcher                   //exhaustruct:optional
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"iter"
+	"maps"
 	"net/http"
 	"net/url"
 	"time"
@@ -13,7 +14,12 @@ import (
 const (
 	TransactionFailed  = "failed"
 	TransactionSuccess = "success"
+	// TransactionReversed follows a success once a refund or a dispute has returned money.
+	TransactionReversed = "reversed"
 )
+
+// accountTransferChannel differs from "bank_transfer", which pays a checkout.
+const accountTransferChannel = "dedicated_nuban"
 
 // The error codes of InitializeTransaction that Ariya tells apart.
 const (
@@ -37,12 +43,27 @@ type Transaction struct {
 	// FeeKobo is nil until Paystack has computed it, sometimes even after success.
 	FeeKobo *int64 `json:"fees"`
 	// GatewayResponse is the bank's reason for a decline.
-	GatewayResponse string `json:"gateway_response"`
+	GatewayResponse string     `json:"gateway_response"`
+	Channel         string     `json:"channel"`
+	PaidAt          *time.Time `json:"paid_at"`
+	// Customer is the owner of the DedicatedAccount that received a transfer.
+	Customer struct {
+		Code string `json:"customer_code"`
+	} `json:"customer"`
+	// Authorization leaves out the narration and the sender's account, so neither can reach the database or a log.
+	Authorization struct {
+		SenderName string `json:"sender_name"`
+	} `json:"authorization"`
+}
+
+// IsAccountTransfer reports whether the charge is money that was sent to a DedicatedAccount.
+func (t Transaction) IsAccountTransfer() bool {
+	return t.Channel == accountTransferChannel && t.WasPaid()
 }
 
 // WasPaid reports whether the payer was charged, whether or not a refund followed.
 func (t Transaction) WasPaid() bool {
-	return t.Status == TransactionSuccess || t.Status == "reversal-pending" || t.Status == "reversed"
+	return t.Status == TransactionSuccess || t.Status == "reversal-pending" || t.Status == TransactionReversed
 }
 
 // IsInProgress reports whether a transaction with this status awaits an OTP, a transfer or the bank.
@@ -96,12 +117,22 @@ func (c *Client) VerifyTransaction(ctx context.Context, reference string) (Trans
 
 // ListSuccessfulTransactions yields the pages of successful charges from createdAfter on. An error ends the sequence.
 func (c *Client) ListSuccessfulTransactions(ctx context.Context, createdAfter time.Time) iter.Seq2[[]Transaction, error] {
+	return c.listTransactions(ctx, createdAfter, nil)
+}
+
+// ListAccountTransfers is ListSuccessfulTransactions for the transfers to every DedicatedAccount. The caller checks each row.
+func (c *Client) ListAccountTransfers(ctx context.Context, createdAfter time.Time) iter.Seq2[[]Transaction, error] {
+	return c.listTransactions(ctx, createdAfter, url.Values{"channel": {accountTransferChannel}})
+}
+
+func (c *Client) listTransactions(ctx context.Context, createdAfter time.Time, filter url.Values) iter.Seq2[[]Transaction, error] {
 	return func(yield func([]Transaction, error) bool) {
 		query := url.Values{
 			"status": {TransactionSuccess}, "from": {createdAfter.UTC().Format(time.RFC3339)}, "use_cursor": {"true"},
 			// Paystack's OpenAPI file spells it per_page for this route, and perPage for the other lists.
 			"per_page": {"100"}, "perPage": {"100"},
 		}
+		maps.Copy(query, filter)
 		for {
 			result, err := sendRequest[[]Transaction](ctx, c, http.MethodGet, "/transaction?"+query.Encode(), nil)
 			if err != nil {

@@ -16,9 +16,10 @@ import (
 // Finding is one row that a check selected.
 type Finding struct {
 	// Check is the name of the check, such as "payout_awaiting_otp".
-	Check   string
+	Check string
+	// EventID is uuid.Nil for a transfer that matched no event.
 	EventID uuid.UUID
-	// RecordID is the payment, refund, dispute or payout.
+	// RecordID is the payment, refund, dispute, payout or unmatched transfer.
 	RecordID uuid.UUID
 	Detail   string
 	// AmountKobo is the money that an operator task concerns.

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/core/events"
+	"ariya/internal/finance/payments"
 	"ariya/internal/finance/payouts"
 )
 
@@ -90,6 +91,11 @@ var highChecks = []check{
 	{"payment_mismatch", `
 		SELECT event_id, id AS record_id, amount_kobo, format('transaction %s: %s', provider_ref, mismatch) AS detail
 		FROM payments WHERE mismatch <> '' AND status <> 'succeeded' ORDER BY created_at`},
+
+	// It selects no event_id.
+	{"transfer_unmatched", `
+		SELECT id AS record_id, amount_kobo, format('transaction %s of %s kobo to customer %s', provider_ref, amount_kobo, customer_code) AS detail
+		FROM unmatched_transfers WHERE ` + payments.IsUnresolvedTransferSQL + ` ORDER BY paid_at`},
 
 	{"payment_settled_without_credit", `
 		SELECT event_id, id AS record_id, amount_kobo, format('transaction %s of %s kobo is %s', provider_ref, amount_kobo, status) AS detail

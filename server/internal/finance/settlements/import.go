@@ -65,6 +65,10 @@ func (s *Service) importPage(ctx context.Context, settlement paystack.Settlement
 	if err != nil {
 		return false, err
 	}
+	// A transfer has no checkout to verify, so this is the last place in which one with a lost webhook appears.
+	if err := s.Payments.ConfirmListedTransfers(paystack.WithLowPriority(ctx), transactions); err != nil {
+		return false, err
+	}
 	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		claim := tx.Model(&settlementImport{ID: settlement.ID}).Where("next_page = ?", page).Update("next_page", page+1)
 		if claim.Error != nil {

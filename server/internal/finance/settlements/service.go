@@ -6,6 +6,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"ariya/internal/finance/payments"
 	"ariya/internal/finance/paystack"
 	"ariya/internal/finance/wallet"
 	"ariya/internal/platform/clock"
@@ -19,5 +20,6 @@ type Service struct {
 	Jobs     jobs.Queue
 	Logger   *slog.Logger
 	Paystack *paystack.Client
+	Payments *payments.Service
 	Wallet   *wallet.Service
 }

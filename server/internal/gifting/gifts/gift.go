@@ -30,6 +30,10 @@ type Gift struct {
 	RoundID    *uuid.UUID
 	AmountKobo int64
 	Giver      `gorm:"embedded"`
+	Method     api.GiftMethod `gorm:"default:checkout"`
+	// SenderName and SenderKey keep the DisplayName and LeaderboardKey of a transfer while the host hides them.
+	SenderName *string
+	SenderKey  *string
 	// IsHidden keeps the name and message off the board and the gift off the leaderboard.
 	IsHidden bool
 	Status   Status

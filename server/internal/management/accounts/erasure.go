@@ -16,6 +16,7 @@ import (
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/rounds"
+	"ariya/internal/gifting/transferaccounts"
 	"ariya/internal/management/vendors"
 	"ariya/internal/outreach/announcements"
 	"ariya/internal/outreach/invitelinks"
@@ -36,6 +37,7 @@ func (s *Service) erasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 		payments.ErasePersonalData,
 		payouts.ErasePersonalData,
 		registry.ErasePersonalData,
+		transferaccounts.ErasePersonalData,
 		announcements.ErasePersonalData,
 		invitelinks.ErasePersonalData,
 		vendors.ErasePersonalData,

@@ -14,6 +14,7 @@ import (
 	"ariya/internal/finance/payments"
 	"ariya/internal/finance/payouts"
 	"ariya/internal/finance/wallet"
+	"ariya/internal/gifting/transferaccounts"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/contact"
@@ -50,6 +51,9 @@ func (s *Service) DeleteAccountByCode(ctx context.Context, destination contact.C
 // DeleteAccount erases the personal data of user and of the events that they hosted.
 func (s *Service) DeleteAccount(ctx context.Context, user auth.User) error {
 	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
+		if err := transferaccounts.LockByHost(tx, user.ID); err != nil {
+			return err
+		}
 		if err := payments.LockUnconfirmed(tx, user); err != nil {
 			return err
 		}

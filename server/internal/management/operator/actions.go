@@ -29,12 +29,9 @@ type ActionRequest struct {
 
 // PerformAction applies request and appends it to the audit trail, in one transaction.
 func (s *Service) PerformAction(ctx context.Context, request ActionRequest) error {
-	reason := text.CleanLine(request.Reason)
-	if reason == "" {
-		return apperror.InvalidField("reason", "Give a reason. It’s kept in the audit trail.")
-	}
-	if utf8.RuneCountInString(reason) > maxReasonLength {
-		return apperror.InvalidField("reason", fmt.Sprintf("A reason can have at most %d characters.", maxReasonLength))
+	reason, err := parseReason(request.Reason)
+	if err != nil {
+		return err
 	}
 	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		event, err := s.Events.LockEvent(tx, request.EventID)
@@ -49,6 +46,26 @@ func (s *Service) PerformAction(ctx context.Context, request ActionRequest) erro
 		entry.Operator, entry.Reason = request.Operator, reason
 		return audit.Record(tx, entry)
 	})
+}
+
+// ResolveTransfer ends the task of a transfer that matched no event. It has no audit trail, so its row keeps the reason.
+func (s *Service) ResolveTransfer(ctx context.Context, transferID uuid.UUID, operatorEmail, reasonInput string) error {
+	reason, err := parseReason(reasonInput)
+	if err != nil {
+		return err
+	}
+	return s.Payments.ResolveUnmatchedTransfer(s.DB.WithContext(ctx), transferID, operatorEmail, reason)
+}
+
+func parseReason(input string) (string, error) {
+	reason := text.CleanLine(input)
+	if reason == "" {
+		return "", apperror.InvalidField("reason", "Give a reason. It’s kept in the audit trail.")
+	}
+	if utf8.RuneCountInString(reason) > maxReasonLength {
+		return "", apperror.InvalidField("reason", fmt.Sprintf("A reason can have at most %d characters.", maxReasonLength))
+	}
+	return reason, nil
 }
 
 // applyAction returns the fields of the audit entry that are particular to the action.

@@ -16,6 +16,8 @@ import (
 const (
 	// ConsolePath is the console's first page, and the prefix of its others.
 	ConsolePath = "/operator"
+	// TransfersPath lists the transfers that matched no event.
+	TransfersPath = ConsolePath + "/transfers"
 
 	// maxSeparateEmails is the number of groups in one sweep above which one digest replaces their emails.
 	maxSeparateEmails = 5
@@ -49,7 +51,7 @@ func (s *Service) buildAlertEmails(groups []TaskGroup) []notify.Message {
 	}
 	return database.MapRows(groups, func(group TaskGroup) notify.Message {
 		lines := append([]string{summarizeGroup(group), group.Advice, ""}, group.ListDetails(maxEmailDetails)...)
-		return buildEmail(group.FormatHeadline()+": "+group.EventTitle, lines, s.PublicURL+BuildEventPath(group.EventID))
+		return buildEmail(group.FormatHeadline()+": "+group.EventTitle, lines, s.PublicURL+group.BuildPath())
 	})
 }
 

@@ -43,6 +43,14 @@ type TaskGroup struct {
 	Tasks      []reconcile.Task
 }
 
+// BuildPath returns the console's page for the group's tasks.
+func (g TaskGroup) BuildPath() string {
+	if g.EventID == uuid.Nil {
+		return TransfersPath
+	}
+	return BuildEventPath(g.EventID)
+}
+
 // FormatHeadline returns a line such as "Failed refund (3) · ₦15,000".
 func (g TaskGroup) FormatHeadline() string {
 	headline := g.Title
@@ -132,7 +140,7 @@ func addEventTitles(db *gorm.DB, groups []TaskGroup) ([]TaskGroup, error) {
 	if err := db.Select("id", "title").Where("id = ANY(?::uuid[])", database.FormatUUIDArray(eventIDs)).Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("read event titles of %d task groups: %w", len(groups), err)
 	}
-	titlesByID := map[uuid.UUID]string{}
+	titlesByID := map[uuid.UUID]string{uuid.Nil: "No event"}
 	for _, event := range rows {
 		titlesByID[event.ID] = event.Title
 	}

@@ -74,5 +74,5 @@ func buildSearchConditions(query string) (eventCondition, paymentCondition claus
 	}
 	folded := text.FoldForSearch(query)
 	return gorm.Expr("strpos(search_text, ?) > 0 OR strpos("+foldedHostNameSQL+", ?) > 0", folded, folded),
-		gorm.Expr("provider_ref = ?", strings.ToUpper(query))
+		gorm.Expr("provider_ref IN (?, ?)", query, strings.ToUpper(query))
 }

@@ -28,8 +28,9 @@ var kindsByCheck = map[string]TaskKind{
 	"refund_needs_bank_details":        {"Refund needs bank details", "undo-2", "Enter the payer’s bank details in Paystack’s dashboard."},
 	"refund_overdue":                   {"Refund not sent", "undo-2", "Check the API key, and whether the payment is disputed."},
 
-	"payment_mismatch":               {"Charge not credited", "receipt-text", "It differs from its checkout. Refund it in Paystack’s dashboard."},
+	"payment_mismatch":               {"Charge not credited", "receipt-text", "Its amount, currency or mode is wrong. Refund it in Paystack’s dashboard."},
 	"payment_settled_without_credit": {"Settled but not credited", "receipt-text", "Resend its charge.success webhook from Paystack’s dashboard."},
+	"transfer_unmatched":             {"Transfer without an event", "landmark", "Refund it in Paystack’s dashboard, or mark it as resolved."},
 	"settlement_overdue":             {"Settlement overdue", "clock", "Search the log for the settlement, then ask Paystack."},
 
 	"payout_awaiting_otp": {"Payout needs approval", "lock", "Approve the transfer in Paystack’s dashboard."},

@@ -35,6 +35,8 @@ type Config struct {
 	PaystackBaseURL       string `env:"PAYSTACK_BASE_URL" envDefault:"https://api.paystack.co"`
 	PayerEmailDomain      string `env:"PAYER_EMAIL_DOMAIN"`
 	CheckoutsPerMinute    int    `env:"CHECKOUTS_PER_MINUTE" envDefault:"600"`
+	// PaystackTransferBank is the preferred_bank of events' transfer accounts, which are not offered without it.
+	PaystackTransferBank string `env:"PAYSTACK_TRANSFER_BANK"`
 
 	SMTPHost     string `env:"SMTP_HOST,notEmpty"`
 	SMTPPort     int    `env:"SMTP_PORT" envDefault:"587"`

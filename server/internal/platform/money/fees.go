@@ -10,6 +10,9 @@ const (
 	providerFlatFeeKobo          = 100 * KoboPerNaira
 	providerFlatFeeThresholdKobo = 2_500 * KoboPerNaira
 	maxProviderFeeKobo           = 2_000 * KoboPerNaira
+
+	accountTransferFeeBasisPoints = 100
+	maxAccountTransferFeeKobo     = 300 * KoboPerNaira
 )
 
 // ComputePlatformFee returns Ariya's share of a payment: 2%, rounded down, and at most ₦2,000.
@@ -25,4 +28,9 @@ func EstimateProviderFee(amountKobo int64) int64 {
 		feeKobo += providerFlatFeeKobo
 	}
 	return min(feeKobo, maxProviderFeeKobo)
+}
+
+// EstimateAccountTransferFee returns Paystack's list price for a transfer to an event's account: 1%, rounded up, and at most ₦300.
+func EstimateAccountTransferFee(amountKobo int64) int64 {
+	return min((amountKobo*accountTransferFeeBasisPoints+basisPointsPerUnit-1)/basisPointsPerUnit, maxAccountTransferFeeKobo)
 }

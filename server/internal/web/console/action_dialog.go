@@ -63,8 +63,9 @@ var textsByAction = map[audit.Action]actionTexts{
 // actionDialog is the data of the "action" partial: a button, and the form that it opens.
 type actionDialog struct {
 	actionTexts
-	Action audit.Action
-	// Subject names the event or the refund.
+	ElementID string
+	Action    audit.Action
+	// Subject names the event, the refund or the transfer.
 	Subject   string
 	RefundID  uuid.UUID
 	FormPath  string
@@ -88,6 +89,7 @@ func (e eventPage) BuildRefundDialog(refund payments.OwedRefund) actionDialog {
 
 func (e eventPage) buildDialog(action audit.Action, refundID uuid.UUID, subject string) actionDialog {
 	dialog := actionDialog{
+		ElementID:   string(action) + "-" + refundID.String(),
 		actionTexts: textsByAction[action], Action: action, Subject: subject, RefundID: refundID,
 		FormPath: operator.BuildEventPath(e.Event.ID), CSRFToken: e.Session.CSRFToken,
 	}

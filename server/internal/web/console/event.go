@@ -81,7 +81,7 @@ func (p Pages) renderEvent(c fiber.Ctx, page eventPage) (err error) {
 	if page.Trail, err = p.Operator.ListTrail(ctx, eventID, database.PageRequest{Cursor: new(c.Query("trailCursor"))}); err != nil {
 		return err
 	}
-	if page.frame, err = p.loadFrame(c, eventID); err != nil {
+	if page.frame, err = p.loadFrame(c, operator.BuildEventPath(eventID)); err != nil {
 		return err
 	}
 	return p.Site.RenderPage(c, area, "event", site.View{Title: page.Event.Title + " · Operator console", Theme: site.NewTheme(page.Event), Data: page})

@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"github.com/gofiber/fiber/v3"
-	"github.com/google/uuid"
 
 	"ariya/internal/finance/reconcile"
 	"ariya/internal/management/operator"
@@ -31,7 +30,7 @@ type queueItem struct {
 	Tone string
 	// TimeLeft is empty without a deadline.
 	TimeLeft string
-	// IsSelected marks the tasks of the event that the page shows.
+	// IsSelected marks the tasks that the page shows.
 	IsSelected bool
 }
 
@@ -40,10 +39,10 @@ func (f frame) ListSidebarItems() []queueItem {
 	return f.Queue[:min(len(f.Queue), maxSidebarItems)]
 }
 
-func (p Pages) loadFrame(c fiber.Ctx, selectedEventID uuid.UUID) (frame, error) {
+func (p Pages) loadFrame(c fiber.Ctx, pagePath string) (frame, error) {
 	groups, err := p.Operator.ListQueue(c.Context())
 	queue := database.MapRows(groups, func(group operator.TaskGroup) queueItem {
-		item := queueItem{TaskGroup: group, Tone: tonesByUrgency[group.Urgency], IsSelected: group.EventID == selectedEventID}
+		item := queueItem{TaskGroup: group, Tone: tonesByUrgency[group.Urgency], IsSelected: group.BuildPath() == pagePath}
 		if group.DeadlineAt != nil {
 			item.TimeLeft = formatTimeLeft(group.DeadlineAt.Sub(p.Clock.Now()))
 		}

@@ -44,4 +44,6 @@ func (p Pages) RegisterRoutes(router fiber.Router) {
 	console.Post("/sign-out", p.signOut)
 	console.Get("/events/:eventId", p.showEvent)
 	console.Post("/events/:eventId", p.submitAction)
+	console.Get("/transfers", p.showTransfers)
+	console.Post("/transfers/:transferId", p.submitResolution)
 }

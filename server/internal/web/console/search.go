@@ -2,7 +2,6 @@ package console
 
 import (
 	"github.com/gofiber/fiber/v3"
-	"github.com/google/uuid"
 
 	"ariya/internal/management/operator"
 	"ariya/internal/web/site"
@@ -17,7 +16,7 @@ type searchPage struct {
 // showSearch is also the first page, which has no query.
 func (p Pages) showSearch(c fiber.Ctx) (err error) {
 	var page searchPage
-	if page.frame, err = p.loadFrame(c, uuid.Nil); err != nil {
+	if page.frame, err = p.loadFrame(c, operator.ConsolePath); err != nil {
 		return err
 	}
 	if page.SearchResults, err = p.Operator.Search(c.Context(), page.Query); err != nil {

@@ -4,6 +4,7 @@ import (
 	"crypto/hmac"
 	"net/url"
 	"path"
+	"strings"
 
 	"github.com/gofiber/fiber/v3"
 	"github.com/google/uuid"
@@ -67,8 +68,11 @@ func (p Pages) submitSignIn(c fiber.Ctx) error {
 	return c.Redirect().To(resolveNextPath(c.Query("next")))
 }
 
-// resolveNextPath takes only an event id from requestedPath, so a link cannot redirect to another site.
+// resolveNextPath takes only a known page or an event id from requestedPath, so a link cannot redirect to another site.
 func resolveNextPath(requestedPath string) string {
+	if strings.HasPrefix(requestedPath, operator.TransfersPath) {
+		return operator.TransfersPath
+	}
 	if eventID, err := uuid.Parse(path.Base(requestedPath)); err == nil {
 		return operator.BuildEventPath(eventID)
 	}

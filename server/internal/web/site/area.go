@@ -36,15 +36,16 @@ type Area struct {
 func NewArea(files embed.FS) *Area {
 	area := &Area{files: files, templates: map[string]*template.Template{}}
 	layout := template.Must(template.New("layout.html").Funcs(template.FuncMap{
-		"buildAssetURL":  area.buildAssetURL,
-		"inlineStyle":    area.inlineStyle,
-		"inlineIcon":     inlineIcon,
-		"renderQRCode":   RenderQRCode,
-		"formatNaira":    money.FormatNaira,
-		"formatCount":    text.FormatCount[int],
-		"formatDate":     clock.FormatDate,
-		"formatTime":     clock.FormatTime,
-		"formatDateTime": clock.FormatDateTime,
+		"buildAssetURL":       area.buildAssetURL,
+		"inlineStyle":         area.inlineStyle,
+		"inlineIcon":          inlineIcon,
+		"renderQRCode":        RenderQRCode,
+		"formatNaira":         money.FormatNaira,
+		"formatAccountNumber": money.FormatAccountNumber,
+		"formatCount":         text.FormatCount[int],
+		"formatDate":          clock.FormatDate,
+		"formatTime":          clock.FormatTime,
+		"formatDateTime":      clock.FormatDateTime,
 	}).ParseFS(sharedFiles, "templates/partials/*.html"))
 
 	// Glob fails only on a malformed pattern.

@@ -23,7 +23,7 @@
     <span class="caption">Most urgent first</span>
   </div>
   {{- range .ListSidebarItems}}
-  <a class="card task" href="/operator/events/{{.EventID}}"{{if .IsSelected}} aria-current="page"{{end}}>
+  <a class="card task" href="{{.BuildPath}}"{{if .IsSelected}} aria-current="page"{{end}}>
     <span class="task-heading">
       <span class="task-icon {{.Tone}}">{{inlineIcon .Icon}}</span>
       <span><b>{{.FormatHeadline}}</b><span class="caption">{{.EventTitle}}</span></span>
@@ -43,7 +43,7 @@
 
 {{/* action takes an actionDialog. */}}
 {{define "action"}}
-{{- $id := print .Action "-" .RefundID}}
+{{- $id := .ElementID}}
 <button class="button outline compact{{if .IsDangerous}} dangerous{{end}}" popovertarget="{{$id}}">{{inlineIcon .Icon}}{{.Label}}</button>
 <dialog class="dialog" id="{{$id}}" popover aria-labelledby="{{$id}}-title">
   <form class="stack" method="post" action="{{.FormPath}}">
