@@ -32,6 +32,15 @@ export function buildDashboard(overrides = {}) {
     checkerCount: 0,
     availableKobo: 0,
     hasBankAccount: false,
+    awaitedReplyCount: 0,
+    seating: {tableCount: 0, seatedCount: 0, unseatedCount: 0, overfullTableCount: 0},
+    scheduledMessageCount: 0,
+    sentMessageCount: 0,
+    giftCount: 0,
+    vendorOwedCount: 0,
+    vendorOwedKobo: 0,
+    pendingKobo: 0,
+    owedRefundKobo: 0,
     ...overrides,
   };
 }

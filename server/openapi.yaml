@@ -390,7 +390,7 @@ paths:
   /events/{id}/dashboard:
     get:
       operationId: getDashboard
-      summary: Get the values of the dashboard's tiles
+      summary: Get the figures of the dashboard's tiles and tasks
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -2447,7 +2447,7 @@ components:
     CoverPattern: {type: string, enum: [adire-rings, aso-oke-stripe, adire-grid, gele-fan]}
     Dashboard:
       type: object
-      required: [health, guests, ticketsSold, ticketCapacity, sprayedKobo, sprayCount, giftedKobo, fundCount, registryItemCount, vendorCount, vendorArrivedCount, staffCount, checkerCount, availableKobo, hasBankAccount]
+      required: [health, guests, ticketsSold, ticketCapacity, sprayedKobo, sprayCount, giftedKobo, fundCount, registryItemCount, vendorCount, vendorArrivedCount, staffCount, checkerCount, availableKobo, hasBankAccount, awaitedReplyCount, seating, scheduledMessageCount, sentMessageCount, giftCount, vendorOwedCount, vendorOwedKobo, pendingKobo, owedRefundKobo]
       properties:
         health: {$ref: '#/components/schemas/Health'}
         guests: {$ref: '#/components/schemas/GuestCounts'}
@@ -2464,6 +2464,16 @@ components:
         checkerCount: {type: integer}
         availableKobo: {type: integer, format: int64}
         hasBankAccount: {type: boolean}
+        awaitedReplyCount: {type: integer, description: Guests who were sent an invitation and have not replied.}
+        oldestRequestAt: {type: string, format: date-time, description: Absent when no request awaits approval.}
+        seating: {$ref: '#/components/schemas/SeatingSummary'}
+        scheduledMessageCount: {type: integer}
+        sentMessageCount: {type: integer}
+        giftCount: {type: integer, description: The gifts that `giftedKobo` sums.}
+        vendorOwedCount: {type: integer}
+        vendorOwedKobo: {type: integer, format: int64}
+        pendingKobo: {type: integer, format: int64}
+        owedRefundKobo: {type: integer, format: int64, description: Refunds that have failed or await funds.}
     DeviceReport:
       type: object
       description: The state of the device once this batch is acknowledged. Absent means closed, with an empty queue.
@@ -3434,6 +3444,16 @@ components:
         id: {type: string, format: uuid}
         seatedCount: {type: integer, description: The people whom this run seated.}
         unseatedCount: {type: integer, description: The people whom it left without a table.}
+    SeatingSummary:
+      type: object
+      description: '`seatedCount` and `unseatedCount` count people. Every count is 0 for an event without tables.'
+      required: [tableCount, seatedCount, unseatedCount, overfullTableCount]
+      properties:
+        tableCount: {type: integer}
+        seatedCount: {type: integer}
+        unseatedCount: {type: integer}
+        overfullTableCount: {type: integer}
+        firstOverfullTable: {$ref: '#/components/schemas/Table'}
     SendInvitationsInput:
       type: object
       additionalProperties: false

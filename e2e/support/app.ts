@@ -44,10 +44,15 @@ export async function openDashboard(page, account, event) {
   await page.getByRole('button', {name: event.title}).first().click();
 }
 
-/** Opens the dashboard tile whose label is `label`. */
+/** Opens the dashboard tile whose label is `label`, also one behind More tools. */
 export async function openTile(page, account, event, label) {
   await openDashboard(page, account, event);
-  await pressButton(page, new RegExp(`^${label}`));
+  const tile = getButton(page, new RegExp(`^${label}`)).last();
+  await tile.or(getButton(page, 'More tools')).first().waitFor();
+  if (!(await tile.isVisible())) {
+    await pressButton(page, 'More tools');
+  }
+  await tile.click();
 }
 
 export async function presentCode(page, code) {

@@ -2,7 +2,7 @@ paths:
   /events/{id}/dashboard:
     get:
       operationId: getDashboard
-      summary: Get the values of the dashboard's tiles
+      summary: Get the figures of the dashboard's tiles and tasks
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -55,7 +55,8 @@ components:
         attemptCount: { type: integer }
     Dashboard:
       type: object
-      required: [health, guests, ticketsSold, ticketCapacity, sprayedKobo, sprayCount, giftedKobo, fundCount, registryItemCount, vendorCount, vendorArrivedCount, staffCount, checkerCount, availableKobo, hasBankAccount]
+      required: [health, guests, ticketsSold, ticketCapacity, sprayedKobo, sprayCount, giftedKobo, fundCount, registryItemCount, vendorCount, vendorArrivedCount, staffCount, checkerCount, availableKobo, hasBankAccount,
+        awaitedReplyCount, seating, scheduledMessageCount, sentMessageCount, giftCount, vendorOwedCount, vendorOwedKobo, pendingKobo, owedRefundKobo]
       properties:
         health: { $ref: '#/components/schemas/Health' }
         guests: { $ref: '#/components/schemas/GuestCounts' }
@@ -72,6 +73,26 @@ components:
         checkerCount: { type: integer }
         availableKobo: { type: integer, format: int64 }
         hasBankAccount: { type: boolean }
+        awaitedReplyCount: { type: integer, description: Guests who were sent an invitation and have not replied. }
+        oldestRequestAt: { type: string, format: date-time, description: Absent when no request awaits approval. }
+        seating: { $ref: '#/components/schemas/SeatingSummary' }
+        scheduledMessageCount: { type: integer }
+        sentMessageCount: { type: integer }
+        giftCount: { type: integer, description: The gifts that `giftedKobo` sums. }
+        vendorOwedCount: { type: integer }
+        vendorOwedKobo: { type: integer, format: int64 }
+        pendingKobo: { type: integer, format: int64 }
+        owedRefundKobo: { type: integer, format: int64, description: Refunds that have failed or await funds. }
+    SeatingSummary:
+      type: object
+      description: '`seatedCount` and `unseatedCount` count people. Every count is 0 for an event without tables.'
+      required: [tableCount, seatedCount, unseatedCount, overfullTableCount]
+      properties:
+        tableCount: { type: integer }
+        seatedCount: { type: integer }
+        unseatedCount: { type: integer }
+        overfullTableCount: { type: integer }
+        firstOverfullTable: { $ref: '#/components/schemas/Table' }
     CommandCenter:
       type: object
       description: '`attendanceCount` and `expectedAttendanceCount` count people. The other guest counts count passes.'

@@ -52,6 +52,8 @@ export const tones = {
   info: {foreground: 'info', background: 'infoSubtle'},
   neutral: {foreground: 'textSecondary', background: 'disabled'},
   live: {foreground: 'textOnDark', background: 'errorStrong'},
+  accent: {foreground: 'textPrimary', background: 'accent'},
+  onBrand: {foreground: 'textBrand', background: 'surface'},
   onDark: {foreground: 'accent', background: 'surfaceOnDark'},
 } as const satisfies Record<string, {foreground: ColorName; background: ColorName}>;
 

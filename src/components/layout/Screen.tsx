@@ -16,6 +16,7 @@ interface ScreenProps {
   darkBackground?: string;
   /** Lets a cover extend under a light status bar. The content then applies the top inset itself. */
   isFullBleed?: boolean;
+  statusBarStyle?: 'light' | 'dark';
 }
 
 /** The root of every screen: safe areas, status bar and keyboard avoidance. */
@@ -25,10 +26,11 @@ export function Screen({
   backdrop,
   darkBackground,
   isFullBleed,
+  statusBarStyle = darkBackground || isFullBleed ? 'light' : 'dark',
   children,
 }: PropsWithChildren<ScreenProps>) {
   const insets = useSafeAreaInsets();
-  useStatusBarStyle(darkBackground || isFullBleed ? 'light' : 'dark');
+  useStatusBarStyle(statusBarStyle);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const frameStyle = {
     backgroundColor: darkBackground ?? colors.surface,

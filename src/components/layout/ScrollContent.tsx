@@ -16,6 +16,8 @@ import {useRefreshControl} from './useRefreshControl';
 interface ScrollContentProps {
   /** Shown above the content at full width, without padding, and under the status bar. */
   cover?: ReactNode;
+  /** Receives the vertical scroll offset of content that has a `cover`. */
+  onCoverScroll?: (offset: number) => void;
   isRefreshable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,6 +25,7 @@ interface ScrollContentProps {
 /** The scrolling, padded body of a Screen. */
 export function ScrollContent({
   cover,
+  onCoverScroll,
   isRefreshable,
   style,
   children,
@@ -33,6 +36,7 @@ export function ScrollContent({
 
   function trackScroll({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) {
     setIsUnderStatusBar(nativeEvent.contentOffset.y > insets.top);
+    onCoverScroll?.(nativeEvent.contentOffset.y);
   }
 
   return (

@@ -55,7 +55,7 @@ export function CounterTiles({
       <StatTile
         icon={Store}
         tone="info"
-        label={t('dashboard.vendors')}
+        label={t('dashboard.features.vendors')}
         value={t('dashboard.fraction', {part: vendorArrivedCount, total: vendorCount})}
         caption={t('commandCenter.stillExpected', {count: expectedVendorCount})}
         onPress={() =>

@@ -4,6 +4,7 @@ import (
 	"database/sql"
 
 	"ariya/internal/api"
+	"ariya/internal/finance/wallet"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/management/vendors"
 )
@@ -32,6 +33,10 @@ func buildCommandCenter(s snapshot) (api.CommandCenter, error) {
 	if err != nil {
 		return api.CommandCenter{}, err
 	}
+	ledger, err := wallet.GetTotals(s.tx, s.Event.ID)
+	if err != nil {
+		return api.CommandCenter{}, err
+	}
 	expectedVendors, err := vendors.ListResponses(s.tx, s.Access, new(api.VendorFilterExpected))
 	if err != nil {
 		return api.CommandCenter{}, err
@@ -52,7 +57,7 @@ func buildCommandCenter(s snapshot) (api.CommandCenter, error) {
 		VendorCount:             totals.vendors.VendorCount,
 		VendorArrivedCount:      totals.vendors.ArrivedCount,
 		ExpectedVendors:         expectedVendors,
-		CollectedKobo:           totals.wallet.CollectedKobo,
+		CollectedKobo:           ledger.CollectedKobo,
 		SprayedKobo:             totals.gifts.Sprays.Kobo,
 		SprayCount:              totals.gifts.Sprays.Count,
 		Activity:                activity,

@@ -2,46 +2,93 @@ package analytics
 
 import (
 	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/seating"
 	"ariya/internal/core/events"
+	"ariya/internal/finance/payments"
 	"ariya/internal/finance/payouts"
+	"ariya/internal/finance/wallet"
 	"ariya/internal/gifting/registry"
+	"ariya/internal/outreach/announcements"
+	"ariya/internal/platform/optional"
 	"ariya/internal/sales/tickets"
 )
 
-func buildDashboard(s snapshot) (api.Dashboard, error) {
-	totals, err := readOverview(s)
-	if err != nil {
-		return api.Dashboard{}, err
-	}
-	sales, err := tickets.GetSales(s.tx, s.Event.ID)
-	if err != nil {
-		return api.Dashboard{}, err
-	}
-	entries, err := registry.CountEntries(s.tx, s.Event.ID)
-	if err != nil {
-		return api.Dashboard{}, err
-	}
-	staff, err := events.CountStaff(s.tx, s.Event.ID)
-	if err != nil {
-		return api.Dashboard{}, err
-	}
-	recipient, err := payouts.FindRecipient(s.tx, s.Event.ID)
+// dashboardReaders each add the figures of one feature to the dashboard.
+var dashboardReaders = []func(snapshot, *api.Dashboard) error{
+	addOverview, addOpenReplies, addSeating, addMessages, addTicketSales, addRegistryEntries, addStaff,
+	addBalances, addOwedRefunds, addBankAccount,
+}
 
-	return api.Dashboard{
-		Health:             classifyHealth(totals.healthIssues),
-		Guests:             totals.guests,
-		TicketsSold:        sales.Sold,
-		TicketCapacity:     sales.Capacity,
-		SprayedKobo:        totals.gifts.Sprays.Kobo,
-		SprayCount:         totals.gifts.Sprays.Count,
-		GiftedKobo:         totals.gifts.SumRegistry().Kobo,
-		FundCount:          entries.FundCount,
-		RegistryItemCount:  entries.ItemCount,
-		VendorCount:        totals.vendors.VendorCount,
-		VendorArrivedCount: totals.vendors.ArrivedCount,
-		StaffCount:         staff.StaffCount,
-		CheckerCount:       staff.CheckerCount,
-		AvailableKobo:      totals.wallet.AvailableKobo,
-		HasBankAccount:     recipient != nil,
-	}, err
+func buildDashboard(s snapshot) (api.Dashboard, error) {
+	var dashboard api.Dashboard
+	for _, addFigures := range dashboardReaders {
+		if err := addFigures(s, &dashboard); err != nil {
+			return api.Dashboard{}, err
+		}
+	}
+	return dashboard, nil
+}
+
+func addOverview(s snapshot, d *api.Dashboard) error {
+	totals, err := readOverview(s)
+	d.Health, d.Guests = classifyHealth(totals.healthIssues), totals.guests
+	d.SprayedKobo, d.SprayCount = totals.gifts.Sprays.Kobo, totals.gifts.Sprays.Count
+	d.GiftedKobo, d.GiftCount = totals.gifts.SumRegistry().Kobo, totals.gifts.SumRegistry().Count
+	d.VendorCount, d.VendorArrivedCount = totals.vendors.VendorCount, totals.vendors.ArrivedCount
+	d.VendorOwedCount, d.VendorOwedKobo = totals.vendors.OwedCount, totals.vendors.OwedKobo
+	return err
+}
+
+func addOpenReplies(s snapshot, d *api.Dashboard) error {
+	replies, err := guests.GetOpenReplies(s.tx, s.Event.ID)
+	d.AwaitedReplyCount, d.OldestRequestAt = replies.AwaitedReplyCount, optional.ConvertToUTC(replies.OldestRequestAt)
+	return err
+}
+
+func addSeating(s snapshot, d *api.Dashboard) (err error) {
+	d.Seating, err = seating.GetSummary(s.tx, s.Event.ID)
+	return err
+}
+
+func addMessages(s snapshot, d *api.Dashboard) error {
+	counts, err := announcements.CountMessages(s.tx, s.Event.ID)
+	d.ScheduledMessageCount, d.SentMessageCount = counts.ScheduledCount, counts.SentCount
+	return err
+}
+
+func addTicketSales(s snapshot, d *api.Dashboard) error {
+	sales, err := tickets.GetSales(s.tx, s.Event.ID)
+	d.TicketsSold, d.TicketCapacity = sales.Sold, sales.Capacity
+	return err
+}
+
+func addRegistryEntries(s snapshot, d *api.Dashboard) error {
+	entries, err := registry.CountEntries(s.tx, s.Event.ID)
+	d.FundCount, d.RegistryItemCount = entries.FundCount, entries.ItemCount
+	return err
+}
+
+func addStaff(s snapshot, d *api.Dashboard) error {
+	staff, err := events.CountStaff(s.tx, s.Event.ID)
+	d.StaffCount, d.CheckerCount = staff.StaffCount, staff.CheckerCount
+	return err
+}
+
+func addBalances(s snapshot, d *api.Dashboard) error {
+	balances, err := wallet.GetBalances(s.tx, s.Event.ID)
+	d.AvailableKobo, d.PendingKobo = balances.AvailableKobo, balances.PendingKobo
+	return err
+}
+
+func addOwedRefunds(s snapshot, d *api.Dashboard) error {
+	obligations, err := payments.GetObligations(s.tx, s.Event.ID)
+	d.OwedRefundKobo = obligations.UnfundedRefundKobo + obligations.FailedRefundKobo
+	return err
+}
+
+func addBankAccount(s snapshot, d *api.Dashboard) error {
+	recipient, err := payouts.FindRecipient(s.tx, s.Event.ID)
+	d.HasBankAccount = recipient != nil
+	return err
 }

@@ -3,7 +3,6 @@ package analytics
 import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
-	"ariya/internal/finance/wallet"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/management/vendors"
 )
@@ -13,7 +12,6 @@ type overview struct {
 	healthIssues []api.HealthIssue
 	guests       api.GuestCounts
 	vendors      vendors.Totals
-	wallet       wallet.Totals
 	gifts        gifts.Totals
 }
 
@@ -25,9 +23,6 @@ func readOverview(s snapshot) (result overview, err error) {
 		return overview{}, err
 	}
 	if result.vendors, err = vendors.GetTotals(s.tx, s.Event.ID); err != nil {
-		return overview{}, err
-	}
-	if result.wallet, err = wallet.GetTotals(s.tx, s.Event.ID); err != nil {
 		return overview{}, err
 	}
 	result.gifts, err = gifts.GetTotals(s.tx, s.Event.ID)

@@ -38,7 +38,8 @@ type Totals struct {
 	FeeKobo      int64
 	PaidKobo     int64
 	// OwedKobo sums each vendor's unpaid fee, so an overpayment offsets no other vendor's.
-	OwedKobo int64
+	OwedKobo  int64
+	OwedCount int
 }
 
 var vendorOrder = database.KeysetOrder[Vendor, string]{
@@ -68,7 +69,7 @@ func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
 	var totals Totals
 	err := selectVendors(db, eventID).Select(`count(*) AS vendor_count, count(arrived_at) AS arrived_count,
 		coalesce(sum(fee_kobo), 0) AS fee_kobo, coalesce(sum(paid_kobo), 0) AS paid_kobo,
-		coalesce(sum(greatest(fee_kobo - paid_kobo, 0)), 0) AS owed_kobo`).Scan(&totals).Error
+		coalesce(sum(greatest(fee_kobo - paid_kobo, 0)), 0) AS owed_kobo, count(*) FILTER (WHERE fee_kobo > paid_kobo) AS owed_count`).Scan(&totals).Error
 	return totals, err
 }
 

@@ -1,118 +1,99 @@
-import {useNavigation} from '@react-navigation/native';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Gift from 'lucide-react-native/icons/gift';
-import IdCard from 'lucide-react-native/icons/id-card';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Store from 'lucide-react-native/icons/store';
-import Ticket from 'lucide-react-native/icons/ticket';
-import UsersRound from 'lucide-react-native/icons/users-round';
-import Wallet from 'lucide-react-native/icons/wallet';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Schemas} from '../../../api/types';
-import {computePercentage} from '../../../components/indicators/Progress';
+import {StyleSheet, View} from 'react-native';
 import {StatTile, TileGrid} from '../../../components/indicators/StatTile';
-import {formatNaira} from '../../../utils/money';
-import {formatCount, joinDetails} from '../../../utils/text';
-import {TablesTile} from '../../Tables/TablesTile';
+import {SectionHeader} from '../../../components/layout/SectionHeader';
+import {ActionSheet} from '../../../components/overlays/ActionSheet';
+import {spacing} from '../../../constants/layout';
+import {CompactTile, CompactTileGrid} from './CompactTile';
+import {useOpenDestination} from './destination';
+import type {DashboardFeature} from './features';
+import {isSetupPhase, type PartialDashboardState} from './phase';
 
-export function DashboardTiles({
-  eventId,
-  dashboard,
-}: {
-  eventId: string;
-  dashboard: Schemas['Dashboard'];
-}) {
+interface DashboardTilesProps {
+  state: PartialDashboardState;
+  features: DashboardFeature[];
+}
+
+/** A StatTile for each of `features` that has data, followed by compact tiles for the others. */
+export function DashboardTiles({state, features}: DashboardTilesProps) {
   const {t} = useTranslation();
-  const {navigate} = useNavigation();
-  const {guests, ticketCapacity, sprayCount} = dashboard;
+  const {event, phase, dashboard} = state;
+  const openDestination = useOpenDestination(event.id);
+  const tiles = features.map(feature => ({
+    ...feature,
+    figure: dashboard && feature.findFigure?.({event, phase, dashboard}),
+  }));
+  const unusedFeatures = tiles.filter(tile => !tile.figure);
 
   return (
-    <TileGrid>
-      <StatTile
-        icon={UsersRound}
-        tone="brand"
-        label={t('dashboard.guests')}
-        value={formatCount(guests.all)}
-        caption={
-          guests.pendingRequest > 0
-            ? t('dashboard.requestsWaiting', {count: guests.pendingRequest})
-            : t('dashboard.peopleComing', {
-                count: guests.expectedPeople,
-                formattedCount: formatCount(guests.expectedPeople),
-              })
-        }
-        onPress={() => navigate('Guests', {eventId})}
-      />
-      <StatTile
-        icon={Ticket}
-        tone="info"
-        label={t('dashboard.tickets')}
-        value={formatCount(dashboard.ticketsSold)}
-        caption={
-          ticketCapacity > 0
-            ? t('dashboard.soldOf', {capacity: formatCount(ticketCapacity)})
-            : t('dashboard.noTiers')
-        }
-        onPress={() => navigate('Tickets', {eventId})}
-      />
-      <StatTile
-        icon={Sparkles}
-        tone="warning"
-        label={t('dashboard.spray')}
-        value={formatNaira(dashboard.sprayedKobo)}
-        caption={t('dashboard.sprayCount', {
-          count: sprayCount,
-          formattedCount: formatCount(sprayCount),
-        })}
-        onPress={() => navigate('SpraySetup', {eventId})}
-      />
-      <StatTile
-        icon={Gift}
-        tone="success"
-        label={t('dashboard.registry')}
-        value={formatNaira(dashboard.giftedKobo)}
-        caption={joinDetails(
-          t('dashboard.fundCount', {count: dashboard.fundCount}),
-          t('dashboard.itemCount', {count: dashboard.registryItemCount}),
-        )}
-        onPress={() => navigate('Registry', {eventId})}
-      />
-      <StatTile
-        icon={Store}
-        tone="info"
-        label={t('dashboard.vendors')}
-        value={t('dashboard.fraction', {
-          part: dashboard.vendorArrivedCount,
-          total: dashboard.vendorCount,
-        })}
-        caption={t('dashboard.arrived')}
-        onPress={() => navigate('Vendors', {eventId})}
-      />
-      <StatTile
-        icon={IdCard}
-        tone="brand"
-        label={t('dashboard.staff')}
-        value={formatCount(dashboard.staffCount)}
-        caption={t('dashboard.checkerCount', {count: dashboard.checkerCount})}
-        onPress={() => navigate('Staff', {eventId})}
-      />
-      <StatTile
-        icon={Wallet}
-        tone="success"
-        label={t('dashboard.wallet')}
-        value={formatNaira(dashboard.availableKobo)}
-        caption={t('dashboard.available')}
-        onPress={() => navigate('Wallet', {eventId})}
-      />
-      <StatTile
-        icon={ChartColumn}
-        tone="warning"
-        label={t('dashboard.analytics')}
-        value={`${computePercentage(guests.checkedIn, guests.accepted)}%`}
-        caption={t('dashboard.attendance')}
-        onPress={() => navigate('Analytics', {eventId})}
-      />
-      <TablesTile eventId={eventId} />
-    </TileGrid>
+    <>
+      {unusedFeatures.length < tiles.length && (
+        <TileGrid>
+          {tiles.map(
+            ({name, icon, tone, destination, figure}) =>
+              figure && (
+                <StatTile
+                  key={name}
+                  icon={icon}
+                  tone={tone}
+                  label={t(`dashboard.features.${name}`)}
+                  {...figure}
+                  onPress={() => openDestination(destination)}
+                />
+              ),
+          )}
+        </TileGrid>
+      )}
+      {unusedFeatures.length > 0 && <UnusedFeatures state={state} features={unusedFeatures} />}
+    </>
   );
 }
+
+function UnusedFeatures({state: {event, phase}, features}: DashboardTilesProps) {
+  const {t} = useTranslation();
+  const openDestination = useOpenDestination(event.id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isSetup = isSetupPhase(phase);
+  const actions = features.map(({name, icon, destination, moreToolsHint}) => ({
+    icon,
+    label: t(`dashboard.features.${name}`),
+    caption: moreToolsHint && t(`dashboard.moreTools.hints.${moreToolsHint}`),
+    isInSheet: isSetup && moreToolsHint !== undefined,
+    onPress: () => openDestination(destination),
+  }));
+  const sheetActions = actions.filter(action => action.isInSheet);
+  const moreToolsTitle = t('dashboard.moreTools.title');
+
+  return (
+    <View style={styles.section}>
+      <SectionHeader title={isSetup ? t('dashboard.addToEvent') : moreToolsTitle} />
+      <CompactTileGrid>
+        {actions
+          .filter(action => !action.isInSheet)
+          .map(action => (
+            <CompactTile key={action.label} {...action} />
+          ))}
+        {sheetActions.length > 0 && (
+          <CompactTile
+            icon={LayoutGrid}
+            label={moreToolsTitle}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+      </CompactTileGrid>
+      {isSheetOpen && (
+        <ActionSheet
+          title={moreToolsTitle}
+          actions={sheetActions}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.md, marginTop: spacing.sm},
+});

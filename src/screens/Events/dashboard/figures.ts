@@ -1,0 +1,148 @@
+import {computePercentage} from '../../../components/indicators/Progress';
+import {i18n} from '../../../locales/i18n';
+import {formatNaira} from '../../../utils/money';
+import {formatCount, joinDetails} from '../../../utils/text';
+import {toPluralValues} from '../../Guests/guestLabels';
+import type {DashboardState} from './phase';
+
+/** The two lines of a StatTile. */
+export interface Figure {
+  value: string;
+  caption: string;
+}
+
+function formatFraction(part: number, total: number): string {
+  return i18n.t('dashboard.fraction', {part: formatCount(part), total: formatCount(total)});
+}
+
+export function findSprayFigure({dashboard}: DashboardState): Figure | undefined {
+  if (dashboard.sprayCount === 0) {
+    return undefined;
+  }
+  return {
+    value: formatNaira(dashboard.sprayedKobo),
+    caption: i18n.t('dashboard.sprayCount', {
+      count: dashboard.sprayCount,
+      formattedCount: formatCount(dashboard.sprayCount),
+    }),
+  };
+}
+
+export function findGuestFigure({phase, dashboard: {guests}}: DashboardState): Figure | undefined {
+  if (guests.all === 0) {
+    return undefined;
+  }
+  if (guests.checkedIn > 0 || (phase === 'eventDay' && guests.accepted > 0)) {
+    return {
+      value: formatFraction(guests.checkedIn, guests.accepted),
+      caption: i18n.t('dashboard.figures.passesScanned'),
+    };
+  }
+  return {
+    value: formatCount(guests.all),
+    caption: i18n.t('dashboard.figures.listed', {count: guests.all}),
+  };
+}
+
+export function findTableFigure({dashboard: {seating}}: DashboardState): Figure | undefined {
+  if (seating.tableCount === 0) {
+    return undefined;
+  }
+  return {
+    value: i18n.t('dashboard.figures.seated', {total: formatCount(seating.seatedCount)}),
+    caption:
+      seating.unseatedCount > 0
+        ? i18n.t('dashboard.figures.unseated', toPluralValues(seating.unseatedCount))
+        : i18n.t('dashboard.figures.atTables', toPluralValues(seating.tableCount)),
+  };
+}
+
+export function findMessageFigure({dashboard}: DashboardState): Figure | undefined {
+  const {scheduledMessageCount, sentMessageCount} = dashboard;
+  const sent = i18n.t('dashboard.figures.sent', {total: formatCount(sentMessageCount)});
+  if (scheduledMessageCount > 0) {
+    return {
+      value: i18n.t('dashboard.figures.scheduled', {total: formatCount(scheduledMessageCount)}),
+      caption: sent,
+    };
+  }
+  return sentMessageCount > 0
+    ? {value: sent, caption: i18n.t('dashboard.figures.noneScheduled')}
+    : undefined;
+}
+
+export function findRegistryFigure({dashboard}: DashboardState): Figure | undefined {
+  const {fundCount, registryItemCount, giftCount} = dashboard;
+  if (fundCount + registryItemCount + giftCount === 0) {
+    return undefined;
+  }
+  const entries = joinDetails(
+    fundCount > 0 && i18n.t('dashboard.figures.fundCount', {count: fundCount}),
+    registryItemCount > 0 && i18n.t('dashboard.figures.itemCount', {count: registryItemCount}),
+  );
+  return {
+    value: formatNaira(dashboard.giftedKobo),
+    caption:
+      giftCount > 0 ? i18n.t('dashboard.figures.fromGifts', toPluralValues(giftCount)) : entries,
+  };
+}
+
+export function findTicketFigure({dashboard}: DashboardState): Figure | undefined {
+  if (dashboard.ticketCapacity === 0) {
+    return undefined;
+  }
+  return {
+    value: formatCount(dashboard.ticketsSold),
+    caption: i18n.t('dashboard.figures.soldOf', {total: formatCount(dashboard.ticketCapacity)}),
+  };
+}
+
+export function findVendorFigure({phase, dashboard}: DashboardState): Figure | undefined {
+  const {vendorCount, vendorOwedKobo} = dashboard;
+  if (vendorCount === 0) {
+    return undefined;
+  }
+  if (phase === 'eventDay') {
+    return {
+      value: formatFraction(dashboard.vendorArrivedCount, vendorCount),
+      caption: i18n.t('dashboard.figures.arrived'),
+    };
+  }
+  return {
+    value: i18n.t('dashboard.figures.booked', {total: formatCount(vendorCount)}),
+    caption:
+      vendorOwedKobo > 0
+        ? i18n.t('dashboard.figures.toPay', {amount: formatNaira(vendorOwedKobo)})
+        : i18n.t('dashboard.figures.nothingToPay'),
+  };
+}
+
+export function findStaffFigure({dashboard}: DashboardState): Figure | undefined {
+  if (dashboard.staffCount === 0) {
+    return undefined;
+  }
+  return {
+    value: i18n.t('dashboard.figures.staffCount', {count: dashboard.staffCount}),
+    caption: i18n.t('dashboard.figures.checkerCount', {count: dashboard.checkerCount}),
+  };
+}
+
+export function findWalletFigure({dashboard}: DashboardState): Figure | undefined {
+  const {availableKobo, pendingKobo} = dashboard;
+  if (availableKobo !== 0) {
+    return {value: formatNaira(availableKobo), caption: i18n.t('dashboard.figures.available')};
+  }
+  return pendingKobo !== 0
+    ? {value: formatNaira(pendingKobo), caption: i18n.t('dashboard.figures.pending')}
+    : undefined;
+}
+
+export function findAttendanceFigure({dashboard: {guests}}: DashboardState): Figure | undefined {
+  if (guests.checkedIn === 0) {
+    return undefined;
+  }
+  return {
+    value: `${computePercentage(guests.checkedIn, guests.accepted)}%`,
+    caption: i18n.t('dashboard.figures.attendance'),
+  };
+}
