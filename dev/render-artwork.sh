@@ -6,6 +6,7 @@ cd "$(dirname "$0")/.."
 
 theme_colors=(3434A8 9C1C47 0C7552 C2480F 7229A0 0A6E85 C92A6E 87591A)
 static_directory=server/internal/web/site/static
+pattern_directory=server/internal/core/patterns/static
 
 # Moves each channel of the hex colour $1 towards the value $2 by $3 percent.
 mix_color() {
@@ -19,13 +20,21 @@ render_png() {
   rsvg-convert --width "$1" | pngquant --nofs --strip "$2" - >"$3"
 }
 
+# Repeats the 240-wide SVG tile $1 across a link preview, with one tile centred.
+build_preview_svg() {
+  echo '<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="630">'
+  echo "<g id=\"centre\" transform=\"translate(285) scale(2.625)\">$1</g>"
+  echo '<use href="#centre" x="-630"/><use href="#centre" x="630"/></svg>'
+}
+
 for source_path in design/pattern-*.svg; do
   pattern=$(basename "$source_path" .svg)
   for color in "${theme_colors[@]}"; do
     tile=$(sed -e "s/#3434A8/#$color/gI" -e "s/#7B7BC6/#$(mix_color "$color" 255 35)/gI" \
       -e "s/#242476/#$(mix_color "$color" 0 30)/gI" -e "s/#151543/#$(mix_color "$color" 0 60)/gI" "$source_path")
     render_png 720 48 "src/assets/patterns/${pattern#pattern-}-$color.png" <<<"$tile"
-    render_png 480 24 "$static_directory/patterns/${pattern#pattern-}-$color.png" <<<"$tile"
+    render_png 480 24 "$pattern_directory/patterns/${pattern#pattern-}-$color.png" <<<"$tile"
+    build_preview_svg "$tile" | render_png 1200 24 "$pattern_directory/previews/${pattern#pattern-}-$color.png"
   done
 done
 

@@ -23,6 +23,7 @@ export function createFakeDevice() {
     sharing: {
       shareText: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
+      shareImage: jest.fn(async () => {}),
       copyText: jest.fn(),
       openUrl: jest.fn(async () => {}),
     },

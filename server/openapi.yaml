@@ -179,7 +179,7 @@ paths:
     patch:
       operationId: updateEvent
       summary: Edit an event that has not ended
-      description: A new `startAt` moves the sales windows, and the schedule unless the request has one. The schedule is sorted by time.
+      description: A new `startAt` moves the sales windows, and the schedule and `replyBy` unless the request has them. The schedule is sorted by time.
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -1731,6 +1731,7 @@ paths:
       security: []
       parameters:
         - $ref: '#/components/parameters/Id'
+        - {name: size, in: query, description: The stored image when absent., schema: {$ref: '#/components/schemas/ImageSize'}}
       responses:
         '200':
           description: The image.
@@ -2444,7 +2445,10 @@ components:
         anonymous: {type: boolean}
         message: {$ref: '#/components/schemas/GiverMessage'}
         payerEmail: {title: Email, type: string, maxLength: 254}
-    CoverPattern: {type: string, enum: [adire-rings, aso-oke-stripe, adire-grid, gele-fan]}
+    CoverPattern:
+      type: string
+      description: The default is `lace` for religious events and fundraisers, `pinstripe` for conferences and corporate events, and otherwise `adire-rings`.
+      enum: [adire-rings, aso-oke-stripe, adire-grid, gele-fan, akwete-weave, arewa-knot, lace, pinstripe]
     Dashboard:
       type: object
       required: [health, guests, ticketsSold, ticketCapacity, sprayedKobo, sprayCount, giftedKobo, fundCount, registryItemCount, vendorCount, vendorArrivedCount, staffCount, checkerCount, availableKobo, hasBankAccount, awaitedReplyCount, seating, scheduledMessageCount, sentMessageCount, giftCount, vendorOwedCount, vendorOwedKobo, pendingKobo, owedRefundKobo]
@@ -2517,8 +2521,17 @@ components:
         description: {type: string}
         invitationMessage: {type: string}
         schedule: {type: array, items: {$ref: '#/components/schemas/ScheduleItem'}}
+        hostedBy: {type: string, description: Absent while the invitation shows the host's own name.}
+        hostDisplayName: {type: string, description: 'The default of `hostedBy`. Only `GET /events/{id}` returns it, to a caller who can edit.'}
+        replyBy: {type: string, description: 'The last day in Lagos on which a guest can accept, such as `2027-01-30`.'}
+        isPastReplyBy: {type: boolean, description: 'Present with `replyBy`, unless the event''s status permits no replies.'}
+        livestreamUrl:
+          type: string
+          description: Only in the invitation of an accepted guest, and in a single event for a caller who can edit it.
         coverImageId: {type: string, format: uuid}
         coverUrl: {type: string}
+        coverWidth: {type: integer, description: In pixels.}
+        coverHeight: {type: integer, description: In pixels.}
         coverPattern: {$ref: '#/components/schemas/CoverPattern'}
         themeColor: {$ref: '#/components/schemas/ThemeColor'}
         visibility: {$ref: '#/components/schemas/Visibility'}
@@ -2574,6 +2587,9 @@ components:
         description: {title: The description, type: string, maxLength: 2000}
         invitationMessage: {title: The invitation message, type: string, maxLength: 500}
         schedule: {title: Schedule items, type: array, maxItems: 50, items: {$ref: '#/components/schemas/ScheduleItem'}}
+        hostedBy: {title: Hosted by, type: string, maxLength: 80, description: An empty string shows the host's own name.}
+        replyBy: {title: The reply-by date, type: string, maxLength: 10, description: 'A day in Lagos, such as `2027-01-30`. An empty string removes it.'}
+        livestreamUrl: {title: The livestream link, type: string, maxLength: 500, description: An http or https link. An empty string removes it.}
         coverImageId: {type: string, maxLength: 36, description: An id from `/images`. An empty string removes the photo.}
         coverPattern: {$ref: '#/components/schemas/CoverPattern'}
         themeColor: {$ref: '#/components/schemas/ThemeColor'}
@@ -2837,6 +2853,11 @@ components:
         termsUrl: {type: string}
         privacyUrl: {type: string}
         supportUrl: {type: string}
+    ImageSize:
+      title: The size
+      type: string
+      description: '`thumbnail` is a square crop. The others show the whole image, `preview` on a 1200×630 backdrop.'
+      enum: [thumbnail, small, medium, large, preview]
     ImportAction:
       type: string
       description: '`skip` leaves out any row. `add` and `update` decide a possible duplicate, and have no effect on other rows.'
@@ -2937,13 +2958,15 @@ components:
     Invitation:
       type: object
       required: [id, token, state, event, guest]
-      description: Lists omit `links` and `refundStatus`. The guest has no contacts or group, because a personal link can be forwarded.
+      description: Lists omit `hostName`, `links` and `refundStatus`. The guest has no contacts or group, because a personal link can be forwarded.
       properties:
         id: {type: string, format: uuid, description: The guest's id.}
         token: {type: string}
         state: {$ref: '#/components/schemas/InvitationState'}
         event: {$ref: '#/components/schemas/Event'}
         guest: {$ref: '#/components/schemas/Guest'}
+        hostName: {type: string, description: 'The event''s `hostedBy`, or else the host''s own name.'}
+        partySizeLimit: {type: integer, description: 'The largest party with which the guest can accept now, which falls after `replyBy`. 0 when they cannot.'}
         links: {$ref: '#/components/schemas/EventLinks'}
         refundStatus: {$ref: '#/components/schemas/RefundStatus'}
     InvitationPage:
@@ -3113,6 +3136,12 @@ components:
         - view_wallet
         - manage_payouts
         - view_reports
+    Picture:
+      type: object
+      description: A JPEG for the phone's share sheet.
+      required: [base64]
+      properties:
+        base64: {type: string, format: byte}
     PreviousPaymentId:
       type: string
       format: uuid
@@ -3256,7 +3285,7 @@ components:
       properties:
         code:
           type: string
-          enum: [event_draft, event_published, event_live, end_time_passed, event_ended, event_cancelled, spraying_paused]
+          enum: [event_draft, event_published, event_live, end_time_passed, event_ended, event_cancelled, replies_closed, spraying_paused]
         reason: {type: string, description: 'A sentence for the user, without its full stop.'}
         isTemporary: {type: boolean, description: Whether the host can lift it by publishing or resuming.}
     ReturnReason:
@@ -3865,10 +3894,12 @@ components:
         title: {type: string}
     UploadedImage:
       type: object
-      required: [id, url]
+      required: [id, url, width, height]
       properties:
         id: {type: string, format: uuid}
         url: {type: string}
+        width: {type: integer}
+        height: {type: integer}
     User:
       type: object
       required: [id, displayName, createdAt]

@@ -5,12 +5,15 @@ function reportSharedText(text: string): void {
   sessionStorage.setItem('sharedText', text);
 }
 
+function downloadFile(name: string, href: string): void {
+  Object.assign(document.createElement('a'), {href, download: name}).click();
+}
+
 export const sharing: Sharing = {
   shareText: async message => reportSharedText(message),
-  async shareFile({name, mimeType, text}) {
-    const href = `data:${mimeType};charset=utf-8,${encodeURIComponent(text)}`;
-    Object.assign(document.createElement('a'), {href, download: name}).click();
-  },
+  shareFile: async ({name, mimeType, text}) =>
+    downloadFile(name, `data:${mimeType};charset=utf-8,${encodeURIComponent(text)}`),
+  shareImage: async ({name, base64}) => downloadFile(name, `data:image/jpeg;base64,${base64}`),
   copyText(text) {
     reportSharedText(text);
     navigator.clipboard.writeText(text).catch(console.warn);

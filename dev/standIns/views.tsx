@@ -28,14 +28,25 @@ const dateInputStyle = {
   font: `16px ${fontFamilies.semibold}`,
 };
 
-export function DatePicker({value, timeZoneOffsetMinutes, onChange}: DatePickerProps) {
+const inputsByMode = {
+  date: {type: 'date', label: 'Date', valueLength: 10},
+  datetime: {type: 'datetime-local', label: 'Date and time', valueLength: 16},
+};
+
+export function DatePicker({
+  mode = 'datetime',
+  value,
+  timeZoneOffsetMinutes,
+  onChange,
+}: DatePickerProps) {
+  const {type, label, valueLength} = inputsByMode[mode];
   const offsetMs = timeZoneOffsetMinutes * 60_000;
   return (
     <input
-      type="datetime-local"
-      aria-label="Date and time"
+      type={type}
+      aria-label={label}
       style={dateInputStyle}
-      defaultValue={new Date(value.getTime() + offsetMs).toISOString().slice(0, 16)}
+      defaultValue={new Date(value.getTime() + offsetMs).toISOString().slice(0, valueLength)}
       onChange={({target}) => target.value && onChange(new Date(target.valueAsNumber - offsetMs))}
     />
   );

@@ -46,7 +46,7 @@ paths:
     patch:
       operationId: updateEvent
       summary: Edit an event that has not ended
-      description: A new `startAt` moves the sales windows, and the schedule unless the request has one. The schedule is sorted by time.
+      description: A new `startAt` moves the sales windows, and the schedule and `replyBy` unless the request has them. The schedule is sorted by time.
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -145,11 +145,14 @@ components:
       properties:
         code:
           type: string
-          enum: [event_draft, event_published, event_live, end_time_passed, event_ended, event_cancelled, spraying_paused]
+          enum: [event_draft, event_published, event_live, end_time_passed, event_ended, event_cancelled, replies_closed, spraying_paused]
         reason: { type: string, description: 'A sentence for the user, without its full stop.' }
         isTemporary: { type: boolean, description: Whether the host can lift it by publishing or resuming. }
     Visibility: { type: string, enum: [public, private] }
-    CoverPattern: { type: string, enum: [adire-rings, aso-oke-stripe, adire-grid, gele-fan] }
+    CoverPattern:
+      type: string
+      description: The default is `lace` for religious events and fundraisers, `pinstripe` for conferences and corporate events, and otherwise `adire-rings`.
+      enum: [adire-rings, aso-oke-stripe, adire-grid, gele-fan, akwete-weave, arewa-knot, lace, pinstripe]
     ThemeColor:
       type: string
       enum: ['#3434A8', '#9C1C47', '#0C7552', '#C2480F', '#7229A0', '#0A6E85', '#C92A6E', '#87591A']
@@ -190,6 +193,9 @@ components:
         description: { title: The description, type: string, maxLength: 2000 }
         invitationMessage: { title: The invitation message, type: string, maxLength: 500 }
         schedule: { title: Schedule items, type: array, maxItems: 50, items: { $ref: '#/components/schemas/ScheduleItem' } }
+        hostedBy: { title: Hosted by, type: string, maxLength: 80, description: An empty string shows the host's own name. }
+        replyBy: { title: The reply-by date, type: string, maxLength: 10, description: 'A day in Lagos, such as `2027-01-30`. An empty string removes it.' }
+        livestreamUrl: { title: The livestream link, type: string, maxLength: 500, description: An http or https link. An empty string removes it. }
         coverImageId: { type: string, maxLength: 36, description: An id from `/images`. An empty string removes the photo. }
         coverPattern: { $ref: '#/components/schemas/CoverPattern' }
         themeColor: { $ref: '#/components/schemas/ThemeColor' }
@@ -211,8 +217,17 @@ components:
         description: { type: string }
         invitationMessage: { type: string }
         schedule: { type: array, items: { $ref: '#/components/schemas/ScheduleItem' } }
+        hostedBy: { type: string, description: Absent while the invitation shows the host's own name. }
+        hostDisplayName: { type: string, description: 'The default of `hostedBy`. Only `GET /events/{id}` returns it, to a caller who can edit.' }
+        replyBy: { type: string, description: 'The last day in Lagos on which a guest can accept, such as `2027-01-30`.' }
+        isPastReplyBy: { type: boolean, description: 'Present with `replyBy`, unless the event''s status permits no replies.' }
+        livestreamUrl:
+          type: string
+          description: Only in the invitation of an accepted guest, and in a single event for a caller who can edit it.
         coverImageId: { type: string, format: uuid }
         coverUrl: { type: string }
+        coverWidth: { type: integer, description: In pixels. }
+        coverHeight: { type: integer, description: In pixels. }
         coverPattern: { $ref: '#/components/schemas/CoverPattern' }
         themeColor: { $ref: '#/components/schemas/ThemeColor' }
         visibility: { $ref: '#/components/schemas/Visibility' }

@@ -161,13 +161,15 @@ components:
     Invitation:
       type: object
       required: [id, token, state, event, guest]
-      description: Lists omit `links` and `refundStatus`. The guest has no contacts or group, because a personal link can be forwarded.
+      description: Lists omit `hostName`, `links` and `refundStatus`. The guest has no contacts or group, because a personal link can be forwarded.
       properties:
         id: { type: string, format: uuid, description: The guest's id. }
         token: { type: string }
         state: { $ref: '#/components/schemas/InvitationState' }
         event: { $ref: '#/components/schemas/Event' }
         guest: { $ref: '#/components/schemas/Guest' }
+        hostName: { type: string, description: 'The event''s `hostedBy`, or else the host''s own name.' }
+        partySizeLimit: { type: integer, description: 'The largest party with which the guest can accept now, which falls after `replyBy`. 0 when they cannot.' }
         links: { $ref: '#/components/schemas/EventLinks' }
         refundStatus: { $ref: '#/components/schemas/RefundStatus' }
     InvitationPage:

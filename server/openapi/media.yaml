@@ -20,6 +20,7 @@ paths:
       security: []
       parameters:
         - $ref: '#/components/parameters/Id'
+        - { name: size, in: query, description: The stored image when absent., schema: { $ref: '#/components/schemas/ImageSize' } }
       responses:
         '200':
           description: The image.
@@ -33,7 +34,20 @@ components:
   schemas:
     UploadedImage:
       type: object
-      required: [id, url]
+      required: [id, url, width, height]
       properties:
         id: { type: string, format: uuid }
         url: { type: string }
+        width: { type: integer }
+        height: { type: integer }
+    ImageSize:
+      title: The size
+      type: string
+      description: '`thumbnail` is a square crop. The others show the whole image, `preview` on a 1200×630 backdrop.'
+      enum: [thumbnail, small, medium, large, preview]
+    Picture:
+      type: object
+      description: A JPEG for the phone's share sheet.
+      required: [base64]
+      properties:
+        base64: { type: string, format: byte }

@@ -2,7 +2,7 @@ import type {ApiClient} from './client';
 import type {ApiError} from './errors';
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
 import type {RecordRequests} from './RecordSaver';
-import {convertToTimes, type EventDetails} from './relativeSchedule';
+import {convertToDay, convertToTimes, type EventDetails} from './relativeSchedule';
 import type {Schemas} from './types';
 
 export function useMyEvents() {
@@ -13,7 +13,7 @@ export function useEvent(id: string) {
   return useApiQuery('/events/{id}', {path: {id}});
 }
 
-/** A move is sent without the schedule, which the server shifts. */
+/** A move is sent without the schedule and the reply-by day, which the server shifts. */
 export const eventRequests: RecordRequests<EventDetails, Schemas['Event']> = {
   create: (api, details, idempotencyKey) =>
     api.sendRequest('post', '/events', {body: buildBody(details, details.startAt), idempotencyKey}),
@@ -22,10 +22,14 @@ export const eventRequests: RecordRequests<EventDetails, Schemas['Event']> = {
 };
 
 function buildBody(
-  {schedule, ...fields}: Partial<EventDetails>,
+  {schedule, replyBy, ...fields}: Partial<EventDetails>,
   startAt: string,
 ): Schemas['EventInput'] {
-  return {...fields, schedule: schedule && convertToTimes(schedule, startAt)};
+  return {
+    ...fields,
+    schedule: schedule && convertToTimes(schedule, startAt),
+    replyBy: replyBy === undefined ? undefined : convertToDay(replyBy, startAt),
+  };
 }
 
 /** A draft that is already gone, as after a lost response, counts as deleted. */

@@ -1,13 +1,23 @@
+import {addDays} from 'date-fns/addDays';
 import {addMilliseconds} from 'date-fns/addMilliseconds';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {differenceInMilliseconds} from 'date-fns/differenceInMilliseconds';
+import {format} from 'date-fns/format';
+import {convertToWat, type Timestamp} from '../utils/dates';
 import type {Schemas} from './types';
 
 /** A schedule whose times are offsets from the event's start, so that moving the start does not edit it. */
 export type RelativeSchedule = {label: string; offsetMs: number}[];
 
+/** A day in Lagos, counted from the event's first day, which it therefore follows. Null is no day. */
+export type DayOffset = number | null;
+
 /** What a form saves of an event. */
-export type EventDetails = Required<Omit<Schemas['EventInput'], 'requireTicket' | 'schedule'>> & {
+export type EventDetails = Required<
+  Omit<Schemas['EventInput'], 'requireTicket' | 'schedule' | 'replyBy'>
+> & {
   schedule: RelativeSchedule;
+  replyBy: DayOffset;
 };
 
 export function convertToOffsets(
@@ -28,4 +38,13 @@ export function convertToTimes(
     label,
     time: addMilliseconds(startAt, offsetMs).toISOString(),
   }));
+}
+
+export function convertToDayOffset(day: Timestamp, startAt: string): number {
+  return differenceInCalendarDays(convertToWat(day), convertToWat(startAt));
+}
+
+/** Returns a day such as "2027-01-30", or an empty string for no day. */
+export function convertToDay(offset: DayOffset, startAt: string): string {
+  return offset === null ? '' : format(addDays(convertToWat(startAt), offset), 'yyyy-MM-dd');
 }

@@ -19,6 +19,10 @@ export const coverPatterns = [
   'aso-oke-stripe',
   'adire-grid',
   'gele-fan',
+  'akwete-weave',
+  'arewa-knot',
+  'lace',
+  'pinstripe',
 ] as const satisfies Schemas['CoverPattern'][];
 
 export interface EventTheme {

@@ -21,7 +21,7 @@ const hashKeyHex = '00'.repeat(32);
 /** Stands in plain storage for an entry that is in the keychain, whose keys cannot be listed. */
 const keychainMarker = 'keychain';
 /** Matches a non-empty JSON field that grants access: a pass code, a private link or a token. */
-const secretFieldPattern = /"(passCode|inviteUrl|bigScreenUrl|\w*[tT]oken)":"[^"]+"/g;
+const secretFieldPattern = /"(passCode|inviteUrl|bigScreenUrl|livestreamUrl|\w*[tT]oken)":"[^"]+"/g;
 /** A host's guest list is too large for the keychain, and opens without its secret fields. */
 const guestListHashPrefix = '["/events/{id}/guests"';
 /** Matches the hash of a query without parameters, such as `["/events",{},"pages"]`. */

@@ -74,10 +74,17 @@ export interface SharedFile {
   text: string;
 }
 
+export interface SharedImage {
+  name: string;
+  /** The content of a JPEG file. */
+  base64: string;
+}
+
 /** A share that the user cancels resolves normally. */
 export interface Sharing {
   shareText(message: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  shareImage(image: SharedImage): Promise<void>;
   copyText(text: string): void;
   /** Opens `url` in the browser or in the app that handles it. */
   openUrl(url: string): Promise<void>;
@@ -90,6 +97,8 @@ export interface Display {
 }
 
 export interface DatePickerProps {
+  /** Defaults to `datetime`. */
+  mode?: 'date' | 'datetime';
   value: Date;
   timeZoneOffsetMinutes: number;
   onChange: (value: Date) => void;

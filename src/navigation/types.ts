@@ -13,8 +13,12 @@ export type TabRoutes = {
 /** Whether the payer is on Paystack's page, has reached its end, or has left it early. */
 export type CheckoutStep = 'paying' | 'submitted' | 'closed';
 
-/** The event form's values: what it saves, and the URL that shows the chosen photo. */
-export type EventValues = EventDetails & {coverUrl: string};
+/** The event form's values: what it saves, and what shows the chosen photo. */
+export type EventValues = EventDetails & {
+  coverUrl: string;
+  coverWidth: number;
+  coverHeight: number;
+};
 
 /** The parameters of every screen. Each area registers its screens in its own routes.tsx. */
 export type StackRoutes = {
@@ -49,7 +53,7 @@ export type StackRoutes = {
 
   CreateEvent: undefined;
   EditEvent: {eventId: string};
-  EventPreview: {values: EventValues};
+  EventPreview: {values: EventValues; hostName?: string};
   EventDashboard: {eventId: string};
 
   Guests: {eventId: string; filter?: Schemas['GuestFilter']};

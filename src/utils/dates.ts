@@ -26,14 +26,16 @@ export function formatTime(timestamp: Timestamp): string {
   return appendZoneLabel(format(convertToWat(timestamp), 'h:mm\u00A0a'), timestamp);
 }
 
-/** Formats as "Today" or "Sat 13 Feb", with the year when it is not the current one. */
-export function formatDate(timestamp: Timestamp): string {
+/** Formats as "Sat 13 Feb", with the year when it is not the current one. */
+export function formatCalendarDate(timestamp: Timestamp): string {
   const date = convertToWat(timestamp);
-  const now = convertToWat(Date.now());
-  if (isSameDay(date, now)) {
-    return i18n.t('common.time.today');
-  }
-  return format(date, isSameYear(date, now) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  return format(date, isSameYear(date, convertToWat(Date.now())) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+}
+
+/** Formats as "Today", or as formatCalendarDate does. */
+export function formatDate(timestamp: Timestamp): string {
+  const isToday = isSameDay(convertToWat(timestamp), convertToWat(Date.now()));
+  return isToday ? i18n.t('common.time.today') : formatCalendarDate(timestamp);
 }
 
 /** Formats as "Saturday, 13 February", with the year when it is not the current one. */

@@ -22,6 +22,7 @@ var ownerByTable = map[string]string{
 	"staff_assignments": "core/events",
 	"host_blocks":       "core/events",
 	"audit_entries":     "core/audit",
+	"image_variants":    "core/media",
 	"images":            "core/media",
 	"messages":          "core/notify",
 

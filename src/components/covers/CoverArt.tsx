@@ -1,11 +1,19 @@
 import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../api/types';
 import {radii} from '../../constants/layout';
 import type {Branding} from '../../constants/themes';
 import {useDevice} from '../../context/services';
+import {buildImageUrl} from '../../utils/images';
 import {Pattern} from './Pattern';
 
+interface CoverArtProps {
+  branding: Branding;
+  tileSize?: number;
+  photoSize?: Schemas['ImageSize'];
+}
+
 /** Fills its parent with the event's photo. The pattern shows until it loads, and without one. */
-export function CoverArt({branding, tileSize}: {branding: Branding; tileSize?: number}) {
+export function CoverArt({branding, tileSize, photoSize = 'large'}: CoverArtProps) {
   const {CachedImage} = useDevice();
   return (
     <>
@@ -14,7 +22,7 @@ export function CoverArt({branding, tileSize}: {branding: Branding; tileSize?: n
         themeColor={branding.themeColor}
         tileSize={tileSize}
       />
-      {branding.coverUrl ? <CachedImage url={branding.coverUrl} /> : null}
+      {branding.coverUrl ? <CachedImage url={buildImageUrl(branding.coverUrl, photoSize)} /> : null}
     </>
   );
 }
@@ -22,7 +30,7 @@ export function CoverArt({branding, tileSize}: {branding: Branding; tileSize?: n
 export function CoverThumbnail({branding, size = 56}: {branding: Branding; size?: number}) {
   return (
     <View style={[styles.thumbnail, {width: size, height: size}]}>
-      <CoverArt branding={branding} tileSize={size * 1.5} />
+      <CoverArt branding={branding} tileSize={size * 1.5} photoSize="thumbnail" />
     </View>
   );
 }

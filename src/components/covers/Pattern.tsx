@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/types';
-import {patternTiles} from '../../assets/patterns';
+import {tileLoaders} from '../../assets/patterns';
 
 interface PatternProps {
   pattern: Schemas['CoverPattern'];
@@ -26,7 +26,7 @@ export function Pattern({pattern, themeColor, tileSize = 240}: PatternProps) {
           {Array.from({length: columnCount}, (_column, columnIndex) => (
             <Image
               key={columnIndex}
-              source={patternTiles[pattern][themeColor]}
+              source={tileLoaders[pattern]()[themeColor]}
               fadeDuration={0}
               style={{width: tileSize, height: tileSize}}
             />

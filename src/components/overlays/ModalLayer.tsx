@@ -16,7 +16,7 @@ import type {Overlay} from './useOverlay';
 
 interface ModalLayerProps {
   overlay: Overlay;
-  position: 'bottom' | 'center';
+  position: 'bottom' | 'center' | 'fullScreen';
   /** Called for a press on the backdrop and for the hardware back button. */
   onDismiss: () => void;
 }
@@ -58,7 +58,7 @@ export function ModalLayer({
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropOpacity={0.65}
+      backdropOpacity={position === 'fullScreen' ? 1 : 0.65}
       deviceWidth={width}
       deviceHeight={height + insets.top + insets.bottom}
       statusBarTranslucent

@@ -24,11 +24,16 @@ export function CachedImage({url}: {url: string}) {
   return <FastImage source={{uri: url}} resizeMode="cover" style={StyleSheet.absoluteFill} />;
 }
 
-export function DatePicker({value, timeZoneOffsetMinutes, onChange}: DatePickerProps) {
+export function DatePicker({
+  mode = 'datetime',
+  value,
+  timeZoneOffsetMinutes,
+  onChange,
+}: DatePickerProps) {
   return (
     <NativeDatePicker
       date={value}
-      mode="datetime"
+      mode={mode}
       theme="light"
       minuteInterval={5}
       timeZoneOffsetInMinutes={timeZoneOffsetMinutes}

@@ -60,6 +60,9 @@ export function AttendButton({event, isTicketRequired}: AttendButtonProps) {
   if (isTicketRequired) {
     return <Button label={t('discover.getTickets')} onPress={openTickets} />;
   }
+  if (event.isPastReplyBy && isTicketRequired === false) {
+    return null;
+  }
   return (
     <Button
       label={t('discover.request')}

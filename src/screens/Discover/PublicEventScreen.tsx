@@ -10,7 +10,7 @@ import {showErrorToast} from '../../components/overlays/Toast';
 import {useDevice} from '../../context/services';
 import type {ScreenProps} from '../../navigation/types';
 import {EventLinksCard} from '../Invitations/EventLinksCard';
-import {InvitationNotice} from '../Invitations/InvitationState';
+import {InvitationNotice, RepliesClosedNotice} from '../Invitations/InvitationState';
 import {InvitationView} from '../Invitations/InvitationView';
 import {AttendButton} from './AttendButton';
 import {ReportEventButton} from './ReportEventButton';
@@ -23,6 +23,7 @@ export function PublicEventScreen({route}: ScreenProps<'PublicEvent'>) {
   function renderEvent({event, hostName, links, pageUrl}: Schemas['PublicEvent']) {
     // A user who is already on the list keeps their invitation after requests close.
     const restriction = findRestriction(event, event.attendance ? 'reply' : 'request');
+    const isTicketRequired = event.requireTicket && links.hasTickets;
     const shareAction = {
       icon: Share2,
       label: t('invitations.share'),
@@ -31,9 +32,8 @@ export function PublicEventScreen({route}: ScreenProps<'PublicEvent'>) {
     return (
       <InvitationView
         event={event}
-        greeting={
-          hostName ? t('discover.hostedBy', {name: hostName}) : t(`events.types.${event.type}`)
-        }
+        greeting={t(`events.types.${event.type}`)}
+        hostName={hostName}
         headerActions={[shareAction]}
         calendarUrl={restriction ? undefined : `${pageUrl}/calendar.ics`}
         notices={
@@ -41,18 +41,14 @@ export function PublicEventScreen({route}: ScreenProps<'PublicEvent'>) {
             <StaleDataBanner query={query} />
             <RestrictionNotice restriction={restriction} />
             {!restriction && event.attendance && (
-              <InvitationNotice state={event.attendance.state} />
+              <InvitationNotice state={event.attendance.state} event={event} />
+            )}
+            {!restriction && !event.attendance && !isTicketRequired && (
+              <RepliesClosedNotice event={event} />
             )}
           </>
         }
-        footer={
-          !restriction && (
-            <AttendButton
-              event={event}
-              isTicketRequired={event.requireTicket && links.hasTickets}
-            />
-          )
-        }>
+        footer={!restriction && <AttendButton event={event} isTicketRequired={isTicketRequired} />}>
         <EventLinksCard eventId={event.id} links={links} refetchLinks={query.refetch} />
         <ReportEventButton event={event} />
       </InvitationView>

@@ -1,7 +1,9 @@
 import {startOfDay} from 'date-fns/startOfDay';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Copy from 'lucide-react-native/icons/copy';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Video from 'lucide-react-native/icons/video';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
@@ -10,12 +12,15 @@ import {DetailRow} from '../../components/lists/DetailRow';
 import {DividedRows} from '../../components/layout/Divider';
 import {Sheet} from '../../components/overlays/Sheet';
 import {useOverlay} from '../../components/overlays/useOverlay';
-import {showErrorToast} from '../../components/overlays/Toast';
+import {showErrorToast, showSuccessToast} from '../../components/overlays/Toast';
 import {useDevice} from '../../context/services';
 import {convertToWat, formatDateTime, formatLongDate, formatTime} from '../../utils/dates';
 import {ThemedRow} from './ThemedRow';
 
-export type EventDetails = Pick<Schemas['Event'], 'startAt' | 'endAt' | 'venue' | 'schedule'>;
+export type EventDetails = Pick<
+  Schemas['Event'],
+  'startAt' | 'endAt' | 'venue' | 'schedule' | 'livestreamUrl'
+>;
 
 /** 6 AM on the second day, counted from the start of the first. */
 const firstNightEndMs = 30 * 60 * 60 * 1000;
@@ -38,8 +43,13 @@ export function EventDetailsCard({
   const {t} = useTranslation();
   const {sharing} = useDevice();
   const [isScheduleOpen, setIsScheduleOpen] = useState(false);
-  const [venueName, ...addressParts] = event.venue.split(',');
+  const {venue, livestreamUrl} = event;
   const firstLabels = event.schedule.slice(0, 3).map(item => item.label);
+
+  function copyAddress() {
+    sharing.copyText(venue);
+    showSuccessToast(t('invitations.addressCopied'));
+  }
 
   return (
     <Card variant="onDark" hasRows>
@@ -57,9 +67,21 @@ export function EventDetailsCard({
         />
         <ThemedRow
           icon={MapPin}
-          title={venueName || t('events.venueNotAnnounced')}
-          caption={addressParts.join(',').trim()}
+          title={venue || t('events.venueNotAnnounced')}
+          action={
+            venue
+              ? {label: t('invitations.copyAddress'), icon: Copy, onPress: copyAddress}
+              : undefined
+          }
         />
+        {livestreamUrl && (
+          <ThemedRow
+            icon={Video}
+            title={t('invitations.livestream.title')}
+            caption={t('invitations.livestream.caption')}
+            onPress={() => sharing.openUrl(livestreamUrl).catch(showErrorToast)}
+          />
+        )}
         {event.schedule.length > 0 && (
           <ThemedRow
             icon={ListOrdered}

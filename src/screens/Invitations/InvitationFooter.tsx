@@ -15,6 +15,9 @@ export function InvitationFooter({invitation}: {invitation: Schemas['Invitation'
   const {event, guest, state, token} = invitation;
   const canChangeReply = state === 'going' && (!guest.ticketId || guest.maxPartySize > 1);
 
+  if (state === 'declined' && event.isPastReplyBy) {
+    return null;
+  }
   if (state === 'invited' || state === 'declined' || (canChangeReply && isChangingReply)) {
     return <ReplyForm invitation={invitation} onReplied={() => setIsChangingReply(false)} />;
   }

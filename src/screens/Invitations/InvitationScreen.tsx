@@ -44,12 +44,13 @@ export function InvitationScreen({route}: ScreenProps<'Invitation'>) {
       <InvitationView
         event={event}
         greeting={t(`invitations.greetings.${isExpected ? state : 'other'}`, {name: guest.name})}
+        hostName={invitation.hostName}
         headerActions={[shareAction]}
         calendarUrl={isExpected ? `${guest.inviteUrl}/calendar.ics` : undefined}
         notices={
           <>
             <StaleDataBanner query={query} />
-            <InvitationNotice state={state} />
+            <InvitationNotice state={state} event={event} />
             {invitation.refundStatus === 'awaiting_funds' && <UnfundedRefundNotice />}
           </>
         }

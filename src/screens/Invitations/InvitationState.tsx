@@ -8,8 +8,10 @@ import {Notice} from '../../components/indicators/Notice';
 import {StatusChip} from '../../components/indicators/StatusChip';
 import type {Tone} from '../../constants/colors';
 import type {IconComponent} from '../../constants/icons';
+import {formatCalendarDate} from '../../utils/dates';
 
 type State = Schemas['InvitationState'];
+type ReplyDeadline = Pick<Schemas['Event'], 'replyBy' | 'isPastReplyBy'>;
 
 const appearances: Record<State, {tone: Tone; icon: IconComponent}> = {
   invited: {tone: 'brand', icon: Info},
@@ -37,8 +39,11 @@ export function InvitationChip({state}: {state: State}) {
 }
 
 /** Explains a state that the greeting and the buttons do not. */
-export function InvitationNotice({state}: {state: State}) {
+export function InvitationNotice({state, event}: {state: State; event?: ReplyDeadline}) {
   const {t} = useTranslation();
+  if (event?.isPastReplyBy && (state === 'invited' || state === 'declined')) {
+    return <RepliesClosedNotice event={event} hasDeclined={state === 'declined'} />;
+  }
   if (state === 'invited' || state === 'going') {
     return null;
   }
@@ -48,6 +53,31 @@ export function InvitationNotice({state}: {state: State}) {
       title={t(`invitations.notices.${state}.title`)}
       message={t(`invitations.notices.${state}.message`)}
     />
+  );
+}
+
+/** Shows nothing until the reply-by day has ended. */
+export function RepliesClosedNotice({
+  event,
+  hasDeclined,
+}: {
+  event: ReplyDeadline;
+  hasDeclined?: boolean;
+}) {
+  const {t} = useTranslation();
+  if (!event.replyBy || !event.isPastReplyBy) {
+    return null;
+  }
+  const reason = t('invitations.repliesClosed.reason', {date: formatCalendarDate(event.replyBy)});
+  const advice = t('invitations.repliesClosed.advice');
+  return hasDeclined ? (
+    <Notice
+      {...appearances.declined}
+      title={t('invitations.notices.declined.title')}
+      message={`${reason}. ${advice}`}
+    />
+  ) : (
+    <Notice tone="warning" icon={Clock} title={reason} message={advice} />
   );
 }
 

@@ -2,31 +2,21 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/types';
-import {Cover} from '../../components/covers/Cover';
 import {IconButton, type IconButtonProps} from '../../components/buttons/IconButton';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {Text} from '../../components/text/Text';
 import {contentWidthStyle, screenPadding, spacing} from '../../constants/layout';
-import {createEventTheme, type Branding} from '../../constants/themes';
-import type {TextVariant} from '../../constants/typography';
+import {createEventTheme} from '../../constants/themes';
 import {EventDetailsCard, type EventDetails} from './EventDetailsCard';
-
-/** Leaves room for the date and venue above the footer. */
-const coverHeightRatio = 0.53;
-
-function chooseTitleVariant(title: string, screenWidth: number): TextVariant {
-  if (title.length > 30) {
-    return 'displayMedium';
-  }
-  return title.length <= 18 && screenWidth >= 390 ? 'displayExtraLarge' : 'displayLarge';
-}
+import {InvitationHeader, type InvitationHeaderProps} from './InvitationHeader';
 
 export interface InvitationViewProps {
-  event: Branding & EventDetails & Pick<Schemas['Event'], 'title' | 'description'>;
+  event: InvitationHeaderProps['event'] & EventDetails & Pick<Schemas['Event'], 'description'>;
   greeting: string;
+  hostName?: string;
   headerActions?: IconButtonProps[];
   /** Replaces going back, for a preview that is not a route of its own. */
   onBack?: () => void;
@@ -41,6 +31,7 @@ export interface InvitationViewProps {
 export function InvitationView({
   event,
   greeting,
+  hostName,
   headerActions = [],
   onBack,
   notices,
@@ -50,7 +41,6 @@ export function InvitationView({
 }: PropsWithChildren<InvitationViewProps>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {width, height} = useWindowDimensions();
 
   const buttons = (
     <View style={styles.buttons}>
@@ -66,24 +56,7 @@ export function InvitationView({
     </View>
   );
   const cover = (
-    <Cover
-      branding={event}
-      minHeight={Math.round(height * coverHeightRatio)}
-      top={buttons}
-      tileSize={390}
-      isFullBleed
-      style={styles.cover}>
-      <Text variant="bodyLarge" weight="semibold" color="accent" align="center">
-        {greeting}
-      </Text>
-      <Text
-        role="heading"
-        variant={chooseTitleVariant(event.title, width)}
-        color="textOnDark"
-        align="center">
-        {event.title}
-      </Text>
-    </Cover>
+    <InvitationHeader event={event} greeting={greeting} hostName={hostName} buttons={buttons} />
   );
 
   return (

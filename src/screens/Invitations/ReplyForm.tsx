@@ -16,7 +16,8 @@ interface ReplyFormProps {
   onReplied: () => void;
 }
 
-export function ReplyForm({invitation: {guest, token}, onReplied}: ReplyFormProps) {
+export function ReplyForm({invitation, onReplied}: ReplyFormProps) {
+  const {guest, token, partySizeLimit = guest.maxPartySize} = invitation;
   const {t} = useTranslation();
   const navigation = useNavigation();
   const reply = useReply(token);
@@ -33,21 +34,21 @@ export function ReplyForm({invitation: {guest, token}, onReplied}: ReplyFormProp
 
   return (
     <>
-      {guest.maxPartySize > 1 && (
+      {partySizeLimit > 1 && (
         <View style={styles.row}>
           <View style={styles.question}>
             <Text weight="semibold" color="textOnDark">
               {t('invitations.partySizeQuestion')}
             </Text>
             <Text variant="caption" color="textOnDarkSecondary">
-              {t('invitations.partySizeLimit', {count: guest.maxPartySize})}
+              {t('invitations.partySizeLimit', {count: partySizeLimit})}
             </Text>
           </View>
           <Stepper
             label={t('invitations.partySize')}
             value={partySize}
             min={1}
-            max={guest.maxPartySize}
+            max={partySizeLimit}
             onChange={setPartySize}
             isOnDark
           />
@@ -64,14 +65,16 @@ export function ReplyForm({invitation: {guest, token}, onReplied}: ReplyFormProp
             style={styles.decline}
           />
         )}
-        <Button
-          label={t('invitations.accept')}
-          icon={Check}
-          requiresNetwork
-          isLoading={pendingRsvp === 'accepted'}
-          onPress={() => sendReply({rsvp: 'accepted', partySize}).catch(showErrorToast)}
-          style={styles.accept}
-        />
+        {partySizeLimit > 0 && (
+          <Button
+            label={t('invitations.accept')}
+            icon={Check}
+            requiresNetwork
+            isLoading={pendingRsvp === 'accepted'}
+            onPress={() => sendReply({rsvp: 'accepted', partySize}).catch(showErrorToast)}
+            style={styles.accept}
+          />
+        )}
       </View>
     </>
   );

@@ -5,6 +5,7 @@ import {colors} from '../../constants/colors';
 import {radii} from '../../constants/layout';
 import {themeColors} from '../../constants/themes';
 import {useDevice} from '../../context/services';
+import {buildImageUrl} from '../../utils/images';
 
 const size = 76;
 const tileColors = [themeColors.emerald, themeColors.rust, themeColors.plum, themeColors.teal];
@@ -32,7 +33,7 @@ export function ItemImage({url, itemIndex = 0}: {url?: string; itemIndex?: numbe
       <View style={styles.medallion}>
         <Gift color={color} size={26} />
       </View>
-      {url ? <CachedImage url={url} /> : null}
+      {url ? <CachedImage url={buildImageUrl(url, 'thumbnail')} /> : null}
     </View>
   );
 }

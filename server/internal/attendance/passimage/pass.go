@@ -1,8 +1,9 @@
-// Package passimage draws a pass as the picture that a guest saves.
+// Package passimage draws the pictures that people save and share: a pass, and an invitation for a story.
 package passimage
 
 import (
 	"bytes"
+	"context"
 	"image"
 	"image/color"
 	"image/draw"
@@ -11,6 +12,10 @@ import (
 	"unicode"
 
 	"github.com/skip2/go-qrcode"
+
+	"ariya/internal/api"
+	"ariya/internal/core/media"
+	"ariya/internal/core/patterns"
 )
 
 // The layout, in pixels. The height follows the text, which wraps and is never cut.
@@ -21,6 +26,8 @@ const (
 	patternEnd = 180
 	qrSize     = 574
 	dashLength = 12
+
+	maxLineWidth = width - 2*margin
 )
 
 // passNumberLength characters of a pass code are the start of the guest's id.
@@ -41,26 +48,30 @@ var (
 
 // Pass is the content of the picture.
 type Pass struct {
-	Title    string
-	Subtitle string
-	Name     string
-	Details  string
-	Code     string
-	// ThemeColor fills the cover behind the title.
-	ThemeColor color.Color
-	// PatternTile is repeated across the top of the cover.
-	PatternTile image.Image
+	Title      string
+	Subtitle   string
+	Name       string
+	Details    string
+	Code       string
+	ThemeColor api.ThemeColor
+	Pattern    api.CoverPattern
 }
 
 // EncodePNG draws pass.
-func EncodePNG(pass Pass) ([]byte, error) {
-	code, err := qrcode.New(pass.Code, qrcode.Medium)
-	if err != nil {
-		return nil, err
-	}
-	var encoded bytes.Buffer
-	err = (&png.Encoder{CompressionLevel: png.BestSpeed}).Encode(&encoded, drawPass(pass, code.Image(qrSize)))
-	return encoded.Bytes(), err
+func EncodePNG(ctx context.Context, pass Pass) ([]byte, error) {
+	return media.RunRender(ctx, func() ([]byte, error) {
+		code, err := qrcode.New(pass.Code, qrcode.Medium)
+		if err != nil {
+			return nil, err
+		}
+		tile, err := patterns.DecodeTile(pass.Pattern, pass.ThemeColor)
+		if err != nil {
+			return nil, err
+		}
+		var encoded bytes.Buffer
+		err = (&png.Encoder{CompressionLevel: png.BestSpeed}).Encode(&encoded, drawPass(pass, tile, code.Image(qrSize)))
+		return encoded.Bytes(), err
+	})
 }
 
 // getDrawableName returns the name, or "Guest 3F2B8C1E" when the fonts have none of its letters.
@@ -72,10 +83,10 @@ func (p Pass) getDrawableName() string {
 	return "Guest " + strings.ToUpper(p.Code[:passNumberLength])
 }
 
-func drawPass(pass Pass, code image.Image) image.Image {
-	title, subtitle := titleStyle.layOutText(pass.Title), subtitleStyle.layOutText(pass.Subtitle)
-	name, details := nameStyle.layOutText(pass.getDrawableName()), detailsStyle.layOutText(pass.Details)
-	hint, wordmark := hintStyle.layOutText("Show this at the gate"), wordmarkStyle.layOutText("Ariya")
+func drawPass(pass Pass, tile, code image.Image) image.Image {
+	title, subtitle := titleStyle.layOutText(pass.Title, maxLineWidth), subtitleStyle.layOutText(pass.Subtitle, maxLineWidth)
+	name, details := nameStyle.layOutText(pass.getDrawableName(), maxLineWidth), detailsStyle.layOutText(pass.Details, maxLineWidth)
+	hint, wordmark := hintStyle.layOutText("Show this at the gate", maxLineWidth), wordmarkStyle.layOutText("Ariya", maxLineWidth)
 
 	titleTop := patternEnd + gap
 	coverEnd := titleTop + title.getHeight() + subtitle.getHeight() + gap
@@ -85,7 +96,8 @@ func drawPass(pass Pass, code image.Image) image.Image {
 
 	canvas := image.NewRGBA(image.Rect(0, 0, width, wordmarkTop+wordmark.getHeight()+margin))
 	fillArea(canvas, canvas.Bounds(), color.White)
-	drawCover(canvas, pass, coverEnd)
+	tileArea(canvas, image.Rect(0, 0, width, patternEnd), tile)
+	fillArea(canvas, image.Rect(0, patternEnd, width, coverEnd), parseThemeColor(pass.ThemeColor))
 	draw.Draw(canvas, code.Bounds().Add(image.Pt((width-qrSize)/2, coverEnd)), code, image.Point{}, draw.Src)
 	for x := margin; x < width-margin; x += 2 * dashLength {
 		fillArea(canvas, image.Rect(x, perforationY, x+dashLength, perforationY+4), borderColor)
@@ -97,17 +109,4 @@ func drawPass(pass Pass, code image.Image) image.Image {
 	details.drawCentered(canvas, nameTop+name.getHeight())
 	wordmark.drawCentered(canvas, wordmarkTop)
 	return canvas
-}
-
-func drawCover(canvas draw.Image, pass Pass, coverEnd int) {
-	tileWidth := pass.PatternTile.Bounds().Dx()
-	// Starting one tile left of a centred one keeps the pattern symmetrical.
-	for x := (width-tileWidth)/2 - tileWidth; x < width; x += tileWidth {
-		draw.Draw(canvas, image.Rect(x, 0, x+tileWidth, patternEnd), pass.PatternTile, image.Pt(0, (tileWidth-patternEnd)/2), draw.Src)
-	}
-	fillArea(canvas, image.Rect(0, patternEnd, width, coverEnd), pass.ThemeColor)
-}
-
-func fillArea(canvas draw.Image, area image.Rectangle, fill color.Color) {
-	draw.Draw(canvas, area, image.NewUniform(fill), image.Point{}, draw.Src)
 }

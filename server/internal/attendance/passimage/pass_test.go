@@ -17,7 +17,7 @@ func TestNameIsNeverBlank(t *testing.T) {
 	for _, name := range []string{"Ọláolúwa Ẹ̀bùn", "عائشة محمد", "Иван Петров", "王伟", "ሰላም", "🎉"} {
 		canvas := image.NewRGBA(image.Rect(0, 0, width, 3*nameStyle.lineHeight))
 
-		nameStyle.layOutText(Pass{Name: name, Code: passCode}.getDrawableName()).drawCentered(canvas, nameStyle.lineHeight)
+		nameStyle.layOutText(Pass{Name: name, Code: passCode}.getDrawableName(), maxLineWidth).drawCentered(canvas, nameStyle.lineHeight)
 
 		assert.NotZero(t, slices.Max(canvas.Pix), name)
 	}
@@ -26,7 +26,7 @@ func TestNameIsNeverBlank(t *testing.T) {
 func TestArabicNameIsDrawnRightToLeft(t *testing.T) {
 	t.Parallel()
 
-	name := nameStyle.layOutText(Pass{Name: "عائشة محمد", Code: passCode}.getDrawableName())
+	name := nameStyle.layOutText(Pass{Name: "عائشة محمد", Code: passCode}.getDrawableName(), maxLineWidth)
 
 	assert.Equal(t, di.DirectionRTL, name.lines[0][0].Direction)
 }
@@ -41,7 +41,7 @@ func TestLongTitleKeepsEveryCharacter(t *testing.T) {
 	t.Parallel()
 
 	characterCount := 0
-	for _, line := range titleStyle.layOutText(strings.Repeat("W", 100)).lines {
+	for _, line := range titleStyle.layOutText(strings.Repeat("W", 100), maxLineWidth).lines {
 		assert.LessOrEqual(t, line[0].Advance.Floor(), maxLineWidth)
 		characterCount += line[0].Runes.Count
 	}

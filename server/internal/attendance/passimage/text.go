@@ -15,8 +15,6 @@ import (
 	"golang.org/x/image/vector"
 )
 
-const maxLineWidth = width - 2*margin
-
 type textStyle struct {
 	font       *font.Font
 	size       int
@@ -24,7 +22,7 @@ type textStyle struct {
 	color      color.Color
 }
 
-// paragraph is text that is shaped and wrapped to maxLineWidth.
+// paragraph is text that is shaped and wrapped.
 type paragraph struct {
 	lines []shaping.Line
 	style textStyle
@@ -37,7 +35,7 @@ func (s textStyle) removeUndrawable(text string) string {
 	return strings.Join(strings.Fields(string(drawable)), " ")
 }
 
-func (s textStyle) layOutText(text string) paragraph {
+func (s textStyle) layOutText(text string, maxWidth int) paragraph {
 	characters := []rune(s.removeUndrawable(text))
 	if len(characters) == 0 {
 		return paragraph{style: s}
@@ -51,7 +49,7 @@ func (s textStyle) layOutText(text string) paragraph {
 	for _, input := range segmenter.Split(shaping.Input{Text: characters, RunEnd: len(characters), Size: fixed.I(s.size)}, newFontStack(s.font)) {
 		runs = append(runs, shaper.Shape(input))
 	}
-	lines, _ := wrapper.WrapParagraph(shaping.WrapConfig{}, maxLineWidth, characters, shaping.NewSliceIterator(runs))
+	lines, _ := wrapper.WrapParagraph(shaping.WrapConfig{}, maxWidth, characters, shaping.NewSliceIterator(runs))
 	return paragraph{lines: lines, style: s}
 }
 
@@ -59,10 +57,10 @@ func (p paragraph) getHeight() int {
 	return len(p.lines) * p.style.lineHeight
 }
 
-// drawCentered draws the paragraph below top.
+// drawCentered draws the paragraph below top, centred between the sides of canvas.
 func (p paragraph) drawCentered(canvas draw.Image, top int) {
 	// Stacked marks reach past their line, so the area has one more line above and below.
-	area := image.Rect(0, top-p.style.lineHeight, width, top+p.getHeight()+p.style.lineHeight)
+	area := image.Rect(canvas.Bounds().Min.X, top-p.style.lineHeight, canvas.Bounds().Max.X, top+p.getHeight()+p.style.lineHeight)
 	rasterizer := vector.NewRasterizer(area.Dx(), area.Dy())
 	for index, line := range p.lines {
 		traceLine(rasterizer, line, fixed.I((index+1)*p.style.lineHeight+p.style.size))
@@ -71,7 +69,7 @@ func (p paragraph) drawCentered(canvas draw.Image, top int) {
 }
 
 func traceLine(rasterizer *vector.Rasterizer, line shaping.Line, baseline fixed.Int26_6) {
-	x := fixed.I(width) / 2
+	x := fixed.I(rasterizer.Size().X) / 2
 	for _, run := range line {
 		x -= run.Advance / 2
 	}

@@ -1,6 +1,7 @@
 package events
 
 import (
+	"cmp"
 	"context"
 	"crypto/rand"
 	"fmt"
@@ -28,7 +29,7 @@ func (s *Service) CreateEvent(ctx context.Context, key *uuid.UUID, input api.Eve
 	event := Event{
 		HostID:        auth.GetCaller(ctx).ID,
 		Schedule:      []api.ScheduleItem{},
-		CoverPattern:  api.CoverPatternAdireRings,
+		CoverPattern:  cmp.Or(patternsByType[*input.Type], api.CoverPatternAdireRings),
 		ThemeColor:    api.ThemeColorIndigo,
 		Visibility:    api.VisibilityPrivate,
 		RequireTicket: true,
@@ -103,11 +104,12 @@ func (s *Service) DeleteDraft(ctx context.Context, eventID uuid.UUID) error {
 func RemoveContent(db *gorm.DB, eventID uuid.UUID) error {
 	return db.Exec(`
 		UPDATE events SET title = 'Removed event', venue = '', search_text = '', description = '', invitation_message = '',
-		                  schedule = '[]', cover_image_id = NULL, visibility = 'private'
+		                  hosted_by = '', livestream_url = '', schedule = '[]', cover_image_id = NULL, visibility = 'private'
 		WHERE id = ?`, eventID).Error
 }
 
 func (s *Service) applyInput(db *gorm.DB, event *Event, input api.EventInput) (err error) {
+	previous := *event
 	event.Title = text.CleanLine(optional.GetOr(input.Title, event.Title))
 	event.Type = optional.GetOr(input.Type, event.Type)
 	event.StartAt = optional.GetOr(input.StartAt, event.StartAt)
@@ -115,14 +117,18 @@ func (s *Service) applyInput(db *gorm.DB, event *Event, input api.EventInput) (e
 	event.Venue = text.CleanLine(optional.GetOr(input.Venue, event.Venue))
 	event.Description = text.CleanParagraphs(optional.GetOr(input.Description, event.Description))
 	event.InvitationMessage = text.CleanParagraphs(optional.GetOr(input.InvitationMessage, event.InvitationMessage))
+	event.HostedBy = text.CleanLine(optional.GetOr(input.HostedBy, event.HostedBy))
 	event.Schedule = optional.GetOr(input.Schedule, event.Schedule)
 	event.CoverPattern = optional.GetOr(input.CoverPattern, event.CoverPattern)
 	event.ThemeColor = optional.GetOr(input.ThemeColor, event.ThemeColor)
 	event.Visibility = optional.GetOr(input.Visibility, event.Visibility)
 	event.RequireApproval = optional.GetOr(input.RequireApproval, event.RequireApproval)
 	event.RequireTicket = optional.GetOr(input.RequireTicket, event.RequireTicket)
+	if event.LivestreamURL, err = normalizeLivestreamURL(optional.GetOr(input.LivestreamURL, event.LivestreamURL)); err != nil {
+		return err
+	}
 	if input.CoverImageID != nil {
-		if event.CoverImageID, err = s.Media.ResolveImageID(db, "coverImageId", *input.CoverImageID); err != nil {
+		if err := s.applyCover(db, event, *input.CoverImageID); err != nil {
 			return err
 		}
 	}
@@ -136,7 +142,8 @@ func (s *Service) applyInput(db *gorm.DB, event *Event, input api.EventInput) (e
 		return err
 	}
 	slices.SortStableFunc(event.Schedule, func(left, right api.ScheduleItem) int { return left.Time.Compare(right.Time) })
-	return nil
+	event.ReplyBy, err = resolveReplyBy(previous, event.StartAt, input.ReplyBy, s.Clock.Now())
+	return err
 }
 
 func validateEvent(event Event) error {

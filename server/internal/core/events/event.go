@@ -26,11 +26,20 @@ type Event struct {
 	Description       string
 	InvitationMessage string
 	Schedule          []api.ScheduleItem `gorm:"serializer:json"`
-	CoverImageID      *uuid.UUID
-	CoverPattern      api.CoverPattern
-	ThemeColor        api.ThemeColor
-	Visibility        api.Visibility
-	RequireApproval   bool
+	// HostedBy is empty while the invitation shows the host's own name. FindHostName resolves it.
+	HostedBy string
+	// ReplyBy is the start, in Lagos, of the last day on which a guest can accept.
+	ReplyBy *time.Time
+	// LivestreamURL is only for accepted guests and those who edit the event.
+	LivestreamURL string
+	CoverImageID  *uuid.UUID
+	// CoverWidth and CoverHeight repeat the image's, so that a list needs no join.
+	CoverWidth      int
+	CoverHeight     int
+	CoverPattern    api.CoverPattern
+	ThemeColor      api.ThemeColor
+	Visibility      api.Visibility
+	RequireApproval bool
 	// RequireTicket applies only when the event has ticket tiers.
 	RequireTicket bool
 	Status        api.EventStatus

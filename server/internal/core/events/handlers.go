@@ -28,7 +28,7 @@ func (h Handler) CreateEvent(ctx context.Context, request api.CreateEventRequest
 	if err != nil {
 		return nil, err
 	}
-	return api.CreateEvent201JSONResponse(h.Service.ToResponse(event, api.RoleHost)), nil
+	return api.CreateEvent201JSONResponse(h.Service.toDetailedResponse(event, api.RoleHost)), nil
 }
 
 func (h Handler) GetEvent(ctx context.Context, request api.GetEventRequestObject) (api.GetEventResponseObject, error) {
@@ -40,8 +40,12 @@ func (h Handler) GetEvent(ctx context.Context, request api.GetEventRequestObject
 		return nil, err
 	}
 	responsibility, err := h.Service.FindResponsibility(ctx, access)
-	response := h.Service.ToResponse(access.Event, access.Role)
-	response.Responsibility = text.ToOptional(responsibility)
+	if err != nil {
+		return nil, err
+	}
+	hostDisplayName, err := findHostDisplayName(h.Service.DB.WithContext(ctx), access)
+	response := h.Service.toDetailedResponse(access.Event, access.Role)
+	response.Responsibility, response.HostDisplayName = text.ToOptional(responsibility), text.ToOptional(hostDisplayName)
 	return api.GetEvent200JSONResponse(response), err
 }
 
@@ -54,7 +58,7 @@ func (h Handler) UpdateEvent(ctx context.Context, request api.UpdateEventRequest
 	if err != nil {
 		return nil, err
 	}
-	return api.UpdateEvent200JSONResponse(h.Service.ToResponse(event, access.Role)), nil
+	return api.UpdateEvent200JSONResponse(h.Service.toDetailedResponse(event, access.Role)), nil
 }
 
 func (h Handler) DeleteEvent(ctx context.Context, request api.DeleteEventRequestObject) (api.DeleteEventResponseObject, error) {
@@ -89,5 +93,5 @@ func (h Handler) changeStatus(ctx context.Context, eventID uuid.UUID, target api
 		event, err = h.Service.ChangeStatus(tx, eventID, target)
 		return err
 	})
-	return h.Service.ToResponse(event, access.Role), err
+	return h.Service.toDetailedResponse(event, access.Role), err
 }

@@ -26,8 +26,7 @@ func applyMove(previous, edited Event, now time.Time) (Event, error) {
 }
 
 func describePastEnd(event Event) string {
-	return fmt.Sprintf("This event would end on %s at %s WAT, which has passed. Choose a later date.",
-		clock.FormatDate(event.EndAt), clock.FormatTime(event.EndAt))
+	return fmt.Sprintf("This event would end on %s, which has passed. Choose a later date.", clock.FormatLongDateTime(event.EndAt))
 }
 
 func shiftSchedule(schedule []api.ScheduleItem, offset time.Duration) []api.ScheduleItem {

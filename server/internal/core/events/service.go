@@ -1,6 +1,8 @@
 package events
 
 import (
+	"time"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -9,6 +11,7 @@ import (
 	"ariya/internal/core/notify"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/text"
 )
 
 // IsHostDeletedSQL is a condition on a row of events. Only a deleted account has no contact.
@@ -56,10 +59,10 @@ func (s *Service) FilterOpen(query *gorm.DB) *gorm.DB {
 	return query.Where("events.status IN ('published', 'live') AND events.end_at > ?", s.Clock.Now().Add(-endDelay))
 }
 
-// ToResponse converts event for a caller with the given role.
+// ToResponse converts event for a caller with the given role. It leaves out the livestream link, whatever the role.
 func (s *Service) ToResponse(event Event, role api.Role) api.Event {
 	event = event.AdvanceStatus(s.Clock.Now())
-	return api.Event{
+	response := api.Event{
 		ID:                event.ID,
 		HostID:            event.HostID,
 		Title:             event.Title,
@@ -70,6 +73,7 @@ func (s *Service) ToResponse(event Event, role api.Role) api.Event {
 		Description:       event.Description,
 		InvitationMessage: event.InvitationMessage,
 		Schedule:          event.Schedule,
+		HostedBy:          text.ToOptional(event.HostedBy),
 		CoverImageID:      event.CoverImageID,
 		CoverURL:          s.Media.BuildURL(event.CoverImageID),
 		CoverPattern:      event.CoverPattern,
@@ -85,4 +89,23 @@ func (s *Service) ToResponse(event Event, role api.Role) api.Event {
 		AllowedActions:    event.listAllowedActions(),
 		Restriction:       restrictionsByPhase[event.getPhase()],
 	}
+	if event.ReplyBy != nil {
+		response.ReplyBy = new(event.ReplyBy.In(clock.WAT).Format(time.DateOnly))
+		if event.Allows(api.EventActionReply) {
+			response.IsPastReplyBy = new(event.IsPastReplyBy())
+		}
+	}
+	if event.CoverImageID != nil {
+		response.CoverWidth, response.CoverHeight = &event.CoverWidth, &event.CoverHeight
+	}
+	return response
+}
+
+// toDetailedResponse is ToResponse with the livestream link for a role that can edit it.
+func (s *Service) toDetailedResponse(event Event, role api.Role) api.Event {
+	response := s.ToResponse(event, role)
+	if HasPermission(role, api.PermissionManageEvent) {
+		response.LivestreamURL = text.ToOptional(event.LivestreamURL)
+	}
+	return response
 }

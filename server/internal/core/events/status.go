@@ -33,6 +33,9 @@ func (s *Service) ChangeStatus(tx *gorm.DB, eventID uuid.UUID, target api.EventS
 	if target == api.EventStatusPublished && !event.EndAt.After(now) {
 		return Event{}, apperror.Conflict(string(api.RestrictionCodeEndTimePassed), describePastEnd(event))
 	}
+	if target == api.EventStatusPublished && event.IsPastReplyBy() {
+		return Event{}, apperror.Conflict(string(api.RestrictionCodeRepliesClosed), "The reply-by date has passed, so nobody could accept. Change or remove it.")
+	}
 	entry := audit.Entry{EventID: eventID, Action: audit.ActionChangeStatus, Detail: fmt.Sprintf("From %s to %s", event.Status, target), CreatedAt: now}
 	if err := audit.Record(tx, entry); err != nil {
 		return Event{}, err

@@ -27,32 +27,32 @@ var (
 	errUnreadableImage = apperror.InvalidField("file", "We couldn’t read this photo. Use a JPEG, PNG or WebP image.")
 )
 
-// reencodeImage returns upload as an upright JPEG of bounded size, without its metadata.
-func reencodeImage(ctx context.Context, upload []byte) ([]byte, error) {
+// reencodeImage returns upload as an upright JPEG of bounded size, uncropped and without its metadata.
+func reencodeImage(ctx context.Context, upload []byte) (Image, error) {
 	header, format, err := image.DecodeConfig(bytes.NewReader(upload))
 	if err != nil {
-		return nil, errUnreadableImage
+		return Image{}, errUnreadableImage
 	}
 	if !acceptedFormats[format] {
-		return nil, errUnreadableImage
+		return Image{}, errUnreadableImage
 	}
 	pixelCount := int64(header.Width) * int64(header.Height)
 	if pixelCount > maxPixelCount {
-		return nil, apperror.TooLarge("This photo is too large. The limit is 50 megapixels.")
+		return Image{}, apperror.TooLarge("This photo is too large. The limit is 50 megapixels.")
 	}
 	if err := pixelBudget.Acquire(ctx, pixelCount); err != nil {
-		return nil, err
+		return Image{}, err
 	}
 	defer pixelBudget.Release(pixelCount)
 
 	decoded, err := imaging.Decode(bytes.NewReader(upload), imaging.AutoOrientation(true))
 	if err != nil {
-		return nil, errUnreadableImage
+		return Image{}, errUnreadableImage
 	}
 	scaled := imaging.Fit(decoded, maxStoredSide, maxStoredSide, imaging.Linear)
 	// JPEG has no alpha channel, so transparent pixels would otherwise turn black.
 	background := imaging.New(scaled.Bounds().Dx(), scaled.Bounds().Dy(), color.White)
 	var encoded bytes.Buffer
 	err = imaging.Encode(&encoded, imaging.OverlayCenter(background, scaled, 1), imaging.JPEG, imaging.JPEGQuality(jpegQuality))
-	return encoded.Bytes(), err
+	return Image{JPEG: encoded.Bytes(), Width: scaled.Bounds().Dx(), Height: scaled.Bounds().Dy()}, err
 }

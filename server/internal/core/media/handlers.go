@@ -20,17 +20,17 @@ func (h Handler) UploadImage(ctx context.Context, request api.UploadImageRequest
 	if err != nil {
 		return nil, err
 	}
-	return api.UploadImage201JSONResponse{ID: image.ID, URL: *h.Service.BuildURL(&image.ID)}, nil
+	return api.UploadImage201JSONResponse{ID: image.ID, URL: *h.Service.BuildURL(&image.ID), Width: image.Width, Height: image.Height}, nil
 }
 
 func (h Handler) GetImage(ctx context.Context, request api.GetImageRequestObject) (api.GetImageResponseObject, error) {
-	image, err := h.Service.GetImage(ctx, request.ID)
+	content, err := h.Service.GetJPEG(ctx, request.ID, request.Params.Size)
 	if err != nil {
 		return nil, err
 	}
 	return api.GetImage200ImageJpegResponse{
-		Body:          bytes.NewReader(image.JPEG),
-		ContentLength: int64(len(image.JPEG)),
+		Body:          bytes.NewReader(content),
+		ContentLength: int64(len(content)),
 		Headers:       api.GetImage200ResponseHeaders{CacheControl: "public, max-age=31536000, immutable"},
 	}, nil
 }

@@ -2,8 +2,11 @@
 package media
 
 import (
+	"bytes"
 	"context"
 	"crypto/sha256"
+	"image"
+	"image/jpeg"
 	"time"
 
 	"github.com/google/uuid"
@@ -24,6 +27,8 @@ type Image struct {
 	ID        uuid.UUID
 	OwnerID   uuid.UUID
 	JPEG      []byte `gorm:"column:jpeg"`
+	Width     int
+	Height    int
 	CreatedAt time.Time
 }
 
@@ -52,13 +57,28 @@ func (s *Service) StoreImage(ctx context.Context, key *uuid.UUID, upload []byte)
 	}
 	request := idempotency.NewRequest("images:"+owner.ID.String(), key, sha256.Sum256(upload))
 	return idempotency.CreateOnce(ctx, s.DB, request, func(_ *gorm.DB, imageID uuid.UUID) (Image, error) {
-		return Image{ID: imageID, OwnerID: owner.ID, JPEG: encoded, CreatedAt: now}, nil
+		encoded.ID, encoded.OwnerID, encoded.CreatedAt = imageID, owner.ID, now
+		return encoded, nil
 	})
 }
 
-// GetImage returns the image with the given id.
-func (s *Service) GetImage(ctx context.Context, imageID uuid.UUID) (Image, error) {
-	return database.TakeRow[Image](s.DB.WithContext(ctx).Where("id = ?", imageID), "photo")
+func getImage(db *gorm.DB, imageID uuid.UUID) (Image, error) {
+	return database.TakeRow[Image](db.Where("id = ?", imageID), "photo")
+}
+
+// GetDimensions returns the width and height of an image without reading its content.
+func GetDimensions(db *gorm.DB, imageID uuid.UUID) (width, height int, err error) {
+	stored, err := getImage(db.Select("width", "height"), imageID)
+	return stored.Width, stored.Height, err
+}
+
+// DecodeImage returns the pixels of an image. Call it within RunRender.
+func DecodeImage(db *gorm.DB, imageID uuid.UUID) (image.Image, error) {
+	stored, err := getImage(db, imageID)
+	if err != nil {
+		return nil, err
+	}
+	return jpeg.Decode(bytes.NewReader(stored.JPEG))
 }
 
 // ResolveImageID checks the image id in the request field named field. An empty value is no image.

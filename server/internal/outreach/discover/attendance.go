@@ -56,8 +56,11 @@ func (s *Service) RequestAttendance(ctx context.Context, page PublicEvent, user 
 	if _, isMember := roles[event.ID]; isMember {
 		return guests.Guest{}, apperror.Conflict("own_event", "You’re on this event’s team, so you don’t need to ask.")
 	}
-	if page.IsTicketRequired && !event.RequireApproval {
+	if page.IsTicketOnly() {
 		return guests.Guest{}, apperror.Conflict("ticket_required", "You need a ticket to attend this event.")
+	}
+	if err := event.CheckRepliesOpen(); err != nil {
+		return guests.Guest{}, err
 	}
 	var guest guests.Guest
 	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {

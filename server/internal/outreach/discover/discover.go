@@ -30,6 +30,19 @@ type PublicEvent struct {
 	IsTicketRequired bool
 }
 
+// IsTicketOnly reports whether a visitor buys a ticket in place of requesting to attend.
+func (p PublicEvent) IsTicketOnly() bool {
+	return p.IsTicketRequired && !p.Event.RequireApproval
+}
+
+// FindAttendanceRestriction returns why a visitor cannot join, or nil. Tickets follow their sales windows, not the reply-by day.
+func (p PublicEvent) FindAttendanceRestriction() *api.Restriction {
+	if p.IsTicketOnly() || !p.Event.Allows(api.EventActionRequest) {
+		return p.Event.FindRestriction(api.EventActionRequest)
+	}
+	return p.Event.FindReplyRestriction()
+}
+
 var discoverOrder = database.KeysetOrder[events.Event, time.Time]{
 	KeyColumn:   "start_at",
 	IDColumn:    "id",
@@ -58,7 +71,7 @@ func (s *Service) GetPublicEvent(ctx context.Context, eventID uuid.UUID) (Public
 	if !event.IsPublic() {
 		return PublicEvent{}, apperror.NotFound("event")
 	}
-	host, err := auth.GetUser(db, event.HostID)
+	hostName, err := events.FindHostName(db, event)
 	if err != nil {
 		return PublicEvent{}, err
 	}
@@ -67,7 +80,7 @@ func (s *Service) GetPublicEvent(ctx context.Context, eventID uuid.UUID) (Public
 	// Approval precedes purchase, so tickets are then offered on the approved guest's invitation.
 	links.HasTickets = links.HasTickets && !event.RequireApproval
 	return PublicEvent{
-		Event: event, HostName: host.DisplayName, PageURL: s.PublicURL + "/e/" + eventID.String(),
+		Event: event, HostName: hostName, PageURL: s.PublicURL + "/e/" + eventID.String(),
 		Links: links, IsTicketRequired: isTicketRequired,
 	}, err
 }

@@ -10,12 +10,15 @@ import (
 	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/text"
 )
 
 // Invitation is an event as one of its guests sees it.
 type Invitation struct {
 	Event events.Event
 	Guest guests.Guest
+	// HostName is empty in lists.
+	HostName string
 	// Links and RefundStatus are nil in lists.
 	Links        *api.EventLinks
 	RefundStatus *api.RefundStatus
@@ -90,6 +93,9 @@ func (s *Service) RecordRsvp(ctx context.Context, token string, input api.ReplyI
 		if err != nil {
 			return err
 		}
+		if err := checkReplyBy(tx, invitation, input); err != nil {
+			return err
+		}
 		guest, err = list.RecordRsvp(invitation.Guest.ID, input.Rsvp, input.PartySize)
 		return err
 	})
@@ -106,8 +112,12 @@ func (s *Service) buildInvitation(db *gorm.DB, event events.Event, guest guests.
 	}
 	links.HasTickets = links.HasTickets && guest.IsApproved()
 	links.HasBoard = (links.HasSpray || links.HasGifts) && guest.HasPass()
+	hostName, err := events.FindHostName(db, event)
+	if err != nil {
+		return Invitation{}, err
+	}
 	refundStatus, err := findRefundStatus(db, guest)
-	return Invitation{Event: event, Guest: guest, Links: &links, RefundStatus: refundStatus}, err
+	return Invitation{Event: event, Guest: guest, HostName: hostName, Links: &links, RefundStatus: refundStatus}, err
 }
 
 // findRefundStatus returns nil unless a refund was requested for the guest's ticket.
@@ -122,14 +132,18 @@ func findRefundStatus(db *gorm.DB, guest guests.Guest) (status *api.RefundStatus
 
 func (s *Service) toResponse(invitation Invitation) api.Invitation {
 	role := invitation.Event.GetAttendeeRole(invitation.Guest.HasInvitation())
+	event := s.Events.ToResponse(invitation.Event, role)
+	event.LivestreamURL = text.ToOptional(invitation.GetLivestreamURL())
 	return api.Invitation{
-		ID:           invitation.Guest.ID,
-		Token:        invitation.Guest.InviteToken,
-		State:        invitation.GetState(),
-		Event:        s.Events.ToResponse(invitation.Event, role),
-		Guest:        s.ToGuestResponse(invitation.Event, invitation.Guest),
-		Links:        invitation.Links,
-		RefundStatus: invitation.RefundStatus,
+		ID:             invitation.Guest.ID,
+		Token:          invitation.Guest.InviteToken,
+		State:          invitation.GetState(),
+		Event:          event,
+		HostName:       text.ToOptional(invitation.HostName),
+		PartySizeLimit: new(invitation.GetPartySizeLimit()),
+		Guest:          s.ToGuestResponse(invitation.Event, invitation.Guest),
+		Links:          invitation.Links,
+		RefundStatus:   invitation.RefundStatus,
 	}
 }
 

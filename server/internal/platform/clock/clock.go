@@ -30,9 +30,19 @@ func FormatDateTime(timestamp time.Time) string {
 	return timestamp.In(WAT).Format("Mon 2 Jan, 3:04 PM MST")
 }
 
+// FormatLongDateTime formats timestamp as "Saturday, 13 February 2027 at 2:00 PM WAT".
+func FormatLongDateTime(timestamp time.Time) string {
+	return FormatDate(timestamp) + " at " + FormatTime(timestamp) + " WAT"
+}
+
 // FormatDate formats timestamp as "Saturday, 13 February 2027".
 func FormatDate(timestamp time.Time) string {
 	return timestamp.In(WAT).Format("Monday, 2 January 2006")
+}
+
+// FormatShortDate formats timestamp as "Sat 13 Feb".
+func FormatShortDate(timestamp time.Time) string {
+	return timestamp.In(WAT).Format("Mon 2 Jan")
 }
 
 // FormatTime formats timestamp as "2:00 PM". The caller adds the zone label.

@@ -3,7 +3,6 @@ package eventpages
 import (
 	"github.com/gofiber/fiber/v3"
 
-	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/platform/contact"
 	"ariya/internal/web/site"
@@ -28,7 +27,7 @@ func (p Pages) submitAttendanceRequest(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	if !page.Event.Allows(api.EventActionRequest) {
+	if page.FindAttendanceRestriction() != nil {
 		return p.renderAttendanceRequest(c.Status(fiber.StatusConflict), attendanceRequestPage{publicEventPage: page})
 	}
 	name := c.FormValue("name")

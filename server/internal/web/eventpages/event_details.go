@@ -1,7 +1,6 @@
 package eventpages
 
 import (
-	"cmp"
 	"strings"
 	"time"
 
@@ -11,6 +10,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/clock"
+	"ariya/internal/web/site"
 )
 
 // firstNightEnd is 6 AM on the second day, counted from the start of the first.
@@ -19,7 +19,8 @@ const firstNightEnd = 30 * time.Hour
 // eventDetails is what the invitation and the public page both show of an event.
 type eventDetails struct {
 	events.Event
-	Links api.EventLinks
+	HostName string
+	Links    api.EventLinks
 	// Path is the page's own, under which its calendar file and tickets are.
 	Path string
 }
@@ -32,16 +33,16 @@ func (d eventDetails) FormatScheduleTime(timestamp time.Time) string {
 	return clock.FormatDateTime(timestamp)
 }
 
-// GetVenueName returns the venue up to its first comma.
-func (d eventDetails) GetVenueName() string {
-	name, _, _ := strings.Cut(d.Venue, ",")
-	return cmp.Or(name, "Venue to be announced")
+// eventHeader is the data of the "eventHeader" template.
+type eventHeader struct {
+	eventDetails
+	Theme  site.Theme
+	Kicker string
 }
 
-// GetVenueAddress returns the venue after its first comma.
-func (d eventDetails) GetVenueAddress() string {
-	_, address, _ := strings.Cut(d.Venue, ",")
-	return address
+// BuildHeader returns the header with kicker above the title.
+func (d eventDetails) BuildHeader(kicker string) eventHeader {
+	return eventHeader{eventDetails: d, Theme: site.NewTheme(d.Event), Kicker: kicker}
 }
 
 // sendCalendar sends the event as an iCalendar file. A calendar replaces its entry

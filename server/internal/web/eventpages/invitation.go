@@ -16,6 +16,14 @@ type invitationPage struct {
 	Details eventDetails
 }
 
+// BuildGreeting returns the line above the title.
+func (i invitationPage) BuildGreeting() string {
+	if i.GetState() == api.InvitationStateInvited {
+		return i.Guest.Name + ", you’re invited"
+	}
+	return "Hello, " + i.Guest.Name
+}
+
 // BuildPassCard returns the guest's pass.
 func (i invitationPage) BuildPassCard() site.PassCard {
 	return site.NewPassCard(i.Event, i.Guest)
@@ -23,7 +31,7 @@ func (i invitationPage) BuildPassCard() site.PassCard {
 
 // ListPartySizes returns the choices of the reply form.
 func (i invitationPage) ListPartySizes() []int {
-	sizes := make([]int, i.Guest.MaxPartySize)
+	sizes := make([]int, i.GetPartySizeLimit())
 	for index := range sizes {
 		sizes[index] = index + 1
 	}
@@ -35,7 +43,7 @@ func (p Pages) loadInvitationPage(c fiber.Ctx) (invitationPage, error) {
 	if err != nil {
 		return invitationPage{}, err
 	}
-	details := eventDetails{Event: invitation.Event, Links: *invitation.Links, Path: "/i/" + invitation.Guest.InviteToken}
+	details := eventDetails{Event: invitation.Event, HostName: invitation.HostName, Links: *invitation.Links, Path: "/i/" + invitation.Guest.InviteToken}
 	return invitationPage{Invitation: invitation, Details: details}, nil
 }
 
@@ -44,7 +52,9 @@ func (p Pages) showInvitation(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	return p.Site.RenderPage(c, area, "invitation", site.View{Title: page.Event.Title, Theme: site.NewTheme(page.Event), HasLinkPreview: true, Data: page})
+	return p.Site.RenderPage(c, area, "invitation", site.View{
+		Title: page.Event.Title, Theme: site.NewTheme(page.Event), PreviewDescription: site.DescribeStart(page.Event.StartAt), Data: page,
+	})
 }
 
 func (p Pages) submitReply(c fiber.Ctx) error {
@@ -82,7 +92,7 @@ func (p Pages) sendPassImage(c fiber.Ctx) error {
 	if !page.HasPass() {
 		return apperror.NotFound("pass")
 	}
-	picture, err := page.BuildPassCard().EncodePNG(site.NewTheme(page.Event))
+	picture, err := page.BuildPassCard().EncodePNG(c.Context(), page.Event)
 	if err != nil {
 		return err
 	}

@@ -20,7 +20,7 @@ func (p Pages) loadPublicEventPage(c fiber.Ctx) (publicEventPage, error) {
 		return publicEventPage{}, apperror.NotFound("event")
 	}
 	public, err := p.Discover.GetPublicEvent(c.Context(), eventID)
-	details := eventDetails{Event: public.Event, Links: public.Links, Path: "/e/" + eventID.String()}
+	details := eventDetails{Event: public.Event, HostName: public.HostName, Links: public.Links, Path: "/e/" + eventID.String()}
 	return publicEventPage{PublicEvent: public, Details: details}, err
 }
 
@@ -30,7 +30,7 @@ func (p Pages) showPublicEvent(c fiber.Ctx) error {
 		return err
 	}
 	return p.Site.RenderPage(c, area, "public-event", site.View{
-		Title: page.Event.Title, Theme: site.NewTheme(page.Event), HasLinkPreview: true, IsIndexable: true, Data: page,
+		Title: page.Event.Title, Theme: site.NewTheme(page.Event), PreviewDescription: site.DescribeStart(page.Event.StartAt), IsIndexable: true, Data: page,
 	})
 }
 

@@ -43,5 +43,5 @@ func (p Pages) loadRegistryPage(c fiber.Ctx) (registryPage, error) {
 }
 
 func (r registryPage) buildView(data any) site.View {
-	return site.View{Title: "Gifts for " + r.Title, Theme: r.theme, HasLinkPreview: true, Data: data}
+	return site.View{Title: "Gifts for " + r.Title, Theme: r.theme, PreviewDescription: "Contribute or buy a gift. No app needed.", Data: data}
 }

@@ -13,6 +13,7 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
+	"ariya/internal/core/patterns"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/money"
 	"ariya/internal/platform/text"
@@ -46,6 +47,7 @@ func NewArea(files embed.FS) *Area {
 		"formatDate":          clock.FormatDate,
 		"formatTime":          clock.FormatTime,
 		"formatDateTime":      clock.FormatDateTime,
+		"formatShortDate":     clock.FormatShortDate,
 	}).ParseFS(sharedFiles, "templates/partials/*.html"))
 
 	// Glob fails only on a malformed pattern.
@@ -63,14 +65,19 @@ func NewArea(files embed.FS) *Area {
 
 // RegisterSharedAssets serves the assets that every area can use.
 func RegisterSharedAssets(router fiber.Router) {
-	sharedArea.RegisterAssets(router)
+	serveStaticFiles(router, sharedFiles)
+	serveStaticFiles(router, patterns.Files)
 }
 
 // RegisterAssets serves the area's static/ directory. A request for another file passes to the next area.
 func (a *Area) RegisterAssets(router fiber.Router) {
+	serveStaticFiles(router, a.files)
+}
+
+func serveStaticFiles(router fiber.Router, files embed.FS) {
 	router.Get("/static/*", func(c fiber.Ctx) error {
 		name := c.Params("*")
-		content, err := a.files.ReadFile("static/" + name)
+		content, err := files.ReadFile("static/" + name)
 		if err != nil {
 			return c.Next()
 		}

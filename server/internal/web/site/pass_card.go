@@ -1,11 +1,8 @@
 package site
 
 import (
-	"bytes"
-	"encoding/hex"
+	"context"
 	"fmt"
-	"image/color"
-	"image/png"
 	"strings"
 
 	"ariya/internal/attendance/guests"
@@ -64,22 +61,10 @@ func FormatTable(label string) string {
 	return "Table " + label
 }
 
-// EncodePNG draws the card in cardTheme.
-func (c PassCard) EncodePNG(cardTheme Theme) ([]byte, error) {
-	tileFile, err := sharedFiles.ReadFile(strings.TrimPrefix(cardTheme.BuildPatternPath(cardTheme.Pattern), "/"))
-	if err != nil {
-		return nil, err
-	}
-	tile, err := png.Decode(bytes.NewReader(tileFile))
-	if err != nil {
-		return nil, err
-	}
-	channels, err := hex.DecodeString(cardTheme.Base[1:])
-	if err != nil {
-		return nil, err
-	}
-	return passimage.EncodePNG(passimage.Pass{
+// EncodePNG draws the card in the colour and pattern of event.
+func (c PassCard) EncodePNG(ctx context.Context, event events.Event) ([]byte, error) {
+	return passimage.EncodePNG(ctx, passimage.Pass{
 		Title: c.Title, Subtitle: c.TimeAndVenue, Name: c.Name, Details: c.DescribeAdmission(), Code: c.Code,
-		ThemeColor: color.RGBA{R: channels[0], G: channels[1], B: channels[2], A: 0xFF}, PatternTile: tile,
+		ThemeColor: event.ThemeColor, Pattern: event.CoverPattern,
 	})
 }

@@ -4,10 +4,12 @@ import (
 	"crypto/rand"
 	"fmt"
 	"strings"
+	"time"
 
 	"github.com/gofiber/fiber/v3"
 
 	"ariya/internal/api"
+	"ariya/internal/platform/clock"
 	"ariya/internal/platform/httpserver"
 )
 
@@ -20,20 +22,27 @@ type View struct {
 	Title string
 	// Theme defaults to Ariya's own.
 	Theme Theme
-	// HasLinkPreview adds the Open Graph tags, which show only the title and the cover.
-	HasLinkPreview bool
+	// PreviewDescription gives the page a link preview, with Title and the cover. Everyone in a chat
+	// sees it, so it names no guest and no venue.
+	PreviewDescription string
 	// IsIndexable allows search engines. It is set only on the pages of public events.
 	IsIndexable bool
 	Data        any
 
-	// StyleNonce and PublicURL are set by RenderPage.
+	// StyleNonce, PublicURL and Path are set by RenderPage.
 	StyleNonce string
 	PublicURL  string
+	Path       string
+}
+
+// DescribeStart returns the PreviewDescription of a page that invites to an event.
+func DescribeStart(startAt time.Time) string {
+	return "Join us on " + clock.FormatLongDateTime(startAt) + "."
 }
 
 // RenderPage sends templates/<name>.html of area inside the layout.
 func (s Site) RenderPage(c fiber.Ctx, area *Area, name string, page View) error {
-	page.StyleNonce, page.PublicURL = rand.Text(), s.PublicURL
+	page.StyleNonce, page.PublicURL, page.Path = rand.Text(), s.PublicURL, c.Path()
 	if page.Theme == (Theme{}) {
 		page.Theme = defaultTheme
 	}

@@ -2,17 +2,22 @@ package site
 
 import (
 	"encoding/hex"
-	"fmt"
+	"image"
 	"math"
 
 	"ariya/internal/api"
 	"ariya/internal/core/events"
+	"ariya/internal/core/media"
+	"ariya/internal/core/patterns"
 )
 
 const (
 	blackChannel = 0
 	whiteChannel = 255
 )
+
+// flyerFrame is the content width of the widest page, and the greatest height of a flyer.
+var flyerFrame = image.Pt(440, 360)
 
 var defaultTheme = NewTheme(events.Event{ThemeColor: api.ThemeColorIndigo, CoverPattern: api.CoverPatternAdireRings})
 
@@ -25,6 +30,8 @@ type Theme struct {
 	Pattern    api.CoverPattern
 	// PhotoPath is empty for an event without a cover photo.
 	PhotoPath string
+	// FlyerSize is the size at which the whole photo is shown, in CSS pixels.
+	FlyerSize image.Point
 }
 
 // NewTheme returns the branding of event.
@@ -40,12 +47,23 @@ func NewTheme(event events.Event) Theme {
 	if event.CoverImageID != nil {
 		result.PhotoPath = "/images/" + event.CoverImageID.String()
 	}
+	if event.CoverHeight > 0 {
+		result.FlyerSize = media.FitDimensions(image.Pt(event.CoverWidth, event.CoverHeight), flyerFrame)
+	}
 	return result
 }
 
 // BuildPatternPath returns the path of a seamless tile in the theme's colour.
 func (t Theme) BuildPatternPath(pattern api.CoverPattern) string {
-	return fmt.Sprintf("/static/patterns/%s-%s.png", pattern, t.Base[1:])
+	return "/" + patterns.BuildTilePath(pattern, api.ThemeColor(t.Base))
+}
+
+// BuildPreviewPath returns the path of the 1200×630 image of a link preview.
+func (t Theme) BuildPreviewPath() string {
+	if t.PhotoPath != "" {
+		return t.PhotoPath + "?size=" + string(api.ImageSizePreview)
+	}
+	return "/" + patterns.BuildPreviewPath(t.Pattern, api.ThemeColor(t.Base))
 }
 
 // mixColor moves each channel of the hex colour base towards target by ratio.

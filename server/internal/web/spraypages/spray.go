@@ -80,7 +80,9 @@ func (p Pages) loadSprayPage(c fiber.Ctx) (*sprayPage, error) {
 
 func (p Pages) renderSprayPage(c fiber.Ctx, page *sprayPage, apiError api.Error) error {
 	page.GiftForm = site.NewGiftForm(c, apiError)
-	return p.Site.RenderPage(c, area, "spray", site.View{Title: "Spray " + page.event.Title, Theme: site.NewTheme(page.event), HasLinkPreview: true, Data: page})
+	return p.Site.RenderPage(c, area, "spray", site.View{
+		Title: "Spray " + page.event.Title, Theme: site.NewTheme(page.event), PreviewDescription: "Send a cash gift from your phone. No app needed.", Data: page,
+	})
 }
 
 func (s *sprayPage) readAmount(c fiber.Ctx) {

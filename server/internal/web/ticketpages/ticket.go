@@ -40,7 +40,9 @@ func (p Pages) showTickets(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	return p.Site.RenderPage(c, area, "tickets", site.View{Title: "Tickets for " + page.Event.Title, Theme: newResponseTheme(page.Event), HasLinkPreview: true, Data: page})
+	return p.Site.RenderPage(c, area, "tickets", site.View{
+		Title: "Tickets for " + page.Event.Title, Theme: newResponseTheme(page.Event), PreviewDescription: site.DescribeStart(page.Event.StartAt), Data: page,
+	})
 }
 
 func (p Pages) loadTicketsPage(c fiber.Ctx) (ticketsPage, error) {

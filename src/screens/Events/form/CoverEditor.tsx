@@ -5,8 +5,10 @@ import {useController, useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useIsOnline} from '../../../api/connectivity';
+import type {Schemas} from '../../../api/types';
 import {Cover} from '../../../components/covers/Cover';
 import {CoverChip} from '../../../components/covers/CoverChip';
+import {Flyer, hasFlyer, type CoverPhoto} from '../../../components/covers/Flyer';
 import {useImageUpload} from '../../../components/forms/useImageUpload';
 import {FieldError} from '../../../components/inputs/FieldError';
 import {Icon} from '../../../components/graphics/Icon';
@@ -19,21 +21,27 @@ import {coverPatterns} from '../../../constants/themes';
 import {inputTextStyle, typography} from '../../../constants/typography';
 import type {EventValues} from '../../../navigation/types';
 
+const noPhoto = {id: '', url: '', width: 0, height: 0};
+const flyerHeight = 200;
+
 export function CoverEditor() {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const {control, setValue} = useFormContext<EventValues>();
   const {chooseImage, isUploading} = useImageUpload(control, setPhoto);
   const title = useController({control, name: 'title'});
-  const [themeColor, coverPattern, coverUrl] = useWatch({
+  const [themeColor, coverPattern, coverUrl, coverWidth, coverHeight] = useWatch({
     control,
-    name: ['themeColor', 'coverPattern', 'coverUrl'],
+    name: ['themeColor', 'coverPattern', 'coverUrl', 'coverWidth', 'coverHeight'],
   });
+  const photo: CoverPhoto = {coverUrl, coverWidth, coverHeight};
   const photoLabel = t(coverUrl ? 'events.form.changePhoto' : 'events.form.addPhoto');
 
-  function setPhoto({id, url}: {id: string; url: string}) {
+  function setPhoto({id, url, width, height}: Schemas['UploadedImage']) {
     setValue('coverImageId', id, {shouldDirty: true});
     setValue('coverUrl', url, {shouldDirty: true});
+    setValue('coverWidth', width, {shouldDirty: true});
+    setValue('coverHeight', height, {shouldDirty: true});
   }
 
   function showNextPattern() {
@@ -44,7 +52,7 @@ export function CoverEditor() {
   const buttons = (
     <>
       <Touchable
-        onPress={coverUrl ? () => setPhoto({id: '', url: ''}) : showNextPattern}
+        onPress={coverUrl ? () => setPhoto(noPhoto) : showNextPattern}
         style={styles.chipButton}>
         <CoverChip
           themeColor={themeColor}
@@ -71,6 +79,11 @@ export function CoverEditor() {
         minHeight={184}
         tileSize={176}
         top={buttons}>
+        {hasFlyer(photo) && (
+          <View style={styles.flyer}>
+            <Flyer event={photo} maxHeight={flyerHeight} />
+          </View>
+        )}
         <Text variant="caption" color="textOnDarkSecondary">
           {t('events.form.title')}
         </Text>
@@ -96,6 +109,7 @@ export function CoverEditor() {
 
 const styles = StyleSheet.create({
   chipButton: {minHeight: minTouchSize},
+  flyer: {marginBottom: spacing.sm},
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

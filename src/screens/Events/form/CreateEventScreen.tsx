@@ -9,12 +9,14 @@ import {ButtonRow} from '../../../components/buttons/ButtonRow';
 import {createSubmitHandler} from '../../../components/forms/createSubmitHandler';
 import {useSaveForm} from '../../../components/forms/useSaveForm';
 import {showSuccessToast} from '../../../components/overlays/Toast';
+import {useCurrentUser} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
 import {EventForm} from './EventForm';
 import {convertToInput, createDefaultValues} from './eventValues';
 
 export function CreateEventScreen({navigation}: ScreenProps<'CreateEvent'>) {
   const {t} = useTranslation();
+  const {displayName} = useCurrentUser();
   const form = useForm({defaultValues: createDefaultValues()});
   const saveEvent = useSaveForm(form, {requests: eventRequests, convertToInput});
   const changeStatus = useChangeEventStatus();
@@ -36,7 +38,7 @@ export function CreateEventScreen({navigation}: ScreenProps<'CreateEvent'>) {
   }
 
   return (
-    <EventForm title={t('events.form.createTitle')} form={form}>
+    <EventForm title={t('events.form.createTitle')} form={form} hostName={displayName}>
       <ButtonRow>
         <Button
           label={t('events.form.saveDraft')}

@@ -5,17 +5,20 @@ import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Video from 'lucide-react-native/icons/video';
 import {useController, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/layout/Card';
 import {DividedRows} from '../../../components/layout/Divider';
 import type {EventValues} from '../../../navigation/types';
 import {DateTimeRow} from './DateTimeRow';
+import {ReplyByRow} from './ReplyByRow';
 import {ScheduleRow} from './ScheduleRow';
 import {TextRow} from './TextRow';
 import {TypeRow} from './TypeRow';
 
-export function DetailCards() {
+export function DetailCards({hostName}: {hostName?: string}) {
   const {t} = useTranslation();
   const {control} = useFormContext<EventValues>();
   const start = useController({control, name: 'startAt'});
@@ -51,9 +54,17 @@ export function DetailCards() {
       </Card>
       <Card variant="muted" hasRows>
         <DividedRows>
+          <TextRow
+            icon={UserRound}
+            name="hostedBy"
+            defaultText={hostName}
+            hint={t('events.form.hints.hostedBy')}
+          />
           <TextRow icon={FileText} name="description" />
           <TextRow icon={MailOpen} name="invitationMessage" />
           <ScheduleRow />
+          <ReplyByRow />
+          <TextRow icon={Video} name="livestreamUrl" hint={t('events.form.hints.livestreamUrl')} />
         </DividedRows>
       </Card>
     </>

@@ -64,7 +64,7 @@ function EventEditor({event}: {event: Schemas['Event']}) {
   });
 
   return (
-    <EventForm title={t('events.form.editTitle')} form={form}>
+    <EventForm title={t('events.form.editTitle')} form={form} hostName={event.hostDisplayName}>
       <Button
         label={t('events.form.saveChanges')}
         requiresNetwork

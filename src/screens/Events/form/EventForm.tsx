@@ -18,16 +18,18 @@ import {ThemePicker} from './ThemePicker';
 interface EventFormProps {
   title: string;
   form: UseFormReturn<EventValues>;
+  /** The host's own name, which "Hosted by" defaults to. */
+  hostName?: string;
 }
 
 /** The screen that Create and Edit share. Its children are the submit buttons. */
-export function EventForm({title, form, children}: PropsWithChildren<EventFormProps>) {
+export function EventForm({title, form, hostName, children}: PropsWithChildren<EventFormProps>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const previewAction = {
     icon: Eye,
     label: t('events.form.preview'),
-    onPress: () => navigation.navigate('EventPreview', {values: form.getValues()}),
+    onPress: () => navigation.navigate('EventPreview', {values: form.getValues(), hostName}),
   };
 
   const footer = (
@@ -45,7 +47,7 @@ export function EventForm({title, form, children}: PropsWithChildren<EventFormPr
         <ScrollContent>
           <CoverEditor />
           <ThemePicker />
-          <DetailCards />
+          <DetailCards hostName={hostName} />
           <AccessCard />
         </ScrollContent>
         <DiscardGuard control={form.control} />

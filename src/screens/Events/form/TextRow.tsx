@@ -5,13 +5,30 @@ import {Button} from '../../../components/buttons/Button';
 import {DetailRow} from '../../../components/lists/DetailRow';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
+import {inputPresets} from '../../../components/inputs/inputPresets';
 import {TextField, type TextFieldProps} from '../../../components/inputs/TextField';
 import type {IconComponent} from '../../../constants/icons';
 import type {EventValues} from '../../../navigation/types';
 
-type TextFieldName = 'venue' | 'description' | 'invitationMessage';
+type TextFieldName = 'venue' | 'description' | 'invitationMessage' | 'hostedBy' | 'livestreamUrl';
 
-export function TextRow({icon, name}: {icon: IconComponent; name: TextFieldName}) {
+const inputPropsByName: Record<TextFieldName, Partial<TextFieldProps>> = {
+  venue: {},
+  description: {multiline: true},
+  invitationMessage: {multiline: true},
+  hostedBy: inputPresets.name,
+  livestreamUrl: {keyboardType: 'url', autoCapitalize: 'none', autoCorrect: false},
+};
+
+interface TextRowProps {
+  icon: IconComponent;
+  name: TextFieldName;
+  /** What guests see while the field is empty. */
+  defaultText?: string;
+  hint?: string;
+}
+
+export function TextRow({icon, name, defaultText, hint}: TextRowProps) {
   const {t} = useTranslation();
   const {field, fieldState} = useController<EventValues, TextFieldName>({name});
   const [isOpen, setIsOpen] = useState(false);
@@ -25,15 +42,17 @@ export function TextRow({icon, name}: {icon: IconComponent; name: TextFieldName}
       <DetailRow
         {...fieldProps}
         icon={icon}
+        value={field.value || defaultText}
         placeholder={t('events.form.add')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <TextSheet
           {...fieldProps}
+          {...inputPropsByName[name]}
           title={t(`events.form.questions.${name}`)}
-          placeholder={t(`events.form.placeholders.${name}`)}
-          multiline={name !== 'venue'}
+          caption={hint}
+          placeholder={defaultText || t(`events.form.placeholders.${name}`)}
           onChangeText={field.onChange}
           onClose={() => setIsOpen(false)}
         />
@@ -45,15 +64,17 @@ export function TextRow({icon, name}: {icon: IconComponent; name: TextFieldName}
 /** Edits the form's value directly, so closing the sheet loses nothing. */
 function TextSheet({
   title,
+  caption,
   onClose,
   ...fieldProps
-}: TextFieldProps & {title: string; onClose: () => void}) {
+}: TextFieldProps & {title: string; caption?: string; onClose: () => void}) {
   const {t} = useTranslation();
   const overlay = useOverlay(onClose);
   return (
     <Sheet
       overlay={overlay}
       title={title}
+      caption={caption}
       footer={<Button label={t('common.done')} onPress={overlay.close} />}>
       <TextField {...fieldProps} autoFocus />
     </Sheet>

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useController} from 'react-hook-form';
+import {useController, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
 import {DetailRow} from '../../../components/lists/DetailRow';
@@ -8,11 +8,22 @@ import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
 import {eventTypeIcons, eventTypes} from '../../../constants/eventTypes';
 import type {EventValues} from '../../../navigation/types';
+import {getDefaultPattern} from './eventValues';
 
 export function TypeRow() {
   const {t} = useTranslation();
   const {field} = useController<EventValues, 'type'>({name: 'type'});
   const [isOpen, setIsOpen] = useState(false);
+  const {getValues, setValue} = useFormContext<EventValues>();
+
+  /** The pattern follows the type until the host chooses another. */
+  function changeType(type: Schemas['EventType']) {
+    if (getValues('coverPattern') === getDefaultPattern(field.value)) {
+      setValue('coverPattern', getDefaultPattern(type), {shouldDirty: true});
+    }
+    field.onChange(type);
+  }
+
   return (
     <>
       <DetailRow
@@ -22,7 +33,7 @@ export function TypeRow() {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <TypeSheet value={field.value} onChange={field.onChange} onClose={() => setIsOpen(false)} />
+        <TypeSheet value={field.value} onChange={changeType} onClose={() => setIsOpen(false)} />
       )}
     </>
   );

@@ -2,7 +2,11 @@ import {addDays} from 'date-fns/addDays';
 import {addHours} from 'date-fns/addHours';
 import {nextSaturday} from 'date-fns/nextSaturday';
 import {startOfDay} from 'date-fns/startOfDay';
-import {convertToOffsets, type EventDetails} from '../../../api/relativeSchedule';
+import {
+  convertToDayOffset,
+  convertToOffsets,
+  type EventDetails,
+} from '../../../api/relativeSchedule';
 import type {Schemas} from '../../../api/types';
 import {themeColors} from '../../../constants/themes';
 import type {EventValues} from '../../../navigation/types';
@@ -10,6 +14,17 @@ import {convertToWat} from '../../../utils/dates';
 
 const defaultStartHour = 14;
 const defaultEndHour = 21;
+
+const patternsByType: Partial<Record<Schemas['EventType'], Schemas['CoverPattern']>> = {
+  religious: 'lace',
+  fundraiser: 'lace',
+  conference: 'pinstripe',
+  corporate: 'pinstripe',
+};
+
+export function getDefaultPattern(type: Schemas['EventType']): Schemas['CoverPattern'] {
+  return patternsByType[type] ?? 'gele-fan';
+}
 
 /** Returns a private event on the first Saturday afternoon that is more than a week away. */
 export function createDefaultValues(): EventValues {
@@ -22,10 +37,15 @@ export function createDefaultValues(): EventValues {
     venue: '',
     description: '',
     invitationMessage: '',
+    hostedBy: '',
+    replyBy: null,
+    livestreamUrl: '',
     schedule: [],
     coverImageId: '',
     coverUrl: '',
-    coverPattern: 'gele-fan',
+    coverWidth: 0,
+    coverHeight: 0,
+    coverPattern: getDefaultPattern('wedding'),
     themeColor: themeColors.plum,
     visibility: 'private',
     requireApproval: false,
@@ -41,9 +61,14 @@ export function convertToValues(event: Schemas['Event']): EventValues {
     venue: event.venue,
     description: event.description,
     invitationMessage: event.invitationMessage,
+    hostedBy: event.hostedBy ?? '',
+    replyBy: event.replyBy ? convertToDayOffset(event.replyBy, event.startAt) : null,
+    livestreamUrl: event.livestreamUrl ?? '',
     schedule: convertToOffsets(event.schedule, event.startAt),
     coverImageId: event.coverImageId ?? '',
     coverUrl: event.coverUrl ?? '',
+    coverWidth: event.coverWidth ?? 0,
+    coverHeight: event.coverHeight ?? 0,
     coverPattern: event.coverPattern,
     themeColor: event.themeColor,
     visibility: event.visibility,
@@ -52,7 +77,9 @@ export function convertToValues(event: Schemas['Event']): EventValues {
 }
 
 export function convertToInput(values: EventValues): EventDetails {
-  const input: EventDetails & {coverUrl?: string} = {...values};
+  const input: EventDetails & Partial<EventValues> = {...values};
   delete input.coverUrl;
+  delete input.coverWidth;
+  delete input.coverHeight;
   return input;
 }

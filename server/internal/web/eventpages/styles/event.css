@@ -2,6 +2,11 @@
 .cover .pattern { background-size: 390px; }
 .cover-text { padding-bottom: 0; }
 .cover-text .kicker { font-size: 1rem; }
+.flyer-header { padding: 16px 20px 0; background: var(--theme-background); background: radial-gradient(closest-side, var(--theme-base), var(--theme-background)) center top / 150% 100%; text-align: center; }
+.flyer-header .flyer { margin-bottom: 12px; }
+.flyer-header h1 { font-size: 1.75rem; }
+.flyer-row { padding: 8px 0; text-align: center; }
+.byline { margin-top: 2px; font-size: 0.875rem; }
 .stack { display: grid; gap: 12px; padding-top: 12px; }
 .description { color: var(--text-on-dark-secondary); text-align: center; white-space: pre-line; }
 
@@ -12,6 +17,9 @@
 .row-text { flex: 1; }
 .row-text > * { display: block; }
 .badge { display: flex; flex: none; align-items: center; justify-content: center; width: 40px; height: 40px; border-radius: 12px; background: rgba(255, 255, 255, 0.08); color: var(--accent); }
+.venue { -webkit-user-select: all; user-select: all; }
+.copy-button { min-height: 44px; margin: -8px 0 -12px; padding: 0; border: 0; background: none; color: var(--accent); font-size: 0.875rem; font-weight: 600; text-align: left; cursor: pointer; }
+.copy-button:active { opacity: 0.85; }
 summary { cursor: pointer; }
 summary::-webkit-details-marker { display: none; }
 details[open] > summary > .icon { transform: rotate(180deg); }

@@ -7,7 +7,7 @@
       <h1 class="display-large">{{.Title}}</h1>
     </div>
   </header>
-  {{- with .Data.Event.FindRestriction "request"}}
+  {{- with .Data.FindAttendanceRestriction}}
   <div class="stack">
     {{template "restrictionNotice" .}}
     <a class="button outline" href="{{$.Data.Details.Path}}">About this event</a>

@@ -3,21 +3,15 @@
 
 {{define "content"}}
 <main class="page">
-  <header class="cover">
-    {{template "coverArt" .Theme}}
-    <div class="cover-text">
-      {{with .Data.HostName}}<p class="kicker">Hosted by {{.}}</p>{{end}}
-      <h1 class="display-large">{{.Title}}</h1>
-    </div>
-  </header>
+  {{template "eventHeader" .Data.Details.BuildHeader ""}}
   {{with .Data}}
   <div class="stack">
-    {{template "restrictionNotice" .Event.FindRestriction "request"}}
+    {{template "restrictionNotice" .FindAttendanceRestriction}}
     {{template "eventFacts" .Details}}
     {{template "eventLinks" .Details}}
-    {{if .Event.Allows "request"}}
+    {{if not .FindAttendanceRestriction}}
     <div class="action-bar">
-      {{if and .IsTicketRequired .Links.HasTickets (not .Event.RequireApproval)}}
+      {{if .IsTicketOnly}}
       <a class="button" href="{{.Details.Path}}/tickets">Get tickets</a>
       {{else}}
       <a class="button" href="{{.Details.Path}}/request">Request to attend</a>

@@ -32,6 +32,8 @@ button, input, select, textarea { color: inherit; font: inherit; }
 .cover-art { position: absolute; top: 0; left: 0; width: 100%; height: 100%; object-fit: cover; }
 .pattern { background: var(--theme-base) var(--theme-pattern) center top / 240px; }
 .cover-text { position: relative; padding: 72px 20px 16px; background: rgba(0, 0, 0, 0.7); background: linear-gradient(transparent, var(--theme-background) 80px); text-align: center; }
+.flyer { display: inline-block; max-width: 100%; vertical-align: top; cursor: zoom-in; }
+.flyer img { display: block; max-width: 100%; height: auto; border-radius: 12px; background: var(--theme-dark); box-shadow: 0 4px 14px rgba(0, 0, 0, 0.27); }
 
 .button { display: flex; align-items: center; justify-content: center; width: 100%; min-height: 52px; padding: 8px 16px; border: 1px solid transparent; border-radius: 16px; background: var(--primary); color: var(--text-primary); font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; transition: transform 0.1s; }
 .button > .icon { margin-right: 8px; }

@@ -9,7 +9,13 @@
   </a>
   <div class="row">
     <span class="badge">{{inlineIcon "map-pin"}}</span>
-    <span class="row-text"><b>{{.GetVenueName}}</b>{{with .GetVenueAddress}}<span class="caption">{{.}}</span>{{end}}</span>
+    <span class="row-text">
+      {{with .Venue}}
+      <b class="venue">{{.}}</b>
+      <button class="copy-button" type="button" data-copy-text="{{.}}" hidden>{{inlineIcon "copy"}} <span aria-live="polite">Copy address</span></button>
+      <script type="module" src="{{buildAssetURL "copy.js"}}"></script>
+      {{else}}<b>Venue to be announced</b>{{end}}
+    </span>
   </div>
   {{if .Schedule}}
   <details>

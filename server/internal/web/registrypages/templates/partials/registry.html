@@ -18,7 +18,7 @@
 
 {{/* itemSummary takes an api.RegistryItem, and belongs in an .item element. */}}
 {{define "itemSummary"}}
-{{- with .ImageID}}<img class="item-image" src="/images/{{.}}" alt="" loading="lazy">{{else}}<span class="item-image medallion">{{inlineIcon "gift"}}</span>{{end}}
+{{- with .ImageID}}<img class="item-image" src="/images/{{.}}?size=thumbnail" alt="" loading="lazy">{{else}}<span class="item-image medallion">{{inlineIcon "gift"}}</span>{{end}}
 <div class="item-texts">
   <strong>{{.Name}}</strong>
   <span class="amount">{{formatNaira .PriceKobo}}</span>

@@ -6,10 +6,17 @@
   <meta name="theme-color" content="{{.Theme.Background}}">
   <title>{{.Title}}</title>
   <link rel="icon" href="{{buildAssetURL "app-icon.svg"}}">
-  {{- if .HasLinkPreview}}
+  {{- if .PreviewDescription}}
+  <meta name="description" content="{{.PreviewDescription}}">
+  <meta property="og:type" content="website">
   <meta property="og:site_name" content="Ariya">
   <meta property="og:title" content="{{.Title}}">
-  <meta property="og:image" content="{{.PublicURL}}{{or .Theme.PhotoPath (.Theme.BuildPatternPath .Theme.Pattern)}}">
+  <meta property="og:description" content="{{.PreviewDescription}}">
+  <meta property="og:url" content="{{.PublicURL}}{{.Path}}">
+  <meta property="og:image" content="{{.PublicURL}}{{.Theme.BuildPreviewPath}}">
+  <meta property="og:image:width" content="1200">
+  <meta property="og:image:height" content="630">
+  <meta name="twitter:card" content="summary_large_image">
   {{- end}}
   <style nonce="{{.StyleNonce}}">
     {{inlineStyle "base"}}
