@@ -3200,6 +3200,7 @@ components:
         presetsKobo: {type: array, description: Suggested contributions., items: {type: integer, format: int64}}
         minKobo: {type: integer, format: int64, description: The smallest contribution.}
         maxKobo: {type: integer, format: int64, description: The largest contribution.}
+        transferAccount: {$ref: '#/components/schemas/TransferDetails'}
         funds: {type: array, description: 'The featured fund, then the oldest first.', items: {$ref: '#/components/schemas/Fund'}}
         items: {type: array, items: {$ref: '#/components/schemas/RegistryItem'}}
     RegistryGift:
@@ -3602,6 +3603,7 @@ components:
         minKobo: {type: integer, format: int64}
         maxKobo: {type: integer, format: int64}
         hasRegistry: {type: boolean, description: The event has a fund or a registry item.}
+        transferAccount: {$ref: '#/components/schemas/TransferDetails'}
     StaffAssignment:
       type: object
       required: [id, eventId, role, responsibility, hasOpenedEvent]

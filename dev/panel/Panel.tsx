@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {isAirplaneModeOn, setAirplaneMode} from '../standIns/network';
 import {arePermissionsDenied, setPermissionsDenied} from '../standIns/permissions';
+import {TransferForm, type TransferAccount} from './TransferForm';
 
 const pollIntervalMs = 1000;
 
@@ -9,6 +10,7 @@ interface PanelData {
   operator: {email: string; code: string};
   passes: {label: string; code: string}[];
   links: {label: string; url: string}[];
+  transferAccounts: TransferAccount[];
 }
 
 function usePanelData(): PanelData | undefined {
@@ -108,6 +110,7 @@ export function Panel() {
         <button onClick={() => fetch('/tools/paystack/controls/settle', {method: 'POST'})}>
           Settle pending money now
         </button>
+        <TransferForm accounts={data.transferAccounts} />
       </section>
     </>
   );

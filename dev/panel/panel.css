@@ -64,7 +64,8 @@ code {
 input {
   accent-color: #ff8a3c;
 }
-input[placeholder] {
+input[placeholder],
+select {
   box-sizing: border-box;
   width: 100%;
   margin-top: 8px;

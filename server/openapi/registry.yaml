@@ -276,6 +276,7 @@ components:
         presetsKobo: { type: array, description: Suggested contributions., items: { type: integer, format: int64 } }
         minKobo: { type: integer, format: int64, description: The smallest contribution. }
         maxKobo: { type: integer, format: int64, description: The largest contribution. }
+        transferAccount: { $ref: '#/components/schemas/TransferDetails' }
         funds: { type: array, description: 'The featured fund, then the oldest first.', items: { $ref: '#/components/schemas/Fund' } }
         items: { type: array, items: { $ref: '#/components/schemas/RegistryItem' } }
     RegistryGift:

@@ -28,6 +28,7 @@ const storedPaths: (keyof typeof responseValidators)[] = [
   '/events/{id}/ticket-catalog',
   '/events/{id}/ticket-sales',
   '/events/{id}/ticket-tiers/{tierId}/tickets',
+  '/events/{id}/transfer-account',
   '/events/{id}/vendors',
   '/events/{id}/vendors/totals',
   '/events/{id}/wallet',

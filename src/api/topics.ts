@@ -50,6 +50,7 @@ const topicsByQuery = {
   '/events/{id}/ticket-catalog': ['event', 'tickets', 'guests'],
   '/events/{id}/ticket-sales': ['event', 'tickets', 'wallet'],
   '/events/{id}/ticket-tiers/{tierId}/tickets': ['tickets', 'guests', 'wallet'],
+  '/events/{id}/transfer-account': ['event', 'spray', 'registry'],
   '/events/{id}/vendors': ['vendors'],
   '/events/{id}/vendors/totals': ['vendors'],
   '/events/{id}/wallet': ['event', 'wallet'],

@@ -21,6 +21,7 @@ import spray from './en/spray.json';
 import staff from './en/staff.json';
 import tables from './en/tables.json';
 import tickets from './en/tickets.json';
+import transfers from './en/transfers.json';
 import vendors from './en/vendors.json';
 import wallet from './en/wallet.json';
 
@@ -47,6 +48,7 @@ const translation = {
   staff,
   tables,
   tickets,
+  transfers,
   vendors,
   wallet,
 };

@@ -134,7 +134,7 @@ func createServices(cfg config.Config, r *resources) *services {
 		DB: r.db, Clock: r.clock,
 		PublicURL: cfg.PublicURL,
 		Auth:      s.auth, Events: s.events, Gifts: s.gifts,
-		HasRegistry: registry.HasEntries,
+		HasRegistry: registry.HasEntries, FindTransferDetails: transferaccounts.FindDetails,
 	}
 	s.registry = &registry.Service{
 		DB: r.db, Clock: r.clock, Logger: r.logger,

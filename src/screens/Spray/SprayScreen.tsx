@@ -36,6 +36,7 @@ import {formatNaira} from '../../utils/money';
 import {RepeatPaymentGuard} from '../Checkout/RepeatPaymentGuard';
 import {useCheckoutSubmit} from '../Checkout/useCheckoutSubmit';
 import {useProductCheckout} from '../Checkout/useProductCheckout';
+import {PayMethodTabs, usePayMethod} from '../Transfers/PayMethodTabs';
 import {AmountPicker} from './AmountPicker';
 import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import {useSprayAmount} from './useSprayAmount';
@@ -85,6 +86,7 @@ function SprayForm({
   const startSpray = useStartSpray();
   const amount = useSprayAmount(page);
   const checkout = useProductCheckout(publicSlug);
+  const payMethod = usePayMethod(page.transferAccount);
 
   const submitSpray = useCheckoutSubmit(form, checkout, giver =>
     // Pay is disabled without an amount.
@@ -115,13 +117,15 @@ function SprayForm({
   );
 
   return (
-    <Screen isFullBleed footer={page.isOpen && footer}>
+    <Screen isFullBleed footer={page.isOpen && payMethod.isCheckout && footer}>
       <ScrollContent cover={<SprayCover page={page} />}>
         {children}
         {page.isOpen ? (
           <>
-            <AmountPicker presetsKobo={page.presetsKobo} amount={amount} />
-            <FormGiverFields form={form} />
+            <PayMethodTabs payMethod={payMethod}>
+              <AmountPicker presetsKobo={page.presetsKobo} amount={amount} />
+              <FormGiverFields form={form} />
+            </PayMethodTabs>
             <DiscardGuard control={form.control} />
           </>
         ) : (

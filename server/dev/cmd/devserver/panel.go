@@ -39,6 +39,8 @@ type panelData struct {
 	Operator panelOperator `json:"operator"`
 	Passes   []panelPass   `json:"passes"`
 	Links    []panelLink   `json:"links"`
+
+	TransferAccounts []panelAccount `json:"transferAccounts"`
 }
 
 type panelLogin struct {
@@ -54,6 +56,11 @@ type panelOperator struct {
 type panelPass struct {
 	Label string `json:"label"`
 	Code  string `json:"code"`
+}
+
+type panelAccount struct {
+	Title         string `json:"title"`
+	AccountNumber string `json:"accountNumber"`
 }
 
 type panelLink struct {
@@ -84,6 +91,12 @@ func (h panelHandler) loadData(db *gorm.DB) (panelData, error) {
 	if err := guests.SelectGuests(db, wedding.ID).Order("rsvp <> 'invited', id").Limit(1).Find(&invitedGuest).Error; err != nil {
 		return panelData{}, err
 	}
+	accounts := []panelAccount{}
+	err := db.Table("transfer_accounts").Select("title, account_number").Joins("JOIN events ON events.id = event_id").
+		Where("account_number <> ''").Order("events.created_at DESC").Find(&accounts).Error
+	if err != nil {
+		return panelData{}, err
+	}
 	passes, err := h.listPasses(db, wedding)
 
 	return panelData{
@@ -98,6 +111,7 @@ func (h panelHandler) loadData(db *gorm.DB) (panelData, error) {
 			{"A guest’s invitation", h.publicURL + "/i/" + invitedGuest.InviteToken},
 			{"Operator console", h.publicURL + "/operator"},
 		},
+		TransferAccounts: accounts,
 	}, err
 }
 

@@ -53,16 +53,13 @@ func fitName(name string) string {
 }
 
 // CreateTransferGift creates the pending gift of a transfer. The CreatedAt of payment is the time of the transfer.
-func (s *Service) CreateTransferGift(tx *gorm.DB, transfer Transfer, payment payments.Payment) (err error) {
+func (s *Service) CreateTransferGift(tx *gorm.DB, transfer Transfer, payment payments.Payment) error {
 	gift := newPendingGift(Order{Kind: api.GiftKind(payment.Kind), FundID: transfer.FundID}, transfer.Sender, payment)
 	gift.Method, gift.SenderName, gift.SenderKey = api.GiftMethodBankTransfer, gift.DisplayName, gift.LeaderboardKey
 	if transfer.IsNameHidden {
 		gift.Giver = Giver{}
 	}
-	if gift.RoundID, err = s.FindRoundID(tx, transfer.Event, payment.CreatedAt); err != nil {
-		return err
-	}
-	return tx.Create(gift).Error
+	return s.insertGift(tx, transfer.Event, gift, payment.CreatedAt)
 }
 
 // SetSenderNamesHidden makes the transfers to eventID anonymous, or restores their names.

@@ -63,13 +63,17 @@ func (s *Service) buildRegistry(db *gorm.DB, event events.Event, config sprays.S
 	if err != nil {
 		return api.Registry{}, err
 	}
+	transferAccount, err := s.Sprays.FindTransferDetails(db, event, config)
+	if err != nil {
+		return api.Registry{}, err
+	}
 	var items []Item
 	err = db.Where("event_id = ?", event.ID).Order("sequence").Find(&items).Error
 	return api.Registry{
 		Title: event.Title, ThemeColor: event.ThemeColor, CoverPattern: event.CoverPattern, CoverURL: s.Media.BuildURL(event.CoverImageID),
 		PublicSlug: config.PublicSlug, RegistryURL: s.PublicURL + buildRegistryPath(config),
 		IsOpen: event.Allows(api.EventActionGive), Restriction: event.FindRestriction(api.EventActionGive),
-		PresetsKobo: contributionPresetsKobo, MinKobo: minContributionKobo, MaxKobo: maxContributionKobo,
+		PresetsKobo: contributionPresetsKobo, MinKobo: minContributionKobo, MaxKobo: maxContributionKobo, TransferAccount: transferAccount,
 		Funds: database.MapRows(funds, toFundResponse), Items: database.MapRows(items, s.toItemResponse),
 	}, err
 }

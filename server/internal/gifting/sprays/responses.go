@@ -17,15 +17,28 @@ func (s *Service) BuildSprayPage(ctx context.Context, config SprayConfig, event 
 	if err != nil {
 		return api.SprayPage{}, err
 	}
+	transferAccount, err := s.FindSprayTransferDetails(ctx, config, event)
+	if err != nil {
+		return api.SprayPage{}, err
+	}
 	return api.SprayPage{
-		Event:       s.toSprayEvent(config, event),
-		IsOpen:      config.IsGiftingOpen(event),
-		Restriction: config.FindRestriction(event),
-		PresetsKobo: slices.DeleteFunc(slices.Clone(config.PresetsKobo), config.isOutOfRange),
-		MinKobo:     config.MinKobo,
-		MaxKobo:     config.MaxKobo,
-		HasRegistry: hasRegistry,
+		Event:           s.toSprayEvent(config, event),
+		IsOpen:          config.IsGiftingOpen(event),
+		Restriction:     config.FindRestriction(event),
+		PresetsKobo:     slices.DeleteFunc(slices.Clone(config.PresetsKobo), config.isOutOfRange),
+		MinKobo:         config.MinKobo,
+		MaxKobo:         config.MaxKobo,
+		HasRegistry:     hasRegistry,
+		TransferAccount: transferAccount,
 	}, nil
+}
+
+// FindSprayTransferDetails returns the account that goes with the spray link. It is nil while that link is closed, even if a fund is open.
+func (s *Service) FindSprayTransferDetails(ctx context.Context, config SprayConfig, event events.Event) (*api.TransferDetails, error) {
+	if !config.IsGiftingOpen(event) {
+		return nil, nil
+	}
+	return s.FindTransferDetails(s.DB.WithContext(ctx), event, config)
 }
 
 // GetNoteStack returns the notes of the spray that paymentID paid for, and its event.

@@ -5,6 +5,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ariya/internal/api"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/gifting/gifts"
@@ -21,4 +22,6 @@ type Service struct {
 	Gifts     *gifts.Service
 	// HasRegistry reports whether an event has funds or items. Their owner imports this package.
 	HasRegistry func(db *gorm.DB, eventID uuid.UUID) (bool, error)
+	// FindTransferDetails returns the account that guests may see, or nil. Its owner imports this package.
+	FindTransferDetails func(db *gorm.DB, event events.Event, config SprayConfig) (*api.TransferDetails, error)
 }

@@ -25,6 +25,11 @@ type fundPage struct {
 	CustomAmount   string
 }
 
+// BuildTransferTab returns the data of the "transferTab" partial.
+func (f fundPage) BuildTransferTab() site.TransferTab {
+	return site.TransferTab{Account: f.Registry.TransferAccount, FundID: &f.Fund.ID, StatusPath: "/registries/" + f.Registry.PublicSlug}
+}
+
 func (p Pages) showFund(c fiber.Ctx) error {
 	registry, fund, err := p.loadFund(c)
 	if err != nil {

@@ -32,6 +32,11 @@ type sprayPreset struct {
 	NoteClass string
 }
 
+// BuildTransferTab returns the data of the "transferTab" partial.
+func (s *sprayPage) BuildTransferTab() site.TransferTab {
+	return site.TransferTab{Account: s.TransferAccount, StatusPath: "/spray-pages/" + s.PublicSlug}
+}
+
 func (p Pages) showSprayPage(c fiber.Ctx) error {
 	page, err := p.loadSprayPage(c)
 	if err != nil {

@@ -5,6 +5,7 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
+	"ariya/internal/api"
 	"ariya/internal/web/site"
 )
 
@@ -13,7 +14,8 @@ type tableCardsPage struct {
 	EventTitle string
 	SprayURL   string
 	// ShortURL is SprayURL without its scheme, for guests who type it.
-	ShortURL string
+	ShortURL        string
+	TransferAccount *api.TransferDetails
 }
 
 func (p Pages) showTableCards(c fiber.Ctx) error {
@@ -22,6 +24,9 @@ func (p Pages) showTableCards(c fiber.Ctx) error {
 		return err
 	}
 	page := tableCardsPage{EventTitle: event.Title, SprayURL: p.Sprays.BuildSprayURL(config)}
+	if page.TransferAccount, err = p.Sprays.FindSprayTransferDetails(c.Context(), config, event); err != nil {
+		return err
+	}
 	_, page.ShortURL, _ = strings.Cut(page.SprayURL, "://")
 	return p.Site.RenderPage(c, area, "table-cards", site.View{Title: "Table cards for " + event.Title, Theme: site.NewTheme(event), Data: page})
 }

@@ -15,6 +15,7 @@ import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
 import type {ScreenProps} from '../../../navigation/types';
 import {formatNaira, parseNaira, requireKobo} from '../../../utils/money';
+import {PayMethodTabs, usePayMethod} from '../../Transfers/PayMethodTabs';
 import {FundHero} from '../FundHero';
 import {GiftFormScreen} from './GiftFormScreen';
 
@@ -29,6 +30,7 @@ export function ContributeScreen({route}: ScreenProps<'Contribute'>) {
   );
   const {funds = [], presetsKobo = [], minKobo = 0, maxKobo = 0} = registryQuery.data ?? {};
   const fund = funds.find(({id}) => id === fundId);
+  const payMethod = usePayMethod(registryQuery.data?.transferAccount);
   const range = {min: formatNaira(minKobo), max: formatNaira(maxKobo)};
 
   function parseContribution(input: string): number | undefined {
@@ -44,6 +46,7 @@ export function ContributeScreen({route}: ScreenProps<'Contribute'>) {
       registryQuery={registryQuery}
       form={form}
       amountKobo={amountKobo}
+      hasPayButton={payMethod.isCheckout}
       startCheckout={values =>
         createContribution.mutateAsync({
           publicSlug,
@@ -57,32 +60,34 @@ export function ContributeScreen({route}: ScreenProps<'Contribute'>) {
           <FundHero fund={fund}>
             {fund.description ? <Text color="textOnDarkSecondary">{fund.description}</Text> : null}
           </FundHero>
-          <FormTextField
-            {...inputPresets.amount}
-            control={form.control}
-            name="amountKobo"
-            label={t('registry.fund.amount')}
-            placeholder={formatNaira(0)}
-            counter={t('registry.fund.amountRange', range)}
-            rules={{
-              validate: input =>
-                parseContribution(input) !== undefined || t('registry.fund.amountError', range),
-            }}
-          />
-          <View role="radiogroup" style={styles.presets}>
-            {presetsKobo.map(presetKobo => (
-              <FilterPill
-                key={presetKobo}
-                label={formatNaira(presetKobo)}
-                isSelected={presetKobo === amountKobo}
-                onPress={() =>
-                  form.setValue('amountKobo', formatNaira(presetKobo), {shouldValidate: true})
-                }
-                style={styles.preset}
-              />
-            ))}
-          </View>
-          <FormGiverFields form={form} />
+          <PayMethodTabs payMethod={payMethod} fundId={fundId}>
+            <FormTextField
+              {...inputPresets.amount}
+              control={form.control}
+              name="amountKobo"
+              label={t('registry.fund.amount')}
+              placeholder={formatNaira(0)}
+              counter={t('registry.fund.amountRange', range)}
+              rules={{
+                validate: input =>
+                  parseContribution(input) !== undefined || t('registry.fund.amountError', range),
+              }}
+            />
+            <View role="radiogroup" style={styles.presets}>
+              {presetsKobo.map(presetKobo => (
+                <FilterPill
+                  key={presetKobo}
+                  label={formatNaira(presetKobo)}
+                  isSelected={presetKobo === amountKobo}
+                  onPress={() =>
+                    form.setValue('amountKobo', formatNaira(presetKobo), {shouldValidate: true})
+                  }
+                  style={styles.preset}
+                />
+              ))}
+            </View>
+            <FormGiverFields form={form} />
+          </PayMethodTabs>
         </>
       )}
     </GiftFormScreen>

@@ -25,6 +25,8 @@ interface GiftFormScreenProps<Values extends FieldValues> {
   /** Undefined while there is nothing valid to pay. */
   amountKobo: number | undefined;
   startCheckout: StartCheckout<Values>;
+  /** False while the giver reads how to pay by transfer. */
+  hasPayButton?: boolean;
 }
 
 /** The Screen of a gift's form. It has no `children` when the host has removed the fund or item. */
@@ -35,6 +37,7 @@ export function GiftFormScreen<Values extends FieldValues>({
   form,
   amountKobo,
   startCheckout,
+  hasPayButton = true,
   children,
 }: PropsWithChildren<GiftFormScreenProps<Values>>) {
   const {t} = useTranslation();
@@ -62,7 +65,7 @@ export function GiftFormScreen<Values extends FieldValues>({
   return (
     <Screen
       header={<Header title={title} caption={registryQuery.data?.title} />}
-      footer={children ? footer : undefined}>
+      footer={children && hasPayButton ? footer : undefined}>
       <ScrollContent>
         <QueryState query={registryQuery}>
           {registry => (

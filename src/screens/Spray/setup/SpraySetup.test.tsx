@@ -23,6 +23,12 @@ const config = {
   sprayTotalKobo: 1_284_500_00,
 };
 
+beforeEach(() => {
+  mockServer
+    .onGet(`/events/${eventId}/transfer-account`)
+    .reply(200, {enabled: false, status: 'none'});
+});
+
 async function renderSetup(eventOverrides = {}) {
   mockServer.onGet(`/events/${eventId}`).reply(200, buildEvent(eventOverrides));
   mockServer.onGet(configPath).reply(200, config);

@@ -16,6 +16,7 @@ import {Text} from '../../../components/text/Text';
 import {useDevice} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
 import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
+import {TransferCard} from '../../Transfers/TransferCard';
 import {AmountsRow} from './AmountsRow';
 import {GiftStyleRow} from './GiftStyleRow';
 import {PrivacySection} from './PrivacySection';
@@ -81,6 +82,7 @@ export function SpraySetupScreen({navigation, route}: ScreenProps<'SpraySetup'>)
                 <>
                   <SprayStatusCard config={config} event={event} />
                   <SprayLinkCard config={config} themeColor={event.themeColor} />
+                  <TransferCard event={event} giftStyle={config.giftStyle} />
                   <DividedRows>
                     <AmountsRow config={config} />
                     <GiftStyleRow config={config} />

@@ -1,3 +1,4 @@
+.fund-heading { padding-bottom: 0; }
 .fund-hero { display: grid; gap: 12px; padding: 0 16px 16px; overflow: hidden; border-radius: 24px; background: #3e0b1c; color: #fff; }
 .fund-hero .secondary { color: var(--text-on-dark-secondary); }
 .fund-hero :focus-visible { outline-color: var(--accent); }

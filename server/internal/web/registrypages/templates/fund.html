@@ -1,14 +1,17 @@
-{{define "styles"}}{{inlineStyle "giver"}}{{inlineStyle "order"}}{{inlineStyle "registry"}}{{end}}
+{{define "styles"}}{{inlineStyle "giver"}}{{inlineStyle "order"}}{{inlineStyle "transfer"}}{{inlineStyle "registry"}}{{end}}
 
 {{define "content"}}{{with .Data}}
 <main class="page">
   {{template "giftFormHeader" .Registry}}
-  <form class="stack" method="post">
-    {{template "checkoutFormState" .}}
+  <div class="stack fund-heading">
     <section class="fund-hero">
       {{template "fundProgress" .Fund}}
       {{- with .Fund.Description}}<p class="secondary">{{.}}</p>{{end}}
     </section>
+  </div>
+  {{- template "transferTab" .BuildTransferTab}}
+  <form class="stack" method="post">
+    {{template "checkoutFormState" .}}
     {{- if .Registry.IsOpen}}
     {{template "contributionAmount" .}}
     {{template "giverFields" .Giver}}

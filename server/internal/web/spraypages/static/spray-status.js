@@ -2,8 +2,11 @@
 const pollIntervalMs = 5000;
 const form = document.getElementById('spray-form');
 
-function showStatus({isOpen, restriction}) {
+function showStatus({isOpen, restriction, transferAccount}) {
   form.hidden = !isOpen;
+  document
+    .querySelectorAll('.pay-tabs, .pay-choice')
+    .forEach(control => (control.hidden = !transferAccount));
   document.getElementById('kicker').hidden = !isOpen;
   document.getElementById('gifting-closed').hidden = isOpen;
   document.getElementById('closed-reason').textContent = isOpen ? '' : `${restriction.reason}.`;

@@ -13,4 +13,13 @@ body { -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 .code .note:last-child { transform: rotate(14deg); }
 .call-to-action { font-size: 2rem; }
 .short-url { margin: 1mm 0; font-weight: 700; }
+.with-account { padding: 19mm 5mm 3mm; }
+.with-account h2 { flex: none; font-size: 1.25rem; }
+.with-account .code .qr-code { width: 42mm; }
+.with-account .call-to-action { font-size: 1.375rem; }
+.with-account .short-url { margin: 0; font-size: 0.875rem; }
+.with-account .short-url + .caption { display: none; }
+.account { width: 100%; padding: 2mm; border-radius: 4mm; background: var(--primary-subtle); font-size: 0.8125rem; }
+.account .amount { font-size: 2rem; line-height: 1.15; }
+.account .caption { font-size: 0.625rem; }
 @media print { .toolbar { display: none; } }

@@ -1,4 +1,4 @@
-{{define "styles"}}{{inlineStyle "note"}}{{inlineStyle "giver"}}{{inlineStyle "spray"}}{{end}}
+{{define "styles"}}{{inlineStyle "note"}}{{inlineStyle "giver"}}{{inlineStyle "transfer"}}{{inlineStyle "spray"}}{{end}}
 
 {{define "content"}}
 <main class="page">
@@ -9,6 +9,7 @@
       <h1 class="display-large">{{.Data.Event.Title}}</h1>
     </div>
   </header>
+  {{- template "transferTab" .Data.BuildTransferTab}}
   {{- if or .Data.IsOpen .Data.Restriction.IsTemporary}}{{template "sprayForm" .Data}}{{end}}
   {{- template "giftingClosed" .Data}}
   {{- if .Data.HasRegistry}}

@@ -11,7 +11,7 @@
 <main class="sheet">
   {{- $qrCode := renderQRCode .Data.SprayURL "QR code of the spray link"}}
   {{- range 4}}
-  <article class="table-card">
+  <article class="table-card{{if $.Data.TransferAccount}} with-account{{end}}">
     <h2 class="display-small">{{$.Data.EventTitle}}</h2>
     <div class="code"><i class="note note-500"></i>{{$qrCode}}<i class="note note-200"></i></div>
     <div>
@@ -19,6 +19,14 @@
       <p class="short-url">{{$.Data.ShortURL}}</p>
       <p class="caption">No app needed. Watch your notes fly on the big screen.</p>
     </div>
+    {{- with $.Data.TransferAccount}}
+    <div class="account">
+      <p>Or transfer to <b>{{.BankName}}</b></p>
+      <p class="amount">{{formatAccountNumber .AccountNumber}}</p>
+      <p><b>{{.AccountName}}</b></p>
+      <p class="caption">The name on your bank account {{if .ShowsSenderName}}appears{{else}}may appear{{end}} on the big screen.</p>
+    </div>
+    {{- end}}
     {{template "wordmark"}}
   </article>
   {{- end}}
