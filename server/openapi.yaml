@@ -2522,7 +2522,6 @@ components:
         invitationMessage: {type: string}
         schedule: {type: array, items: {$ref: '#/components/schemas/ScheduleItem'}}
         hostedBy: {type: string, description: Absent while the invitation shows the host's own name.}
-        hostDisplayName: {type: string, description: 'The default of `hostedBy`. Only `GET /events/{id}` returns it, to a caller who can edit.'}
         replyBy: {type: string, description: 'The last day in Lagos on which a guest can accept, such as `2027-01-30`.'}
         isPastReplyBy: {type: boolean, description: 'Present with `replyBy`, unless the event''s status permits no replies.'}
         livestreamUrl:

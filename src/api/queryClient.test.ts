@@ -72,6 +72,12 @@ test('an invitation leaves no secret in a plain key or value', async () => {
   expect([...device.storage.values].join()).not.toMatch(secretPattern);
 });
 
+test('a livestream link stays out of plain storage', async () => {
+  await storeQuery(eventKey, buildEvent({livestreamUrl: 'https://live.example/wedding'}));
+
+  expect([...device.storage.values].join()).not.toContain('live.example');
+});
+
 test('a read without parameters needs no crypto library, which is slow to load at startup', async () => {
   device = {...device, crypto: undefined};
 

@@ -29,7 +29,7 @@ var (
 		},
 		{
 			"Amara’s Ịgba Nkwụ", "Okafor Compound, Awka, Anambra", "Come and witness the wine carrying.",
-			api.EventTypeTraditional, api.CoverPatternAdireGrid, api.ThemeColorWine, 21, 12, false,
+			api.EventTypeTraditional, api.CoverPatternAkweteWeave, api.ThemeColorWine, 21, 12, false,
 		},
 	}
 	publicSamples = []sampleEvent{
@@ -39,11 +39,11 @@ var (
 		},
 		{
 			"Praise Night Lagos", "Surulere, Lagos", "An evening of worship with twelve choirs.",
-			api.EventTypeReligious, api.CoverPatternGeleFan, api.ThemeColorRose, 15, 17, true,
+			api.EventTypeReligious, api.CoverPatternLace, api.ThemeColorRose, 15, 17, true,
 		},
 		{
 			"Kofar Mata Book Drive", "Kofar Mata, Kano", "Help us stock three school libraries.",
-			api.EventTypeFundraiser, api.CoverPatternAsoOkeStripe, api.ThemeColorBronze, 28, 11, false,
+			api.EventTypeFundraiser, api.CoverPatternArewaKnot, api.ThemeColorBronze, 28, 11, false,
 		},
 	}
 )
@@ -54,6 +54,7 @@ func (s *seeder) seedEvents() {
 	for _, sample := range privateSamples {
 		s.privateEvents = append(s.privateEvents, s.organizer.CreatePublishedEvent(sample.buildInput(api.VisibilityPrivate)))
 	}
+	s.seedFlyer(s.privateEvents[1])
 	for _, sample := range publicSamples {
 		s.publicEvents = append(s.publicEvents, s.organizer.CreatePublishedEvent(sample.buildInput(api.VisibilityPublic)))
 	}

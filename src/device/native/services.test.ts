@@ -81,6 +81,12 @@ describe('sharing', () => {
     });
   });
 
+  test('shares an image as a JPEG', async () => {
+    await sharing.shareImage({name: 'invitation.jpg', base64: '/9j/'});
+
+    expect(Share.open.mock.lastCall[0].url).toBe('data:image/jpeg;base64,/9j/');
+  });
+
   test('a cancelled share is not an error', async () => {
     Share.open.mockImplementationOnce(({failOnCancel = true}) =>
       failOnCancel ? Promise.reject(new Error('User did not share')) : Promise.resolve(),

@@ -45,27 +45,35 @@ var (
 // EncodeStory returns a 1080×1920 JPEG with the flyer or pattern of event, its title and date, and link as a QR code and as text.
 func EncodeStory(ctx context.Context, db *gorm.DB, event events.Event, link string) ([]byte, error) {
 	return media.RunRender(ctx, func() ([]byte, error) {
-		tile, err := patterns.DecodeTile(event.CoverPattern, event.ThemeColor)
+		if event.CoverImageID == nil {
+			return encodeStory(event, nil, link)
+		}
+		flyer, err := media.DecodeImage(db.WithContext(ctx), *event.CoverImageID)
 		if err != nil {
 			return nil, err
 		}
-		canvas := image.NewRGBA(image.Rect(0, 0, storyWidth, storyHeight))
-		drawStoryBackground(canvas, tile, parseThemeColor(event.ThemeColor))
-
-		// The picture fills from the bottom, so the art takes the height that the title leaves.
-		card := image.Rect(storyMargin, storyHeight-storyInset-storyQRSize, storyWidth-storyMargin, storyHeight-storyInset)
-		if err := drawLinkCard(canvas, card, link); err != nil {
-			return nil, err
-		}
-		titleTop := drawTitleAndDate(canvas, event, card.Min.Y-storyGap)
-		frame := image.Rect(storyMargin, storyInset, storyWidth-storyMargin, titleTop-storyGap/2)
-		art, err := buildStoryArt(db.WithContext(ctx), event, tile, frame.Size())
-		if err != nil {
-			return nil, err
-		}
-		drawRounded(canvas, centerIn(frame, art.Bounds().Size()), art, storyRadius)
-		return media.EncodeJPEG(canvas, maxStoryBytes)
+		return encodeStory(event, flyer, link)
 	})
+}
+
+func encodeStory(event events.Event, flyer image.Image, link string) ([]byte, error) {
+	tile, err := patterns.DecodeTile(event.CoverPattern, event.ThemeColor)
+	if err != nil {
+		return nil, err
+	}
+	canvas := image.NewRGBA(image.Rect(0, 0, storyWidth, storyHeight))
+	drawStoryBackground(canvas, tile, parseThemeColor(event.ThemeColor))
+
+	// The picture fills from the bottom, so the art takes the height that the title leaves.
+	card := image.Rect(storyMargin, storyHeight-storyInset-storyQRSize, storyWidth-storyMargin, storyHeight-storyInset)
+	if err := drawLinkCard(canvas, card, link); err != nil {
+		return nil, err
+	}
+	titleTop := drawTitleAndDate(canvas, event, card.Min.Y-storyGap)
+	frame := image.Rect(storyMargin, storyInset, storyWidth-storyMargin, titleTop-storyGap/2)
+	art := buildStoryArt(flyer, tile, frame.Size())
+	drawRounded(canvas, centerIn(frame, art.Bounds().Size()), art, storyRadius)
+	return media.EncodeJPEG(canvas, maxStoryBytes)
 }
 
 // drawStoryBackground fills canvas with the theme's dark background, through which the pattern shows faintly.
@@ -107,16 +115,12 @@ func drawTitleAndDate(canvas draw.Image, event events.Event, bottom int) (top in
 	return top
 }
 
-// buildStoryArt returns the whole flyer within frame, or the pattern across it.
-func buildStoryArt(db *gorm.DB, event events.Event, tile image.Image, frame image.Point) (image.Image, error) {
-	if event.CoverImageID == nil {
-		panel := image.NewRGBA(image.Rectangle{Max: frame})
-		tileArea(panel, panel.Bounds(), tile)
-		return panel, nil
+// buildStoryArt returns the whole flyer within frame, or the pattern across it when flyer is nil.
+func buildStoryArt(flyer, tile image.Image, frame image.Point) image.Image {
+	if flyer != nil {
+		return media.ScaleToFit(flyer, frame)
 	}
-	flyer, err := media.DecodeImage(db, *event.CoverImageID)
-	if err != nil {
-		return nil, err
-	}
-	return media.ScaleToFit(flyer, frame), nil
+	panel := image.NewRGBA(image.Rectangle{Max: frame})
+	tileArea(panel, panel.Bounds(), tile)
+	return panel
 }

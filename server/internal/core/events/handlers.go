@@ -40,12 +40,8 @@ func (h Handler) GetEvent(ctx context.Context, request api.GetEventRequestObject
 		return nil, err
 	}
 	responsibility, err := h.Service.FindResponsibility(ctx, access)
-	if err != nil {
-		return nil, err
-	}
-	hostDisplayName, err := findHostDisplayName(h.Service.DB.WithContext(ctx), access)
 	response := h.Service.toDetailedResponse(access.Event, access.Role)
-	response.Responsibility, response.HostDisplayName = text.ToOptional(responsibility), text.ToOptional(hostDisplayName)
+	response.Responsibility = text.ToOptional(responsibility)
 	return api.GetEvent200JSONResponse(response), err
 }
 

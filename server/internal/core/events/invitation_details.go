@@ -30,15 +30,6 @@ func FindHostName(db *gorm.DB, event Event) (string, error) {
 	return host.DisplayName, err
 }
 
-// findHostDisplayName returns the host's own name, or "" to a caller who cannot edit the event.
-func findHostDisplayName(db *gorm.DB, access Access) (string, error) {
-	if !access.HasPermission(api.PermissionManageEvent) {
-		return "", nil
-	}
-	host, err := auth.GetUser(db, access.Event.HostID)
-	return host.DisplayName, err
-}
-
 // applyCover sets the cover photo of event. An empty imageID removes it.
 func (s *Service) applyCover(db *gorm.DB, event *Event, imageID string) (err error) {
 	event.CoverWidth, event.CoverHeight = 0, 0

@@ -23,7 +23,7 @@ func TestOpeningALinkChangesNothing(t *testing.T) {
 	assert.Equal(t, guest, f.Host.ReloadGuest(guest))
 }
 
-func TestLinkPreviewShowsOnlyTitleAndCover(t *testing.T) {
+func TestLinkPreviewNamesNoGuestAndNoVenue(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)
 

@@ -11,6 +11,7 @@ import {useSaveForm} from '../../../components/forms/useSaveForm';
 import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
 import {QueryScreen} from '../../../components/states/QueryScreen';
 import {showSuccessToast} from '../../../components/overlays/Toast';
+import {useCurrentUser} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
 import {formatMessageDateTime} from '../../../utils/dates';
 import {EventForm} from './EventForm';
@@ -35,6 +36,7 @@ function affectsGuests(before: Schemas['Event'], after: Schemas['Event']): boole
 function EventEditor({event}: {event: Schemas['Event']}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {displayName} = useCurrentUser();
   // `event` can be a cached copy at first. A newer one replaces the fields that have not been edited.
   const form = useForm({values: convertToValues(event), resetOptions: {keepDirtyValues: true}});
   const saveEvent = useSaveForm(form, {
@@ -64,7 +66,10 @@ function EventEditor({event}: {event: Schemas['Event']}) {
   });
 
   return (
-    <EventForm title={t('events.form.editTitle')} form={form} hostName={event.hostDisplayName}>
+    <EventForm
+      title={t('events.form.editTitle')}
+      form={form}
+      hostName={event.role === 'host' ? displayName : undefined}>
       <Button
         label={t('events.form.saveChanges')}
         requiresNetwork

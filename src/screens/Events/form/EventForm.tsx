@@ -18,7 +18,7 @@ import {ThemePicker} from './ThemePicker';
 interface EventFormProps {
   title: string;
   form: UseFormReturn<EventValues>;
-  /** The host's own name, which "Hosted by" defaults to. */
+  /** The host's own name, which "Hosted by" defaults to. A co-host's phone does not have it. */
   hostName?: string;
 }
 
