@@ -41,6 +41,7 @@ export function buildDashboard(overrides = {}) {
     vendorOwedKobo: 0,
     pendingKobo: 0,
     owedRefundKobo: 0,
+    questionCount: 0,
     ...overrides,
   };
 }

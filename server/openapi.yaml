@@ -260,6 +260,19 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Announcement'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/answer-totals:
+    get:
+      operationId: getAnswerTotals
+      summary: Count the confirmed guests' answers
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The totals.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AnswerTotals'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/attendance-requests:
     post:
       operationId: requestAttendance
@@ -827,6 +840,89 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Event'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/questions:
+    get:
+      operationId: listQuestions
+      summary: List the host's questions in the order of their creation, with the removed ones
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of questions.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/QuestionPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createQuestion
+      summary: Add a question
+      description: An event asks at most five (409 `question_limit`).
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/QuestionInput'}
+      responses:
+        '201':
+          description: The question.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Question'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/questions/{questionId}:
+    delete:
+      operationId: removeQuestion
+      summary: Stop asking a question. Its answers stay
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/QuestionId'
+      responses:
+        '204': {description: The question is no longer asked.}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateQuestion
+      summary: Edit a question, or ask a removed one again. Its answers stay
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/QuestionId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/QuestionInput'}
+      responses:
+        '200':
+          description: The question.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Question'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/questions/{questionId}/answers:
+    get:
+      operationId: listAnswers
+      summary: List the confirmed guests' answers to a question, by name
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/QuestionId'
+        - name: answer
+          in: query
+          allowEmptyValue: true
+          description: Keeps one answer. Empty keeps the guests who gave none.
+          schema: {title: The answer, type: string, maxLength: 200}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of answers.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/GuestAnswerPage'}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/refunds/{refundId}/retry:
     post:
@@ -1770,6 +1866,21 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Invitation'}
         default: {$ref: '#/components/responses/Error'}
+  /invitations/{token}/answers:
+    patch:
+      operationId: updateOwnAnswers
+      summary: Change a guest's answers without changing the reply
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/InviteToken'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AnswerChanges'}
+      responses:
+        '204': {description: The answers were saved.}
+        default: {$ref: '#/components/responses/Error'}
   /invitations/{token}/rsvp:
     post:
       operationId: replyToInvitation
@@ -2120,6 +2231,7 @@ components:
       in: header
       description: A repeated key returns what the first request created. With another body it returns 409.
       schema: {type: string, format: uuid}
+    QuestionId: {name: questionId, in: path, required: true, schema: {type: string, format: uuid}}
     RoundId: {name: roundId, in: path, required: true, schema: {type: string, format: uuid}}
     Search: {name: search, in: query, allowEmptyValue: true, schema: {title: Search, type: string, maxLength: 100}}
     StaffId: {name: staffId, in: path, required: true, schema: {type: string, format: uuid}}
@@ -2249,6 +2361,33 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Announcement'}}
         nextCursor: {type: string, nullable: true}
+    AnswerChanges:
+      type: object
+      additionalProperties: false
+      required: [answers]
+      properties:
+        answers: {$ref: '#/components/schemas/Answers'}
+    AnswerTotals:
+      type: object
+      required: [confirmedCount, questions]
+      properties:
+        confirmedCount: {type: integer}
+        questions:
+          type: array
+          description: The asked questions, and the removed ones that have answers.
+          items: {$ref: '#/components/schemas/QuestionTotals'}
+    Answers:
+      title: The answers
+      type: object
+      description: >-
+        Each answer's text by its question's id. In a request, an empty text clears an answer and a missing id keeps it. Required questions are enforced only in a guest's request that has this field.
+      x-go-type-skip-optional-pointer: true
+      additionalProperties: {title: An answer, type: string, maxLength: 200}
+    AskedQuestions:
+      type: array
+      description: The questions that a guest is asked. Absent when there are none.
+      x-go-type-skip-optional-pointer: true
+      items: {$ref: '#/components/schemas/Question'}
     Attendance:
       type: object
       description: The caller's entry on an event's guest list.
@@ -2256,7 +2395,11 @@ components:
       properties:
         token: {type: string}
         state: {$ref: '#/components/schemas/InvitationState'}
-    AttendanceRequestInput: {type: object, additionalProperties: false}
+    AttendanceRequestInput:
+      type: object
+      additionalProperties: false
+      properties:
+        answers: {$ref: '#/components/schemas/Answers'}
     Bank:
       type: object
       required: [id, code, name]
@@ -2398,6 +2541,13 @@ components:
       properties:
         paymentId: {type: string, format: uuid}
         checkoutUrl: {type: string}
+    ChoiceTotal:
+      type: object
+      required: [answer, guestCount, peopleCount]
+      properties:
+        answer: {type: string}
+        guestCount: {type: integer}
+        peopleCount: {type: integer, description: Those guests with their companions.}
     CodeVerification:
       type: object
       additionalProperties: false
@@ -2451,7 +2601,7 @@ components:
       enum: [adire-rings, aso-oke-stripe, adire-grid, gele-fan, akwete-weave, arewa-knot, lace, pinstripe]
     Dashboard:
       type: object
-      required: [health, guests, ticketsSold, ticketCapacity, sprayedKobo, sprayCount, giftedKobo, fundCount, registryItemCount, vendorCount, vendorArrivedCount, staffCount, checkerCount, availableKobo, hasBankAccount, awaitedReplyCount, seating, scheduledMessageCount, sentMessageCount, giftCount, vendorOwedCount, vendorOwedKobo, pendingKobo, owedRefundKobo]
+      required: [health, guests, ticketsSold, ticketCapacity, sprayedKobo, sprayCount, giftedKobo, fundCount, registryItemCount, vendorCount, vendorArrivedCount, staffCount, checkerCount, availableKobo, hasBankAccount, awaitedReplyCount, seating, scheduledMessageCount, sentMessageCount, giftCount, vendorOwedCount, vendorOwedKobo, pendingKobo, owedRefundKobo, questionCount]
       properties:
         health: {$ref: '#/components/schemas/Health'}
         guests: {$ref: '#/components/schemas/GuestCounts'}
@@ -2478,6 +2628,7 @@ components:
         vendorOwedKobo: {type: integer, format: int64}
         pendingKobo: {type: integer, format: int64}
         owedRefundKobo: {type: integer, format: int64, description: Refunds that have failed or await funds.}
+        questionCount: {type: integer, description: The questions that guests are asked.}
     DeviceReport:
       type: object
       description: The state of the device once this batch is acknowledged. Absent means closed, with an empty queue.
@@ -2494,6 +2645,7 @@ components:
         - type: object
           properties:
             attendance: {$ref: '#/components/schemas/Attendance'}
+            questions: {$ref: '#/components/schemas/AskedQuestions'}
     DiscoveredEventPage:
       type: object
       required: [items, nextCursor]
@@ -2735,6 +2887,20 @@ components:
         checkedInAt: {type: string, format: date-time}
         checkedInBy: {type: string, format: uuid}
         admittedCount: {type: integer}
+        answers: {$ref: '#/components/schemas/Answers'}
+    GuestAnswer:
+      type: object
+      required: [id, name, answer]
+      properties:
+        id: {type: string, format: uuid, description: The guest's id.}
+        name: {type: string}
+        answer: {type: string}
+    GuestAnswerPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/GuestAnswer'}}
+        nextCursor: {type: string, nullable: true}
     GuestChanges:
       type: object
       additionalProperties: false
@@ -2749,6 +2915,7 @@ components:
         tableLabel: {title: The table, type: string, maxLength: 40}
         note: {title: The note, type: string, maxLength: 500}
         rsvp: {$ref: '#/components/schemas/Rsvp'}
+        answers: {$ref: '#/components/schemas/Answers'}
     GuestCounts:
       type: object
       description: '`expectedPeople` and `admittedPeople` count people. The others count guests, one pass each.'
@@ -2968,6 +3135,7 @@ components:
         partySizeLimit: {type: integer, description: 'The largest party with which the guest can accept now, which falls after `replyBy`. 0 when they cannot.'}
         links: {$ref: '#/components/schemas/EventLinks'}
         refundStatus: {$ref: '#/components/schemas/RefundStatus'}
+        questions: {$ref: '#/components/schemas/AskedQuestions'}
     InvitationPage:
       type: object
       required: [items, nextCursor]
@@ -3173,6 +3341,48 @@ components:
         hostName: {type: string}
         pageUrl: {type: string}
         links: {$ref: '#/components/schemas/EventLinks'}
+    Question:
+      type: object
+      required: [id, prompt, kind, choices, isRequired, isRemoved]
+      properties:
+        id: {type: string, format: uuid}
+        prompt: {type: string}
+        kind: {$ref: '#/components/schemas/QuestionKind'}
+        choices: {type: array, items: {type: string}}
+        isRequired: {type: boolean}
+        isRemoved: {type: boolean}
+    QuestionInput:
+      type: object
+      additionalProperties: false
+      description: A new question needs `prompt`, and is an optional text question by default. A choice question needs two `choices`.
+      properties:
+        prompt: {title: The question, type: string, maxLength: 120}
+        kind: {$ref: '#/components/schemas/QuestionKind'}
+        choices:
+          title: The choices
+          description: Blank ones are left out.
+          type: array
+          maxItems: 10
+          items: {title: A choice, type: string, maxLength: 60}
+        isRequired: {type: boolean}
+        isRemoved: {type: boolean}
+    QuestionKind: {title: The type, type: string, enum: [text, choice]}
+    QuestionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Question'}}
+        nextCursor: {type: string, nullable: true}
+    QuestionTotals:
+      type: object
+      required: [question, answeredCount, choices]
+      properties:
+        question: {$ref: '#/components/schemas/Question'}
+        answeredCount: {type: integer}
+        choices:
+          type: array
+          description: The question's choices, then up to 20 of the commonest answers that are no longer among them. Empty for a text question.
+          items: {$ref: '#/components/schemas/ChoiceTotal'}
     RefundPreview:
       type: object
       required: [walletDebitKobo, shortfallKobo]
@@ -3277,6 +3487,7 @@ components:
       properties:
         rsvp: {$ref: '#/components/schemas/Rsvp'}
         partySize: {title: The party size, type: integer, minimum: 1, maximum: 100}
+        answers: {$ref: '#/components/schemas/Answers'}
     ReportReason: {title: The reason, type: string, enum: [scam, offensive, spam, other]}
     Restriction:
       type: object
@@ -3710,6 +3921,7 @@ components:
         tiers: {type: array, items: {$ref: '#/components/schemas/TicketTier'}}
         needsApproval: {type: boolean, description: The host must approve the caller before an order.}
         guestName: {type: string, description: The caller's name on the guest list. A ticket in that name joins their entry.}
+        questions: {$ref: '#/components/schemas/AskedQuestions'}
     TicketOrder:
       type: object
       required: [event, tierName, quantity, totalKobo, passes, isBuyerUnreachable]
@@ -3739,6 +3951,12 @@ components:
           type: array
           maxItems: 10
           items: {title: A name, type: string, maxLength: 100}
+        attendeeAnswers:
+          title: The answers
+          description: One element for each ticket.
+          type: array
+          maxItems: 10
+          items: {$ref: '#/components/schemas/Answers'}
     TicketPage:
       type: object
       required: [items, nextCursor]

@@ -56,7 +56,7 @@ components:
     Dashboard:
       type: object
       required: [health, guests, ticketsSold, ticketCapacity, sprayedKobo, sprayCount, giftedKobo, fundCount, registryItemCount, vendorCount, vendorArrivedCount, staffCount, checkerCount, availableKobo, hasBankAccount,
-        awaitedReplyCount, seating, scheduledMessageCount, sentMessageCount, giftCount, vendorOwedCount, vendorOwedKobo, pendingKobo, owedRefundKobo]
+        awaitedReplyCount, seating, scheduledMessageCount, sentMessageCount, giftCount, vendorOwedCount, vendorOwedKobo, pendingKobo, owedRefundKobo, questionCount]
       properties:
         health: { $ref: '#/components/schemas/Health' }
         guests: { $ref: '#/components/schemas/GuestCounts' }
@@ -83,6 +83,7 @@ components:
         vendorOwedKobo: { type: integer, format: int64 }
         pendingKobo: { type: integer, format: int64 }
         owedRefundKobo: { type: integer, format: int64, description: Refunds that have failed or await funds. }
+        questionCount: { type: integer, description: The questions that guests are asked. }
     SeatingSummary:
       type: object
       description: '`seatedCount` and `unseatedCount` count people. Every count is 0 for an event without tables.'

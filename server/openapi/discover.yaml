@@ -49,7 +49,11 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
-    AttendanceRequestInput: { type: object, additionalProperties: false }
+    AttendanceRequestInput:
+      type: object
+      additionalProperties: false
+      properties:
+        answers: { $ref: '#/components/schemas/Answers' }
     Attendance:
       type: object
       description: The caller's entry on an event's guest list.
@@ -64,6 +68,7 @@ components:
         - type: object
           properties:
             attendance: { $ref: '#/components/schemas/Attendance' }
+            questions: { $ref: '#/components/schemas/AskedQuestions' }
     DiscoveredEventPage:
       type: object
       required: [items, nextCursor]

@@ -232,6 +232,7 @@ components:
         tableLabel: { title: The table, type: string, maxLength: 40 }
         note: { title: The note, type: string, maxLength: 500 }
         rsvp: { $ref: '#/components/schemas/Rsvp' }
+        answers: { $ref: '#/components/schemas/Answers' }
     Guest:
       type: object
       required:
@@ -264,6 +265,7 @@ components:
         checkedInAt: { type: string, format: date-time }
         checkedInBy: { type: string, format: uuid }
         admittedCount: { type: integer }
+        answers: { $ref: '#/components/schemas/Answers' }
     GuestPage:
       type: object
       required: [items, nextCursor]

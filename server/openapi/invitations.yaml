@@ -144,6 +144,7 @@ components:
       properties:
         rsvp: { $ref: '#/components/schemas/Rsvp' }
         partySize: { title: The party size, type: integer, minimum: 1, maximum: 100 }
+        answers: { $ref: '#/components/schemas/Answers' }
     InvitationState:
       type: string
       description: What the guest's reply, ticket and check-in and the event's status add up to.
@@ -172,6 +173,7 @@ components:
         partySizeLimit: { type: integer, description: 'The largest party with which the guest can accept now, which falls after `replyBy`. 0 when they cannot.' }
         links: { $ref: '#/components/schemas/EventLinks' }
         refundStatus: { $ref: '#/components/schemas/RefundStatus' }
+        questions: { $ref: '#/components/schemas/AskedQuestions' }
     InvitationPage:
       type: object
       required: [items, nextCursor]

@@ -275,6 +275,7 @@ components:
         tiers: { type: array, items: { $ref: '#/components/schemas/TicketTier' } }
         needsApproval: { type: boolean, description: The host must approve the caller before an order. }
         guestName: { type: string, description: The caller's name on the guest list. A ticket in that name joins their entry. }
+        questions: { $ref: '#/components/schemas/AskedQuestions' }
     TicketOrderInput:
       type: object
       additionalProperties: false
@@ -294,6 +295,12 @@ components:
           type: array
           maxItems: 10
           items: { title: A name, type: string, maxLength: 100 }
+        attendeeAnswers:
+          title: The answers
+          description: One element for each ticket.
+          type: array
+          maxItems: 10
+          items: { $ref: '#/components/schemas/Answers' }
     TicketPass:
       type: object
       required: [ticketId, guestId, holderName, status, isDisputed, inviteUrl]

@@ -12,10 +12,10 @@ export function usePublicEvent(id: string) {
 
 export function useRequestAttendance(event: Schemas['Event']) {
   const savePasses = useSavePasses();
-  return useApiMutation(async api => {
+  return useApiMutation(async (api, body: Schemas['AttendanceRequestInput']) => {
     const guest = await api.sendRequest('post', '/events/{id}/attendance-requests', {
       path: {id: event.id},
-      body: {},
+      body,
     });
     if (guest.passCode) {
       await savePasses([buildPass(event, guest)]);

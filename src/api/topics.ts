@@ -28,6 +28,7 @@ const topicsByQuery = {
   '/events/{id}': ['event', 'staff'],
   '/events/{id}/analytics': reportTopics,
   '/events/{id}/announcements': ['announcements'],
+  '/events/{id}/answer-totals': ['guests'],
   '/events/{id}/bank-account/resolve': [],
   '/events/{id}/board': [], // It has a stream of its own.
   '/events/{id}/cancellation-preview': ['event', 'guests', 'tickets', 'gifts', 'wallet'],
@@ -40,6 +41,8 @@ const topicsByQuery = {
   '/events/{id}/invitation-progress': ['guests'],
   '/events/{id}/invite-links': ['event', 'guests'],
   '/events/{id}/owed-refunds': ['wallet'],
+  '/events/{id}/questions': ['guests'],
+  '/events/{id}/questions/{questionId}/answers': ['guests'],
   '/events/{id}/registry': ['event', 'registry', 'gifts', 'spray'],
   '/events/{id}/registry/gifts': ['registry', 'gifts'],
   '/events/{id}/scan-conflicts': ['checkins', 'guests'],

@@ -14,6 +14,7 @@ import home from './en/home.json';
 import invitations from './en/invitations.json';
 import inviteLinks from './en/inviteLinks.json';
 import profile from './en/profile.json';
+import questions from './en/questions.json';
 import registry from './en/registry.json';
 import safety from './en/safety.json';
 import scanner from './en/scanner.json';
@@ -41,6 +42,7 @@ const translation = {
   invitations,
   inviteLinks,
   profile,
+  questions,
   registry,
   safety,
   scanner,

@@ -12,6 +12,7 @@ import {homeScreens} from '../screens/Home/routes';
 import {invitationScreens} from '../screens/Invitations/routes';
 import {inviteLinkScreens} from '../screens/InviteLinks/routes';
 import {profileScreens} from '../screens/Profile/routes';
+import {questionScreens} from '../screens/Questions/routes';
 import {registryScreens} from '../screens/Registry/routes';
 import {scannerScreens} from '../screens/Scanner/routes';
 import {sprayScreens} from '../screens/Spray/routes';
@@ -39,6 +40,7 @@ const signedInScreens = (
     {invitationScreens}
     {inviteLinkScreens}
     {profileScreens}
+    {questionScreens}
     {registryScreens}
     {scannerScreens}
     {sprayScreens}

@@ -53,7 +53,7 @@ export type StackRoutes = {
 
   CreateEvent: undefined;
   EditEvent: {eventId: string};
-  EventPreview: {values: EventValues; hostName?: string};
+  EventPreview: {values: EventValues; hostName?: string; isSaved?: boolean};
   EventDashboard: {eventId: string};
 
   Guests: {eventId: string; filter?: Schemas['GuestFilter']};
@@ -69,6 +69,10 @@ export type StackRoutes = {
 
   ContactCode: {contact: Schemas['Contact']};
   BlockedHosts: undefined;
+
+  Questions: {eventId: string};
+  /** `answer` keeps one answer. An empty one keeps the guests who gave none. */
+  Answers: {eventId: string; questionId: string; prompt: string; answer?: string};
 
   Registry: {eventId: string};
   RegistryGifts: {eventId: string};

@@ -45,6 +45,7 @@ var ownerByTable = map[string]string{
 	"guests":              "attendance/guests",
 	"guest_imports":       "attendance/guestfiles",
 	"guest_list_versions": "attendance/guests",
+	"questions":           "attendance/questions",
 	"seating_tables":      "attendance/seating",
 	"seating_runs":        "attendance/seating",
 

@@ -73,6 +73,7 @@ func FillEmptyDatabase(db *gorm.DB, standIns *standins.StandIns, serverURL strin
 	s.seedWallet()
 	s.seedSprays()
 	s.seedTransfers()
+	s.seedQuestions()
 	s.seedCheckIns()
 	s.seedVendors()
 	s.seedReports()

@@ -4,5 +4,6 @@ package api
 // and each field of Event would then need copying.
 type EventWithAttendance struct {
 	Event
-	Attendance *Attendance `json:"attendance,omitempty"`
+	Attendance *Attendance    `json:"attendance,omitempty"`
+	Questions  AskedQuestions `json:"questions,omitempty"`
 }

@@ -4,6 +4,7 @@ import (
 	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guestfiles"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/attendance/seating"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
@@ -53,6 +54,7 @@ type (
 	mediaHandler         = media.Handler
 	paymentsHandler      = payments.Handler
 	payoutsHandler       = payouts.Handler
+	questionsHandler     = questions.Handler
 	registryHandler      = registry.Handler
 	roundsHandler        = rounds.Handler
 	safetyHandler        = safety.Handler
@@ -87,6 +89,7 @@ type apiHandler struct {
 	mediaHandler
 	paymentsHandler
 	payoutsHandler
+	questionsHandler
 	registryHandler
 	roundsHandler
 	safetyHandler
@@ -121,6 +124,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		mediaHandler:         media.Handler{Service: s.media},
 		paymentsHandler:      payments.Handler{Service: s.payments},
 		payoutsHandler:       payouts.Handler{Service: s.payouts},
+		questionsHandler:     questions.Handler{Service: s.questions},
 		registryHandler:      registry.Handler{Service: s.registry},
 		roundsHandler:        rounds.Handler{Service: s.rounds},
 		safetyHandler:        safety.Handler{Service: s.safety},

@@ -3,6 +3,7 @@ package app
 import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/attendance/seating"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
@@ -31,6 +32,7 @@ func registerHooks(r *resources, s *services) {
 		api.PaymentKindTicket:       s.tickets.CheckOrigin,
 	}
 	s.guests.ReplyHook = s.checkins.ReinstateScans
+	s.guests.ParseAnswers = questions.ParseHostAnswers
 	s.guests.ResolveTables = seating.ResolveTables
 	s.guests.FindSeatLimit = invitelinks.FindSeatLimit
 	s.guests.GroupRenameHooks = []guests.GroupRenameHook{seating.RenameGroup, invitelinks.RenameGroup}

@@ -22,6 +22,7 @@ func registerPages(router fiber.Router, cfg config.Config, r *resources, s *serv
 	site.RegisterSharedAssets(router)
 	eventpages.Pages{
 		Site: guestSite, Clock: r.clock, Auth: s.auth, Invitations: s.invitations, Discover: s.discover, AccessCards: s.accesscards, Seating: s.seating,
+		Questions: s.questions,
 	}.RegisterRoutes(router)
 	paymentpages.Pages{Site: guestSite, Clock: r.clock, Payments: s.payments}.RegisterRoutes(router)
 	spraypages.Pages{Site: guestSite, DB: r.db, Gifts: s.gifts, Sprays: s.sprays, Payments: s.payments}.RegisterRoutes(router)

@@ -25,6 +25,7 @@ var eventOperations = []struct {
 		"ListStaff", "AddStaff", "UpdateStaff", "RemoveStaff",
 		"ListGuests", "ListGuestIds", "GetGuestCounts", "AddGuest", "UpdateGuest", "RemoveGuest", "RemoveGuests", "AssignGuestTable",
 		"ImportGuests", "ExportGuests", "ListGuestGroups", "RenameGuestGroup",
+		"ListQuestions", "CreateQuestion", "UpdateQuestion", "RemoveQuestion", "ListAnswers", "GetAnswerTotals",
 		"ListTables", "CreateTables", "UpdateTable", "RemoveTable", "SeatGuests",
 		"GetSeatingPlan", "AutoAssignTables", "UndoSeatingRun", "SignGuestListLink",
 		"SendInvitations", "GetInvitationProgress", "CreateWhatsAppLink", "PrintAccessCards", "ListAnnouncements", "SendAnnouncement",

@@ -5,6 +5,7 @@ import (
 	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guestfiles"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/attendance/seating"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
@@ -57,6 +58,7 @@ type services struct {
 	guests        *guests.Service
 	guestfiles    *guestfiles.Service
 	seating       *seating.Service
+	questions     *questions.Service
 	checkins      *checkins.Service
 	tickets       *tickets.Service
 	gifts         *gifts.Service
@@ -119,6 +121,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.guests = &guests.Service{DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL, Events: s.events, Notify: s.notify}
 	s.guestfiles = &guestfiles.Service{DB: r.db, Jobs: r.jobs, Events: s.events, Guests: s.guests}
 	s.checkins = &checkins.Service{DB: r.db, Clock: r.clock, AuthSecret: cfg.AuthSecret, Events: s.events, Guests: s.guests}
+	s.questions = &questions.Service{DB: r.db, Events: s.events, Guests: s.guests}
 	s.seating = &seating.Service{DB: r.db, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events, Guests: s.guests}
 
 	s.tickets = &tickets.Service{

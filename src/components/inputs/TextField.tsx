@@ -15,6 +15,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   counter?: string;
   hint?: string;
   error?: string;
+  isOnDark?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -24,6 +25,7 @@ export function TextField({
   counter,
   hint,
   error,
+  isOnDark,
   autoFocus,
   ref,
   onFocus,
@@ -34,15 +36,19 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useAutoFocus(autoFocus);
   useImperativeHandle(ref, () => inputRef.current!, [inputRef]);
+  const secondaryColor = isOnDark ? 'textOnDarkSecondary' : 'textSecondary';
   return (
     <View style={styles.field}>
       <View style={styles.labels}>
-        <Text weight="semibold" style={styles.label}>
+        <Text
+          weight="semibold"
+          color={isOnDark ? 'textOnDark' : 'textPrimary'}
+          style={styles.label}>
           {label}
-          {isOptional && <Text color="textSecondary"> {t('common.optional')}</Text>}
+          {isOptional && <Text color={secondaryColor}> {t('common.optional')}</Text>}
         </Text>
         {counter ? (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color={secondaryColor}>
             {counter}
           </Text>
         ) : null}
@@ -69,9 +75,9 @@ export function TextField({
           isFocused && styles.focused,
         ]}
       />
-      <FieldError message={error} />
+      <FieldError message={error} isOnDark={isOnDark} />
       {hint && !error ? (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color={secondaryColor}>
           {hint}
         </Text>
       ) : null}

@@ -1,10 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRequestAttendance} from '../../api/discover';
+import {convertToApiError} from '../../api/errors';
 import {hasPass} from '../../api/passes';
 import type {Schemas} from '../../api/types';
 import {Button} from '../../components/buttons/Button';
 import {showErrorToast, showSuccessToast} from '../../components/overlays/Toast';
+import {AnswersSheet} from '../Questions/answers/AnswersSheet';
 
 interface AttendButtonProps {
   event: Schemas['DiscoveredEvent'];
@@ -16,17 +19,8 @@ interface AttendButtonProps {
 export function AttendButton({event, isTicketRequired}: AttendButtonProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const request = useRequestAttendance(event);
   const {attendance} = event;
   const openTickets = () => navigation.navigate('BuyTickets', {eventId: event.id});
-
-  function sendRequest() {
-    request.mutate(undefined, {
-      onSuccess: guest =>
-        showSuccessToast(t(guest.passCode ? 'discover.accepted' : 'discover.requested')),
-      onError: error => (error.code === 'ticket_required' ? openTickets() : showErrorToast(error)),
-    });
-  }
 
   if (event.role !== 'visitor' && event.role !== 'guest') {
     return (
@@ -63,12 +57,51 @@ export function AttendButton({event, isTicketRequired}: AttendButtonProps) {
   if (event.isPastReplyBy && isTicketRequired === false) {
     return null;
   }
+  return <RequestButton event={event} onTicketRequired={openTickets} />;
+}
+
+interface RequestButtonProps {
+  event: Schemas['DiscoveredEvent'];
+  onTicketRequired: () => void;
+}
+
+function RequestButton({event, onTicketRequired}: RequestButtonProps) {
+  const {t} = useTranslation();
+  const request = useRequestAttendance(event);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const {questions = []} = event;
+
+  async function sendRequest(answers?: Schemas['Answers']) {
+    try {
+      const guest = await request.mutateAsync({answers});
+      showSuccessToast(t(guest.passCode ? 'discover.accepted' : 'discover.requested'));
+    } catch (error) {
+      if (convertToApiError(error).code !== 'ticket_required') {
+        throw error;
+      }
+      onTicketRequired();
+    }
+  }
+
   return (
-    <Button
-      label={t('discover.request')}
-      requiresNetwork
-      isLoading={request.isPending}
-      onPress={sendRequest}
-    />
+    <>
+      <Button
+        label={t('discover.request')}
+        requiresNetwork
+        isLoading={request.isPending}
+        onPress={() =>
+          questions.length > 0 ? setIsSheetOpen(true) : sendRequest().catch(showErrorToast)
+        }
+      />
+      {isSheetOpen && (
+        <AnswersSheet
+          title={t('questions.own.replyTitle')}
+          submitLabel={t('questions.own.sendRequest')}
+          questions={questions}
+          onSubmit={sendRequest}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
   );
 }

@@ -12,6 +12,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {formatLongDate, formatTime} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 import {ReportEventButton} from '../Discover/ReportEventButton';
+import {OwnAnswersCard} from '../Questions/answers/OwnAnswersCard';
 import {EventLinksCard} from './EventLinksCard';
 import {InvitationFooter} from './InvitationFooter';
 import {InvitationNotice, UnfundedRefundNotice} from './InvitationState';
@@ -65,6 +66,7 @@ export function InvitationScreen({route}: ScreenProps<'Invitation'>) {
             </Text>
           </Card>
         )}
+        <OwnAnswersCard invitation={invitation} />
         {links && (
           <EventLinksCard
             eventId={event.id}

@@ -10,6 +10,7 @@ import {Stepper} from '../../components/inputs/Stepper';
 import {Text} from '../../components/text/Text';
 import {showErrorToast} from '../../components/overlays/Toast';
 import {spacing} from '../../constants/layout';
+import {useReplyAnswers} from '../Questions/answers/useReplyAnswers';
 
 interface ReplyFormProps {
   invitation: Schemas['Invitation'];
@@ -23,6 +24,9 @@ export function ReplyForm({invitation, onReplied}: ReplyFormProps) {
   const reply = useReply(token);
   const [partySize, setPartySize] = useState(guest.partySize);
   const pendingRsvp = reply.isPending ? reply.variables.rsvp : undefined;
+  const replyAnswers = useReplyAnswers(invitation, answers =>
+    sendReply({rsvp: 'accepted', partySize, answers}),
+  );
 
   async function sendReply(input: Schemas['ReplyInput']) {
     await reply.mutateAsync(input);
@@ -54,6 +58,7 @@ export function ReplyForm({invitation, onReplied}: ReplyFormProps) {
           />
         </View>
       )}
+      {partySizeLimit > 0 && replyAnswers.content}
       <View style={styles.row}>
         {guest.rsvp !== 'declined' && !guest.ticketId && (
           <Button
@@ -71,7 +76,7 @@ export function ReplyForm({invitation, onReplied}: ReplyFormProps) {
             icon={Check}
             requiresNetwork
             isLoading={pendingRsvp === 'accepted'}
-            onPress={() => sendReply({rsvp: 'accepted', partySize}).catch(showErrorToast)}
+            onPress={replyAnswers.startAcceptance}
             style={styles.accept}
           />
         )}

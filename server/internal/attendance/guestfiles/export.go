@@ -3,12 +3,15 @@ package guestfiles
 import (
 	"context"
 	"io"
+	"slices"
 	"strconv"
 
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/listparser"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/csvexport"
 	"ariya/internal/platform/database"
@@ -16,7 +19,7 @@ import (
 )
 
 var (
-	// An import reads the first six columns and the last two.
+	// An import reads the first six columns and the last two. One column for each question follows them.
 	exportHeader = []string{
 		"Name", "Phone", "Email", "Party size", "Group", "Table", "Reply", "Coming", "Ticket", "Invitation", "Checked in (WAT)", "Admitted",
 		"Note", "Guest ID",
@@ -36,11 +39,36 @@ func (s *Service) ExportGuests(ctx context.Context, eventID uuid.UUID, segment g
 	if err := guests.SelectGuests(s.DB.WithContext(ctx), eventID).Scopes(guests.FilterBySegment(segment)).Order("search_name, id").Find(&listed).Error; err != nil {
 		return err
 	}
+	exportedQuestions, err := s.listExportedQuestions(ctx, eventID, listed)
+	if err != nil {
+		return err
+	}
+	records := [][]string{slices.Concat(exportHeader, database.MapRows(exportedQuestions, func(question api.Question) string {
+		return listparser.AnswerHeaderPrefix + question.Prompt
+	}))}
+	for _, guest := range listed {
+		records = append(records, append(formatGuest(guest), formatAnswers(guest, exportedQuestions)...))
+	}
 	writer, err := csvexport.NewWriter(output)
 	if err != nil {
 		return err
 	}
-	return writer.WriteAll(append([][]string{exportHeader}, database.MapRows(listed, formatGuest)...))
+	return writer.WriteAll(records)
+}
+
+// listExportedQuestions returns the asked questions, and the removed ones that one of listed has answered.
+func (s *Service) listExportedQuestions(ctx context.Context, eventID uuid.UUID, listed []guests.Guest) ([]api.Question, error) {
+	eventQuestions, err := questions.ListAll(s.DB.WithContext(ctx), eventID)
+	return slices.DeleteFunc(eventQuestions, func(question api.Question) bool {
+		key := question.ID.String()
+		return question.IsRemoved && !slices.ContainsFunc(listed, func(guest guests.Guest) bool { return guest.Answers[key] != "" })
+	}), err
+}
+
+func formatAnswers(guest guests.Guest, exportedQuestions []api.Question) []string {
+	return database.MapRows(exportedQuestions, func(question api.Question) string {
+		return csvexport.EscapeText(guest.Answers[question.ID.String()])
+	})
 }
 
 func formatGuest(guest guests.Guest) []string {

@@ -33,6 +33,9 @@ func (s *Service) UpdateGuest(ctx context.Context, event events.Event, guestID u
 		if err := list.saveGuest(guest); err != nil {
 			return Guest{}, err
 		}
+		if guest, err = s.saveHostAnswers(list, guest, changes.Answers); err != nil {
+			return Guest{}, err
+		}
 		if !original.HasInvitation() && (rsvp == api.RsvpAccepted || rsvp == api.RsvpInvited) {
 			return guest, s.notifyApproval(list.tx, event, guest)
 		}

@@ -32,7 +32,9 @@ type Guest struct {
 	GroupName    string
 	TableLabel   string
 	// Note is private to the host and the co-hosts.
-	Note          string
+	Note string
+	// Answers is nil for a guest who has answered none of the host's questions.
+	Answers       api.Answers `gorm:"serializer:json"`
 	InviteToken   string
 	InviteStatus  api.InviteStatus
 	InviteChannel *api.InviteChannel
@@ -131,6 +133,7 @@ func (s *Service) ToResponse(event events.Event, guest Guest) api.Guest {
 		CheckedInAt:    optional.ConvertToUTC(guest.CheckedInAt),
 		CheckedInBy:    guest.CheckedInBy,
 		AdmittedCount:  guest.AdmittedCount,
+		Answers:        guest.Answers,
 	}
 	if guest.HasPass() {
 		response.PassCode = new(BuildPassCode(event.Secret, guest.ID))

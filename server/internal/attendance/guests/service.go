@@ -23,4 +23,5 @@ type Service struct {
 	// ResolveTables is supplied by the owner of tables, for the same reason.
 	ResolveTables    TableResolver     //exhaustruct:optional
 	GroupRenameHooks []GroupRenameHook //exhaustruct:optional
+	ParseAnswers     AnswerParser      //exhaustruct:optional
 }

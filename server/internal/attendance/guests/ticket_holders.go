@@ -33,6 +33,7 @@ type TicketHolder struct {
 	Name     string
 	Phone    *string
 	Email    *string
+	Answers  api.Answers
 }
 
 // CreateTicketHolders adds one accepted guest for each holder, in order. It refuses none, because
@@ -41,7 +42,7 @@ func (l LockedList) CreateTicketHolders(holders []TicketHolder) ([]Guest, error)
 	newGuests := database.MapRows(holders, func(holder TicketHolder) Guest {
 		guest := l.newAcceptedGuest(Details{Name: cmp.Or(holder.Name, fallbackName), MaxPartySize: 1})
 		guest.Phone, guest.Email, guest.IsSelfRegistered = holder.Phone, holder.Email, true
-		guest.TicketID, guest.TicketTierName = &holder.TicketID, &holder.TierName
+		guest.TicketID, guest.TicketTierName, guest.Answers = &holder.TicketID, &holder.TierName, holder.Answers
 		return guest
 	})
 	return newGuests, l.insertGuests(newGuests)

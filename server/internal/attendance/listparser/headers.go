@@ -18,6 +18,9 @@ const (
 	fieldParty Field = "party"
 )
 
+// AnswerHeaderPrefix precedes a question in the header of an export. An import ignores that column, whatever the question says.
+const AnswerHeaderPrefix = "Answer: "
+
 const (
 	// maxHeaderIndex is the number of title rows that can stand above a header.
 	maxHeaderIndex = 20
@@ -44,6 +47,7 @@ var (
 	// headerRules apply to the result of normalizeHeader. The first match wins.
 	headerRules = []headerRule{
 		newHeaderRule(FieldGuestID, `^guest id$`),
+		newHeaderRule(FieldIgnored, `^answer\b`), // AnswerHeaderPrefix
 		// Another person's details, or a description of another column.
 		newHeaderRule(FieldIgnored, `\b(phonetic|yomi|nick ?name|maiden|short name|user ?name|assistant|manager|emergency|next of kin|`+
 			`buyer|purchaser|billing|shipping|fax|pager|tty|invited (by|you))\b|(mail|phone).* (type|label|display name)$`),

@@ -32,6 +32,9 @@ func removePlaceholder(cell string) string {
 }
 
 func isValueLike(cell string) bool {
+	if strings.HasPrefix(cell, AnswerHeaderPrefix) {
+		return false
+	}
 	return longNumberPattern.MatchString(cell) || emailCellPattern.MatchString(cell) || partySizePattern.MatchString(cell)
 }
 

@@ -4,6 +4,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/attendance/checkins"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/attendance/seating"
 	"ariya/internal/core/audit"
 	"ariya/internal/core/auth"
@@ -29,6 +30,7 @@ func (s *Service) erasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 	erasers := []func(*gorm.DB, erasure.Subject) error{
 		events.ErasePersonalData,
 		s.Guests.ErasePersonalData,
+		questions.ErasePersonalData,
 		seating.ErasePersonalData,
 		wallet.ErasePersonalData,
 		gifts.ErasePersonalData,

@@ -3,6 +3,7 @@ package analytics
 import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/attendance/seating"
 	"ariya/internal/core/events"
 	"ariya/internal/finance/payments"
@@ -16,7 +17,7 @@ import (
 
 // dashboardReaders each add the figures of one feature to the dashboard.
 var dashboardReaders = []func(snapshot, *api.Dashboard) error{
-	addOverview, addOpenReplies, addSeating, addMessages, addTicketSales, addRegistryEntries, addStaff,
+	addOverview, addOpenReplies, addSeating, addQuestions, addMessages, addTicketSales, addRegistryEntries, addStaff,
 	addBalances, addOwedRefunds, addBankAccount,
 }
 
@@ -48,6 +49,12 @@ func addOpenReplies(s snapshot, d *api.Dashboard) error {
 
 func addSeating(s snapshot, d *api.Dashboard) (err error) {
 	d.Seating, err = seating.GetSummary(s.tx, s.Event.ID)
+	return err
+}
+
+func addQuestions(s snapshot, d *api.Dashboard) error {
+	asked, err := questions.ListAsked(s.tx, s.Event.ID)
+	d.QuestionCount = len(asked)
 	return err
 }
 

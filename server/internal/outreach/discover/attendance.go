@@ -9,6 +9,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
@@ -22,11 +23,15 @@ const maxRequesterNameLength = 80
 // RequestAttendanceByCode is RequestAttendance for a visitor without the app, who proves
 // destination with a sign-in code. It creates no account.
 func (s *Service) RequestAttendanceByCode(
-	ctx context.Context, page PublicEvent, name string, destination contact.Contact, code string,
+	ctx context.Context, page PublicEvent, name string, destination contact.Contact, code string, answers api.Answers,
 ) (guests.Guest, error) {
 	name = text.CleanLine(name)
 	if name == "" || utf8.RuneCountInString(name) > maxRequesterNameLength {
 		return guests.Guest{}, apperror.InvalidField("name", fmt.Sprintf("Enter your name, in at most %d characters.", maxRequesterNameLength))
+	}
+	// A refused answer must not use up the code.
+	if _, err := questions.ParseReplyAnswers(s.DB.WithContext(ctx), page.Event.ID, answers); err != nil {
+		return guests.Guest{}, err
 	}
 	if err := s.Auth.ConsumeCode(ctx, destination, code); err != nil {
 		return guests.Guest{}, err
@@ -39,12 +44,12 @@ func (s *Service) RequestAttendanceByCode(
 		user = auth.User{Phone: text.ToOptional(destination.Phone), Email: text.ToOptional(destination.Email)}
 	}
 	user.DisplayName = name
-	return s.RequestAttendance(ctx, page, user)
+	return s.RequestAttendance(ctx, page, user, answers)
 }
 
 // RequestAttendance puts user on the list of a public event. Where a ticket is required,
 // a request only asks for the approval that precedes the purchase.
-func (s *Service) RequestAttendance(ctx context.Context, page PublicEvent, user auth.User) (guests.Guest, error) {
+func (s *Service) RequestAttendance(ctx context.Context, page PublicEvent, user auth.User, input api.Answers) (guests.Guest, error) {
 	event := page.Event
 	if err := event.CheckAction(api.EventActionRequest); err != nil {
 		return guests.Guest{}, err
@@ -62,6 +67,10 @@ func (s *Service) RequestAttendance(ctx context.Context, page PublicEvent, user 
 	if err := event.CheckRepliesOpen(); err != nil {
 		return guests.Guest{}, err
 	}
+	answers, err := questions.ParseReplyAnswers(s.DB.WithContext(ctx), event.ID, input)
+	if err != nil {
+		return guests.Guest{}, err
+	}
 	var guest guests.Guest
 	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		list, err := s.Guests.LockList(tx, event.ID)
@@ -71,6 +80,10 @@ func (s *Service) RequestAttendance(ctx context.Context, page PublicEvent, user 
 		guest, err = list.RequestAttendance(guests.AttendanceRequest{
 			User: user, NeedsApproval: event.RequireApproval, NeedsTicket: page.IsTicketRequired,
 		})
+		if err != nil {
+			return err
+		}
+		guest, err = list.SaveAnswers(guest, answers)
 		return err
 	})
 	return guest, err

@@ -12,6 +12,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guestnames"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/outreach/invitations"
@@ -22,10 +23,11 @@ import (
 
 // PublicEvent is the page of a public event.
 type PublicEvent struct {
-	Event    events.Event
-	HostName string
-	PageURL  string
-	Links    api.EventLinks
+	Event     events.Event
+	HostName  string
+	PageURL   string
+	Links     api.EventLinks
+	Questions []api.Question
 	// IsTicketRequired is whether attending without an invitation takes a ticket.
 	IsTicketRequired bool
 }
@@ -75,13 +77,17 @@ func (s *Service) GetPublicEvent(ctx context.Context, eventID uuid.UUID) (Public
 	if err != nil {
 		return PublicEvent{}, err
 	}
+	asked, err := questions.ListAsked(db, eventID)
+	if err != nil {
+		return PublicEvent{}, err
+	}
 	links, err := s.Invitations.FindLinks(db, event)
 	isTicketRequired := event.RequireTicket && links.HasTickets
 	// Approval precedes purchase, so tickets are then offered on the approved guest's invitation.
 	links.HasTickets = links.HasTickets && !event.RequireApproval
 	return PublicEvent{
 		Event: event, HostName: hostName, PageURL: s.PublicURL + "/e/" + eventID.String(),
-		Links: links, IsTicketRequired: isTicketRequired,
+		Links: links, Questions: asked, IsTicketRequired: isTicketRequired,
 	}, err
 }
 
@@ -92,14 +98,20 @@ func (s *Service) toDiscoveredEvents(ctx context.Context, publicEvents ...events
 	if err != nil {
 		return nil, err
 	}
+	eventIDs := database.MapRows(publicEvents, func(event events.Event) uuid.UUID { return event.ID })
+	askedByEventID, err := questions.ListAskedByEvent(s.DB.WithContext(ctx), eventIDs)
+	if err != nil {
+		return nil, err
+	}
 	var ownGuests []guests.Guest
 	err = guests.SelectOwnGuests(s.DB.WithContext(ctx), user).
-		Where("event_id IN ?", database.MapRows(publicEvents, func(event events.Event) uuid.UUID { return event.ID })).
+		Where("event_id IN ?", eventIDs).
 		Where("NOT " + guests.IsVoidedSQL).Order("rsvp = 'accepted' DESC, created_at").Find(&ownGuests).Error
 
 	return database.MapRows(publicEvents, func(event events.Event) api.DiscoveredEvent {
 		isInvited := slices.ContainsFunc(ownGuests, func(guest guests.Guest) bool { return guest.EventID == event.ID && guest.HasInvitation() })
 		response := api.DiscoveredEvent{Event: s.Events.ToResponse(event, cmp.Or(roles[event.ID], event.GetAttendeeRole(isInvited)))}
+		response.Questions = askedByEventID[event.ID]
 		if guest, isListed := chooseOwnGuest(ownGuests, event.ID, user.DisplayName); isListed {
 			response.Attendance = &api.Attendance{Token: guest.InviteToken, State: invitations.Invitation{Event: event, Guest: guest}.GetState()}
 		}

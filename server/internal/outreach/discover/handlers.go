@@ -33,7 +33,7 @@ func (h Handler) RequestAttendance(ctx context.Context, request api.RequestAtten
 	if err != nil {
 		return nil, err
 	}
-	guest, err := h.Service.RequestAttendance(ctx, page, auth.GetCaller(ctx))
+	guest, err := h.Service.RequestAttendance(ctx, page, auth.GetCaller(ctx), request.Body.Answers)
 	if err != nil {
 		return nil, err
 	}

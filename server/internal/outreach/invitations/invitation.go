@@ -7,6 +7,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
@@ -15,8 +16,9 @@ import (
 
 // Invitation is an event as one of its guests sees it.
 type Invitation struct {
-	Event events.Event
-	Guest guests.Guest
+	Event     events.Event
+	Guest     guests.Guest
+	Questions []api.Question
 	// HostName is empty in lists.
 	HostName string
 	// Links and RefundStatus are nil in lists.
@@ -96,7 +98,10 @@ func (s *Service) RecordRsvp(ctx context.Context, token string, input api.ReplyI
 		if err := checkReplyBy(tx, invitation, input); err != nil {
 			return err
 		}
-		guest, err = list.RecordRsvp(invitation.Guest.ID, input.Rsvp, input.PartySize)
+		if guest, err = list.RecordRsvp(invitation.Guest.ID, input.Rsvp, input.PartySize); err != nil {
+			return err
+		}
+		guest, err = questions.RecordAnswers(tx, list, guest, input.Answers)
 		return err
 	})
 	if err != nil {
@@ -116,8 +121,12 @@ func (s *Service) buildInvitation(db *gorm.DB, event events.Event, guest guests.
 	if err != nil {
 		return Invitation{}, err
 	}
+	asked, err := questions.ListAsked(db, event.ID)
+	if err != nil {
+		return Invitation{}, err
+	}
 	refundStatus, err := findRefundStatus(db, guest)
-	return Invitation{Event: event, Guest: guest, HostName: hostName, Links: &links, RefundStatus: refundStatus}, err
+	return Invitation{Event: event, Guest: guest, HostName: hostName, Questions: asked, Links: &links, RefundStatus: refundStatus}, err
 }
 
 // findRefundStatus returns nil unless a refund was requested for the guest's ticket.
@@ -142,6 +151,7 @@ func (s *Service) toResponse(invitation Invitation) api.Invitation {
 		HostName:       text.ToOptional(invitation.HostName),
 		PartySizeLimit: new(invitation.GetPartySizeLimit()),
 		Guest:          s.ToGuestResponse(invitation.Event, invitation.Guest),
+		Questions:      invitation.Questions,
 		Links:          invitation.Links,
 		RefundStatus:   invitation.RefundStatus,
 	}

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/database"
@@ -40,9 +41,14 @@ func (s *Service) ListInvitations(ctx context.Context, hasPass bool, request dat
 		return database.Page[Invitation]{}, err
 	}
 
-	eventsByID, err := s.findEvents(db, database.MapRows(page.Rows, func(row sortedGuest) uuid.UUID { return row.EventID }))
+	eventIDs := database.MapRows(page.Rows, func(row sortedGuest) uuid.UUID { return row.EventID })
+	askedByEventID, err := questions.ListAskedByEvent(db, eventIDs)
+	if err != nil {
+		return database.Page[Invitation]{}, err
+	}
+	eventsByID, err := s.findEvents(db, eventIDs)
 	invitations := database.MapRows(page.Rows, func(row sortedGuest) Invitation {
-		return Invitation{Event: eventsByID[row.EventID], Guest: row.Guest}
+		return Invitation{Event: eventsByID[row.EventID], Guest: row.Guest, Questions: askedByEventID[row.EventID]}
 	})
 	return database.Page[Invitation]{Rows: invitations, NextCursor: page.NextCursor}, err
 }

@@ -8,6 +8,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
 )
@@ -55,6 +56,10 @@ func (s *Service) GetCatalog(ctx context.Context, eventID uuid.UUID, inviteToken
 	if err != nil {
 		return api.TicketCatalog{}, err
 	}
+	asked, err := questions.ListAsked(s.DB.WithContext(ctx), eventID)
+	if err != nil {
+		return api.TicketCatalog{}, err
+	}
 	var tiers []Tier
 	err = s.DB.WithContext(ctx).Where("event_id = ? AND archived_at IS NULL", eventID).Order("sequence").Find(&tiers).Error
 	return api.TicketCatalog{
@@ -62,6 +67,7 @@ func (s *Service) GetCatalog(ctx context.Context, eventID uuid.UUID, inviteToken
 		Tiers:         s.toTierResponses(tiers, access.event),
 		NeedsApproval: access.needsApproval(),
 		GuestName:     access.findGuestName(),
+		Questions:     asked,
 	}, err
 }
 

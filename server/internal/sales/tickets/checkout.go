@@ -69,6 +69,9 @@ func (s *Service) parseRequest(ctx context.Context, input api.TicketOrderInput) 
 	if err != nil {
 		return orderRequest{}, err
 	}
+	if order.AttendeeAnswers, err = parseAttendeeAnswers(s.DB.WithContext(ctx), order, input.AttendeeAnswers); err != nil {
+		return orderRequest{}, err
+	}
 	order.OwnGuestIDs = database.MapRows(access.ownGuests, func(guest guests.Guest) uuid.UUID { return guest.ID })
 	if access.dependsOnGuest() {
 		order.BuyerGuestID = &order.OwnGuestIDs[0]

@@ -40,6 +40,9 @@ func (s *Service) issueTickets(tx *gorm.DB, order ticketOrder) error {
 	holders := database.MapRows(order.listHolderNames(), func(name string) guests.TicketHolder {
 		return guests.TicketHolder{TicketID: uuid.New(), TierName: order.TierName, Name: name, Phone: order.BuyerPhone, Email: order.BuyerEmail}
 	})
+	for index, answers := range order.AttendeeAnswers {
+		holders[index].Answers = answers
+	}
 	guestIDsByTicketID, err := s.storeHolders(tx, order, holders)
 	if err != nil {
 		return err

@@ -33,6 +33,9 @@ func (s *Service) storeHolders(tx *gorm.DB, order ticketOrder, holders []guests.
 		if err := list.AttachTicket(entries[index].ID, holder.TicketID, holder.TierName); err != nil {
 			return nil, err
 		}
+		if _, err := list.SaveAnswers(entries[index], holder.Answers); err != nil {
+			return nil, err
+		}
 		guestIDsByTicketID[holder.TicketID] = entries[index].ID
 		entries = slices.Delete(entries, index, index+1)
 	}

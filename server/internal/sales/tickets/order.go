@@ -34,6 +34,8 @@ type ticketOrder struct {
 	BuyerEmail *string
 	// AttendeeNames has one name for each ticket, until the buyer deletes their account.
 	AttendeeNames []string `gorm:"serializer:json"`
+	// AttendeeAnswers has one element for each ticket, or none.
+	AttendeeAnswers []api.Answers `gorm:"serializer:json"`
 	// BuyerGuestID is the guest whose approval or invitation the order depends on.
 	BuyerGuestID *uuid.UUID
 	// OwnGuestIDs are the buyer's entries on the guest list. Each holds the ticket that is in its name.

@@ -6,6 +6,7 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/outreach/invitations"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/web/site"
@@ -13,7 +14,8 @@ import (
 
 type invitationPage struct {
 	invitations.Invitation
-	Details eventDetails
+	Details        eventDetails
+	QuestionFields []site.QuestionField
 }
 
 // BuildGreeting returns the line above the title.
@@ -52,6 +54,11 @@ func (p Pages) showInvitation(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
+	page.QuestionFields = page.listQuestionFields(c, api.Error{})
+	return p.renderInvitation(c, page)
+}
+
+func (p Pages) renderInvitation(c fiber.Ctx, page invitationPage) error {
 	return p.Site.RenderPage(c, area, "invitation", site.View{
 		Title: page.Event.Title, Theme: site.NewTheme(page.Event), PreviewDescription: site.DescribeStart(page.Event.StartAt), Data: page,
 	})
@@ -59,6 +66,9 @@ func (p Pages) showInvitation(c fiber.Ctx) error {
 
 func (p Pages) submitReply(c fiber.Ctx) error {
 	input := api.ReplyInput{Rsvp: api.Rsvp(c.FormValue("rsvp"))}
+	if input.Rsvp == api.RsvpAccepted {
+		input.Answers = site.ReadAnswers(c, questions.AnswersField)
+	}
 	if value := c.FormValue("partySize"); value != "" {
 		partySize, err := strconv.Atoi(value)
 		if err != nil {
@@ -68,7 +78,7 @@ func (p Pages) submitReply(c fiber.Ctx) error {
 	}
 	invitation, err := p.Invitations.RecordRsvp(c.Context(), c.Params("token"), input)
 	if err != nil {
-		return err
+		return p.showRefusedAnswer(c, err, input.PartySize)
 	}
 	return c.Redirect().Status(fiber.StatusSeeOther).To("/i/" + invitation.Guest.InviteToken)
 }

@@ -6,6 +6,7 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
+	"ariya/internal/attendance/questions"
 	"ariya/internal/attendance/seating"
 	"ariya/internal/core/auth"
 	"ariya/internal/outreach/accesscards"
@@ -29,12 +30,14 @@ type Pages struct {
 	Discover    *discover.Service
 	AccessCards *accesscards.Service
 	Seating     *seating.Service
+	Questions   *questions.Service
 }
 
 // RegisterRoutes adds the pages to router.
 func (p Pages) RegisterRoutes(router fiber.Router) {
 	router.Get("/i/:token", site.UseErrorPage, p.showInvitation)
 	router.Post("/i/:token", site.UseErrorPage, p.submitReply)
+	router.Post("/i/:token/answers", site.UseErrorPage, p.submitAnswers)
 	router.Get("/i/:token/calendar.ics", site.UseErrorPage, p.sendInvitationCalendar)
 	router.Get("/i/:token/pass.png", site.UseErrorPage, p.sendPassImage)
 	router.Get("/i/:token/spray", site.UseErrorPage, p.newInvitationRedirect(""))

@@ -5,6 +5,8 @@ import (
 	"encoding/json"
 	"fmt"
 	"hash/crc32"
+	"maps"
+	"strings"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
@@ -105,6 +107,10 @@ func (s Site) saveDraft(c fiber.Ctx, paymentID *uuid.UUID) {
 		delete(fields, "displayName")
 	}
 	encoded, _ := json.Marshal(checkoutDraft{Fields: fields, PaymentID: paymentID}) // Strings always encode.
+	if len(encoded) > maxDraftByteCount {                                           // The buyer's details take priority over the ticket holders' answers.
+		maps.DeleteFunc(fields, func(name, _ string) bool { return strings.HasPrefix(name, "attendeeAnswers.") })
+		encoded, _ = json.Marshal(checkoutDraft{Fields: fields, PaymentID: paymentID})
+	}
 	if len(encoded) > maxDraftByteCount {
 		encoded, _ = json.Marshal(checkoutDraft{PaymentID: paymentID})
 	}

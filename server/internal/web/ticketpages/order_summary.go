@@ -14,6 +14,7 @@ import (
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/httpserver"
 	"ariya/internal/sales/stock"
+	"ariya/internal/sales/tickets"
 	"ariya/internal/web/site"
 )
 
@@ -27,6 +28,8 @@ type orderSummaryPage struct {
 	NameField      site.InputField
 	ContactFields  []site.InputField
 	AttendeeFields []site.InputField
+	// QuestionFields has one element for each of AttendeeFields.
+	QuestionFields [][]site.QuestionField
 	// Verification replaces ContactFields when NeedsCode.
 	Verification site.VerificationForm
 }
@@ -63,6 +66,9 @@ func (p Pages) submitTicketOrder(c fiber.Ctx) error {
 		TierID: page.Tier.ID, Quantity: page.Quantity, InviteToken: new(c.Params("token")), AttendeeNames: &attendeeNames,
 		BuyerName: c.FormValue("buyerName"), BuyerPhone: new(c.FormValue("buyerPhone")), PayerEmail: new(c.FormValue("payerEmail")),
 		PreviousPaymentID: site.FindPreviousPaymentID(c), ExpectedAmountKobo: site.ReadExpectedAmount(c, page.Quantity),
+	}
+	if len(page.Questions) > 0 {
+		input.AttendeeAnswers = new(readAttendeeAnswers(c, page.Quantity))
 	}
 	// The code of a repeated submission still leads to its order, even if that took the last ticket.
 	if page.NeedsCode() || c.FormValue("code") != "" {
@@ -117,6 +123,10 @@ func (p Pages) renderOrderSummary(c fiber.Ctx, page orderSummaryPage, apiError a
 	page.NameField.Value = cmp.Or(page.NameField.Value, page.GuestName)
 	page.ContactFields = database.MapRows(contactFields, fillField)
 	page.AttendeeFields = database.MapRows(listAttendeeFields(page.Quantity), fillField)
+	for index := range page.Quantity {
+		form := site.QuestionForm{Field: tickets.BuildAnswersField(index), Questions: page.Questions}
+		page.QuestionFields = append(page.QuestionFields, form.ListFields(c, apiError))
+	}
 	return p.Site.RenderPage(c, area, "order-summary", site.View{Title: "Tickets for " + page.Event.Title, Theme: newResponseTheme(page.Event), Data: page})
 }
 
@@ -128,4 +138,12 @@ func listAttendeeFields(quantity int) []site.InputField {
 		}
 	}
 	return fields
+}
+
+func readAttendeeAnswers(c fiber.Ctx, quantity int) []api.Answers {
+	attendeeAnswers := make([]api.Answers, quantity)
+	for index := range attendeeAnswers {
+		attendeeAnswers[index] = site.ReadAnswers(c, tickets.BuildAnswersField(index))
+	}
+	return attendeeAnswers
 }

@@ -25,6 +25,7 @@ type ticketsPage struct {
 	GuestName     string
 	SalesPath     string
 	EventPath     string
+	Questions     []api.Question
 	// Restriction is nil while the event sells tickets.
 	Restriction *api.Restriction
 }
@@ -64,7 +65,7 @@ func (p Pages) loadTicketsPage(c fiber.Ctx) (ticketsPage, error) {
 	return ticketsPage{
 		Event: catalog.Event, Tiers: database.MapRows(catalog.Tiers, newTierCard), NeedsApproval: catalog.NeedsApproval,
 		HasInvitation: inviteToken != "", SalesPath: salesPath, EventPath: path.Dir(salesPath), Restriction: restriction,
-		GuestName: text.FromOptional(catalog.GuestName),
+		GuestName: text.FromOptional(catalog.GuestName), Questions: catalog.Questions,
 	}, err
 }
 

@@ -32,7 +32,7 @@ export function DashboardCover({state, actions}: DashboardCoverProps) {
   return (
     <Cover
       branding={event}
-      minHeight={isSetup ? 228 : 180}
+      minHeight={isSetup ? 228 : 196}
       tileSize={208}
       isFullBleed
       top={<Header actions={actions} />}

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, type ButtonProps} from '../../../components/buttons/Button';
 import {spacing} from '../../../constants/layout';
+import {useCurrentUser} from '../../../context/services';
 import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
 import {convertToValues} from '../form/eventValues';
 import {useOpenDestination} from './destination';
@@ -86,10 +87,13 @@ function useMainAction({state, onPublish}: DashboardFooterProps): ButtonProps | 
 function useSecondaryAction({event, phase}: PartialDashboardState): ButtonProps | undefined {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
+  const user = useCurrentUser();
+  const hostName = event.role === 'host' ? user.displayName : undefined;
   if (isSetupPhase(phase) && event.permissions.includes('manage_event')) {
     return {
       label: t('dashboard.preview'),
-      onPress: () => navigate('EventPreview', {values: convertToValues(event)}),
+      onPress: () =>
+        navigate('EventPreview', {values: convertToValues(event), hostName, isSaved: true}),
     };
   }
   if (phase === 'eventDay' && event.permissions.includes('manage_gifts')) {

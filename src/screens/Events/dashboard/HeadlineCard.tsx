@@ -12,6 +12,7 @@ import {FittedNumber} from '../../../components/text/FittedNumber';
 import {Text} from '../../../components/text/Text';
 import {colors} from '../../../constants/colors';
 import {spacing} from '../../../constants/layout';
+import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
 import {healthAppearances} from '../../CommandCenter/healthAppearances';
 import {useOpenDestination} from './destination';
 import type {DashboardFeature} from './features';
@@ -26,11 +27,12 @@ interface HeadlineCardProps {
 export function HeadlineCard({eventId, feature, headline}: HeadlineCardProps) {
   const {t} = useTranslation();
   const openDestination = useOpenDestination(eventId);
+  const isCompact = useIsCompactWidth();
   const {value, unit, caption, note, health, progress} = headline;
   return (
     <Card variant="brand" onPress={() => openDestination(feature.destination)} style={styles.card}>
       <View style={styles.heading}>
-        <IconBadge icon={feature.icon} tone="onBrand" size={28} />
+        {!isCompact && <IconBadge icon={feature.icon} tone="onBrand" size={28} />}
         <View style={styles.labels}>
           <Text weight="medium">{t(`dashboard.features.${feature.name}`)}</Text>
           {note ? <Text color="textSecondary">{note}</Text> : null}

@@ -202,6 +202,18 @@ describe('tasks', () => {
     expect(externalRoutes).toEqual([{name, params: {eventId, ...params}}]);
   });
 
+  test('a reminder names the reply-by date', async () => {
+    await renderDashboard({replyBy: '2037-01-31'}, {guests, awaitedReplyCount: 300});
+
+    expect(screen.getByText('Replies close Sat 31 Jan')).toBeOnTheScreen();
+  });
+
+  test('no reminder is offered once replies have closed', async () => {
+    await renderDashboard({isPastReplyBy: true}, {...requests, awaitedReplyCount: 300});
+
+    expect(['Review', 'Remind'].map(countButtons)).toEqual([1, 0]);
+  });
+
   test('at most three are shown', async () => {
     await renderDashboard(
       {},

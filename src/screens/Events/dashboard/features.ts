@@ -1,6 +1,7 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Armchair from 'lucide-react-native/icons/armchair';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Gift from 'lucide-react-native/icons/gift';
 import IdCard from 'lucide-react-native/icons/id-card';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -95,6 +96,14 @@ const dashboardFeatures: DashboardFeature[] = [
     permission: 'manage_tickets',
     leadingPhases: ['ended'],
     findFigure: figures.findTicketFigure,
+  },
+  {
+    name: 'questions',
+    icon: ClipboardList,
+    tone: 'warning',
+    destination: {name: 'Questions'},
+    permission: 'manage_guests',
+    findFigure: figures.findQuestionFigure,
   },
   {
     name: 'vendors',

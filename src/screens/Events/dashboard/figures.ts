@@ -73,17 +73,21 @@ export function findMessageFigure({dashboard}: DashboardState): Figure | undefin
 
 export function findRegistryFigure({dashboard}: DashboardState): Figure | undefined {
   const {fundCount, registryItemCount, giftCount} = dashboard;
-  if (fundCount + registryItemCount + giftCount === 0) {
+  if (giftCount > 0) {
+    return {
+      value: formatNaira(dashboard.giftedKobo),
+      caption: i18n.t('dashboard.figures.fromGifts', toPluralValues(giftCount)),
+    };
+  }
+  if (fundCount + registryItemCount === 0) {
     return undefined;
   }
-  const entries = joinDetails(
-    fundCount > 0 && i18n.t('dashboard.figures.fundCount', {count: fundCount}),
-    registryItemCount > 0 && i18n.t('dashboard.figures.itemCount', {count: registryItemCount}),
-  );
   return {
-    value: formatNaira(dashboard.giftedKobo),
-    caption:
-      giftCount > 0 ? i18n.t('dashboard.figures.fromGifts', toPluralValues(giftCount)) : entries,
+    value: i18n.t('dashboard.figures.entryCount', {total: fundCount + registryItemCount}),
+    caption: joinDetails(
+      fundCount > 0 && i18n.t('dashboard.figures.fundCount', {count: fundCount}),
+      registryItemCount > 0 && i18n.t('dashboard.figures.itemCount', {count: registryItemCount}),
+    ),
   };
 }
 
@@ -94,6 +98,16 @@ export function findTicketFigure({dashboard}: DashboardState): Figure | undefine
   return {
     value: formatCount(dashboard.ticketsSold),
     caption: i18n.t('dashboard.figures.soldOf', {total: formatCount(dashboard.ticketCapacity)}),
+  };
+}
+
+export function findQuestionFigure({dashboard}: DashboardState): Figure | undefined {
+  if (dashboard.questionCount === 0) {
+    return undefined;
+  }
+  return {
+    value: i18n.t('dashboard.figures.asked', {total: dashboard.questionCount}),
+    caption: i18n.t('dashboard.figures.seeAnswers'),
   };
 }
 

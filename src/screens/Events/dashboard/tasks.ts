@@ -9,7 +9,7 @@ import type {Tone} from '../../../constants/colors';
 import type {IconComponent} from '../../../constants/icons';
 import type strings from '../../../locales/en/dashboard.json';
 import {i18n} from '../../../locales/i18n';
-import {formatRecentTime} from '../../../utils/dates';
+import {formatCalendarDate, formatRecentTime} from '../../../utils/dates';
 import {formatNaira} from '../../../utils/money';
 import {formatTable, toPluralValues} from '../../Guests/guestLabels';
 import type {Destination} from './destination';
@@ -170,8 +170,8 @@ export function listTasks(state: DashboardState): Task[] {
     .slice(0, maxTaskCount);
 }
 
-function findAwaitedReplyText({dashboard}: DashboardState): TaskText | undefined {
-  if (dashboard.awaitedReplyCount === 0) {
+function findAwaitedReplyText({event, dashboard}: DashboardState): TaskText | undefined {
+  if (dashboard.awaitedReplyCount === 0 || event.isPastReplyBy) {
     return undefined;
   }
   return {
@@ -179,7 +179,9 @@ function findAwaitedReplyText({dashboard}: DashboardState): TaskText | undefined
       'dashboard.tasks.awaitedReplies.title',
       toPluralValues(dashboard.awaitedReplyCount),
     ),
-    caption: i18n.t('dashboard.tasks.awaitedReplies.caption'),
+    caption: event.replyBy
+      ? i18n.t('dashboard.tasks.awaitedReplies.replyBy', {date: formatCalendarDate(event.replyBy)})
+      : i18n.t('dashboard.tasks.awaitedReplies.caption'),
   };
 }
 

@@ -6,7 +6,7 @@ import {InvitationView} from '../../Invitations/InvitationView';
 
 export function EventPreviewScreen({route, navigation}: ScreenProps<'EventPreview'>) {
   const {t} = useTranslation();
-  const {values, hostName} = route.params;
+  const {values, hostName, isSaved} = route.params;
   return (
     <InvitationView
       event={{
@@ -21,7 +21,11 @@ export function EventPreviewScreen({route, navigation}: ScreenProps<'EventPrevie
       hostName={values.hostedBy.trim() || hostName}
       greeting={t('events.form.previewGreeting')}
       footer={
-        <Button label={t('common.discard.cancel')} variant="onDark" onPress={navigation.goBack} />
+        <Button
+          label={t(isSaved ? 'common.done' : 'common.discard.cancel')}
+          variant="onDark"
+          onPress={navigation.goBack}
+        />
       }
     />
   );

@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import {useTranslation} from 'react-i18next';
 import {useSeatingPlan} from '../../../api/seating';
 import type {Schemas} from '../../../api/types';
@@ -16,6 +17,7 @@ import {useOverlay} from '../../../components/overlays/useOverlay';
 import {showSuccessToast} from '../../../components/overlays/Toast';
 import {useDevice} from '../../../context/services';
 import {useWhatsAppInvitation} from '../../Announcements/useWhatsAppInvitation';
+import {GuestAnswersCard, useGuestQuestions} from '../../Questions/host/GuestAnswers';
 import {useAnswerRequest} from '../useAnswerRequest';
 import {buildSendOverlay, type GuestOverlay} from './guestOverlay';
 import {GuestSummary} from './GuestSummary';
@@ -40,6 +42,7 @@ export function GuestDetailsSheet({guest, onOpen, onClose}: GuestDetailsSheetPro
   return (
     <Sheet overlay={overlay} title={guest.name} footer={<ButtonRow>{buttons}</ButtonRow>}>
       <GuestSummary guest={guest} />
+      <GuestAnswersCard guest={guest} />
       <ActionRows overlay={overlay} actions={actions} />
     </Sheet>
   );
@@ -85,6 +88,7 @@ function useGuestButtons(guest: Schemas['Guest'], onOpen: OpenOverlay): ButtonPr
 function useGuestActions(guest: Schemas['Guest'], onOpen: OpenOverlay): (SheetAction | false)[] {
   const {t} = useTranslation();
   const {sharing} = useDevice();
+  const hasQuestions = useGuestQuestions(guest).length > 0;
   const hasTables = Boolean(useSeatingPlan(guest.eventId).data?.tables.length);
   const hasInvitation = guest.rsvp !== 'pending_request' && guest.rsvp !== 'rejected';
   const canReply = hasInvitation && guest.ticketId === undefined && !guest.needsTicket;
@@ -109,6 +113,12 @@ function useGuestActions(guest: Schemas['Guest'], onOpen: OpenOverlay): (SheetAc
       icon: Pencil,
       requiresNetwork: true,
       onPress: () => onOpen({name: 'edit', guest}),
+    },
+    hasQuestions && {
+      label: t('questions.editAnswers'),
+      icon: ClipboardList,
+      requiresNetwork: true,
+      onPress: () => onOpen({name: 'answers', guest}),
     },
     hasTables &&
       Boolean(guest.seatCount) && {

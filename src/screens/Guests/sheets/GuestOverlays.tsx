@@ -1,6 +1,7 @@
 import type {GuestSegment} from '../../../api/guests';
 import {PrintCardsSheet} from '../../Announcements/PrintCardsSheet';
 import {SendInvitationsSheet} from '../../Announcements/SendInvitationsSheet';
+import {GuestAnswersSheet} from '../../Questions/host/GuestAnswers';
 import {MovePartySheet} from '../../Tables/MovePartySheet';
 import {PrintListSheet} from '../../Tables/PrintListSheet';
 import {GroupsSheet} from '../groups/GroupsSheet';
@@ -65,6 +66,8 @@ export function GuestOverlays({
       return <GuestDetailsSheet guest={overlay.guest} onOpen={onChange} onClose={onClose} />;
     case 'edit':
       return <EditGuestSheet guest={overlay.guest} onClose={onClose} />;
+    case 'answers':
+      return <GuestAnswersSheet guest={overlay.guest} onClose={onClose} />;
     case 'reply':
       return <ReplySheet guest={overlay.guest} onClose={onClose} />;
     case 'removeGuest':

@@ -7,6 +7,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import {useTranslation} from 'react-i18next';
 import {useExportGuests, useGuestGroups, type GuestSegment} from '../../../api/guests';
 import {ActionSheet} from '../../../components/overlays/ActionSheet';
@@ -63,6 +64,13 @@ export function ListOptionsSheet({
       icon: Armchair,
       requiresNetwork: false,
       onPress: () => navigation.navigate('Tables', {eventId}),
+    },
+    {
+      label: t('questions.title'),
+      caption: t('questions.menuCaption'),
+      icon: ClipboardList,
+      requiresNetwork: false,
+      onPress: () => navigation.navigate('Questions', {eventId}),
     },
     hasGroups && {
       label: t('guests.options.groups'),

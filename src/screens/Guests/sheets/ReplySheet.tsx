@@ -8,6 +8,9 @@ import type {Schemas} from '../../../api/types';
 import {FormSheet} from '../../../components/forms/FormSheet';
 import {useSaveForm} from '../../../components/forms/useSaveForm';
 import {OptionList} from '../../../components/inputs/OptionList';
+import {AnswerFields} from '../../Questions/answers/AnswerFields';
+import {fillAnswers, selectAnswerChanges} from '../../Questions/answers/answerValues';
+import {useGuestQuestions} from '../../Questions/host/GuestAnswers';
 import {PartySizeField} from './PartySizeField';
 
 const replies = [
@@ -18,16 +21,21 @@ const replies = [
 
 export function ReplySheet({guest, onClose}: {guest: Schemas['Guest']; onClose: () => void}) {
   const {t} = useTranslation();
+  const questions = useGuestQuestions(guest);
   const form = useForm({
     defaultValues: {
       rsvp: guest.rsvp,
       partySize: guest.rsvp === 'accepted' ? guest.partySize : guest.maxPartySize,
+      answers: fillAnswers(questions, guest.answers),
     },
   });
   const saveReply = useSaveForm(form, {
     requests: buildGuestChangeRequests(guest.eventId),
     recordId: guest.id,
-    convertToInput: values => (values.rsvp === 'accepted' ? values : {rsvp: values.rsvp}),
+    convertToInput: values =>
+      values.rsvp === 'accepted'
+        ? {...values, answers: selectAnswerChanges(values.answers, [guest.answers ?? {}])}
+        : {rsvp: values.rsvp},
   });
   const rsvp = useController({control: form.control, name: 'rsvp'}).field;
   const partySize = useController({control: form.control, name: 'partySize'}).field;
@@ -52,6 +60,7 @@ export function ReplySheet({guest, onClose}: {guest: Schemas['Guest']; onClose: 
           onChange={partySize.onChange}
         />
       )}
+      {rsvp.value === 'accepted' && <AnswerFields questions={questions} />}
     </FormSheet>
   );
 }

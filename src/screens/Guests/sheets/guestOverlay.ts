@@ -4,7 +4,10 @@ import type {Schemas} from '../../../api/types';
 export type GuestOverlay =
   | {name: 'options' | 'groups' | 'printList'}
   | {name: 'renameGroup'; groupName: string}
-  | {name: 'details' | 'edit' | 'reply' | 'move' | 'removeGuest'; guest: Schemas['Guest']}
+  | {
+      name: 'details' | 'edit' | 'reply' | 'answers' | 'move' | 'removeGuest';
+      guest: Schemas['Guest'];
+    }
   | {name: 'table' | 'remove'; guestIds: string[]}
   | {name: 'print'; guestIds?: string[]}
   | {name: 'send'; guestIds?: string[]; channel?: Schemas['MessageChannel']};

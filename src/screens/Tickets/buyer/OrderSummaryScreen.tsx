@@ -18,6 +18,7 @@ import {formatPhone} from '../../../utils/text';
 import {RepeatPaymentGuard} from '../../Checkout/RepeatPaymentGuard';
 import {useCheckoutSubmit} from '../../Checkout/useCheckoutSubmit';
 import {useProductCheckout} from '../../Checkout/useProductCheckout';
+import {fillAnswers} from '../../Questions/answers/answerValues';
 import {formatPrice} from '../formatPrice';
 import {BuyerFields, type BuyerValues} from './BuyerFields';
 
@@ -28,6 +29,7 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
   const createOrder = useCreateTicketOrder();
   const catalog = useTicketCatalog(chosenTier.eventId, inviteToken).data;
   const tier = catalog?.tiers.find(({id}) => id === chosenTier.id) ?? chosenTier;
+  const questions = catalog?.questions ?? [];
   const checkout = useProductCheckout(tier.id);
   const expectedAmountKobo = tier.priceKobo * quantity;
   const isFree = tier.priceKobo === 0;
@@ -38,12 +40,14 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
       buyerPhone: formatPhone(user?.phone ?? ''),
       payerEmail: user?.email ?? '',
       attendeeNames: Array.from({length: quantity}, () => ''),
+      attendeeAnswers: Array.from({length: quantity}, () => fillAnswers(questions)),
     },
   });
 
   const submitOrder = useCheckoutSubmit(form, checkout, (values, previousPaymentId) =>
     createOrder.mutateAsync({
       ...values,
+      attendeeAnswers: questions.length > 0 ? values.attendeeAnswers : undefined,
       tierId: tier.id,
       quantity,
       inviteToken,
@@ -92,7 +96,7 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
           </DividedRows>
         </Card>
         <FormProvider {...form}>
-          <BuyerFields quantity={quantity} />
+          <BuyerFields quantity={quantity} questions={questions} />
         </FormProvider>
       </ScrollContent>
       <DiscardGuard control={form.control} />

@@ -1,3 +1,5 @@
+{{define "styles"}}{{inlineStyle "questions"}}{{end}}
+
 {{define "content"}}
 <main class="page">
   <header class="cover">
@@ -19,6 +21,7 @@
       <label class="field-label" for="name">Your name</label>
       <input class="input" id="name" name="name" value="{{.Name}}" autocomplete="name" autocapitalize="words" required>
     </div>
+    {{template "questionFields" .QuestionFields}}
     <div class="field">{{template "verificationFields" .Form}}</div>
     <button class="button">{{if .Form.IsCodeSent}}Request to attend{{else}}Send code{{end}}</button>
   </form>

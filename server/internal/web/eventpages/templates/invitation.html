@@ -1,4 +1,4 @@
-{{define "styles"}}{{inlineStyle "event"}}{{inlineStyle "pass"}}{{end}}
+{{define "styles"}}{{inlineStyle "event"}}{{inlineStyle "pass"}}{{if .Data.Questions}}{{inlineStyle "questions"}}{{end}}{{end}}
 {{define "bodyClass"}}themed{{end}}
 
 {{define "content"}}
@@ -21,6 +21,7 @@
     {{end}}
     {{if .IsRefundAwaitingFunds}}<p class="notice warning"><b>The refund is awaiting funds</b>We send it as soon as the host’s wallet covers it.</p>{{end}}
 
+    {{if and .Questions (eq $state "going" "checked_in" "awaiting_approval" "awaiting_ticket")}}{{template "answersForm" .}}{{end}}
     {{with .GetLivestreamURL}}
     <div class="rows">
       <a class="row" href="{{.}}" target="_blank" rel="noopener noreferrer">
@@ -38,9 +39,12 @@
     {{if and .Event.InvitationMessage (.Event.Allows "reply") .Guest.HasInvitation}}
     <div class="rows host-message"><h2 class="kicker">From your host</h2><p>{{.Event.InvitationMessage}}</p></div>
     {{end}}
+    {{$awaitsReply := or (eq $state "invited") (and (eq $state "declined") .Event.AreRepliesOpen)}}
+    {{/* A form with questions is too tall for the action bar. */}}
+    {{if and $awaitsReply .Questions}}{{template "replyForm" .}}{{end}}
     {{template "eventLinks" .Details}}
 
-    {{if or (eq $state "invited") (and (eq $state "declined") .Event.AreRepliesOpen)}}
+    {{if and $awaitsReply (not .Questions)}}
     <div class="action-bar">{{template "replyForm" .}}</div>
     {{else if eq $state "awaiting_ticket"}}
     <div class="action-bar"><a class="button" href="{{.Details.Path}}/tickets">Get tickets</a></div>
@@ -67,9 +71,29 @@
     </select>
   </label>
   {{end}}
+  {{if and .Questions .GetPartySizeLimit (not .Guest.HasPass)}}
+  {{/* The Enter key in an answer presses the form's first button, which must not be Decline. */}}
+  <button class="visually-hidden" name="rsvp" value="accepted" tabindex="-1" aria-hidden="true"></button>
+  {{template "questionFields" .QuestionFields}}
+  {{end}}
   {{if not .Guest.TicketID}}
-  <button class="button outline" name="rsvp" value="declined"{{if eq .Guest.Rsvp "declined"}} disabled{{end}}>Decline</button>
+  <button class="button outline" name="rsvp" value="declined" formnovalidate{{if eq .Guest.Rsvp "declined"}} disabled{{end}}>Decline</button>
   {{end}}
   {{if .GetPartySizeLimit}}<button class="button" name="rsvp" value="accepted">{{inlineIcon "check"}}Accept</button>{{end}}
 </form>
+{{end}}
+
+{{define "answersForm"}}
+<div class="rows">
+  <details{{if .HasAnswerError}} open{{end}}>
+    <summary class="row">
+      <span class="row-text"><b>Your answers</b>{{with .CountUnansweredQuestions}}<span class="caption">{{.}} not answered yet</span>{{end}}</span>
+      {{inlineIcon "chevron-down"}}
+    </summary>
+    <form class="reply" method="post" action="{{.Details.Path}}/answers">
+      {{template "questionFields" .QuestionFields}}
+      <button class="button">Save answers</button>
+    </form>
+  </details>
+</div>
 {{end}}

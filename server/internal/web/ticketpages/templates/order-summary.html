@@ -1,4 +1,4 @@
-{{define "styles"}}{{inlineStyle "order"}}{{inlineStyle "tickets"}}{{end}}
+{{define "styles"}}{{inlineStyle "order"}}{{inlineStyle "tickets"}}{{if .Data.Questions}}{{inlineStyle "questions"}}{{end}}{{end}}
 
 {{define "content"}}{{with .Data}}
 <main class="page">
@@ -21,7 +21,11 @@
     {{- else}}{{range .ContactFields}}{{template "inputField" .}}{{end}}
     {{- end}}
     <h2 class="section-title">Names on the passes <span class="caption">A pass without a name gets yours.</span></h2>
-    {{- range .AttendeeFields}}{{template "inputField" .}}{{end}}
+    {{- range $index, $nameField := .AttendeeFields}}
+    {{- with index $.Data.QuestionFields $index}}
+    <div class="card stack" role="group" aria-label="{{$nameField.Label}}">{{template "inputField" $nameField}}{{template "questionFields" .}}</div>
+    {{- else}}{{template "inputField" $nameField}}{{end}}
+    {{- end}}
     {{- if .TotalKobo}}{{template "payBar" (print "Pay " (formatNaira .TotalKobo))}}
     {{- else if and .NeedsCode (not .Verification.IsCodeSent)}}
     <button class="button">Send code</button>

@@ -1,0 +1,10 @@
+import {Stack} from '../../navigation/Stack';
+import {AnswersScreen} from './host/AnswersScreen';
+import {QuestionsScreen} from './host/QuestionsScreen';
+
+export const questionScreens = (
+  <>
+    <Stack.Screen name="Questions" component={QuestionsScreen} />
+    <Stack.Screen name="Answers" component={AnswersScreen} />
+  </>
+);
