@@ -685,6 +685,7 @@ paths:
     patch:
       operationId: updateGuest
       summary: Edit a guest, reply on their behalf, or approve or reject their request
+      description: Changing or clearing a contact that was sent a message replaces `inviteUrl` and makes the invitation `not_sent`.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/GuestId'
@@ -696,6 +697,21 @@ paths:
       responses:
         '200':
           description: The guest.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Guest'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/guests/{guestId}/reissue:
+    post:
+      operationId: reissueGuest
+      summary: Replace a guest's link and pass
+      description: Repeating the request with the previous id returns the guest and replaces nothing.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/GuestId'
+      responses:
+        '200':
+          description: The guest, with a new `id`, `inviteUrl` and `passCode`, and an invitation that is `not_sent`.
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Guest'}
@@ -812,6 +828,65 @@ paths:
         - $ref: '#/components/parameters/InviteLinkId'
       responses:
         '200': {$ref: '#/components/responses/SavedInviteLink'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/message-batches:
+    get:
+      operationId: listNoticeBatches
+      summary: Count the outcomes of the cancellation, passes and approvals that Ariya sent to an event's guests
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: A batch for each kind of notice that has messages.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/NoticeBatchPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/message-batches/{batchId}:
+    get:
+      operationId: getMessageCounts
+      summary: Count the guests of a batch by outcome
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/MessageBatchId'
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MessageCounts'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/message-batches/{batchId}/messages:
+    get:
+      operationId: listMessageOutcomes
+      summary: List the latest outcome for each guest of a batch
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/MessageBatchId'
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/MessageStatus'}}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of outcomes, by the guest's name.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MessageOutcomePage'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/message-batches/{batchId}/retry:
+    post:
+      operationId: retryMessages
+      summary: Send a batch's failed and unreachable messages again, to the guests' current contacts
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/MessageBatchId'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The batch's counts afterwards. A message that is out of date becomes stale instead.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MessageCounts'}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/owed-refunds:
     get:
@@ -2226,6 +2301,12 @@ components:
     InviteToken: {name: token, in: path, required: true, schema: {title: The link, type: string, maxLength: 200}}
     ItemId: {name: itemId, in: path, required: true, schema: {type: string, format: uuid}}
     Limit: {name: limit, in: query, schema: {type: integer, minimum: 1, maximum: 200}}
+    MessageBatchId:
+      name: batchId
+      in: path
+      required: true
+      description: The `id` of an announcement or a notice batch, or the `batchId` of a send of invitations.
+      schema: {type: string, format: uuid}
     OptionalIdempotencyKey:
       name: Idempotency-Key
       in: header
@@ -2876,7 +2957,7 @@ components:
         inviteUrl: {type: string}
         inviteStatus: {$ref: '#/components/schemas/InviteStatus'}
         inviteChannel: {$ref: '#/components/schemas/InviteChannel'}
-        inviteError: {type: string, description: Why the invitation failed.}
+        inviteError: {type: string, description: 'Why the invitation failed or, with `not_sent`, why the guest was unreachable.'}
         inviteSentAt: {type: string, format: date-time}
         passCode: {type: string, description: Present while the guest is accepted.}
         cardNumber: {type: integer, description: Present on a numbered card.}
@@ -3144,11 +3225,12 @@ components:
         nextCursor: {type: string, nullable: true}
     InvitationProgress:
       type: object
-      required: [queuedCount, sentCount, failedCount, unsentWithPhoneCount, unsentWithEmailCount]
+      required: [queuedCount, sentCount, failedCount, unsentWithPhoneCount, unsentWithEmailCount, isDelayed]
       properties:
         queuedCount: {type: integer}
         sentCount: {type: integer}
-        failedCount: {type: integer}
+        failedCount: {type: integer, description: Leaves out the guests who have replied.}
+        isDelayed: {type: boolean, description: A queued invitation has failed temporarily and will be tried again.}
         unsentWithPhoneCount: {type: integer, description: The recipients of an SMS request without `guestIds`.}
         unsentWithEmailCount: {type: integer, description: The recipients of an email request without `guestIds`.}
     InvitationState:
@@ -3205,6 +3287,38 @@ components:
         displayName: {type: string}
         totalKobo: {type: integer, format: int64}
     MessageChannel: {title: The channel, type: string, enum: [sms, email]}
+    MessageCounts:
+      type: object
+      description: Each guest counts once, also when several share a contact.
+      required: [queuedCount, sentCount, failedCount, unreachableCount, staleCount]
+      properties:
+        queuedCount: {type: integer}
+        sentCount: {type: integer}
+        failedCount: {type: integer}
+        unreachableCount: {type: integer}
+        staleCount: {type: integer}
+    MessageOutcome:
+      type: object
+      required: [id, status, guestName]
+      description: '`guest` is absent for a removed guest.'
+      properties:
+        id: {type: string, format: uuid}
+        status: {$ref: '#/components/schemas/MessageStatus'}
+        cause: {type: string, description: Why the message is late or was not sent.}
+        recipient: {type: string, description: The phone number or email address that the message used.}
+        guestName: {type: string}
+        guest: {$ref: '#/components/schemas/Guest'}
+    MessageOutcomePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/MessageOutcome'}}
+        nextCursor: {type: string, nullable: true}
+    MessageStatus:
+      title: The status
+      type: string
+      description: '`unreachable` had no contact that the channel can use. `stale` was out of date before it could be sent.'
+      enum: [queued, sent, failed, unreachable, stale]
     NoteStack:
       type: object
       required: [event, amountKobo, noteCount, noteKobo, thrownCount]
@@ -3216,6 +3330,19 @@ components:
         noteKobo: {type: integer, format: int64, description: 'The amount divided by `noteCount`, rounded down.'}
         thrownCount: {type: integer}
         publicSlug: {type: string, description: Absent when the host has replaced the link that this payer used.}
+    NoticeBatch:
+      type: object
+      required: [id, kind, counts]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {type: string, enum: [cancellation, pass, approval]}
+        counts: {$ref: '#/components/schemas/MessageCounts'}
+    NoticeBatchPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/NoticeBatch'}}
+        nextCursor: {type: string, nullable: true}
     OwedRefund:
       type: object
       required: [id, payerName, amountKobo, status, createdAt]
@@ -3642,6 +3769,7 @@ components:
         id: {type: string, format: uuid}
         name: {type: string, description: Empty for a removed guest.}
         status: {$ref: '#/components/schemas/ScannerGuestStatus'}
+        isReplaced: {type: boolean, description: Set on a `removed` entry whose guest has a new pass.}
         partySize: {type: integer, description: The whole invitation while the guest has not replied.}
         phoneSuffix: {type: string, description: The last four digits.}
         tableLabel: {type: string}
@@ -3710,11 +3838,12 @@ components:
         tableLabel: {$ref: '#/components/schemas/TableFilter'}
         onlyFailed: {type: boolean, description: Keeps the guests whose invitation has failed.}
         channel: {$ref: '#/components/schemas/MessageChannel'}
-        message: {title: The message, type: string, maxLength: 500, description: Replaces the event's `invitationMessage`.}
+        message: {title: The message, type: string, maxLength: 500, description: Is saved as the event's `invitationMessage`.}
     SendInvitationsResult:
       type: object
-      required: [queuedCount, unreachableCount]
+      required: [batchId, queuedCount, unreachableCount]
       properties:
+        batchId: {type: string, format: uuid}
         queuedCount: {type: integer}
         unreachableCount: {type: integer, description: Guests who cannot receive a message on the channel.}
     Session:

@@ -98,6 +98,7 @@ components:
         id: { type: string, format: uuid }
         name: { type: string, description: Empty for a removed guest. }
         status: { $ref: '#/components/schemas/ScannerGuestStatus' }
+        isReplaced: { type: boolean, description: Set on a `removed` entry whose guest has a new pass. }
         partySize: { type: integer, description: The whole invitation while the guest has not replied. }
         phoneSuffix: { type: string, description: The last four digits. }
         tableLabel: { type: string }

@@ -109,6 +109,7 @@ paths:
     patch:
       operationId: updateGuest
       summary: Edit a guest, reply on their behalf, or approve or reject their request
+      description: Changing or clearing a contact that was sent a message replaces `inviteUrl` and makes the invitation `not_sent`.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/GuestId'
@@ -132,6 +133,21 @@ paths:
         - $ref: '#/components/parameters/GuestId'
       responses:
         '204': { description: The guest was removed. }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/guests/{guestId}/reissue:
+    post:
+      operationId: reissueGuest
+      summary: Replace a guest's link and pass
+      description: Repeating the request with the previous id returns the guest and replaces nothing.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/GuestId'
+      responses:
+        '200':
+          description: The guest, with a new `id`, `inviteUrl` and `passCode`, and an invitation that is `not_sent`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Guest' }
         default: { $ref: '#/components/responses/Error' }
   /events/{id}/guest-groups:
     get:
@@ -254,7 +270,7 @@ components:
         inviteUrl: { type: string }
         inviteStatus: { $ref: '#/components/schemas/InviteStatus' }
         inviteChannel: { $ref: '#/components/schemas/InviteChannel' }
-        inviteError: { type: string, description: Why the invitation failed. }
+        inviteError: { type: string, description: 'Why the invitation failed or, with `not_sent`, why the guest was unreachable.' }
         inviteSentAt: { type: string, format: date-time }
         passCode: { type: string, description: Present while the guest is accepted. }
         cardNumber: { type: integer, description: Present on a numbered card. }

@@ -116,20 +116,22 @@ components:
         tableLabel: { $ref: '#/components/schemas/TableFilter' }
         onlyFailed: { type: boolean, description: Keeps the guests whose invitation has failed. }
         channel: { $ref: '#/components/schemas/MessageChannel' }
-        message: { title: The message, type: string, maxLength: 500, description: Replaces the event's `invitationMessage`. }
+        message: { title: The message, type: string, maxLength: 500, description: Is saved as the event's `invitationMessage`. }
     SendInvitationsResult:
       type: object
-      required: [queuedCount, unreachableCount]
+      required: [batchId, queuedCount, unreachableCount]
       properties:
+        batchId: { type: string, format: uuid }
         queuedCount: { type: integer }
         unreachableCount: { type: integer, description: Guests who cannot receive a message on the channel. }
     InvitationProgress:
       type: object
-      required: [queuedCount, sentCount, failedCount, unsentWithPhoneCount, unsentWithEmailCount]
+      required: [queuedCount, sentCount, failedCount, unsentWithPhoneCount, unsentWithEmailCount, isDelayed]
       properties:
         queuedCount: { type: integer }
         sentCount: { type: integer }
-        failedCount: { type: integer }
+        failedCount: { type: integer, description: Leaves out the guests who have replied. }
+        isDelayed: { type: boolean, description: A queued invitation has failed temporarily and will be tried again. }
         unsentWithPhoneCount: { type: integer, description: The recipients of an SMS request without `guestIds`. }
         unsentWithEmailCount: { type: integer, description: The recipients of an email request without `guestIds`. }
     WhatsAppLink:

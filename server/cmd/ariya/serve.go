@@ -41,7 +41,7 @@ func createApp(ctx context.Context) (*app.App, error) {
 		Senders: notify.Senders{
 			SMS:    notify.NewSmsSender(cfg),
 			Push:   notify.UnconfiguredPushSender{},
-			Mailer: notify.Mailer{Config: cfg, TLSPolicy: mail.TLSMandatory},
+			Mailer: notify.NewMailer(cfg, mail.TLSMandatory),
 		},
 	})
 }

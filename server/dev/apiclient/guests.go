@@ -66,3 +66,9 @@ func (a Account) ImportGuests(event api.Event, content string) api.GuestImport {
 	a.reporter.Helper()
 	return Decode[api.GuestImport](a.PostFile(BuildEventPath(event, "/guests/import"), "guests.csv", []byte(content)))
 }
+
+// ReissueGuest replaces the guest's link and pass.
+func (a Account) ReissueGuest(guest api.Guest) api.Guest {
+	a.reporter.Helper()
+	return Decode[api.Guest](a.Post(BuildGuestPath(guest)+"/reissue", nil))
+}

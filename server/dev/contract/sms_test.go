@@ -5,6 +5,7 @@ import (
 	"net/http/httptest"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -28,7 +29,7 @@ func connectSMSGateway(t *testing.T) (cfg config.Config, recipient string) {
 }
 
 func sendSMS(t *testing.T, cfg config.Config, recipient, kind string) error {
-	return notify.NewSmsSender(cfg).Send(t.Context(), notify.SMS{To: recipient, Body: "Ariya contract test: " + kind, Kind: kind})
+	return notify.NewSmsSender(cfg).Send(t.Context(), notify.SMS{ID: uuid.New(), To: recipient, Body: "Ariya contract test: " + kind, Kind: notify.Kind(kind)})
 }
 
 func TestSMSGatewayAcceptsCodesAndInvitations(t *testing.T) {
@@ -40,7 +41,7 @@ func TestSMSGatewayAcceptsCodesAndInvitations(t *testing.T) {
 	}
 }
 
-func TestSMSGatewayRefusesAWrongToken(t *testing.T) {
+func TestSMSGatewayRefusesAWrongTokenTemporarily(t *testing.T) {
 	t.Parallel()
 	cfg, recipient := connectSMSGateway(t)
 	if cfg.SMSGatewayToken == "" {
@@ -48,12 +49,15 @@ func TestSMSGatewayRefusesAWrongToken(t *testing.T) {
 	}
 	cfg.SMSGatewayToken = "wrong"
 
-	assert.ErrorContains(t, sendSMS(t, cfg, recipient, "invitation"), "returned status")
+	err := sendSMS(t, cfg, recipient, "invitation")
+
+	require.ErrorContains(t, err, "returned status")
+	assert.NotErrorIs(t, err, notify.ErrRejected)
 }
 
-func TestSMSGatewayReportsAnUnsentMessageInItsStatus(t *testing.T) {
+func TestSMSGatewayRejectsAnInvalidNumberPermanently(t *testing.T) {
 	t.Parallel()
 	cfg, _ := connectSMSGateway(t)
 
-	assert.ErrorContains(t, sendSMS(t, cfg, "", "invitation"), "returned status")
+	assert.ErrorIs(t, sendSMS(t, cfg, "", "invitation"), notify.ErrRejected)
 }

@@ -11,9 +11,10 @@ import (
 	"ariya/dev/outbox"
 	"ariya/internal/core/notify"
 	"ariya/internal/platform/config"
+	"ariya/internal/platform/contact"
 )
 
-func connectMailServer(t *testing.T) (mailer notify.Mailer, recipient string) {
+func connectMailServer(t *testing.T) (mailer *notify.Mailer, recipient string) {
 	if server := readSettings(t); server.SMTPHost != "" {
 		t.Log("target: CONTRACT_SMTP_HOST")
 		require.NotEmpty(t, server.MailFrom, "CONTRACT_MAIL_FROM is not set")
@@ -22,7 +23,7 @@ func connectMailServer(t *testing.T) (mailer notify.Mailer, recipient string) {
 			SMTPHost: server.SMTPHost, SMTPPort: server.SMTPPort, SMTPUsername: server.SMTPUsername, SMTPPassword: server.SMTPPassword,
 			MailFrom: server.MailFrom,
 		}
-		return notify.Mailer{Config: cfg, TLSPolicy: mail.TLSMandatory}, server.MailRecipient
+		return notify.NewMailer(cfg, mail.TLSMandatory), server.MailRecipient
 	}
 	t.Log("target: fake")
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
@@ -31,18 +32,19 @@ func connectMailServer(t *testing.T) (mailer notify.Mailer, recipient string) {
 	go func() { _ = fake.Serve(listener) }() // Serve returns only when Close stops it.
 	t.Cleanup(func() { assert.NoError(t, fake.Close()) })
 	cfg := config.Config{SMTPHost: "127.0.0.1", SMTPPort: listener.Addr().(*net.TCPAddr).Port, MailFrom: "Ariya <hello@example.com>"}
-	return notify.Mailer{Config: cfg, TLSPolicy: mail.NoTLS}, "tola@example.com"
+	return notify.NewMailer(cfg, mail.NoTLS), "tola@example.com"
 }
 
 func TestMailServerAcceptsEachKindOfEmail(t *testing.T) {
 	t.Parallel()
 	mailer, recipient := connectMailServer(t)
+	defer mailer.Close()
 	var service notify.Service
 	service.Senders.Mailer = mailer
 
-	for name, layout := range map[string]notify.EmailLayout{"text": {}, "inline QR code": {PassCode: "contract-test"}} {
-		err := service.SendMessage(t.Context(), notify.Message{
-			Channel: notify.ChannelEmail, Recipient: recipient, Layout: layout,
+	for name, layout := range map[string]notify.EmailLayout{"unsubscribe link": {UnsubscribeURL: "https://ariya.example/unsubscribe/contract-test"}, "inline QR code": {PassCode: "contract-test"}} {
+		err := service.DeliverCode(t.Context(), contact.Contact{Email: recipient}, notify.Content{
+			Layout:  layout,
 			Subject: "Ariya contract test for Ọláyínká: " + name, Body: "Ṣẹ́gun sprayed ₦5,000.",
 		})
 

@@ -4,6 +4,7 @@ package outbox
 import (
 	"context"
 	"errors"
+	"net"
 	"regexp"
 	"slices"
 	"sync"
@@ -18,6 +19,7 @@ var (
 	linkPattern = regexp.MustCompile(`https?://\S+`)
 
 	errRefusedRecipient = errors.New("the outbox is set to refuse this recipient")
+	errUnavailable      = errors.New("the outbox is set to be unavailable for this recipient")
 )
 
 // Message is one recorded delivery.
@@ -28,6 +30,12 @@ type Message struct {
 	Body      string         `json:"body"`
 	HTML      string         `json:"html"`
 	InlinePNG []byte         `json:"inlinePng"`
+	// ID is the id of an SMS, or the Message-ID of an email.
+	ID string `json:"id"`
+	// UnsubscribeURL is set on an email with both headers of RFC 8058.
+	UnsubscribeURL string `json:"unsubscribeUrl"`
+	// HELOName is the name with which an email's connection opened.
+	HELOName string `json:"-"`
 	// Code and Links are extracted from Body.
 	Code   string    `json:"code"`
 	Links  []string  `json:"links"`
@@ -36,11 +44,14 @@ type Message struct {
 
 // Outbox holds the recorded messages. Its zero value is ready to use.
 type Outbox struct {
-	mutex             sync.Mutex
-	messages          []Message
-	refusedRecipients []string
-	unblockSignal     <-chan struct{}
-	blockedCount      atomic.Int64
+	mutex                 sync.Mutex
+	messages              []Message
+	refusedRecipients     []string
+	unavailableRecipients []string
+	failedAttempts        []Message
+	smtpConnections       []net.Conn
+	unblockSignal         <-chan struct{}
+	blockedCount          atomic.Int64
 }
 
 // ListMessages returns the messages to recipient, newest first. An empty recipient matches all.
@@ -66,11 +77,25 @@ func (o *Outbox) FindCode(recipient string) string {
 	return ""
 }
 
-// SetRefusedRecipients makes every delivery to the given recipients fail. Call it with none to reset.
+// SetRefusedRecipients makes every delivery to the given recipients fail permanently. Call it with none to reset.
 func (o *Outbox) SetRefusedRecipients(recipients ...string) {
 	o.mutex.Lock()
 	defer o.mutex.Unlock()
 	o.refusedRecipients = recipients
+}
+
+// SetUnavailableRecipients is SetRefusedRecipients for a temporary failure.
+func (o *Outbox) SetUnavailableRecipients(recipients ...string) {
+	o.mutex.Lock()
+	defer o.mutex.Unlock()
+	o.unavailableRecipients = recipients
+}
+
+// ListFailedAttempts returns the deliveries that failed temporarily, oldest first.
+func (o *Outbox) ListFailedAttempts() []Message {
+	o.mutex.Lock()
+	defer o.mutex.Unlock()
+	return slices.Clone(o.failedAttempts)
 }
 
 // Send implements notify.PushSender.
@@ -90,6 +115,10 @@ func (o *Outbox) recordMessage(message Message) error {
 	defer o.mutex.Unlock()
 	if slices.Contains(o.refusedRecipients, message.Recipient) {
 		return errRefusedRecipient
+	}
+	if slices.Contains(o.unavailableRecipients, message.Recipient) {
+		o.failedAttempts = append(o.failedAttempts, message)
+		return errUnavailable
 	}
 	o.messages = append(o.messages, message)
 	return nil

@@ -4,6 +4,7 @@ import (
 	_ "embed"
 	"encoding/base64"
 	"encoding/json"
+	"errors"
 	"html/template"
 	"net/http"
 	"strings"
@@ -36,6 +37,9 @@ func (o *Outbox) RegisterRoutes(mux *http.ServeMux) {
 	mux.HandleFunc("PUT /refused-recipients", func(_ http.ResponseWriter, request *http.Request) {
 		o.SetRefusedRecipients(request.URL.Query()["recipient"]...)
 	})
+	mux.HandleFunc("PUT /unavailable-recipients", func(_ http.ResponseWriter, request *http.Request) {
+		o.SetUnavailableRecipients(request.URL.Query()["recipient"]...)
+	})
 	mux.HandleFunc("POST /sms", o.receiveSMS)
 }
 
@@ -58,8 +62,11 @@ func (o *Outbox) receiveSMS(response http.ResponseWriter, request *http.Request)
 		http.Error(response, `field "to" is empty`, http.StatusBadRequest)
 		return
 	}
-	if err := o.recordMessage(Message{Channel: notify.ChannelSMS, Recipient: sms.To, Body: sms.Body}); err != nil {
-		http.Error(response, err.Error(), http.StatusBadGateway)
+	err := o.recordMessage(Message{Channel: notify.ChannelSMS, ID: sms.ID.String(), Recipient: sms.To, Body: sms.Body})
+	if errors.Is(err, errRefusedRecipient) {
+		http.Error(response, err.Error(), http.StatusUnprocessableEntity)
+	} else if err != nil {
+		http.Error(response, err.Error(), http.StatusServiceUnavailable)
 	}
 }
 

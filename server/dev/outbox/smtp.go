@@ -13,13 +13,33 @@ import (
 
 // NewSMTPServer returns an SMTP server that records each email in o.
 func (o *Outbox) NewSMTPServer() *smtp.Server {
-	return smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &smtpSession{outbox: o}, nil
+	return smtp.NewServer(smtp.BackendFunc(func(connection *smtp.Conn) (smtp.Session, error) {
+		o.mutex.Lock()
+		defer o.mutex.Unlock()
+		o.smtpConnections = append(o.smtpConnections, connection.Conn())
+		return &smtpSession{outbox: o, heloName: connection.Hostname()}, nil
 	}))
+}
+
+// CountSMTPConnections returns the number of connections that have been opened.
+func (o *Outbox) CountSMTPConnections() int {
+	o.mutex.Lock()
+	defer o.mutex.Unlock()
+	return len(o.smtpConnections)
+}
+
+// DropSMTPConnections closes every connection without a reply, as a server's idle timeout does.
+func (o *Outbox) DropSMTPConnections() {
+	o.mutex.Lock()
+	defer o.mutex.Unlock()
+	for _, connection := range o.smtpConnections {
+		_ = connection.Close() // The client may have closed it first.
+	}
 }
 
 type smtpSession struct {
 	outbox    *Outbox
+	heloName  string
 	recipient string
 }
 
@@ -37,14 +57,17 @@ func (s *smtpSession) Data(data io.Reader) error {
 	if err != nil {
 		return err
 	}
-	message := Message{Channel: notify.ChannelEmail, Recipient: s.recipient}
+	message := Message{Channel: notify.ChannelEmail, Recipient: s.recipient, ID: email.Header.Get("Message-ID"), HELOName: s.heloName}
+	if email.Header.Get("List-Unsubscribe-Post") == "List-Unsubscribe=One-Click" {
+		message.UnsubscribeURL = strings.Trim(email.Header.Get("List-Unsubscribe"), "<>")
+	}
 	if message.Subject, err = email.Header.Subject(); err != nil {
 		return err
 	}
 	for {
 		part, err := email.NextPart()
 		if errors.Is(err, io.EOF) {
-			return s.outbox.recordMessage(message)
+			return s.recordEmail(message)
 		}
 		if err != nil {
 			return err
@@ -62,4 +85,13 @@ func (s *smtpSession) Data(data io.Reader) error {
 			message.InlinePNG = content
 		}
 	}
+}
+
+// recordEmail answers 451 while the recipient is unavailable. The library answers any other error with 554.
+func (s *smtpSession) recordEmail(message Message) error {
+	err := s.outbox.recordMessage(message)
+	if errors.Is(err, errUnavailable) {
+		return &smtp.SMTPError{Code: 451, Message: err.Error()}
+	}
+	return err
 }

@@ -25,6 +25,7 @@ var ownerByTable = map[string]string{
 	"image_variants":    "core/media",
 	"images":            "core/media",
 	"messages":          "core/notify",
+	"unsubscriptions":   "core/notify",
 
 	"payments":             "finance/payments",
 	"refunds":              "finance/payments",

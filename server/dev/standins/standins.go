@@ -99,7 +99,7 @@ func (s *StandIns) BuildEnvironment(databaseURL, redisURL, redisNamespace string
 
 // BuildDependencies returns what an in-process server is handed in place of the production set.
 func (s *StandIns) BuildDependencies(cfg config.Config, logger *slog.Logger) app.Dependencies {
-	senders := notify.Senders{SMS: notify.NewSmsSender(cfg), Push: s.Outbox, Mailer: notify.Mailer{Config: cfg, TLSPolicy: mail.NoTLS}}
+	senders := notify.Senders{SMS: notify.NewSmsSender(cfg), Push: s.Outbox, Mailer: notify.NewMailer(cfg, mail.NoTLS)}
 	return app.Dependencies{Clock: s.Clock, Logger: logger, Senders: senders}
 }
 

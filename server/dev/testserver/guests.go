@@ -20,10 +20,6 @@ func (f EventFixture) AddAcceptedGuest() api.Guest {
 	return f.Host.UpdateGuest(f.AddGuest(), apiclient.JSON{"rsvp": "accepted"})
 }
 
-func (f EventFixture) WaitForDeliveries() {
-	f.WaitUntil("the message queue is empty", func() bool { return f.CountRows("messages") == 0 })
-}
-
 func (f EventFixture) GetInvitation(guest api.Guest) api.Invitation {
 	return apiclient.Decode[api.Invitation](f.Public.Get(apiclient.BuildInvitationPath(guest)))
 }

@@ -6,6 +6,7 @@ import (
 	"errors"
 	"log/slog"
 	"net"
+	"sync"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
@@ -19,8 +20,12 @@ import (
 	"ariya/internal/platform/httpserver"
 )
 
-// requestDrainTimeout and the job runner's own timeout together stay below 10 s.
-const requestDrainTimeout = 6 * time.Second
+// Requests and jobs drain side by side, so a shutdown stays below 10 s.
+const (
+	requestDrainTimeout = 6 * time.Second
+	// jobDrainTimeout outlasts a call to the SMS gateway, so that its outcome is recorded.
+	jobDrainTimeout = 8500 * time.Millisecond
+)
 
 // Dependencies holds what an entry point hands in.
 type Dependencies struct {
@@ -66,7 +71,7 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 
 // Serve runs the jobs and serves listener until ctx is cancelled, then shuts down gracefully.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
-	if err := a.resources.jobs.Start(); err != nil {
+	if err := a.resources.jobs.Start(jobDrainTimeout); err != nil {
 		return errors.Join(err, a.Close())
 	}
 	listenResult := make(chan error, 1)
@@ -78,10 +83,12 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	case <-ctx.Done():
 	}
 	close(a.resources.shutdownSignal)
+	var jobShutdown sync.WaitGroup
+	jobShutdown.Go(a.resources.jobs.Shutdown)
 	if err := a.server.ShutdownWithTimeout(requestDrainTimeout); err != nil {
 		a.Logger.Warn("connections were still open at shutdown", "error", err)
 	}
-	a.resources.jobs.Shutdown()
+	jobShutdown.Wait()
 	return errors.Join(listenError, a.Close())
 }
 

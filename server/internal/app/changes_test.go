@@ -21,7 +21,7 @@ import (
 
 // tablesWithoutTopic hold nothing that an event's staff screens show, or are only written with a table that has a topic.
 var tablesWithoutTopic = []string{
-	"idempotency_keys", "quota_counters", "messages", "images", "image_variants",
+	"idempotency_keys", "quota_counters", "unsubscriptions", "images", "image_variants",
 	"users", "sign_in_codes", "host_blocks", "event_reports",
 	"imported_settlements", "settlement_imports", "settlement_rows", "settled_transactions", "unmatched_transfers",
 	"guest_imports", "guest_list_versions", "card_batches", "invitation_batches",

@@ -27,6 +27,7 @@ import (
 	"ariya/internal/management/vendors"
 	"ariya/internal/outreach/accesscards"
 	"ariya/internal/outreach/announcements"
+	"ariya/internal/outreach/deliveries"
 	"ariya/internal/outreach/discover"
 	"ariya/internal/outreach/invitations"
 	"ariya/internal/outreach/invitelinks"
@@ -44,6 +45,7 @@ type (
 	cancellationHandler  = cancellation.Handler
 	changesHandler       = changes.Handler
 	checkinsHandler      = checkins.Handler
+	deliveriesHandler    = deliveries.Handler
 	discoverHandler      = discover.Handler
 	eventsHandler        = events.Handler
 	giftsHandler         = gifts.Handler
@@ -79,6 +81,7 @@ type apiHandler struct {
 	cancellationHandler
 	changesHandler
 	checkinsHandler
+	deliveriesHandler
 	discoverHandler
 	eventsHandler
 	giftsHandler
@@ -114,6 +117,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		cancellationHandler:  cancellation.Handler{Service: s.cancellation},
 		changesHandler:       changes.Handler{Events: s.events, Hub: s.changesHub},
 		checkinsHandler:      checkins.Handler{Service: s.checkins},
+		deliveriesHandler:    deliveries.Handler{Service: s.deliveries},
 		discoverHandler:      discover.Handler{Service: s.discover},
 		eventsHandler:        events.Handler{Service: s.events},
 		giftsHandler:         gifts.Handler{Service: s.gifts},

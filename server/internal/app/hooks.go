@@ -10,20 +10,20 @@ import (
 	"ariya/internal/core/notify"
 	"ariya/internal/finance/payments"
 	"ariya/internal/gifting/sprays"
-	"ariya/internal/outreach/invitations"
 	"ariya/internal/outreach/invitelinks"
 	"ariya/internal/sales/tickets"
 )
 
 // registerHooks connects each package to the packages above it that react to its changes.
 func registerHooks(r *resources, s *services) {
-	s.notify.OutcomeHandlers = map[string]notify.OutcomeHandler{invitations.MessageKind: s.invitations.RecordDelivery}
+	s.notify.OutcomeHandlers = map[notify.Kind]notify.OutcomeHandler{notify.KindInvitation: s.invitations.RecordDelivery}
+	s.notify.FindStaleCause = s.deliveries.FindStaleCause
 	s.auth.ContactChangeHooks = []auth.ContactChangeHook{
 		payments.ApplyContactChange, tickets.ApplyContactChange, events.ApplyContactChange, s.guests.ApplyContactChange,
 	}
 	s.events.CreateHooks = []events.Hook{sprays.CreateDefaultConfig, invitelinks.CreateMainLink}
 	s.events.UpdateHooks = []events.Hook{s.tickets.SyncRequirement}
-	s.events.MoveHooks = []events.MoveHook{s.tickets.MoveSalesWindows}
+	s.events.MoveHooks = []events.MoveHook{s.tickets.MoveSalesWindows, s.deliveries.ExpireMessagesWithPreviousStart}
 	s.events.EndHooks = []events.Hook{s.rounds.EndActiveRound}
 	s.payments.OriginCheckers = map[api.PaymentKind]payments.OriginChecker{
 		api.PaymentKindSpray:        s.sprays.CheckOrigin,
@@ -33,6 +33,7 @@ func registerHooks(r *resources, s *services) {
 	}
 	s.guests.ReplyHook = s.checkins.ReinstateScans
 	s.guests.ParseAnswers = questions.ParseHostAnswers
+	s.guests.ReissueHooks = []guests.ReissueHook{seating.ApplyReissue, tickets.ApplyReissue}
 	s.guests.ResolveTables = seating.ResolveTables
 	s.guests.FindSeatLimit = invitelinks.FindSeatLimit
 	s.guests.GroupRenameHooks = []guests.GroupRenameHook{seating.RenameGroup, invitelinks.RenameGroup}

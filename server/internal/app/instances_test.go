@@ -45,7 +45,7 @@ func TestTwoInstancesSendEachInvitationOnce(t *testing.T) {
 	for _, guestID := range guestIDs {
 		f.Host.Post(f.BuildPath("/invitations"), apiclient.JSON{"guestIds": []uuid.UUID{guestID}, "channel": "sms"}).RequireSuccess()
 	}
-	f.WaitUntil("the queue is empty", func() bool { return f.CountRows("messages") == 0 })
+	f.WaitForDeliveries()
 
 	assert.Len(t, f.Outbox.ListMessages(""), burstSize)
 }

@@ -15,6 +15,7 @@ func registerJobs(runner *jobs.Runner, s *services) {
 	runner.RegisterSweep(jobs.QueueSMS, notify.ChannelSMS.GetSweepName(), s.notify.CreateDeliverySweep(notify.ChannelSMS))
 	runner.RegisterSweep(jobs.QueueEmail, notify.ChannelEmail.GetSweepName(), s.notify.CreateDeliverySweep(notify.ChannelEmail))
 	runner.RegisterSweep(jobs.QueueDefault, notify.ChannelPush.GetSweepName(), s.notify.CreateDeliverySweep(notify.ChannelPush))
+	runner.RegisterSlowSweep(jobs.QueueDefault, "notify:delete-erased", s.notify.DeleteErasedMessages)
 	runner.RegisterSweep(jobs.QueueDefault, "auth:delete-expired", s.auth.DeleteExpiredRows)
 	runner.RegisterSweep(jobs.QueueDefault, "events:advance-status", s.events.AdvanceStatuses)
 

@@ -51,7 +51,7 @@ func (f *runnerFixture) createRunner(sweepInterval time.Duration) *jobs.Runner {
 }
 
 func (f *runnerFixture) startRunner(runner *jobs.Runner) *jobs.Runner {
-	require.NoError(f.t, runner.Start())
+	require.NoError(f.t, runner.Start(time.Second))
 	f.t.Cleanup(runner.Shutdown)
 	return runner
 }
@@ -98,7 +98,7 @@ func TestSweepLockThatIsNeverReleasedDoesNotStallAnotherInstance(t *testing.T) {
 	t.Parallel()
 	f := startRunnerFixture(t)
 	stopped := f.createRunner(time.Second)
-	require.NoError(t, stopped.Start())
+	require.NoError(t, stopped.Start(time.Second))
 	f.waitForRuns(1)
 	stopped.Shutdown() // The run ignores its context, so it never releases the lock.
 
@@ -167,5 +167,5 @@ func TestMoneyJobsRunWithinOneIntervalWhileBothGatewaysHang(t *testing.T) {
 	f.WaitUntil("the reservation has expired", func() bool { return f.CountRows("stock_reservations") == 0 })
 
 	assert.Less(t, time.Since(startedAt), sweepInterval+maxRunDuration)
-	assert.Greater(t, f.CountRows("messages"), 1500)
+	assert.Greater(t, f.CountQueuedMessages(), 1500)
 }

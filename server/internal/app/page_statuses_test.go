@@ -68,7 +68,7 @@ var guestPages = []guestPage{
 }
 
 // eventlessPaths belong to no event.
-var eventlessPaths = []string{"/static/*", "/account/delete"}
+var eventlessPaths = []string{"/static/*", "/account/delete", "/unsubscribe/:token"}
 
 // eventPhase is a stored status, and the start of an 8-hour event relative to now.
 type eventPhase struct {

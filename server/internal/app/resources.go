@@ -76,5 +76,6 @@ func openMigratedDatabase(ctx context.Context, cfg config.Config, broker *pubsub
 }
 
 func (r *resources) close() error {
+	r.senders.Mailer.Close()
 	return errors.Join(r.redisClient.Close(), database.Close(r.db))
 }

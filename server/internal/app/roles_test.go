@@ -29,6 +29,7 @@ var eventOperations = []struct {
 		"ListTables", "CreateTables", "UpdateTable", "RemoveTable", "SeatGuests",
 		"GetSeatingPlan", "AutoAssignTables", "UndoSeatingRun", "SignGuestListLink",
 		"SendInvitations", "GetInvitationProgress", "CreateWhatsAppLink", "PrintAccessCards", "ListAnnouncements", "SendAnnouncement",
+		"ReissueGuest", "ListNoticeBatches", "GetMessageCounts", "ListMessageOutcomes", "RetryMessages",
 		"ListScannerDevices", "DismissScannerDevice", "ListScanConflicts",
 		"ListInviteLinks", "CreateInviteLink", "UpdateInviteLink", "ReplaceInviteLink", "RemoveInviteLink",
 		"GetSprayConfig", "UpdateSprayConfig", "ReplaceSprayLink", "SignTableCardsLink", "UpdateGift",

@@ -33,6 +33,7 @@ import (
 	"ariya/internal/management/vendors"
 	"ariya/internal/outreach/accesscards"
 	"ariya/internal/outreach/announcements"
+	"ariya/internal/outreach/deliveries"
 	"ariya/internal/outreach/discover"
 	"ariya/internal/outreach/invitations"
 	"ariya/internal/outreach/invitelinks"
@@ -70,6 +71,7 @@ type services struct {
 	invitations   *invitations.Service
 	invitelinks   *invitelinks.Service
 	announcements *announcements.Service
+	deliveries    *deliveries.Service
 	discover      *discover.Service
 	accesscards   *accesscards.Service
 	cancellation  *cancellation.Service
@@ -90,7 +92,8 @@ func createServices(cfg config.Config, r *resources) *services {
 	s := &services{}
 
 	s.notify = &notify.Service{
-		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Senders: r.senders,
+		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Senders: r.senders, ShutdownSignal: r.shutdownSignal,
+		PublicURL: cfg.PublicURL, AuthSecret: cfg.AuthSecret, FindPushTokens: auth.FindPushTokens,
 		SMSAllowedRegions: cfg.SMSAllowedRegions, SMSDailyBudget: cfg.SMSDailyBudget, SignInSMSDailyBudget: cfg.SignInSMSDailyBudget,
 	}
 	s.auth = &auth.Service{DB: r.db, Clock: r.clock, AuthSecret: cfg.AuthSecret, Notify: s.notify}
@@ -158,6 +161,7 @@ func createServices(cfg config.Config, r *resources) *services {
 		DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL,
 		Auth: s.auth, Events: s.events, Guests: s.guests, Invitations: s.invitations, Notify: s.notify,
 	}
+	s.deliveries = &deliveries.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Invitations: s.invitations}
 	s.discover = &discover.Service{
 		DB:        r.db,
 		PublicURL: cfg.PublicURL,

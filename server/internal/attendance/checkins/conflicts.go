@@ -21,7 +21,11 @@ type conflict struct {
 	LastScannedAt time.Time
 }
 
-const isRevokedSQL = "NOT bool_and(" + isAdmittingSQL + ")"
+const (
+	isRevokedSQL = "NOT bool_and(" + isAdmittingSQL + ")"
+	// guestNameSQL also names the holder of a replaced pass, whose tombstone has no name.
+	guestNameSQL = "coalesce((SELECT name FROM guests AS replacement WHERE replacement.id = guests.replaced_by_id), guests.name)"
+)
 
 var conflictOrder = database.KeysetOrder[conflict, time.Time]{
 	KeyColumn:    "last_scanned_at",
@@ -48,7 +52,7 @@ func (s *Service) ListConflicts(ctx context.Context, eventID uuid.UUID, request 
 func selectConflicts(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 	candidateIDs := db.Table("scans").Select("guest_id").Where("event_id = ? AND status IN ('duplicate', 'revoked')", eventID)
 	return joinCorrections(db).Joins("JOIN guests ON guests.id = scans.guest_id").
-		Select("guests.id AS guest_id, guests.name AS guest_name, max(scans.scanned_at) AS last_scanned_at, "+
+		Select("guests.id AS guest_id, "+guestNameSQL+" AS guest_name, max(scans.scanned_at) AS last_scanned_at, "+
 			guests.PassSizeSQL+" AS party_size, "+isRevokedSQL+" AS is_revoked").
 		// An array makes the planner look the few candidates up by index in both tables.
 		Where("scans.guest_id = ANY(ARRAY(?)) AND guests.id = ANY(ARRAY(?)) AND voided_at IS NULL", candidateIDs, candidateIDs).

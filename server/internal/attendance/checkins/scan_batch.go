@@ -144,7 +144,7 @@ func (b *scanBatch) applyUndo(upload api.ScanUpload) {
 	if target == nil || target.VoidedAt != nil {
 		return
 	}
-	isSamePass := target.GuestID != nil && *target.GuestID == b.getGuestID(upload)
+	isSamePass := target.GuestID != nil && b.log.getCurrentID(*target.GuestID) == b.log.getCurrentID(b.getGuestID(upload))
 	isAllowed := undoAuthor.CanUndoAnyScan || undoAuthor.UserID == target.UserID
 	if isSamePass && isAllowed && undoAuthor.WasStaffAt(voidedAt) {
 		b.log.voidScan(target, voidedAt)

@@ -30,8 +30,8 @@ func (s *Service) lockScanLog(tx *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UU
 	if err != nil {
 		return nil, err
 	}
-	var rows []guests.Guest
-	if err := tx.Where("event_id = ?", eventID).Scopes(guests.FilterByIDs(guestIDs)).Find(&rows).Error; err != nil {
+	rows, err := guests.FindWithReplacements(tx, eventID, guestIDs)
+	if err != nil {
 		return nil, err
 	}
 	log := &scanLog{tx: tx, list: list, guestsByID: map[uuid.UUID]*guests.Guest{}}
@@ -40,6 +40,14 @@ func (s *Service) lockScanLog(tx *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UU
 	}
 	log.scansByGuestID, err = findScansByGuest(selectScans(tx), guests.CollectIDs(rows))
 	return log, err
+}
+
+// getCurrentID returns the id under which the admissions of guestID are stored, which a reissue changes.
+func (l *scanLog) getCurrentID(guestID uuid.UUID) uuid.UUID {
+	if guest := l.guestsByID[guestID]; guest != nil && guest.ReplacedByID != nil {
+		return *guest.ReplacedByID
+	}
+	return guestID
 }
 
 func (l *scanLog) addScan(added *scan) {

@@ -51,7 +51,11 @@ func (s *Service) GetScannerList(ctx context.Context, access events.Access, afte
 func toScannerGuest(guest guests.Guest, guestScans []*scan) api.ScannerGuest {
 	status := getGuestStatus(guest)
 	if status == api.ScannerGuestStatusRemoved {
-		return api.ScannerGuest{ID: guest.ID, Status: status, PartySize: guest.PartySize, Scans: []api.GuestScan{}}
+		removed := api.ScannerGuest{ID: guest.ID, Status: status, PartySize: guest.PartySize, Scans: []api.GuestScan{}}
+		if guest.ReplacedByID != nil {
+			removed.IsReplaced = new(true)
+		}
+		return removed
 	}
 	return api.ScannerGuest{
 		ID:             guest.ID,

@@ -26,8 +26,14 @@ func matchRows(rows []*row, stored []guests.Guest) {
 		current.guest, m.personByID[guest.ID] = &stored[index], &current
 		if guest.RemovedAt == nil {
 			m.listed = append(m.listed, &current)
-		} else {
+		} else if guest.ReplacedByID == nil {
 			m.removed = append(m.removed, &current)
+		}
+	}
+	// An export from before a reissue has the guest's previous id.
+	for _, guest := range stored {
+		if guest.ReplacedByID != nil {
+			m.personByID[guest.ID] = m.personByID[*guest.ReplacedByID]
 		}
 	}
 	listedByIdentity := newPersonIndex(m.listed, listIdentityKeys)

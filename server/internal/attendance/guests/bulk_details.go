@@ -25,7 +25,7 @@ func ListWithRemoved(db *gorm.DB, eventID uuid.UUID) ([]Guest, error) {
 	return stored, nil
 }
 
-// UpdateDetails applies updates in one statement. Replies, links and passes stay. The caller leaves out duplicates.
+// UpdateDetails applies updates in bulk. Replies and passes stay. The caller leaves out duplicates.
 func (l LockedList) UpdateDetails(updates []DetailsUpdate) error {
 	if len(updates) == 0 {
 		return nil
@@ -64,5 +64,5 @@ func (l LockedList) UpdateDetails(updates []DetailsUpdate) error {
 	if err != nil {
 		return fmt.Errorf("update %d guests of event %s: %w", len(updates), l.eventID, err)
 	}
-	return nil
+	return l.applyContactChanges(updates)
 }

@@ -31,7 +31,7 @@ var conditionByFilter = map[api.GuestFilter]string{
 	api.GuestFilterDeclined:       "guests.rsvp = 'declined' AND " + isNotCheckedInSQL,
 	api.GuestFilterPendingRequest: "guests.rsvp = 'pending_request' AND " + isNotCheckedInSQL,
 	api.GuestFilterNotSent:        "guests.rsvp = 'invited' AND guests.invite_status = 'not_sent' AND " + isNotCheckedInSQL,
-	api.GuestFilterInviteFailed:   "guests.invite_status = 'failed'",
+	api.GuestFilterInviteFailed:   HasFailedInvitationSQL,
 }
 
 // FilterBy keeps the guests of event that filter names.

@@ -36,6 +36,12 @@ func (s *Service) UpdateGuest(ctx context.Context, event events.Event, guestID u
 		if guest, err = s.saveHostAnswers(list, guest, changes.Answers); err != nil {
 			return Guest{}, err
 		}
+		if err := list.applyContactChanges([]DetailsUpdate{{Guest: original, Details: guest.GetDetails()}}); err != nil {
+			return Guest{}, err
+		}
+		if guest, err = GetGuest(list.tx, event.ID, guestID); err != nil {
+			return Guest{}, err
+		}
 		if !original.HasInvitation() && (rsvp == api.RsvpAccepted || rsvp == api.RsvpInvited) {
 			return guest, s.notifyApproval(list.tx, event, guest)
 		}

@@ -66,6 +66,8 @@ type Guest struct {
 	Version   int64
 	CreatedAt time.Time
 	RemovedAt *time.Time
+	// ReplacedByID is set on the tombstone that holds the previous id of a reissued guest.
+	ReplacedByID *uuid.UUID
 }
 
 // HasPass reports whether the guest's pass admits them.

@@ -72,6 +72,18 @@ func (h Handler) UpdateGuest(ctx context.Context, request api.UpdateGuestRequest
 	return api.UpdateGuest200JSONResponse(h.Service.ToHostResponse(access.Event, guest)), nil
 }
 
+func (h Handler) ReissueGuest(ctx context.Context, request api.ReissueGuestRequestObject) (api.ReissueGuestResponseObject, error) {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
+		return nil, err
+	}
+	guest, err := h.Service.ReissueGuest(ctx, request.ID, request.GuestID)
+	if err != nil {
+		return nil, err
+	}
+	return api.ReissueGuest200JSONResponse(h.Service.ToHostResponse(access.Event, guest)), nil
+}
+
 func (h Handler) RemoveGuest(ctx context.Context, request api.RemoveGuestRequestObject) (api.RemoveGuestResponseObject, error) {
 	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
 		return nil, err

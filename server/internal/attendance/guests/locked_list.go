@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/notify"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
@@ -29,6 +30,7 @@ type LockedList struct {
 	tx            *gorm.DB
 	eventID       uuid.UUID
 	now           time.Time
+	notify        *notify.Service
 	replyHook     ReplyHook
 	resolveTables TableResolver
 	findSeatLimit SeatLimitFinder
@@ -36,7 +38,7 @@ type LockedList struct {
 
 // LockList locks an event's guest list until tx ends. Call it before reading what a write depends on.
 func (s *Service) LockList(tx *gorm.DB, eventID uuid.UUID) (LockedList, error) {
-	list := LockedList{tx: tx, eventID: eventID, now: s.Clock.Now(), replyHook: s.ReplyHook, resolveTables: s.ResolveTables, findSeatLimit: s.FindSeatLimit}
+	list := LockedList{tx: tx, eventID: eventID, now: s.Clock.Now(), notify: s.Notify, replyHook: s.ReplyHook, resolveTables: s.ResolveTables, findSeatLimit: s.FindSeatLimit}
 	_, err := list.reserveVersions(0)
 	return list, err
 }

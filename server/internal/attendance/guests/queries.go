@@ -95,18 +95,18 @@ func selectMatches(db *gorm.DB, event events.Event, criteria Criteria) (*gorm.DB
 	return SelectGuests(db, event.ID).Scopes(FilterBy(event, criteria.Filter), FilterBySegment(criteria.Segment), labels.filterBySearch(criteria.Search)), nil
 }
 
-// CheckListed refuses guestIDs unless each is on the event's list.
-func CheckListed(db *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UUID) error {
+// CheckSelection refuses guestIDs unless each belongs to the event. A guest may have been removed since they were selected.
+func CheckSelection(db *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UUID) error {
 	distinctIDs := make(map[uuid.UUID]bool, len(guestIDs))
 	for _, guestID := range guestIDs {
 		distinctIDs[guestID] = true
 	}
-	var listedCount int64
-	err := SelectGuests(db, eventID).Scopes(FilterByIDs(guestIDs)).Count(&listedCount).Error
+	var foundCount int64
+	err := db.Model(&Guest{}).Where("event_id = ?", eventID).Scopes(FilterByIDs(guestIDs)).Count(&foundCount).Error
 	if err != nil {
 		return err
 	}
-	if int(listedCount) < len(distinctIDs) {
+	if int(foundCount) < len(distinctIDs) {
 		return apperror.NotFound("guest")
 	}
 	return nil

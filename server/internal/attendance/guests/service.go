@@ -24,4 +24,5 @@ type Service struct {
 	ResolveTables    TableResolver     //exhaustruct:optional
 	GroupRenameHooks []GroupRenameHook //exhaustruct:optional
 	ParseAnswers     AnswerParser      //exhaustruct:optional
+	ReissueHooks     []ReissueHook     //exhaustruct:optional
 }

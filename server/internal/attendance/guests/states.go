@@ -10,6 +10,15 @@ import (
 	"ariya/internal/platform/text"
 )
 
+// A reply or a check-in shows that the guest knows of the event, whatever became of their invitation.
+const (
+	hasNoReplySQL = "guests.rsvp = 'invited' AND " + isNotCheckedInSQL
+	// IsUnsentSQL holds for a guest who still needs an invitation.
+	IsUnsentSQL = "guests.invite_status IN ('not_sent', 'failed') AND " + hasNoReplySQL
+	// HasFailedInvitationSQL holds for those among them whose last invitation failed.
+	HasFailedInvitationSQL = "guests.invite_status = 'failed' AND " + hasNoReplySQL
+)
+
 // InviteState is the progress of a guest's latest invitation.
 type InviteState struct {
 	Status  api.InviteStatus
@@ -25,17 +34,33 @@ type CheckInState struct {
 	AdmittedCount int
 }
 
+func (s InviteState) toColumns(now time.Time) map[string]any {
+	columns := map[string]any{
+		"invite_status":  s.Status,
+		"invite_channel": text.ToOptional(string(s.Channel)),
+		"invite_error":   text.ToOptional(s.Error),
+	}
+	if s.Status == api.InviteStatusSent {
+		columns["invite_sent_at"] = now
+	}
+	return columns
+}
+
 // SetInviteState records state on each of guestIDs.
 func (l LockedList) SetInviteState(guestIDs []uuid.UUID, state InviteState) error {
-	columns := map[string]any{
-		"invite_status":  state.Status,
-		"invite_channel": text.ToOptional(string(state.Channel)),
-		"invite_error":   text.ToOptional(state.Error),
-	}
-	if state.Status == api.InviteStatusSent {
-		columns["invite_sent_at"] = l.now
-	}
-	_, err := l.updateGuests(guestIDs, columns)
+	_, err := l.updateGuests(guestIDs, state.toColumns(l.now))
+	return err
+}
+
+// EndQueuedInvitation records state, unless the host has meanwhile invited the guest on WhatsApp.
+func (l LockedList) EndQueuedInvitation(guestID uuid.UUID, state InviteState) error {
+	_, err := l.updateGuests([]uuid.UUID{guestID}, state.toColumns(l.now), "invite_status = 'queued'")
+	return err
+}
+
+// MarkUnreachable records why guestIDs are still not invited. An earlier invitation's outcome stands.
+func (l LockedList) MarkUnreachable(guestIDs []uuid.UUID, cause string) error {
+	_, err := l.updateGuests(guestIDs, map[string]any{"invite_error": cause}, "invite_status = 'not_sent'")
 	return err
 }
 

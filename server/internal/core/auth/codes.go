@@ -45,9 +45,7 @@ type signInCode struct {
 
 // SendCode sends a new 6-digit code to destination, which replaces any earlier one.
 func (s *Service) SendCode(ctx context.Context, destination contact.Contact) error {
-	channel := notify.ChannelEmail
 	if destination.Phone != "" {
-		channel = notify.ChannelSMS
 		if err := s.Notify.CheckSMSRecipient(destination.Phone); err != nil {
 			return err
 		}
@@ -56,14 +54,10 @@ func (s *Service) SendCode(ctx context.Context, destination contact.Contact) err
 	if err != nil {
 		return err
 	}
-	// The code bypasses the message queue, which would store it in clear text.
-	err = s.Notify.SendMessage(ctx, notify.Message{
-		Channel:   channel,
-		Recipient: destination.String(),
-		Kind:      "sign_in_code",
-		Subject:   "Your Ariya code",
-		Body:      code + " is your Ariya code. It expires in 10 minutes. Don’t share it with anyone.",
-		Layout:    notify.EmailLayout{Kicker: "Your Ariya code", Heading: code},
+	err = s.Notify.DeliverCode(ctx, destination, notify.Content{
+		Subject: "Your Ariya code",
+		Body:    code + " is your Ariya code. It expires in 10 minutes. Don’t share it with anyone.",
+		Layout:  notify.EmailLayout{Kicker: "Your Ariya code", Heading: code},
 	})
 	if err != nil {
 		return apperror.ProviderFailed("We couldn’t send your code. Try again in 30 seconds.", err)

@@ -57,9 +57,9 @@ func (u User) hasContact(destination contact.Contact) bool {
 }
 
 func (s *Service) storeContact(tx *gorm.DB, user User, destination contact.Contact) error {
-	column, channel, previous := "email", notify.ChannelEmail, user.Email
+	column, route, previous := "email", notify.RouteEmail, user.Email
 	if destination.Phone != "" {
-		column, channel, previous = "phone", notify.ChannelSMS, user.Phone
+		column, route, previous = "phone", notify.RouteSMS, user.Phone
 	}
 	err := tx.Model(&User{ID: user.ID}).Update(column, destination.String()).Error
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
@@ -77,8 +77,17 @@ func (s *Service) storeContact(tx *gorm.DB, user User, destination contact.Conta
 			return fmt.Errorf("change %s of user %s: %w", column, user.ID, err)
 		}
 	}
-	return s.Notify.QueueMessages(tx, notify.Message{
-		Channel: channel, Recipient: *previous, Kind: "contact_change", Subject: "Your Ariya sign-in has changed",
-		Body: "This " + column + " was replaced on your Ariya account. If you didn’t do this, contact Ariya support now.",
-	})
+	_, err = s.Notify.SendMessages(tx, notify.Dispatch{Kind: notify.KindContactChange, Route: route}, user.ToRecipient(notify.Content{
+		Subject: "Your Ariya sign-in has changed",
+		Body:    "This " + column + " was replaced on your Ariya account. If you didn’t do this, contact Ariya support now.",
+	}))
+	if err != nil {
+		return err
+	}
+	return notify.AssignMessagesToUser(tx, *previous, user.ID)
+}
+
+// ToRecipient addresses content to the user.
+func (u User) ToRecipient(content notify.Content) notify.Recipient {
+	return notify.Recipient{Content: content, Phone: u.Phone, Email: u.Email}
 }

@@ -110,7 +110,7 @@ func (s *Service) insertAssignment(tx *gorm.DB, assignment StaffAssignment, dest
 	if err := s.recordStaffAction(tx, audit.ActionAddStaff, assignment); err != nil {
 		return StaffAssignment{}, err
 	}
-	assignment.IsInvitationDeferred, err = s.notifyNewStaff(tx, event, assignment, user.PushToken)
+	assignment.IsInvitationDeferred, err = s.notifyNewStaff(tx, event, assignment)
 	return assignment, err
 }
 

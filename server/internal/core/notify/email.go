@@ -33,6 +33,8 @@ type EmailLayout struct {
 	ButtonURL   string `json:",omitempty"`
 	// PassCode is shown as an inline QR code.
 	PassCode string `json:",omitempty"`
+	// UnsubscribeURL is set by SendMessages.
+	UnsubscribeURL string `json:",omitempty"`
 }
 
 func renderEmail(message Message) (Email, error) {
@@ -46,7 +48,13 @@ func renderEmail(message Message) (Email, error) {
 	if err != nil {
 		return Email{}, err
 	}
-	email := Email{To: message.Recipient, Subject: message.Subject, Text: message.Body, HTML: html.String()}
+	email := Email{
+		ID: message.DeliveryID, To: message.Recipient, Subject: message.Subject, Text: message.Body, HTML: html.String(),
+		UnsubscribeURL: layout.UnsubscribeURL,
+	}
+	if layout.UnsubscribeURL != "" {
+		email.Text += "\n\nUnsubscribe from this host’s emails: " + layout.UnsubscribeURL
+	}
 	if layout.PassCode != "" {
 		email.InlinePNG, err = qrcode.Encode(layout.PassCode, qrcode.Medium, passImageSize)
 	}

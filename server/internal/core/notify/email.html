@@ -27,7 +27,7 @@
         </td>
       </tr>
       <tr>
-        <td align="center" style="padding:20px;font-size:12px;color:#6B5E55"><b style="font:800 16px Georgia,serif;color:#24150C">Ariya</b><br>Every celebration starts here</td>
+        <td align="center" style="padding:20px;font-size:12px;color:#6B5E55"><b style="font:800 16px Georgia,serif;color:#24150C">Ariya</b><br>Every celebration starts here{{with .Layout.UnsubscribeURL}}<br><br><a href="{{.}}" style="color:#6B5E55">Unsubscribe from this host’s emails</a>{{end}}</td>
       </tr>
     </table>
   </body>

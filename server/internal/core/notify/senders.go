@@ -7,18 +7,30 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"slices"
 	"time"
+
+	"github.com/google/uuid"
 
 	"ariya/internal/platform/config"
 )
 
-const sendTimeout = 10 * time.Second
+// sendTimeout is below the time that a shutdown waits for running jobs.
+const sendTimeout = 8 * time.Second
+
+// ErrRejected marks a sender's failure that another attempt would repeat. Any other failure is temporary.
+var ErrRejected = errors.New("the message was rejected")
+
+// rejectionStatuses concern one SMS. The gateway's other 4xx statuses concern our token, credit, URL or rate.
+var rejectionStatuses = []int{http.StatusBadRequest, http.StatusGone, http.StatusRequestEntityTooLarge, http.StatusUnprocessableEntity}
 
 // SMS is one text message. Kind lets a gateway route sign-in codes apart from bulk traffic.
 type SMS struct {
-	To   string `json:"to"`
-	Body string `json:"body"`
-	Kind string `json:"kind"`
+	// ID is the same on every attempt, so that the gateway can drop a repeat.
+	ID   uuid.UUID `json:"id"`
+	To   string    `json:"to"`
+	Body string    `json:"body"`
+	Kind Kind      `json:"kind"`
 }
 
 // SmsSender delivers text messages.
@@ -66,6 +78,9 @@ func (g smsGateway) Send(ctx context.Context, sms SMS) error {
 		return fmt.Errorf("post to SMS_GATEWAY_URL: %w", errors.Unwrap(err))
 	}
 	defer response.Body.Close()
+	if slices.Contains(rejectionStatuses, response.StatusCode) {
+		return fmt.Errorf("%w: SMS gateway returned status %d", ErrRejected, response.StatusCode)
+	}
 	if response.StatusCode/100 != 2 {
 		return fmt.Errorf("SMS gateway returned status %d", response.StatusCode)
 	}

@@ -1,7 +1,10 @@
 package notify
 
 import (
+	"context"
+	"errors"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -9,11 +12,13 @@ import (
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/contact"
+	"ariya/internal/platform/database"
 	"ariya/internal/platform/quota"
 	"ariya/internal/platform/text"
 )
 
-const maxDailySMSPerHost = 3000
+// MaxDailySMSPerHost counts messages, whatever their segments.
+const MaxDailySMSPerHost = 3000
 
 // CheckSMSAvailable refuses SMS on a deployment without a gateway.
 func (s *Service) CheckSMSAvailable() error {
@@ -36,23 +41,95 @@ func (s *Service) CheckSMSRecipient(phone string) error {
 	return nil
 }
 
-// ReserveHostSMS counts smsCount messages against the host's daily limit and the global budget.
-func (s *Service) ReserveHostSMS(tx *gorm.DB, hostID uuid.UUID, smsCount int) error {
-	hostMessage := "You can send " + text.FormatCount(maxDailySMSPerHost) + " SMS a day. Use email or WhatsApp, or continue tomorrow."
-	// The savepoint undoes the host's count when the global budget refuses and the caller still commits.
-	return tx.Transaction(func(tx *gorm.DB) error {
-		if err := s.newDailyQuota("sms:host:"+hostID.String(), maxDailySMSPerHost, hostMessage).Consume(tx, smsCount); err != nil {
-			return err
-		}
-		return s.newDailyQuota("sms:all", s.SMSDailyBudget,
-			"Ariya has reached its SMS limit for today. Use email or WhatsApp, or continue tomorrow.").Consume(tx, smsCount)
-	})
+// describeSMSRefusal returns why phone cannot receive an SMS, or the empty string.
+func (s *Service) describeSMSRefusal(phone *string) string {
+	if phone == nil {
+		return "This guest has no phone number."
+	}
+	if refusal, isRefused := errors.AsType[*apperror.Error](s.CheckSMSRecipient(*phone)); isRefused {
+		return refusal.Message
+	}
+	return ""
 }
 
 // ReserveSignInSMS counts one code against its own budget, so bulk sending cannot block sign-in.
 func (s *Service) ReserveSignInSMS(tx *gorm.DB) error {
 	return s.newDailyQuota("sms:sign-in", s.SignInSMSDailyBudget,
 		"We can’t send more codes by SMS today. Use email instead.").Consume(tx, 1)
+}
+
+// reserveHostSMS counts smsCount messages against the host's daily limit and the global budget, or none.
+func (s *Service) reserveHostSMS(tx *gorm.DB, hostID uuid.UUID, smsCount int) error {
+	// The savepoint undoes the host's count when the global budget refuses and the caller still commits.
+	return tx.Transaction(func(tx *gorm.DB) error {
+		for _, limit := range s.listHostQuotas(hostID) {
+			if err := limit.Consume(tx, smsCount); err != nil {
+				return err
+			}
+		}
+		return nil
+	})
+}
+
+// reserveAvailableSMS is reserveHostSMS for as many of smsCount as fit, and returns their number.
+func (s *Service) reserveAvailableSMS(tx *gorm.DB, hostID uuid.UUID, smsCount int) (int, error) {
+	// The loop repeats only when another send takes part of the remainder first.
+	for smsCount > 0 {
+		err := s.reserveHostSMS(tx, hostID, smsCount)
+		if !apperror.HasKind(err, apperror.KindRateLimited) {
+			return smsCount, err
+		}
+		remainingCount, err := s.countRemainingSMS(tx, hostID)
+		if err != nil {
+			return 0, err
+		}
+		smsCount = min(smsCount-1, remainingCount)
+	}
+	return 0, nil
+}
+
+// reserveDeferredSMS counts message against today's limits. When they have no room,
+// it defers all of the host's waiting SMS by another day.
+func (s *Service) reserveDeferredSMS(ctx context.Context, message Message) (isReserved bool, err error) {
+	hostID, resetTime := *message.QuotaHostID, s.computeQuotaResetTime()
+	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		err := tx.Model(&Message{}).Where("delivery_id = ?", message.DeliveryID).Where(isQueuedSQL).Update("quota_host_id", nil).Error
+		if err != nil {
+			return err
+		}
+		return s.reserveHostSMS(tx, hostID, 1)
+	})
+	if !apperror.HasKind(err, apperror.KindRateLimited) {
+		return err == nil, err
+	}
+	return false, s.DB.WithContext(ctx).Exec(`
+		UPDATE messages SET due_at = ?, attempt_count = 0
+		WHERE id IN (SELECT id FROM messages WHERE quota_host_id = ? AND due_at < ? FOR UPDATE SKIP LOCKED)`,
+		resetTime, hostID, resetTime).Error
+}
+
+func (s *Service) countRemainingSMS(db *gorm.DB, hostID uuid.UUID) (int, error) {
+	remainingCount := MaxDailySMSPerHost
+	for _, limit := range s.listHostQuotas(hostID) {
+		count, err := limit.CountRemaining(db)
+		if err != nil {
+			return 0, err
+		}
+		remainingCount = min(remainingCount, count)
+	}
+	return remainingCount, nil
+}
+
+func (s *Service) listHostQuotas(hostID uuid.UUID) []quota.Quota {
+	const advice = " Use email or WhatsApp, or continue tomorrow."
+	return []quota.Quota{
+		s.newDailyQuota("sms:host:"+hostID.String(), MaxDailySMSPerHost, "You can send "+text.FormatCount(MaxDailySMSPerHost)+" SMS a day."+advice),
+		s.newDailyQuota("sms:all", s.SMSDailyBudget, "Ariya has reached its SMS limit for today."+advice),
+	}
+}
+
+func (s *Service) computeQuotaResetTime() time.Time {
+	return clock.TruncateToDay(s.Clock.Now()).AddDate(0, 0, 1)
 }
 
 func (s *Service) newDailyQuota(key string, limit int, message string) quota.Quota {

@@ -56,28 +56,22 @@ func (s *Service) notifyRefundFailure(tx *gorm.DB, payment Payment, refund Refun
 	if err != nil {
 		return err
 	}
-	return s.queueMessage(tx, host.Phone, host.Email, notify.Message{
-		EventID: &event.ID, Subject: "A refund didn’t go through",
+	_, err = s.Notify.SendMessages(tx, event.NewDispatch(notify.KindRefund), host.ToRecipient(notify.Content{
+		Subject: "A refund didn’t go through",
 		Body: fmt.Sprintf("%s: The refund of %s to %s didn’t go through. Open Wallet in Ariya to send it again.",
 			event.Title, amount, cmp.Or(payment.PayerName, "an anonymous giver")),
 		Layout: notify.EmailLayout{HeaderColor: string(event.ThemeColor)},
-	})
+	}))
+	return err
 }
 
 func (s *Service) notifyPayer(tx *gorm.DB, event events.Event, payment Payment, subject, notice string) error {
 	receiptURL := s.BuildReceiptURL(payment.ID)
-	return s.queueMessage(tx, payment.PayerPhone, payment.PayerEmail, notify.Message{
-		EventID: &event.ID, Subject: subject, Body: notice + " " + receiptURL,
+	dispatch := event.NewDispatch(notify.KindRefund)
+	dispatch.PaymentID = payment.ID
+	_, err := s.Notify.SendMessages(tx, dispatch, notify.Recipient{Phone: payment.PayerPhone, Email: payment.PayerEmail, Content: notify.Content{
+		Subject: subject, Body: notice + " " + receiptURL,
 		Layout: notify.EmailLayout{HeaderColor: string(event.ThemeColor), Text: notice, ButtonLabel: "View your payment", ButtonURL: receiptURL},
-	})
-}
-
-// queueMessage queues message as an SMS or an email, unless neither contact can be reached.
-func (s *Service) queueMessage(tx *gorm.DB, phone, email *string, message notify.Message) error {
-	channel, recipient, isReachable := s.Notify.ChooseRecipient(phone, email)
-	if !isReachable {
-		return nil
-	}
-	message.Channel, message.Recipient, message.Kind = channel, recipient, "refund"
-	return s.Notify.QueueMessages(tx, message)
+	}})
+	return err
 }

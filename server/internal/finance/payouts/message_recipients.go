@@ -9,15 +9,15 @@ import (
 	"ariya/internal/core/notify"
 )
 
-func (s *Service) notifyHost(tx *gorm.DB, eventID uuid.UUID, message notify.Message) error {
+func (s *Service) notifyHost(tx *gorm.DB, eventID uuid.UUID, kind notify.Kind, content notify.Content) error {
 	event, err := s.Events.GetEvent(tx, eventID)
 	if err != nil {
 		return err
 	}
-	return s.notifyUser(tx, event.HostID, addEventHeading(event, message))
+	return s.notifyUser(tx, event.HostID, event.NewDispatch(kind), addEventHeading(event, content))
 }
 
-func (s *Service) notifyCoHosts(tx *gorm.DB, eventID uuid.UUID, message notify.Message) error {
+func (s *Service) notifyCoHosts(tx *gorm.DB, eventID uuid.UUID, kind notify.Kind, content notify.Content) error {
 	event, err := s.Events.GetEvent(tx, eventID)
 	if err != nil {
 		return err
@@ -27,50 +27,36 @@ func (s *Service) notifyCoHosts(tx *gorm.DB, eventID uuid.UUID, message notify.M
 		return err
 	}
 	for _, coHost := range coHosts {
-		if err := s.notifyCoHost(tx, event.HostID, coHost, addEventHeading(event, message)); err != nil {
+		if err := s.notifyCoHost(tx, coHost, event.NewDispatch(kind), addEventHeading(event, content)); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-// notifyCoHost counts an SMS to a number that nobody has verified against the daily limit of hostID.
-func (s *Service) notifyCoHost(tx *gorm.DB, hostID uuid.UUID, coHost events.StaffAssignment, message notify.Message) error {
+func (s *Service) notifyCoHost(tx *gorm.DB, coHost events.StaffAssignment, dispatch notify.Dispatch, content notify.Content) error {
 	if coHost.UserID != nil {
-		return s.notifyUser(tx, *coHost.UserID, message)
+		return s.notifyUser(tx, *coHost.UserID, dispatch, content)
 	}
-	channel, recipient, isReachable := s.Notify.ChooseRecipient(coHost.Phone, coHost.Email)
-	if !isReachable {
-		return nil
-	}
-	message.Channel, message.Recipient = channel, recipient
-	return s.Notify.QueueHostMessage(tx, hostID, message)
+	// An SMS to a number that nobody has verified counts against the host's daily limit.
+	dispatch.Kind = notify.KindStaffNotice
+	_, err := s.Notify.SendMessages(tx, dispatch, notify.Recipient{Content: content, Phone: coHost.Phone, Email: coHost.Email})
+	return err
 }
 
-// notifyUser queues message on every channel that the user has, so that losing one phone or mailbox hides nothing.
-func (s *Service) notifyUser(tx *gorm.DB, userID uuid.UUID, message notify.Message) error {
+// notifyUser uses every channel that the user has, so that losing one phone or mailbox hides nothing.
+func (s *Service) notifyUser(tx *gorm.DB, userID uuid.UUID, dispatch notify.Dispatch, content notify.Content) error {
 	user, err := auth.GetUser(tx, userID)
 	if err != nil {
 		return err
 	}
-	recipients := map[notify.Channel]*string{notify.ChannelEmail: user.Email, notify.ChannelPush: user.PushToken}
-	if user.Phone != nil && s.Notify.CheckSMSRecipient(*user.Phone) == nil {
-		recipients[notify.ChannelSMS] = user.Phone
-	}
-	for channel, recipient := range recipients {
-		if recipient == nil {
-			continue
-		}
-		message.Channel, message.Recipient = channel, *recipient
-		if err := s.Notify.QueueMessages(tx, message); err != nil {
-			return err
-		}
-	}
-	return nil
+	dispatch.Route, content.PushBody = notify.RouteSMSAndEmail, content.Body
+	_, err = s.Notify.SendMessages(tx, dispatch, user.ToRecipient(content))
+	return err
 }
 
-func addEventHeading(event events.Event, message notify.Message) notify.Message {
-	message.EventID, message.Body = &event.ID, event.Title+": "+message.Body
-	message.Layout = notify.EmailLayout{HeaderColor: string(event.ThemeColor)}
-	return message
+func addEventHeading(event events.Event, content notify.Content) notify.Content {
+	content.Body = event.Title + ": " + content.Body
+	content.Layout = notify.EmailLayout{HeaderColor: string(event.ThemeColor)}
+	return content
 }

@@ -25,7 +25,7 @@ func finishWedding(f testserver.EventFixture) {
 	f.WithdrawEverything()
 	f.WaitUntil("the payout is paid and every message is sent", func() bool {
 		f.RunSweeps()
-		return f.DB.Exec("SELECT FROM payouts WHERE status = 'paid'").RowsAffected == 1 && f.CountRows("messages") == 0
+		return f.DB.Exec("SELECT FROM payouts WHERE status = 'paid'").RowsAffected == 1 && f.CountQueuedMessages() == 0
 	})
 }
 

@@ -61,7 +61,7 @@ func (s *Service) DeleteAccount(ctx context.Context, user auth.User) error {
 		if err := tx.Clauses(database.ForUpdate).Where("host_id = ?", user.ID).Order("id").Find(&hostedEvents).Error; err != nil {
 			return err
 		}
-		subject := erasure.Subject{UserID: user.ID, Phone: user.Phone, Email: user.Email, ErasedAt: s.Clock.Now()}
+		subject := erasure.Subject{UserID: user.ID, Phone: user.Phone, Email: user.Email, PushToken: user.PushToken, ErasedAt: s.Clock.Now()}
 		for _, event := range hostedEvents {
 			if err := checkEventIsSettled(tx, event.AdvanceStatus(subject.ErasedAt)); err != nil {
 				return err

@@ -35,27 +35,27 @@ func (s *Service) queueAlertEmails(tx *gorm.DB, tasks []reconcile.Task) error {
 	if err != nil {
 		return err
 	}
-	var copies []notify.Message
-	for _, email := range s.buildAlertEmails(groups) {
-		for _, recipient := range s.OperatorEmails {
-			email.Recipient = recipient
-			copies = append(copies, email)
+	var recipients []notify.Recipient
+	for _, content := range s.buildAlertEmails(groups) {
+		for _, email := range s.OperatorEmails {
+			recipients = append(recipients, notify.Recipient{Content: content, Email: &email})
 		}
 	}
-	return s.Notify.QueueMessages(tx, copies...)
+	_, err = s.Notify.SendMessages(tx, notify.Dispatch{Kind: notify.KindOperatorAlert}, recipients...)
+	return err
 }
 
-func (s *Service) buildAlertEmails(groups []TaskGroup) []notify.Message {
+func (s *Service) buildAlertEmails(groups []TaskGroup) []notify.Content {
 	if len(groups) > maxSeparateEmails {
-		return []notify.Message{s.buildDigestEmail(groups)}
+		return []notify.Content{s.buildDigestEmail(groups)}
 	}
-	return database.MapRows(groups, func(group TaskGroup) notify.Message {
+	return database.MapRows(groups, func(group TaskGroup) notify.Content {
 		lines := append([]string{summarizeGroup(group), group.Advice, ""}, group.ListDetails(maxEmailDetails)...)
 		return buildEmail(group.FormatHeadline()+": "+group.EventTitle, lines, s.PublicURL+group.BuildPath())
 	})
 }
 
-func (s *Service) buildDigestEmail(groups []TaskGroup) notify.Message {
+func (s *Service) buildDigestEmail(groups []TaskGroup) notify.Content {
 	subject := groups[0].FormatHeadline() + ", and " + text.FormatCount(len(groups)-1) + " more new tasks"
 	return buildEmail(subject, database.MapRows(groups[:min(len(groups), maxDigestLines)], summarizeGroup), s.PublicURL+ConsolePath)
 }
@@ -68,10 +68,10 @@ func summarizeGroup(group TaskGroup) string {
 	return summary
 }
 
-func buildEmail(subject string, lines []string, url string) notify.Message {
+func buildEmail(subject string, lines []string, url string) notify.Content {
 	body := strings.Join(lines, "\n")
-	return notify.Message{
-		Channel: notify.ChannelEmail, Kind: "operator_alert", Subject: subject, Body: body + "\n\n" + url,
+	return notify.Content{
+		Subject: subject, Body: body + "\n\n" + url,
 		Layout: notify.EmailLayout{Kicker: "For Ariya’s operators", Text: body, ButtonLabel: "Open the console", ButtonURL: url},
 	}
 }

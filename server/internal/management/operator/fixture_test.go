@@ -69,6 +69,6 @@ func (f fixture) reportEvent(reporter apiclient.Account, details string) {
 func (f fixture) deliverMessages() {
 	f.WaitUntil("every message is delivered", func() bool {
 		f.RunSweeps()
-		return f.CountRows("messages") == 0
+		return f.CountQueuedMessages() == 0
 	})
 }

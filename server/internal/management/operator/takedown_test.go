@@ -72,14 +72,14 @@ func TestNoMessageAfterATakeDownHasTheTitle(t *testing.T) {
 	f := startFixture(t)
 	f.Host.Patch(f.BuildPath(""), apiclient.JSON{"title": "Forex Brunch"}).RequireSuccess()
 	// The pass and the staff invitation stay queued for a retry.
-	f.Outbox.SetRefusedRecipients(buyerPhone, staffPhone)
+	f.Outbox.SetUnavailableRecipients(buyerPhone, staffPhone)
 	checkout, _ := f.buyTicket()
 	f.Host.Post(f.BuildPath("/staff"), apiclient.JSON{"phone": staffPhone, "role": "checker"}).RequireSuccess()
 	f.WaitUntil("both messages await a retry", func() (isAwaiting bool) {
 		require.NoError(t, f.DB.Raw("SELECT count(*) = 2 FROM messages WHERE due_at > ?", f.Clock.Now().Add(5*time.Minute)).Scan(&isAwaiting).Error)
 		return isAwaiting
 	})
-	f.Outbox.SetRefusedRecipients()
+	f.Outbox.SetUnavailableRecipients()
 	f.Outbox.Clear()
 
 	f.performAction(audit.ActionTakeDown)

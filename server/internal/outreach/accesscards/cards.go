@@ -103,7 +103,7 @@ func findCardHolders(tx *gorm.DB, eventID uuid.UUID, input api.AccessCardInput) 
 	segment := guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel}
 	query := selectCardHolders(tx, eventID).Scopes(guests.FilterBySegment(segment))
 	if input.GuestIds != nil {
-		if err := guests.CheckListed(tx, eventID, *input.GuestIds); err != nil {
+		if err := guests.CheckSelection(tx, eventID, *input.GuestIds); err != nil {
 			return nil, err
 		}
 		query = query.Scopes(guests.FilterByIDs(*input.GuestIds))

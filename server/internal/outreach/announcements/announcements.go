@@ -10,6 +10,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
+	"ariya/internal/core/notify"
 	"ariya/internal/outreach/invitations"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
@@ -58,7 +59,7 @@ func (s *Service) SendAnnouncement(ctx context.Context, event events.Event, key 
 		if err != nil {
 			return Announcement{}, err
 		}
-		reachedCount, err := s.queueAnnouncement(tx, event, audience, input)
+		reachedCount, err := s.queueAnnouncement(tx, event, announcementID, audience, input)
 		return Announcement{
 			ID: announcementID, EventID: event.ID, Message: input.Message, Audience: input.Audience, Segment: segment,
 			ReachedCount: reachedCount, UnreachableCount: len(audience) - reachedCount, CreatedAt: s.Clock.Now(),
@@ -66,18 +67,19 @@ func (s *Service) SendAnnouncement(ctx context.Context, event events.Event, key 
 	})
 }
 
-func (s *Service) queueAnnouncement(tx *gorm.DB, event events.Event, audience []guests.Guest, input api.AnnouncementInput) (reachedCount int, err error) {
-	update := s.newBroadcast(event, "announcement", "Update", input.Message)
-	for _, guest := range audience {
-		if update.addRecipient(guest, input.Channel, api.MessageChannelEmail) {
-			reachedCount++
-		}
+func (s *Service) queueAnnouncement(
+	tx *gorm.DB, event events.Event, announcementID uuid.UUID, audience []guests.Guest, input api.AnnouncementInput,
+) (reachedCount int, err error) {
+	dispatch := event.NewDispatch(notify.KindAnnouncement)
+	dispatch.BatchID = announcementID
+	if input.Channel == api.MessageChannelEmail {
+		dispatch.Route = notify.RouteEmail
 	}
-	if reachedCount == 0 {
-		return 0, apperror.Conflict("no_recipients", "Nobody in this group has a phone number or email that we can reach.")
+	summary, err := s.Notify.SendMessages(tx, dispatch, database.MapRows(audience, func(guest guests.Guest) notify.Recipient {
+		return guest.ToRecipient(s.Invitations.BuildUpdateContent(event, guest, "Update", input.Message))
+	})...)
+	if err == nil && summary.ReachedCount == 0 {
+		err = apperror.Conflict("no_recipients", "Nobody in this group has a phone number or email that we can reach.")
 	}
-	if err := s.Invitations.ReserveSMS(tx, event, update.messages); err != nil {
-		return 0, err
-	}
-	return reachedCount, update.queueMessages(tx, audience)
+	return summary.ReachedCount, err
 }

@@ -110,8 +110,8 @@ func TestCancellationPastTheSMSLimitContinuesOnTheFollowingDays(t *testing.T) {
 	for dayIndex := range phones {
 		f.WaitUntil("the day's one SMS is sent and the rest are deferred", func() bool {
 			f.RunSweeps()
-			isIdle := f.DB.Exec("SELECT FROM messages WHERE attempt_count > 0").RowsAffected == 0
-			return isIdle && f.CountRows("messages") == len(phones)-dayIndex-1
+			isIdle := f.DB.Exec("SELECT FROM messages WHERE status = 'queued' AND attempt_count > 0").RowsAffected == 0
+			return isIdle && f.CountQueuedMessages() == len(phones)-dayIndex-1
 		})
 		f.Clock.Advance(24 * time.Hour)
 	}

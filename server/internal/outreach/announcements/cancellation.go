@@ -1,16 +1,21 @@
 package announcements
 
 import (
+	"time"
+
 	"gorm.io/gorm"
 
-	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
+	"ariya/internal/core/notify"
 	"ariya/internal/platform/clock"
+	"ariya/internal/platform/database"
 )
 
-// AnnounceCancellation tells every guest who might still come that event is cancelled.
-// Accepted guests get today's SMS first. A guest whose SMS is deferred gets an email meanwhile.
+// cancellationGracePeriod is how long after the planned end a cancellation is still worth telling.
+const cancellationGracePeriod = 24 * time.Hour
+
+// AnnounceCancellation tells every guest who might still come that event is cancelled. Accepted guests get today's SMS first.
 func (s *Service) AnnounceCancellation(tx *gorm.DB, event events.Event) error {
 	var audience []guests.Guest
 	err := guests.SelectGuests(tx, event.ID).Where("rsvp IN ('invited', 'accepted', 'pending_request')").
@@ -18,26 +23,11 @@ func (s *Service) AnnounceCancellation(tx *gorm.DB, event events.Event) error {
 	if err != nil {
 		return err
 	}
-
-	smsNotice := s.newCancellationNotice(event)
-	for _, guest := range audience {
-		smsNotice.addRecipient(guest, api.MessageChannelSms)
-	}
-	deferredPhones, err := s.Notify.QueueHostMessages(tx, event.HostID, smsNotice.messages)
-	if err != nil {
-		return err
-	}
-
-	emailNotice := s.newCancellationNotice(event)
-	for _, guest := range audience {
-		if s.Invitations.CheckReachable(guest, api.MessageChannelSms) != nil || deferredPhones[*guest.Phone] {
-			emailNotice.addRecipient(guest, api.MessageChannelEmail)
-		}
-	}
-	return emailNotice.queueMessages(tx, audience)
-}
-
-func (s *Service) newCancellationNotice(event events.Event) *broadcast {
-	return s.newBroadcast(event, "cancellation", "Cancelled",
-		"This event, planned for "+clock.FormatDateTime(event.StartAt)+", has been cancelled.")
+	notice := "This event, planned for " + clock.FormatDateTime(event.StartAt) + ", has been cancelled."
+	dispatch := event.NewDispatch(notify.KindCancellation)
+	dispatch.StaleAt = new(event.EndAt.Add(cancellationGracePeriod))
+	_, err = s.Notify.SendMessages(tx, dispatch, database.MapRows(audience, func(guest guests.Guest) notify.Recipient {
+		return guest.ToRecipient(s.Invitations.BuildUpdateContent(event, guest, "Cancelled", notice))
+	})...)
+	return err
 }

@@ -20,20 +20,27 @@ func DescribeTimeAndVenue(event events.Event) string {
 	return joinNonEmpty(" · ", clock.FormatDateTime(event.StartAt), event.Venue)
 }
 
-func (s *Service) buildInvitationMessage(event events.Event, guest guests.Guest, channel api.MessageChannel) notify.Message {
+func (s *Service) buildInvitationContent(event events.Event, guest guests.Guest, channel api.MessageChannel) notify.Content {
+	content := notify.Content{Subject: "You’re invited to " + event.Title, PushBody: DescribeTimeAndVenue(event)}
 	if channel == api.MessageChannelSms {
-		body := buildInvitationSMS(event, guest.Name, s.Guests.BuildInviteURL(guest))
-		return notify.Message{Channel: notify.ChannelSMS, Recipient: *guest.Phone, Body: body}
+		content.SMSBody = buildInvitationSMS(event, guest.Name, s.Guests.BuildInviteURL(guest))
+		return content
 	}
-
-	subject := "You’re invited to " + event.Title
-	layout := s.BuildEmailLayout(event, guest, "You’re invited", buildInvitationText(event, guest))
+	content.Body = s.buildPlainInvitation(event, guest)
+	content.Layout = s.BuildEmailLayout(event, guest, "You’re invited", buildInvitationText(event, guest))
 	if guest.HasPass() {
-		subject = "Your pass for " + event.Title
-		layout.PassCode = guests.BuildPassCode(event.Secret, guest.ID)
+		content.Subject = "Your pass for " + event.Title
+		content.Layout.PassCode = guests.BuildPassCode(event.Secret, guest.ID)
 	}
-	return notify.Message{
-		Channel: notify.ChannelEmail, Recipient: *guest.Email, Subject: subject, Body: s.buildPlainInvitation(event, guest), Layout: layout,
+	return content
+}
+
+// BuildUpdateContent returns news about event for guest. label introduces the title, as in "Cancelled: Ade’s 40th".
+func (s *Service) BuildUpdateContent(event events.Event, guest guests.Guest, label, body string) notify.Content {
+	layout := s.BuildEmailLayout(event, guest, label, body)
+	return notify.Content{
+		Subject: label + ": " + event.Title, Body: body + "\n\n" + layout.ButtonURL, Layout: layout,
+		SMSBody: event.Title + ": " + body, PushBody: body,
 	}
 }
 

@@ -2,7 +2,7 @@ package invitations
 
 import (
 	"context"
-	"errors"
+	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -11,71 +11,105 @@ import (
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
-	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/idempotency"
 	"ariya/internal/platform/text"
 )
 
-const (
-	// MessageKind marks the messages whose outcome RecordDelivery stores.
-	MessageKind = "invitation"
-	// invitationPushKind has no outcome handler, so a failed push never marks the guest.
-	invitationPushKind = "invitation_push"
-)
-
+// invitationBatch holds the counts of one send, which a repeated Idempotency-Key returns again.
 type invitationBatch struct {
-	ID uuid.UUID
-	api.SendInvitationsResult
+	ID               uuid.UUID
+	QueuedCount      int
+	UnreachableCount int
 }
 
-// SendInvitations queues one invitation for each guest that input selects.
+// SendInvitations queues one invitation for each guest that input selects, and saves its message on the event.
 func (s *Service) SendInvitations(ctx context.Context, event events.Event, key uuid.UUID, input api.SendInvitationsInput) (api.SendInvitationsResult, error) {
-	if input.Message != nil {
-		event.InvitationMessage = text.CleanParagraphs(*input.Message)
-	}
 	request := idempotency.Request{Scope: "invitations:" + event.ID.String(), Key: key, Body: input}
 	batch, err := idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, batchID uuid.UUID) (invitationBatch, error) {
-		result, err := s.inviteGuests(tx, event, input)
-		return invitationBatch{batchID, result}, err
+		if input.GuestIds != nil {
+			if err := guests.CheckSelection(tx, event.ID, *input.GuestIds); err != nil {
+				return invitationBatch{}, err
+			}
+		}
+		if input.Message != nil {
+			event.InvitationMessage = text.CleanParagraphs(*input.Message)
+			if err := events.SetInvitationMessage(tx, event.ID, event.InvitationMessage); err != nil {
+				return invitationBatch{}, err
+			}
+		}
+		return s.inviteGuests(tx, event, batchID, input.Channel, filterRecipients(input))
 	})
-	return batch.SendInvitationsResult, err
+	return api.SendInvitationsResult{BatchID: batch.ID, QueuedCount: batch.QueuedCount, UnreachableCount: batch.UnreachableCount}, err
+}
+
+// RetryInvitations invites those of guestIDs who still have neither an invitation nor a reply, as part of batchID.
+func (s *Service) RetryInvitations(tx *gorm.DB, event events.Event, batchID uuid.UUID, guestIDs []uuid.UUID, channel api.MessageChannel) error {
+	_, err := s.inviteGuests(tx, event, batchID, channel, func(query *gorm.DB) *gorm.DB {
+		return guests.FilterByIDs(guestIDs)(query).Where(guests.IsUnsentSQL)
+	})
+	return err
 }
 
 // GetProgress counts the invitations of segment by status.
 func (s *Service) GetProgress(ctx context.Context, eventID uuid.UUID, segment guests.Segment) (api.InvitationProgress, error) {
 	var progress api.InvitationProgress
-	err := SelectInvitees(s.DB.WithContext(ctx), eventID).Scopes(guests.FilterBySegment(segment)).Select(`
+	db := s.DB.WithContext(ctx)
+	err := SelectInvitees(db, eventID).Scopes(guests.FilterBySegment(segment)).Select(`
 		count(*) FILTER (WHERE invite_status = 'queued') AS queued_count,
 		count(*) FILTER (WHERE invite_status = 'sent') AS sent_count,
-		count(*) FILTER (WHERE invite_status = 'failed') AS failed_count,
-		count(phone) FILTER (WHERE ` + isUnsentSQL + `) AS unsent_with_phone_count,
-		count(email) FILTER (WHERE ` + isUnsentSQL + `) AS unsent_with_email_count`).Scan(&progress).Error
+		count(*) FILTER (WHERE ` + guests.HasFailedInvitationSQL + `) AS failed_count,
+		count(phone) FILTER (WHERE ` + guests.IsUnsentSQL + `) AS unsent_with_phone_count,
+		count(email) FILTER (WHERE ` + guests.IsUnsentSQL + `) AS unsent_with_email_count`).Scan(&progress).Error
+	if err != nil || progress.QueuedCount == 0 {
+		return progress, err
+	}
+	progress.IsDelayed, err = notify.IsRetrying(db, eventID, notify.KindInvitation)
 	return progress, err
 }
 
-func (s *Service) inviteGuests(tx *gorm.DB, event events.Event, input api.SendInvitationsInput) (result api.SendInvitationsResult, err error) {
-	if err := s.checkCanSend(event, input.Channel); err != nil {
-		return result, err
+// RecordDelivery implements notify.OutcomeHandler. It marks the outcome of an invitation on its guest.
+func (s *Service) RecordDelivery(tx *gorm.DB, message notify.Message, outcome notify.Outcome) error {
+	list, err := s.Guests.LockList(tx, *message.EventID)
+	if err != nil {
+		return err
+	}
+	// A message that was withdrawn during the call carried a link that no longer works.
+	if isQueued, err := notify.IsQueued(tx, message.ID); !isQueued || err != nil {
+		return err
+	}
+	state := guests.InviteState{Status: api.InviteStatusFailed, Channel: api.InviteChannel(message.Channel), Error: outcome.Cause}
+	if outcome.Status == api.MessageStatusSent {
+		state.Status = api.InviteStatusSent
+	}
+	return list.EndQueuedInvitation(*message.GuestID, state)
+}
+
+func (s *Service) inviteGuests(
+	tx *gorm.DB, event events.Event, batchID uuid.UUID, channel api.MessageChannel, filter guests.Scope,
+) (invitationBatch, error) {
+	if err := s.checkCanSend(event, channel); err != nil {
+		return invitationBatch{}, err
 	}
 	list, err := s.Guests.LockList(tx, event.ID)
 	if err != nil {
-		return result, err
+		return invitationBatch{}, err
 	}
-	selected, err := findInvitationRecipients(tx, event.ID, input)
+	// Queued invitations are left out, so a double tap with two keys also sends one.
+	var selected []guests.Guest
+	if err := SelectInvitees(tx, event.ID).Scopes(filter).Where("invite_status <> 'queued'").Find(&selected).Error; err != nil {
+		return invitationBatch{}, fmt.Errorf("read guests to invite to event %s: %w", event.ID, err)
+	}
+	dispatch := event.NewDispatch(notify.KindInvitation)
+	dispatch.BatchID, dispatch.Route = batchID, notify.Route(channel)
+	summary, err := s.Notify.SendMessages(tx, dispatch, database.MapRows(selected, func(guest guests.Guest) notify.Recipient {
+		return guest.ToRecipient(s.buildInvitationContent(event, guest, channel))
+	})...)
 	if err != nil {
-		return result, err
+		return invitationBatch{}, err
 	}
-	reachable, err := s.markUnreachable(list, selected, input.Channel)
-	if err != nil {
-		return result, err
-	}
-	queued := guests.InviteState{Status: api.InviteStatusQueued, Channel: api.InviteChannel(input.Channel)}
-	if err := list.SetInviteState(guests.CollectIDs(reachable), queued); err != nil {
-		return result, err
-	}
-	result = api.SendInvitationsResult{QueuedCount: len(reachable), UnreachableCount: len(selected) - len(reachable)}
-	return result, s.queueInvitations(tx, event, reachable, input.Channel)
+	batch := invitationBatch{ID: batchID, QueuedCount: summary.ReachedCount, UnreachableCount: summary.UnreachableCount}
+	return batch, markGuests(list, selected, channel, summary)
 }
 
 func (s *Service) checkCanSend(event events.Event, channel api.MessageChannel) error {
@@ -88,66 +122,21 @@ func (s *Service) checkCanSend(event events.Event, channel api.MessageChannel) e
 	return s.Notify.CheckSMSAvailable()
 }
 
-// markUnreachable marks the guests who cannot receive a message on channel as failed, and returns the others.
-func (s *Service) markUnreachable(list guests.LockedList, selected []guests.Guest, channel api.MessageChannel) ([]guests.Guest, error) {
-	var reachable []guests.Guest
-	failedIDsByCause := map[string][]uuid.UUID{}
+// markGuests marks each of selected as queued, or as unreachable with the cause in summary.
+func markGuests(list guests.LockedList, selected []guests.Guest, channel api.MessageChannel, summary notify.Summary) error {
+	var queuedIDs []uuid.UUID
+	unreachableIDsByCause := map[string][]uuid.UUID{}
 	for _, guest := range selected {
-		err := s.CheckReachable(guest, channel)
-		if err == nil {
-			reachable = append(reachable, guest)
-		} else if guest.InviteStatus != api.InviteStatusSent { // An invitation that arrived on another channel stands.
-			cause := describeFailure(err)
-			failedIDsByCause[cause] = append(failedIDsByCause[cause], guest.ID)
+		if cause, isUnreachable := summary.CauseByGuestID[guest.ID]; isUnreachable {
+			unreachableIDsByCause[cause] = append(unreachableIDsByCause[cause], guest.ID)
+		} else {
+			queuedIDs = append(queuedIDs, guest.ID)
 		}
 	}
-	for cause, guestIDs := range failedIDsByCause {
-		failed := guests.InviteState{Status: api.InviteStatusFailed, Channel: api.InviteChannel(channel), Error: cause}
-		if err := list.SetInviteState(guestIDs, failed); err != nil {
-			return nil, err
+	for cause, guestIDs := range unreachableIDsByCause {
+		if err := list.MarkUnreachable(guestIDs, cause); err != nil {
+			return err
 		}
 	}
-	return reachable, nil
-}
-
-func (s *Service) queueInvitations(tx *gorm.DB, event events.Event, recipients []guests.Guest, channel api.MessageChannel) error {
-	messages := database.MapRows(recipients, func(guest guests.Guest) notify.Message {
-		message := s.buildInvitationMessage(event, guest, channel)
-		message.Kind, message.ReferenceID, message.EventID = MessageKind, &guest.ID, &event.ID
-		return message
-	})
-	if err := s.ReserveSMS(tx, event, messages); err != nil {
-		return err
-	}
-	if err := s.Notify.QueueMessages(tx, messages...); err != nil {
-		return err
-	}
-	return s.QueuePushes(tx, recipients, notify.Message{
-		Kind: invitationPushKind, EventID: &event.ID, Subject: "You’re invited to " + event.Title, Body: DescribeTimeAndVenue(event),
-	})
-}
-
-// RecordDelivery marks the outcome of an invitation on its guest.
-func (s *Service) RecordDelivery(tx *gorm.DB, message notify.Message, deliveryError error) error {
-	var guest guests.Guest
-	if err := tx.Select("id", "event_id").Where("id = ?", message.ReferenceID).Take(&guest).Error; err != nil {
-		return err
-	}
-	list, err := s.Guests.LockList(tx, guest.EventID)
-	if err != nil {
-		return err
-	}
-	state := guests.InviteState{Status: api.InviteStatusSent, Channel: api.InviteChannel(message.Channel)}
-	if deliveryError != nil {
-		state.Status, state.Error = api.InviteStatusFailed, describeFailure(deliveryError)
-	}
-	return list.SetInviteState([]uuid.UUID{guest.ID}, state)
-}
-
-// describeFailure returns the cause that the host sees. A provider's own error text stays in the log.
-func describeFailure(err error) string {
-	if appError, isAppError := errors.AsType[*apperror.Error](err); isAppError {
-		return appError.Message
-	}
-	return "We couldn’t deliver it. Check the contact and try again."
+	return list.SetInviteState(queuedIDs, guests.InviteState{Status: api.InviteStatusQueued, Channel: api.InviteChannel(channel)})
 }

@@ -11,9 +11,10 @@ import (
 
 // Subject identifies the personal data of one account.
 type Subject struct {
-	UserID uuid.UUID
-	Phone  *string
-	Email  *string
+	UserID    uuid.UUID
+	Phone     *string
+	Email     *string
+	PushToken *string
 	// HostedEventIDs are the events whose data is erased with their host.
 	HostedEventIDs []uuid.UUID
 	// PaymentIDs are the payments that the user made, to any event.
@@ -22,10 +23,10 @@ type Subject struct {
 }
 
 // ExecuteStatements runs each statement in tx with the named parameters @user, @phone, @email,
-// @hostedEvents, @payments and @now. The two lists follow IN.
+// @pushToken, @hostedEvents, @payments and @now. The two lists follow IN.
 func (s Subject) ExecuteStatements(tx *gorm.DB, statements ...string) error {
 	parameters := map[string]any{
-		"user": s.UserID, "phone": s.Phone, "email": s.Email,
+		"user": s.UserID, "phone": s.Phone, "email": s.Email, "pushToken": s.PushToken,
 		"hostedEvents": s.HostedEventIDs, "payments": s.PaymentIDs, "now": s.ErasedAt,
 	}
 	for _, statement := range statements {

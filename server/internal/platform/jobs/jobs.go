@@ -24,7 +24,6 @@ const (
 	pollInterval    = 100 * time.Millisecond
 	enqueueTimeout  = 2 * time.Second
 	taskTimeout     = 10 * time.Minute
-	shutdownTimeout = 3 * time.Second
 	maxBackoff      = time.Hour
 )
 
@@ -108,8 +107,8 @@ func (r *Runner) ComputeBackoff(attemptCount int) time.Duration {
 	return min(delay, maxBackoff)
 }
 
-// Start starts the workers and the sweep schedule.
-func (r *Runner) Start() error {
+// Start starts the workers and the sweep schedule. shutdownTimeout is how long Shutdown waits for running tasks.
+func (r *Runner) Start(shutdownTimeout time.Duration) error {
 	if err := r.scheduleSweeps(); err != nil {
 		return err
 	}
@@ -131,7 +130,7 @@ func (r *Runner) Start() error {
 	return nil
 }
 
-// Shutdown stops the schedule and waits up to shutdownTimeout for running tasks.
+// Shutdown stops the schedule and waits for the running tasks.
 func (r *Runner) Shutdown() {
 	close(r.shutdownSignal)
 	var shutdowns sync.WaitGroup

@@ -37,3 +37,10 @@ func (q Quota) Consume(db *gorm.DB, amount int) error {
 	}
 	return nil
 }
+
+// CountRemaining returns the largest amount that Consume would accept now.
+func (q Quota) CountRemaining(db *gorm.DB) (int, error) {
+	var used int
+	err := db.Raw("SELECT used FROM quota_counters WHERE key = ? AND window_start >= ?", q.Key, q.WindowStart).Scan(&used).Error
+	return max(q.Limit-used, 0), err
+}

@@ -53,21 +53,24 @@ func (s *Service) DeliverPasses(ctx context.Context, paymentID uuid.UUID) error 
 		if err != nil {
 			return err
 		}
-		if order.BuyerEmail != nil {
-			emails := database.MapRows(passes, func(pass api.TicketPass) notify.Message { return buildPassEmail(event, order, pass) })
-			if err := s.Notify.QueueMessages(tx, emails...); err != nil {
-				return err
-			}
-		}
-		return s.queuePassSMS(tx, event, order, passes)
+		dispatch := order.newDispatch(event, notify.KindPass)
+		dispatch.Route = notify.RouteSMSAndEmail
+		_, err = s.Notify.SendMessages(tx, dispatch, database.MapRows(passes, func(pass api.TicketPass) notify.Recipient {
+			return notify.Recipient{Content: s.buildPassContent(event, order, pass), Phone: order.BuyerPhone, Email: order.BuyerEmail, GuestID: pass.GuestID}
+		})...)
+		return err
 	})
 }
 
-func buildPassEmail(event events.Event, order ticketOrder, pass api.TicketPass) notify.Message {
+// buildPassContent gives all passes of an order the same SMSBody, which is therefore sent once.
+func (s *Service) buildPassContent(event events.Event, order ticketOrder, pass api.TicketPass) notify.Content {
 	instruction := fmt.Sprintf("This pass admits %s. Show it at the gate.", pass.HolderName)
-	return notify.Message{
-		Channel: notify.ChannelEmail, Recipient: *order.BuyerEmail, Kind: "pass",
-		EventID: &event.ID, Subject: "Your ticket for " + event.Title, Body: instruction + " " + pass.InviteURL,
+	smsBody := fmt.Sprintf("Your ticket for %s: %s", event.Title, pass.InviteURL)
+	if order.Quantity > 1 {
+		smsBody = fmt.Sprintf("Your %d tickets for %s: %s", order.Quantity, event.Title, s.buildOrderURL(order))
+	}
+	return notify.Content{
+		Subject: "Your ticket for " + event.Title, Body: instruction + " " + pass.InviteURL, SMSBody: smsBody,
 		Layout: notify.EmailLayout{
 			HeaderColor: string(event.ThemeColor), Kicker: order.TierName, Heading: event.Title,
 			Subheading: clock.FormatDateTime(event.StartAt) + " · " + event.Venue,
@@ -76,19 +79,12 @@ func buildPassEmail(event events.Event, order ticketOrder, pass api.TicketPass) 
 	}
 }
 
-func (s *Service) queuePassSMS(tx *gorm.DB, event events.Event, order ticketOrder, passes []api.TicketPass) error {
-	channel, recipient, isReachable := s.Notify.ChooseRecipient(order.BuyerPhone, nil)
-	if !isReachable {
-		return nil
-	}
-	body := fmt.Sprintf("Your ticket for %s: %s", event.Title, passes[0].InviteURL)
-	if len(passes) > 1 {
-		body = fmt.Sprintf("Your %d tickets for %s: %s", len(passes), event.Title, s.buildOrderURL(order))
-	}
-	return s.Notify.QueueHostMessage(tx, event.HostID, notify.Message{Channel: channel, Recipient: recipient, Kind: "pass", EventID: &event.ID, Body: body})
+func (o ticketOrder) newDispatch(event events.Event, kind notify.Kind) notify.Dispatch {
+	dispatch := event.NewDispatch(kind)
+	dispatch.PaymentID = o.PaymentID
+	return dispatch
 }
 
-// notifyRefund bypasses the host's SMS quota, because a buyer must learn what happens to their money.
 func (s *Service) notifyRefund(tx *gorm.DB, event events.Event, order ticketOrder, tickets []TicketDetails, refund payments.Refund) error {
 	progress := "It can take up to 10 working days."
 	if refund.Status == api.RefundStatusAwaitingFunds {
@@ -96,20 +92,15 @@ func (s *Service) notifyRefund(tx *gorm.DB, event events.Event, order ticketOrde
 	}
 	notice := fmt.Sprintf("Your refund of %s for %s to %s has started. %s",
 		money.FormatNaira(refund.AmountKobo), describeTickets(tickets), event.Title, progress)
-	message, isReachable := s.buildRefundMessage(event, order, notice)
-	if !isReachable {
-		return nil
-	}
-	return s.Notify.QueueMessages(tx, message)
+	return s.notifyBuyer(tx, event, order, notify.KindRefund, notice)
 }
 
 // notifyRevocation tells the buyer of a free ticket. The guests of a cancelled event already know.
 func (s *Service) notifyRevocation(tx *gorm.DB, event events.Event, order ticketOrder, tickets []TicketDetails) error {
-	message, isReachable := s.buildRefundMessage(event, order, "The host has revoked "+describeTickets(tickets)+" to "+event.Title+".")
-	if !isReachable || event.IsCancelled() {
+	if event.IsCancelled() {
 		return nil
 	}
-	return s.Notify.QueueHostMessage(tx, event.HostID, message)
+	return s.notifyBuyer(tx, event, order, notify.KindRevocation, "The host has revoked "+describeTickets(tickets)+" to "+event.Title+".")
 }
 
 // describeTickets names the holder, because one buyer can have ordered for several people.
@@ -121,14 +112,14 @@ func describeTickets(tickets []TicketDetails) string {
 	return description
 }
 
-func (s *Service) buildRefundMessage(event events.Event, order ticketOrder, notice string) (message notify.Message, isReachable bool) {
-	channel, recipient, isReachable := s.Notify.ChooseRecipient(order.BuyerPhone, order.BuyerEmail)
+func (s *Service) notifyBuyer(tx *gorm.DB, event events.Event, order ticketOrder, kind notify.Kind, notice string) error {
 	orderURL := s.buildOrderURL(order)
-	return notify.Message{
-		Channel: channel, Recipient: recipient, Kind: "refund",
-		EventID: &event.ID, Subject: "A change to your tickets for " + event.Title, Body: notice + " " + orderURL,
+	content := notify.Content{
+		Subject: "A change to your tickets for " + event.Title, Body: notice + " " + orderURL,
 		Layout: notify.EmailLayout{HeaderColor: string(event.ThemeColor), Text: notice, ButtonLabel: "View your order", ButtonURL: orderURL},
-	}, isReachable
+	}
+	_, err := s.Notify.SendMessages(tx, order.newDispatch(event, kind), notify.Recipient{Content: content, Phone: order.BuyerPhone, Email: order.BuyerEmail})
+	return err
 }
 
 func (s *Service) buildOrderURL(order ticketOrder) string {

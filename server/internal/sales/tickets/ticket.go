@@ -69,7 +69,7 @@ func (s *Service) GetOrder(ctx context.Context, paymentID uuid.UUID) (api.Ticket
 	if err != nil {
 		return api.TicketOrder{}, err
 	}
-	_, _, isReachable := s.Notify.ChooseRecipient(order.BuyerPhone, order.BuyerEmail)
+	isReachable := s.Notify.CanReach(order.BuyerPhone, order.BuyerEmail)
 	passes, err := s.listPasses(db, event, paymentID)
 	return api.TicketOrder{
 		Event: s.Events.ToResponse(event, event.GetAttendeeRole(len(passes) > 0)), TierName: order.TierName,

@@ -1,4 +1,4 @@
-// Package accountpages serves account deletion.
+// Package accountpages serves account deletion and unsubscribing.
 package accountpages
 
 import (
@@ -7,6 +7,7 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"ariya/internal/core/auth"
+	"ariya/internal/core/notify"
 	"ariya/internal/management/accounts"
 	"ariya/internal/web/site"
 )
@@ -21,6 +22,7 @@ type Pages struct {
 	Site       site.Site
 	SupportURL string
 	Auth       *auth.Service
+	Notify     *notify.Service
 	Accounts   *accounts.Service
 }
 
@@ -28,4 +30,6 @@ type Pages struct {
 func (p Pages) RegisterRoutes(router fiber.Router) {
 	router.Get("/account/delete", site.UseErrorPage, func(c fiber.Ctx) error { return p.renderAccountDeletion(c, accountDeletionPage{}) })
 	router.Post("/account/delete", site.UseErrorPage, p.submitAccountDeletion)
+	router.Get("/unsubscribe/:token", site.UseErrorPage, p.showUnsubscribe)
+	router.Post("/unsubscribe/:token", site.UseErrorPage, p.submitUnsubscribe)
 }
