@@ -1,7 +1,7 @@
 import {test} from '@playwright/test';
 import {serverUrl} from '../support/addresses';
-import {createAccount} from '../support/api';
-import {fillField, getButton, openApp, pressButton} from '../support/app';
+import {createAccount, createHostedEvent} from '../support/api';
+import {fillField, getButton, getText, openApp, pressButton} from '../support/app';
 import {createEventWithFlyer, flyerPath} from '../support/flyer';
 import {addGuest} from '../support/guests';
 import {captureScreen} from './capture';
@@ -63,4 +63,22 @@ test('flyer in the event form', async ({page}) => {
   await captureScreen(page, 'flyer-form-details');
   await pressButton(page, 'Preview invitation');
   await captureScreen(page, 'flyer-preview');
+});
+
+test('closed replies', async ({page}) => {
+  const {host, event} = await createHostedEvent({...details, type: 'religious'});
+  const account = await createAccount('Chiamaka Nwosu');
+  await addGuest(host, event, {phone: account.phone});
+  // The server refuses a reply-by day that has passed, and its clock is the system's.
+  await page.route(/\/invitations\/\w+$/, async route => {
+    const response = await route.fetch();
+    const invitation = await response.json();
+    const closedEvent = {...invitation.event, isPastReplyBy: true};
+    await route.fulfill({response, json: {...invitation, event: closedEvent, partySizeLimit: 0}});
+  });
+  await openApp(page, account);
+
+  await pressButton(page, /^Reply to/);
+  await getText(page, /^Replies closed on/).waitFor();
+  await captureScreen(page, 'invitation-replies-closed');
 });

@@ -13,6 +13,8 @@ interface CoverProps {
   top?: ReactNode;
   /** Extends under the status bar, for a Screen with `isFullBleed`. */
   isFullBleed?: boolean;
+  /** Shows only the theme's background, for children that have art of their own. */
+  isPlain?: boolean;
   tileSize?: number;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,6 +25,7 @@ export function Cover({
   minHeight,
   top,
   isFullBleed,
+  isPlain,
   tileSize,
   style,
   children,
@@ -34,8 +37,14 @@ export function Cover({
   const nearlyOpaque = `${background}EB`;
 
   return (
-    <View style={[styles.cover, isFullBleed && styles.fullBleed, {minHeight}, style]}>
-      <CoverArt branding={branding} tileSize={tileSize} />
+    <View
+      style={[
+        styles.cover,
+        isFullBleed && styles.fullBleed,
+        {minHeight, backgroundColor: background},
+        style,
+      ]}>
+      {!isPlain && <CoverArt branding={branding} tileSize={tileSize} />}
       {isFullBleed && (
         <Gradient colors={[nearlyOpaque, transparent]} style={styles.statusBarScrim} />
       )}

@@ -34,6 +34,7 @@ export function PublicEventScreen({route}: ScreenProps<'PublicEvent'>) {
         event={event}
         greeting={t(`events.types.${event.type}`)}
         hostName={hostName}
+        isReplyByHidden={isTicketRequired || Boolean(event.attendance)}
         headerActions={[shareAction]}
         calendarUrl={restriction ? undefined : `${pageUrl}/calendar.ics`}
         notices={

@@ -21,6 +21,8 @@ export interface InvitationHeaderProps {
   event: Branding & CoverPhoto & Pick<Schemas['Event'], 'title' | 'replyBy' | 'isPastReplyBy'>;
   greeting: string;
   hostName?: string;
+  /** For a reader who has replied, or who joins by ticket. */
+  isReplyByHidden?: boolean;
   buttons: ReactNode;
 }
 
@@ -68,7 +70,12 @@ function chooseTitleVariant(
   return length <= 18 && screenWidth >= 390 ? 'displayExtraLarge' : 'displayLarge';
 }
 
-function Titles({event, greeting, hostName}: Omit<InvitationHeaderProps, 'buttons'>) {
+function Titles({
+  event,
+  greeting,
+  hostName,
+  isReplyByHidden,
+}: Omit<InvitationHeaderProps, 'buttons'>) {
   const {t} = useTranslation();
   const {width} = useWindowDimensions();
   return (
@@ -88,7 +95,7 @@ function Titles({event, greeting, hostName}: Omit<InvitationHeaderProps, 'button
           {t('invitations.hostedBy', {name: hostName})}
         </Text>
       ) : null}
-      {event.replyBy && event.isPastReplyBy === false ? (
+      {event.replyBy && event.isPastReplyBy === false && !isReplyByHidden ? (
         <Text weight="semibold" color="textOnDark" align="center">
           {t('invitations.replyBy', {date: formatCalendarDate(event.replyBy)})}
         </Text>

@@ -46,6 +46,7 @@ export function InvitationScreen({route}: ScreenProps<'Invitation'>) {
         event={event}
         greeting={t(`invitations.greetings.${isExpected ? state : 'other'}`, {name: guest.name})}
         hostName={invitation.hostName}
+        isReplyByHidden={state !== 'invited' && state !== 'declined'}
         headerActions={[shareAction]}
         calendarUrl={isExpected ? `${guest.inviteUrl}/calendar.ics` : undefined}
         notices={

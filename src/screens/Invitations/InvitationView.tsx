@@ -13,10 +13,8 @@ import {createEventTheme} from '../../constants/themes';
 import {EventDetailsCard, type EventDetails} from './EventDetailsCard';
 import {InvitationHeader, type InvitationHeaderProps} from './InvitationHeader';
 
-export interface InvitationViewProps {
+export interface InvitationViewProps extends Omit<InvitationHeaderProps, 'buttons'> {
   event: InvitationHeaderProps['event'] & EventDetails & Pick<Schemas['Event'], 'description'>;
-  greeting: string;
-  hostName?: string;
   headerActions?: IconButtonProps[];
   /** Replaces going back, for a preview that is not a route of its own. */
   onBack?: () => void;
@@ -30,14 +28,13 @@ export interface InvitationViewProps {
 /** The whole Screen of an event as its guests see it. `children` follow the date and venue. */
 export function InvitationView({
   event,
-  greeting,
-  hostName,
   headerActions = [],
   onBack,
   notices,
   calendarUrl,
   footer,
   children,
+  ...headerProps
 }: PropsWithChildren<InvitationViewProps>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -55,9 +52,7 @@ export function InvitationView({
       ))}
     </View>
   );
-  const cover = (
-    <InvitationHeader event={event} greeting={greeting} hostName={hostName} buttons={buttons} />
-  );
+  const cover = <InvitationHeader {...headerProps} event={event} buttons={buttons} />;
 
   return (
     <Screen

@@ -70,7 +70,7 @@ func encodeStory(event events.Event, flyer image.Image, link string) ([]byte, er
 		return nil, err
 	}
 	titleTop := drawTitleAndDate(canvas, event, card.Min.Y-storyGap)
-	frame := image.Rect(storyMargin, storyInset, storyWidth-storyMargin, titleTop-storyGap/2)
+	frame := image.Rect(storyMargin, storyInset, storyWidth-storyMargin, titleTop-storyGap)
 	art := buildStoryArt(flyer, tile, frame.Size())
 	drawRounded(canvas, centerIn(frame, art.Bounds().Size()), art, storyRadius)
 	return media.EncodeJPEG(canvas, maxStoryBytes)

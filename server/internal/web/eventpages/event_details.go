@@ -21,6 +21,8 @@ type eventDetails struct {
 	events.Event
 	HostName string
 	Links    api.EventLinks
+	// IsReplyByHidden is for a reader who has replied, or who joins by ticket.
+	IsReplyByHidden bool
 	// Path is the page's own, under which its calendar file and tickets are.
 	Path string
 }

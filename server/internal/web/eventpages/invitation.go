@@ -46,6 +46,8 @@ func (p Pages) loadInvitationPage(c fiber.Ctx) (invitationPage, error) {
 		return invitationPage{}, err
 	}
 	details := eventDetails{Event: invitation.Event, HostName: invitation.HostName, Links: *invitation.Links, Path: "/i/" + invitation.Guest.InviteToken}
+	state := invitation.GetState()
+	details.IsReplyByHidden = state != api.InvitationStateInvited && state != api.InvitationStateDeclined
 	return invitationPage{Invitation: invitation, Details: details}, nil
 }
 

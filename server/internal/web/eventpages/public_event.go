@@ -21,6 +21,7 @@ func (p Pages) loadPublicEventPage(c fiber.Ctx) (publicEventPage, error) {
 	}
 	public, err := p.Discover.GetPublicEvent(c.Context(), eventID)
 	details := eventDetails{Event: public.Event, HostName: public.HostName, Links: public.Links, Path: "/e/" + eventID.String()}
+	details.IsReplyByHidden = public.IsTicketOnly()
 	return publicEventPage{PublicEvent: public, Details: details}, err
 }
 

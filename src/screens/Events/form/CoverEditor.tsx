@@ -76,6 +76,7 @@ export function CoverEditor() {
     <>
       <Cover
         branding={{themeColor, coverPattern, coverUrl}}
+        isPlain={hasFlyer(photo)}
         minHeight={184}
         tileSize={176}
         top={buttons}>
@@ -109,7 +110,7 @@ export function CoverEditor() {
 
 const styles = StyleSheet.create({
   chipButton: {minHeight: minTouchSize},
-  flyer: {marginBottom: spacing.sm},
+  flyer: {marginTop: -spacing.xxxl, marginBottom: spacing.sm},
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,6 +5,8 @@
 .flyer-header { padding: 16px 20px 0; background: var(--theme-background); background: radial-gradient(closest-side, var(--theme-base), var(--theme-background)) center top / 150% 100%; text-align: center; }
 .flyer-header .flyer { margin-bottom: 12px; }
 .flyer-header h1 { font-size: 1.75rem; }
+/* Keeps the reply buttons in view on a small phone. */
+@media (max-height: 640px) { .flyer-header img { max-height: 44vh; background: none; box-shadow: none; object-fit: contain; } }
 .flyer-row { padding: 8px 0; text-align: center; }
 .byline { margin-top: 2px; font-size: 0.875rem; }
 .stack { display: grid; gap: 12px; padding-top: 12px; }

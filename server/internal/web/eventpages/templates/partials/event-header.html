@@ -17,5 +17,5 @@
 {{with .Kicker}}<p class="kicker">{{.}}</p>{{end}}
 <h1 class="display-large">{{.Title}}</h1>
 {{with .HostName}}<p class="secondary byline">Hosted by {{.}}</p>{{end}}
-{{if and .ReplyBy .AreRepliesOpen}}<p class="byline"><b>Reply by {{formatShortDate .ReplyBy}}</b></p>{{end}}
+{{if and .ReplyBy .AreRepliesOpen (not .IsReplyByHidden)}}<p class="byline"><b>Reply by {{formatShortDate .ReplyBy}}</b></p>{{end}}
 {{end}}
