@@ -829,6 +829,42 @@ paths:
       responses:
         '200': {$ref: '#/components/responses/SavedInviteLink'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/mc-link:
+    delete:
+      operationId: revokeMcLink
+      summary: Revoke the link to the MC's page. The read marks stay for the next link
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: The event has no link.}
+        default: {$ref: '#/components/responses/Error'}
+    get:
+      operationId: getMcLink
+      summary: Get the link to the MC's page
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The link, if there is one.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  url: {type: string}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: issueMcLink
+      summary: Create the link to the MC's page, or get the existing one
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The link.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/McLink'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/message-batches:
     get:
       operationId: listNoticeBatches
@@ -3286,6 +3322,11 @@ components:
       properties:
         displayName: {type: string}
         totalKobo: {type: integer, format: int64}
+    McLink:
+      type: object
+      required: [url]
+      properties:
+        url: {type: string}
     MessageChannel: {title: The channel, type: string, enum: [sms, email]}
     MessageCounts:
       type: object
@@ -3942,6 +3983,7 @@ components:
         minKobo: {type: integer, format: int64}
         maxKobo: {type: integer, format: int64}
         hasRegistry: {type: boolean, description: The event has a fund or a registry item.}
+        roundTitle: {type: string, description: The title of the active round.}
         transferAccount: {$ref: '#/components/schemas/TransferDetails'}
     StaffAssignment:
       type: object

@@ -34,6 +34,8 @@ CREATE TABLE mc_links (
 CREATE TABLE read_marks (
     gift_id  uuid PRIMARY KEY REFERENCES gifts,
     event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+    -- The first gift of the request that made the mark. Undo takes back a whole batch.
+    batch_id uuid NOT NULL,
     sequence bigint GENERATED ALWAYS AS IDENTITY
 );
 CREATE INDEX read_marks_by_event ON read_marks (event_id, sequence) INCLUDE (gift_id);

@@ -209,6 +209,7 @@ components:
         minKobo: { type: integer, format: int64 }
         maxKobo: { type: integer, format: int64 }
         hasRegistry: { type: boolean, description: The event has a fund or a registry item. }
+        roundTitle: { type: string, description: The title of the active round. }
         transferAccount: { $ref: '#/components/schemas/TransferDetails' }
     SprayInput:
       type: object

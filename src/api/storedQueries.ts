@@ -23,6 +23,7 @@ const storedPaths: (keyof typeof responseValidators)[] = [
   '/events/{id}/questions/{questionId}/answers',
   '/events/{id}/registry',
   '/events/{id}/registry/gifts',
+  '/events/{id}/rounds',
   '/events/{id}/scan-conflicts',
   '/events/{id}/scanner-devices',
   '/events/{id}/seating',

@@ -16,6 +16,7 @@ import inviteLinks from './en/inviteLinks.json';
 import profile from './en/profile.json';
 import questions from './en/questions.json';
 import registry from './en/registry.json';
+import rounds from './en/rounds.json';
 import safety from './en/safety.json';
 import scanner from './en/scanner.json';
 import spray from './en/spray.json';
@@ -44,6 +45,7 @@ const translation = {
   profile,
   questions,
   registry,
+  rounds,
   safety,
   scanner,
   spray,

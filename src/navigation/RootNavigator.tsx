@@ -14,6 +14,7 @@ import {inviteLinkScreens} from '../screens/InviteLinks/routes';
 import {profileScreens} from '../screens/Profile/routes';
 import {questionScreens} from '../screens/Questions/routes';
 import {registryScreens} from '../screens/Registry/routes';
+import {roundScreens} from '../screens/Rounds/routes';
 import {scannerScreens} from '../screens/Scanner/routes';
 import {sprayScreens} from '../screens/Spray/routes';
 import {staffScreens} from '../screens/Staff/routes';
@@ -42,6 +43,7 @@ const signedInScreens = (
     {profileScreens}
     {questionScreens}
     {registryScreens}
+    {roundScreens}
     {scannerScreens}
     {sprayScreens}
     {staffScreens}

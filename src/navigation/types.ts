@@ -81,6 +81,9 @@ export type StackRoutes = {
   Contribute: {publicSlug: string; fundId: string; guestName?: string};
   BuyItem: {publicSlug: string; itemId: string; guestName?: string};
 
+  Rounds: {eventId: string};
+  EditRounds: {eventId: string};
+
   Scanner: {eventId: string};
   Gates: {eventId: string};
 

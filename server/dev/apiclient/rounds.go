@@ -30,3 +30,9 @@ func (a Account) ListRounds(event api.Event) api.RoundPage {
 func BuildRoundPath(event api.Event, round api.Round, suffix string) string {
 	return BuildEventPath(event, "/rounds/"+round.ID.String()+suffix)
 }
+
+// IssueMcLink returns the address of the MC's page of event.
+func (a Account) IssueMcLink(event api.Event) string {
+	a.reporter.Helper()
+	return Decode[api.McLink](a.Put(BuildEventPath(event, "/mc-link"), nil)).URL
+}

@@ -72,6 +72,7 @@ func FillEmptyDatabase(db *gorm.DB, standIns *standins.StandIns, serverURL strin
 	s.seedRegistry()
 	s.seedWallet()
 	s.seedSprays()
+	s.seedRounds()
 	s.seedTransfers()
 	s.seedQuestions()
 	s.seedCheckIns()

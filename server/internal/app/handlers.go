@@ -14,6 +14,7 @@ import (
 	"ariya/internal/finance/statements"
 	"ariya/internal/finance/webhooks"
 	"ariya/internal/gifting/board"
+	"ariya/internal/gifting/emcee"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/rounds"
@@ -47,6 +48,7 @@ type (
 	checkinsHandler      = checkins.Handler
 	deliveriesHandler    = deliveries.Handler
 	discoverHandler      = discover.Handler
+	emceeHandler         = emcee.Handler
 	eventsHandler        = events.Handler
 	giftsHandler         = gifts.Handler
 	guestfilesHandler    = guestfiles.Handler
@@ -83,6 +85,7 @@ type apiHandler struct {
 	checkinsHandler
 	deliveriesHandler
 	discoverHandler
+	emceeHandler
 	eventsHandler
 	giftsHandler
 	guestfilesHandler
@@ -119,6 +122,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		checkinsHandler:      checkins.Handler{Service: s.checkins},
 		deliveriesHandler:    deliveries.Handler{Service: s.deliveries},
 		discoverHandler:      discover.Handler{Service: s.discover},
+		emceeHandler:         emcee.Handler{Service: s.emcee},
 		eventsHandler:        events.Handler{Service: s.events},
 		giftsHandler:         gifts.Handler{Service: s.gifts},
 		guestfilesHandler:    guestfiles.Handler{Service: s.guestfiles},

@@ -40,7 +40,8 @@ func TestLogHoldsNoTokenSecretPhoneOrAccountNumber(t *testing.T) {
 	f.Host.Post(f.BuildPath("/invitations"), apiclient.JSON{"guestIds": []any{guest.ID}, "channel": "sms"})
 	f.Host.Put(f.BuildPath("/bank-account"), apiclient.BuildBankAccountInput(accountNumber))
 	bigScreenURL, checkout := f.Host.GetSprayConfig(f.Event).BigScreenURL, f.PaySpray(nil)
-	for _, url := range []string{guest.InviteURL, guest.InviteURL + "/unknown", bigScreenURL, "/p/" + checkout.PaymentID.String()} {
+	mcURL := f.Host.IssueMcLink(f.Event)
+	for _, url := range []string{guest.InviteURL, guest.InviteURL + "/unknown", bigScreenURL, mcURL, "/p/" + checkout.PaymentID.String()} {
 		f.Public.Get(url)
 	}
 	// An unreachable Paystack produces errors that could quote the request's URL.
@@ -51,7 +52,7 @@ func TestLogHoldsNoTokenSecretPhoneOrAccountNumber(t *testing.T) {
 
 	for _, secret := range []string{
 		guestPhone[4:], (*f.Host.User.Phone)[4:], accountNumber,
-		f.Host.Token, path.Base(guest.InviteURL), path.Base(bigScreenURL), checkout.PaymentID.String(),
+		f.Host.Token, path.Base(guest.InviteURL), path.Base(bigScreenURL), path.Base(mcURL), checkout.PaymentID.String(),
 		f.Host.GetScannerList(f.Event, 0).EventSecret, f.Environment["AUTH_SECRET"], f.Environment["PAYSTACK_SECRET_KEY"],
 	} {
 		assert.NotContains(t, deployment.Process.Log.String(), secret)

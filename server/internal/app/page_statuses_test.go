@@ -54,6 +54,9 @@ var guestPages = []guestPage{
 	{"GET /s/:slug/items/:itemId", api.EventActionGive, true},
 	{"POST /s/:slug/items/:itemId", api.EventActionGive, true},
 	{"GET /b/:token", api.EventActionSpray, false},
+	{"GET /m/:token", api.EventActionSpray, false},
+	{"GET /m/:token/content", api.EventActionSpray, false},
+	{"POST /m/:token/rounds/:roundId/start", api.EventActionSpray, false},
 	{"GET /p/:paymentId", api.EventActionIssueTickets, false},
 	{"GET /p/:paymentId/cancel", api.EventActionIssueTickets, false},
 	{"GET /p/:paymentId/return", api.EventActionIssueTickets, false},
@@ -63,6 +66,8 @@ var guestPages = []guestPage{
 	{route: "GET /p/:id/notes"},
 	{route: "POST /p/:id/notes"},
 	{route: "GET /b/:token/qr-code"},
+	{route: "POST /m/:token/marks"},
+	{route: "POST /m/:token/rounds/:roundId/end"},
 	{route: "GET /table-cards/:token"},
 	{route: "GET /guest-lists/:token"},
 }
@@ -140,6 +145,8 @@ func createPageResources(f testserver.EventFixture) *strings.Replacer {
 		"/i/:token", guest.InviteURL,
 		"/e/:id", "/e/"+f.Event.ID.String(),
 		"/b/:token", config.BigScreenURL,
+		"/m/:token", f.Host.IssueMcLink(f.Event),
+		":roundId", f.Host.CreateRound(f.Event, "Everybody").ID.String(),
 		"/cards/:token", cards.URL,
 		"/table-cards/:token", tableCards.URL,
 		"/guest-lists/:token", guestList.URL,
@@ -173,7 +180,7 @@ func requestPage(f testserver.EventFixture, route string) apiclient.Response {
 		return response
 	}
 	return f.Public.PostForm(target, url.Values{
-		"idempotencyKey": {uuid.NewString()}, "rsvp": {"accepted"}, "amount": {"1000"}, "thrownCount": {"1"},
+		"idempotencyKey": {uuid.NewString()}, "rsvp": {"accepted"}, "amount": {"1000"}, "thrownCount": {"1"}, "giftIds": {uuid.NewString()},
 		"name": {"Bísí"}, "contact": {"08035550000"}, "buyerName": {"Bísí"}, "buyerPhone": {"08035550000"},
 	})
 }

@@ -8,6 +8,7 @@ import (
 	"ariya/internal/web/applinks"
 	"ariya/internal/web/boardpages"
 	"ariya/internal/web/console"
+	"ariya/internal/web/emceepages"
 	"ariya/internal/web/eventpages"
 	"ariya/internal/web/paymentpages"
 	"ariya/internal/web/registrypages"
@@ -27,6 +28,7 @@ func registerPages(router fiber.Router, cfg config.Config, r *resources, s *serv
 	paymentpages.Pages{Site: guestSite, Clock: r.clock, Payments: s.payments}.RegisterRoutes(router)
 	spraypages.Pages{Site: guestSite, DB: r.db, Gifts: s.gifts, Sprays: s.sprays, Payments: s.payments}.RegisterRoutes(router)
 	boardpages.Pages{Site: guestSite, DB: r.db, Board: s.board, Sprays: s.sprays}.RegisterRoutes(router)
+	emceepages.Pages{Site: guestSite, Clock: r.clock, Emcee: s.emcee, Rounds: s.rounds}.RegisterRoutes(router)
 	ticketpages.Pages{Site: guestSite, DB: r.db, Events: s.events, Tickets: s.tickets, Auth: s.auth, Payments: s.payments}.RegisterRoutes(router)
 	registrypages.Pages{Site: guestSite, Registry: s.registry, Payments: s.payments}.RegisterRoutes(router)
 	accountpages.Pages{Site: guestSite, SupportURL: cfg.SupportURL, Auth: s.auth, Notify: s.notify, Accounts: s.accounts}.RegisterRoutes(router)

@@ -33,7 +33,7 @@ var eventOperations = []struct {
 		"ListScannerDevices", "DismissScannerDevice", "ListScanConflicts",
 		"ListInviteLinks", "CreateInviteLink", "UpdateInviteLink", "ReplaceInviteLink", "RemoveInviteLink",
 		"GetSprayConfig", "UpdateSprayConfig", "ReplaceSprayLink", "SignTableCardsLink", "UpdateGift",
-		"ListRounds", "CreateRound", "UpdateRound", "RemoveRound", "StartRound", "EndRound",
+		"ListRounds", "CreateRound", "UpdateRound", "RemoveRound", "StartRound", "EndRound", "GetMcLink", "IssueMcLink", "RevokeMcLink",
 		"GetTransferAccount", "UpdateTransferAccount", "CloseTransferAccount",
 		"ListTicketTiers", "CreateTicketTier", "UpdateTicketTier", "RemoveTicketTier", "ListTickets", "GetTicketSales", "RefundTicket",
 		"GetRegistry", "ListRegistryGifts", "CreateFund", "UpdateFund", "RemoveFund",

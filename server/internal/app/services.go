@@ -19,6 +19,7 @@ import (
 	"ariya/internal/finance/wallet"
 	"ariya/internal/finance/webhooks"
 	"ariya/internal/gifting/board"
+	"ariya/internal/gifting/emcee"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/rounds"
@@ -68,6 +69,7 @@ type services struct {
 	registry      *registry.Service
 	transfers     *transferaccounts.Service
 	board         *board.Service
+	emcee         *emcee.Service
 	invitations   *invitations.Service
 	invitelinks   *invitelinks.Service
 	announcements *announcements.Service
@@ -154,6 +156,7 @@ func createServices(cfg config.Config, r *resources) *services {
 		Events: s.events, Payments: s.payments, Gifts: s.gifts, Sprays: s.sprays,
 	}
 	s.board = &board.Service{DB: r.db, Clock: r.clock, Events: s.events, Sprays: s.sprays}
+	s.emcee = &emcee.Service{DB: r.db, PublicURL: cfg.PublicURL, Events: s.events, Board: s.board}
 
 	s.invitations = &invitations.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Sprays: s.sprays}
 	s.announcements = &announcements.Service{DB: r.db, Clock: r.clock, Events: s.events, Notify: s.notify, Invitations: s.invitations}

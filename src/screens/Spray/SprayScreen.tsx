@@ -36,6 +36,7 @@ import {formatNaira} from '../../utils/money';
 import {RepeatPaymentGuard} from '../Checkout/RepeatPaymentGuard';
 import {useCheckoutSubmit} from '../Checkout/useCheckoutSubmit';
 import {useProductCheckout} from '../Checkout/useProductCheckout';
+import {ActiveRoundNotice} from '../Rounds/ActiveRoundNotice';
 import {PayMethodTabs, usePayMethod} from '../Transfers/PayMethodTabs';
 import {AmountPicker} from './AmountPicker';
 import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
@@ -122,6 +123,7 @@ function SprayForm({
         {children}
         {page.isOpen ? (
           <>
+            <ActiveRoundNotice page={page} />
             <PayMethodTabs payMethod={payMethod}>
               <AmountPicker presetsKobo={page.presetsKobo} amount={amount} />
               <FormGiverFields form={form} />

@@ -9,6 +9,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/events"
 	"ariya/internal/gifting/gifts"
+	"ariya/internal/gifting/rounds"
 )
 
 // BuildSprayPage returns what the holder of the spray link may see: no venue, time or event id.
@@ -21,6 +22,10 @@ func (s *Service) BuildSprayPage(ctx context.Context, config SprayConfig, event 
 	if err != nil {
 		return api.SprayPage{}, err
 	}
+	roundTitle, err := rounds.FindActiveTitle(s.DB.WithContext(ctx), event)
+	if err != nil {
+		return api.SprayPage{}, err
+	}
 	return api.SprayPage{
 		Event:           s.toSprayEvent(config, event),
 		IsOpen:          config.IsGiftingOpen(event),
@@ -29,6 +34,7 @@ func (s *Service) BuildSprayPage(ctx context.Context, config SprayConfig, event 
 		MinKobo:         config.MinKobo,
 		MaxKobo:         config.MaxKobo,
 		HasRegistry:     hasRegistry,
+		RoundTitle:      roundTitle,
 		TransferAccount: transferAccount,
 	}, nil
 }

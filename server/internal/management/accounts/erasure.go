@@ -14,6 +14,7 @@ import (
 	"ariya/internal/finance/payments"
 	"ariya/internal/finance/payouts"
 	"ariya/internal/finance/wallet"
+	"ariya/internal/gifting/emcee"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/rounds"
@@ -35,6 +36,7 @@ func (s *Service) erasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 		wallet.ErasePersonalData,
 		gifts.ErasePersonalData,
 		rounds.ErasePersonalData,
+		emcee.ErasePersonalData,
 		tickets.ErasePersonalData,
 		payments.ErasePersonalData,
 		payouts.ErasePersonalData,

@@ -17,6 +17,7 @@ import {useDevice} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
 import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
 import {TransferCard} from '../../Transfers/TransferCard';
+import {McPageRow, RoundsRow} from '../../Rounds/SetupRows';
 import {AmountsRow} from './AmountsRow';
 import {GiftStyleRow} from './GiftStyleRow';
 import {PrivacySection} from './PrivacySection';
@@ -84,6 +85,8 @@ export function SpraySetupScreen({navigation, route}: ScreenProps<'SpraySetup'>)
                   <SprayLinkCard config={config} themeColor={event.themeColor} />
                   <TransferCard event={event} giftStyle={config.giftStyle} />
                   <DividedRows>
+                    <RoundsRow config={config} />
+                    <McPageRow eventId={eventId} />
                     <AmountsRow config={config} />
                     <GiftStyleRow config={config} />
                   </DividedRows>

@@ -2,12 +2,14 @@
 const pollIntervalMs = 5000;
 const form = document.getElementById('spray-form');
 
-function showStatus({isOpen, restriction, transferAccount}) {
+function showStatus({isOpen, restriction, roundTitle, transferAccount}) {
   form.hidden = !isOpen;
   document
     .querySelectorAll('.pay-tabs, .pay-choice')
     .forEach(control => (control.hidden = !transferAccount));
   document.getElementById('kicker').hidden = !isOpen;
+  document.getElementById('active-round').hidden = !isOpen || !roundTitle;
+  document.getElementById('round-title').textContent = roundTitle;
   document.getElementById('gifting-closed').hidden = isOpen;
   document.getElementById('closed-reason').textContent = isOpen ? '' : `${restriction.reason}.`;
   document.getElementById('check-again').hidden = isOpen || !restriction.isTemporary;

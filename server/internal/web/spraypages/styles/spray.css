@@ -1,6 +1,8 @@
 html { scroll-padding-bottom: 104px; }
 .cover { min-height: 140px; min-height: min(200px, 24vh); border-radius: 0 0 24px 24px; }
 .cover h1 { font-size: 1.5rem; font-size: min(1.75rem, 7.5vw); }
+.active-round { margin: 16px 20px 0; padding: 10px 16px; background: var(--primary-subtle); color: var(--text-brand); text-align: center; }
+.active-round b { display: inline; }
 
 /* The checked radio reveals its .selected-amount in the space above the chips, with no script. */
 .amounts { position: relative; display: flex; flex-wrap: wrap; margin: 0 -4px -4px; padding-top: 56px; }

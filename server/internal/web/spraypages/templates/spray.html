@@ -9,6 +9,9 @@
       <h1 class="display-large">{{.Data.Event.Title}}</h1>
     </div>
   </header>
+  <p class="notice active-round" id="active-round" {{if not (and .Data.IsOpen .Data.RoundTitle)}}hidden{{end}}>
+    {{if eq .Data.Event.GiftStyle "calm"}}Now giving{{else}}{{inlineIcon "music"}} Now dancing{{end}}: <b id="round-title">{{with .Data.RoundTitle}}{{.}}{{end}}</b>
+  </p>
   {{- template "transferTab" .Data.BuildTransferTab}}
   {{- if or .Data.IsOpen .Data.Restriction.IsTemporary}}{{template "sprayForm" .Data}}{{end}}
   {{- template "giftingClosed" .Data}}

@@ -1,0 +1,10 @@
+import {Stack} from '../../navigation/Stack';
+import {EditRoundsScreen} from './EditRoundsScreen';
+import {RoundsScreen} from './RoundsScreen';
+
+export const roundScreens = (
+  <>
+    <Stack.Screen name="Rounds" component={RoundsScreen} />
+    <Stack.Screen name="EditRounds" component={EditRoundsScreen} />
+  </>
+);
