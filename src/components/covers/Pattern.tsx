@@ -14,7 +14,9 @@ export function Pattern({pattern, themeColor, tileSize = 240}: PatternProps) {
   const [size, setSize] = useState({width: 0, height: 0});
   const sideColumnCount = Math.ceil((size.width - tileSize) / 2 / tileSize);
   const columnCount = 2 * sideColumnCount + 1;
-  const rowCount = Math.ceil(size.height / tileSize);
+  // A newer server can name a pattern that this release lacks. The plain colour then shows.
+  const tile = pattern in tileLoaders ? tileLoaders[pattern]()[themeColor] : undefined;
+  const rowCount = tile ? Math.ceil(size.height / tileSize) : 0;
 
   return (
     <View
@@ -26,7 +28,7 @@ export function Pattern({pattern, themeColor, tileSize = 240}: PatternProps) {
           {Array.from({length: columnCount}, (_column, columnIndex) => (
             <Image
               key={columnIndex}
-              source={tileLoaders[pattern]()[themeColor]}
+              source={tile}
               fadeDuration={0}
               style={{width: tileSize, height: tileSize}}
             />

@@ -74,7 +74,6 @@ export function InvitationView({
 }
 
 const styles = StyleSheet.create({
-  cover: {borderRadius: 0},
   buttons: {
     ...contentWidthStyle,
     flexDirection: 'row',
