@@ -59,6 +59,7 @@ export function buildGift(overrides = {}) {
   return {
     id: `gift-of-${overrides.displayName ?? 'Tola'}`,
     kind: 'spray',
+    method: 'checkout',
     displayName: 'Tola',
     amountKobo: 5000_00,
     message: 'Dance well, my people!',
@@ -71,6 +72,7 @@ export function buildBoard(overrides = {}, settingOverrides = {}) {
   return {
     totalKobo: 1_284_500_00,
     giftCount: 186,
+    sprayCount: 186,
     gifts: [buildGift()],
     leaderboard: [{displayName: 'Chief Adébáyọ̀', totalKobo: 250_000_00}],
     settings: {

@@ -342,7 +342,7 @@ paths:
       responses:
         '200':
           description: >-
-            Server-sent events: first a `snapshot` (BoardSnapshot), then `update` (BoardUpdate), `notes` (BoardNotes) and, about every 10 s, `heartbeat`. A hidden or refunded gift or a changed setting sends a new `snapshot`.
+            Server-sent events: first a `snapshot` (BoardSnapshot), then `update` (BoardUpdate), `notes` (BoardNotes) and, about every 10 s, `heartbeat`. A hidden or refunded gift, another round or a changed setting sends a new `snapshot`.
           content:
             text/event-stream:
               schema: {type: string}
@@ -477,6 +477,7 @@ paths:
     patch:
       operationId: updateGift
       summary: Hide or show a gift's name and message. Its money still counts
+      description: Showing returns 409 `name_hidden` while the name of the gift is hidden.
       parameters:
         - $ref: '#/components/parameters/Id'
         - {name: giftId, in: path, required: true, schema: {type: string, format: uuid}}
@@ -729,6 +730,41 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/WhatsAppLink'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/hidden-names:
+    get:
+      operationId: listHiddenNames
+      summary: List the names that are hidden with all of their gifts
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of names, newest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/HiddenNamePage'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: setNameHidden
+      summary: Hide or restore a leaderboard name with all of its gifts, including later ones
+      description: Hiding returns 404 for a name without a gift. Restoring keeps a gift hidden that was hidden by itself.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [displayName, hidden]
+              properties:
+                displayName: {title: The name, type: string, maxLength: 400}
+                hidden: {type: boolean}
+      responses:
+        '204': {description: The name was changed.}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/invitation-progress:
     get:
@@ -2568,10 +2604,11 @@ components:
         percentage: {type: integer, description: It exceeds 100 once the goal is passed.}
     BoardGift:
       type: object
-      required: [id, kind, displayName, message, receivedAt]
+      required: [id, kind, method, displayName, message, receivedAt]
       properties:
         id: {type: string, format: uuid}
         kind: {$ref: '#/components/schemas/GiftKind'}
+        method: {$ref: '#/components/schemas/GiftMethod'}
         displayName: {type: string}
         amountKobo: {type: integer, format: int64}
         message: {type: string}
@@ -2585,6 +2622,15 @@ components:
       properties:
         count: {type: integer}
         noteKobo: {type: integer, format: int64}
+    BoardRound:
+      type: object
+      description: The active round.
+      required: [id, title, giftCount]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        giftCount: {type: integer}
+        totalKobo: {type: integer, format: int64}
     BoardSettings:
       type: object
       required: [title, themeColor, coverPattern, giftStyle, publicSlug, giftUrl, isGiftingOpen, isSprayingOpen, hideAmounts, hideLeaderboard]
@@ -2597,36 +2643,41 @@ components:
         giftUrl: {type: string, description: "The QR code's target: the featured fund's page, or else the spray page."}
         isGiftingOpen: {type: boolean, description: Whether the page at `giftUrl` accepts gifts.}
         restriction: {$ref: '#/components/schemas/Restriction'}
+        transferAccount: {$ref: '#/components/schemas/TransferDetails'}
         isSprayingOpen: {type: boolean}
         hideAmounts: {type: boolean}
         hideLeaderboard: {type: boolean}
     BoardSnapshot:
       type: object
       description: The whole board. Every amount is omitted while the host hides amounts.
-      required: [giftCount, gifts, settings]
+      required: [giftCount, sprayCount, gifts, settings]
       properties:
         totalKobo: {type: integer, format: int64}
         giftCount: {type: integer}
+        sprayCount: {type: integer, description: How many of the gifts are sprays.}
         gifts: {type: array, description: 'The latest 100, newest first.', items: {$ref: '#/components/schemas/BoardGift'}}
         leaderboard:
           type: array
           description: The top 10. Omitted while the host hides it.
           items: {$ref: '#/components/schemas/LeaderboardEntry'}
         fund: {$ref: '#/components/schemas/BoardFund'}
+        round: {$ref: '#/components/schemas/BoardRound'}
         settings: {$ref: '#/components/schemas/BoardSettings'}
     BoardUpdate:
       type: object
       description: New gifts, with absolute totals.
-      required: [giftCount, gifts]
+      required: [giftCount, sprayCount, gifts]
       properties:
         totalKobo: {type: integer, format: int64}
         giftCount: {type: integer}
+        sprayCount: {type: integer, description: How many of the gifts are sprays.}
         gifts: {type: array, description: Newest first., items: {$ref: '#/components/schemas/BoardGift'}}
         leaderboard:
           type: array
           description: Omitted when it is unchanged.
           items: {$ref: '#/components/schemas/LeaderboardEntry'}
         fund: {$ref: '#/components/schemas/BoardFund'}
+        round: {$ref: '#/components/schemas/BoardRound'}
     BulkGuestResult:
       type: object
       required: [changedCount]
@@ -2867,10 +2918,11 @@ components:
     EventLinks:
       type: object
       description: What a guest can open from the event's page now.
-      required: [hasTickets, hasSpray, hasGifts, hasBoard, publicSlug]
+      required: [hasTickets, hasSpray, giftStyle, hasGifts, hasBoard, publicSlug]
       properties:
         hasTickets: {type: boolean}
         hasSpray: {type: boolean}
+        giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         hasGifts: {type: boolean, description: Funds or registry items.}
         hasBoard: {type: boolean}
         publicSlug: {type: string}
@@ -2900,7 +2952,8 @@ components:
       description: The total in kobo that the payer was shown. At another total the response is 409 `price_changed`.
     Fund:
       type: object
-      required: [id, eventId, title, description, goalKobo, raisedKobo, isFeatured, isArchived]
+      description: Guests get neither amount while the host hides amounts.
+      required: [id, eventId, title, description, percentage, isFeatured, isArchived]
       properties:
         id: {type: string, format: uuid}
         eventId: {type: string, format: uuid}
@@ -2908,6 +2961,7 @@ components:
         description: {type: string}
         goalKobo: {type: integer, format: int64}
         raisedKobo: {type: integer, format: int64}
+        percentage: {type: integer, description: It exceeds 100 once the goal is passed.}
         isFeatured: {type: boolean, description: The big screen shows this fund. An event features at most one.}
         isArchived: {type: boolean}
     FundChanges:
@@ -3136,6 +3190,18 @@ components:
         termsUrl: {type: string}
         privacyUrl: {type: string}
         supportUrl: {type: string}
+    HiddenName:
+      type: object
+      required: [id, displayName]
+      properties:
+        id: {type: string, format: uuid}
+        displayName: {type: string}
+    HiddenNamePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/HiddenName'}}
+        nextCursor: {type: string, nullable: true}
     ImageSize:
       title: The size
       type: string
@@ -3321,6 +3387,7 @@ components:
       required: [displayName]
       properties:
         displayName: {type: string}
+        honorific: {type: string, description: 'The titles that a long `displayName` starts with, such as "Chief (Dr) Mrs".'}
         totalKobo: {type: integer, format: int64}
     McLink:
       type: object
@@ -3367,6 +3434,7 @@ components:
         event: {$ref: '#/components/schemas/SprayEvent'}
         amountKobo: {type: integer, format: int64}
         displayName: {type: string, description: Absent for an anonymous gift.}
+        hidden: {type: boolean, x-go-type-skip-optional-pointer: true, description: The host has hidden the name and message.}
         noteCount: {type: integer}
         noteKobo: {type: integer, format: int64, description: 'The amount divided by `noteCount`, rounded down.'}
         thrownCount: {type: integer}
@@ -3408,6 +3476,7 @@ components:
         amountKobo: {type: integer, format: int64}
         kind: {$ref: '#/components/schemas/PaymentKind'}
         eventTitle: {type: string}
+        giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         providerRef: {type: string}
         receiptUrl: {type: string, description: The permanent status page.}
         checkoutUrl: {type: string, description: Present while the payment can still be made.}
@@ -3564,13 +3633,14 @@ components:
       description: Why a succeeded payment bought nothing and is being refunded.
     Registry:
       type: object
-      required: [title, themeColor, coverPattern, publicSlug, registryUrl, isOpen, presetsKobo, minKobo, maxKobo, funds, items]
+      required: [title, themeColor, coverPattern, giftStyle, publicSlug, registryUrl, isOpen, presetsKobo, minKobo, maxKobo, funds, items]
       properties:
         title: {type: string, description: The event's title.}
         themeColor: {$ref: '#/components/schemas/ThemeColor'}
         coverPattern: {$ref: '#/components/schemas/CoverPattern'}
         coverUrl: {type: string}
         publicSlug: {type: string}
+        giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         registryUrl: {type: string}
         isOpen: {type: boolean}
         restriction: {$ref: '#/components/schemas/Restriction'}

@@ -108,3 +108,22 @@ test('long names and nine-digit totals, then a fund', async ({page}) => {
   await payCheckout(await publicClient.post('/contributions', contribution));
   await captureBigScreens(page, config, 'big-screen-fund');
 });
+
+test('hiding a gift and a name', async ({page}) => {
+  const {host, event, config} = await createSprayEvent();
+  await paySpray(config, {displayName: longName, message: longMessage, amountKobo: 250_000_00});
+  await paySpray(config, {displayName: 'Heckler', message: 'He should have married me'});
+  await openBoard(page, host, event);
+
+  await pressButton(page, 'Hide the name and message of Heckler');
+  await paySpray(config);
+  await getText(page, '1 new gift').waitFor();
+  await captureScreen(page, 'board-hidden');
+
+  await page.getByRole('tab', {name: 'Top sprayers'}).click();
+  await pressButton(page, 'Hide Tola and all of their gifts');
+  await getText(page, 'Hidden names').waitFor();
+  await captureScreen(page, 'board-hidden-name');
+  await pressButton(page, /^Hidden names/);
+  await captureScreen(page, 'board-hidden-names');
+});

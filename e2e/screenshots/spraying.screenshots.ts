@@ -1,6 +1,7 @@
 import {test} from '@playwright/test';
 import {serverUrl} from '../support/addresses';
 import {fillField, getButton, getText, openTile, pressButton} from '../support/app';
+import {openBoard} from '../support/board';
 import {payInApp} from '../support/payments';
 import {createSprayEvent, openSprayForm, paySpray} from '../support/sprays';
 import {captureScreen, captureStates, longName, longTitle} from './capture';
@@ -103,4 +104,26 @@ test('large amounts, closed gifting and table cards on the web', async ({page}) 
   await captureScreen(page, 'web-spray-closed');
   await page.goto((await host.post(`/events/${event.id}/spray-config/table-cards`)).url);
   await captureScreen(page, 'web-table-cards', [{width: 794, height: 1180}]);
+});
+
+test('giving in the calm style', async ({page}) => {
+  const {host, event, config} = await createSprayEvent({
+    title: 'Harvest Thanksgiving',
+    type: 'religious',
+  });
+  const {paymentId} = await paySpray(config);
+
+  await openBoard(page, host, event);
+  await getText(page, 'Tola gave').waitFor();
+  await captureScreen(page, 'board-calm');
+  await pressButton(page, 'Give now');
+  await pressButton(page, 'Pay ₦1,000');
+  await payInApp(page);
+  await getButton(page, 'Give again').waitFor();
+  await captureScreen(page, 'spray-calm-thanks');
+
+  await page.goto(config.sprayUrl);
+  await captureScreen(page, 'web-spray-calm');
+  await page.goto(`${serverUrl}/p/${paymentId}/notes`);
+  await captureScreen(page, 'web-spray-calm-thanks');
 });

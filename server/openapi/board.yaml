@@ -14,7 +14,7 @@ paths:
         '200':
           description: >-
             Server-sent events: first a `snapshot` (BoardSnapshot), then `update` (BoardUpdate), `notes` (BoardNotes)
-            and, about every 10 s, `heartbeat`. A hidden or refunded gift or a changed setting sends a new `snapshot`.
+            and, about every 10 s, `heartbeat`. A hidden or refunded gift, another round or a changed setting sends a new `snapshot`.
           content:
             text/event-stream:
               schema: { type: string }
@@ -24,30 +24,34 @@ components:
     BoardSnapshot:
       type: object
       description: The whole board. Every amount is omitted while the host hides amounts.
-      required: [giftCount, gifts, settings]
+      required: [giftCount, sprayCount, gifts, settings]
       properties:
         totalKobo: { type: integer, format: int64 }
         giftCount: { type: integer }
+        sprayCount: { type: integer, description: How many of the gifts are sprays. }
         gifts: { type: array, description: 'The latest 100, newest first.', items: { $ref: '#/components/schemas/BoardGift' } }
         leaderboard:
           type: array
           description: The top 10. Omitted while the host hides it.
           items: { $ref: '#/components/schemas/LeaderboardEntry' }
         fund: { $ref: '#/components/schemas/BoardFund' }
+        round: { $ref: '#/components/schemas/BoardRound' }
         settings: { $ref: '#/components/schemas/BoardSettings' }
     BoardUpdate:
       type: object
       description: New gifts, with absolute totals.
-      required: [giftCount, gifts]
+      required: [giftCount, sprayCount, gifts]
       properties:
         totalKobo: { type: integer, format: int64 }
         giftCount: { type: integer }
+        sprayCount: { type: integer, description: How many of the gifts are sprays. }
         gifts: { type: array, description: Newest first., items: { $ref: '#/components/schemas/BoardGift' } }
         leaderboard:
           type: array
           description: Omitted when it is unchanged.
           items: { $ref: '#/components/schemas/LeaderboardEntry' }
         fund: { $ref: '#/components/schemas/BoardFund' }
+        round: { $ref: '#/components/schemas/BoardRound' }
     BoardNotes:
       type: object
       description: Notes that a guest has thrown. They are decorative and change no total.
@@ -57,10 +61,11 @@ components:
         noteKobo: { type: integer, format: int64 }
     BoardGift:
       type: object
-      required: [id, kind, displayName, message, receivedAt]
+      required: [id, kind, method, displayName, message, receivedAt]
       properties:
         id: { type: string, format: uuid }
         kind: { $ref: '#/components/schemas/GiftKind' }
+        method: { $ref: '#/components/schemas/GiftMethod' }
         displayName: { type: string }
         amountKobo: { type: integer, format: int64 }
         message: { type: string }
@@ -72,6 +77,16 @@ components:
       required: [displayName]
       properties:
         displayName: { type: string }
+        honorific: { type: string, description: 'The titles that a long `displayName` starts with, such as "Chief (Dr) Mrs".' }
+        totalKobo: { type: integer, format: int64 }
+    BoardRound:
+      type: object
+      description: The active round.
+      required: [id, title, giftCount]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        giftCount: { type: integer }
         totalKobo: { type: integer, format: int64 }
     BoardFund:
       type: object
@@ -94,6 +109,7 @@ components:
         giftUrl: { type: string, description: "The QR code's target: the featured fund's page, or else the spray page." }
         isGiftingOpen: { type: boolean, description: Whether the page at `giftUrl` accepts gifts. }
         restriction: { $ref: '#/components/schemas/Restriction' }
+        transferAccount: { $ref: '#/components/schemas/TransferDetails' }
         isSprayingOpen: { type: boolean }
         hideAmounts: { type: boolean }
         hideLeaderboard: { type: boolean }

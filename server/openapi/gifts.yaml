@@ -3,6 +3,7 @@ paths:
     patch:
       operationId: updateGift
       summary: Hide or show a gift's name and message. Its money still counts
+      description: Showing returns 409 `name_hidden` while the name of the gift is hidden.
       parameters:
         - $ref: '#/components/parameters/Id'
         - { name: giftId, in: path, required: true, schema: { type: string, format: uuid } }
@@ -13,6 +14,41 @@ paths:
             schema: { $ref: '#/components/schemas/GiftChanges' }
       responses:
         '204': { description: The gift was changed. }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/hidden-names:
+    get:
+      operationId: listHiddenNames
+      summary: List the names that are hidden with all of their gifts
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of names, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/HiddenNamePage' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: setNameHidden
+      summary: Hide or restore a leaderboard name with all of its gifts, including later ones
+      description: Hiding returns 404 for a name without a gift. Restoring keeps a gift hidden that was hidden by itself.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [displayName, hidden]
+              properties:
+                displayName: { title: The name, type: string, maxLength: 400 }
+                hidden: { type: boolean }
+      responses:
+        '204': { description: The name was changed. }
         default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
@@ -28,6 +64,18 @@ components:
       required: [hidden]
       properties:
         hidden: { type: boolean }
+    HiddenName:
+      type: object
+      required: [id, displayName]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string }
+    HiddenNamePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/HiddenName' } }
+        nextCursor: { type: string, nullable: true }
     GiverName:
       title: Your name
       type: string

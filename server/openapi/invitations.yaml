@@ -154,10 +154,11 @@ components:
     EventLinks:
       type: object
       description: What a guest can open from the event's page now.
-      required: [hasTickets, hasSpray, hasGifts, hasBoard, publicSlug]
+      required: [hasTickets, hasSpray, giftStyle, hasGifts, hasBoard, publicSlug]
       properties:
         hasTickets: { type: boolean }
         hasSpray: { type: boolean }
+        giftStyle: { $ref: '#/components/schemas/GiftStyle' }
         hasGifts: { type: boolean, description: Funds or registry items. }
         hasBoard: { type: boolean }
         publicSlug: { type: string }

@@ -147,6 +147,7 @@ components:
         amountKobo: { type: integer, format: int64 }
         kind: { $ref: '#/components/schemas/PaymentKind' }
         eventTitle: { type: string }
+        giftStyle: { $ref: '#/components/schemas/GiftStyle' }
         providerRef: { type: string }
         receiptUrl: { type: string, description: The permanent status page. }
         checkoutUrl: { type: string, description: Present while the payment can still be made. }

@@ -214,7 +214,8 @@ components:
         isArchived: { type: boolean }
     Fund:
       type: object
-      required: [id, eventId, title, description, goalKobo, raisedKobo, isFeatured, isArchived]
+      description: Guests get neither amount while the host hides amounts.
+      required: [id, eventId, title, description, percentage, isFeatured, isArchived]
       properties:
         id: { type: string, format: uuid }
         eventId: { type: string, format: uuid }
@@ -222,6 +223,7 @@ components:
         description: { type: string }
         goalKobo: { type: integer, format: int64 }
         raisedKobo: { type: integer, format: int64 }
+        percentage: { type: integer, description: It exceeds 100 once the goal is passed. }
         isFeatured: { type: boolean, description: The big screen shows this fund. An event features at most one. }
         isArchived: { type: boolean }
     RegistryItemName: { title: The name, type: string, minLength: 1, maxLength: 60 }
@@ -263,13 +265,14 @@ components:
         isArchived: { type: boolean }
     Registry:
       type: object
-      required: [title, themeColor, coverPattern, publicSlug, registryUrl, isOpen, presetsKobo, minKobo, maxKobo, funds, items]
+      required: [title, themeColor, coverPattern, giftStyle, publicSlug, registryUrl, isOpen, presetsKobo, minKobo, maxKobo, funds, items]
       properties:
         title: { type: string, description: The event's title. }
         themeColor: { $ref: '#/components/schemas/ThemeColor' }
         coverPattern: { $ref: '#/components/schemas/CoverPattern' }
         coverUrl: { type: string }
         publicSlug: { type: string }
+        giftStyle: { $ref: '#/components/schemas/GiftStyle' }
         registryUrl: { type: string }
         isOpen: { type: boolean }
         restriction: { $ref: '#/components/schemas/Restriction' }

@@ -229,6 +229,7 @@ components:
         event: { $ref: '#/components/schemas/SprayEvent' }
         amountKobo: { type: integer, format: int64 }
         displayName: { type: string, description: Absent for an anonymous gift. }
+        hidden: { type: boolean, x-go-type-skip-optional-pointer: true, description: The host has hidden the name and message. }
         noteCount: { type: integer }
         noteKobo: { type: integer, format: int64, description: 'The amount divided by `noteCount`, rounded down.' }
         thrownCount: { type: integer }

@@ -5,7 +5,7 @@ import {createBoardHandlers, type Board, type BoardListener} from './boardStream
 import {useIsAppActive} from './connectivity';
 import type {ApiError} from './errors';
 import {isAccessDenied, type StreamListener} from './eventStream';
-import {useApiMutation} from './hooks';
+import {useApiMutation, usePagedQuery} from './hooks';
 import type {ReadResult} from './types';
 import {useEventStream} from './useEventStream';
 
@@ -76,8 +76,25 @@ export function useBoard(eventId: string, listener: BoardListener): ReadResult<B
   };
 }
 
-export function useSetGiftHidden(id: string) {
-  return useApiMutation((api, {giftId, hidden}: {giftId: string; hidden: boolean}) =>
-    api.sendRequest('patch', '/events/{id}/gifts/{giftId}', {path: {id, giftId}, body: {hidden}}),
+/** One gift, or every gift under a leaderboard name. */
+export type HidingTarget =
+  | {type: 'gift'; giftId: string; displayName: string; message: string}
+  | {type: 'name'; displayName: string};
+
+export function useSetHidden(id: string) {
+  return useApiMutation((api, {target, hidden}: {target: HidingTarget; hidden: boolean}) =>
+    target.type === 'gift'
+      ? api.sendRequest('patch', '/events/{id}/gifts/{giftId}', {
+          path: {id, giftId: target.giftId},
+          body: {hidden},
+        })
+      : api.sendRequest('put', '/events/{id}/hidden-names', {
+          path: {id},
+          body: {displayName: target.displayName, hidden},
+        }),
   );
+}
+
+export function useHiddenNames(id: string) {
+  return usePagedQuery('/events/{id}/hidden-names', {path: {id}});
 }

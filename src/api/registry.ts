@@ -49,7 +49,7 @@ export function buildItemRequests(
 export type RegistryEntry = Schemas['Fund'] | Schemas['RegistryItem'];
 
 export function isFund(entry: RegistryEntry): entry is Schemas['Fund'] {
-  return 'goalKobo' in entry;
+  return 'isFeatured' in entry;
 }
 
 export function getEntryName(entry: RegistryEntry): string {

@@ -38,6 +38,7 @@ const topicsByQuery = {
   '/events/{id}/guests': ['event', 'guests'],
   '/events/{id}/guests/counts': ['event', 'guests'],
   '/events/{id}/guests/ids': ['event', 'guests'],
+  '/events/{id}/hidden-names': ['gifts'],
   '/events/{id}/invitation-progress': ['guests'],
   '/events/{id}/invite-links': ['event', 'guests'],
   '/events/{id}/mc-link': ['spray'],

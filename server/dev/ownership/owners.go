@@ -56,6 +56,7 @@ var ownerByTable = map[string]string{
 	"tickets":            "sales/tickets",
 
 	"gifts":              "gifting/gifts",
+	"hidden_names":       "gifting/gifts",
 	"funds":              "gifting/registry",
 	"registry_items":     "gifting/registry",
 	"registry_purchases": "gifting/registry",

@@ -25,6 +25,7 @@ func registerHooks(r *resources, s *services) {
 	s.events.UpdateHooks = []events.Hook{s.tickets.SyncRequirement}
 	s.events.MoveHooks = []events.MoveHook{s.tickets.MoveSalesWindows, s.deliveries.ExpireMessagesWithPreviousStart}
 	s.events.EndHooks = []events.Hook{s.rounds.EndActiveRound}
+	s.payments.ReadGiftStyle = sprays.ReadGiftStyle
 	s.payments.OriginCheckers = map[api.PaymentKind]payments.OriginChecker{
 		api.PaymentKindSpray:        s.sprays.CheckOrigin,
 		api.PaymentKindContribution: s.sprays.CheckOrigin,

@@ -32,7 +32,7 @@ var eventOperations = []struct {
 		"ReissueGuest", "ListNoticeBatches", "GetMessageCounts", "ListMessageOutcomes", "RetryMessages",
 		"ListScannerDevices", "DismissScannerDevice", "ListScanConflicts",
 		"ListInviteLinks", "CreateInviteLink", "UpdateInviteLink", "ReplaceInviteLink", "RemoveInviteLink",
-		"GetSprayConfig", "UpdateSprayConfig", "ReplaceSprayLink", "SignTableCardsLink", "UpdateGift",
+		"GetSprayConfig", "UpdateSprayConfig", "ReplaceSprayLink", "SignTableCardsLink", "UpdateGift", "ListHiddenNames", "SetNameHidden",
 		"ListRounds", "CreateRound", "UpdateRound", "RemoveRound", "StartRound", "EndRound", "GetMcLink", "IssueMcLink", "RevokeMcLink",
 		"GetTransferAccount", "UpdateTransferAccount", "CloseTransferAccount",
 		"ListTicketTiers", "CreateTicketTier", "UpdateTicketTier", "RemoveTicketTier", "ListTickets", "GetTicketSales", "RefundTicket",

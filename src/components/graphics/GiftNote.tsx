@@ -65,7 +65,7 @@ export const GiftNote = memo(function GiftNoteView({
 });
 
 /** A 120 by 22 band of a note, for use inside an `Svg`. */
-export function DiamondBand({top, noteColors}: {top: number; noteColors: NoteColors}) {
+function DiamondBand({top, noteColors}: {top: number; noteColors: NoteColors}) {
   return (
     <G transform={`translate(0 ${top})`}>
       <Rect width={120} height={22} fill={noteColors.foreground} />

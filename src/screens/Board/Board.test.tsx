@@ -39,6 +39,7 @@ function sendGifts(...gifts) {
   return sendStreamEvent('update', {
     totalKobo: 1_300_000_00,
     giftCount: 190,
+    sprayCount: 190,
     gifts: gifts.map(buildGift),
   });
 }
@@ -86,16 +87,6 @@ describe('Celebration Board', () => {
     expect(screen.queryByRole('tab')).toBeNull();
   });
 
-  test('lets a host hide a gift in one tap', async () => {
-    const path = '/events/event-1/gifts/gift-of-Tola';
-    mockServer.onPatch(path).reply(204);
-    await openScreen('Board');
-
-    await pressButton('Hide the name and message of Tola');
-
-    expect(getRequestBodies('patch', path)).toEqual([{hidden: true}]);
-  });
-
   test('offers a guest no way to hide a gift', async () => {
     const event = buildEvent({role: 'guest', permissions: ['view_event']});
     mockServer.onGet('/events/event-1').reply(200, event);
@@ -133,6 +124,30 @@ describe.each(['Board', 'BigScreen'])('%s', name => {
 
     expect(screen.getByText('186 sprays')).toBeOnTheScreen();
     expect(screen.queryByText(/₦/)).toBeNull();
+  });
+
+  test('does not count a contribution as a spray', async () => {
+    await openScreen(name, buildBoard({giftCount: 2, sprayCount: 1}));
+
+    expect(screen.getByText(/2 gifts/)).toBeOnTheScreen();
+  });
+
+  test('speaks of giving in the calm style', async () => {
+    const gifts = [buildGift(), buildGift({displayName: 'Ada', message: ''})];
+    await openScreen(name, buildBoard({gifts}, {giftStyle: 'calm'}));
+
+    expect(screen.getByText('Tola gave')).toBeOnTheScreen();
+    expect(screen.getByText('Top givers')).toBeOnTheScreen();
+    expect(screen.queryAllByText(/spray/i)).toHaveLength(0);
+  });
+
+  test('shows the round with its total', async () => {
+    const round = {title: 'Mother of the bride', totalKobo: 485_000_00, giftCount: 52};
+
+    await openScreen(name, buildBoard({round}));
+
+    expect(screen.getByText(/Mother of the bride/)).toBeOnTheScreen();
+    expect(screen.getByText(/₦485,000/)).toBeOnTheScreen();
   });
 
   test('offers no way to give while gifting is closed', async () => {
@@ -240,6 +255,34 @@ describe('big screen', () => {
 
     expect(screen.getAllByTestId('falling-note')).toHaveLength(16);
   });
+
+  test('shows no notes in the calm style', async () => {
+    await openScreen('BigScreen', buildBoard({}, {giftStyle: 'calm'}));
+
+    await sendGifts({displayName: 'Ada'});
+
+    expect(screen.queryAllByTestId('falling-note')).toHaveLength(0);
+  });
+
+  test.each([
+    [true, 'Your name appears on this screen'],
+    [false, 'Your name stays hidden'],
+  ])(
+    'shows the transfer account with showsSenderName %s',
+    async (showsSenderName, expectedNotice) => {
+      const transferAccount = {
+        bankName: 'Wema Bank',
+        accountNumber: '9812047736',
+        accountName: 'ARIYA/OLA',
+        showsSenderName,
+      };
+
+      await openScreen('BigScreen', buildBoard({}, {transferAccount}));
+
+      expect(screen.getByText('981 204 7736')).toBeOnTheScreen();
+      expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+    },
+  );
 
   test('removes a note once it has fallen', async () => {
     await openScreen('BigScreen');

@@ -1,27 +1,39 @@
-import {FlashList} from '@shopify/flash-list';
-import {useState, type ReactNode} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {HidingTarget} from '../../api/board';
 import type {Board} from '../../api/boardStream';
+import type {Schemas} from '../../api/types';
+import {Button} from '../../components/buttons/Button';
 import {Divider} from '../../components/layout/Divider';
 import {SegmentedControl} from '../../components/inputs/SegmentedControl';
 import {EmptyState} from '../../components/states/EmptyState';
 import {contentWidthStyle, screenPadding, spacing} from '../../constants/layout';
+import {formatCount} from '../../utils/text';
 import {useCurrentTime} from '../../utils/useCurrentTime';
 import {Confetti} from './Confetti';
 import {GiftRow} from './GiftRow';
-import type {GiftProps} from './HideGiftButton';
+import {HiddenNamesRow} from './HiddenNamesRow';
+import {MovedRowDialog} from './HidingFeedback';
 import {LatestGiftCard} from './LatestGiftCard';
 import {Leaderboard} from './Leaderboard';
-import {splitGifts, type GiftHighlight} from './useGiftHighlight';
+import type {GiftHighlight} from './useGiftHighlight';
+import {useHeldRows, useRecentMove} from './useHeldRows';
+import type {Hiding} from './useHiding';
 
-const tabs = ['feed', 'leaderboard'] as const;
+type Gift = Schemas['BoardGift'];
+type Tab = 'feed' | 'leaderboard';
+
 const clockIntervalMs = 30_000;
 
-interface BoardListProps extends Pick<GiftProps, 'onToggleHidden'> {
+interface BoardListProps {
   board: Board;
   highlight?: GiftHighlight;
   header: ReactNode;
+  /** Absent for a user who cannot manage gifts. */
+  hiding?: Hiding;
 }
 
 function RowSeparator() {
@@ -29,20 +41,54 @@ function RowSeparator() {
 }
 
 /** The scrolling body of the board: `header`, then the live feed or the leaderboard. */
-export function BoardList({board, highlight, header, onToggleHidden}: BoardListProps) {
+export function BoardList({board, highlight, header, hiding}: BoardListProps) {
   const {t} = useTranslation();
   const now = useCurrentTime(clockIntervalMs);
-  const [tab, setTab] = useState<(typeof tabs)[number]>('feed');
-  const {latestGift, feedGifts} = splitGifts(board.gifts, highlight);
-  const leaderboard = tab === 'leaderboard' ? board.leaderboard : undefined;
+  const listRef = useRef<FlashListRef<Gift>>(null);
+  const [tab, setTab] = useState<Tab>('feed');
+  const [targetToConfirm, setTargetToConfirm] = useState<HidingTarget>();
+  const {latestGift, feedGifts, newGiftCount, ...rows} = useHeldRows({board, highlight});
+  const leaderboard = tab === 'leaderboard' ? rows.leaderboard : undefined;
+  const giftIds = latestGift ? [latestGift, ...feedGifts].map(gift => gift.id) : [];
+  const hasJustMoved = useRecentMove(tab, leaderboard?.map(entry => entry.displayName) ?? giftIds);
+  const {giftStyle} = board.settings;
 
+  function requestHiding(target: HidingTarget) {
+    if (hasJustMoved()) {
+      setTargetToConfirm(target);
+    } else {
+      hiding?.hideTarget(target);
+    }
+  }
+
+  function toggleGift({id, displayName, message, hidden}: Gift) {
+    const target = {type: 'gift', giftId: id, displayName, message} as const;
+    if (hidden) {
+      hiding?.restoreTarget(target);
+    } else {
+      requestHiding(target);
+    }
+  }
+
+  function selectTab(selectedTab: Tab) {
+    setTab(selectedTab);
+    rows.releaseRows();
+  }
+
+  function showNewGifts() {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+    rows.releaseRows();
+  }
+
+  /** Leaves the touch to the row under it. */
+  function observeTouch() {
+    rows.recordTouch();
+    return false;
+  }
+
+  const giftProps = {giftStyle, now, onToggleHidden: hiding && toggleGift};
   const feedHeader = latestGift ? (
-    <LatestGiftCard
-      gift={latestGift}
-      highlight={highlight}
-      now={now}
-      onToggleHidden={onToggleHidden}
-    />
+    <LatestGiftCard {...giftProps} gift={latestGift} highlight={rows.highlight} />
   ) : (
     <EmptyState
       isOnDark
@@ -54,37 +100,75 @@ export function BoardList({board, highlight, header, onToggleHidden}: BoardListP
 
   return (
     <View style={styles.frame}>
-      <FlashList
-        data={leaderboard ? [] : feedGifts}
-        keyExtractor={gift => gift.id}
-        renderItem={({item}) => <GiftRow gift={item} now={now} onToggleHidden={onToggleHidden} />}
-        ItemSeparatorComponent={RowSeparator}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {header}
-            {board.leaderboard && (
-              <SegmentedControl
-                isOnDark
-                options={tabs.map(value => ({value, label: t(`board.${value}`)}))}
-                value={tab}
-                onChange={setTab}
-              />
-            )}
-            {leaderboard ? <Leaderboard entries={leaderboard} /> : feedHeader}
-          </View>
-        }
-        maintainVisibleContentPosition={{disabled: true}}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.content}
-      />
-      <View style={styles.confettiArea}>{highlight && <Confetti key={highlight.gift.id} />}</View>
+      <View style={styles.list} onStartShouldSetResponderCapture={observeTouch}>
+        <FlashList
+          ref={listRef}
+          data={leaderboard ? [] : feedGifts}
+          keyExtractor={gift => gift.id}
+          renderItem={({item}) => <GiftRow {...giftProps} gift={item} />}
+          ItemSeparatorComponent={RowSeparator}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {header}
+              {board.leaderboard && (
+                <SegmentedControl<Tab>
+                  isOnDark
+                  options={[
+                    {value: 'feed', label: t('board.feed')},
+                    {value: 'leaderboard', label: t('board.leaderboard', {context: giftStyle})},
+                  ]}
+                  value={tab}
+                  onChange={selectTab}
+                />
+              )}
+              {leaderboard ? (
+                <Leaderboard
+                  entries={leaderboard}
+                  onHideName={hiding && (displayName => requestHiding({type: 'name', displayName}))}
+                />
+              ) : (
+                feedHeader
+              )}
+              {leaderboard && hiding && <HiddenNamesRow isOnDark eventId={hiding.eventId} />}
+            </View>
+          }
+          onScroll={({nativeEvent}) => rows.recordScroll(nativeEvent.contentOffset.y)}
+          maintainVisibleContentPosition={{disabled: true}}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.content}
+        />
+      </View>
+      <View style={styles.confettiArea}>
+        {rows.highlight && giftStyle === 'festive' && <Confetti key={rows.highlight.gift.id} />}
+      </View>
+      {newGiftCount > 0 && (
+        <Button
+          label={t('board.newGifts', {
+            count: newGiftCount,
+            formattedCount: formatCount(newGiftCount),
+          })}
+          icon={ArrowUp}
+          size="small"
+          onPress={showNewGifts}
+          style={styles.newGifts}
+        />
+      )}
+      {hiding && targetToConfirm && (
+        <MovedRowDialog
+          target={targetToConfirm}
+          hiding={hiding}
+          onClose={() => setTargetToConfirm(undefined)}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {...contentWidthStyle, flex: 1},
+  list: {flex: 1},
   content: {paddingHorizontal: screenPadding},
   header: {gap: spacing.md, paddingVertical: spacing.sm},
   confettiArea: {position: 'absolute', width: '100%', aspectRatio: 1, pointerEvents: 'none'},
+  newGifts: {position: 'absolute', top: spacing.sm, alignSelf: 'center'},
 });

@@ -1,9 +1,9 @@
+import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Projector from 'lucide-react-native/icons/projector';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import {useTranslation} from 'react-i18next';
-import {useBoard, useSetGiftHidden} from '../../api/board';
+import {useBoard} from '../../api/board';
 import {useEvent} from '../../api/events';
-import type {Schemas} from '../../api/types';
 import {Button} from '../../components/buttons/Button';
 import {Header} from '../../components/layout/Header';
 import {Screen} from '../../components/layout/Screen';
@@ -11,12 +11,13 @@ import {ScrollContent} from '../../components/layout/ScrollContent';
 import {getVisibleData, QueryPlaceholder} from '../../components/states/QueryState';
 import {ListSkeleton, Skeleton} from '../../components/states/Skeleton';
 import {StaleDataBanner} from '../../components/states/StaleDataBanner';
-import {showSuccessToast} from '../../components/overlays/Toast';
 import {createEventTheme, themeColors} from '../../constants/themes';
 import type {ScreenProps} from '../../navigation/types';
 import {BoardList} from './BoardList';
 import {BoardSummary} from './BoardSummary';
+import {HiddenNotice} from './HidingFeedback';
 import {useGiftHighlight} from './useGiftHighlight';
+import {useHiding} from './useHiding';
 
 const boardSkeleton = (
   <>
@@ -33,23 +34,29 @@ export function BoardScreen({route, navigation}: ScreenProps<'Board'>) {
   const {data: event} = useEvent(eventId);
   const {highlight, listener} = useGiftHighlight();
   const query = useBoard(eventId, listener);
-  const setGiftHidden = useSetGiftHidden(eventId);
+  const hiding = useHiding(eventId);
   const board = getVisibleData(query);
   const branding = board?.settings ?? event;
-
-  function toggleHidden(gift: Schemas['BoardGift']) {
-    const message = t(gift.hidden ? 'board.shownToast' : 'board.hiddenToast');
-    setGiftHidden.mutate(
-      {giftId: gift.id, hidden: !gift.hidden},
-      {onSuccess: () => showSuccessToast(message)},
-    );
-  }
 
   const bigScreenAction = {
     icon: Projector,
     label: t('board.bigScreen.title'),
     onPress: () => navigation.navigate('BigScreen', {eventId}),
   };
+
+  const footer = board && (board.settings.isSprayingOpen || hiding.lastHidden) && (
+    <>
+      {hiding.lastHidden && <HiddenNotice target={hiding.lastHidden} hiding={hiding} />}
+      {board.settings.isSprayingOpen && (
+        <Button
+          label={t('board.sprayNow', {context: board.settings.giftStyle})}
+          icon={board.settings.giftStyle === 'calm' ? HandHeart : Sparkles}
+          requiresNetwork
+          onPress={() => navigation.navigate('Spray', {publicSlug: board.settings.publicSlug})}
+        />
+      )}
+    </>
+  );
 
   return (
     <Screen
@@ -62,21 +69,12 @@ export function BoardScreen({route, navigation}: ScreenProps<'Board'>) {
           actions={board && [bigScreenAction]}
         />
       }
-      footer={
-        board?.settings.isSprayingOpen && (
-          <Button
-            label={t('board.sprayNow')}
-            icon={Sparkles}
-            requiresNetwork
-            onPress={() => navigation.navigate('Spray', {publicSlug: board.settings.publicSlug})}
-          />
-        )
-      }>
+      footer={footer}>
       {board ? (
         <BoardList
           board={board}
           highlight={highlight}
-          onToggleHidden={event?.permissions.includes('manage_gifts') ? toggleHidden : undefined}
+          hiding={event?.permissions.includes('manage_gifts') ? hiding : undefined}
           header={
             <>
               <StaleDataBanner query={query} />

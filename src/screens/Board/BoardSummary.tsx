@@ -8,18 +8,22 @@ import {StatusChip} from '../../components/indicators/StatusChip';
 import {Text} from '../../components/text/Text';
 import {screenPadding} from '../../constants/layout';
 import {formatNaira} from '../../utils/money';
-import {formatCount} from '../../utils/text';
+import {joinDetails} from '../../utils/text';
 import {RingOrnament} from '../../components/graphics/RingOrnament';
+import {formatGiftCount} from './boardLabels';
 import {useCountUp} from './useCountUp';
 
 export function BoardSummary({board, isConnected}: {board: Board; isConnected: boolean}) {
   const {t} = useTranslation();
-  const {themeColor, hideAmounts, isGiftingOpen, restriction} = board.settings;
+  const {themeColor, giftStyle, hideAmounts, isGiftingOpen, restriction} = board.settings;
   const totalKobo = useCountUp(board.totalKobo ?? 0);
-  const counts = {count: board.giftCount, formattedCount: formatCount(board.giftCount)};
+  const gifts = formatGiftCount(board.giftCount, board);
+  const {round} = board;
 
-  const emptyCaption = t(isGiftingOpen ? 'board.floorOpen' : 'board.floorClosed');
-  const caption = board.giftCount === 0 ? emptyCaption : t('board.fromSprays', counts);
+  const emptyCaption = t(isGiftingOpen ? 'board.floorOpen' : 'board.floorClosed', {
+    context: giftStyle,
+  });
+  const caption = board.giftCount === 0 ? emptyCaption : t('board.fromGifts', {gifts});
   return (
     <View style={styles.summary}>
       <RingOrnament position="left" themeColor={themeColor} />
@@ -35,9 +39,18 @@ export function BoardSummary({board, isConnected}: {board: Board; isConnected: b
           <StatusChip label={t('board.live')} tone="live" icon={Radio} />
         )}
         <FittedNumber variant="amountLarge" color="accent" align="center">
-          {hideAmounts ? t('board.sprays', counts) : formatNaira(totalKobo)}
+          {hideAmounts ? gifts : formatNaira(totalKobo)}
         </FittedNumber>
         <Text color="textOnDarkSecondary">{hideAmounts ? t('board.amountsHidden') : caption}</Text>
+        {round && (
+          <Text weight="semibold" color="textOnDark" align="center">
+            {joinDetails(
+              t('board.round', {context: giftStyle}),
+              round.title,
+              round.totalKobo !== undefined && formatNaira(round.totalKobo),
+            )}
+          </Text>
+        )}
       </View>
     </View>
   );

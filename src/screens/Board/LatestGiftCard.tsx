@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../api/types';
 import {FittedNumber} from '../../components/text/FittedNumber';
 import {GiftNote} from '../../components/graphics/GiftNote';
 import {Text} from '../../components/text/Text';
@@ -7,6 +8,7 @@ import {radii, shadows, spacing} from '../../constants/layout';
 import {formatElapsedTime} from '../../utils/dates';
 import {formatNaira} from '../../utils/money';
 import {joinDetails} from '../../utils/text';
+import {formatHeadline} from './boardLabels';
 import {GiftHighlightCard} from './GiftHighlightCard';
 import {HideGiftButton, type GiftProps} from './HideGiftButton';
 import type {GiftHighlight} from './useGiftHighlight';
@@ -15,15 +17,27 @@ const noteWidth = 46;
 
 interface LatestGiftCardProps extends GiftProps {
   highlight?: GiftHighlight;
+  giftStyle: Schemas['GiftStyle'];
   now: number;
 }
 
-export function LatestGiftCard({gift, highlight, now, onToggleHidden}: LatestGiftCardProps) {
+export function LatestGiftCard({
+  gift,
+  giftStyle,
+  highlight,
+  now,
+  onToggleHidden,
+}: LatestGiftCardProps) {
   const {t} = useTranslation();
   const otherCount = highlight?.otherCount ?? 0;
-  const hasRoomForNotes = gift.displayName.length <= 20 && gift.message.length <= 60;
+  const hasNotes =
+    giftStyle === 'festive' && gift.displayName.length <= 20 && gift.message.length <= 60;
   return (
-    <GiftHighlightCard highlight={highlight} radius={radii.cover} style={styles.card}>
+    <GiftHighlightCard
+      highlight={highlight}
+      giftStyle={giftStyle}
+      radius={radii.cover}
+      style={styles.card}>
       <View style={styles.texts}>
         <Text variant="caption" weight="semibold">
           {joinDetails(
@@ -31,9 +45,7 @@ export function LatestGiftCard({gift, highlight, now, onToggleHidden}: LatestGif
             otherCount > 0 && t('board.otherGifts', {count: otherCount}),
           )}
         </Text>
-        <Text variant="headingSmall">
-          {t(`board.headlines.${gift.kind}`, {name: gift.displayName})}
-        </Text>
+        <Text variant="headingSmall">{formatHeadline(gift, giftStyle)}</Text>
         {gift.amountKobo !== undefined && (
           <FittedNumber variant="amountLarge">{formatNaira(gift.amountKobo)}</FittedNumber>
         )}
@@ -41,8 +53,8 @@ export function LatestGiftCard({gift, highlight, now, onToggleHidden}: LatestGif
           <Text weight="medium">{t('board.quotedMessage', {message: gift.message})}</Text>
         ) : null}
       </View>
-      {hasRoomForNotes && <NoteFan />}
-      <View style={hasRoomForNotes && styles.overNotes}>
+      {hasNotes && <NoteFan />}
+      <View style={hasNotes && styles.overNotes}>
         <HideGiftButton gift={gift} onToggleHidden={onToggleHidden} variant="tonal" />
       </View>
     </GiftHighlightCard>

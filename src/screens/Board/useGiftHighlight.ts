@@ -33,7 +33,7 @@ export function useGiftHighlight(): {highlight?: GiftHighlight; listener: BoardL
   const listener = useMemo<BoardListener>(
     () => ({
       onNewGifts: gifts => dispatch({type: 'add', gifts}),
-      // An highlight may hold a gift that the host has just hidden.
+      // A highlight may hold a gift that the host has just hidden.
       onSnapshot: () => dispatch({type: 'reset'}),
     }),
     [],

@@ -16,8 +16,8 @@ export function ReceiptScreen({navigation, route: {params}}: ScreenProps<'Receip
   const {t} = useTranslation();
   const query = usePayment(params.paymentId, {isEnabled: true, pollIntervalMs: false});
 
-  function renderPurchaseButton({kind, refunds, refusalReason}: Schemas['Payment']) {
-    if (kind === 'spray' && refunds.length === 0) {
+  function renderPurchaseButton({kind, giftStyle, refunds, refusalReason}: Schemas['Payment']) {
+    if (kind === 'spray' && giftStyle !== 'calm' && refunds.length === 0) {
       return (
         <Button
           label={t('checkout.actions.throwNotes')}

@@ -67,7 +67,7 @@ function serveProducts({priceKobo = 5_000_00, isOpen = true} = {}) {
   mockServer.onGet(`/spray-pages/${publicSlug}`).reply(200, {event, ...amounts});
   mockServer.onGet(`/registries/${publicSlug}`).reply(200, {
     ...amounts,
-    funds: [{id: 'fund-1', title: 'Honeymoon', goalKobo: 800_000_00, raisedKobo: 0}],
+    funds: [{id: 'fund-1', title: 'Honeymoon', goalKobo: 800_000_00, raisedKobo: 0, percentage: 0}],
     items: [{id: 'item-1', name: 'Dinner set', priceKobo, ...stock}],
   });
   mockServer

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -29,13 +30,14 @@ export function EventLinksCard({
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {hasTickets, hasSpray, hasGifts, hasBoard, publicSlug} = links;
+  const isCalm = links.giftStyle === 'calm';
   useCurrentSprayLink(publicSlug, refetchLinks);
   if (!hasTickets && !hasSpray && !hasGifts && !hasBoard) {
     return null;
   }
 
   function renderLink(
-    name: 'tickets' | 'spray' | 'gifts' | 'board',
+    name: 'tickets' | 'spray' | 'give' | 'gifts' | 'board',
     icon: IconComponent,
     onPress: () => void,
   ) {
@@ -55,7 +57,9 @@ export function EventLinksCard({
         {hasTickets &&
           renderLink('tickets', Ticket, () => navigate('BuyTickets', {eventId, inviteToken}))}
         {hasSpray &&
-          renderLink('spray', Sparkles, () => navigate('Spray', {publicSlug, guestName}))}
+          renderLink(isCalm ? 'give' : 'spray', isCalm ? HandHeart : Sparkles, () =>
+            navigate('Spray', {publicSlug, guestName}),
+          )}
         {hasGifts &&
           renderLink('gifts', Gift, () => navigate('GuestRegistry', {publicSlug, guestName}))}
         {hasBoard && renderLink('board', Trophy, () => navigate('Board', {eventId}))}

@@ -6,7 +6,7 @@ import type {Schemas} from '../../api/types';
 import {Card} from '../../components/layout/Card';
 import {IconBadge} from '../../components/graphics/IconBadge';
 import {ListRow} from '../../components/lists/ListRow';
-import {computePercentage, ProgressBar} from '../../components/indicators/Progress';
+import {ProgressBar} from '../../components/indicators/Progress';
 import {Text} from '../../components/text/Text';
 import {colors} from '../../constants/colors';
 import {spacing} from '../../constants/layout';
@@ -18,26 +18,23 @@ export function FundCard({fund, action}: {fund: Schemas['Fund']; action: ReactNo
     <Card hasRows>
       <ListRow
         title={fund.title}
-        caption={t('registry.fund.progress', {
-          raised: formatNaira(fund.raisedKobo),
-          goal: formatNaira(fund.goalKobo),
-        })}
+        caption={
+          fund.goalKobo === undefined
+            ? undefined
+            : t('registry.fund.progress', {
+                raised: formatNaira(fund.raisedKobo ?? 0),
+                goal: formatNaira(fund.goalKobo),
+              })
+        }
         avatar={<IconBadge icon={HandHeart} tone="info" />}
         action={action}
       />
       <View style={styles.progress}>
         <View style={styles.bar}>
-          <ProgressBar
-            label={fund.title}
-            value={fund.raisedKobo}
-            total={fund.goalKobo}
-            color={colors.info}
-          />
+          <ProgressBar label={fund.title} value={fund.percentage} total={100} color={colors.info} />
         </View>
         <Text variant="caption" weight="semibold" isNumeric>
-          {t('registry.percentage', {
-            percentage: computePercentage(fund.raisedKobo, fund.goalKobo),
-          })}
+          {t('registry.percentage', {percentage: fund.percentage})}
         </Text>
       </View>
     </Card>

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/types';
 import {Pattern} from '../../components/covers/Pattern';
 import {FittedNumber} from '../../components/text/FittedNumber';
-import {computePercentage, ProgressRing} from '../../components/indicators/Progress';
+import {ProgressRing} from '../../components/indicators/Progress';
 import {Text} from '../../components/text/Text';
 import {colors} from '../../constants/colors';
 import {radii, spacing} from '../../constants/layout';
@@ -14,7 +14,7 @@ import {formatNaira} from '../../utils/money';
 /** A fund's progress on a dark card, above `children`. */
 export function FundHero({fund, children}: PropsWithChildren<{fund: Schemas['Fund']}>) {
   const {t} = useTranslation();
-  const percentage = computePercentage(fund.raisedKobo, fund.goalKobo);
+  const {raisedKobo, goalKobo, percentage} = fund;
   return (
     <View style={styles.card}>
       <View style={styles.band}>
@@ -31,17 +31,21 @@ export function FundHero({fund, children}: PropsWithChildren<{fund: Schemas['Fun
             <Text role="heading" variant="displaySmall" color="textOnDark">
               {fund.title}
             </Text>
-            <FittedNumber variant="headingMedium" color="accent">
-              {formatNaira(fund.raisedKobo)}
-            </FittedNumber>
+            {raisedKobo !== undefined && (
+              <FittedNumber variant="headingMedium" color="accent">
+                {formatNaira(raisedKobo)}
+              </FittedNumber>
+            )}
             <Text color="textOnDarkSecondary">
-              {t('registry.fund.raisedOf', {goal: formatNaira(fund.goalKobo)})}
+              {goalKobo === undefined
+                ? t('board.amountsHidden')
+                : t('registry.fund.raisedOf', {goal: formatNaira(goalKobo)})}
             </Text>
           </View>
           <ProgressRing
             label={fund.title}
-            value={fund.raisedKobo}
-            total={fund.goalKobo}
+            value={percentage}
+            total={100}
             size={84}
             color={colors.accent}
             trackColor={colors.borderOnDark}>

@@ -15,6 +15,7 @@ const fund = {
   description: '',
   goalKobo: 1_500_000_00,
   raisedKobo: 900_000_00,
+  percentage: 60,
   isFeatured: false,
   isArchived: false,
 };
@@ -134,9 +135,18 @@ describe('a guest', () => {
   }
 
   test('sees progress past the goal', async () => {
-    await renderRegistry({funds: [{...fund, raisedKobo: 1_800_000_00}]});
+    await renderRegistry({funds: [{...fund, raisedKobo: 1_800_000_00, percentage: 120}]});
 
     expect(await screen.findByText('120%')).toBeOnTheScreen();
+  });
+
+  test('sees only a percentage while amounts are hidden', async () => {
+    const privateFund = {...fund, raisedKobo: undefined, goalKobo: undefined};
+
+    await renderRegistry({funds: [privateFund, {...privateFund, id: 'fund-2'}], items: []});
+
+    expect(await screen.findAllByText('60%')).toHaveLength(2);
+    expect(screen.queryAllByText(/₦/)).toHaveLength(0);
   });
 
   test('contributes anonymously without sending a name', async () => {

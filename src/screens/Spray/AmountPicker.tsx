@@ -1,6 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {Schemas} from '../../api/types';
 import {FittedNumber} from '../../components/text/FittedNumber';
 import {GiftNote} from '../../components/graphics/GiftNote';
 import {inputPresets} from '../../components/inputs/inputPresets';
@@ -18,9 +19,10 @@ import type {SprayAmount} from './useSprayAmount';
 interface AmountPickerProps {
   presetsKobo: number[];
   amount: SprayAmount;
+  giftStyle: Schemas['GiftStyle'];
 }
 
-export function AmountPicker({presetsKobo, amount}: AmountPickerProps) {
+export function AmountPicker({presetsKobo, amount, giftStyle}: AmountPickerProps) {
   const {t} = useTranslation();
   const isCompact = useIsCompactWidth();
   const selectedKobo = amount.customInput === undefined ? amount.kobo : undefined;
@@ -39,7 +41,7 @@ export function AmountPicker({presetsKobo, amount}: AmountPickerProps) {
             onChangeText={amount.setCustomInput}
           />
         ) : (
-          <PresetPreview presetKobo={selectedKobo} amount={amount} />
+          <PresetPreview presetKobo={selectedKobo} amount={amount} giftStyle={giftStyle} />
         )}
       </View>
       <View role="radiogroup" aria-label={t('spray.page.presets')} style={styles.chips}>
@@ -60,9 +62,13 @@ export function AmountPicker({presetsKobo, amount}: AmountPickerProps) {
   );
 }
 
-function PresetPreview({presetKobo, amount}: {presetKobo: number; amount: SprayAmount}) {
+function PresetPreview({
+  presetKobo,
+  amount,
+  giftStyle,
+}: Omit<AmountPickerProps, 'presetsKobo'> & {presetKobo: number}) {
   const {t} = useTranslation();
-  const hasNotes = !useIsLargeText();
+  const hasNotes = !useIsLargeText() && giftStyle !== 'calm';
   const noteWidth = useIsCompactWidth() ? 26 : 34;
   return (
     <View style={styles.preview}>

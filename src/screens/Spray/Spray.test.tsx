@@ -201,6 +201,19 @@ describe('ThrowNotes', () => {
     await screen.findByText('₦5,000 paid');
   }
 
+  test('does not say that a hidden gift is on the board', async () => {
+    await renderNotes({displayName: 'Heckler', hidden: true});
+
+    expect(screen.queryAllByText(/Your gift is on the board/)).toHaveLength(0);
+  });
+
+  test('thanks the giver without notes in the calm style', async () => {
+    await renderNotes({event: {...event, giftStyle: 'calm'}});
+
+    expect(screen.getByRole('button', {name: 'Give again'})).toBeOnTheScreen();
+    expect(screen.queryAllByText(/spray|notes/i)).toHaveLength(0);
+  });
+
   async function swipeNote(distance = 120) {
     await act(async () => {
       const gesture = createGestureController('note-swipe');

@@ -125,7 +125,11 @@ function SprayForm({
           <>
             <ActiveRoundNotice page={page} />
             <PayMethodTabs payMethod={payMethod}>
-              <AmountPicker presetsKobo={page.presetsKobo} amount={amount} />
+              <AmountPicker
+                presetsKobo={page.presetsKobo}
+                amount={amount}
+                giftStyle={page.event.giftStyle}
+              />
               <FormGiverFields form={form} />
             </PayMethodTabs>
             <DiscardGuard control={form.control} />
@@ -174,7 +178,7 @@ function SprayCover({page}: {page: Schemas['SprayPage']}) {
       top={<Header backIcon="close" />}>
       {page.isOpen && (
         <Text weight="semibold" color="accent" align="center">
-          {t('spray.page.kicker')}
+          {t('spray.page.kicker', {context: page.event.giftStyle})}
         </Text>
       )}
       <CoverTitle role="heading" align="center" title={page.event.title} />

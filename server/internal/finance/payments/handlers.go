@@ -17,6 +17,9 @@ func (h Handler) GetPayment(ctx context.Context, request api.GetPaymentRequestOb
 		return nil, err
 	}
 	response := h.toResponse(receipt)
+	if response.GiftStyle, err = h.Service.FindGiftStyle(ctx, receipt); err != nil {
+		return nil, err
+	}
 	originPath, err := h.Service.FindOriginPath(ctx, receipt.Payment)
 	if originPath != "" {
 		response.OriginURL = new(h.Service.PublicURL + originPath)

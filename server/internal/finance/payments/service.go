@@ -40,6 +40,8 @@ type Service struct {
 
 	// Fulfillers has one entry for each payment kind.
 	Fulfillers map[api.PaymentKind]Fulfiller //exhaustruct:optional
+	// ReadGiftStyle returns the wording of an event's gifts. Its owner imports this package.
+	ReadGiftStyle func(db *gorm.DB, event events.Event) (api.GiftStyle, error) //exhaustruct:optional
 	// OriginCheckers has an entry for each payment kind that has an OriginPath.
 	OriginCheckers map[api.PaymentKind]OriginChecker //exhaustruct:optional
 	MatchTransfer  TransferMatcher                   //exhaustruct:optional

@@ -30,12 +30,17 @@ type changeTracker struct {
 }
 
 // readChanges replaces state with a new read. After an error the tracker is unchanged.
-func (t *changeTracker) readChanges(ctx context.Context) (boardChanges, error) {
+func (t *changeTracker) readChanges(ctx context.Context, hasOnlyGiftChanges bool) (boardChanges, error) {
 	var current boardState
 	var newGifts []api.BoardGift
 	giftIDs := t.knownGiftIDs
 	err := t.service.runConsistentRead(ctx, func(tx *gorm.DB) (err error) {
-		if current, err = t.service.readState(tx, t.eventID); err != nil {
+		if hasOnlyGiftChanges && t.knownGiftIDs != nil {
+			current, err = refreshGifts(tx, t.state)
+		} else {
+			current, err = t.service.readState(tx, t.eventID)
+		}
+		if err != nil {
 			return err
 		}
 		newGifts = slices.DeleteFunc(slices.Clone(current.Gifts), func(gift api.BoardGift) bool { return giftIDs[gift.ID] })
@@ -73,7 +78,10 @@ func (t *changeTracker) compareAllGifts(tx *gorm.DB, settings api.BoardSettings)
 }
 
 func compareStates(previous, current boardState, newGifts []api.BoardGift) boardChanges {
-	update := api.BoardUpdate{TotalKobo: current.TotalKobo, GiftCount: current.GiftCount, Gifts: newGifts, Fund: current.Fund}
+	update := api.BoardUpdate{
+		TotalKobo: current.TotalKobo, GiftCount: current.GiftCount, SprayCount: current.SprayCount,
+		Gifts: newGifts, Fund: current.Fund, Round: current.Round,
+	}
 	if !reflect.DeepEqual(previous.Leaderboard, current.Leaderboard) {
 		update.Leaderboard = current.Leaderboard
 	}
@@ -82,11 +90,15 @@ func compareStates(previous, current boardState, newGifts []api.BoardGift) board
 
 // hasOtherChanges reports a difference that newGifts do not explain, such as a refund or a new setting.
 func hasOtherChanges(previous, current boardState, newGifts []api.BoardGift) bool {
-	if !slices.Equal(current.hiddenGiftIDs, previous.hiddenGiftIDs) || !reflect.DeepEqual(current.Settings, previous.Settings) {
+	if !slices.Equal(current.hiddenIDs, previous.hiddenIDs) || !reflect.DeepEqual(current.Settings, previous.Settings) {
 		return true
 	}
 	if len(newGifts) == 0 {
 		return !reflect.DeepEqual(previous.BoardSnapshot, current.BoardSnapshot)
+	}
+	// An update cannot remove the round or rename a gift.
+	if (previous.Round != nil && current.Round == nil) || hasRenamedGift(previous.Gifts, current.Gifts) {
+		return true
 	}
 	if current.Settings.HideAmounts {
 		return current.GiftCount != previous.GiftCount+len(newGifts)
@@ -96,4 +108,15 @@ func hasOtherChanges(previous, current boardState, newGifts []api.BoardGift) boo
 		expectedKobo += *gift.AmountKobo
 	}
 	return *current.TotalKobo != expectedKobo
+}
+
+func hasRenamedGift(previous, current []api.BoardGift) bool {
+	previousNames := make(map[uuid.UUID]string, len(previous))
+	for _, gift := range previous {
+		previousNames[gift.ID] = gift.DisplayName
+	}
+	return slices.ContainsFunc(current, func(gift api.BoardGift) bool {
+		previousName, isKnown := previousNames[gift.ID]
+		return isKnown && previousName != gift.DisplayName
+	})
 }

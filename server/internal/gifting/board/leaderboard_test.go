@@ -59,3 +59,15 @@ func TestLeaderboardHoldsTheTopTen(t *testing.T) {
 	require.Len(t, leaderboard, 10)
 	assert.Equal(t, "Guest 2 ₦200", leaderboard[9])
 }
+
+func TestLeaderboardSeparatesTheTitlesOfALongName(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	payNamedSpray(f, "Chief (Dr) Mrs Fúnkẹ́ Adébáyọ̀", 2_000)
+	payNamedSpray(f, "Alhaji Ɗanjuma", 1_000)
+
+	entries := *f.Host.GetBoard(f.Event).Leaderboard
+
+	assert.Equal(t, new("Chief (Dr) Mrs"), entries[0].Honorific)
+	assert.Nil(t, entries[1].Honorific)
+}

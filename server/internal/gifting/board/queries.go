@@ -22,6 +22,7 @@ const (
 type giftRow struct {
 	ID          uuid.UUID
 	Kind        api.GiftKind
+	Method      api.GiftMethod
 	AmountKobo  int64
 	DisplayName *string
 	Message     string
@@ -29,16 +30,10 @@ type giftRow struct {
 	SucceededAt time.Time
 }
 
-func readHiddenGiftIDs(tx *gorm.DB, eventID uuid.UUID) ([]uuid.UUID, error) {
-	var giftIDs []uuid.UUID
-	err := gifts.SelectCounted(tx, eventID).Where("is_hidden").Order("id").Pluck("id", &giftIDs).Error
-	return giftIDs, err
-}
-
 // ReadGifts returns the gifts of query, newest first, with only the name, message and amount that the hall may see.
 func ReadGifts(query *gorm.DB, settings api.BoardSettings) ([]api.BoardGift, error) {
 	var rows []giftRow
-	err := query.Select("id, kind, amount_kobo, display_name, message, is_hidden, succeeded_at").
+	err := query.Select("id, kind, method, amount_kobo, display_name, message, succeeded_at, " + gifts.IsHiddenSQL + " AS is_hidden").
 		Order("succeeded_at DESC, id DESC").Find(&rows).Error
 	return database.MapRows(rows, func(row giftRow) api.BoardGift { return toBoardGift(row, settings) }), err
 }
@@ -46,7 +41,9 @@ func ReadGifts(query *gorm.DB, settings api.BoardSettings) ([]api.BoardGift, err
 func readLeaderboard(tx *gorm.DB, eventID uuid.UUID, settings api.BoardSettings) ([]api.LeaderboardEntry, error) {
 	rows, err := gifts.ListLeaders(tx, eventID, LeaderboardSize)
 	return database.MapRows(rows, func(row gifts.Leader) api.LeaderboardEntry {
-		return api.LeaderboardEntry{DisplayName: row.DisplayName, TotalKobo: ToVisibleAmount(row.TotalKobo, settings)}
+		return api.LeaderboardEntry{
+			DisplayName: row.DisplayName, Honorific: findHonorific(row.DisplayName), TotalKobo: ToVisibleAmount(row.TotalKobo, settings),
+		}
 	}), err
 }
 
@@ -54,6 +51,7 @@ func toBoardGift(row giftRow, settings api.BoardSettings) api.BoardGift {
 	gift := api.BoardGift{
 		ID:         row.ID,
 		Kind:       row.Kind,
+		Method:     row.Method,
 		AmountKobo: ToVisibleAmount(row.AmountKobo, settings),
 		ReceivedAt: row.SucceededAt.UTC().Truncate(time.Second),
 	}

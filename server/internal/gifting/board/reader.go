@@ -51,7 +51,7 @@ func (r *reader) SendMessages(ctx context.Context, subscribers []*subscriber, wo
 
 	var message []byte
 	if len(work.ChangedTopics) > 0 || work.IsPollDue || len(work.NewSubscribers) > 0 {
-		changes, err := r.tracker.readChanges(ctx)
+		changes, err := r.tracker.readChanges(ctx, hasOnlyGiftChanges(work))
 		if err != nil {
 			return err
 		}
@@ -67,6 +67,11 @@ func (r *reader) SendMessages(ctx context.Context, subscribers []*subscriber, wo
 		streams.SendToAll(work.NewSubscribers, r.appendSnapshot(nil))
 	}
 	return nil
+}
+
+// hasOnlyGiftChanges holds for most cycles of a busy board, which then need not read the settings.
+func hasOnlyGiftChanges(work streams.Work[viewer]) bool {
+	return !work.IsPollDue && len(work.NewSubscribers) == 0 && slices.Equal(work.ChangedTopics, []api.Topic{api.TopicGifts})
 }
 
 // appendChanges sends the update even before a snapshot, whose feed may be too short for all new gifts.

@@ -15,6 +15,7 @@ func TestNoEventHoldsAnAmountWhileAmountsAreHidden(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	f.Host.CreateFund(f.Event, apiclient.JSON{"isFeatured": true})
+	f.Host.StartRound(f.Event, f.Host.CreateRound(f.Event, "Everybody"))
 	f.PaySpray(nil)
 	stream := f.Host.WatchBoard(f.Event)
 
@@ -103,4 +104,52 @@ func TestFeaturedFundStaysOpenWhileSprayingIsPaused(t *testing.T) {
 	settings := f.Host.GetBoard(f.Event).Settings
 	assert.True(t, settings.IsGiftingOpen)
 	assert.False(t, settings.IsSprayingOpen)
+}
+
+func TestContributionIsNotCountedAsASpray(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	f.PaySpray(nil)
+
+	f.PayCheckout(apiclient.Decode[api.Checkout](f.Public.PostContribution(f.GetSpraySlug(), f.Host.CreateFund(f.Event, nil), nil)))
+
+	board := f.Host.GetBoard(f.Event)
+	assert.Equal(t, 2, board.GiftCount)
+	assert.Equal(t, 1, board.SprayCount)
+}
+
+func TestUpdateHoldsTheTotalOfTheActiveRound(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	payNamedSpray(f, "Ada", 500)
+	round := f.Host.StartRound(f.Event, f.Host.CreateRound(f.Event, "Mother of the bride"))
+	stream := f.Host.WatchBoard(f.Event)
+
+	payNamedSpray(f, "Tola", 2_000)
+
+	expected := &api.BoardRound{ID: round.ID, Title: round.Title, GiftCount: 1, TotalKobo: new(int64(2_000_00))}
+	assert.Equal(t, expected, stream.WaitForUpdate().Round)
+}
+
+func TestEndedRoundLeavesTheBoard(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	round := f.Host.StartRound(f.Event, f.Host.CreateRound(f.Event, "Mother of the bride"))
+	stream := f.Host.WatchBoard(f.Event)
+
+	f.Host.EndRound(f.Event, round)
+
+	assert.Nil(t, stream.WaitForSnapshot().Round)
+}
+
+func TestTransferAccountLeavesTheBoardDuringAPause(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	account := f.OpenTransferAccount()
+	stream := f.Host.OpenStream(f.BuildPath("/board"))
+	assert.Equal(t, *account.AccountNumber, stream.WaitForSnapshot().Settings.TransferAccount.AccountNumber)
+
+	f.Host.UpdateSprayConfig(f.Event, apiclient.JSON{"enabled": false})
+
+	assert.Nil(t, stream.WaitForSnapshot().Settings.TransferAccount)
 }

@@ -8,8 +8,11 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/events"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/registry"
+	"ariya/internal/gifting/rounds"
+	"ariya/internal/gifting/transferaccounts"
 )
 
 // feedSize is the number of gifts in a snapshot.
@@ -19,8 +22,9 @@ const feedSize = 100
 type boardState struct {
 	api.BoardSnapshot
 	bigScreenToken string
-	// hiddenGiftIDs is sorted, and includes gifts that have left the feed.
-	hiddenGiftIDs []uuid.UUID
+	event          events.Event
+	// hiddenIDs identifies the hidden names and gifts, including those that have left the feed.
+	hiddenIDs []uuid.UUID
 }
 
 // GetSnapshot returns the event's board without checking the caller's rights.
@@ -43,12 +47,36 @@ func (s *Service) readState(tx *gorm.DB, eventID uuid.UUID) (boardState, error) 
 	if err != nil {
 		return boardState{}, err
 	}
+	return readGiftFigures(tx, state)
+}
+
+// refreshGifts is readState after a change to gifts alone. It keeps the settings of state.
+func refreshGifts(tx *gorm.DB, state boardState) (boardState, error) {
+	if state.Fund != nil {
+		fund, hasFund, err := registry.FindFeaturedFund(tx, state.event.ID)
+		if err != nil {
+			return boardState{}, err
+		}
+		if hasFund {
+			state.Fund = toBoardFund(fund, state.Settings)
+		}
+	}
+	return readGiftFigures(tx, state)
+}
+
+// readGiftFigures returns state with the current totals, round, feed and leaderboard.
+func readGiftFigures(tx *gorm.DB, state boardState) (boardState, error) {
+	eventID := state.event.ID
 	totals, err := gifts.GetTotals(tx, eventID)
 	if err != nil {
 		return boardState{}, err
 	}
-	state.GiftCount, state.TotalKobo = totals.SumAll().Count, ToVisibleAmount(totals.SumAll().Kobo, state.Settings)
-	if state.hiddenGiftIDs, err = readHiddenGiftIDs(tx, eventID); err != nil {
+	state.GiftCount, state.SprayCount = totals.SumAll().Count, totals.Sprays.Count
+	state.TotalKobo = ToVisibleAmount(totals.SumAll().Kobo, state.Settings)
+	if state.Round, err = readRound(tx, state.event, state.Settings); err != nil {
+		return boardState{}, err
+	}
+	if state.hiddenIDs, err = gifts.ListHiddenIDs(tx, eventID); err != nil {
 		return boardState{}, err
 	}
 	if state.Gifts, err = ReadGifts(gifts.SelectCounted(tx, eventID).Limit(feedSize), state.Settings); err != nil {
@@ -78,7 +106,11 @@ func (s *Service) readSettings(tx *gorm.DB, eventID uuid.UUID) (boardState, erro
 	if err != nil {
 		return boardState{}, err
 	}
-	state := boardState{bigScreenToken: config.BigScreenToken}
+	transferAccount, err := transferaccounts.FindDetails(tx, event, config)
+	if err != nil {
+		return boardState{}, err
+	}
+	state := boardState{bigScreenToken: config.BigScreenToken, event: event}
 	state.Settings = api.BoardSettings{
 		Title:           event.Title,
 		ThemeColor:      event.ThemeColor,
@@ -88,6 +120,7 @@ func (s *Service) readSettings(tx *gorm.DB, eventID uuid.UUID) (boardState, erro
 		GiftURL:         s.Sprays.BuildSprayURL(config),
 		Restriction:     config.FindRestriction(event),
 		IsSprayingOpen:  config.IsGiftingOpen(event),
+		TransferAccount: transferAccount,
 		HideAmounts:     config.HideAmounts,
 		HideLeaderboard: config.HideLeaderboard,
 	}
@@ -102,11 +135,19 @@ func (s *Service) readSettings(tx *gorm.DB, eventID uuid.UUID) (boardState, erro
 	return state, err
 }
 
+func readRound(tx *gorm.DB, event events.Event, settings api.BoardSettings) (*api.BoardRound, error) {
+	round, isActive, err := rounds.FindActive(tx, event)
+	if err != nil || !isActive {
+		return nil, err
+	}
+	return &api.BoardRound{ID: round.ID, Title: round.Title, GiftCount: round.Total.Count, TotalKobo: ToVisibleAmount(round.Total.Kobo, settings)}, nil
+}
+
 func toBoardFund(fund registry.Fund, settings api.BoardSettings) *api.BoardFund {
 	return &api.BoardFund{
 		Title:      fund.Title,
 		RaisedKobo: ToVisibleAmount(fund.RaisedKobo, settings),
 		GoalKobo:   ToVisibleAmount(fund.GoalKobo, settings),
-		Percentage: int(fund.RaisedKobo * 100 / fund.GoalKobo),
+		Percentage: fund.ComputePercentage(),
 	}
 }

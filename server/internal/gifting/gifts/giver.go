@@ -65,8 +65,8 @@ func validateText(field, label, value string, maxLength int) error {
 	if utf8.RuneCountInString(value) > maxLength {
 		return apperror.InvalidField(field, fmt.Sprintf("Your %s can have at most %d characters.", label, maxLength))
 	}
-	if moderation.ContainsProfanity(value) {
-		return apperror.InvalidField(field, fmt.Sprintf("Your %s has a word that we can’t show on the board. Please change it.", label))
+	if phrase, isBlocked := moderation.FindBlockedPhrase(value); isBlocked {
+		return apperror.InvalidField(field, fmt.Sprintf("We can’t show “%s” on the board. Please change your %s.", phrase, label))
 	}
 	return nil
 }

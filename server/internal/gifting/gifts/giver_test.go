@@ -70,3 +70,14 @@ func TestNameHasAtMost40CodePoints(t *testing.T) {
 
 	assert.ErrorContains(t, err, "at most 40 characters")
 }
+
+func TestRefusalNamesTheWordAsItWasTyped(t *testing.T) {
+	t.Parallel()
+	for message, expected := range map[string]string{
+		"You be Olóṣì!": "“Olóṣì”", "kai, dan iska": "“dan iska”", "oh sh1t": "“sh1t”", "well m u m u": "“m u m u”",
+	} {
+		_, err := gifts.ParseGiver(gifts.GiverInput{Message: &message})
+
+		assert.ErrorContains(t, err, expected)
+	}
+}

@@ -70,6 +70,7 @@ WITH named_gifts AS NOT MATERIALIZED (
 ), leaders AS (
 	SELECT leaderboard_key, sum(amount_kobo) AS total_kobo, min(succeeded_at) AS first_gift_at
 	FROM named_gifts GROUP BY leaderboard_key
+	HAVING leaderboard_key NOT IN (SELECT leaderboard_key FROM hidden_names WHERE event_id = @eventID)
 	ORDER BY total_kobo DESC, first_gift_at, leaderboard_key LIMIT @size
 )
 SELECT total_kobo, (

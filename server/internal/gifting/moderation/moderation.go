@@ -4,29 +4,70 @@ package moderation
 
 import (
 	_ "embed"
-	"slices"
+	"regexp"
 	"strings"
-	"unicode"
+
+	"golang.org/x/text/unicode/norm"
 
 	"ariya/internal/platform/text"
 )
 
-// maxPhraseWordCount is the length of the longest entry of blocked_words.txt.
+// maxPhraseWordCount is the length of the longest entry of a word list.
 const maxPhraseWordCount = 5
 
 var (
 	//go:embed blocked_words.txt
-	wordList       string
-	blockedPhrases = parseWordList(wordList)
+	blockedList    string
+	blockedPhrases = parseWordList(blockedList)
+	//go:embed accepted_phrases.txt
+	acceptedList    string
+	acceptedPhrases = parseWordList(acceptedList)
 
-	// substitutionReplacer reverses the digits and symbols that are typed for letters, as in "sh1t".
-	substitutionReplacer = strings.NewReplacer("0", "o", "1", "i", "3", "e", "4", "a", "5", "s", "@", "a", "$", "s", "!", "i")
+	wordPattern       = regexp.MustCompile(`\pL[\pL\pM]*`)
+	possessivePattern = regexp.MustCompile("(?i)['’‘`]s\\b")
 )
 
-// ContainsProfanity reports whether input has a blocked word or phrase, ignoring case, marks and punctuation.
-func ContainsProfanity(input string) bool {
-	folded := text.FoldForSearch(input)
-	return containsBlockedPhrase(splitWords(folded)) || slices.ContainsFunc(strings.Fields(folded), isObfuscatedWord)
+// word is a run of letters, with its byte offsets in the input.
+type word struct {
+	typed, folded string
+	start, end    int
+}
+
+// FindBlockedPhrase returns a blocked word or phrase of input, as it was typed. It ignores case, marks and punctuation.
+func FindBlockedPhrase(input string) (phrase string, isFound bool) {
+	input = maskAcceptedText(norm.NFKC.String(text.CleanLine(input)))
+	words := splitWords(input)
+	if matches := findPhrases(words, blockedPhrases); len(matches) > 0 {
+		return getTypedText(input, matches[0]), true
+	}
+	for _, run := range findLetterRuns(words) {
+		if spellsBlockedPhrase(joinWords(run.letters, "")) {
+			return getTypedText(input, run.letters), true
+		}
+	}
+	for token := range strings.FieldsSeq(input) {
+		if isObfuscatedWord(token) {
+			return strings.Trim(token, "!?.,"), true
+		}
+	}
+	return "", false
+}
+
+// maskAcceptedText overwrites accepted phrases and initials, and drops possessive endings, which would join "Anu's" into one word.
+func maskAcceptedText(input string) string {
+	input = possessivePattern.ReplaceAllString(input, "")
+	words := splitWords(input)
+	spans := findPhrases(words, acceptedPhrases)
+	for _, run := range findLetterRuns(words) {
+		if run.isInitials() {
+			spans = append(spans, run.letters)
+		}
+	}
+	masked := []byte(input)
+	for _, span := range spans {
+		copy(masked[span[0].start:], strings.Repeat("x", len(getTypedText(input, span))))
+	}
+	return string(masked)
 }
 
 func parseWordList(list string) map[string]bool {
@@ -34,54 +75,44 @@ func parseWordList(list string) map[string]bool {
 	for line := range strings.Lines(list) {
 		entries, _, _ := strings.Cut(line, "#")
 		for entry := range strings.SplitSeq(entries, ",") {
-			if words := splitWords(text.FoldForSearch(entry)); len(words) > 0 {
-				phrases[strings.Join(words, " ")] = true
+			if words := splitWords(entry); len(words) > 0 {
+				phrases[joinWords(words, " ")] = true
 			}
 		}
 	}
 	return phrases
 }
 
-func splitWords(input string) []string {
-	return strings.FieldsFunc(input, func(character rune) bool { return !unicode.IsLetter(character) })
+func splitWords(input string) []word {
+	var words []word
+	for _, offsets := range wordPattern.FindAllStringIndex(input, -1) {
+		typed := input[offsets[0]:offsets[1]]
+		words = append(words, word{typed: typed, folded: text.FoldForSearch(typed), start: offsets[0], end: offsets[1]})
+	}
+	return words
 }
 
-func containsBlockedPhrase(words []string) bool {
+func joinWords(words []word, separator string) string {
+	folded := make([]string, len(words))
+	for index, current := range words {
+		folded[index] = current.folded
+	}
+	return strings.Join(folded, separator)
+}
+
+func getTypedText(input string, span []word) string {
+	return input[span[0].start:span[len(span)-1].end]
+}
+
+// findPhrases returns each span of words that is one of phrases.
+func findPhrases(words []word, phrases map[string]bool) [][]word {
+	var spans [][]word
 	for start := range words {
 		for end := start + 1; end <= min(start+maxPhraseWordCount, len(words)); end++ {
-			if blockedPhrases[strings.Join(words[start:end], " ")] {
-				return true
+			if phrases[joinWords(words[start:end], " ")] {
+				spans = append(spans, words[start:end])
 			}
 		}
 	}
-	return false
-}
-
-// isObfuscatedWord reports whether token is a blocked word with substitutions ("b!tch"),
-// separators ("f.u.c.k") or repeated letters ("mumuuu").
-func isObfuscatedWord(token string) bool {
-	// A number such as "455" is never a word.
-	if !strings.ContainsFunc(token, unicode.IsLetter) {
-		return false
-	}
-	word := strings.Join(splitWords(substitutionReplacer.Replace(strings.Trim(token, "!"))), "")
-	return blockedPhrases[shortenLetterRuns(word, 1)] || blockedPhrases[shortenLetterRuns(word, 2)]
-}
-
-// shortenLetterRuns replaces each run of three or more equal letters with runLength of them.
-func shortenLetterRuns(word string, runLength int) string {
-	var shortened strings.Builder
-	for letters := []rune(word); len(letters) > 0; {
-		count := 1
-		for count < len(letters) && letters[count] == letters[0] {
-			count++
-		}
-		keptCount := count
-		if count >= 3 {
-			keptCount = runLength
-		}
-		shortened.WriteString(string(letters[:keptCount]))
-		letters = letters[count:]
-	}
-	return shortened.String()
+	return spans
 }

@@ -10,7 +10,8 @@ import (
 func assertVerdicts(t *testing.T, expected bool, inputs ...string) {
 	t.Helper()
 	for _, input := range inputs {
-		assert.Equal(t, expected, ContainsProfanity(input), input)
+		_, actual := FindBlockedPhrase(input)
+		assert.Equal(t, expected, actual, input)
 	}
 }
 
@@ -59,6 +60,42 @@ func TestCaseAndMarksAreFolded(t *testing.T) {
 func TestObfuscatedWordsAreRejected(t *testing.T) {
 	t.Parallel()
 	assertVerdicts(t, true, "sh1t", "b!tch!", "f.u.c.k", "f*ck", "mumuuuu", "a$$", "assssss", "fu\u200dck", "mu\u00admu")
+}
+
+func TestPossessivesAreAccepted(t *testing.T) {
+	t.Parallel()
+	assertVerdicts(t, false, "Anu", "Anu's mum", "Ànú’s Dad", "ANU'S FRIENDS", "Anu S. Bello", "Shittu's family")
+}
+
+func TestAbbreviatedTitlesAreAccepted(t *testing.T) {
+	t.Parallel()
+	assertVerdicts(t, false, "Ass. Pastor Femi", "ass pastor femi", "Ass.Prof. Okafor", "Igbobi Old Boys Ass.")
+}
+
+func TestAcceptedPhraseExcusesNoOtherWord(t *testing.T) {
+	t.Parallel()
+	assertVerdicts(t, true, "Ass. Pastor Femi is an ass", "You are an ass. Femi agrees", "A. S. S. Mumu")
+}
+
+func TestInitialsAreAccepted(t *testing.T) {
+	t.Parallel()
+	assertVerdicts(t, false, "M. K. O. Abiola", "A.S.S. Bello", "W T F Adeyemi", "Okoro F.A.G.", "H.O.E. OBI")
+}
+
+func TestEnglishInsultsAreRejected(t *testing.T) {
+	t.Parallel()
+	assertVerdicts(t, true, "stupid fool", "Useless man", "go to hell")
+}
+
+func TestSpacedOutLettersAreRejected(t *testing.T) {
+	t.Parallel()
+	assertVerdicts(t, true, "f u c k", "M U M U Femi", "s. h. i. t.", "a s s", "A S S", "he is a b i t c h", "f u c k u",
+		"s t u p i d f o o l", "o l o r i b u r u k u", "d a n i s k a")
+}
+
+func TestSpacedOutHarmlessWordsAreAccepted(t *testing.T) {
+	t.Parallel()
+	assertVerdicts(t, false, "C O N G R A T S", "C L A S S of 2005", "S H I T T U", "y o u")
 }
 
 func TestEveryListEntryIsShortEnoughToMatch(t *testing.T) {

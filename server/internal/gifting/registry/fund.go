@@ -24,6 +24,11 @@ type Fund struct {
 	RaisedKobo int64 `gorm:"->"`
 }
 
+// ComputePercentage returns the part of the goal that is raised, rounded down. It exceeds 100 once the goal is passed.
+func (f Fund) ComputePercentage() int {
+	return int(f.RaisedKobo * 100 / f.GoalKobo)
+}
+
 // ListFunds returns an event's funds, including archived ones: the featured fund, then the oldest first.
 func ListFunds(db *gorm.DB, eventID uuid.UUID) ([]Fund, error) {
 	var funds []Fund

@@ -20,7 +20,7 @@ func TestFundCountsOnlyPaidContributions(t *testing.T) {
 	f.payContribution(apiclient.JSON{"amountKobo": 7_000_00})
 	f.Public.PostContribution(f.slug, f.fund, nil).RequireSuccess()
 
-	assert.EqualValues(t, 7_000_00, f.getPublicRegistry().Funds[0].RaisedKobo)
+	assert.EqualValues(t, 7_000_00, *f.getPublicRegistry().Funds[0].RaisedKobo)
 }
 
 func TestGoalIsNotACap(t *testing.T) {
@@ -30,7 +30,7 @@ func TestGoalIsNotACap(t *testing.T) {
 
 	f.payContribution(nil)
 
-	assert.Greater(t, f.getPublicRegistry().Funds[0].RaisedKobo, f.fund.GoalKobo)
+	assert.Greater(t, *f.getPublicRegistry().Funds[0].RaisedKobo, *f.fund.GoalKobo)
 }
 
 func TestContributionOutsideTheLimitsIsRefused(t *testing.T) {

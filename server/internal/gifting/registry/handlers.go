@@ -36,7 +36,10 @@ func (h Handler) CreateFund(ctx context.Context, request api.CreateFundRequestOb
 		return nil, err
 	}
 	fund, err := h.Service.CreateFund(ctx, request.ID, request.Params.IdempotencyKey, *request.Body)
-	return api.CreateFund201JSONResponse(toFundResponse(fund)), err
+	if err != nil {
+		return nil, err
+	}
+	return api.CreateFund201JSONResponse(toFundResponse(fund)), nil
 }
 
 func (h Handler) UpdateFund(ctx context.Context, request api.UpdateFundRequestObject) (api.UpdateFundResponseObject, error) {
@@ -44,7 +47,10 @@ func (h Handler) UpdateFund(ctx context.Context, request api.UpdateFundRequestOb
 		return nil, err
 	}
 	fund, err := h.Service.UpdateFund(ctx, request.ID, request.FundID, *request.Body)
-	return api.UpdateFund200JSONResponse(toFundResponse(fund)), err
+	if err != nil {
+		return nil, err
+	}
+	return api.UpdateFund200JSONResponse(toFundResponse(fund)), nil
 }
 
 func (h Handler) RemoveFund(ctx context.Context, request api.RemoveFundRequestObject) (api.RemoveFundResponseObject, error) {

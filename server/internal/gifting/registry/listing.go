@@ -25,7 +25,7 @@ func (s *Service) GetRegistry(ctx context.Context, event events.Event) (api.Regi
 	return s.buildRegistry(db, event, config)
 }
 
-// GetPublicRegistry returns what the holder of a spray link may see: nothing archived, and nothing of a draft.
+// GetPublicRegistry returns what the holder of a spray link may see: no hidden amount, nothing archived, and nothing of a draft.
 func (s *Service) GetPublicRegistry(ctx context.Context, publicSlug string) (api.Registry, events.Event, error) {
 	db := s.DB.WithContext(ctx)
 	config, event, err := s.Sprays.GetConfigBySlug(db, publicSlug)
@@ -36,6 +36,12 @@ func (s *Service) GetPublicRegistry(ctx context.Context, publicSlug string) (api
 	isDraft := !event.WasPublished()
 	registry.Funds = slices.DeleteFunc(registry.Funds, func(fund api.Fund) bool { return isDraft || fund.IsArchived })
 	registry.Items = slices.DeleteFunc(registry.Items, func(item api.RegistryItem) bool { return isDraft || item.IsArchived })
+	if config.HideAmounts {
+		// The goal is omitted too, because it and the percentage give the raised amount.
+		for index := range registry.Funds {
+			registry.Funds[index].RaisedKobo, registry.Funds[index].GoalKobo = nil, nil
+		}
+	}
 	return registry, event, err
 }
 
@@ -71,7 +77,7 @@ func (s *Service) buildRegistry(db *gorm.DB, event events.Event, config sprays.S
 	err = db.Where("event_id = ?", event.ID).Order("sequence").Find(&items).Error
 	return api.Registry{
 		Title: event.Title, ThemeColor: event.ThemeColor, CoverPattern: event.CoverPattern, CoverURL: s.Media.BuildURL(event.CoverImageID),
-		PublicSlug: config.PublicSlug, RegistryURL: s.PublicURL + buildRegistryPath(config),
+		GiftStyle: config.GetGiftStyle(event), PublicSlug: config.PublicSlug, RegistryURL: s.PublicURL + buildRegistryPath(config),
 		IsOpen: event.Allows(api.EventActionGive), Restriction: event.FindRestriction(api.EventActionGive),
 		PresetsKobo: contributionPresetsKobo, MinKobo: minContributionKobo, MaxKobo: maxContributionKobo, TransferAccount: transferAccount,
 		Funds: database.MapRows(funds, toFundResponse), Items: database.MapRows(items, s.toItemResponse),
@@ -85,7 +91,8 @@ func buildRegistryPath(config sprays.SprayConfig) string {
 func toFundResponse(fund Fund) api.Fund {
 	return api.Fund{
 		ID: fund.ID, EventID: fund.EventID, Title: fund.Title, Description: fund.Description,
-		GoalKobo: fund.GoalKobo, RaisedKobo: fund.RaisedKobo, IsFeatured: fund.IsFeatured, IsArchived: fund.ArchivedAt != nil,
+		GoalKobo: &fund.GoalKobo, RaisedKobo: &fund.RaisedKobo, Percentage: fund.ComputePercentage(),
+		IsFeatured: fund.IsFeatured, IsArchived: fund.ArchivedAt != nil,
 	}
 }
 

@@ -58,10 +58,15 @@ func (s *Service) GetNoteStack(ctx context.Context, paymentID uuid.UUID) (api.No
 	if err != nil {
 		return api.NoteStack{}, events.Event{}, err
 	}
+	isHidden, err := gifts.IsGiftHidden(db, gift.ID)
+	if err != nil {
+		return api.NoteStack{}, events.Event{}, err
+	}
 	stack := api.NoteStack{
 		Event:       s.toSprayEvent(config, event),
 		AmountKobo:  gift.AmountKobo,
 		DisplayName: gift.DisplayName,
+		Hidden:      isHidden,
 		NoteCount:   gift.NoteCount,
 		NoteKobo:    gift.ComputeNoteKobo(),
 		ThrownCount: gift.ThrownCount,

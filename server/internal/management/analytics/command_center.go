@@ -13,7 +13,7 @@ const maxActivityCount = 20
 
 // activitySQL takes the newest rows of each source from its index before it merges them.
 const activitySQL = `
-	(SELECT id, kind, coalesce(display_name, '') AS name, CASE WHEN is_hidden THEN '' ELSE message END AS detail,
+	(SELECT id, kind, coalesce(display_name, '') AS name, CASE WHEN ` + gifts.IsHiddenSQL + ` THEN '' ELSE message END AS detail,
 	        amount_kobo, succeeded_at AS occurred_at
 	 FROM (@gifts) AS gifts ORDER BY succeeded_at DESC LIMIT @limit)
 	UNION ALL

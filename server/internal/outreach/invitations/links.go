@@ -23,6 +23,7 @@ func (s *Service) FindLinks(db *gorm.DB, event events.Event) (api.EventLinks, er
 	return api.EventLinks{
 		HasTickets: hasTiers && event.Allows(api.EventActionSellTickets),
 		HasSpray:   sprayConfig.IsGiftingOpen(event),
+		GiftStyle:  sprayConfig.GetGiftStyle(event),
 		HasGifts:   hasGifts && event.Allows(api.EventActionGive),
 		PublicSlug: sprayConfig.PublicSlug,
 	}, err

@@ -35,7 +35,7 @@ var (
 )
 
 var paymentKindLabels = map[api.PaymentKind]string{
-	api.PaymentKindSpray:        "Spray",
+	api.PaymentKindSpray:        "Cash gift",
 	api.PaymentKindContribution: "Contribution",
 	api.PaymentKindRegistry:     "Registry gift",
 	api.PaymentKindTicket:       "Tickets",
@@ -49,6 +49,7 @@ type receiptPage struct {
 	payments.Receipt
 	State     paymentState
 	KindLabel string
+	HasNotes  bool
 	// BackPath is the page that the payment started on. It is empty once that link is revoked.
 	BackPath string
 	// Refresh is nil once the payment has succeeded.
@@ -128,6 +129,11 @@ func (p Pages) renderReceipt(c fiber.Ctx, page receiptPage) (err error) {
 	if page.BackPath, err = p.Payments.FindOriginPath(c.Context(), page.Payment); err != nil {
 		return err
 	}
+	giftStyle, err := p.Payments.FindGiftStyle(c.Context(), page.Receipt)
+	if err != nil {
+		return err
+	}
+	page.HasNotes = giftStyle != nil && *giftStyle == api.GiftStyleFestive
 	page.IsOperaMini = strings.Contains(c.Get(fiber.HeaderUserAgent), "Opera Mini")
 	page.KindLabel = paymentKindLabels[page.Kind]
 	return p.Site.RenderPage(c, area, "payment", site.View{Title: page.State.Title, Theme: site.NewTheme(page.Event), Data: page})

@@ -19,7 +19,7 @@ import (
 type fundPage struct {
 	site.GiftForm
 	Registry registryPage
-	Fund     fundCard
+	Fund     api.Fund
 	// SelectedPreset is a formatted amount. A non-empty CustomAmount replaces it.
 	SelectedPreset string
 	CustomAmount   string
@@ -58,19 +58,19 @@ func (p Pages) submitContribution(c fiber.Ctx) error {
 	})
 }
 
-func (p Pages) loadFund(c fiber.Ctx) (registryPage, fundCard, error) {
+func (p Pages) loadFund(c fiber.Ctx) (registryPage, api.Fund, error) {
 	registry, err := p.loadRegistryPage(c)
 	if err != nil {
-		return registryPage{}, fundCard{}, err
+		return registryPage{}, api.Fund{}, err
 	}
-	fundIndex := slices.IndexFunc(registry.FundCards, func(fund fundCard) bool { return fund.ID.String() == c.Params("fundId") })
+	fundIndex := slices.IndexFunc(registry.Funds, func(fund api.Fund) bool { return fund.ID.String() == c.Params("fundId") })
 	if fundIndex < 0 {
-		return registryPage{}, fundCard{}, apperror.NotFound("fund")
+		return registryPage{}, api.Fund{}, apperror.NotFound("fund")
 	}
-	return registry, registry.FundCards[fundIndex], nil
+	return registry, registry.Funds[fundIndex], nil
 }
 
-func (p Pages) renderFund(c fiber.Ctx, registry registryPage, fund fundCard, apiError api.Error) error {
+func (p Pages) renderFund(c fiber.Ctx, registry registryPage, fund api.Fund, apiError api.Error) error {
 	return p.Site.RenderPage(c, area, "fund", registry.buildView(fundPage{
 		Registry: registry, GiftForm: site.NewGiftForm(c, apiError), Fund: fund,
 		CustomAmount: site.ReadField(c, "amount"), SelectedPreset: site.ReadField(c, "preset"),

@@ -4,23 +4,14 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"ariya/internal/api"
-	"ariya/internal/platform/database"
 	"ariya/internal/web/site"
 )
 
 // registryPage is the data of templates/registry.html.
 type registryPage struct {
 	api.Registry
-	FundCards []fundCard
-	CanSpray  bool
-	theme     site.Theme
-}
-
-// fundCard is the data of the fundHero partial.
-type fundCard struct {
-	api.Fund
-	// Percentage is rounded down, and passes 100 with the goal.
-	Percentage int64
+	CanSpray bool
+	theme    site.Theme
 }
 
 func (p Pages) showRegistry(c fiber.Ctx) error {
@@ -36,10 +27,7 @@ func (p Pages) loadRegistryPage(c fiber.Ctx) (registryPage, error) {
 	if err != nil {
 		return registryPage{}, err
 	}
-	fundCards := database.MapRows(registry.Funds, func(fund api.Fund) fundCard {
-		return fundCard{Fund: fund, Percentage: fund.RaisedKobo * 100 / fund.GoalKobo}
-	})
-	return registryPage{Registry: registry, FundCards: fundCards, CanSpray: event.Allows(api.EventActionSpray), theme: site.NewTheme(event)}, nil
+	return registryPage{Registry: registry, CanSpray: event.Allows(api.EventActionSpray), theme: site.NewTheme(event)}, nil
 }
 
 func (r registryPage) buildView(data any) site.View {

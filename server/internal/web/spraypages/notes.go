@@ -12,7 +12,7 @@ import (
 	"ariya/internal/web/site"
 )
 
-// notesPage is the data of templates/notes.html.
+// notesPage is the data of templates/notes.html, and of thanks.html in the calm style.
 type notesPage struct {
 	api.NoteStack
 	PaymentID       uuid.UUID
@@ -33,6 +33,10 @@ func (p Pages) showNotes(c fiber.Ctx) error {
 	}
 	if err != nil {
 		return err
+	}
+	if stack.Event.GiftStyle == api.GiftStyleCalm {
+		view := site.View{Title: "Thank you", Theme: site.NewTheme(event), Data: notesPage{NoteStack: stack, PaymentID: paymentID}}
+		return p.Site.RenderPage(c, area, "thanks", view)
 	}
 	return p.Site.RenderPage(c, area, "notes", site.View{Title: "Spray " + event.Title, Theme: site.NewTheme(event), Data: notesPage{
 		NoteStack:       stack,

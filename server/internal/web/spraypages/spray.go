@@ -85,8 +85,12 @@ func (p Pages) loadSprayPage(c fiber.Ctx) (*sprayPage, error) {
 
 func (p Pages) renderSprayPage(c fiber.Ctx, page *sprayPage, apiError api.Error) error {
 	page.GiftForm = site.NewGiftForm(c, apiError)
+	title := "Spray " + page.event.Title
+	if page.Event.GiftStyle == api.GiftStyleCalm {
+		title = "Give to " + page.event.Title
+	}
 	return p.Site.RenderPage(c, area, "spray", site.View{
-		Title: "Spray " + page.event.Title, Theme: site.NewTheme(page.event), PreviewDescription: "Send a cash gift from your phone. No app needed.", Data: page,
+		Title: title, Theme: site.NewTheme(page.event), PreviewDescription: "Send a cash gift from your phone. No app needed.", Data: page,
 	})
 }
 

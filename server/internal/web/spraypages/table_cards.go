@@ -12,6 +12,7 @@ import (
 // tableCardsPage is the data of templates/table-cards.html.
 type tableCardsPage struct {
 	EventTitle string
+	GiftStyle  api.GiftStyle
 	SprayURL   string
 	// ShortURL is SprayURL without its scheme, for guests who type it.
 	ShortURL        string
@@ -23,7 +24,7 @@ func (p Pages) showTableCards(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	page := tableCardsPage{EventTitle: event.Title, SprayURL: p.Sprays.BuildSprayURL(config)}
+	page := tableCardsPage{EventTitle: event.Title, GiftStyle: config.GetGiftStyle(event), SprayURL: p.Sprays.BuildSprayURL(config)}
 	if page.TransferAccount, err = p.Sprays.FindSprayTransferDetails(c.Context(), config, event); err != nil {
 		return err
 	}

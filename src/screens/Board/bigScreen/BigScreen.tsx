@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBoard} from '../../../api/board';
+import type {Schemas} from '../../../api/types';
 import {Pattern} from '../../../components/covers/Pattern';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
@@ -21,6 +22,7 @@ import {canvasLayout} from './canvasLayout';
 import {useFallingNotes} from './useFallingNotes';
 
 const notesPerHighlight = 6;
+const calmTileSize = 480;
 const controlsTimeoutMs = 5000;
 
 export function BigScreen({route, navigation}: ScreenProps<'BigScreen'>) {
@@ -40,6 +42,7 @@ export function BigScreen({route, navigation}: ScreenProps<'BigScreen'>) {
   const board = getVisibleData(query);
   const themeColor = board?.settings.themeColor ?? themeColors.indigo;
   const theme = createEventTheme(themeColor);
+  const isCalm = board?.settings.giftStyle === 'calm';
   const bandHeight = Math.round(canvasLayout.bandHeight * scale);
 
   useAwakeLandscape();
@@ -52,6 +55,7 @@ export function BigScreen({route, navigation}: ScreenProps<'BigScreen'>) {
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={showClose} style={styles.screen}>
       <Gradient colors={[theme.background, theme.dark]} locations={[0.2, 1]} />
+      {isCalm && <CalmBackdrop settings={board.settings} scale={scale} />}
       {board ? (
         <BigScreenCanvas
           board={board}
@@ -68,9 +72,11 @@ export function BigScreen({route, navigation}: ScreenProps<'BigScreen'>) {
           </ScrollContent>
         </View>
       )}
-      <View style={[styles.band, {height: bandHeight}]}>
-        <Pattern pattern="adire-grid" themeColor={themeColor} tileSize={3 * bandHeight} />
-      </View>
+      {!isCalm && (
+        <View style={[styles.band, {height: bandHeight}]}>
+          <Pattern pattern="adire-grid" themeColor={themeColor} tileSize={3 * bandHeight} />
+        </View>
+      )}
       <View
         style={[
           styles.closeButton,
@@ -80,6 +86,23 @@ export function BigScreen({route, navigation}: ScreenProps<'BigScreen'>) {
         <IconButton icon={X} label={t('board.bigScreen.close')} onPress={navigation.goBack} />
       </View>
     </Pressable>
+  );
+}
+
+function CalmBackdrop({settings, scale}: {settings: Schemas['BoardSettings']; scale: number}) {
+  const {Gradient} = useDevice();
+  const {background} = createEventTheme(settings.themeColor);
+  return (
+    <>
+      <Pattern
+        pattern={settings.coverPattern}
+        themeColor={settings.themeColor}
+        tileSize={Math.round(calmTileSize * scale)}
+      />
+      <View style={[styles.scrim, {backgroundColor: background}]} />
+      {/* Keeps the title legible on any pattern. */}
+      <Gradient colors={[background, `${background}00`]} locations={[0.05, 0.3]} />
+    </>
   );
 }
 
@@ -125,6 +148,7 @@ function useTimedVisibility() {
 
 const styles = StyleSheet.create({
   screen: {flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+  scrim: {position: 'absolute', inset: 0, opacity: 0.45},
   band: {position: 'absolute', top: 0, width: '100%'},
   closeButton: {position: 'absolute', marginRight: spacing.xs},
   transparent: {opacity: 0},

@@ -4,19 +4,22 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Board} from '../../../api/boardStream';
 import {Icon} from '../../../components/graphics/Icon';
-import {Sparkle} from '../../../components/graphics/Sparkle';
 import {Wordmark} from '../../../components/graphics/Wordmark';
+import {colors} from '../../../constants/colors';
+import {createEventTheme} from '../../../constants/themes';
 import {splitGifts, type GiftHighlight} from '../useGiftHighlight';
-import {ClosedPanel, QrPanel} from './QrPanel';
-import {CanvasFeed} from './CanvasFeed';
+import {CanvasAccount} from './CanvasAccount';
+import {CanvasFeed, computeFeedHeight, maxFeedRowCount} from './CanvasFeed';
+import {CanvasFund} from './CanvasFund';
 import {NoGiftsCard, CanvasGiftCard} from './CanvasGiftCard';
-import {canvasLayout} from './canvasLayout';
+import {canvasLayout, computeFrames, type Frame} from './canvasLayout';
 import {CanvasLeaderboard} from './CanvasLeaderboard';
-import {FundSummary, GiftSummary} from './CanvasSummary';
+import {GiftSummary, RoundSummary} from './CanvasSummary';
 import {CanvasText} from './CanvasText';
+import {FittedParagraph} from './FittedContent';
+import {ClosedPanel, QrPanel} from './QrPanel';
 
-const {margin, gap, qrPanelWidth, leaderboardWidth} = canvasLayout;
-const widthBesideQrPanel = canvasLayout.width - 2 * margin - qrPanelWidth - gap;
+const leaderCounts = {alone: 10, belowFund: 7};
 
 interface BigScreenCanvasProps {
   board: Board;
@@ -26,7 +29,7 @@ interface BigScreenCanvasProps {
   scale: number;
 }
 
-/** The content of the big screen. Its children are drawn above it, in design pixels. */
+/** The content of the big screen. Its children are the falling notes, in design pixels. */
 export function BigScreenCanvas({
   board,
   highlight,
@@ -36,51 +39,63 @@ export function BigScreenCanvas({
   children,
 }: PropsWithChildren<BigScreenCanvasProps>) {
   const {t} = useTranslation();
-  const {settings, fund, leaderboard} = board;
-  const {latestGift, feedGifts} = splitGifts(board.gifts, highlight);
-  const width = widthBesideQrPanel - (leaderboard ? leaderboardWidth + gap : 0);
+  const {settings, round, fund, leaderboard} = board;
+  const frames = computeFrames(board);
+  const isCalm = settings.giftStyle === 'calm';
+  const calmPanel = isCalm && [
+    styles.outlined,
+    {backgroundColor: createEventTheme(settings.themeColor).background},
+  ];
 
   return (
     <View style={[styles.canvas, {transform: [{scale}]}]}>
-      <Sparkle size={36} color="accent" top={204} left={604} />
-      <Sparkle size={22} color="primary" top={165} left={905} />
-      <Sparkle size={28} color="accent" top={160} left={1326} />
-      <Sparkle size={30} color="primary" top={155} left={1515} />
-      <Sparkle size={24} color="accent" top={62} left={1558} />
-      <View style={styles.header}>
-        <CanvasText role="heading" isDisplay size={104} fitWidth={1500} style={styles.title}>
-          {settings.title}
-        </CanvasText>
+      <View style={[styles.header, isCalm && styles.calmHeader]}>
+        <View style={styles.title}>
+          <FittedParagraph role="heading" isDisplay size={76} height={104}>
+            {settings.title}
+          </FittedParagraph>
+        </View>
         <View style={isLogoHidden && styles.transparent}>
-          <Wordmark size={64} color="textOnDark" />
+          <Wordmark size={56} color="textOnDark" />
         </View>
       </View>
-      <View style={styles.columns}>
+      <View style={[frames.qrPanel, styles.panel, styles.white]}>
         {settings.isGiftingOpen ? (
           <QrPanel settings={settings} hasFund={fund !== undefined} />
         ) : (
           <ClosedPanel reason={settings.restriction?.reason} />
         )}
-        <View style={{width}}>
-          {fund ? (
-            <FundSummary fund={fund} width={width} />
-          ) : (
-            <GiftSummary board={board} width={width} />
-          )}
-          {latestGift ? (
-            <CanvasGiftCard
-              gift={latestGift}
-              highlight={highlight}
-              width={width}
-              maxMessageLineCount={fund ? 2 : 3}
-            />
-          ) : (
-            <NoGiftsCard isGiftingOpen={settings.isGiftingOpen} />
-          )}
-          {feedGifts.length > 0 && <CanvasFeed gifts={feedGifts} />}
-        </View>
-        {leaderboard && <CanvasLeaderboard entries={leaderboard} />}
       </View>
+      {(round || !fund) && (
+        <View style={[frames.summary, styles.panel, calmPanel]}>
+          {round ? (
+            <RoundSummary key={round.id} board={board} round={round} width={frames.summary.width} />
+          ) : (
+            <GiftSummary board={board} width={frames.summary.width} />
+          )}
+        </View>
+      )}
+      {fund && (
+        <View style={[frames.fund, styles.panel, styles.translucent, calmPanel]}>
+          <CanvasFund fund={fund} isCompact={round !== undefined} />
+        </View>
+      )}
+      <CanvasGifts board={board} highlight={highlight} frame={frames.gifts} />
+      {settings.transferAccount && (
+        <View style={[frames.account, styles.panel, styles.white]}>
+          <CanvasAccount account={settings.transferAccount} />
+        </View>
+      )}
+      {leaderboard && (
+        <View style={[frames.leaderboard, styles.panel, styles.translucent, calmPanel]}>
+          <CanvasLeaderboard
+            entries={leaderboard}
+            giftStyle={settings.giftStyle}
+            rowCount={fund ? leaderCounts.belowFund : leaderCounts.alone}
+            height={frames.leaderboard.height}
+          />
+        </View>
+      )}
       <View role="status" style={styles.footer}>
         {!isConnected && (
           <>
@@ -91,22 +106,64 @@ export function BigScreenCanvas({
           </>
         )}
       </View>
-      {children}
+      {!isCalm && <View style={[frames.notes, styles.notes]}>{children}</View>}
+    </View>
+  );
+}
+
+/** The latest gift and, where no other panel needs the height, the ones before it. */
+function CanvasGifts({
+  board,
+  highlight,
+  frame,
+}: Pick<BigScreenCanvasProps, 'board' | 'highlight'> & {frame: Frame}) {
+  const {settings, round, fund} = board;
+  const {latestGift, feedGifts} = splitGifts(board.gifts, highlight);
+  const hasFeed = settings.giftStyle === 'festive' && !round && !fund && !settings.transferAccount;
+  const rows = hasFeed ? feedGifts.slice(0, maxFeedRowCount) : [];
+  return (
+    <View style={frame}>
+      {latestGift ? (
+        <CanvasGiftCard
+          gift={latestGift}
+          highlight={highlight}
+          settings={settings}
+          width={frame.width}
+          height={frame.height - computeFeedHeight(rows.length)}
+        />
+      ) : (
+        <NoGiftsCard settings={settings} />
+      )}
+      {rows.length > 0 && <CanvasFeed gifts={rows} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  canvas: {
-    position: 'absolute',
-    width: canvasLayout.width,
-    height: canvasLayout.height,
-    paddingTop: canvasLayout.bandHeight,
-    paddingHorizontal: margin,
+  canvas: {position: 'absolute', width: canvasLayout.width, height: canvasLayout.height},
+  header: {
+    height: canvasLayout.headerHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 40,
+    marginTop: canvasLayout.bandHeight,
+    marginHorizontal: canvasLayout.margin,
   },
-  header: {height: 152, flexDirection: 'row', alignItems: 'center', gap},
+  calmHeader: {marginTop: 30},
   title: {flex: 1},
   transparent: {opacity: 0},
-  columns: {flex: 1, flexDirection: 'row', gap},
-  footer: {height: 56, flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: 16},
+  panel: {justifyContent: 'center', borderRadius: canvasLayout.radius, overflow: 'hidden'},
+  white: {backgroundColor: colors.surface},
+  translucent: {backgroundColor: colors.surfaceOnDark},
+  outlined: {borderWidth: 2, borderColor: colors.borderOnDark},
+  footer: {
+    position: 'absolute',
+    bottom: 0,
+    left: 80,
+    height: canvasLayout.margin,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  notes: {overflow: 'hidden', pointerEvents: 'none'},
 });

@@ -6,21 +6,30 @@ import {DividedRows} from '../../../components/layout/Divider';
 import {Icon} from '../../../components/graphics/Icon';
 import {formatNaira} from '../../../utils/money';
 import {CanvasText} from './CanvasText';
+import {FittedParagraph} from './FittedContent';
 
-const rowCount = 3;
+export const maxFeedRowCount = 3;
+const rowHeight = 72;
+const topPadding = 16;
+
+export function computeFeedHeight(rowCount: number): number {
+  return rowCount === 0 ? 0 : topPadding + rowCount * rowHeight;
+}
 
 export function CanvasFeed({gifts}: {gifts: Schemas['BoardGift'][]}) {
   return (
     <View style={styles.feed}>
       <DividedRows isOnDark>
-        {gifts.slice(0, rowCount).map(gift => (
+        {gifts.map(gift => (
           <View key={gift.id} style={styles.row}>
             <Icon icon={gift.anonymous ? VenetianMask : Sparkles} color="primary" size={38} />
-            <CanvasText size={40} style={styles.name}>
-              {gift.displayName}
-            </CanvasText>
+            <View style={styles.name}>
+              <FittedParagraph size={36} height={rowHeight}>
+                {gift.displayName}
+              </FittedParagraph>
+            </View>
             {gift.amountKobo !== undefined && (
-              <CanvasText size={40} color="accent" isNumeric>
+              <CanvasText size={36} color="accent" isNumeric>
                 {formatNaira(gift.amountKobo)}
               </CanvasText>
             )}
@@ -32,7 +41,13 @@ export function CanvasFeed({gifts}: {gifts: Schemas['BoardGift'][]}) {
 }
 
 const styles = StyleSheet.create({
-  feed: {paddingTop: 29},
-  row: {height: 77, flexDirection: 'row', alignItems: 'center', gap: 16, paddingHorizontal: 8},
+  feed: {paddingTop: topPadding},
+  row: {
+    height: rowHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    paddingHorizontal: 8,
+  },
   name: {flex: 1},
 });

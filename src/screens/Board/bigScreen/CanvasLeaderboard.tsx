@@ -1,4 +1,5 @@
 import Crown from 'lucide-react-native/icons/crown';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,78 +8,129 @@ import {Icon} from '../../../components/graphics/Icon';
 import {colors} from '../../../constants/colors';
 import {formatNaira} from '../../../utils/money';
 import {RankBadge} from '../RankBadge';
-import {canvasLayout} from './canvasLayout';
 import {CanvasText} from './CanvasText';
+import {FittedContent} from './FittedContent';
 
 type Entry = Schemas['LeaderboardEntry'];
 
-const ranks = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+interface RowLayout {
+  size: number;
+  /** An inline amount follows the last word of its name, which can then use the whole width. */
+  isInline: boolean;
+}
+
+const headingHeight = 82;
+const bottomPadding = 14;
+const layouts: RowLayout[] = [
+  ...[32, 30].map(size => ({size, isInline: false})),
+  ...[32, 30, 28, 26, 24, 22, 20, 16].map(size => ({size, isInline: true})),
+];
+
+interface CanvasLeaderboardProps {
+  entries: Entry[];
+  giftStyle: Schemas['GiftStyle'];
+  rowCount: number;
+  height: number;
+}
 
 export const CanvasLeaderboard = memo(function CanvasLeaderboardView({
   entries,
-}: {
-  entries: Entry[];
-}) {
+  giftStyle,
+  rowCount,
+  height,
+}: CanvasLeaderboardProps) {
   const {t} = useTranslation();
   return (
     <View style={styles.panel}>
       <View style={styles.heading}>
-        <Icon icon={Crown} color="accent" size={44} />
-        <CanvasText role="heading" isDisplay size={59}>
-          {t('board.leaderboard')}
+        <Icon icon={giftStyle === 'calm' ? HandHeart : Crown} color="accent" size={42} />
+        <CanvasText role="heading" isDisplay size={54}>
+          {t('board.leaderboard', {context: giftStyle})}
         </CanvasText>
       </View>
-      {ranks.map(rank => (
-        <LeaderboardRow key={rank} rank={rank} entry={entries[rank - 1]} />
-      ))}
+      <FittedContent
+        key={JSON.stringify([entries, height])}
+        height={height - headingHeight - bottomPadding}
+        layouts={layouts}>
+        {layout =>
+          Array.from({length: rowCount}, (_, index) => (
+            <LeaderboardRow key={index} rank={index + 1} entry={entries[index]} layout={layout} />
+          ))
+        }
+      </FittedContent>
     </View>
   );
 });
 
-function LeaderboardRow({rank, entry}: {rank: number; entry?: Entry}) {
-  const badge = <RankBadge rank={rank} size={50} fontSize={32} />;
-  if (!entry) {
-    return (
-      <View aria-hidden style={[styles.row, styles.emptyRow]}>
-        {badge}
-        <View style={styles.emptyLine} />
-      </View>
-    );
-  }
+function LeaderboardRow({rank, entry, layout}: {rank: number; entry?: Entry; layout: RowLayout}) {
   const isLeader = rank === 1;
   return (
-    <View style={[styles.row, isLeader && styles.leaderRow]}>
-      {badge}
-      <CanvasText size={34} color={isLeader ? 'textPrimary' : 'textOnDark'} style={styles.name}>
-        {entry.displayName}
-      </CanvasText>
-      {entry.totalKobo !== undefined && (
-        <CanvasText size={34} weight="bold" color={isLeader ? 'textPrimary' : 'accent'} isNumeric>
-          {formatNaira(entry.totalKobo)}
-        </CanvasText>
+    <View
+      aria-hidden={!entry}
+      style={[styles.row, entry ? isLeader && styles.leaderRow : styles.emptyRow]}>
+      <RankBadge rank={rank} size={46} fontSize={32} />
+      {entry ? (
+        <EntryTexts entry={entry} isLeader={isLeader} {...layout} />
+      ) : (
+        <View style={styles.emptyLine} />
       )}
     </View>
   );
 }
 
+function EntryTexts({
+  entry,
+  isLeader,
+  size,
+  isInline,
+}: RowLayout & {entry: Entry; isLeader: boolean}) {
+  const {displayName, honorific = '', totalKobo} = entry;
+  const sizeProps = {size, lineHeight: size * 1.12};
+  const amount = totalKobo !== undefined && (
+    <CanvasText {...sizeProps} weight="bold" color={isLeader ? 'textPrimary' : 'accent'} isNumeric>
+      {formatNaira(totalKobo)}
+    </CanvasText>
+  );
+  return (
+    <>
+      <CanvasText
+        {...sizeProps}
+        color={isLeader ? 'textPrimary' : 'textOnDark'}
+        style={styles.name}>
+        {honorific ? (
+          <CanvasText
+            {...sizeProps}
+            weight="medium"
+            color={isLeader ? 'textSecondary' : 'textOnDarkSecondary'}>
+            {honorific + (isInline ? ' ' : '\n')}
+          </CanvasText>
+        ) : null}
+        {displayName.slice(honorific.length).trim()}
+        {isInline && <> {amount}</>}
+      </CanvasText>
+      {!isInline && amount}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  panel: {
-    width: canvasLayout.leaderboardWidth,
-    paddingHorizontal: 16,
-    paddingTop: 14,
-    borderRadius: canvasLayout.radius,
-    backgroundColor: colors.surfaceOnDark,
-  },
-  heading: {height: 86, flexDirection: 'row', alignItems: 'center', gap: 18, paddingLeft: 14},
-  row: {
-    height: 70,
+  panel: {paddingHorizontal: 12, paddingBottom: bottomPadding},
+  heading: {
+    height: headingHeight,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
-    paddingLeft: 12,
-    paddingRight: 16,
+    paddingLeft: 14,
   },
-  leaderRow: {borderRadius: 22, backgroundColor: colors.accentSubtle},
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 2,
+    paddingHorizontal: 12,
+  },
+  leaderRow: {borderRadius: 20, backgroundColor: colors.accentSubtle},
   emptyRow: {opacity: 0.45},
   emptyLine: {flex: 1, height: 3, backgroundColor: colors.borderButtonOnDark},
   name: {flex: 1},

@@ -1,100 +1,101 @@
+import HandHeart from 'lucide-react-native/icons/hand-heart';
+import Music from 'lucide-react-native/icons/music';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Board} from '../../../api/boardStream';
 import type {Schemas} from '../../../api/types';
+import {Icon} from '../../../components/graphics/Icon';
 import {colors} from '../../../constants/colors';
-import {radii} from '../../../constants/layout';
-import {formatNaira} from '../../../utils/money';
-import {formatCount} from '../../../utils/text';
-import {useCountUp} from '../useCountUp';
-import {CanvasText} from './CanvasText';
+import {formatGiftCount} from '../boardLabels';
+import {CanvasText, CanvasTotal, labelProps} from './CanvasText';
+import {FittedParagraph} from './FittedContent';
 
-export function GiftSummary({board, width}: {board: Board; width: number}) {
-  const {t} = useTranslation();
-  const {giftCount, totalKobo} = board;
-  const sprays = t('board.sprays', {count: giftCount, formattedCount: formatCount(giftCount)});
-  const emptyCaption = t(board.settings.isGiftingOpen ? 'board.floorOpen' : 'board.floorClosed');
-  const caption = board.settings.hideAmounts
-    ? t('board.bigScreen.hiddenTotalCaption')
-    : t('board.bigScreen.totalCaption', {sprays});
-  return (
-    <Total
-      caption={giftCount === 0 ? emptyCaption : caption}
-      kobo={totalKobo}
-      textWithoutAmount={sprays}
-      width={width}
-    />
-  );
-}
+const totalGap = 24;
 
-export function FundSummary({fund, width}: {fund: Schemas['BoardFund']; width: number}) {
-  const {t} = useTranslation();
-  const {title, raisedKobo, goalKobo, percentage} = fund;
-  return (
-    <>
-      <Total
-        caption={title}
-        kobo={raisedKobo}
-        textWithoutAmount={t('board.bigScreen.percentage', {percentage})}
-        width={width}
-      />
-      <View style={styles.progress}>
-        <View style={styles.track}>
-          <View style={[styles.bar, {width: `${Math.min(percentage, 100)}%`}]} />
-        </View>
-        <CanvasText size={32} lineHeight={40} isNumeric>
-          {goalKobo === undefined
-            ? t('board.bigScreen.hiddenFundGoal')
-            : t('board.bigScreen.fundGoal', {percentage, goal: formatNaira(goalKobo)})}
-        </CanvasText>
-      </View>
-    </>
-  );
-}
-
-interface TotalProps {
-  caption: string;
-  /** Undefined while amounts are hidden. */
-  kobo?: number;
-  textWithoutAmount: string;
+interface SummaryProps {
+  board: Board;
   width: number;
 }
 
-function Total({caption, kobo, textWithoutAmount, width}: TotalProps) {
-  const displayedKobo = useCountUp(kobo ?? 0);
+export function GiftSummary({board, width}: SummaryProps) {
+  const {t} = useTranslation();
+  const {giftCount, totalKobo, settings} = board;
+  const gifts = formatGiftCount(giftCount, board);
+  const emptyCaption = t(settings.isGiftingOpen ? 'board.floorOpen' : 'board.floorClosed', {
+    context: settings.giftStyle,
+  });
+  const caption = settings.hideAmounts
+    ? t('board.bigScreen.hiddenTotalCaption')
+    : t('board.bigScreen.totalCaption', {gifts});
   return (
     <>
-      <CanvasText
-        size={36}
-        lineHeight={46}
-        weight="medium"
-        color="textOnDarkSecondary"
-        align="center"
-        style={styles.caption}>
-        {caption}
+      <CanvasText {...labelProps} size={36} align="center">
+        {giftCount === 0 ? emptyCaption : caption}
       </CanvasText>
-      <CanvasText
+      <CanvasTotal
+        kobo={totalKobo}
+        textWithoutAmount={gifts}
         size={108}
-        lineHeight={131}
-        fitWidth={width}
-        weight="bold"
+        lineHeight={122}
+        width={width - 2 * totalGap}
         color="accent"
         align="center"
-        isNumeric>
-        {kobo === undefined ? textWithoutAmount : formatNaira(displayedKobo)}
-      </CanvasText>
+      />
     </>
+  );
+}
+
+export function RoundSummary({board, round, width}: SummaryProps & {round: Schemas['BoardRound']}) {
+  const {t} = useTranslation();
+  const {giftStyle} = board.settings;
+  const padding = giftStyle === 'calm' ? 32 : 8;
+  const contentWidth = width - 2 * padding;
+  const roundWidth = (contentWidth * 4) / 7;
+  return (
+    <View style={{paddingHorizontal: padding}}>
+      <View style={styles.kicker}>
+        <Icon icon={giftStyle === 'calm' ? HandHeart : Music} color="primary" size={40} />
+        <CanvasText size={34} weight="bold" color="primary">
+          {t('board.round', {context: giftStyle})}
+        </CanvasText>
+      </View>
+      <FittedParagraph role="heading" isDisplay size={72} height={78}>
+        {round.title}
+      </FittedParagraph>
+      <View style={styles.totals}>
+        <View style={{width: roundWidth}}>
+          <CanvasText {...labelProps}>{t('board.bigScreen.roundTotal')}</CanvasText>
+          <CanvasTotal
+            kobo={round.totalKobo}
+            textWithoutAmount={formatGiftCount(round.giftCount, board)}
+            size={76}
+            lineHeight={80}
+            width={roundWidth - totalGap}
+            color="accent"
+          />
+        </View>
+        <View style={styles.eventTotal}>
+          <CanvasText {...labelProps}>{t('board.bigScreen.eventTotal')}</CanvasText>
+          <CanvasTotal
+            kobo={board.totalKobo}
+            textWithoutAmount={formatGiftCount(board.giftCount, board)}
+            size={48}
+            lineHeight={80}
+            width={contentWidth - roundWidth - totalGap}
+          />
+        </View>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  caption: {marginHorizontal: 56},
-  progress: {flexDirection: 'row', alignItems: 'center', gap: 20},
-  track: {
+  kicker: {flexDirection: 'row', alignItems: 'center', gap: 14},
+  totals: {flexDirection: 'row'},
+  eventTotal: {
     flex: 1,
-    borderRadius: radii.pill,
-    overflow: 'hidden',
-    backgroundColor: colors.borderOnDark,
+    paddingLeft: totalGap - 2,
+    borderLeftWidth: 2,
+    borderColor: colors.borderButtonOnDark,
   },
-  bar: {height: 24, borderRadius: radii.pill, backgroundColor: colors.accent},
 });

@@ -1,42 +1,74 @@
 import {Text, type TextProps} from '../../../components/text/Text';
+import {formatNaira} from '../../../utils/money';
+import {useCountUp} from '../useCountUp';
 
 /** Mean advance widths, as fractions of the font size. */
-const characterWidths = {numeric: 0.61, text: 0.56, display: 0.5};
-const minFontSize = 22;
+const characterWidths = {numeric: 0.64, text: 0.56};
 
-interface CanvasTextProps extends TextProps {
-  children: string;
+export interface CanvasTextProps extends TextProps {
   /** The font size in design pixels. */
   size: number;
   lineHeight?: number;
   isDisplay?: boolean;
-  /** Shrinks the font until the text fits this width. */
-  fitWidth?: number;
 }
 
-/** One line of the big screen. It ignores the system's text size, because the hall reads it. */
+/** Text of the big screen. It ignores the system's text size, because the hall reads it. */
 export function CanvasText({
   size,
-  lineHeight = size * 1.4,
+  lineHeight = size * 1.2,
   isDisplay,
-  fitWidth = Infinity,
   style,
   ...props
 }: CanvasTextProps) {
-  const letterWidth = isDisplay ? characterWidths.display : characterWidths.text;
-  const characterWidth = props.isNumeric ? characterWidths.numeric : letterWidth;
-  const fittedSize = Math.max(fitWidth / (props.children.length * characterWidth), minFontSize);
-  const fontSize = Math.min(size, fittedSize);
-  const letterSpacing = isDisplay || props.isNumeric ? 0 : fontSize * -0.02;
+  const letterSpacing = isDisplay || props.isNumeric ? 0 : size * -0.02;
+  // A phone clips glyphs to the text's box, and tone marks reach beyond a tight line.
+  const overhang = size * 0.2;
   return (
     <Text
       variant={isDisplay ? 'displayLarge' : 'body'}
       weight={isDisplay ? undefined : 'semibold'}
       color="textOnDark"
-      numberOfLines={1}
       allowFontScaling={false}
       {...props}
-      style={[{fontSize, lineHeight, letterSpacing}, style]}
+      style={[
+        {
+          fontSize: size,
+          lineHeight,
+          letterSpacing,
+          paddingVertical: overhang,
+          marginVertical: -overhang,
+        },
+        style,
+      ]}
     />
   );
 }
+
+interface CanvasLineProps extends CanvasTextProps {
+  children: string;
+  width: number;
+}
+
+/** One line, such as an amount or an address, that shrinks from `size` to fit `width`. */
+export function CanvasLine({size, width, ...props}: CanvasLineProps) {
+  const characterWidth = props.isNumeric ? characterWidths.numeric : characterWidths.text;
+  const fittedSize = Math.min(size, width / (props.children.length * characterWidth));
+  return <CanvasText weight="bold" numberOfLines={1} {...props} size={fittedSize} />;
+}
+
+interface CanvasTotalProps extends Omit<CanvasLineProps, 'children'> {
+  /** Undefined while amounts are hidden. */
+  kobo?: number;
+  textWithoutAmount: string;
+}
+
+export function CanvasTotal({kobo, textWithoutAmount, ...props}: CanvasTotalProps) {
+  const displayedKobo = useCountUp(kobo ?? 0);
+  return (
+    <CanvasLine isNumeric {...props}>
+      {kobo === undefined ? textWithoutAmount : formatNaira(displayedKobo)}
+    </CanvasLine>
+  );
+}
+
+export const labelProps = {size: 32, weight: 'medium', color: 'textOnDarkSecondary'} as const;

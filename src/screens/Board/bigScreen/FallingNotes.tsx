@@ -1,5 +1,5 @@
 import {memo, useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -15,8 +15,7 @@ import {canvasLayout} from './canvasLayout';
 import type {FallingNote} from './useFallingNotes';
 
 const fallDurationMs = 2400;
-/** The layer starts to the right of the QR panel and clips its notes, so none covers the code. */
-const layerLeft = canvasLayout.margin + canvasLayout.qrPanelWidth;
+const layerWidth = canvasLayout.width - canvasLayout.margin - canvasLayout.qrPanelWidth;
 const startY = -200;
 const endY = canvasLayout.height + 40;
 
@@ -26,13 +25,7 @@ interface FallingNotesProps {
 }
 
 export function FallingNotes({notes, onFinish}: FallingNotesProps) {
-  return (
-    <View style={styles.layer}>
-      {notes.map(note => (
-        <AnimatedNote key={note.id} {...note} onFinish={onFinish} />
-      ))}
-    </View>
-  );
+  return notes.map(note => <AnimatedNote key={note.id} {...note} onFinish={onFinish} />);
 }
 
 function pickNumber(min: number, max: number): number {
@@ -42,7 +35,7 @@ function pickNumber(min: number, max: number): number {
 function pickTrajectory() {
   return {
     width: pickNumber(48, 90),
-    x: pickNumber(120, canvasLayout.width - layerLeft - 200),
+    x: pickNumber(120, layerWidth - 200),
     drift: pickNumber(-100, 100),
     angle: pickNumber(-60, 60),
     spin: pickNumber(-280, 280),
@@ -88,14 +81,5 @@ const AnimatedNote = memo(function AnimatedNoteView({
 });
 
 const styles = StyleSheet.create({
-  layer: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: layerLeft,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
   note: {position: 'absolute'},
 });

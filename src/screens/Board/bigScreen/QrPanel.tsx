@@ -8,16 +8,9 @@ import {Icon} from '../../../components/graphics/Icon';
 import {QrCode} from '../../../components/graphics/QrCode';
 import {colors} from '../../../constants/colors';
 import {radii} from '../../../constants/layout';
-import {canvasLayout} from './canvasLayout';
-import {CanvasText} from './CanvasText';
+import {CanvasLine, CanvasText} from './CanvasText';
 
-const urlTextProps = {
-  size: 40,
-  lineHeight: 48,
-  fitWidth: 440,
-  weight: 'bold',
-  color: 'textPrimary',
-} as const;
+const urlTextProps = {size: 36, lineHeight: 44, width: 430, color: 'textPrimary'} as const;
 
 interface QrPanelProps {
   settings: Schemas['BoardSettings'];
@@ -26,31 +19,33 @@ interface QrPanelProps {
 
 export const QrPanel = memo(function QrPanelView({settings, hasFund}: QrPanelProps) {
   const {t} = useTranslation();
+  const isSpraying = !hasFund && settings.giftStyle === 'festive';
+  const path = `/s/${settings.publicSlug}${hasFund ? '/gifts' : ''}`;
   return (
     <View style={styles.panel}>
-      <CanvasText isDisplay size={69} lineHeight={80} color="textPrimary" style={styles.title}>
-        {t(hasFund ? 'board.bigScreen.scanToGive' : 'board.bigScreen.scanToSpray')}
+      <CanvasText isDisplay size={66} lineHeight={72} color="textPrimary" style={styles.title}>
+        {t(isSpraying ? 'board.bigScreen.scanToSpray' : 'board.bigScreen.scanToGive')}
       </CanvasText>
       <View style={styles.code}>
-        <QrCode value={settings.giftUrl} size={382} label={t('board.bigScreen.qrCode')} />
+        <QrCode value={settings.giftUrl} size={385} label={t('board.bigScreen.qrCode')} />
       </View>
-      <CanvasText {...urlTextProps}>{new URL(settings.giftUrl).host}</CanvasText>
-      <CanvasText {...urlTextProps}>{`/s/${settings.publicSlug}${
-        hasFund ? '/gifts' : ''
-      }`}</CanvasText>
-      <View style={styles.pill}>
-        <Icon icon={Smartphone} size={36} />
-        <CanvasText size={34} color="textPrimary">
-          {t('board.bigScreen.noAppNeeded')}
-        </CanvasText>
-      </View>
+      <CanvasLine {...urlTextProps}>{new URL(settings.giftUrl).host}</CanvasLine>
+      <CanvasLine {...urlTextProps}>{path}</CanvasLine>
+      {!settings.transferAccount && (
+        <View style={styles.pill}>
+          <Icon icon={Smartphone} size={36} />
+          <CanvasText size={32} color="textPrimary">
+            {t('board.bigScreen.noAppNeeded')}
+          </CanvasText>
+        </View>
+      )}
     </View>
   );
 });
 
 export function ClosedPanel({reason}: {reason?: string}) {
   const {t} = useTranslation();
-  const textProps = {color: 'textPrimary', align: 'center', numberOfLines: 2} as const;
+  const textProps = {color: 'textPrimary', align: 'center'} as const;
   return (
     <View style={[styles.panel, styles.closedPanel]}>
       <Image
@@ -70,13 +65,7 @@ export function ClosedPanel({reason}: {reason?: string}) {
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    width: canvasLayout.qrPanelWidth,
-    alignItems: 'center',
-    paddingVertical: 40,
-    borderRadius: canvasLayout.radius,
-    backgroundColor: colors.surface,
-  },
+  panel: {alignItems: 'center'},
   // The code's quiet zone overlaps the title's descenders.
   title: {zIndex: 1},
   code: {marginTop: -12, marginBottom: -18},
@@ -85,11 +74,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    marginTop: 'auto',
+    marginTop: 40,
     paddingHorizontal: 32,
     borderRadius: radii.pill,
-    backgroundColor: colors.primary,
+    backgroundColor: colors.accentSubtle,
   },
   closedPanel: {justifyContent: 'center', gap: 20, paddingHorizontal: 40},
-  illustration: {width: 412, height: 317},
+  illustration: {width: 392, height: 302},
 });

@@ -23,7 +23,7 @@ export function FundSheet({
   const form = useForm({
     defaultValues: {
       title: fund?.title ?? '',
-      goalKobo: fund ? formatNaira(fund.goalKobo) : '',
+      goalKobo: fund?.goalKobo ? formatNaira(fund.goalKobo) : '',
       description: fund?.description ?? '',
       isFeatured: fund?.isFeatured ?? false,
     },

@@ -1,29 +1,25 @@
-import {useNavigation} from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useIsOnline} from '../../../api/connectivity';
 import {useNoteStack} from '../../../api/sprays';
 import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/buttons/Button';
-import {IconButton} from '../../../components/buttons/IconButton';
 import {Notice} from '../../../components/indicators/Notice';
 import {Screen} from '../../../components/layout/Screen';
 import {QueryScreen} from '../../../components/states/QueryScreen';
-import {StatusChip} from '../../../components/indicators/StatusChip';
 import {Text} from '../../../components/text/Text';
-import {screenPadding, spacing} from '../../../constants/layout';
+import {spacing} from '../../../constants/layout';
 import {createEventTheme} from '../../../constants/themes';
 import {useDevice} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
 import {formatNaira} from '../../../utils/money';
 import {useVoiceOverAnnouncement} from '../../../utils/useVoiceOverAnnouncement';
 import {useNoteAnimations, type Offset} from './AnimatedNote';
+import {CalmThanks} from './CalmThanks';
 import {NoteSwipeArea} from './NoteSwipeArea';
+import {PaidHeader, type PaidGiftProps} from './PaidHeader';
 import {useThrownNotes} from './useThrownNotes';
 
 type NoteStack = Schemas['NoteStack'];
@@ -39,34 +35,32 @@ export function ThrowNotesScreen({navigation, route}: ScreenProps<'ThrowNotes'>)
 
   return (
     <QueryScreen query={useNoteStack(paymentId)}>
-      {stack => (
-        <ThrowNotes
-          key={paymentId}
-          paymentId={paymentId}
-          stack={stack}
-          onClose={closeScreen}
-          onSprayAgain={publicSlug =>
-            navigation.popTo('Spray', {publicSlug, previousPaymentId: paymentId})
-          }
-        />
-      )}
+      {stack => {
+        const Content = stack.event.giftStyle === 'calm' ? CalmThanks : ThrowNotes;
+        return (
+          <Content
+            key={paymentId}
+            paymentId={paymentId}
+            stack={stack}
+            onClose={closeScreen}
+            onSprayAgain={publicSlug =>
+              navigation.popTo('Spray', {publicSlug, previousPaymentId: paymentId})
+            }
+          />
+        );
+      }}
     </QueryScreen>
   );
 }
 
-interface ThrowNotesProps {
-  paymentId: string;
-  stack: NoteStack;
-  onClose: () => void;
-  onSprayAgain: (publicSlug: string) => void;
-}
-
-function ThrowNotes({paymentId, stack, onClose, onSprayAgain}: ThrowNotesProps) {
+function ThrowNotes({paymentId, stack, onClose, onSprayAgain}: PaidGiftProps) {
   const {t} = useTranslation();
   const {Gradient} = useDevice();
   const {remainingCount, throwNotes} = useThrownNotes(paymentId, stack);
   const {animations, startAnimations, endAnimation} = useNoteAnimations();
   const {background, dark} = createEventTheme(stack.event.themeColor);
+  const isOnline = useIsOnline();
+  const isFinished = remainingCount === 0;
   const {publicSlug} = stack;
 
   function releaseNotes(count: number, start?: Offset) {
@@ -84,7 +78,7 @@ function ThrowNotes({paymentId, stack, onClose, onSprayAgain}: ThrowNotesProps) 
           onPress={() => releaseNotes(remainingCount)}
         />
       )}
-      {remainingCount === 0 && publicSlug !== undefined && (
+      {isFinished && publicSlug !== undefined && (
         <Button
           label={t('spray.notes.sprayAgain')}
           icon={Sparkles}
@@ -99,12 +93,21 @@ function ThrowNotes({paymentId, stack, onClose, onSprayAgain}: ThrowNotesProps) 
       darkBackground={background}
       backdrop={<Gradient colors={[background, dark, background]} locations={[0, 0.65, 1]} />}
       header={
-        <StackHeader
+        <PaidHeader
           paymentId={paymentId}
           stack={stack}
-          isFinished={remainingCount === 0}
-          onClose={onClose}
-        />
+          title={t(isFinished ? 'spray.notes.finishedTitle' : 'spray.notes.title')}
+          instruction={t(isFinished ? 'spray.notes.finished' : 'spray.notes.instruction')}
+          onClose={onClose}>
+          {!isOnline && (
+            <Notice
+              tone="warning"
+              icon={WifiOff}
+              title={t('spray.notes.offline')}
+              message={t('spray.notes.offlineHint')}
+            />
+          )}
+        </PaidHeader>
       }
       footer={footer}>
       <NoteSwipeArea
@@ -115,67 +118,6 @@ function ThrowNotes({paymentId, stack, onClose, onSprayAgain}: ThrowNotesProps) 
         onAnimationEnd={endAnimation}
       />
     </Screen>
-  );
-}
-
-interface StackHeaderProps {
-  paymentId: string;
-  stack: NoteStack;
-  isFinished: boolean;
-  onClose: () => void;
-}
-
-function StackHeader({paymentId, stack, isFinished, onClose}: StackHeaderProps) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  return (
-    <View style={styles.header}>
-      <View style={styles.topRow}>
-        <IconButton icon={X} label={t('common.close')} variant="onDark" onPress={onClose} />
-        <View style={styles.paidChip}>
-          <StatusChip
-            tone="success"
-            icon={Check}
-            label={t('spray.notes.paid', {amount: formatNaira(stack.amountKobo)})}
-          />
-        </View>
-        <IconButton
-          icon={ReceiptText}
-          label={t('checkout.receipt')}
-          variant="onDark"
-          onPress={() => navigation.navigate('Receipt', {paymentId})}
-        />
-      </View>
-      <Text
-        role="heading"
-        variant="displayLarge"
-        color="textOnDark"
-        align="center"
-        maxFontSizeMultiplier={1.3}>
-        {t(isFinished ? 'spray.notes.finishedTitle' : 'spray.notes.title')}
-      </Text>
-      <Text
-        variant="bodyLarge"
-        color="textOnDarkSecondary"
-        align="center"
-        numberOfLines={4}
-        maxFontSizeMultiplier={1.3}>
-        {stack.displayName
-          ? t('spray.notes.onBoard', {name: stack.displayName})
-          : t('spray.notes.onBoardAnonymous')}
-        {'\n'}
-        {isFinished ? t('spray.notes.finished') : t('spray.notes.instruction')}
-      </Text>
-      {!isOnline && (
-        <Notice
-          tone="warning"
-          icon={WifiOff}
-          title={t('spray.notes.offline')}
-          message={t('spray.notes.offlineHint')}
-        />
-      )}
-    </View>
   );
 }
 
@@ -202,9 +144,6 @@ function StackSummary({stack, remainingCount}: {stack: NoteStack; remainingCount
 }
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.sm, paddingHorizontal: screenPadding},
-  topRow: {minHeight: 56, flexDirection: 'row', alignItems: 'center'},
-  paidChip: {flex: 1, flexDirection: 'row', justifyContent: 'center'},
   footer: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   summary: {flex: 1},
 });

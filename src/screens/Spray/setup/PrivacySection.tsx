@@ -15,6 +15,7 @@ import {ActionSheet} from '../../../components/overlays/ActionSheet';
 import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {showSuccessToast} from '../../../components/overlays/Toast';
+import {HiddenNamesRow} from '../../Board/HiddenNamesRow';
 import {SettingToggle} from './SettingToggle';
 
 const settings = [
@@ -66,6 +67,7 @@ export function PrivacySection({config}: {config: Schemas['SprayConfig']}) {
           />
         </DividedRows>
       </Card>
+      <HiddenNamesRow eventId={config.eventId} />
       {isChoosingLink && (
         <ActionSheet
           title={t('spray.setup.replaceLinks')}

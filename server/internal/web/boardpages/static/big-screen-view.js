@@ -1,42 +1,60 @@
-// Writes a board into the elements of templates/pages/big-screen.html. It adds no element.
+// Writes a board into the elements of templates/big-screen.html. It adds no element. Sizes are in design pixels.
 window.bigScreenView = (() => {
-  const countUpDurationMs = 600;
-  const minTitleRatio = 0.5;
-  /** Longer headlines and amounts would run into the notes that decorate the card. */
-  const maxNarrowLengths = {headline: 14, amount: 7, message: 26};
-  const giftVerbs = {spray: 'sprayed', contribution: 'gave', registry: 'bought a gift'};
+  const {formatNaira, setFontSize, setLine, setParagraph, setTotal, fitContent} =
+    window.bigScreenText;
+
+  const maxHeights = {title: 104, roundTitle: 78, fundTitle: 64, feedName: 72, accountName: 56};
+  /** Longer texts need the width of the notes that decorate the card. */
+  const maxDecoratedLengths = {headline: 22, amount: 8};
+  const cardPadding = 24;
+  /** The amount shrinks first, and the message last. */
+  const cardLayouts = [
+    {headline: 48, amount: 104, message: 40},
+    {headline: 44, amount: 104, message: 32},
+    {headline: 44, amount: 80, message: 32},
+    {headline: 36, amount: 64, message: 32},
+    {headline: 32, amount: 48, message: 32},
+    ...[28, 24, 20, 16].map(size => ({headline: size + 2, amount: size + 16, message: size})),
+  ];
+  /** An inline amount follows the last line of its name, which can then use the whole width. */
+  const leaderboardLayouts = [
+    ...[32, 30].map(size => ({size, isInline: false})),
+    ...[32, 30, 28, 26, 24, 22, 20, 16].map(size => ({size, isInline: true})),
+  ];
+  const wordsByStyle = {
+    festive: {
+      scan: 'Scan to spray',
+      verb: 'sprayed',
+      noun: 'spray',
+      round: 'Now dancing',
+      leaderboard: 'Top sprayers',
+      open: 'The floor is yours',
+      closed: 'The floor is closed',
+    },
+    calm: {
+      scan: 'Scan to give',
+      verb: 'gave',
+      noun: 'gift',
+      round: 'Now giving',
+      leaderboard: 'Top givers',
+      open: 'Be the first to give',
+      closed: 'No gifts so far',
+    },
+  };
 
   const reducedMotion = matchMedia('(prefers-reduced-motion: reduce)');
   const getElement = id => document.getElementById(id);
-  let displayedKobo;
-  let countUpFrame;
-
-  function formatNaira(kobo) {
-    if (kobo === undefined) {
-      return '';
-    }
-    return `₦${(kobo / 100).toLocaleString('en', {minimumFractionDigits: kobo % 100 ? 2 : 0})}`;
-  }
 
   function formatCount(count, noun) {
     return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
   }
 
-  function getFontSize(element) {
-    return parseFloat(getComputedStyle(element).fontSize);
-  }
-
-  /** Sets one line of text, and shrinks its font to the element's width, at most to `minRatio`. */
-  function setFittedText(id, text, minRatio = 0) {
-    const element = getElement(id);
-    element.textContent = text;
-    element.classList.add('fitted');
-    element.style.fontSize = '';
-    if (element.scrollWidth > element.clientWidth) {
-      const ratio = Math.max((element.clientWidth / element.scrollWidth) * 0.98, minRatio);
-      const fullSizeRem = getFontSize(element) / getFontSize(document.documentElement);
-      element.style.fontSize = `${fullSizeRem * ratio}rem`;
-    }
+  /** Gifts are called sprays only while all of them are. */
+  function formatGiftCount(count, {giftCount, sprayCount, settings}) {
+    return formatCount(
+      count,
+      sprayCount === giftCount ? wordsByStyle[settings.giftStyle].noun : 'gift',
+    );
   }
 
   async function renderQrCode(giftUrl) {
@@ -52,122 +70,157 @@ window.bigScreenView = (() => {
     container.dataset.target = giftUrl;
   }
 
-  function renderSettings({settings, fund}) {
+  function arrangePanels({settings, fund, round}) {
+    const {classList} = document.querySelector('.canvas');
+    classList.add('fitted');
+    classList.toggle('has-round', Boolean(round));
+    classList.toggle('has-fund', Boolean(fund));
+    classList.toggle('has-account', Boolean(settings.transferAccount));
+    classList.toggle('no-leaderboard', settings.hideLeaderboard);
+    document.body.classList.toggle('calm', settings.giftStyle === 'calm');
     getElement('open-panel').hidden = !settings.isGiftingOpen;
     getElement('closed-panel').hidden = settings.isGiftingOpen;
+    getElement('first-gift-hint').hidden = !settings.isGiftingOpen;
+    getElement('summary').hidden = Boolean(round || fund);
+    getElement('round').hidden = !round;
+    getElement('fund').hidden = !fund;
+    getElement('account').hidden = !settings.transferAccount;
+    getElement('leaderboard-panel').hidden = settings.hideLeaderboard;
+  }
+
+  function renderSettings({settings, fund}) {
+    const words = wordsByStyle[settings.giftStyle];
     getElement('closed-reason').textContent = settings.restriction
       ? settings.restriction.reason
       : '';
-    getElement('first-gift-hint').hidden = !settings.isGiftingOpen;
-    getElement('leaderboard-panel').hidden = settings.hideLeaderboard;
-    getElement('qr-heading').textContent = fund ? 'Scan to give' : 'Scan to spray';
-    setFittedText('title', settings.title, minTitleRatio);
-    setFittedText('short-host', new URL(settings.giftUrl).host);
-    setFittedText('short-path', `/s/${settings.publicSlug}${fund ? '/gifts' : ''}`);
+    getElement('qr-heading').textContent = fund ? wordsByStyle.calm.scan : words.scan;
+    getElement('round-kicker').textContent = words.round;
+    getElement('leaderboard-heading').textContent = words.leaderboard;
+    setParagraph(getElement('title'), settings.title, maxHeights.title);
+    setLine(getElement('short-host'), new URL(settings.giftUrl).host);
+    setLine(getElement('short-path'), `/s/${settings.publicSlug}${fund ? '/gifts' : ''}`);
   }
 
-  function countUpTotal(targetKobo) {
-    const startKobo =
-      reducedMotion.matches || displayedKobo === undefined ? targetKobo : displayedKobo;
-    const startTime = performance.now();
-    setFittedText('total', formatNaira(targetKobo));
-    (function renderFrame() {
-      const remainingRatio = Math.max(1 - (performance.now() - startTime) / countUpDurationMs, 0);
-      const remainingNaira = Math.round(((targetKobo - startKobo) / 100) * remainingRatio ** 3);
-      displayedKobo = targetKobo - remainingNaira * 100;
-      getElement('total').textContent = formatNaira(displayedKobo);
-      if (displayedKobo !== targetKobo) {
-        countUpFrame = requestAnimationFrame(renderFrame);
-      }
-    })();
+  function renderAccount({bankName, accountName, accountNumber, showsSenderName}) {
+    getElement('bank-name').textContent = bankName;
+    setParagraph(getElement('account-name'), accountName, maxHeights.accountName);
+    getElement('account-number').textContent = accountNumber.replace(/^(\d{3})(\d{3})/, '$1 $2 ');
+    getElement('account-notice').textContent = showsSenderName
+      ? 'Your name appears on this screen'
+      : 'Your name stays hidden';
   }
 
-  /** Shows `kobo`, or `textWithoutAmount` while amounts are hidden. */
-  function renderTotal(caption, kobo, textWithoutAmount) {
-    getElement('total-caption').textContent = caption;
-    cancelAnimationFrame(countUpFrame);
-    if (kobo === undefined) {
-      setFittedText('total', textWithoutAmount);
-    } else {
-      countUpTotal(kobo);
-    }
+  function renderSummary(board) {
+    const {giftCount, totalKobo, settings} = board;
+    const count = formatGiftCount(giftCount, board);
+    const caption = totalKobo === undefined ? 'Thank you for' : `${count} so far`;
+    const emptyCaption =
+      wordsByStyle[settings.giftStyle][settings.isGiftingOpen ? 'open' : 'closed'];
+    getElement('total-caption').textContent = giftCount === 0 ? emptyCaption : caption;
+    setTotal(getElement('total'), totalKobo, count);
   }
 
-  function renderSummary({fund, giftCount, totalKobo, settings}) {
-    getElement('fund').hidden = !fund;
-    if (fund) {
-      renderTotal(fund.title, fund.raisedKobo, `${fund.percentage}%`);
-      getElement('fund-progress').value = fund.percentage;
-      getElement('fund-goal').textContent = fund.goalKobo
-        ? `${fund.percentage}% of ${formatNaira(fund.goalKobo)}`
-        : 'of the goal';
-      return;
-    }
-    const sprayCount = formatCount(giftCount, 'spray');
-    const caption = totalKobo === undefined ? 'Thank you for' : `${sprayCount} so far`;
-    const emptyCaption = settings.isGiftingOpen ? 'The floor is yours' : 'The floor is closed';
-    renderTotal(giftCount === 0 ? emptyCaption : caption, totalKobo, sprayCount);
+  function renderRound(board) {
+    const {round} = board;
+    setParagraph(getElement('round-title'), round.title, maxHeights.roundTitle);
+    setTotal(getElement('round-total'), round.totalKobo, formatGiftCount(round.giftCount, board));
+    setTotal(getElement('event-total'), board.totalKobo, formatGiftCount(board.giftCount, board));
   }
 
-  function fillRow(row, name, kobo) {
-    row.querySelector('.name').textContent = name || '';
-    row.querySelector('.amount').textContent = formatNaira(kobo);
+  function renderFund({title, raisedKobo, goalKobo, percentage}) {
+    setParagraph(getElement('fund-title'), title, maxHeights.fundTitle);
+    setTotal(getElement('fund-total'), raisedKobo, `${percentage}%`);
+    setLine(
+      getElement('fund-goal'),
+      goalKobo ? `${percentage}% of ${formatNaira(goalKobo)}` : 'of the goal',
+    );
+    getElement('fund-progress').value = percentage;
   }
 
-  function renderLatestGift(gift, otherCount) {
-    const card = getElement('latest-gift');
-    const texts = {
-      headline: `${gift.displayName} ${giftVerbs[gift.kind]}`,
-      amount: formatNaira(gift.amountKobo),
-      message: gift.message && `“${gift.message}”`,
+  function renderLatestGift(gift, otherCount, giftStyle) {
+    const verbs = {
+      spray: wordsByStyle[giftStyle].verb,
+      contribution: 'gave',
+      registry: 'bought a gift',
     };
-    const isWide = Object.keys(texts).some(key => texts[key].length > maxNarrowLengths[key]);
-    card.classList.toggle('wide', isWide);
-    card.classList.toggle('compact', texts.headline.length > 18 || texts.message.length > 28);
-    getElement('latest-name').textContent = texts.headline;
-    getElement('latest-message').textContent = texts.message;
-    setFittedText('latest-amount', texts.amount);
+    const headline = `${gift.displayName} ${verbs[gift.kind]}`;
+    const amount = formatNaira(gift.amountKobo);
+    const isCalm = giftStyle === 'calm';
+    const isShort =
+      headline.length <= maxDecoratedLengths.headline &&
+      amount.length <= maxDecoratedLengths.amount;
+
+    getElement('latest-heading').classList.toggle('has-notes', !isCalm && isShort && amount !== '');
+    getElement('latest-caption').textContent = isCalm ? 'Latest gift' : '';
     getElement('other-gifts').textContent = otherCount
       ? `and ${formatCount(otherCount, 'more gift')}`
       : '';
-  }
-
-  /** The card shows the gift of `highlight`, or else the newest. The feed shows the others. */
-  function renderGifts(gifts, highlight) {
-    const {gift: latestGift, otherCount} = highlight || {gift: gifts[0]};
-    getElement('first-gift-prompt').hidden = Boolean(latestGift);
-    getElement('latest-gift').hidden = !latestGift;
-    if (latestGift) {
-      renderLatestGift(latestGift, otherCount);
-    }
-    const feedGifts = gifts.filter(gift => gift.id !== latestGift.id);
-    [...getElement('feed').children].forEach((row, index) => {
-      const gift = feedGifts[index] || {};
-      row.hidden = !gift.id;
-      row.classList.toggle('anonymous', Boolean(gift.anonymous));
-      fillRow(row, gift.displayName, gift.amountKobo);
+    getElement('latest-name').textContent = headline;
+    getElement('latest-message').textContent = gift.message && `“${gift.message}”`;
+    fitContent(getElement('latest-content'), cardPadding, cardLayouts, sizes => {
+      setFontSize(getElement('latest-content'), sizes.message);
+      setFontSize(getElement('latest-name'), sizes.headline);
+      setLine(getElement('latest-amount'), amount, sizes.amount);
     });
   }
 
+  /** The card shows the gift of `highlight`, or else the newest. The feed shows the others. */
+  function renderGifts({gifts, settings}, highlight) {
+    const {gift: latestGift, otherCount} = highlight || {gift: gifts[0]};
+    const feedGifts = gifts.filter(gift => gift.id !== latestGift.id);
+    [...getElement('feed').children].forEach((row, index) => {
+      const gift = feedGifts[index] || {displayName: ''};
+      row.hidden = !gift.id;
+      row.classList.toggle('anonymous', Boolean(gift.anonymous));
+      row.querySelector('.amount').textContent = formatNaira(gift.amountKobo);
+      setParagraph(row.querySelector('.name'), gift.displayName, maxHeights.feedName);
+    });
+    // The card is fitted last, because it takes the height that the feed leaves.
+    getElement('first-gift-prompt').hidden = Boolean(latestGift);
+    getElement('latest-gift').hidden = !latestGift;
+    if (latestGift) {
+      renderLatestGift(latestGift, otherCount, settings.giftStyle);
+    }
+  }
+
   function renderLeaderboard(entries = []) {
-    [...getElement('leaderboard').children].forEach((row, index) => {
+    const list = getElement('leaderboard');
+    [...list.children].forEach((row, index) => {
       row.setAttribute('aria-hidden', !entries[index]);
-      const {displayName, totalKobo} = entries[index] || {};
-      fillRow(row, displayName, totalKobo);
+      const {displayName = '', honorific = '', totalKobo} = entries[index] || {};
+      row.querySelector('.honorific').textContent = honorific;
+      row.querySelector('b').textContent = displayName.slice(honorific.length);
+      row.querySelector('.amount').textContent = formatNaira(totalKobo);
+    });
+    fitContent(list, 0, leaderboardLayouts, ({size, isInline}) => {
+      setFontSize(list, size);
+      list.classList.toggle('inline', isInline);
     });
   }
 
   function renderBoard(board, highlight) {
+    arrangePanels(board);
     renderSettings(board);
     renderSummary(board);
-    renderGifts(board.gifts, highlight);
+    if (board.round) {
+      renderRound(board);
+    }
+    if (board.fund) {
+      renderFund(board.fund);
+    }
+    if (board.settings.transferAccount) {
+      renderAccount(board.settings.transferAccount);
+    }
+    renderGifts(board, highlight);
     renderLeaderboard(board.leaderboard);
   }
 
-  function animateHighlight() {
+  function animateHighlight(giftStyle) {
     const card = getElement('latest-gift');
     if (reducedMotion.matches) {
       card.animate({opacity: [0, 1]}, 150);
+    } else if (giftStyle === 'calm') {
+      card.animate({opacity: [0, 1]}, 600);
     } else {
       const transform = ['scale(0.9)', 'scale(1.015)', 'scale(1)'];
       card.animate({transform}, {duration: 500, easing: 'ease-out'});

@@ -10,8 +10,7 @@
   const maxGiftCount = 4;
 
   const {renderBoard, renderQrCode, animateHighlight} = window.bigScreenView;
-  const {showNotes} = window.bigScreenNotes;
-  const {streamPath, themeColor} = document.querySelector('.canvas').dataset;
+  const {streamPath, themeColor, coverPattern} = document.querySelector('.canvas').dataset;
   const connectionStatus = document.getElementById('connection-status');
 
   let board;
@@ -23,6 +22,12 @@
   let silenceTimer;
   let reconnectTimer;
 
+  function showNotes(notes) {
+    if (board.settings.giftStyle !== 'calm') {
+      window.bigScreenNotes.showNotes(notes);
+    }
+  }
+
   function showNextHighlight() {
     highlightTimer = undefined;
     if (!nextHighlight) {
@@ -31,7 +36,7 @@
     [highlight, nextHighlight] = [nextHighlight, undefined];
     highlightTimer = setTimeout(showNextHighlight, minHighlightDurationMs);
     renderBoard(board, highlight);
-    animateHighlight();
+    animateHighlight(board.settings.giftStyle);
     showNotes({count: notesPerHighlight});
   }
 
@@ -55,10 +60,13 @@
   }
 
   function applySnapshot(snapshot) {
-    if (snapshot.settings.themeColor !== themeColor) {
+    const {settings} = snapshot;
+    const hasOtherPattern = settings.giftStyle === 'calm' && settings.coverPattern !== coverPattern;
+    // The server writes the colour and the pattern into the stylesheet.
+    if (settings.themeColor !== themeColor || hasOtherPattern) {
       location.reload();
     }
-    // An highlight may hold a gift that the host has just hidden.
+    // A highlight may hold a gift that the host has just hidden.
     [board, highlight, nextHighlight] = [snapshot, undefined, undefined];
     connectionStatus.hidden = true;
     renderBoard(board);

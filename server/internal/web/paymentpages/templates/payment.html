@@ -59,7 +59,7 @@
 {{define "paymentActions"}}
   {{- $state := .State.Name}}
   {{- if eq $state "paid"}}
-    {{- if eq .Kind "spray"}}<a class="button" href="/p/{{.ID}}/notes">{{inlineIcon "sparkles"}}Throw your notes</a>{{end}}
+    {{- if .HasNotes}}<a class="button" href="/p/{{.ID}}/notes">{{inlineIcon "sparkles"}}Throw your notes</a>{{end}}
   {{- else if eq $state "checking"}}
     <a class="button outline" href="{{.Refresh.Path}}">Check now</a>
   {{- else if eq $state "unconfirmed"}}

@@ -27,13 +27,15 @@
     {{- end}}
   </div>
   {{- end}}
-  {{- if .Data.CanSpray}}<a class="text-link" href="/s/{{.Data.PublicSlug}}">{{inlineIcon "sparkles"}} Spray instead</a>{{end}}
+  {{- if .Data.CanSpray}}<a class="text-link" href="/s/{{.Data.PublicSlug}}">
+    {{- if eq .Data.GiftStyle "calm"}}{{inlineIcon "hand-heart"}} Give a general gift{{else}}{{inlineIcon "sparkles"}} Spray instead{{end -}}
+  </a>{{end}}
   <footer class="page-footer">{{template "wordmark"}}</footer>
 </main>
 {{end}}
 
 {{define "funds"}}
-{{- range $index, $fund := .FundCards}}
+{{- range $index, $fund := .Funds}}
   {{- $path := print "/s/" $.PublicSlug "/funds/" .ID.String}}
   {{- if eq $index 0}}
   <section class="fund-hero">
@@ -43,7 +45,7 @@
   {{- else}}
   <section class="card fund">
     <span class="fund-badge">{{inlineIcon "hand-heart"}}</span>
-    <h2>{{.Title}} <span class="caption">{{formatNaira .RaisedKobo}} of {{formatNaira .GoalKobo}}</span></h2>
+    <h2>{{.Title}}{{if .GoalKobo}} <span class="caption">{{formatNaira .RaisedKobo}} of {{formatNaira .GoalKobo}}</span>{{end}}</h2>
     {{- if $.IsOpen}}<a class="button pill tonal" href="{{$path}}" aria-label="Contribute: {{.Title}}">Contribute</a>{{end}}
     <p class="fund-bar"><progress max="100" value="{{.Percentage}}" aria-label="{{.Title}}"></progress>{{.Percentage}}%</p>
   </section>

@@ -43,3 +43,7 @@ footer .button { flex: none; width: auto; }
 .medallion .note:nth-child(6) { transform: rotate(247.5deg) translateY(-0.86em) scale(0.2); }
 .medallion .note:nth-child(7) { transform: rotate(292.5deg) translateY(-0.86em) scale(0.2); }
 .medallion .note:nth-child(8) { transform: rotate(337.5deg) translateY(-0.86em) scale(0.2); }
+
+.thanks .state { margin-bottom: auto; }
+.thanks .medallion { margin-bottom: 28px; font-size: 120px; }
+.thanks .button { width: 100%; }

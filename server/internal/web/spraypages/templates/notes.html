@@ -7,7 +7,7 @@
     <a class="receipt-link" href="/p/{{.PaymentID}}" aria-label="Receipt">{{inlineIcon "receipt-text"}}</a>
     <p class="chip success">{{inlineIcon "check"}} {{formatNaira .AmountKobo}} paid</p>
     <h1 class="display-large"><span class="while-throwing">Oya, spray!</span><span class="when-finished">You made it rain!</span></h1>
-    <p>Your gift is on the board{{with .DisplayName}}, {{.}}{{end}}.</p>
+    {{template "boardStatus" .}}
     <p class="while-throwing" id="instruction">Tap a note to throw it.</p>
     <p class="when-finished">Thank you for celebrating.</p>
   </header>

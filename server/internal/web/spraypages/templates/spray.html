@@ -1,11 +1,12 @@
 {{define "styles"}}{{inlineStyle "note"}}{{inlineStyle "giver"}}{{inlineStyle "transfer"}}{{inlineStyle "spray"}}{{end}}
+{{define "bodyClass"}}{{.Data.Event.GiftStyle}}{{end}}
 
 {{define "content"}}
 <main class="page">
   <header class="cover">
     {{template "coverArt" .Theme}}
     <div class="cover-text">
-      <p class="kicker" id="kicker" {{if not .Data.IsOpen}}hidden{{end}}>You’re spraying</p>
+      <p class="kicker" id="kicker" {{if not .Data.IsOpen}}hidden{{end}}>You’re {{if eq .Data.Event.GiftStyle "calm"}}giving to{{else}}spraying{{end}}</p>
       <h1 class="display-large">{{.Data.Event.Title}}</h1>
     </div>
   </header>
@@ -30,7 +31,7 @@
 <form class="stack" id="spray-form" method="post" action="/s/{{.PublicSlug}}" data-min-kobo="{{.MinKobo}}" data-max-kobo="{{.MaxKobo}}"
   data-status-path="/spray-pages/{{.PublicSlug}}" {{if not .IsOpen}}hidden{{end}}>
   {{template "checkoutFormState" .}}
-  <div class="amounts" role="group" aria-label="Amount to spray">
+  <div class="amounts" role="group" aria-label="Amount to {{if eq .Event.GiftStyle "calm"}}give{{else}}spray{{end}}">
     <div class="custom-amount">
       <input class="visually-hidden" id="custom-choice" type="radio" name="preset" value="" {{if not .SelectedPreset}}checked{{end}}>
       <label for="custom-choice">{{inlineIcon "pencil"}} Enter a custom amount</label>

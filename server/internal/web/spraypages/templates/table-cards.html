@@ -1,4 +1,5 @@
 {{define "styles"}}{{inlineStyle "note"}}{{inlineStyle "table-cards"}}{{end}}
+{{define "bodyClass"}}{{.Data.GiftStyle}}{{end}}
 
 {{define "content"}}
 <header class="toolbar">
@@ -10,14 +11,15 @@
 </header>
 <main class="sheet">
   {{- $qrCode := renderQRCode .Data.SprayURL "QR code of the spray link"}}
+  {{- $isCalm := eq .Data.GiftStyle "calm"}}
   {{- range 4}}
   <article class="table-card{{if $.Data.TransferAccount}} with-account{{end}}">
     <h2 class="display-small">{{$.Data.EventTitle}}</h2>
     <div class="code"><i class="note note-500"></i>{{$qrCode}}<i class="note note-200"></i></div>
     <div>
-      <p class="display-small call-to-action">Scan to spray</p>
+      <p class="display-small call-to-action">Scan to {{if $isCalm}}give{{else}}spray{{end}}</p>
       <p class="short-url">{{$.Data.ShortURL}}</p>
-      <p class="caption">No app needed. Watch your notes fly on the big screen.</p>
+      <p class="caption">No app needed.{{if not $isCalm}} Watch your notes fly on the big screen.{{end}}</p>
     </div>
     {{- with $.Data.TransferAccount}}
     <div class="account">

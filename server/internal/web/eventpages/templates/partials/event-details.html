@@ -42,8 +42,13 @@
   {{end}}
   {{if .Links.HasSpray}}
   <a class="row" href="{{.Path}}/spray">
+    {{- if eq .Links.GiftStyle "calm"}}
+    <span class="badge">{{inlineIcon "hand-heart"}}</span>
+    <span class="row-text"><b>Give</b><span class="caption">Send a cash gift</span></span>
+    {{- else}}
     <span class="badge">{{inlineIcon "sparkles"}}</span>
     <span class="row-text"><b>Spray</b><span class="caption">Send cash to the celebration board</span></span>
+    {{- end}}
     {{inlineIcon "chevron-right"}}
   </a>
   {{end}}

@@ -1,12 +1,14 @@
 {{/* A page that uses these partials inlines the "registry" style. */}}
 
-{{/* fundProgress takes a fundCard, and belongs in a .fund-hero element. */}}
+{{/* fundProgress takes an api.Fund, and belongs in a .fund-hero element. */}}
 {{define "fundProgress"}}
 <div class="fund-progress">
   <div>
     <h2 class="display-small">{{.Title}}</h2>
+    {{- if .GoalKobo}}
     <p class="amount">{{formatNaira .RaisedKobo}}</p>
     <p class="secondary">raised of {{formatNaira .GoalKobo}}</p>
+    {{- else}}<p class="secondary">Amounts are private</p>{{end}}
   </div>
   <svg class="fund-ring" viewBox="0 0 84 84" role="img" aria-label="{{.Percentage}}% of the goal">
     <circle cx="42" cy="42" r="38"/>
