@@ -5,12 +5,15 @@ import type {Schemas} from './types';
 
 const progressPollIntervalMs = 1500;
 
-/** Polls while invitations are queued. */
+/** Polls while invitations are going out. A delay can last a day, so it leaves that to the change stream. */
 export function useInvitationProgress(id: string, segment?: GuestSegment) {
   return useApiQuery(
     '/events/{id}/invitation-progress',
     {path: {id}, query: convertToQuery(segment)},
-    {refetchInterval: query => (query.state.data?.queuedCount ? progressPollIntervalMs : false)},
+    {
+      refetchInterval: ({state: {data}}) =>
+        data?.queuedCount && !data.isDelayed ? progressPollIntervalMs : false,
+    },
   );
 }
 

@@ -80,6 +80,12 @@ export function useUpdateGuest(id: string, guestId: string) {
   );
 }
 
+export function useReissueGuest(id: string, guestId: string) {
+  return useApiMutation(api =>
+    api.sendRequest('post', '/events/{id}/guests/{guestId}/reissue', {path: {id, guestId}}),
+  );
+}
+
 export function useRemoveGuest(id: string, guestId: string) {
   return useApiMutation(api =>
     api.sendRequest('delete', '/events/{id}/guests/{guestId}', {path: {id, guestId}}),

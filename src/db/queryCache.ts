@@ -22,8 +22,11 @@ const hashKeyHex = '00'.repeat(32);
 const keychainMarker = 'keychain';
 /** Matches a non-empty JSON field that grants access: a pass code, a private link or a token. */
 const secretFieldPattern = /"(passCode|inviteUrl|bigScreenUrl|livestreamUrl|\w*[tT]oken)":"[^"]+"/g;
-/** A host's guest list is too large for the keychain, and opens without its secret fields. */
-const guestListHashPrefix = '["/events/{id}/guests"';
+/** A host's lists of guests are too large for the keychain, and open without their secret fields. */
+const guestListHashPrefixes = [
+  '["/events/{id}/guests"',
+  '["/events/{id}/message-batches/{batchId}/messages"',
+];
 /** Matches the hash of a query without parameters, such as `["/events",{},"pages"]`. */
 const emptyInputPattern = /^\["[^"]+",\{\}/;
 
@@ -33,7 +36,7 @@ export function openCachedQuery(
   queryHash: string,
 ): StoredRecord<CachedQuery> {
   const key = `${keyPrefix}${userId}:${buildEntryId(device, queryHash)}`;
-  const isGuestList = queryHash.startsWith(guestListHashPrefix);
+  const isGuestList = guestListHashPrefixes.some(prefix => queryHash.startsWith(prefix));
   const storage: ItemStorage = {
     getItem: () => readEntry(device, key),
     setItem: (_key, json) => writeEntry(device, key, isGuestList ? redactSecrets(json) : json),

@@ -39,6 +39,7 @@ export const scannerGuestSchema: v.GenericSchema<ScannerGuest> = v.object({
   name: v.string(),
   status: createOpenEnumSchema<ScannerGuest['status']>(),
   partySize: v.number(),
+  isReplaced: v.optional(v.boolean()),
   phoneSuffix: v.optional(v.string()),
   tableLabel: v.optional(v.string()),
   ticketTierName: v.optional(v.string()),

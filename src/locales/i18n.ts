@@ -7,6 +7,7 @@ import checkout from './en/checkout.json';
 import commandCenter from './en/commandCenter.json';
 import common from './en/common.json';
 import dashboard from './en/dashboard.json';
+import deliveries from './en/deliveries.json';
 import discover from './en/discover.json';
 import events from './en/events.json';
 import guests from './en/guests.json';
@@ -36,6 +37,7 @@ const translation = {
   commandCenter,
   common,
   dashboard,
+  deliveries,
   discover,
   events,
   guests,

@@ -5,6 +5,7 @@ import {announcementScreens} from '../screens/Announcements/routes';
 import {boardScreens} from '../screens/Board/routes';
 import {checkoutScreens} from '../screens/Checkout/routes';
 import {commandCenterScreens} from '../screens/CommandCenter/routes';
+import {deliveryScreens} from '../screens/Deliveries/routes';
 import {discoverScreens} from '../screens/Discover/routes';
 import {eventScreens} from '../screens/Events/routes';
 import {guestScreens} from '../screens/Guests/routes';
@@ -34,6 +35,7 @@ const signedInScreens = (
     {boardScreens}
     {checkoutScreens}
     {commandCenterScreens}
+    {deliveryScreens}
     {discoverScreens}
     {eventScreens}
     {guestScreens}

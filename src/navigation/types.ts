@@ -56,6 +56,7 @@ export type StackRoutes = {
   EventPreview: {values: EventValues; hostName?: string; isSaved?: boolean};
   EventDashboard: {eventId: string};
 
+  Deliveries: {eventId: string; batchId: string; title: string};
   Guests: {eventId: string; filter?: Schemas['GuestFilter']};
   ImportGuests: {eventId: string};
 

@@ -3,30 +3,16 @@ import {buildEvent, buildPage} from '../../../jest/fixtures';
 import {getRequestBodies, mockServer} from '../../../jest/mockServer';
 import {pressButton, renderScreen} from '../../../jest/renderScreen';
 import {Stack} from '../../navigation/Stack';
-import {InvitationProgress} from './InvitationProgress';
 import {PrintCardsSheet} from './PrintCardsSheet';
 import {announcementScreens} from './routes';
-import {SendInvitationsSheet} from './SendInvitationsSheet';
 
-const event = buildEvent({invitationMessage: 'Wear gold.'});
+const event = buildEvent();
 const eventPath = `/events/${event.id}`;
 const sheetProps = {eventId: event.id, onClose: () => {}};
-
-function mockProgress(counts = {}) {
-  mockServer.onGet(`${eventPath}/invitation-progress`).reply(200, {
-    queuedCount: 0,
-    sentCount: 0,
-    failedCount: 0,
-    unsentWithPhoneCount: 1200,
-    unsentWithEmailCount: 1,
-    ...counts,
-  });
-}
 
 beforeEach(() => {
   mockServer.onGet(eventPath).reply(200, event);
   mockServer.onGet(`${eventPath}/announcements`).reply(200, buildPage([]));
-  mockProgress();
 });
 
 function renderElement(element) {
@@ -39,69 +25,6 @@ function renderAnnouncement() {
     suggestedMessage: 'New venue: Hall B.',
   });
 }
-
-test('says how many guests a bulk send invites', async () => {
-  await renderElement(<SendInvitationsSheet {...sheetProps} />);
-
-  expect(await screen.findByText('1,200 guests to invite by SMS')).toBeOnTheScreen();
-});
-
-test('emails the chosen guests with the event’s message', async () => {
-  mockServer.onPost().reply(200, {queuedCount: 1, unreachableCount: 0});
-  await renderElement(<SendInvitationsSheet {...sheetProps} guestIds={['guest-1']} />);
-  await screen.findByDisplayValue('Wear gold.');
-
-  fireEvent.press(screen.getByRole('tab', {name: 'Email'}));
-  await pressButton('Send by email');
-
-  expect(getRequestBodies('post', `${eventPath}/invitations`)).toEqual([
-    {channel: 'email', guestIds: ['guest-1'], message: 'Wear gold.'},
-  ]);
-});
-
-test('suggests another channel when nothing was queued', async () => {
-  mockServer.onPost().reply(200, {queuedCount: 0, unreachableCount: 1});
-  await renderElement(<SendInvitationsSheet {...sheetProps} guestIds={['guest-1']} />);
-  await screen.findByDisplayValue('Wear gold.');
-
-  await pressButton('Send by SMS');
-
-  expect(await screen.findByText(/Try email or WhatsApp/)).toBeOnTheScreen();
-});
-
-test('sends by email after SMS reached nobody', async () => {
-  mockServer.onPost().replyOnce(200, {queuedCount: 0, unreachableCount: 1});
-  mockServer.onPost().replyOnce(200, {queuedCount: 1, unreachableCount: 0});
-  await renderElement(<SendInvitationsSheet {...sheetProps} guestIds={['guest-1']} />);
-  await pressButton('Send by SMS');
-  await screen.findByText(/Try email or WhatsApp/);
-
-  fireEvent.press(screen.getByRole('tab', {name: 'Email'}));
-  await pressButton('Send by email');
-
-  expect(await screen.findByText('Sending 1 invitation')).toBeOnTheScreen();
-});
-
-test('follows a send until it ends with its failures', async () => {
-  mockProgress({queuedCount: 600, sentCount: 300});
-  await renderElement(<InvitationProgress eventId={event.id} />);
-  await screen.findByText('300 of 900');
-
-  mockProgress({sentCount: 898, failedCount: 2});
-
-  expect(await screen.findByText('2 invitations failed')).toBeOnTheScreen();
-});
-
-test('retries only the failed invitations', async () => {
-  mockProgress({failedCount: 2});
-  mockServer.onPost().reply(200, {queuedCount: 2, unreachableCount: 0});
-  await renderElement(<InvitationProgress eventId={event.id} />);
-
-  await pressButton('Retry failed invitations');
-  await pressButton('Send by SMS');
-
-  expect(getRequestBodies('post', `${eventPath}/invitations`)).toMatchObject([{onlyFailed: true}]);
-});
 
 test('opens the print page of numbered cards', async () => {
   const url = 'https://ariya.example/cards/token';

@@ -22,6 +22,9 @@ export function getGuestChip(guest: Schemas['Guest']): StatusChipProps {
   if (guest.checkedInAt) {
     return getCheckInChip(guest);
   }
+  if (isUnreachable(guest)) {
+    return {label: i18n.t('guests.statuses.unreachable'), tone: 'neutral'};
+  }
   const status = isAwaitingTicket(guest) ? 'approved' : guest.rsvp;
   return {label: i18n.t(`guests.statuses.${status}`), tone: replyTones[guest.rsvp]};
 }
@@ -36,8 +39,11 @@ function getCheckInChip(guest: Schemas['Guest']): StatusChipProps {
 
 /** Returns the line under a guest's name: what the host most needs to know in their state. */
 export function describeGuest(guest: Schemas['Guest']): string {
-  if (guest.inviteStatus === 'failed') {
+  if (hasFailedInvitation(guest)) {
     return describeInvitation(guest);
+  }
+  if (isUnreachable(guest)) {
+    return guest.inviteError;
   }
   if (guest.rsvp === 'invited') {
     return isAwaitingTicket(guest)
@@ -79,6 +85,21 @@ export function describeSegment({groupName, tableLabel}: GuestSegment): string {
 /** Returns the values of a plural string: `count` selects the form and `total` is shown. */
 export function toPluralValues(count: number) {
   return {count, total: formatCount(count)};
+}
+
+export function hasFailedInvitation(guest: Schemas['Guest']): boolean {
+  return guest.inviteStatus === 'failed' && isAwaitingReply(guest);
+}
+
+/** A reply or a check-in matters more than what became of the invitation. */
+export function isAwaitingReply(guest: Schemas['Guest']): boolean {
+  return guest.rsvp === 'invited' && !guest.checkedInAt;
+}
+
+function isUnreachable(guest: Schemas['Guest']): guest is Schemas['Guest'] & {inviteError: string} {
+  return (
+    guest.inviteStatus === 'not_sent' && guest.inviteError !== undefined && isAwaitingReply(guest)
+  );
 }
 
 function isAwaitingTicket(guest: Schemas['Guest']): boolean {

@@ -6,7 +6,7 @@ import {Button} from '../../../components/buttons/Button';
 import {ListRow} from '../../../components/lists/ListRow';
 import {SelectionMark} from '../../../components/inputs/SelectionMark';
 import {StatusChip} from '../../../components/indicators/StatusChip';
-import {describeGuest, getGuestChip} from '../guestLabels';
+import {describeGuest, getGuestChip, hasFailedInvitation} from '../guestLabels';
 import {buildSendOverlay, type GuestOverlay} from '../sheets/guestOverlay';
 import {RequestButtons} from './RequestButtons';
 import type {GuestSelection} from './useGuestSelection';
@@ -19,7 +19,7 @@ interface GuestRowProps {
 
 export function GuestRow({guest, selection, onOpen}: GuestRowProps) {
   const {t} = useTranslation();
-  const hasFailedInvite = guest.inviteStatus === 'failed';
+  const hasFailedInvite = hasFailedInvitation(guest);
   const chip = <StatusChip {...getGuestChip(guest)} />;
   const toggleGuest = () => selection.toggleGuest(guest.id);
   const texts = {

@@ -53,6 +53,8 @@ describe('the list', () => {
   test.each([
     [{}, 'Invite not sent yet'],
     [{inviteStatus: 'failed', inviteChannel: 'sms'}, 'SMS invite failed to send'],
+    [{inviteStatus: 'failed', rsvp: 'accepted', partySize: 3}, 'Party of 3'],
+    [{inviteError: 'This guest has no phone number.'}, 'Unreachable'],
     [{rsvp: 'accepted', partySize: 2, tableLabel: '12'}, 'Party of 2 · Table 12'],
     [{rsvp: 'accepted', tableLabel: 'High table'}, 'Party of 1 · High table'],
     [{rsvp: 'declined', isRefunded: true}, 'Refunded'],
@@ -239,6 +241,40 @@ describe('one guest', () => {
     await pressButton(`${verb} Hauwa Yakubu`);
 
     await expectRequests('patch', guestPath, [{rsvp}]);
+  });
+
+  test('a guest who declined is not offered a retry', async () => {
+    await renderGuests([buildGuest({inviteStatus: 'failed', rsvp: 'declined'})]);
+
+    await screen.findByText('Chiamaka Nwosu');
+
+    expect(screen.queryByRole('button', {name: /^Retry/})).not.toBeOnTheScreen();
+  });
+
+  test('a replaced link and pass leads to sending the new link', async () => {
+    mockServer.onPost(`${guestPath}/reissue`).reply(200, buildGuest({id: 'guest-2'}));
+    await renderGuests();
+    await pressButton(/Chiamaka Nwosu/);
+    await pressButton(/^Replace link and pass/);
+
+    await pressButton('Replace');
+    await pressButton('Send new link');
+    await pressButton('Send by SMS');
+
+    await expectRequests('post', `${eventPath}/invitations`, [{guestIds: ['guest-2']}]);
+  });
+
+  test('a corrected number says that the link is new', async () => {
+    await renderGuests([
+      buildGuest({inviteStatus: 'sent', inviteUrl: 'https://ariya.example/i/1'}),
+    ]);
+    await pressButton(/Chiamaka Nwosu/);
+    await pressButton('Edit details');
+
+    fireEvent.changeText(await screen.findByDisplayValue(buildGuest().phone), '08035550147');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Their link is new')).toBeOnTheScreen();
   });
 
   test('a failed invitation is retried on its channel', async () => {

@@ -3,6 +3,7 @@ import Link from 'lucide-react-native/icons/link';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -11,6 +12,7 @@ import {useSeatingPlan} from '../../../api/seating';
 import type {Schemas} from '../../../api/types';
 import {Button, type ButtonProps} from '../../../components/buttons/Button';
 import {ButtonRow} from '../../../components/buttons/ButtonRow';
+import {Notice} from '../../../components/indicators/Notice';
 import {ActionRows, type SheetAction} from '../../../components/overlays/ActionSheet';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
@@ -19,19 +21,22 @@ import {useDevice} from '../../../context/services';
 import {useWhatsAppInvitation} from '../../Announcements/useWhatsAppInvitation';
 import {GuestAnswersCard, useGuestQuestions} from '../../Questions/host/GuestAnswers';
 import {useAnswerRequest} from '../useAnswerRequest';
-import {buildSendOverlay, type GuestOverlay} from './guestOverlay';
+import {buildSendOverlay, type GuestOverlay, type NewLinkCause} from './guestOverlay';
 import {GuestSummary} from './GuestSummary';
 
 interface GuestDetailsSheetProps {
   guest: Schemas['Guest'];
+  /** Why the guest has just been given a new link. */
+  newLinkCause?: NewLinkCause;
   onOpen: (overlay: GuestOverlay) => void;
   onClose: () => void;
 }
 
-export function GuestDetailsSheet({guest, onOpen, onClose}: GuestDetailsSheetProps) {
+export function GuestDetailsSheet({guest, newLinkCause, onOpen, onClose}: GuestDetailsSheetProps) {
+  const {t} = useTranslation();
   const overlay = useOverlay(onClose);
   const actions = useGuestActions(guest, onOpen);
-  const buttons = useGuestButtons(guest, onOpen).map(button => (
+  const buttons = useGuestButtons(guest, newLinkCause !== undefined, onOpen).map(button => (
     <Button
       key={button.label}
       {...button}
@@ -41,6 +46,14 @@ export function GuestDetailsSheet({guest, onOpen, onClose}: GuestDetailsSheetPro
   ));
   return (
     <Sheet overlay={overlay} title={guest.name} footer={<ButtonRow>{buttons}</ButtonRow>}>
+      {newLinkCause && (
+        <Notice
+          tone="brand"
+          icon={RefreshCw}
+          title={t(`guests.newLink.${newLinkCause}.title`)}
+          message={t(`guests.newLink.${newLinkCause}.message`)}
+        />
+      )}
       <GuestSummary guest={guest} />
       <GuestAnswersCard guest={guest} />
       <ActionRows overlay={overlay} actions={actions} />
@@ -50,10 +63,15 @@ export function GuestDetailsSheet({guest, onOpen, onClose}: GuestDetailsSheetPro
 
 type OpenOverlay = GuestDetailsSheetProps['onOpen'];
 
-function useGuestButtons(guest: Schemas['Guest'], onOpen: OpenOverlay): ButtonProps[] {
+function useGuestButtons(
+  guest: Schemas['Guest'],
+  hasNewLink: boolean,
+  onOpen: OpenOverlay,
+): ButtonProps[] {
   const {t} = useTranslation();
   const {answerRequest} = useAnswerRequest(guest);
   const openWhatsApp = useWhatsAppInvitation(guest.eventId);
+  const sendLabel = guest.inviteStatus === 'not_sent' ? 'send' : 'resend';
   const {approve, reject, whatsApp, send} = {
     approve: {label: t('guests.requests.approve'), onPress: () => answerRequest('accepted')},
     reject: {
@@ -68,7 +86,7 @@ function useGuestButtons(guest: Schemas['Guest'], onOpen: OpenOverlay): ButtonPr
       onPress: () => openWhatsApp(guest.id),
     },
     send: {
-      label: t(guest.inviteStatus === 'not_sent' ? 'guests.details.send' : 'guests.details.resend'),
+      label: t(`guests.details.${hasNewLink ? 'sendNewLink' : sendLabel}`),
       onPress: () => onOpen(buildSendOverlay(guest)),
     },
   } satisfies Record<string, ButtonProps>;
@@ -133,6 +151,13 @@ function useGuestActions(guest: Schemas['Guest'], onOpen: OpenOverlay): (SheetAc
       icon: Printer,
       requiresNetwork: true,
       onPress: () => onOpen({name: 'print', guestIds: [guest.id]}),
+    },
+    hasInvitation && {
+      label: t('guests.reissue.action'),
+      caption: t('guests.reissue.actionCaption'),
+      icon: RefreshCw,
+      requiresNetwork: true,
+      onPress: () => onOpen({name: 'reissue', guest}),
     },
     !hasValidTicket && {
       label: t('guests.details.remove'),

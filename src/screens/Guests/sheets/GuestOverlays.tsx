@@ -1,16 +1,18 @@
 import type {GuestSegment} from '../../../api/guests';
+import type {Schemas} from '../../../api/types';
 import {PrintCardsSheet} from '../../Announcements/PrintCardsSheet';
-import {SendInvitationsSheet} from '../../Announcements/SendInvitationsSheet';
 import {GuestAnswersSheet} from '../../Questions/host/GuestAnswers';
 import {MovePartySheet} from '../../Tables/MovePartySheet';
 import {PrintListSheet} from '../../Tables/PrintListSheet';
 import {GroupsSheet} from '../groups/GroupsSheet';
 import {RenameGroupSheet} from '../groups/RenameGroupSheet';
+import {SendInvitationsSheet} from '../invite/SendInvitationsSheet';
 import type {GuestSelection} from '../list/useGuestSelection';
 import {EditGuestSheet} from './EditGuestSheet';
 import {GuestDetailsSheet} from './GuestDetailsSheet';
-import type {GuestOverlay} from './guestOverlay';
+import type {GuestOverlay, NewLinkCause} from './guestOverlay';
 import {ListOptionsSheet} from './ListOptionsSheet';
+import {ReissueDialog} from './ReissueDialog';
 import {RemoveGuestDialog, RemoveSelectionDialog} from './RemovalDialogs';
 import {ReplySheet} from './ReplySheet';
 import {TableSheet} from './TableSheet';
@@ -36,6 +38,10 @@ export function GuestOverlays({
   const listProps = {eventId, onClose};
   const {endSelection, selectGuests} = selection;
   const selectTarget = (guestIds?: string[]) => (guestIds ? {guestIds} : {segment});
+
+  function showNewLink(guest: Schemas['Guest'], newLinkCause: NewLinkCause) {
+    onChange({name: 'details', guest, newLinkCause});
+  }
 
   switch (overlay.name) {
     case 'options':
@@ -63,9 +69,32 @@ export function GuestOverlays({
     case 'move':
       return <MovePartySheet guest={overlay.guest} onClose={onClose} />;
     case 'details':
-      return <GuestDetailsSheet guest={overlay.guest} onOpen={onChange} onClose={onClose} />;
+      return (
+        <GuestDetailsSheet
+          guest={overlay.guest}
+          newLinkCause={overlay.newLinkCause}
+          onOpen={onChange}
+          onClose={onClose}
+        />
+      );
     case 'edit':
-      return <EditGuestSheet guest={overlay.guest} onClose={onClose} />;
+      return (
+        <EditGuestSheet
+          guest={overlay.guest}
+          onLinkReplaced={guest =>
+            showNewLink(guest, guest.passCode ? 'correctedWithPass' : 'corrected')
+          }
+          onClose={onClose}
+        />
+      );
+    case 'reissue':
+      return (
+        <ReissueDialog
+          guest={overlay.guest}
+          onReissued={guest => showNewLink(guest, 'reissued')}
+          onClose={onClose}
+        />
+      );
     case 'answers':
       return <GuestAnswersSheet guest={overlay.guest} onClose={onClose} />;
     case 'reply':

@@ -8,13 +8,14 @@ import {ErrorNotice} from '../../../components/indicators/Notice';
 import {StatusChip} from '../../../components/indicators/StatusChip';
 import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
-import {formatRecentTime} from '../../../utils/dates';
+import {formatDate, formatRecentTime} from '../../../utils/dates';
 import {formatPhone} from '../../../utils/text';
-import {describeInvitation, getGuestChip} from '../guestLabels';
+import {describeInvitation, getGuestChip, isAwaitingReply} from '../guestLabels';
 
 export function GuestSummary({guest}: {guest: Schemas['Guest']}) {
   const {t} = useTranslation();
   const {partySize, maxPartySize, checkedInAt, admittedCount} = guest;
+  const needsLink = guest.rsvp !== 'declined' && !checkedInAt;
   const party = guest.rsvp === 'accepted' ? 'partyOf' : 'partyLimit';
   const rows = [
     {label: t('common.contact.phone'), value: formatPhone(guest.phone ?? '')},
@@ -33,8 +34,14 @@ export function GuestSummary({guest}: {guest: Schemas['Guest']}) {
     if (checkedInAt) {
       return t('guests.details.admitted', {time: formatRecentTime(checkedInAt), admittedCount});
     }
-    const needsNoInvitation = guest.rsvp !== 'invited' && guest.inviteStatus === 'not_sent';
-    return needsNoInvitation ? '' : describeInvitation(guest);
+    if (
+      isAwaitingReply(guest) ||
+      guest.inviteStatus === 'queued' ||
+      guest.inviteStatus === 'sent'
+    ) {
+      return describeInvitation(guest);
+    }
+    return guest.repliedAt ? t('guests.replied', {date: formatDate(guest.repliedAt)}) : '';
   }
 
   return (
@@ -43,7 +50,7 @@ export function GuestSummary({guest}: {guest: Schemas['Guest']}) {
         <StatusChip {...getGuestChip(guest)} />
         <Text color="textSecondary">{describeProgress()}</Text>
       </View>
-      <ErrorNotice message={guest.inviteError} />
+      {needsLink && <ErrorNotice message={guest.inviteError} />}
       <Card variant="muted" hasRows>
         <DividedRows>
           {rows.map(row => (

@@ -1,11 +1,14 @@
 import type {Schemas} from '../../../api/types';
 
+export type NewLinkCause = 'corrected' | 'correctedWithPass' | 'reissued';
+
 /** The sheet or dialog that is open above the guest list. Without `guestIds`, it acts on the chosen group and table. */
 export type GuestOverlay =
   | {name: 'options' | 'groups' | 'printList'}
+  | {name: 'details'; guest: Schemas['Guest']; newLinkCause?: NewLinkCause}
   | {name: 'renameGroup'; groupName: string}
   | {
-      name: 'details' | 'edit' | 'reply' | 'answers' | 'move' | 'removeGuest';
+      name: 'reissue' | 'edit' | 'reply' | 'answers' | 'move' | 'removeGuest';
       guest: Schemas['Guest'];
     }
   | {name: 'table' | 'remove'; guestIds: string[]}

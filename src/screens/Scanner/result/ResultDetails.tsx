@@ -30,6 +30,14 @@ export function ResultDetails({result, ...props}: ResultDetailsProps) {
     case 'duplicate':
       return <DuplicateDetails result={result} {...props} />;
     case 'revoked':
+      if (result.guest.isReplaced) {
+        return (
+          <Advice
+            title={t('scanner.result.replacedTitle')}
+            message={t('scanner.result.replacedAdvice')}
+          />
+        );
+      }
       return result.reason === 'removed' ? (
         <Advice
           title={t('scanner.result.removedTitle')}

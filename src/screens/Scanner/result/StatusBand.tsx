@@ -37,8 +37,10 @@ function describeResult(result: ShownResult, t: TFunction): [title: string, deta
           : t('scanner.result.duplicate');
       return [title, t('scanner.result.firstScanned', {time})];
     }
-    case 'revoked':
-      return [t('scanner.result.revoked'), t(`scanner.result.reasons.${result.reason}`)];
+    case 'revoked': {
+      const reason = result.guest.isReplaced ? 'replaced' : result.reason;
+      return [t('scanner.result.revoked'), t(`scanner.result.reasons.${reason}`)];
+    }
     case 'closed':
       return [result.reason, t('scanner.result.nobodyAdmitted')];
     case 'invalid':

@@ -1,19 +1,19 @@
 import Users from 'lucide-react-native/icons/users';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {buildInvitationRequests, useInvitationProgress} from '../../api/announcements';
-import {ApiError} from '../../api/errors';
-import {useEvent} from '../../api/events';
-import type {GuestSegment} from '../../api/guests';
-import type {Schemas} from '../../api/types';
-import {FormSheet} from '../../components/forms/FormSheet';
-import {FormTextField} from '../../components/forms/FormTextField';
-import {useSaveForm} from '../../components/forms/useSaveForm';
-import {Notice} from '../../components/indicators/Notice';
-import {showSuccessToast} from '../../components/overlays/Toast';
-import {formatCount, joinDetails} from '../../utils/text';
-import {describeSegment} from '../Guests/guestLabels';
-import {ChannelField} from './ChannelField';
+import {buildInvitationRequests, useInvitationProgress} from '../../../api/announcements';
+import {ApiError} from '../../../api/errors';
+import {useEvent} from '../../../api/events';
+import type {GuestSegment} from '../../../api/guests';
+import type {Schemas} from '../../../api/types';
+import {FormSheet} from '../../../components/forms/FormSheet';
+import {FormTextField} from '../../../components/forms/FormTextField';
+import {useSaveForm} from '../../../components/forms/useSaveForm';
+import {Notice} from '../../../components/indicators/Notice';
+import {showSuccessToast} from '../../../components/overlays/Toast';
+import {joinDetails} from '../../../utils/text';
+import {describeSegment, toPluralValues} from '../guestLabels';
+import {ChannelField} from '../../Announcements/ChannelField';
 
 interface SendInvitationsSheetProps {
   eventId: string;
@@ -56,20 +56,17 @@ export function SendInvitationsSheet({
 
   function describeRecipients() {
     if (guestIds) {
-      return t('announcements.send.selected', {
-        count: guestIds.length,
-        total: formatCount(guestIds.length),
-      });
+      return t('announcements.send.selected', toPluralValues(guestIds.length));
     }
     if (onlyFailed || !progress) {
       return t(onlyFailed ? 'announcements.send.failed' : 'announcements.send.everyone');
     }
     const count = channel === 'sms' ? progress.unsentWithPhoneCount : progress.unsentWithEmailCount;
-    return t(`announcements.send.unsent.${channel}`, {count, total: formatCount(count)});
+    return t(`announcements.send.unsent.${channel}`, toPluralValues(count));
   }
 
   async function submitInvitations(values: FormValues) {
-    const {queuedCount} = await sendInvitations(values);
+    const {queuedCount, unreachableCount} = await sendInvitations(values);
     if (queuedCount === 0) {
       // The sheet stays open with the cause, so the host can choose the other channel.
       throw new ApiError({
@@ -78,7 +75,11 @@ export function SendInvitationsSheet({
       });
     }
     showSuccessToast(
-      t('announcements.send.queued', {count: queuedCount, total: formatCount(queuedCount)}),
+      joinDetails(
+        t('announcements.send.queued', toPluralValues(queuedCount)),
+        unreachableCount > 0 &&
+          t('announcements.send.unreachable', toPluralValues(unreachableCount)),
+      ),
     );
     onSent?.();
   }

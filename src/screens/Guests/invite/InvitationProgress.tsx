@@ -3,16 +3,16 @@ import MailWarning from 'lucide-react-native/icons/mail-warning';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useInvitationProgress} from '../../api/announcements';
-import type {Schemas} from '../../api/types';
-import {Card} from '../../components/layout/Card';
-import {Notice} from '../../components/indicators/Notice';
-import {ProgressBar} from '../../components/indicators/Progress';
-import {Text} from '../../components/text/Text';
-import {TextButton} from '../../components/buttons/TextButton';
-import {colors} from '../../constants/colors';
-import {spacing} from '../../constants/layout';
-import {formatCount} from '../../utils/text';
+import {useInvitationProgress} from '../../../api/announcements';
+import type {Schemas} from '../../../api/types';
+import {Card} from '../../../components/layout/Card';
+import {Notice} from '../../../components/indicators/Notice';
+import {ProgressBar} from '../../../components/indicators/Progress';
+import {Text} from '../../../components/text/Text';
+import {TextButton} from '../../../components/buttons/TextButton';
+import {colors} from '../../../constants/colors';
+import {spacing} from '../../../constants/layout';
+import {formatCount} from '../../../utils/text';
 import {SendInvitationsSheet} from './SendInvitationsSheet';
 
 /** Shows a running send, and then its failures with Retry. It renders nothing when there is neither. */
@@ -27,7 +27,7 @@ export function InvitationProgress({eventId}: {eventId: string}) {
   return (
     <>
       {progress && isSending && <SendingCard progress={progress} />}
-      {!isSending && failedCount > 0 && (
+      {(!isSending || progress?.isDelayed) && failedCount > 0 && (
         <Notice
           tone="warning"
           icon={MailWarning}
@@ -85,6 +85,11 @@ function SendingCard({progress}: {progress: Schemas['InvitationProgress']}) {
         total={total}
         trackColor={colors.primaryMuted}
       />
+      {progress.isDelayed && (
+        <Text variant="caption" color="textSecondary">
+          {t('announcements.progress.delayed')}
+        </Text>
+      )}
     </Card>
   );
 }

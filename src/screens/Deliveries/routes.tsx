@@ -1,0 +1,4 @@
+import {Stack} from '../../navigation/Stack';
+import {DeliveriesScreen} from './DeliveriesScreen';
+
+export const deliveryScreens = <Stack.Screen name="Deliveries" component={DeliveriesScreen} />;
