@@ -3,6 +3,7 @@ import {serverUrl} from '../support/addresses';
 import {createAccount} from '../support/api';
 import {getText, openTile} from '../support/app';
 import {confirmAction, createUnfundedRefund, signInToConsole} from '../support/console';
+import {sendTransfer} from '../support/transfers';
 import {captureScreen} from './capture';
 
 const consoleSizes = [
@@ -46,4 +47,11 @@ test('the operator console, and a wallet that it has frozen', async ({page}) => 
   await page.getByRole('button', {name: 'Take down'}).click();
   await confirmAction(page, 'Take down', 'The venue confirms that it is a scam');
   await captureScreen(page, 'console-taken-down', consoleSizes);
+
+  await sendTransfer('9000000000', {amountKobo: 5_000_00, senderName: ''});
+  await sendTransfer('9000000000', {amountKobo: 20_000_00, senderName: ''});
+  await page.goto(`${serverUrl}/operator/transfers`);
+  await page.getByRole('button', {name: 'Mark as resolved'}).last().click();
+  await confirmAction(page, 'Mark as resolved', 'Our own test of the launch checklist');
+  await captureScreen(page, 'console-transfers', consoleSizes);
 });

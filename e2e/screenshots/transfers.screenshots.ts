@@ -1,12 +1,9 @@
 import {test} from '@playwright/test';
-import {previewUrl, serverUrl} from '../support/addresses';
+import {previewUrl} from '../support/addresses';
 import {getText, openTile, pressButton} from '../support/app';
-import {confirmAction, signInToConsole} from '../support/console';
 import {createSprayEvent, openSprayForm} from '../support/sprays';
-import {openTransferAccount, sendTransfer} from '../support/transfers';
+import {openTransferAccount} from '../support/transfers';
 import {captureScreen, longTitle} from './capture';
-
-const desktopSize = [{width: 1280, height: 900}];
 
 async function createEventWithAccount(overrides = {}) {
   const created = await createSprayEvent(overrides);
@@ -76,17 +73,10 @@ test('the transfer tab and table cards on the web', async ({page}) => {
   await captureScreen(page, 'web-table-cards-transfer', [{width: 794, height: 1180}]);
 });
 
-test('transfers without an event, from the panel to the console', async ({page}) => {
-  await sendTransfer('9000000000', {amountKobo: 5_000_00, senderName: ''});
+test('a transfer from the preview’s panel', async ({page}) => {
   await page.goto(previewUrl);
   await page.getByLabel('Account', {exact: true}).selectOption('9000000000');
   await pressButton(page, 'Send a transfer');
   await getText(page, /^Sent as/).waitFor();
   await captureScreen(page, 'panel-transfer', [{width: 1280, height: 1300}]);
-
-  await page.goto(`${serverUrl}/operator/transfers`);
-  await signInToConsole(page);
-  await pressButton(page, 'Mark as resolved');
-  await confirmAction(page, 'Mark as resolved', 'Our own test of the launch checklist');
-  await captureScreen(page, 'console-transfers', desktopSize);
 });

@@ -14,7 +14,7 @@
   <p class="notice neutral"><b>Your transfer goes to “{{.Fund.Title}}”</b></p>
   {{- end}}
   <div class="card transfer-account">
-    <p class="secondary">Send any amount from your bank app or by USSD to</p>
+    <p class="secondary">Send any amount by bank app or USSD to</p>
     <p class="transfer-bank">{{.BankName}}</p>
     <p class="amount transfer-number">{{formatAccountNumber .AccountNumber}}</p>
     <p class="field-label">{{.AccountName}}</p>
