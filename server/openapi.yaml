@@ -227,6 +227,44 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Analytics'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/announcement-audience:
+    get:
+      operationId: listAnnouncementAudience
+      summary: List the guests whom an announcement would reach or miss
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: audience, in: query, description: The default is `all`., schema: {$ref: '#/components/schemas/AnnouncementAudience'}}
+        - $ref: '#/components/parameters/GroupParameter'
+        - $ref: '#/components/parameters/TableParameter'
+        - {name: channel, in: query, description: The default is `sms`., schema: {$ref: '#/components/schemas/AnnouncementChannel'}}
+        - {name: reach, in: query, description: The default is `reached`., schema: {$ref: '#/components/schemas/AudienceReach'}}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of guests, by name.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AudienceGuestPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/announcement-preview:
+    post:
+      operationId: previewAnnouncement
+      summary: Count the guests and the SMS of an announcement without sending it
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AnnouncementInput'}
+      responses:
+        '200':
+          description: The counts if it were sent now.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AnnouncementPreview'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/announcements:
     get:
       operationId: listAnnouncements
@@ -237,14 +275,14 @@ paths:
         - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
-          description: A page of announcements, newest first.
+          description: A page of announcements, latest `sendAt` first.
           content:
             application/json:
               schema: {$ref: '#/components/schemas/AnnouncementPage'}
         default: {$ref: '#/components/responses/Error'}
     post:
       operationId: sendAnnouncement
-      summary: Send a message to a part of the guest list
+      summary: Send or schedule a message to a part of the guest list
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -255,6 +293,35 @@ paths:
             schema: {$ref: '#/components/schemas/AnnouncementInput'}
       responses:
         '201':
+          description: The announcement.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Announcement'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/announcements/{announcementId}:
+    delete:
+      operationId: cancelAnnouncement
+      summary: Delete an announcement that has not gone out
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/AnnouncementId'
+      responses:
+        '204': {description: It is deleted.}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateAnnouncement
+      summary: Change a scheduled announcement
+      description: Returns 409 `not_scheduled` once it has gone out.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/AnnouncementId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AnnouncementChanges'}
+      responses:
+        '200':
           description: The announcement.
           content:
             application/json:
@@ -1158,6 +1225,24 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/RegistryGiftPage'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/reminders:
+    put:
+      operationId: setReminder
+      summary: Switch a reminder on or off
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ReminderInput'}
+      responses:
+        '200':
+          description: The reminder.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Reminder'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/reports:
     post:
       operationId: reportEvent
@@ -1745,6 +1830,19 @@ paths:
       responses:
         '200': {$ref: '#/components/responses/TransferAccountResult'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/upcoming-messages:
+    get:
+      operationId: getUpcomingMessages
+      summary: Get the unfinished WhatsApp queues, the reminders and the scheduled announcements
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: What has yet to go out.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/UpcomingMessages'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/vendors:
     get:
       operationId: listVendors
@@ -1932,6 +2030,103 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/WalletTransactionPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/whatsapp-queues:
+    post:
+      operationId: startInvitationQueue
+      summary: Start or resume a queue of invitations by WhatsApp
+      description: Without `guestIds`, the guests join the existing queue of the same group and table.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/InvitationQueueInput'}
+      responses:
+        '201':
+          description: The queue.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/WhatsAppQueue'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/whatsapp-queues/{queueId}:
+    get:
+      operationId: getWhatsAppQueue
+      summary: Get a queue with its next guest
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/QueueId'
+      responses:
+        '200':
+          description: The queue.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/WhatsAppQueue'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateWhatsAppQueue
+      summary: Change the text of a queue, stop it, or put its skipped guests back
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/QueueId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/WhatsAppQueueChanges'}
+      responses:
+        '200':
+          description: The queue.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/WhatsAppQueue'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/whatsapp-queues/{queueId}/entries:
+    get:
+      operationId: listQueueEntries
+      summary: List the guests of a queue
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/QueueId'
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/QueueEntryStatus'}}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of entries, in the queue's order.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/QueueEntryPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/whatsapp-queues/{queueId}/entries/{entryId}:
+    put:
+      operationId: setQueueEntryStatus
+      summary: Send to a guest, skip them, or undo either
+      description: >-
+        Open the entry's `url` only after this succeeds. It returns 409 `already_sent` when someone else has sent the entry, and `not_in_queue` when the guest was removed or no longer needs the message.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/QueueId'
+        - {name: entryId, in: path, required: true, schema: {type: string, format: uuid}}
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [status]
+              properties:
+                status: {$ref: '#/components/schemas/QueueEntryStatus'}
+      responses:
+        '200':
+          description: The entry, and the queue after the change.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/QueueEntryResult'}
         default: {$ref: '#/components/responses/Error'}
   /healthz:
     get:
@@ -2357,6 +2552,7 @@ paths:
         default: {$ref: '#/components/responses/Error'}
 components:
   parameters:
+    AnnouncementId: {name: announcementId, in: path, required: true, schema: {type: string, format: uuid}}
     Cursor: {name: cursor, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 2000}}
     FundId: {name: fundId, in: path, required: true, schema: {type: string, format: uuid}}
     GroupParameter: {name: groupName, in: query, allowEmptyValue: true, schema: {$ref: '#/components/schemas/GroupFilter'}}
@@ -2385,6 +2581,7 @@ components:
       description: A repeated key returns what the first request created. With another body it returns 409.
       schema: {type: string, format: uuid}
     QuestionId: {name: questionId, in: path, required: true, schema: {type: string, format: uuid}}
+    QueueId: {name: queueId, in: path, required: true, schema: {type: string, format: uuid}}
     RoundId: {name: roundId, in: path, required: true, schema: {type: string, format: uuid}}
     Search: {name: search, in: query, allowEmptyValue: true, schema: {title: Search, type: string, maxLength: 100}}
     StaffId: {name: staffId, in: path, required: true, schema: {type: string, format: uuid}}
@@ -2482,38 +2679,95 @@ components:
         vendors: {type: array, items: {$ref: '#/components/schemas/Vendor'}}
     Announcement:
       type: object
-      required: [id, message, audience, reachedCount, unreachableCount, createdAt]
+      description: Each count is of guests, and is 0 until the announcement goes out. One that was sent before outcomes were kept has no `channel`.
+      required: [id, message, audience, status, sendAt, reachedCount, queuedCount, sentCount, failedCount, unreachableCount, staleCount, createdAt]
       properties:
         id: {type: string, format: uuid}
         message: {type: string}
         audience: {$ref: '#/components/schemas/AnnouncementAudience'}
         groupName: {$ref: '#/components/schemas/GroupFilter'}
         tableLabel: {$ref: '#/components/schemas/TableFilter'}
-        reachedCount: {type: integer, description: Guests for whom a message was queued.}
+        channel: {$ref: '#/components/schemas/AnnouncementChannel'}
+        reminderKind: {$ref: '#/components/schemas/ReminderKind'}
+        status: {$ref: '#/components/schemas/AnnouncementStatus'}
+        sendAt: {type: string, format: date-time, description: When it goes or went out.}
+        reachedCount: {type: integer, description: 'Guests for whom a message was queued, whatever its outcome.'}
+        queuedCount: {type: integer}
+        sentCount: {type: integer}
+        failedCount: {type: integer}
         unreachableCount: {type: integer}
+        staleCount: {type: integer}
         createdAt: {type: string, format: date-time}
     AnnouncementAudience:
       title: The audience
       type: string
-      description: A value of `GuestFilter`. No audience includes requests that were not approved, or refunded tickets.
+      description: >-
+        A value of `GuestFilter`. No audience includes guests who were never invited, requests that were not approved, or refunded tickets.
       enum: [all, accepted, invited, checked_in, no_show]
+    AnnouncementChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        message: {$ref: '#/components/schemas/AnnouncementText'}
+        audience: {$ref: '#/components/schemas/AnnouncementAudience'}
+        segment: {$ref: '#/components/schemas/AnnouncementSegment'}
+        channel: {$ref: '#/components/schemas/AnnouncementChannel'}
+        sendAt: {title: The send time, type: string, format: date-time}
+        sendNow: {type: boolean}
+    AnnouncementChannel:
+      title: The channel
+      type: string
+      description: With `sms`, a guest who cannot receive an SMS gets an email. `whatsapp` starts a WhatsApp queue with the announcement's id.
+      enum: [sms, whatsapp, email]
     AnnouncementInput:
       type: object
       additionalProperties: false
       required: [message, audience, channel]
-      description: With the `sms` channel, a guest who cannot receive an SMS gets an email.
       properties:
-        message: {title: The message, type: string, maxLength: 400}
+        message: {$ref: '#/components/schemas/AnnouncementText'}
         audience: {$ref: '#/components/schemas/AnnouncementAudience'}
         groupName: {$ref: '#/components/schemas/GroupFilter'}
         tableLabel: {$ref: '#/components/schemas/TableFilter'}
-        channel: {$ref: '#/components/schemas/MessageChannel'}
+        channel: {$ref: '#/components/schemas/AnnouncementChannel'}
+        sendAt: {title: The send time, type: string, format: date-time, description: 'A future time, at which the audience is resolved. Not for `whatsapp`.'}
     AnnouncementPage:
       type: object
       required: [items, nextCursor]
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Announcement'}}
         nextCursor: {type: string, nullable: true}
+    AnnouncementPreview:
+      type: object
+      required: [countByAudience, reachedCount, unreachableCount, uninvitedCount, withoutPhoneCount, emailCount, smsCount, smsLength, smsCapacity, segmentCount, dailySmsLimit, remainingSmsCount]
+      properties:
+        countByAudience: {type: object, additionalProperties: {type: integer}, description: The guests of each audience in the group and table.}
+        reachedCount: {type: integer}
+        unreachableCount: {type: integer}
+        uninvitedCount: {type: integer, description: Guests who are left out because they were never invited.}
+        withoutPhoneCount: {type: integer}
+        emailCount: {type: integer}
+        smsCount: {type: integer, description: Guests who share a phone and get the same text count once.}
+        smsLength: {type: integer, description: 'The characters of the longest SMS, with the event''s title.'}
+        smsCapacity: {type: integer, description: The characters that fit `segmentCount` segments.}
+        segmentCount: {type: integer, description: The segments of the longest SMS.}
+        dailySmsLimit: {type: integer}
+        remainingSmsCount: {type: integer, description: What is left of today's limits.}
+    AnnouncementSegment:
+      type: object
+      additionalProperties: false
+      description: Replaces both the group and the table.
+      properties:
+        groupName: {$ref: '#/components/schemas/GroupFilter'}
+        tableLabel: {$ref: '#/components/schemas/TableFilter'}
+    AnnouncementStatus:
+      type: string
+      description: '`stopped` was scheduled for an event that was then cancelled or taken down.'
+      enum: [scheduled, sent, stopped]
+    AnnouncementText:
+      title: The message
+      type: string
+      maxLength: 400
+      description: '`{name}` becomes the guest''s name and `{link}` their personal link.'
     AnswerChanges:
       type: object
       additionalProperties: false
@@ -2553,6 +2807,22 @@ components:
       additionalProperties: false
       properties:
         answers: {$ref: '#/components/schemas/Answers'}
+    AudienceGuest:
+      type: object
+      required: [id, name]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        phone: {type: string}
+        email: {type: string}
+        cause: {type: string, description: Why they are unreachable.}
+    AudienceGuestPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/AudienceGuest'}}
+        nextCursor: {type: string, nullable: true}
+    AudienceReach: {type: string, enum: [reached, unreachable, uninvited]}
     Bank:
       type: object
       required: [id, code, name]
@@ -3202,6 +3472,14 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/HiddenName'}}
         nextCursor: {type: string, nullable: true}
+    HostUpdate:
+      type: object
+      description: An announcement as one of its guests reads it.
+      required: [id, message, sentAt]
+      properties:
+        id: {type: string, format: uuid}
+        message: {type: string}
+        sentAt: {type: string, format: date-time}
     ImageSize:
       title: The size
       type: string
@@ -3316,6 +3594,11 @@ components:
         guest: {$ref: '#/components/schemas/Guest'}
         hostName: {type: string, description: 'The event''s `hostedBy`, or else the host''s own name.'}
         partySizeLimit: {type: integer, description: 'The largest party with which the guest can accept now, which falls after `replyBy`. 0 when they cannot.'}
+        updates:
+          type: array
+          description: The latest announcements to this guest, newest first. Lists omit it.
+          x-go-type-skip-optional-pointer: true
+          items: {$ref: '#/components/schemas/HostUpdate'}
         links: {$ref: '#/components/schemas/EventLinks'}
         refundStatus: {$ref: '#/components/schemas/RefundStatus'}
         questions: {$ref: '#/components/schemas/AskedQuestions'}
@@ -3335,6 +3618,20 @@ components:
         isDelayed: {type: boolean, description: A queued invitation has failed temporarily and will be tried again.}
         unsentWithPhoneCount: {type: integer, description: The recipients of an SMS request without `guestIds`.}
         unsentWithEmailCount: {type: integer, description: The recipients of an email request without `guestIds`.}
+    InvitationQueueInput:
+      type: object
+      additionalProperties: false
+      properties:
+        guestIds:
+          title: The selection
+          type: array
+          minItems: 1
+          maxItems: 20000
+          items: {type: string, format: uuid}
+          description: When absent, every guest whose invitation has not been sent and who has not replied.
+        groupName: {$ref: '#/components/schemas/GroupFilter'}
+        tableLabel: {$ref: '#/components/schemas/TableFilter'}
+        message: {title: The message, type: string, maxLength: 500, description: Replaces the event's `invitationMessage`.}
     InvitationState:
       type: string
       description: What the guest's reply, ticket and check-in and the event's status add up to.
@@ -3620,6 +3917,31 @@ components:
           type: array
           description: The question's choices, then up to 20 of the commonest answers that are no longer among them. Empty for a text question.
           items: {$ref: '#/components/schemas/ChoiceTotal'}
+    QueueEntry:
+      type: object
+      required: [id, guestId, name, groupName, status, text, url]
+      properties:
+        id: {type: string, format: uuid}
+        guestId: {type: string, format: uuid}
+        name: {type: string}
+        phone: {type: string}
+        groupName: {type: string}
+        status: {$ref: '#/components/schemas/QueueEntryStatus'}
+        text: {type: string, description: The message as this guest gets it.}
+        url: {type: string, description: 'Opens the guest''s chat, or WhatsApp''s chooser without a phone.'}
+    QueueEntryPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/QueueEntry'}}
+        nextCursor: {type: string, nullable: true}
+    QueueEntryResult:
+      type: object
+      required: [entry, queue]
+      properties:
+        entry: {$ref: '#/components/schemas/QueueEntry'}
+        queue: {$ref: '#/components/schemas/WhatsAppQueue'}
+    QueueEntryStatus: {title: The status, type: string, enum: [pending, sent, skipped]}
     RefundPreview:
       type: object
       required: [walletDebitKobo, shortfallKobo]
@@ -3718,6 +4040,29 @@ components:
         anonymous: {type: boolean}
         message: {$ref: '#/components/schemas/GiverMessage'}
         payerEmail: {title: Email, type: string, maxLength: 254}
+    Reminder:
+      type: object
+      required: [kind, isOn, state, audience, guestCount, message]
+      properties:
+        kind: {$ref: '#/components/schemas/ReminderKind'}
+        isOn: {type: boolean}
+        state: {$ref: '#/components/schemas/ReminderState'}
+        sendAt: {type: string, format: date-time, description: 'When it goes, would go if it were on, or went.'}
+        audience: {$ref: '#/components/schemas/AnnouncementAudience'}
+        guestCount: {type: integer, description: The audience now.}
+        message: {type: string}
+    ReminderInput:
+      type: object
+      additionalProperties: false
+      required: [kind, isOn]
+      properties:
+        kind: {$ref: '#/components/schemas/ReminderKind'}
+        isOn: {type: boolean}
+    ReminderKind: {title: The reminder, type: string, enum: [reply_by, day_before]}
+    ReminderState:
+      type: string
+      description: Only an `available` reminder can be switched on.
+      enum: [available, sent, no_date, too_late, event_closed]
     ReplyInput:
       type: object
       additionalProperties: false
@@ -4352,6 +4697,13 @@ components:
       properties:
         id: {type: string, format: uuid}
         title: {type: string}
+    UpcomingMessages:
+      type: object
+      required: [queues, reminders, scheduled]
+      properties:
+        queues: {type: array, items: {$ref: '#/components/schemas/WhatsAppQueueSummary'}}
+        reminders: {type: array, items: {$ref: '#/components/schemas/Reminder'}}
+        scheduled: {type: array, items: {$ref: '#/components/schemas/Announcement'}}
     UploadedImage:
       type: object
       required: [id, url, width, height]
@@ -4495,5 +4847,34 @@ components:
       required: [url]
       properties:
         url: {type: string}
+    WhatsAppQueue:
+      type: object
+      description: '`previous` is the entry that the caller last sent or skipped.'
+      required: [id, summary, message]
+      properties:
+        id: {type: string, format: uuid}
+        summary: {$ref: '#/components/schemas/WhatsAppQueueSummary'}
+        message: {type: string, description: 'The text, with its placeholders.'}
+        next: {$ref: '#/components/schemas/QueueEntry'}
+        previous: {$ref: '#/components/schemas/QueueEntry'}
+        restriction: {$ref: '#/components/schemas/Restriction'}
+    WhatsAppQueueChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        message: {title: The message, type: string, maxLength: 1000, description: 'An invitation must keep `{link}`.'}
+        isStopped: {type: boolean, description: True skips every pending guest. False puts every skipped guest back.}
+    WhatsAppQueueSummary:
+      type: object
+      description: A queue of invitations has no `audience`.
+      required: [id, pendingCount, sentCount, skippedCount]
+      properties:
+        id: {type: string, format: uuid}
+        audience: {$ref: '#/components/schemas/AnnouncementAudience'}
+        groupName: {$ref: '#/components/schemas/GroupFilter'}
+        tableLabel: {$ref: '#/components/schemas/TableFilter'}
+        pendingCount: {type: integer}
+        sentCount: {type: integer}
+        skippedCount: {type: integer}
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}

@@ -174,6 +174,11 @@ components:
         guest: { $ref: '#/components/schemas/Guest' }
         hostName: { type: string, description: 'The event''s `hostedBy`, or else the host''s own name.' }
         partySizeLimit: { type: integer, description: 'The largest party with which the guest can accept now, which falls after `replyBy`. 0 when they cannot.' }
+        updates:
+          type: array
+          description: The latest announcements to this guest, newest first. Lists omit it.
+          x-go-type-skip-optional-pointer: true
+          items: { $ref: '#/components/schemas/HostUpdate' }
         links: { $ref: '#/components/schemas/EventLinks' }
         refundStatus: { $ref: '#/components/schemas/RefundStatus' }
         questions: { $ref: '#/components/schemas/AskedQuestions' }

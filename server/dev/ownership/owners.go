@@ -67,10 +67,14 @@ var ownerByTable = map[string]string{
 	"spray_configs":      "gifting/sprays",
 	"transfer_accounts":  "gifting/transferaccounts",
 
-	"card_batches":       "outreach/accesscards",
-	"invite_links":       "outreach/invitelinks",
-	"announcements":      "outreach/announcements",
-	"invitation_batches": "outreach/invitations",
+	"card_batches":           "outreach/accesscards",
+	"invite_links":           "outreach/invitelinks",
+	"announcements":          "outreach/announcements",
+	"announcement_guests":    "outreach/announcements",
+	"reminders":              "outreach/announcements",
+	"whatsapp_queues":        "outreach/whatsappqueues",
+	"whatsapp_queue_entries": "outreach/whatsappqueues",
+	"invitation_batches":     "outreach/invitations",
 
 	"operator_sessions":  "management/operator",
 	"task_alerts":        "management/operator",

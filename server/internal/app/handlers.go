@@ -32,6 +32,7 @@ import (
 	"ariya/internal/outreach/discover"
 	"ariya/internal/outreach/invitations"
 	"ariya/internal/outreach/invitelinks"
+	"ariya/internal/outreach/whatsappqueues"
 	"ariya/internal/sales/tickets"
 )
 
@@ -69,6 +70,7 @@ type (
 	transfersHandler     = transferaccounts.Handler
 	vendorsHandler       = vendors.Handler
 	webhooksHandler      = webhooks.Handler
+	whatsAppHandler      = whatsappqueues.Handler
 )
 
 // apiHandler combines the features' handlers into the interface generated from openapi.yaml.
@@ -106,6 +108,7 @@ type apiHandler struct {
 	transfersHandler
 	vendorsHandler
 	webhooksHandler
+	whatsAppHandler
 }
 
 func createAPIHandler(r *resources, s *services) apiHandler {
@@ -143,5 +146,6 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		transfersHandler:     transferaccounts.Handler{Service: s.transfers},
 		vendorsHandler:       vendors.Handler{Service: s.vendors},
 		webhooksHandler:      webhooks.Handler{Service: s.webhooks},
+		whatsAppHandler:      whatsappqueues.Handler{Service: s.queues},
 	}
 }

@@ -10,6 +10,7 @@ import (
 	"ariya/internal/core/notify"
 	"ariya/internal/finance/payments"
 	"ariya/internal/gifting/sprays"
+	"ariya/internal/outreach/announcements"
 	"ariya/internal/outreach/invitelinks"
 	"ariya/internal/sales/tickets"
 )
@@ -22,7 +23,7 @@ func registerHooks(r *resources, s *services) {
 		payments.ApplyContactChange, tickets.ApplyContactChange, events.ApplyContactChange, s.guests.ApplyContactChange,
 	}
 	s.events.CreateHooks = []events.Hook{sprays.CreateDefaultConfig, invitelinks.CreateMainLink}
-	s.events.UpdateHooks = []events.Hook{s.tickets.SyncRequirement}
+	s.events.UpdateHooks = []events.Hook{s.tickets.SyncRequirement, s.announcements.MoveReminders}
 	s.events.MoveHooks = []events.MoveHook{s.tickets.MoveSalesWindows, s.deliveries.ExpireMessagesWithPreviousStart}
 	s.events.EndHooks = []events.Hook{s.rounds.EndActiveRound}
 	s.payments.ReadGiftStyle = sprays.ReadGiftStyle
@@ -37,7 +38,10 @@ func registerHooks(r *resources, s *services) {
 	s.guests.ReissueHooks = []guests.ReissueHook{seating.ApplyReissue, tickets.ApplyReissue}
 	s.guests.ResolveTables = seating.ResolveTables
 	s.guests.FindSeatLimit = invitelinks.FindSeatLimit
-	s.guests.GroupRenameHooks = []guests.GroupRenameHook{seating.RenameGroup, invitelinks.RenameGroup}
+	s.guests.GroupRenameHooks = []guests.GroupRenameHook{seating.RenameGroup, invitelinks.RenameGroup, announcements.RenameGroup}
+	s.seating.RenameHooks = []seating.RenameHook{announcements.RenameTable}
+	s.invitations.ListUpdates = s.announcements.ListUpdates
+	s.queues.UpdateAnnouncementText = announcements.UpdateText
 	s.payments.MatchTransfer = s.transfers.MatchTransfer
 	s.payments.Fulfillers = map[api.PaymentKind]payments.Fulfiller{
 		api.PaymentKindSpray:        s.gifts,

@@ -29,6 +29,8 @@ var eventOperations = []struct {
 		"ListTables", "CreateTables", "UpdateTable", "RemoveTable", "SeatGuests",
 		"GetSeatingPlan", "AutoAssignTables", "UndoSeatingRun", "SignGuestListLink",
 		"SendInvitations", "GetInvitationProgress", "CreateWhatsAppLink", "PrintAccessCards", "ListAnnouncements", "SendAnnouncement",
+		"UpdateAnnouncement", "CancelAnnouncement", "PreviewAnnouncement", "ListAnnouncementAudience", "GetUpcomingMessages", "SetReminder",
+		"StartInvitationQueue", "GetWhatsAppQueue", "UpdateWhatsAppQueue", "ListQueueEntries", "SetQueueEntryStatus",
 		"ReissueGuest", "ListNoticeBatches", "GetMessageCounts", "ListMessageOutcomes", "RetryMessages",
 		"ListScannerDevices", "DismissScannerDevice", "ListScanConflicts",
 		"ListInviteLinks", "CreateInviteLink", "UpdateInviteLink", "ReplaceInviteLink", "RemoveInviteLink",

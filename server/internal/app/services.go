@@ -38,6 +38,7 @@ import (
 	"ariya/internal/outreach/discover"
 	"ariya/internal/outreach/invitations"
 	"ariya/internal/outreach/invitelinks"
+	"ariya/internal/outreach/whatsappqueues"
 	"ariya/internal/platform/config"
 	"ariya/internal/platform/streams"
 	"ariya/internal/platform/text"
@@ -73,6 +74,7 @@ type services struct {
 	invitations   *invitations.Service
 	invitelinks   *invitelinks.Service
 	announcements *announcements.Service
+	queues        *whatsappqueues.Service
 	deliveries    *deliveries.Service
 	discover      *discover.Service
 	accesscards   *accesscards.Service
@@ -159,7 +161,8 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.emcee = &emcee.Service{DB: r.db, PublicURL: cfg.PublicURL, Events: s.events, Board: s.board}
 
 	s.invitations = &invitations.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Sprays: s.sprays}
-	s.announcements = &announcements.Service{DB: r.db, Clock: r.clock, Events: s.events, Notify: s.notify, Invitations: s.invitations}
+	s.announcements = &announcements.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Invitations: s.invitations}
+	s.queues = &whatsappqueues.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Invitations: s.invitations}
 	s.invitelinks = &invitelinks.Service{
 		DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL,
 		Auth: s.auth, Events: s.events, Guests: s.guests, Invitations: s.invitations, Notify: s.notify,

@@ -84,7 +84,7 @@ export function AnnouncementScreen({navigation, route}: ScreenProps<'Announcemen
         <Text weight="semibold">{t('announcements.channel')}</Text>
         <ChannelField />
         <Text variant="caption" color="textSecondary">
-          {t(`announcements.channelHints.${channel}`)}
+          {t(`announcements.channelHints.${channel === 'email' ? channel : 'sms'}`)}
         </Text>
       </View>
       <SectionHeader title={t('announcements.history')} />

@@ -143,6 +143,11 @@ func (s *Service) ToResponse(event events.Event, guest Guest) api.Guest {
 	return response
 }
 
+// NewSampleGuest returns a guest who is not stored, to measure a message with a name and a link.
+func NewSampleGuest(name string) Guest {
+	return Guest{Name: name, InviteToken: generateInviteToken()}
+}
+
 func generateInviteToken() string {
 	return rand.Text()[:inviteTokenLength]
 }

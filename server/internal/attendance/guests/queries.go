@@ -27,7 +27,8 @@ type Criteria struct {
 	Segment Segment
 }
 
-var nameOrder = database.KeysetOrder[Guest, string]{
+// NameOrder pages guests by name.
+var NameOrder = database.KeysetOrder[Guest, string]{
 	KeyColumn:   "search_name",
 	IDColumn:    "id",
 	GetPosition: func(row Guest) (string, uuid.UUID) { return row.SearchName, row.ID },
@@ -61,7 +62,7 @@ func (s *Service) ListGuests(ctx context.Context, event events.Event, criteria C
 		if err != nil {
 			return err
 		}
-		matches, err = database.FindPage(query, nameOrder, page)
+		matches, err = database.FindPage(query, NameOrder, page)
 		return err
 	})
 	return matches, err

@@ -28,6 +28,11 @@ func (s *Service) UpdateTable(ctx context.Context, eventID, tableID uuid.UUID, c
 			if err := list.ReplaceTableLabel(table.Label, label); err != nil {
 				return err
 			}
+			for _, hook := range s.RenameHooks {
+				if err := hook(tx, eventID, table.Label, label); err != nil {
+					return err
+				}
+			}
 			table.Label = label
 		}
 		table.Capacity = optional.GetOr(changes.Capacity, table.Capacity)

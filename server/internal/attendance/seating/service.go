@@ -20,7 +20,12 @@ type Service struct {
 	Auth      *auth.Service
 	Events    *events.Service
 	Guests    *guests.Service
+
+	RenameHooks []RenameHook //exhaustruct:optional
 }
+
+// RenameHook updates the copies of a table's label that a package above this one stores. The guest list is locked.
+type RenameHook func(tx *gorm.DB, eventID uuid.UUID, tableLabel, newLabel string) error
 
 // writePlan runs write in a transaction of its own, with the event's guest list locked.
 func (s *Service) writePlan(ctx context.Context, eventID uuid.UUID, write func(tx *gorm.DB, list guests.LockedList) error) error {

@@ -48,3 +48,8 @@ func CountSegments(body string) int {
 	}
 	return (length + multipartSegmentLength - 1) / multipartSegmentLength
 }
+
+// ComputeCapacity returns the number of characters that fit an SMS of segmentCount segments.
+func ComputeCapacity(segmentCount int) int {
+	return max(SegmentLength, segmentCount*multipartSegmentLength)
+}

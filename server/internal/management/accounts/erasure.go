@@ -22,6 +22,7 @@ import (
 	"ariya/internal/management/vendors"
 	"ariya/internal/outreach/announcements"
 	"ariya/internal/outreach/invitelinks"
+	"ariya/internal/outreach/whatsappqueues"
 	"ariya/internal/platform/erasure"
 	"ariya/internal/sales/tickets"
 )
@@ -43,6 +44,7 @@ func (s *Service) erasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 		registry.ErasePersonalData,
 		transferaccounts.ErasePersonalData,
 		announcements.ErasePersonalData,
+		whatsappqueues.ErasePersonalData,
 		invitelinks.ErasePersonalData,
 		vendors.ErasePersonalData,
 		checkins.ErasePersonalData,

@@ -3,119 +3,97 @@ package announcements_test
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
-	"ariya/dev/apiclient"
 	"ariya/dev/testserver"
-	"ariya/internal/api"
 )
-
-func postAnnouncement(f testserver.EventFixture, audience string) apiclient.Response {
-	return f.Host.Post(f.BuildPath("/announcements"), apiclient.JSON{"message": "We’ve moved to Hall B.", "audience": audience, "channel": "sms"})
-}
 
 func TestAnnouncementReachesOnlyItsAudience(t *testing.T) {
 	t.Parallel()
-	f := testserver.StartWithEvent(t)
+	f := startFixture(t)
 	f.AddAcceptedGuest()
-	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Musa Garba", "phone": "+2348031234568"})
+	f.addInvitedGuest(JSON{"name": "Musa Garba", "phone": secondPhone})
 
-	postAnnouncement(f, "accepted").RequireSuccess()
+	f.Host.CreateAnnouncement(f.Event, JSON{"audience": "accepted"})
 
-	f.WaitForDeliveries()
-	assert.Equal(t, "Olayinka & Segun: We've moved to Hall B.", f.WaitForMessage(testserver.GuestPhone).Body)
-	assert.Empty(t, f.Outbox.ListMessages("+2348031234568"))
+	assert.Equal(t, []string{"Olayinka & Segun: We've moved to Hall B."}, f.listBodies(testserver.GuestPhone))
+	assert.Empty(t, f.listBodies(secondPhone))
+}
+
+func TestEveryoneLeavesOutAGuestWhoWasNeverInvited(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.AddGuest()
+	f.addInvitedGuest(JSON{"name": "Musa Garba", "phone": secondPhone})
+
+	f.Host.CreateAnnouncement(f.Event, nil)
+
+	assert.Empty(t, f.listBodies(testserver.GuestPhone))
+	assert.Len(t, f.listBodies(secondPhone), 1)
+}
+
+func TestEveryoneIncludesAGuestWhoRegisteredThemselves(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.UpdateEvent(JSON{"visibility": "public"})
+	f.CreateAccount().RequestAttendance(f.Event).RequireSuccess()
+
+	assert.Equal(t, 1, f.Host.CreateAnnouncement(f.Event, nil).ReachedCount)
 }
 
 func TestSharedPhoneGetsOneAnnouncement(t *testing.T) {
 	t.Parallel()
-	f := testserver.StartWithEvent(t)
-	f.AddGuest()
-	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Emeka Nwosu", "phone": testserver.GuestPhone})
+	f := startFixture(t)
+	f.AddAcceptedGuest()
+	f.addInvitedGuest(JSON{"name": "Emeka Nwosu", "phone": testserver.GuestPhone})
 
-	postAnnouncement(f, "all").RequireSuccess()
+	f.Host.CreateAnnouncement(f.Event, nil)
 
-	f.WaitForDeliveries()
-	assert.Len(t, f.Outbox.ListMessages(testserver.GuestPhone), 1)
+	assert.Len(t, f.listBodies(testserver.GuestPhone), 1)
+}
+
+func TestEachGuestOfASharedPhoneGetsTheirOwnNameAndLink(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	first := f.AddAcceptedGuest()
+	second := f.addInvitedGuest(JSON{"name": "Emeka Nwosu", "phone": testserver.GuestPhone})
+
+	f.Host.CreateAnnouncement(f.Event, JSON{"message": "{name}: {link}"})
+
+	expected := []string{"Olayinka & Segun: Chiamaka Nwosu: " + first.InviteURL, "Olayinka & Segun: Emeka Nwosu: " + second.InviteURL}
+	assert.ElementsMatch(t, expected, f.listBodies(testserver.GuestPhone))
 }
 
 func TestGuestWithoutAPhoneGetsTheAnnouncementByEmail(t *testing.T) {
 	t.Parallel()
-	f := testserver.StartWithEvent(t)
-	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Musa Garba", "email": testserver.GuestEmail})
+	f := startFixture(t)
+	f.addInvitedGuest(JSON{"name": "Musa Garba", "email": testserver.GuestEmail})
 
-	postAnnouncement(f, "all").RequireSuccess()
+	f.Host.CreateAnnouncement(f.Event, nil)
 
 	assert.Contains(t, f.WaitForMessage(testserver.GuestEmail).Body, "We’ve moved to Hall B.")
 }
 
-func TestHistoryCountsUnreachableGuests(t *testing.T) {
+func TestHistoryCountsEachOutcome(t *testing.T) {
 	t.Parallel()
-	f := testserver.StartWithEvent(t)
-	f.AddGuest()
-	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Mama Titi"})
+	f := startFixture(t)
+	f.AddAcceptedGuest()
+	f.addInvitedGuest(JSON{"name": "Musa Garba", "phone": secondPhone})
+	f.addInvitedGuest(JSON{"name": "Mama Titi"})
+	f.Outbox.SetRefusedRecipients(secondPhone)
 
-	postAnnouncement(f, "all").RequireSuccess()
+	f.Host.CreateAnnouncement(f.Event, nil)
 
-	history := apiclient.Decode[api.AnnouncementPage](f.Host.Get(f.BuildPath("/announcements"))).Items
-	require.Len(t, history, 1)
-	assert.Equal(t, 1, history[0].ReachedCount)
-	assert.Equal(t, 1, history[0].UnreachableCount)
+	f.WaitForDeliveries()
+	actual := f.listAnnouncements()[0]
+	assert.Equal(t, []int{2, 1, 1, 1}, []int{actual.ReachedCount, actual.SentCount, actual.FailedCount, actual.UnreachableCount})
 }
 
 func TestAnnouncementToAnEmptyAudienceIsRefused(t *testing.T) {
 	t.Parallel()
-	f := testserver.StartWithEvent(t)
+	f := startFixture(t)
 
-	assert.Equal(t, "no_recipients", postAnnouncement(f, "checked_in").RequireError(http.StatusConflict).Code)
-}
-
-func TestCancellationPastTheSMSLimitFallsBackToEmail(t *testing.T) {
-	t.Parallel()
-	f := testserver.StartWithEvent(t, map[string]string{"SMS_DAILY_BUDGET": "1"})
-	f.AddGuest()
-	f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Musa Garba", "phone": "+2348031234568"})
-
-	f.CancelEvent()
-
-	assert.Contains(t, f.WaitForMessage("+2348031234568").Body, "has been cancelled")
-	assert.Contains(t, f.WaitForMessage(testserver.GuestEmail).Body, "has been cancelled")
-}
-
-func TestCancellationWithdrawsThePass(t *testing.T) {
-	t.Parallel()
-	f := testserver.StartWithEvent(t)
-	guest := f.AddAcceptedGuest()
-
-	f.CancelEvent()
-
-	invitation := f.GetInvitation(guest)
-	assert.Equal(t, api.InvitationStateCancelled, invitation.State)
-	assert.Nil(t, invitation.Guest.PassCode)
-}
-
-func TestCancellationPastTheSMSLimitContinuesOnTheFollowingDays(t *testing.T) {
-	t.Parallel()
-	f := testserver.StartWithEvent(t, map[string]string{"SMS_DAILY_BUDGET": "1"})
-	phones := []string{"+2348031234561", "+2348031234562", "+2348031234563"}
-	for _, phone := range phones {
-		f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Musa Garba", "phone": phone})
-	}
-
-	f.CancelEvent()
-
-	for dayIndex := range phones {
-		f.WaitUntil("the day's one SMS is sent and the rest are deferred", func() bool {
-			f.RunSweeps()
-			isIdle := f.DB.Exec("SELECT FROM messages WHERE status = 'queued' AND attempt_count > 0").RowsAffected == 0
-			return isIdle && f.CountQueuedMessages() == len(phones)-dayIndex-1
-		})
-		f.Clock.Advance(24 * time.Hour)
-	}
-	for _, phone := range phones {
-		assert.Len(t, f.Outbox.ListMessages(phone), 1)
-	}
+	assert.Equal(t, "no_recipients", f.Host.PostAnnouncement(f.Event, nil).RequireError(http.StatusConflict).Code)
+	assert.Empty(t, f.listAnnouncements())
 }

@@ -15,8 +15,12 @@ import (
 // cancellationGracePeriod is how long after the planned end a cancellation is still worth telling.
 const cancellationGracePeriod = 24 * time.Hour
 
-// AnnounceCancellation tells every guest who might still come that event is cancelled. Accepted guests get today's SMS first.
+// AnnounceCancellation stops the upcoming messages of event, and tells every guest who might still come that it is cancelled.
+// Accepted guests get today's SMS first.
 func (s *Service) AnnounceCancellation(tx *gorm.DB, event events.Event) error {
+	if err := s.stopUpcomingMessages(tx, event.ID); err != nil {
+		return err
+	}
 	var audience []guests.Guest
 	err := guests.SelectGuests(tx, event.ID).Where("rsvp IN ('invited', 'accepted', 'pending_request')").
 		Order("rsvp = 'accepted' DESC, created_at").Find(&audience).Error

@@ -6,7 +6,10 @@ import (
 	"ariya/internal/platform/erasure"
 )
 
-// ErasePersonalData deletes the announcements of the subject's events.
+// ErasePersonalData deletes the announcements and the reminders of the subject's events.
 func ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error {
-	return subject.ExecuteStatements(tx, "DELETE FROM announcements WHERE event_id IN @hostedEvents")
+	return subject.ExecuteStatements(tx,
+		"DELETE FROM announcements WHERE event_id IN @hostedEvents",
+		"DELETE FROM reminders WHERE event_id IN @hostedEvents",
+	)
 }

@@ -21,7 +21,8 @@ type Invitation struct {
 	Questions []api.Question
 	// HostName is empty in lists.
 	HostName string
-	// Links and RefundStatus are nil in lists.
+	// Updates, Links and RefundStatus are nil in lists.
+	Updates      []api.HostUpdate
 	Links        *api.EventLinks
 	RefundStatus *api.RefundStatus
 }
@@ -125,8 +126,12 @@ func (s *Service) buildInvitation(db *gorm.DB, event events.Event, guest guests.
 	if err != nil {
 		return Invitation{}, err
 	}
+	updates, err := s.ListUpdates(db, event, guest)
+	if err != nil {
+		return Invitation{}, err
+	}
 	refundStatus, err := findRefundStatus(db, guest)
-	return Invitation{Event: event, Guest: guest, HostName: hostName, Questions: asked, Links: &links, RefundStatus: refundStatus}, err
+	return Invitation{Event: event, Guest: guest, HostName: hostName, Questions: asked, Updates: updates, Links: &links, RefundStatus: refundStatus}, err
 }
 
 // findRefundStatus returns nil unless a refund was requested for the guest's ticket.
@@ -152,6 +157,7 @@ func (s *Service) toResponse(invitation Invitation) api.Invitation {
 		PartySizeLimit: new(invitation.GetPartySizeLimit()),
 		Guest:          s.ToGuestResponse(invitation.Event, invitation.Guest),
 		Questions:      invitation.Questions,
+		Updates:        invitation.Updates,
 		Links:          invitation.Links,
 		RefundStatus:   invitation.RefundStatus,
 	}

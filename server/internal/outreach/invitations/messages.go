@@ -10,6 +10,7 @@ import (
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
 	"ariya/internal/platform/clock"
+	"ariya/internal/platform/placeholders"
 	"ariya/internal/platform/text"
 )
 
@@ -27,7 +28,7 @@ func (s *Service) buildInvitationContent(event events.Event, guest guests.Guest,
 		return content
 	}
 	content.Body = s.buildPlainInvitation(event, guest)
-	content.Layout = s.BuildEmailLayout(event, guest, "You’re invited", buildInvitationText(event, guest))
+	content.Layout = s.BuildEmailLayout(event, guest, "You’re invited", buildInvitationText(event, guest.Name))
 	if guest.HasPass() {
 		content.Subject = "Your pass for " + event.Title
 		content.Layout.PassCode = guests.BuildPassCode(event.Secret, guest.ID)
@@ -52,17 +53,23 @@ func (s *Service) BuildEmailLayout(event events.Event, guest guests.Guest, kicke
 	}
 }
 
-func buildInvitationText(event events.Event, guest guests.Guest) string {
-	return joinNonEmpty("\n\n", fmt.Sprintf("%s, you’re invited to %s.", guest.Name, event.Title), event.InvitationMessage)
+func buildInvitationText(event events.Event, guestName string) string {
+	return joinNonEmpty("\n\n", fmt.Sprintf("%s, you’re invited to %s.", guestName, event.Title), event.InvitationMessage)
 }
 
-// buildPlainInvitation returns the whole invitation, for WhatsApp and the text part of an email.
-func (s *Service) buildPlainInvitation(event events.Event, guest guests.Guest) string {
+// BuildInvitationTemplate returns the whole invitation with placeholders, for WhatsApp and the text part of an email.
+func BuildInvitationTemplate(event events.Event, hasPass bool) string {
 	linkLabel := "Reply and get your pass: "
-	if guest.HasPass() {
+	if hasPass {
 		linkLabel = "Your pass: "
+	} else if event.ReplyBy != nil {
+		linkLabel = "Reply by " + clock.FormatShortDate(*event.ReplyBy) + " and get your pass: "
 	}
-	return joinNonEmpty("\n\n", buildInvitationText(event, guest), DescribeTimeAndVenue(event), linkLabel+s.Guests.BuildInviteURL(guest))
+	return joinNonEmpty("\n\n", buildInvitationText(event, placeholders.Name), DescribeTimeAndVenue(event), linkLabel+placeholders.Link)
+}
+
+func (s *Service) buildPlainInvitation(event events.Event, guest guests.Guest) string {
+	return placeholders.Fill(BuildInvitationTemplate(event, guest.HasPass()), guest.Name, s.Guests.BuildInviteURL(guest))
 }
 
 // buildInvitationSMS returns the fullest wording that fits one GSM-7 segment with inviteURL.

@@ -4,6 +4,7 @@ package invitations
 import (
 	"gorm.io/gorm"
 
+	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
@@ -19,4 +20,6 @@ type Service struct {
 	Guests *guests.Service
 	Notify *notify.Service
 	Sprays *sprays.Service
+	// ListUpdates is supplied by the owner of announcements, which imports this package.
+	ListUpdates func(db *gorm.DB, event events.Event, guest guests.Guest) ([]api.HostUpdate, error) //exhaustruct:optional
 }

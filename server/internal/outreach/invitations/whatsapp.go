@@ -15,8 +15,7 @@ import (
 	"ariya/internal/platform/text"
 )
 
-// CreateWhatsAppLink returns the link that opens a chat with the guest's invitation prefilled.
-// WhatsApp reports nothing back, so the invitation counts as sent from now.
+// CreateWhatsAppLink returns the link that opens a chat with the guest's invitation prefilled, and marks it as sent.
 func (s *Service) CreateWhatsAppLink(ctx context.Context, event events.Event, guestID uuid.UUID) (string, error) {
 	if err := event.CheckAction(api.EventActionInvite); err != nil {
 		return "", err
@@ -33,7 +32,12 @@ func (s *Service) CreateWhatsAppLink(ctx context.Context, event events.Event, gu
 		if err != nil {
 			return err
 		}
-		return list.SetInviteState([]uuid.UUID{guestID}, guests.InviteState{Status: api.InviteStatusSent, Channel: api.InviteChannelWhatsapp})
+		return MarkSentByWhatsApp(list, guestID)
 	})
 	return contact.BuildWhatsAppURL(text.FromOptional(guest.Phone), s.buildPlainInvitation(event, guest)), err
+}
+
+// MarkSentByWhatsApp counts the invitation of guestID as sent from now, because WhatsApp reports nothing back.
+func MarkSentByWhatsApp(list guests.LockedList, guestID uuid.UUID) error {
+	return list.SetInviteState([]uuid.UUID{guestID}, guests.InviteState{Status: api.InviteStatusSent, Channel: api.InviteChannelWhatsapp})
 }

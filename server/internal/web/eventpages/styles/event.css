@@ -29,7 +29,9 @@ details[open] > summary > .icon { transform: rotate(180deg); }
 
 .pass-heading { padding: 8px 0 4px; font-size: 1.125rem; text-align: center; }
 .host-message { padding: 16px; }
-.host-message p { white-space: pre-line; }
+.host-message p, .host-update p { white-space: pre-line; }
+.host-updates { padding-top: 16px; }
+.host-updates .host-update { padding: 4px 0 16px; border: 0; }
 .reply { display: grid; grid-template-columns: 1fr 2fr; gap: 12px; padding-bottom: 16px; }
 .reply label { display: flex; grid-column: 1 / -1; align-items: center; justify-content: space-between; font-weight: 600; }
 .reply select { flex: none; width: auto; min-height: 44px; margin-left: 12px; padding: 8px 36px 8px 14px; }

@@ -21,6 +21,7 @@
     {{end}}
     {{if .IsRefundAwaitingFunds}}<p class="notice warning"><b>The refund is awaiting funds</b>We send it as soon as the host’s wallet covers it.</p>{{end}}
 
+    {{template "hostUpdates" .Updates}}
     {{if and .Questions (eq $state "going" "checked_in" "awaiting_approval" "awaiting_ticket")}}{{template "answersForm" .}}{{end}}
     {{with .GetLivestreamURL}}
     <div class="rows">

@@ -1,0 +1,131 @@
+package whatsappqueues
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
+	"ariya/internal/outreach/invitations"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/idempotency"
+	"ariya/internal/platform/optional"
+)
+
+const isInvitedSQL = "(guests.invite_status IN ('queued', 'sent'))"
+
+// entry holds the columns that change as a guest is sent to or skipped.
+type entry struct {
+	ID        uuid.UUID
+	Status    api.QueueEntryStatus
+	HandledBy *uuid.UUID
+	HandledAt *time.Time
+	// PreviousInvite is what Undo gives back to the guest of a sent invitation.
+	PreviousInvite guests.InviteSnapshot `gorm:"serializer:json"`
+}
+
+// TableName implements GORM's Tabler.
+func (entry) TableName() string { return "whatsapp_queue_entries" }
+
+// queuedGuest is a row of selectQueuedGuests.
+type queuedGuest struct {
+	guests.Guest
+	EntryID     uuid.UUID
+	EntryStatus api.QueueEntryStatus
+	SortIndex   int
+}
+
+// StatusChange is one tap on Send, Skip or Undo.
+type StatusChange struct {
+	EntryID uuid.UUID
+	Status  api.QueueEntryStatus
+}
+
+// selectQueuedGuests selects the guests of queue who were sent its message or still need it.
+func selectQueuedGuests(db *gorm.DB, event events.Event, queue Queue) *gorm.DB {
+	needsMessage := db.Where("guests.rsvp = entries.initial_rsvp AND (entries.was_invited OR NOT " + isInvitedSQL + ")")
+	if !queue.isForInvitations() {
+		needsMessage = guests.FilterBy(event, api.GuestFilter(*queue.Audience))(db)
+	}
+	return invitations.SelectInvitees(db, event.ID).
+		Select("guests.*, entries.id AS entry_id, entries.status AS entry_status, entries.sort_index").
+		Joins("JOIN whatsapp_queue_entries AS entries ON entries.guest_id = guests.id AND entries.queue_id = ?", queue.ID).
+		Where(needsMessage.Or("entries.status = 'sent'"))
+}
+
+// SetEntryStatus applies change to a guest of queue, and returns their entry.
+func (s *Service) SetEntryStatus(ctx context.Context, access events.Access, queue Queue, key uuid.UUID, change StatusChange) (api.QueueEntry, error) {
+	event := access.Event
+	if err := event.CheckAction(queue.getEventAction()); err != nil {
+		return api.QueueEntry{}, err
+	}
+	var row queuedGuest
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		_, isReplay, err := idempotency.ClaimKey(tx, idempotency.Request{Scope: "queue-entries:" + event.ID.String(), Key: key, Body: change})
+		if err != nil {
+			return err
+		}
+		list, err := s.Guests.LockList(tx, event.ID)
+		if err != nil {
+			return err
+		}
+		if row, err = getQueuedGuest(tx, event, queue, change.EntryID); err != nil {
+			return err
+		}
+		stored := entry{ID: change.EntryID}
+		if err := tx.Take(&stored).Error; err != nil {
+			return fmt.Errorf("read queue entry %s: %w", change.EntryID, err)
+		}
+		if !stored.canChange(access.User.ID, change.Status, isReplay) {
+			return apperror.Conflict("already_sent", row.Name+" was already sent this from another phone.")
+		}
+		if queue.isForInvitations() {
+			if err := stored.updateInviteState(list, row.Guest, change.Status); err != nil {
+				return err
+			}
+		}
+		stored.Status, stored.HandledBy, stored.HandledAt = change.Status, &access.User.ID, new(s.Clock.Now())
+		return tx.Select("*").Updates(&stored).Error
+	})
+	if err != nil {
+		return api.QueueEntry{}, err
+	}
+	row.EntryStatus = change.Status
+	return s.toEntryResponse(event, queue, row), nil
+}
+
+func getQueuedGuest(tx *gorm.DB, event events.Event, queue Queue, entryID uuid.UUID) (queuedGuest, error) {
+	row, err := database.TakeRow[queuedGuest](selectQueuedGuests(tx, event, queue).Where("entries.id = ?", entryID), "guest")
+	if apperror.HasKind(err, apperror.KindNotFound) {
+		return row, apperror.Conflict("not_in_queue", "This guest no longer needs this message, so we moved on.")
+	}
+	return row, err
+}
+
+// canChange lets only its sender change a sent entry, and send it again only by repeating the same request.
+func (e *entry) canChange(userID uuid.UUID, status api.QueueEntryStatus, isReplay bool) bool {
+	if e.Status != api.QueueEntryStatusSent {
+		return true
+	}
+	return *e.HandledBy == userID && (status != api.QueueEntryStatusSent || isReplay)
+}
+
+// updateInviteState marks guest as invited when the entry becomes sent, and undoes that when it stops being sent.
+func (e *entry) updateInviteState(list guests.LockedList, guest guests.Guest, status api.QueueEntryStatus) error {
+	wasSent, isSent := e.Status == api.QueueEntryStatusSent, status == api.QueueEntryStatusSent
+	switch {
+	case isSent && !wasSent:
+		e.PreviousInvite = guest.GetInviteSnapshot()
+		return invitations.MarkSentByWhatsApp(list, guest.ID)
+	case wasSent && !isSent && optional.GetOr(guest.InviteChannel, "") == api.InviteChannelWhatsapp: // A later SMS or email stands.
+		return list.RestoreInviteSnapshot(guest.ID, e.PreviousInvite)
+	default:
+		return nil
+	}
+}

@@ -1,0 +1,117 @@
+package whatsappqueues
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+	"ariya/internal/outreach/invitations"
+	"ariya/internal/platform/contact"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/optional"
+	"ariya/internal/platform/placeholders"
+	"ariya/internal/platform/text"
+)
+
+var entryOrder = database.KeysetOrder[queuedGuest, int]{
+	KeyColumn:   "entries.sort_index",
+	IDColumn:    "entries.id",
+	GetPosition: func(row queuedGuest) (int, uuid.UUID) { return row.SortIndex, row.EntryID },
+}
+
+// SummarizeQueue counts the guests of queue by status.
+func SummarizeQueue(db *gorm.DB, event events.Event, queue Queue) (api.WhatsAppQueueSummary, error) {
+	var summary api.WhatsAppQueueSummary
+	err := selectQueuedGuests(db, event, queue).Select(`
+		count(*) FILTER (WHERE entries.status = 'pending') AS pending_count,
+		count(*) FILTER (WHERE entries.status = 'sent') AS sent_count,
+		count(*) FILTER (WHERE entries.status = 'skipped') AS skipped_count`).Scan(&summary).Error
+	if err != nil {
+		return summary, fmt.Errorf("count entries of queue %s: %w", queue.ID, err)
+	}
+	summary.ID, summary.Audience, summary.GroupName, summary.TableLabel = queue.ID, queue.Audience, queue.GroupName, queue.TableLabel
+	return summary, nil
+}
+
+// ListUnfinishedQueues returns the queues of event that have a guest to send to, oldest first.
+func ListUnfinishedQueues(db *gorm.DB, event events.Event) ([]api.WhatsAppQueueSummary, error) {
+	var queues []Queue
+	err := db.Where("event_id = ?", event.ID).
+		Where("EXISTS (SELECT FROM whatsapp_queue_entries WHERE queue_id = whatsapp_queues.id AND status = 'pending')").
+		Order("created_at, id").Find(&queues).Error
+	if err != nil {
+		return nil, fmt.Errorf("list queues of event %s: %w", event.ID, err)
+	}
+	summaries := []api.WhatsAppQueueSummary{}
+	for _, queue := range slices.DeleteFunc(queues, func(queue Queue) bool { return !event.Allows(queue.getEventAction()) }) {
+		summary, err := SummarizeQueue(db, event, queue)
+		if err != nil {
+			return nil, err
+		}
+		if summary.PendingCount > 0 {
+			summaries = append(summaries, summary)
+		}
+	}
+	return summaries, nil
+}
+
+// DescribeQueue returns queue as the caller sees it.
+func (s *Service) DescribeQueue(ctx context.Context, access events.Access, queue Queue) (response api.WhatsAppQueue, err error) {
+	db, event := s.DB.WithContext(ctx), access.Event
+	response = api.WhatsAppQueue{
+		ID: queue.ID, Message: queue.getTemplate(event, false), Restriction: event.FindRestriction(queue.getEventAction()),
+	}
+	if response.Summary, err = SummarizeQueue(db, event, queue); err != nil {
+		return response, err
+	}
+	pending := selectQueuedGuests(db, event, queue).Where("entries.status = 'pending'").Order("entries.sort_index")
+	if response.Next, err = s.findFirstEntry(event, queue, pending); err != nil {
+		return response, err
+	}
+	handled := selectQueuedGuests(db, event, queue).Where("entries.status <> 'pending' AND entries.handled_by = ?", access.User.ID).
+		Order("entries.handled_at DESC, entries.sort_index DESC")
+	response.Previous, err = s.findFirstEntry(event, queue, handled)
+	return response, err
+}
+
+// ListEntries returns a page of the guests of queue. A nil status keeps them all.
+func (s *Service) ListEntries(
+	ctx context.Context, event events.Event, queue Queue, status *api.QueueEntryStatus, request database.PageRequest,
+) (api.QueueEntryPage, error) {
+	query := selectQueuedGuests(s.DB.WithContext(ctx), event, queue)
+	if status != nil {
+		query = query.Where("entries.status = ?", *status)
+	}
+	page, err := database.FindPage(query, entryOrder, request)
+	items := database.MapRows(page.Rows, func(row queuedGuest) api.QueueEntry { return s.toEntryResponse(event, queue, row) })
+	return api.QueueEntryPage{Items: items, NextCursor: page.NextCursor}, err
+}
+
+// findFirstEntry returns nil when query has no rows.
+func (s *Service) findFirstEntry(event events.Event, queue Queue, query *gorm.DB) (first *api.QueueEntry, err error) {
+	var rows []queuedGuest
+	if err := query.Limit(1).Find(&rows).Error; err != nil {
+		return nil, fmt.Errorf("read an entry of queue %s: %w", queue.ID, err)
+	}
+	if len(rows) > 0 {
+		first = new(s.toEntryResponse(event, queue, rows[0]))
+	}
+	return first, nil
+}
+
+func (q Queue) getTemplate(event events.Event, hasPass bool) string {
+	return optional.GetOr(q.Message, invitations.BuildInvitationTemplate(event, hasPass))
+}
+
+func (s *Service) toEntryResponse(event events.Event, queue Queue, row queuedGuest) api.QueueEntry {
+	message := placeholders.Fill(queue.getTemplate(event, row.HasPass()), row.Name, s.Guests.BuildInviteURL(row.Guest))
+	return api.QueueEntry{
+		ID: row.EntryID, GuestID: row.ID, Name: row.Name, Phone: row.Phone, GroupName: row.GroupName, Status: row.EntryStatus,
+		Text: message, URL: contact.BuildWhatsAppURL(text.FromOptional(row.Phone), message),
+	}
+}
