@@ -932,6 +932,20 @@ paths:
       responses:
         '200': {$ref: '#/components/responses/SavedInviteLink'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/invite-links/{linkId}/story-picture:
+    get:
+      operationId: getStoryPicture
+      summary: Draw a 1080x1920 picture with the flyer, the date and the link
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/InviteLinkId'
+      responses:
+        '200':
+          description: The picture.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Picture'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/mc-link:
     delete:
       operationId: revokeMcLink
@@ -2241,6 +2255,42 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Invitation'}
+        default: {$ref: '#/components/responses/Error'}
+  /invite-links/{token}:
+    get:
+      operationId: getSharedInvitation
+      summary: Get the event and the terms of an invite link
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/InviteToken'
+      responses:
+        '200':
+          description: The invitation.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SharedInvitation'}
+        default: {$ref: '#/components/responses/Error'}
+  /invite-links/{token}/replies:
+    post:
+      operationId: replyToInviteLink
+      summary: Accept or decline through an invite link
+      description: >-
+        A contact that is already on the guest list returns 403 `verification_required`, and a client address with too many replies 429 `address_limit`. A `code` from `/auth/code`, or a session that owns the contact, lifts both. A party that does not fit returns 409 `link_full`.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/InviteToken'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/InviteLinkReplyInput'}
+      responses:
+        '201':
+          description: The guest's personal link.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/InviteLinkReply'}
         default: {$ref: '#/components/responses/Error'}
   /me:
     delete:
@@ -3678,6 +3728,26 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/InviteLink'}}
         nextCursor: {type: string, nullable: true}
+    InviteLinkReply:
+      type: object
+      required: [inviteUrl, token, state]
+      properties:
+        inviteUrl: {type: string}
+        token: {type: string, description: The token of `inviteUrl`.}
+        state: {$ref: '#/components/schemas/InvitationState'}
+    InviteLinkReplyInput:
+      type: object
+      description: Exactly one of `phone` and `email`.
+      additionalProperties: false
+      required: [name, rsvp]
+      properties:
+        name: {title: Your name, type: string, maxLength: 100}
+        phone: {title: Phone number, type: string, maxLength: 40}
+        email: {title: Email, type: string, maxLength: 254}
+        rsvp: {$ref: '#/components/schemas/InviteLinkRsvp'}
+        partySize: {title: The party size, type: integer, minimum: 1, maximum: 100}
+        code: {title: The code, type: string, maxLength: 20}
+    InviteLinkRsvp: {title: The reply, type: string, enum: [accepted, declined]}
     InviteStatus: {type: string, enum: [not_sent, queued, sent, failed]}
     LeaderboardEntry:
       type: object
@@ -4079,7 +4149,7 @@ components:
       properties:
         code:
           type: string
-          enum: [event_draft, event_published, event_live, end_time_passed, event_ended, event_cancelled, replies_closed, spraying_paused]
+          enum: [event_draft, event_published, event_live, end_time_passed, event_ended, event_cancelled, replies_closed, spraying_paused, link_closed, link_full]
         reason: {type: string, description: 'A sentence for the user, without its full stop.'}
         isTemporary: {type: boolean, description: Whether the host can lift it by publishing or resuming.}
     ReturnReason:
@@ -4308,6 +4378,17 @@ components:
       properties:
         token: {type: string}
         user: {$ref: '#/components/schemas/User'}
+    SharedInvitation:
+      type: object
+      required: [token, event, hostName, maxPartySize, needsApproval, needsTicket]
+      properties:
+        token: {type: string}
+        event: {$ref: '#/components/schemas/Event'}
+        hostName: {type: string}
+        maxPartySize: {type: integer, description: The largest party that the link has room for.}
+        needsApproval: {type: boolean}
+        needsTicket: {type: boolean}
+        restriction: {$ref: '#/components/schemas/Restriction'}
     SourceRevenue:
       type: object
       required: [source, collectedKobo]

@@ -24,6 +24,12 @@ FROM existing;
 
 CREATE TRIGGER announce_change AFTER INSERT OR UPDATE OR DELETE ON invite_links FOR EACH ROW EXECUTE FUNCTION announce_change('guests');
 
+-- The result of each reply, for a repeated request.
+CREATE TABLE invite_link_replies (
+    id           uuid PRIMARY KEY,
+    invite_token text NOT NULL
+);
+
 -- invite_link_id has no foreign key: it still records where a guest came from after the link is removed.
 ALTER TABLE guests
     ADD COLUMN invite_link_id        uuid,
@@ -33,4 +39,4 @@ CREATE INDEX guests_by_invite_link ON guests (invite_link_id) WHERE invite_link_
 
 -- +goose Down
 ALTER TABLE guests DROP COLUMN invite_link_id, DROP COLUMN is_contact_unverified, DROP COLUMN needs_approval;
-DROP TABLE invite_links;
+DROP TABLE invite_link_replies, invite_links;

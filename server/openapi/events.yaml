@@ -145,7 +145,7 @@ components:
       properties:
         code:
           type: string
-          enum: [event_draft, event_published, event_live, end_time_passed, event_ended, event_cancelled, replies_closed, spraying_paused]
+          enum: [event_draft, event_published, event_live, end_time_passed, event_ended, event_cancelled, replies_closed, spraying_paused, link_closed, link_full]
         reason: { type: string, description: 'A sentence for the user, without its full stop.' }
         isTemporary: { type: boolean, description: Whether the host can lift it by publishing or resuming. }
     Visibility: { type: string, enum: [public, private] }

@@ -1,4 +1,5 @@
 import type {ApiClient} from './client';
+import {ApiError} from './errors';
 import {useApiMutation, useApiQuery} from './hooks';
 import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
@@ -55,5 +56,28 @@ export function useRemoveInviteLink({eventId, id}: InviteLink) {
     api.sendRequest('delete', '/events/{id}/invite-links/{linkId}', {
       path: {id: eventId, linkId: id},
     }),
+  );
+}
+
+export function fetchStoryPicture(api: ApiClient, {eventId, id}: InviteLink) {
+  return api.sendRequest('get', '/events/{id}/invite-links/{linkId}/story-picture', {
+    path: {id: eventId, linkId: id},
+  });
+}
+
+export function useSharedInvitation(token: string) {
+  return useApiQuery('/invite-links/{token}', {path: {token}});
+}
+
+export function useLinkReply(token: string) {
+  return useApiMutation((api, body: Schemas['InviteLinkReplyInput'], idempotencyKey) =>
+    api.sendRequest('post', '/invite-links/{token}/replies', {path: {token}, body, idempotencyKey}),
+  );
+}
+
+/** Whether a reply was refused until its sender proves the contact. */
+export function isCodeRequired(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError && ['verification_required', 'address_limit'].includes(error.code)
   );
 }

@@ -67,6 +67,7 @@ const topicsByQuery = {
   '/help-links': [],
   '/invitations': ['event', 'guests', 'tickets'],
   '/invitations/{token}': ['event', 'guests', 'tickets', 'spray', 'registry'],
+  '/invite-links/{token}': ['event', 'guests', 'tickets'],
   '/me': [],
   '/me/blocked-hosts': [],
   '/payments/{id}': ['wallet'],

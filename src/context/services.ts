@@ -11,7 +11,7 @@ export interface Services {
   device: DeviceServices;
   api: ApiClient;
   sessionStore: StoreApi<SessionState>;
-  /** Holds a received link until a signed-in user can open it. */
+  /** Holds a received link until a screen can open it. */
   linkStore: StoreApi<{pendingUrl?: string}>;
   /** Shows the user a failure that no screen handles. */
   reportError: (error: unknown) => void;

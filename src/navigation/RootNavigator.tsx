@@ -11,7 +11,7 @@ import {eventScreens} from '../screens/Events/routes';
 import {guestScreens} from '../screens/Guests/routes';
 import {homeScreens} from '../screens/Home/routes';
 import {invitationScreens} from '../screens/Invitations/routes';
-import {inviteLinkScreens} from '../screens/InviteLinks/routes';
+import {inviteLinkScreens, signedOutInviteLinkScreens} from '../screens/InviteLinks/routes';
 import {profileScreens} from '../screens/Profile/routes';
 import {questionScreens} from '../screens/Questions/routes';
 import {registryScreens} from '../screens/Registry/routes';
@@ -64,6 +64,7 @@ export function RootNavigator() {
       layout={renderStackLayout}
       screenLayout={renderScreenLayout}>
       {!user && signInScreens}
+      {!user && signedOutInviteLinkScreens}
       {user && (user.displayName ? signedInScreens : nameScreen)}
     </Stack.Navigator>
   );

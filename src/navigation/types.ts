@@ -67,6 +67,10 @@ export type StackRoutes = {
   Pass: {token: string};
 
   ShareInvitation: {eventId: string};
+  InviteLink: {token: string};
+  LinkReply: {token: string; rsvp: Schemas['InviteLinkRsvp']};
+  /** `token` is that of the guest's personal link. */
+  SignedOutReply: {token: string};
 
   ContactCode: {contact: Schemas['Contact']};
   BlockedHosts: undefined;

@@ -69,6 +69,7 @@ var ownerByTable = map[string]string{
 
 	"card_batches":           "outreach/accesscards",
 	"invite_links":           "outreach/invitelinks",
+	"invite_link_replies":    "outreach/invitelinks",
 	"announcements":          "outreach/announcements",
 	"announcement_guests":    "outreach/announcements",
 	"reminders":              "outreach/announcements",

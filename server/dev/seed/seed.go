@@ -68,6 +68,7 @@ func FillEmptyDatabase(db *gorm.DB, standIns *standins.StandIns, serverURL strin
 	s.seedEvents()
 	s.seedGuests()
 	s.seedInvitations()
+	s.seedInviteLinks()
 	s.seedAnnouncements()
 	s.seedTickets()
 	s.seedRegistry()

@@ -30,6 +30,7 @@ func registerJobs(runner *jobs.Runner, s *services) {
 	runner.RegisterSweep(jobs.QueueMoney, payments.RefundSweepName, s.payments.ProcessDueRefunds)
 
 	runner.RegisterTask(jobs.QueueDefault, guests.AnalyzeTaskName, s.guests.AnalyzeTable)
+	runner.RegisterSlowSweep(jobs.QueueDefault, "invite-links:delete-counters", s.invitelinks.DeleteExpiredCounters)
 
 	runner.RegisterSweep(jobs.QueueMoney, "stock:expire:ticket_tiers", s.tickets.ReleaseExpiredReservations)
 	runner.RegisterTask(jobs.QueueDefault, tickets.DeliveryTaskName, s.tickets.DeliverPasses)

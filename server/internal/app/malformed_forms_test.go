@@ -18,6 +18,7 @@ func listValidForms(f testserver.EventFixture) map[string]map[string]string {
 	f.UpdateEvent(apiclient.JSON{"visibility": "public", "endAt": f.Clock.Now().AddDate(0, 1, 0)})
 	sprayPath, eventPath := "/s/"+f.GetSpraySlug(), "/e/"+f.Event.ID.String()
 	invitationPath := "/i/" + apiclient.GetInviteToken(f.AddGuest())
+	inviteLinkPath := "/j/" + f.Host.ListInviteLinks(f.Event)[0].Token
 	fundPath := sprayPath + "/funds/" + f.Host.CreateFund(f.Event, nil).ID.String()
 	itemPath := sprayPath + "/items/" + f.Host.CreateRegistryItem(f.Event, apiclient.JSON{"quantity": 100}).ID.String()
 	ticketPath := eventPath + "/tickets/" + f.Host.CreateTicketTier(f.Event, apiclient.JSON{"quantity": 1000}).ID.String() + "?quantity=2"
@@ -30,6 +31,7 @@ func listValidForms(f testserver.EventFixture) map[string]map[string]string {
 		ticketPath:             {"buyerName": "Tola", "buyerPhone": "08035550199", "payerEmail": "tola@example.com", "attendeeNames.1": "Bísí"},
 		notesPath:              {"thrownCount": "1"},
 		invitationPath:         {"rsvp": "accepted", "partySize": "2"},
+		inviteLinkPath:         {"name": "Tola", "contact": "08035550198", "rsvp": "accepted", "partySize": "1", "code": ""},
 		eventPath + "/request": {"name": "Tola", "contact": "visitor@example.com", "code": ""},
 		"/account/delete":      {"contact": "user@example.com", "code": ""},
 	}

@@ -36,6 +36,9 @@ var guestPages = []guestPage{
 	{"GET /i/:token/tickets", api.EventActionSellTickets, true},
 	{"GET /i/:token/tickets/:tierId", api.EventActionSellTickets, true},
 	{"POST /i/:token/tickets/:tierId", api.EventActionSellTickets, true},
+	{"GET /j/:token", api.EventActionRequest, true},
+	{"POST /j/:token", api.EventActionRequest, true},
+	{"GET /j/:token/calendar.ics", api.EventActionShowToGuests, true},
 	{"GET /e/:id", api.EventActionRequest, true},
 	{"GET /e/:id/calendar.ics", api.EventActionShowToGuests, true},
 	{"GET /e/:id/request", api.EventActionRequest, true},
@@ -143,6 +146,7 @@ func createPageResources(f testserver.EventFixture) *strings.Replacer {
 	guestList := apiclient.Decode[api.PrintedListLink](f.Host.Post(f.BuildPath("/seating/print-link"), apiclient.JSON{"order": "name"}))
 	return strings.NewReplacer(
 		"/i/:token", guest.InviteURL,
+		"/j/:token", f.Host.ListInviteLinks(f.Event)[0].URL,
 		"/e/:id", "/e/"+f.Event.ID.String(),
 		"/b/:token", config.BigScreenURL,
 		"/m/:token", f.Host.IssueMcLink(f.Event),

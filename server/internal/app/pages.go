@@ -22,7 +22,8 @@ func registerPages(router fiber.Router, cfg config.Config, r *resources, s *serv
 	guestSite := site.Site{PublicURL: cfg.PublicURL}
 	site.RegisterSharedAssets(router)
 	eventpages.Pages{
-		Site: guestSite, Clock: r.clock, Auth: s.auth, Invitations: s.invitations, Discover: s.discover, AccessCards: s.accesscards, Seating: s.seating,
+		Site: guestSite, Clock: r.clock, Auth: s.auth, Invitations: s.invitations, InviteLinks: s.invitelinks,
+		Discover: s.discover, AccessCards: s.accesscards, Seating: s.seating,
 		Questions: s.questions,
 	}.RegisterRoutes(router)
 	paymentpages.Pages{Site: guestSite, Clock: r.clock, Payments: s.payments}.RegisterRoutes(router)

@@ -165,7 +165,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.queues = &whatsappqueues.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Invitations: s.invitations}
 	s.invitelinks = &invitelinks.Service{
 		DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL,
-		Auth: s.auth, Events: s.events, Guests: s.guests, Invitations: s.invitations, Notify: s.notify,
+		Auth: s.auth, Events: s.events, Guests: s.guests, Notify: s.notify,
 	}
 	s.deliveries = &deliveries.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Invitations: s.invitations}
 	s.discover = &discover.Service{

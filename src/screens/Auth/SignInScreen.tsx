@@ -18,6 +18,7 @@ import {Wordmark} from '../../components/graphics/Wordmark';
 import {colors} from '../../constants/colors';
 import {spacing} from '../../constants/layout';
 import {useDevice} from '../../context/services';
+import {useIncomingLink} from '../../navigation/links';
 import type {ScreenProps} from '../../navigation/types';
 import {useHelpActions} from '../Profile/useHelpActions';
 import {useCodeScreenRestoration} from './pendingCode';
@@ -28,6 +29,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const {Gradient} = useDevice();
   const sendCode = useSendCode();
   useCodeScreenRestoration('SignInCode');
+  useIncomingLink();
   const legalLinks = useHelpActions(['termsUrl', 'privacyUrl']);
   const form = useForm({defaultValues: emptyContactValues});
   const channel = form.watch('channel');

@@ -2,10 +2,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 import {useInvitation} from '../../api/invitations';
 import type {Schemas} from '../../api/types';
-import {Card} from '../../components/layout/Card';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {StaleDataBanner} from '../../components/states/StaleDataBanner';
-import {Text} from '../../components/text/Text';
 import {showErrorToast} from '../../components/overlays/Toast';
 import {useDevice} from '../../context/services';
 import type {ScreenProps} from '../../navigation/types';
@@ -14,6 +12,7 @@ import {joinDetails} from '../../utils/text';
 import {ReportEventButton} from '../Discover/ReportEventButton';
 import {OwnAnswersCard} from '../Questions/answers/OwnAnswersCard';
 import {EventLinksCard} from './EventLinksCard';
+import {HostMessageCard} from './HostMessageCard';
 import {InvitationFooter} from './InvitationFooter';
 import {InvitationNotice, UnfundedRefundNotice} from './InvitationState';
 import {InvitationView} from './InvitationView';
@@ -57,16 +56,7 @@ export function InvitationScreen({route}: ScreenProps<'Invitation'>) {
           </>
         }
         footer={<InvitationFooter key={token} invitation={invitation} />}>
-        {isExpected && event.invitationMessage !== '' && (
-          <Card variant="onDark">
-            <Text weight="semibold" color="accent">
-              {t('invitations.hostMessage')}
-            </Text>
-            <Text variant="bodyLarge" color="textOnDark">
-              {event.invitationMessage}
-            </Text>
-          </Card>
-        )}
+        {isExpected && <HostMessageCard message={event.invitationMessage} />}
         <OwnAnswersCard invitation={invitation} />
         {links && (
           <EventLinksCard

@@ -113,7 +113,7 @@ test.each([
   ['cancelled', 'This event was cancelled'],
   ['ended', 'This event has ended'],
   ['awaiting_approval', 'Awaiting approval'],
-  ['awaiting_ticket', 'Your request was approved'],
+  ['awaiting_ticket', 'One more step'],
   ['refunded', 'This ticket was refunded'],
 ])('explains the state %s and offers no reply', async (state, expectedTitle) => {
   await renderInvitation(buildInvitation({state}));

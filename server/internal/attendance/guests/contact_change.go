@@ -11,7 +11,8 @@ import (
 // An invitation that was not accepted stays, so its host does not learn the new contact.
 func (s *Service) ApplyContactChange(tx *gorm.DB, change auth.ContactChange) error {
 	var entries []Guest
-	err := tx.Where(change.Column, change.Previous).Where("is_self_registered OR rsvp = 'accepted'").Order("event_id").Find(&entries).Error
+	err := tx.Where(change.Column, change.Previous).Where("is_self_registered OR rsvp = 'accepted'").Where(belongsToContactOwnerSQL).
+		Order("event_id").Find(&entries).Error
 	if err != nil {
 		return err
 	}

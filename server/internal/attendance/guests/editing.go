@@ -131,7 +131,7 @@ func (l LockedList) saveGuest(guest Guest) error {
 		"name": guest.Name, "search_name": guest.SearchName, "phone": guest.Phone, "email": guest.Email,
 		"max_party_size": guest.MaxPartySize, "group_name": guest.GroupName, "table_label": guest.TableLabel, "note": guest.Note,
 		"rsvp": guest.Rsvp, "replied_at": guest.RepliedAt, "party_size": guest.PartySize, "needs_ticket": guest.NeedsTicket,
-		"ticket_id": guest.TicketID, "ticket_tier_name": guest.TicketTierName,
+		"needs_approval": guest.NeedsApproval, "ticket_id": guest.TicketID, "ticket_tier_name": guest.TicketTierName,
 		"is_refunded": guest.IsRefunded, "keeps_pass_after_refund": guest.KeepsPassAfterRefund,
 	})
 	return err

@@ -25,7 +25,7 @@ func (s *Service) ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 // typed loses only its answers.
 func (s *Service) anonymizeOwnEntries(tx *gorm.DB, user auth.User) error {
 	var entries []Guest
-	if err := tx.Scopes(FilterByUser(user)).Where("is_self_registered OR answers IS NOT NULL").Order("event_id").Find(&entries).Error; err != nil {
+	if err := tx.Scopes(filterByContact(user.Phone, user.Email)).Where("is_self_registered OR answers IS NOT NULL").Order("event_id").Find(&entries).Error; err != nil {
 		return err
 	}
 	for _, entry := range entries {

@@ -41,7 +41,7 @@ type Guest struct {
 	InviteError   *string
 	InviteSentAt  *time.Time
 	CardNumber    *int
-	// IsSelfRegistered marks an entry that a request to attend or a purchase created, and not a host.
+	// IsSelfRegistered marks an entry that a request to attend, an invite link or a purchase created, and not a host.
 	IsSelfRegistered bool
 	// InviteLinkID is the invite link whose reply created the entry, and whose seats it takes. The link may have been removed.
 	InviteLinkID *uuid.UUID
@@ -77,7 +77,7 @@ func (g Guest) HasPass() bool {
 
 // HasInvitation reports whether the host invited or approved the guest.
 func (g Guest) HasInvitation() bool {
-	return g.Rsvp != api.RsvpPendingRequest && g.Rsvp != api.RsvpRejected
+	return g.Rsvp != api.RsvpPendingRequest && g.Rsvp != api.RsvpRejected && !g.NeedsApproval
 }
 
 // IsApproved reports whether the guest may buy tickets that are not on sale to everyone.

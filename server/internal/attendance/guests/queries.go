@@ -133,7 +133,7 @@ func FindReplies(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UUID) (map[uuid.
 		SELECT users.id AS user_id, entry.rsvp FROM users, LATERAL (
 			SELECT rsvp FROM guests
 			WHERE event_id = ? AND removed_at IS NULL AND rsvp IN ('invited', 'accepted', 'declined')
-			  AND (phone = users.phone OR email = users.email)
+			  AND NOT needs_approval AND (phone = users.phone OR email = users.email) AND `+belongsToContactOwnerSQL+`
 			ORDER BY rsvp = 'accepted' DESC LIMIT 1
 		) AS entry
 		WHERE users.id = ANY(?::uuid[])`, eventID, database.FormatUUIDArray(userIDs)).Scan(&rows).Error

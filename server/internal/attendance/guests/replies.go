@@ -21,7 +21,7 @@ type AttendanceRequest struct {
 }
 
 // RecordRsvp records a guest's own reply. A nil partySize keeps the current one.
-// A guest moves only between invited, accepted and declined, so no reply bypasses approval.
+// No reply bypasses approval or a required ticket.
 func (l LockedList) RecordRsvp(guestID uuid.UUID, rsvp api.Rsvp, partySize *int) (Guest, error) {
 	guest, err := GetGuest(l.tx, l.eventID, guestID)
 	if err != nil {
@@ -30,7 +30,7 @@ func (l LockedList) RecordRsvp(guestID uuid.UUID, rsvp api.Rsvp, partySize *int)
 	if err := checkOwnReply(guest, rsvp); err != nil {
 		return Guest{}, err
 	}
-	if guest, err = l.applyReply(guest, rsvp, partySize); err != nil {
+	if guest, err = l.applyReply(guest, guest.resolveOwnReply(rsvp), partySize); err != nil {
 		return Guest{}, err
 	}
 	if guest.HasValidTicket() && !guest.IsSelfRegistered {
@@ -78,7 +78,7 @@ func checkOwnReply(guest Guest, rsvp api.Rsvp) error {
 		return apperror.Conflict("approval_pending", "The host hasn’t approved your request yet.")
 	case guest.Rsvp == api.RsvpRejected:
 		return apperror.Conflict("request_rejected", "The host couldn’t approve your request.")
-	case guest.NeedsTicket && rsvp == api.RsvpAccepted:
+	case guest.NeedsTicket && guest.Rsvp == api.RsvpInvited && rsvp == api.RsvpAccepted:
 		return apperror.Conflict("ticket_required", "You need a ticket to attend this event.")
 	case guest.CheckedInAt != nil && rsvp != api.RsvpAccepted:
 		return apperror.Conflict("already_checked_in", "You’re already checked in.")
@@ -95,6 +95,7 @@ func (l LockedList) applyReply(guest Guest, rsvp api.Rsvp, partySize *int) (Gues
 		}
 		guest.PartySize = *partySize
 	}
+	guest.NeedsApproval = guest.NeedsApproval && rsvp == api.RsvpDeclined
 	if rsvp == guest.Rsvp {
 		return guest, nil
 	}

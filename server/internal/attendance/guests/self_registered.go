@@ -10,7 +10,7 @@ const fallbackName = "Guest"
 func (l LockedList) SetTicketRequired(isRequired bool) error {
 	outdatedSQL := "needs_ticket"
 	if isRequired {
-		outdatedSQL = "NOT needs_ticket AND is_self_registered AND rsvp IN ('pending_request', 'rejected', 'invited')"
+		outdatedSQL = "NOT needs_ticket AND is_self_registered AND (needs_approval OR rsvp IN ('pending_request', 'rejected', 'invited'))"
 	}
 	var guestIDs []uuid.UUID
 	if err := l.selectGuests().Where(outdatedSQL).Pluck("id", &guestIDs).Error; err != nil {

@@ -103,6 +103,15 @@ func checkSendRate(recentCodes []signInCode, now time.Time) error {
 
 // ConsumeCode marks the newest code of destination as used, or counts a failure against it.
 func (s *Service) ConsumeCode(ctx context.Context, destination contact.Contact, code string) error {
+	return s.matchCode(ctx, destination, code, true)
+}
+
+// CheckCode is ConsumeCode for a request that can still be refused: a matching code stays valid.
+func (s *Service) CheckCode(ctx context.Context, destination contact.Contact, code string) error {
+	return s.matchCode(ctx, destination, code, false)
+}
+
+func (s *Service) matchCode(ctx context.Context, destination contact.Contact, code string, isUsed bool) error {
 	isMatch := false
 	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		recentCodes, err := s.lockRecentCodes(tx, destination)
@@ -124,7 +133,7 @@ func (s *Service) ConsumeCode(ctx context.Context, destination contact.Contact, 
 		if !isMatch {
 			return tx.Model(&newest).Update("failure_count", newest.FailureCount+1).Error
 		}
-		return tx.Model(&newest).Update("is_used", true).Error
+		return tx.Model(&newest).Update("is_used", isUsed).Error
 	})
 	if err != nil {
 		return err

@@ -28,7 +28,7 @@ type ContactChangeHook func(tx *gorm.DB, change ContactChange) error
 // SetContact verifies destination with code and makes it the caller's phone number or email address.
 func (s *Service) SetContact(ctx context.Context, destination contact.Contact, code string) (User, error) {
 	// A retry after a lost response repeats a code that is already used.
-	if GetCaller(ctx).hasContact(destination) {
+	if GetCaller(ctx).HasContact(destination) {
 		return GetCaller(ctx), nil
 	}
 	// Otherwise anyone holding the phone could add their own contact and receive fresh codes there.
@@ -52,7 +52,8 @@ func (s *Service) SetContact(ctx context.Context, destination contact.Contact, c
 	return GetUser(s.DB.WithContext(ctx), userID)
 }
 
-func (u User) hasContact(destination contact.Contact) bool {
+// HasContact reports whether the user has verified destination.
+func (u User) HasContact(destination contact.Contact) bool {
 	return destination.String() == text.FromOptional(u.Phone) || destination.String() == text.FromOptional(u.Email)
 }
 

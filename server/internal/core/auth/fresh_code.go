@@ -32,7 +32,7 @@ func (s *Service) RequireFreshCode(ctx context.Context) error {
 
 // VerifyFreshCode satisfies RequireFreshCode with a code that was sent to one of the caller's own contacts.
 func (s *Service) VerifyFreshCode(ctx context.Context, destination contact.Contact, code string) error {
-	if !GetCaller(ctx).hasContact(destination) {
+	if !GetCaller(ctx).HasContact(destination) {
 		return apperror.Invalid("Use the phone number or email address on your account.")
 	}
 	if err := s.ConsumeCode(ctx, destination, code); err != nil {

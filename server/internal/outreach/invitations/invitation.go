@@ -40,7 +40,7 @@ func (i Invitation) GetState() api.InvitationState {
 		return api.InvitationStateEnded
 	case i.Guest.Rsvp == api.RsvpPendingRequest:
 		return api.InvitationStateAwaitingApproval
-	case i.Guest.NeedsTicket:
+	case i.Guest.NeedsTicket && i.Guest.Rsvp != api.RsvpDeclined:
 		return api.InvitationStateAwaitingTicket
 	case i.Guest.Rsvp == api.RsvpInvited, i.Guest.IsRefunded:
 		return api.InvitationStateInvited
@@ -74,9 +74,15 @@ func (s *Service) GetInvitation(ctx context.Context, token string) (Invitation, 
 	if err != nil {
 		return Invitation{}, err
 	}
-	// A request that was not approved gives no access to an event that has since become private.
 	if !event.IsVisibleTo(event.GetAttendeeRole(guest.HasInvitation())) {
-		return Invitation{}, apperror.NotFound("invitation")
+		// A request that was not approved gives no access to an event that has since become private.
+		if guest.InviteLinkID == nil {
+			return Invitation{}, apperror.NotFound("invitation")
+		}
+		// An invite link has shown the event already, but a rejected guest must not follow it to a new venue.
+		if guest.Rsvp == api.RsvpRejected {
+			event.Venue = ""
+		}
 	}
 	return s.buildInvitation(db, event, guest)
 }

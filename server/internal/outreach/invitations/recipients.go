@@ -9,7 +9,7 @@ import (
 	"ariya/internal/platform/optional"
 )
 
-const hasInvitationSQL = "guests.rsvp IN ('invited', 'accepted', 'declined')"
+const hasInvitationSQL = "(guests.rsvp IN ('invited', 'accepted', 'declined') AND NOT guests.needs_approval)"
 
 // SelectInvitees selects the guests whom a host can message: no unapproved request and no voided entry.
 func SelectInvitees(db *gorm.DB, eventID uuid.UUID) *gorm.DB {

@@ -5,6 +5,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/httpserver"
 )
 
 // Handler serves the operations of openapi/invitelinks.yaml.
@@ -67,4 +68,37 @@ func (h Handler) RemoveInviteLink(ctx context.Context, request api.RemoveInviteL
 		return nil, err
 	}
 	return api.RemoveInviteLink204Response{}, h.Service.RemoveLink(ctx, request.ID, request.LinkID)
+}
+
+func (h Handler) GetStoryPicture(ctx context.Context, request api.GetStoryPictureRequestObject) (api.GetStoryPictureResponseObject, error) {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
+		return nil, err
+	}
+	picture, err := h.Service.EncodeStoryPicture(ctx, access.Event, request.LinkID)
+	return api.GetStoryPicture200JSONResponse{Base64: picture}, err
+}
+
+func (h Handler) GetSharedInvitation(ctx context.Context, request api.GetSharedInvitationRequestObject) (api.GetSharedInvitationResponseObject, error) {
+	invitation, err := h.Service.GetSharedInvitation(ctx, request.Token)
+	if err != nil {
+		return nil, err
+	}
+	return api.GetSharedInvitation200JSONResponse{
+		Token: invitation.Link.Token, Event: h.Service.Events.ToResponse(invitation.Event, api.RoleVisitor), HostName: invitation.HostName,
+		MaxPartySize: invitation.GetMaxPartySize(), NeedsApproval: invitation.NeedsApproval(), NeedsTicket: invitation.NeedsTicket,
+		Restriction: invitation.FindRestriction(),
+	}, nil
+}
+
+func (h Handler) ReplyToInviteLink(ctx context.Context, request api.ReplyToInviteLinkRequestObject) (api.ReplyToInviteLinkResponseObject, error) {
+	invitation, err := h.Service.RecordReply(ctx, ReplyRequest{
+		Token: request.Token, IdempotencyKey: request.Params.IdempotencyKey, ClientAddress: httpserver.GetClientAddress(ctx), Input: *request.Body,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return api.ReplyToInviteLink201JSONResponse{
+		InviteURL: h.Service.Guests.BuildInviteURL(invitation.Guest), Token: invitation.Guest.InviteToken, State: invitation.GetState(),
+	}, nil
 }

@@ -9,6 +9,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/passimage"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/contact"
@@ -80,6 +81,16 @@ func (l InviteLink) BuildPath() string {
 // BuildURL returns the address that a host shares.
 func (s *Service) BuildURL(link InviteLink) string {
 	return s.PublicURL + link.BuildPath()
+}
+
+// EncodeStoryPicture returns the JPEG that a host posts as a status or a story.
+func (s *Service) EncodeStoryPicture(ctx context.Context, event events.Event, linkID uuid.UUID) ([]byte, error) {
+	db := s.DB.WithContext(ctx)
+	link, err := GetLink(db, event.ID, linkID)
+	if err != nil {
+		return nil, err
+	}
+	return passimage.EncodeStory(ctx, db, event, s.BuildURL(link))
 }
 
 // buildShareText leaves out the venue, so replacing a leaked link takes it back.

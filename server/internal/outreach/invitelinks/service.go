@@ -8,18 +8,16 @@ import (
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
-	"ariya/internal/outreach/invitations"
 	"ariya/internal/platform/clock"
 )
 
 // Service manages invite links and records their replies.
 type Service struct {
-	DB          *gorm.DB
-	Clock       clock.Clock
-	PublicURL   string
-	Auth        *auth.Service
-	Events      *events.Service
-	Guests      *guests.Service
-	Invitations *invitations.Service
-	Notify      *notify.Service
+	DB        *gorm.DB
+	Clock     clock.Clock
+	PublicURL string
+	Auth      *auth.Service
+	Events    *events.Service
+	Guests    *guests.Service
+	Notify    *notify.Service
 }

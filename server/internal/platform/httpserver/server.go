@@ -90,7 +90,7 @@ func prepareRequest(c fiber.Ctx) error {
 	}
 	ctx, cancel := context.WithTimeout(c.Context(), timeout)
 	defer cancel()
-	c.SetContext(ctx)
+	c.SetContext(context.WithValue(ctx, clientIPKey{}, c.IP()))
 	return c.Next()
 }
 

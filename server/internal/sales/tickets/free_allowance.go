@@ -36,7 +36,19 @@ func claimFreeTickets(tx *gorm.DB, order *ticketOrder, access buyerAccess) (err 
 	if err != nil {
 		return err
 	}
-	if claimedCount+order.Quantity > maxFreeTicketCount {
+	return checkAllowance(tx, *order.ClaimantID, claimedCount, order.Quantity)
+}
+
+func checkAllowance(tx *gorm.DB, claimantID uuid.UUID, claimedCount, quantity int) error {
+	// Anyone can make many unverified replies to an invite link, so each gets only its own ticket.
+	var isUnverified bool
+	if err := tx.Raw("SELECT EXISTS (SELECT FROM guests WHERE id = ? AND is_contact_unverified)", claimantID).Scan(&isUnverified).Error; err != nil {
+		return err
+	}
+	if isUnverified && claimedCount+quantity > 1 {
+		return apperror.Conflict("free_ticket_limit", "Each reply gets one free ticket. Send the invite link to the others, so they can get theirs.")
+	}
+	if claimedCount+quantity > maxFreeTicketCount {
 		return apperror.Conflict("free_ticket_limit",
 			fmt.Sprintf("One person can get at most %d of these free tickets. You’ve already got %d.", maxFreeTicketCount, claimedCount))
 	}

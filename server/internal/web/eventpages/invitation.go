@@ -33,7 +33,11 @@ func (i invitationPage) BuildPassCard() site.PassCard {
 
 // ListPartySizes returns the choices of the reply form.
 func (i invitationPage) ListPartySizes() []int {
-	sizes := make([]int, i.GetPartySizeLimit())
+	return listPartySizes(i.GetPartySizeLimit())
+}
+
+func listPartySizes(maxPartySize int) []int {
+	sizes := make([]int, maxPartySize)
 	for index := range sizes {
 		sizes[index] = index + 1
 	}

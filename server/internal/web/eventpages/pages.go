@@ -1,4 +1,4 @@
-// Package eventpages serves an event to its guests: the invitation, the public page, the request to attend, and printed cards and lists.
+// Package eventpages serves an event to its guests: the invitation, the invite link, the public page, the request to attend, and printed cards and lists.
 package eventpages
 
 import (
@@ -12,6 +12,7 @@ import (
 	"ariya/internal/outreach/accesscards"
 	"ariya/internal/outreach/discover"
 	"ariya/internal/outreach/invitations"
+	"ariya/internal/outreach/invitelinks"
 	"ariya/internal/platform/clock"
 	"ariya/internal/web/site"
 )
@@ -27,6 +28,7 @@ type Pages struct {
 	Clock       clock.Clock
 	Auth        *auth.Service
 	Invitations *invitations.Service
+	InviteLinks *invitelinks.Service
 	Discover    *discover.Service
 	AccessCards *accesscards.Service
 	Seating     *seating.Service
@@ -42,6 +44,9 @@ func (p Pages) RegisterRoutes(router fiber.Router) {
 	router.Get("/i/:token/pass.png", site.UseErrorPage, p.sendPassImage)
 	router.Get("/i/:token/spray", site.UseErrorPage, p.newInvitationRedirect(""))
 	router.Get("/i/:token/gifts", site.UseErrorPage, p.newInvitationRedirect("/gifts"))
+	router.Get("/j/:token", site.UseErrorPage, p.showInviteLink)
+	router.Post("/j/:token", site.UseErrorPage, p.submitLinkReply)
+	router.Get("/j/:token/calendar.ics", site.UseErrorPage, p.sendInviteLinkCalendar)
 	router.Get("/e/:id", site.UseErrorPage, p.showPublicEvent)
 	router.Get("/e/:id/calendar.ics", site.UseErrorPage, p.sendPublicCalendar)
 	router.Get("/e/:id/spray", site.UseErrorPage, p.newPublicEventRedirect(""))

@@ -38,7 +38,8 @@ export function AccessCard() {
       <Card variant="muted" hasRows>
         <DividedRows>
           <DetailRow icon={Globe} label={t('events.form.visibility')} control={visibilityPills} />
-          {visibility.value === 'public' && (
+          {/* Approval also applies to a private event's invite links, so it stays visible while it is on. */}
+          {(visibility.value === 'public' || requireApproval.value) && (
             <DetailRow
               icon={UserRoundCheck}
               label={approvalLabel}

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
 import {findRestriction} from '../../../api/eventActions';
@@ -30,6 +31,20 @@ export function LinkNotices({event, links}: LinkNoticesProps) {
   }
   return (
     <>
+      {event.isPastReplyBy && (
+        <Notice
+          tone="neutral"
+          icon={CalendarX}
+          title={t('inviteLinks.pastReplyBy')}
+          message={t('inviteLinks.pastReplyByNote')}
+          trailing={
+            <TextButton
+              label={t('common.edit')}
+              onPress={() => navigation.navigate('EditEvent', {eventId: event.id})}
+            />
+          }
+        />
+      )}
       {pendingCount > 0 && (
         <Notice
           tone="warning"

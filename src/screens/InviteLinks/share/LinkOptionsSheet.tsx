@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {isActionAllowed} from '../../../api/eventActions';
@@ -34,6 +35,12 @@ export function LinkOptionsSheet({
       label: t('inviteLinks.actions.qrCode'),
       icon: QrCode,
       onPress: () => onOpenOverlay('qrCode', link),
+    },
+    {
+      label: t('inviteLinks.actions.story'),
+      icon: Smartphone,
+      requiresNetwork: true,
+      onPress: actions.shareStory,
     },
   ];
   const sharingActions = link.isMain ? mainSharingActions : groupSharingActions;

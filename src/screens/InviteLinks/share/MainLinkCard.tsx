@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/buttons/Button';
 import {CoverThumbnail} from '../../../components/covers/CoverArt';
+import {Flyer, hasFlyer} from '../../../components/covers/Flyer';
 import {Text} from '../../../components/text/Text';
 import {radii, spacing} from '../../../constants/layout';
 import {createEventTheme} from '../../../constants/themes';
@@ -15,6 +16,7 @@ import type {LinkProps} from './linkProps';
 import {useLinkActions} from './useLinkActions';
 
 const thumbnailSize = 84;
+const maxFlyerHeight = 112;
 
 /** The main link, with the one button that its status calls for. */
 export function MainLinkCard({event, link, onOpenOverlay}: LinkProps) {
@@ -26,7 +28,15 @@ export function MainLinkCard({event, link, onOpenOverlay}: LinkProps) {
   return (
     <View style={[styles.card, {backgroundColor: createEventTheme(event.themeColor).background}]}>
       <View style={styles.summary}>
-        {!isCompact && <CoverThumbnail branding={event} size={thumbnailSize} />}
+        {!isCompact && (
+          <View style={styles.thumbnail}>
+            {hasFlyer(event) ? (
+              <Flyer event={event} maxHeight={maxFlyerHeight} />
+            ) : (
+              <CoverThumbnail branding={event} size={thumbnailSize} />
+            )}
+          </View>
+        )}
         <View style={styles.texts}>
           <Text variant="caption" weight="semibold" color="accent">
             {t(`inviteLinks.statuses.${status}`)}
@@ -73,5 +83,6 @@ export function MainLinkCard({event, link, onOpenOverlay}: LinkProps) {
 const styles = StyleSheet.create({
   card: {gap: spacing.lg, padding: spacing.lg, borderRadius: radii.cover},
   summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  thumbnail: {width: thumbnailSize},
   texts: {flex: 1, minWidth: 0, gap: 2},
 });

@@ -1,5 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useButtonAppearance} from '../../../components/buttons/buttonAppearance';
@@ -22,6 +23,13 @@ export function ShareTiles({link, onOpenOverlay}: LinkProps) {
         icon={QrCode}
         label={t('inviteLinks.actions.qrCode')}
         onPress={() => onOpenOverlay('qrCode', link)}
+      />
+      <ShareTile
+        icon={Smartphone}
+        label={t('inviteLinks.actions.story')}
+        requiresNetwork
+        isLoading={actions.isLoadingStory}
+        onPress={actions.shareStory}
       />
     </View>
   );

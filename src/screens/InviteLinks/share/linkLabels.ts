@@ -9,7 +9,7 @@ export type LinkStatus = 'open' | 'approval' | 'full' | 'closed' | 'inactive';
 
 /** The first matching case wins, as on the guest's page. */
 export function getLinkStatus(link: InviteLink, event: Schemas['Event']): LinkStatus {
-  if (!isActionAllowed(event, 'request')) {
+  if (!isActionAllowed(event, 'request') || event.isPastReplyBy) {
     return 'inactive';
   }
   if (link.isClosed) {

@@ -35,7 +35,7 @@ export function SprayLinkCard({config: {sprayUrl, giftStyle}, themeColor}: Spray
           {t('spray.setup.scan', {context: giftStyle})}
         </Text>
         <Text variant="caption" color="textOnDarkSecondary" selectable style={styles.url}>
-          {sprayUrl.replace(/^https?:\/\//, '')}
+          {removeUrlScheme(sprayUrl)}
         </Text>
         <Button
           label={t('spray.setup.copy')}

@@ -14,7 +14,7 @@
     {{else if eq $state "declined"}}<p class="notice neutral"><b>You declined</b>
       {{- with .Event.FindReplyRestriction}}{{.Reason}}. If you’d still like to come, ask your host.{{else}}If your plans change, you can still accept.{{end}}</p>
     {{else if eq $state "awaiting_approval"}}<p class="notice warning"><b>Awaiting approval</b>We’ll message you when the host approves your request.</p>
-    {{else if eq $state "awaiting_ticket"}}<p class="notice success"><b>Your request was approved</b>Get a ticket to receive your pass.</p>
+    {{else if eq $state "awaiting_ticket"}}<p class="notice success"><b>One more step</b>Get a ticket to receive your pass.</p>
     {{else if eq $state "rejected"}}<p class="notice neutral"><b>Your request wasn’t approved</b>The host couldn’t make room this time.</p>
     {{else if eq $state "refunded"}}<p class="notice neutral"><b>This ticket was refunded</b>Its pass no longer works.</p>
     {{else}}{{template "restrictionNotice" .Event.FindReplyRestriction}}
