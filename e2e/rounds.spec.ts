@@ -52,9 +52,7 @@ test('two rounds with checkouts and transfers reach the big screen and the MC', 
     await expect(bigScreen.getByRole('main')).toContainText('Tola');
     await sendTransfer(accountNumber, {amountKobo: 20_000_00, senderName: 'EMEKA OKAFOR'});
 
-    await expect(bigScreen.getByRole('main')).toContainText(
-      /Couple’s first dance\s*This round\s*₦25,000/,
-    );
+    await expect(bigScreen.locator('#round-title, #round-total')).toHaveText(['Couple’s first dance', '₦25,000']);
   });
 
   const slowSpray = {publicSlug: config.publicSlug, amountKobo: 3_000_00, displayName: 'Zainab'};
@@ -71,9 +69,8 @@ test('two rounds with checkouts and transfers reach the big screen and the MC', 
     await sendTransfer(accountNumber, {amountKobo: 100_000_00, senderName: 'MUSA GARBA'});
   });
 
-  await expect(bigScreen.getByRole('main')).toContainText(
-    /Mother of the bride\s*This round\s*₦150,000\s*Event total\s*₦188,000/,
-  );
+  await expect(bigScreen.locator('#round-title, #round-total, #event-total')).toHaveText(['Mother of the bride', '₦150,000', '₦188,000']);
+  await expect(bigScreen.locator('#latest-gift')).toContainText('Musa Garba');
   await expect(getText(mcPhone, 'Now dancing · ₦150,000')).toBeVisible();
   await expect(getUnreadGifts(mcPhone)).toHaveText([
     /For Couple’s first dance.*Tola\s*₦5,000/s,
@@ -138,6 +135,18 @@ test('a hidden gift loses its text, and nothing on the page moves', async ({page
   await expect(gifts).toHaveText([/A guest/, /Bísí/, /Chidi/, /Dayo/]);
   await expect(page.getByRole('main')).not.toContainText('Heckler');
   expect(await gifts.nth(2).boundingBox()).toEqual(expectedBox);
+});
+
+test('an older gift waits at the end of the list until the next tap', async ({page}) => {
+  await openPageWithGifts(page, ['Ada', 'Bísí', 'Chidi']);
+  const giftIds = await getUnreadGifts(page).first().getAttribute('data-gift-id');
+  await Promise.all([page.waitForResponse(/\/marks$/), markGiftRead(page)]);
+
+  await page.request.post(`${page.url()}/marks`, {form: {giftIds, isRead: false}});
+  await expect(getUnreadGifts(page)).toHaveText([/Bísí/, /Chidi/, /Ada/]);
+  await markGiftRead(page);
+
+  await expect(getUnreadGifts(page)).toHaveText([/Ada/, /Chidi/]);
 });
 
 test('a round switch without a network is refused, not queued', async ({page, context}) => {

@@ -15,13 +15,12 @@ const PageSize = 50
 
 const (
 	oldestFirstSQL  = "succeeded_at, gifts.id"
-	entryColumnsSQL = "gifts.id, method, coalesce((SELECT title FROM rounds WHERE rounds.id = gifts.round_id), '') AS round_title"
+	entryColumnsSQL = "gifts.id, coalesce((SELECT title FROM rounds WHERE rounds.id = gifts.round_id), '') AS round_title"
 )
 
-// Gift is a gift as the board shows it, with its method and round.
+// Gift is a gift as the board shows it, with its round.
 type Gift struct {
 	api.BoardGift
-	Method api.GiftMethod
 	// RoundTitle is empty for a gift outside rounds.
 	RoundTitle string
 	// BatchID is uuid.Nil for an unread gift.
@@ -40,7 +39,6 @@ type GiftList struct {
 // listEntry is a gift's position in a list. It holds nothing that the host can hide.
 type listEntry struct {
 	ID         uuid.UUID
-	Method     api.GiftMethod
 	RoundTitle string
 	BatchID    uuid.UUID
 	Sequence   int64
@@ -94,6 +92,6 @@ func loadGifts(counted *gorm.DB, entries []listEntry, settings api.BoardSettings
 		giftsByID[gift.ID] = gift
 	}
 	return database.MapRows(entries, func(entry listEntry) Gift {
-		return Gift{BoardGift: giftsByID[entry.ID], Method: entry.Method, RoundTitle: entry.RoundTitle, BatchID: entry.BatchID}
+		return Gift{BoardGift: giftsByID[entry.ID], RoundTitle: entry.RoundTitle, BatchID: entry.BatchID}
 	}), err
 }

@@ -67,6 +67,28 @@ func TestHiddenAndAnonymousGiftsShowNoName(t *testing.T) {
 	assert.NotRegexp(t, "Heckler|Admirer", f.GetPage(f.pageURL))
 }
 
+func TestHiddenSenderIsAnonymous(t *testing.T) {
+	t.Parallel()
+	f := startWithLink(t)
+	f.SendTransfer(f.OpenTransferAccount(), 5_000_00, "ADA EZE")
+	require.Equal(t, []string{"Ada Eze"}, f.listNames("unread"))
+
+	f.Host.Put(f.BuildPath("/transfer-account"), apiclient.JSON{"hideSenderNames": true}).RequireSuccess()
+
+	assert.Equal(t, []string{"Anonymous"}, f.listNames("unread"))
+}
+
+func TestHiddenLeaderboardNameIsInNeitherList(t *testing.T) {
+	t.Parallel()
+	f := startWithLink(t)
+	f.paySprays("Heckler", "Heckler")
+	f.markRead(f.listUnreadIDs()[0])
+
+	f.Host.Put(f.BuildPath("/hidden-names"), apiclient.JSON{"displayName": "Heckler", "hidden": true}).RequireSuccess()
+
+	assert.NotContains(t, f.GetPage(f.pageURL), "Heckler")
+}
+
 func TestHiddenAmountsAreNowhereOnThePage(t *testing.T) {
 	t.Parallel()
 	f := startWithLink(t)
