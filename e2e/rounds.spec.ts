@@ -52,7 +52,10 @@ test('two rounds with checkouts and transfers reach the big screen and the MC', 
     await expect(bigScreen.getByRole('main')).toContainText('Tola');
     await sendTransfer(accountNumber, {amountKobo: 20_000_00, senderName: 'EMEKA OKAFOR'});
 
-    await expect(bigScreen.locator('#round-title, #round-total')).toHaveText(['Couple’s first dance', '₦25,000']);
+    await expect(bigScreen.locator('#round-title, #round-total')).toHaveText([
+      'Couple’s first dance',
+      '₦25,000',
+    ]);
   });
 
   const slowSpray = {publicSlug: config.publicSlug, amountKobo: 3_000_00, displayName: 'Zainab'};
@@ -69,7 +72,11 @@ test('two rounds with checkouts and transfers reach the big screen and the MC', 
     await sendTransfer(accountNumber, {amountKobo: 100_000_00, senderName: 'MUSA GARBA'});
   });
 
-  await expect(bigScreen.locator('#round-title, #round-total, #event-total')).toHaveText(['Mother of the bride', '₦150,000', '₦188,000']);
+  await expect(bigScreen.locator('#round-title, #round-total, #event-total')).toHaveText([
+    'Mother of the bride',
+    '₦150,000',
+    '₦188,000',
+  ]);
   await expect(bigScreen.locator('#latest-gift')).toContainText('Musa Garba');
   await expect(getText(mcPhone, 'Now dancing · ₦150,000')).toBeVisible();
   await expect(getUnreadGifts(mcPhone)).toHaveText([
