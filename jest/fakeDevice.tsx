@@ -26,6 +26,7 @@ export function createFakeDevice() {
       shareImage: jest.fn(async () => {}),
       copyText: jest.fn(),
       openUrl: jest.fn(async () => {}),
+      canOpenUrl: jest.fn(async () => true),
     },
     display: {lockOrientation: jest.fn(), setKeepAwake: jest.fn(), setFullBrightness: jest.fn()},
     sockets: {

@@ -18,6 +18,7 @@ export const sharing: Sharing = {
     reportSharedText(text);
     navigator.clipboard.writeText(text).catch(console.warn);
   },
+  canOpenUrl: async () => true,
   async openUrl(url) {
     reportSharedText(url);
     // The preview contacts no host but this computer.

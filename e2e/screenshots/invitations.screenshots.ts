@@ -89,16 +89,11 @@ test('Discover', async ({page}) => {
   await captureScreen(page, 'report-event');
 });
 
-test('sending, printing and announcing', async ({page}) => {
+test('sending and printing', async ({page}) => {
   const {host, event} = await createWedding();
   await addGuest(host, event, {phone: createPhoneNumber()});
   const unreachable = await addGuest(host, event, {name: longName});
   await host.post(`/events/${event.id}/invitations`, {guestIds: [unreachable.id], channel: 'sms'});
-  await host.post(`/events/${event.id}/announcements`, {
-    message: 'Parking is behind the chapel.',
-    audience: 'all',
-    channel: 'sms',
-  });
   await openTile(page, host, event, 'Guests');
 
   await pressButton(page, 'Retry failed invitations');
@@ -108,12 +103,6 @@ test('sending, printing and announcing', async ({page}) => {
   await pressButton(page, /^Print access cards/);
   await page.getByRole('radio', {name: /Numbered cards/}).click();
   await captureScreen(page, 'print-cards');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Discard');
-  await pressButton(page, 'More actions');
-  await captureStates(page, 'announcement', /\/announcements/, () =>
-    pressButton(page, /^Send an announcement/),
-  );
 });
 
 test('guest pages', async ({page}) => {

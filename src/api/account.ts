@@ -3,6 +3,7 @@ import {useCurrentUser, useDevice, useSession} from '../context/services';
 import {openOwnPaymentIds} from '../db/ownPaymentIds';
 import {removePendingPayments} from '../db/pendingPayments';
 import {openRememberedGiver} from '../db/rememberedGiver';
+import {openSeenUpdates} from '../db/seenUpdates';
 import {useApiMutation, useApiQuery} from './hooks';
 
 /** Returns the signed-in user, and replaces the session's copy with the server's. */
@@ -32,6 +33,7 @@ export function useDeleteAccount() {
       openOwnPaymentIds(secureStorage, userId).removeAll(),
       removePendingPayments(storage, userId),
       openRememberedGiver(storage, userId).remove(),
+      openSeenUpdates(storage, userId).removeAll(),
     ]);
   });
 }

@@ -1,5 +1,5 @@
 import {convertToQuery, type GuestSegment} from './guests';
-import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
+import {useApiMutation, useApiQuery} from './hooks';
 import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
 
@@ -44,18 +44,5 @@ export function buildCardRequests(
   return {
     create: (api, body, idempotencyKey) =>
       api.sendRequest('post', '/events/{id}/access-cards', {path: {id}, body, idempotencyKey}),
-  };
-}
-
-export function useAnnouncements(id: string) {
-  return usePagedQuery('/events/{id}/announcements', {path: {id}});
-}
-
-export function buildAnnouncementRequests(
-  id: string,
-): RecordRequests<Schemas['AnnouncementInput'], Schemas['Announcement']> {
-  return {
-    create: (api, body, idempotencyKey) =>
-      api.sendRequest('post', '/events/{id}/announcements', {path: {id}, body, idempotencyKey}),
   };
 }

@@ -36,6 +36,7 @@ const storedPaths: (keyof typeof responseValidators)[] = [
   '/events/{id}/ticket-sales',
   '/events/{id}/ticket-tiers/{tierId}/tickets',
   '/events/{id}/transfer-account',
+  '/events/{id}/upcoming-messages',
   '/events/{id}/vendors',
   '/events/{id}/vendors/totals',
   '/events/{id}/wallet',

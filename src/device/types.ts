@@ -88,6 +88,8 @@ export interface Sharing {
   copyText(text: string): void;
   /** Opens `url` in the browser or in the app that handles it. */
   openUrl(url: string): Promise<void>;
+  /** Whether an installed app handles `url`. The native projects must declare its scheme. */
+  canOpenUrl(url: string): Promise<boolean>;
 }
 
 export interface Display {

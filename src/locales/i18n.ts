@@ -14,6 +14,7 @@ import guests from './en/guests.json';
 import home from './en/home.json';
 import invitations from './en/invitations.json';
 import inviteLinks from './en/inviteLinks.json';
+import messages from './en/messages.json';
 import profile from './en/profile.json';
 import questions from './en/questions.json';
 import registry from './en/registry.json';
@@ -44,6 +45,7 @@ const translation = {
   home,
   invitations,
   inviteLinks,
+  messages,
   profile,
   questions,
   registry,

@@ -1,7 +1,6 @@
 import {useSession} from '../context/services';
 import {nameScreen, signInScreens} from '../screens/Auth/routes';
 import {analyticsScreens} from '../screens/Analytics/routes';
-import {announcementScreens} from '../screens/Announcements/routes';
 import {boardScreens} from '../screens/Board/routes';
 import {checkoutScreens} from '../screens/Checkout/routes';
 import {commandCenterScreens} from '../screens/CommandCenter/routes';
@@ -12,6 +11,7 @@ import {guestScreens} from '../screens/Guests/routes';
 import {homeScreens} from '../screens/Home/routes';
 import {invitationScreens} from '../screens/Invitations/routes';
 import {inviteLinkScreens, signedOutInviteLinkScreens} from '../screens/InviteLinks/routes';
+import {messageScreens} from '../screens/Messages/routes';
 import {profileScreens} from '../screens/Profile/routes';
 import {questionScreens} from '../screens/Questions/routes';
 import {registryScreens} from '../screens/Registry/routes';
@@ -31,7 +31,6 @@ const signedInScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     {analyticsScreens}
-    {announcementScreens}
     {boardScreens}
     {checkoutScreens}
     {commandCenterScreens}
@@ -42,6 +41,7 @@ const signedInScreens = (
     {homeScreens}
     {invitationScreens}
     {inviteLinkScreens}
+    {messageScreens}
     {profileScreens}
     {questionScreens}
     {registryScreens}

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {AudienceChoice} from '../api/messages';
 import type {EventDetails} from '../api/relativeSchedule';
 import type {Schemas} from '../api/types';
 
@@ -28,9 +29,13 @@ export type StackRoutes = {
 
   Messages: {eventId: string};
   WhatsAppQueue: {eventId: string; queueId: string};
+  QueueEntries: {eventId: string; queueId: string};
+  ScheduledMessage: {eventId: string; announcement: Schemas['Announcement']};
+  MessageAudience: {eventId: string; choice: AudienceChoice; reach: Schemas['AudienceReach']};
   Announcement: {
     eventId: string;
     audience?: Schemas['AnnouncementAudience'];
+    channel?: Schemas['AnnouncementChannel'];
     suggestedMessage?: string;
     segment?: Pick<Schemas['AnnouncementInput'], 'groupName' | 'tableLabel'>;
   };

@@ -24,4 +24,5 @@ export const sharing: Sharing = {
   shareImage: ({name, base64}) => shareBase64(name, 'image/jpeg', base64),
   copyText: text => Clipboard.setString(text),
   openUrl: url => Linking.openURL(url),
+  canOpenUrl: url => Linking.canOpenURL(url),
 };

@@ -13,6 +13,7 @@ import {ReportEventButton} from '../Discover/ReportEventButton';
 import {OwnAnswersCard} from '../Questions/answers/OwnAnswersCard';
 import {EventLinksCard} from './EventLinksCard';
 import {HostMessageCard} from './HostMessageCard';
+import {HostUpdates} from './HostUpdates';
 import {InvitationFooter} from './InvitationFooter';
 import {InvitationNotice, UnfundedRefundNotice} from './InvitationState';
 import {InvitationView} from './InvitationView';
@@ -53,6 +54,7 @@ export function InvitationScreen({route}: ScreenProps<'Invitation'>) {
             <StaleDataBanner query={query} />
             <InvitationNotice state={state} event={event} />
             {invitation.refundStatus === 'awaiting_funds' && <UnfundedRefundNotice />}
+            <HostUpdates updates={invitation.updates} />
           </>
         }
         footer={<InvitationFooter key={token} invitation={invitation} />}>

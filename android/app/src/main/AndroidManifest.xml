@@ -15,6 +15,10 @@
             <action android:name="android.intent.action.PICK" />
             <data android:mimeType="vnd.android.cursor.dir/contact" />
         </intent>
+        <intent>
+            <action android:name="android.intent.action.VIEW" />
+            <data android:scheme="whatsapp" android:host="send" />
+        </intent>
     </queries>
 
     <!-- The React Native Gradle plugin sets usesCleartextTraffic to true for debug builds only. -->

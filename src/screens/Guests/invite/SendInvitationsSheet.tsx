@@ -1,4 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
+import {useRef} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {buildInvitationRequests, useInvitationProgress} from '../../../api/announcements';
@@ -6,6 +8,7 @@ import {ApiError} from '../../../api/errors';
 import {useEvent} from '../../../api/events';
 import type {GuestSegment} from '../../../api/guests';
 import type {Schemas} from '../../../api/types';
+import {useStartInvitationQueue} from '../../../api/whatsAppQueues';
 import {FormSheet} from '../../../components/forms/FormSheet';
 import {FormTextField} from '../../../components/forms/FormTextField';
 import {useSaveForm} from '../../../components/forms/useSaveForm';
@@ -13,7 +16,7 @@ import {Notice} from '../../../components/indicators/Notice';
 import {showSuccessToast} from '../../../components/overlays/Toast';
 import {joinDetails} from '../../../utils/text';
 import {describeSegment, toPluralValues} from '../guestLabels';
-import {ChannelField} from '../../Announcements/ChannelField';
+import {ChannelField} from '../../Messages/ChannelField';
 
 interface SendInvitationsSheetProps {
   eventId: string;
@@ -27,7 +30,7 @@ interface SendInvitationsSheetProps {
 }
 
 interface FormValues {
-  channel: Schemas['MessageChannel'];
+  channel: Schemas['AnnouncementChannel'];
   message: string;
 }
 
@@ -41,6 +44,7 @@ export function SendInvitationsSheet({
   onClose,
 }: SendInvitationsSheetProps) {
   const {t} = useTranslation();
+  const {navigate} = useNavigation();
   const event = useEvent(eventId).data;
   const progress = useInvitationProgress(eventId, segment).data;
   const form = useForm<FormValues>({
@@ -49,14 +53,25 @@ export function SendInvitationsSheet({
   });
   const sendInvitations = useSaveForm(form, {
     requests: buildInvitationRequests(eventId),
-    convertToInput: values => ({...values, ...segment, guestIds, onlyFailed}),
+    convertToInput: (values): Schemas['SendInvitationsInput'] => ({
+      channel: values.channel === 'email' ? 'email' : 'sms',
+      message: values.message,
+      ...segment,
+      guestIds,
+      onlyFailed,
+    }),
     isEmptyResult: result => result.queuedCount === 0,
   });
+  const startQueue = useStartInvitationQueue(eventId);
+  const startedQueueId = useRef<string>(undefined);
   const channel = useWatch({control: form.control, name: 'channel'});
 
   function describeRecipients() {
     if (guestIds) {
       return t('announcements.send.selected', toPluralValues(guestIds.length));
+    }
+    if (channel === 'whatsapp') {
+      return t('announcements.send.everyone');
     }
     if (onlyFailed || !progress) {
       return t(onlyFailed ? 'announcements.send.failed' : 'announcements.send.everyone');
@@ -66,6 +81,12 @@ export function SendInvitationsSheet({
   }
 
   async function submitInvitations(values: FormValues) {
+    if (channel === 'whatsapp') {
+      const queue = await startQueue.mutateAsync({message: values.message, ...segment, guestIds});
+      startedQueueId.current = queue.id;
+      onSent?.();
+      return;
+    }
     const {queuedCount, unreachableCount} = await sendInvitations(values);
     if (queuedCount === 0) {
       // The sheet stays open with the cause, so the host can choose the other channel.
@@ -84,13 +105,20 @@ export function SendInvitationsSheet({
     onSent?.();
   }
 
+  function finishClosing() {
+    onClose();
+    if (startedQueueId.current) {
+      navigate('WhatsAppQueue', {eventId, queueId: startedQueueId.current});
+    }
+  }
+
   return (
     <FormSheet
       title={t('announcements.send.title')}
       form={form}
       submitLabel={t(`announcements.send.submit.${channel}`)}
       onSubmit={submitInvitations}
-      onClose={onClose}>
+      onClose={finishClosing}>
       <ChannelField />
       <Notice
         tone="brand"

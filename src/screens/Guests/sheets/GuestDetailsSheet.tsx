@@ -18,7 +18,7 @@ import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
 import {showSuccessToast} from '../../../components/overlays/Toast';
 import {useDevice} from '../../../context/services';
-import {useWhatsAppInvitation} from '../../Announcements/useWhatsAppInvitation';
+import {useWhatsAppInvitation} from '../invite/useWhatsAppInvitation';
 import {GuestAnswersCard, useGuestQuestions} from '../../Questions/host/GuestAnswers';
 import {useAnswerRequest} from '../useAnswerRequest';
 import {buildSendOverlay, type GuestOverlay, type NewLinkCause} from './guestOverlay';

@@ -1,6 +1,6 @@
 import type {GuestSegment} from '../../../api/guests';
 import type {Schemas} from '../../../api/types';
-import {PrintCardsSheet} from '../../Announcements/PrintCardsSheet';
+import {PrintCardsSheet} from '../invite/PrintCardsSheet';
 import {GuestAnswersSheet} from '../../Questions/host/GuestAnswers';
 import {MovePartySheet} from '../../Tables/MovePartySheet';
 import {PrintListSheet} from '../../Tables/PrintListSheet';

@@ -1,0 +1,75 @@
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {useApiClient} from '../context/services';
+import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
+import type {RecordRequests} from './RecordSaver';
+import type {Schemas} from './types';
+
+/** Who gets a message, and how. */
+export type AudienceChoice = Omit<Schemas['AnnouncementInput'], 'message' | 'sendAt'>;
+
+export function useUpcomingMessages(id: string) {
+  return useApiQuery('/events/{id}/upcoming-messages', {path: {id}});
+}
+
+export function usePastAnnouncements(id: string) {
+  return usePagedQuery(
+    '/events/{id}/announcements',
+    {path: {id}},
+    {isIncluded: announcement => announcement.status !== 'scheduled'},
+  );
+}
+
+/** The read is a POST, because a message does not fit a URL. */
+export function useAnnouncementPreview(id: string, body: Schemas['AnnouncementInput']) {
+  const api = useApiClient();
+  const input = {path: {id}, body};
+  return useQuery({
+    queryKey: ['announcement-preview', input],
+    queryFn: ({signal}) =>
+      api.sendRequest('post', '/events/{id}/announcement-preview', {...input, signal}),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useAudience(id: string, choice: AudienceChoice, reach: Schemas['AudienceReach']) {
+  return usePagedQuery('/events/{id}/announcement-audience', {
+    path: {id},
+    query: {...choice, reach},
+  });
+}
+
+export function buildAnnouncementRequests(
+  id: string,
+): RecordRequests<Schemas['AnnouncementInput'], Schemas['Announcement']> {
+  return {
+    create: (api, body, idempotencyKey) =>
+      api.sendRequest('post', '/events/{id}/announcements', {path: {id}, body, idempotencyKey}),
+    update: (api, announcementId, changes, {groupName, tableLabel, sendAt}) =>
+      api.sendRequest('patch', '/events/{id}/announcements/{announcementId}', {
+        path: {id, announcementId},
+        body: {
+          message: changes.message,
+          audience: changes.audience,
+          channel: changes.channel,
+          segment:
+            'groupName' in changes || 'tableLabel' in changes ? {groupName, tableLabel} : undefined,
+          sendAt: changes.sendAt,
+          sendNow: sendAt === undefined,
+        },
+      }),
+  };
+}
+
+export function useCancelAnnouncement(id: string, announcementId: string) {
+  return useApiMutation(api =>
+    api.sendRequest('delete', '/events/{id}/announcements/{announcementId}', {
+      path: {id, announcementId},
+    }),
+  );
+}
+
+export function useSetReminder(id: string) {
+  return useApiMutation((api, body: Schemas['ReminderInput']) =>
+    api.sendRequest('put', '/events/{id}/reminders', {path: {id}, body}),
+  );
+}
