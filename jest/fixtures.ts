@@ -20,10 +20,17 @@ const hostPermissions = [
   'manage_vendors',
   'manage_tickets',
   'manage_gifts',
+  'view_gift_book',
+  'record_gifts',
   'view_wallet',
   'manage_payouts',
   'view_reports',
 ];
+
+export const treasurerAccess = {
+  role: 'treasurer',
+  permissions: ['view_event', 'view_gift_book', 'record_gifts', 'view_wallet'],
+};
 
 /** Returns a published event that the signed-in user hosts. */
 export function buildEvent(overrides = {}) {

@@ -3904,6 +3904,8 @@ components:
         - manage_vendors
         - manage_tickets
         - manage_gifts
+        - view_gift_book
+        - record_gifts
         - view_wallet
         - manage_payouts
         - view_reports
@@ -4156,7 +4158,7 @@ components:
       type: string
       enum: [transfer_rejected, charge_reversed]
       description: How Paystack sent back the money of a failed payment. Its checkout can still be paid after `transfer_rejected`.
-    Role: {type: string, enum: [host, co_host, checker, vendor_manager, guest, visitor]}
+    Role: {type: string, enum: [host, co_host, checker, vendor_manager, treasurer, guest, visitor]}
     Round:
       type: object
       required: [id, title, isActive, isRemoved, totalKobo, netKobo, giftCount]
@@ -4519,7 +4521,7 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/StaffAssignment'}}
         nextCursor: {type: string, nullable: true}
-    StaffRole: {title: The role, type: string, enum: [co_host, checker, vendor_manager]}
+    StaffRole: {title: The role, type: string, enum: [co_host, checker, vendor_manager, treasurer]}
     Table:
       type: object
       required: [id, label, capacity, groupName, seatedCount, seatedGroupNames]

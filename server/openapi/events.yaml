@@ -157,7 +157,7 @@ components:
       type: string
       enum: ['#3434A8', '#9C1C47', '#0C7552', '#C2480F', '#7229A0', '#0A6E85', '#C92A6E', '#87591A']
       x-enum-varnames: [Indigo, Wine, Emerald, Rust, Plum, Teal, Rose, Bronze]
-    Role: { type: string, enum: [host, co_host, checker, vendor_manager, guest, visitor] }
+    Role: { type: string, enum: [host, co_host, checker, vendor_manager, treasurer, guest, visitor] }
     Permission:
       type: string
       enum:
@@ -170,6 +170,8 @@ components:
         - manage_vendors
         - manage_tickets
         - manage_gifts
+        - view_gift_book
+        - record_gifts
         - view_wallet
         - manage_payouts
         - view_reports

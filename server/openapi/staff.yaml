@@ -65,7 +65,7 @@ components:
   parameters:
     StaffId: { name: staffId, in: path, required: true, schema: { type: string, format: uuid } }
   schemas:
-    StaffRole: { title: The role, type: string, enum: [co_host, checker, vendor_manager] }
+    StaffRole: { title: The role, type: string, enum: [co_host, checker, vendor_manager, treasurer] }
     StaffInput:
       type: object
       additionalProperties: false

@@ -13,6 +13,11 @@ export function useEvent(id: string) {
   return useApiQuery('/events/{id}', {path: {id}});
 }
 
+/** False until the event has loaded. */
+export function useHasPermission(id: string, permission: Schemas['Permission']): boolean {
+  return useEvent(id).data?.permissions.includes(permission) ?? false;
+}
+
 /** A move is sent without the schedule and the reply-by day, which the server shifts. */
 export const eventRequests: RecordRequests<EventDetails, Schemas['Event']> = {
   create: (api, details, idempotencyKey) =>

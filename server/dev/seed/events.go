@@ -81,6 +81,7 @@ func (s *seeder) seedWedding() {
 	s.host.AssignStaff(s.wedding, s.coHost, api.StaffRoleCoHost)
 	s.host.AssignStaff(s.wedding, s.checker, api.StaffRoleChecker)
 	s.host.AssignStaff(s.wedding, s.vendorManager, api.StaffRoleVendorManager)
+	s.host.AssignStaff(s.wedding, s.treasurer, api.StaffRoleTreasurer)
 }
 
 func (e sampleEvent) buildInput(visibility api.Visibility) apiclient.JSON {

@@ -24,11 +24,12 @@ var (
 	coHostLogin        = Login{"Co-host", "Ṣẹ́gun Adébáyọ̀", "+2348035550143"}
 	checkerLogin       = Login{"Checker", "Musa Garba", "+2348035550144"}
 	vendorManagerLogin = Login{"Vendor manager", "Ngọzị Eze", "+2348035550145"}
+	treasurerLogin     = Login{"Treasurer", "Ìdòwú Fáshọlá", "+2348035550148"}
 	guestLogin         = Login{"Guest", "Chiamaka Nwosu", "+2348035550146"}
 	organizerLogin     = Login{"Public events’ host", "Adé Bánkọ́lé", "+2348035550147"}
 
 	// Logins has one account for each role.
-	Logins = []Login{hostLogin, coHostLogin, checkerLogin, vendorManagerLogin, guestLogin, organizerLogin}
+	Logins = []Login{hostLogin, coHostLogin, checkerLogin, vendorManagerLogin, treasurerLogin, guestLogin, organizerLogin}
 )
 
 // seeder holds what the steps share.
@@ -37,7 +38,7 @@ type seeder struct {
 	db     *gorm.DB
 	public apiclient.Client
 
-	host, coHost, checker, vendorManager, guest, organizer apiclient.Account
+	host, coHost, checker, vendorManager, treasurer, guest, organizer apiclient.Account
 	// wedding is live and hosted by host.
 	wedding api.Event
 	// privateEvents and publicEvents are published and hosted by organizer.
@@ -86,7 +87,8 @@ func FillEmptyDatabase(db *gorm.DB, standIns *standins.StandIns, serverURL strin
 func (s *seeder) seedAccounts() {
 	signIn := func(login Login) apiclient.Account { return s.public.SignIn(s.Outbox, login.Phone, login.Name) }
 	s.host, s.coHost, s.checker = signIn(hostLogin), signIn(coHostLogin), signIn(checkerLogin)
-	s.vendorManager, s.guest, s.organizer = signIn(vendorManagerLogin), signIn(guestLogin), signIn(organizerLogin)
+	s.vendorManager, s.treasurer = signIn(vendorManagerLogin), signIn(treasurerLogin)
+	s.guest, s.organizer = signIn(guestLogin), signIn(organizerLogin)
 
 	// The used codes would otherwise hold back each login's next code for 30 s.
 	s.executeSQL("DELETE FROM sign_in_codes")

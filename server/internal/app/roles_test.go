@@ -41,16 +41,18 @@ var eventOperations = []struct {
 		"GetRegistry", "ListRegistryGifts", "CreateFund", "UpdateFund", "RemoveFund",
 		"CreateRegistryItem", "UpdateRegistryItem", "RemoveRegistryItem",
 		"CreateVendor", "UpdateVendor", "RemoveVendor",
-		"GetWallet", "ListTransactions", "ExportStatement", "ExportGiftList",
-		"PreviewTicketRefund", "ListOwedRefunds", "RetryRefund", "StartTopUp",
+		"PreviewTicketRefund", "RetryRefund", "StartTopUp",
 		"GetDashboard", "GetCommandCenter", "GetAnalytics",
+	}},
+	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleTreasurer}, []string{
+		"GetWallet", "ListTransactions", "ExportStatement", "ExportGiftList", "ListOwedRefunds",
 	}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleChecker}, []string{"GetScannerList", "SyncCheckIns"}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleVendorManager}, []string{
 		"ListVendors", "GetVendorTotals", "MarkVendorArrived", "UndoVendorArrival",
 	}},
-	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleChecker, api.RoleVendorManager}, []string{"StreamChanges"}},
-	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleChecker, api.RoleVendorManager, api.RoleGuest}, []string{"GetEvent", "ReportEvent"}},
+	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleChecker, api.RoleVendorManager, api.RoleTreasurer}, []string{"StreamChanges"}},
+	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleChecker, api.RoleVendorManager, api.RoleTreasurer, api.RoleGuest}, []string{"GetEvent", "ReportEvent"}},
 }
 
 // sessionOperations need a session and no role: they concern the caller or public events.
@@ -124,6 +126,7 @@ func TestEveryEventOperationAllowsOnlyItsRoles(t *testing.T) {
 		api.RoleCoHost:        f.CreateStaff(api.StaffRoleCoHost),
 		api.RoleChecker:       f.CreateStaff(api.StaffRoleChecker),
 		api.RoleVendorManager: f.CreateStaff(api.StaffRoleVendorManager),
+		api.RoleTreasurer:     f.CreateStaff(api.StaffRoleTreasurer),
 		api.RoleGuest:         f.CreateAccount(),
 	}
 	f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Bísí", "phone": accounts[api.RoleGuest].User.Phone})

@@ -1,4 +1,5 @@
 import Crown from 'lucide-react-native/icons/crown';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Store from 'lucide-react-native/icons/store';
 import {useController, useFormContext} from 'react-hook-form';
@@ -14,6 +15,7 @@ export type AssignmentValues = Required<Schemas['StaffChanges']>;
 const roles = [
   {value: 'checker', icon: ScanLine},
   {value: 'vendor_manager', icon: Store},
+  {value: 'treasurer', icon: HandCoins},
   {value: 'co_host', icon: Crown},
 ] as const;
 

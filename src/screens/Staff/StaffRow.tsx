@@ -12,6 +12,7 @@ const roleTones: Record<Schemas['StaffRole'], Tone> = {
   co_host: 'brand',
   checker: 'success',
   vendor_manager: 'info',
+  treasurer: 'warning',
 };
 
 export function getStaffName({displayName, phone, email}: Schemas['StaffAssignment']): string {

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useHasPermission} from '../../api/events';
 import {useOwedRefunds, useRetryRefund} from '../../api/refunds';
 import type {Schemas} from '../../api/types';
 import {useWallet} from '../../api/wallet';
@@ -20,12 +21,15 @@ export function OwedRefundsScreen({route}: ScreenProps<'OwedRefunds'>) {
   const {t} = useTranslation();
   const wallet = useWallet(eventId).data;
   const refunds = useOwedRefunds(eventId);
+  const canManage = useHasPermission(eventId, 'manage_event');
   return (
     <Screen header={<EventHeader eventId={eventId} title={t('wallet.owed.title')} />}>
       <PagedList
         query={refunds}
-        header={wallet && <ShortfallCard wallet={wallet} />}
-        renderItem={refund => <OwedRefundRow eventId={eventId} refund={refund} />}
+        header={wallet && <ShortfallCard wallet={wallet} canTopUp={canManage} />}
+        renderItem={refund => (
+          <OwedRefundRow eventId={eventId} refund={refund} canRetry={canManage} />
+        )}
         empty={
           <EmptyState
             illustration="gifts"
@@ -38,7 +42,13 @@ export function OwedRefundsScreen({route}: ScreenProps<'OwedRefunds'>) {
   );
 }
 
-function OwedRefundRow({eventId, refund}: {eventId: string; refund: Schemas['OwedRefund']}) {
+interface OwedRefundRowProps {
+  eventId: string;
+  refund: Schemas['OwedRefund'];
+  canRetry: boolean;
+}
+
+function OwedRefundRow({eventId, refund, canRetry}: OwedRefundRowProps) {
   const {t} = useTranslation();
   const retryRefund = useRetryRefund(eventId);
   const name = refund.payerName || t('wallet.transactions.anonymous');
@@ -60,7 +70,8 @@ function OwedRefundRow({eventId, refund}: {eventId: string; refund: Schemas['Owe
       captionColor={hasFailed ? 'error' : 'warning'}
       avatar={<Avatar name={name} />}
       action={
-        hasFailed && (
+        hasFailed &&
+        canRetry && (
           <Button
             label={t('wallet.owed.retry')}
             accessibilityLabel={t('wallet.owed.retryNamed', {name})}

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {buildEvent, buildPage} from '../../../jest/fixtures';
+import {buildEvent, buildPage, treasurerAccess} from '../../../jest/fixtures';
 import {getRequestBodies, mockServer} from '../../../jest/mockServer';
 import {goOffline, pressButton, renderScreen} from '../../../jest/renderScreen';
 import {buildWallet} from '../../../jest/walletFixtures';
@@ -31,9 +31,9 @@ async function renderWallet(overrides, event = buildEvent()) {
   await screen.findByText('Available balance');
 }
 
-async function openOwedRefunds(refunds) {
+async function openOwedRefunds(refunds, event) {
   mockServer.onGet(`${eventPath}/owed-refunds`).reply(200, buildPage(refunds));
-  await renderWallet({failedRefundKobo: 5_000_00});
+  await renderWallet({failedRefundKobo: 5_000_00}, event);
   await pressButton('View refunds you owe');
 }
 
@@ -122,5 +122,21 @@ describe('closing the wallet', () => {
     await renderWallet(closable, buildEvent({role: 'co_host', permissions: ['view_wallet']}));
 
     expect(screen.queryByText('Close wallet')).toBeNull();
+  });
+});
+
+describe('a treasurer', () => {
+  test('is told who can top up', async () => {
+    await renderWallet(shortfall, buildEvent(treasurerAccess));
+
+    expect(screen.getByText('Ask the host or a co-host to top it up.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: /Top up/})).toBeNull();
+  });
+
+  test('sees a failed refund and cannot send it again', async () => {
+    await openOwedRefunds([failedRefund], buildEvent(treasurerAccess));
+
+    expect(await screen.findByText('Emeka Okafor')).toBeOnTheScreen();
+    expect(screen.queryByText('Send again')).toBeNull();
   });
 });

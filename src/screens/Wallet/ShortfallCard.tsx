@@ -13,8 +13,13 @@ import {formatNaira} from '../../utils/money';
 import {RepeatPaymentGuard} from '../Checkout/RepeatPaymentGuard';
 import {useProductCheckout} from '../Checkout/useProductCheckout';
 
+interface ShortfallCardProps {
+  wallet: Schemas['Wallet'];
+  canTopUp: boolean;
+}
+
 /** Explains the wallet's shortfall and offers the top-up that covers it. Renders nothing without one. */
-export function ShortfallCard({wallet}: {wallet: Schemas['Wallet']}) {
+export function ShortfallCard({wallet, canTopUp}: ShortfallCardProps) {
   const {t} = useTranslation();
   const checkout = useProductCheckout(wallet.eventId);
   const startTopUp = useStartTopUp(wallet.eventId);
@@ -33,19 +38,23 @@ export function ShortfallCard({wallet}: {wallet: Schemas['Wallet']}) {
         </Text>
       </View>
       <Text color="textSecondary">{t(`wallet.shortfall.${cause}`)}</Text>
-      <RepeatPaymentGuard checkout={checkout}>
-        <Button
-          label={t('wallet.shortfall.topUp', {amount: formatNaira(topUpPriceKobo)})}
-          icon={Plus}
-          requiresNetwork
-          isLoading={startTopUp.isPending}
-          onPress={() => startTopUp.mutate(undefined, {onSuccess: checkout.openCheckout})}
-          style={styles.button}
-        />
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('wallet.shortfall.feeNote')}
-        </Text>
-      </RepeatPaymentGuard>
+      {canTopUp ? (
+        <RepeatPaymentGuard checkout={checkout}>
+          <Button
+            label={t('wallet.shortfall.topUp', {amount: formatNaira(topUpPriceKobo)})}
+            icon={Plus}
+            requiresNetwork
+            isLoading={startTopUp.isPending}
+            onPress={() => startTopUp.mutate(undefined, {onSuccess: checkout.openCheckout})}
+            style={styles.button}
+          />
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('wallet.shortfall.feeNote')}
+          </Text>
+        </RepeatPaymentGuard>
+      ) : (
+        <Text weight="semibold">{t('wallet.shortfall.hostsOnly')}</Text>
+      )}
     </Card>
   );
 }

@@ -11,7 +11,7 @@ import {Notice} from '../../components/indicators/Notice';
 import {formatNaira} from '../../utils/money';
 import {ShortfallCard} from './ShortfallCard';
 
-export function WalletNotices({wallet}: {wallet: Schemas['Wallet']}) {
+export function WalletNotices({wallet, canTopUp}: {wallet: Schemas['Wallet']; canTopUp: boolean}) {
   const {t} = useTranslation();
   const {eventId, availableKobo, pendingKobo} = wallet;
   return (
@@ -24,7 +24,7 @@ export function WalletNotices({wallet}: {wallet: Schemas['Wallet']}) {
           message={t('wallet.frozenMessage')}
         />
       )}
-      <ShortfallCard wallet={wallet} />
+      <ShortfallCard wallet={wallet} canTopUp={canTopUp} />
       {wallet.failedRefundKobo > 0 && (
         <RefundNotice eventId={eventId} status="failed" kobo={wallet.failedRefundKobo} />
       )}

@@ -34,6 +34,7 @@ export function WalletScreen({route, navigation}: ScreenProps<'Wallet'>) {
   const walletQuery = useWallet(eventId);
   const [isWithdrawing, setIsWithdrawing] = useState(false);
   const canWithdraw = event?.permissions.includes('manage_payouts') ?? false;
+  const canTopUp = event?.permissions.includes('manage_event') ?? false;
   const openBankAccount = () => navigation.navigate('BankAccount', {eventId});
   const bankAction = {icon: Landmark, label: t('wallet.bank.title'), onPress: openBankAccount};
 
@@ -50,7 +51,7 @@ export function WalletScreen({route, navigation}: ScreenProps<'Wallet'>) {
         <QueryState query={walletQuery} skeleton={skeleton}>
           {wallet => (
             <>
-              <WalletNotices wallet={wallet} />
+              <WalletNotices wallet={wallet} canTopUp={canTopUp} />
               <BalanceCard
                 wallet={wallet}
                 themeColor={event?.themeColor ?? themeColors.indigo}

@@ -17,6 +17,7 @@ var staffRoleLabels = map[api.StaffRole]string{
 	api.StaffRoleCoHost:        "co-host",
 	api.StaffRoleChecker:       "checker",
 	api.StaffRoleVendorManager: "vendor manager",
+	api.StaffRoleTreasurer:     "treasurer",
 }
 
 // memberContacts is where the host or a staff member receives messages.

@@ -38,7 +38,17 @@ type Recipient struct {
 }
 
 func (r Recipient) describeAccount() string {
-	return r.BankName + " ending " + r.AccountNumber[max(len(r.AccountNumber)-visibleDigitCount, 0):]
+	return r.BankName + " ending " + r.getLastDigits()
+}
+
+// MaskAccountNumber returns the recipient with only the last digits of AccountNumber.
+func (r Recipient) MaskAccountNumber() Recipient {
+	r.AccountNumber = "••••••" + r.getLastDigits()
+	return r
+}
+
+func (r Recipient) getLastDigits() string {
+	return r.AccountNumber[max(len(r.AccountNumber)-visibleDigitCount, 0):]
 }
 
 type bankAccount struct {

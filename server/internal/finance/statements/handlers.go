@@ -23,11 +23,12 @@ func (h Handler) GetWallet(ctx context.Context, request api.GetWalletRequestObje
 	if err != nil {
 		return nil, err
 	}
-	return api.GetWallet200JSONResponse(toWalletResponse(access.Event, summary)), nil
+	return api.GetWallet200JSONResponse(toWalletResponse(access, summary)), nil
 }
 
 func (h Handler) ListTransactions(ctx context.Context, request api.ListTransactionsRequestObject) (api.ListTransactionsResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewWallet); err != nil {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewWallet)
+	if err != nil {
 		return nil, err
 	}
 	pageRequest := database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor}
@@ -35,7 +36,8 @@ func (h Handler) ListTransactions(ctx context.Context, request api.ListTransacti
 	if err != nil {
 		return nil, err
 	}
-	return api.ListTransactions200JSONResponse{Items: database.MapRows(page.Rows, toTransactionResponse), NextCursor: page.NextCursor}, nil
+	items := database.MapRows(page.Rows, func(row Transaction) api.WalletTransaction { return toTransactionResponse(access, row) })
+	return api.ListTransactions200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
 func (h Handler) ExportStatement(ctx context.Context, request api.ExportStatementRequestObject) (api.ExportStatementResponseObject, error) {

@@ -8,7 +8,8 @@ import (
 	"ariya/internal/platform/optional"
 )
 
-func toWalletResponse(event events.Event, summary Summary) api.Wallet {
+func toWalletResponse(access events.Access, summary Summary) api.Wallet {
+	event := access.Event
 	response := api.Wallet{
 		EventID:              event.ID,
 		AvailableKobo:        summary.AvailableKobo,
@@ -35,13 +36,13 @@ func toWalletResponse(event events.Event, summary Summary) api.Wallet {
 		response.TopUpPriceKobo = new(payments.ComputeTopUpPrice(summary.ShortfallKobo))
 	}
 	if summary.Recipient != nil {
-		response.BankAccount = new(payouts.ToBankAccountResponse(*summary.Recipient))
+		response.BankAccount = new(payouts.ToBankAccountResponse(toVisibleRecipient(access, *summary.Recipient)))
 	}
 	return response
 }
 
 // toTransactionResponse omits ReferenceID and PaymentID: a payment id opens the payer's receipt.
-func toTransactionResponse(transaction Transaction) api.WalletTransaction {
+func toTransactionResponse(access events.Access, transaction Transaction) api.WalletTransaction {
 	response := api.WalletTransaction{
 		ID:              transaction.ID,
 		Kind:            api.TransactionKind(transaction.Kind),
@@ -58,7 +59,17 @@ func toTransactionResponse(transaction Transaction) api.WalletTransaction {
 		SettledAt:       optional.ConvertToUTC(transaction.SettledAt),
 	}
 	if transaction.Payout != nil {
-		response.Payout = new(payouts.ToResponse(*transaction.Payout))
+		payout := *transaction.Payout
+		payout.Recipient = toVisibleRecipient(access, payout.Recipient)
+		response.Payout = new(payouts.ToResponse(payout))
 	}
 	return response
+}
+
+// toVisibleRecipient keeps the whole account number for the host and co-hosts.
+func toVisibleRecipient(access events.Access, recipient payouts.Recipient) payouts.Recipient {
+	if access.HasPermission(api.PermissionManageEvent) {
+		return recipient
+	}
+	return recipient.MaskAccountNumber()
 }

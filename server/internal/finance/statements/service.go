@@ -1,4 +1,4 @@
-// Package statements shows the wallet to its hosts: the summary, the transactions and their export. It owns no table.
+// Package statements shows the wallet to its hosts and treasurers: the summary, the transactions and their export. It owns no table.
 package statements
 
 import (

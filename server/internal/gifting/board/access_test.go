@@ -24,7 +24,7 @@ func TestOtherStaffCannotWatch(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)
 
-	for _, role := range []api.StaffRole{api.StaffRoleChecker, api.StaffRoleVendorManager} {
+	for _, role := range []api.StaffRole{api.StaffRoleChecker, api.StaffRoleVendorManager, api.StaffRoleTreasurer} {
 		f.CreateStaff(role).Get(f.BuildPath("/board")).RequireError(http.StatusForbidden)
 	}
 }

@@ -99,7 +99,7 @@ func (h Handler) CreateRegistryPurchase(ctx context.Context, request api.CreateR
 }
 
 func (h Handler) ExportGiftList(ctx context.Context, request api.ExportGiftListRequestObject) (api.ExportGiftListResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewWallet); err != nil {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewGiftBook); err != nil {
 		return nil, err
 	}
 	return giftListResponse{h.Service.OpenGiftList(request.ID)}, nil

@@ -10,14 +10,15 @@ import (
 )
 
 // permissionByTopic holds the permission that a role needs to learn of a topic's changes.
+// The gift book names funds and rounds, which belong to TopicRegistry and TopicSpray.
 var permissionByTopic = map[api.Topic]api.Permission{
 	api.TopicAnnouncements: api.PermissionManageGuests,
 	api.TopicCheckins:      api.PermissionScanPasses,
 	api.TopicEvent:         api.PermissionViewEvent,
-	api.TopicGifts:         api.PermissionManageGifts,
+	api.TopicGifts:         api.PermissionViewGiftBook,
 	api.TopicGuests:        api.PermissionScanPasses,
-	api.TopicRegistry:      api.PermissionManageGifts,
-	api.TopicSpray:         api.PermissionManageGifts,
+	api.TopicRegistry:      api.PermissionViewGiftBook,
+	api.TopicSpray:         api.PermissionViewGiftBook,
 	api.TopicStaff:         api.PermissionManageStaff,
 	api.TopicTickets:       api.PermissionManageTickets,
 	api.TopicVendors:       api.PermissionMarkVendors,

@@ -22,6 +22,7 @@ import {getPhase} from './phase';
 import {ResponsibilityCard} from './ResponsibilityCard';
 import {StaffDuty} from './StaffDuty';
 import {StatusDialog} from './StatusDialog';
+import {TreasurerOverview} from './TreasurerOverview';
 
 /** The scroll offset at which the cover's title passes under the collapsed header. */
 const collapseOffset = 120;
@@ -43,7 +44,8 @@ interface DashboardProps {
 function Dashboard({event, staleEventBanner}: DashboardProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const query = useDashboard(event.id, event.permissions.includes('view_reports'));
+  const canViewReports = event.permissions.includes('view_reports');
+  const query = useDashboard(event.id, canViewReports);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [openOverlay, setOpenOverlay] = useState<'options' | 'delete' | StatusAction>();
   const closeOverlay = () => setOpenOverlay(undefined);
@@ -75,14 +77,14 @@ function Dashboard({event, staleEventBanner}: DashboardProps) {
         cover={<DashboardCover state={state} actions={coverActions} />}
         onCoverScroll={offset => setIsCollapsed(offset > collapseOffset)}>
         <ResponsibilityCard responsibility={event.responsibility} />
-        {event.role === 'checker' || event.role === 'vendor_manager' ? (
+        {(event.role === 'checker' || event.role === 'vendor_manager') && (
           <>
             {staleEventBanner}
             <StaffDuty event={event} role={event.role} />
           </>
-        ) : (
-          <HostOverview state={state} query={query} />
         )}
+        {event.role === 'treasurer' && <TreasurerOverview state={state} />}
+        {canViewReports && <HostOverview state={state} query={query} />}
       </ScrollContent>
       {isCollapsed && <CollapsedHeader state={state} actions={headerActions} />}
       {openOverlay === 'options' && (

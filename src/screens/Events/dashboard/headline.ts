@@ -66,10 +66,14 @@ function buildArrivalHeadline({guests, health}: Schemas['Dashboard']): Headline 
 }
 
 function findWalletHeadline(dashboard: Schemas['Dashboard']): Headline | undefined {
-  const {availableKobo, pendingKobo} = dashboard;
-  if (availableKobo === 0 && pendingKobo === 0) {
-    return undefined;
-  }
+  const isEmpty = dashboard.availableKobo === 0 && dashboard.pendingKobo === 0;
+  return isEmpty ? undefined : buildWalletHeadline(dashboard);
+}
+
+export function buildWalletHeadline({
+  availableKobo,
+  pendingKobo,
+}: Pick<Schemas['Wallet'], 'availableKobo' | 'pendingKobo'>): Headline {
   return {
     featureName: 'wallet',
     note: i18n.t('dashboard.headline.available'),
