@@ -6,6 +6,7 @@ import {openBigScreen, openBoard} from './support/board';
 import {payOnWeb} from './support/payments';
 import {decodeQrCode} from './support/qrCode';
 import {createSprayEvent, paySpray, swipeNote} from './support/sprays';
+import {openTransferAccount} from './support/transfers';
 
 test.use({contextOptions: {reducedMotion: 'no-preference'}});
 
@@ -72,6 +73,21 @@ test('“Spray all” shows 16 notes at once', async ({page}) => {
   ]);
 
   expect(await noteCount.jsonValue()).toBe(16);
+});
+
+test('notes fall neither on the QR code nor on the account', async ({page}) => {
+  const {host, event, config} = await createSprayEvent();
+  await openTransferAccount(host, event.id);
+  await openBigScreen(page, config);
+
+  const [notes, code, account] = await Promise.all(
+    ['#falling-notes', '#qr-code', '#account'].map(selector =>
+      page.locator(selector).boundingBox(),
+    ),
+  );
+
+  expect(notes.x).toBeGreaterThanOrEqual(code.x + code.width);
+  expect(notes.y + notes.height).toBeLessThanOrEqual(account.y);
 });
 
 test('pausing replaces the QR code with “Gifting is closed”', async ({page}) => {

@@ -4,6 +4,7 @@ import {buildGuest} from './guestFixtures';
 export const noLinks = {
   hasTickets: false,
   hasSpray: false,
+  giftStyle: 'festive',
   hasGifts: false,
   hasBoard: false,
   publicSlug: 'k7m2xq',

@@ -23,6 +23,7 @@ export function buildDashboard(overrides = {}) {
     ticketCapacity: 0,
     sprayedKobo: 0,
     sprayCount: 0,
+    giftStyle: 'festive',
     giftedKobo: 0,
     fundCount: 0,
     registryItemCount: 0,
@@ -62,6 +63,7 @@ export function buildCommandCenter(overrides = {}) {
     collectedKobo: 0,
     sprayedKobo: 0,
     sprayCount: 0,
+    giftStyle: 'festive',
     activity: [],
     ...overrides,
   };

@@ -3047,7 +3047,7 @@ components:
     CommandCenter:
       type: object
       description: '`attendanceCount` and `expectedAttendanceCount` count people. The other guest counts count passes.'
-      required: [status, health, healthIssues, confirmedCount, checkedInCount, attendanceCount, expectedAttendanceCount, noShowCount, vendorCount, vendorArrivedCount, expectedVendors, collectedKobo, sprayedKobo, sprayCount, activity]
+      required: [status, health, healthIssues, confirmedCount, checkedInCount, attendanceCount, expectedAttendanceCount, noShowCount, vendorCount, vendorArrivedCount, expectedVendors, collectedKobo, sprayedKobo, sprayCount, giftStyle, activity]
       properties:
         status: {$ref: '#/components/schemas/EventStatus'}
         health: {$ref: '#/components/schemas/Health'}
@@ -3063,6 +3063,7 @@ components:
         collectedKobo: {type: integer, format: int64}
         sprayedKobo: {type: integer, format: int64}
         sprayCount: {type: integer}
+        giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         activity: {type: array, items: {$ref: '#/components/schemas/Activity'}}
     Contact:
       type: object
@@ -3089,7 +3090,7 @@ components:
       enum: [adire-rings, aso-oke-stripe, adire-grid, gele-fan, akwete-weave, arewa-knot, lace, pinstripe]
     Dashboard:
       type: object
-      required: [health, guests, ticketsSold, ticketCapacity, sprayedKobo, sprayCount, giftedKobo, fundCount, registryItemCount, vendorCount, vendorArrivedCount, staffCount, checkerCount, availableKobo, hasBankAccount, awaitedReplyCount, seating, scheduledMessageCount, sentMessageCount, giftCount, vendorOwedCount, vendorOwedKobo, pendingKobo, owedRefundKobo, questionCount]
+      required: [health, guests, ticketsSold, ticketCapacity, sprayedKobo, sprayCount, giftStyle, giftedKobo, fundCount, registryItemCount, vendorCount, vendorArrivedCount, staffCount, checkerCount, availableKobo, hasBankAccount, awaitedReplyCount, seating, scheduledMessageCount, sentMessageCount, giftCount, vendorOwedCount, vendorOwedKobo, pendingKobo, owedRefundKobo, questionCount]
       properties:
         health: {$ref: '#/components/schemas/Health'}
         guests: {$ref: '#/components/schemas/GuestCounts'}
@@ -3097,6 +3098,7 @@ components:
         ticketCapacity: {type: integer}
         sprayedKobo: {type: integer, format: int64}
         sprayCount: {type: integer}
+        giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         giftedKobo: {type: integer, format: int64, description: Contributions and registry gifts.}
         fundCount: {type: integer}
         registryItemCount: {type: integer}

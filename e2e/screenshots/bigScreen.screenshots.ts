@@ -3,6 +3,7 @@ import {publicClient} from '../support/api';
 import {getText, pressButton} from '../support/app';
 import {openBigScreen, openBoard, projectorSize} from '../support/board';
 import {payCheckout} from '../support/payments';
+import {createRound, startRound} from '../support/rounds';
 import {createSprayEvent, paySpray} from '../support/sprays';
 import {openTransferAccount} from '../support/transfers';
 import {captureScreen} from './capture';
@@ -26,8 +27,7 @@ async function openBigScreens(page, {host, event, config}) {
 }
 
 async function startNewRound({host, event}, title) {
-  const round = await host.post(`/events/${event.id}/rounds`, {title});
-  return host.post(`/events/${event.id}/rounds/${round.id}/start`);
+  return startRound(host, event, await createRound(host, event, title));
 }
 
 function featureFund({host, event}, title, goalKobo) {
@@ -120,6 +120,9 @@ test('the longest texts in each arrangement', async ({page}) => {
     'The friends and former classmates of the mother of the bride',
   );
   await captureBoth('longest-round', 'This round');
+
+  await updateConfig({enabled: false});
+  await captureBoth('longest-paused', 'Gifting is closed');
 
   await featureFund(
     wedding,

@@ -12,6 +12,7 @@ const (
 	smallSprayCount  = 170
 	sprayPeriod      = 2 * time.Hour
 	sprayConcurrency = 8
+	hiddenSprayName  = "The Bride’s Ex"
 )
 
 // sampleSpray has no name when it is anonymous.
@@ -24,7 +25,7 @@ type sampleSpray struct {
 var (
 	smallSprayNames = []string{
 		"Bísí Shittu", "Chinedu Obi", "Amina Yusuf", "", "Kúnlé Fagbemi", "Titilayo", "Uche & Ada", "Dickson Tamuno",
-		"Hauwa Sani", "Dr Fọláké", "", "Assumpta Eze", "Ìyá Ìbejì", "Osaze Igbinedion", "Table 12", "Ekaette Udo",
+		"Hauwa Sani", "Dr Fọláké", "", "Assumpta Eze", "Ìyá Ìbejì", "Osaze Igbinedion", hiddenSprayName, "Ekaette Udo",
 		"Uncle Délé", "Terver Akaa", "", "Ìbàdàn Cousins", "Nkechi Umeh", "Pastor Fẹ́mi", "Ejiro Oghene", "Sadiq Abubakar",
 		"The Bridesmaids", "Yétúndé Coker", "", "Obinna Nwankwo", "Simi Lawal",
 	}
@@ -69,6 +70,7 @@ func (s *seeder) seedSprays() {
 	if err := group.Wait(); err != nil {
 		fatalReporter{}.Fatalf("pay a spray: %v", err)
 	}
+	s.host.Put(apiclient.BuildEventPath(s.wedding, "/hidden-names"), apiclient.JSON{"displayName": hiddenSprayName, "hidden": true}).RequireSuccess()
 
 	birthdaySlug := s.organizer.GetSprayConfig(s.privateEvents[0]).PublicSlug
 	s.payForPurchase(s.guest.Post("/sprays", apiclient.BuildSprayInput(birthdaySlug, apiclient.JSON{"displayName": guestLogin.Name})))

@@ -170,5 +170,5 @@ const styles = StyleSheet.create({
   content: {paddingHorizontal: screenPadding},
   header: {gap: spacing.md, paddingVertical: spacing.sm},
   confettiArea: {position: 'absolute', width: '100%', aspectRatio: 1, pointerEvents: 'none'},
-  newGifts: {position: 'absolute', top: spacing.sm, alignSelf: 'center'},
+  newGifts: {position: 'absolute', top: spacing.lg, alignSelf: 'center'},
 });

@@ -44,18 +44,13 @@ export function BoardScreen({route, navigation}: ScreenProps<'Board'>) {
     onPress: () => navigation.navigate('BigScreen', {eventId}),
   };
 
-  const footer = board && (board.settings.isSprayingOpen || hiding.lastHidden) && (
-    <>
-      {hiding.lastHidden && <HiddenNotice target={hiding.lastHidden} hiding={hiding} />}
-      {board.settings.isSprayingOpen && (
-        <Button
-          label={t('board.sprayNow', {context: board.settings.giftStyle})}
-          icon={board.settings.giftStyle === 'calm' ? HandHeart : Sparkles}
-          requiresNetwork
-          onPress={() => navigation.navigate('Spray', {publicSlug: board.settings.publicSlug})}
-        />
-      )}
-    </>
+  const sprayButton = board?.settings.isSprayingOpen && (
+    <Button
+      label={t('board.sprayNow', {context: board.settings.giftStyle})}
+      icon={board.settings.giftStyle === 'calm' ? HandHeart : Sparkles}
+      requiresNetwork
+      onPress={() => navigation.navigate('Spray', {publicSlug: board.settings.publicSlug})}
+    />
   );
 
   return (
@@ -69,7 +64,13 @@ export function BoardScreen({route, navigation}: ScreenProps<'Board'>) {
           actions={board && [bigScreenAction]}
         />
       }
-      footer={footer}>
+      footer={
+        hiding.lastHidden ? (
+          <HiddenNotice target={hiding.lastHidden} hiding={hiding} />
+        ) : (
+          sprayButton
+        )
+      }>
       {board ? (
         <BoardList
           board={board}

@@ -75,6 +75,19 @@ describe('the list', () => {
     expect(screen.getByText('Zainab sprayed')).toBeOnTheScreen();
   });
 
+  test('holds its rows for as long as it is scrolled down', async () => {
+    await openBoard();
+    const size = {width: 390, height: 600};
+    fireEvent.scroll(screen.getByTestId('latest-gift'), {
+      nativeEvent: {contentOffset: {x: 0, y: 200}, contentSize: size, layoutMeasurement: size},
+    });
+    await sendGift('Zainab');
+
+    await advanceTime(20_000);
+
+    expect(screen.queryAllByText(/Zainab/)).toHaveLength(0);
+  });
+
   test('removes hidden text while it is held', async () => {
     await openBoard();
     touchList();

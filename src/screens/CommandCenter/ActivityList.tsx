@@ -13,7 +13,7 @@ import {ActivityRow} from './ActivityRow';
 const collapsedRowCount = 4;
 const clockIntervalMs = 10_000;
 
-export function ActivityList({activity}: {activity: Schemas['Activity'][]}) {
+export function ActivityList({report: {activity, giftStyle}}: {report: Schemas['CommandCenter']}) {
   const {t} = useTranslation();
   const now = useCurrentTime(clockIntervalMs);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -32,7 +32,7 @@ export function ActivityList({activity}: {activity: Schemas['Activity'][]}) {
       {activity.length > 0 ? (
         <DividedRows>
           {visibleItems.map(item => (
-            <ActivityRow key={item.id} item={item} now={now} />
+            <ActivityRow key={item.id} item={item} giftStyle={giftStyle} now={now} />
           ))}
         </DividedRows>
       ) : (

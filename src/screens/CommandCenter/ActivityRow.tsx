@@ -21,12 +21,19 @@ const appearances = {
   vendor_arrival: {icon: Store, tone: 'info', detailKey: undefined},
 } as const;
 
-export function ActivityRow({item, now}: {item: Schemas['Activity']; now: number}) {
+interface ActivityRowProps {
+  item: Schemas['Activity'];
+  giftStyle: Schemas['GiftStyle'];
+  now: number;
+}
+
+export function ActivityRow({item, giftStyle, now}: ActivityRowProps) {
   const {t} = useTranslation();
-  const {icon, tone, detailKey} = appearances[item.kind];
+  const kind = item.kind === 'spray' && giftStyle === 'calm' ? 'contribution' : item.kind;
+  const {icon, tone, detailKey} = appearances[kind];
   return (
     <ListRow
-      title={t(`commandCenter.activity.${item.kind}`, {
+      title={t(`commandCenter.activity.${kind}`, {
         name: item.name || t('commandCenter.anonymous'),
         amount: formatNaira(item.amountKobo),
       })}

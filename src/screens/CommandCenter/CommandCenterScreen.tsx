@@ -63,7 +63,7 @@ export function CommandCenterScreen({route, navigation}: ScreenProps<'CommandCen
               />
               <CheckInCard eventId={eventId} report={report} />
               <CounterTiles eventId={eventId} report={report} />
-              <ActivityList activity={report.activity} />
+              <ActivityList report={report} />
               <ExpectedVendors eventId={eventId} vendors={report.expectedVendors} />
             </>
           )}

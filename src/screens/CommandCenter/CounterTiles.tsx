@@ -73,9 +73,10 @@ export function CounterTiles({
       <StatTile
         icon={Sparkles}
         tone="brand"
-        label={t('commandCenter.sprayed')}
+        label={t('commandCenter.sprayed', {context: report.giftStyle})}
         value={formatNaira(report.sprayedKobo)}
         caption={t('dashboard.sprayCount', {
+          context: report.giftStyle,
           count: sprayCount,
           formattedCount: formatCount(sprayCount),
         })}

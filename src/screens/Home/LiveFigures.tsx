@@ -23,7 +23,11 @@ export function LiveFigures({eventId}: {eventId: string}) {
       value: formatCount(dashboard.guests.checkedIn),
       label: t('dashboard.live.checkedIn'),
     },
-    {icon: Sparkles, value: formatNaira(dashboard.sprayedKobo), label: t('dashboard.live.sprayed')},
+    {
+      icon: Sparkles,
+      value: formatNaira(dashboard.sprayedKobo),
+      label: t('dashboard.live.sprayed', {context: dashboard.giftStyle}),
+    },
   ];
   return (
     <View style={styles.figures}>

@@ -6,6 +6,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/finance/wallet"
 	"ariya/internal/gifting/gifts"
+	"ariya/internal/gifting/sprays"
 	"ariya/internal/management/vendors"
 )
 
@@ -41,6 +42,10 @@ func buildCommandCenter(s snapshot) (api.CommandCenter, error) {
 	if err != nil {
 		return api.CommandCenter{}, err
 	}
+	giftStyle, err := sprays.ReadGiftStyle(s.tx, s.Event)
+	if err != nil {
+		return api.CommandCenter{}, err
+	}
 	activity := []api.Activity{}
 	err = s.tx.Raw(activitySQL, sql.Named("event", s.Event.ID), sql.Named("limit", maxActivityCount),
 		sql.Named("gifts", gifts.SelectCounted(s.tx, s.Event.ID))).Scan(&activity).Error
@@ -60,6 +65,7 @@ func buildCommandCenter(s snapshot) (api.CommandCenter, error) {
 		CollectedKobo:           ledger.CollectedKobo,
 		SprayedKobo:             totals.gifts.Sprays.Kobo,
 		SprayCount:              totals.gifts.Sprays.Count,
+		GiftStyle:               giftStyle,
 		Activity:                activity,
 	}, err
 }

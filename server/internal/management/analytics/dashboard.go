@@ -10,6 +10,7 @@ import (
 	"ariya/internal/finance/payouts"
 	"ariya/internal/finance/wallet"
 	"ariya/internal/gifting/registry"
+	"ariya/internal/gifting/sprays"
 	"ariya/internal/outreach/announcements"
 	"ariya/internal/platform/optional"
 	"ariya/internal/sales/tickets"
@@ -18,7 +19,7 @@ import (
 // dashboardReaders each add the figures of one feature to the dashboard.
 var dashboardReaders = []func(snapshot, *api.Dashboard) error{
 	addOverview, addOpenReplies, addSeating, addQuestions, addMessages, addTicketSales, addRegistryEntries, addStaff,
-	addBalances, addOwedRefunds, addBankAccount,
+	addGiftStyle, addBalances, addOwedRefunds, addBankAccount,
 }
 
 func buildDashboard(s snapshot) (api.Dashboard, error) {
@@ -73,6 +74,11 @@ func addTicketSales(s snapshot, d *api.Dashboard) error {
 func addRegistryEntries(s snapshot, d *api.Dashboard) error {
 	entries, err := registry.CountEntries(s.tx, s.Event.ID)
 	d.FundCount, d.RegistryItemCount = entries.FundCount, entries.ItemCount
+	return err
+}
+
+func addGiftStyle(s snapshot, d *api.Dashboard) (err error) {
+	d.GiftStyle, err = sprays.ReadGiftStyle(s.tx, s.Event)
 	return err
 }
 

@@ -19,7 +19,7 @@ import {CanvasText} from './CanvasText';
 import {FittedParagraph} from './FittedContent';
 import {ClosedPanel, QrPanel} from './QrPanel';
 
-const leaderCounts = {alone: 10, belowFund: 7};
+const leaderCounts = {alone: 10, belowFund: 5};
 
 interface BigScreenCanvasProps {
   board: Board;

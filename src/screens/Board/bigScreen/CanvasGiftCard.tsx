@@ -24,7 +24,11 @@ const layouts = [
   {headline: 44, amount: 80, message: 32},
   {headline: 36, amount: 64, message: 32},
   {headline: 32, amount: 48, message: 32},
-  ...[28, 24, 20, 16].map(size => ({headline: size + 2, amount: size + 16, message: size})),
+  ...[30, 28, 26, 24, 22, 20, 16].map(size => ({
+    headline: size + 2,
+    amount: size + 16,
+    message: size,
+  })),
 ];
 
 interface CanvasGiftCardProps {
@@ -112,12 +116,12 @@ export function NoGiftsCard({
     <GiftHighlightCard giftStyle={giftStyle} radius={canvasLayout.radius} style={styles.card}>
       <View>
         {giftStyle === 'festive' && <DecorativeNotes />}
-        <CanvasText {...textProps} isDisplay size={84} lineHeight={118}>
+        <CanvasText {...textProps} isDisplay size={76} lineHeight={118}>
           {t('board.noGiftsTitle')}
         </CanvasText>
       </View>
       {isGiftingOpen && (
-        <CanvasText {...textProps} size={32}>
+        <CanvasText {...textProps} size={36}>
           {t('board.bigScreen.noGiftsHint')}
         </CanvasText>
       )}

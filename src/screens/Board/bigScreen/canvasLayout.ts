@@ -11,6 +11,7 @@ export const canvasLayout = {
   headerHeight: 108,
   qrPanelWidth: 472,
   leaderboardWidth: 544,
+  wideLeaderboardWidth: 652,
   accountHeight: 180,
 } as const;
 
@@ -33,7 +34,9 @@ export function computeFrames({round, fund, leaderboard, settings}: Board) {
   const right = canvasLayout.width - margin;
   const bottom = canvasLayout.height - margin;
   const middleLeft = margin + canvasLayout.qrPanelWidth + gap;
-  const sideLeft = right - canvasLayout.leaderboardWidth;
+  const hasOnlyFund = fund && !round && !settings.transferAccount;
+  const sideLeft =
+    right - (hasOnlyFund ? canvasLayout.wideLeaderboardWidth : canvasLayout.leaderboardWidth);
   const middleRight = leaderboard ? sideLeft - gap : right;
   const summaryBottom = top + (round || fund ? 256 : 196);
   const accountTop = bottom - canvasLayout.accountHeight;

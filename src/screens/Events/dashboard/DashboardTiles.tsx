@@ -8,7 +8,7 @@ import {ActionSheet} from '../../../components/overlays/ActionSheet';
 import {spacing} from '../../../constants/layout';
 import {CompactTile, CompactTileGrid} from './CompactTile';
 import {useOpenDestination} from './destination';
-import type {DashboardFeature} from './features';
+import {applyGiftStyle, type DashboardFeature} from './features';
 import {isSetupPhase, type PartialDashboardState} from './phase';
 
 interface DashboardTilesProps {
@@ -22,7 +22,7 @@ export function DashboardTiles({state, features}: DashboardTilesProps) {
   const {event, phase, dashboard} = state;
   const openDestination = useOpenDestination(event.id);
   const tiles = features.map(feature => ({
-    ...feature,
+    ...applyGiftStyle(feature, dashboard?.giftStyle),
     figure: dashboard && feature.findFigure?.({event, phase, dashboard}),
   }));
   const unusedFeatures = tiles.filter(tile => !tile.figure);

@@ -243,3 +243,10 @@ test.each([
     expect(countButtons('Withdraw')).toBe(expected);
   },
 );
+
+test('calls the Spray tile Giving in the calm style', async () => {
+  await renderDashboard({}, {giftStyle: 'calm', sprayCount: 2});
+
+  expect(countButtons('Giving')).toBe(1);
+  expect(screen.queryAllByText(/spray/i)).toHaveLength(0);
+});

@@ -3,6 +3,7 @@ import Armchair from 'lucide-react-native/icons/armchair';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Gift from 'lucide-react-native/icons/gift';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
 import IdCard from 'lucide-react-native/icons/id-card';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -174,4 +175,14 @@ export function listFeatures(event: Schemas['Event'], phase: Phase): DashboardFe
   );
   const leading = allowed.filter(feature => feature.leadingPhases?.includes(phase));
   return [...leading, ...allowed.filter(feature => !leading.includes(feature))];
+}
+
+/** The calm style calls the Spray tile Giving. */
+export function applyGiftStyle(
+  feature: DashboardFeature,
+  giftStyle?: Schemas['GiftStyle'],
+): DashboardFeature {
+  return feature.name === 'spray' && giftStyle === 'calm'
+    ? {...feature, name: 'giving', icon: HandHeart}
+    : feature;
 }

@@ -22,6 +22,7 @@ export function findSprayFigure({dashboard}: DashboardState): Figure | undefined
   return {
     value: formatNaira(dashboard.sprayedKobo),
     caption: i18n.t('dashboard.sprayCount', {
+      context: dashboard.giftStyle,
       count: dashboard.sprayCount,
       formattedCount: formatCount(dashboard.sprayCount),
     }),

@@ -14,7 +14,11 @@ window.bigScreenView = (() => {
     {headline: 44, amount: 80, message: 32},
     {headline: 36, amount: 64, message: 32},
     {headline: 32, amount: 48, message: 32},
-    ...[28, 24, 20, 16].map(size => ({headline: size + 2, amount: size + 16, message: size})),
+    ...[30, 28, 26, 24, 22, 20, 16].map(size => ({
+      headline: size + 2,
+      amount: size + 16,
+      message: size,
+    })),
   ];
   /** An inline amount follows the last line of its name, which can then use the whole width. */
   const leaderboardLayouts = [

@@ -15,6 +15,7 @@ ul, ol { padding: 0; list-style: none; }
 
 .canvas { position: relative; display: grid; grid-template: auto minmax(0, 1fr) / 4.72rem 7.28rem 5.44rem; gap: 0.24rem; width: 19.2rem; height: 10.8rem; padding: 1.56rem 0.64rem 0.64rem; word-break: break-word; }
 .canvas.has-account { grid-template-rows: auto minmax(0, 1fr) 1.8rem; }
+.canvas.has-fund:not(.has-round):not(.has-account) { grid-template-columns: 4.72rem 6.2rem 6.52rem; }
 .qr-panel { grid-area: 1 / 1 / 3 / 2; }
 #summary, #round { grid-area: 1 / 2 / 2 / 3; }
 #fund { grid-area: 1 / 2 / 2 / 4; }
@@ -32,7 +33,7 @@ ul, ol { padding: 0; list-style: none; }
 
 .qr-panel { display: flex; flex-direction: column; align-items: center; justify-content: center; background: var(--surface); color: var(--text-primary); text-align: center; }
 .qr-panel h2 { z-index: 1; font-size: 0.66rem; }
-#qr-code { width: 4.9rem; margin: -0.1rem 0 -0.14rem; }
+#qr-code { width: 100%; margin: -0.06rem 0 -0.08rem; }
 .short-url { display: grid; grid-template-columns: 4.3rem; font-size: 0.36rem; line-height: 0.44rem; }
 .pill { display: flex; align-items: center; height: 0.72rem; margin-top: 0.4rem; padding: 0 0.32rem; border-radius: 1rem; background: var(--accent-subtle); }
 .pill > .icon { margin-right: 0.1rem; }
@@ -73,7 +74,8 @@ progress::-moz-progress-bar { background: var(--accent); }
 
 .gifts { display: grid; grid-template: minmax(0, 1fr) auto / minmax(0, 1fr); }
 .latest-card { display: flex; flex-direction: column; justify-content: center; padding: 0 0.28rem; background: var(--primary); background: linear-gradient(115deg, var(--accent), var(--primary)); color: var(--text-primary); text-align: center; }
-.latest-card .display { font-size: 0.84rem; line-height: 1.4; }
+.latest-card .display { font-size: 0.76rem; line-height: 1.18rem; }
+#first-gift-hint { font-size: 0.36rem; }
 #latest-content { flex: none; }
 #latest-name { font-size: 1.1em; letter-spacing: -0.02em; }
 #latest-amount { font-size: 1.8em; line-height: 1.12; }
@@ -109,7 +111,7 @@ li .amount { color: var(--accent); }
 #leaderboard-panel .icon { color: var(--accent); }
 #leaderboard { display: flex; flex-direction: column; min-height: 100%; line-height: 1.12; }
 #leaderboard li { display: flex; flex: 1 0 auto; align-items: center; padding: 0.02rem 0.12rem; border-radius: 0.2rem; counter-increment: rank; }
-.has-fund #leaderboard li:nth-child(n + 8) { display: none; }
+.has-fund #leaderboard li:nth-child(n + 6) { display: none; }
 #leaderboard p { display: flex; flex: 1; align-items: center; min-width: 0; margin-left: 0.12rem; }
 #leaderboard .name { margin-right: 0.12rem; }
 .honorific { display: block; color: var(--text-on-dark-secondary); font-weight: 400; }

@@ -4,4 +4,5 @@
 .note-500 { background-color: #ffa563; background-image: url('/static/note-500.svg'); color: #4f1a00; }
 .note-1000 { background-color: #ffb3cf; background-image: url('/static/note-1000.svg'); color: #64102f; }
 .note-5000 { background-color: #ffd166; background-image: url('/static/note-5000.svg'); color: #472c00; }
-body.calm .note, body.calm .note-fan { display: none; }
+body.calm .note { visibility: hidden; }
+body.calm .note-fan { display: none; }

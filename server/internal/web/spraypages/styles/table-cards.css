@@ -11,7 +11,6 @@ body { -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 .code .qr-code { width: 58mm; }
 .code .note { box-shadow: none; font-size: 9mm; transform: rotate(-14deg); }
 .code .note:last-child { transform: rotate(14deg); }
-.calm .code .qr-code { margin-left: 0; }
 .call-to-action { font-size: 2rem; }
 .short-url { margin: 1mm 0; font-weight: 700; }
 .with-account { padding: 19mm 5mm 3mm; }
