@@ -2,6 +2,7 @@ import {test} from '@playwright/test';
 import {serverUrl} from '../support/addresses';
 import {createAccount, createHostedEvent, createPhoneNumber} from '../support/api';
 import {openApp, openTile, pressButton} from '../support/app';
+import {createRefusedPhoneNumber, inviteGuest} from '../support/deliveries';
 import {addAcceptedGuest, addGuest} from '../support/guests';
 import {
   captureOnlineAndOffline,
@@ -92,8 +93,8 @@ test('Discover', async ({page}) => {
 test('sending and printing', async ({page}) => {
   const {host, event} = await createWedding();
   await addGuest(host, event, {phone: createPhoneNumber()});
-  const unreachable = await addGuest(host, event, {name: longName});
-  await host.post(`/events/${event.id}/invitations`, {guestIds: [unreachable.id], channel: 'sms'});
+  const phone = await createRefusedPhoneNumber();
+  await inviteGuest(host, await addGuest(host, event, {name: longName, phone}));
   await openTile(page, host, event, 'Guests');
 
   await pressButton(page, 'Retry failed invitations');

@@ -84,6 +84,13 @@ func (o *Outbox) SetRefusedRecipients(recipients ...string) {
 	o.refusedRecipients = recipients
 }
 
+// addRefusedRecipients keeps the other refused recipients, for tests that share a server.
+func (o *Outbox) addRefusedRecipients(recipients ...string) {
+	o.mutex.Lock()
+	defer o.mutex.Unlock()
+	o.refusedRecipients = append(o.refusedRecipients, recipients...)
+}
+
 // SetUnavailableRecipients is SetRefusedRecipients for a temporary failure.
 func (o *Outbox) SetUnavailableRecipients(recipients ...string) {
 	o.mutex.Lock()

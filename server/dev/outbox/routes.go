@@ -35,10 +35,7 @@ func (o *Outbox) RegisterRoutes(mux *http.ServeMux) {
 		_ = json.NewEncoder(response).Encode(o.listRequestedMessages(request))
 	})
 	mux.HandleFunc("PUT /refused-recipients", func(_ http.ResponseWriter, request *http.Request) {
-		o.SetRefusedRecipients(request.URL.Query()["recipient"]...)
-	})
-	mux.HandleFunc("PUT /unavailable-recipients", func(_ http.ResponseWriter, request *http.Request) {
-		o.SetUnavailableRecipients(request.URL.Query()["recipient"]...)
+		o.addRefusedRecipients(request.URL.Query()["recipient"]...)
 	})
 	mux.HandleFunc("POST /sms", o.receiveSMS)
 }

@@ -38,6 +38,8 @@ func (s *seeder) seedGuests() {
 	unreached := s.host.AddGuest(s.wedding, apiclient.JSON{"name": "Abasi Etim", "phone": "+2348025550199"})
 	s.executeSQL(`UPDATE guests SET invite_status = 'failed', invite_channel = 'sms', invite_error = 'The SMS could not be delivered.'
 		WHERE id = ?`, unreached.ID)
+	unreachable := s.host.AddGuest(s.wedding, apiclient.JSON{"name": "Mama Titi"})
+	s.host.Post(apiclient.BuildEventPath(s.wedding, "/invitations"), apiclient.JSON{"guestIds": []any{unreachable.ID}, "channel": "sms"}).RequireSuccess()
 }
 
 // seedTables seats everyone so far, with a few tables to spare.

@@ -65,6 +65,14 @@ describe('results', () => {
     await expectText('Valid pass, not on the downloaded list');
   });
 
+  test('red says that a pass was replaced', async () => {
+    await renderScanner({guests: [{...guest, status: 'removed', isReplaced: true}]});
+
+    await readCode();
+
+    await expectText('The host replaced this pass');
+  });
+
   test('amber shows the first time and checker', async () => {
     const scans = [{id: 'scan-1', scannedAt: '2027-01-01T14:18:00Z', checkerName: 'Musa Garba'}];
     await renderScanner({guests: [{...guest, scans}]});

@@ -42,6 +42,16 @@ func TestEmailShowsTheHostsMessageAsText(t *testing.T) {
 	assert.Contains(t, message.HTML, "Wear &lt;b&gt;gold&lt;/b&gt;")
 }
 
+func TestEmailAsksForAReplyByTheDay(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	f.UpdateEvent(apiclient.JSON{"replyBy": "2027-01-13"})
+
+	inviteGuest(f, f.AddGuest(), "email")
+
+	assert.Contains(t, f.WaitForMessage(testserver.GuestEmail).Body, "Please reply by Wed 13 Jan.")
+}
+
 func TestEmailedQRCodeDecodesToThePass(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)
