@@ -29,6 +29,7 @@ type guestPage struct {
 var guestPages = []guestPage{
 	{"GET /i/:token", api.EventActionReply, true},
 	{"POST /i/:token", api.EventActionReply, true},
+	{"POST /i/:token/answers", api.EventActionReply, true},
 	{"GET /i/:token/calendar.ics", api.EventActionShowToGuests, true},
 	{"GET /i/:token/pass.png", api.EventActionScan, true},
 	{"GET /i/:token/spray", api.EventActionSpray, true},
