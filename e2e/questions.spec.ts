@@ -5,19 +5,29 @@ import {createAccount, createHostedEvent, createPhoneNumber, waitForCode} from '
 import {fillField, getButton, getText, openApp, openTile, pressButton} from './support/app';
 import {addGuest, listGuests} from './support/guests';
 import {payOnWeb} from './support/payments';
-import {chooseOnWeb, createMealQuestion, createSongQuestion, mealPrompt, songPrompt} from './support/questions';
+import {
+  chooseOnWeb,
+  createMealQuestion,
+  createSongQuestion,
+  mealPrompt,
+  songPrompt,
+} from './support/questions';
 import {createTier} from './support/tickets';
 
 async function createEventWithQuestions() {
   const {host, event} = await createHostedEvent({visibility: 'public'});
   const meal = await createMealQuestion(host, event);
   await createSongQuestion(host, event);
-  const listMeals = async () => (await listGuests(host, event)).map(guest => guest.answers?.[meal.id]);
+  const listMeals = async () =>
+    (await listGuests(host, event)).map(guest => guest.answers?.[meal.id]);
   return {host, event, listMeals};
 }
 
 function waitForPass(page) {
-  return page.getByRole('img', {name: /QR pass/}).first().waitFor();
+  return page
+    .getByRole('img', {name: /QR pass/})
+    .first()
+    .waitFor();
 }
 
 test('a host asks a question, and its answer outlasts its removal', async ({page, browser}) => {

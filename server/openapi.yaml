@@ -3112,6 +3112,7 @@ components:
         oldestRequestAt: {type: string, format: date-time, description: Absent when no request awaits approval.}
         seating: {$ref: '#/components/schemas/SeatingSummary'}
         scheduledMessageCount: {type: integer}
+        nextMessageAt: {type: string, format: date-time, description: Absent when no message is scheduled.}
         sentMessageCount: {type: integer}
         giftCount: {type: integer, description: The gifts that `giftedKobo` sums.}
         vendorOwedCount: {type: integer}
@@ -3749,6 +3750,7 @@ components:
         rsvp: {$ref: '#/components/schemas/InviteLinkRsvp'}
         partySize: {title: The party size, type: integer, minimum: 1, maximum: 100}
         code: {title: The code, type: string, maxLength: 20}
+        answers: {$ref: '#/components/schemas/Answers'}
     InviteLinkRsvp: {title: The reply, type: string, enum: [accepted, declined]}
     InviteStatus: {type: string, enum: [not_sent, queued, sent, failed]}
     LeaderboardEntry:
@@ -4393,6 +4395,7 @@ components:
         needsApproval: {type: boolean}
         needsTicket: {type: boolean}
         restriction: {$ref: '#/components/schemas/Restriction'}
+        questions: {$ref: '#/components/schemas/AskedQuestions'}
     SourceRevenue:
       type: object
       required: [source, collectedKobo]

@@ -2,13 +2,20 @@ import {test} from '@playwright/test';
 import {createAccount, createHostedEvent} from '../support/api';
 import {getButton, openApp, openTile, pressButton} from '../support/app';
 import {addAcceptedGuest, addGuest, updateGuest} from '../support/guests';
-import {chooseOnWeb, createMealQuestion, createSongQuestion, songPrompt} from '../support/questions';
+import {
+  chooseOnWeb,
+  createMealQuestion,
+  createSongQuestion,
+  songPrompt,
+} from '../support/questions';
 import {createTier} from '../support/tickets';
 import {captureScreen, captureStates, longName} from './capture';
 
 test('the host’s questions', async ({page}) => {
   const {host, event} = await createHostedEvent();
-  await captureStates(page, 'questions-empty', /answer-totals$/, () => openTile(page, host, event, 'Questions'));
+  await captureStates(page, 'questions-empty', /answer-totals$/, () =>
+    openTile(page, host, event, 'Questions'),
+  );
 
   const meal = await createMealQuestion(host, event);
   const song = await createSongQuestion(host, event);

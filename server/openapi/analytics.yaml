@@ -78,6 +78,7 @@ components:
         oldestRequestAt: { type: string, format: date-time, description: Absent when no request awaits approval. }
         seating: { $ref: '#/components/schemas/SeatingSummary' }
         scheduledMessageCount: { type: integer }
+        nextMessageAt: { type: string, format: date-time, description: Absent when no message is scheduled. }
         sentMessageCount: { type: integer }
         giftCount: { type: integer, description: The gifts that `giftedKobo` sums. }
         vendorOwedCount: { type: integer }

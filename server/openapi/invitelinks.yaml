@@ -179,6 +179,7 @@ components:
         needsApproval: { type: boolean }
         needsTicket: { type: boolean }
         restriction: { $ref: '#/components/schemas/Restriction' }
+        questions: { $ref: '#/components/schemas/AskedQuestions' }
     InviteLinkRsvp: { title: The reply, type: string, enum: [accepted, declined] }
     InviteLinkReplyInput:
       type: object
@@ -192,6 +193,7 @@ components:
         rsvp: { $ref: '#/components/schemas/InviteLinkRsvp' }
         partySize: { title: The party size, type: integer, minimum: 1, maximum: 100 }
         code: { title: The code, type: string, maxLength: 20 }
+        answers: { $ref: '#/components/schemas/Answers' }
     InviteLinkReply:
       type: object
       required: [inviteUrl, token, state]

@@ -23,17 +23,19 @@ func listValidForms(f testserver.EventFixture) map[string]map[string]string {
 	itemPath := sprayPath + "/items/" + f.Host.CreateRegistryItem(f.Event, apiclient.JSON{"quantity": 100}).ID.String()
 	ticketPath := eventPath + "/tickets/" + f.Host.CreateTicketTier(f.Event, apiclient.JSON{"quantity": 1000}).ID.String() + "?quantity=2"
 	notesPath := "/p/" + f.PaySpray(nil).PaymentID.String() + "/notes"
+	answerField := "answers." + f.Host.CreateQuestion(f.Event, apiclient.JSON{"kind": "text"}).ID.String()
 
 	return map[string]map[string]string{
-		sprayPath:              {"amount": "1000", "preset": "", "displayName": "Tola", "anonymous": "", "message": "Congratulations"},
-		fundPath:               {"amount": "", "preset": "5000", "displayName": "Tola", "message": "Congratulations"},
-		itemPath:               {"quantity": "1", "displayName": "Tola", "message": "Congratulations", "payerEmail": "tola@example.com"},
-		ticketPath:             {"buyerName": "Tola", "buyerPhone": "08035550199", "payerEmail": "tola@example.com", "attendeeNames.1": "Bísí"},
-		notesPath:              {"thrownCount": "1"},
-		invitationPath:         {"rsvp": "accepted", "partySize": "2"},
-		inviteLinkPath:         {"name": "Tola", "contact": "08035550198", "rsvp": "accepted", "partySize": "1", "code": ""},
-		eventPath + "/request": {"name": "Tola", "contact": "visitor@example.com", "code": ""},
-		"/account/delete":      {"contact": "user@example.com", "code": ""},
+		sprayPath:                   {"amount": "1000", "preset": "", "displayName": "Tola", "anonymous": "", "message": "Congratulations"},
+		fundPath:                    {"amount": "", "preset": "5000", "displayName": "Tola", "message": "Congratulations"},
+		itemPath:                    {"quantity": "1", "displayName": "Tola", "message": "Congratulations", "payerEmail": "tola@example.com"},
+		ticketPath:                  {"buyerName": "Tola", "buyerPhone": "08035550199", "payerEmail": "tola@example.com", "attendeeNames.1": "Bísí"},
+		notesPath:                   {"thrownCount": "1"},
+		invitationPath:              {"rsvp": "accepted", "partySize": "2", answerField: "Sweet Mother"},
+		inviteLinkPath:              {"name": "Tola", "contact": "08035550198", "rsvp": "accepted", "partySize": "1", "code": ""},
+		eventPath + "/request":      {"name": "Tola", "contact": "visitor@example.com", "code": ""},
+		invitationPath + "/answers": {answerField: "Ojuelegba"},
+		"/account/delete":           {"contact": "user@example.com", "code": ""},
 	}
 }
 

@@ -157,3 +157,13 @@ func TestOrderIsRefusedAtTheTicketThatLacksAnAnswer(t *testing.T) {
 
 	assert.Contains(t, *refusal.Fields, "attendeeAnswers.1."+f.meal.ID.String())
 }
+
+func TestAnswersFollowAReissuedGuest(t *testing.T) {
+	t.Parallel()
+	f := startWithQuestion(t)
+	guest := f.addAnsweringGuest("Adé", 1, f.chooseMeal("Amala"))
+
+	reissued := apiclient.Decode[api.Guest](f.Host.Post(apiclient.BuildGuestPath(guest)+"/reissue", nil))
+
+	assert.Equal(t, f.chooseMeal("Amala"), reissued.Answers)
+}

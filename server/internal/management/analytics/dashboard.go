@@ -62,6 +62,7 @@ func addQuestions(s snapshot, d *api.Dashboard) error {
 func addMessages(s snapshot, d *api.Dashboard) error {
 	counts, err := announcements.CountMessages(s.tx, s.Event.ID)
 	d.ScheduledMessageCount, d.SentMessageCount = counts.ScheduledCount, counts.SentCount
+	d.NextMessageAt = optional.ConvertToUTC(counts.NextSendAt)
 	return err
 }
 

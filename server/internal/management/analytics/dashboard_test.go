@@ -80,3 +80,16 @@ func TestDashboardAgreesWithTheWalletOnThePendingBalance(t *testing.T) {
 
 	assertAllEqual(t, 965_00, map[string]int64{"wallet": f.Host.GetWallet(f.Event).PendingKobo, "dashboard": getDashboard(f).PendingKobo})
 }
+
+func TestDashboardDatesTheNextScheduledMessage(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	expected := f.Clock.Now().Add(time.Hour)
+
+	for _, sendAt := range []time.Time{expected.Add(time.Hour), expected} {
+		input := apiclient.JSON{"message": "Parking is behind the chapel.", "audience": "accepted", "channel": "sms", "sendAt": sendAt}
+		f.Host.Post(f.BuildPath("/announcements"), input).RequireSuccess()
+	}
+
+	assert.WithinDuration(t, expected, *getDashboard(f).NextMessageAt, time.Minute)
+}

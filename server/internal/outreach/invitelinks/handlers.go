@@ -87,7 +87,7 @@ func (h Handler) GetSharedInvitation(ctx context.Context, request api.GetSharedI
 	return api.GetSharedInvitation200JSONResponse{
 		Token: invitation.Link.Token, Event: h.Service.Events.ToResponse(invitation.Event, api.RoleVisitor), HostName: invitation.HostName,
 		MaxPartySize: invitation.GetMaxPartySize(), NeedsApproval: invitation.NeedsApproval(), NeedsTicket: invitation.NeedsTicket,
-		Restriction: invitation.FindRestriction(),
+		Restriction: invitation.FindRestriction(), Questions: invitation.Questions,
 	}, nil
 }
 

@@ -9,6 +9,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/core/auth"
 	"ariya/internal/outreach/invitations"
 	"ariya/internal/platform/apperror"
@@ -141,8 +142,17 @@ func (s *Service) applyReply(tx *gorm.DB, eventID uuid.UUID, request ReplyReques
 	}
 	reply.LinkID, reply.NeedsApproval, reply.NeedsTicket = terms.Link.ID, terms.NeedsApproval(), terms.NeedsTicket
 	reply.Details.GroupName, reply.Details.MaxPartySize = terms.Link.GroupName, terms.Link.MaxPartySize
+	var answers api.Answers
+	if reply.Rsvp == api.RsvpAccepted {
+		if answers, err = questions.ParseReplyAnswers(tx, eventID, request.Input.Answers); err != nil {
+			return guests.Guest{}, err
+		}
+	}
 	guest, err := list.RecordLinkReply(reply)
 	if err != nil {
+		return guests.Guest{}, err
+	}
+	if guest, err = list.SaveAnswers(guest, answers); err != nil {
 		return guests.Guest{}, err
 	}
 	return guest, s.sendPersonalLink(tx, terms.Event, guest, request.ClientAddress)

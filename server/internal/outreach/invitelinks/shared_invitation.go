@@ -8,6 +8,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
@@ -25,6 +26,7 @@ type Terms struct {
 type SharedInvitation struct {
 	Terms
 	HostName       string
+	Questions      []api.Question
 	takenSeatCount int
 }
 
@@ -42,6 +44,9 @@ func (s *Service) GetSharedInvitation(ctx context.Context, token string) (Shared
 			return SharedInvitation{}, err
 		}
 		invitation.takenSeatCount = seatsByLinkID[terms.Link.ID].TakenCount
+	}
+	if invitation.Questions, err = questions.ListAsked(db, terms.Event.ID); err != nil {
+		return SharedInvitation{}, err
 	}
 	invitation.HostName, err = events.FindHostName(db, terms.Event)
 	return invitation, err

@@ -6,7 +6,9 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
+	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/outreach/invitations"
 	"ariya/internal/outreach/invitelinks"
 	"ariya/internal/platform/apperror"
@@ -23,8 +25,9 @@ const (
 
 type inviteLinkPage struct {
 	invitelinks.SharedInvitation
-	Details eventDetails
-	Form    linkReplyForm
+	Details        eventDetails
+	Form           linkReplyForm
+	QuestionFields []site.QuestionField
 	// PreviousReply is nil unless this browser has replied through the link.
 	PreviousReply *invitations.Invitation
 }
@@ -50,6 +53,7 @@ func (p Pages) renderInviteLink(c fiber.Ctx, form linkReplyForm) error {
 		return err
 	}
 	page.Form = form
+	page.QuestionFields = site.QuestionForm{Field: questions.AnswersField, Questions: page.Questions}.ListFields(c, api.Error{Fields: &form.Errors})
 	if inviteToken := c.Cookies(replyCookieName); inviteToken != "" {
 		previousReply, err := p.Invitations.GetInvitation(c.Context(), inviteToken)
 		if err == nil {

@@ -8,10 +8,12 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/questions"
 	"ariya/internal/outreach/invitelinks"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/httpserver"
 	"ariya/internal/platform/text"
+	"ariya/internal/web/site"
 )
 
 // linkReplyForm holds what a guest typed on the page of an invite link.
@@ -71,7 +73,7 @@ func (f linkReplyForm) buildRequest(c fiber.Ctx) (invitelinks.ReplyRequest, erro
 	if err != nil {
 		return invitelinks.ReplyRequest{}, apperror.Invalid("This page was out of date. Open the link again.")
 	}
-	input := api.InviteLinkReplyInput{Name: f.Name, Rsvp: api.InviteLinkRsvp(f.Rsvp)}
+	input := api.InviteLinkReplyInput{Name: f.Name, Rsvp: api.InviteLinkRsvp(f.Rsvp), Answers: site.ReadAnswers(c, questions.AnswersField)}
 	input.Phone, input.Email = f.splitContact()
 	if f.PartySize != "" {
 		partySize, err := strconv.Atoi(f.PartySize)

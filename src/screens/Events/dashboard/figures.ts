@@ -1,5 +1,6 @@
 import {computePercentage} from '../../../components/indicators/Progress';
 import {i18n} from '../../../locales/i18n';
+import {formatCalendarDate} from '../../../utils/dates';
 import {formatNaira} from '../../../utils/money';
 import {formatCount, joinDetails} from '../../../utils/text';
 import {toPluralValues} from '../../Guests/guestLabels';
@@ -59,17 +60,20 @@ export function findTableFigure({dashboard: {seating}}: DashboardState): Figure 
 }
 
 export function findMessageFigure({dashboard}: DashboardState): Figure | undefined {
-  const {scheduledMessageCount, sentMessageCount} = dashboard;
-  const sent = i18n.t('dashboard.figures.sent', {total: formatCount(sentMessageCount)});
-  if (scheduledMessageCount > 0) {
+  const {scheduledMessageCount, sentMessageCount, nextMessageAt} = dashboard;
+  if (nextMessageAt) {
     return {
       value: i18n.t('dashboard.figures.scheduled', {total: formatCount(scheduledMessageCount)}),
-      caption: sent,
+      caption: i18n.t('dashboard.figures.nextMessage', {date: formatCalendarDate(nextMessageAt)}),
     };
   }
-  return sentMessageCount > 0
-    ? {value: sent, caption: i18n.t('dashboard.figures.noneScheduled')}
-    : undefined;
+  if (sentMessageCount === 0) {
+    return undefined;
+  }
+  return {
+    value: i18n.t('dashboard.figures.sent', {total: formatCount(sentMessageCount)}),
+    caption: i18n.t('dashboard.figures.noneScheduled'),
+  };
 }
 
 export function findRegistryFigure({dashboard}: DashboardState): Figure | undefined {

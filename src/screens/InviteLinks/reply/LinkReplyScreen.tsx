@@ -1,5 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import {useController} from 'react-hook-form';
+import {FormProvider, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSharedInvitation} from '../../../api/inviteLinks';
@@ -26,6 +26,7 @@ import type {ScreenProps} from '../../../navigation/types';
 import {formatDateTime} from '../../../utils/dates';
 import {formatPhone} from '../../../utils/text';
 import {CodeTimer} from '../../Auth/CodeTimer';
+import {AnswerFields} from '../../Questions/answers/AnswerFields';
 import {useLinkReplyForm} from './useLinkReplyForm';
 
 interface ReplyProps {
@@ -59,7 +60,7 @@ export function LinkReplyScreen({route}: ScreenProps<'LinkReply'>) {
 function LinkReplyForm({invitation, rsvp}: ReplyProps) {
   const {event, maxPartySize} = invitation;
   const {t} = useTranslation();
-  const {form, submitForm, ownContact, clearOwnContact, pendingCode, recordCodeSent} =
+  const {form, submitForm, questions, ownContact, clearOwnContact, pendingCode, recordCodeSent} =
     useLinkReplyForm(invitation, rsvp);
   const {control} = form;
   const partySize = useController({control, name: 'partySize'});
@@ -131,6 +132,9 @@ function LinkReplyForm({invitation, rsvp}: ReplyProps) {
           />
         )}
         <FieldError message={partySize.fieldState.error?.message} />
+        <FormProvider {...form}>
+          <AnswerFields questions={questions} />
+        </FormProvider>
         {pendingCode && (
           <>
             <Notice tone="info" icon={ShieldCheck} title={pendingCode.reason} />

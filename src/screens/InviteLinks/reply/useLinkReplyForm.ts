@@ -10,6 +10,7 @@ import {emptyContactValues, selectContact} from '../../../components/forms/FormC
 import {useSession} from '../../../context/services';
 import type {PendingCode} from '../../../db/pendingCode';
 import type {ScreenProps} from '../../../navigation/types';
+import {fillAnswers} from '../../Questions/answers/answerValues';
 
 /** The state of a reply through an invite link, including the code that the server may ask for. */
 export function useLinkReplyForm(
@@ -20,8 +21,15 @@ export function useLinkReplyForm(
   const user = useSession(state => state.session?.user);
   const reply = useLinkReply(invitation.token);
   const sendCode = useSendCode();
+  const questions = rsvp === 'accepted' ? invitation.questions ?? [] : [];
   const form = useForm({
-    defaultValues: {...emptyContactValues, name: user?.displayName ?? '', partySize: 1, code: ''},
+    defaultValues: {
+      ...emptyContactValues,
+      name: user?.displayName ?? '',
+      partySize: 1,
+      code: '',
+      answers: fillAnswers(questions),
+    },
   });
   const [ownContact, setOwnContact] = useState<Schemas['Contact'] | undefined>(
     user && (user.phone ? {phone: user.phone} : {email: user.email}),
@@ -43,9 +51,16 @@ export function useLinkReplyForm(
     navigation.navigate(user ? signedInRoute : 'SignedOutReply', {token});
   }
 
-  const submitForm = createSubmitHandler(form, async ({name, partySize, code}) => {
+  const submitForm = createSubmitHandler(form, async ({name, partySize, code, answers}) => {
     try {
-      const input = {...contact, name, rsvp, partySize, code: pendingCode && code};
+      const input = {
+        ...contact,
+        name,
+        rsvp,
+        partySize,
+        code: pendingCode && code,
+        answers: questions.length > 0 ? answers : undefined,
+      };
       openResult(await reply.mutateAsync(input));
     } catch (error) {
       if (!isCodeRequired(error)) {
@@ -60,6 +75,7 @@ export function useLinkReplyForm(
   return {
     form,
     submitForm,
+    questions,
     ownContact,
     clearOwnContact: () => setOwnContact(undefined),
     pendingCode,

@@ -1,12 +1,18 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildEvent, buildPage} from '../../../../jest/fixtures';
-import {buildAcceptedInvitation, buildInvitation, noLinks} from '../../../../jest/invitationFixtures';
+import {
+  buildAcceptedInvitation,
+  buildInvitation,
+  noLinks,
+} from '../../../../jest/invitationFixtures';
 import {getRequestBodies, mockServer} from '../../../../jest/mockServer';
 import {mealQuestion, songQuestion} from '../../../../jest/questionFixtures';
 import {pressButton, renderScreen} from '../../../../jest/renderScreen';
 import {buildTier} from '../../../../jest/ticketFixtures';
+import {Stack} from '../../../navigation/Stack';
 import {discoverScreens} from '../../Discover/routes';
 import {invitationScreens} from '../../Invitations/routes';
+import {LinkReplyScreen} from '../../InviteLinks/reply/LinkReplyScreen';
 import {ticketScreens} from '../../Tickets/routes';
 
 const questions = [mealQuestion, songQuestion];
@@ -33,7 +39,9 @@ describe('a reply', () => {
     await chooseAnswer('Amala');
     await pressButton('Accept');
 
-    expect(getRequestBodies('post', replyPath)).toMatchObject([{rsvp: 'accepted', answers: {'meal-1': 'Amala'}}]);
+    expect(getRequestBodies('post', replyPath)).toMatchObject([
+      {rsvp: 'accepted', answers: {'meal-1': 'Amala'}},
+    ]);
   });
 
   test('asks several questions after Accept', async () => {
@@ -44,13 +52,17 @@ describe('a reply', () => {
     fireEvent.changeText(screen.getByLabelText(songQuestion.prompt), 'Sweet Mother');
     await pressButton('Send reply');
 
-    expect(getRequestBodies('post', replyPath)).toMatchObject([{answers: {'meal-1': 'Amala', 'song-1': 'Sweet Mother'}}]);
+    expect(getRequestBodies('post', replyPath)).toMatchObject([
+      {answers: {'meal-1': 'Amala', 'song-1': 'Sweet Mother'}},
+    ]);
   });
 
   test('keeps what was typed when an answer is refused', async () => {
     await renderInvitation(buildInvitation({questions}));
     const message = 'Please answer this';
-    mockServer.onPost(replyPath).reply(400, {code: 'invalid_input', message, fields: {'answers.meal-1': message}});
+    mockServer
+      .onPost(replyPath)
+      .reply(400, {code: 'invalid_input', message, fields: {'answers.meal-1': message}});
     await pressButton('Accept');
     fireEvent.changeText(await screen.findByLabelText(songQuestion.prompt), 'Sweet Mother');
 
@@ -97,7 +109,9 @@ describe('a guest who has answered', () => {
 
 test('a request to attend sends its answers', async () => {
   const requestPath = `/events/${publicEvent.id}/attendance-requests`;
-  mockServer.onGet(`/discover/${publicEvent.id}`).reply(200, {event: {...publicEvent, questions}, hostName: 'Adé', links: noLinks});
+  mockServer
+    .onGet(`/discover/${publicEvent.id}`)
+    .reply(200, {event: {...publicEvent, questions}, hostName: 'Adé', links: noLinks});
   mockServer.onPost(requestPath).reply(201, {});
   await renderScreen(discoverScreens, 'PublicEvent', {eventId: publicEvent.id});
 
@@ -110,7 +124,9 @@ test('a request to attend sends its answers', async () => {
 
 test('a ticket order sends the answers of each holder', async () => {
   const tier = buildTier({eventId: publicEvent.id});
-  mockServer.onGet(`/events/${publicEvent.id}/ticket-catalog`).reply(200, {event: publicEvent, tiers: [tier], questions});
+  mockServer
+    .onGet(`/events/${publicEvent.id}/ticket-catalog`)
+    .reply(200, {event: publicEvent, tiers: [tier], questions});
   mockServer.onPost('/ticket-orders').reply(503);
   await renderScreen(ticketScreens, 'OrderSummary', {tier, quantity: 2});
 
@@ -121,4 +137,19 @@ test('a ticket order sends the answers of each holder', async () => {
   expect(getRequestBodies('post', '/ticket-orders')).toMatchObject([
     {attendeeAnswers: [{'meal-1': 'Amala'}, {'meal-1': 'Jollof rice'}]},
   ]);
+});
+
+test('a reply to an invite link sends its answers', async () => {
+  const linkReplyPath = '/invite-links/LINK/replies';
+  mockServer
+    .onGet('/invite-links/LINK')
+    .reply(200, {token: 'LINK', event: publicEvent, maxPartySize: 1, questions});
+  mockServer.onPost(linkReplyPath).reply(503);
+  const screens = <Stack.Screen name="LinkReply" component={LinkReplyScreen} />;
+  await renderScreen(screens, 'LinkReply', {token: 'LINK', rsvp: 'accepted'});
+
+  await chooseAnswer('Amala');
+  await pressButton('Send reply');
+
+  expect(getRequestBodies('post', linkReplyPath)).toMatchObject([{answers: {'meal-1': 'Amala'}}]);
 });

@@ -43,10 +43,12 @@ test.each([
   [/^Amala/, 'Amala'],
   [/^No answer/, ''],
 ])('the row %p lists its guests', async (rowName, answer) => {
-  mockServer.onGet(`${mealPath}/answers`).reply(({params}) => [
-    200,
-    buildPage(params.answer === answer ? [{id: 'guest-1', name: 'Hauwa Yakubu', answer}] : []),
-  ]);
+  mockServer
+    .onGet(`${mealPath}/answers`)
+    .reply(({params}) => [
+      200,
+      buildPage(params.answer === answer ? [{id: 'guest-1', name: 'Hauwa Yakubu', answer}] : []),
+    ]);
   await renderQuestions([mealTotals]);
 
   await pressButton(rowName);
@@ -75,7 +77,9 @@ test('a removed question can be asked again', async () => {
 });
 
 test('five questions leave no Add button', async () => {
-  await renderQuestions(['1', '2', '3', '4', '5'].map(id => ({...mealTotals, question: {...mealQuestion, id}})));
+  await renderQuestions(
+    ['1', '2', '3', '4', '5'].map(id => ({...mealTotals, question: {...mealQuestion, id}})),
+  );
 
   expect(await screen.findByText('You can ask up to 5 questions.')).toBeOnTheScreen();
   expect(screen.queryByText('Add question')).toBeNull();
@@ -96,7 +100,9 @@ describe('on a guest', () => {
     mockServer.onGet(eventPath).reply(200, buildEvent());
     mockServer.onGet(`${eventPath}/guests`).reply(200, buildPage([guest]));
     mockServer.onGet(`${eventPath}/guests/counts`).reply(200, buildGuestCounts({all: 1}));
-    mockServer.onGet(`${eventPath}/questions`).reply(200, buildPage([mealQuestion, {...songQuestion, isRemoved: true}]));
+    mockServer
+      .onGet(`${eventPath}/questions`)
+      .reply(200, buildPage([mealQuestion, {...songQuestion, isRemoved: true}]));
     mockServer.onPatch(guestPath).reply(200, guest);
     await renderScreen(guestScreens, 'Guests', {eventId});
     await pressButton(/Chiamaka Nwosu/);

@@ -1,4 +1,4 @@
-{{define "styles"}}{{inlineStyle "event"}}{{inlineStyle "invite-link"}}{{end}}
+{{define "styles"}}{{inlineStyle "event"}}{{inlineStyle "invite-link"}}{{if .Data.Questions}}{{inlineStyle "questions"}}{{end}}{{end}}
 {{define "bodyClass"}}themed{{end}}
 
 {{define "content"}}
@@ -63,7 +63,8 @@
     </select>
   </label>
   {{end}}
-  {{with or $form.FormError $form.Errors.partySize}}<p class="notice error" role="alert" tabindex="-1" autofocus>{{.}}</p>{{end}}
+  {{if not (and $form.NeedsCode (eq $form.Rsvp "declined"))}}{{template "questionFields" .QuestionFields}}{{end}}
+  {{with or $form.FormError $form.Errors.partySize $form.Errors.answers}}<p class="notice error" role="alert" tabindex="-1" autofocus>{{.}}</p>{{end}}
 
   {{if $form.NeedsCode}}
   {{with $form.CodeReason}}<p class="notice neutral" role="status">{{.}}</p>{{end}}
@@ -78,7 +79,7 @@
   {{/* Accept comes first, because the Enter key presses a form's first button. */}}
   <div class="reply-buttons">
     <button class="button" name="rsvp" value="accepted">{{template "acceptLabel" .}}</button>
-    <button class="button outline" name="rsvp" value="declined">Decline</button>
+    <button class="button outline" name="rsvp" value="declined" formnovalidate>Decline</button>
   </div>
   <p class="caption reply-hint">
     {{- if .NeedsApproval}}The host approves each reply. We’ll message you when they do.
