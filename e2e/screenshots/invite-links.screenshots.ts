@@ -1,5 +1,4 @@
 import {test} from '@playwright/test';
-import {serverUrl} from '../support/addresses';
 import {createHostedEvent, createPhoneNumber, waitForCode} from '../support/api';
 import {fillField, getText, openDashboard, pressButton} from '../support/app';
 import {createEventWithFlyer} from '../support/flyer';
@@ -37,7 +36,7 @@ test('share invitation', async ({page}) => {
 test('share invitation states', async ({page}) => {
   const {host, event} = await createHostedEvent({title: longTitle, themeColor: '#9C1C47'});
   const link = await getMainLink(host, event);
-  await captureStates(page, 'share-invitation-empty', `${serverUrl}/**/invite-links`, async () => {
+  await captureStates(page, 'share-invitation-empty', /\/invite-links/, async () => {
     await openDashboard(page, host, event);
     await pressButton(page, 'Share invitation');
   });

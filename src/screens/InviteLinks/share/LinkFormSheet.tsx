@@ -1,3 +1,4 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {buildInviteLinkRequests} from '../../../api/inviteLinks';
@@ -9,9 +10,8 @@ import {inputPresets} from '../../../components/inputs/inputPresets';
 import {Stepper} from '../../../components/inputs/Stepper';
 import {Card} from '../../../components/layout/Card';
 import {DividedRows} from '../../../components/layout/Divider';
-import {ListRow} from '../../../components/lists/ListRow';
+import {DetailRow} from '../../../components/lists/DetailRow';
 import {ApprovalRow} from './ApprovalRow';
-import {describePartyLimit} from './linkLabels';
 
 const defaultPartyLimit = 2;
 const maxPartyLimit = 100;
@@ -75,10 +75,7 @@ export function LinkFormSheet({event, link, onClose}: LinkFormSheetProps) {
       />
       <Card variant="muted" hasRows>
         <DividedRows>
-          <ListRow
-            title={t('inviteLinks.limits.partyLimit')}
-            caption={describePartyLimit(maxPartySize.value)}
-            action={
+          <DetailRow icon={UsersRound} label={t('inviteLinks.limits.partySize')} control={
               <Stepper
                 label={t('inviteLinks.limits.partyLimit')}
                 value={maxPartySize.value}

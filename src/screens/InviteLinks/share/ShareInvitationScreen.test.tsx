@@ -2,7 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildEvent, buildPage} from '../../../../jest/fixtures';
 import {buildInviteLink} from '../../../../jest/inviteLinkFixtures';
 import {getRequestBodies, mockServer} from '../../../../jest/mockServer';
-import {advanceTime, goOffline, pressButton, renderScreen} from '../../../../jest/renderScreen';
+import {goOffline, pressButton, renderScreen} from '../../../../jest/renderScreen';
 import {inviteLinkScreens} from '../routes';
 
 const eventId = buildEvent().id;
