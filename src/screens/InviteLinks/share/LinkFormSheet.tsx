@@ -75,7 +75,10 @@ export function LinkFormSheet({event, link, onClose}: LinkFormSheetProps) {
       />
       <Card variant="muted" hasRows>
         <DividedRows>
-          <DetailRow icon={UsersRound} label={t('inviteLinks.limits.partySize')} control={
+          <DetailRow
+            icon={UsersRound}
+            label={t('inviteLinks.limits.partySize')}
+            control={
               <Stepper
                 label={t('inviteLinks.limits.partyLimit')}
                 value={maxPartySize.value}
