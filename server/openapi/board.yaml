@@ -64,7 +64,7 @@ components:
       required: [id, kind, method, displayName, message, receivedAt]
       properties:
         id: { type: string, format: uuid }
-        kind: { $ref: '#/components/schemas/GiftKind' }
+        kind: { type: string, enum: [spray, contribution, registry], x-go-type: GiftKind }
         method: { $ref: '#/components/schemas/GiftMethod' }
         displayName: { type: string }
         amountKobo: { type: integer, format: int64 }

@@ -134,6 +134,7 @@ components:
         - spray
         - give
         - credit_gifts
+        - record_gifts
         - scan
         - record_scans
         - count_no_shows

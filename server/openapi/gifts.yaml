@@ -52,7 +52,18 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
-    GiftKind: { type: string, enum: [spray, contribution, registry] }
+    GiftKind:
+      title: The purpose
+      type: string
+      description: Only a recorded gift is `general`.
+      enum: [spray, contribution, registry, general]
+    GiftMethod:
+      title: The method
+      type: string
+      description: >-
+        A paid gift is `checkout`, which includes a transfer inside a checkout, or `bank_transfer`, to the event's own account.
+        The others are recorded gifts.
+      enum: [checkout, bank_transfer, cash, transfer, cheque, item]
     GiftStyle:
       title: The style
       type: string

@@ -67,7 +67,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: removeFund
-      summary: Delete a fund, or archive it when it has payments
+      summary: Delete a fund, or archive it when it has paid or recorded gifts
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/FundId'
@@ -172,19 +172,6 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Checkout' }
-        default: { $ref: '#/components/responses/Error' }
-  /events/{id}/wallet/gift-list:
-    get:
-      operationId: exportGiftList
-      summary: Export who gave what, for thank-you messages
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '200':
-          description: A streamed UTF-8 CSV file, oldest row first, with amounts in naira.
-          content:
-            text/csv:
-              schema: { type: string }
         default: { $ref: '#/components/responses/Error' }
 components:
   parameters:

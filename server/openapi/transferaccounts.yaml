@@ -41,10 +41,6 @@ components:
         application/json:
           schema: { $ref: '#/components/schemas/TransferAccount' }
   schemas:
-    GiftMethod:
-      type: string
-      enum: [checkout, bank_transfer]
-      description: '`bank_transfer` is a transfer to the event''s own account. A transfer inside a checkout is `checkout`.'
     TransferAccountStatus:
       type: string
       enum: [unavailable, none, creating, active, failed, closed]

@@ -15,6 +15,7 @@ import (
 	"ariya/internal/finance/webhooks"
 	"ariya/internal/gifting/board"
 	"ariya/internal/gifting/emcee"
+	"ariya/internal/gifting/giftbook"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/rounds"
@@ -51,6 +52,7 @@ type (
 	discoverHandler      = discover.Handler
 	emceeHandler         = emcee.Handler
 	eventsHandler        = events.Handler
+	giftbookHandler      = giftbook.Handler
 	giftsHandler         = gifts.Handler
 	guestfilesHandler    = guestfiles.Handler
 	guestsHandler        = guests.Handler
@@ -89,6 +91,7 @@ type apiHandler struct {
 	discoverHandler
 	emceeHandler
 	eventsHandler
+	giftbookHandler
 	giftsHandler
 	guestfilesHandler
 	guestsHandler
@@ -127,6 +130,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		discoverHandler:      discover.Handler{Service: s.discover},
 		emceeHandler:         emcee.Handler{Service: s.emcee},
 		eventsHandler:        events.Handler{Service: s.events},
+		giftbookHandler:      giftbook.Handler{Service: s.giftbook},
 		giftsHandler:         gifts.Handler{Service: s.gifts},
 		guestfilesHandler:    guestfiles.Handler{Service: s.guestfiles},
 		guestsHandler:        guests.Handler{Service: s.guests},

@@ -40,6 +40,7 @@ var createsByOperationID = map[string]createFunc{
 	"CreateTables":       postToEvent("/tables", apiclient.JSON{"count": 2, "capacity": 10}),
 	"CreateTicketTier":   postToEvent("/ticket-tiers", apiclient.JSON{"name": "Regular", "priceKobo": 5_000_00, "quantity": 10}),
 	"CreateVendor":       postToEvent("/vendors", apiclient.JSON{"name": "DJ Kọ́lá", "category": "Music"}),
+	"RecordGift":         postToEvent("/recorded-gifts", apiclient.JSON{"method": "cash", "amountKobo": 20_000_00}),
 	"CreateEvent": func(_ *testing.T, _ testserver.EventFixture, host apiclient.Client) apiclient.Response {
 		return host.Post("/events", host.BuildEventInput(nil))
 	},

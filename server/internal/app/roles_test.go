@@ -46,6 +46,7 @@ var eventOperations = []struct {
 	}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleTreasurer}, []string{
 		"GetWallet", "ListTransactions", "ExportStatement", "ExportGiftList", "ListOwedRefunds",
+		"ListGifts", "GetGiftTotals", "GetGiftOptions", "SuggestGivers", "RecordGift", "VoidGift",
 	}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleChecker}, []string{"GetScannerList", "SyncCheckIns"}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleVendorManager}, []string{

@@ -20,6 +20,7 @@ import (
 	"ariya/internal/finance/webhooks"
 	"ariya/internal/gifting/board"
 	"ariya/internal/gifting/emcee"
+	"ariya/internal/gifting/giftbook"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/rounds"
@@ -71,6 +72,7 @@ type services struct {
 	transfers     *transferaccounts.Service
 	board         *board.Service
 	emcee         *emcee.Service
+	giftbook      *giftbook.Service
 	invitations   *invitations.Service
 	invitelinks   *invitelinks.Service
 	announcements *announcements.Service
@@ -147,7 +149,7 @@ func createServices(cfg config.Config, r *resources) *services {
 		HasRegistry: registry.HasEntries, FindTransferDetails: transferaccounts.FindDetails,
 	}
 	s.registry = &registry.Service{
-		DB: r.db, Clock: r.clock, Logger: r.logger,
+		DB: r.db, Clock: r.clock,
 		PublicURL: cfg.PublicURL,
 		Events:    s.events, Gifts: s.gifts, Media: s.media, Sprays: s.sprays,
 		Inventory: stock.Inventory{DB: r.db, Clock: r.clock, ProductTable: registry.ItemTable},
@@ -159,6 +161,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	}
 	s.board = &board.Service{DB: r.db, Clock: r.clock, Events: s.events, Sprays: s.sprays}
 	s.emcee = &emcee.Service{DB: r.db, PublicURL: cfg.PublicURL, Events: s.events, Board: s.board}
+	s.giftbook = &giftbook.Service{DB: r.db, Logger: r.logger, Events: s.events, Gifts: s.gifts, ApplyPledge: giftbook.RefusePledge}
 
 	s.invitations = &invitations.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Sprays: s.sprays}
 	s.announcements = &announcements.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Invitations: s.invitations}

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
 )
 
@@ -14,7 +15,6 @@ import (
 const phoneSuffixLength = 4
 
 var (
-	likeEscaper        = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
 	phoneSearchPattern = regexp.MustCompile(`^[+( ]*\d[\d ()-]*$`)
 	nonDigitPattern    = regexp.MustCompile(`\D`)
 )
@@ -22,6 +22,16 @@ var (
 // FilterBySearch keeps the guests whose name or email contains every word of search, or whose phone matches it.
 func FilterBySearch(search string) Scope {
 	return searchLabels{}.filterBySearch(search)
+}
+
+// FilterByName keeps the guests whose name contains every word of search.
+func FilterByName(search string) Scope {
+	return func(query *gorm.DB) *gorm.DB {
+		for word := range strings.FieldsSeq(text.FoldForSearch(search)) {
+			query = query.Where("guests.search_name LIKE ?", "%"+database.EscapeLike(word)+"%")
+		}
+		return query
+	}
 }
 
 // filterBySearch is FilterBySearch in which a word can also match the group, and the whole search the table.
@@ -34,7 +44,7 @@ func (l searchLabels) filterBySearch(search string) Scope {
 			return query.Where(matchSQL+"?", "%"+search+"%", l.findGroups(search), tableLabels, buildPhoneCondition(search))
 		}
 		for word := range strings.FieldsSeq(search) {
-			pattern := "%" + likeEscaper.Replace(word) + "%"
+			pattern := "%" + database.EscapeLike(word) + "%"
 			// A plain word matches only before the @, or "mai" would find every Gmail address.
 			emailPattern := pattern + "@%"
 			if strings.ContainsAny(word, "@.") {

@@ -48,6 +48,7 @@ var phasesByAction = map[api.EventAction][]phase{
 	api.EventActionSellTickets:  {published, live},
 	api.EventActionSpray:        {published, live, overtime},
 	api.EventActionGive:         {published, live, overtime, ended},
+	api.EventActionRecordGifts:  {published, live, overtime, ended, closed, expired, cancelled},
 	api.EventActionScan:         {published, live, overtime},
 	api.EventActionCountNoShows: {live, overtime, ended, closed, expired},
 	api.EventActionCloseWallet:  {ended, closed, expired, cancelled},

@@ -97,7 +97,7 @@ func newPendingGift(order Order, giver Giver, payment payments.Payment) *Gift {
 	gift := &Gift{
 		ID:             uuid.New(),
 		EventID:        payment.EventID,
-		PaymentID:      payment.ID,
+		PaymentID:      &payment.ID,
 		Kind:           order.Kind,
 		FundID:         order.FundID,
 		RegistryItemID: order.RegistryItemID,

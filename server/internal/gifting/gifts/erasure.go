@@ -16,7 +16,8 @@ func ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error {
 		   AND NOT EXISTS (
 		     SELECT FROM gifts WHERE gifts.event_id = hidden_names.event_id
 		       AND gifts.leaderboard_key = hidden_names.leaderboard_key AND payment_id NOT IN @payments)`,
-		`UPDATE gifts SET display_name = NULL, leaderboard_key = NULL, sender_name = NULL, sender_key = NULL, message = ''
+		`UPDATE gifts SET display_name = NULL, leaderboard_key = NULL, sender_name = NULL, sender_key = NULL, message = '',
+		                  guest_id = NULL, item_description = '', note = '', void_reason = ''
 		 WHERE event_id IN @hostedEvents OR payment_id IN @payments`,
 	)
 }

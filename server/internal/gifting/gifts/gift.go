@@ -11,18 +11,25 @@ import (
 // Status is the state of a Gift. A gift whose payment failed stays pending, because the payment can still succeed.
 type Status string
 
-// The states of a gift. Only StatusSucceeded counts on the board.
+// The states of a paid gift. Only StatusSucceeded counts on the board.
 const (
 	StatusPending   Status = "pending"
 	StatusSucceeded Status = "succeeded"
 	StatusRefunded  Status = "refunded"
 )
 
-// Gift is a spray, a contribution to a fund or a registry purchase.
+// The states of a recorded gift.
+const (
+	StatusRecorded Status = "recorded"
+	StatusVoided   Status = "voided"
+)
+
+// Gift is a spray, a contribution to a fund, a registry purchase, or the record of a gift that was given directly.
 type Gift struct {
-	ID             uuid.UUID
-	EventID        uuid.UUID
-	PaymentID      uuid.UUID
+	ID      uuid.UUID
+	EventID uuid.UUID
+	// PaymentID is nil for a recorded gift.
+	PaymentID      *uuid.UUID
 	Kind           api.GiftKind
 	FundID         *uuid.UUID
 	RegistryItemID *uuid.UUID
@@ -41,5 +48,11 @@ type Gift struct {
 	NoteCount   int
 	ThrownCount int
 	CreatedAt   time.Time
+	// SucceededAt is when the gift was confirmed or recorded.
 	SucceededAt *time.Time
+	// GuestID is nil for an anonymous gift.
+	GuestID   *uuid.UUID
+	PledgeID  *uuid.UUID
+	ThankedAt *time.Time
+	Record    `gorm:"embedded"`
 }

@@ -28,6 +28,7 @@ type GiverInput struct {
 }
 
 // Giver is a validated GiverInput. DisplayName and LeaderboardKey are nil for an anonymous gift.
+// A recorded gift has no LeaderboardKey.
 type Giver struct {
 	DisplayName    *string
 	LeaderboardKey *string
@@ -38,15 +39,18 @@ type Giver struct {
 func ParseGiver(input GiverInput) (Giver, error) {
 	giver := Giver{Message: text.CleanLine(text.FromOptional(input.Message))}
 	name := text.CleanLine(text.FromOptional(input.DisplayName))
-	key := buildLeaderboardKey(name)
-	isAnonymous := (input.Anonymous != nil && *input.Anonymous) || isBlank(name) || key == "anonymous"
+	isAnonymous := (input.Anonymous != nil && *input.Anonymous) || isAnonymousName(name)
 	if !isAnonymous {
 		if err := validateText("displayName", "name", name, MaxNameLength); err != nil {
 			return Giver{}, err
 		}
-		giver.DisplayName, giver.LeaderboardKey = &name, &key
+		giver.DisplayName, giver.LeaderboardKey = &name, new(buildLeaderboardKey(name))
 	}
 	return giver, validateText("message", "message", giver.Message, MaxMessageLength)
+}
+
+func isAnonymousName(name string) bool {
+	return isBlank(name) || buildLeaderboardKey(name) == "anonymous"
 }
 
 // buildLeaderboardKey folds case and keeps marks, which distinguish Yoruba names.

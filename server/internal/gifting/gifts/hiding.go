@@ -16,8 +16,11 @@ import (
 
 // IsHiddenSQL is an expression on a row of gifts: whether a host has hidden the gift or its name.
 // It is evaluated on read, so no gift can be confirmed between hiding a name and hiding its gifts.
-const IsHiddenSQL = `(gifts.is_hidden OR EXISTS (
-	SELECT FROM hidden_names WHERE hidden_names.event_id = gifts.event_id AND hidden_names.leaderboard_key = gifts.leaderboard_key))`
+const IsHiddenSQL = "(gifts.is_hidden OR " + IsNameHiddenSQL + ")"
+
+// IsNameHiddenSQL is the part of IsHiddenSQL that concerns the name.
+const IsNameHiddenSQL = `EXISTS (
+	SELECT FROM hidden_names WHERE hidden_names.event_id = gifts.event_id AND hidden_names.leaderboard_key = gifts.leaderboard_key)`
 
 // HiddenName hides every gift under a leaderboard name, including later ones.
 type HiddenName struct {

@@ -2,13 +2,9 @@ package registry
 
 import (
 	"context"
-	"io"
-
-	"github.com/gofiber/fiber/v3"
 
 	"ariya/internal/api"
 	"ariya/internal/platform/database"
-	"ariya/internal/platform/httpserver"
 )
 
 // Handler serves the operations of openapi/registry.yaml.
@@ -96,18 +92,4 @@ func (h Handler) CreateContribution(ctx context.Context, request api.CreateContr
 func (h Handler) CreateRegistryPurchase(ctx context.Context, request api.CreateRegistryPurchaseRequestObject) (api.CreateRegistryPurchaseResponseObject, error) {
 	checkout, err := h.Service.CreatePurchase(ctx, request.Params.IdempotencyKey, *request.Body)
 	return api.CreateRegistryPurchase201JSONResponse(checkout), err
-}
-
-func (h Handler) ExportGiftList(ctx context.Context, request api.ExportGiftListRequestObject) (api.ExportGiftListResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewGiftBook); err != nil {
-		return nil, err
-	}
-	return giftListResponse{h.Service.OpenGiftList(request.ID)}, nil
-}
-
-// giftListResponse replaces the generated response, which copies the whole body into memory.
-type giftListResponse struct{ body io.Reader }
-
-func (r giftListResponse) VisitExportGiftListResponse(c fiber.Ctx) error {
-	return httpserver.SendCSV(c, "gift-list.csv", r.body)
 }

@@ -3,7 +3,6 @@ package registry
 
 import (
 	"context"
-	"log/slog"
 
 	"gorm.io/gorm"
 
@@ -19,7 +18,6 @@ import (
 type Service struct {
 	DB        *gorm.DB
 	Clock     clock.Clock
-	Logger    *slog.Logger
 	PublicURL string
 	Events    *events.Service
 	Gifts     *gifts.Service
