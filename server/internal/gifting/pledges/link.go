@@ -1,0 +1,140 @@
+package pledges
+
+import (
+	"context"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/core/events"
+	"ariya/internal/finance/payments"
+	"ariya/internal/gifting/gifts"
+	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/slug"
+)
+
+const (
+	pathPrefix = "/pledge/"
+	// tokenLength gives 96 random bits, and leaves room for a reminder in one SMS.
+	tokenLength = 20
+)
+
+var (
+	errPledgeClosed      = apperror.Conflict("pledge_closed", "There is nothing left to pay on this pledge.")
+	takenDownRestriction = api.Restriction{Code: api.RestrictionCodeEventCancelled, Reason: "This event was taken down"}
+)
+
+// Link is what a personal link opens.
+type Link struct {
+	Pledge    Pledge
+	Event     events.Event
+	FundTitle *string
+	// Restriction is why the event takes no payment, whatever the balance.
+	Restriction *api.Restriction
+}
+
+// PaymentInput is one part of a pledge that its giver is about to pay.
+type PaymentInput struct {
+	AmountKobo int64
+	Giver      gifts.GiverInput
+}
+
+// GetLink returns the pledge of token. The link of a draft or of a taken-down event is not found.
+func (s *Service) GetLink(ctx context.Context, token string) (Link, error) {
+	db := s.DB.WithContext(ctx)
+	pledge, err := database.TakeRow[Pledge](selectPledges(db).Where("token = ?", strings.ToLower(token)), "pledge")
+	if err != nil {
+		return Link{}, err
+	}
+	event, err := s.Events.GetEvent(db, pledge.EventID)
+	if err != nil {
+		return Link{}, err
+	}
+	if !event.WasPublished() || event.IsTakenDown {
+		return Link{}, apperror.NotFound("pledge")
+	}
+	titleByFundID, err := s.ListFundTitles(db, event.ID)
+	return Link{Pledge: pledge, Event: event, FundTitle: findFundTitle(pledge, titleByFundID), Restriction: findRestriction(event)}, err
+}
+
+// StartPayment starts the checkout of a gift towards the pledge of link. It may exceed the balance.
+func (s *Service) StartPayment(ctx context.Context, link Link, idempotencyKey uuid.UUID, input PaymentInput) (api.Checkout, error) {
+	if err := gifts.ValidateContribution(input.AmountKobo); err != nil {
+		return api.Checkout{}, err
+	}
+	pledge, kind := link.Pledge, api.GiftKindSpray
+	if pledge.FundID != nil {
+		kind = api.GiftKindContribution
+	}
+	return s.Gifts.StartCheckout(ctx, gifts.Order{
+		Event: link.Event, Kind: kind, FundID: pledge.FundID, Pledge: new(pledge.toReference()), AmountKobo: input.AmountKobo, Giver: input.Giver,
+		IdempotencyKey: idempotencyKey, RequestBody: []any{pledge.ID, input}, OriginPath: pathPrefix + pledge.Token,
+		// A replay skips Prepare, so it returns its checkout even after that has paid the pledge.
+		Prepare: func(tx *gorm.DB, _ payments.Payment) error {
+			current, err := lockPledge(tx, pledge.EventID, pledge.ID)
+			if err != nil {
+				return err
+			}
+			return checkPayable(link.Event, current)
+		},
+	})
+}
+
+// LockReference implements gifts.PledgeLocker.
+func LockReference(tx *gorm.DB, eventID, pledgeID uuid.UUID) (gifts.PledgeReference, error) {
+	pledge, err := lockPledge(tx, eventID, pledgeID)
+	return pledge.toReference(), err
+}
+
+// IsLinkPayment reports whether payment started on a pledge's page.
+func IsLinkPayment(payment payments.Payment) bool {
+	return strings.HasPrefix(payment.OriginPath, pathPrefix)
+}
+
+// WrapOriginChecker returns a payments.OriginChecker that knows pledges' pages, and leaves other pages to next.
+func (s *Service) WrapOriginChecker(next payments.OriginChecker) payments.OriginChecker {
+	return func(ctx context.Context, payment payments.Payment) error {
+		if !IsLinkPayment(payment) {
+			return next(ctx, payment)
+		}
+		_, err := s.GetLink(ctx, strings.TrimPrefix(payment.OriginPath, pathPrefix))
+		return err
+	}
+}
+
+// findRestriction returns why event takes no pledge payments, or nil. Neither its end nor a closed wallet is a reason.
+func findRestriction(event events.Event) *api.Restriction {
+	if event.IsTakenDown {
+		return new(takenDownRestriction)
+	}
+	return event.FindRestriction(api.EventActionCreditGifts)
+}
+
+func checkEventOpen(event events.Event) error {
+	if restriction := findRestriction(event); restriction != nil {
+		return apperror.Conflict("gifting_closed", restriction.Reason+".")
+	}
+	return nil
+}
+
+func checkPayable(event events.Event, pledge Pledge) error {
+	if pledge.BalanceKobo == 0 {
+		return errPledgeClosed
+	}
+	return checkEventOpen(event)
+}
+
+func (p Pledge) toReference() gifts.PledgeReference {
+	return gifts.PledgeReference{ID: p.ID, FundID: p.FundID, GuestID: p.GuestID, DisplayName: p.DisplayName}
+}
+
+func (s *Service) buildPayURL(pledge Pledge) string {
+	return s.PublicURL + pathPrefix + pledge.Token
+}
+
+func generateToken() string {
+	return slug.Generate(tokenLength)
+}

@@ -1,0 +1,39 @@
+package pledges
+
+import (
+	"fmt"
+	"strings"
+
+	"ariya/internal/core/events"
+	"ariya/internal/core/notify"
+	"ariya/internal/platform/clock"
+	"ariya/internal/platform/contact"
+	"ariya/internal/platform/money"
+	"ariya/internal/platform/text"
+)
+
+// buildReminderSMS drops words from the end of the event's title until the text fits one segment.
+func (s *Service) buildReminderSMS(event events.Event, pledge Pledge) string {
+	titleWords := strings.Fields(event.Title)
+	for {
+		message := notify.TransliterateToGSM(fmt.Sprintf("%s: thank you for your pledge. %s remains%s. Pay: %s",
+			strings.Join(titleWords, " "), money.FormatNaira(pledge.BalanceKobo), describeDueDate(pledge), s.buildPayURL(pledge)))
+		if len(titleWords) <= 1 || notify.CountSegments(message) == 1 {
+			return message
+		}
+		titleWords = titleWords[:len(titleWords)-1]
+	}
+}
+
+func (s *Service) buildWhatsAppURL(event events.Event, pledge Pledge) string {
+	return contact.BuildWhatsAppURL(text.FromOptional(pledge.Phone), fmt.Sprintf(
+		"Dear %s, thank you for your pledge at %s. %s remains%s. You can pay all or part of it with your personal link: %s",
+		pledge.DisplayName, event.Title, money.FormatNaira(pledge.BalanceKobo), describeDueDate(pledge), s.buildPayURL(pledge)))
+}
+
+func describeDueDate(pledge Pledge) string {
+	if pledge.DueAt == nil {
+		return ""
+	}
+	return ", due " + clock.FormatShortDate(*pledge.DueAt)
+}
