@@ -90,11 +90,14 @@ components:
         totalKobo: { type: integer, format: int64 }
     BoardFund:
       type: object
-      description: The fund that the big screen shows in place of the total.
+      description: The fund that the big screen shows in place of the total. Its amounts are those that guests get in Fund.
       required: [title, percentage]
       properties:
         title: { type: string }
         raisedKobo: { type: integer, format: int64 }
+        directKobo: { type: integer, format: int64 }
+        pledgedKobo: { type: integer, format: int64 }
+        receivedKobo: { type: integer, format: int64 }
         goalKobo: { type: integer, format: int64 }
         percentage: { type: integer, description: It exceeds 100 once the goal is passed. }
     BoardSettings:
@@ -106,7 +109,7 @@ components:
         coverPattern: { $ref: '#/components/schemas/CoverPattern' }
         giftStyle: { $ref: '#/components/schemas/GiftStyle' }
         publicSlug: { type: string }
-        giftUrl: { type: string, description: "The QR code's target: the featured fund's page, or else the spray page." }
+        giftUrl: { type: string, description: "The QR code's target: the page of the board's fund, or else the spray page." }
         isGiftingOpen: { type: boolean, description: Whether the page at `giftUrl` accepts gifts. }
         restriction: { $ref: '#/components/schemas/Restriction' }
         transferAccount: { $ref: '#/components/schemas/TransferDetails' }

@@ -67,7 +67,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: removeFund
-      summary: Delete a fund, or archive it when it has paid or recorded gifts
+      summary: Delete a fund, or archive it when it has gifts or pledges
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/FundId'
@@ -190,6 +190,7 @@ components:
         description: { $ref: '#/components/schemas/FundDescription' }
         goalKobo: { $ref: '#/components/schemas/FundGoalKobo' }
         isFeatured: { type: boolean }
+        showsDirectAndPledged: { type: boolean }
     FundChanges:
       type: object
       additionalProperties: false
@@ -198,10 +199,13 @@ components:
         description: { $ref: '#/components/schemas/FundDescription' }
         goalKobo: { $ref: '#/components/schemas/FundGoalKobo' }
         isFeatured: { type: boolean }
+        showsDirectAndPledged: { type: boolean }
         isArchived: { type: boolean }
     Fund:
       type: object
-      description: Guests get neither amount while the host hides amounts.
+      description: >-
+        Guests get `directKobo`, `pledgedKobo` and `receivedKobo` only with `showsDirectAndPledged`,
+        and no amount at all while the host hides amounts.
       required: [id, eventId, title, description, percentage, isFeatured, isArchived]
       properties:
         id: { type: string, format: uuid }
@@ -209,8 +213,12 @@ components:
         title: { type: string }
         description: { type: string }
         goalKobo: { type: integer, format: int64 }
-        raisedKobo: { type: integer, format: int64 }
-        percentage: { type: integer, description: It exceeds 100 once the goal is passed. }
+        raisedKobo: { type: integer, format: int64, description: Paid through Ariya. }
+        directKobo: { type: integer, format: int64, description: 'Recorded cash, transfers and cheques.' }
+        pledgedKobo: { type: integer, format: int64, description: The balances of its pledges. }
+        receivedKobo: { type: integer, format: int64, description: The sum of `raisedKobo` and `directKobo`. }
+        percentage: { type: integer, description: It counts direct gifts where they are shown and exceeds 100 once the goal is passed. }
+        showsDirectAndPledged: { type: boolean, description: Guests and the big screen see direct gifts and pledges. The default is false. }
         isFeatured: { type: boolean, description: The big screen shows this fund. An event features at most one. }
         isArchived: { type: boolean }
     RegistryItemName: { title: The name, type: string, minLength: 1, maxLength: 60 }
@@ -267,6 +275,7 @@ components:
         minKobo: { type: integer, format: int64, description: The smallest contribution. }
         maxKobo: { type: integer, format: int64, description: The largest contribution. }
         transferAccount: { $ref: '#/components/schemas/TransferDetails' }
+        hasSpray: { type: boolean, description: The spray link takes gifts now. }
         funds: { type: array, description: 'The featured fund, then the oldest first.', items: { $ref: '#/components/schemas/Fund' } }
         items: { type: array, items: { $ref: '#/components/schemas/RegistryItem' } }
     RegistryGift:

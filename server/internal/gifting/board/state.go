@@ -53,7 +53,7 @@ func (s *Service) readState(tx *gorm.DB, eventID uuid.UUID) (boardState, error) 
 // refreshGifts is readState after a change to gifts alone. It keeps the settings of state.
 func refreshGifts(tx *gorm.DB, state boardState) (boardState, error) {
 	if state.Fund != nil {
-		fund, hasFund, err := registry.FindFeaturedFund(tx, state.event.ID)
+		fund, hasFund, err := registry.FindMainFund(tx, state.event.ID, state.Settings.GiftStyle)
 		if err != nil {
 			return boardState{}, err
 		}
@@ -96,7 +96,7 @@ func (s *Service) GetSettings(ctx context.Context, eventID uuid.UUID) (api.Board
 	return state.Settings, err
 }
 
-// readSettings returns a state that holds the settings, the token and the featured fund.
+// readSettings returns a state that holds the settings, the token and the main fund.
 func (s *Service) readSettings(tx *gorm.DB, eventID uuid.UUID) (boardState, error) {
 	event, err := s.Events.GetEvent(tx, eventID)
 	if err != nil {
@@ -125,7 +125,7 @@ func (s *Service) readSettings(tx *gorm.DB, eventID uuid.UUID) (boardState, erro
 		HideLeaderboard: config.HideLeaderboard,
 	}
 
-	fund, hasFund, err := registry.FindFeaturedFund(tx, eventID)
+	fund, hasFund, err := registry.FindMainFund(tx, eventID, state.Settings.GiftStyle)
 	if hasFund {
 		state.Fund = toBoardFund(fund, state.Settings)
 		state.Settings.GiftURL += "/funds/" + fund.ID.String()
@@ -144,10 +144,9 @@ func readRound(tx *gorm.DB, event events.Event, settings api.BoardSettings) (*ap
 }
 
 func toBoardFund(fund registry.Fund, settings api.BoardSettings) *api.BoardFund {
+	visible := fund.ToGuestResponse(settings.HideAmounts)
 	return &api.BoardFund{
-		Title:      fund.Title,
-		RaisedKobo: ToVisibleAmount(fund.RaisedKobo, settings),
-		GoalKobo:   ToVisibleAmount(fund.GoalKobo, settings),
-		Percentage: fund.ComputePercentage(),
+		Title: visible.Title, GoalKobo: visible.GoalKobo, Percentage: visible.Percentage,
+		RaisedKobo: visible.RaisedKobo, DirectKobo: visible.DirectKobo, PledgedKobo: visible.PledgedKobo, ReceivedKobo: visible.ReceivedKobo,
 	}
 }

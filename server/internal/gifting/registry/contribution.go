@@ -2,7 +2,6 @@ package registry
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -14,12 +13,6 @@ import (
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
-	"ariya/internal/platform/money"
-)
-
-const (
-	minContributionKobo = 100 * money.KoboPerNaira
-	maxContributionKobo = 10_000_000 * money.KoboPerNaira
 )
 
 var contributionPresetsKobo = []int64{5_000_00, 10_000_00, 20_000_00, 50_000_00}
@@ -30,9 +23,8 @@ func (s *Service) CreateContribution(ctx context.Context, idempotencyKey uuid.UU
 	if err != nil {
 		return api.Checkout{}, err
 	}
-	if input.AmountKobo < minContributionKobo || input.AmountKobo > maxContributionKobo {
-		return api.Checkout{}, apperror.InvalidField("amountKobo",
-			fmt.Sprintf("Enter an amount from %s to %s.", money.FormatNaira(minContributionKobo), money.FormatNaira(maxContributionKobo)))
+	if err := gifts.ValidateContribution(input.AmountKobo); err != nil {
+		return api.Checkout{}, err
 	}
 	return s.Gifts.StartCheckout(ctx, gifts.Order{
 		Event: event, Kind: api.GiftKindContribution, FundID: &input.FundID, AmountKobo: input.AmountKobo,

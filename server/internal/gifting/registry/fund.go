@@ -1,12 +1,15 @@
 package registry
 
 import (
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ariya/internal/api"
 	"ariya/internal/gifting/gifts"
+	"ariya/internal/gifting/pledges"
 )
 
 // Fund collects contributions towards a goal, which is not a cap.
@@ -18,30 +21,74 @@ type Fund struct {
 	GoalKobo    int64
 	// IsFeatured puts the fund on the big screen in place of the spray total.
 	IsFeatured bool
-	ArchivedAt *time.Time
-	CreatedAt  time.Time
+	// ShowsDirectAndPledged lets guests and the big screen see DirectKobo and PledgedKobo.
+	ShowsDirectAndPledged bool
+	ArchivedAt            *time.Time
+	CreatedAt             time.Time
 	// RaisedKobo is the gross sum of the fund's paid gifts.
 	RaisedKobo int64 `gorm:"->"`
+	// DirectKobo is the sum of its recorded gifts.
+	DirectKobo int64 `gorm:"->"`
+	// PledgedKobo is the sum of the balances of its pledges.
+	PledgedKobo int64 `gorm:"->"`
 }
 
-// ComputePercentage returns the part of the goal that is raised, rounded down. It exceeds 100 once the goal is passed.
-func (f Fund) ComputePercentage() int {
-	return int(f.RaisedKobo * 100 / f.GoalKobo)
-}
+const fundOrderSQL = "is_featured DESC, sequence"
+
+const fundColumnsSQL = "*, " + gifts.RaisedKoboSQL + " AS raised_kobo, " + gifts.DirectKoboSQL + " AS direct_kobo, " +
+	pledges.PledgedKoboSQL + " AS pledged_kobo"
 
 // ListFunds returns an event's funds, including archived ones: the featured fund, then the oldest first.
 func ListFunds(db *gorm.DB, eventID uuid.UUID) ([]Fund, error) {
 	var funds []Fund
-	err := selectFunds(db, eventID).Order("is_featured DESC, sequence").Find(&funds).Error
+	err := selectFunds(db, eventID).Order(fundOrderSQL).Find(&funds).Error
 	return funds, err
 }
 
-// FindFeaturedFund returns the fund that the big screen shows, if there is one.
-func FindFeaturedFund(db *gorm.DB, eventID uuid.UUID) (fund Fund, isFound bool, err error) {
-	result := selectFunds(db, eventID).Where("is_featured").Find(&fund)
-	return fund, result.RowsAffected == 1, result.Error
+// ListFundTitles returns the titles of an event's funds by id, including archived ones.
+func ListFundTitles(db *gorm.DB, eventID uuid.UUID) (map[uuid.UUID]string, error) {
+	var funds []Fund
+	if err := db.Select("id, title").Where("event_id = ?", eventID).Find(&funds).Error; err != nil {
+		return nil, fmt.Errorf("read fund titles of event %s: %w", eventID, err)
+	}
+	titleByID := make(map[uuid.UUID]string, len(funds))
+	for _, fund := range funds {
+		titleByID[fund.ID] = fund.Title
+	}
+	return titleByID, nil
+}
+
+// ToGuestResponse returns what guests and the big screen may see of the fund.
+func (f Fund) ToGuestResponse(hideAmounts bool) api.Fund {
+	response := toFundResponse(f)
+	if !f.ShowsDirectAndPledged {
+		response.Percentage = f.computePercentage(f.RaisedKobo)
+	}
+	if !f.ShowsDirectAndPledged || hideAmounts {
+		response.DirectKobo, response.PledgedKobo, response.ReceivedKobo = nil, nil, nil
+	}
+	if hideAmounts {
+		// The goal is omitted too, because it and the percentage give the raised amount.
+		response.RaisedKobo, response.GoalKobo = nil, nil
+	}
+	return response
+}
+
+func toFundResponse(fund Fund) api.Fund {
+	receivedKobo := fund.RaisedKobo + fund.DirectKobo
+	return api.Fund{
+		ID: fund.ID, EventID: fund.EventID, Title: fund.Title, Description: fund.Description,
+		GoalKobo: &fund.GoalKobo, RaisedKobo: &fund.RaisedKobo, DirectKobo: &fund.DirectKobo, PledgedKobo: &fund.PledgedKobo,
+		ReceivedKobo: &receivedKobo, Percentage: fund.computePercentage(receivedKobo),
+		IsFeatured: fund.IsFeatured, ShowsDirectAndPledged: &fund.ShowsDirectAndPledged, IsArchived: fund.ArchivedAt != nil,
+	}
+}
+
+// computePercentage rounds down, and exceeds 100 once amountKobo passes the goal.
+func (f Fund) computePercentage(amountKobo int64) int {
+	return int(amountKobo * 100 / f.GoalKobo)
 }
 
 func selectFunds(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
-	return db.Model(&Fund{}).Where("event_id = ?", eventID).Select("*, " + gifts.RaisedKoboSQL + " AS raised_kobo")
+	return db.Model(&Fund{}).Where("event_id = ?", eventID).Select(fundColumnsSQL)
 }

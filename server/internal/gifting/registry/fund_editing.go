@@ -23,6 +23,7 @@ func (s *Service) CreateFund(ctx context.Context, eventID uuid.UUID, key *uuid.U
 	fund := Fund{
 		EventID: eventID, Title: input.Title, Description: text.FromOptional(input.Description),
 		GoalKobo: input.GoalKobo, IsFeatured: optional.GetOr(input.IsFeatured, false), CreatedAt: s.Clock.Now(),
+		ShowsDirectAndPledged: optional.GetOr(input.ShowsDirectAndPledged, false),
 	}
 	request := idempotency.NewRequest("funds:"+eventID.String(), key, input)
 	return idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, fundID uuid.UUID) (Fund, error) {
@@ -48,17 +49,18 @@ func (s *Service) UpdateFund(ctx context.Context, eventID, fundID uuid.UUID, cha
 		fund.Title = optional.GetOr(changes.Title, fund.Title)
 		fund.Description = optional.GetOr(changes.Description, fund.Description)
 		fund.GoalKobo = optional.GetOr(changes.GoalKobo, fund.GoalKobo)
+		fund.ShowsDirectAndPledged = optional.GetOr(changes.ShowsDirectAndPledged, fund.ShowsDirectAndPledged)
 		fund.ArchivedAt = optional.ResolveTimestamp(changes.IsArchived, fund.ArchivedAt, s.Clock.Now())
 		fund.IsFeatured = optional.GetOr(changes.IsFeatured, fund.IsFeatured) && fund.ArchivedAt == nil
 		if err := s.prepareFund(tx, &fund); err != nil {
 			return err
 		}
-		return tx.Select("title", "description", "goal_kobo", "is_featured", "archived_at").Updates(&fund).Error
+		return tx.Select("title", "description", "goal_kobo", "is_featured", "shows_direct_and_pledged", "archived_at").Updates(&fund).Error
 	})
 	return fund, err
 }
 
-// RemoveFund deletes a fund, or archives it when a gift refers to it.
+// RemoveFund deletes a fund, or archives it when a gift or a pledge refers to it.
 func (s *Service) RemoveFund(ctx context.Context, eventID, fundID uuid.UUID) error {
 	deletion := s.DB.WithContext(ctx).Where("id = ? AND event_id = ?", fundID, eventID).Delete(&Fund{})
 	if errors.Is(deletion.Error, gorm.ErrForeignKeyViolated) {

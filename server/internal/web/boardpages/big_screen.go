@@ -24,6 +24,16 @@ type bigScreenPage struct {
 	StreamPath      string
 }
 
+// HasBreakdown reports whether the fund shows its direct gifts and pledges.
+func (p bigScreenPage) HasBreakdown() bool {
+	return p.Fund != nil && p.Fund.ReceivedKobo != nil
+}
+
+// SumReceivedAndPledged returns where the fund's bar ends. It requires HasBreakdown.
+func (p bigScreenPage) SumReceivedAndPledged() int64 {
+	return *p.Fund.ReceivedKobo + *p.Fund.PledgedKobo
+}
+
 func (p Pages) showBigScreen(c fiber.Ctx) error {
 	event, err := p.getBigScreenEvent(c)
 	if err != nil {

@@ -1,9 +1,7 @@
 package registrypages
 
 import (
-	"cmp"
 	"slices"
-	"strings"
 
 	"github.com/gofiber/fiber/v3"
 	"github.com/google/uuid"
@@ -11,7 +9,6 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/httpserver"
-	"ariya/internal/platform/money"
 	"ariya/internal/web/site"
 )
 
@@ -20,9 +17,7 @@ type fundPage struct {
 	site.GiftForm
 	Registry registryPage
 	Fund     api.Fund
-	// SelectedPreset is a formatted amount. A non-empty CustomAmount replaces it.
-	SelectedPreset string
-	CustomAmount   string
+	Amount amountField
 }
 
 // BuildTransferTab returns the data of the "transferTab" partial.
@@ -45,7 +40,7 @@ func (p Pages) submitContribution(c fiber.Ctx) error {
 	}
 	httpserver.SetErrorRenderer(c, func(c fiber.Ctx, apiError api.Error) error { return p.renderFund(c, registry, fund, apiError) })
 
-	amountKobo, err := money.ParseNaira("amountKobo", cmp.Or(strings.TrimSpace(c.FormValue("amount")), c.FormValue("preset")))
+	amountKobo, err := parseAmountField(c)
 	if err != nil {
 		return err
 	}
@@ -71,8 +66,8 @@ func (p Pages) loadFund(c fiber.Ctx) (registryPage, api.Fund, error) {
 }
 
 func (p Pages) renderFund(c fiber.Ctx, registry registryPage, fund api.Fund, apiError api.Error) error {
+	form := site.NewGiftForm(c, apiError)
 	return p.Site.RenderPage(c, area, "fund", registry.buildView(fundPage{
-		Registry: registry, GiftForm: site.NewGiftForm(c, apiError), Fund: fund,
-		CustomAmount: site.ReadField(c, "amount"), SelectedPreset: site.ReadField(c, "preset"),
+		Registry: registry, GiftForm: form, Fund: fund, Amount: newAmountField(c, form, registry.PresetsKobo),
 	}))
 }

@@ -1,4 +1,4 @@
-// Package registrypages serves funds and registry items.
+// Package registrypages serves funds, registry items and pledges.
 package registrypages
 
 import (
@@ -6,6 +6,7 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
+	"ariya/internal/gifting/pledges"
 	"ariya/internal/finance/payments"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/web/site"
@@ -20,6 +21,7 @@ var area = site.NewArea(files)
 type Pages struct {
 	Site     site.Site
 	Registry *registry.Service
+	Pledges *pledges.Service
 	Payments *payments.Service
 }
 
@@ -32,4 +34,6 @@ func (p Pages) RegisterRoutes(router fiber.Router) {
 	router.Post("/s/:slug/funds/:fundId", site.UseErrorPage, loadDraft, p.submitContribution)
 	router.Get("/s/:slug/items/:itemId", site.UseErrorPage, loadDraft, p.showItem)
 	router.Post("/s/:slug/items/:itemId", site.UseErrorPage, loadDraft, p.submitPurchase)
+	router.Get("/pledge/:token", site.UseErrorPage, loadDraft, p.showPledge)
+	router.Post("/pledge/:token", site.UseErrorPage, loadDraft, p.submitPledgePayment)
 }

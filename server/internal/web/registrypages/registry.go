@@ -10,7 +10,6 @@ import (
 // registryPage is the data of templates/registry.html.
 type registryPage struct {
 	api.Registry
-	CanSpray bool
 	theme    site.Theme
 }
 
@@ -27,7 +26,7 @@ func (p Pages) loadRegistryPage(c fiber.Ctx) (registryPage, error) {
 	if err != nil {
 		return registryPage{}, err
 	}
-	return registryPage{Registry: registry, CanSpray: event.Allows(api.EventActionSpray), theme: site.NewTheme(event)}, nil
+	return registryPage{Registry: registry, theme: site.NewTheme(event)}, nil
 }
 
 func (r registryPage) buildView(data any) site.View {

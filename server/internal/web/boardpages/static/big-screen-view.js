@@ -79,6 +79,7 @@ window.bigScreenView = (() => {
     classList.add('fitted');
     classList.toggle('has-round', Boolean(round));
     classList.toggle('has-fund', Boolean(fund));
+    classList.toggle('has-breakdown', Boolean(fund) && fund.receivedKobo !== undefined);
     classList.toggle('has-account', Boolean(settings.transferAccount));
     classList.toggle('no-leaderboard', settings.hideLeaderboard);
     document.body.classList.toggle('calm', settings.giftStyle === 'calm');
@@ -131,14 +132,26 @@ window.bigScreenView = (() => {
     setTotal(getElement('event-total'), board.totalKobo, formatGiftCount(board.giftCount, board));
   }
 
-  function renderFund({title, raisedKobo, goalKobo, percentage}) {
+  function renderBreakdown({raisedKobo, directKobo, pledgedKobo, receivedKobo, goalKobo}) {
+    setTotal(getElement('paid-amount'), raisedKobo);
+    setTotal(getElement('direct-amount'), directKobo);
+    setTotal(getElement('pledged-amount'), pledgedKobo);
+    Object.assign(getElement('paid-bar'), {max: goalKobo, value: raisedKobo});
+    Object.assign(getElement('pledged-bar'), {max: goalKobo, value: receivedKobo + pledgedKobo});
+  }
+
+  function renderFund(fund) {
+    const {title, raisedKobo, receivedKobo = raisedKobo, goalKobo, percentage} = fund;
     setParagraph(getElement('fund-title'), title, maxHeights.fundTitle);
-    setTotal(getElement('fund-total'), raisedKobo, `${percentage}%`);
+    setTotal(getElement('fund-total'), receivedKobo, `${percentage}%`);
     setLine(
       getElement('fund-goal'),
       goalKobo ? `${percentage}% of ${formatNaira(goalKobo)}` : 'of the goal',
     );
-    getElement('fund-progress').value = percentage;
+    getElement('fund-progress').value = goalKobo ? (receivedKobo * 100) / goalKobo : percentage;
+    if (fund.receivedKobo !== undefined) {
+      renderBreakdown(fund);
+    }
   }
 
   function renderLatestGift(gift, otherCount, giftStyle) {

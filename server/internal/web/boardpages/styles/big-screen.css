@@ -62,7 +62,8 @@ ul, ol { padding: 0; list-style: none; }
 #fund-title, #fund-goal { text-align: right; }
 #fund-total { font-size: 0.96rem; }
 #fund-goal { font-size: 0.48rem; }
-progress { grid-column: 1 / -1; width: 100%; height: 0.44rem; margin-top: 0.1rem; overflow: hidden; border: 0; border-radius: 1rem; background: var(--border-on-dark); -webkit-appearance: none; appearance: none; }
+.fund-bars { position: relative; grid-column: 1 / -1; height: 0.44rem; margin-top: 0.1rem; overflow: hidden; border-radius: 1rem; background: var(--border-on-dark); }
+progress { position: absolute; top: 0; left: 0; width: 100%; height: 100%; border: 0; background: none; -webkit-appearance: none; appearance: none; }
 progress::-webkit-progress-bar { background: none; }
 progress::-webkit-progress-value { background: var(--accent); transition: width 0.6s; }
 progress::-moz-progress-bar { background: var(--accent); }
@@ -70,7 +71,27 @@ progress::-moz-progress-bar { background: var(--accent); }
 .has-round #fund-caption { display: none; }
 .has-round #fund-title, .has-round #fund-goal { font-size: 0.32rem; text-align: left; }
 .has-round #fund-total { font-size: 0.68rem; }
-.has-round progress { height: 0.24rem; }
+.has-round .fund-bars { height: 0.24rem; }
+
+/* The three bars lie on each other, longest first, so each shows as one segment. */
+#pledged-bar, #paid-bar, #fund-breakdown, #leaderboard-panel .label { display: none; }
+.has-breakdown #pledged-bar, .has-breakdown #paid-bar, .has-breakdown #leaderboard-panel .label { display: block; }
+.has-breakdown #fund, .has-breakdown #round { height: 3.56rem; }
+.has-breakdown #fund-progress::-webkit-progress-value { background: #fff; }
+.has-breakdown #fund-progress::-moz-progress-bar { background: #fff; }
+#pledged-bar::-webkit-progress-value { background: var(--border-button-on-dark); background: repeating-linear-gradient(135deg, #fff 0, #fff 0.04rem, transparent 0.04rem, transparent 0.14rem); }
+#pledged-bar::-moz-progress-bar { background: var(--border-button-on-dark); background: repeating-linear-gradient(135deg, #fff 0, #fff 0.04rem, transparent 0.04rem, transparent 0.14rem); }
+.has-breakdown #fund-breakdown { display: grid; grid-column: 1 / -1; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 0 0.24rem; margin-top: 0.16rem; }
+#fund-breakdown dt { display: flex; align-items: center; white-space: nowrap; }
+#fund-breakdown dt::before { width: 1em; height: 1em; margin-right: 0.14rem; border-radius: 0.08rem; background: #fff; content: ''; }
+#fund-breakdown :first-child > dt::before { background: var(--accent); }
+#fund-breakdown :last-child > dt::before { background: var(--border-button-on-dark); background: repeating-linear-gradient(135deg, #fff 0, #fff 0.04rem, transparent 0.04rem, transparent 0.14rem); }
+#fund-breakdown dd { margin-left: 0.46rem; font-size: 0.44rem; }
+#paid-amount { color: var(--accent); }
+.has-round.has-breakdown #fund-breakdown { display: block; font-size: 0.26rem; }
+.has-round #fund-breakdown > div { display: flex; align-items: center; height: 0.36rem; }
+.has-round #fund-breakdown dd { flex: 1; margin-left: 0.12rem; font-size: 0.28rem; text-align: right; }
+#leaderboard-panel .label { width: 1.1rem; margin-left: auto; padding-right: 0.12rem; font: 0.24rem/1.1 Inter, system-ui, sans-serif; text-align: right; }
 
 .gifts { display: grid; grid-template: minmax(0, 1fr) auto / minmax(0, 1fr); }
 .latest-card { display: flex; flex-direction: column; justify-content: center; padding: 0 0.28rem; background: var(--primary); background: linear-gradient(115deg, var(--accent), var(--primary)); color: var(--text-primary); text-align: center; }

@@ -13,7 +13,7 @@
 {{- with .Data}}
 {{- $isCalm := eq .Settings.GiftStyle "calm"}}
 <div class="backdrop"></div>
-<main class="canvas {{if .Round}}has-round{{end}} {{if .Fund}}has-fund{{end}} {{if .Settings.TransferAccount}}has-account{{end}} {{if .Settings.HideLeaderboard}}no-leaderboard{{end}}"
+<main class="canvas {{if .Round}}has-round{{end}} {{if .Fund}}has-fund{{end}} {{if .HasBreakdown}}has-breakdown{{end}} {{if .Settings.TransferAccount}}has-account{{end}} {{if .Settings.HideLeaderboard}}no-leaderboard{{end}}"
   data-stream-path="{{.StreamPath}}" data-theme-color="{{.Settings.ThemeColor}}" data-cover-pattern="{{.Settings.CoverPattern}}">
   <header class="canvas-header">
     <h1 id="title" class="display">{{.Settings.Title}}</h1>
@@ -42,7 +42,7 @@
     <div><p class="label">This round</p><p id="round-total" class="amount line">{{with .Round}}{{template "total" .}}{{end}}</p></div>
     <div class="event-total"><p class="label">Event total</p><p id="event-total" class="amount line">{{if .Round}}{{template "total" .}}{{end}}</p></div>
   </section>
-  {{template "fund" .Fund}}
+  {{template "fund" .}}
 
   <section class="gifts" aria-label="Gifts">
     <div id="first-gift-prompt" class="panel latest-card" {{if .Gifts}}hidden{{end}}>
@@ -73,7 +73,7 @@
   {{template "account" .Settings.TransferAccount}}
 
   <section id="leaderboard-panel" class="panel" {{if .Settings.HideLeaderboard}}hidden{{end}}>
-    <h2 class="display">{{template "styleIcon" "crown"}}<span id="leaderboard-heading">Top {{if $isCalm}}givers{{else}}sprayers{{end}}</span></h2>
+    <h2 class="display">{{template "styleIcon" "crown"}}<span id="leaderboard-heading">Top {{if $isCalm}}givers{{else}}sprayers{{end}}</span><span class="label">through Ariya</span></h2>
     <div class="leaderboard-rows">
       <ol id="leaderboard" aria-labelledby="leaderboard-heading">
         {{- range .LeaderboardRows}}
@@ -103,12 +103,22 @@
 {{define "styleIcon"}}<span class="style-icon">{{inlineIcon .}}{{inlineIcon "hand-heart"}}</span>{{end}}
 
 {{define "fund"}}
-<section id="fund" class="panel" aria-label="Fund" {{if not .}}hidden{{end}}>
+{{- $breakdown := and .HasBreakdown .Fund}}
+<section id="fund" class="panel" aria-label="Fund" {{if not .Fund}}hidden{{end}}>
   <p id="fund-caption" class="label">Received so far</p>
-  <p id="fund-title" class="label">{{with .}}{{.Title}}{{end}}</p>
-  <p id="fund-total" class="amount line">{{with .}}{{with .RaisedKobo}}{{formatNaira .}}{{else}}{{.Percentage}}%{{end}}{{end}}</p>
-  <p id="fund-goal" class="amount line">{{with .}}{{with .GoalKobo}}of {{formatNaira .}}{{end}}{{end}}</p>
-  <progress id="fund-progress" aria-label="Progress towards the goal" max="100" value="{{with .}}{{.Percentage}}{{end}}"></progress>
+  <p id="fund-title" class="label">{{with .Fund}}{{.Title}}{{end}}</p>
+  <p id="fund-total" class="amount line">{{with .Fund}}{{with or .ReceivedKobo .RaisedKobo}}{{formatNaira .}}{{else}}{{.Percentage}}%{{end}}{{end}}</p>
+  <p id="fund-goal" class="amount line">{{with .Fund}}{{with .GoalKobo}}of {{formatNaira .}}{{end}}{{end}}</p>
+  <div class="fund-bars">
+    <progress id="pledged-bar" aria-hidden="true" {{with $breakdown}}max="{{.GoalKobo}}" value="{{$.SumReceivedAndPledged}}"{{end}}></progress>
+    <progress id="fund-progress" aria-label="Progress towards the goal" max="100" value="{{with .Fund}}{{.Percentage}}{{end}}"></progress>
+    <progress id="paid-bar" aria-hidden="true" {{with $breakdown}}max="{{.GoalKobo}}" value="{{.RaisedKobo}}"{{end}}></progress>
+  </div>
+  <dl id="fund-breakdown">
+    <div><dt class="label">Paid through Ariya</dt><dd id="paid-amount" class="amount line">{{with $breakdown}}{{formatNaira .RaisedKobo}}{{end}}</dd></div>
+    <div><dt class="label">Given directly</dt><dd id="direct-amount" class="amount line">{{with $breakdown}}{{formatNaira .DirectKobo}}{{end}}</dd></div>
+    <div><dt class="label">Still pledged</dt><dd id="pledged-amount" class="amount line">{{with $breakdown}}{{formatNaira .PledgedKobo}}{{end}}</dd></div>
+  </dl>
 </section>
 {{end}}
 

@@ -1,17 +1,8 @@
 .fund-heading { padding-bottom: 0; }
-.fund-hero { display: grid; gap: 12px; padding: 0 16px 16px; overflow: hidden; border-radius: 24px; background: #3e0b1c; color: #fff; }
-.fund-hero .secondary { color: var(--text-on-dark-secondary); }
-.fund-hero :focus-visible { outline-color: var(--accent); }
-.fund-hero::before { content: ''; height: 58px; margin: 0 -16px 4px; background: url('/static/patterns/adire-grid-9C1C47.png') center top / 174px; }
-.fund-progress { display: flex; align-items: center; justify-content: space-between; }
-.fund-progress > * + * { margin-left: 12px; }
-.fund-progress .amount { color: var(--accent); font-size: 1.25rem; font-size: min(1.5rem, 5.9vw); }
-.fund-ring { flex: none; width: 72px; width: min(84px, 22vw); fill: #fff; font-size: 18px; font-weight: 700; text-anchor: middle; }
-.fund-ring circle { fill: none; stroke: rgba(255, 255, 255, 0.14); stroke-width: 8; stroke-linecap: round; }
-.fund-ring .filled { stroke: var(--accent); }
 
 .fund { display: flex; flex-wrap: wrap; align-items: center; }
 .fund .button { margin-left: 12px; }
+.fund .fund-amounts { margin-top: 8px; }
 .fund h2 { flex: 1; font-size: 1rem; font-weight: 600; }
 .fund-badge { display: flex; align-items: center; justify-content: center; width: 40px; height: 40px; margin-right: 12px; border-radius: 12px; background: var(--primary-subtle); color: var(--text-brand); }
 .fund-bar { display: flex; align-items: center; width: 100%; margin-top: 12px; font-size: 0.75rem; font-weight: 600; }

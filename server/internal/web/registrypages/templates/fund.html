@@ -1,4 +1,4 @@
-{{define "styles"}}{{inlineStyle "giver"}}{{inlineStyle "order"}}{{inlineStyle "transfer"}}{{inlineStyle "registry"}}{{end}}
+{{define "styles"}}{{inlineStyle "giver"}}{{inlineStyle "order"}}{{inlineStyle "transfer"}}{{inlineStyle "fund"}}{{inlineStyle "registry"}}{{end}}
 
 {{define "content"}}{{with .Data}}
 <main class="page">
@@ -13,27 +13,12 @@
   <form class="stack" method="post">
     {{template "checkoutFormState" .}}
     {{- if .Registry.IsOpen}}
-    {{template "contributionAmount" .}}
+    {{template "amountField" .Amount}}
     {{template "giverFields" .Giver}}
     {{template "payBar" "Contribute"}}
     {{- else}}{{template "registryClosed" .Registry.Restriction}}{{end}}
   </form>
+  {{- if eq .Registry.GiftStyle "calm"}}{{template "sprayLink" .Registry}}{{end}}
   <footer class="page-footer">{{template "wordmark"}}</footer>
 </main>
 {{end}}{{end}}
-
-{{define "contributionAmount"}}
-<div class="field contribution-amount">
-  <div class="contribution-presets" role="radiogroup" aria-label="Suggested amounts">
-    {{- range .Registry.PresetsKobo}}{{$amount := formatNaira .}}
-    <label><input class="visually-hidden" type="radio" name="preset" value="{{$amount}}" {{if eq $amount $.SelectedPreset}}checked{{end}}><span class="amount">{{$amount}}</span></label>
-    {{- end}}
-  </div>
-  <label class="field-label" for="amount">Or enter an amount</label>
-  <input class="input" id="amount" name="amount" value="{{.CustomAmount}}" inputmode="decimal" autocomplete="off"
-    placeholder="{{formatNaira .Registry.MinKobo}} to {{formatNaira .Registry.MaxKobo}}"
-    {{- if .Errors.amountKobo}} aria-invalid="true" aria-describedby="amount-error" autofocus{{end}}>
-  {{- with .Errors.amountKobo}}<p class="field-error" id="amount-error" role="alert">{{.}}</p>{{end}}
-</div>
-<script type="module" src="{{buildAssetURL "fund.js"}}"></script>
-{{end}}

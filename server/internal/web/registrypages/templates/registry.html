@@ -1,4 +1,4 @@
-{{define "styles"}}{{inlineStyle "order"}}{{inlineStyle "registry"}}{{end}}
+{{define "styles"}}{{inlineStyle "order"}}{{inlineStyle "fund"}}{{inlineStyle "registry"}}{{end}}
 
 {{define "content"}}
 <main class="page">
@@ -27,9 +27,7 @@
     {{- end}}
   </div>
   {{- end}}
-  {{- if .Data.CanSpray}}<a class="text-link" href="/s/{{.Data.PublicSlug}}">
-    {{- if eq .Data.GiftStyle "calm"}}{{inlineIcon "hand-heart"}} Give a general gift{{else}}{{inlineIcon "sparkles"}} Spray instead{{end -}}
-  </a>{{end}}
+  {{- template "sprayLink" .Data}}
   <footer class="page-footer">{{template "wordmark"}}</footer>
 </main>
 {{end}}
@@ -45,9 +43,10 @@
   {{- else}}
   <section class="card fund">
     <span class="fund-badge">{{inlineIcon "hand-heart"}}</span>
-    <h2>{{.Title}}{{if .GoalKobo}} <span class="caption">{{formatNaira .RaisedKobo}} of {{formatNaira .GoalKobo}}</span>{{end}}</h2>
+    <h2>{{.Title}}{{if .GoalKobo}} <span class="caption">{{formatNaira (or .ReceivedKobo .RaisedKobo)}} of {{formatNaira .GoalKobo}}</span>{{end}}</h2>
     {{- if $.IsOpen}}<a class="button pill tonal" href="{{$path}}" aria-label="Contribute: {{.Title}}">Contribute</a>{{end}}
     <p class="fund-bar"><progress max="100" value="{{.Percentage}}" aria-label="{{.Title}}"></progress>{{.Percentage}}%</p>
+    {{- template "fundAmounts" .}}
   </section>
   {{- end}}
 {{- end}}

@@ -1,23 +1,5 @@
 {{/* A page that uses these partials inlines the "registry" style. */}}
 
-{{/* fundProgress takes an api.Fund, and belongs in a .fund-hero element. */}}
-{{define "fundProgress"}}
-<div class="fund-progress">
-  <div>
-    <h2 class="display-small">{{.Title}}</h2>
-    {{- if .GoalKobo}}
-    <p class="amount">{{formatNaira .RaisedKobo}}</p>
-    <p class="secondary">raised of {{formatNaira .GoalKobo}}</p>
-    {{- else}}<p class="secondary">Amounts are private</p>{{end}}
-  </div>
-  <svg class="fund-ring" viewBox="0 0 84 84" role="img" aria-label="{{.Percentage}}% of the goal">
-    <circle cx="42" cy="42" r="38"/>
-    {{- if .Percentage}}<circle class="filled" cx="42" cy="42" r="38" pathLength="100" stroke-dasharray="{{.Percentage}} 100" transform="rotate(-90 42 42)"/>{{end}}
-    <text x="42" y="48">{{.Percentage}}%</text>
-  </svg>
-</div>
-{{end}}
-
 {{/* itemSummary takes an api.RegistryItem, and belongs in an .item element. */}}
 {{define "itemSummary"}}
 {{- with .ImageID}}<img class="item-image" src="/images/{{.}}?size=thumbnail" alt="" loading="lazy">{{else}}<span class="item-image medallion">{{inlineIcon "gift"}}</span>{{end}}
@@ -39,4 +21,27 @@
 {{/* registryClosed takes an api.Restriction. */}}
 {{define "registryClosed"}}
 <p class="notice warning"><strong>Gifting is closed.</strong> {{.Reason}}.</p>
+{{end}}
+
+{{/* sprayLink takes a registryPage. Without the query, a calm event's spray link leads back to its fund. */}}
+{{define "sprayLink"}}
+{{- if and .HasSpray (eq .GiftStyle "calm")}}<a class="text-link" href="/s/{{.PublicSlug}}?general=1">{{inlineIcon "hand-heart"}} Give a general gift</a>
+{{- else if .HasSpray}}<a class="text-link" href="/s/{{.PublicSlug}}">{{inlineIcon "sparkles"}} Spray instead</a>
+{{- end}}
+{{end}}
+
+{{/* amountField takes an amountField. */}}
+{{define "amountField"}}
+<div class="field contribution-amount">
+  <div class="contribution-presets" role="radiogroup" aria-label="Suggested amounts">
+    {{- range .PresetsKobo}}{{$amount := formatNaira .}}
+    <label><input class="visually-hidden" type="radio" name="preset" value="{{$amount}}" {{if eq $amount $.SelectedPreset}}checked{{end}}><span class="amount">{{$amount}}</span></label>
+    {{- end}}
+  </div>
+  <label class="field-label" for="amount">Or enter an amount</label>
+  <input class="input" id="amount" name="amount" value="{{.CustomAmount}}" inputmode="decimal" autocomplete="off" placeholder="{{.FormatRange}}"
+    {{- if .Error}} aria-invalid="true" aria-describedby="amount-error" autofocus{{end}}>
+  {{- with .Error}}<p class="field-error" id="amount-error" role="alert">{{.}}</p>{{end}}
+</div>
+<script type="module" src="{{buildAssetURL "fund.js"}}"></script>
 {{end}}
