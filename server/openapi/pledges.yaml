@@ -188,7 +188,7 @@ components:
         method: { $ref: '#/components/schemas/GiftMethod' }
         amountKobo: { type: integer, format: int64 }
         isCounted: { type: boolean, description: 'False once the gift is voided, refunded or disputed.' }
-        recordedBy: { type: string }
+        recordedByName: { type: string }
         receivedAt: { type: string, format: date-time }
     PledgeReminder:
       type: object

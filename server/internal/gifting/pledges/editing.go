@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ariya/internal/core/events"
 	"ariya/internal/api"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
@@ -17,13 +18,16 @@ import (
 const maxPledgeCount = 5000
 
 // CreatePledge records a pledge, and returns its id.
-func (s *Service) CreatePledge(ctx context.Context, eventID uuid.UUID, key *uuid.UUID, input api.PledgeInput) (uuid.UUID, error) {
-	request := idempotency.NewRequest("pledges:"+eventID.String(), key, input)
+func (s *Service) CreatePledge(ctx context.Context, event events.Event, key *uuid.UUID, input api.PledgeInput) (uuid.UUID, error) {
+	if err := event.CheckAction(api.EventActionRecordGifts); err != nil {
+		return uuid.Nil, err
+	}
+	request := idempotency.NewRequest("pledges:"+event.ID.String(), key, input)
 	created, err := idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, pledgeID uuid.UUID) (Pledge, error) {
-		if err := s.checkLimit(tx, eventID); err != nil {
+		if err := s.checkLimit(tx, event.ID); err != nil {
 			return Pledge{}, err
 		}
-		pledge := Pledge{ID: pledgeID, EventID: eventID, Token: generateToken(), IsReminderOn: true, CreatedAt: s.Clock.Now()}
+		pledge := Pledge{ID: pledgeID, EventID: event.ID, Token: generateToken(), IsReminderOn: true, CreatedAt: s.Clock.Now()}
 		return s.applyInput(tx, pledge, input)
 	})
 	return created.ID, err
@@ -47,7 +51,7 @@ func (s *Service) UpdatePledge(ctx context.Context, eventID, pledgeID uuid.UUID,
 			}
 		}
 		return tx.Select(
-			"fund_id", "guest_id", "display_name", "search_name", "amount_kobo", "write_off_kobo", "phone", "due_at", "is_reminder_on", "remind_at",
+			"fund_id", "guest_id", "display_name", "amount_kobo", "write_off_kobo", "phone", "due_at", "is_reminder_on", "remind_at",
 		).Updates(&pledge).Error
 	})
 }

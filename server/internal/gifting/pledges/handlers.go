@@ -39,7 +39,7 @@ func (h Handler) CreatePledge(ctx context.Context, request api.CreatePledgeReque
 	if err != nil {
 		return nil, err
 	}
-	pledgeID, err := h.Service.CreatePledge(ctx, request.ID, request.Params.IdempotencyKey, *request.Body)
+	pledgeID, err := h.Service.CreatePledge(ctx, access.Event, request.Params.IdempotencyKey, *request.Body)
 	if err != nil {
 		return nil, err
 	}

@@ -12,7 +12,6 @@ import (
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/contact"
-	"ariya/internal/platform/database"
 	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 )
@@ -33,12 +32,14 @@ func (s *Service) applyInput(tx *gorm.DB, pledge Pledge, input api.PledgeInput) 
 	if err != nil {
 		return Pledge{}, err
 	}
-	pledge.DisplayName, pledge.SearchName, pledge.Phone = name, text.FoldForSearch(name), phone
-	pledge.AmountKobo, pledge.FundID, pledge.GuestID = input.AmountKobo, input.FundID, input.GuestID
+	pledge.DisplayName, pledge.Phone, pledge.AmountKobo, pledge.FundID = name, phone, input.AmountKobo, input.FundID
 	if err := pledge.setDueAt(optional.ConvertToUTC(input.DueAt), s.Clock.Now()); err != nil {
 		return Pledge{}, err
 	}
-	return pledge, s.checkReferences(tx, pledge)
+	if err := pledge.setGuest(tx, input.GuestID); err != nil {
+		return Pledge{}, err
+	}
+	return pledge, s.checkFund(tx, pledge)
 }
 
 // setDueAt schedules the automatic reminder again only for another day.
@@ -56,14 +57,25 @@ func (p *Pledge) setDueAt(dueAt *time.Time, now time.Time) error {
 	return nil
 }
 
-// checkReferences looks up the pledge's fund and guest within its event.
-func (s *Service) checkReferences(tx *gorm.DB, pledge Pledge) error {
-	if pledge.GuestID != nil {
-		query := tx.Clauses(forKeyShare).Select("id").Where("id = ? AND event_id = ?", pledge.GuestID, pledge.EventID)
-		if _, err := database.TakeRow[guests.Guest](query, "guest"); err != nil {
-			return err
-		}
+// setGuest accepts a guest who was removed or reissued after the form suggested them.
+func (p *Pledge) setGuest(tx *gorm.DB, guestID *uuid.UUID) error {
+	if guestID == nil || (p.GuestID != nil && *p.GuestID == *guestID) {
+		p.GuestID = guestID
+		return nil
 	}
+	versions, err := guests.FindWithReplacements(tx.Clauses(forKeyShare).Session(&gorm.Session{}), p.EventID, []uuid.UUID{*guestID})
+	if err != nil {
+		return err
+	}
+	if len(versions) == 0 {
+		return apperror.NotFound("guest")
+	}
+	p.GuestID = &versions[len(versions)-1].ID
+	return nil
+}
+
+// checkFund accepts an archived fund.
+func (s *Service) checkFund(tx *gorm.DB, pledge Pledge) error {
 	if pledge.FundID == nil {
 		return nil
 	}

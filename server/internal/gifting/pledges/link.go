@@ -1,6 +1,7 @@
 package pledges
 
 import (
+	"cmp"
 	"context"
 	"strings"
 
@@ -70,7 +71,8 @@ func (s *Service) StartPayment(ctx context.Context, link Link, idempotencyKey uu
 		kind = api.GiftKindContribution
 	}
 	return s.Gifts.StartCheckout(ctx, gifts.Order{
-		Event: link.Event, Kind: kind, FundID: pledge.FundID, Pledge: new(pledge.toReference()), AmountKobo: input.AmountKobo, Giver: input.Giver,
+		Event: link.Event, Kind: kind, FundID: pledge.FundID, AmountKobo: input.AmountKobo, Giver: input.Giver,
+		Pledge: &gifts.PledgeReference{ID: pledge.ID, GuestID: pledge.GuestID, DisplayName: pledge.DisplayName},
 		IdempotencyKey: idempotencyKey, RequestBody: []any{pledge.ID, input}, OriginPath: pathPrefix + pledge.Token,
 		// A replay skips Prepare, so it returns its checkout even after that has paid the pledge.
 		Prepare: func(tx *gorm.DB, _ payments.Payment) error {
@@ -83,10 +85,20 @@ func (s *Service) StartPayment(ctx context.Context, link Link, idempotencyKey uu
 	})
 }
 
-// LockReference implements gifts.PledgeLocker.
-func LockReference(tx *gorm.DB, eventID, pledgeID uuid.UUID) (gifts.PledgeReference, error) {
-	pledge, err := lockPledge(tx, eventID, pledgeID)
-	return pledge.toReference(), err
+// ApplyToRecordedGift is the giftbook.PledgeHook. The gift takes the pledge's fund, and its giver unless it names one.
+func ApplyToRecordedGift(tx *gorm.DB, gift *gifts.Gift) error {
+	pledge, err := lockPledge(tx, gift.EventID, *gift.PledgeID)
+	if err != nil {
+		return err
+	}
+	if gift.FundID != nil && pledge.FundID != nil && *gift.FundID != *pledge.FundID {
+		return apperror.InvalidField("fundId", "This pledge is for another fund.")
+	}
+	gift.FundID = cmp.Or(pledge.FundID, gift.FundID)
+	if gift.DisplayName == nil {
+		gift.DisplayName, gift.GuestID = &pledge.DisplayName, pledge.GuestID
+	}
+	return nil
 }
 
 // IsLinkPayment reports whether payment started on a pledge's page.
@@ -125,10 +137,6 @@ func checkPayable(event events.Event, pledge Pledge) error {
 		return errPledgeClosed
 	}
 	return checkEventOpen(event)
-}
-
-func (p Pledge) toReference() gifts.PledgeReference {
-	return gifts.PledgeReference{ID: p.ID, FundID: p.FundID, GuestID: p.GuestID, DisplayName: p.DisplayName}
 }
 
 func (s *Service) buildPayURL(pledge Pledge) string {

@@ -19,7 +19,6 @@ type Pledge struct {
 	FundID      *uuid.UUID
 	GuestID     *uuid.UUID
 	DisplayName string
-	SearchName  string
 	AmountKobo  int64
 	// WriteOffKobo sums the balances that were written off. It is an amount, so a later refund still reopens its own part.
 	WriteOffKobo int64

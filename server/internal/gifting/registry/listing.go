@@ -22,7 +22,7 @@ func (s *Service) GetRegistry(ctx context.Context, event events.Event) (api.Regi
 	if err != nil {
 		return api.Registry{}, err
 	}
-	return s.buildRegistry(db, event, config)
+	return s.buildRegistry(db, event, config, toFundResponse)
 }
 
 // GetPublicRegistry returns what the holder of a spray link may see: no hidden amount, nothing archived, and nothing of a draft.
@@ -32,16 +32,10 @@ func (s *Service) GetPublicRegistry(ctx context.Context, publicSlug string) (api
 	if err != nil {
 		return api.Registry{}, events.Event{}, err
 	}
-	registry, err := s.buildRegistry(db, event, config)
+	registry, err := s.buildRegistry(db, event, config, func(fund Fund) api.Fund { return fund.ToGuestResponse(config.HideAmounts) })
 	isDraft := !event.WasPublished()
 	registry.Funds = slices.DeleteFunc(registry.Funds, func(fund api.Fund) bool { return isDraft || fund.IsArchived })
 	registry.Items = slices.DeleteFunc(registry.Items, func(item api.RegistryItem) bool { return isDraft || item.IsArchived })
-	if config.HideAmounts {
-		// The goal is omitted too, because it and the percentage give the raised amount.
-		for index := range registry.Funds {
-			registry.Funds[index].RaisedKobo, registry.Funds[index].GoalKobo = nil, nil
-		}
-	}
 	return registry, event, err
 }
 
@@ -64,7 +58,7 @@ func (s *Service) ListGifts(ctx context.Context, eventID uuid.UUID, page databas
 	return database.FindPage(query, giftOrder, page)
 }
 
-func (s *Service) buildRegistry(db *gorm.DB, event events.Event, config sprays.SprayConfig) (api.Registry, error) {
+func (s *Service) buildRegistry(db *gorm.DB, event events.Event, config sprays.SprayConfig, convertFund func(Fund) api.Fund) (api.Registry, error) {
 	funds, err := ListFunds(db, event.ID)
 	if err != nil {
 		return api.Registry{}, err
@@ -78,22 +72,14 @@ func (s *Service) buildRegistry(db *gorm.DB, event events.Event, config sprays.S
 	return api.Registry{
 		Title: event.Title, ThemeColor: event.ThemeColor, CoverPattern: event.CoverPattern, CoverURL: s.Media.BuildURL(event.CoverImageID),
 		GiftStyle: config.GetGiftStyle(event), PublicSlug: config.PublicSlug, RegistryURL: s.PublicURL + buildRegistryPath(config),
-		IsOpen: event.Allows(api.EventActionGive), Restriction: event.FindRestriction(api.EventActionGive),
-		PresetsKobo: contributionPresetsKobo, MinKobo: minContributionKobo, MaxKobo: maxContributionKobo, TransferAccount: transferAccount,
-		Funds: database.MapRows(funds, toFundResponse), Items: database.MapRows(items, s.toItemResponse),
+		IsOpen: event.Allows(api.EventActionGive), Restriction: event.FindRestriction(api.EventActionGive), HasSpray: new(config.IsGiftingOpen(event)),
+		PresetsKobo: contributionPresetsKobo, MinKobo: gifts.MinContributionKobo, MaxKobo: gifts.MaxContributionKobo, TransferAccount: transferAccount,
+		Funds: database.MapRows(funds, convertFund), Items: database.MapRows(items, s.toItemResponse),
 	}, err
 }
 
 func buildRegistryPath(config sprays.SprayConfig) string {
 	return "/s/" + config.PublicSlug + "/gifts"
-}
-
-func toFundResponse(fund Fund) api.Fund {
-	return api.Fund{
-		ID: fund.ID, EventID: fund.EventID, Title: fund.Title, Description: fund.Description,
-		GoalKobo: &fund.GoalKobo, RaisedKobo: &fund.RaisedKobo, Percentage: fund.ComputePercentage(),
-		IsFeatured: fund.IsFeatured, IsArchived: fund.ArchivedAt != nil,
-	}
 }
 
 func (s *Service) toItemResponse(item Item) api.RegistryItem {

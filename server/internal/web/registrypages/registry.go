@@ -10,6 +10,7 @@ import (
 // registryPage is the data of templates/registry.html.
 type registryPage struct {
 	api.Registry
+	CanSpray bool
 	theme    site.Theme
 }
 
@@ -26,7 +27,7 @@ func (p Pages) loadRegistryPage(c fiber.Ctx) (registryPage, error) {
 	if err != nil {
 		return registryPage{}, err
 	}
-	return registryPage{Registry: registry, theme: site.NewTheme(event)}, nil
+	return registryPage{Registry: registry, CanSpray: *registry.HasSpray, theme: site.NewTheme(event)}, nil
 }
 
 func (r registryPage) buildView(data any) site.View {

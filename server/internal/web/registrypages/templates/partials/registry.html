@@ -25,8 +25,8 @@
 
 {{/* sprayLink takes a registryPage. Without the query, a calm event's spray link leads back to its fund. */}}
 {{define "sprayLink"}}
-{{- if and .HasSpray (eq .GiftStyle "calm")}}<a class="text-link" href="/s/{{.PublicSlug}}?general=1">{{inlineIcon "hand-heart"}} Give a general gift</a>
-{{- else if .HasSpray}}<a class="text-link" href="/s/{{.PublicSlug}}">{{inlineIcon "sparkles"}} Spray instead</a>
+{{- if and .CanSpray (eq .GiftStyle "calm")}}<a class="text-link" href="/s/{{.PublicSlug}}?general=1">{{inlineIcon "hand-heart"}} Give a general gift</a>
+{{- else if .CanSpray}}<a class="text-link" href="/s/{{.PublicSlug}}">{{inlineIcon "sparkles"}} Spray instead</a>
 {{- end}}
 {{end}}
 
