@@ -515,7 +515,7 @@ paths:
   /events/{id}/funds/{fundId}:
     delete:
       operationId: removeFund
-      summary: Delete a fund, or archive it when it has paid or recorded gifts
+      summary: Delete a fund, or archive it when it has gifts or pledges
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/FundId'
@@ -1120,6 +1120,129 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/OwedRefundPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/pledge-reminders:
+    post:
+      operationId: remindOpenPledges
+      summary: Remind every open pledge that has a phone and no reminder today
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '204': {description: The reminders are queued. With nobody to remind the response is 409 `nobody_to_remind`.}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/pledge-totals:
+    get:
+      operationId: getPledgeTotals
+      summary: Sum an event's pledges
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The totals.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PledgeTotals'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/pledges:
+    get:
+      operationId: listPledges
+      summary: List pledges, newest first
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Search'
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/PledgeStatus'}}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of pledges.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PledgePage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createPledge
+      summary: Record a pledge
+      description: Returns 409 `pledge_limit` past 5,000 pledges.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PledgeInput'}
+      responses:
+        '201':
+          description: The pledge.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Pledge'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/pledges/{pledgeId}:
+    delete:
+      operationId: removePledge
+      summary: Delete a pledge that was entered by mistake
+      description: Returns 409 `pledge_has_payments` while a gift counts towards it.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/PledgeId'
+      responses:
+        '204': {description: The pledge and its link are gone.}
+        default: {$ref: '#/components/responses/Error'}
+    get:
+      operationId: getPledge
+      summary: Read a pledge with its payments and its latest reminder
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/PledgeId'
+      responses:
+        '200':
+          description: The pledge.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Pledge'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updatePledge
+      summary: Edit a pledge, write off its balance, or undo that
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/PledgeId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PledgeChanges'}
+      responses:
+        '200':
+          description: The pledge.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Pledge'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/pledges/{pledgeId}/link:
+    put:
+      operationId: replacePledgeLink
+      summary: Replace a pledge's personal link
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/PledgeId'
+      responses:
+        '204': {description: The previous link no longer works.}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/pledges/{pledgeId}/reminders:
+    post:
+      operationId: remindPledge
+      summary: Send the balance and link of one pledge by SMS
+      description: Returns 409 `pledge_closed`, `no_phone` or `already_reminded`. The pledge's `lastReminder` has the outcome.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/PledgeId'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '204': {description: The reminder is queued.}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/publish:
     post:
@@ -2740,6 +2863,7 @@ components:
       in: header
       description: A repeated key returns what the first request created. With another body it returns 409.
       schema: {type: string, format: uuid}
+    PledgeId: {name: pledgeId, in: path, required: true, schema: {type: string, format: uuid}}
     QuestionId: {name: questionId, in: path, required: true, schema: {type: string, format: uuid}}
     QueueId: {name: queueId, in: path, required: true, schema: {type: string, format: uuid}}
     RoundId: {name: roundId, in: path, required: true, schema: {type: string, format: uuid}}
@@ -3025,11 +3149,14 @@ components:
         nextCursor: {type: string, nullable: true}
     BoardFund:
       type: object
-      description: The fund that the big screen shows in place of the total.
+      description: The fund that the big screen shows in place of the total. Its amounts are those that guests get in Fund.
       required: [title, percentage]
       properties:
         title: {type: string}
         raisedKobo: {type: integer, format: int64}
+        directKobo: {type: integer, format: int64}
+        pledgedKobo: {type: integer, format: int64}
+        receivedKobo: {type: integer, format: int64}
         goalKobo: {type: integer, format: int64}
         percentage: {type: integer, description: It exceeds 100 once the goal is passed.}
     BoardGift:
@@ -3070,7 +3197,7 @@ components:
         coverPattern: {$ref: '#/components/schemas/CoverPattern'}
         giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         publicSlug: {type: string}
-        giftUrl: {type: string, description: "The QR code's target: the featured fund's page, or else the spray page."}
+        giftUrl: {type: string, description: "The QR code's target: the page of the board's fund, or else the spray page."}
         isGiftingOpen: {type: boolean, description: Whether the page at `giftUrl` accepts gifts.}
         restriction: {$ref: '#/components/schemas/Restriction'}
         transferAccount: {$ref: '#/components/schemas/TransferDetails'}
@@ -3358,6 +3485,7 @@ components:
         hasSpray: {type: boolean}
         giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         hasGifts: {type: boolean, description: Funds or registry items.}
+        leadFund: {$ref: '#/components/schemas/Fund'}
         hasBoard: {type: boolean}
         publicSlug: {type: string}
     EventPage:
@@ -3386,7 +3514,8 @@ components:
       description: The total in kobo that the payer was shown. At another total the response is 409 `price_changed`.
     Fund:
       type: object
-      description: Guests get neither amount while the host hides amounts.
+      description: >-
+        Guests get `directKobo`, `pledgedKobo` and `receivedKobo` only with `showsDirectAndPledged`, and no amount at all while the host hides amounts.
       required: [id, eventId, title, description, percentage, isFeatured, isArchived]
       properties:
         id: {type: string, format: uuid}
@@ -3394,8 +3523,12 @@ components:
         title: {type: string}
         description: {type: string}
         goalKobo: {type: integer, format: int64}
-        raisedKobo: {type: integer, format: int64}
-        percentage: {type: integer, description: It exceeds 100 once the goal is passed.}
+        raisedKobo: {type: integer, format: int64, description: Paid through Ariya.}
+        directKobo: {type: integer, format: int64, description: 'Recorded cash, transfers and cheques.'}
+        pledgedKobo: {type: integer, format: int64, description: The balances of its pledges.}
+        receivedKobo: {type: integer, format: int64, description: The sum of `raisedKobo` and `directKobo`.}
+        percentage: {type: integer, description: It counts direct gifts where they are shown and exceeds 100 once the goal is passed.}
+        showsDirectAndPledged: {type: boolean, description: Guests and the big screen see direct gifts and pledges. The default is false.}
         isFeatured: {type: boolean, description: The big screen shows this fund. An event features at most one.}
         isArchived: {type: boolean}
     FundChanges:
@@ -3406,6 +3539,7 @@ components:
         description: {$ref: '#/components/schemas/FundDescription'}
         goalKobo: {$ref: '#/components/schemas/FundGoalKobo'}
         isFeatured: {type: boolean}
+        showsDirectAndPledged: {type: boolean}
         isArchived: {type: boolean}
     FundDescription: {title: The description, type: string, maxLength: 300}
     FundGoalKobo: {title: The goal, type: integer, format: int64, minimum: 10000, maximum: 100000000000}
@@ -3418,6 +3552,7 @@ components:
         description: {$ref: '#/components/schemas/FundDescription'}
         goalKobo: {$ref: '#/components/schemas/FundGoalKobo'}
         isFeatured: {type: boolean}
+        showsDirectAndPledged: {type: boolean}
     FundOption:
       type: object
       required: [id, title, isFeatured, isArchived]
@@ -3433,6 +3568,8 @@ components:
         id: {type: string, format: uuid}
         title: {type: string}
         raisedKobo: {type: integer, format: int64}
+        directKobo: {type: integer, format: int64}
+        pledgedKobo: {type: integer, format: int64}
         goalKobo: {type: integer, format: int64}
     FundTitle: {title: The title, type: string, minLength: 1, maxLength: 60}
     Gift:
@@ -4122,6 +4259,92 @@ components:
       required: [base64]
       properties:
         base64: {type: string, format: byte}
+    Pledge:
+      type: object
+      description: A list omits `payments`, `whatsAppUrl` and `restriction`.
+      required: [id, eventId, displayName, amountKobo, paidKobo, writtenOffKobo, balanceKobo, status, isOverdue, isReminderOn, payUrl, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        eventId: {type: string, format: uuid}
+        displayName: {type: string}
+        amountKobo: {type: integer, format: int64}
+        paidKobo: {type: integer, format: int64, description: Paid and recorded gifts. It can exceed the amount.}
+        writtenOffKobo: {type: integer, format: int64}
+        balanceKobo: {type: integer, format: int64, description: Never negative.}
+        status: {$ref: '#/components/schemas/PledgeStatus'}
+        fundId: {type: string, format: uuid}
+        fundTitle: {type: string}
+        guestId: {type: string, format: uuid}
+        phone: {type: string}
+        dueAt: {type: string, format: date-time}
+        isOverdue: {type: boolean}
+        isReminderOn: {type: boolean}
+        remindAt: {type: string, format: date-time, description: 'When the automatic reminder goes, if it is on. Absent once that time has passed.'}
+        payUrl: {type: string, description: The personal link. It is a secret.}
+        createdAt: {type: string, format: date-time}
+        payments: {type: array, description: Oldest first., items: {$ref: '#/components/schemas/PledgePayment'}}
+        lastReminder: {$ref: '#/components/schemas/PledgeReminder'}
+        whatsAppUrl: {type: string, description: Opens a chat with the reminder. It holds the personal link.}
+        restriction: {$ref: '#/components/schemas/Restriction'}
+    PledgeAmountKobo: {title: The amount, type: integer, format: int64, minimum: 10000, maximum: 100000000000}
+    PledgeChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        displayName: {$ref: '#/components/schemas/PledgeName'}
+        amountKobo: {$ref: '#/components/schemas/PledgeAmountKobo'}
+        fundId: {title: The purpose, type: string, maxLength: 36, description: An empty string is no fund. Earlier payments keep theirs.}
+        guestId: {title: The guest, type: string, maxLength: 36, description: An empty string is no guest.}
+        phone: {$ref: '#/components/schemas/PledgePhone'}
+        dueAt: {title: The date, type: string, maxLength: 40, description: An RFC 3339 time. An empty string is no date.}
+        isReminderOn: {type: boolean}
+        isWrittenOff: {type: boolean, description: True writes off the current balance. False undoes every write-off.}
+    PledgeInput:
+      type: object
+      additionalProperties: false
+      required: [displayName, amountKobo]
+      properties:
+        displayName: {$ref: '#/components/schemas/PledgeName'}
+        amountKobo: {$ref: '#/components/schemas/PledgeAmountKobo'}
+        fundId: {type: string, format: uuid}
+        guestId: {type: string, format: uuid}
+        phone: {$ref: '#/components/schemas/PledgePhone'}
+        dueAt: {title: The date, type: string, format: date-time, description: Only its day in Lagos matters.}
+    PledgeName: {title: The name, type: string, maxLength: 100}
+    PledgePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Pledge'}}
+        nextCursor: {type: string, nullable: true}
+    PledgePayment:
+      type: object
+      required: [id, method, amountKobo, isCounted, receivedAt]
+      properties:
+        id: {type: string, format: uuid, description: The gift's id.}
+        method: {$ref: '#/components/schemas/GiftMethod'}
+        amountKobo: {type: integer, format: int64}
+        isCounted: {type: boolean, description: 'False once the gift is voided, refunded or disputed.'}
+        recordedByName: {type: string}
+        receivedAt: {type: string, format: date-time}
+    PledgePhone: {title: The phone number, type: string, maxLength: 40, description: An empty string is no phone.}
+    PledgeReminder:
+      type: object
+      required: [status, createdAt]
+      properties:
+        status: {$ref: '#/components/schemas/MessageStatus'}
+        cause: {type: string, description: Why it was not sent or is late.}
+        createdAt: {type: string, format: date-time}
+    PledgeStatus: {title: The status, type: string, enum: [open, paid, written_off]}
+    PledgeTotals:
+      type: object
+      required: [count, openCount, amountKobo, paidKobo, balanceKobo]
+      properties:
+        count: {type: integer}
+        openCount: {type: integer}
+        amountKobo: {type: integer, format: int64}
+        paidKobo: {type: integer, format: int64}
+        balanceKobo: {type: integer, format: int64, description: What is still pledged.}
     PreviousPaymentId:
       type: string
       format: uuid
@@ -4269,6 +4492,7 @@ components:
         minKobo: {type: integer, format: int64, description: The smallest contribution.}
         maxKobo: {type: integer, format: int64, description: The largest contribution.}
         transferAccount: {$ref: '#/components/schemas/TransferDetails'}
+        hasSpray: {type: boolean, description: The spray link takes gifts now.}
         funds: {type: array, description: 'The featured fund, then the oldest first.', items: {$ref: '#/components/schemas/Fund'}}
         items: {type: array, items: {$ref: '#/components/schemas/RegistryItem'}}
     RegistryGift:
@@ -4714,6 +4938,7 @@ components:
           items: {type: integer, format: int64}
         minKobo: {type: integer, format: int64}
         maxKobo: {type: integer, format: int64}
+        leadFundId: {type: string, format: uuid, description: The fund that the spray link of a calm event opens first.}
         hasRegistry: {type: boolean, description: The event has a fund or a registry item.}
         roundTitle: {type: string, description: The title of the active round.}
         transferAccount: {$ref: '#/components/schemas/TransferDetails'}

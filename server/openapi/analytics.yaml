@@ -162,6 +162,8 @@ components:
         id: { type: string, format: uuid }
         title: { type: string }
         raisedKobo: { type: integer, format: int64 }
+        directKobo: { type: integer, format: int64 }
+        pledgedKobo: { type: integer, format: int64 }
         goalKobo: { type: integer, format: int64 }
     Analytics:
       type: object

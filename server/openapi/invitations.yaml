@@ -160,6 +160,7 @@ components:
         hasSpray: { type: boolean }
         giftStyle: { $ref: '#/components/schemas/GiftStyle' }
         hasGifts: { type: boolean, description: Funds or registry items. }
+        leadFund: { $ref: '#/components/schemas/Fund' }
         hasBoard: { type: boolean }
         publicSlug: { type: string }
     Invitation:

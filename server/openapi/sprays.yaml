@@ -208,6 +208,7 @@ components:
           items: { type: integer, format: int64 }
         minKobo: { type: integer, format: int64 }
         maxKobo: { type: integer, format: int64 }
+        leadFundId: { type: string, format: uuid, description: The fund that the spray link of a calm event opens first. }
         hasRegistry: { type: boolean, description: The event has a fund or a registry item. }
         roundTitle: { type: string, description: The title of the active round. }
         transferAccount: { $ref: '#/components/schemas/TransferDetails' }

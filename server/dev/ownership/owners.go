@@ -60,6 +60,7 @@ var ownerByTable = map[string]string{
 	"funds":              "gifting/registry",
 	"registry_items":     "gifting/registry",
 	"registry_purchases": "gifting/registry",
+	"pledges":            "gifting/pledges",
 	"rounds":             "gifting/rounds",
 	"round_periods":      "gifting/rounds",
 	"mc_links":           "gifting/emcee",

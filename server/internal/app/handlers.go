@@ -17,6 +17,7 @@ import (
 	"ariya/internal/gifting/emcee"
 	"ariya/internal/gifting/giftbook"
 	"ariya/internal/gifting/gifts"
+	"ariya/internal/gifting/pledges"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/rounds"
 	"ariya/internal/gifting/sprays"
@@ -61,6 +62,7 @@ type (
 	mediaHandler         = media.Handler
 	paymentsHandler      = payments.Handler
 	payoutsHandler       = payouts.Handler
+	pledgesHandler       = pledges.Handler
 	questionsHandler     = questions.Handler
 	registryHandler      = registry.Handler
 	roundsHandler        = rounds.Handler
@@ -100,6 +102,7 @@ type apiHandler struct {
 	mediaHandler
 	paymentsHandler
 	payoutsHandler
+	pledgesHandler
 	questionsHandler
 	registryHandler
 	roundsHandler
@@ -139,6 +142,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		mediaHandler:         media.Handler{Service: s.media},
 		paymentsHandler:      payments.Handler{Service: s.payments},
 		payoutsHandler:       payouts.Handler{Service: s.payouts},
+		pledgesHandler:       pledges.Handler{Service: s.pledges},
 		questionsHandler:     questions.Handler{Service: s.questions},
 		registryHandler:      registry.Handler{Service: s.registry},
 		roundsHandler:        rounds.Handler{Service: s.rounds},

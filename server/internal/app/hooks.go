@@ -19,6 +19,7 @@ import (
 func registerHooks(r *resources, s *services) {
 	s.notify.OutcomeHandlers = map[notify.Kind]notify.OutcomeHandler{notify.KindInvitation: s.invitations.RecordDelivery}
 	s.notify.FindStaleCause = s.deliveries.FindStaleCause
+	s.notify.StaleCauseFinders = map[notify.Kind]notify.StaleCauseFinder{notify.KindPledgeReminder: s.pledges.FindStaleCause}
 	s.auth.ContactChangeHooks = []auth.ContactChangeHook{
 		payments.ApplyContactChange, tickets.ApplyContactChange, events.ApplyContactChange, s.guests.ApplyContactChange,
 	}
@@ -28,8 +29,8 @@ func registerHooks(r *resources, s *services) {
 	s.events.EndHooks = []events.Hook{s.rounds.EndActiveRound}
 	s.payments.ReadGiftStyle = sprays.ReadGiftStyle
 	s.payments.OriginCheckers = map[api.PaymentKind]payments.OriginChecker{
-		api.PaymentKindSpray:        s.sprays.CheckOrigin,
-		api.PaymentKindContribution: s.sprays.CheckOrigin,
+		api.PaymentKindSpray:        s.pledges.WrapOriginChecker(s.sprays.CheckOrigin),
+		api.PaymentKindContribution: s.pledges.WrapOriginChecker(s.sprays.CheckOrigin),
 		api.PaymentKindRegistry:     s.sprays.CheckOrigin,
 		api.PaymentKindTicket:       s.tickets.CheckOrigin,
 	}

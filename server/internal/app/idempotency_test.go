@@ -34,6 +34,7 @@ var createsByOperationID = map[string]createFunc{
 	"AddStaff":           postToEvent("/staff", apiclient.JSON{"phone": "+2348035550144", "role": "checker"}),
 	"CreateFund":         postToEvent("/funds", apiclient.JSON{"title": "Our home", "goalKobo": 100_000_00}),
 	"CreateInviteLink":   postToEvent("/invite-links", apiclient.JSON{"groupName": "Choir"}),
+	"CreatePledge":       postToEvent("/pledges", apiclient.JSON{"displayName": "Ọ̀túnba Bánkọ́lé", "amountKobo": 500_000_00}),
 	"CreateQuestion":     postToEvent("/questions", apiclient.JSON{"prompt": "Your song?"}),
 	"CreateRegistryItem": postToEvent("/registry-items", apiclient.JSON{"name": "Plates", "priceKobo": 5_000_00, "quantity": 1}),
 	"CreateRound":        postToEvent("/rounds", apiclient.JSON{"title": "Mother of the bride"}),

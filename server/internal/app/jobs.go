@@ -19,6 +19,7 @@ func registerJobs(runner *jobs.Runner, s *services) {
 	runner.RegisterSweep(jobs.QueueDefault, "auth:delete-expired", s.auth.DeleteExpiredRows)
 	runner.RegisterSweep(jobs.QueueDefault, "events:advance-status", s.events.AdvanceStatuses)
 	runner.RegisterSweep(jobs.QueueDefault, "announcements:send-due", s.announcements.SendDueMessages)
+	runner.RegisterSweep(jobs.QueueDefault, "pledges:send-due-reminders", s.pledges.SendDueReminders)
 
 	runner.RegisterSweep(jobs.QueueMoney, "wallet:poll-settlements", s.settlements.PollSettlements)
 	runner.RegisterSweep(jobs.QueueMoney, "wallet:check-payouts", s.payouts.CheckDuePayouts)

@@ -10,6 +10,7 @@ import (
 
 	"ariya/dev/apiclient"
 	"ariya/dev/testserver"
+	"ariya/internal/api"
 )
 
 func TestLogHoldsNoSignInCode(t *testing.T) {
@@ -41,7 +42,8 @@ func TestLogHoldsNoTokenSecretPhoneOrAccountNumber(t *testing.T) {
 	f.Host.Put(f.BuildPath("/bank-account"), apiclient.BuildBankAccountInput(accountNumber))
 	bigScreenURL, checkout := f.Host.GetSprayConfig(f.Event).BigScreenURL, f.PaySpray(nil)
 	mcURL := f.Host.IssueMcLink(f.Event)
-	for _, url := range []string{guest.InviteURL, guest.InviteURL + "/unknown", bigScreenURL, mcURL, "/p/" + checkout.PaymentID.String()} {
+	pledgeURL := f.Host.CreatePledge(f.Event, api.PledgeInput{DisplayName: "Tola", AmountKobo: 5_000_00}).PayURL
+	for _, url := range []string{guest.InviteURL, guest.InviteURL + "/unknown", bigScreenURL, mcURL, pledgeURL, "/p/" + checkout.PaymentID.String()} {
 		f.Public.Get(url)
 	}
 	// An unreachable Paystack produces errors that could quote the request's URL.
@@ -52,7 +54,7 @@ func TestLogHoldsNoTokenSecretPhoneOrAccountNumber(t *testing.T) {
 
 	for _, secret := range []string{
 		guestPhone[4:], (*f.Host.User.Phone)[4:], accountNumber,
-		f.Host.Token, path.Base(guest.InviteURL), path.Base(bigScreenURL), path.Base(mcURL), checkout.PaymentID.String(),
+		f.Host.Token, path.Base(guest.InviteURL), path.Base(bigScreenURL), path.Base(mcURL), path.Base(pledgeURL), checkout.PaymentID.String(),
 		f.Host.GetScannerList(f.Event, 0).EventSecret, f.Environment["AUTH_SECRET"], f.Environment["PAYSTACK_SECRET_KEY"],
 	} {
 		assert.NotContains(t, deployment.Process.Log.String(), secret)

@@ -11,6 +11,7 @@ import (
 
 	"ariya/dev/apiclient"
 	"ariya/dev/testserver"
+	"ariya/internal/api"
 )
 
 // listValidForms returns, by path, the fields of a submission that each guest form accepts.
@@ -22,12 +23,14 @@ func listValidForms(f testserver.EventFixture) map[string]map[string]string {
 	fundPath := sprayPath + "/funds/" + f.Host.CreateFund(f.Event, nil).ID.String()
 	itemPath := sprayPath + "/items/" + f.Host.CreateRegistryItem(f.Event, apiclient.JSON{"quantity": 100}).ID.String()
 	ticketPath := eventPath + "/tickets/" + f.Host.CreateTicketTier(f.Event, apiclient.JSON{"quantity": 1000}).ID.String() + "?quantity=2"
+	pledgeURL := f.Host.CreatePledge(f.Event, api.PledgeInput{DisplayName: "Tola", AmountKobo: 5_000_00}).PayURL
 	notesPath := "/p/" + f.PaySpray(nil).PaymentID.String() + "/notes"
 	answerField := "answers." + f.Host.CreateQuestion(f.Event, apiclient.JSON{"kind": "text"}).ID.String()
 
 	return map[string]map[string]string{
 		sprayPath:                   {"amount": "1000", "preset": "", "displayName": "Tola", "anonymous": "", "message": "Congratulations"},
 		fundPath:                    {"amount": "", "preset": "5000", "displayName": "Tola", "message": "Congratulations"},
+		pledgeURL:                   {"amount": "", "preset": "5000", "displayName": "Tola", "message": "Congratulations"},
 		itemPath:                    {"quantity": "1", "displayName": "Tola", "message": "Congratulations", "payerEmail": "tola@example.com"},
 		ticketPath:                  {"buyerName": "Tola", "buyerPhone": "08035550199", "payerEmail": "tola@example.com", "attendeeNames.1": "Bísí"},
 		notesPath:                   {"thrownCount": "1"},

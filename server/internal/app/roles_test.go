@@ -47,6 +47,8 @@ var eventOperations = []struct {
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleTreasurer}, []string{
 		"GetWallet", "ListTransactions", "ExportStatement", "ExportGiftList", "ListOwedRefunds",
 		"ListGifts", "GetGiftTotals", "GetGiftOptions", "SuggestGivers", "RecordGift", "VoidGift",
+		"ListPledges", "GetPledgeTotals", "GetPledge", "CreatePledge", "UpdatePledge", "RemovePledge",
+		"ReplacePledgeLink", "RemindPledge", "RemindOpenPledges",
 	}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleChecker}, []string{"GetScannerList", "SyncCheckIns"}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleVendorManager}, []string{

@@ -22,6 +22,7 @@ import (
 	"ariya/internal/gifting/emcee"
 	"ariya/internal/gifting/giftbook"
 	"ariya/internal/gifting/gifts"
+	"ariya/internal/gifting/pledges"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/rounds"
 	"ariya/internal/gifting/sprays"
@@ -68,6 +69,7 @@ type services struct {
 	gifts         *gifts.Service
 	rounds        *rounds.Service
 	sprays        *sprays.Service
+	pledges       *pledges.Service
 	registry      *registry.Service
 	transfers     *transferaccounts.Service
 	board         *board.Service
@@ -146,7 +148,11 @@ func createServices(cfg config.Config, r *resources) *services {
 		DB: r.db, Clock: r.clock,
 		PublicURL: cfg.PublicURL,
 		Auth:      s.auth, Events: s.events, Gifts: s.gifts,
-		HasRegistry: registry.HasEntries, FindTransferDetails: transferaccounts.FindDetails,
+		HasRegistry: registry.HasEntries, FindLeadFundID: registry.FindLeadFundID, FindTransferDetails: transferaccounts.FindDetails,
+	}
+	s.pledges = &pledges.Service{
+		DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL,
+		Events: s.events, Gifts: s.gifts, Notify: s.notify, ListFundTitles: registry.ListFundTitles,
 	}
 	s.registry = &registry.Service{
 		DB: r.db, Clock: r.clock,
@@ -161,7 +167,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	}
 	s.board = &board.Service{DB: r.db, Clock: r.clock, Events: s.events, Sprays: s.sprays}
 	s.emcee = &emcee.Service{DB: r.db, PublicURL: cfg.PublicURL, Events: s.events, Board: s.board}
-	s.giftbook = &giftbook.Service{DB: r.db, Logger: r.logger, Events: s.events, Gifts: s.gifts, ApplyPledge: giftbook.RefusePledge}
+	s.giftbook = &giftbook.Service{DB: r.db, Logger: r.logger, Events: s.events, Gifts: s.gifts, ApplyPledge: pledges.ApplyToRecordedGift}
 
 	s.invitations = &invitations.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Sprays: s.sprays}
 	s.announcements = &announcements.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Invitations: s.invitations}

@@ -72,6 +72,8 @@ func (s *Service) findStaleCause(ctx context.Context, message Message) (string, 
 	switch {
 	case message.HasExpired(s.Clock.Now()):
 		return CauseExpired, nil
+	case s.StaleCauseFinders[message.Kind] != nil:
+		return s.StaleCauseFinders[message.Kind](s.DB.WithContext(ctx), message)
 	case message.GuestID == nil:
 		return "", nil
 	default:

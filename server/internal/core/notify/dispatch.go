@@ -46,6 +46,8 @@ type Recipient struct {
 	Phone   *string
 	Email   *string
 	GuestID uuid.UUID
+	// BatchID, if set, replaces that of the Dispatch.
+	BatchID uuid.UUID
 }
 
 // Summary counts the recipients of a send, and the SMS and emails that reach them.

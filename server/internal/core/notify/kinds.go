@@ -5,9 +5,10 @@ type Kind string
 
 // The kinds.
 const (
-	KindInvitation   Kind = "invitation"
-	KindAnnouncement Kind = "announcement"
-	KindReminder     Kind = "reminder"
+	KindInvitation     Kind = "invitation"
+	KindAnnouncement   Kind = "announcement"
+	KindReminder       Kind = "reminder"
+	KindPledgeReminder Kind = "pledge_reminder"
 
 	KindPass            Kind = "pass"
 	KindApproval        Kind = "approval"
@@ -35,12 +36,13 @@ type policy struct {
 }
 
 var policyByKind = map[Kind]policy{
-	KindInvitation:    {isBulk: true},
-	KindAnnouncement:  {isBulk: true, isBroadcast: true},
-	KindReminder:      {isBulk: true, isBroadcast: true},
-	KindCancellation:  {isBroadcast: true},
-	KindRefund:        {isQuotaExempt: true},
-	KindPayout:        {isQuotaExempt: true},
-	KindBankAccount:   {isQuotaExempt: true},
-	KindContactChange: {isQuotaExempt: true},
+	KindInvitation:     {isBulk: true},
+	KindAnnouncement:   {isBulk: true, isBroadcast: true},
+	KindReminder:       {isBulk: true, isBroadcast: true},
+	KindPledgeReminder: {isBulk: true},
+	KindCancellation:   {isBroadcast: true},
+	KindRefund:         {isQuotaExempt: true},
+	KindPayout:         {isQuotaExempt: true},
+	KindBankAccount:    {isQuotaExempt: true},
+	KindContactChange:  {isQuotaExempt: true},
 }

@@ -190,7 +190,7 @@ func (p *sendPlan) addPushes(db *gorm.DB, recipients []Recipient) error {
 }
 
 func (p *sendPlan) newMessage(recipient Recipient) Message {
-	batchID := p.dispatch.BatchID
+	batchID := cmp.Or(recipient.BatchID, p.dispatch.BatchID)
 	if batchID == uuid.Nil && recipient.GuestID != uuid.Nil {
 		batchID = GetNoticeBatchID(p.dispatch.EventID, p.dispatch.Kind)
 	}

@@ -24,7 +24,7 @@ type Senders struct {
 // PushTokenFinder returns the push tokens of the users who have verified one of contacts, by that contact.
 type PushTokenFinder func(db *gorm.DB, contacts []string) (map[string]string, error)
 
-// StaleCauseFinder returns why a message to a guest must no longer be sent, or the empty string.
+// StaleCauseFinder returns why a message must no longer be sent, or the empty string.
 type StaleCauseFinder func(db *gorm.DB, message Message) (string, error)
 
 // OutcomeHandler runs in the transaction that ends a message to a guest, before the outcome is stored.
@@ -46,8 +46,10 @@ type Service struct {
 	SignInSMSDailyBudget int
 	FindPushTokens       PushTokenFinder
 
-	FindStaleCause  StaleCauseFinder        //exhaustruct:optional
-	OutcomeHandlers map[Kind]OutcomeHandler //exhaustruct:optional
+	// FindStaleCause checks a message to a guest, unless StaleCauseFinders has its kind.
+	FindStaleCause    StaleCauseFinder          //exhaustruct:optional
+	StaleCauseFinders map[Kind]StaleCauseFinder //exhaustruct:optional
+	OutcomeHandlers   map[Kind]OutcomeHandler   //exhaustruct:optional
 }
 
 // DeliverCode sends a sign-in code now. It bypasses SendMessages, which would store the code in clear text.

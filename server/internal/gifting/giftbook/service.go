@@ -8,7 +8,6 @@ import (
 
 	"ariya/internal/core/events"
 	"ariya/internal/gifting/gifts"
-	"ariya/internal/platform/apperror"
 )
 
 // Service owns no table. Package gifts writes the rows that it records.
@@ -22,8 +21,3 @@ type Service struct {
 
 // PledgeHook checks the PledgeID of a gift that is about to be recorded, and can set its giver and its FundID.
 type PledgeHook func(tx *gorm.DB, gift *gifts.Gift) error
-
-// RefusePledge is the PledgeHook of a server that stores no pledges.
-func RefusePledge(*gorm.DB, *gifts.Gift) error {
-	return apperror.NotFound("pledge")
-}

@@ -32,7 +32,7 @@ type Transfer struct {
 // ParseSender converts the name on a bank account. The sender cannot be asked for another, so an unusable name is anonymous.
 func ParseSender(accountName string) Giver {
 	name := text.CleanLine(nonNamePattern.ReplaceAllString(accountName, " "))
-	name = fitName(text.CleanLine(cases.Title(language.English).String(name)))
+	name = FitName(text.CleanLine(cases.Title(language.English).String(name)))
 	sender, err := ParseGiver(GiverInput{DisplayName: &name})
 	if err != nil || !strings.ContainsFunc(name, unicode.IsLetter) {
 		return Giver{}
@@ -40,8 +40,8 @@ func ParseSender(accountName string) Giver {
 	return sender
 }
 
-// fitName shortens name to MaxNameLength, at the end of a word if it has several.
-func fitName(name string) string {
+// FitName shortens name to MaxNameLength, at the end of a word if it has several.
+func FitName(name string) string {
 	if characters := []rune(name); len(characters) > MaxNameLength {
 		if wordEnd := strings.LastIndex(string(characters[:MaxNameLength+1]), " "); wordEnd > 0 {
 			name = name[:wordEnd]

@@ -21,6 +21,7 @@ type Order struct {
 	Kind           api.GiftKind
 	FundID         *uuid.UUID
 	RegistryItemID *uuid.UUID
+	Pledge         *PledgeReference
 	AmountKobo     int64
 	// Giver and PayerEmail are raw input. StartCheckout validates them.
 	Giver      GiverInput
@@ -108,6 +109,9 @@ func newPendingGift(order Order, giver Giver, payment payments.Payment) *Gift {
 	}
 	if order.Kind == api.GiftKindSpray {
 		gift.NoteCount = countNotes(gift.AmountKobo)
+	}
+	if order.Pledge != nil {
+		order.Pledge.applyTo(gift)
 	}
 	return gift
 }

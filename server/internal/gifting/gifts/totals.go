@@ -56,6 +56,9 @@ func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
 // RaisedKoboSQL is an expression on a row of funds: the sum of its contributions.
 const RaisedKoboSQL = "(SELECT coalesce(sum(amount_kobo), 0) FROM gifts WHERE fund_id = funds.id AND " + isCountedSQL + ")"
 
+// DirectKoboSQL is an expression on a row of funds: the sum of its recorded gifts.
+const DirectKoboSQL = "(SELECT coalesce(sum(amount_kobo), 0) FROM gifts WHERE fund_id = funds.id AND status = 'recorded')"
+
 // Leader is one name on the leaderboard.
 type Leader struct {
 	DisplayName string

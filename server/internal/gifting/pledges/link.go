@@ -72,7 +72,7 @@ func (s *Service) StartPayment(ctx context.Context, link Link, idempotencyKey uu
 	}
 	return s.Gifts.StartCheckout(ctx, gifts.Order{
 		Event: link.Event, Kind: kind, FundID: pledge.FundID, AmountKobo: input.AmountKobo, Giver: input.Giver,
-		Pledge: &gifts.PledgeReference{ID: pledge.ID, GuestID: pledge.GuestID, DisplayName: pledge.DisplayName},
+		Pledge:         &gifts.PledgeReference{ID: pledge.ID, GuestID: pledge.GuestID, DisplayName: pledge.DisplayName},
 		IdempotencyKey: idempotencyKey, RequestBody: []any{pledge.ID, input}, OriginPath: pathPrefix + pledge.Token,
 		// A replay skips Prepare, so it returns its checkout even after that has paid the pledge.
 		Prepare: func(tx *gorm.DB, _ payments.Payment) error {

@@ -26,6 +26,10 @@ func (s *Service) BuildSprayPage(ctx context.Context, config SprayConfig, event 
 	if err != nil {
 		return api.SprayPage{}, err
 	}
+	leadFundID, err := s.FindLeadFundID(s.DB.WithContext(ctx), event, config)
+	if err != nil {
+		return api.SprayPage{}, err
+	}
 	return api.SprayPage{
 		Event:           s.toSprayEvent(config, event),
 		IsOpen:          config.IsGiftingOpen(event),
@@ -34,6 +38,7 @@ func (s *Service) BuildSprayPage(ctx context.Context, config SprayConfig, event 
 		MinKobo:         config.MinKobo,
 		MaxKobo:         config.MaxKobo,
 		HasRegistry:     hasRegistry,
+		LeadFundID:      leadFundID,
 		RoundTitle:      roundTitle,
 		TransferAccount: transferAccount,
 	}, nil
@@ -71,8 +76,8 @@ func (s *Service) GetNoteStack(ctx context.Context, paymentID uuid.UUID) (api.No
 		NoteKobo:    gift.ComputeNoteKobo(),
 		ThrownCount: gift.ThrownCount,
 	}
-	// The payer of a revoked link must not learn its replacement.
-	if config.SlugReplacedAt == nil || config.SlugReplacedAt.Before(gift.CreatedAt) {
+	// The payer of a pledge or of a revoked link must not learn the current link.
+	if gift.PledgeID == nil && (config.SlugReplacedAt == nil || config.SlugReplacedAt.Before(gift.CreatedAt)) {
 		stack.PublicSlug = &config.PublicSlug
 	}
 	return stack, event, nil

@@ -22,6 +22,8 @@ type Service struct {
 	Gifts     *gifts.Service
 	// HasRegistry reports whether an event has funds or items. Their owner imports this package.
 	HasRegistry func(db *gorm.DB, eventID uuid.UUID) (bool, error)
+	// FindLeadFundID returns the fund that the spray link opens first, or nil.
+	FindLeadFundID func(db *gorm.DB, event events.Event, config SprayConfig) (*uuid.UUID, error)
 	// FindTransferDetails returns the account that guests may see, or nil. Its owner imports this package.
 	FindTransferDetails func(db *gorm.DB, event events.Event, config SprayConfig) (*api.TransferDetails, error)
 }

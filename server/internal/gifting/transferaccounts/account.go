@@ -9,6 +9,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/core/events"
+	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/sprays"
 )
 
@@ -72,7 +73,7 @@ func FindDetails(db *gorm.DB, event events.Event, config sprays.SprayConfig) (*a
 	if !account.IsEnabled || account.Status != api.TransferAccountStatusActive || !event.Allows(api.EventActionGive) {
 		return nil, nil
 	}
-	fund, err := findFeaturedFund(db, event.ID)
+	fund, err := findMainFund(db, event.ID, config.GetGiftStyle(event))
 	if err != nil {
 		return nil, err
 	}
@@ -85,12 +86,12 @@ func FindDetails(db *gorm.DB, event events.Event, config sprays.SprayConfig) (*a
 	}, nil
 }
 
-// findFeaturedFund is registry.FindFeaturedFund without the sum of the fund's gifts.
-func findFeaturedFund(db *gorm.DB, eventID uuid.UUID) (*api.TransferFund, error) {
+// findMainFund is registry.FindMainFund without the sums of the fund's gifts.
+func findMainFund(db *gorm.DB, eventID uuid.UUID, style api.GiftStyle) (*api.TransferFund, error) {
 	var fund api.TransferFund
-	result := db.Table("funds").Select("id, title").Where("event_id = ? AND is_featured", eventID).Find(&fund)
+	result := registry.SelectMainFund(db, eventID, style).Select("id, title").Find(&fund)
 	if result.Error != nil {
-		return nil, fmt.Errorf("read featured fund of event %s: %w", eventID, result.Error)
+		return nil, fmt.Errorf("read main fund of event %s: %w", eventID, result.Error)
 	}
 	if result.RowsAffected == 0 {
 		return nil, nil

@@ -12,6 +12,7 @@ import (
 	"ariya/internal/finance/payments"
 	"ariya/internal/finance/paystack"
 	"ariya/internal/gifting/gifts"
+	"ariya/internal/gifting/sprays"
 	"ariya/internal/platform/text"
 )
 
@@ -32,11 +33,15 @@ func (s *Service) MatchTransfer(tx *gorm.DB, charge paystack.Transaction) (order
 	if result.RowsAffected == 0 {
 		return order, false, nil
 	}
-	fund, err := findFeaturedFund(tx.Clauses(clause.Locking{Strength: "KEY SHARE"}), account.EventID)
+	event, err := s.Events.GetEvent(tx, account.EventID)
 	if err != nil {
 		return order, false, err
 	}
-	event, err := s.Events.GetEvent(tx, account.EventID)
+	style, err := sprays.ReadGiftStyle(tx, event)
+	if err != nil {
+		return order, false, err
+	}
+	fund, err := findMainFund(tx.Clauses(clause.Locking{Strength: "KEY SHARE"}), event.ID, style)
 	if err != nil {
 		return order, false, err
 	}

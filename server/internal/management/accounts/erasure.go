@@ -16,6 +16,7 @@ import (
 	"ariya/internal/finance/wallet"
 	"ariya/internal/gifting/emcee"
 	"ariya/internal/gifting/gifts"
+	"ariya/internal/gifting/pledges"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/rounds"
 	"ariya/internal/gifting/transferaccounts"
@@ -35,6 +36,7 @@ func (s *Service) erasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 		questions.ErasePersonalData,
 		seating.ErasePersonalData,
 		wallet.ErasePersonalData,
+		pledges.ErasePersonalData,
 		gifts.ErasePersonalData,
 		rounds.ErasePersonalData,
 		emcee.ErasePersonalData,

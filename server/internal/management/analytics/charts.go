@@ -77,7 +77,10 @@ func addTiersAndFunds(s snapshot, report *api.Analytics) error {
 	})
 	funds, err := registry.ListFunds(s.tx, s.Event.ID)
 	report.Funds = database.MapRows(funds, func(fund registry.Fund) api.FundReport {
-		return api.FundReport{ID: fund.ID, Title: fund.Title, RaisedKobo: fund.RaisedKobo, GoalKobo: fund.GoalKobo}
+		return api.FundReport{
+			ID: fund.ID, Title: fund.Title, GoalKobo: fund.GoalKobo,
+			RaisedKobo: fund.RaisedKobo, DirectKobo: &fund.DirectKobo, PledgedKobo: &fund.PledgedKobo,
+		}
 	})
 	return err
 }

@@ -19,12 +19,17 @@ func (s *Service) FindLinks(db *gorm.DB, event events.Event) (api.EventLinks, er
 	if err != nil {
 		return api.EventLinks{}, err
 	}
+	leadFund, err := registry.FindLeadFund(db, event, sprayConfig)
+	if err != nil {
+		return api.EventLinks{}, err
+	}
 	hasGifts, err := registry.HasEntries(db, event.ID)
 	return api.EventLinks{
 		HasTickets: hasTiers && event.Allows(api.EventActionSellTickets),
 		HasSpray:   sprayConfig.IsGiftingOpen(event),
 		GiftStyle:  sprayConfig.GetGiftStyle(event),
 		HasGifts:   hasGifts && event.Allows(api.EventActionGive),
+		LeadFund:   leadFund,
 		PublicSlug: sprayConfig.PublicSlug,
 	}, err
 }

@@ -11,7 +11,7 @@ func (p Pages) newInvitationRedirect(suffix string) fiber.Handler {
 			return err
 		}
 		p.Site.SuggestGiverName(c, page.Guest.Name)
-		return c.Redirect().To("/s/" + page.Details.Links.PublicSlug + suffix)
+		return redirectToGiftPage(c, "/s/"+page.Details.Links.PublicSlug+suffix)
 	}
 }
 
@@ -22,6 +22,14 @@ func (p Pages) newPublicEventRedirect(suffix string) fiber.Handler {
 		if err != nil {
 			return err
 		}
-		return c.Redirect().To("/s/" + page.Details.Links.PublicSlug + suffix)
+		return redirectToGiftPage(c, "/s/"+page.Details.Links.PublicSlug+suffix)
 	}
+}
+
+// redirectToGiftPage keeps the query that asks for a general gift in place of the lead fund.
+func redirectToGiftPage(c fiber.Ctx, path string) error {
+	if c.Query("general") != "" {
+		path += "?general=1"
+	}
+	return c.Redirect().To(path)
 }

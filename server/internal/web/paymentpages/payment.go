@@ -10,6 +10,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/finance/payments"
+	"ariya/internal/gifting/pledges"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/web/site"
 )
@@ -73,6 +74,11 @@ func (page receiptPage) CanPay() bool {
 	return page.IsPayable() && !page.IsInProgress()
 }
 
+// IsForPledge reports whether BackPath is a pledge's page.
+func (page receiptPage) IsForPledge() bool {
+	return pledges.IsLinkPayment(page.Payment)
+}
+
 // showReceipt shows idleState for a pending payment of which Paystack reports no attempt.
 func (p Pages) showReceipt(idleState paymentState) fiber.Handler {
 	return func(c fiber.Ctx) error {
@@ -98,7 +104,7 @@ func (p Pages) showPaymentCheck(c fiber.Ctx) error {
 	}
 	receiptPath, remainingTime := "/p/"+receipt.ID.String(), paymentCheckTimeout-now.Sub(startedAt)
 	switch {
-	case receipt.IsFulfilled() && len(receipt.Refunds) == 0:
+	case receipt.IsFulfilled() && len(receipt.Refunds) == 0 && !pledges.IsLinkPayment(receipt.Payment):
 		return c.Redirect().To(receiptPath + purchasePathSuffixes[receipt.Kind])
 	case hasOutcomeSince(receipt.Payment, startedAt) || remainingTime < time.Millisecond:
 		return c.Redirect().To(receiptPath)
@@ -133,7 +139,7 @@ func (p Pages) renderReceipt(c fiber.Ctx, page receiptPage) (err error) {
 	if err != nil {
 		return err
 	}
-	page.HasNotes = giftStyle != nil && *giftStyle == api.GiftStyleFestive
+	page.HasNotes = giftStyle != nil && *giftStyle == api.GiftStyleFestive && !page.IsForPledge()
 	page.IsOperaMini = strings.Contains(c.Get(fiber.HeaderUserAgent), "Opera Mini")
 	page.KindLabel = paymentKindLabels[page.Kind]
 	return p.Site.RenderPage(c, area, "payment", site.View{Title: page.State.Title, Theme: site.NewTheme(page.Event), Data: page})

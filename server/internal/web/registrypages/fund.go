@@ -17,7 +17,7 @@ type fundPage struct {
 	site.GiftForm
 	Registry registryPage
 	Fund     api.Fund
-	Amount amountField
+	Amount   amountField
 }
 
 // BuildTransferTab returns the data of the "transferTab" partial.

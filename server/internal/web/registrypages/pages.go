@@ -6,8 +6,8 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
-	"ariya/internal/gifting/pledges"
 	"ariya/internal/finance/payments"
+	"ariya/internal/gifting/pledges"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/web/site"
 )
@@ -21,7 +21,7 @@ var area = site.NewArea(files)
 type Pages struct {
 	Site     site.Site
 	Registry *registry.Service
-	Pledges *pledges.Service
+	Pledges  *pledges.Service
 	Payments *payments.Service
 }
 

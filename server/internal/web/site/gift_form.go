@@ -22,6 +22,8 @@ type GiverForm struct {
 	DisplayName string
 	IsAnonymous bool
 	Message     string
+	// IsKnownToHost words IsAnonymous as staying off the board, for a link that identifies its giver.
+	IsKnownToHost bool
 	// Errors maps a request field to the message shown beside it.
 	Errors map[string]string
 }

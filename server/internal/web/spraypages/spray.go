@@ -42,6 +42,9 @@ func (p Pages) showSprayPage(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
+	if page.LeadFundID != nil && c.Query("general") == "" && !site.HasInput(c) {
+		return c.Redirect().To("/s/" + page.PublicSlug + "/funds/" + page.LeadFundID.String())
+	}
 
 	if site.HasInput(c) {
 		page.readAmount(c)

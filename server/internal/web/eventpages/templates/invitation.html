@@ -1,4 +1,4 @@
-{{define "styles"}}{{inlineStyle "event"}}{{inlineStyle "pass"}}{{if .Data.Questions}}{{inlineStyle "questions"}}{{end}}{{end}}
+{{define "styles"}}{{inlineStyle "event"}}{{if .Data.Details.Links.LeadFund}}{{inlineStyle "fund"}}{{end}}{{inlineStyle "pass"}}{{if .Data.Questions}}{{inlineStyle "questions"}}{{end}}{{end}}
 {{define "bodyClass"}}themed{{end}}
 
 {{define "content"}}

@@ -31,6 +31,12 @@
 {{end}}
 
 {{define "eventLinks"}}
+{{- with .Links.LeadFund}}
+<section class="fund-hero">
+  {{template "fundProgress" .}}
+  <a class="button outline" href="{{$.Path}}/spray">{{inlineIcon "hand-heart"}} Give to this fund</a>
+</section>
+{{- end}}
 {{if or .Links.HasTickets .Links.HasSpray .Links.HasGifts}}
 <nav class="rows" aria-label="Tickets and gifts">
   {{if .Links.HasTickets}}
@@ -41,10 +47,10 @@
   </a>
   {{end}}
   {{if .Links.HasSpray}}
-  <a class="row" href="{{.Path}}/spray">
+  <a class="row" href="{{.Path}}/spray{{if .Links.LeadFund}}?general=1{{end}}">
     {{- if eq .Links.GiftStyle "calm"}}
     <span class="badge">{{inlineIcon "hand-heart"}}</span>
-    <span class="row-text"><b>Give</b><span class="caption">Send a cash gift</span></span>
+    <span class="row-text"><b>Give{{if .Links.LeadFund}} a general gift{{end}}</b><span class="caption">Send a cash gift</span></span>
     {{- else}}
     <span class="badge">{{inlineIcon "sparkles"}}</span>
     <span class="row-text"><b>Spray</b><span class="caption">Send cash to the celebration board</span></span>

@@ -2,13 +2,17 @@
 {{define "giverFields"}}
 <div class="field">
   <label class="field-label" for="display-name">Name on the board</label>
-  <input class="input" id="display-name" name="displayName" value="{{.DisplayName}}" placeholder="Anonymous" autocomplete="name" autocapitalize="words"
+  <input class="input" id="display-name" name="displayName" value="{{.DisplayName}}" placeholder="{{if .IsKnownToHost}}A guest{{else}}Anonymous{{end}}" autocomplete="name" autocapitalize="words"
     {{- if .Errors.displayName}} aria-invalid="true" aria-describedby="display-name-error" autofocus{{end}}>
   {{- with .Errors.displayName}}<p class="field-error" id="display-name-error" role="alert">{{.}}</p>{{end}}
 </div>
 <label class="anonymous-row">
   {{inlineIcon "venetian-mask"}}
+  {{- if .IsKnownToHost}}
+  <span><span class="field-label">Keep my name off the board</span> <span class="caption">Only your host sees your name and message</span></span>
+  {{- else}}
   <span><span class="field-label">Give anonymously</span> <span class="caption">You won’t appear on the leaderboard</span></span>
+  {{- end}}
   <input class="switch" id="anonymous" type="checkbox" role="switch" name="anonymous" {{if .IsAnonymous}}checked{{end}}>
 </label>
 <div class="field">
