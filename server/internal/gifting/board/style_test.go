@@ -73,3 +73,12 @@ func TestNoPageOfACalmEventSpeaksOfSpraying(t *testing.T) {
 		assert.Empty(t, festiveWordPattern.FindAllString(text, -1), url)
 	}
 }
+
+func TestPauseOfACalmEventSpeaksOfGiving(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+
+	f.Host.UpdateSprayConfig(f.Event, apiclient.JSON{"giftStyle": "calm", "enabled": false})
+
+	assert.Equal(t, "The host has paused giving", f.Host.GetBoard(f.Event).Settings.Restriction.Reason)
+}

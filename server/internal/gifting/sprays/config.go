@@ -48,7 +48,11 @@ func (c SprayConfig) IsGiftingOpen(event events.Event) bool {
 func (c SprayConfig) FindRestriction(event events.Event) *api.Restriction {
 	restriction := event.FindRestriction(api.EventActionSpray)
 	if restriction == nil && !c.Enabled {
-		return &api.Restriction{Code: api.RestrictionCodeSprayingPaused, Reason: "The host has paused spraying", IsTemporary: true}
+		reason := "The host has paused spraying"
+		if c.GetGiftStyle(event) == api.GiftStyleCalm {
+			reason = "The host has paused giving"
+		}
+		return &api.Restriction{Code: api.RestrictionCodeSprayingPaused, Reason: reason, IsTemporary: true}
 	}
 	return restriction
 }
