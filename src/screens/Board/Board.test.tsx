@@ -10,7 +10,7 @@ import {
   streamRequests,
 } from '../../../jest/boardFixtures';
 import {buildEvent, cancellationRestriction} from '../../../jest/fixtures';
-import {getRequestBodies, mockServer} from '../../../jest/mockServer';
+import {mockServer} from '../../../jest/mockServer';
 import {advanceTime, goOffline, pressButton, renderScreen} from '../../../jest/renderScreen';
 import {boardScreens} from './routes';
 
