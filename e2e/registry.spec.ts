@@ -1,6 +1,6 @@
 import {expect, test} from '@playwright/test';
 import {expectAccessible} from './support/accessibility';
-import {fillField, getText, openTile, pressButton} from './support/app';
+import {fillField, getButton, getText, openTile, pressButton} from './support/app';
 import {payInApp, payOnWeb} from './support/payments';
 import {createEventWithRegistry} from './support/registry';
 import {openAsInvitedGuest} from './support/tickets';
@@ -46,10 +46,9 @@ test('the host sees a contribution made on the web without JavaScript', async ({
   await giverPage.waitForURL('**/p/*');
   await giverPage.close();
   await openTile(page, host, event, 'Funds & Registry');
-  await pressButton(page, /^Who gave what/);
+  await pressButton(page, /^Gift book/);
 
-  await expect(getText(page, 'Aunty Ngọzị')).toBeVisible();
-  await expect(getText(page, '₦20,000')).toBeVisible();
+  await expect(getButton(page, /^Aunty Ngọzị.*₦20,000/)).toBeVisible();
 });
 
 test('a web guest who abandons the checkout of the last unit can still buy it', async ({page}) => {

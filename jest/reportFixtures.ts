@@ -38,6 +38,8 @@ export function buildDashboard(overrides = {}) {
     scheduledMessageCount: 0,
     sentMessageCount: 0,
     giftCount: 0,
+    recordedGiftCount: 0,
+    recordedKobo: 0,
     vendorOwedCount: 0,
     vendorOwedKobo: 0,
     pendingKobo: 0,

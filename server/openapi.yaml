@@ -1457,21 +1457,6 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/RegistryItem'}
         default: {$ref: '#/components/responses/Error'}
-  /events/{id}/registry/gifts:
-    get:
-      operationId: listRegistryGifts
-      summary: List who contributed to a fund or bought an item
-      parameters:
-        - $ref: '#/components/parameters/Id'
-        - $ref: '#/components/parameters/Limit'
-        - $ref: '#/components/parameters/Cursor'
-      responses:
-        '200':
-          description: A page of paid gifts, newest first.
-          content:
-            application/json:
-              schema: {$ref: '#/components/schemas/RegistryGiftPage'}
-        default: {$ref: '#/components/responses/Error'}
   /events/{id}/reminders:
     put:
       operationId: setReminder
@@ -3327,7 +3312,7 @@ components:
       enum: [adire-rings, aso-oke-stripe, adire-grid, gele-fan, akwete-weave, arewa-knot, lace, pinstripe]
     Dashboard:
       type: object
-      required: [health, guests, ticketsSold, ticketCapacity, sprayedKobo, sprayCount, giftStyle, giftedKobo, fundCount, registryItemCount, vendorCount, vendorArrivedCount, staffCount, checkerCount, availableKobo, hasBankAccount, awaitedReplyCount, seating, scheduledMessageCount, sentMessageCount, giftCount, vendorOwedCount, vendorOwedKobo, pendingKobo, owedRefundKobo, questionCount]
+      required: [health, guests, ticketsSold, ticketCapacity, sprayedKobo, sprayCount, giftStyle, giftedKobo, fundCount, registryItemCount, vendorCount, vendorArrivedCount, staffCount, checkerCount, availableKobo, hasBankAccount, awaitedReplyCount, seating, scheduledMessageCount, sentMessageCount, giftCount, recordedGiftCount, recordedKobo, vendorOwedCount, vendorOwedKobo, pendingKobo, owedRefundKobo, questionCount]
       properties:
         health: {$ref: '#/components/schemas/Health'}
         guests: {$ref: '#/components/schemas/GuestCounts'}
@@ -3352,6 +3337,8 @@ components:
         nextMessageAt: {type: string, format: date-time, description: Absent when no message is scheduled.}
         sentMessageCount: {type: integer}
         giftCount: {type: integer, description: The gifts that `giftedKobo` sums.}
+        recordedGiftCount: {type: integer, description: The recorded gifts that are not voided. No other figure includes them.}
+        recordedKobo: {type: integer, format: int64}
         vendorOwedCount: {type: integer}
         vendorOwedKobo: {type: integer, format: int64}
         pendingKobo: {type: integer, format: int64}
@@ -4495,23 +4482,6 @@ components:
         hasSpray: {type: boolean, description: The spray link takes gifts now.}
         funds: {type: array, description: 'The featured fund, then the oldest first.', items: {$ref: '#/components/schemas/Fund'}}
         items: {type: array, items: {$ref: '#/components/schemas/RegistryItem'}}
-    RegistryGift:
-      type: object
-      required: [id, title, quantity, amountKobo, paidAt]
-      properties:
-        id: {type: string, format: uuid}
-        title: {type: string, description: The fund's title or the item's name.}
-        quantity: {type: integer}
-        amountKobo: {type: integer, format: int64}
-        displayName: {type: string, description: Absent for an anonymous gift.}
-        message: {type: string}
-        paidAt: {type: string, format: date-time}
-    RegistryGiftPage:
-      type: object
-      required: [items, nextCursor]
-      properties:
-        items: {type: array, items: {$ref: '#/components/schemas/RegistryGift'}}
-        nextCursor: {type: string, nullable: true}
     RegistryItem:
       type: object
       required: [id, eventId, name, priceKobo, quantity, purchased, reserved, maxOrderQuantity, isArchived]

@@ -55,10 +55,6 @@ test('a host’s registry', async ({page}) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Edit: Dinner set');
   await captureScreen(page, 'registry-item');
-  await pressButton(page, 'Close');
-  await captureStates(page, 'registry-gifts', /\/registry\/gifts/, () =>
-    pressButton(page, /^Who gave what/),
-  );
 });
 
 test('an empty registry', async ({page}) => {

@@ -56,7 +56,7 @@ components:
     Dashboard:
       type: object
       required: [health, guests, ticketsSold, ticketCapacity, sprayedKobo, sprayCount, giftStyle, giftedKobo, fundCount, registryItemCount, vendorCount, vendorArrivedCount, staffCount, checkerCount, availableKobo, hasBankAccount,
-        awaitedReplyCount, seating, scheduledMessageCount, sentMessageCount, giftCount, vendorOwedCount, vendorOwedKobo, pendingKobo, owedRefundKobo, questionCount]
+        awaitedReplyCount, seating, scheduledMessageCount, sentMessageCount, giftCount, recordedGiftCount, recordedKobo, vendorOwedCount, vendorOwedKobo, pendingKobo, owedRefundKobo, questionCount]
       properties:
         health: { $ref: '#/components/schemas/Health' }
         guests: { $ref: '#/components/schemas/GuestCounts' }
@@ -81,6 +81,8 @@ components:
         nextMessageAt: { type: string, format: date-time, description: Absent when no message is scheduled. }
         sentMessageCount: { type: integer }
         giftCount: { type: integer, description: The gifts that `giftedKobo` sums. }
+        recordedGiftCount: { type: integer, description: The recorded gifts that are not voided. No other figure includes them. }
+        recordedKobo: { type: integer, format: int64 }
         vendorOwedCount: { type: integer }
         vendorOwedKobo: { type: integer, format: int64 }
         pendingKobo: { type: integer, format: int64 }

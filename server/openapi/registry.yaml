@@ -12,21 +12,6 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Registry' }
         default: { $ref: '#/components/responses/Error' }
-  /events/{id}/registry/gifts:
-    get:
-      operationId: listRegistryGifts
-      summary: List who contributed to a fund or bought an item
-      parameters:
-        - $ref: '#/components/parameters/Id'
-        - $ref: '#/components/parameters/Limit'
-        - $ref: '#/components/parameters/Cursor'
-      responses:
-        '200':
-          description: A page of paid gifts, newest first.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/RegistryGiftPage' }
-        default: { $ref: '#/components/responses/Error' }
   /events/{id}/funds:
     post:
       operationId: createFund
@@ -278,23 +263,6 @@ components:
         hasSpray: { type: boolean, description: The spray link takes gifts now. }
         funds: { type: array, description: 'The featured fund, then the oldest first.', items: { $ref: '#/components/schemas/Fund' } }
         items: { type: array, items: { $ref: '#/components/schemas/RegistryItem' } }
-    RegistryGift:
-      type: object
-      required: [id, title, quantity, amountKobo, paidAt]
-      properties:
-        id: { type: string, format: uuid }
-        title: { type: string, description: The fund's title or the item's name. }
-        quantity: { type: integer }
-        amountKobo: { type: integer, format: int64 }
-        displayName: { type: string, description: Absent for an anonymous gift. }
-        message: { type: string }
-        paidAt: { type: string, format: date-time }
-    RegistryGiftPage:
-      type: object
-      required: [items, nextCursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/RegistryGift' } }
-        nextCursor: { type: string, nullable: true }
     ContributionInput:
       type: object
       additionalProperties: false

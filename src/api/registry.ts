@@ -1,4 +1,4 @@
-import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
+import {useApiMutation, useApiQuery} from './hooks';
 import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
 
@@ -8,10 +8,6 @@ export function useRegistry(id: string) {
 
 export function usePublicRegistry(publicSlug: string) {
   return useApiQuery('/registries/{publicSlug}', {path: {publicSlug}});
-}
-
-export function useRegistryGifts(id: string) {
-  return usePagedQuery('/events/{id}/registry/gifts', {path: {id}});
 }
 
 /** `extraChanges` go with each update, such as the one that restores an archived fund. */

@@ -10,6 +10,7 @@ import dashboard from './en/dashboard.json';
 import deliveries from './en/deliveries.json';
 import discover from './en/discover.json';
 import events from './en/events.json';
+import giftBook from './en/giftBook.json';
 import guests from './en/guests.json';
 import home from './en/home.json';
 import invitations from './en/invitations.json';
@@ -41,6 +42,7 @@ const translation = {
   deliveries,
   discover,
   events,
+  giftBook,
   guests,
   home,
   invitations,

@@ -7,6 +7,7 @@ import {commandCenterScreens} from '../screens/CommandCenter/routes';
 import {deliveryScreens} from '../screens/Deliveries/routes';
 import {discoverScreens} from '../screens/Discover/routes';
 import {eventScreens} from '../screens/Events/routes';
+import {giftBookScreens} from '../screens/GiftBook/routes';
 import {guestScreens} from '../screens/Guests/routes';
 import {homeScreens} from '../screens/Home/routes';
 import {invitationScreens} from '../screens/Invitations/routes';
@@ -37,6 +38,7 @@ const signedInScreens = (
     {deliveryScreens}
     {discoverScreens}
     {eventScreens}
+    {giftBookScreens}
     {guestScreens}
     {homeScreens}
     {invitationScreens}

@@ -61,6 +61,9 @@ export type StackRoutes = {
   EventPreview: {values: EventValues; hostName?: string; isSaved?: boolean};
   EventDashboard: {eventId: string};
 
+  GiftBook: {eventId: string};
+  RecordGift: {eventId: string};
+
   Deliveries: {eventId: string; batchId: string; title: string};
   Guests: {eventId: string; filter?: Schemas['GuestFilter']};
   ImportGuests: {eventId: string};
@@ -85,7 +88,6 @@ export type StackRoutes = {
   Answers: {eventId: string; questionId: string; prompt: string; answer?: string};
 
   Registry: {eventId: string};
-  RegistryGifts: {eventId: string};
   /** `guestName` is the name on the invitation that leads to a gift. */
   GuestRegistry: {publicSlug: string; guestName?: string};
   Contribute: {publicSlug: string; fundId: string; guestName?: string};

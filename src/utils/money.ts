@@ -45,3 +45,10 @@ export function requireKobo(input: string): number {
   }
   return amount.kobo;
 }
+
+/** Adds the naira sign and thousands separators while the user types, keeping unfinished decimals. */
+export function formatAmountInput(input: string): string {
+  const bareInput = input.replace(/[₦,]/g, '');
+  const [, whole, decimals = ''] = /^(\d{1,10})(\.\d*)?$/.exec(bareInput) ?? [];
+  return whole ? formatNaira(requireKobo(whole)) + decimals : bareInput;
+}

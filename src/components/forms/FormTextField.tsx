@@ -12,6 +12,8 @@ export interface FormTextFieldProps<Values extends FieldValues> extends TextFiel
   name: FieldPathByValue<Values, string>;
   /** Only for what must be checked before a request can be built. The server validates the rest. */
   rules?: UseControllerProps<Values, FieldPathByValue<Values, string>>['rules'];
+  /** Rewrites the text after each keystroke. */
+  formatInput?: (text: string) => string;
 }
 
 /** A TextField bound to a react-hook-form field. */
@@ -19,6 +21,7 @@ export function FormTextField<Values extends FieldValues>({
   control,
   name,
   rules,
+  formatInput = text => text,
   ...props
 }: FormTextFieldProps<Values>) {
   const {field, fieldState} = useController({control, name, rules});
@@ -27,7 +30,7 @@ export function FormTextField<Values extends FieldValues>({
       {...props}
       ref={field.ref}
       value={field.value}
-      onChangeText={field.onChange}
+      onChangeText={text => field.onChange(formatInput(text))}
       onBlur={field.onBlur}
       error={fieldState.error?.message}
     />

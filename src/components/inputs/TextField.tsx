@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {colors} from '../../constants/colors';
 import {controlHeight, radii, spacing} from '../../constants/layout';
-import {inputTextStyle} from '../../constants/typography';
+import {fontFamilies, inputTextStyle, typography} from '../../constants/typography';
 import {FieldError} from './FieldError';
 import {Text} from '../text/Text';
 import {useAutoFocus} from './useAutoFocus';
@@ -15,6 +15,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   counter?: string;
   hint?: string;
   error?: string;
+  /** For the amount that a form is about. */
+  isLarge?: boolean;
   isOnDark?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -25,6 +27,7 @@ export function TextField({
   counter,
   hint,
   error,
+  isLarge,
   isOnDark,
   autoFocus,
   ref,
@@ -58,7 +61,7 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.textBrand}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={isLarge ? 1.2 : 2}
         {...inputProps}
         onFocus={event => {
           setIsFocused(true);
@@ -70,6 +73,7 @@ export function TextField({
         }}
         style={[
           styles.input,
+          isLarge && styles.large,
           inputProps.multiline && styles.multiline,
           error ? styles.invalid : null,
           isFocused && styles.focused,
@@ -98,6 +102,11 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
+  },
+  large: {
+    paddingVertical: spacing.xs,
+    fontFamily: fontFamilies.bold,
+    fontSize: typography.headingLarge.fontSize,
   },
   multiline: {minHeight: 88, maxHeight: 180, paddingTop: 14, textAlignVertical: 'top'},
   invalid: {borderColor: colors.error},

@@ -8,8 +8,8 @@ import {Text} from '../../components/text/Text';
 import {colors} from '../../constants/colors';
 import {spacing} from '../../constants/layout';
 import {fontFamilies, inputTextStyle, typography} from '../../constants/typography';
-import {formatNaira} from '../../utils/money';
-import {formatAmountInput, suggestAmounts} from './withdrawalAmount';
+import {formatAmountInput, formatNaira} from '../../utils/money';
+import {suggestAmounts} from './withdrawalAmount';
 
 /** The most characters that fit a 320-point screen at the large size. */
 const maxLargeTextLength = 10;

@@ -1,6 +1,6 @@
 import type {Schemas} from '../../api/types';
 import {i18n} from '../../locales/i18n';
-import {formatNaira, parseNaira, requireKobo} from '../../utils/money';
+import {formatNaira, parseNaira} from '../../utils/money';
 
 const roundAmountsKobo = [
   1_000_00, 5_000_00, 10_000_00, 50_000_00, 100_000_00, 500_000_00, 1_000_000_00, 5_000_000_00,
@@ -9,13 +9,6 @@ const roundAmountsKobo = [
 /** Returns the `count` largest round amounts below the balance. */
 export function suggestAmounts(availableKobo: number, count: number): number[] {
   return roundAmountsKobo.filter(kobo => kobo < availableKobo).slice(-count);
-}
-
-/** Adds the naira sign and thousands separators while the host types, keeping unfinished decimals. */
-export function formatAmountInput(input: string): string {
-  const bareInput = input.replace(/[₦,]/g, '');
-  const [, whole, decimals = ''] = /^(\d{1,10})(\.\d*)?$/.exec(bareInput) ?? [];
-  return whole ? formatNaira(requireKobo(whole)) + decimals : bareInput;
 }
 
 /** Returns the kobo of an amount that can be withdrawn, or why it cannot. Empty input has neither. */

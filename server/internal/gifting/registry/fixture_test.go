@@ -1,6 +1,7 @@
 package registry_test
 
 import (
+	"slices"
 	"testing"
 
 	"ariya/dev/apiclient"
@@ -37,8 +38,9 @@ func (f fixture) getPublicRegistry() api.Registry {
 	return apiclient.Decode[api.Registry](f.Public.Get("/registries/" + f.slug))
 }
 
-func (f fixture) listGifts() []api.RegistryGift {
-	return apiclient.Decode[api.RegistryGiftPage](f.Host.Get(f.BuildPath("/registry/gifts"))).Items
+// listGifts returns the gifts that count.
+func (f fixture) listGifts() []api.Gift {
+	return slices.DeleteFunc(f.Host.ListGifts(f.Event, ""), func(gift api.Gift) bool { return gift.Status != api.GiftStatusSucceeded })
 }
 
 func (f fixture) buildFundPath() string {

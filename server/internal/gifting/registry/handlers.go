@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"ariya/internal/api"
-	"ariya/internal/platform/database"
 )
 
 // Handler serves the operations of openapi/registry.yaml.
@@ -17,14 +16,6 @@ func (h Handler) GetRegistry(ctx context.Context, request api.GetRegistryRequest
 	}
 	registry, err := h.Service.GetRegistry(ctx, access.Event)
 	return api.GetRegistry200JSONResponse(registry), err
-}
-
-func (h Handler) ListRegistryGifts(ctx context.Context, request api.ListRegistryGiftsRequestObject) (api.ListRegistryGiftsResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGifts); err != nil {
-		return nil, err
-	}
-	page, err := h.Service.ListGifts(ctx, request.ID, database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor})
-	return api.ListRegistryGifts200JSONResponse{Items: page.Rows, NextCursor: page.NextCursor}, err
 }
 
 func (h Handler) CreateFund(ctx context.Context, request api.CreateFundRequestObject) (api.CreateFundResponseObject, error) {

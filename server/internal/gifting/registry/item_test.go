@@ -34,11 +34,11 @@ func TestHostSeesWhoBoughtAnItem(t *testing.T) {
 	f.PayCheckout(f.startPurchase(apiclient.JSON{"quantity": 2, "displayName": "Tola", "message": "Enjoy!"}))
 
 	actual := f.listGifts()[0]
-	expected := api.RegistryGift{
-		ID: actual.ID, PaidAt: actual.PaidAt,
-		Title: "Dinner set", Quantity: 2, AmountKobo: 90_000_00, DisplayName: new("Tola"), Message: new("Enjoy!"),
-	}
-	assert.Equal(t, expected, actual)
+	assert.Equal(t, new("Tola"), actual.DisplayName)
+	assert.Equal(t, new("Enjoy!"), actual.Message)
+	assert.Equal(t, new("Dinner set"), actual.PurposeTitle)
+	assert.Equal(t, 2, actual.Quantity)
+	assert.EqualValues(t, 90_000_00, actual.AmountKobo)
 }
 
 func TestPaymentMovesAReservedItemToPurchased(t *testing.T) {

@@ -3,9 +3,7 @@ package registry
 import (
 	"context"
 	"slices"
-	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
@@ -37,25 +35,6 @@ func (s *Service) GetPublicRegistry(ctx context.Context, publicSlug string) (api
 	registry.Funds = slices.DeleteFunc(registry.Funds, func(fund api.Fund) bool { return isDraft || fund.IsArchived })
 	registry.Items = slices.DeleteFunc(registry.Items, func(item api.RegistryItem) bool { return isDraft || item.IsArchived })
 	return registry, event, err
-}
-
-var giftOrder = database.KeysetOrder[api.RegistryGift, time.Time]{
-	KeyColumn:    "gifts.succeeded_at",
-	IDColumn:     "gifts.id",
-	IsDescending: true,
-	GetPosition:  func(gift api.RegistryGift) (time.Time, uuid.UUID) { return gift.PaidAt, gift.ID },
-}
-
-// ListGifts returns a page of an event's paid contributions and registry purchases.
-func (s *Service) ListGifts(ctx context.Context, eventID uuid.UUID, page database.PageRequest) (database.Page[api.RegistryGift], error) {
-	query := gifts.SelectCounted(s.DB.WithContext(ctx), eventID).
-		Select(`gifts.id, gifts.amount_kobo, gifts.display_name, nullif(gifts.message, '') AS message, gifts.succeeded_at AS paid_at,
-			coalesce(funds.title, items.name) AS title, coalesce(purchases.quantity, 1) AS quantity`).
-		Joins("LEFT JOIN funds ON funds.id = gifts.fund_id").
-		Joins("LEFT JOIN registry_items AS items ON items.id = gifts.registry_item_id").
-		Joins("LEFT JOIN registry_purchases AS purchases ON purchases.payment_id = gifts.payment_id").
-		Where("gifts.kind IN ('contribution', 'registry')")
-	return database.FindPage(query, giftOrder, page)
 }
 
 func (s *Service) buildRegistry(db *gorm.DB, event events.Event, config sprays.SprayConfig, convertFund func(Fund) api.Fund) (api.Registry, error) {

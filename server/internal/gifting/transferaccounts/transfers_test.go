@@ -27,7 +27,7 @@ func (f fixture) getOnlyGift() (gift gifts.Gift) {
 func (f fixture) readNamedViews() map[string]string {
 	board := f.Host.GetBoard(f.Event)
 	views := map[string]string{"feed": fmt.Sprint(board.Gifts), "leaderboard": fmt.Sprint(*board.Leaderboard)}
-	for _, suffix := range []string{"/wallet/transactions", "/wallet/statement", "/wallet/gift-list", "/registry/gifts"} {
+	for _, suffix := range []string{"/wallet/transactions", "/wallet/statement", "/wallet/gift-list", "/gifts"} {
 		views[suffix] = string(f.Host.Get(f.BuildPath(suffix)).RequireSuccess().Body)
 	}
 	return views

@@ -9,6 +9,7 @@ import (
 	"ariya/internal/finance/payments"
 	"ariya/internal/finance/payouts"
 	"ariya/internal/finance/wallet"
+	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/sprays"
 	"ariya/internal/outreach/announcements"
@@ -19,7 +20,7 @@ import (
 // dashboardReaders each add the figures of one feature to the dashboard.
 var dashboardReaders = []func(snapshot, *api.Dashboard) error{
 	addOverview, addOpenReplies, addSeating, addQuestions, addMessages, addTicketSales, addRegistryEntries, addStaff,
-	addGiftStyle, addBalances, addOwedRefunds, addBankAccount,
+	addGiftStyle, addRecordedGifts, addBalances, addOwedRefunds, addBankAccount,
 }
 
 func buildDashboard(s snapshot) (api.Dashboard, error) {
@@ -80,6 +81,12 @@ func addRegistryEntries(s snapshot, d *api.Dashboard) error {
 
 func addGiftStyle(s snapshot, d *api.Dashboard) (err error) {
 	d.GiftStyle, err = sprays.ReadGiftStyle(s.tx, s.Event)
+	return err
+}
+
+func addRecordedGifts(s snapshot, d *api.Dashboard) error {
+	recorded, err := gifts.GetRecordedBreakdown(s.tx, s.Event.ID)
+	d.RecordedGiftCount, d.RecordedKobo = recorded.Sum().Count, recorded.Sum().Kobo
 	return err
 }
 

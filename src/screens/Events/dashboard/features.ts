@@ -1,5 +1,6 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Armchair from 'lucide-react-native/icons/armchair';
+import BookHeart from 'lucide-react-native/icons/book-heart';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Gift from 'lucide-react-native/icons/gift';
@@ -49,6 +50,17 @@ const dashboardFeatures: DashboardFeature[] = [
     permission: 'manage_gifts',
     leadingPhases: ['eventDay', 'ended'],
     findFigure: figures.findSprayFigure,
+  },
+  {
+    name: 'giftBook',
+    icon: BookHeart,
+    tone: 'success',
+    destination: {name: 'GiftBook'},
+    permission: 'view_gift_book',
+    action: 'record_gifts',
+    leadingPhases: ['eventDay', 'ended'],
+    findFigure: figures.findGiftBookFigure,
+    moreToolsHint: 'giftBook',
   },
   {
     name: 'guests',

@@ -30,6 +30,16 @@ export function findSprayFigure({dashboard}: DashboardState): Figure | undefined
   };
 }
 
+export function findGiftBookFigure({dashboard}: DashboardState): Figure | undefined {
+  if (dashboard.recordedGiftCount === 0) {
+    return undefined;
+  }
+  return {
+    value: formatNaira(dashboard.recordedKobo),
+    caption: i18n.t('dashboard.figures.recorded', toPluralValues(dashboard.recordedGiftCount)),
+  };
+}
+
 export function findGuestFigure({phase, dashboard: {guests}}: DashboardState): Figure | undefined {
   if (guests.all === 0) {
     return undefined;

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
+import BookHeart from 'lucide-react-native/icons/book-heart';
 import Pencil from 'lucide-react-native/icons/pencil';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import {useTranslation} from 'react-i18next';
 import {getEntryName, type RegistryEntry} from '../../../api/registry';
 import type {Schemas} from '../../../api/types';
@@ -41,11 +41,11 @@ export function EditableRegistry({eventId, registry, onEdit}: EditableRegistryPr
     <>
       <Card variant="brand" hasRows>
         <ListRow
-          title={t('registry.gifts.title')}
-          caption={t('registry.gifts.caption')}
-          leading={<Icon icon={UsersRound} color="textBrand" />}
+          title={t('giftBook.title')}
+          caption={t('giftBook.caption')}
+          leading={<Icon icon={BookHeart} color="textBrand" />}
           hasChevron
-          onPress={() => navigation.navigate('RegistryGifts', {eventId})}
+          onPress={() => navigation.navigate('GiftBook', {eventId})}
         />
       </Card>
       <RegistryList

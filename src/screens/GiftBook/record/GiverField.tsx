@@ -1,0 +1,116 @@
+import Plus from 'lucide-react-native/icons/plus';
+import {useState, type Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, type TextInput} from 'react-native';
+import {useGiverSuggestions} from '../../../api/giftBook';
+import {Avatar} from '../../../components/graphics/Avatar';
+import {IconBadge} from '../../../components/graphics/IconBadge';
+import {inputPresets} from '../../../components/inputs/inputPresets';
+import {TextField} from '../../../components/inputs/TextField';
+import {Card} from '../../../components/layout/Card';
+import {DividedRows} from '../../../components/layout/Divider';
+import {ListRow} from '../../../components/lists/ListRow';
+import {spacing} from '../../../constants/layout';
+import {joinDetails} from '../../../utils/text';
+import {useDebouncedValue} from '../../../utils/useDebouncedValue';
+import {formatTable} from '../../Guests/guestLabels';
+
+const minSearchLength = 2;
+const maxNameLength = 100;
+
+export interface Giver {
+  name: string;
+  /** Set while `name` is that of a chosen guest. */
+  guestId?: string;
+}
+
+interface GiverFieldProps {
+  eventId: string;
+  value: Giver;
+  error?: string;
+  onChange: (giver: Giver) => void;
+  ref?: Ref<TextInput>;
+}
+
+/** A name that is typed, or chosen among the guests who match it. */
+export function GiverField({eventId, value, error, onChange, ref}: GiverFieldProps) {
+  const {t} = useTranslation();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const typedName = value.name.trim();
+
+  function changeName(name: string) {
+    setIsChoosing(true);
+    onChange({name});
+  }
+
+  function chooseGiver(giver: Giver) {
+    setIsChoosing(false);
+    onChange(giver);
+  }
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        {...inputPresets.name}
+        ref={ref}
+        label={t('giftBook.record.giver')}
+        placeholder={t('giftBook.record.giverPlaceholder')}
+        hint={value.guestId && t('giftBook.record.linkedGuest')}
+        error={error}
+        maxLength={maxNameLength}
+        value={value.name}
+        onChangeText={changeName}
+      />
+      {isChoosing && typedName.length >= minSearchLength && (
+        <Suggestions eventId={eventId} typedName={typedName} onChoose={chooseGiver} />
+      )}
+    </View>
+  );
+}
+
+interface SuggestionsProps {
+  eventId: string;
+  typedName: string;
+  onChoose: (giver: Giver) => void;
+}
+
+/** Shows nothing while no guest matches or the read fails, because the typed name is enough. */
+function Suggestions({eventId, typedName, onChoose}: SuggestionsProps) {
+  const {t} = useTranslation();
+  const guests = useGiverSuggestions(eventId, useDebouncedValue(typedName)).data ?? [];
+  if (guests.length === 0) {
+    return null;
+  }
+  return (
+    <Card hasRows style={styles.suggestions}>
+      <DividedRows>
+        {guests.map(({id, name, groupName, tableLabel}) => (
+          <ListRow
+            key={id}
+            title={name}
+            maxTitleLines={2}
+            caption={joinDetails(
+              t('giftBook.record.onGuestList'),
+              groupName,
+              formatTable(tableLabel),
+            )}
+            avatar={<Avatar name={name} />}
+            onPress={() => onChoose({name, guestId: id})}
+          />
+        ))}
+        <ListRow
+          title={t('giftBook.record.useTypedName', {name: typedName})}
+          maxTitleLines={2}
+          caption={t('giftBook.record.notOnGuestList')}
+          avatar={<IconBadge icon={Plus} tone="neutral" />}
+          onPress={() => onChoose({name: typedName})}
+        />
+      </DividedRows>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: spacing.sm},
+  suggestions: {paddingHorizontal: spacing.md},
+});
