@@ -12,7 +12,13 @@ const batchesPath = `/events/${event.id}/message-batches`;
 const batchPath = `${batchesPath}/batch-1`;
 const counts = {queuedCount: 0, sentCount: 588, failedCount: 1, unreachableCount: 1, staleCount: 0};
 const outcomes = [
-  {id: '1', status: 'failed', guestName: 'Chiamaka Nwosu', guest: buildGuest()},
+  {
+    id: '1',
+    status: 'failed',
+    guestName: 'Chiamaka Nwosu',
+    guest: buildGuest(),
+    recipient: '+2348035550000',
+  },
   {id: '2', status: 'unreachable', guestName: 'Mama Titi', cause: 'No phone number.'},
 ];
 
@@ -75,4 +81,12 @@ test('lets the host correct the contact of a failed message', async () => {
   await pressButton('Edit Chiamaka Nwosu');
 
   expect(await screen.findByDisplayValue(buildGuest().phone)).toBeOnTheScreen();
+});
+
+test('says when the contact of a failed message has changed since', async () => {
+  await renderNotices();
+
+  await pressButton(/^See who/);
+
+  expect(await screen.findByText(/^Their contact has changed/)).toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ import {EventHeader} from '../../components/layout/EventHeader';
 import {Screen} from '../../components/layout/Screen';
 import {ListRow} from '../../components/lists/ListRow';
 import {PagedList} from '../../components/lists/PagedList';
+import {showSuccessToast} from '../../components/overlays/Toast';
 import {EmptyState} from '../../components/states/EmptyState';
 import {Text} from '../../components/text/Text';
 import type {ScreenProps} from '../../navigation/types';
@@ -81,7 +82,11 @@ export function DeliveriesScreen({route}: ScreenProps<'Deliveries'>) {
         }
       />
       {editedGuest && (
-        <EditGuestSheet guest={editedGuest} onClose={() => setEditedGuest(undefined)} />
+        <EditGuestSheet
+          guest={editedGuest}
+          onLinkReplaced={() => showSuccessToast(t('deliveries.linkReplaced'))}
+          onClose={() => setEditedGuest(undefined)}
+        />
       )}
     </Screen>
   );
@@ -96,10 +101,14 @@ function OutcomeRow({outcome, onEdit}: OutcomeRowProps) {
   const {t} = useTranslation();
   const {guest, guestName, status, cause, recipient = ''} = outcome;
   const contact = recipient.includes('@') ? recipient : formatPhone(recipient);
+  const isCorrected =
+    status === 'failed' && guest && ![guest.phone, guest.email].includes(recipient);
   return (
     <ListRow
       title={guestName}
-      caption={[contact, cause].filter(Boolean).join('\n')}
+      caption={
+        isCorrected ? t('deliveries.corrected') : [contact, cause].filter(Boolean).join('\n')
+      }
       avatar={<Avatar name={guestName} />}
       action={
         guest &&

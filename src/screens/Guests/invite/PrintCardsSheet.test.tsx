@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildEvent} from '../../../../jest/fixtures';
-import {getRequestBodies, mockServer} from '../../../../jest/mockServer';
+import {mockServer} from '../../../../jest/mockServer';
 import {pressButton, renderScreen} from '../../../../jest/renderScreen';
 import {Stack} from '../../../navigation/Stack';
 import {PrintCardsSheet} from './PrintCardsSheet';
