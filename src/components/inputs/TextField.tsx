@@ -17,7 +17,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   error?: string;
   /** For the amount that a form is about. */
   isLarge?: boolean;
-  isOnDark?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -28,7 +27,6 @@ export function TextField({
   hint,
   error,
   isLarge,
-  isOnDark,
   autoFocus,
   ref,
   onFocus,
@@ -39,19 +37,15 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useAutoFocus(autoFocus);
   useImperativeHandle(ref, () => inputRef.current!, [inputRef]);
-  const secondaryColor = isOnDark ? 'textOnDarkSecondary' : 'textSecondary';
   return (
     <View style={styles.field}>
       <View style={styles.labels}>
-        <Text
-          weight="semibold"
-          color={isOnDark ? 'textOnDark' : 'textPrimary'}
-          style={styles.label}>
+        <Text weight="semibold" style={styles.label}>
           {label}
-          {isOptional && <Text color={secondaryColor}> {t('common.optional')}</Text>}
+          {isOptional && <Text color="textSecondary"> {t('common.optional')}</Text>}
         </Text>
         {counter ? (
-          <Text variant="caption" color={secondaryColor}>
+          <Text variant="caption" color="textSecondary">
             {counter}
           </Text>
         ) : null}
@@ -79,9 +73,9 @@ export function TextField({
           isFocused && styles.focused,
         ]}
       />
-      <FieldError message={error} isOnDark={isOnDark} />
+      <FieldError message={error} />
       {hint && !error ? (
-        <Text variant="caption" color={secondaryColor}>
+        <Text variant="caption" color="textSecondary">
           {hint}
         </Text>
       ) : null}

@@ -9,6 +9,7 @@ interface AnswerFieldsProps {
   /** The path of the answers in the enclosing FormProvider's form, and in its request. */
   name?: string;
   questions: Schemas['Question'][];
+  /** Supported only for choice questions. */
   isOnDark?: boolean;
 }
 
@@ -36,10 +37,16 @@ function AnswerField({name, question, isOnDark}: AnswerFieldProps) {
     isOptional: !question.isRequired,
     value: field.value,
     error: fieldState.error?.message,
-    isOnDark,
   };
   if (question.kind === 'choice') {
-    return <ChoiceField {...props} choices={question.choices} onChange={field.onChange} />;
+    return (
+      <ChoiceField
+        {...props}
+        choices={question.choices}
+        isOnDark={isOnDark}
+        onChange={field.onChange}
+      />
+    );
   }
   return (
     <TextField
