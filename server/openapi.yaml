@@ -247,6 +247,24 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/AudienceGuestPage'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/announcement-length:
+    post:
+      operationId: measureAnnouncement
+      summary: Measure the SMS of an announcement to the longest name of its audience
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AnnouncementInput'}
+      responses:
+        '200':
+          description: The length, with the event's title.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SmsLength'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/announcement-preview:
     post:
       operationId: previewAnnouncement
@@ -3007,7 +3025,7 @@ components:
         nextCursor: {type: string, nullable: true}
     AnnouncementPreview:
       type: object
-      required: [countByAudience, reachedCount, unreachableCount, uninvitedCount, withoutPhoneCount, emailCount, smsCount, smsLength, smsCapacity, segmentCount, dailySmsLimit, remainingSmsCount]
+      required: [countByAudience, reachedCount, unreachableCount, uninvitedCount, withoutPhoneCount, emailCount, smsCount, dailySmsLimit, remainingSmsCount]
       properties:
         countByAudience: {type: object, additionalProperties: {type: integer}, description: The guests of each audience in the group and table.}
         reachedCount: {type: integer}
@@ -3016,9 +3034,6 @@ components:
         withoutPhoneCount: {type: integer}
         emailCount: {type: integer}
         smsCount: {type: integer, description: Guests who share a phone and get the same text count once.}
-        smsLength: {type: integer, description: 'The characters of the longest SMS, with the event''s title.'}
-        smsCapacity: {type: integer, description: The characters that fit `segmentCount` segments.}
-        segmentCount: {type: integer, description: The segments of the longest SMS.}
         dailySmsLimit: {type: integer}
         remainingSmsCount: {type: integer, description: What is left of today's limits.}
     AnnouncementSegment:
@@ -4819,6 +4834,13 @@ components:
         needsTicket: {type: boolean}
         restriction: {$ref: '#/components/schemas/Restriction'}
         questions: {$ref: '#/components/schemas/AskedQuestions'}
+    SmsLength:
+      type: object
+      required: [length, capacity, segmentCount]
+      properties:
+        length: {type: integer}
+        capacity: {type: integer, description: The characters that fit `segmentCount` segments.}
+        segmentCount: {type: integer}
     SourceRevenue:
       type: object
       required: [source, collectedKobo]

@@ -79,6 +79,24 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/AnnouncementPreview' }
         default: { $ref: '#/components/responses/Error' }
+  /events/{id}/announcement-length:
+    post:
+      operationId: measureAnnouncement
+      summary: Measure the SMS of an announcement to the longest name of its audience
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AnnouncementInput' }
+      responses:
+        '200':
+          description: The length, with the event's title.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SmsLength' }
+        default: { $ref: '#/components/responses/Error' }
   /events/{id}/announcement-audience:
     get:
       operationId: listAnnouncementAudience
@@ -212,7 +230,7 @@ components:
         nextCursor: { type: string, nullable: true }
     AnnouncementPreview:
       type: object
-      required: [countByAudience, reachedCount, unreachableCount, uninvitedCount, withoutPhoneCount, emailCount, smsCount, smsLength, smsCapacity, segmentCount, dailySmsLimit, remainingSmsCount]
+      required: [countByAudience, reachedCount, unreachableCount, uninvitedCount, withoutPhoneCount, emailCount, smsCount, dailySmsLimit, remainingSmsCount]
       properties:
         countByAudience: { type: object, additionalProperties: { type: integer }, description: The guests of each audience in the group and table. }
         reachedCount: { type: integer }
@@ -221,11 +239,15 @@ components:
         withoutPhoneCount: { type: integer }
         emailCount: { type: integer }
         smsCount: { type: integer, description: Guests who share a phone and get the same text count once. }
-        smsLength: { type: integer, description: 'The characters of the longest SMS, with the event''s title.' }
-        smsCapacity: { type: integer, description: The characters that fit `segmentCount` segments. }
-        segmentCount: { type: integer, description: The segments of the longest SMS. }
         dailySmsLimit: { type: integer }
         remainingSmsCount: { type: integer, description: What is left of today's limits. }
+    SmsLength:
+      type: object
+      required: [length, capacity, segmentCount]
+      properties:
+        length: { type: integer }
+        capacity: { type: integer, description: The characters that fit `segmentCount` segments. }
+        segmentCount: { type: integer }
     AudienceReach: { type: string, enum: [reached, unreachable, uninvited] }
     AudienceGuest:
       type: object

@@ -19,15 +19,31 @@ export function usePastAnnouncements(id: string) {
   );
 }
 
-/** The read is a POST, because a message does not fit a URL. */
-export function useAnnouncementPreview(id: string, body: Schemas['AnnouncementInput']) {
+const placeholderPattern = /\{(name|link)\}/gi;
+
+/** The counts depend only on the placeholders of the message, so typing does not repeat the request. */
+export function useAnnouncementPreview(id: string, draft: Schemas['AnnouncementInput']) {
   const api = useApiClient();
-  const input = {path: {id}, body};
+  const message = draft.message.match(placeholderPattern)?.join('') ?? '';
+  const input = {path: {id}, body: {...draft, message}};
   return useQuery({
     queryKey: ['announcement-preview', input],
     queryFn: ({signal}) =>
       api.sendRequest('post', '/events/{id}/announcement-preview', {...input, signal}),
     placeholderData: keepPreviousData,
+  });
+}
+
+/** The read is a POST, because a message does not fit a URL. */
+export function useSmsLength(id: string, body: Schemas['AnnouncementInput']) {
+  const api = useApiClient();
+  const input = {path: {id}, body};
+  return useQuery({
+    queryKey: ['announcement-length', input],
+    queryFn: ({signal}) =>
+      api.sendRequest('post', '/events/{id}/announcement-length', {...input, signal}),
+    placeholderData: keepPreviousData,
+    enabled: body.channel === 'sms',
   });
 }
 

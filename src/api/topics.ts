@@ -82,6 +82,7 @@ const topicsByQuery = {
   '/registries/{publicSlug}': ['event', 'registry', 'gifts', 'spray'],
   '/spray-pages/{publicSlug}': ['event', 'spray', 'registry'],
   '/ticket-orders/{id}': ['event', 'tickets', 'guests'],
+  'announcement-length': ['event', 'guests'],
   'announcement-preview': ['event', 'guests'],
   'own-payments': ['wallet'],
   passes: ['event', 'guests', 'tickets'],

@@ -21,14 +21,14 @@ type Update = Schemas['HostUpdate'];
 export function HostUpdates({updates = []}: {updates?: Update[]}) {
   const {t} = useTranslation();
   const {newIds, markSeen} = useNewUpdates(updates);
-  const [isOpen, setIsOpen] = useState(false);
+  const [sheet, setSheet] = useState<{newIds: string[]}>();
   const [latest] = updates;
   if (!latest) {
     return null;
   }
 
-  function closeSheet() {
-    setIsOpen(false);
+  function openSheet() {
+    setSheet({newIds});
     markSeen();
   }
 
@@ -48,9 +48,11 @@ export function HostUpdates({updates = []}: {updates?: Update[]}) {
         }
         hasChevron={newIds.length === 0}
         isOnDark
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
-      {isOpen && <UpdatesSheet updates={updates} newIds={newIds} onClose={closeSheet} />}
+      {sheet && (
+        <UpdatesSheet updates={updates} newIds={sheet.newIds} onClose={() => setSheet(undefined)} />
+      )}
     </Card>
   );
 }

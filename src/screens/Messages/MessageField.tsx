@@ -5,17 +5,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/buttons/Button';
 import {FormTextField} from '../../components/forms/FormTextField';
+import type {TextFieldProps} from '../../components/inputs/TextField';
 import {spacing} from '../../constants/layout';
 
 const placeholderNames = ['name', 'link'] as const;
 
-interface MessageFieldProps {
-  maxLength: number;
-  counter?: string;
-}
+type MessageFieldProps = Pick<TextFieldProps, 'maxLength' | 'counter' | 'numberOfLines'>;
 
 /** The `message` of the enclosing form, with buttons that insert a placeholder at the cursor. */
-export function MessageField({maxLength, counter}: MessageFieldProps) {
+export function MessageField(props: MessageFieldProps) {
   const {t} = useTranslation();
   const {control, getValues, setValue} = useFormContext<{message: string}>();
   const selection = useRef<{start: number; end: number}>(undefined);
@@ -34,13 +32,12 @@ export function MessageField({maxLength, counter}: MessageFieldProps) {
   return (
     <View style={styles.field}>
       <FormTextField
+        {...props}
         control={control}
         name="message"
         label={t('messages.compose.message')}
         placeholder={t('messages.compose.messagePlaceholder')}
-        counter={counter}
         rules={{required: t('messages.compose.messageRequired')}}
-        maxLength={maxLength}
         multiline
         onSelectionChange={({nativeEvent}) => (selection.current = nativeEvent.selection)}
       />

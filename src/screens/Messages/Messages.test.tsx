@@ -48,9 +48,6 @@ function mockPreview(overrides = {}) {
     withoutPhoneCount: 19,
     emailCount: 6,
     smsCount: 287,
-    smsLength: 142,
-    smsCapacity: 160,
-    segmentCount: 1,
     dailySmsLimit: 3000,
     remainingSmsCount: 3000,
     ...overrides,
@@ -62,6 +59,9 @@ beforeEach(() => {
   mockServer.onGet(announcementsPath).reply(200, buildPage([scheduled]));
   mockServer.onPost(announcementsPath).reply(201, scheduled);
   mockServer.onPatch(scheduledPath).reply(200, scheduled);
+  mockServer
+    .onPost(`${eventPath}/announcement-length`)
+    .reply(200, {length: 142, capacity: 160, segmentCount: 1});
   mockUpcoming();
   mockPreview();
 });
@@ -82,7 +82,7 @@ describe('a new message', () => {
     await renderForm();
 
     expect(await screen.findByText('287 SMS')).toBeOnTheScreen();
-    expect(screen.getByText('142 of 160 · 1 SMS each')).toBeOnTheScreen();
+    expect(await screen.findByText('142 of 160 · 1 SMS each')).toBeOnTheScreen();
   });
 
   test('warns when today’s SMS would not be enough', async () => {

@@ -28,13 +28,9 @@ function listDetails(preview: Preview, channel: Channel): string[] {
     ['unreachable', preview.unreachableCount],
     ['uninvited', preview.uninvitedCount],
   ] as const;
-  const details = counts
+  return counts
     .filter(([, count]) => count > 0)
     .map(([name, count]): string => i18n.t(`messages.preview.${name}`, toPluralValues(count)));
-  const {segmentCount} = preview;
-  return channel === 'sms' && segmentCount > 1
-    ? [i18n.t('messages.preview.segments', {segmentCount}), ...details]
-    : details;
 }
 
 /** What a message would cost and whom it would miss, if it were sent now. */

@@ -68,6 +68,15 @@ func (h Handler) PreviewAnnouncement(ctx context.Context, request api.PreviewAnn
 	return api.PreviewAnnouncement200JSONResponse(preview), err
 }
 
+func (h Handler) MeasureAnnouncement(ctx context.Context, request api.MeasureAnnouncementRequestObject) (api.MeasureAnnouncementResponseObject, error) {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
+		return nil, err
+	}
+	length, err := h.Service.MeasureSMS(ctx, access.Event, *request.Body)
+	return api.MeasureAnnouncement200JSONResponse(length), err
+}
+
 func (h Handler) ListAnnouncementAudience(ctx context.Context, request api.ListAnnouncementAudienceRequestObject) (api.ListAnnouncementAudienceResponseObject, error) {
 	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
 	if err != nil {

@@ -34,14 +34,11 @@ func (s *Service) PreviewAnnouncement(ctx context.Context, event events.Event, i
 	}
 	countByAudience, err := countAudiences(db, event, draft)
 
-	withPhone := slices.DeleteFunc(slices.Clone(audience), func(guest guests.Guest) bool { return guest.Phone == nil })
-	longestSMS := s.buildLongestSMS(event, draft, withPhone)
-	segmentCount := notify.CountSegments(longestSMS)
+	withoutPhone := slices.DeleteFunc(audience, func(guest guests.Guest) bool { return guest.Phone != nil })
 	return api.AnnouncementPreview{
 		CountByAudience: countByAudience, ReachedCount: delivery.ReachedCount, UnreachableCount: delivery.UnreachableCount,
-		UninvitedCount: int(uninvitedCount), WithoutPhoneCount: len(audience) - len(withPhone),
+		UninvitedCount: int(uninvitedCount), WithoutPhoneCount: len(withoutPhone),
 		EmailCount: delivery.EmailCount, SmsCount: delivery.SMSCount,
-		SmsLength: len(longestSMS), SmsCapacity: notify.ComputeCapacity(segmentCount), SegmentCount: segmentCount,
 		DailySmsLimit: notify.MaxDailySMSPerHost, RemainingSmsCount: delivery.RemainingSMSCount,
 	}, err
 }
@@ -93,14 +90,17 @@ func countAudiences(db *gorm.DB, event events.Event, draft Announcement) (map[st
 	return countByAudience, nil
 }
 
-// buildLongestSMS returns draft as the gateway would get it for the longest name of audience.
-func (s *Service) buildLongestSMS(event events.Event, draft Announcement, audience []guests.Guest) string {
-	longestName := ""
-	for _, guest := range audience {
-		if name := notify.TransliterateToGSM(guest.Name); len(name) > len(longestName) {
-			longestName = name
-		}
+// MeasureSMS measures input as the gateway would get it for the longest name of its audience.
+// It reads one guest, because the form calls it while the host types.
+func (s *Service) MeasureSMS(ctx context.Context, event events.Event, input api.AnnouncementInput) (api.SmsLength, error) {
+	draft := newAnnouncement(event.ID, input)
+	var longestName string
+	err := selectAudience(s.DB.WithContext(ctx), event, draft).Where("guests.phone IS NOT NULL").
+		Select("guests.name").Order("length(guests.search_name) DESC").Limit(1).Scan(&longestName).Error
+	if err != nil {
+		return api.SmsLength{}, fmt.Errorf("find the longest name of event %s: %w", event.ID, err)
 	}
-	recipients := s.buildRecipients(event, draft, []guests.Guest{guests.NewSampleGuest(longestName)})
-	return notify.TransliterateToGSM(recipients[0].SMSBody)
+	body := s.buildRecipients(event, draft, []guests.Guest{guests.NewSampleGuest(longestName)})[0].SMSBody
+	segmentCount := notify.CountSegments(body)
+	return api.SmsLength{Length: len(notify.TransliterateToGSM(body)), Capacity: notify.ComputeCapacity(segmentCount), SegmentCount: segmentCount}, nil
 }

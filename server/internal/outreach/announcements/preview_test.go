@@ -26,6 +26,11 @@ func (f fixture) previewSMS(message string) api.AnnouncementPreview {
 	return apiclient.Decode[api.AnnouncementPreview](f.Host.Post(f.BuildPath("/announcement-preview"), input))
 }
 
+func (f fixture) measureSMS(message string) api.SmsLength {
+	input := JSON{"message": message, "audience": "all", "channel": "sms"}
+	return apiclient.Decode[api.SmsLength](f.Host.Post(f.BuildPath("/announcement-length"), input))
+}
+
 func TestPreviewCountsGuestsByHowTheyAreReached(t *testing.T) {
 	t.Parallel()
 
@@ -42,23 +47,23 @@ func TestPreviewCountsEveryAudience(t *testing.T) {
 	assert.Equal(t, map[string]int{"all": 4, "accepted": 1, "invited": 3, "checked_in": 0, "no_show": 0}, actual)
 }
 
-func TestPreviewLengthIsThatOfTheLongestSMS(t *testing.T) {
+func TestMeasuredLengthIsThatOfTheLongestSMS(t *testing.T) {
 	t.Parallel()
 	const message = "Hello {name}, bring ₦500: {link}"
 	f := startWithMixedGuests(t)
 
-	preview := f.previewSMS(message)
+	measured := f.measureSMS(message)
 
 	f.Host.CreateAnnouncement(f.Event, JSON{"message": message})
-	assert.Len(t, f.WaitForMessage(secondPhone).Body, preview.SmsLength)
+	assert.Len(t, f.WaitForMessage(secondPhone).Body, measured.Length)
 }
 
-func TestPreviewCountsTheSegmentsOfALongSMS(t *testing.T) {
+func TestLongSMSIsMeasuredInSegments(t *testing.T) {
 	t.Parallel()
 
-	actual := startFixture(t).previewSMS(strings.Repeat("a", 160))
+	actual := startFixture(t).measureSMS(strings.Repeat("a", 160))
 
-	assert.Equal(t, []int{2, 306}, []int{actual.SegmentCount, actual.SmsCapacity})
+	assert.Equal(t, []int{2, 306}, []int{actual.SegmentCount, actual.Capacity})
 }
 
 func TestAudienceListNamesTheGuestsBehindEachCount(t *testing.T) {

@@ -6,7 +6,11 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {FormProvider, useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {buildAnnouncementRequests, useAnnouncementPreview} from '../../../api/messages';
+import {
+  buildAnnouncementRequests,
+  useAnnouncementPreview,
+  useSmsLength,
+} from '../../../api/messages';
 import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/buttons/Button';
 import {createSubmitHandler} from '../../../components/forms/createSubmitHandler';
@@ -56,7 +60,8 @@ export function MessageForm({
     name: ['message', 'audience', 'segment', 'channel', 'sendAt'],
   });
   const choice = {audience, channel, ...segment};
-  const preview = useAnnouncementPreview(eventId, {...choice, message: useDebouncedValue(message)});
+  const preview = useAnnouncementPreview(eventId, {...choice, message});
+  const smsLength = useSmsLength(eventId, {...choice, message: useDebouncedValue(message)}).data;
   const saveMessage = useSaveForm(form, {
     requests: buildAnnouncementRequests(eventId),
     recordId: announcementId,
@@ -108,7 +113,7 @@ export function MessageForm({
           </View>
           <MessageField
             maxLength={maxMessageLength}
-            counter={describeLength(message, channel === 'sms' ? preview.data : undefined)}
+            counter={describeLength(message, channel === 'sms' ? smsLength : undefined)}
           />
           {channel !== 'whatsapp' && <SendTimeField />}
         </FormProvider>
@@ -131,16 +136,10 @@ export function MessageForm({
   );
 }
 
-function describeLength(message: string, smsPreview?: Schemas['AnnouncementPreview']): string {
-  if (!smsPreview) {
-    return i18n.t('messages.compose.length', {length: message.length, capacity: maxMessageLength});
-  }
-  const {smsLength, smsCapacity, segmentCount} = smsPreview;
-  return i18n.t('messages.compose.smsLength', {
-    length: smsLength,
-    capacity: smsCapacity,
-    segmentCount,
-  });
+function describeLength(message: string, smsLength?: Schemas['SmsLength']): string {
+  return smsLength
+    ? i18n.t('messages.compose.smsLength', smsLength)
+    : i18n.t('messages.compose.length', {length: message.length, capacity: maxMessageLength});
 }
 
 const styles = StyleSheet.create({

@@ -25,7 +25,7 @@ export function EditQueueSheet({eventId, queue, onClose}: EditQueueSheetProps) {
       submitLabel={t('common.save')}
       onSubmit={values => updateQueue.mutateAsync(values)}
       onClose={onClose}>
-      <MessageField maxLength={maxMessageLength} />
+      <MessageField maxLength={maxMessageLength} numberOfLines={8} />
       <Text variant="caption" color="textSecondary">
         {t('messages.queue.editHint')}
       </Text>

@@ -35,7 +35,7 @@ export function NextGuestCard({eventId, entry, onEdit}: NextGuestCardProps) {
               {name}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {joinDetails(phone ? formatPhone(phone) : t('messages.queue.noPhone'), groupName)}
+              {joinDetails(phone ? formatPhone(phone) : t('messages.queue.chooserHint'), groupName)}
             </Text>
           </View>
         </View>
@@ -48,7 +48,7 @@ export function NextGuestCard({eventId, entry, onEdit}: NextGuestCardProps) {
         <MessageBubble text={text} event={event} />
       </Card>
       <Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
-        {t(phone ? 'messages.queue.hint' : 'messages.queue.chooserHint')}
+        {t('messages.queue.hint')}
       </Text>
     </>
   );
