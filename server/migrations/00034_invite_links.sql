@@ -17,7 +17,7 @@ CREATE UNIQUE INDEX invite_links_main ON invite_links (event_id) WHERE is_main;
 INSERT INTO invite_links (id, event_id, token, is_main, group_name, max_party_size, require_approval, is_closed)
 WITH existing AS MATERIALIZED (SELECT id, sha256(uuid_send(gen_random_uuid())) AS random_bytes FROM events)
 SELECT gen_random_uuid(), id,
-       (SELECT string_agg(substr('23456789bcdfghjkmnpqrstvwxyz', get_byte(random_bytes, byte_index) % 28 + 1, 1), '')
+       (SELECT string_agg(substr('23456789bcdfghjkmnpqrstvwyz', get_byte(random_bytes, byte_index) % 27 + 1, 1), '')
         FROM generate_series(0, 11) AS byte_index),
        true, '', 2, false, false
 FROM existing;

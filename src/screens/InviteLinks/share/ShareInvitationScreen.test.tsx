@@ -59,13 +59,12 @@ test('shares the story picture that the server draws', async () => {
 });
 
 test('copies a group’s own link', async () => {
-  const {device} = await renderShareScreen([mainLink, choirLink]);
+  const {device} = await renderShareScreen([buildInviteLink({isClosed: true}), choirLink]);
 
   await pressButton('Share the link for Choir');
-  fireEvent.press(screen.getAllByRole('button', {name: 'Copy link'}).pop());
-  await advanceTime(1000);
+  await pressButton('Copy link');
 
-  expect(device.sharing.copyText).toHaveBeenCalledWith(choirLink.url);
+  await waitFor(() => expect(device.sharing.copyText).toHaveBeenCalledWith(choirLink.url));
 });
 
 test.each([
