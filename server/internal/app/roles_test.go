@@ -34,7 +34,7 @@ var eventOperations = []struct {
 		"StartInvitationQueue", "GetWhatsAppQueue", "UpdateWhatsAppQueue", "ListQueueEntries", "SetQueueEntryStatus",
 		"ReissueGuest", "ListNoticeBatches", "GetMessageCounts", "ListMessageOutcomes", "RetryMessages",
 		"ListScannerDevices", "DismissScannerDevice", "ListScanConflicts",
-		"ListInviteLinks", "CreateInviteLink", "UpdateInviteLink", "ReplaceInviteLink", "RemoveInviteLink",
+		"ListInviteLinks", "CreateInviteLink", "UpdateInviteLink", "ReplaceInviteLink", "RemoveInviteLink", "GetStoryPicture",
 		"GetSprayConfig", "UpdateSprayConfig", "ReplaceSprayLink", "SignTableCardsLink", "UpdateGift", "ListHiddenNames", "SetNameHidden",
 		"ListRounds", "CreateRound", "UpdateRound", "RemoveRound", "StartRound", "EndRound", "GetMcLink", "IssueMcLink", "RevokeMcLink",
 		"GetTransferAccount", "UpdateTransferAccount", "CloseTransferAccount",
