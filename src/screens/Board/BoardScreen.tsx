@@ -13,6 +13,7 @@ import {ListSkeleton, Skeleton} from '../../components/states/Skeleton';
 import {StaleDataBanner} from '../../components/states/StaleDataBanner';
 import {createEventTheme, themeColors} from '../../constants/themes';
 import type {ScreenProps} from '../../navigation/types';
+import {FundHero} from '../Registry/FundHero';
 import {BoardList} from './BoardList';
 import {BoardSummary} from './BoardSummary';
 import {HiddenNotice} from './HidingFeedback';
@@ -80,6 +81,7 @@ export function BoardScreen({route, navigation}: ScreenProps<'Board'>) {
             <>
               <StaleDataBanner query={query} />
               <BoardSummary board={board} isConnected={!query.error} />
+{board.fund && <FundHero fund={board.fund} isOnDark />}
             </>
           }
         />

@@ -11,6 +11,8 @@ import {Text} from '../../components/text/Text';
 import {colors} from '../../constants/colors';
 import {spacing} from '../../constants/layout';
 import {formatNaira} from '../../utils/money';
+import {FundAmounts} from './FundAmounts';
+import {getReceivedKobo} from './fundParts';
 
 export function FundCard({fund, action}: {fund: Schemas['Fund']; action: ReactNode}) {
   const {t} = useTranslation();
@@ -22,26 +24,27 @@ export function FundCard({fund, action}: {fund: Schemas['Fund']; action: ReactNo
           fund.goalKobo === undefined
             ? undefined
             : t('registry.fund.progress', {
-                raised: formatNaira(fund.raisedKobo ?? 0),
+                raised: formatNaira(getReceivedKobo(fund) ?? 0),
                 goal: formatNaira(fund.goalKobo),
               })
         }
         avatar={<IconBadge icon={HandHeart} tone="info" />}
         action={action}
       />
-      <View style={styles.progress}>
+      <View style={styles.figures}><View style={styles.progress}>
         <View style={styles.bar}>
           <ProgressBar label={fund.title} value={fund.percentage} total={100} color={colors.info} />
         </View>
         <Text variant="caption" weight="semibold" isNumeric>
           {t('registry.percentage', {percentage: fund.percentage})}
         </Text>
-      </View>
+      </View><FundAmounts fund={fund} /></View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.lg},
+  figures: {gap: spacing.sm, marginBottom: spacing.lg},
+  progress: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   bar: {flex: 1},
 });

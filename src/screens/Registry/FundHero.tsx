@@ -10,20 +10,29 @@ import {colors} from '../../constants/colors';
 import {radii, spacing} from '../../constants/layout';
 import {createEventTheme, themeColors} from '../../constants/themes';
 import {formatNaira} from '../../utils/money';
+import {FundAmounts} from './FundAmounts';
+import {getReceivedKobo} from './fundParts';
+
+interface FundHeroProps {
+  fund: Schemas['BoardFund'] & {isFeatured?: boolean};
+  /** Takes the colour of a screen that has the event's theme. */
+  isOnDark?: boolean;
+}
 
 /** A fund's progress on a dark card, above `children`. */
-export function FundHero({fund, children}: PropsWithChildren<{fund: Schemas['Fund']}>) {
+export function FundHero({fund, isOnDark, children}: PropsWithChildren<FundHeroProps>) {
   const {t} = useTranslation();
-  const {raisedKobo, goalKobo, percentage} = fund;
+  const {goalKobo, percentage} = fund;
+  const receivedKobo = getReceivedKobo(fund);
   return (
-    <View style={styles.card}>
-      <View style={styles.band}>
+    <View style={[styles.card, isOnDark && styles.cardOnDark]}>
+      {!isOnDark && (<View style={styles.band}>
         <Pattern pattern="adire-grid" themeColor={themeColors.wine} tileSize={174} />
-      </View>
+      </View>)}
       <View style={styles.body}>
         <View style={styles.progress}>
           <View style={styles.figures}>
-            {fund.isFeatured && (
+            {fund.isFeatured && !isOnDark && (
               <Text variant="caption" weight="semibold" color="accent">
                 {t('registry.fund.featured')}
               </Text>
@@ -31,9 +40,9 @@ export function FundHero({fund, children}: PropsWithChildren<{fund: Schemas['Fun
             <Text role="heading" variant="displaySmall" color="textOnDark">
               {fund.title}
             </Text>
-            {raisedKobo !== undefined && (
+            {receivedKobo !== undefined && (
               <FittedNumber variant="headingMedium" color="accent">
-                {formatNaira(raisedKobo)}
+                {formatNaira(receivedKobo)}
               </FittedNumber>
             )}
             <Text color="textOnDarkSecondary">
@@ -56,6 +65,7 @@ export function FundHero({fund, children}: PropsWithChildren<{fund: Schemas['Fun
             </View>
           </ProgressRing>
         </View>
+        <FundAmounts fund={fund} isOnDark />
         {children}
       </View>
     </View>
@@ -68,6 +78,7 @@ const styles = StyleSheet.create({
     backgroundColor: createEventTheme(themeColors.wine).background,
     overflow: 'hidden',
   },
+  cardOnDark: {borderRadius: radii.card, backgroundColor: colors.surfaceOnDark},
   band: {height: 58},
   body: {gap: spacing.md, padding: spacing.lg},
   progress: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},

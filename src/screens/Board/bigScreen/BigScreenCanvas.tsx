@@ -12,7 +12,7 @@ import {CanvasAccount} from './CanvasAccount';
 import {CanvasFeed, computeFeedHeight, maxFeedRowCount} from './CanvasFeed';
 import {CanvasFund} from './CanvasFund';
 import {NoGiftsCard, CanvasGiftCard} from './CanvasGiftCard';
-import {canvasLayout, computeFrames, type Frame} from './canvasLayout';
+import {canvasLayout, computeFrames, hasFundLegend, type Frame} from './canvasLayout';
 import {CanvasLeaderboard} from './CanvasLeaderboard';
 import {GiftSummary, RoundSummary} from './CanvasSummary';
 import {CanvasText} from './CanvasText';
@@ -91,6 +91,7 @@ export function BigScreenCanvas({
           <CanvasLeaderboard
             entries={leaderboard}
             giftStyle={settings.giftStyle}
+            caption={hasFundLegend(fund) ? t('board.bigScreen.throughAriya') : undefined}
             rowCount={fund ? leaderCounts.belowFund : leaderCounts.alone}
             height={frames.leaderboard.height}
           />

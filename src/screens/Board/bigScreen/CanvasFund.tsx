@@ -4,9 +4,11 @@ import type {Schemas} from '../../../api/types';
 import {colors} from '../../../constants/colors';
 import {radii} from '../../../constants/layout';
 import {formatNaira} from '../../../utils/money';
+import {getReceivedKobo, listFundParts} from '../../Registry/fundParts';
 import {canvasLayout} from './canvasLayout';
 import {CanvasLine, CanvasText, CanvasTotal, labelProps} from './CanvasText';
 import {FittedParagraph} from './FittedContent';
+import {FundLegend, FundSegments} from './FundBreakdown';
 
 const compactPadding = 28;
 const compactWidth = canvasLayout.leaderboardWidth - 2 * compactPadding;
@@ -20,12 +22,14 @@ interface CanvasFundProps {
 }
 
 export function CanvasFund({
-  fund: {title, raisedKobo, goalKobo, percentage},
+  fund,
   isCompact,
 }: CanvasFundProps) {
   const {t} = useTranslation();
+  const {title, goalKobo, percentage} = fund;
+  const legend = <FundLegend parts={listFundParts(fund)} isCompact={isCompact} />;
   const totalProps = {
-    kobo: raisedKobo,
+    kobo: getReceivedKobo(fund),
     textWithoutAmount: t('board.bigScreen.percentage', {percentage}),
   };
   const goal =
@@ -43,7 +47,8 @@ export function CanvasFund({
         <CanvasLine isNumeric size={32} width={compactWidth}>
           {goal}
         </CanvasLine>
-        <FundBar percentage={percentage} height={24} />
+        <FundBar fund={fund} height={24} />
+{legend}
       </View>
     );
   }
@@ -63,15 +68,21 @@ export function CanvasFund({
           {goal}
         </CanvasLine>
       </View>
-      <FundBar percentage={percentage} height={44} />
+      <FundBar fund={fund} height={44} />
+{legend}
     </View>
   );
 }
 
-function FundBar({percentage, height}: {percentage: number; height: number}) {
+function FundBar({fund, height}: {fund: Schemas['BoardFund']; height: number}) {
+  const parts = listFundParts(fund);
   return (
-    <View style={styles.track}>
-      <View style={[styles.bar, {width: `${Math.min(percentage, 100)}%`, height}]} />
+    <View style={[styles.track, {height}]}>
+      {parts.length > 0 && fund.goalKobo ? (
+        <FundSegments parts={parts} goalKobo={fund.goalKobo} />
+      ) : (
+        <View style={[styles.bar, {width: `${Math.min(fund.percentage, 100)}%`}]} />
+      )}
     </View>
   );
 }
@@ -83,6 +94,7 @@ const styles = StyleSheet.create({
   amounts: {flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between'},
   title: {width: goalWidth},
   track: {
+    flexDirection: 'row',
     marginTop: 10,
     borderRadius: radii.pill,
     overflow: 'hidden',

@@ -8,7 +8,7 @@ import {Icon} from '../../../components/graphics/Icon';
 import {colors} from '../../../constants/colors';
 import {formatNaira} from '../../../utils/money';
 import {RankBadge} from '../RankBadge';
-import {CanvasText} from './CanvasText';
+import {CanvasText, labelProps} from './CanvasText';
 import {FittedContent} from './FittedContent';
 
 type Entry = Schemas['LeaderboardEntry'];
@@ -29,6 +29,7 @@ const layouts: RowLayout[] = [
 interface CanvasLeaderboardProps {
   entries: Entry[];
   giftStyle: Schemas['GiftStyle'];
+  caption?: string;
   rowCount: number;
   height: number;
 }
@@ -36,6 +37,7 @@ interface CanvasLeaderboardProps {
 export const CanvasLeaderboard = memo(function CanvasLeaderboardView({
   entries,
   giftStyle,
+  caption,
   rowCount,
   height,
 }: CanvasLeaderboardProps) {
@@ -47,6 +49,7 @@ export const CanvasLeaderboard = memo(function CanvasLeaderboardView({
         <CanvasText role="heading" isDisplay size={54}>
           {t('board.leaderboard', {context: giftStyle})}
         </CanvasText>
+        {caption ? (<CanvasText {...labelProps} size={24} lineHeight={26} align="right" style={styles.caption}>{caption}</CanvasText>) : null}
       </View>
       <FittedContent
         key={JSON.stringify([entries, height])}
@@ -114,6 +117,7 @@ function EntryTexts({
 }
 
 const styles = StyleSheet.create({
+  caption: {width: 110, marginLeft: 'auto', paddingRight: 12},
   panel: {paddingHorizontal: 12, paddingBottom: bottomPadding},
   heading: {
     height: headingHeight,

@@ -13,6 +13,7 @@ export const canvasLayout = {
   leaderboardWidth: 544,
   wideLeaderboardWidth: 652,
   accountHeight: 180,
+  fundLegendHeight: 100,
 } as const;
 
 export interface Frame {
@@ -27,6 +28,10 @@ function createFrame(left: number, top: number, right: number, bottom: number): 
   return {position: 'absolute', left, top, width: right - left, height: bottom - top};
 }
 
+export function hasFundLegend(fund: Board['fund']): boolean {
+  return fund?.receivedKobo !== undefined;
+}
+
 /** Places the panels. Each grows into the space of those that `board` lacks. */
 export function computeFrames({round, fund, leaderboard, settings}: Board) {
   const {margin, gap} = canvasLayout;
@@ -38,7 +43,8 @@ export function computeFrames({round, fund, leaderboard, settings}: Board) {
   const sideLeft =
     right - (hasOnlyFund ? canvasLayout.wideLeaderboardWidth : canvasLayout.leaderboardWidth);
   const middleRight = leaderboard ? sideLeft - gap : right;
-  const summaryBottom = top + (round || fund ? 256 : 196);
+  const legendHeight = hasFundLegend(fund) ? canvasLayout.fundLegendHeight : 0;
+  const summaryBottom = top + (round || fund ? 256 : 196) + legendHeight;
   const accountTop = bottom - canvasLayout.accountHeight;
   const cardBottom = settings.transferAccount ? accountTop - gap : bottom;
 

@@ -1,3 +1,4 @@
+import Eye from 'lucide-react-native/icons/eye';
 import Projector from 'lucide-react-native/icons/projector';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -26,6 +27,7 @@ export function FundSheet({
       goalKobo: fund?.goalKobo ? formatNaira(fund.goalKobo) : '',
       description: fund?.description ?? '',
       isFeatured: fund?.isFeatured ?? false,
+      showsDirectAndPledged: fund?.showsDirectAndPledged ?? false,
     },
   });
   const saveFund = useSaveForm(form, {
@@ -34,6 +36,7 @@ export function FundSheet({
     convertToInput: values => ({...values, goalKobo: requireKobo(values.goalKobo)}),
   });
   const featuredField = useController({control: form.control, name: 'isFeatured'}).field;
+  const partsField = useController({control: form.control, name: 'showsDirectAndPledged'}).field;
 
   return (
     <FormSheet
@@ -72,6 +75,12 @@ export function FundSheet({
             onChange={featuredField.onChange}
           />
         }
+      />
+      <ListRow
+        title={t('registry.fund.showParts')}
+        caption={t('registry.fund.showPartsCaption')}
+        leading={<Icon icon={Eye} color="textBrand" />}
+        action={<Toggle label={t('registry.fund.showParts')} value={partsField.value} onChange={partsField.onChange} />}
       />
     </FormSheet>
   );

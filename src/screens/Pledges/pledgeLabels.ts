@@ -1,0 +1,50 @@
+import type {Schemas} from '../../api/types';
+import type {Tone} from '../../constants/colors';
+import {i18n} from '../../locales/i18n';
+import {formatCalendarDate} from '../../utils/dates';
+import {formatNaira} from '../../utils/money';
+
+type Pledge = Schemas['Pledge'];
+
+const toneByState = {
+  unpaid: 'neutral',
+  partPaid: 'warning',
+  overdue: 'error',
+  paid: 'success',
+  written_off: 'neutral',
+} satisfies Record<string, Tone>;
+
+function getState({status, isOverdue, paidKobo}: Pledge): keyof typeof toneByState {
+  if (status !== 'open') {
+    return status;
+  }
+  if (isOverdue) {
+    return 'overdue';
+  }
+  return paidKobo > 0 ? 'partPaid' : 'unpaid';
+}
+
+export function describeState(pledge: Pledge): {label: string; tone: Tone} {
+  const state = getState(pledge);
+  return {label: i18n.t(`pledges.states.${state}`), tone: toneByState[state]};
+}
+
+/** Returns the amount that the pledge's status is about. */
+export function getStatusAmountKobo({status, balanceKobo, paidKobo, writtenOffKobo}: Pledge): number {
+  return {open: balanceKobo, paid: paidKobo, written_off: writtenOffKobo}[status];
+}
+
+export function describeDueDate({status, dueAt, isOverdue}: Pledge): string | undefined {
+  if (status !== 'open' || !dueAt) {
+    return undefined;
+  }
+  return i18n.t(isOverdue ? 'pledges.wasDue' : 'pledges.due', {date: formatCalendarDate(dueAt)});
+}
+
+export function hasFailedReminder({lastReminder}: Pledge): boolean {
+  return lastReminder?.status === 'failed' || lastReminder?.status === 'unreachable';
+}
+
+export function summarizePledge({displayName, amountKobo}: Pledge): string {
+  return i18n.t('pledges.form.summary', {name: displayName, amount: formatNaira(amountKobo)});
+}
