@@ -5,7 +5,10 @@ import {fillField, getText, pressButton} from './support/app';
 import {openBigScreen, openBoard} from './support/board';
 import {createLaunching, createPledge, openPledges, payPledge} from './support/pledges';
 
-test('a treasurer records a pledge, sends its link and sees it paid in parts', async ({page, browser}) => {
+test('a treasurer records a pledge, sends its link and sees it paid in parts', async ({
+  page,
+  browser,
+}) => {
   const {host, event} = await createLaunching();
   const phone = createPhoneNumber();
   await createPledge(host, event);

@@ -3651,7 +3651,7 @@ components:
       enum: [festive, calm]
     GiftTotals:
       type: object
-      required: [paidCount, paidKobo, recordedCount, cashKobo, transferKobo, chequeKobo, itemCount]
+      required: [paidCount, paidKobo, recordedCount, cashKobo, transferKobo, chequeKobo, itemCount, pledgeCount, pledgedKobo]
       properties:
         paidCount: {type: integer}
         paidKobo: {type: integer, format: int64, description: Before fees. It is the board's total.}
@@ -3660,6 +3660,8 @@ components:
         transferKobo: {type: integer, format: int64}
         chequeKobo: {type: integer, format: int64}
         itemCount: {type: integer, description: The sum of the recorded items' quantities.}
+        pledgeCount: {type: integer}
+        pledgedKobo: {type: integer, format: int64, description: What is still pledged. No other total includes it.}
     GiverMessage:
       title: Your message
       type: string

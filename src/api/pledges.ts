@@ -36,7 +36,9 @@ export function buildPledgeRequests(
       api.sendRequest('patch', '/events/{id}/pledges/{pledgeId}', {
         path: {id, pledgeId},
         // An empty string clears a field.
-        body: Object.fromEntries(Object.entries(changes).map(([name, value]) => [name, value ?? ''])),
+        body: Object.fromEntries(
+          Object.entries(changes).map(([name, value]) => [name, value ?? '']),
+        ),
       }),
   };
 }

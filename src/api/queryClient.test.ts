@@ -78,6 +78,19 @@ test('a livestream link stays out of plain storage', async () => {
   expect([...device.storage.values].join()).not.toContain('live.example');
 });
 
+test('a pledge’s link stays out of plain storage, in a list too', async () => {
+  const pledge = {
+    payUrl: 'https://ariya.example/pledge/k7m2',
+    whatsAppUrl: 'https://wa.me/?text=k7m2',
+  };
+
+  await storeQuery(['/events/{id}/pledges', {path: {id: 'event-1'}}], buildPage([pledge]));
+  await storeQuery(['/events/{id}/pledges/{pledgeId}', {path: {id: 'event-1'}}], pledge);
+
+  expect(device.storage.values.size).toBe(2);
+  expect([...device.storage.values].join()).not.toContain('k7m2');
+});
+
 test('a read without parameters needs no crypto library, which is slow to load at startup', async () => {
   device = {...device, crypto: undefined};
 

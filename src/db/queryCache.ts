@@ -21,11 +21,13 @@ const hashKeyHex = '00'.repeat(32);
 /** Stands in plain storage for an entry that is in the keychain, whose keys cannot be listed. */
 const keychainMarker = 'keychain';
 /** Matches a non-empty JSON field that grants access: a pass code, a private link or a token. */
-const secretFieldPattern = /"(passCode|inviteUrl|bigScreenUrl|livestreamUrl|\w*[tT]oken)":"[^"]+"/g;
-/** A host's lists of guests are too large for the keychain, and open without their secret fields. */
-const guestListHashPrefixes = [
+const secretFieldPattern =
+  /"(passCode|inviteUrl|bigScreenUrl|livestreamUrl|payUrl|whatsAppUrl|\w*[tT]oken)":"[^"]+"/g;
+/** A host's lists of guests and pledges are too large for the keychain, and open without their secret fields. */
+const largeListHashPrefixes = [
   '["/events/{id}/guests"',
   '["/events/{id}/message-batches/{batchId}/messages"',
+  '["/events/{id}/pledges"',
 ];
 /** Matches the hash of a query without parameters, such as `["/events",{},"pages"]`. */
 const emptyInputPattern = /^\["[^"]+",\{\}/;
@@ -36,10 +38,10 @@ export function openCachedQuery(
   queryHash: string,
 ): StoredRecord<CachedQuery> {
   const key = `${keyPrefix}${userId}:${buildEntryId(device, queryHash)}`;
-  const isGuestList = guestListHashPrefixes.some(prefix => queryHash.startsWith(prefix));
+  const isLargeList = largeListHashPrefixes.some(prefix => queryHash.startsWith(prefix));
   const storage: ItemStorage = {
     getItem: () => readEntry(device, key),
-    setItem: (_key, json) => writeEntry(device, key, isGuestList ? redactSecrets(json) : json),
+    setItem: (_key, json) => writeEntry(device, key, isLargeList ? redactSecrets(json) : json),
     removeItem: () => removeEntries(device, [key]),
   };
   return openRecord(storage, key, cachedQueryFormat);

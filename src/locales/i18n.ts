@@ -16,6 +16,7 @@ import home from './en/home.json';
 import invitations from './en/invitations.json';
 import inviteLinks from './en/inviteLinks.json';
 import messages from './en/messages.json';
+import pledges from './en/pledges.json';
 import profile from './en/profile.json';
 import questions from './en/questions.json';
 import registry from './en/registry.json';
@@ -48,6 +49,7 @@ const translation = {
   invitations,
   inviteLinks,
   messages,
+  pledges,
   profile,
   questions,
   registry,

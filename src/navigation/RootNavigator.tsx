@@ -13,6 +13,7 @@ import {homeScreens} from '../screens/Home/routes';
 import {invitationScreens} from '../screens/Invitations/routes';
 import {inviteLinkScreens, signedOutInviteLinkScreens} from '../screens/InviteLinks/routes';
 import {messageScreens} from '../screens/Messages/routes';
+import {pledgeScreens} from '../screens/Pledges/routes';
 import {profileScreens} from '../screens/Profile/routes';
 import {questionScreens} from '../screens/Questions/routes';
 import {registryScreens} from '../screens/Registry/routes';
@@ -48,6 +49,7 @@ const signedInScreens = (
     {questionScreens}
     {registryScreens}
     {roundScreens}
+    {pledgeScreens}
     {scannerScreens}
     {sprayScreens}
     {staffScreens}

@@ -62,7 +62,9 @@ export type StackRoutes = {
   EventDashboard: {eventId: string};
 
   GiftBook: {eventId: string};
-  RecordGift: {eventId: string};
+  RecordGift: {eventId: string; method?: 'pledge'};
+  Pledges: {eventId: string};
+  Pledge: {eventId: string; pledgeId: string};
 
   Deliveries: {eventId: string; batchId: string; title: string};
   Guests: {eventId: string; filter?: Schemas['GuestFilter']};
@@ -90,7 +92,7 @@ export type StackRoutes = {
   Registry: {eventId: string};
   /** `guestName` is the name on the invitation that leads to a gift. */
   GuestRegistry: {publicSlug: string; guestName?: string};
-  Contribute: {publicSlug: string; fundId: string; guestName?: string};
+  Contribute: {publicSlug: string; fundId: string; guestName?: string; isLeadFund?: boolean};
   BuyItem: {publicSlug: string; itemId: string; guestName?: string};
 
   Rounds: {eventId: string};
@@ -101,7 +103,12 @@ export type StackRoutes = {
 
   SpraySetup: {eventId: string};
   /** A new `previousPaymentId` clears the form for the next spray. */
-  Spray: {publicSlug: string; guestName?: string; previousPaymentId?: string};
+  Spray: {
+    publicSlug: string;
+    guestName?: string;
+    previousPaymentId?: string;
+    isGeneralGift?: boolean;
+  };
   ThrowNotes: {paymentId: string};
 
   Staff: {eventId: string};

@@ -8,6 +8,8 @@ import {spacing} from '../../constants/layout';
 import {themeColors} from '../../constants/themes';
 import {formatNaira} from '../../utils/money';
 import {formatCount} from '../../utils/text';
+import {FundAmounts} from '../Registry/FundAmounts';
+import type {FundFigures} from '../Registry/fundParts';
 import {ChartCard, type ChartProps} from './ChartCard';
 
 interface ProgressItem {
@@ -17,6 +19,7 @@ interface ProgressItem {
   value: number;
   total: number;
   caption: string;
+  fund?: FundFigures;
 }
 
 export function TierChart({report: {tiers}}: ChartProps) {
@@ -47,17 +50,21 @@ export function TierChart({report: {tiers}}: ChartProps) {
 
 export function FundChart({report: {funds}}: ChartProps) {
   const {t} = useTranslation();
-  const items = funds.map(({id, title, raisedKobo, goalKobo}) => ({
-    id,
-    name: title,
-    amountKobo: raisedKobo,
-    value: raisedKobo,
-    total: goalKobo,
-    caption: t('analytics.funds.progress', {
-      percentage: computePercentage(raisedKobo, goalKobo),
-      goal: formatNaira(goalKobo),
-    }),
-  }));
+  const items = funds.map(fund => {
+    const receivedKobo = fund.raisedKobo + (fund.directKobo ?? 0);
+    return {
+      id: fund.id,
+      name: fund.title,
+      amountKobo: receivedKobo,
+      value: receivedKobo,
+      total: fund.goalKobo,
+      caption: t('analytics.funds.progress', {
+        percentage: computePercentage(receivedKobo, fund.goalKobo),
+        goal: formatNaira(fund.goalKobo),
+      }),
+      fund,
+    };
+  });
   return (
     <ChartCard
       title={t('analytics.funds.title')}
@@ -79,7 +86,7 @@ function describeItem({name, amountKobo, caption}: ProgressItem): string {
 }
 
 function ProgressRows({items, color}: {items: ProgressItem[]; color: string}) {
-  return items.map(({id, name, amountKobo, value, total, caption}) => (
+  return items.map(({id, name, amountKobo, value, total, caption, fund}) => (
     <View key={id} style={styles.row}>
       <View style={styles.heading}>
         <Text numberOfLines={2} style={styles.name}>
@@ -93,6 +100,7 @@ function ProgressRows({items, color}: {items: ProgressItem[]; color: string}) {
       <Text variant="caption" color="textSecondary">
         {caption}
       </Text>
+      {fund && <FundAmounts fund={fund} />}
     </View>
   ));
 }

@@ -81,7 +81,7 @@ export function BoardScreen({route, navigation}: ScreenProps<'Board'>) {
             <>
               <StaleDataBanner query={query} />
               <BoardSummary board={board} isConnected={!query.error} />
-{board.fund && <FundHero fund={board.fund} isOnDark />}
+              {board.fund && <FundHero fund={board.fund} isOnDark />}
             </>
           }
         />

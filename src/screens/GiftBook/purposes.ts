@@ -18,8 +18,9 @@ export function listPurposes({funds, giftStyle}: Schemas['GiftOptions']): Choice
 }
 
 /** The fund on the big screen is the one that the hall is giving to. */
-export function getDefaultPurpose({funds}: Schemas['GiftOptions']): string {
-  return funds.find(fund => fund.isFeatured)?.id ?? 'general';
+export function getDefaultPurpose({funds, giftStyle}: Schemas['GiftOptions']): string {
+  const leadFund = giftStyle === 'calm' ? funds.find(fund => !fund.isArchived) : undefined;
+  return (funds.find(fund => fund.isFeatured) ?? leadFund)?.id ?? 'general';
 }
 
 /** Converts a value of listPurposes to the fields of a request. */

@@ -6,9 +6,11 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
+import {Button} from '../../components/buttons/Button';
 import {Card} from '../../components/layout/Card';
 import {DividedRows} from '../../components/layout/Divider';
 import type {IconComponent} from '../../constants/icons';
+import {FundHero} from '../Registry/FundHero';
 import {ThemedRow} from './ThemedRow';
 import {useCurrentSprayLink} from './useCurrentSprayLink';
 
@@ -29,15 +31,16 @@ export function EventLinksCard({
 }: EventLinksCardProps) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const {hasTickets, hasSpray, hasGifts, hasBoard, publicSlug} = links;
+  const {hasTickets, hasSpray, hasGifts, hasBoard, leadFund, publicSlug} = links;
   const isCalm = links.giftStyle === 'calm';
+  const calmLinkName = leadFund ? 'general' : 'give';
   useCurrentSprayLink(publicSlug, refetchLinks);
   if (!hasTickets && !hasSpray && !hasGifts && !hasBoard) {
     return null;
   }
 
   function renderLink(
-    name: 'tickets' | 'spray' | 'give' | 'gifts' | 'board',
+    name: 'tickets' | 'spray' | 'give' | 'general' | 'gifts' | 'board',
     icon: IconComponent,
     onPress: () => void,
   ) {
@@ -52,18 +55,30 @@ export function EventLinksCard({
   }
 
   return (
-    <Card variant="onDark" hasRows>
-      <DividedRows isOnDark>
-        {hasTickets &&
-          renderLink('tickets', Ticket, () => navigate('BuyTickets', {eventId, inviteToken}))}
-        {hasSpray &&
-          renderLink(isCalm ? 'give' : 'spray', isCalm ? HandHeart : Sparkles, () =>
-            navigate('Spray', {publicSlug, guestName}),
-          )}
-        {hasGifts &&
-          renderLink('gifts', Gift, () => navigate('GuestRegistry', {publicSlug, guestName}))}
-        {hasBoard && renderLink('board', Trophy, () => navigate('Board', {eventId}))}
-      </DividedRows>
-    </Card>
+    <>
+      {leadFund && (
+        <FundHero fund={leadFund} isOnDark>
+          <Button
+            label={t('invitations.links.leadFund')}
+            icon={HandHeart}
+            variant="onDark"
+            onPress={() => navigate('Contribute', {publicSlug, guestName, fundId: leadFund.id})}
+          />
+        </FundHero>
+      )}
+      <Card variant="onDark" hasRows>
+        <DividedRows isOnDark>
+          {hasTickets &&
+            renderLink('tickets', Ticket, () => navigate('BuyTickets', {eventId, inviteToken}))}
+          {hasSpray &&
+            renderLink(isCalm ? calmLinkName : 'spray', isCalm ? HandHeart : Sparkles, () =>
+              navigate('Spray', {publicSlug, guestName, ...(leadFund && {isGeneralGift: true})}),
+            )}
+          {hasGifts &&
+            renderLink('gifts', Gift, () => navigate('GuestRegistry', {publicSlug, guestName}))}
+          {hasBoard && renderLink('board', Trophy, () => navigate('Board', {eventId}))}
+        </DividedRows>
+      </Card>
+    </>
   );
 }

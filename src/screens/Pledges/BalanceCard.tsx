@@ -26,7 +26,12 @@ export function BalanceCard({eventId, title, amounts, status, caption}: BalanceC
   return (
     <View style={[styles.card, {backgroundColor: theme.background}]}>
       <View style={styles.heading}>
-        <Text role="heading" variant="bodyLarge" weight="semibold" color="textOnDark" style={styles.title}>
+        <Text
+          role="heading"
+          variant="bodyLarge"
+          weight="semibold"
+          color="textOnDark"
+          style={styles.title}>
           {title}
         </Text>
         {status && <StatusChip {...status} />}
@@ -37,7 +42,12 @@ export function BalanceCard({eventId, title, amounts, status, caption}: BalanceC
         </FittedNumber>
         {caption ? <Text color="textOnDarkSecondary">{caption}</Text> : null}
       </View>
-      <ProgressBar value={paidKobo} total={amountKobo} color={colors.accent} trackColor={colors.borderOnDark} />
+      <ProgressBar
+        value={paidKobo}
+        total={amountKobo}
+        color={colors.accent}
+        trackColor={colors.borderOnDark}
+      />
       <Text color="textOnDarkSecondary">
         {t('pledges.progress', {paid: formatNaira(paidKobo), amount: formatNaira(amountKobo)})}
       </Text>
@@ -47,6 +57,12 @@ export function BalanceCard({eventId, title, amounts, status, caption}: BalanceC
 
 const styles = StyleSheet.create({
   card: {gap: spacing.sm, padding: spacing.lg, borderRadius: radii.card},
-  heading: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm},
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   title: {flexShrink: 1},
 });

@@ -12,7 +12,13 @@ import {GiverField} from '../GiftBook/record/GiverField';
 import {PledgeTermsFields} from './PledgeTermsFields';
 import {convertToPledgeInput, validateGiver, type PledgeValues} from './pledgeValues';
 
-export function EditPledgeSheet({pledge, onClose}: {pledge: Schemas['Pledge']; onClose: () => void}) {
+export function EditPledgeSheet({
+  pledge,
+  onClose,
+}: {
+  pledge: Schemas['Pledge'];
+  onClose: () => void;
+}) {
   const {t} = useTranslation();
   const options = useGiftOptions(pledge.eventId).data;
   const form = useForm<PledgeValues>({
@@ -31,14 +37,31 @@ export function EditPledgeSheet({pledge, onClose}: {pledge: Schemas['Pledge']; o
   });
 
   return (
-    <FormSheet title={t('pledges.actions.edit')} form={form} submitLabel={t('common.save')} onSubmit={savePledge} onClose={onClose}>
-      <FormAmountField control={form.control} name="amountKobo" label={t('pledges.form.amount')} formatInput={formatAmountInput} />
+    <FormSheet
+      title={t('pledges.actions.edit')}
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={savePledge}
+      onClose={onClose}>
+      <FormAmountField
+        control={form.control}
+        name="amountKobo"
+        label={t('pledges.form.amount')}
+        formatInput={formatAmountInput}
+      />
       <Controller
         control={form.control}
         name="giver"
         rules={{validate: validateGiver}}
         render={({field: {ref, value, onChange}, fieldState: {error}}) => (
-          <GiverField ref={ref} eventId={pledge.eventId} isRequired value={value} error={error?.message} onChange={onChange} />
+          <GiverField
+            ref={ref}
+            eventId={pledge.eventId}
+            isRequired
+            value={value}
+            error={error?.message}
+            onChange={onChange}
+          />
         )}
       />
       <PledgeTermsFields options={options} />

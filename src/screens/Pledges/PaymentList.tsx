@@ -45,7 +45,11 @@ function PaymentRow({payment}: {payment: Payment}) {
       )}
       avatar={<IconBadge icon={isCounted ? Check : Undo2} tone={tone} />}
       trailing={
-        <AmountStatus amount={formatNaira(payment.amountKobo)} label={t(`pledges.payments.${isCounted ? 'counted' : reversal}`)} tone={tone} />
+        <AmountStatus
+          amount={formatNaira(payment.amountKobo)}
+          label={t(`pledges.payments.${isCounted ? 'counted' : reversal}`)}
+          tone={tone}
+        />
       }
     />
   );

@@ -6,7 +6,12 @@ import {AmountStatus} from '../../components/lists/AmountStatus';
 import {ListRow} from '../../components/lists/ListRow';
 import {formatNaira} from '../../utils/money';
 import {joinDetails} from '../../utils/text';
-import {describeDueDate, describeState, getStatusAmountKobo, hasFailedReminder} from './pledgeLabels';
+import {
+  describeDueDate,
+  describeState,
+  getStatusAmountKobo,
+  hasFailedReminder,
+} from './pledgeLabels';
 
 export function PledgeRow({pledge}: {pledge: Schemas['Pledge']}) {
   const {t} = useTranslation();
@@ -15,10 +20,18 @@ export function PledgeRow({pledge}: {pledge: Schemas['Pledge']}) {
   return (
     <ListRow
       title={pledge.displayName}
-      caption={joinDetails(needsAttention ? t('pledges.reminderFailed') : pledge.fundTitle, describeDueDate(pledge))}
+      caption={joinDetails(
+        needsAttention ? t('pledges.reminderFailed') : pledge.fundTitle,
+        describeDueDate(pledge),
+      )}
       captionColor={needsAttention ? 'error' : undefined}
       avatar={<Avatar name={pledge.displayName} />}
-      trailing={<AmountStatus amount={formatNaira(getStatusAmountKobo(pledge))} {...describeState(pledge)} />}
+      trailing={
+        <AmountStatus
+          amount={formatNaira(getStatusAmountKobo(pledge))}
+          {...describeState(pledge)}
+        />
+      }
       onPress={() => navigation.navigate('Pledge', {eventId: pledge.eventId, pledgeId: pledge.id})}
     />
   );

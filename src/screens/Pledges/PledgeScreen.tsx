@@ -26,14 +26,24 @@ export function PledgeScreen({route}: ScreenProps<'Pledge'>) {
   const {t} = useTranslation();
   const query = usePledge(eventId, pledgeId);
   const [overlayName, setOverlayName] = useState<OverlayName>();
-  const moreAction = {icon: Ellipsis, label: t('common.moreActions'), onPress: () => setOverlayName('actions')};
+  const moreAction = {
+    icon: Ellipsis,
+    label: t('common.moreActions'),
+    onPress: () => setOverlayName('actions'),
+  };
 
   return (
     <>
       <QueryScreen query={query}>
         {pledge => (
           <Screen
-            header={<Header title={t('pledges.pledge')} caption={pledge.fundTitle} actions={[moreAction]} />}
+            header={
+              <Header
+                title={t('pledges.pledge')}
+                caption={pledge.fundTitle}
+                actions={[moreAction]}
+              />
+            }
             footer={
               <Button
                 label={t('pledges.payments.record')}
@@ -51,7 +61,9 @@ export function PledgeScreen({route}: ScreenProps<'Pledge'>) {
         )}
       </QueryScreen>
       {/* Outside QueryScreen, because the dialog of a removal outlives the pledge. */}
-      {overlayName && query.data && <PledgeOverlay name={overlayName} pledge={query.data} onChange={setOverlayName} />}
+      {overlayName && query.data && (
+        <PledgeOverlay name={overlayName} pledge={query.data} onChange={setOverlayName} />
+      )}
     </>
   );
 }
@@ -72,7 +84,14 @@ function PledgeDetails({pledge, onEdit}: {pledge: Schemas['Pledge']; onEdit: () 
           writtenOffKobo > 0 && t('pledges.writtenOff', {amount: formatNaira(writtenOffKobo)}),
         )}
       />
-      {restriction && <Notice tone="warning" icon={Lock} title={t('pledges.link.closed')} message={restriction.reason} />}
+      {restriction && (
+        <Notice
+          tone="warning"
+          icon={Lock}
+          title={t('pledges.link.closed')}
+          message={restriction.reason}
+        />
+      )}
       <PaymentList payments={pledge.payments ?? []} />
       {pledge.status === 'open' && !restriction && <ReminderCard pledge={pledge} onEdit={onEdit} />}
     </>

@@ -18,7 +18,11 @@ export function PledgeTermsFields({options}: {options?: Schemas['GiftOptions']})
           control={control}
           name="purpose"
           render={({field: {value, onChange}}) => (
-            <PurposeField purposes={listPledgePurposes(options)} value={convertToPledgePurpose(value)} onChange={onChange} />
+            <PurposeField
+              purposes={listPledgePurposes(options)}
+              value={convertToPledgePurpose(value)}
+              onChange={onChange}
+            />
           )}
         />
       )}

@@ -84,7 +84,9 @@ describe('a pledge', () => {
   });
 
   test('says why its reminder was not sent', async () => {
-    await renderPledge({lastReminder: {status: 'failed', cause: 'Check the number.', createdAt: pledge.remindAt}});
+    await renderPledge({
+      lastReminder: {status: 'failed', cause: 'Check the number.', createdAt: pledge.remindAt},
+    });
 
     expect(screen.getByText('Not sent. Check the number.')).toBeOnTheScreen();
   });

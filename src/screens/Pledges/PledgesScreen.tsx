@@ -33,7 +33,9 @@ export function PledgesScreen({route, navigation}: ScreenProps<'Pledges'>) {
   const pledges = usePledges(eventId, {search, status: filter === 'all' ? undefined : filter});
   const totals = usePledgeTotals(eventId).data;
   const remindOpenPledges = useRemindOpenPledges(eventId);
-  const counts: Partial<Record<PledgeFilter, number>> = search ? {} : {all: totals?.count, open: totals?.openCount};
+  const counts: Partial<Record<PledgeFilter, number>> = search
+    ? {}
+    : {all: totals?.count, open: totals?.openCount};
   const emptyKey = search === '' && filter === 'all' ? 'empty' : 'noMatch';
 
   const remindAction = {
@@ -64,7 +66,13 @@ export function PledgesScreen({route, navigation}: ScreenProps<'Pledges'>) {
 
   return (
     <Screen
-      header={<EventHeader eventId={eventId} title={t('pledges.title')} actions={totals?.openCount ? [remindAction] : []} />}
+      header={
+        <EventHeader
+          eventId={eventId}
+          title={t('pledges.title')}
+          actions={totals?.openCount ? [remindAction] : []}
+        />
+      }
       footer={
         <Button
           label={t('pledges.record')}
@@ -77,7 +85,13 @@ export function PledgesScreen({route, navigation}: ScreenProps<'Pledges'>) {
         query={pledges}
         header={(totals?.count !== 0 || emptyKey === 'noMatch') && listHeader}
         renderItem={pledge => <PledgeRow pledge={pledge} />}
-        empty={<EmptyState illustration="gifts" title={t(`pledges.${emptyKey}.title`)} message={t(`pledges.${emptyKey}.message`)} />}
+        empty={
+          <EmptyState
+            illustration="gifts"
+            title={t(`pledges.${emptyKey}.title`)}
+            message={t(`pledges.${emptyKey}.message`)}
+          />
+        }
       />
       {isReminding && (
         <ConfirmDialog

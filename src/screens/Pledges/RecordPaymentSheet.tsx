@@ -15,7 +15,13 @@ type Method = Schemas['RecordedGiftMethod'];
 
 const methods: Method[] = ['cash', 'transfer', 'cheque'];
 
-export function RecordPaymentSheet({pledge, onClose}: {pledge: Schemas['Pledge']; onClose: () => void}) {
+export function RecordPaymentSheet({
+  pledge,
+  onClose,
+}: {
+  pledge: Schemas['Pledge'];
+  onClose: () => void;
+}) {
   const {t} = useTranslation();
   const form = useForm<{amountKobo: string; method: Method; note: string}>({
     defaultValues: {amountKobo: formatNaira(pledge.balanceKobo), method: 'cash', note: ''},
@@ -23,7 +29,11 @@ export function RecordPaymentSheet({pledge, onClose}: {pledge: Schemas['Pledge']
   const methodField = useController({control: form.control, name: 'method'}).field;
   const savePayment = useSaveForm(form, {
     requests: buildRecordedGiftRequests(pledge.eventId),
-    convertToInput: values => ({...values, amountKobo: requireKobo(values.amountKobo), pledgeId: pledge.id}),
+    convertToInput: values => ({
+      ...values,
+      amountKobo: requireKobo(values.amountKobo),
+      pledgeId: pledge.id,
+    }),
   });
 
   return (
@@ -31,7 +41,9 @@ export function RecordPaymentSheet({pledge, onClose}: {pledge: Schemas['Pledge']
       title={t('pledges.payments.record')}
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={values => savePayment(values).then(() => showSuccessToast(t('pledges.payments.saved')))}
+      onSubmit={values =>
+        savePayment(values).then(() => showSuccessToast(t('pledges.payments.saved')))
+      }
       onClose={onClose}>
       <FormAmountField
         control={form.control}
@@ -43,11 +55,21 @@ export function RecordPaymentSheet({pledge, onClose}: {pledge: Schemas['Pledge']
         selectTextOnFocus
       />
       <MethodPicker
-        options={methods.map(value => ({value, label: t(`giftBook.methods.${value}`), icon: methodIcons[value]}))}
+        options={methods.map(value => ({
+          value,
+          label: t(`giftBook.methods.${value}`),
+          icon: methodIcons[value],
+        }))}
         value={methodField.value}
         onChange={methodField.onChange}
       />
-      <FormTextField control={form.control} name="note" label={t('giftBook.record.note')} hint={t('giftBook.record.hint')} isOptional />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('giftBook.record.note')}
+        hint={t('giftBook.record.hint')}
+        isOptional
+      />
     </FormSheet>
   );
 }

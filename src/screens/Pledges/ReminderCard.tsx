@@ -36,7 +36,14 @@ export function ReminderCard({pledge, onEdit}: ReminderCardProps) {
           <ListRow
             title={t('pledges.link.title')}
             caption={removeUrlScheme(pledge.payUrl)}
-            action={<Button {...rowButtonProps} label={t('pledges.link.copy')} icon={Copy} onPress={copyLink} />}
+            action={
+              <Button
+                {...rowButtonProps}
+                label={t('pledges.link.copy')}
+                icon={Copy}
+                onPress={copyLink}
+              />
+            }
           />
           <AutomaticReminderRow pledge={pledge} onEdit={onEdit} />
           {phone ? <SendNowRow pledge={pledge} phone={phone} /> : null}
@@ -64,14 +71,20 @@ function AutomaticReminderRow({pledge, onEdit}: ReminderCardProps) {
       <ListRow
         title={title}
         caption={t(`pledges.reminders.${pledge.phone ? dateReason : 'needsPhone'}`)}
-        action={<Button {...rowButtonProps} label={t('common.edit')} requiresNetwork onPress={onEdit} />}
+        action={
+          <Button {...rowButtonProps} label={t('common.edit')} requiresNetwork onPress={onEdit} />
+        }
       />
     );
   }
   return (
     <ListRow
       title={title}
-      caption={pledge.isReminderOn ? t('pledges.reminders.next', {date: formatDate(pledge.remindAt)}) : t('pledges.reminders.off')}
+      caption={
+        pledge.isReminderOn
+          ? t('pledges.reminders.next', {date: formatDate(pledge.remindAt)})
+          : t('pledges.reminders.off')
+      }
       action={
         <Toggle
           label={title}
@@ -107,7 +120,9 @@ function SendNowRow({pledge, phone}: {pledge: Schemas['Pledge']; phone: string})
 }
 
 function describeReminder({status, cause, createdAt}: Schemas['PledgeReminder']): string {
-  const outcome = i18n.t(`pledges.reminders.outcomes.${status}`, {time: formatRecentTime(createdAt)});
+  const outcome = i18n.t(`pledges.reminders.outcomes.${status}`, {
+    time: formatRecentTime(createdAt),
+  });
   // The server's advice for an unreachable number is email, which a pledge does not have.
   return cause && status !== 'unreachable' ? `${outcome} ${cause}` : outcome;
 }

@@ -30,7 +30,12 @@ export function describeState(pledge: Pledge): {label: string; tone: Tone} {
 }
 
 /** Returns the amount that the pledge's status is about. */
-export function getStatusAmountKobo({status, balanceKobo, paidKobo, writtenOffKobo}: Pledge): number {
+export function getStatusAmountKobo({
+  status,
+  balanceKobo,
+  paidKobo,
+  writtenOffKobo,
+}: Pledge): number {
   return {open: balanceKobo, paid: paidKobo, written_off: writtenOffKobo}[status];
 }
 

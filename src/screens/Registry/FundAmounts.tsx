@@ -28,5 +28,10 @@ export function FundAmounts({fund, isOnDark}: {fund: FundFigures; isOnDark?: boo
 const styles = StyleSheet.create({
   rows: {gap: spacing.xs},
   rowsOnDark: {paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.borderOnDark},
-  row: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

@@ -31,14 +31,22 @@ export function FundCard({fund, action}: {fund: Schemas['Fund']; action: ReactNo
         avatar={<IconBadge icon={HandHeart} tone="info" />}
         action={action}
       />
-      <View style={styles.figures}><View style={styles.progress}>
-        <View style={styles.bar}>
-          <ProgressBar label={fund.title} value={fund.percentage} total={100} color={colors.info} />
+      <View style={styles.figures}>
+        <View style={styles.progress}>
+          <View style={styles.bar}>
+            <ProgressBar
+              label={fund.title}
+              value={fund.percentage}
+              total={100}
+              color={colors.info}
+            />
+          </View>
+          <Text variant="caption" weight="semibold" isNumeric>
+            {t('registry.percentage', {percentage: fund.percentage})}
+          </Text>
         </View>
-        <Text variant="caption" weight="semibold" isNumeric>
-          {t('registry.percentage', {percentage: fund.percentage})}
-        </Text>
-      </View><FundAmounts fund={fund} /></View>
+        <FundAmounts fund={fund} />
+      </View>
     </Card>
   );
 }

@@ -26,9 +26,11 @@ export function FundHero({fund, isOnDark, children}: PropsWithChildren<FundHeroP
   const receivedKobo = getReceivedKobo(fund);
   return (
     <View style={[styles.card, isOnDark && styles.cardOnDark]}>
-      {!isOnDark && (<View style={styles.band}>
-        <Pattern pattern="adire-grid" themeColor={themeColors.wine} tileSize={174} />
-      </View>)}
+      {!isOnDark && (
+        <View style={styles.band}>
+          <Pattern pattern="adire-grid" themeColor={themeColors.wine} tileSize={174} />
+        </View>
+      )}
       <View style={styles.body}>
         <View style={styles.progress}>
           <View style={styles.figures}>

@@ -1,7 +1,10 @@
 import type {Schemas} from '../../api/types';
 import {i18n} from '../../locales/i18n';
 
-export type FundFigures = Pick<Schemas['Fund'], 'raisedKobo' | 'directKobo' | 'pledgedKobo' | 'receivedKobo'>;
+export type FundFigures = Pick<
+  Schemas['Fund'],
+  'raisedKobo' | 'directKobo' | 'pledgedKobo' | 'receivedKobo'
+>;
 
 export interface FundPart {
   name: 'paid' | 'direct' | 'pledged';

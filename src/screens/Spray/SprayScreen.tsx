@@ -31,7 +31,7 @@ import {QueryScreen} from '../../components/states/QueryScreen';
 import {StaleDataBanner} from '../../components/states/StaleDataBanner';
 import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
-import type {ScreenProps} from '../../navigation/types';
+import type {ScreenProps, StackRoutes} from '../../navigation/types';
 import {formatNaira} from '../../utils/money';
 import {RepeatPaymentGuard} from '../Checkout/RepeatPaymentGuard';
 import {useCheckoutSubmit} from '../Checkout/useCheckoutSubmit';
@@ -40,21 +40,18 @@ import {ActiveRoundNotice} from '../Rounds/ActiveRoundNotice';
 import {PayMethodTabs, usePayMethod} from '../Transfers/PayMethodTabs';
 import {AmountPicker} from './AmountPicker';
 import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
+import {useLeadFund} from './useLeadFund';
 import {useSprayAmount} from './useSprayAmount';
 
 export function SprayScreen({route: {params}}: ScreenProps<'Spray'>) {
-  return (
-    <SprayDraft
-      key={params.previousPaymentId}
-      publicSlug={params.publicSlug}
-      guestName={params.guestName}
-    />
-  );
+  return <SprayDraft key={params.previousPaymentId} params={params} />;
 }
 
 /** Holds the giver's input outside the page's states, so neither a pause nor a new link resets it. */
-function SprayDraft({publicSlug, guestName}: {publicSlug: string; guestName?: string}) {
+function SprayDraft({params}: {params: StackRoutes['Spray']}) {
+  const {publicSlug, guestName} = params;
   const query = useSprayPage(publicSlug);
+  useLeadFund(params, query);
   const form = useGiverForm({defaultValues: emptyGiverValues, mode: 'onChange'}, guestName);
   return (
     <QueryScreen query={query}>

@@ -21,7 +21,9 @@ export function useLeadFund(
     }
     hasDecided.current = isFetchedAfterMount || fundId !== undefined;
     if (fundId && navigation.isFocused()) {
-      navigation.dispatch(StackActions.replace('Contribute', {...giverParams, fundId, isLeadFund: true}));
+      navigation.dispatch(
+        StackActions.replace('Contribute', {...giverParams, fundId, isLeadFund: true}),
+      );
     }
   });
 }

@@ -7,11 +7,16 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/gifting/gifts"
+	"ariya/internal/gifting/pledges"
 )
 
 // GetTotals sums the gift book of eventID. It reads every gift, which is why a page of the list does not include it.
 func (s *Service) GetTotals(ctx context.Context, eventID uuid.UUID) (api.GiftTotals, error) {
 	breakdown, err := gifts.GetBreakdown(s.DB.WithContext(ctx), eventID)
+	if err != nil {
+		return api.GiftTotals{}, err
+	}
+	pledgeTotals, err := pledges.GetTotals(s.DB.WithContext(ctx), eventID)
 	if err != nil {
 		return api.GiftTotals{}, err
 	}
@@ -24,5 +29,7 @@ func (s *Service) GetTotals(ctx context.Context, eventID uuid.UUID) (api.GiftTot
 		TransferKobo:  breakdown.FilterByMethod(api.GiftMethodTransfer).Sum().Kobo,
 		ChequeKobo:    breakdown.FilterByMethod(api.GiftMethodCheque).Sum().Kobo,
 		ItemCount:     breakdown.CountItems(),
+		PledgeCount:   pledgeTotals.Count,
+		PledgedKobo:   pledgeTotals.BalanceKobo,
 	}, nil
 }

@@ -80,6 +80,7 @@ func TestCheckoutOfARemovedPledgeIsAnOrdinaryGift(t *testing.T) {
 
 func TestListFiltersByStatus(t *testing.T) {
 	t.Parallel()
+	f := startWithPledge(t)
 	f.PayPledge(f.Host.CreatePledge(f.Event, api.PledgeInput{DisplayName: "Tola", AmountKobo: 5_000_00}), 5_000_00)
 	writtenOff := f.Host.CreatePledge(f.Event, api.PledgeInput{DisplayName: "Musa", AmountKobo: 5_000_00})
 	f.Host.UpdatePledge(f.Event, writtenOff.ID, api.PledgeChanges{IsWrittenOff: new(true)})

@@ -21,10 +21,7 @@ interface CanvasFundProps {
   isCompact: boolean;
 }
 
-export function CanvasFund({
-  fund,
-  isCompact,
-}: CanvasFundProps) {
+export function CanvasFund({fund, isCompact}: CanvasFundProps) {
   const {t} = useTranslation();
   const {title, goalKobo, percentage} = fund;
   const legend = <FundLegend parts={listFundParts(fund)} isCompact={isCompact} />;
@@ -48,7 +45,7 @@ export function CanvasFund({
           {goal}
         </CanvasLine>
         <FundBar fund={fund} height={24} />
-{legend}
+        {legend}
       </View>
     );
   }
@@ -69,7 +66,7 @@ export function CanvasFund({
         </CanvasLine>
       </View>
       <FundBar fund={fund} height={44} />
-{legend}
+      {legend}
     </View>
   );
 }

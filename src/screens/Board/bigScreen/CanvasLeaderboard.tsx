@@ -49,7 +49,16 @@ export const CanvasLeaderboard = memo(function CanvasLeaderboardView({
         <CanvasText role="heading" isDisplay size={54}>
           {t('board.leaderboard', {context: giftStyle})}
         </CanvasText>
-        {caption ? (<CanvasText {...labelProps} size={24} lineHeight={26} align="right" style={styles.caption}>{caption}</CanvasText>) : null}
+        {caption ? (
+          <CanvasText
+            {...labelProps}
+            size={24}
+            lineHeight={26}
+            align="right"
+            style={styles.caption}>
+            {caption}
+          </CanvasText>
+        ) : null}
       </View>
       <FittedContent
         key={JSON.stringify([entries, height])}

@@ -19,7 +19,11 @@ const legendLayouts = {
 /** The segments of a fund's bar. Their parent clips what passes the goal. */
 export function FundSegments({parts, goalKobo}: {parts: FundPart[]; goalKobo: number}) {
   return parts.map(({name, kobo}) => (
-    <PartFill key={name} name={name} style={{width: `${Math.min((kobo * 100) / goalKobo, 100)}%`}} />
+    <PartFill
+      key={name}
+      name={name}
+      style={{width: `${Math.min((kobo * 100) / goalKobo, 100)}%`}}
+    />
   ));
 }
 
@@ -73,5 +77,10 @@ const styles = StyleSheet.create({
   entry: {flexDirection: 'row', gap: 14},
   swatch: {marginTop: 4, borderRadius: 8},
   fill: {flex: 1},
-  compactTexts: {height: 36, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  compactTexts: {
+    height: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

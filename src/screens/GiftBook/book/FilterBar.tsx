@@ -18,6 +18,7 @@ interface FilterBarProps {
   activeFilters: GiftFilter[];
   onSourceChange: (source: SourceChoice) => void;
   onFiltersChange: (activeFilters: GiftFilter[]) => void;
+  onOpenPledges: () => void;
 }
 
 /** The source pills, above a removable pill for each active filter. */
@@ -27,6 +28,7 @@ export function FilterBar({
   activeFilters,
   onSourceChange,
   onFiltersChange,
+  onOpenPledges,
 }: FilterBarProps) {
   const {t} = useTranslation();
   const counts = totals && {
@@ -46,6 +48,13 @@ export function FilterBar({
             onPress={() => onSourceChange(choice)}
           />
         ))}
+        <FilterPill
+          role="button"
+          label={t('pledges.title')}
+          count={totals?.pledgeCount}
+          isSelected={false}
+          onPress={onOpenPledges}
+        />
       </PillScroller>
       <View style={styles.filters}>
         {activeFilters.map(filter => (

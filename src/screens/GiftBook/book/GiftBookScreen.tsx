@@ -24,7 +24,7 @@ import {VoidGiftSheet} from './VoidGiftSheet';
 
 type GiftOverlay = {name: 'filters'} | {name: 'details' | 'void'; gift: Schemas['Gift']};
 
-export function GiftBookScreen({route}: ScreenProps<'GiftBook'>) {
+export function GiftBookScreen({route, navigation}: ScreenProps<'GiftBook'>) {
   const {eventId} = route.params;
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
@@ -42,6 +42,7 @@ export function GiftBookScreen({route}: ScreenProps<'GiftBook'>) {
   const isNarrowed = search !== '' || activeFilters.length > 0;
   const hasCriteria = isNarrowed || source !== 'all';
   const isBookEmpty = !hasCriteria && !gifts.isPlaceholderData && gifts.data?.length === 0;
+  const hasPledges = Boolean(totals.data?.pledgeCount);
   const closeOverlay = () => setOverlay(undefined);
 
   function showAllGifts() {
@@ -70,6 +71,7 @@ export function GiftBookScreen({route}: ScreenProps<'GiftBook'>) {
         activeFilters={activeFilters}
         onSourceChange={setSource}
         onFiltersChange={setActiveFilters}
+        onOpenPledges={() => navigation.navigate('Pledges', {eventId})}
       />
     </>
   );
@@ -80,7 +82,7 @@ export function GiftBookScreen({route}: ScreenProps<'GiftBook'>) {
       footer={<GiftBookFooter eventId={eventId} />}>
       <PagedList
         query={gifts}
-        header={!isBookEmpty && listHeader}
+        header={(!isBookEmpty || hasPledges) && listHeader}
         renderItem={gift => (
           <GiftRow
             gift={gift}

@@ -77,6 +77,7 @@ function RecordedTotals({totals}: {totals: GiftTotals}) {
     {label: t('giftBook.summary.transfers'), value: totals.transferKobo, formatValue: formatNaira},
     {label: t('giftBook.summary.cheques'), value: totals.chequeKobo, formatValue: formatNaira},
     {label: t('giftBook.summary.items'), value: totals.itemCount, formatValue: formatCount},
+    {label: t('pledges.stillPledged'), value: totals.pledgedKobo, formatValue: formatNaira},
   ].filter(figure => figure.value > 0);
   return (
     <View style={styles.recorded}>

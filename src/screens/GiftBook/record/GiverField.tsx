@@ -27,13 +27,14 @@ export interface Giver {
 interface GiverFieldProps {
   eventId: string;
   value: Giver;
+  isRequired?: boolean;
   error?: string;
   onChange: (giver: Giver) => void;
   ref?: Ref<TextInput>;
 }
 
 /** A name that is typed, or chosen among the guests who match it. */
-export function GiverField({eventId, value, error, onChange, ref}: GiverFieldProps) {
+export function GiverField({eventId, value, isRequired, error, onChange, ref}: GiverFieldProps) {
   const {t} = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
   const typedName = value.name.trim();
@@ -54,7 +55,9 @@ export function GiverField({eventId, value, error, onChange, ref}: GiverFieldPro
         {...inputPresets.name}
         ref={ref}
         label={t('giftBook.record.giver')}
-        placeholder={t('giftBook.record.giverPlaceholder')}
+        placeholder={t(
+          isRequired ? 'pledges.form.giverPlaceholder' : 'giftBook.record.giverPlaceholder',
+        )}
         hint={value.guestId && t('giftBook.record.linkedGuest')}
         error={error}
         maxLength={maxNameLength}

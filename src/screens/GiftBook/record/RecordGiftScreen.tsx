@@ -1,4 +1,5 @@
-import {Controller} from 'react-hook-form';
+import Handshake from 'lucide-react-native/icons/handshake';
+import {Controller, FormProvider, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useGiftOptions} from '../../../api/giftBook';
@@ -16,32 +17,42 @@ import {QueryScreen} from '../../../components/states/QueryScreen';
 import {Text} from '../../../components/text/Text';
 import type {ScreenProps} from '../../../navigation/types';
 import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
+import {PledgeTermsFields} from '../../Pledges/PledgeTermsFields';
+import {validateGiver} from '../../Pledges/pledgeValues';
 import {methodIcons} from '../giftBadges';
 import {getDefaultPurpose, listPurposes} from '../purposes';
 import {GiverField} from './GiverField';
 import {MethodPicker} from './MethodPicker';
 import {PurposeField} from './PurposeField';
 import {SavedNotice} from './SavedNotice';
-import {useRecordGiftForm} from './useRecordGiftForm';
+import {useRecordGiftForm, type RecordValues} from './useRecordGiftForm';
 import {ValueFields} from './ValueFields';
 
 const methods: Schemas['RecordedGiftMethod'][] = ['cash', 'transfer', 'cheque', 'item'];
 
 export function RecordGiftScreen({route}: ScreenProps<'RecordGift'>) {
-  const {eventId} = route.params;
+  const {eventId, method = 'cash'} = route.params;
   const optionsQuery = useGiftOptions(eventId);
   return (
     <QueryScreen query={optionsQuery}>
-      {options => <RecordGiftForm eventId={eventId} options={options} />}
+      {options => <RecordGiftForm eventId={eventId} options={options} defaultMethod={method} />}
     </QueryScreen>
   );
 }
 
-function RecordGiftForm({eventId, options}: {eventId: string; options: Schemas['GiftOptions']}) {
+interface RecordGiftFormProps {
+  eventId: string;
+  options: Schemas['GiftOptions'];
+  defaultMethod: RecordValues['method'];
+}
+
+function RecordGiftForm({eventId, options, defaultMethod}: RecordGiftFormProps) {
   const {t} = useTranslation();
   const isCompact = useIsCompactWidth();
-  const {form, lastGift, isSubmitting, shouldClose, saveAndContinue, finishRecording} =
-    useRecordGiftForm(eventId, getDefaultPurpose(options));
+  const {form, lastSaved, isSubmitting, shouldClose, saveAndContinue, finishRecording} =
+    useRecordGiftForm(eventId, {method: defaultMethod, purpose: getDefaultPurpose(options)});
+  const isPledge = useWatch({control: form.control, name: 'method'}) === 'pledge';
+  const pledgeOption = {value: 'pledge', label: t('pledges.pledge'), icon: Handshake} as const;
   const methodOptions = methods.map(method => ({
     value: method,
     label: t(`giftBook.methods.${method}`),
@@ -51,7 +62,7 @@ function RecordGiftForm({eventId, options}: {eventId: string; options: Schemas['
   const header = (
     <>
       <EventHeader eventId={eventId} title={t('giftBook.record.title')} backIcon="close" />
-      {lastGift && <SavedNotice key={lastGift.id} gift={lastGift} />}
+      {lastSaved && <SavedNotice key={lastSaved.id} saved={lastSaved} />}
     </>
   );
   const footer = (
@@ -86,32 +97,52 @@ function RecordGiftForm({eventId, options}: {eventId: string; options: Schemas['
         <Controller
           control={form.control}
           name="giver"
-          render={({field: {ref, value, onChange}}) => (
-            <GiverField ref={ref} eventId={eventId} value={value} onChange={onChange} />
+          rules={{validate: (giver, values) => values.method !== 'pledge' || validateGiver(giver)}}
+          render={({field: {ref, value, onChange}, fieldState: {error}}) => (
+            <GiverField
+              ref={ref}
+              eventId={eventId}
+              isRequired={isPledge}
+              error={error?.message}
+              value={value}
+              onChange={onChange}
+            />
           )}
         />
         <Controller
           control={form.control}
           name="method"
           render={({field: {value, onChange}}) => (
-            <MethodPicker options={methodOptions} value={value} onChange={onChange} />
+            <MethodPicker
+              options={[...methodOptions, pledgeOption]}
+              value={value}
+              onChange={onChange}
+            />
           )}
         />
-        <Controller
-          control={form.control}
-          name="purpose"
-          render={({field: {value, onChange}}) => (
-            <PurposeField purposes={listPurposes(options)} value={value} onChange={onChange} />
-          )}
-        />
-        <FormTextField
-          control={form.control}
-          name="note"
-          label={t('giftBook.record.note')}
-          isOptional
-        />
+        {isPledge ? (
+          <FormProvider {...form}>
+            <PledgeTermsFields options={options} />
+          </FormProvider>
+        ) : (
+          <>
+            <Controller
+              control={form.control}
+              name="purpose"
+              render={({field: {value, onChange}}) => (
+                <PurposeField purposes={listPurposes(options)} value={value} onChange={onChange} />
+              )}
+            />
+            <FormTextField
+              control={form.control}
+              name="note"
+              label={t('giftBook.record.note')}
+              isOptional
+            />
+          </>
+        )}
         <Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
-          {t('giftBook.record.hint')}
+          {t(isPledge ? 'pledges.form.hint' : 'giftBook.record.hint')}
         </Text>
       </ScrollContent>
       <DiscardGuard control={form.control} />

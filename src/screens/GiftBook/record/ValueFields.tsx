@@ -33,7 +33,7 @@ export function ValueFields({control, onNext}: ValueFieldsProps) {
         {...firstFieldProps}
         control={control}
         name="amountKobo"
-        label={t('giftBook.record.amount')}
+        label={t(method === 'pledge' ? 'pledges.form.amount' : 'giftBook.record.amount')}
         formatInput={formatAmountInput}
         isLarge
       />

@@ -2,17 +2,20 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useRecordGift} from '../../../api/giftBook';
+import {buildRecordedGiftRequests, useRecorder} from '../../../api/giftBook';
+import {buildPledgeRequests} from '../../../api/pledges';
 import type {Schemas} from '../../../api/types';
 import {createSubmitHandler} from '../../../components/forms/createSubmitHandler';
 import {showSuccessToast} from '../../../components/overlays/Toast';
 import {requireKobo} from '../../../utils/money';
+import {summarizePledge} from '../../Pledges/pledgeLabels';
+import {convertToPledgeInput, type PledgeValues} from '../../Pledges/pledgeValues';
 import {summarizeGift} from '../giftLabels';
 import {convertPurpose} from '../purposes';
 import type {Giver} from './GiverField';
 
-export interface RecordValues {
-  method: Schemas['RecordedGiftMethod'];
+export interface RecordValues extends Pick<PledgeValues, 'dueAt' | 'phone'> {
+  method: Schemas['RecordedGiftMethod'] | 'pledge';
   /** A value of listPurposes. */
   purpose: string;
   amountKobo: string;
@@ -22,12 +25,22 @@ export interface RecordValues {
   note: string;
 }
 
-/** The fields that each gift starts without. The method and the purpose carry over. */
-const blankValues = {amountKobo: '', description: '', quantity: '1', giver: {name: ''}, note: ''};
+/** The fields that each gift starts without. The method, the purpose and a pledge's date carry over. */
+const blankValues = {
+  amountKobo: '',
+  description: '',
+  quantity: '1',
+  giver: {name: ''},
+  note: '',
+  phone: '',
+};
 
-function convertToInput(values: RecordValues): Schemas['RecordedGiftInput'] {
+function convertToInput(
+  values: RecordValues,
+  method: Schemas['RecordedGiftMethod'],
+): Schemas['RecordedGiftInput'] {
   return {
-    method: values.method,
+    method,
     displayName: values.giver.name,
     guestId: values.giver.guestId,
     note: values.note,
@@ -38,38 +51,48 @@ function convertToInput(values: RecordValues): Schemas['RecordedGiftInput'] {
   };
 }
 
-function isBlank({amountKobo, description, giver, note}: RecordValues): boolean {
-  return [amountKobo, description, giver.name, note].every(text => text.trim() === '');
+function isBlank({amountKobo, description, giver, note, phone}: RecordValues): boolean {
+  return [amountKobo, description, giver.name, note, phone].every(text => text.trim() === '');
 }
 
-export function useRecordGiftForm(eventId: string, defaultPurpose: string) {
+export function useRecordGiftForm(
+  eventId: string,
+  defaults: Pick<RecordValues, 'method' | 'purpose'>,
+) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const form = useForm<RecordValues>({
-    defaultValues: {...blankValues, method: 'cash', purpose: defaultPurpose},
+    defaultValues: {...blankValues, ...defaults, dueAt: ''},
   });
-  const [lastGift, setLastGift] = useState<Schemas['Gift']>();
+  const [lastSaved, setLastSaved] = useState<Schemas['Gift'] | Schemas['Pledge']>();
   const [shouldClose, setShouldClose] = useState(false);
-  const recordGift = useRecordGift(eventId, setLastGift);
+  const recordGift = useRecorder(buildRecordedGiftRequests(eventId), setLastSaved);
+  const recordPledge = useRecorder(buildPledgeRequests(eventId), setLastSaved);
   const {isSubmitting, isSubmitSuccessful} = form.formState;
 
   useEffect(() => {
     if (isSubmitSuccessful && !shouldClose) {
-      const {method, purpose} = form.getValues();
+      const {method, purpose, dueAt} = form.getValues();
       form.setFocus(method === 'item' ? 'description' : 'amountKobo');
-      form.reset({...blankValues, method, purpose}, {keepFieldsRef: true});
+      form.reset({...blankValues, method, purpose, dueAt}, {keepFieldsRef: true});
     }
   }, [form, isSubmitSuccessful, shouldClose]);
 
+  /** Returns the summary of what it saved. */
+  async function saveValues(values: RecordValues): Promise<string> {
+    return values.method === 'pledge'
+      ? summarizePledge(await recordPledge.mutateAsync(convertToPledgeInput(values)))
+      : summarizeGift(await recordGift.mutateAsync(convertToInput(values, values.method)));
+  }
+
   const saveAndContinue = createSubmitHandler(form, values => {
     setShouldClose(false);
-    return recordGift.mutateAsync(convertToInput(values));
+    return saveValues(values);
   });
 
   const saveAndClose = createSubmitHandler(form, async values => {
     setShouldClose(true);
-    const gift = await recordGift.mutateAsync(convertToInput(values));
-    showSuccessToast(t('giftBook.record.saved', {gift: summarizeGift(gift)}));
+    showSuccessToast(t('giftBook.record.saved', {gift: await saveValues(values)}));
     if (navigation.isFocused()) {
       navigation.goBack();
     }
@@ -77,12 +100,12 @@ export function useRecordGiftForm(eventId: string, defaultPurpose: string) {
 
   return {
     form,
-    lastGift,
+    lastSaved,
     isSubmitting,
     shouldClose,
     saveAndContinue,
     /** The blank form that follows the last gift has nothing to save. */
     finishRecording: () =>
-      lastGift && isBlank(form.getValues()) ? navigation.goBack() : saveAndClose(),
+      lastSaved && isBlank(form.getValues()) ? navigation.goBack() : saveAndClose(),
   };
 }

@@ -18,9 +18,10 @@ import {formatNaira, parseNaira, requireKobo} from '../../../utils/money';
 import {PayMethodTabs, usePayMethod} from '../../Transfers/PayMethodTabs';
 import {FundHero} from '../FundHero';
 import {GiftFormScreen} from './GiftFormScreen';
+import {OtherWaysToGive} from './OtherWaysToGive';
 
 export function ContributeScreen({route}: ScreenProps<'Contribute'>) {
-  const {publicSlug, fundId, guestName} = route.params;
+  const {publicSlug, fundId, guestName, isLeadFund} = route.params;
   const {t} = useTranslation();
   const registryQuery = usePublicRegistry(publicSlug);
   const createContribution = useCreateContribution();
@@ -88,6 +89,9 @@ export function ContributeScreen({route}: ScreenProps<'Contribute'>) {
             </View>
             <FormGiverFields form={form} />
           </PayMethodTabs>
+          {isLeadFund && registryQuery.data && (
+            <OtherWaysToGive registry={registryQuery.data} guestName={guestName} />
+          )}
         </>
       )}
     </GiftFormScreen>

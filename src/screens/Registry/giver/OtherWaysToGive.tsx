@@ -7,14 +7,24 @@ import type {Schemas} from '../../../api/types';
 import {TextButton} from '../../../components/buttons/TextButton';
 
 /** The links that a giver skipped because the event leads with its fund. */
-export function OtherWaysToGive({registry, guestName}: {registry: Schemas['Registry']; guestName?: string}) {
+export function OtherWaysToGive({
+  registry,
+  guestName,
+}: {
+  registry: Schemas['Registry'];
+  guestName?: string;
+}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {publicSlug, hasSpray, funds, items} = registry;
   return (
     <View>
       {funds.length + items.length > 1 && (
-        <TextButton icon={Gift} label={t('registry.title')} onPress={() => navigate('GuestRegistry', {publicSlug, guestName})} />
+        <TextButton
+          icon={Gift}
+          label={t('registry.title')}
+          onPress={() => navigate('GuestRegistry', {publicSlug, guestName})}
+        />
       )}
       {hasSpray && (
         <TextButton

@@ -80,7 +80,13 @@ export function FundSheet({
         title={t('registry.fund.showParts')}
         caption={t('registry.fund.showPartsCaption')}
         leading={<Icon icon={Eye} color="textBrand" />}
-        action={<Toggle label={t('registry.fund.showParts')} value={partsField.value} onChange={partsField.onChange} />}
+        action={
+          <Toggle
+            label={t('registry.fund.showParts')}
+            value={partsField.value}
+            onChange={partsField.onChange}
+          />
+        }
       />
     </FormSheet>
   );
