@@ -146,7 +146,7 @@ test.describe('on a small phone', () => {
 
     await pressButton(page, 'Pay ₦1,000');
 
-    await expect(page.getByText(/can’t show on the board/)).toBeInViewport({ratio: 1});
+    await expect(page.getByText(/can’t show .* on the board/)).toBeInViewport({ratio: 1});
   });
 
   test('a sheet scrolls to its error on every submit', async ({page}) => {
