@@ -38,6 +38,15 @@ test('a checker’s dashboard', async ({page}) => {
   await captureScreen(page, 'dashboard-checker');
 });
 
+test('a treasurer’s dashboard', async ({page}) => {
+  const {host, event} = await createHostedEvent();
+  const treasurer = await createStaff(host, event, 'treasurer');
+
+  await captureStates(page, 'dashboard-treasurer', /\/wallet$/, () =>
+    openDashboard(page, treasurer, event),
+  );
+});
+
 test('a removed member', async ({page}) => {
   const {host, event} = await createHostedEvent();
   const streamResponse = page.waitForResponse(/\/changes$/);

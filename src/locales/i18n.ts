@@ -12,6 +12,7 @@ import discover from './en/discover.json';
 import events from './en/events.json';
 import giftBook from './en/giftBook.json';
 import guests from './en/guests.json';
+import handover from './en/handover.json';
 import home from './en/home.json';
 import invitations from './en/invitations.json';
 import inviteLinks from './en/inviteLinks.json';
@@ -45,6 +46,7 @@ const translation = {
   events,
   giftBook,
   guests,
+  handover,
   home,
   invitations,
   inviteLinks,

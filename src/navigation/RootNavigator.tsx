@@ -9,6 +9,7 @@ import {discoverScreens} from '../screens/Discover/routes';
 import {eventScreens} from '../screens/Events/routes';
 import {giftBookScreens} from '../screens/GiftBook/routes';
 import {guestScreens} from '../screens/Guests/routes';
+import {handoverScreens} from '../screens/Handover/routes';
 import {homeScreens} from '../screens/Home/routes';
 import {invitationScreens} from '../screens/Invitations/routes';
 import {inviteLinkScreens, signedOutInviteLinkScreens} from '../screens/InviteLinks/routes';
@@ -41,6 +42,7 @@ const signedInScreens = (
     {eventScreens}
     {giftBookScreens}
     {guestScreens}
+    {handoverScreens}
     {homeScreens}
     {invitationScreens}
     {inviteLinkScreens}

@@ -70,6 +70,9 @@ export type StackRoutes = {
   Guests: {eventId: string; filter?: Schemas['GuestFilter']};
   ImportGuests: {eventId: string};
 
+  Handover: {eventId: string};
+  ReceivedOffer: {offerId: string};
+
   MyEvents: undefined;
 
   Invitations: undefined;

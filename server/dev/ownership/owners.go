@@ -78,6 +78,7 @@ var ownerByTable = map[string]string{
 	"whatsapp_queue_entries": "outreach/whatsappqueues",
 	"invitation_batches":     "outreach/invitations",
 
+	"handover_offers":    "management/handover",
 	"operator_sessions":  "management/operator",
 	"task_alerts":        "management/operator",
 	"ledger_differences": "management/operator",

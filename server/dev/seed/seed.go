@@ -81,6 +81,7 @@ func FillEmptyDatabase(db *gorm.DB, standIns *standins.StandIns, serverURL strin
 	s.seedQuestions()
 	s.seedCheckIns()
 	s.seedVendors()
+	s.seedHandover()
 	s.seedReports()
 	return nil
 }

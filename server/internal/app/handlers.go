@@ -26,6 +26,7 @@ import (
 	"ariya/internal/management/analytics"
 	"ariya/internal/management/cancellation"
 	"ariya/internal/management/changes"
+	"ariya/internal/management/handover"
 	"ariya/internal/management/safety"
 	"ariya/internal/management/vendors"
 	"ariya/internal/outreach/accesscards"
@@ -57,6 +58,7 @@ type (
 	giftsHandler         = gifts.Handler
 	guestfilesHandler    = guestfiles.Handler
 	guestsHandler        = guests.Handler
+	handoverHandler      = handover.Handler
 	invitationsHandler   = invitations.Handler
 	invitelinksHandler   = invitelinks.Handler
 	mediaHandler         = media.Handler
@@ -97,6 +99,7 @@ type apiHandler struct {
 	giftsHandler
 	guestfilesHandler
 	guestsHandler
+	handoverHandler
 	invitationsHandler
 	invitelinksHandler
 	mediaHandler
@@ -137,6 +140,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		giftsHandler:         gifts.Handler{Service: s.gifts},
 		guestfilesHandler:    guestfiles.Handler{Service: s.guestfiles},
 		guestsHandler:        guests.Handler{Service: s.guests},
+		handoverHandler:      handover.Handler{Service: s.handover},
 		invitationsHandler:   invitations.Handler{Service: s.invitations},
 		invitelinksHandler:   invitelinks.Handler{Service: s.invitelinks},
 		mediaHandler:         media.Handler{Service: s.media},

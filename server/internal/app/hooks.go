@@ -21,7 +21,7 @@ func registerHooks(r *resources, s *services) {
 	s.notify.FindStaleCause = s.deliveries.FindStaleCause
 	s.notify.StaleCauseFinders = map[notify.Kind]notify.StaleCauseFinder{notify.KindPledgeReminder: s.pledges.FindStaleCause}
 	s.auth.ContactChangeHooks = []auth.ContactChangeHook{
-		payments.ApplyContactChange, tickets.ApplyContactChange, events.ApplyContactChange, s.guests.ApplyContactChange,
+		payments.ApplyContactChange, tickets.ApplyContactChange, events.ApplyContactChange, s.handover.ApplyContactChange, s.guests.ApplyContactChange,
 	}
 	s.events.CreateHooks = []events.Hook{sprays.CreateDefaultConfig, invitelinks.CreateMainLink}
 	s.events.UpdateHooks = []events.Hook{s.tickets.SyncRequirement, s.announcements.MoveReminders}

@@ -18,6 +18,7 @@ func registerJobs(runner *jobs.Runner, s *services) {
 	runner.RegisterSlowSweep(jobs.QueueDefault, "notify:delete-erased", s.notify.DeleteErasedMessages)
 	runner.RegisterSweep(jobs.QueueDefault, "auth:delete-expired", s.auth.DeleteExpiredRows)
 	runner.RegisterSweep(jobs.QueueDefault, "events:advance-status", s.events.AdvanceStatuses)
+	runner.RegisterSweep(jobs.QueueDefault, "handover:expire-offers", s.handover.ExpireOffers)
 	runner.RegisterSweep(jobs.QueueDefault, "announcements:send-due", s.announcements.SendDueMessages)
 	runner.RegisterSweep(jobs.QueueDefault, "pledges:send-due-reminders", s.pledges.SendDueReminders)
 

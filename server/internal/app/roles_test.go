@@ -19,7 +19,9 @@ var eventOperations = []struct {
 	allowedRoles []api.Role
 	operationIDs []string
 }{
-	{[]api.Role{api.RoleHost}, []string{"RequestPayout", "CloseWallet", "SetBankAccount", "ResolveBankAccount"}},
+	{[]api.Role{api.RoleHost}, []string{
+		"RequestPayout", "CloseWallet", "SetBankAccount", "ResolveBankAccount", "GetHandover", "OfferHandover", "CancelHandover",
+	}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost}, []string{
 		"UpdateEvent", "DeleteEvent", "PublishEvent", "StartEvent", "EndEvent", "PreviewCancellation", "CancelEvent",
 		"ListStaff", "AddStaff", "UpdateStaff", "RemoveStaff",
@@ -63,6 +65,7 @@ var eventOperations = []struct {
 var sessionOperations = []string{
 	"SignOut", "GetProfile", "UpdateProfile", "AddContact", "VerifyFreshCode", "DeleteAccount", "ListBlockedHosts", "UnblockHost", "UploadImage",
 	"ListEvents", "CreateEvent", "ListInvitations", "DiscoverEvents", "GetPublicEvent", "RequestAttendance", "ListBanks", "ListOwnPayments",
+	"ListReceivedOffers", "GetReceivedOffer", "AcceptHandover",
 }
 
 func findAllowedRoles(operationID string) []api.Role {

@@ -31,6 +31,7 @@ import (
 	"ariya/internal/management/analytics"
 	"ariya/internal/management/cancellation"
 	"ariya/internal/management/changes"
+	"ariya/internal/management/handover"
 	"ariya/internal/management/operator"
 	"ariya/internal/management/safety"
 	"ariya/internal/management/vendors"
@@ -83,6 +84,7 @@ type services struct {
 	discover      *discover.Service
 	accesscards   *accesscards.Service
 	cancellation  *cancellation.Service
+	handover      *handover.Service
 	vendors       *vendors.Service
 	analytics     *analytics.Service
 	safety        *safety.Service
@@ -185,6 +187,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.accesscards = &accesscards.Service{DB: r.db, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events, Guests: s.guests}
 
 	s.cancellation = &cancellation.Service{DB: r.db, Events: s.events, Announcements: s.announcements, Tickets: s.tickets}
+	s.handover = &handover.Service{DB: r.db, Clock: r.clock, Auth: s.auth, Events: s.events, Notify: s.notify}
 	s.vendors = &vendors.Service{DB: r.db, Clock: r.clock, Events: s.events}
 	s.analytics = &analytics.Service{DB: r.db, Clock: r.clock, Events: s.events}
 	s.safety = &safety.Service{DB: r.db, Clock: r.clock, Events: s.events, Cancellation: s.cancellation}

@@ -17,6 +17,7 @@ import {useCurrentUser} from '../../context/services';
 import {getFirstName} from '../../utils/text';
 import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import {PendingPaymentBanner} from '../Checkout/PendingPaymentBanner';
+import {ReceivedOfferCards} from '../Handover/ReceivedOfferCards';
 import {InvitationsSection} from '../Invitations/InvitationsSection';
 import {EventCard, eventCardHeight} from './EventCard';
 import {EventRow} from './EventRow';
@@ -70,6 +71,7 @@ export function HomeScreen() {
         </View>
         <StaleDataBanner query={events} />
         <PendingPaymentBanner />
+        <ReceivedOfferCards />
         <SectionHeader title={t('home.myEvents')} action={eventCount ? seeAllAction : undefined} />
         <QueryState
           query={events}

@@ -9,6 +9,7 @@ import {PagedList} from '../../components/lists/PagedList';
 import {Screen} from '../../components/layout/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import type {ScreenProps} from '../../navigation/types';
+import {HandoverLinkCard} from '../Handover/HandoverLinkCard';
 import {AddStaffSheet} from './AddStaffSheet';
 import {EditStaffSheet} from './EditStaffSheet';
 import {RemoveStaffDialog} from './RemoveStaffDialog';
@@ -36,6 +37,7 @@ export function StaffScreen({route}: ScreenProps<'Staff'>) {
       }>
       <PagedList
         query={staff}
+        header={<HandoverLinkCard eventId={eventId} />}
         renderItem={member => (
           <StaffRow member={member} onPress={() => setOpenOverlay({name: 'edit', member})} />
         )}

@@ -19,6 +19,15 @@ const (
 	ActionCloseTransferAccount Action = "close_transfer_account"
 )
 
+// The steps of a handover. Their ReferenceID is the offer.
+const (
+	ActionOfferHandover   Action = "offer_handover"
+	ActionCancelHandover  Action = "cancel_handover"
+	ActionDeclineHandover Action = "decline_handover"
+	ActionExpireHandover  Action = "expire_handover"
+	ActionAcceptHandover  Action = "accept_handover"
+)
+
 // The actions of operators.
 const (
 	ActionFreezeWallet   Action = "freeze_wallet"
@@ -48,6 +57,12 @@ var descriptionsByAction = map[Action]string{
 
 	ActionOpenTransferAccount:  "Asked for a transfer account",
 	ActionCloseTransferAccount: "Closed the transfer account",
+
+	ActionOfferHandover:   "Offered the event",
+	ActionCancelHandover:  "Cancelled the handover",
+	ActionDeclineHandover: "Declined the handover",
+	ActionExpireHandover:  "Ended an expired handover",
+	ActionAcceptHandover:  "Became the host",
 }
 
 // Describe returns the action as the console shows it.

@@ -24,7 +24,7 @@ type Entry struct {
 	// Operator and Reason are set on an operator's action.
 	Operator string
 	Reason   string
-	// ReferenceID is the staff assignment, payout, refund or ticket.
+	// ReferenceID is the staff assignment, payout, refund, ticket or handover offer.
 	ReferenceID *uuid.UUID
 	AmountKobo  int64
 	// Detail is erased with the event's host, so it must describe no other person.
@@ -47,7 +47,10 @@ func Record(tx *gorm.DB, entry Entry) error {
 	return nil
 }
 
-// ErasePersonalData removes the details, such as bank accounts, from the trails of the subject's events.
+// ErasePersonalData removes the details, such as bank accounts, from the trails of the subject's events,
+// and the subject's bank accounts from those that they handed over.
 func ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error {
-	return subject.ExecuteStatements(tx, "UPDATE audit_entries SET detail = '' WHERE event_id IN @hostedEvents")
+	return subject.ExecuteStatements(tx,
+		"UPDATE audit_entries SET detail = '' WHERE event_id IN @hostedEvents OR user_id = @user AND action IN ('set_bank_account', 'withdraw')",
+	)
 }

@@ -30,6 +30,17 @@ func GetUser(db *gorm.DB, userID uuid.UUID) (User, error) {
 	return database.TakeRow[User](db.Where("id = ?", userID), "account")
 }
 
+// LockUsers returns the users with userIDs by id, and locks their rows until tx ends.
+func LockUsers(tx *gorm.DB, userIDs ...uuid.UUID) (map[uuid.UUID]User, error) {
+	var users []User
+	err := tx.Clauses(database.ForUpdate).Where("id IN ?", userIDs).Order("id").Find(&users).Error
+	usersByID := make(map[uuid.UUID]User, len(users))
+	for _, user := range users {
+		usersByID[user.ID] = user
+	}
+	return usersByID, err
+}
+
 // FindUserByContact returns the user who has verified destination, if there is one.
 func FindUserByContact(db *gorm.DB, destination contact.Contact) (user User, isFound bool, err error) {
 	result := db.Where("phone = ? OR email = ?", destination.Phone, destination.Email).Limit(1).Find(&user)

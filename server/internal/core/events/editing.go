@@ -50,7 +50,12 @@ func (s *Service) CreateEvent(ctx context.Context, key *uuid.UUID, input api.Eve
 		return event, runHooks(tx, s.CreateHooks, eventID)
 	}
 	request := idempotency.NewRequest("events:"+event.HostID.String(), key, input)
-	return idempotency.RunOnce(ctx, s.DB, request, insertEvent, s.GetEvent)
+	created, err := idempotency.RunOnce(ctx, s.DB, request, insertEvent, s.GetEvent)
+	if err != nil {
+		return Event{}, err
+	}
+	// A repeated request loads the event as it is now, which can have another host.
+	return created, created.CheckHost(event.HostID)
 }
 
 // UpdateEvent changes the fields that input sets.

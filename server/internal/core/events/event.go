@@ -14,13 +14,15 @@ const endDelay = 6 * time.Hour
 
 // Event is a celebration. Service methods return it with Status advanced to the current time.
 type Event struct {
-	ID      uuid.UUID
-	HostID  uuid.UUID
-	Title   string
-	Type    api.EventType
-	StartAt time.Time
-	EndAt   time.Time
-	Venue   string
+	ID     uuid.UUID
+	HostID uuid.UUID
+	// PreviousHostIDs are the users who have handed the event over.
+	PreviousHostIDs []uuid.UUID `gorm:"column:previous_host_ids;serializer:json"`
+	Title           string
+	Type            api.EventType
+	StartAt         time.Time
+	EndAt           time.Time
+	Venue           string
 	// SearchText is the title and venue, folded for search.
 	SearchText        string
 	Description       string

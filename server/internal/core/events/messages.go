@@ -11,7 +11,7 @@ import (
 
 // NewDispatch returns the notify.Dispatch of a message about the event.
 func (e Event) NewDispatch(kind notify.Kind) notify.Dispatch {
-	return notify.Dispatch{Kind: kind, EventID: e.ID, HostID: e.HostID}
+	return notify.Dispatch{Kind: kind, EventID: e.ID, HostID: e.HostID, PreviousHostIDs: e.PreviousHostIDs}
 }
 
 // SetInvitationMessage sets Event.InvitationMessage, and locks the event's row until tx ends if that changes it.

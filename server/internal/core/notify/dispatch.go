@@ -30,6 +30,8 @@ type Dispatch struct {
 	EventID uuid.UUID
 	// HostID is the host whose SMS limit and unsubscribed addresses apply.
 	HostID uuid.UUID
+	// PreviousHostIDs are the event's earlier hosts, whose unsubscribed addresses apply too.
+	PreviousHostIDs []uuid.UUID
 	// BatchID groups the outcomes. For a recipient who is a guest, it defaults to GetNoticeBatchID.
 	BatchID uuid.UUID
 	// PaymentID is the payment whose payer receives the messages.

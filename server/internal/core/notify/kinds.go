@@ -16,10 +16,12 @@ const (
 	KindRevocation      Kind = "revocation"
 	KindStaffAssignment Kind = "staff_assignment"
 	KindStaffNotice     Kind = "staff_notice"
+	KindHandoverOffer   Kind = "handover_offer"
 
 	KindRefund        Kind = "refund"
 	KindPayout        Kind = "payout"
 	KindBankAccount   Kind = "bank_account"
+	KindHandover      Kind = "handover"
 	KindContactChange Kind = "contact_change"
 	KindOperatorAlert Kind = "operator_alert"
 	KindSignInCode    Kind = "sign_in_code"

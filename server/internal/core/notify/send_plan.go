@@ -20,8 +20,8 @@ type sendPlan struct {
 	policy    policy
 	createdAt time.Time
 	// smsAllowance is the number of SMS after which the rest are deferred.
-	smsAllowance    int
-	unsubscribedIDs map[uuid.UUID]bool
+	smsAllowance       int
+	unsubscribedEmails map[string]bool
 
 	messages   []Message
 	deliveries map[deliveryKey]delivery
@@ -48,7 +48,8 @@ func (s *Service) buildPlan(db *gorm.DB, dispatch Dispatch, recipients []Recipie
 		deliveries: map[deliveryKey]delivery{}, channels: map[Channel]bool{},
 	}
 	if plan.policy.isBulk {
-		if plan.unsubscribedIDs, err = findUnsubscribed(db, dispatch.HostID, recipients); err != nil {
+		hostIDs := append([]uuid.UUID{dispatch.HostID}, dispatch.PreviousHostIDs...)
+		if plan.unsubscribedEmails, err = findUnsubscribed(db, hostIDs, recipients); err != nil {
 			return nil, err
 		}
 	}
@@ -90,7 +91,7 @@ func (p *sendPlan) describeEmailRefusal(email *string) string {
 	switch {
 	case email == nil:
 		return "This guest has no email address."
-	case p.unsubscribedIDs[getSubscriptionID(p.dispatch.HostID, *email)]:
+	case p.unsubscribedEmails[*email]:
 		return "This guest unsubscribed from your emails."
 	default:
 		return ""

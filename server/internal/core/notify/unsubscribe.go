@@ -6,6 +6,8 @@ import (
 	"crypto/sha256"
 	"encoding/hex"
 	"fmt"
+	"maps"
+	"slices"
 	"strings"
 	"time"
 
@@ -53,23 +55,26 @@ func getSubscriptionID(hostID uuid.UUID, email string) uuid.UUID {
 	return uuid.NewSHA1(hostID, []byte(email))
 }
 
-// findUnsubscribed returns the subscription ids of the recipients who have unsubscribed from hostID.
-func findUnsubscribed(db *gorm.DB, hostID uuid.UUID, recipients []Recipient) (map[uuid.UUID]bool, error) {
-	var subscriptionIDs []uuid.UUID
+// findUnsubscribed returns the addresses of the recipients who have unsubscribed from any of hostIDs.
+func findUnsubscribed(db *gorm.DB, hostIDs []uuid.UUID, recipients []Recipient) (map[string]bool, error) {
+	emailBySubscriptionID := map[uuid.UUID]string{}
 	for _, recipient := range recipients {
 		if recipient.Email != nil {
-			subscriptionIDs = append(subscriptionIDs, getSubscriptionID(hostID, *recipient.Email))
+			for _, hostID := range hostIDs {
+				emailBySubscriptionID[getSubscriptionID(hostID, *recipient.Email)] = *recipient.Email
+			}
 		}
 	}
 	var rows []unsubscription
+	subscriptionIDs := slices.Collect(maps.Keys(emailBySubscriptionID))
 	if err := db.Where("id = ANY(?::uuid[])", database.FormatUUIDArray(subscriptionIDs)).Find(&rows).Error; err != nil {
-		return nil, fmt.Errorf("read unsubscriptions of host %s: %w", hostID, err)
+		return nil, fmt.Errorf("read unsubscriptions of hosts %s: %w", hostIDs, err)
 	}
-	unsubscribedIDs := make(map[uuid.UUID]bool, len(rows))
+	unsubscribedEmails := make(map[string]bool, len(rows))
 	for _, row := range rows {
-		unsubscribedIDs[row.ID] = true
+		unsubscribedEmails[emailBySubscriptionID[row.ID]] = true
 	}
-	return unsubscribedIDs, nil
+	return unsubscribedEmails, nil
 }
 
 func (s *Service) buildUnsubscribeURL(subscriptionID uuid.UUID) string {

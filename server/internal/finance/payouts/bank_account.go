@@ -86,6 +86,9 @@ func (s *Service) SetBankAccount(ctx context.Context, event events.Event, input 
 		return Recipient{}, toAccountError(err, recipient.BankName)
 	}
 	return recipient, database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		if err := s.lockWalletAsHost(tx, event); err != nil {
+			return err
+		}
 		current, err := FindRecipient(tx, event.ID)
 		if err != nil {
 			return err

@@ -29,7 +29,7 @@ func (s *Service) CloseWallet(ctx context.Context, event events.Event, idempoten
 		if err := audit.Record(tx, audit.Entry{EventID: event.ID, Action: audit.ActionCloseWallet, CreatedAt: s.Clock.Now()}); err != nil {
 			return 0, err
 		}
-		if err := wallet.Lock(tx, event.ID); err != nil {
+		if err := s.lockWalletAsHost(tx, event); err != nil {
 			return 0, err
 		}
 		totals, err := wallet.GetTotals(tx, event.ID)

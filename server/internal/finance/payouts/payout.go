@@ -31,8 +31,10 @@ var causesByProviderStatus = map[string]string{
 
 // Payout is a withdrawal to the host's bank. Its ID is the reference of the Paystack transfer.
 type Payout struct {
-	ID         uuid.UUID
-	EventID    uuid.UUID
+	ID      uuid.UUID
+	EventID uuid.UUID
+	// HostID is the host who requested it, and who may since have handed the event over.
+	HostID     uuid.UUID
 	AmountKobo int64
 	Recipient
 	Status api.PayoutStatus

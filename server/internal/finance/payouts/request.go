@@ -31,10 +31,10 @@ func (s *Service) RequestPayout(ctx context.Context, event events.Event, amountK
 		return Payout{}, apperror.InvalidField("amountKobo", "The least you can withdraw is "+money.FormatNaira(MinAmountKobo)+".")
 	}
 	request := idempotency.Request{Scope: "payouts:" + event.HostID.String(), Key: idempotencyKey, Body: []any{event.ID, amountKobo}}
-	return s.requestPayoutOnce(ctx, event, request, func(tx *gorm.DB) (int64, error) { return amountKobo, wallet.Lock(tx, event.ID) })
+	return s.requestPayoutOnce(ctx, event, request, func(tx *gorm.DB) (int64, error) { return amountKobo, s.lockWalletAsHost(tx, event) })
 }
 
-// requestPayoutOnce creates the payout of request, or returns the existing one. lockAmount takes wallet.Lock and returns the amount.
+// requestPayoutOnce creates the payout of request, or returns the existing one. lockAmount calls lockWalletAsHost and returns the amount.
 func (s *Service) requestPayoutOnce(
 	ctx context.Context, event events.Event, request idempotency.Request, lockAmount func(tx *gorm.DB) (amountKobo int64, err error),
 ) (Payout, error) {
@@ -54,7 +54,7 @@ func (s *Service) requestPayoutOnce(
 		if err := s.checkWithdrawable(tx, event, amountKobo); err != nil {
 			return err
 		}
-		payout, err = s.createPayout(tx, payoutID, event.ID, amountKobo)
+		payout, err = s.createPayout(tx, payoutID, event, amountKobo)
 		return err
 	})
 	return payout, err
@@ -114,12 +114,12 @@ func checkNoUnfundedRefund(tx *gorm.DB, eventID uuid.UUID) error {
 		"Withdrawals are paused until this wallet covers "+money.FormatNaira(obligations.UnfundedRefundKobo)+" in refunds. Top it up first.")
 }
 
-func (s *Service) createPayout(tx *gorm.DB, payoutID, eventID uuid.UUID, amountKobo int64) (Payout, error) {
+func (s *Service) createPayout(tx *gorm.DB, payoutID uuid.UUID, event events.Event, amountKobo int64) (Payout, error) {
 	if amountKobo > MaxAmountKobo {
 		return Payout{}, apperror.InvalidField("amountKobo",
 			"You can withdraw up to "+money.FormatNaira(MaxAmountKobo)+" at a time. Withdraw that now and the rest straight after.")
 	}
-	recipient, err := FindRecipient(tx, eventID)
+	recipient, err := FindRecipient(tx, event.ID)
 	if err != nil {
 		return Payout{}, err
 	}
@@ -128,7 +128,7 @@ func (s *Service) createPayout(tx *gorm.DB, payoutID, eventID uuid.UUID, amountK
 	}
 	now := s.Clock.Now()
 	payout := Payout{
-		ID: payoutID, EventID: eventID, AmountKobo: amountKobo, Recipient: *recipient,
+		ID: payoutID, EventID: event.ID, HostID: event.HostID, AmountKobo: amountKobo, Recipient: *recipient,
 		Status: api.PayoutStatusRequested, CheckDueAt: &now, CreatedAt: now,
 	}
 	if err := tx.Create(&payout).Error; err != nil {
@@ -139,7 +139,7 @@ func (s *Service) createPayout(tx *gorm.DB, payoutID, eventID uuid.UUID, amountK
 		return Payout{}, err
 	}
 	err = audit.Record(tx, audit.Entry{
-		EventID: eventID, Action: audit.ActionWithdraw, ReferenceID: &payoutID, AmountKobo: amountKobo,
+		EventID: event.ID, Action: audit.ActionWithdraw, ReferenceID: &payoutID, AmountKobo: amountKobo,
 		Detail: "To " + payout.describeAccount(), CreatedAt: now,
 	})
 	if err != nil {

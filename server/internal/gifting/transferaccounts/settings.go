@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -50,7 +51,7 @@ func (s *Service) UpdateAccount(ctx context.Context, event events.Event, changes
 
 // lockAccount returns the stored row of event. It first serializes the changes to all accounts of the host, for their limit.
 func lockAccount(tx *gorm.DB, event events.Event) (transferAccount, error) {
-	if err := database.LockKey(tx, "transfer-accounts:"+event.HostID.String()); err != nil {
+	if err := LockHostLimits(tx, event.HostID); err != nil {
 		return transferAccount{}, err
 	}
 	if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(new(newAccount(event.ID))).Error; err != nil {
@@ -89,16 +90,16 @@ func (s *Service) checkCreation(tx *gorm.DB, event events.Event) error {
 	if recipient == nil {
 		return errBankAccountRequired
 	}
-	return checkHostLimit(tx, event)
+	return checkHostLimit(tx, event.HostID)
 }
 
 // checkHostLimit names no event, because the caller can be a co-host of this one alone.
-func checkHostLimit(tx *gorm.DB, event events.Event) error {
+func checkHostLimit(tx *gorm.DB, hostID uuid.UUID) error {
 	var openCount int64
 	err := tx.Model(&transferAccount{}).Joins("JOIN events ON events.id = event_id").
-		Where("host_id = ?", event.HostID).Where(isOpenSQL).Count(&openCount).Error
+		Where("host_id = ?", hostID).Where(isOpenSQL).Count(&openCount).Error
 	if err != nil {
-		return fmt.Errorf("count transfer accounts of host %s: %w", event.HostID, err)
+		return fmt.Errorf("count transfer accounts of host %s: %w", hostID, err)
 	}
 	if openCount >= maxAccountsPerHost {
 		return apperror.Conflict("transfer_account_limit", fmt.Sprintf(

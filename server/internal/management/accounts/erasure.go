@@ -20,6 +20,7 @@ import (
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/rounds"
 	"ariya/internal/gifting/transferaccounts"
+	"ariya/internal/management/handover"
 	"ariya/internal/management/vendors"
 	"ariya/internal/outreach/announcements"
 	"ariya/internal/outreach/invitelinks"
@@ -32,6 +33,7 @@ import (
 func (s *Service) erasePersonalData(tx *gorm.DB, subject erasure.Subject) error {
 	erasers := []func(*gorm.DB, erasure.Subject) error{
 		events.ErasePersonalData,
+		handover.ErasePersonalData,
 		s.Guests.ErasePersonalData,
 		questions.ErasePersonalData,
 		seating.ErasePersonalData,

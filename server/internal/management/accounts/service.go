@@ -51,6 +51,10 @@ func (s *Service) DeleteAccountByCode(ctx context.Context, destination contact.C
 // DeleteAccount erases the personal data of user and of the events that they hosted.
 func (s *Service) DeleteAccount(ctx context.Context, user auth.User) error {
 	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
+		// Accepting a handover takes the same lock, so the user's events cannot change from here on.
+		if _, err := auth.LockUsers(tx, user.ID); err != nil {
+			return err
+		}
 		if err := transferaccounts.LockByHost(tx, user.ID); err != nil {
 			return err
 		}

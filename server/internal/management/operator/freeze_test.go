@@ -15,10 +15,10 @@ import (
 // insertUnsentPayout stores a due payout that Paystack has not received, as after a lost job or a lost request.
 func (f fixture) insertUnsentPayout(status api.PayoutStatus, attemptCount int) {
 	require.NoError(f.t, f.DB.Exec(`
-		INSERT INTO payouts (id, event_id, amount_kobo, bank_code, bank_name, account_number, account_name, recipient_code,
+		INSERT INTO payouts (id, event_id, host_id, amount_kobo, bank_code, bank_name, account_number, account_name, recipient_code,
 		                     status, provider_status, attempt_count, check_due_at, created_at)
-		SELECT gen_random_uuid(), event_id, 100000, bank_code, bank_name, account_number, account_name, recipient_code, ?, '', ?, ?, ?
-		FROM bank_accounts`, status, attemptCount, f.Clock.Now(), f.Clock.Now()).Error)
+		SELECT gen_random_uuid(), event_id, host_id, 100000, bank_code, bank_name, account_number, account_name, recipient_code, ?, '', ?, ?, ?
+		FROM bank_accounts JOIN events ON events.id = event_id`, status, attemptCount, f.Clock.Now(), f.Clock.Now()).Error)
 }
 
 func (f fixture) isPayoutAtPaystack() (isSent bool) {

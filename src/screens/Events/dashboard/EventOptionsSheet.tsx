@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Crown from 'lucide-react-native/icons/crown';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Flag from 'lucide-react-native/icons/flag';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -60,6 +61,11 @@ export function EventOptionsSheet({
           icon: Flag,
           requiresNetwork: true,
           onPress: () => onStatusAction('end'),
+        },
+        event.permissions.includes('manage_payouts') && {
+          label: t('handover.title'),
+          icon: Crown,
+          onPress: () => navigate('Handover', {eventId}),
         },
         isActionAllowed(event, 'cancel') && {
           label: t('events.dashboard.cancel'),

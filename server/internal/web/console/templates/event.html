@@ -112,11 +112,11 @@
       <td class="secondary timestamp">{{formatDateTime .CreatedAt}}</td>
       <td>
         {{- if .Operator}}{{.Operator}}<p class="caption">Operator</p>
-        {{- else if .UserID}}{{or .UserName "No name"}}<p class="caption">{{if .IsByHost}}Host{{else}}Co-host{{end}}</p>
+        {{- else if .UserID}}{{or .UserName "No name"}}<p class="caption">{{.DescribeRole}}</p>
         {{- else}}Ariya{{end -}}
       </td>
       <td><b>{{.Action.Describe}}</b>{{with .AmountKobo}}<p>{{formatNaira .}}</p>{{end}}</td>
-      <td class="secondary">{{with .Reason}}<p>{{.}}</p>{{end}}{{.Detail}}{{with .StaffContact}} · {{.}}{{end}}</td>
+      <td class="secondary">{{with .Reason}}<p>{{.}}</p>{{end}}{{.Detail}}{{if and .Detail .Contact}} · {{end}}{{.Contact}}</td>
     </tr>
     {{- end}}
   </table>
