@@ -46,5 +46,6 @@ var policyByKind = map[Kind]policy{
 	KindRefund:         {isQuotaExempt: true},
 	KindPayout:         {isQuotaExempt: true},
 	KindBankAccount:    {isQuotaExempt: true},
+	KindHandover:       {isQuotaExempt: true},
 	KindContactChange:  {isQuotaExempt: true},
 }

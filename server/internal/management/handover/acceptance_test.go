@@ -182,3 +182,14 @@ func TestTransferAccountKeepsTakingGifts(t *testing.T) {
 
 	assert.Equal(t, testserver.GiftGrossKobo, f.recipient.GetWallet(f.Event).CollectedKobo)
 }
+
+func TestHandoverIsAnnouncedPastTheSMSLimit(t *testing.T) {
+	t.Parallel()
+	f := startWithOffer(t)
+	f.WaitForDeliveries()
+	require.NoError(t, f.DB.Exec("UPDATE quota_counters SET used = 100000000 WHERE key = 'sms:all'").Error)
+
+	f.postAcceptance().RequireSuccess()
+
+	assert.Contains(t, f.getNewestMessage(f.Host), "is now the host")
+}
