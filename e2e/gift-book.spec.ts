@@ -1,7 +1,13 @@
 import {expect, test} from '@playwright/test';
 import {createHostedEvent, createStaff} from './support/api';
 import {fillField, getButton, getText, pressButton} from './support/app';
-import {fillEnvelope, listGifts, openGiftBook, openRecordForm, recordGift} from './support/giftBook';
+import {
+  fillEnvelope,
+  listGifts,
+  openGiftBook,
+  openRecordForm,
+  recordGift,
+} from './support/giftBook';
 import {addGuest} from './support/guests';
 import {dropNextResponse} from './support/network';
 import {createSprayEvent, paySpray} from './support/sprays';
@@ -48,7 +54,9 @@ test('a retry after a lost response records once', async ({page}) => {
   expect(await listGifts(host, event)).toHaveLength(1);
 });
 
-test('an edited retry after a lost response shows the first record, which can be undone', async ({page}) => {
+test('an edited retry after a lost response shows the first record, which can be undone', async ({
+  page,
+}) => {
   const {host, event} = await loseRecordResponse(page);
   await fillField(page, 'Amount', '200000');
   await pressButton(page, 'Save and next');

@@ -6,27 +6,49 @@ import {addGuest} from '../support/guests';
 import {createEventWithRegistry} from '../support/registry';
 import {createRound, startRound} from '../support/rounds';
 import {paySpray} from '../support/sprays';
-import {captureOnlineAndOffline, captureScreen, captureStates, longName, nineDigitKobo} from './capture';
+import {
+  captureOnlineAndOffline,
+  captureScreen,
+  captureStates,
+  longName,
+  nineDigitKobo,
+} from './capture';
 
 async function createEventWithGifts() {
   const {host, event, fund, publicSlug} = await createEventWithRegistry();
   const treasurer = await createStaff(host, event, 'treasurer', 'Funke Adéyẹmí');
   const recordAsTreasurer = overrides => recordGift(treasurer, event, overrides);
   await recordAsTreasurer({method: 'cheque', amountKobo: nineDigitKobo, displayName: longName});
-  await recordAsTreasurer({method: 'transfer', amountKobo: 1_150_000_00, displayName: 'Uncle Délé'});
-  await recordAsTreasurer({method: 'item', amountKobo: undefined, displayName: 'Mama Àdùkẹ́', description: 'Chest freezer'});
+  await recordAsTreasurer({
+    method: 'transfer',
+    amountKobo: 1_150_000_00,
+    displayName: 'Uncle Délé',
+  });
+  await recordAsTreasurer({
+    method: 'item',
+    amountKobo: undefined,
+    displayName: 'Mama Àdùkẹ́',
+    description: 'Chest freezer',
+  });
   await paySpray({publicSlug}, {displayName: 'Big Daddy K', amountKobo: 2_000_00});
   await host.put(`/events/${event.id}/hidden-names`, {displayName: 'Big Daddy K', hidden: true});
   const duplicate = await recordAsTreasurer({note: 'Envelope 12'});
-  await host.post(`/events/${event.id}/recorded-gifts/${duplicate.id}/void`, {reason: 'Counted twice'});
-  await recordAsTreasurer({amountKobo: 100_000_00, displayName: 'Chief Olú Akínwándé', fundId: fund.id});
+  await host.post(`/events/${event.id}/recorded-gifts/${duplicate.id}/void`, {
+    reason: 'Counted twice',
+  });
+  await recordAsTreasurer({
+    amountKobo: 100_000_00,
+    displayName: 'Chief Olú Akínwándé',
+    fundId: fund.id,
+  });
   await startRound(host, event, await createRound(host, event, 'Mother of the bride'));
   await paySpray(
     {publicSlug},
     {
       displayName: 'Aunty Ngọzị',
       amountKobo: 50_000_00,
-      message: 'Mummy Yínká, you raised a queen and today all of Lagos can see it. Ẹ kú oríire, ma!',
+      message:
+        'Mummy Yínká, you raised a queen and today all of Lagos can see it. Ẹ kú oríire, ma!',
     },
   );
   return {host, treasurer, event};
@@ -35,7 +57,9 @@ async function createEventWithGifts() {
 test('the gift book', async ({page}) => {
   const {host, event} = await createEventWithGifts();
 
-  await captureStates(page, 'gift-book', /\/(gifts\?|gift-totals)/, () => openGiftBook(page, host, event));
+  await captureStates(page, 'gift-book', /\/(gifts\?|gift-totals)/, () =>
+    openGiftBook(page, host, event),
+  );
   await pressButton(page, /^Aunty Ngọzị/);
   await captureScreen(page, 'gift-book-paid');
   await pressButton(page, 'Close');
@@ -76,7 +100,11 @@ test('an empty gift book', async ({page}) => {
 
 test('recording gifts', async ({page}) => {
   const {host, event} = await createEventWithRegistry();
-  await addGuest(host, event, {name: 'Chief Olú Akínwándé', groupName: 'Groom’s family', tableLabel: '2'});
+  await addGuest(host, event, {
+    name: 'Chief Olú Akínwándé',
+    groupName: 'Groom’s family',
+    tableLabel: '2',
+  });
   await openRecordForm(page, host, event);
 
   await fillEnvelope(page, '20000', 'Mrs Bello');

@@ -77,6 +77,7 @@ func FillEmptyDatabase(db *gorm.DB, standIns *standins.StandIns, serverURL strin
 	s.seedSprays()
 	s.seedRounds()
 	s.seedTransfers()
+	s.seedRecordedGifts()
 	s.seedPledges()
 	s.seedQuestions()
 	s.seedCheckIns()

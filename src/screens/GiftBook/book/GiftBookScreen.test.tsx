@@ -1,6 +1,11 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildEvent, buildPage, treasurerAccess} from '../../../../jest/fixtures';
-import {buildGiftOptions, buildGiftTotals, buildPaidGift, buildRecordedGift} from '../../../../jest/giftBookFixtures';
+import {
+  buildGiftOptions,
+  buildGiftTotals,
+  buildPaidGift,
+  buildRecordedGift,
+} from '../../../../jest/giftBookFixtures';
 import {getRequestBodies, mockServer} from '../../../../jest/mockServer';
 import {goOffline, pressButton, renderScreen} from '../../../../jest/renderScreen';
 import {giftBookScreens} from '../routes';
@@ -107,7 +112,13 @@ describe('searching and filtering', () => {
       await toggleFilter(name);
     }
 
-    const expected = {method: 'cash', fundId: 'fund-1', roundId: 'round-1', thanked: false, hidden: true};
+    const expected = {
+      method: 'cash',
+      fundId: 'fund-1',
+      roundId: 'round-1',
+      thanked: false,
+      hidden: true,
+    };
     await waitFor(() => expect(getLastCriteria()).toMatchObject(expected));
   });
 
@@ -139,7 +150,9 @@ describe('a gift’s sheet', () => {
 
     await pressButton(action);
 
-    await waitFor(() => expect(getRequestBodies('patch', `${giftsPath}/gift-1`)).toEqual([{hidden: !hidden}]));
+    await waitFor(() =>
+      expect(getRequestBodies('patch', `${giftsPath}/gift-1`)).toEqual([{hidden: !hidden}]),
+    );
   });
 
   test('restores the name when that is what hides the gift', async () => {
@@ -149,11 +162,17 @@ describe('a gift’s sheet', () => {
 
     await pressButton(/^Restore this name/);
 
-    await waitFor(() => expect(getRequestBodies('put', namesPath)).toEqual([{displayName: 'Aunty Ngọzị', hidden: false}]));
+    await waitFor(() =>
+      expect(getRequestBodies('put', namesPath)).toEqual([
+        {displayName: 'Aunty Ngọzị', hidden: false},
+      ]),
+    );
   });
 
   test('reports a failure to hide after it has closed', async () => {
-    mockServer.onPatch(`${giftsPath}/gift-1`).reply(503, {code: 'unavailable', message: 'Try later.'});
+    mockServer
+      .onPatch(`${giftsPath}/gift-1`)
+      .reply(503, {code: 'unavailable', message: 'Try later.'});
     await openGift(buildPaidGift());
 
     await pressButton(/^Hide from the board/);
@@ -181,7 +200,11 @@ describe('a gift’s sheet', () => {
   });
 
   test('says who voided a gift, and why', async () => {
-    const voiding = {voidedAt: '2027-01-05T09:00:00Z', voidedByName: 'Tola Adé', voidReason: 'Counted twice'};
+    const voiding = {
+      voidedAt: '2027-01-05T09:00:00Z',
+      voidedByName: 'Tola Adé',
+      voidReason: 'Counted twice',
+    };
 
     await openGift(buildRecordedGift({status: 'voided', ...voiding}));
 

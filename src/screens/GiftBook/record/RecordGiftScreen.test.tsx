@@ -109,7 +109,9 @@ describe('Save and next', () => {
 
   test('keeps the typed values beside a refusal', async () => {
     const message = 'The amount can be at most ₦1,000,000,000.';
-    mockServer.onPost(recordPath).replyOnce(400, {code: 'invalid_input', message, fields: {amountKobo: message}});
+    mockServer
+      .onPost(recordPath)
+      .replyOnce(400, {code: 'invalid_input', message, fields: {amountKobo: message}});
     await renderForm();
 
     await saveEnvelope();
@@ -127,7 +129,9 @@ describe('Save and next', () => {
     await pressButton('Undo');
 
     expect(await screen.findByText('Undone: Mrs Bello, ₦20,000 cash')).toBeOnTheScreen();
-    expect(getRequestBodies('post', voidPath)).toEqual([{reason: 'Undone right after it was recorded'}]);
+    expect(getRequestBodies('post', voidPath)).toEqual([
+      {reason: 'Undone right after it was recorded'},
+    ]);
   });
 });
 
@@ -192,7 +196,13 @@ describe('the giver', () => {
     await fillField('Amount', '500');
     await pressButton('Save and next');
 
-    expect(listRecordBodies()[1]).toEqual({method: 'cash', amountKobo: 500_00, displayName: '', kind: 'general', note: ''});
+    expect(listRecordBodies()[1]).toEqual({
+      method: 'cash',
+      amountKobo: 500_00,
+      displayName: '',
+      kind: 'general',
+      note: '',
+    });
   });
 });
 
@@ -207,7 +217,14 @@ describe('an item', () => {
     await pressButton('Save and next');
 
     expect(listRecordBodies()).toEqual([
-      {method: 'item', description: 'Bag of cement', quantity: 50, displayName: '', kind: 'general', note: ''},
+      {
+        method: 'item',
+        description: 'Bag of cement',
+        quantity: 50,
+        displayName: '',
+        kind: 'general',
+        note: '',
+      },
     ]);
   });
 
