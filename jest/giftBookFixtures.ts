@@ -43,6 +43,8 @@ export function buildGiftTotals(overrides = {}) {
     transferKobo: 1_150_000_00,
     chequeKobo: 500_000_00,
     itemCount: 5,
+    pledgeCount: 0,
+    pledgedKobo: 0,
     ...overrides,
   };
 }

@@ -38,8 +38,25 @@ export function GiftSheet({gift, giftStyle, onVoid, onClose}: GiftSheetProps) {
   const overlay = useOverlay(onClose);
   const permissions = useEvent(gift.eventId).data?.permissions ?? [];
   const hidingAction = useHidingAction(gift);
+  const footer = (
+    <ActionRows
+      overlay={overlay}
+      actions={[
+        gift.status === 'succeeded' && permissions.includes('manage_gifts') && hidingAction,
+        gift.status === 'recorded' &&
+          permissions.includes('record_gifts') && {
+            label: t('giftBook.actions.void.label'),
+            caption: t('giftBook.actions.void.caption'),
+            icon: Ban,
+            isDestructive: true,
+            requiresNetwork: true,
+            onPress: onVoid,
+          },
+      ]}
+    />
+  );
   return (
-    <Sheet overlay={overlay} title={getGiverName(gift)}>
+    <Sheet overlay={overlay} title={getGiverName(gift)} footer={footer}>
       <GiftHeadline gift={gift} />
       {!isCounted(gift) && <Text color="textSecondary">{t('giftBook.details.notCounted')}</Text>}
       {gift.message ? (
@@ -51,21 +68,6 @@ export function GiftSheet({gift, giftStyle, onVoid, onClose}: GiftSheetProps) {
           {t('giftBook.details.reference', {reference: gift.reference})}
         </Text>
       )}
-      <ActionRows
-        overlay={overlay}
-        actions={[
-          gift.status === 'succeeded' && permissions.includes('manage_gifts') && hidingAction,
-          gift.status === 'recorded' &&
-            permissions.includes('record_gifts') && {
-              label: t('giftBook.actions.void.label'),
-              caption: t('giftBook.actions.void.caption'),
-              icon: Ban,
-              isDestructive: true,
-              requiresNetwork: true,
-              onPress: onVoid,
-            },
-        ]}
-      />
     </Sheet>
   );
 }

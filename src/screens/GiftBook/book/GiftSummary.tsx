@@ -14,10 +14,14 @@ import {radii, spacing} from '../../../constants/layout';
 import {createEventTheme, themeColors} from '../../../constants/themes';
 import {formatNaira} from '../../../utils/money';
 import {formatCount} from '../../../utils/text';
+import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
 import {useIsLargeText} from '../../../utils/useIsLargeText';
 import {toPluralValues} from '../../Guests/guestLabels';
 
 type GiftTotals = Schemas['GiftTotals'];
+
+/** The longest figure that fits a third of the card. */
+const maxThreeColumnLength = '₦9,999,999'.length;
 
 export function GiftSummary({eventId, query}: {eventId: string; query: ReadResult<GiftTotals>}) {
   const {t} = useTranslation();
@@ -72,13 +76,17 @@ function PaidTotal({eventId, totals}: {eventId: string; totals: GiftTotals}) {
 
 function RecordedTotals({totals}: {totals: GiftTotals}) {
   const {t} = useTranslation();
+  const isCompact = useIsCompactWidth();
   const figures = [
     {label: t('giftBook.summary.cash'), value: totals.cashKobo, formatValue: formatNaira},
     {label: t('giftBook.summary.transfers'), value: totals.transferKobo, formatValue: formatNaira},
     {label: t('giftBook.summary.cheques'), value: totals.chequeKobo, formatValue: formatNaira},
     {label: t('giftBook.summary.items'), value: totals.itemCount, formatValue: formatCount},
     {label: t('pledges.stillPledged'), value: totals.pledgedKobo, formatValue: formatNaira},
-  ].filter(figure => figure.value > 0);
+  ]
+    .filter(({value}) => value > 0)
+    .map(({label, value, formatValue}) => ({label, text: formatValue(value)}));
+  const hasTwoColumns = isCompact || figures.some(({text}) => text.length > maxThreeColumnLength);
   return (
     <View style={styles.recorded}>
       <Text weight="semibold">
@@ -86,13 +94,13 @@ function RecordedTotals({totals}: {totals: GiftTotals}) {
         <Text color="textSecondary">{t('giftBook.summary.recordedHint')}</Text>
       </Text>
       <View style={styles.figures}>
-        {figures.map(({label, value, formatValue}) => (
-          <View key={label} accessible style={styles.figure}>
+        {figures.map(({label, text}) => (
+          <View key={label} accessible style={[styles.figure, hasTwoColumns && styles.wideFigure]}>
             <Text variant="caption" color="textSecondary">
               {label}
             </Text>
             <Text variant="bodyLarge" weight="semibold" isNumeric maxFontSizeMultiplier={1.5}>
-              {formatValue(value)}
+              {text}
             </Text>
           </View>
         ))}
@@ -119,4 +127,5 @@ const styles = StyleSheet.create({
   },
   figures: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 6},
   figure: {minWidth: '33%', paddingRight: spacing.sm},
+  wideFigure: {minWidth: '50%'},
 });
