@@ -179,7 +179,7 @@ paths:
     patch:
       operationId: updateEvent
       summary: Edit an event that has not ended
-      description: A new `startAt` moves the sales windows, and the schedule and `replyBy` unless the request has them. The schedule is sorted by time.
+      description: A new `startAt` moves the sub-events and the sales windows, and the schedule and `replyBy` unless the request has them. The schedule is sorted by time.
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -680,6 +680,7 @@ paths:
         - $ref: '#/components/parameters/GuestFilterParameter'
         - $ref: '#/components/parameters/GroupParameter'
         - $ref: '#/components/parameters/TableParameter'
+        - $ref: '#/components/parameters/SubEventParameter'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -734,6 +735,7 @@ paths:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/GroupParameter'
         - $ref: '#/components/parameters/TableParameter'
+        - $ref: '#/components/parameters/SubEventParameter'
       responses:
         '200':
           description: The counts.
@@ -749,6 +751,7 @@ paths:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/GroupParameter'
         - $ref: '#/components/parameters/TableParameter'
+        - $ref: '#/components/parameters/SubEventParameter'
       responses:
         '200':
           description: UTF-8 CSV with a byte order mark.
@@ -766,6 +769,7 @@ paths:
         - $ref: '#/components/parameters/GuestFilterParameter'
         - $ref: '#/components/parameters/GroupParameter'
         - $ref: '#/components/parameters/TableParameter'
+        - $ref: '#/components/parameters/SubEventParameter'
       responses:
         '200':
           description: The first 20,000 ids by name, which fit one request body.
@@ -1874,6 +1878,87 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Event'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/sub-events:
+    get:
+      operationId: listSubEvents
+      summary: List an event's sub-events with their audiences and head counts
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Every sub-event, by start time. The original one has the event's id.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SubEventPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createSubEvent
+      summary: Add a sub-event, and extend the event to span it
+      description: An event that already has 20 returns 409 `sub_event_limit`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SubEventInput'}
+      responses:
+        '201':
+          description: The sub-event.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SubEvent'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/sub-events/{subEventId}:
+    delete:
+      operationId: removeSubEvent
+      summary: Remove one of several sub-events, with its schedule items
+      description: Returns 409 `private_sub_event` if a single sub-event would remain that is not for every guest.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/SubEventId'
+      responses:
+        '204': {description: The sub-event was removed. Repeating the request changes nothing.}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateSubEvent
+      summary: Edit one of several sub-events
+      description: An event's only sub-event is edited through the event, and returns 409 `only_sub_event`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/SubEventId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SubEventInput'}
+      responses:
+        '200':
+          description: The sub-event.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SubEvent'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/sub-events/{subEventId}/guests:
+    post:
+      operationId: setSubEventGuests
+      summary: Invite guests to a sub-event, or leave them out, whatever their group and ticket
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/SubEventId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SubEventGuestsInput'}
+      responses:
+        '200':
+          description: The number of guests among `guestIds` who are on the list.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/BulkGuestResult'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/tables:
     get:
       operationId: listTables
@@ -2955,6 +3040,8 @@ components:
     RoundId: {name: roundId, in: path, required: true, schema: {type: string, format: uuid}}
     Search: {name: search, in: query, allowEmptyValue: true, schema: {title: Search, type: string, maxLength: 100}}
     StaffId: {name: staffId, in: path, required: true, schema: {type: string, format: uuid}}
+    SubEventId: {name: subEventId, in: path, required: true, schema: {type: string, format: uuid}}
+    SubEventParameter: {name: subEventId, in: query, schema: {$ref: '#/components/schemas/SubEventFilter'}}
     TableId: {name: tableId, in: path, required: true, schema: {type: string, format: uuid}}
     TableParameter: {name: tableLabel, in: query, allowEmptyValue: true, schema: {$ref: '#/components/schemas/TableFilter'}}
     TierId: {name: tierId, in: path, required: true, schema: {type: string, format: uuid}}
@@ -3486,6 +3573,10 @@ components:
         description: {type: string}
         invitationMessage: {type: string}
         schedule: {type: array, items: {$ref: '#/components/schemas/ScheduleItem'}}
+        subEvents:
+          type: array
+          description: Absent unless the event has several. A guest or a visitor gets only theirs, which `startAt`, `endAt`, `venue` and `schedule` then describe.
+          items: {$ref: '#/components/schemas/SubEventSummary'}
         hostedBy: {type: string, description: Absent while the invitation shows the host's own name.}
         replyBy: {type: string, description: 'The last day in Lagos on which a guest can accept, such as `2027-01-30`.'}
         isPastReplyBy: {type: boolean, description: 'Present with `replyBy`, unless the event''s status permits no replies.'}
@@ -3809,6 +3900,7 @@ components:
         checkedInBy: {type: string, format: uuid}
         admittedCount: {type: integer}
         answers: {$ref: '#/components/schemas/Answers'}
+        subEventReplies: {$ref: '#/components/schemas/SubEventReplies'}
     GuestAnswer:
       type: object
       required: [id, name, answer]
@@ -3835,8 +3927,10 @@ components:
         groupName: {title: The group, type: string, maxLength: 60}
         tableLabel: {title: The table, type: string, maxLength: 40}
         note: {title: The note, type: string, maxLength: 500}
+        subEventInvitations: {$ref: '#/components/schemas/SubEventInvitations'}
         rsvp: {$ref: '#/components/schemas/Rsvp'}
         answers: {$ref: '#/components/schemas/Answers'}
+        subEventReplies: {$ref: '#/components/schemas/SubEventReplies'}
     GuestCounts:
       type: object
       description: '`expectedPeople` and `admittedPeople` count people. The others count guests, one pass each.'
@@ -3901,6 +3995,7 @@ components:
         groupName: {title: The group, type: string, maxLength: 60}
         tableLabel: {title: The table, type: string, maxLength: 40}
         note: {title: The note, type: string, maxLength: 500}
+        subEventInvitations: {$ref: '#/components/schemas/SubEventInvitations'}
         rsvp:
           title: The reply
           type: string
@@ -4003,6 +4098,11 @@ components:
           description: By column key.
           additionalProperties: {$ref: '#/components/schemas/ImportField'}
           x-go-type-skip-optional-pointer: true
+        subEventColumns:
+          type: object
+          description: The columns that invite guests to sub-events, by column key. An entry replaces the same key in `columns`.
+          additionalProperties: {$ref: '#/components/schemas/SubEventColumn'}
+          x-go-type-skip-optional-pointer: true
         corrections:
           type: object
           description: By row key.
@@ -4016,7 +4116,7 @@ components:
         reviewToken: {type: string, description: From the preview that the host approved.}
     ImportColumn:
       type: object
-      description: Sheets with the same header share a column.
+      description: Sheets with the same header share a column. With `subEventColumn`, `field` is `ignored`.
       required: [key, label, samples, sheetNames, field, isUncertain]
       properties:
         key: {type: string}
@@ -4024,6 +4124,7 @@ components:
         samples: {type: array, items: {type: string}}
         sheetNames: {type: array, items: {type: string}}
         field: {$ref: '#/components/schemas/ImportField'}
+        subEventColumn: {$ref: '#/components/schemas/SubEventColumn'}
         isUncertain: {type: boolean}
     ImportCorrection:
       type: object
@@ -4049,6 +4150,7 @@ components:
         name: {type: string}
         isRemoved: {type: boolean}
         changes: {type: array, items: {$ref: '#/components/schemas/ImportChange'}}
+        previousSubEventTitles: {type: array, items: {type: string}, description: Present when the row changes the guest's sub-events.}
     ImportRow:
       type: object
       description: An invalid row holds its cells as they were typed. A missing value is an empty string.
@@ -4064,6 +4166,7 @@ components:
         groupName: {type: string}
         tableLabel: {type: string}
         note: {type: string}
+        subEventTitles: {type: array, items: {type: string}, description: 'The guest''s sub-events after the import, if the event has several.'}
         status: {$ref: '#/components/schemas/ImportRowStatus'}
         message: {type: string}
         invalidField: {$ref: '#/components/schemas/GuestDetailName'}
@@ -4468,6 +4571,7 @@ components:
         order: {$ref: '#/components/schemas/PrintedListOrder'}
         groupName: {$ref: '#/components/schemas/GroupFilter'}
         tableLabel: {$ref: '#/components/schemas/TableFilter'}
+        subEventId: {$ref: '#/components/schemas/SubEventFilter'}
     PrintedListLink:
       type: object
       required: [url]
@@ -4902,6 +5006,7 @@ components:
       properties:
         time: {type: string, format: date-time}
         label: {title: A schedule item, type: string, maxLength: 80}
+        subEventId: {type: string, format: uuid, description: Only in an event with several sub-events. The default is the nearest in time.}
     SeatingPlan:
       type: object
       description: The counts are people. `undoableRun` is the latest run that seated someone and was not undone.
@@ -5119,6 +5224,87 @@ components:
         items: {type: array, items: {$ref: '#/components/schemas/StaffAssignment'}}
         nextCursor: {type: string, nullable: true}
     StaffRole: {title: The role, type: string, enum: [co_host, checker, vendor_manager, treasurer]}
+    SubEvent:
+      type: object
+      required: [id, checkpointId, title, startAt, endAt, venue, hasTables, isForEveryone, groupNames, tierIds, invitedCount, addedCount, excludedCount, expectedPeople]
+      properties:
+        id: {type: string, format: uuid}
+        checkpointId: {type: string, format: uuid, description: Its entry checkpoint.}
+        title: {type: string}
+        startAt: {type: string, format: date-time}
+        endAt: {type: string, format: date-time}
+        venue: {type: string}
+        hasTables: {type: boolean}
+        isForEveryone: {type: boolean}
+        groupNames: {type: array, items: {type: string}}
+        tierIds: {type: array, items: {type: string, format: uuid}}
+        invitedCount: {type: integer, description: The guests who are invited to it.}
+        addedCount: {type: integer, description: Those of them whom its groups and tiers do not include.}
+        excludedCount: {type: integer, description: The guests whom it would include and the host has left out.}
+        expectedPeople: {type: integer}
+    SubEventColumn:
+      type: object
+      description: A column of Yes and No for one sub-event or, without `subEventId`, a column that lists each guest's sub-events.
+      properties:
+        subEventId: {type: string, format: uuid}
+    SubEventFilter:
+      title: The session
+      type: string
+      format: uuid
+      description: Keeps the guests who are invited to one sub-event, and reads their reply to it. The nil UUID keeps those invited to none.
+    SubEventGuestsInput:
+      type: object
+      additionalProperties: false
+      required: [guestIds, isInvited]
+      properties:
+        guestIds: {title: The selection, type: array, maxItems: 20000, items: {type: string, format: uuid}}
+        isInvited: {type: boolean}
+    SubEventInput:
+      type: object
+      description: Creating a sub-event requires `title`, `startAt` and `endAt`.
+      additionalProperties: false
+      properties:
+        title: {title: The name, type: string, maxLength: 100}
+        startAt: {title: The start time, type: string, format: date-time}
+        endAt: {title: The end time, type: string, format: date-time}
+        venue: {title: The venue, type: string, maxLength: 200}
+        isForEveryone: {type: boolean, description: 'Defaults to false with a group or a tier, and otherwise to true for a new sub-event.'}
+        groupNames: {title: Groups, type: array, maxItems: 200, items: {title: A group, type: string, maxLength: 60}}
+        tierIds: {title: Ticket tiers, type: array, maxItems: 100, items: {type: string, format: uuid}}
+        hasTables: {type: boolean, description: True moves the event's seating plan here. False changes nothing.}
+        originalTitle: {title: The name, type: string, maxLength: 100, description: Names the existing sub-event when this one is the second.}
+    SubEventInvitations:
+      title: The sessions
+      type: object
+      description: Whether the guest is invited, by sub-event id. A missing id changes nothing.
+      maxProperties: 100
+      x-go-type-skip-optional-pointer: true
+      additionalProperties: {type: boolean}
+    SubEventPage:
+      type: object
+      required: [items, nextCursor, uninvitedCount]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/SubEvent'}}
+        nextCursor: {type: string, nullable: true, description: Always null.}
+        uninvitedCount: {type: integer, description: The guests who are invited to no sub-event.}
+    SubEventReplies:
+      title: The replies
+      type: object
+      description: >-
+        Replies by sub-event id. A response has every sub-event that the guest is invited to, if the event has several. A request takes `invited`, `accepted` or `declined`, and ignores the ids of other sub-events.
+      maxProperties: 100
+      x-go-type-skip-optional-pointer: true
+      additionalProperties: {$ref: '#/components/schemas/Rsvp'}
+    SubEventSummary:
+      type: object
+      required: [id, title, startAt, endAt, venue, hasTables]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        startAt: {type: string, format: date-time}
+        endAt: {type: string, format: date-time}
+        venue: {type: string}
+        hasTables: {type: boolean, description: Whether a guest's `tableLabel` is for this sub-event.}
     Table:
       type: object
       required: [id, label, capacity, groupName, seatedCount, seatedGroupNames]

@@ -46,7 +46,7 @@ paths:
     patch:
       operationId: updateEvent
       summary: Edit an event that has not ended
-      description: A new `startAt` moves the sales windows, and the schedule and `replyBy` unless the request has them. The schedule is sorted by time.
+      description: A new `startAt` moves the sub-events and the sales windows, and the schedule and `replyBy` unless the request has them. The schedule is sorted by time.
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -183,6 +183,7 @@ components:
       properties:
         time: { type: string, format: date-time }
         label: { title: A schedule item, type: string, maxLength: 80 }
+        subEventId: { type: string, format: uuid, description: Only in an event with several sub-events. The default is the nearest in time. }
     EventInput:
       type: object
       description: Creating an event requires `title`, `type`, `startAt` and `endAt`.
@@ -220,6 +221,10 @@ components:
         description: { type: string }
         invitationMessage: { type: string }
         schedule: { type: array, items: { $ref: '#/components/schemas/ScheduleItem' } }
+        subEvents:
+          type: array
+          description: Absent unless the event has several. A guest or a visitor gets only theirs, which `startAt`, `endAt`, `venue` and `schedule` then describe.
+          items: { $ref: '#/components/schemas/SubEventSummary' }
         hostedBy: { type: string, description: Absent while the invitation shows the host's own name. }
         replyBy: { type: string, description: 'The last day in Lagos on which a guest can accept, such as `2027-01-30`.' }
         isPastReplyBy: { type: boolean, description: 'Present with `replyBy`, unless the event''s status permits no replies.' }

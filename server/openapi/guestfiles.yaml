@@ -40,6 +40,7 @@ paths:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/GroupParameter'
         - $ref: '#/components/parameters/TableParameter'
+        - $ref: '#/components/parameters/SubEventParameter'
       responses:
         '200':
           description: UTF-8 CSV with a byte order mark.
@@ -59,6 +60,11 @@ components:
           description: By column key.
           additionalProperties: { $ref: '#/components/schemas/ImportField' }
           x-go-type-skip-optional-pointer: true
+        subEventColumns:
+          type: object
+          description: The columns that invite guests to sub-events, by column key. An entry replaces the same key in `columns`.
+          additionalProperties: { $ref: '#/components/schemas/SubEventColumn' }
+          x-go-type-skip-optional-pointer: true
         corrections:
           type: object
           description: By row key.
@@ -74,6 +80,11 @@ components:
       type: string
       description: '`companions` holds plus-ones or children, which add to the party. Each further `name` column starts a list of its own.'
       enum: [name, first_name, middle_name, last_name, title, phone, email, party_size, companions, group, table, note, guest_id, ignored]
+    SubEventColumn:
+      type: object
+      description: A column of Yes and No for one sub-event or, without `subEventId`, a column that lists each guest's sub-events.
+      properties:
+        subEventId: { type: string, format: uuid }
     ImportAction:
       type: string
       description: '`skip` leaves out any row. `add` and `update` decide a possible duplicate, and have no effect on other rows.'
@@ -109,7 +120,7 @@ components:
         isSelected: { type: boolean }
     ImportColumn:
       type: object
-      description: Sheets with the same header share a column.
+      description: Sheets with the same header share a column. With `subEventColumn`, `field` is `ignored`.
       required: [key, label, samples, sheetNames, field, isUncertain]
       properties:
         key: { type: string }
@@ -117,6 +128,7 @@ components:
         samples: { type: array, items: { type: string } }
         sheetNames: { type: array, items: { type: string } }
         field: { $ref: '#/components/schemas/ImportField' }
+        subEventColumn: { $ref: '#/components/schemas/SubEventColumn' }
         isUncertain: { type: boolean }
     ImportRowStatus:
       type: string
@@ -138,6 +150,7 @@ components:
         groupName: { type: string }
         tableLabel: { type: string }
         note: { type: string }
+        subEventTitles: { type: array, items: { type: string }, description: 'The guest''s sub-events after the import, if the event has several.' }
         status: { $ref: '#/components/schemas/ImportRowStatus' }
         message: { type: string }
         invalidField: { $ref: '#/components/schemas/GuestDetailName' }
@@ -151,6 +164,7 @@ components:
         name: { type: string }
         isRemoved: { type: boolean }
         changes: { type: array, items: { $ref: '#/components/schemas/ImportChange' } }
+        previousSubEventTitles: { type: array, items: { type: string }, description: Present when the row changes the guest's sub-events. }
     ImportChange:
       type: object
       required: [field, from, to]

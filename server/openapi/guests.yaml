@@ -9,6 +9,7 @@ paths:
         - $ref: '#/components/parameters/GuestFilterParameter'
         - $ref: '#/components/parameters/GroupParameter'
         - $ref: '#/components/parameters/TableParameter'
+        - $ref: '#/components/parameters/SubEventParameter'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -45,6 +46,7 @@ paths:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/GroupParameter'
         - $ref: '#/components/parameters/TableParameter'
+        - $ref: '#/components/parameters/SubEventParameter'
       responses:
         '200':
           description: The counts.
@@ -62,6 +64,7 @@ paths:
         - $ref: '#/components/parameters/GuestFilterParameter'
         - $ref: '#/components/parameters/GroupParameter'
         - $ref: '#/components/parameters/TableParameter'
+        - $ref: '#/components/parameters/SubEventParameter'
       responses:
         '200':
           description: The first 20,000 ids by name, which fit one request body.
@@ -229,6 +232,7 @@ components:
         groupName: { title: The group, type: string, maxLength: 60 }
         tableLabel: { title: The table, type: string, maxLength: 40 }
         note: { title: The note, type: string, maxLength: 500 }
+        subEventInvitations: { $ref: '#/components/schemas/SubEventInvitations' }
         rsvp:
           title: The reply
           type: string
@@ -247,8 +251,10 @@ components:
         groupName: { title: The group, type: string, maxLength: 60 }
         tableLabel: { title: The table, type: string, maxLength: 40 }
         note: { title: The note, type: string, maxLength: 500 }
+        subEventInvitations: { $ref: '#/components/schemas/SubEventInvitations' }
         rsvp: { $ref: '#/components/schemas/Rsvp' }
         answers: { $ref: '#/components/schemas/Answers' }
+        subEventReplies: { $ref: '#/components/schemas/SubEventReplies' }
     Guest:
       type: object
       required:
@@ -282,6 +288,7 @@ components:
         checkedInBy: { type: string, format: uuid }
         admittedCount: { type: integer }
         answers: { $ref: '#/components/schemas/Answers' }
+        subEventReplies: { $ref: '#/components/schemas/SubEventReplies' }
     GuestPage:
       type: object
       required: [items, nextCursor]

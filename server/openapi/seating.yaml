@@ -195,6 +195,7 @@ components:
         order: { $ref: '#/components/schemas/PrintedListOrder' }
         groupName: { $ref: '#/components/schemas/GroupFilter' }
         tableLabel: { $ref: '#/components/schemas/TableFilter' }
+        subEventId: { $ref: '#/components/schemas/SubEventFilter' }
     PrintedListLink:
       type: object
       required: [url]

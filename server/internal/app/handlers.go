@@ -6,6 +6,7 @@ import (
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/questions"
 	"ariya/internal/attendance/seating"
+	"ariya/internal/attendance/subevents"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/core/media"
@@ -72,6 +73,7 @@ type (
 	seatingHandler       = seating.Handler
 	spraysHandler        = sprays.Handler
 	statementsHandler    = statements.Handler
+	subeventsHandler     = subevents.Handler
 	ticketsHandler       = tickets.Handler
 	transfersHandler     = transferaccounts.Handler
 	vendorsHandler       = vendors.Handler
@@ -113,6 +115,7 @@ type apiHandler struct {
 	seatingHandler
 	spraysHandler
 	statementsHandler
+	subeventsHandler
 	ticketsHandler
 	transfersHandler
 	vendorsHandler
@@ -154,6 +157,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		seatingHandler:       seating.Handler{Service: s.seating},
 		spraysHandler:        sprays.Handler{Service: s.sprays},
 		statementsHandler:    statements.Handler{Service: s.statements},
+		subeventsHandler:     subevents.Handler{Service: s.subevents},
 		ticketsHandler:       tickets.Handler{Service: s.tickets},
 		transfersHandler:     transferaccounts.Handler{Service: s.transfers},
 		vendorsHandler:       vendors.Handler{Service: s.vendors},

@@ -28,6 +28,7 @@ var eventOperations = []struct {
 		"ListGuests", "ListGuestIds", "GetGuestCounts", "AddGuest", "UpdateGuest", "RemoveGuest", "RemoveGuests", "AssignGuestTable",
 		"ImportGuests", "ExportGuests", "ListGuestGroups", "RenameGuestGroup",
 		"ListQuestions", "CreateQuestion", "UpdateQuestion", "RemoveQuestion", "ListAnswers", "GetAnswerTotals",
+		"ListSubEvents", "CreateSubEvent", "UpdateSubEvent", "RemoveSubEvent", "SetSubEventGuests",
 		"ListTables", "CreateTables", "UpdateTable", "RemoveTable", "SeatGuests",
 		"GetSeatingPlan", "AutoAssignTables", "UndoSeatingRun", "SignGuestListLink",
 		"SendInvitations", "GetInvitationProgress", "CreateWhatsAppLink", "PrintAccessCards", "ListAnnouncements", "SendAnnouncement",

@@ -7,6 +7,7 @@ import (
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/questions"
 	"ariya/internal/attendance/seating"
+	"ariya/internal/attendance/subevents"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/core/media"
@@ -64,6 +65,7 @@ type services struct {
 	guests        *guests.Service
 	guestfiles    *guestfiles.Service
 	seating       *seating.Service
+	subevents     *subevents.Service
 	questions     *questions.Service
 	checkins      *checkins.Service
 	tickets       *tickets.Service
@@ -108,7 +110,10 @@ func createServices(cfg config.Config, r *resources) *services {
 	}
 	s.auth = &auth.Service{DB: r.db, Clock: r.clock, AuthSecret: cfg.AuthSecret, Notify: s.notify}
 	s.media = &media.Service{DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL}
-	s.events = &events.Service{DB: r.db, Clock: r.clock, Media: s.media, Notify: s.notify, FindGuestReplies: guests.FindReplies}
+	s.events = &events.Service{
+		DB: r.db, Clock: r.clock, Media: s.media, Notify: s.notify,
+		FindGuestReplies: guests.FindReplies, NarrowForUser: guests.NarrowEventForUser,
+	}
 
 	s.wallet = &wallet.Service{Clock: r.clock}
 	s.payments = &payments.Service{
@@ -135,6 +140,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.guestfiles = &guestfiles.Service{DB: r.db, Jobs: r.jobs, Events: s.events, Guests: s.guests}
 	s.checkins = &checkins.Service{DB: r.db, Clock: r.clock, AuthSecret: cfg.AuthSecret, Events: s.events, Guests: s.guests}
 	s.questions = &questions.Service{DB: r.db, Events: s.events, Guests: s.guests}
+	s.subevents = &subevents.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests}
 	s.seating = &seating.Service{DB: r.db, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events, Guests: s.guests}
 
 	s.tickets = &tickets.Service{

@@ -12,6 +12,7 @@ import (
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/listparser"
 	"ariya/internal/attendance/questions"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/csvexport"
 	"ariya/internal/platform/database"
@@ -34,12 +35,12 @@ var (
 )
 
 // ExportGuests writes the guests of segment as CSV. It leaves out links and pass codes, because exports get forwarded.
-func (s *Service) ExportGuests(ctx context.Context, eventID uuid.UUID, segment guests.Segment, output io.Writer) error {
+func (s *Service) ExportGuests(ctx context.Context, event events.Event, segment guests.Segment, output io.Writer) error {
 	var listed []guests.Guest
-	if err := guests.SelectGuests(s.DB.WithContext(ctx), eventID).Scopes(guests.FilterBySegment(segment)).Order("search_name, id").Find(&listed).Error; err != nil {
+	if err := guests.SelectGuests(s.DB.WithContext(ctx), event.ID).Scopes(guests.FilterBySegment(event, segment)).Order("search_name, id").Find(&listed).Error; err != nil {
 		return err
 	}
-	exportedQuestions, err := s.listExportedQuestions(ctx, eventID, listed)
+	exportedQuestions, err := s.listExportedQuestions(ctx, event.ID, listed)
 	if err != nil {
 		return err
 	}

@@ -37,12 +37,13 @@ func (h Handler) ImportGuests(ctx context.Context, request api.ImportGuestsReque
 }
 
 func (h Handler) ExportGuests(ctx context.Context, request api.ExportGuestsRequestObject) (api.ExportGuestsResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
 		return nil, err
 	}
 	var file bytes.Buffer
-	segment := guests.Segment{GroupName: request.Params.GroupName, TableLabel: request.Params.TableLabel}
-	err := h.Service.ExportGuests(ctx, request.ID, segment, &file)
+	segment := guests.Segment{GroupName: request.Params.GroupName, TableLabel: request.Params.TableLabel, SubEventID: request.Params.SubEventID}
+	err = h.Service.ExportGuests(ctx, access.Event, segment, &file)
 	return api.ExportGuests200TextCsvResponse{Body: &file, ContentLength: int64(file.Len())}, err
 }
 

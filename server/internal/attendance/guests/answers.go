@@ -1,7 +1,6 @@
 package guests
 
 import (
-	"encoding/json"
 	"maps"
 
 	"github.com/google/uuid"
@@ -33,12 +32,12 @@ func (l LockedList) SaveAnswers(guest Guest, changes api.Answers) (Guest, error)
 	if maps.Equal(answers, guest.Answers) {
 		return guest, nil
 	}
-	encoded, err := json.Marshal(answers)
+	encoded, err := encodeJSONColumn(answers)
 	if err != nil {
 		return Guest{}, err
 	}
 	guest.Answers = answers
-	_, err = l.updateGuests([]uuid.UUID{guest.ID}, map[string]any{"answers": gorm.Expr("nullif(?::jsonb, 'null')", string(encoded))})
+	_, err = l.updateGuests([]uuid.UUID{guest.ID}, map[string]any{"answers": encoded})
 	return guest, err
 }
 

@@ -10,7 +10,7 @@ import (
 	"ariya/internal/platform/database"
 )
 
-// DetailsUpdate gives Guest, which was read under the list's lock, new normalized Details.
+// DetailsUpdate gives Guest, which was read under the list's lock, new normalized Details. It also stores Guest.SubEventInvitations.
 type DetailsUpdate struct {
 	Guest   Guest
 	Details Details
@@ -25,7 +25,7 @@ func ListWithRemoved(db *gorm.DB, eventID uuid.UUID) ([]Guest, error) {
 	return stored, nil
 }
 
-// UpdateDetails applies updates in bulk. Replies and passes stay. The caller leaves out duplicates.
+// UpdateDetails applies updates in bulk. A reply changes only with the guest's sub-events. The caller leaves out duplicates.
 func (l LockedList) UpdateDetails(updates []DetailsUpdate) error {
 	if len(updates) == 0 {
 		return nil
@@ -47,7 +47,8 @@ func (l LockedList) UpdateDetails(updates []DetailsUpdate) error {
 		rows[index] = map[string]any{
 			"id": guest.ID, "name": guest.Name, "search_name": guest.SearchName, "phone": guest.Phone, "email": guest.Email,
 			"max_party_size": guest.MaxPartySize, "party_size": guest.PartySize, "group_name": guest.GroupName,
-			"table_label": guest.TableLabel, "note": guest.Note, "version": previousVersion + int64(index) + 1,
+			"table_label": guest.TableLabel, "note": guest.Note, "sub_event_invitations": guest.SubEventInvitations,
+			"version": previousVersion + int64(index) + 1,
 		}
 	}
 	encodedRows, err := json.Marshal(rows)
@@ -58,11 +59,15 @@ func (l LockedList) UpdateDetails(updates []DetailsUpdate) error {
 		UPDATE guests
 		SET name = changed.name, search_name = changed.search_name, phone = changed.phone, email = changed.email,
 		    max_party_size = changed.max_party_size, party_size = changed.party_size, group_name = changed.group_name,
-		    table_label = changed.table_label, note = changed.note, version = changed.version
+		    table_label = changed.table_label, note = changed.note, sub_event_invitations = changed.sub_event_invitations,
+		    version = changed.version
 		FROM json_populate_recordset(NULL::guests, ?::json) AS changed
 		WHERE guests.id = changed.id`, string(encodedRows)).Error
 	if err != nil {
 		return fmt.Errorf("update %d guests of event %s: %w", len(updates), l.eventID, err)
+	}
+	if err := l.syncOverallReplies(changed); err != nil {
+		return err
 	}
 	return l.applyContactChanges(updates)
 }

@@ -40,6 +40,9 @@ func (s *Service) AddGuest(ctx context.Context, eventID uuid.UUID, key *uuid.UUI
 		if err := list.checkNotDuplicate(guest); err != nil {
 			return Guest{}, err
 		}
+		if guest, err = list.applyInvitations(guest, input.SubEventInvitations); err != nil {
+			return Guest{}, err
+		}
 		guest.ID = guestID
 		return list.addGuest(guest)
 	}

@@ -23,7 +23,14 @@ func (s *Service) UpdateGuest(ctx context.Context, event events.Event, guestID u
 		if err != nil {
 			return Guest{}, err
 		}
-		rsvp, err := resolveHostReply(original, changes.Rsvp)
+		if guest, err = list.applyInvitations(guest, changes.SubEventInvitations); err != nil {
+			return Guest{}, err
+		}
+		guest, requestedRsvp, err := list.applyHostReplies(guest, changes)
+		if err != nil {
+			return Guest{}, err
+		}
+		rsvp, err := resolveHostReply(original, requestedRsvp)
 		if err != nil {
 			return Guest{}, err
 		}
@@ -31,6 +38,9 @@ func (s *Service) UpdateGuest(ctx context.Context, event events.Event, guestID u
 			return Guest{}, err
 		}
 		if err := list.saveGuest(guest); err != nil {
+			return Guest{}, err
+		}
+		if err := list.syncOverallReplies([]Guest{guest}); err != nil {
 			return Guest{}, err
 		}
 		if guest, err = s.saveHostAnswers(list, guest, changes.Answers); err != nil {
@@ -122,17 +132,26 @@ func resolveHostReply(guest Guest, requested *api.Rsvp) (api.Rsvp, error) {
 	}
 }
 
-// saveGuest stores the details, the reply and the ticket of guest.
+// saveGuest stores the details, the invitations, the replies and the ticket of guest.
 func (l LockedList) saveGuest(guest Guest) error {
 	if err := l.checkLinkSeats(guest); err != nil {
 		return err
 	}
-	_, err := l.updateGuests([]uuid.UUID{guest.ID}, map[string]any{
+	invitations, err := encodeJSONColumn(guest.SubEventInvitations)
+	if err != nil {
+		return err
+	}
+	replies, err := encodeJSONColumn(guest.SubEventReplies)
+	if err != nil {
+		return err
+	}
+	_, err = l.updateGuests([]uuid.UUID{guest.ID}, map[string]any{
 		"name": guest.Name, "search_name": guest.SearchName, "phone": guest.Phone, "email": guest.Email,
 		"max_party_size": guest.MaxPartySize, "group_name": guest.GroupName, "table_label": guest.TableLabel, "note": guest.Note,
 		"rsvp": guest.Rsvp, "replied_at": guest.RepliedAt, "party_size": guest.PartySize, "needs_ticket": guest.NeedsTicket,
 		"needs_approval": guest.NeedsApproval, "ticket_id": guest.TicketID, "ticket_tier_name": guest.TicketTierName,
 		"is_refunded": guest.IsRefunded, "keeps_pass_after_refund": guest.KeepsPassAfterRefund,
+		"sub_event_invitations": invitations, "sub_event_replies": replies,
 	})
 	return err
 }

@@ -33,6 +33,10 @@ type Guest struct {
 	TableLabel   string
 	// Note is private to the host and the co-hosts.
 	Note string
+	// SubEventInvitations holds the host's choices for this guest, which override the audiences. Read it through IsInvitedTo.
+	SubEventInvitations map[uuid.UUID]bool `gorm:"serializer:json"`
+	// SubEventReplies is nil while one reply covers all of the guest's sub-events. Read it through GetReplyTo.
+	SubEventReplies api.SubEventReplies `gorm:"serializer:json"`
 	// Answers is nil for a guest who has answered none of the host's questions.
 	Answers       api.Answers `gorm:"serializer:json"`
 	InviteToken   string
@@ -53,6 +57,8 @@ type Guest struct {
 	NeedsTicket    bool
 	TicketID       *uuid.UUID
 	TicketTierName *string
+	// TicketTierID is nil unless the ticket is valid.
+	TicketTierID *uuid.UUID
 	// KeepsPassAfterRefund marks a ticket holder who has also accepted without that ticket.
 	KeepsPassAfterRefund bool
 	// IsRefunded implies that Rsvp is declined.
@@ -104,7 +110,8 @@ func (s *Service) BuildInviteURL(guest Guest) string {
 // ToHostResponse is ToResponse with the private note and the seats, for a caller who manages the event's guests.
 func (s *Service) ToHostResponse(event events.Event, guest Guest) api.Guest {
 	response := s.ToResponse(event, guest)
-	response.Note, response.SeatCount = text.ToOptional(guest.Note), new(guest.CountSeats())
+	response.Note, response.SeatCount = text.ToOptional(guest.Note), new(guest.countPlannedSeats(event))
+	response.SubEventReplies = guest.listReplies(event)
 	return response
 }
 
@@ -137,6 +144,7 @@ func (s *Service) ToResponse(event events.Event, guest Guest) api.Guest {
 		AdmittedCount:  guest.AdmittedCount,
 		Answers:        guest.Answers,
 	}
+	response.SubEventReplies = guest.listReplies(NarrowEvent(event, guest))
 	if guest.HasPass() {
 		response.PassCode = new(BuildPassCode(event.Secret, guest.ID))
 	}

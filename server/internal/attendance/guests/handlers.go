@@ -18,7 +18,7 @@ func (h Handler) ListGuests(ctx context.Context, request api.ListGuestsRequestOb
 		return nil, err
 	}
 	params := request.Params
-	segment := Segment{GroupName: params.GroupName, TableLabel: params.TableLabel}
+	segment := Segment{GroupName: params.GroupName, TableLabel: params.TableLabel, SubEventID: params.SubEventID}
 	page, err := h.Service.ListGuests(ctx, access.Event, toCriteria(params.Filter, params.Search, segment),
 		database.PageRequest{Limit: params.Limit, Cursor: params.Cursor})
 	if err != nil {
@@ -33,8 +33,8 @@ func (h Handler) GetGuestCounts(ctx context.Context, request api.GetGuestCountsR
 	if err != nil {
 		return nil, err
 	}
-	segment := Segment{GroupName: request.Params.GroupName, TableLabel: request.Params.TableLabel}
-	counts, err := CountGuests(h.Service.DB.WithContext(ctx).Scopes(FilterBySegment(segment)), access.Event)
+	segment := Segment{GroupName: request.Params.GroupName, TableLabel: request.Params.TableLabel, SubEventID: request.Params.SubEventID}
+	counts, err := CountSegment(h.Service.DB.WithContext(ctx), access.Event, segment)
 	return api.GetGuestCounts200JSONResponse(counts), err
 }
 
@@ -43,7 +43,7 @@ func (h Handler) ListGuestIds(ctx context.Context, request api.ListGuestIdsReque
 	if err != nil {
 		return nil, err
 	}
-	segment := Segment{GroupName: request.Params.GroupName, TableLabel: request.Params.TableLabel}
+	segment := Segment{GroupName: request.Params.GroupName, TableLabel: request.Params.TableLabel, SubEventID: request.Params.SubEventID}
 	guestIDs, err := h.Service.ListGuestIDs(ctx, access.Event, toCriteria(request.Params.Filter, request.Params.Search, segment))
 	return api.ListGuestIds200JSONResponse{GuestIds: guestIDs}, err
 }
@@ -108,10 +108,11 @@ func (h Handler) RemoveGuests(ctx context.Context, request api.RemoveGuestsReque
 }
 
 func (h Handler) ListGuestGroups(ctx context.Context, request api.ListGuestGroupsRequestObject) (api.ListGuestGroupsResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
 		return nil, err
 	}
-	groups, err := h.Service.ListGroups(ctx, request.ID)
+	groups, err := h.Service.ListGroups(ctx, access.Event)
 	return api.ListGuestGroups200JSONResponse{Groups: groups}, err
 }
 

@@ -26,7 +26,8 @@ type LinkReply struct {
 	// Details is normalized. It has one contact, and the link's group and party limit.
 	Details Details
 	// Rsvp is accepted or declined.
-	Rsvp api.Rsvp
+	Rsvp            api.Rsvp
+	SubEventReplies api.SubEventReplies
 	// PartySize is nil to keep a listed guest's party, or for a new party of one.
 	PartySize         *int
 	IsContactVerified bool
@@ -61,7 +62,7 @@ func (l LockedList) addLinkGuest(reply LinkReply) (Guest, error) {
 	guest := newInvitedGuest(reply.Details)
 	guest.InviteLinkID, guest.IsSelfRegistered, guest.IsContactUnverified = &reply.LinkID, true, !reply.IsContactVerified
 	guest.NeedsApproval, guest.NeedsTicket = reply.NeedsApproval, reply.NeedsTicket
-	guest, err := l.applyReply(guest, guest.resolveOwnReply(reply.Rsvp), reply.PartySize)
+	guest, err := l.applyLinkReply(guest, reply)
 	if err != nil {
 		return Guest{}, err
 	}
@@ -85,13 +86,21 @@ func (l LockedList) updateLinkGuest(guest Guest, reply LinkReply) (Guest, error)
 		return guest, nil
 	case guest.Rsvp == api.RsvpPendingRequest, guest.NeedsTicket:
 		guest.NeedsApproval = !guest.HasInvitation()
-		if guest, err = l.applyReply(guest, guest.resolveOwnReply(reply.Rsvp), reply.PartySize); err != nil {
+		if guest, err = l.applyLinkReply(guest, reply); err != nil {
 			return Guest{}, err
 		}
 		return guest, l.saveGuest(guest)
 	default:
-		return l.RecordRsvp(guest.ID, reply.Rsvp, reply.PartySize)
+		return l.RecordReplies(guest.ID, reply.Rsvp, reply.PartySize, reply.SubEventReplies)
 	}
+}
+
+func (l LockedList) applyLinkReply(guest Guest, reply LinkReply) (Guest, error) {
+	guest, rsvp, err := l.applySubEventReplies(guest, reply.Rsvp, reply.SubEventReplies)
+	if err != nil {
+		return Guest{}, err
+	}
+	return l.applyReply(guest, guest.resolveOwnReply(rsvp), reply.PartySize)
 }
 
 // markContactVerified hands an unverified entry to the owner of its contact. Whoever typed that contact has the entry's

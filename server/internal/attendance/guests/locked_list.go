@@ -2,14 +2,17 @@ package guests
 
 import (
 	"cmp"
+	"encoding/json"
 	"maps"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"ariya/internal/api"
+	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
@@ -30,6 +33,7 @@ type LockedList struct {
 	tx            *gorm.DB
 	eventID       uuid.UUID
 	now           time.Time
+	events        *events.Service
 	notify        *notify.Service
 	replyHook     ReplyHook
 	resolveTables TableResolver
@@ -38,7 +42,10 @@ type LockedList struct {
 
 // LockList locks an event's guest list until tx ends. Call it before reading what a write depends on.
 func (s *Service) LockList(tx *gorm.DB, eventID uuid.UUID) (LockedList, error) {
-	list := LockedList{tx: tx, eventID: eventID, now: s.Clock.Now(), notify: s.Notify, replyHook: s.ReplyHook, resolveTables: s.ResolveTables, findSeatLimit: s.FindSeatLimit}
+	list := LockedList{
+		tx: tx, eventID: eventID, now: s.Clock.Now(), events: s.Events, notify: s.Notify,
+		replyHook: s.ReplyHook, resolveTables: s.ResolveTables, findSeatLimit: s.FindSeatLimit,
+	}
 	_, err := list.reserveVersions(0)
 	return list, err
 }
@@ -130,6 +137,12 @@ func (l LockedList) updateGuests(guestIDs []uuid.UUID, columns map[string]any, c
 		return updatedCount, l.replyHook(l.tx, l.eventID, guestIDs)
 	}
 	return updatedCount, nil
+}
+
+// encodeJSONColumn returns value for a jsonb column of updateGuests, in which a nil map is NULL.
+func encodeJSONColumn(value any) (clause.Expr, error) {
+	encoded, err := json.Marshal(value)
+	return gorm.Expr("nullif(?::jsonb, 'null')", string(encoded)), err
 }
 
 func (l LockedList) selectGuests() *gorm.DB {

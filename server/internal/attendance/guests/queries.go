@@ -93,7 +93,7 @@ func selectMatches(db *gorm.DB, event events.Event, criteria Criteria) (*gorm.DB
 	if err != nil {
 		return nil, err
 	}
-	return SelectGuests(db, event.ID).Scopes(FilterBy(event, criteria.Filter), FilterBySegment(criteria.Segment), labels.filterBySearch(criteria.Search)), nil
+	return SelectGuests(db, event.ID).Scopes(FilterWithin(event, criteria.Segment, criteria.Filter), labels.filterBySearch(criteria.Search)), nil
 }
 
 // CheckSelection refuses guestIDs unless each belongs to the event. A guest may have been removed since they were selected.

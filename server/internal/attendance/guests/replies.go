@@ -20,11 +20,19 @@ type AttendanceRequest struct {
 	NeedsTicket   bool
 }
 
-// RecordRsvp records a guest's own reply. A nil partySize keeps the current one.
-// No reply bypasses approval or a required ticket.
+// RecordRsvp is RecordReplies with one reply for all of the guest's sub-events.
 func (l LockedList) RecordRsvp(guestID uuid.UUID, rsvp api.Rsvp, partySize *int) (Guest, error) {
+	return l.RecordReplies(guestID, rsvp, partySize, nil)
+}
+
+// RecordReplies records a guest's own reply. rsvp answers the sub-events that replies omits, and a nil partySize
+// keeps the current one. No reply bypasses approval or a required ticket.
+func (l LockedList) RecordReplies(guestID uuid.UUID, rsvp api.Rsvp, partySize *int, replies api.SubEventReplies) (Guest, error) {
 	guest, err := GetGuest(l.tx, l.eventID, guestID)
 	if err != nil {
+		return Guest{}, err
+	}
+	if guest, rsvp, err = l.applySubEventReplies(guest, rsvp, replies); err != nil {
 		return Guest{}, err
 	}
 	if err := checkOwnReply(guest, rsvp); err != nil {

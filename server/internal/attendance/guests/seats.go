@@ -7,16 +7,15 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
+	"ariya/internal/api"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/database"
 )
 
-const (
-	// NeedsSeatSQL matches the guests who get a printed card and PassSizeSQL seats.
-	NeedsSeatSQL = isAdmissibleSQL
-	// IsUnseatedSQL matches the guests who need a seat and have no table.
-	IsUnseatedSQL = "guests.table_label = '' AND " + NeedsSeatSQL
-)
+// NeedsSeatSQL matches the guests who get a printed card, and PassSizeSQL seats at each sub-event that they attend.
+const NeedsSeatSQL = isAdmissibleSQL
 
 // TableResolver creates the tables that seated names and the event lacks, and returns every table's label by GetTableKey.
 // The owner of the tables implements it, because that package imports this one.
@@ -34,6 +33,23 @@ func (g Guest) CountSeats() int {
 		return 0
 	}
 	return g.GetPassSize()
+}
+
+// countPlannedSeats is CountSeats at the sub-event that has the tables.
+func (g Guest) countPlannedSeats(event events.Event) int {
+	if seated, _ := event.FindSeatedSubEvent(); event.HasSeveralSubEvents() && (!g.IsInvitedTo(seated) || g.GetReplyTo(seated.ID) == api.RsvpDeclined) {
+		return 0
+	}
+	return g.CountSeats()
+}
+
+// BuildNeedsTableSQL matches the guests who need a seat at the sub-event that has the tables.
+func BuildNeedsTableSQL(event events.Event) clause.Expr {
+	if !event.HasSeveralSubEvents() {
+		return gorm.Expr(NeedsSeatSQL)
+	}
+	seated, _ := event.FindSeatedSubEvent()
+	return gorm.Expr(NeedsSeatSQL+" AND ? AND "+BuildReplySQL(seated.ID)+" <> 'declined'", BuildIsInvitedSQL(seated))
 }
 
 // GetTableKey returns what the spellings of one table share: "4" for "4", "04" and "Table 4".

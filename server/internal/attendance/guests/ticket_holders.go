@@ -29,6 +29,7 @@ func (g Guest) DescribeTicket() *string {
 // TicketHolder is the guest that one ticket admits. Phone and Email are normalized.
 type TicketHolder struct {
 	TicketID uuid.UUID
+	TierID   uuid.UUID
 	TierName string
 	Name     string
 	Phone    *string
@@ -42,7 +43,8 @@ func (l LockedList) CreateTicketHolders(holders []TicketHolder) ([]Guest, error)
 	newGuests := database.MapRows(holders, func(holder TicketHolder) Guest {
 		guest := l.newAcceptedGuest(Details{Name: cmp.Or(holder.Name, fallbackName), MaxPartySize: 1})
 		guest.Phone, guest.Email, guest.IsSelfRegistered = holder.Phone, holder.Email, true
-		guest.TicketID, guest.TicketTierName, guest.Answers = &holder.TicketID, &holder.TierName, holder.Answers
+		guest.TicketID, guest.TicketTierID, guest.TicketTierName = &holder.TicketID, &holder.TierID, &holder.TierName
+		guest.Answers = holder.Answers
 		return guest
 	})
 	return newGuests, l.insertGuests(newGuests)
@@ -50,9 +52,9 @@ func (l LockedList) CreateTicketHolders(holders []TicketHolder) ([]Guest, error)
 
 // AttachTicket makes a guest without a valid ticket the holder of this one. An invited guest keeps the
 // party that the host invited. A guest who needed the ticket has a party of one.
-func (l LockedList) AttachTicket(guestID, ticketID uuid.UUID, tierName string) error {
+func (l LockedList) AttachTicket(guestID, ticketID, tierID uuid.UUID, tierName string) error {
 	_, err := l.updateGuests([]uuid.UUID{guestID}, map[string]any{
-		"ticket_id": ticketID, "ticket_tier_name": tierName, "is_refunded": false, "needs_ticket": false,
+		"ticket_id": ticketID, "ticket_tier_id": tierID, "ticket_tier_name": tierName, "is_refunded": false, "needs_ticket": false,
 		"rsvp": api.RsvpAccepted, "replied_at": l.now, "keeps_pass_after_refund": gorm.Expr("rsvp = 'accepted'"),
 		"party_size":     gorm.Expr("CASE WHEN needs_ticket THEN 1 ELSE party_size END"),
 		"max_party_size": gorm.Expr("CASE WHEN needs_ticket THEN 1 ELSE max_party_size END"),
@@ -62,10 +64,11 @@ func (l LockedList) AttachTicket(guestID, ticketID uuid.UUID, tierName string) e
 
 // RevokeTickets takes the tickets of guestIDs, and each pass that only its ticket gave.
 func (l LockedList) RevokeTickets(guestIDs []uuid.UUID) error {
-	_, err := l.updateGuests(guestIDs, map[string]any{"ticket_id": nil, "ticket_tier_name": nil}, "keeps_pass_after_refund")
+	_, err := l.updateGuests(guestIDs, map[string]any{"ticket_id": nil, "ticket_tier_id": nil, "ticket_tier_name": nil}, "keeps_pass_after_refund")
 	if err != nil {
 		return err
 	}
-	_, err = l.updateGuests(guestIDs, map[string]any{"is_refunded": true, "rsvp": api.RsvpDeclined}, "ticket_id IS NOT NULL")
+	refunded := map[string]any{"is_refunded": true, "ticket_tier_id": nil, "rsvp": api.RsvpDeclined, "sub_event_replies": nil}
+	_, err = l.updateGuests(guestIDs, refunded, "ticket_id IS NOT NULL")
 	return err
 }

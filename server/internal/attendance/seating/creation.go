@@ -10,6 +10,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/idempotency"
 	"ariya/internal/platform/text"
@@ -23,19 +24,19 @@ const (
 )
 
 // CreateTables adds tables with the lowest unused numbers, and returns them.
-func (s *Service) CreateTables(ctx context.Context, eventID uuid.UUID, key *uuid.UUID, input api.TablesInput) ([]api.Table, error) {
+func (s *Service) CreateTables(ctx context.Context, event events.Event, key *uuid.UUID, input api.TablesInput) ([]api.Table, error) {
 	load := func(tx *gorm.DB, batchID uuid.UUID) ([]api.Table, error) {
-		tables, err := listTables(tx.Where("batch_id = ?", batchID), eventID)
+		tables, err := listTables(tx.Where("batch_id = ?", batchID), event.ID)
 		if err != nil {
 			return nil, err
 		}
-		return describeTables(tx, eventID, tables)
+		return describeTables(tx, event, tables)
 	}
 	create := func(tx *gorm.DB, batchID uuid.UUID) ([]api.Table, error) {
-		if _, err := s.Guests.LockList(tx, eventID); err != nil {
+		if _, err := s.Guests.LockList(tx, event.ID); err != nil {
 			return nil, err
 		}
-		labelByKey, err := findLabelsByKey(tx, eventID)
+		labelByKey, err := findLabelsByKey(tx, event.ID)
 		if err != nil {
 			return nil, err
 		}
@@ -46,12 +47,12 @@ func (s *Service) CreateTables(ctx context.Context, eventID uuid.UUID, key *uuid
 				newTables = append(newTables, seatingTable{Label: label, Capacity: input.Capacity, GroupName: groupName, BatchID: &batchID})
 			}
 		}
-		if err := insertTables(tx, eventID, len(labelByKey), newTables); err != nil {
+		if err := insertTables(tx, event.ID, len(labelByKey), newTables); err != nil {
 			return nil, err
 		}
 		return load(tx, batchID)
 	}
-	return idempotency.RunOnce(ctx, s.DB, idempotency.NewRequest("tables:"+eventID.String(), key, input), create, load)
+	return idempotency.RunOnce(ctx, s.DB, idempotency.NewRequest("tables:"+event.ID.String(), key, input), create, load)
 }
 
 // ResolveTables implements guests.TableResolver. A new table has defaultCapacity seats, or as many as its guests need.

@@ -9,15 +9,16 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 )
 
 // UpdateTable applies changes. A lower capacity unseats nobody.
-func (s *Service) UpdateTable(ctx context.Context, eventID, tableID uuid.UUID, changes api.TableChanges) (updated api.Table, err error) {
-	err = s.writePlan(ctx, eventID, func(tx *gorm.DB, list guests.LockedList) error {
-		table, err := getTable(tx, eventID, tableID)
+func (s *Service) UpdateTable(ctx context.Context, event events.Event, tableID uuid.UUID, changes api.TableChanges) (updated api.Table, err error) {
+	err = s.writePlan(ctx, event.ID, func(tx *gorm.DB, list guests.LockedList) error {
+		table, err := getTable(tx, event.ID, tableID)
 		if err != nil {
 			return err
 		}
@@ -29,7 +30,7 @@ func (s *Service) UpdateTable(ctx context.Context, eventID, tableID uuid.UUID, c
 				return err
 			}
 			for _, hook := range s.RenameHooks {
-				if err := hook(tx, eventID, table.Label, label); err != nil {
+				if err := hook(tx, event.ID, table.Label, label); err != nil {
 					return err
 				}
 			}
@@ -40,7 +41,7 @@ func (s *Service) UpdateTable(ctx context.Context, eventID, tableID uuid.UUID, c
 		if err := tx.Select("*").Updates(&table).Error; err != nil {
 			return fmt.Errorf("update table %s: %w", tableID, err)
 		}
-		updated, err = describeTable(tx, table)
+		updated, err = describeTable(tx, event, table)
 		return err
 	})
 	return updated, err
@@ -64,16 +65,16 @@ func (s *Service) RemoveTable(ctx context.Context, eventID, tableID uuid.UUID) e
 }
 
 // SeatGuests moves guests to a table. A host may overfill it.
-func (s *Service) SeatGuests(ctx context.Context, eventID, tableID uuid.UUID, guestIDs []uuid.UUID) (updated api.Table, err error) {
-	err = s.writePlan(ctx, eventID, func(tx *gorm.DB, list guests.LockedList) error {
-		table, err := getTable(tx, eventID, tableID)
+func (s *Service) SeatGuests(ctx context.Context, event events.Event, tableID uuid.UUID, guestIDs []uuid.UUID) (updated api.Table, err error) {
+	err = s.writePlan(ctx, event.ID, func(tx *gorm.DB, list guests.LockedList) error {
+		table, err := getTable(tx, event.ID, tableID)
 		if err != nil {
 			return err
 		}
 		if _, err := list.AssignTable(guestIDs, table.Label); err != nil {
 			return err
 		}
-		updated, err = describeTable(tx, table)
+		updated, err = describeTable(tx, event, table)
 		return err
 	})
 	return updated, err

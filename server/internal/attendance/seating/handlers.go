@@ -11,26 +11,29 @@ import (
 type Handler struct{ Service *Service }
 
 func (h Handler) ListTables(ctx context.Context, request api.ListTablesRequestObject) (api.ListTablesResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
 		return nil, err
 	}
-	page, err := h.Service.ListTables(ctx, request.ID, database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor})
+	page, err := h.Service.ListTables(ctx, access.Event, database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor})
 	return api.ListTables200JSONResponse(page), err
 }
 
 func (h Handler) CreateTables(ctx context.Context, request api.CreateTablesRequestObject) (api.CreateTablesResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
 		return nil, err
 	}
-	tables, err := h.Service.CreateTables(ctx, request.ID, request.Params.IdempotencyKey, *request.Body)
+	tables, err := h.Service.CreateTables(ctx, access.Event, request.Params.IdempotencyKey, *request.Body)
 	return api.CreateTables201JSONResponse{Items: tables}, err
 }
 
 func (h Handler) UpdateTable(ctx context.Context, request api.UpdateTableRequestObject) (api.UpdateTableResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
 		return nil, err
 	}
-	table, err := h.Service.UpdateTable(ctx, request.ID, request.TableID, *request.Body)
+	table, err := h.Service.UpdateTable(ctx, access.Event, request.TableID, *request.Body)
 	return api.UpdateTable200JSONResponse(table), err
 }
 
@@ -42,26 +45,29 @@ func (h Handler) RemoveTable(ctx context.Context, request api.RemoveTableRequest
 }
 
 func (h Handler) SeatGuests(ctx context.Context, request api.SeatGuestsRequestObject) (api.SeatGuestsResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
 		return nil, err
 	}
-	table, err := h.Service.SeatGuests(ctx, request.ID, request.TableID, request.Body.GuestIds)
+	table, err := h.Service.SeatGuests(ctx, access.Event, request.TableID, request.Body.GuestIds)
 	return api.SeatGuests200JSONResponse(table), err
 }
 
 func (h Handler) GetSeatingPlan(ctx context.Context, request api.GetSeatingPlanRequestObject) (api.GetSeatingPlanResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
 		return nil, err
 	}
-	plan, err := h.Service.GetPlan(ctx, request.ID)
+	plan, err := h.Service.GetPlan(ctx, access.Event)
 	return api.GetSeatingPlan200JSONResponse(plan), err
 }
 
 func (h Handler) AutoAssignTables(ctx context.Context, request api.AutoAssignTablesRequestObject) (api.AutoAssignTablesResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
 		return nil, err
 	}
-	run, err := h.Service.SeatAutomatically(ctx, request.ID, request.Params.IdempotencyKey)
+	run, err := h.Service.SeatAutomatically(ctx, access.Event, request.Params.IdempotencyKey)
 	return api.AutoAssignTables200JSONResponse(run), err
 }
 

@@ -4,11 +4,11 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/database"
 )
 
@@ -22,24 +22,24 @@ type tableOccupancy struct {
 }
 
 // ListTables returns a page of an event's tables.
-func (s *Service) ListTables(ctx context.Context, eventID uuid.UUID, request database.PageRequest) (api.TablePage, error) {
+func (s *Service) ListTables(ctx context.Context, event events.Event, request database.PageRequest) (api.TablePage, error) {
 	db := s.DB.WithContext(ctx)
-	page, err := database.FindPage(selectTables(db, eventID), tableOrder, request)
+	page, err := database.FindPage(selectTables(db, event.ID), tableOrder, request)
 	if err != nil {
 		return api.TablePage{}, err
 	}
-	items, err := describeTables(db, eventID, page.Rows)
+	items, err := describeTables(db, event, page.Rows)
 	return api.TablePage{Items: items, NextCursor: page.NextCursor}, err
 }
 
 // GetPlan returns every table of an event and the totals.
-func (s *Service) GetPlan(ctx context.Context, eventID uuid.UUID) (api.SeatingPlan, error) {
+func (s *Service) GetPlan(ctx context.Context, event events.Event) (api.SeatingPlan, error) {
 	db := s.DB.WithContext(ctx)
-	tables, err := listTables(db, eventID)
+	tables, err := listTables(db, event.ID)
 	if err != nil {
 		return api.SeatingPlan{}, err
 	}
-	occupied, err := getOccupancy(db, eventID, guests.Segment{})
+	occupied, err := getOccupancy(db, event, guests.Segment{})
 	if err != nil {
 		return api.SeatingPlan{}, err
 	}
@@ -47,31 +47,31 @@ func (s *Service) GetPlan(ctx context.Context, eventID uuid.UUID) (api.SeatingPl
 	for _, table := range plan.Tables {
 		plan.SeatedCount += table.SeatedCount
 	}
-	plan.UndoableRun, err = findUndoableRun(db, eventID)
+	plan.UndoableRun, err = findUndoableRun(db, event.ID)
 	return plan, err
 }
 
-func describeTables(db *gorm.DB, eventID uuid.UUID, tables []seatingTable) ([]api.Table, error) {
-	occupied, err := getOccupancy(db, eventID, guests.Segment{})
+func describeTables(db *gorm.DB, event events.Event, tables []seatingTable) ([]api.Table, error) {
+	occupied, err := getOccupancy(db, event, guests.Segment{})
 	return database.MapRows(tables, occupied.toResponse), err
 }
 
-func describeTable(db *gorm.DB, table seatingTable) (api.Table, error) {
-	occupied, err := getOccupancy(db, table.EventID, guests.Segment{TableLabel: &table.Label})
+func describeTable(db *gorm.DB, event events.Event, table seatingTable) (api.Table, error) {
+	occupied, err := getOccupancy(db, event, guests.Segment{TableLabel: &table.Label})
 	return occupied.toResponse(table), err
 }
 
-func getOccupancy(db *gorm.DB, eventID uuid.UUID, segment guests.Segment) (occupancy, error) {
+func getOccupancy(db *gorm.DB, event events.Event, segment guests.Segment) (occupancy, error) {
 	var rows []struct {
 		TableLabel string
 		GroupName  string
 		SeatCount  int
 	}
-	err := guests.SelectGuests(db, eventID).Scopes(guests.FilterBySegment(segment)).Where(guests.NeedsSeatSQL).
+	err := guests.SelectGuests(db, event.ID).Scopes(guests.FilterBySegment(event, segment)).Where(guests.BuildNeedsTableSQL(event)).
 		Select("table_label, group_name, sum(" + guests.PassSizeSQL + ") AS seat_count").
 		Group("table_label, group_name").Order("seat_count DESC, group_name").Scan(&rows).Error
 	if err != nil {
-		return nil, fmt.Errorf("count seats of event %s: %w", eventID, err)
+		return nil, fmt.Errorf("count seats of event %s: %w", event.ID, err)
 	}
 	occupied := occupancy{}
 	for _, row := range rows {

@@ -8,6 +8,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
@@ -64,9 +65,7 @@ func (s *Service) GetPrintedList(ctx context.Context, token string) (PrintedList
 	if list.Event, err = s.Events.GetEvent(db, request.EventID); err != nil {
 		return PrintedList{}, err
 	}
-	segment := guests.Segment{GroupName: request.GroupName, TableLabel: request.TableLabel}
-	err = guests.SelectGuests(db, request.EventID).Scopes(guests.FilterBySegment(segment)).Where(guests.NeedsSeatSQL).Order("id").Find(&list.Guests).Error
-	if err != nil {
+	if err := selectPrintedGuests(db, list.Event, request.PrintedListInput).Order("id").Find(&list.Guests).Error; err != nil {
 		return PrintedList{}, fmt.Errorf("list guests of event %s for printing: %w", request.EventID, err)
 	}
 	// Some database collations ignore spaces, which would put "Adaeze" between "Ada Bello" and "Ada Obi".
@@ -77,6 +76,18 @@ func (s *Service) GetPrintedList(ctx context.Context, token string) (PrintedList
 	tables, err := listTables(db, request.EventID)
 	list.Tables = groupByTable(list.Guests, tables)
 	return list, err
+}
+
+func selectPrintedGuests(db *gorm.DB, event events.Event, input api.PrintedListInput) *gorm.DB {
+	segment := guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel, SubEventID: input.SubEventID}
+	query := guests.SelectGuests(db, event.ID).Scopes(guests.FilterBySegment(event, segment))
+	if input.SubEventID != nil {
+		query = query.Where(guests.BuildReplySQL(*input.SubEventID) + " <> 'declined'")
+	}
+	if input.Order == api.PrintedListOrderTable {
+		return query.Where(guests.BuildNeedsTableSQL(event))
+	}
+	return query.Where(guests.NeedsSeatSQL)
 }
 
 func groupByTable(listed []guests.Guest, tables []seatingTable) []PrintedTable {

@@ -10,6 +10,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/seatpacking"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/idempotency"
@@ -24,10 +25,10 @@ type seatingRun struct {
 }
 
 // SeatAutomatically gives a table to the guests who need a seat and have none.
-func (s *Service) SeatAutomatically(ctx context.Context, eventID uuid.UUID, key *uuid.UUID) (api.SeatingRun, error) {
-	request := idempotency.NewRequest("seating-runs:"+eventID.String(), key, nil)
+func (s *Service) SeatAutomatically(ctx context.Context, event events.Event, key *uuid.UUID) (api.SeatingRun, error) {
+	request := idempotency.NewRequest("seating-runs:"+event.ID.String(), key, nil)
 	run, err := idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, runID uuid.UUID) (seatingRun, error) {
-		run, err := s.seatUnseatedGuests(tx, eventID)
+		run, err := s.seatUnseatedGuests(tx, event)
 		run.ID = runID
 		return run, err
 	})
@@ -52,16 +53,16 @@ func (s *Service) UndoRun(ctx context.Context, eventID, runID uuid.UUID) error {
 	})
 }
 
-func (s *Service) seatUnseatedGuests(tx *gorm.DB, eventID uuid.UUID) (seatingRun, error) {
-	list, err := s.Guests.LockList(tx, eventID)
+func (s *Service) seatUnseatedGuests(tx *gorm.DB, event events.Event) (seatingRun, error) {
+	list, err := s.Guests.LockList(tx, event.ID)
 	if err != nil {
 		return seatingRun{}, err
 	}
-	tables, err := listTablesForSeating(tx, eventID)
+	tables, err := listTablesForSeating(tx, event)
 	if err != nil {
 		return seatingRun{}, err
 	}
-	parties, err := listUnseatedParties(tx, eventID)
+	parties, err := listUnseatedParties(tx, event)
 	if err != nil {
 		return seatingRun{}, err
 	}
@@ -71,7 +72,7 @@ func (s *Service) seatUnseatedGuests(tx *gorm.DB, eventID uuid.UUID) (seatingRun
 		}
 	}))
 
-	run := seatingRun{EventID: eventID, TableIDByGuestID: make(map[uuid.UUID]uuid.UUID, len(assignment))}
+	run := seatingRun{EventID: event.ID, TableIDByGuestID: make(map[uuid.UUID]uuid.UUID, len(assignment))}
 	var changes []guests.TableChange
 	for _, party := range parties {
 		tableIndex, isSeated := assignment[party.ID]
@@ -86,24 +87,24 @@ func (s *Service) seatUnseatedGuests(tx *gorm.DB, eventID uuid.UUID) (seatingRun
 	return run, list.SetTableLabels(changes)
 }
 
-func listTablesForSeating(tx *gorm.DB, eventID uuid.UUID) ([]api.Table, error) {
-	tables, err := listTables(tx, eventID)
+func listTablesForSeating(tx *gorm.DB, event events.Event) ([]api.Table, error) {
+	tables, err := listTables(tx, event.ID)
 	if err != nil {
 		return nil, err
 	}
 	if len(tables) == 0 {
 		return nil, apperror.Conflict("no_tables", "Add tables first.")
 	}
-	return describeTables(tx, eventID, tables)
+	return describeTables(tx, event, tables)
 }
 
-func listUnseatedParties(tx *gorm.DB, eventID uuid.UUID) ([]seatpacking.Party, error) {
+func listUnseatedParties(tx *gorm.DB, event events.Event) ([]seatpacking.Party, error) {
 	var parties []seatpacking.Party
-	err := guests.SelectGuests(tx, eventID).Where(guests.IsUnseatedSQL).
+	err := guests.SelectGuests(tx, event.ID).Scopes(guests.FilterBySegment(event, guests.Segment{TableLabel: new("")})).
 		Select("id, group_name, rsvp = 'accepted' AS has_accepted, " + guests.PassSizeSQL + " AS size").
 		Order("created_at, version").Scan(&parties).Error
 	if err != nil {
-		return nil, fmt.Errorf("list unseated guests of event %s: %w", eventID, err)
+		return nil, fmt.Errorf("list unseated guests of event %s: %w", event.ID, err)
 	}
 	return parties, nil
 }

@@ -1,20 +1,20 @@
 package seating
 
 import (
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
 )
 
 // GetSummary returns the totals of an event's seating. Without tables it is zero, and no guest is read.
-func GetSummary(db *gorm.DB, eventID uuid.UUID) (api.SeatingSummary, error) {
-	tables, err := listTables(db, eventID)
+func GetSummary(db *gorm.DB, event events.Event) (api.SeatingSummary, error) {
+	tables, err := listTables(db, event.ID)
 	if err != nil || len(tables) == 0 {
 		return api.SeatingSummary{}, err
 	}
-	occupied, err := getOccupancy(db, eventID, guests.Segment{})
+	occupied, err := getOccupancy(db, event, guests.Segment{})
 	if err != nil {
 		return api.SeatingSummary{}, err
 	}

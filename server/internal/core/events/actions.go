@@ -126,13 +126,13 @@ func (e Event) getPhase() phase {
 		return draft
 	case e.Status == api.EventStatusPublished:
 		return published
-	case e.Status == api.EventStatusLive && e.advancedAt.Before(e.EndAt):
+	case e.Status == api.EventStatusLive && e.advancedAt.Before(e.getWhole().EndAt):
 		return live
 	case e.Status == api.EventStatusLive:
 		return overtime
 	case e.IsWalletClosed:
 		return closed
-	case e.advancedAt.Before(e.EndAt.Add(giftClosingDelay)):
+	case e.advancedAt.Before(e.getWhole().EndAt.Add(giftClosingDelay)):
 		return ended
 	default:
 		return expired

@@ -5,7 +5,6 @@ import (
 	"context"
 	"crypto/rand"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -69,26 +68,34 @@ func (s *Service) UpdateEvent(ctx context.Context, eventID uuid.UUID, input api.
 		if err := previous.CheckAction(api.EventActionEdit); err != nil {
 			return err
 		}
-		event = previous
+		if event, err = moveSubEvents(previous, input); err != nil {
+			return err
+		}
 		if input.StartAt != nil {
 			event.Schedule = shiftSchedule(previous.Schedule, input.StartAt.Sub(previous.StartAt))
 		}
 		if err := s.applyInput(tx, &event, input); err != nil {
 			return err
 		}
-		if event, err = applyMove(previous, event, s.Clock.Now()); err != nil {
-			return err
-		}
-		event.Revision++
-		if err := tx.Select("*").Omit("id").Updates(&event).Error; err != nil {
-			return err
-		}
-		if err := runHooks(tx, s.UpdateHooks, eventID); err != nil {
+		if event, err = s.storeEdit(tx, previous, event); err != nil {
 			return err
 		}
 		return s.runMoveHooks(tx, previous, event)
 	})
 	return event, err
+}
+
+// storeEdit stores edited with the status that its times imply, and runs UpdateHooks.
+func (s *Service) storeEdit(tx *gorm.DB, previous, edited Event) (Event, error) {
+	event, err := applyMove(previous, edited, s.Clock.Now())
+	if err != nil {
+		return Event{}, err
+	}
+	event.Revision++
+	if err := tx.Select("*").Omit("id").Updates(&event).Error; err != nil {
+		return Event{}, fmt.Errorf("update event %s: %w", event.ID, err)
+	}
+	return event, runHooks(tx, s.UpdateHooks, event.ID)
 }
 
 // DeleteDraft deletes an event that was never published. The foreign keys delete every owner's rows with it.
@@ -107,10 +114,13 @@ func (s *Service) DeleteDraft(ctx context.Context, eventID uuid.UUID) error {
 
 // RemoveContent deletes what the host wrote or uploaded for an event, and makes it private.
 func RemoveContent(db *gorm.DB, eventID uuid.UUID) error {
+	const erasedSubEvent = `{"title": "Removed session", "venue": "", "groupNames": []}`
 	return db.Exec(`
 		UPDATE events SET title = 'Removed event', venue = '', search_text = '', description = '', invitation_message = '',
-		                  hosted_by = '', livestream_url = '', schedule = '[]', cover_image_id = NULL, visibility = 'private'
-		WHERE id = ?`, eventID).Error
+		                  hosted_by = '', livestream_url = '', schedule = '[]', cover_image_id = NULL, visibility = 'private',
+		                  sub_events = (SELECT jsonb_agg(item || ?::jsonb) FROM jsonb_array_elements(sub_events) AS item),
+		                  removed_sub_events = (SELECT jsonb_agg(item || ?::jsonb) FROM jsonb_array_elements(removed_sub_events) AS item)
+		WHERE id = ?`, erasedSubEvent, erasedSubEvent, eventID).Error
 }
 
 func (s *Service) applyInput(db *gorm.DB, event *Event, input api.EventInput) (err error) {
@@ -138,16 +148,16 @@ func (s *Service) applyInput(db *gorm.DB, event *Event, input api.EventInput) (e
 		}
 	}
 
-	event.SearchText = text.FoldForSearch(event.Title + " " + event.Venue)
+	event.SearchText = event.buildSearchText()
 	for index, item := range event.Schedule {
-		event.Schedule[index] = api.ScheduleItem{Time: item.Time.UTC(), Label: text.CleanLine(item.Label)}
+		event.Schedule[index] = event.normalizeItem(item)
 	}
 	// An error names an item by its index in input, so sorting follows validation.
 	if err := validateEvent(*event); err != nil {
 		return err
 	}
-	slices.SortStableFunc(event.Schedule, func(left, right api.ScheduleItem) int { return left.Time.Compare(right.Time) })
-	event.ReplyBy, err = resolveReplyBy(previous, event.StartAt, input.ReplyBy, s.Clock.Now())
+	sortSchedule(event.Schedule)
+	event.ReplyBy, err = resolveReplyBy(previous, *event, input.ReplyBy, s.Clock.Now())
 	return err
 }
 

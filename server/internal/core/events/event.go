@@ -23,6 +23,10 @@ type Event struct {
 	StartAt         time.Time
 	EndAt           time.Time
 	Venue           string
+	// SubEvents is nil until a second one is added, so read it through ListSubEvents. StartAt and EndAt span it.
+	SubEvents []SubEvent `gorm:"serializer:json"`
+	// RemovedSubEvents describes the latest removed ones to the scans that refer to them.
+	RemovedSubEvents []SubEvent `gorm:"serializer:json"`
 	// SearchText is the title and venue, folded for search.
 	SearchText        string
 	Description       string
@@ -63,6 +67,8 @@ type Event struct {
 
 	// advancedAt is the time for which Status holds.
 	advancedAt time.Time
+	// whole is the event before Narrow, and otherwise nil.
+	whole *Event
 }
 
 // IsCancelled reports a cancellation to code that describes it. Allows decides what it forbids.
@@ -82,7 +88,7 @@ func (e Event) IsPublic() bool {
 
 // GetAutomaticEndTime returns when the event ends unless its host ends it earlier.
 func (e Event) GetAutomaticEndTime() time.Time {
-	return e.EndAt.Add(endDelay)
+	return e.getWhole().EndAt.Add(endDelay)
 }
 
 // AdvanceStatus returns the event with the automatic transitions up to now applied.
@@ -93,7 +99,7 @@ func (e Event) AdvanceStatus(now time.Time) Event {
 	switch {
 	case isOpen && !now.Before(e.GetAutomaticEndTime()):
 		e.Status = api.EventStatusEnded
-	case e.Status == api.EventStatusPublished && !now.Before(e.StartAt):
+	case e.Status == api.EventStatusPublished && !now.Before(e.getWhole().StartAt):
 		e.Status = api.EventStatusLive
 	}
 	return e

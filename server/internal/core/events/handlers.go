@@ -39,6 +39,11 @@ func (h Handler) GetEvent(ctx context.Context, request api.GetEventRequestObject
 	if err := h.Service.RecordStaffVisit(ctx, access); err != nil {
 		return nil, err
 	}
+	if access.Role == api.RoleGuest {
+		if access.Event, err = h.Service.NarrowForUser(h.Service.DB.WithContext(ctx), access.Event, access.User); err != nil {
+			return nil, err
+		}
+	}
 	responsibility, err := h.Service.FindResponsibility(ctx, access)
 	response := h.Service.toDetailedResponse(access.Event, access.Role)
 	response.Responsibility = text.ToOptional(responsibility)

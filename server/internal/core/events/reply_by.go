@@ -35,9 +35,9 @@ func (e Event) CheckRepliesOpen() error {
 	return nil
 }
 
-// resolveReplyBy returns the reply-by day of previous once it starts at startAt. input is nil when the request omits it.
-func resolveReplyBy(previous Event, startAt time.Time, input *string, now time.Time) (*time.Time, error) {
-	today, startDay := clock.TruncateToDay(now), clock.TruncateToDay(startAt)
+// resolveReplyBy returns the reply-by day of edited. input is nil when the request omits it.
+func resolveReplyBy(previous, edited Event, input *string, now time.Time) (*time.Time, error) {
+	today, startDay := clock.TruncateToDay(now), clock.TruncateToDay(edited.StartAt)
 	if input == nil {
 		return shiftReplyBy(previous, startDay, today), nil
 	}
@@ -49,12 +49,18 @@ func resolveReplyBy(previous Event, startAt time.Time, input *string, now time.T
 	switch {
 	case err != nil:
 		return nil, apperror.InvalidField("replyBy", "The reply-by date is not valid.")
-	case day.After(startDay):
+	case day.After(edited.getLastReplyDay()):
 		return nil, apperror.InvalidField("replyBy", "Choose a reply-by date on or before the day of the event.")
 	case isChanged && day.Before(today):
 		return nil, apperror.InvalidField("replyBy", "This reply-by date has passed. Choose today or later.")
 	}
 	return &day, nil
+}
+
+// getLastReplyDay returns the latest valid reply-by day: that of the last sub-event.
+func (e Event) getLastReplyDay() time.Time {
+	subEvents := e.ListSubEvents()
+	return clock.TruncateToDay(subEvents[len(subEvents)-1].StartAt)
 }
 
 // shiftReplyBy moves the reply-by day as far as the start day. Open replies stay open until the end of today.

@@ -27,12 +27,15 @@ type Service struct {
 	Media            *media.Service
 	Notify           *notify.Service
 	FindGuestReplies GuestReplyFinder
+	NarrowForUser    UserNarrower
 
 	// CreateHooks and UpdateHooks run after the event is stored, in the same transaction.
 	CreateHooks []Hook //exhaustruct:optional
 	UpdateHooks []Hook //exhaustruct:optional
-	// MoveHooks run after UpdateHooks when the start or the end has changed.
+	// MoveHooks run after UpdateHooks when an edit of the event changes its start or its end.
 	MoveHooks []MoveHook //exhaustruct:optional
+	// SubEventHooks run in their place when a sub-event is added, edited or removed.
+	SubEventHooks []MoveHook //exhaustruct:optional
 	// EndHooks run when a person ends or cancels the event. They do not run when it ends by the clock.
 	EndHooks []Hook //exhaustruct:optional
 }
@@ -61,7 +64,7 @@ func (s *Service) FilterOpen(query *gorm.DB) *gorm.DB {
 
 // ToResponse converts event for a caller with the given role. It leaves out the livestream link, whatever the role.
 func (s *Service) ToResponse(event Event, role api.Role) api.Event {
-	event = event.AdvanceStatus(s.Clock.Now())
+	event = event.AdvanceStatus(s.Clock.Now()).narrowForRole(role)
 	response := api.Event{
 		ID:                event.ID,
 		HostID:            event.HostID,
@@ -94,6 +97,9 @@ func (s *Service) ToResponse(event Event, role api.Role) api.Event {
 		if event.Allows(api.EventActionReply) {
 			response.IsPastReplyBy = new(event.IsPastReplyBy())
 		}
+	}
+	if event.HasSeveralSubEvents() {
+		response.SubEvents = new(database.MapRows(event.SubEvents, SubEvent.toSummary))
 	}
 	if event.CoverImageID != nil {
 		response.CoverWidth, response.CoverHeight = &event.CoverWidth, &event.CoverHeight

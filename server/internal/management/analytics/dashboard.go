@@ -50,7 +50,7 @@ func addOpenReplies(s snapshot, d *api.Dashboard) error {
 }
 
 func addSeating(s snapshot, d *api.Dashboard) (err error) {
-	d.Seating, err = seating.GetSummary(s.tx, s.Event.ID)
+	d.Seating, err = seating.GetSummary(s.tx, s.Event)
 	return err
 }
 

@@ -49,7 +49,7 @@ func (s *Service) PrintCards(ctx context.Context, event events.Event, key uuid.U
 	}
 	request := idempotency.Request{Scope: "access-cards:" + event.ID.String(), Key: key, Body: input}
 	batch, err := idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, batchID uuid.UUID) (cardBatch, error) {
-		guestIDs, err := s.issueCards(tx, event.ID, input)
+		guestIDs, err := s.issueCards(tx, event, input)
 		return cardBatch{ID: batchID, EventID: event.ID, GuestIDs: guestIDs}, err
 	})
 	if err != nil {
@@ -86,11 +86,11 @@ func (s *Service) GetCardPart(ctx context.Context, token string, partNumber int)
 }
 
 // issueCards returns the ids of the guests who get a card, in print order.
-func (s *Service) issueCards(tx *gorm.DB, eventID uuid.UUID, input api.AccessCardInput) ([]uuid.UUID, error) {
+func (s *Service) issueCards(tx *gorm.DB, event events.Event, input api.AccessCardInput) ([]uuid.UUID, error) {
 	if input.NumberedCount == nil {
-		return findCardHolders(tx, eventID, input)
+		return findCardHolders(tx, event, input)
 	}
-	list, err := s.Guests.LockList(tx, eventID)
+	list, err := s.Guests.LockList(tx, event.ID)
 	if err != nil {
 		return nil, err
 	}
@@ -99,11 +99,11 @@ func (s *Service) issueCards(tx *gorm.DB, eventID uuid.UUID, input api.AccessCar
 }
 
 // findCardHolders includes a numbered card only when input selects it by id, group or table.
-func findCardHolders(tx *gorm.DB, eventID uuid.UUID, input api.AccessCardInput) ([]uuid.UUID, error) {
+func findCardHolders(tx *gorm.DB, event events.Event, input api.AccessCardInput) ([]uuid.UUID, error) {
 	segment := guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel}
-	query := selectCardHolders(tx, eventID).Scopes(guests.FilterBySegment(segment))
+	query := selectCardHolders(tx, event.ID).Scopes(guests.FilterBySegment(event, segment))
 	if input.GuestIds != nil {
-		if err := guests.CheckSelection(tx, eventID, *input.GuestIds); err != nil {
+		if err := guests.CheckSelection(tx, event.ID, *input.GuestIds); err != nil {
 			return nil, err
 		}
 		query = query.Scopes(guests.FilterByIDs(*input.GuestIds))
@@ -113,7 +113,7 @@ func findCardHolders(tx *gorm.DB, eventID uuid.UUID, input api.AccessCardInput) 
 	var holderIDs []uuid.UUID
 	switch err := query.Limit(maxCardCount+1).Pluck("id", &holderIDs).Error; {
 	case err != nil:
-		return nil, fmt.Errorf("find card holders of event %s: %w", eventID, err)
+		return nil, fmt.Errorf("find card holders of event %s: %w", event.ID, err)
 	case len(holderIDs) == 0:
 		return nil, apperror.Conflict("no_cards", "There are no cards to print. Only guests who have accepted or haven’t replied get one.")
 	case len(holderIDs) > maxCardCount:

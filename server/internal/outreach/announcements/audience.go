@@ -21,7 +21,7 @@ const wasInvitedSQL = `(guests.invite_status IN ('queued', 'sent') OR guests.inv
 // selectCandidates selects the guests of the announcement's reply, group and table, invited or not.
 func selectCandidates(db *gorm.DB, event events.Event, announcement Announcement) *gorm.DB {
 	return invitations.SelectInvitees(db, event.ID).
-		Scopes(guests.FilterBy(event, api.GuestFilter(announcement.Audience)), guests.FilterBySegment(announcement.Segment))
+		Scopes(guests.FilterWithin(event, announcement.Segment, api.GuestFilter(announcement.Audience)))
 }
 
 func selectAudience(db *gorm.DB, event events.Event, announcement Announcement) *gorm.DB {

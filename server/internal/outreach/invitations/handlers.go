@@ -48,11 +48,12 @@ func (h Handler) SendInvitations(ctx context.Context, request api.SendInvitation
 }
 
 func (h Handler) GetInvitationProgress(ctx context.Context, request api.GetInvitationProgressRequestObject) (api.GetInvitationProgressResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
 		return nil, err
 	}
 	segment := guests.Segment{GroupName: request.Params.GroupName, TableLabel: request.Params.TableLabel}
-	progress, err := h.Service.GetProgress(ctx, request.ID, segment)
+	progress, err := h.Service.GetProgress(ctx, access.Event, segment)
 	return api.GetInvitationProgress200JSONResponse(progress), err
 }
 

@@ -6,6 +6,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/optional"
 )
 
@@ -17,9 +18,9 @@ func SelectInvitees(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 }
 
 // filterRecipients keeps the guests that input selects.
-func filterRecipients(input api.SendInvitationsInput) guests.Scope {
+func filterRecipients(event events.Event, input api.SendInvitationsInput) guests.Scope {
 	return func(query *gorm.DB) *gorm.DB {
-		query = guests.FilterBySegment(guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel})(query)
+		query = guests.FilterBySegment(event, guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel})(query)
 		if optional.GetOr(input.OnlyFailed, false) {
 			query = query.Where(guests.HasFailedInvitationSQL)
 		}

@@ -38,7 +38,7 @@ func (s *Service) SendInvitations(ctx context.Context, event events.Event, key u
 				return invitationBatch{}, err
 			}
 		}
-		return s.inviteGuests(tx, event, batchID, input.Channel, filterRecipients(input))
+		return s.inviteGuests(tx, event, batchID, input.Channel, filterRecipients(event, input))
 	})
 	return api.SendInvitationsResult{BatchID: batch.ID, QueuedCount: batch.QueuedCount, UnreachableCount: batch.UnreachableCount}, err
 }
@@ -52,10 +52,10 @@ func (s *Service) RetryInvitations(tx *gorm.DB, event events.Event, batchID uuid
 }
 
 // GetProgress counts the invitations of segment by status.
-func (s *Service) GetProgress(ctx context.Context, eventID uuid.UUID, segment guests.Segment) (api.InvitationProgress, error) {
+func (s *Service) GetProgress(ctx context.Context, event events.Event, segment guests.Segment) (api.InvitationProgress, error) {
 	var progress api.InvitationProgress
 	db := s.DB.WithContext(ctx)
-	err := SelectInvitees(db, eventID).Scopes(guests.FilterBySegment(segment)).Select(`
+	err := SelectInvitees(db, event.ID).Scopes(guests.FilterBySegment(event, segment)).Select(`
 		count(*) FILTER (WHERE invite_status = 'queued') AS queued_count,
 		count(*) FILTER (WHERE invite_status = 'sent') AS sent_count,
 		count(*) FILTER (WHERE ` + guests.HasFailedInvitationSQL + `) AS failed_count,
@@ -64,7 +64,7 @@ func (s *Service) GetProgress(ctx context.Context, eventID uuid.UUID, segment gu
 	if err != nil || progress.QueuedCount == 0 {
 		return progress, err
 	}
-	progress.IsDelayed, err = notify.IsRetrying(db, eventID, notify.KindInvitation)
+	progress.IsDelayed, err = notify.IsRetrying(db, event.ID, notify.KindInvitation)
 	return progress, err
 }
 

@@ -51,7 +51,7 @@ func (s *Service) StartInvitationQueue(ctx context.Context, event events.Event, 
 		if err != nil {
 			return Queue{}, err
 		}
-		guestCount, err := addGuests(tx, queue, selectInvitees(tx, queue, input.GuestIds))
+		guestCount, err := addGuests(tx, queue, selectInvitees(tx, event, queue, input.GuestIds))
 		if err == nil && guestCount == 0 {
 			err = apperror.Conflict("no_recipients", "Nobody here is waiting for an invitation.")
 		}
@@ -79,8 +79,8 @@ func findOrCreateQueue(tx *gorm.DB, candidate Queue) (Queue, error) {
 	return candidate, err
 }
 
-func selectInvitees(tx *gorm.DB, queue Queue, guestIDs *[]uuid.UUID) *gorm.DB {
-	query := invitations.SelectInvitees(tx, queue.EventID).Scopes(guests.FilterBySegment(queue.Segment))
+func selectInvitees(tx *gorm.DB, event events.Event, queue Queue, guestIDs *[]uuid.UUID) *gorm.DB {
+	query := invitations.SelectInvitees(tx, queue.EventID).Scopes(guests.FilterBySegment(event, queue.Segment))
 	if guestIDs == nil {
 		return query.Where(guests.IsUnsentSQL)
 	}

@@ -12,6 +12,9 @@ import (
 	"ariya/internal/platform/optional"
 )
 
+// ErrAlreadyRemoved answers a repeated request whose result no longer exists.
+var ErrAlreadyRemoved = apperror.Conflict("already_removed", "This was already added, and has since been removed.")
+
 // NewRequest returns the Request of an operation whose key is optional. A nil key repeats no request.
 func NewRequest(scope string, key *uuid.UUID, body any) Request {
 	return Request{Scope: scope, Key: optional.GetOr(key, uuid.New()), Body: body}
@@ -56,7 +59,7 @@ func loadRow[Row any](tx *gorm.DB, rowID uuid.UUID) (Row, error) {
 	var row Row
 	err := tx.Where("id = ?", rowID).Take(&row).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, apperror.Conflict("already_removed", "This was already added, and has since been removed.")
+		return row, ErrAlreadyRemoved
 	}
 	return row, err
 }

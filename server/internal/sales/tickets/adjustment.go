@@ -81,7 +81,7 @@ func updateHolder(list guests.LockedList, order ticketOrder, ticket Ticket, newS
 		return nil
 	}
 	if newStatus == api.TicketStatusValid {
-		return list.AttachTicket(ticket.GuestID, ticket.ID, order.TierName)
+		return list.AttachTicket(ticket.GuestID, ticket.ID, order.TierID, order.TierName)
 	}
 	return list.RevokeTickets([]uuid.UUID{ticket.GuestID})
 }

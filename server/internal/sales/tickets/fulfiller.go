@@ -38,7 +38,9 @@ func (s *Service) ReleasePayment(tx *gorm.DB, payment payments.Payment) error {
 
 func (s *Service) issueTickets(tx *gorm.DB, order ticketOrder) error {
 	holders := database.MapRows(order.listHolderNames(), func(name string) guests.TicketHolder {
-		return guests.TicketHolder{TicketID: uuid.New(), TierName: order.TierName, Name: name, Phone: order.BuyerPhone, Email: order.BuyerEmail}
+		return guests.TicketHolder{
+			TicketID: uuid.New(), TierID: order.TierID, TierName: order.TierName, Name: name, Phone: order.BuyerPhone, Email: order.BuyerEmail,
+		}
 	})
 	for index, answers := range order.AttendeeAnswers {
 		holders[index].Answers = answers

@@ -30,7 +30,7 @@ func (s *Service) storeHolders(tx *gorm.DB, order ticketOrder, holders []guests.
 			newHolders = append(newHolders, holder)
 			continue
 		}
-		if err := list.AttachTicket(entries[index].ID, holder.TicketID, holder.TierName); err != nil {
+		if err := list.AttachTicket(entries[index].ID, holder.TicketID, holder.TierID, holder.TierName); err != nil {
 			return nil, err
 		}
 		if _, err := list.SaveAnswers(entries[index], holder.Answers); err != nil {

@@ -25,6 +25,16 @@ func (s *Service) MoveSalesWindows(tx *gorm.DB, previous, moved events.Event) er
 	return nil
 }
 
+// FollowEventEnd keeps the sales that end with the event doing so when a sub-event changes its end. Other windows stay.
+func FollowEventEnd(tx *gorm.DB, previous, edited events.Event) error {
+	err := tx.Model(&Tier{}).Where("event_id = ? AND sales_end = ?", edited.ID, previous.EndAt).
+		Where("sales_start IS NULL OR sales_start < ?", edited.EndAt).Update("sales_end", edited.EndAt).Error
+	if err != nil {
+		return fmt.Errorf("move sales_end of the tiers of event %s: %w", edited.ID, err)
+	}
+	return nil
+}
+
 // moveSalesWindow shifts each bound as far as the event's start. A bound that passed before the
 // event began stays, so a postponement neither suspends open sales nor reopens an early-bird tier.
 func (t Tier) moveSalesWindow(previous, moved events.Event, now time.Time) (salesStart, salesEnd *time.Time) {

@@ -30,9 +30,13 @@ type guestListSection struct {
 	Guests  []guests.Guest
 }
 
-// ListFilters names the group and the table that the list is limited to.
+// ListFilters names the sub-event, the group and the table that the list is limited to.
 func (g guestListPage) ListFilters() []string {
 	var filters []string
+	if g.SubEventID != nil {
+		subEvent, _ := g.Event.FindSubEvent(*g.SubEventID)
+		filters = append(filters, cmp.Or(subEvent.Title, "No session"))
+	}
 	if g.GroupName != nil {
 		filters = append(filters, cmp.Or(*g.GroupName, "No group"))
 	}
