@@ -34,6 +34,18 @@ test('a treasurer records a pledge, sends its link and sees it paid in parts', a
   await expect(getText(page, '₦12,000,000 paid of ₦12,000,000 pledged')).toBeVisible();
 });
 
+test('a host reminds everyone from the list', async ({page}) => {
+  const {host, event} = await createLaunching();
+  const pledge = await createPledge(host, event, {phone: createPhoneNumber()});
+  await openPledges(page, host, event);
+
+  await pressButton(page, 'List options');
+  await pressButton(page, 'Remind everyone');
+  await pressButton(page, 'Send SMS');
+
+  expect((await waitForMessage(pledge.phone, /pledge/)).body).toContain(pledge.payUrl);
+});
+
 test('removing a pledge returns to the list', async ({page}) => {
   const {host, event} = await createLaunching();
   await createPledge(host, event, {displayName: 'Tola'});

@@ -40,7 +40,7 @@ test('pledges', async ({page}) => {
   await pressButton(page, 'Record a pledge');
   await captureScreen(page, 'pledge-form');
   await pressButton(page, 'Close');
-  await pressButton(page, /Elder & Mrs Coker.*Part paid/);
+  await pressButton(page, /Elder & Mrs Coker.*Left to pay/);
   await captureScreen(page, 'pledge');
   await pressButton(page, 'Send');
   await getButton(page, 'Remind on WhatsApp now').hover();

@@ -1,3 +1,5 @@
+import {useDevice} from '../context/services';
+import {buildCsvFile} from '../utils/csv';
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
 import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
@@ -78,4 +80,12 @@ export function useRemindOpenPledges(id: string) {
   return useApiMutation((api, _: void, idempotencyKey) =>
     api.sendRequest('post', '/events/{id}/pledge-reminders', {path: {id}, idempotencyKey}),
   );
+}
+
+export function useSharePledgeList(id: string) {
+  const {sharing} = useDevice();
+  return useApiMutation(async api => {
+    const text = await api.sendRequest('get', '/events/{id}/pledge-list', {path: {id}});
+    await sharing.shareFile(buildCsvFile('pledges.csv', text));
+  });
 }

@@ -11,7 +11,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {Text} from '../../components/text/Text';
 import {formatDate} from '../../utils/dates';
 import {formatNaira} from '../../utils/money';
-import {joinDetails} from '../../utils/text';
+import {getFirstName, joinDetails} from '../../utils/text';
 
 type Payment = Schemas['PledgePayment'];
 
@@ -41,7 +41,7 @@ function PaymentRow({payment}: {payment: Payment}) {
       title={formatDate(payment.receivedAt)}
       caption={joinDetails(
         isRecorded ? t(`giftBook.methods.${method}`) : t('pledges.payments.throughAriya'),
-        recordedByName && t('pledges.payments.recordedBy', {name: recordedByName}),
+        recordedByName && t('pledges.payments.recordedBy', {name: getFirstName(recordedByName)}),
       )}
       avatar={<IconBadge icon={isCounted ? Check : Undo2} tone={tone} />}
       trailing={

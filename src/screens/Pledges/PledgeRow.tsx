@@ -29,7 +29,7 @@ export function PledgeRow({pledge}: {pledge: Schemas['Pledge']}) {
       trailing={
         <AmountStatus
           amount={formatNaira(getStatusAmountKobo(pledge))}
-          {...describeState(pledge)}
+          {...describeState(pledge, 'amount')}
         />
       }
       onPress={() => navigation.navigate('Pledge', {eventId: pledge.eventId, pledgeId: pledge.id})}

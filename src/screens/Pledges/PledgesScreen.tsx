@@ -1,23 +1,20 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {usePledges, usePledgeTotals, useRemindOpenPledges} from '../../api/pledges';
+import {usePledges, usePledgeTotals} from '../../api/pledges';
 import type {Schemas} from '../../api/types';
 import {Button} from '../../components/buttons/Button';
 import {FilterPill} from '../../components/inputs/FilterPill';
 import {PillScroller} from '../../components/inputs/PillScroller';
 import {SearchField} from '../../components/inputs/SearchField';
-import {EventHeader} from '../../components/layout/EventHeader';
 import {Screen} from '../../components/layout/Screen';
 import {PagedList} from '../../components/lists/PagedList';
-import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
-import {showSuccessToast} from '../../components/overlays/Toast';
 import {EmptyState} from '../../components/states/EmptyState';
 import type {ScreenProps} from '../../navigation/types';
 import {useDebouncedValue} from '../../utils/useDebouncedValue';
 import {BalanceCard} from './BalanceCard';
 import {PledgeRow} from './PledgeRow';
+import {PledgesHeader} from './PledgesHeader';
 
 type PledgeFilter = Schemas['PledgeStatus'] | 'all';
 
@@ -28,22 +25,14 @@ export function PledgesScreen({route, navigation}: ScreenProps<'Pledges'>) {
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<PledgeFilter>('all');
-  const [isReminding, setIsReminding] = useState(false);
   const search = useDebouncedValue(searchText.trim());
   const pledges = usePledges(eventId, {search, status: filter === 'all' ? undefined : filter});
   const totals = usePledgeTotals(eventId).data;
-  const remindOpenPledges = useRemindOpenPledges(eventId);
   const counts: Partial<Record<PledgeFilter, number>> = search
     ? {}
     : {all: totals?.count, open: totals?.openCount};
   const emptyKey = search === '' && filter === 'all' ? 'empty' : 'noMatch';
 
-  const remindAction = {
-    icon: BellRing,
-    label: t('pledges.remindAll.label'),
-    requiresNetwork: true,
-    onPress: () => setIsReminding(true),
-  };
   const listHeader = (
     <>
       {totals && searchText === '' && (
@@ -66,13 +55,7 @@ export function PledgesScreen({route, navigation}: ScreenProps<'Pledges'>) {
 
   return (
     <Screen
-      header={
-        <EventHeader
-          eventId={eventId}
-          title={t('pledges.title')}
-          actions={totals?.openCount ? [remindAction] : []}
-        />
-      }
+      header={<PledgesHeader eventId={eventId} totals={totals} />}
       footer={
         <Button
           label={t('pledges.record')}
@@ -93,16 +76,6 @@ export function PledgesScreen({route, navigation}: ScreenProps<'Pledges'>) {
           />
         }
       />
-      {isReminding && (
-        <ConfirmDialog
-          title={t('pledges.remindAll.title')}
-          message={t('pledges.remindAll.message')}
-          confirmLabel={t('pledges.remindAll.confirm')}
-          sendWrite={remindOpenPledges.mutateAsync}
-          onConfirmed={() => showSuccessToast(t('pledges.remindAll.result'))}
-          onClose={() => setIsReminding(false)}
-        />
-      )}
     </Screen>
   );
 }

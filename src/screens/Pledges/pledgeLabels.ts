@@ -24,9 +24,10 @@ function getState({status, isOverdue, paidKobo}: Pledge): keyof typeof toneBySta
   return paidKobo > 0 ? 'partPaid' : 'unpaid';
 }
 
-export function describeState(pledge: Pledge): {label: string; tone: Tone} {
+/** With the context `amount`, the label says what the amount above it is. */
+export function describeState(pledge: Pledge, context?: 'amount'): {label: string; tone: Tone} {
   const state = getState(pledge);
-  return {label: i18n.t(`pledges.states.${state}`), tone: toneByState[state]};
+  return {label: i18n.t(`pledges.states.${state}`, {context}), tone: toneByState[state]};
 }
 
 /** Returns the amount that the pledge's status is about. */

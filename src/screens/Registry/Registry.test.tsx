@@ -61,7 +61,7 @@ describe('a host', () => {
 
     await waitFor(() =>
       expect(getRequestBodies('post', `${eventPath}/funds`)).toEqual([
-        {title: 'Honeymoon', goalKobo: 800_000_00, description: '', isFeatured: true},
+        {title: 'Honeymoon', goalKobo: 800_000_00, description: '', isFeatured: true, showsDirectAndPledged: false},
       ]),
     );
   });
@@ -138,6 +138,15 @@ describe('a guest', () => {
 
     expect(await screen.findAllByText('60%')).toHaveLength(2);
     expect(screen.queryAllByText(/₦/)).toHaveLength(0);
+  });
+
+  test('sees direct gifts and pledges only of the fund that shows them', async () => {
+    const parts = {directKobo: 100_000_00, pledgedKobo: 250_000_00, receivedKobo: 1_000_000_00};
+
+    await renderRegistry({funds: [{...fund, ...parts}, {...fund, id: 'fund-2'}]});
+
+    expect(await screen.findAllByText('Still pledged')).toHaveLength(1);
+    expect(screen.getByText('₦250,000')).toBeOnTheScreen();
   });
 
   test('contributes anonymously without sending a name', async () => {

@@ -107,3 +107,14 @@ func TestListPagesNewestFirst(t *testing.T) {
 
 	assert.Equal(t, []string{f.pledge.DisplayName}, f.listNames("cursor="+*firstPage.NextCursor))
 }
+
+func TestExportHasTheBalanceAndKeepsAFormulaAsText(t *testing.T) {
+	t.Parallel()
+	f := startWithPledge(t)
+	f.updatePledge(api.PledgeChanges{DisplayName: new("=1+1")})
+	f.recordPayment(200_000_00)
+
+	records := f.Host.Get(f.BuildPath("/pledge-list")).ReadCSVRecords()
+
+	assert.Equal(t, []string{"'=1+1", "'" + giverPhone, f.fund.Title, "500000.00", "200000.00", "0.00", "300000.00"}, records[0][:7])
+}

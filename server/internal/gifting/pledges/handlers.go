@@ -2,7 +2,11 @@ package pledges
 
 import (
 	"context"
+	"io"
 
+	"github.com/gofiber/fiber/v3"
+
+	"ariya/internal/platform/httpserver"
 	"ariya/internal/api"
 )
 
@@ -87,4 +91,19 @@ func (h Handler) RemindOpenPledges(ctx context.Context, request api.RemindOpenPl
 		return nil, err
 	}
 	return api.RemindOpenPledges204Response{}, h.Service.RemindOpenPledges(ctx, access.Event, request.Params.IdempotencyKey)
+}
+
+func (h Handler) ExportPledges(ctx context.Context, request api.ExportPledgesRequestObject) (api.ExportPledgesResponseObject, error) {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewGiftBook); err != nil {
+		return nil, err
+	}
+	file, err := h.Service.ExportPledges(ctx, request.ID)
+	return exportResponse{file}, err
+}
+
+// exportResponse replaces the generated response, which names no file.
+type exportResponse struct{ body io.Reader }
+
+func (r exportResponse) VisitExportPledgesResponse(c fiber.Ctx) error {
+	return httpserver.SendCSV(c, "pledges.csv", r.body)
 }

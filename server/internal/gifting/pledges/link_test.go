@@ -149,7 +149,7 @@ func TestReplacedLinkStopsWorking(t *testing.T) {
 
 func TestLinkOfAnEndedEventStopsWithItsTakeDown(t *testing.T) {
 	t.Parallel()
-	f := startWithPledge(t)
+	f := startWithPledge(t, testserver.ConsoleSettings)
 	f.EndEvent()
 
 	f.SignInOperator().PostAction(f.Event, audit.ActionTakeDown, "Fraud")

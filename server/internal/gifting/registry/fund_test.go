@@ -113,7 +113,7 @@ func TestFeaturingAFundReplacesTheFeaturedOne(t *testing.T) {
 
 	featured := f.Host.CreateFund(f.Event, apiclient.JSON{"isFeatured": true})
 
-	funds := f.getPublicRegistry().Funds
+	funds := f.Host.GetRegistry(f.Event).Funds
 	assert.Equal(t, featured, funds[0])
 	assert.False(t, funds[1].IsFeatured)
 }
