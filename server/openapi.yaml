@@ -1199,6 +1199,19 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/OwedRefundPage'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/pledge-list:
+    get:
+      operationId: exportPledges
+      summary: Export the pledges and their balances
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: A UTF-8 CSV file, oldest row first, with amounts in naira and no links.
+          content:
+            text/csv:
+              schema: {type: string}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/pledge-reminders:
     post:
       operationId: remindOpenPledges

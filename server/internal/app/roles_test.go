@@ -52,7 +52,7 @@ var eventOperations = []struct {
 		"GetWallet", "ListTransactions", "ExportStatement", "ExportGiftList", "ListOwedRefunds",
 		"ListGifts", "GetGiftTotals", "GetGiftOptions", "SuggestGivers", "RecordGift", "VoidGift",
 		"ListPledges", "GetPledgeTotals", "GetPledge", "CreatePledge", "UpdatePledge", "RemovePledge",
-		"ReplacePledgeLink", "RemindPledge", "RemindOpenPledges",
+		"ReplacePledgeLink", "RemindPledge", "RemindOpenPledges", "ExportPledges",
 	}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleChecker}, []string{"GetScannerList", "SyncCheckIns"}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleVendorManager}, []string{

@@ -11,7 +11,13 @@ import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
 import {showSuccessToast} from '../../components/overlays/Toast';
 
 /** The list's header, with the actions on all pledges. */
-export function PledgesHeader({eventId, totals}: {eventId: string; totals?: Schemas['PledgeTotals']}) {
+export function PledgesHeader({
+  eventId,
+  totals,
+}: {
+  eventId: string;
+  totals?: Schemas['PledgeTotals'];
+}) {
   const {t} = useTranslation();
   const [overlayName, setOverlayName] = useState<'actions' | 'remind'>();
   const remindOpenPledges = useRemindOpenPledges(eventId);
@@ -26,7 +32,11 @@ export function PledgesHeader({eventId, totals}: {eventId: string; totals?: Sche
 
   return (
     <>
-      <EventHeader eventId={eventId} title={t('pledges.title')} actions={totals?.count ? [moreAction] : []} />
+      <EventHeader
+        eventId={eventId}
+        title={t('pledges.title')}
+        actions={totals?.count ? [moreAction] : []}
+      />
       {overlayName === 'actions' && (
         <ActionSheet
           title={t('pledges.listActions')}
@@ -37,7 +47,12 @@ export function PledgesHeader({eventId, totals}: {eventId: string; totals?: Sche
               requiresNetwork: true,
               onPress: () => setOverlayName('remind'),
             },
-            {label: t('pledges.export'), icon: Share, requiresNetwork: true, onPress: () => sharePledgeList.mutate()},
+            {
+              label: t('pledges.export'),
+              icon: Share,
+              requiresNetwork: true,
+              onPress: () => sharePledgeList.mutate(),
+            },
           ]}
           onClose={closeOverlay}
         />

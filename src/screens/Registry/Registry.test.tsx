@@ -61,7 +61,13 @@ describe('a host', () => {
 
     await waitFor(() =>
       expect(getRequestBodies('post', `${eventPath}/funds`)).toEqual([
-        {title: 'Honeymoon', goalKobo: 800_000_00, description: '', isFeatured: true, showsDirectAndPledged: false},
+        {
+          title: 'Honeymoon',
+          goalKobo: 800_000_00,
+          description: '',
+          isFeatured: true,
+          showsDirectAndPledged: false,
+        },
       ]),
     );
   });
@@ -143,7 +149,12 @@ describe('a guest', () => {
   test('sees direct gifts and pledges only of the fund that shows them', async () => {
     const parts = {directKobo: 100_000_00, pledgedKobo: 250_000_00, receivedKobo: 1_000_000_00};
 
-    await renderRegistry({funds: [{...fund, ...parts}, {...fund, id: 'fund-2'}]});
+    await renderRegistry({
+      funds: [
+        {...fund, ...parts},
+        {...fund, id: 'fund-2'},
+      ],
+    });
 
     expect(await screen.findAllByText('Still pledged')).toHaveLength(1);
     expect(screen.getByText('₦250,000')).toBeOnTheScreen();

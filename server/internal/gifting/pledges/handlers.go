@@ -6,8 +6,8 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
-	"ariya/internal/platform/httpserver"
 	"ariya/internal/api"
+	"ariya/internal/platform/httpserver"
 )
 
 // Handler serves the operations of openapi/pledges.yaml.

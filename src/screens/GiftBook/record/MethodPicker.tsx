@@ -51,7 +51,9 @@ const styles = StyleSheet.create({
   field: {gap: 6},
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: 47,
+    paddingHorizontal: 2,
     minHeight: 64,
     alignItems: 'center',
     justifyContent: 'center',
