@@ -50,6 +50,7 @@ func (s *Service) ExportGuests(ctx context.Context, event events.Event, segment 
 	for _, guest := range listed {
 		records = append(records, append(formatGuest(guest), formatAnswers(guest, exportedQuestions)...))
 	}
+	appendSubEventColumns(records, event, listed)
 	writer, err := csvexport.NewWriter(output)
 	if err != nil {
 		return err
@@ -64,6 +65,20 @@ func (s *Service) listExportedQuestions(ctx context.Context, eventID uuid.UUID, 
 		key := question.ID.String()
 		return question.IsRemoved && !slices.ContainsFunc(listed, func(guest guests.Guest) bool { return guest.Answers[key] != "" })
 	}), err
+}
+
+// appendSubEventColumns adds the invitation and the reply to each of several sub-events. records is the header, followed by listed.
+func appendSubEventColumns(records [][]string, event events.Event, listed []guests.Guest) {
+	for subEventIndex, name := range listSubEventNames(event) {
+		records[0] = append(records[0], invitationHeaderPrefix+name.label, "Session reply: "+name.label)
+		for index, guest := range listed {
+			cells := []string{"No", ""}
+			if guest.IsInvitedTo(event.SubEvents[subEventIndex]) {
+				cells = []string{"Yes", replyLabels[guest.GetReplyTo(name.id)]}
+			}
+			records[index+1] = append(records[index+1], cells...)
+		}
+	}
 }
 
 func formatAnswers(guest guests.Guest, exportedQuestions []api.Question) []string {

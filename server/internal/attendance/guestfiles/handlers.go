@@ -17,7 +17,8 @@ var errInvalidChoices = apperror.InvalidField("choices", "We couldn’t read you
 type Handler struct{ Service *Service }
 
 func (h Handler) ImportGuests(ctx context.Context, request api.ImportGuestsRequestObject) (api.ImportGuestsResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests); err != nil {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageGuests)
+	if err != nil {
 		return nil, err
 	}
 	content, encodedChoices, err := httpserver.ReadUploadWithField(request.Body, "choices")
@@ -29,10 +30,10 @@ func (h Handler) ImportGuests(ctx context.Context, request api.ImportGuestsReque
 		return nil, err
 	}
 	if request.Params.DryRun != nil && *request.Params.DryRun {
-		preview, err := h.Service.PreviewImport(ctx, request.ID, content, choices)
+		preview, err := h.Service.PreviewImport(ctx, access.Event, content, choices)
 		return api.ImportGuests200JSONResponse(preview), err
 	}
-	result, err := h.Service.ImportGuests(ctx, request.ID, request.Params.IdempotencyKey, content, choices)
+	result, err := h.Service.ImportGuests(ctx, access.Event, request.Params.IdempotencyKey, content, choices)
 	return api.ImportGuests201JSONResponse(result), err
 }
 

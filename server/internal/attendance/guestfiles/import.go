@@ -11,6 +11,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/listparser"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/idempotency"
@@ -21,17 +22,17 @@ const minRowsForStatisticsRefresh = 1000
 var errListChanged = apperror.Conflict("list_changed", "Your guest list changed while you were reviewing. Check the rows again before you save.")
 
 // PreviewImport reports what ImportGuests would do with content, and changes nothing.
-func (s *Service) PreviewImport(ctx context.Context, eventID uuid.UUID, content []byte, choices api.ImportChoices) (api.GuestImport, error) {
-	file, rows, err := readRows(content, choices)
+func (s *Service) PreviewImport(ctx context.Context, event events.Event, content []byte, choices api.ImportChoices) (api.GuestImport, error) {
+	file, rows, err := readRows(event, content, choices)
 	if err != nil {
 		return api.GuestImport{}, err
 	}
 	db := s.DB.WithContext(ctx)
-	review, err := reviewRows(db, eventID, file, rows)
+	review, err := reviewRows(db, event.ID, file, rows)
 	if err != nil {
 		return api.GuestImport{}, err
 	}
-	return review, guests.CheckCapacity(db, eventID, len(listAdditions(rows, choices.Actions)))
+	return review, guests.CheckCapacity(db, event.ID, len(listAdditions(rows, choices.Actions)))
 }
 
 // guestImport holds the counts of one import, which a repeated Idempotency-Key returns again.
@@ -44,14 +45,14 @@ type guestImport struct {
 // ImportGuests adds and updates the guests of content in one transaction.
 // A repeated key returns the first counts, with the rows as they compare to the list now.
 func (s *Service) ImportGuests(
-	ctx context.Context, eventID uuid.UUID, key *uuid.UUID, content []byte, choices api.ImportChoices,
+	ctx context.Context, event events.Event, key *uuid.UUID, content []byte, choices api.ImportChoices,
 ) (api.GuestImport, error) {
-	file, rows, err := readRows(content, choices)
+	file, rows, err := readRows(event, content, choices)
 	if err != nil {
 		return api.GuestImport{}, err
 	}
 	create := func(tx *gorm.DB, importID uuid.UUID) (api.GuestImport, error) {
-		result, err := s.writeRows(tx, eventID, file, rows, choices)
+		result, err := s.writeRows(tx, event.ID, file, rows, choices)
 		if err != nil {
 			return api.GuestImport{}, err
 		}
@@ -62,23 +63,23 @@ func (s *Service) ImportGuests(
 		if err := tx.Where("id = ?", importID).Take(&first).Error; err != nil {
 			return api.GuestImport{}, err
 		}
-		result, err := reviewRows(tx, eventID, file, rows)
+		result, err := reviewRows(tx, event.ID, file, rows)
 		result.CreatedCount, result.UpdatedCount = first.CreatedCount, first.UpdatedCount
 		return result, err
 	}
-	request := idempotency.NewRequest("guest-imports:"+eventID.String(), key, []any{sha256.Sum256(content), choices})
+	request := idempotency.NewRequest("guest-imports:"+event.ID.String(), key, []any{sha256.Sum256(content), choices})
 	result, err := idempotency.RunOnce(ctx, s.DB, request, create, load)
 	if err != nil {
 		return api.GuestImport{}, err
 	}
 	if result.CreatedCount >= minRowsForStatisticsRefresh {
-		s.Jobs.EnqueueTask(guests.AnalyzeTaskName, eventID)
+		s.Jobs.EnqueueTask(guests.AnalyzeTaskName, event.ID)
 	}
 	return result, nil
 }
 
 func (s *Service) writeRows(
-	tx *gorm.DB, eventID uuid.UUID, file listparser.File, rows []*row, choices api.ImportChoices,
+	tx *gorm.DB, eventID uuid.UUID, file parsedFile, rows []*row, choices api.ImportChoices,
 ) (api.GuestImport, error) {
 	list, err := s.Guests.LockList(tx, eventID)
 	if err != nil {
@@ -104,17 +105,24 @@ func (s *Service) writeRows(
 	return result, list.AddInvitedGuests(additions)
 }
 
-func readRows(content []byte, choices api.ImportChoices) (listparser.File, []*row, error) {
-	mapping := listparser.Mapping{SheetNames: choices.Sheets, FieldByColumnKey: map[string]listparser.Field{}}
+type parsedFile struct {
+	listparser.File
+	subEventColumnByKey map[string]api.SubEventColumn
+}
+
+func readRows(event events.Event, content []byte, choices api.ImportChoices) (parsedFile, []*row, error) {
+	subEvents := subEventColumns{names: listSubEventNames(event), choices: choices, columnByKey: map[string]api.SubEventColumn{}}
+	mapping := listparser.Mapping{SheetNames: choices.Sheets, FieldByColumnKey: map[string]listparser.Field{}, ClaimColumn: subEvents.claimColumn}
 	for key, field := range choices.Columns {
 		mapping.FieldByColumnKey[key] = listparser.Field(field)
 	}
 	file, err := listparser.Parse(content, mapping)
-	rows := database.MapRows(file.Entries, func(entry listparser.Entry) *row { return newRow(entry, choices.Corrections[entry.Key]) })
-	return file, rows, err
+	rows := database.MapRows(file.Entries, func(entry listparser.Entry) *row { return newRow(&event, entry, choices.Corrections[entry.Key]) })
+	subEvents.applyTo(rows, file)
+	return parsedFile{File: file, subEventColumnByKey: subEvents.columnByKey}, rows, err
 }
 
-func reviewRows(db *gorm.DB, eventID uuid.UUID, file listparser.File, rows []*row) (api.GuestImport, error) {
+func reviewRows(db *gorm.DB, eventID uuid.UUID, file parsedFile, rows []*row) (api.GuestImport, error) {
 	stored, err := guests.ListWithRemoved(db, eventID)
 	if err != nil {
 		return api.GuestImport{}, err
@@ -123,11 +131,11 @@ func reviewRows(db *gorm.DB, eventID uuid.UUID, file listparser.File, rows []*ro
 	return buildReview(file, rows)
 }
 
-func listAdditions(rows []*row, actionByKey map[string]api.ImportAction) []guests.Details {
-	var additions []guests.Details
+func listAdditions(rows []*row, actionByKey map[string]api.ImportAction) []guests.Invitee {
+	var additions []guests.Invitee
 	for _, current := range rows {
 		if current.resolveAction(actionByKey[current.key]) == api.ImportActionAdd {
-			additions = append(additions, current.details)
+			additions = append(additions, guests.Invitee{Details: current.details, SubEventInvitations: current.buildNewGuest().SubEventInvitations})
 		}
 	}
 	return additions
@@ -145,8 +153,8 @@ func listUpdates(rows []*row, actionByKey map[string]api.ImportAction) ([]guests
 				earlier.location, current.location, current.match.details.Name))
 		}
 		rowByMatch[current.match] = current
-		if merged := current.mergeDetails(); merged != current.match.details {
-			updates = append(updates, guests.DetailsUpdate{Guest: *current.match.guest, Details: merged})
+		if merged := current.mergeDetails(); merged != current.match.details || current.changesSubEvents() {
+			updates = append(updates, guests.DetailsUpdate{Guest: current.buildUpdatedGuest(), Details: merged})
 		}
 	}
 	return updates, nil

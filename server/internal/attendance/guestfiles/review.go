@@ -19,9 +19,10 @@ import (
 const maxNoteItemCount = 12
 
 // buildReview describes an import before it is applied, so its counts are 0.
-func buildReview(file listparser.File, rows []*row) (api.GuestImport, error) {
+func buildReview(file parsedFile, rows []*row) (api.GuestImport, error) {
 	review := api.GuestImport{
-		Rows: database.MapRows(rows, (*row).toResponse), Columns: database.MapRows(file.Columns, toColumnResponse), Notes: listNotes(file),
+		Rows: database.MapRows(rows, func(current *row) api.ImportRow { return current.describeSubEvents(current.toResponse()) }),
+Columns: database.MapRows(file.Columns, file.toColumnResponse), Notes: listNotes(file),
 		Sheets: database.MapRows(file.Sheets, func(sheet listparser.Sheet) api.ImportSheet {
 			return api.ImportSheet{Name: sheet.Name, RowCount: sheet.RowCount, IsSelected: sheet.IsSelected}
 		}),
@@ -54,14 +55,18 @@ func (r *row) toResponse() api.ImportRow {
 	return response
 }
 
-func toColumnResponse(column listparser.Column) api.ImportColumn {
-	return api.ImportColumn{
+func (f parsedFile) toColumnResponse(column listparser.Column) api.ImportColumn {
+	response := api.ImportColumn{
 		Key: column.Key, Label: truncateCell(column.Label), Samples: database.MapRows(column.Samples, truncateCell),
 		SheetNames: append([]string{}, column.SheetNames...), Field: api.ImportField(column.Field), IsUncertain: column.IsUncertain,
 	}
+	if meaning, isClaimed := f.subEventColumnByKey[column.Key]; isClaimed {
+		response.SubEventColumn = &meaning
+	}
+	return response
 }
 
-func listNotes(file listparser.File) []string {
+func listNotes(file parsedFile) []string {
 	var skippedSheets, skippedColumns []string
 	for _, sheet := range file.Sheets {
 		if !sheet.IsSelected {
@@ -71,7 +76,7 @@ func listNotes(file listparser.File) []string {
 	for _, column := range file.Columns {
 		isInSelectedSheet := len(column.SheetNames) == 0 ||
 			slices.ContainsFunc(column.SheetNames, func(name string) bool { return !slices.Contains(skippedSheets, name) })
-		if column.Field == listparser.FieldIgnored && isInSelectedSheet {
+		if _, isClaimed := file.subEventColumnByKey[column.Key]; column.Field == listparser.FieldIgnored && !isClaimed && isInSelectedSheet {
 			skippedColumns = append(skippedColumns, column.Label)
 		}
 	}

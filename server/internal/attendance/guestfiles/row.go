@@ -10,6 +10,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/listparser"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/optional"
 )
@@ -29,14 +30,17 @@ type row struct {
 	invalidField *api.GuestDetailName
 	// match is the guest, or the other row, that this row is or may be.
 	match *person
+	event *events.Event
+	// invitations holds what the row says of the sub-events of event.
+	invitations api.SubEventInvitations
 }
 
-func newRow(entry listparser.Entry, correction api.ImportCorrection) *row {
+func newRow(event *events.Event, entry listparser.Entry, correction api.ImportCorrection) *row {
 	if correction.MaxPartySize != nil {
 		entry.PartySize = strconv.Itoa(*correction.MaxPartySize)
 	}
 	result := &row{
-		key: entry.Key, sheetName: entry.SheetName, number: entry.RowNumber, exportedID: entry.GuestID,
+		event: event, key: entry.Key, sheetName: entry.SheetName, number: entry.RowNumber, exportedID: entry.GuestID,
 		hasPartySize: entry.PartySize != "", canRename: correction.Name != nil, status: api.ImportRowStatusValid, message: entry.Warning,
 	}
 	result.details = guests.Details{
@@ -93,7 +97,7 @@ func (r *row) markMatched(listed *person) {
 	r.match, r.status, listed.isMatched = listed, api.ImportRowStatusUpdated, true
 	merged := r.mergeDetails()
 	switch {
-	case merged == listed.details:
+	case merged == listed.details && !r.changesSubEvents():
 		r.status, r.message = api.ImportRowStatusDuplicate, "Already on your guest list."
 	case !r.name.IsSimilar(listed.name, r.findSharedContact(listed) != ""): // Only an exported id matches such a row.
 		r.message = fmt.Sprintf("%s takes over the reply, link and pass of %s. Untick this row if they are two people.", merged.Name, listed.details.Name)

@@ -50,9 +50,19 @@ func (s *Service) AddGuest(ctx context.Context, eventID uuid.UUID, key *uuid.UUI
 	return idempotency.RunOnce(ctx, s.DB, idempotency.NewRequest("guests:"+eventID.String(), key, input), insert, load)
 }
 
-// AddInvitedGuests adds a guest for each of the normalized details. The caller leaves out duplicates.
-func (l LockedList) AddInvitedGuests(details []Details) error {
-	return l.addGuests(database.MapRows(details, newInvitedGuest))
+// Invitee is a guest to add, with normalized Details.
+type Invitee struct {
+	Details Details
+	SubEventInvitations map[uuid.UUID]bool
+}
+
+// AddInvitedGuests adds a guest for each of invitees. The caller leaves out duplicates.
+func (l LockedList) AddInvitedGuests(invitees []Invitee) error {
+	return l.addGuests(database.MapRows(invitees, func(invitee Invitee) Guest {
+		guest := newInvitedGuest(invitee.Details)
+		guest.SubEventInvitations = invitee.SubEventInvitations
+		return guest
+	}))
 }
 
 // CreateNumberedCards adds cardCount accepted guests named "Card 001" onwards, after the event's last card.

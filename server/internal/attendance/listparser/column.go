@@ -19,6 +19,8 @@ type column struct {
 	isSerialNumber bool
 	// values are the column's cells in the sample, without the blank ones.
 	values []string
+	// cells are the same cells as they were typed, with ticks and placeholders.
+	cells []string
 }
 
 func (c *column) setUncertainField(field Field) {

@@ -41,6 +41,8 @@ type Entry struct {
 	GroupName  string
 	TableLabel string
 	Note       string
+	// ClaimedCells holds the cells of the columns that Mapping.ClaimColumn took, by column key.
+	ClaimedCells map[string]string
 	// Warning tells the host what to check in the entry.
 	Warning string
 }

@@ -38,7 +38,11 @@ func detectLayout(sample []record) layout {
 	}
 	for _, current := range sample[headerIndex+1:] {
 		for index, cell := range current.cells {
-			if removePlaceholder(cell) != "" && cell != result.header.getCell(index) {
+			if cell == "" || cell == result.header.getCell(index) {
+				continue
+			}
+			result.columns[index].cells = append(result.columns[index].cells, cell)
+			if removePlaceholder(cell) != "" {
 				result.columns[index].values = append(result.columns[index].values, removeTicks(cell))
 			}
 		}

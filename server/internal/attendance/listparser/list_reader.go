@@ -117,8 +117,27 @@ func (r *listReader) addEntry(current record) {
 	if entry.Name == "" && entry.Phone == "" && entry.Email == "" && entry.GuestID == uuid.Nil {
 		return
 	}
+	entry.ClaimedCells = r.readClaimedCells(current)
 	entry.Key, entry.SheetName = fmt.Sprintf("%d/%d/%d", r.table.index, current.number, r.start), r.table.sheetName
 	r.table.entries = append(r.table.entries, r.section.applyTo(entry))
+}
+
+// readClaimedCells also collects their samples, because a tick alone does not fill a column.
+func (r *listReader) readClaimedCells(current record) map[string]string {
+	if len(r.table.claimedColumns) == 0 {
+		return nil
+	}
+	cells := map[string]string{}
+	for _, index := range r.table.claimedColumns {
+		if index < r.start || index >= r.end {
+			continue
+		}
+		cells[r.table.columnKeys[index]] = current.getCell(index)
+		if current.getCell(index) != "" {
+			r.table.collectSamples(current, []int{index})
+		}
+	}
+	return cells
 }
 
 func (r *listReader) cleanTypedEntry(entry Entry) Entry {

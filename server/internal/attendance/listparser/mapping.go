@@ -26,6 +26,9 @@ type Mapping struct {
 	// SheetNames is nil for the sheets that look like guest lists.
 	SheetNames       []string
 	FieldByColumnKey map[string]Field
+	// ClaimColumn, if set, sees each column with its guessed field and a larger sample.
+	// A column for which it returns true is FieldIgnored, and its cells go to Entry.ClaimedCells.
+	ClaimColumn func(Column) bool
 }
 
 // Sheet is a visible sheet that has content.

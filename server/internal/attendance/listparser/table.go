@@ -26,6 +26,7 @@ type table struct {
 	layout
 	index      int
 	columnKeys []string
+	claimedColumns []int
 
 	// readEntries fills in the rest.
 	entries         []Entry
@@ -52,6 +53,13 @@ func (t *table) applyMapping(mapping Mapping) {
 	for index, key := range t.columnKeys[:maxColumnCount] {
 		if field, isChosen := mapping.FieldByColumnKey[key]; isChosen {
 			t.columns[index].field, t.columns[index].isUncertain = field, false
+		}
+		if mapping.ClaimColumn == nil || t.columns[index].header == "" && len(t.columns[index].cells) == 0 {
+			continue
+		}
+		if mapping.ClaimColumn(Column{Key: key, Label: t.header.getCell(index), Samples: t.columns[index].cells, Field: t.columns[index].field}) {
+			t.columns[index].field, t.columns[index].isUncertain = FieldIgnored, false
+			t.claimedColumns = append(t.claimedColumns, index)
 		}
 	}
 }
