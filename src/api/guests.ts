@@ -4,10 +4,11 @@ import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
 import {createUploadForm} from './uploads';
 
-/** A group, a table or both. An empty string means the guests without a group, or the unseated. */
+/** A group, a table and a sub-event. An empty string means the guests without a group, or the unseated. */
 export interface GuestSegment {
   groupName?: string;
   tableLabel?: string;
+  subEventId?: string;
 }
 
 export interface GuestCriteria extends GuestSegment {
@@ -25,7 +26,7 @@ export function useGuestCounts(id: string, segment?: GuestSegment) {
 
 /** Returns undefined for the whole list, so that it has one query key however it is described. */
 export function convertToQuery(segment: GuestSegment = {}): GuestSegment | undefined {
-  return segment.groupName === undefined && segment.tableLabel === undefined ? undefined : segment;
+  return Object.values(segment).every(value => value === undefined) ? undefined : segment;
 }
 
 export function useGuestGroups(id: string) {

@@ -7,7 +7,7 @@ import {convertToWat, type Timestamp} from '../utils/dates';
 import type {Schemas} from './types';
 
 /** A schedule whose times are offsets from the event's start, so that moving the start does not edit it. */
-export type RelativeSchedule = {label: string; offsetMs: number}[];
+export type RelativeSchedule = (Omit<Schemas['ScheduleItem'], 'time'> & {offsetMs: number})[];
 
 /** A day in Lagos, counted from the event's first day, which it therefore follows. Null is no day. */
 export type DayOffset = number | null;
@@ -24,8 +24,8 @@ export function convertToOffsets(
   schedule: Schemas['ScheduleItem'][],
   startAt: string,
 ): RelativeSchedule {
-  return schedule.map(({label, time}) => ({
-    label,
+  return schedule.map(({time, ...item}) => ({
+    ...item,
     offsetMs: differenceInMilliseconds(time, startAt),
   }));
 }
@@ -34,8 +34,8 @@ export function convertToTimes(
   schedule: RelativeSchedule,
   startAt: string,
 ): Schemas['ScheduleItem'][] {
-  return schedule.map(({label, offsetMs}) => ({
-    label,
+  return schedule.map(({offsetMs, ...item}) => ({
+    ...item,
     time: addMilliseconds(startAt, offsetMs).toISOString(),
   }));
 }
@@ -47,4 +47,17 @@ export function convertToDayOffset(day: Timestamp, startAt: string): number {
 /** Returns a day such as "2027-01-30", or an empty string for no day. */
 export function convertToDay(offset: DayOffset, startAt: string): string {
   return offset === null ? '' : format(addDays(convertToWat(startAt), offset), 'yyyy-MM-dd');
+}
+
+/** Returns `subEvents` as they will be once their event starts at `startAt`. */
+export function moveSubEvents(
+  subEvents: Schemas['SubEventSummary'][],
+  startAt: string,
+): Schemas['SubEventSummary'][] {
+  const offsetMs = differenceInMilliseconds(startAt, subEvents[0]?.startAt ?? startAt);
+  return subEvents.map(subEvent => ({
+    ...subEvent,
+    startAt: addMilliseconds(subEvent.startAt, offsetMs).toISOString(),
+    endAt: addMilliseconds(subEvent.endAt, offsetMs).toISOString(),
+  }));
 }

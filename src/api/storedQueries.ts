@@ -38,6 +38,7 @@ const storedPaths: (keyof typeof responseValidators)[] = [
   '/events/{id}/seating',
   '/events/{id}/spray-config',
   '/events/{id}/staff',
+  '/events/{id}/sub-events',
   '/events/{id}/ticket-catalog',
   '/events/{id}/ticket-sales',
   '/events/{id}/ticket-tiers/{tierId}/tickets',

@@ -24,6 +24,7 @@ import registry from './en/registry.json';
 import rounds from './en/rounds.json';
 import safety from './en/safety.json';
 import scanner from './en/scanner.json';
+import sessions from './en/sessions.json';
 import spray from './en/spray.json';
 import staff from './en/staff.json';
 import tables from './en/tables.json';
@@ -58,6 +59,7 @@ const translation = {
   rounds,
   safety,
   scanner,
+  sessions,
   spray,
   staff,
   tables,

@@ -20,6 +20,7 @@ import {questionScreens} from '../screens/Questions/routes';
 import {registryScreens} from '../screens/Registry/routes';
 import {roundScreens} from '../screens/Rounds/routes';
 import {scannerScreens} from '../screens/Scanner/routes';
+import {sessionScreens} from '../screens/Sessions/routes';
 import {sprayScreens} from '../screens/Spray/routes';
 import {staffScreens} from '../screens/Staff/routes';
 import {tableScreens} from '../screens/Tables/routes';
@@ -53,6 +54,7 @@ const signedInScreens = (
     {roundScreens}
     {pledgeScreens}
     {scannerScreens}
+    {sessionScreens}
     {sprayScreens}
     {staffScreens}
     {tableScreens}

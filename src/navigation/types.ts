@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {GuestSegment} from '../api/guests';
 import type {AudienceChoice} from '../api/messages';
 import type {EventDetails} from '../api/relativeSchedule';
 import type {Schemas} from '../api/types';
@@ -37,7 +38,7 @@ export type StackRoutes = {
     audience?: Schemas['AnnouncementAudience'];
     channel?: Schemas['AnnouncementChannel'];
     suggestedMessage?: string;
-    segment?: Pick<Schemas['AnnouncementInput'], 'groupName' | 'tableLabel'>;
+    segment?: GuestSegment;
   };
 
   SignIn: undefined;
@@ -67,7 +68,7 @@ export type StackRoutes = {
   Pledge: {eventId: string; pledgeId: string};
 
   Deliveries: {eventId: string; batchId: string; title: string};
-  Guests: {eventId: string; filter?: Schemas['GuestFilter']};
+  Guests: {eventId: string; filter?: Schemas['GuestFilter']; subEventId?: string};
   ImportGuests: {eventId: string};
 
   Handover: {eventId: string};
@@ -103,6 +104,8 @@ export type StackRoutes = {
 
   Scanner: {eventId: string};
   Gates: {eventId: string};
+
+  Sessions: {eventId: string};
 
   SpraySetup: {eventId: string};
   /** A new `previousPaymentId` clears the form for the next spray. */

@@ -40,7 +40,9 @@ export function FilterPill({
       style={[styles.target, style]}>
       <View style={[styles.pill, isSelected && styles.selected]}>
         {role === 'checkbox' && isSelected && <Icon icon={Check} size={15} />}
-        <Text weight={weight}>{label}</Text>
+        <Text weight={weight} style={styles.label}>
+          {label}
+        </Text>
         {count !== undefined && (
           <Text weight={weight} color={isSelected ? 'textPrimary' : 'textSecondary'}>
             {formatCount(count)}
@@ -71,5 +73,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
+  label: {flexShrink: 1},
   selected: {borderColor: colors.primary, backgroundColor: colors.primary},
 });

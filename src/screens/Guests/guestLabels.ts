@@ -1,11 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
 import type {GuestSegment} from '../../api/guests';
+import {noSubEventId, type SubEventSummary} from '../../api/subEvents';
 import type {Schemas} from '../../api/types';
 import type {StatusChipProps} from '../../components/indicators/StatusChip';
 import type {Tone} from '../../constants/colors';
 import {i18n} from '../../locales/i18n';
 import {formatDate} from '../../utils/dates';
+import {formatWeekday} from '../../utils/subEvents';
 import {formatCount, joinDetails} from '../../utils/text';
+
+const maxNamedSubEventCount = 3;
 
 const replyTones: Record<Schemas['Rsvp'], Tone> = {
   invited: 'warning',
@@ -38,7 +42,7 @@ function getCheckInChip(guest: Schemas['Guest']): StatusChipProps {
 }
 
 /** Returns the line under a guest's name: what the host most needs to know in their state. */
-export function describeGuest(guest: Schemas['Guest']): string {
+export function describeGuest(guest: Schemas['Guest'], subEvents: SubEventSummary[] = []): string {
   if (hasFailedInvitation(guest)) {
     return describeInvitation(guest);
   }
@@ -48,7 +52,11 @@ export function describeGuest(guest: Schemas['Guest']): string {
   if (guest.rsvp === 'invited') {
     return isAwaitingTicket(guest)
       ? i18n.t('guests.awaitingTicket')
-      : joinDetails(describeInvitation(guest), formatTable(guest.tableLabel));
+      : joinDetails(
+          describeInvitation(guest),
+          formatTable(guest.tableLabel),
+          describeSubEvents(guest, subEvents),
+        );
   }
   if (guest.rsvp === 'declined' && guest.repliedAt && !guest.isRefunded) {
     return i18n.t('guests.replied', {date: formatDate(guest.repliedAt)});
@@ -57,7 +65,25 @@ export function describeGuest(guest: Schemas['Guest']): string {
     i18n.t('guests.party', {partySize: guest.partySize}),
     guest.ticketTierName,
     formatTable(guest.tableLabel),
+    describeSubEvents(guest, subEvents),
   );
+}
+
+/** Returns "Fri, Sat" for the sub-events that the guest has not declined, or their titles where a weekday is ambiguous. */
+function describeSubEvents(guest: Schemas['Guest'], subEvents: SubEventSummary[]): string {
+  const replies = guest.subEventReplies;
+  if (!replies) {
+    return subEvents.length > 0 ? i18n.t('sessions.none') : '';
+  }
+  const attended = subEvents.filter(({id}) => replies[id] && replies[id] !== 'declined');
+  if (attended.length > maxNamedSubEventCount) {
+    return i18n.t('sessions.total', {total: attended.length});
+  }
+  const hasDistinctWeekdays =
+    new Set(subEvents.map(({startAt}) => formatWeekday(startAt))).size === subEvents.length;
+  return attended
+    .map(({startAt, title}) => (hasDistinctWeekdays ? formatWeekday(startAt) : title))
+    .join(', ');
 }
 
 export function describeInvitation(guest: Schemas['Guest']): string {
@@ -74,11 +100,18 @@ export function formatTable(tableLabel: string): string {
     : tableLabel;
 }
 
-/** Returns "Choir · Table 4", or an empty string for the whole list. */
-export function describeSegment({groupName, tableLabel}: GuestSegment): string {
+/** Returns "Choir · Table 4 · Reception", or an empty string for the whole list. */
+export function describeSegment(
+  {groupName, tableLabel, subEventId}: GuestSegment,
+  subEvents: SubEventSummary[] = [],
+): string {
+  const subEventTitle =
+    subEvents.find(({id}) => id === subEventId)?.title ??
+    i18n.t(subEventId === noSubEventId ? 'sessions.none' : 'sessions.unknown');
   return joinDetails(
     groupName === '' ? i18n.t('guests.segment.noGroup') : groupName,
     tableLabel === '' ? i18n.t('tables.unseated.title') : formatTable(tableLabel ?? ''),
+    subEventId && subEventTitle,
   );
 }
 

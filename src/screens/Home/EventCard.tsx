@@ -11,6 +11,7 @@ import {EventStatusChip} from '../../components/indicators/EventStatusChip';
 import {Text} from '../../components/text/Text';
 import {Touchable} from '../../components/buttons/Touchable';
 import {formatDateTime} from '../../utils/dates';
+import {describeDaysAndVenues} from '../../utils/subEvents';
 import {joinDetails} from '../../utils/text';
 import {LiveFigures} from './LiveFigures';
 
@@ -34,7 +35,9 @@ export function EventCard({event}: {event: Schemas['Event']}) {
       <Cover branding={event} minHeight={eventCardHeight} top={chips}>
         <CoverTitle variant="displayLarge" title={event.title} />
         <Text color="textOnDarkSecondary" numberOfLines={2}>
-          {joinDetails(formatDateTime(event.startAt), event.venue)}
+          {event.subEvents?.[1]
+            ? describeDaysAndVenues(event.subEvents)
+            : joinDetails(formatDateTime(event.startAt), event.venue)}
         </Text>
         {isActionAllowed(event, 'end') && event.permissions.includes('view_reports') && (
           <LiveFigures eventId={event.id} />

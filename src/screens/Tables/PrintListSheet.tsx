@@ -3,6 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import {useTranslation} from 'react-i18next';
 import type {GuestSegment} from '../../api/guests';
 import {useSignGuestListLink} from '../../api/seating';
+import {useSubEventSummaries} from '../../api/subEvents';
 import type {Schemas} from '../../api/types';
 import {ActionSheet} from '../../components/overlays/ActionSheet';
 import {showErrorToast} from '../../components/overlays/Toast';
@@ -22,6 +23,7 @@ interface PrintListSheetProps {
 
 export function PrintListSheet({eventId, segment = {}, onClose}: PrintListSheetProps) {
   const {t} = useTranslation();
+  const subEvents = useSubEventSummaries(eventId);
   const {sharing} = useDevice();
   const signLink = useSignGuestListLink(eventId);
 
@@ -34,7 +36,7 @@ export function PrintListSheet({eventId, segment = {}, onClose}: PrintListSheetP
 
   const actions = lists.map(({order, icon}) => ({
     label: t(`tables.print.${order}`),
-    caption: describeSegment(segment) || t(`tables.print.${order}Caption`),
+    caption: describeSegment(segment, subEvents) || t(`tables.print.${order}Caption`),
     icon,
     requiresNetwork: true,
     onPress: () => openList(order),

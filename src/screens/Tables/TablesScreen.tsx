@@ -2,7 +2,6 @@ import Printer from 'lucide-react-native/icons/printer';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSeatingPlan} from '../../api/seating';
-import {EventHeader} from '../../components/layout/EventHeader';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {getVisibleData, QueryPlaceholder} from '../../components/states/QueryState';
@@ -14,6 +13,7 @@ import {SeatingActions} from './SeatingActions';
 import {SeatingSummary} from './SeatingSummary';
 import {TableGrid} from './TableGrid';
 import {TableOverlays, type TableOverlay} from './TableOverlays';
+import {TablesHeader} from './TablesHeader';
 import {useTableTheme} from './useTableTheme';
 
 const skeleton = (
@@ -33,7 +33,7 @@ export function TablesScreen({route}: ScreenProps<'Tables'>) {
 
   if (!plan) {
     return (
-      <Screen header={<EventHeader eventId={eventId} title={t('tables.title')} />}>
+      <Screen header={<TablesHeader eventId={eventId} />}>
         <ScrollContent>
           <QueryPlaceholder query={query} skeleton={skeleton} />
         </ScrollContent>
@@ -59,7 +59,7 @@ export function TablesScreen({route}: ScreenProps<'Tables'>) {
   );
   return (
     <Screen
-      header={<EventHeader eventId={eventId} title={t('tables.title')} actions={[printAction]} />}
+      header={<TablesHeader eventId={eventId} actions={[printAction]} />}
       footer={
         <SeatingActions
           eventId={eventId}

@@ -49,7 +49,12 @@ export function hasGroup(table: Schemas['Table'], groupName: string): boolean {
 }
 
 export function describeParty(guest: Schemas['Guest']): string {
-  return guest.seatCount
-    ? joinDetails(i18n.t('guests.party', {partySize: guest.seatCount}), guest.groupName)
-    : i18n.t('tables.sheet.noSeat', {status: getGuestChip(guest).label});
+  if (guest.seatCount) {
+    return joinDetails(i18n.t('guests.party', {partySize: guest.seatCount}), guest.groupName);
+  }
+  const isComingElsewhere =
+    (guest.rsvp === 'accepted' || guest.rsvp === 'invited') && !guest.needsTicket;
+  return i18n.t('tables.sheet.noSeat', {
+    status: isComingElsewhere ? i18n.t('sessions.tables.absent') : getGuestChip(guest).label,
+  });
 }

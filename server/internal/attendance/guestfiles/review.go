@@ -21,8 +21,8 @@ const maxNoteItemCount = 12
 // buildReview describes an import before it is applied, so its counts are 0.
 func buildReview(file parsedFile, rows []*row) (api.GuestImport, error) {
 	review := api.GuestImport{
-		Rows: database.MapRows(rows, func(current *row) api.ImportRow { return current.describeSubEvents(current.toResponse()) }),
-Columns: database.MapRows(file.Columns, file.toColumnResponse), Notes: listNotes(file),
+		Rows:    database.MapRows(rows, func(current *row) api.ImportRow { return current.describeSubEvents(current.toResponse()) }),
+		Columns: database.MapRows(file.Columns, file.toColumnResponse), Notes: listNotes(file),
 		Sheets: database.MapRows(file.Sheets, func(sheet listparser.Sheet) api.ImportSheet {
 			return api.ImportSheet{Name: sheet.Name, RowCount: sheet.RowCount, IsSelected: sheet.IsSelected}
 		}),

@@ -16,10 +16,10 @@ const invitationHeaderPrefix = "Session: "
 var (
 	// reportHeaderPattern matches the other columns of an export that can name a sub-event.
 	reportHeaderPattern = regexp.MustCompile(`^(Session reply|Answer|Scanned): `)
-	listHeaderPattern = regexp.MustCompile(`(?i)\b(sessions?|events?|days?|ceremony|ceremonies|invited|attending)\b`)
-	yesPattern        = regexp.MustCompile(`(?i)^(y|yes|yeah|yep|true|ok|okay|invited?|[1-9]\d?)\b|^[✅✔✓☑√]`)
-	noPattern         = regexp.MustCompile(`(?i)^(n|na|no|nope|not|none|nil|false|0)\b|^[❌✗✘✖\p{Pd}]`)
-	crossPattern      = regexp.MustCompile(`^[xX×]$`)
+	listHeaderPattern   = regexp.MustCompile(`(?i)\b(sessions?|events?|days?|ceremony|ceremonies|invited|attending)\b`)
+	yesPattern          = regexp.MustCompile(`(?i)^(y|yes|yeah|yep|true|ok|okay|invited?|[1-9]\d?)\b|^[✅✔✓☑√]`)
+	noPattern           = regexp.MustCompile(`(?i)^(n|na|no|nope|not|none|nil|false|0)\b|^[❌✗✘✖\p{Pd}]`)
+	crossPattern        = regexp.MustCompile(`^[xX×]$`)
 )
 
 // subEventColumns reads the columns of one file that invite guests to sub-events.

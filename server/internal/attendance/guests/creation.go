@@ -52,7 +52,7 @@ func (s *Service) AddGuest(ctx context.Context, eventID uuid.UUID, key *uuid.UUI
 
 // Invitee is a guest to add, with normalized Details.
 type Invitee struct {
-	Details Details
+	Details             Details
 	SubEventInvitations map[uuid.UUID]bool
 }
 

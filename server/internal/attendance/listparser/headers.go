@@ -47,7 +47,7 @@ var (
 	// headerRules apply to the result of normalizeHeader. The first match wins.
 	headerRules = []headerRule{
 		newHeaderRule(FieldGuestID, `^guest id$`),
-		newHeaderRule(FieldIgnored, `^answer\b`), // AnswerHeaderPrefix
+		newHeaderRule(FieldIgnored, `^answer\b`),  // AnswerHeaderPrefix
 		newHeaderRule(FieldIgnored, `^session\b`), // An export follows it with the title of a sub-event.
 		// Another person's details, or a description of another column.
 		newHeaderRule(FieldIgnored, `\b(phonetic|yomi|nick ?name|maiden|short name|user ?name|assistant|manager|emergency|next of kin|`+

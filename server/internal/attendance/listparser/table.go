@@ -24,8 +24,8 @@ type tableSource struct {
 type table struct {
 	tableSource
 	layout
-	index      int
-	columnKeys []string
+	index          int
+	columnKeys     []string
 	claimedColumns []int
 
 	// readEntries fills in the rest.

@@ -12,7 +12,8 @@ import {Text} from '../../../components/text/Text';
 import {colors} from '../../../constants/colors';
 import {spacing} from '../../../constants/layout';
 import {i18n} from '../../../locales/i18n';
-import {formatDate, formatDateTime} from '../../../utils/dates';
+import {formatDateTime} from '../../../utils/dates';
+import {describeDaysAndVenues, findCurrentSubEvent, formatDayRange} from '../../../utils/subEvents';
 import {joinDetails} from '../../../utils/text';
 import {toPluralValues} from '../../Guests/guestLabels';
 import {countDaysUntilStart, isSetupPhase, type PartialDashboardState} from './phase';
@@ -87,13 +88,21 @@ function findCountdown({event, phase}: PartialDashboardState): string | undefine
 }
 
 function describeEvent({event, phase, dashboard}: PartialDashboardState): string {
-  if (phase !== 'ended' || !dashboard?.guests.admittedPeople) {
+  const {subEvents} = event;
+  if (phase === 'ended' && dashboard?.guests.admittedPeople) {
+    const last = subEvents?.at(-1) ?? event;
+    return joinDetails(
+      countDaysUntilStart(last) === -1
+        ? i18n.t('dashboard.yesterday')
+        : formatDayRange(event.startAt, last.startAt),
+      i18n.t('dashboard.attended', toPluralValues(dashboard.guests.admittedPeople)),
+    );
+  }
+  if (!subEvents) {
     return joinDetails(formatDateTime(event.startAt), event.venue);
   }
-  return joinDetails(
-    countDaysUntilStart(event) === -1 ? i18n.t('dashboard.yesterday') : formatDate(event.startAt),
-    i18n.t('dashboard.attended', toPluralValues(dashboard.guests.admittedPeople)),
-  );
+  const current = phase === 'eventDay' && findCurrentSubEvent(subEvents, Date.now());
+  return current ? joinDetails(current.title, current.venue) : describeDaysAndVenues(subEvents);
 }
 
 const styles = StyleSheet.create({

@@ -20,7 +20,11 @@ export function SetupChecklist({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const allSteps = [
-    {name: 'venue', isDone: event.venue !== '', routeName: 'EditEvent'},
+    {
+      name: 'venue',
+      isDone: (event.subEvents ?? [event]).every(({venue}) => venue !== ''),
+      routeName: event.subEvents ? 'Sessions' : 'EditEvent',
+    },
     {name: 'guests', isDone: dashboard.guests.all > 0, routeName: 'Guests'},
     {name: 'checker', isDone: dashboard.checkerCount > 0, routeName: 'Staff'},
     {name: 'bankAccount', isDone: dashboard.hasBankAccount, routeName: 'Wallet'},

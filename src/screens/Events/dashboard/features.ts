@@ -1,6 +1,7 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Armchair from 'lucide-react-native/icons/armchair';
 import BookHeart from 'lucide-react-native/icons/book-heart';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Gift from 'lucide-react-native/icons/gift';
@@ -109,6 +110,15 @@ const dashboardFeatures: DashboardFeature[] = [
     permission: 'manage_tickets',
     leadingPhases: ['ended'],
     findFigure: figures.findTicketFigure,
+  },
+  {
+    name: 'sessions',
+    icon: CalendarDays,
+    tone: 'info',
+    destination: {name: 'Sessions'},
+    permission: 'manage_event',
+    findFigure: figures.findSessionFigure,
+    moreToolsHint: 'sessions',
   },
   {
     name: 'questions',

@@ -2,6 +2,7 @@ import {computePercentage} from '../../../components/indicators/Progress';
 import {i18n} from '../../../locales/i18n';
 import {formatCalendarDate} from '../../../utils/dates';
 import {formatNaira} from '../../../utils/money';
+import {describeDays} from '../../../utils/subEvents';
 import {formatCount, joinDetails} from '../../../utils/text';
 import {toPluralValues} from '../../Guests/guestLabels';
 import type {DashboardState} from './phase';
@@ -67,6 +68,15 @@ export function findTableFigure({dashboard: {seating}}: DashboardState): Figure 
         ? i18n.t('dashboard.figures.unseated', toPluralValues(seating.unseatedCount))
         : i18n.t('dashboard.figures.atTables', toPluralValues(seating.tableCount)),
   };
+}
+
+export function findSessionFigure({event: {subEvents}}: DashboardState): Figure | undefined {
+  return (
+    subEvents && {
+      value: i18n.t('sessions.total', {total: subEvents.length}),
+      caption: describeDays(subEvents),
+    }
+  );
 }
 
 export function findMessageFigure({dashboard}: DashboardState): Figure | undefined {

@@ -15,8 +15,8 @@ export interface DashboardState {
 export type PartialDashboardState = Omit<DashboardState, 'dashboard'> & Partial<DashboardState>;
 
 /** Counts calendar days in West Africa Time. The result is negative after the start's day. */
-export function countDaysUntilStart(event: Schemas['Event']): number {
-  return differenceInCalendarDays(convertToWat(event.startAt), convertToWat(Date.now()));
+export function countDaysUntilStart({startAt}: {startAt: string}): number {
+  return differenceInCalendarDays(convertToWat(startAt), convertToWat(Date.now()));
 }
 
 export function getPhase(event: Schemas['Event'], dashboard?: Schemas['Dashboard']): Phase {

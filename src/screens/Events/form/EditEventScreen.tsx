@@ -42,7 +42,9 @@ function EventEditor({event}: {event: Schemas['Event']}) {
   const saveEvent = useSaveForm(form, {
     requests: eventRequests,
     recordId: event.id,
-    convertToInput,
+    // Sub-events decide the end, so it is never among the changes of an event that has them.
+    convertToInput: values =>
+      convertToInput(event.subEvents ? {...values, endAt: event.endAt} : values),
   });
   const [suggestedMessage, setSuggestedMessage] = useState<string>();
   // After a lost response, `event` is refetched and already holds the change.
@@ -58,10 +60,13 @@ function EventEditor({event}: {event: Schemas['Event']}) {
     }
     form.reset(convertToValues(savedEvent), {keepDirtyValues: false});
     setSuggestedMessage(
-      t('events.announce.suggestedMessage', {
-        dateTime: formatMessageDateTime(savedEvent.startAt),
-        venue: savedEvent.venue || t('events.venueNotAnnounced'),
-      }),
+      // The first time and venue can be those of a sub-event that not every guest may know of.
+      savedEvent.subEvents
+        ? t('sessions.announce.movedMessage')
+        : t('events.announce.suggestedMessage', {
+            dateTime: formatMessageDateTime(savedEvent.startAt),
+            venue: savedEvent.venue || t('events.venueNotAnnounced'),
+          }),
     );
   });
 
@@ -69,6 +74,7 @@ function EventEditor({event}: {event: Schemas['Event']}) {
     <EventForm
       title={t('events.form.editTitle')}
       form={form}
+      savedEvent={event}
       hostName={event.role === 'host' ? displayName : undefined}>
       <Button
         label={t('events.form.saveChanges')}

@@ -3,6 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import type {PropsWithChildren} from 'react';
 import {FormProvider, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../../api/types';
 import {DiscardGuard} from '../../../components/forms/DiscardGuard';
 import {FormError} from '../../../components/forms/FormError';
 import {OfflineNotice} from '../../../components/forms/OfflineNotice';
@@ -18,12 +19,20 @@ import {ThemePicker} from './ThemePicker';
 interface EventFormProps {
   title: string;
   form: UseFormReturn<EventValues>;
+  /** Absent while the event is being created. */
+  savedEvent?: Schemas['Event'];
   /** The host's own name, which "Hosted by" defaults to. A co-host's phone does not have it. */
   hostName?: string;
 }
 
 /** The screen that Create and Edit share. Its children are the submit buttons. */
-export function EventForm({title, form, hostName, children}: PropsWithChildren<EventFormProps>) {
+export function EventForm({
+  title,
+  form,
+  savedEvent,
+  hostName,
+  children,
+}: PropsWithChildren<EventFormProps>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const previewAction = {
@@ -47,7 +56,7 @@ export function EventForm({title, form, hostName, children}: PropsWithChildren<E
         <ScrollContent>
           <CoverEditor />
           <ThemePicker />
-          <DetailCards hostName={hostName} />
+          <DetailCards savedEvent={savedEvent} hostName={hostName} />
           <AccessCard />
         </ScrollContent>
         <DiscardGuard control={form.control} />

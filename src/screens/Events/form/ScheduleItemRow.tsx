@@ -8,16 +8,16 @@ import {Icon} from '../../../components/graphics/Icon';
 import {ListRow} from '../../../components/lists/ListRow';
 import {Touchable} from '../../../components/buttons/Touchable';
 import {minTouchSize, spacing} from '../../../constants/layout';
-import {formatTime} from '../../../utils/dates';
 
 interface ScheduleItemRowProps {
   item: Schemas['ScheduleItem'];
+  overline: string;
   onPress: () => void;
   /** Moves the item without dragging, for screen readers. */
   onMove: (offset: -1 | 1) => void;
 }
 
-export function ScheduleItemRow({item, onPress, onMove}: ScheduleItemRowProps) {
+export function ScheduleItemRow({item, overline, onPress, onMove}: ScheduleItemRowProps) {
   const {t} = useTranslation();
   const startDrag = useReorderableDrag();
   const handle = (
@@ -36,12 +36,7 @@ export function ScheduleItemRow({item, onPress, onMove}: ScheduleItemRowProps) {
   return (
     <View style={styles.cell}>
       <Card variant="muted" hasRows>
-        <ListRow
-          title={item.label}
-          overline={formatTime(item.time)}
-          action={handle}
-          onPress={onPress}
-        />
+        <ListRow title={item.label} overline={overline} action={handle} onPress={onPress} />
       </Card>
     </View>
   );

@@ -2,12 +2,13 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import {useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {convertToOffsets, convertToTimes} from '../../../api/relativeSchedule';
+import {convertToOffsets, convertToTimes, moveSubEvents} from '../../../api/relativeSchedule';
+import type {SubEventSummary} from '../../../api/subEvents';
 import {DetailRow} from '../../../components/lists/DetailRow';
 import type {EventValues} from '../../../navigation/types';
 import {ScheduleSheet} from './ScheduleSheet';
 
-export function ScheduleRow() {
+export function ScheduleRow({subEvents}: {subEvents: SubEventSummary[]}) {
   const {t} = useTranslation();
   // The schedule is one field, because a refetch of the event would discard the edits of useFieldArray.
   const {field, fieldState} = useController<EventValues, 'schedule'>({name: 'schedule'});
@@ -28,6 +29,7 @@ export function ScheduleRow() {
         <ScheduleSheet
           items={convertToTimes(field.value, startAt)}
           startAt={startAt}
+          subEvents={moveSubEvents(subEvents, startAt)}
           onChange={items => field.onChange(convertToOffsets(items, startAt))}
           onClose={() => setIsOpen(false)}
         />

@@ -5,6 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
+import {convertToDayOffset} from '../../../api/relativeSchedule';
+import type {SubEventSummary} from '../../../api/subEvents';
 import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/buttons/Button';
 import {ButtonRow} from '../../../components/buttons/ButtonRow';
@@ -12,6 +14,8 @@ import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
 import {Text} from '../../../components/text/Text';
 import {screenPadding} from '../../../constants/layout';
+import {formatDateTime, formatTime} from '../../../utils/dates';
+import {joinDetails} from '../../../utils/text';
 import {ScheduleItemRow} from './ScheduleItemRow';
 import {ScheduleItemSheet} from './ScheduleItemSheet';
 import {moveScheduleItem, replaceScheduleItem, sortSchedule} from './scheduleOrder';
@@ -19,17 +23,27 @@ import {moveScheduleItem, replaceScheduleItem, sortSchedule} from './scheduleOrd
 interface ScheduleSheetProps {
   items: Schemas['ScheduleItem'][];
   startAt: string;
+  subEvents: SubEventSummary[];
   onChange: (items: Schemas['ScheduleItem'][]) => void;
   onClose: () => void;
 }
 
-export function ScheduleSheet({items, startAt, onChange, onClose}: ScheduleSheetProps) {
+export function ScheduleSheet({items, startAt, subEvents, onChange, onClose}: ScheduleSheetProps) {
   const {t} = useTranslation();
   const overlay = useOverlay(onClose);
   const [editedItem, setEditedItem] = useState<Schemas['ScheduleItem'] | 'new'>();
   const closeEditor = () => setEditedItem(undefined);
   const lastItem = items.at(-1);
   const nextTime = lastItem ? addHours(lastItem.time, 1).toISOString() : startAt;
+
+  function describeTime({time, subEventId}: Schemas['ScheduleItem']): string {
+    const hasSeveralDays =
+      subEvents.length > 0 || items.some(item => convertToDayOffset(item.time, startAt) !== 0);
+    return joinDetails(
+      hasSeveralDays ? formatDateTime(time) : formatTime(time),
+      subEvents.find(subEvent => subEvent.id === subEventId)?.title,
+    );
+  }
 
   function moveItem(fromIndex: number, toIndex: number) {
     if (toIndex >= 0 && toIndex < items.length) {
@@ -59,6 +73,7 @@ export function ScheduleSheet({items, startAt, onChange, onClose}: ScheduleSheet
           renderItem={({item, index}) => (
             <ScheduleItemRow
               item={item}
+              overline={describeTime(item)}
               onPress={() => setEditedItem(item)}
               onMove={offset => moveItem(index, index + offset)}
             />
@@ -73,13 +88,15 @@ export function ScheduleSheet({items, startAt, onChange, onClose}: ScheduleSheet
       </GestureHandlerRootView>
       {editedItem === 'new' && (
         <ScheduleItemSheet
-          item={{label: '', time: nextTime}}
+          subEvents={subEvents}
+          item={{label: '', time: nextTime, subEventId: lastItem?.subEventId ?? subEvents[0]?.id}}
           onSave={item => onChange(sortSchedule([...items, item]))}
           onClose={closeEditor}
         />
       )}
       {typeof editedItem === 'object' && (
         <ScheduleItemSheet
+          subEvents={subEvents}
           item={editedItem}
           onSave={item => onChange(replaceScheduleItem(items, editedItem, [item]))}
           onRemove={() => onChange(replaceScheduleItem(items, editedItem, []))}

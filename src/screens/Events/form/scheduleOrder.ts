@@ -7,12 +7,12 @@ export function sortSchedule(schedule: Schedule): Schedule {
   return [...schedule].sort((left, right) => Date.parse(left.time) - Date.parse(right.time));
 }
 
-/** Moves an item, and gives each item the time of its new index, so the times stay ascending. */
+/** Moves an item, and gives each item the time and sub-event of its new index, so the times stay ascending. */
 export function moveScheduleItem(schedule: Schedule, fromIndex: number, toIndex: number): Schedule {
-  const times = sortSchedule(schedule).map(item => item.time);
+  const slots = sortSchedule(schedule);
   return reorderItems(schedule, fromIndex, toIndex).map((item, index) => ({
-    ...item,
-    time: times[index] ?? item.time,
+    ...(slots[index] ?? item),
+    label: item.label,
   }));
 }
 

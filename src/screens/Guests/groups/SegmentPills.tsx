@@ -4,15 +4,17 @@ import {useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGuestGroups, type GuestSegment} from '../../../api/guests';
 import {useSeatingPlan} from '../../../api/seating';
+import {useSubEventSummaries} from '../../../api/subEvents';
 import {FilterPill} from '../../../components/inputs/FilterPill';
 import {PillScroller} from '../../../components/inputs/PillScroller';
 import {ChoiceSheet, type Choice} from '../../../components/overlays/ChoiceSheet';
+import {convertSubEventToChoice} from '../../Sessions/sessionLabels';
 import {describeSegment} from '../guestLabels';
 import {convertGroupToChoice, convertTableToChoice} from './segmentChoices';
 
 type Field = keyof GuestSegment;
 
-const fields: Field[] = ['groupName', 'tableLabel'];
+const fields: Field[] = ['groupName', 'tableLabel', 'subEventId'];
 
 interface SegmentPillsProps {
   eventId: string;
@@ -20,7 +22,7 @@ interface SegmentPillsProps {
   onChange: (segment: GuestSegment) => void;
 }
 
-/** Chooses a group and a table, each once the event has one. `children` are more pills for the row. */
+/** Chooses a group, a table and a sub-event, each once there is a choice. `children` are more pills for the row. */
 export function SegmentPills({
   eventId,
   segment,
@@ -31,20 +33,28 @@ export function SegmentPills({
   const [openField, setOpenField] = useState<Field>();
   const groups = useGuestGroups(eventId).data?.groups ?? [];
   const tables = useSeatingPlan(eventId).data?.tables ?? [];
-  const hasChoices = {groupName: groups.length > 0, tableLabel: tables.length > 0};
+  const subEvents = useSubEventSummaries(eventId);
+  const hasChoices = {
+    groupName: groups.length > 0,
+    tableLabel: tables.length > 0,
+    subEventId: subEvents.length > 0,
+  };
   const shownFields = fields.filter(field => hasChoices[field] || segment[field] !== undefined);
   if (shownFields.length === 0 && !children) {
     return null;
   }
 
   function listChoices(field: Field): Choice[] {
+    if (field === 'subEventId') {
+      return subEvents.map(convertSubEventToChoice);
+    }
     const choices =
       field === 'groupName' ? groups.map(convertGroupToChoice) : tables.map(convertTableToChoice);
     return [{value: '', title: describeSegment({[field]: ''})}, ...choices];
   }
 
   function renderPill(field: Field) {
-    const label = describeSegment({[field]: segment[field]});
+    const label = describeSegment({[field]: segment[field]}, subEvents);
     return label ? (
       <FilterPill
         key={field}

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useSubEventSummaries} from '../../../api/subEvents';
 import {DiscardDialog} from '../../../components/forms/DiscardDialog';
 import {MappingStep} from './mapping/MappingStep';
 import {ReviewStep} from './review/ReviewStep';
@@ -13,6 +14,7 @@ interface ImportStepsProps {
 /** The mapping and the review of one file. Text with one guest a line has no columns to map. */
 export function ImportSteps({eventId, source, onClose}: ImportStepsProps) {
   const draft = useImportDraft(eventId, source);
+  const subEvents = useSubEventSummaries(eventId);
   const hasColumns = source.preview.columns.length > 0;
   const [isMapping, setIsMapping] = useState(hasColumns);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -28,7 +30,12 @@ export function ImportSteps({eventId, source, onClose}: ImportStepsProps) {
   return (
     <>
       {isMapping ? (
-        <MappingStep draft={draft} onContinue={() => setIsMapping(false)} onClose={requestClose} />
+        <MappingStep
+          draft={draft}
+          subEvents={subEvents}
+          onContinue={() => setIsMapping(false)}
+          onClose={requestClose}
+        />
       ) : (
         <ReviewStep
           draft={draft}

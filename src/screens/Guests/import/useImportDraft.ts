@@ -5,7 +5,7 @@ import type {Schemas} from '../../../api/types';
 import type {PickedFile} from '../../../device/types';
 import {retainActions, type ImportRow, type RowActions} from './review/rowActions';
 
-export type Mapping = Pick<Schemas['ImportChoices'], 'sheets' | 'columns'>;
+export type Mapping = Pick<Schemas['ImportChoices'], 'sheets' | 'columns' | 'subEventColumns'>;
 
 /** A file with the preview that the server's own guesses give. */
 export interface ImportSource {

@@ -4,6 +4,7 @@ import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {buildCardRequests} from '../../../api/announcements';
 import type {GuestSegment} from '../../../api/guests';
+import {useSubEventSummaries} from '../../../api/subEvents';
 import {DetailRow} from '../../../components/lists/DetailRow';
 import {FormSheet} from '../../../components/forms/FormSheet';
 import {FormTextField} from '../../../components/forms/FormTextField';
@@ -34,6 +35,7 @@ interface FormValues {
 
 export function PrintCardsSheet({eventId, guestIds, segment = {}, onClose}: PrintCardsSheetProps) {
   const {t} = useTranslation();
+  const subEvents = useSubEventSummaries(eventId);
   const {sharing} = useDevice();
   const form = useForm<FormValues>({
     defaultValues: {kind: 'named', numberedCount: '', partySize: 1},
@@ -52,7 +54,7 @@ export function PrintCardsSheet({eventId, guestIds, segment = {}, onClose}: Prin
         count: guestIds.length,
         total: formatCount(guestIds.length),
       })
-    : joinDetails(describeSegment(segment), t('announcements.cards.everyone'));
+    : joinDetails(describeSegment(segment, subEvents), t('announcements.cards.everyone'));
 
   async function openPrintPage(values: FormValues) {
     const link = await printCards(values);

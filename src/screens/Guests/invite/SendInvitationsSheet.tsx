@@ -7,6 +7,7 @@ import {buildInvitationRequests, useInvitationProgress} from '../../../api/annou
 import {ApiError} from '../../../api/errors';
 import {useEvent} from '../../../api/events';
 import type {GuestSegment} from '../../../api/guests';
+import {useSubEventSummaries} from '../../../api/subEvents';
 import type {Schemas} from '../../../api/types';
 import {useStartInvitationQueue} from '../../../api/whatsAppQueues';
 import {FormSheet} from '../../../components/forms/FormSheet';
@@ -44,6 +45,7 @@ export function SendInvitationsSheet({
   onClose,
 }: SendInvitationsSheetProps) {
   const {t} = useTranslation();
+  const subEvents = useSubEventSummaries(eventId);
   const {navigate} = useNavigation();
   const event = useEvent(eventId).data;
   const progress = useInvitationProgress(eventId, segment).data;
@@ -123,7 +125,7 @@ export function SendInvitationsSheet({
       <Notice
         tone="brand"
         icon={Users}
-        title={joinDetails(describeSegment(segment), describeRecipients())}
+        title={joinDetails(describeSegment(segment, subEvents), describeRecipients())}
         message={t('announcements.send.linkHint')}
       />
       <FormTextField

@@ -1,5 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useTranslation} from 'react-i18next';
+import type {SubEventSummary} from '../../../api/subEvents';
 import type {Schemas} from '../../../api/types';
 import {Avatar} from '../../../components/graphics/Avatar';
 import {Button} from '../../../components/buttons/Button';
@@ -13,18 +14,19 @@ import type {GuestSelection} from './useGuestSelection';
 
 interface GuestRowProps {
   guest: Schemas['Guest'];
+  subEvents: SubEventSummary[];
   selection: GuestSelection;
   onOpen: (overlay: GuestOverlay) => void;
 }
 
-export function GuestRow({guest, selection, onOpen}: GuestRowProps) {
+export function GuestRow({guest, subEvents, selection, onOpen}: GuestRowProps) {
   const {t} = useTranslation();
   const hasFailedInvite = hasFailedInvitation(guest);
   const chip = <StatusChip {...getGuestChip(guest)} />;
   const toggleGuest = () => selection.toggleGuest(guest.id);
   const texts = {
     title: guest.name,
-    caption: describeGuest(guest),
+    caption: describeGuest(guest, subEvents),
     captionColor: hasFailedInvite ? 'error' : undefined,
   } as const;
 

@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useGuestCounts, useGuests, type GuestSegment} from '../../../api/guests';
+import {useSubEventSummaries} from '../../../api/subEvents';
 import type {Schemas} from '../../../api/types';
 import {EventHeader} from '../../../components/layout/EventHeader';
 import type {HeaderProps} from '../../../components/layout/Header';
@@ -31,11 +32,12 @@ import {SelectAllButton, SelectionActions} from './SelectionActions';
 import {useGuestSelection} from './useGuestSelection';
 
 export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
-  const {eventId, filter = 'all'} = route.params;
+  const {eventId, filter = 'all', subEventId} = route.params;
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [overlay, setOverlay] = useState<GuestOverlay>();
-  const [segment, setSegment] = useState<GuestSegment>({});
+  const [segment, setSegment] = useState<GuestSegment>({subEventId});
+  const subEvents = useSubEventSummaries(eventId);
   const criteria = {filter, search: useDebouncedValue(searchText.trim()), ...segment};
   const guests = useGuests(eventId, criteria);
   const overallCounts = useGuestCounts(eventId).data;
@@ -128,7 +130,11 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
       header={<EventHeader eventId={eventId} {...headerProps} />}
       footer={
         selection.isActive ? (
-          <SelectionActions selection={selection} onOpen={setOverlay} />
+          <SelectionActions
+            hasSubEvents={subEvents.length > 0}
+            selection={selection}
+            onOpen={setOverlay}
+          />
         ) : (
           <AddGuestButtons eventId={eventId} />
         )
@@ -136,7 +142,9 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
       <PagedList
         query={guests}
         header={listHeader}
-        renderItem={guest => <GuestRow guest={guest} selection={selection} onOpen={setOverlay} />}
+        renderItem={guest => (
+          <GuestRow guest={guest} subEvents={subEvents} selection={selection} onOpen={setOverlay} />
+        )}
         empty={<NoGuestsState eventId={eventId} criteria={criteria} onShowAll={showAllGuests} />}
       />
       {overlay && (

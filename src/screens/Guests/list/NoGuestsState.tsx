@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import {useTranslation} from 'react-i18next';
 import type {GuestCriteria} from '../../../api/guests';
+import {useSubEventSummaries} from '../../../api/subEvents';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {joinDetails} from '../../../utils/text';
 import {describeSegment} from '../guestLabels';
@@ -15,7 +16,7 @@ interface NoGuestsStateProps {
 export function NoGuestsState({eventId, criteria, onShowAll}: NoGuestsStateProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const segmentLabel = describeSegment(criteria);
+  const segmentLabel = describeSegment(criteria, useSubEventSummaries(eventId));
 
   if (criteria.search === '' && criteria.filter === 'all' && !segmentLabel) {
     return (

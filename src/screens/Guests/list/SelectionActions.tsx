@@ -1,4 +1,5 @@
 import Armchair from 'lucide-react-native/icons/armchair';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Printer from 'lucide-react-native/icons/printer';
 import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
@@ -18,39 +19,43 @@ import type {GuestSelection} from './useGuestSelection';
 const actions = [
   {name: 'send', icon: Send, tone: 'brand'},
   {name: 'table', icon: Armchair, tone: 'brand'},
+  {name: 'session', icon: CalendarDays, tone: 'brand'},
   {name: 'print', icon: Printer, tone: 'brand'},
   {name: 'remove', icon: Trash, tone: 'error'},
 ] as const;
 
 interface SelectionActionsProps {
+  hasSubEvents: boolean;
   selection: GuestSelection;
   onOpen: (overlay: GuestOverlay) => void;
 }
 
-export function SelectionActions({selection, onOpen}: SelectionActionsProps) {
+export function SelectionActions({hasSubEvents, selection, onOpen}: SelectionActionsProps) {
   const {t} = useTranslation();
   const isDisabled = !useIsOnline() || selection.guestIds.size === 0;
   return (
-    <View style={styles.actions}>
-      {actions.map(({name, icon, tone}) => {
-        const {foreground, background} = tones[isDisabled ? 'neutral' : tone];
-        return (
-          <Touchable
-            key={name}
-            disabled={isDisabled}
-            onPress={() => onOpen({name, guestIds: [...selection.guestIds]})}
-            style={[styles.action, {backgroundColor: colors[background]}]}>
-            <Icon icon={icon} color={foreground} />
-            <Text
-              variant="caption"
-              weight="semibold"
-              color={foreground}
-              maxFontSizeMultiplier={1.3}>
-              {t(`guests.selection.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <View style={[styles.actions, hasSubEvents && styles.denseActions]}>
+      {actions
+        .filter(({name}) => name !== 'session' || hasSubEvents)
+        .map(({name, icon, tone}) => {
+          const {foreground, background} = tones[isDisabled ? 'neutral' : tone];
+          return (
+            <Touchable
+              key={name}
+              disabled={isDisabled}
+              onPress={() => onOpen({name, guestIds: [...selection.guestIds]})}
+              style={[styles.action, {backgroundColor: colors[background]}]}>
+              <Icon icon={icon} color={foreground} />
+              <Text
+                variant="caption"
+                weight="semibold"
+                color={foreground}
+                maxFontSizeMultiplier={1.3}>
+                {t(`guests.selection.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
     </View>
   );
 }
@@ -81,6 +86,7 @@ export function SelectAllButton({eventId, criteria, selection}: SelectAllButtonP
 
 const styles = StyleSheet.create({
   actions: {flexDirection: 'row', gap: spacing.sm},
+  denseActions: {gap: spacing.xs},
   action: {
     flex: 1,
     alignItems: 'center',

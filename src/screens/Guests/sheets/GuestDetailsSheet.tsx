@@ -1,4 +1,5 @@
 import Armchair from 'lucide-react-native/icons/armchair';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Link from 'lucide-react-native/icons/link';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -9,6 +10,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import {useTranslation} from 'react-i18next';
 import {useSeatingPlan} from '../../../api/seating';
+import {useSubEventSummaries} from '../../../api/subEvents';
 import type {Schemas} from '../../../api/types';
 import {Button, type ButtonProps} from '../../../components/buttons/Button';
 import {ButtonRow} from '../../../components/buttons/ButtonRow';
@@ -20,6 +22,7 @@ import {showSuccessToast} from '../../../components/overlays/Toast';
 import {useDevice} from '../../../context/services';
 import {useWhatsAppInvitation} from '../invite/useWhatsAppInvitation';
 import {GuestAnswersCard, useGuestQuestions} from '../../Questions/host/GuestAnswers';
+import {GuestSessionsCard} from '../../Sessions/guests/GuestSessionsCard';
 import {useAnswerRequest} from '../useAnswerRequest';
 import {buildSendOverlay, type GuestOverlay, type NewLinkCause} from './guestOverlay';
 import {GuestSummary} from './GuestSummary';
@@ -55,6 +58,7 @@ export function GuestDetailsSheet({guest, newLinkCause, onOpen, onClose}: GuestD
         />
       )}
       <GuestSummary guest={guest} />
+      <GuestSessionsCard guest={guest} />
       <GuestAnswersCard guest={guest} />
       <ActionRows overlay={overlay} actions={actions} />
     </Sheet>
@@ -107,6 +111,7 @@ function useGuestActions(guest: Schemas['Guest'], onOpen: OpenOverlay): (SheetAc
   const {t} = useTranslation();
   const {sharing} = useDevice();
   const hasQuestions = useGuestQuestions(guest).length > 0;
+  const hasSubEvents = useSubEventSummaries(guest.eventId).length > 0;
   const hasTables = Boolean(useSeatingPlan(guest.eventId).data?.tables.length);
   const hasInvitation = guest.rsvp !== 'pending_request' && guest.rsvp !== 'rejected';
   const canReply = hasInvitation && guest.ticketId === undefined && !guest.needsTicket;
@@ -131,6 +136,12 @@ function useGuestActions(guest: Schemas['Guest'], onOpen: OpenOverlay): (SheetAc
       icon: Pencil,
       requiresNetwork: true,
       onPress: () => onOpen({name: 'edit', guest}),
+    },
+    hasSubEvents && {
+      label: t('sessions.guest.choose'),
+      icon: CalendarDays,
+      requiresNetwork: true,
+      onPress: () => onOpen({name: 'guestSessions', guest}),
     },
     hasQuestions && {
       label: t('questions.editAnswers'),

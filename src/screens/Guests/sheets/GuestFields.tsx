@@ -9,7 +9,7 @@ import {OptionList} from '../../../components/inputs/OptionList';
 import {Text} from '../../../components/text/Text';
 import {PartySizeField} from './PartySizeField';
 
-export type GuestValues = Required<Omit<Schemas['GuestInput'], 'rsvp'>>;
+export type GuestValues = Required<Omit<Schemas['GuestInput'], 'rsvp' | 'subEventInvitations'>>;
 
 const partySizeLimit = 100;
 

@@ -2,6 +2,8 @@ import type {GuestSegment} from '../../../api/guests';
 import type {Schemas} from '../../../api/types';
 import {PrintCardsSheet} from '../invite/PrintCardsSheet';
 import {GuestAnswersSheet} from '../../Questions/host/GuestAnswers';
+import {GuestSessionsSheet} from '../../Sessions/guests/GuestSessionsSheet';
+import {SelectionSessionSheet} from '../../Sessions/guests/SelectionSessionSheet';
 import {MovePartySheet} from '../../Tables/MovePartySheet';
 import {PrintListSheet} from '../../Tables/PrintListSheet';
 import {GroupsSheet} from '../groups/GroupsSheet';
@@ -97,6 +99,12 @@ export function GuestOverlays({
       );
     case 'answers':
       return <GuestAnswersSheet guest={overlay.guest} onClose={onClose} />;
+    case 'guestSessions':
+      return <GuestSessionsSheet guest={overlay.guest} onClose={onClose} />;
+    case 'session':
+      return (
+        <SelectionSessionSheet {...listProps} guestIds={overlay.guestIds} onSaved={endSelection} />
+      );
     case 'reply':
       return <ReplySheet guest={overlay.guest} onClose={onClose} />;
     case 'removeGuest':

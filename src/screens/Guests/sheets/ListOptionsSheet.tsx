@@ -10,6 +10,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import {useTranslation} from 'react-i18next';
 import {useExportGuests, useGuestGroups, type GuestSegment} from '../../../api/guests';
+import {useSubEventSummaries} from '../../../api/subEvents';
 import {ActionSheet} from '../../../components/overlays/ActionSheet';
 import {showErrorToast} from '../../../components/overlays/Toast';
 import {useDevice} from '../../../context/services';
@@ -37,7 +38,7 @@ export function ListOptionsSheet({
   const {sharing} = useDevice();
   const exportGuests = useExportGuests(eventId, segment);
   const hasGroups = Boolean(useGuestGroups(eventId).data?.groups.length);
-  const caption = describeSegment(segment);
+  const caption = describeSegment(segment, useSubEventSummaries(eventId));
 
   function shareExport() {
     exportGuests

@@ -11,6 +11,7 @@ import {OptionList} from '../../../components/inputs/OptionList';
 import {AnswerFields} from '../../Questions/answers/AnswerFields';
 import {fillAnswers, selectAnswerChanges} from '../../Questions/answers/answerValues';
 import {useGuestQuestions} from '../../Questions/host/GuestAnswers';
+import {SessionReplyFields} from '../../Sessions/guests/SessionReplyFields';
 import {PartySizeField} from './PartySizeField';
 
 const replies = [
@@ -19,12 +20,22 @@ const replies = [
   {value: 'invited', icon: Clock},
 ] as const;
 
+function hasAcceptance(
+  rsvp: Schemas['Rsvp'],
+  subEventReplies?: Schemas['SubEventReplies'],
+): boolean {
+  return subEventReplies
+    ? Object.values(subEventReplies).includes('accepted')
+    : rsvp === 'accepted';
+}
+
 export function ReplySheet({guest, onClose}: {guest: Schemas['Guest']; onClose: () => void}) {
   const {t} = useTranslation();
   const questions = useGuestQuestions(guest);
   const form = useForm({
     defaultValues: {
       rsvp: guest.rsvp,
+      subEventReplies: guest.subEventReplies,
       partySize: guest.rsvp === 'accepted' ? guest.partySize : guest.maxPartySize,
       answers: fillAnswers(questions, guest.answers),
     },
@@ -32,13 +43,20 @@ export function ReplySheet({guest, onClose}: {guest: Schemas['Guest']; onClose: 
   const saveReply = useSaveForm(form, {
     requests: buildGuestChangeRequests(guest.eventId),
     recordId: guest.id,
-    convertToInput: values =>
-      values.rsvp === 'accepted'
-        ? {...values, answers: selectAnswerChanges(values.answers, [guest.answers ?? {}])}
-        : {rsvp: values.rsvp},
+    convertToInput: values => {
+      const reply = values.subEventReplies
+        ? {subEventReplies: values.subEventReplies}
+        : {rsvp: values.rsvp};
+      const answers = selectAnswerChanges(values.answers, [guest.answers ?? {}]);
+      return hasAcceptance(values.rsvp, values.subEventReplies)
+        ? {...reply, partySize: values.partySize, answers}
+        : reply;
+    },
   });
   const rsvp = useController({control: form.control, name: 'rsvp'}).field;
   const partySize = useController({control: form.control, name: 'partySize'}).field;
+  const subEventReplies = useController({control: form.control, name: 'subEventReplies'}).field;
+  const isAccepted = hasAcceptance(rsvp.value, subEventReplies.value);
 
   return (
     <FormSheet
@@ -47,12 +65,20 @@ export function ReplySheet({guest, onClose}: {guest: Schemas['Guest']; onClose: 
       submitLabel={t('guests.reply.save')}
       onSubmit={saveReply}
       onClose={onClose}>
-      <OptionList<Schemas['Rsvp']>
-        options={replies.map(reply => ({...reply, label: t(`guests.reply.${reply.value}`)}))}
-        value={rsvp.value}
-        onChange={rsvp.onChange}
-      />
-      {rsvp.value === 'accepted' && guest.maxPartySize > 1 && (
+      {subEventReplies.value ? (
+        <SessionReplyFields
+          eventId={guest.eventId}
+          replies={subEventReplies.value}
+          onChange={subEventReplies.onChange}
+        />
+      ) : (
+        <OptionList<Schemas['Rsvp']>
+          options={replies.map(reply => ({...reply, label: t(`guests.reply.${reply.value}`)}))}
+          value={rsvp.value}
+          onChange={rsvp.onChange}
+        />
+      )}
+      {isAccepted && guest.maxPartySize > 1 && (
         <PartySizeField
           label={t('guests.reply.partySize')}
           value={partySize.value}
@@ -60,7 +86,7 @@ export function ReplySheet({guest, onClose}: {guest: Schemas['Guest']; onClose: 
           onChange={partySize.onChange}
         />
       )}
-      {rsvp.value === 'accepted' && <AnswerFields questions={questions} />}
+      {isAccepted && <AnswerFields questions={questions} />}
     </FormSheet>
   );
 }

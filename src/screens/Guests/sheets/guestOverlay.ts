@@ -8,10 +8,10 @@ export type GuestOverlay =
   | {name: 'details'; guest: Schemas['Guest']; newLinkCause?: NewLinkCause}
   | {name: 'renameGroup'; groupName: string}
   | {
-      name: 'reissue' | 'edit' | 'reply' | 'answers' | 'move' | 'removeGuest';
+      name: 'reissue' | 'edit' | 'reply' | 'answers' | 'guestSessions' | 'move' | 'removeGuest';
       guest: Schemas['Guest'];
     }
-  | {name: 'table' | 'remove'; guestIds: string[]}
+  | {name: 'table' | 'session' | 'remove'; guestIds: string[]}
   | {name: 'print'; guestIds?: string[]}
   | {name: 'send'; guestIds?: string[]; channel?: Schemas['MessageChannel']};
 

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {SubEventSummary} from '../../../../api/subEvents';
 import type {Schemas} from '../../../../api/types';
 import {Touchable} from '../../../../components/buttons/Touchable';
 import {Icon} from '../../../../components/graphics/Icon';
@@ -11,21 +12,23 @@ import {colors} from '../../../../constants/colors';
 import {minTouchSize, radii, spacing} from '../../../../constants/layout';
 import {useIsCompactWidth} from '../../../../utils/useIsCompactWidth';
 import {useIsLargeText} from '../../../../utils/useIsLargeText';
+import {getTargetKey, getTargetLabel} from './columnTargets';
 
 export const fieldButtonWidth = 136;
 
 interface ColumnRowProps {
   column: Schemas['ImportColumn'];
+  subEvents: SubEventSummary[];
   onPress: () => void;
 }
 
-export function ColumnRow({column, onPress}: ColumnRowProps) {
+export function ColumnRow({column, subEvents, onPress}: ColumnRowProps) {
   const {t} = useTranslation();
   const isCompact = useIsCompactWidth();
   const isLargeText = useIsLargeText();
   const {label, isUncertain} = column;
-  const field = t(`guests.import.fields.${column.field}`);
-  const isIgnored = column.field === 'ignored';
+  const field = getTargetLabel(column, subEvents);
+  const isIgnored = getTargetKey(column) === 'ignored';
   const fieldColor = isIgnored ? 'textSecondary' : 'textPrimary';
 
   return (

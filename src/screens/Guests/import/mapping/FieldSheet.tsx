@@ -1,52 +1,35 @@
-import {useTranslation} from 'react-i18next';
+import type {SubEventSummary} from '../../../../api/subEvents';
 import type {Schemas} from '../../../../api/types';
 import {OptionList} from '../../../../components/inputs/OptionList';
 import {Sheet} from '../../../../components/overlays/Sheet';
 import {useOverlay} from '../../../../components/overlays/useOverlay';
 import {Text} from '../../../../components/text/Text';
-
-type Field = Schemas['ImportField'];
-
-const fields: Field[] = [
-  'name',
-  'phone',
-  'email',
-  'party_size',
-  'group',
-  'table',
-  'note',
-  'ignored',
-  'title',
-  'first_name',
-  'middle_name',
-  'last_name',
-  'companions',
-  'guest_id',
-];
+import {
+  findTargetCaption,
+  getTargetKey,
+  getTargetLabel,
+  listTargets,
+  type ColumnTarget,
+} from './columnTargets';
 
 interface FieldSheetProps {
   column: Schemas['ImportColumn'];
-  onChange: (field: Field) => void;
+  subEvents: SubEventSummary[];
+  onChange: (target: ColumnTarget) => void;
   onClose: () => void;
 }
 
-export function FieldSheet({column, onChange, onClose}: FieldSheetProps) {
-  const {t} = useTranslation();
+export function FieldSheet({column, subEvents, onChange, onClose}: FieldSheetProps) {
   const overlay = useOverlay(onClose);
-  const captions: Partial<Record<Field, string>> = {
-    party_size: t('guests.import.fieldCaptions.party_size'),
-    note: t('guests.import.fieldCaptions.note'),
-    companions: t('guests.import.fieldCaptions.companions'),
-    guest_id: t('guests.import.fieldCaptions.guest_id'),
-  };
-  const options = fields.map(value => ({
-    value,
-    label: t(`guests.import.fields.${value}`),
-    caption: captions[value],
+  const targets = listTargets(subEvents);
+  const options = targets.map(target => ({
+    value: getTargetKey(target),
+    label: getTargetLabel(target, subEvents),
+    caption: findTargetCaption(target),
   }));
 
-  function chooseField(field: Field) {
-    onChange(field);
+  function chooseTarget(key: string) {
+    onChange(targets.find(target => getTargetKey(target) === key) ?? column);
     overlay.close();
   }
 
@@ -55,7 +38,7 @@ export function FieldSheet({column, onChange, onClose}: FieldSheetProps) {
       <Text color="textSecondary" numberOfLines={3}>
         {column.samples.join(', ')}
       </Text>
-      <OptionList options={options} value={column.field} onChange={chooseField} />
+      <OptionList options={options} value={getTargetKey(column)} onChange={chooseTarget} />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {SubEventSummary} from '../../../../api/subEvents';
 import type {Schemas} from '../../../../api/types';
 import {Button} from '../../../../components/buttons/Button';
 import {createSubmitHandler} from '../../../../components/forms/createSubmitHandler';
@@ -21,16 +22,17 @@ import {toPluralValues} from '../../guestLabels';
 import type {ImportDraft, Mapping} from '../useImportDraft';
 import {ColumnRow, fieldButtonWidth} from './ColumnRow';
 import {FieldSheet} from './FieldSheet';
-import {resolveMapping} from './resolveMapping';
+import {mapColumn, resolveMapping} from './resolveMapping';
 import {SheetPills} from './SheetPills';
 
 interface MappingStepProps {
   draft: ImportDraft;
+  subEvents: SubEventSummary[];
   onContinue: () => void;
   onClose: (hasEdits: boolean) => void;
 }
 
-export function MappingStep({draft, onContinue, onClose}: MappingStepProps) {
+export function MappingStep({draft, subEvents, onContinue, onClose}: MappingStepProps) {
   const {t} = useTranslation();
   const isLargeText = useIsLargeText();
   const form = useForm();
@@ -100,7 +102,12 @@ export function MappingStep({draft, onContinue, onClose}: MappingStepProps) {
           )}
           <DividedRows>
             {columns.map(column => (
-              <ColumnRow key={column.key} column={column} onPress={() => setOpenColumn(column)} />
+              <ColumnRow
+                key={column.key}
+                column={column}
+                subEvents={subEvents}
+                onPress={() => setOpenColumn(column)}
+              />
             ))}
           </DividedRows>
         </View>
@@ -108,8 +115,15 @@ export function MappingStep({draft, onContinue, onClose}: MappingStepProps) {
       {openColumn && (
         <FieldSheet
           column={openColumn}
-          onChange={field =>
-            setEdits({...edits, columns: {...edits?.columns, [openColumn.key]: field}})
+          subEvents={subEvents}
+          onChange={target =>
+            setEdits(
+              mapColumn(
+                {subEventColumns: draft.choices.subEventColumns, ...edits},
+                openColumn.key,
+                target,
+              ),
+            )
           }
           onClose={() => setOpenColumn(undefined)}
         />

@@ -1,5 +1,6 @@
 import type {Schemas} from '../../../../api/types';
 import type {Mapping} from '../useImportDraft';
+import type {ColumnTarget} from './columnTargets';
 
 type Column = Schemas['ImportColumn'];
 
@@ -29,7 +30,14 @@ export function resolveMapping(
     .filter(column => !isWorkbook || column.sheetNames.some(name => sheetNames.includes(name)))
     .map(column => {
       const field = edits.columns?.[column.key];
-      return field ? {...column, field, isUncertain: false} : column;
+      return field
+        ? {
+            ...column,
+            field,
+            subEventColumn: edits.subEventColumns?.[column.key],
+            isUncertain: false,
+          }
+        : column;
     });
   const tables = isWorkbook
     ? sheetNames.map(name => columns.filter(column => column.sheetNames.includes(name)))
@@ -43,6 +51,21 @@ export function resolveMapping(
     rowCount: edits.columns ? undefined : rowCount,
     problem: findProblem(tables),
     hasSeveralLists: tables.some(table => table.filter(({field}) => field === 'name').length > 1),
+  };
+}
+
+/** Returns `edits` with the column `key` going into `target`. */
+export function mapColumn(edits: Mapping, key: string, target: ColumnTarget): Mapping {
+  const subEventEntries = Object.entries(edits.subEventColumns ?? {}).filter(
+    ([otherKey]) => otherKey !== key,
+  );
+  if (target.subEventColumn) {
+    subEventEntries.push([key, target.subEventColumn]);
+  }
+  return {
+    ...edits,
+    columns: {...edits.columns, [key]: target.field},
+    subEventColumns: subEventEntries.length > 0 ? Object.fromEntries(subEventEntries) : undefined,
   };
 }
 

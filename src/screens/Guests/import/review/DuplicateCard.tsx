@@ -4,7 +4,7 @@ import {FilterPill} from '../../../../components/inputs/FilterPill';
 import {Text} from '../../../../components/text/Text';
 import {spacing} from '../../../../constants/layout';
 import {formatPhone} from '../../../../utils/text';
-import {ChangeLines} from './ChangeLines';
+import {ChangeLines, SubEventChangeLine} from './ChangeLines';
 import {NameLine, ReviewCard} from './ReviewCard';
 import type {ImportRow, RowAction} from './rowActions';
 
@@ -36,6 +36,7 @@ export function DuplicateCard({row, action, onChoose}: DuplicateCardProps) {
           {row.message.replace(row.phone, formatPhone(row.phone))}
         </Text>
         <ChangeLines changes={changes} />
+        {action === 'update' && <SubEventChangeLine row={row} />}
       </View>
       <View role="radiogroup" aria-label={row.name} style={styles.answers}>
         <FilterPill

@@ -8,7 +8,7 @@ import {Text} from '../../../../components/text/Text';
 import {colors} from '../../../../constants/colors';
 import {minTouchSize, spacing} from '../../../../constants/layout';
 import {joinDetails} from '../../../../utils/text';
-import {ChangeLines} from './ChangeLines';
+import {ChangeLines, SubEventChangeLine} from './ChangeLines';
 import {describeRow} from './reviewLabels';
 import type {ImportRow, RowAction} from './rowActions';
 import {getSectionName, getTickAction} from './sections';
@@ -33,7 +33,10 @@ export function ReviewRow({row, action, onChoose, onEdit}: ReviewRowProps) {
         {name}
       </Text>
       {isUpdate && isTicked ? (
-        <ChangeLines changes={row.match?.changes} />
+        <>
+          <ChangeLines changes={row.match?.changes} />
+          <SubEventChangeLine row={row} />
+        </>
       ) : (
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {joinDetails(!isTicked && t('guests.import.review.leftOut'), describeRow(row))}

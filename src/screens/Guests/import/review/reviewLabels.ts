@@ -11,8 +11,13 @@ export function describeRow(row: ImportRow): string {
     i18n.t('guests.party', {partySize: row.maxPartySize}),
     row.groupName,
     formatTable(row.tableLabel),
+    formatSubEventTitles(row.subEventTitles),
     row.note,
   );
+}
+
+export function formatSubEventTitles(titles?: string[]): string {
+  return titles ? titles.join(', ') || i18n.t('sessions.none') : '';
 }
 
 export function describeLocation({sheetName, rowNumber}: ImportRow): string {
