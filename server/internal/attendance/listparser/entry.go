@@ -47,6 +47,10 @@ type Entry struct {
 	Warning string
 }
 
+func (e *Entry) hasOnlyName() bool {
+	return cmp.Or(e.Phone, e.Email, e.PartySize, e.TableLabel, e.Warning) == ""
+}
+
 // setContacts keeps the first valid phone and email. A cell under "Phone or email" can hold either.
 func (e *Entry) setContacts(phoneCells, emailCells []string) {
 	var phones, emails []string

@@ -79,7 +79,7 @@ func (r *lineReader) readLine(lineNumber int, line string) {
 		}
 	case !listMarkerPattern.MatchString(plainLine) && r.isRemark(plainLine):
 		r.file.Headings = append(r.file.Headings, strings.Trim(plainLine, namePunctuation))
-	case r.isNumbered && entry == Entry{Name: plainLine}:
+	case r.isNumbered && entry.Name == plainLine && entry.hasOnlyName():
 		entry.Warning = "This line isn’t numbered, so it may be a message. Untick it if it isn’t a guest."
 		r.addEntry(lineNumber, entry)
 	default:
