@@ -9,7 +9,7 @@ const openersByScreen = {
     await openBoard(page, host, event);
     await pressButton(page, 'Big screen');
     await page.setViewportSize(projectorSize);
-    await getText(page, 'Scan to spray').waitFor();
+    await getText(page, /^Scan to/).waitFor();
   },
 };
 
@@ -32,6 +32,24 @@ for (const [screenName, openScreen] of Object.entries(openersByScreen)) {
       await openScreen(page, sprayEvent);
 
       await expectWholeText(page, message);
+    });
+
+    test('ranks ten names below a fund with its three amounts', async ({page}) => {
+      const sprayEvent = await createSprayEvent();
+      await sprayEvent.host.post(`/events/${sprayEvent.event.id}/funds`, {
+        title: 'Our first home',
+        goalKobo: 1_000_000_00,
+        isFeatured: true,
+        showsDirectAndPledged: true,
+      });
+      for (let rank = 10; rank >= 1; rank--) {
+        const gift = {displayName: `Giver ${rank}`, amountKobo: (11 - rank) * 1_000_00};
+        await paySpray(sprayEvent.config, gift);
+      }
+
+      await openScreen(page, sprayEvent);
+
+      await expectWholeText(page, 'Giver 10');
     });
 
     test('tells apart two leaders with the same titles', async ({page}) => {

@@ -31,7 +31,8 @@ async function startNewRound({host, event}, title) {
 }
 
 function featureFund({host, event}, title, goalKobo) {
-  return host.post(`/events/${event.id}/funds`, {title, goalKobo, isFeatured: true});
+  const fund = {title, goalKobo, isFeatured: true, showsDirectAndPledged: true};
+  return host.post(`/events/${event.id}/funds`, fund);
 }
 
 async function payContribution({config: {publicSlug}}, fund, gift) {
@@ -81,6 +82,11 @@ test('a launching in the calm style', async ({page}) => {
 
   const fund = await featureFund(launching, 'The new roof', 50_000_000_00);
   const names = [
+    'Youth Fellowship',
+    'The Choir',
+    'Bro Sunday Etim',
+    'Mrs Ngozi Eze',
+    'Mothers’ Union',
     'Elder & Mrs Coker',
     'Women’s Guild',
     'Sir Emeka Nwosu',

@@ -19,8 +19,6 @@ import {CanvasText} from './CanvasText';
 import {FittedParagraph} from './FittedContent';
 import {ClosedPanel, QrPanel} from './QrPanel';
 
-const leaderCounts = {alone: 10, belowFund: 5};
-
 interface BigScreenCanvasProps {
   board: Board;
   highlight?: GiftHighlight;
@@ -92,7 +90,7 @@ export function BigScreenCanvas({
             entries={leaderboard}
             giftStyle={settings.giftStyle}
             caption={hasFundLegend(fund) ? t('board.bigScreen.throughAriya') : undefined}
-            rowCount={fund ? leaderCounts.belowFund : leaderCounts.alone}
+            isCompact={fund !== undefined}
             height={frames.leaderboard.height}
           />
         </View>

@@ -19,18 +19,21 @@ interface RowLayout {
   isInline: boolean;
 }
 
+const rowCount = 10;
+const badgeSizes = {regular: {size: 46, fontSize: 32}, compact: {size: 33, fontSize: 24}};
 const headingHeight = 82;
 const bottomPadding = 14;
 const layouts: RowLayout[] = [
   ...[32, 30].map(size => ({size, isInline: false})),
-  ...[32, 30, 28, 26, 24, 22, 20, 16].map(size => ({size, isInline: true})),
+  ...[32, 30, 28, 26, 24, 22, 20, 16, 14].map(size => ({size, isInline: true})),
 ];
 
 interface CanvasLeaderboardProps {
   entries: Entry[];
   giftStyle: Schemas['GiftStyle'];
   caption?: string;
-  rowCount: number;
+  /** Below a fund, smaller badges let every row fit. */
+  isCompact: boolean;
   height: number;
 }
 
@@ -38,7 +41,7 @@ export const CanvasLeaderboard = memo(function CanvasLeaderboardView({
   entries,
   giftStyle,
   caption,
-  rowCount,
+  isCompact,
   height,
 }: CanvasLeaderboardProps) {
   const {t} = useTranslation();
@@ -66,7 +69,7 @@ export const CanvasLeaderboard = memo(function CanvasLeaderboardView({
         layouts={layouts}>
         {layout =>
           Array.from({length: rowCount}, (_, index) => (
-            <LeaderboardRow key={index} rank={index + 1} entry={entries[index]} layout={layout} />
+            <LeaderboardRow key={index} rank={index + 1} entry={entries[index]} layout={layout} isCompact={isCompact} />
           ))
         }
       </FittedContent>
@@ -74,13 +77,20 @@ export const CanvasLeaderboard = memo(function CanvasLeaderboardView({
   );
 });
 
-function LeaderboardRow({rank, entry, layout}: {rank: number; entry?: Entry; layout: RowLayout}) {
+interface LeaderboardRowProps {
+  rank: number;
+  entry?: Entry;
+  layout: RowLayout;
+  isCompact: boolean;
+}
+
+function LeaderboardRow({rank, entry, layout, isCompact}: LeaderboardRowProps) {
   const isLeader = rank === 1;
   return (
     <View
       aria-hidden={!entry}
       style={[styles.row, entry ? isLeader && styles.leaderRow : styles.emptyRow]}>
-      <RankBadge rank={rank} size={46} fontSize={32} />
+      <RankBadge rank={rank} {...badgeSizes[isCompact ? 'compact' : 'regular']} />
       {entry ? (
         <EntryTexts entry={entry} isLeader={isLeader} {...layout} />
       ) : (

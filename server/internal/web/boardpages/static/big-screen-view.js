@@ -23,7 +23,7 @@ window.bigScreenView = (() => {
   /** An inline amount follows the last line of its name, which can then use the whole width. */
   const leaderboardLayouts = [
     ...[32, 30].map(size => ({size, isInline: false})),
-    ...[32, 30, 28, 26, 24, 22, 20, 16].map(size => ({size, isInline: true})),
+    ...[32, 30, 28, 26, 24, 22, 20, 16, 14].map(size => ({size, isInline: true})),
   ];
   const wordsByStyle = {
     festive: {

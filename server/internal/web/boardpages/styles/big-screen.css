@@ -132,7 +132,6 @@ li .amount { color: var(--accent); }
 #leaderboard-panel .icon { color: var(--accent); }
 #leaderboard { display: flex; flex-direction: column; min-height: 100%; line-height: 1.12; }
 #leaderboard li { display: flex; flex: 1 0 auto; align-items: center; padding: 0.02rem 0.12rem; border-radius: 0.2rem; counter-increment: rank; }
-.has-fund #leaderboard li:nth-child(n + 6) { display: none; }
 #leaderboard p { display: flex; flex: 1; align-items: center; min-width: 0; margin-left: 0.12rem; }
 #leaderboard .name { margin-right: 0.12rem; }
 .honorific { display: block; color: var(--text-on-dark-secondary); font-weight: 400; }
@@ -140,6 +139,7 @@ li .amount { color: var(--accent); }
 #leaderboard.inline .honorific { display: inline; }
 #leaderboard.inline .amount { float: right; }
 #leaderboard li::before { flex: none; width: 0.46rem; border-radius: 50%; font-size: 0.32rem; line-height: 0.46rem; text-align: center; content: counter(rank); }
+.has-fund #leaderboard li::before { width: 0.33rem; font-size: 0.24rem; line-height: 0.33rem; }
 #leaderboard li:nth-child(-n + 3)::before { background: var(--accent); color: var(--text-primary); }
 #leaderboard li:nth-child(2)::before { background: var(--text-on-dark-secondary); }
 #leaderboard li:nth-child(3)::before { background: var(--primary); }
