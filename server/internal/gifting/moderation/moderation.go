@@ -23,8 +23,8 @@ var (
 	acceptedList    string
 	acceptedPhrases = parseWordList(acceptedList)
 
-	wordPattern       = regexp.MustCompile(`\pL[\pL\pM]*`)
-	possessivePattern = regexp.MustCompile("(?i)['’‘`]s\\b")
+	wordPattern        = regexp.MustCompile(`\pL[\pL\pM]*`)
+	contractionPattern = regexp.MustCompile("(?i)['’‘`](s|re)\\b")
 )
 
 // word is a run of letters, with its byte offsets in the input.
@@ -53,9 +53,10 @@ func FindBlockedPhrase(input string) (phrase string, isFound bool) {
 	return "", false
 }
 
-// maskAcceptedText overwrites accepted phrases and initials, and drops possessive endings, which would join "Anu's" into one word.
+// maskAcceptedText overwrites accepted phrases, abbreviations and initials.
+// It drops the endings of "Anu's" and "who're", each of which would otherwise be read as one word.
 func maskAcceptedText(input string) string {
-	input = possessivePattern.ReplaceAllString(input, "")
+	input = contractionPattern.ReplaceAllString(input, "")
 	words := splitWords(input)
 	spans := findPhrases(words, acceptedPhrases)
 	for _, run := range findLetterRuns(words) {
@@ -63,11 +64,23 @@ func maskAcceptedText(input string) string {
 			spans = append(spans, run.letters)
 		}
 	}
+	for index := range words {
+		if isAbbreviation(input, words, index) {
+			spans = append(spans, words[index:index+1])
+		}
+	}
 	masked := []byte(input)
 	for _, span := range spans {
 		copy(masked[span[0].start:], strings.Repeat("x", len(getTypedText(input, span))))
 	}
 	return string(masked)
+}
+
+// isAbbreviation reports whether words[index] is "Ass." beside a capitalized word, as in "Ass. Matron" or "Tailors Ass.".
+func isAbbreviation(input string, words []word, index int) bool {
+	followsCapital := index > 0 && capitalizedPattern.MatchString(words[index-1].typed)
+	precedesCapital := index+1 < len(words) && capitalizedPattern.MatchString(words[index+1].typed)
+	return strings.HasPrefix(input[words[index].start:], "Ass.") && (followsCapital || precedesCapital)
 }
 
 func parseWordList(list string) map[string]bool {

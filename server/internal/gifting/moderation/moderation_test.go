@@ -44,7 +44,7 @@ func TestEnglishProfanityIsRejectedWithInflectionsAndPunctuation(t *testing.T) {
 
 func TestNigerianInsultsAreRejected(t *testing.T) {
 	t.Parallel()
-	assertVerdicts(t, true, "ashawo", "ashewo", "You be mumu", "oloshi", "oponu", "karuwa")
+	assertVerdicts(t, true, "ashawo", "ashewo", "You be mumu", "oloshi", "oponu", "karuwa", "werey", "ode buruku", "agbaya")
 }
 
 func TestPhrasesAreRejectedAcrossSpacingAndHyphens(t *testing.T) {
@@ -59,7 +59,7 @@ func TestCaseAndMarksAreFolded(t *testing.T) {
 
 func TestObfuscatedWordsAreRejected(t *testing.T) {
 	t.Parallel()
-	assertVerdicts(t, true, "sh1t", "b!tch!", "f.u.c.k", "f*ck", "mumuuuu", "a$$", "assssss", "fu\u200dck", "mu\u00admu")
+	assertVerdicts(t, true, "sh1t", "b!tch!", "f.u.c.k", "f*ck", "sh*t", "mumuuuu", "a$$", "assssss", "fu\u200dck", "mu\u00admu")
 }
 
 func TestPossessivesAreAccepted(t *testing.T) {
@@ -70,6 +70,26 @@ func TestPossessivesAreAccepted(t *testing.T) {
 func TestAbbreviatedTitlesAreAccepted(t *testing.T) {
 	t.Parallel()
 	assertVerdicts(t, false, "Ass. Pastor Femi", "ass pastor femi", "Ass.Prof. Okafor", "Igbobi Old Boys Ass.")
+}
+
+func TestUnlistedAbbreviationsBesideACapitalizedWordAreAccepted(t *testing.T) {
+	t.Parallel()
+	assertVerdicts(t, false, "Ass. Parish Pastor Tunde", "love from Ass. Zonal Missioner", "Ass.Matron Ngozi", "Aba Tailors Ass.")
+}
+
+func TestContractionsAreAccepted(t *testing.T) {
+	t.Parallel()
+	assertVerdicts(t, false, "From those who're far away", "All of us who’re in Canada", "Anu´s mum")
+}
+
+func TestTitlesAndPlacesThatEqualAnInsultAreAccepted(t *testing.T) {
+	t.Parallel()
+	assertVerdicts(t, false, "HRM the Olosi of Osi", "RCCG Olodo Parish", "Olodo Baptist Church", "Sh. T. Bello", "Chief Oponu-Wusu")
+}
+
+func TestPrayersAndSayingsAreAccepted(t *testing.T) {
+	t.Parallel()
+	assertVerdicts(t, false, "Nothing shall retard your progress", "Joy from cock crow to sunset", "Let nobody fool you", "A fool-proof love")
 }
 
 func TestAcceptedPhraseExcusesNoOtherWord(t *testing.T) {
