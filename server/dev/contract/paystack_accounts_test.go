@@ -32,6 +32,7 @@ func TestPaystackDedicatedAccount(t *testing.T) {
 	input := paystack.CustomerInput{Email: f.generateCustomerEmail(), FirstName: "Olayinka &", LastName: "Segun", Phone: "+2348035550142"}
 	customer, err := f.client.CreateCustomer(t.Context(), input)
 	require.NoError(t, err)
+	require.NoError(t, f.client.UpdateCustomer(t.Context(), customer.Code, input))
 	account, err := f.client.CreateDedicatedAccount(t.Context(), customer.Code, "test-bank")
 	require.NoError(t, err)
 

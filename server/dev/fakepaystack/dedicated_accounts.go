@@ -13,6 +13,7 @@ import (
 const (
 	RouteCreateCustomer    = "POST /customer"
 	RouteGetCustomer       = "GET /customer/{emailOrCode}"
+	RouteUpdateCustomer    = "PUT /customer/{code}"
 	RouteCreateAccount     = "POST /dedicated_account"
 	RouteGetAccount        = "GET /dedicated_account/{id}"
 	RouteDeactivateAccount = "DELETE /dedicated_account/{id}"
@@ -24,6 +25,14 @@ type customer struct {
 	id                int64
 	code, email, name string
 }
+
+type customerInput struct {
+	Email     string
+	FirstName string `json:"first_name"`
+	LastName  string `json:"last_name"`
+}
+
+func (i customerInput) joinNames() string { return strings.TrimSpace(i.FirstName + " " + i.LastName) }
 
 // DedicatedAccount is a Dedicated Virtual Account as the fake stores it.
 type DedicatedAccount struct {
@@ -56,6 +65,7 @@ func (s *Server) ListDedicatedAccounts() []DedicatedAccount {
 func (s *Server) registerAccountRoutes() {
 	s.registerAPIRoute(RouteCreateCustomer, s.createCustomer)
 	s.registerAPIRoute(RouteGetCustomer, s.getCustomer)
+	s.registerAPIRoute(RouteUpdateCustomer, s.updateCustomer)
 	s.registerAPIRoute(RouteCreateAccount, s.createAccount)
 	s.registerAPIRoute(RouteGetAccount, s.getAccount)
 	s.registerAPIRoute(RouteDeactivateAccount, s.deactivateAccount)
@@ -64,18 +74,27 @@ func (s *Server) registerAccountRoutes() {
 
 // createCustomer and createAccount create another on each repeat, because Paystack promises nothing better.
 func (s *Server) createCustomer(request *http.Request) response {
-	var input struct {
-		Email     string
-		FirstName string `json:"first_name"`
-		LastName  string `json:"last_name"`
-	}
+	var input customerInput
 	if err := json.NewDecoder(request.Body).Decode(&input); err != nil || input.Email == "" {
 		return buildError(http.StatusBadRequest, "missing_params", "Email is required")
 	}
-	created := customer{id: s.generateID(), email: input.Email, name: strings.TrimSpace(input.FirstName + " " + input.LastName)}
+	created := customer{id: s.generateID(), email: input.Email, name: input.joinNames()}
 	created.code = "CUS_" + strconv.FormatInt(created.id, 36)
 	s.customers = append(s.customers, created)
 	return buildSuccess("Customer created", JSON{"id": created.id, "customer_code": created.code, "email": created.email})
+}
+
+func (s *Server) updateCustomer(request *http.Request) response {
+	var input customerInput
+	if err := json.NewDecoder(request.Body).Decode(&input); err != nil {
+		return buildError(http.StatusBadRequest, "invalid_params", "Invalid body")
+	}
+	index := slices.IndexFunc(s.customers, func(candidate customer) bool { return candidate.code == request.PathValue("code") })
+	if index < 0 {
+		return buildError(http.StatusNotFound, "", "Customer not found")
+	}
+	s.customers[index].name = input.joinNames()
+	return buildSuccess("Customer updated", JSON{"customer_code": s.customers[index].code})
 }
 
 func (s *Server) getCustomer(request *http.Request) response {

@@ -18,6 +18,9 @@ import (
 	"ariya/internal/platform/database"
 )
 
+// maxVerificationDelay is how long a listed transfer waits for a verification that keeps failing.
+const maxVerificationDelay = 24 * time.Hour
+
 // TransferOrder describes what a transfer to an event's account pays for.
 type TransferOrder struct {
 	EventID uuid.UUID
@@ -71,47 +74,65 @@ func (s *Service) getPaidTime(charge paystack.Transaction) time.Time {
 // ConfirmLostTransfers confirms the transfers of the last window whose webhooks have not arrived.
 func (s *Service) ConfirmLostTransfers(ctx context.Context, window time.Duration) error {
 	ctx = paystack.WithLowPriority(ctx)
-	var failures []error
 	for charges, err := range s.Paystack.ListAccountTransfers(ctx, s.Clock.Now().Add(-window)) {
-		failures = append(failures, err, s.ConfirmListedTransfers(ctx, charges))
+		if err != nil {
+			return fmt.Errorf("list transfers of the last %s: %w", window, err)
+		}
+		if _, err := s.ConfirmListedTransfers(ctx, charges); err != nil {
+			return err
+		}
 	}
-	return errors.Join(failures...)
+	return nil
 }
 
 // ConfirmListedTransfers confirms those rows of one of Paystack's lists that are transfers and are not stored yet.
-func (s *Service) ConfirmListedTransfers(ctx context.Context, charges []paystack.Transaction) error {
+// A transfer that fails is logged and returned in failedReferences, and stops no other.
+func (s *Service) ConfirmListedTransfers(ctx context.Context, charges []paystack.Transaction) (failedReferences []string, err error) {
 	transfers := slices.DeleteFunc(slices.Clone(charges), func(charge paystack.Transaction) bool { return !charge.IsAccountTransfer() })
 	if len(transfers) == 0 {
-		return nil
+		return nil, nil
 	}
 	references := database.MapRows(transfers, func(charge paystack.Transaction) string { return charge.Reference })
 	var storedReferences []string
-	err := s.DB.WithContext(ctx).Raw(`
+	err = s.DB.WithContext(ctx).Raw(`
 		SELECT provider_ref FROM payments WHERE provider_ref IN ?
 		UNION ALL SELECT provider_ref FROM unmatched_transfers WHERE provider_ref IN ?`, references, references).Scan(&storedReferences).Error
 	if err != nil {
-		return fmt.Errorf("find stored transfers among %d references: %w", len(references), err)
+		return nil, fmt.Errorf("find stored transfers among %d references: %w", len(references), err)
 	}
 	for _, transfer := range transfers {
-		if !slices.Contains(storedReferences, transfer.Reference) {
-			err = errors.Join(err, s.confirmListedTransfer(ctx, transfer))
+		if slices.Contains(storedReferences, transfer.Reference) {
+			continue
+		}
+		if err := s.confirmListedTransfer(ctx, transfer); err != nil {
+			s.Logger.Warn("listed transfer was not confirmed", "reference", transfer.Reference, "error", err)
+			failedReferences = append(failedReferences, transfer.Reference)
 		}
 	}
-	return err
+	return failedReferences, nil
 }
 
 // confirmListedTransfer verifies the row first, because Paystack does not document that a list names the sender.
+// The row itself is confirmed when it cannot be verified, so the name can be lost but not the money.
 func (s *Service) confirmListedTransfer(ctx context.Context, row paystack.Transaction) error {
 	charge, err := s.Paystack.VerifyTransaction(ctx, row.Reference)
-	if errors.Is(err, paystack.ErrTransactionNotFound) {
+	if err != nil {
+		if s.canRetryVerification(row, err) {
+			return fmt.Errorf("verify transfer %s: %w", row.Reference, err)
+		}
 		charge = row
-	} else if err != nil {
-		return fmt.Errorf("verify transfer %s: %w", row.Reference, err)
 	}
 	if charge.IsReversed() {
 		return s.confirmReversedTransfer(ctx, charge)
 	}
 	return s.ConfirmPayment(ctx, charge)
+}
+
+func (s *Service) canRetryVerification(row paystack.Transaction, failure error) bool {
+	if errors.Is(failure, paystack.ErrTransactionNotFound) {
+		return false
+	}
+	return paystack.IsRateLimited(failure) || s.Clock.Now().Sub(s.getPaidTime(row)) < maxVerificationDelay
 }
 
 // confirmReversedTransfer books a transfer whose success and refund webhooks were both lost.
@@ -150,5 +171,5 @@ func SetSenderNamesHidden(tx *gorm.DB, eventID uuid.UUID, isHidden bool) error {
 	for _, payment := range renamed {
 		labelsByPaymentID[payment.ID] = payment.PayerName
 	}
-	return wallet.SetLabels(tx, labelsByPaymentID)
+	return wallet.SetLabels(tx, eventID, labelsByPaymentID)
 }

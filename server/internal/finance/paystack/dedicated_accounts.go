@@ -20,7 +20,7 @@ type Customer struct {
 
 // CustomerInput describes a customer. Paystack derives the name of its account from the two names.
 type CustomerInput struct {
-	Email     string `json:"email"`
+	Email     string `json:"email,omitempty"`
 	FirstName string `json:"first_name"`
 	LastName  string `json:"last_name"`
 	Phone     string `json:"phone,omitempty"`
@@ -50,6 +50,13 @@ func (c *Client) GetCustomer(ctx context.Context, emailOrCode string) (Customer,
 // CreateCustomer creates a customer. Paystack does not document what a repeat does, so call GetCustomer first.
 func (c *Client) CreateCustomer(ctx context.Context, input CustomerInput) (Customer, error) {
 	return c.requestCustomer(ctx, http.MethodPost, "/customer", input)
+}
+
+// UpdateCustomer replaces a customer's names and phone number. Its email address cannot change.
+func (c *Client) UpdateCustomer(ctx context.Context, code string, input CustomerInput) error {
+	input.Email = ""
+	_, err := sendRequest[struct{}](ctx, c, http.MethodPut, "/customer/"+url.PathEscape(code), input)
+	return err
 }
 
 func (c *Client) requestCustomer(ctx context.Context, method, path string, body any) (Customer, error) {

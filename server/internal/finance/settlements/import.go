@@ -66,9 +66,12 @@ func (s *Service) importPage(ctx context.Context, settlement paystack.Settlement
 		return false, err
 	}
 	// A transfer has no checkout to verify, so this is the last place in which one with a lost webhook appears.
-	if err := s.Payments.ConfirmListedTransfers(paystack.WithLowPriority(ctx), transactions); err != nil {
+	failedReferences, err := s.Payments.ConfirmListedTransfers(paystack.WithLowPriority(ctx), transactions)
+	if err != nil {
 		return false, err
 	}
+	// Without these rows the total differs, so finishImport schedules another reading.
+	transactions = slices.DeleteFunc(transactions, func(row paystack.Transaction) bool { return slices.Contains(failedReferences, row.Reference) })
 	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		claim := tx.Model(&settlementImport{ID: settlement.ID}).Where("next_page = ?", page).Update("next_page", page+1)
 		if claim.Error != nil {

@@ -9,7 +9,11 @@ import (
 )
 
 // SetLabels replaces the label of every entry of the given payments. It is the one column of the ledger that may change.
-func SetLabels(tx *gorm.DB, labelsByPaymentID map[uuid.UUID]string) error {
+func SetLabels(tx *gorm.DB, eventID uuid.UUID, labelsByPaymentID map[uuid.UUID]string) error {
+	// A concurrent refund or settlement would copy the previous label into its entry.
+	if err := Lock(tx, eventID); err != nil {
+		return err
+	}
 	labels, err := json.Marshal(labelsByPaymentID)
 	if err != nil {
 		return fmt.Errorf("encode labels of %d payments: %w", len(labelsByPaymentID), err)

@@ -17,8 +17,8 @@ import (
 	"ariya/internal/platform/text"
 )
 
-// nonNamePattern matches separators, and the account and phone numbers that some banks put into a sender's name.
-var nonNamePattern = regexp.MustCompile(`\+?\d{5,}|[,/|_]`)
+// nonNamePattern matches separators, and the masked or whole account and phone numbers that some banks put into a sender's name.
+var nonNamePattern = regexp.MustCompile(`\+?\d*[X*]{3,}\d*|\+?\d(?:[ -]?\d){4,}|[,/|_]`)
 
 // Transfer describes a gift that was sent to an event's account.
 type Transfer struct {
@@ -32,12 +32,21 @@ type Transfer struct {
 // ParseSender converts the name on a bank account. The sender cannot be asked for another, so an unusable name is anonymous.
 func ParseSender(accountName string) Giver {
 	name := text.CleanLine(nonNamePattern.ReplaceAllString(accountName, " "))
-	name = FitName(text.CleanLine(cases.Title(language.English).String(name)))
+	name = FitName(text.CleanLine(toTitleCase(name)))
 	sender, err := ParseGiver(GiverInput{DisplayName: &name})
 	if err != nil || !strings.ContainsFunc(name, unicode.IsLetter) {
 		return Giver{}
 	}
 	return sender
+}
+
+// toTitleCase also capitalizes after a full stop, which Unicode counts as part of the word in "M.K.O.".
+func toTitleCase(name string) string {
+	parts := strings.Split(name, ".")
+	for index, part := range parts {
+		parts[index] = cases.Title(language.English).String(part)
+	}
+	return strings.Join(parts, ".")
 }
 
 // FitName shortens name to MaxNameLength, at the end of a word if it has several.

@@ -132,6 +132,17 @@ func TestRetryAfterARefusalReusesTheCustomer(t *testing.T) {
 	assert.Equal(t, 1, f.Paystack.CountRequests(fakepaystack.RouteCreateCustomer))
 }
 
+func TestRetryAfterARefusalSendsTheCurrentDetails(t *testing.T) {
+	t.Parallel()
+	f := startWithoutAccount(t)
+	f.Paystack.InjectFault(fakepaystack.RouteCreateAccount, fakepaystack.FaultFeatureDisabled)
+	f.Host.EnableTransferAccount(f.Event)
+
+	f.UpdateEvent(apiclient.JSON{"title": "Ada & Obi"})
+
+	assert.Equal(t, "ARIYA/ADA & OBI", *f.Host.EnableTransferAccount(f.Event).AccountName)
+}
+
 func TestSwitchingOffAndOnKeepsTheAccount(t *testing.T) {
 	t.Parallel()
 	f := startWithAccount(t)

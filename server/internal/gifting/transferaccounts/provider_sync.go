@@ -73,7 +73,7 @@ func (s *Service) createAccount(ctx context.Context, account transferAccount) er
 	}
 	created := customer.Account
 	if created.ID == 0 {
-		created, err = s.Paystack.CreateDedicatedAccount(ctx, customer.Code, s.BankSlug)
+		created, err = s.requestAccount(ctx, account, customer.Code)
 	}
 	if isRefused(err) {
 		return s.recordRefusal(ctx, account, err)
@@ -85,6 +85,20 @@ func (s *Service) createAccount(ctx context.Context, account transferAccount) er
 		"status": api.TransferAccountStatusActive, "provider_id": created.ID,
 		"bank_name": created.Bank.Name, "account_number": created.Number, "account_name": created.Name,
 	})
+}
+
+// requestAccount first updates the customer of an earlier attempt, whose name or missing phone number can be what Paystack refused.
+func (s *Service) requestAccount(ctx context.Context, account transferAccount, customerCode string) (paystack.DedicatedAccount, error) {
+	if account.CustomerCode != nil {
+		input, err := s.buildCustomerInput(s.DB.WithContext(ctx), account)
+		if err != nil {
+			return paystack.DedicatedAccount{}, err
+		}
+		if err := s.Paystack.UpdateCustomer(ctx, customerCode, input); err != nil {
+			return paystack.DedicatedAccount{}, fmt.Errorf("update customer: %w", err)
+		}
+	}
+	return s.Paystack.CreateDedicatedAccount(ctx, customerCode, s.BankSlug)
 }
 
 func (s *Service) findOrCreateCustomer(ctx context.Context, account transferAccount) (paystack.Customer, error) {

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"ariya/internal/api"
+	"ariya/internal/core/events"
 	"ariya/internal/finance/payments"
 	"ariya/internal/finance/paystack"
 	"ariya/internal/gifting/gifts"
@@ -45,9 +46,13 @@ func (s *Service) MatchTransfer(tx *gorm.DB, charge paystack.Transaction) (order
 	if err != nil {
 		return order, false, err
 	}
+	sender, err := readSender(tx, account, charge)
+	if err != nil {
+		return order, false, err
+	}
 
 	kind := api.PaymentKindSpray
-	transfer := gifts.Transfer{Event: event, Sender: gifts.ParseSender(charge.Authorization.SenderName), IsNameHidden: account.HideSenderNames}
+	transfer := gifts.Transfer{Event: event, Sender: sender, IsNameHidden: account.HideSenderNames}
 	if fund != nil {
 		kind, transfer.FundID = api.PaymentKindContribution, &fund.ID
 	}
@@ -57,6 +62,20 @@ func (s *Service) MatchTransfer(tx *gorm.DB, charge paystack.Transaction) (order
 			return s.Gifts.CreateTransferGift(tx, transfer, payment)
 		},
 	}, true, nil
+}
+
+// readSender returns an anonymous sender once the host is deleted, because no later erasure would remove the name.
+func readSender(tx *gorm.DB, account transferAccount, charge paystack.Transaction) (gifts.Giver, error) {
+	var isHostDeleted bool
+	if account.ClosedAt != nil {
+		if err := tx.Table("events").Select(events.IsHostDeletedSQL).Where("id = ?", account.EventID).Scan(&isHostDeleted).Error; err != nil {
+			return gifts.Giver{}, fmt.Errorf("read host of event %s: %w", account.EventID, err)
+		}
+	}
+	if isHostDeleted {
+		return gifts.Giver{}, nil
+	}
+	return gifts.ParseSender(charge.Authorization.SenderName), nil
 }
 
 // CreateLostTransferSweep returns a sweep that confirms the transfers of the last window whose webhooks were lost.

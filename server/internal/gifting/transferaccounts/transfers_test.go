@@ -3,6 +3,7 @@ package transferaccounts_test
 import (
 	"encoding/json"
 	"fmt"
+	"sync"
 	"testing"
 	"time"
 
@@ -15,6 +16,7 @@ import (
 	"ariya/dev/testserver"
 	"ariya/internal/api"
 	"ariya/internal/finance/paystack"
+	"ariya/internal/finance/wallet"
 	"ariya/internal/gifting/gifts"
 )
 
@@ -65,6 +67,17 @@ func TestTransferGoesToTheFeaturedFund(t *testing.T) {
 	f.sendTransfer()
 
 	assert.Equal(t, &featured.ID, f.getOnlyGift().FundID)
+}
+
+func TestTransferAfterTheFeaturedFundIsArchivedIsASpray(t *testing.T) {
+	t.Parallel()
+	f := startWithAccount(t)
+	fund := f.Host.CreateFund(f.Event, apiclient.JSON{"isFeatured": true})
+	f.Host.Patch(f.BuildPath("/funds/"+fund.ID.String()), apiclient.JSON{"isArchived": true}).RequireSuccess()
+
+	f.sendTransfer()
+
+	assert.Equal(t, api.GiftKindSpray, f.getOnlyGift().Kind)
 }
 
 func TestTransferTakesTheRoundAtItsPaidAt(t *testing.T) {
@@ -149,6 +162,45 @@ func TestTransferThatNoHostCanReceiveIsRefunded(t *testing.T) {
 	}
 }
 
+func TestUnfinishedRefundOfATransferToACancelledEventIsATask(t *testing.T) {
+	t.Parallel()
+	for refundStatus, expected := range map[string]string{"needs-attention": "refund_needs_bank_details", "failed": "refund_failed"} {
+		t.Run(refundStatus, func(t *testing.T) {
+			t.Parallel()
+			f := startWithAccount(t)
+			f.cancelEvent()
+			reference := f.sendTransfer()
+			f.WaitForRefunds(api.Checkout{CheckoutURL: reference}, 1)
+
+			require.NoError(t, f.Paystack.FinishRefunds(reference, refundStatus))
+
+			assert.Equal(t, []string{expected}, f.listFindings())
+		})
+	}
+}
+
+func TestTransferToAClosedWalletIsPaidOutByClosingAgain(t *testing.T) {
+	t.Parallel()
+	f := startWithAccount(t)
+	f.closeWallet()
+	f.sendTransfer()
+	f.SettlePayments()
+
+	f.Host.Post(f.BuildPath("/wallet/close"), nil).RequireSuccess()
+
+	assert.Zero(t, f.GetBalances().AvailableKobo)
+}
+
+func TestTransferAfterTheHostIsDeletedStoresNoSender(t *testing.T) {
+	t.Parallel()
+	f := startWithAccount(t)
+	f.deleteHost()
+
+	f.sendTransfer()
+
+	assert.Empty(t, f.listTablesContaining(senderName))
+}
+
 func TestRefundAtPaystackRemovesTheGiftAndItsCredit(t *testing.T) {
 	t.Parallel()
 	f := startWithAccount(t)
@@ -181,6 +233,46 @@ func TestHidingNamesCoversEarlierAndLaterTransfersInEveryView(t *testing.T) {
 	for name, view := range f.readNamedViews() {
 		assert.NotContains(t, view, senderName, name)
 	}
+}
+
+func TestHidingNamesCoversTransfersAndRefundsThatRunAtTheSameTime(t *testing.T) {
+	t.Parallel()
+	f := startWithAccount(t)
+
+	var requests sync.WaitGroup
+	for range 10 {
+		requests.Go(func() { assert.NoError(t, f.Paystack.StartRefund(f.sendTransfer(), grossKobo/2)) })
+	}
+	for _, isHidden := range []bool{true, false, true, false, true} {
+		f.updateAccount(apiclient.JSON{"hideSenderNames": isHidden})
+	}
+	requests.Wait()
+
+	for name, view := range f.readNamedViews() {
+		assert.NotContains(t, view, senderName, name)
+	}
+}
+
+func TestHidingNamesCoversTheEntryOfAnUncommittedSettlement(t *testing.T) {
+	t.Parallel()
+	f := startWithAccount(t)
+	f.sendTransfer()
+	settlement := f.DB.Begin()
+	defer settlement.Rollback()
+	ledger := wallet.Service{Clock: f.Clock}
+	require.NoError(t, ledger.SettlePayments(settlement, f.Event.ID, []wallet.SettledPayment{{PaymentID: *f.getOnlyGift().PaymentID}}))
+
+	var hiding sync.WaitGroup
+	hiding.Go(func() { f.updateAccount(hideNames) })
+	f.WaitUntil("hiding waits for the settlement or has ended", func() (isBlocked bool) {
+		const isBlockingSQL = "SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
+		require.NoError(t, settlement.Raw(isBlockingSQL).Scan(&isBlocked).Error)
+		return isBlocked || f.getOnlyGift().DisplayName == nil
+	})
+	require.NoError(t, settlement.Commit().Error)
+	hiding.Wait()
+
+	assert.NotContains(t, f.listTablesContaining(senderName), "ledger_entries")
 }
 
 func TestShowingNamesRestoresThemInEveryView(t *testing.T) {

@@ -100,6 +100,49 @@ func TestSettlementFindsATransferThatNoSweepSaw(t *testing.T) {
 	assert.Empty(t, f.listFindings())
 }
 
+func (f fixture) failVerifications() {
+	f.Paystack.InjectFault(fakepaystack.RouteVerifyTransaction, slices.Repeat([]fakepaystack.Fault{fakepaystack.FaultServerError}, 10)...)
+}
+
+func TestFailingTransferHoldsBackNoOtherPaymentOfItsSettlement(t *testing.T) {
+	t.Parallel()
+	f := startWithAccount(t)
+	f.Paystack.SetMaxPageSize(1)
+	f.holdTransfer()
+	_, webhook := f.holdTransfer()
+	f.deliverWebhooks(webhook)
+	f.failVerifications()
+
+	f.SettlePayments()
+
+	assert.Equal(t, testserver.Balances{AvailableKobo: netKobo}, f.GetBalances())
+}
+
+func TestSettlementIsReadAgainForAFailedTransfer(t *testing.T) {
+	t.Parallel()
+	f := startWithAccount(t)
+	f.holdTransfer()
+	f.Clock.Advance(96 * time.Hour)
+	f.Paystack.InjectFault(fakepaystack.RouteVerifyTransaction, fakepaystack.FaultRateLimited)
+	f.SettlePayments()
+	require.Zero(t, f.GetBalances())
+
+	f.runSweepsAfter(2 * time.Hour)
+
+	assert.Equal(t, testserver.Balances{AvailableKobo: netKobo}, f.GetBalances())
+}
+
+func TestTransferThatCannotBeVerifiedForADayIsCreditedAsListed(t *testing.T) {
+	t.Parallel()
+	f := startWithAccount(t)
+	f.holdTransfer()
+	f.failVerifications()
+
+	f.runSweepsAfter(25 * time.Hour)
+
+	assert.Equal(t, netKobo, f.GetBalances().PendingKobo)
+}
+
 func TestSettlementFindsAPartlyRefundedTransferWhoseWebhooksWereAllLost(t *testing.T) {
 	t.Parallel()
 	f := startWithAccount(t)

@@ -25,7 +25,7 @@ var kindsByCheck = map[string]TaskKind{
 	"refund_failed":                    {"Failed refund", "undo-2", "Retry it, or refund the transaction in Paystack’s dashboard."},
 	"refund_awaiting_funds":            {"Refund awaiting funds", "undo-2", "Ask the host to top up, or pay it now and overdraw the wallet."},
 	"refund_awaiting_paystack_balance": {"Paystack balance too low", "undo-2", "Fund Ariya’s Paystack balance. Refunds are retried at least hourly."},
-	"refund_needs_bank_details":        {"Refund needs bank details", "undo-2", "Enter the payer’s bank details in Paystack’s dashboard."},
+	"refund_needs_bank_details":        {"Refund needs bank details", "undo-2", "Enter the payer’s bank details in Paystack’s dashboard. The host may know the payer."},
 	"refund_overdue":                   {"Refund not sent", "undo-2", "Check the API key, and whether the payment is disputed."},
 
 	"payment_mismatch":               {"Charge not credited", "receipt-text", "Its amount, currency or mode is wrong. Refund it in Paystack’s dashboard."},

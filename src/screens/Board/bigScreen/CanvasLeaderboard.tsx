@@ -69,7 +69,13 @@ export const CanvasLeaderboard = memo(function CanvasLeaderboardView({
         layouts={layouts}>
         {layout =>
           Array.from({length: rowCount}, (_, index) => (
-            <LeaderboardRow key={index} rank={index + 1} entry={entries[index]} layout={layout} isCompact={isCompact} />
+            <LeaderboardRow
+              key={index}
+              rank={index + 1}
+              entry={entries[index]}
+              layout={layout}
+              isCompact={isCompact}
+            />
           ))
         }
       </FittedContent>
