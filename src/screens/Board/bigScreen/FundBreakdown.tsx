@@ -11,6 +11,12 @@ const hatchPath = Array.from(
   (_, index) => `M${index * hatch.spacing} 0l-${hatch.height} ${hatch.height}`,
 ).join('');
 
+const fillStyles: Record<FundPart['name'], ViewStyle> = {
+  paid: {backgroundColor: colors.accent},
+  direct: {backgroundColor: colors.surface},
+  pledged: {overflow: 'hidden'},
+};
+
 const legendLayouts = {
   wide: {labelSize: 32, amountSize: 44, amountWidth: 340},
   compact: {labelSize: 26, amountSize: 28, amountWidth: 200},
@@ -57,7 +63,7 @@ export function FundLegend({parts, isCompact}: {parts: FundPart[]; isCompact: bo
 
 function PartFill({name, style}: {name: FundPart['name']; style: ViewStyle}) {
   return (
-    <View style={[styles[name], style]}>
+    <View style={[fillStyles[name], style]}>
       {name === 'pledged' && (
         <Svg width={canvasLayout.width} height={hatch.height} style={styles.hatch}>
           <Path d={hatchPath} stroke={colors.textOnDark} strokeWidth={hatch.strokeWidth} />
@@ -68,9 +74,6 @@ function PartFill({name, style}: {name: FundPart['name']; style: ViewStyle}) {
 }
 
 const styles = StyleSheet.create({
-  paid: {backgroundColor: colors.accent},
-  direct: {backgroundColor: colors.surface},
-  pledged: {overflow: 'hidden'},
   hatch: {position: 'absolute'},
   legend: {marginTop: 16},
   columns: {flexDirection: 'row', gap: canvasLayout.gap},
