@@ -66,7 +66,7 @@ func TestNoPageOfACalmEventSpeaksOfSpraying(t *testing.T) {
 	guest := f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Ada"})
 
 	for _, url := range []string{
-		config.SprayURL, config.SprayURL + "/gifts", config.BigScreenURL, receiptPath, receiptPath + "/notes", cards.URL, guest.InviteURL,
+		config.SprayURL + "?general=1", config.SprayURL + "/gifts", config.BigScreenURL, receiptPath, receiptPath + "/notes", cards.URL, guest.InviteURL,
 	} {
 		text := markupPattern.ReplaceAllString(string(f.Public.Get(url).RequireSuccess().Body), " ")
 
