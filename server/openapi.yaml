@@ -472,6 +472,20 @@ paths:
             text/event-stream:
               schema: {type: string}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/closing-account/print-link:
+    post:
+      operationId: signClosingAccountLink
+      summary: Get a 15-minute link to the printable closing account
+      description: The page shows what the caller's role may see when it is opened.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The link.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ClosingAccountLink'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/command-center:
     get:
       operationId: getCommandCenter
@@ -2067,6 +2081,97 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Table'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/thank-you-queue:
+    get:
+      operationId: getThankYouQueue
+      summary: Get the thank-you text, the progress and the next givers
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The queue.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ThankYouQueue'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateThankYouQueue
+      summary: Change the thank-you text
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [message]
+              properties:
+                message: {title: The message, type: string, maxLength: 1000, description: '`{name}` becomes the giver''s name.'}
+      responses:
+        '200':
+          description: The queue.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ThankYouQueue'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/thank-yous:
+    get:
+      operationId: listThankYous
+      summary: List the givers who can be thanked
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/QueueEntryStatus'}}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of givers, the largest total first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ThankYouPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/thank-yous/{giftId}:
+    get:
+      operationId: getThankYou
+      summary: Get the thank-you to the giver of a gift
+      description: Returns 404 for an anonymous, refunded or voided gift.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: giftId, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: The thank-you.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ThankYou'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: setThankYouStatus
+      summary: Mark the giver of a gift as thanked or skipped, or undo that
+      description: '`pending` undoes the giver''s last change. Any other status of a thanked giver returns 409 `already_thanked`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: giftId, in: path, required: true, schema: {type: string, format: uuid}}
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [status]
+              properties:
+                status: {$ref: '#/components/schemas/QueueEntryStatus'}
+      responses:
+        '200':
+          description: The thank-you, and the queue after the change.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ThankYouChange'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/ticket-catalog:
     get:
       operationId: getTicketCatalog
@@ -3136,7 +3241,7 @@ components:
     Analytics:
       type: object
       description: '`collectedKobo` and `revenue` are gross and include payments that were later refunded, as in the wallet.'
-      required: [guests, acceptances, checkIns, collectedKobo, hasRefunds, revenue, tiers, funds, vendors]
+      required: [guests, acceptances, checkIns, collectedKobo, hasRefunds, revenue, giftStyle, recorded, pledges, tiers, funds, vendors]
       properties:
         guests: {$ref: '#/components/schemas/GuestCounts'}
         acceptances: {$ref: '#/components/schemas/TimeSeries'}
@@ -3144,6 +3249,9 @@ components:
         collectedKobo: {type: integer, format: int64}
         hasRefunds: {type: boolean}
         revenue: {type: array, items: {$ref: '#/components/schemas/SourceRevenue'}}
+        giftStyle: {$ref: '#/components/schemas/GiftStyle'}
+        recorded: {$ref: '#/components/schemas/RecordedTotals'}
+        pledges: {$ref: '#/components/schemas/PledgeTotals'}
         tiers: {type: array, items: {$ref: '#/components/schemas/TierReport'}}
         funds: {type: array, items: {$ref: '#/components/schemas/FundReport'}}
         vendors: {type: array, items: {$ref: '#/components/schemas/Vendor'}}
@@ -3456,6 +3564,11 @@ components:
         answer: {type: string}
         guestCount: {type: integer}
         peopleCount: {type: integer, description: Those guests with their companions.}
+    ClosingAccountLink:
+      type: object
+      required: [url]
+      properties:
+        url: {type: string}
     CodeVerification:
       type: object
       additionalProperties: false
@@ -3504,6 +3617,7 @@ components:
         anonymous: {type: boolean}
         message: {$ref: '#/components/schemas/GiverMessage'}
         payerEmail: {title: Email, type: string, maxLength: 254}
+        inviteToken: {$ref: '#/components/schemas/GiverInviteToken'}
     CoverPattern:
       type: string
       description: The default is `lace` for religious events and fundraisers, `pinstripe` for conferences and corporate events, and otherwise `adire-rings`.
@@ -3542,6 +3656,7 @@ components:
         pendingKobo: {type: integer, format: int64}
         owedRefundKobo: {type: integer, format: int64, description: Refunds that have failed or await funds.}
         questionCount: {type: integer, description: The questions that guests are asked.}
+        wrapUp: {$ref: '#/components/schemas/WrapUp'}
     DeviceReport:
       type: object
       description: The state of the device once this batch is acknowledged. Absent means closed, with an empty queue.
@@ -3849,6 +3964,11 @@ components:
         itemCount: {type: integer, description: The sum of the recorded items' quantities.}
         pledgeCount: {type: integer}
         pledgedKobo: {type: integer, format: int64, description: What is still pledged. No other total includes it.}
+    GiverInviteToken:
+      title: The invitation link
+      type: string
+      maxLength: 200
+      description: Ties a named gift to the guest of this personal link. An unknown token is ignored.
     GiverMessage:
       title: Your message
       type: string
@@ -4414,6 +4534,8 @@ components:
         amountKobo: {type: integer, format: int64}
         kind: {$ref: '#/components/schemas/PaymentKind'}
         eventTitle: {type: string}
+        hostName: {type: string, description: 'Absent in a list, and until the payment has succeeded.'}
+        purpose: {type: string, description: 'The fund, item or ticket tier, such as `2 × VIP`. Absent for a spray, and whenever `hostName` is.'}
         giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         providerRef: {type: string}
         receiptUrl: {type: string, description: The permanent status page.}
@@ -4719,6 +4841,15 @@ components:
     RecordedGiftKind: {title: The purpose, type: string, description: The purpose of a gift without a fund. The default is `general`., enum: [general, spray]}
     RecordedGiftMethod: {title: The method, type: string, enum: [cash, transfer, cheque, item]}
     RecordedGiverName: {title: The name, type: string, maxLength: 100, description: A blank name or "Anonymous" makes the gift anonymous.}
+    RecordedTotals:
+      type: object
+      description: The gifts that were recorded by hand. No revenue figure includes them.
+      required: [cashKobo, transferKobo, chequeKobo, itemCount]
+      properties:
+        cashKobo: {type: integer, format: int64}
+        transferKobo: {type: integer, format: int64}
+        chequeKobo: {type: integer, format: int64}
+        itemCount: {type: integer}
     RefundPreview:
       type: object
       required: [walletDebitKobo, shortfallKobo]
@@ -4801,6 +4932,7 @@ components:
         anonymous: {type: boolean}
         message: {$ref: '#/components/schemas/GiverMessage'}
         payerEmail: {title: Email, type: string, maxLength: 254}
+        inviteToken: {$ref: '#/components/schemas/GiverInviteToken'}
     Reminder:
       type: object
       required: [kind, isOn, state, audience, guestCount, message]
@@ -5180,6 +5312,7 @@ components:
         anonymous: {type: boolean}
         message: {$ref: '#/components/schemas/GiverMessage'}
         payerEmail: {title: Email, type: string, maxLength: 254}
+        inviteToken: {$ref: '#/components/schemas/GiverInviteToken'}
     SprayLink: {title: The link, type: string, enum: [spray, big_screen]}
     SprayPage:
       type: object
@@ -5357,6 +5490,43 @@ components:
         count: {title: The number of tables, type: integer, minimum: 1, maximum: 10000}
         capacity: {title: The number of seats, type: integer, minimum: 1, maximum: 1000}
         groupName: {title: The group, type: string, maxLength: 60}
+    ThankYou:
+      type: object
+      description: One giver, with the sum of their paid and recorded gifts.
+      required: [id, name, giftCount, amountKobo, status, text, url]
+      properties:
+        id: {type: string, format: uuid, description: The id of the giver's first gift.}
+        name: {type: string}
+        phone: {type: string, description: From the guest list or the pledge.}
+        giftCount: {type: integer}
+        amountKobo: {type: integer, format: int64}
+        itemNames: {type: string, description: 'The registry items and recorded items, joined by commas.'}
+        status: {$ref: '#/components/schemas/QueueEntryStatus'}
+        thankedAt: {type: string, format: date-time, description: The last thank-you. It stays when a later gift brings the giver back.}
+        text: {type: string, description: The message as this giver gets it.}
+        url: {type: string, description: 'Opens the giver''s chat, or WhatsApp''s chooser without a phone.'}
+    ThankYouChange:
+      type: object
+      required: [thankYou, queue]
+      properties:
+        thankYou: {$ref: '#/components/schemas/ThankYou'}
+        queue: {$ref: '#/components/schemas/ThankYouQueue'}
+    ThankYouPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ThankYou'}}
+        nextCursor: {type: string, nullable: true}
+    ThankYouQueue:
+      type: object
+      required: [message, pendingCount, sentCount, skippedCount, upcoming]
+      properties:
+        message: {type: string}
+        pendingCount: {type: integer}
+        sentCount: {type: integer}
+        skippedCount: {type: integer}
+        upcoming: {type: array, items: {$ref: '#/components/schemas/ThankYou'}, description: The next four pending givers.}
+        previous: {$ref: '#/components/schemas/ThankYou'}
     ThemeColor:
       type: string
       enum: ['#3434A8', '#9C1C47', '#0C7552', '#C2480F', '#7229A0', '#0A6E85', '#C92A6E', '#87591A']
@@ -5671,6 +5841,7 @@ components:
         - canClose
         - isClosed
         - isFrozen
+        - giftStyle
       properties:
         eventId: {type: string, format: uuid}
         availableKobo: {type: integer, format: int64, description: A refund or dispute can make it negative.}
@@ -5692,6 +5863,7 @@ components:
         canClose: {type: boolean, description: 'The event is over, money is available, and nothing is pending or owed.'}
         isClosed: {type: boolean}
         isFrozen: {type: boolean, description: 'An operator has blocked payouts, which are refused with 409 `wallet_frozen`.'}
+        giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         expectedSettlementAt:
           type: string
           format: date-time
@@ -5755,5 +5927,12 @@ components:
         pendingCount: {type: integer}
         sentCount: {type: integer}
         skippedCount: {type: integer}
+    WrapUp:
+      type: object
+      description: Present once the event has ended or was cancelled.
+      required: [pendingGiverCount, receivedKobo]
+      properties:
+        pendingGiverCount: {type: integer, description: The givers who are neither thanked nor skipped.}
+        receivedKobo: {type: integer, format: int64, description: The closing account's total.}
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}

@@ -88,6 +88,14 @@ components:
         pendingKobo: { type: integer, format: int64 }
         owedRefundKobo: { type: integer, format: int64, description: Refunds that have failed or await funds. }
         questionCount: { type: integer, description: The questions that guests are asked. }
+        wrapUp: { $ref: '#/components/schemas/WrapUp' }
+    WrapUp:
+      type: object
+      description: Present once the event has ended or was cancelled.
+      required: [pendingGiverCount, receivedKobo]
+      properties:
+        pendingGiverCount: { type: integer, description: The givers who are neither thanked nor skipped. }
+        receivedKobo: { type: integer, format: int64, description: The closing account's total. }
     SeatingSummary:
       type: object
       description: '`seatedCount` and `unseatedCount` count people. Every count is 0 for an event without tables.'
@@ -167,10 +175,19 @@ components:
         directKobo: { type: integer, format: int64 }
         pledgedKobo: { type: integer, format: int64 }
         goalKobo: { type: integer, format: int64 }
+    RecordedTotals:
+      type: object
+      description: The gifts that were recorded by hand. No revenue figure includes them.
+      required: [cashKobo, transferKobo, chequeKobo, itemCount]
+      properties:
+        cashKobo: { type: integer, format: int64 }
+        transferKobo: { type: integer, format: int64 }
+        chequeKobo: { type: integer, format: int64 }
+        itemCount: { type: integer }
     Analytics:
       type: object
       description: '`collectedKobo` and `revenue` are gross and include payments that were later refunded, as in the wallet.'
-      required: [guests, acceptances, checkIns, collectedKobo, hasRefunds, revenue, tiers, funds, vendors]
+      required: [guests, acceptances, checkIns, collectedKobo, hasRefunds, revenue, giftStyle, recorded, pledges, tiers, funds, vendors]
       properties:
         guests: { $ref: '#/components/schemas/GuestCounts' }
         acceptances: { $ref: '#/components/schemas/TimeSeries' }
@@ -178,6 +195,9 @@ components:
         collectedKobo: { type: integer, format: int64 }
         hasRefunds: { type: boolean }
         revenue: { type: array, items: { $ref: '#/components/schemas/SourceRevenue' } }
+        giftStyle: { $ref: '#/components/schemas/GiftStyle' }
+        recorded: { $ref: '#/components/schemas/RecordedTotals' }
+        pledges: { $ref: '#/components/schemas/PledgeTotals' }
         tiers: { type: array, items: { $ref: '#/components/schemas/TierReport' } }
         funds: { type: array, items: { $ref: '#/components/schemas/FundReport' } }
         vendors: { type: array, items: { $ref: '#/components/schemas/Vendor' } }

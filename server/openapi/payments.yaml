@@ -147,6 +147,8 @@ components:
         amountKobo: { type: integer, format: int64 }
         kind: { $ref: '#/components/schemas/PaymentKind' }
         eventTitle: { type: string }
+        hostName: { type: string, description: 'Absent in a list, and until the payment has succeeded.' }
+        purpose: { type: string, description: 'The fund, item or ticket tier, such as `2 × VIP`. Absent for a spray, and whenever `hostName` is.' }
         giftStyle: { $ref: '#/components/schemas/GiftStyle' }
         providerRef: { type: string }
         receiptUrl: { type: string, description: The permanent status page. }

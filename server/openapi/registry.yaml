@@ -275,6 +275,7 @@ components:
         anonymous: { type: boolean }
         message: { $ref: '#/components/schemas/GiverMessage' }
         payerEmail: { title: Email, type: string, maxLength: 254 }
+        inviteToken: { $ref: '#/components/schemas/GiverInviteToken' }
     RegistryPurchaseInput:
       type: object
       additionalProperties: false
@@ -289,3 +290,4 @@ components:
         anonymous: { type: boolean }
         message: { $ref: '#/components/schemas/GiverMessage' }
         payerEmail: { title: Email, type: string, maxLength: 254 }
+        inviteToken: { $ref: '#/components/schemas/GiverInviteToken' }

@@ -223,6 +223,12 @@ components:
         anonymous: { type: boolean }
         message: { $ref: '#/components/schemas/GiverMessage' }
         payerEmail: { title: Email, type: string, maxLength: 254 }
+        inviteToken: { $ref: '#/components/schemas/GiverInviteToken' }
+    GiverInviteToken:
+      title: The invitation link
+      type: string
+      maxLength: 200
+      description: Ties a named gift to the guest of this personal link. An unknown token is ignored.
     NoteStack:
       type: object
       required: [event, amountKobo, noteCount, noteKobo, thrownCount]

@@ -66,6 +66,7 @@ components:
         - canClose
         - isClosed
         - isFrozen
+        - giftStyle
       properties:
         eventId: { type: string, format: uuid }
         availableKobo: { type: integer, format: int64, description: A refund or dispute can make it negative. }
@@ -87,6 +88,7 @@ components:
         canClose: { type: boolean, description: 'The event is over, money is available, and nothing is pending or owed.' }
         isClosed: { type: boolean }
         isFrozen: { type: boolean, description: 'An operator has blocked payouts, which are refused with 409 `wallet_frozen`.' }
+        giftStyle: { $ref: '#/components/schemas/GiftStyle' }
         expectedSettlementAt:
           type: string
           format: date-time

@@ -39,6 +39,8 @@ const storedPaths: (keyof typeof responseValidators)[] = [
   '/events/{id}/spray-config',
   '/events/{id}/staff',
   '/events/{id}/sub-events',
+  '/events/{id}/thank-you-queue',
+  '/events/{id}/thank-yous',
   '/events/{id}/ticket-catalog',
   '/events/{id}/ticket-sales',
   '/events/{id}/ticket-tiers/{tierId}/tickets',

@@ -28,6 +28,7 @@ import sessions from './en/sessions.json';
 import spray from './en/spray.json';
 import staff from './en/staff.json';
 import tables from './en/tables.json';
+import thankYous from './en/thankYous.json';
 import tickets from './en/tickets.json';
 import transfers from './en/transfers.json';
 import vendors from './en/vendors.json';
@@ -63,6 +64,7 @@ const translation = {
   spray,
   staff,
   tables,
+  thankYous,
   tickets,
   transfers,
   vendors,

@@ -24,6 +24,7 @@ import {sessionScreens} from '../screens/Sessions/routes';
 import {sprayScreens} from '../screens/Spray/routes';
 import {staffScreens} from '../screens/Staff/routes';
 import {tableScreens} from '../screens/Tables/routes';
+import {thankYouScreens} from '../screens/ThankYous/routes';
 import {ticketScreens} from '../screens/Tickets/routes';
 import {vendorScreens} from '../screens/Vendors/routes';
 import {walletScreens} from '../screens/Wallet/routes';
@@ -42,6 +43,7 @@ const signedInScreens = (
     {discoverScreens}
     {eventScreens}
     {giftBookScreens}
+    {thankYouScreens}
     {guestScreens}
     {handoverScreens}
     {homeScreens}

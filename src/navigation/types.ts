@@ -123,6 +123,9 @@ export type StackRoutes = {
   /** With `tableId`, one tap seats a guest at that table. */
   UnseatedGuests: {eventId: string; tableId?: string};
 
+  ThankYous: {eventId: string};
+  Givers: {eventId: string; status?: Schemas['QueueEntryStatus']};
+
   Tickets: {eventId: string};
   TierBuyers: {eventId: string; tierId: string};
   BuyTickets: {eventId: string; inviteToken?: string};

@@ -52,6 +52,11 @@ export function formatDateTime(timestamp: Timestamp): string {
   return `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
 }
 
+/** Formats as "13 Feb 2027, 2:00 PM", for a record that is kept. */
+export function formatDateTimeWithYear(timestamp: Timestamp): string {
+  return `${format(convertToWat(timestamp), 'd MMM yyyy')}, ${formatTime(timestamp)}`;
+}
+
 /** Formats a timestamp of today as its time, and any other with its date. */
 export function formatRecentTime(timestamp: Timestamp): string {
   const isToday = isSameDay(convertToWat(timestamp), convertToWat(Date.now()));

@@ -66,6 +66,8 @@ var ownerByTable = map[string]string{
 	"mc_links":           "gifting/emcee",
 	"read_marks":         "gifting/emcee",
 	"spray_configs":      "gifting/sprays",
+	"thank_you_marks":    "gifting/thankyous",
+	"thank_you_messages": "gifting/thankyous",
 	"transfer_accounts":  "gifting/transferaccounts",
 
 	"card_batches":           "outreach/accesscards",

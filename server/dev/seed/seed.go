@@ -83,6 +83,7 @@ func FillEmptyDatabase(db *gorm.DB, standIns *standins.StandIns, serverURL strin
 	s.seedCheckIns()
 	s.seedVendors()
 	s.seedHandover()
+	s.seedThankYous()
 	s.seedReports()
 	return nil
 }

@@ -22,11 +22,13 @@ import (
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/rounds"
 	"ariya/internal/gifting/sprays"
+	"ariya/internal/gifting/thankyous"
 	"ariya/internal/gifting/transferaccounts"
 	"ariya/internal/management/accounts"
 	"ariya/internal/management/analytics"
 	"ariya/internal/management/cancellation"
 	"ariya/internal/management/changes"
+	"ariya/internal/management/closingaccount"
 	"ariya/internal/management/handover"
 	"ariya/internal/management/safety"
 	"ariya/internal/management/vendors"
@@ -51,6 +53,7 @@ type (
 	cancellationHandler  = cancellation.Handler
 	changesHandler       = changes.Handler
 	checkinsHandler      = checkins.Handler
+	closingHandler       = closingaccount.Handler
 	deliveriesHandler    = deliveries.Handler
 	discoverHandler      = discover.Handler
 	emceeHandler         = emcee.Handler
@@ -73,6 +76,7 @@ type (
 	seatingHandler       = seating.Handler
 	spraysHandler        = sprays.Handler
 	statementsHandler    = statements.Handler
+	thankyousHandler     = thankyous.Handler
 	subeventsHandler     = subevents.Handler
 	ticketsHandler       = tickets.Handler
 	transfersHandler     = transferaccounts.Handler
@@ -93,6 +97,7 @@ type apiHandler struct {
 	cancellationHandler
 	changesHandler
 	checkinsHandler
+	closingHandler
 	deliveriesHandler
 	discoverHandler
 	emceeHandler
@@ -115,6 +120,7 @@ type apiHandler struct {
 	seatingHandler
 	spraysHandler
 	statementsHandler
+	thankyousHandler
 	subeventsHandler
 	ticketsHandler
 	transfersHandler
@@ -135,6 +141,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		cancellationHandler:  cancellation.Handler{Service: s.cancellation},
 		changesHandler:       changes.Handler{Events: s.events, Hub: s.changesHub},
 		checkinsHandler:      checkins.Handler{Service: s.checkins},
+		closingHandler:       closingaccount.Handler{Service: s.closing},
 		deliveriesHandler:    deliveries.Handler{Service: s.deliveries},
 		discoverHandler:      discover.Handler{Service: s.discover},
 		emceeHandler:         emcee.Handler{Service: s.emcee},
@@ -157,6 +164,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		seatingHandler:       seating.Handler{Service: s.seating},
 		spraysHandler:        sprays.Handler{Service: s.sprays},
 		statementsHandler:    statements.Handler{Service: s.statements},
+		thankyousHandler:     thankyous.Handler{Service: s.thankyous},
 		subeventsHandler:     subevents.Handler{Service: s.subevents},
 		ticketsHandler:       tickets.Handler{Service: s.tickets},
 		transfersHandler:     transferaccounts.Handler{Service: s.transfers},

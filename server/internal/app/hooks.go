@@ -9,6 +9,7 @@ import (
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
 	"ariya/internal/finance/payments"
+	"ariya/internal/gifting/giftbook"
 	"ariya/internal/gifting/sprays"
 	"ariya/internal/outreach/announcements"
 	"ariya/internal/outreach/invitelinks"
@@ -29,6 +30,7 @@ func registerHooks(r *resources, s *services) {
 	s.events.SubEventHooks = []events.MoveHook{s.guests.SyncOverallReplies, tickets.FollowEventEnd, s.deliveries.ExpireMessagesWithPreviousStart}
 	s.events.EndHooks = []events.Hook{s.rounds.EndActiveRound}
 	s.payments.ReadGiftStyle = sprays.ReadGiftStyle
+	s.payments.PurchaseFinders = []payments.PurchaseFinder{giftbook.FindPurchases, tickets.FindPurchases}
 	s.payments.OriginCheckers = map[api.PaymentKind]payments.OriginChecker{
 		api.PaymentKindSpray:        s.pledges.WrapOriginChecker(s.sprays.CheckOrigin),
 		api.PaymentKindContribution: s.pledges.WrapOriginChecker(s.sprays.CheckOrigin),

@@ -76,6 +76,7 @@ var guestPages = []guestPage{
 	{route: "POST /m/:token/rounds/:roundId/end"},
 	{route: "GET /table-cards/:token"},
 	{route: "GET /guest-lists/:token"},
+	{route: "GET /closing-accounts/:token"},
 }
 
 // eventlessPaths belong to no event.
@@ -158,6 +159,7 @@ func createPageResources(f testserver.EventFixture) *strings.Replacer {
 		"/cards/:token", cards.URL,
 		"/table-cards/:token", tableCards.URL,
 		"/guest-lists/:token", guestList.URL,
+		"/closing-accounts/:token", f.Host.SignClosingAccountURL(f.Event),
 		":id/tickets", paidOrder.PaymentID.String()+"/tickets",
 		":id/notes", f.PaySpray(nil).PaymentID.String()+"/notes",
 		":paymentId", f.Public.OrderTickets(tier, nil).PaymentID.String(),

@@ -7,6 +7,7 @@ import (
 	"ariya/internal/web/accountpages"
 	"ariya/internal/web/applinks"
 	"ariya/internal/web/boardpages"
+	"ariya/internal/web/closingpages"
 	"ariya/internal/web/console"
 	"ariya/internal/web/emceepages"
 	"ariya/internal/web/eventpages"
@@ -32,6 +33,7 @@ func registerPages(router fiber.Router, cfg config.Config, r *resources, s *serv
 	emceepages.Pages{Site: guestSite, Clock: r.clock, Emcee: s.emcee, Rounds: s.rounds}.RegisterRoutes(router)
 	ticketpages.Pages{Site: guestSite, DB: r.db, Events: s.events, Tickets: s.tickets, Auth: s.auth, Payments: s.payments}.RegisterRoutes(router)
 	registrypages.Pages{Site: guestSite, Registry: s.registry, Pledges: s.pledges, Payments: s.payments}.RegisterRoutes(router)
+	closingpages.Pages{Site: guestSite, ClosingAccounts: s.closing}.RegisterRoutes(router)
 	accountpages.Pages{Site: guestSite, SupportURL: cfg.SupportURL, Auth: s.auth, Notify: s.notify, Accounts: s.accounts}.RegisterRoutes(router)
 	applinks.Pages{AppleTeamID: cfg.AppleTeamID, AndroidCertFingerprints: cfg.AndroidCertFingerprints}.RegisterRoutes(router)
 	if len(cfg.OperatorEmails) > 0 {

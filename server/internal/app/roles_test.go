@@ -46,10 +46,11 @@ var eventOperations = []struct {
 		"CreateRegistryItem", "UpdateRegistryItem", "RemoveRegistryItem",
 		"CreateVendor", "UpdateVendor", "RemoveVendor",
 		"PreviewTicketRefund", "RetryRefund", "StartTopUp",
+		"GetThankYouQueue", "UpdateThankYouQueue", "ListThankYous", "GetThankYou", "SetThankYouStatus",
 		"GetDashboard", "GetCommandCenter", "GetAnalytics",
 	}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleTreasurer}, []string{
-		"GetWallet", "ListTransactions", "ExportStatement", "ExportGiftList", "ListOwedRefunds",
+		"GetWallet", "ListTransactions", "ExportStatement", "ExportGiftList", "ListOwedRefunds", "SignClosingAccountLink",
 		"ListGifts", "GetGiftTotals", "GetGiftOptions", "SuggestGivers", "RecordGift", "VoidGift",
 		"ListPledges", "GetPledgeTotals", "GetPledge", "CreatePledge", "UpdatePledge", "RemovePledge",
 		"ReplacePledgeLink", "RemindPledge", "RemindOpenPledges", "ExportPledges",

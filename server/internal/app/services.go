@@ -27,11 +27,13 @@ import (
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/rounds"
 	"ariya/internal/gifting/sprays"
+	"ariya/internal/gifting/thankyous"
 	"ariya/internal/gifting/transferaccounts"
 	"ariya/internal/management/accounts"
 	"ariya/internal/management/analytics"
 	"ariya/internal/management/cancellation"
 	"ariya/internal/management/changes"
+	"ariya/internal/management/closingaccount"
 	"ariya/internal/management/handover"
 	"ariya/internal/management/operator"
 	"ariya/internal/management/safety"
@@ -78,6 +80,7 @@ type services struct {
 	board         *board.Service
 	emcee         *emcee.Service
 	giftbook      *giftbook.Service
+	thankyous     *thankyous.Service
 	invitations   *invitations.Service
 	invitelinks   *invitelinks.Service
 	announcements *announcements.Service
@@ -89,6 +92,7 @@ type services struct {
 	handover      *handover.Service
 	vendors       *vendors.Service
 	analytics     *analytics.Service
+	closing       *closingaccount.Service
 	safety        *safety.Service
 	operator      *operator.Service
 	accounts      *accounts.Service
@@ -129,7 +133,7 @@ func createServices(cfg config.Config, r *resources) *services {
 		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Paystack: paystackClient,
 		Auth: s.auth, Events: s.events, Notify: s.notify, Wallet: s.wallet,
 	}
-	s.statements = &statements.Service{DB: r.db, Clock: r.clock, Logger: r.logger, Events: s.events}
+	s.statements = &statements.Service{DB: r.db, Clock: r.clock, Logger: r.logger, Events: s.events, Payments: s.payments}
 	s.webhooks = &webhooks.Service{
 		Clock: r.clock, Logger: r.logger,
 		PaystackSecretKey: cfg.PaystackSecretKey, PaystackWebhookSecret: cfg.PaystackWebhookSecret,
@@ -176,6 +180,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.board = &board.Service{DB: r.db, Clock: r.clock, Events: s.events, Sprays: s.sprays}
 	s.emcee = &emcee.Service{DB: r.db, PublicURL: cfg.PublicURL, Events: s.events, Board: s.board}
 	s.giftbook = &giftbook.Service{DB: r.db, Logger: r.logger, Events: s.events, Gifts: s.gifts, ApplyPledge: pledges.ApplyToRecordedGift}
+	s.thankyous = &thankyous.Service{DB: r.db, Clock: r.clock, Events: s.events}
 
 	s.invitations = &invitations.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Sprays: s.sprays}
 	s.announcements = &announcements.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Invitations: s.invitations}
@@ -196,6 +201,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.handover = &handover.Service{DB: r.db, Clock: r.clock, Auth: s.auth, Events: s.events, Notify: s.notify}
 	s.vendors = &vendors.Service{DB: r.db, Clock: r.clock, Events: s.events}
 	s.analytics = &analytics.Service{DB: r.db, Clock: r.clock, Events: s.events}
+	s.closing = &closingaccount.Service{DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events}
 	s.safety = &safety.Service{DB: r.db, Clock: r.clock, Events: s.events, Cancellation: s.cancellation}
 	s.operator = &operator.Service{
 		DB: r.db, Clock: r.clock,

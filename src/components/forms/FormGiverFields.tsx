@@ -13,9 +13,9 @@ export const emptyGiverValues: GiverValues = {displayName: '', anonymous: false,
 
 const maxMessageLength = 140;
 
-/** Returns the request fields of a giver. The name of an anonymous giver never leaves the phone. */
-export function selectGiver({displayName, anonymous, message}: GiverValues) {
-  return anonymous ? {anonymous, message} : {displayName, anonymous, message};
+/** Returns the request fields of a giver. An anonymous gift is sent with neither the name nor `inviteToken`. */
+export function selectGiver({displayName, anonymous, message}: GiverValues, inviteToken?: string) {
+  return anonymous ? {anonymous, message} : {displayName, anonymous, message, inviteToken};
 }
 
 /** The name, anonymity and message of a gift, for a form that has GiverValues. */

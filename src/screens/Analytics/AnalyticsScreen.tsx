@@ -8,6 +8,7 @@ import {Skeleton} from '../../components/states/Skeleton';
 import type {ScreenProps} from '../../navigation/types';
 import {AttendanceChart} from './AttendanceChart';
 import {CheckInChart} from './CheckInChart';
+import {PledgeChart, RecordedChart} from './GiftBookCharts';
 import {FundChart, TierChart} from './ProgressCharts';
 import {RevenueChart} from './RevenueChart';
 import {RsvpChart} from './RsvpChart';
@@ -26,6 +27,8 @@ export function AnalyticsScreen({route}: ScreenProps<'Analytics'>) {
           {report => (
             <>
               <RevenueChart report={report} />
+              <RecordedChart report={report} />
+              <PledgeChart report={report} />
               <CheckInChart report={report} />
               <RsvpChart report={report} />
               <VendorChart report={report} />

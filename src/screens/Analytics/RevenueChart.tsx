@@ -20,7 +20,10 @@ const sourceColors = {
 export function RevenueChart({report}: ChartProps) {
   const {t} = useTranslation();
   const slices = report.revenue.map(({source, collectedKobo}) => ({
-    label: t(`analytics.revenue.sources.${source}`),
+    label:
+      source === 'spray'
+        ? t('analytics.revenue.sources.spray', {context: report.giftStyle})
+        : t(`analytics.revenue.sources.${source}`),
     value: collectedKobo,
     formattedValue: formatNaira(collectedKobo),
     color: sourceColors[source],
@@ -33,7 +36,7 @@ export function RevenueChart({report}: ChartProps) {
       total={formatNaira(report.collectedKobo)}
       pointDescriptions={describeSlices(slices)}
       emptyIcon={Wallet}
-      emptyMessage={t('analytics.revenue.empty')}>
+      emptyMessage={t('analytics.revenue.empty', {context: report.giftStyle})}>
       <View style={styles.chart}>
         <PieChart
           data={arcs}

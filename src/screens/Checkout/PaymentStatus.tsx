@@ -17,7 +17,7 @@ import {TextButton} from '../../components/buttons/TextButton';
 import {showErrorToast, showSuccessToast} from '../../components/overlays/Toast';
 import {spacing} from '../../constants/layout';
 import {useDevice} from '../../context/services';
-import {formatDateTime} from '../../utils/dates';
+import {formatDateTimeWithYear} from '../../utils/dates';
 import {formatNaira} from '../../utils/money';
 import {useVoiceOverAnnouncement} from '../../utils/useVoiceOverAnnouncement';
 import {OutcomeBadge} from './OutcomeBadge';
@@ -88,10 +88,16 @@ function PaymentDetails({payment}: {payment: Schemas['Payment']}) {
           </FittedNumber>
         </View>
         <DetailRow label={t('checkout.details.kind')} value={t(`checkout.kinds.${payment.kind}`)} />
+        {payment.purpose ? (
+          <DetailRow label={t('checkout.details.purpose')} value={payment.purpose} />
+        ) : null}
         <DetailRow label={t('checkout.details.event')} value={payment.eventTitle} />
+        {payment.hostName ? (
+          <DetailRow label={t('checkout.details.host')} value={payment.hostName} />
+        ) : null}
         <DetailRow
           label={t('checkout.details.date')}
-          value={formatDateTime(payment.completedAt ?? payment.createdAt)}
+          value={formatDateTimeWithYear(payment.completedAt ?? payment.createdAt)}
         />
       </DividedRows>
     </Card>

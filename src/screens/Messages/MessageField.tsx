@@ -8,12 +8,13 @@ import {FormTextField} from '../../components/forms/FormTextField';
 import type {TextFieldProps} from '../../components/inputs/TextField';
 import {spacing} from '../../constants/layout';
 
-const placeholderNames = ['name', 'link'] as const;
-
-type MessageFieldProps = Pick<TextFieldProps, 'maxLength' | 'counter' | 'numberOfLines'>;
+interface MessageFieldProps
+  extends Pick<TextFieldProps, 'maxLength' | 'counter' | 'numberOfLines'> {
+  placeholderNames?: ('name' | 'link')[];
+}
 
 /** The `message` of the enclosing form, with buttons that insert a placeholder at the cursor. */
-export function MessageField(props: MessageFieldProps) {
+export function MessageField({placeholderNames = ['name', 'link'], ...props}: MessageFieldProps) {
   const {t} = useTranslation();
   const {control, getValues, setValue} = useFormContext<{message: string}>();
   const selection = useRef<{start: number; end: number}>(undefined);

@@ -35,6 +35,7 @@ import type {ScreenProps, StackRoutes} from '../../navigation/types';
 import {formatNaira} from '../../utils/money';
 import {RepeatPaymentGuard} from '../Checkout/RepeatPaymentGuard';
 import {useCheckoutSubmit} from '../Checkout/useCheckoutSubmit';
+import {useInviteToken} from '../Checkout/useInviteToken';
 import {useProductCheckout} from '../Checkout/useProductCheckout';
 import {ActiveRoundNotice} from '../Rounds/ActiveRoundNotice';
 import {PayMethodTabs, usePayMethod} from '../Transfers/PayMethodTabs';
@@ -82,13 +83,18 @@ function SprayForm({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const startSpray = useStartSpray();
+  const inviteToken = useInviteToken();
   const amount = useSprayAmount(page);
   const checkout = useProductCheckout(publicSlug);
   const payMethod = usePayMethod(page.transferAccount);
 
   const submitSpray = useCheckoutSubmit(form, checkout, giver =>
     // Pay is disabled without an amount.
-    startSpray.mutateAsync({publicSlug, amountKobo: amount.kobo ?? 0, ...selectGiver(giver)}),
+    startSpray.mutateAsync({
+      publicSlug,
+      amountKobo: amount.kobo ?? 0,
+      ...selectGiver(giver, inviteToken),
+    }),
   );
 
   const footer = (

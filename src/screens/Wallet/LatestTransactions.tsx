@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {Schemas} from '../../api/types';
 import {useLatestTransactions} from '../../api/wallet';
 import {DividedRows} from '../../components/layout/Divider';
 import {SectionHeader} from '../../components/layout/SectionHeader';
@@ -11,7 +12,13 @@ import type {Transaction} from './transactionAppearance';
 import {TransactionRow} from './TransactionRow';
 import {TransactionSheet} from './TransactionSheet';
 
-export function LatestTransactions({eventId, onSeeAll}: {eventId: string; onSeeAll: () => void}) {
+interface LatestTransactionsProps {
+  eventId: string;
+  giftStyle: Schemas['GiftStyle'];
+  onSeeAll: () => void;
+}
+
+export function LatestTransactions({eventId, giftStyle, onSeeAll}: LatestTransactionsProps) {
   const {t} = useTranslation();
   const latest = useLatestTransactions(eventId);
   const [selected, setSelected] = useState<Transaction>();
@@ -21,7 +28,7 @@ export function LatestTransactions({eventId, onSeeAll}: {eventId: string; onSeeA
       <EmptyState
         illustration="gifts"
         title={t('wallet.transactions.emptyTitle')}
-        message={t('wallet.transactions.emptyMessage')}
+        message={t('wallet.transactions.emptyMessage', {context: giftStyle})}
       />
     );
   }
@@ -39,6 +46,7 @@ export function LatestTransactions({eventId, onSeeAll}: {eventId: string; onSeeA
                 <TransactionRow
                   key={item.id}
                   transaction={item}
+                  giftStyle={giftStyle}
                   onPress={() => setSelected(item)}
                 />
               ))}
@@ -48,6 +56,7 @@ export function LatestTransactions({eventId, onSeeAll}: {eventId: string; onSeeA
           {selected && (
             <TransactionSheet
               selected={selected}
+              giftStyle={giftStyle}
               transactions={items}
               onClose={() => setSelected(undefined)}
             />

@@ -16,6 +16,7 @@ import {formatNaira} from '../../utils/money';
 import {DetailCard} from './DetailCard';
 import {
   formatSignedNaira,
+  formatSource,
   getBadge,
   getName,
   getStatus,
@@ -27,10 +28,16 @@ interface TransactionSheetProps {
   selected: Transaction;
   /** The loaded list. The sheet follows its copy of `selected`, whose status can change. */
   transactions?: Transaction[];
+  giftStyle: Schemas['GiftStyle'];
   onClose: () => void;
 }
 
-export function TransactionSheet({selected, transactions, onClose}: TransactionSheetProps) {
+export function TransactionSheet({
+  selected,
+  transactions,
+  giftStyle,
+  onClose,
+}: TransactionSheetProps) {
   const {t} = useTranslation();
   const overlay = useOverlay(onClose);
   const transaction = transactions?.find(({id}) => id === selected.id) ?? selected;
@@ -51,7 +58,11 @@ export function TransactionSheet({selected, transactions, onClose}: TransactionS
         <StatusChip {...getStatus(transaction)} />
       </View>
       <FittedNumber variant="amountLarge">{formatSignedNaira(transaction.netKobo)}</FittedNumber>
-      {payout ? <PayoutDetails payout={payout} /> : <PaymentDetails transaction={transaction} />}
+      {payout ? (
+        <PayoutDetails payout={payout} />
+      ) : (
+        <PaymentDetails transaction={transaction} giftStyle={giftStyle} />
+      )}
       <Text variant="caption" color="textSecondary">
         {t(`wallet.notes.${noteKind}`, {name: getName(transaction)})}
       </Text>
@@ -59,7 +70,12 @@ export function TransactionSheet({selected, transactions, onClose}: TransactionS
   );
 }
 
-function PaymentDetails({transaction}: {transaction: Transaction}) {
+interface PaymentDetailsProps {
+  transaction: Transaction;
+  giftStyle: Schemas['GiftStyle'];
+}
+
+function PaymentDetails({transaction, giftStyle}: PaymentDetailsProps) {
   const {t} = useTranslation();
   const {kind, source, grossKobo, isFeeEstimated, settledAt} = transaction;
   if (kind === 'fee_correction' || !source) {
@@ -74,7 +90,7 @@ function PaymentDetails({transaction}: {transaction: Transaction}) {
   }
   return (
     <DetailCard>
-      <DetailRow label={t(`wallet.sources.${source}`)} value={formatNaira(grossKobo)} />
+      <DetailRow label={formatSource(source, giftStyle)} value={formatNaira(grossKobo)} />
       <DetailRow
         label={t(
           isFeeEstimated ? 'wallet.detail.estimatedProviderFee' : 'wallet.detail.providerFee',

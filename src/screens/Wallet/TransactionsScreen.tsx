@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {useTransactions} from '../../api/wallet';
+import {useTransactions, useWallet} from '../../api/wallet';
 import {EventHeader} from '../../components/layout/EventHeader';
 import {FilterPill} from '../../components/inputs/FilterPill';
 import {PagedList} from '../../components/lists/PagedList';
@@ -29,6 +29,7 @@ export function TransactionsScreen({route}: ScreenProps<'Transactions'>) {
   const [filter, setFilter] = useState<Schemas['TransactionFilter']>();
   const [selected, setSelected] = useState<Transaction>();
   const transactions = useTransactions(eventId, filter);
+  const giftStyle = useWallet(eventId).data?.giftStyle ?? 'festive';
 
   return (
     <Screen header={<EventHeader eventId={eventId} title={t('wallet.transactions.title')} />}>
@@ -39,14 +40,24 @@ export function TransactionsScreen({route}: ScreenProps<'Transactions'>) {
             {filters.map(option => (
               <FilterPill
                 key={option ?? 'all'}
-                label={t(`wallet.filters.${option ?? 'all'}`)}
+                label={
+                  option === 'spray'
+                    ? t('wallet.filters.spray', {context: giftStyle})
+                    : t(`wallet.filters.${option ?? 'all'}`)
+                }
                 isSelected={option === filter}
                 onPress={() => setFilter(option)}
               />
             ))}
           </PillScroller>
         }
-        renderItem={item => <TransactionRow transaction={item} onPress={() => setSelected(item)} />}
+        renderItem={item => (
+          <TransactionRow
+            transaction={item}
+            giftStyle={giftStyle}
+            onPress={() => setSelected(item)}
+          />
+        )}
         empty={
           <EmptyState
             illustration="gifts"
@@ -65,6 +76,7 @@ export function TransactionsScreen({route}: ScreenProps<'Transactions'>) {
       {selected && (
         <TransactionSheet
           selected={selected}
+          giftStyle={giftStyle}
           transactions={transactions.data}
           onClose={() => setSelected(undefined)}
         />

@@ -73,6 +73,7 @@ export function WalletScreen({route, navigation}: ScreenProps<'Wallet'>) {
               )}
               <LatestTransactions
                 eventId={eventId}
+                giftStyle={wallet.giftStyle}
                 onSeeAll={() => navigation.navigate('Transactions', {eventId})}
               />
               {isWithdrawing && wallet.bankAccount && (

@@ -58,6 +58,15 @@ export function getBadge({kind, source}: Transaction): Badge {
   return kind === 'credit' && source ? sourceBadges[source] : kindBadges[kind];
 }
 
+export function formatSource(
+  source: Schemas['TransactionSource'],
+  giftStyle: Schemas['GiftStyle'],
+): string {
+  return source === 'spray'
+    ? i18n.t('wallet.sources.spray', {context: giftStyle})
+    : i18n.t(`wallet.sources.${source}`);
+}
+
 export function getName({label}: Transaction): string {
   return label || i18n.t('wallet.transactions.anonymous');
 }

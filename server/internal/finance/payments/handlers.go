@@ -6,6 +6,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/auth"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/text"
 )
 
 // Handler serves the operations of openapi/payments.yaml.
@@ -20,6 +21,11 @@ func (h Handler) GetPayment(ctx context.Context, request api.GetPaymentRequestOb
 	if response.GiftStyle, err = h.Service.FindGiftStyle(ctx, receipt); err != nil {
 		return nil, err
 	}
+	details, err := h.Service.GetReceiptDetails(ctx, receipt)
+	if err != nil {
+		return nil, err
+	}
+	response.HostName, response.Purpose = text.ToOptional(details.HostName), text.ToOptional(details.Purpose)
 	originPath, err := h.Service.FindOriginPath(ctx, receipt.Payment)
 	if originPath != "" {
 		response.OriginURL = new(h.Service.PublicURL + originPath)

@@ -42,6 +42,8 @@ type Service struct {
 	Fulfillers map[api.PaymentKind]Fulfiller //exhaustruct:optional
 	// ReadGiftStyle returns the wording of an event's gifts. Its owner imports this package.
 	ReadGiftStyle func(db *gorm.DB, event events.Event) (api.GiftStyle, error) //exhaustruct:optional
+	// PurchaseFinders has an entry for each package that sells something.
+	PurchaseFinders []PurchaseFinder //exhaustruct:optional
 	// OriginCheckers has an entry for each payment kind that has an OriginPath.
 	OriginCheckers map[api.PaymentKind]OriginChecker //exhaustruct:optional
 	MatchTransfer  TransferMatcher                   //exhaustruct:optional

@@ -41,10 +41,12 @@ func (h Handler) ListTransactions(ctx context.Context, request api.ListTransacti
 }
 
 func (h Handler) ExportStatement(ctx context.Context, request api.ExportStatementRequestObject) (api.ExportStatementResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewWallet); err != nil {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewWallet)
+	if err != nil {
 		return nil, err
 	}
-	return statementResponse{h.Service.OpenStatement(request.ID)}, nil
+	body, err := h.Service.OpenStatement(ctx, access.Event)
+	return statementResponse{body}, err
 }
 
 // statementResponse replaces the generated response, which copies the whole body into memory.

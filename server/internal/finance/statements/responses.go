@@ -25,6 +25,7 @@ func toWalletResponse(access events.Access, summary Summary) api.Wallet {
 		FailedRefundKobo:     summary.FailedRefundKobo,
 		OpenDisputeKobo:      summary.OpenDisputeKobo,
 		ShortfallKobo:        summary.ShortfallKobo,
+		GiftStyle:            summary.GiftStyle,
 		CanClose:             summary.CanClose,
 		IsClosed:             event.IsWalletClosed,
 		IsFrozen:             event.IsWalletFrozen,

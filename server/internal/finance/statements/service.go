@@ -7,13 +7,15 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/core/events"
+	"ariya/internal/finance/payments"
 	"ariya/internal/platform/clock"
 )
 
 // Service reads wallets.
 type Service struct {
-	DB     *gorm.DB
-	Clock  clock.Clock
-	Logger *slog.Logger
-	Events *events.Service
+	DB       *gorm.DB
+	Clock    clock.Clock
+	Logger   *slog.Logger
+	Events   *events.Service
+	Payments *payments.Service
 }

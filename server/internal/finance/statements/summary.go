@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ariya/internal/api"
 	"ariya/internal/core/events"
 	"ariya/internal/finance/payments"
 	"ariya/internal/finance/payouts"
@@ -22,6 +23,7 @@ type Summary struct {
 	// ShortfallKobo is what a top-up would add.
 	ShortfallKobo int64
 	CanClose      bool
+	GiftStyle     api.GiftStyle
 	// Recipient is nil until the host adds a bank account.
 	Recipient *payouts.Recipient
 	// ExpectedSettlementAt is nil when nothing is pending or the usual day has passed.
@@ -38,6 +40,9 @@ func (s *Service) GetSummary(ctx context.Context, event events.Event) (summary S
 		return Summary{}, err
 	}
 	if summary.Obligations, err = payments.GetObligations(db, event.ID); err != nil {
+		return Summary{}, err
+	}
+	if summary.GiftStyle, err = s.Payments.ReadGiftStyle(db, event); err != nil {
 		return Summary{}, err
 	}
 	preview, err := payments.PreviewRefunds(db, event.ID, summary.Totals, nil)

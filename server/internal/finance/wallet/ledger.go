@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"ariya/internal/api"
 	"ariya/internal/platform/database"
 )
 
@@ -132,4 +133,9 @@ var sourceLabels = map[Source]string{
 }
 
 // FormatLabel returns the name of the source in an export.
-func (s Source) FormatLabel() string { return sourceLabels[s] }
+func (s Source) FormatLabel(giftStyle api.GiftStyle) string {
+	if s == SourceSpray && giftStyle == api.GiftStyleCalm {
+		return "Live giving"
+	}
+	return sourceLabels[s]
+}

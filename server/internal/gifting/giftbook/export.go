@@ -2,15 +2,17 @@ package giftbook
 
 import (
 	"cmp"
+	"context"
 	"io"
 	"strconv"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/events"
 	"ariya/internal/finance/wallet"
 	"ariya/internal/gifting/gifts"
+	"ariya/internal/gifting/sprays"
 	"ariya/internal/platform/csvexport"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
@@ -30,30 +32,35 @@ var methodLabels = map[api.GiftMethod]string{
 }
 
 // OpenExport streams an event's gifts as CSV. Refunded and voided gifts are left out, so the amounts sum to the totals.
-func (s *Service) OpenExport(eventID uuid.UUID) io.Reader {
+func (s *Service) OpenExport(ctx context.Context, event events.Event) (io.Reader, error) {
+	giftStyle, err := sprays.ReadGiftStyle(s.DB.WithContext(ctx), event)
+	if err != nil {
+		return nil, err
+	}
 	return &csvexport.Stream[Entry]{
 		DB:     s.DB,
 		Logger: s.Logger,
 		Header: exportHeader,
 		FindPage: func(db *gorm.DB, request database.PageRequest) (database.Page[Entry], error) {
-			return database.FindPage(selectListed(db, eventID).Where(gifts.IsReceivedSQL).Select(descriptionColumnsSQL), oldestFirst, request)
+			return database.FindPage(selectListed(db, event.ID).Where(gifts.IsReceivedSQL).Select(descriptionColumnsSQL), oldestFirst, request)
 		},
-		ToRecord: Entry.toRecord,
-	}
+		ToRecord: func(entry Entry) []string { return entry.toRecord(giftStyle) },
+	}, nil
 }
 
-func (e Entry) toRecord() []string {
+func (e Entry) toRecord(giftStyle api.GiftStyle) []string {
+	kindLabel := formatKind(e.Kind, giftStyle)
 	return []string{
-		csvexport.FormatNameCell(text.FromOptional(e.DisplayName)), formatKind(e.Kind), csvexport.EscapeText(cmp.Or(e.PurposeTitle, formatKind(e.Kind))),
+		csvexport.FormatNameCell(text.FromOptional(e.DisplayName)), kindLabel, csvexport.EscapeText(cmp.Or(e.PurposeTitle, kindLabel)),
 		csvexport.FormatAmountCell(e.AmountKobo), csvexport.EscapeText(e.Message), csvexport.FormatTimeCell(*e.SucceededAt),
 		csvexport.EscapeText(e.RoundTitle), methodLabels[e.Method], strconv.Itoa(e.Quantity), csvexport.EscapeText(e.Reference),
 		csvexport.EscapeText(e.ItemDescription), csvexport.EscapeText(e.Note), csvexport.EscapeText(e.RecordedByName),
 	}
 }
 
-func formatKind(kind api.GiftKind) string {
+func formatKind(kind api.GiftKind, giftStyle api.GiftStyle) string {
 	if kind == api.GiftKindGeneral {
 		return "General gift"
 	}
-	return wallet.Source(kind).FormatLabel()
+	return wallet.Source(kind).FormatLabel(giftStyle)
 }

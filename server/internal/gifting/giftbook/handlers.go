@@ -73,10 +73,12 @@ func (h Handler) VoidGift(ctx context.Context, request api.VoidGiftRequestObject
 }
 
 func (h Handler) ExportGiftList(ctx context.Context, request api.ExportGiftListRequestObject) (api.ExportGiftListResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewGiftBook); err != nil {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewGiftBook)
+	if err != nil {
 		return nil, err
 	}
-	return giftListResponse{h.Service.OpenExport(request.ID)}, nil
+	body, err := h.Service.OpenExport(ctx, access.Event)
+	return giftListResponse{body}, err
 }
 
 // giftListResponse replaces the generated response, which copies the whole body into memory.

@@ -1,6 +1,7 @@
 package gifts
 
 import (
+	"cmp"
 	"context"
 	"time"
 
@@ -26,6 +27,8 @@ type Order struct {
 	// Giver and PayerEmail are raw input. StartCheckout validates them.
 	Giver      GiverInput
 	PayerEmail *string
+	// InviteToken is that of the personal link which led to the gift.
+	InviteToken *string
 
 	// These fields are those of payments.Order.
 	ExpectedAmountKobo *int64
@@ -59,10 +62,16 @@ func (s *Service) StartCheckout(ctx context.Context, order Order) (api.Checkout,
 		PayerEmail:         payerEmail,
 		OriginPath:         order.OriginPath,
 		Prepare: func(tx *gorm.DB, payment payments.Payment) error {
+			guestID, err := findGuestID(ctx, tx, order, giver)
+			if err != nil {
+				return err
+			}
 			if err := order.Prepare(tx, payment); err != nil {
 				return err
 			}
-			return s.insertGift(tx, order.Event, newPendingGift(order, giver, payment), payment.CreatedAt)
+			gift := newPendingGift(order, giver, payment)
+			gift.GuestID = cmp.Or(gift.GuestID, guestID)
+			return s.insertGift(tx, order.Event, gift, payment.CreatedAt)
 		},
 	})
 }

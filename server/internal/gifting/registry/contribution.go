@@ -28,8 +28,9 @@ func (s *Service) CreateContribution(ctx context.Context, idempotencyKey uuid.UU
 	}
 	return s.Gifts.StartCheckout(ctx, gifts.Order{
 		Event: event, Kind: api.GiftKindContribution, FundID: &input.FundID, AmountKobo: input.AmountKobo,
-		Giver:      gifts.GiverInput{DisplayName: input.DisplayName, Anonymous: input.Anonymous, Message: input.Message},
-		PayerEmail: input.PayerEmail, IdempotencyKey: idempotencyKey, RequestBody: input, OriginPath: buildRegistryPath(config),
+		Giver:       gifts.GiverInput{DisplayName: input.DisplayName, Anonymous: input.Anonymous, Message: input.Message},
+		InviteToken: input.InviteToken,
+		PayerEmail:  input.PayerEmail, IdempotencyKey: idempotencyKey, RequestBody: input, OriginPath: buildRegistryPath(config),
 		Prepare: func(tx *gorm.DB, _ payments.Payment) error {
 			// The lock keeps the fund from being deleted, and blocks no other contribution.
 			query := tx.Clauses(clause.Locking{Strength: "KEY SHARE"}).Where("id = ? AND event_id = ?", input.FundID, event.ID)

@@ -47,8 +47,9 @@ func (s *Service) CreatePurchase(ctx context.Context, idempotencyKey uuid.UUID, 
 
 	return s.Gifts.StartCheckout(ctx, gifts.Order{
 		Event: event, Kind: api.GiftKindRegistry, RegistryItemID: &item.ID, AmountKobo: item.PriceKobo * int64(input.Quantity),
-		Giver:      gifts.GiverInput{DisplayName: input.DisplayName, Anonymous: input.Anonymous, Message: input.Message},
-		PayerEmail: input.PayerEmail, IdempotencyKey: idempotencyKey, RequestBody: requestBody, OriginPath: buildRegistryPath(config),
+		Giver:       gifts.GiverInput{DisplayName: input.DisplayName, Anonymous: input.Anonymous, Message: input.Message},
+		InviteToken: input.InviteToken,
+		PayerEmail:  input.PayerEmail, IdempotencyKey: idempotencyKey, RequestBody: requestBody, OriginPath: buildRegistryPath(config),
 		ExpectedAmountKobo: input.ExpectedAmountKobo, PreviousPaymentID: input.PreviousPaymentID,
 		Prepare: func(tx *gorm.DB, payment payments.Payment) error {
 			if err := s.checkOpen(event, item.ArchivedAt != nil); err != nil {

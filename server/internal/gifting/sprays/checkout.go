@@ -27,6 +27,7 @@ func (s *Service) StartSpray(ctx context.Context, idempotencyKey uuid.UUID, inpu
 		AmountKobo:     input.AmountKobo,
 		Giver:          gifts.GiverInput{DisplayName: input.DisplayName, Anonymous: input.Anonymous, Message: input.Message},
 		PayerEmail:     input.PayerEmail,
+		InviteToken:    input.InviteToken,
 		IdempotencyKey: idempotencyKey,
 		RequestBody:    input,
 		OriginPath:     "/s/" + config.PublicSlug,

@@ -19,6 +19,7 @@ import (
 	"ariya/internal/gifting/pledges"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/rounds"
+	"ariya/internal/gifting/thankyous"
 	"ariya/internal/gifting/transferaccounts"
 	"ariya/internal/management/handover"
 	"ariya/internal/management/vendors"
@@ -40,6 +41,7 @@ func (s *Service) erasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 		wallet.ErasePersonalData,
 		pledges.ErasePersonalData,
 		gifts.ErasePersonalData,
+		thankyous.ErasePersonalData,
 		rounds.ErasePersonalData,
 		emcee.ErasePersonalData,
 		tickets.ErasePersonalData,

@@ -6,7 +6,10 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/finance/wallet"
+	"ariya/internal/gifting/gifts"
+	"ariya/internal/gifting/pledges"
 	"ariya/internal/gifting/registry"
+	"ariya/internal/gifting/sprays"
 	"ariya/internal/management/vendors"
 	"ariya/internal/platform/database"
 	"ariya/internal/sales/tickets"
@@ -28,6 +31,9 @@ func buildAnalytics(s snapshot) (report api.Analytics, err error) {
 		return api.Analytics{}, err
 	}
 	if err := addRevenue(s, &report); err != nil {
+		return api.Analytics{}, err
+	}
+	if err := addGiftBook(s, &report); err != nil {
 		return api.Analytics{}, err
 	}
 	if err := addTiersAndFunds(s, &report); err != nil {
@@ -64,6 +70,25 @@ func addRevenue(s snapshot, report *api.Analytics) error {
 	report.Revenue = database.MapRows(revenueSources, func(source api.SourceRevenueSource) api.SourceRevenue {
 		return api.SourceRevenue{Source: source, CollectedKobo: totalsBySource[wallet.Source(source)].CollectedKobo}
 	})
+	return err
+}
+
+func addGiftBook(s snapshot, report *api.Analytics) (err error) {
+	if report.GiftStyle, err = sprays.ReadGiftStyle(s.tx, s.Event); err != nil {
+		return err
+	}
+	recorded, err := gifts.GetRecordedBreakdown(s.tx, s.Event.ID)
+	if err != nil {
+		return err
+	}
+	report.Recorded = api.RecordedTotals{
+		CashKobo:     recorded.FilterByMethod(api.GiftMethodCash).Sum().Kobo,
+		TransferKobo: recorded.FilterByMethod(api.GiftMethodTransfer).Sum().Kobo,
+		ChequeKobo:   recorded.FilterByMethod(api.GiftMethodCheque).Sum().Kobo,
+		ItemCount:    recorded.CountItems(),
+	}
+	pledgeTotals, err := pledges.GetTotals(s.tx, s.Event.ID)
+	report.Pledges = pledgeTotals.PledgeTotals
 	return err
 }
 

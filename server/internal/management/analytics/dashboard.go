@@ -12,6 +12,8 @@ import (
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/sprays"
+	"ariya/internal/gifting/thankyous"
+	"ariya/internal/management/closingaccount"
 	"ariya/internal/outreach/announcements"
 	"ariya/internal/platform/optional"
 	"ariya/internal/sales/tickets"
@@ -20,7 +22,7 @@ import (
 // dashboardReaders each add the figures of one feature to the dashboard.
 var dashboardReaders = []func(snapshot, *api.Dashboard) error{
 	addOverview, addOpenReplies, addSeating, addQuestions, addMessages, addTicketSales, addRegistryEntries, addStaff,
-	addGiftStyle, addRecordedGifts, addBalances, addOwedRefunds, addBankAccount,
+	addGiftStyle, addRecordedGifts, addBalances, addOwedRefunds, addBankAccount, addWrapUp,
 }
 
 func buildDashboard(s snapshot) (api.Dashboard, error) {
@@ -105,6 +107,20 @@ func addBalances(s snapshot, d *api.Dashboard) error {
 func addOwedRefunds(s snapshot, d *api.Dashboard) error {
 	obligations, err := payments.GetObligations(s.tx, s.Event.ID)
 	d.OwedRefundKobo = obligations.UnfundedRefundKobo + obligations.FailedRefundKobo
+	return err
+}
+
+// addWrapUp groups every gift by giver, which a live event's frequent reloads must not pay for.
+func addWrapUp(s snapshot, d *api.Dashboard) error {
+	if s.Event.Status != api.EventStatusEnded && !s.Event.IsCancelled() {
+		return nil
+	}
+	givers, err := thankyous.CountGivers(s.tx, s.Event.ID)
+	if err != nil {
+		return err
+	}
+	income, err := closingaccount.ReadIncome(s.tx, s.Event)
+	d.WrapUp = &api.WrapUp{PendingGiverCount: givers.PendingCount, ReceivedKobo: income.SumAll().SumMethods()}
 	return err
 }
 

@@ -40,6 +40,11 @@ func FormatDate(timestamp time.Time) string {
 	return timestamp.In(WAT).Format("Monday, 2 January 2006")
 }
 
+// FormatDateWithYear formats timestamp as "13 Feb 2027".
+func FormatDateWithYear(timestamp time.Time) string {
+	return timestamp.In(WAT).Format("2 Jan 2006")
+}
+
 // FormatShortDate formats timestamp as "Sat 13 Feb".
 func FormatShortDate(timestamp time.Time) string {
 	return timestamp.In(WAT).Format("Mon 2 Jan")

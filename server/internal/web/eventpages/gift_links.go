@@ -10,8 +10,9 @@ func (p Pages) newInvitationRedirect(suffix string) fiber.Handler {
 		if err != nil {
 			return err
 		}
-		p.Site.SuggestGiverName(c, page.Guest.Name)
-		return redirectToGiftPage(c, "/s/"+page.Details.Links.PublicSlug+suffix)
+		sprayPath := "/s/" + page.Details.Links.PublicSlug
+		p.Site.RememberGuest(c, page.Guest, sprayPath)
+		return redirectToGiftPage(c, sprayPath+suffix)
 	}
 }
 

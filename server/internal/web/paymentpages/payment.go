@@ -48,6 +48,7 @@ var purchasePathSuffixes = map[api.PaymentKind]string{api.PaymentKindSpray: "/no
 
 type receiptPage struct {
 	payments.Receipt
+	payments.ReceiptDetails
 	State     paymentState
 	KindLabel string
 	HasNotes  bool
@@ -133,6 +134,9 @@ func (p Pages) loadReceipt(c fiber.Ctx) (payments.Receipt, error) {
 
 func (p Pages) renderReceipt(c fiber.Ctx, page receiptPage) (err error) {
 	if page.BackPath, err = p.Payments.FindOriginPath(c.Context(), page.Payment); err != nil {
+		return err
+	}
+	if page.ReceiptDetails, err = p.Payments.GetReceiptDetails(c.Context(), page.Receipt); err != nil {
 		return err
 	}
 	giftStyle, err := p.Payments.FindGiftStyle(c.Context(), page.Receipt)

@@ -48,7 +48,7 @@ func (p Pages) submitContribution(c fiber.Ctx) error {
 	return p.Site.SubmitGift(c, func(idempotencyKey uuid.UUID, giver site.GiverForm) (api.Checkout, error) {
 		return p.Registry.CreateContribution(c.Context(), idempotencyKey, api.ContributionInput{
 			PublicSlug: registry.PublicSlug, FundID: fund.ID, AmountKobo: amountKobo,
-			DisplayName: &giver.DisplayName, Anonymous: &giver.IsAnonymous, Message: &giver.Message,
+			DisplayName: &giver.DisplayName, Anonymous: &giver.IsAnonymous, Message: &giver.Message, InviteToken: giver.InviteToken,
 		})
 	})
 }

@@ -50,6 +50,7 @@ func (p Pages) submitPurchase(c fiber.Ctx) error {
 	}
 	return p.Site.SubmitGift(c, func(idempotencyKey uuid.UUID, giver site.GiverForm) (api.Checkout, error) {
 		input.DisplayName, input.Anonymous, input.Message = &giver.DisplayName, &giver.IsAnonymous, &giver.Message
+		input.InviteToken = giver.InviteToken
 		return p.Registry.CreatePurchase(c.Context(), idempotencyKey, input)
 	})
 }

@@ -47,6 +47,7 @@ func NewArea(files embed.FS) *Area {
 		"formatDate":          clock.FormatDate,
 		"formatTime":          clock.FormatTime,
 		"formatDateTime":      clock.FormatDateTime,
+		"formatDateWithYear":  clock.FormatDateWithYear,
 		"formatShortDate":     clock.FormatShortDate,
 	}).ParseFS(sharedFiles, "templates/partials/*.html"))
 

@@ -9,12 +9,15 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/platform/text"
 )
 
 const (
-	giverCookieName     = "giver"
-	guestCookieName     = "guest"
-	giverCookieLifetime = 24 * time.Hour
+	giverCookieName      = "giver"
+	guestCookieName      = "guest"
+	invitationCookieName = "invitation"
+	giverCookieLifetime  = 24 * time.Hour
 )
 
 // GiverForm is the data of the giverFields partial.
@@ -22,6 +25,8 @@ type GiverForm struct {
 	DisplayName string
 	IsAnonymous bool
 	Message     string
+	// InviteToken is set by SubmitGift, and is never rendered.
+	InviteToken *string
 	// IsKnownToHost words IsAnonymous as staying off the board, for a link that identifies its giver.
 	IsKnownToHost bool
 	// Errors maps a request field to the message shown beside it.
@@ -44,9 +49,11 @@ func readRememberedGiver(c fiber.Ctx) GiverForm {
 	return GiverForm{DisplayName: cmp.Or(values.Get("displayName"), guestName), IsAnonymous: values.Has("anonymous")}
 }
 
-// SuggestGiverName fills guestName into this browser's gift forms. A cookie keeps it out of the URL, which guests share.
-func (s Site) SuggestGiverName(c fiber.Ctx, guestName string) {
-	s.SetCookie(c, Cookie{Name: guestCookieName, Value: url.QueryEscape(guestName), Path: "/s", Lifetime: giverCookieLifetime})
+// RememberGuest fills the name of guest into this browser's gift forms, and ties its named gifts under sprayPath to guest.
+// Cookies keep both out of the URL, which guests share.
+func (s Site) RememberGuest(c fiber.Ctx, guest guests.Guest, sprayPath string) {
+	s.SetCookie(c, Cookie{Name: guestCookieName, Value: url.QueryEscape(guest.Name), Path: "/s", Lifetime: giverCookieLifetime})
+	s.SetCookie(c, Cookie{Name: invitationCookieName, Value: guest.InviteToken, Path: sprayPath, Lifetime: giverCookieLifetime})
 }
 
 func (s Site) rememberGiver(c fiber.Ctx, form GiverForm) {
@@ -78,6 +85,8 @@ func (s Site) SubmitGift(c fiber.Ctx, startCheckout func(idempotencyKey uuid.UUI
 	giver := readGiverForm(c)
 	if giver.IsAnonymous {
 		giver.DisplayName = ""
+	} else {
+		giver.InviteToken = text.ToOptional(c.Cookies(invitationCookieName))
 	}
 	return s.SubmitCheckout(c, func(idempotencyKey uuid.UUID) (api.Checkout, error) {
 		checkout, err := startCheckout(idempotencyKey, giver)

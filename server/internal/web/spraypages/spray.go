@@ -69,7 +69,7 @@ func (p Pages) submitSpray(c fiber.Ctx) error {
 	return p.Site.SubmitGift(c, func(idempotencyKey uuid.UUID, giver site.GiverForm) (api.Checkout, error) {
 		return p.Sprays.StartSpray(c.Context(), idempotencyKey, api.SprayInput{
 			PublicSlug: page.PublicSlug, AmountKobo: amountKobo,
-			DisplayName: &giver.DisplayName, Anonymous: &giver.IsAnonymous, Message: &giver.Message,
+			DisplayName: &giver.DisplayName, Anonymous: &giver.IsAnonymous, Message: &giver.Message, InviteToken: giver.InviteToken,
 		})
 	})
 }

@@ -97,7 +97,12 @@ function Dashboard({event, staleEventBanner}: DashboardProps) {
       )}
       {openOverlay === 'delete' && <DeleteDraftDialog event={event} onClose={closeOverlay} />}
       {openOverlay && openOverlay !== 'options' && openOverlay !== 'delete' && (
-        <StatusDialog eventId={event.id} action={openOverlay} onClose={closeOverlay} />
+        <StatusDialog
+          eventId={event.id}
+          action={openOverlay}
+          giftStyle={query.data?.giftStyle}
+          onClose={closeOverlay}
+        />
       )}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useOpenClosingAccount} from '../../../api/closingAccount';
 import {Button} from '../../../components/buttons/Button';
 import {IconBadge} from '../../../components/graphics/IconBadge';
 import {Card} from '../../../components/layout/Card';
@@ -13,7 +14,6 @@ import {listTasks, type Task} from './tasks';
 
 export function TaskCard({state}: {state: DashboardState}) {
   const {t} = useTranslation();
-  const openDestination = useOpenDestination(state.event.id);
   const tasks = listTasks(state);
   if (tasks.length === 0) {
     return null;
@@ -26,16 +26,27 @@ export function TaskCard({state}: {state: DashboardState}) {
       </Text>
       <DividedRows>
         {tasks.map(task => (
-          <TaskRow key={task.name} task={task} onPress={() => openDestination(task.destination)} />
+          <TaskRow key={task.name} eventId={state.event.id} task={task} />
         ))}
       </DividedRows>
     </Card>
   );
 }
 
-function TaskRow({task, onPress}: {task: Task; onPress: () => void}) {
+function TaskRow({eventId, task}: {eventId: string; task: Task}) {
   const {t} = useTranslation();
   const isCompact = useIsCompactWidth();
+  const openDestination = useOpenDestination(eventId);
+  const openClosingAccount = useOpenClosingAccount(eventId);
+  const {destination} = task;
+  const pressProps =
+    destination === 'closingAccount'
+      ? {
+          requiresNetwork: true,
+          isLoading: openClosingAccount.isPending,
+          onPress: () => openClosingAccount.mutate(),
+        }
+      : {onPress: () => openDestination(destination)};
   const action = t(`dashboard.tasks.${task.name}.action`);
   return (
     <View style={styles.row}>
@@ -51,7 +62,7 @@ function TaskRow({task, onPress}: {task: Task; onPress: () => void}) {
         accessibilityLabel={t('dashboard.taskAction', {action, title: task.title})}
         variant="tonal"
         size="small"
-        onPress={onPress}
+        {...pressProps}
         style={styles.button}
       />
     </View>

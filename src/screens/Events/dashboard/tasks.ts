@@ -1,4 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
+import Heart from 'lucide-react-native/icons/heart';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Send from 'lucide-react-native/icons/send';
 import Store from 'lucide-react-native/icons/store';
@@ -28,7 +30,8 @@ interface TaskRule {
   tone: Tone;
   phases: Phase[];
   permission: Schemas['Permission'];
-  destination: Destination;
+  /** The closing account is a web page and not a screen. */
+  destination: Destination | 'closingAccount';
   /** Returns a falsy value when there is nothing to do. */
   findText: (state: DashboardState) => TaskText | false | undefined;
 }
@@ -142,6 +145,39 @@ const taskRules: TaskRule[] = [
       availableKobo + pendingKobo > 0 && {
         title: i18n.t('dashboard.tasks.bankAccount.title'),
         caption: i18n.t('dashboard.tasks.bankAccount.caption'),
+      },
+  },
+  {
+    name: 'thankYous',
+    icon: Heart,
+    tone: 'brand',
+    phases: ['ended'],
+    permission: 'manage_gifts',
+    destination: {name: 'ThankYous'},
+    findText: ({dashboard: {wrapUp}}) =>
+      wrapUp &&
+      wrapUp.pendingGiverCount > 0 && {
+        title: i18n.t('dashboard.tasks.thankYous.title'),
+        caption: i18n.t(
+          'dashboard.tasks.thankYous.caption',
+          toPluralValues(wrapUp.pendingGiverCount),
+        ),
+      },
+  },
+  {
+    name: 'closingAccount',
+    icon: FileText,
+    tone: 'success',
+    phases: ['ended', 'cancelled'],
+    permission: 'view_gift_book',
+    destination: 'closingAccount',
+    findText: ({dashboard: {wrapUp}}) =>
+      wrapUp &&
+      wrapUp.receivedKobo > 0 && {
+        title: i18n.t('dashboard.tasks.closingAccount.title'),
+        caption: i18n.t('dashboard.tasks.closingAccount.caption', {
+          amount: formatNaira(wrapUp.receivedKobo),
+        }),
       },
   },
   {

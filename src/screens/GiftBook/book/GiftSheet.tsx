@@ -15,6 +15,7 @@ import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
 import {formatNaira} from '../../../utils/money';
 import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
+import {useThankAction} from '../../ThankYous/useThankAction';
 import {describeItem, getGiverName, isCounted, isRecorded} from '../giftLabels';
 import {GiftDetails} from './GiftDetails';
 import {useHidingAction} from './useHidingAction';
@@ -38,11 +39,13 @@ export function GiftSheet({gift, giftStyle, onVoid, onClose}: GiftSheetProps) {
   const overlay = useOverlay(onClose);
   const permissions = useEvent(gift.eventId).data?.permissions ?? [];
   const hidingAction = useHidingAction(gift);
+  const thankAction = useThankAction(gift);
   const footer = (
     <ActionRows
       overlay={overlay}
       actions={[
         gift.status === 'succeeded' && permissions.includes('manage_gifts') && hidingAction,
+        isCounted(gift) && !gift.anonymous && permissions.includes('manage_gifts') && thankAction,
         gift.status === 'recorded' &&
           permissions.includes('record_gifts') && {
             label: t('giftBook.actions.void.label'),

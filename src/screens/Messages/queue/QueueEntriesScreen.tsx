@@ -11,12 +11,12 @@ import {Screen} from '../../../components/layout/Screen';
 import {ListRow} from '../../../components/lists/ListRow';
 import {PagedList} from '../../../components/lists/PagedList';
 import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
+import {UnconfirmedNotice} from '../../../components/whatsApp/UnconfirmedNotice';
 import type {ScreenProps} from '../../../navigation/types';
 import {formatPhone, joinDetails} from '../../../utils/text';
 import {toPluralValues} from '../../Guests/guestLabels';
 import {EmptyNote} from '../EmptyNote';
 import {describeAudience} from '../messageLabels';
-import {UnconfirmedNotice} from './UnconfirmedNotice';
 import {useEntryActions} from './useEntryActions';
 
 const filters = [undefined, 'pending', 'sent', 'skipped'] as const;

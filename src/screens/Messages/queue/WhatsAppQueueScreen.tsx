@@ -13,15 +13,15 @@ import {Screen} from '../../../components/layout/Screen';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {QueryScreen} from '../../../components/states/QueryScreen';
 import {StaleDataBanner} from '../../../components/states/StaleDataBanner';
+import {PreviousEntryRow} from '../../../components/whatsApp/PreviousEntryRow';
 import {QueueProgressCard} from '../../../components/whatsApp/QueueProgressCard';
+import {UnconfirmedNotice} from '../../../components/whatsApp/UnconfirmedNotice';
 import {spacing} from '../../../constants/layout';
 import type {ScreenProps} from '../../../navigation/types';
 import {describeAudience} from '../messageLabels';
 import {EditQueueSheet} from './EditQueueSheet';
 import {FinishedState} from './FinishedState';
 import {NextGuestCard} from './NextGuestCard';
-import {PreviousEntryRow} from './PreviousEntryRow';
-import {UnconfirmedNotice} from './UnconfirmedNotice';
 import {useEntryActions} from './useEntryActions';
 
 export function WhatsAppQueueScreen({navigation, route}: ScreenProps<'WhatsAppQueue'>) {
@@ -97,6 +97,7 @@ export function WhatsAppQueueScreen({navigation, route}: ScreenProps<'WhatsAppQu
           {previous && !restriction && !unconfirmedEntry && (
             <PreviousEntryRow
               entry={previous}
+              sentText={t('messages.queue.previous.sent', {name: previous.name})}
               isDisabled={activeChange !== undefined}
               onUndo={() => changeStatus(previous, 'pending')}
             />

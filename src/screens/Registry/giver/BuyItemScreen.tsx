@@ -18,6 +18,7 @@ import {Stepper} from '../../../components/inputs/Stepper';
 import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
 import type {ScreenProps} from '../../../navigation/types';
+import {useInviteToken} from '../../Checkout/useInviteToken';
 import {ItemRow} from '../ItemRow';
 import {GiftFormScreen} from './GiftFormScreen';
 
@@ -28,6 +29,7 @@ export function BuyItemScreen({route}: ScreenProps<'BuyItem'>) {
   const {t} = useTranslation();
   const registryQuery = usePublicRegistry(publicSlug);
   const createPurchase = useCreatePurchase();
+  const inviteToken = useInviteToken();
   const form = useGiverForm<PurchaseValues>(
     {defaultValues: {...emptyGiverValues, payerEmail: ''}},
     guestName,
@@ -48,7 +50,7 @@ export function BuyItemScreen({route}: ScreenProps<'BuyItem'>) {
       payerEmail,
       previousPaymentId,
       expectedAmountKobo: amountKobo,
-      ...selectGiver(giver),
+      ...selectGiver(giver, inviteToken),
     });
   }
 

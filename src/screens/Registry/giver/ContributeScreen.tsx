@@ -15,6 +15,7 @@ import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
 import type {ScreenProps} from '../../../navigation/types';
 import {formatNaira, parseNaira, requireKobo} from '../../../utils/money';
+import {useInviteToken} from '../../Checkout/useInviteToken';
 import {PayMethodTabs, usePayMethod} from '../../Transfers/PayMethodTabs';
 import {FundHero} from '../FundHero';
 import {GiftFormScreen} from './GiftFormScreen';
@@ -25,6 +26,7 @@ export function ContributeScreen({route}: ScreenProps<'Contribute'>) {
   const {t} = useTranslation();
   const registryQuery = usePublicRegistry(publicSlug);
   const createContribution = useCreateContribution();
+  const inviteToken = useInviteToken();
   const form = useGiverForm(
     {defaultValues: {...emptyGiverValues, amountKobo: ''}, mode: 'onTouched'},
     guestName,
@@ -53,7 +55,7 @@ export function ContributeScreen({route}: ScreenProps<'Contribute'>) {
           publicSlug,
           fundId,
           amountKobo: requireKobo(values.amountKobo),
-          ...selectGiver(values),
+          ...selectGiver(values, inviteToken),
         })
       }>
       {fund && (

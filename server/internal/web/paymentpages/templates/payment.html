@@ -100,9 +100,11 @@
   <p class="amount">{{if .AmountKobo}}{{formatNaira .AmountKobo}}{{else}}Free{{end}}</p>
   <dl>
     <div><dt>For</dt><dd>{{.KindLabel}}</dd></div>
+    {{with .Purpose}}<div><dt>Purpose</dt><dd>{{.}}</dd></div>{{end}}
     <div><dt>Event</dt><dd>{{.Event.Title}}</dd></div>
+    {{with .HostName}}<div><dt>Host</dt><dd>{{.}}</dd></div>{{end}}
     <div><dt>From</dt><dd>{{or .PayerName "Anonymous"}}</dd></div>
-    <div><dt>Date</dt><dd>{{formatDateTime (or .CompletedAt .CreatedAt)}}</dd></div>
+    <div><dt>Date</dt><dd>{{with or .CompletedAt .CreatedAt}}{{formatDateWithYear .}}, {{formatTime .}} WAT{{end}}</dd></div>
     <div><dt>Reference</dt><dd class="reference">{{.ProviderRef}}</dd></div>
   </dl>
 </section>

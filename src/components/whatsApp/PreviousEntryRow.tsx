@@ -2,19 +2,21 @@ import Check from 'lucide-react-native/icons/check';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {Schemas} from '../../../api/types';
-import {TextButton} from '../../../components/buttons/TextButton';
-import {Icon} from '../../../components/graphics/Icon';
-import {Text} from '../../../components/text/Text';
-import {spacing} from '../../../constants/layout';
+import type {Schemas} from '../../api/types';
+import {TextButton} from '../buttons/TextButton';
+import {Icon} from '../graphics/Icon';
+import {Text} from '../text/Text';
+import {spacing} from '../../constants/layout';
 
 interface PreviousEntryRowProps {
-  entry: Schemas['QueueEntry'];
+  entry: {name: string; status: Schemas['QueueEntryStatus']};
+  /** What the row says unless `entry` was skipped. */
+  sentText: string;
   isDisabled: boolean;
   onUndo: () => void;
 }
 
-export function PreviousEntryRow({entry, isDisabled, onUndo}: PreviousEntryRowProps) {
+export function PreviousEntryRow({entry, sentText, isDisabled, onUndo}: PreviousEntryRowProps) {
   const {t} = useTranslation();
   const {name} = entry;
   const isSent = entry.status === 'sent';
@@ -26,7 +28,7 @@ export function PreviousEntryRow({entry, isDisabled, onUndo}: PreviousEntryRowPr
         size={16}
       />
       <Text color="textSecondary" style={styles.text}>
-        {t(`messages.queue.previous.${isSent ? 'sent' : 'skipped'}`, {name})}
+        {isSent ? sentText : t('messages.queue.previous.skipped', {name})}
       </Text>
       <TextButton
         label={t('messages.queue.undo')}

@@ -1,7 +1,7 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import {useTranslation} from 'react-i18next';
-import {TextButton} from '../../../components/buttons/TextButton';
-import {Notice} from '../../../components/indicators/Notice';
+import {TextButton} from '../buttons/TextButton';
+import {Notice} from '../indicators/Notice';
 
 export function UnconfirmedNotice({name, onRetry}: {name: string; onRetry: () => void}) {
   const {t} = useTranslation();

@@ -1,0 +1,16 @@
+package giftbook
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/finance/payments"
+	"ariya/internal/platform/database"
+)
+
+// FindPurchases is the payments.PurchaseFinder of gifts.
+func FindPurchases(db *gorm.DB, paymentIDs []uuid.UUID) (purchases []payments.Purchase, err error) {
+	entries := db.Table("gifts").Select(descriptionColumnsSQL).Where("gifts.payment_id = ANY(?::uuid[])", database.FormatUUIDArray(paymentIDs))
+	err = db.Table("(?) AS entries", entries).Select("payment_id, purpose_title AS title, round_title, quantity").Find(&purchases).Error
+	return purchases, err
+}

@@ -1,0 +1,10 @@
+import {Stack} from '../../navigation/Stack';
+import {GiversScreen} from './GiversScreen';
+import {ThankYousScreen} from './ThankYousScreen';
+
+export const thankYouScreens = (
+  <>
+    <Stack.Screen name="ThankYous" component={ThankYousScreen} />
+    <Stack.Screen name="Givers" component={GiversScreen} />
+  </>
+);
