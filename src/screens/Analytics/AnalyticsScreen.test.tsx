@@ -50,3 +50,19 @@ test.each([
 
   expect(screen.getByRole('img', {name})).toBeOnTheScreen();
 });
+
+test('keeps recorded money out of the revenue', async () => {
+  await renderAnalytics({
+    recorded: {cashKobo: 200_00, transferKobo: 0, chequeKobo: 0, itemCount: 0},
+  });
+
+  expect(screen.getByRole('img')).toHaveAccessibleName(
+    /^Recorded by hand: Cash ₦200; Not in your revenue/,
+  );
+});
+
+test('calls sprays live giving in the calm style', async () => {
+  await renderAnalytics({giftStyle: 'calm', revenue: [{source: 'spray', collectedKobo: 500_00}]});
+
+  expect(screen.getByRole('img', {name: /Live giving ₦500/})).toBeOnTheScreen();
+});

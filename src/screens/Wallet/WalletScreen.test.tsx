@@ -47,6 +47,15 @@ describe('the wallet', () => {
     expect(screen.getByText('−₦245')).toBeOnTheScreen();
   });
 
+  test('calls a spray live giving in the calm style', async () => {
+    await renderWallet({
+      wallet: buildWallet({giftStyle: 'calm'}),
+      transactions: [buildTransaction({source: 'spray'})],
+    });
+
+    expect(await screen.findByText(/^Live giving ₦/)).toBeOnTheScreen();
+  });
+
   test('says how money arrives while there is none', async () => {
     await renderWallet({transactions: []});
 
