@@ -47,7 +47,6 @@ var (
 	// headerRules apply to the result of normalizeHeader. The first match wins.
 	headerRules = []headerRule{
 		newHeaderRule(FieldGuestID, `^guest id$`),
-		newHeaderRule(FieldIgnored, `^answer\b`),  // AnswerHeaderPrefix
 		newHeaderRule(FieldIgnored, `^session\b`), // An export follows it with the title of a sub-event.
 		// Another person's details, or a description of another column.
 		newHeaderRule(FieldIgnored, `\b(phonetic|yomi|nick ?name|maiden|short name|user ?name|assistant|manager|emergency|next of kin|`+
@@ -101,7 +100,11 @@ func normalizeHeader(cell string) string {
 	return strings.TrimSpace(headerGapPattern.ReplaceAllString(words, " "))
 }
 
-func classifyHeader(normalizedHeader string) Field {
+func classifyHeader(cell string) Field {
+	if strings.HasPrefix(cell, AnswerHeaderPrefix) {
+		return FieldIgnored
+	}
+	normalizedHeader := normalizeHeader(cell)
 	if normalizedHeader == "" {
 		return fieldUnknown
 	}
@@ -140,7 +143,7 @@ func countHeaderNames(candidate record) int {
 	count, hasIdentity, hasShortIdentity := 0, false, false
 	for _, cell := range candidate.cells {
 		header := normalizeHeader(cell)
-		field := classifyHeader(header)
+		field := classifyHeader(cell)
 		if field != fieldUnknown {
 			count++
 		}

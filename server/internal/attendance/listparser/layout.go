@@ -31,7 +31,7 @@ func detectLayout(sample []record) layout {
 	}
 	for index, cell := range result.header.cells {
 		header := normalizeHeader(cell)
-		result.columns[index] = column{header: header, field: classifyHeader(header)}
+		result.columns[index] = column{header: header, field: classifyHeader(cell)}
 		if index > 0 && result.columns[index-1].field == FieldCompanions && followUpPattern.MatchString(header) {
 			result.columns[index] = column{header: result.columns[index-1].header + " " + header, field: FieldCompanions}
 		}

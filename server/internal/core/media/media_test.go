@@ -6,6 +6,7 @@ import (
 	"image/jpeg"
 	"image/png"
 	"net/http"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -36,6 +37,19 @@ func TestUploadIsScaledDownToAJPEG(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, image.Pt(1600, 10), image.Pt(header.Width, header.Height))
+}
+
+func TestUploadIsRotatedByItsEXIFOrientation(t *testing.T) {
+	t.Parallel()
+	// An APP1 segment whose only tag is orientation 6, a quarter turn. It follows the two bytes of the start marker.
+	const exifSegment = "\xff\xe1\x00\x22Exif\x00\x00MM\x00\x2a\x00\x00\x00\x08\x00\x01\x01\x12\x00\x03\x00\x00\x00\x01\x00\x06\x00\x00\x00\x00\x00\x00"
+	var landscape bytes.Buffer
+	require.NoError(t, jpeg.Encode(&landscape, image.NewGray(image.Rect(0, 0, 60, 40)), nil))
+	photo := slices.Insert(landscape.Bytes(), 2, []byte(exifSegment)...)
+
+	uploaded := apiclient.Decode[api.UploadedImage](testserver.Start(t).CreateAccount().PostFile("/images", "flyer.jpg", photo))
+
+	assert.Equal(t, image.Pt(40, 60), image.Pt(uploaded.Width, uploaded.Height))
 }
 
 func TestUploadKeepsOnlyItsPixels(t *testing.T) {

@@ -45,15 +45,17 @@ func TestEachSizeOfAPortraitFlyerHasItsDimensions(t *testing.T) {
 	}
 }
 
-func TestImageOfOneRowHasEverySize(t *testing.T) {
+func TestImageOfOneRowOrColumnHasEverySize(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)
-	strip := f.SetCover(image.NewGray(image.Rect(0, 0, 1600, 1)))
+	for _, source := range []image.Point{image.Pt(1600, 1), image.Pt(1, 20_000), image.Pt(1, 1)} {
+		photo := f.SetCover(image.NewGray(image.Rectangle{Max: source}))
 
-	for _, size := range []string{"thumbnail", "small", "medium", "large", "preview"} {
-		dimensions, _ := f.DownloadImage(strip.URL + "?size=" + size)
+		for _, size := range []string{"thumbnail", "small", "medium", "large", "preview"} {
+			dimensions, _ := f.DownloadImage(photo.URL + "?size=" + size)
 
-		assert.Positive(t, dimensions.Y, size)
+			assert.Positive(t, dimensions.X*dimensions.Y, "size %s of %v", size, source)
+		}
 	}
 }
 
