@@ -25,6 +25,8 @@ type LinkReply struct {
 	LinkID uuid.UUID
 	// Details is normalized. It has one contact, and the link's group and party limit.
 	Details Details
+	// PreviousInviteToken is the personal link that the sender got for an earlier reply, or empty.
+	PreviousInviteToken string
 	// Rsvp is accepted or declined.
 	Rsvp            api.Rsvp
 	SubEventReplies api.SubEventReplies
@@ -77,7 +79,7 @@ func (l LockedList) addLinkGuest(reply LinkReply) (Guest, error) {
 
 // updateLinkGuest applies a verified reply to guest, who keeps their own terms: party limit, group, link and approval.
 func (l LockedList) updateLinkGuest(guest Guest, reply LinkReply) (Guest, error) {
-	guest, err := l.markContactVerified(guest)
+	guest, err := l.verifyContact(guest, reply.PreviousInviteToken)
 	if err != nil {
 		return Guest{}, err
 	}
@@ -101,20 +103,6 @@ func (l LockedList) applyLinkReply(guest Guest, reply LinkReply) (Guest, error) 
 		return Guest{}, err
 	}
 	return l.applyReply(guest, guest.resolveOwnReply(rsvp), reply.PartySize)
-}
-
-// markContactVerified hands an unverified entry to the owner of its contact. Whoever typed that contact has the entry's
-// personal link, so the link is replaced before it can lead to a pass. The link of a pass stays, because its owner was sent it.
-func (l LockedList) markContactVerified(guest Guest) (Guest, error) {
-	if !guest.IsContactUnverified {
-		return guest, nil
-	}
-	guest.IsContactUnverified = false
-	if !guest.HasPass() {
-		guest.InviteToken = generateInviteToken()
-	}
-	_, err := l.updateGuests([]uuid.UUID{guest.ID}, map[string]any{"is_contact_unverified": false, "invite_token": guest.InviteToken})
-	return guest, err
 }
 
 // resolveOwnReply returns the state that rsvp leads to. Anything but a decline waits for the approval and the ticket that the guest needs.

@@ -49,6 +49,23 @@ func (g Guest) countLinkSeats() int {
 	return g.GetPassSize()
 }
 
+// NeedsLinkSeat reports whether the guest came through an invite link and holds none of its seats.
+func (g Guest) NeedsLinkSeat() bool {
+	return g.InviteLinkID != nil && g.countLinkSeats() == 0
+}
+
+// CheckTicketSeats returns a conflict if the invite link of guest lacks the seats that AttachTicket would take.
+func (l LockedList) CheckTicketSeats(guest Guest) error {
+	if !guest.NeedsLinkSeat() {
+		return nil
+	}
+	guest.Rsvp = api.RsvpAccepted
+	if guest.NeedsTicket {
+		guest.PartySize = 1
+	}
+	return l.checkLinkSeats(guest)
+}
+
 // checkLinkSeats refuses to store guest with more seats than their invite link has left.
 // Keeping or returning seats is always allowed, also under a limit that the host has lowered.
 func (l LockedList) checkLinkSeats(guest Guest) error {

@@ -38,13 +38,14 @@ type LockedList struct {
 	replyHook     ReplyHook
 	resolveTables TableResolver
 	findSeatLimit SeatLimitFinder
+	reissueHooks  []ReissueHook
 }
 
 // LockList locks an event's guest list until tx ends. Call it before reading what a write depends on.
 func (s *Service) LockList(tx *gorm.DB, eventID uuid.UUID) (LockedList, error) {
 	list := LockedList{
 		tx: tx, eventID: eventID, now: s.Clock.Now(), events: s.Events, notify: s.Notify,
-		replyHook: s.ReplyHook, resolveTables: s.ResolveTables, findSeatLimit: s.FindSeatLimit,
+		replyHook: s.ReplyHook, resolveTables: s.ResolveTables, findSeatLimit: s.FindSeatLimit, reissueHooks: s.ReissueHooks,
 	}
 	_, err := list.reserveVersions(0)
 	return list, err

@@ -35,15 +35,19 @@ func (s *Service) ReissueGuest(ctx context.Context, eventID, guestID uuid.UUID) 
 		case guest.RemovedAt != nil:
 			return Guest{}, apperror.NotFound("guest")
 		}
-		reissue := Reissue{EventID: eventID, PreviousID: guestID, CurrentID: uuid.New()}
-		if err := s.applyReissue(list, guest, reissue); err != nil {
-			return Guest{}, fmt.Errorf("reissue guest %s: %w", guestID, err)
-		}
-		return GetGuest(list.tx, eventID, reissue.CurrentID)
+		return list.reissueGuest(guest)
 	})
 }
 
-func (s *Service) applyReissue(list LockedList, guest Guest, reissue Reissue) error {
+func (l LockedList) reissueGuest(guest Guest) (Guest, error) {
+	reissue := Reissue{EventID: l.eventID, PreviousID: guest.ID, CurrentID: uuid.New()}
+	if err := applyReissue(l, guest, reissue); err != nil {
+		return Guest{}, fmt.Errorf("reissue guest %s: %w", guest.ID, err)
+	}
+	return GetGuest(l.tx, l.eventID, reissue.CurrentID)
+}
+
+func applyReissue(list LockedList, guest Guest, reissue Reissue) error {
 	if err := list.replaceLinks([]uuid.UUID{guest.ID}); err != nil {
 		return err
 	}
@@ -58,7 +62,7 @@ func (s *Service) applyReissue(list LockedList, guest Guest, reissue Reissue) er
 	if err := list.insertGuests([]Guest{tombstone}); err != nil {
 		return err
 	}
-	for _, hook := range s.ReissueHooks {
+	for _, hook := range list.reissueHooks {
 		if err := hook(list.tx, reissue); err != nil {
 			return err
 		}

@@ -58,6 +58,8 @@ func (l LockedList) RequestAttendance(request AttendanceRequest) (Guest, error) 
 		return Guest{}, result.Error
 	case result.RowsAffected == 0:
 		return l.addGuest(l.newRequestingGuest(request))
+	case existing.IsContactUnverified:
+		return l.verifyContact(existing, "")
 	case existing.HasInvitation() && !existing.HasPass() && !existing.NeedsTicket:
 		return l.RecordRsvp(existing.ID, api.RsvpAccepted, nil)
 	default:

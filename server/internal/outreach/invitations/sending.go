@@ -95,9 +95,8 @@ func (s *Service) inviteGuests(
 	if err != nil {
 		return invitationBatch{}, err
 	}
-	// Queued invitations are left out, so a double tap with two keys also sends one.
-	var selected []guests.Guest
-	if err := SelectInvitees(tx, event.ID).Scopes(filter).Where("invite_status <> 'queued'").Find(&selected).Error; err != nil {
+	selected, err := s.prepareRecipients(tx, list, event.ID, channel, filter)
+	if err != nil {
 		return invitationBatch{}, fmt.Errorf("read guests to invite to event %s: %w", event.ID, err)
 	}
 	dispatch := event.NewDispatch(notify.KindInvitation)

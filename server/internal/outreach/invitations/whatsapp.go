@@ -32,6 +32,12 @@ func (s *Service) CreateWhatsAppLink(ctx context.Context, event events.Event, gu
 		if err != nil {
 			return err
 		}
+		if _, err := list.ReplaceUnverifiedLinks(guest); err != nil {
+			return err
+		}
+		if guest, err = guests.GetGuest(tx, event.ID, guestID); err != nil {
+			return err
+		}
 		return MarkSentByWhatsApp(list, guestID)
 	})
 	return contact.BuildWhatsAppURL(text.FromOptional(guest.Phone), s.buildPlainInvitation(event, guest)), err

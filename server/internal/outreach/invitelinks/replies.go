@@ -25,6 +25,8 @@ type ReplyRequest struct {
 	IdempotencyKey uuid.UUID
 	ClientAddress  string
 	Input          api.InviteLinkReplyInput
+	// PreviousInviteToken is the personal link of the browser's last reply, or empty.
+	PreviousInviteToken string
 }
 
 // inviteLinkReply is the result that a repeated request returns. It holds the personal link as it was issued, and
@@ -55,7 +57,7 @@ func (s *Service) RecordReply(ctx context.Context, request ReplyRequest) (invita
 	}
 	destination := contact.Contact{Phone: reply.Details.Phone, Email: reply.Details.Email}
 	proof, senderError := s.checkSender(ctx, event.ID, request, destination)
-	reply.IsContactVerified = proof != noProof
+	reply.IsContactVerified, reply.PreviousInviteToken = proof != noProof, request.PreviousInviteToken
 
 	storeReply := func(tx *gorm.DB, replyID uuid.UUID) (guests.Guest, error) {
 		// A repeat ignores senderError, because its first request used the code or the address's last reply.

@@ -5,8 +5,10 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"ariya/dev/apiclient"
+	"ariya/internal/api"
 )
 
 func assertLinkFull(t *testing.T, response apiclient.Response) {
@@ -103,4 +105,39 @@ func TestGuestKeepsTheirSeatsUnderALoweredLimit(t *testing.T) {
 	f.Host.UpdateInviteLink(f.link, JSON{"seatLimit": 1})
 
 	assert.Equal(t, 2, f.Host.UpdateGuest(guest, JSON{"note": "Vegetarian"}).PartySize)
+}
+
+func TestGuestWhoDeclinedCannotOrderATicketOnAFullLink(t *testing.T) {
+	t.Parallel()
+	f := startWithLink(t, JSON{"seatLimit": 1})
+	tier := f.Host.CreateTicketTier(f.Event, nil)
+	declined := f.sendReply(JSON{"rsvp": "declined"})
+	f.sendReply(JSON{"phone": buildPhone(1)})
+
+	assertLinkFull(t, f.Public.PostTicketOrder(tier, JSON{"inviteToken": declined.Token}))
+}
+
+func TestGuestWhoDeclinedTakesAFreeSeatWithATicket(t *testing.T) {
+	t.Parallel()
+	f := startWithLink(t, JSON{"seatLimit": 1})
+	tier := f.Host.CreateTicketTier(f.Event, nil)
+	declined := f.sendReply(JSON{"rsvp": "declined"})
+
+	f.PayCheckout(f.Public.OrderTickets(tier, JSON{"inviteToken": declined.Token}))
+
+	assert.Equal(t, 1, f.countTakenSeats())
+}
+
+func TestPaymentIsRefundedWhenTheLinkFillsDuringCheckout(t *testing.T) {
+	t.Parallel()
+	f := startWithLink(t, JSON{"seatLimit": 1})
+	tier := f.Host.CreateTicketTier(f.Event, nil)
+	declined := f.sendReply(JSON{"rsvp": "declined"})
+	checkout := f.Public.OrderTickets(tier, JSON{"inviteToken": declined.Token})
+	f.sendReply(JSON{"phone": buildPhone(1)})
+
+	f.PayCheckout(checkout)
+
+	require.Equal(t, api.InvitationStateDeclined, f.GetInvitation(declined.Guest).State)
+	assert.Len(t, f.WaitForRefunds(checkout, 1), 1)
 }

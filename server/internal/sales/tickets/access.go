@@ -38,6 +38,18 @@ func (a buyerAccess) dependsOnGuest() bool {
 	return len(a.ownGuests) > 0 && (a.ownGuests[0].NeedsTicket || a.event.RequireApproval || !a.event.IsPublic())
 }
 
+// listHolderIDs returns the ownGuests that may take a ticket. An unverified reply takes one only through its own link,
+// because a stranger may have that link and its pass.
+func (a buyerAccess) listHolderIDs() []uuid.UUID {
+	guestIDs := []uuid.UUID{}
+	for _, entry := range a.ownGuests {
+		if !entry.IsContactUnverified || entry.ID == a.buyerID {
+			guestIDs = append(guestIDs, entry.ID)
+		}
+	}
+	return guestIDs
+}
+
 func (a buyerAccess) needsApproval() bool {
 	return a.event.RequireApproval && a.role == api.RoleVisitor
 }

@@ -72,9 +72,9 @@ func (s *Service) parseRequest(ctx context.Context, input api.TicketOrderInput) 
 	if order.AttendeeAnswers, err = parseAttendeeAnswers(s.DB.WithContext(ctx), order, input.AttendeeAnswers); err != nil {
 		return orderRequest{}, err
 	}
-	order.OwnGuestIDs = database.MapRows(access.ownGuests, func(guest guests.Guest) uuid.UUID { return guest.ID })
+	order.OwnGuestIDs = access.listHolderIDs()
 	if access.dependsOnGuest() {
-		order.BuyerGuestID = &order.OwnGuestIDs[0]
+		order.BuyerGuestID = &access.ownGuests[0].ID
 	}
 	return orderRequest{input: input, tier: tier, access: access, order: order}, nil
 }
@@ -103,6 +103,9 @@ func (s *Service) startCheckout(ctx context.Context, idempotencyKey uuid.UUID, r
 				return err
 			}
 			if err := claimFreeTickets(tx, &order, request.access); err != nil {
+				return err
+			}
+			if err := s.checkBuyerSeat(tx, request.access); err != nil {
 				return err
 			}
 			order.PaymentID, order.CreatedAt = payment.ID, payment.CreatedAt

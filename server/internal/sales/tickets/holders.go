@@ -9,6 +9,7 @@ import (
 	"ariya/internal/attendance/guestnames"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/finance/payments"
+	"ariya/internal/platform/apperror"
 )
 
 // storeHolders gives each ticket to the buyer's entry of that name, or else to a new guest.
@@ -30,6 +31,11 @@ func (s *Service) storeHolders(tx *gorm.DB, order ticketOrder, holders []guests.
 			newHolders = append(newHolders, holder)
 			continue
 		}
+		if err := list.CheckTicketSeats(entries[index]); apperror.HasKind(err, apperror.KindConflict) {
+			return nil, payments.ErrNotApproved
+		} else if err != nil {
+			return nil, err
+		}
 		if err := list.AttachTicket(entries[index].ID, holder.TicketID, holder.TierID, holder.TierName); err != nil {
 			return nil, err
 		}
@@ -49,11 +55,11 @@ func (s *Service) storeHolders(tx *gorm.DB, order ticketOrder, holders []guests.
 // listEntriesWithoutTicket returns the buyer's entries that can take a ticket, and refuses a buyer
 // who has lost the approval that their order depends on.
 func listEntriesWithoutTicket(tx *gorm.DB, order ticketOrder) ([]guests.Guest, error) {
-	if len(order.OwnGuestIDs) == 0 {
+	if len(order.OwnGuestIDs) == 0 && order.BuyerGuestID == nil {
 		return nil, nil
 	}
 	var entries []guests.Guest
-	if err := tx.Where("id IN ?", order.OwnGuestIDs).Order("created_at").Find(&entries).Error; err != nil {
+	if err := tx.Where("id IN ? OR id = ?", order.OwnGuestIDs, order.BuyerGuestID).Order("created_at").Find(&entries).Error; err != nil {
 		return nil, err
 	}
 	for _, entry := range entries {
@@ -61,7 +67,9 @@ func listEntriesWithoutTicket(tx *gorm.DB, order ticketOrder) ([]guests.Guest, e
 			return nil, payments.ErrNotApproved
 		}
 	}
-	return slices.DeleteFunc(entries, func(entry guests.Guest) bool { return !entry.IsApproved() || entry.HasValidTicket() }), nil
+	return slices.DeleteFunc(entries, func(entry guests.Guest) bool {
+		return !slices.Contains(order.OwnGuestIDs, entry.ID) || !entry.IsApproved() || entry.HasValidTicket()
+	}), nil
 }
 
 // findEntryIndex returns the index of the entry that a ticket for holderName belongs to, or -1. An entry

@@ -87,5 +87,6 @@ func (f linkReplyForm) buildRequest(c fiber.Ctx) (invitelinks.ReplyRequest, erro
 	input.Code = text.ToOptional(f.Code)
 	return invitelinks.ReplyRequest{
 		Token: c.Params("token"), IdempotencyKey: uuid.NewSHA1(formKey, values), ClientAddress: httpserver.GetClientAddress(c.Context()), Input: input,
+		PreviousInviteToken: c.Cookies(replyCookieName),
 	}, err
 }
