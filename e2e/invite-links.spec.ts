@@ -1,4 +1,5 @@
 import {expect, test} from '@playwright/test';
+import {addDays, format} from 'date-fns';
 import {randomUUID} from 'node:crypto';
 import {expectAccessible} from './support/accessibility';
 import {
@@ -19,6 +20,14 @@ function createTapCounter(page) {
     async pressButton(name) {
       counter.tapCount += 1;
       await pressButton(page, name);
+    },
+    async selectOption(name) {
+      counter.tapCount += 1;
+      await page.getByRole('radio', {name}).click();
+    },
+    async selectDate(date) {
+      counter.tapCount += 1;
+      await page.getByLabel('Date and time').fill(format(date, "yyyy-MM-dd'T'HH:mm"));
     },
     async fillField(label, value) {
       counter.tapCount += 1;
@@ -48,6 +57,14 @@ test('a new user copies a link in under 15 taps, and a guest without JavaScript 
   await host.pressButton('Continue');
   await host.pressButton('Create event');
   await host.fillField('Event title', "Ade's 40th");
+  await host.pressButton(/^Type/);
+  await host.selectOption('Birthday');
+  await host.pressButton(/^Starts/);
+  await host.selectDate(addDays(new Date(), 30));
+  await host.pressButton('Done');
+  await host.pressButton(/^Venue/);
+  await host.fillField('Venue', 'Ayọ̀ Hall, Bodija, Ibadan');
+  await host.pressButton('Done');
   await host.pressButton('Publish');
   await host.pressButton('Copy link');
   await expect(getText(page, 'Link copied')).toBeVisible();

@@ -33,7 +33,7 @@ export function Header({
 
   return (
     <View style={styles.header}>
-      <View style={sideStyle}>
+      <View style={[styles.back, sideStyle]}>
         <IconButton
           icon={backIcon === 'back' ? ChevronLeft : X}
           label={t(`common.${backIcon}`)}
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: screenPadding,
   },
+  back: {flexShrink: 1},
   titles: {flex: 1},
   actions: {flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm},
 });

@@ -39,7 +39,7 @@ func TestUncertainGuessesAreMarked(t *testing.T) {
 func TestOnlyTheAnswerColumnsOfAnExportAreIgnored(t *testing.T) {
 	t.Parallel()
 	for content, expected := range map[string]string{
-		"Answer 1 Name,Answer 2 Phone\nKemi Lawal,08025550111":         "Answer 1 Name=name, Answer 2 Phone=phone",
+		"Answer 1 Name,Answer 2 Phone\nKemi Lawal,08025550111":     "Answer 1 Name=name, Answer 2 Phone=phone",
 		"Name,Answer: Your driver’s phone\nKemi Lawal,08025550111": "Name=name, Answer: Your driver’s phone=ignored",
 	} {
 		assert.Equal(t, expected, strings.ReplaceAll(formatColumns(requireParsed(t, content)), "?", ""))

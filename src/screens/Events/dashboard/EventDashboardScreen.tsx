@@ -16,7 +16,9 @@ import type {ScreenProps} from '../../../navigation/types';
 import {CollapsedHeader, DashboardCover} from './DashboardCover';
 import {DashboardFooter} from './DashboardFooter';
 import {DeleteDraftDialog} from './DeleteDraftDialog';
+import {useOpenDestination} from './destination';
 import {EventOptionsSheet} from './EventOptionsSheet';
+import {headerFeatureByPhase, listFeatures} from './features';
 import {HostOverview} from './HostOverview';
 import {getPhase} from './phase';
 import {ResponsibilityCard} from './ResponsibilityCard';
@@ -44,6 +46,7 @@ interface DashboardProps {
 function Dashboard({event, staleEventBanner}: DashboardProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const openDestination = useOpenDestination(event.id);
   const canViewReports = event.permissions.includes('view_reports');
   const query = useDashboard(event.id, canViewReports);
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -62,10 +65,19 @@ function Dashboard({event, staleEventBanner}: DashboardProps) {
     label: t('events.dashboard.options'),
     onPress: () => setOpenOverlay('options'),
   };
+  const featureActions = listFeatures(event, state.phase)
+    .filter(({name}) => name === headerFeatureByPhase[state.phase])
+    .map(({name, icon, destination}) => ({
+      icon,
+      label: t(`dashboard.features.${name}`),
+      onPress: () => openDestination(destination),
+    }));
   const canManage = event.permissions.includes('manage_event');
-  const headerActions = canManage ? [options] : [];
+  const headerActions = canManage ? [...featureActions, options] : featureActions;
   const coverActions =
-    canManage && isActionAllowed(event, 'edit') ? [edit, options] : headerActions;
+    canManage && isActionAllowed(event, 'edit')
+      ? [...featureActions, edit, options]
+      : headerActions;
 
   return (
     <Screen

@@ -6,7 +6,7 @@ import {QueryState} from '../../../components/states/QueryState';
 import {Skeleton} from '../../../components/states/Skeleton';
 import {mainFeatureByPhase} from './DashboardFooter';
 import {DashboardTiles} from './DashboardTiles';
-import {listFeatures, type DashboardFeature} from './features';
+import {headerFeatureByPhase, listFeatures, type DashboardFeature} from './features';
 import {findHeadline} from './headline';
 import {HeadlineCard} from './HeadlineCard';
 import {InvitationReadyCard} from './InvitationReadyCard';
@@ -30,7 +30,7 @@ interface HostOverviewProps {
 export function HostOverview({state, query}: HostOverviewProps) {
   const {event, phase} = state;
   const features = listFeatures(event, phase).filter(
-    ({name}) => name !== mainFeatureByPhase[phase],
+    ({name}) => name !== mainFeatureByPhase[phase] && name !== headerFeatureByPhase[phase],
   );
   return (
     <>

@@ -1,10 +1,11 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
 import {buildEvent, buildPage} from '../../../../jest/fixtures';
 import {mockServer} from '../../../../jest/mockServer';
 import {advanceTime, pressButton, renderScreen} from '../../../../jest/renderScreen';
 import {buildDashboard, buildGuestCounts} from '../../../../jest/reportFixtures';
 import {eventScreens} from '../routes';
+import {CollapsedHeader} from './DashboardCover';
 
 const eventId = buildEvent().id;
 const eventPath = `/events/${eventId}`;
@@ -82,6 +83,17 @@ describe('tiles', () => {
       expect(['Share invitation', 'Scan guests in'].map(countButtons)).toEqual([1, 1]);
     },
   );
+
+  test('on the day, the link is in the header that stays while the tiles scroll', async () => {
+    const {externalRoutes} = await renderDashboard({status: 'live'}, {guests});
+    fireEvent.scroll(screen.UNSAFE_getByType(ScrollView), {nativeEvent: {contentOffset: {y: 300}}});
+    const header = within(screen.UNSAFE_getByType(CollapsedHeader));
+
+    fireEvent.press(header.getByRole('button', {name: 'Share invitation'}));
+    await advanceTime(100);
+
+    expect(externalRoutes).toEqual([{name: 'ShareInvitation', params: {eventId}}]);
+  });
 
   test('the scanner opens although the figures have failed to load', async () => {
     const {externalRoutes} = await renderDashboard({}, {}, 503);

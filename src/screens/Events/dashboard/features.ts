@@ -42,6 +42,9 @@ export interface DashboardFeature {
   moreToolsHint?: keyof typeof strings.moreTools.hints;
 }
 
+/** The feature that is a button of the header, and so has no tile. */
+export const headerFeatureByPhase: Partial<Record<Phase, FeatureName>> = {eventDay: 'share'};
+
 const dashboardFeatures: DashboardFeature[] = [
   {
     name: 'spray',
@@ -177,7 +180,6 @@ const dashboardFeatures: DashboardFeature[] = [
     destination: {name: 'ShareInvitation'},
     permission: 'manage_guests',
     action: 'invite',
-    leadingPhases: ['eventDay'],
   },
   {
     name: 'scanner',
