@@ -220,6 +220,7 @@ paths:
       summary: Get the series behind the charts
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/ReportSubEvent'
       responses:
         '200':
           description: The figures, read from one snapshot.
@@ -472,6 +473,68 @@ paths:
             text/event-stream:
               schema: {type: string}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/checkpoints:
+    get:
+      operationId: listCheckpoints
+      summary: List an event's checkpoints by sub-event, each with its entry first
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Every checkpoint, in one page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CheckpointPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createCheckpoint
+      summary: Add a checkpoint to a sub-event
+      description: A sub-event has at most ten besides its entry (409 `checkpoint_limit`).
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CheckpointInput'}
+      responses:
+        '201':
+          description: The checkpoint.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Checkpoint'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/checkpoints/{checkpointId}:
+    delete:
+      operationId: removeCheckpoint
+      summary: Remove a checkpoint. Its scans stay, and queued ones are still recorded
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/CheckpointId'
+      responses:
+        '204': {description: Scanners no longer offer the checkpoint.}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateCheckpoint
+      summary: Edit a checkpoint
+      description: >-
+        Its kind and sub-event are fixed while it has admitted anyone (409 `checkpoint_in_use`). An entry follows its sub-event (409 `entry_checkpoint`).
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/CheckpointId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CheckpointInput'}
+      responses:
+        '200':
+          description: The checkpoint.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Checkpoint'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/closing-account/print-link:
     post:
       operationId: signClosingAccountLink
@@ -492,6 +555,7 @@ paths:
       summary: Get the live counters, health and latest activity
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/ReportSubEvent'
       responses:
         '200':
           description: The figures, read from one snapshot.
@@ -1678,7 +1742,7 @@ paths:
   /events/{id}/scan-conflicts:
     get:
       operationId: listScanConflicts
-      summary: List the passes that were admitted twice or after revocation
+      summary: List the passes that a checkpoint admitted twice, after revocation or without eligibility
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/Limit'
@@ -3125,6 +3189,7 @@ paths:
 components:
   parameters:
     AnnouncementId: {name: announcementId, in: path, required: true, schema: {type: string, format: uuid}}
+    CheckpointId: {name: checkpointId, in: path, required: true, schema: {type: string, format: uuid}}
     Cursor: {name: cursor, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 2000}}
     FundId: {name: fundId, in: path, required: true, schema: {type: string, format: uuid}}
     GroupParameter: {name: groupName, in: query, allowEmptyValue: true, schema: {$ref: '#/components/schemas/GroupFilter'}}
@@ -3155,6 +3220,11 @@ components:
     PledgeId: {name: pledgeId, in: path, required: true, schema: {type: string, format: uuid}}
     QuestionId: {name: questionId, in: path, required: true, schema: {type: string, format: uuid}}
     QueueId: {name: queueId, in: path, required: true, schema: {type: string, format: uuid}}
+    ReportSubEvent:
+      name: subEventId
+      in: query
+      description: The sub-event of the guest figures. Defaults to the one in progress, or else the nearest in time.
+      schema: {title: The session, type: string, format: uuid}
     RoundId: {name: roundId, in: path, required: true, schema: {type: string, format: uuid}}
     Search: {name: search, in: query, allowEmptyValue: true, schema: {title: Search, type: string, maxLength: 100}}
     StaffId: {name: staffId, in: path, required: true, schema: {type: string, format: uuid}}
@@ -3244,6 +3314,8 @@ components:
       required: [guests, acceptances, checkIns, collectedKobo, hasRefunds, revenue, giftStyle, recorded, pledges, tiers, funds, vendors]
       properties:
         guests: {$ref: '#/components/schemas/GuestCounts'}
+        subEventId: {type: string, format: uuid, description: The sub-event of the guest figures and series.}
+        checkpoints: {$ref: '#/components/schemas/CheckpointCounts'}
         acceptances: {$ref: '#/components/schemas/TimeSeries'}
         checkIns: {$ref: '#/components/schemas/TimeSeries'}
         collectedKobo: {type: integer, format: int64}
@@ -3557,6 +3629,55 @@ components:
       properties:
         paymentId: {type: string, format: uuid}
         checkoutUrl: {type: string}
+    Checkpoint:
+      type: object
+      required: [id, name, kind, subEventId, isForEveryone, groupNames, tierIds]
+      properties:
+        id: {type: string, format: uuid, description: An entry has its sub-event's id.}
+        name: {type: string}
+        kind: {$ref: '#/components/schemas/CheckpointKind'}
+        subEventId: {type: string, format: uuid}
+        isForEveryone: {type: boolean, description: Everyone who is invited to the sub-event.}
+        groupNames: {type: array, items: {type: string}}
+        tierIds: {type: array, items: {type: string, format: uuid}}
+    CheckpointCount:
+      type: object
+      description: A `per_party` checkpoint counts passes, and the others people.
+      required: [id, name, kind, admittedCount, expectedCount]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        kind: {$ref: '#/components/schemas/CheckpointKind'}
+        admittedCount: {type: integer}
+        expectedCount: {type: integer, description: 'The confirmed guests whom it is for, and at least `admittedCount`.'}
+    CheckpointCounts:
+      type: array
+      description: The checkpoints of one sub-event besides its entry. Absent when it has none.
+      x-go-type-skip-optional-pointer: true
+      items: {$ref: '#/components/schemas/CheckpointCount'}
+    CheckpointInput:
+      type: object
+      description: >-
+        Creating a checkpoint requires `name`. By default it is `per_person`, for everyone, at the original sub-event. `kind` cannot be `entry`.
+      additionalProperties: false
+      properties:
+        name: {title: The name, type: string, maxLength: 60}
+        kind: {$ref: '#/components/schemas/CheckpointKind'}
+        subEventId: {title: The session, type: string, format: uuid}
+        isForEveryone: {type: boolean, description: Defaults to false with a group or a tier.}
+        groupNames: {title: Groups, type: array, maxItems: 200, items: {title: A group, type: string, maxLength: 60}}
+        tierIds: {title: Ticket tiers, type: array, maxItems: 100, items: {type: string, format: uuid}}
+    CheckpointKind:
+      title: The rule
+      type: string
+      description: An `entry` admits each person once, as `per_person` does, and checks the guest in.
+      enum: [entry, per_person, per_party, re_entry]
+    CheckpointPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Checkpoint'}}
+        nextCursor: {type: string, nullable: true, description: Always null.}
     ChoiceTotal:
       type: object
       required: [answer, guestCount, peopleCount]
@@ -3585,6 +3706,9 @@ components:
         status: {$ref: '#/components/schemas/EventStatus'}
         health: {$ref: '#/components/schemas/Health'}
         healthIssues: {type: array, items: {$ref: '#/components/schemas/HealthIssue'}}
+        subEventId: {type: string, format: uuid, description: The sub-event of the guest counts and the check-in activity.}
+        hasSubEventStarted: {type: boolean, description: Nobody is a no-show until then.}
+        checkpoints: {$ref: '#/components/schemas/CheckpointCounts'}
         confirmedCount: {type: integer}
         checkedInCount: {type: integer}
         attendanceCount: {type: integer}
@@ -3628,6 +3752,8 @@ components:
       properties:
         health: {$ref: '#/components/schemas/Health'}
         guests: {$ref: '#/components/schemas/GuestCounts'}
+        currentSubEvent: {$ref: '#/components/schemas/SubEventAttendance'}
+        checkpoints: {$ref: '#/components/schemas/CheckpointCounts'}
         ticketsSold: {type: integer}
         ticketCapacity: {type: integer}
         sprayedKobo: {type: integer, format: int64}
@@ -3664,6 +3790,7 @@ components:
       required: [isScannerOpen, queuedCount]
       properties:
         isScannerOpen: {type: boolean}
+        checkpointId: {type: string, format: uuid, description: The checkpoint that the scanner has selected.}
         queuedCount: {title: The queue size, type: integer, minimum: 0, maximum: 1000000}
         oldestQueuedAt: {type: string, format: date-time}
     DiscoveredEvent:
@@ -4145,6 +4272,7 @@ components:
       required: [id, scannedAt, checkerName]
       properties:
         id: {type: string, format: uuid}
+        checkpointId: {type: string, format: uuid, description: 'Absent for the original entry, which has the event’s id.'}
         scannedAt: {type: string, format: date-time}
         checkerName: {type: string}
         admittedCount: {type: integer, description: Absent means the whole party.}
@@ -5050,18 +5178,20 @@ components:
       required: [id, guestName, partySize, kind, scans]
       properties:
         id: {type: string, format: uuid, description: The guest's id.}
+        checkpointId: {type: string, format: uuid, description: A guest can have one conflict at each checkpoint.}
+        checkpointName: {type: string, description: Absent for an event with one checkpoint.}
         guestName: {type: string}
         partySize: {type: integer}
         kind: {$ref: '#/components/schemas/ScanConflictKind'}
         scans: {type: array, items: {$ref: '#/components/schemas/GuestScan'}}
-    ScanConflictKind: {type: string, enum: [admitted_twice, admitted_after_revocation]}
+    ScanConflictKind: {type: string, enum: [admitted_twice, admitted_after_revocation, admitted_without_eligibility]}
     ScanConflictPage:
       type: object
       required: [items, nextCursor]
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/ScanConflict'}}
         nextCursor: {type: string, nullable: true}
-    ScanStatus: {type: string, enum: [checked_in, duplicate, revoked, invalid]}
+    ScanStatus: {type: string, enum: [checked_in, duplicate, revoked, not_eligible, invalid]}
     ScanUpload:
       type: object
       additionalProperties: false
@@ -5077,6 +5207,10 @@ components:
           type: string
           x-go-type-skip-optional-pointer: true
           description: Limited only by the body size, so that a malformed code is `invalid` and blocks no other scan.
+        checkpointId:
+          type: string
+          format: uuid
+          description: Absent means the original entry, which has the event's id. One that the event never had is `invalid`.
         scannedAt: {type: string, format: date-time, description: A future time is clamped to the time of receipt.}
         admittedCount:
           title: The number admitted
@@ -5099,7 +5233,7 @@ components:
       properties:
         id: {type: string, format: uuid}
         status: {$ref: '#/components/schemas/ScanStatus'}
-        checkedInAt: {type: string, format: date-time, nullable: true, description: The guest's earliest scan that is not voided.}
+        checkedInAt: {type: string, format: date-time, nullable: true, description: The guest's earliest scan at this checkpoint that is not voided.}
     ScannerDevice:
       type: object
       required: [id, checkerName, isScannerOpen, queuedCount, scanCount, lastContactAt]
@@ -5109,6 +5243,7 @@ components:
         isScannerOpen: {type: boolean}
         queuedCount: {type: integer}
         oldestQueuedAt: {type: string, format: date-time}
+        checkpointName: {type: string, description: Absent for an event with one checkpoint.}
         scanCount: {type: integer, description: The uploaded scans that admitted someone.}
         lastContactAt: {type: string, format: date-time}
     ScannerDevicePage:
@@ -5129,21 +5264,39 @@ components:
         phoneSuffix: {type: string, description: The last four digits.}
         tableLabel: {type: string}
         ticketTierName: {type: string}
+        groupName: {type: string}
+        tierId: {type: string, format: uuid, description: The tier of a valid ticket.}
+        subEventInvitations: {$ref: '#/components/schemas/SubEventInvitations'}
+        declinedSubEventIds: {type: array, x-go-type-skip-optional-pointer: true, items: {type: string, format: uuid}}
         scans: {type: array, items: {$ref: '#/components/schemas/GuestScan'}}
     ScannerGuestStatus:
       type: string
       enum: [invited, pending_request, needs_ticket, accepted, declined, rejected, refunded, removed]
     ScannerList:
       type: object
-      required: [eventSecret, signingKey, guests, version, hasMore, serverTime]
+      required: [eventSecret, signingKey, subEvents, checkpoints, guests, version, hasMore, serverTime]
       properties:
         eventSecret: {type: string, description: The 32-byte key of the pass codes in hex.}
         signingKey: {type: string, description: The caller's own 32-byte key for scan signatures in hex.}
+        subEvents: {type: array, items: {$ref: '#/components/schemas/ScannerSubEvent'}, description: Complete on every page.}
+        checkpoints: {type: array, items: {$ref: '#/components/schemas/Checkpoint'}, description: Complete on every page.}
         guests: {type: array, items: {$ref: '#/components/schemas/ScannerGuest'}}
         version: {type: integer, format: int64, description: Every change up to this version has been returned.}
         hasMore: {type: boolean}
         serverTime: {type: string, format: date-time}
         restriction: {$ref: '#/components/schemas/Restriction'}
+    ScannerSubEvent:
+      type: object
+      required: [id, title, startAt, endAt, hasTables, isForEveryone, groupNames, tierIds]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        startAt: {type: string, format: date-time}
+        endAt: {type: string, format: date-time}
+        hasTables: {type: boolean}
+        isForEveryone: {type: boolean}
+        groupNames: {type: array, items: {type: string}}
+        tierIds: {type: array, items: {type: string, format: uuid}}
     ScheduleItem:
       type: object
       additionalProperties: false
@@ -5388,6 +5541,14 @@ components:
         addedCount: {type: integer, description: Those of them whom its groups and tiers do not include.}
         excludedCount: {type: integer, description: The guests whom it would include and the host has left out.}
         expectedPeople: {type: integer}
+    SubEventAttendance:
+      type: object
+      description: The current sub-event of a live event that has several.
+      required: [id, title, guests]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        guests: {$ref: '#/components/schemas/GuestCounts'}
     SubEventColumn:
       type: object
       description: A column of Yes and No for one sub-event or, without `subEventId`, a column that lists each guest's sub-events.

@@ -18,6 +18,7 @@ paths:
       summary: Get the live counters, health and latest activity
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/ReportSubEvent'
       responses:
         '200':
           description: The figures, read from one snapshot.
@@ -31,6 +32,7 @@ paths:
       summary: Get the series behind the charts
       parameters:
         - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/ReportSubEvent'
       responses:
         '200':
           description: The figures, read from one snapshot.
@@ -39,6 +41,12 @@ paths:
               schema: { $ref: '#/components/schemas/Analytics' }
         default: { $ref: '#/components/responses/Error' }
 components:
+  parameters:
+    ReportSubEvent:
+      name: subEventId
+      in: query
+      description: The sub-event of the guest figures. Defaults to the one in progress, or else the nearest in time.
+      schema: { title: The session, type: string, format: uuid }
   schemas:
     Health: { type: string, enum: [green, amber, red] }
     HealthIssue:
@@ -60,6 +68,8 @@ components:
       properties:
         health: { $ref: '#/components/schemas/Health' }
         guests: { $ref: '#/components/schemas/GuestCounts' }
+        currentSubEvent: { $ref: '#/components/schemas/SubEventAttendance' }
+        checkpoints: { $ref: '#/components/schemas/CheckpointCounts' }
         ticketsSold: { type: integer }
         ticketCapacity: { type: integer }
         sprayedKobo: { type: integer, format: int64 }
@@ -96,6 +106,14 @@ components:
       properties:
         pendingGiverCount: { type: integer, description: The givers who are neither thanked nor skipped. }
         receivedKobo: { type: integer, format: int64, description: The closing account's total. }
+    SubEventAttendance:
+      type: object
+      description: The current sub-event of a live event that has several.
+      required: [id, title, guests]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        guests: { $ref: '#/components/schemas/GuestCounts' }
     SeatingSummary:
       type: object
       description: '`seatedCount` and `unseatedCount` count people. Every count is 0 for an event without tables.'
@@ -114,6 +132,9 @@ components:
         status: { $ref: '#/components/schemas/EventStatus' }
         health: { $ref: '#/components/schemas/Health' }
         healthIssues: { type: array, items: { $ref: '#/components/schemas/HealthIssue' } }
+        subEventId: { type: string, format: uuid, description: The sub-event of the guest counts and the check-in activity. }
+        hasSubEventStarted: { type: boolean, description: Nobody is a no-show until then. }
+        checkpoints: { $ref: '#/components/schemas/CheckpointCounts' }
         confirmedCount: { type: integer }
         checkedInCount: { type: integer }
         attendanceCount: { type: integer }
@@ -190,6 +211,8 @@ components:
       required: [guests, acceptances, checkIns, collectedKobo, hasRefunds, revenue, giftStyle, recorded, pledges, tiers, funds, vendors]
       properties:
         guests: { $ref: '#/components/schemas/GuestCounts' }
+        subEventId: { type: string, format: uuid, description: The sub-event of the guest figures and series. }
+        checkpoints: { $ref: '#/components/schemas/CheckpointCounts' }
         acceptances: { $ref: '#/components/schemas/TimeSeries' }
         checkIns: { $ref: '#/components/schemas/TimeSeries' }
         collectedKobo: { type: integer, format: int64 }

@@ -63,7 +63,7 @@ paths:
   /events/{id}/scan-conflicts:
     get:
       operationId: listScanConflicts
-      summary: List the passes that were admitted twice or after revocation
+      summary: List the passes that a checkpoint admitted twice, after revocation or without eligibility
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/Limit'
@@ -79,15 +79,29 @@ components:
   schemas:
     ScannerList:
       type: object
-      required: [eventSecret, signingKey, guests, version, hasMore, serverTime]
+      required: [eventSecret, signingKey, subEvents, checkpoints, guests, version, hasMore, serverTime]
       properties:
         eventSecret: { type: string, description: The 32-byte key of the pass codes in hex. }
         signingKey: { type: string, description: The caller's own 32-byte key for scan signatures in hex. }
+        subEvents: { type: array, items: { $ref: '#/components/schemas/ScannerSubEvent' }, description: Complete on every page. }
+        checkpoints: { type: array, items: { $ref: '#/components/schemas/Checkpoint' }, description: Complete on every page. }
         guests: { type: array, items: { $ref: '#/components/schemas/ScannerGuest' } }
         version: { type: integer, format: int64, description: Every change up to this version has been returned. }
         hasMore: { type: boolean }
         serverTime: { type: string, format: date-time }
         restriction: { $ref: '#/components/schemas/Restriction' }
+    ScannerSubEvent:
+      type: object
+      required: [id, title, startAt, endAt, hasTables, isForEveryone, groupNames, tierIds]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        startAt: { type: string, format: date-time }
+        endAt: { type: string, format: date-time }
+        hasTables: { type: boolean }
+        isForEveryone: { type: boolean }
+        groupNames: { type: array, items: { type: string } }
+        tierIds: { type: array, items: { type: string, format: uuid } }
     ScannerGuestStatus:
       type: string
       enum: [invited, pending_request, needs_ticket, accepted, declined, rejected, refunded, removed]
@@ -103,12 +117,17 @@ components:
         phoneSuffix: { type: string, description: The last four digits. }
         tableLabel: { type: string }
         ticketTierName: { type: string }
+        groupName: { type: string }
+        tierId: { type: string, format: uuid, description: The tier of a valid ticket. }
+        subEventInvitations: { $ref: '#/components/schemas/SubEventInvitations' }
+        declinedSubEventIds: { type: array, x-go-type-skip-optional-pointer: true, items: { type: string, format: uuid } }
         scans: { type: array, items: { $ref: '#/components/schemas/GuestScan' } }
     GuestScan:
       type: object
       required: [id, scannedAt, checkerName]
       properties:
         id: { type: string, format: uuid }
+        checkpointId: { type: string, format: uuid, description: 'Absent for the original entry, which has the event’s id.' }
         scannedAt: { type: string, format: date-time }
         checkerName: { type: string }
         admittedCount: { type: integer, description: Absent means the whole party. }
@@ -137,6 +156,10 @@ components:
           type: string
           x-go-type-skip-optional-pointer: true
           description: Limited only by the body size, so that a malformed code is `invalid` and blocks no other scan.
+        checkpointId:
+          type: string
+          format: uuid
+          description: Absent means the original entry, which has the event's id. One that the event never had is `invalid`.
         scannedAt: { type: string, format: date-time, description: A future time is clamped to the time of receipt. }
         admittedCount:
           title: The number admitted
@@ -161,16 +184,17 @@ components:
       required: [isScannerOpen, queuedCount]
       properties:
         isScannerOpen: { type: boolean }
+        checkpointId: { type: string, format: uuid, description: The checkpoint that the scanner has selected. }
         queuedCount: { title: The queue size, type: integer, minimum: 0, maximum: 1000000 }
         oldestQueuedAt: { type: string, format: date-time }
-    ScanStatus: { type: string, enum: [checked_in, duplicate, revoked, invalid] }
+    ScanStatus: { type: string, enum: [checked_in, duplicate, revoked, not_eligible, invalid] }
     ScanUploadResult:
       type: object
       required: [id, status, checkedInAt]
       properties:
         id: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/ScanStatus' }
-        checkedInAt: { type: string, format: date-time, nullable: true, description: The guest's earliest scan that is not voided. }
+        checkedInAt: { type: string, format: date-time, nullable: true, description: The guest's earliest scan at this checkpoint that is not voided. }
     ScanBatchResult:
       type: object
       required: [results]
@@ -186,6 +210,7 @@ components:
         isScannerOpen: { type: boolean }
         queuedCount: { type: integer }
         oldestQueuedAt: { type: string, format: date-time }
+        checkpointName: { type: string, description: Absent for an event with one checkpoint. }
         scanCount: { type: integer, description: The uploaded scans that admitted someone. }
         lastContactAt: { type: string, format: date-time }
     ScannerDevicePage:
@@ -194,12 +219,14 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/ScannerDevice' } }
         nextCursor: { type: string, nullable: true }
-    ScanConflictKind: { type: string, enum: [admitted_twice, admitted_after_revocation] }
+    ScanConflictKind: { type: string, enum: [admitted_twice, admitted_after_revocation, admitted_without_eligibility] }
     ScanConflict:
       type: object
       required: [id, guestName, partySize, kind, scans]
       properties:
         id: { type: string, format: uuid, description: The guest's id. }
+        checkpointId: { type: string, format: uuid, description: A guest can have one conflict at each checkpoint. }
+        checkpointName: { type: string, description: Absent for an event with one checkpoint. }
         guestName: { type: string }
         partySize: { type: integer }
         kind: { $ref: '#/components/schemas/ScanConflictKind' }

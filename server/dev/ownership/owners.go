@@ -39,6 +39,8 @@ var ownerByTable = map[string]string{
 	"settled_transactions": "finance/settlements",
 	"ledger_entries":       "finance/wallet",
 
+	"admissions":          "attendance/checkins",
+	"checkpoints":         "attendance/checkins",
 	"scans":               "attendance/checkins",
 	"scan_reinstatements": "attendance/checkins",
 	"scan_voids":          "attendance/checkins",

@@ -14,7 +14,17 @@ import (
 const (
 	checkedInGuestCount = 248
 	arrivalPeriod       = 2 * time.Hour
+	checkpointDelay     = 20 * time.Minute
 )
+
+var checkpointSamples = []struct {
+	input          apiclient.JSON
+	arrivalPercent int
+}{
+	{apiclient.JSON{"name": "Food", "kind": api.CheckpointKindPerPerson}, 60},
+	{apiclient.JSON{"name": "Souvenir", "kind": api.CheckpointKindPerParty}, 40},
+	{apiclient.JSON{"name": "Family lounge", "kind": api.CheckpointKindReEntry, "groupNames": []string{"Bride’s family", "Groom’s family"}}, 50},
+}
 
 // seedCheckIns leaves the guest login's pass unscanned.
 func (s *seeder) seedCheckIns() {
@@ -34,4 +44,19 @@ func (s *seeder) seedCheckIns() {
 		scans[index] = apiclient.BuildScan(guest, firstArrival.Add(time.Duration(elapsedFraction*float64(arrivalPeriod))))
 	}
 	s.checker.UploadScans(s.wedding, scans...)
+	s.seedCheckpoints(arrivals, scans)
+}
+
+// seedCheckpoints takes the earliest of arrivals, whose entry scans are entries, to each checkpoint that is for them.
+func (s *seeder) seedCheckpoints(arrivals []api.Guest, entries []api.ScanUpload) {
+	for _, sample := range checkpointSamples {
+		checkpoint := s.host.CreateCheckpoint(s.wedding, sample.input)
+		var scans []api.ScanUpload
+		for index, guest := range arrivals[:len(arrivals)*sample.arrivalPercent/100] {
+			if checkpoint.IsForEveryone || slices.Contains(checkpoint.GroupNames, guest.GroupName) {
+				scans = append(scans, apiclient.BuildCheckpointScan(guest, checkpoint.ID, entries[index].ScannedAt.Add(checkpointDelay)))
+			}
+		}
+		s.coHost.UploadScans(s.wedding, scans...)
+	}
 }

@@ -3,6 +3,7 @@ package app
 import (
 	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guestfiles"
+	"ariya/internal/attendance/guestlists"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/questions"
 	"ariya/internal/attendance/seating"
@@ -61,6 +62,7 @@ type (
 	giftbookHandler      = giftbook.Handler
 	giftsHandler         = gifts.Handler
 	guestfilesHandler    = guestfiles.Handler
+	guestlistsHandler    = guestlists.Handler
 	guestsHandler        = guests.Handler
 	handoverHandler      = handover.Handler
 	invitationsHandler   = invitations.Handler
@@ -105,6 +107,7 @@ type apiHandler struct {
 	giftbookHandler
 	giftsHandler
 	guestfilesHandler
+	guestlistsHandler
 	guestsHandler
 	handoverHandler
 	invitationsHandler
@@ -149,6 +152,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		giftbookHandler:      giftbook.Handler{Service: s.giftbook},
 		giftsHandler:         gifts.Handler{Service: s.gifts},
 		guestfilesHandler:    guestfiles.Handler{Service: s.guestfiles},
+		guestlistsHandler:    guestlists.Handler{Service: s.guestlists},
 		guestsHandler:        guests.Handler{Service: s.guests},
 		handoverHandler:      handover.Handler{Service: s.handover},
 		invitationsHandler:   invitations.Handler{Service: s.invitations},

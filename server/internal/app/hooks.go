@@ -2,6 +2,7 @@ package app
 
 import (
 	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/questions"
 	"ariya/internal/attendance/seating"
@@ -27,7 +28,7 @@ func registerHooks(r *resources, s *services) {
 	s.events.CreateHooks = []events.Hook{sprays.CreateDefaultConfig, invitelinks.CreateMainLink}
 	s.events.UpdateHooks = []events.Hook{s.tickets.SyncRequirement, s.announcements.MoveReminders}
 	s.events.MoveHooks = []events.MoveHook{s.tickets.MoveSalesWindows, s.deliveries.ExpireMessagesWithPreviousStart}
-	s.events.SubEventHooks = []events.MoveHook{s.guests.SyncOverallReplies, tickets.FollowEventEnd, s.deliveries.ExpireMessagesWithPreviousStart}
+	s.events.SubEventHooks = []events.MoveHook{s.guests.SyncOverallReplies, s.checkins.ReinstateEventScans, tickets.FollowEventEnd, s.deliveries.ExpireMessagesWithPreviousStart}
 	s.events.EndHooks = []events.Hook{s.rounds.EndActiveRound}
 	s.payments.ReadGiftStyle = sprays.ReadGiftStyle
 	s.payments.PurchaseFinders = []payments.PurchaseFinder{giftbook.FindPurchases, tickets.FindPurchases}
@@ -37,12 +38,13 @@ func registerHooks(r *resources, s *services) {
 		api.PaymentKindRegistry:     s.sprays.CheckOrigin,
 		api.PaymentKindTicket:       s.tickets.CheckOrigin,
 	}
-	s.guests.ReplyHook = s.checkins.ReinstateScans
+	s.guests.EligibilityHook = s.checkins.ReinstateGuestScans
+	s.guests.LoadCheckIns = checkins.LoadCheckIns
 	s.guests.ParseAnswers = questions.ParseHostAnswers
 	s.guests.ReissueHooks = []guests.ReissueHook{seating.ApplyReissue, tickets.ApplyReissue}
 	s.guests.ResolveTables = seating.ResolveTables
 	s.guests.FindSeatLimit = invitelinks.FindSeatLimit
-	s.guests.GroupRenameHooks = []guests.GroupRenameHook{seating.RenameGroup, invitelinks.RenameGroup, announcements.RenameGroup}
+	s.guests.GroupRenameHooks = []guests.GroupRenameHook{seating.RenameGroup, checkins.RenameGroup, invitelinks.RenameGroup, announcements.RenameGroup}
 	s.seating.RenameHooks = []seating.RenameHook{announcements.RenameTable}
 	s.invitations.ListUpdates = s.announcements.ListUpdates
 	s.queues.UpdateAnnouncementText = announcements.UpdateText

@@ -45,6 +45,9 @@ var createsByOperationID = map[string]createFunc{
 	"CreateEvent": func(_ *testing.T, _ testserver.EventFixture, host apiclient.Client) apiclient.Response {
 		return host.Post("/events", host.BuildEventInput(nil))
 	},
+	"CreateCheckpoint": func(_ *testing.T, f testserver.EventFixture, host apiclient.Client) apiclient.Response {
+		return host.PostCheckpoint(f.Event, nil)
+	},
 	"CreateSubEvent": func(_ *testing.T, f testserver.EventFixture, host apiclient.Client) apiclient.Response {
 		return host.PostSubEvent(f.Event, nil)
 	},

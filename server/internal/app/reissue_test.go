@@ -3,6 +3,7 @@ package app_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -90,6 +91,27 @@ func TestReissueKeepsTheCheckIn(t *testing.T) {
 	scanPass(f, guest)
 
 	assert.Equal(t, api.ScanStatusDuplicate, scanPass(f, f.Host.ReissueGuest(guest)))
+}
+
+func TestScanMadeBeforeAReissueAndUploadedAfterItChecksIn(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	guest := f.AddAcceptedGuest()
+	scan := apiclient.BuildScan(guest, f.Clock.Now())
+	f.Clock.Advance(time.Minute)
+	reissued := f.Host.ReissueGuest(guest)
+
+	assert.Equal(t, api.ScanStatusCheckedIn, f.Host.UploadScans(f.Event, scan)[0].Status)
+	assert.NotNil(t, f.Host.ReloadGuest(reissued).CheckedInAt)
+}
+
+func TestScanOfAReissuedPassWithAWrongClockIsRevoked(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	guest := f.AddAcceptedGuest()
+	f.Host.ReissueGuest(guest)
+
+	assert.Equal(t, api.ScanStatusRevoked, f.Host.UploadScans(f.Event, apiclient.BuildScan(guest, time.Unix(0, 0)))[0].Status)
 }
 
 func TestScanFromBeforeAReissueCanBeUndone(t *testing.T) {

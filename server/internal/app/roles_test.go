@@ -36,7 +36,7 @@ var eventOperations = []struct {
 		"ListAnnouncementAudience", "GetUpcomingMessages", "SetReminder",
 		"StartInvitationQueue", "GetWhatsAppQueue", "UpdateWhatsAppQueue", "ListQueueEntries", "SetQueueEntryStatus",
 		"ReissueGuest", "ListNoticeBatches", "GetMessageCounts", "ListMessageOutcomes", "RetryMessages",
-		"ListScannerDevices", "DismissScannerDevice", "ListScanConflicts",
+		"ListScannerDevices", "DismissScannerDevice", "ListScanConflicts", "CreateCheckpoint", "UpdateCheckpoint", "RemoveCheckpoint",
 		"ListInviteLinks", "CreateInviteLink", "UpdateInviteLink", "ReplaceInviteLink", "RemoveInviteLink", "GetStoryPicture",
 		"GetSprayConfig", "UpdateSprayConfig", "ReplaceSprayLink", "SignTableCardsLink", "UpdateGift", "ListHiddenNames", "SetNameHidden",
 		"ListRounds", "CreateRound", "UpdateRound", "RemoveRound", "StartRound", "EndRound", "GetMcLink", "IssueMcLink", "RevokeMcLink",
@@ -55,7 +55,7 @@ var eventOperations = []struct {
 		"ListPledges", "GetPledgeTotals", "GetPledge", "CreatePledge", "UpdatePledge", "RemovePledge",
 		"ReplacePledgeLink", "RemindPledge", "RemindOpenPledges", "ExportPledges",
 	}},
-	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleChecker}, []string{"GetScannerList", "SyncCheckIns"}},
+	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleChecker}, []string{"GetScannerList", "SyncCheckIns", "ListCheckpoints"}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleVendorManager}, []string{
 		"ListVendors", "GetVendorTotals", "MarkVendorArrived", "UndoVendorArrival",
 	}},

@@ -4,6 +4,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guestfiles"
+	"ariya/internal/attendance/guestlists"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/questions"
 	"ariya/internal/attendance/seating"
@@ -66,6 +67,7 @@ type services struct {
 	webhooks      *webhooks.Service
 	guests        *guests.Service
 	guestfiles    *guestfiles.Service
+	guestlists    *guestlists.Service
 	seating       *seating.Service
 	subevents     *subevents.Service
 	questions     *questions.Service
@@ -141,6 +143,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	}
 
 	s.guests = &guests.Service{DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL, Events: s.events, Notify: s.notify}
+	s.guestlists = &guestlists.Service{DB: r.db, Events: s.events, Guests: s.guests}
 	s.guestfiles = &guestfiles.Service{DB: r.db, Jobs: r.jobs, Events: s.events, Guests: s.guests}
 	s.checkins = &checkins.Service{DB: r.db, Clock: r.clock, AuthSecret: cfg.AuthSecret, Events: s.events, Guests: s.guests}
 	s.questions = &questions.Service{DB: r.db, Events: s.events, Guests: s.guests}

@@ -10,6 +10,7 @@ import (
 
 	"ariya/dev/outbox"
 	"ariya/dev/seed"
+	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/gifting/sprays"
@@ -119,8 +120,8 @@ func (h panelHandler) listPasses(db *gorm.DB, wedding events.Event) ([]panelPass
 	var passes []panelPass
 	for _, sample := range passSamples {
 		var matches []guests.Guest
-		err := guests.SelectGuests(db, wedding.ID).Where(sample.condition, sql.Named("started", h.startedAt)).
-			Order("id").Limit(sample.count).Find(&matches).Error
+		err := guests.SelectGuests(db, wedding.ID).Scopes(checkins.Entries{EventID: wedding.ID}.JoinCheckIns).
+			Where(sample.condition, sql.Named("started", h.startedAt)).Order("id").Limit(sample.count).Find(&matches).Error
 		if err != nil {
 			return nil, err
 		}

@@ -1,8 +1,9 @@
 package checkins
 
 import (
-	"slices"
 	"time"
+
+	"github.com/google/uuid"
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
@@ -10,10 +11,12 @@ import (
 
 // admissionRequest is everything that decides a scan.
 type admissionRequest struct {
-	// guest is nil when the pass is not one of the event's.
-	guest         *guests.Guest
-	isEventOpen   bool
-	scannedAt     time.Time
+	// guest is nil when the pass or the checkpoint is not one of the event's.
+	guest       *guests.Guest
+	checkpoint  Checkpoint
+	isEventOpen bool
+	scannedAt   time.Time
+	// admittedCount is what the checkpoint has already admitted on this pass.
 	admittedCount int
 	enteringCount int
 }
@@ -25,7 +28,9 @@ func decideScan(request admissionRequest) api.ScanStatus {
 		return api.ScanStatusInvalid
 	case !request.isEventOpen, !wasValidSince(*request.guest, request.scannedAt):
 		return api.ScanStatusRevoked
-	case request.admittedCount > 0 && request.admittedCount+request.enteringCount > request.guest.GetPassSize():
+	case !isEligible(*request.guest, request.checkpoint):
+		return api.ScanStatusNotEligible
+	case isDuplicate(request):
 		return api.ScanStatusDuplicate
 	default:
 		return api.ScanStatusCheckedIn
@@ -38,21 +43,20 @@ func wasValidSince(guest guests.Guest, scannedAt time.Time) bool {
 	return guest.RemovedAt == nil && (guest.IsAdmissible() || guest.WasAdmissibleAfter(scannedAt))
 }
 
-// computeCheckIn adds up the scans of one guest. The earliest admission wins.
-// Duplicates admit no more than the party, and a party that shrinks keeps the people who are inside.
-func computeCheckIn(guest guests.Guest, guestScans []*scan) guests.CheckInState {
-	var state guests.CheckInState
-	maxCount := max(guest.GetPassSize(), guest.AdmittedCount)
-	for _, guestScan := range slices.SortedFunc(slices.Values(guestScans), compareScans) {
-		if !guestScan.isAdmission() {
-			continue
-		}
-		if state.CheckedInAt == nil {
-			state.CheckedInAt, state.CheckedInBy = new(guestScan.ScannedAt.UTC()), &guestScan.UserID
-		}
-		state.AdmittedCount += guestScan.AdmittedCount
-		maxCount = max(maxCount, min(guestScan.AdmittedCount, guest.MaxPartySize))
+func isEligible(guest guests.Guest, checkpoint Checkpoint) bool {
+	return guest.IsInvitedTo(checkpoint.subEvent) && !hasDeclinedSubEvent(guest, checkpoint.SubEventID) &&
+		checkpoint.Audience.Includes(guest.GroupName, guest.TicketTierID)
+}
+
+// hasDeclinedSubEvent leaves a decline of the whole event to wasValidSince.
+func hasDeclinedSubEvent(guest guests.Guest, subEventID uuid.UUID) bool {
+	return guest.Rsvp != api.RsvpDeclined && guest.GetReplyTo(subEventID) == api.RsvpDeclined
+}
+
+func isDuplicate(request admissionRequest) bool {
+	kind := request.checkpoint.Kind
+	if request.admittedCount == 0 || kind == api.CheckpointKindReEntry {
+		return false
 	}
-	state.AdmittedCount = min(state.AdmittedCount, maxCount)
-	return state
+	return kind == api.CheckpointKindPerParty || request.admittedCount+request.enteringCount > request.guest.GetPassSize()
 }

@@ -12,8 +12,11 @@ import (
 	"gorm.io/gorm/clause"
 
 	"ariya/internal/api"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/optional"
+	"ariya/internal/platform/text"
 )
 
 // ScannerDevice is the last report of one user's phone at one event.
@@ -28,6 +31,8 @@ type ScannerDevice struct {
 	LastContactAt  time.Time
 	// ScanCount is the number of the device's scans that admitted a guest and are not voided.
 	ScanCount int
+	// CheckpointID is the checkpoint of the device's last scan or report that named one.
+	CheckpointID *uuid.UUID
 
 	CheckerName string `gorm:"->"`
 }
@@ -48,8 +53,15 @@ func ListDevices(db *gorm.DB, eventID uuid.UUID) ([]ScannerDevice, error) {
 }
 
 // ListDevicePage returns a page of an event's devices.
-func (s *Service) ListDevicePage(ctx context.Context, eventID uuid.UUID, page database.PageRequest) (database.Page[ScannerDevice], error) {
-	return database.FindPage(selectDevices(s.DB.WithContext(ctx), eventID), deviceOrder, page)
+func (s *Service) ListDevicePage(ctx context.Context, event events.Event, request database.PageRequest) (api.ScannerDevicePage, error) {
+	db := s.DB.WithContext(ctx)
+	checkpoints, err := loadCheckpoints(db, event)
+	if err != nil {
+		return api.ScannerDevicePage{}, err
+	}
+	page, err := database.FindPage(selectDevices(db, event.ID), deviceOrder, request)
+	items := database.MapRows(page.Rows, func(device ScannerDevice) api.ScannerDevice { return toDeviceResponse(device, checkpoints) })
+	return api.ScannerDevicePage{Items: items, NextCursor: page.NextCursor}, err
 }
 
 // saveDeviceReport treats a removed checker's scanner as closed, because it soon cannot report again.
@@ -60,15 +72,16 @@ func (s *Service) saveDeviceReport(tx *gorm.DB, uploader Uploader, request api.S
 	}
 	if report := request.Report; report != nil {
 		device.IsScannerOpen = report.IsScannerOpen && uploader.RemovedAt == nil
-		device.QueuedCount = report.QueuedCount
+		device.QueuedCount, device.CheckpointID = report.QueuedCount, report.CheckpointID
 		if report.QueuedCount > 0 && report.OldestQueuedAt != nil {
 			device.OldestQueuedAt = new(clampTime(*report.OldestQueuedAt, now))
 		}
 	}
-	return tx.Clauses(clause.OnConflict{
-		Columns:   deviceKeyColumns,
-		DoUpdates: clause.AssignmentColumns([]string{"is_scanner_open", "queued_count", "oldest_queued_at", "last_contact_at"}),
-	}).Create(&device).Error
+	updatedColumns := []string{"is_scanner_open", "queued_count", "oldest_queued_at", "last_contact_at"}
+	if device.CheckpointID != nil {
+		updatedColumns = append(updatedColumns, "checkpoint_id")
+	}
+	return tx.Clauses(clause.OnConflict{Columns: deviceKeyColumns, DoUpdates: clause.AssignmentColumns(updatedColumns)}).Create(&device).Error
 }
 
 // DismissDevice marks a device as closed and its queue as not overdue. Its next report replaces both.
@@ -100,11 +113,14 @@ func recordContacts(tx *gorm.DB, newScans []*scan) error {
 	devicesByKey := map[deviceKey]ScannerDevice{}
 	for _, added := range slices.SortedFunc(slices.Values(newScans), compareScans) {
 		devicesByKey[added.getDeviceKey()] = ScannerDevice{
-			ID: uuid.New(), EventID: added.EventID, UserID: added.UserID, DeviceID: added.DeviceID, LastContactAt: added.ScannedAt,
+			ID: uuid.New(), EventID: added.EventID, UserID: added.UserID, DeviceID: added.DeviceID,
+			LastContactAt: added.ScannedAt, CheckpointID: &added.CheckpointID,
 		}
 	}
 	lastContactAt := gorm.Expr("greatest(scanner_devices.last_contact_at, excluded.last_contact_at)")
-	upsert := clause.OnConflict{Columns: deviceKeyColumns, DoUpdates: clause.Assignments(map[string]any{"last_contact_at": lastContactAt})}
+	upsert := clause.OnConflict{Columns: deviceKeyColumns, DoUpdates: clause.Assignments(map[string]any{
+		"last_contact_at": lastContactAt, "checkpoint_id": gorm.Expr("excluded.checkpoint_id"),
+	})}
 	return insertRows(tx.Clauses(upsert), slices.Collect(maps.Values(devicesByKey)))
 }
 
@@ -137,9 +153,10 @@ func selectDevices(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 		Joins("JOIN users ON users.id = devices.user_id").Where("devices.event_id = ?", eventID)
 }
 
-func toDeviceResponse(device ScannerDevice) api.ScannerDevice {
+func toDeviceResponse(device ScannerDevice, checkpoints checkpointSet) api.ScannerDevice {
 	return api.ScannerDevice{
 		ID: device.ID, CheckerName: device.CheckerName, IsScannerOpen: device.IsScannerOpen, ScanCount: device.ScanCount,
 		QueuedCount: device.QueuedCount, OldestQueuedAt: device.OldestQueuedAt, LastContactAt: device.LastContactAt.UTC(),
+		CheckpointName: text.ToOptional(checkpoints.formatLabel(optional.GetOr(device.CheckpointID, uuid.Nil))),
 	}
 }

@@ -8,7 +8,7 @@ import (
 	"ariya/internal/platform/optional"
 )
 
-// Handler serves the operations of openapi/checkins.yaml.
+// Handler serves the operations of openapi/checkins.yaml and checkpoints.yaml.
 type Handler struct{ Service *Service }
 
 func (h Handler) GetScannerList(ctx context.Context, request api.GetScannerListRequestObject) (api.GetScannerListResponseObject, error) {
@@ -36,14 +36,15 @@ func (h Handler) SyncCheckIns(ctx context.Context, request api.SyncCheckInsReque
 }
 
 func (h Handler) ListScannerDevices(ctx context.Context, request api.ListScannerDevicesRequestObject) (api.ListScannerDevicesResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewReports); err != nil {
-		return nil, err
-	}
-	page, err := h.Service.ListDevicePage(ctx, request.ID, database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor})
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewReports)
 	if err != nil {
 		return nil, err
 	}
-	return api.ListScannerDevices200JSONResponse{Items: database.MapRows(page.Rows, toDeviceResponse), NextCursor: page.NextCursor}, nil
+	page, err := h.Service.ListDevicePage(ctx, access.Event, database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor})
+	if err != nil {
+		return nil, err
+	}
+	return api.ListScannerDevices200JSONResponse(page), nil
 }
 
 func (h Handler) DismissScannerDevice(ctx context.Context, request api.DismissScannerDeviceRequestObject) (api.DismissScannerDeviceResponseObject, error) {
@@ -54,10 +55,11 @@ func (h Handler) DismissScannerDevice(ctx context.Context, request api.DismissSc
 }
 
 func (h Handler) ListScanConflicts(ctx context.Context, request api.ListScanConflictsRequestObject) (api.ListScanConflictsResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewReports); err != nil {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionViewReports)
+	if err != nil {
 		return nil, err
 	}
-	page, err := h.Service.ListConflicts(ctx, request.ID, database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor})
+	page, err := h.Service.ListConflicts(ctx, access.Event, database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor})
 	if err != nil {
 		return nil, err
 	}

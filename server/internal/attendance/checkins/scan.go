@@ -3,6 +3,7 @@ package checkins
 import (
 	"bytes"
 	"cmp"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,8 +14,9 @@ import (
 
 // scan is one read of a pass. Its row never changes; a scanVoid or a scanReinstatement corrects it.
 type scan struct {
-	EventID uuid.UUID
-	ID      uuid.UUID
+	EventID      uuid.UUID
+	ID           uuid.UUID
+	CheckpointID uuid.UUID
 	// GuestID is nil when Status is invalid.
 	GuestID       *uuid.UUID
 	UserID        uuid.UUID
@@ -52,6 +54,10 @@ func compareScans(left, right *scan) int {
 	return cmp.Or(left.ScannedAt.Compare(right.ScannedAt), bytes.Compare(left.ID[:], right.ID[:]))
 }
 
+func filterByCheckpoint(guestScans []*scan, checkpointID uuid.UUID) []*scan {
+	return slices.DeleteFunc(slices.Clone(guestScans), func(stored *scan) bool { return stored.CheckpointID != checkpointID })
+}
+
 // joinCorrections joins each scan to its undo and its reinstatement.
 func joinCorrections(db *gorm.DB) *gorm.DB {
 	return db.Table("scans").
@@ -79,10 +85,14 @@ func findScansByGuest(query *gorm.DB, guestIDs []uuid.UUID) (map[uuid.UUID][]*sc
 }
 
 func toScanResponse(row *scan) api.GuestScan {
-	return api.GuestScan{
+	response := api.GuestScan{
 		ID: row.ID, ScannedAt: row.ScannedAt.UTC(), CheckerName: row.CheckerName,
 		AdmittedCount: &row.AdmittedCount, VoidedAt: row.VoidedAt,
 	}
+	if row.CheckpointID != row.EventID {
+		response.CheckpointID = &row.CheckpointID
+	}
+	return response
 }
 
 // clampTime limits a time from a device to the range from the Unix epoch to now,

@@ -42,7 +42,8 @@ func (s *Service) loadScanBatch(tx *gorm.DB, uploader Uploader, request api.Scan
 	if batch.signersByID, err = s.Events.FindCheckers(tx, eventID, listSignerIDs(request.Scans)); err != nil {
 		return nil, err
 	}
-	if batch.log, err = s.lockScanLog(tx, eventID, database.MapRows(request.Scans, batch.getGuestID)); err != nil {
+	guestIDs, checkpointIDs := database.MapRows(request.Scans, batch.getGuestID), database.MapRows(request.Scans, batch.getCheckpointID)
+	if batch.log, err = s.lockScanLog(tx, batch.event, guestIDs, checkpointIDs); err != nil {
 		return nil, err
 	}
 	var replayedScans []*scan
@@ -81,6 +82,11 @@ func (b *scanBatch) getGuestID(upload api.ScanUpload) uuid.UUID {
 	return guestID
 }
 
+// getCheckpointID defaults to the original entry.
+func (b *scanBatch) getCheckpointID(upload api.ScanUpload) uuid.UUID {
+	return optional.GetOr(upload.CheckpointID, b.event.ID)
+}
+
 // findAuthor returns the signer of statement, or defaultAuthor when there is no signature.
 func (b *scanBatch) findAuthor(signatureText *string, statement string, defaultAuthor author) (found author, isVerified bool) {
 	if signatureText == nil {
@@ -114,19 +120,23 @@ func (b *scanBatch) applyUploads(uploads []api.ScanUpload) {
 // so that it cannot take the id of the real scan.
 func (b *scanBatch) applyScan(upload api.ScanUpload, defaultAuthor author) {
 	guestID := b.getGuestID(upload)
-	scanAuthor, isVerified := b.findAuthor(upload.Signature, formatScanStatement(upload, guestID), defaultAuthor)
+	scanAuthor, isVerified := b.findAuthor(upload.Signature, formatScanStatement(upload, b.event.ID, guestID), defaultAuthor)
 	if !isVerified || b.scansByID[upload.ID] != nil {
 		return
 	}
 	added := &scan{
-		EventID: b.event.ID, ID: upload.ID, UserID: scanAuthor.UserID, DeviceID: scanAuthor.deviceID,
+		EventID: b.event.ID, ID: upload.ID, CheckpointID: b.getCheckpointID(upload), UserID: scanAuthor.UserID, DeviceID: scanAuthor.deviceID,
 		ScannedAt: clampTime(upload.ScannedAt, b.receivedAt), ReceivedAt: b.receivedAt,
 	}
 	request := admissionRequest{isEventOpen: b.event.WasOpenAt(added.ScannedAt), scannedAt: added.ScannedAt}
-	if guest := b.log.guestsByID[guestID]; guest != nil && scanAuthor.WasStaffAt(added.ScannedAt) {
+	guest, checkpoint := b.log.findHolder(guestID, added.ScannedAt), b.log.checkpoints.findByID(added.CheckpointID)
+	if guest != nil && checkpoint != nil && scanAuthor.WasStaffAt(added.ScannedAt) {
 		added.GuestID, added.AdmittedCount = &guest.ID, optional.GetOr(upload.AdmittedCount, guest.GetPassSize())
-		request.guest, request.enteringCount = guest, added.AdmittedCount
-		request.admittedCount = b.log.computeGuestCheckIn(guestID).AdmittedCount
+		if checkpoint.Kind == api.CheckpointKindPerParty {
+			added.AdmittedCount = 1
+		}
+		request.guest, request.checkpoint, request.enteringCount = guest, *checkpoint, added.AdmittedCount
+		request.admittedCount = b.log.computeAdmissionAt(guest.ID, checkpoint.ID).AdmittedCount
 	}
 	added.Status = decideScan(request)
 	b.scansByID[added.ID] = added
@@ -159,7 +169,9 @@ func (b *scanBatch) buildResult(upload api.ScanUpload) api.ScanUploadResult {
 	}
 	result := api.ScanUploadResult{ID: stored.ID, Status: stored.Status}
 	if stored.GuestID != nil && b.uploader.RemovedAt == nil {
-		result.CheckedInAt = b.log.computeGuestCheckIn(*stored.GuestID).CheckedInAt
+		if admitted := b.log.computeAdmissionAt(*stored.GuestID, stored.CheckpointID); admitted.AdmittedCount > 0 {
+			result.CheckedInAt = &admitted.AdmittedAt
+		}
 	}
 	return result
 }

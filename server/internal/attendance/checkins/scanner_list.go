@@ -3,6 +3,8 @@ package checkins
 import (
 	"context"
 	"encoding/hex"
+	"maps"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -31,10 +33,16 @@ func (s *Service) GetScannerList(ctx context.Context, access events.Access, afte
 	if err != nil {
 		return api.ScannerList{}, err
 	}
+	checkpoints, err := ListCheckpoints(db, event)
+	if err != nil {
+		return api.ScannerList{}, err
+	}
 
 	list := api.ScannerList{
 		EventSecret: hex.EncodeToString(event.Secret),
 		SigningKey:  hex.EncodeToString(deriveSigningKey(s.AuthSecret, event.ID, access.User.ID)),
+		SubEvents:   database.MapRows(event.ListSubEvents(), toScannerSubEvent),
+		Checkpoints: database.MapRows(checkpoints, toCheckpointResponse),
 		Guests:      make([]api.ScannerGuest, len(page)),
 		Version:     afterVersion,
 		HasMore:     len(changedGuests) > listPageSize,
@@ -48,6 +56,13 @@ func (s *Service) GetScannerList(ctx context.Context, access events.Access, afte
 	return list, nil
 }
 
+func toScannerSubEvent(subEvent events.SubEvent) api.ScannerSubEvent {
+	return api.ScannerSubEvent{
+		ID: subEvent.ID, Title: subEvent.Title, StartAt: subEvent.StartAt, EndAt: subEvent.EndAt, HasTables: subEvent.HasTables,
+		IsForEveryone: subEvent.IsForEveryone, GroupNames: append([]string{}, subEvent.GroupNames...), TierIds: append([]uuid.UUID{}, subEvent.TierIDs...),
+	}
+}
+
 func toScannerGuest(guest guests.Guest, guestScans []*scan) api.ScannerGuest {
 	status := getGuestStatus(guest)
 	if status == api.ScannerGuestStatusRemoved {
@@ -58,15 +73,40 @@ func toScannerGuest(guest guests.Guest, guestScans []*scan) api.ScannerGuest {
 		return removed
 	}
 	return api.ScannerGuest{
-		ID:             guest.ID,
-		Name:           guest.Name,
-		Status:         status,
-		PartySize:      guest.GetPassSize(),
-		PhoneSuffix:    text.ToOptional(guest.GetPhoneSuffix()),
-		TableLabel:     text.ToOptional(guest.TableLabel),
-		TicketTierName: guest.DescribeTicket(),
-		Scans:          database.MapRows(guestScans, toScanResponse),
+		ID:                  guest.ID,
+		Name:                guest.Name,
+		Status:              status,
+		PartySize:           guest.GetPassSize(),
+		PhoneSuffix:         text.ToOptional(guest.GetPhoneSuffix()),
+		TableLabel:          text.ToOptional(guest.TableLabel),
+		TicketTierName:      guest.DescribeTicket(),
+		GroupName:           text.ToOptional(guest.GroupName),
+		TierID:              guest.TicketTierID,
+		SubEventInvitations: toInvitationsResponse(guest.SubEventInvitations),
+		DeclinedSubEventIds: listDeclinedSubEventIDs(guest),
+		Scans:               database.MapRows(guestScans, toScanResponse),
 	}
+}
+
+func toInvitationsResponse(invitations map[uuid.UUID]bool) api.SubEventInvitations {
+	if len(invitations) == 0 {
+		return nil
+	}
+	response := api.SubEventInvitations{}
+	for subEventID, isInvited := range invitations {
+		response[subEventID.String()] = isInvited
+	}
+	return response
+}
+
+// listDeclinedSubEventIDs reads only the guest, because a change to the event gives them no new version.
+func listDeclinedSubEventIDs(guest guests.Guest) (subEventIDs []uuid.UUID) {
+	for _, key := range slices.Sorted(maps.Keys(guest.SubEventReplies)) {
+		if subEventID := uuid.MustParse(key); hasDeclinedSubEvent(guest, subEventID) {
+			subEventIDs = append(subEventIDs, subEventID)
+		}
+	}
+	return subEventIDs
 }
 
 func getGuestStatus(guest guests.Guest) api.ScannerGuestStatus {

@@ -1,4 +1,4 @@
-// Package checkins records scans and serves the scanner list.
+// Package checkins owns checkpoints, scans and the admissions that they add up to, and serves the scanner list.
 package checkins
 
 import (
@@ -9,7 +9,7 @@ import (
 	"ariya/internal/platform/clock"
 )
 
-// Service records scans and serves the scanner list.
+// Service edits checkpoints, records scans and serves the scanner list.
 type Service struct {
 	DB    *gorm.DB
 	Clock clock.Clock

@@ -35,8 +35,13 @@ func (s signature) isValid(signingKey []byte, statement string) bool {
 }
 
 // formatScanStatement and formatVoidStatement return what the app signs. testdata/scan-signatures.json tests both sides.
-func formatScanStatement(upload api.ScanUpload, guestID uuid.UUID) string {
-	return fmt.Sprintf("scan:%s:%s:%d:%d", upload.ID, guestID, upload.ScannedAt.UnixMilli(), optional.GetOr(upload.AdmittedCount, 0))
+// The original entry, which has eventID, is not named.
+func formatScanStatement(upload api.ScanUpload, eventID, guestID uuid.UUID) string {
+	statement := fmt.Sprintf("scan:%s:%s:%d:%d", upload.ID, guestID, upload.ScannedAt.UnixMilli(), optional.GetOr(upload.AdmittedCount, 0))
+	if checkpointID := optional.GetOr(upload.CheckpointID, eventID); checkpointID != eventID {
+		return statement + ":" + checkpointID.String()
+	}
+	return statement
 }
 
 func formatVoidStatement(upload api.ScanUpload) string {

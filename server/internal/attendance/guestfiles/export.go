@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/listparser"
 	"ariya/internal/attendance/questions"
@@ -20,7 +21,7 @@ import (
 )
 
 var (
-	// An import reads the first six columns and the last two. One column for each question follows them.
+	// An import reads the first six columns and the last two. One column for each question and checkpoint follows them.
 	exportHeader = []string{
 		"Name", "Phone", "Email", "Party size", "Group", "Table", "Reply", "Coming", "Ticket", "Invitation", "Checked in (WAT)", "Admitted",
 		"Note", "Guest ID",
@@ -44,11 +45,18 @@ func (s *Service) ExportGuests(ctx context.Context, event events.Event, segment 
 	if err != nil {
 		return err
 	}
+	if err := (checkins.Entries{EventID: event.ID}).LoadCheckIns(s.DB.WithContext(ctx), listed); err != nil {
+		return err
+	}
+	admissions, err := checkins.ListAdmissions(s.DB.WithContext(ctx), event)
+	if err != nil {
+		return err
+	}
 	records := [][]string{slices.Concat(exportHeader, database.MapRows(exportedQuestions, func(question api.Question) string {
 		return listparser.AnswerHeaderPrefix + question.Prompt
-	}))}
+	}), formatCheckpointHeaders(admissions))}
 	for _, guest := range listed {
-		records = append(records, append(formatGuest(guest), formatAnswers(guest, exportedQuestions)...))
+		records = append(records, slices.Concat(formatGuest(guest), formatAnswers(guest, exportedQuestions), formatAdmissions(guest, admissions)))
 	}
 	appendSubEventColumns(records, event, listed)
 	writer, err := csvexport.NewWriter(output)

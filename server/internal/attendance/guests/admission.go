@@ -16,8 +16,11 @@ const (
 	PassSizeSQL = "CASE WHEN guests.rsvp = 'invited' THEN guests.max_party_size ELSE guests.party_size END"
 )
 
-// ReplyHook runs in the transaction that wrote the reply or the ticket requirement of guestIDs, with their list locked.
-type ReplyHook func(tx *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UUID) error
+// eligibilityColumns decide which checkpoints admit a guest. Their sub-event replies and invitations are written with one of them.
+var eligibilityColumns = []string{"rsvp", "needs_ticket", "group_name"}
+
+// EligibilityHook runs in the transaction that wrote one of the eligibilityColumns of guestIDs, with their list locked.
+type EligibilityHook func(tx *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UUID) error
 
 // IsAdmissible reports whether a gate admits the guest. A printed card or a search admits one who has not replied.
 func (g Guest) IsAdmissible() bool {

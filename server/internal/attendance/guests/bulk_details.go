@@ -69,5 +69,8 @@ func (l LockedList) UpdateDetails(updates []DetailsUpdate) error {
 	if err := l.syncOverallReplies(changed); err != nil {
 		return err
 	}
+	if err := l.eligibilityHook(l.tx, l.eventID, CollectIDs(changed)); err != nil {
+		return err
+	}
 	return l.applyContactChanges(updates)
 }

@@ -33,6 +33,9 @@ func (s *Service) anonymizeOwnEntries(tx *gorm.DB, user auth.User) error {
 		if err != nil {
 			return err
 		}
+		if err := s.LoadCheckIns(tx, &entry); err != nil {
+			return err
+		}
 		if _, err := list.updateGuests([]uuid.UUID{entry.ID}, s.buildErasedColumns(entry)); err != nil {
 			return err
 		}

@@ -18,6 +18,9 @@ const inviteTokenLength = 20
 // Guest is one entry of a guest list, with one pass. It belongs to the user who has verified its
 // Phone or Email. A removed guest is kept as a tombstone for the scanners.
 type Guest struct {
+	// CheckInState is stored by the owner of scans, and is zero until a CheckInLoader sets it.
+	CheckInState `gorm:"-"`
+
 	ID      uuid.UUID
 	EventID uuid.UUID
 	Name    string
@@ -62,10 +65,7 @@ type Guest struct {
 	// KeepsPassAfterRefund marks a ticket holder who has also accepted without that ticket.
 	KeepsPassAfterRefund bool
 	// IsRefunded implies that Rsvp is declined.
-	IsRefunded    bool
-	CheckedInAt   *time.Time
-	CheckedInBy   *uuid.UUID
-	AdmittedCount int
+	IsRefunded bool
 	// LastAdmissibleAt is the time of the last write that found the guest admissible, such as their decline.
 	LastAdmissibleAt *time.Time
 	// Version is unique within the event, so it is also the cursor of a list download.

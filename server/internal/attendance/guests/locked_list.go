@@ -30,22 +30,24 @@ const (
 // event's version counter first. The counter's row stays locked until the transaction ends, so
 // versions become visible in order and a list download misses none.
 type LockedList struct {
-	tx            *gorm.DB
-	eventID       uuid.UUID
-	now           time.Time
-	events        *events.Service
-	notify        *notify.Service
-	replyHook     ReplyHook
-	resolveTables TableResolver
-	findSeatLimit SeatLimitFinder
-	reissueHooks  []ReissueHook
+	tx              *gorm.DB
+	eventID         uuid.UUID
+	now             time.Time
+	events          *events.Service
+	notify          *notify.Service
+	eligibilityHook EligibilityHook
+	loadCheckIns    CheckInLoader
+	resolveTables   TableResolver
+	findSeatLimit   SeatLimitFinder
+	reissueHooks    []ReissueHook
 }
 
 // LockList locks an event's guest list until tx ends. Call it before reading what a write depends on.
 func (s *Service) LockList(tx *gorm.DB, eventID uuid.UUID) (LockedList, error) {
 	list := LockedList{
 		tx: tx, eventID: eventID, now: s.Clock.Now(), events: s.Events, notify: s.Notify,
-		replyHook: s.ReplyHook, resolveTables: s.ResolveTables, findSeatLimit: s.FindSeatLimit, reissueHooks: s.ReissueHooks,
+		eligibilityHook: s.EligibilityHook, loadCheckIns: s.LoadCheckIns,
+		resolveTables: s.ResolveTables, findSeatLimit: s.FindSeatLimit, reissueHooks: s.ReissueHooks,
 	}
 	_, err := list.reserveVersions(0)
 	return list, err
@@ -132,10 +134,8 @@ func (l LockedList) updateGuests(guestIDs []uuid.UUID, columns map[string]any, c
 		}
 		updatedCount += int(result.RowsAffected)
 	}
-	_, hasReply := columns["rsvp"]
-	_, hasTicketRequirement := columns["needs_ticket"]
-	if (hasReply || hasTicketRequirement) && l.replyHook != nil {
-		return updatedCount, l.replyHook(l.tx, l.eventID, guestIDs)
+	if slices.ContainsFunc(eligibilityColumns, func(column string) bool { return columns[column] != nil }) {
+		return updatedCount, l.eligibilityHook(l.tx, l.eventID, guestIDs)
 	}
 	return updatedCount, nil
 }

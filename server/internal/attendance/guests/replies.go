@@ -35,7 +35,7 @@ func (l LockedList) RecordReplies(guestID uuid.UUID, rsvp api.Rsvp, partySize *i
 	if guest, rsvp, err = l.applySubEventReplies(guest, rsvp, replies); err != nil {
 		return Guest{}, err
 	}
-	if err := checkOwnReply(guest, rsvp); err != nil {
+	if err := l.checkOwnReply(guest, rsvp); err != nil {
 		return Guest{}, err
 	}
 	if guest, err = l.applyReply(guest, guest.resolveOwnReply(rsvp), partySize); err != nil {
@@ -80,7 +80,7 @@ func (l LockedList) newRequestingGuest(request AttendanceRequest) Guest {
 	return guest
 }
 
-func checkOwnReply(guest Guest, rsvp api.Rsvp) error {
+func (l LockedList) checkOwnReply(guest Guest, rsvp api.Rsvp) error {
 	switch {
 	case rsvp != api.RsvpInvited && rsvp != api.RsvpAccepted && rsvp != api.RsvpDeclined:
 		return apperror.InvalidField("rsvp", "Choose to accept or decline.")
@@ -90,11 +90,14 @@ func checkOwnReply(guest Guest, rsvp api.Rsvp) error {
 		return apperror.Conflict("request_rejected", "The host couldn’t approve your request.")
 	case guest.NeedsTicket && guest.Rsvp == api.RsvpInvited && rsvp == api.RsvpAccepted:
 		return apperror.Conflict("ticket_required", "You need a ticket to attend this event.")
-	case guest.CheckedInAt != nil && rsvp != api.RsvpAccepted:
-		return apperror.Conflict("already_checked_in", "You’re already checked in.")
-	default:
+	case rsvp == api.RsvpAccepted:
 		return nil
 	}
+	err := l.loadCheckIns(l.tx, &guest)
+	if guest.CheckedInAt != nil {
+		return apperror.Conflict("already_checked_in", "You’re already checked in.")
+	}
+	return err
 }
 
 // applyReply returns guest with the reply, under the rules that hold for guests and hosts alike.

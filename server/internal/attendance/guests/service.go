@@ -16,8 +16,9 @@ type Service struct {
 	PublicURL string
 	Events    *events.Service
 	Notify    *notify.Service
-	// ReplyHook is supplied by the owner of scans, which imports this package.
-	ReplyHook ReplyHook //exhaustruct:optional
+	// EligibilityHook and LoadCheckIns are supplied by the owner of scans, which imports this package.
+	EligibilityHook EligibilityHook //exhaustruct:optional
+	LoadCheckIns    CheckInLoader   //exhaustruct:optional
 	// FindSeatLimit is supplied by the owner of invite links, for the same reason.
 	FindSeatLimit SeatLimitFinder //exhaustruct:optional
 	// ResolveTables is supplied by the owner of tables, for the same reason.

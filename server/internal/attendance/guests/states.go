@@ -1,7 +1,6 @@
 package guests
 
 import (
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,28 +9,12 @@ import (
 	"ariya/internal/platform/text"
 )
 
-// A reply or a check-in shows that the guest knows of the event, whatever became of their invitation.
-const (
-	hasNoReplySQL = "guests.rsvp = 'invited' AND " + isNotCheckedInSQL
-	// IsUnsentSQL holds for a guest who still needs an invitation.
-	IsUnsentSQL = "guests.invite_status IN ('not_sent', 'failed') AND " + hasNoReplySQL
-	// HasFailedInvitationSQL holds for those among them whose last invitation failed.
-	HasFailedInvitationSQL = "guests.invite_status = 'failed' AND " + hasNoReplySQL
-)
-
 // InviteState is the progress of a guest's latest invitation.
 type InviteState struct {
 	Status  api.InviteStatus
 	Channel api.InviteChannel
 	// Error tells the host why the invitation failed.
 	Error string
-}
-
-// CheckInState is what a guest's scans add up to. Its zero value is "not checked in".
-type CheckInState struct {
-	CheckedInAt   *time.Time
-	CheckedInBy   *uuid.UUID
-	AdmittedCount int
 }
 
 func (s InviteState) toColumns(now time.Time) map[string]any {
@@ -62,28 +45,4 @@ func (l LockedList) EndQueuedInvitation(guestID uuid.UUID, state InviteState) er
 func (l LockedList) MarkUnreachable(guestIDs []uuid.UUID, cause string) error {
 	_, err := l.updateGuests(guestIDs, map[string]any{"invite_error": cause}, "invite_status = 'not_sent'")
 	return err
-}
-
-// SetCheckInStates stores each guest's state, also for a removed guest.
-func (l LockedList) SetCheckInStates(stateByGuestID map[uuid.UUID]CheckInState) error {
-	if len(stateByGuestID) == 0 {
-		return nil
-	}
-	version, err := l.reserveVersions(len(stateByGuestID))
-	if err != nil {
-		return err
-	}
-	var rows []string
-	var values []any
-	for guestID, state := range stateByGuestID {
-		version++
-		rows = append(rows, "(?::uuid, ?::timestamptz, ?::uuid, ?::integer, ?::bigint)")
-		values = append(values, guestID.String(), state.CheckedInAt, state.CheckedInBy, state.AdmittedCount, version)
-	}
-	return l.tx.Exec(`
-		UPDATE guests
-		SET checked_in_at = state.checked_in_at, checked_in_by = state.checked_in_by,
-		    admitted_count = state.admitted_count, version = state.version
-		FROM (VALUES `+strings.Join(rows, ", ")+`) AS state (id, checked_in_at, checked_in_by, admitted_count, version)
-		WHERE guests.id = state.id AND guests.event_id = ?`, append(values, l.eventID)...).Error
 }

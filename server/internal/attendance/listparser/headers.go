@@ -21,6 +21,9 @@ const (
 // AnswerHeaderPrefix precedes a question in the header of an export. An import ignores that column, whatever the question says.
 const AnswerHeaderPrefix = "Answer: "
 
+// CheckpointHeaderPrefix is AnswerHeaderPrefix for the name of a checkpoint.
+const CheckpointHeaderPrefix = "Scanned: "
+
 const (
 	// maxHeaderIndex is the number of title rows that can stand above a header.
 	maxHeaderIndex = 20
@@ -100,8 +103,12 @@ func normalizeHeader(cell string) string {
 	return strings.TrimSpace(headerGapPattern.ReplaceAllString(words, " "))
 }
 
+func isExportOnlyHeader(cell string) bool {
+	return strings.HasPrefix(cell, AnswerHeaderPrefix) || strings.HasPrefix(cell, CheckpointHeaderPrefix)
+}
+
 func classifyHeader(cell string) Field {
-	if strings.HasPrefix(cell, AnswerHeaderPrefix) {
+	if isExportOnlyHeader(cell) {
 		return FieldIgnored
 	}
 	normalizedHeader := normalizeHeader(cell)

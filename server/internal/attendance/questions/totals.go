@@ -9,7 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
-	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/guestlists"
 	"ariya/internal/platform/database"
 )
 
@@ -49,7 +49,7 @@ func GetTotals(db *gorm.DB, eventID uuid.UUID) (api.AnswerTotals, error) {
 			totals.Questions = append(totals.Questions, buildQuestionTotals(asked, groups))
 		}
 	}
-	err = selectConfirmedGuests(db, eventID).Select("count(*)").Scan(&totals.ConfirmedCount).Error
+	err = guestlists.SelectConfirmed(db, eventID).Select("count(*)").Scan(&totals.ConfirmedCount).Error
 	return totals, err
 }
 
@@ -59,7 +59,7 @@ func ListAnswers(db *gorm.DB, eventID, questionID uuid.UUID, params api.ListAnsw
 		return api.GuestAnswerPage{}, err
 	}
 	answer := gorm.Expr("coalesce(answers ->> ?::text, '')", questionID.String())
-	query := selectConfirmedGuests(db, eventID).Select("id, name, search_name, ? AS answer", answer)
+	query := guestlists.SelectConfirmed(db, eventID).Select("id, name, search_name, ? AS answer", answer)
 	if params.Answer == nil {
 		query = query.Where("? <> ''", answer)
 	} else {
@@ -79,9 +79,9 @@ func groupAnswers(db *gorm.DB, eventID uuid.UUID, eventQuestions []api.Question)
 		}
 	}
 	var groups []answerGroup
-	err := selectConfirmedGuests(db, eventID).Joins("CROSS JOIN jsonb_each_text(guests.answers) AS entry").
+	err := guestlists.SelectConfirmed(db, eventID).Joins("CROSS JOIN jsonb_each_text(guests.answers) AS entry").
 		Select(`entry.key AS question_id, CASE WHEN entry.key IN ? THEN entry.value ELSE '' END AS answer,
-			count(*) AS guest_count, sum(`+guests.ExpectedPeopleSQL+`) AS people_count`, choiceQuestionIDs).
+			count(*) AS guest_count, sum(`+guestlists.ExpectedPeopleSQL+`) AS people_count`, choiceQuestionIDs).
 		Group("question_id, answer").Scan(&groups).Error
 	if err != nil {
 		return nil, fmt.Errorf("count answers of event %s: %w", eventID, err)
@@ -112,8 +112,4 @@ func buildQuestionTotals(asked api.Question, groups []api.ChoiceTotal) api.Quest
 	})
 	totals.Choices = append(totals.Choices, formerChoices[:min(len(formerChoices), maxFormerChoiceCount)]...)
 	return totals
-}
-
-func selectConfirmedGuests(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
-	return guests.SelectGuests(db, eventID).Where(guests.IsConfirmedSQL)
 }

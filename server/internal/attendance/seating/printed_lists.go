@@ -1,6 +1,7 @@
 package seating
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -11,6 +12,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 )
@@ -67,6 +69,11 @@ func (s *Service) GetPrintedList(ctx context.Context, token string) (PrintedList
 	}
 	if err := selectPrintedGuests(db, list.Event, request.PrintedListInput).Order("id").Find(&list.Guests).Error; err != nil {
 		return PrintedList{}, fmt.Errorf("list guests of event %s for printing: %w", request.EventID, err)
+	}
+	// The ticks are for the gate of one sub-event, so an earlier one's check-ins must not show.
+	entries := checkins.Entries{EventID: request.EventID, SubEventID: cmp.Or(request.SubEventID, new(list.Event.GetCurrentSubEvent().ID))}
+	if err := entries.LoadCheckIns(db, list.Guests); err != nil {
+		return PrintedList{}, err
 	}
 	// Some database collations ignore spaces, which would put "Adaeze" between "Ada Bello" and "Ada Obi".
 	slices.SortStableFunc(list.Guests, func(left, right guests.Guest) int { return strings.Compare(left.SearchName, right.SearchName) })

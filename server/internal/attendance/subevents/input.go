@@ -8,7 +8,6 @@ import (
 	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/clock"
-	"ariya/internal/platform/database"
 	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 )
@@ -23,19 +22,8 @@ func applyInput(previous events.SubEvent, input api.SubEventInput, now time.Time
 	// The event's own start and end, which must equal these, are stored in microseconds.
 	subEvent.StartAt = optional.GetOr(input.StartAt, previous.StartAt).UTC().Truncate(time.Microsecond)
 	subEvent.EndAt = optional.GetOr(input.EndAt, previous.EndAt).UTC().Truncate(time.Microsecond)
-	subEvent.Audience = resolveAudience(previous.Audience, input)
+	subEvent.Audience = previous.ApplyChanges(events.AudienceChanges{IsForEveryone: input.IsForEveryone, GroupNames: input.GroupNames, TierIDs: input.TierIds})
 	return subEvent, validateSubEvent(previous, subEvent, now)
-}
-
-// resolveAudience opens a sub-event to everyone only on request, and not when its last group is taken away.
-func resolveAudience(previous events.Audience, input api.SubEventInput) events.Audience {
-	groupNames := database.MapRows(optional.GetOr(input.GroupNames, previous.GroupNames), text.CleanLine)
-	tierIDs := optional.GetOr(input.TierIds, previous.TierIDs)
-	if optional.GetOr(input.IsForEveryone, previous.IsForEveryone && len(groupNames)+len(tierIDs) == 0) {
-		return events.Audience{IsForEveryone: true}
-	}
-	slices.Sort(groupNames)
-	return events.Audience{GroupNames: slices.Compact(groupNames), TierIDs: tierIDs}
 }
 
 func validateSubEvent(previous, subEvent events.SubEvent, now time.Time) error {

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/guestlists"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 )
@@ -21,13 +22,13 @@ func ListSubEvents(db *gorm.DB, event events.Event) (api.SubEventPage, error) {
 		}
 		page.Items = append(page.Items, item)
 	}
-	uninvited, err := guests.CountSegment(db, event, guests.Segment{SubEventID: new(uuid.Nil)})
+	uninvited, err := guestlists.CountSegment(db, event, guests.Segment{SubEventID: new(uuid.Nil)})
 	page.UninvitedCount = uninvited.All
 	return page, err
 }
 
 func describeSubEvent(db *gorm.DB, event events.Event, subEvent events.SubEvent) (api.SubEvent, error) {
-	counts, err := guests.CountSegment(db, event, guests.Segment{SubEventID: &subEvent.ID})
+	counts, err := guestlists.CountSegment(db, event, guests.Segment{SubEventID: &subEvent.ID})
 	if err != nil {
 		return api.SubEvent{}, fmt.Errorf("count guests of sub-event %s: %w", subEvent.ID, err)
 	}

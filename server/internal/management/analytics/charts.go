@@ -4,7 +4,7 @@ import (
 	"time"
 
 	"ariya/internal/api"
-	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/guestlists"
 	"ariya/internal/finance/wallet"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/pledges"
@@ -44,17 +44,21 @@ func buildAnalytics(s snapshot) (report api.Analytics, err error) {
 }
 
 func addGuestCharts(s snapshot, report *api.Analytics) (err error) {
-	if report.Guests, err = guests.CountGuests(s.tx, s.Event); err != nil {
+	report.SubEventID = &s.subEvent.ID
+	if report.Guests, err = countSubEventGuests(s); err != nil {
+		return err
+	}
+	if report.Checkpoints, err = guestlists.CountCheckpoints(s.tx, s.Event, s.subEvent.ID); err != nil {
 		return err
 	}
 	// A guest who was admitted without accepting is confirmed by the check-in.
-	acceptances := guests.SelectGuests(s.tx, s.Event.ID).Scopes(guests.FilterBy(s.Event, api.GuestFilterAccepted)).
+	acceptances := guestlists.SelectConfirmedAt(s.tx, s.Event, s.subEvent.ID).
 		Select("CASE WHEN rsvp = 'accepted' THEN coalesce(replied_at, created_at) ELSE greatest(checked_in_at, created_at) END AS occurred_at")
 	if report.Acceptances, err = readTimeSeries(s.tx, acceptances, maxAcceptanceBars); err != nil {
 		return err
 	}
 	// The server accepts a scan with any past time. One phone with a wrong date must not stretch the axis.
-	checkIns := guests.SelectGuests(s.tx, s.Event.ID).Scopes(guests.FilterBy(s.Event, api.GuestFilterCheckedIn)).
+	checkIns := guestlists.SelectConfirmedAt(s.tx, s.Event, s.subEvent.ID).Where("checked_in_at IS NOT NULL").
 		Select("greatest(checked_in_at, ?) AS occurred_at", s.Event.CreatedAt.Add(-maxClockError))
 	report.CheckIns, err = readTimeSeries(s.tx, checkIns, maxCheckInPoints)
 	return err

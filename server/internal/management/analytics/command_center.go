@@ -4,6 +4,7 @@ import (
 	"database/sql"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/guestlists"
 	"ariya/internal/finance/wallet"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/sprays"
@@ -21,9 +22,9 @@ const activitySQL = `
 	(SELECT id, 'ticket', label, '', gross_kobo, created_at
 	 FROM ledger_entries WHERE event_id = @event AND kind = 'credit' AND source = 'ticket' ORDER BY sequence DESC LIMIT @limit)
 	UNION ALL
-	(SELECT id, 'check_in', name, coalesce((SELECT display_name FROM users WHERE id = checked_in_by), ''), 0, checked_in_at
-	 FROM guests WHERE event_id = @event AND removed_at IS NULL AND checked_in_at IS NOT NULL
-	 ORDER BY checked_in_at DESC LIMIT @limit)
+	(SELECT guests.id, 'check_in', guests.name, (SELECT display_name FROM users WHERE users.id = admitted_by), 0, admitted_at
+	 FROM admissions JOIN guests ON guests.id = guest_id WHERE checkpoint_id = @entry AND removed_at IS NULL
+	 ORDER BY admitted_at DESC LIMIT @limit)
 	UNION ALL
 	(SELECT id, 'vendor_arrival', name, assignment, 0, arrived_at
 	 FROM vendors WHERE event_id = @event AND arrived_at IS NOT NULL)
@@ -31,6 +32,14 @@ const activitySQL = `
 
 func buildCommandCenter(s snapshot) (api.CommandCenter, error) {
 	totals, err := readOverview(s)
+	if err != nil {
+		return api.CommandCenter{}, err
+	}
+	counts, err := countSubEventGuests(s)
+	if err != nil {
+		return api.CommandCenter{}, err
+	}
+	checkpoints, err := guestlists.CountCheckpoints(s.tx, s.Event, s.subEvent.ID)
 	if err != nil {
 		return api.CommandCenter{}, err
 	}
@@ -47,18 +56,21 @@ func buildCommandCenter(s snapshot) (api.CommandCenter, error) {
 		return api.CommandCenter{}, err
 	}
 	activity := []api.Activity{}
-	err = s.tx.Raw(activitySQL, sql.Named("event", s.Event.ID), sql.Named("limit", maxActivityCount),
+	err = s.tx.Raw(activitySQL, sql.Named("event", s.Event.ID), sql.Named("entry", s.subEvent.ID), sql.Named("limit", maxActivityCount),
 		sql.Named("gifts", gifts.SelectCounted(s.tx, s.Event.ID))).Scan(&activity).Error
 
 	return api.CommandCenter{
 		Status:                  s.Event.Status,
 		Health:                  classifyHealth(totals.healthIssues),
 		HealthIssues:            totals.healthIssues,
-		ConfirmedCount:          totals.guests.Accepted,
-		CheckedInCount:          totals.guests.CheckedIn,
-		AttendanceCount:         totals.guests.AdmittedPeople,
-		ExpectedAttendanceCount: totals.guests.ExpectedPeople,
-		NoShowCount:             totals.guests.NoShow,
+		SubEventID:              &s.subEvent.ID,
+		HasSubEventStarted:      new(s.Event.HasSubEventStarted(s.subEvent.ID)),
+		Checkpoints:             checkpoints,
+		ConfirmedCount:          counts.Accepted,
+		CheckedInCount:          counts.CheckedIn,
+		AttendanceCount:         counts.AdmittedPeople,
+		ExpectedAttendanceCount: counts.ExpectedPeople,
+		NoShowCount:             counts.NoShow,
 		VendorCount:             totals.vendors.VendorCount,
 		VendorArrivedCount:      totals.vendors.ArrivedCount,
 		ExpectedVendors:         expectedVendors,

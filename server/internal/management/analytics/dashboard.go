@@ -2,7 +2,7 @@ package analytics
 
 import (
 	"ariya/internal/api"
-	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/guestlists"
 	"ariya/internal/attendance/questions"
 	"ariya/internal/attendance/seating"
 	"ariya/internal/core/events"
@@ -21,7 +21,8 @@ import (
 
 // dashboardReaders each add the figures of one feature to the dashboard.
 var dashboardReaders = []func(snapshot, *api.Dashboard) error{
-	addOverview, addOpenReplies, addSeating, addQuestions, addMessages, addTicketSales, addRegistryEntries, addStaff,
+	addOverview, addGuests, addCurrentSubEvent,
+	addOpenReplies, addSeating, addQuestions, addMessages, addTicketSales, addRegistryEntries, addStaff,
 	addGiftStyle, addRecordedGifts, addBalances, addOwedRefunds, addBankAccount, addWrapUp,
 }
 
@@ -37,7 +38,7 @@ func buildDashboard(s snapshot) (api.Dashboard, error) {
 
 func addOverview(s snapshot, d *api.Dashboard) error {
 	totals, err := readOverview(s)
-	d.Health, d.Guests = classifyHealth(totals.healthIssues), totals.guests
+	d.Health = classifyHealth(totals.healthIssues)
 	d.SprayedKobo, d.SprayCount = totals.gifts.Sprays.Kobo, totals.gifts.Sprays.Count
 	d.GiftedKobo, d.GiftCount = totals.gifts.SumRegistry().Kobo, totals.gifts.SumRegistry().Count
 	d.VendorCount, d.VendorArrivedCount = totals.vendors.VendorCount, totals.vendors.ArrivedCount
@@ -45,8 +46,25 @@ func addOverview(s snapshot, d *api.Dashboard) error {
 	return err
 }
 
+func addGuests(s snapshot, d *api.Dashboard) (err error) {
+	d.Guests, err = guestlists.CountGuests(s.tx, s.Event)
+	return err
+}
+
+func addCurrentSubEvent(s snapshot, d *api.Dashboard) (err error) {
+	if s.Event.Status != api.EventStatusLive {
+		return nil
+	}
+	if d.Checkpoints, err = guestlists.CountCheckpoints(s.tx, s.Event, s.subEvent.ID); err != nil || !s.Event.HasSeveralSubEvents() {
+		return err
+	}
+	counts, err := countSubEventGuests(s)
+	d.CurrentSubEvent = &api.SubEventAttendance{ID: s.subEvent.ID, Title: s.subEvent.Title, Guests: counts}
+	return err
+}
+
 func addOpenReplies(s snapshot, d *api.Dashboard) error {
-	replies, err := guests.GetOpenReplies(s.tx, s.Event.ID)
+	replies, err := guestlists.GetOpenReplies(s.tx, s.Event.ID)
 	d.AwaitedReplyCount, d.OldestRequestAt = replies.AwaitedReplyCount, optional.ConvertToUTC(replies.OldestRequestAt)
 	return err
 }

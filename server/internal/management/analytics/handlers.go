@@ -10,16 +10,16 @@ import (
 type Handler struct{ Service *Service }
 
 func (h Handler) GetDashboard(ctx context.Context, request api.GetDashboardRequestObject) (api.GetDashboardResponseObject, error) {
-	report, err := readReport(ctx, h.Service, request.ID, buildDashboard)
+	report, err := readReport(ctx, h.Service, request.ID, nil, buildDashboard)
 	return api.GetDashboard200JSONResponse(report), err
 }
 
 func (h Handler) GetCommandCenter(ctx context.Context, request api.GetCommandCenterRequestObject) (api.GetCommandCenterResponseObject, error) {
-	report, err := readReport(ctx, h.Service, request.ID, buildCommandCenter)
+	report, err := readReport(ctx, h.Service, request.ID, request.Params.SubEventID, buildCommandCenter)
 	return api.GetCommandCenter200JSONResponse(report), err
 }
 
 func (h Handler) GetAnalytics(ctx context.Context, request api.GetAnalyticsRequestObject) (api.GetAnalyticsResponseObject, error) {
-	report, err := readReport(ctx, h.Service, request.ID, buildAnalytics)
+	report, err := readReport(ctx, h.Service, request.ID, request.Params.SubEventID, buildAnalytics)
 	return api.GetAnalytics200JSONResponse(report), err
 }

@@ -2,6 +2,7 @@ package analytics
 
 import (
 	"ariya/internal/api"
+	"ariya/internal/attendance/guestlists"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/management/vendors"
@@ -10,7 +11,6 @@ import (
 // overview holds the figures that the dashboard and the Command Center share.
 type overview struct {
 	healthIssues []api.HealthIssue
-	guests       api.GuestCounts
 	vendors      vendors.Totals
 	gifts        gifts.Totals
 }
@@ -19,12 +19,13 @@ func readOverview(s snapshot) (result overview, err error) {
 	if result.healthIssues, err = findHealthIssues(s); err != nil {
 		return overview{}, err
 	}
-	if result.guests, err = guests.CountGuests(s.tx, s.Event); err != nil {
-		return overview{}, err
-	}
 	if result.vendors, err = vendors.GetTotals(s.tx, s.Event.ID); err != nil {
 		return overview{}, err
 	}
 	result.gifts, err = gifts.GetTotals(s.tx, s.Event.ID)
 	return result, err
+}
+
+func countSubEventGuests(s snapshot) (api.GuestCounts, error) {
+	return guestlists.CountSegment(s.tx, s.Event, guests.Segment{SubEventID: &s.subEvent.ID})
 }

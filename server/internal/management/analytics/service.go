@@ -13,6 +13,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/clock"
+	"ariya/internal/platform/optional"
 )
 
 // Service builds reports.
@@ -27,17 +28,25 @@ type snapshot struct {
 	events.Access
 	tx  *gorm.DB
 	now time.Time
+	// subEvent is the one whose guests the report counts.
+	subEvent events.SubEvent
 }
 
-// readReport authorizes the caller and runs build on a snapshot of the event.
-func readReport[Report any](ctx context.Context, s *Service, eventID uuid.UUID, build func(snapshot) (Report, error)) (Report, error) {
+// readReport authorizes the caller and runs build on a snapshot of the event. subEventID defaults to the current sub-event.
+func readReport[Report any](
+	ctx context.Context, s *Service, eventID uuid.UUID, subEventID *uuid.UUID, build func(snapshot) (Report, error),
+) (Report, error) {
 	var report Report
 	access, err := s.Events.Authorize(ctx, eventID, api.PermissionViewReports)
 	if err != nil {
 		return report, err
 	}
+	subEvent, err := access.Event.GetSubEvent(optional.GetOr(subEventID, access.Event.GetCurrentSubEvent().ID))
+	if err != nil {
+		return report, err
+	}
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		report, err = build(snapshot{Access: access, tx: tx, now: s.Clock.Now()})
+		report, err = build(snapshot{Access: access, tx: tx, now: s.Clock.Now(), subEvent: subEvent})
 		return err
 	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 	return report, err

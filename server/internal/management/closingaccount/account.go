@@ -8,7 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
-	"ariya/internal/attendance/guests"
+	"ariya/internal/attendance/guestlists"
 	"ariya/internal/core/events"
 	"ariya/internal/finance/payments"
 	"ariya/internal/finance/payouts"
@@ -93,7 +93,7 @@ func addAttendance(tx *gorm.DB, access events.Access, account *Account) error {
 	if !access.HasPermission(api.PermissionViewReports) {
 		return nil
 	}
-	counts, err := guests.CountGuests(tx, access.Event)
+	counts, err := guestlists.CountGuests(tx, access.Event)
 	if counts.All > 0 {
 		account.Attendance = &counts
 	}

@@ -7,6 +7,8 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
+	"ariya/internal/attendance/guestlists"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/outreach/invitations"
@@ -16,12 +18,12 @@ import (
 // wasInvitedSQL holds for a guest who knows of the event: an invitation has reached them or is on its way,
 // or they have replied, registered or arrived.
 const wasInvitedSQL = `(guests.invite_status IN ('queued', 'sent') OR guests.invite_sent_at IS NOT NULL
-	OR guests.rsvp <> 'invited' OR guests.is_self_registered OR guests.checked_in_at IS NOT NULL)`
+	OR guests.rsvp <> 'invited' OR guests.is_self_registered OR ` + checkins.IsCheckedInSQL + ")"
 
 // selectCandidates selects the guests of the announcement's reply, group and table, invited or not.
 func selectCandidates(db *gorm.DB, event events.Event, announcement Announcement) *gorm.DB {
 	return invitations.SelectInvitees(db, event.ID).
-		Scopes(guests.FilterWithin(event, announcement.Segment, api.GuestFilter(announcement.Audience)))
+		Scopes(guestlists.FilterWithin(event, announcement.Segment, api.GuestFilter(announcement.Audience)))
 }
 
 func selectAudience(db *gorm.DB, event events.Event, announcement Announcement) *gorm.DB {

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
@@ -94,6 +95,9 @@ func findGuests(db *gorm.DB, messages []guestMessage) (map[uuid.UUID]guests.Gues
 	guestIDs := database.MapRows(messages, func(message guestMessage) uuid.UUID { return *message.GuestID })
 	if err := db.Scopes(guests.FilterByIDs(guestIDs)).Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("read guests of %d messages: %w", len(messages), err)
+	}
+	if err := checkins.LoadPageCheckIns(db, rows); err != nil {
+		return nil, err
 	}
 	guestByID := make(map[uuid.UUID]guests.Guest, len(rows))
 	for _, guest := range rows {

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/questions"
 	"ariya/internal/core/auth"
@@ -83,8 +84,10 @@ func (s *Service) RequestAttendance(ctx context.Context, page PublicEvent, user 
 		if err != nil {
 			return err
 		}
-		guest, err = list.SaveAnswers(guest, answers)
-		return err
+		if guest, err = list.SaveAnswers(guest, answers); err != nil {
+			return err
+		}
+		return checkins.LoadCheckIns(tx, &guest)
 	})
 	return guest, err
 }

@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guestnames"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/questions"
@@ -107,6 +108,10 @@ func (s *Service) toDiscoveredEvents(ctx context.Context, publicEvents ...events
 	err = guests.SelectOwnGuests(s.DB.WithContext(ctx), user).
 		Where("event_id IN ?", eventIDs).
 		Where("NOT " + guests.IsVoidedSQL).Order("rsvp = 'accepted' DESC, created_at").Find(&ownGuests).Error
+	if err != nil {
+		return nil, err
+	}
+	err = checkins.LoadPageCheckIns(s.DB.WithContext(ctx), ownGuests)
 
 	return database.MapRows(publicEvents, func(event events.Event) api.DiscoveredEvent {
 		isInvited := slices.ContainsFunc(ownGuests, func(guest guests.Guest) bool { return guest.EventID == event.ID && guest.HasInvitation() })

@@ -6,6 +6,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/questions"
 	"ariya/internal/core/events"
@@ -118,6 +119,9 @@ func (s *Service) RecordRsvp(ctx context.Context, token string, input api.ReplyI
 }
 
 func (s *Service) buildInvitation(db *gorm.DB, event events.Event, guest guests.Guest) (Invitation, error) {
+	if err := checkins.LoadCheckIns(db, &guest); err != nil {
+		return Invitation{}, err
+	}
 	links, err := s.FindLinks(db, event)
 	if err != nil {
 		return Invitation{}, err

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/questions"
 	"ariya/internal/core/auth"
@@ -40,6 +41,10 @@ func (s *Service) ListInvitations(ctx context.Context, hasPass bool, request dat
 	if err != nil {
 		return database.Page[Invitation]{}, err
 	}
+	ownGuests := database.MapRows(page.Rows, func(row sortedGuest) guests.Guest { return row.Guest })
+	if err := checkins.LoadPageCheckIns(db, ownGuests); err != nil {
+		return database.Page[Invitation]{}, err
+	}
 
 	eventIDs := database.MapRows(page.Rows, func(row sortedGuest) uuid.UUID { return row.EventID })
 	askedByEventID, err := questions.ListAskedByEvent(db, eventIDs)
@@ -47,8 +52,8 @@ func (s *Service) ListInvitations(ctx context.Context, hasPass bool, request dat
 		return database.Page[Invitation]{}, err
 	}
 	eventsByID, err := s.findEvents(db, eventIDs)
-	invitations := database.MapRows(page.Rows, func(row sortedGuest) Invitation {
-		return Invitation{Event: eventsByID[row.EventID], Guest: row.Guest, Questions: askedByEventID[row.EventID]}
+	invitations := database.MapRows(ownGuests, func(row guests.Guest) Invitation {
+		return Invitation{Event: eventsByID[row.EventID], Guest: row, Questions: askedByEventID[row.EventID]}
 	})
 	return database.Page[Invitation]{Rows: invitations, NextCursor: page.NextCursor}, err
 }

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/guestlists"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/optional"
@@ -53,15 +54,15 @@ func filterRecipients(event events.Event, input api.SendInvitationsInput) guests
 	return func(query *gorm.DB) *gorm.DB {
 		query = guests.FilterBySegment(event, guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel})(query)
 		if optional.GetOr(input.OnlyFailed, false) {
-			query = query.Where(guests.HasFailedInvitationSQL)
+			query = query.Where(guestlists.HasFailedInvitationSQL)
 		}
 		switch {
 		case input.GuestIds != nil:
 			return guests.FilterByIDs(*input.GuestIds)(query)
 		case input.Channel == api.MessageChannelSms:
-			return query.Where(guests.IsUnsentSQL).Where("phone IS NOT NULL")
+			return query.Where(guestlists.IsUnsentSQL).Where("phone IS NOT NULL")
 		default:
-			return query.Where(guests.IsUnsentSQL).Where("email IS NOT NULL")
+			return query.Where(guestlists.IsUnsentSQL).Where("email IS NOT NULL")
 		}
 	}
 }

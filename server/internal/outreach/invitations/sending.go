@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/guestlists"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
@@ -46,21 +47,15 @@ func (s *Service) SendInvitations(ctx context.Context, event events.Event, key u
 // RetryInvitations invites those of guestIDs who still have neither an invitation nor a reply, as part of batchID.
 func (s *Service) RetryInvitations(tx *gorm.DB, event events.Event, batchID uuid.UUID, guestIDs []uuid.UUID, channel api.MessageChannel) error {
 	_, err := s.inviteGuests(tx, event, batchID, channel, func(query *gorm.DB) *gorm.DB {
-		return guests.FilterByIDs(guestIDs)(query).Where(guests.IsUnsentSQL)
+		return guests.FilterByIDs(guestIDs)(query).Where(guestlists.IsUnsentSQL)
 	})
 	return err
 }
 
 // GetProgress counts the invitations of segment by status.
 func (s *Service) GetProgress(ctx context.Context, event events.Event, segment guests.Segment) (api.InvitationProgress, error) {
-	var progress api.InvitationProgress
 	db := s.DB.WithContext(ctx)
-	err := SelectInvitees(db, event.ID).Scopes(guests.FilterBySegment(event, segment)).Select(`
-		count(*) FILTER (WHERE invite_status = 'queued') AS queued_count,
-		count(*) FILTER (WHERE invite_status = 'sent') AS sent_count,
-		count(*) FILTER (WHERE ` + guests.HasFailedInvitationSQL + `) AS failed_count,
-		count(phone) FILTER (WHERE ` + guests.IsUnsentSQL + `) AS unsent_with_phone_count,
-		count(email) FILTER (WHERE ` + guests.IsUnsentSQL + `) AS unsent_with_email_count`).Scan(&progress).Error
+	progress, err := guestlists.CountInvitations(SelectInvitees(db, event.ID).Scopes(guests.FilterBySegment(event, segment)), event.ID)
 	if err != nil || progress.QueuedCount == 0 {
 		return progress, err
 	}

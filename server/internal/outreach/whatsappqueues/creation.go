@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/guestlists"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/outreach/invitations"
@@ -82,7 +83,7 @@ func findOrCreateQueue(tx *gorm.DB, candidate Queue) (Queue, error) {
 func selectInvitees(tx *gorm.DB, event events.Event, queue Queue, guestIDs *[]uuid.UUID) *gorm.DB {
 	query := invitations.SelectInvitees(tx, queue.EventID).Scopes(guests.FilterBySegment(event, queue.Segment))
 	if guestIDs == nil {
-		return query.Where(guests.IsUnsentSQL)
+		return query.Where(guestlists.IsUnsentSQL)
 	}
 	return query.Scopes(guests.FilterByIDs(*guestIDs)).Where("guests.rsvp <> 'declined'")
 }

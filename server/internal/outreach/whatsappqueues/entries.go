@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/guestlists"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/outreach/invitations"
@@ -51,7 +52,7 @@ type StatusChange struct {
 func selectQueuedGuests(db *gorm.DB, event events.Event, queue Queue) *gorm.DB {
 	needsMessage := db.Where("guests.rsvp = entries.initial_rsvp AND (entries.was_invited OR NOT " + isInvitedSQL + ")")
 	if !queue.isForInvitations() {
-		needsMessage = guests.FilterBy(event, api.GuestFilter(*queue.Audience))(db)
+		needsMessage = guestlists.FilterBy(event, api.GuestFilter(*queue.Audience))(db)
 	}
 	return invitations.SelectInvitees(db, event.ID).
 		Select("guests.*, entries.id AS entry_id, entries.status AS entry_status, entries.sort_index").

@@ -113,7 +113,8 @@ func getTicketDetails(db *gorm.DB, eventID, ticketID uuid.UUID) (TicketDetails, 
 
 func selectTicketDetails(db *gorm.DB) *gorm.DB {
 	return db.Table("tickets").
-		Select(`tickets.*, guests.name AS holder_name, guests.invite_token, guests.checked_in_at,
+		Select(`tickets.*, guests.name AS holder_name, guests.invite_token,
+			(SELECT admitted_at FROM admissions WHERE admissions.guest_id = guests.id AND is_first_entry) AS checked_in_at,
 			guests.removed_at IS NULL AND (guests.ticket_id IS NULL OR guests.is_refunded) AS can_be_restored,
 			orders.buyer_name, orders.buyer_phone, orders.buyer_email, refunds.status AS refund_status`).
 		Joins("JOIN guests ON guests.id = tickets.guest_id").

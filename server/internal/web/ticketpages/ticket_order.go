@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/optional"
@@ -48,6 +49,9 @@ func (p Pages) showTicketOrder(c fiber.Ctx) error {
 	for index, pass := range order.Passes {
 		guest, err := database.TakeRow[guests.Guest](db.Where("id = ?", pass.GuestID), "pass")
 		if err != nil {
+			return err
+		}
+		if err := checkins.LoadCheckIns(db, &guest); err != nil {
 			return err
 		}
 		page.HasValidPass = page.HasValidPass || (pass.PassCode != nil && page.Restriction == nil)

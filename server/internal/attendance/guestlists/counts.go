@@ -1,0 +1,60 @@
+package guestlists
+
+import (
+	"fmt"
+	"maps"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
+)
+
+// ExpectedPeopleSQL is the number of people of one row of SelectConfirmed who are coming or have come.
+var ExpectedPeopleSQL = buildExpectedPeopleSQL("guests.rsvp")
+
+// CountGuests counts an event's guests under each filter, in one query. Every report takes its counts from it.
+func CountGuests(db *gorm.DB, event events.Event) (api.GuestCounts, error) {
+	return CountSegment(db, event, guests.Segment{})
+}
+
+// CountSegment is CountGuests for the guests of segment, by the rules of FilterWithin.
+func CountSegment(db *gorm.DB, event events.Event, segment guests.Segment) (api.GuestCounts, error) {
+	query, attendance := selectWithCheckIns(db, event, segment)
+	columns := []string{
+		`count(*) AS "all"`,
+		"coalesce(sum(" + buildExpectedPeopleSQL(attendance.reply) + "), 0) AS expected_people",
+		"coalesce(sum(check_ins.admitted_count), 0) AS admitted_people",
+	}
+	var values []any
+	conditions := attendance.buildConditions()
+	for _, filter := range slices.Sorted(maps.Keys(conditions)) {
+		columns = append(columns, "count(*) FILTER (WHERE ?) AS "+string(filter))
+		values = append(values, conditions[filter])
+	}
+	var counts api.GuestCounts
+	if err := query.Select(strings.Join(columns, ", "), values...).Scan(&counts).Error; err != nil {
+		return api.GuestCounts{}, fmt.Errorf("count guests of event %s: %w", event.ID, err)
+	}
+	return counts, nil
+}
+
+// SelectConfirmed selects the guests who have accepted or were admitted, joined to their check_ins.
+func SelectConfirmed(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return checkins.Entries{EventID: eventID}.JoinCheckIns(guests.SelectGuests(db, eventID)).Where("guests.rsvp = 'accepted' OR " + hasJoinedCheckInSQL)
+}
+
+// SelectConfirmedAt is SelectConfirmed for the reply and the entry to one sub-event.
+func SelectConfirmedAt(db *gorm.DB, event events.Event, subEventID uuid.UUID) *gorm.DB {
+	query, attendance := selectWithCheckIns(db, event, guests.Segment{SubEventID: &subEventID})
+	return query.Where(attendance.buildIsConfirmedSQL())
+}
+
+func buildExpectedPeopleSQL(replySQL string) string {
+	return "greatest(check_ins.admitted_count, CASE WHEN " + replySQL + " = 'accepted' THEN guests.party_size ELSE 0 END)"
+}
