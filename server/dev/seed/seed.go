@@ -80,6 +80,7 @@ func FillEmptyDatabase(db *gorm.DB, standIns *standins.StandIns, serverURL strin
 	s.seedRecordedGifts()
 	s.seedPledges()
 	s.seedQuestions()
+	s.seedSubEvents()
 	s.seedCheckIns()
 	s.seedVendors()
 	s.seedHandover()

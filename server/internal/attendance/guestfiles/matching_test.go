@@ -11,6 +11,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
 )
@@ -27,7 +28,7 @@ func newGuest(name, phone string) guests.Guest {
 
 func matchLines(t *testing.T, lines string, stored ...guests.Guest) []api.ImportRow {
 	t.Helper()
-	_, rows, err := readRows([]byte(testHeader+lines), api.ImportChoices{})
+	_, rows, err := readRows(events.Event{}, []byte(testHeader+lines), api.ImportChoices{})
 	require.NoError(t, err)
 	matchRows(rows, stored)
 	return database.MapRows(rows, (*row).toResponse)

@@ -63,7 +63,7 @@ func TestInvalidSubEventNamesItsField(t *testing.T) {
 		"endAt":      {"startAt": f.Clock.Now().Add(-2 * time.Hour), "endAt": f.Clock.Now().Add(-time.Hour)},
 		"groupNames": {"groupNames": []string{" "}},
 	} {
-		assert.Contains(t, f.Host.PostSubEvent(f.Event, overrides).RequireError(http.StatusBadRequest).Fields, field)
+		assert.Contains(t, *f.Host.PostSubEvent(f.Event, overrides).RequireError(http.StatusBadRequest).Fields, field)
 	}
 }
 
@@ -111,7 +111,7 @@ func TestEventWithSubEventsHasNoEndOrVenueOfItsOwn(t *testing.T) {
 	f := testserver.StartWithSubEvents(t)
 
 	for field, value := range (JSON{"endAt": f.Event.EndAt.Add(time.Hour), "venue": "Eko Hotel"}) {
-		assert.Contains(t, f.Host.Patch(f.BuildPath(""), JSON{field: value}).RequireError(http.StatusBadRequest).Fields, field)
+		assert.Contains(t, *f.Host.Patch(f.BuildPath(""), JSON{field: value}).RequireError(http.StatusBadRequest).Fields, field)
 	}
 }
 

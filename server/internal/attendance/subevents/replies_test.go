@@ -74,7 +74,7 @@ func TestSubEventCannotBeRejected(t *testing.T) {
 
 	response := f.Host.Patch(apiclient.BuildGuestPath(f.AddRelative()), JSON{"subEventReplies": JSON{f.Engagement.ID.String(): "rejected"}})
 
-	assert.Contains(t, response.RequireError(http.StatusBadRequest).Fields, "subEventReplies")
+	assert.Contains(t, *response.RequireError(http.StatusBadRequest).Fields, "subEventReplies")
 }
 
 func TestLaterSubEventTakesTheOverallReply(t *testing.T) {

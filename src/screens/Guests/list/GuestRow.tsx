@@ -15,14 +15,20 @@ import type {GuestSelection} from './useGuestSelection';
 interface GuestRowProps {
   guest: Schemas['Guest'];
   subEvents: SubEventSummary[];
+  /** Makes the chip show the reply to this sub-event. */
+  subEventId?: string;
   selection: GuestSelection;
   onOpen: (overlay: GuestOverlay) => void;
 }
 
-export function GuestRow({guest, subEvents, selection, onOpen}: GuestRowProps) {
+export function GuestRow({guest, subEvents, subEventId, selection, onOpen}: GuestRowProps) {
   const {t} = useTranslation();
   const hasFailedInvite = hasFailedInvitation(guest);
-  const chip = <StatusChip {...getGuestChip(guest)} />;
+  const rsvp = subEventId && guest.subEventReplies?.[subEventId];
+  // `checkedInAt` is the first entry, which can be to another sub-event.
+  const chip = (
+    <StatusChip {...getGuestChip(rsvp ? {...guest, rsvp, checkedInAt: undefined} : guest)} />
+  );
   const toggleGuest = () => selection.toggleGuest(guest.id);
   const texts = {
     title: guest.name,

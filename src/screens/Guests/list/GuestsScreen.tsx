@@ -143,7 +143,13 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
         query={guests}
         header={listHeader}
         renderItem={guest => (
-          <GuestRow guest={guest} subEvents={subEvents} selection={selection} onOpen={setOverlay} />
+          <GuestRow
+            guest={guest}
+            subEvents={subEvents}
+            subEventId={filter === 'checked_in' ? undefined : segment.subEventId}
+            selection={selection}
+            onOpen={setOverlay}
+          />
         )}
         empty={<NoGuestsState eventId={eventId} criteria={criteria} onShowAll={showAllGuests} />}
       />
