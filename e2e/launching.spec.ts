@@ -83,7 +83,7 @@ test('a launching runs from its first pledge to the printed account', async ({pa
       '₦500,000',
       '₦770,000',
     ]);
-    await expect(getCells('Left in the wallet')).toHaveText(['₦242,150']);
+    await expect(getCells('Left in the wallet')).toHaveText(['₦244,150']);
     await expect(account.getByText('₦300,000 still pledged')).toBeVisible();
     await expectAccessible(account);
     expect(await countPrintedPages(account)).toBe(1);

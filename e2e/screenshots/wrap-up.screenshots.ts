@@ -34,7 +34,7 @@ async function createEndedWedding() {
   await createPledge(host, event, {fundId: fund.id});
   await paySpray(config, {displayName: 'Emeka Okafor', amountKobo: 600_000_00});
   for (const vendor of vendors) {
-    await host.post(`${eventPath}/vendors`, vendor);
+    await host.post(`${eventPath}/vendors`, {...vendor, confirmOverpayment: true});
   }
   await addBankAccount(host, event);
   await host.post(`${eventPath}/start`);

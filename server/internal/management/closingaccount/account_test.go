@@ -113,7 +113,7 @@ func TestOverpaidVendorOffsetsNoOtherVendor(t *testing.T) {
 	f := testserver.StartWithWallet(t)
 
 	f.Host.CreateVendor(f.Event, apiclient.JSON{"feeKobo": 500_00, "paidKobo": 200_00})
-	f.Host.CreateVendor(f.Event, apiclient.JSON{"name": "DJ", "feeKobo": 100_00, "paidKobo": 150_00})
+	f.Host.CreateVendor(f.Event, apiclient.JSON{"name": "DJ", "feeKobo": 100_00, "paidKobo": 150_00, "confirmOverpayment": true})
 
 	assert.Equal(t, []int64{600_00, 350_00, 300_00, 50_00}, readAccount(t, f).getTotal(vendorHeading))
 }
