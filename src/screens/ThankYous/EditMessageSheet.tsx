@@ -24,7 +24,7 @@ export function EditMessageSheet({eventId, message, onClose}: EditMessageSheetPr
       submitLabel={t('common.save')}
       onSubmit={values => setMessage.mutateAsync(values)}
       onClose={onClose}>
-      <MessageField maxLength={maxMessageLength} placeholderNames={['name']} />
+      <MessageField maxLength={maxMessageLength} numberOfLines={5} placeholderNames={['name']} />
       <Text variant="caption" color="textSecondary">
         {t('thankYous.editHint')}
       </Text>

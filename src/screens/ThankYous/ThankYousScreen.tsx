@@ -1,7 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -94,7 +92,6 @@ export function ThankYousScreen({navigation, route}: ScreenProps<'ThankYous'>) {
       <GiverCard thankYou={thankYou}>
         <Button
           label={t('thankYous.edit')}
-          icon={Pencil}
           variant="tonal"
           size="small"
           onPress={() => setIsEditing(true)}
@@ -103,7 +100,6 @@ export function ThankYousScreen({navigation, route}: ScreenProps<'ThankYous'>) {
           <Button
             {...getButtonState(markThanked.isPending)}
             label={t('thankYous.markThanked')}
-            icon={Check}
             variant="outline"
             size="small"
             onPress={() => markThanked.mutate({giftId: thankYou.id, status: 'sent'})}
