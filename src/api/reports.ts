@@ -7,14 +7,23 @@ function useLiveOptions(isEnabled = true) {
   return {enabled: useIsFocused() && isEnabled, refetchInterval: fallbackPollIntervalMs};
 }
 
+/** Without `subEventId`, the server reports on the current sub-event. */
+function buildReportInput(id: string, subEventId?: string) {
+  return {path: {id}, query: subEventId ? {subEventId} : undefined};
+}
+
 export function useDashboard(id: string, isEnabled = true) {
   return useApiQuery('/events/{id}/dashboard', {path: {id}}, useLiveOptions(isEnabled));
 }
 
-export function useCommandCenter(id: string) {
-  return useApiQuery('/events/{id}/command-center', {path: {id}}, useLiveOptions());
+export function useCommandCenter(id: string, subEventId?: string) {
+  return useApiQuery(
+    '/events/{id}/command-center',
+    buildReportInput(id, subEventId),
+    useLiveOptions(),
+  );
 }
 
-export function useAnalytics(id: string) {
-  return useApiQuery('/events/{id}/analytics', {path: {id}});
+export function useAnalytics(id: string, subEventId?: string) {
+  return useApiQuery('/events/{id}/analytics', buildReportInput(id, subEventId));
 }

@@ -12,6 +12,7 @@ const storedPaths: (keyof typeof responseValidators)[] = [
   '/events/{id}/analytics',
   '/events/{id}/announcements',
   '/events/{id}/answer-totals',
+  '/events/{id}/checkpoints',
   '/events/{id}/command-center',
   '/events/{id}/dashboard',
   '/events/{id}/gift-options',

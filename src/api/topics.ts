@@ -33,6 +33,7 @@ const topicsByQuery = {
   '/events/{id}/bank-account/resolve': [],
   '/events/{id}/board': [], // It has a stream of its own.
   '/events/{id}/cancellation-preview': ['event', 'guests', 'tickets', 'gifts', 'wallet'],
+  '/events/{id}/checkpoints': ['event'],
   '/events/{id}/command-center': reportTopics,
   '/events/{id}/dashboard': [...reportTopics, 'announcements'],
   '/events/{id}/gift-options': ['event', 'gifts', 'registry', 'spray'],
@@ -59,8 +60,8 @@ const topicsByQuery = {
   '/events/{id}/questions/{questionId}/answers': ['guests'],
   '/events/{id}/registry': ['event', 'registry', 'gifts', 'spray'],
   '/events/{id}/rounds': ['event', 'spray', 'gifts', 'wallet'],
-  '/events/{id}/scan-conflicts': ['checkins', 'guests'],
-  '/events/{id}/scanner-devices': ['checkins'],
+  '/events/{id}/scan-conflicts': ['event', 'checkins', 'guests'],
+  '/events/{id}/scanner-devices': ['event', 'checkins'],
   '/events/{id}/seating': ['event', 'guests'],
   '/events/{id}/spray-config': ['event', 'spray', 'gifts', 'registry'],
   '/events/{id}/staff': ['staff'],

@@ -4,6 +4,7 @@ import announcements from './en/announcements.json';
 import auth from './en/auth.json';
 import board from './en/board.json';
 import checkout from './en/checkout.json';
+import checkpoints from './en/checkpoints.json';
 import commandCenter from './en/commandCenter.json';
 import common from './en/common.json';
 import dashboard from './en/dashboard.json';
@@ -40,6 +41,7 @@ const translation = {
   auth,
   board,
   checkout,
+  checkpoints,
   commandCenter,
   common,
   dashboard,

@@ -14,6 +14,8 @@ import {useRefreshControl} from '../layout/useRefreshControl';
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   renderItem: (item: Item, index: number) => ReactElement;
+  /** Defaults to the item's id. */
+  getKey?: (item: Item) => string;
   /** Scrolls with the list and stays mounted in every state. */
   header?: ReactNode;
   empty: ReactElement;
@@ -31,6 +33,7 @@ const separators = {line: Divider, gap: Gap, none: undefined};
 export function PagedList<Item extends {id: string}>({
   query,
   renderItem,
+  getKey = item => item.id,
   header,
   empty,
   skeleton,
@@ -50,7 +53,7 @@ export function PagedList<Item extends {id: string}>({
     <View style={styles.frame}>
       <FlashList
         data={items}
-        keyExtractor={item => item.id}
+        keyExtractor={getKey}
         renderItem={({item, index}) => renderItem(item, index)}
         ItemSeparatorComponent={separators[separator]}
         ListHeaderComponent={

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useEvent} from '../../api/events';
@@ -14,22 +13,21 @@ import {createEventTheme, themeColors} from '../../constants/themes';
 import {formatCount} from '../../utils/text';
 import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 
-export function CheckInCard({
-  eventId,
-  report,
-}: {
+interface CheckInCardProps {
   eventId: string;
   report: Schemas['CommandCenter'];
-}) {
+  onPress: () => void;
+}
+
+export function CheckInCard({eventId, report, onPress}: CheckInCardProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const isCompact = useIsCompactWidth();
   const themeColor = useEvent(eventId).data?.themeColor ?? themeColors.indigo;
   const {checkedInCount, confirmedCount} = report;
 
   return (
     <Touchable
-      onPress={() => navigation.navigate('Guests', {eventId, filter: 'checked_in'})}
+      onPress={onPress}
       style={[styles.card, {backgroundColor: createEventTheme(themeColor).background}]}>
       {!isCompact && <RingOrnament position="topRight" themeColor={themeColor} />}
       <ProgressRing

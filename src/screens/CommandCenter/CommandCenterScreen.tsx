@@ -5,6 +5,7 @@ import {useDismissDevice} from '../../api/checkIns';
 import {isActionAllowed} from '../../api/eventActions';
 import {useEvent} from '../../api/events';
 import {useCommandCenter} from '../../api/reports';
+import type {Schemas} from '../../api/types';
 import {EventHeader} from '../../components/layout/EventHeader';
 import type {IconButtonProps} from '../../components/buttons/IconButton';
 import {Screen} from '../../components/layout/Screen';
@@ -14,6 +15,9 @@ import {QueryState} from '../../components/states/QueryState';
 import {Skeleton} from '../../components/states/Skeleton';
 import {TileGridSkeleton} from '../../components/indicators/StatTile';
 import type {ScreenProps} from '../../navigation/types';
+import {CheckpointCountsCard} from '../Checkpoints/CheckpointCountsCard';
+import {SessionPills} from '../Sessions/SessionPills';
+import {useSessionChoice} from '../Sessions/useSessionChoice';
 import {ActivityList} from './ActivityList';
 import {CheckInCard} from './CheckInCard';
 import {CounterTiles} from './CounterTiles';
@@ -31,7 +35,8 @@ const skeleton = (
 export function CommandCenterScreen({route, navigation}: ScreenProps<'CommandCenter'>) {
   const {eventId} = route.params;
   const {t} = useTranslation();
-  const query = useCommandCenter(eventId);
+  const {subEvents, chosenId, chooseSubEvent} = useSessionChoice(eventId);
+  const query = useCommandCenter(eventId, chosenId);
   const event = useEvent(eventId).data;
   const dismissDevice = useDismissDevice(eventId);
   const [selectedDeviceId, setSelectedDeviceId] = useState<string>();
@@ -43,6 +48,11 @@ export function CommandCenterScreen({route, navigation}: ScreenProps<'CommandCen
     onPress: () => navigation.navigate('Scanner', {eventId}),
   };
 
+  function showGuests(filter: Schemas['GuestFilter']) {
+    const subEventId = subEvents.length > 0 ? query.data?.subEventId : undefined;
+    navigation.navigate('Guests', {eventId, filter, subEventId});
+  }
+
   return (
     <Screen
       header={
@@ -53,6 +63,11 @@ export function CommandCenterScreen({route, navigation}: ScreenProps<'CommandCen
         />
       }>
       <ScrollContent isRefreshable>
+        <SessionPills
+          subEvents={subEvents}
+          selectedId={chosenId ?? query.data?.subEventId}
+          onSelect={chooseSubEvent}
+        />
         <QueryState query={query} skeleton={skeleton}>
           {report => (
             <>
@@ -61,8 +76,13 @@ export function CommandCenterScreen({route, navigation}: ScreenProps<'CommandCen
                 isUnreachable={query.isError}
                 onDismiss={setSelectedDeviceId}
               />
-              <CheckInCard eventId={eventId} report={report} />
-              <CounterTiles eventId={eventId} report={report} />
+              <CheckInCard
+                eventId={eventId}
+                report={report}
+                onPress={() => showGuests('checked_in')}
+              />
+              <CounterTiles eventId={eventId} report={report} onShowGuests={showGuests} />
+              <CheckpointCountsCard checkpoints={report.checkpoints} />
               <ActivityList report={report} />
               <ExpectedVendors eventId={eventId} vendors={report.expectedVendors} />
             </>

@@ -11,17 +11,19 @@ import {StatTile, TileGrid} from '../../components/indicators/StatTile';
 import {formatNaira} from '../../utils/money';
 import {formatCount} from '../../utils/text';
 
-export function CounterTiles({
-  eventId,
-  report,
-}: {
+interface CounterTilesProps {
   eventId: string;
   report: Schemas['CommandCenter'];
-}) {
+  onShowGuests: (filter: Schemas['GuestFilter']) => void;
+}
+
+export function CounterTiles({eventId, report, onShowGuests}: CounterTilesProps) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {vendorCount, vendorArrivedCount, sprayCount} = report;
   const expectedVendorCount = vendorCount - vendorArrivedCount;
+  const isSubEventUpcoming = report.status === 'live' && report.hasSubEventStarted === false;
+  const noShowStage = isSubEventUpcoming ? 'upcoming' : report.status;
 
   return (
     <TileGrid>
@@ -34,7 +36,7 @@ export function CounterTiles({
           count: report.expectedAttendanceCount,
           formattedCount: formatCount(report.expectedAttendanceCount),
         })}
-        onPress={() => navigate('Guests', {eventId, filter: 'checked_in'})}
+        onPress={() => onShowGuests('checked_in')}
       />
       <StatTile
         icon={UserRoundCheck}
@@ -42,15 +44,15 @@ export function CounterTiles({
         label={t('commandCenter.confirmed')}
         value={formatCount(report.confirmedCount)}
         caption={t('commandCenter.confirmedCaption', {count: report.confirmedCount})}
-        onPress={() => navigate('Guests', {eventId, filter: 'accepted'})}
+        onPress={() => onShowGuests('accepted')}
       />
       <StatTile
         icon={UserRoundX}
         tone="warning"
         label={t('commandCenter.noShows')}
         value={formatCount(report.noShowCount)}
-        caption={t(`commandCenter.noShowCaptions.${report.status}`, {count: report.noShowCount})}
-        onPress={() => navigate('Guests', {eventId, filter: 'no_show'})}
+        caption={t(`commandCenter.noShowCaptions.${noShowStage}`, {count: report.noShowCount})}
+        onPress={() => onShowGuests('no_show')}
       />
       <StatTile
         icon={Store}

@@ -89,7 +89,7 @@ interface PillFieldProps {
 function PillField({name, label, options}: PillFieldProps) {
   const {field, fieldState} = useController<AudienceValues, typeof name>({name});
   if (options.length === 0) {
-    return null;
+    return <FieldError message={fieldState.error?.message} />;
   }
 
   function toggleValue(value: string) {

@@ -23,6 +23,8 @@ import {Skeleton} from '../../components/states/Skeleton';
 import {Text} from '../../components/text/Text';
 import {spacing} from '../../constants/layout';
 import type {ScreenProps} from '../../navigation/types';
+import {CheckpointList} from '../Checkpoints/CheckpointList';
+import {CheckpointOverlays, type CheckpointOverlay} from '../Checkpoints/CheckpointOverlays';
 import {toPluralValues} from '../Guests/guestLabels';
 import {SessionCard} from './SessionCard';
 import {SessionOverlays, type SessionOverlay} from './SessionOverlays';
@@ -42,6 +44,7 @@ export function SessionsScreen({route, navigation}: ScreenProps<'Sessions'>) {
   const event = useEvent(eventId).data;
   const query = useSubEvents(eventId);
   const [overlay, setOverlay] = useState<SessionOverlay>();
+  const [checkpointOverlay, setCheckpointOverlay] = useState<CheckpointOverlay>();
   const restriction = event && findRestriction(event, 'edit');
   const subEvents = query.data?.items ?? [];
   const hasSeveral = subEvents.length > 1;
@@ -110,12 +113,24 @@ export function SessionsScreen({route, navigation}: ScreenProps<'Sessions'>) {
             {t('sessions.limit', {maxSubEventCount})}
           </Text>
         )}
+        <CheckpointList
+          eventId={eventId}
+          onEdit={
+            isEditable ? checkpoint => setCheckpointOverlay({name: 'form', checkpoint}) : undefined
+          }
+        />
       </>
     );
   }
 
   const footer = (
     <ButtonRow>
+      <Button
+        label={t('checkpoints.add')}
+        variant="outline"
+        requiresNetwork
+        onPress={() => setCheckpointOverlay({name: 'form'})}
+      />
       <Button
         label={t('sessions.add')}
         icon={Plus}
@@ -137,6 +152,13 @@ export function SessionsScreen({route, navigation}: ScreenProps<'Sessions'>) {
       </ScrollContent>
       {event && overlay && (
         <SessionOverlays event={event} overlay={overlay} onChange={setOverlay} />
+      )}
+      {event && checkpointOverlay && (
+        <CheckpointOverlays
+          event={event}
+          overlay={checkpointOverlay}
+          onChange={setCheckpointOverlay}
+        />
       )}
     </Screen>
   );

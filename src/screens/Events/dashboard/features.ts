@@ -120,6 +120,7 @@ const dashboardFeatures: DashboardFeature[] = [
     tone: 'info',
     destination: {name: 'Sessions'},
     permission: 'manage_event',
+    leadingPhases: ['eventDay'],
     findFigure: figures.findSessionFigure,
     moreToolsHint: 'sessions',
   },

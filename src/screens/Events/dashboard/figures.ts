@@ -41,10 +41,12 @@ export function findGiftBookFigure({dashboard}: DashboardState): Figure | undefi
   };
 }
 
-export function findGuestFigure({phase, dashboard: {guests}}: DashboardState): Figure | undefined {
-  if (guests.all === 0) {
+export function findGuestFigure({phase, dashboard}: DashboardState): Figure | undefined {
+  const listedCount = dashboard.guests.all;
+  if (listedCount === 0) {
     return undefined;
   }
+  const {guests} = dashboard.currentSubEvent ?? dashboard;
   if (guests.checkedIn > 0 || (phase === 'eventDay' && guests.accepted > 0)) {
     return {
       value: formatFraction(guests.checkedIn, guests.accepted),
@@ -52,8 +54,8 @@ export function findGuestFigure({phase, dashboard: {guests}}: DashboardState): F
     };
   }
   return {
-    value: formatCount(guests.all),
-    caption: i18n.t('dashboard.figures.listed', {count: guests.all}),
+    value: formatCount(listedCount),
+    caption: i18n.t('dashboard.figures.listed', {count: listedCount}),
   };
 }
 
@@ -70,7 +72,18 @@ export function findTableFigure({dashboard: {seating}}: DashboardState): Figure 
   };
 }
 
-export function findSessionFigure({event: {subEvents}}: DashboardState): Figure | undefined {
+export function findSessionFigure({
+  event: {subEvents},
+  dashboard,
+}: DashboardState): Figure | undefined {
+  const checkpoint = dashboard.checkpoints?.find(({admittedCount}) => admittedCount > 0);
+  if (checkpoint) {
+    const {kind, name, admittedCount} = checkpoint;
+    return {
+      value: i18n.t(`checkpoints.tile.values.${kind}`, {total: formatCount(admittedCount)}),
+      caption: i18n.t('checkpoints.tile.caption', {name}),
+    };
+  }
   return (
     subEvents && {
       value: i18n.t('sessions.total', {total: subEvents.length}),

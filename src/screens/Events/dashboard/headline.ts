@@ -48,10 +48,11 @@ function buildReplyHeadline({all, accepted, expectedPeople}: Schemas['GuestCount
   };
 }
 
-function buildArrivalHeadline({guests, health}: Schemas['Dashboard']): Headline {
+function buildArrivalHeadline(dashboard: Schemas['Dashboard']): Headline {
+  const {guests} = dashboard.currentSubEvent ?? dashboard;
   return {
     featureName: 'commandCenter',
-    health,
+    health: dashboard.health,
     value: formatCount(guests.admittedPeople),
     unit: i18n.t('dashboard.headline.admitted', {count: guests.admittedPeople}),
     progress: {value: guests.admittedPeople, total: guests.expectedPeople},

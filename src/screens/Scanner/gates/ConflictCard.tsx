@@ -20,10 +20,11 @@ interface ConflictCardProps {
 
 export function ConflictCard({conflict, onUndo}: ConflictCardProps) {
   const {t} = useTranslation();
-  const {guestName, kind, partySize, scans} = conflict;
+  const {guestName, checkpointName, kind, partySize, scans} = conflict;
   return (
     <Card hasRows>
       <ListRow
+        overline={checkpointName}
         title={guestName}
         caption={joinDetails(
           t(`scanner.gates.kinds.${kind}`),

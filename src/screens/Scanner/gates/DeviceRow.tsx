@@ -26,7 +26,7 @@ function getStatus({device, readAtMs}: DeviceRowProps): keyof typeof statusTones
 
 export function DeviceRow(props: DeviceRowProps) {
   const {t} = useTranslation();
-  const {checkerName, scanCount, queuedCount, lastContactAt} = props.device;
+  const {checkerName, checkpointName, scanCount, queuedCount, lastContactAt} = props.device;
   const status = getStatus(props);
   const counts = joinDetails(
     t('scanner.gates.scanCount', {count: scanCount, formattedCount: formatCount(scanCount)}),
@@ -37,6 +37,7 @@ export function DeviceRow(props: DeviceRowProps) {
   });
   return (
     <ListRow
+      overline={checkpointName}
       title={checkerName}
       caption={`${counts}\n${lastContact}`}
       captionColor={queuedCount > 0 ? 'warning' : undefined}

@@ -74,6 +74,7 @@ function ConflictList({eventId, header}: TabProps) {
         query={conflicts}
         header={header}
         separator="gap"
+        getKey={({id, checkpointId}) => `${id}:${checkpointId}`}
         renderItem={conflict => <ConflictCard conflict={conflict} onUndo={setSelectedScan} />}
         empty={
           <EmptyState
