@@ -59,7 +59,12 @@ export type StackRoutes = {
 
   CreateEvent: undefined;
   EditEvent: {eventId: string};
-  EventPreview: {values: EventValues; hostName?: string; isSaved?: boolean};
+  EventPreview: {
+    values: EventValues;
+    subEvents?: Schemas['SubEventSummary'][];
+    hostName?: string;
+    isSaved?: boolean;
+  };
   EventDashboard: {eventId: string};
 
   GiftBook: {eventId: string};

@@ -9,6 +9,7 @@ import {ChoiceSheet} from '../../components/overlays/ChoiceSheet';
 import {showSuccessToast} from '../../components/overlays/Toast';
 import {formatWeekday} from '../../utils/subEvents';
 import {joinDetails} from '../../utils/text';
+import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import {convertSubEventToChoice} from '../Sessions/sessionLabels';
 
 interface TablesHeaderProps {
@@ -21,6 +22,7 @@ export function TablesHeader({eventId, actions = []}: TablesHeaderProps) {
   const {t} = useTranslation();
   const subEvents = useSubEventSummaries(eventId);
   const setSeatedSubEvent = useSetSeatedSubEvent(eventId);
+  const isCompact = useIsCompactWidth();
   const [isChoosing, setIsChoosing] = useState(false);
   const seated = subEvents.find(subEvent => subEvent.hasTables);
   if (!seated) {
@@ -37,7 +39,7 @@ export function TablesHeader({eventId, actions = []}: TablesHeaderProps) {
     <>
       <Header
         title={t('tables.title')}
-        caption={joinDetails(formatWeekday(seated.startAt), seated.title)}
+        caption={joinDetails(seated.title, !isCompact && formatWeekday(seated.startAt))}
         actions={[chooseAction, ...actions]}
       />
       {isChoosing && (

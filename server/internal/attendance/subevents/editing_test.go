@@ -162,6 +162,15 @@ func TestRemovingTheSecondSubEventRestoresThePlainEvent(t *testing.T) {
 	assert.Equal(t, expected, getEvent(f))
 }
 
+func TestScheduleItemOfARemovedSubEventIsRefused(t *testing.T) {
+	t.Parallel()
+	f := startWithSchedule(t)
+	staleSchedule := getEvent(f).Schedule
+	removeEngagement(f).RequireSuccess()
+
+	assert.Equal(t, http.StatusBadRequest, f.Host.Patch(f.BuildPath(""), JSON{"schedule": staleSchedule}).Status)
+}
+
 func TestRepeatedRemovalSucceeds(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithSubEvents(t)

@@ -150,6 +150,9 @@ func (s *Service) applyInput(db *gorm.DB, event *Event, input api.EventInput) (e
 
 	event.SearchText = event.buildSearchText()
 	for index, item := range event.Schedule {
+		if err := event.checkItemSubEvent(item); err != nil {
+			return err
+		}
 		event.Schedule[index] = event.normalizeItem(item)
 	}
 	// An error names an item by its index in input, so sorting follows validation.

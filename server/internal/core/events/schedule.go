@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"ariya/internal/api"
+	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/text"
 )
 
@@ -27,6 +28,14 @@ func followSubEvents(previous, edited Event) []api.ScheduleItem {
 	}
 	sortSchedule(schedule)
 	return schedule
+}
+
+// checkItemSubEvent keeps a stale form from moving an item of a removed private sub-event into another.
+func (e Event) checkItemSubEvent(item api.ScheduleItem) error {
+	if item.SubEventID != nil && slices.ContainsFunc(e.RemovedSubEvents, func(removed SubEvent) bool { return removed.ID == *item.SubEventID }) {
+		return apperror.InvalidField("schedule", "The session of “"+text.CleanLine(item.Label)+"” was removed. Remove the item too.")
+	}
+	return nil
 }
 
 // normalizeItem returns item as it is stored. It names its sub-event only when the event has several.

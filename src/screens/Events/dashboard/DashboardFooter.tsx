@@ -93,7 +93,12 @@ function useSecondaryAction({event, phase}: PartialDashboardState): ButtonProps 
     return {
       label: t('dashboard.preview'),
       onPress: () =>
-        navigate('EventPreview', {values: convertToValues(event), hostName, isSaved: true}),
+        navigate('EventPreview', {
+          values: convertToValues(event),
+          subEvents: event.subEvents,
+          hostName,
+          isSaved: true,
+        }),
     };
   }
   if (phase === 'eventDay' && event.permissions.includes('manage_gifts')) {

@@ -38,7 +38,12 @@ export function EventForm({
   const previewAction = {
     icon: Eye,
     label: t('events.form.preview'),
-    onPress: () => navigation.navigate('EventPreview', {values: form.getValues(), hostName}),
+    onPress: () =>
+      navigation.navigate('EventPreview', {
+        values: form.getValues(),
+        subEvents: savedEvent?.subEvents,
+        hostName,
+      }),
   };
 
   const footer = (
