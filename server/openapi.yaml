@@ -636,6 +636,26 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Fund'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/gate-codes:
+    post:
+      operationId: createGateCode
+      summary: Create a code that makes one usher within ten minutes
+      description: The event must be published or live. A repeated key returns the same code with its current status.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/GateCodeInput'}
+      responses:
+        '201':
+          description: The code.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/GateCode'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/gift-options:
     get:
       operationId: getGiftOptions
@@ -1053,6 +1073,19 @@ paths:
                 hidden: {type: boolean}
       responses:
         '204': {description: The name was changed.}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/host-contact:
+    get:
+      operationId: getHostContact
+      summary: Read the number that a gate calls for help
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The host's contact.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/HostContact'}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/invitation-progress:
     get:
@@ -2701,6 +2734,42 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/QueueEntryResult'}
         default: {$ref: '#/components/responses/Error'}
+  /gate-codes/{token}:
+    get:
+      operationId: previewGateCode
+      summary: Read what a gate code is for, without using it
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/GateCodeToken'
+      responses:
+        '200':
+          description: The event and the gate.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/GateCodePreview'}
+        default: {$ref: '#/components/responses/Error'}
+  /gate-codes/{token}/claim:
+    post:
+      operationId: claimGateCode
+      summary: Use a gate code to become an usher
+      description: >-
+        Refuses with 409 `gate_code_used`, `gate_code_expired` or `staff_limit`. A repeated key returns the first result, whatever the name, so the key must be random and kept secret.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/GateCodeToken'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/GateCodeClaim'}
+      responses:
+        '200':
+          description: The usher's session.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/UsherSession'}
+        default: {$ref: '#/components/responses/Error'}
   /healthz:
     get:
       operationId: getLiveness
@@ -3192,6 +3261,7 @@ components:
     CheckpointId: {name: checkpointId, in: path, required: true, schema: {type: string, format: uuid}}
     Cursor: {name: cursor, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 2000}}
     FundId: {name: fundId, in: path, required: true, schema: {type: string, format: uuid}}
+    GateCodeToken: {name: token, in: path, required: true, schema: {title: The gate code, type: string, maxLength: 200}}
     GroupParameter: {name: groupName, in: query, allowEmptyValue: true, schema: {$ref: '#/components/schemas/GroupFilter'}}
     GuestFilterParameter: {name: filter, in: query, schema: {$ref: '#/components/schemas/GuestFilter'}}
     GuestId: {name: guestId, in: path, required: true, schema: {type: string, format: uuid}}
@@ -4003,6 +4073,40 @@ components:
         pledgedKobo: {type: integer, format: int64}
         goalKobo: {type: integer, format: int64}
     FundTitle: {title: The title, type: string, minLength: 1, maxLength: 60}
+    GateCode:
+      type: object
+      required: [id, url, status, expiresInSeconds]
+      properties:
+        id: {type: string, format: uuid}
+        url: {type: string}
+        status: {$ref: '#/components/schemas/GateCodeStatus'}
+        expiresInSeconds: {type: integer}
+    GateCodeClaim:
+      type: object
+      additionalProperties: false
+      required: [name]
+      properties:
+        name: {title: Your name, type: string, maxLength: 80}
+    GateCodeInput:
+      type: object
+      additionalProperties: false
+      required: [gateName]
+      properties:
+        gateName: {title: The gate’s name, type: string, maxLength: 60}
+        checkpointId: {title: The checkpoint, type: string, format: uuid, description: The usher's scanner starts on it.}
+    GateCodePreview:
+      type: object
+      required: [status, eventId, eventTitle, themeColor, coverPattern, gateName, canAlreadyScan]
+      properties:
+        status: {$ref: '#/components/schemas/GateCodeStatus'}
+        eventId: {type: string, format: uuid}
+        eventTitle: {type: string}
+        themeColor: {$ref: '#/components/schemas/ThemeColor'}
+        coverPattern: {$ref: '#/components/schemas/CoverPattern'}
+        gateName: {type: string}
+        checkpointName: {type: string}
+        canAlreadyScan: {type: boolean, description: Whether the caller's own account may scan at the event.}
+    GateCodeStatus: {type: string, enum: [open, used, expired]}
     Gift:
       type: object
       required: [id, eventId, kind, method, status, amountKobo, feeKobo, netKobo, refundedKobo, quantity, anonymous, hidden, isNameHidden, reference, createdAt]
@@ -4325,6 +4429,10 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/HiddenName'}}
         nextCursor: {type: string, nullable: true}
+    HostContact:
+      type: object
+      properties:
+        phone: {type: string, description: Absent when the host has no phone number or is the caller.}
     HostUpdate:
       type: object
       description: An announcement as one of its guests reads it.
@@ -5493,6 +5601,11 @@ components:
         userId: {type: string, format: uuid, description: Absent until the contact is verified by an account.}
         displayName: {type: string, description: Absent until the member has opened the event.}
         hasOpenedEvent: {type: boolean}
+        isUsher:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+          description: Set for a checker who joined with a gate code. Their `responsibility` is the gate's name.
+        createdAt: {type: string, format: date-time}
         isInvitationDeferred:
           type: boolean
           x-go-type-skip-optional-pointer: true
@@ -5932,6 +6045,15 @@ components:
         email: {type: string}
         pushToken: {type: string}
         createdAt: {type: string, format: date-time}
+    UsherSession:
+      type: object
+      required: [token, user, eventId, eventTitle]
+      properties:
+        token: {type: string, description: A bearer token that can only scan at the event.}
+        user: {$ref: '#/components/schemas/User'}
+        eventId: {type: string, format: uuid}
+        eventTitle: {type: string}
+        checkpointId: {type: string, format: uuid}
     Vendor:
       type: object
       description: A vendor manager receives no amounts.

@@ -61,6 +61,19 @@ paths:
       responses:
         '204': { description: The assignment was removed. }
         default: { $ref: '#/components/responses/Error' }
+  /events/{id}/host-contact:
+    get:
+      operationId: getHostContact
+      summary: Read the number that a gate calls for help
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The host's contact.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/HostContact' }
+        default: { $ref: '#/components/responses/Error' }
 components:
   parameters:
     StaffId: { name: staffId, in: path, required: true, schema: { type: string, format: uuid } }
@@ -90,6 +103,11 @@ components:
         userId: { type: string, format: uuid, description: Absent until the contact is verified by an account. }
         displayName: { type: string, description: Absent until the member has opened the event. }
         hasOpenedEvent: { type: boolean }
+        isUsher:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+          description: Set for a checker who joined with a gate code. Their `responsibility` is the gate's name.
+        createdAt: { type: string, format: date-time }
         isInvitationDeferred:
           type: boolean
           x-go-type-skip-optional-pointer: true
@@ -98,6 +116,10 @@ components:
         email: { type: string }
         role: { $ref: '#/components/schemas/StaffRole' }
         responsibility: { type: string }
+    HostContact:
+      type: object
+      properties:
+        phone: { type: string, description: Absent when the host has no phone number or is the caller. }
     StaffPage:
       type: object
       required: [items, nextCursor]

@@ -57,6 +57,13 @@ func (c Client) WithHeader(name, value string) Client {
 	return c
 }
 
+// WithoutHeader returns a copy of c that omits the given header, also a default one.
+func (c Client) WithoutHeader(name string) Client {
+	c.header = c.header.Clone()
+	c.header[http.CanonicalHeaderKey(name)] = nil
+	return c
+}
+
 func (c Client) Get(path string) Response {
 	c.reporter.Helper()
 	return c.Send(http.MethodGet, path, "", nil)

@@ -45,6 +45,7 @@ var ownerByTable = map[string]string{
 	"scan_reinstatements": "attendance/checkins",
 	"scan_voids":          "attendance/checkins",
 	"scanner_devices":     "attendance/checkins",
+	"gate_codes":          "attendance/gatecodes",
 	"guests":              "attendance/guests",
 	"guest_imports":       "attendance/guestfiles",
 	"guest_list_versions": "attendance/guests",

@@ -82,6 +82,7 @@ func FillEmptyDatabase(db *gorm.DB, standIns *standins.StandIns, serverURL strin
 	s.seedQuestions()
 	s.seedSubEvents()
 	s.seedCheckIns()
+	s.seedUshers()
 	s.seedVendors()
 	s.seedHandover()
 	s.seedThankYous()

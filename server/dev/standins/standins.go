@@ -94,6 +94,8 @@ func (s *StandIns) BuildEnvironment(databaseURL, redisURL, redisNamespace string
 		"TERMS_URL":               "https://ariya.example/terms",
 		"PRIVACY_URL":             "https://ariya.example/privacy",
 		"SUPPORT_URL":             "mailto:support@ariya.example",
+		"APP_STORE_URL":           "https://ariya.example/app-store",
+		"PLAY_STORE_URL":          "https://ariya.example/play-store",
 	}
 }
 

@@ -2,6 +2,7 @@ package app
 
 import (
 	"ariya/internal/attendance/checkins"
+	"ariya/internal/attendance/gatecodes"
 	"ariya/internal/attendance/guestfiles"
 	"ariya/internal/attendance/guestlists"
 	"ariya/internal/attendance/guests"
@@ -59,6 +60,7 @@ type (
 	discoverHandler      = discover.Handler
 	emceeHandler         = emcee.Handler
 	eventsHandler        = events.Handler
+	gatecodesHandler     = gatecodes.Handler
 	giftbookHandler      = giftbook.Handler
 	giftsHandler         = gifts.Handler
 	guestfilesHandler    = guestfiles.Handler
@@ -104,6 +106,7 @@ type apiHandler struct {
 	discoverHandler
 	emceeHandler
 	eventsHandler
+	gatecodesHandler
 	giftbookHandler
 	giftsHandler
 	guestfilesHandler
@@ -149,6 +152,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		discoverHandler:      discover.Handler{Service: s.discover},
 		emceeHandler:         emcee.Handler{Service: s.emcee},
 		eventsHandler:        events.Handler{Service: s.events},
+		gatecodesHandler:     gatecodes.Handler{Service: s.gatecodes},
 		giftbookHandler:      giftbook.Handler{Service: s.giftbook},
 		giftsHandler:         gifts.Handler{Service: s.gifts},
 		guestfilesHandler:    guestfiles.Handler{Service: s.guestfiles},

@@ -25,11 +25,12 @@ func registerHooks(r *resources, s *services) {
 	s.auth.ContactChangeHooks = []auth.ContactChangeHook{
 		payments.ApplyContactChange, tickets.ApplyContactChange, events.ApplyContactChange, s.handover.ApplyContactChange, s.guests.ApplyContactChange,
 	}
+	s.auth.UsherSignOutHook = s.events.RemoveUsher
 	s.events.CreateHooks = []events.Hook{sprays.CreateDefaultConfig, invitelinks.CreateMainLink}
 	s.events.UpdateHooks = []events.Hook{s.tickets.SyncRequirement, s.announcements.MoveReminders}
 	s.events.MoveHooks = []events.MoveHook{s.tickets.MoveSalesWindows, s.deliveries.ExpireMessagesWithPreviousStart}
 	s.events.SubEventHooks = []events.MoveHook{s.guests.SyncOverallReplies, s.checkins.ReinstateEventScans, tickets.FollowEventEnd, s.deliveries.ExpireMessagesWithPreviousStart}
-	s.events.EndHooks = []events.Hook{s.rounds.EndActiveRound}
+	s.events.EndHooks = []events.Hook{s.events.EndUsherScanning, s.rounds.EndActiveRound}
 	s.payments.ReadGiftStyle = sprays.ReadGiftStyle
 	s.payments.PurchaseFinders = []payments.PurchaseFinder{giftbook.FindPurchases, tickets.FindPurchases}
 	s.payments.OriginCheckers = map[api.PaymentKind]payments.OriginChecker{

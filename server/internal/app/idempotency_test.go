@@ -33,6 +33,7 @@ var createsByOperationID = map[string]createFunc{
 	"AddGuest":           postToEvent("/guests", apiclient.JSON{"name": "Bísí"}),
 	"AddStaff":           postToEvent("/staff", apiclient.JSON{"phone": "+2348035550144", "role": "checker"}),
 	"CreateFund":         postToEvent("/funds", apiclient.JSON{"title": "Our home", "goalKobo": 100_000_00}),
+	"CreateGateCode":     postToEvent("/gate-codes", apiclient.JSON{"gateName": "Main gate"}),
 	"CreateInviteLink":   postToEvent("/invite-links", apiclient.JSON{"groupName": "Choir"}),
 	"CreatePledge":       postToEvent("/pledges", apiclient.JSON{"displayName": "Ọ̀túnba Bánkọ́lé", "amountKobo": 500_000_00}),
 	"CreateQuestion":     postToEvent("/questions", apiclient.JSON{"prompt": "Your song?"}),

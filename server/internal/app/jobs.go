@@ -33,6 +33,7 @@ func registerJobs(runner *jobs.Runner, s *services) {
 
 	runner.RegisterTask(jobs.QueueDefault, guests.AnalyzeTaskName, s.guests.AnalyzeTable)
 	runner.RegisterSlowSweep(jobs.QueueDefault, "invite-links:delete-counters", s.invitelinks.DeleteExpiredCounters)
+	runner.RegisterSlowSweep(jobs.QueueDefault, "gate-codes:delete-expired", s.gatecodes.DeleteExpiredCodes)
 
 	runner.RegisterSweep(jobs.QueueMoney, "stock:expire:ticket_tiers", s.tickets.ReleaseExpiredReservations)
 	runner.RegisterTask(jobs.QueueDefault, tickets.DeliveryTaskName, s.tickets.DeliverPasses)

@@ -50,6 +50,7 @@ var guestPages = []guestPage{
 	{"GET /e/:id/tickets/:tierId", api.EventActionSellTickets, true},
 	{"POST /e/:id/tickets/:tierId", api.EventActionSellTickets, true},
 	{"GET /cards/:token", api.EventActionInvite, false},
+	{"GET /g/:token", api.EventActionScan, false},
 	{"GET /s/:slug", api.EventActionSpray, false},
 	{"POST /s/:slug", api.EventActionSpray, false},
 	{"GET /s/:slug/gifts", api.EventActionGive, false},
@@ -76,6 +77,7 @@ var guestPages = []guestPage{
 	{route: "POST /m/:token/rounds/:roundId/end"},
 	{route: "GET /table-cards/:token"},
 	{route: "GET /guest-lists/:token"},
+	{route: "GET /t/:id"},
 	{route: "GET /closing-accounts/:token"},
 }
 
@@ -152,6 +154,8 @@ func createPageResources(f testserver.EventFixture) *strings.Replacer {
 		"/i/:token", guest.InviteURL,
 		"/j/:token", f.Host.ListInviteLinks(f.Event)[0].URL,
 		"/e/:id", "/e/"+f.Event.ID.String(),
+		"/t/:id", "/t/"+f.Event.ID.String(),
+		"/g/:token", f.Host.CreateGateCode(f.Event, nil).URL,
 		"/pledge/:token", f.Host.CreatePledge(f.Event, api.PledgeInput{DisplayName: "Tola", AmountKobo: 5_000_00}).PayURL,
 		"/b/:token", config.BigScreenURL,
 		"/m/:token", f.Host.IssueMcLink(f.Event),

@@ -15,6 +15,7 @@ import (
 	"ariya/internal/web/registrypages"
 	"ariya/internal/web/site"
 	"ariya/internal/web/spraypages"
+	"ariya/internal/web/staffpages"
 	"ariya/internal/web/ticketpages"
 )
 
@@ -35,6 +36,9 @@ func registerPages(router fiber.Router, cfg config.Config, r *resources, s *serv
 	registrypages.Pages{Site: guestSite, Registry: s.registry, Pledges: s.pledges, Payments: s.payments}.RegisterRoutes(router)
 	closingpages.Pages{Site: guestSite, ClosingAccounts: s.closing}.RegisterRoutes(router)
 	accountpages.Pages{Site: guestSite, SupportURL: cfg.SupportURL, Auth: s.auth, Notify: s.notify, Accounts: s.accounts}.RegisterRoutes(router)
+	staffpages.Pages{
+		Site: guestSite, StoreURLs: staffpages.StoreURLs{AppStore: cfg.AppStoreURL, PlayStore: cfg.PlayStoreURL}, GateCodes: s.gatecodes,
+	}.RegisterRoutes(router)
 	applinks.Pages{AppleTeamID: cfg.AppleTeamID, AndroidCertFingerprints: cfg.AndroidCertFingerprints}.RegisterRoutes(router)
 	if len(cfg.OperatorEmails) > 0 {
 		console.Pages{

@@ -24,7 +24,7 @@ var eventOperations = []struct {
 	}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost}, []string{
 		"UpdateEvent", "DeleteEvent", "PublishEvent", "StartEvent", "EndEvent", "PreviewCancellation", "CancelEvent",
-		"ListStaff", "AddStaff", "UpdateStaff", "RemoveStaff",
+		"ListStaff", "AddStaff", "UpdateStaff", "RemoveStaff", "CreateGateCode",
 		"ListGuests", "ListGuestIds", "GetGuestCounts", "AddGuest", "UpdateGuest", "RemoveGuest", "RemoveGuests", "AssignGuestTable",
 		"ImportGuests", "ExportGuests", "ListGuestGroups", "RenameGuestGroup",
 		"ListQuestions", "CreateQuestion", "UpdateQuestion", "RemoveQuestion", "ListAnswers", "GetAnswerTotals",
@@ -55,7 +55,7 @@ var eventOperations = []struct {
 		"ListPledges", "GetPledgeTotals", "GetPledge", "CreatePledge", "UpdatePledge", "RemovePledge",
 		"ReplacePledgeLink", "RemindPledge", "RemindOpenPledges", "ExportPledges",
 	}},
-	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleChecker}, []string{"GetScannerList", "SyncCheckIns", "ListCheckpoints"}},
+	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleChecker}, []string{"GetScannerList", "SyncCheckIns", "GetHostContact", "ListCheckpoints"}},
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleVendorManager}, []string{
 		"ListVendors", "GetVendorTotals", "MarkVendorArrived", "UndoVendorArrival",
 	}},

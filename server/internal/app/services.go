@@ -3,6 +3,7 @@ package app
 import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/checkins"
+	"ariya/internal/attendance/gatecodes"
 	"ariya/internal/attendance/guestfiles"
 	"ariya/internal/attendance/guestlists"
 	"ariya/internal/attendance/guests"
@@ -72,6 +73,7 @@ type services struct {
 	subevents     *subevents.Service
 	questions     *questions.Service
 	checkins      *checkins.Service
+	gatecodes     *gatecodes.Service
 	tickets       *tickets.Service
 	gifts         *gifts.Service
 	rounds        *rounds.Service
@@ -117,7 +119,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.auth = &auth.Service{DB: r.db, Clock: r.clock, AuthSecret: cfg.AuthSecret, Notify: s.notify}
 	s.media = &media.Service{DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL}
 	s.events = &events.Service{
-		DB: r.db, Clock: r.clock, Media: s.media, Notify: s.notify,
+		DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL, Media: s.media, Notify: s.notify,
 		FindGuestReplies: guests.FindReplies, NarrowForUser: guests.NarrowEventForUser,
 	}
 
@@ -146,6 +148,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.guestlists = &guestlists.Service{DB: r.db, Events: s.events, Guests: s.guests}
 	s.guestfiles = &guestfiles.Service{DB: r.db, Jobs: r.jobs, Events: s.events, Guests: s.guests}
 	s.checkins = &checkins.Service{DB: r.db, Clock: r.clock, AuthSecret: cfg.AuthSecret, Events: s.events, Guests: s.guests}
+	s.gatecodes = &gatecodes.Service{DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events}
 	s.questions = &questions.Service{DB: r.db, Events: s.events, Guests: s.guests}
 	s.subevents = &subevents.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests}
 	s.seating = &seating.Service{DB: r.db, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events, Guests: s.guests}

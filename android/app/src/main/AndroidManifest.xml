@@ -51,6 +51,8 @@
                 <data android:pathPattern="/j/............" />
                 <data android:pathPattern="/s/........" />
                 <data android:pathPattern="/e/........-....-....-....-............" />
+                <data android:pathPattern="/g/...................." />
+                <data android:pathPattern="/t/........-....-....-....-............" />
             </intent-filter>
             <intent-filter>
                 <action android:name="android.intent.action.VIEW" />

@@ -19,6 +19,9 @@ const (
 	ActionCloseTransferAccount Action = "close_transfer_account"
 )
 
+// ActionLeaveGate is the one action of an usher.
+const ActionLeaveGate Action = "leave_gate"
+
 // The steps of a handover. Their ReferenceID is the offer.
 const (
 	ActionOfferHandover   Action = "offer_handover"
@@ -43,6 +46,7 @@ var descriptionsByAction = map[Action]string{
 	ActionAddStaff:       "Added staff",
 	ActionChangeStaff:    "Changed staff",
 	ActionRemoveStaff:    "Removed staff",
+	ActionLeaveGate:      "Left the gate",
 	ActionSetBankAccount: "Set the bank account",
 	ActionWithdraw:       "Withdrew",
 	ActionCloseWallet:    "Closed the wallet",

@@ -19,7 +19,7 @@ type Entry struct {
 	Sequence int64 `gorm:"->"`
 	EventID  uuid.UUID
 	Action   Action
-	// UserID is the host or co-host who acted. Record sets it.
+	// UserID is the user who acted. Record defaults it to the caller.
 	UserID *uuid.UUID
 	// Operator and Reason are set on an operator's action.
 	Operator string
@@ -35,10 +35,10 @@ type Entry struct {
 // TableName implements GORM's Tabler.
 func (Entry) TableName() string { return "audit_entries" }
 
-// Record appends entry in tx, which is the transaction of the action. The actor is the caller in the context of tx, if there is one.
+// Record appends entry in tx, which is the transaction of the action. The default actor is the caller in the context of tx, if there is one.
 func Record(tx *gorm.DB, entry Entry) error {
 	entry.ID = uuid.New()
-	if caller, isSignedIn := auth.FindCaller(tx.Statement.Context); isSignedIn {
+	if caller, isSignedIn := auth.FindCaller(tx.Statement.Context); isSignedIn && entry.UserID == nil {
 		entry.UserID = &caller.ID
 	}
 	if err := tx.Create(&entry).Error; err != nil {

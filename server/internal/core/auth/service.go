@@ -19,12 +19,17 @@ type Service struct {
 
 	// ContactChangeHooks run when a user replaces a verified contact.
 	ContactChangeHooks []ContactChangeHook //exhaustruct:optional
+	// UsherSignOutHook removes an usher who signs out from their event.
+	UsherSignOutHook UsherSignOutHook //exhaustruct:optional
 }
 
-// DeleteExpiredRows deletes the codes and sessions that no rule reads any more.
+// DeleteExpiredRows deletes the codes and sessions that no rule reads any more, and the names of expired ushers.
 func (s *Service) DeleteExpiredRows(ctx context.Context) error {
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
 	if err := db.Where("created_at < ?", now.Add(-failureWindow)).Delete(&signInCode{}).Error; err != nil {
+		return err
+	}
+	if err := eraseUsherNames(db.Where("created_at < ?", now.Add(-sessionLifetime))); err != nil {
 		return err
 	}
 	return db.Where("expires_at < ?", now).Delete(&session{}).Error

@@ -10,6 +10,7 @@ import (
 
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/contact"
+	"ariya/internal/platform/database"
 )
 
 const (
@@ -58,12 +59,16 @@ func (s *Service) SignIn(ctx context.Context, destination contact.Contact, code 
 	if err := db.Create(&newSession).Error; err != nil {
 		return User{}, "", err
 	}
-	token, err := s.signToken(sessionAudience, newSession.ID.String(), newSession.ExpiresAt)
+	token, err := s.signSession(newSession)
 	return user, token, err
 }
 
-// Authenticate returns ctx with the user of the session that token names.
-func (s *Service) Authenticate(ctx context.Context, token string) (context.Context, error) {
+func (s *Service) signSession(stored session) (string, error) {
+	return s.signToken(sessionAudience, stored.ID.String(), stored.ExpiresAt)
+}
+
+// Authenticate returns ctx with the user of the session that token names, if that user may call operationID.
+func (s *Service) Authenticate(ctx context.Context, token, operationID string) (context.Context, error) {
 	sessionID, err := s.parseToken(sessionAudience, token)
 	if err != nil {
 		return nil, apperror.Unauthenticated()
@@ -76,11 +81,21 @@ func (s *Service) Authenticate(ctx context.Context, token string) (context.Conte
 	if err != nil {
 		return nil, err
 	}
+	if err := user.checkOperation(operationID); err != nil {
+		return nil, err
+	}
 	return context.WithValue(ctx, callerKey{}, caller{user: user, sessionID: sessionID}), nil
 }
 
 // SignOut revokes the caller's session.
 func (s *Service) SignOut(ctx context.Context) error {
-	sessionID := ctx.Value(callerKey{}).(caller).sessionID
-	return s.DB.WithContext(ctx).Where("id = ?", sessionID).Delete(&session{}).Error
+	current := ctx.Value(callerKey{}).(caller)
+	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		if current.user.IsUsher {
+			if err := s.UsherSignOutHook(tx, current.user.ID); err != nil {
+				return err
+			}
+		}
+		return tx.Where("id = ?", current.sessionID).Delete(&session{}).Error
+	})
 }

@@ -22,7 +22,9 @@ type User struct {
 	Phone       *string
 	Email       *string
 	PushToken   *string
-	CreatedAt   time.Time
+	// IsUsher marks a user who claimed a gate code. They have no contact, and can only scan.
+	IsUsher   bool
+	CreatedAt time.Time
 }
 
 // GetUser returns the user with the given id.

@@ -92,6 +92,9 @@ func (s *Service) Authorize(ctx context.Context, eventID uuid.UUID, permission a
 	if !access.HasPermission(permission) {
 		return Access{}, apperror.Forbidden("Your role at this event doesn’t allow this.")
 	}
+	if err := access.checkUsherAccess(); err != nil {
+		return Access{}, err
+	}
 	return access, nil
 }
 
@@ -100,8 +103,12 @@ func (s *Service) findRole(db *gorm.DB, event Event, user auth.User) (api.Role, 
 	if event.HostID == user.ID {
 		return api.RoleHost, nil
 	}
+	staffRole := selectStaffRole(db, user.Phone, user.Email)
+	if user.IsUsher {
+		staffRole = selectUsherAssignment(db, user.ID).Select("role")
+	}
 	var staffRoles []api.Role
-	if err := selectStaffRole(db, user.Phone, user.Email).Where("event_id = ?", event.ID).Scan(&staffRoles).Error; err != nil {
+	if err := staffRole.Where("event_id = ?", event.ID).Scan(&staffRoles).Error; err != nil {
 		return "", err
 	}
 	if len(staffRoles) > 0 {
@@ -134,16 +141,18 @@ func (s *Service) FindBoardViewers(db *gorm.DB, eventID uuid.UUID, userIDs []uui
 }
 
 // FindMemberRoles returns the role of each of userIDs who hosts or staffs eventID.
+// An usher keeps theirs until the end of the event is stored.
 func FindMemberRoles(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UUID) (map[uuid.UUID]api.Role, error) {
 	var members []struct {
 		ID   uuid.UUID
 		Role *api.Role
 	}
 	staffRole := selectStaffRole(db, gorm.Expr("users.phone"), gorm.Expr("users.email")).Where("event_id = events.id")
+	usherRole := selectUsherAssignment(db, gorm.Expr("users.id")).Select("role").Where("event_id = events.id AND events.status IN ('published', 'live')")
 	err := db.Raw(`
-		SELECT users.id, CASE WHEN users.id = events.host_id THEN 'host' ELSE (?) END AS role
+		SELECT users.id, CASE WHEN users.id = events.host_id THEN 'host' WHEN users.is_usher THEN (?) ELSE (?) END AS role
 		FROM users, events WHERE events.id = ? AND users.id = ANY(?::uuid[])`,
-		staffRole, eventID, database.FormatUUIDArray(userIDs)).Scan(&members).Error
+		usherRole, staffRole, eventID, database.FormatUUIDArray(userIDs)).Scan(&members).Error
 	if err != nil {
 		return nil, fmt.Errorf("read member roles of event %s: %w", eventID, err)
 	}

@@ -27,6 +27,9 @@ func ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error {
 			return err
 		}
 	}
+	if err := eraseUshers(tx, subject.HostedEventIDs); err != nil {
+		return err
+	}
 	return subject.ExecuteStatements(tx,
 		"DELETE FROM staff_assignments WHERE event_id IN @hostedEvents OR phone = @phone OR email = @email",
 		"DELETE FROM host_blocks WHERE user_id = @user OR host_id = @user",

@@ -21,8 +21,10 @@ type Checker struct {
 	UserID uuid.UUID
 	// CanUndoAnyScan is false for a user who can undo only their own scans.
 	CanUndoAnyScan bool
-	// RemovedAt is set for a user who was removed or given a role that cannot scan.
+	// RemovedAt is set for a user who was removed or given a role that cannot scan, and for an usher whose event is over.
 	RemovedAt *time.Time
+	// IsFormerUsher is set with RemovedAt for an usher, who can never scan again.
+	IsFormerUsher bool
 }
 
 // WasStaffAt reports whether a scan or an undo that the checker made at timestamp has an effect.
@@ -72,7 +74,7 @@ func (s *Service) FindCheckers(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UU
 	}
 	roles, err := FindMemberRoles(db, eventID, userIDs)
 	for userID, role := range roles {
-		if HasPermission(role, api.PermissionScanPasses) {
+		if HasPermission(role, api.PermissionScanPasses) && !checkers[userID].IsFormerUsher {
 			checkers[userID] = newChecker(userID, role)
 		}
 	}
@@ -83,13 +85,21 @@ func newChecker(userID uuid.UUID, role api.Role) Checker {
 	return Checker{UserID: userID, CanUndoAnyScan: HasPermission(role, api.PermissionManageGuests)}
 }
 
+// listRemovedCheckers derives an usher's removal from the event's end time, because no hook runs when the clock ends it.
 func (s *Service) listRemovedCheckers(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UUID) ([]Checker, error) {
 	var checkers []Checker
+	now := s.Clock.Now()
 	err := db.Raw(`
-		SELECT users.id AS user_id, max(staff.scanning_ended_at) AS removed_at
-		FROM users JOIN staff_assignments AS staff ON staff.phone = users.phone OR staff.email = users.email
-		WHERE staff.event_id = ? AND users.id IN ? AND staff.scanning_ended_at > ?
-		GROUP BY users.id`, eventID, userIDs, s.Clock.Now().Add(-uploadGracePeriod)).Scan(&checkers).Error
+		SELECT user_id, is_usher AS is_former_usher, max(ended_at) AS removed_at FROM (
+			SELECT users.id AS user_id, users.is_usher,
+			       least(staff.scanning_ended_at, CASE WHEN users.is_usher THEN events.end_at + make_interval(secs => ?) END) AS ended_at
+			FROM users
+			JOIN staff_assignments AS staff ON `+isHolderSQL+`
+			JOIN events ON events.id = staff.event_id
+			WHERE staff.event_id = ? AND users.id IN ? AND (staff.scanning_ended_at IS NOT NULL OR NOT (`+isOpenSQL+`))
+		) AS assignments
+		WHERE ended_at > ? GROUP BY user_id, is_usher`,
+		endDelay.Seconds(), eventID, userIDs, now.Add(-endDelay), now.Add(-uploadGracePeriod)).Scan(&checkers).Error
 	if err != nil {
 		return nil, fmt.Errorf("read removed checkers of event %s: %w", eventID, err)
 	}

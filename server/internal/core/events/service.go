@@ -20,10 +20,14 @@ const IsHostDeletedSQL = "EXISTS (SELECT FROM users WHERE users.id = events.host
 // WasPublishedSQL is Event.WasPublished as a condition on a row of events.
 const WasPublishedSQL = "events.status <> 'draft' AND NOT events.is_cancelled_draft"
 
+// isOpenSQL holds for a row of events that is published or live. Its parameter is the current time minus endDelay.
+const isOpenSQL = "events.status IN ('published', 'live') AND events.end_at > ?"
+
 // Service reads and changes events.
 type Service struct {
 	DB               *gorm.DB
 	Clock            clock.Clock
+	PublicURL        string
 	Media            *media.Service
 	Notify           *notify.Service
 	FindGuestReplies GuestReplyFinder
@@ -59,7 +63,7 @@ func (s *Service) LockEvent(tx *gorm.DB, eventID uuid.UUID) (Event, error) {
 
 // FilterOpen is a GORM scope that keeps the events that are published or live now.
 func (s *Service) FilterOpen(query *gorm.DB) *gorm.DB {
-	return query.Where("events.status IN ('published', 'live') AND events.end_at > ?", s.Clock.Now().Add(-endDelay))
+	return query.Where(isOpenSQL, s.Clock.Now().Add(-endDelay))
 }
 
 // ToResponse converts event for a caller with the given role. It leaves out the livestream link, whatever the role.

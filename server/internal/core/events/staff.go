@@ -1,6 +1,7 @@
 package events
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"time"
@@ -21,13 +22,17 @@ import (
 
 const maxStaffCount = 100
 
-// StaffAssignment gives a role to the user who has verified its Phone or Email.
+// isHolderSQL joins an assignment, as staff, to the row of users that holds it.
+const isHolderSQL = "users.phone = staff.phone OR users.email = staff.email OR users.id = staff.usher_id"
+
+// StaffAssignment gives a role to the user who has verified its Phone or Email, or to the user UsherID.
 // A removed assignment is kept, because a removed checker may still upload earlier scans.
 type StaffAssignment struct {
 	ID             uuid.UUID
 	EventID        uuid.UUID
 	Phone          *string
 	Email          *string
+	UsherID        *uuid.UUID
 	Role           api.StaffRole
 	Responsibility string
 	// HasOpenedEvent reveals DisplayName to the hosts. Otherwise anyone could look up the name behind a phone number.
@@ -107,7 +112,7 @@ func (s *Service) insertAssignment(tx *gorm.DB, assignment StaffAssignment, dest
 	if err := tx.Create(&assignment).Error; err != nil {
 		return StaffAssignment{}, err
 	}
-	if err := s.recordStaffAction(tx, audit.ActionAddStaff, assignment); err != nil {
+	if err := audit.Record(tx, s.buildStaffEntry(audit.ActionAddStaff, assignment)); err != nil {
 		return StaffAssignment{}, err
 	}
 	assignment.IsInvitationDeferred, err = s.notifyNewStaff(tx, event, assignment)
@@ -116,52 +121,73 @@ func (s *Service) insertAssignment(tx *gorm.DB, assignment StaffAssignment, dest
 
 // UpdateStaff changes the fields that changes sets.
 func (s *Service) UpdateStaff(ctx context.Context, eventID, staffID uuid.UUID, changes api.StaffChanges) (StaffAssignment, error) {
-	return s.modifyAssignment(ctx, eventID, staffID, audit.ActionChangeStaff, func(assignment *StaffAssignment) {
+	applyChanges := func(assignment *StaffAssignment) error {
 		couldScan := assignment.canScan()
 		assignment.Role = optional.GetOr(changes.Role, assignment.Role)
+		if assignment.UsherID != nil && assignment.Role != api.StaffRoleChecker {
+			return apperror.Conflict("usher_role", "An usher can only scan. For another role, add them by phone number or email.")
+		}
 		if couldScan && !assignment.canScan() {
 			assignment.ScanningEndedAt = new(s.Clock.Now())
 		}
 		assignment.Responsibility = text.CleanLine(optional.GetOr(changes.Responsibility, assignment.Responsibility))
-	})
-}
-
-// RemoveStaff ends an assignment. Its holder loses the role with their next request.
-func (s *Service) RemoveStaff(ctx context.Context, eventID, staffID uuid.UUID) error {
-	_, err := s.modifyAssignment(ctx, eventID, staffID, audit.ActionRemoveStaff, func(assignment *StaffAssignment) {
-		assignment.RemovedAt = new(s.Clock.Now())
-		if assignment.canScan() {
-			assignment.ScanningEndedAt = assignment.RemovedAt
-		}
-	})
-	return err
-}
-
-// modifyAssignment reads and writes an assignment under the event's lock, so that it undoes no concurrent change.
-func (s *Service) modifyAssignment(
-	ctx context.Context, eventID, staffID uuid.UUID, action audit.Action, modify func(*StaffAssignment),
-) (StaffAssignment, error) {
+		return nil
+	}
 	var assignment StaffAssignment
 	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
-		if _, err := s.LockEvent(tx, eventID); err != nil {
-			return err
-		}
-		if assignment, err = getAssignment(tx, eventID, staffID); err != nil {
-			return err
-		}
-		modify(&assignment)
-		if err := s.recordStaffAction(tx, action, assignment); err != nil {
-			return err
-		}
-		return tx.Select("role", "responsibility", "scanning_ended_at", "removed_at").Updates(&assignment).Error
+		assignment, err = s.modifyAssignment(tx, eventID, staffID, audit.ActionChangeStaff, applyChanges)
+		return err
 	})
 	return assignment, err
 }
 
-func (s *Service) recordStaffAction(tx *gorm.DB, action audit.Action, assignment StaffAssignment) error {
-	return audit.Record(tx, audit.Entry{
-		EventID: assignment.EventID, Action: action, ReferenceID: &assignment.ID, Detail: "Role: " + staffRoleLabels[assignment.Role], CreatedAt: s.Clock.Now(),
+// RemoveStaff ends an assignment. Its holder loses the role with their next request.
+func (s *Service) RemoveStaff(ctx context.Context, eventID, staffID uuid.UUID) error {
+	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		_, err := s.modifyAssignment(tx, eventID, staffID, audit.ActionRemoveStaff, s.markRemoved)
+		return err
 	})
+}
+
+func (s *Service) markRemoved(assignment *StaffAssignment) error {
+	assignment.RemovedAt = new(s.Clock.Now())
+	switch {
+	case assignment.UsherID != nil:
+		// The end of the event may have started the grace period already.
+		assignment.ScanningEndedAt = cmp.Or(assignment.ScanningEndedAt, assignment.RemovedAt)
+	case assignment.canScan():
+		assignment.ScanningEndedAt = assignment.RemovedAt
+	}
+	return nil
+}
+
+// modifyAssignment reads and writes an assignment under the event's lock, so that it undoes no concurrent change.
+func (s *Service) modifyAssignment(
+	tx *gorm.DB, eventID, staffID uuid.UUID, action audit.Action, modify func(*StaffAssignment) error,
+) (StaffAssignment, error) {
+	if _, err := s.LockEvent(tx, eventID); err != nil {
+		return StaffAssignment{}, err
+	}
+	assignment, err := getAssignment(tx, eventID, staffID)
+	if err != nil {
+		return StaffAssignment{}, err
+	}
+	if err := modify(&assignment); err != nil {
+		return StaffAssignment{}, err
+	}
+	if err := audit.Record(tx, s.buildStaffEntry(action, assignment)); err != nil {
+		return StaffAssignment{}, err
+	}
+	err = tx.Select("role", "responsibility", "scanning_ended_at", "removed_at").Updates(&assignment).Error
+	return assignment, err
+}
+
+func (s *Service) buildStaffEntry(action audit.Action, assignment StaffAssignment) audit.Entry {
+	roleLabel := staffRoleLabels[assignment.Role]
+	if assignment.UsherID != nil {
+		roleLabel = "usher"
+	}
+	return audit.Entry{EventID: assignment.EventID, Action: action, ReferenceID: &assignment.ID, Detail: "Role: " + roleLabel, CreatedAt: s.Clock.Now()}
 }
 
 // RecordStaffVisit sets HasOpenedEvent on the caller's assignments, if the caller is staff.
@@ -181,13 +207,10 @@ func checkNewAssignment(tx *gorm.DB, event Event, assignment StaffAssignment) er
 	if assignment.UserID != nil && *assignment.UserID == event.HostID {
 		return apperror.Conflict("already_staff", "This person is the host.")
 	}
-	var staffCount, duplicateCount int64
-	if err := selectStaff(tx, event.ID).Count(&staffCount).Error; err != nil {
+	if err := CheckStaffLimit(tx, event.ID); err != nil {
 		return err
 	}
-	if staffCount >= maxStaffCount {
-		return apperror.Conflict("staff_limit", fmt.Sprintf("An event can have at most %d staff.", maxStaffCount))
-	}
+	var duplicateCount int64
 	err := selectStaff(tx, event.ID).
 		Where("staff.phone = ? OR staff.email = ? OR users.id = ?", assignment.Phone, assignment.Email, assignment.UserID).
 		Count(&duplicateCount).Error
@@ -200,6 +223,18 @@ func checkNewAssignment(tx *gorm.DB, event Event, assignment StaffAssignment) er
 	return nil
 }
 
+// CheckStaffLimit refuses when eventID has no room for another member. Ushers count as members.
+func CheckStaffLimit(db *gorm.DB, eventID uuid.UUID) error {
+	counts, err := CountStaff(db, eventID)
+	if err != nil {
+		return err
+	}
+	if counts.StaffCount >= maxStaffCount {
+		return apperror.Conflict("staff_limit", fmt.Sprintf("An event can have at most %d staff.", maxStaffCount))
+	}
+	return nil
+}
+
 func getAssignment(db *gorm.DB, eventID, staffID uuid.UUID) (StaffAssignment, error) {
 	return database.TakeRow[StaffAssignment](selectStaff(db, eventID).Where("staff.id = ?", staffID), "staff member")
 }
@@ -207,7 +242,7 @@ func getAssignment(db *gorm.DB, eventID, staffID uuid.UUID) (StaffAssignment, er
 func selectStaff(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 	return db.Table("staff_assignments AS staff").
 		Select("staff.*, users.id AS user_id, users.display_name").
-		Joins("LEFT JOIN users ON users.phone = staff.phone OR users.email = staff.email").
+		Joins("LEFT JOIN users ON "+isHolderSQL).
 		Where("staff.event_id = ? AND staff.removed_at IS NULL", eventID)
 }
 

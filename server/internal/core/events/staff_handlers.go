@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"ariya/internal/api"
+	"ariya/internal/core/auth"
 	"ariya/internal/platform/database"
 )
 
@@ -47,11 +48,26 @@ func (h Handler) RemoveStaff(ctx context.Context, request api.RemoveStaffRequest
 	return api.RemoveStaff204Response{}, h.Service.RemoveStaff(ctx, request.ID, request.StaffID)
 }
 
+func (h Handler) GetHostContact(ctx context.Context, request api.GetHostContactRequestObject) (api.GetHostContactResponseObject, error) {
+	access, err := h.Service.Authorize(ctx, request.ID, api.PermissionScanPasses)
+	if err != nil {
+		return nil, err
+	}
+	if access.Role == api.RoleHost {
+		return api.GetHostContact200JSONResponse{}, nil
+	}
+	host, err := auth.GetUser(h.Service.DB.WithContext(ctx), access.Event.HostID)
+	if err != nil {
+		return nil, err
+	}
+	return api.GetHostContact200JSONResponse{Phone: host.Phone}, nil
+}
+
 func toStaffResponse(assignment StaffAssignment) api.StaffAssignment {
 	response := api.StaffAssignment{
 		ID: assignment.ID, EventID: assignment.EventID, UserID: assignment.UserID, HasOpenedEvent: assignment.HasOpenedEvent,
 		Phone: assignment.Phone, Email: assignment.Email, Role: assignment.Role, Responsibility: assignment.Responsibility,
-		IsInvitationDeferred: assignment.IsInvitationDeferred,
+		IsInvitationDeferred: assignment.IsInvitationDeferred, IsUsher: assignment.UsherID != nil, CreatedAt: new(assignment.CreatedAt.UTC()),
 	}
 	if assignment.HasOpenedEvent {
 		response.DisplayName = assignment.DisplayName

@@ -31,13 +31,16 @@ func (s *Service) notifyNewStaff(tx *gorm.DB, event Event, assignment StaffAssig
 	}
 	body += fmt.Sprintf(". Sign in to the Ariya app with %s to get started.", *cmp.Or(assignment.Phone, assignment.Email))
 	member := memberContacts{Phone: assignment.Phone, Email: assignment.Email}
-	summary, err := s.Notify.SendMessages(tx, event.NewDispatch(notify.KindStaffAssignment), member.toRecipient(event, subject, body))
+	recipient, link := member.toRecipient(event, subject, body), s.PublicURL+"/t/"+event.ID.String()
+	recipient.Body += " " + link
+	recipient.Layout.Text, recipient.Layout.ButtonLabel, recipient.Layout.ButtonURL = body, "Open Ariya", link
+	summary, err := s.Notify.SendMessages(tx, event.NewDispatch(notify.KindStaffAssignment), recipient)
 	return summary.DeferredCount > 0, err
 }
 
 // NotifyMembersOfCancellation tells the host and the staff of event, except the user cancellerID.
 func (s *Service) NotifyMembersOfCancellation(tx *gorm.DB, event Event, cancellerID uuid.UUID) error {
-	staff := selectStaff(tx, event.ID).Select("staff.phone, staff.email").Where("users.id IS DISTINCT FROM ?", cancellerID)
+	staff := selectStaff(tx, event.ID).Select("staff.phone, staff.email").Where("usher_id IS NULL AND users.id IS DISTINCT FROM ?", cancellerID)
 	host := tx.Table("users").Select("phone, email").Where("id = ? AND id <> ?", event.HostID, cancellerID)
 	var members []memberContacts
 	if err := tx.Raw("? UNION ALL ?", host, staff).Scan(&members).Error; err != nil {

@@ -4,6 +4,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/attendance/checkins"
+	"ariya/internal/attendance/gatecodes"
 	"ariya/internal/attendance/questions"
 	"ariya/internal/attendance/seating"
 	"ariya/internal/core/audit"
@@ -54,6 +55,7 @@ func (s *Service) erasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 		invitelinks.ErasePersonalData,
 		vendors.ErasePersonalData,
 		checkins.ErasePersonalData,
+		gatecodes.ErasePersonalData,
 		audit.ErasePersonalData,
 		notify.ErasePersonalData,
 		media.ErasePersonalData,

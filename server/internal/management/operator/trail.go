@@ -15,7 +15,7 @@ type TrailEntry struct {
 	UserName string
 	// IsByHost is whether the user was the host at the time.
 	IsByHost bool
-	// Contact is that of the staff assignment or the handover offer.
+	// Contact is that of the staff assignment or the handover offer, or the name of an usher.
 	Contact string
 }
 
@@ -26,6 +26,8 @@ func (e TrailEntry) DescribeRole() string {
 		return "Host"
 	case e.Action == audit.ActionDeclineHandover:
 		return "Asked to host"
+	case e.Action == audit.ActionLeaveGate:
+		return "Usher"
 	default:
 		return "Co-host"
 	}
@@ -48,11 +50,12 @@ var newestEntryFirst = database.KeysetOrder[TrailEntry, int64]{
 // ListTrail returns a page of the audit trail of eventID, newest first.
 func (s *Service) ListTrail(ctx context.Context, eventID uuid.UUID, request database.PageRequest) (database.Page[TrailEntry], error) {
 	query := s.DB.WithContext(ctx).Table("audit_entries").
-		Select(`audit_entries.*, coalesce(display_name, '') AS user_name, audit_entries.user_id IS NOT DISTINCT FROM `+hostAtEntrySQL+` AS is_by_host,
-		        coalesce(staff.phone, staff.email, offer.phone, offer.email, '') AS contact`).
+		Select(`audit_entries.*, coalesce(users.display_name, '') AS user_name, audit_entries.user_id IS NOT DISTINCT FROM `+hostAtEntrySQL+` AS is_by_host,
+		        coalesce(staff.phone, staff.email, usher.display_name, offer.phone, offer.email, '') AS contact`).
 		Joins("JOIN events ON events.id = audit_entries.event_id").
 		Joins("LEFT JOIN users ON users.id = audit_entries.user_id").
 		Joins("LEFT JOIN staff_assignments AS staff ON staff.id = reference_id").
+		Joins("LEFT JOIN users AS usher ON usher.id = staff.usher_id").
 		Joins("LEFT JOIN handover_offers AS offer ON offer.id = reference_id").
 		Where("audit_entries.event_id = ?", eventID)
 	return database.FindPage(query, newestEntryFirst, request)

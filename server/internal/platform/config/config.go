@@ -56,6 +56,8 @@ type Config struct {
 	TermsURL                string   `env:"TERMS_URL"`
 	PrivacyURL              string   `env:"PRIVACY_URL"`
 	SupportURL              string   `env:"SUPPORT_URL"`
+	AppStoreURL             string   `env:"APP_STORE_URL"`
+	PlayStoreURL            string   `env:"PLAY_STORE_URL"`
 	AppleTeamID             string   `env:"APPLE_TEAM_ID"`
 	AndroidCertFingerprints []string `env:"ANDROID_CERT_FINGERPRINTS"`
 }

@@ -25,8 +25,8 @@ const (
 	validatedBodyKey = "x-oapi-codegen-validated-body"
 )
 
-// Authenticator returns ctx with the caller that bearerToken identifies.
-type Authenticator func(ctx context.Context, bearerToken string) (context.Context, error)
+// Authenticator returns ctx with the caller that bearerToken identifies. It refuses a token that is not for operationID.
+type Authenticator func(ctx context.Context, bearerToken, operationID string) (context.Context, error)
 
 // LoadOperationRouter returns the router that finds a request's operation in openapi.yaml.
 var LoadOperationRouter = sync.OnceValues(func() (routers.Router, error) {
@@ -79,15 +79,16 @@ func NewValidator(authenticate Authenticator) (fiber.Handler, error) {
 }
 
 // authenticateRequest requires a session unless the operation overrides `security`.
-// A public operation still receives the caller when the token is valid.
+// A public operation still receives the caller when the token is valid for it.
 func authenticateRequest(c fiber.Ctx, operation *openapi3.Operation, authenticate Authenticator) error {
-	ctx, err := authenticate(c.Context(), strings.TrimPrefix(c.Get(fiber.HeaderAuthorization), "Bearer "))
+	ctx, err := authenticate(c.Context(), strings.TrimPrefix(c.Get(fiber.HeaderAuthorization), "Bearer "), operation.OperationID)
 	if err == nil {
 		c.SetContext(ctx)
 		return nil
 	}
 	isPublic := operation.Security != nil
-	if isPublic && apperror.HasKind(err, apperror.KindUnauthenticated) {
+	isRefused := apperror.HasKind(err, apperror.KindUnauthenticated) || apperror.HasKind(err, apperror.KindForbidden)
+	if isPublic && isRefused {
 		return nil
 	}
 	return err
