@@ -1,30 +1,24 @@
 import {expect, test} from '@playwright/test';
 import {nodeCrypto} from '../jest/nodeServices';
-import {linkPort} from '../src/sync/lan/GateLink';
-import {createLinkCode, createLinkSigner} from '../src/sync/lan/linkCode';
 import {createPassCode} from '../src/sync/passCode';
 import {createStaff} from './support/api';
 import {fillField, getText, openDashboard, openTile, presentCode, pressButton} from './support/app';
 import {addGuest, listGuests, reloadGuest} from './support/guests';
 import {dropNextResponse} from './support/network';
 import {createPhone} from './support/phones';
-import {createGateEvent, openScanner, presentCodeUntil, uploadScans} from './support/scanner';
+import {
+  createGateEvent,
+  linkGates,
+  openScanner,
+  presentCodeUntil,
+  uploadScans,
+} from './support/scanner';
 
 const syncedText = 'Online. All check-ins synced.';
 
 async function waitForCheckIn(host, guest) {
   await expect.poll(async () => (await reloadGuest(host, guest)).checkedInAt).toBeTruthy();
   return reloadGuest(host, guest);
-}
-
-async function linkGates(serverPage, clientPage, host, event) {
-  const {eventSecret} = await host.get(`/events/${event.id}/scanner`);
-  const address = {host: '127.0.0.1', port: linkPort};
-  await pressButton(serverPage, 'Link gates');
-  await pressButton(serverPage, 'Start link on this phone');
-  await pressButton(serverPage, 'Done');
-  await presentCode(clientPage, createLinkCode(createLinkSigner(nodeCrypto, eventSecret), address));
-  await expect(getText(clientPage, '2 gates linked')).toBeVisible();
 }
 
 test('acceptance 4: an offline scan is queued and syncs on reconnection', async ({

@@ -6,6 +6,7 @@ import {CheckInStore} from '../src/sync/CheckInStore';
 import {createPassCode} from '../src/sync/passCode';
 import type {ScannerGuest} from '../src/db/scan';
 import {createMemoryStorage, nodeCrypto} from './nodeServices';
+import {singleEntryRules} from './scannerCheckpoints';
 
 export const eventSecret = 'a1'.repeat(32);
 export const signingKey = 'c3'.repeat(32);
@@ -29,25 +30,55 @@ export function createCheckInDevice(): CheckInDevice {
   return {storage: createMemoryStorage(), secureStorage: createMemoryStorage(), crypto: nodeCrypto};
 }
 
-/** Opens the gate that `device` has stored, as the app does after a start. */
+/**
+ * Opens the gate that `device` has stored, as the app does after a start.
+ * `processor`, and each function without a `checkpoint`, is for the original entry.
+ */
 export async function loadStore(device = createCheckInDevice()) {
   const checkIns = new CheckInStore(device, {userId: 'user-1', eventId: 'event-1'});
   await checkIns.loadQueue();
   await checkIns.loadGuests();
-  return {device, checkIns, processor: new ScanProcessor(checkIns, 'Musa Garba')};
+  const findStored = (checkpoint = {id: 'event-1'}) =>
+    checkIns.list.checkpoints.find(({id}) => id === checkpoint.id);
+  const createProcessor = checkpoint =>
+    new ScanProcessor(checkIns, 'Musa Garba', findStored(checkpoint));
+  return {
+    device,
+    checkIns,
+    processor: createProcessor(),
+    createProcessor,
+    getCounts: checkpoint => checkIns.counter.getCounts(findStored(checkpoint)),
+    findCheckIn: (guestId, checkpoint) => checkIns.findCheckIn(guestId, findStored(checkpoint)),
+  };
+}
+
+/** Saves a last page, which by default has one entry and no changed guest. */
+export function downloadList(checkIns: CheckInStore, overrides = {}, clockOffsetMs = 0) {
+  const page = {
+    ...singleEntryRules,
+    eventSecret,
+    signingKey,
+    guests: [],
+    version: checkIns.list.cursor.afterVersion + 1,
+    hasMore: false,
+    serverTime: new Date().toISOString(),
+    ...overrides,
+  };
+  return checkIns.saveListPage(page, clockOffsetMs);
 }
 
 /** Opens a gate that has downloaded `guests`. */
 export async function createGate(
   guests: ScannerGuest[],
-  {secret = eventSecret, device = createCheckInDevice()} = {},
+  {secret = eventSecret, device = createCheckInDevice(), rules = singleEntryRules} = {},
 ) {
   const loaded = await loadStore(device);
-  const serverTime = new Date().toISOString();
-  await loaded.checkIns.saveListPage(
-    {eventSecret: secret, signingKey, guests, version: guests.length, hasMore: false, serverTime},
-    0,
-  );
+  await downloadList(loaded.checkIns, {
+    ...rules,
+    eventSecret: secret,
+    guests,
+    version: guests.length,
+  });
   return loaded;
 }
 

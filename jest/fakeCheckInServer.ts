@@ -1,15 +1,18 @@
 import {eventSecret, signingKey} from './checkInFixtures';
+import {singleEntryRules} from './scannerCheckpoints';
 
 /** The list versions and scan rows of the server, in memory. The Go tests cover the real ones. */
 export function createFakeCheckInServer(
   initialGuests,
-  {pageSize = 1000, getTimeMs = () => Date.now()} = {},
+  {pageSize = 1000, getTimeMs = () => Date.now(), rules = singleEntryRules} = {},
 ) {
   const rowsByGuestId = new Map();
   let lastVersion = 0;
+  let currentRules = rules;
 
   const getGuest = guestId => rowsByGuestId.get(guestId).guest;
   const putGuest = guest => rowsByGuestId.set(guest.id, {guest, version: ++lastVersion});
+  const setRules = newRules => (currentRules = newRules);
 
   function getListPage(afterVersion) {
     const changedRows = [...rowsByGuestId.values()]
@@ -17,6 +20,7 @@ export function createFakeCheckInServer(
       .sort((left, right) => left.version - right.version);
     const pageRows = changedRows.slice(0, pageSize);
     return {
+      ...currentRules,
       eventSecret,
       signingKey,
       guests: pageRows.map(row => row.guest),
@@ -26,10 +30,11 @@ export function createFakeCheckInServer(
     };
   }
 
-  function recordScan({id, guestId, scannedAt, admittedCount, voidedAt}) {
+  function recordScan({id, guestId, checkpointId, scannedAt, admittedCount, voidedAt}) {
     const guest = getGuest(guestId);
     const storedScan = guest.scans.find(scan => scan.id === id) ?? {
       id,
+      checkpointId,
       checkerName: 'Musa Garba',
       admittedCount: admittedCount ?? guest.partySize,
       scannedAt: new Date(Math.min(Date.parse(scannedAt), getTimeMs())).toISOString(),
@@ -54,5 +59,5 @@ export function createFakeCheckInServer(
   }
 
   initialGuests.forEach(putGuest);
-  return {getGuest, putGuest, getListPage, syncScans, serveRequests};
+  return {getGuest, putGuest, setRules, getListPage, syncScans, serveRequests};
 }

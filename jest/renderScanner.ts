@@ -5,7 +5,8 @@ import {createFakeCheckInServer} from './fakeCheckInServer';
 import {createFakeDevice} from './fakeDevice';
 import {buildEvent} from './fixtures';
 import {mockServer} from './mockServer';
-import {advanceTime, renderScreen} from './renderScreen';
+import {advanceTime, pressButton, renderScreen} from './renderScreen';
+import {singleEntryRules} from './scannerCheckpoints';
 
 export const guest = buildScannerGuest({
   tableLabel: '7',
@@ -13,18 +14,20 @@ export const guest = buildScannerGuest({
   phoneSuffix: '4567',
 });
 
-export const openScanner = device =>
-  renderScreen(scannerScreens, 'Scanner', {eventId: 'event-1'}, device);
+export const openScanner = (device, checkpointId) =>
+  renderScreen(scannerScreens, 'Scanner', {eventId: 'event-1', checkpointId}, device);
 
 export async function renderScanner({
   guests = [guest],
   event = buildEvent(),
   device = createFakeDevice(),
+  rules = singleEntryRules,
+  checkpointId = undefined,
 } = {}) {
-  const server = createFakeCheckInServer(guests);
+  const server = createFakeCheckInServer(guests, {rules});
   server.serveRequests(mockServer);
   mockServer.onGet('/events/event-1').reply(200, event);
-  const rendered = await openScanner(device);
+  const rendered = await openScanner(device, checkpointId);
   await screen.findByText('Search name');
   await advanceTime(100);
   return {...rendered, server};
@@ -33,6 +36,11 @@ export async function renderScanner({
 export async function readCode(code = getPassCode(guest)) {
   fireEvent(await screen.findByTestId('code-scanner'), 'codeRead', code);
   await advanceTime(100);
+}
+
+export async function searchFor(query) {
+  await pressButton('Search name');
+  fireEvent.changeText(screen.getByLabelText('Name or last digits of phone'), query);
 }
 
 export async function expectText(text) {

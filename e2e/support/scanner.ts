@@ -1,5 +1,8 @@
 import {expect} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
+import {nodeCrypto} from '../../jest/nodeServices';
+import {linkPort} from '../../src/sync/lan/GateLink';
+import {createLinkCode, createLinkSigner} from '../../src/sync/lan/linkCode';
 import {createHostedEvent, createStaff} from './api';
 import {getText, openDashboard, presentCode, pressButton} from './app';
 import {addAcceptedGuest} from './guests';
@@ -23,6 +26,16 @@ export async function openScanner(page, account, event) {
   await openDashboard(page, account, event);
   await pressButton(page, 'Scan guests in');
   await getText(page, 'Search name').waitFor();
+}
+
+export async function linkGates(serverPage, clientPage, host, event) {
+  const {eventSecret} = await host.get(`/events/${event.id}/scanner`);
+  const address = {host: '127.0.0.1', port: linkPort};
+  await pressButton(serverPage, 'Link gates');
+  await pressButton(serverPage, 'Start link on this phone');
+  await pressButton(serverPage, 'Done');
+  await presentCode(clientPage, createLinkCode(createLinkSigner(nodeCrypto, eventSecret), address));
+  await expect(getText(clientPage, '2 gates linked')).toBeVisible();
 }
 
 /** Shows `code` to the camera again and again, until the result has `title`. */

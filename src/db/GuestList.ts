@@ -1,5 +1,12 @@
 import * as v from 'valibot';
 import type {Schemas} from '../api/types';
+import {
+  buildCheckpoints,
+  checkpointRulesSchema,
+  type CheckpointList,
+  type CheckpointRules,
+  type ScannerSubEvent,
+} from './checkpoint';
 import {scannerGuestSchema, type ScannerGuest} from './scan';
 import {
   buildRecordKey,
@@ -15,8 +22,8 @@ import {
   type RecordFormat,
 } from './storedRecord';
 
-/** Small enough that a delta of a few guests rewrites little. */
-const chunkSize = 250;
+/** Small enough that a delta of a few guests rewrites little, also with 20 scans on each pass. */
+const chunkSize = 100;
 
 interface Chunk {
   index: number;
@@ -32,6 +39,7 @@ interface ListCursor {
   clockOffsetMs: number;
   /** Why the event admits nobody. */
   restriction?: Schemas['Restriction'];
+  rules?: CheckpointRules;
 }
 
 const chunkFormat: RecordFormat<Chunk> = {
@@ -40,7 +48,7 @@ const chunkFormat: RecordFormat<Chunk> = {
 };
 
 const cursorFormat: RecordFormat<ListCursor> = {
-  version: 1,
+  version: 2,
   schema: v.object({
     afterVersion: v.number(),
     isComplete: v.boolean(),
@@ -52,7 +60,12 @@ const cursorFormat: RecordFormat<ListCursor> = {
         isTemporary: v.boolean(),
       }),
     ),
+    rules: v.optional(checkpointRulesSchema),
   }),
+  migrations: {
+    // These guests have no group, tier or sub-events. They stay usable until downloaded again.
+    2: value => ({...v.parse(v.looseObject({}), value), afterVersion: 0}),
+  },
 };
 
 const secretFormat: RecordFormat<string> = {version: 1, schema: v.string()};
@@ -62,17 +75,30 @@ const initialCursor: ListCursor = {afterVersion: 0, isComplete: false, clockOffs
 /** A smaller change of the clock offset is network jitter, and is not worth a storage write. */
 const clockToleranceMs = 1000;
 
-/** The downloaded guests of one event, and its secrets. Reads are served from memory. */
+/** The downloaded guests, checkpoints and secrets of one event. Reads are served from memory. */
 export class GuestList {
   eventSecret?: string;
   /** This user's own key for scan signatures. */
   signingKey?: string;
   cursor = initialCursor;
+  /** By sub-event, each with its entry first. The objects are replaced only when a rule changes. */
+  checkpoints: CheckpointList;
   private chunks: Chunk[] = [];
   private readonly locations = new Map<string, {chunk: Chunk; guestIndex: number}>();
   private readonly unsavedChunks = new Set<Chunk>();
 
-  constructor(private readonly device: CheckInDevice, private readonly scope: RecordScope) {}
+  constructor(private readonly device: CheckInDevice, private readonly scope: RecordScope) {
+    this.checkpoints = buildCheckpoints(scope.eventId);
+  }
+
+  /** Returns the device's time, corrected by its offset from the server. */
+  getServerTimeMs(): number {
+    return Date.now() + this.cursor.clockOffsetMs;
+  }
+
+  listSubEvents(): ScannerSubEvent[] {
+    return this.cursor.rules?.subEvents ?? [];
+  }
 
   findGuest(guestId: string): ScannerGuest | undefined {
     const location = this.locations.get(guestId);
@@ -100,7 +126,7 @@ export class GuestList {
 
     this.eventSecret = eventSecret;
     this.signingKey = signingKey;
-    this.cursor = cursor ?? initialCursor;
+    this.setCursor(cursor ?? initialCursor);
     this.chunks = chunks.sort((left, right) => left.index - right.index);
     for (const chunk of chunks) {
       chunk.guests.forEach((guest, guestIndex) =>
@@ -121,11 +147,14 @@ export class GuestList {
       this.signingKey = page.signingKey;
     }
     const hasClockMoved = Math.abs(clockOffsetMs - this.cursor.clockOffsetMs) > clockToleranceMs;
+    const {subEvents, checkpoints} = page;
     const cursor = {
       afterVersion: page.version,
       isComplete: this.cursor.isComplete || !page.hasMore,
       clockOffsetMs: hasClockMoved ? clockOffsetMs : this.cursor.clockOffsetMs,
       restriction: page.restriction,
+      // New rules would refuse the guests whose new group or tier is on a later page.
+      rules: page.hasMore ? this.cursor.rules : {subEvents, checkpoints},
     };
     const hasCursorChanged = JSON.stringify(cursor) !== JSON.stringify(this.cursor);
     if (this.unsavedChunks.size > 0 || hasCursorChanged) {
@@ -136,7 +165,7 @@ export class GuestList {
   async deleteList(): Promise<void> {
     this.eventSecret = undefined;
     this.signingKey = undefined;
-    this.cursor = initialCursor;
+    this.setCursor(initialCursor);
     this.chunks = [];
     this.locations.clear();
     this.unsavedChunks.clear();
@@ -169,6 +198,13 @@ export class GuestList {
     }
     await this.device.storage.setMany(entries);
     this.unsavedChunks.clear();
+    this.setCursor(cursor);
+  }
+
+  private setCursor(cursor: ListCursor): void {
+    if (JSON.stringify(cursor.rules) !== JSON.stringify(this.cursor.rules)) {
+      this.checkpoints = buildCheckpoints(this.scope.eventId, cursor.rules);
+    }
     this.cursor = cursor;
   }
 

@@ -7,7 +7,7 @@ import {encodeRecord, readRecords, type RecordFormat} from './storedRecord';
 export interface LoggedScan extends Scan {
   /** False for a scan that a linked device made. */
   isOwn: boolean;
-  /** Whether the server answered its upload with `invalid` or `revoked`. */
+  /** Whether the server answered its upload with `invalid`, `revoked` or `not_eligible`. */
   isRejected?: boolean;
 }
 

@@ -21,9 +21,14 @@ export const queuedScanFormat: RecordFormat<ScanUpload> = {
 
 /** The session proves who made this device's own scans, so they are uploaded without signatures. */
 export function convertToUpload(scan: LoggedScan): ScanUpload {
-  const {id, guestId, scannedAt, admittedCount, voidedAt, signature, voidSignature} = scan;
-  const upload = {id, guestId, scannedAt, admittedCount, voidedAt};
+  const {id, guestId, checkpointId, scannedAt, admittedCount, voidedAt, signature, voidSignature} =
+    scan;
+  const upload = {id, guestId, checkpointId, scannedAt, admittedCount, voidedAt};
   return scan.isOwn ? upload : {...upload, signature, voidSignature};
+}
+
+function buildPassKey({guestId, checkpointId = ''}: ScanUpload): string {
+  return `${guestId}:${checkpointId}`;
 }
 
 /**
@@ -34,13 +39,13 @@ export class ScanQueue {
   /** The entries that are invalid in both the queue and the log. They stay in storage. */
   unreadableCount = 0;
   private uploads: ScanUpload[] = [];
-  private guestIds = new Set<string>();
+  private passKeys = new Set<string>();
 
   constructor(private readonly storage: KeyValueStorage, private readonly scope: RecordScope) {}
 
-  /** Counts passes, so a scan and its corrections count once. */
+  /** Counts a pass once for each checkpoint, so a scan and its corrections count once. */
   countPasses(): number {
-    return this.guestIds.size;
+    return this.passKeys.size;
   }
 
   /** Returns the uploads, oldest first. */
@@ -68,7 +73,7 @@ export class ScanQueue {
     await this.storage.setMany({...otherEntries, ...Object.fromEntries(entries)});
     for (const upload of uploads) {
       this.uploads.push(upload);
-      this.guestIds.add(upload.guestId);
+      this.passKeys.add(buildPassKey(upload));
     }
   }
 
@@ -80,7 +85,7 @@ export class ScanQueue {
 
   private setUploads(uploads: ScanUpload[]): void {
     this.uploads = uploads;
-    this.guestIds = new Set(uploads.map(upload => upload.guestId));
+    this.passKeys = new Set(uploads.map(buildPassKey));
   }
 
   /** Rebuilds the invalid entry under `key` from the log, which has a copy of every queued scan. */

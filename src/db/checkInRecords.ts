@@ -10,7 +10,15 @@ export interface RecordScope {
   eventId: string;
 }
 
-export type RecordKind = 'secret' | 'signing-key' | 'cursor' | 'guests' | 'scan' | 'queue' | 'link';
+export type RecordKind =
+  | 'secret'
+  | 'signing-key'
+  | 'cursor'
+  | 'guests'
+  | 'scan'
+  | 'queue'
+  | 'link'
+  | 'checkpoint';
 
 export function buildRecordKey(
   {userId, eventId}: RecordScope,

@@ -1,11 +1,15 @@
 import * as v from 'valibot';
 import type {Schemas} from '../api/types';
+import type {CheckpointKind} from './checkpoint';
 import {createOpenEnumSchema} from './storedRecord';
 
 export type GuestScan = Schemas['GuestScan'];
 export type ScannerGuest = Schemas['ScannerGuest'];
 
-/** One admission. An undo is the same record with `voidedAt` set. */
+/**
+ * One admission. An undo is the same record with `voidedAt` set.
+ * A scan at the original entry, whose id is the event's, has no `checkpointId`.
+ */
 export type Scan = GuestScan & Signatures & {guestId: string};
 
 /** Prove to the server who made a scan and its undo, so that a linked device can upload them. */
@@ -21,6 +25,7 @@ const timeSchema = v.pipe(
 
 const guestScanSchema = v.object({
   id: v.string(),
+  checkpointId: v.optional(v.string()),
   scannedAt: timeSchema,
   checkerName: v.string(),
   admittedCount: v.optional(v.number()),
@@ -43,14 +48,18 @@ export const scannerGuestSchema: v.GenericSchema<ScannerGuest> = v.object({
   phoneSuffix: v.optional(v.string()),
   tableLabel: v.optional(v.string()),
   ticketTierName: v.optional(v.string()),
+  groupName: v.optional(v.string()),
+  tierId: v.optional(v.string()),
+  subEventInvitations: v.optional(v.record(v.string(), v.boolean())),
+  declinedSubEventIds: v.optional(v.array(v.string())),
   scans: v.array(guestScanSchema),
 });
 
-/** A guest's check-in, derived from the scans that are not voided. */
+/** A guest's check-in at one checkpoint, derived from the scans that are not voided. */
 export interface CheckIn {
   firstScan: GuestScan;
   admittedCount: number;
-  /** The members of the party who have not been admitted. */
+  /** The members of the party whom the checkpoint can still admit once. */
   remainingCount: number;
 }
 
@@ -79,14 +88,35 @@ export function mergeScans<Copy extends GuestScan & Signatures>(copies: Copy[]):
   return [...scansById.values()];
 }
 
-/** `activeScans` are a guest's merged scans that are not voided. */
-export function findCheckIn(activeScans: GuestScan[], partySize: number): CheckIn | undefined {
+/** `activeScans` are a guest's merged scans at one checkpoint that are not voided. */
+export function findCheckIn(
+  activeScans: GuestScan[],
+  partySize: number,
+  kind: CheckpointKind,
+): CheckIn | undefined {
   const [firstScan] = activeScans;
-  const admittedCount = activeScans.reduce(
-    (sum, scan) => sum + (scan.admittedCount ?? partySize),
-    0,
-  );
-  return (
-    firstScan && {firstScan, admittedCount, remainingCount: Math.max(0, partySize - admittedCount)}
-  );
+  const admittedCount = countAdmitted(activeScans, partySize, kind);
+  const remainingCount = kind === 'entry' || kind === 'per_person' ? partySize - admittedCount : 0;
+  return firstScan && {firstScan, admittedCount, remainingCount};
+}
+
+/** Returns what the scans of one pass add up to at a checkpoint of `kind`. */
+export function countAdmitted(
+  scans: Pick<GuestScan, 'admittedCount'>[],
+  partySize: number,
+  kind: CheckpointKind,
+): number {
+  const counts = scans.map(scan => scan.admittedCount ?? partySize);
+  switch (kind) {
+    case 'entry':
+    case 'per_person':
+      return Math.min(
+        partySize,
+        counts.reduce((sum, count) => sum + count, 0),
+      );
+    case 'per_party':
+      return Math.min(1, counts.length);
+    case 're_entry':
+      return Math.min(partySize, Math.max(0, ...counts));
+  }
 }

@@ -43,12 +43,16 @@ async function openScanner(server = createFakeCheckInServer([guest])) {
   await advanceTime(100);
   mockServer.resetHistory();
 
+  const entry = checkIns.selection.getCheckpoint();
+  const processor = new ScanProcessor(checkIns, 'Musa Garba', entry);
+  const getCounts = () => checkIns.counter.getCounts(entry);
+
   async function scanPass(code = passCode) {
-    const result = await new ScanProcessor(checkIns, 'Musa Garba').scanPass(code);
+    const result = await processor.scanPass(code);
     await advanceTime(1);
     return result;
   }
-  return {server, device, session, checkIns, sync, scanPass};
+  return {server, device, session, checkIns, sync, processor, getCounts, scanPass};
 }
 
 function disconnectServer() {
@@ -202,7 +206,7 @@ describe('after a failure', () => {
   });
 
   test('keeps an undo that was made while its scan was in flight', async () => {
-    const {server, checkIns, scanPass} = await openScanner();
+    const {server, processor, scanPass} = await openScanner();
     mockServer
       .onPost(syncPath)
       .reply(
@@ -212,7 +216,7 @@ describe('after a failure', () => {
           ),
       );
 
-    await new ScanProcessor(checkIns, 'Musa Garba').undoScan((await scanPass()).scan);
+    await processor.undoScan((await scanPass()).scan);
     await advanceTime(11_000);
 
     expect(server.getGuest(guest.id).scans).toMatchObject([{voidedAt: expect.any(String)}]);
@@ -315,35 +319,38 @@ test('a queue that the server refuses is kept, but not counted as waiting for a 
   expect(session.countQueuedScans()).toBe(0);
 });
 
-describe.each(['invalid', 'revoked'])('a scan that the server answers as %s', status => {
-  async function uploadRejectedScan() {
-    const scanner = await openScanner();
-    mockServer
-      .onPost(syncPath)
-      .reply(({data}) => [200, {results: JSON.parse(data).scans.map(({id}) => ({id, status}))}]);
-    const {scan} = await scanner.scanPass();
-    return {...scanner, scan};
-  }
+describe.each(['invalid', 'revoked', 'not_eligible'])(
+  'a scan that the server answers as %s',
+  status => {
+    async function uploadRejectedScan() {
+      const scanner = await openScanner();
+      mockServer
+        .onPost(syncPath)
+        .reply(({data}) => [200, {results: JSON.parse(data).scans.map(({id}) => ({id, status}))}]);
+      const {scan} = await scanner.scanPass();
+      return {...scanner, scan};
+    }
 
-  test('leaves the count, also after a restart', async () => {
-    const {checkIns, device} = await uploadRejectedScan();
+    test('leaves the count, also after a restart', async () => {
+      const {getCounts, device} = await uploadRejectedScan();
 
-    expect(checkIns.store.getState().checkedInCount).toBe(0);
-    expect((await loadStore(device)).checkIns.store.getState().checkedInCount).toBe(0);
-  });
+      expect(getCounts().admittedCount).toBe(0);
+      expect((await loadStore(device)).getCounts().admittedCount).toBe(0);
+    });
 
-  test('still makes the next scan a duplicate', async () => {
-    const {scanPass} = await uploadRejectedScan();
+    test('still makes the next scan a duplicate', async () => {
+      const {scanPass} = await uploadRejectedScan();
 
-    expect(await scanPass()).toMatchObject({kind: 'duplicate'});
-  });
+      expect(await scanPass()).toMatchObject({kind: 'duplicate'});
+    });
 
-  test('counts once the list has it', async () => {
-    const {server, checkIns, scan} = await uploadRejectedScan();
+    test('counts once the list has it', async () => {
+      const {server, getCounts, scan} = await uploadRejectedScan();
 
-    server.putGuest({...guest, scans: [scan]});
-    await advanceTime(fallbackPollIntervalMs);
+      server.putGuest({...guest, scans: [scan]});
+      await advanceTime(fallbackPollIntervalMs);
 
-    expect(checkIns.store.getState().checkedInCount).toBe(1);
-  });
-});
+      expect(getCounts().admittedCount).toBe(1);
+    });
+  },
+);

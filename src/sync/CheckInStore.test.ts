@@ -32,6 +32,12 @@ describe('the scans of a linked gate', () => {
     expect(voidScan(author, signed, voidedAt)).toEqual(scan);
   });
 
+  test('are signed with their checkpoint', () => {
+    const {signature, ...scan} = signatureVector.checkpointScan;
+
+    expect(signScan({crypto: nodeCrypto, ...signatureVector}, scan).signature).toBe(signature);
+  });
+
   test('stay queued with their signature across a restart', async () => {
     const {scan} = await scanAtPeer();
 
@@ -72,14 +78,15 @@ describe('the scans of a linked gate', () => {
     expect(checkIns.store.getState()).toMatchObject({queuedCount: 0, unsignedCount: 1});
   });
 
-  test.each([{admittedCount: 10_001}, {scannedAt: '+020000-01-01T00:00:00Z'}])(
-    'are refused with %j, which would block the queue',
-    async changes => {
-      const {scan} = await scanAtPeer();
+  test.each([
+    {admittedCount: 10_001},
+    {checkpointId: 'food'},
+    {scannedAt: '+020000-01-01T00:00:00Z'},
+  ])('are refused with %j, which would block the queue', async changes => {
+    const {scan} = await scanAtPeer();
 
-      expect(() => sendOverLink([{...scan, ...changes}])).toThrow();
-    },
-  );
+    expect(() => sendOverLink([{...scan, ...changes}])).toThrow();
+  });
 });
 
 test.each([
@@ -95,9 +102,6 @@ test.each([
 
     await peer.checkIns.saveListPage(server.getListPage(0), 0);
 
-    expect(peer.checkIns.store.getState()).toMatchObject({
-      checkedInCount: count,
-      expectedCount: count,
-    });
+    expect(peer.getCounts()).toEqual({admittedCount: count, expectedCount: count});
   },
 );

@@ -6,19 +6,20 @@ import {
   type CheckInDevice,
   type RecordScope,
 } from '../db/checkInRecords';
+import type {ScannerCheckpoint} from '../db/checkpoint';
+import {openCheckpointChoice} from '../db/checkpointChoice';
 import {GuestList} from '../db/GuestList';
 import {ScanLog, type LoggedScan} from '../db/ScanLog';
 import {convertToUpload, ScanQueue, type ScanUpload} from '../db/ScanQueue';
-import {findCheckIn, mergeScans, type CheckIn, type Scan} from '../db/scan';
-import {isPassAdmissible, type AdmissionRequest} from './scanResult';
+import {findCheckIn, mergeScans, type CheckIn, type GuestScan, type Scan} from '../db/scan';
+import {CheckpointCounter} from './CheckpointCounter';
+import {CheckpointSelection} from './CheckpointSelection';
+import {isPassAdmissible} from './scanResult';
 import {isSigned, type ScanAuthor} from './scanSignature';
 
 export interface CheckInStoreState {
   /** Whether the secret and a whole list are on the device, so passes can be checked. */
   isReady: boolean;
-  checkedInCount: number;
-  /** The guests who have accepted or are checked in. */
-  expectedCount: number;
   queuedCount: number;
   /** The queued scans that are damaged in storage, and so cannot be uploaded. */
   unreadableCount: number;
@@ -35,17 +36,15 @@ export class CheckInStore {
   readonly list: GuestList;
   readonly log: ScanLog;
   readonly queue: ScanQueue;
+  readonly selection: CheckpointSelection;
+  readonly counter = new CheckpointCounter();
   readonly store = createStore<CheckInStoreState>(() => ({
     isReady: false,
-    checkedInCount: 0,
-    expectedCount: 0,
     queuedCount: 0,
     unreadableCount: 0,
     unsignedCount: 0,
     revision: 0,
   }));
-  private readonly checkedInIds = new Set<string>();
-  private readonly expectedIds = new Set<string>();
   private readonly unsignedIds = new Set<string>();
   private readonly scanListeners = new Set<ScanListener>();
   private lastOperation: Promise<unknown> = Promise.resolve();
@@ -57,6 +56,10 @@ export class CheckInStore {
     this.list = new GuestList(device, scope);
     this.log = new ScanLog(device.storage, scope);
     this.queue = new ScanQueue(device.storage, scope);
+    this.selection = new CheckpointSelection(
+      this.list,
+      openCheckpointChoice(device.storage, scope),
+    );
   }
 
   /** Runs `operation` after the earlier ones, so that two reads of one pass cannot both admit it. */
@@ -82,6 +85,7 @@ export class CheckInStore {
         return;
       }
       await this.log.loadLog();
+      await this.selection.loadChoice();
       // An unreadable list is downloaded again.
       await this.list.loadList().catch(() => this.list.deleteList());
       this.areGuestsLoaded = true;
@@ -99,9 +103,8 @@ export class CheckInStore {
     return this.list.eventSecret;
   }
 
-  /** Returns the device's time, corrected by its offset from the server. */
   getCorrectedTime(): string {
-    return new Date(Date.now() + this.list.cursor.clockOffsetMs).toISOString();
+    return new Date(this.list.getServerTimeMs()).toISOString();
   }
 
   async getScanAuthor(): Promise<ScanAuthor> {
@@ -115,23 +118,16 @@ export class CheckInStore {
     };
   }
 
-  /** Returns the scans of a guest that are not voided, from every source. */
-  listActiveScans(guestId: string): Scan[] {
-    const copies = [...this.listServerScans(guestId), ...this.log.listGuestScans(guestId)];
-    return mergeScans(copies).filter(scan => !scan.voidedAt);
+  /** Returns the scans of a guest at `checkpoint` that are not voided, from every source. */
+  listActiveScans(guestId: string, checkpoint: ScannerCheckpoint): Scan[] {
+    return this.mergeActiveScans(guestId).filter(
+      scan => this.getCheckpointId(scan) === checkpoint.id,
+    );
   }
 
-  findCheckIn(guestId: string): CheckIn | undefined {
-    return findCheckIn(this.listActiveScans(guestId), this.list.findGuest(guestId)?.partySize ?? 1);
-  }
-
-  buildAdmissionRequest(guestId: string): AdmissionRequest {
-    return {
-      guestId,
-      guest: this.list.findGuest(guestId),
-      checkIn: this.findCheckIn(guestId),
-      restriction: this.list.cursor.restriction,
-    };
+  findCheckIn(guestId: string, checkpoint: ScannerCheckpoint): CheckIn | undefined {
+    const partySize = this.list.findGuest(guestId)?.partySize ?? 1;
+    return findCheckIn(this.listActiveScans(guestId, checkpoint), partySize, checkpoint.kind);
   }
 
   /** Calls `listener` with each stored scan or undo. Returns the unsubscribe function. */
@@ -186,10 +182,10 @@ export class CheckInStore {
   deleteGuestData(): Promise<void> {
     return this.runExclusively(async () => {
       this.store.setState({isReady: false});
-      this.checkedInIds.clear();
-      this.expectedIds.clear();
+      this.counter.clearPasses();
       this.unsignedIds.clear();
       await this.list.deleteList();
+      await this.selection.deleteChoice();
       await deleteRecords(this.device.storage, this.scope, 'link');
       // Until the queue is uploaded, only the log knows that its passes were admitted.
       if (this.isQueueLoaded && this.queue.countPasses() === 0) {
@@ -206,8 +202,18 @@ export class CheckInStore {
     this.scanListeners.forEach(listener => listener(scans));
   }
 
-  private listServerScans(guestId: string): Scan[] {
-    return (this.list.findGuest(guestId)?.scans ?? []).map(scan => ({...scan, guestId}));
+  private getCheckpointId(scan: Scan): string {
+    return scan.checkpointId ?? this.scope.eventId;
+  }
+
+  private mergeActiveScans(guestId: string): Scan[] {
+    const serverScans = this.listServerScans(guestId).map(scan => ({...scan, guestId}));
+    const copies = [...serverScans, ...this.log.listGuestScans(guestId)];
+    return mergeScans(copies).filter(scan => !scan.voidedAt);
+  }
+
+  private listServerScans(guestId: string): GuestScan[] {
+    return this.list.findGuest(guestId)?.scans ?? [];
   }
 
   private isOnServer({id, guestId, voidedAt}: Scan): boolean {
@@ -216,20 +222,30 @@ export class CheckInStore {
     );
   }
 
-  /** Counts a guest as the server's CountGuests will once every scan is uploaded. */
   private recountGuest(guestId: string): void {
-    const status = this.list.findGuest(guestId)?.status ?? 'invited';
-    const isAdmissible = isPassAdmissible(status) && !this.list.cursor.restriction;
+    const guest = this.list.findGuest(guestId);
+    const isAdmissible =
+      isPassAdmissible(guest?.status ?? 'invited') && !this.list.cursor.restriction;
     // Only the server knows whether a revoked pass was still valid when it was scanned.
-    const isCheckedIn = this.listActiveScans(guestId).some(
-      scan => this.isOnServer(scan) || (isAdmissible && !this.log.findScan(scan)?.isRejected),
-    );
+    const scans = this.mergeActiveScans(guestId)
+      .filter(
+        scan => this.isOnServer(scan) || (isAdmissible && !this.log.findScan(scan)?.isRejected),
+      )
+      .map(scan => ({
+        checkpointId: this.getCheckpointId(scan),
+        admittedCount: scan.admittedCount,
+        isOnServer: this.isOnServer(scan),
+      }));
+    this.counter.setPass(guestId, {guest, scans});
+
     const hasUnsignedScan = this.log
       .listGuestScans(guestId)
       .some(scan => !scan.isOwn && !isSigned(scan) && !this.isOnServer(scan));
-    setMembership(this.checkedInIds, guestId, isCheckedIn);
-    setMembership(this.expectedIds, guestId, isCheckedIn || status === 'accepted');
-    setMembership(this.unsignedIds, guestId, isAdmissible && hasUnsignedScan);
+    if (isAdmissible && hasUnsignedScan) {
+      this.unsignedIds.add(guestId);
+    } else {
+      this.unsignedIds.delete(guestId);
+    }
   }
 
   /** Recounts only `changedGuestIds`, so a scan costs the same at any list size. */
@@ -237,20 +253,10 @@ export class CheckInStore {
     changedGuestIds.forEach(guestId => this.recountGuest(guestId));
     this.store.setState(({revision}) => ({
       isReady: this.list.eventSecret !== undefined && this.list.cursor.isComplete,
-      checkedInCount: this.checkedInIds.size,
-      expectedCount: this.expectedIds.size,
       queuedCount: this.queue.countPasses(),
       unreadableCount: this.queue.unreadableCount,
       unsignedCount: this.unsignedIds.size,
       revision: changedGuestIds.length > 0 ? revision + 1 : revision,
     }));
-  }
-}
-
-function setMembership(ids: Set<string>, id: string, isMember: boolean): void {
-  if (isMember) {
-    ids.add(id);
-  } else {
-    ids.delete(id);
   }
 }

@@ -1,3 +1,4 @@
+import type {ScannerCheckpoint} from '../db/checkpoint';
 import {compareScans, type Scan, type ScannerGuest} from '../db/scan';
 import type {CheckInStore} from './CheckInStore';
 import {verifyPassCode} from './passCode';
@@ -5,6 +6,7 @@ import {
   decideScan,
   decideSearch,
   type Admission,
+  type AdmissionRequest,
   type AdmittedResult,
   type Decision,
   type ScanResult,
@@ -14,39 +16,48 @@ import {signScan, voidScan} from './scanSignature';
 const recentScanCount = 50;
 
 /**
- * What a checker does at a gate. No method waits for the network. Each resolves only after its scan
- * is stored, and rejects without any effect when the storage write fails.
+ * What a checker does at one checkpoint. No method waits for the network. Each resolves only after
+ * its scan is stored, and rejects without any effect when the storage write fails.
  */
 export class ScanProcessor {
-  constructor(private readonly checkIns: CheckInStore, private readonly checkerName: string) {}
+  constructor(
+    private readonly checkIns: CheckInStore,
+    private readonly checkerName: string,
+    private readonly checkpoint: ScannerCheckpoint,
+  ) {}
+
+  /** Returns undefined unless `code` is a pass of this event. */
+  findGuestId(code: string): string | undefined {
+    return verifyPassCode(this.checkIns.device.crypto, this.checkIns.getEventSecret(), code);
+  }
 
   scanPass(code: string): Promise<ScanResult> {
-    const {checkIns} = this;
     return this.attemptAdmission(() => {
-      const guestId = verifyPassCode(checkIns.device.crypto, checkIns.getEventSecret(), code);
-      return decideScan(guestId ? checkIns.buildAdmissionRequest(guestId) : {});
+      const guestId = this.findGuestId(code);
+      return decideScan(guestId ? this.buildRequest(guestId) : {checkpoint: this.checkpoint});
     });
+  }
+
+  /** Returns what `admitGuest` would do, and records nothing. */
+  decideGuest(selectedGuest: ScannerGuest): Decision {
+    const request = this.buildRequest(selectedGuest.id);
+    return decideSearch({...request, guest: request.guest ?? selectedGuest});
   }
 
   /** Admits a guest found by search. */
   admitGuest(selectedGuest: ScannerGuest): Promise<ScanResult> {
-    return this.attemptAdmission(() => {
-      const request = this.checkIns.buildAdmissionRequest(selectedGuest.id);
-      return decideSearch({...request, guest: request.guest ?? selectedGuest});
-    });
+    return this.attemptAdmission(() => this.decideGuest(selectedGuest));
   }
 
   /** Admits a guest as the server just returned them. The list has an older copy, or none. */
   admitWalkIn(guest: ScannerGuest): Promise<ScanResult> {
-    return this.attemptAdmission(() =>
-      decideSearch({...this.checkIns.buildAdmissionRequest(guest.id), guest}),
-    );
+    return this.attemptAdmission(() => decideSearch({...this.buildRequest(guest.id), guest}));
   }
 
   /** Admits the members of a party whom its earlier scans left out. */
   admitRemaining(guestId: string): Promise<ScanResult> {
     return this.attemptAdmission(() => {
-      const request = this.checkIns.buildAdmissionRequest(guestId);
+      const request = this.buildRequest(guestId);
       return decideScan({...request, enteringCount: request.checkIn?.remainingCount});
     });
   }
@@ -70,19 +81,32 @@ export class ScanProcessor {
     return this.checkIns.runExclusively(() => this.saveUndos([scan]));
   }
 
-  /** Undoes every scan of a guest. The server accepts that only from a host or a co-host. */
+  /** Undoes a guest's scans at this checkpoint. The server accepts that only from a host or a co-host. */
   undoCheckIn(guestId: string): Promise<void> {
     const {checkIns} = this;
-    return checkIns.runExclusively(() => this.saveUndos(checkIns.listActiveScans(guestId)));
+    return checkIns.runExclusively(() =>
+      this.saveUndos(checkIns.listActiveScans(guestId, this.checkpoint)),
+    );
   }
 
-  /** Returns this device's latest admissions, newest first. */
+  /** Returns this device's latest admissions at this checkpoint, newest first. */
   listRecentScans(): Scan[] {
     const {checkIns} = this;
     const isActive = (scan: Scan) =>
-      checkIns.listActiveScans(scan.guestId).some(({id}) => id === scan.id);
+      checkIns.listActiveScans(scan.guestId, this.checkpoint).some(({id}) => id === scan.id);
     const ownScans = checkIns.log.listScans().filter(scan => scan.isOwn && isActive(scan));
     return ownScans.sort(compareScans).reverse().slice(0, recentScanCount);
+  }
+
+  private buildRequest(guestId: string): AdmissionRequest {
+    const {checkIns, checkpoint} = this;
+    return {
+      checkpoint,
+      guestId,
+      guest: checkIns.list.findGuest(guestId),
+      checkIn: checkIns.findCheckIn(guestId, checkpoint),
+      restriction: checkIns.list.cursor.restriction,
+    };
   }
 
   private attemptAdmission(decideAdmission: () => Decision): Promise<ScanResult> {
@@ -92,14 +116,25 @@ export class ScanProcessor {
     });
   }
 
-  private async saveAdmission({guestId, guest, admittedCount}: Admission): Promise<AdmittedResult> {
-    const {checkIns, checkerName} = this;
+  private async saveAdmission({
+    guestId,
+    admittedCount,
+    ...pass
+  }: Admission): Promise<AdmittedResult> {
+    const {checkIns, checkerName, checkpoint} = this;
+    const isOriginalEntry = checkpoint.id === checkIns.scope.eventId;
     const author = await checkIns.getScanAuthor();
-    const id = author.crypto.createUuid();
-    const scannedAt = checkIns.getCorrectedTime();
-    const scan = signScan(author, {id, guestId, scannedAt, checkerName, admittedCount});
+    const scan = signScan(author, {
+      id: author.crypto.createUuid(),
+      guestId,
+      ...(!isOriginalEntry && {checkpointId: checkpoint.id}),
+      scannedAt: checkIns.getCorrectedTime(),
+      checkerName,
+      admittedCount,
+    });
     await checkIns.saveScans([scan]);
-    return {kind: 'admitted', guest, scan, maxCount: admittedCount ?? 1};
+    checkIns.selection.keepCheckpoint(checkpoint.id);
+    return {...pass, kind: 'admitted', scan, maxCount: admittedCount ?? 1};
   }
 
   private async saveUndos(scans: Scan[]): Promise<void> {

@@ -1,10 +1,16 @@
 import fc from 'fast-check';
 import {buildScannerGuest, createGate, getPassCode, loadStore} from '../../jest/checkInFixtures';
 import {createFakeCheckInServer} from '../../jest/fakeCheckInServer';
+import {friday, lounge, weddingRules} from '../../jest/scannerCheckpoints';
 import {fetchListPage, uploadBatch} from './serverRequests';
 
 const deviceCount = 4;
-const guests = [1, 2, 4].map(partySize => buildScannerGuest({partySize}));
+const guests = [
+  buildScannerGuest({partySize: 1, groupName: 'Family'}),
+  buildScannerGuest({partySize: 2, groupName: 'Friends'}),
+  buildScannerGuest({partySize: 4, groupName: 'Family'}),
+];
+const {checkpoints} = weddingRules;
 const hourMs = 3_600_000;
 
 /** Gates, a server, and the requests that the network may deliver late or again. */
@@ -15,9 +21,13 @@ async function createVenue() {
     activeScans: new Map(),
     gates: [],
   };
-  venue.server = createFakeCheckInServer(guests, {pageSize: 2, getTimeMs: () => venue.trueTimeMs});
+  venue.server = createFakeCheckInServer(guests, {
+    rules: weddingRules,
+    pageSize: 2,
+    getTimeMs: () => venue.trueTimeMs,
+  });
   for (let index = 0; index < deviceCount; index++) {
-    venue.gates.push({...(await createGate(guests)), skewMs: 0});
+    venue.gates.push({...(await createGate(guests, {rules: weddingRules})), skewMs: 0});
   }
   return venue;
 }
@@ -30,10 +40,10 @@ function sendBatch(venue, {checkIns}, respond) {
   return uploadBatch({sendRequest}, checkIns, true);
 }
 
-function recordResult(venue, actor, result) {
+function recordResult(venue, actor, checkpoint, result) {
   if (result.kind === 'admitted') {
-    actor.lastAdmission = result;
-    venue.activeScans.set(result.scan.id, result.scan);
+    actor.lastAdmission = {...result, checkpoint};
+    venue.activeScans.set(result.scan.id, {...result.scan, checkpoint});
   }
 }
 
@@ -45,30 +55,41 @@ function takeLastAdmission(venue, actor) {
 }
 
 const pickItem = (items, index) => items[index % items.length];
+const sumCounts = counts => counts.reduce((sum, count) => sum + count, 0);
 
 const actions = {
-  async scanPass(venue, actor, {index}) {
+  async scanPass(venue, actor, {index, checkpoint}) {
+    const passCode = getPassCode(pickItem(guests, index));
     recordResult(
       venue,
       actor,
-      await actor.processor.scanPass(getPassCode(pickItem(guests, index))),
+      checkpoint,
+      await actor.createProcessor(checkpoint).scanPass(passCode),
     );
   },
-  async admitRemaining(venue, actor, {index}) {
-    recordResult(venue, actor, await actor.processor.admitRemaining(pickItem(guests, index).id));
+  async admitRemaining(venue, actor, {index, checkpoint}) {
+    const result = await actor
+      .createProcessor(checkpoint)
+      .admitRemaining(pickItem(guests, index).id);
+    recordResult(venue, actor, checkpoint, result);
   },
   async lowerCount(venue, actor) {
     const admission = takeLastAdmission(venue, actor);
     if (admission) {
-      recordResult(venue, actor, await actor.processor.changeAdmittedCount(admission, 1));
+      const result = await actor
+        .createProcessor(admission.checkpoint)
+        .changeAdmittedCount(admission, 1);
+      recordResult(venue, actor, admission.checkpoint, result);
     }
   },
   async undoScan(venue, actor) {
     const admission = takeLastAdmission(venue, actor);
     if (admission) {
-      await actor.processor.undoScan(admission.scan);
+      await actor.createProcessor(admission.checkpoint).undoScan(admission.scan);
     }
   },
+  // A checkpoint that has been read is adjusted by each change, and no longer summed.
+  readCounts: (_, actor, {checkpoint}) => actor.getCounts(checkpoint),
   uploadQueue: (venue, actor) => sendBatch(venue, actor, venue.server.syncScans),
   delayUpload: (venue, actor) =>
     sendBatch(venue, actor, () => Promise.reject(new Error('timeout'))).catch(() => {}),
@@ -91,6 +112,7 @@ const stepsArbitrary = fc.array(
   fc.record({
     actionName: fc.constantFrom('scanPass', 'scanPass', ...Object.keys(actions)),
     deviceIndex: fc.nat(deviceCount - 1),
+    checkpoint: fc.constantFrom(...checkpoints),
     index: fc.nat(59),
     elapsedMs: fc.nat(5000),
     skewMs: fc.integer({min: -hourMs, max: hourMs}),
@@ -116,30 +138,48 @@ async function simulateEvent(steps) {
   return venue;
 }
 
-/** Derives a guest's check-in from what the checkers did, at the times that the server stored. */
-function computeExpectedCheckIn(venue, guest) {
-  const storedScans = venue.server.getGuest(guest.id).scans;
-  const activeScans = [...venue.activeScans.values()].filter(scan => scan.guestId === guest.id);
-  const times = activeScans.map(scan => storedScans.find(({id}) => id === scan.id).scannedAt);
-  const admittedCount = activeScans.reduce((sum, scan) => sum + scan.admittedCount, 0);
-  return {
-    checkedInAt: times.sort()[0],
-    remainingCount: Math.max(0, guest.partySize - admittedCount),
-  };
+function listActiveScans(venue, guest, checkpoint) {
+  const isForFamily = checkpoint.subEventId === friday.id || checkpoint === lounge;
+  const isEligible = !isForFamily || guest.groupName === 'Family';
+  return [...venue.activeScans.values()].filter(
+    scan => isEligible && scan.guestId === guest.id && scan.checkpoint === checkpoint,
+  );
 }
 
-test('gates converge on the earliest scan that was not undone', async () => {
+/** Derives a check-in from what the checkers did, at the times that the server stored. */
+function computeExpectedCheckIn(venue, guest, checkpoint) {
+  const storedScans = venue.server.getGuest(guest.id).scans;
+  const activeScans = listActiveScans(venue, guest, checkpoint);
+  const times = activeScans.map(scan => storedScans.find(({id}) => id === scan.id).scannedAt);
+  const counts = activeScans.map(scan => scan.admittedCount ?? 1);
+  const totalCount = checkpoint.kind === 're_entry' ? Math.max(0, ...counts) : sumCounts(counts);
+  const maxCount = checkpoint.kind === 'per_party' ? 1 : guest.partySize;
+  return {checkedInAt: times.sort()[0], admittedCount: Math.min(totalCount, maxCount)};
+}
+
+function computeExpectedState(venue, checkpoint) {
+  const checkIns = guests.map(guest => computeExpectedCheckIn(venue, guest, checkpoint));
+  const counts = checkIns.map(({admittedCount}) => admittedCount).filter(count => count > 0);
+  return {checkIns, totalCount: checkpoint.kind === 'entry' ? counts.length : sumCounts(counts)};
+}
+
+function getActualState(gate, checkpoint) {
+  const checkIns = guests.map(guest => {
+    const {firstScan, admittedCount = 0} = gate.findCheckIn(guest.id, checkpoint) ?? {};
+    return {checkedInAt: firstScan?.scannedAt, admittedCount};
+  });
+  return {checkIns, totalCount: gate.getCounts(checkpoint).admittedCount};
+}
+
+test('at each checkpoint, gates converge on the scans that were not undone', async () => {
   jest.useFakeTimers();
 
   const property = fc.asyncProperty(stepsArbitrary, async steps => {
     const venue = await simulateEvent(steps);
 
-    for (const guest of guests) {
-      const actual = venue.gates.map(({checkIns}) => {
-        const {firstScan, remainingCount = guest.partySize} = checkIns.findCheckIn(guest.id) ?? {};
-        return {checkedInAt: firstScan?.scannedAt, remainingCount};
-      });
-      expect(actual).toEqual(Array(deviceCount).fill(computeExpectedCheckIn(venue, guest)));
+    for (const checkpoint of checkpoints) {
+      const actual = venue.gates.map(gate => getActualState(gate, checkpoint));
+      expect(actual).toEqual(Array(deviceCount).fill(computeExpectedState(venue, checkpoint)));
     }
   });
 

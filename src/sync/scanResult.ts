@@ -1,15 +1,28 @@
 import type {Schemas} from '../api/types';
+import type {ScannerCheckpoint} from '../db/checkpoint';
 import type {CheckIn, Scan, ScannerGuest} from '../db/scan';
+import {findIneligibility, type Ineligibility} from './eligibility';
 
 /** `guest` is absent when the downloaded list does not have the pass. */
 export type ScanResult = AdmittedResult | DeniedResult;
 
-type DeniedResult = DuplicateResult | RevokedResult | ClosedResult | {kind: 'invalid'};
+type DeniedResult =
+  | DuplicateResult
+  | RevokedResult
+  | IneligibleResult
+  | ClosedResult
+  | {kind: 'invalid'};
 
-export interface AdmittedResult {
-  kind: 'admitted';
+interface AdmittedPass {
   guest?: ScannerGuest;
-  /** Has no `admittedCount` when the pass is newer than the list, so its party size is unknown. */
+  /** The list lacks the pass or its ticket, so its party size is unknown. */
+  isNewerThanList: boolean;
+  /** Whether this checkpoint has admitted the pass before. */
+  hasEarlierScan: boolean;
+}
+
+export interface AdmittedResult extends AdmittedPass {
+  kind: 'admitted';
   scan: Scan;
   /** The most people that this scan may admit. */
   maxCount: number;
@@ -28,6 +41,14 @@ export interface RevokedResult {
   isCheckedIn: boolean;
 }
 
+/** The pass is valid, but not at this checkpoint. */
+export interface IneligibleResult {
+  kind: 'not_eligible';
+  guest: ScannerGuest;
+  reason: Ineligibility;
+  isCheckedIn: boolean;
+}
+
 /** The event admits nobody, for the server's `reason`. */
 interface ClosedResult {
   kind: 'closed';
@@ -36,19 +57,20 @@ interface ClosedResult {
 
 /** Everything that decides a scan. */
 export interface AdmissionRequest {
+  checkpoint: ScannerCheckpoint;
   /** Absent when the pass's MAC is invalid. */
   guestId?: string;
   guest?: ScannerGuest;
+  /** From the scans at `checkpoint` only. */
   checkIn?: CheckIn;
   restriction?: Schemas['Restriction'];
   /** Absent means the whole party. */
   enteringCount?: number;
 }
 
-export interface Admission {
+export interface Admission extends AdmittedPass {
   kind: 'admissible';
   guestId: string;
-  guest?: ScannerGuest;
   /** When it is absent, the server admits the party size that it knows. */
   admittedCount?: number;
 }
@@ -62,7 +84,8 @@ export function isPassAdmissible(status: ScannerGuest['status']) {
 
 /** Has a twin of the same name in the server. server/testdata/scan-decisions.json tests both. */
 export function decideScan(request: AdmissionRequest): Decision {
-  const {guestId, guest, checkIn, restriction, enteringCount} = request;
+  const {checkpoint, guestId, guest, checkIn, restriction, enteringCount} = request;
+  const isCheckedIn = checkIn !== undefined;
   if (!guestId) {
     return {kind: 'invalid'};
   }
@@ -70,13 +93,26 @@ export function decideScan(request: AdmissionRequest): Decision {
     return {kind: 'closed', reason: restriction.reason};
   }
   if (guest && !isPassAdmissible(guest.status)) {
-    return {kind: 'revoked', guest, reason: guest.status, isCheckedIn: checkIn !== undefined};
+    return {kind: 'revoked', guest, reason: guest.status, isCheckedIn};
   }
-  if (checkIn && (!enteringCount || enteringCount > checkIn.remainingCount)) {
+  const ineligibility = guest && findIneligibility(guest, checkpoint);
+  if (guest && ineligibility) {
+    return {kind: 'not_eligible', guest, reason: ineligibility, isCheckedIn};
+  }
+  const isRestOfParty = checkIn && enteringCount && enteringCount <= checkIn.remainingCount;
+  if (checkIn && !isRestOfParty && checkpoint.kind !== 're_entry') {
     return {kind: 'duplicate', guestId, guest, ...checkIn};
   }
   const partySize = guest?.status === 'needs_ticket' ? undefined : guest?.partySize;
-  return {kind: 'admissible', guestId, guest, admittedCount: enteringCount ?? partySize};
+  const peopleCount = enteringCount || partySize;
+  return {
+    kind: 'admissible',
+    guestId,
+    guest,
+    admittedCount: checkpoint.kind === 'per_party' ? undefined : peopleCount,
+    isNewerThanList: peopleCount === undefined,
+    hasEarlierScan: isCheckedIn,
+  };
 }
 
 /** `decideScan` for a guest found by search, who shows no pass as proof of payment. */

@@ -11,9 +11,10 @@ export interface ScanAuthor {
 
 /** The signature is for the server. A linked device cannot verify it, and cannot make it. */
 export function signScan(author: ScanAuthor, scan: Scan): Scan {
-  const {id, guestId, scannedAt, admittedCount = 0} = scan;
+  const {id, guestId, checkpointId, scannedAt, admittedCount = 0} = scan;
   const statement = `scan:${id}:${guestId}:${Date.parse(scannedAt)}:${admittedCount}`;
-  return {...scan, signature: signStatement(author, statement)};
+  const suffix = checkpointId ? `:${checkpointId}` : '';
+  return {...scan, signature: signStatement(author, statement + suffix)};
 }
 
 export function voidScan(author: ScanAuthor, scan: Scan, voidedAt: string): Scan {

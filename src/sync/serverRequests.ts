@@ -17,7 +17,7 @@ export async function fetchListPage(api: ApiClient, checkIns: CheckInStore): Pro
   const sentAtMs = Date.now();
   const page = await api.sendRequest('get', '/events/{id}/scanner', {
     path: {id: checkIns.scope.eventId},
-    query: {afterVersion},
+    query: {afterVersion, includeCheckpoints: true},
   });
   // The server read its clock during the request, so the offset moves only as far as that proves.
   const minOffsetMs = Date.parse(page.serverTime) - Date.now();
@@ -34,8 +34,10 @@ export async function uploadBatch(
   const deviceId = await getDeviceId(checkIns.device);
   const scans = checkIns.queue.listUploads().slice(0, uploadBatchSize);
   const remainingScans = checkIns.queue.listUploads().slice(uploadBatchSize);
+  const hasSeveralCheckpoints = checkIns.list.checkpoints.length > 1;
   const report = {
     isScannerOpen,
+    checkpointId: hasSeveralCheckpoints ? checkIns.selection.getCheckpoint().id : undefined,
     queuedCount: remainingScans.length,
     oldestQueuedAt: remainingScans[0]?.scannedAt,
   };
@@ -53,5 +55,5 @@ export async function uploadBatch(
 }
 
 function isRejection(status: Schemas['ScanStatus'] | undefined): boolean {
-  return status === 'invalid' || status === 'revoked';
+  return status === 'invalid' || status === 'revoked' || status === 'not_eligible';
 }

@@ -11,22 +11,30 @@ import {Screen} from '../../components/layout/Screen';
 import {colors} from '../../constants/colors';
 import {useDevice} from '../../context/services';
 import type {SyncedStore} from '../../sync/CheckInSession';
-import {formatCount} from '../../utils/text';
 import {CameraBackdrop} from './CameraBackdrop';
 import {CameraNotice} from './CameraNotice';
+import {CheckpointSelector} from './checkpoints/CheckpointSelector';
+import {CheckpointSheet} from './checkpoints/CheckpointSheet';
+import {formatProgress} from './checkpoints/checkpointText';
+import {useSelectedCheckpoint} from './checkpoints/useSelectedCheckpoint';
 import {NewLinkButton} from './NewLinkButton';
 import {resultAppearances} from './result/resultAppearance';
 import {ResultPanel} from './result/ResultPanel';
 import {ScannerOverlay, type OpenOverlay} from './sheets/ScannerOverlay';
-import {SyncBanner} from './SyncBanner';
+import {getSyncStatus, SyncBanner} from './SyncBanner';
 import {ToolPanel} from './ToolPanel';
 import {useCameraAccess} from './useCameraAccess';
-import {useGateLink} from './useGateLink';
+import {useGateLink, useLinkStatusText} from './useGateLink';
 import {useScanning} from './useScanning';
 import {Viewfinder} from './Viewfinder';
 
+interface ScannerProps extends SyncedStore {
+  isVisible: boolean;
+  presetCheckpointId?: string;
+}
+
 /** The scanner of a device that has the guest list. */
-export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: boolean}) {
+export function Scanner({checkIns, sync, isVisible, presetCheckpointId}: ScannerProps) {
   const {t} = useTranslation();
   const {CodeScanner} = useDevice();
   const counts = useStore(checkIns.store);
@@ -37,17 +45,31 @@ export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: b
     'manage_guests',
   );
   const link = useGateLink(checkIns);
+  const linkStatus = useLinkStatusText(link);
   const camera = useCameraAccess();
-  const scanning = useScanning(checkIns, link);
+  const {checkpoint, isExpired, confirmCheckpoint} = useSelectedCheckpoint(
+    checkIns,
+    presetCheckpointId,
+  );
+  const scanning = useScanning(checkIns, link, checkpoint);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [openOverlay, setOpenOverlay] = useState<OpenOverlay>();
+  const [isSelectorOpen, setIsSelectorOpen] = useState(false);
   const {result} = scanning;
   const hasCamera = camera.status === 'granted';
+  const hasSelector = checkIns.list.checkpoints.length > 1;
+  const isChoosingCheckpoint = (isSelectorOpen || isExpired) && isVisible && !openOverlay;
+  const syncStatus = getSyncStatus(counts, {isOffline, hasSyncFailed: Boolean(syncError)});
+  // Beside a selector, a status that needs no attention leaves its space to the viewfinder.
+  const isStatusInHeader =
+    hasSelector && !linkStatus && (syncStatus === 'synced' || syncStatus === 'syncing');
 
-  const progress = t('scanner.progress', {
-    checkedInCount: formatCount(counts.checkedInCount),
-    expectedCount: formatCount(counts.expectedCount),
-  });
+  function closeSelector() {
+    setIsSelectorOpen(false);
+    confirmCheckpoint();
+  }
+
+  const statusCaption = isStatusInHeader ? t(`scanner.header.${syncStatus}`) : undefined;
   const torchAction: IconButtonProps = {
     icon: Flashlight,
     label: isTorchOn ? t('scanner.torchOff') : t('scanner.torchOn'),
@@ -56,7 +78,7 @@ export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: b
   };
   const cameraView = hasCamera && (
     <CodeScanner
-      isActive={isVisible && !openOverlay}
+      isActive={isVisible && !openOverlay && !isChoosingCheckpoint}
       isTorchOn={isTorchOn}
       onCodeRead={scanning.readCode}
       onUnavailable={camera.reportUnavailable}
@@ -69,18 +91,22 @@ export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: b
       backdrop={<CameraBackdrop>{cameraView}</CameraBackdrop>}
       header={
         <Header
-          title={t('scanner.title')}
-          caption={progress}
+          title={t(hasSelector ? 'scanner.header.title' : 'scanner.title')}
+          caption={hasSelector ? statusCaption : formatProgress(checkIns, checkpoint, 'header')}
           actions={hasCamera ? [torchAction] : []}
           isOnDark
         />
       }>
-      <SyncBanner
-        isOffline={isOffline}
-        hasSyncFailed={Boolean(syncError)}
-        counts={counts}
-        link={link}
-      />
+      {hasSelector && (
+        <CheckpointSelector
+          checkIns={checkIns}
+          checkpoint={checkpoint}
+          onPress={() => setIsSelectorOpen(true)}
+        />
+      )}
+      {!isStatusInHeader && (
+        <SyncBanner status={syncStatus} counts={counts} linkStatus={linkStatus} />
+      )}
       {camera.status === 'denied' || camera.status === 'unavailable' ? (
         <CameraNotice status={camera.status} onRetry={camera.requestAccess} />
       ) : (
@@ -100,7 +126,12 @@ export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: b
           onSearch={() => setOpenOverlay({name: 'search'})}
         />
       ) : (
-        <ToolPanel eventId={checkIns.scope.eventId} hasCamera={hasCamera} onOpen={setOpenOverlay} />
+        <ToolPanel
+          eventId={checkIns.scope.eventId}
+          checkpoint={checkpoint}
+          hasCamera={hasCamera}
+          onOpen={setOpenOverlay}
+        />
       )}
       {openOverlay && (
         <ScannerOverlay
@@ -108,7 +139,16 @@ export function Scanner({checkIns, sync, isVisible}: SyncedStore & {isVisible: b
           checkIns={checkIns}
           link={link}
           scanning={scanning}
+          isCheckpointExpired={isExpired}
           onChange={setOpenOverlay}
+        />
+      )}
+      {isChoosingCheckpoint && (
+        <CheckpointSheet
+          checkIns={checkIns}
+          expiredCheckpoint={isExpired ? checkpoint : undefined}
+          onChoose={confirmCheckpoint}
+          onClose={closeSelector}
         />
       )}
     </Screen>

@@ -6,7 +6,14 @@ import {createFakeCheckInServer} from '../../../jest/fakeCheckInServer';
 import {createFakeDevice} from '../../../jest/fakeDevice';
 import {buildEvent} from '../../../jest/fixtures';
 import {getRequestBodies, mockServer} from '../../../jest/mockServer';
-import {expectText, guest, openScanner, readCode, renderScanner} from '../../../jest/renderScanner';
+import {
+  expectText,
+  guest,
+  openScanner,
+  readCode,
+  renderScanner,
+  searchFor,
+} from '../../../jest/renderScanner';
 import {advanceTime, goOffline, pressButton} from '../../../jest/renderScreen';
 import {fallbackPollIntervalMs} from '../../api/topics';
 import {buildRecordKey} from '../../db/checkInRecords';
@@ -26,11 +33,6 @@ beforeEach(() => {
   focusManager.setFocused(true);
   Vibration.vibrate.mockClear();
 });
-
-async function searchFor(query) {
-  await pressButton('Search name');
-  fireEvent.changeText(screen.getByLabelText('Name or last digits of phone'), query);
-}
 
 async function setAppActive(isActive) {
   await act(async () => focusManager.setFocused(isActive));

@@ -10,7 +10,7 @@ import {Scanner} from './Scanner';
 import {ScannerPlaceholder} from './ScannerPlaceholder';
 
 export function ScannerScreen({route}: ScreenProps<'Scanner'>) {
-  const {eventId} = route.params;
+  const {eventId, checkpointId} = route.params;
   const {checkIns, sync} = useCheckInStore(eventId);
   const {display} = useDevice();
   const isReady = useStore(checkIns.store, state => state.isReady);
@@ -33,5 +33,13 @@ export function ScannerScreen({route}: ScreenProps<'Scanner'>) {
   if (!isReady) {
     return <ScannerPlaceholder sync={sync} />;
   }
-  return <Scanner key={eventId} checkIns={checkIns} sync={sync} isVisible={isVisible} />;
+  return (
+    <Scanner
+      key={eventId}
+      checkIns={checkIns}
+      sync={sync}
+      isVisible={isVisible}
+      presetCheckpointId={checkpointId}
+    />
+  );
 }

@@ -15,9 +15,7 @@ import {
   spacing,
 } from '../../constants/layout';
 import type {CheckInStoreState} from '../../sync/CheckInStore';
-import type {GateLink} from '../../sync/lan/GateLink';
 import {formatCount} from '../../utils/text';
-import {useLinkStatusText} from './useGateLink';
 
 const onlineColors = {
   background: 'surfaceDarkRaised',
@@ -40,14 +38,18 @@ const appearances = {
   unreadable: {icon: TriangleAlert, ...warningColors},
 } as const;
 
+type SyncStatus = keyof typeof appearances;
+
 interface SyncBannerProps {
-  isOffline: boolean;
-  hasSyncFailed: boolean;
+  status: SyncStatus;
   counts: CheckInStoreState;
-  link: GateLink;
+  linkStatus?: string;
 }
 
-function getStatus({isOffline, hasSyncFailed, counts}: SyncBannerProps): keyof typeof appearances {
+export function getSyncStatus(
+  counts: CheckInStoreState,
+  {isOffline, hasSyncFailed}: {isOffline: boolean; hasSyncFailed: boolean},
+): SyncStatus {
   if (isOffline) {
     return 'offline';
   }
@@ -63,11 +65,9 @@ function getStatus({isOffline, hasSyncFailed, counts}: SyncBannerProps): keyof t
   return counts.unsignedCount > 0 ? 'waiting' : 'synced';
 }
 
-export function SyncBanner(props: SyncBannerProps) {
+export function SyncBanner({status, counts, linkStatus}: SyncBannerProps) {
   const {t} = useTranslation();
-  const {queuedCount, unreadableCount} = props.counts;
-  const linkStatus = useLinkStatusText(props.link);
-  const status = getStatus(props);
+  const {queuedCount, unreadableCount} = counts;
   const {icon, background, foreground, iconColor} = appearances[status];
   return (
     <View style={styles.frame}>

@@ -13,19 +13,23 @@ import {Text} from '../../components/text/Text';
 import {Touchable} from '../../components/buttons/Touchable';
 import {colors} from '../../constants/colors';
 import {radii, spacing} from '../../constants/layout';
+import type {ScannerCheckpoint} from '../../db/checkpoint';
 import {BottomPanel} from './BottomPanel';
 import type {OpenOverlay} from './sheets/ScannerOverlay';
 
 interface ToolPanelProps {
   eventId: string;
+  checkpoint: ScannerCheckpoint;
   hasCamera: boolean;
   onOpen: (overlay: OpenOverlay) => void;
 }
 
 /** The panel while no result is shown. */
-export function ToolPanel({eventId, hasCamera, onOpen}: ToolPanelProps) {
+export function ToolPanel({eventId, checkpoint, hasCamera, onOpen}: ToolPanelProps) {
   const {t} = useTranslation();
   const canAddGuests = useEvent(eventId).data?.permissions.includes('manage_guests');
+  // A walk-in has no group or tier.
+  const canAddWalkIn = canAddGuests && checkpoint.isForEveryone;
   return (
     <BottomPanel>
       {hasCamera && (
@@ -44,7 +48,7 @@ export function ToolPanel({eventId, hasCamera, onOpen}: ToolPanelProps) {
           label={t('scanner.link.title')}
           onPress={() => onOpen({name: 'link'})}
         />
-        {canAddGuests && (
+        {canAddWalkIn && (
           <Tool
             icon={UserRoundPlus}
             label={t('scanner.walkIn.title')}

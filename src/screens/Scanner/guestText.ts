@@ -1,15 +1,12 @@
 import {i18n} from '../../locales/i18n';
+import type {ScannerCheckpoint} from '../../db/checkpoint';
 import type {GuestScan, ScannerGuest} from '../../db/scan';
 import {formatRecentTime} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 
 /** Formats as "Party of 2 · Table 7 · Aso-ebi pass". A named table, such as "High table", keeps its name. */
-export function formatGuestDetails({
-  status,
-  partySize,
-  tableLabel = '',
-  ticketTierName,
-}: ScannerGuest): string {
+export function formatGuestDetails(guest: ScannerGuest, {subEvent}: ScannerCheckpoint): string {
+  const {status, partySize, tableLabel = '', ticketTierName} = guest;
   const table = /^\d/.test(tableLabel) ? i18n.t('scanner.table', {label: tableLabel}) : tableLabel;
   const party =
     status === 'invited'
@@ -18,7 +15,7 @@ export function formatGuestDetails({
           i18n.t('scanner.invitedParty', {count: partySize}),
         )
       : i18n.t('scanner.party', {count: partySize});
-  return joinDetails(party, table, ticketTierName);
+  return joinDetails(party, subEvent.hasTables && table, ticketTierName);
 }
 
 /** Formats as "3:18 PM · 2 people". */

@@ -36,7 +36,7 @@ export function useLinkStatusText(link: GateLink): string | undefined {
     return t('scanner.link.unreachable');
   }
   if (gateCount > 1) {
-    return t('scanner.link.linked', {gateCount});
+    return t(link.isPartial ? 'scanner.link.partlyLinked' : 'scanner.link.linked', {gateCount});
   }
   return gateCount === 1 ? t('scanner.link.waiting') : t('scanner.link.connecting');
 }

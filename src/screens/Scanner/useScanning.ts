@@ -6,6 +6,8 @@ import {ScanProcessor} from '../../sync/ScanProcessor';
 import type {CheckInStore} from '../../sync/CheckInStore';
 import type {GateLink} from '../../sync/lan/GateLink';
 import {isLinkCode} from '../../sync/lan/linkCode';
+import {isInvitedTo} from '../../sync/eligibility';
+import type {ScannerCheckpoint} from '../../db/checkpoint';
 import type {ScannerGuest} from '../../db/scan';
 import type {AdmittedResult, ScanResult} from '../../sync/scanResult';
 import {createRepeatFilter} from './repeatFilter';
@@ -21,12 +23,12 @@ const doubleTapWindowMs = 700;
 export type Scanning = ReturnType<typeof useScanning>;
 
 /** Holds the result on screen, and the checker's actions that change it. */
-export function useScanning(checkIns: CheckInStore, link: GateLink) {
+export function useScanning(checkIns: CheckInStore, link: GateLink, checkpoint: ScannerCheckpoint) {
   const {t} = useTranslation();
   const {displayName} = useCurrentUser();
   const processor = useMemo(
-    () => new ScanProcessor(checkIns, displayName),
-    [checkIns, displayName],
+    () => new ScanProcessor(checkIns, displayName, checkpoint),
+    [checkIns, displayName, checkpoint],
   );
   const [isNewCode] = useState(createRepeatFilter);
   const [result, setResult] = useState<ShownResult>();
@@ -35,6 +37,13 @@ export function useScanning(checkIns: CheckInStore, link: GateLink) {
   const isCorrecting = useRef(false);
   const remainderAdmittedAtMs = useRef(0);
   const heldGuestId = useRef<string | undefined>(undefined);
+
+  // A result must not be shown in the words of another checkpoint.
+  const [resultCheckpoint, setResultCheckpoint] = useState(checkpoint);
+  if (resultCheckpoint.id !== checkpoint.id || resultCheckpoint.kind !== checkpoint.kind) {
+    setResultCheckpoint(checkpoint);
+    setResult(undefined);
+  }
 
   useEffect(() => {
     const timer = setTimeout(() => setResult(undefined), resultTimeoutMs);
@@ -47,13 +56,19 @@ export function useScanning(checkIns: CheckInStore, link: GateLink) {
     return () => clearTimeout(timer);
   }, [result]);
 
+  function showRepeatedPass() {
+    setIsPassRepeated(true);
+    playVibration(resultAppearances.duplicate.pulseCount);
+  }
+
   function showResult(newResult: ShownResult) {
-    const isHeld = newResult.kind === 'duplicate' && newResult.guestId === heldGuestId.current;
-    setIsPassRepeated(isHeld);
-    if (!isHeld) {
-      setResult(newResult);
-      setResultCount(count => count + 1);
+    if (newResult.kind === 'duplicate' && newResult.guestId === heldGuestId.current) {
+      showRepeatedPass();
+      return;
     }
+    setIsPassRepeated(false);
+    setResult(newResult);
+    setResultCount(count => count + 1);
     playVibration(resultAppearances[newResult.kind].pulseCount);
   }
 
@@ -61,12 +76,22 @@ export function useScanning(checkIns: CheckInStore, link: GateLink) {
     return attempt.then(showResult, () => showResult({kind: 'not_saved'}));
   }
 
+  function readPass(code: string) {
+    // A `re_entry` checkpoint has no duplicates, and would record the held pass as another visit.
+    const heldVisitorId = checkpoint.kind === 're_entry' && heldGuestId.current;
+    if (heldVisitorId && heldVisitorId === processor.findGuestId(code)) {
+      showRepeatedPass();
+    } else {
+      showOutcome(processor.scanPass(code));
+    }
+  }
+
   function readCode(code: string) {
-    if (!isNewCode(code)) {
+    if (!isNewCode(`${checkpoint.id}:${code}`)) {
       return;
     }
     if (!isLinkCode(code)) {
-      showOutcome(processor.scanPass(code));
+      readPass(code);
     } else if (link.joinByCode(code)) {
       setResult(undefined);
       playVibration(1);
@@ -102,17 +127,20 @@ export function useScanning(checkIns: CheckInStore, link: GateLink) {
     return correctResult(async () => {
       await saveUndo();
       setResult(undefined);
-      showSuccessToast(t('scanner.undone'));
+      showSuccessToast(t('scanner.undone', {context: checkpoint.kind}));
     });
   }
 
   return {
     processor,
+    checkpoint,
     result,
     resultCount,
     isPassRepeated,
     readCode,
     getCorrectedTime: () => checkIns.getCorrectedTime(),
+    listInvitedSubEvents: (guest: ScannerGuest) =>
+      checkIns.list.listSubEvents().filter(subEvent => isInvitedTo(guest, subEvent)),
     clearResult: () => setResult(undefined),
     admitGuest,
     admitWalkIn,

@@ -1,5 +1,5 @@
 import type {Signer} from './linkCode';
-import {parseMessage, type LinkMessage} from './messages';
+import {linkProtocolVersion, parseMessage, type LinkMessage} from './messages';
 
 export type LinkRole = 'server' | 'client';
 
@@ -25,7 +25,11 @@ export class FrameCodec {
   ) {}
 
   encodeHello(): string {
-    return this.encodeMessage({type: 'hello', nonce: this.ownNonce});
+    return this.encodeMessage({
+      type: 'hello',
+      nonce: this.ownNonce,
+      protocolVersion: linkProtocolVersion,
+    });
   }
 
   encodeMessage(message: LinkMessage): string {

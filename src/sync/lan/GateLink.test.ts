@@ -2,6 +2,7 @@ import {once} from 'events';
 import {
   buildScannerGuest,
   createGate,
+  downloadList,
   eventSecret,
   getPassCode,
   waitForState,
@@ -10,6 +11,7 @@ import {createFakeCheckInServer} from '../../../jest/fakeCheckInServer';
 import {tcpModuleState, waitForTcpEvent} from '../../../jest/fakeTcpModule';
 import {nodeCrypto} from '../../../jest/nodeServices';
 import {loopbackHost, nodeSockets} from '../../../jest/nodeSockets';
+import {food, singleEntryRules, souvenir, weddingRules} from '../../../jest/scannerCheckpoints';
 import {sockets} from '../../device/native/sockets';
 import {uploadBatch} from '../serverRequests';
 import {FrameCodec, maxFrameLength} from './FrameCodec';
@@ -33,7 +35,7 @@ afterEach(() => {
 });
 
 async function createDevice(secret = eventSecret) {
-  const device = await createGate(guests, {secret});
+  const device = await createGate(guests, {secret, rules: weddingRules});
   const link = new GateLink(device.checkIns, sockets);
   openLinks.push(link);
   return {...device, link};
@@ -41,8 +43,8 @@ async function createDevice(secret = eventSecret) {
 
 const waitForGateCount = ({link}, expected) =>
   waitForState(link.store, state => state.gateCount === expected);
-const waitForCheckIns = ({checkIns}, expected) =>
-  waitForState(checkIns.store, state => state.checkedInCount === expected);
+const waitForCheckIns = ({checkIns, getCounts}, expected, checkpoint) =>
+  waitForState(checkIns.store, () => getCounts(checkpoint).admittedCount === expected);
 
 async function startServer() {
   const device = await createDevice();
@@ -62,13 +64,10 @@ async function joinServer(server) {
 }
 
 /** A client that the test drives frame by frame. It has read the server's hello. */
-async function connectRawPeer(server) {
+async function connectRawPeer(server, {isVersion1 = false} = {}) {
   const socket = await nodeSockets.connect(server.address);
-  const codec = new FrameCodec(
-    createLinkSigner(nodeCrypto, eventSecret),
-    'client',
-    nodeCrypto.createUuid(),
-  );
+  const nonce = nodeCrypto.createUuid();
+  const codec = new FrameCodec(createLinkSigner(nodeCrypto, eventSecret), 'client', nonce);
   const peer = {
     socket,
     codec,
@@ -79,7 +78,7 @@ async function connectRawPeer(server) {
   socket.on('error', () => {});
   socket.on('data', chunk => (peer.receivedText += chunk));
   await once(socket, 'data');
-  peer.hello = codec.encodeHello();
+  peer.hello = isVersion1 ? codec.encodeMessage({type: 'hello', nonce}) : codec.encodeHello();
   codec.decodeChunk(peer.receivedText);
   return peer;
 }
@@ -234,6 +233,78 @@ describe('linked gates', () => {
   });
 });
 
+describe('gates on different checkpoints', () => {
+  async function serveAtAnotherClient() {
+    const server = await startServer();
+    const [servingClient, client] = [await joinServer(server), await joinServer(server)];
+    await servingClient.createProcessor(food).scanPass(passCode);
+    await waitForCheckIns(client, guest.partySize, food);
+    return client;
+  }
+
+  test('a relayed scan is a duplicate only at its own checkpoint', async () => {
+    const client = await serveAtAnotherClient();
+
+    expect(await client.createProcessor(food).scanPass(passCode)).toMatchObject({
+      kind: 'duplicate',
+    });
+    expect(await client.processor.scanPass(passCode)).toMatchObject({kind: 'admitted'});
+  });
+
+  test('a relayed scan is queued with its checkpoint', async () => {
+    const client = await serveAtAnotherClient();
+
+    expect(client.checkIns.queue.listUploads()).toMatchObject([{checkpointId: food.id}]);
+  });
+});
+
+describe('a peer of protocol version 1', () => {
+  async function joinOutdatedPeer(server) {
+    const peer = await connectRawPeer(server, {isVersion1: true});
+    peer.socket.write(peer.hello + peer.codec.encodeMessage({type: 'ping'}));
+    await waitForGateCount(server, 2);
+    return peer;
+  }
+
+  test('receives only the scans of the original entry', async () => {
+    const server = await startServer();
+    const earlier = await server.createProcessor(food).scanPass(passCode);
+    const peer = await joinOutdatedPeer(server);
+
+    const later = await server.createProcessor(souvenir).scanPass(passCode);
+    const entry = await server.processor.scanPass(passCode);
+    peer.socket.end();
+    await peer.closed;
+
+    const received = [earlier, later, entry].filter(({scan}) =>
+      peer.receivedText.includes(scan.id),
+    );
+    expect(received).toEqual([entry]);
+  });
+
+  test('scans for the original entry', async () => {
+    const server = await startServer();
+    const peer = await joinOutdatedPeer(server);
+
+    peer.socket.write(peer.codec.encodeMessage(buildScanMessage()));
+
+    await waitForCheckIns(server, 1);
+    expect(server.getCounts(food).admittedCount).toBe(0);
+  });
+
+  test.each([
+    [true, weddingRules],
+    [false, singleEntryRules],
+  ])('makes the link partial only with further checkpoints: %s', async (expected, rules) => {
+    const server = await startServer();
+    await downloadList(server.checkIns, rules);
+
+    await joinOutdatedPeer(server);
+
+    expect(server.link.isPartial).toBe(expected);
+  });
+});
+
 describe('frames', () => {
   test('coalesced in one chunk are all read', async () => {
     const server = await startServer();
@@ -259,7 +330,7 @@ describe('frames', () => {
     }
 
     await waitForCheckIns(server, 1);
-    expect(server.checkIns.findCheckIn(guest.id).firstScan.checkerName).toBe('Ngọzị Eze');
+    expect(server.findCheckIn(guest.id).firstScan.checkerName).toBe('Ngọzị Eze');
   });
 
   test('carry no secret, pass code or guest name', async () => {
@@ -284,7 +355,7 @@ describe('a peer is disconnected, and exchanges no scan, after it sends', () => 
     peer.socket.write(text);
 
     await peer.closed;
-    expect(server.checkIns.findCheckIn(guest.id)).toBeUndefined();
+    expect(server.findCheckIn(guest.id)).toBeUndefined();
     expect(peer.receivedText).not.toContain(guests[1].id);
   }
 

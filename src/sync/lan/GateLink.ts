@@ -27,6 +27,13 @@ export class GateLink {
     this.record = openLinkSettings(checkIns.device.storage, checkIns.scope);
   }
 
+  /** Whether the event has a checkpoint whose scans a linked device neither receives nor relays. */
+  get isPartial(): boolean {
+    const {list, scope} = this.checkIns;
+    const {hasOutdatedPeer = false} = this.store.getState();
+    return hasOutdatedPeer && list.checkpoints.some(({id}) => id !== scope.eventId);
+  }
+
   startServer(port = linkPort): void {
     this.saveSettings({role: 'server', port});
     this.restartEndpoint();

@@ -50,7 +50,11 @@ export class LanClient implements Endpoint {
     } else if (message.type === 'status') {
       clearTimeout(this.unreachableTimer);
       this.unreachableTimer = undefined;
-      this.options.onStatusChange({gateCount: message.gateCount, isServerUnreachable: false});
+      this.options.onStatusChange({
+        gateCount: message.gateCount,
+        isServerUnreachable: false,
+        hasOutdatedPeer: this.peer?.isOutdated,
+      });
     }
   }
 

@@ -76,7 +76,11 @@ export class LanServer implements Endpoint {
     const gateCount = this.server ? linkedPeers.length + 1 : 0;
     if (!this.isStopped && gateCount !== this.gateCount) {
       this.gateCount = gateCount;
-      this.options.onStatusChange({gateCount, listeningPort: this.server?.port});
+      this.options.onStatusChange({
+        gateCount,
+        listeningPort: this.server?.port,
+        hasOutdatedPeer: linkedPeers.some(peer => peer.isOutdated),
+      });
       linkedPeers.forEach(peer => peer.sendMessage({type: 'status', gateCount}));
     }
   }

@@ -3,7 +3,7 @@ import type {CheckInStore} from '../CheckInStore';
 import type {Scan} from '../../db/scan';
 import {FrameCodec, type LinkRole} from './FrameCodec';
 import {createLinkSigner} from './linkCode';
-import {buildScanMessages, type LinkMessage} from './messages';
+import {buildScanMessages, linkProtocolVersion, type LinkMessage} from './messages';
 
 /** A peer that leaves the network sends no FIN, so only a timeout detects it. */
 export const idleTimeoutMs = 10_000;
@@ -15,6 +15,8 @@ export interface PeerHandlers {
 
 /** Keeps the scan logs of two devices equal: the whole log once authenticated, then each change. */
 export class PeerConnection {
+  /** Whether the peer drops `checkpointId`, and so takes any scan for one at the original entry. */
+  isOutdated = false;
   private readonly codec: FrameCodec;
   private idleTimer?: ReturnType<typeof setTimeout>;
   private unsubscribeFromScans?: () => void;
@@ -75,7 +77,9 @@ export class PeerConnection {
       return;
     }
     this.resetIdleTimer();
-    if (message.type !== 'hello' && !this.isAuthenticated) {
+    if (message.type === 'hello') {
+      this.isOutdated = message.protocolVersion < linkProtocolVersion;
+    } else if (!this.isAuthenticated) {
       this.unsubscribeFromScans = this.checkIns.subscribeToScans(scans => this.sendScans(scans));
       this.sendScans(this.checkIns.log.listScans());
     }
@@ -87,7 +91,8 @@ export class PeerConnection {
   }
 
   private sendScans(scans: Scan[]): void {
-    buildScanMessages(scans).forEach(message => this.sendMessage(message));
+    const sharedScans = this.isOutdated ? scans.filter(scan => !scan.checkpointId) : scans;
+    buildScanMessages(sharedScans).forEach(message => this.sendMessage(message));
   }
 
   private resetIdleTimer(): void {

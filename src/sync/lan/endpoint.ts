@@ -10,6 +10,8 @@ export interface EndpointStatus {
   listeningPort?: number;
   /** Whether a client has been without its LAN server for `unreachableTimeoutMs`. */
   isServerUnreachable?: boolean;
+  /** Whether a directly connected device has an earlier protocol version. */
+  hasOutdatedPeer?: boolean;
 }
 
 export interface EndpointOptions {

@@ -2,8 +2,11 @@ import * as v from 'valibot';
 import {uuidPattern} from '../passCode';
 import type {Scan} from '../../db/scan';
 
+/** Version 2 adds `checkpointId`. A `hello` without a version is from version 1. */
+export const linkProtocolVersion = 2;
+
 export type LinkMessage =
-  | {type: 'hello'; nonce: string}
+  | {type: 'hello'; nonce: string; protocolVersion: number}
   /** From a client. The LAN server answers with `status`. */
   | {type: 'ping'}
   | {type: 'status'; gateCount: number}
@@ -27,6 +30,7 @@ const timeSchema = v.pipe(
 const linkedScanSchema = v.object({
   id: uuidSchema,
   guestId: uuidSchema,
+  checkpointId: v.optional(uuidSchema),
   scannedAt: timeSchema,
   checkerName: textSchema,
   admittedCount: v.optional(v.pipe(countSchema, v.maxValue(maxAdmittedCount))),
@@ -36,7 +40,11 @@ const linkedScanSchema = v.object({
 });
 
 const messageSchema = v.variant('type', [
-  v.object({type: v.literal('hello'), nonce: uuidSchema}),
+  v.object({
+    type: v.literal('hello'),
+    nonce: uuidSchema,
+    protocolVersion: v.optional(countSchema, 1),
+  }),
   v.object({type: v.literal('ping')}),
   v.object({type: v.literal('status'), gateCount: countSchema}),
   v.object({type: v.literal('scans'), scans: v.array(linkedScanSchema)}),
@@ -57,7 +65,26 @@ export function parseMessage(json: string): LinkMessage {
 }
 
 function selectSharedFields(scan: Scan): Scan {
-  const {id, guestId, scannedAt, checkerName, admittedCount, voidedAt, signature, voidSignature} =
-    scan;
-  return {id, guestId, scannedAt, checkerName, admittedCount, voidedAt, signature, voidSignature};
+  const {
+    id,
+    guestId,
+    checkpointId,
+    scannedAt,
+    checkerName,
+    admittedCount,
+    voidedAt,
+    signature,
+    voidSignature,
+  } = scan;
+  return {
+    id,
+    guestId,
+    checkpointId,
+    scannedAt,
+    checkerName,
+    admittedCount,
+    voidedAt,
+    signature,
+    voidSignature,
+  };
 }

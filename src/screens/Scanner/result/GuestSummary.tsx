@@ -4,18 +4,20 @@ import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../../components/graphics/Avatar';
 import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
+import type {ScannerCheckpoint} from '../../../db/checkpoint';
 import type {ScannerGuest} from '../../../db/scan';
 import {formatGuestDetails} from '../guestText';
 import {useIsSmallScreen} from '../useIsSmallScreen';
 
 interface GuestSummaryProps {
   guest?: ScannerGuest;
+  checkpoint: ScannerCheckpoint;
   note: string;
   isWarning?: boolean;
   action?: ReactNode;
 }
 
-export function GuestSummary({guest, note, isWarning, action}: GuestSummaryProps) {
+export function GuestSummary({guest, checkpoint, note, isWarning, action}: GuestSummaryProps) {
   const {t} = useTranslation();
   const isSmallScreen = useIsSmallScreen();
   return (
@@ -34,7 +36,7 @@ export function GuestSummary({guest, note, isWarning, action}: GuestSummaryProps
         </Text>
         {guest && (
           <Text variant="bodyLarge" color="textOnDark">
-            {formatGuestDetails(guest)}
+            {formatGuestDetails(guest, checkpoint)}
           </Text>
         )}
         <Text color={isWarning ? 'warningStrong' : 'textOnDarkSecondary'}>{note}</Text>

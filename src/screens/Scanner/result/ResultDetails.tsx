@@ -7,7 +7,13 @@ import {IconButton} from '../../../components/buttons/IconButton';
 import {Stepper} from '../../../components/inputs/Stepper';
 import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
-import type {AdmittedResult, DuplicateResult, RevokedResult} from '../../../sync/scanResult';
+import type {CheckpointKind} from '../../../db/checkpoint';
+import type {
+  AdmittedResult,
+  DuplicateResult,
+  IneligibleResult,
+  RevokedResult,
+} from '../../../sync/scanResult';
 import {formatElapsedTime} from '../../../utils/dates';
 import {getFirstName, joinDetails} from '../../../utils/text';
 import type {Scanning} from '../useScanning';
@@ -24,6 +30,7 @@ export interface ResultDetailsProps<Result = ShownResult> {
 
 export function ResultDetails({result, ...props}: ResultDetailsProps) {
   const {t} = useTranslation();
+  const context = props.scanning.checkpoint.kind;
   switch (result.kind) {
     case 'admitted':
       return <AdmittedDetails result={result} {...props} />;
@@ -34,18 +41,20 @@ export function ResultDetails({result, ...props}: ResultDetailsProps) {
         return (
           <Advice
             title={t('scanner.result.replacedTitle')}
-            message={t('scanner.result.replacedAdvice')}
+            message={t('scanner.result.replacedAdvice', {context})}
           />
         );
       }
       return result.reason === 'removed' ? (
         <Advice
           title={t('scanner.result.removedTitle')}
-          message={t('scanner.result.revokedAdvice')}
+          message={t('scanner.result.revokedAdvice', {context})}
         />
       ) : (
-        <RevokedDetails result={result} {...props} />
+        <RefusedDetails result={result} {...props} />
       );
+    case 'not_eligible':
+      return <RefusedDetails result={result} {...props} />;
     case 'closed':
       return (
         <Advice
@@ -80,15 +89,18 @@ export function ResultDetails({result, ...props}: ResultDetailsProps) {
 function AdmittedDetails({result, scanning, isOffline}: ResultDetailsProps<AdmittedResult>) {
   const {t} = useTranslation();
   const {guest, scan, maxCount} = result;
+  const context = scanning.checkpoint.kind;
+  const countLabel = t('scanner.result.admittedCount', {context});
   const remainingCount = maxCount - (scan.admittedCount ?? maxCount);
   const note = joinDetails(
-    remainingCount > 0 && t('scanner.result.stillToCome', {count: remainingCount}),
+    remainingCount > 0 && t('scanner.result.stillToCome', {context, count: remainingCount}),
     isOffline ? t('scanner.result.savedOffline') : t('scanner.result.saved'),
   );
   return (
     <>
       <GuestSummary
         guest={guest}
+        checkpoint={scanning.checkpoint}
         note={scanning.isPassRepeated ? t('scanner.result.repeated') : note}
         isWarning={scanning.isPassRepeated}
       />
@@ -103,10 +115,10 @@ function AdmittedDetails({result, scanning, isOffline}: ResultDetailsProps<Admit
         {maxCount > 1 && (
           <>
             <Text variant="caption" color="textOnDarkSecondary" align="right" style={styles.label}>
-              {t('scanner.result.admittedCount')}
+              {countLabel}
             </Text>
             <Stepper
-              label={t('scanner.result.admittedCount')}
+              label={countLabel}
               value={scan.admittedCount ?? maxCount}
               min={1}
               max={maxCount}
@@ -123,6 +135,7 @@ function AdmittedDetails({result, scanning, isOffline}: ResultDetailsProps<Admit
 function DuplicateDetails({result, scanning, onUndoCheckIn}: ResultDetailsProps<DuplicateResult>) {
   const {t} = useTranslation();
   const {guestId, guest, firstScan, remainingCount} = result;
+  const {kind} = scanning.checkpoint;
   const note = joinDetails(
     firstScan.checkerName &&
       t('scanner.result.scannedBy', {name: getFirstName(firstScan.checkerName)}),
@@ -132,12 +145,15 @@ function DuplicateDetails({result, scanning, onUndoCheckIn}: ResultDetailsProps<
     <>
       <GuestSummary
         guest={guest}
+        checkpoint={scanning.checkpoint}
         note={note}
-        action={onUndoCheckIn && <UndoCheckInButton onPress={() => onUndoCheckIn(guestId)} />}
+        action={
+          onUndoCheckIn && <UndoCheckInButton kind={kind} onPress={() => onUndoCheckIn(guestId)} />
+        }
       />
       {remainingCount > 0 && (
         <Button
-          label={t('scanner.result.admitRemaining', {count: remainingCount})}
+          label={t('scanner.result.admitRemaining', {context: kind, count: remainingCount})}
           icon={Users}
           variant="outline"
           onPress={() => scanning.admitRemaining(guestId)}
@@ -147,29 +163,44 @@ function DuplicateDetails({result, scanning, onUndoCheckIn}: ResultDetailsProps<
   );
 }
 
-function RevokedDetails({result, onUndoCheckIn}: ResultDetailsProps<RevokedResult>) {
+function RefusedDetails({
+  result,
+  scanning,
+  onUndoCheckIn,
+}: ResultDetailsProps<RevokedResult | IneligibleResult>) {
   const {t} = useTranslation();
-  const {guest, isCheckedIn} = result;
+  const {guest, reason, isCheckedIn} = result;
+  const {kind} = scanning.checkpoint;
+
+  function getNote() {
+    if (isCheckedIn) {
+      return t('scanner.result.revokedAfterCheckIn', {context: kind});
+    }
+    const titles = scanning.listInvitedSubEvents(guest).map(({title}) => title);
+    return reason === 'not_invited' && titles.length > 0
+      ? t('scanner.result.invitedTo', {titles: titles.join(', ')})
+      : t('scanner.result.revokedAdvice', {context: kind});
+  }
+
   return (
     <GuestSummary
       guest={guest}
-      note={
-        isCheckedIn ? t('scanner.result.revokedAfterCheckIn') : t('scanner.result.revokedAdvice')
-      }
+      checkpoint={scanning.checkpoint}
+      note={getNote()}
       action={
         isCheckedIn &&
-        onUndoCheckIn && <UndoCheckInButton onPress={() => onUndoCheckIn(guest.id)} />
+        onUndoCheckIn && <UndoCheckInButton kind={kind} onPress={() => onUndoCheckIn(guest.id)} />
       }
     />
   );
 }
 
-function UndoCheckInButton({onPress}: {onPress: () => void}) {
+function UndoCheckInButton({kind, onPress}: {kind: CheckpointKind; onPress: () => void}) {
   const {t} = useTranslation();
   return (
     <IconButton
       icon={Undo2}
-      label={t('scanner.undoCheckIn.label')}
+      label={t('scanner.undoCheckIn.label', {context: kind})}
       variant="onDark"
       onPress={onPress}
     />

@@ -17,7 +17,7 @@ export function ResultPanel({hasCamera, onSearch, ...props}: ResultPanelProps) {
   const {t} = useTranslation();
   const hasIcons = !useIsSmallScreen();
   return (
-    <BottomPanel band={<StatusBand result={props.result} />}>
+    <BottomPanel band={<StatusBand result={props.result} checkpoint={props.scanning.checkpoint} />}>
       <ResultDetails {...props} />
       <ButtonRow>
         <Button

@@ -1,62 +1,29 @@
-import type {TFunction} from 'i18next';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {Icon} from '../../../components/graphics/Icon';
 import {Text} from '../../../components/text/Text';
 import {colors} from '../../../constants/colors';
 import {contentWidthStyle, screenPadding, spacing} from '../../../constants/layout';
-import {formatRecentTime} from '../../../utils/dates';
+import type {ScannerCheckpoint} from '../../../db/checkpoint';
 import {useIsSmallScreen} from '../useIsSmallScreen';
 import {resultAppearances, type ShownResult} from './resultAppearance';
+import {describeResult} from './resultText';
 
 const rayRadius = 33;
 const rayWidth = 1.6;
 const rayCount = 28;
 const rayDashes = [rayWidth, (2 * Math.PI * rayRadius) / rayCount - rayWidth];
 
-function describeResult(result: ShownResult, t: TFunction): [title: string, detail: string] {
-  switch (result.kind) {
-    case 'admitted': {
-      const count = result.scan.admittedCount;
-      return [
-        t('scanner.result.admitted'),
-        count ? t('scanner.result.welcome', {count}) : t('scanner.result.unlisted'),
-      ];
-    }
-    case 'duplicate': {
-      const time = formatRecentTime(result.firstScan.scannedAt);
-      const {admittedCount, remainingCount} = result;
-      const title =
-        remainingCount > 0
-          ? t('scanner.result.partlyIn', {
-              count: admittedCount,
-              partySize: admittedCount + remainingCount,
-            })
-          : t('scanner.result.duplicate');
-      return [title, t('scanner.result.firstScanned', {time})];
-    }
-    case 'revoked': {
-      const reason = result.guest.isReplaced ? 'replaced' : result.reason;
-      return [t('scanner.result.revoked'), t(`scanner.result.reasons.${reason}`)];
-    }
-    case 'closed':
-      return [result.reason, t('scanner.result.nobodyAdmitted')];
-    case 'invalid':
-      return [t('scanner.result.invalid'), t('scanner.result.nobodyAdmitted')];
-    case 'not_saved':
-      return [t('scanner.result.notSaved'), t('scanner.result.nobodyAdmitted')];
-    case 'foreign_link':
-      return [t('scanner.link.otherEvent'), t('scanner.link.otherEventDetail')];
-  }
+interface StatusBandProps {
+  result: ShownResult;
+  checkpoint: ScannerCheckpoint;
 }
 
-export function StatusBand({result}: {result: ShownResult}) {
-  const {t} = useTranslation();
+export function StatusBand({result, checkpoint}: StatusBandProps) {
   const isSmallScreen = useIsSmallScreen();
   const {icon, background, foreground} = resultAppearances[result.kind];
-  const [title, detail] = describeResult(result, t);
+  const [title, detail] = describeResult(result, checkpoint);
   const sealSize = isSmallScreen ? 56 : 76;
 
   useEffect(

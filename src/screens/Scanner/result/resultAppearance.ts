@@ -23,6 +23,7 @@ export const resultAppearances = {
   admitted: green,
   duplicate: amber,
   revoked: red,
+  not_eligible: red,
   closed: red,
   invalid: red,
   not_saved: red,

@@ -10,19 +10,22 @@ import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
 import {StatusChip} from '../../../components/indicators/StatusChip';
 import {Text} from '../../../components/text/Text';
-import type {ScanProcessor} from '../../../sync/ScanProcessor';
 import type {CheckInStore} from '../../../sync/CheckInStore';
+import type {CheckpointKind} from '../../../db/checkpoint';
 import type {Scan} from '../../../db/scan';
 import {formatScanDetails} from '../guestText';
+import type {Scanning} from '../useScanning';
 
 interface RecentScansSheetProps {
   checkIns: CheckInStore;
-  processor: ScanProcessor;
+  scanning: Scanning;
+  caption?: string;
   onClose: () => void;
 }
 
-export function RecentScansSheet({checkIns, processor, onClose}: RecentScansSheetProps) {
+export function RecentScansSheet({checkIns, scanning, caption, onClose}: RecentScansSheetProps) {
   const {t} = useTranslation();
+  const {processor, checkpoint} = scanning;
   const overlay = useOverlay(onClose);
   // An undone row stays in place, so a second tap cannot land on the next guest's button.
   const [scans] = useState(() => processor.listRecentScans());
@@ -43,14 +46,18 @@ export function RecentScansSheet({checkIns, processor, onClose}: RecentScansShee
     <Sheet
       overlay={overlay}
       title={t('scanner.recent.title')}
+      caption={caption}
       footer={errorMessage ? <ErrorNotice message={errorMessage} /> : null}>
-      {scans.length === 0 && <Text color="textSecondary">{t('scanner.recent.empty')}</Text>}
+      {scans.length === 0 && (
+        <Text color="textSecondary">{t('scanner.recent.empty', {context: checkpoint.kind})}</Text>
+      )}
       <DividedRows>
         {scans.map(scan => (
           <RecentScanRow
             key={scan.id}
             name={checkIns.list.findGuest(scan.guestId)?.name || t('scanner.unlistedGuest')}
             scan={scan}
+            kind={checkpoint.kind}
             isUndone={undoneIds.includes(scan.id)}
             onUndo={() => undoScan(scan)}
           />
@@ -63,18 +70,19 @@ export function RecentScansSheet({checkIns, processor, onClose}: RecentScansShee
 interface RecentScanRowProps {
   name: string;
   scan: Scan;
+  kind: CheckpointKind;
   isUndone: boolean;
   onUndo: () => void;
 }
 
-function RecentScanRow({name, scan, isUndone, onUndo}: RecentScanRowProps) {
+function RecentScanRow({name, scan, kind, isUndone, onUndo}: RecentScanRowProps) {
   const {t} = useTranslation();
   const action = isUndone ? (
     <StatusChip tone="neutral" label={t('scanner.recent.undone')} />
   ) : (
     <Button
       label={t('scanner.undo')}
-      accessibilityLabel={t('scanner.recent.undoGuest', {name})}
+      accessibilityLabel={t('scanner.recent.undoGuest', {context: kind, name})}
       size="small"
       variant="outline"
       onPress={onUndo}

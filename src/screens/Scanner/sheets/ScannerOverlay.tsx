@@ -19,16 +19,32 @@ interface ScannerOverlayProps {
   checkIns: CheckInStore;
   link: GateLink;
   scanning: Scanning;
+  /** A search then admits nobody, because the checker must first choose a checkpoint. */
+  isCheckpointExpired: boolean;
   onChange: (overlay: OpenOverlay | undefined) => void;
 }
 
 /** Renders whichever sheet or dialog is open over the scanner. */
-export function ScannerOverlay({overlay, checkIns, link, scanning, onChange}: ScannerOverlayProps) {
+export function ScannerOverlay({
+  overlay,
+  checkIns,
+  link,
+  scanning,
+  isCheckpointExpired,
+  onChange,
+}: ScannerOverlayProps) {
   const {t} = useTranslation();
+  const {checkpoint, processor} = scanning;
+  const context = checkpoint.kind;
+  const checkpointName = checkIns.list.checkpoints.length > 1 ? checkpoint.name : undefined;
   const closeOverlay = () => onChange(undefined);
 
   function selectGuest(guest: ScannerGuest) {
-    if (guest.status === 'invited' && !checkIns.findCheckIn(guest.id)) {
+    if (isCheckpointExpired) {
+      return;
+    }
+    const decision = processor.decideGuest(guest);
+    if (guest.status === 'invited' && decision.kind === 'admissible' && !decision.hasEarlierScan) {
       onChange({name: 'confirm', guest});
     } else {
       scanning.admitGuest(guest);
@@ -37,12 +53,21 @@ export function ScannerOverlay({overlay, checkIns, link, scanning, onChange}: Sc
 
   switch (overlay.name) {
     case 'search':
-      return <SearchSheet checkIns={checkIns} onSelect={selectGuest} onClose={closeOverlay} />;
+      return (
+        <SearchSheet
+          checkIns={checkIns}
+          scanning={scanning}
+          caption={checkpointName}
+          onSelect={selectGuest}
+          onClose={closeOverlay}
+        />
+      );
     case 'recent':
       return (
         <RecentScansSheet
           checkIns={checkIns}
-          processor={scanning.processor}
+          scanning={scanning}
+          caption={checkpointName}
           onClose={closeOverlay}
         />
       );
@@ -50,6 +75,7 @@ export function ScannerOverlay({overlay, checkIns, link, scanning, onChange}: Sc
       return (
         <WalkInSheet
           eventId={checkIns.scope.eventId}
+          checkpoint={checkpoint}
           onAdded={scanning.admitWalkIn}
           onClose={closeOverlay}
         />
@@ -59,8 +85,12 @@ export function ScannerOverlay({overlay, checkIns, link, scanning, onChange}: Sc
     case 'undo':
       return (
         <ConfirmDialog
-          title={t('scanner.undoCheckIn.title')}
-          message={t('scanner.undoCheckIn.message')}
+          title={t('scanner.undoCheckIn.title', {context})}
+          message={
+            checkpointName
+              ? t('scanner.undoCheckIn.checkpointMessage', {name: checkpointName})
+              : t('scanner.undoCheckIn.message')
+          }
           confirmLabel={t('scanner.undo')}
           isDestructive
           onConfirmed={() => scanning.undoCheckIn(overlay.guestId)}
@@ -70,9 +100,9 @@ export function ScannerOverlay({overlay, checkIns, link, scanning, onChange}: Sc
     case 'confirm':
       return (
         <ConfirmDialog
-          title={t('scanner.search.confirmTitle', {name: overlay.guest.name})}
+          title={t('scanner.search.confirmTitle', {context, name: overlay.guest.name})}
           message={t('scanner.search.confirmMessage')}
-          confirmLabel={t('scanner.search.confirm')}
+          confirmLabel={t('scanner.search.confirm', {context})}
           onConfirmed={() => scanning.admitGuest(overlay.guest)}
           onClose={closeOverlay}
         />

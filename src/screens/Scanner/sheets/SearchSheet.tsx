@@ -15,27 +15,35 @@ import {Text} from '../../../components/text/Text';
 import {screenPadding, spacing} from '../../../constants/layout';
 import type {CheckInStore} from '../../../sync/CheckInStore';
 import {searchGuests} from '../../../sync/guestSearch';
+import type {CheckpointKind} from '../../../db/checkpoint';
 import type {ScannerGuest} from '../../../db/scan';
-import {decideSearch, type Decision} from '../../../sync/scanResult';
+import type {Decision} from '../../../sync/scanResult';
 import {formatTime} from '../../../utils/dates';
 import {formatCount, joinDetails} from '../../../utils/text';
 import {formatGuestDetails} from '../guestText';
 import {useIsSmallScreen} from '../useIsSmallScreen';
+import type {Scanning} from '../useScanning';
 
 const maxRowCount = 25;
 
 interface SelectionProps {
-  checkIns: CheckInStore;
+  scanning: Scanning;
   onSelect: (guest: ScannerGuest) => void;
 }
 
-export function SearchSheet({checkIns, onSelect, onClose}: SelectionProps & {onClose: () => void}) {
+interface SearchSheetProps extends SelectionProps {
+  checkIns: CheckInStore;
+  caption?: string;
+  onClose: () => void;
+}
+
+export function SearchSheet({checkIns, scanning, caption, onSelect, onClose}: SearchSheetProps) {
   const {t} = useTranslation();
   const overlay = useOverlay(onClose);
   const {height} = useWindowDimensions();
   const [query, setQuery] = useState('');
   return (
-    <Sheet overlay={overlay} title={t('scanner.search.title')} hasOwnList>
+    <Sheet overlay={overlay} title={t('scanner.search.title')} caption={caption} hasOwnList>
       {/* The sheet stays at full height, so the field does not move as the matches change. */}
       <View style={[styles.content, {height}]}>
         <SearchField
@@ -48,6 +56,7 @@ export function SearchSheet({checkIns, onSelect, onClose}: SelectionProps & {onC
           {query.trim() ? (
             <Matches
               checkIns={checkIns}
+              scanning={scanning}
               query={query}
               onSelect={guest => overlay.close(() => onSelect(guest))}
             />
@@ -60,7 +69,12 @@ export function SearchSheet({checkIns, onSelect, onClose}: SelectionProps & {onC
   );
 }
 
-function Matches({checkIns, query, onSelect}: SelectionProps & {query: string}) {
+function Matches({
+  checkIns,
+  scanning,
+  query,
+  onSelect,
+}: SelectionProps & {checkIns: CheckInStore; query: string}) {
   const {t} = useTranslation();
   useStore(checkIns.store, state => state.revision);
   const guests = searchGuests(checkIns.list.listGuests(), query);
@@ -69,7 +83,7 @@ function Matches({checkIns, query, onSelect}: SelectionProps & {query: string}) 
     <>
       <DividedRows>
         {guests.slice(0, maxRowCount).map(guest => (
-          <MatchRow key={guest.id} checkIns={checkIns} guest={guest} onSelect={onSelect} />
+          <MatchRow key={guest.id} scanning={scanning} guest={guest} onSelect={onSelect} />
         ))}
       </DividedRows>
       {guests.length === 0 && <Hint message={t('scanner.search.noMatch')} />}
@@ -80,16 +94,17 @@ function Matches({checkIns, query, onSelect}: SelectionProps & {query: string}) 
   );
 }
 
-function MatchRow({checkIns, guest, onSelect}: SelectionProps & {guest: ScannerGuest}) {
+function MatchRow({scanning, guest, onSelect}: SelectionProps & {guest: ScannerGuest}) {
   const {t} = useTranslation();
   const isSmallScreen = useIsSmallScreen();
-  const decision = decideSearch(checkIns.buildAdmissionRequest(guest.id));
+  const {kind} = scanning.checkpoint;
+  const decision = scanning.processor.decideGuest(guest);
   const selectGuest = () => onSelect(guest);
   const rowProps = {
     title: guest.name,
     leading: !isSmallScreen && <Avatar name={guest.name} />,
     caption: joinDetails(
-      formatGuestDetails(guest),
+      formatGuestDetails(guest, scanning.checkpoint),
       guest.phoneSuffix && t('scanner.search.phoneSuffix', {digits: guest.phoneSuffix}),
     ),
   };
@@ -97,8 +112,8 @@ function MatchRow({checkIns, guest, onSelect}: SelectionProps & {guest: ScannerG
   if (decision.kind === 'admissible') {
     const admitButton = (
       <Button
-        label={t('scanner.search.admit')}
-        accessibilityLabel={t('scanner.search.admitGuest', {name: guest.name})}
+        label={t('scanner.search.admit', {context: kind})}
+        accessibilityLabel={t('scanner.search.admitGuest', {context: kind, name: guest.name})}
         size="small"
         variant={guest.status === 'invited' ? 'tonal' : 'primary'}
         onPress={selectGuest}
@@ -107,25 +122,33 @@ function MatchRow({checkIns, guest, onSelect}: SelectionProps & {guest: ScannerG
     return <ListRow {...rowProps} action={admitButton} />;
   }
   return (
-    <ListRow {...rowProps} trailing={<DenialChip decision={decision} />} onPress={selectGuest} />
+    <ListRow
+      {...rowProps}
+      trailing={<DenialChip decision={decision} kind={kind} />}
+      onPress={selectGuest}
+    />
   );
 }
 
-function DenialChip({decision}: {decision: Decision}) {
+function DenialChip({decision, kind}: {decision: Decision; kind: CheckpointKind}) {
   const {t} = useTranslation();
   if (decision.kind !== 'duplicate') {
-    const reason = decision.kind === 'revoked' ? decision.reason : 'closed';
+    const reason =
+      decision.kind === 'revoked' || decision.kind === 'not_eligible' ? decision.reason : 'closed';
     return <StatusChip tone="error" label={t(`scanner.status.${reason}`)} />;
   }
   const {firstScan, admittedCount, remainingCount} = decision;
   const partySize = admittedCount + remainingCount;
   return remainingCount > 0 ? (
-    <StatusChip tone="warning" label={t('scanner.search.partlyIn', {admittedCount, partySize})} />
+    <StatusChip
+      tone="warning"
+      label={t('scanner.search.partlyIn', {context: kind, admittedCount, partySize})}
+    />
   ) : (
     <StatusChip
       tone="success"
       icon={Check}
-      label={t('scanner.search.checkedIn', {time: formatTime(firstScan.scannedAt)})}
+      label={t('scanner.search.checkedIn', {context: kind, time: formatTime(firstScan.scannedAt)})}
     />
   );
 }

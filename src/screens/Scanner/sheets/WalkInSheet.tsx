@@ -7,35 +7,39 @@ import {useSaveForm} from '../../../components/forms/useSaveForm';
 import {inputPresets} from '../../../components/inputs/inputPresets';
 import {ListRow} from '../../../components/lists/ListRow';
 import {Stepper} from '../../../components/inputs/Stepper';
+import type {ScannerCheckpoint} from '../../../db/checkpoint';
 import type {ScannerGuest} from '../../../db/scan';
 
 const maxPartySize = 100;
 
 interface WalkInSheetProps {
   eventId: string;
+  checkpoint: ScannerCheckpoint;
   onAdded: (guest: ScannerGuest) => Promise<void>;
   onClose: () => void;
 }
 
-export function WalkInSheet({eventId, onAdded, onClose}: WalkInSheetProps) {
+export function WalkInSheet({eventId, checkpoint, onAdded, onClose}: WalkInSheetProps) {
   const {t} = useTranslation();
+  const {kind, subEvent} = checkpoint;
+  const subEventInvitations = subEvent.isForEveryone ? undefined : {[subEvent.id]: true};
   const form = useForm({defaultValues: {name: '', phone: '', maxPartySize: 1}});
   const saveGuest = useSaveForm(form, {
     requests: buildWalkInRequests(eventId),
-    convertToInput: values => values,
+    convertToInput: values => ({...values, subEventInvitations}),
   });
   const {field: partyField} = useController({control: form.control, name: 'maxPartySize'});
 
   async function addWalkIn() {
     const {id, name, partySize} = await saveGuest(form.getValues());
-    await onAdded({id, name, partySize, status: 'accepted', scans: []});
+    await onAdded({id, name, partySize, subEventInvitations, status: 'accepted', scans: []});
   }
 
   return (
     <FormSheet
       title={t('scanner.walkIn.title')}
       form={form}
-      submitLabel={t('scanner.walkIn.submit')}
+      submitLabel={t('scanner.walkIn.submit', {context: kind})}
       onSubmit={addWalkIn}
       onClose={onClose}>
       <FormTextField

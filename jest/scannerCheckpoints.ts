@@ -1,0 +1,44 @@
+import {randomUUID} from 'crypto';
+
+const everyone = {isForEveryone: true, groupNames: [], tierIds: []};
+export const forFamily = {isForEveryone: false, groupNames: ['Family'], tierIds: []};
+
+export const friday = {
+  ...forFamily,
+  id: randomUUID(),
+  title: 'Engagement',
+  startAt: '2037-02-13T15:00:00Z',
+  endAt: '2037-02-13T21:00:00Z',
+  hasTables: false,
+};
+
+/** The original sub-event. */
+export const saturday = {
+  ...everyone,
+  id: 'event-1',
+  title: 'Reception',
+  startAt: '2037-02-14T13:00:00Z',
+  endAt: '2037-02-14T22:00:00Z',
+  hasTables: true,
+};
+
+function buildEntry({id, title}) {
+  return {...everyone, id, name: `${title} entry`, kind: 'entry', subEventId: id};
+}
+
+function buildSaturdayCheckpoint(name, kind, audience = everyone) {
+  return {...audience, id: randomUUID(), name, kind, subEventId: saturday.id};
+}
+
+export const fridayEntry = buildEntry(friday);
+export const saturdayEntry = buildEntry(saturday);
+export const food = buildSaturdayCheckpoint('Food', 'per_person');
+export const souvenir = buildSaturdayCheckpoint('Souvenir', 'per_party');
+export const lounge = buildSaturdayCheckpoint('Lounge', 're_entry', forFamily);
+
+export const singleEntryRules = {subEvents: [saturday], checkpoints: [saturdayEntry]};
+
+export const weddingRules = {
+  subEvents: [friday, saturday],
+  checkpoints: [fridayEntry, saturdayEntry, food, souvenir, lounge],
+};
