@@ -9,6 +9,10 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Id'
         - { name: afterVersion, in: query, schema: { type: integer, format: int64, minimum: 0 } }
+        - name: includeCheckpoints
+          in: query
+          description: Without it, each guest has only the scans of the original entry.
+          schema: { type: boolean }
       responses:
         '200':
           description: The changed guests, in version order.

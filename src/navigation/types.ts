@@ -107,7 +107,8 @@ export type StackRoutes = {
   Rounds: {eventId: string};
   EditRounds: {eventId: string};
 
-  Scanner: {eventId: string};
+  /** `checkpointId` is preselected once on each phone. */
+  Scanner: {eventId: string; checkpointId?: string};
   Gates: {eventId: string};
 
   Sessions: {eventId: string};

@@ -28,5 +28,5 @@ func (a Account) UploadScans(event api.Event, scans ...api.ScanUpload) []api.Sca
 // GetScannerList returns one page of the guests that changed after afterVersion.
 func (a Account) GetScannerList(event api.Event, afterVersion int64) api.ScannerList {
 	a.reporter.Helper()
-	return Decode[api.ScannerList](a.Get(BuildEventPath(event, fmt.Sprintf("/scanner?afterVersion=%d", afterVersion))))
+	return Decode[api.ScannerList](a.Get(BuildEventPath(event, fmt.Sprintf("/scanner?includeCheckpoints=true&afterVersion=%d", afterVersion))))
 }

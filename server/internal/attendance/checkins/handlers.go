@@ -5,7 +5,6 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/platform/database"
-	"ariya/internal/platform/optional"
 )
 
 // Handler serves the operations of openapi/checkins.yaml and checkpoints.yaml.
@@ -16,7 +15,7 @@ func (h Handler) GetScannerList(ctx context.Context, request api.GetScannerListR
 	if err != nil {
 		return nil, err
 	}
-	list, err := h.Service.GetScannerList(ctx, access, optional.GetOr(request.Params.AfterVersion, 0))
+	list, err := h.Service.GetScannerList(ctx, access, request.Params)
 	if err != nil {
 		return nil, err
 	}

@@ -12,15 +12,17 @@ import (
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 )
 
 const listPageSize = 1000
 
-// GetScannerList returns the next page of the guests whose version is above afterVersion.
+// GetScannerList returns the next page of the guests whose version is above params.AfterVersion.
 // No two guests of an event share a version, so a page can end at any guest.
-func (s *Service) GetScannerList(ctx context.Context, access events.Access, afterVersion int64) (api.ScannerList, error) {
+func (s *Service) GetScannerList(ctx context.Context, access events.Access, params api.GetScannerListParams) (api.ScannerList, error) {
 	db, event := s.DB.WithContext(ctx), access.Event
+	afterVersion := optional.GetOr(params.AfterVersion, 0)
 	var changedGuests []guests.Guest
 	err := db.Where("event_id = ? AND version > ?", event.ID, afterVersion).
 		Order("version").Limit(listPageSize + 1).Find(&changedGuests).Error
@@ -29,7 +31,12 @@ func (s *Service) GetScannerList(ctx context.Context, access events.Access, afte
 	}
 	page := changedGuests[:min(len(changedGuests), listPageSize)]
 	guestIDs := database.MapRows(page, func(guest guests.Guest) uuid.UUID { return guest.ID })
-	scansByGuestID, err := findScansByGuest(selectScans(db).Where(isAdmittingSQL), guestIDs)
+	scanQuery := selectScans(db).Where(isAdmittingSQL)
+	if !optional.GetOr(params.IncludeCheckpoints, false) {
+		// A client that ignores checkpointId would read any other scan as an entry.
+		scanQuery = scanQuery.Where("scans.checkpoint_id = ?", event.ID)
+	}
+	scansByGuestID, err := findScansByGuest(scanQuery, guestIDs)
 	if err != nil {
 		return api.ScannerList{}, err
 	}

@@ -113,3 +113,15 @@ func TestServerFoldsNamesAsTheScannerDoes(t *testing.T) {
 		assert.Equal(t, vector.Expected, text.FoldForSearch(vector.Input))
 	}
 }
+
+func TestListWithoutIncludeCheckpointsHasOnlyTheOriginalEntrysScans(t *testing.T) {
+	t.Parallel()
+	f := startGate(t)
+	entryScan := f.buildScan(0)
+	f.uploadScans(entryScan, f.buildScanAt(f.Host.CreateCheckpoint(f.Event, nil).ID, 1))
+
+	actual := apiclient.Decode[api.ScannerList](f.checker.Get(f.BuildPath("/scanner"))).Guests[0].Scans
+
+	require.Len(t, actual, 1)
+	assert.Equal(t, entryScan.ID, actual[0].ID)
+}
