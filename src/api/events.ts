@@ -1,3 +1,4 @@
+import {useIsUsher} from '../context/services';
 import type {ApiClient} from './client';
 import type {ApiError} from './errors';
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
@@ -9,8 +10,9 @@ export function useMyEvents() {
   return usePagedQuery('/events', {});
 }
 
+/** Has no data for an usher, whose token cannot read the event. */
 export function useEvent(id: string) {
-  return useApiQuery('/events/{id}', {path: {id}});
+  return useApiQuery('/events/{id}', {path: {id}}, {enabled: !useIsUsher()});
 }
 
 /** False until the event has loaded. */

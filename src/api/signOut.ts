@@ -1,8 +1,9 @@
 import {useEffect} from 'react';
-import {useApiClient, useDevice, useSession} from '../context/services';
+import {useApiClient, useDevice, useSession, useUshers} from '../context/services';
 import {openPendingSignOuts} from '../db/pendingSignOuts';
 import type {ItemStorage} from '../device/types';
 import {RetryLoop} from '../sync/RetryLoop';
+import {signOutUsher} from '../sync/usherSignOut';
 import type {ApiClient} from './client';
 import {useIsOnline} from './connectivity';
 import {ApiError} from './errors';
@@ -34,6 +35,28 @@ export function useSignOutSender(): void {
     loop.runNow();
     return () => loop.stopLoop();
   }, [api, secureStorage, isOnline]);
+}
+
+/** Signs out the ushers who have left. It also runs offline, where it deletes their lists. */
+export function useUsherSignOutSender(): void {
+  const api = useApiClient();
+  const device = useDevice();
+  const isOnline = useIsOnline();
+  const formerUshers = useUshers(state => state.formerUshers);
+  const removeFormerUsher = useUshers(state => state.removeFormerUsher);
+
+  useEffect(() => {
+    const loops = formerUshers.map(
+      usher =>
+        new RetryLoop(async () => {
+          await signOutUsher(api, device, usher);
+          await removeFormerUsher(usher.user.id);
+          return undefined;
+        }),
+    );
+    loops.forEach(loop => loop.runNow());
+    return () => loops.forEach(loop => loop.stopLoop());
+  }, [api, device, formerUshers, isOnline, removeFormerUsher]);
 }
 
 async function revokeSessions(api: ApiClient, secureStorage: ItemStorage): Promise<undefined> {

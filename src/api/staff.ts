@@ -1,9 +1,22 @@
-import {useApiMutation, usePagedQuery} from './hooks';
+import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
 import type {RecordRequests} from './RecordSaver';
 import type {Schemas} from './types';
 
 export function useStaff(id: string) {
   return usePagedQuery('/events/{id}/staff', {path: {id}});
+}
+
+/** One page holds the whole staff. */
+export function useUsherAssignments(id: string) {
+  return usePagedQuery(
+    '/events/{id}/staff',
+    {path: {id}, query: {limit: 200}},
+    {isIncluded: member => member.isUsher === true},
+  );
+}
+
+export function useHostContact(id: string) {
+  return useApiQuery('/events/{id}/host-contact', {path: {id}});
 }
 
 /** A member's contact cannot be changed, so the form that adds one has no `update`. */

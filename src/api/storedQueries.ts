@@ -22,6 +22,7 @@ const storedPaths: (keyof typeof responseValidators)[] = [
   '/events/{id}/guests',
   '/events/{id}/guests/counts',
   '/events/{id}/handover',
+  '/events/{id}/host-contact',
   '/events/{id}/invitation-progress',
   '/events/{id}/invite-links',
   '/events/{id}/message-batches',

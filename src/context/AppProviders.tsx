@@ -5,13 +5,14 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useStore} from 'zustand';
 import {useConnectivityMonitor} from '../api/connectivity';
 import {createQueryClient} from '../api/queryClient';
-import {useSignOutSender} from '../api/signOut';
+import {useSignOutSender, useUsherSignOutSender} from '../api/signOut';
 import {showErrorToast, ToastHost} from '../components/overlays/Toast';
 import {upgradeStorage} from '../db/upgradeStorage';
 import type {DeviceServices} from '../device/types';
 import {i18n} from '../locales/i18n';
 import {CheckInProvider} from './CheckInProvider';
-import {createServices, ServicesContext, useDevice} from './services';
+import {createServices, ServicesContext, useDevice, useUshers} from './services';
+import {UsherScope} from './UsherScope';
 
 export interface AppProps {
   deviceServices: DeviceServices;
@@ -21,6 +22,7 @@ export interface AppProps {
 export function AppProviders({deviceServices, apiUrl, children}: PropsWithChildren<AppProps>) {
   const [services] = useState(() => createServices(deviceServices, apiUrl, showErrorToast));
   const {isRestored, session, restoreSession} = useStore(services.sessionStore);
+  const {isRestored: areUshersRestored, restoreUshers} = useStore(services.usherStore);
   const {SafeAreaProvider, display, links} = deviceServices;
   const userId = session?.user.id;
 
@@ -28,7 +30,8 @@ export function AppProviders({deviceServices, apiUrl, children}: PropsWithChildr
     display.lockOrientation('portrait');
     // A storage failure must not keep the app from starting.
     upgradeStorage(deviceServices).then(restoreSession, restoreSession);
-  }, [deviceServices, display, restoreSession]);
+    restoreUshers();
+  }, [deviceServices, display, restoreSession, restoreUshers]);
 
   useEffect(
     () => links.subscribe(pendingUrl => services.linkStore.setState({pendingUrl})),
@@ -40,7 +43,7 @@ export function AppProviders({deviceServices, apiUrl, children}: PropsWithChildr
       <I18nextProvider i18n={i18n}>
         <GestureHandlerRootView>
           <SafeAreaProvider>
-            {isRestored && (
+            {isRestored && areUshersRestored && (
               <UserScope key={userId} userId={userId}>
                 {children}
               </UserScope>
@@ -59,9 +62,18 @@ function UserScope({userId, children}: PropsWithChildren<{userId?: string}>) {
   const [queryClient] = useState(() => createQueryClient(device, userId));
   useConnectivityMonitor();
   useSignOutSender();
+  useUsherSignOutSender();
+  const usher = useUshers(state => state.usher);
+  const screens = usher ? (
+    <UsherScope key={usher.user.id} usher={usher}>
+      {children}
+    </UsherScope>
+  ) : (
+    children
+  );
   return (
     <QueryClientProvider client={queryClient}>
-      {userId ? <CheckInProvider>{children}</CheckInProvider> : children}
+      {userId ? <CheckInProvider>{screens}</CheckInProvider> : screens}
     </QueryClientProvider>
   );
 }

@@ -36,6 +36,10 @@ export async function deleteRecords(
   await storage.removeMany(await listKeys(storage, buildRecordKey(scope, kind)));
 }
 
+export async function deleteUserRecords(storage: KeyValueStorage, userId: string): Promise<void> {
+  await storage.removeMany(await listKeys(storage, `check-in:${userId}:`));
+}
+
 /** Returns the events for which `userId` has any record. */
 export async function listStoredEventIds(
   storage: KeyValueStorage,

@@ -47,8 +47,9 @@ export function openCachedQuery(
   return openRecord(storage, key, cachedQueryFormat);
 }
 
-export async function deleteCachedQueries(device: CacheDevice): Promise<void> {
-  await removeEntries(device, await listKeys(device.storage, keyPrefix));
+/** Deletes the reads of `userId`, or else everyone's. */
+export async function deleteCachedQueries(device: CacheDevice, userId = ''): Promise<void> {
+  await removeEntries(device, await listKeys(device.storage, keyPrefix + userId));
 }
 
 /**

@@ -32,6 +32,7 @@ import tables from './en/tables.json';
 import thankYous from './en/thankYous.json';
 import tickets from './en/tickets.json';
 import transfers from './en/transfers.json';
+import ushers from './en/ushers.json';
 import vendors from './en/vendors.json';
 import wallet from './en/wallet.json';
 
@@ -69,6 +70,7 @@ const translation = {
   thankYous,
   tickets,
   transfers,
+  ushers,
   vendors,
   wallet,
 };

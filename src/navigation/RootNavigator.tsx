@@ -1,4 +1,5 @@
-import {useSession} from '../context/services';
+import type {Schemas} from '../api/types';
+import {useSession, useUshers} from '../context/services';
 import {nameScreen, signInScreens} from '../screens/Auth/routes';
 import {analyticsScreens} from '../screens/Analytics/routes';
 import {boardScreens} from '../screens/Board/routes';
@@ -26,6 +27,7 @@ import {staffScreens} from '../screens/Staff/routes';
 import {tableScreens} from '../screens/Tables/routes';
 import {thankYouScreens} from '../screens/ThankYous/routes';
 import {ticketScreens} from '../screens/Tickets/routes';
+import {addUsherScreen, gateCodeScreens, renderUsherScreen} from '../screens/Ushers/routes';
 import {vendorScreens} from '../screens/Vendors/routes';
 import {walletScreens} from '../screens/Wallet/routes';
 import {renderScreenLayout, renderStackLayout} from './openEvent';
@@ -35,6 +37,7 @@ import {TabNavigator} from './TabNavigator';
 const signedInScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    {addUsherScreen}
     {analyticsScreens}
     {boardScreens}
     {checkoutScreens}
@@ -66,16 +69,28 @@ const signedInScreens = (
   </>
 );
 
+function renderAccountScreens(user: Schemas['User'] | undefined) {
+  if (user) {
+    return user.displayName ? signedInScreens : nameScreen;
+  }
+  return (
+    <>
+      {signInScreens}
+      {signedOutInviteLinkScreens}
+    </>
+  );
+}
+
 export function RootNavigator() {
   const user = useSession(state => state.session?.user);
+  const usher = useUshers(state => state.usher);
   return (
     <Stack.Navigator
       screenOptions={{headerShown: false, statusBarStyle: 'dark'}}
       layout={renderStackLayout}
       screenLayout={renderScreenLayout}>
-      {!user && signInScreens}
-      {!user && signedOutInviteLinkScreens}
-      {user && (user.displayName ? signedInScreens : nameScreen)}
+      {usher ? renderUsherScreen(usher) : renderAccountScreens(user)}
+      {gateCodeScreens}
     </Stack.Navigator>
   );
 }

@@ -1,14 +1,22 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useStore} from 'zustand';
-import {useLinkStore, useSession} from '../context/services';
+import {useIsUsher, useLinkStore, useSession} from '../context/services';
 
 /** Matches a guest page of any host, or ariya://. React Native's URL class parses only http(s). */
-const linkPattern = /^(?:https?:\/\/[^/]+|ariya:\/)\/([ijse])\/([\w-]+)\/?(?:[?#]|$)/;
+const linkPattern = /^(?:https?:\/\/[^/]+|ariya:\/)\/([ijsegt])\/([\w-]+)\/?(?:[?#]|$)/;
 
-function parseLink(url: string, isSignedIn: boolean) {
+/** Returns the token of a gate link anywhere in `text`, which can be a whole pasted message. */
+export function findGateToken(text: string): string | undefined {
+  return /\/g\/([\w-]+)/.exec(text)?.[1];
+}
+
+function parseLink(url: string, {isSignedIn, isUsher}: {isSignedIn: boolean; isUsher: boolean}) {
   const [, pageType, id] = linkPattern.exec(url) ?? [];
-  if (!isSignedIn && pageType !== 'j') {
+  if (pageType === 'g') {
+    return StackActions.push('JoinGate', {token: id});
+  }
+  if (isUsher || (!isSignedIn && pageType !== 'j')) {
     return undefined;
   }
   switch (pageType) {
@@ -20,23 +28,29 @@ function parseLink(url: string, isSignedIn: boolean) {
       return StackActions.push('Spray', {publicSlug: id});
     case 'e':
       return StackActions.push('PublicEvent', {eventId: id});
+    case 't':
+      return StackActions.push('EventDashboard', {eventId: id});
     default:
       return undefined;
   }
 }
 
-/** Opens the link that the app received. Every link but an invite link waits for sign-in. */
+/**
+ * Opens the link that the app received. A gate link opens at once. Any other waits until an usher
+ * has left and, unless it is an invite link, for sign-in.
+ */
 export function useIncomingLink(): void {
   const navigation = useNavigation();
   const linkStore = useLinkStore();
   const {pendingUrl} = useStore(linkStore);
   const isSignedIn = useSession(state => Boolean(state.session));
+  const isUsher = useIsUsher();
 
   useEffect(() => {
-    const action = pendingUrl && parseLink(pendingUrl, isSignedIn);
+    const action = pendingUrl && parseLink(pendingUrl, {isSignedIn, isUsher});
     if (action) {
       linkStore.setState({pendingUrl: undefined});
       navigation.dispatch(action);
     }
-  }, [pendingUrl, isSignedIn, linkStore, navigation]);
+  }, [pendingUrl, isSignedIn, isUsher, linkStore, navigation]);
 }

@@ -143,6 +143,10 @@ export type StackRoutes = {
   };
   TicketOrder: {paymentId: string};
 
+  AddUsher: {eventId: string};
+  ScanGateCode: undefined;
+  JoinGate: {token: string};
+
   Vendors: {eventId: string; filter?: Schemas['VendorFilter']};
 
   Wallet: {eventId: string};

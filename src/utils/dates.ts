@@ -80,3 +80,8 @@ export function formatMessageDateTime(timestamp: Timestamp): string {
     time: format(convertToWat(timestamp), 'EEE d MMM, h:mm a'),
   });
 }
+
+/** "9:42" */
+export function formatCountdown(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

@@ -1,11 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
+import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {contentWidthStyle, minTouchSize, screenPadding, spacing} from '../../constants/layout';
 import {IconButton, type IconButtonProps} from '../buttons/IconButton';
 import {Text} from '../text/Text';
+
+/** Replaces the back button, for a screen that is reused as the first of its stack. */
+export const BackButtonContext = createContext<IconButtonProps | undefined>(undefined);
 
 export interface HeaderProps {
   title?: string;
@@ -27,6 +31,7 @@ export function Header({
 }: HeaderProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const backButtonOverride = useContext(BackButtonContext);
   const variant = isOnDark ? 'onDark' : 'outline';
   // Equal side widths keep the title centred.
   const sideStyle = {width: Math.max(actions.length, 1) * (minTouchSize + spacing.sm)};
@@ -39,6 +44,7 @@ export function Header({
           label={t(`common.${backIcon}`)}
           variant={variant}
           onPress={onBack ?? navigation.goBack}
+          {...backButtonOverride}
         />
       </View>
       <View style={styles.titles}>

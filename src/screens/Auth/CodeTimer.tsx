@@ -9,14 +9,11 @@ import {Text} from '../../components/text/Text';
 import {TextButton} from '../../components/buttons/TextButton';
 import {showSuccessToast} from '../../components/overlays/Toast';
 import type {PendingCode} from '../../db/pendingCode';
+import {formatCountdown} from '../../utils/dates';
 import {useCurrentTime} from '../../utils/useCurrentTime';
 
 export const codeLifetimeSeconds = 600;
 const resendIntervalSeconds = 30;
-
-function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 export interface CodeTimerProps extends PendingCode {
   onResent: () => void;

@@ -1,3 +1,4 @@
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -65,7 +66,16 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
       footer={footer}
       backdrop={<Gradient colors={[colors.primaryMuted, colors.surface]} locations={[0, 0.6]} />}>
       <ScrollContent>
-        <Wordmark />
+        <View style={styles.topRow}>
+          <Wordmark size={30} />
+          <Button
+            label={t('ushers.scan.entry')}
+            icon={ScanLine}
+            variant="outline"
+            size="small"
+            onPress={() => navigation.navigate('ScanGateCode')}
+          />
+        </View>
         <SignInArtwork />
         <Text role="heading" variant="displayLarge" align="center" style={styles.headline}>
           {t('auth.headline')}
@@ -79,6 +89,12 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
 }
 
 const styles = StyleSheet.create({
+  topRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   legalLinks: {
     flexDirection: 'row',
     flexWrap: 'wrap',

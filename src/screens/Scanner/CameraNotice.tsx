@@ -10,11 +10,13 @@ import {useDevice} from '../../context/services';
 
 interface CameraNoticeProps {
   status: 'denied' | 'unavailable';
+  /** Replaces the advice to check guests in by name. */
+  message?: string;
   onRetry: () => void;
 }
 
 /** Replaces the viewfinder in search-only mode. */
-export function CameraNotice({status, onRetry}: CameraNoticeProps) {
+export function CameraNotice({status, message, onRetry}: CameraNoticeProps) {
   const {t} = useTranslation();
   const {permissions} = useDevice();
   const action =
@@ -31,7 +33,7 @@ export function CameraNotice({status, onRetry}: CameraNoticeProps) {
         {t(`scanner.camera.${status}Title`)}
       </Text>
       <Text color="textOnDarkSecondary" align="center">
-        {t(`scanner.camera.${status}Message`)}
+        {message ?? t(`scanner.camera.${status}Message`)}
       </Text>
       <Button variant="onDark" size="small" {...action} />
     </ScrollView>

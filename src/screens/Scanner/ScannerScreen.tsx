@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {useStore} from 'zustand';
 import {useIsAppActive} from '../../api/connectivity';
 import {useChangeListener} from '../../api/eventChanges';
+import {useHostContact} from '../../api/staff';
 import {useCheckInStore} from '../../context/CheckInProvider';
 import {useDevice} from '../../context/services';
 import type {ScreenProps} from '../../navigation/types';
@@ -17,6 +18,7 @@ export function ScannerScreen({route}: ScreenProps<'Scanner'>) {
   const isFocused = useIsFocused();
   const isVisible = useIsAppActive() && isFocused;
   useChangeListener(sync.handleChange);
+  useHostContact(eventId); // Stores the number for a search that fails offline.
 
   useEffect(() => {
     if (!isVisible) {

@@ -6,6 +6,7 @@ import {IconBadge} from '../../components/graphics/IconBadge';
 import {ListRow} from '../../components/lists/ListRow';
 import {StatusChip} from '../../components/indicators/StatusChip';
 import type {Tone} from '../../constants/colors';
+import {i18n} from '../../locales/i18n';
 import {formatPhone, joinDetails} from '../../utils/text';
 
 const roleTones: Record<Schemas['StaffRole'], Tone> = {
@@ -16,7 +17,7 @@ const roleTones: Record<Schemas['StaffRole'], Tone> = {
 };
 
 export function getStaffName({displayName, phone, email}: Schemas['StaffAssignment']): string {
-  return displayName || email || formatPhone(phone ?? '');
+  return displayName || email || (phone ? formatPhone(phone) : i18n.t('ushers.role'));
 }
 
 export function StaffRow({
@@ -39,7 +40,10 @@ export function StaffRow({
         )
       }
       trailing={
-        <StatusChip tone={roleTones[member.role]} label={t(`events.roles.${member.role}`)} />
+        <StatusChip
+          tone={roleTones[member.role]}
+          label={member.isUsher ? t('ushers.role') : t(`events.roles.${member.role}`)}
+        />
       }
       onPress={onPress}
     />

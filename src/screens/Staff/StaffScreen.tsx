@@ -10,6 +10,7 @@ import {Screen} from '../../components/layout/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import type {ScreenProps} from '../../navigation/types';
 import {HandoverLinkCard} from '../Handover/HandoverLinkCard';
+import {AddUsherCard} from '../Ushers/host/AddUsherCard';
 import {AddStaffSheet} from './AddStaffSheet';
 import {EditStaffSheet} from './EditStaffSheet';
 import {RemoveStaffDialog} from './RemoveStaffDialog';
@@ -37,9 +38,17 @@ export function StaffScreen({route}: ScreenProps<'Staff'>) {
       }>
       <PagedList
         query={staff}
-        header={<HandoverLinkCard eventId={eventId} />}
+        header={
+          <>
+            <AddUsherCard eventId={eventId} />
+            <HandoverLinkCard eventId={eventId} />
+          </>
+        }
         renderItem={member => (
-          <StaffRow member={member} onPress={() => setOpenOverlay({name: 'edit', member})} />
+          <StaffRow
+            member={member}
+            onPress={() => setOpenOverlay({name: member.isUsher ? 'remove' : 'edit', member})}
+          />
         )}
         empty={
           <EmptyState

@@ -22,6 +22,7 @@ import {formatTime} from '../../../utils/dates';
 import {formatCount, joinDetails} from '../../../utils/text';
 import {formatGuestDetails} from '../guestText';
 import {useIsSmallScreen} from '../useIsSmallScreen';
+import {CallHostButton} from './CallHostButton';
 import type {Scanning} from '../useScanning';
 
 const maxRowCount = 25;
@@ -87,6 +88,7 @@ function Matches({
         ))}
       </DividedRows>
       {guests.length === 0 && <Hint message={t('scanner.search.noMatch')} />}
+      {guests.length === 0 && <CallHostButton eventId={checkIns.scope.eventId} />}
       {moreCount > 0 && (
         <Hint message={t('scanner.search.more', {moreCount: formatCount(moreCount)})} />
       )}
