@@ -48,7 +48,9 @@ function EventCharts({report}: ChartProps) {
     <>
       <MoneyCharts report={report} />
       <GuestCharts report={report} />
-      <VendorAndSalesCharts report={report} />
+      <VendorChart report={report} />
+      <AttendanceChart report={report} />
+      <GoalCharts report={report} />
     </>
   );
 }
@@ -59,9 +61,11 @@ function ChartsBySession({report}: ChartProps) {
   return (
     <>
       <GuestCharts report={report} />
+      <AttendanceChart report={report} />
       <SectionHeader title={t('analytics.wholeEvent')} />
       <MoneyCharts report={report} />
-      <VendorAndSalesCharts report={report} />
+      <VendorChart report={report} />
+      <GoalCharts report={report} />
     </>
   );
 }
@@ -82,15 +86,13 @@ function GuestCharts({report}: ChartProps) {
       <CheckInChart report={report} />
       <CheckpointCountsCard checkpoints={report.checkpoints} />
       <RsvpChart report={report} />
-      <AttendanceChart report={report} />
     </>
   );
 }
 
-function VendorAndSalesCharts({report}: ChartProps) {
+function GoalCharts({report}: ChartProps) {
   return (
     <>
-      <VendorChart report={report} />
       <TierChart report={report} />
       <FundChart report={report} />
     </>

@@ -76,3 +76,26 @@ test('undoes a flagged scan', async () => {
     {scans: [{id: 'scan-1', guestId: 'guest-1', voidedAt: expect.any(String)}]},
   ]);
 });
+
+test('names the checkpoint of a device', async () => {
+  await renderGates({devices: [{...buildDevice(0), checkpointName: 'Food'}]});
+
+  expect(await screen.findByText('Food')).toBeOnTheScreen();
+});
+
+test('flags one pass at each of its checkpoints', async () => {
+  const conflicts = ['Food', 'Souvenir'].map(name => ({
+    id: 'guest-1',
+    guestName: 'Emeka Obi',
+    partySize: 1,
+    kind: 'admitted_twice',
+    scans: [],
+    checkpointId: name,
+    checkpointName: name,
+  }));
+  await renderGates({conflicts});
+
+  fireEvent.press(await screen.findByRole('tab', {name: 'Flagged passes'}));
+
+  expect(await screen.findAllByText(/^(Food|Souvenir)$/)).toHaveLength(2);
+});
