@@ -137,19 +137,17 @@ describe('reports', () => {
   beforeEach(() => mockServer.onGet(eventPath).reply(200, buildEvent({subEvents, status: 'live'})));
 
   async function renderSecondSession() {
-    mockServer
-      .onGet(`${eventPath}/command-center`)
-      .reply(({params}) => [
-        200,
-        params?.subEventId === 'reception'
-          ? buildCommandCenter({
-              subEventId: 'reception',
-              status: 'live',
-              hasSubEventStarted: false,
-              checkpoints: [foodCount],
-            })
-          : buildCommandCenter({subEventId: 'engagement'}),
-      ]);
+    mockServer.onGet(`${eventPath}/command-center`).reply(({params}) => [
+      200,
+      params?.subEventId === 'reception'
+        ? buildCommandCenter({
+            subEventId: 'reception',
+            status: 'live',
+            hasSubEventStarted: false,
+            checkpoints: [foodCount],
+          })
+        : buildCommandCenter({subEventId: 'engagement'}),
+    ]);
     const rendered = await renderScreen(commandCenterScreens, 'CommandCenter', {eventId});
     await screen.findByRole('radio', {name: 'Engagement', checked: true});
     fireEvent.press(screen.getByRole('radio', {name: 'Reception'}));
