@@ -87,6 +87,19 @@ export function useReissueGuest(id: string, guestId: string) {
   );
 }
 
+/** Revokes the link and pass, then clears the reply. A repeat is safe, because a replaced id returns its replacement. */
+export function useDiscardReply(id: string, guestId: string) {
+  return useApiMutation(async api => {
+    const reissued = await api.sendRequest('post', '/events/{id}/guests/{guestId}/reissue', {
+      path: {id, guestId},
+    });
+    return api.sendRequest('patch', '/events/{id}/guests/{guestId}', {
+      path: {id, guestId: reissued.id},
+      body: {rsvp: 'invited'},
+    });
+  });
+}
+
 export function useRemoveGuest(id: string, guestId: string) {
   return useApiMutation(api =>
     api.sendRequest('delete', '/events/{id}/guests/{guestId}', {path: {id, guestId}}),

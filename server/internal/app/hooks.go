@@ -20,7 +20,7 @@ import (
 // registerHooks connects each package to the packages above it that react to its changes.
 func registerHooks(r *resources, s *services) {
 	s.notify.OutcomeHandlers = map[notify.Kind]notify.OutcomeHandler{notify.KindInvitation: s.invitations.RecordDelivery}
-	s.notify.FindStaleCause = s.deliveries.FindStaleCause
+	s.notify.RefreshMessage = s.deliveries.RefreshMessage
 	s.notify.StaleCauseFinders = map[notify.Kind]notify.StaleCauseFinder{notify.KindPledgeReminder: s.pledges.FindStaleCause}
 	s.auth.ContactChangeHooks = []auth.ContactChangeHook{
 		payments.ApplyContactChange, tickets.ApplyContactChange, events.ApplyContactChange, s.handover.ApplyContactChange, s.guests.ApplyContactChange,

@@ -48,6 +48,8 @@ type Guest struct {
 	InviteError   *string
 	InviteSentAt  *time.Time
 	CardNumber    *int
+	// IsLinkOnWhatsApp marks a guest whose Phone a host has written to on WhatsApp since InviteToken was made. Undo keeps it.
+	IsLinkOnWhatsApp bool `gorm:"column:is_link_on_whatsapp"`
 	// IsSelfRegistered marks an entry that a request to attend, an invite link or a purchase created, and not a host.
 	IsSelfRegistered bool
 	// InviteLinkID is the invite link whose reply created the entry, and whose seats it takes. The link may have been removed.

@@ -3,6 +3,7 @@ package guests
 import (
 	"encoding/json"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -22,9 +23,9 @@ func (l LockedList) applyContactChanges(updates []DetailsUpdate) error {
 		}
 		changedIDs = append(changedIDs, guest.ID)
 		for _, contact := range []string{previous.Phone, previous.Email} {
-			switch contact {
-			case "", update.Details.Phone, update.Details.Email:
-			case guest.getInvitedContact():
+			switch {
+			case contact == "", contact == update.Details.Phone, contact == update.Details.Email:
+			case contact == guest.getInvitedContact(), contact == previous.Phone && guest.IsLinkOnWhatsApp:
 				exposedIDs = append(exposedIDs, guest.ID)
 			default:
 				removedContacts = append(removedContacts, notify.GuestContact{GuestID: guest.ID, Recipient: contact})
@@ -38,11 +39,35 @@ func (l LockedList) applyContactChanges(updates []DetailsUpdate) error {
 	if err != nil {
 		return fmt.Errorf("find messages to removed contacts of event %s: %w", l.eventID, err)
 	}
-	return l.replaceLinks(append(exposedIDs, contactedIDs...))
+	visibleIDs, err := l.findGuestsVisibleInApp(removedContacts)
+	if err != nil {
+		return fmt.Errorf("find users of removed contacts of event %s: %w", l.eventID, err)
+	}
+	return l.replaceLinks(slices.Concat(exposedIDs, contactedIDs, visibleIDs))
+}
+
+// findGuestsVisibleInApp returns the guests whose entry of contacts a user has verified. The app shows that user the link, sent or not.
+func (l LockedList) findGuestsVisibleInApp(contacts []notify.GuestContact) (guestIDs []uuid.UUID, err error) {
+	if len(contacts) == 0 {
+		return nil, nil
+	}
+	encodedContacts, err := json.Marshal(contacts)
+	if err != nil {
+		return nil, err
+	}
+	err = l.tx.Raw(`
+		SELECT guest_id FROM json_to_recordset(?::json) AS contact (guest_id uuid, recipient text)
+		WHERE EXISTS (SELECT FROM users WHERE phone = recipient OR email = recipient)`, string(encodedContacts)).Scan(&guestIDs).Error
+	return guestIDs, err
+}
+
+// MarkLinkOnWhatsApp records that a chat was opened with the phone of guestID, for which no message is stored.
+func (l LockedList) MarkLinkOnWhatsApp(guestID uuid.UUID) error {
+	return l.selectGuests().Where("id = ? AND phone IS NOT NULL AND NOT is_link_on_whatsapp", guestID).Update("is_link_on_whatsapp", true).Error
 }
 
 // getInvitedContact returns the contact that has the guest's latest invitation, or the empty string.
-// It covers WhatsApp, of which no message is stored.
+// It covers an invitation that has no stored message.
 func (g Guest) getInvitedContact() string {
 	switch {
 	case g.InviteStatus != api.InviteStatusSent || g.InviteChannel == nil:
@@ -69,7 +94,8 @@ func (l LockedList) replaceLinks(guestIDs []uuid.UUID) error {
 	}
 	// Scanners download none of these columns, so the versions stay.
 	err = l.tx.Exec(`
-		UPDATE guests SET invite_token = link.value, invite_status = 'not_sent', invite_channel = NULL, invite_error = NULL, invite_sent_at = NULL
+		UPDATE guests SET invite_token = link.value, invite_status = 'not_sent', invite_channel = NULL, invite_error = NULL, invite_sent_at = NULL,
+		                  is_link_on_whatsapp = false
 		FROM json_each_text(?::json) AS link WHERE guests.id = link.key::uuid`, string(encodedTokens)).Error
 	if err != nil {
 		return fmt.Errorf("replace links of %d guests of event %s: %w", len(guestIDs), l.eventID, err)

@@ -50,7 +50,7 @@ func (s *Service) processMessage(ctx context.Context, message Message) error {
 }
 
 func (s *Service) deliverMessage(ctx context.Context, message Message) error {
-	staleCause, err := s.findStaleCause(ctx, message)
+	message, staleCause, err := s.prepareMessage(ctx, message)
 	if err != nil {
 		return err
 	}
@@ -68,16 +68,17 @@ func (s *Service) deliverMessage(ctx context.Context, message Message) error {
 	return s.recordOutcome(ctx, message, Outcome{Status: api.MessageStatusSent})
 }
 
-func (s *Service) findStaleCause(ctx context.Context, message Message) (string, error) {
+func (s *Service) prepareMessage(ctx context.Context, message Message) (current Message, staleCause string, err error) {
 	switch {
 	case message.HasExpired(s.Clock.Now()):
-		return CauseExpired, nil
+		return message, CauseExpired, nil
 	case s.StaleCauseFinders[message.Kind] != nil:
-		return s.StaleCauseFinders[message.Kind](s.DB.WithContext(ctx), message)
+		staleCause, err = s.StaleCauseFinders[message.Kind](s.DB.WithContext(ctx), message)
+		return message, staleCause, err
 	case message.GuestID == nil:
-		return "", nil
+		return message, "", nil
 	default:
-		return s.FindStaleCause(s.DB.WithContext(ctx), message)
+		return s.RefreshMessage(s.DB.WithContext(ctx), message)
 	}
 }
 
@@ -94,8 +95,9 @@ func (s *Service) recordFailure(ctx context.Context, message Message, deliveryEr
 	case now.Sub(firstFailedAt) >= retryPeriod:
 		failure.Cause = "We tried for a day and couldn’t get it through."
 	default:
-		return s.DB.WithContext(ctx).Model(&Message{ID: message.ID}).Where(isQueuedSQL).
-			Updates(map[string]any{"first_failed_at": firstFailedAt, "due_at": now.Add(s.Jobs.ComputeBackoff(message.AttemptCount))}).Error
+		dueAt := gorm.Expr("CASE WHEN due_at IS NOT NULL THEN ?::timestamptz END", now.Add(s.Jobs.ComputeBackoff(message.AttemptCount)))
+		return s.DB.WithContext(ctx).Model(&Message{}).Where("delivery_id = ?", message.DeliveryID).Where(isQueuedSQL).
+			Updates(map[string]any{"first_failed_at": firstFailedAt, "due_at": dueAt}).Error
 	}
 	return s.recordOutcome(ctx, message, failure)
 }

@@ -59,7 +59,6 @@ type Summary struct {
 	// CauseByGuestID has an entry for each unreachable guest.
 	CauseByGuestID map[uuid.UUID]string
 	SMSCount       int
-	SegmentCount   int
 	// DeferredCount is the part of SMSCount that waits for another day's limit.
 	DeferredCount int
 	EmailCount    int

@@ -54,7 +54,7 @@ func TestDeletingAnAccountErasesTheMessagesToIt(t *testing.T) {
 func TestQueuedCancellationOutlastsItsHostAndIsThenDeleted(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)
-	f.AddGuest()
+	f.AddAcceptedGuest()
 	f.Outbox.SetUnavailableRecipients(testserver.GuestPhone)
 	f.CancelEvent()
 	f.WaitForAttempts()

@@ -60,17 +60,28 @@ func (m *Mailer) Send(ctx context.Context, email Email) error {
 	if err != nil {
 		return err
 	}
-	connection, err := m.acquireConnection(ctx, client)
+	if connection := m.takeLiveConnection(); connection != nil {
+		// A server that limits the emails of one connection refuses the next MAIL command.
+		if err := m.transmitEmail(client, connection, message); !isMailCommandError(err) {
+			return convertSendError(err)
+		}
+	}
+	connection, err := client.DialToSMTPClientWithContext(ctx)
 	if err != nil {
 		return fmt.Errorf("connect to SMTP_HOST: %w", err)
 	}
-	err = client.SendWithSMTPClient(connection, message)
+	return convertSendError(m.transmitEmail(client, connection, message))
+}
+
+// transmitEmail sends message, and then keeps connection for reuse or closes it.
+func (m *Mailer) transmitEmail(client *mail.Client, connection *smtp.Client, message *mail.Msg) error {
+	err := client.SendWithSMTPClient(connection, message)
 	if message.IsDelivered() {
 		m.releaseConnection(connection)
 		return nil
 	}
 	_ = connection.Close() // The send error is the one to report.
-	return convertSendError(err)
+	return err
 }
 
 // Close ends the idle connections.
@@ -82,16 +93,15 @@ func (m *Mailer) Close() {
 	quits.Wait()
 }
 
-// acquireConnection returns an idle connection that still answers, or else a new one.
-func (m *Mailer) acquireConnection(ctx context.Context, client *mail.Client) (*smtp.Client, error) {
-	if connection := m.takeIdleConnection(); connection != nil {
-		// go-mail's own check would run under the expired deadline of the previous send.
-		if connection.UpdateDeadline(idleCommandTimeout) == nil && connection.Reset() == nil {
-			return connection, nil
-		}
+// takeLiveConnection returns an idle connection that still answers, or nil.
+func (m *Mailer) takeLiveConnection() *smtp.Client {
+	connection := m.takeIdleConnection()
+	// go-mail's own check would run under the expired deadline of the previous send.
+	if connection != nil && (connection.UpdateDeadline(idleCommandTimeout) != nil || connection.Reset() != nil) {
 		_ = connection.Close() // The server has already dropped it.
+		return nil
 	}
-	return client.DialToSMTPClientWithContext(ctx)
+	return connection
 }
 
 func (m *Mailer) takeIdleConnection() *smtp.Client {
@@ -121,7 +131,7 @@ func quitConnection(connection *smtp.Client) {
 func (m *Mailer) newClient(senderDomain string) (*mail.Client, error) {
 	options := []mail.Option{
 		mail.WithTLSPolicy(m.tlsPolicy), mail.WithPort(m.config.SMTPPort), mail.WithTimeout(sendTimeout), mail.WithHELO(senderDomain),
-		mail.WithoutNoop(), mail.WithoutRset(), // acquireConnection does the work of both with one command.
+		mail.WithoutNoop(), mail.WithoutRset(), // takeLiveConnection does the work of both with one command.
 	}
 	if m.config.SMTPPort == mail.DefaultPortSSL {
 		options = append(options, mail.WithSSL())
@@ -160,6 +170,11 @@ func (m *Mailer) buildMessage(email Email) (*mail.Msg, error) {
 func getSenderDomain(message *mail.Msg) string {
 	address := message.GetFrom()[0].Address
 	return address[strings.LastIndex(address, "@")+1:]
+}
+
+func isMailCommandError(err error) bool {
+	sendError, isSendError := errors.AsType[*mail.SendError](err)
+	return isSendError && sendError.Reason == mail.ErrSMTPMailFrom
 }
 
 // convertSendError replaces the library's message, which lists the recipient and must not reach the log.

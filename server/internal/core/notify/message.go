@@ -80,6 +80,16 @@ func (m Message) HasExpired(now time.Time) bool {
 	return m.StaleAt != nil && !now.Before(*m.StaleAt)
 }
 
+// WithContent returns the message with content in the form that its channel sends. The unsubscribe link stays.
+func (m Message) WithContent(content Content) Message {
+	content.Layout.UnsubscribeURL = m.Layout.UnsubscribeURL
+	if m.Channel == ChannelPush {
+		content.Body = content.PushBody
+	}
+	m.Content = content
+	return m
+}
+
 // DescribeOutcome tells the host why the message was not sent, or why it is late.
 func (m Message) DescribeOutcome() string {
 	switch {

@@ -45,7 +45,7 @@ func (s *Service) buildPlan(db *gorm.DB, dispatch Dispatch, recipients []Recipie
 	plan = &sendPlan{
 		Summary: Summary{CauseByGuestID: map[uuid.UUID]string{}},
 		service: s, dispatch: dispatch, policy: policyByKind[dispatch.Kind], createdAt: s.Clock.Now(), smsAllowance: smsAllowance,
-		deliveries: map[deliveryKey]delivery{}, channels: map[Channel]bool{},
+		messages: make([]Message, 0, len(recipients)), deliveries: make(map[deliveryKey]delivery, len(recipients)), channels: map[Channel]bool{},
 	}
 	if plan.policy.isBulk {
 		hostIDs := append([]uuid.UUID{dispatch.HostID}, dispatch.PreviousHostIDs...)
@@ -136,7 +136,6 @@ func (p *sendPlan) addDelivery(key deliveryKey) delivery {
 	switch key.channel {
 	case ChannelSMS:
 		p.SMSCount++
-		p.SegmentCount += CountSegments(key.text)
 		if added.isDeferred = p.SMSCount > p.smsAllowance; added.isDeferred {
 			p.DeferredCount++
 		}

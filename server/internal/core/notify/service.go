@@ -27,6 +27,9 @@ type PushTokenFinder func(db *gorm.DB, contacts []string) (map[string]string, er
 // StaleCauseFinder returns why a message must no longer be sent, or the empty string.
 type StaleCauseFinder func(db *gorm.DB, message Message) (string, error)
 
+// MessageRefresher is a StaleCauseFinder that also returns the message with the content that it would have now.
+type MessageRefresher func(db *gorm.DB, message Message) (current Message, staleCause string, err error)
+
 // OutcomeHandler runs in the transaction that ends a message to a guest, before the outcome is stored.
 type OutcomeHandler func(tx *gorm.DB, message Message, outcome Outcome) error
 
@@ -46,8 +49,8 @@ type Service struct {
 	SignInSMSDailyBudget int
 	FindPushTokens       PushTokenFinder
 
-	// FindStaleCause checks a message to a guest, unless StaleCauseFinders has its kind.
-	FindStaleCause    StaleCauseFinder          //exhaustruct:optional
+	// RefreshMessage precedes each attempt of a message to a guest, unless StaleCauseFinders has its kind.
+	RefreshMessage    MessageRefresher          //exhaustruct:optional
 	StaleCauseFinders map[Kind]StaleCauseFinder //exhaustruct:optional
 	OutcomeHandlers   map[Kind]OutcomeHandler   //exhaustruct:optional
 }

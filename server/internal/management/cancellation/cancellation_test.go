@@ -113,10 +113,18 @@ func TestWithdrawnTicketMoneyIsNotRefundedFromOtherWallets(t *testing.T) {
 	assert.Empty(t, f.Paystack.ListRefunds(checkout.CheckoutURL))
 }
 
+func TestPreviewLeavesAGuestWhoWasNeverInvitedToTheHost(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.AddGuest()
+
+	assert.Equal(t, api.CancellationPreview{UnreachableGuestCount: 1}, f.getPreview())
+}
+
 func TestCancellingTellsTheGuests(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Bísí", "phone": guestPhone})
+	f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Bísí", "phone": guestPhone})
 
 	f.cancelEvent()
 

@@ -7,9 +7,9 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
-	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/gifting/gifts"
+	"ariya/internal/outreach/announcements"
 	"ariya/internal/sales/tickets"
 )
 
@@ -47,7 +47,9 @@ type audienceCounts struct {
 
 func countAudience(db *gorm.DB, eventID uuid.UUID) (audienceCounts, error) {
 	var counts audienceCounts
-	err := guests.SelectGuests(db, eventID).Where("rsvp IN ('invited', 'accepted', 'pending_request')").
-		Select("count(*) AS guest_count, count(coalesce(phone, email)) AS reachable_count").Scan(&counts).Error
+	if err := announcements.SelectPossibleAttendees(db, eventID).Select("count(*)").Scan(&counts.GuestCount).Error; err != nil {
+		return counts, err
+	}
+	err := announcements.SelectCancellationAudience(db, eventID).Select("count(coalesce(phone, email))").Scan(&counts.ReachableCount).Error
 	return counts, err
 }

@@ -3,6 +3,7 @@ package announcements
 import (
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/attendance/guests"
@@ -15,15 +16,27 @@ import (
 // cancellationGracePeriod is how long after the planned end a cancellation is still worth telling.
 const cancellationGracePeriod = 24 * time.Hour
 
-// AnnounceCancellation stops the upcoming messages of event, and tells every guest who might still come that it is cancelled.
+// SelectPossibleAttendees selects the guests of eventID who have neither declined nor been rejected.
+func SelectPossibleAttendees(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return guests.SelectGuests(db, eventID).Where("rsvp IN ('invited', 'accepted', 'pending_request')")
+}
+
+// SelectCancellationAudience selects the possible attendees who may know of the event. A missed notice costs a journey,
+// so a printed card counts, and so does a message that failed or whose link was replaced.
+func SelectCancellationAudience(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return SelectPossibleAttendees(db, eventID).Where("("+wasInvitedSQL+`
+		OR EXISTS (SELECT FROM messages WHERE messages.guest_id = guests.id)
+		OR to_jsonb(guests.id) IN (SELECT jsonb_path_query(guest_ids, '$[*]') FROM card_batches WHERE card_batches.event_id = ?))`, eventID)
+}
+
+// AnnounceCancellation stops the upcoming messages of event, and tells SelectCancellationAudience that it is cancelled.
 // Accepted guests get today's SMS first.
 func (s *Service) AnnounceCancellation(tx *gorm.DB, event events.Event) error {
 	if err := s.stopUpcomingMessages(tx, event.ID); err != nil {
 		return err
 	}
 	var audience []guests.Guest
-	err := guests.SelectGuests(tx, event.ID).Where("rsvp IN ('invited', 'accepted', 'pending_request')").
-		Order("rsvp = 'accepted' DESC, created_at").Find(&audience).Error
+	err := SelectCancellationAudience(tx, event.ID).Order("rsvp = 'accepted' DESC, created_at").Find(&audience).Error
 	if err != nil {
 		return err
 	}

@@ -13,8 +13,8 @@ import (
 
 func TestCancellationPastTheSMSLimitFallsBackToEmail(t *testing.T) {
 	t.Parallel()
-	f := testserver.StartWithEvent(t, map[string]string{"SMS_DAILY_BUDGET": "1"})
-	f.AddGuest()
+	f := startFixture(t, map[string]string{"SMS_DAILY_BUDGET": "1"})
+	f.addInvitedGuest(JSON{"name": "Chiamaka Nwosu", "phone": testserver.GuestPhone, "email": testserver.GuestEmail})
 	f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Musa Garba", "phone": "+2348031234568"})
 
 	f.CancelEvent()
@@ -40,7 +40,7 @@ func TestCancellationPastTheSMSLimitContinuesOnTheFollowingDays(t *testing.T) {
 	f := testserver.StartWithEvent(t, map[string]string{"SMS_DAILY_BUDGET": "1"})
 	phones := []string{"+2348031234561", "+2348031234562", "+2348031234563"}
 	for _, phone := range phones {
-		f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Musa Garba", "phone": phone})
+		f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Musa Garba", "phone": phone})
 	}
 
 	f.CancelEvent()
@@ -56,4 +56,36 @@ func TestCancellationPastTheSMSLimitContinuesOnTheFollowingDays(t *testing.T) {
 	for _, phone := range phones {
 		assert.Len(t, f.Outbox.ListMessages(phone), 1)
 	}
+}
+
+func TestCancellationLeavesOutAGuestWhoWasNeverInvited(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.AddGuest()
+
+	f.CancelEvent()
+
+	assert.Empty(t, f.listBodies(testserver.GuestPhone))
+}
+
+func TestCancellationReachesAnInvitedGuestWhoseLinkWasReplaced(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	guest := f.AddGuest()
+	f.Host.Post(f.BuildPath("/invitations"), JSON{"channel": "email"}).RequireSuccess()
+	f.Host.ReissueGuest(guest)
+
+	f.CancelEvent()
+
+	assert.Len(t, f.listBodies(testserver.GuestPhone), 1)
+}
+
+func TestCancellationReachesAGuestWithAPrintedCard(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.Host.Post(f.BuildPath("/access-cards"), JSON{"guestIds": []any{f.AddGuest().ID}}).RequireSuccess()
+
+	f.CancelEvent()
+
+	assert.Len(t, f.listBodies(testserver.GuestPhone), 1)
 }

@@ -66,14 +66,18 @@ func (s *Service) ListAudience(
 
 // previewDelivery returns the audience of draft and how it would reach them. WhatsApp reaches everyone, because the host can choose the chat.
 func (s *Service) previewDelivery(db *gorm.DB, event events.Event, draft Announcement) ([]guests.Guest, notify.Preview, error) {
-	audience, err := findAudience(db, event, draft)
-	if err != nil {
-		return nil, notify.Preview{}, err
+	var audience []guests.Guest
+	if err := selectAudience(db, event, draft).Select("id", "name", "phone", "email", "invite_token").Find(&audience).Error; err != nil {
+		return nil, notify.Preview{}, fmt.Errorf("read contacts of audience %s of event %s: %w", draft.Audience, event.ID, err)
 	}
 	if draft.Channel == api.AnnouncementChannelWhatsapp {
 		return audience, notify.Preview{Summary: notify.Summary{ReachedCount: len(audience)}}, nil
 	}
-	delivery, err := s.Notify.PreviewMessages(db, draft.newDispatch(event), s.buildRecipients(event, draft, audience)...)
+	// The host's text alone decides which guests share a copy, so no subject or layout is built.
+	recipients := database.MapRows(audience, func(guest guests.Guest) notify.Recipient {
+		return guest.ToRecipient(notify.Content{Body: s.personalizeMessage(draft.Message, guest)})
+	})
+	delivery, err := s.Notify.PreviewMessages(db, draft.newDispatch(event), recipients...)
 	return audience, delivery, err
 }
 

@@ -81,3 +81,53 @@ func TestTakeDownHidesTheUpdates(t *testing.T) {
 
 	assert.Empty(t, f.listUpdates(guest))
 }
+
+func TestLaterGuestSeesOnlyTheAnnouncementsToEveryoneAndToTheAccepted(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.Host.AddAcceptedGuest(f.Event, JSON{"name": "Musa Garba", "phone": secondPhone, "groupName": "Family", "tableLabel": "4"})
+	f.addInvitedGuest(JSON{"name": "Dayo", "email": "dayo@example.org"})
+	for _, input := range []JSON{
+		{"message": "Everyone", "audience": "all"}, {"message": "Accepted", "audience": "accepted"}, {"message": "No reply", "audience": "invited"},
+		{"message": "Group", "groupName": "Family"}, {"message": "Table", "tableLabel": "4"},
+	} {
+		f.Host.CreateAnnouncement(f.Event, input)
+	}
+
+	guest := f.Host.AddAcceptedGuest(f.Event, JSON{"name": "Mama Titi", "groupName": "Family", "tableLabel": "4"})
+
+	assert.ElementsMatch(t, []string{"Everyone", "Accepted"}, f.listUpdates(guest))
+}
+
+func TestLaterGuestWithoutAReplySeesNoAnnouncementToTheAccepted(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.AddAcceptedGuest()
+
+	f.Host.CreateAnnouncement(f.Event, JSON{"audience": "accepted"})
+
+	assert.Empty(t, f.listUpdates(f.addInvitedGuest(JSON{"name": "Mama Titi"})))
+}
+
+func TestAnnouncementToASubEventShowsOnlyToItsLaterGuests(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.Host.AddAcceptedGuest(f.Event, JSON{"name": "Musa Garba", "phone": secondPhone, "groupName": "Family"})
+	f.Host.CreateAnnouncement(f.Event, JSON{"audience": "all"})
+	subEvent := f.Host.CreateSubEvent(f.Event, JSON{"groupNames": []string{"Family"}})
+	require.NoError(t, f.DB.Exec("UPDATE announcements SET sub_event_id = ?", subEvent.ID).Error)
+
+	assert.Len(t, f.listUpdates(f.addInvitedGuest(JSON{"name": "Mama Titi", "groupName": "Family"})), 1)
+	assert.Empty(t, f.listUpdates(f.addInvitedGuest(JSON{"name": "Dayo"})))
+}
+
+func TestAnnouncementToEveryoneNeedsNoRecordedAudience(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	guest := f.AddAcceptedGuest()
+	f.Host.CreateAnnouncement(f.Event, JSON{"audience": "all"})
+
+	require.NoError(t, f.DB.Exec("DELETE FROM announcement_guests").Error)
+
+	assert.Len(t, f.listUpdates(guest), 1)
+}

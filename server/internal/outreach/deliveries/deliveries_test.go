@@ -12,6 +12,7 @@ import (
 	"ariya/dev/apiclient"
 	"ariya/dev/testserver"
 	"ariya/internal/api"
+	"ariya/internal/platform/clock"
 )
 
 const otherPhone = "+2348031230000"
@@ -103,7 +104,7 @@ func TestRetrySendsOnlyWhatDidNotArrive(t *testing.T) {
 func TestRetriedCancellationReachesAContactThatWasAddedSince(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	guest := f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Mama Titi"})
+	guest := f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Mama Titi"})
 	f.CancelEvent()
 	f.Host.UpdateGuest(guest, apiclient.JSON{"phone": otherPhone})
 
@@ -172,9 +173,9 @@ func TestInvitationThatIsOutOfDateAfterAnOutageIsStale(t *testing.T) {
 	for name, change := range map[string]func(f fixture, guest api.Guest){
 		"cancelled": func(f fixture, _ api.Guest) { f.CancelEvent() },
 		"ended":     func(f fixture, _ api.Guest) { f.EndEvent() },
-		"moved":     func(f fixture, _ api.Guest) { f.UpdateEvent(apiclient.JSON{"startAt": f.Event.StartAt.Add(time.Hour)}) },
 		"removed":   func(f fixture, guest api.Guest) { f.Host.Delete(apiclient.BuildGuestPath(guest)).RequireSuccess() },
 		"declined":  func(f fixture, guest api.Guest) { f.Host.UpdateGuest(guest, apiclient.JSON{"rsvp": "declined"}) },
+		"rejected":  func(f fixture, guest api.Guest) { f.Host.UpdateGuest(guest, apiclient.JSON{"rsvp": "rejected"}) },
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
@@ -208,9 +209,7 @@ func TestSharedMessageStillGoesWhenEitherGuestIsRemoved(t *testing.T) {
 	t.Parallel()
 	for removedIndex := range 2 {
 		f := startFixture(t)
-		family := []api.Guest{f.AddAcceptedGuest(), f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Emeka", "phone": testserver.GuestPhone})}
-		f.Outbox.SetUnavailableRecipients(testserver.GuestPhone)
-		f.announce()
+		family, _ := f.queueSharedSMS()
 
 		f.Host.Delete(apiclient.BuildGuestPath(family[removedIndex])).RequireSuccess()
 		f.endOutage()
@@ -227,4 +226,64 @@ func TestBatchOfAnotherEventIsNotFound(t *testing.T) {
 	other := f.CreateEventFixture()
 
 	other.Host.Post(other.BuildPath("/message-batches/"+result.BatchID.String()+"/retry"), nil).RequireError(http.StatusNotFound)
+}
+
+func TestQueuedInvitationOfAMovedEventGoesWithTheNewTime(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.AddGuest()
+	f.Outbox.SetUnavailableRecipients(testserver.GuestPhone)
+	f.inviteEveryone()
+	startAt := f.Event.StartAt.Add(time.Hour)
+
+	f.UpdateEvent(apiclient.JSON{"startAt": startAt})
+	f.endOutage()
+
+	messages := f.Outbox.ListMessages(testserver.GuestPhone)
+	require.Len(t, messages, 1)
+	assert.Contains(t, messages[0].Body, clock.FormatDateTime(startAt))
+}
+
+func TestQueuedInvitationGoesWithTheNewVenue(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.AddGuest()
+	f.Outbox.SetUnavailableRecipients(testserver.GuestEmail)
+	f.Host.Post(f.BuildPath("/invitations"), apiclient.JSON{"channel": "email"}).RequireSuccess()
+
+	f.UpdateEvent(apiclient.JSON{"venue": "Harbour Point"})
+	f.endOutage()
+
+	assert.Contains(t, f.WaitForMessage(testserver.GuestEmail).Body, "Harbour Point")
+}
+
+// queueSharedSMS returns two guests whose one SMS awaits another attempt, and the path of its batch.
+func (f fixture) queueSharedSMS() (family []api.Guest, batchPath string) {
+	family = []api.Guest{f.AddAcceptedGuest(), f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Emeka", "phone": testserver.GuestPhone})}
+	f.Outbox.SetUnavailableRecipients(testserver.GuestPhone)
+	return family, f.announce()
+}
+
+func TestSharedMessageStillGoesWhenEitherGuestGetsAnotherNumber(t *testing.T) {
+	t.Parallel()
+	for correctedIndex := range 2 {
+		f := startFixture(t)
+		family, batchPath := f.queueSharedSMS()
+
+		f.Host.UpdateGuest(family[correctedIndex], apiclient.JSON{"phone": otherPhone})
+		f.RunSweeps()
+		f.endOutage()
+
+		assert.Equal(t, api.MessageCounts{SentCount: 1, FailedCount: 1}, f.getCounts(batchPath))
+	}
+}
+
+func TestEachGuestOfASharedMessageShowsWhyItIsLate(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	_, batchPath := f.queueSharedSMS()
+
+	outcomes := apiclient.Decode[api.MessageOutcomePage](f.Host.Get(batchPath + "/messages")).Items
+
+	assert.NotContains(t, []*string{outcomes[0].Cause, outcomes[1].Cause}, (*string)(nil))
 }

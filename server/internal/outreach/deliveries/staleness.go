@@ -2,6 +2,7 @@ package deliveries
 
 import (
 	"fmt"
+	"slices"
 	"time"
 
 	"gorm.io/gorm"
@@ -12,25 +13,30 @@ import (
 	"ariya/internal/core/notify"
 )
 
-// FindStaleCause implements notify.StaleCauseFinder.
-func (s *Service) FindStaleCause(db *gorm.DB, message notify.Message) (string, error) {
+// RefreshMessage implements notify.MessageRefresher. An invitation follows the edits of its event.
+func (s *Service) RefreshMessage(db *gorm.DB, message notify.Message) (current notify.Message, staleCause string, err error) {
 	var guest guests.Guest
 	if err := db.Where("id = ?", message.GuestID).Take(&guest).Error; err != nil {
-		return "", fmt.Errorf("read guest %s: %w", message.GuestID, err)
+		return message, "", fmt.Errorf("read guest %s: %w", message.GuestID, err)
 	}
 	event, err := s.Events.GetEvent(db, guest.EventID)
 	if err != nil {
-		return "", err
+		return message, "", err
 	}
-	return describeStaleness(message, event, guest, s.Clock.Now()), nil
+	// A contact that was corrected after the message was claimed must not get the new link.
+	isForGuest := message.Channel == notify.ChannelPush || slices.Contains([]string{guest.GetDetails().Phone, guest.GetDetails().Email}, message.Recipient)
+	if message.Kind == notify.KindInvitation && isForGuest {
+		message = s.Invitations.RefreshInvitation(message, event, guest)
+	}
+	return message, describeStaleness(message, event, guest, s.Clock.Now()), nil
 }
 
-// ExpireMessagesWithPreviousStart is an events.MoveHook for the unsent messages that ask a guest to come at the start time.
+// ExpireMessagesWithPreviousStart is an events.MoveHook for the unsent reminders, whose text names the start time.
 func (s *Service) ExpireMessagesWithPreviousStart(tx *gorm.DB, previous, moved events.Event) error {
 	if moved.StartAt.Equal(previous.StartAt) {
 		return nil
 	}
-	return s.Notify.ExpireMessages(tx, moved.ID, notify.KindInvitation, notify.KindReminder)
+	return s.Notify.ExpireMessages(tx, moved.ID, notify.KindReminder)
 }
 
 // describeStaleness returns why message would now mislead guest, or the empty string. The first matching case wins.
@@ -39,7 +45,7 @@ func describeStaleness(message notify.Message, event events.Event, guest guests.
 	switch {
 	case message.HasExpired(now):
 		return notify.CauseExpired
-	case guest.RemovedAt != nil:
+	case guest.RemovedAt != nil, guest.Rsvp == api.RsvpRejected:
 		return "This guest is no longer on your list."
 	case message.Kind == notify.KindCancellation, message.Kind == notify.KindAnnouncement && !isSinceQueued(event.CancelledAt):
 		return ""

@@ -36,6 +36,11 @@ func (s *Service) buildInvitationContent(event events.Event, guest guests.Guest,
 	return content
 }
 
+// RefreshInvitation returns a queued invitation with the details that event has now.
+func (s *Service) RefreshInvitation(message notify.Message, event events.Event, guest guests.Guest) notify.Message {
+	return message.WithContent(s.buildInvitationContent(event, guest, api.MessageChannel(message.Channel)))
+}
+
 // BuildUpdateContent returns news about event for guest. label introduces the title, as in "Cancelled: Ade’s 40th".
 func (s *Service) BuildUpdateContent(event events.Event, guest guests.Guest, label, body string) notify.Content {
 	layout := s.BuildEmailLayout(event, guest, label, body)

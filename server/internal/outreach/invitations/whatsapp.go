@@ -32,18 +32,22 @@ func (s *Service) CreateWhatsAppLink(ctx context.Context, event events.Event, gu
 		if err != nil {
 			return err
 		}
-		if _, err := list.ReplaceUnverifiedLinks(guest); err != nil {
+		if err := MarkSentByWhatsApp(list, guest); err != nil {
 			return err
 		}
-		if guest, err = guests.GetGuest(tx, event.ID, guestID); err != nil {
-			return err
-		}
-		return MarkSentByWhatsApp(list, guestID)
+		guest, err = guests.GetGuest(tx, event.ID, guestID)
+		return err
 	})
 	return contact.BuildWhatsAppURL(text.FromOptional(guest.Phone), s.buildPlainInvitation(event, guest)), err
 }
 
-// MarkSentByWhatsApp counts the invitation of guestID as sent from now, because WhatsApp reports nothing back.
-func MarkSentByWhatsApp(list guests.LockedList, guestID uuid.UUID) error {
-	return list.SetInviteState([]uuid.UUID{guestID}, guests.InviteState{Status: api.InviteStatusSent, Channel: api.InviteChannelWhatsapp})
+// MarkSentByWhatsApp counts the invitation of guest as sent from now, because WhatsApp reports nothing back.
+func MarkSentByWhatsApp(list guests.LockedList, guest guests.Guest) error {
+	if _, err := list.ReplaceUnverifiedLinks(guest); err != nil {
+		return err
+	}
+	if err := list.MarkLinkOnWhatsApp(guest.ID); err != nil {
+		return err
+	}
+	return list.SetInviteState([]uuid.UUID{guest.ID}, guests.InviteState{Status: api.InviteStatusSent, Channel: api.InviteChannelWhatsapp})
 }

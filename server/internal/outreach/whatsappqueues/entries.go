@@ -86,10 +86,11 @@ func (s *Service) SetEntryStatus(ctx context.Context, access events.Access, queu
 		if !stored.canChange(access.User.ID, change.Status, isReplay) {
 			return apperror.Conflict("already_sent", row.Name+" was already sent this from another phone.")
 		}
-		if queue.isForInvitations() {
-			if err := stored.updateInviteState(list, row.Guest, change.Status); err != nil {
-				return err
-			}
+		if err := stored.updateGuest(list, queue, row.Guest, change.Status); err != nil {
+			return err
+		}
+		if row.Guest, err = guests.GetGuest(tx, event.ID, row.ID); err != nil { // An invitation can have replaced the link.
+			return err
 		}
 		stored.Status, stored.HandledBy, stored.HandledAt = change.Status, &access.User.ID, new(s.Clock.Now())
 		return tx.Select("*").Updates(&stored).Error
@@ -117,13 +118,17 @@ func (e *entry) canChange(userID uuid.UUID, status api.QueueEntryStatus, isRepla
 	return *e.HandledBy == userID && (status != api.QueueEntryStatusSent || isReplay)
 }
 
-// updateInviteState marks guest as invited when the entry becomes sent, and undoes that when it stops being sent.
-func (e *entry) updateInviteState(list guests.LockedList, guest guests.Guest, status api.QueueEntryStatus) error {
+// updateGuest records the chat on guest when the entry becomes sent, and undoes an invitation when it stops being sent.
+func (e *entry) updateGuest(list guests.LockedList, queue Queue, guest guests.Guest, status api.QueueEntryStatus) error {
 	wasSent, isSent := e.Status == api.QueueEntryStatusSent, status == api.QueueEntryStatusSent
 	switch {
+	case !queue.isForInvitations() && isSent:
+		return list.MarkLinkOnWhatsApp(guest.ID)
+	case !queue.isForInvitations():
+		return nil
 	case isSent && !wasSent:
 		e.PreviousInvite = guest.GetInviteSnapshot()
-		return invitations.MarkSentByWhatsApp(list, guest.ID)
+		return invitations.MarkSentByWhatsApp(list, guest)
 	case wasSent && !isSent && optional.GetOr(guest.InviteChannel, "") == api.InviteChannelWhatsapp: // A later SMS or email stands.
 		return list.RestoreInviteSnapshot(guest.ID, e.PreviousInvite)
 	default:

@@ -4,6 +4,7 @@ package contact
 import (
 	"net/mail"
 	"regexp"
+	"strconv"
 	"strings"
 
 	"github.com/nyaruka/phonenumbers"
@@ -84,6 +85,10 @@ func parsePhone(input string) (phone string, isValid bool) {
 
 // GetPhoneRegion returns the region code of an E.164 number, such as "NG".
 func GetPhoneRegion(phone string) string {
+	// A send checks every guest's number, and parsing is most of its cost.
+	if strings.HasPrefix(phone, "+"+strconv.Itoa(phonenumbers.GetCountryCodeForRegion(defaultRegion))) {
+		return defaultRegion
+	}
 	number, err := phonenumbers.Parse(phone, defaultRegion)
 	if err != nil {
 		return ""

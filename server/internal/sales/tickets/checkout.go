@@ -161,6 +161,12 @@ func (s *Service) openOrder(tx *gorm.DB, order ticketOrder, previousPaymentID *u
 	if err := guests.CheckCapacity(tx, order.EventID, order.Quantity); err != nil {
 		return err
 	}
+	// The insert locks the buyer's guest row, so a free order, which is fulfilled in tx, takes the list first.
+	if order.PriceKobo == 0 && order.BuyerGuestID != nil {
+		if _, err := s.Guests.LockList(tx, order.EventID); err != nil {
+			return err
+		}
+	}
 	err := tx.Create(&order).Error
 	if errors.Is(err, gorm.ErrForeignKeyViolated) { // The host has just deleted the tier.
 		return apperror.NotFound("ticket")

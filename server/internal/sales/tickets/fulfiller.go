@@ -14,12 +14,17 @@ import (
 // brief. The savepoint undoes the tickets of a late payment that finds no stock.
 func (s *Service) FulfillPayment(tx *gorm.DB, payment payments.Payment) error {
 	return tx.Transaction(func(tx *gorm.DB) error {
-		var order ticketOrder
-		err := tx.Raw("UPDATE ticket_orders SET is_delivery_due = true WHERE payment_id = ? RETURNING *", payment.ID).Scan(&order).Error
+		// The list comes before the order's row, which a reissue updates with the list locked.
+		list, err := s.Guests.LockList(tx, payment.EventID)
 		if err != nil {
 			return err
 		}
-		if err := s.issueTickets(tx, order); err != nil {
+		var order ticketOrder
+		err = tx.Raw("UPDATE ticket_orders SET is_delivery_due = true WHERE payment_id = ? RETURNING *", payment.ID).Scan(&order).Error
+		if err != nil {
+			return err
+		}
+		if err := s.issueTickets(tx, list, order); err != nil {
 			return err
 		}
 		database.RunAfterCommit(tx, func() { s.Jobs.EnqueueTask(DeliveryTaskName, payment.ID) })
@@ -36,7 +41,7 @@ func (s *Service) ReleasePayment(tx *gorm.DB, payment payments.Payment) error {
 	return s.Inventory.ReleaseUnits(tx, order.toStockOrder())
 }
 
-func (s *Service) issueTickets(tx *gorm.DB, order ticketOrder) error {
+func (s *Service) issueTickets(tx *gorm.DB, list guests.LockedList, order ticketOrder) error {
 	holders := database.MapRows(order.listHolderNames(), func(name string) guests.TicketHolder {
 		return guests.TicketHolder{
 			TicketID: uuid.New(), TierID: order.TierID, TierName: order.TierName, Name: name, Phone: order.BuyerPhone, Email: order.BuyerEmail,
@@ -45,7 +50,7 @@ func (s *Service) issueTickets(tx *gorm.DB, order ticketOrder) error {
 	for index, answers := range order.AttendeeAnswers {
 		holders[index].Answers = answers
 	}
-	guestIDsByTicketID, err := s.storeHolders(tx, order, holders)
+	guestIDsByTicketID, err := storeHolders(tx, list, order, holders)
 	if err != nil {
 		return err
 	}

@@ -13,11 +13,7 @@ import (
 )
 
 // storeHolders gives each ticket to the buyer's entry of that name, or else to a new guest.
-func (s *Service) storeHolders(tx *gorm.DB, order ticketOrder, holders []guests.TicketHolder) (map[uuid.UUID]uuid.UUID, error) {
-	list, err := s.Guests.LockList(tx, order.EventID)
-	if err != nil {
-		return nil, err
-	}
+func storeHolders(tx *gorm.DB, list guests.LockedList, order ticketOrder, holders []guests.TicketHolder) (map[uuid.UUID]uuid.UUID, error) {
 	entries, err := listEntriesWithoutTicket(tx, order)
 	if err != nil {
 		return nil, err

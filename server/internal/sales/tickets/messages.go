@@ -38,6 +38,10 @@ func (s *Service) DeliverDuePasses(ctx context.Context) error {
 // from the payment's transaction, because every event shares the row of the global SMS budget.
 func (s *Service) DeliverPasses(ctx context.Context, paymentID uuid.UUID) error {
 	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		// A reissue locks its guest's row before their orders' rows.
+		if err := tx.Exec("SELECT FROM guests WHERE id IN (SELECT guest_id FROM tickets WHERE payment_id = ?) FOR KEY SHARE", paymentID).Error; err != nil {
+			return err
+		}
 		claim := tx.Model(&ticketOrder{PaymentID: paymentID}).Where("is_delivery_due").Update("is_delivery_due", false)
 		if claim.Error != nil {
 			return claim.Error

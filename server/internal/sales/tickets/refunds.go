@@ -181,11 +181,15 @@ func (s *Service) revokeTickets(tx *gorm.DB, order ticketOrder, tickets []Ticket
 	if err != nil {
 		return err
 	}
-	guestIDs := database.MapRows(tickets, func(ticket TicketDetails) uuid.UUID { return ticket.GuestID })
+	ticketIDs := database.MapRows(tickets, func(ticket TicketDetails) uuid.UUID { return ticket.ID })
+	// A reissue can have changed the holders' ids before the list was locked.
+	var guestIDs []uuid.UUID
+	if err := tx.Model(&Ticket{}).Where("id IN ?", ticketIDs).Pluck("guest_id", &guestIDs).Error; err != nil {
+		return err
+	}
 	if err := list.RevokeTickets(guestIDs); err != nil {
 		return err
 	}
-	ticketIDs := database.MapRows(tickets, func(ticket TicketDetails) uuid.UUID { return ticket.ID })
 	changes := map[string]any{"status": api.TicketStatusRefunded, "refund_id": refundID}
 	if err := tx.Model(&Ticket{}).Where("id IN ?", ticketIDs).Updates(changes).Error; err != nil {
 		return err

@@ -277,6 +277,23 @@ describe('one guest', () => {
     expect(await screen.findByText('Their link is new')).toBeOnTheScreen();
   });
 
+  test('a reply from a wrong number is cleared under the reissued id', async () => {
+    const reissuedPath = `${eventPath}/guests/guest-2`;
+    await renderGuests([buildGuest({rsvp: 'declined', inviteUrl: 'https://ariya.example/i/1'})]);
+    mockServer.onPatch(guestPath).reply(200, buildGuest({rsvp: 'declined'}));
+    mockServer.onPost(`${guestPath}/reissue`).reply(200, buildGuest({id: 'guest-2'}));
+    mockServer.onPatch(reissuedPath).reply(200, buildGuest({id: 'guest-2'}));
+    await pressButton(/Chiamaka Nwosu/);
+    await pressButton('Edit details');
+    fireEvent.changeText(await screen.findByDisplayValue(buildGuest().phone), '08035550147');
+    await pressButton('Save');
+
+    await pressButton(/^That reply wasn’t theirs/);
+    await pressButton('Clear reply');
+
+    await expectRequests('patch', reissuedPath, [{rsvp: 'invited'}]);
+  });
+
   test('a failed invitation is retried on its channel', async () => {
     const overrides = {email: 'chi@example.com', inviteStatus: 'failed', inviteChannel: 'email'};
     await renderGuests([buildGuest(overrides)]);

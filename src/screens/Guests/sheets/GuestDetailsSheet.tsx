@@ -7,6 +7,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
+import UserX from 'lucide-react-native/icons/user-x';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import {useTranslation} from 'react-i18next';
 import {useSeatingPlan} from '../../../api/seating';
@@ -38,7 +39,8 @@ interface GuestDetailsSheetProps {
 export function GuestDetailsSheet({guest, newLinkCause, onOpen, onClose}: GuestDetailsSheetProps) {
   const {t} = useTranslation();
   const overlay = useOverlay(onClose);
-  const actions = useGuestActions(guest, onOpen);
+  const isCorrected = newLinkCause !== undefined && newLinkCause !== 'reissued';
+  const actions = useGuestActions(guest, isCorrected, onOpen);
   const buttons = useGuestButtons(guest, newLinkCause !== undefined, onOpen).map(button => (
     <Button
       key={button.label}
@@ -107,7 +109,11 @@ function useGuestButtons(
   return guest.phone || guest.email ? [whatsApp, send] : [whatsApp];
 }
 
-function useGuestActions(guest: Schemas['Guest'], onOpen: OpenOverlay): (SheetAction | false)[] {
+function useGuestActions(
+  guest: Schemas['Guest'],
+  isCorrected: boolean,
+  onOpen: OpenOverlay,
+): (SheetAction | false)[] {
   const {t} = useTranslation();
   const {sharing} = useDevice();
   const hasQuestions = useGuestQuestions(guest).length > 0;
@@ -115,6 +121,7 @@ function useGuestActions(guest: Schemas['Guest'], onOpen: OpenOverlay): (SheetAc
   const hasTables = Boolean(useSeatingPlan(guest.eventId).data?.tables.length);
   const hasInvitation = guest.rsvp !== 'pending_request' && guest.rsvp !== 'rejected';
   const canReply = hasInvitation && guest.ticketId === undefined && !guest.needsTicket;
+  const hasReplied = guest.rsvp === 'accepted' || guest.rsvp === 'declined';
   const hasValidTicket = guest.ticketId !== undefined && !guest.isRefunded;
   // A list that was restored from storage has no personal links.
   const canCopyLink = hasInvitation && guest.inviteUrl !== '';
@@ -125,6 +132,16 @@ function useGuestActions(guest: Schemas['Guest'], onOpen: OpenOverlay): (SheetAc
   }
 
   return [
+    isCorrected &&
+      canReply &&
+      hasReplied &&
+      !guest.checkedInAt && {
+        label: t('guests.discardReply.action'),
+        caption: t('guests.discardReply.actionCaption'),
+        icon: UserX,
+        requiresNetwork: true,
+        onPress: () => onOpen({name: 'discardReply', guest}),
+      },
     canReply && {
       label: t('guests.details.reply'),
       icon: Reply,

@@ -90,9 +90,11 @@ export function GuestOverlays({
         />
       );
     case 'reissue':
+    case 'discardReply':
       return (
         <ReissueDialog
           guest={overlay.guest}
+          discardsReply={overlay.name === 'discardReply'}
           onReissued={guest => showNewLink(guest, 'reissued')}
           onClose={onClose}
         />

@@ -6,9 +6,10 @@ export type NewLinkCause = 'corrected' | 'correctedWithPass' | 'reissued';
 export type GuestOverlay =
   | {name: 'options' | 'groups' | 'printList'}
   | {name: 'details'; guest: Schemas['Guest']; newLinkCause?: NewLinkCause}
+  | {name: 'reissue' | 'discardReply'; guest: Schemas['Guest']}
   | {name: 'renameGroup'; groupName: string}
   | {
-      name: 'reissue' | 'edit' | 'reply' | 'answers' | 'guestSessions' | 'move' | 'removeGuest';
+      name: 'edit' | 'reply' | 'answers' | 'guestSessions' | 'move' | 'removeGuest';
       guest: Schemas['Guest'];
     }
   | {name: 'table' | 'session' | 'remove'; guestIds: string[]}
