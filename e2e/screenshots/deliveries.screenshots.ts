@@ -1,7 +1,7 @@
 import {test} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import {createHostedEvent, createPhoneNumber, waitForMessage} from '../support/api';
-import {getButton, getText, openTile, pressButton} from '../support/app';
+import {fillField, getButton, getText, openTile, pressButton} from '../support/app';
 import {createRefusedPhoneNumber, inviteGuest} from '../support/deliveries';
 import {addAcceptedGuest, addGuest} from '../support/guests';
 import {captureScreen, captureStates, longName} from './capture';
@@ -14,7 +14,10 @@ async function createEventWithProblems() {
     await addGuest(host, event, {name: longName, phone: await createRefusedPhoneNumber()}),
     await addGuest(host, event, {name: 'Mama Titi'}),
   ];
-  return {host, event, guests};
+  for (const guest of guests) {
+    await inviteGuest(host, guest);
+  }
+  return {host, event};
 }
 
 test('who got a cancellation', async ({page}) => {
@@ -30,10 +33,7 @@ test('who got a cancellation', async ({page}) => {
 });
 
 test('invitation outcomes and a new link', async ({page}) => {
-  const {host, event, guests} = await createEventWithProblems();
-  for (const guest of guests) {
-    await inviteGuest(host, guest);
-  }
+  const {host, event} = await createEventWithProblems();
   await openTile(page, host, event, 'Guests');
 
   await getText(page, 'Unreachable').waitFor();
@@ -45,6 +45,24 @@ test('invitation outcomes and a new link', async ({page}) => {
   await pressButton(page, 'Replace');
   await getButton(page, 'Send new link').waitFor();
   await captureScreen(page, 'guests-new-link');
+});
+
+test('a reply from a wrong number', async ({page}) => {
+  const {host, event} = await createEventWithProblems();
+  await openTile(page, host, event, 'Guests');
+  await pressButton(page, /^Chiamaka Nwosu/);
+  await pressButton(page, 'Edit details');
+  await fillField(page, 'Phone number', createPhoneNumber());
+  await pressButton(page, 'Save');
+
+  await getText(page, 'Their link is new').waitFor();
+  await captureScreen(page, 'guests-corrected');
+  await pressButton(page, /^That reply wasn’t theirs/);
+  await getButton(page, 'Clear reply').waitFor();
+  await captureScreen(page, 'guests-clear-reply');
+  await pressButton(page, 'Clear reply');
+  await getText(page, 'Their link and pass are new').waitFor();
+  await captureScreen(page, 'guests-reply-cleared');
 });
 
 test('unsubscribing', async ({page}) => {
