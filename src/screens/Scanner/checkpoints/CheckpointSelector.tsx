@@ -14,7 +14,6 @@ import {
 } from '../../../constants/layout';
 import type {ScannerCheckpoint} from '../../../db/checkpoint';
 import type {CheckInStore} from '../../../sync/CheckInStore';
-import {formatRecentTime} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
 import {checkpointIcons} from '../../Checkpoints/checkpointIcons';
 import {useIsSmallScreen} from '../useIsSmallScreen';
@@ -79,7 +78,7 @@ function useScheduleWarning({list, selection}: CheckInStore, {subEvent}: Scanner
     return undefined;
   }
   return Date.parse(subEvent.startAt) > list.getServerTimeMs()
-    ? t('scanner.checkpoints.notStarted', {time: formatRecentTime(subEvent.startAt)})
+    ? t('scanner.checkpoints.notStarted')
     : t('scanner.checkpoints.ended');
 }
 

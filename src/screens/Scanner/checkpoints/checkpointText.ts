@@ -11,6 +11,7 @@ export function formatProgress(
 ): string {
   const counts = checkIns.counter.getCounts(checkpoint);
   const values = {
+    count: counts.expectedCount,
     admittedCount: formatCount(counts.admittedCount),
     expectedCount: formatCount(counts.expectedCount),
   };
