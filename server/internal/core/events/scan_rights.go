@@ -52,7 +52,7 @@ func (s *Service) AuthorizeScanUpload(ctx context.Context, eventID uuid.UUID) (E
 	if err != nil {
 		return Event{}, Checker{}, err
 	}
-	if len(removed) == 0 {
+	if len(removed) == 0 || !s.isInGracePeriod(removed[0]) {
 		return Event{}, Checker{}, accessError
 	}
 	event, err := s.GetEvent(db, eventID)
@@ -69,16 +69,24 @@ func (s *Service) FindCheckers(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UU
 	if err != nil {
 		return nil, err
 	}
+	isFormerUsher := map[uuid.UUID]bool{}
 	for _, checker := range removed {
-		checkers[checker.UserID] = checker
+		isFormerUsher[checker.UserID] = checker.IsFormerUsher
+		if s.isInGracePeriod(checker) {
+			checkers[checker.UserID] = checker
+		}
 	}
 	roles, err := FindMemberRoles(db, eventID, userIDs)
 	for userID, role := range roles {
-		if HasPermission(role, api.PermissionScanPasses) && !checkers[userID].IsFormerUsher {
+		if HasPermission(role, api.PermissionScanPasses) && !isFormerUsher[userID] {
 			checkers[userID] = newChecker(userID, role)
 		}
 	}
 	return checkers, err
+}
+
+func (s *Service) isInGracePeriod(removed Checker) bool {
+	return s.Clock.Now().Before(removed.RemovedAt.Add(uploadGracePeriod))
 }
 
 func newChecker(userID uuid.UUID, role api.Role) Checker {
@@ -88,7 +96,6 @@ func newChecker(userID uuid.UUID, role api.Role) Checker {
 // listRemovedCheckers derives an usher's removal from the event's end time, because no hook runs when the clock ends it.
 func (s *Service) listRemovedCheckers(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UUID) ([]Checker, error) {
 	var checkers []Checker
-	now := s.Clock.Now()
 	err := db.Raw(`
 		SELECT user_id, is_usher AS is_former_usher, max(ended_at) AS removed_at FROM (
 			SELECT users.id AS user_id, users.is_usher,
@@ -96,10 +103,10 @@ func (s *Service) listRemovedCheckers(db *gorm.DB, eventID uuid.UUID, userIDs []
 			FROM users
 			JOIN staff_assignments AS staff ON `+isHolderSQL+`
 			JOIN events ON events.id = staff.event_id
-			WHERE staff.event_id = ? AND users.id IN ? AND (staff.scanning_ended_at IS NOT NULL OR NOT (`+isOpenSQL+`))
+			WHERE staff.event_id = ? AND users.id IN ? AND (staff.scanning_ended_at IS NOT NULL OR users.is_usher AND NOT (`+isOpenSQL+`))
 		) AS assignments
-		WHERE ended_at > ? GROUP BY user_id, is_usher`,
-		endDelay.Seconds(), eventID, userIDs, now.Add(-endDelay), now.Add(-uploadGracePeriod)).Scan(&checkers).Error
+		GROUP BY user_id, is_usher`,
+		endDelay.Seconds(), eventID, userIDs, s.Clock.Now().Add(-endDelay)).Scan(&checkers).Error
 	if err != nil {
 		return nil, fmt.Errorf("read removed checkers of event %s: %w", eventID, err)
 	}
