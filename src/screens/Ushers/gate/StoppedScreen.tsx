@@ -45,7 +45,7 @@ export function StoppedScreen({usher, reason}: {usher: Usher; reason: StopReason
     <Screen footer={footer}>
       <ScrollContent>
         <EmptyState
-          illustration={reason === 'event_ended' ? 'event' : 'guests'}
+          illustration="guests"
           title={t(`ushers.stopped.titles.${reason}`)}
           message={t('ushers.stopped.message', {
             name: getFirstName(usher.user.displayName),

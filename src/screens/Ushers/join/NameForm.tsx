@@ -36,7 +36,7 @@ export function NameForm({token, preview}: {token: string; preview: Schemas['Gat
     <Cover
       branding={preview}
       minHeight={Math.round(height * coverHeightRatio)}
-      top={<Header isOnDark />}
+      top={<Header />}
       tileSize={200}
       isFullBleed>
       <Text weight="semibold" color="accent" align="center">
