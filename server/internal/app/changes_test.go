@@ -24,7 +24,7 @@ var tablesWithoutTopic = []string{
 	"idempotency_keys", "quota_counters", "unsubscriptions", "images", "image_variants",
 	"users", "sign_in_codes", "host_blocks", "event_reports",
 	"imported_settlements", "settlement_imports", "settlement_rows", "settled_transactions", "unmatched_transfers",
-	"guest_imports", "guest_list_versions", "card_batches", "invite_link_replies", "invitation_batches", "announcement_guests",
+	"gate_codes", "guest_imports", "guest_list_versions", "card_batches", "invite_link_replies", "invitation_batches", "announcement_guests",
 	"admissions", "stock_reservations", "ticket_orders", "registry_purchases", "read_marks",
 	"operator_sessions", "audit_entries", "task_alerts", "ledger_differences",
 }
