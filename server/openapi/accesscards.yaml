@@ -29,6 +29,7 @@ components:
         guestIds: { title: The selection, type: array, minItems: 1, maxItems: 5000, items: { type: string, format: uuid } }
         groupName: { $ref: '#/components/schemas/GroupFilter' }
         tableLabel: { $ref: '#/components/schemas/TableFilter' }
+        subEventId: { $ref: '#/components/schemas/SubEventFilter' }
         numberedCount: { title: The number of cards, type: integer, minimum: 1, maximum: 5000 }
         partySize: { title: The party size, type: integer, minimum: 1, maximum: 100, description: The people that a numbered card admits. }
     AccessCardLink:

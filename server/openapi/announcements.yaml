@@ -106,6 +106,7 @@ paths:
         - { name: audience, in: query, description: The default is `all`., schema: { $ref: '#/components/schemas/AnnouncementAudience' } }
         - $ref: '#/components/parameters/GroupParameter'
         - $ref: '#/components/parameters/TableParameter'
+        - $ref: '#/components/parameters/SubEventParameter'
         - { name: channel, in: query, description: The default is `sms`., schema: { $ref: '#/components/schemas/AnnouncementChannel' } }
         - { name: reach, in: query, description: The default is `reached`., schema: { $ref: '#/components/schemas/AudienceReach' } }
         - $ref: '#/components/parameters/Limit'
@@ -182,15 +183,17 @@ components:
         audience: { $ref: '#/components/schemas/AnnouncementAudience' }
         groupName: { $ref: '#/components/schemas/GroupFilter' }
         tableLabel: { $ref: '#/components/schemas/TableFilter' }
+        subEventId: { $ref: '#/components/schemas/SubEventFilter' }
         channel: { $ref: '#/components/schemas/AnnouncementChannel' }
         sendAt: { title: The send time, type: string, format: date-time, description: 'A future time, at which the audience is resolved. Not for `whatsapp`.' }
     AnnouncementSegment:
       type: object
       additionalProperties: false
-      description: Replaces both the group and the table.
+      description: Replaces the group, the table and the sub-event.
       properties:
         groupName: { $ref: '#/components/schemas/GroupFilter' }
         tableLabel: { $ref: '#/components/schemas/TableFilter' }
+        subEventId: { $ref: '#/components/schemas/SubEventFilter' }
     AnnouncementChanges:
       type: object
       additionalProperties: false
@@ -211,6 +214,7 @@ components:
         audience: { $ref: '#/components/schemas/AnnouncementAudience' }
         groupName: { $ref: '#/components/schemas/GroupFilter' }
         tableLabel: { $ref: '#/components/schemas/TableFilter' }
+        subEventId: { $ref: '#/components/schemas/SubEventFilter' }
         channel: { $ref: '#/components/schemas/AnnouncementChannel' }
         reminderKind: { $ref: '#/components/schemas/ReminderKind' }
         status: { $ref: '#/components/schemas/AnnouncementStatus' }
@@ -287,6 +291,7 @@ components:
         audience: { $ref: '#/components/schemas/AnnouncementAudience' }
         guestCount: { type: integer, description: The audience now. }
         message: { type: string }
+        subEventId: { type: string, format: uuid, description: 'The sub-event that `message` names. The reminder itself names each guest''s own.' }
     UpcomingMessages:
       type: object
       required: [queues, reminders, scheduled]

@@ -26,6 +26,7 @@ paths:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/GroupParameter'
         - $ref: '#/components/parameters/TableParameter'
+        - $ref: '#/components/parameters/SubEventParameter'
       responses:
         '200':
           description: The counts.
@@ -114,6 +115,7 @@ components:
           description: When absent, every guest with a contact for `channel` whose invitation is unsent or has failed.
         groupName: { $ref: '#/components/schemas/GroupFilter' }
         tableLabel: { $ref: '#/components/schemas/TableFilter' }
+        subEventId: { $ref: '#/components/schemas/SubEventFilter' }
         onlyFailed: { type: boolean, description: Keeps the guests whose invitation has failed. }
         channel: { $ref: '#/components/schemas/MessageChannel' }
         message: { title: The message, type: string, maxLength: 500, description: Is saved as the event's `invitationMessage`. }
@@ -141,11 +143,13 @@ components:
         url: { type: string }
     ReplyInput:
       type: object
+      description: '`rsvp` answers each of the guest''s sub-events that `subEventReplies` omits, apart from those that have admitted them.'
       additionalProperties: false
       required: [rsvp]
       properties:
         rsvp: { $ref: '#/components/schemas/Rsvp' }
         partySize: { title: The party size, type: integer, minimum: 1, maximum: 100 }
+        subEventReplies: { $ref: '#/components/schemas/SubEventReplies' }
         answers: { $ref: '#/components/schemas/Answers' }
     InvitationState:
       type: string
@@ -175,6 +179,11 @@ components:
         guest: { $ref: '#/components/schemas/Guest' }
         hostName: { type: string, description: 'The event''s `hostedBy`, or else the host''s own name.' }
         partySizeLimit: { type: integer, description: 'The largest party with which the guest can accept now, which falls after `replyBy`. 0 when they cannot.' }
+        checkedInSubEventIds:
+          type: array
+          description: The guest's sub-events whose entry has admitted them. Absent unless the event has several.
+          x-go-type-skip-optional-pointer: true
+          items: { type: string, format: uuid }
         updates:
           type: array
           description: The latest announcements to this guest, newest first. Lists omit it.

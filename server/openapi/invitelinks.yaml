@@ -183,7 +183,7 @@ components:
     InviteLinkRsvp: { title: The reply, type: string, enum: [accepted, declined] }
     InviteLinkReplyInput:
       type: object
-      description: Exactly one of `phone` and `email`.
+      description: Exactly one of `phone` and `email`. An acceptance covers the sub-events that `subEventReplies` omits, and a decline covers all.
       additionalProperties: false
       required: [name, rsvp]
       properties:
@@ -193,6 +193,7 @@ components:
         rsvp: { $ref: '#/components/schemas/InviteLinkRsvp' }
         partySize: { title: The party size, type: integer, minimum: 1, maximum: 100 }
         code: { title: The code, type: string, maxLength: 20 }
+        subEventReplies: { $ref: '#/components/schemas/SubEventReplies' }
         answers: { $ref: '#/components/schemas/Answers' }
     InviteLinkReply:
       type: object

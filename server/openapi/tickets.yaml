@@ -222,6 +222,18 @@ components:
         status: { $ref: '#/components/schemas/TicketTierStatus' }
         maxOrderQuantity: { type: integer, description: Zero when the tier takes no orders. }
         revenueKobo: { type: integer, format: int64, description: The price paid for the tickets that are not refunded. Only in ticket sales. }
+        subEvents:
+          type: array
+          description: What a ticket admits to. Absent unless the event has several sub-events.
+          items: { $ref: '#/components/schemas/TierSubEvent' }
+    TierSubEvent:
+      type: object
+      description: Has no venue, because the reader may hold no ticket.
+      required: [id, title, startAt]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        startAt: { type: string, format: date-time }
     TicketTierPage:
       type: object
       required: [items, nextCursor]

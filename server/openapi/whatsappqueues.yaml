@@ -114,6 +114,7 @@ components:
           description: When absent, every guest whose invitation has not been sent and who has not replied.
         groupName: { $ref: '#/components/schemas/GroupFilter' }
         tableLabel: { $ref: '#/components/schemas/TableFilter' }
+        subEventId: { $ref: '#/components/schemas/SubEventFilter' }
         message: { title: The message, type: string, maxLength: 500, description: Replaces the event's `invitationMessage`. }
     WhatsAppQueueChanges:
       type: object
@@ -155,6 +156,7 @@ components:
         audience: { $ref: '#/components/schemas/AnnouncementAudience' }
         groupName: { $ref: '#/components/schemas/GroupFilter' }
         tableLabel: { $ref: '#/components/schemas/TableFilter' }
+        subEventId: { $ref: '#/components/schemas/SubEventFilter' }
         pendingCount: { type: integer }
         sentCount: { type: integer }
         skippedCount: { type: integer }

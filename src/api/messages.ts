@@ -60,7 +60,7 @@ export function buildAnnouncementRequests(
   return {
     create: (api, body, idempotencyKey) =>
       api.sendRequest('post', '/events/{id}/announcements', {path: {id}, body, idempotencyKey}),
-    update: (api, announcementId, changes, {groupName, tableLabel, sendAt}) =>
+    update: (api, announcementId, changes, {groupName, tableLabel, subEventId, sendAt}) =>
       api.sendRequest('patch', '/events/{id}/announcements/{announcementId}', {
         path: {id, announcementId},
         body: {
@@ -68,7 +68,9 @@ export function buildAnnouncementRequests(
           audience: changes.audience,
           channel: changes.channel,
           segment:
-            'groupName' in changes || 'tableLabel' in changes ? {groupName, tableLabel} : undefined,
+            'groupName' in changes || 'tableLabel' in changes || 'subEventId' in changes
+              ? {groupName, tableLabel, subEventId}
+              : undefined,
           sendAt: changes.sendAt,
           sendNow: sendAt === undefined,
         },

@@ -2,6 +2,7 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 import * as v from 'valibot';
 import {useApiClient, useCurrentUser, useDevice, useErrorReporter} from '../context/services';
 import {openPasses, openPassTokens, passSchema, type Pass, type SavedPasses} from '../db/passes';
+import {findCurrentSubEvent, narrowToAttended} from '../utils/subEvents';
 import type {ApiClient} from './client';
 import {ApiError} from './errors';
 import {useRefetchOnFocus} from './refetching';
@@ -12,6 +13,15 @@ type PassStorage = ReturnType<typeof usePassStorage>;
 
 export function hasPass(invitation: Pick<Invitation, 'state'>): boolean {
   return invitation.state === 'going' || invitation.state === 'checked_in';
+}
+
+/** Returns the state of `pass` now. A copy that was saved after Friday's entry is not checked in on Saturday. */
+export function getPassState({state, event, guest, checkedInSubEventIds}: Pass): Pass['state'] {
+  const {subEvents = []} = narrowToAttended(event, guest.subEventReplies);
+  const current = findCurrentSubEvent(subEvents, Date.now());
+  return state === 'checked_in' && current && !checkedInSubEventIds?.includes(current.id)
+    ? 'going'
+    : state;
 }
 
 /** Reads every current pass and saves them in the keychain. The saved ones stand in until then. */

@@ -8,6 +8,15 @@ import {
   type StoredRecord,
 } from './storedRecord';
 
+const subEventSchema = v.object({
+  id: v.string(),
+  title: v.string(),
+  startAt: v.string(),
+  endAt: v.string(),
+  venue: v.string(),
+  hasTables: v.boolean(),
+});
+
 /** The part of an invitation that a pass shows. It does not grow with the API's response. */
 export const passSchema = v.object({
   id: v.string(),
@@ -17,7 +26,9 @@ export const passSchema = v.object({
     id: v.string(),
     title: v.string(),
     startAt: v.string(),
+    endAt: v.optional(v.string()),
     venue: v.string(),
+    subEvents: v.optional(v.array(subEventSchema)),
     themeColor: createOpenEnumSchema<Schemas['ThemeColor']>(),
     coverPattern: createOpenEnumSchema<Schemas['CoverPattern']>(),
     coverUrl: v.optional(v.string()),
@@ -28,7 +39,9 @@ export const passSchema = v.object({
     tableLabel: v.string(),
     passCode: v.optional(v.string()),
     ticketTierName: v.optional(v.string()),
+    subEventReplies: v.optional(v.record(v.string(), createOpenEnumSchema<Schemas['Rsvp']>())),
   }),
+  checkedInSubEventIds: v.optional(v.array(v.string())),
 });
 
 export type Pass = v.InferOutput<typeof passSchema>;

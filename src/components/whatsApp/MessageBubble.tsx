@@ -3,6 +3,7 @@ import type {Schemas} from '../../api/types';
 import {colors} from '../../constants/colors';
 import {radii, spacing} from '../../constants/layout';
 import {formatDate} from '../../utils/dates';
+import {formatEventStart} from '../../utils/subEvents';
 import {joinDetails} from '../../utils/text';
 import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
 import {CoverArt} from '../covers/CoverArt';
@@ -34,7 +35,7 @@ export function MessageBubble({text, event}: MessageBubbleProps) {
               {event.title}
             </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {joinDetails(formatDate(event.startAt), linkHost)}
+              {joinDetails(formatEventStart(event, formatDate), linkHost)}
             </Text>
           </View>
         </View>

@@ -12,7 +12,8 @@ import {Touchable} from '../../components/buttons/Touchable';
 import {eventTypeIcons} from '../../constants/eventTypes';
 import {radii, spacing} from '../../constants/layout';
 import {createEventTheme} from '../../constants/themes';
-import {formatDate, formatTime} from '../../utils/dates';
+import {formatDate, formatTime, type Timestamp} from '../../utils/dates';
+import {describeEventVenue, formatEventStart} from '../../utils/subEvents';
 import {joinDetails} from '../../utils/text';
 import {InvitationChip} from '../Invitations/InvitationState';
 import {AttendButton} from './AttendButton';
@@ -24,8 +25,8 @@ export interface DiscoverItemProps {
   onPress: () => void;
 }
 
-function formatStart(event: Schemas['Event']): string {
-  return joinDetails(formatDate(event.startAt), formatTime(event.startAt));
+function formatStart(startAt: Timestamp): string {
+  return joinDetails(formatDate(startAt), formatTime(startAt));
 }
 
 function renderChip({attendance, status}: Schemas['DiscoveredEvent']) {
@@ -57,11 +58,11 @@ export function FeaturedEvent({event, onPress}: DiscoverItemProps) {
           tileSize={350}
           style={styles.cover}>
           <Text weight="semibold" color="accent">
-            {formatStart(event)}
+            {formatEventStart(event, formatStart)}
           </Text>
           <CoverTitle title={event.title} />
           <Text color="textOnDarkSecondary" numberOfLines={1}>
-            {event.venue || t('events.venueNotAnnounced')}
+            {describeEventVenue(event) || t('events.venueNotAnnounced')}
           </Text>
         </Cover>
       </Touchable>
@@ -76,9 +77,9 @@ export function DiscoverRow({event, onPress}: DiscoverItemProps) {
   const chip = renderChip(event);
   return (
     <ListRow
-      overline={formatStart(event)}
+      overline={formatEventStart(event, formatStart)}
       title={event.title}
-      caption={event.venue}
+      caption={describeEventVenue(event)}
       leading={<CoverThumbnail branding={event} size={72} />}
       trailing={chip}
       hasChevron={!chip}

@@ -1,4 +1,3 @@
-import {startOfDay} from 'date-fns/startOfDay';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Copy from 'lucide-react-native/icons/copy';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
@@ -12,27 +11,26 @@ import {DetailRow} from '../../components/lists/DetailRow';
 import {DividedRows} from '../../components/layout/Divider';
 import {Sheet} from '../../components/overlays/Sheet';
 import {useOverlay} from '../../components/overlays/useOverlay';
-import {showErrorToast, showSuccessToast} from '../../components/overlays/Toast';
+import {showErrorToast} from '../../components/overlays/Toast';
 import {useDevice} from '../../context/services';
-import {convertToWat, formatDateTime, formatLongDate, formatTime} from '../../utils/dates';
+import {formatDateTime, formatLongDate, formatTime} from '../../utils/dates';
+import {formatEventStart, hasSeveralDays} from '../../utils/subEvents';
+import {formatTimeAfter} from './eventTimes';
 import {ThemedRow} from './ThemedRow';
+import {useCopyAddress} from './useCopyAddress';
 
 export type EventDetails = Pick<
   Schemas['Event'],
-  'startAt' | 'endAt' | 'venue' | 'schedule' | 'livestreamUrl'
+  'startAt' | 'endAt' | 'venue' | 'subEvents' | 'schedule' | 'livestreamUrl'
 >;
 
-/** 6 AM on the second day, counted from the start of the first. */
-const firstNightEndMs = 30 * 60 * 60 * 1000;
-
-/** Formats a timestamp of the event's first day or night as its time, and any other with its date. */
 function formatEventTime(timestamp: string, event: EventDetails): string {
-  const offsetMs = Date.parse(timestamp) - startOfDay(convertToWat(event.startAt)).getTime();
-  return offsetMs >= 0 && offsetMs <= firstNightEndMs
-    ? formatTime(timestamp)
-    : formatDateTime(timestamp);
+  return hasSeveralDays(event)
+    ? formatDateTime(timestamp)
+    : formatTimeAfter(event.startAt, timestamp);
 }
 
+/** Leaves the times and venues of an event with sub-events to their own cards. */
 export function EventDetailsCard({
   event,
   calendarUrl,
@@ -43,37 +41,41 @@ export function EventDetailsCard({
   const {t} = useTranslation();
   const {sharing} = useDevice();
   const [isScheduleOpen, setIsScheduleOpen] = useState(false);
-  const {venue, livestreamUrl} = event;
+  const {venue, subEvents, livestreamUrl} = event;
   const firstLabels = event.schedule.slice(0, 3).map(item => item.label);
-
-  function copyAddress() {
-    sharing.copyText(venue);
-    showSuccessToast(t('invitations.addressCopied'));
-  }
+  const copyAddress = useCopyAddress(venue);
+  const openCalendar =
+    calendarUrl && subEvents?.length !== 0
+      ? () => sharing.openUrl(calendarUrl).catch(showErrorToast)
+      : undefined;
+  const timeRange = t(
+    openCalendar ? 'invitations.timeRangeWithCalendar' : 'invitations.timeRange',
+    {
+      start: formatTime(event.startAt),
+      end: formatEventTime(event.endAt, event),
+    },
+  );
 
   return (
     <Card variant="onDark" hasRows>
       <DividedRows isOnDark>
         <ThemedRow
           icon={Calendar}
-          title={formatLongDate(event.startAt)}
-          caption={t(calendarUrl ? 'invitations.timeRangeWithCalendar' : 'invitations.timeRange', {
-            start: formatTime(event.startAt),
-            end: formatEventTime(event.endAt, event),
-          })}
-          onPress={
-            calendarUrl ? () => sharing.openUrl(calendarUrl).catch(showErrorToast) : undefined
-          }
+          title={formatEventStart(event, formatLongDate)}
+          caption={subEvents ? openCalendar && t('invitations.addToCalendar') : timeRange}
+          onPress={openCalendar}
         />
-        <ThemedRow
-          icon={MapPin}
-          title={venue || t('events.venueNotAnnounced')}
-          action={
-            venue
-              ? {label: t('invitations.copyAddress'), icon: Copy, onPress: copyAddress}
-              : undefined
-          }
-        />
+        {!subEvents && (
+          <ThemedRow
+            icon={MapPin}
+            title={venue || t('events.venueNotAnnounced')}
+            action={
+              venue
+                ? {label: t('invitations.copyAddress'), icon: Copy, onPress: copyAddress}
+                : undefined
+            }
+          />
+        )}
         {livestreamUrl && (
           <ThemedRow
             icon={Video}

@@ -1,25 +1,27 @@
 import {useNavigation} from '@react-navigation/native';
 import Ticket from 'lucide-react-native/icons/ticket';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasPass} from '../../api/passes';
 import type {Schemas} from '../../api/types';
 import {Button} from '../../components/buttons/Button';
 import {ButtonRow} from '../../components/buttons/ButtonRow';
 import {ReplyForm} from './ReplyForm';
+import type {ReplyDraft} from './useReplyDraft';
 
-export function InvitationFooter({invitation}: {invitation: Schemas['Invitation']}) {
+interface InvitationFooterProps {
+  invitation: Schemas['Invitation'];
+  draft: ReplyDraft;
+}
+
+export function InvitationFooter({invitation, draft}: InvitationFooterProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [isChangingReply, setIsChangingReply] = useState(false);
-  const {event, guest, state, token} = invitation;
-  const canChangeReply = state === 'going' && (!guest.ticketId || guest.maxPartySize > 1);
+  const {event, state, token} = invitation;
 
-  if (state === 'declined' && event.isPastReplyBy) {
-    return null;
-  }
-  if (state === 'invited' || state === 'declined' || (canChangeReply && isChangingReply)) {
-    return <ReplyForm invitation={invitation} onReplied={() => setIsChangingReply(false)} />;
+  if (draft.isOpen) {
+    return (
+      <ReplyForm invitation={invitation} replies={draft.replies} onReplied={draft.closeForm} />
+    );
   }
   if (state === 'awaiting_ticket') {
     return (
@@ -35,12 +37,12 @@ export function InvitationFooter({invitation}: {invitation: Schemas['Invitation'
   }
   return (
     <ButtonRow>
-      {canChangeReply && (
+      {draft.canChange && (
         <Button
           label={t('invitations.changeReply')}
           variant="onDark"
           requiresNetwork
-          onPress={() => setIsChangingReply(true)}
+          onPress={draft.openForm}
         />
       )}
       <Button

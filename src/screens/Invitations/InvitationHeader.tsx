@@ -14,11 +14,15 @@ import {formatCalendarDate} from '../../utils/dates';
 
 /** Leaves room for the date and venue above the footer. */
 const coverHeightRatio = 0.53;
+/** Leaves room for two session cards above the footer. */
+const shortCoverHeightRatio = 0.27;
 /** Leaves room for the title above the footer. */
 const flyerHeightRatio = 0.43;
 
 export interface InvitationHeaderProps {
-  event: Branding & CoverPhoto & Pick<Schemas['Event'], 'title' | 'replyBy' | 'isPastReplyBy'>;
+  event: Branding &
+    CoverPhoto &
+    Pick<Schemas['Event'], 'title' | 'subEvents' | 'replyBy' | 'isPastReplyBy'>;
   greeting: string;
   hostName?: string;
   /** For a reader who has replied, or who joins by ticket. */
@@ -49,7 +53,9 @@ export function InvitationHeader({buttons, ...titleProps}: InvitationHeaderProps
   return (
     <Cover
       branding={event}
-      minHeight={Math.round(height * coverHeightRatio)}
+      minHeight={Math.round(
+        height * (event.subEvents?.[1] ? shortCoverHeightRatio : coverHeightRatio),
+      )}
       top={buttons}
       tileSize={390}
       isFullBleed

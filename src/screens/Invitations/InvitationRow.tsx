@@ -5,6 +5,7 @@ import {Button} from '../../components/buttons/Button';
 import {CoverThumbnail} from '../../components/covers/CoverArt';
 import {ListRow} from '../../components/lists/ListRow';
 import {formatDate} from '../../utils/dates';
+import {describeEventVenue, formatEventStart} from '../../utils/subEvents';
 import {joinDetails} from '../../utils/text';
 import {InvitationChip} from './InvitationState';
 
@@ -25,7 +26,7 @@ export function InvitationRow({invitation, invitations}: InvitationRowProps) {
     <ListRow
       title={event.title}
       overline={isEventRepeated ? t('invitations.forGuest', {name: guest.name}) : undefined}
-      caption={joinDetails(formatDate(event.startAt), event.venue)}
+      caption={joinDetails(formatEventStart(event, formatDate), describeEventVenue(event))}
       leading={<CoverThumbnail branding={event} />}
       trailing={state !== 'invited' && <InvitationChip state={state} />}
       action={

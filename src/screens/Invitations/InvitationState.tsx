@@ -92,3 +92,15 @@ export function UnfundedRefundNotice() {
     />
   );
 }
+
+export function NoSessionsNotice() {
+  const {t} = useTranslation();
+  return (
+    <Notice
+      tone="warning"
+      icon={Clock}
+      title={t('invitations.notices.no_sub_events.title')}
+      message={t('invitations.notices.no_sub_events.message')}
+    />
+  );
+}

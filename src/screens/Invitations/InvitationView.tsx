@@ -12,6 +12,7 @@ import {contentWidthStyle, screenPadding, spacing} from '../../constants/layout'
 import {createEventTheme} from '../../constants/themes';
 import {EventDetailsCard, type EventDetails} from './EventDetailsCard';
 import {InvitationHeader, type InvitationHeaderProps} from './InvitationHeader';
+import {InvitedSessionCard} from './InvitedSessionCard';
 
 export interface InvitationViewProps extends Omit<InvitationHeaderProps, 'buttons'> {
   event: InvitationHeaderProps['event'] & EventDetails & Pick<Schemas['Event'], 'description'>;
@@ -22,6 +23,8 @@ export interface InvitationViewProps extends Omit<InvitationHeaderProps, 'button
   notices?: ReactNode;
   /** Makes the date row open this calendar file. */
   calendarUrl?: string;
+  /** Replaces the plain cards of the event's sub-events. */
+  sessionCards?: ReactNode;
   footer?: ReactNode;
 }
 
@@ -32,6 +35,7 @@ export function InvitationView({
   onBack,
   notices,
   calendarUrl,
+  sessionCards,
   footer,
   children,
   ...headerProps
@@ -66,6 +70,10 @@ export function InvitationView({
             {event.description}
           </Text>
         ) : null}
+        {sessionCards ??
+          event.subEvents?.map(subEvent => (
+            <InvitedSessionCard key={subEvent.id} subEvent={subEvent} />
+          ))}
         <EventDetailsCard event={event} calendarUrl={calendarUrl} />
         {children}
       </ScrollContent>

@@ -12,6 +12,12 @@ import {radii, spacing} from '../../constants/layout';
 import {createEventTheme, type Branding} from '../../constants/themes';
 import {useDevice} from '../../context/services';
 import {formatDateTime, formatTime} from '../../utils/dates';
+import {
+  describeEventVenue,
+  formatEventStart,
+  narrowToAttended,
+  type EventTimes,
+} from '../../utils/subEvents';
 import {joinDetails} from '../../utils/text';
 import {usePassDisplay} from './usePassDisplay';
 
@@ -21,13 +27,14 @@ const qrWidthRatio = 0.6;
 const notchSize = 28;
 
 interface PassCardProps {
-  event: Branding & Pick<Schemas['Event'], 'title' | 'startAt' | 'venue'>;
+  event: Branding & EventTimes & Pick<Schemas['Event'], 'title'>;
   guest: {
     name: string;
     partySize: number;
     passCode: string;
     ticketTierName?: string;
     tableLabel?: string;
+    subEventReplies?: Schemas['SubEventReplies'];
   };
   /** A StatusChip beside the name. */
   chip?: ReactNode;
@@ -37,10 +44,12 @@ interface PassCardProps {
 export function PassCard({event, guest, chip}: PassCardProps) {
   const {t} = useTranslation();
   const {width} = useWindowDimensions();
+  const attended = narrowToAttended(event, guest.subEventReplies);
+  const listedSubEvents = attended.subEvents?.length === 1 ? undefined : attended.subEvents;
   usePassDisplay();
   return (
     <View style={styles.card}>
-      <PassCover event={event} />
+      <PassCover event={{...event, ...attended}} />
       <View style={styles.body}>
         <QrCode
           value={guest.passCode}
@@ -63,16 +72,35 @@ export function PassCard({event, guest, chip}: PassCardProps) {
             value={t('invitations.personCount', {count: guest.partySize})}
           />
           <PassField label={t('invitations.pass.ticket')} value={guest.ticketTierName} />
-          <PassField label={t('invitations.pass.table')} value={guest.tableLabel} />
-          <PassField label={t('invitations.pass.starts')} value={formatTime(event.startAt)} />
+          {!listedSubEvents && (
+            <>
+              <PassField label={t('invitations.pass.table')} value={guest.tableLabel} />
+              <PassField
+                label={t('invitations.pass.starts')}
+                value={formatTime(attended.startAt)}
+              />
+            </>
+          )}
         </View>
+        {listedSubEvents?.map(subEvent => (
+          <PassSession key={subEvent.id} subEvent={subEvent} tableLabel={guest.tableLabel} />
+        ))}
       </View>
     </View>
   );
 }
 
 function PassCover({event}: Pick<PassCardProps, 'event'>) {
+  const {t} = useTranslation();
   const {Gradient} = useDevice();
+  const {subEvents = []} = event;
+  const details =
+    subEvents.length > 1
+      ? joinDetails(
+          formatEventStart(event),
+          t('invitations.pass.sessionCount', {total: subEvents.length}),
+        )
+      : joinDetails(subEvents[0]?.title, formatEventStart(event), describeEventVenue(event));
   return (
     <View style={styles.cover}>
       <View style={styles.art}>
@@ -83,7 +111,7 @@ function PassCover({event}: Pick<PassCardProps, 'event'>) {
         {/* More lines would push the QR code off a small screen. */}
         <CoverTitle title={event.title} numberOfLines={2} />
         <Text color="textOnDark" numberOfLines={2}>
-          {joinDetails(formatDateTime(event.startAt), event.venue)}
+          {details}
         </Text>
       </View>
     </View>
@@ -110,6 +138,32 @@ function Perforation({notchColor}: {notchColor: string}) {
         </Svg>
       </View>
       {notch}
+    </View>
+  );
+}
+
+interface PassSessionProps {
+  subEvent: Schemas['SubEventSummary'];
+  tableLabel?: string;
+}
+
+function PassSession({subEvent, tableLabel}: PassSessionProps) {
+  const {t} = useTranslation();
+  const {title, startAt, venue, hasTables} = subEvent;
+  return (
+    <View style={styles.session}>
+      <View style={styles.sessionTexts}>
+        <Text variant="bodyLarge" weight="semibold">
+          {title}
+        </Text>
+        <Text color="textSecondary">{formatDateTime(startAt)}</Text>
+        {venue ? <Text color="textSecondary">{venue}</Text> : null}
+      </View>
+      {hasTables && (
+        <View style={styles.sessionTable}>
+          <PassField label={t('invitations.pass.table')} value={tableLabel} />
+        </View>
+      )}
     </View>
   );
 }
@@ -159,6 +213,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     paddingBottom: spacing.md,
   },
+  session: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    marginHorizontal: spacing.xxl,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  sessionTexts: {flex: 1},
+  sessionTable: {maxWidth: '40%'},
   name: {flexShrink: 1},
   field: {maxWidth: '100%', gap: 2},
 });

@@ -3,7 +3,7 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {usePass} from '../../api/invitations';
-import {hasPass} from '../../api/passes';
+import {getPassState, hasPass} from '../../api/passes';
 import {useKeepPasses} from '../../api/savedPasses';
 import {Header} from '../../components/layout/Header';
 import {Icon} from '../../components/graphics/Icon';
@@ -38,7 +38,7 @@ export function PassScreen({navigation, route}: ScreenProps<'Pass'>) {
           <PassCard
             event={event}
             guest={{...guest, passCode: guest.passCode}}
-            chip={<InvitationChip state={state} />}
+            chip={<InvitationChip state={getPassState(pass)} />}
           />
           <SavedNote pass={pass} />
         </>

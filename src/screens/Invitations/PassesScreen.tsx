@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {usePasses} from '../../api/passes';
+import {getPassState, usePasses} from '../../api/passes';
 import {Cover} from '../../components/covers/Cover';
 import {CoverChip} from '../../components/covers/CoverChip';
 import {CoverTitle} from '../../components/covers/CoverTitle';
@@ -14,7 +14,7 @@ import {Skeleton} from '../../components/states/Skeleton';
 import {Text} from '../../components/text/Text';
 import {Touchable} from '../../components/buttons/Touchable';
 import type {Pass} from '../../db/passes';
-import {formatDateTime} from '../../utils/dates';
+import {formatEventStart, narrowToAttended} from '../../utils/subEvents';
 import {joinDetails} from '../../utils/text';
 import {InvitationChip} from './InvitationState';
 
@@ -56,7 +56,8 @@ export function PassesScreen() {
   );
 }
 
-function PassTile({pass: {event, guest, state, token}}: {pass: Pass}) {
+function PassTile({pass}: {pass: Pass}) {
+  const {event, guest, token} = pass;
   const {t} = useTranslation();
   const navigation = useNavigation();
   const chips = (
@@ -66,14 +67,14 @@ function PassTile({pass: {event, guest, state, token}}: {pass: Pass}) {
         icon={QrCode}
         label={t('invitations.passes.admits', {count: guest.partySize})}
       />
-      <InvitationChip state={state} />
+      <InvitationChip state={getPassState(pass)} />
     </>
   );
   return (
     <Touchable onPress={() => navigation.navigate('Pass', {token})}>
       <Cover branding={event} minHeight={tileHeight} top={chips}>
         <Text weight="semibold" color="accent">
-          {formatDateTime(event.startAt)}
+          {formatEventStart(narrowToAttended(event, guest.subEventReplies))}
         </Text>
         <CoverTitle title={event.title} />
         <Text color="textOnDarkSecondary" numberOfLines={2}>

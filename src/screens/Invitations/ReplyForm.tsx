@@ -11,21 +11,29 @@ import {Text} from '../../components/text/Text';
 import {showErrorToast} from '../../components/overlays/Toast';
 import {spacing} from '../../constants/layout';
 import {useReplyAnswers} from '../Questions/answers/useReplyAnswers';
+import {areAllDeclined} from './useReplyDraft';
 
 interface ReplyFormProps {
   invitation: Schemas['Invitation'];
+  /** The choices on the session cards. Empty unless the guest answers several sub-events. */
+  replies: Schemas['SubEventReplies'];
   onReplied: () => void;
 }
 
-export function ReplyForm({invitation, onReplied}: ReplyFormProps) {
+export function ReplyForm({invitation, replies, onReplied}: ReplyFormProps) {
   const {guest, token, partySizeLimit = guest.maxPartySize} = invitation;
   const {t} = useTranslation();
   const navigation = useNavigation();
   const reply = useReply(token);
   const [partySize, setPartySize] = useState(guest.partySize);
   const pendingRsvp = reply.isPending ? reply.variables.rsvp : undefined;
+  const subEventReplies = Object.keys(replies).length > 0 ? replies : undefined;
+  const isDeclining = areAllDeclined(replies);
+  const canDecline =
+    guest.rsvp !== 'declined' && !guest.ticketId && !invitation.checkedInSubEventIds;
+  const sendDecline = () => sendReply({rsvp: 'declined'}).catch(showErrorToast);
   const replyAnswers = useReplyAnswers(invitation, answers =>
-    sendReply({rsvp: 'accepted', partySize, answers}),
+    sendReply({rsvp: 'accepted', partySize, subEventReplies, answers}),
   );
 
   async function sendReply(input: Schemas['ReplyInput']) {
@@ -38,7 +46,7 @@ export function ReplyForm({invitation, onReplied}: ReplyFormProps) {
 
   return (
     <>
-      {partySizeLimit > 1 && (
+      {partySizeLimit > 1 && !isDeclining && (
         <View style={styles.row}>
           <View style={styles.question}>
             <Text weight="semibold" color="textOnDark">
@@ -58,25 +66,25 @@ export function ReplyForm({invitation, onReplied}: ReplyFormProps) {
           />
         </View>
       )}
-      {partySizeLimit > 0 && replyAnswers.content}
+      {partySizeLimit > 0 && !isDeclining && replyAnswers.content}
       <View style={styles.row}>
-        {guest.rsvp !== 'declined' && !guest.ticketId && (
+        {canDecline && !isDeclining && (
           <Button
-            label={t('invitations.decline')}
+            label={t(subEventReplies ? 'invitations.declineAll' : 'invitations.decline')}
             variant="onDark"
             requiresNetwork
             isLoading={pendingRsvp === 'declined'}
-            onPress={() => sendReply({rsvp: 'declined'}).catch(showErrorToast)}
+            onPress={sendDecline}
             style={styles.decline}
           />
         )}
         {partySizeLimit > 0 && (
           <Button
-            label={t('invitations.accept')}
-            icon={Check}
+            label={t(subEventReplies ? 'invitations.sendReply' : 'invitations.accept')}
+            icon={subEventReplies ? undefined : Check}
             requiresNetwork
-            isLoading={pendingRsvp === 'accepted'}
-            onPress={replyAnswers.startAcceptance}
+            isLoading={pendingRsvp === (isDeclining ? 'declined' : 'accepted')}
+            onPress={isDeclining ? sendDecline : replyAnswers.startAcceptance}
             style={styles.accept}
           />
         )}

@@ -9,6 +9,7 @@ import {Text} from '../../components/text/Text';
 import {colors, type Tone} from '../../constants/colors';
 import {radii, shadows, spacing} from '../../constants/layout';
 import {themeColors} from '../../constants/themes';
+import {TierSessions} from './TierSessions';
 
 const stubs = [
   {pattern: 'aso-oke-stripe', themeColor: themeColors.wine},
@@ -74,6 +75,7 @@ export function TierFrame({
           />
         </View>
         {children}
+        {tier.subEvents && <TierSessions subEvents={tier.subEvents} />}
       </View>
     </View>
   );

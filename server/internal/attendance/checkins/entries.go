@@ -57,7 +57,9 @@ func (e Entries) buildSelectSQL() clause.Expr {
 // LoadCheckIns implements guests.CheckInLoader. rows can belong to several events.
 func LoadCheckIns(db *gorm.DB, rows ...*guests.Guest) error {
 	guestIDs := database.MapRows(rows, func(guest *guests.Guest) uuid.UUID { return guest.ID })
-	return applyCheckIns(db, gorm.Expr(firstEntriesSQL+" AND guest_id = ANY(?::uuid[])", database.FormatUUIDArray(guestIDs)), rows)
+	return applyCheckIns(db, gorm.Expr(`
+		SELECT *, (SELECT jsonb_agg(checkpoint_id) FROM admissions WHERE guest_id = first_entries.guest_id) AS checkpoint_ids
+		FROM (`+firstEntriesSQL+` AND guest_id = ANY(?::uuid[])) AS first_entries`, database.FormatUUIDArray(guestIDs)), rows)
 }
 
 // LoadPageCheckIns is LoadCheckIns for a slice.

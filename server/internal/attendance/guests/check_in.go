@@ -15,6 +15,8 @@ type CheckInState struct {
 	CheckedInAt   *time.Time
 	CheckedInBy   *uuid.UUID
 	AdmittedCount int
+	// CheckpointIDs holds every checkpoint that has admitted the guest. Only a CheckInLoader sets it.
+	CheckpointIDs []uuid.UUID `gorm:"column:checkpoint_ids;serializer:json"`
 }
 
 // CheckInLoader sets the CheckInState of rows.

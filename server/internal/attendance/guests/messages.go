@@ -55,8 +55,11 @@ func (s *Service) notifyApproval(tx *gorm.DB, event events.Event, guest Guest) e
 
 func (s *Service) buildPassLayout(event events.Event, guest Guest) notify.EmailLayout {
 	layout := notify.EmailLayout{
-		HeaderColor: string(event.ThemeColor), Heading: event.Title, Subheading: clock.FormatDateTime(NarrowEvent(event, guest).StartAt),
+		HeaderColor: string(event.ThemeColor), Heading: event.Title, Subheading: clock.FormatDateTime(event.StartAt),
 		ButtonURL: s.BuildInviteURL(guest),
+	}
+	if event.HasSeveralSubEvents() {
+		layout.Subheading = NarrowEvent(event, guest).DescribeTimesAndVenues()
 	}
 	if guest.HasPass() {
 		layout.PassCode = BuildPassCode(event.Secret, guest.ID)

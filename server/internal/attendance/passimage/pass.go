@@ -84,7 +84,7 @@ func (p Pass) getDrawableName() string {
 }
 
 func drawPass(pass Pass, tile, code image.Image) image.Image {
-	title, subtitle := titleStyle.layOutText(pass.Title, maxLineWidth), subtitleStyle.layOutText(pass.Subtitle, maxLineWidth)
+	title, subtitle := titleStyle.layOutText(pass.Title, maxLineWidth), subtitleStyle.layOutLines(pass.Subtitle, maxLineWidth)
 	name, details := nameStyle.layOutText(pass.getDrawableName(), maxLineWidth), detailsStyle.layOutText(pass.Details, maxLineWidth)
 	hint, wordmark := hintStyle.layOutText("Show this at the gate", maxLineWidth), wordmarkStyle.layOutText("Ariya", maxLineWidth)
 

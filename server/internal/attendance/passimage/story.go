@@ -14,7 +14,6 @@ import (
 	"ariya/internal/core/events"
 	"ariya/internal/core/media"
 	"ariya/internal/core/patterns"
-	"ariya/internal/platform/clock"
 )
 
 // The layout, in pixels. WhatsApp and Instagram draw their controls over storyInset at the top and the bottom.
@@ -108,7 +107,7 @@ func drawTitleAndDate(canvas draw.Image, event events.Event, bottom int) (top in
 		style = titleStyle
 	}
 	title := style.layOutText(event.Title, storyContentWidth)
-	date := storyDateStyle.layOutText(clock.FormatLongDateTime(event.StartAt), storyContentWidth)
+	date := storyDateStyle.layOutText(event.GetDates().FormatLong(), storyContentWidth)
 	top = bottom - title.getHeight() - date.getHeight()
 	title.drawCentered(canvas, top)
 	date.drawCentered(canvas, top+title.getHeight())

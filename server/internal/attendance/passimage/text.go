@@ -53,6 +53,15 @@ func (s textStyle) layOutText(text string, maxWidth int) paragraph {
 	return paragraph{lines: lines, style: s}
 }
 
+// layOutLines is layOutText that keeps the line breaks of content.
+func (s textStyle) layOutLines(content string, maxWidth int) paragraph {
+	joined := paragraph{style: s}
+	for line := range strings.Lines(content) {
+		joined.lines = append(joined.lines, s.layOutText(line, maxWidth).lines...)
+	}
+	return joined
+}
+
 func (p paragraph) getHeight() int {
 	return len(p.lines) * p.style.lineHeight
 }

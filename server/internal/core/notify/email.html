@@ -11,7 +11,7 @@
         <td align="center" style="padding:36px 24px;border-radius:24px 24px 0 0;border-bottom:6px solid #FF8A3C;background:{{.Layout.HeaderColor}};color:#FFFFFF">
           {{with .Layout.Kicker}}<p style="margin:0 0 8px;font-size:14px;font-weight:600;color:#FFF1DC">{{.}}</p>{{end}}
           <h1 style="margin:0;font:800 28px/36px Georgia,serif">{{.Layout.Heading}}</h1>
-          {{with .Layout.Subheading}}<p style="margin:8px 0 0;font-size:14px;line-height:20px">{{.}}</p>{{end}}
+          {{with .Layout.Subheading}}<p style="margin:8px 0 0;font-size:14px;line-height:20px;white-space:pre-line">{{.}}</p>{{end}}
         </td>
       </tr>
       <tr>

@@ -100,14 +100,14 @@ func (s *Service) issueCards(tx *gorm.DB, event events.Event, input api.AccessCa
 
 // findCardHolders includes a numbered card only when input selects it by id, group or table.
 func findCardHolders(tx *gorm.DB, event events.Event, input api.AccessCardInput) ([]uuid.UUID, error) {
-	segment := guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel}
+	segment := guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel, SubEventID: input.SubEventID}
 	query := selectCardHolders(tx, event.ID).Scopes(guests.FilterBySegment(event, segment))
 	if input.GuestIds != nil {
 		if err := guests.CheckSelection(tx, event.ID, *input.GuestIds); err != nil {
 			return nil, err
 		}
 		query = query.Scopes(guests.FilterByIDs(*input.GuestIds))
-	} else if segment == (guests.Segment{}) {
+	} else if segment.GroupName == nil && segment.TableLabel == nil {
 		query = query.Where("card_number IS NULL")
 	}
 	var holderIDs []uuid.UUID

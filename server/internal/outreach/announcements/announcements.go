@@ -43,7 +43,8 @@ type Announcement struct {
 func newAnnouncement(eventID uuid.UUID, input api.AnnouncementInput) Announcement {
 	return Announcement{
 		EventID: eventID, Message: text.CleanParagraphs(input.Message), Audience: input.Audience, Channel: input.Channel,
-		Segment: guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel}, Status: api.AnnouncementStatusScheduled,
+		Segment: guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel, SubEventID: input.SubEventID},
+		Status:  api.AnnouncementStatusScheduled,
 	}
 }
 
@@ -132,7 +133,7 @@ func (a Announcement) applyChanges(changes api.AnnouncementChanges) Announcement
 	a.Channel = optional.GetOr(changes.Channel, a.Channel)
 	a.SendAt = optional.GetOr(optional.ConvertToUTC(changes.SendAt), a.SendAt)
 	if changes.Segment != nil {
-		a.Segment = guests.Segment{GroupName: changes.Segment.GroupName, TableLabel: changes.Segment.TableLabel}
+		a.Segment = guests.Segment{GroupName: changes.Segment.GroupName, TableLabel: changes.Segment.TableLabel, SubEventID: changes.Segment.SubEventID}
 	}
 	return a
 }
@@ -154,6 +155,11 @@ func (s *Service) checkAnnouncement(tx *gorm.DB, event events.Event, announcemen
 	}
 	if err := event.CheckAction(api.EventActionAnnounce); err != nil {
 		return err
+	}
+	if subEventID := optional.GetOr(announcement.SubEventID, uuid.Nil); subEventID != uuid.Nil {
+		if _, isFound := event.FindSubEvent(subEventID); !isFound {
+			return apperror.Conflict("no_recipients", "This session has been removed. Choose another.")
+		}
 	}
 	if isImmediate {
 		return nil

@@ -9,7 +9,6 @@ import (
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
-	"ariya/internal/platform/clock"
 	"ariya/internal/platform/database"
 )
 
@@ -40,10 +39,10 @@ func (s *Service) AnnounceCancellation(tx *gorm.DB, event events.Event) error {
 	if err != nil {
 		return err
 	}
-	notice := "This event, planned for " + clock.FormatDateTime(event.StartAt) + ", has been cancelled."
 	dispatch := event.NewDispatch(notify.KindCancellation)
 	dispatch.StaleAt = new(event.EndAt.Add(cancellationGracePeriod))
 	_, err = s.Notify.SendMessages(tx, dispatch, database.MapRows(audience, func(guest guests.Guest) notify.Recipient {
+		notice := "This event, planned for " + guests.NarrowEvent(event, guest).GetDates().Format() + ", has been cancelled."
 		return guest.ToRecipient(s.Invitations.BuildUpdateContent(event, guest, "Cancelled", notice))
 	})...)
 	return err

@@ -85,7 +85,7 @@ func (h Handler) ListAnnouncementAudience(ctx context.Context, request api.ListA
 	params := request.Params
 	input := api.AnnouncementInput{
 		Audience: optional.GetOr(params.Audience, api.AnnouncementAudienceAll), GroupName: params.GroupName, TableLabel: params.TableLabel,
-		Channel: optional.GetOr(params.Channel, api.AnnouncementChannelSms),
+		SubEventID: params.SubEventID, Channel: optional.GetOr(params.Channel, api.AnnouncementChannelSms),
 	}
 	reach := optional.GetOr(params.Reach, api.AudienceReachReached)
 	page, err := h.Service.ListAudience(ctx, access.Event, input, reach, database.PageRequest{Limit: params.Limit, Cursor: params.Cursor})

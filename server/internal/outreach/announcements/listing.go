@@ -79,7 +79,7 @@ func (s *Service) DescribeAnnouncements(ctx context.Context, event events.Event,
 
 func (a Announcement) toResponse(counts api.MessageCounts) api.Announcement {
 	response := api.Announcement{
-		ID: a.ID, Message: a.Message, Audience: a.Audience, GroupName: a.GroupName, TableLabel: a.TableLabel,
+		ID: a.ID, Message: a.Message, Audience: a.Audience, GroupName: a.GroupName, TableLabel: a.TableLabel, SubEventID: a.SubEventID,
 		ReminderKind: a.ReminderKind, Status: a.Status, SendAt: a.SendAt.UTC(), CreatedAt: a.CreatedAt.UTC(),
 		ReachedCount: a.ReachedCount, QueuedCount: counts.QueuedCount, SentCount: counts.SentCount,
 		FailedCount: counts.FailedCount, UnreachableCount: counts.UnreachableCount, StaleCount: counts.StaleCount,

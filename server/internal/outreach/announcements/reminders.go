@@ -3,6 +3,7 @@ package announcements
 import (
 	"context"
 	"fmt"
+	"maps"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,20 +16,22 @@ import (
 	"ariya/internal/platform/optional"
 )
 
-// reminder is the switch of one kind of automatic message. It goes out once for each SubjectDay.
+// reminder is the switch of one kind of automatic message. It goes out once for each day of listSubjectDays.
 type reminder struct {
-	EventID    uuid.UUID        `gorm:"primaryKey"`
-	Kind       api.ReminderKind `gorm:"primaryKey"`
-	IsOn       bool
-	SubjectDay *time.Time
-	// DueAt is nil once the reminder is sent, and when no time is left for it.
-	DueAt  *time.Time
+	EventID uuid.UUID        `gorm:"primaryKey"`
+	Kind    api.ReminderKind `gorm:"primaryKey"`
+	IsOn    bool
+	// RemindedDays holds the entries of listSubjectDays for which the reminder has gone out.
+	RemindedDays map[uuid.UUID]time.Time `gorm:"serializer:json"`
+	// DueAt is the time of the next sending, or nil when none is left.
+	DueAt *time.Time
+	// SentAt is the time of the last sending. It is nil while RemindedDays is empty.
 	SentAt *time.Time
 }
 
 // getReminder returns a reminder that is off when the host has never switched it.
 func getReminder(db *gorm.DB, eventID uuid.UUID, kind api.ReminderKind) (reminder, error) {
-	row := reminder{EventID: eventID, Kind: kind}
+	row := reminder{EventID: eventID, Kind: kind, RemindedDays: map[uuid.UUID]time.Time{}}
 	if err := db.Where("event_id = ? AND kind = ?", eventID, kind).Find(&row).Error; err != nil {
 		return reminder{}, fmt.Errorf("read %s reminder of event %s: %w", kind, eventID, err)
 	}
@@ -49,7 +52,7 @@ func (s *Service) SetReminder(ctx context.Context, eventID uuid.UUID, input api.
 		if err != nil {
 			return err
 		}
-		if input.IsOn && !row.IsOn && row.SentAt == nil {
+		if input.IsOn && !row.IsOn {
 			if row, err = s.scheduleReminder(event, row); err != nil {
 				return err
 			}
@@ -68,15 +71,13 @@ func (s *Service) scheduleReminder(event events.Event, row reminder) (reminder, 
 	if err := event.CheckAction(api.EventActionInvite); err != nil {
 		return row, err
 	}
-	rule := buildReminderRule(row.Kind, event)
-	row.SubjectDay, row.DueAt = rule.subjectDay, rule.findSendTime(s.Clock.Now())
-	switch {
-	case row.SubjectDay == nil:
-		return row, apperror.Conflict("reminder_unavailable", "Set a reply-by date first.")
-	case row.DueAt == nil:
-		return row, apperror.Conflict("reminder_unavailable", "It’s too late for this reminder. Send a message now instead.")
-	default:
+	switch _, row.DueAt = row.findNextSending(event, s.Clock.Now()); {
+	case row.DueAt != nil, row.SentAt != nil:
 		return row, nil
+	case len(listSubjectDays(row.Kind, event)) == 0:
+		return row, apperror.Conflict("reminder_unavailable", "Set a reply-by date first.")
+	default:
+		return row, apperror.Conflict("reminder_unavailable", "It’s too late for this reminder. Send a message now instead.")
 	}
 }
 
@@ -91,52 +92,56 @@ func (s *Service) MoveReminders(tx *gorm.DB, eventID uuid.UUID) error {
 		return fmt.Errorf("read reminders of event %s: %w", eventID, err)
 	}
 	for _, row := range rows {
-		rule := buildReminderRule(row.Kind, event)
-		if optional.GetOr(rule.subjectDay, time.Time{}).Equal(optional.GetOr(row.SubjectDay, time.Time{})) {
-			continue
-		}
-		row.SubjectDay, row.DueAt, row.SentAt = rule.subjectDay, rule.findSendTime(s.Clock.Now()), nil
-		if err := storeReminder(tx, row); err != nil {
+		if err := storeReminder(tx, row.followEvent(event, s.Clock.Now())); err != nil {
 			return err
 		}
 	}
 	return nil
+}
+
+func (r reminder) followEvent(event events.Event, now time.Time) reminder {
+	remindedDays := listSubjectDays(r.Kind, event)
+	maps.DeleteFunc(remindedDays, func(subjectID uuid.UUID, day time.Time) bool { return !day.Equal(r.RemindedDays[subjectID]) })
+	if r.RemindedDays = remindedDays; len(remindedDays) == 0 {
+		r.SentAt = nil
+	}
+	// An edit between the due time and the sweep must not postpone the sending.
+	if isDue := r.DueAt != nil && !r.DueAt.After(now); !isDue {
+		_, r.DueAt = r.findNextSending(event, now)
+	}
+	return r
 }
 
 func (s *Service) sendDueReminders(tx *gorm.DB, event events.Event) error {
-	now := s.Clock.Now()
 	var due []reminder
-	if err := tx.Where("event_id = ? AND is_on AND due_at <= ?", event.ID, now).Find(&due).Error; err != nil {
+	if err := tx.Where("event_id = ? AND is_on AND due_at <= ?", event.ID, s.Clock.Now()).Find(&due).Error; err != nil {
 		return err
 	}
 	for _, row := range due {
-		row.DueAt = nil
-		if rule := buildReminderRule(row.Kind, event); event.Allows(api.EventActionInvite) && now.Before(rule.deadline) {
-			if err := s.sendReminder(tx, event, row.Kind, rule); err != nil {
-				return err
-			}
-			row.SentAt = &now
-		}
-		if err := storeReminder(tx, row); err != nil {
+		if err := s.sendDueRules(tx, event, row); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-func (s *Service) sendReminder(tx *gorm.DB, event events.Event, kind api.ReminderKind, rule reminderRule) error {
+// sendDueRules makes each sending of row whose usual time has come, and schedules the next.
+func (s *Service) sendDueRules(tx *gorm.DB, event events.Event, row reminder) error {
 	now := s.Clock.Now()
-	announcement := Announcement{
-		ID: uuid.New(), EventID: event.ID, Message: rule.message, Audience: rule.audience, Channel: api.AnnouncementChannelSms,
-		ReminderKind: &kind, Status: api.AnnouncementStatusScheduled, SendAt: now, CreatedAt: now,
+	for _, rule := range row.listPendingRules(event, now) {
+		if !event.Allows(api.EventActionInvite) || rule.getUsualSendTime().After(now) {
+			break
+		}
+		if err := s.sendReminder(tx, rule); err != nil {
+			return err
+		}
+		row.SentAt = &now
+		for _, subjectID := range rule.subjectIDs {
+			row.RemindedDays[subjectID] = rule.subjectDay
+		}
 	}
-	if err := tx.Create(&announcement).Error; err != nil {
-		return fmt.Errorf("create %s reminder of event %s: %w", kind, event.ID, err)
-	}
-	dispatch := announcement.newDispatch(event)
-	dispatch.IsScheduled, dispatch.StaleAt = true, &rule.deadline
-	_, err := s.sendAnnouncement(tx, event, announcement, dispatch)
-	return err
+	_, row.DueAt = row.findNextSending(event, now)
+	return storeReminder(tx, row)
 }
 
 func (s *Service) describeReminder(db *gorm.DB, event events.Event, kind api.ReminderKind) (api.Reminder, error) {
@@ -144,27 +149,33 @@ func (s *Service) describeReminder(db *gorm.DB, event events.Event, kind api.Rem
 	if err != nil {
 		return api.Reminder{}, err
 	}
-	rule := buildReminderRule(kind, event)
-	var guestCount int64
-	if err := selectAudience(db, event, Announcement{Audience: rule.audience}).Count(&guestCount).Error; err != nil {
-		return api.Reminder{}, fmt.Errorf("count audience %s of event %s: %w", rule.audience, event.ID, err)
+	rule, sendAt := row.findNextSending(event, s.Clock.Now())
+	if row.IsOn {
+		sendAt = row.DueAt
 	}
-	if !row.IsOn {
-		row.DueAt = rule.findSendTime(s.Clock.Now())
+	var guestCount int64
+	if err := rule.selectRecipients(db).Count(&guestCount).Error; err != nil {
+		return api.Reminder{}, fmt.Errorf("count recipients of %s reminder of event %s: %w", kind, event.ID, err)
 	}
 
-	response := api.Reminder{Kind: kind, IsOn: row.IsOn, Audience: rule.audience, GuestCount: int(guestCount), Message: rule.message}
+	// A host can send Message by hand, so it names one sub-event, whose guests are then its audience.
+	response := api.Reminder{
+		Kind: kind, IsOn: row.IsOn, Audience: rule.getAudience(), GuestCount: int(guestCount), Message: rule.buildMessage(rule.subEvents[:1]),
+	}
+	if rule.namesSubEvents() {
+		response.SubEventID = &rule.subEvents[0].ID
+	}
 	switch {
 	case !event.Allows(api.EventActionInvite):
 		response.State = api.ReminderStateEventClosed
+	case sendAt != nil:
+		response.State, response.SendAt = api.ReminderStateAvailable, optional.ConvertToUTC(sendAt)
 	case row.SentAt != nil:
 		response.State, response.SendAt = api.ReminderStateSent, optional.ConvertToUTC(row.SentAt)
-	case rule.subjectDay == nil:
+	case len(listSubjectDays(kind, event)) == 0:
 		response.State = api.ReminderStateNoDate
-	case row.DueAt == nil:
-		response.State = api.ReminderStateTooLate
 	default:
-		response.State, response.SendAt = api.ReminderStateAvailable, optional.ConvertToUTC(row.DueAt)
+		response.State = api.ReminderStateTooLate
 	}
 	return response, nil
 }

@@ -5,6 +5,7 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,6 +13,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/events"
 	"ariya/internal/outreach/whatsappqueues"
+	"ariya/internal/platform/optional"
 )
 
 // SendDueMessages is the sweep that sends scheduled announcements and reminders. Each event has one transaction,
@@ -43,15 +45,24 @@ func (s *Service) sendEventMessages(tx *gorm.DB, event events.Event) error {
 	}
 	for _, announcement := range due {
 		dispatch := announcement.newDispatch(event)
-		dispatch.IsScheduled = true
-		if announcement.SendAt.Before(event.EndAt) { // What was meant for the event is of no use after it.
-			dispatch.StaleAt = &event.EndAt
-		}
+		dispatch.IsScheduled, dispatch.StaleAt = true, announcement.findStaleTime(event)
 		if _, err := s.sendAnnouncement(tx, event, announcement, dispatch); err != nil {
 			return err
 		}
 	}
 	return s.sendDueReminders(tx, event)
+}
+
+// findStaleTime returns the end of the sub-event, or else of the event, that the announcement precedes. It is of no use after that.
+func (a Announcement) findStaleTime(event events.Event) *time.Time {
+	switch subEvent, isFound := event.FindSubEvent(optional.GetOr(a.SubEventID, uuid.Nil)); {
+	case isFound && a.SendAt.Before(subEvent.EndAt):
+		return &subEvent.EndAt
+	case a.SendAt.Before(event.EndAt):
+		return &event.EndAt
+	default:
+		return nil
+	}
 }
 
 // stopUpcomingMessages stops the scheduled announcements, the reminders and the WhatsApp queues of eventID.

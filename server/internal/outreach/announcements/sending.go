@@ -39,9 +39,6 @@ func (s *Service) sendAnnouncement(tx *gorm.DB, event events.Event, announcement
 	if err := tx.Select("status", "send_at", "reached_count", "unreachable_count").Updates(&announcement).Error; err != nil {
 		return Announcement{}, fmt.Errorf("mark announcement %s as sent: %w", announcement.ID, err)
 	}
-	if announcement.ReminderKind != nil { // A reminder only leads to the invitation.
-		return announcement, nil
-	}
 	return announcement, addToInvitations(tx, event, announcement)
 }
 
@@ -63,9 +60,6 @@ func (a Announcement) toQueue() whatsappqueues.Queue {
 
 func (a Announcement) newDispatch(event events.Event) notify.Dispatch {
 	dispatch := event.NewDispatch(notify.KindAnnouncement)
-	if a.ReminderKind != nil {
-		dispatch = event.NewDispatch(notify.KindReminder)
-	}
 	if a.Channel == api.AnnouncementChannelEmail {
 		dispatch.Route = notify.RouteEmail
 	}
@@ -74,12 +68,8 @@ func (a Announcement) newDispatch(event events.Event) notify.Dispatch {
 }
 
 func (s *Service) buildRecipients(event events.Event, announcement Announcement, audience []guests.Guest) []notify.Recipient {
-	label := "Update"
-	if announcement.ReminderKind != nil {
-		label = "Reminder"
-	}
 	return database.MapRows(audience, func(guest guests.Guest) notify.Recipient {
-		return guest.ToRecipient(s.Invitations.BuildUpdateContent(event, guest, label, s.personalizeMessage(announcement.Message, guest)))
+		return guest.ToRecipient(s.Invitations.BuildUpdateContent(event, guest, "Update", s.personalizeMessage(announcement.Message, guest)))
 	})
 }
 

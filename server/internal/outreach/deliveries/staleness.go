@@ -5,6 +5,7 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
@@ -37,6 +38,23 @@ func (s *Service) ExpireMessagesWithPreviousStart(tx *gorm.DB, previous, moved e
 		return nil
 	}
 	return s.Notify.ExpireMessages(tx, moved.ID, notify.KindReminder)
+}
+
+// ExpireMessagesOfMovedSubEvents is ExpireMessagesWithPreviousStart for the guests of a moved or removed sub-event.
+func (s *Service) ExpireMessagesOfMovedSubEvents(tx *gorm.DB, previous, edited events.Event) error {
+	for _, before := range previous.ListSubEvents() {
+		if after, isKept := edited.FindSubEvent(before.ID); isKept && after.StartAt.Equal(before.StartAt) {
+			continue
+		}
+		var guestIDs []uuid.UUID
+		if err := guests.SelectGuests(tx, edited.ID).Where(guests.BuildIsInvitedSQL(before)).Pluck("id", &guestIDs).Error; err != nil {
+			return fmt.Errorf("list guests of sub-event %s: %w", before.ID, err)
+		}
+		if err := s.Notify.ExpireGuestMessages(tx, edited.ID, guestIDs, notify.KindInvitation, notify.KindReminder); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // describeStaleness returns why message would now mislead guest, or the empty string. The first matching case wins.

@@ -1,7 +1,6 @@
 package discover
 
 import (
-	"cmp"
 	"context"
 	"slices"
 	"strings"
@@ -114,22 +113,27 @@ func (s *Service) toDiscoveredEvents(ctx context.Context, publicEvents ...events
 	err = checkins.LoadPageCheckIns(s.DB.WithContext(ctx), ownGuests)
 
 	return database.MapRows(publicEvents, func(event events.Event) api.DiscoveredEvent {
-		isInvited := slices.ContainsFunc(ownGuests, func(guest guests.Guest) bool { return guest.EventID == event.ID && guest.HasInvitation() })
-		response := api.DiscoveredEvent{Event: s.Events.ToResponse(event, cmp.Or(roles[event.ID], event.GetAttendeeRole(isInvited)))}
+		event = event.AdvanceStatus(s.Events.Clock.Now())
+		entries := slices.DeleteFunc(slices.Clone(ownGuests), func(guest guests.Guest) bool { return guest.EventID != event.ID })
+		role, isMember := roles[event.ID]
+		if !isMember {
+			role = event.GetAttendeeRole(slices.ContainsFunc(entries, guests.Guest.HasInvitation))
+			event = guests.NarrowEvent(event, entries...)
+		}
+		response := api.DiscoveredEvent{Event: s.Events.ToResponse(event, role)}
 		response.Questions = askedByEventID[event.ID]
-		if guest, isListed := chooseOwnGuest(ownGuests, event.ID, user.DisplayName); isListed {
+		if guest, isListed := chooseOwnGuest(entries, user.DisplayName); isListed {
 			response.Attendance = &api.Attendance{Token: guest.InviteToken, State: invitations.Invitation{Event: event, Guest: guest}.GetState()}
 		}
 		return response
 	}), err
 }
 
-// chooseOwnGuest returns the event's first entry in userName, or else its first. The user's relatives,
+// chooseOwnGuest returns the first of entries in userName, or else the first. The user's relatives,
 // and the friends for whom they bought tickets, share their contact.
-func chooseOwnGuest(ownGuests []guests.Guest, eventID uuid.UUID, userName string) (chosen guests.Guest, isListed bool) {
-	for _, guest := range ownGuests {
+func chooseOwnGuest(entries []guests.Guest, userName string) (chosen guests.Guest, isListed bool) {
+	for _, guest := range entries {
 		switch {
-		case guest.EventID != eventID:
 		case guestnames.IsSame(guest.Name, userName):
 			return guest, true
 		case !isListed:

@@ -1,11 +1,13 @@
 package invitations
 
 import (
-	"gorm.io/gorm"
+	"slices"
+
+	"github.com/google/uuid"
 
 	"ariya/internal/api"
-	"ariya/internal/attendance/guests"
-	"ariya/internal/platform/optional"
+	"ariya/internal/core/events"
+	"ariya/internal/platform/database"
 )
 
 // GetLivestreamURL returns the livestream link for an accepted guest, and otherwise "".
@@ -20,6 +22,8 @@ func (i Invitation) GetLivestreamURL() string {
 // GetPartySizeLimit returns the largest party with which the guest can accept now, which is 0 when they cannot.
 func (i Invitation) GetPartySizeLimit() int {
 	switch {
+	case len(i.Event.ListSubEvents()) == 0:
+		return 0
 	case !i.Event.IsPastReplyBy():
 		return i.Guest.MaxPartySize
 	case i.Guest.HasPass():
@@ -29,16 +33,16 @@ func (i Invitation) GetPartySizeLimit() int {
 	}
 }
 
-// checkReplyBy refuses a reply that adds people after the reply-by day. The caller holds the list's lock.
-func checkReplyBy(tx *gorm.DB, invitation Invitation, input api.ReplyInput) (err error) {
-	if input.Rsvp != api.RsvpAccepted || !invitation.Event.IsPastReplyBy() {
+// CanAccept reports whether the reply-by day lets the guest accept one of their sub-events.
+func (i Invitation) CanAccept(subEventID uuid.UUID) bool {
+	return !i.Event.IsPastReplyBy() || i.Guest.GetReplyTo(subEventID) == api.RsvpAccepted || slices.Contains(i.ListCheckedInSubEventIDs(), subEventID)
+}
+
+// ListCheckedInSubEventIDs returns the guest's sub-events that have admitted them, or nil for an event with one.
+func (i Invitation) ListCheckedInSubEventIDs() []uuid.UUID {
+	if !i.Event.HasSeveralSubEvents() {
 		return nil
 	}
-	if invitation.Guest, err = guests.GetGuest(tx, invitation.Event.ID, invitation.Guest.ID); err != nil {
-		return err
-	}
-	if optional.GetOr(input.PartySize, invitation.Guest.PartySize) <= invitation.GetPartySizeLimit() {
-		return nil
-	}
-	return invitation.Event.CheckRepliesOpen()
+	subEventIDs := database.MapRows(i.Event.SubEvents, func(subEvent events.SubEvent) uuid.UUID { return subEvent.ID })
+	return slices.DeleteFunc(subEventIDs, func(subEventID uuid.UUID) bool { return !i.Guest.IsCheckedInAt(subEventID) })
 }

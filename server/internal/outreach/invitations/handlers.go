@@ -52,7 +52,7 @@ func (h Handler) GetInvitationProgress(ctx context.Context, request api.GetInvit
 	if err != nil {
 		return nil, err
 	}
-	segment := guests.Segment{GroupName: request.Params.GroupName, TableLabel: request.Params.TableLabel}
+	segment := guests.Segment{GroupName: request.Params.GroupName, TableLabel: request.Params.TableLabel, SubEventID: request.Params.SubEventID}
 	progress, err := h.Service.GetProgress(ctx, access.Event, segment)
 	return api.GetInvitationProgress200JSONResponse(progress), err
 }

@@ -11,12 +11,12 @@ import (
 	"ariya/internal/attendance/questions"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
-	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
 )
 
 // Invitation is an event as one of its guests sees it.
 type Invitation struct {
+	// Event is narrowed to the sub-events that Guest may see.
 	Event     events.Event
 	Guest     guests.Guest
 	Questions []api.Question
@@ -47,7 +47,7 @@ func (i Invitation) GetState() api.InvitationState {
 		return api.InvitationStateInvited
 	case i.Guest.Rsvp == api.RsvpDeclined:
 		return api.InvitationStateDeclined
-	case i.Guest.CheckedInAt != nil:
+	case i.Guest.IsCheckedInNow(i.Event):
 		return api.InvitationStateCheckedIn
 	default:
 		return api.InvitationStateGoing
@@ -75,6 +75,7 @@ func (s *Service) GetInvitation(ctx context.Context, token string) (Invitation, 
 	if err != nil {
 		return Invitation{}, err
 	}
+	event = guests.NarrowEvent(event, guest)
 	if !event.IsVisibleTo(event.GetAttendeeRole(guest.HasInvitation())) {
 		// A request that was not approved gives no access to an event that has since become private.
 		if guest.InviteLinkID == nil {
@@ -82,40 +83,11 @@ func (s *Service) GetInvitation(ctx context.Context, token string) (Invitation, 
 		}
 		// An invite link has shown the event already, but a rejected guest must not follow it to a new venue.
 		if guest.Rsvp == api.RsvpRejected {
+			event = event.Narrow(func(events.SubEvent) bool { return false })
 			event.Venue = ""
 		}
 	}
 	return s.buildInvitation(db, event, guest)
-}
-
-// RecordRsvp records the reply of the guest who holds a personal link.
-func (s *Service) RecordRsvp(ctx context.Context, token string, input api.ReplyInput) (Invitation, error) {
-	invitation, err := s.GetInvitation(ctx, token)
-	if err != nil {
-		return Invitation{}, err
-	}
-	if err := invitation.Event.CheckAction(api.EventActionReply); err != nil {
-		return Invitation{}, err
-	}
-	var guest guests.Guest
-	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		list, err := s.Guests.LockList(tx, invitation.Event.ID)
-		if err != nil {
-			return err
-		}
-		if err := checkReplyBy(tx, invitation, input); err != nil {
-			return err
-		}
-		if guest, err = list.RecordRsvp(invitation.Guest.ID, input.Rsvp, input.PartySize); err != nil {
-			return err
-		}
-		guest, err = questions.RecordAnswers(tx, list, guest, input.Answers)
-		return err
-	})
-	if err != nil {
-		return Invitation{}, err
-	}
-	return s.buildInvitation(s.DB.WithContext(ctx), invitation.Event, guest)
 }
 
 func (s *Service) buildInvitation(db *gorm.DB, event events.Event, guest guests.Guest) (Invitation, error) {
@@ -170,13 +142,16 @@ func (s *Service) toResponse(invitation Invitation) api.Invitation {
 		Updates:        invitation.Updates,
 		Links:          invitation.Links,
 		RefundStatus:   invitation.RefundStatus,
+
+		CheckedInSubEventIds: invitation.ListCheckedInSubEventIDs(),
 	}
 }
 
 // ToGuestResponse leaves out the contacts and the host's own notes, because a personal link can be forwarded.
 func (s *Service) ToGuestResponse(event events.Event, guest guests.Guest) api.Guest {
-	guest.Phone, guest.Email, guest.GroupName, guest.InviteError, guest.CheckedInBy = nil, nil, "", nil, nil
 	response := s.Guests.ToResponse(event, guest)
+	response.Phone, response.Email, response.GroupName, response.InviteError, response.CheckedInBy = nil, nil, "", nil, nil
+	response.TableLabel = guest.GetVisibleTableLabel(event)
 	if !event.Allows(api.EventActionRecordScans) {
 		response.PassCode = nil
 	}

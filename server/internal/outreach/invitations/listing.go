@@ -53,7 +53,7 @@ func (s *Service) ListInvitations(ctx context.Context, hasPass bool, request dat
 	}
 	eventsByID, err := s.findEvents(db, eventIDs)
 	invitations := database.MapRows(ownGuests, func(row guests.Guest) Invitation {
-		return Invitation{Event: eventsByID[row.EventID], Guest: row, Questions: askedByEventID[row.EventID]}
+		return Invitation{Event: guests.NarrowEvent(eventsByID[row.EventID], row), Guest: row, Questions: askedByEventID[row.EventID]}
 	})
 	return database.Page[Invitation]{Rows: invitations, NextCursor: page.NextCursor}, err
 }

@@ -2,7 +2,6 @@ package invitations
 
 import (
 	"fmt"
-	"slices"
 	"strings"
 
 	"ariya/internal/api"
@@ -16,13 +15,12 @@ import (
 
 const smsEllipsis = "..."
 
-// DescribeTimeAndVenue returns "Sat 13 Feb, 2:00 PM WAT · Ìtura Gardens".
-func DescribeTimeAndVenue(event events.Event) string {
-	return joinNonEmpty(" · ", clock.FormatDateTime(event.StartAt), event.Venue)
-}
+// subEventsPlaceholder stands for each guest's own sub-events, so that an edited template names nobody else's.
+const subEventsPlaceholder = "{sessions}"
 
 func (s *Service) buildInvitationContent(event events.Event, guest guests.Guest, channel api.MessageChannel) notify.Content {
-	content := notify.Content{Subject: "You’re invited to " + event.Title, PushBody: DescribeTimeAndVenue(event)}
+	event = guests.NarrowEvent(event, guest)
+	content := notify.Content{Subject: "You’re invited to " + event.Title, PushBody: event.SummarizeTimesAndVenues()}
 	if channel == api.MessageChannelSms {
 		content.SMSBody = buildInvitationSMS(event, guest.Name, s.Guests.BuildInviteURL(guest))
 		return content
@@ -53,13 +51,14 @@ func (s *Service) BuildUpdateContent(event events.Event, guest guests.Guest, lab
 // BuildEmailLayout returns the branded layout of an email that links to the invitation of guest.
 func (s *Service) BuildEmailLayout(event events.Event, guest guests.Guest, kicker, body string) notify.EmailLayout {
 	return notify.EmailLayout{
-		HeaderColor: string(event.ThemeColor), Kicker: kicker, Heading: event.Title, Subheading: DescribeTimeAndVenue(event),
-		Text: body, ButtonLabel: "Open your invitation", ButtonURL: s.Guests.BuildInviteURL(guest),
+		HeaderColor: string(event.ThemeColor), Kicker: kicker, Heading: event.Title,
+		Subheading: guests.NarrowEvent(event, guest).DescribeTimesAndVenues(),
+		Text:       body, ButtonLabel: "Open your invitation", ButtonURL: s.Guests.BuildInviteURL(guest),
 	}
 }
 
 func buildInvitationText(event events.Event, guestName string) string {
-	return joinNonEmpty("\n\n", fmt.Sprintf("%s, you’re invited to %s.", guestName, event.Title), event.InvitationMessage)
+	return text.JoinNonEmpty("\n\n", fmt.Sprintf("%s, you’re invited to %s.", guestName, event.Title), event.InvitationMessage)
 }
 
 // BuildInvitationTemplate returns the whole invitation with placeholders, for WhatsApp and the text part of an email.
@@ -70,18 +69,28 @@ func BuildInvitationTemplate(event events.Event, hasPass bool) string {
 	} else if event.ReplyBy != nil {
 		linkLabel = "Reply by " + clock.FormatShortDate(*event.ReplyBy) + " and get your pass: "
 	}
-	return joinNonEmpty("\n\n", buildInvitationText(event, placeholders.Name), DescribeTimeAndVenue(event), linkLabel+placeholders.Link)
+	details := subEventsPlaceholder
+	if !event.HasSeveralSubEvents() {
+		details = event.DescribeTimesAndVenues()
+	}
+	return text.JoinNonEmpty("\n\n", buildInvitationText(event, placeholders.Name), details, linkLabel+placeholders.Link)
+}
+
+// FillTemplate returns template with the name, the link and the sub-events of guest.
+func (s *Service) FillTemplate(template string, event events.Event, guest guests.Guest) string {
+	template = strings.ReplaceAll(template, subEventsPlaceholder, guests.NarrowEvent(event, guest).DescribeTimesAndVenues())
+	return placeholders.Fill(template, guest.Name, s.Guests.BuildInviteURL(guest))
 }
 
 func (s *Service) buildPlainInvitation(event events.Event, guest guests.Guest) string {
-	return placeholders.Fill(BuildInvitationTemplate(event, guest.HasPass()), guest.Name, s.Guests.BuildInviteURL(guest))
+	return s.FillTemplate(BuildInvitationTemplate(event, guest.HasPass()), event, guest)
 }
 
 // buildInvitationSMS returns the fullest wording that fits one GSM-7 segment with inviteURL.
 // It drops the host's message, then guestName, and then shortens the title.
 func buildInvitationSMS(event events.Event, guestName, inviteURL string) string {
 	title, name := convertToSMSLine(event.Title), convertToSMSLine(guestName)
-	date, link := ", "+clock.FormatDateTime(event.StartAt)+".", "RSVP: "+inviteURL
+	date, link := ", "+event.GetDates().Format()+".", "RSVP: "+inviteURL
 	opening := "You're invited to "
 
 	personalOpening := opening
@@ -89,9 +98,9 @@ func buildInvitationSMS(event events.Event, guestName, inviteURL string) string 
 		personalOpening = name + ", you're invited to "
 	}
 	for _, body := range []string{
-		joinNonEmpty(" ", personalOpening+title+date, convertToSMSLine(event.InvitationMessage), link),
-		joinNonEmpty(" ", personalOpening+title+date, link),
-		joinNonEmpty(" ", opening+title+date, link),
+		text.JoinNonEmpty(" ", personalOpening+title+date, convertToSMSLine(event.InvitationMessage), link),
+		text.JoinNonEmpty(" ", personalOpening+title+date, link),
+		text.JoinNonEmpty(" ", opening+title+date, link),
 	} {
 		if len(body) <= notify.SegmentLength {
 			return body
@@ -104,8 +113,4 @@ func buildInvitationSMS(event events.Event, guestName, inviteURL string) string 
 
 func convertToSMSLine(value string) string {
 	return text.CleanLine(notify.TransliterateToGSM(value))
-}
-
-func joinNonEmpty(separator string, parts ...string) string {
-	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), separator)
 }

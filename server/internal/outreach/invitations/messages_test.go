@@ -21,6 +21,7 @@ func TestInvitationSMSFitsOneSegmentWithItsLink(t *testing.T) {
 	sampleText := rapid.OneOf(rapid.StringN(0, 100, -1), rapid.StringMatching(`[a-zọ́Ṣ₦’… ]{40,100}`))
 	rapid.Check(t, func(t *rapid.T) {
 		event := events.Event{Title: sampleText.Draw(t, "title"), InvitationMessage: sampleText.Draw(t, "message"), StartAt: sampleStart}
+		event.SubEvents = []events.SubEvent{{StartAt: sampleStart}, {StartAt: sampleStart.AddDate(0, 0, rapid.IntRange(0, 60).Draw(t, "dayCount"))}}
 
 		body := notify.TransliterateToGSM(buildInvitationSMS(event, sampleText.Draw(t, "name"), sampleURL))
 

@@ -52,7 +52,7 @@ func (s *Service) canReach(guest guests.Guest, channel api.MessageChannel) bool 
 // filterRecipients keeps the guests that input selects.
 func filterRecipients(event events.Event, input api.SendInvitationsInput) guests.Scope {
 	return func(query *gorm.DB) *gorm.DB {
-		query = guests.FilterBySegment(event, guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel})(query)
+		query = guests.FilterBySegment(event, guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel, SubEventID: input.SubEventID})(query)
 		if optional.GetOr(input.OnlyFailed, false) {
 			query = query.Where(guestlists.HasFailedInvitationSQL)
 		}

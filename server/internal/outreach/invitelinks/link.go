@@ -11,7 +11,6 @@ import (
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/passimage"
 	"ariya/internal/core/events"
-	"ariya/internal/platform/clock"
 	"ariya/internal/platform/contact"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/slug"
@@ -90,12 +89,12 @@ func (s *Service) EncodeStoryPicture(ctx context.Context, event events.Event, li
 	if err != nil {
 		return nil, err
 	}
-	return passimage.EncodeStory(ctx, db, event, s.BuildURL(link))
+	return passimage.EncodeStory(ctx, db, event.NarrowForGroup(link.GroupName), s.BuildURL(link))
 }
 
 // buildShareText leaves out the venue, so replacing a leaked link takes it back.
 func buildShareText(event events.Event, url string) string {
-	return fmt.Sprintf("You’re invited to %s\n%s\n\nReply and get your pass: %s", event.Title, clock.FormatDateTime(event.StartAt), url)
+	return fmt.Sprintf("You’re invited to %s\n%s\n\nReply and get your pass: %s", event.Title, event.GetDates().Format(), url)
 }
 
 // toResponses converts links of event, each with its seats.
@@ -104,7 +103,7 @@ func (s *Service) toResponses(ctx context.Context, event events.Event, links []I
 	seatsByLinkID, err := guests.CountLinkSeats(s.DB.WithContext(ctx), linkIDs...)
 	return database.MapRows(links, func(link InviteLink) api.InviteLink {
 		url, seats := s.BuildURL(link), seatsByLinkID[link.ID]
-		shareText := buildShareText(event, url)
+		shareText := buildShareText(event.NarrowForGroup(link.GroupName), url)
 		return api.InviteLink{
 			ID: link.ID, EventID: link.EventID, IsMain: link.IsMain, GroupName: link.GroupName,
 			Token: link.Token, URL: url, ShareText: shareText, WhatsAppURL: contact.BuildWhatsAppURL("", shareText),

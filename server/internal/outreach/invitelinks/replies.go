@@ -106,7 +106,7 @@ func parseReply(input api.InviteLinkReplyInput) (guests.LinkReply, error) {
 	}
 	switch input.Rsvp {
 	case api.InviteLinkRsvpAccepted:
-		return guests.LinkReply{Details: details, Rsvp: api.RsvpAccepted, PartySize: input.PartySize}, nil
+		return guests.LinkReply{Details: details, Rsvp: api.RsvpAccepted, PartySize: input.PartySize, SubEventReplies: input.SubEventReplies}, nil
 	case api.InviteLinkRsvpDeclined:
 		return guests.LinkReply{Details: details, Rsvp: api.RsvpDeclined}, nil
 	default:

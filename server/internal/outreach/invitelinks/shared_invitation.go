@@ -17,7 +17,8 @@ import (
 
 // Terms is what a link and its event ask of a reply.
 type Terms struct {
-	Link        InviteLink
+	Link InviteLink
+	// Event is narrowed to the sub-events of the link's group.
 	Event       events.Event
 	NeedsTicket bool
 }
@@ -74,7 +75,7 @@ func (s *Service) getTerms(db *gorm.DB, token string) (Terms, error) {
 		return Terms{}, err
 	}
 	hasTiers, err := tickets.HasTiers(db, event.ID)
-	return Terms{Link: link, Event: event, NeedsTicket: event.RequireTicket && hasTiers}, err
+	return Terms{Link: link, Event: event.NarrowForGroup(link.GroupName), NeedsTicket: event.RequireTicket && hasTiers}, err
 }
 
 // NeedsApproval reports whether accepting is a request that the host answers.

@@ -36,7 +36,7 @@ func (s *Service) StartInvitationQueue(ctx context.Context, event events.Event, 
 	openQueue := func(tx *gorm.DB, queueID uuid.UUID) (Queue, error) {
 		return findOrCreateQueue(tx, Queue{
 			ID: queueID, EventID: event.ID, HasSelection: input.GuestIds != nil, CreatedAt: s.Clock.Now(),
-			Segment: guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel},
+			Segment: guests.Segment{GroupName: input.GroupName, TableLabel: input.TableLabel, SubEventID: input.SubEventID},
 		})
 	}
 	fillQueue := func(tx *gorm.DB, queueID uuid.UUID) (Queue, error) {
@@ -67,7 +67,8 @@ func findOrCreateQueue(tx *gorm.DB, candidate Queue) (Queue, error) {
 	query := tx.Where("id = ?", candidate.ID)
 	if !candidate.HasSelection {
 		query = tx.Where("event_id = ? AND audience IS NULL AND NOT has_selection", candidate.EventID).
-			Where("group_name IS NOT DISTINCT FROM ? AND table_label IS NOT DISTINCT FROM ?", candidate.GroupName, candidate.TableLabel)
+			Where("group_name IS NOT DISTINCT FROM ? AND table_label IS NOT DISTINCT FROM ?", candidate.GroupName, candidate.TableLabel).
+			Where("sub_event_id IS NOT DISTINCT FROM ?", candidate.SubEventID)
 	}
 	var matches []Queue
 	if err := query.Order("created_at").Find(&matches).Error; err != nil {

@@ -50,9 +50,11 @@ type StatusChange struct {
 
 // selectQueuedGuests selects the guests of queue who were sent its message or still need it.
 func selectQueuedGuests(db *gorm.DB, event events.Event, queue Queue) *gorm.DB {
-	needsMessage := db.Where("guests.rsvp = entries.initial_rsvp AND (entries.was_invited OR NOT " + isInvitedSQL + ")")
+	segment := guests.Segment{SubEventID: queue.SubEventID}
+	needsMessage := guests.FilterBySegment(event, segment)(db).
+		Where("guests.rsvp = entries.initial_rsvp AND (entries.was_invited OR NOT " + isInvitedSQL + ")")
 	if !queue.isForInvitations() {
-		needsMessage = guestlists.FilterBy(event, api.GuestFilter(*queue.Audience))(db)
+		needsMessage = guestlists.FilterWithin(event, segment, api.GuestFilter(*queue.Audience))(db)
 	}
 	return invitations.SelectInvitees(db, event.ID).
 		Select("guests.*, entries.id AS entry_id, entries.status AS entry_status, entries.sort_index").

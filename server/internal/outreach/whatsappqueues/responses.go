@@ -14,7 +14,6 @@ import (
 	"ariya/internal/platform/contact"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/optional"
-	"ariya/internal/platform/placeholders"
 	"ariya/internal/platform/text"
 )
 
@@ -34,7 +33,8 @@ func SummarizeQueue(db *gorm.DB, event events.Event, queue Queue) (api.WhatsAppQ
 	if err != nil {
 		return summary, fmt.Errorf("count entries of queue %s: %w", queue.ID, err)
 	}
-	summary.ID, summary.Audience, summary.GroupName, summary.TableLabel = queue.ID, queue.Audience, queue.GroupName, queue.TableLabel
+	summary.ID, summary.Audience = queue.ID, queue.Audience
+	summary.GroupName, summary.TableLabel, summary.SubEventID = queue.GroupName, queue.TableLabel, queue.SubEventID
 	return summary, nil
 }
 
@@ -109,7 +109,7 @@ func (q Queue) getTemplate(event events.Event, hasPass bool) string {
 }
 
 func (s *Service) toEntryResponse(event events.Event, queue Queue, row queuedGuest) api.QueueEntry {
-	message := placeholders.Fill(queue.getTemplate(event, row.HasPass()), row.Name, s.Guests.BuildInviteURL(row.Guest))
+	message := s.Invitations.FillTemplate(queue.getTemplate(event, row.HasPass()), event, row.Guest)
 	return api.QueueEntry{
 		ID: row.EntryID, GuestID: row.ID, Name: row.Name, Phone: row.Phone, GroupName: row.GroupName, Status: row.EntryStatus,
 		Text: message, URL: contact.BuildWhatsAppURL(text.FromOptional(row.Phone), message),

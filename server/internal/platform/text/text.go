@@ -2,6 +2,7 @@
 package text
 
 import (
+	"slices"
 	"strings"
 	"unicode"
 
@@ -74,4 +75,9 @@ func FromOptional(value *string) string {
 		return ""
 	}
 	return *value
+}
+
+// JoinNonEmpty joins the parts that are not empty with separator.
+func JoinNonEmpty(separator string, parts ...string) string {
+	return strings.Join(slices.DeleteFunc(slices.Clone(parts), func(part string) bool { return part == "" }), separator)
 }

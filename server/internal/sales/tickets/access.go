@@ -75,8 +75,8 @@ func (s *Service) GetCatalog(ctx context.Context, eventID uuid.UUID, inviteToken
 	var tiers []Tier
 	err = s.DB.WithContext(ctx).Where("event_id = ? AND archived_at IS NULL", eventID).Order("sequence").Find(&tiers).Error
 	return api.TicketCatalog{
-		Event:         s.Events.ToResponse(access.event, access.role),
-		Tiers:         s.toTierResponses(tiers, access.event),
+		Event:         s.Events.ToResponse(access.narrowToVisible(), access.role),
+		Tiers:         s.toTierResponses(tiers, access.narrowToPurchasable()),
 		NeedsApproval: access.needsApproval(),
 		GuestName:     access.findGuestName(),
 		Questions:     asked,

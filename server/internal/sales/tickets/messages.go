@@ -11,7 +11,6 @@ import (
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
 	"ariya/internal/finance/payments"
-	"ariya/internal/platform/clock"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/money"
 	"ariya/internal/platform/text"
@@ -57,11 +56,18 @@ func (s *Service) DeliverPasses(ctx context.Context, paymentID uuid.UUID) error 
 		if err != nil {
 			return err
 		}
+		recipients := make([]notify.Recipient, len(passes))
+		for index, pass := range passes {
+			holderEvent, err := narrowToPasses(tx, event, pass)
+			if err != nil {
+				return err
+			}
+			content := s.buildPassContent(holderEvent, order, pass)
+			recipients[index] = notify.Recipient{Content: content, Phone: order.BuyerPhone, Email: order.BuyerEmail, GuestID: pass.GuestID}
+		}
 		dispatch := order.newDispatch(event, notify.KindPass)
 		dispatch.Route = notify.RouteSMSAndEmail
-		_, err = s.Notify.SendMessages(tx, dispatch, database.MapRows(passes, func(pass api.TicketPass) notify.Recipient {
-			return notify.Recipient{Content: s.buildPassContent(event, order, pass), Phone: order.BuyerPhone, Email: order.BuyerEmail, GuestID: pass.GuestID}
-		})...)
+		_, err = s.Notify.SendMessages(tx, dispatch, recipients...)
 		return err
 	})
 }
@@ -77,7 +83,7 @@ func (s *Service) buildPassContent(event events.Event, order ticketOrder, pass a
 		Subject: "Your ticket for " + event.Title, Body: instruction + " " + pass.InviteURL, SMSBody: smsBody,
 		Layout: notify.EmailLayout{
 			HeaderColor: string(event.ThemeColor), Kicker: order.TierName, Heading: event.Title,
-			Subheading: clock.FormatDateTime(event.StartAt) + " · " + event.Venue,
+			Subheading: event.DescribeTimesAndVenues(),
 			Text:       instruction, ButtonLabel: "View your pass", ButtonURL: pass.InviteURL, PassCode: text.FromOptional(pass.PassCode),
 		},
 	}

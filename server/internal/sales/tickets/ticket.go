@@ -71,6 +71,10 @@ func (s *Service) GetOrder(ctx context.Context, paymentID uuid.UUID) (api.Ticket
 	}
 	isReachable := s.Notify.CanReach(order.BuyerPhone, order.BuyerEmail)
 	passes, err := s.listPasses(db, event, paymentID)
+	if err != nil {
+		return api.TicketOrder{}, err
+	}
+	event, err = narrowToPasses(db, event, passes...)
 	return api.TicketOrder{
 		Event: s.Events.ToResponse(event, event.GetAttendeeRole(len(passes) > 0)), TierName: order.TierName,
 		Quantity: order.Quantity, TotalKobo: order.computeTotalKobo(), Passes: passes, IsBuyerUnreachable: !isReachable,

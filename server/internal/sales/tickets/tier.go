@@ -56,7 +56,7 @@ func (s *Service) toTierResponse(tier Tier, event events.Event) api.TicketTier {
 	response := api.TicketTier{
 		ID: tier.ID, EventID: tier.EventID, Name: tier.Name, Description: tier.Description, PriceKobo: tier.PriceKobo,
 		Quantity: tier.Quantity, Sold: tier.Sold, Reserved: tier.Reserved, SalesStart: tier.SalesStart, SalesEnd: tier.SalesEnd,
-		Status: tier.computeStatus(event, s.Clock.Now()), RevenueKobo: tier.RevenueKobo,
+		Status: tier.computeStatus(event, s.Clock.Now()), RevenueKobo: tier.RevenueKobo, SubEvents: tier.listSubEvents(event),
 	}
 	if response.Status == api.TicketTierStatusOnSale || response.Status == api.TicketTierStatusReserved {
 		response.MaxOrderQuantity = tier.ComputeMaxOrderQuantity()

@@ -20,16 +20,22 @@ const (
 	regularGuestLength = 44
 )
 
+// maxListedSubEventCount is the most sub-events that fit a card with a line each.
+const maxListedSubEventCount = 4
+
 type accessCard struct{ site.PassCard }
 
-// DescribeTable returns an empty string for a guest without a table.
-func (a accessCard) DescribeTable() string {
-	return site.FormatTable(a.TableLabel)
+// DescribeEvent returns the lines under the title.
+func (a accessCard) DescribeEvent() string {
+	if len(a.SubEvents) > maxListedSubEventCount {
+		return a.Summary
+	}
+	return a.TimeAndVenue
 }
 
 // HasLongEventText reports whether the title and the venue need smaller type.
 func (a accessCard) HasLongEventText() bool {
-	return utf8.RuneCountInString(a.Title+a.TimeAndVenue) > regularEventLength
+	return utf8.RuneCountInString(a.Title+a.DescribeEvent()) > regularEventLength
 }
 
 // HasLongGuestText reports whether the name and the table need smaller type.

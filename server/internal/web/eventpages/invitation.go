@@ -7,6 +7,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/questions"
+	"ariya/internal/core/events"
 	"ariya/internal/outreach/invitations"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/web/site"
@@ -16,6 +17,22 @@ type invitationPage struct {
 	invitations.Invitation
 	Details        eventDetails
 	QuestionFields []site.QuestionField
+	// SessionChoices is empty unless the guest answers several sub-events.
+	SessionChoices []sessionChoice
+}
+
+// IsAwaitingReply reports whether the page opens with its reply form.
+func (i invitationPage) IsAwaitingReply() bool {
+	state := i.GetState()
+	return state == api.InvitationStateInvited || state == api.InvitationStateDeclined && i.GetPartySizeLimit() > 0
+}
+
+// CanChangeReply reports whether a guest with a pass has anything left to choose.
+func (i invitationPage) CanChangeReply() bool {
+	if len(i.SessionChoices) > 0 {
+		return i.HasPass()
+	}
+	return i.GetState() == api.InvitationStateGoing && (i.Guest.TicketID == nil || i.Guest.MaxPartySize > 1)
 }
 
 // BuildGreeting returns the line above the title.
@@ -52,7 +69,8 @@ func (p Pages) loadInvitationPage(c fiber.Ctx) (invitationPage, error) {
 	details := eventDetails{Event: invitation.Event, HostName: invitation.HostName, Links: *invitation.Links, Path: "/i/" + invitation.Guest.InviteToken}
 	state := invitation.GetState()
 	details.IsReplyByHidden = state != api.InvitationStateInvited && state != api.InvitationStateDeclined
-	return invitationPage{Invitation: invitation, Details: details}, nil
+	submittedReplies, _ := readSubEventReplies(c)
+	return invitationPage{Invitation: invitation, Details: details}.addSessions(submittedReplies), nil
 }
 
 func (p Pages) showInvitation(c fiber.Ctx) error {
@@ -66,12 +84,13 @@ func (p Pages) showInvitation(c fiber.Ctx) error {
 
 func (p Pages) renderInvitation(c fiber.Ctx, page invitationPage) error {
 	return p.Site.RenderPage(c, area, "invitation", site.View{
-		Title: page.Event.Title, Theme: site.NewTheme(page.Event), PreviewDescription: site.DescribeStart(page.Event.StartAt), Data: page,
+		Title: page.Event.Title, Theme: site.NewTheme(page.Event), PreviewDescription: site.DescribeDates(page.Event.GetDates()), Data: page,
 	})
 }
 
 func (p Pages) submitReply(c fiber.Ctx) error {
-	input := api.ReplyInput{Rsvp: api.Rsvp(c.FormValue("rsvp"))}
+	var input api.ReplyInput
+	input.SubEventReplies, input.Rsvp = readSubEventReplies(c)
 	if input.Rsvp == api.RsvpAccepted {
 		input.Answers = site.ReadAnswers(c, questions.AnswersField)
 	}
@@ -94,7 +113,12 @@ func (p Pages) sendInvitationCalendar(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	return p.sendCalendar(c, page.Details)
+	if page.HasPass() {
+		page.Details.Event = page.Guest.NarrowToAttended(page.Event)
+	}
+	return p.sendCalendar(c, page.Details, func(subEvent events.SubEvent) bool {
+		return page.Guest.HasInvitation() && page.Guest.IsInvitedTo(subEvent)
+	})
 }
 
 func (p Pages) sendPassImage(c fiber.Ctx) error {

@@ -9,6 +9,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/questions"
+	"ariya/internal/core/events"
 	"ariya/internal/outreach/invitations"
 	"ariya/internal/outreach/invitelinks"
 	"ariya/internal/platform/apperror"
@@ -40,6 +41,7 @@ func (p inviteLinkPage) ListPartySizes() []int {
 func (p Pages) loadInviteLinkPage(c fiber.Ctx) (inviteLinkPage, error) {
 	invitation, err := p.InviteLinks.GetSharedInvitation(c.Context(), c.Params("token"))
 	details := eventDetails{Event: invitation.Event, HostName: invitation.HostName, Path: invitation.Link.BuildPath()}
+	details.SessionCards = listSessionCards(invitation.Event)
 	return inviteLinkPage{SharedInvitation: invitation, Details: details}, err
 }
 
@@ -63,7 +65,7 @@ func (p Pages) renderInviteLink(c fiber.Ctx, form linkReplyForm) error {
 		}
 	}
 	return p.Site.RenderPage(c, area, "invite-link", site.View{
-		Title: page.Event.Title, Theme: site.NewTheme(page.Event), PreviewDescription: site.DescribeStart(page.Event.StartAt), Data: page,
+		Title: page.Event.Title, Theme: site.NewTheme(page.Event), PreviewDescription: site.DescribeDates(page.Event.GetDates()), Data: page,
 	})
 }
 
@@ -121,5 +123,5 @@ func (p Pages) sendInviteLinkCalendar(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	return p.sendCalendar(c, page.Details)
+	return p.sendCalendar(c, page.Details, func(subEvent events.SubEvent) bool { return subEvent.Includes(page.Link.GroupName, nil) })
 }

@@ -21,11 +21,12 @@ type linkReplyForm struct {
 	IdempotencyKey string
 	Name           string
 	// Contact is an email address if UsesEmail, and otherwise a phone number.
-	Contact   string
-	UsesEmail bool
-	PartySize string
-	Rsvp      string
-	Code      string
+	Contact         string
+	UsesEmail       bool
+	PartySize       string
+	Rsvp            string
+	SubEventReplies api.SubEventReplies
+	Code            string
 	// CodeReason says why the reply needs a code.
 	CodeReason string
 	// Errors maps a request field to the message shown beside it.
@@ -39,10 +40,11 @@ func newLinkReplyForm() linkReplyForm {
 }
 
 func readLinkReplyForm(c fiber.Ctx) linkReplyForm {
+	replies, rsvp := readSubEventReplies(c)
 	form := linkReplyForm{
 		IdempotencyKey: c.FormValue("idempotencyKey"), Name: c.FormValue("name"),
 		Contact: c.FormValue("contact"), UsesEmail: c.FormValue("contactType") == "email",
-		PartySize: c.FormValue("partySize"), Rsvp: c.FormValue("rsvp"),
+		PartySize: c.FormValue("partySize"), Rsvp: string(rsvp), SubEventReplies: replies,
 	}
 	// A reply without its code is answered with a new one.
 	if c.FormValue("action") != "resendCode" {
@@ -74,6 +76,7 @@ func (f linkReplyForm) buildRequest(c fiber.Ctx) (invitelinks.ReplyRequest, erro
 		return invitelinks.ReplyRequest{}, apperror.Invalid("This page was out of date. Open the link again.")
 	}
 	input := api.InviteLinkReplyInput{Name: f.Name, Rsvp: api.InviteLinkRsvp(f.Rsvp), Answers: site.ReadAnswers(c, questions.AnswersField)}
+	input.SubEventReplies = f.SubEventReplies
 	input.Phone, input.Email = f.splitContact()
 	if f.PartySize != "" {
 		partySize, err := strconv.Atoi(f.PartySize)

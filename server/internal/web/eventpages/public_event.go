@@ -4,6 +4,7 @@ import (
 	"github.com/gofiber/fiber/v3"
 	"github.com/google/uuid"
 
+	"ariya/internal/core/events"
 	"ariya/internal/outreach/discover"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/web/site"
@@ -20,8 +21,9 @@ func (p Pages) loadPublicEventPage(c fiber.Ctx) (publicEventPage, error) {
 		return publicEventPage{}, apperror.NotFound("event")
 	}
 	public, err := p.Discover.GetPublicEvent(c.Context(), eventID)
+	public.Event = public.Event.NarrowForVisitor()
 	details := eventDetails{Event: public.Event, HostName: public.HostName, Links: public.Links, Path: "/e/" + eventID.String()}
-	details.IsReplyByHidden = public.IsTicketOnly()
+	details.SessionCards, details.IsReplyByHidden = listSessionCards(public.Event), public.IsTicketOnly()
 	return publicEventPage{PublicEvent: public, Details: details}, err
 }
 
@@ -31,7 +33,7 @@ func (p Pages) showPublicEvent(c fiber.Ctx) error {
 		return err
 	}
 	return p.Site.RenderPage(c, area, "public-event", site.View{
-		Title: page.Event.Title, Theme: site.NewTheme(page.Event), PreviewDescription: site.DescribeStart(page.Event.StartAt), IsIndexable: true, Data: page,
+		Title: page.Event.Title, Theme: site.NewTheme(page.Event), PreviewDescription: site.DescribeDates(page.Event.GetDates()), IsIndexable: true, Data: page,
 	})
 }
 
@@ -40,5 +42,5 @@ func (p Pages) sendPublicCalendar(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	return p.sendCalendar(c, page.Details)
+	return p.sendCalendar(c, page.Details, func(subEvent events.SubEvent) bool { return subEvent.IsForEveryone })
 }

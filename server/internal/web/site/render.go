@@ -4,12 +4,11 @@ import (
 	"crypto/rand"
 	"fmt"
 	"strings"
-	"time"
 
 	"github.com/gofiber/fiber/v3"
 
 	"ariya/internal/api"
-	"ariya/internal/platform/clock"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/httpserver"
 )
 
@@ -35,9 +34,9 @@ type View struct {
 	Path       string
 }
 
-// DescribeStart returns the PreviewDescription of a page that invites to an event.
-func DescribeStart(startAt time.Time) string {
-	return "Join us on " + clock.FormatLongDateTime(startAt) + "."
+// DescribeDates returns the PreviewDescription of a page that invites to an event.
+func DescribeDates(dates events.Dates) string {
+	return "Join us on " + dates.FormatLong() + "."
 }
 
 // RenderPage sends templates/<name>.html of area inside the layout.

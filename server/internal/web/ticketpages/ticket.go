@@ -1,6 +1,7 @@
 package ticketpages
 
 import (
+	"fmt"
 	"path"
 	"slices"
 
@@ -11,6 +12,7 @@ import (
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 	"ariya/internal/sales/tickets"
 	"ariya/internal/web/site"
@@ -30,6 +32,19 @@ type ticketsPage struct {
 	Restriction *api.Restriction
 }
 
+// GetDates returns the dates of the sub-events that the buyer sees.
+func (page ticketsPage) GetDates() events.Dates {
+	return events.GetResponseDates(page.Event)
+}
+
+// DescribeVenue returns the venue, or the number of sub-events when the buyer sees several.
+func (page ticketsPage) DescribeVenue() string {
+	if subEventCount := len(optional.GetOr(page.Event.SubEvents, nil)); subEventCount > 1 {
+		return fmt.Sprintf("%d sessions", subEventCount)
+	}
+	return page.Event.Venue
+}
+
 type tierCard struct {
 	api.TicketTier
 	AvailableCount  int
@@ -42,7 +57,7 @@ func (p Pages) showTickets(c fiber.Ctx) error {
 		return err
 	}
 	return p.Site.RenderPage(c, area, "tickets", site.View{
-		Title: "Tickets for " + page.Event.Title, Theme: newResponseTheme(page.Event), PreviewDescription: site.DescribeStart(page.Event.StartAt), Data: page,
+		Title: "Tickets for " + page.Event.Title, Theme: newResponseTheme(page.Event), PreviewDescription: site.DescribeDates(page.GetDates()), Data: page,
 	})
 }
 

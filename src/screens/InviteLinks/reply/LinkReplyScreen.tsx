@@ -23,10 +23,11 @@ import {ListRow} from '../../../components/lists/ListRow';
 import {QueryScreen} from '../../../components/states/QueryScreen';
 import {Text} from '../../../components/text/Text';
 import type {ScreenProps} from '../../../navigation/types';
-import {formatDateTime} from '../../../utils/dates';
+import {formatEventStart} from '../../../utils/subEvents';
 import {formatPhone} from '../../../utils/text';
 import {CodeTimer} from '../../Auth/CodeTimer';
 import {AnswerFields} from '../../Questions/answers/AnswerFields';
+import {SessionChoices} from './SessionChoices';
 import {useLinkReplyForm} from './useLinkReplyForm';
 
 interface ReplyProps {
@@ -60,8 +61,16 @@ export function LinkReplyScreen({route}: ScreenProps<'LinkReply'>) {
 function LinkReplyForm({invitation, rsvp}: ReplyProps) {
   const {event, maxPartySize} = invitation;
   const {t} = useTranslation();
-  const {form, submitForm, questions, ownContact, clearOwnContact, pendingCode, recordCodeSent} =
-    useLinkReplyForm(invitation, rsvp);
+  const {
+    form,
+    submitForm,
+    questions,
+    answerableSubEvents,
+    ownContact,
+    clearOwnContact,
+    pendingCode,
+    recordCodeSent,
+  } = useLinkReplyForm(invitation, rsvp);
   const {control} = form;
   const partySize = useController({control, name: 'partySize'});
   // Seats can run out while the form is open, and a larger party must then be able to shrink.
@@ -86,7 +95,7 @@ function LinkReplyForm({invitation, rsvp}: ReplyProps) {
           <ListRow
             leading={<CoverThumbnail branding={event} />}
             title={event.title}
-            caption={formatDateTime(event.startAt)}
+            caption={formatEventStart(event)}
           />
         </Card>
         <View>
@@ -133,6 +142,7 @@ function LinkReplyForm({invitation, rsvp}: ReplyProps) {
         )}
         <FieldError message={partySize.fieldState.error?.message} />
         <FormProvider {...form}>
+          <SessionChoices subEvents={answerableSubEvents} />
           <AnswerFields questions={questions} />
         </FormProvider>
         {pendingCode && (

@@ -1,11 +1,12 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../../../../App';
 import {createFakeDevice} from '../../../../jest/fakeDevice';
-import {session} from '../../../../jest/fixtures';
+import {buildEvent, session} from '../../../../jest/fixtures';
 import {buildAcceptedInvitation} from '../../../../jest/invitationFixtures';
 import {buildSharedInvitation, linkToken} from '../../../../jest/inviteLinkFixtures';
 import {getRequestBodies, mockServer} from '../../../../jest/mockServer';
 import {advanceTime, apiUrl, pressButton, renderScreen} from '../../../../jest/renderScreen';
+import {engagement, reception} from '../../../../jest/subEventFixtures';
 import {inviteLinkScreens} from '../routes';
 
 const linkPath = `/invite-links/${linkToken}`;
@@ -115,4 +116,17 @@ test('a signed-out guest goes from the link to their pass', async () => {
   await pressButton('Send reply');
 
   expect(await screen.findByLabelText(/^QR pass/)).toBeOnTheScreen();
+});
+
+test('an acceptance can leave out a session', async () => {
+  await openLink({event: buildEvent({subEvents: [engagement, reception]})});
+  mockServer.onPost(repliesPath).reply(201, reply);
+
+  await pressButton('Accept');
+  fireEvent.press(await screen.findByRole('radio', {name: 'Decline Engagement'}));
+  await pressButton('Send reply');
+
+  expect(getRequestBodies('post', repliesPath)).toMatchObject([
+    {rsvp: 'accepted', subEventReplies: {engagement: 'declined', reception: 'accepted'}},
+  ]);
 });

@@ -10,6 +10,7 @@ import {emptyContactValues, selectContact} from '../../../components/forms/FormC
 import {useSession} from '../../../context/services';
 import type {PendingCode} from '../../../db/pendingCode';
 import type {ScreenProps} from '../../../navigation/types';
+import {areAllDeclined} from '../../Invitations/useReplyDraft';
 import {fillAnswers} from '../../Questions/answers/answerValues';
 
 /** The state of a reply through an invite link, including the code that the server may ask for. */
@@ -22,11 +23,19 @@ export function useLinkReplyForm(
   const reply = useLinkReply(invitation.token);
   const sendCode = useSendCode();
   const questions = rsvp === 'accepted' ? invitation.questions ?? [] : [];
+  const {subEvents = []} = invitation.event;
+  // A ticket decides the sub-events itself.
+  const answerableSubEvents =
+    rsvp === 'accepted' && subEvents.length > 1 && !invitation.needsTicket ? subEvents : [];
+  const defaultReplies: Schemas['SubEventReplies'] = Object.fromEntries(
+    answerableSubEvents.map(({id}) => [id, 'accepted']),
+  );
   const form = useForm({
     defaultValues: {
       ...emptyContactValues,
       name: user?.displayName ?? '',
       partySize: 1,
+      subEventReplies: defaultReplies,
       code: '',
       answers: fillAnswers(questions),
     },
@@ -51,13 +60,15 @@ export function useLinkReplyForm(
     navigation.navigate(user ? signedInRoute : 'SignedOutReply', {token});
   }
 
-  const submitForm = createSubmitHandler(form, async ({name, partySize, code, answers}) => {
+  const submitForm = createSubmitHandler(form, async values => {
+    const {name, partySize, subEventReplies, code, answers} = values;
     try {
       const input = {
         ...contact,
         name,
-        rsvp,
+        rsvp: areAllDeclined(subEventReplies) ? 'declined' : rsvp,
         partySize,
+        subEventReplies: answerableSubEvents.length > 0 ? subEventReplies : undefined,
         code: pendingCode && code,
         answers: questions.length > 0 ? answers : undefined,
       };
@@ -76,6 +87,7 @@ export function useLinkReplyForm(
     form,
     submitForm,
     questions,
+    answerableSubEvents,
     ownContact,
     clearOwnContact: () => setOwnContact(undefined),
     pendingCode,

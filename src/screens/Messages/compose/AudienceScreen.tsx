@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useAnnouncementPreview, useAudience} from '../../../api/messages';
+import {useSubEventSummaries} from '../../../api/subEvents';
 import type {Schemas} from '../../../api/types';
 import {Avatar} from '../../../components/graphics/Avatar';
 import {FilterPill} from '../../../components/inputs/FilterPill';
@@ -23,9 +24,13 @@ function renderGuest({name, phone, email, cause}: Schemas['AudienceGuest']) {
 export function AudienceScreen({navigation, route}: ScreenProps<'MessageAudience'>) {
   const {t} = useTranslation();
   const {eventId, choice, reach} = route.params;
+  const subEvents = useSubEventSummaries(eventId);
   const guests = useAudience(eventId, choice, reach);
   const preview = useAnnouncementPreview(eventId, {...choice, message: ''}).data;
-  const caption = joinDetails(describeAudience(choice), t(`messages.channels.${choice.channel}`));
+  const caption = joinDetails(
+    describeAudience(choice, subEvents),
+    t(`messages.channels.${choice.channel}`),
+  );
 
   const pills = (
     <PillScroller>

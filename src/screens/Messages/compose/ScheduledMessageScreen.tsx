@@ -12,9 +12,24 @@ import type {MessageValues} from './messageValues';
 export function ScheduledMessageScreen({navigation, route}: ScreenProps<'ScheduledMessage'>) {
   const {t} = useTranslation();
   const {eventId, announcement} = route.params;
-  const {id, message, audience, groupName, tableLabel, channel = 'sms', sendAt} = announcement;
+  const {
+    id,
+    message,
+    audience,
+    groupName,
+    tableLabel,
+    subEventId,
+    channel = 'sms',
+    sendAt,
+  } = announcement;
   const form = useForm<MessageValues>({
-    defaultValues: {message, audience, segment: {groupName, tableLabel}, channel, sendAt},
+    defaultValues: {
+      message,
+      audience,
+      segment: {groupName, tableLabel, subEventId},
+      channel,
+      sendAt,
+    },
   });
   const cancelAnnouncement = useCancelAnnouncement(eventId, id);
   const [isCancelling, setIsCancelling] = useState(false);

@@ -19,6 +19,7 @@ export function convertToInput({
     ...values,
     groupName: segment.groupName,
     tableLabel: segment.tableLabel,
+    subEventId: segment.subEventId,
     sendAt: sendAt && values.channel !== 'whatsapp' ? sendAt : undefined,
   };
 }

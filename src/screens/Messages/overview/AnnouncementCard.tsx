@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSubEventSummaries} from '../../../api/subEvents';
 import type {Schemas} from '../../../api/types';
 import {Card} from '../../../components/layout/Card';
 import {Divider} from '../../../components/layout/Divider';
@@ -20,6 +21,7 @@ interface AnnouncementCardProps {
 
 export function AnnouncementCard({eventId, announcement}: AnnouncementCardProps) {
   const {t} = useTranslation();
+  const subEvents = useSubEventSummaries(eventId);
   const {message, reminderKind, sendAt, channel} = announcement;
   return (
     <Card hasRows>
@@ -33,7 +35,7 @@ export function AnnouncementCard({eventId, announcement}: AnnouncementCardProps)
         <Text variant="caption" color="textSecondary">
           {joinDetails(
             formatDateTime(sendAt),
-            describeAudience(announcement),
+            describeAudience(announcement, subEvents),
             channel && t(`messages.channels.${channel}`),
           )}
         </Text>

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useTranslation} from 'react-i18next';
+import {useSubEventSummaries} from '../../../api/subEvents';
 import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/buttons/Button';
 import {IconBadge} from '../../../components/graphics/IconBadge';
@@ -16,8 +17,9 @@ interface QueueCardProps {
 
 export function QueueCard({eventId, queue}: QueueCardProps) {
   const {t} = useTranslation();
+  const subEvents = useSubEventSummaries(eventId);
   const {navigate} = useNavigation();
-  const name = describeAudience(queue);
+  const name = describeAudience(queue, subEvents);
   return (
     <Card variant="brand" hasRows>
       <ListRow

@@ -24,12 +24,18 @@ export function ReminderSheet({eventId, reminder, caption, onClose}: ReminderShe
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const overlay = useOverlay(onClose);
-  const {kind, state, audience, message} = reminder;
-  const choice = {audience, channel: 'sms'} as const;
+  const {kind, state, audience, message, subEventId} = reminder;
+  const choice = {audience, subEventId, channel: 'sms'} as const;
   const preview = useAnnouncementPreview(eventId, {...choice, message});
 
   function composeReminder(channel: Schemas['AnnouncementChannel']) {
-    navigate('Announcement', {eventId, audience, channel, suggestedMessage: message});
+    navigate('Announcement', {
+      eventId,
+      audience,
+      channel,
+      suggestedMessage: message,
+      segment: {subEventId},
+    });
   }
 
   const actions = [
@@ -58,7 +64,7 @@ export function ReminderSheet({eventId, reminder, caption, onClose}: ReminderShe
         }
       />
       <Text variant="caption" color="textSecondary" align="center">
-        {t('messages.reminders.hint')}
+        {t(subEventId ? 'messages.reminders.sessionsHint' : 'messages.reminders.hint')}
       </Text>
       <ActionRows overlay={overlay} actions={actions} />
     </Sheet>

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
+import {useSubEventSummaries} from '../../../api/subEvents';
 import type {Schemas} from '../../../api/types';
 import {IconBadge} from '../../../components/graphics/IconBadge';
 import {Card} from '../../../components/layout/Card';
@@ -18,12 +19,13 @@ interface ScheduledCardProps {
 
 export function ScheduledCard({eventId, upcoming}: ScheduledCardProps) {
   const {t} = useTranslation();
+  const subEvents = useSubEventSummaries(eventId);
   const {navigate} = useNavigation();
 
   function renderAnnouncement(announcement: Schemas['Announcement']) {
     const {id, message, sendAt, channel = 'sms'} = announcement;
     const recipients = joinDetails(
-      describeAudience(announcement),
+      describeAudience(announcement, subEvents),
       t(`messages.channels.${channel}`),
     );
     return (

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSubEventSummaries} from '../../../api/subEvents';
 import type {Schemas} from '../../../api/types';
 import {useQueueEntries, useUpdateQueue, useWhatsAppQueue} from '../../../api/whatsAppQueues';
 import {Button} from '../../../components/buttons/Button';
@@ -25,6 +26,7 @@ const captionColors = {pending: undefined, sent: 'success', skipped: 'warning'} 
 export function QueueEntriesScreen({route}: ScreenProps<'QueueEntries'>) {
   const {t} = useTranslation();
   const {eventId, queueId} = route.params;
+  const subEvents = useSubEventSummaries(eventId);
   const [filter, setFilter] = useState<Schemas['QueueEntryStatus']>();
   const [isStopping, setIsStopping] = useState(false);
   const {summary, restriction} = useWhatsAppQueue(eventId, queueId).data ?? {};
@@ -90,7 +92,7 @@ export function QueueEntriesScreen({route}: ScreenProps<'QueueEntries'>) {
       header={
         <Header
           title={t('messages.queue.cardTitle')}
-          caption={summary && describeAudience(summary)}
+          caption={summary && describeAudience(summary, subEvents)}
         />
       }
       footer={

@@ -4,6 +4,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSubEventSummaries} from '../../../api/subEvents';
 import type {Schemas} from '../../../api/types';
 import {useWhatsAppQueue} from '../../../api/whatsAppQueues';
 import {Button} from '../../../components/buttons/Button';
@@ -27,6 +28,7 @@ import {useEntryActions} from './useEntryActions';
 export function WhatsAppQueueScreen({navigation, route}: ScreenProps<'WhatsAppQueue'>) {
   const {t} = useTranslation();
   const {eventId, queueId} = route.params;
+  const subEvents = useSubEventSummaries(eventId);
   const query = useWhatsAppQueue(eventId, queueId);
   const {changeStatus, activeChange, unconfirmedEntry} = useEntryActions(eventId, queueId);
   const [isEditing, setIsEditing] = useState(false);
@@ -78,7 +80,7 @@ export function WhatsAppQueueScreen({navigation, route}: ScreenProps<'WhatsAppQu
         header={
           <Header
             title={t('messages.queue.title')}
-            caption={describeAudience(summary)}
+            caption={describeAudience(summary, subEvents)}
             backIcon="close"
             actions={[listAction]}
           />

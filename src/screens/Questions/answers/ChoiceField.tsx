@@ -1,12 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Touchable} from '../../../components/buttons/Touchable';
-import {Icon} from '../../../components/graphics/Icon';
+import {ChoicePill} from '../../../components/inputs/ChoicePill';
 import {FieldError} from '../../../components/inputs/FieldError';
 import {Text} from '../../../components/text/Text';
-import {colors} from '../../../constants/colors';
-import {minTouchSize, spacing} from '../../../constants/layout';
+import {spacing} from '../../../constants/layout';
 
 interface ChoiceFieldProps {
   label: string;
@@ -36,24 +33,13 @@ export function ChoiceField({
   function renderChoice(choice: string) {
     const isSelected = choice === value;
     return (
-      <Touchable
+      <ChoicePill
         key={choice}
-        role="radio"
-        aria-checked={isSelected}
+        label={choice}
+        isSelected={isSelected}
+        isOnDark={isOnDark}
         onPress={() => onChange(isSelected && isOptional ? '' : choice)}
-        style={[
-          styles.pill,
-          isOnDark && styles.pillOnDark,
-          isSelected && (isOnDark ? styles.selectedOnDark : styles.selected),
-        ]}>
-        {isSelected && <Icon icon={Check} size={15} />}
-        <Text
-          weight={isSelected ? 'semibold' : 'medium'}
-          color={isSelected ? 'textPrimary' : textColor}
-          style={styles.choice}>
-          {choice}
-        </Text>
-      </Touchable>
+      />
     );
   }
 
@@ -79,22 +65,4 @@ export function ChoiceField({
 const styles = StyleSheet.create({
   field: {gap: 6},
   pills: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  pill: {
-    minWidth: minTouchSize,
-    maxWidth: '100%',
-    minHeight: minTouchSize,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.xs,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    borderRadius: minTouchSize / 2,
-  },
-  pillOnDark: {borderColor: colors.borderButtonOnDark},
-  selected: {borderColor: colors.primary, backgroundColor: colors.primary},
-  selectedOnDark: {borderColor: colors.surface, backgroundColor: colors.surface},
-  choice: {flexShrink: 1},
 });

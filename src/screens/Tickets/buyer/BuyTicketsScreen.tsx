@@ -16,7 +16,7 @@ import {QueryScreen} from '../../../components/states/QueryScreen';
 import {StaleDataBanner} from '../../../components/states/StaleDataBanner';
 import {Text} from '../../../components/text/Text';
 import type {ScreenProps} from '../../../navigation/types';
-import {formatDateTime} from '../../../utils/dates';
+import {describeEventVenue, formatEventStart} from '../../../utils/subEvents';
 import {joinDetails} from '../../../utils/text';
 import {QuantityBar} from './QuantityBar';
 import {TierOption} from './TierOption';
@@ -92,7 +92,7 @@ function CatalogCover({event}: {event: Schemas['Event']}) {
       </Text>
       <CoverTitle role="heading" title={event.title} />
       <Text color="textOnDarkSecondary" numberOfLines={2}>
-        {joinDetails(formatDateTime(event.startAt), event.venue)}
+        {joinDetails(formatEventStart(event), describeEventVenue(event))}
       </Text>
     </Cover>
   );

@@ -20,6 +20,7 @@ import {useCheckoutSubmit} from '../../Checkout/useCheckoutSubmit';
 import {useProductCheckout} from '../../Checkout/useProductCheckout';
 import {fillAnswers} from '../../Questions/answers/answerValues';
 import {formatPrice} from '../formatPrice';
+import {TierSessions} from '../TierSessions';
 import {BuyerFields, type BuyerValues} from './BuyerFields';
 
 export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
@@ -28,7 +29,8 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
   const user = useSession(state => state.session?.user);
   const createOrder = useCreateTicketOrder();
   const catalog = useTicketCatalog(chosenTier.eventId, inviteToken).data;
-  const tier = catalog?.tiers.find(({id}) => id === chosenTier.id) ?? chosenTier;
+  const listedTier = catalog?.tiers.find(({id}) => id === chosenTier.id);
+  const tier = listedTier ?? chosenTier;
   const questions = catalog?.questions ?? [];
   const checkout = useProductCheckout(tier.id);
   const expectedAmountKobo = tier.priceKobo * quantity;
@@ -81,6 +83,7 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
         <Card variant="brand" hasRows>
           <DividedRows>
             <DetailRow label={t('tickets.summary.ticket')} value={tier.name} />
+            {listedTier?.subEvents && <TierSessions subEvents={listedTier.subEvents} />}
             <DetailRow
               label={t('tickets.buy.quantity')}
               value={t('tickets.summary.line', {quantity, name: formatPrice(tier.priceKobo)})}

@@ -5,7 +5,7 @@
 .card-event { grid-column: 1 / -1; margin: 0 4mm; padding: 1.5mm 0; border-bottom: 0.2mm solid var(--border-button); font-size: 10.5pt; }
 .card-event.long { font-size: 8.5pt; }
 .card-event .display-small { color: var(--theme-base); font-size: 1em; }
-.card-event .caption { font-size: 0.75em; line-height: 1.25; }
+.card-event .caption { font-size: 0.75em; line-height: 1.25; white-space: pre-line; }
 .card-guest { display: grid; gap: 1mm; padding: 1mm 0 1mm 4mm; font-size: 17pt; line-height: 1.15; }
 .card-guest.long { font-size: 11.5pt; }
 .card-guest .caption { font-size: 9pt; }

@@ -20,7 +20,7 @@
       <div class="card-band pattern"></div>
       <div class="card-event{{if .HasLongEventText}} long{{end}}">
         <p class="display-small">{{.Title}}</p>
-        <p class="caption">{{.TimeAndVenue}}</p>
+        <p class="caption">{{.DescribeEvent}}</p>
       </div>
       <div class="card-guest{{if .HasLongGuestText}} long{{end}}">
         <b><bdi>{{.Name}}</bdi></b>

@@ -5,7 +5,7 @@
   <header class="cover">
     {{template "coverArt" .Theme}}
     <div class="cover-text">
-      <p class="kicker">{{formatDateTime .Data.Event.StartAt}}</p>
+      <p class="kicker">{{.Data.Event.GetDates.Format}}</p>
       <h1 class="display-large">{{.Title}}</h1>
     </div>
   </header>

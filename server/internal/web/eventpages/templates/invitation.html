@@ -1,4 +1,4 @@
-{{define "styles"}}{{inlineStyle "event"}}{{if .Data.Details.Links.LeadFund}}{{inlineStyle "fund"}}{{end}}{{inlineStyle "pass"}}{{if .Data.Questions}}{{inlineStyle "questions"}}{{end}}{{end}}
+{{define "styles"}}{{inlineStyle "event"}}{{if .Data.Details.SessionCards}}{{inlineStyle "sessions"}}{{end}}{{if .Data.Details.Links.LeadFund}}{{inlineStyle "fund"}}{{end}}{{inlineStyle "pass"}}{{if .Data.Questions}}{{inlineStyle "questions"}}{{end}}{{end}}
 {{define "bodyClass"}}themed{{end}}
 
 {{define "content"}}
@@ -18,6 +18,9 @@
     {{else if eq $state "rejected"}}<p class="notice neutral"><b>Your request wasn’t approved</b>The host couldn’t make room this time.</p>
     {{else if eq $state "refunded"}}<p class="notice neutral"><b>This ticket was refunded</b>Its pass no longer works.</p>
     {{else}}{{template "restrictionNotice" .Event.FindReplyRestriction}}
+    {{end}}
+    {{if and (not .Event.ListSubEvents) (eq $state "invited" "declined" "going")}}
+    <p class="notice warning"><b>The host hasn’t added you to a session yet</b>Times and venues appear here once they do.</p>
     {{end}}
     {{if .IsRefundAwaitingFunds}}<p class="notice warning"><b>The refund is awaiting funds</b>We send it as soon as the host’s wallet covers it.</p>{{end}}
 
@@ -40,16 +43,15 @@
     {{if and .Event.InvitationMessage (.Event.Allows "reply") .Guest.HasInvitation}}
     <div class="rows host-message"><h2 class="kicker">From your host</h2><p>{{.Event.InvitationMessage}}</p></div>
     {{end}}
-    {{$awaitsReply := or (eq $state "invited") (and (eq $state "declined") .Event.AreRepliesOpen)}}
     {{/* A form with questions is too tall for the action bar. */}}
-    {{if and $awaitsReply .Questions}}{{template "replyForm" .}}{{end}}
+    {{if and .IsAwaitingReply .Questions}}{{template "replyForm" .}}{{end}}
     {{template "eventLinks" .Details}}
 
-    {{if and $awaitsReply (not .Questions)}}
+    {{if and .IsAwaitingReply (not .Questions)}}
     <div class="action-bar">{{template "replyForm" .}}</div>
     {{else if eq $state "awaiting_ticket"}}
     <div class="action-bar"><a class="button" href="{{.Details.Path}}/tickets">Get tickets</a></div>
-    {{else if and (eq $state "going") (or (not .Guest.TicketID) (gt .Guest.MaxPartySize 1))}}
+    {{else if .CanChangeReply}}
     <div class="rows">
       <details>
         <summary class="row"><b class="row-text">Change reply</b>{{inlineIcon "chevron-down"}}</summary>
@@ -64,7 +66,8 @@
 {{end}}
 
 {{define "replyForm"}}
-<form class="reply" method="post" action="{{.Details.Path}}">
+<form class="reply" id="reply-form" method="post" action="{{.Details.Path}}">
+  {{if not .IsAwaitingReply}}{{template "sessionChoices" .SessionChoices}}{{end}}
   {{if gt .GetPartySizeLimit 1}}
   <label>People coming
     <select class="input" name="partySize">
@@ -77,10 +80,10 @@
   <button class="visually-hidden" name="rsvp" value="accepted" tabindex="-1" aria-hidden="true"></button>
   {{template "questionFields" .QuestionFields}}
   {{end}}
-  {{if not .Guest.TicketID}}
-  <button class="button outline" name="rsvp" value="declined" formnovalidate{{if eq .Guest.Rsvp "declined"}} disabled{{end}}>Decline</button>
+  {{if not (or .Guest.TicketID .ListCheckedInSubEventIDs)}}
+  <button class="button outline" name="rsvp" value="declined" formnovalidate{{if eq .Guest.Rsvp "declined"}} disabled{{end}}>Decline{{if .SessionChoices}} all{{end}}</button>
   {{end}}
-  {{if .GetPartySizeLimit}}<button class="button" name="rsvp" value="accepted">{{inlineIcon "check"}}Accept</button>{{end}}
+  {{if .GetPartySizeLimit}}<button class="button" name="rsvp" value="accepted">{{if .SessionChoices}}Send reply{{else}}{{inlineIcon "check"}}Accept{{end}}</button>{{end}}
 </form>
 {{end}}
 

@@ -1,4 +1,4 @@
-{{define "styles"}}{{inlineStyle "event"}}{{inlineStyle "invite-link"}}{{if .Data.Questions}}{{inlineStyle "questions"}}{{end}}{{end}}
+{{define "styles"}}{{inlineStyle "event"}}{{if .Data.Details.SessionCards}}{{inlineStyle "sessions"}}{{end}}{{inlineStyle "invite-link"}}{{if .Data.Questions}}{{inlineStyle "questions"}}{{end}}{{end}}
 {{define "bodyClass"}}themed{{end}}
 
 {{define "content"}}
@@ -6,7 +6,7 @@
   {{with .Data}}
   {{$restriction := .FindRestriction}}
   {{if $restriction}}{{template "eventHeader" .Details.BuildHeader ""}}{{else}}{{template "eventHeader" .Details.BuildHeader "You’re invited"}}{{end}}
-  <p class="event-date secondary">{{formatDateTime .Event.StartAt}} · <a href="#details">Details{{inlineIcon "chevron-down"}}</a></p>
+  <p class="event-date secondary">{{.Event.GetDates.Format}} · <a href="#details">Details{{inlineIcon "chevron-down"}}</a></p>
   <div class="stack">
     {{with .PreviousReply}}
     <div class="rows previous-reply">
@@ -36,7 +36,7 @@
 
 {{define "linkReplyForm"}}
 {{$form := .Form}}
-<form class="link-reply" method="post" action="{{.Details.Path}}">
+<form class="link-reply" id="reply-form" method="post" action="{{.Details.Path}}">
   <input type="hidden" name="idempotencyKey" value="{{$form.IdempotencyKey}}">
   <label class="boxed-field">
     <span>Your name</span>
@@ -63,8 +63,8 @@
     </select>
   </label>
   {{end}}
-  {{if not (and $form.NeedsCode (eq $form.Rsvp "declined"))}}{{template "questionFields" .QuestionFields}}{{end}}
-  {{with or $form.FormError $form.Errors.partySize $form.Errors.answers}}<p class="notice error" role="alert" tabindex="-1" autofocus>{{.}}</p>{{end}}
+  {{if not (and $form.NeedsCode (eq $form.Rsvp "declined"))}}{{template "sessionChoices" .ListSessionChoices}}{{template "questionFields" .QuestionFields}}{{end}}
+  {{with or $form.FormError $form.Errors.partySize $form.Errors.subEventReplies $form.Errors.answers}}<p class="notice error" role="alert" tabindex="-1" autofocus>{{.}}</p>{{end}}
 
   {{if $form.NeedsCode}}
   {{with $form.CodeReason}}<p class="notice neutral" role="status">{{.}}</p>{{end}}
@@ -79,7 +79,7 @@
   {{/* Accept comes first, because the Enter key presses a form's first button. */}}
   <div class="reply-buttons">
     <button class="button" name="rsvp" value="accepted">{{template "acceptLabel" .}}</button>
-    <button class="button outline" name="rsvp" value="declined" formnovalidate>Decline</button>
+    <button class="button outline" name="rsvp" value="declined" formnovalidate>Decline{{if .ListSessionChoices}} all{{end}}</button>
   </div>
   <p class="caption reply-hint">
     {{- if .NeedsApproval}}The host approves each reply. We’ll message you when they do.
@@ -94,6 +94,6 @@
 </form>
 {{end}}
 
-{{define "acceptLabel"}}{{if .NeedsApproval}}Ask to come{{else}}{{inlineIcon "check"}}Accept{{end}}{{end}}
+{{define "acceptLabel"}}{{if .NeedsApproval}}Ask to come{{else if .ListSessionChoices}}Send reply{{else}}{{inlineIcon "check"}}Accept{{end}}{{end}}
 
 {{define "replyError"}}{{with .}}<p class="notice error" role="alert">{{.}}</p>{{end}}{{end}}

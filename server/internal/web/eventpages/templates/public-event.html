@@ -1,4 +1,4 @@
-{{define "styles"}}{{inlineStyle "event"}}{{if .Data.Details.Links.LeadFund}}{{inlineStyle "fund"}}{{end}}{{end}}
+{{define "styles"}}{{inlineStyle "event"}}{{if .Data.Details.SessionCards}}{{inlineStyle "sessions"}}{{end}}{{if .Data.Details.Links.LeadFund}}{{inlineStyle "fund"}}{{end}}{{end}}
 {{define "bodyClass"}}themed{{end}}
 
 {{define "content"}}

@@ -12,3 +12,5 @@
 .pass-row > * { margin: 4px; }
 .pass-row dd { font-weight: 600; }
 .pass-name { font-size: 1.25rem; font-weight: 700; letter-spacing: -0.02em; }
+.pass-session { display: flex; justify-content: space-between; padding-top: 12px; border-top: 1px solid var(--border); }
+.pass-session dl { flex: none; max-width: 40%; margin-left: 12px; text-align: right; }

@@ -5,6 +5,8 @@
 .tier-heading, .refunded-pass { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; }
 .tier-heading h2 { margin-right: 4px; font-size: 1rem; font-weight: 600; }
 .tier-price { font-size: 1.5rem; }
+.tier-sessions { margin-top: 6px; padding-top: 8px; border-top: 1px solid var(--border); font-size: 0.875rem; }
+.tier-sessions span { display: inline-block; }
 .tier-note { margin-top: 2px; color: var(--text-brand); font-size: 0.75rem; font-weight: 600; }
 .tier-form { display: grid; grid-template-columns: 4.75rem 1fr; gap: 8px; margin-top: 10px; }
 .tier-form > * { min-height: 44px; padding-top: 8px; padding-bottom: 8px; }

@@ -12,6 +12,9 @@
     <input type="hidden" name="priceKobo" value="{{.Tier.PriceKobo}}">
     <dl class="order-lines">
       <div><dt>Ticket</dt><dd>{{.Tier.Name}}</dd></div>
+      {{- with .Tier.SubEvents}}
+      <div><dt>Admits to</dt><dd>{{range .}}<p>{{.Title}} · {{formatShortDate .StartAt}}</p>{{else}}No session yet{{end}}</dd></div>
+      {{- end}}
       <div><dt>Quantity</dt><dd>{{.Quantity}} × {{template "price" .Tier.PriceKobo}}</dd></div>
       <div><dt>Total</dt><dd class="amount">{{template "price" .TotalKobo}}</dd></div>
     </dl>

@@ -7,7 +7,7 @@
     <div class="cover-text">
       <p class="kicker">Get tickets</p>
       <h1 class="display-large">{{.Data.Event.Title}}</h1>
-      <p class="secondary">{{formatDateTime .Data.Event.StartAt}} · {{.Data.Event.Venue}}</p>
+      <p class="secondary">{{.Data.GetDates.Format}}{{with .Data.DescribeVenue}} · {{.}}{{end}}</p>
     </div>
   </header>
   {{- if or .Data.Tiers .Data.Restriction}}{{template "tiers" .Data}}{{else}}
@@ -33,6 +33,12 @@
     <div class="tier-heading"><h2>{{.Name}}</h2>{{template "tierStatus" .Status}}</div>
     <p class="amount tier-price">{{template "price" .PriceKobo}}</p>
     {{- with .Description}}<p class="secondary">{{.}}</p>{{end}}
+    {{- with .SubEvents}}
+    <div class="tier-sessions">
+      <p class="caption">Admits to</p>
+      {{- range .}}<p><b>{{.Title}}</b> <span class="secondary">{{formatDateTime .StartAt}}</span></p>{{else}}<p><b>No session yet</b></p>{{end}}
+    </div>
+    {{- end}}
     {{template "tierAvailability" .}}
     {{- if and .QuantityOptions (not $.NeedsApproval)}}
       <form class="tier-form" action="{{$.SalesPath}}/{{.ID}}">

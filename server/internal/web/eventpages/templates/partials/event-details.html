@@ -1,7 +1,17 @@
-{{/* Each template takes an eventDetails. The page inlines styles/event.css. */}}
+{{/* eventFacts and eventLinks take an eventDetails. The page inlines styles/event.css. */}}
 {{define "eventFacts"}}
 {{with .Description}}<p class="description">{{.}}</p>{{end}}
+{{range .SessionCards}}{{template "sessionCard" .}}{{end}}
 <div class="rows">
+  {{if .SessionCards}}
+  <a class="row" href="{{.Path}}/calendar.ics">
+    <span class="badge">{{inlineIcon "calendar"}}</span>
+    <span class="row-text"><b>Add to calendar</b><span class="caption">{{.GetDates.FormatLong}}</span></span>
+    {{inlineIcon "chevron-right"}}
+  </a>
+  {{else if .HasSeveralSubEvents}}
+  <div class="row"><span class="badge">{{inlineIcon "calendar"}}</span><b class="row-text">{{.GetDates.FormatLong}}</b></div>
+  {{else}}
   <a class="row" href="{{.Path}}/calendar.ics">
     <span class="badge">{{inlineIcon "calendar"}}</span>
     <span class="row-text"><b>{{formatDate .StartAt}}</b><span class="caption">{{formatTime .StartAt}} to {{.FormatScheduleTime .EndAt}} · Add&nbsp;to&nbsp;calendar</span></span>
@@ -12,11 +22,11 @@
     <span class="row-text">
       {{with .Venue}}
       <b class="venue">{{.}}</b>
-      <button class="copy-button" type="button" data-copy-text="{{.}}" hidden>{{inlineIcon "copy"}} <span aria-live="polite">Copy address</span></button>
-      <script type="module" src="{{buildAssetURL "copy.js"}}"></script>
+      {{template "copyAddress" .}}
       {{else}}<b>Venue to be announced</b>{{end}}
     </span>
   </div>
+  {{end}}
   {{if .Schedule}}
   <details>
     <summary class="row">
@@ -28,6 +38,12 @@
   </details>
   {{end}}
 </div>
+{{end}}
+
+{{/* copyAddress takes a venue. */}}
+{{define "copyAddress"}}
+<button class="copy-button" type="button" data-copy-text="{{.}}" hidden>{{inlineIcon "copy"}} <span aria-live="polite">Copy address</span></button>
+<script type="module" src="{{buildAssetURL "copy.js"}}"></script>
 {{end}}
 
 {{define "eventLinks"}}

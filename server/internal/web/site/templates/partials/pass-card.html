@@ -4,7 +4,7 @@
   <div class="pass-art pattern"></div>
   <div class="pass-titles">
     <p class="display-small">{{.Title}}</p>
-    <p>{{.TimeAndVenue}}</p>
+    <p>{{if .SubEvents}}{{.Summary}}{{else}}{{.TimeAndVenue}}{{end}}</p>
   </div>
   <div class="pass-code">
     {{renderQRCode .Code (printf "QR pass for %s" .Name)}}
@@ -18,9 +18,17 @@
     <dl class="pass-row">
       <div><dt class="caption">Admits</dt><dd>{{.PartySize}} {{if eq .PartySize 1}}person{{else}}people{{end}}</dd></div>
       {{with .TierName}}<div><dt class="caption">Ticket</dt><dd>{{.}}</dd></div>{{end}}
+      {{if .StartTime}}
       {{with .TableLabel}}<div><dt class="caption">Table</dt><dd>{{.}}</dd></div>{{end}}
       <div><dt class="caption">Starts</dt><dd>{{.StartTime}}</dd></div>
+      {{end}}
     </dl>
+    {{- range .SubEvents}}
+    <div class="pass-session">
+      <div><b>{{.Title}}</b><p class="secondary">{{formatDateTime .StartAt}}</p>{{with .Venue}}<p class="secondary">{{.}}</p>{{end}}</div>
+      {{if and .HasTables $.TableLabel}}<dl><dt class="caption">Table</dt><dd><b>{{$.TableLabel}}</b></dd></dl>{{end}}
+    </div>
+    {{- end}}
   </div>
 </article>
 {{end}}

@@ -1,0 +1,62 @@
+package tickets
+
+import (
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
+)
+
+// listSubEvents returns what a ticket of the tier admits to, or nil for an event with one sub-event.
+func (t Tier) listSubEvents(event events.Event) *[]api.TierSubEvent {
+	if !event.HasSeveralSubEvents() {
+		return nil
+	}
+	subEvents := []api.TierSubEvent{}
+	for _, subEvent := range event.SubEvents {
+		if subEvent.Includes("", &t.ID) {
+			subEvents = append(subEvents, api.TierSubEvent{ID: subEvent.ID, Title: subEvent.Title, StartAt: subEvent.StartAt})
+		}
+	}
+	return &subEvents
+}
+
+// narrowToVisible returns the event as the buyer sees it without a new ticket.
+func (a buyerAccess) narrowToVisible() events.Event {
+	return guests.NarrowEvent(a.event, a.ownGuests...)
+}
+
+// narrowToPurchasable returns the event without the sub-events from which the host has excluded the buyer, whatever their ticket.
+func (a buyerAccess) narrowToPurchasable() events.Event {
+	return a.event.Narrow(func(subEvent events.SubEvent) bool {
+		return len(a.ownGuests) == 0 || slices.ContainsFunc(a.ownGuests, func(entry guests.Guest) bool {
+			isInvited, isChosen := entry.SubEventInvitations[subEvent.ID]
+			return isInvited || !isChosen
+		})
+	})
+}
+
+// narrowToPasses returns event with the sub-events that all the valid ones among passes admit to. An unpaid order shows none.
+func narrowToPasses(db *gorm.DB, event events.Event, passes ...api.TicketPass) (events.Event, error) {
+	if !event.HasSeveralSubEvents() {
+		return event, nil
+	}
+	var holderIDs []uuid.UUID
+	for _, pass := range passes {
+		if pass.Status == api.TicketStatusValid {
+			holderIDs = append(holderIDs, pass.GuestID)
+		}
+	}
+	var holders []guests.Guest
+	if err := db.Scopes(guests.FilterByIDs(holderIDs)).Find(&holders).Error; err != nil {
+		return events.Event{}, fmt.Errorf("read %d ticket holders of event %s: %w", len(holderIDs), event.ID, err)
+	}
+	return event.Narrow(func(subEvent events.SubEvent) bool {
+		return len(holders) > 0 && !slices.ContainsFunc(holders, func(holder guests.Guest) bool { return !holder.IsInvitedTo(subEvent) })
+	}), nil
+}
