@@ -237,6 +237,7 @@ paths:
         - {name: audience, in: query, description: The default is `all`., schema: {$ref: '#/components/schemas/AnnouncementAudience'}}
         - $ref: '#/components/parameters/GroupParameter'
         - $ref: '#/components/parameters/TableParameter'
+        - $ref: '#/components/parameters/SubEventParameter'
         - {name: channel, in: query, description: The default is `sms`., schema: {$ref: '#/components/schemas/AnnouncementChannel'}}
         - {name: reach, in: query, description: The default is `reached`., schema: {$ref: '#/components/schemas/AudienceReach'}}
         - $ref: '#/components/parameters/Limit'
@@ -1095,6 +1096,7 @@ paths:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/GroupParameter'
         - $ref: '#/components/parameters/TableParameter'
+        - $ref: '#/components/parameters/SubEventParameter'
       responses:
         '200':
           description: The counts.
@@ -3363,6 +3365,7 @@ components:
         guestIds: {title: The selection, type: array, minItems: 1, maxItems: 5000, items: {type: string, format: uuid}}
         groupName: {$ref: '#/components/schemas/GroupFilter'}
         tableLabel: {$ref: '#/components/schemas/TableFilter'}
+        subEventId: {$ref: '#/components/schemas/SubEventFilter'}
         numberedCount: {title: The number of cards, type: integer, minimum: 1, maximum: 5000}
         partySize: {title: The party size, type: integer, minimum: 1, maximum: 100, description: The people that a numbered card admits.}
     AccessCardLink:
@@ -3411,6 +3414,7 @@ components:
         audience: {$ref: '#/components/schemas/AnnouncementAudience'}
         groupName: {$ref: '#/components/schemas/GroupFilter'}
         tableLabel: {$ref: '#/components/schemas/TableFilter'}
+        subEventId: {$ref: '#/components/schemas/SubEventFilter'}
         channel: {$ref: '#/components/schemas/AnnouncementChannel'}
         reminderKind: {$ref: '#/components/schemas/ReminderKind'}
         status: {$ref: '#/components/schemas/AnnouncementStatus'}
@@ -3452,6 +3456,7 @@ components:
         audience: {$ref: '#/components/schemas/AnnouncementAudience'}
         groupName: {$ref: '#/components/schemas/GroupFilter'}
         tableLabel: {$ref: '#/components/schemas/TableFilter'}
+        subEventId: {$ref: '#/components/schemas/SubEventFilter'}
         channel: {$ref: '#/components/schemas/AnnouncementChannel'}
         sendAt: {title: The send time, type: string, format: date-time, description: 'A future time, at which the audience is resolved. Not for `whatsapp`.'}
     AnnouncementPage:
@@ -3476,10 +3481,11 @@ components:
     AnnouncementSegment:
       type: object
       additionalProperties: false
-      description: Replaces both the group and the table.
+      description: Replaces the group, the table and the sub-event.
       properties:
         groupName: {$ref: '#/components/schemas/GroupFilter'}
         tableLabel: {$ref: '#/components/schemas/TableFilter'}
+        subEventId: {$ref: '#/components/schemas/SubEventFilter'}
     AnnouncementStatus:
       type: string
       description: '`stopped` was scheduled for an event that was then cancelled or taken down.'
@@ -4567,6 +4573,11 @@ components:
         guest: {$ref: '#/components/schemas/Guest'}
         hostName: {type: string, description: 'The event''s `hostedBy`, or else the host''s own name.'}
         partySizeLimit: {type: integer, description: 'The largest party with which the guest can accept now, which falls after `replyBy`. 0 when they cannot.'}
+        checkedInSubEventIds:
+          type: array
+          description: The guest's sub-events whose entry has admitted them. Absent unless the event has several.
+          x-go-type-skip-optional-pointer: true
+          items: {type: string, format: uuid}
         updates:
           type: array
           description: The latest announcements to this guest, newest first. Lists omit it.
@@ -4604,6 +4615,7 @@ components:
           description: When absent, every guest whose invitation has not been sent and who has not replied.
         groupName: {$ref: '#/components/schemas/GroupFilter'}
         tableLabel: {$ref: '#/components/schemas/TableFilter'}
+        subEventId: {$ref: '#/components/schemas/SubEventFilter'}
         message: {title: The message, type: string, maxLength: 500, description: Replaces the event's `invitationMessage`.}
     InvitationState:
       type: string
@@ -4660,7 +4672,7 @@ components:
         state: {$ref: '#/components/schemas/InvitationState'}
     InviteLinkReplyInput:
       type: object
-      description: Exactly one of `phone` and `email`.
+      description: Exactly one of `phone` and `email`. An acceptance covers the sub-events that `subEventReplies` omits, and a decline covers all.
       additionalProperties: false
       required: [name, rsvp]
       properties:
@@ -4670,6 +4682,7 @@ components:
         rsvp: {$ref: '#/components/schemas/InviteLinkRsvp'}
         partySize: {title: The party size, type: integer, minimum: 1, maximum: 100}
         code: {title: The code, type: string, maxLength: 20}
+        subEventReplies: {$ref: '#/components/schemas/SubEventReplies'}
         answers: {$ref: '#/components/schemas/Answers'}
     InviteLinkRsvp: {title: The reply, type: string, enum: [accepted, declined]}
     InviteStatus: {type: string, enum: [not_sent, queued, sent, failed]}
@@ -5184,6 +5197,7 @@ components:
         audience: {$ref: '#/components/schemas/AnnouncementAudience'}
         guestCount: {type: integer, description: The audience now.}
         message: {type: string}
+        subEventId: {type: string, format: uuid, description: 'The sub-event that `message` names. The reminder itself names each guest''s own.'}
     ReminderInput:
       type: object
       additionalProperties: false
@@ -5198,11 +5212,13 @@ components:
       enum: [available, sent, no_date, too_late, event_closed]
     ReplyInput:
       type: object
+      description: '`rsvp` answers each of the guest''s sub-events that `subEventReplies` omits, apart from those that have admitted them.'
       additionalProperties: false
       required: [rsvp]
       properties:
         rsvp: {$ref: '#/components/schemas/Rsvp'}
         partySize: {title: The party size, type: integer, minimum: 1, maximum: 100}
+        subEventReplies: {$ref: '#/components/schemas/SubEventReplies'}
         answers: {$ref: '#/components/schemas/Answers'}
     ReportReason: {title: The reason, type: string, enum: [scam, offensive, spam, other]}
     Restriction:
@@ -5457,6 +5473,7 @@ components:
           description: When absent, every guest with a contact for `channel` whose invitation is unsent or has failed.
         groupName: {$ref: '#/components/schemas/GroupFilter'}
         tableLabel: {$ref: '#/components/schemas/TableFilter'}
+        subEventId: {$ref: '#/components/schemas/SubEventFilter'}
         onlyFailed: {type: boolean, description: Keeps the guests whose invitation has failed.}
         channel: {$ref: '#/components/schemas/MessageChannel'}
         message: {title: The message, type: string, maxLength: 500, description: Is saved as the event's `invitationMessage`.}
@@ -5916,6 +5933,10 @@ components:
         status: {$ref: '#/components/schemas/TicketTierStatus'}
         maxOrderQuantity: {type: integer, description: Zero when the tier takes no orders.}
         revenueKobo: {type: integer, format: int64, description: The price paid for the tickets that are not refunded. Only in ticket sales.}
+        subEvents:
+          type: array
+          description: What a ticket admits to. Absent unless the event has several sub-events.
+          items: {$ref: '#/components/schemas/TierSubEvent'}
     TicketTierChanges:
       type: object
       additionalProperties: false
@@ -5961,6 +5982,14 @@ components:
         sold: {type: integer}
         quantity: {type: integer}
         revenueKobo: {type: integer, format: int64}
+    TierSubEvent:
+      type: object
+      description: Has no venue, because the reader may hold no ticket.
+      required: [id, title, startAt]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        startAt: {type: string, format: date-time}
     TimeBucket:
       type: object
       required: [startAt, count]
@@ -6211,6 +6240,7 @@ components:
         audience: {$ref: '#/components/schemas/AnnouncementAudience'}
         groupName: {$ref: '#/components/schemas/GroupFilter'}
         tableLabel: {$ref: '#/components/schemas/TableFilter'}
+        subEventId: {$ref: '#/components/schemas/SubEventFilter'}
         pendingCount: {type: integer}
         sentCount: {type: integer}
         skippedCount: {type: integer}

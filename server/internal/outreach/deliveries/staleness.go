@@ -50,7 +50,7 @@ func (s *Service) ExpireMessagesOfMovedSubEvents(tx *gorm.DB, previous, edited e
 		if err := guests.SelectGuests(tx, edited.ID).Where(guests.BuildIsInvitedSQL(before)).Pluck("id", &guestIDs).Error; err != nil {
 			return fmt.Errorf("list guests of sub-event %s: %w", before.ID, err)
 		}
-		if err := s.Notify.ExpireGuestMessages(tx, edited.ID, guestIDs, notify.KindInvitation, notify.KindReminder); err != nil {
+		if err := s.Notify.ExpireGuestMessages(tx, edited.ID, guestIDs, notify.KindReminder); err != nil {
 			return err
 		}
 	}
