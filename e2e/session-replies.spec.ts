@@ -4,6 +4,7 @@ import {getText, openApp, openTile, pressButton} from './support/app';
 import {addAcceptedGuest, addGuest, reloadGuest} from './support/guests';
 import {createEventWithSessions} from './support/sessions';
 
+const weekMs = 7 * 24 * 3_600_000;
 const groupName = 'Bride’s family';
 
 test('a guest answers each session in the app', async ({page}) => {
@@ -22,10 +23,9 @@ test('a guest answers each session in the app', async ({page}) => {
 });
 
 test('a host sends a reminder to the guests of one session', async ({page}) => {
-  const {host, event, engagement} = await createEventWithSessions({
-    startAt: new Date(Date.now() + 3_600_000),
-    endAt: new Date(Date.now() + 7_200_000),
-  });
+  const {host, event, engagement} = await createEventWithSessions();
+  // In a week, the engagement's reminder is the next one at any time of day.
+  await host.patch(`/events/${event.id}`, {startAt: new Date(Date.now() + weekMs)});
   await addAcceptedGuest(host, event, {groupName, phone: createPhoneNumber()});
   await addAcceptedGuest(host, event, {name: 'Musa Garba', phone: createPhoneNumber()});
   await openTile(page, host, event, 'Messages');
