@@ -15,8 +15,10 @@ import (
 	"github.com/pressly/goose/v3"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"ariya/dev/localservices"
+	"ariya/internal/platform/database"
 	"ariya/migrations"
 )
 
@@ -25,6 +27,8 @@ const (
 	databaseCount = 9
 	// maxReusableBytes is the size above which creating a database is faster than emptying it.
 	maxReusableBytes = 32 << 20
+	// idleTimeout is how long a process keeps a database that none of its tests uses.
+	idleTimeout = 200 * time.Millisecond
 )
 
 // deleteAllRowsSQL uses one DELETE statement, at whose end the foreign keys hold again.
@@ -61,21 +65,74 @@ var hashMigrations = sync.OnceValues(func() (string, error) {
 	return hex.EncodeToString(hash.Sum(nil)), nil
 })
 
-// claimDatabase returns the URL of an empty, migrated database that tb has to itself. Creating one takes
+// lockedDatabase is a database that no other process uses until admin is closed.
+type lockedDatabase struct {
+	name string
+	url  string
+	// admin is connected to the database "postgres".
+	admin *pgx.Conn
+	db    *gorm.DB
+}
+
+// idleDatabases passes an emptied database to the next test of this process, with its connections.
+// A new connection has to load PostgreSQL's catalog, which costs more than emptying the tables.
+var idleDatabases = make(chan lockedDatabase, databaseCount)
+
+// claimDatabase returns an empty, migrated database that tb has to itself. Creating one takes
 // longer than most tests, so a test that passes empties it for the next. A benchmark gets a new one.
-func claimDatabase(tb testing.TB) string {
+func claimDatabase(tb testing.TB) lockedDatabase {
 	tb.Helper()
+	claimed := waitForDatabase(tb)
+	tb.Cleanup(func() { claimed.release(tb) })
+	claimed.setComment(tb, "")
+	return claimed
+}
+
+// waitForDatabase holds no connection while it waits.
+func waitForDatabase(tb testing.TB) lockedDatabase {
+	tb.Helper()
+	for delay := time.Millisecond; ; delay = time.Second {
+		select {
+		case idle := <-idleDatabases:
+			return idle
+		case <-time.After(delay):
+		}
+		if locked, isLocked := tryLockDatabase(tb); isLocked {
+			return locked
+		}
+	}
+}
+
+// tryLockDatabase locks and opens a database of this checkout that no test uses.
+func tryLockDatabase(tb testing.TB) (locked lockedDatabase, isLocked bool) {
+	tb.Helper()
+	ctx := tb.Context()
 	addresses, err := findAddresses()
 	require.NoError(tb, err)
-	ctx := context.Background() // The test's context ends before its cleanup.
-	name, admin := lockDatabaseName(tb, addresses)
-	tb.Cleanup(func() { assert.NoError(tb, admin.Close(ctx)) })
-	execute := func(format string, arguments ...any) {
-		_, err := admin.Exec(ctx, fmt.Sprintf(format, arguments...))
-		require.NoError(tb, err)
-	}
-	execute("SET synchronous_commit = off")
+	admin, err := pgx.Connect(ctx, addresses.BuildDatabaseURL("postgres"))
+	require.NoError(tb, err)
+	defer func() {
+		if !isLocked {
+			assert.NoError(tb, admin.Close(ctx))
+		}
+	}()
 
+	checkoutHash := sha256.Sum256([]byte(localservices.FindModuleDirectory()))
+	for index := range databaseCount {
+		name := fmt.Sprintf("ariya_test_%.4x_%d", checkoutHash, index)
+		var isAcquired bool
+		require.NoError(tb, admin.QueryRow(ctx, "SELECT pg_try_advisory_lock(hashtextextended($1, 0))", name).Scan(&isAcquired))
+		if isAcquired {
+			return openEmptyDatabase(tb, addresses, admin, name), true
+		}
+	}
+	return lockedDatabase{}, false
+}
+
+// openEmptyDatabase creates the named database again unless its comment marks it as empty and current.
+func openEmptyDatabase(tb testing.TB, addresses localservices.Addresses, admin *pgx.Conn, name string) lockedDatabase {
+	tb.Helper()
+	ctx := tb.Context()
 	schemaHash, err := hashMigrations()
 	require.NoError(tb, err)
 	var isReusable bool
@@ -85,61 +142,67 @@ func claimDatabase(tb testing.TB) string {
 		require.NoError(tb, addresses.DropDatabase(ctx, name))
 		require.NoError(tb, addresses.EnsureDatabase(ctx, name))
 	}
-	databaseURL := addresses.BuildDatabaseURL(name)
-	if isBenchmark(tb) {
-		return databaseURL
+	if !isBenchmark(tb) {
+		_, err = admin.Exec(ctx, "SET synchronous_commit = off; ALTER DATABASE "+name+" SET synchronous_commit = off")
+		require.NoError(tb, err)
 	}
 
-	execute("ALTER DATABASE %[1]s SET synchronous_commit = off; COMMENT ON DATABASE %[1]s IS NULL", name)
-	tb.Cleanup(func() {
-		if tb.Failed() {
-			tb.Logf("database %s keeps its rows until another test claims it", name)
-			return
-		}
-		if deleteAllRows(tb, databaseURL) {
-			execute("COMMENT ON DATABASE %s IS '%s'", name, schemaHash)
-		}
-	})
-	return databaseURL
+	databaseURL := addresses.BuildDatabaseURL(name)
+	db, err := database.Open(ctx, databaseURL, 2, disableStatementCache)
+	require.NoError(tb, err)
+	return lockedDatabase{name: name, url: databaseURL, admin: admin, db: db}
 }
 
-// lockDatabaseName waits for a database of this checkout that no test uses, and locks it until admin is closed.
-// It holds no connection while it waits.
-func lockDatabaseName(tb testing.TB, addresses localservices.Addresses) (name string, admin *pgx.Conn) {
+// disableStatementCache lets a connection outlive a test that changes the schema.
+func disableStatementCache(config *pgx.ConnConfig) {
+	config.DefaultQueryExecMode = pgx.QueryExecModeDescribeExec
+}
+
+// release empties the database for the next test, or unlocks it when it cannot be reused.
+func (d lockedDatabase) release(tb testing.TB) {
 	tb.Helper()
-	ctx := tb.Context()
-	checkoutHash := sha256.Sum256([]byte(localservices.FindModuleDirectory()))
-	for {
-		admin, err := pgx.Connect(ctx, addresses.BuildDatabaseURL("postgres"))
-		require.NoError(tb, err)
-		for index := range databaseCount {
-			name := fmt.Sprintf("ariya_test_%.4x_%d", checkoutHash, index)
-			var isLocked bool
-			require.NoError(tb, admin.QueryRow(ctx, "SELECT pg_try_advisory_lock(hashtextextended($1, 0))", name).Scan(&isLocked))
-			if isLocked {
-				return name, admin
-			}
-		}
-		require.NoError(tb, admin.Close(ctx))
-		time.Sleep(time.Second)
+	if tb.Failed() {
+		tb.Logf("database %s keeps its rows until another test claims it", d.name)
 	}
+	if tb.Failed() || isBenchmark(tb) || !d.deleteAllRows(tb) {
+		d.unlock()
+		return
+	}
+	schemaHash, err := hashMigrations()
+	require.NoError(tb, err)
+	d.setComment(tb, schemaHash)
+	idleDatabases <- d
+	time.AfterFunc(idleTimeout, unlockIdleDatabase)
+}
+
+func unlockIdleDatabase() {
+	select {
+	case idle := <-idleDatabases:
+		idle.unlock()
+	default:
+	}
+}
+
+// unlock ignores the errors of closing, which releases the connections in any case.
+func (d lockedDatabase) unlock() {
+	_ = database.Close(d.db)
+	_ = d.admin.Close(context.Background())
+}
+
+func (d lockedDatabase) setComment(tb testing.TB, comment string) {
+	tb.Helper()
+	ctx := context.Background() // The test's context ends before its cleanup.
+	_, err := d.admin.Exec(ctx, fmt.Sprintf("COMMENT ON DATABASE %s IS '%s'", d.name, comment))
+	require.NoError(tb, err)
 }
 
 // deleteAllRows empties the database unless it is larger than maxReusableBytes.
-func deleteAllRows(tb testing.TB, databaseURL string) (isEmpty bool) {
+func (d lockedDatabase) deleteAllRows(tb testing.TB) (isEmpty bool) {
 	tb.Helper()
-	ctx := context.Background()
-	connection, err := pgx.Connect(ctx, databaseURL)
-	require.NoError(tb, err)
-	defer connection.Close(ctx)
-
 	var sizeBytes int64
-	require.NoError(tb, connection.QueryRow(ctx, "SELECT pg_database_size(current_database())").Scan(&sizeBytes))
-	if sizeBytes > maxReusableBytes {
-		return false
-	}
-	_, err = connection.Exec(ctx, deleteAllRowsSQL)
-	return assert.NoError(tb, err)
+	return assert.NoError(tb, d.db.Raw("SELECT pg_database_size(current_database())").Scan(&sizeBytes).Error) &&
+		sizeBytes <= maxReusableBytes &&
+		assert.NoError(tb, d.db.Exec(deleteAllRowsSQL).Error)
 }
 
 // restoreDatabase replaces the schema with that of schemaVersion, and executes rowsSQL.

@@ -57,18 +57,18 @@ func Start(tb testing.TB, overrides ...map[string]string) *Server {
 // StartAfterUpgrade is Start on a database that held the rows of rowsSQL at schemaVersion and was then migrated.
 func StartAfterUpgrade(tb testing.TB, schemaVersion int64, rowsSQL string) *Server {
 	tb.Helper()
-	databaseURL := claimDatabase(tb)
-	restoreDatabase(tb, databaseURL, schemaVersion, rowsSQL)
-	require.NoError(tb, database.Migrate(tb.Context(), databaseURL))
-	return startInProcess(tb, databaseURL, nil)
+	claimed := claimDatabase(tb)
+	restoreDatabase(tb, claimed.url, schemaVersion, rowsSQL)
+	require.NoError(tb, database.Migrate(tb.Context(), claimed.url))
+	return startInProcess(tb, claimed, nil)
 }
 
-func startInProcess(tb testing.TB, databaseURL string, overrides []map[string]string) *Server {
+func startInProcess(tb testing.TB, claimed lockedDatabase, overrides []map[string]string) *Server {
 	tb.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(tb, err)
 	defaults := map[string]string{"SWEEP_INTERVAL": "10m", "DATABASE_POOL_SIZE": poolSize}
-	server := prepareServer(tb, listener.Addr().String(), databaseURL, append([]map[string]string{defaults}, overrides...))
+	server := prepareServer(tb, listener.Addr().String(), claimed, append([]map[string]string{defaults}, overrides...))
 	server.Public = apiclient.New(tb, server.URL, &contractTransport{tb: tb, serverURL: server.URL, next: newTransport(tb)}).WithClock(server.Clock)
 
 	if !isBenchmark(tb) {
@@ -92,13 +92,10 @@ func startInProcess(tb testing.TB, databaseURL string, overrides []map[string]st
 	return server
 }
 
-func prepareServer(tb testing.TB, listenAddress, databaseURL string, overrides []map[string]string) *Server {
+func prepareServer(tb testing.TB, listenAddress string, claimed lockedDatabase, overrides []map[string]string) *Server {
 	tb.Helper()
 	addresses, err := findAddresses()
 	require.NoError(tb, err)
-	db, err := database.Open(tb.Context(), databaseURL, 2)
-	require.NoError(tb, err)
-	tb.Cleanup(func() { assert.NoError(tb, database.Close(db)) })
 
 	serverURL := "http://" + listenAddress
 	standIns, err := standins.Start("127.0.0.1:0", serverURL)
@@ -106,14 +103,14 @@ func prepareServer(tb testing.TB, listenAddress, databaseURL string, overrides [
 	// The test's context ends before any cleanup, so the fakes stop while the server drains.
 	context.AfterFunc(tb.Context(), func() { _ = standIns.Close() })
 
-	environment := standIns.BuildEnvironment(databaseURL, addresses.RedisURL, createRedisNamespace(tb, addresses))
+	environment := standIns.BuildEnvironment(claimed.url, addresses.RedisURL, createRedisNamespace(tb, addresses))
 	if !isBenchmark(tb) {
 		environment["DATABASE_POOL_SIZE"] = poolSize
 	}
 	for _, override := range overrides {
 		maps.Copy(environment, override)
 	}
-	return &Server{StandIns: standIns, URL: serverURL, DB: db, Environment: environment, tb: tb}
+	return &Server{StandIns: standIns, URL: serverURL, DB: claimed.db, Environment: environment, tb: tb}
 }
 
 // SignIn signs in with an E.164 phone number or an email address.
