@@ -7,12 +7,14 @@ const jestOverrides = [
   {presets: [[preset, hermesOptions]]},
   {
     include: /node_modules/,
+    inputSourceMap: false,
     presets: [[preset, {...hermesOptions, lazyImportExportTransform: () => true}]],
   },
 ];
 
 module.exports = api => ({
   presets: [preset],
-  plugins: ['react-native-worklets/plugin'],
+  // Jest has no UI thread, which is what needs a copy of each worklet's source.
+  plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: api.env('test')}]],
   overrides: api.env('test') ? jestOverrides : [],
 });

@@ -19,7 +19,11 @@ function createProject(platform) {
     haste: {defaultPlatform: platform, platforms: [platform, 'native']},
     resolver: 'react-native-reanimated/jest/resolver',
     transform: {'^.+\\.mjs$': 'babel-jest'},
-    transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],
+    transformIgnorePatterns: [
+      `node_modules/(?!(${transformedPackages.join('|')})/)`,
+      // These builds run in Node as they are published.
+      'node_modules/react-native-(screens|svg)/lib/commonjs/',
+    ],
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '@shopify/flash-list/jestSetup',
