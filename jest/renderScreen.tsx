@@ -12,7 +12,12 @@ import {mockServer} from './mockServer';
 
 export const apiUrl = 'http://127.0.0.1:8080';
 
+const frameDurationMs = 16;
+
 setUpTests();
+// Reanimated's version has no delay, so an animation would draw 1,000 frames a simulated second.
+global.requestAnimationFrame = callback =>
+  setTimeout(() => callback(performance.now()), frameDurationMs);
 // Timers are fake, so this is simulated time and does not depend on the machine's speed.
 configure({asyncUtilTimeout: 5000});
 
