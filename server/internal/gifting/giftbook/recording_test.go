@@ -123,10 +123,8 @@ func TestAmountPastTheLimitIsRefusedWithTheLimit(t *testing.T) {
 func TestRecordPastTheCountLimitIsRefused(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	require.NoError(t, f.DB.Exec(`
-		INSERT INTO gifts (id, event_id, kind, method, status, amount_kobo, recorded_by, created_at, succeeded_at)
-		SELECT gen_random_uuid(), ?, 'general', 'cash', 'recorded', 100, ?, now(), now() FROM generate_series(1, ?::integer)`,
-		f.Event.ID, f.Host.User.ID, gifts.MaxRecordedCount).Error)
+	f.recordGift(nil)
+	require.NoError(t, f.DB.Exec("UPDATE quota_counters SET used = ? WHERE key LIKE 'recorded-gifts:%'", gifts.MaxRecordedCount).Error)
 
 	assert.Equal(t, "gift_limit", f.Host.PostRecordedGift(f.Event, nil).RequireError(http.StatusConflict).Code)
 }
@@ -149,6 +147,16 @@ func TestRecordWithoutANameIsAnonymous(t *testing.T) {
 	for _, displayName := range []any{nil, " ", "anonymous"} {
 		assert.True(t, f.recordGift(apiclient.JSON{"displayName": displayName}).Anonymous, displayName)
 	}
+}
+
+func TestRecordNamedAnonymousIsTiedToNoGuest(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+
+	gift := f.recordGift(apiclient.JSON{"displayName": "Anonymous", "guestId": f.AddGuest().ID})
+
+	assert.Nil(t, gift.DisplayName)
+	assert.Nil(t, gift.GuestID)
 }
 
 func TestGuestsNameIsTheDefaultName(t *testing.T) {

@@ -158,3 +158,25 @@ func TestPaymentAfterAWriteOffReducesIt(t *testing.T) {
 
 	assert.EqualValues(t, 400_000_00, f.getPledge().WrittenOffKobo)
 }
+
+func TestVoidReopensAWrittenOffPledgeWhoseAmountWasLowered(t *testing.T) {
+	t.Parallel()
+	f := startWithPledge(t)
+	payment := f.recordPayment(100_000_00)
+	f.updatePledge(api.PledgeChanges{IsWrittenOff: new(true)})
+	f.updatePledge(api.PledgeChanges{AmountKobo: new(int64(200_000_00))})
+
+	f.Host.VoidGift(payment)
+
+	assert.EqualValues(t, 100_000_00, f.getPledge().BalanceKobo)
+}
+
+func TestPaidAndRecordedPaymentsWithoutAFundHaveOneKind(t *testing.T) {
+	t.Parallel()
+	f := startWithPledge(t)
+
+	f.PayPledge(f.updatePledge(api.PledgeChanges{FundID: new("")}), 5_000_00)
+	f.recordPayment(5_000_00)
+
+	assert.Len(t, f.Host.ListGifts(f.Event, "kind=spray"), 2)
+}

@@ -1,7 +1,11 @@
 package pledges_test
 
 import (
+	"net/url"
 	"testing"
+	"time"
+
+	"github.com/google/uuid"
 
 	"ariya/dev/apiclient"
 	"ariya/dev/testserver"
@@ -28,6 +32,25 @@ func startWithPledge(t *testing.T, overrides ...map[string]string) fixture {
 		DisplayName: giverName, AmountKobo: 500_000_00, FundID: &f.fund.ID, Phone: new("0805 555 0119"), DueAt: new(f.Clock.Now().AddDate(0, 0, 60)),
 	})
 	return f
+}
+
+// startWithClosedWallet is startWithPledge 90 days after the host closed the wallet.
+func startWithClosedWallet(t *testing.T) fixture {
+	t.Helper()
+	f := startWithPledge(t)
+	f.PaySpray(nil)
+	f.SettlePayments()
+	f.Host.AddBankAccount(f.Event)
+	f.EndEvent()
+	f.Host.Post(f.BuildPath("/wallet/close"), nil).RequireSuccess()
+	f.Clock.Advance(90 * 24 * time.Hour)
+	return f
+}
+
+// payWithHiddenName pays ₦5,000 with "Keep my name off the board".
+func (f fixture) payWithHiddenName() {
+	form := url.Values{"idempotencyKey": {uuid.NewString()}, "amount": {"5000"}, "displayName": {giverName}, "anonymous": {"on"}}
+	f.PayCheckout(f.ReadFormCheckout(f.Public.PostForm(f.pledge.PayURL, form)))
 }
 
 func (f fixture) getPledge() api.Pledge {

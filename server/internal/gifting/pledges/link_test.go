@@ -10,10 +10,14 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
+	"ariya/dev/apiclient"
 	"ariya/dev/testserver"
 	"ariya/internal/api"
 	"ariya/internal/core/audit"
+	"ariya/internal/finance/reconcile"
+	"ariya/internal/platform/database"
 )
 
 func TestLinkStaysOpenAfterFundsClose(t *testing.T) {
@@ -62,18 +66,34 @@ func TestPaymentWithoutAFundDoesNotRevealTheSprayLink(t *testing.T) {
 
 func TestMoneyPaidLongAfterTheWalletClosedCanBeWithdrawn(t *testing.T) {
 	t.Parallel()
-	f := startWithPledge(t)
-	f.PaySpray(nil)
-	f.SettlePayments()
-	f.Host.AddBankAccount(f.Event)
-	f.EndEvent()
-	f.Host.Post(f.BuildPath("/wallet/close"), nil).RequireSuccess()
-	f.Clock.Advance(90 * 24 * time.Hour)
+	f := startWithClosedWallet(t)
 
 	f.PayPledge(f.pledge, testserver.GiftGrossKobo)
 	f.SettlePayments()
 
 	f.Host.PostPayout(f.Event, testserver.GiftNetKobo).RequireSuccess()
+}
+
+func TestPaymentBelowTheMinimumPayoutLeavesByClosingTheWalletAgain(t *testing.T) {
+	t.Parallel()
+	f := startWithClosedWallet(t)
+	f.PayPledge(f.pledge, 500_00)
+	f.SettlePayments()
+
+	f.Host.Post(f.BuildPath("/wallet/close"), nil).RequireSuccess()
+
+	assert.Zero(t, f.Host.GetWallet(f.Event).AvailableKobo)
+}
+
+func TestPaymentToAClosedWalletIsNoOperatorTask(t *testing.T) {
+	t.Parallel()
+	f := startWithClosedWallet(t)
+
+	f.PayPledge(f.pledge, 5_000_00)
+
+	tasks, err := reconcile.ListTasks(f.DB, f.Clock.Now())
+	require.NoError(t, err)
+	assert.NotContains(t, database.MapRows(tasks, reconcile.Task.ID), "closed_wallet_not_empty:"+f.Event.ID.String())
 }
 
 func TestPaidPledgeTakesNoFurtherCheckout(t *testing.T) {
@@ -109,13 +129,36 @@ func TestPledgePastTheCheckoutLimitIsPaidInParts(t *testing.T) {
 func TestGiverCanKeepTheirNameOffTheBoard(t *testing.T) {
 	t.Parallel()
 	f := startWithPledge(t)
-	form := url.Values{"idempotencyKey": {uuid.NewString()}, "amount": {"5000"}, "displayName": {giverName}, "anonymous": {"on"}}
 
-	f.PayCheckout(f.ReadFormCheckout(f.Public.PostForm(f.pledge.PayURL, form)))
+	f.payWithHiddenName()
 
 	board := f.Host.GetBoard(f.Event)
 	assert.Equal(t, "A guest", board.Gifts[0].DisplayName)
 	assert.Empty(t, *board.Leaderboard)
+}
+
+func TestHostCannotRestoreAGiftThatItsGiverHid(t *testing.T) {
+	t.Parallel()
+	f := startWithPledge(t)
+	f.payWithHiddenName()
+	gift := f.Host.ListGifts(f.Event, "")[0]
+
+	response := f.Host.Patch(f.BuildPath("/gifts/"+gift.ID.String()), apiclient.JSON{"hidden": false})
+
+	assert.Equal(t, "hidden_by_giver", response.RequireError(http.StatusConflict).Code)
+}
+
+func TestPaymentsOfAnAnonymousPledgeAreAnonymous(t *testing.T) {
+	t.Parallel()
+	f := startWithPledge(t)
+	pledge := f.updatePledge(api.PledgeChanges{DisplayName: new("Anonymous"), GuestID: new(f.AddGuest().ID.String())})
+
+	f.payWithHiddenName()
+	f.recordPayment(5_000_00)
+
+	actual := f.Host.ListGifts(f.Event, "")
+	assert.Equal(t, []bool{true, true}, []bool{actual[0].Anonymous, actual[1].Anonymous})
+	assert.Equal(t, pledge.AmountKobo-10_000_00, f.getPledge().BalanceKobo)
 }
 
 func TestPaymentIsTiedToThePledgesGuest(t *testing.T) {

@@ -40,6 +40,7 @@ func TestEveryReportAgreesToTheKoboAfterAnyHistory(t *testing.T) {
 				h.requireFundsAgree()
 				h.requireAnalyticsAgrees()
 				h.requireGiftExportAgrees()
+				h.requirePledgeExportAgrees()
 				h.requireStatementAgrees()
 				h.requireClosingAccountAgrees()
 			}
@@ -96,7 +97,7 @@ func (h *history) sumGiftsByMethod() (sums []int64) {
 func (h *history) sumFund(title string) []int64 {
 	var pledgedKobo int64
 	for _, pledge := range h.pledges {
-		if *pledge.FundTitle == title {
+		if pledge.purpose == title {
 			pledgedKobo += h.computeBalance(pledge)
 		}
 	}
@@ -126,6 +127,7 @@ func (h *history) addExportedAmount(sums koboSums, purpose, method, amount strin
 func (h *history) requireGiftBookAgrees() {
 	totals := h.Host.GetGiftTotals(h.Event)
 	require.Equal(h.t, h.sumGiftsByMethod(), []int64{totals.PaidKobo, totals.CashKobo, totals.TransferKobo, totals.ChequeKobo})
+	require.Equal(h.t, h.sumBalances(), totals.PledgedKobo)
 
 	var listedKobo int64
 	for _, gift := range h.Host.ListGifts(h.Event, "") {
@@ -160,6 +162,15 @@ func (h *history) requireGiftExportAgrees() {
 		h.addExportedAmount(actual, record[purposeColumn], record[methodColumn], record[amountColumn])
 	}
 	require.Equal(h.t, h.groupEntries(isGift), actual)
+}
+
+func (h *history) requirePledgeExportAgrees() {
+	const balanceColumn = 6
+	var actual int64
+	for _, record := range h.Host.Get(h.BuildPath("/pledge-list")).ReadCSVRecords() {
+		actual += parseKobo(h.t, record[balanceColumn])
+	}
+	require.Equal(h.t, h.sumBalances(), actual)
 }
 
 func (h *history) requireStatementAgrees() {

@@ -4,6 +4,7 @@ import (
 	"slices"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"ariya/dev/apiclient"
@@ -33,6 +34,7 @@ type modelEntry struct {
 
 type modelPledge struct {
 	api.Pledge
+	purpose string
 	writeOffKobo int64
 }
 
@@ -70,7 +72,7 @@ var bookActions = map[string]func(*history, step){
 	"pledge": (*history).createPledge, "write off": (*history).writeOffPledge,
 }
 
-// startHistory begins with a spray and a pledge, so that every table of the account exists.
+// startHistory begins with a spray, and a pledge with and without a fund, so that every table of the account exists.
 func startHistory(t *testing.T) *history {
 	t.Helper()
 	f := testserver.StartWithWallet(t)
@@ -83,6 +85,7 @@ func startHistory(t *testing.T) *history {
 	}
 	h.paySpray(step{amountKobo: 5_000_00})
 	h.createPledge(step{amountKobo: 20_000_00})
+	h.createPledge(step{amountKobo: 20_000_00, choice: 2})
 	return h
 }
 
@@ -148,7 +151,7 @@ func (h *history) buyTicket(step) {
 
 func (h *history) payPledge(s step) {
 	if pledge := chooseValue(h.pledges, s); h.computeBalance(pledge) > 0 {
-		h.addPayment(*pledge.FundTitle, s.amountKobo, h.PayPledge(pledge.Pledge, s.amountKobo)).pledge = pledge
+		h.addPayment(pledge.purpose, s.amountKobo, h.PayPledge(pledge.Pledge, s.amountKobo)).pledge = pledge
 	}
 }
 
@@ -203,7 +206,7 @@ func (h *history) recordGift(s step) {
 
 func (h *history) recordPledgePayment(s step) {
 	pledge := chooseValue(h.pledges, s)
-	h.addRecord(s, *pledge.FundTitle, apiclient.JSON{"pledgeId": pledge.ID}).pledge = pledge
+	h.addRecord(s, pledge.purpose, apiclient.JSON{"pledgeId": pledge.ID}).pledge = pledge
 }
 
 func (h *history) voidRecord(s step) {
@@ -214,8 +217,10 @@ func (h *history) voidRecord(s step) {
 }
 
 func (h *history) createPledge(s step) {
-	input := api.PledgeInput{DisplayName: "Sir Emeka", AmountKobo: 3 * s.amountKobo, FundID: new(chooseValue(h.funds, s).ID)}
-	h.pledges = append(h.pledges, &modelPledge{Pledge: h.Host.CreatePledge(h.Event, input)})
+	purposes := []string{h.funds[0].Title, h.funds[1].Title, "Spray"}
+	fundIDs := []*uuid.UUID{&h.funds[0].ID, &h.funds[1].ID, nil}
+	input := api.PledgeInput{DisplayName: "Sir Emeka", AmountKobo: 3 * s.amountKobo, FundID: chooseValue(fundIDs, s)}
+	h.pledges = append(h.pledges, &modelPledge{Pledge: h.Host.CreatePledge(h.Event, input), purpose: chooseValue(purposes, s)})
 }
 
 func (h *history) writeOffPledge(s step) {

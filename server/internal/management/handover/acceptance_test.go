@@ -58,6 +58,17 @@ func TestOnlyTheNewHostWithdraws(t *testing.T) {
 	assert.Equal(t, http.StatusCreated, f.recipient.PostPayout(f.Event, testserver.GiftNetKobo).Status)
 }
 
+func TestNewHostReadsOnlyTheLastDigitsOfThePreviousHostsAccount(t *testing.T) {
+	t.Parallel()
+	f := startWithEmptyWallet(t)
+	f.PayGift()
+	f.payOutEverything()
+
+	f.handOverEvent()
+
+	assert.Equal(t, "••••••4821", f.recipient.ListTransactions(f.Event, "filter=payout").Items[0].Payout.AccountNumber)
+}
+
 func TestNewHostLeavesTheStaffList(t *testing.T) {
 	t.Parallel()
 	f := startWithEmptyWallet(t)
