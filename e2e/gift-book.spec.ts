@@ -54,6 +54,28 @@ test('a retry after a lost response records once', async ({page}) => {
   expect(await listGifts(host, event)).toHaveLength(1);
 });
 
+test('two treasurers record equal envelopes while one loses a response', async ({
+  page,
+  browser,
+}) => {
+  const {host, event} = await createHostedEvent();
+  const otherPage = await browser.newPage();
+  for (const treasurerPage of [page, otherPage]) {
+    await openRecordForm(treasurerPage, await createStaff(host, event, 'treasurer'), event);
+    await fillEnvelope(treasurerPage, '20000', 'Mrs Bello');
+  }
+  await dropNextResponse(page, 'POST', /\/recorded-gifts$/);
+
+  await Promise.all([pressButton(page, 'Save and next'), pressButton(otherPage, 'Save and close')]);
+  await getText(page, 'Check your connection and try again.').waitFor();
+  await pressButton(page, 'Save and next');
+  await getText(page, savedMessage).waitFor();
+
+  await expect(getText(otherPage, '₦40,000')).toBeVisible();
+  expect(await listGifts(host, event)).toHaveLength(2);
+  await otherPage.close();
+});
+
 test('an edited retry after a lost response shows the first record, which can be undone', async ({
   page,
 }) => {

@@ -3,6 +3,7 @@ import {expectAccessible} from './support/accessibility';
 import {createPhoneNumber, createStaff, waitForMessage} from './support/api';
 import {fillField, getText, pressButton} from './support/app';
 import {openBigScreen, openBoard} from './support/board';
+import {fillEnvelope, openRecordForm} from './support/giftBook';
 import {createLaunching, createPledge, openPledges, payPledge} from './support/pledges';
 
 test('a treasurer records a pledge, sends its link and sees it paid in parts', async ({
@@ -32,6 +33,20 @@ test('a treasurer records a pledge, sends its link and sees it paid in parts', a
   await pressButton(page, 'Record a payment');
   await pressButton(page, 'Save');
   await expect(getText(page, '₦12,000,000 paid of ₦12,000,000 pledged')).toBeVisible();
+});
+
+test('an envelope in the gift book pays its giver’s pledge', async ({page}) => {
+  const {host, event, fund} = await createLaunching();
+  await createPledge(host, event, {fundId: fund.id});
+  await openRecordForm(page, await createStaff(host, event, 'treasurer'), event);
+
+  await fillEnvelope(page, '200000', 'bankole');
+  await pressButton(page, /Pay their pledge/);
+  await pressButton(page, 'Save and close');
+  await pressButton(page, /pledge payment/);
+  await pressButton(page, 'Open the pledge');
+
+  await expect(getText(page, '₦200,000 paid of ₦500,000 pledged')).toBeVisible();
 });
 
 test('a host reminds everyone from the list', async ({page}) => {

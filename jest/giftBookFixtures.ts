@@ -14,6 +14,7 @@ export function buildPaidGift(overrides = {}) {
     displayName: 'Aunty Ngọzị',
     hidden: false,
     isNameHidden: false,
+    isHiddenByGiver: false,
     reference: 'D45UA5KFGG5JTWME525JPKVNB7',
     createdAt: '2027-01-04T09:00:00Z',
     ...overrides,

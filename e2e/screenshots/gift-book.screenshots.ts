@@ -3,6 +3,7 @@ import {createHostedEvent, createStaff} from '../support/api';
 import {fillField, getButton, getText, pressButton} from '../support/app';
 import {fillEnvelope, openGiftBook, openRecordForm, recordGift} from '../support/giftBook';
 import {addGuest} from '../support/guests';
+import {createLaunching, createPledge} from '../support/pledges';
 import {createEventWithRegistry} from '../support/registry';
 import {createRound, startRound} from '../support/rounds';
 import {paySpray} from '../support/sprays';
@@ -120,4 +121,19 @@ test('recording gifts', async ({page}) => {
   await captureScreen(page, 'record-gift-item');
   await pressButton(page, /^Purpose/);
   await captureScreen(page, 'record-gift-purpose');
+});
+
+test('an envelope that pays a pledge', async ({page}) => {
+  const {host, event, fund} = await createLaunching();
+  await createPledge(host, event, {displayName: 'Sir Emeka Obi', fundId: fund.id});
+  await openRecordForm(page, host, event);
+
+  await fillEnvelope(page, '200000', 'emeka');
+  await getButton(page, /Pay their pledge/).waitFor();
+  await captureScreen(page, 'record-gift-pledge-suggestion');
+  await pressButton(page, /Pay their pledge/);
+  await captureScreen(page, 'record-gift-pledge-payment');
+  await pressButton(page, 'Save and close');
+  await pressButton(page, /pledge payment/);
+  await captureScreen(page, 'gift-book-pledge-payment');
 });

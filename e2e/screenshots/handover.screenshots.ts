@@ -21,6 +21,9 @@ test('offering an event', async ({page}) => {
     await openTile(page, host, event, 'Staff');
     await pressButton(page, /^Hand over event/);
   });
+  await pressButton(page, 'From contacts');
+  await getText(page, 'When they accept').waitFor({state: 'hidden'});
+  await captureScreen(page, 'handover-picked');
   await fillField(page, /^New host’s name/, 'Bísí Akin');
   await fillField(page, 'Phone number', recipient.phone.replace('+234', '0'));
   await pressButton(page, 'Send handover request');

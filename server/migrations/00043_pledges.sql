@@ -24,9 +24,12 @@ CREATE INDEX pledges_remind_at ON pledges (remind_at) WHERE remind_at IS NOT NUL
 CREATE TRIGGER announce_change AFTER INSERT OR UPDATE OR DELETE ON pledges FOR EACH ROW EXECUTE FUNCTION announce_change('gifts');
 
 ALTER TABLE gifts ADD CONSTRAINT gifts_pledge_id_fkey FOREIGN KEY (pledge_id) REFERENCES pledges ON DELETE SET NULL;
+ALTER TABLE gifts ADD COLUMN is_hidden_by_giver boolean NOT NULL DEFAULT false
+    CONSTRAINT gifts_hidden_by_giver_check CHECK (is_hidden OR NOT is_hidden_by_giver);
 ALTER TABLE funds ADD COLUMN shows_direct_and_pledged boolean NOT NULL DEFAULT false;
 
 -- +goose Down
 ALTER TABLE funds DROP COLUMN shows_direct_and_pledged;
+ALTER TABLE gifts DROP COLUMN is_hidden_by_giver;
 DELETE FROM pledges;
 DROP TABLE pledges CASCADE;

@@ -8,9 +8,18 @@ type Pledge = Schemas['Pledge'];
 
 /** A treasurer's change stream has no topic for messages, so a reminder's outcome is polled. */
 const reminderPollIntervalMs = 3000;
+const maxSuggestionCount = 3;
 
 export function usePledges(id: string, query: {search: string; status?: Schemas['PledgeStatus']}) {
   return usePagedQuery('/events/{id}/pledges', {path: {id}, query});
+}
+
+export function usePledgeSuggestions(id: string, search: string, enabled: boolean) {
+  return usePagedQuery(
+    '/events/{id}/pledges',
+    {path: {id}, query: {search, status: 'open', limit: maxSuggestionCount}},
+    {enabled},
+  );
 }
 
 export function usePledgeTotals(id: string) {

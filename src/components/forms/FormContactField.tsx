@@ -41,7 +41,7 @@ export function FormContactField<Values extends ContactValues>({
   function changeChannel(value: string) {
     if (value !== channel.value) {
       channel.onChange(value);
-      phone.field.onChange(''); // PhoneField is uncontrolled, so it is empty when it appears again.
+      phone.field.onChange(''); // PhoneField forgets its country when it unmounts.
     }
   }
 
@@ -57,6 +57,7 @@ export function FormContactField<Values extends ContactValues>({
       />
       {channel.value === 'phone' ? (
         <PhoneField
+          defaultValue={phone.field.value}
           onChange={phone.field.onChange}
           error={phone.fieldState.error?.message}
           onSubmit={onSubmit}

@@ -29,7 +29,14 @@ function addCallingCode(country: Country, inputNumber: string): string {
   return prefixedNumber.replace(/^\+\d+\s*\+/, '+').replace(/^\+234234(?=(\s*\d){10})/, '+234');
 }
 
+/** Returns the value that typing `inputNumber` into a new PhoneField gives. */
+export function addDefaultCallingCode(inputNumber: string): string {
+  return addCallingCode(defaultCountry, inputNumber);
+}
+
 interface PhoneFieldProps {
+  /** A number with its country code. It is read once, on mount. */
+  defaultValue?: string;
   /** Receives the number with its country code. */
   onChange: (phone: string) => void;
   error?: string;
@@ -37,12 +44,12 @@ interface PhoneFieldProps {
 }
 
 /** A phone number input with a country picker. */
-export function PhoneField({onChange, error, onSubmit}: PhoneFieldProps) {
+export function PhoneField({defaultValue = '', onChange, error, onSubmit}: PhoneFieldProps) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const [isFocused, setIsFocused] = useState(false);
   const [country, setCountry] = useState(defaultCountry);
-  const [inputNumber, setInputNumber] = useState('');
+  const [inputNumber, setInputNumber] = useState(defaultValue.replace(/^\+234\s*/, ''));
   const [selectionCount, setSelectionCount] = useState(0);
 
   function renderFlag() {

@@ -19,8 +19,15 @@ const terms = {
 async function renderHandover(overrides = {}) {
   mockServer.onGet(`/events/${event.id}`).reply(200, event);
   mockServer.onGet(handoverPath).reply(200, {balanceKobo: 574_800_00, bankAccount, ...overrides});
-  await renderScreen(handoverScreens, 'Handover', {eventId: event.id});
+  const rendered = await renderScreen(handoverScreens, 'Handover', {eventId: event.id});
   await screen.findByText('The wallet becomes theirs');
+  return rendered;
+}
+
+async function pickContact(addresses) {
+  const {device} = await renderHandover();
+  device.pickers.pickContact.mockResolvedValueOnce({name: 'Bisi Akin', emails: [], ...addresses});
+  await pressButton('From contacts');
 }
 
 async function enterContact() {
@@ -53,6 +60,34 @@ describe('the host', () => {
     await waitFor(() =>
       expect(getRequestBodies('post', handoverPath)).toEqual([{phone: '+2348025550187', name: ''}]),
     );
+  });
+
+  test('sends the name and number of a picked contact', async () => {
+    mockServer.onPost(handoverPath).reply(200, event);
+    await pickContact({phones: ['8025550187']});
+
+    await pressButton('Send handover request');
+    await pressButton('Yes, send');
+
+    await waitFor(() =>
+      expect(getRequestBodies('post', handoverPath)).toEqual([
+        {phone: '+2348025550187', name: 'Bisi Akin'},
+      ]),
+    );
+  });
+
+  test.each([
+    ['+234 906 555 0133', '906 555 0133'],
+    ['bisi@example.com', 'bisi@example.com'],
+  ])('chooses %s among the addresses of a contact', async (address, expected) => {
+    await pickContact({
+      phones: ['0802 555 0187', '+234 906 555 0133'],
+      emails: ['bisi@example.com'],
+    });
+
+    await pressButton(address);
+
+    expect(await screen.findByDisplayValue(expected)).toBeOnTheScreen();
   });
 
   test('is asked for a code when the last one is too old', async () => {

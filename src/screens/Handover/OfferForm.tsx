@@ -9,26 +9,18 @@ import type {Schemas} from '../../api/types';
 import {Button} from '../../components/buttons/Button';
 import {createSubmitHandler} from '../../components/forms/createSubmitHandler';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
-import {
-  emptyContactValues,
-  FormContactField,
-  selectContact,
-  type ContactValues,
-} from '../../components/forms/FormContactField';
+import {emptyContactValues, selectContact} from '../../components/forms/FormContactField';
 import {FormError} from '../../components/forms/FormError';
-import {FormTextField} from '../../components/forms/FormTextField';
 import {Notice} from '../../components/indicators/Notice';
 import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
 import {showSuccessToast} from '../../components/overlays/Toast';
-import {Text} from '../../components/text/Text';
 import {getFirstName} from '../../utils/text';
 import {useFreshCode} from '../Auth/useFreshCode';
 import {formatContact} from './formatContact';
 import {HandoverEffects} from './HandoverEffects';
 import {HandoverFrame} from './HandoverFrame';
+import {RecipientFields, type RecipientValues} from './RecipientFields';
 import {RoleChangeCard} from './RoleChangeCard';
-
-type OfferValues = ContactValues & {name: string};
 
 interface OfferFormProps {
   eventId: string;
@@ -38,7 +30,7 @@ interface OfferFormProps {
 
 export function OfferForm({eventId, handover, notices}: OfferFormProps) {
   const {t} = useTranslation();
-  const form = useForm<OfferValues>({defaultValues: {...emptyContactValues, name: ''}});
+  const form = useForm<RecipientValues>({defaultValues: {...emptyContactValues, name: ''}});
   const firstName = getFirstName(useWatch({control: form.control, name: 'name'}).trim());
   const offerHandover = useOfferHandover(eventId);
   const {sendWithFreshCode, freshCodeSheet} = useFreshCode();
@@ -83,16 +75,7 @@ export function OfferForm({eventId, handover, notices}: OfferFormProps) {
           />
         )}
         <RoleChangeCard firstName={firstName} />
-        <FormTextField
-          control={form.control}
-          name="name"
-          label={t('handover.form.name')}
-          autoCapitalize="words"
-          autoCorrect={false}
-          isOptional
-        />
-        <Text weight="semibold">{t('handover.form.contact')}</Text>
-        <FormContactField control={form.control} />
+        <RecipientFields form={form} />
         <FormError control={form.control} />
         <HandoverEffects handover={handover} firstName={firstName} />
         <Notice

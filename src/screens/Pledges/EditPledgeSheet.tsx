@@ -25,7 +25,7 @@ export function EditPledgeSheet({
     defaultValues: {
       amountKobo: formatNaira(pledge.amountKobo),
       giver: {name: pledge.displayName, guestId: pledge.guestId},
-      purpose: pledge.fundId ?? 'general',
+      purpose: pledge.fundId ?? 'spray',
       dueAt: pledge.dueAt ?? '',
       phone: pledge.phone ? formatPhone(pledge.phone) : '',
     },

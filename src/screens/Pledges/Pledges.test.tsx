@@ -67,8 +67,8 @@ describe('a pledge', () => {
     await pressButton('Edit pledge');
 
     await pressButton('Purpose: The new roof');
-    await pressButton('General gift');
-    await screen.findByRole('button', {name: 'Purpose: General gift'});
+    await pressButton('Live giving');
+    await screen.findByRole('button', {name: 'Purpose: Live giving'});
     await pressButton('Save');
 
     await expectRequestBodies('patch', pledgePath, [{fundId: ''}]);

@@ -15,13 +15,13 @@ export interface PledgeValues {
   phone: string;
 }
 
-/** A pledge is for a fund or for the event in general, and never a spray. */
+/** A pledge can be paid through Ariya, where a gift without a fund is a spray and never a general gift. */
 export function listPledgePurposes(options: Schemas['GiftOptions']): Choice[] {
-  return listPurposes(options).filter(({value}) => value !== 'spray');
+  return listPurposes(options).filter(({value}) => value !== 'general');
 }
 
 export function convertToPledgePurpose(purpose: string): string {
-  return convertPurpose(purpose).fundId ?? 'general';
+  return convertPurpose(purpose).fundId ?? 'spray';
 }
 
 export function validateGiver({name}: Giver): true | string {

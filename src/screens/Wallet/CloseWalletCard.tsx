@@ -22,13 +22,14 @@ export function CloseWalletCard({wallet, onAddBankAccount}: CloseWalletCardProps
   const [dialogAmount, setDialogAmount] = useState<string>();
   const {bankAccount} = wallet;
   const amount = formatNaira(wallet.availableKobo);
+  const context = wallet.isClosed ? 'again' : undefined;
   return (
     <>
       {wallet.canClose && (
         <Card hasRows>
           <ListRow
-            title={t('wallet.closing.title')}
-            caption={t('wallet.closing.caption', {amount})}
+            title={t('wallet.closing.title', {context})}
+            caption={t('wallet.closing.caption', {amount, context})}
             leading={<IconBadge icon={Lock} />}
             hasChevron
             onPress={bankAccount ? () => setDialogAmount(amount) : onAddBankAccount}

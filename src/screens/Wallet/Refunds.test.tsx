@@ -118,6 +118,12 @@ describe('closing the wallet', () => {
     expect(getRequestBodies('post', `${eventPath}/wallet/close`)).toHaveLength(1);
   });
 
+  test('is offered again for money that came in later', async () => {
+    await renderWallet({...closable, isClosed: true});
+
+    expect(screen.getByText('Get the ₦965 that came in after you closed it')).toBeOnTheScreen();
+  });
+
   test('is not offered to a co-host', async () => {
     await renderWallet(closable, buildEvent({role: 'co_host', permissions: ['view_wallet']}));
 

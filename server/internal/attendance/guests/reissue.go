@@ -70,6 +70,18 @@ func applyReissue(list LockedList, guest Guest, reissue Reissue) error {
 	return nil
 }
 
+// LockCurrentVersion returns the guest who has or had guestID, even a removed one, and keeps their id from changing until tx ends.
+func LockCurrentVersion(tx *gorm.DB, eventID, guestID uuid.UUID) (Guest, error) {
+	versions, err := FindWithReplacements(tx.Clauses(database.ForKeyShare).Session(&gorm.Session{}), eventID, []uuid.UUID{guestID})
+	if err != nil {
+		return Guest{}, err
+	}
+	if len(versions) == 0 {
+		return Guest{}, apperror.NotFound("guest")
+	}
+	return versions[len(versions)-1], nil
+}
+
 // FindWithReplacements returns the event's guests and tombstones among guestIDs, and the guests who replaced those tombstones.
 func FindWithReplacements(db *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UUID) ([]Guest, error) {
 	if len(guestIDs) == 0 {

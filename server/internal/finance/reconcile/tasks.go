@@ -6,6 +6,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"ariya/internal/core/audit"
 	"ariya/internal/core/events"
 	"ariya/internal/finance/payments"
 	"ariya/internal/finance/payouts"
@@ -124,10 +125,20 @@ var highChecks = []check{
 	{"wallet_of_deleted_host", buildWalletQuery(events.IsHostDeletedSQL, "<> 0")},
 }
 
+// hasUnexpectedMoneySQL is an expression on a row of events: whether its wallet has gained money
+// since it was last closed, apart from the payments of pledges, which its host expects.
+const hasUnexpectedMoneySQL = `EXISTS (
+	SELECT FROM ledger_entries AS late
+	WHERE late.event_id = events.id AND late.pending_kobo + late.available_kobo > 0
+	  AND late.created_at >= (
+	    SELECT coalesce(max(created_at), '-infinity') FROM audit_entries
+	    WHERE audit_entries.event_id = events.id AND action = '` + string(audit.ActionCloseWallet) + `')
+	  AND NOT EXISTS (SELECT FROM gifts WHERE gifts.payment_id = late.payment_id AND gifts.pledge_id IS NOT NULL))`
+
 var normalChecks = []check{
 	{"refund_awaiting_funds", buildRefundQuery("refunds.status = 'awaiting_funds'")},
 	{"wallet_negative", buildWalletQuery("true", "< 0")},
-	{"closed_wallet_not_empty", buildWalletQuery("is_wallet_closed", "> 0")},
+	{"closed_wallet_not_empty", buildWalletQuery("is_wallet_closed AND "+hasUnexpectedMoneySQL, "> 0")},
 	{"frozen_wallet_not_empty", buildWalletQuery("is_wallet_frozen", "> 0")},
 
 	{"payout_held", `

@@ -1,6 +1,8 @@
 package statements
 
 import (
+	"github.com/google/uuid"
+
 	"ariya/internal/api"
 	"ariya/internal/core/events"
 	"ariya/internal/finance/payments"
@@ -37,7 +39,7 @@ func toWalletResponse(access events.Access, summary Summary) api.Wallet {
 		response.TopUpPriceKobo = new(payments.ComputeTopUpPrice(summary.ShortfallKobo))
 	}
 	if summary.Recipient != nil {
-		response.BankAccount = new(payouts.ToBankAccountResponse(toVisibleRecipient(access, *summary.Recipient)))
+		response.BankAccount = new(payouts.ToBankAccountResponse(toVisibleRecipient(access, event.HostID, *summary.Recipient)))
 	}
 	return response
 }
@@ -61,15 +63,15 @@ func toTransactionResponse(access events.Access, transaction Transaction) api.Wa
 	}
 	if transaction.Payout != nil {
 		payout := *transaction.Payout
-		payout.Recipient = toVisibleRecipient(access, payout.Recipient)
+		payout.Recipient = toVisibleRecipient(access, payout.HostID, payout.Recipient)
 		response.Payout = new(payouts.ToResponse(payout))
 	}
 	return response
 }
 
-// toVisibleRecipient keeps the whole account number for the host and co-hosts.
-func toVisibleRecipient(access events.Access, recipient payouts.Recipient) payouts.Recipient {
-	if access.HasPermission(api.PermissionManageEvent) {
+// toVisibleRecipient keeps the whole account number for the host and co-hosts, unless ownerID is a previous host.
+func toVisibleRecipient(access events.Access, ownerID uuid.UUID, recipient payouts.Recipient) payouts.Recipient {
+	if access.HasPermission(api.PermissionManageEvent) && ownerID == access.Event.HostID {
 		return recipient
 	}
 	return recipient.MaskAccountNumber()

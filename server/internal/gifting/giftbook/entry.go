@@ -92,7 +92,7 @@ func (e Entry) toResponse() api.Gift {
 		AmountKobo: e.AmountKobo, FeeKobo: e.computeFeeKobo(), NetKobo: e.NetKobo, RefundedKobo: e.computeRefundedKobo(),
 		Quantity: e.Quantity, Reference: e.Reference, CreatedAt: e.SucceededAt.UTC(),
 		Anonymous: e.DisplayName == nil, Message: text.ToOptional(e.Message),
-		Hidden: e.IsHidden || e.IsNameHidden, IsNameHidden: e.IsNameHidden,
+		Hidden: e.IsHidden || e.IsNameHidden, IsNameHidden: e.IsNameHidden, IsHiddenByGiver: e.IsHiddenByGiver,
 		FundID: e.FundID, RegistryItemID: e.RegistryItemID, PurposeTitle: text.ToOptional(e.PurposeTitle),
 		RoundID: e.RoundID, RoundTitle: text.ToOptional(e.RoundTitle),
 		Description: text.ToOptional(e.ItemDescription), Note: text.ToOptional(e.Note), RecordedByName: text.ToOptional(e.RecordedByName),

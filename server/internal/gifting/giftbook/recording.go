@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
@@ -19,9 +18,6 @@ import (
 	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 )
-
-// forKeyShare keeps a selected row from being deleted or given another id, and blocks no other gift.
-var forKeyShare = clause.Locking{Strength: "KEY SHARE"}
 
 // RecordGift records a gift that was given directly. Only a repeated key makes two equal requests one gift.
 func (s *Service) RecordGift(ctx context.Context, access events.Access, key *uuid.UUID, input api.RecordedGiftInput) (Entry, error) {
@@ -80,6 +76,9 @@ func newRecordedGift(giftID uuid.UUID, access events.Access, input api.RecordedG
 		Giver:      gifts.Giver{DisplayName: gifts.ParseRecordedName(text.FromOptional(input.DisplayName))},
 		Record:     gifts.Record{Note: text.CleanLine(text.FromOptional(input.Note)), RecordedBy: &access.User.ID},
 	}
+	if gifts.IsAnonymousLabel(text.FromOptional(input.DisplayName)) {
+		gift.GuestID = nil
+	}
 	if input.Method == api.RecordedGiftMethodItem {
 		gift.ItemDescription, gift.ItemQuantity = text.CleanLine(text.FromOptional(input.Description)), optional.GetOr(input.Quantity, 1)
 	}
@@ -108,14 +107,10 @@ func (s *Service) insertGift(tx *gorm.DB, gift gifts.Gift) error {
 
 // applyGuest accepts a guest who was removed or reissued after the form suggested them.
 func applyGuest(tx *gorm.DB, gift *gifts.Gift) error {
-	versions, err := guests.FindWithReplacements(tx.Clauses(forKeyShare).Session(&gorm.Session{}), gift.EventID, []uuid.UUID{*gift.GuestID})
+	guest, err := guests.LockCurrentVersion(tx, gift.EventID, *gift.GuestID)
 	if err != nil {
 		return err
 	}
-	if len(versions) == 0 {
-		return apperror.NotFound("guest")
-	}
-	guest := versions[len(versions)-1]
 	gift.GuestID, gift.DisplayName = &guest.ID, cmp.Or(gift.DisplayName, &guest.Name)
 	return nil
 }
@@ -123,6 +118,6 @@ func applyGuest(tx *gorm.DB, gift *gifts.Gift) error {
 // applyFund accepts an archived fund, because envelopes are counted after an appeal has closed.
 func applyFund(tx *gorm.DB, gift *gifts.Gift) error {
 	gift.Kind = api.GiftKindContribution
-	_, err := database.TakeRow[registry.Fund](tx.Clauses(forKeyShare).Where("id = ? AND event_id = ?", gift.FundID, gift.EventID), "fund")
+	_, err := database.TakeRow[registry.Fund](tx.Clauses(database.ForKeyShare).Where("id = ? AND event_id = ?", gift.FundID, gift.EventID), "fund")
 	return err
 }

@@ -43,7 +43,9 @@ type Gift struct {
 	SenderKey  *string
 	// IsHidden keeps the name and message off the board and the gift off the leaderboard.
 	IsHidden bool
-	Status   Status
+	// IsHiddenByGiver implies IsHidden, which no host can then clear.
+	IsHiddenByGiver bool
+	Status          Status
 	// NoteCount is the number of notes that the payer of a spray can throw, and 0 for other kinds.
 	NoteCount   int
 	ThrownCount int

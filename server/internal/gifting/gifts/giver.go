@@ -50,7 +50,12 @@ func ParseGiver(input GiverInput) (Giver, error) {
 }
 
 func isAnonymousName(name string) bool {
-	return isBlank(name) || buildLeaderboardKey(name) == "anonymous"
+	return isBlank(name) || IsAnonymousLabel(name)
+}
+
+// IsAnonymousLabel reports whether name is the word "Anonymous", in any case.
+func IsAnonymousLabel(name string) bool {
+	return buildLeaderboardKey(text.CleanLine(name)) == "anonymous"
 }
 
 // buildLeaderboardKey folds case and keeps marks, which distinguish Yoruba names.

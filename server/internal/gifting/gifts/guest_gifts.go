@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/auth"
@@ -37,7 +36,7 @@ func findGuestID(ctx context.Context, tx *gorm.DB, order Order, giver Giver) (gu
 // lockFirstGuest returns the id of the oldest match of query, or nil. The lock keeps a reissue from changing that id.
 func lockFirstGuest(query *gorm.DB) (*uuid.UUID, error) {
 	var guest struct{ ID *uuid.UUID }
-	err := query.Clauses(clause.Locking{Strength: "KEY SHARE"}).Select("id").Order("created_at, id").Limit(1).Scan(&guest).Error
+	err := query.Clauses(database.ForKeyShare).Select("id").Order("created_at, id").Limit(1).Scan(&guest).Error
 	if err != nil {
 		return nil, fmt.Errorf("find the guest of a gift: %w", err)
 	}

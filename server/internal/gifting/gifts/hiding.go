@@ -14,7 +14,7 @@ import (
 	"ariya/internal/platform/text"
 )
 
-// IsHiddenSQL is an expression on a row of gifts: whether a host has hidden the gift or its name.
+// IsHiddenSQL is an expression on a row of gifts: whether the gift or its name is hidden.
 // It is evaluated on read, so no gift can be confirmed between hiding a name and hiding its gifts.
 const IsHiddenSQL = "(gifts.is_hidden OR " + IsNameHiddenSQL + ")"
 
@@ -38,12 +38,15 @@ var hiddenNameOrder = database.KeysetOrder[HiddenName, time.Time]{
 	GetPosition:  func(name HiddenName) (time.Time, uuid.UUID) { return name.CreatedAt, name.ID },
 }
 
-// SetHidden hides or shows the name and message of a gift. It refuses to show a gift whose name is hidden.
+// SetHidden hides or shows the name and message of a gift. It refuses to show a gift that its giver hid, or whose name is hidden.
 func (s *Service) SetHidden(ctx context.Context, eventID, giftID uuid.UUID, isHidden bool) error {
 	db := s.DB.WithContext(ctx)
 	gift, err := database.TakeRow[Gift](db.Where("id = ? AND event_id = ?", giftID, eventID), "gift")
 	if err != nil {
 		return err
+	}
+	if !isHidden && gift.IsHiddenByGiver {
+		return apperror.Conflict("hidden_by_giver", "This giver asked to keep their name off the board.")
 	}
 	if !isHidden && gift.LeaderboardKey != nil {
 		if err := checkNameVisible(db, eventID, *gift.LeaderboardKey); err != nil {

@@ -20,11 +20,14 @@ type PledgeReference struct {
 	DisplayName string
 }
 
-// applyTo ties gift to the pledge. The pledge identifies its giver, so a gift without a name is hidden, not anonymous.
+// applyTo ties gift to the pledge. A named pledge identifies its giver, so its gift without a name is hidden, not anonymous.
 func (r PledgeReference) applyTo(gift *Gift) {
-	gift.PledgeID, gift.GuestID = &r.ID, cmp.Or(r.GuestID, gift.GuestID)
+	gift.PledgeID = &r.ID
 	if gift.DisplayName == nil {
-		gift.DisplayName, gift.LeaderboardKey, gift.IsHidden = &r.DisplayName, new(buildLeaderboardKey(r.DisplayName)), true
+		gift.DisplayName, gift.IsHidden, gift.IsHiddenByGiver = ParseRecordedName(r.DisplayName), true, true
+	}
+	if gift.DisplayName != nil {
+		gift.LeaderboardKey, gift.GuestID = new(buildLeaderboardKey(*gift.DisplayName)), cmp.Or(r.GuestID, gift.GuestID)
 	}
 }
 

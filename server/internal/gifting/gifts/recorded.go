@@ -9,6 +9,7 @@ import (
 
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/quota"
 	"ariya/internal/platform/text"
 )
 
@@ -41,20 +42,20 @@ func ParseRecordedName(input string) *string {
 
 // InsertRecorded stores a validated gift that has no payment.
 func (s *Service) InsertRecorded(tx *gorm.DB, gift Gift) error {
-	// The count takes no lock: concurrent inserts can pass the limit by far less than its margin.
-	var recordedCount int64
-	if err := tx.Model(&Gift{}).Where("event_id = ?", gift.EventID).Where(IsRecordedSQL).Count(&recordedCount).Error; err != nil {
-		return fmt.Errorf("count recorded gifts of event %s: %w", gift.EventID, err)
-	}
-	if recordedCount >= MaxRecordedCount {
-		return apperror.Conflict("gift_limit", fmt.Sprintf("An event can have at most %s recorded gifts.", text.FormatCount(MaxRecordedCount)))
-	}
 	now := s.Clock.Now()
 	gift.Status, gift.CreatedAt, gift.SucceededAt = StatusRecorded, now, &now
 	if err := tx.Create(&gift).Error; err != nil {
 		return fmt.Errorf("record gift to event %s: %w", gift.EventID, err)
 	}
-	return nil
+	return newRecordQuota(gift.EventID).Consume(tx, 1)
+}
+
+// newRecordQuota has a constant WindowStart, so its counter never restarts.
+func newRecordQuota(eventID uuid.UUID) quota.Quota {
+	return quota.Quota{
+		Key: "recorded-gifts:" + eventID.String(), WindowStart: time.Unix(0, 0), Limit: MaxRecordedCount,
+		ExceededError: apperror.Conflict("gift_limit", fmt.Sprintf("An event can have at most %s recorded gifts.", text.FormatCount(MaxRecordedCount))),
+	}
 }
 
 // VoidRecorded stops a recorded gift from counting. A gift that is already voided keeps its first reason, user and time.

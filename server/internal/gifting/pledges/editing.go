@@ -44,10 +44,14 @@ func (s *Service) UpdatePledge(ctx context.Context, eventID, pledgeID uuid.UUID,
 			return err
 		}
 		pledge.IsReminderOn = optional.GetOr(changes.IsReminderOn, pledge.IsReminderOn)
+		unpaidKobo := max(pledge.AmountKobo-pledge.PaidKobo, 0)
+		if changes.AmountKobo != nil {
+			pledge.WriteOffKobo = min(pledge.WriteOffKobo, unpaidKobo)
+		}
 		if changes.IsWrittenOff != nil {
 			pledge.WriteOffKobo = 0
 			if *changes.IsWrittenOff {
-				pledge.WriteOffKobo = max(pledge.AmountKobo-pledge.PaidKobo, 0)
+				pledge.WriteOffKobo = unpaidKobo
 			}
 		}
 		return tx.Select(

@@ -5,22 +5,19 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/contact"
+	"ariya/internal/platform/database"
 	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 )
 
 // maxDueYearOffset bounds a due date on both sides of today. One in the past is valid, for a pledge copied from paper.
 const maxDueYearOffset = 10
-
-// forKeyShare keeps the selected rows from being deleted.
-var forKeyShare = clause.Locking{Strength: "KEY SHARE"}
 
 // applyInput returns pledge with the validated details of input.
 func (s *Service) applyInput(tx *gorm.DB, pledge Pledge, input api.PledgeInput) (Pledge, error) {
@@ -63,14 +60,11 @@ func (p *Pledge) setGuest(tx *gorm.DB, guestID *uuid.UUID) error {
 		p.GuestID = guestID
 		return nil
 	}
-	versions, err := guests.FindWithReplacements(tx.Clauses(forKeyShare).Session(&gorm.Session{}), p.EventID, []uuid.UUID{*guestID})
+	guest, err := guests.LockCurrentVersion(tx, p.EventID, *guestID)
 	if err != nil {
 		return err
 	}
-	if len(versions) == 0 {
-		return apperror.NotFound("guest")
-	}
-	p.GuestID = &versions[len(versions)-1].ID
+	p.GuestID = &guest.ID
 	return nil
 }
 
@@ -79,7 +73,7 @@ func (s *Service) checkFund(tx *gorm.DB, pledge Pledge) error {
 	if pledge.FundID == nil {
 		return nil
 	}
-	titleByFundID, err := s.ListFundTitles(tx.Clauses(forKeyShare), pledge.EventID)
+	titleByFundID, err := s.ListFundTitles(tx.Clauses(database.ForKeyShare), pledge.EventID)
 	if err != nil {
 		return err
 	}

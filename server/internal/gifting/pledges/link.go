@@ -66,12 +66,9 @@ func (s *Service) StartPayment(ctx context.Context, link Link, idempotencyKey uu
 	if err := gifts.ValidateContribution(input.AmountKobo); err != nil {
 		return api.Checkout{}, err
 	}
-	pledge, kind := link.Pledge, api.GiftKindSpray
-	if pledge.FundID != nil {
-		kind = api.GiftKindContribution
-	}
+	pledge := link.Pledge
 	return s.Gifts.StartCheckout(ctx, gifts.Order{
-		Event: link.Event, Kind: kind, FundID: pledge.FundID, AmountKobo: input.AmountKobo, Giver: input.Giver,
+		Event: link.Event, Kind: pledge.getGiftKind(), FundID: pledge.FundID, AmountKobo: input.AmountKobo, Giver: input.Giver,
 		Pledge:         &gifts.PledgeReference{ID: pledge.ID, GuestID: pledge.GuestID, DisplayName: pledge.DisplayName},
 		IdempotencyKey: idempotencyKey, RequestBody: []any{pledge.ID, input}, OriginPath: pathPrefix + pledge.Token,
 		// A replay skips Prepare, so it returns its checkout even after that has paid the pledge.
@@ -85,7 +82,7 @@ func (s *Service) StartPayment(ctx context.Context, link Link, idempotencyKey uu
 	})
 }
 
-// ApplyToRecordedGift is the giftbook.PledgeHook. The gift takes the pledge's fund, and its giver unless it names one.
+// ApplyToRecordedGift is the giftbook.PledgeHook. The gift takes the pledge's purpose, and its giver unless it names one.
 func ApplyToRecordedGift(tx *gorm.DB, gift *gifts.Gift) error {
 	pledge, err := lockPledge(tx, gift.EventID, *gift.PledgeID)
 	if err != nil {
@@ -94,8 +91,8 @@ func ApplyToRecordedGift(tx *gorm.DB, gift *gifts.Gift) error {
 	if gift.FundID != nil && pledge.FundID != nil && *gift.FundID != *pledge.FundID {
 		return apperror.InvalidField("fundId", "This pledge is for another fund.")
 	}
-	gift.FundID = cmp.Or(pledge.FundID, gift.FundID)
-	if gift.DisplayName == nil {
+	gift.Kind, gift.FundID = pledge.getGiftKind(), cmp.Or(pledge.FundID, gift.FundID)
+	if gift.DisplayName == nil && !gifts.IsAnonymousLabel(pledge.DisplayName) {
 		gift.DisplayName, gift.GuestID = &pledge.DisplayName, pledge.GuestID
 	}
 	return nil

@@ -10,14 +10,11 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"ariya/dev/apiclient"
 	"ariya/dev/testserver"
 	"ariya/internal/api"
 	"ariya/internal/core/audit"
-	"ariya/internal/finance/reconcile"
-	"ariya/internal/platform/database"
 )
 
 func TestLinkStaysOpenAfterFundsClose(t *testing.T) {
@@ -91,9 +88,7 @@ func TestPaymentToAClosedWalletIsNoOperatorTask(t *testing.T) {
 
 	f.PayPledge(f.pledge, 5_000_00)
 
-	tasks, err := reconcile.ListTasks(f.DB, f.Clock.Now())
-	require.NoError(t, err)
-	assert.NotContains(t, database.MapRows(tasks, reconcile.Task.ID), "closed_wallet_not_empty:"+f.Event.ID.String())
+	assert.NotContains(t, f.ListTaskChecks(), "closed_wallet_not_empty")
 }
 
 func TestPaidPledgeTakesNoFurtherCheckout(t *testing.T) {

@@ -51,6 +51,14 @@ func (p Pledge) GetStatus() api.PledgeStatus {
 	}
 }
 
+// getGiftKind is the same for paid and recorded gifts, so a pledge's money is on one line of every report.
+func (p Pledge) getGiftKind() api.GiftKind {
+	if p.FundID == nil {
+		return api.GiftKindSpray
+	}
+	return api.GiftKindContribution
+}
+
 // computeWrittenOffKobo returns the part of WriteOffKobo that no later payment has covered.
 func (p Pledge) computeWrittenOffKobo() int64 {
 	return max(p.AmountKobo-p.PaidKobo-p.BalanceKobo, 0)

@@ -5,7 +5,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"ariya/internal/api"
 	"ariya/internal/core/events"
@@ -33,7 +32,7 @@ func (s *Service) CreateContribution(ctx context.Context, idempotencyKey uuid.UU
 		PayerEmail:  input.PayerEmail, IdempotencyKey: idempotencyKey, RequestBody: input, OriginPath: buildRegistryPath(config),
 		Prepare: func(tx *gorm.DB, _ payments.Payment) error {
 			// The lock keeps the fund from being deleted, and blocks no other contribution.
-			query := tx.Clauses(clause.Locking{Strength: "KEY SHARE"}).Where("id = ? AND event_id = ?", input.FundID, event.ID)
+			query := tx.Clauses(database.ForKeyShare).Where("id = ? AND event_id = ?", input.FundID, event.ID)
 			fund, err := database.TakeRow[Fund](query, "fund")
 			if err != nil {
 				return err

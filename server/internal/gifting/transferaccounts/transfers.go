@@ -14,6 +14,7 @@ import (
 	"ariya/internal/finance/paystack"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/sprays"
+	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
 )
 
@@ -42,7 +43,7 @@ func (s *Service) MatchTransfer(tx *gorm.DB, charge paystack.Transaction) (order
 	if err != nil {
 		return order, false, err
 	}
-	fund, err := findMainFund(tx.Clauses(clause.Locking{Strength: "KEY SHARE"}), event.ID, style)
+	fund, err := findMainFund(tx.Clauses(database.ForKeyShare), event.ID, style)
 	if err != nil {
 		return order, false, err
 	}

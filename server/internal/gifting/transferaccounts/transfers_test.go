@@ -191,6 +191,16 @@ func TestTransferToAClosedWalletIsPaidOutByClosingAgain(t *testing.T) {
 	assert.Zero(t, f.GetBalances().AvailableKobo)
 }
 
+func TestTransferToAClosedWalletIsAnOperatorTask(t *testing.T) {
+	t.Parallel()
+	f := startWithAccount(t)
+	f.closeWallet()
+
+	f.sendTransfer()
+
+	assert.Contains(t, f.ListTaskChecks(), "closed_wallet_not_empty")
+}
+
 func TestTransferAfterTheHostIsDeletedStoresNoSender(t *testing.T) {
 	t.Parallel()
 	f := startWithAccount(t)

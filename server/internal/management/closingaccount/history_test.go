@@ -34,7 +34,7 @@ type modelEntry struct {
 
 type modelPledge struct {
 	api.Pledge
-	purpose string
+	purpose      string
 	writeOffKobo int64
 }
 

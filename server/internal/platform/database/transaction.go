@@ -10,6 +10,9 @@ import (
 // ForUpdate locks the selected rows without blocking inserts that reference them.
 var ForUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
 
+// ForKeyShare keeps the selected rows from being deleted or given another id, and blocks no other update.
+var ForKeyShare = clause.Locking{Strength: "KEY SHARE"}
+
 type commitCallbacksKey struct{}
 
 // RunTransaction runs operation in a transaction, then the callbacks given to RunAfterCommit.

@@ -52,6 +52,7 @@ describe('the list', () => {
 
   test.each([
     ['Spray · Mother of the bride', buildPaidGift({roundTitle: 'Mother of the bride'})],
+    ['Spray · pledge payment', buildPaidGift({pledgeId: 'pledge-1'})],
     ['Spray · hidden from the board', buildPaidGift({hidden: true})],
     ['2 × Dinner set', buildPaidGift({kind: 'registry', purposeTitle: 'Dinner set', quantity: 2})],
     ['Anonymous', buildPaidGift({anonymous: true, displayName: undefined})],
@@ -153,6 +154,14 @@ describe('a gift’s sheet', () => {
     await waitFor(() =>
       expect(getRequestBodies('patch', `${giftsPath}/gift-1`)).toEqual([{hidden: !hidden}]),
     );
+  });
+
+  test('cannot restore a gift that its giver hid', async () => {
+    await openGift(buildPaidGift({hidden: true, isHiddenByGiver: true}));
+
+    await screen.findByText('This giver asked to keep their name off the board.');
+
+    expect(screen.queryByText('Restore to the board')).toBeNull();
   });
 
   test('restores the name when that is what hides the gift', async () => {

@@ -21,6 +21,7 @@ interface GiftRowProps {
 function buildCaption(gift: Schemas['Gift'], giftStyle: Schemas['GiftStyle']): string {
   return joinDetails(
     gift.description ?? describePurpose(gift, giftStyle),
+    gift.pledgeId && i18n.t('giftBook.pledgePayment'),
     gift.hidden ? i18n.t('giftBook.hidden') : gift.roundTitle,
     gift.recordedByName && i18n.t('giftBook.addedBy', {name: getFirstName(gift.recordedByName)}),
   );

@@ -1,5 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useTranslation} from 'react-i18next';
@@ -36,16 +38,24 @@ interface GiftSheetProps {
 
 export function GiftSheet({gift, giftStyle, onVoid, onClose}: GiftSheetProps) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const overlay = useOverlay(onClose);
-  const permissions = useEvent(gift.eventId).data?.permissions ?? [];
+  const {eventId, pledgeId} = gift;
+  const permissions = useEvent(eventId).data?.permissions ?? [];
+  const canManage = permissions.includes('manage_gifts');
   const hidingAction = useHidingAction(gift);
   const thankAction = useThankAction(gift);
   const footer = (
     <ActionRows
       overlay={overlay}
       actions={[
-        gift.status === 'succeeded' && permissions.includes('manage_gifts') && hidingAction,
-        isCounted(gift) && !gift.anonymous && permissions.includes('manage_gifts') && thankAction,
+        gift.status === 'succeeded' && !gift.isHiddenByGiver && canManage && hidingAction,
+        isCounted(gift) && !gift.anonymous && canManage && thankAction,
+        pledgeId !== undefined && {
+          label: t('giftBook.actions.openPledge'),
+          icon: Handshake,
+          onPress: () => navigation.navigate('Pledge', {eventId, pledgeId}),
+        },
         gift.status === 'recorded' &&
           permissions.includes('record_gifts') && {
             label: t('giftBook.actions.void.label'),
@@ -62,6 +72,9 @@ export function GiftSheet({gift, giftStyle, onVoid, onClose}: GiftSheetProps) {
     <Sheet overlay={overlay} title={getGiverName(gift)} footer={footer}>
       <GiftHeadline gift={gift} />
       {!isCounted(gift) && <Text color="textSecondary">{t('giftBook.details.notCounted')}</Text>}
+      {gift.isHiddenByGiver && (
+        <Text color="textSecondary">{t('giftBook.details.hiddenByGiver')}</Text>
+      )}
       {gift.message ? (
         <Text variant="bodyLarge">{t('board.quotedMessage', {message: gift.message})}</Text>
       ) : null}

@@ -1,8 +1,11 @@
+import Handshake from 'lucide-react-native/icons/handshake';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type TextInput} from 'react-native';
 import {useGiverSuggestions} from '../../../api/giftBook';
+import {usePledgeSuggestions} from '../../../api/pledges';
+import type {Schemas} from '../../../api/types';
 import {Avatar} from '../../../components/graphics/Avatar';
 import {IconBadge} from '../../../components/graphics/IconBadge';
 import {inputPresets} from '../../../components/inputs/inputPresets';
@@ -11,6 +14,8 @@ import {Card} from '../../../components/layout/Card';
 import {DividedRows} from '../../../components/layout/Divider';
 import {ListRow} from '../../../components/lists/ListRow';
 import {spacing} from '../../../constants/layout';
+import {i18n} from '../../../locales/i18n';
+import {formatNaira} from '../../../utils/money';
 import {joinDetails} from '../../../utils/text';
 import {useDebouncedValue} from '../../../utils/useDebouncedValue';
 import {formatTable} from '../../Guests/guestLabels';
@@ -22,22 +27,43 @@ export interface Giver {
   name: string;
   /** Set while `name` is that of a chosen guest. */
   guestId?: string;
+  /** Set while `name` is that of a chosen pledge. */
+  pledge?: Schemas['Pledge'];
 }
 
 interface GiverFieldProps {
   eventId: string;
   value: Giver;
   isRequired?: boolean;
+  /** Also suggests the open pledges that match the name. */
+  canPayPledge?: boolean;
   error?: string;
   onChange: (giver: Giver) => void;
   ref?: Ref<TextInput>;
 }
 
+function describePledge(label: string, {fundTitle, balanceKobo}: Schemas['Pledge']): string {
+  const balance = i18n.t('giftBook.record.pledgeBalance', {amount: formatNaira(balanceKobo)});
+  return joinDetails(label, fundTitle, balance);
+}
+
 /** A name that is typed, or chosen among the guests who match it. */
-export function GiverField({eventId, value, isRequired, error, onChange, ref}: GiverFieldProps) {
+export function GiverField({
+  eventId,
+  value,
+  isRequired,
+  canPayPledge = false,
+  error,
+  onChange,
+  ref,
+}: GiverFieldProps) {
   const {t} = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
   const typedName = value.name.trim();
+  const hint =
+    canPayPledge && value.pledge
+      ? describePledge(t('giftBook.record.linkedPledge'), value.pledge)
+      : value.guestId && t('giftBook.record.linkedGuest');
 
   function changeName(name: string) {
     setIsChoosing(true);
@@ -58,14 +84,19 @@ export function GiverField({eventId, value, isRequired, error, onChange, ref}: G
         placeholder={t(
           isRequired ? 'pledges.form.giverPlaceholder' : 'giftBook.record.giverPlaceholder',
         )}
-        hint={value.guestId && t('giftBook.record.linkedGuest')}
+        hint={hint}
         error={error}
         maxLength={maxNameLength}
         value={value.name}
         onChangeText={changeName}
       />
       {isChoosing && typedName.length >= minSearchLength && (
-        <Suggestions eventId={eventId} typedName={typedName} onChoose={chooseGiver} />
+        <Suggestions
+          eventId={eventId}
+          typedName={typedName}
+          canPayPledge={canPayPledge}
+          onChoose={chooseGiver}
+        />
       )}
     </View>
   );
@@ -74,19 +105,33 @@ export function GiverField({eventId, value, isRequired, error, onChange, ref}: G
 interface SuggestionsProps {
   eventId: string;
   typedName: string;
+  canPayPledge: boolean;
   onChoose: (giver: Giver) => void;
 }
 
-/** Shows nothing while no guest matches or the read fails, because the typed name is enough. */
-function Suggestions({eventId, typedName, onChoose}: SuggestionsProps) {
+/** Shows nothing while nothing matches or the reads fail, because the typed name is enough. */
+function Suggestions({eventId, typedName, canPayPledge, onChoose}: SuggestionsProps) {
   const {t} = useTranslation();
-  const guests = useGiverSuggestions(eventId, useDebouncedValue(typedName)).data ?? [];
-  if (guests.length === 0) {
+  const search = useDebouncedValue(typedName);
+  const guests = useGiverSuggestions(eventId, search).data ?? [];
+  const pledgesQuery = usePledgeSuggestions(eventId, search, canPayPledge);
+  const pledges = canPayPledge ? pledgesQuery.data ?? [] : [];
+  if (guests.length === 0 && pledges.length === 0) {
     return null;
   }
   return (
     <Card hasRows style={styles.suggestions}>
       <DividedRows>
+        {pledges.map(pledge => (
+          <ListRow
+            key={pledge.id}
+            title={pledge.displayName}
+            maxTitleLines={2}
+            caption={describePledge(t('giftBook.record.payPledge'), pledge)}
+            avatar={<IconBadge icon={Handshake} tone="warning" />}
+            onPress={() => onChoose({name: pledge.displayName, guestId: pledge.guestId, pledge})}
+          />
+        ))}
         {guests.map(({id, name, groupName, tableLabel}) => (
           <ListRow
             key={id}

@@ -10,7 +10,8 @@ const eventPath = `/events/${eventId}`;
 const recordPath = `${eventPath}/recorded-gifts`;
 const guest = {id: 'guest-1', name: 'Chief Olú Akínwándé', groupName: 'Family', tableLabel: '2'};
 
-async function renderForm(options = {}) {
+async function renderForm(options = {}, pledges = []) {
+  mockServer.onGet(`${eventPath}/pledges`).reply(200, buildPage(pledges));
   mockServer.onGet(eventPath).reply(200, buildEvent());
   mockServer.onGet(`${eventPath}/gift-options`).reply(200, buildGiftOptions(options));
   mockServer.onGet(`${eventPath}/giver-suggestions`).reply(200, buildPage([guest]));
@@ -203,6 +204,55 @@ describe('the giver', () => {
       kind: 'general',
       note: '',
     });
+  });
+});
+
+describe('a giver with an open pledge', () => {
+  const pledge = {id: 'pledge-1', displayName: 'Sir Emeka Obi', balanceKobo: 300_000_00};
+
+  beforeEach(async () => {
+    await renderForm({}, [pledge]);
+    await fillField('Amount', '100000');
+    await fillField('From', 'Emeka');
+    await pressButton(/Sir Emeka Obi/);
+  });
+
+  test('pays that pledge, whatever purpose the form had', async () => {
+    await pressButton('Save and next');
+
+    expect(listRecordBodies()).toEqual([
+      {
+        method: 'cash',
+        amountKobo: 100_000_00,
+        displayName: pledge.displayName,
+        pledgeId: pledge.id,
+        note: '',
+      },
+    ]);
+  });
+
+  test('does not pay it with the next envelope', async () => {
+    await pressButton('Save and next');
+
+    await fillField('Amount', '500');
+    await pressButton('Save and next');
+
+    expect(listRecordBodies()[1]).toEqual({
+      method: 'cash',
+      amountKobo: 500_00,
+      displayName: '',
+      kind: 'general',
+      note: '',
+    });
+  });
+
+  test('does not pay it with an item', async () => {
+    await chooseMethod('Item');
+    await fillField('What it is', 'Freezer');
+
+    await pressButton('Save and next');
+
+    expect(listRecordBodies()[0]).not.toHaveProperty('pledgeId');
   });
 });
 

@@ -25,7 +25,7 @@ import {GiverField} from './GiverField';
 import {MethodPicker} from './MethodPicker';
 import {PurposeField} from './PurposeField';
 import {SavedNotice} from './SavedNotice';
-import {useRecordGiftForm, type RecordValues} from './useRecordGiftForm';
+import {canPayPledge, useRecordGiftForm, type RecordValues} from './useRecordGiftForm';
 import {ValueFields} from './ValueFields';
 
 const methods: Schemas['RecordedGiftMethod'][] = ['cash', 'transfer', 'cheque', 'item'];
@@ -51,7 +51,9 @@ function RecordGiftForm({eventId, options, defaultMethod}: RecordGiftFormProps) 
   const isCompact = useIsCompactWidth();
   const {form, lastSaved, isSubmitting, shouldClose, saveAndContinue, finishRecording} =
     useRecordGiftForm(eventId, {method: defaultMethod, purpose: getDefaultPurpose(options)});
-  const isPledge = useWatch({control: form.control, name: 'method'}) === 'pledge';
+  const [chosenMethod, chosenGiver] = useWatch({control: form.control, name: ['method', 'giver']});
+  const isPledge = chosenMethod === 'pledge';
+  const isPledgePayment = canPayPledge(chosenMethod) && chosenGiver.pledge !== undefined;
   const pledgeOption = {value: 'pledge', label: t('pledges.pledge'), icon: Handshake} as const;
   const methodOptions = methods.map(method => ({
     value: method,
@@ -103,6 +105,7 @@ function RecordGiftForm({eventId, options, defaultMethod}: RecordGiftFormProps) 
               ref={ref}
               eventId={eventId}
               isRequired={isPledge}
+              canPayPledge={canPayPledge(chosenMethod)}
               error={error?.message}
               value={value}
               onChange={onChange}
@@ -126,13 +129,19 @@ function RecordGiftForm({eventId, options, defaultMethod}: RecordGiftFormProps) 
           </FormProvider>
         ) : (
           <>
-            <Controller
-              control={form.control}
-              name="purpose"
-              render={({field: {value, onChange}}) => (
-                <PurposeField purposes={listPurposes(options)} value={value} onChange={onChange} />
-              )}
-            />
+            {!isPledgePayment && (
+              <Controller
+                control={form.control}
+                name="purpose"
+                render={({field: {value, onChange}}) => (
+                  <PurposeField
+                    purposes={listPurposes(options)}
+                    value={value}
+                    onChange={onChange}
+                  />
+                )}
+              />
+            )}
             <FormTextField
               control={form.control}
               name="note"

@@ -35,16 +35,21 @@ const blankValues = {
   phone: '',
 };
 
+export function canPayPledge(method: RecordValues['method']): boolean {
+  return method !== 'item' && method !== 'pledge';
+}
+
 function convertToInput(
   values: RecordValues,
   method: Schemas['RecordedGiftMethod'],
 ): Schemas['RecordedGiftInput'] {
+  const pledge = canPayPledge(method) && values.giver.pledge;
   return {
     method,
     displayName: values.giver.name,
     guestId: values.giver.guestId,
     note: values.note,
-    ...convertPurpose(values.purpose),
+    ...(pledge ? {pledgeId: pledge.id} : convertPurpose(values.purpose)),
     ...(values.method === 'item'
       ? {description: values.description, quantity: Number(values.quantity)}
       : {amountKobo: requireKobo(values.amountKobo)}),

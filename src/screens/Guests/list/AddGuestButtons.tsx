@@ -5,10 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {Button} from '../../../components/buttons/Button';
 import {ButtonRow} from '../../../components/buttons/ButtonRow';
-import {Notice} from '../../../components/indicators/Notice';
-import {TextButton} from '../../../components/buttons/TextButton';
-import {showErrorToast} from '../../../components/overlays/Toast';
-import {useDevice} from '../../../context/services';
+import {useContactPicker} from '../../../components/inputs/useContactPicker';
 import type {PickedContact} from '../../../device/types';
 import {AddGuestSheet} from '../sheets/AddGuestSheet';
 
@@ -17,50 +14,20 @@ const minWidthForIcons = 360;
 
 export function AddGuestButtons({eventId}: {eventId: string}) {
   const {t} = useTranslation();
-  const {permissions, pickers} = useDevice();
   const hasRoomForIcons = useWindowDimensions().width >= minWidthForIcons;
-  const [isPermissionDenied, setIsPermissionDenied] = useState(false);
   const [openSheet, setOpenSheet] = useState<{contact?: PickedContact}>();
-
-  async function pickContact() {
-    try {
-      const isGranted = await permissions.requestPermission('contacts');
-      setIsPermissionDenied(!isGranted);
-      const contact = isGranted && (await pickers.pickContact());
-      if (contact) {
-        setOpenSheet({contact});
-      }
-    } catch (error) {
-      showErrorToast(error);
-    }
-  }
-
-  function openSettings() {
-    setIsPermissionDenied(false);
-    permissions.openSettings().catch(showErrorToast);
-  }
+  const {pickContact, deniedNotice} = useContactPicker(
+    t('guests.contacts.deniedMessage'),
+    contact => setOpenSheet({contact}),
+  );
 
   return (
     <>
-      {isPermissionDenied && (
-        <Notice
-          tone="warning"
-          icon={BookUser}
-          title={t('guests.contacts.deniedTitle')}
-          message={t('guests.contacts.deniedMessage')}
-          trailing={
-            <TextButton
-              label={t('guests.contacts.openSettings')}
-              color="warning"
-              onPress={openSettings}
-            />
-          }
-        />
-      )}
+      {deniedNotice}
       <ButtonRow>
-        {!isPermissionDenied && (
+        {!deniedNotice && (
           <Button
-            label={t('guests.fromContacts')}
+            label={t('common.contact.fromContacts')}
             icon={hasRoomForIcons ? BookUser : undefined}
             variant="outline"
             requiresNetwork

@@ -12,7 +12,7 @@
     <p class="notice success" role="status">{{inlineIcon "check"}} There is no longer an Ariya account for {{.Contact}}.</p>
     {{- else}}
     <h1 class="display-large">Delete your account</h1>
-    <p>This erases your name and contacts, and your events with their guest lists, photos and bank details. It can’t be undone.</p>
+    <p>This erases your name and contacts, and your events with their guest lists, photos and bank details. Open pledges to them can no longer be paid. It can’t be undone.</p>
     <p class="secondary">We keep payment amounts, without names, for our accounts. Hosts who invited you keep their own guest lists.</p>
     <form class="field" method="post">
       {{- template "verificationFields" .}}
