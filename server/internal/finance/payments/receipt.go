@@ -30,6 +30,9 @@ func (r Receipt) IsPayable() bool {
 	return isCheckoutOpen && r.Status != api.PaymentStatusSucceeded && r.FindRestriction(r.Event) == nil
 }
 
+// PledgePathPrefix starts the OriginPath of a payment through a pledge's personal link.
+const PledgePathPrefix = "/pledge/"
+
 // OriginChecker returns an error of apperror.KindNotFound when the OriginPath of payment no longer opens.
 type OriginChecker func(ctx context.Context, payment Payment) error
 

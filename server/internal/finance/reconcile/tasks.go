@@ -133,7 +133,7 @@ const hasUnexpectedMoneySQL = `EXISTS (
 	  AND late.created_at >= (
 	    SELECT coalesce(max(created_at), '-infinity') FROM audit_entries
 	    WHERE audit_entries.event_id = events.id AND action = '` + string(audit.ActionCloseWallet) + `')
-	  AND NOT EXISTS (SELECT FROM gifts WHERE gifts.payment_id = late.payment_id AND gifts.pledge_id IS NOT NULL))`
+	  AND NOT EXISTS (SELECT FROM payments WHERE payments.id = late.payment_id AND starts_with(origin_path, '` + payments.PledgePathPrefix + `')))`
 
 var normalChecks = []check{
 	{"refund_awaiting_funds", buildRefundQuery("refunds.status = 'awaiting_funds'")},

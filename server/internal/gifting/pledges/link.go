@@ -17,11 +17,8 @@ import (
 	"ariya/internal/platform/slug"
 )
 
-const (
-	pathPrefix = "/pledge/"
-	// tokenLength gives 96 random bits, and leaves room for a reminder in one SMS.
-	tokenLength = 20
-)
+// tokenLength gives 96 random bits, and leaves room for a reminder in one SMS.
+const tokenLength = 20
 
 var (
 	errPledgeClosed      = apperror.Conflict("pledge_closed", "There is nothing left to pay on this pledge.")
@@ -70,7 +67,7 @@ func (s *Service) StartPayment(ctx context.Context, link Link, idempotencyKey uu
 	return s.Gifts.StartCheckout(ctx, gifts.Order{
 		Event: link.Event, Kind: pledge.getGiftKind(), FundID: pledge.FundID, AmountKobo: input.AmountKobo, Giver: input.Giver,
 		Pledge:         &gifts.PledgeReference{ID: pledge.ID, GuestID: pledge.GuestID, DisplayName: pledge.DisplayName},
-		IdempotencyKey: idempotencyKey, RequestBody: []any{pledge.ID, input}, OriginPath: pathPrefix + pledge.Token,
+		IdempotencyKey: idempotencyKey, RequestBody: []any{pledge.ID, input}, OriginPath: payments.PledgePathPrefix + pledge.Token,
 		// A replay skips Prepare, so it returns its checkout even after that has paid the pledge.
 		Prepare: func(tx *gorm.DB, _ payments.Payment) error {
 			current, err := lockPledge(tx, pledge.EventID, pledge.ID)
@@ -100,7 +97,7 @@ func ApplyToRecordedGift(tx *gorm.DB, gift *gifts.Gift) error {
 
 // IsLinkPayment reports whether payment started on a pledge's page.
 func IsLinkPayment(payment payments.Payment) bool {
-	return strings.HasPrefix(payment.OriginPath, pathPrefix)
+	return strings.HasPrefix(payment.OriginPath, payments.PledgePathPrefix)
 }
 
 // WrapOriginChecker returns a payments.OriginChecker that knows pledges' pages, and leaves other pages to next.
@@ -109,7 +106,7 @@ func (s *Service) WrapOriginChecker(next payments.OriginChecker) payments.Origin
 		if !IsLinkPayment(payment) {
 			return next(ctx, payment)
 		}
-		_, err := s.GetLink(ctx, strings.TrimPrefix(payment.OriginPath, pathPrefix))
+		_, err := s.GetLink(ctx, strings.TrimPrefix(payment.OriginPath, payments.PledgePathPrefix))
 		return err
 	}
 }
@@ -137,7 +134,7 @@ func checkPayable(event events.Event, pledge Pledge) error {
 }
 
 func (s *Service) buildPayURL(pledge Pledge) string {
-	return s.PublicURL + pathPrefix + pledge.Token
+	return s.PublicURL + payments.PledgePathPrefix + pledge.Token
 }
 
 func generateToken() string {
