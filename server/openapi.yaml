@@ -4119,7 +4119,7 @@ components:
     GateCodeStatus: {type: string, enum: [open, used, expired]}
     Gift:
       type: object
-      required: [id, eventId, kind, method, status, amountKobo, feeKobo, netKobo, refundedKobo, quantity, anonymous, hidden, isNameHidden, reference, createdAt]
+      required: [id, eventId, kind, method, status, amountKobo, feeKobo, netKobo, refundedKobo, quantity, anonymous, hidden, isNameHidden, isHiddenByGiver, reference, createdAt]
       properties:
         id: {type: string, format: uuid}
         eventId: {type: string, format: uuid}
@@ -4136,6 +4136,7 @@ components:
         message: {type: string}
         hidden: {type: boolean, description: The board shows neither the name nor the message.}
         isNameHidden: {type: boolean, description: Every paid gift under this name is hidden.}
+        isHiddenByGiver: {type: boolean, description: 'The payer of a pledge hid the gift, so it cannot be restored.'}
         reference: {type: string, description: 'The reference on the payer''s receipt, or the id of a recorded gift.'}
         createdAt: {type: string, format: date-time, description: When the gift was confirmed or recorded.}
         fundId: {type: string, format: uuid}
