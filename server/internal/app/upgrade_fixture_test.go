@@ -4,6 +4,7 @@ import (
 	"bytes"
 	_ "embed"
 	"encoding/json"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -53,10 +54,11 @@ type upgradeFixture struct {
 	t *testing.T
 }
 
-func startFromFormat1(t *testing.T) upgradeFixture {
+// startFromFormat1 runs statements on the format 1 rows before the upgrade.
+func startFromFormat1(t *testing.T, statements ...string) upgradeFixture {
 	f := upgradeFixture{t: t}
 	require.NoError(t, json.Unmarshal(format1RecordingJSON, &f.recording))
-	f.Server = testserver.StartAfterUpgrade(t, format1SchemaVersion, format1RowsSQL)
+	f.Server = testserver.StartAfterUpgrade(t, format1SchemaVersion, format1RowsSQL+"\n"+strings.Join(statements, ";\n"))
 	f.Host = apiclient.Account{Client: f.createClient("host")}
 	f.Event = api.Event{ID: f.WeddingID}
 	return f

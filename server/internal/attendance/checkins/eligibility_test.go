@@ -1,0 +1,129 @@
+package checkins_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"ariya/dev/apiclient"
+	"ariya/internal/api"
+)
+
+// engagementFixture adds a sub-event for the guest's group, with a checkpoint for everyone there.
+type engagementFixture struct {
+	gateFixture
+	engagementID, foodID uuid.UUID
+}
+
+func startWithEngagement(t *testing.T) engagementFixture {
+	t.Helper()
+	f := engagementFixture{gateFixture: startGate(t)}
+	f.setGroup("Family")
+	f.engagementID = f.Host.CreateSubEvent(f.Event, forFamily).ID
+	f.foodID = f.Host.CreateCheckpoint(f.Event, apiclient.JSON{"subEventId": f.engagementID}).ID
+	return f
+}
+
+func (f engagementFixture) setGroup(groupName string) {
+	f.Host.UpdateGuest(f.guest, apiclient.JSON{"groupName": groupName})
+}
+
+func (f engagementFixture) declineEngagement() apiclient.Response {
+	return f.Public.RecordRsvp(f.guest, apiclient.JSON{"rsvp": "accepted", "subEventReplies": apiclient.JSON{f.engagementID.String(): "declined"}})
+}
+
+func (f engagementFixture) scanNowAt(checkpointID uuid.UUID) api.ScanUpload {
+	scan := f.scanNow()
+	scan.CheckpointID = &checkpointID
+	return scan
+}
+
+// exclusions each make the guest ineligible for the engagement's food.
+var exclusions = map[string]func(engagementFixture){
+	"moved to another group": func(f engagementFixture) { f.setGroup("Friends") },
+	"moved twice": func(f engagementFixture) {
+		f.setGroup("Friends")
+		f.setGroup("Choir")
+	},
+	"excluded by name": func(f engagementFixture) { f.Host.SetSubEventGuests(f.Event, f.engagementID, false, f.guest) },
+	"declined the sub-event": func(f engagementFixture) {
+		f.Host.UpdateGuest(f.guest, apiclient.JSON{"subEventReplies": apiclient.JSON{f.engagementID.String(): "declined"}})
+	},
+	"sub-event given to another group": func(f engagementFixture) {
+		f.Host.UpdateSubEvent(f.Event, f.engagementID, apiclient.JSON{"groupNames": []string{"Friends"}})
+	},
+	"checkpoint given to another group": func(f engagementFixture) {
+		patchCheckpoint(f.EventFixture, f.foodID, apiclient.JSON{"groupNames": []string{"Friends"}}).RequireSuccess()
+	},
+}
+
+func TestScanMadeBeforeAnExclusionCounts(t *testing.T) {
+	t.Parallel()
+	for name, excludeGuest := range exclusions {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			f := startWithEngagement(t)
+			scan := f.scanNowAt(f.foodID)
+
+			excludeGuest(f)
+
+			assert.Equal(t, api.ScanStatusCheckedIn, f.uploadScans(scan)[0].Status)
+		})
+	}
+}
+
+func TestScanMadeAfterAnExclusionIsNotEligible(t *testing.T) {
+	t.Parallel()
+	for name, excludeGuest := range exclusions {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			f := startWithEngagement(t)
+
+			excludeGuest(f)
+
+			assert.Equal(t, api.ScanStatusNotEligible, f.uploadScans(f.scanNowAt(f.foodID))[0].Status)
+		})
+	}
+}
+
+func TestMoveBetweenUninvitedGroupsMakesNoScanCount(t *testing.T) {
+	t.Parallel()
+	f := startWithEngagement(t)
+	f.setGroup("Friends")
+	scan := f.scanNowAt(f.engagementID)
+
+	f.setGroup("Choir")
+
+	assert.Equal(t, api.ScanStatusNotEligible, f.uploadScans(scan)[0].Status)
+}
+
+func TestScanDatedBeforeAnExcludedGuestExistedIsNotEligible(t *testing.T) {
+	t.Parallel()
+	f := startWithEngagement(t)
+	f.setGroup("Friends")
+
+	results := f.uploadScans(apiclient.BuildCheckpointScan(f.guest, f.engagementID, time.Unix(0, 0)))
+
+	assert.Equal(t, api.ScanStatusNotEligible, results[0].Status)
+}
+
+func TestGuestCannotDeclineASubEventThatTheyHaveEntered(t *testing.T) {
+	t.Parallel()
+	f := startWithEngagement(t)
+	f.scanAt(f.engagementID, 0)
+
+	f.declineEngagement().RequireError(http.StatusConflict)
+}
+
+func TestGuestWhoEnteredOneSubEventCanDeclineAnother(t *testing.T) {
+	t.Parallel()
+	f := startWithEngagement(t)
+	f.scanAt(f.Event.ID, 0)
+
+	f.declineEngagement().RequireSuccess()
+
+	assert.Equal(t, api.RsvpDeclined, f.reloadGuest().SubEventReplies[f.engagementID.String()])
+}
