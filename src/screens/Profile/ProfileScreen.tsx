@@ -21,6 +21,7 @@ import {spacing} from '../../constants/layout';
 import {useCheckInSession} from '../../context/CheckInProvider';
 import {formatPhone} from '../../utils/text';
 import {useIsCompactWidth} from '../../utils/useIsCompactWidth';
+import {JoinGateCard} from '../Ushers/join/JoinGateCard';
 import {ContactRow} from './ContactRow';
 import {HelpCard} from './HelpCard';
 import {NameSheet} from './NameSheet';
@@ -56,6 +57,7 @@ export function ProfileScreen() {
           />
         </Card>
         <PaymentsCard />
+        <JoinGateCard />
         <SectionHeader title={t('profile.contactsTitle')} />
         <Card hasRows>
           <DividedRows>

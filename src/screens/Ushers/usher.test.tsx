@@ -171,6 +171,16 @@ describe('joining', () => {
 describe('a signed-in user', () => {
   beforeEach(() => storeSession(device));
 
+  test('scans a gate code from their profile', async () => {
+    await startApp();
+    fireEvent.press(await screen.findByRole('tab', {name: 'Profile'}));
+
+    await pressButton(/^I’m an usher/);
+    await readCode(gateUrl);
+
+    await expectText('What’s your name?');
+  });
+
   test('is back on their own Home after leaving the gate', async () => {
     await startApp();
     await openLink();
@@ -307,6 +317,10 @@ describe.each([
     await restartApp();
 
     await expectText(expectedTitle);
+  });
+
+  test('the host’s number is deleted', () => {
+    expect([...device.storage.values.values()].join()).not.toContain('+2348035550100');
   });
 
   test('the secret is deleted', async () => {

@@ -54,6 +54,7 @@ func (s *Service) UpdateCheckpoint(ctx context.Context, eventID, checkpointID uu
 			return err
 		}
 		edited = applyInput(previous, input)
+		edited.Audience = edited.Audience.RecordReplacement(previous.Audience, s.Clock.Now())
 		if err := checkEdit(tx, previous, edited); err != nil {
 			return err
 		}
@@ -102,7 +103,8 @@ func RenameGroup(tx *gorm.DB, eventID uuid.UUID, groupName, newName string) erro
 			continue
 		}
 		groupNames[index] = newName
-		row.Audience = row.Audience.ApplyChanges(events.AudienceChanges{GroupNames: &groupNames})
+		slices.Sort(groupNames)
+		row.Audience.GroupNames = slices.Compact(groupNames)
 		if err := tx.Select("audience").Updates(&row).Error; err != nil {
 			return fmt.Errorf("rename a group of checkpoint %s: %w", row.ID, err)
 		}

@@ -1,6 +1,7 @@
 package checkins
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -28,7 +29,7 @@ func decideScan(request admissionRequest) api.ScanStatus {
 		return api.ScanStatusInvalid
 	case !request.isEventOpen, !wasValidSince(*request.guest, request.scannedAt):
 		return api.ScanStatusRevoked
-	case !isEligible(*request.guest, request.checkpoint):
+	case !wasEligibleSince(*request.guest, request.checkpoint, request.scannedAt):
 		return api.ScanStatusNotEligible
 	case isDuplicate(request):
 		return api.ScanStatusDuplicate
@@ -41,6 +42,17 @@ func decideScan(request admissionRequest) api.ScanStatus {
 // A removed guest is in no list or count, so their scan is revoked, which shows it to the host.
 func wasValidSince(guest guests.Guest, scannedAt time.Time) bool {
 	return guest.RemovedAt == nil && (guest.IsAdmissible() || guest.WasAdmissibleAfter(scannedAt))
+}
+
+// wasEligibleSince reports whether checkpoint was for guest at scannedAt or at any later time.
+// A time before the guest's creation comes from a wrong clock, and proves nothing.
+func wasEligibleSince(guest guests.Guest, checkpoint Checkpoint, scannedAt time.Time) bool {
+	if scannedAt.Before(guest.CreatedAt) {
+		return isEligible(guest, checkpoint)
+	}
+	checkpoint.Audience = checkpoint.Audience.MergeHistorySince(scannedAt)
+	checkpoint.subEvent.Audience = checkpoint.subEvent.MergeHistorySince(scannedAt)
+	return slices.ContainsFunc(guest.ListStatesSince(scannedAt), func(state guests.Guest) bool { return isEligible(state, checkpoint) })
 }
 
 func isEligible(guest guests.Guest, checkpoint Checkpoint) bool {

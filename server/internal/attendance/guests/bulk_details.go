@@ -60,9 +60,9 @@ func (l LockedList) UpdateDetails(updates []DetailsUpdate) error {
 		SET name = changed.name, search_name = changed.search_name, phone = changed.phone, email = changed.email,
 		    max_party_size = changed.max_party_size, party_size = changed.party_size, group_name = changed.group_name,
 		    table_label = changed.table_label, note = changed.note, sub_event_invitations = changed.sub_event_invitations,
-		    version = changed.version
+		    version = changed.version, last_admissible_at = `+lastAdmissibleAtSQL+`
 		FROM json_populate_recordset(NULL::guests, ?::json) AS changed
-		WHERE guests.id = changed.id`, string(encodedRows)).Error
+		WHERE guests.id = changed.id`, l.now, string(encodedRows)).Error
 	if err != nil {
 		return fmt.Errorf("update %d guests of event %s: %w", len(updates), l.eventID, err)
 	}

@@ -15,7 +15,8 @@ func (s *Service) ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 		return err
 	}
 	return subject.ExecuteStatements(tx,
-		`UPDATE guests SET name = '', search_name = '', phone = NULL, email = NULL, group_name = '', table_label = '', note = '', answers = NULL, removed_at = @now
+		`UPDATE guests SET name = '', search_name = '', phone = NULL, email = NULL, group_name = '', table_label = '', note = '', answers = NULL,
+		     eligibility_history = NULL, removed_at = @now
 		 WHERE event_id IN @hostedEvents`,
 	)
 }

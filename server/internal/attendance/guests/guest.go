@@ -70,6 +70,8 @@ type Guest struct {
 	IsRefunded bool
 	// LastAdmissibleAt is the time of the last write that found the guest admissible, such as their decline.
 	LastAdmissibleAt *time.Time
+	// EligibilityHistory is written by the trigger record_eligibility, newest first. Read it through ListStatesSince.
+	EligibilityHistory []PastEligibility `gorm:"->;serializer:json"`
 	// Version is unique within the event, so it is also the cursor of a list download.
 	Version   int64
 	CreatedAt time.Time

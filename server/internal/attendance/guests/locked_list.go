@@ -115,8 +115,7 @@ func (l LockedList) insertGuests(newGuests []Guest) error {
 // updateGuests sets columns on the guests of this list among guestIDs, and returns their number.
 func (l LockedList) updateGuests(guestIDs []uuid.UUID, columns map[string]any, conditions ...string) (int, error) {
 	columns = maps.Clone(columns)
-	// The expression reads the row as it was before this update.
-	columns["last_admissible_at"] = gorm.Expr("CASE WHEN "+isAdmissibleSQL+" THEN ?::timestamptz ELSE last_admissible_at END", l.now)
+	columns["last_admissible_at"] = gorm.Expr(lastAdmissibleAtSQL, l.now)
 	updatedCount := 0
 	for batch := range slices.Chunk(guestIDs, updateBatchSize) {
 		previousVersion, err := l.reserveVersions(len(batch))

@@ -23,6 +23,9 @@ func applyInput(previous events.SubEvent, input api.SubEventInput, now time.Time
 	subEvent.StartAt = optional.GetOr(input.StartAt, previous.StartAt).UTC().Truncate(time.Microsecond)
 	subEvent.EndAt = optional.GetOr(input.EndAt, previous.EndAt).UTC().Truncate(time.Microsecond)
 	subEvent.Audience = previous.ApplyChanges(events.AudienceChanges{IsForEveryone: input.IsForEveryone, GroupNames: input.GroupNames, TierIDs: input.TierIds})
+	if isStored := !previous.StartAt.IsZero(); isStored {
+		subEvent.Audience = subEvent.RecordReplacement(previous.Audience, now)
+	}
 	return subEvent, validateSubEvent(previous, subEvent, now)
 }
 

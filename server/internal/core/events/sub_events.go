@@ -28,6 +28,8 @@ type Audience struct {
 	IsForEveryone bool        `json:"isForEveryone"`
 	GroupNames    []string    `json:"groupNames,omitempty"`
 	TierIDs       []uuid.UUID `json:"tierIds,omitempty"`
+	// History holds the audiences that this one replaced, newest first, for scans that are uploaded late.
+	History []PastAudience `json:"history,omitempty"`
 }
 
 // Includes reports whether the audience has groupName or tierID, which is nil without a valid ticket.

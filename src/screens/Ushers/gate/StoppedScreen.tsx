@@ -9,12 +9,14 @@ import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {showErrorToast} from '../../../components/overlays/Toast';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {useCheckInStore} from '../../../context/CheckInProvider';
-import {useUshers} from '../../../context/services';
+import {useDevice, useUshers} from '../../../context/services';
+import {deleteCachedQueries} from '../../../db/queryCache';
 import type {StopReason, Usher} from '../../../db/ushers';
 import {getFirstName} from '../../../utils/text';
 
 export function StoppedScreen({usher, reason}: {usher: Usher; reason: StopReason}) {
   const {t} = useTranslation();
+  const device = useDevice();
   const replaceUsher = useUshers(state => state.replaceUsher);
   const {checkIns, sync} = useCheckInStore(usher.eventId);
   const queuedCount = useStore(checkIns.store, state => state.queuedCount);
@@ -23,7 +25,8 @@ export function StoppedScreen({usher, reason}: {usher: Usher; reason: StopReason
   // ServerSync deletes the list after a refusal, but not for an expired token.
   useEffect(() => {
     checkIns.deleteGuestData().catch(showErrorToast);
-  }, [checkIns]);
+    deleteCachedQueries(device, usher.user.id).catch(showErrorToast);
+  }, [checkIns, device, usher.user.id]);
 
   const footer = (
     <>
