@@ -38,10 +38,11 @@ func TestTicketHasItsHoldersCheckIn(t *testing.T) {
 	assert.NotNil(t, f.Host.ListTickets(tier)[0].CheckedInAt)
 }
 
-func TestGuestWhoEnteredAnySubEventCannotDeclineTheEvent(t *testing.T) {
+func TestGuestWhoEnteredEverySubEventCannotDeclineTheEvent(t *testing.T) {
 	t.Parallel()
 	f := startGate(t)
 	f.scanAt(f.Host.CreateSubEvent(f.Event, nil).ID, 0)
+	f.scanAt(f.Event.ID, 1)
 
 	f.Public.RecordRsvp(f.guest, apiclient.JSON{"rsvp": "declined"}).RequireError(http.StatusConflict)
 }
