@@ -70,16 +70,17 @@ func applyReissue(list LockedList, guest Guest, reissue Reissue) error {
 	return nil
 }
 
-// LockCurrentVersion returns the guest who has or had guestID, even a removed one, and keeps their id from changing until tx ends.
+// LockCurrentVersion returns the guest, removed or not, who has or had guestID. Their id stays as it is until tx ends.
 func LockCurrentVersion(tx *gorm.DB, eventID, guestID uuid.UUID) (Guest, error) {
-	versions, err := FindWithReplacements(tx.Clauses(database.ForKeyShare).Session(&gorm.Session{}), eventID, []uuid.UUID{guestID})
-	if err != nil {
-		return Guest{}, err
+	if err := tx.Exec("SELECT FROM guests WHERE event_id = ? AND id = ? FOR KEY SHARE", eventID, guestID).Error; err != nil {
+		return Guest{}, fmt.Errorf("lock guest %s: %w", guestID, err)
 	}
-	if len(versions) == 0 {
-		return Guest{}, apperror.NotFound("guest")
+	// Only a second statement sees the tombstone of a reissue for which the lock waited.
+	guest, err := database.TakeRow[Guest](tx.Where("event_id = ? AND id = ?", eventID, guestID), "guest")
+	if err != nil || guest.ReplacedByID == nil {
+		return guest, err
 	}
-	return versions[len(versions)-1], nil
+	return LockCurrentVersion(tx, eventID, *guest.ReplacedByID)
 }
 
 // FindWithReplacements returns the event's guests and tombstones among guestIDs, and the guests who replaced those tombstones.

@@ -64,9 +64,10 @@ func (s *Service) StartPayment(ctx context.Context, link Link, idempotencyKey uu
 		return api.Checkout{}, err
 	}
 	pledge := link.Pledge
+	reference := &gifts.PledgeReference{ID: pledge.ID, DisplayName: pledge.DisplayName}
 	return s.Gifts.StartCheckout(ctx, gifts.Order{
 		Event: link.Event, Kind: pledge.getGiftKind(), FundID: pledge.FundID, AmountKobo: input.AmountKobo, Giver: input.Giver,
-		Pledge:         &gifts.PledgeReference{ID: pledge.ID, GuestID: pledge.GuestID, DisplayName: pledge.DisplayName},
+		Pledge:         reference,
 		IdempotencyKey: idempotencyKey, RequestBody: []any{pledge.ID, input}, OriginPath: payments.PledgePathPrefix + pledge.Token,
 		// A replay skips Prepare, so it returns its checkout even after that has paid the pledge.
 		Prepare: func(tx *gorm.DB, _ payments.Payment) error {
@@ -74,6 +75,7 @@ func (s *Service) StartPayment(ctx context.Context, link Link, idempotencyKey uu
 			if err != nil {
 				return err
 			}
+			reference.GuestID = current.GuestID // A reissue can have changed it since link was read.
 			return checkPayable(link.Event, current)
 		},
 	})

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/database"
@@ -78,9 +79,22 @@ func getPledge(db *gorm.DB, eventID, pledgeID uuid.UUID) (Pledge, error) {
 
 // lockPledge sums in a second statement, which sees the gifts of the transaction that held the lock.
 func lockPledge(tx *gorm.DB, eventID, pledgeID uuid.UUID) (Pledge, error) {
+	if err := lockPledgeGuest(tx, eventID, pledgeID); err != nil {
+		return Pledge{}, err
+	}
 	query := tx.Clauses(database.ForUpdate).Select("id").Where("id = ? AND event_id = ?", pledgeID, eventID)
 	if _, err := database.TakeRow[Pledge](query, "pledge"); err != nil {
 		return Pledge{}, err
 	}
 	return getPledge(tx, eventID, pledgeID)
+}
+
+// lockPledgeGuest precedes the lock of the pledge, because a reissue locks the guest and then updates their pledges.
+func lockPledgeGuest(tx *gorm.DB, eventID, pledgeID uuid.UUID) error {
+	pledge, err := database.TakeRow[Pledge](tx.Select("guest_id").Where("id = ? AND event_id = ?", pledgeID, eventID), "pledge")
+	if err != nil || pledge.GuestID == nil {
+		return err
+	}
+	_, err = guests.LockCurrentVersion(tx, eventID, *pledge.GuestID)
+	return err
 }

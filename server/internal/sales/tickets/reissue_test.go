@@ -2,11 +2,9 @@ package tickets_test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"ariya/dev/apiclient"
 	"ariya/dev/testserver"
@@ -15,21 +13,9 @@ import (
 
 // reissueDuring holds the list's lock until the reissue of guest and then operation wait for it, so the reissue runs first.
 func reissueDuring(t *testing.T, f testserver.EventFixture, guest api.Guest, operation func()) api.Guest {
-	blocker := f.DB.Begin()
-	defer blocker.Rollback()
-	require.NoError(t, blocker.Exec("SELECT FROM guest_list_versions FOR UPDATE").Error)
-
 	var response apiclient.Response
-	var requests sync.WaitGroup
 	postReissue := func() { response = f.Host.Post(apiclient.BuildGuestPath(guest)+"/reissue", nil) }
-	for index, sendRequest := range []func(){postReissue, operation} {
-		requests.Go(sendRequest)
-		f.WaitUntil("the request waits for a lock", func() bool {
-			return f.DB.Exec("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'").RowsAffected > int64(index)
-		})
-	}
-	require.NoError(t, blocker.Commit().Error)
-	requests.Wait()
+	f.RunBehindLock(t, "SELECT FROM guest_list_versions FOR UPDATE", postReissue, operation)
 	return apiclient.Decode[api.Guest](response)
 }
 
