@@ -195,7 +195,9 @@ func createServices(cfg config.Config, r *resources) *services {
 		DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL,
 		Auth: s.auth, Events: s.events, Guests: s.guests, Notify: s.notify,
 	}
-	s.deliveries = &deliveries.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Invitations: s.invitations}
+	s.deliveries = &deliveries.Service{
+		DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests, Notify: s.notify, Invitations: s.invitations, Announcements: s.announcements,
+	}
 	s.discover = &discover.Service{
 		DB:        r.db,
 		PublicURL: cfg.PublicURL,

@@ -51,11 +51,6 @@ func (s *Service) ExpireMessages(tx *gorm.DB, eventID uuid.UUID, kinds ...Kind) 
 	return tx.Model(&Message{}).Where("event_id = ? AND kind IN ? AND status <> 'sent'", eventID, kinds).Update("stale_at", s.Clock.Now()).Error
 }
 
-// ExpireGuestMessages is ExpireMessages for the messages of guestIDs.
-func (s *Service) ExpireGuestMessages(tx *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UUID, kinds ...Kind) error {
-	return s.ExpireMessages(tx.Where("guest_id = ANY(?::uuid[])", database.FormatUUIDArray(guestIDs)), eventID, kinds...)
-}
-
 // withdrawMessages ends the messages that match condition. A delivery that one of them shared continues for the other guests.
 func (s *Service) withdrawMessages(tx *gorm.DB, condition clause.Expr, outcome Outcome) error {
 	var withdrawn []Message

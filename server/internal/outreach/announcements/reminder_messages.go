@@ -67,6 +67,11 @@ func (r reminderRule) buildMessage(subEvents []events.SubEvent) string {
 	}
 }
 
+func (s *Service) buildReminderContent(rule reminderRule, guest guests.Guest) notify.Content {
+	message := s.personalizeMessage(rule.buildMessage(rule.listGuestSubEvents(guest)), guest)
+	return s.Invitations.BuildUpdateContent(rule.event, guest, "Reminder", message)
+}
+
 // sendReminder queues each recipient's own text, and records the sending as an announcement that only hosts see.
 func (s *Service) sendReminder(tx *gorm.DB, rule reminderRule) error {
 	event, now := rule.event, s.Clock.Now()
@@ -78,8 +83,7 @@ func (s *Service) sendReminder(tx *gorm.DB, rule reminderRule) error {
 	dispatch := event.NewDispatch(notify.KindReminder)
 	dispatch.BatchID, dispatch.IsScheduled, dispatch.StaleAt = uuid.New(), true, &rule.deadline
 	summary, err := s.Notify.SendMessages(tx, dispatch, database.MapRows(recipients, func(guest guests.Guest) notify.Recipient {
-		message := s.personalizeMessage(rule.buildMessage(rule.listGuestSubEvents(guest)), guest)
-		return guest.ToRecipient(s.Invitations.BuildUpdateContent(event, guest, "Reminder", message))
+		return guest.ToRecipient(s.buildReminderContent(rule, guest))
 	})...)
 	if err != nil {
 		return err

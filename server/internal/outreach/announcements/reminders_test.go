@@ -155,3 +155,23 @@ func TestReplyReminderNeedsAReplyByDate(t *testing.T) {
 
 	assert.Equal(t, "Set a reply-by date first.", appError.Message)
 }
+
+func TestQueuedReplyReminderOutlastsANewHour(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t, api.ReminderKindReplyBy)
+	f.addInvitedGuest(JSON{"name": "Musa Garba", "phone": secondPhone})
+
+	f.editWhileQueued(17, func() { f.moveEvent(23, 15) })
+
+	assert.Len(t, f.listBodies(secondPhone), 1)
+}
+
+func TestQueuedReplyReminderIsDroppedForANewReplyByDay(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t, api.ReminderKindReplyBy)
+	f.addInvitedGuest(JSON{"name": "Musa Garba", "phone": secondPhone})
+
+	f.editWhileQueued(17, func() { f.UpdateEvent(JSON{"replyBy": "2027-01-22"}) })
+
+	assert.Empty(t, f.listBodies(secondPhone))
+}

@@ -177,18 +177,51 @@ func TestAnnouncementCannotBeScheduledForAnUnknownSubEvent(t *testing.T) {
 	assert.Equal(t, "no_recipients", response.RequireError(http.StatusConflict).Code)
 }
 
-func TestMovingASubEventDropsTheUnsentRemindersOfItsGuestsOnly(t *testing.T) {
+// editWhileQueued runs edit while the gateway refuses the reminders of the morning of day, and then lets them go.
+func (f fixture) editWhileQueued(day int, edit func()) {
+	f.Outbox.SetUnavailableRecipients(secondPhone, testserver.GuestPhone)
+	f.runSweepsAt(buildJanuaryTime(day, 10))
+	f.WaitForAttempts()
+	edit()
+	f.Outbox.SetUnavailableRecipients()
+	f.RetryMessagesAfter(10 * time.Minute)
+	f.WaitForDeliveries()
+}
+
+func TestQueuedReminderGoesWithTheNewHourOfItsSubEvent(t *testing.T) {
+	t.Parallel()
+	f := startWithEngagement(t)
+
+	f.editWhileQueued(21, func() { f.moveEngagement(22, 15) })
+
+	assert.Equal(t, []string{"Fri 22 Jan: Engagement at 3:00 PM"}, f.listReminderSubjects(secondPhone))
+}
+
+func TestQueuedReminderIsDroppedWhenItsSubEventLeavesTheDay(t *testing.T) {
+	t.Parallel()
+	f := startWithEngagement(t)
+
+	f.editWhileQueued(21, func() { f.moveEngagement(25, 11) })
+
+	assert.Empty(t, f.listBodies(secondPhone))
+}
+
+func TestQueuedReminderOmitsASubEventThatItsGuestHasLost(t *testing.T) {
 	t.Parallel()
 	f := startWithEngagement(t)
 	f.moveEngagement(23, 9)
-	f.Outbox.SetUnavailableRecipients(secondPhone, testserver.GuestPhone)
-	f.runSweepsAt(buildJanuaryTime(22, 10))
-	f.WaitForAttempts()
 
-	f.moveEngagement(23, 11)
-	f.Outbox.SetUnavailableRecipients()
-	f.RetryMessagesAfter(10 * time.Minute)
+	f.editWhileQueued(22, func() { f.Host.SetSubEventGuests(f.Event, f.engagement.ID, false, f.relative) })
 
-	assert.Empty(t, f.listBodies(secondPhone))
-	assert.Len(t, f.listBodies(testserver.GuestPhone), 1)
+	assert.Equal(t, []string{receptionSubject}, f.listReminderSubjects(secondPhone))
+}
+
+func TestQueuedReminderOutlastsTheRemovalOfOneOfItsSubEvents(t *testing.T) {
+	t.Parallel()
+	f := startWithEngagement(t)
+	f.moveEngagement(23, 9)
+
+	f.editWhileQueued(22, func() { f.Host.Delete(apiclient.BuildSubEventPath(f.Event, f.engagement.ID)).RequireSuccess() })
+
+	assert.Equal(t, []string{"Sat 23 Jan, 2:00 PM"}, f.listReminderSubjects(secondPhone))
 }

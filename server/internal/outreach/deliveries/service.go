@@ -7,16 +7,18 @@ import (
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
+	"ariya/internal/outreach/announcements"
 	"ariya/internal/outreach/invitations"
 	"ariya/internal/platform/clock"
 )
 
 // Service reads and retries the messages to an event's guests.
 type Service struct {
-	DB          *gorm.DB
-	Clock       clock.Clock
-	Events      *events.Service
-	Guests      *guests.Service
-	Notify      *notify.Service
-	Invitations *invitations.Service
+	DB            *gorm.DB
+	Clock         clock.Clock
+	Events        *events.Service
+	Guests        *guests.Service
+	Notify        *notify.Service
+	Invitations   *invitations.Service
+	Announcements *announcements.Service
 }

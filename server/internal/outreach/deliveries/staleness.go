@@ -5,7 +5,6 @@ import (
 	"slices"
 	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
@@ -14,7 +13,7 @@ import (
 	"ariya/internal/core/notify"
 )
 
-// RefreshMessage implements notify.MessageRefresher. An invitation follows the edits of its event.
+// RefreshMessage implements notify.MessageRefresher. An invitation or a reminder follows the edits of its event.
 func (s *Service) RefreshMessage(db *gorm.DB, message notify.Message) (current notify.Message, staleCause string, err error) {
 	var guest guests.Guest
 	if err := db.Where("id = ?", message.GuestID).Take(&guest).Error; err != nil {
@@ -26,35 +25,21 @@ func (s *Service) RefreshMessage(db *gorm.DB, message notify.Message) (current n
 	}
 	// A contact that was corrected after the message was claimed must not get the new link.
 	isForGuest := message.Channel == notify.ChannelPush || slices.Contains([]string{guest.GetDetails().Phone, guest.GetDetails().Email}, message.Recipient)
-	if message.Kind == notify.KindInvitation && isForGuest {
-		message = s.Invitations.RefreshInvitation(message, event, guest)
-	}
-	return message, describeStaleness(message, event, guest, s.Clock.Now()), nil
-}
-
-// ExpireMessagesWithPreviousStart is an events.MoveHook for the unsent reminders, whose text names the start time.
-func (s *Service) ExpireMessagesWithPreviousStart(tx *gorm.DB, previous, moved events.Event) error {
-	if moved.StartAt.Equal(previous.StartAt) {
-		return nil
-	}
-	return s.Notify.ExpireMessages(tx, moved.ID, notify.KindReminder)
-}
-
-// ExpireMessagesOfMovedSubEvents is ExpireMessagesWithPreviousStart for the guests of a moved or removed sub-event.
-func (s *Service) ExpireMessagesOfMovedSubEvents(tx *gorm.DB, previous, edited events.Event) error {
-	for _, before := range previous.ListSubEvents() {
-		if after, isKept := edited.FindSubEvent(before.ID); isKept && after.StartAt.Equal(before.StartAt) {
-			continue
+	staleCause = describeStaleness(message, event, guest, s.Clock.Now())
+	switch {
+	case staleCause != "" || !isForGuest:
+		return message, staleCause, nil
+	case message.Kind == notify.KindInvitation:
+		return s.Invitations.RefreshInvitation(message, event, guest), "", nil
+	case message.Kind == notify.KindReminder:
+		refreshed, isCurrent, err := s.Announcements.RefreshReminder(db, message, event, guest)
+		if !isCurrent {
+			staleCause = notify.CauseExpired
 		}
-		var guestIDs []uuid.UUID
-		if err := guests.SelectGuests(tx, edited.ID).Where(guests.BuildIsInvitedSQL(before)).Pluck("id", &guestIDs).Error; err != nil {
-			return fmt.Errorf("list guests of sub-event %s: %w", before.ID, err)
-		}
-		if err := s.Notify.ExpireGuestMessages(tx, edited.ID, guestIDs, notify.KindReminder); err != nil {
-			return err
-		}
+		return refreshed, staleCause, err
+	default:
+		return message, "", nil
 	}
-	return nil
 }
 
 // describeStaleness returns why message would now mislead guest, or the empty string. The first matching case wins.
