@@ -78,7 +78,7 @@ func (s *Service) listExportedQuestions(ctx context.Context, eventID uuid.UUID, 
 // appendSubEventColumns adds the invitation and the reply to each of several sub-events. records is the header, followed by listed.
 func appendSubEventColumns(records [][]string, event events.Event, listed []guests.Guest) {
 	for subEventIndex, name := range listSubEventNames(event) {
-		records[0] = append(records[0], invitationHeaderPrefix+name.label, "Session reply: "+name.label)
+		records[0] = append(records[0], listparser.SubEventHeaderPrefix+name.label, listparser.SubEventReplyHeaderPrefix+name.label)
 		for index, guest := range listed {
 			cells := []string{"No", ""}
 			if guest.IsInvitedTo(event.SubEvents[subEventIndex]) {

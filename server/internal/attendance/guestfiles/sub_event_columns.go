@@ -10,16 +10,11 @@ import (
 	"ariya/internal/attendance/listparser"
 )
 
-// invitationHeaderPrefix precedes the label of a sub-event in the header of an export.
-const invitationHeaderPrefix = "Session: "
-
 var (
-	// reportHeaderPattern matches the other columns of an export that can name a sub-event.
-	reportHeaderPattern = regexp.MustCompile(`^(Session reply|Answer|Scanned): `)
-	listHeaderPattern   = regexp.MustCompile(`(?i)\b(sessions?|events?|days?|ceremony|ceremonies|invited|attending)\b`)
-	yesPattern          = regexp.MustCompile(`(?i)^(y|yes|yeah|yep|true|ok|okay|invited?|[1-9]\d?)\b|^[✅✔✓☑√]`)
-	noPattern           = regexp.MustCompile(`(?i)^(n|na|no|nope|not|none|nil|false|0)\b|^[❌✗✘✖\p{Pd}]`)
-	crossPattern        = regexp.MustCompile(`^[xX×]$`)
+	listHeaderPattern = regexp.MustCompile(`(?i)\b(sessions?|events?|days?|ceremony|ceremonies|invited|attending)\b`)
+	yesPattern        = regexp.MustCompile(`(?i)^(y|yes|yeah|yep|true|ok|okay|invited?|[1-9]\d?)\b|^[✅✔✓☑√]`)
+	noPattern         = regexp.MustCompile(`(?i)^(n|na|no|nope|not|none|nil|false|0)\b|^[❌✗✘✖\p{Pd}]`)
+	crossPattern      = regexp.MustCompile(`^[xX×]$`)
 )
 
 // subEventColumns reads the columns of one file that invite guests to sub-events.
@@ -52,13 +47,13 @@ func (c subEventColumns) claimColumn(column listparser.Column) bool {
 
 // guessMeaning leaves alone a column that has another field, such as "Party" beside a sub-event called "After-party".
 func (c subEventColumns) guessMeaning(column listparser.Column) (meaning api.SubEventColumn, isFound bool) {
-	if column.Field != listparser.FieldIgnored || reportHeaderPattern.MatchString(column.Label) {
+	if column.Field != listparser.FieldIgnored || listparser.IsExportOnlyHeader(column.Label) {
 		return meaning, false
 	}
 	isMostly := func(matches func(string) bool) bool {
 		return 2*len(slices.DeleteFunc(slices.Clone(column.Samples), matches)) < len(column.Samples)
 	}
-	if ids := c.names.findByPhrase(strings.TrimPrefix(column.Label, invitationHeaderPrefix)); len(ids) == 1 && isMostly(isMark) {
+	if ids := c.names.findByPhrase(strings.TrimPrefix(column.Label, listparser.SubEventHeaderPrefix)); len(ids) == 1 && isMostly(isMark) {
 		return api.SubEventColumn{SubEventID: &ids[0]}, true
 	}
 	return meaning, listHeaderPattern.MatchString(column.Label) && isMostly(func(cell string) bool { return c.readList(cell).warning == "" })

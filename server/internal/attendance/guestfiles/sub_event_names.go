@@ -19,7 +19,7 @@ const minAbbreviationLength = 3
 
 var (
 	wordPattern        = regexp.MustCompile(`[\p{L}\p{N}]+`)
-	dayNumberPattern   = regexp.MustCompile(`\b(day) (\d+)\b|\b(\d+)(?:st|nd|rd|th)\b`)
+	ordinalPattern     = regexp.MustCompile(`\b(day|session) (\d+)\b|\b(\d+)(?:st|nd|rd|th)\b`)
 	fillerPattern      = regexp.MustCompile(`^(invite|invited|iv|attend|attending|coming|session|only|to|for|the|on|at|y|n|yes|no|s)$`)
 	everythingPattern  = regexp.MustCompile(`(?i)^(all|both|every(thing)?)( (days?|sessions?|events?))?$`)
 	separatorPattern   = regexp.MustCompile(`[,;|]`)
@@ -31,7 +31,7 @@ type subEventName struct {
 	id uuid.UUID
 	// label is the title, numbered if an earlier sub-event has it too.
 	label string
-	// words holds those of the title and of the date, and "day1" on the first day.
+	// words holds those of the title and of the date, "day1" on the first day, and "session1" for the first sub-event.
 	words []string
 }
 
@@ -51,7 +51,8 @@ func listSubEventNames(event events.Event) subEventNames {
 		for number := 2; names.findByLabel(label) != nil; number++ {
 			label = fmt.Sprintf("%s (%d)", subEvent.Title, number)
 		}
-		names = append(names, subEventName{id: subEvent.ID, label: label, words: splitWords(fmt.Sprint(subEvent.Title, " ", date, " day ", len(dates)))})
+		words := splitWords(fmt.Sprintf("%s %s day %d session %d", subEvent.Title, date, len(dates), len(names)+1))
+		names = append(names, subEventName{id: subEvent.ID, label: label, words: words})
 	}
 	return names
 }
@@ -114,5 +115,5 @@ func (n subEventName) hasWord(word string) bool {
 }
 
 func splitWords(phrase string) []string {
-	return slices.DeleteFunc(wordPattern.FindAllString(dayNumberPattern.ReplaceAllString(text.FoldForSearch(phrase), "$1$2$3"), -1), fillerPattern.MatchString)
+	return slices.DeleteFunc(wordPattern.FindAllString(ordinalPattern.ReplaceAllString(text.FoldForSearch(phrase), "$1$2$3"), -1), fillerPattern.MatchString)
 }

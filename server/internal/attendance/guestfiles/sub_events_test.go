@@ -111,3 +111,31 @@ func TestEditedExportChangesTheSubEvents(t *testing.T) {
 
 	assert.Equal(t, []string{"Ada"}, f.ListInvitedNames(f.Engagement.ID))
 }
+
+func TestNumberNamesItsSubEvent(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithSubEvents(t)
+
+	f.Host.ImportGuests(f.Event, "Name,Session 1\nAda,Yes\nBisi,No\n")
+
+	assert.Equal(t, []string{"Ada"}, f.ListInvitedNames(f.Engagement.ID))
+}
+
+func TestSessionHeaderListsTheSubEvents(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithSubEvents(t)
+
+	f.Host.ImportGuests(f.Event, "Name,Session\nAda,Engagement\nBisi,Reception\n")
+	f.Host.ImportGuests(f.Event, "Session name,Name\nEngagement,Chidi\nReception,Dayo\n")
+
+	assert.Equal(t, []string{"Ada", "Chidi"}, f.ListInvitedNames(f.Engagement.ID))
+}
+
+func TestHeaderThatStartsWithSessionKeepsItsField(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+
+	f.Host.ImportGuests(f.Event, "Name,Session table\nAda,4\n")
+
+	assert.Equal(t, "4", f.Host.ListGuests(f.Event, "")[0].TableLabel)
+}

@@ -24,6 +24,12 @@ const AnswerHeaderPrefix = "Answer: "
 // CheckpointHeaderPrefix is AnswerHeaderPrefix for the name of a checkpoint.
 const CheckpointHeaderPrefix = "Scanned: "
 
+// These precede the title of a sub-event in the header of an export. Neither column is a Field, whatever the title says.
+const (
+	SubEventHeaderPrefix      = "Session: "
+	SubEventReplyHeaderPrefix = "Session reply: "
+)
+
 const (
 	// maxHeaderIndex is the number of title rows that can stand above a header.
 	maxHeaderIndex = 20
@@ -50,7 +56,6 @@ var (
 	// headerRules apply to the result of normalizeHeader. The first match wins.
 	headerRules = []headerRule{
 		newHeaderRule(FieldGuestID, `^guest id$`),
-		newHeaderRule(FieldIgnored, `^session\b`), // An export follows it with the title of a sub-event.
 		// Another person's details, or a description of another column.
 		newHeaderRule(FieldIgnored, `\b(phonetic|yomi|nick ?name|maiden|short name|user ?name|assistant|manager|emergency|next of kin|`+
 			`buyer|purchaser|billing|shipping|fax|pager|tty|invited (by|you))\b|(mail|phone).* (type|label|display name)$`),
@@ -76,7 +81,7 @@ var (
 		newHeaderRule(FieldMiddleName, `\b(middle|other|additional|m) ?names?\b|^(name )?middle$`),
 		newHeaderRule(FieldLastName, `\b(last|sur|family|l|s) ?names?\b|^(name )?(last|suffix)$`),
 		newHeaderRule(FieldGroup, `^(guest )?(group|grp|category|cat|family)$|^(group|party|household) name$|\b(side|relationship)\b|\bbride (or )?groom\b`),
-		newHeaderRule(FieldIgnored, `\b(event|ticket|company|organi[sz]ation|business|church|school|hotel|street|file)( \d)? name|\bname of (your )?(company|organi[sz]ation|church|school)`),
+		newHeaderRule(FieldIgnored, `\b(event|session|ticket|company|organi[sz]ation|business|church|school|hotel|street|file)( \d)? name|\bname of (your )?(company|organi[sz]ation|church|school)`),
 		newHeaderRule(FieldName, exactNamePattern.String()+`|\bnames?\b|^who (is|are|will)\b`),
 		newHeaderRule(fieldUnknown, `^no (phone|e ?mail|contact|whats ?app)`),
 		newHeaderRule(FieldEmail, `\b(e ?mail|gmail|eml\b)|^mail( id| address)?$`),
@@ -103,12 +108,17 @@ func normalizeHeader(cell string) string {
 	return strings.TrimSpace(headerGapPattern.ReplaceAllString(words, " "))
 }
 
-func isExportOnlyHeader(cell string) bool {
-	return strings.HasPrefix(cell, AnswerHeaderPrefix) || strings.HasPrefix(cell, CheckpointHeaderPrefix)
+// IsExportOnlyHeader reports whether cell heads a column that an export writes and no import reads.
+func IsExportOnlyHeader(cell string) bool {
+	return strings.HasPrefix(cell, AnswerHeaderPrefix) || strings.HasPrefix(cell, CheckpointHeaderPrefix) || strings.HasPrefix(cell, SubEventReplyHeaderPrefix)
+}
+
+func hasExportPrefix(cell string) bool {
+	return IsExportOnlyHeader(cell) || strings.HasPrefix(cell, SubEventHeaderPrefix)
 }
 
 func classifyHeader(cell string) Field {
-	if isExportOnlyHeader(cell) {
+	if hasExportPrefix(cell) {
 		return FieldIgnored
 	}
 	normalizedHeader := normalizeHeader(cell)

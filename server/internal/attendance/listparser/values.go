@@ -32,7 +32,7 @@ func removePlaceholder(cell string) string {
 }
 
 func isValueLike(cell string) bool {
-	if isExportOnlyHeader(cell) {
+	if hasExportPrefix(cell) {
 		return false
 	}
 	return longNumberPattern.MatchString(cell) || emailCellPattern.MatchString(cell) || partySizePattern.MatchString(cell)
