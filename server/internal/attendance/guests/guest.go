@@ -90,6 +90,9 @@ func (g Guest) HasInvitation() bool {
 	return g.Rsvp != api.RsvpPendingRequest && g.Rsvp != api.RsvpRejected && !g.NeedsApproval
 }
 
+// HasInvitationSQL is Guest.HasInvitation in SQL.
+const HasInvitationSQL = "(guests.rsvp IN ('invited', 'accepted', 'declined') AND NOT guests.needs_approval)"
+
 // IsApproved reports whether the guest may buy tickets that are not on sale to everyone.
 func (g Guest) IsApproved() bool {
 	return g.HasInvitation() && !g.IsVoided() && g.RemovedAt == nil

@@ -2,6 +2,7 @@ package guests
 
 import (
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -87,6 +88,34 @@ func (l LockedList) checkLinkSeats(guest Guest) error {
 		return newLinkFullError(availableCount)
 	}
 	return nil
+}
+
+// filterByLinkSeats returns the candidates for whom their invite links have seats, oldest first. As stored, none of them holds one.
+func (l LockedList) filterByLinkSeats(candidates []Guest) ([]Guest, error) {
+	candidatesByLinkID := map[uuid.UUID][]Guest{}
+	for _, guest := range candidates {
+		candidatesByLinkID[*guest.InviteLinkID] = append(candidatesByLinkID[*guest.InviteLinkID], guest)
+	}
+	var seated []Guest
+	for linkID, linkCandidates := range candidatesByLinkID {
+		seatLimit, err := l.findSeatLimit(l.tx, linkID)
+		if err != nil {
+			return nil, err
+		}
+		seatsByLinkID, err := CountLinkSeats(l.tx, linkID)
+		if err != nil {
+			return nil, err
+		}
+		takenCount := seatsByLinkID[linkID].TakenCount
+		slices.SortFunc(linkCandidates, func(left, right Guest) int { return left.CreatedAt.Compare(right.CreatedAt) })
+		for _, guest := range linkCandidates {
+			if seatLimit == nil || takenCount+guest.countLinkSeats() <= *seatLimit {
+				takenCount += guest.countLinkSeats()
+				seated = append(seated, guest)
+			}
+		}
+	}
+	return seated, nil
 }
 
 // newLinkFullError is worded for both a guest who replies and a host who approves.

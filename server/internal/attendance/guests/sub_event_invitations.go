@@ -61,6 +61,13 @@ func NarrowEvent(event events.Event, entries ...Guest) events.Event {
 	})
 }
 
+// VisibleStartSQL is the StartAt of NarrowEvent in SQL, for guests joined with their events. A guest of no sub-event gets a visitor's.
+const VisibleStartSQL = `coalesce((
+	SELECT min((item ->> 'startAt')::timestamptz) FROM jsonb_array_elements(events.sub_events) AS item
+	WHERE ` + HasInvitationSQL + ` AND coalesce((guests.sub_event_invitations ->> (item ->> 'id'))::boolean,
+		(item ->> 'isForEveryone')::boolean OR item -> 'groupNames' @> to_jsonb(guests.group_name) OR item -> 'tierIds' @> to_jsonb(guests.ticket_tier_id))
+), ` + events.VisitorStartSQL + ")"
+
 // NarrowEventForUser implements events.UserNarrower.
 func NarrowEventForUser(db *gorm.DB, event events.Event, user auth.User) (events.Event, error) {
 	if !event.HasSeveralSubEvents() {

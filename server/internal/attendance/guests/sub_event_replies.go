@@ -116,6 +116,7 @@ func (l LockedList) syncAllOverallReplies() error {
 }
 
 // syncOverallReplies leaves SubEventReplies as it is, so that inviting a guest again restores their acceptance.
+// A guest whose invite link has no seats left for them stays declined.
 func (l LockedList) syncOverallReplies(rows []Guest) error {
 	rows = slices.DeleteFunc(slices.Clone(rows), func(guest Guest) bool {
 		return guest.SubEventReplies == nil || !guest.HasInvitation() || guest.NeedsTicket || guest.TicketID != nil
@@ -127,11 +128,31 @@ func (l LockedList) syncOverallReplies(rows []Guest) error {
 	if err != nil {
 		return err
 	}
+	var changed, restored []Guest
+	for _, guest := range rows {
+		previous := guest
+		switch _, guest.Rsvp = guest.combineReplies(event, guest.SubEventReplies, guest.Rsvp); {
+		case guest.Rsvp == previous.Rsvp:
+		case previous.NeedsLinkSeat():
+			restored = append(restored, guest)
+		default:
+			changed = append(changed, guest)
+		}
+	}
+	// changed is stored first, because it can free seats.
+	if err := l.storeOverallReplies(changed); err != nil {
+		return err
+	}
+	if restored, err = l.filterByLinkSeats(restored); err != nil {
+		return err
+	}
+	return l.storeOverallReplies(restored)
+}
+
+func (l LockedList) storeOverallReplies(rows []Guest) error {
 	guestIDsByReply := map[api.Rsvp][]uuid.UUID{}
 	for _, guest := range rows {
-		if _, overall := guest.combineReplies(event, guest.SubEventReplies, guest.Rsvp); overall != guest.Rsvp {
-			guestIDsByReply[overall] = append(guestIDsByReply[overall], guest.ID)
-		}
+		guestIDsByReply[guest.Rsvp] = append(guestIDsByReply[guest.Rsvp], guest.ID)
 	}
 	for reply, guestIDs := range guestIDsByReply {
 		if _, err := l.updateGuests(guestIDs, map[string]any{"rsvp": reply}); err != nil {

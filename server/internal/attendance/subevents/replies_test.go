@@ -14,6 +14,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
+	"ariya/internal/platform/database"
 )
 
 // addEngagementGuest adds a party of two that accepts the engagement and declines the reception.
@@ -164,4 +165,21 @@ func TestSQLAgreesWithTheGuestsOwnRules(t *testing.T) {
 		assert.Equal(t, guest.IsInvitedTo(subEvent), actual.IsInvited)
 		assert.Equal(t, guest.GetReplyTo(subEventID), actual.Reply)
 	})
+}
+
+func TestInvitingAGroupAgainRestoresOnlyAsManyAsItsLinkSeats(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithSubEvents(t)
+	link := f.Host.CreateInviteLink(f.Event, JSON{"groupName": "Family", "seatLimit": 2})
+	for _, name := range []string{"ada", "bisi"} {
+		replies := buildReplies(f, api.RsvpAccepted, api.RsvpDeclined)
+		f.Public.PostLinkReply(link, JSON{"name": name, "email": name + "@example.com", "subEventReplies": replies}).RequireSuccess()
+	}
+	f.Host.UpdateSubEvent(f.Event, f.Engagement.ID, JSON{"groupNames": []string{"Choir"}})
+	f.Public.PostLinkReply(link, nil).RequireSuccess()
+
+	f.Host.UpdateSubEvent(f.Event, f.Engagement.ID, JSON{"groupNames": []string{"Family"}})
+
+	actual := database.MapRows(f.Host.ListGuests(f.Event, ""), func(guest api.Guest) api.Rsvp { return guest.Rsvp })
+	assert.ElementsMatch(t, []api.Rsvp{api.RsvpAccepted, api.RsvpAccepted, api.RsvpDeclined}, actual)
 }

@@ -25,6 +25,8 @@ type Event struct {
 	Venue           string
 	// SubEvents is nil until a second one is added, so read it through ListSubEvents. StartAt and EndAt span it.
 	SubEvents []SubEvent `gorm:"serializer:json"`
+	// VisitorStartAt is the StartAt of NarrowForVisitor, or nil for an event with one sub-event.
+	VisitorStartAt *time.Time
 	// RemovedSubEvents describes the latest removed ones to the scans that refer to them.
 	RemovedSubEvents []SubEvent `gorm:"serializer:json"`
 	// SearchText is the title and venue, folded for search.

@@ -14,10 +14,10 @@ import (
 )
 
 // BuildSortKey returns an expression on the events table that orders the events which are current at now
-// by their start, followed by finished ones, most recent first. 1e12 exceeds twice any Unix time in a request.
-func BuildSortKey(now time.Time) clause.Expr {
+// by startSQL, followed by finished ones, most recent first. 1e12 exceeds twice any Unix time in a request.
+func BuildSortKey(startSQL string, now time.Time) clause.Expr {
 	return gorm.Expr(`CASE WHEN events.status IN ('ended', 'cancelled') OR events.end_at <= ?
-		THEN 1e12 - extract(epoch FROM events.start_at) ELSE extract(epoch FROM events.start_at) END::bigint`, now.Add(-endDelay))
+		THEN 1e12 - extract(epoch FROM `+startSQL+`) ELSE extract(epoch FROM `+startSQL+`) END::bigint`, now.Add(-endDelay))
 }
 
 // Membership is an event that the caller hosts or staffs.
@@ -41,7 +41,7 @@ func (s *Service) ListMemberships(ctx context.Context, page database.PageRequest
 	staffRole := selectStaffRole(db, user.Phone, user.Email).Where("event_id = events.id")
 	memberships := db.Model(&Event{}).
 		Select("events.*, CASE WHEN host_id = ? THEN 'host' ELSE (?) END AS role, ? AS sort_key",
-			user.ID, staffRole, BuildSortKey(s.Clock.Now())).
+			user.ID, staffRole, BuildSortKey("events.start_at", s.Clock.Now())).
 		Where("id IN (? UNION ?)", hostedIDs, staffedIDs)
 	return database.FindPage(db.Table("(?) AS memberships", memberships), membershipOrder, page)
 }

@@ -12,6 +12,9 @@ import (
 	"ariya/internal/platform/optional"
 )
 
+// VisitorStartSQL is the StartAt of Event.NarrowForVisitor in SQL. The index events_discoverable repeats it.
+const VisitorStartSQL = "coalesce(events.visitor_start_at, events.start_at)"
+
 // UserNarrower narrows event to the sub-events that user is invited to.
 // The owner of the guest list implements it, because that package imports this one.
 type UserNarrower func(db *gorm.DB, event Event, user auth.User) (Event, error)

@@ -60,13 +60,14 @@ func (e Event) HasAudienceGroup(groupName string) bool {
 	return slices.ContainsFunc(e.SubEvents, func(subEvent SubEvent) bool { return slices.Contains(subEvent.GroupNames, groupName) })
 }
 
-// withSubEvents gives the event the visitor's venue, so that search cannot reveal a private one.
+// withSubEvents gives the event the visitor's venue and start, so that Discover's search and order cannot reveal a private one.
 func (e Event) withSubEvents(subEvents []SubEvent) Event {
 	e.SubEvents = slices.SortedStableFunc(slices.Values(subEvents), func(left, right SubEvent) int { return left.StartAt.Compare(right.StartAt) })
 	e.StartAt, e.EndAt = computeSpan(e.SubEvents)
-	e.Venue = e.SubEvents[0].Venue
+	e.Venue, e.VisitorStartAt = e.SubEvents[0].Venue, nil
 	if e.HasSeveralSubEvents() {
-		e.Venue = e.NarrowForVisitor().Venue
+		visible := e.NarrowForVisitor()
+		e.Venue, e.VisitorStartAt = visible.Venue, &visible.StartAt
 	}
 	e.SearchText = e.buildSearchText()
 	return e

@@ -46,9 +46,9 @@ func (p PublicEvent) FindAttendanceRestriction() *api.Restriction {
 }
 
 var discoverOrder = database.KeysetOrder[events.Event, time.Time]{
-	KeyColumn:   "start_at",
+	KeyColumn:   events.VisitorStartSQL,
 	IDColumn:    "id",
-	GetPosition: func(row events.Event) (time.Time, uuid.UUID) { return row.StartAt, row.ID },
+	GetPosition: func(row events.Event) (time.Time, uuid.UUID) { return row.NarrowForVisitor().StartAt, row.ID },
 }
 
 // ListPublicEvents returns a page of the open public events whose title and venue hold every search word.

@@ -29,9 +29,9 @@ var invitationOrder = database.KeysetOrder[sortedGuest, int64]{
 func (s *Service) ListInvitations(ctx context.Context, hasPass bool, request database.PageRequest) (database.Page[Invitation], error) {
 	db, user := s.DB.WithContext(ctx), auth.GetCaller(ctx)
 	query := guests.SelectOwnGuests(db, user).
-		Select("guests.*, ? AS sort_key", events.BuildSortKey(s.Clock.Now())).
+		Select("guests.*, ? AS sort_key", events.BuildSortKey(guests.VisibleStartSQL, s.Clock.Now())).
 		Joins("JOIN events ON events.id = guests.event_id AND " + events.WasPublishedSQL).
-		Where("events.visibility = 'public' OR (guests.rsvp = 'pending_request' AND guests.invite_link_id IS NOT NULL) OR " + hasInvitationSQL)
+		Where("events.visibility = 'public' OR (guests.rsvp = 'pending_request' AND guests.invite_link_id IS NOT NULL) OR " + guests.HasInvitationSQL)
 	if hasPass {
 		query = s.Events.FilterOpen(query).Where("guests.rsvp = 'accepted'")
 	} else { // Blocking a host hides their invitations, but never a pass that the user holds.

@@ -13,11 +13,9 @@ import (
 	"ariya/internal/platform/optional"
 )
 
-const hasInvitationSQL = "(guests.rsvp IN ('invited', 'accepted', 'declined') AND NOT guests.needs_approval)"
-
 // SelectInvitees selects the guests whom a host can message: no unapproved request and no voided entry.
 func SelectInvitees(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
-	return guests.SelectGuests(db, eventID).Where(hasInvitationSQL).Where("NOT " + guests.IsVoidedSQL)
+	return guests.SelectGuests(db, eventID).Where(guests.HasInvitationSQL).Where("NOT " + guests.IsVoidedSQL)
 }
 
 // prepareRecipients returns the invitees in filter, each with the link to send them on channel.

@@ -3,6 +3,7 @@ package tickets
 import (
 	"fmt"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -24,6 +25,12 @@ func (t Tier) listSubEvents(event events.Event) *[]api.TierSubEvent {
 		}
 	}
 	return &subEvents
+}
+
+// areSubEventsOver reports whether the tier admits to some of several sub-events, and the last of those has ended.
+func (t Tier) areSubEventsOver(event events.Event, now time.Time) bool {
+	admitted := event.Narrow(func(subEvent events.SubEvent) bool { return subEvent.Includes("", &t.ID) })
+	return event.HasSeveralSubEvents() && len(admitted.SubEvents) > 0 && !now.Before(admitted.EndAt)
 }
 
 // narrowToVisible returns the event as the buyer sees it without a new ticket.

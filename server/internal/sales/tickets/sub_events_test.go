@@ -1,7 +1,9 @@
 package tickets_test
 
 import (
+	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -43,4 +45,30 @@ func TestVenueOfATiersSubEventNeedsAPaidOrder(t *testing.T) {
 	f.PayCheckout(checkout)
 
 	assert.Contains(t, f.GetPage(orderPath), "Sky Lounge")
+}
+
+// startAfterFirstDay returns an event whose sub-event for everyone has ended, and the tier that also admits to the next day.
+func startAfterFirstDay(t *testing.T) (f fixture, fullPass api.TicketTier) {
+	t.Helper()
+	f = startWithTier(t, nil)
+	fullPass = f.Host.CreateTicketTier(f.Event, apiclient.JSON{"name": "Full pass"})
+	f.Host.CreateSubEvent(f.Event, apiclient.JSON{
+		"startAt": f.Event.StartAt.Add(24 * time.Hour), "endAt": f.Event.EndAt.Add(24 * time.Hour), "tierIds": []uuid.UUID{fullPass.ID},
+	})
+	f.AdvanceClockTo(f.Event.EndAt)
+	return f, fullPass
+}
+
+func TestTierWhoseSubEventsAreOverIsNotSold(t *testing.T) {
+	t.Parallel()
+	f, _ := startAfterFirstDay(t)
+
+	assert.Equal(t, http.StatusConflict, f.Public.PostTicketOrder(f.tier, nil).Status)
+}
+
+func TestTierOfALaterSubEventStaysOnSale(t *testing.T) {
+	t.Parallel()
+	f, fullPass := startAfterFirstDay(t)
+
+	f.Public.PostTicketOrder(fullPass, nil).RequireSuccess()
 }

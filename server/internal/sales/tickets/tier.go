@@ -41,7 +41,7 @@ func (t Tier) computeStatus(event events.Event, now time.Time) api.TicketTierSta
 		return api.TicketTierStatusArchived
 	case t.Sold == t.Quantity:
 		return api.TicketTierStatusSoldOut
-	case restriction != nil && !restriction.IsTemporary, t.SalesEnd != nil && !now.Before(*t.SalesEnd):
+	case restriction != nil && !restriction.IsTemporary, t.SalesEnd != nil && !now.Before(*t.SalesEnd), t.areSubEventsOver(event, now):
 		return api.TicketTierStatusEnded
 	case restriction != nil, t.SalesStart != nil && now.Before(*t.SalesStart):
 		return api.TicketTierStatusScheduled

@@ -46,7 +46,9 @@ func (p Pages) addCalendarEntry(calendar *ics.Calendar, details eventDetails, su
 	entry.SetStartAt(subEvent.StartAt)
 	entry.SetEndAt(subEvent.EndAt)
 	entry.SetSummary(summary)
-	entry.SetLocation(subEvent.Venue)
+	if isCurrent { // A removed sub-event is also sent to people who came later and never saw its venue.
+		entry.SetLocation(subEvent.Venue)
+	}
 	entry.SetDescription(strings.TrimSpace(details.Description + "\n\n" + pageURL))
 	entry.SetURL(pageURL)
 	if details.IsCancelled() || !isCurrent {

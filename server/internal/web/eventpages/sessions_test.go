@@ -131,3 +131,12 @@ func TestCalendarCancelsARemovedSubEventForItsGuestsOnly(t *testing.T) {
 	assert.Equal(t, map[uuid.UUID]string{f.Engagement.ID: "CANCELLED"}, readCalendar(t, f, relative, ics.ComponentPropertyStatus))
 	assert.Empty(t, readCalendar(t, f, excluded, ics.ComponentPropertyStatus))
 }
+
+func TestCalendarOmitsTheVenueOfARemovedSubEvent(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithSubEvents(t)
+
+	f.Host.Delete(apiclient.BuildSubEventPath(f.Event, f.Engagement.ID)).RequireSuccess()
+
+	assert.NotContains(t, readCalendar(t, f, f.AddRelative(), ics.ComponentPropertyLocation), f.Engagement.ID)
+}
