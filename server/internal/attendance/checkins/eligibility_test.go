@@ -135,3 +135,17 @@ func TestDeletingTheHostErasesTheEligibilityHistory(t *testing.T) {
 
 	assert.Empty(t, f.readEligibilityHistory(t))
 }
+
+func TestDeletingTheHostErasesTheAudienceHistory(t *testing.T) {
+	t.Parallel()
+	f := startWithEngagement(t)
+	f.Host.UpdateSubEvent(f.Event, f.engagementID, apiclient.JSON{"isForEveryone": true})
+	f.CancelEvent()
+
+	f.Host.Delete("/me").RequireSuccess()
+
+	var storedJSON string
+	require.NoError(t, f.DB.Table("events").Select("sub_events::text").Where("id = ?", f.Event.ID).Scan(&storedJSON).Error)
+	require.NotEmpty(t, storedJSON)
+	assert.NotContains(t, storedJSON, "Family")
+}

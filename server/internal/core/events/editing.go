@@ -114,7 +114,7 @@ func (s *Service) DeleteDraft(ctx context.Context, eventID uuid.UUID) error {
 
 // RemoveContent deletes what the host wrote or uploaded for an event, and makes it private.
 func RemoveContent(db *gorm.DB, eventID uuid.UUID) error {
-	const erasedSubEvent = `{"title": "Removed session", "venue": "", "groupNames": []}`
+	const erasedSubEvent = `{"title": "Removed session", "venue": "", "groupNames": [], "history": []}`
 	return db.Exec(`
 		UPDATE events SET title = 'Removed event', venue = '', search_text = '', description = '', invitation_message = '',
 		                  hosted_by = '', livestream_url = '', schedule = '[]', cover_image_id = NULL, visibility = 'private',
