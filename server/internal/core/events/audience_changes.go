@@ -24,8 +24,6 @@ func (a Audience) ApplyChanges(changes AudienceChanges) Audience {
 	if optional.GetOr(changes.IsForEveryone, a.IsForEveryone && len(groupNames)+len(tierIDs) == 0) {
 		return Audience{IsForEveryone: true}
 	}
-	// A visitor has the empty group name, so it must not be in an audience.
-	groupNames = slices.DeleteFunc(groupNames, func(groupName string) bool { return groupName == "" })
 	slices.Sort(groupNames)
 	return Audience{GroupNames: slices.Compact(groupNames), TierIDs: tierIDs}
 }
