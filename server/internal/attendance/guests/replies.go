@@ -11,6 +11,8 @@ import (
 	"ariya/internal/platform/apperror"
 )
 
+var errAlreadyCheckedIn = apperror.Conflict("already_checked_in", "You’re already checked in.")
+
 // AttendanceRequest is a signed-in user's request to attend a public event.
 type AttendanceRequest struct {
 	User auth.User
@@ -30,6 +32,9 @@ func (l LockedList) RecordRsvp(guestID uuid.UUID, rsvp api.Rsvp, partySize *int)
 func (l LockedList) RecordReplies(guestID uuid.UUID, rsvp api.Rsvp, partySize *int, replies api.SubEventReplies) (Guest, error) {
 	guest, err := GetGuest(l.tx, l.eventID, guestID)
 	if err != nil {
+		return Guest{}, err
+	}
+	if replies, err = l.acceptCheckedInSubEvents(guest, rsvp, replies); err != nil {
 		return Guest{}, err
 	}
 	if guest, rsvp, err = l.applySubEventReplies(guest, rsvp, replies); err != nil {
@@ -95,7 +100,7 @@ func (l LockedList) checkOwnReply(guest Guest, rsvp api.Rsvp) error {
 	}
 	err := l.loadCheckIns(l.tx, &guest)
 	if guest.CheckedInAt != nil {
-		return apperror.Conflict("already_checked_in", "You’re already checked in.")
+		return errAlreadyCheckedIn
 	}
 	return err
 }

@@ -83,6 +83,36 @@ func (l LockedList) applySubEventReplies(guest Guest, rsvp api.Rsvp, replies api
 	return guest, overall, nil
 }
 
+// acceptCheckedInSubEvents returns replies with an acceptance for each sub-event that has
+// admitted guest, so that a plain decline on Saturday leaves Friday as it was.
+func (l LockedList) acceptCheckedInSubEvents(guest Guest, rsvp api.Rsvp, replies api.SubEventReplies) (api.SubEventReplies, error) {
+	if rsvp == api.RsvpAccepted && len(replies) == 0 {
+		return replies, nil
+	}
+	if err := l.loadCheckIns(l.tx, &guest); err != nil || guest.CheckedInAt == nil {
+		return replies, err
+	}
+	event, err := l.getEvent()
+	if err != nil || !event.HasSeveralSubEvents() {
+		return replies, err
+	}
+
+	invited, fallback := guest.ListSubEvents(event), api.RsvpAccepted
+	checkedIn := slices.DeleteFunc(slices.Clone(invited), func(subEvent events.SubEvent) bool { return !guest.IsCheckedInAt(subEvent.ID) })
+	if len(checkedIn) == len(invited) { // No other sub-event is left for rsvp to answer.
+		fallback = rsvp
+	}
+	merged := api.SubEventReplies{}
+	maps.Copy(merged, replies)
+	for _, subEvent := range checkedIn {
+		if cmp.Or(replies[subEvent.ID.String()], fallback) != api.RsvpAccepted {
+			return nil, errAlreadyCheckedIn
+		}
+		merged[subEvent.ID.String()] = api.RsvpAccepted
+	}
+	return merged, nil
+}
+
 // applyHostReplies returns guest with the sub-event replies of changes, and the overall reply that changes requests, if any.
 func (l LockedList) applyHostReplies(guest Guest, changes api.GuestChanges) (Guest, *api.Rsvp, error) {
 	// An approval keeps the replies that came with the request.

@@ -24,11 +24,15 @@ func sendReplies(f testserver.SubEventFixture, guest api.Guest, engagement, rece
 // addGuestAtEngagement adds a guest who accepted both sub-events and is checked in at the first.
 func addGuestAtEngagement(f testserver.SubEventFixture) api.Guest {
 	guest := f.Host.UpdateGuest(f.AddRelative(), apiclient.JSON{"rsvp": "accepted"})
+	checkInAtEngagement(f, guest)
+	return guest
+}
+
+func checkInAtEngagement(f testserver.SubEventFixture, guest api.Guest) {
 	f.AdvanceClockTo(f.Engagement.StartAt)
 	scan := apiclient.BuildScan(guest, f.Clock.Now())
 	scan.CheckpointID = &f.Engagement.ID
 	f.Host.UploadScans(f.Event, scan)
-	return guest
 }
 
 // addReceptionGuestPastReplyBy adds a guest who accepted only the second sub-event, and lets the reply-by day end.
@@ -88,6 +92,18 @@ func TestPlainDeclineAfterACheckInDeclinesTheRest(t *testing.T) {
 	invitation := apiclient.Decode[api.Invitation](f.Public.RecordRsvp(addGuestAtEngagement(f), apiclient.JSON{"rsvp": "declined"}))
 
 	assert.Equal(t, buildReplies(f, api.RsvpAccepted, api.RsvpDeclined), invitation.Guest.SubEventReplies)
+}
+
+func TestLinkDeclineAfterACheckInDeclinesTheRest(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithSubEvents(t)
+	guest := f.Host.AddAcceptedGuest(f.Event, apiclient.JSON{"name": "Ada", "email": "ada@example.com", "groupName": "Family"})
+	checkInAtEngagement(f, guest)
+	reply := apiclient.JSON{"name": guest.Name, "email": guest.Email, "rsvp": "declined"}
+
+	f.SignIn(*guest.Email).PostLinkReply(f.Host.ListInviteLinks(f.Event)[0], reply).RequireSuccess()
+
+	assert.Equal(t, buildReplies(f, api.RsvpAccepted, api.RsvpDeclined), f.Host.ReloadGuest(guest).SubEventReplies)
 }
 
 func TestGuestCannotDeclineASubEventThatAdmittedThem(t *testing.T) {

@@ -11,11 +11,11 @@ import (
 )
 
 // sendCalendar sends an iCalendar file with an entry for each sub-event of details, and a cancelled
-// one for each removed sub-event for which wasVisible holds.
-func (p Pages) sendCalendar(c fiber.Ctx, details eventDetails, wasVisible func(events.SubEvent) bool) error {
+// one for each of declined and for each removed sub-event for which wasVisible holds.
+func (p Pages) sendCalendar(c fiber.Ctx, details eventDetails, wasVisible func(events.SubEvent) bool, declined ...events.SubEvent) error {
 	calendar := ics.NewCalendarFor("Ariya")
 	calendar.SetMethod(ics.MethodPublish)
-	for _, subEvent := range details.ListSubEvents() {
+	for _, subEvent := range append(details.ListSubEvents(), declined...) {
 		p.addCalendarEntry(calendar, details, subEvent)
 	}
 	for _, subEvent := range details.RemovedSubEvents {

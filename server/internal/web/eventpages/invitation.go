@@ -113,12 +113,18 @@ func (p Pages) sendInvitationCalendar(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
+	var declined []events.SubEvent
 	if page.HasPass() {
 		page.Details.Event = page.Guest.NarrowToAttended(page.Event)
+		for _, subEvent := range page.Event.ListSubEvents() {
+			if _, isAttended := page.Details.FindSubEvent(subEvent.ID); !isAttended {
+				declined = append(declined, subEvent)
+			}
+		}
 	}
 	return p.sendCalendar(c, page.Details, func(subEvent events.SubEvent) bool {
 		return page.Guest.HasInvitation() && page.Guest.IsInvitedTo(subEvent)
-	})
+	}, declined...)
 }
 
 func (p Pages) sendPassImage(c fiber.Ctx) error {

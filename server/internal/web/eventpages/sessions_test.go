@@ -140,3 +140,13 @@ func TestCalendarOmitsTheVenueOfARemovedSubEvent(t *testing.T) {
 
 	assert.NotContains(t, readCalendar(t, f, f.AddRelative(), ics.ComponentPropertyLocation), f.Engagement.ID)
 }
+
+func TestCalendarCancelsADeclinedSubEvent(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithSubEvents(t)
+	guest := f.AddRelative()
+
+	f.Public.RecordRsvp(guest, JSON{"rsvp": "accepted", "subEventReplies": JSON{f.Engagement.ID.String(): "declined"}}).RequireSuccess()
+
+	assert.Equal(t, map[uuid.UUID]string{f.Engagement.ID: "CANCELLED"}, readCalendar(t, f, guest, ics.ComponentPropertyStatus))
+}
