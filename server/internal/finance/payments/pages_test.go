@@ -62,7 +62,9 @@ func TestReceiptOfAnAnonymousGiftHasNoName(t *testing.T) {
 	t.Parallel()
 	fixture := startFixture(t)
 
-	assert.NotContains(t, fixture.getPage(fixture.PaySpray(apiclient.JSON{"anonymous": true}), ""), "Tola")
+	checkout := fixture.PaySpray(apiclient.JSON{"displayName": "Zainab", "anonymous": true})
+
+	assert.NotContains(t, fixture.getPage(checkout, ""), "Zainab")
 }
 
 func TestReceiptShowsARefundThatAwaitsFunds(t *testing.T) {

@@ -48,7 +48,7 @@ export function GateFields({eventId, gateNames, input, onChange}: GateFieldsProp
   return (
     <>
       {selectedChoice && choices.length > 1 ? (
-        <FieldGrid>
+        <FieldGrid minFieldWidth={160}>
           {gateField}
           <SelectField
             label={t('ushers.add.checkpoint')}
