@@ -30,7 +30,7 @@ const checkoutPathPattern = /(sprays|contributions|purchases|orders|top-ups)$/;
 const payLabel = /^(Pay|Top up) ₦5,000$/;
 
 function TopUpScreen({route}) {
-  return <ShortfallCard wallet={route.params} />;
+  return <ShortfallCard wallet={route.params} canTopUp />;
 }
 
 function DeleteAccountScreen() {
