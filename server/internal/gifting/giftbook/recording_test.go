@@ -34,7 +34,7 @@ func TestRecordedGiftKeepsWhoRecordedItAndHasNoFee(t *testing.T) {
 func TestRecordedGiftsChangeNoViewOfConfirmedPayments(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	f.startRound("Mother of the bride")
+	f.startRound("Couple’s first dance")
 	f.PaySpray(nil)
 	mcURL := f.Host.IssueMcLink(f.Event)
 	readViews := func() map[string]any {
