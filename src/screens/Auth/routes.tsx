@@ -5,9 +5,9 @@ import {SignInScreen} from './SignInScreen';
 
 export const signInScreens = (
   <>
-    <Stack.Screen name="SignIn" component={SignInScreen} />
-    <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+    <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+    <Stack.Screen name="SignInCode" getComponent={() => SignInCodeScreen} />
   </>
 );
 
-export const nameScreen = <Stack.Screen name="EnterName" component={EnterNameScreen} />;
+export const nameScreen = <Stack.Screen name="EnterName" getComponent={() => EnterNameScreen} />;

@@ -4,10 +4,10 @@ import {BoardScreen} from './BoardScreen';
 
 export const boardScreens = (
   <>
-    <Stack.Screen name="Board" component={BoardScreen} />
+    <Stack.Screen name="Board" getComponent={() => BoardScreen} />
     <Stack.Screen
       name="BigScreen"
-      component={BigScreen}
+      getComponent={() => BigScreen}
       options={{
         animation: 'fade',
         autoHideHomeIndicator: true,

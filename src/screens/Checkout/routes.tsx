@@ -7,10 +7,10 @@ export const checkoutScreens = (
   <>
     <Stack.Screen
       name="Checkout"
-      component={CheckoutScreen}
+      getComponent={() => CheckoutScreen}
       getId={({params}) => params.paymentId}
     />
-    <Stack.Screen name="Payments" component={PaymentsScreen} />
-    <Stack.Screen name="Receipt" component={ReceiptScreen} />
+    <Stack.Screen name="Payments" getComponent={() => PaymentsScreen} />
+    <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
   </>
 );

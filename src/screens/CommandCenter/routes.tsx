@@ -2,5 +2,5 @@ import {Stack} from '../../navigation/Stack';
 import {CommandCenterScreen} from './CommandCenterScreen';
 
 export const commandCenterScreens = (
-  <Stack.Screen name="CommandCenter" component={CommandCenterScreen} />
+  <Stack.Screen name="CommandCenter" getComponent={() => CommandCenterScreen} />
 );

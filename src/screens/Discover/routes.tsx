@@ -1,4 +1,6 @@
 import {Stack} from '../../navigation/Stack';
 import {PublicEventScreen} from './PublicEventScreen';
 
-export const discoverScreens = <Stack.Screen name="PublicEvent" component={PublicEventScreen} />;
+export const discoverScreens = (
+  <Stack.Screen name="PublicEvent" getComponent={() => PublicEventScreen} />
+);

@@ -6,9 +6,9 @@ import {EventPreviewScreen} from './form/EventPreviewScreen';
 
 export const eventScreens = (
   <>
-    <Stack.Screen name="CreateEvent" component={CreateEventScreen} />
-    <Stack.Screen name="EditEvent" component={EditEventScreen} />
-    <Stack.Screen name="EventPreview" component={EventPreviewScreen} />
-    <Stack.Screen name="EventDashboard" component={EventDashboardScreen} />
+    <Stack.Screen name="CreateEvent" getComponent={() => CreateEventScreen} />
+    <Stack.Screen name="EditEvent" getComponent={() => EditEventScreen} />
+    <Stack.Screen name="EventPreview" getComponent={() => EventPreviewScreen} />
+    <Stack.Screen name="EventDashboard" getComponent={() => EventDashboardScreen} />
   </>
 );

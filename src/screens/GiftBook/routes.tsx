@@ -4,7 +4,7 @@ import {RecordGiftScreen} from './record/RecordGiftScreen';
 
 export const giftBookScreens = (
   <>
-    <Stack.Screen name="GiftBook" component={GiftBookScreen} />
-    <Stack.Screen name="RecordGift" component={RecordGiftScreen} />
+    <Stack.Screen name="GiftBook" getComponent={() => GiftBookScreen} />
+    <Stack.Screen name="RecordGift" getComponent={() => RecordGiftScreen} />
   </>
 );

@@ -4,7 +4,7 @@ import {GuestsScreen} from './list/GuestsScreen';
 
 export const guestScreens = (
   <>
-    <Stack.Screen name="Guests" component={GuestsScreen} />
-    <Stack.Screen name="ImportGuests" component={ImportGuestsScreen} />
+    <Stack.Screen name="Guests" getComponent={() => GuestsScreen} />
+    <Stack.Screen name="ImportGuests" getComponent={() => ImportGuestsScreen} />
   </>
 );

@@ -4,7 +4,7 @@ import {ReceivedOfferScreen} from './ReceivedOfferScreen';
 
 export const handoverScreens = (
   <>
-    <Stack.Screen name="Handover" component={HandoverScreen} />
-    <Stack.Screen name="ReceivedOffer" component={ReceivedOfferScreen} />
+    <Stack.Screen name="Handover" getComponent={() => HandoverScreen} />
+    <Stack.Screen name="ReceivedOffer" getComponent={() => ReceivedOfferScreen} />
   </>
 );

@@ -1,4 +1,4 @@
 import {Stack} from '../../navigation/Stack';
 import {MyEventsScreen} from './MyEventsScreen';
 
-export const homeScreens = <Stack.Screen name="MyEvents" component={MyEventsScreen} />;
+export const homeScreens = <Stack.Screen name="MyEvents" getComponent={() => MyEventsScreen} />;

@@ -5,8 +5,8 @@ import {PassScreen} from './PassScreen';
 
 export const invitationScreens = (
   <>
-    <Stack.Screen name="Invitations" component={InvitationsScreen} />
-    <Stack.Screen name="Invitation" component={InvitationScreen} />
-    <Stack.Screen name="Pass" component={PassScreen} />
+    <Stack.Screen name="Invitations" getComponent={() => InvitationsScreen} />
+    <Stack.Screen name="Invitation" getComponent={() => InvitationScreen} />
+    <Stack.Screen name="Pass" getComponent={() => PassScreen} />
   </>
 );

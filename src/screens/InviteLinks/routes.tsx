@@ -6,14 +6,14 @@ import {ShareInvitationScreen} from './share/ShareInvitationScreen';
 
 const replyScreens = (
   <>
-    <Stack.Screen name="InviteLink" component={InviteLinkScreen} />
-    <Stack.Screen name="LinkReply" component={LinkReplyScreen} />
+    <Stack.Screen name="InviteLink" getComponent={() => InviteLinkScreen} />
+    <Stack.Screen name="LinkReply" getComponent={() => LinkReplyScreen} />
   </>
 );
 
 export const inviteLinkScreens = (
   <>
-    <Stack.Screen name="ShareInvitation" component={ShareInvitationScreen} />
+    <Stack.Screen name="ShareInvitation" getComponent={() => ShareInvitationScreen} />
     {replyScreens}
   </>
 );
@@ -21,6 +21,6 @@ export const inviteLinkScreens = (
 export const signedOutInviteLinkScreens = (
   <>
     {replyScreens}
-    <Stack.Screen name="SignedOutReply" component={SignedOutReplyScreen} />
+    <Stack.Screen name="SignedOutReply" getComponent={() => SignedOutReplyScreen} />
   </>
 );

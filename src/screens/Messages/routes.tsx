@@ -8,11 +8,11 @@ import {WhatsAppQueueScreen} from './queue/WhatsAppQueueScreen';
 
 export const messageScreens = (
   <>
-    <Stack.Screen name="Messages" component={MessagesScreen} />
-    <Stack.Screen name="Announcement" component={NewMessageScreen} />
-    <Stack.Screen name="ScheduledMessage" component={ScheduledMessageScreen} />
-    <Stack.Screen name="MessageAudience" component={AudienceScreen} />
-    <Stack.Screen name="WhatsAppQueue" component={WhatsAppQueueScreen} />
-    <Stack.Screen name="QueueEntries" component={QueueEntriesScreen} />
+    <Stack.Screen name="Messages" getComponent={() => MessagesScreen} />
+    <Stack.Screen name="Announcement" getComponent={() => NewMessageScreen} />
+    <Stack.Screen name="ScheduledMessage" getComponent={() => ScheduledMessageScreen} />
+    <Stack.Screen name="MessageAudience" getComponent={() => AudienceScreen} />
+    <Stack.Screen name="WhatsAppQueue" getComponent={() => WhatsAppQueueScreen} />
+    <Stack.Screen name="QueueEntries" getComponent={() => QueueEntriesScreen} />
   </>
 );

@@ -4,7 +4,7 @@ import {PledgesScreen} from './PledgesScreen';
 
 export const pledgeScreens = (
   <>
-    <Stack.Screen name="Pledges" component={PledgesScreen} />
-    <Stack.Screen name="Pledge" component={PledgeScreen} />
+    <Stack.Screen name="Pledges" getComponent={() => PledgesScreen} />
+    <Stack.Screen name="Pledge" getComponent={() => PledgeScreen} />
   </>
 );

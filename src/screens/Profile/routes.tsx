@@ -4,7 +4,7 @@ import {ContactCodeScreen} from './ContactCodeScreen';
 
 export const profileScreens = (
   <>
-    <Stack.Screen name="ContactCode" component={ContactCodeScreen} />
-    <Stack.Screen name="BlockedHosts" component={BlockedHostsScreen} />
+    <Stack.Screen name="ContactCode" getComponent={() => ContactCodeScreen} />
+    <Stack.Screen name="BlockedHosts" getComponent={() => BlockedHostsScreen} />
   </>
 );

@@ -4,7 +4,7 @@ import {QuestionsScreen} from './host/QuestionsScreen';
 
 export const questionScreens = (
   <>
-    <Stack.Screen name="Questions" component={QuestionsScreen} />
-    <Stack.Screen name="Answers" component={AnswersScreen} />
+    <Stack.Screen name="Questions" getComponent={() => QuestionsScreen} />
+    <Stack.Screen name="Answers" getComponent={() => AnswersScreen} />
   </>
 );

@@ -6,9 +6,9 @@ import {RegistryScreen} from './host/RegistryScreen';
 
 export const registryScreens = (
   <>
-    <Stack.Screen name="Registry" component={RegistryScreen} />
-    <Stack.Screen name="GuestRegistry" component={GuestRegistryScreen} />
-    <Stack.Screen name="Contribute" component={ContributeScreen} />
-    <Stack.Screen name="BuyItem" component={BuyItemScreen} />
+    <Stack.Screen name="Registry" getComponent={() => RegistryScreen} />
+    <Stack.Screen name="GuestRegistry" getComponent={() => GuestRegistryScreen} />
+    <Stack.Screen name="Contribute" getComponent={() => ContributeScreen} />
+    <Stack.Screen name="BuyItem" getComponent={() => BuyItemScreen} />
   </>
 );

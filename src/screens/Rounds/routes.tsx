@@ -4,7 +4,7 @@ import {RoundsScreen} from './RoundsScreen';
 
 export const roundScreens = (
   <>
-    <Stack.Screen name="Rounds" component={RoundsScreen} />
-    <Stack.Screen name="EditRounds" component={EditRoundsScreen} />
+    <Stack.Screen name="Rounds" getComponent={() => RoundsScreen} />
+    <Stack.Screen name="EditRounds" getComponent={() => EditRoundsScreen} />
   </>
 );

@@ -4,7 +4,7 @@ import {ScannerScreen} from './ScannerScreen';
 
 export const scannerScreens = (
   <>
-    <Stack.Screen name="Scanner" component={ScannerScreen} />
-    <Stack.Screen name="Gates" component={GatesScreen} />
+    <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
+    <Stack.Screen name="Gates" getComponent={() => GatesScreen} />
   </>
 );

@@ -5,12 +5,12 @@ import {SprayScreen} from './SprayScreen';
 
 export const sprayScreens = (
   <>
-    <Stack.Screen name="SpraySetup" component={SpraySetupScreen} />
-    <Stack.Screen name="Spray" component={SprayScreen} />
+    <Stack.Screen name="SpraySetup" getComponent={() => SpraySetupScreen} />
+    <Stack.Screen name="Spray" getComponent={() => SprayScreen} />
     {/* The iOS back swipe would compete with a diagonal throw. */}
     <Stack.Screen
       name="ThrowNotes"
-      component={ThrowNotesScreen}
+      getComponent={() => ThrowNotesScreen}
       options={{gestureEnabled: false}}
     />
   </>

@@ -1,4 +1,4 @@
 import {Stack} from '../../navigation/Stack';
 import {StaffScreen} from './StaffScreen';
 
-export const staffScreens = <Stack.Screen name="Staff" component={StaffScreen} />;
+export const staffScreens = <Stack.Screen name="Staff" getComponent={() => StaffScreen} />;

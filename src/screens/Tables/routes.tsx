@@ -4,7 +4,7 @@ import {UnseatedGuestsScreen} from './UnseatedGuestsScreen';
 
 export const tableScreens = (
   <>
-    <Stack.Screen name="Tables" component={TablesScreen} />
-    <Stack.Screen name="UnseatedGuests" component={UnseatedGuestsScreen} />
+    <Stack.Screen name="Tables" getComponent={() => TablesScreen} />
+    <Stack.Screen name="UnseatedGuests" getComponent={() => UnseatedGuestsScreen} />
   </>
 );

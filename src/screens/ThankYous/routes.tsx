@@ -4,7 +4,7 @@ import {ThankYousScreen} from './ThankYousScreen';
 
 export const thankYouScreens = (
   <>
-    <Stack.Screen name="ThankYous" component={ThankYousScreen} />
-    <Stack.Screen name="Givers" component={GiversScreen} />
+    <Stack.Screen name="ThankYous" getComponent={() => ThankYousScreen} />
+    <Stack.Screen name="Givers" getComponent={() => GiversScreen} />
   </>
 );

@@ -7,10 +7,10 @@ import {TierBuyersScreen} from './host/TierBuyersScreen';
 
 export const ticketScreens = (
   <>
-    <Stack.Screen name="Tickets" component={TicketsScreen} />
-    <Stack.Screen name="TierBuyers" component={TierBuyersScreen} />
-    <Stack.Screen name="BuyTickets" component={BuyTicketsScreen} />
-    <Stack.Screen name="OrderSummary" component={OrderSummaryScreen} />
-    <Stack.Screen name="TicketOrder" component={TicketOrderScreen} />
+    <Stack.Screen name="Tickets" getComponent={() => TicketsScreen} />
+    <Stack.Screen name="TierBuyers" getComponent={() => TierBuyersScreen} />
+    <Stack.Screen name="BuyTickets" getComponent={() => BuyTicketsScreen} />
+    <Stack.Screen name="OrderSummary" getComponent={() => OrderSummaryScreen} />
+    <Stack.Screen name="TicketOrder" getComponent={() => TicketOrderScreen} />
   </>
 );

@@ -1,4 +1,4 @@
 import {Stack} from '../../navigation/Stack';
 import {VendorsScreen} from './VendorsScreen';
 
-export const vendorScreens = <Stack.Screen name="Vendors" component={VendorsScreen} />;
+export const vendorScreens = <Stack.Screen name="Vendors" getComponent={() => VendorsScreen} />;

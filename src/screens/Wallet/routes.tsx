@@ -7,10 +7,10 @@ import {WalletScreen} from './WalletScreen';
 
 export const walletScreens = (
   <>
-    <Stack.Screen name="Wallet" component={WalletScreen} />
-    <Stack.Screen name="Transactions" component={TransactionsScreen} />
-    <Stack.Screen name="OwedRefunds" component={OwedRefundsScreen} />
-    <Stack.Screen name="BankAccount" component={BankAccountScreen} />
-    <Stack.Screen name="CancelEvent" component={CancelEventScreen} />
+    <Stack.Screen name="Wallet" getComponent={() => WalletScreen} />
+    <Stack.Screen name="Transactions" getComponent={() => TransactionsScreen} />
+    <Stack.Screen name="OwedRefunds" getComponent={() => OwedRefundsScreen} />
+    <Stack.Screen name="BankAccount" getComponent={() => BankAccountScreen} />
+    <Stack.Screen name="CancelEvent" getComponent={() => CancelEventScreen} />
   </>
 );
