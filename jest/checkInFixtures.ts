@@ -1,3 +1,4 @@
+import assert from 'assert';
 import {randomUUID} from 'crypto';
 import type {StoreApi} from 'zustand';
 import type {CheckInDevice} from '../src/db/checkInRecords';
@@ -10,6 +11,8 @@ import {singleEntryRules} from './scannerCheckpoints';
 
 export const eventSecret = 'a1'.repeat(32);
 export const signingKey = 'c3'.repeat(32);
+
+const originalEntry = {id: 'event-1'};
 
 export function buildScannerGuest(overrides: Partial<ScannerGuest> = {}): ScannerGuest {
   return {
@@ -38,17 +41,21 @@ export async function loadStore(device = createCheckInDevice()) {
   const checkIns = new CheckInStore(device, {userId: 'user-1', eventId: 'event-1'});
   await checkIns.loadQueue();
   await checkIns.loadGuests();
-  const findStored = (checkpoint = {id: 'event-1'}) =>
-    checkIns.list.checkpoints.find(({id}) => id === checkpoint.id);
-  const createProcessor = checkpoint =>
-    new ScanProcessor(checkIns, 'Musa Garba', findStored(checkpoint));
+  function getStored({id: checkpointId}: {id: string}) {
+    const stored = checkIns.list.checkpoints.find(({id}) => id === checkpointId);
+    assert(stored, `checkpoint ${checkpointId} is not in the stored list`);
+    return stored;
+  }
+  const createProcessor = (checkpoint = originalEntry) =>
+    new ScanProcessor(checkIns, 'Musa Garba', getStored(checkpoint));
   return {
     device,
     checkIns,
     processor: createProcessor(),
     createProcessor,
-    getCounts: checkpoint => checkIns.counter.getCounts(findStored(checkpoint)),
-    findCheckIn: (guestId, checkpoint) => checkIns.findCheckIn(guestId, findStored(checkpoint)),
+    getCounts: (checkpoint = originalEntry) => checkIns.counter.getCounts(getStored(checkpoint)),
+    findCheckIn: (guestId: string, checkpoint = originalEntry) =>
+      checkIns.findCheckIn(guestId, getStored(checkpoint)),
   };
 }
 

@@ -1,6 +1,10 @@
 import {randomUUID} from 'crypto';
+import type {Schemas} from '../src/api/types';
 
-const everyone = {isForEveryone: true, groupNames: [], tierIds: []};
+type Checkpoint = Schemas['Checkpoint'];
+type Audience = Pick<Checkpoint, 'isForEveryone' | 'groupNames' | 'tierIds'>;
+
+const everyone: Audience = {isForEveryone: true, groupNames: [], tierIds: []};
 export const forFamily = {isForEveryone: false, groupNames: ['Family'], tierIds: []};
 
 export const friday = {
@@ -22,11 +26,15 @@ export const saturday = {
   hasTables: true,
 };
 
-function buildEntry({id, title}) {
+function buildEntry({id, title}: {id: string; title: string}): Checkpoint {
   return {...everyone, id, name: `${title} entry`, kind: 'entry', subEventId: id};
 }
 
-function buildSaturdayCheckpoint(name, kind, audience = everyone) {
+function buildSaturdayCheckpoint(
+  name: string,
+  kind: Checkpoint['kind'],
+  audience = everyone,
+): Checkpoint {
   return {...audience, id: randomUUID(), name, kind, subEventId: saturday.id};
 }
 
