@@ -91,17 +91,24 @@ func selectInvitees(tx *gorm.DB, event events.Event, queue Queue, guestIDs *[]uu
 
 // addGuests appends the guests of guestQuery by name, those without a phone last, and returns their number.
 // A guest who is already in the queue stays skipped, and is otherwise pending again.
-func addGuests(tx *gorm.DB, queue Queue, guestQuery *gorm.DB) (int, error) {
-	result := tx.Exec(`
-		INSERT INTO whatsapp_queue_entries AS entries (queue_id, event_id, guest_id, initial_rsvp, was_invited, sort_index)
-		SELECT ?::uuid, event_id, id, rsvp, `+isInvitedSQL+`,
-			(SELECT coalesce(max(sort_index), 0) FROM whatsapp_queue_entries WHERE queue_id = ?)
-				+ row_number() OVER (ORDER BY phone IS NULL, search_name, id)
-		FROM (?) AS guests
-		ON CONFLICT (guest_id, queue_id) DO UPDATE
-		SET status = CASE entries.status WHEN 'skipped' THEN 'skipped' ELSE 'pending' END`, queue.ID, queue.ID, guestQuery.Where(CanQueueSQL))
-	if result.Error != nil {
-		return 0, fmt.Errorf("add guests to queue %s: %w", queue.ID, result.Error)
+func addGuests(tx *gorm.DB, queue Queue, guestQuery *gorm.DB) (guestCount int, err error) {
+	selected := guestQuery.Where(CanQueueSQL).
+		Select("guests.id, guests.event_id, guests.rsvp, guests.phone, guests.search_name, " + isInvitedSQL + " AS is_invited")
+	err = tx.Raw(`
+		WITH selected AS (?), reopened AS (
+			UPDATE whatsapp_queue_entries SET status = 'pending'
+			WHERE queue_id = ? AND status = 'sent' AND guest_id IN (SELECT id FROM selected)
+		), added AS (
+			INSERT INTO whatsapp_queue_entries (queue_id, event_id, guest_id, initial_rsvp, was_invited, sort_index)
+			SELECT ?::uuid, event_id, id, rsvp, is_invited,
+				(SELECT coalesce(max(sort_index), 0) FROM whatsapp_queue_entries WHERE queue_id = ?)
+					+ row_number() OVER (ORDER BY phone IS NULL, search_name, id)
+			FROM selected
+			ON CONFLICT (guest_id, queue_id) DO NOTHING
+		)
+		SELECT count(*) FROM selected`, selected, queue.ID, queue.ID, queue.ID).Scan(&guestCount).Error
+	if err != nil {
+		return 0, fmt.Errorf("add guests to queue %s: %w", queue.ID, err)
 	}
-	return int(result.RowsAffected), nil
+	return guestCount, nil
 }
