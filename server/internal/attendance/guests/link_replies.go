@@ -25,7 +25,7 @@ type LinkReply struct {
 	LinkID uuid.UUID
 	// Details is normalized. It has one contact, and the link's group and party limit.
 	Details Details
-	// PreviousInviteToken is the personal link that the sender got for an earlier reply, or empty.
+	// PreviousInviteToken is the personal link that the sender received for an earlier reply, or empty.
 	PreviousInviteToken string
 	// Rsvp is accepted or declined.
 	Rsvp            api.Rsvp

@@ -41,7 +41,7 @@ func (f fixture) runSweepsAt(timestamp time.Time) {
 	f.RunSweeps()
 }
 
-// listBodies waits for the queued messages and returns what recipient got.
+// listBodies waits for the queued messages and returns the bodies that were sent to recipient.
 func (f fixture) listBodies(recipient string) []string {
 	f.WaitForDeliveries()
 	return database.MapRows(f.Outbox.ListMessages(recipient), func(message outbox.Message) string { return message.Body })
