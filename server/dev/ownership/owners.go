@@ -28,6 +28,7 @@ var ownerByTable = map[string]string{
 	"unsubscriptions":   "core/notify",
 
 	"payments":             "finance/payments",
+	"checkout_addresses":   "finance/payments",
 	"refunds":              "finance/payments",
 	"disputes":             "finance/payments",
 	"unmatched_transfers":  "finance/payments",

@@ -13,6 +13,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/auth"
 	"ariya/internal/core/notify"
 	"ariya/internal/management/operator"
 	"ariya/internal/platform/clock"
@@ -42,6 +43,7 @@ type App struct {
 	// Operator serves the operator commands.
 	Operator *operator.Service
 
+	auth      *auth.Service
 	resources *resources
 	server    *fiber.App
 }
@@ -61,12 +63,12 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 		return nil, errors.Join(err, resources.close())
 	}
 
-	server := httpserver.New(dependencies.Logger, cfg.TrustedProxies)
+	server := httpserver.New(dependencies.Logger, cfg.TrustedProxies, cfg.AuthSecret)
 	// The pages come first because the validator refuses every path outside openapi.yaml.
 	registerPages(server, cfg, resources, services)
 	server.Use(validator)
 	api.RegisterHandlers(server, api.NewStrictHandler(createAPIHandler(resources, services), nil))
-	return &App{Config: cfg, Logger: resources.logger, DB: resources.db, Operator: services.operator, resources: resources, server: server}, nil
+	return &App{Config: cfg, Logger: resources.logger, DB: resources.db, Operator: services.operator, auth: services.auth, resources: resources, server: server}, nil
 }
 
 // Serve runs the jobs and serves listener until ctx is cancelled, then shuts down gracefully.
@@ -89,12 +91,18 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		a.Logger.Warn("connections were still open at shutdown", "error", err)
 	}
 	jobShutdown.Wait()
+	a.WaitForCodeDeliveries()
 	return errors.Join(listenError, a.Close())
 }
 
 // RunSweeps runs every sweep once in the calling goroutine.
 func (a *App) RunSweeps(ctx context.Context) error {
 	return a.resources.jobs.RunSweeps(ctx)
+}
+
+// WaitForCodeDeliveries returns when the sign-in codes that are sent outside their request have been sent or dropped.
+func (a *App) WaitForCodeDeliveries() {
+	a.auth.WaitForDeliveries()
 }
 
 // Close closes the connections.

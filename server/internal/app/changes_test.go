@@ -22,7 +22,7 @@ import (
 // tablesWithoutTopic hold nothing that an event's staff screens show, or are only written with a table that has a topic.
 var tablesWithoutTopic = []string{
 	"idempotency_keys", "quota_counters", "unsubscriptions", "images", "image_variants",
-	"users", "sign_in_codes", "host_blocks", "event_reports",
+	"users", "sign_in_codes", "checkout_addresses", "host_blocks", "event_reports",
 	"imported_settlements", "settlement_imports", "settlement_rows", "settled_transactions", "unmatched_transfers",
 	"gate_codes", "guest_imports", "guest_list_versions", "card_batches", "invite_link_replies", "invitation_batches", "announcement_guests",
 	"admissions", "stock_reservations", "ticket_orders", "registry_purchases", "read_marks",

@@ -27,6 +27,7 @@ func registerJobs(runner *jobs.Runner, s *services) {
 	runner.RegisterTask(jobs.QueueMoney, payouts.CheckTaskName, s.payouts.CheckPayout)
 	runner.RegisterSweep(jobs.QueueMoney, "payments:verify", s.payments.VerifyDuePayments)
 	runner.RegisterSlowSweep(jobs.QueueMoney, "payments:confirm-late-successes", s.payments.ConfirmLateSuccesses)
+	runner.RegisterSweep(jobs.QueueDefault, "payments:delete-addresses", s.payments.DeleteExpiredAddresses)
 	runner.RegisterSweep(jobs.QueueMoney, "payments:check-disputes", s.payments.CheckDueDisputes)
 	runner.RegisterSweep(jobs.QueueMoney, payments.FundingSweepName, s.payments.FundAwaitingRefunds)
 	runner.RegisterSweep(jobs.QueueMoney, payments.RefundSweepName, s.payments.ProcessDueRefunds)

@@ -114,9 +114,12 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.notify = &notify.Service{
 		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Senders: r.senders, ShutdownSignal: r.shutdownSignal,
 		PublicURL: cfg.PublicURL, AuthSecret: cfg.AuthSecret, FindPushTokens: auth.FindPushTokens,
-		SMSAllowedRegions: cfg.SMSAllowedRegions, SMSDailyBudget: cfg.SMSDailyBudget, SignInSMSDailyBudget: cfg.SignInSMSDailyBudget,
+		SMSAllowedRegions: cfg.SMSAllowedRegions, SMSDailyBudget: cfg.SMSDailyBudget,
 	}
-	s.auth = &auth.Service{DB: r.db, Clock: r.clock, AuthSecret: cfg.AuthSecret, Notify: s.notify}
+	s.auth = &auth.Service{
+		DB: r.db, Clock: r.clock, Logger: r.logger, AuthSecret: cfg.AuthSecret, SMSDailyBudget: cfg.SignInSMSDailyBudget,
+		Notify: s.notify, FindHostIDs: guests.FindHostIDs,
+	}
 	s.media = &media.Service{DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL}
 	s.events = &events.Service{
 		DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL, Media: s.media, Notify: s.notify,

@@ -7,7 +7,7 @@ import (
 	"crypto/sha256"
 	"fmt"
 	"math/big"
-	"time"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -16,124 +16,119 @@ import (
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/contact"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/httpserver"
 )
 
-const (
-	codeLifetime       = 10 * time.Minute
-	minCodeInterval    = 30 * time.Second
-	maxCodesPerHour    = 5
-	maxFailuresPerCode = 5
-	maxFailuresPerDay  = 20
-	failureWindow      = 24 * time.Hour
-)
-
-var (
-	errWrongCode       = apperror.InvalidField("code", "That code isn’t right. Check it and try again.")
-	errExpiredCode     = apperror.InvalidField("code", "That code has expired. Ask for a new one.")
-	errCodeLocked      = apperror.RateLimited("That’s 5 wrong tries. Ask for a new code.")
-	errTooManyFailures = apperror.RateLimited("That’s 20 wrong codes today. Try again tomorrow.")
-)
-
-type signInCode struct {
-	ID           uuid.UUID
-	Destination  string
-	CodeHash     []byte
-	FailureCount int
-	IsUsed       bool
-	CreatedAt    time.Time
-}
-
-// SendCode sends a new 6-digit code to destination, which replaces any earlier one.
+// SendCode sends a new 6-digit code to destination, which replaces the requester's earlier one.
+// Its result does not depend on whether destination has an account.
 func (s *Service) SendCode(ctx context.Context, destination contact.Contact) error {
 	if destination.Phone != "" {
 		if err := s.Notify.CheckSMSRecipient(destination.Phone); err != nil {
 			return err
 		}
 	}
-	code, err := s.createCode(ctx, destination)
+	number, err := rand.Int(rand.Reader, big.NewInt(1_000_000))
 	if err != nil {
 		return err
 	}
-	err = s.Notify.DeliverCode(ctx, destination, notify.Content{
-		Subject: "Your Ariya code",
-		Body:    code + " is your Ariya code. It expires in 10 minutes. Don’t share it with anyone.",
-		Layout:  notify.EmailLayout{Kicker: "Your Ariya code", Heading: code},
+	code, requester := fmt.Sprintf("%06d", number), identifyRequester(ctx, destination)
+
+	needsReserve := false
+	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
+		if err := s.storeCode(tx, destination, requester, code); err != nil {
+			return err
+		}
+		if destination.Phone != "" {
+			needsReserve, err = s.consumeOpenBudget(tx)
+		}
+		return err
 	})
 	if err != nil {
+		return err
+	}
+	if needsReserve {
+		s.startReserveDelivery(ctx, destination, requester, code)
+		return nil
+	}
+	if err := s.deliverCode(ctx, destination, code); err != nil {
 		return apperror.ProviderFailed("We couldn’t send your code. Try again in 30 seconds.", err)
 	}
 	return nil
 }
 
-func (s *Service) createCode(ctx context.Context, destination contact.Contact) (string, error) {
-	number, err := rand.Int(rand.Reader, big.NewInt(1_000_000))
-	if err != nil {
-		return "", err
+func identifyRequester(ctx context.Context, destination contact.Contact) string {
+	if user, isSignedIn := FindCaller(ctx); isSignedIn && user.HasContact(destination) {
+		return ownerRequester
 	}
-	code := fmt.Sprintf("%06d", number)
-	return code, database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		recentCodes, err := s.lockRecentCodes(tx, destination)
-		if err != nil {
+	return httpserver.GetClientAddress(ctx)
+}
+
+func (s *Service) storeCode(tx *gorm.DB, destination contact.Contact, requester, code string) error {
+	history, err := s.lockHistory(tx, destination, requester)
+	if err != nil {
+		return err
+	}
+	if err := history.checkSendRate(); err != nil {
+		return err
+	}
+	stored := signInCode{
+		ID: uuid.New(), Destination: destination.String(), Requester: requester, CodeHash: s.hashCode(destination, code),
+		FailedRequesters: []string{}, CreatedAt: history.now,
+	}
+	for _, limit := range listUnusedCodeQuotas(destination, stored) {
+		if err := limit.Consume(tx, 1); err != nil {
 			return err
 		}
-		now := s.Clock.Now()
-		if err := checkSendRate(recentCodes, now); err != nil {
-			return err
-		}
-		if destination.Phone != "" {
-			if err := s.Notify.ReserveSignInSMS(tx); err != nil {
-				return err
-			}
-		}
-		return tx.Create(&signInCode{
-			ID: uuid.New(), Destination: destination.String(), CodeHash: s.hashCode(destination, code), CreatedAt: now,
-		}).Error
+	}
+	return tx.Create(&stored).Error
+}
+
+func (s *Service) deliverCode(ctx context.Context, destination contact.Contact, code string) error {
+	return s.Notify.DeliverCode(ctx, destination, notify.Content{
+		Subject: "Your Ariya code",
+		Body:    code + " is your Ariya code. It expires in 10 minutes. Don’t share it with anyone.",
+		Layout:  notify.EmailLayout{Kicker: "Your Ariya code", Heading: code},
 	})
 }
 
-func checkSendRate(recentCodes []signInCode, now time.Time) error {
-	if len(recentCodes) > 0 && now.Sub(recentCodes[0].CreatedAt) < minCodeInterval {
-		return apperror.RateLimited("We just sent you a code. Wait 30 seconds before asking for another.")
-	}
-	if len(recentCodes) >= maxCodesPerHour && now.Sub(recentCodes[maxCodesPerHour-1].CreatedAt) < time.Hour {
-		return apperror.RateLimited("You can ask for 5 codes an hour. Please try again later.")
-	}
-	return nil
-}
-
-// ConsumeCode marks the newest code of destination as used, or counts a failure against it.
+// ConsumeCode marks the code of destination that equals code as used, or counts a failure.
 func (s *Service) ConsumeCode(ctx context.Context, destination contact.Contact, code string) error {
-	return s.matchCode(ctx, destination, code, true)
+	return s.matchCode(ctx, destination, code, func(tx *gorm.DB, matched signInCode) error {
+		if err := tx.Model(&matched).Update("is_used", true).Error; err != nil {
+			return err
+		}
+		for _, limit := range listUnusedCodeQuotas(destination, matched) {
+			if err := limit.Release(tx, 1); err != nil {
+				return err
+			}
+		}
+		return nil
+	})
 }
 
 // CheckCode is ConsumeCode for a request that can still be refused: a matching code stays valid.
 func (s *Service) CheckCode(ctx context.Context, destination contact.Contact, code string) error {
-	return s.matchCode(ctx, destination, code, false)
+	return s.matchCode(ctx, destination, code, func(*gorm.DB, signInCode) error { return nil })
 }
 
-func (s *Service) matchCode(ctx context.Context, destination contact.Contact, code string, isUsed bool) error {
+func (s *Service) matchCode(ctx context.Context, destination contact.Contact, code string, onMatch func(tx *gorm.DB, matched signInCode) error) error {
+	requester, codeHash := identifyRequester(ctx, destination), s.hashCode(destination, code)
 	isMatch := false
 	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		recentCodes, err := s.lockRecentCodes(tx, destination)
+		history, err := s.lockHistory(tx, destination, requester)
 		if err != nil {
 			return err
 		}
-		if len(recentCodes) == 0 {
-			return errExpiredCode
+		candidates, err := history.listCandidates()
+		if err != nil {
+			return err
 		}
-		newest := recentCodes[0]
-		if newest.IsUsed || s.Clock.Now().Sub(newest.CreatedAt) > codeLifetime {
-			return errExpiredCode
+		matchIndex := slices.IndexFunc(candidates, func(candidate signInCode) bool { return hmac.Equal(candidate.CodeHash, codeHash) })
+		if isMatch = matchIndex >= 0; isMatch {
+			return onMatch(tx, candidates[matchIndex])
 		}
-		if newest.FailureCount >= maxFailuresPerCode {
-			return errCodeLocked
-		}
-		// A mismatch returns nil here, so that the failure count commits.
-		isMatch = hmac.Equal(newest.CodeHash, s.hashCode(destination, code))
-		if !isMatch {
-			return tx.Model(&newest).Update("failure_count", newest.FailureCount+1).Error
-		}
-		return tx.Model(&newest).Update("is_used", isUsed).Error
+		// A mismatch is no error here, so that the failure commits.
+		return recordFailure(tx, candidates, requester)
 	})
 	if err != nil {
 		return err
@@ -144,30 +139,41 @@ func (s *Service) matchCode(ctx context.Context, destination contact.Contact, co
 	return nil
 }
 
-// lockRecentCodes returns the last day's codes of destination, newest first. It refuses a
-// destination that has reached its daily failure limit.
-func (s *Service) lockRecentCodes(tx *gorm.DB, destination contact.Contact) ([]signInCode, error) {
+func recordFailure(tx *gorm.DB, candidates []signInCode, requester string) error {
+	for _, code := range candidates {
+		changes := signInCode{FailureCount: code.FailureCount + 1, FailedRequesters: append(code.FailedRequesters, requester)}
+		if err := tx.Model(&code).Updates(changes).Error; err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// lockHistory reads the codes of destination. It refuses a requester who has reached a daily failure limit.
+func (s *Service) lockHistory(tx *gorm.DB, destination contact.Contact, requester string) (codeHistory, error) {
 	if err := database.LockKey(tx, "sign-in:"+destination.String()); err != nil {
-		return nil, err
+		return codeHistory{}, err
 	}
-	var codes []signInCode
-	err := tx.Where("destination = ? AND created_at > ?", destination.String(), s.Clock.Now().Add(-failureWindow)).
-		Order("created_at DESC").Find(&codes).Error
+	history := codeHistory{requester: requester, now: s.Clock.Now()}
+	err := tx.Where("destination = ? AND created_at > ?", destination.String(), history.now.Add(-trustPeriod)).
+		Order("created_at DESC").Find(&history.codes).Error
 	if err != nil {
-		return nil, err
+		return codeHistory{}, err
 	}
-	failureCount := 0
-	for _, code := range codes {
-		failureCount += code.FailureCount
-	}
-	if failureCount >= maxFailuresPerDay {
-		return nil, errTooManyFailures
-	}
-	return codes, nil
+	return history, history.checkFailureLimits()
 }
 
 func (s *Service) hashCode(destination contact.Contact, code string) []byte {
+	return s.computeMAC("sign-in-code:" + destination.String() + ":" + code)
+}
+
+// HashContact returns a keyed hash that stands for destination in the key of a limit.
+func (s *Service) HashContact(destination contact.Contact) string {
+	return fmt.Sprintf("%x", s.computeMAC("contact:"+destination.String()))
+}
+
+func (s *Service) computeMAC(message string) []byte {
 	mac := hmac.New(sha256.New, []byte(s.AuthSecret))
-	mac.Write([]byte("sign-in-code:" + destination.String() + ":" + code))
+	mac.Write([]byte(message))
 	return mac.Sum(nil)
 }

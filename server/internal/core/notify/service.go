@@ -41,13 +41,12 @@ type Service struct {
 	Jobs    jobs.Queue
 	Senders Senders
 	// ShutdownSignal is closed when no further delivery may start.
-	ShutdownSignal       <-chan struct{}
-	PublicURL            string
-	AuthSecret           string
-	SMSAllowedRegions    []string
-	SMSDailyBudget       int
-	SignInSMSDailyBudget int
-	FindPushTokens       PushTokenFinder
+	ShutdownSignal    <-chan struct{}
+	PublicURL         string
+	AuthSecret        string
+	SMSAllowedRegions []string
+	SMSDailyBudget    int
+	FindPushTokens    PushTokenFinder
 
 	// RefreshMessage precedes each attempt of a message to a guest, unless StaleCauseFinders has its kind.
 	RefreshMessage    MessageRefresher          //exhaustruct:optional

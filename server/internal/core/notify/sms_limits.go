@@ -52,12 +52,6 @@ func (s *Service) describeSMSRefusal(phone *string) string {
 	return ""
 }
 
-// ReserveSignInSMS counts one code against its own budget, so bulk sending cannot block sign-in.
-func (s *Service) ReserveSignInSMS(tx *gorm.DB) error {
-	return s.newDailyQuota("sms:sign-in", s.SignInSMSDailyBudget,
-		"We can’t send more codes by SMS today. Use email instead.").Consume(tx, 1)
-}
-
 // reserveHostSMS counts smsCount messages against the host's daily limit and the global budget, or none.
 func (s *Service) reserveHostSMS(tx *gorm.DB, hostID uuid.UUID, smsCount int) error {
 	// The savepoint undoes the host's count when the global budget refuses and the caller still commits.

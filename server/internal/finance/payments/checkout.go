@@ -16,8 +16,6 @@ import (
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/idempotency"
 	"ariya/internal/platform/money"
-	"ariya/internal/platform/quota"
-	"ariya/internal/platform/text"
 )
 
 const replayPollInterval = 100 * time.Millisecond
@@ -100,9 +98,9 @@ func (s *Service) attemptCheckout(ctx context.Context, order Order) (Payment, er
 
 // claimPayment creates the payment of the order's key, or returns the existing one.
 func (s *Service) claimPayment(ctx context.Context, order Order) (payment Payment, isReplay bool, err error) {
-	// Inside the transaction, the counter's row lock would serialize the event's checkouts.
-	db, limit := s.DB.WithContext(ctx), s.buildCheckoutQuota(order.Event.ID)
-	limitError := limit.Consume(db, 1)
+	// Inside the transaction, the counters' row locks would serialize the checkouts of an event or a hall.
+	db, limits := s.DB.WithContext(ctx), s.buildCheckoutLimits(ctx, order.Event.ID)
+	limitError := limits.consumeCheckout(db)
 
 	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		var paymentID uuid.UUID
@@ -117,6 +115,9 @@ func (s *Service) claimPayment(ctx context.Context, order Order) (payment Paymen
 		case limitError != nil:
 			return limitError
 		default:
+			if err := limits.recordAddress(tx, paymentID); err != nil {
+				return err
+			}
 			payment, err = s.createPayment(tx, paymentID, order)
 		}
 		return err
@@ -125,20 +126,9 @@ func (s *Service) claimPayment(ctx context.Context, order Order) (payment Paymen
 	// Only created payments count, so requests for a sold-out tier cannot exhaust the event's quota.
 	isCreated := err == nil && !isReplay
 	if limitError == nil && !isCreated {
-		err = errors.Join(err, limit.Consume(db, -1))
+		err = errors.Join(err, limits.releaseCheckout(db))
 	}
 	return payment, isReplay, err
-}
-
-func (s *Service) buildCheckoutQuota(eventID uuid.UUID) quota.Quota {
-	return quota.Quota{
-		Key:         "checkouts:" + eventID.String(),
-		WindowStart: s.Clock.Now().Truncate(time.Minute),
-		Limit:       s.CheckoutsPerMinute,
-		ExceededError: apperror.RateLimited(fmt.Sprintf(
-			"So many people are paying that this event has reached its limit of %s payments a minute. Try again in a moment.",
-			text.FormatCount(s.CheckoutsPerMinute))),
-	}
 }
 
 func (s *Service) createPayment(tx *gorm.DB, paymentID uuid.UUID, order Order) (Payment, error) {

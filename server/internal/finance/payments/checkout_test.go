@@ -104,8 +104,8 @@ func TestRetryReplacesACheckoutWhoseInstanceStoppedBeforeStoringItsURL(t *testin
 func TestCheckoutPastTheLimitIsRefusedWithTheLimit(t *testing.T) {
 	t.Parallel()
 	fixture := startLimitedFixture(t)
-	fixture.StartSpray(nil)
-	fixture.StartSpray(nil)
+	fixture.postSprayFrom(1).RequireSuccess()
+	fixture.postSprayFrom(2).RequireSuccess()
 
 	appError := fixture.postSpray(fixture.Public, nil).RequireError(http.StatusTooManyRequests)
 
@@ -116,8 +116,8 @@ func TestCheckoutPastTheLimitIsRefusedWithTheLimit(t *testing.T) {
 func TestCheckoutLimitRestartsEachMinute(t *testing.T) {
 	t.Parallel()
 	fixture := startLimitedFixture(t)
-	fixture.StartSpray(nil)
-	fixture.StartSpray(nil)
+	fixture.postSprayFrom(1).RequireSuccess()
+	fixture.postSprayFrom(2).RequireSuccess()
 
 	fixture.Clock.Advance(time.Minute)
 
@@ -127,19 +127,20 @@ func TestCheckoutLimitRestartsEachMinute(t *testing.T) {
 func TestCheckoutLimitIsPerEvent(t *testing.T) {
 	t.Parallel()
 	fixture := startLimitedFixture(t)
-	otherEvent := fixture.CreateEventFixture()
-	otherEvent.StartSpray(nil)
-	otherEvent.StartSpray(nil)
+	otherEvent := paymentFixture{fixture.CreateEventFixture(), t}
+	otherEvent.postSprayFrom(1).RequireSuccess()
+	otherEvent.postSprayFrom(2).RequireSuccess()
 
 	assert.Equal(t, http.StatusCreated, fixture.postSpray(fixture.Public, nil).Status)
 }
 
 func TestReplayDoesNotCountTowardsTheLimit(t *testing.T) {
 	t.Parallel()
-	fixture := startLimitedFixture(t)
+	fixture := startFixture(t, map[string]string{"CHECKOUTS_PER_MINUTE": "4"})
 	client := fixture.createClientWithFixedKey()
-	fixture.postSpray(client, nil).RequireSuccess()
-	fixture.postSpray(client, nil).RequireSuccess()
+	for range 4 {
+		fixture.postSpray(client, nil).RequireSuccess()
+	}
 
 	assert.Equal(t, http.StatusCreated, fixture.postSpray(fixture.Public, nil).Status)
 }
@@ -149,7 +150,7 @@ func TestReplaySucceedsAtTheLimit(t *testing.T) {
 	fixture := startLimitedFixture(t)
 	client := fixture.createClientWithFixedKey()
 	fixture.postSpray(client, nil).RequireSuccess()
-	fixture.StartSpray(nil)
+	fixture.postSprayFrom(1).RequireSuccess()
 
 	assert.Equal(t, http.StatusCreated, fixture.postSpray(client, nil).Status)
 }

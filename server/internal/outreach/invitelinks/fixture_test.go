@@ -20,7 +20,7 @@ type linkFixture struct {
 
 func startWithLink(t *testing.T, changes JSON) linkFixture {
 	t.Helper()
-	f := testserver.StartWithEvent(t, map[string]string{"TRUSTED_PROXIES": "127.0.0.1"})
+	f := testserver.StartWithEvent(t)
 	link := f.Host.ListInviteLinks(f.Event)[0]
 	if changes != nil {
 		link = f.Host.UpdateInviteLink(link, changes)

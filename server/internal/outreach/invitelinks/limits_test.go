@@ -12,7 +12,7 @@ import (
 )
 
 func (f linkFixture) postReplyFrom(clientAddress string, overrides JSON) apiclient.Response {
-	return f.Public.WithHeader("X-Forwarded-For", clientAddress).PostLinkReply(f.link, overrides)
+	return f.Public.WithAddress(clientAddress).PostLinkReply(f.link, overrides)
 }
 
 // setUsage sends a reply from clientAddress, and then raises its counters of counterName to usedCount.
@@ -86,6 +86,6 @@ func TestClientAddressesAreDeletedWithinTwoDays(t *testing.T) {
 	f.RunSweeps()
 
 	var counterCount int64
-	require.NoError(t, f.DB.Table("quota_counters").Where("key LIKE '%198.51.100.1'").Count(&counterCount).Error)
+	require.NoError(t, f.DB.Table("quota_counters").Where("key LIKE 'invite-links:%'").Count(&counterCount).Error)
 	assert.Zero(t, counterCount)
 }

@@ -20,7 +20,7 @@ const minAuthSecretLength = 32
 type Config struct {
 	ListenAddress  string   `env:"LISTEN_ADDRESS" envDefault:":8080"`
 	PublicURL      string   `env:"PUBLIC_URL,notEmpty"`
-	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+	TrustedProxies []string `env:"TRUSTED_PROXIES" envDefault:"127.0.0.0/8,::1"`
 	AuthSecret     string   `env:"AUTH_SECRET,notEmpty"`
 
 	DatabaseURL      string        `env:"DATABASE_URL,notEmpty"`

@@ -30,8 +30,8 @@ const (
 	maxRequestsPerMinute = 300_000
 )
 
-// New returns a Fiber app with the middleware that the API and the guest pages share.
-func New(logger *slog.Logger, trustedProxies []string) *fiber.App {
+// New returns a Fiber app with the middleware that the API and the guest pages share. addressSecret keys the hash of GetClientAddress.
+func New(logger *slog.Logger, trustedProxies []string, addressSecret string) *fiber.App {
 	server := fiber.New(fiber.Config{
 		Immutable:          true,
 		CaseSensitive:      true,
@@ -49,7 +49,7 @@ func New(logger *slog.Logger, trustedProxies []string) *fiber.App {
 		// Handlers read multipart bodies themselves.
 		DisablePreParseMultipartForm: true,
 	})
-	server.Use(newRequestLogger(logger), recover.New(), prepareRequest, reportChangedTopics, newFloodLimiter())
+	server.Use(newRequestLogger(logger), recover.New(), prepareRequest, newAddressHasher(addressSecret), reportChangedTopics, newFloodLimiter())
 	server.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
 	return server
 }
@@ -90,7 +90,7 @@ func prepareRequest(c fiber.Ctx) error {
 	}
 	ctx, cancel := context.WithTimeout(c.Context(), timeout)
 	defer cancel()
-	c.SetContext(context.WithValue(ctx, clientIPKey{}, c.IP()))
+	c.SetContext(ctx)
 	return c.Next()
 }
 
@@ -114,6 +114,7 @@ func newFloodLimiter() fiber.Handler {
 		Max:            maxRequestsPerMinute,
 		Expiration:     time.Minute,
 		DisableHeaders: true,
+		KeyGenerator:   func(c fiber.Ctx) string { return GetClientAddress(c.Context()) },
 		Next:           func(c fiber.Ctx) bool { return strings.HasPrefix(c.Path(), "/webhooks/") },
 		LimitReached: func(fiber.Ctx) error {
 			return apperror.RateLimited("Too many requests from this network. Try again in a minute.")

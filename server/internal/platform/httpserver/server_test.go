@@ -51,7 +51,7 @@ func TestJSONBodyPastTheLimitIsRefused(t *testing.T) {
 
 func TestUploadHasALongerTimeoutThanOtherRequests(t *testing.T) {
 	t.Parallel()
-	server := httpserver.New(slog.New(slog.DiscardHandler), nil)
+	server := httpserver.New(slog.New(slog.DiscardHandler), nil, "secret")
 	deadlineByType := map[string]time.Time{}
 	server.Post("/", func(c fiber.Ctx) error {
 		deadlineByType[c.Get(fiber.HeaderContentType)], _ = c.Context().Deadline()

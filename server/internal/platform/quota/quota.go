@@ -38,6 +38,11 @@ func (q Quota) Consume(db *gorm.DB, amount int) error {
 	return nil
 }
 
+// Release undoes a Consume of amount. It does nothing once a later window has started.
+func (q Quota) Release(db *gorm.DB, amount int) error {
+	return db.Exec("UPDATE quota_counters SET used = used - ? WHERE key = ? AND window_start = ?", amount, q.Key, q.WindowStart).Error
+}
+
 // CountRemaining returns the largest amount that Consume would accept now.
 func (q Quota) CountRemaining(db *gorm.DB) (int, error) {
 	var used int

@@ -34,3 +34,15 @@ func TestCounterRestartsInTheNextWindow(t *testing.T) {
 
 	assert.NoError(t, nextWindow.Consume(db, 10))
 }
+
+func TestReleaseAfterItsWindowAddsNothingToTheNext(t *testing.T) {
+	t.Parallel()
+	db := testserver.Start(t).DB
+	nextWindow := tenPerWindow
+	nextWindow.WindowStart = tenPerWindow.WindowStart.Add(time.Minute)
+	require.NoError(t, nextWindow.Consume(db, 10))
+
+	require.NoError(t, tenPerWindow.Release(db, 1))
+
+	assert.ErrorIs(t, nextWindow.Consume(db, 1), tenPerWindow.ExceededError)
+}
