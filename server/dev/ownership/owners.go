@@ -54,7 +54,11 @@ var ownerByTable = map[string]string{
 	"seating_tables":      "attendance/seating",
 	"seating_runs":        "attendance/seating",
 
-	"stock_reservations": "sales/stock",
+	"stocks":             "sales/stock",
+	"orders":             "sales/orders",
+	"order_lines":        "sales/orders",
+	"order_payments":     "sales/orders",
+	"stock_reservations": "sales/orders",
 	"ticket_tiers":       "sales/tickets",
 	"ticket_orders":      "sales/tickets",
 	"tickets":            "sales/tickets",
@@ -63,7 +67,6 @@ var ownerByTable = map[string]string{
 	"hidden_names":       "gifting/gifts",
 	"funds":              "gifting/registry",
 	"registry_items":     "gifting/registry",
-	"registry_purchases": "gifting/registry",
 	"pledges":            "gifting/pledges",
 	"rounds":             "gifting/rounds",
 	"round_periods":      "gifting/rounds",
@@ -93,7 +96,7 @@ var ownerByTable = map[string]string{
 }
 
 // helperPackages run statements on a table that their caller names. Such a statement belongs to that caller.
-var helperPackages = []string{"platform/csvexport", "platform/database", "platform/erasure", "platform/idempotency", "sales/stock"}
+var helperPackages = []string{"platform/csvexport", "platform/database", "platform/erasure", "platform/idempotency"}
 
 // ListTables returns the tables that have an owner.
 func ListTables() []string {

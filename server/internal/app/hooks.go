@@ -1,7 +1,6 @@
 package app
 
 import (
-	"ariya/internal/api"
 	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/questions"
@@ -14,6 +13,7 @@ import (
 	"ariya/internal/gifting/sprays"
 	"ariya/internal/outreach/announcements"
 	"ariya/internal/outreach/invitelinks"
+	"ariya/internal/sales/orders"
 	"ariya/internal/sales/tickets"
 )
 
@@ -23,7 +23,7 @@ func registerHooks(r *resources, s *services) {
 	s.notify.RefreshMessage = s.deliveries.RefreshMessage
 	s.notify.StaleCauseFinders = map[notify.Kind]notify.StaleCauseFinder{notify.KindPledgeReminder: s.pledges.FindStaleCause}
 	s.auth.ContactChangeHooks = []auth.ContactChangeHook{
-		payments.ApplyContactChange, tickets.ApplyContactChange, events.ApplyContactChange, s.handover.ApplyContactChange, s.guests.ApplyContactChange,
+		payments.ApplyContactChange, events.ApplyContactChange, s.handover.ApplyContactChange, s.guests.ApplyContactChange, orders.ApplyContactChange,
 	}
 	s.auth.UsherSignOutHook = s.events.RemoveUsher
 	s.events.CreateHooks = []events.Hook{sprays.CreateDefaultConfig, invitelinks.CreateMainLink}
@@ -32,13 +32,8 @@ func registerHooks(r *resources, s *services) {
 	s.events.SubEventHooks = []events.MoveHook{s.guests.SyncOverallReplies, s.checkins.ReinstateEventScans, tickets.FollowEventEnd}
 	s.events.EndHooks = []events.Hook{s.events.EndUsherScanning, s.rounds.EndActiveRound}
 	s.payments.ReadGiftStyle = sprays.ReadGiftStyle
-	s.payments.PurchaseFinders = []payments.PurchaseFinder{giftbook.FindPurchases, tickets.FindPurchases}
-	s.payments.OriginCheckers = map[api.PaymentKind]payments.OriginChecker{
-		api.PaymentKindSpray:        s.pledges.WrapOriginChecker(s.sprays.CheckOrigin),
-		api.PaymentKindContribution: s.pledges.WrapOriginChecker(s.sprays.CheckOrigin),
-		api.PaymentKindRegistry:     s.sprays.CheckOrigin,
-		api.PaymentKindTicket:       s.tickets.CheckOrigin,
-	}
+	s.payments.PurchaseFinders = []payments.PurchaseFinder{orders.FindPurchases, giftbook.FindPurchases}
+	s.payments.Kinds = listPaymentKinds(s)
 	s.guests.EligibilityHook = s.checkins.ReinstateGuestScans
 	s.guests.LoadCheckIns = checkins.LoadCheckIns
 	s.guests.ParseAnswers = questions.ParseHostAnswers
@@ -50,13 +45,6 @@ func registerHooks(r *resources, s *services) {
 	s.invitations.ListUpdates = s.announcements.ListUpdates
 	s.queues.UpdateAnnouncementText = announcements.UpdateText
 	s.payments.MatchTransfer = s.transfers.MatchTransfer
-	s.payments.Fulfillers = map[api.PaymentKind]payments.Fulfiller{
-		api.PaymentKindSpray:        s.gifts,
-		api.PaymentKindContribution: s.gifts,
-		api.PaymentKindRegistry:     s.registry,
-		api.PaymentKindTicket:       s.tickets,
-		api.PaymentKindTopUp:        payments.TopUpFulfiller{Service: s.payments},
-	}
 	r.broker.Subscribe(s.boardHub.HandleNotification)
 	r.broker.Subscribe(s.changesHub.HandleNotification)
 }

@@ -7,6 +7,7 @@ import (
 	"ariya/internal/finance/payouts"
 	"ariya/internal/gifting/transferaccounts"
 	"ariya/internal/platform/jobs"
+	"ariya/internal/sales/orders"
 	"ariya/internal/sales/tickets"
 )
 
@@ -36,12 +37,10 @@ func registerJobs(runner *jobs.Runner, s *services) {
 	runner.RegisterSlowSweep(jobs.QueueDefault, "invite-links:delete-counters", s.invitelinks.DeleteExpiredCounters)
 	runner.RegisterSlowSweep(jobs.QueueDefault, "gate-codes:delete-expired", s.gatecodes.DeleteExpiredCodes)
 
-	runner.RegisterSweep(jobs.QueueMoney, "stock:expire:ticket_tiers", s.tickets.ReleaseExpiredReservations)
+	runner.RegisterSweep(jobs.QueueMoney, "orders:expire-reservations", s.orders.ReleaseExpiredReservations)
+	runner.RegisterSweep(jobs.QueueMoney, orders.CancellationSweepName, s.orders.RefundCancelledEvents)
 	runner.RegisterTask(jobs.QueueDefault, tickets.DeliveryTaskName, s.tickets.DeliverPasses)
 	runner.RegisterSweep(jobs.QueueDefault, "tickets:deliver-due-passes", s.tickets.DeliverDuePasses)
-	runner.RegisterSweep(jobs.QueueMoney, tickets.CancellationSweepName, s.tickets.RefundCancelledEvents)
-
-	runner.RegisterSweep(jobs.QueueMoney, "stock:expire:registry_items", s.registry.ReleaseExpiredReservations)
 
 	runner.RegisterSweep(jobs.QueueMoney, "transfer-accounts:close-ended", s.transfers.CloseEndedAccounts)
 	runner.RegisterSweep(jobs.QueueMoney, transferaccounts.SyncSweepName, s.transfers.SyncDueAccounts)

@@ -50,7 +50,8 @@ import (
 	"ariya/internal/platform/config"
 	"ariya/internal/platform/streams"
 	"ariya/internal/platform/text"
-	"ariya/internal/sales/stock"
+	"ariya/internal/sales/buyers"
+	"ariya/internal/sales/orders"
 	"ariya/internal/sales/tickets"
 )
 
@@ -74,6 +75,8 @@ type services struct {
 	questions     *questions.Service
 	checkins      *checkins.Service
 	gatecodes     *gatecodes.Service
+	buyers        *buyers.Service
+	orders        *orders.Service
 	tickets       *tickets.Service
 	gifts         *gifts.Service
 	rounds        *rounds.Service
@@ -156,11 +159,13 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.subevents = &subevents.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests}
 	s.seating = &seating.Service{DB: r.db, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events, Guests: s.guests}
 
+	s.buyers = &buyers.Service{DB: r.db, Events: s.events}
+	s.orders = &orders.Service{DB: r.db, Clock: r.clock, Jobs: r.jobs, Payments: s.payments}
 	s.tickets = &tickets.Service{
 		DB: r.db, Clock: r.clock, Jobs: r.jobs,
 		PublicURL: cfg.PublicURL,
 		Auth:      s.auth, Events: s.events, Guests: s.guests, Notify: s.notify, Payments: s.payments,
-		Inventory: stock.Inventory{DB: r.db, Clock: r.clock, ProductTable: tickets.TierTable},
+		Buyers: s.buyers, Orders: s.orders,
 	}
 
 	s.gifts = &gifts.Service{DB: r.db, Clock: r.clock, Broker: r.broker, Events: s.events, Payments: s.payments, FindRoundID: rounds.FindIDAt}
@@ -178,8 +183,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.registry = &registry.Service{
 		DB: r.db, Clock: r.clock,
 		PublicURL: cfg.PublicURL,
-		Events:    s.events, Gifts: s.gifts, Media: s.media, Sprays: s.sprays,
-		Inventory: stock.Inventory{DB: r.db, Clock: r.clock, ProductTable: registry.ItemTable},
+		Events:    s.events, Gifts: s.gifts, Media: s.media, Sprays: s.sprays, Orders: s.orders,
 	}
 	s.transfers = &transferaccounts.Service{
 		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Paystack: paystackClient,
@@ -208,7 +212,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	}
 	s.accesscards = &accesscards.Service{DB: r.db, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events, Guests: s.guests}
 
-	s.cancellation = &cancellation.Service{DB: r.db, Events: s.events, Announcements: s.announcements, Tickets: s.tickets}
+	s.cancellation = &cancellation.Service{DB: r.db, Events: s.events, Announcements: s.announcements, Orders: s.orders}
 	s.handover = &handover.Service{DB: r.db, Clock: r.clock, Auth: s.auth, Events: s.events, Notify: s.notify}
 	s.vendors = &vendors.Service{DB: r.db, Clock: r.clock, Events: s.events}
 	s.analytics = &analytics.Service{DB: r.db, Clock: r.clock, Events: s.events}

@@ -14,7 +14,7 @@ import (
 
 // publishedOnlyTables have no rows for a draft, so their foreign key to events does not cascade.
 var publishedOnlyTables = []string{
-	"announcements", "gifts", "ledger_entries", "payments", "payouts", "refunds", "ticket_orders", "tickets",
+	"announcements", "gifts", "ledger_entries", "payments", "payouts", "refunds", "orders", "tickets",
 }
 
 func TestDraftIsDeletedWithEverythingInIt(t *testing.T) {

@@ -157,5 +157,5 @@ func (s *Service) createPayment(tx *gorm.DB, paymentID uuid.UUID, order Order) (
 	if !isFree {
 		return payment, nil
 	}
-	return payment, s.Fulfillers[payment.Kind].FulfillPayment(tx, payment)
+	return payment, s.Kinds[payment.Kind].Fulfiller.FulfillPayment(tx, payment)
 }

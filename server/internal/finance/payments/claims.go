@@ -130,7 +130,7 @@ func (s *Service) adjustPurchase(tx *gorm.DB, payment Payment) error {
 	remainder := claims.computeRemainder(payment)
 	var deliveredKobo int64
 	if payment.IsFulfilled() {
-		if deliveredKobo, err = s.Fulfillers[payment.Kind].AdjustPurchase(tx, payment, remainder); err != nil {
+		if deliveredKobo, err = s.Kinds[payment.Kind].Fulfiller.AdjustPurchase(tx, payment, remainder); err != nil {
 			return err
 		}
 	}

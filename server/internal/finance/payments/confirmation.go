@@ -95,7 +95,7 @@ func (s *Service) markSucceeded(tx *gorm.DB, payment *Payment, charge paystack.T
 	payment.Status, payment.CompletedAt = api.PaymentStatusSucceeded, new(s.Clock.Now())
 	payment.ProviderID, payment.ProviderStatus = charge.ID, charge.Status
 	payment.ProviderFeeKobo = optional.GetOr(charge.FeeKobo, payment.estimateProviderFee())
-	if payment.Kind != api.PaymentKindTopUp {
+	if !s.Kinds[payment.Kind].HasNoPlatformFee {
 		payment.PlatformFeeKobo = money.ComputePlatformFee(payment.AmountKobo)
 	}
 	payment.DeclineReason, payment.ReturnReason, payment.Mismatch, payment.VerifyDueAt = "", "", "", nil
@@ -114,7 +114,7 @@ func (p Payment) estimateProviderFee() int64 {
 
 // fulfillPayment delivers the purchase, or returns the reason why it cannot.
 func (s *Service) fulfillPayment(tx *gorm.DB, payment Payment) (api.RefusalReason, error) {
-	fulfiller := s.Fulfillers[payment.Kind]
+	fulfiller := s.Kinds[payment.Kind].Fulfiller
 	reason, err := s.findEventRefusalReason(tx, payment)
 	if err != nil {
 		return "", err
@@ -134,9 +134,10 @@ func (s *Service) fulfillPayment(tx *gorm.DB, payment Payment) (api.RefusalReaso
 
 // findEventRefusalReason returns why the payment's event cannot take it, or "" when it can.
 func (s *Service) findEventRefusalReason(tx *gorm.DB, payment Payment) (api.RefusalReason, error) {
+	kind := s.Kinds[payment.Kind]
 	query := tx.Table("events").Select("*, "+events.IsHostDeletedSQL+" AS is_host_deleted").Where("id = ?", payment.EventID)
-	// A concurrent cancellation must wait for this ticket in order to refund it. It leaves gifts alone.
-	if payment.Kind == api.PaymentKindTicket {
+	// A concurrent cancellation must wait for this payment in order to refund it.
+	if kind.IsRefundedOnCancellation() {
 		query = query.Clauses(clause.Locking{Strength: clause.LockingStrengthShare})
 	}
 	var row struct {
@@ -146,7 +147,7 @@ func (s *Service) findEventRefusalReason(tx *gorm.DB, payment Payment) (api.Refu
 	if err := query.Scan(&row).Error; err != nil {
 		return "", err
 	}
-	switch restriction := payment.FindRestriction(row.AdvanceStatus(s.Clock.Now())); {
+	switch restriction := kind.findRestriction(row.AdvanceStatus(s.Clock.Now())); {
 	case restriction != nil && restriction.Code == api.RestrictionCodeEventCancelled:
 		return api.RefusalReasonEventCancelled, nil
 	case restriction != nil:
@@ -155,18 +156,6 @@ func (s *Service) findEventRefusalReason(tx *gorm.DB, payment Payment) (api.Refu
 		return api.RefusalReasonHostDeleted, nil
 	default:
 		return "", nil
-	}
-}
-
-// FindRestriction returns why event would not honour the payment if it succeeded now, or nil.
-func (p Payment) FindRestriction(event events.Event) *api.Restriction {
-	switch p.Kind {
-	case api.PaymentKindTopUp: // It pays the refunds of an event in any status.
-		return nil
-	case api.PaymentKindTicket:
-		return event.FindRestriction(api.EventActionIssueTickets)
-	default:
-		return event.FindRestriction(api.EventActionCreditGifts)
 	}
 }
 

@@ -94,6 +94,6 @@ func (s *Service) abandonCheckout(ctx context.Context, order Order, payment Paym
 		if err := idempotency.ReleaseKey(tx, order.buildIdempotencyRequest(), payment.ID); err != nil {
 			return err
 		}
-		return s.Fulfillers[payment.Kind].ReleasePayment(tx, payment)
+		return s.Kinds[payment.Kind].Fulfiller.ReleasePayment(tx, payment)
 	})
 }

@@ -53,6 +53,8 @@ func (s *Service) buildReceipts(db *gorm.DB, rows []Payment) ([]Receipt, error) 
 	}
 	return database.MapRows(rows, func(payment Payment) Receipt {
 		event := paidEvents[slices.IndexFunc(paidEvents, func(event events.Event) bool { return event.ID == payment.EventID })]
-		return Receipt{Payment: payment, Event: event.AdvanceStatus(s.Clock.Now()), Refunds: refundsByPaymentID[payment.ID]}
+		return Receipt{
+			Payment: payment, Event: event.AdvanceStatus(s.Clock.Now()), Refunds: refundsByPaymentID[payment.ID], Registration: s.Kinds[payment.Kind],
+		}
 	}), nil
 }

@@ -56,7 +56,7 @@ func (s *Service) recordReturn(ctx context.Context, charge paystack.Transaction)
 			return err
 		}
 		if charge.IsReversed() {
-			if err := s.Fulfillers[payment.Kind].ReleasePayment(tx, payment); err != nil {
+			if err := s.Kinds[payment.Kind].Fulfiller.ReleasePayment(tx, payment); err != nil {
 				return err
 			}
 		}

@@ -14,10 +14,11 @@ import (
 // Purchase is what a payment was for.
 type Purchase struct {
 	PaymentID uuid.UUID
-	// Title names the fund, the registry item or the ticket tier. It is empty for a spray.
+	// Title names the fund or the lines of the order. It is empty for a spray.
 	Title      string
 	RoundTitle string
-	Quantity   int
+	// Quantity is zero for an order of several lines, whose Title has their quantities.
+	Quantity int
 }
 
 // PurchaseFinder returns the purchases of those paymentIDs that one package sells. Its owner imports this package.

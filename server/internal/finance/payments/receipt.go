@@ -22,12 +22,19 @@ type Receipt struct {
 	Payment
 	Event   events.Event
 	Refunds []Refund
+	// Registration is that of the payment's kind.
+	Registration Kind
+}
+
+// FindRestriction returns why the event would not honour the payment if it succeeded now, or nil.
+func (r Receipt) FindRestriction() *api.Restriction {
+	return r.Registration.findRestriction(r.Event)
 }
 
 // IsPayable reports whether the checkout can still be paid, and would be honoured.
 func (r Receipt) IsPayable() bool {
 	isCheckoutOpen := r.CheckoutURL != "" && r.ReturnReason != api.ReturnReasonChargeReversed
-	return isCheckoutOpen && r.Status != api.PaymentStatusSucceeded && r.FindRestriction(r.Event) == nil
+	return isCheckoutOpen && r.Status != api.PaymentStatusSucceeded && r.FindRestriction() == nil
 }
 
 // PledgePathPrefix starts the OriginPath of a payment through a pledge's personal link.
@@ -41,7 +48,7 @@ func (s *Service) FindOriginPath(ctx context.Context, payment Payment) (string, 
 	if payment.OriginPath == "" {
 		return "", nil
 	}
-	err := s.OriginCheckers[payment.Kind](ctx, payment)
+	err := s.Kinds[payment.Kind].CheckOrigin(ctx, payment)
 	if apperror.HasKind(err, apperror.KindNotFound) {
 		return "", nil
 	}
@@ -54,7 +61,7 @@ func (s *Service) GetReceipt(ctx context.Context, paymentID uuid.UUID) (Receipt,
 	if err != nil {
 		return Receipt{}, err
 	}
-	db, receipt := s.DB.WithContext(ctx), Receipt{Payment: payment}
+	db, receipt := s.DB.WithContext(ctx), Receipt{Payment: payment, Registration: s.Kinds[payment.Kind]}
 	if receipt.Event, err = s.Events.GetEvent(db, payment.EventID); err != nil {
 		return Receipt{}, err
 	}

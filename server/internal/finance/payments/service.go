@@ -38,13 +38,11 @@ type Service struct {
 	Notify             *notify.Service
 	Wallet             *wallet.Service
 
-	// Fulfillers has one entry for each payment kind.
-	Fulfillers map[api.PaymentKind]Fulfiller //exhaustruct:optional
+	// Kinds has one entry for each payment kind.
+	Kinds map[api.PaymentKind]Kind //exhaustruct:optional
 	// ReadGiftStyle returns the wording of an event's gifts. Its owner imports this package.
 	ReadGiftStyle func(db *gorm.DB, event events.Event) (api.GiftStyle, error) //exhaustruct:optional
-	// PurchaseFinders has an entry for each package that sells something.
+	// PurchaseFinders describe orders and gifts. A later entry overrides an earlier one.
 	PurchaseFinders []PurchaseFinder //exhaustruct:optional
-	// OriginCheckers has an entry for each payment kind that has an OriginPath.
-	OriginCheckers map[api.PaymentKind]OriginChecker //exhaustruct:optional
-	MatchTransfer  TransferMatcher                   //exhaustruct:optional
+	MatchTransfer   TransferMatcher  //exhaustruct:optional
 }

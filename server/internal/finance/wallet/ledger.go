@@ -1,6 +1,7 @@
 package wallet
 
 import (
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -27,16 +28,15 @@ const (
 	KindPayoutReversal  EntryKind = "payout_reversal"
 )
 
-// Source is what a payment was for.
+// Source is the api.PaymentKind of a payment.
 type Source string
 
-// The sources of money.
+// The sources that have a rule of their own.
 const (
-	SourceSpray        Source = "spray"
-	SourceContribution Source = "contribution"
-	SourceRegistry     Source = "registry"
-	SourceTicket       Source = "ticket"
-	SourceTopUp        Source = "top_up"
+	SourceSpray    Source = "spray"
+	SourceRegistry Source = "registry"
+	SourceTicket   Source = "ticket"
+	SourceTopUp    Source = "top_up"
 )
 
 // LedgerEntry is one immutable change to an event's balances.
@@ -127,15 +127,16 @@ func Lock(tx *gorm.DB, eventID uuid.UUID) error {
 	return database.LockKey(tx, "wallet:"+eventID.String())
 }
 
-var sourceLabels = map[Source]string{
-	SourceSpray: "Spray", SourceContribution: "Contribution", SourceRegistry: "Registry gift", SourceTicket: "Ticket",
-	SourceTopUp: "Top-up",
-}
-
-// FormatLabel returns the name of the source in an export.
+// FormatLabel returns the name of the source in an export. The default is the source with a capital.
 func (s Source) FormatLabel(giftStyle api.GiftStyle) string {
-	if s == SourceSpray && giftStyle == api.GiftStyleCalm {
+	switch {
+	case s == SourceSpray && giftStyle == api.GiftStyleCalm:
 		return "Live giving"
+	case s == SourceRegistry:
+		return "Registry gift"
+	case s == SourceTopUp:
+		return "Top-up"
+	default:
+		return strings.ToUpper(string(s[:1])) + string(s[1:])
 	}
-	return sourceLabels[s]
 }

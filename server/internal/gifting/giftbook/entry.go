@@ -37,7 +37,8 @@ const (
 	descriptionColumnsSQL = `gifts.*,
 		coalesce((SELECT title FROM funds WHERE id = gifts.fund_id), (SELECT name FROM registry_items WHERE id = gifts.registry_item_id)) AS purpose_title,
 		(SELECT title FROM rounds WHERE id = gifts.round_id) AS round_title,
-		coalesce((SELECT quantity FROM registry_purchases WHERE payment_id = gifts.payment_id), greatest(gifts.item_quantity, 1)) AS quantity,
+		coalesce((SELECT quantity FROM order_payments JOIN order_lines USING (order_id) WHERE payment_id = gifts.payment_id),
+		         greatest(gifts.item_quantity, 1)) AS quantity,
 		coalesce((SELECT provider_ref FROM payments WHERE id = gifts.payment_id), gifts.id::text) AS reference,
 		(SELECT display_name FROM users WHERE id = gifts.recorded_by) AS recorded_by_name`
 

@@ -2,7 +2,6 @@ package registry
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,11 +16,7 @@ import (
 	"ariya/internal/sales/stock"
 )
 
-const (
-	// ItemTable is the table of Item.
-	ItemTable    = "registry_items"
-	maxItemCount = 100
-)
+const maxItemCount = 100
 
 // Item is a gift that the host asks for. Its price goes to the wallet: Ariya ships nothing.
 type Item struct {
@@ -36,23 +31,30 @@ type Item struct {
 }
 
 // TableName implements gorm's schema.Tabler.
-func (Item) TableName() string { return ItemTable }
+func (Item) TableName() string { return "registry_items" }
+
+func selectItems(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return stock.SelectWithCounts(db, "registry_items").Where("event_id = ?", eventID)
+}
 
 // CreateItem adds an item to an event's registry.
 func (s *Service) CreateItem(ctx context.Context, eventID uuid.UUID, key *uuid.UUID, input api.RegistryItemInput) (Item, error) {
-	item := Item{
-		EventID: eventID, Name: input.Name, PriceKobo: input.PriceKobo,
-		Counts: stock.Counts{Quantity: input.Quantity}, CreatedAt: s.Clock.Now(),
-	}
+	item := Item{EventID: eventID, Name: input.Name, PriceKobo: input.PriceKobo, CreatedAt: s.Clock.Now()}
 	request := idempotency.NewRequest("registry-items:"+eventID.String(), key, input)
-	return idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, itemID uuid.UUID) (Item, error) {
+	created, err := idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, itemID uuid.UUID) (Item, error) {
 		if err := s.checkLimit(tx, eventID, &Item{}, maxItemCount, "registry items"); err != nil {
 			return Item{}, err
 		}
 		item.ID = itemID
-		err := s.normalizeItem(tx, &item, input.ImageID)
-		return item, err
+		if err := s.normalizeItem(tx, &item, input.ImageID); err != nil {
+			return Item{}, err
+		}
+		return item, stock.Create(tx, itemID, eventID, api.TopicRegistry, input.Quantity)
 	})
+	if err != nil {
+		return Item{}, err
+	}
+	return getItem(s.DB.WithContext(ctx), eventID, created.ID)
 }
 
 // UpdateItem changes the fields that changes sets.
@@ -64,12 +66,14 @@ func (s *Service) UpdateItem(ctx context.Context, eventID, itemID uuid.UUID, cha
 		}
 		item.Name = optional.GetOr(changes.Name, item.Name)
 		item.PriceKobo = optional.GetOr(changes.PriceKobo, item.PriceKobo)
-		item.Quantity = optional.GetOr(changes.Quantity, item.Quantity)
 		item.ArchivedAt = optional.ResolveTimestamp(changes.IsArchived, item.ArchivedAt, s.Clock.Now())
 		if err := s.normalizeItem(tx, &item, changes.ImageID); err != nil {
 			return err
 		}
-		return tx.Select("name", "image_id", "price_kobo", "quantity", "archived_at").Updates(&item).Error
+		if item.Counts, err = stock.SetQuantity(tx, itemID, optional.GetOr(changes.Quantity, item.Quantity)); err != nil {
+			return err
+		}
+		return tx.Select("name", "image_id", "price_kobo", "archived_at").Updates(&item).Error
 	})
 	return item, err
 }
@@ -81,11 +85,14 @@ func (s *Service) RemoveItem(ctx context.Context, eventID, itemID uuid.UUID) err
 	if err != nil {
 		return err
 	}
-	err = db.Delete(&item).Error
-	if errors.Is(err, gorm.ErrForeignKeyViolated) {
-		return db.Model(&item).Update("archived_at", s.Clock.Now()).Error
+	isDeleted, err := stock.DeleteUnlessOrdered(db, []uuid.UUID{itemID}, func(tx *gorm.DB) error { return tx.Delete(&item).Error })
+	if err != nil {
+		return err
 	}
-	return err
+	if isDeleted {
+		return nil
+	}
+	return db.Model(&item).Update("archived_at", s.Clock.Now()).Error
 }
 
 // normalizeItem cleans and validates item, and sets its image unless imageID is nil.
@@ -94,9 +101,6 @@ func (s *Service) normalizeItem(tx *gorm.DB, item *Item, imageID *string) (err e
 	if item.Name == "" {
 		return apperror.InvalidField("name", "The name is required.")
 	}
-	if err := item.CheckQuantity(); err != nil {
-		return err
-	}
 	if imageID != nil {
 		item.ImageID, err = s.Media.ResolveImageID(tx, "imageId", *imageID)
 	}
@@ -104,5 +108,5 @@ func (s *Service) normalizeItem(tx *gorm.DB, item *Item, imageID *string) (err e
 }
 
 func getItem(db *gorm.DB, eventID, itemID uuid.UUID) (Item, error) {
-	return database.TakeRow[Item](db.Where("id = ? AND event_id = ?", itemID, eventID), "item")
+	return database.TakeRow[Item](selectItems(db, eventID).Where("id = ?", itemID), "item")
 }

@@ -47,7 +47,7 @@ func (s *Service) buildRegistry(db *gorm.DB, event events.Event, config sprays.S
 		return api.Registry{}, err
 	}
 	var items []Item
-	err = db.Where("event_id = ?", event.ID).Order("sequence").Find(&items).Error
+	err = selectItems(db, event.ID).Order("sequence").Find(&items).Error
 	return api.Registry{
 		Title: event.Title, ThemeColor: event.ThemeColor, CoverPattern: event.CoverPattern, CoverURL: s.Media.BuildURL(event.CoverImageID),
 		GiftStyle: config.GetGiftStyle(event), PublicSlug: config.PublicSlug, RegistryURL: s.PublicURL + buildRegistryPath(config),

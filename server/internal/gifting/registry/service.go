@@ -2,8 +2,6 @@
 package registry
 
 import (
-	"context"
-
 	"gorm.io/gorm"
 
 	"ariya/internal/core/events"
@@ -11,7 +9,7 @@ import (
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/sprays"
 	"ariya/internal/platform/clock"
-	"ariya/internal/sales/stock"
+	"ariya/internal/sales/orders"
 )
 
 // Service owns cash funds and registry items.
@@ -23,10 +21,5 @@ type Service struct {
 	Gifts     *gifts.Service
 	Media     *media.Service
 	Sprays    *sprays.Service
-	Inventory stock.Inventory
-}
-
-// ReleaseExpiredReservations returns the items of abandoned checkouts to sale.
-func (s *Service) ReleaseExpiredReservations(ctx context.Context) error {
-	return s.Inventory.ReleaseExpiredReservations(ctx)
+	Orders    *orders.Service
 }

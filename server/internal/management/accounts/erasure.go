@@ -28,6 +28,7 @@ import (
 	"ariya/internal/outreach/invitelinks"
 	"ariya/internal/outreach/whatsappqueues"
 	"ariya/internal/platform/erasure"
+	"ariya/internal/sales/orders"
 	"ariya/internal/sales/tickets"
 )
 
@@ -46,6 +47,7 @@ func (s *Service) erasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 		rounds.ErasePersonalData,
 		emcee.ErasePersonalData,
 		tickets.ErasePersonalData,
+		orders.ErasePersonalData,
 		payments.ErasePersonalData,
 		payouts.ErasePersonalData,
 		registry.ErasePersonalData,

@@ -23,7 +23,11 @@ func (s *Service) PreviewCancellation(ctx context.Context, event events.Event) (
 	if err != nil {
 		return api.CancellationPreview{}, err
 	}
-	refunds, err := tickets.PreviewEventRefunds(db, event.ID)
+	ticketCount, err := tickets.CountValidTickets(db, event.ID)
+	if err != nil {
+		return api.CancellationPreview{}, err
+	}
+	refunds, err := s.Orders.PreviewCancellation(db, event.ID)
 	if err != nil {
 		return api.CancellationPreview{}, err
 	}
@@ -31,8 +35,8 @@ func (s *Service) PreviewCancellation(ctx context.Context, event events.Event) (
 	return api.CancellationPreview{
 		ReachableGuestCount:   audience.ReachableCount,
 		UnreachableGuestCount: audience.GuestCount - audience.ReachableCount,
-		TicketCount:           refunds.TicketCount,
-		TicketRefundKobo:      refunds.RefundKobo,
+		TicketCount:           ticketCount,
+		TicketRefundKobo:      refunds.OnlineKoboByKind[api.PaymentKindTicket],
 		WalletDebitKobo:       refunds.DebitKobo,
 		UnfundedDebitKobo:     refunds.UnfundedDebitKobo,
 		ShortfallKobo:         refunds.ShortfallKobo,

@@ -8,7 +8,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/events"
 	"ariya/internal/outreach/announcements"
-	"ariya/internal/sales/tickets"
+	"ariya/internal/sales/orders"
 )
 
 // Service cancels an event across features.
@@ -16,10 +16,10 @@ type Service struct {
 	DB            *gorm.DB
 	Events        *events.Service
 	Announcements *announcements.Service
-	Tickets       *tickets.Service
+	Orders        *orders.Service
 }
 
-// CancelEvent stops checkouts, tells the guests and staff, and starts the refunds of the tickets. Gifts stay with the host.
+// CancelEvent stops checkouts, tells the guests and staff, and starts the refunds of the orders. Gifts stay with the host.
 // cancellerID is the user who needs no notice, or uuid.Nil for an operator.
 func (s *Service) CancelEvent(tx *gorm.DB, eventID, cancellerID uuid.UUID) (events.Event, error) {
 	cancelled, err := s.Events.ChangeStatus(tx, eventID, api.EventStatusCancelled)
@@ -27,7 +27,7 @@ func (s *Service) CancelEvent(tx *gorm.DB, eventID, cancellerID uuid.UUID) (even
 		return events.Event{}, err
 	}
 	if cancelled.WasPublished() {
-		s.Tickets.RefundEventTickets(tx)
+		s.Orders.StartCancellationRefunds(tx)
 		if err := s.Announcements.AnnounceCancellation(tx, cancelled); err != nil {
 			return events.Event{}, err
 		}

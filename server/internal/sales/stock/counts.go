@@ -7,14 +7,14 @@ import (
 	"ariya/internal/platform/text"
 )
 
-// MaxOrderQuantity is the most units that one order can have.
+// MaxOrderQuantity is the most tickets or registry units that one order can have.
 const MaxOrderQuantity = 10
 
-// Counts holds a product's stock columns. A check constraint keeps Sold + Reserved within Quantity.
+// Counts is a stock as SelectWithCounts reads it. A check constraint keeps Sold + Reserved within Quantity.
 type Counts struct {
-	Quantity int
-	Sold     int
-	Reserved int
+	Quantity int `gorm:"->"`
+	Sold     int `gorm:"->"`
+	Reserved int `gorm:"->"`
 }
 
 // CountAvailable returns the units that are neither sold nor reserved.
@@ -28,8 +28,8 @@ func (c Counts) ComputeMaxOrderQuantity() int {
 	return min(c.Quantity-c.Sold, MaxOrderQuantity)
 }
 
-// CheckQuantity refuses a Quantity below the units that are sold or reserved.
-func (c Counts) CheckQuantity() error {
+// checkQuantity refuses a Quantity below the units that are sold or reserved.
+func (c Counts) checkQuantity() error {
 	if c.CountAvailable() >= 0 {
 		return nil
 	}

@@ -7,21 +7,18 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/finance/payments"
+	"ariya/internal/platform/database"
+	"ariya/internal/sales/orders"
 )
-
-// hasStock reports whether the ticket counts as sold.
-func (t Ticket) hasStock() bool {
-	return t.Status == api.TicketStatusValid || t.IsDisputed
-}
 
 // AdjustPurchase implements payments.Fulfiller. A ticket keeps its stock until its whole price is returned,
 // and its pass until that price is returned or disputed. The last tickets of an order lose them first.
 func (s *Service) AdjustPurchase(tx *gorm.DB, payment payments.Payment, remainder payments.Remainder) (deliveredKobo int64, err error) {
-	order, err := getOrder(tx, payment.ID)
+	list, err := s.Guests.LockList(tx, payment.EventID)
 	if err != nil {
 		return 0, err
 	}
-	list, err := s.Guests.LockList(tx, order.EventID)
+	order, err := orders.ApplyRemainder(tx, payment, remainder)
 	if err != nil {
 		return 0, err
 	}
@@ -31,57 +28,44 @@ func (s *Service) AdjustPurchase(tx *gorm.DB, payment payments.Payment, remainde
 	if err != nil {
 		return 0, err
 	}
-	for _, ticket := range tickets {
-		hasHolder := ticket.Status == api.TicketStatusValid || ticket.CanBeRestored
-		hasStock, err := s.adjustStock(tx, order, ticket.Ticket, hasHolder && deliveredKobo < remainder.PaidKobo)
-		if err != nil {
+	units := database.MapRows(tickets, TicketDetails.toUnit)
+	if deliveredKobo, err = orders.KeepPaidUnits(tx, order, units); err != nil {
+		return 0, err
+	}
+	for index, ticket := range tickets {
+		if err := setTicketState(tx, list, order.Lines[0], ticket.Ticket, units[index]); err != nil {
 			return 0, err
-		}
-		isValid := hasStock && deliveredKobo < remainder.UndisputedKobo
-		if err := setTicketState(tx, list, order, ticket.Ticket, isValid, hasStock); err != nil {
-			return 0, err
-		}
-		if hasStock {
-			deliveredKobo += ticket.PriceKobo
 		}
 	}
 	return deliveredKobo, nil
 }
 
-// adjustStock releases the unit of a ticket, or takes one for it if any is left.
-func (s *Service) adjustStock(tx *gorm.DB, order ticketOrder, ticket Ticket, needsStock bool) (hasStock bool, err error) {
-	switch {
-	case needsStock == ticket.hasStock():
-		return needsStock, nil
-	case needsStock:
-		reclaimedCount, err := s.Inventory.ReclaimUnits(tx, order.toStockOrder(), 1)
-		return reclaimedCount == 1, err
-	default:
-		return false, s.Inventory.RestockUnits(tx, order.toStockOrder(), 1)
-	}
+func (t TicketDetails) toUnit() orders.Unit {
+	isValid := t.Status == api.TicketStatusValid
+	return orders.Unit{PriceKobo: t.PriceKobo, IsDeliverable: isValid || t.CanBeRestored, IsSold: isValid || t.IsDisputed}
 }
 
-func setTicketState(tx *gorm.DB, list guests.LockedList, order ticketOrder, ticket Ticket, isValid, hasStock bool) error {
-	status, isDisputed := api.TicketStatusValid, false
-	if !isValid {
-		status, isDisputed = api.TicketStatusRefunded, hasStock
+func setTicketState(tx *gorm.DB, list guests.LockedList, line orders.Line, ticket Ticket, unit orders.Unit) error {
+	status := api.TicketStatusRefunded
+	if unit.IsSold && !unit.IsDisputed {
+		status = api.TicketStatusValid
 	}
-	if status == ticket.Status && isDisputed == ticket.IsDisputed {
+	if status == ticket.Status && unit.IsDisputed == ticket.IsDisputed {
 		return nil
 	}
-	if err := updateHolder(list, order, ticket, status); err != nil {
+	if err := updateHolder(list, line, ticket, status); err != nil {
 		return err
 	}
-	return tx.Model(&ticket).Updates(map[string]any{"status": status, "is_disputed": isDisputed}).Error
+	return tx.Model(&ticket).Updates(map[string]any{"status": status, "is_disputed": unit.IsDisputed}).Error
 }
 
-func updateHolder(list guests.LockedList, order ticketOrder, ticket Ticket, newStatus api.TicketStatus) error {
+func updateHolder(list guests.LockedList, line orders.Line, ticket Ticket, newStatus api.TicketStatus) error {
 	// The former holder of a revoked ticket may have bought another one since.
 	if newStatus == ticket.Status {
 		return nil
 	}
 	if newStatus == api.TicketStatusValid {
-		return list.AttachTicket(ticket.GuestID, ticket.ID, order.TierID, order.TierName)
+		return list.AttachTicket(ticket.GuestID, ticket.ID, ticket.TierID, line.Name)
 	}
 	return list.RevokeTickets([]uuid.UUID{ticket.GuestID})
 }

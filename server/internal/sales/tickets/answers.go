@@ -20,14 +20,14 @@ func parseAttendeeAnswers(db *gorm.DB, order ticketOrder, input *[]api.Answers) 
 	if input == nil {
 		return nil, nil
 	}
-	if len(*input) != order.Quantity {
+	if len(*input) != order.getLine().Quantity {
 		return nil, apperror.InvalidField("attendeeAnswers", "Each ticket needs its own answers.")
 	}
 	eventQuestions, err := questions.ListAll(db, order.EventID)
 	if err != nil {
 		return nil, err
 	}
-	attendeeAnswers := make([]api.Answers, order.Quantity)
+	attendeeAnswers := make([]api.Answers, order.getLine().Quantity)
 	for index, answers := range *input {
 		if attendeeAnswers[index], err = questions.ParseNewAnswers(eventQuestions, BuildAnswersField(index), answers); err != nil {
 			return nil, err

@@ -3,21 +3,19 @@ package tickets
 import (
 	"context"
 	"errors"
-	"path"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
-	"ariya/internal/core/auth"
 	"ariya/internal/finance/payments"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/contact"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
+	"ariya/internal/sales/buyers"
 	"ariya/internal/sales/stock"
 )
 
@@ -25,7 +23,7 @@ import (
 type orderRequest struct {
 	input  api.TicketOrderInput
 	tier   Tier
-	access buyerAccess
+	access buyers.Access
 	order  ticketOrder
 	// codeError is why the buyer's code was not accepted. A replay ignores it, because the first request used the code.
 	codeError error
@@ -49,7 +47,7 @@ func (s *Service) CreateOrderByCode(
 	if err != nil {
 		return api.Checkout{}, err
 	}
-	if request.access.buyerID, err = identifyContact(s.DB.WithContext(ctx), request.tier, destination); err != nil {
+	if request.access.BuyerID, err = identifyContact(s.DB.WithContext(ctx), request.tier, destination); err != nil {
 		return api.Checkout{}, err
 	}
 	request.codeError = s.Auth.ConsumeCode(ctx, destination, code)
@@ -57,11 +55,11 @@ func (s *Service) CreateOrderByCode(
 }
 
 func (s *Service) parseRequest(ctx context.Context, input api.TicketOrderInput) (orderRequest, error) {
-	tier, err := database.TakeRow[Tier](s.DB.WithContext(ctx).Where("id = ?", input.TierID), "ticket")
+	tier, err := database.TakeRow[Tier](selectTiers(s.DB.WithContext(ctx)).Where("id = ?", input.TierID), "ticket")
 	if err != nil {
 		return orderRequest{}, err
 	}
-	access, err := s.authorizeBuyer(ctx, tier.EventID, text.FromOptional(input.InviteToken))
+	access, err := s.Buyers.Authorize(ctx, tier.EventID, text.FromOptional(input.InviteToken))
 	if err != nil {
 		return orderRequest{}, err
 	}
@@ -72,9 +70,9 @@ func (s *Service) parseRequest(ctx context.Context, input api.TicketOrderInput) 
 	if order.AttendeeAnswers, err = parseAttendeeAnswers(s.DB.WithContext(ctx), order, input.AttendeeAnswers); err != nil {
 		return orderRequest{}, err
 	}
-	order.OwnGuestIDs = access.listHolderIDs()
-	if access.dependsOnGuest() {
-		order.BuyerGuestID = &access.ownGuests[0].ID
+	order.OwnGuestIDs = listHolderIDs(access)
+	if dependsOnGuest(access) {
+		order.BuyerGuestID = &access.OwnGuests[0].ID
 	}
 	return orderRequest{input: input, tier: tier, access: access, order: order}, nil
 }
@@ -84,16 +82,12 @@ func (s *Service) startCheckout(ctx context.Context, idempotencyKey uuid.UUID, r
 	// A repeated web form names its own first checkout as the previous one, and is still the same request.
 	requestBody := input
 	requestBody.PreviousPaymentID = nil
-	var payerUserID *uuid.UUID
-	if user, isSignedIn := auth.FindCaller(ctx); isSignedIn {
-		payerUserID = &user.ID
-	}
 
 	return s.Payments.StartCheckout(ctx, payments.Order{
-		Event: request.access.event, Kind: api.PaymentKindTicket, AmountKobo: order.computeTotalKobo(),
+		Event: request.access.Event, Kind: api.PaymentKindTicket, AmountKobo: order.TotalKobo,
 		ExpectedAmountKobo: input.ExpectedAmountKobo, PreviousPaymentID: input.PreviousPaymentID,
 		IdempotencyKey: idempotencyKey, RequestBody: requestBody,
-		PayerName: order.BuyerName, PayerPhone: order.BuyerPhone, PayerEmail: order.BuyerEmail, PayerUserID: payerUserID,
+		PayerName: order.BuyerName, PayerPhone: order.BuyerPhone, PayerEmail: order.BuyerEmail, PayerUserID: buyers.FindUserID(ctx),
 		OriginPath: BuildSalesPath(order.EventID, text.FromOptional(input.InviteToken)),
 		Prepare: func(tx *gorm.DB, payment payments.Payment) error {
 			if request.codeError != nil {
@@ -108,47 +102,33 @@ func (s *Service) startCheckout(ctx context.Context, idempotencyKey uuid.UUID, r
 			if err := s.checkBuyerSeat(tx, request.access); err != nil {
 				return err
 			}
-			order.PaymentID, order.CreatedAt = payment.ID, payment.CreatedAt
-			return s.openOrder(tx, order, input.PreviousPaymentID)
+			return s.openOrder(tx, order, payment, input.PreviousPaymentID)
 		},
 	})
 }
 
-// CheckOrigin is the payments.OriginChecker of a path from BuildSalesPath.
-func (s *Service) CheckOrigin(ctx context.Context, payment payments.Payment) error {
-	inviteToken, isInvitation := strings.CutPrefix(path.Dir(payment.OriginPath), "/i/")
-	if !isInvitation {
-		inviteToken = ""
-	}
-	_, err := s.authorizeBuyer(ctx, payment.EventID, inviteToken)
-	return err
-}
-
 // BuildSalesPath returns the web page that sells an event's tickets. inviteToken may be empty.
 func BuildSalesPath(eventID uuid.UUID, inviteToken string) string {
-	if inviteToken != "" {
-		return "/i/" + inviteToken + "/tickets"
-	}
-	return "/e/" + eventID.String() + "/tickets"
+	return buyers.BuildPagePath(eventID, inviteToken, "tickets")
 }
 
-func (s *Service) checkOrderable(tier Tier, access buyerAccess) error {
-	status := tier.computeStatus(access.event, s.Clock.Now())
-	restriction := access.event.FindRestriction(api.EventActionSellTickets)
+func (s *Service) checkOrderable(tier Tier, access buyers.Access) error {
+	status := tier.computeStatus(access.Event, s.Clock.Now())
+	restriction := access.Event.FindRestriction(api.EventActionSellTickets)
 	switch {
 	case restriction != nil && restriction.IsTemporary:
 		return apperror.Conflict("sales_not_started", restriction.Reason+".")
 	case restriction != nil:
 		return apperror.Conflict("sales_ended", restriction.Reason+".")
-	case access.needsApproval():
+	case access.NeedsApproval():
 		return apperror.Forbidden("The host approves guests first. Ask to attend, and get your ticket once you’re approved.")
 	case status == api.TicketTierStatusSoldOut:
-		return stock.NewSoldOutError(tier.Counts, 0)
+		return stock.NewSoldOutError(tier.ID, tier.Counts, 0)
 	case status == api.TicketTierStatusEnded, status == api.TicketTierStatusArchived:
 		return apperror.Conflict("sales_ended", "Sales ended")
 	case status == api.TicketTierStatusScheduled:
 		return apperror.Conflict("sales_not_started", "Sales start "+clock.FormatDateTime(*tier.SalesStart)+".")
-	case tier.PriceKobo == 0 && access.buyerID == uuid.Nil:
+	case tier.PriceKobo == 0 && access.BuyerID == uuid.Nil:
 		return &apperror.Error{
 			Kind: apperror.KindUnauthenticated, Code: "unauthenticated",
 			Message: "To get a free ticket, confirm your phone number or email address.",
@@ -157,26 +137,23 @@ func (s *Service) checkOrderable(tier Tier, access buyerAccess) error {
 	return nil
 }
 
-func (s *Service) openOrder(tx *gorm.DB, order ticketOrder, previousPaymentID *uuid.UUID) error {
-	if err := guests.CheckCapacity(tx, order.EventID, order.Quantity); err != nil {
+func (s *Service) openOrder(tx *gorm.DB, order ticketOrder, payment payments.Payment, previousPaymentID *uuid.UUID) error {
+	if err := guests.CheckCapacity(tx, order.EventID, order.getLine().Quantity); err != nil {
 		return err
 	}
 	// The insert locks the buyer's guest row, so a free order, which is fulfilled in tx, takes the list first.
-	if order.PriceKobo == 0 && order.BuyerGuestID != nil {
+	if order.TotalKobo == 0 && order.BuyerGuestID != nil {
 		if _, err := s.Guests.LockList(tx, order.EventID); err != nil {
 			return err
 		}
 	}
-	err := tx.Create(&order).Error
+	order.PaymentID = payment.ID
+	err := tx.Create(&order.Delivery).Error
 	if errors.Is(err, gorm.ErrForeignKeyViolated) { // The host has just deleted the tier.
 		return apperror.NotFound("ticket")
 	}
 	if err != nil {
 		return err
 	}
-	// A free order needs no reservation, because this transaction also sells its tickets.
-	if order.PriceKobo == 0 {
-		return nil
-	}
-	return s.Inventory.ReserveUnits(tx, order.toStockOrder(), previousPaymentID)
+	return s.Orders.OpenOrder(tx, order.Order, payment, previousPaymentID)
 }

@@ -13,6 +13,7 @@ import (
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/contact"
 	"ariya/internal/platform/database"
+	"ariya/internal/sales/buyers"
 	"ariya/internal/sales/stock"
 )
 
@@ -20,23 +21,24 @@ import (
 const maxFreeTicketCount = stock.MaxOrderQuantity
 
 // claimFreeTickets sets the ClaimantID of a free order, and refuses an order past that claimant's allowance.
-func claimFreeTickets(tx *gorm.DB, order *ticketOrder, access buyerAccess) (err error) {
-	if order.PriceKobo > 0 || events.HasPermission(access.role, api.PermissionManageTickets) {
+func claimFreeTickets(tx *gorm.DB, order *ticketOrder, access buyers.Access) (err error) {
+	if order.TotalKobo > 0 || events.HasPermission(access.Role, api.PermissionManageTickets) {
 		return nil
 	}
-	if order.ClaimantID, err = findClaimantID(tx, access.buyerID); err != nil {
+	if order.ClaimantID, err = findClaimantID(tx, access.BuyerID); err != nil {
 		return err
 	}
 	if err := database.LockKey(tx, "free-tickets:"+order.ClaimantID.String()); err != nil {
 		return err
 	}
 	var claimedCount int
-	err = tx.Model(&ticketOrder{}).Select("coalesce(sum(quantity), 0)").
+	err = tx.Model(&Delivery{}).Select("coalesce(sum(quantity), 0)").
+		Joins("JOIN order_payments USING (payment_id) JOIN order_lines USING (order_id)").
 		Where("tier_id = ? AND claimant_id = ?", order.TierID, order.ClaimantID).Scan(&claimedCount).Error
 	if err != nil {
 		return err
 	}
-	return checkAllowance(tx, *order.ClaimantID, claimedCount, order.Quantity)
+	return checkAllowance(tx, *order.ClaimantID, claimedCount, order.getLine().Quantity)
 }
 
 func checkAllowance(tx *gorm.DB, claimantID uuid.UUID, claimedCount, quantity int) error {

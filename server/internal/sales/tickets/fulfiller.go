@@ -8,43 +8,35 @@ import (
 	"ariya/internal/attendance/guests"
 	"ariya/internal/finance/payments"
 	"ariya/internal/platform/database"
+	"ariya/internal/sales/orders"
 )
 
-// FulfillPayment implements payments.Fulfiller. The tier's row is updated last, so its lock is
-// brief. The savepoint undoes the tickets of a late payment that finds no stock.
+// FulfillPayment implements payments.Fulfiller.
 func (s *Service) FulfillPayment(tx *gorm.DB, payment payments.Payment) error {
-	return tx.Transaction(func(tx *gorm.DB) error {
+	return s.Orders.PlaceOrder(tx, payment, func(tx *gorm.DB) error {
 		// The list comes before the order's row, which a reissue updates with the list locked.
 		list, err := s.Guests.LockList(tx, payment.EventID)
 		if err != nil {
 			return err
 		}
-		var order ticketOrder
-		err = tx.Raw("UPDATE ticket_orders SET is_delivery_due = true WHERE payment_id = ? RETURNING *", payment.ID).Scan(&order).Error
+		order, _, err := setDeliveryDue(tx, payment.ID, true)
 		if err != nil {
 			return err
 		}
-		if err := s.issueTickets(tx, list, order); err != nil {
-			return err
-		}
 		database.RunAfterCommit(tx, func() { s.Jobs.EnqueueTask(DeliveryTaskName, payment.ID) })
-		return s.Inventory.SellUnits(tx, order.toStockOrder())
+		return s.issueTickets(tx, list, order)
 	})
 }
 
 // ReleasePayment implements payments.Fulfiller.
 func (s *Service) ReleasePayment(tx *gorm.DB, payment payments.Payment) error {
-	order, err := getOrder(tx, payment.ID)
-	if err != nil {
-		return err
-	}
-	return s.Inventory.ReleaseUnits(tx, order.toStockOrder())
+	return orders.ReleaseReservation(tx, payment.ID)
 }
 
 func (s *Service) issueTickets(tx *gorm.DB, list guests.LockedList, order ticketOrder) error {
 	holders := database.MapRows(order.listHolderNames(), func(name string) guests.TicketHolder {
 		return guests.TicketHolder{
-			TicketID: uuid.New(), TierID: order.TierID, TierName: order.TierName, Name: name, Phone: order.BuyerPhone, Email: order.BuyerEmail,
+			TicketID: uuid.New(), TierID: order.TierID, TierName: order.getLine().Name, Name: name, Phone: order.BuyerPhone, Email: order.BuyerEmail,
 		}
 	})
 	for index, answers := range order.AttendeeAnswers {
@@ -58,7 +50,8 @@ func (s *Service) issueTickets(tx *gorm.DB, list guests.LockedList, order ticket
 	for index, holder := range holders {
 		tickets[index] = Ticket{
 			ID: holder.TicketID, EventID: order.EventID, TierID: order.TierID, PaymentID: order.PaymentID, OrderIndex: index,
-			GuestID: guestIDsByTicketID[holder.TicketID], PriceKobo: order.PriceKobo, Status: api.TicketStatusValid, CreatedAt: s.Clock.Now(),
+			GuestID: guestIDsByTicketID[holder.TicketID], PriceKobo: order.getLine().ComputeUnitKobo(index),
+			Status: api.TicketStatusValid, CreatedAt: s.Clock.Now(),
 		}
 	}
 	return tx.Create(&tickets).Error

@@ -2,22 +2,24 @@ package tickets
 
 import (
 	"gorm.io/gorm"
+
+	"ariya/internal/sales/buyers"
 )
 
 // checkBuyerSeat refuses a buyer who came through an invite link, declined, and finds that link full.
-func (s *Service) checkBuyerSeat(tx *gorm.DB, access buyerAccess) error {
+func (s *Service) checkBuyerSeat(tx *gorm.DB, access buyers.Access) error {
 	// One entry with a seat is enough, because a family can share a contact.
-	for _, entry := range access.ownGuests {
+	for _, entry := range access.OwnGuests {
 		if !entry.NeedsLinkSeat() {
 			return nil
 		}
 	}
-	if len(access.ownGuests) == 0 {
+	if len(access.OwnGuests) == 0 {
 		return nil
 	}
-	list, err := s.Guests.LockList(tx, access.event.ID)
+	list, err := s.Guests.LockList(tx, access.Event.ID)
 	if err != nil {
 		return err
 	}
-	return list.CheckTicketSeats(access.ownGuests[0])
+	return list.CheckTicketSeats(access.OwnGuests[0])
 }

@@ -22,7 +22,7 @@ const DeliveryTaskName = "tickets:deliver-passes"
 // DeliverDuePasses runs DeliverPasses for each order whose task was lost.
 func (s *Service) DeliverDuePasses(ctx context.Context) error {
 	var paymentIDs []uuid.UUID
-	if err := s.DB.WithContext(ctx).Model(&ticketOrder{}).Where("is_delivery_due").Pluck("payment_id", &paymentIDs).Error; err != nil {
+	if err := s.DB.WithContext(ctx).Model(&Delivery{}).Where("is_delivery_due").Pluck("payment_id", &paymentIDs).Error; err != nil {
 		return err
 	}
 	for _, paymentID := range paymentIDs {
@@ -41,14 +41,14 @@ func (s *Service) DeliverPasses(ctx context.Context, paymentID uuid.UUID) error 
 		if err := tx.Exec("SELECT FROM guests WHERE id IN (SELECT guest_id FROM tickets WHERE payment_id = ?) FOR KEY SHARE", paymentID).Error; err != nil {
 			return err
 		}
-		claim := tx.Model(&ticketOrder{PaymentID: paymentID}).Where("is_delivery_due").Update("is_delivery_due", false)
-		if claim.Error != nil {
-			return claim.Error
+		order, wasDue, err := setDeliveryDue(tx, paymentID, false)
+		if err != nil {
+			return err
 		}
-		if claim.RowsAffected == 0 {
+		if !wasDue {
 			return nil
 		}
-		order, event, err := s.getOrderWithEvent(tx, paymentID)
+		event, err := s.Events.GetEvent(tx, order.EventID)
 		if err != nil {
 			return err
 		}
@@ -76,13 +76,13 @@ func (s *Service) DeliverPasses(ctx context.Context, paymentID uuid.UUID) error 
 func (s *Service) buildPassContent(event events.Event, order ticketOrder, pass api.TicketPass) notify.Content {
 	instruction := fmt.Sprintf("This pass admits %s. Show it at the gate.", pass.HolderName)
 	smsBody := fmt.Sprintf("Your ticket for %s: %s", event.Title, pass.InviteURL)
-	if order.Quantity > 1 {
-		smsBody = fmt.Sprintf("Your %d tickets for %s: %s", order.Quantity, event.Title, s.buildOrderURL(order))
+	if order.getLine().Quantity > 1 {
+		smsBody = fmt.Sprintf("Your %d tickets for %s: %s", order.getLine().Quantity, event.Title, s.buildOrderURL(order))
 	}
 	return notify.Content{
 		Subject: "Your ticket for " + event.Title, Body: instruction + " " + pass.InviteURL, SMSBody: smsBody,
 		Layout: notify.EmailLayout{
-			HeaderColor: string(event.ThemeColor), Kicker: order.TierName, Heading: event.Title,
+			HeaderColor: string(event.ThemeColor), Kicker: order.getLine().Name, Heading: event.Title,
 			Subheading: event.DescribeTimesAndVenues(),
 			Text:       instruction, ButtonLabel: "View your pass", ButtonURL: pass.InviteURL, PassCode: text.FromOptional(pass.PassCode),
 		},

@@ -1,37 +1,30 @@
 package tickets
 
 import (
-	"cmp"
 	"fmt"
-	"time"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/platform/apperror"
-	"ariya/internal/platform/contact"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/optional"
-	"ariya/internal/platform/text"
+	"ariya/internal/sales/buyers"
+	"ariya/internal/sales/orders"
 	"ariya/internal/sales/stock"
 )
 
-const maxNameLength = 100
-
-// ticketOrder is the tickets of one tier that one payment buys.
+// ticketOrder is an order of one tier, with one payment.
 type ticketOrder struct {
+	orders.Order
+	Delivery
+}
+
+// Delivery says who gets the tickets of an order.
+type Delivery struct {
 	PaymentID uuid.UUID `gorm:"primaryKey"`
-	EventID   uuid.UUID
 	TierID    uuid.UUID
-	// TierName and PriceKobo are those of the tier at checkout.
-	TierName   string
-	PriceKobo  int64
-	Quantity   int
-	BuyerName  string
-	BuyerPhone *string
-	BuyerEmail *string
 	// AttendeeNames has one name for each ticket, until the buyer deletes their account.
 	AttendeeNames []string `gorm:"serializer:json"`
 	// AttendeeAnswers has one element for each ticket, or none.
@@ -44,58 +37,59 @@ type ticketOrder struct {
 	ClaimantID *uuid.UUID
 	// IsDeliveryDue is true from the payment until the messages with the passes are queued.
 	IsDeliveryDue bool
-	CreatedAt     time.Time
 }
 
-func (o ticketOrder) toStockOrder() stock.Order {
-	return stock.Order{PaymentID: o.PaymentID, ProductID: o.TierID, Quantity: o.Quantity}
+// TableName implements gorm's schema.Tabler.
+func (Delivery) TableName() string { return "ticket_orders" }
+
+const orderColumnsSQL = "ticket_orders.*, " + orders.ColumnsSQL
+
+func (o ticketOrder) getLine() orders.Line {
+	return o.Lines[0]
 }
 
-func (o ticketOrder) computeTotalKobo() int64 {
-	return o.PriceKobo * int64(o.Quantity)
-}
-
-// listHolderNames returns Quantity names. They are blank when AttendeeNames was erased.
+// listHolderNames returns a name for each ticket. They are blank when AttendeeNames was erased.
 func (o ticketOrder) listHolderNames() []string {
-	names := make([]string, o.Quantity)
+	names := make([]string, o.getLine().Quantity)
 	copy(names, o.AttendeeNames)
 	return names
 }
 
+func selectOrders(db *gorm.DB) *gorm.DB {
+	return db.Table("ticket_orders").Select(orderColumnsSQL).Joins("JOIN order_payments USING (payment_id) JOIN orders ON orders.id = order_id")
+}
+
 func getOrder(db *gorm.DB, paymentID uuid.UUID) (ticketOrder, error) {
-	return database.TakeRow[ticketOrder](db.Where("payment_id = ?", paymentID), "order")
+	return database.TakeRow[ticketOrder](selectOrders(db).Where("payment_id = ?", paymentID), "order")
+}
+
+// setDeliveryDue returns the order of paymentID, unless its IsDeliveryDue already equals isDue.
+func setDeliveryDue(tx *gorm.DB, paymentID uuid.UUID, isDue bool) (order ticketOrder, isChanged bool, err error) {
+	update := tx.Raw(`
+		UPDATE ticket_orders SET is_delivery_due = ? FROM orders
+		WHERE payment_id = ? AND is_delivery_due <> ? AND `+orders.HasPaymentSQL+`
+		RETURNING `+orderColumnsSQL, isDue, paymentID, isDue, paymentID).Scan(&order)
+	return order, update.RowsAffected == 1, update.Error
 }
 
 // parseOrder validates all of input, because the web form does not pass through the OpenAPI schema.
-func parseOrder(tier Tier, input api.TicketOrderInput) (order ticketOrder, err error) {
+func parseOrder(tier Tier, input api.TicketOrderInput) (ticketOrder, error) {
 	if err := stock.CheckOrderQuantity(input.Quantity); err != nil {
 		return ticketOrder{}, err
 	}
-	order = ticketOrder{EventID: tier.EventID, TierID: tier.ID, TierName: tier.Name, PriceKobo: tier.PriceKobo, Quantity: input.Quantity}
-	if order.BuyerName, err = parseName("buyerName", input.BuyerName, ""); err != nil {
+	buyer, err := buyers.ParseBuyer(input.BuyerName, input.BuyerPhone, input.PayerEmail)
+	if err != nil {
 		return ticketOrder{}, err
 	}
-	if order.BuyerPhone, order.BuyerEmail, err = parseContacts(input); err != nil {
-		return ticketOrder{}, err
+	if !buyer.HasContact() {
+		return ticketOrder{}, apperror.InvalidField("buyerPhone", "Enter a phone number or an email address, so we can send your passes.")
 	}
-	order.AttendeeNames, err = parseAttendeeNames(input, order.BuyerName)
-	return order, err
-}
-
-func parseContacts(input api.TicketOrderInput) (buyerPhone, buyerEmail *string, err error) {
-	phone, email := text.CleanLine(text.FromOptional(input.BuyerPhone)), text.CleanLine(text.FromOptional(input.PayerEmail))
-	if phone == "" && email == "" {
-		return nil, nil, apperror.InvalidField("buyerPhone", "Enter a phone number or an email address, so we can send your passes.")
-	}
-	if phone != "" {
-		if phone, err = contact.NormalizePhone("buyerPhone", phone); err != nil {
-			return nil, nil, err
-		}
-	}
-	if email != "" {
-		email, err = contact.NormalizeEmail("payerEmail", email)
-	}
-	return text.ToOptional(phone), text.ToOptional(email), err
+	line := orders.Line{StockID: tier.ID, Name: tier.Name, UnitPriceKobo: tier.PriceKobo, Quantity: input.Quantity}
+	attendeeNames, err := parseAttendeeNames(input, buyer.BuyerName)
+	return ticketOrder{
+		Order:    orders.NewOrder(tier.EventID, api.PaymentKindTicket, buyer, line),
+		Delivery: Delivery{TierID: tier.ID, AttendeeNames: attendeeNames},
+	}, err
 }
 
 func parseAttendeeNames(input api.TicketOrderInput, buyerName string) (names []string, err error) {
@@ -106,21 +100,9 @@ func parseAttendeeNames(input api.TicketOrderInput, buyerName string) (names []s
 	names = make([]string, input.Quantity)
 	copy(names, inputNames)
 	for index, name := range names {
-		if names[index], err = parseName(fmt.Sprintf("attendeeNames.%d", index), name, buyerName); err != nil {
+		if names[index], err = buyers.ParseName(fmt.Sprintf("attendeeNames.%d", index), name, buyerName); err != nil {
 			return nil, err
 		}
 	}
 	return names, nil
-}
-
-// parseName returns fallback for a blank input. A refusal is attached to the request field named field.
-func parseName(field, input, fallback string) (string, error) {
-	name := cmp.Or(text.CleanLine(input), fallback)
-	if name == "" {
-		return "", apperror.InvalidField(field, "Enter your name.")
-	}
-	if utf8.RuneCountInString(name) > maxNameLength {
-		return "", apperror.InvalidField(field, fmt.Sprintf("A name can have at most %d characters.", maxNameLength))
-	}
-	return name, nil
 }

@@ -1,10 +1,7 @@
 package tickets
 
 import (
-	"cmp"
 	"context"
-	"errors"
-	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,14 +9,11 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/audit"
 	"ariya/internal/finance/payments"
-	"ariya/internal/finance/wallet"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/idempotency"
+	"ariya/internal/sales/orders"
 )
-
-// CancellationSweepName is the job of RefundCancelledEvents.
-const CancellationSweepName = "tickets:refund-cancelled"
 
 // PreviewTicketRefund computes what RefundTicket would do to the wallet now.
 func (s *Service) PreviewTicketRefund(ctx context.Context, eventID, ticketID uuid.UUID) (payments.RefundPreview, error) {
@@ -31,39 +25,15 @@ func (s *Service) PreviewTicketRefund(ctx context.Context, eventID, ticketID uui
 	if err := ticket.checkRefundable(); err != nil {
 		return payments.RefundPreview{}, err
 	}
-	return previewRefunds(db, eventID, map[uuid.UUID]int64{ticket.PaymentID: ticket.PriceKobo})
-}
-
-// EventRefundPreview is the effect of refunding every valid ticket of an event.
-type EventRefundPreview struct {
-	payments.RefundPreview
-	TicketCount int
-	// RefundKobo is what the buyers get back.
-	RefundKobo int64
-}
-
-// PreviewEventRefunds computes what cancelling eventID would refund now.
-func PreviewEventRefunds(db *gorm.DB, eventID uuid.UUID) (preview EventRefundPreview, err error) {
-	var tickets []Ticket
-	if err := db.Select("payment_id", "price_kobo").Where("event_id = ? AND status = 'valid'", eventID).Find(&tickets).Error; err != nil {
-		return EventRefundPreview{}, fmt.Errorf("list valid tickets of event %s: %w", eventID, err)
-	}
-	grossKoboByPaymentID := map[uuid.UUID]int64{}
-	for _, ticket := range tickets {
-		grossKoboByPaymentID[ticket.PaymentID] += ticket.PriceKobo
-		preview.RefundKobo += ticket.PriceKobo
-	}
-	preview.TicketCount = len(tickets)
-	preview.RefundPreview, err = previewRefunds(db, eventID, grossKoboByPaymentID)
-	return preview, err
-}
-
-func previewRefunds(db *gorm.DB, eventID uuid.UUID, grossKoboByPaymentID map[uuid.UUID]int64) (payments.RefundPreview, error) {
-	totals, err := wallet.GetTotals(db, eventID)
+	order, err := orders.GetOrderByPayment(db, ticket.PaymentID)
 	if err != nil {
 		return payments.RefundPreview{}, err
 	}
-	return payments.PreviewRefunds(db, eventID, totals, grossKoboByPaymentID)
+	return orders.PreviewRefund(db, order.PlanPriceRefund(ticket.toReturn()))
+}
+
+func (t TicketDetails) toReturn() orders.Return {
+	return orders.Return{StockID: t.TierID, UnitCount: 1, TotalKobo: t.PriceKobo}
 }
 
 func (t Ticket) checkRefundable() error {
@@ -112,45 +82,20 @@ func (s *Service) RefundTicket(ctx context.Context, eventID, ticketID, idempoten
 	return getTicketDetails(s.DB.WithContext(ctx), eventID, ticketID)
 }
 
-// RefundEventTickets refunds the tickets of the event that tx cancels, after tx commits. It writes
-// nothing: the event's status is the record of the work, from which the sweep resumes after a crash.
-func (s *Service) RefundEventTickets(tx *gorm.DB) {
-	database.RunAfterCommit(tx, func() { s.Jobs.EnqueueSweep(CancellationSweepName) })
-}
-
-// RefundCancelledEvents refunds the valid tickets of every cancelled event.
-func (s *Service) RefundCancelledEvents(ctx context.Context) error {
-	var paymentIDs []uuid.UUID
-	err := s.DB.WithContext(ctx).Model(&Ticket{}).
-		Where("status = 'valid' AND event_id = ANY (ARRAY(SELECT id FROM events WHERE status = 'cancelled'))").
-		Distinct().Pluck("payment_id", &paymentIDs).Error
+// RefundCancelledOrder refunds the valid tickets of an order. A disputed one follows if its dispute is won.
+func (s *Service) RefundCancelledOrder(tx *gorm.DB, orderID uuid.UUID) error {
+	order, err := database.TakeRow[ticketOrder](selectOrders(tx).Where("orders.id = ?", orderID), "order")
 	if err != nil {
 		return err
 	}
-	// One order's failure must not hold back the other refunds.
-	var failures []error
-	for _, paymentID := range paymentIDs {
-		failures = append(failures, database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error { return s.refundOrder(tx, paymentID) }))
-	}
-	return cmp.Or(ctx.Err(), errors.Join(failures...))
-}
-
-func (s *Service) refundOrder(tx *gorm.DB, paymentID uuid.UUID) error {
-	order, err := getOrder(tx, paymentID)
-	if err != nil {
-		return err
-	}
-	if err := payments.LockRefunds(tx, order.EventID); err != nil {
-		return err
-	}
-	validTickets, err := listValidTickets(tx, paymentID)
+	validTickets, err := listValidTickets(tx, order.PaymentID)
 	if err != nil {
 		return err
 	}
 	if len(validTickets) == 0 {
 		return nil
 	}
-	return s.refundTickets(tx, paymentID, validTickets)
+	return s.refundTickets(tx, order.PaymentID, validTickets)
 }
 
 // refundTickets requests one refund for valid tickets of one order. The caller holds payments.LockRefunds.
@@ -159,24 +104,19 @@ func (s *Service) refundTickets(tx *gorm.DB, paymentID uuid.UUID, tickets []Tick
 	if err != nil {
 		return err
 	}
-	if order.PriceKobo == 0 {
-		if err := s.revokeTickets(tx, order, tickets, nil); err != nil {
-			return err
-		}
-		return s.notifyRevocation(tx, event, order, tickets)
-	}
-
-	refund, err := s.Payments.RequestRefund(tx, paymentID, order.PriceKobo*int64(len(tickets)))
+	plan := order.PlanPriceRefund(database.MapRows(tickets, TicketDetails.toReturn)...)
+	refunds, err := s.Orders.RefundUnits(tx, plan, func(refunds []payments.Refund) error { return s.revokeTickets(tx, order, tickets, refunds) })
 	if err != nil {
 		return err
 	}
-	if err := s.revokeTickets(tx, order, tickets, &refund.ID); err != nil {
-		return err
+	if len(refunds) == 0 {
+		return s.notifyRevocation(tx, event, order, tickets)
 	}
-	return s.notifyRefund(tx, event, order, tickets, refund)
+	return s.notifyRefund(tx, event, order, tickets, refunds[0])
 }
 
-func (s *Service) revokeTickets(tx *gorm.DB, order ticketOrder, tickets []TicketDetails, refundID *uuid.UUID) error {
+// revokeTickets takes the refund of the order's one payment, or none for free tickets.
+func (s *Service) revokeTickets(tx *gorm.DB, order ticketOrder, tickets []TicketDetails, refunds []payments.Refund) error {
 	list, err := s.Guests.LockList(tx, order.EventID)
 	if err != nil {
 		return err
@@ -190,9 +130,9 @@ func (s *Service) revokeTickets(tx *gorm.DB, order ticketOrder, tickets []Ticket
 	if err := list.RevokeTickets(guestIDs); err != nil {
 		return err
 	}
-	changes := map[string]any{"status": api.TicketStatusRefunded, "refund_id": refundID}
-	if err := tx.Model(&Ticket{}).Where("id IN ?", ticketIDs).Updates(changes).Error; err != nil {
-		return err
+	changes := Ticket{Status: api.TicketStatusRefunded}
+	if len(refunds) > 0 {
+		changes.RefundID = &refunds[0].ID
 	}
-	return s.Inventory.RestockUnits(tx, order.toStockOrder(), len(tickets))
+	return tx.Model(&Ticket{}).Where("id IN ?", ticketIDs).Updates(changes).Error
 }

@@ -9,7 +9,7 @@ import (
 // ApplyReissue implements guests.ReissueHook. It keeps the guest's unpaid orders and used free allowance theirs.
 func ApplyReissue(tx *gorm.DB, reissue guests.Reissue) error {
 	selectOrders := func() *gorm.DB {
-		return tx.Model(&ticketOrder{}).Where("tier_id IN (SELECT id FROM ticket_tiers WHERE event_id = ?)", reissue.EventID)
+		return tx.Model(&Delivery{}).Where("tier_id IN (SELECT id FROM ticket_tiers WHERE event_id = ?)", reissue.EventID)
 	}
 	if err := selectOrders().Where("claimant_id = ?", reissue.PreviousID).Update("claimant_id", reissue.CurrentID).Error; err != nil {
 		return err

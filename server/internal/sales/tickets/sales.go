@@ -2,6 +2,7 @@ package tickets
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -43,11 +44,11 @@ var tierOrder = database.KeysetOrder[Tier, int64]{
 
 // ListTiers returns a page of an event's tiers without their revenue, which GetSales has.
 func (s *Service) ListTiers(ctx context.Context, eventID uuid.UUID, page database.PageRequest) (database.Page[Tier], error) {
-	return database.FindPage(s.DB.WithContext(ctx).Model(&Tier{}).Where("event_id = ?", eventID), tierOrder, page)
+	return database.FindPage(selectTiers(s.DB.WithContext(ctx)).Where("event_id = ?", eventID), tierOrder, page)
 }
 
 func selectTiersWithRevenue(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
-	return db.Model(&Tier{}).Where("event_id = ?", eventID).Select(`*, (
+	return selectTiers(db).Where("event_id = ?", eventID).Select(`*, (
 		SELECT coalesce(sum(price_kobo), 0) FROM tickets
 		WHERE event_id = ticket_tiers.event_id AND tier_id = ticket_tiers.id AND status = 'valid'
 	) AS revenue_kobo`)
@@ -58,4 +59,13 @@ func HasTiers(db *gorm.DB, eventID uuid.UUID) (bool, error) {
 	var tierCount int64
 	err := db.Model(&Tier{}).Where("event_id = ? AND archived_at IS NULL", eventID).Count(&tierCount).Error
 	return tierCount > 0, err
+}
+
+// CountValidTickets returns how many tickets of eventID are neither refunded nor disputed.
+func CountValidTickets(db *gorm.DB, eventID uuid.UUID) (int, error) {
+	var ticketCount int64
+	if err := db.Model(&Ticket{}).Where("event_id = ? AND status = 'valid'", eventID).Count(&ticketCount).Error; err != nil {
+		return 0, fmt.Errorf("count valid tickets of event %s: %w", eventID, err)
+	}
+	return int(ticketCount), nil
 }

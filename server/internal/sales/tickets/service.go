@@ -1,9 +1,7 @@
-// Package tickets owns ticket tiers, orders and tickets.
+// Package tickets owns ticket tiers and the tickets that their orders deliver.
 package tickets
 
 import (
-	"context"
-
 	"gorm.io/gorm"
 
 	"ariya/internal/attendance/guests"
@@ -13,10 +11,11 @@ import (
 	"ariya/internal/finance/payments"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/jobs"
-	"ariya/internal/sales/stock"
+	"ariya/internal/sales/buyers"
+	"ariya/internal/sales/orders"
 )
 
-// Service owns ticket tiers, orders and tickets.
+// Service owns ticket tiers and the tickets that their orders deliver.
 type Service struct {
 	DB        *gorm.DB
 	Clock     clock.Clock
@@ -27,10 +26,6 @@ type Service struct {
 	Guests    *guests.Service
 	Notify    *notify.Service
 	Payments  *payments.Service
-	Inventory stock.Inventory
-}
-
-// ReleaseExpiredReservations returns the tickets of abandoned checkouts to sale.
-func (s *Service) ReleaseExpiredReservations(ctx context.Context) error {
-	return s.Inventory.ReleaseExpiredReservations(ctx)
+	Buyers    *buyers.Service
+	Orders    *orders.Service
 }

@@ -11,6 +11,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
+	"ariya/internal/sales/buyers"
 )
 
 // listSubEvents returns what a ticket of the tier admits to, or nil for an event with one sub-event.
@@ -33,15 +34,10 @@ func (t Tier) areSubEventsOver(event events.Event, now time.Time) bool {
 	return event.HasSeveralSubEvents() && len(admitted.SubEvents) > 0 && !now.Before(admitted.EndAt)
 }
 
-// narrowToVisible returns the event as the buyer sees it without a new ticket.
-func (a buyerAccess) narrowToVisible() events.Event {
-	return guests.NarrowEvent(a.event, a.ownGuests...)
-}
-
 // narrowToPurchasable returns the event without the sub-events from which the host has excluded the buyer, whatever their ticket.
-func (a buyerAccess) narrowToPurchasable() events.Event {
-	return a.event.Narrow(func(subEvent events.SubEvent) bool {
-		return len(a.ownGuests) == 0 || slices.ContainsFunc(a.ownGuests, func(entry guests.Guest) bool {
+func narrowToPurchasable(access buyers.Access) events.Event {
+	return access.Event.Narrow(func(subEvent events.SubEvent) bool {
+		return len(access.OwnGuests) == 0 || slices.ContainsFunc(access.OwnGuests, func(entry guests.Guest) bool {
 			isInvited, isChosen := entry.SubEventInvitations[subEvent.ID]
 			return isInvited || !isChosen
 		})

@@ -76,8 +76,8 @@ func (s *Service) GetOrder(ctx context.Context, paymentID uuid.UUID) (api.Ticket
 	}
 	event, err = narrowToPasses(db, event, passes...)
 	return api.TicketOrder{
-		Event: s.Events.ToResponse(event, event.GetAttendeeRole(len(passes) > 0)), TierName: order.TierName,
-		Quantity: order.Quantity, TotalKobo: order.computeTotalKobo(), Passes: passes, IsBuyerUnreachable: !isReachable,
+		Event: s.Events.ToResponse(event, event.GetAttendeeRole(len(passes) > 0)), TierName: order.getLine().Name,
+		Quantity: order.getLine().Quantity, TotalKobo: order.getLine().ComputeTotalKobo(), Passes: passes, IsBuyerUnreachable: !isReachable,
 	}, err
 }
 
@@ -122,6 +122,6 @@ func selectTicketDetails(db *gorm.DB) *gorm.DB {
 			guests.removed_at IS NULL AND (guests.ticket_id IS NULL OR guests.is_refunded) AS can_be_restored,
 			orders.buyer_name, orders.buyer_phone, orders.buyer_email, refunds.status AS refund_status`).
 		Joins("JOIN guests ON guests.id = tickets.guest_id").
-		Joins("JOIN ticket_orders AS orders ON orders.payment_id = tickets.payment_id").
+		Joins("JOIN order_payments ON order_payments.payment_id = tickets.payment_id JOIN orders ON orders.id = order_id").
 		Joins("LEFT JOIN refunds ON refunds.id = tickets.refund_id")
 }

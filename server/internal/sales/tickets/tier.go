@@ -4,14 +4,12 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/core/events"
 	"ariya/internal/sales/stock"
 )
-
-// TierTable is the table of Tier.
-const TierTable = "ticket_tiers"
 
 // Tier is a kind of ticket with a price, a stock and an optional sales window.
 type Tier struct {
@@ -32,7 +30,11 @@ type Tier struct {
 }
 
 // TableName implements gorm's schema.Tabler.
-func (Tier) TableName() string { return TierTable }
+func (Tier) TableName() string { return "ticket_tiers" }
+
+func selectTiers(db *gorm.DB) *gorm.DB {
+	return stock.SelectWithCounts(db, "ticket_tiers")
+}
 
 func (t Tier) computeStatus(event events.Event, now time.Time) api.TicketTierStatus {
 	restriction := event.FindRestriction(api.EventActionSellTickets)

@@ -3,7 +3,6 @@ package tickets
 import (
 	"cmp"
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -28,8 +27,7 @@ const (
 func (s *Service) CreateTier(ctx context.Context, eventID uuid.UUID, key *uuid.UUID, input api.TicketTierInput) (Tier, error) {
 	tier, err := normalizeTier(Tier{
 		EventID: eventID, Name: input.Name, Description: text.FromOptional(input.Description),
-		PriceKobo: input.PriceKobo, Counts: stock.Counts{Quantity: input.Quantity},
-		SalesStart: input.SalesStart, SalesEnd: input.SalesEnd, CreatedAt: s.Clock.Now(),
+		PriceKobo: input.PriceKobo, SalesStart: input.SalesStart, SalesEnd: input.SalesEnd, CreatedAt: s.Clock.Now(),
 	})
 	if err != nil {
 		return Tier{}, err
@@ -37,12 +35,18 @@ func (s *Service) CreateTier(ctx context.Context, eventID uuid.UUID, key *uuid.U
 	request := idempotency.NewRequest("ticket-tiers:"+eventID.String(), key, input)
 	tier, err = idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, tierID uuid.UUID) (Tier, error) {
 		tier.ID = tierID
-		return tier, s.checkTierLimit(tx, eventID)
+		if err := s.checkTierLimit(tx, eventID); err != nil {
+			return Tier{}, err
+		}
+		return tier, stock.Create(tx, tierID, eventID, api.TopicTickets, input.Quantity)
 	})
 	if err != nil {
 		return Tier{}, err
 	}
-	return tier, s.syncRequirementAfterTierChange(ctx, eventID)
+	if err := s.syncRequirementAfterTierChange(ctx, eventID); err != nil {
+		return Tier{}, err
+	}
+	return getTier(s.DB.WithContext(ctx), eventID, tier.ID)
 }
 
 // checkTierLimit locks the event, and refuses when it already has maxTierCount tiers.
@@ -70,7 +74,10 @@ func (s *Service) UpdateTier(ctx context.Context, eventID, tierID uuid.UUID, cha
 		if tier, err = normalizeTier(s.applyTierChanges(tier, changes)); err != nil {
 			return err
 		}
-		return tx.Select("name", "description", "price_kobo", "quantity", "sales_start", "sales_end", "archived_at").Updates(&tier).Error
+		if tier.Counts, err = stock.SetQuantity(tx, tierID, optional.GetOr(changes.Quantity, tier.Quantity)); err != nil {
+			return err
+		}
+		return tx.Select("name", "description", "price_kobo", "sales_start", "sales_end", "archived_at").Updates(&tier).Error
 	})
 	if err != nil {
 		return Tier{}, err
@@ -85,12 +92,14 @@ func (s *Service) RemoveTier(ctx context.Context, eventID, tierID uuid.UUID) err
 	if err != nil {
 		return err
 	}
-	err = db.Delete(&tier).Error
-	if errors.Is(err, gorm.ErrForeignKeyViolated) {
-		err = db.Model(&tier).Update("archived_at", s.Clock.Now()).Error
-	}
+	isDeleted, err := stock.DeleteUnlessOrdered(db, []uuid.UUID{tierID}, func(tx *gorm.DB) error { return tx.Delete(&tier).Error })
 	if err != nil {
 		return err
+	}
+	if !isDeleted {
+		if err := db.Model(&tier).Update("archived_at", s.Clock.Now()).Error; err != nil {
+			return err
+		}
 	}
 	return s.syncRequirementAfterTierChange(ctx, eventID)
 }
@@ -99,7 +108,6 @@ func (s *Service) applyTierChanges(tier Tier, changes api.TicketTierChanges) Tie
 	tier.Name = optional.GetOr(changes.Name, tier.Name)
 	tier.Description = optional.GetOr(changes.Description, tier.Description)
 	tier.PriceKobo = optional.GetOr(changes.PriceKobo, tier.PriceKobo)
-	tier.Quantity = optional.GetOr(changes.Quantity, tier.Quantity)
 	tier.ArchivedAt = optional.ResolveTimestamp(changes.IsArchived, tier.ArchivedAt, s.Clock.Now())
 	if changes.ClearSalesWindow != nil && *changes.ClearSalesWindow {
 		tier.SalesStart, tier.SalesEnd = nil, nil
@@ -122,7 +130,7 @@ func normalizeTier(tier Tier) (Tier, error) {
 	case tier.SalesStart != nil && tier.SalesEnd != nil && !tier.SalesEnd.After(*tier.SalesStart):
 		return Tier{}, apperror.InvalidField("salesEnd", "Sales must end after they start.")
 	}
-	return tier, tier.CheckQuantity()
+	return tier, nil
 }
 
 // isOutOfRange excludes the extreme years that PostgreSQL stores but JSON cannot encode.
@@ -131,5 +139,5 @@ func isOutOfRange(timestamp *time.Time) bool {
 }
 
 func getTier(db *gorm.DB, eventID, tierID uuid.UUID) (Tier, error) {
-	return database.TakeRow[Tier](db.Where("id = ? AND event_id = ?", tierID, eventID), "ticket tier")
+	return database.TakeRow[Tier](selectTiers(db).Where("id = ? AND event_id = ?", tierID, eventID), "ticket tier")
 }

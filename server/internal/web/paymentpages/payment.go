@@ -35,23 +35,11 @@ var (
 	paymentPaid        = paymentState{"paid", "Thank you!", "check", "success"}
 )
 
-var paymentKindLabels = map[api.PaymentKind]string{
-	api.PaymentKindSpray:        "Cash gift",
-	api.PaymentKindContribution: "Contribution",
-	api.PaymentKindRegistry:     "Registry gift",
-	api.PaymentKindTicket:       "Tickets",
-	api.PaymentKindTopUp:        "Wallet top-up",
-}
-
-// purchasePathSuffixes holds, for the kinds that have one, the page that follows a successful payment.
-var purchasePathSuffixes = map[api.PaymentKind]string{api.PaymentKindSpray: "/notes", api.PaymentKindTicket: "/tickets"}
-
 type receiptPage struct {
 	payments.Receipt
 	payments.ReceiptDetails
-	State     paymentState
-	KindLabel string
-	HasNotes  bool
+	State    paymentState
+	HasNotes bool
 	// BackPath is the page that the payment started on. It is empty once that link is revoked.
 	BackPath string
 	// Refresh is nil once the payment has succeeded.
@@ -106,7 +94,7 @@ func (p Pages) showPaymentCheck(c fiber.Ctx) error {
 	receiptPath, remainingTime := "/p/"+receipt.ID.String(), paymentCheckTimeout-now.Sub(startedAt)
 	switch {
 	case receipt.IsFulfilled() && len(receipt.Refunds) == 0 && !pledges.IsLinkPayment(receipt.Payment):
-		return c.Redirect().To(receiptPath + purchasePathSuffixes[receipt.Kind])
+		return c.Redirect().To(receiptPath + receipt.Registration.PurchasePathSuffix)
 	case hasOutcomeSince(receipt.Payment, startedAt) || remainingTime < time.Millisecond:
 		return c.Redirect().To(receiptPath)
 	}
@@ -145,7 +133,6 @@ func (p Pages) renderReceipt(c fiber.Ctx, page receiptPage) (err error) {
 	}
 	page.HasNotes = giftStyle != nil && *giftStyle == api.GiftStyleFestive && !page.IsForPledge()
 	page.IsOperaMini = strings.Contains(c.Get(fiber.HeaderUserAgent), "Opera Mini")
-	page.KindLabel = paymentKindLabels[page.Kind]
 	return p.Site.RenderPage(c, area, "payment", site.View{Title: page.State.Title, Theme: site.NewTheme(page.Event), Data: page})
 }
 

@@ -22,7 +22,7 @@
   </header>
   <div class="stack">
     {{range .Data.Refunds}}{{template "paymentRefund" .}}{{end}}
-    {{- if ne .Data.Status "succeeded"}}{{template "restrictionNotice" .Data.FindRestriction .Data.Event}}{{end}}
+    {{- if ne .Data.Status "succeeded"}}{{template "restrictionNotice" .Data.FindRestriction}}{{end}}
     {{template "paymentActions" .Data}}
     {{template "paymentDetails" .Data}}
     {{- if ne .Data.State.Name "checking"}}
@@ -38,7 +38,7 @@
 
 {{define "paymentMessage"}}
   {{- $state := .State.Name}}
-  {{- if and (eq $state "checking" "unconfirmed" "unfinished" "declined") (.FindRestriction .Event)}}The event no longer takes this payment. If money from you still arrives, you get all of it back.
+  {{- if and (eq $state "checking" "unconfirmed" "unfinished" "declined") .FindRestriction}}The event no longer takes this payment. If money from you still arrives, you get all of it back.
   {{- else if eq $state "checking"}}This usually takes a few seconds. Please don’t pay again.
   {{- else if eq $state "unconfirmed"}}A bank transfer can take up to 30 minutes. If you’ve paid, don’t pay again: it counts as soon as it arrives.
   {{- else if eq $state "unfinished"}}We haven’t received any money from you. If you’ve already sent a transfer, it counts as soon as it arrives.
@@ -50,9 +50,7 @@
   {{- else if eq .RefusalReason "event_cancelled"}}The event was cancelled before your payment arrived, so you get all of it back.
   {{- else if eq .RefusalReason "event_ended"}}The event ended before your payment arrived, so you get all of it back.
   {{- else if eq $state "refunded"}}A refund goes to the card or account that you paid with.
-  {{- else if eq .Kind "ticket"}}Your order is confirmed.
-  {{- else if eq .Kind "top_up"}}Your top-up is in the wallet. This page is your receipt.
-  {{- else}}Your gift has arrived. This page is your receipt.
+  {{- else}}{{.Registration.Confirmation}}
   {{- end}}
 {{end}}
 
@@ -70,8 +68,10 @@
   {{- else if and (eq $state "returned") .CanPay}}
     <a class="button" href="{{.CheckoutURL}}">Pay again</a>
   {{- end}}
-  {{- if and .IsFulfilled (eq .Kind "ticket")}}<a class="button" href="/p/{{.ID}}/tickets">View your tickets</a>{{end}}
-  {{- if and .BackPath (eq .ReturnReason "charge_reversed") (not (.FindRestriction .Event))}}
+  {{- if and .IsFulfilled .Registration.PurchaseLinkLabel}}
+    <a class="button" href="/p/{{.ID}}{{.Registration.PurchasePathSuffix}}">{{.Registration.PurchaseLinkLabel}}</a>
+  {{- end}}
+  {{- if and .BackPath (eq .ReturnReason "charge_reversed") (not .FindRestriction)}}
     <a class="button" href="{{.BackPath}}">Start a new payment</a>
   {{- else if and .BackPath (not (eq $state "checking" "unconfirmed"))}}
     <a class="button outline" href="{{.BackPath}}">Back to {{if .IsForPledge}}your pledge{{else}}the event{{end}}</a>
@@ -99,7 +99,7 @@
 <section class="card receipt" aria-label="Payment details">
   <p class="amount">{{if .AmountKobo}}{{formatNaira .AmountKobo}}{{else}}Free{{end}}</p>
   <dl>
-    <div><dt>For</dt><dd>{{.KindLabel}}</dd></div>
+    <div><dt>For</dt><dd>{{.Registration.Label}}</dd></div>
     {{with .Purpose}}<div><dt>Purpose</dt><dd>{{.}}</dd></div>{{end}}
     <div><dt>Event</dt><dd>{{.Event.Title}}</dd></div>
     {{with .HostName}}<div><dt>Host</dt><dd>{{.}}</dd></div>{{end}}
