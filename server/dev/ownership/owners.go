@@ -39,6 +39,7 @@ var ownerByTable = map[string]string{
 	"settlement_rows":      "finance/settlements",
 	"settled_transactions": "finance/settlements",
 	"ledger_entries":       "finance/wallet",
+	"ledger_totals":        "finance/wallet",
 
 	"admissions":          "attendance/checkins",
 	"checkpoints":         "attendance/checkins",
@@ -64,6 +65,9 @@ var ownerByTable = map[string]string{
 	"tickets":            "sales/tickets",
 
 	"gifts":              "gifting/gifts",
+	"gift_totals":        "gifting/gifts",
+	"name_totals":        "gifting/gifts",
+	"stale_names":        "gifting/gifts",
 	"hidden_names":       "gifting/gifts",
 	"funds":              "gifting/registry",
 	"registry_items":     "gifting/registry",

@@ -22,6 +22,7 @@ func registerJobs(runner *jobs.Runner, s *services) {
 	runner.RegisterSweep(jobs.QueueDefault, "handover:expire-offers", s.handover.ExpireOffers)
 	runner.RegisterSweep(jobs.QueueDefault, "announcements:send-due", s.announcements.SendDueMessages)
 	runner.RegisterSweep(jobs.QueueDefault, "pledges:send-due-reminders", s.pledges.SendDueReminders)
+	runner.RegisterSweep(jobs.QueueDefault, "gifts:refresh-name-totals", s.gifts.RefreshNameTotals)
 
 	runner.RegisterSweep(jobs.QueueMoney, "wallet:poll-settlements", s.settlements.PollSettlements)
 	runner.RegisterSweep(jobs.QueueMoney, "wallet:check-payouts", s.payouts.CheckDuePayouts)
@@ -44,6 +45,7 @@ func registerJobs(runner *jobs.Runner, s *services) {
 
 	runner.RegisterSweep(jobs.QueueMoney, "transfer-accounts:close-ended", s.transfers.CloseEndedAccounts)
 	runner.RegisterSweep(jobs.QueueMoney, transferaccounts.SyncSweepName, s.transfers.SyncDueAccounts)
+	runner.RegisterSweep(jobs.QueueDefault, transferaccounts.RenameSweepName, s.transfers.RenameSenders)
 	runner.RegisterSweep(jobs.QueueMoney, "transfer-accounts:find-recent", s.transfers.CreateLostTransferSweep(transferaccounts.RecentWindow))
 	runner.RegisterSlowSweep(jobs.QueueMoney, "transfer-accounts:find-delayed", s.transfers.CreateLostTransferSweep(transferaccounts.DelayedWindow))
 

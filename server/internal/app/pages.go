@@ -31,7 +31,7 @@ func registerPages(router fiber.Router, cfg config.Config, r *resources, s *serv
 	paymentpages.Pages{Site: guestSite, Clock: r.clock, Payments: s.payments}.RegisterRoutes(router)
 	spraypages.Pages{Site: guestSite, DB: r.db, Gifts: s.gifts, Sprays: s.sprays, Payments: s.payments}.RegisterRoutes(router)
 	boardpages.Pages{Site: guestSite, DB: r.db, Board: s.board, Sprays: s.sprays}.RegisterRoutes(router)
-	emceepages.Pages{Site: guestSite, Clock: r.clock, Emcee: s.emcee, Rounds: s.rounds}.RegisterRoutes(router)
+	emceepages.Pages{Site: guestSite, Clock: r.clock, Broker: r.broker, Emcee: s.emcee, Rounds: s.rounds}.RegisterRoutes(router)
 	ticketpages.Pages{Site: guestSite, DB: r.db, Events: s.events, Tickets: s.tickets, Auth: s.auth, Payments: s.payments}.RegisterRoutes(router)
 	registrypages.Pages{Site: guestSite, Registry: s.registry, Pledges: s.pledges, Payments: s.payments}.RegisterRoutes(router)
 	closingpages.Pages{Site: guestSite, ClosingAccounts: s.closing}.RegisterRoutes(router)

@@ -158,12 +158,12 @@ func (s *Service) confirmReversedTransfer(ctx context.Context, charge paystack.T
 	return s.applyRefundReports(ctx, payment, reports...)
 }
 
-// SetSenderNamesHidden hides or restores the names on the payments and ledger entries of the transfers to eventID.
-func SetSenderNamesHidden(tx *gorm.DB, eventID uuid.UUID, isHidden bool) error {
+// SetSenderNamesHidden hides or restores the names on paymentIDs, which are transfers to eventID, and on their ledger entries.
+func SetSenderNamesHidden(tx *gorm.DB, eventID uuid.UUID, paymentIDs []uuid.UUID, isHidden bool) error {
 	var renamed []Payment
 	err := tx.Raw(`
 		UPDATE payments SET payer_name = CASE WHEN ? THEN '' ELSE sender_name END
-		WHERE event_id = ? AND sender_name <> '' RETURNING id, payer_name`, isHidden, eventID).Scan(&renamed).Error
+		WHERE id = ANY(?::uuid[]) RETURNING id, payer_name`, isHidden, database.FormatUUIDArray(paymentIDs)).Scan(&renamed).Error
 	if err != nil {
 		return fmt.Errorf("rename senders of event %s: %w", eventID, err)
 	}

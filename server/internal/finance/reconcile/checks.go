@@ -6,6 +6,8 @@ type check struct {
 	query string
 }
 
+const amountSumsSQL = "sum(gross_kobo), sum(provider_fee_kobo), sum(platform_fee_kobo), sum(pending_kobo), sum(available_kobo)"
+
 var ledgerChecks = []check{
 	{"credit_differs", `
 		WITH expected AS (SELECT * FROM payments WHERE status = 'succeeded' AND refusal_reason = '' AND amount_kobo > 0),
@@ -53,4 +55,18 @@ var ledgerChecks = []check{
 		       format('the payout takes %s kobo, the ledger %s', coalesce(amount_kobo, 0), coalesce(debited_kobo, 0)) AS detail
 		FROM expected FULL JOIN booked USING (event_id, id)
 		WHERE coalesce(amount_kobo, 0) <> coalesce(debited_kobo, 0)`},
+
+	{"totals_differ", `
+		WITH booked AS (
+			SELECT event_id, concat_ws(' ', source, kind) AS name, ARRAY[count(*), ` + amountSumsSQL + `] AS sums
+			FROM ledger_entries GROUP BY event_id, kind, source
+		), stored AS (
+			SELECT event_id, concat_ws(' ', source, kind) AS name, ARRAY[sum(entry_count), ` + amountSumsSQL + `] AS sums
+			FROM ledger_totals GROUP BY event_id, kind, source
+		)
+		SELECT event_id, event_id AS record_id, string_agg(
+			format('count, gross, fees, pending and available of %s are %L in ledger_totals, %L in the ledger', name, stored.sums, booked.sums),
+			'; ' ORDER BY name) AS detail
+		FROM booked FULL JOIN stored USING (event_id, name)
+		WHERE stored.sums IS DISTINCT FROM booked.sums GROUP BY event_id`},
 }

@@ -1,4 +1,4 @@
-// Package reconcile checks the ledger against payments, refunds, disputes and payouts. It only reads.
+// Package reconcile checks the ledger against payments, refunds, disputes, payouts and its running totals. It only reads.
 package reconcile
 
 import (

@@ -163,6 +163,6 @@ func buildWalletQuery(eventCondition, balanceComparison string) string {
 	return `
 		SELECT event_id, event_id AS record_id, abs(sum(pending_kobo + available_kobo)) AS amount_kobo,
 		       format('balance is %s kobo', sum(pending_kobo + available_kobo)) AS detail
-		FROM ledger_entries JOIN events ON events.id = event_id WHERE ` + eventCondition + `
+		FROM ledger_totals JOIN events ON events.id = event_id WHERE ` + eventCondition + `
 		GROUP BY event_id HAVING sum(pending_kobo + available_kobo) ` + balanceComparison + ` ORDER BY event_id`
 }

@@ -19,8 +19,9 @@ type Transaction struct {
 	SettledAt *time.Time
 	// IsRefunded marks a credit that refunds or disputes took back completely.
 	IsRefunded bool
-	// Payout is set for a payout and for its reversal.
-	Payout *payouts.Payout `gorm:"foreignKey:ReferenceID"`
+	// PayoutID and Payout are set for a payout and for its reversal.
+	PayoutID *uuid.UUID
+	Payout *payouts.Payout
 }
 
 var transactionOrder = database.KeysetOrder[Transaction, int64]{
@@ -45,7 +46,7 @@ func selectTransactions(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 	) AS settled_at, kind = 'credit' AND (
 		SELECT sum(related.pending_kobo + related.available_kobo) = 0 FROM ledger_entries AS related
 		WHERE related.payment_id = ledger_entries.payment_id
-	) AS is_refunded`)
+	) AS is_refunded, CASE WHEN kind IN ('payout', 'payout_reversal') THEN reference_id END AS payout_id`)
 }
 
 func filterTransactions(query *gorm.DB, filter *api.TransactionFilter) *gorm.DB {

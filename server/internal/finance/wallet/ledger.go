@@ -121,7 +121,7 @@ func (s *Service) appendEntries(tx *gorm.DB, entries ...LedgerEntry) error {
 	return tx.Clauses(skipBooked).Create(&entries).Error
 }
 
-// Lock serializes the debits and settlements of an event until tx ends. Sum the ledger in a
+// Lock serializes the debits and settlements of an event until tx ends. Read the totals in a
 // later statement: a statement that waits for a lock keeps the snapshot from before the wait.
 func Lock(tx *gorm.DB, eventID uuid.UUID) error {
 	return database.LockKey(tx, "wallet:"+eventID.String())

@@ -23,14 +23,14 @@ func GetReturns(db *gorm.DB, eventID uuid.UUID) (Returns, error) {
 		SELECT coalesce(-sum(pending_kobo + available_kobo) FILTER (WHERE kind IN ('refund', 'refund_reversal')), 0) AS refund_kobo,
 		       coalesce(-sum(pending_kobo + available_kobo) FILTER (WHERE kind IN ('dispute', 'dispute_reversal')), 0) AS dispute_kobo,
 		       coalesce(-sum(`+signedGrossKoboSQL+`) FILTER (WHERE source <> 'top_up'), 0) AS collected_kobo
-		FROM ledger_entries WHERE event_id = ? AND kind IN ('refund', 'refund_reversal', 'dispute', 'dispute_reversal')`, eventID).Scan(&returns).Error
+		FROM ledger_totals WHERE event_id = ? AND kind IN ('refund', 'refund_reversal', 'dispute', 'dispute_reversal')`, eventID).Scan(&returns).Error
 	return returns, err
 }
 
 // SumRemainingGross is SumRemainingNet before fees.
 func SumRemainingGross(db *gorm.DB, eventID uuid.UUID, source Source) (int64, error) {
 	var grossKobo int64
-	err := db.Model(&LedgerEntry{}).Select("coalesce(sum("+signedGrossKoboSQL+"), 0)").
-		Where("event_id = ? AND source = ?", eventID, source).Scan(&grossKobo).Error
+	err := selectTotals(db, eventID).Select("coalesce(sum("+signedGrossKoboSQL+"), 0)").
+		Where("source = ?", source).Scan(&grossKobo).Error
 	return grossKobo, err
 }

@@ -1,4 +1,4 @@
-// Package wallet owns the append-only ledger, from which every balance is summed.
+// Package wallet owns the append-only ledger, and the running totals from which every balance is read.
 package wallet
 
 import "ariya/internal/platform/clock"

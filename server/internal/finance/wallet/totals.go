@@ -31,7 +31,12 @@ type SourceTotal struct {
 	CollectedKobo int64
 }
 
-// GetTotals sums the ledger of an event in one statement. db may be a transaction.
+// selectTotals selects the running totals of an event, which a trigger keeps equal to its ledger for each kind and source.
+func selectTotals(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return db.Table("ledger_totals").Where("event_id = ?", eventID)
+}
+
+// GetTotals reads the totals of an event in one statement. db may be a transaction.
 func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
 	var totals Totals
 	err := db.Raw(`
@@ -44,15 +49,15 @@ func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
 		       coalesce(-sum(available_kobo) FILTER (WHERE kind IN ('payout', 'payout_reversal')), 0) AS paid_out_kobo,
 		       coalesce(sum(pending_kobo), 0) AS pending_kobo,
 		       coalesce(sum(available_kobo), 0) AS available_kobo
-		FROM ledger_entries WHERE event_id = ?`, eventID).Scan(&totals).Error
+		FROM ledger_totals WHERE event_id = ?`, eventID).Scan(&totals).Error
 	return totals, err
 }
 
 // GetTotalsBySource splits what an event collected by source. A source without payments is absent.
 func GetTotalsBySource(db *gorm.DB, eventID uuid.UUID) (map[Source]SourceTotal, error) {
 	var rows []SourceTotal
-	err := db.Model(&LedgerEntry{}).Select("source, count(*) AS payment_count, sum(gross_kobo) AS collected_kobo").
-		Where("event_id = ? AND kind = 'credit' AND source <> 'top_up'", eventID).Group("source").Scan(&rows).Error
+	err := selectTotals(db, eventID).Select("source, sum(entry_count) AS payment_count, sum(gross_kobo) AS collected_kobo").
+		Where("kind = 'credit' AND source <> 'top_up'").Group("source").Scan(&rows).Error
 	totals := make(map[Source]SourceTotal, len(rows))
 	for _, row := range rows {
 		totals[row.Source] = row
@@ -70,7 +75,7 @@ type Overdraft struct {
 func FindOverdraft(db *gorm.DB, hostID uuid.UUID) (overdraft Overdraft, isFound bool, err error) {
 	result := db.Raw(`
 		SELECT events.title AS event_title, -sum(pending_kobo + available_kobo) AS debt_kobo
-		FROM events JOIN ledger_entries ON ledger_entries.event_id = events.id
+		FROM events JOIN ledger_totals ON ledger_totals.event_id = events.id
 		WHERE events.host_id = ?
 		GROUP BY events.id HAVING sum(pending_kobo + available_kobo) < 0 LIMIT 1`, hostID).Scan(&overdraft)
 	return overdraft, result.RowsAffected == 1, result.Error
@@ -79,8 +84,8 @@ func FindOverdraft(db *gorm.DB, hostID uuid.UUID) (overdraft Overdraft, isFound 
 // SumRemainingNet returns the net of the payments of source that no refund or dispute has debited.
 func SumRemainingNet(db *gorm.DB, eventID uuid.UUID, source Source) (int64, error) {
 	var netKobo int64
-	err := db.Model(&LedgerEntry{}).Select("coalesce(sum(pending_kobo + available_kobo), 0)").
-		Where("event_id = ? AND source = ?", eventID, source).Scan(&netKobo).Error
+	err := selectTotals(db, eventID).Select("coalesce(sum(pending_kobo + available_kobo), 0)").
+		Where("source = ?", source).Scan(&netKobo).Error
 	return netKobo, err
 }
 
@@ -89,4 +94,10 @@ func SumRemainingNet(db *gorm.DB, eventID uuid.UUID, source Source) (int64, erro
 func SelectNetByPayment(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 	return db.Model(&LedgerEntry{}).Select("payment_id, sum(pending_kobo + available_kobo)::bigint AS net_kobo").
 		Where("event_id = ? AND kind <> 'settlement'", eventID).Group("payment_id")
+}
+
+// SelectAdjustments selects payment_id and net_kobo of each entry that changed a payment's net after its credit.
+func SelectAdjustments(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return db.Model(&LedgerEntry{}).Select("payment_id, pending_kobo + available_kobo AS net_kobo").
+		Where("event_id = ? AND kind IN ('fee_correction', 'refund', 'refund_reversal', 'dispute', 'dispute_reversal')", eventID)
 }

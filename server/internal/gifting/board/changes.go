@@ -4,6 +4,7 @@ import (
 	"context"
 	"reflect"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,6 +13,9 @@ import (
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/platform/database"
 )
+
+// maxCommitDelay is how long before the first read a gift can be confirmed, commit after that read, and still be announced.
+const maxCommitDelay = time.Minute
 
 // boardChanges is the difference between two consecutive reads.
 type boardChanges struct {
@@ -25,12 +29,17 @@ type changeTracker struct {
 	service *Service
 	eventID uuid.UUID
 	state   boardState
-	// knownGiftIDs holds every gift that state counts. It is nil before the first read.
+	// trackedSince is a whole second, like ReceivedAt. A change to an older gift causes a snapshot.
+	trackedSince time.Time
+	// knownGiftIDs holds every gift from trackedSince on that state counts. It is nil before the first read.
 	knownGiftIDs idSet
 }
 
-// readChanges replaces state with a new read. After an error the tracker is unchanged.
+// readChanges replaces state with a new read. After an error state and knownGiftIDs are unchanged.
 func (t *changeTracker) readChanges(ctx context.Context, hasOnlyGiftChanges bool) (boardChanges, error) {
+	if t.knownGiftIDs == nil {
+		t.trackedSince = t.service.Clock.Now().Add(-maxCommitDelay).Truncate(time.Second)
+	}
 	var current boardState
 	var newGifts []api.BoardGift
 	giftIDs := t.knownGiftIDs
@@ -43,10 +52,12 @@ func (t *changeTracker) readChanges(ctx context.Context, hasOnlyGiftChanges bool
 		if err != nil {
 			return err
 		}
-		newGifts = slices.DeleteFunc(slices.Clone(current.Gifts), func(gift api.BoardGift) bool { return giftIDs[gift.ID] })
+		newGifts = slices.DeleteFunc(slices.Clone(current.Gifts), func(gift api.BoardGift) bool {
+return giftIDs[gift.ID] || gift.ReceivedAt.Before(t.trackedSince)
+})
 		// The feed does not explain the count after a refund, or when a new gift is not among the latest.
-		if giftIDs == nil || len(giftIDs)+len(newGifts) != current.GiftCount {
-			giftIDs, newGifts, err = t.compareAllGifts(tx, current.Settings)
+		if giftIDs == nil || t.state.GiftCount+len(newGifts) != current.GiftCount {
+			giftIDs, newGifts, err = t.compareTrackedGifts(tx, current.Settings)
 		}
 		return err
 	})
@@ -62,10 +73,10 @@ func (t *changeTracker) readChanges(ctx context.Context, hasOnlyGiftChanges bool
 	return changes, nil
 }
 
-// compareAllGifts returns the id of every gift, and the gifts that the previous read did not count.
-func (t *changeTracker) compareAllGifts(tx *gorm.DB, settings api.BoardSettings) (idSet, []api.BoardGift, error) {
+// compareTrackedGifts returns the id of every gift from trackedSince on, and those of them that the previous read did not count.
+func (t *changeTracker) compareTrackedGifts(tx *gorm.DB, settings api.BoardSettings) (idSet, []api.BoardGift, error) {
 	var ids []uuid.UUID
-	if err := gifts.SelectCounted(tx, t.eventID).Pluck("id", &ids).Error; err != nil {
+	if err := gifts.SelectCounted(tx, t.eventID).Where("succeeded_at >= ?", t.trackedSince).Pluck("id", &ids).Error; err != nil {
 		return nil, nil, err
 	}
 	allIDs := newIDSet(ids)

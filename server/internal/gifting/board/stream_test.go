@@ -79,13 +79,23 @@ func TestGiftThatCommitsAfterNewerGiftsIsSent(t *testing.T) {
 	f := testserver.StartWithEvent(t)
 	insertGifts(t, f, 150, f.Clock.Now())
 	stream := f.Host.WatchBoard(f.Event)
-	paidAt := f.Clock.Now().Add(-time.Hour).UTC().Truncate(time.Second)
+	paidAt := f.Clock.Now().Add(-time.Minute).UTC().Truncate(time.Second)
 
 	insertGifts(t, f, 1, paidAt)
 
 	gifts := stream.WaitForUpdate().Gifts
 	require.Len(t, gifts, 1)
 	assert.Equal(t, paidAt, gifts[0].ReceivedAt)
+}
+
+func TestGiftConfirmedLongBeforeTheBoardOpenedSendsASnapshot(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	stream := f.Host.WatchBoard(f.Event)
+
+	insertGifts(t, f, 1, f.Clock.Now().Add(-time.Hour))
+
+	assert.Equal(t, 1, stream.WaitForSnapshot().GiftCount)
 }
 
 func TestHidingSendsASnapshotWithTheMoneyButNotTheText(t *testing.T) {

@@ -51,40 +51,46 @@ var lastReadFirst = database.KeysetOrder[listEntry, int64]{
 	GetPosition:  func(entry listEntry) (int64, uuid.UUID) { return entry.Sequence, entry.ID },
 }
 
-// listUnread selects by the absence of a mark. A time or sequence cursor would skip a gift that commits late.
+func countGifts(tx *gorm.DB, eventID uuid.UUID, isReadOut bool) (giftCount int, err error) {
+	err = gifts.SelectCountedTotals(tx, eventID).Where("is_read_out = ?", isReadOut).Select("coalesce(sum(gift_count), 0)").Scan(&giftCount).Error
+	return giftCount, err
+}
+
+// listUnread selects by is_read_out, which a trigger copies from the marks. A time or sequence cursor would skip a gift that commits late.
 func listUnread(tx *gorm.DB, eventID uuid.UUID, settings api.BoardSettings) (GiftList, error) {
-	unread := gifts.SelectCounted(tx, eventID).
-		Where("NOT EXISTS (SELECT FROM read_marks WHERE read_marks.event_id = ? AND gift_id = gifts.id)", eventID).Session(&gorm.Session{})
-	var totalCount int64
-	if err := unread.Count(&totalCount).Error; err != nil || totalCount == 0 {
+	totalCount, err := countGifts(tx, eventID, false)
+	if err != nil {
 		return GiftList{}, err
 	}
+	unread := gifts.SelectCounted(tx, eventID).Where("NOT is_read_out")
 	var entries []listEntry
 	if err := unread.Select(entryColumnsSQL).Order(oldestFirstSQL).Limit(PageSize).Find(&entries).Error; err != nil {
 		return GiftList{}, err
 	}
 	listed, err := loadGifts(gifts.SelectCounted(tx, eventID), entries, settings)
-	return GiftList{Gifts: listed, TotalCount: int(totalCount)}, err
+	return GiftList{Gifts: listed, TotalCount: totalCount}, err
 }
 
 func listRead(tx *gorm.DB, eventID uuid.UUID, settings api.BoardSettings, cursor string) (GiftList, error) {
-	read := gifts.SelectCounted(tx, eventID).
-		Joins("JOIN read_marks ON read_marks.event_id = gifts.event_id AND gift_id = gifts.id").Session(&gorm.Session{})
-	var totalCount int64
-	if err := read.Count(&totalCount).Error; err != nil || totalCount == 0 {
+	totalCount, err := countGifts(tx, eventID, true)
+	if err != nil {
 		return GiftList{}, err
 	}
+	read := gifts.SelectCounted(tx, eventID).Joins("JOIN read_marks ON read_marks.event_id = gifts.event_id AND gift_id = gifts.id")
 	request := database.PageRequest{Limit: new(PageSize), Cursor: &cursor}
 	page, err := database.FindPage(read.Select(entryColumnsSQL+", batch_id, read_marks.sequence"), lastReadFirst, request)
 	if err != nil {
 		return GiftList{}, err
 	}
 	listed, err := loadGifts(gifts.SelectCounted(tx, eventID), page.Rows, settings)
-	return GiftList{Gifts: listed, TotalCount: int(totalCount), NextCursor: page.NextCursor}, err
+	return GiftList{Gifts: listed, TotalCount: totalCount, NextCursor: page.NextCursor}, err
 }
 
 // loadGifts reads the gifts of entries from counted, in the order of entries.
 func loadGifts(counted *gorm.DB, entries []listEntry, settings api.BoardSettings) ([]Gift, error) {
+	if len(entries) == 0 {
+		return nil, nil
+	}
 	ids := database.MapRows(entries, func(entry listEntry) uuid.UUID { return entry.ID })
 	boardGifts, err := board.ReadGifts(counted.Where("gifts.id = ANY(?::uuid[])", database.FormatUUIDArray(ids)), settings)
 	giftsByID := make(map[uuid.UUID]api.BoardGift, len(boardGifts))

@@ -46,14 +46,19 @@ func (s *Service) RevokeLink(ctx context.Context, eventID uuid.UUID) error {
 	return s.DB.WithContext(ctx).Where("event_id = ?", eventID).Delete(&mcLink{}).Error
 }
 
+// GetEventIDByToken returns the id of the event of an MC's link.
+func (s *Service) GetEventIDByToken(ctx context.Context, token string) (uuid.UUID, error) {
+	link, err := database.TakeRow[mcLink](s.DB.WithContext(ctx).Where("token = ?", token), "link")
+	return link.EventID, err
+}
+
 // GetEventByToken returns the event of an MC's link.
 func (s *Service) GetEventByToken(ctx context.Context, token string) (events.Event, error) {
-	db := s.DB.WithContext(ctx)
-	link, err := database.TakeRow[mcLink](db.Where("token = ?", token), "link")
+	eventID, err := s.GetEventIDByToken(ctx, token)
 	if err != nil {
 		return events.Event{}, err
 	}
-	return s.Events.GetEvent(db, link.EventID)
+	return s.Events.GetEvent(s.DB.WithContext(ctx), eventID)
 }
 
 func (s *Service) buildURL(link mcLink) string {

@@ -2,6 +2,7 @@ package emcee
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 
@@ -11,15 +12,30 @@ import (
 
 // MarkRead marks giftIDs, which must not be empty, as one batch. It skips a gift that is
 // already marked or does not count for eventID, so a request can be repeated.
+// A mark locks its gift's row. Each commits by itself, so it cannot deadlock with an update of many gifts.
 func (s *Service) MarkRead(ctx context.Context, eventID uuid.UUID, giftIDs []uuid.UUID) error {
 	db := s.DB.WithContext(ctx)
-	marks := gifts.SelectCounted(db, eventID).Select("id, event_id, ?::uuid", giftIDs[0]).
-		Where("id = ANY(?::uuid[])", database.FormatUUIDArray(giftIDs)).Order(oldestFirstSQL)
-	return db.Exec("INSERT INTO read_marks (gift_id, event_id, batch_id) (?) ON CONFLICT DO NOTHING", marks).Error
+	var countedIDs []uuid.UUID
+	err := gifts.SelectCounted(db, eventID).Where("id = ANY(?::uuid[])", database.FormatUUIDArray(giftIDs)).
+		Order(oldestFirstSQL).Pluck("id", &countedIDs).Error
+	if err != nil {
+		return fmt.Errorf("find gifts of event %s to mark: %w", eventID, err)
+	}
+	for _, giftID := range countedIDs {
+		err := db.Exec("INSERT INTO read_marks (gift_id, event_id, batch_id) VALUES (?, ?, ?) ON CONFLICT DO NOTHING", giftID, eventID, giftIDs[0]).Error
+		if err != nil {
+			return fmt.Errorf("mark gift %s read: %w", giftID, err)
+		}
+	}
+	return nil
 }
 
-// MarkUnread removes the marks of giftIDs.
+// MarkUnread removes the marks of giftIDs, one at a time like MarkRead.
 func (s *Service) MarkUnread(ctx context.Context, eventID uuid.UUID, giftIDs []uuid.UUID) error {
-	return s.DB.WithContext(ctx).
-		Exec("DELETE FROM read_marks WHERE event_id = ? AND gift_id = ANY(?::uuid[])", eventID, database.FormatUUIDArray(giftIDs)).Error
+	for _, giftID := range giftIDs {
+		if err := s.DB.WithContext(ctx).Exec("DELETE FROM read_marks WHERE event_id = ? AND gift_id = ?", eventID, giftID).Error; err != nil {
+			return fmt.Errorf("mark gift %s unread: %w", giftID, err)
+		}
+	}
+	return nil
 }

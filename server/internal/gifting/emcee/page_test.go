@@ -3,6 +3,7 @@ package emcee_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -130,12 +131,41 @@ func TestPollHasABodyOnlyAfterAChange(t *testing.T) {
 	t.Parallel()
 	f := startWithLink(t)
 	contentURL := f.pageURL + "/content"
-	client := f.Public.WithHeader("If-None-Match", f.Public.Get(contentURL).Header.Get("ETag"))
+	client := f.createPollingClient()
 	require.Equal(t, http.StatusNotModified, client.Get(contentURL).Status)
 
 	f.paySprays("Ada")
 
 	assert.Equal(t, http.StatusOK, client.Get(contentURL).Status)
+}
+
+// createPollingClient returns a client that sends the tag of the page's current content.
+func (f pageFixture) createPollingClient() apiclient.Client {
+	return f.Public.WithHeader("If-None-Match", f.Public.Get(f.pageURL+"/content").Header.Get("ETag"))
+}
+
+func TestPollShowsAMarkFromAnotherPhone(t *testing.T) {
+	t.Parallel()
+	f := startWithLink(t)
+	f.paySprays("Ada")
+	client := f.createPollingClient()
+
+	f.markRead(f.listUnreadIDs()[0])
+
+	assert.Equal(t, http.StatusOK, client.Get(f.pageURL+"/content").Status)
+}
+
+func TestPollFindsAnUnannouncedChangeOnlyAfterThirtySeconds(t *testing.T) {
+	t.Parallel()
+	f := startWithLink(t)
+	f.paySprays("Ada")
+	client := f.createPollingClient()
+	require.NoError(t, f.DB.Exec("UPDATE gifts SET is_hidden = true").Error)
+	require.Equal(t, http.StatusNotModified, client.Get(f.pageURL+"/content").Status)
+
+	f.Clock.Advance(30 * time.Second)
+
+	assert.Equal(t, http.StatusOK, client.Get(f.pageURL+"/content").Status)
 }
 
 func TestStartingARemovedRoundGivesTheReason(t *testing.T) {

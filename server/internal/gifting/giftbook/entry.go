@@ -34,7 +34,7 @@ type Entry struct {
 
 // The columns are subqueries and not joins, so PostgreSQL evaluates them for the rows of one page only.
 const (
-	descriptionColumnsSQL = `gifts.*,
+	descriptionColumnsSQL = `
 		coalesce((SELECT title FROM funds WHERE id = gifts.fund_id), (SELECT name FROM registry_items WHERE id = gifts.registry_item_id)) AS purpose_title,
 		(SELECT title FROM rounds WHERE id = gifts.round_id) AS round_title,
 		coalesce((SELECT quantity FROM order_payments JOIN order_lines USING (order_id) WHERE payment_id = gifts.payment_id),
@@ -62,7 +62,7 @@ func selectListed(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 }
 
 func selectEntries(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
-	return selectListed(db, eventID).Select(descriptionColumnsSQL+","+detailColumnsSQL, wallet.SelectNetByPayment(db, eventID))
+	return selectListed(db, eventID).Select("gifts.*,"+descriptionColumnsSQL+","+detailColumnsSQL, wallet.SelectNetByPayment(db, eventID))
 }
 
 func getEntry(db *gorm.DB, eventID, giftID uuid.UUID) (Entry, error) {

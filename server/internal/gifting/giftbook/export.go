@@ -22,6 +22,9 @@ var exportHeader = []string{
 	"Name", "Gift", "Purpose", "Amount (NGN)", "Message", "Date (WAT)", "Round", "Method", "Quantity", "Reference", "Item", "Note", "Recorded by",
 }
 
+// exportColumnsSQL reads the fields that toRecord uses.
+const exportColumnsSQL = "id, display_name, kind, amount_kobo, message, succeeded_at, method, item_description, note," + descriptionColumnsSQL
+
 var methodLabels = map[api.GiftMethod]string{
 	api.GiftMethodCheckout:     "Ariya checkout",
 	api.GiftMethodBankTransfer: "Ariya bank transfer",
@@ -42,7 +45,7 @@ func (s *Service) OpenExport(ctx context.Context, event events.Event) (io.Reader
 		Logger: s.Logger,
 		Header: exportHeader,
 		FindPage: func(db *gorm.DB, request database.PageRequest) (database.Page[Entry], error) {
-			return database.FindPage(selectListed(db, event.ID).Where(gifts.IsReceivedSQL).Select(descriptionColumnsSQL), oldestFirst, request)
+			return database.FindPage(selectListed(db, event.ID).Where(gifts.IsReceivedSQL).Select(exportColumnsSQL), oldestFirst, request)
 		},
 		ToRecord: func(entry Entry) []string { return entry.toRecord(giftStyle) },
 	}, nil

@@ -24,14 +24,14 @@ func (s *Service) ListEntries(ctx context.Context, eventID uuid.UUID, params api
 		if err != nil {
 			return err
 		}
-		query := applySearch(applyFilters(selectEntries(tx, eventID), params), text.FromOptional(params.Search))
+		query := applySearch(applyFilters(selectEntries(tx, eventID), eventID, params), text.FromOptional(params.Search))
 		page, err = database.FindPage(query, newestFirst, database.PageRequest{Limit: params.Limit, Cursor: params.Cursor})
 		return err
 	})
 	return page, err
 }
 
-func applyFilters(query *gorm.DB, params api.ListGiftsParams) *gorm.DB {
+func applyFilters(query *gorm.DB, eventID uuid.UUID, params api.ListGiftsParams) *gorm.DB {
 	if params.Source != nil {
 		query = query.Where("("+gifts.IsRecordedSQL+") = ?", *params.Source == api.GiftSourceRecorded)
 	}
@@ -48,7 +48,11 @@ func applyFilters(query *gorm.DB, params api.ListGiftsParams) *gorm.DB {
 		query = query.Where("gifts.round_id = ?", *params.RoundID)
 	}
 	if params.Hidden != nil {
-		query = query.Where(gifts.IsHiddenSQL+" = ?", *params.Hidden)
+		if *params.Hidden {
+			query = gifts.FilterHidden(query, eventID)
+		} else {
+			query = query.Where("NOT " + gifts.IsHiddenSQL)
+		}
 	}
 	if params.Thanked != nil {
 		// A sender who was thanked before the host hid their name must not be singled out.

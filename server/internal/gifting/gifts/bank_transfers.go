@@ -14,6 +14,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/events"
 	"ariya/internal/finance/payments"
+	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
 )
 
@@ -71,18 +72,24 @@ func (s *Service) CreateTransferGift(tx *gorm.DB, transfer Transfer, payment pay
 	return s.insertGift(tx, transfer.Event, gift, payment.CreatedAt)
 }
 
-// SetSenderNamesHidden makes the transfers to eventID anonymous, or restores their names.
+// SetSenderNamesHidden makes the transfers to eventID anonymous, or restores their names: the newest maxCount that need it.
 // It rewrites the stored names, so no reader of a gift or of the wallet has to know the setting.
-func SetSenderNamesHidden(tx *gorm.DB, eventID uuid.UUID, isHidden bool) error {
-	if err := payments.SetSenderNamesHidden(tx, eventID, isHidden); err != nil {
-		return err
+func SetSenderNamesHidden(tx *gorm.DB, eventID uuid.UUID, isHidden bool, maxCount int) (renamedCount int, err error) {
+	var paymentIDs []uuid.UUID
+	err = tx.Model(&Gift{}).Where("event_id = ? AND sender_name IS NOT NULL AND (display_name IS NULL) <> ?", eventID, isHidden).
+		Order("created_at DESC").Limit(maxCount).Pluck("payment_id", &paymentIDs).Error
+	if err != nil {
+		return 0, fmt.Errorf("list transferred gifts of event %s: %w", eventID, err)
+	}
+	if err := payments.SetSenderNamesHidden(tx, eventID, paymentIDs, isHidden); err != nil {
+		return 0, err
 	}
 	changes := map[string]any{"display_name": gorm.Expr("sender_name"), "leaderboard_key": gorm.Expr("sender_key")}
 	if isHidden {
 		changes = map[string]any{"display_name": nil, "leaderboard_key": nil}
 	}
-	if err := tx.Model(&Gift{}).Where("event_id = ? AND sender_name IS NOT NULL", eventID).Updates(changes).Error; err != nil {
-		return fmt.Errorf("rename transferred gifts of event %s: %w", eventID, err)
+	if err := tx.Model(&Gift{}).Where("payment_id = ANY(?::uuid[])", database.FormatUUIDArray(paymentIDs)).Updates(changes).Error; err != nil {
+		return 0, fmt.Errorf("rename transferred gifts of event %s: %w", eventID, err)
 	}
-	return nil
+	return len(paymentIDs), nil
 }

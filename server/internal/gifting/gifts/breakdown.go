@@ -36,18 +36,19 @@ type Breakdown []Subtotal
 // GetBreakdown sums the received gifts of eventID by purpose and method. db may be a transaction.
 func GetBreakdown(db *gorm.DB, eventID uuid.UUID) (Breakdown, error) {
 	var breakdown Breakdown
-	err := SelectReceived(db, eventID).
-		Select("kind, fund_id, method, " + IsRecordedSQL + " AS is_recorded, count(*) AS count, sum(amount_kobo) AS kobo, sum(item_quantity) AS item_count").
-		Group("kind, fund_id, method, is_recorded").Scan(&breakdown).Error
+	err := db.Table("gift_totals").Where("event_id = ?", eventID).
+		Select("kind, fund_id, method, status = 'recorded' AS is_recorded, sum(gift_count) AS count, sum(amount_kobo) AS kobo, sum(item_count) AS item_count").
+		Group("kind, fund_id, method, status").Having("sum(gift_count) > 0").Scan(&breakdown).Error
 	if err != nil {
 		return nil, fmt.Errorf("sum gifts of event %s by purpose and method: %w", eventID, err)
 	}
 	return breakdown, nil
 }
 
-// GetRecordedBreakdown is GetBreakdown followed by FilterRecorded, and reads no paid gift.
+// GetRecordedBreakdown is GetBreakdown followed by FilterRecorded.
 func GetRecordedBreakdown(db *gorm.DB, eventID uuid.UUID) (Breakdown, error) {
-	return GetBreakdown(db.Where(IsRecordedSQL), eventID)
+	breakdown, err := GetBreakdown(db, eventID)
+	return breakdown.FilterRecorded(), err
 }
 
 // FilterPaid keeps the gifts that were paid through Ariya.

@@ -22,6 +22,12 @@ const IsHiddenSQL = "(gifts.is_hidden OR " + IsNameHiddenSQL + ")"
 const IsNameHiddenSQL = `EXISTS (
 	SELECT FROM hidden_names WHERE hidden_names.event_id = gifts.event_id AND hidden_names.leaderboard_key = gifts.leaderboard_key)`
 
+// FilterHidden keeps the confirmed and recorded gifts of eventID for which IsHiddenSQL holds. Unlike that expression, it can use indexes.
+func FilterHidden(query *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return query.Where("gifts.status <> 'pending'").
+		Where("gifts.is_hidden OR gifts.leaderboard_key = ANY(ARRAY(SELECT leaderboard_key FROM hidden_names WHERE event_id = ?))", eventID)
+}
+
 // HiddenName hides every gift under a leaderboard name, including later ones.
 type HiddenName struct {
 	ID             uuid.UUID

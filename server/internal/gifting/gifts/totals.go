@@ -1,7 +1,6 @@
 package gifts
 
 import (
-	"database/sql"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -39,13 +38,18 @@ func SelectCounted(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 	return db.Table("gifts").Where("gifts.event_id = ?", eventID).Where(isCountedSQL)
 }
 
+// SelectCountedTotals selects the running totals of the gifts of SelectCounted. A group can have several rows, or sum to zero.
+func SelectCountedTotals(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return db.Table("gift_totals").Where("event_id = ? AND status = 'succeeded'", eventID)
+}
+
 // GetTotals sums the gifts of eventID. db may be a transaction.
 func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
 	var t Totals
-	err := SelectCounted(db, eventID).Select(`
-		count(*) FILTER (WHERE kind = 'spray'), coalesce(sum(amount_kobo) FILTER (WHERE kind = 'spray'), 0)::bigint,
-		count(*) FILTER (WHERE kind = 'contribution'), coalesce(sum(amount_kobo) FILTER (WHERE kind = 'contribution'), 0)::bigint,
-		count(*) FILTER (WHERE kind = 'registry'), coalesce(sum(amount_kobo) FILTER (WHERE kind = 'registry'), 0)::bigint`).
+	err := SelectCountedTotals(db, eventID).Select(`
+		coalesce(sum(gift_count) FILTER (WHERE kind = 'spray'), 0)::bigint, coalesce(sum(amount_kobo) FILTER (WHERE kind = 'spray'), 0)::bigint,
+		coalesce(sum(gift_count) FILTER (WHERE kind = 'contribution'), 0)::bigint, coalesce(sum(amount_kobo) FILTER (WHERE kind = 'contribution'), 0)::bigint,
+		coalesce(sum(gift_count) FILTER (WHERE kind = 'registry'), 0)::bigint, coalesce(sum(amount_kobo) FILTER (WHERE kind = 'registry'), 0)::bigint`).
 		Row().Scan(&t.Sprays.Count, &t.Sprays.Kobo, &t.Contributions.Count, &t.Contributions.Kobo, &t.Purchases.Count, &t.Purchases.Kobo)
 	if err != nil {
 		return Totals{}, fmt.Errorf("sum gifts of event %s: %w", eventID, err)
@@ -53,36 +57,10 @@ func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
 	return t, nil
 }
 
+const fundKoboSQL = "SELECT coalesce(sum(amount_kobo), 0) FROM gift_totals WHERE gift_totals.event_id = funds.event_id AND fund_id = funds.id"
+
 // RaisedKoboSQL is an expression on a row of funds: the sum of its contributions.
-const RaisedKoboSQL = "(SELECT coalesce(sum(amount_kobo), 0) FROM gifts WHERE fund_id = funds.id AND " + isCountedSQL + ")"
+const RaisedKoboSQL = "(" + fundKoboSQL + " AND status = 'succeeded')"
 
 // DirectKoboSQL is an expression on a row of funds: the sum of its recorded gifts.
-const DirectKoboSQL = "(SELECT coalesce(sum(amount_kobo), 0) FROM gifts WHERE fund_id = funds.id AND status = 'recorded')"
-
-// Leader is one name on the leaderboard.
-type Leader struct {
-	DisplayName string
-	TotalKobo   int64
-}
-
-// leaderboardQuery shows each name as its first gift spelled it.
-const leaderboardQuery = `
-WITH named_gifts AS NOT MATERIALIZED (
-	SELECT * FROM gifts
-	WHERE event_id = @eventID AND ` + isCountedSQL + ` AND leaderboard_key IS NOT NULL AND NOT is_hidden
-), leaders AS (
-	SELECT leaderboard_key, sum(amount_kobo) AS total_kobo, min(succeeded_at) AS first_gift_at
-	FROM named_gifts GROUP BY leaderboard_key
-	HAVING leaderboard_key NOT IN (SELECT leaderboard_key FROM hidden_names WHERE event_id = @eventID)
-	ORDER BY total_kobo DESC, first_gift_at, leaderboard_key LIMIT @size
-)
-SELECT total_kobo, (
-	SELECT display_name FROM named_gifts WHERE leaderboard_key = leaders.leaderboard_key ORDER BY succeeded_at LIMIT 1)
-FROM leaders ORDER BY total_kobo DESC, first_gift_at, leaderboard_key`
-
-// ListLeaders returns the maxCount names that have given the most to eventID. Ties go to the earlier gift.
-func ListLeaders(db *gorm.DB, eventID uuid.UUID, maxCount int) ([]Leader, error) {
-	var leaders []Leader
-	err := db.Raw(leaderboardQuery, sql.Named("eventID", eventID), sql.Named("size", maxCount)).Scan(&leaders).Error
-	return leaders, err
-}
+const DirectKoboSQL = "(" + fundKoboSQL + " AND status = 'recorded')"

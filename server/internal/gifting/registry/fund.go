@@ -35,8 +35,10 @@ type Fund struct {
 
 const fundOrderSQL = "is_featured DESC, sequence"
 
-const fundColumnsSQL = "*, " + gifts.RaisedKoboSQL + " AS raised_kobo, " + gifts.DirectKoboSQL + " AS direct_kobo, " +
-	pledges.PledgedKoboSQL + " AS pledged_kobo"
+const (
+	receivedColumnsSQL = "*, " + gifts.RaisedKoboSQL + " AS raised_kobo, " + gifts.DirectKoboSQL + " AS direct_kobo"
+	fundColumnsSQL     = receivedColumnsSQL + ", " + pledges.PledgedKoboSQL + " AS pledged_kobo"
+)
 
 // ListFunds returns an event's funds, including archived ones: the featured fund, then the oldest first.
 func ListFunds(db *gorm.DB, eventID uuid.UUID) ([]Fund, error) {

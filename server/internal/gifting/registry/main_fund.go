@@ -6,8 +6,11 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/core/events"
+	"ariya/internal/gifting/pledges"
 	"ariya/internal/gifting/sprays"
 )
+
+const guestColumnsSQL = receivedColumnsSQL + ", CASE WHEN shows_direct_and_pledged THEN " + pledges.PledgedKoboSQL + " ELSE 0 END AS pledged_kobo"
 
 // SelectMainFund selects the fund of the big screen and of bank transfers: the featured one, or else in the calm style the oldest.
 func SelectMainFund(db *gorm.DB, eventID uuid.UUID, style api.GiftStyle) *gorm.DB {
@@ -18,9 +21,10 @@ func SelectMainFund(db *gorm.DB, eventID uuid.UUID, style api.GiftStyle) *gorm.D
 	return query.Where("is_featured")
 }
 
-// FindMainFund returns the fund of SelectMainFund with its amounts, if there is one.
+// FindMainFund returns the fund of SelectMainFund with the amounts that guests see, if there is one.
+// Its PledgedKobo is 0 unless ShowsDirectAndPledged, because that sum reads every pledge.
 func FindMainFund(db *gorm.DB, eventID uuid.UUID, style api.GiftStyle) (fund Fund, isFound bool, err error) {
-	result := SelectMainFund(db, eventID, style).Select(fundColumnsSQL).Find(&fund)
+	result := SelectMainFund(db, eventID, style).Select(guestColumnsSQL).Find(&fund)
 	return fund, result.RowsAffected == 1, result.Error
 }
 

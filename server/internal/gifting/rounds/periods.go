@@ -84,8 +84,8 @@ func FindActive(db *gorm.DB, event events.Event) (active ActiveRound, isFound bo
 	if result.Error != nil || result.RowsAffected == 0 {
 		return ActiveRound{}, false, result.Error
 	}
-	err = gifts.SelectCounted(db, event.ID).Where("round_id = ?", active.ID).
-		Select("count(*) AS count, coalesce(sum(amount_kobo), 0) AS kobo").Scan(&active.Total).Error
+	err = gifts.SelectCountedTotals(db, event.ID).Where("round_id = ?", active.ID).
+		Select("coalesce(sum(gift_count), 0) AS count, coalesce(sum(amount_kobo), 0) AS kobo").Scan(&active.Total).Error
 	return active, true, err
 }
 

@@ -24,16 +24,18 @@ func (t totalsByRoundID) sumAll() api.RoundTotal {
 	return sum
 }
 
-// sumByRound takes the gross from the gifts, as the board does, and the net from the ledger. One statement reads both.
+// sumByRound reads the running totals of the gifts, and adds the ledger's fee corrections, refunds and disputes to their net.
 func sumByRound(db *gorm.DB, eventID uuid.UUID) (totalsByRoundID, error) {
 	var rows []struct {
 		api.RoundTotal
 		RoundID uuid.UUID
 	}
-	err := gifts.SelectCounted(db, eventID).
-		Joins("LEFT JOIN (?) AS nets USING (payment_id)", wallet.SelectNetByPayment(db, eventID)).
-		Select("round_id, count(*) AS gift_count, sum(amount_kobo) AS total_kobo, coalesce(sum(net_kobo), 0) AS net_kobo").
-		Group("round_id").Scan(&rows).Error
+	credits := gifts.SelectCountedTotals(db, eventID).Select("round_id, gift_count, amount_kobo, credited_kobo AS net_kobo")
+	adjustments := gifts.SelectCounted(db, eventID).Select("round_id, 0, 0, net_kobo").
+		Joins("JOIN (?) AS adjustments USING (payment_id)", wallet.SelectAdjustments(db, eventID))
+	err := db.Table("(? UNION ALL ?) AS amounts", credits, adjustments).
+		Select("round_id, sum(gift_count) AS gift_count, sum(amount_kobo) AS total_kobo, sum(net_kobo) AS net_kobo").
+		Group("round_id").Having("sum(gift_count) > 0").Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("sum rounds of event %s: %w", eventID, err)
 	}
@@ -44,13 +46,13 @@ func sumByRound(db *gorm.DB, eventID uuid.UUID) (totalsByRoundID, error) {
 	return totals, nil
 }
 
-// SumGrossByRound returns the gross kobo of each round of eventID that has gifts. It does not read the ledger.
+// SumGrossByRound returns the gross kobo of each round of eventID that has had gifts. It does not read the ledger.
 func SumGrossByRound(db *gorm.DB, eventID uuid.UUID) (map[uuid.UUID]int64, error) {
 	var rows []struct {
 		RoundID   uuid.UUID
 		GrossKobo int64
 	}
-	err := gifts.SelectCounted(db, eventID).Where("round_id IS NOT NULL").
+	err := gifts.SelectCountedTotals(db, eventID).Where("round_id IS NOT NULL").
 		Select("round_id, sum(amount_kobo) AS gross_kobo").Group("round_id").Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("sum gross of rounds of event %s: %w", eventID, err)

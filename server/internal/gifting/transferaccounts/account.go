@@ -22,6 +22,8 @@ type transferAccount struct {
 	// IsEnabled shows the number to guests. A transfer is credited either way.
 	IsEnabled       bool
 	HideSenderNames bool
+	// IsRenamingSenders holds while some stored names do not follow HideSenderNames yet.
+	IsRenamingSenders bool
 
 	// CustomerCode is stored before the account is requested, so every transfer can be matched.
 	CustomerCode  *string

@@ -12,7 +12,6 @@ import (
 	"ariya/internal/core/audit"
 	"ariya/internal/core/events"
 	"ariya/internal/finance/payouts"
-	"ariya/internal/gifting/gifts"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/optional"
@@ -38,13 +37,13 @@ func (s *Service) UpdateAccount(ctx context.Context, event events.Event, changes
 				return err
 			}
 		}
-		hideSenderNames := optional.GetOr(changes.HideSenderNames, account.HideSenderNames)
-		if hideSenderNames != account.HideSenderNames {
-			if err := gifts.SetSenderNamesHidden(tx, event.ID, hideSenderNames); err != nil {
+		if isHidden := optional.GetOr(changes.HideSenderNames, account.HideSenderNames); isHidden != account.HideSenderNames {
+			account.HideSenderNames = isHidden
+			if err := s.startRenaming(tx, &account); err != nil {
 				return err
 			}
 		}
-		account.IsEnabled, account.HideSenderNames = optional.GetOr(changes.Enabled, account.IsEnabled), hideSenderNames
+		account.IsEnabled = optional.GetOr(changes.Enabled, account.IsEnabled)
 		return tx.Select("*").Updates(&account).Error
 	})
 }
