@@ -33,7 +33,7 @@ func TestRecordsThatDisagreeWithTheLedgerAreDifferences(t *testing.T) {
 			INSERT INTO ledger_entries (id, event_id, kind, reference_id, payment_id, source, label, gross_kobo,
 				provider_fee_kobo, platform_fee_kobo, is_fee_estimated, pending_kobo, available_kobo, created_at)
 			SELECT gen_random_uuid(), event_id, 'fee_correction', id, payment_id, 'spray', '', 0, 0, 0, false, 1, 0, now() FROM refunds`,
-		"totals_differ": "UPDATE ledger_totals SET available_kobo = available_kobo + 1",
+		"totals_differ":  "UPDATE ledger_totals SET available_kobo = available_kobo + 1",
 		"payout_differs": "UPDATE payouts SET amount_kobo = amount_kobo + 1",
 	} {
 		t.Run(expected, func(t *testing.T) {

@@ -21,7 +21,7 @@ type Transaction struct {
 	IsRefunded bool
 	// PayoutID and Payout are set for a payout and for its reversal.
 	PayoutID *uuid.UUID
-	Payout *payouts.Payout
+	Payout   *payouts.Payout
 }
 
 var transactionOrder = database.KeysetOrder[Transaction, int64]{

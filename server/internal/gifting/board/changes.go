@@ -53,8 +53,8 @@ func (t *changeTracker) readChanges(ctx context.Context, hasOnlyGiftChanges bool
 			return err
 		}
 		newGifts = slices.DeleteFunc(slices.Clone(current.Gifts), func(gift api.BoardGift) bool {
-return giftIDs[gift.ID] || gift.ReceivedAt.Before(t.trackedSince)
-})
+			return giftIDs[gift.ID] || gift.ReceivedAt.Before(t.trackedSince)
+		})
 		// The feed does not explain the count after a refund, or when a new gift is not among the latest.
 		if giftIDs == nil || t.state.GiftCount+len(newGifts) != current.GiftCount {
 			giftIDs, newGifts, err = t.compareTrackedGifts(tx, current.Settings)
