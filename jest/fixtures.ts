@@ -19,6 +19,8 @@ const hostPermissions = [
   'mark_vendors',
   'manage_vendors',
   'manage_tickets',
+  'manage_shop',
+  'manage_orders',
   'manage_gifts',
   'view_gift_book',
   'record_gifts',
@@ -29,7 +31,7 @@ const hostPermissions = [
 
 export const treasurerAccess = {
   role: 'treasurer',
-  permissions: ['view_event', 'view_gift_book', 'record_gifts', 'view_wallet'],
+  permissions: ['view_event', 'view_gift_book', 'record_gifts', 'view_wallet', 'manage_orders'],
 };
 
 /** Returns a published event that the signed-in user hosts. */

@@ -15,7 +15,7 @@ paths:
   /events/{id}/cancel:
     post:
       operationId: cancelEvent
-      summary: Cancel an event, tell its guests and refund its tickets
+      summary: Cancel an event, tell its guests and refund its tickets and uncollected orders
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -34,6 +34,9 @@ components:
         - unreachableGuestCount
         - ticketCount
         - ticketRefundKobo
+        - shopOrderCount
+        - shopRefundKobo
+        - handBackKobo
         - walletDebitKobo
         - unfundedDebitKobo
         - shortfallKobo
@@ -43,6 +46,9 @@ components:
         unreachableGuestCount: { type: integer }
         ticketCount: { type: integer }
         ticketRefundKobo: { type: integer, format: int64, description: What the buyers get back. }
+        shopOrderCount: { type: integer, description: The shop's uncollected orders. }
+        shopRefundKobo: { type: integer, format: int64, description: What their buyers get back through Paystack. }
+        handBackKobo: { type: integer, format: int64, description: 'Their recorded money, which the host returns in person.' }
         walletDebitKobo: { type: integer, format: int64, description: What the refunds take from the wallet. }
         unfundedDebitKobo: { type: integer, format: int64, description: What earlier refunds that await funds will also take. }
         shortfallKobo: { type: integer, format: int64, description: The part of both debits that the wallet lacks. }

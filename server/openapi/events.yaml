@@ -131,6 +131,8 @@ components:
         - request
         - sell_tickets
         - issue_tickets
+        - sell_products
+        - settle_orders
         - spray
         - give
         - credit_gifts
@@ -170,6 +172,8 @@ components:
         - mark_vendors
         - manage_vendors
         - manage_tickets
+        - manage_shop
+        - manage_orders
         - manage_gifts
         - view_gift_book
         - record_gifts

@@ -100,11 +100,11 @@ components:
       type: string
       format: uuid
       description: The payer's earlier checkout of this product. The new one takes its reservation, unless its money is on its way.
-    PaymentKind: { type: string, enum: [spray, contribution, registry, ticket, top_up] }
+    PaymentKind: { type: string, enum: [spray, contribution, registry, ticket, shop, top_up] }
     PaymentStatus: { type: string, enum: [pending, succeeded, failed], description: A failed payment can still succeed. }
     RefusalReason:
       type: string
-      enum: [sold_out, event_cancelled, event_ended, host_deleted, not_approved]
+      enum: [sold_out, event_cancelled, event_ended, host_deleted, not_approved, not_owed]
       description: Why a succeeded payment bought nothing and is being refunded.
     ReturnReason:
       type: string

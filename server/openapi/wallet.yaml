@@ -94,8 +94,8 @@ components:
           format: date-time
           description: The day by which pending money usually settles. Absent when nothing is pending or that day has passed.
         bankAccount: { $ref: '#/components/schemas/BankAccount' }
-    TransactionFilter: { title: The filter, type: string, enum: [spray, contribution, registry, ticket, refund, payout] }
-    TransactionSource: { type: string, enum: [spray, contribution, registry, ticket, top_up] }
+    TransactionFilter: { title: The filter, type: string, enum: [spray, contribution, registry, ticket, shop, refund, payout] }
+    TransactionSource: { type: string, enum: [spray, contribution, registry, ticket, shop, top_up] }
     TransactionKind:
       type: string
       enum: [credit, fee_correction, refund, refund_reversal, dispute, dispute_reversal, payout, payout_reversal]

@@ -41,6 +41,7 @@ import (
 	"ariya/internal/outreach/invitations"
 	"ariya/internal/outreach/invitelinks"
 	"ariya/internal/outreach/whatsappqueues"
+	"ariya/internal/sales/shop"
 	"ariya/internal/sales/tickets"
 )
 
@@ -78,6 +79,7 @@ type (
 	roundsHandler        = rounds.Handler
 	safetyHandler        = safety.Handler
 	seatingHandler       = seating.Handler
+	shopHandler          = shop.Handler
 	spraysHandler        = sprays.Handler
 	statementsHandler    = statements.Handler
 	thankyousHandler     = thankyous.Handler
@@ -124,6 +126,7 @@ type apiHandler struct {
 	roundsHandler
 	safetyHandler
 	seatingHandler
+	shopHandler
 	spraysHandler
 	statementsHandler
 	thankyousHandler
@@ -170,6 +173,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		roundsHandler:        rounds.Handler{Service: s.rounds},
 		safetyHandler:        safety.Handler{Service: s.safety},
 		seatingHandler:       seating.Handler{Service: s.seating},
+		shopHandler:          shop.Handler{Service: s.shop},
 		spraysHandler:        sprays.Handler{Service: s.sprays},
 		statementsHandler:    statements.Handler{Service: s.statements},
 		thankyousHandler:     thankyous.Handler{Service: s.thankyous},

@@ -36,6 +36,7 @@ var createsByOperationID = map[string]createFunc{
 	"CreateGateCode":     postToEvent("/gate-codes", apiclient.JSON{"gateName": "Main gate"}),
 	"CreateInviteLink":   postToEvent("/invite-links", apiclient.JSON{"groupName": "Choir"}),
 	"CreatePledge":       postToEvent("/pledges", apiclient.JSON{"displayName": "Ọ̀túnba Bánkọ́lé", "amountKobo": 500_000_00}),
+	"CreateProduct":      postToEvent("/products", apiclient.BuildProductInput(nil)),
 	"CreateQuestion":     postToEvent("/questions", apiclient.JSON{"prompt": "Your song?"}),
 	"CreateRegistryItem": postToEvent("/registry-items", apiclient.JSON{"name": "Plates", "priceKobo": 5_000_00, "quantity": 1}),
 	"CreateRound":        postToEvent("/rounds", apiclient.JSON{"title": "Mother of the bride"}),

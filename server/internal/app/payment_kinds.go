@@ -27,6 +27,10 @@ func listPaymentKinds(s *services) map[api.PaymentKind]payments.Kind {
 			Fulfiller: s.tickets, Action: api.EventActionIssueTickets, CheckOrigin: s.buyers.CheckOrigin, RefundCancelledOrder: s.tickets.RefundCancelledOrder,
 			Label: "Tickets", Confirmation: "Your order is confirmed.", PurchasePathSuffix: "/tickets", PurchaseLinkLabel: "View your tickets",
 		},
+		api.PaymentKindShop: {
+			Fulfiller: s.shop, Action: api.EventActionSettleOrders, CheckOrigin: s.shop.CheckOrigin, RefundCancelledOrder: s.shop.RefundCancelledOrder,
+			CanBeOverpaid: true, Label: "Shop order", Confirmation: "Your order is confirmed.",
+		},
 		api.PaymentKindTopUp: {
 			Fulfiller: payments.TopUpFulfiller{Service: s.payments}, HasNoPlatformFee: true,
 			Label: "Wallet top-up", Confirmation: "Your top-up is in the wallet. This page is your receipt.",

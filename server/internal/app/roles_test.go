@@ -42,6 +42,7 @@ var eventOperations = []struct {
 		"ListRounds", "CreateRound", "UpdateRound", "RemoveRound", "StartRound", "EndRound", "GetMcLink", "IssueMcLink", "RevokeMcLink",
 		"GetTransferAccount", "UpdateTransferAccount", "CloseTransferAccount",
 		"ListTicketTiers", "CreateTicketTier", "UpdateTicketTier", "RemoveTicketTier", "ListTickets", "GetTicketSales", "RefundTicket",
+		"UpdateShopSettings", "CreateProduct", "UpdateProduct", "RemoveProduct", "PreviewShopRefund", "RefundShopOrder",
 		"GetRegistry", "CreateFund", "UpdateFund", "RemoveFund",
 		"CreateRegistryItem", "UpdateRegistryItem", "RemoveRegistryItem",
 		"CreateVendor", "UpdateVendor", "RemoveVendor",
@@ -52,6 +53,8 @@ var eventOperations = []struct {
 	{[]api.Role{api.RoleHost, api.RoleCoHost, api.RoleTreasurer}, []string{
 		"GetWallet", "ListTransactions", "ExportStatement", "ExportGiftList", "ListOwedRefunds", "SignClosingAccountLink",
 		"ListGifts", "GetGiftTotals", "GetGiftOptions", "SuggestGivers", "RecordGift", "VoidGift",
+		"GetShopSettings", "ListProducts", "GetShopTotals", "GetShopQuantities", "ListShopOrders", "GetShopOrder", "AddShopOrder",
+		"RecordOrderPayment", "VoidOrderPayment", "CancelShopOrder", "MarkOrderCollected", "UndoOrderCollection",
 		"ListPledges", "GetPledgeTotals", "GetPledge", "CreatePledge", "UpdatePledge", "RemovePledge",
 		"ReplacePledgeLink", "RemindPledge", "RemindOpenPledges", "ExportPledges",
 	}},

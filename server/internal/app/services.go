@@ -52,6 +52,7 @@ import (
 	"ariya/internal/platform/text"
 	"ariya/internal/sales/buyers"
 	"ariya/internal/sales/orders"
+	"ariya/internal/sales/shop"
 	"ariya/internal/sales/tickets"
 )
 
@@ -78,6 +79,7 @@ type services struct {
 	buyers        *buyers.Service
 	orders        *orders.Service
 	tickets       *tickets.Service
+	shop          *shop.Service
 	gifts         *gifts.Service
 	rounds        *rounds.Service
 	sprays        *sprays.Service
@@ -135,15 +137,16 @@ func createServices(cfg config.Config, r *resources) *services {
 		PublicURL: cfg.PublicURL, PayerEmailDomain: cfg.PayerEmailDomain, CheckoutsPerMinute: cfg.CheckoutsPerMinute, SweepInterval: cfg.SweepInterval,
 		Events: s.events, Notify: s.notify, Wallet: s.wallet,
 	}
+	s.orders = &orders.Service{DB: r.db, Clock: r.clock, Jobs: r.jobs, Payments: s.payments}
 	s.settlements = &settlements.Service{
 		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Paystack: paystackClient,
 		Payments: s.payments, Wallet: s.wallet,
 	}
 	s.payouts = &payouts.Service{
 		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Paystack: paystackClient,
-		Auth: s.auth, Events: s.events, Notify: s.notify, Wallet: s.wallet,
+		Auth: s.auth, Events: s.events, Notify: s.notify, Wallet: s.wallet, SumCancellationDebit: s.orders.SumCancellationDebit,
 	}
-	s.statements = &statements.Service{DB: r.db, Clock: r.clock, Logger: r.logger, Events: s.events, Payments: s.payments}
+	s.statements = &statements.Service{DB: r.db, Clock: r.clock, Logger: r.logger, Events: s.events, Payments: s.payments, Payouts: s.payouts}
 	s.webhooks = &webhooks.Service{
 		Clock: r.clock, Logger: r.logger,
 		PaystackSecretKey: cfg.PaystackSecretKey, PaystackWebhookSecret: cfg.PaystackWebhookSecret,
@@ -160,12 +163,15 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.seating = &seating.Service{DB: r.db, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events, Guests: s.guests}
 
 	s.buyers = &buyers.Service{DB: r.db, Events: s.events}
-	s.orders = &orders.Service{DB: r.db, Clock: r.clock, Jobs: r.jobs, Payments: s.payments}
 	s.tickets = &tickets.Service{
 		DB: r.db, Clock: r.clock, Jobs: r.jobs,
 		PublicURL: cfg.PublicURL,
 		Auth:      s.auth, Events: s.events, Guests: s.guests, Notify: s.notify, Payments: s.payments,
 		Buyers: s.buyers, Orders: s.orders,
+	}
+	s.shop = &shop.Service{
+		DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL,
+		Events: s.events, Media: s.media, Payments: s.payments, Buyers: s.buyers, Orders: s.orders,
 	}
 
 	s.gifts = &gifts.Service{DB: r.db, Clock: r.clock, Broker: r.broker, Events: s.events, Payments: s.payments, FindRoundID: rounds.FindIDAt}
@@ -213,7 +219,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.accesscards = &accesscards.Service{DB: r.db, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events, Guests: s.guests}
 
 	s.cancellation = &cancellation.Service{DB: r.db, Events: s.events, Announcements: s.announcements, Orders: s.orders}
-	s.handover = &handover.Service{DB: r.db, Clock: r.clock, Auth: s.auth, Events: s.events, Notify: s.notify}
+	s.handover = &handover.Service{DB: r.db, Clock: r.clock, Auth: s.auth, Events: s.events, Notify: s.notify, Payouts: s.payouts}
 	s.vendors = &vendors.Service{DB: r.db, Clock: r.clock, Events: s.events}
 	s.analytics = &analytics.Service{DB: r.db, Clock: r.clock, Events: s.events}
 	s.closing = &closingaccount.Service{DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events}

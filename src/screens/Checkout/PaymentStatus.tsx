@@ -71,8 +71,9 @@ function getMessageKey(outcome: PaymentOutcome, payment?: Schemas['Payment']) {
   if (isCheckoutClosed(payment) && outcome !== 'returned') {
     return 'checkout.messages.closed';
   }
-  if (outcome === 'paid' && (payment?.kind === 'top_up' || payment?.kind === 'ticket')) {
-    return `checkout.messages.${payment.kind}` as const;
+  const kind = payment?.kind;
+  if (outcome === 'paid' && (kind === 'top_up' || kind === 'ticket' || kind === 'shop')) {
+    return `checkout.messages.${kind}` as const;
   }
   return `checkout.messages.${outcome}` as const;
 }

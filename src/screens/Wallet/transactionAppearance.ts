@@ -5,6 +5,7 @@ import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -26,6 +27,7 @@ export const sourceBadges: Record<Schemas['TransactionSource'], Badge> = {
   contribution: {icon: HandHeart, tone: 'warning'},
   registry: {icon: Gift, tone: 'success'},
   ticket: {icon: Ticket, tone: 'info'},
+  shop: {icon: ShoppingBag, tone: 'brand'},
   top_up: {icon: Plus, tone: 'neutral'},
 };
 

@@ -41,7 +41,7 @@ func (l searchLabels) filterBySearch(search string) Scope {
 	tableLabels := l.findTables(search)
 	return func(query *gorm.DB) *gorm.DB {
 		if phoneSearchPattern.MatchString(search) {
-			return query.Where(matchSQL+"?", "%"+search+"%", l.findGroups(search), tableLabels, buildPhoneCondition(search))
+			return query.Where(matchSQL+"?", "%"+search+"%", l.findGroups(search), tableLabels, BuildPhoneCondition("guests.phone", search))
 		}
 		for word := range strings.FieldsSeq(search) {
 			pattern := "%" + database.EscapeLike(word) + "%"
@@ -56,15 +56,20 @@ func (l searchLabels) filterBySearch(search string) Scope {
 	}
 }
 
-// buildPhoneCondition matches the stored +234803… when it is typed as 0803… or as the app shows it, +234 803….
-func buildPhoneCondition(search string) clause.Expr {
+// IsPhoneSearch reports whether search is a phone number or a part of one.
+func IsPhoneSearch(search string) bool {
+	return phoneSearchPattern.MatchString(search)
+}
+
+// BuildPhoneCondition matches the +234803… in column when it is typed as 0803… or as the app shows it, +234 803….
+func BuildPhoneCondition(column, search string) clause.Expr {
 	digits := nonDigitPattern.ReplaceAllString(search, "")
 	if strings.Contains(search, "+") {
-		return gorm.Expr("guests.phone LIKE ?", "+"+digits+"%")
+		return gorm.Expr(column+" LIKE ?", "+"+digits+"%")
 	}
 	pattern := "%" + digits
 	if len(digits) > phoneSuffixLength {
 		pattern += "%"
 	}
-	return gorm.Expr("guests.phone LIKE ? OR guests.phone LIKE ?", pattern, "+234"+strings.TrimPrefix(digits, "0")+"%")
+	return gorm.Expr(column+" LIKE ? OR "+column+" LIKE ?", pattern, "+234"+strings.TrimPrefix(digits, "0")+"%")
 }

@@ -19,6 +19,17 @@ const (
 	ActionCloseTransferAccount Action = "close_transfer_account"
 )
 
+// What staff do to a shop order, which is their ReferenceID.
+const (
+	ActionAddOrder           Action = "add_order"
+	ActionCancelOrder        Action = "cancel_order"
+	ActionRefundOrder        Action = "refund_order"
+	ActionRecordOrderPayment Action = "record_order_payment"
+	ActionVoidOrderPayment   Action = "void_order_payment"
+	ActionMarkCollected      Action = "mark_collected"
+	ActionUndoCollection     Action = "undo_collection"
+)
+
 // ActionLeaveGate is the one action of an usher.
 const ActionLeaveGate Action = "leave_gate"
 
@@ -61,6 +72,14 @@ var descriptionsByAction = map[Action]string{
 
 	ActionOpenTransferAccount:  "Asked for a transfer account",
 	ActionCloseTransferAccount: "Closed the transfer account",
+
+	ActionAddOrder:           "Added an order",
+	ActionCancelOrder:        "Cancelled an order",
+	ActionRefundOrder:        "Refunded an order",
+	ActionRecordOrderPayment: "Recorded money for an order",
+	ActionVoidOrderPayment:   "Voided money for an order",
+	ActionMarkCollected:      "Marked an order as collected",
+	ActionUndoCollection:     "Marked an order as not collected",
 
 	ActionOfferHandover:   "Offered the event",
 	ActionCancelHandover:  "Cancelled the handover",

@@ -24,7 +24,7 @@ type Entry struct {
 	// Operator and Reason are set on an operator's action.
 	Operator string
 	Reason   string
-	// ReferenceID is the staff assignment, payout, refund, ticket or handover offer.
+	// ReferenceID is the staff assignment, payout, refund, ticket, order or handover offer.
 	ReferenceID *uuid.UUID
 	AmountKobo  int64
 	// Detail is erased with the event's host, so it must describe no other person.

@@ -18,6 +18,7 @@ var coHostPermissions = []api.Permission{
 	api.PermissionViewEvent, api.PermissionManageEvent, api.PermissionManageGuests, api.PermissionManageStaff,
 	api.PermissionScanPasses, api.PermissionMarkVendors, api.PermissionManageVendors, api.PermissionManageTickets,
 	api.PermissionManageGifts, api.PermissionViewGiftBook, api.PermissionRecordGifts, api.PermissionViewWallet, api.PermissionViewReports,
+	api.PermissionManageShop, api.PermissionManageOrders,
 }
 
 // permissionsByRole is the one table of rights. The app receives the caller's row with each event.
@@ -26,7 +27,7 @@ var permissionsByRole = map[api.Role][]api.Permission{
 	api.RoleCoHost:        coHostPermissions,
 	api.RoleChecker:       {api.PermissionViewEvent, api.PermissionScanPasses},
 	api.RoleVendorManager: {api.PermissionViewEvent, api.PermissionMarkVendors},
-	api.RoleTreasurer:     {api.PermissionViewEvent, api.PermissionViewGiftBook, api.PermissionRecordGifts, api.PermissionViewWallet},
+	api.RoleTreasurer:     {api.PermissionViewEvent, api.PermissionViewGiftBook, api.PermissionRecordGifts, api.PermissionViewWallet, api.PermissionManageOrders},
 	api.RoleGuest:         {api.PermissionViewEvent},
 	api.RoleVisitor:       {api.PermissionViewEvent},
 }

@@ -46,6 +46,8 @@ var phasesByAction = map[api.EventAction][]phase{
 	// Requests close with ticket sales. Otherwise a late request would need no ticket.
 	api.EventActionRequest:      {published, live},
 	api.EventActionSellTickets:  {published, live},
+	api.EventActionSellProducts: {published, live, overtime},
+	api.EventActionSettleOrders: {published, live, overtime, ended, closed, expired},
 	api.EventActionSpray:        {published, live, overtime},
 	api.EventActionGive:         {published, live, overtime, ended},
 	api.EventActionRecordGifts:  {published, live, overtime, ended, closed, expired, cancelled},
@@ -60,7 +62,7 @@ var phasesByAction = map[api.EventAction][]phase{
 }
 
 // actionsEndedByTakeDown would let a host go on reaching the guests of an event that is over.
-var actionsEndedByTakeDown = []api.EventAction{api.EventActionAnnounce, api.EventActionGive}
+var actionsEndedByTakeDown = []api.EventAction{api.EventActionAnnounce, api.EventActionGive, api.EventActionSettleOrders}
 
 var sortedActions = slices.Sorted(maps.Keys(phasesByAction))
 

@@ -24,6 +24,7 @@ func TestDraftIsDeletedWithEverythingInIt(t *testing.T) {
 	f.Host.AssignStaff(draft, f.CreateAccount(), api.StaffRoleChecker)
 	f.Host.Post(apiclient.BuildEventPath(draft, "/guests"), apiclient.JSON{"name": "Bísí"}).RequireSuccess()
 	f.Host.CreateTicketTier(draft, nil)
+	f.Host.CreateProduct(draft, nil)
 	f.Host.CreateFund(draft, nil)
 	f.Host.CreateRegistryItem(draft, nil)
 	f.Host.CreateVendor(draft, nil)

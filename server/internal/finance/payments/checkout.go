@@ -132,8 +132,8 @@ func (s *Service) claimPayment(ctx context.Context, order Order) (payment Paymen
 }
 
 func (s *Service) createPayment(tx *gorm.DB, paymentID uuid.UUID, order Order) (Payment, error) {
-	if order.ExpectedAmountKobo != nil && *order.ExpectedAmountKobo != order.AmountKobo {
-		return Payment{}, apperror.Conflict("price_changed", "The price has changed. Your total is now "+money.FormatNaira(order.AmountKobo)+".")
+	if err := CheckExpectedAmount(order.ExpectedAmountKobo, order.AmountKobo); err != nil {
+		return Payment{}, err
 	}
 	now := s.Clock.Now()
 	payment := Payment{
@@ -158,4 +158,12 @@ func (s *Service) createPayment(tx *gorm.DB, paymentID uuid.UUID, order Order) (
 		return payment, nil
 	}
 	return payment, s.Kinds[payment.Kind].Fulfiller.FulfillPayment(tx, payment)
+}
+
+// CheckExpectedAmount refuses a totalKobo other than the one that the payer was shown. expectedKobo may be nil.
+func CheckExpectedAmount(expectedKobo *int64, totalKobo int64) error {
+	if expectedKobo != nil && *expectedKobo != totalKobo {
+		return apperror.Conflict("price_changed", "The price has changed. Your total is now "+money.FormatNaira(totalKobo)+".")
+	}
+	return nil
 }

@@ -65,11 +65,18 @@ func (s *Service) confirmCharge(tx *gorm.DB, payment Payment, charge paystack.Tr
 	if refusalReason != "" {
 		return s.refusePayment(tx, payment, refusalReason)
 	}
-	return s.Wallet.CreditPayment(tx, wallet.Credit{
+	err = s.Wallet.CreditPayment(tx, wallet.Credit{
 		EventID: payment.EventID, PaymentID: payment.ID, Source: wallet.Source(payment.Kind), Label: payment.PayerName,
 		GrossKobo: payment.AmountKobo, PlatformFeeKobo: payment.PlatformFeeKobo,
 		ProviderFeeKobo: payment.ProviderFeeKobo, IsFeeEstimated: charge.FeeKobo == nil,
 	})
+	if err != nil {
+		return err
+	}
+	if !s.Kinds[payment.Kind].CanBeOverpaid {
+		return nil
+	}
+	return s.adjustPurchase(tx, payment)
 }
 
 // isMatchingCharge also compares the domain, because a charge in test mode moved no money.
@@ -125,6 +132,8 @@ func (s *Service) fulfillPayment(tx *gorm.DB, payment Payment) (api.RefusalReaso
 	switch err := fulfiller.FulfillPayment(tx, payment); {
 	case errors.Is(err, ErrSoldOut):
 		return api.RefusalReasonSoldOut, nil
+	case errors.Is(err, ErrNotOwed):
+		return api.RefusalReasonNotOwed, nil
 	case errors.Is(err, ErrNotApproved):
 		return api.RefusalReasonNotApproved, fulfiller.ReleasePayment(tx, payment)
 	default:

@@ -15,10 +15,13 @@ var ErrSoldOut = errors.New("no stock is left for the payment")
 // ErrNotApproved is a Fulfiller's answer that the payer has lost the host's approval. It has the effect of ErrSoldOut.
 var ErrNotApproved = apperror.Forbidden("You’re no longer on the guest list of this event.")
 
+// ErrNotOwed is a Fulfiller's answer that the payment's order has no balance any more. It has the effect of ErrSoldOut.
+var ErrNotOwed = errors.New("the order of the payment has no balance")
+
 // Fulfiller delivers what one kind of payment buys. Each method runs in the transaction that changes the payment.
 type Fulfiller interface {
-	// FulfillPayment runs once, when the payment succeeds. It may return ErrSoldOut or
-	// ErrNotApproved before it writes anything.
+	// FulfillPayment runs once, when the payment succeeds. It may return ErrSoldOut,
+	// ErrNotApproved or ErrNotOwed before it writes anything.
 	FulfillPayment(tx *gorm.DB, payment Payment) error
 	// ReleasePayment frees the stock of a payment that will never be fulfilled, because its
 	// checkout could not be created or it was refused.

@@ -17,6 +17,9 @@ type Kind struct {
 	// It is nil for a kind whose money stays with the host.
 	RefundCancelledOrder func(tx *gorm.DB, orderID uuid.UUID) error
 	HasNoPlatformFee     bool
+	// CanBeOverpaid runs AdjustPurchase after each credit, which refunds what the purchase did not need.
+	// The kind's FulfillPayment takes LockRefunds.
+	CanBeOverpaid bool
 	// CheckOrigin is required for a kind whose payments have an OriginPath.
 	CheckOrigin OriginChecker
 

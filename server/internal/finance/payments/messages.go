@@ -19,6 +19,7 @@ var refusalExplanations = map[api.RefusalReason]string{
 	api.RefusalReasonEventEnded:     " because the event ended before your payment arrived",
 	api.RefusalReasonHostDeleted:    " because the host has closed their account",
 	api.RefusalReasonNotApproved:    " because you’re no longer on the guest list",
+	api.RefusalReasonNotOwed:        " because your order had nothing left to pay",
 }
 
 func (s *Service) notifyPayerOfRefund(tx *gorm.DB, payment Payment, refund Refund) error {

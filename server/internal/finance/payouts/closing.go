@@ -36,12 +36,12 @@ func (s *Service) CloseWallet(ctx context.Context, event events.Event, idempoten
 		if err != nil {
 			return 0, err
 		}
-		return totals.AvailableKobo, CheckClosable(tx, event, totals)
+		return totals.AvailableKobo, s.CheckClosable(tx, event, totals)
 	})
 }
 
 // CheckClosable returns a conflict with the reason unless the wallet of event, whose ledger sums to totals, can be closed.
-func CheckClosable(db *gorm.DB, event events.Event, totals wallet.Totals) error {
+func (s *Service) CheckClosable(db *gorm.DB, event events.Event, totals wallet.Totals) error {
 	switch {
 	case event.IsWalletFrozen:
 		return errWalletFrozen
@@ -50,7 +50,7 @@ func CheckClosable(db *gorm.DB, event events.Event, totals wallet.Totals) error 
 	case totals.PendingKobo != 0:
 		return apperror.Conflict("funds_pending", "You can close this wallet once "+money.FormatNaira(totals.PendingKobo)+" has settled.")
 	}
-	if err := checkNothingOwed(db, event); err != nil {
+	if err := s.checkNothingOwed(db, event); err != nil {
 		return err
 	}
 	if totals.AvailableKobo > MaxAmountKobo {
@@ -62,7 +62,7 @@ func CheckClosable(db *gorm.DB, event events.Event, totals wallet.Totals) error 
 	return nil
 }
 
-func checkNothingOwed(db *gorm.DB, event events.Event) error {
+func (s *Service) checkNothingOwed(db *gorm.DB, event events.Event) error {
 	obligations, err := payments.GetObligations(db, event.ID)
 	if err != nil {
 		return err
@@ -70,20 +70,20 @@ func checkNothingOwed(db *gorm.DB, event events.Event) error {
 	if obligations != (payments.Obligations{}) {
 		return errRefundsOwed
 	}
-	ticketKobo, err := sumOwedTicketNet(db, event)
+	orderKobo, err := s.sumOwedOrderNet(db, event)
 	if err != nil {
 		return err
 	}
-	if ticketKobo > 0 {
+	if orderKobo > 0 {
 		return errRefundsOwed
 	}
 	return nil
 }
 
-// sumOwedTicketNet returns the ticket money that a cancelled event still holds. A sweep creates its refunds, so it is owed before they exist.
-func sumOwedTicketNet(db *gorm.DB, event events.Event) (int64, error) {
+// sumOwedOrderNet returns what a cancelled event still holds for its buyers. A sweep creates their refunds, so it is owed before they exist.
+func (s *Service) sumOwedOrderNet(db *gorm.DB, event events.Event) (int64, error) {
 	if !event.IsCancelled() {
 		return 0, nil
 	}
-	return wallet.SumRemainingNet(db, event.ID, wallet.SourceTicket)
+	return s.SumCancellationDebit(db, event.ID)
 }

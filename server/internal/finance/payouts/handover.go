@@ -14,7 +14,7 @@ import (
 )
 
 // CheckHandover returns a conflict, written for the host, unless the wallet of event can pass to another host.
-func CheckHandover(db *gorm.DB, event events.Event) error {
+func (s *Service) CheckHandover(db *gorm.DB, event events.Event) error {
 	if event.IsWalletFrozen {
 		return errWalletFrozen
 	}
@@ -34,20 +34,20 @@ func CheckHandover(db *gorm.DB, event events.Event) error {
 		return apperror.Conflict("negative_wallet", fmt.Sprintf(
 			"The wallet of %s is %s short after a refund or dispute. Top it up first.", overdraft.EventTitle, money.FormatNaira(overdraft.DebtKobo)))
 	}
-	return checkNoRefundOwed(db, event)
+	return s.checkNoRefundOwed(db, event)
 }
 
 // checkNoRefundOwed ignores an open dispute, which is already debited and needs nothing from the host.
-func checkNoRefundOwed(db *gorm.DB, event events.Event) error {
+func (s *Service) checkNoRefundOwed(db *gorm.DB, event events.Event) error {
 	obligations, err := payments.GetObligations(db, event.ID)
 	if err != nil {
 		return err
 	}
-	ticketKobo, err := sumOwedTicketNet(db, event)
+	orderKobo, err := s.sumOwedOrderNet(db, event)
 	if err != nil {
 		return err
 	}
-	if obligations.UnfundedRefundKobo > 0 || obligations.FailedRefundKobo > 0 || ticketKobo > 0 {
+	if obligations.UnfundedRefundKobo > 0 || obligations.FailedRefundKobo > 0 || orderKobo > 0 {
 		return apperror.Conflict("refunds_owed", "This wallet still owes refunds. Open Wallet to send them first.")
 	}
 	return nil

@@ -79,12 +79,12 @@ func (s *Service) checkWithdrawable(tx *gorm.DB, event events.Event, amountKobo 
 		return apperror.Conflict("insufficient_funds",
 			"That’s more than your available balance of "+money.FormatNaira(totals.AvailableKobo)+".")
 	}
-	owedKobo, err := sumOwedTicketNet(tx, event)
+	owedKobo, err := s.sumOwedOrderNet(tx, event)
 	if err != nil {
 		return err
 	}
 	if amountKobo > totals.BalanceKobo()-owedKobo {
-		return apperror.Conflict("refunds_owed", money.FormatNaira(owedKobo)+" of this wallet is set aside for ticket refunds.")
+		return apperror.Conflict("refunds_owed", money.FormatNaira(owedKobo)+" of this wallet is set aside for refunds.")
 	}
 	return nil
 }

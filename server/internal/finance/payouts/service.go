@@ -5,6 +5,7 @@ import (
 	"log/slog"
 	"sync/atomic"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/core/auth"
@@ -27,6 +28,8 @@ type Service struct {
 	Events   *events.Service
 	Notify   *notify.Service
 	Wallet   *wallet.Service
+	// SumCancellationDebit returns the net of the orders that cancelling an event refunds. Their owner is above this package.
+	SumCancellationDebit func(db *gorm.DB, eventID uuid.UUID) (int64, error)
 
 	cachedBanks atomic.Pointer[bankList]
 }

@@ -8,6 +8,7 @@ import (
 
 	"ariya/internal/core/events"
 	"ariya/internal/finance/payments"
+	"ariya/internal/finance/payouts"
 	"ariya/internal/platform/clock"
 )
 
@@ -18,4 +19,5 @@ type Service struct {
 	Logger   *slog.Logger
 	Events   *events.Service
 	Payments *payments.Service
+	Payouts  *payouts.Service
 }

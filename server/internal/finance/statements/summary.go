@@ -49,7 +49,7 @@ func (s *Service) GetSummary(ctx context.Context, event events.Event) (summary S
 	if err != nil {
 		return Summary{}, err
 	}
-	closingError := payouts.CheckClosable(db, event, summary.Totals)
+	closingError := s.Payouts.CheckClosable(db, event, summary.Totals)
 	if closingError != nil && !apperror.HasKind(closingError, apperror.KindConflict) {
 		return Summary{}, closingError
 	}

@@ -29,6 +29,7 @@ import (
 	"ariya/internal/outreach/whatsappqueues"
 	"ariya/internal/platform/erasure"
 	"ariya/internal/sales/orders"
+	"ariya/internal/sales/shop"
 	"ariya/internal/sales/tickets"
 )
 
@@ -47,6 +48,7 @@ func (s *Service) erasePersonalData(tx *gorm.DB, subject erasure.Subject) error 
 		rounds.ErasePersonalData,
 		emcee.ErasePersonalData,
 		tickets.ErasePersonalData,
+		shop.ErasePersonalData,
 		orders.ErasePersonalData,
 		payments.ErasePersonalData,
 		payouts.ErasePersonalData,

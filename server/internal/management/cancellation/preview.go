@@ -10,6 +10,7 @@ import (
 	"ariya/internal/core/events"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/outreach/announcements"
+	"ariya/internal/sales/shop"
 	"ariya/internal/sales/tickets"
 )
 
@@ -27,6 +28,10 @@ func (s *Service) PreviewCancellation(ctx context.Context, event events.Event) (
 	if err != nil {
 		return api.CancellationPreview{}, err
 	}
+	shopTotals, err := shop.GetTotals(db, event.ID)
+	if err != nil {
+		return api.CancellationPreview{}, err
+	}
 	refunds, err := s.Orders.PreviewCancellation(db, event.ID)
 	if err != nil {
 		return api.CancellationPreview{}, err
@@ -37,6 +42,9 @@ func (s *Service) PreviewCancellation(ctx context.Context, event events.Event) (
 		UnreachableGuestCount: audience.GuestCount - audience.ReachableCount,
 		TicketCount:           ticketCount,
 		TicketRefundKobo:      refunds.OnlineKoboByKind[api.PaymentKindTicket],
+		ShopOrderCount:        shopTotals.UncollectedCount,
+		ShopRefundKobo:        refunds.OnlineKoboByKind[api.PaymentKindShop],
+		HandBackKobo:          refunds.HandBackKobo,
 		WalletDebitKobo:       refunds.DebitKobo,
 		UnfundedDebitKobo:     refunds.UnfundedDebitKobo,
 		ShortfallKobo:         refunds.ShortfallKobo,

@@ -18,6 +18,7 @@ var permissionByTopic = map[api.Topic]api.Permission{
 	api.TopicGifts:         api.PermissionViewGiftBook,
 	api.TopicGuests:        api.PermissionScanPasses,
 	api.TopicRegistry:      api.PermissionViewGiftBook,
+	api.TopicShop:          api.PermissionManageOrders,
 	api.TopicSpray:         api.PermissionViewGiftBook,
 	api.TopicStaff:         api.PermissionManageStaff,
 	api.TopicTickets:       api.PermissionManageTickets,

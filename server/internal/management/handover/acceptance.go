@@ -77,7 +77,7 @@ func (s *Service) transferEvent(tx *gorm.DB, event events.Event, offer Offer, se
 	if err := wallet.Lock(tx, event.ID); err != nil {
 		return events.Event{}, err
 	}
-	if err := checkAcceptance(tx, event, recipient.ID); err != nil {
+	if err := s.checkAcceptance(tx, event, recipient.ID); err != nil {
 		return events.Event{}, err
 	}
 	if err := payouts.RemoveBankAccount(tx, event.ID); err != nil {
@@ -94,8 +94,8 @@ func (s *Service) transferEvent(tx *gorm.DB, event events.Event, offer Offer, se
 }
 
 // checkAcceptance is checkEvent for the recipient, who must not read about the host's other events.
-func checkAcceptance(db *gorm.DB, event events.Event, recipientID uuid.UUID) error {
-	err := checkEvent(db, event)
+func (s *Service) checkAcceptance(db *gorm.DB, event events.Event, recipientID uuid.UUID) error {
+	err := s.checkEvent(db, event)
 	if refusal, isRefused := errors.AsType[*apperror.Error](err); isRefused {
 		return apperror.Conflict(refusal.Code, "The host has something to settle first, such as a withdrawal or a refund. Ask them, and try again.")
 	}

@@ -11,7 +11,6 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
-	"ariya/internal/finance/payouts"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/contact"
@@ -82,7 +81,7 @@ func (s *Service) openOffer(tx *gorm.DB, offer Offer) error {
 		}
 		return apperror.Conflict("handover_pending", "You’ve already offered this event to "+latest.getContact()+". Cancel that request first.")
 	}
-	if err := checkEvent(tx, event); err != nil {
+	if err := s.checkEvent(tx, event); err != nil {
 		return err
 	}
 	if latest.Status == api.HandoverStatusOpen {
@@ -124,9 +123,9 @@ func (s *Service) insertOffer(tx *gorm.DB, event events.Event, offer Offer) erro
 }
 
 // checkEvent returns a conflict, written for the host, unless event can be handed over now.
-func checkEvent(db *gorm.DB, event events.Event) error {
+func (s *Service) checkEvent(db *gorm.DB, event events.Event) error {
 	if event.IsTakenDown {
 		return apperror.Conflict("event_removed", "Ariya has removed this event. Contact support to find out more.")
 	}
-	return payouts.CheckHandover(db, event)
+	return s.Payouts.CheckHandover(db, event)
 }

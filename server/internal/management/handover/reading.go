@@ -54,7 +54,7 @@ func (s *Service) GetHandover(ctx context.Context, event events.Event) (api.Hand
 			Name: offer.RecipientName, Phone: offer.Phone, Email: offer.Email, Status: offer.getStatusAt(s.Clock.Now()), ExpiresAt: offer.ExpiresAt.UTC(),
 		}
 	}
-	handover.Refusal, err = extractRefusal(checkEvent(db, event))
+	handover.Refusal, err = extractRefusal(s.checkEvent(db, event))
 	return handover, err
 }
 
@@ -82,7 +82,7 @@ func (s *Service) GetReceivedOffer(ctx context.Context, offerID uuid.UUID) (api.
 	if err != nil {
 		return api.ReceivedOfferState{}, err
 	}
-	refusal, err := extractRefusal(checkAcceptance(db, offer.Event, caller.ID))
+	refusal, err := extractRefusal(s.checkAcceptance(db, offer.Event, caller.ID))
 	state.Terms = &api.OfferTerms{Offer: s.toOfferResponse(offer), BalanceKobo: totals.BalanceKobo(), Refusal: refusal}
 	return state, err
 }

@@ -7,14 +7,16 @@ import (
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
+	"ariya/internal/finance/payouts"
 	"ariya/internal/platform/clock"
 )
 
 // Service makes, ends and accepts offers.
 type Service struct {
-	DB     *gorm.DB
-	Clock  clock.Clock
-	Auth   *auth.Service
-	Events *events.Service
-	Notify *notify.Service
+	DB      *gorm.DB
+	Clock   clock.Clock
+	Auth    *auth.Service
+	Events  *events.Service
+	Notify  *notify.Service
+	Payouts *payouts.Service
 }

@@ -12,6 +12,7 @@ import (
 	"ariya/internal/core/media"
 	"ariya/internal/core/notify"
 	"ariya/internal/gifting/registry"
+	"ariya/internal/sales/shop"
 )
 
 // TakeDownEvent removes the content of event, freezes its wallet, cancels it unless it is over, and resolves its reports.
@@ -42,10 +43,13 @@ func (s *Service) removeContent(tx *gorm.DB, eventID uuid.UUID) error {
 	if err := notify.DeleteEventMessages(tx, eventID); err != nil {
 		return err
 	}
+	if err := shop.RemoveContent(tx, []uuid.UUID{eventID}, s.Clock.Now()); err != nil {
+		return err
+	}
 	return registry.ArchiveAll(tx, eventID, s.Clock.Now())
 }
 
-// deleteImages deletes the cover and item photos of eventID. It keeps an image that another host's event shows,
+// deleteImages deletes the cover, item and product photos of eventID. It keeps an image that another host's event shows,
 // because a fake event can use the image id of the event that it copies.
 func deleteImages(tx *gorm.DB, eventID uuid.UUID) error {
 	var imageIDs []uuid.UUID
@@ -54,6 +58,8 @@ func deleteImages(tx *gorm.DB, eventID uuid.UUID) error {
 			SELECT id AS event_id, host_id, cover_image_id AS image_id FROM events WHERE cover_image_id IS NOT NULL
 			UNION ALL
 			SELECT event_id, host_id, image_id FROM registry_items JOIN events ON events.id = event_id WHERE image_id IS NOT NULL
+			UNION ALL
+			SELECT event_id, host_id, image_id FROM products JOIN events ON events.id = event_id WHERE image_id IS NOT NULL
 		)
 		SELECT image_id FROM uses AS own
 		WHERE event_id = @event AND NOT EXISTS (SELECT FROM uses WHERE image_id = own.image_id AND host_id <> own.host_id)`,

@@ -59,6 +59,24 @@ func (a Access) FindGuestName() *string {
 	return &a.OwnGuests[0].Name
 }
 
+// ListTrustedGuests returns the OwnGuests that an order may be tied to. An unverified reply counts only through its own link,
+// because a stranger may have that link.
+func (a Access) ListTrustedGuests() []guests.Guest {
+	return slices.DeleteFunc(slices.Clone(a.OwnGuests), func(entry guests.Guest) bool { return entry.IsContactUnverified && entry.ID != a.BuyerID })
+}
+
+// CheckSalesOpen refuses an order while event does not allow action.
+func CheckSalesOpen(event events.Event, action api.EventAction) error {
+	switch restriction := event.FindRestriction(action); {
+	case restriction == nil:
+		return nil
+	case restriction.IsTemporary:
+		return apperror.Conflict("sales_not_started", restriction.Reason+".")
+	default:
+		return apperror.Conflict("sales_ended", restriction.Reason+".")
+	}
+}
+
 // NarrowToVisible returns the event as the buyer sees it without a new ticket.
 func (a Access) NarrowToVisible() events.Event {
 	return guests.NarrowEvent(a.Event, a.OwnGuests...)

@@ -100,3 +100,9 @@ func (s *Service) PreviewCancellation(db *gorm.DB, eventID uuid.UUID) (Cancellat
 	preview.RefundPreview, err = previewRefunds(db, eventID, grossKoboByPaymentID)
 	return preview, err
 }
+
+// SumCancellationDebit returns what the refunds of PreviewCancellation would take from the wallet.
+func (s *Service) SumCancellationDebit(db *gorm.DB, eventID uuid.UUID) (int64, error) {
+	preview, err := s.PreviewCancellation(db, eventID)
+	return preview.DebitKobo, err
+}

@@ -73,3 +73,12 @@ func sellWithoutReservation(tx *gorm.DB, paymentID uuid.UUID) error {
 	}
 	return stock.ApplyChange(tx, stock.Change{Release: replacement.Units, Sell: order.listUnits()})
 }
+
+// PlaceUnpaidOrder stores an order without a checkout and sells all of its units, or refuses with the code "sold_out".
+func (s *Service) PlaceUnpaidOrder(tx *gorm.DB, order Order) error {
+	order.PlacedAt = new(s.Clock.Now())
+	if err := s.insertOrder(tx, order, []Payment{}); err != nil {
+		return err
+	}
+	return stock.ApplyChange(tx, stock.Change{Sell: order.listUnits()})
+}

@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -65,10 +66,8 @@ const ColumnsSQL = `orders.*,
 
 // NewOrder returns an unsaved order of lines, each of which has a different stock.
 func NewOrder(eventID uuid.UUID, kind api.PaymentKind, buyer buyers.Buyer, lines ...Line) Order {
-	order := Order{ID: uuid.New(), EventID: eventID, Kind: kind, Status: StatusPending, Buyer: buyer}
-	for index, line := range lines {
-		line.OrderID, line.LineIndex = order.ID, index
-		order.Lines = append(order.Lines, line)
+	order := Order{ID: uuid.New(), EventID: eventID, Kind: kind, Status: StatusPending, Buyer: buyer, Lines: lines}
+	for _, line := range lines {
 		order.UnitCount += line.Quantity
 		order.TotalKobo += line.ComputeTotalKobo()
 	}
@@ -124,7 +123,11 @@ const insertOrderSQL = `
 
 // insertOrder stores order, its lines and unpaidCheckouts, which must not be nil.
 func (s *Service) insertOrder(tx *gorm.DB, order Order, unpaidCheckouts []Payment) error {
-	linesJSON, err := json.Marshal(order.Lines)
+	lines := slices.Clone(order.Lines)
+	for index := range lines {
+		lines[index].OrderID, lines[index].LineIndex = order.ID, index
+	}
+	linesJSON, err := json.Marshal(lines)
 	if err != nil {
 		return err
 	}

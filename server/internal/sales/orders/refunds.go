@@ -23,6 +23,11 @@ type RefundPlan struct {
 	shares       []refundShare
 }
 
+// ComputeRemainingTotalKobo returns the order's total after the refund.
+func (p RefundPlan) ComputeRemainingTotalKobo() int64 {
+	return p.Order.TotalKobo - sumReturns(p.Returns)
+}
+
 // refundShare is the part of a refund that one payment returns.
 type refundShare struct {
 	payment    Payment
@@ -36,7 +41,7 @@ func (o Order) PlanPriceRefund(returns ...Return) RefundPlan {
 
 // PlanExcessRefund returns only what was paid beyond the price of the remaining units.
 func (o Order) PlanExcessRefund(returns ...Return) RefundPlan {
-	return o.planRefund(returns, o.sumKeptKobo()-(o.TotalKobo-sumReturns(returns)))
+	return o.planRefund(returns, o.PaidKobo-(o.TotalKobo-sumReturns(returns)))
 }
 
 func sumReturns(returns []Return) (totalKobo int64) {
@@ -47,11 +52,12 @@ func sumReturns(returns []Return) (totalKobo int64) {
 }
 
 // planRefund takes amountKobo from the online payments and then from the recorded ones, newest first.
+// Disputed money stays with its payment. Once the dispute is won it pays for nothing, and so is refunded.
 func (o Order) planRefund(returns []Return, amountKobo int64) RefundPlan {
 	plan := RefundPlan{Order: o, Returns: returns}
 	addShares := func(isOnline bool, limitKobo int64) (totalKobo int64) {
 		for _, payment := range slices.Backward(o.Payments) {
-			shareKobo := min(payment.KeptKobo, limitKobo-totalKobo)
+			shareKobo := min(payment.KeptKobo-payment.DisputedKobo, limitKobo-totalKobo)
 			if shareKobo > 0 && (payment.Method == MethodOnline) == isOnline {
 				plan.shares = append(plan.shares, refundShare{payment: payment, amountKobo: shareKobo})
 				totalKobo += shareKobo
@@ -113,10 +119,7 @@ func (s *Service) RefundUnits(tx *gorm.DB, plan RefundPlan, revoke Revoker) ([]p
 
 func recordRefund(tx *gorm.DB, plan RefundPlan) error {
 	for _, share := range plan.shares {
-		payment := share.payment
-		payment.KeptKobo -= share.amountKobo
-		payment.DisputedKobo = min(payment.DisputedKobo, payment.KeptKobo)
-		if err := tx.Select("kept_kobo", "disputed_kobo").Updates(&payment).Error; err != nil {
+		if err := tx.Model(&share.payment).Update("kept_kobo", share.payment.KeptKobo-share.amountKobo).Error; err != nil {
 			return err
 		}
 	}

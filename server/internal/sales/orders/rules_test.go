@@ -30,7 +30,7 @@ func TestReturnsOfALineAddUpToItsTotal(t *testing.T) {
 func TestExcessRefundReturnsOnlyWhatExceedsTheRemainingTotal(t *testing.T) {
 	t.Parallel()
 	for keptKobo, expected := range map[int64]int64{500: 0, 700: 0, 800: 100, 1000: 300} {
-		order := Order{TotalKobo: 1000, Payments: []Payment{{Method: MethodOnline, KeptKobo: keptKobo}}}
+		order := Order{TotalKobo: 1000, PaidKobo: keptKobo, Payments: []Payment{{Method: MethodOnline, KeptKobo: keptKobo}}}
 
 		assert.Equal(t, expected, order.PlanExcessRefund(Return{TotalKobo: 300}).OnlineKobo, keptKobo)
 	}
@@ -45,7 +45,7 @@ func TestPriceRefundStopsAtWhatThePaymentsHold(t *testing.T) {
 
 func TestRefundTakesOnlineMoneyBeforeRecordedMoney(t *testing.T) {
 	t.Parallel()
-	order := Order{TotalKobo: 1000, Payments: []Payment{
+	order := Order{TotalKobo: 1000, PaidKobo: 1000, Payments: []Payment{
 		{Method: MethodOnline, KeptKobo: 200}, {Method: MethodOnline, KeptKobo: 300}, {Method: "cash", KeptKobo: 500},
 	}}
 

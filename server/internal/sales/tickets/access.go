@@ -6,7 +6,9 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
 	"ariya/internal/attendance/questions"
+	"ariya/internal/platform/database"
 	"ariya/internal/sales/buyers"
 )
 
@@ -15,16 +17,9 @@ func dependsOnGuest(access buyers.Access) bool {
 	return len(access.OwnGuests) > 0 && (access.OwnGuests[0].NeedsTicket || access.Event.RequireApproval || !access.Event.IsPublic())
 }
 
-// listHolderIDs returns the OwnGuests that may take a ticket. An unverified reply takes one only through its own link,
-// because a stranger may have that link and its pass.
+// listHolderIDs returns the buyer's entries that may take a ticket.
 func listHolderIDs(access buyers.Access) []uuid.UUID {
-	guestIDs := []uuid.UUID{}
-	for _, entry := range access.OwnGuests {
-		if !entry.IsContactUnverified || entry.ID == access.BuyerID {
-			guestIDs = append(guestIDs, entry.ID)
-		}
-	}
-	return guestIDs
+	return database.MapRows(access.ListTrustedGuests(), func(entry guests.Guest) uuid.UUID { return entry.ID })
 }
 
 // GetCatalog returns the tiers that the caller, or the holder of inviteToken, can choose from.

@@ -113,13 +113,11 @@ func BuildSalesPath(eventID uuid.UUID, inviteToken string) string {
 }
 
 func (s *Service) checkOrderable(tier Tier, access buyers.Access) error {
+	if err := buyers.CheckSalesOpen(access.Event, api.EventActionSellTickets); err != nil {
+		return err
+	}
 	status := tier.computeStatus(access.Event, s.Clock.Now())
-	restriction := access.Event.FindRestriction(api.EventActionSellTickets)
 	switch {
-	case restriction != nil && restriction.IsTemporary:
-		return apperror.Conflict("sales_not_started", restriction.Reason+".")
-	case restriction != nil:
-		return apperror.Conflict("sales_ended", restriction.Reason+".")
 	case access.NeedsApproval():
 		return apperror.Forbidden("The host approves guests first. Ask to attend, and get your ticket once you’re approved.")
 	case status == api.TicketTierStatusSoldOut:

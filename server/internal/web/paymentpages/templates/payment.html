@@ -47,6 +47,7 @@
   {{- else if eq .RefusalReason "sold_out"}}What you chose sold out before your payment arrived, so you get all of it back.
   {{- else if eq .RefusalReason "host_deleted"}}The host closed their account before your payment arrived, so you get all of it back.
   {{- else if eq .RefusalReason "not_approved"}}You were no longer on the guest list when your payment arrived, so you get all of it back.
+  {{- else if eq .RefusalReason "not_owed"}}Your order had nothing left to pay when this payment arrived, so you get all of it back.
   {{- else if eq .RefusalReason "event_cancelled"}}The event was cancelled before your payment arrived, so you get all of it back.
   {{- else if eq .RefusalReason "event_ended"}}The event ended before your payment arrived, so you get all of it back.
   {{- else if eq $state "refunded"}}A refund goes to the card or account that you paid with.
