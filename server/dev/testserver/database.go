@@ -148,14 +148,9 @@ func openEmptyDatabase(tb testing.TB, addresses localservices.Addresses, admin *
 	}
 
 	databaseURL := addresses.BuildDatabaseURL(name)
-	db, err := database.Open(ctx, databaseURL, 2, disableStatementCache)
+	db, err := database.Open(ctx, databaseURL, 2)
 	require.NoError(tb, err)
 	return lockedDatabase{name: name, url: databaseURL, admin: admin, db: db}
-}
-
-// disableStatementCache lets a connection outlive a test that changes the schema.
-func disableStatementCache(config *pgx.ConnConfig) {
-	config.DefaultQueryExecMode = pgx.QueryExecModeDescribeExec
 }
 
 // release empties the database for the next test, or unlocks it when it cannot be reused.
