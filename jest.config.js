@@ -11,6 +11,24 @@ const transformedPackages = [
   'standard-navigation',
 ];
 
+// A module reads these as local variables. In Jest's sandbox, each read of a global calls into C++.
+const injectedGlobals = [
+  'Array',
+  'Boolean',
+  'Error',
+  'Function',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'RegExp',
+  'Set',
+  'String',
+  'WeakMap',
+];
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -24,6 +42,7 @@ function createProject(platform) {
       // These builds run in Node as they are published.
       'node_modules/react-native-(screens|svg)/lib/commonjs/',
     ],
+    sandboxInjectedGlobals: injectedGlobals,
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '@shopify/flash-list/jestSetup',

@@ -33,3 +33,6 @@ console.warn = (message, ...details) => {
 
 // React and Reanimated record a stack trace for each element and worklet. Jest's 100 frames make that slow.
 Error.stackTraceLimit = 10;
+
+// The preset's version is a mock function, which records each of React's thousands of calls.
+performance.now = Date.now;
