@@ -8,6 +8,7 @@ import (
 
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
+	"gorm.io/gorm"
 
 	"ariya/migrations"
 )
@@ -28,10 +29,16 @@ func Migrate(ctx context.Context, databaseURL string) (err error) {
 	if err != nil {
 		return err
 	}
-	if _, err := provider.Up(ctx); err != nil {
-		return fmt.Errorf("apply migrations: %w", err)
-	}
-	return nil
+	// The lock belongs to a transaction on the other connection, because PgBouncer does not keep a session's locks with its client.
+	return RunTransaction(ctx, db, func(tx *gorm.DB) error {
+		if err := tx.Exec("SELECT pg_advisory_xact_lock(?)", lock.DefaultLockID).Error; err != nil {
+			return fmt.Errorf("lock migrations: %w", err)
+		}
+		if _, err := provider.Up(ctx); err != nil {
+			return fmt.Errorf("apply migrations: %w", err)
+		}
+		return nil
+	})
 }
 
 // CheckMigrated returns an error when pool's database has pending migrations.
@@ -51,9 +58,5 @@ func CheckMigrated(ctx context.Context, pool *sql.DB) error {
 }
 
 func newMigrationProvider(pool *sql.DB) (*goose.Provider, error) {
-	locker, err := lock.NewPostgresSessionLocker()
-	if err != nil {
-		return nil, err
-	}
-	return goose.NewProvider(goose.DialectPostgres, pool, migrations.Files, goose.WithSessionLocker(locker))
+	return goose.NewProvider(goose.DialectPostgres, pool, migrations.Files)
 }
