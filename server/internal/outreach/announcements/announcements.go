@@ -81,7 +81,7 @@ func (s *Service) CreateAnnouncement(ctx context.Context, eventID, key uuid.UUID
 	load := func(tx *gorm.DB, announcementID uuid.UUID) (Announcement, error) {
 		return getAnnouncement(tx, eventID, announcementID)
 	}
-	return idempotency.RunOnce(ctx, s.DB, idempotency.Request{Scope: "announcements:" + eventID.String(), Key: key, Body: input}, create, load)
+	return idempotency.RunOnce(ctx, s.DB, idempotency.NewRequest("announcements:"+eventID.String(), &key, input), create, load)
 }
 
 // UpdateAnnouncement applies changes to a scheduled announcement.

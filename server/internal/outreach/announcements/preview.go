@@ -3,9 +3,9 @@ package announcements
 import (
 	"context"
 	"fmt"
-	"maps"
 	"slices"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
@@ -13,7 +13,6 @@ import (
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
 	"ariya/internal/platform/database"
-	"ariya/internal/platform/text"
 )
 
 var allAudiences = []api.AnnouncementAudience{
@@ -24,7 +23,11 @@ var allAudiences = []api.AnnouncementAudience{
 // PreviewAnnouncement counts the guests and the SMS of input as if it were sent now.
 func (s *Service) PreviewAnnouncement(ctx context.Context, event events.Event, input api.AnnouncementInput) (api.AnnouncementPreview, error) {
 	db, draft := s.DB.WithContext(ctx), newAnnouncement(event.ID, input)
-	audience, delivery, err := s.previewDelivery(db, event, draft)
+	var audience []guests.Guest
+	if err := selectAudience(db, event, draft).Select(contactColumns).Find(&audience).Error; err != nil {
+		return api.AnnouncementPreview{}, fmt.Errorf("read contacts of audience %s of event %s: %w", draft.Audience, event.ID, err)
+	}
+	delivery, err := s.previewDelivery(db, event, draft, audience)
 	if err != nil {
 		return api.AnnouncementPreview{}, err
 	}
@@ -43,42 +46,40 @@ func (s *Service) PreviewAnnouncement(ctx context.Context, event events.Event, i
 	}, err
 }
 
-// ListAudience returns a page of the guests behind one count of PreviewAnnouncement.
-func (s *Service) ListAudience(
-	ctx context.Context, event events.Event, input api.AnnouncementInput, reach api.AudienceReach, request database.PageRequest,
-) (api.AudienceGuestPage, error) {
-	db, draft := s.DB.WithContext(ctx), newAnnouncement(event.ID, input)
-	_, delivery, err := s.previewDelivery(db, event, draft)
-	if err != nil {
-		return api.AudienceGuestPage{}, err
-	}
-	query := selectUninvited(db, event, draft)
-	if reach != api.AudienceReachUninvited {
-		unreachableIDs := database.FormatUUIDArray(slices.Collect(maps.Keys(delivery.CauseByGuestID)))
-		query = selectAudience(db, event, draft).Where("(guests.id = ANY(?::uuid[])) = ?", unreachableIDs, reach == api.AudienceReachUnreachable)
-	}
-	page, err := database.FindPage(query, guests.NameOrder, request)
-	items := database.MapRows(page.Rows, func(guest guests.Guest) api.AudienceGuest {
-		return api.AudienceGuest{ID: guest.ID, Name: guest.Name, Phone: guest.Phone, Email: guest.Email, Cause: text.ToOptional(delivery.CauseByGuestID[guest.ID])}
-	})
-	return api.AudienceGuestPage{Items: items, NextCursor: page.NextCursor}, err
-}
+// contactColumns are what previewDelivery needs of a guest, and the key of guests.NameOrder.
+var contactColumns = []string{"id", "name", "search_name", "phone", "email", "invite_token"}
 
-// previewDelivery returns the audience of draft and how it would reach them. WhatsApp reaches everyone, because the host can choose the chat.
-func (s *Service) previewDelivery(db *gorm.DB, event events.Event, draft Announcement) ([]guests.Guest, notify.Preview, error) {
-	var audience []guests.Guest
-	if err := selectAudience(db, event, draft).Select("id", "name", "phone", "email", "invite_token").Find(&audience).Error; err != nil {
-		return nil, notify.Preview{}, fmt.Errorf("read contacts of audience %s of event %s: %w", draft.Audience, event.ID, err)
-	}
+// previewDelivery returns how draft would reach audience. WhatsApp reaches everyone, because the host can choose the chat.
+func (s *Service) previewDelivery(db *gorm.DB, event events.Event, draft Announcement, audience []guests.Guest) (notify.Preview, error) {
 	if draft.Channel == api.AnnouncementChannelWhatsapp {
-		return audience, notify.Preview{Summary: notify.Summary{ReachedCount: len(audience)}}, nil
+		return notify.Preview{Summary: notify.Summary{ReachedCount: len(audience)}}, nil
 	}
-	// The host's text alone decides which guests share a copy, so no subject or layout is built.
+	// The text decides only whether guests with one contact share a copy, so the others need none.
+	hasSharedContact := findSharedContacts(audience)
 	recipients := database.MapRows(audience, func(guest guests.Guest) notify.Recipient {
+		if !hasSharedContact[guest.ID] {
+			return guest.ToRecipient(notify.Content{})
+		}
 		return guest.ToRecipient(notify.Content{Body: s.personalizeMessage(draft.Message, guest)})
 	})
-	delivery, err := s.Notify.PreviewMessages(db, draft.newDispatch(event), recipients...)
-	return audience, delivery, err
+	return s.Notify.PreviewMessages(db, draft.newDispatch(event), recipients...)
+}
+
+// findSharedContacts returns the ids of the guests whose phone or email another guest of audience has too.
+func findSharedContacts(audience []guests.Guest) map[uuid.UUID]bool {
+	hasSharedContact, guestIDByContact := map[uuid.UUID]bool{}, make(map[string]uuid.UUID, len(audience))
+	for _, guest := range audience {
+		for _, contact := range []*string{guest.Phone, guest.Email} {
+			if contact == nil {
+				continue
+			}
+			if otherID, isShared := guestIDByContact[*contact]; isShared {
+				hasSharedContact[guest.ID], hasSharedContact[otherID] = true, true
+			}
+			guestIDByContact[*contact] = guest.ID
+		}
+	}
+	return hasSharedContact
 }
 
 func countAudiences(db *gorm.DB, event events.Event, draft Announcement) (map[string]int, error) {

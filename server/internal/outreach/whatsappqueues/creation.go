@@ -58,7 +58,7 @@ func (s *Service) StartInvitationQueue(ctx context.Context, event events.Event, 
 		}
 		return queue, err
 	}
-	request := idempotency.Request{Scope: "whatsapp-queues:" + event.ID.String(), Key: key, Body: input}
+	request := idempotency.NewRequest("whatsapp-queues:"+event.ID.String(), &key, input)
 	return idempotency.RunOnce(ctx, s.DB, request, fillQueue, openQueue)
 }
 

@@ -48,18 +48,22 @@ type StatusChange struct {
 	Status  api.QueueEntryStatus
 }
 
-// selectQueuedGuests selects the guests of queue who were sent its message or still need it.
+// selectQueuedGuests is filterQueuedGuests for a page. The lateral lookup keeps the planner from joining the whole guest list first.
 func selectQueuedGuests(db *gorm.DB, event events.Event, queue Queue) *gorm.DB {
+	return filterQueuedGuests(db, event, queue).
+		Table("whatsapp_queue_entries AS entries, LATERAL (SELECT * FROM guests WHERE id = entries.guest_id LIMIT 1) AS guests").
+		Select("guests.*, entries.id AS entry_id, entries.status AS entry_status, entries.sort_index")
+}
+
+// filterQueuedGuests keeps the guests of queue who were sent its message or still need it. The caller joins entries.
+func filterQueuedGuests(db *gorm.DB, event events.Event, queue Queue) *gorm.DB {
 	segment := guests.Segment{SubEventID: queue.SubEventID}
 	needsMessage := guests.FilterBySegment(event, segment)(db).
 		Where("guests.rsvp = entries.initial_rsvp AND (entries.was_invited OR NOT " + isInvitedSQL + ")")
 	if !queue.isForInvitations() {
 		needsMessage = guestlists.FilterWithin(event, segment, api.GuestFilter(*queue.Audience))(db)
 	}
-	return invitations.SelectInvitees(db, event.ID).
-		Select("guests.*, entries.id AS entry_id, entries.status AS entry_status, entries.sort_index").
-		Joins("JOIN whatsapp_queue_entries AS entries ON entries.guest_id = guests.id AND entries.queue_id = ?", queue.ID).
-		Where(needsMessage.Or("entries.status = 'sent'"))
+	return invitations.SelectInvitees(db, event.ID).Where("entries.queue_id = ?", queue.ID).Where(needsMessage.Or("entries.status = 'sent'"))
 }
 
 // SetEntryStatus applies change to a guest of queue, and returns their entry.
@@ -70,7 +74,7 @@ func (s *Service) SetEntryStatus(ctx context.Context, access events.Access, queu
 	}
 	var row queuedGuest
 	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		_, isReplay, err := idempotency.ClaimKey(tx, idempotency.Request{Scope: "queue-entries:" + event.ID.String(), Key: key, Body: change})
+		_, isReplay, err := idempotency.ClaimKey(tx, idempotency.NewRequest("queue-entries:"+event.ID.String(), &key, change))
 		if err != nil {
 			return err
 		}
