@@ -24,6 +24,7 @@ var ownerByTable = map[string]string{
 	"audit_entries":     "core/audit",
 	"image_variants":    "core/media",
 	"images":            "core/media",
+	"archived_outcomes": "core/notify",
 	"messages":          "core/notify",
 	"unsubscriptions":   "core/notify",
 
@@ -81,6 +82,9 @@ var ownerByTable = map[string]string{
 	"mc_links":           "gifting/emcee",
 	"read_marks":         "gifting/emcee",
 	"spray_configs":      "gifting/sprays",
+	"givers":             "gifting/thankyous",
+	"giver_gifts":        "gifting/thankyous",
+	"giver_changes":      "gifting/thankyous",
 	"thank_you_marks":    "gifting/thankyous",
 	"thank_you_messages": "gifting/thankyous",
 	"transfer_accounts":  "gifting/transferaccounts",

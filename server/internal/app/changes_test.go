@@ -28,6 +28,7 @@ var tablesWithoutTopic = []string{
 	"gate_codes", "guest_imports", "guest_list_versions", "card_batches", "invite_link_replies", "invitation_batches", "announcement_guests",
 	"admissions", "stock_reservations", "ticket_orders", "shop_orders", "order_lines", "order_payments", "read_marks",
 	"operator_sessions", "audit_entries", "task_alerts", "ledger_differences",
+	"archived_outcomes", "givers", "giver_gifts", "giver_changes",
 }
 
 func selectChangeTriggers(db *gorm.DB) *gorm.DB {

@@ -13,6 +13,7 @@ import (
 
 // registerJobs lists every sweep and task.
 func registerJobs(runner *jobs.Runner, s *services) {
+	registerRetentionJobs(runner, s)
 	runner.RegisterSweep(jobs.QueueSMS, notify.ChannelSMS.GetSweepName(), s.notify.CreateDeliverySweep(notify.ChannelSMS))
 	runner.RegisterSweep(jobs.QueueEmail, notify.ChannelEmail.GetSweepName(), s.notify.CreateDeliverySweep(notify.ChannelEmail))
 	runner.RegisterSweep(jobs.QueueDefault, notify.ChannelPush.GetSweepName(), s.notify.CreateDeliverySweep(notify.ChannelPush))
@@ -22,6 +23,7 @@ func registerJobs(runner *jobs.Runner, s *services) {
 	runner.RegisterSweep(jobs.QueueDefault, "handover:expire-offers", s.handover.ExpireOffers)
 	runner.RegisterSweep(jobs.QueueDefault, "announcements:send-due", s.announcements.SendDueMessages)
 	runner.RegisterSweep(jobs.QueueDefault, "pledges:send-due-reminders", s.pledges.SendDueReminders)
+	runner.RegisterSlowSweep(jobs.QueueDefault, "thank-yous:refresh-givers", s.thankyous.RefreshChangedEvents)
 	runner.RegisterSweep(jobs.QueueDefault, "gifts:refresh-name-totals", s.gifts.RefreshNameTotals)
 
 	runner.RegisterSweep(jobs.QueueMoney, "wallet:poll-settlements", s.settlements.PollSettlements)

@@ -10,35 +10,51 @@ import (
 	"ariya/internal/platform/database"
 )
 
-const isQueuedSQL = "status = 'queued'"
+const (
+	isQueuedSQL = "status = 'queued'"
+	// outcomeOrderSQL puts a recipient's outcome first: the most successful message of the latest send.
+	outcomeOrderSQL = "created_at DESC, array_position('{sent,queued,failed}'::text[], status), id"
+	// isOutcomeSQL holds for the rows of messages that SelectOutcomes selects. It costs one index lookup a row.
+	isOutcomeSQL = `messages.id = (
+		SELECT id FROM messages AS attempts
+		WHERE event_id = messages.event_id AND batch_id = messages.batch_id AND coalesce(guest_id, id) = coalesce(messages.guest_id, messages.id)
+		ORDER BY ` + outcomeOrderSQL + " LIMIT 1)"
+)
 
 // GetNoticeBatchID returns the batch of all notices of one kind to an event's guests.
 func GetNoticeBatchID(eventID uuid.UUID, kind Kind) uuid.UUID {
 	return uuid.NewSHA1(eventID, []byte(kind))
 }
 
-// SelectOutcomes selects, under the name outcomes, one message for each recipient of each batch:
-// the most successful one of the latest send.
+// SelectOutcomes selects, under the name outcomes, one message for each recipient of each batch.
 func SelectOutcomes(db *gorm.DB, eventID uuid.UUID, batchIDs ...uuid.UUID) *gorm.DB {
 	return db.Table("(?) AS outcomes", db.Raw(`
 		SELECT DISTINCT ON (batch_id, coalesce(guest_id, id)) * FROM messages
 		WHERE event_id = ? AND batch_id = ANY(?::uuid[])
-		ORDER BY batch_id, coalesce(guest_id, id), created_at DESC, array_position('{sent,queued,failed}'::text[], status)`,
+		ORDER BY batch_id, coalesce(guest_id, id), `+outcomeOrderSQL,
 		eventID, database.FormatUUIDArray(batchIDs)))
 }
 
-// CountOutcomes counts the recipients of each batch by outcome. A batch without messages has no entry.
+// SelectGuestOutcomes selects the outcome of each guest of a batch. A page in the order of sort_name reads only its own rows.
+func SelectGuestOutcomes(db *gorm.DB, eventID, batchID uuid.UUID) *gorm.DB {
+	return db.Table("messages").Where("event_id = ? AND batch_id = ? AND sort_name IS NOT NULL", eventID, batchID).Where(isOutcomeSQL)
+}
+
+// CountOutcomes counts the recipients of each batch by outcome, archived ones included. A batch without recipients has no entry.
 func CountOutcomes(db *gorm.DB, eventID uuid.UUID, batchIDs ...uuid.UUID) (map[uuid.UUID]api.MessageCounts, error) {
 	var rows []struct {
 		api.MessageCounts
 		BatchID uuid.UUID
 	}
-	err := SelectOutcomes(db, eventID, batchIDs...).Select(`batch_id,
-		count(*) FILTER (WHERE status = 'queued') AS queued_count,
-		count(*) FILTER (WHERE status = 'sent') AS sent_count,
-		count(*) FILTER (WHERE status = 'failed') AS failed_count,
-		count(*) FILTER (WHERE status = 'unreachable') AS unreachable_count,
-		count(*) FILTER (WHERE status = 'stale') AS stale_count`).Group("batch_id").Scan(&rows).Error
+	current := SelectOutcomes(db, eventID, batchIDs...).Select("batch_id, status, 1 AS recipient_count")
+	archived := db.Table("archived_outcomes").Select("batch_id, status, recipient_count").
+		Where("event_id = ? AND batch_id = ANY(?::uuid[])", eventID, database.FormatUUIDArray(batchIDs))
+	err := db.Table("(? UNION ALL ?) AS recipients", current, archived).Select(`batch_id,
+		coalesce(sum(recipient_count) FILTER (WHERE status = 'queued'), 0) AS queued_count,
+		coalesce(sum(recipient_count) FILTER (WHERE status = 'sent'), 0) AS sent_count,
+		coalesce(sum(recipient_count) FILTER (WHERE status = 'failed'), 0) AS failed_count,
+		coalesce(sum(recipient_count) FILTER (WHERE status = 'unreachable'), 0) AS unreachable_count,
+		coalesce(sum(recipient_count) FILTER (WHERE status = 'stale'), 0) AS stale_count`).Group("batch_id").Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("count messages of event %s: %w", eventID, err)
 	}

@@ -30,6 +30,6 @@ func LockUnconfirmed(tx *gorm.DB, user auth.User) error {
 	return tx.Exec(`
 		SELECT FROM payments
 		WHERE status <> 'succeeded'
-		  AND (event_id IN (SELECT id FROM events WHERE host_id = ?) OR payer_user_id = ? OR payer_phone = ? OR payer_email = ?)
+		  AND (event_id = ANY(ARRAY(SELECT id FROM events WHERE host_id = ?)) OR payer_user_id = ? OR payer_phone = ? OR payer_email = ?)
 		ORDER BY id FOR NO KEY UPDATE`, user.ID, user.ID, user.Phone, user.Email).Error
 }

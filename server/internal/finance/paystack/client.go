@@ -28,6 +28,9 @@ const (
 
 // Client calls Paystack with a secret key.
 type Client struct {
+	// ObserveCall receives the endpoint and the HTTP status of each call. The status is 0 without a response.
+	ObserveCall func(endpoint string, status int)
+
 	baseURL    string
 	secretKey  string
 	pacer      *Pacer
@@ -39,10 +42,11 @@ func NewClient(baseURL, secretKey string, pacer *Pacer) *Client {
 	transport := http.DefaultTransport.(*http.Transport).Clone()
 	transport.MaxIdleConnsPerHost = maxIdleConnections
 	return &Client{
-		baseURL:    strings.TrimSuffix(baseURL, "/"),
-		secretKey:  secretKey,
-		pacer:      pacer,
-		httpClient: &http.Client{Transport: transport, Timeout: requestTimeout},
+		ObserveCall: func(string, int) {},
+		baseURL:     strings.TrimSuffix(baseURL, "/"),
+		secretKey:   secretKey,
+		pacer:       pacer,
+		httpClient:  &http.Client{Transport: transport, Timeout: requestTimeout},
 	}
 }
 
@@ -77,6 +81,7 @@ func sendRequest[Data any](ctx context.Context, c *Client, method, path string, 
 	}
 	response, err := c.httpClient.Do(request)
 	if err != nil {
+		c.ObserveCall(string(target), 0)
 		// The URL can hold an account number, which must not reach the log.
 		if urlError, ok := errors.AsType[*url.Error](err); ok {
 			err = urlError.Err
@@ -84,6 +89,7 @@ func sendRequest[Data any](ctx context.Context, c *Client, method, path string, 
 		return envelope[Data]{}, fmt.Errorf("call Paystack: %w", err)
 	}
 	defer response.Body.Close()
+	c.ObserveCall(string(target), response.StatusCode)
 	c.pacer.recordResponse(ctx, target, response)
 	content, err := io.ReadAll(io.LimitReader(response.Body, maxResponseBytes))
 	if err != nil {

@@ -35,6 +35,7 @@ func (s *Service) RecordGift(ctx context.Context, access events.Access, key *uui
 		return loadEntry(tx, giftID)
 	}
 	request := idempotency.NewRequest("recorded-gifts:"+access.Event.ID.String(), key, input)
+	request.CanExpire = false // A repetition would count the gift twice.
 	return idempotency.RunOnce(ctx, s.DB, request, createEntry, loadEntry)
 }
 

@@ -141,7 +141,7 @@ func (s *Service) isRepeatOf(previous notify.Message, pledge Pledge) bool {
 
 func (s *Service) sendOnce(ctx context.Context, event events.Event, key, pledgeID uuid.UUID, send func(tx *gorm.DB) error) error {
 	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		_, isReplay, err := idempotency.ClaimKey(tx, idempotency.Request{Scope: "pledge-reminders:" + event.ID.String(), Key: key, Body: pledgeID})
+		_, isReplay, err := idempotency.ClaimKey(tx, idempotency.NewRequest("pledge-reminders:"+event.ID.String(), &key, pledgeID))
 		if err != nil || isReplay {
 			return err
 		}

@@ -33,11 +33,14 @@ type StatusChange struct {
 func (s *Service) SetStatus(ctx context.Context, access events.Access, key uuid.UUID, change StatusChange) error {
 	scope := "thank-yous:" + access.Event.ID.String()
 	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		_, isReplay, err := idempotency.ClaimKey(tx, idempotency.Request{Scope: scope, Key: key, Body: change})
-		if err != nil || isReplay {
+		_, isReplay, err := idempotency.ClaimKey(tx, idempotency.NewRequest(scope, &key, change))
+		if err != nil {
 			return err
 		}
-		if err := database.LockKey(tx, scope); err != nil {
+		if isReplay {
+			return nil
+		}
+		if err := applyGiverChanges(tx, access.Event.ID); err != nil {
 			return err
 		}
 		return s.applyChange(tx, access, change)
@@ -46,11 +49,7 @@ func (s *Service) SetStatus(ctx context.Context, access events.Access, key uuid.
 
 func (s *Service) applyChange(tx *gorm.DB, access events.Access, change StatusChange) error {
 	eventID := access.Event.ID
-	giverKey, err := getGiverKey(tx, eventID, change.GiftID)
-	if err != nil {
-		return err
-	}
-	current, err := getGiver(tx, eventID, giverKey)
+	current, err := getGiverOfGift(tx, eventID, change.GiftID)
 	switch {
 	case err != nil:
 		return err
@@ -61,13 +60,13 @@ func (s *Service) applyChange(tx *gorm.DB, access events.Access, change StatusCh
 	case change.Status == api.QueueEntryStatusPending:
 		return undoChange(tx, eventID, current.LastChangeNumber)
 	default:
-		return s.markUnthankedGifts(tx, access, giverKey, change.Status)
+		return s.markUnthankedGifts(tx, access, current.ID, change.Status)
 	}
 }
 
-func (s *Service) markUnthankedGifts(tx *gorm.DB, access events.Access, giverKey string, status api.QueueEntryStatus) error {
+func (s *Service) markUnthankedGifts(tx *gorm.DB, access events.Access, giverID uuid.UUID, status api.QueueEntryStatus) error {
 	eventID := access.Event.ID
-	unthankedGifts := selectGiftsOfGiver(tx, eventID, giverKey).Where("gifts.thanked_at IS NULL").Select("gifts.id, gifts.event_id")
+	unthankedGifts := selectGiftsOfGivers(tx, giverID).Where("gifts.thanked_at IS NULL").Select("gifts.id, gifts.event_id")
 	var giftIDs []uuid.UUID
 	err := tx.Raw(`
 		INSERT INTO thank_you_marks (gift_id, event_id, change_number, marked_by)

@@ -17,6 +17,9 @@ const upcomingCount = 4
 
 // GetQueue returns the queue of access.Event. Its Previous is the giver whom access.User last thanked or skipped.
 func (s *Service) GetQueue(ctx context.Context, access events.Access) (api.ThankYouQueue, error) {
+	if err := s.refreshGivers(ctx, access.Event.ID); err != nil {
+		return api.ThankYouQueue{}, err
+	}
 	db, eventID := s.DB.WithContext(ctx), access.Event.ID
 	message, err := getMessage(db, access.Event)
 	if err != nil {
@@ -46,6 +49,9 @@ func (s *Service) GetQueue(ctx context.Context, access events.Access) (api.Thank
 
 // ListThankYous returns a page of the givers of event, the largest total first.
 func (s *Service) ListThankYous(ctx context.Context, event events.Event, params api.ListThankYousParams) (api.ThankYouPage, error) {
+	if err := s.refreshGivers(ctx, event.ID); err != nil {
+		return api.ThankYouPage{}, err
+	}
 	db := s.DB.WithContext(ctx)
 	message, err := getMessage(db, event)
 	if err != nil {
@@ -57,6 +63,9 @@ func (s *Service) ListThankYous(ctx context.Context, event events.Event, params 
 
 // GetThankYou returns the thank-you to the giver of giftID.
 func (s *Service) GetThankYou(ctx context.Context, event events.Event, giftID uuid.UUID) (api.ThankYou, error) {
+	if err := s.refreshGivers(ctx, event.ID); err != nil {
+		return api.ThankYou{}, err
+	}
 	db := s.DB.WithContext(ctx)
 	row, err := getGiverOfGift(db, event.ID, giftID)
 	if err != nil {

@@ -8,7 +8,7 @@ import (
 	"ariya/internal/platform/clock"
 )
 
-// Service reads and advances the thank-you queue. The queue is derived from the gifts on each read.
+// Service reads and advances the thank-you queue. Each operation first refreshes the stored givers from the changed gifts.
 type Service struct {
 	DB     *gorm.DB
 	Clock  clock.Clock

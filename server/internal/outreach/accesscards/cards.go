@@ -47,7 +47,7 @@ func (s *Service) PrintCards(ctx context.Context, event events.Event, key uuid.U
 	if err := event.CheckAction(api.EventActionInvite); err != nil {
 		return api.AccessCardLink{}, err
 	}
-	request := idempotency.Request{Scope: "access-cards:" + event.ID.String(), Key: key, Body: input}
+	request := idempotency.NewRequest("access-cards:"+event.ID.String(), &key, input)
 	batch, err := idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, batchID uuid.UUID) (cardBatch, error) {
 		guestIDs, err := s.issueCards(tx, event, input)
 		return cardBatch{ID: batchID, EventID: event.ID, GuestIDs: guestIDs}, err

@@ -22,13 +22,13 @@ var noticeKinds = []notify.Kind{notify.KindCancellation, notify.KindPass, notify
 // guestMessage is a message with the key by which its guest is sorted.
 type guestMessage struct {
 	notify.Message
-	SearchName string
+	SortName string
 }
 
 var nameOrder = database.KeysetOrder[guestMessage, string]{
-	KeyColumn:   "guests.search_name",
-	IDColumn:    "guests.id",
-	GetPosition: func(row guestMessage) (string, uuid.UUID) { return row.SearchName, *row.GuestID },
+	KeyColumn:   "sort_name",
+	IDColumn:    "guest_id",
+	GetPosition: func(row guestMessage) (string, uuid.UUID) { return row.SortName, *row.GuestID },
 }
 
 // ListNoticeBatches counts the outcomes of each kind of notice that the event's guests were sent.
@@ -49,9 +49,9 @@ func (s *Service) ListOutcomes(
 	ctx context.Context, event events.Event, batchID uuid.UUID, status *api.MessageStatus, request database.PageRequest,
 ) (api.MessageOutcomePage, error) {
 	db := s.DB.WithContext(ctx)
-	query := selectGuestMessages(db, event.ID, batchID)
+	query := notify.SelectGuestOutcomes(db, event.ID, batchID)
 	if status != nil {
-		query = query.Where("outcomes.status = ?", *status)
+		query = query.Where("status = ?", *status)
 	}
 	page, err := database.FindPage(query, nameOrder, request)
 	if err != nil {
@@ -83,10 +83,6 @@ func countOutcomes(db *gorm.DB, eventID, batchID uuid.UUID) (api.MessageCounts, 
 		err = apperror.NotFound("message")
 	}
 	return countsByBatchID[batchID], err
-}
-
-func selectGuestMessages(db *gorm.DB, eventID, batchID uuid.UUID) *gorm.DB {
-	return notify.SelectOutcomes(db, eventID, batchID).Select("outcomes.*, guests.search_name").Joins("JOIN guests ON guests.id = outcomes.guest_id")
 }
 
 // findGuests returns the guests of messages by id, including the removed ones.

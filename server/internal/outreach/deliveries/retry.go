@@ -37,13 +37,13 @@ func (s *Service) RetryBatch(ctx context.Context, event events.Event, batchID, k
 		}
 		return countOutcomes(tx, event.ID, batchID)
 	}
-	return idempotency.RunOnce(ctx, s.DB, idempotency.Request{Scope: "message-retries:" + event.ID.String(), Key: key, Body: batchID}, send, count)
+	return idempotency.RunOnce(ctx, s.DB, idempotency.NewRequest("message-retries:"+event.ID.String(), &key, batchID), send, count)
 }
 
 // collectRetries returns the batch's unsent messages that are still current, and marks the others stale.
 func (s *Service) collectRetries(tx *gorm.DB, event events.Event, batchID uuid.UUID) ([]retry, error) {
 	var unsent []guestMessage
-	if err := selectGuestMessages(tx, event.ID, batchID).Where("outcomes.status IN ('failed', 'unreachable')").Find(&unsent).Error; err != nil {
+	if err := notify.SelectGuestOutcomes(tx, event.ID, batchID).Where("status IN ('failed', 'unreachable')").Find(&unsent).Error; err != nil {
 		return nil, fmt.Errorf("read unsent messages of batch %s: %w", batchID, err)
 	}
 	guestByID, err := findGuests(tx, unsent)

@@ -26,7 +26,7 @@ type invitationBatch struct {
 
 // SendInvitations queues one invitation for each guest that input selects, and saves its message on the event.
 func (s *Service) SendInvitations(ctx context.Context, event events.Event, key uuid.UUID, input api.SendInvitationsInput) (api.SendInvitationsResult, error) {
-	request := idempotency.Request{Scope: "invitations:" + event.ID.String(), Key: key, Body: input}
+	request := idempotency.NewRequest("invitations:"+event.ID.String(), &key, input)
 	batch, err := idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, batchID uuid.UUID) (invitationBatch, error) {
 		if input.GuestIds != nil {
 			if err := guests.CheckSelection(tx, event.ID, *input.GuestIds); err != nil {

@@ -88,7 +88,7 @@ func (r ReplyRequest) getCode() string {
 // toIdempotencyRequest leaves out the code, so a repeat with a newer code is the same request.
 func (r ReplyRequest) toIdempotencyRequest(eventID uuid.UUID) idempotency.Request {
 	r.Input.Code = nil
-	return idempotency.Request{Scope: "invite-link-replies:" + eventID.String(), Key: r.IdempotencyKey, Body: r.Input}
+	return idempotency.NewRequest("invite-link-replies:"+eventID.String(), &r.IdempotencyKey, r.Input)
 }
 
 // parseReply returns what the guest typed, without the link's terms.

@@ -23,6 +23,9 @@ type Config struct {
 	TrustedProxies []string `env:"TRUSTED_PROXIES" envDefault:"127.0.0.0/8,::1"`
 	AuthSecret     string   `env:"AUTH_SECRET,notEmpty"`
 
+	// MetricsAddress serves GET /metrics without authentication. Empty, no metrics are served.
+	MetricsAddress string `env:"METRICS_ADDRESS"`
+
 	DatabaseURL      string        `env:"DATABASE_URL,notEmpty"`
 	DatabasePoolSize int           `env:"DATABASE_POOL_SIZE" envDefault:"20"`
 	RedisURL         string        `env:"REDIS_URL,notEmpty"`

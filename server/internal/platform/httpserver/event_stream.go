@@ -35,7 +35,9 @@ func SendEventStream(c fiber.Ctx, messages <-chan []byte, onClose func()) error 
 	// The callback outlives c, which Fiber reuses for other requests.
 	connection := c.RequestCtx().Conn()
 	extendDeadline := func() { _ = connection.SetWriteDeadline(time.Now().Add(streamWriteTimeout)) }
+	recordClose := getObserver(c).ObserveStream(c.Route().Path)
 	return c.SendStreamWriter(func(writer *bufio.Writer) {
+		defer recordClose()
 		defer onClose()
 		for message := range messages {
 			extendDeadline()

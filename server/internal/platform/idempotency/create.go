@@ -15,9 +15,9 @@ import (
 // ErrAlreadyRemoved answers a repeated request whose result no longer exists.
 var ErrAlreadyRemoved = apperror.Conflict("already_removed", "This was already added, and has since been removed.")
 
-// NewRequest returns the Request of an operation whose key is optional. A nil key repeats no request.
+// NewRequest returns the Request of an operation that moves no money, so its key can expire. A nil key repeats no request.
 func NewRequest(scope string, key *uuid.UUID, body any) Request {
-	return Request{Scope: scope, Key: optional.GetOr(key, uuid.New()), Body: body}
+	return Request{Scope: scope, Key: optional.GetOr(key, uuid.New()), Body: body, CanExpire: true}
 }
 
 // RunOnce runs create in a transaction. A repeated request runs load instead, with the same resultID.

@@ -21,13 +21,16 @@ type Request struct {
 	Key uuid.UUID
 	// Body is compared, as JSON, with the body of the first request.
 	Body any
+	// CanExpire lets the key be deleted for its age, after which it executes again. It must be false for money.
+	CanExpire bool
 }
 
 type idempotencyKey struct {
-	Scope    string    `gorm:"primaryKey"`
-	Key      uuid.UUID `gorm:"primaryKey"`
-	BodyHash []byte
-	ResultID uuid.UUID
+	Scope     string    `gorm:"primaryKey"`
+	Key       uuid.UUID `gorm:"primaryKey"`
+	BodyHash  []byte
+	ResultID  uuid.UUID
+	CanExpire bool
 }
 
 // ClaimKey records request in the transaction that performs its effect, and returns the id for
@@ -39,7 +42,7 @@ func ClaimKey(tx *gorm.DB, request Request) (resultID uuid.UUID, isReplay bool, 
 		return uuid.Nil, false, err
 	}
 	bodyHash := sha256.Sum256(body)
-	claim := idempotencyKey{Scope: request.Scope, Key: request.Key, BodyHash: bodyHash[:], ResultID: uuid.New()}
+	claim := idempotencyKey{Scope: request.Scope, Key: request.Key, BodyHash: bodyHash[:], ResultID: uuid.New(), CanExpire: request.CanExpire}
 	insert := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&claim)
 	if insert.Error != nil {
 		return claim.ResultID, false, insert.Error

@@ -47,6 +47,9 @@ func (q QueueName) addNamespace(namespace string) string {
 
 // Runner registers, enqueues and executes tasks.
 type Runner struct {
+	// ObserveRun receives the result of each run. Set it before calling Start.
+	ObserveRun func(name string, runError error)
+
 	redisClient   *redis.Client
 	namespace     string
 	sweepInterval time.Duration
@@ -64,6 +67,7 @@ type Runner struct {
 // NewRunner creates a Runner whose queues are prefixed with namespace. Register handlers before calling Start.
 func NewRunner(redisClient *redis.Client, namespace string, sweepInterval time.Duration, logger *slog.Logger) *Runner {
 	return &Runner{
+		ObserveRun:     func(string, error) {},
 		redisClient:    redisClient,
 		namespace:      namespace,
 		sweepInterval:  sweepInterval,
@@ -87,7 +91,7 @@ func (r *Runner) RegisterTask(queue QueueName, name string, handle func(ctx cont
 		if err != nil {
 			return fmt.Errorf("parse payload of task %s: %w", name, err)
 		}
-		r.logFailure(name, handle(ctx, id))
+		r.recordResult(name, handle(ctx, id))
 		return nil
 	})
 }
@@ -160,8 +164,9 @@ func (r *Runner) sendTask(task *asynq.Task) (isDuplicate bool) {
 	return false
 }
 
-// logFailure keeps a failure out of asynq's retry queue and archive: the sweeps retry from PostgreSQL.
-func (r *Runner) logFailure(name string, err error) {
+// recordResult keeps a failure out of asynq's retry queue and archive: the sweeps retry from PostgreSQL.
+func (r *Runner) recordResult(name string, err error) {
+	r.ObserveRun(name, err)
 	if err != nil {
 		r.logger.Error("task failed", "task", name, "error", err)
 	}

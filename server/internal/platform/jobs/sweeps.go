@@ -69,7 +69,7 @@ func (r *Runner) addSweep(queue QueueName, name string, period time.Duration, ru
 			added.repeatRequest()
 			return nil
 		}
-		r.logFailure(name, err)
+		r.recordResult(name, err)
 		return nil
 	})
 }
