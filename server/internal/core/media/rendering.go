@@ -14,7 +14,7 @@ import (
 const (
 	// maxConcurrentRenders bounds memory: a render holds up to about 40 MB of pixels.
 	maxConcurrentRenders = 3
-	jpegQualityStep      = 10
+	jpegQualityStep      = 5
 )
 
 var renderSlots = semaphore.NewWeighted(maxConcurrentRenders)

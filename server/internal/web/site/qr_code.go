@@ -17,9 +17,14 @@ func RenderQRCode(content, label string) (template.HTML, error) {
 	modules := code.Bitmap()
 	var outline strings.Builder
 	for y, row := range modules {
+		// One rectangle for each run of dark modules. The quiet zone ends the last run.
+		runLength := 0
 		for x, isDark := range row {
 			if isDark {
-				fmt.Fprintf(&outline, "M%d %dh1v1h-1z", x, y)
+				runLength++
+			} else if runLength > 0 {
+				fmt.Fprintf(&outline, "M%d %dh%dv1h-%[3]dz", x-runLength, y, runLength)
+				runLength = 0
 			}
 		}
 	}
