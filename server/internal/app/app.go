@@ -18,6 +18,7 @@ import (
 	"ariya/internal/management/operator"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/config"
+	"ariya/internal/platform/database"
 	"ariya/internal/platform/httpserver"
 )
 
@@ -53,6 +54,9 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 	resources, err := openResources(ctx, cfg, dependencies)
 	if err != nil {
 		return nil, err
+	}
+	if err := database.ScheduleConnections(resources.db); err != nil {
+		return nil, errors.Join(err, resources.close())
 	}
 	services := createServices(cfg, resources)
 	registerHooks(resources, services)

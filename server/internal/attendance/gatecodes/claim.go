@@ -31,6 +31,7 @@ func (s *Service) ClaimCode(ctx context.Context, token string, key *uuid.UUID, n
 		return api.UsherSession{}, err
 	}
 	var response api.UsherSession
+	database.AttributeToEvent(ctx, unlockedCode.EventID)
 	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		event, err := s.Events.LockEvent(tx, unlockedCode.EventID)
 		if err != nil {

@@ -29,6 +29,11 @@ func (h Handler) ImportGuests(ctx context.Context, request api.ImportGuestsReque
 	if err != nil {
 		return nil, err
 	}
+	release, err := h.Service.reserveMemory(ctx, access.Event.ID, len(content))
+	if err != nil {
+		return nil, err
+	}
+	defer release()
 	if request.Params.DryRun != nil && *request.Params.DryRun {
 		preview, err := h.Service.PreviewImport(ctx, access.Event, content, choices)
 		return api.ImportGuests200JSONResponse(preview), err
@@ -42,6 +47,11 @@ func (h Handler) ExportGuests(ctx context.Context, request api.ExportGuestsReque
 	if err != nil {
 		return nil, err
 	}
+	release, err := h.Service.reserveMemory(ctx, access.Event.ID, 0)
+	if err != nil {
+		return nil, err
+	}
+	defer release()
 	var file bytes.Buffer
 	segment := guests.Segment{GroupName: request.Params.GroupName, TableLabel: request.Params.TableLabel, SubEventID: request.Params.SubEventID}
 	err = h.Service.ExportGuests(ctx, access.Event, segment, &file)

@@ -81,6 +81,9 @@ func (s *Service) UpdateOwnAnswers(ctx context.Context, inviteToken string, inpu
 		if err != nil {
 			return err
 		}
+		if err := database.RequireAttribution(tx, guest.EventID); err != nil {
+			return err
+		}
 		event, err := s.Events.GetEvent(tx, guest.EventID)
 		if err != nil {
 			return err

@@ -51,7 +51,9 @@ type Hook func(tx *gorm.DB, eventID uuid.UUID) error
 type MoveHook func(tx *gorm.DB, previous, moved Event) error
 
 // GetEvent returns an event without checking the caller's rights. db may be a transaction.
+// From then on, the request or job uses the event's share of the connection pool.
 func (s *Service) GetEvent(db *gorm.DB, eventID uuid.UUID) (Event, error) {
+	database.AttributeToEvent(db.Statement.Context, eventID)
 	event, err := database.TakeRow[Event](db.Where("id = ?", eventID), "event")
 	return event.AdvanceStatus(s.Clock.Now()), err
 }

@@ -8,19 +8,18 @@ import (
 
 	"github.com/disintegration/imaging"
 	_ "golang.org/x/image/webp" // Registers the WebP decoder.
-	"golang.org/x/sync/semaphore"
 
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/memory"
 )
 
 const (
 	maxPixelCount = 50_000_000
-	maxStoredSide = 1600
-	jpegQuality   = 80
+	// maxDecodeBytes allows fewer pixels in the encodings that take more memory, such as progressive JPEG.
+	maxDecodeBytes = bytesPerPixel * maxPixelCount
+	maxStoredSide  = 1600
+	jpegQuality    = 80
 )
-
-// pixelBudget bounds the memory of the concurrent decodes of the process.
-var pixelBudget = semaphore.NewWeighted(maxPixelCount)
 
 var (
 	acceptedFormats    = map[string]bool{"jpeg": true, "png": true, "webp": true}
@@ -40,16 +39,35 @@ func reencodeImage(ctx context.Context, upload []byte) (Image, error) {
 	if pixelCount > maxPixelCount {
 		return Image{}, apperror.TooLarge("This photo is too large. The limit is 50 megapixels.")
 	}
-	if err := pixelBudget.Acquire(ctx, pixelCount); err != nil {
+	decodeBytes := estimateDecodeBytes(upload, format, header)
+	if decodeBytes > maxDecodeBytes {
+		return Image{}, apperror.TooLarge("This photo is too large for its format. Save it at a smaller size, or as a standard JPEG.")
+	}
+	release, err := memory.Reserve(ctx, decodeBytes+estimateScalingBytes(header))
+	if err != nil {
 		return Image{}, err
 	}
-	defer pixelBudget.Release(pixelCount)
+	defer release()
+	return convertToStoredImage(upload)
+}
 
-	decoded, err := imaging.Decode(bytes.NewReader(upload), imaging.AutoOrientation(true))
+// estimateScalingBytes covers the first pass of the resize, and the copies of its result.
+func estimateScalingBytes(header image.Config) int64 {
+	const copyCount = 4
+	longSide, shortSide := min(max(header.Width, header.Height), maxStoredSide), min(header.Width, header.Height)
+	return bytesPerPixel * int64(longSide) * int64(shortSide+copyCount*min(shortSide, maxStoredSide))
+}
+
+func convertToStoredImage(upload []byte) (Image, error) {
+	decoded, err := imaging.Decode(bytes.NewReader(upload))
 	if err != nil {
 		return Image{}, errUnreadableImage
 	}
 	scaled := imaging.Fit(decoded, maxStoredSide, maxStoredSide, imaging.Linear)
+	// imaging.AutoOrientation would rotate before scaling, into a copy of up to 200 MB.
+	if makeUpright, isTransformed := transformsByOrientation[readOrientation(upload)]; isTransformed {
+		scaled = makeUpright(scaled)
+	}
 	// JPEG has no alpha channel, so transparent pixels would otherwise turn black.
 	background := imaging.New(scaled.Bounds().Dx(), scaled.Bounds().Dy(), color.White)
 	var encoded bytes.Buffer

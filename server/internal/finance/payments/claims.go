@@ -59,6 +59,7 @@ func LockRefunds(tx *gorm.DB, eventID uuid.UUID) error {
 // changeClaims runs change, which stores what Paystack reports of a payment's refunds or disputes, and then
 // derives the ledger and the purchase from the stored totals. Reports can therefore repeat and arrive in any order.
 func (s *Service) changeClaims(ctx context.Context, payment Payment, change func(tx *gorm.DB) error) error {
+	database.AttributeToEvent(ctx, payment.EventID)
 	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		if err := LockRefunds(tx, payment.EventID); err != nil {
 			return err

@@ -33,6 +33,12 @@ func (s *Service) updateUnconfirmed(ctx context.Context, charge paystack.Transac
 		if !isFound || payment.Status == api.PaymentStatusSucceeded {
 			return nil
 		}
+		// A gift of money waits for no lock of its event, so it is spared the restart.
+		if payment.Kind != api.PaymentKindSpray && payment.Kind != api.PaymentKindContribution {
+			if err := database.RequireAttribution(tx, payment.EventID); err != nil {
+				return err
+			}
+		}
 		return update(tx, payment)
 	})
 }

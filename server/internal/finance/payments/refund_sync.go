@@ -65,6 +65,7 @@ func (s *Service) processRefund(ctx context.Context, refund Refund) error {
 }
 
 func (s *Service) sendRefund(ctx context.Context, payment Payment, refund Refund) error {
+	database.AttributeToEvent(ctx, refund.EventID)
 	report, err := s.Paystack.CreateRefund(ctx, payment.ProviderRef, refund.Reference.String(), refund.AmountKobo)
 	switch {
 	case paystack.IsBalanceInsufficient(err):

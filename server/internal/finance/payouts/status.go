@@ -45,6 +45,9 @@ func (s *Service) updatePayout(ctx context.Context, payoutID uuid.UUID, update f
 		if result.RowsAffected == 0 {
 			return nil
 		}
+		if err := database.RequireAttribution(tx, payout.EventID); err != nil {
+			return err
+		}
 		return update(tx, payout)
 	})
 }

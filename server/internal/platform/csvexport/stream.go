@@ -54,7 +54,7 @@ func (s *Stream[Row]) fillBuffer() (err error) {
 
 func (s *Stream[Row]) writeNextPage() error {
 	// The request's context ends when the handler returns, which is before the body is read.
-	ctx, cancel := context.WithTimeout(context.Background(), exportPageTimeout)
+	ctx, cancel := context.WithTimeout(database.WithWorkload(context.Background(), database.WorkloadBackground), exportPageTimeout)
 	defer cancel()
 	page, err := s.FindPage(s.DB.WithContext(ctx), database.PageRequest{Limit: new(exportPageSize), Cursor: s.cursor})
 	if err != nil {

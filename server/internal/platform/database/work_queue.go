@@ -60,7 +60,7 @@ func (q WorkQueue[Row]) processBatch(ctx context.Context, rows []Row, process fu
 	results := make([]error, len(rows))
 	var workers sync.WaitGroup
 	for index, row := range rows {
-		workers.Go(func() { results[index] = process(ctx, row) })
+		workers.Go(func() { results[index] = process(WithWorkload(ctx, WorkloadBackground), row) })
 	}
 	workers.Wait()
 	for index, result := range results {

@@ -44,13 +44,16 @@ func New(logger *slog.Logger, trustedProxies []string, addressSecret string) *fi
 		TrustProxyConfig:   fiber.TrustProxyConfig{Proxies: trustedProxies},
 		ProxyHeader:        fiber.HeaderXForwardedFor,
 		EnableIPValidation: true,
-		// An open board stream then holds no read buffer.
+		// bodyReader then decides when a body enters memory, and enforces its limit.
+		StreamRequestBody: true,
+		// An idle connection then holds no buffers.
 		ReduceMemoryUsage: true,
 		// Handlers read multipart bodies themselves.
 		DisablePreParseMultipartForm: true,
 	})
-	server.Use(newRequestLogger(logger), recover.New(), prepareRequest, newAddressHasher(addressSecret), reportChangedTopics, newFloodLimiter())
-	server.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
+	bodies := newBodyReader()
+	server.Use(newRequestLogger(logger), recover.New(), bodies.receiveBody, prepareRequest, assignWorkload, newAddressHasher(addressSecret), reportChangedTopics, newFloodLimiter())
+	server.Use(bodies.loadBody, compress.New(compress.Config{Level: compress.LevelBestSpeed}))
 	return server
 }
 
@@ -85,7 +88,7 @@ func prepareRequest(c fiber.Ctx) error {
 	c.Set(fiber.HeaderReferrerPolicy, "no-referrer")
 
 	timeout := requestTimeout
-	if strings.HasPrefix(c.Get(fiber.HeaderContentType), fiber.MIMEMultipartForm) {
+	if isMultipart(c) {
 		timeout = uploadTimeout
 	}
 	ctx, cancel := context.WithTimeout(c.Context(), timeout)

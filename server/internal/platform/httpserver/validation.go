@@ -95,10 +95,6 @@ func authenticateRequest(c fiber.Ctx, operation *openapi3.Operation, authenticat
 }
 
 func validateRequest(c fiber.Ctx, input *openapi3filter.RequestValidationInput) error {
-	// Fiber would inflate a compressed body after the size check.
-	if c.Get(fiber.HeaderContentEncoding) != "" {
-		return errUnreadableRequest
-	}
 	requestBody := input.Route.Operation.RequestBody
 	isUpload := requestBody != nil && requestBody.Value.Content[fiber.MIMEMultipartForm] != nil
 	if !isUpload && len(c.BodyRaw()) > maxJSONBytes {

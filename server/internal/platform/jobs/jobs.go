@@ -16,6 +16,8 @@ import (
 	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
+
+	"ariya/internal/platform/database"
 )
 
 const (
@@ -116,6 +118,7 @@ func (r *Runner) Start(shutdownTimeout time.Duration) error {
 	if err := r.scheduleSweeps(); err != nil {
 		return err
 	}
+	r.mux.Use(assignWorkload)
 	// An asynq server shares its workers among its queues, so each queue gets a server.
 	for _, queue := range queueNames {
 		server := asynq.NewServerFromRedisClient(r.redisClient, asynq.Config{
@@ -132,6 +135,13 @@ func (r *Runner) Start(shutdownTimeout time.Duration) error {
 		r.servers = append(r.servers, server)
 	}
 	return nil
+}
+
+// assignWorkload keeps the jobs within their share of the database pool.
+func assignWorkload(next asynq.Handler) asynq.Handler {
+	return asynq.HandlerFunc(func(ctx context.Context, task *asynq.Task) error {
+		return next.ProcessTask(database.WithWorkload(ctx, database.WorkloadBackground), task)
+	})
 }
 
 // Shutdown stops the schedule and waits for the running tasks.

@@ -53,6 +53,6 @@ func (p Pages) RegisterRoutes(router fiber.Router) {
 	router.Get("/e/:id/gifts", site.UseErrorPage, p.newPublicEventRedirect("/gifts"))
 	router.Get("/e/:id/request", site.UseErrorPage, p.showAttendanceRequest)
 	router.Post("/e/:id/request", site.UseErrorPage, p.submitAttendanceRequest)
-	router.Get("/cards/:token", site.UseErrorPage, p.showAccessCards)
-	router.Get("/guest-lists/:token", site.UseErrorPage, p.showGuestList)
+	router.Get("/cards/:token", site.UseErrorPage, reservePrintMemory, p.showAccessCards)
+	router.Get("/guest-lists/:token", site.UseErrorPage, reservePrintMemory, p.showGuestList)
 }

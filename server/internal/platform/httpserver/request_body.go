@@ -1,0 +1,150 @@
+package httpserver
+
+import (
+	"errors"
+	"fmt"
+	"io"
+	"io/fs"
+	"os"
+	"strings"
+	"sync/atomic"
+
+	"github.com/gofiber/fiber/v3"
+	"golang.org/x/sync/semaphore"
+
+	"ariya/internal/platform/apperror"
+)
+
+const (
+	// maxBufferedBytes is the largest body that is read straight into memory.
+	maxBufferedBytes = 64 << 10
+	// maxSpooledBytes bounds the temporary files of all requests together.
+	maxSpooledBytes = 1 << 30
+	// The budgets of the larger bodies that are in memory at once. JSON takes many times its size once decoded.
+	uploadBudgetBytes = 24 << 20
+	jsonBudgetBytes   = 4 << 20
+)
+
+var errSpoolFull = apperror.Unavailable("unavailable", "Ariya is busy right now. Please try again.")
+
+// bodyReader bounds the memory of request bodies. A large body is first received into a temporary
+// file, so a slow sender holds no part of a budget.
+type bodyReader struct {
+	spooledBytes atomic.Int64
+	// The budgets are separate so that no scan waits behind photos or behind another event's writes.
+	uploadBudget, urgentBudget, defaultBudget *semaphore.Weighted
+}
+
+func newBodyReader() *bodyReader {
+	return &bodyReader{
+		uploadBudget:  semaphore.NewWeighted(uploadBudgetBytes),
+		urgentBudget:  semaphore.NewWeighted(jsonBudgetBytes),
+		defaultBudget: semaphore.NewWeighted(jsonBudgetBytes),
+	}
+}
+
+type spooledBodyKey struct{}
+
+// spooledBody is a temporary file whose size counts towards totalBytes.
+type spooledBody struct {
+	file       *os.File
+	size       int64
+	totalBytes *atomic.Int64
+}
+
+func (b *spooledBody) Write(data []byte) (int, error) {
+	b.size += int64(len(data))
+	if b.totalBytes.Add(int64(len(data))) > maxSpooledBytes {
+		return 0, errSpoolFull
+	}
+	return b.file.Write(data)
+}
+
+// receiveBody reads the body from the network. It runs before the request's timeout starts.
+func (r *bodyReader) receiveBody(c fiber.Ctx) error {
+	const chunkedLength = -1
+	stream, length := c.Request().BodyStream(), c.Request().Header.ContentLength()
+	switch {
+	case stream == nil, length <= 0 && length != chunkedLength:
+		return c.Next()
+	case c.Get(fiber.HeaderContentEncoding) != "": // Fiber would inflate the body after the size checks.
+		return errUnreadableRequest
+	case length > maxUploadBytes:
+		return errFileTooLarge
+	case length > maxBufferedBytes, length == chunkedLength:
+		return r.spoolBody(c, stream, length)
+	}
+	content := make([]byte, length)
+	if _, err := io.ReadFull(stream, content); err != nil {
+		return errUnreadableRequest
+	}
+	c.Request().SetBodyRaw(content)
+	return c.Next()
+}
+
+func (r *bodyReader) spoolBody(c fiber.Ctx, stream io.Reader, declaredLength int) error {
+	file, err := os.CreateTemp("", "ariya-body-")
+	if err != nil {
+		return fmt.Errorf("spool request body: %w", err)
+	}
+	defer file.Close()
+	// The open file outlives its name, so a crash leaves nothing on disk.
+	if err := os.Remove(file.Name()); err != nil {
+		return fmt.Errorf("spool request body: %w", err)
+	}
+	body := &spooledBody{file: file, totalBytes: &r.spooledBytes}
+	defer func() { r.spooledBytes.Add(-body.size) }()
+
+	_, err = io.Copy(body, io.LimitReader(stream, maxUploadBytes+1))
+	_, isDiskError := errors.AsType[*fs.PathError](err)
+	switch {
+	case isDiskError, errors.Is(err, errSpoolFull):
+		return fmt.Errorf("spool request body: %w", err)
+	case err != nil:
+		return errUnreadableRequest
+	case body.size < int64(declaredLength): // The stream reports a closed connection as the end of the body.
+		return errUnreadableRequest
+	case body.size > maxUploadBytes:
+		return errFileTooLarge
+	}
+	c.Locals(spooledBodyKey{}, body)
+	return c.Next()
+}
+
+// loadBody waits until a spooled body fits its budget, and keeps it in memory while the handler runs.
+func (r *bodyReader) loadBody(c fiber.Ctx) error {
+	body, isSpooled := c.Locals(spooledBodyKey{}).(*spooledBody)
+	if !isSpooled {
+		return c.Next()
+	}
+	// A chunked body is spooled however small it turns out to be.
+	if body.size > maxBufferedBytes {
+		budget := r.selectBudget(c, body.size)
+		if err := budget.Acquire(c.Context(), body.size); err != nil {
+			return fmt.Errorf("wait for memory for a body of %d bytes: %w", body.size, err)
+		}
+		defer budget.Release(body.size)
+	}
+	content := make([]byte, body.size)
+	if _, err := body.file.ReadAt(content, 0); err != nil {
+		return fmt.Errorf("read spooled request body: %w", err)
+	}
+	c.Request().SetBodyRaw(content)
+	defer c.Request().ResetBody()
+	return c.Next()
+}
+
+func (r *bodyReader) selectBudget(c fiber.Ctx, size int64) *semaphore.Weighted {
+	switch {
+	case isMultipart(c), size > maxJSONBytes:
+		return r.uploadBudget
+	case getWorkload(c).IsUrgent():
+		return r.urgentBudget
+	default:
+		return r.defaultBudget
+	}
+}
+
+func isMultipart(c fiber.Ctx) bool {
+	return strings.HasPrefix(c.Get(fiber.HeaderContentType), fiber.MIMEMultipartForm)
+}
