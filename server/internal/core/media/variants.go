@@ -29,7 +29,7 @@ type variantFormat struct {
 var formatsBySize = map[api.ImageSize]variantFormat{
 	api.ImageSizeThumbnail: {image.Pt(240, 240), cropToFill, 15_000},
 	api.ImageSizeSmall:     {image.Pt(560, 420), reduceToFit, 28_000},
-	api.ImageSizeMedium:    {image.Pt(880, 720), reduceToFit, 48_000},
+	api.ImageSizeMedium:    {image.Pt(880, 720), reduceToFit, 46_000},
 	api.ImageSizeLarge:     {image.Pt(1200, 1200), reduceToFit, 160_000},
 	// WhatsApp shows no preview image above 300 KB.
 	api.ImageSizePreview: {image.Pt(1200, 630), centerOnBackdrop, 250_000},
