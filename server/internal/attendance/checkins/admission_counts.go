@@ -15,14 +15,13 @@ type CheckpointAdmissions struct {
 	CountByGuestID map[uuid.UUID]int
 }
 
-// CountAdmitted returns the people, or the parties, that each of checkpointIDs has admitted. Removed guests do not count.
-func CountAdmitted(db *gorm.DB, checkpointIDs []uuid.UUID) (map[uuid.UUID]int, error) {
+// CountAdmitted returns the people, or the parties, that each checkpoint of an event has admitted. Removed guests do not count.
+func CountAdmitted(db *gorm.DB, eventID uuid.UUID) (map[uuid.UUID]int, error) {
 	var rows []admission
-	err := db.Select("checkpoint_id, sum(admitted_count) AS admitted_count").
-		Joins("JOIN guests ON guests.id = guest_id AND guests.removed_at IS NULL").
-		Where("checkpoint_id IN ?", checkpointIDs).Group("checkpoint_id").Find(&rows).Error
+	err := db.Table("guest_totals").Select("checkpoint_id, sum(admitted_count) AS admitted_count").
+		Where("event_id = ? AND checkpoint_id IS NOT NULL", eventID).Group("checkpoint_id").Find(&rows).Error
 	if err != nil {
-		return nil, fmt.Errorf("count admissions of %d checkpoints: %w", len(checkpointIDs), err)
+		return nil, fmt.Errorf("count admissions of event %s: %w", eventID, err)
 	}
 	countByCheckpointID := make(map[uuid.UUID]int, len(rows))
 	for _, row := range rows {

@@ -143,7 +143,7 @@ func checkEdit(tx *gorm.DB, previous, edited Checkpoint) error {
 	if edited.Kind == previous.Kind && edited.SubEventID == previous.SubEventID {
 		return nil
 	}
-	admittedCounts, err := CountAdmitted(tx, []uuid.UUID{previous.ID})
+	admittedCounts, err := CountAdmitted(tx, previous.EventID)
 	if admittedCounts[previous.ID] > 0 {
 		return apperror.Conflict("checkpoint_in_use",
 			"Passes have been scanned here, so its rule and session can’t change. Undo those scans, or add another checkpoint.")

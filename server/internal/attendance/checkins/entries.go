@@ -42,6 +42,22 @@ func (e Entries) JoinCheckIns(query *gorm.DB) *gorm.DB {
 	return query.Joins("LEFT JOIN (?) AS check_ins ON check_ins.guest_id = guests.id", e.buildSelectSQL())
 }
 
+// SelectTotals is guests.SelectTotals with the admitted_count of the entries, which is NULL for absent guests.
+// The absent are all guests less the admitted ones, so some rows are negative, and only sums over the rows have a meaning.
+func (e Entries) SelectTotals(db *gorm.DB) *gorm.DB {
+	const keyColumnsSQL = "rsvp, invite_status, group_name, ticket_tier_id, sub_event_invitations, sub_event_replies"
+	isEntry, admittedColumn := gorm.Expr("is_first_entry"), "max_entry_count"
+	if e.SubEventID != nil {
+		isEntry, admittedColumn = gorm.Expr("checkpoint_id = ?", *e.SubEventID), "admitted_count"
+	}
+	return db.Table("(?) AS guests", gorm.Expr(`
+		SELECT `+keyColumnsSQL+`, guest_count, party_size, `+admittedColumn+` AS admitted_count
+		FROM guest_totals WHERE event_id = ? AND (checkpoint_id IS NULL OR ?)
+		UNION ALL
+		SELECT `+keyColumnsSQL+`, -guest_count, -party_size, NULL FROM guest_totals WHERE event_id = ? AND ?`,
+		e.EventID, isEntry, e.EventID, isEntry))
+}
+
 // LoadCheckIns sets the CheckInState of rows. It reads all the entries, which suits a whole list.
 func (e Entries) LoadCheckIns(db *gorm.DB, rows []guests.Guest) error {
 	return applyCheckIns(db, e.buildSelectSQL(), listPointers(rows))

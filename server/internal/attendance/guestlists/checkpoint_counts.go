@@ -25,19 +25,23 @@ type confirmedGroup struct {
 // CountCheckpoints returns what each checkpoint of a sub-event, besides its entry, has admitted and expects.
 func CountCheckpoints(db *gorm.DB, event events.Event, subEventID uuid.UUID) (api.CheckpointCounts, error) {
 	checkpoints, err := checkins.ListCheckpoints(db, event)
+	if err != nil {
+		return nil, err
+	}
 	checkpoints = slices.DeleteFunc(checkpoints, func(checkpoint checkins.Checkpoint) bool {
 		return checkpoint.SubEventID != subEventID || checkpoint.Kind == api.CheckpointKindEntry
 	})
-	if err != nil || len(checkpoints) == 0 {
-		return nil, err
+	if len(checkpoints) == 0 {
+		return nil, nil
 	}
-	admittedCounts, err := checkins.CountAdmitted(db, database.MapRows(checkpoints, func(checkpoint checkins.Checkpoint) uuid.UUID { return checkpoint.ID }))
+	admittedCounts, err := checkins.CountAdmitted(db, event.ID)
 	if err != nil {
 		return nil, err
 	}
 	var groups []confirmedGroup
-	err = SelectConfirmedAt(db, event, subEventID).
-		Select("group_name, ticket_tier_id, count(*) AS pass_count, sum(" + buildExpectedPeopleSQL(guests.BuildReplySQL(subEventID)) + ") AS people_count").
+	totals, attendance := selectTotals(db, event, guests.Segment{SubEventID: &subEventID})
+	err = totals.Where(attendance.buildIsConfirmedSQL()).
+		Select("group_name, ticket_tier_id, sum(guest_count) AS pass_count, sum(" + buildExpectedPeopleSQL(attendance.reply) + ") AS people_count").
 		Group("group_name, ticket_tier_id").Scan(&groups).Error
 	if err != nil {
 		return nil, fmt.Errorf("count confirmed guests of sub-event %s: %w", subEventID, err)

@@ -15,6 +15,8 @@ import (
 	"ariya/internal/core/events"
 )
 
+const isConfirmedSQL = "guests.rsvp = 'accepted' OR " + hasJoinedCheckInSQL
+
 // ExpectedPeopleSQL is the number of people of one row of SelectConfirmed who are coming or have come.
 var ExpectedPeopleSQL = buildExpectedPeopleSQL("guests.rsvp")
 
@@ -25,16 +27,16 @@ func CountGuests(db *gorm.DB, event events.Event) (api.GuestCounts, error) {
 
 // CountSegment is CountGuests for the guests of segment, by the rules of FilterWithin.
 func CountSegment(db *gorm.DB, event events.Event, segment guests.Segment) (api.GuestCounts, error) {
-	query, attendance := selectWithCheckIns(db, event, segment)
+	query, attendance := selectTotals(db, event, segment)
 	columns := []string{
-		`count(*) AS "all"`,
+		`coalesce(sum(guest_count), 0) AS "all"`,
 		"coalesce(sum(" + buildExpectedPeopleSQL(attendance.reply) + "), 0) AS expected_people",
-		"coalesce(sum(check_ins.admitted_count), 0) AS admitted_people",
+		"coalesce(sum(admitted_count), 0) AS admitted_people",
 	}
 	var values []any
 	conditions := attendance.buildConditions()
 	for _, filter := range slices.Sorted(maps.Keys(conditions)) {
-		columns = append(columns, "count(*) FILTER (WHERE ?) AS "+string(filter))
+		columns = append(columns, "coalesce(sum(guest_count) FILTER (WHERE ?), 0) AS "+string(filter))
 		values = append(values, conditions[filter])
 	}
 	var counts api.GuestCounts
@@ -46,7 +48,17 @@ func CountSegment(db *gorm.DB, event events.Event, segment guests.Segment) (api.
 
 // SelectConfirmed selects the guests who have accepted or were admitted, joined to their check_ins.
 func SelectConfirmed(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
-	return checkins.Entries{EventID: eventID}.JoinCheckIns(guests.SelectGuests(db, eventID)).Where("guests.rsvp = 'accepted' OR " + hasJoinedCheckInSQL)
+	return checkins.Entries{EventID: eventID}.JoinCheckIns(guests.SelectGuests(db, eventID)).Where(isConfirmedSQL)
+}
+
+// CountConfirmed counts the guests of SelectConfirmed.
+func CountConfirmed(db *gorm.DB, eventID uuid.UUID) (int, error) {
+	var confirmedCount int
+	err := checkins.Entries{EventID: eventID}.SelectTotals(db).Where(isConfirmedSQL).Select("coalesce(sum(guest_count), 0)").Scan(&confirmedCount).Error
+	if err != nil {
+		return 0, fmt.Errorf("count confirmed guests of event %s: %w", eventID, err)
+	}
+	return confirmedCount, nil
 }
 
 // SelectConfirmedAt is SelectConfirmed for the reply and the entry to one sub-event.
@@ -56,5 +68,5 @@ func SelectConfirmedAt(db *gorm.DB, event events.Event, subEventID uuid.UUID) *g
 }
 
 func buildExpectedPeopleSQL(replySQL string) string {
-	return "greatest(check_ins.admitted_count, CASE WHEN " + replySQL + " = 'accepted' THEN guests.party_size ELSE 0 END)"
+	return "greatest(admitted_count, CASE WHEN " + replySQL + " = 'accepted' THEN guests.party_size ELSE 0 END)"
 }

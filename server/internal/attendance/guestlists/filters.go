@@ -12,8 +12,8 @@ import (
 	"ariya/internal/core/events"
 )
 
-// hasJoinedCheckInSQL needs checkins.Entries.JoinCheckIns.
-const hasJoinedCheckInSQL = "(check_ins.guest_id IS NOT NULL)"
+// hasJoinedCheckInSQL needs JoinCheckIns or SelectTotals of checkins.Entries.
+const hasJoinedCheckInSQL = "(admitted_count IS NOT NULL)"
 
 // attendanceSQL builds the expressions for a guest's reply and entry, to the whole event or to the sub-event of segment.
 // Everyone admitted is confirmed and expected, and counts under no other reply.
@@ -57,6 +57,18 @@ func selectWithCheckIns(db *gorm.DB, event events.Event, segment guests.Segment)
 	attendance := buildAttendanceSQL(event, segment)
 	attendance.isCheckedIn = gorm.Expr(hasJoinedCheckInSQL)
 	return attendance.filterBySegment(attendance.entries.JoinCheckIns(guests.SelectGuests(db, event.ID))), attendance
+}
+
+// selectTotals is selectWithCheckIns for sums, in which a row stands for guest_count guests.
+func selectTotals(db *gorm.DB, event events.Event, segment guests.Segment) (*gorm.DB, attendanceSQL) {
+	// The stored totals do not tell tables apart.
+	if segment.TableLabel != nil {
+		query, attendance := selectWithCheckIns(db, event, segment)
+		return query.Joins("CROSS JOIN (SELECT 1 AS guest_count) AS weight"), attendance
+	}
+	attendance := buildAttendanceSQL(event, segment)
+	attendance.isCheckedIn = gorm.Expr(hasJoinedCheckInSQL)
+	return attendance.filterBySegment(attendance.entries.SelectTotals(db)), attendance
 }
 
 func (a attendanceSQL) findSubEvent() (events.SubEvent, bool) {

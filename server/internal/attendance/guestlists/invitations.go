@@ -34,9 +34,10 @@ type OpenReplies struct {
 // GetOpenReplies reads the OpenReplies of eventID.
 func GetOpenReplies(db *gorm.DB, eventID uuid.UUID) (OpenReplies, error) {
 	var replies OpenReplies
-	err := guests.SelectGuests(db, eventID).Where("rsvp IN ('invited', 'pending_request') AND NOT " + checkins.IsCheckedInSQL).Select(`
-		count(*) FILTER (WHERE rsvp = 'invited' AND invite_status = 'sent') AS awaited_reply_count,
-		min(created_at) FILTER (WHERE rsvp = 'pending_request') AS oldest_request_at`).Scan(&replies).Error
+	oldestRequestAt := guests.SelectGuests(db, eventID).Where("rsvp = 'pending_request' AND NOT " + checkins.IsCheckedInSQL).
+		Select("created_at").Order("created_at")
+	err := checkins.Entries{EventID: eventID}.SelectTotals(db).Where(hasNoReplySQL+" AND invite_status = 'sent' AND NOT "+hasJoinedCheckInSQL).
+		Select("coalesce(sum(guest_count), 0) AS awaited_reply_count, (? LIMIT 1) AS oldest_request_at", oldestRequestAt).Scan(&replies).Error
 	if err != nil {
 		return OpenReplies{}, fmt.Errorf("count open replies of event %s: %w", eventID, err)
 	}

@@ -106,8 +106,10 @@ func TestFullListRefusesMoreGuests(t *testing.T) {
 	f := testserver.StartWithEvent(t)
 	f.Host.AddGuest(f.Event, JSON{"name": "A"})
 	require.NoError(t, f.DB.Exec(`
-		INSERT INTO guests SELECT copy.* FROM guests, generate_series(2, ?) AS number,
-			jsonb_populate_record(guests, jsonb_build_object('id', gen_random_uuid(), 'invite_token', number, 'version', number)) AS copy`,
+		INSERT INTO guests (id, event_id, name, search_name, rsvp, party_size, max_party_size, group_name, table_label,
+			invite_token, invite_status, is_refunded, version, created_at)
+		SELECT gen_random_uuid(), event_id, name, search_name, rsvp, 1, 1, '', '', number, invite_status, false, number, created_at
+		FROM guests, generate_series(2, ?) AS number`,
 		guests.MaxGuestCount).Error)
 	require.NoError(t, f.DB.Exec("UPDATE guest_list_versions SET version = ?", guests.MaxGuestCount).Error)
 

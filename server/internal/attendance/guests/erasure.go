@@ -9,12 +9,13 @@ import (
 )
 
 // ErasePersonalData anonymizes the subject's own entries, and removes the guests of their events.
-// The removal skips the version counter, because no staff remain to download those lists.
+// The removal locks those lists for their totals, and takes no versions, because no staff remain to download them.
 func (s *Service) ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error {
 	if err := s.anonymizeOwnEntries(tx, auth.User{Phone: subject.Phone, Email: subject.Email}); err != nil {
 		return err
 	}
 	return subject.ExecuteStatements(tx,
+		"SELECT FROM guest_list_versions WHERE event_id IN @hostedEvents ORDER BY event_id FOR UPDATE",
 		`UPDATE guests SET name = '', search_name = '', phone = NULL, email = NULL, group_name = '', table_label = '', note = '', answers = NULL,
 		     eligibility_history = NULL, removed_at = @now
 		 WHERE event_id IN @hostedEvents`,

@@ -50,8 +50,8 @@ func FilterBySegment(event events.Event, segment Segment) Scope {
 // ListGroups returns the groups that an event's guests are in, by name.
 func (s *Service) ListGroups(ctx context.Context, event events.Event) ([]api.GuestGroup, error) {
 	groups := []api.GuestGroup{}
-	err := SelectGuests(s.DB.WithContext(ctx), event.ID).Where("group_name <> ''").
-		Select("group_name AS name, count(*) AS guest_count, coalesce(sum("+PassSizeSQL+") FILTER (WHERE ?), 0) AS seat_count", BuildNeedsTableSQL(event)).
+	err := SelectTotals(s.DB.WithContext(ctx), event.ID).Where("group_name <> ''").
+		Select("group_name AS name, sum(guest_count) AS guest_count, coalesce(sum("+PassSizeSQL+") FILTER (WHERE ?), 0) AS seat_count", BuildNeedsTableSQL(event)).
 		Group("group_name").Order("lower(group_name), group_name").Scan(&groups).Error
 	if err != nil {
 		return nil, fmt.Errorf("list groups of event %s: %w", event.ID, err)

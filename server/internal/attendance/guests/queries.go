@@ -46,15 +46,6 @@ func (s *Service) AnalyzeTable(ctx context.Context, _ uuid.UUID) error {
 	return s.DB.WithContext(ctx).Exec("ANALYZE (SKIP_LOCKED) guests").Error
 }
 
-// SelectSearchMatches selects the guests of an event whose name, contact, group or table matches search.
-func SelectSearchMatches(db *gorm.DB, eventID uuid.UUID, search string) (*gorm.DB, error) {
-	labels, err := loadSearchLabels(db, eventID, search)
-	if err != nil {
-		return nil, err
-	}
-	return SelectGuests(db, eventID).Scopes(labels.filterBySearch(search)), nil
-}
-
 // CheckSelection refuses guestIDs unless each belongs to the event. A guest may have been removed since they were selected.
 func CheckSelection(db *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UUID) error {
 	distinctIDs := make(map[uuid.UUID]bool, len(guestIDs))

@@ -4,6 +4,7 @@ import (
 	"regexp"
 	"strings"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -19,29 +20,47 @@ var (
 	nonDigitPattern    = regexp.MustCompile(`\D`)
 )
 
-// FilterBySearch keeps the guests whose name or email contains every word of search, or whose phone matches it.
-func FilterBySearch(search string) Scope {
-	return searchLabels{}.filterBySearch(search)
+// FilterBySearch keeps the guests of eventID whose name or email contains every word of search, or whose phone matches it.
+func FilterBySearch(eventID uuid.UUID, search string) Scope {
+	filter := filterBySearch(search, func(pattern string) clause.Expr { return gorm.Expr("guests.search_name LIKE ?", pattern) })
+	return func(query *gorm.DB) *gorm.DB { return filter(query.Where(buildIndexCondition(eventID, search))) }
 }
 
-// FilterByName keeps the guests whose name contains every word of search.
-func FilterByName(search string) Scope {
-	return func(query *gorm.DB) *gorm.DB {
-		for word := range strings.FieldsSeq(text.FoldForSearch(search)) {
-			query = query.Where("guests.search_name LIKE ?", "%"+database.EscapeLike(word)+"%")
-		}
-		return query
+// SelectNameMatches selects the guests of an event whose name contains every word of search.
+func SelectNameMatches(db *gorm.DB, eventID uuid.UUID, search string) *gorm.DB {
+	query := SelectGuests(db, eventID).Where(buildIndexCondition(eventID, search))
+	for word := range strings.FieldsSeq(text.FoldForSearch(search)) {
+		query = query.Where("guests.search_name LIKE ?", "%"+database.EscapeLike(word)+"%")
 	}
+	return query
 }
 
-// filterBySearch is FilterBySearch in which a word can also match the group, and the whole search the table.
-func (l searchLabels) filterBySearch(search string) Scope {
-	const matchSQL = "guests.search_name LIKE ? OR guests.group_name IN ? OR guests.table_label IN ? OR "
+// SelectSearchMatches selects the guests of an event whose name, contact, group or table matches search.
+// A word can match the group, and the whole search the table.
+func SelectSearchMatches(db *gorm.DB, eventID uuid.UUID, search string) (*gorm.DB, error) {
+	tableLabels, err := findTableLabels(db, eventID, search)
+	if err != nil {
+		return nil, err
+	}
+	query := SelectGuests(db, eventID).Where("? OR guests.table_label IN ?", buildIndexCondition(eventID, search), tableLabels)
+	return query.Scopes(filterBySearch(search, func(pattern string) clause.Expr {
+		return gorm.Expr("guests.search_name LIKE ? OR guests.search_group_name LIKE ? OR guests.table_label IN ?", pattern, pattern, tableLabels)
+	})), nil
+}
+
+// buildIndexCondition lets guests_search find the candidates for search. A stored phone lacks the leading 0 of a typed one.
+func buildIndexCondition(eventID uuid.UUID, search string) clause.Expr {
+	const trigramsSQL = `list_event_trigrams(guests.event_id,
+		guests.search_name || ' ' || guests.search_group_name || ' ' || coalesce(guests.phone, '') || ' ' || coalesce(guests.email, ''))`
+	return database.BuildTrigramCondition(trigramsSQL, eventID, strings.Fields(strings.TrimLeft(text.FoldForSearch(search), "( 0"))...)
+}
+
+// filterBySearch keeps the guests for whom each word of search matches a contact, or the condition of buildMatch for its LIKE pattern.
+func filterBySearch(search string, buildMatch func(pattern string) clause.Expr) Scope {
 	search = text.FoldForSearch(search)
-	tableLabels := l.findTables(search)
 	return func(query *gorm.DB) *gorm.DB {
 		if phoneSearchPattern.MatchString(search) {
-			return query.Where(matchSQL+"?", "%"+search+"%", l.findGroups(search), tableLabels, BuildPhoneCondition("guests.phone", search))
+			return query.Where("? OR ?", buildMatch("%"+search+"%"), BuildPhoneCondition("guests.phone", search))
 		}
 		for word := range strings.FieldsSeq(search) {
 			pattern := "%" + database.EscapeLike(word) + "%"
@@ -50,7 +69,7 @@ func (l searchLabels) filterBySearch(search string) Scope {
 			if strings.ContainsAny(word, "@.") {
 				emailPattern = pattern
 			}
-			query = query.Where(matchSQL+"guests.email LIKE ?", pattern, l.findGroups(word), tableLabels, emailPattern)
+			query = query.Where("? OR guests.email LIKE ?", buildMatch(pattern), emailPattern)
 		}
 		return query
 	}

@@ -1,7 +1,9 @@
 package guests
 
 import (
+	"database/sql"
 	"fmt"
+	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -10,76 +12,40 @@ import (
 	"ariya/internal/platform/text"
 )
 
-// These repeat the conditions of the partial indexes guests_by_group and guests_by_named_table.
-const (
-	hasGroupSQL      = "group_name <> ''"
-	hasNamedTableSQL = `table_label ~ '^0|\D'`
-)
+// namedTablesSQL lists the labels that are not plain numbers, and have the number of the search or, like it, none.
+// It is a loose scan of guests_by_named_table: it reads one entry for each label, where DISTINCT reads every guest.
+const namedTablesSQL = `
+	WITH RECURSIVE previous (label) AS (
+		SELECT ''::text
+		UNION ALL
+		SELECT following.table_label FROM previous, LATERAL (
+			SELECT table_label FROM guests
+			WHERE event_id = @event AND removed_at IS NULL AND table_label ~ '^0|\D'
+			  AND find_table_number(table_label) = find_table_number(@search) AND table_label > previous.label
+			ORDER BY table_label LIMIT 1
+		) AS following
+	)
+	SELECT label FROM previous WHERE label <> ''`
 
-// searchLabels holds the group names and the table labels that a search can match.
-// They are matched here, because only a guest's name is stored folded.
-type searchLabels struct {
-	groupNames  []string
-	tableLabels []string
-}
-
-// loadSearchLabels runs no query for an empty search.
-func loadSearchLabels(db *gorm.DB, eventID uuid.UUID, search string) (labels searchLabels, err error) {
-	if search == "" {
-		return labels, nil
+// findTableLabels returns the labels of the event's tables that search names. It runs no query for an empty search.
+func findTableLabels(db *gorm.DB, eventID uuid.UUID, search string) ([]string, error) {
+	if search = text.FoldForSearch(search); search == "" {
+		return nil, nil
 	}
-	if labels.groupNames, err = listDistinctValues(db, eventID, "group_name", hasGroupSQL); err != nil {
-		return labels, err
-	}
-	if labels.tableLabels, err = listDistinctValues(db, eventID, "table_label", hasNamedTableSQL); err != nil {
-		return labels, err
+	var labels []string
+	if err := db.Raw(namedTablesSQL, sql.Named("event", eventID), sql.Named("search", search)).Scan(&labels).Error; err != nil {
+		return nil, fmt.Errorf("list table labels of event %s: %w", eventID, err)
 	}
 	// The only plain number that can match is the one in the search.
-	if number := GetTableKey(text.FoldForSearch(search)); number != "" && !nonDigitPattern.MatchString(number) {
-		labels.tableLabels = append(labels.tableLabels, number)
+	if number := GetTableKey(search); number != "" && !nonDigitPattern.MatchString(number) {
+		labels = append(labels, number)
 	}
-	return labels, nil
+	return slices.DeleteFunc(labels, func(label string) bool { return !isTableMatch(label, search) }), nil
 }
 
-// listDistinctValues is a loose index scan: it reads one index entry for each value, where DISTINCT reads every guest.
-func listDistinctValues(db *gorm.DB, eventID uuid.UUID, column, condition string) ([]string, error) {
-	var values []string
-	err := db.Raw(fmt.Sprintf(`
-		WITH RECURSIVE previous (value) AS (
-			SELECT ''::text
-			UNION ALL
-			SELECT following.value FROM previous, LATERAL (
-				SELECT %[1]s AS value FROM guests
-				WHERE event_id = ? AND removed_at IS NULL AND %[2]s AND %[1]s > previous.value
-				ORDER BY %[1]s LIMIT 1
-			) AS following
-		)
-		SELECT value FROM previous WHERE value <> ''`, column, condition), eventID).Scan(&values).Error
-	if err != nil {
-		return nil, fmt.Errorf("list each %s of event %s: %w", column, eventID, err)
-	}
-	return values, nil
-}
-
-func (l searchLabels) findGroups(word string) []string {
-	var groupNames []string
-	for _, groupName := range l.groupNames {
-		if strings.Contains(text.FoldForSearch(groupName), word) {
-			groupNames = append(groupNames, groupName)
-		}
-	}
-	return groupNames
-}
-
-// findTables matches a numbered table exactly, so "table 4" leaves out table 40, and a named one by any part.
-func (l searchLabels) findTables(search string) []string {
-	var tableLabels []string
-	for _, tableLabel := range l.tableLabels {
-		folded := text.FoldForSearch(tableLabel)
-		isNumbered := strings.ContainsAny(folded, "0123456789")
-		if IsSameTable(folded, search) || (!isNumbered && strings.Contains(folded, search)) {
-			tableLabels = append(tableLabels, tableLabel)
-		}
-	}
-	return tableLabels
+// isTableMatch matches a numbered table exactly, so "table 4" leaves out table 40, and a named one by any part.
+func isTableMatch(label, search string) bool {
+	folded := text.FoldForSearch(label)
+	isNumbered := strings.ContainsAny(folded, "0123456789")
+	return IsSameTable(folded, search) || (!isNumbered && strings.Contains(folded, search))
 }

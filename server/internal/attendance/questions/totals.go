@@ -49,7 +49,7 @@ func GetTotals(db *gorm.DB, eventID uuid.UUID) (api.AnswerTotals, error) {
 			totals.Questions = append(totals.Questions, buildQuestionTotals(asked, groups))
 		}
 	}
-	err = guestlists.SelectConfirmed(db, eventID).Select("count(*)").Scan(&totals.ConfirmedCount).Error
+	totals.ConfirmedCount, err = guestlists.CountConfirmed(db, eventID)
 	return totals, err
 }
 

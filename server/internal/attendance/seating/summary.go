@@ -1,34 +1,58 @@
 package seating
 
 import (
+	"fmt"
+
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
+	"ariya/internal/platform/database"
 )
 
-// GetSummary returns the totals of an event's seating. Without tables it is zero, and no guest is read.
+// GetSummary returns the totals of an event's seating. It is zero without tables.
 func GetSummary(db *gorm.DB, event events.Event) (api.SeatingSummary, error) {
-	tables, err := listTables(db, event.ID)
-	if err != nil || len(tables) == 0 {
-		return api.SeatingSummary{}, err
+	var tableCount int64
+	if err := selectTables(db, event.ID).Count(&tableCount).Error; err != nil {
+		return api.SeatingSummary{}, fmt.Errorf("count tables of event %s: %w", event.ID, err)
 	}
-	occupied, err := getOccupancy(db, event, guests.Segment{})
+	summary := api.SeatingSummary{TableCount: int(tableCount)}
+	if tableCount == 0 {
+		return summary, nil
+	}
+	const seatCountSQL = "sum(" + guests.PassSizeSQL + ")"
+	err := guests.SelectTotals(db, event.ID).Where(guests.BuildNeedsTableSQL(event)).
+		Select("coalesce("+seatCountSQL+" FILTER (WHERE is_seated), 0), coalesce("+seatCountSQL+" FILTER (WHERE NOT is_seated), 0)").
+		Row().Scan(&summary.SeatedCount, &summary.UnseatedCount)
 	if err != nil {
-		return api.SeatingSummary{}, err
+		return api.SeatingSummary{}, fmt.Errorf("count seats of event %s: %w", event.ID, err)
 	}
-	summary := api.SeatingSummary{TableCount: len(tables), UnseatedCount: occupied[""].seatCount}
-	for _, table := range tables {
-		seatCount := occupied[table.Label].seatCount
-		summary.SeatedCount += seatCount
-		if seatCount <= table.Capacity {
-			continue
-		}
-		summary.OverfullTableCount++
-		if summary.FirstOverfullTable == nil {
-			summary.FirstOverfullTable = new(occupied.toResponse(table))
+	overfullTables, err := listOverfullTables(db, event)
+	if len(overfullTables) > 0 {
+		summary.OverfullTableCount, summary.FirstOverfullTable = len(overfullTables), &overfullTables[0]
+	}
+	return summary, err
+}
+
+// listOverfullTables reads the guests of only those tables whose upper bound in table_totals exceeds their capacity.
+func listOverfullTables(db *gorm.DB, event events.Event) ([]api.Table, error) {
+	var candidates []seatingTable
+	err := selectTables(db, event.ID).Joins("JOIN table_totals USING (event_id)").
+		Where("table_label = label AND max_seat_count > capacity").Order("sort_key, id").Find(&candidates).Error
+	if err != nil {
+		return nil, fmt.Errorf("find overfull tables of event %s: %w", event.ID, err)
+	}
+	if len(candidates) == 0 {
+		return nil, nil
+	}
+	labels := database.MapRows(candidates, func(table seatingTable) string { return table.Label })
+	occupied, err := getOccupancy(db.Where("table_label <> '' AND table_label IN ?", labels), event, guests.Segment{})
+	var overfullTables []api.Table
+	for _, table := range candidates {
+		if occupied[table.Label].seatCount > table.Capacity {
+			overfullTables = append(overfullTables, occupied.toResponse(table))
 		}
 	}
-	return summary, nil
+	return overfullTables, err
 }

@@ -34,8 +34,9 @@ func describeSubEvent(db *gorm.DB, event events.Event, subEvent events.SubEvent)
 	}
 	var exceptions struct{ AddedCount, ExcludedCount int }
 	isInvited := guests.BuildIsInvitedSQL(subEvent)
-	err = guests.SelectGuests(db, event.ID).Where("sub_event_invitations IS NOT NULL AND ? <> ?", isInvited, guests.BuildIncludesSQL(subEvent.Audience)).
-		Select("count(*) FILTER (WHERE ?) AS added_count, count(*) FILTER (WHERE NOT ?) AS excluded_count", isInvited, isInvited).Scan(&exceptions).Error
+	err = guests.SelectTotals(db, event.ID).Where("sub_event_invitations IS NOT NULL AND ? <> ?", isInvited, guests.BuildIncludesSQL(subEvent.Audience)).
+		Select(`coalesce(sum(guest_count) FILTER (WHERE ?), 0) AS added_count,
+			coalesce(sum(guest_count) FILTER (WHERE NOT ?), 0) AS excluded_count`, isInvited, isInvited).Scan(&exceptions).Error
 	if err != nil {
 		return api.SubEvent{}, fmt.Errorf("count own invitations to sub-event %s: %w", subEvent.ID, err)
 	}

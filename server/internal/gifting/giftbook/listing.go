@@ -24,7 +24,7 @@ func (s *Service) ListEntries(ctx context.Context, eventID uuid.UUID, params api
 		if err != nil {
 			return err
 		}
-		query := applySearch(applyFilters(selectEntries(tx, eventID), eventID, params), text.FromOptional(params.Search))
+		query := applySearch(applyFilters(selectEntries(tx, eventID), eventID, params), eventID, text.FromOptional(params.Search))
 		page, err = database.FindPage(query, newestFirst, database.PageRequest{Limit: params.Limit, Cursor: params.Cursor})
 		return err
 	})

@@ -43,7 +43,7 @@ func (s *Service) SuggestGivers(ctx context.Context, eventID uuid.UUID, search s
 	if utf8.RuneCountInString(text.FoldForSearch(search)) < minSuggestionSearchLength {
 		return suggestions, nil
 	}
-	err := guests.SelectGuests(s.DB.WithContext(ctx), eventID).Scopes(guests.FilterByName(search)).
+	err := guests.SelectNameMatches(s.DB.WithContext(ctx), eventID, search).
 		Select("id, name, group_name, table_label").Order("search_name, id").Limit(maxSuggestionCount).Find(&suggestions).Error
 	return suggestions, err
 }

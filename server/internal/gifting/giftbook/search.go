@@ -4,6 +4,7 @@ import (
 	"strings"
 	"unicode/utf8"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -12,13 +13,10 @@ import (
 	"ariya/internal/platform/text"
 )
 
-// trigramLength characters are the fewest that the index finds inside a word.
-const trigramLength = 3
-
 // applySearch keeps the gifts whose name or amount matches each term of search, such as "bello 20k".
-func applySearch(query *gorm.DB, search string) *gorm.DB {
+func applySearch(query *gorm.DB, eventID uuid.UUID, search string) *gorm.DB {
 	for _, term := range splitTerms(text.CleanLine(search)) {
-		condition := buildNameCondition(term)
+		condition := buildNameCondition(eventID, term)
 		if amountKobo, isAmount := parseAmount(term); isAmount {
 			condition = gorm.Expr("(? OR gifts.amount_kobo = ?)", condition, amountKobo)
 		}
@@ -40,12 +38,16 @@ func parseAmount(term string) (amountKobo int64, isAmount bool) {
 	return amountKobo, err == nil
 }
 
-// buildNameCondition matches term anywhere in the name, or at the start of a word when it is shorter than trigramLength.
-func buildNameCondition(term string) clause.Expr {
-	const matchSQL = "gifts.search_name LIKE fold_for_search(?)"
-	literal := database.EscapeLike(term)
-	if utf8.RuneCountInString(text.FoldForSearch(term)) < trigramLength {
-		return gorm.Expr("("+matchSQL+" OR "+matchSQL+")", literal+"%", "% "+literal+"%")
+// buildNameCondition matches term anywhere in the name, or at the start of a word when it is shorter than a trigram.
+func buildNameCondition(eventID uuid.UUID, term string) clause.Expr {
+	const (
+		matchSQL    = "gifts.search_name LIKE fold_for_search(?)"
+		trigramsSQL = "list_event_trigrams(gifts.event_id, gifts.search_name)"
+	)
+	literal, folded := database.EscapeLike(term), text.FoldForSearch(term)
+	if utf8.RuneCountInString(folded) < database.TrigramLength {
+		return gorm.Expr("(? AND ("+matchSQL+" OR "+matchSQL+"))",
+			database.BuildTrigramCondition(trigramsSQL, eventID, "  "+folded), literal+"%", "% "+literal+"%")
 	}
-	return gorm.Expr(matchSQL, "%"+literal+"%")
+	return gorm.Expr("(? AND "+matchSQL+")", database.BuildTrigramCondition(trigramsSQL, eventID, folded), "%"+literal+"%")
 }

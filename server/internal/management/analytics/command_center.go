@@ -11,24 +11,25 @@ import (
 	"ariya/internal/management/vendors"
 )
 
-const maxActivityCount = 20
+// maxActivityCountSQL is a literal, because PostgreSQL plans a statement again on every execution when its LIMIT is a parameter.
+const maxActivityCountSQL = "20"
 
 // activitySQL takes the newest rows of each source from its index before it merges them.
 const activitySQL = `
 	(SELECT id, kind, coalesce(display_name, '') AS name, CASE WHEN ` + gifts.IsHiddenSQL + ` THEN '' ELSE message END AS detail,
 	        amount_kobo, succeeded_at AS occurred_at
-	 FROM (@gifts) AS gifts ORDER BY succeeded_at DESC LIMIT @limit)
+	 FROM (@gifts) AS gifts ORDER BY succeeded_at DESC LIMIT ` + maxActivityCountSQL + `)
 	UNION ALL
 	(SELECT id, 'ticket', label, '', gross_kobo, created_at
-	 FROM ledger_entries WHERE event_id = @event AND kind = 'credit' AND source = 'ticket' ORDER BY sequence DESC LIMIT @limit)
+	 FROM ledger_entries WHERE event_id = @event AND kind = 'credit' AND source = 'ticket' ORDER BY sequence DESC LIMIT ` + maxActivityCountSQL + `)
 	UNION ALL
 	(SELECT guests.id, 'check_in', guests.name, (SELECT display_name FROM users WHERE users.id = admitted_by), 0, admitted_at
 	 FROM admissions JOIN guests ON guests.id = guest_id WHERE checkpoint_id = @entry AND removed_at IS NULL
-	 ORDER BY admitted_at DESC LIMIT @limit)
+	 ORDER BY admitted_at DESC LIMIT ` + maxActivityCountSQL + `)
 	UNION ALL
 	(SELECT id, 'vendor_arrival', name, assignment, 0, arrived_at
 	 FROM vendors WHERE event_id = @event AND arrived_at IS NOT NULL)
-	ORDER BY occurred_at DESC, id LIMIT @limit`
+	ORDER BY occurred_at DESC, id LIMIT ` + maxActivityCountSQL
 
 func buildCommandCenter(s snapshot) (api.CommandCenter, error) {
 	totals, err := readOverview(s)
@@ -47,7 +48,7 @@ func buildCommandCenter(s snapshot) (api.CommandCenter, error) {
 	if err != nil {
 		return api.CommandCenter{}, err
 	}
-	expectedVendors, err := vendors.ListResponses(s.tx, s.Access, new(api.VendorFilterExpected))
+	expectedVendors, err := listExpectedVendors(s, totals.vendors)
 	if err != nil {
 		return api.CommandCenter{}, err
 	}
@@ -56,7 +57,7 @@ func buildCommandCenter(s snapshot) (api.CommandCenter, error) {
 		return api.CommandCenter{}, err
 	}
 	activity := []api.Activity{}
-	err = s.tx.Raw(activitySQL, sql.Named("event", s.Event.ID), sql.Named("entry", s.subEvent.ID), sql.Named("limit", maxActivityCount),
+	err = s.tx.Raw(activitySQL, sql.Named("event", s.Event.ID), sql.Named("entry", s.subEvent.ID),
 		sql.Named("gifts", gifts.SelectCounted(s.tx, s.Event.ID))).Scan(&activity).Error
 
 	return api.CommandCenter{
@@ -80,4 +81,11 @@ func buildCommandCenter(s snapshot) (api.CommandCenter, error) {
 		GiftStyle:               giftStyle,
 		Activity:                activity,
 	}, err
+}
+
+func listExpectedVendors(s snapshot, totals vendors.Totals) ([]api.Vendor, error) {
+	if totals.ArrivedCount == totals.VendorCount {
+		return []api.Vendor{}, nil
+	}
+	return vendors.ListResponses(s.tx, s.Access, new(api.VendorFilterExpected))
 }

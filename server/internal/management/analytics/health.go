@@ -5,6 +5,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/checkins"
+	"ariya/internal/finance/payments"
 )
 
 const (
@@ -59,13 +60,7 @@ func checkDevice(device checkins.ScannerDevice, now time.Time) (issue api.Health
 	return issue, device.IsScannerOpen && now.Sub(device.LastContactAt) > maxSyncDelay
 }
 
-// checkPayments counts neither abandoned checkouts, which stay pending, nor free orders.
 func checkPayments(s snapshot) (issue api.HealthIssue, hasIssue bool, err error) {
-	var counts struct{ FailedCount, AttemptCount int }
-	err = s.tx.Raw(`
-		SELECT count(*) FILTER (WHERE status = 'failed') AS failed_count, count(*) AS attempt_count
-		FROM payments WHERE event_id = ? AND completed_at > ? AND status <> 'pending' AND amount_kobo > 0`,
-		s.Event.ID, s.now.Add(-paymentWindow)).Scan(&counts).Error
-	issue = api.HealthIssue{Code: api.HealthIssueCodePaymentFailures, FailedCount: &counts.FailedCount, AttemptCount: &counts.AttemptCount}
-	return issue, counts.FailedCount*100 > counts.AttemptCount*maxPaymentFailurePercent, err
+	rate, isExceeded, err := payments.FindFailureRate(s.tx, s.Event.ID, s.now.Add(-paymentWindow), maxPaymentFailurePercent)
+	return api.HealthIssue{Code: api.HealthIssueCodePaymentFailures, FailedCount: &rate.FailedCount, AttemptCount: &rate.AttemptCount}, isExceeded, err
 }

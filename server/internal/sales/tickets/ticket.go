@@ -59,7 +59,7 @@ func (s *Service) ListTickets(ctx context.Context, eventID, tierID uuid.UUID, se
 	if _, err := getTier(db, eventID, tierID); err != nil {
 		return database.Page[TicketDetails]{}, err
 	}
-	return database.FindPage(selectTicketDetails(db).Where("tickets.tier_id = ?", tierID).Scopes(guests.FilterBySearch(search)), newestFirst, page)
+	return database.FindPage(selectTicketDetails(db).Where("tickets.tier_id = ?", tierID).Scopes(guests.FilterBySearch(eventID, search)), newestFirst, page)
 }
 
 // GetOrder returns an order and its passes. Knowing paymentID is the only right that it requires.
