@@ -15,6 +15,10 @@ import (
 // phoneSuffixLength digits or fewer match only the start or the end of a number, because many numbers contain them.
 const phoneSuffixLength = 4
 
+// guestTrigramsSQL is the expression of the index guests_search.
+const guestTrigramsSQL = `list_event_trigrams(guests.event_id,
+	guests.search_name || ' ' || guests.search_group_name || ' ' || coalesce(guests.phone, '') || ' ' || coalesce(guests.email, ''))`
+
 var (
 	phoneSearchPattern = regexp.MustCompile(`^[+( ]*\d[\d ()-]*$`)
 	nonDigitPattern    = regexp.MustCompile(`\D`)
@@ -23,12 +27,12 @@ var (
 // FilterBySearch keeps the guests of eventID whose name or email contains every word of search, or whose phone matches it.
 func FilterBySearch(eventID uuid.UUID, search string) Scope {
 	filter := filterBySearch(search, func(pattern string) clause.Expr { return gorm.Expr("guests.search_name LIKE ?", pattern) })
-	return func(query *gorm.DB) *gorm.DB { return filter(query.Where(buildIndexCondition(eventID, search))) }
+	return func(query *gorm.DB) *gorm.DB { return filter(query.Where(BuildIndexCondition(guestTrigramsSQL, eventID, search))) }
 }
 
 // SelectNameMatches selects the guests of an event whose name contains every word of search.
 func SelectNameMatches(db *gorm.DB, eventID uuid.UUID, search string) *gorm.DB {
-	query := SelectGuests(db, eventID).Where(buildIndexCondition(eventID, search))
+	query := SelectGuests(db, eventID).Where(BuildIndexCondition(guestTrigramsSQL, eventID, search))
 	for word := range strings.FieldsSeq(text.FoldForSearch(search)) {
 		query = query.Where("guests.search_name LIKE ?", "%"+database.EscapeLike(word)+"%")
 	}
@@ -42,16 +46,14 @@ func SelectSearchMatches(db *gorm.DB, eventID uuid.UUID, search string) (*gorm.D
 	if err != nil {
 		return nil, err
 	}
-	query := SelectGuests(db, eventID).Where("? OR guests.table_label IN ?", buildIndexCondition(eventID, search), tableLabels)
+	query := SelectGuests(db, eventID).Where("? OR guests.table_label IN ?", BuildIndexCondition(guestTrigramsSQL, eventID, search), tableLabels)
 	return query.Scopes(filterBySearch(search, func(pattern string) clause.Expr {
 		return gorm.Expr("guests.search_name LIKE ? OR guests.search_group_name LIKE ? OR guests.table_label IN ?", pattern, pattern, tableLabels)
 	})), nil
 }
 
-// buildIndexCondition lets guests_search find the candidates for search. A stored phone lacks the leading 0 of a typed one.
-func buildIndexCondition(eventID uuid.UUID, search string) clause.Expr {
-	const trigramsSQL = `list_event_trigrams(guests.event_id,
-		guests.search_name || ' ' || guests.search_group_name || ' ' || coalesce(guests.phone, '') || ' ' || coalesce(guests.email, ''))`
+// BuildIndexCondition is database.BuildTrigramCondition for a search of names and phones. A stored phone lacks the leading 0 of a typed one.
+func BuildIndexCondition(trigramsSQL string, eventID uuid.UUID, search string) clause.Expr {
 	return database.BuildTrigramCondition(trigramsSQL, eventID, strings.Fields(strings.TrimLeft(text.FoldForSearch(search), "( 0"))...)
 }
 

@@ -24,7 +24,7 @@ var newestOrderFirst = database.KeysetOrder[Order, int]{
 // ListOrders returns a page of an event's placed orders.
 func (s *Service) ListOrders(ctx context.Context, eventID uuid.UUID, params api.ListShopOrdersParams) (api.ShopOrderPage, error) {
 	db := s.DB.WithContext(ctx)
-	query := filterBySearch(SelectPlacedOrders(db, eventID), text.FromOptional(params.Search))
+	query := filterBySearch(SelectPlacedOrders(db, eventID), eventID, text.FromOptional(params.Search))
 	if params.Filter != nil {
 		query = query.Where("orders.status = ?", *params.Filter)
 	}
@@ -37,15 +37,18 @@ func (s *Service) ListOrders(ctx context.Context, eventID uuid.UUID, params api.
 }
 
 // filterBySearch keeps the orders whose number or phone matches search, or whose buyer's name contains every word of it.
-func filterBySearch(query *gorm.DB, search string) *gorm.DB {
+func filterBySearch(query *gorm.DB, eventID uuid.UUID, search string) *gorm.DB {
+	const trigramsSQL = "list_event_trigrams(orders.event_id, orders.search_name || ' ' || coalesce(orders.buyer_phone, ''))"
 	search = strings.TrimPrefix(text.FoldForSearch(text.CleanLine(search)), "#")
+	isCandidate := guests.BuildIndexCondition(trigramsSQL, eventID, search)
 	if !guests.IsPhoneSearch(search) {
+		query = query.Where(isCandidate)
 		for word := range strings.FieldsSeq(search) {
 			query = query.Where("orders.search_name LIKE ?", "%"+database.EscapeLike(word)+"%")
 		}
 		return query
 	}
-	phoneCondition := guests.BuildPhoneCondition("orders.buyer_phone", search)
+	phoneCondition := gorm.Expr("? AND (?)", isCandidate, guests.BuildPhoneCondition("orders.buyer_phone", search))
 	if number, err := strconv.ParseInt(search, 10, 32); err == nil {
 		return query.Where("orders.number = ? OR ?", number, phoneCondition)
 	}
