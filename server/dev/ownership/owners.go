@@ -52,6 +52,8 @@ var ownerByTable = map[string]string{
 	"guests":              "attendance/guests",
 	"guest_imports":       "attendance/guestfiles",
 	"guest_list_versions": "attendance/guests",
+	"guest_totals":        "attendance/guests",
+	"table_totals":        "attendance/guests",
 	"questions":           "attendance/questions",
 	"seating_tables":      "attendance/seating",
 	"seating_runs":        "attendance/seating",

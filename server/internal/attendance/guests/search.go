@@ -27,7 +27,9 @@ var (
 // FilterBySearch keeps the guests of eventID whose name or email contains every word of search, or whose phone matches it.
 func FilterBySearch(eventID uuid.UUID, search string) Scope {
 	filter := filterBySearch(search, func(pattern string) clause.Expr { return gorm.Expr("guests.search_name LIKE ?", pattern) })
-	return func(query *gorm.DB) *gorm.DB { return filter(query.Where(BuildIndexCondition(guestTrigramsSQL, eventID, search))) }
+	return func(query *gorm.DB) *gorm.DB {
+		return filter(query.Where(BuildIndexCondition(guestTrigramsSQL, eventID, search)))
+	}
 }
 
 // SelectNameMatches selects the guests of an event whose name contains every word of search.
