@@ -167,11 +167,6 @@ func (s *Service) hashCode(destination contact.Contact, code string) []byte {
 	return s.computeMAC("sign-in-code:" + destination.String() + ":" + code)
 }
 
-// HashContact returns a keyed hash that stands for destination in the key of a limit.
-func (s *Service) HashContact(destination contact.Contact) string {
-	return fmt.Sprintf("%x", s.computeMAC("contact:"+destination.String()))
-}
-
 func (s *Service) computeMAC(message string) []byte {
 	mac := hmac.New(sha256.New, []byte(s.AuthSecret))
 	mac.Write([]byte(message))

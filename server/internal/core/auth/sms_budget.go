@@ -80,7 +80,7 @@ func (s *Service) WaitForDeliveries() {
 
 // consumeReserve counts one SMS to destination against the reserve, or returns errNoReserveShare.
 func (s *Service) consumeReserve(ctx context.Context, destination contact.Contact, requester string) error {
-	db, numberKey, reserveSize := s.DB.WithContext(ctx), "number:"+s.HashContact(destination), s.computeReserveSize()
+	db, numberKey, reserveSize := s.DB.WithContext(ctx), "number:"+s.hashContact(destination), s.computeReserveSize()
 	limits := []quota.Quota{
 		s.buildReserveQuota("all", reserveSize),
 		s.buildReserveQuota(numberKey+":"+requester, maxReserveSMSPerRequester),
