@@ -14,8 +14,13 @@ import {usePendingCode} from './pendingCode';
 /** Below this height the illustration would push the input under the keyboard. */
 const minIllustratedHeight = 700;
 
+interface CodeEntryProps extends Pick<CodeFormProps, 'contact' | 'verifyCode'> {
+  /** What to do when no code arrives. */
+  hint?: string;
+}
+
 /** The screen on which a user enters the code that was sent to `contact`. */
-export function CodeEntry({contact, verifyCode}: Pick<CodeFormProps, 'contact' | 'verifyCode'>) {
+export function CodeEntry({contact, verifyCode, hint}: CodeEntryProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {height} = useWindowDimensions();
@@ -44,6 +49,11 @@ export function CodeEntry({contact, verifyCode}: Pick<CodeFormProps, 'contact' |
           onResent={recordResend}
           verifyCode={verification => verifyCode(verification).then(removePendingCode)}
         />
+        {hint && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {hint}
+          </Text>
+        )}
       </ScrollContent>
     </Screen>
   );
