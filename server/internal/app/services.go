@@ -137,7 +137,7 @@ func createServices(cfg config.Config, r *resources) *services {
 		PublicURL: cfg.PublicURL, PayerEmailDomain: cfg.PayerEmailDomain, CheckoutsPerMinute: cfg.CheckoutsPerMinute, SweepInterval: cfg.SweepInterval,
 		Events: s.events, Notify: s.notify, Wallet: s.wallet,
 	}
-	s.orders = &orders.Service{DB: r.db, Clock: r.clock, Jobs: r.jobs, Payments: s.payments}
+	s.orders = &orders.Service{DB: r.db, Clock: r.clock, Jobs: r.jobs, Auth: s.auth, Payments: s.payments}
 	s.settlements = &settlements.Service{
 		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, Paystack: paystackClient,
 		Payments: s.payments, Wallet: s.wallet,

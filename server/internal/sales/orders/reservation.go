@@ -18,6 +18,8 @@ import (
 type stockReservation struct {
 	PaymentID uuid.UUID
 	Units     stock.Units `gorm:"serializer:json"`
+	// Holder is the keyed hash of the address or verified contact against whose limit Units count.
+	Holder    string
 	ExpiresAt time.Time
 }
 
@@ -26,14 +28,24 @@ func (s *Service) reserveUnits(tx *gorm.DB, paymentID uuid.UUID, units stock.Uni
 	if err != nil {
 		return err
 	}
-	reservation := stockReservation{PaymentID: paymentID, Units: units, ExpiresAt: s.Clock.Now().Add(stock.ReservationDuration)}
-	if isReplaceable {
-		return replaceReservation(tx, previous, reservation)
+	reservation := stockReservation{
+		PaymentID: paymentID, Units: units, Holder: s.identifyHolder(tx), ExpiresAt: s.Clock.Now().Add(stock.ReservationDuration),
 	}
-	if err := tx.Create(&reservation).Error; err != nil {
+	change := stock.Change{Reserve: units}
+	if isReplaceable {
+		change.Release = previous.Units
+		err = replaceReservation(tx, previous, reservation)
+	} else {
+		err = tx.Create(&reservation).Error
+	}
+	if err != nil {
 		return err
 	}
-	return stock.ApplyChange(tx, stock.Change{Reserve: units})
+	countsByID, err := stock.ApplyChangeWithCounts(tx, change)
+	if err != nil {
+		return err
+	}
+	return checkHoldLimits(tx, reservation, countsByID)
 }
 
 // replaceReservation updates the row in place, so a concurrent confirmation of a replaced payment still finds it.
@@ -42,13 +54,10 @@ func replaceReservation(tx *gorm.DB, previous, current stockReservation) error {
 	if err != nil {
 		return err
 	}
-	err = tx.Exec(`
-		UPDATE stock_reservations SET payment_id = ?, units = ?::jsonb, expires_at = ?, replaced_payment_ids = replaced_payment_ids || payment_id
-		WHERE payment_id = ?`, current.PaymentID, string(unitsJSON), current.ExpiresAt, previous.PaymentID).Error
-	if err != nil {
-		return err
-	}
-	return stock.ApplyChange(tx, stock.Change{Release: previous.Units, Reserve: current.Units})
+	return tx.Exec(`
+		UPDATE stock_reservations
+		SET payment_id = ?, units = ?::jsonb, holder = ?, expires_at = ?, replaced_payment_ids = replaced_payment_ids || payment_id
+		WHERE payment_id = ?`, current.PaymentID, string(unitsJSON), current.Holder, current.ExpiresAt, previous.PaymentID).Error
 }
 
 // lockReservation returns the reservation that paymentID holds or once held.

@@ -7,6 +7,7 @@ package orders
 import (
 	"gorm.io/gorm"
 
+	"ariya/internal/core/auth"
 	"ariya/internal/finance/payments"
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/jobs"
@@ -17,5 +18,6 @@ type Service struct {
 	DB       *gorm.DB
 	Clock    clock.Clock
 	Jobs     jobs.Queue
+	Auth     *auth.Service
 	Payments *payments.Service
 }

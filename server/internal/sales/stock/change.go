@@ -53,34 +53,43 @@ func (c Change) listStockIDs() []uuid.UUID {
 // ApplyChange updates each stock of change, or refuses with the code "sold_out", after which the caller rolls back.
 // Every buyer contends for these rows, so a transaction calls it last.
 func ApplyChange(tx *gorm.DB, change Change) error {
+	_, err := ApplyChangeWithCounts(tx, change)
+	return err
+}
+
+// ApplyChangeWithCounts is ApplyChange, and returns the resulting counts by stock id.
+func ApplyChangeWithCounts(tx *gorm.DB, change Change) (countsByID map[uuid.UUID]Counts, err error) {
+	countsByID = map[uuid.UUID]Counts{}
 	for _, stockID := range change.listStockIDs() {
-		if err := change.applyTo(tx, stockID); err != nil {
-			return err
+		if countsByID[stockID], err = change.applyTo(tx, stockID); err != nil {
+			return nil, err
 		}
 	}
-	return nil
+	return countsByID, nil
 }
 
 // applyTo is one conditional UPDATE, so concurrent buyers cannot exceed the quantity.
-func (c Change) applyTo(tx *gorm.DB, stockID uuid.UUID) error {
+func (c Change) applyTo(tx *gorm.DB, stockID uuid.UUID) (Counts, error) {
 	soldDelta, reservedDelta := c.Sell[stockID]-c.Restock[stockID], c.Reserve[stockID]-c.Release[stockID]
 	neededCount := soldDelta + reservedDelta
-	update := tx.Exec("UPDATE stocks SET sold = sold + ?, reserved = reserved + ? WHERE id = ? AND sold + reserved + ? <= quantity",
-		soldDelta, reservedDelta, stockID, neededCount)
+	var updated Counts
+	update := tx.Raw(`
+		UPDATE stocks SET sold = sold + ?, reserved = reserved + ? WHERE id = ? AND sold + reserved + ? <= quantity
+		RETURNING quantity, sold, reserved`, soldDelta, reservedDelta, stockID, neededCount).Scan(&updated)
 	if update.Error != nil {
-		return fmt.Errorf("change counts of stock %s: %w", stockID, update.Error)
+		return Counts{}, fmt.Errorf("change counts of stock %s: %w", stockID, update.Error)
 	}
 	if update.RowsAffected == 1 {
-		return nil
+		return updated, nil
 	}
 
 	counts, err := getCounts(tx, stockID)
 	if err != nil {
-		return err
+		return Counts{}, err
 	}
 	// Units released since the UPDATE must not make the message offer the quantity that was refused.
 	missingCount := max(neededCount-counts.CountAvailable(), 1)
-	return NewSoldOutError(stockID, counts, c.Sell[stockID]+c.Reserve[stockID]-missingCount)
+	return Counts{}, NewSoldOutError(stockID, counts, c.Sell[stockID]+c.Reserve[stockID]-missingCount)
 }
 
 // NewSoldOutError refuses an order for more than availableCount units of a stock. It wraps payments.ErrSoldOut.

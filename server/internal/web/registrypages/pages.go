@@ -6,6 +6,7 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
+	"ariya/internal/core/auth"
 	"ariya/internal/finance/payments"
 	"ariya/internal/gifting/pledges"
 	"ariya/internal/gifting/registry"
@@ -20,6 +21,7 @@ var area = site.NewArea(files)
 // Pages holds what the pages call.
 type Pages struct {
 	Site     site.Site
+	Auth     *auth.Service
 	Registry *registry.Service
 	Pledges  *pledges.Service
 	Payments *payments.Service
@@ -33,7 +35,7 @@ func (p Pages) RegisterRoutes(router fiber.Router) {
 	router.Get("/s/:slug/funds/:fundId", site.UseErrorPage, loadDraft, p.showFund)
 	router.Post("/s/:slug/funds/:fundId", site.UseErrorPage, loadDraft, p.submitContribution)
 	router.Get("/s/:slug/items/:itemId", site.UseErrorPage, loadDraft, p.showItem)
-	router.Post("/s/:slug/items/:itemId", site.UseErrorPage, loadDraft, p.submitPurchase)
+	router.Post("/s/:slug/items/:itemId", site.UseErrorPage, loadDraft, p.Site.NewBuyerVerifier(p.Auth), p.submitPurchase)
 	router.Get("/pledge/:token", site.UseErrorPage, loadDraft, p.showPledge)
 	router.Post("/pledge/:token", site.UseErrorPage, loadDraft, p.submitPledgePayment)
 }

@@ -9,7 +9,7 @@ import (
 
 	"ariya/internal/core/auth"
 	"ariya/internal/platform/contact"
-	"ariya/internal/sales/stock"
+	"ariya/internal/sales/orders"
 )
 
 const (
@@ -26,7 +26,7 @@ type buyerVerificationPage struct {
 }
 
 // NewBuyerVerifier returns the handler that precedes the POST of a form that reserves stock. When the
-// order is refused with stock.ErrAddressLimit, it has the buyer verify a contact and then repeats the order.
+// order is refused with orders.ErrAddressLimit, it has the buyer verify a contact and then repeats the order.
 func (s Site) NewBuyerVerifier(authService *auth.Service) fiber.Handler {
 	return func(c fiber.Ctx) (err error) {
 		proof := c.Cookies(contactCookieName)
@@ -53,7 +53,7 @@ func (s Site) NewBuyerVerifier(authService *auth.Service) fiber.Handler {
 
 		// The order also runs after a refused code, because a replay has a used code and still gets its checkout.
 		c.SetContext(authService.WithContactProof(c.Context(), proof))
-		if err := c.Next(); !errors.Is(err, stock.ErrAddressLimit) {
+		if err := c.Next(); !errors.Is(err, orders.ErrAddressLimit) {
 			return err
 		}
 		return s.renderBuyerVerification(c, form)

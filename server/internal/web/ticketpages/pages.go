@@ -35,7 +35,7 @@ func (p Pages) RegisterRoutes(router fiber.Router) {
 	for _, salesPath := range []string{"/e/:id/tickets", "/i/:token/tickets"} {
 		router.Get(salesPath, site.UseErrorPage, p.showTickets)
 		router.Get(salesPath+"/:tierId", site.UseErrorPage, loadDraft, p.showOrderSummary)
-		router.Post(salesPath+"/:tierId", site.UseErrorPage, loadDraft, p.submitTicketOrder)
+		router.Post(salesPath+"/:tierId", site.UseErrorPage, loadDraft, p.Site.NewBuyerVerifier(p.Auth), p.submitTicketOrder)
 	}
 	router.Get("/p/:id/tickets", site.UseErrorPage, p.showTicketOrder)
 }
