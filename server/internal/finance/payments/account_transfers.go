@@ -163,7 +163,7 @@ func SetSenderNamesHidden(tx *gorm.DB, eventID uuid.UUID, paymentIDs []uuid.UUID
 	var renamed []Payment
 	err := tx.Raw(`
 		UPDATE payments SET payer_name = CASE WHEN ? THEN '' ELSE sender_name END
-		WHERE id = ANY(?::uuid[]) RETURNING id, payer_name`, isHidden, database.FormatUUIDArray(paymentIDs)).Scan(&renamed).Error
+		WHERE id = `+database.AnyOfBatchSQL+` RETURNING id, payer_name`, isHidden, database.FormatUUIDArray(paymentIDs)).Scan(&renamed).Error
 	if err != nil {
 		return fmt.Errorf("rename senders of event %s: %w", eventID, err)
 	}

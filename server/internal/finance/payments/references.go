@@ -20,7 +20,7 @@ type Reference struct {
 func FindReferences(db *gorm.DB, paymentIDs []uuid.UUID) (map[uuid.UUID]Reference, error) {
 	var references []Reference
 	err := db.Table("payments").Select("id AS payment_id, provider_ref, is_account_transfer").
-		Where("id = ANY(?::uuid[])", database.FormatUUIDArray(paymentIDs)).Find(&references).Error
+		Where("id = "+database.AnyOfBatchSQL, database.FormatUUIDArray(paymentIDs)).Find(&references).Error
 	if err != nil {
 		return nil, fmt.Errorf("find references of %d payments: %w", len(paymentIDs), err)
 	}

@@ -22,20 +22,24 @@ type settledPayment struct {
 
 // releaseSettledPayments moves every payment that is both settled and credited from pending to available.
 func (s *Service) releaseSettledPayments(ctx context.Context) error {
+	var lastReference string
 	for {
 		var batch []settledPayment
+		// Both tables get the cursor, because a merge join would otherwise read the payments of the earlier batches again.
 		err := s.DB.WithContext(ctx).Raw(`
 			SELECT payments.id, payments.event_id, settled.provider_ref, settled.fee_kobo
 			FROM settled_transactions AS settled
 			JOIN payments ON payments.provider_ref = settled.provider_ref
 			JOIN ledger_entries AS credit ON credit.reference_id = payments.id AND credit.kind = 'credit'
-			LIMIT ?`, releaseBatchSize).Scan(&batch).Error
+			WHERE settled.provider_ref > ? AND payments.provider_ref > ?
+			ORDER BY settled.provider_ref LIMIT ?`, lastReference, lastReference, releaseBatchSize).Scan(&batch).Error
 		if err != nil {
 			return err
 		}
 		if len(batch) == 0 {
 			return nil
 		}
+		lastReference = batch[len(batch)-1].ProviderRef
 		paymentsByEvent := map[uuid.UUID][]settledPayment{}
 		for _, payment := range batch {
 			paymentsByEvent[payment.EventID] = append(paymentsByEvent[payment.EventID], payment)

@@ -36,7 +36,7 @@ type paymentBalance struct {
 // findPaymentBalances returns the balance of each of paymentIDs that was credited.
 func findPaymentBalances(tx *gorm.DB, paymentIDs ...uuid.UUID) (map[uuid.UUID]paymentBalance, error) {
 	var entries []LedgerEntry
-	if err := tx.Where("payment_id = ANY(?::uuid[])", database.FormatUUIDArray(paymentIDs)).Find(&entries).Error; err != nil {
+	if err := tx.Where("payment_id = "+database.AnyOfBatchSQL, database.FormatUUIDArray(paymentIDs)).Find(&entries).Error; err != nil {
 		return nil, err
 	}
 	balances := make(map[uuid.UUID]paymentBalance, len(paymentIDs))

@@ -11,7 +11,7 @@ import (
 // FindPurchases is the payments.PurchaseFinder of gifts.
 func FindPurchases(db *gorm.DB, paymentIDs []uuid.UUID) (purchases []payments.Purchase, err error) {
 	entries := db.Table("gifts").Select("gifts.payment_id,"+descriptionColumnsSQL).
-		Where("gifts.payment_id = ANY(?::uuid[])", database.FormatUUIDArray(paymentIDs))
+		Where("gifts.payment_id = "+database.AnyOfBatchSQL, database.FormatUUIDArray(paymentIDs))
 	err = db.Table("(?) AS entries", entries).Select("payment_id, purpose_title AS title, round_title, quantity").Find(&purchases).Error
 	return purchases, err
 }

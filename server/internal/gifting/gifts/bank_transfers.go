@@ -88,7 +88,7 @@ func SetSenderNamesHidden(tx *gorm.DB, eventID uuid.UUID, isHidden bool, maxCoun
 	if isHidden {
 		changes = map[string]any{"display_name": nil, "leaderboard_key": nil}
 	}
-	if err := tx.Model(&Gift{}).Where("payment_id = ANY(?::uuid[])", database.FormatUUIDArray(paymentIDs)).Updates(changes).Error; err != nil {
+	if err := tx.Model(&Gift{}).Where("payment_id = "+database.AnyOfBatchSQL, database.FormatUUIDArray(paymentIDs)).Updates(changes).Error; err != nil {
 		return 0, fmt.Errorf("rename transferred gifts of event %s: %w", eventID, err)
 	}
 	return len(paymentIDs), nil
