@@ -27,7 +27,7 @@ func GetReturns(db *gorm.DB, eventID uuid.UUID) (Returns, error) {
 	return returns, err
 }
 
-// SumRemainingGross is SumRemainingNet before fees.
+// SumRemainingGross returns the gross of the payments of source that no refund or dispute has debited.
 func SumRemainingGross(db *gorm.DB, eventID uuid.UUID, source Source) (int64, error) {
 	var grossKobo int64
 	err := selectTotals(db, eventID).Select("coalesce(sum("+signedGrossKoboSQL+"), 0)").

@@ -81,14 +81,6 @@ func FindOverdraft(db *gorm.DB, hostID uuid.UUID) (overdraft Overdraft, isFound 
 	return overdraft, result.RowsAffected == 1, result.Error
 }
 
-// SumRemainingNet returns the net of the payments of source that no refund or dispute has debited.
-func SumRemainingNet(db *gorm.DB, eventID uuid.UUID, source Source) (int64, error) {
-	var netKobo int64
-	err := selectTotals(db, eventID).Select("coalesce(sum(pending_kobo + available_kobo), 0)").
-		Where("source = ?", source).Scan(&netKobo).Error
-	return netKobo, err
-}
-
 // SelectNetByPayment selects payment_id and net_kobo: what each payment of an event has left in the
 // wallet after fees, fee corrections, refunds and disputes.
 func SelectNetByPayment(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
