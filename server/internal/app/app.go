@@ -4,6 +4,7 @@ package app
 import (
 	"context"
 	"errors"
+	"fmt"
 	"log/slog"
 	"net"
 	"sync"
@@ -20,6 +21,7 @@ import (
 	"ariya/internal/platform/config"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/httpserver"
+	"ariya/internal/platform/metrics"
 )
 
 // Requests and jobs drain side by side, so a shutdown stays below 10 s.
@@ -47,6 +49,7 @@ type App struct {
 	auth      *auth.Service
 	resources *resources
 	server    *fiber.App
+	metrics   *metrics.Metrics
 }
 
 // New connects to the databases and registers every route and job.
@@ -61,6 +64,7 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 	services := createServices(cfg, resources)
 	registerHooks(resources, services)
 	registerJobs(resources.jobs, services)
+	registerRetentionJobs(resources, services)
 
 	validator, err := httpserver.NewValidator(services.auth.Authenticate)
 	if err != nil {
@@ -68,15 +72,26 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 	}
 
 	server := httpserver.New(dependencies.Logger, cfg.TrustedProxies, cfg.AuthSecret)
+	serverMetrics := createMetrics(server, resources, services)
 	// The pages come first because the validator refuses every path outside openapi.yaml.
 	registerPages(server, cfg, resources, services)
 	server.Use(validator)
 	api.RegisterHandlers(server, api.NewStrictHandler(createAPIHandler(resources, services), nil))
-	return &App{Config: cfg, Logger: resources.logger, DB: resources.db, Operator: services.operator, auth: services.auth, resources: resources, server: server}, nil
+	return &App{
+		Config: cfg, Logger: resources.logger, DB: resources.db, Operator: services.operator, auth: services.auth,
+		resources: resources, server: server, metrics: serverMetrics,
+	}, nil
 }
 
 // Serve runs the jobs and serves listener until ctx is cancelled, then shuts down gracefully.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	if a.Config.MetricsAddress != "" {
+		metricsServer, err := a.metrics.StartServer(a.Config.MetricsAddress, a.Logger)
+		if err != nil {
+			return errors.Join(fmt.Errorf("listen on METRICS_ADDRESS: %w", err), a.Close())
+		}
+		defer func() { _ = metricsServer.Close() }()
+	}
 	if err := a.resources.jobs.Start(jobDrainTimeout); err != nil {
 		return errors.Join(err, a.Close())
 	}

@@ -13,7 +13,6 @@ import (
 
 // registerJobs lists every sweep and task.
 func registerJobs(runner *jobs.Runner, s *services) {
-	registerRetentionJobs(runner, s)
 	runner.RegisterSweep(jobs.QueueSMS, notify.ChannelSMS.GetSweepName(), s.notify.CreateDeliverySweep(notify.ChannelSMS))
 	runner.RegisterSweep(jobs.QueueEmail, notify.ChannelEmail.GetSweepName(), s.notify.CreateDeliverySweep(notify.ChannelEmail))
 	runner.RegisterSweep(jobs.QueueDefault, notify.ChannelPush.GetSweepName(), s.notify.CreateDeliverySweep(notify.ChannelPush))

@@ -69,6 +69,7 @@ func newRequestLogger(logger *slog.Logger) fiber.Handler {
 		if err != nil {
 			status, _ = DescribeError(err)
 		}
+		getObserver(c).ObserveRequest(c.Method(), c.Route().Path, status, time.Since(startedAt))
 		attributes := []any{
 			"requestId", requestID, "method", c.Method(), "route", c.Route().Path,
 			"status", status, "durationMs", time.Since(startedAt).Milliseconds(),
