@@ -9,6 +9,7 @@ paths:
         '200':
           description: >-
             Server-sent events: `change` (EventChange) at most once a second and, about every 10 s, `heartbeat`.
+            A role that scans passes also gets `scanner` (ScannerDelta), at most every 100 ms.
             The first `change` names every topic of the caller's role. Signing out or a change of role ends the stream.
           content:
             text/event-stream:
@@ -21,6 +22,14 @@ components:
       required: [topics]
       properties:
         topics: { type: array, items: { $ref: '#/components/schemas/Topic' } }
+    ScannerDelta:
+      type: object
+      description: A scanner whose list is older than `afterVersion` downloads it instead. A change of over 20 guests leaves such a gap.
+      required: [afterVersion, version, guests]
+      properties:
+        afterVersion: { type: integer, format: int64 }
+        version: { type: integer, format: int64 }
+        guests: { type: array, items: { $ref: '#/components/schemas/ScannerGuest' }, description: Those that changed between the two versions. }
     Topic:
       type: string
       description: >-

@@ -3,12 +3,15 @@ import {createContext, useContext, useEffect, useMemo} from 'react';
 import {createStore, useStore, type StoreApi} from 'zustand';
 import {isAccessDenied, type StreamListener} from './eventStream';
 import {createTopicRefetcher} from './refetching';
-import type {Topic} from './topics';
+import type {ChangeListener} from './topics';
 import type {Schemas} from './types';
 import {useEventStream} from './useEventStream';
 
 interface ChangeState {
+  /** The event whose stream is delivering changes. */
+  connectedEventId?: string;
   lastChange?: Schemas['EventChange'];
+  lastScannerDelta?: Schemas['ScannerDelta'];
   /** Set once the server refuses a stream that it had accepted. */
   revokedEventId?: string;
 }
@@ -26,11 +29,15 @@ export function useEventChanges(eventId: string | undefined): StoreApi<ChangeSta
     const listener: StreamListener = {
       handlers: {
         change(change: Schemas['EventChange']) {
-          store.setState({lastChange: change, revokedEventId: undefined});
+          store.setState({connectedEventId: eventId, lastChange: change, revokedEventId: undefined});
           refetchTopics(change.topics);
+        },
+        scanner(delta: Schemas['ScannerDelta']) {
+          store.setState({lastScannerDelta: delta});
         },
       },
       onError(error) {
+        store.setState({connectedEventId: undefined});
         if (isAccessDenied(error) && store.getState().lastChange) {
           store.setState({revokedEventId: eventId});
         }
@@ -42,13 +49,28 @@ export function useEventChanges(eventId: string | undefined): StoreApi<ChangeSta
   return subscription.store;
 }
 
-/** Calls `onChange` with each change of the open event, for data that no query holds. */
-export function useChangeListener(onChange: (topics: Topic[]) => void): void {
+/** Passes the stream to `listener` while it is that of `eventId`. */
+export function useChangeListener(eventId: string, listener: ChangeListener): void {
   const store = useContext(EventChangesContext);
-  useEffect(
-    () => store.subscribe(({lastChange}) => onChange(lastChange?.topics ?? [])),
-    [store, onChange],
-  );
+  useEffect(() => {
+    listener.setStreamConnected(store.getState().connectedEventId === eventId);
+    return store.subscribe(({connectedEventId, lastChange, lastScannerDelta}, previous) => {
+      listener.setStreamConnected(connectedEventId === eventId);
+      if (connectedEventId !== eventId) {
+        return;
+      }
+      if (lastChange && lastChange !== previous.lastChange) {
+        listener.handleChange(lastChange.topics);
+      }
+      if (lastScannerDelta && lastScannerDelta !== previous.lastScannerDelta) {
+        listener.handleScannerDelta(lastScannerDelta);
+      }
+    });
+  }, [store, eventId, listener]);
+}
+
+export function useIsStreamConnected(eventId: string): boolean {
+  return useStore(useContext(EventChangesContext), state => state.connectedEventId === eventId);
 }
 
 /** Returns the open event's id once the user has lost their role at it. */

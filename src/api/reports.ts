@@ -1,10 +1,15 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useIsStreamConnected} from './eventChanges';
 import {useApiQuery} from './hooks';
 import {fallbackPollIntervalMs} from './topics';
 
+/** With the change stream, a poll only finds what time changes: the health and the current sub-event. */
+const streamedPollIntervalMs = 60_000;
+
 /** Nearly every change concerns a report, so one is refetched only while its screen is on top. */
-function useLiveOptions(isEnabled = true) {
-  return {enabled: useIsFocused() && isEnabled, refetchInterval: fallbackPollIntervalMs};
+function useLiveOptions(id: string, isEnabled = true) {
+  const refetchInterval = useIsStreamConnected(id) ? streamedPollIntervalMs : fallbackPollIntervalMs;
+  return {enabled: useIsFocused() && isEnabled, refetchInterval};
 }
 
 /** Without `subEventId`, the server reports on the current sub-event. */
@@ -13,14 +18,14 @@ function buildReportInput(id: string, subEventId?: string) {
 }
 
 export function useDashboard(id: string, isEnabled = true) {
-  return useApiQuery('/events/{id}/dashboard', {path: {id}}, useLiveOptions(isEnabled));
+  return useApiQuery('/events/{id}/dashboard', {path: {id}}, useLiveOptions(id, isEnabled));
 }
 
 export function useCommandCenter(id: string, subEventId?: string) {
   return useApiQuery(
     '/events/{id}/command-center',
     buildReportInput(id, subEventId),
-    useLiveOptions(),
+    useLiveOptions(id),
   );
 }
 

@@ -3,6 +3,13 @@ import type {Path, Schemas} from './types';
 
 export type Topic = Schemas['Topic'];
 
+/** Follows the change stream for data that no query holds. */
+export interface ChangeListener {
+  handleChange(topics: Topic[]): void;
+  handleScannerDelta(delta: Schemas['ScannerDelta']): void;
+  setStreamConnected(isConnected: boolean): void;
+}
+
 /** How often a live screen reloads by itself, for what depends on the time and for a lost change. */
 export const fallbackPollIntervalMs = 30_000;
 

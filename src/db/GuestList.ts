@@ -162,6 +162,18 @@ export class GuestList {
     }
   }
 
+  /** Resolves to false, and saves nothing, when the list lacks changes from before `delta`. */
+  async saveDelta(delta: Schemas['ScannerDelta']): Promise<boolean> {
+    if (!this.cursor.isComplete || this.cursor.afterVersion < delta.afterVersion) {
+      return false;
+    }
+    if (this.cursor.afterVersion < delta.version) {
+      delta.guests.forEach(guest => this.putGuest(guest));
+      await this.writeChanges({...this.cursor, afterVersion: delta.version});
+    }
+    return true;
+  }
+
   async deleteList(): Promise<void> {
     this.eventSecret = undefined;
     this.signingKey = undefined;

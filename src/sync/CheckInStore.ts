@@ -165,6 +165,17 @@ export class CheckInStore {
     });
   }
 
+  /** Resolves to false when `delta` does not continue the stored list. */
+  saveListDelta(delta: Schemas['ScannerDelta']): Promise<boolean> {
+    return this.runExclusively(async () => {
+      const isSaved = await this.list.saveDelta(delta);
+      if (isSaved) {
+        this.publishState(delta.guests.map(guest => guest.id));
+      }
+      return isSaved;
+    });
+  }
+
   /** Dequeues `uploads`. `rejectedUploads` are those among them that the server does not count. */
   async acknowledgeUploads(uploads: ScanUpload[], rejectedUploads: ScanUpload[]): Promise<void> {
     if (rejectedUploads.length > 0) {

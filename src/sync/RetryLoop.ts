@@ -6,10 +6,11 @@ type Task = () => Promise<number | undefined>;
 
 /** Runs one task at a time, and repeats a failed run with exponential backoff. */
 export class RetryLoop {
+  /** Whether the task is in progress. */
+  isRunning = false;
   private timer?: ReturnType<typeof setTimeout>;
   private failureCount = 0;
   private isStopped = true;
-  private isRunning = false;
   private isRerunRequested = false;
 
   constructor(private readonly runTask: Task) {}

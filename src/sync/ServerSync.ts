@@ -1,13 +1,16 @@
 import {createStore} from 'zustand/vanilla';
 import type {ApiClient} from '../api/client';
 import {ApiError} from '../api/errors';
-import {fallbackPollIntervalMs, type Topic} from '../api/topics';
+import {fallbackPollIntervalMs, type ChangeListener, type Topic} from '../api/topics';
+import type {Schemas} from '../api/types';
 import type {CheckInStore} from './CheckInStore';
 import {RetryLoop} from './RetryLoop';
 import {fetchListPage, uploadBatch} from './serverRequests';
 
 /** How often an open scanner with nothing to upload tells the host that it is still in contact. */
-const reportIntervalMs = 30_000;
+export const reportIntervalMs = 60_000;
+/** While the change stream delivers the list's changes, a download only corrects the clock. */
+const streamedDownloadIntervalMs = 5 * 60_000;
 
 export interface SyncState {
   /** Why the last download failed. */
@@ -19,12 +22,13 @@ export interface SyncState {
 }
 
 /** Uploads a gate's queue at any time, and downloads its list while the scanner is open. */
-export class ServerSync {
+export class ServerSync implements ChangeListener {
   readonly store = createStore<SyncState>(() => ({isAccessRevoked: false}));
   private readonly uploadLoop = new RetryLoop(() => this.uploadScans());
   private readonly downloadLoop = new RetryLoop(() => this.downloadChanges());
   private unsubscribeFromScans?: () => void;
   private isScannerOpen = false;
+  private isStreamConnected = false;
   /** Whether the server's last report says that the scanner is closed. */
   private isClosureReported = false;
 
@@ -60,18 +64,35 @@ export class ServerSync {
     if (this.isScannerOpen || !this.isClosureReported || this.checkIns.queue.countPasses() > 0) {
       this.uploadLoop.runNow();
     }
-    if (this.isScannerOpen) {
-      this.downloadLoop.runNow();
+    this.downloadNow();
+  }
+
+  /** Changed guests arrive as deltas. A new connection names `event` too, so the list catches up. */
+  handleChange(topics: Topic[]): void {
+    if (topics.includes('event')) {
+      this.downloadNow();
     }
   }
 
-  /** Downloads at once when the change stream names a topic of the list. */
-  readonly handleChange = (topics: Topic[]): void => {
-    const hasListChanged = topics.includes('guests') || topics.includes('event');
-    if (hasListChanged && this.isStarted && this.isScannerOpen) {
-      this.downloadLoop.runNow();
+  async handleScannerDelta(delta: Schemas['ScannerDelta']): Promise<void> {
+    if (!this.isStarted || !this.isScannerOpen) {
+      return;
     }
-  };
+    // A download in flight can be older than the delta, and would overwrite it.
+    const isSaved =
+      !this.downloadLoop.isRunning && (await this.checkIns.saveListDelta(delta).catch(() => false));
+    if (!isSaved) {
+      this.downloadNow();
+    }
+  }
+
+  setStreamConnected(isConnected: boolean): void {
+    const hasDisconnected = this.isStreamConnected && !isConnected;
+    this.isStreamConnected = isConnected;
+    if (hasDisconnected) {
+      this.downloadNow();
+    }
+  }
 
   retryDownload(): void {
     this.store.setState({downloadError: undefined});
@@ -85,6 +106,12 @@ export class ServerSync {
 
   private get isStarted(): boolean {
     return this.unsubscribeFromScans !== undefined;
+  }
+
+  private downloadNow(): void {
+    if (this.isStarted && this.isScannerOpen) {
+      this.downloadLoop.runNow();
+    }
   }
 
   private async uploadScans(): Promise<number | undefined> {
@@ -117,7 +144,8 @@ export class ServerSync {
         await this.checkIns.saveListPage(page, clockOffsetMs);
       }
       this.store.setState({downloadError: undefined, isAccessRevoked: false});
-      return page.hasMore ? 0 : fallbackPollIntervalMs;
+      const intervalMs = this.isStreamConnected ? streamedDownloadIntervalMs : fallbackPollIntervalMs;
+      return page.hasMore ? 0 : intervalMs;
     } catch (error) {
       this.store.setState({downloadError: error});
       return this.handleFailure(error);

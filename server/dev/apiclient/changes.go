@@ -20,6 +20,12 @@ func (s *Stream) WaitForChange() []api.Topic {
 	return waitForPayload[api.EventChange](s, "change").Topics
 }
 
+// WaitForScannerDelta skips other events and returns the next changed guests.
+func (s *Stream) WaitForScannerDelta() api.ScannerDelta {
+	s.client.reporter.Helper()
+	return waitForPayload[api.ScannerDelta](s, "scanner")
+}
+
 // WaitForTopic skips events until a change names topic.
 func (s *Stream) WaitForTopic(topic api.Topic) {
 	s.client.reporter.Helper()

@@ -17,7 +17,7 @@ export function ScannerScreen({route}: ScreenProps<'Scanner'>) {
   const isReady = useStore(checkIns.store, state => state.isReady);
   const isFocused = useIsFocused();
   const isVisible = useIsAppActive() && isFocused;
-  useChangeListener(sync.handleChange);
+  useChangeListener(eventId, sync);
   useHostContact(eventId); // Stores the number for a search that fails offline.
 
   useEffect(() => {

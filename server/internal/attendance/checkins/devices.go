@@ -108,28 +108,33 @@ func (s scan) getDeviceKey() deviceKey {
 }
 
 // recordContacts treats each scan as contact with the device that made it, so a gate that is
-// online only through a link is not silent.
+// online only through a link is not silent. It also adds the scans to its ScanCount.
 func recordContacts(tx *gorm.DB, newScans []*scan) error {
 	devicesByKey := map[deviceKey]ScannerDevice{}
 	for _, added := range slices.SortedFunc(slices.Values(newScans), compareScans) {
+		scanCount := devicesByKey[added.getDeviceKey()].ScanCount
+		if added.hasValidPass() {
+			scanCount++
+		}
 		devicesByKey[added.getDeviceKey()] = ScannerDevice{
 			ID: uuid.New(), EventID: added.EventID, UserID: added.UserID, DeviceID: added.DeviceID,
-			LastContactAt: added.ScannedAt, CheckpointID: &added.CheckpointID,
+			LastContactAt: added.ScannedAt, CheckpointID: &added.CheckpointID, ScanCount: scanCount,
 		}
 	}
 	lastContactAt := gorm.Expr("greatest(scanner_devices.last_contact_at, excluded.last_contact_at)")
 	upsert := clause.OnConflict{Columns: deviceKeyColumns, DoUpdates: clause.Assignments(map[string]any{
 		"last_contact_at": lastContactAt, "checkpoint_id": gorm.Expr("excluded.checkpoint_id"),
+		"scan_count": gorm.Expr("scanner_devices.scan_count + excluded.scan_count"),
 	})}
 	return insertRows(tx.Clauses(upsert), slices.Collect(maps.Values(devicesByKey)))
 }
 
 // updateScanCounts changes the ScanCount of the devices that made the scans, whichever device uploaded them.
-func updateScanCounts(tx *gorm.DB, countedScans, voidedScans []*scan) error {
+func updateScanCounts(tx *gorm.DB, reinstatedScans, voidedScans []*scan) error {
 	deltaByKey := map[deviceKey]int{}
-	for _, counted := range countedScans {
-		if counted.hasValidPass() {
-			deltaByKey[counted.getDeviceKey()]++
+	for _, reinstated := range reinstatedScans {
+		if reinstated.hasValidPass() {
+			deltaByKey[reinstated.getDeviceKey()]++
 		}
 	}
 	for _, voided := range voidedScans {

@@ -136,12 +136,11 @@ func (l *scanLog) saveChanges() error {
 	if err := recordContacts(l.tx, l.newScans); err != nil {
 		return err
 	}
-	countedScans := slices.Concat(l.newScans, l.reinstatedScans)
-	if err := updateScanCounts(l.tx, countedScans, l.voidedScans); err != nil {
+	if err := updateScanCounts(l.tx, l.reinstatedScans, l.voidedScans); err != nil {
 		return err
 	}
 	isChanged := map[uuid.UUID]bool{}
-	for _, changed := range slices.Concat(countedScans, l.voidedScans) {
+	for _, changed := range slices.Concat(l.newScans, l.reinstatedScans, l.voidedScans) {
 		if changed.GuestID != nil {
 			isChanged[*changed.GuestID] = true
 		}

@@ -3,10 +3,12 @@ package checkins
 import (
 	"context"
 	"encoding/hex"
+	"fmt"
 	"maps"
 	"slices"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/guests"
@@ -16,27 +18,26 @@ import (
 	"ariya/internal/platform/text"
 )
 
-const listPageSize = 1000
+const (
+	listPageSize = 1000
+	// maxDeltaSize is small because every staff phone receives a delta, also one whose scanner is closed.
+	maxDeltaSize = 20
+)
 
 // GetScannerList returns the next page of the guests whose version is above params.AfterVersion.
-// No two guests of an event share a version, so a page can end at any guest.
 func (s *Service) GetScannerList(ctx context.Context, access events.Access, params api.GetScannerListParams) (api.ScannerList, error) {
 	db, event := s.DB.WithContext(ctx), access.Event
 	afterVersion := optional.GetOr(params.AfterVersion, 0)
-	var changedGuests []guests.Guest
-	err := db.Where("event_id = ? AND version > ?", event.ID, afterVersion).
-		Order("version").Limit(listPageSize + 1).Find(&changedGuests).Error
+	changedGuests, hasMore, err := listChangedGuests(db, event.ID, afterVersion, listPageSize)
 	if err != nil {
 		return api.ScannerList{}, err
 	}
-	page := changedGuests[:min(len(changedGuests), listPageSize)]
-	guestIDs := database.MapRows(page, func(guest guests.Guest) uuid.UUID { return guest.ID })
-	scanQuery := selectScans(db).Where(isAdmittingSQL)
+	scanQuery := selectScans(db)
 	if !optional.GetOr(params.IncludeCheckpoints, false) {
 		// A client that ignores checkpointId would read any other scan as an entry.
 		scanQuery = scanQuery.Where("scans.checkpoint_id = ?", event.ID)
 	}
-	scansByGuestID, err := findScansByGuest(scanQuery, guestIDs)
+	delta, err := buildDelta(scanQuery, afterVersion, changedGuests)
 	if err != nil {
 		return api.ScannerList{}, err
 	}
@@ -45,22 +46,55 @@ func (s *Service) GetScannerList(ctx context.Context, access events.Access, para
 		return api.ScannerList{}, err
 	}
 
-	list := api.ScannerList{
+	return api.ScannerList{
 		EventSecret: hex.EncodeToString(event.Secret),
 		SigningKey:  hex.EncodeToString(deriveSigningKey(s.AuthSecret, event.ID, access.User.ID)),
 		SubEvents:   database.MapRows(event.ListSubEvents(), toScannerSubEvent),
 		Checkpoints: database.MapRows(checkpoints, toCheckpointResponse),
-		Guests:      make([]api.ScannerGuest, len(page)),
-		Version:     afterVersion,
-		HasMore:     len(changedGuests) > listPageSize,
+		Guests:      delta.Guests,
+		Version:     delta.Version,
+		HasMore:     hasMore,
 		ServerTime:  s.Clock.Now(),
 		Restriction: event.FindRestriction(api.EventActionRecordScans),
+	}, nil
+}
+
+// ReadScannerDelta returns the guests whose version is above afterVersion. For more than maxDeltaSize of them,
+// it returns an empty delta at the list's version, so that each scanner finds a gap and downloads them.
+func ReadScannerDelta(db *gorm.DB, eventID uuid.UUID, afterVersion int64) (api.ScannerDelta, error) {
+	changedGuests, hasMore, err := listChangedGuests(db, eventID, afterVersion, maxDeltaSize)
+	if err != nil {
+		return api.ScannerDelta{}, err
 	}
-	for index, guest := range page {
-		list.Guests[index] = toScannerGuest(guest, scansByGuestID[guest.ID])
-		list.Version = guest.Version
+	if !hasMore {
+		return buildDelta(selectScans(db), afterVersion, changedGuests)
 	}
-	return list, nil
+	version, err := guests.GetListVersion(db, eventID)
+	return api.ScannerDelta{AfterVersion: version, Version: version, Guests: []api.ScannerGuest{}}, err
+}
+
+// listChangedGuests can end a page at any guest, because no two guests of an event share a version.
+func listChangedGuests(db *gorm.DB, eventID uuid.UUID, afterVersion int64, pageSize int) (page []guests.Guest, hasMore bool, err error) {
+	// The subquery hides afterVersion from the planner, so that one cached plan serves every scan.
+	err = db.Where("event_id = ? AND version > (SELECT ?::bigint)", eventID, afterVersion).Order("version").Limit(pageSize + 1).Find(&page).Error
+	if err != nil {
+		return nil, false, fmt.Errorf("list guests of event %s after version %d: %w", eventID, afterVersion, err)
+	}
+	return page[:min(len(page), pageSize)], len(page) > pageSize, nil
+}
+
+// buildDelta gives each of changedGuests their admitting scans among those that scanQuery selects.
+func buildDelta(scanQuery *gorm.DB, afterVersion int64, changedGuests []guests.Guest) (api.ScannerDelta, error) {
+	scansByGuestID, err := findScansByGuest(scanQuery.Where(isAdmittingSQL), guests.CollectIDs(changedGuests))
+	if err != nil {
+		return api.ScannerDelta{}, fmt.Errorf("read scans of %d guests: %w", len(changedGuests), err)
+	}
+	delta := api.ScannerDelta{AfterVersion: afterVersion, Version: afterVersion, Guests: make([]api.ScannerGuest, len(changedGuests))}
+	for index, guest := range changedGuests {
+		delta.Guests[index] = toScannerGuest(guest, scansByGuestID[guest.ID])
+		delta.Version = guest.Version
+	}
+	return delta, nil
 }
 
 func toScannerSubEvent(subEvent events.SubEvent) api.ScannerSubEvent {

@@ -11,11 +11,11 @@ import (
 
 // SyncScans records a device's scans and report, and returns one result for each scan.
 func (s *Service) SyncScans(ctx context.Context, uploader Uploader, request api.ScanBatch) ([]api.ScanUploadResult, error) {
-	results := []api.ScanUploadResult{}
+	if len(request.Scans) == 0 {
+		return []api.ScanUploadResult{}, s.saveDeviceReport(s.DB.WithContext(ctx), uploader, request)
+	}
+	var results []api.ScanUploadResult
 	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
-		if len(request.Scans) == 0 {
-			return s.saveDeviceReport(tx, uploader, request)
-		}
 		results, err = s.recordScans(tx, uploader, request)
 		return err
 	})

@@ -152,7 +152,7 @@ func FindMemberRoles(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UUID) (map[u
 	usherRole := selectUsherAssignment(db, gorm.Expr("users.id")).Select("role").Where("event_id = events.id AND events.status IN ('published', 'live')")
 	err := db.Raw(`
 		SELECT users.id, CASE WHEN users.id = events.host_id THEN 'host' WHEN users.is_usher THEN (?) ELSE (?) END AS role
-		FROM users, events WHERE events.id = ? AND users.id = ANY(?::uuid[])`,
+		FROM users, events WHERE events.id = ? AND users.id = ANY(`+database.OpaqueUUIDArraySQL+`)`,
 		usherRole, staffRole, eventID, database.FormatUUIDArray(userIDs)).Scan(&members).Error
 	if err != nil {
 		return nil, fmt.Errorf("read member roles of event %s: %w", eventID, err)

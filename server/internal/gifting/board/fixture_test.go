@@ -24,11 +24,12 @@ const insertGiftsSQL = `
 	SELECT gen_random_uuid(), event_id, id, kind, amount_kobo, repeat('🎉', 140), 'succeeded', created_at, created_at
 	FROM new_payments`
 
-// insertGifts commits anonymous gifts in one statement and sends no notification.
+// insertGifts commits anonymous gifts in one statement. It sends no notification, so it makes the board's poll due.
 func insertGifts(t *testing.T, f testserver.EventFixture, giftCount int, paidAt time.Time) {
 	t.Helper()
 	arguments := map[string]any{"eventID": f.Event.ID, "giftCount": giftCount, "paidAt": paidAt}
 	require.NoError(t, f.DB.Exec(insertGiftsSQL, arguments).Error)
+	f.Clock.Advance(time.Minute)
 }
 
 func payNamedSpray(f testserver.EventFixture, displayName string, naira int) api.Checkout {

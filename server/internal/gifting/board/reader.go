@@ -16,6 +16,16 @@ import (
 // minCycleInterval condenses a burst of notifications into one read and one write for each subscriber.
 const minCycleInterval = 100 * time.Millisecond
 
+// topicGuestAccess is announced when an accepted guest may have lost the board. api.TopicGuests follows every scan.
+const topicGuestAccess api.Topic = "guest_access"
+
+var (
+	// settingsTopics change the board in other ways than by its gifts.
+	settingsTopics = []api.Topic{api.TopicEvent, api.TopicRegistry, api.TopicSpray}
+	// accessTopics change who may watch it.
+	accessTopics = []api.Topic{api.TopicEvent, api.TopicStaff, topicGuestAccess}
+)
+
 type subscriber = streams.Subscriber[viewer]
 
 // Hub holds the open boards of this process.
@@ -25,7 +35,7 @@ type Hub = streams.Hub[viewer]
 func NewHub(service *Service, dependencies streams.Dependencies) *Hub {
 	return &Hub{
 		Dependencies:     dependencies,
-		Topics:           []api.Topic{api.TopicEvent, api.TopicGifts, api.TopicRegistry, api.TopicSpray},
+		Topics:           slices.Concat([]api.Topic{api.TopicGifts}, settingsTopics, accessTopics),
 		MinCycleInterval: minCycleInterval,
 		NewReader: func(eventID uuid.UUID) streams.Reader[viewer] {
 			return &reader{service: service, eventID: eventID, tracker: changeTracker{service: service, eventID: eventID}}
@@ -41,17 +51,17 @@ type reader struct {
 }
 
 // SendMessages serializes one message for all open streams, and one snapshot for all new ones.
-// The poll bounds the delay of a change whose notification was lost.
 func (r *reader) SendMessages(ctx context.Context, subscribers []*subscriber, work streams.Work[viewer]) error {
-	if work.IsPollDue {
-		if err := r.cancelRevokedUsers(ctx, subscribers); err != nil {
+	if work.IsPollDue || work.HasChanged(accessTopics...) {
+		if err := r.cancelRevokedUsers(ctx, slices.Concat(subscribers, work.NewSubscribers)); err != nil {
 			return err
 		}
 	}
 
 	var message []byte
-	if len(work.ChangedTopics) > 0 || work.IsPollDue || len(work.NewSubscribers) > 0 {
-		changes, err := r.tracker.readChanges(ctx, hasOnlyGiftChanges(work))
+	needsSettings := work.IsPollDue || len(work.NewSubscribers) > 0 || work.HasChanged(settingsTopics...)
+	if needsSettings || work.HasChanged(api.TopicGifts) {
+		changes, err := r.tracker.readChanges(ctx, !needsSettings)
 		if err != nil {
 			return err
 		}
@@ -67,11 +77,6 @@ func (r *reader) SendMessages(ctx context.Context, subscribers []*subscriber, wo
 		streams.SendToAll(work.NewSubscribers, r.appendSnapshot(nil))
 	}
 	return nil
-}
-
-// hasOnlyGiftChanges holds for most cycles of a busy board, which then need not read the settings.
-func hasOnlyGiftChanges(work streams.Work[viewer]) bool {
-	return !work.IsPollDue && len(work.NewSubscribers) == 0 && slices.Equal(work.ChangedTopics, []api.Topic{api.TopicGifts})
 }
 
 // appendChanges sends the update even before a snapshot, whose feed may be too short for all new gifts.

@@ -3,25 +3,30 @@ package changes
 import (
 	"context"
 	"slices"
+	"sync/atomic"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
+	"ariya/internal/attendance/guests"
 	"ariya/internal/core/events"
-	"ariya/internal/platform/clock"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/httpserver"
 	"ariya/internal/platform/streams"
 )
 
 const (
-	// minCycleInterval limits a phone to one round of refetches a second during a burst.
-	minCycleInterval = time.Second
-	// roleCheckInterval bounds the life of a stream whose user was removed while notifications were lost.
-	roleCheckInterval = time.Minute
+	// minCycleInterval is the longest that a scan waits for its turn to reach the other gates.
+	minCycleInterval = 100 * time.Millisecond
+	// minChangeInterval limits a phone to one round of refetches a second during a burst.
+	minChangeInterval = time.Second
 )
+
+// roleCheckTopics includes the event, whose deletion ends every role, and the guests, whose data the stream carries.
+var roleCheckTopics = []api.Topic{api.TopicEvent, api.TopicGuests, api.TopicStaff}
 
 // member is the user of a stream, with the role that they had when it opened.
 type member struct {
@@ -34,37 +39,43 @@ type subscriber = streams.Subscriber[member]
 // Hub holds the open change streams of this process.
 type Hub = streams.Hub[member]
 
-// NewHub creates a hub that reads roles from db.
+// NewHub creates a hub that reads roles and changed guests from db.
 func NewHub(db *gorm.DB, dependencies streams.Dependencies) *Hub {
 	return &Hub{
 		Dependencies: dependencies, Topics: allTopics, MinCycleInterval: minCycleInterval,
 		NewReader: func(eventID uuid.UUID) streams.Reader[member] {
-			return &reader{db: db, clock: dependencies.Clock, eventID: eventID}
+			return &reader{db: db, eventID: eventID}
 		},
 	}
 }
 
 // reader sends the changes of one event.
 type reader struct {
-	db              *gorm.DB
-	clock           clock.Clock
-	eventID         uuid.UUID
-	lastRoleCheckAt time.Time
-	// unsentTopics outlives a cycle whose role check fails.
+	db      *gorm.DB
+	eventID uuid.UUID
+	// listVersion is the version of the guest list at which the next scanner delta starts.
+	listVersion int64
+	// unsentTopics wait while isThrottled, which holds for minChangeInterval after each change.
 	unsentTopics []api.Topic
+	isThrottled  atomic.Bool
 }
 
-func (r *reader) SendMessages(ctx context.Context, subscribers []*subscriber, work streams.Work[member]) error {
-	r.unsentTopics = append(r.unsentTopics, work.ChangedTopics...)
-	if len(work.NewSubscribers) > 0 || r.isRoleCheckDue() {
-		if err := r.cancelChangedRoles(ctx, slices.Concat(subscribers, work.NewSubscribers)); err != nil {
+func (r *reader) SendMessages(ctx context.Context, subscribers []*subscriber, work streams.Work[member]) (err error) {
+	db := r.db.WithContext(ctx)
+	if len(work.NewSubscribers) > 0 || work.IsPollDue || work.HasChanged(roleCheckTopics...) {
+		if err := r.cancelChangedRoles(db, slices.Concat(subscribers, work.NewSubscribers)); err != nil {
 			return err
 		}
 	}
-	for _, current := range subscribers {
-		sendTopics(current, r.unsentTopics)
+	if len(subscribers) == 0 {
+		r.listVersion, err = guests.GetListVersion(db, r.eventID)
+	} else if work.HasChanged(api.TopicGuests) {
+		err = r.sendScannerDelta(db, subscribers)
 	}
-	r.unsentTopics = nil
+	if err != nil {
+		return err
+	}
+	r.sendThrottledTopics(subscribers, work)
 	// Anything can have changed while a phone was not connected.
 	for _, current := range work.NewSubscribers {
 		sendTopics(current, allTopics)
@@ -72,20 +83,48 @@ func (r *reader) SendMessages(ctx context.Context, subscribers []*subscriber, wo
 	return nil
 }
 
-// isRoleCheckDue includes a change of the event, because deleting it ends every role.
-func (r *reader) isRoleCheckDue() bool {
-	return slices.Contains(r.unsentTopics, api.TopicStaff) || slices.Contains(r.unsentTopics, api.TopicEvent) ||
-		r.clock.Now().Sub(r.lastRoleCheckAt) >= roleCheckInterval
-}
-
-// cancelChangedRoles names every topic of the old role first, so that the phone drops what it may no longer show.
-func (r *reader) cancelChangedRoles(ctx context.Context, subscribers []*subscriber) error {
-	userIDs := database.MapRows(subscribers, func(current *subscriber) uuid.UUID { return current.Viewer.userID })
-	roles, err := events.FindMemberRoles(r.db.WithContext(ctx), r.eventID, userIDs)
+// sendScannerDelta reads the changed guests once for all gates.
+func (r *reader) sendScannerDelta(db *gorm.DB, subscribers []*subscriber) error {
+	delta, err := checkins.ReadScannerDelta(db, r.eventID, r.listVersion)
 	if err != nil {
 		return err
 	}
-	r.lastRoleCheckAt = r.clock.Now()
+	if delta.Version == r.listVersion {
+		return nil
+	}
+	r.listVersion = delta.Version
+	message := httpserver.AppendEvent(nil, "scanner", delta)
+	for _, current := range subscribers {
+		if events.HasPermission(current.Viewer.role, api.PermissionScanPasses) {
+			current.Send(message)
+		}
+	}
+	return nil
+}
+
+func (r *reader) sendThrottledTopics(subscribers []*subscriber, work streams.Work[member]) {
+	r.unsentTopics = append(r.unsentTopics, work.ChangedTopics...)
+	if len(r.unsentTopics) == 0 || r.isThrottled.Load() {
+		return
+	}
+	for _, current := range subscribers {
+		sendTopics(current, r.unsentTopics)
+	}
+	r.unsentTopics = nil
+	r.isThrottled.Store(true)
+	time.AfterFunc(minChangeInterval, func() {
+		r.isThrottled.Store(false)
+		work.RequestCycle()
+	})
+}
+
+// cancelChangedRoles names every topic of the old role first, so that the phone drops what it may no longer show.
+func (r *reader) cancelChangedRoles(db *gorm.DB, subscribers []*subscriber) error {
+	userIDs := database.MapRows(subscribers, func(current *subscriber) uuid.UUID { return current.Viewer.userID })
+	roles, err := events.FindMemberRoles(db, r.eventID, userIDs)
+	if err != nil {
+		return err
+	}
 	for _, current := range subscribers {
 		if roles[current.Viewer.userID] != current.Viewer.role {
 			sendTopics(current, allTopics)

@@ -1,4 +1,5 @@
-// Package changes streams the names of the topics that change to an event's host and staff.
+// Package changes streams the names of the topics that change to an event's host and staff,
+// and the changed guests to those who scan.
 package changes
 
 import (

@@ -11,3 +11,7 @@ import (
 func FormatUUIDArray(ids uuid.UUIDs) string {
 	return "{" + strings.Join(ids.Strings(), ",") + "}"
 }
+
+// OpaqueUUIDArraySQL takes the result of FormatUUIDArray and hides its length from the planner.
+// PostgreSQL otherwise plans a statement again for each short array, which can take longer than running it.
+const OpaqueUUIDArraySQL = "(SELECT ?::uuid[])::uuid[]"

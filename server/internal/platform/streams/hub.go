@@ -17,8 +17,10 @@ import (
 )
 
 const (
-	// pollInterval is the longest time between two cycles.
-	pollInterval = 2 * time.Second
+	// tickInterval is the longest time between two cycles. A tick alone runs no query.
+	tickInterval = 2 * time.Second
+	// batchDelay lets the topics of one commit, which are published one by one, share a cycle.
+	batchDelay = 2 * time.Millisecond
 	// maxThrowsPerCycle is the number of notes that a big screen shows at once.
 	maxThrowsPerCycle = 16
 )
@@ -28,14 +30,23 @@ type Work[Viewer any] struct {
 	NewSubscribers []*Subscriber[Viewer]
 	ChangedTopics  []api.Topic
 	Throws         []pubsub.ThrownNotes
-	IsPollDue      bool
+	// IsPollDue holds once in each pollInterval.
+	IsPollDue bool
+	// RequestCycle starts another cycle. Any goroutine may call it.
+	RequestCycle func()
 
 	endedSessionIDs []uuid.UUID
+}
+
+// HasChanged reports whether any of topics is among ChangedTopics.
+func (w Work[Viewer]) HasChanged(topics ...api.Topic) bool {
+	return slices.ContainsFunc(w.ChangedTopics, func(changed api.Topic) bool { return slices.Contains(topics, changed) })
 }
 
 // Reader produces the messages of one event. One goroutine calls it.
 type Reader[Viewer any] interface {
 	// SendMessages handles one cycle. subscribers excludes work.NewSubscribers, whose streams an error ends.
+	// After an error, the next cycle repeats work.ChangedTopics and work.IsPollDue.
 	SendMessages(ctx context.Context, subscribers []*Subscriber[Viewer], work Work[Viewer]) error
 }
 
@@ -87,7 +98,7 @@ func (h *Hub[Viewer]) Subscribe(eventID uuid.UUID, viewer Viewer, sessionID uuid
 	if !isWatched {
 		queue = &workQueue[Viewer]{wakeSignal: make(chan struct{}, 1)}
 		h.workQueues[eventID] = queue
-		go h.runCycles(eventID, queue.wakeSignal)
+		go h.runCycles(eventID, queue)
 	}
 	added := newSubscriber(viewer, sessionID)
 	queue.work.NewSubscribers = append(queue.work.NewSubscribers, added)
@@ -128,20 +139,19 @@ func (h *Hub[Viewer]) HandleNotification(notification pubsub.Notification) {
 }
 
 // runCycles returns once the event has no subscriber, which a shutdown brings about.
-func (h *Hub[Viewer]) runCycles(eventID uuid.UUID, wakeSignal <-chan struct{}) {
+func (h *Hub[Viewer]) runCycles(eventID uuid.UUID, queue *workQueue[Viewer]) {
 	group := newSubscriberGroup(h.Dependencies, eventID, h.NewReader(eventID))
-	pollTicks := time.Tick(pollInterval)
+	ticks := time.Tick(tickInterval)
 	for {
-		isPollDue := false
 		select {
-		case <-wakeSignal:
+		case <-queue.wakeSignal:
+			time.Sleep(batchDelay)
 		case <-h.ShutdownSignal:
-		case <-pollTicks:
-			isPollDue = true
+		case <-ticks:
 		}
 		nextCycle := time.After(h.MinCycleInterval)
 		work := h.takeWork(eventID)
-		work.IsPollDue = isPollDue
+		work.RequestCycle = queue.requestCycle
 		group.runCycle(work)
 		if len(group.subscribers) == 0 && h.removeIdleQueue(eventID) {
 			return

@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"ariya/internal/api"
 	"ariya/internal/platform/httpserver"
 )
 
@@ -14,8 +15,8 @@ const (
 	// cycleTimeout is below the shutdown's drain timeout.
 	cycleTimeout      = 5 * time.Second
 	heartbeatInterval = 10 * time.Second
-	// sessionCheckInterval bounds the life of a stream whose sign-out notification was lost.
-	sessionCheckInterval = time.Minute
+	// pollInterval bounds the delay of a change or a sign-out that no notification announced.
+	pollInterval = time.Minute
 )
 
 // heartbeatMessage is an event, because EventSource does not report a comment.
@@ -28,12 +29,16 @@ type subscriberGroup[Viewer any] struct {
 	reader             Reader[Viewer]
 	subscribers        []*Subscriber[Viewer]
 	lastHeartbeatAt    time.Time
-	lastSessionCheckAt time.Time
+	lastPollAt time.Time
+	// failedTopics are the changed topics of the last cycle, if it failed.
+	failedTopics []api.Topic
 }
 
 func newSubscriberGroup[Viewer any](dependencies Dependencies, eventID uuid.UUID, reader Reader[Viewer]) *subscriberGroup[Viewer] {
 	now := dependencies.Clock.Now()
-	return &subscriberGroup[Viewer]{Dependencies: dependencies, eventID: eventID, reader: reader, lastHeartbeatAt: now, lastSessionCheckAt: now}
+	// Every event reconnects at once after a restart, so a random byte of its id spreads the polls.
+	pollOffset := pollInterval * time.Duration(eventID[0]) / 256
+	return &subscriberGroup[Viewer]{Dependencies: dependencies, eventID: eventID, reader: reader, lastHeartbeatAt: now, lastPollAt: now.Add(-pollOffset)}
 }
 
 func (g *subscriberGroup[Viewer]) runCycle(work Work[Viewer]) {
@@ -56,18 +61,22 @@ func (g *subscriberGroup[Viewer]) runCycle(work Work[Viewer]) {
 func (g *subscriberGroup[Viewer]) sendMessages(previousSubscribers []*Subscriber[Viewer], work Work[Viewer]) error {
 	ctx, cancel := context.WithTimeout(context.Background(), cycleTimeout)
 	defer cancel()
+	now := g.Clock.Now()
+	work.IsPollDue = now.Sub(g.lastPollAt) >= pollInterval
+	work.ChangedTopics = slices.Compact(slices.Sorted(slices.Values(append(g.failedTopics, work.ChangedTopics...))))
+	g.failedTopics = nil
 	if err := g.reader.SendMessages(ctx, previousSubscribers, work); err != nil {
+		g.failedTopics = work.ChangedTopics
 		return err
 	}
-	now := g.Clock.Now()
 	if now.Sub(g.lastHeartbeatAt) >= heartbeatInterval {
 		g.lastHeartbeatAt = now
 		SendToAll(g.subscribers, heartbeatMessage)
 	}
-	if now.Sub(g.lastSessionCheckAt) < sessionCheckInterval {
+	if !work.IsPollDue {
 		return nil
 	}
-	g.lastSessionCheckAt = now
+	g.lastPollAt = now
 	return g.checkSessions(ctx)
 }
 

@@ -3,11 +3,12 @@ import type {Schemas} from '../../../api/types';
 import {Avatar} from '../../../components/graphics/Avatar';
 import {ListRow} from '../../../components/lists/ListRow';
 import {StatusChip} from '../../../components/indicators/StatusChip';
+import {reportIntervalMs} from '../../../sync/ServerSync';
 import {formatElapsedTime} from '../../../utils/dates';
 import {formatCount, joinDetails} from '../../../utils/text';
 
-/** An open scanner reports every 30 s, so this is three missed reports. */
-const contactTimeoutMs = 90_000;
+/** Two missed reports. The server announces the next contact after such a silence. */
+const contactTimeoutMs = 2.5 * reportIntervalMs;
 
 const statusTones = {scanning: 'success', silent: 'warning', closed: 'neutral'} as const;
 
