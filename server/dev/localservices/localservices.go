@@ -48,6 +48,14 @@ func (a Addresses) BuildDatabaseURL(name string) string {
 
 // EnsureDatabase creates the named database if it is missing, and migrates it.
 func (a Addresses) EnsureDatabase(ctx context.Context, name string) error {
+	if err := a.CreateMissingDatabase(ctx, name); err != nil {
+		return err
+	}
+	return database.Migrate(ctx, a.BuildDatabaseURL(name))
+}
+
+// CreateMissingDatabase creates the named database, empty, unless it exists.
+func (a Addresses) CreateMissingDatabase(ctx context.Context, name string) error {
 	rowCount, err := a.executeOnServer(ctx, "SELECT 1 FROM pg_database WHERE datname = ?", name)
 	if err != nil {
 		return err
@@ -57,7 +65,7 @@ func (a Addresses) EnsureDatabase(ctx context.Context, name string) error {
 			return fmt.Errorf("create database %s: %w", name, err)
 		}
 	}
-	return database.Migrate(ctx, a.BuildDatabaseURL(name))
+	return nil
 }
 
 // DropDatabase deletes the named database if it exists.
