@@ -31,10 +31,10 @@ func TestDeltaStartsWhereThePreviousOneEnded(t *testing.T) {
 	t.Parallel()
 	f := startGate(t)
 	stream := f.checker.WatchChanges(f.Event)
-	f.AddGuest()
+	f.Host.UploadScans(f.Event, f.buildScan(1))
 	previous := stream.WaitForScannerDelta()
 
-	f.AddGuest()
+	f.Host.UploadScans(f.Event, f.buildScan(2))
 
 	assert.Equal(t, previous.Version, stream.WaitForScannerDelta().AfterVersion)
 }
@@ -72,7 +72,7 @@ func TestCheckerWhoseRemovalWasNotAnnouncedIsStreamedNoGuest(t *testing.T) {
 	stream := f.checker.WatchChanges(f.Event)
 	require.NoError(t, f.DB.Exec("DELETE FROM staff_assignments").Error)
 
-	f.AddGuest()
+	f.Host.UploadScans(f.Event, f.buildScan(1))
 
 	for event, isOpen := stream.ReadEvent(); isOpen; event, isOpen = stream.ReadEvent() {
 		require.NotEqual(t, "scanner", event.Name)
