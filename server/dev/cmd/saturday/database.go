@@ -26,6 +26,7 @@ var insertEventSQL string
 // resumeEventsSQL makes a kept database live again, and abandons the checkouts of an earlier fake Paystack.
 const resumeEventsSQL = `
 	UPDATE events SET status = 'live', start_at = now() - interval '3 hours', end_at = now() + interval '5 hours' WHERE end_at < now();
+	UPDATE scanner_devices SET last_contact_at = now();
 	UPDATE payments SET verify_due_at = NULL WHERE verify_due_at IS NOT NULL`
 
 const listEventsSQL = `
@@ -106,7 +107,7 @@ func (d benchmarkDatabase) insertMissingEvents(ctx context.Context, eventCount i
 		return fmt.Errorf("seed %d events: %w", len(numbers), err)
 	}
 	// The empty tables are left out, because their statistics would make the planner scan them as they fill.
-	_, err = d.pool.Exec(ctx, "VACUUM ANALYZE users, sessions, events, spray_configs, staff_assignments, guests, payments, gifts, ledger_entries")
+	_, err = d.pool.Exec(ctx, "VACUUM ANALYZE users, sessions, events, spray_configs, staff_assignments, scanner_devices, guests, guest_list_versions, payments, gifts, ledger_entries")
 	return err
 }
 

@@ -27,6 +27,9 @@ WITH event AS MATERIALIZED (
 ), new_staff AS (
     INSERT INTO staff_assignments (id, event_id, phone, role, responsibility, has_opened_event, created_at)
     SELECT id, event_id, phone, 'checker', '', true, now() FROM people WHERE number BETWEEN 1 AND @scannerCount::integer
+), new_devices AS (
+    INSERT INTO scanner_devices (id, event_id, user_id, device_id, is_scanner_open, queued_count, last_contact_at)
+    SELECT id, event_id, id, id, true, 0, now() FROM people WHERE number BETWEEN 1 AND @scannerCount::integer
 ), new_guests AS (
     INSERT INTO guests (id, event_id, name, search_name, phone, rsvp, replied_at, party_size, max_party_size, group_name, table_label,
                         invite_token, invite_status, is_refunded, version, created_at)
