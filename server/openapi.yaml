@@ -469,7 +469,7 @@ paths:
       responses:
         '200':
           description: >-
-            Server-sent events: `change` (EventChange) at most once a second and, about every 10 s, `heartbeat`. The first `change` names every topic of the caller's role. Signing out or a change of role ends the stream.
+            Server-sent events: `change` (EventChange) at most once a second and, about every 10 s, `heartbeat`. A role that scans passes also gets `scanner` (ScannerDelta), at most every 100 ms. The first `change` names every topic of the caller's role. Signing out or a change of role ends the stream.
           content:
             text/event-stream:
               schema: {type: string}
@@ -5912,6 +5912,14 @@ components:
         id: {type: string, format: uuid}
         status: {$ref: '#/components/schemas/ScanStatus'}
         checkedInAt: {type: string, format: date-time, nullable: true, description: The guest's earliest scan at this checkpoint that is not voided.}
+    ScannerDelta:
+      type: object
+      description: A scanner whose list is older than `afterVersion` downloads it instead. A change of over 20 guests leaves such a gap.
+      required: [afterVersion, version, guests]
+      properties:
+        afterVersion: {type: integer, format: int64}
+        version: {type: integer, format: int64}
+        guests: {type: array, items: {$ref: '#/components/schemas/ScannerGuest'}, description: Those that changed between the two versions.}
     ScannerDevice:
       type: object
       required: [id, checkerName, isScannerOpen, queuedCount, scanCount, lastContactAt]

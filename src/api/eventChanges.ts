@@ -29,7 +29,11 @@ export function useEventChanges(eventId: string | undefined): StoreApi<ChangeSta
     const listener: StreamListener = {
       handlers: {
         change(change: Schemas['EventChange']) {
-          store.setState({connectedEventId: eventId, lastChange: change, revokedEventId: undefined});
+          store.setState({
+            connectedEventId: eventId,
+            lastChange: change,
+            revokedEventId: undefined,
+          });
           refetchTopics(change.topics);
         },
         scanner(delta: Schemas['ScannerDelta']) {

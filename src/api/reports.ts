@@ -8,7 +8,9 @@ const streamedPollIntervalMs = 60_000;
 
 /** Nearly every change concerns a report, so one is refetched only while its screen is on top. */
 function useLiveOptions(id: string, isEnabled = true) {
-  const refetchInterval = useIsStreamConnected(id) ? streamedPollIntervalMs : fallbackPollIntervalMs;
+  const refetchInterval = useIsStreamConnected(id)
+    ? streamedPollIntervalMs
+    : fallbackPollIntervalMs;
   return {enabled: useIsFocused() && isEnabled, refetchInterval};
 }
 

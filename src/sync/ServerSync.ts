@@ -144,7 +144,9 @@ export class ServerSync implements ChangeListener {
         await this.checkIns.saveListPage(page, clockOffsetMs);
       }
       this.store.setState({downloadError: undefined, isAccessRevoked: false});
-      const intervalMs = this.isStreamConnected ? streamedDownloadIntervalMs : fallbackPollIntervalMs;
+      const intervalMs = this.isStreamConnected
+        ? streamedDownloadIntervalMs
+        : fallbackPollIntervalMs;
       return page.hasMore ? 0 : intervalMs;
     } catch (error) {
       this.store.setState({downloadError: error});

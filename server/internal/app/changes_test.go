@@ -63,7 +63,7 @@ func TestFirstChangeNamesTheTopicOfEveryTriggerToTheHost(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)
 	var expected []api.Topic
-	query := selectChangeTriggers(f.DB).Where("event_object_table <> 'sessions'")
+	query := selectChangeTriggers(f.DB).Where("event_object_table <> 'sessions' AND trigger_name <> 'announce_access'")
 	require.NoError(t, query.Select("DISTINCT split_part(action_statement, '''', 2)").Scan(&expected).Error)
 
 	assert.ElementsMatch(t, expected, f.Host.OpenStream(f.BuildPath("/changes")).WaitForChange())

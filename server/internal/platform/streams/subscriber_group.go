@@ -25,11 +25,11 @@ var heartbeatMessage = httpserver.AppendEvent(nil, "heartbeat", struct{}{})
 // subscriberGroup holds the subscribers of one event. One goroutine owns it.
 type subscriberGroup[Viewer any] struct {
 	Dependencies
-	eventID            uuid.UUID
-	reader             Reader[Viewer]
-	subscribers        []*Subscriber[Viewer]
-	lastHeartbeatAt    time.Time
-	lastPollAt time.Time
+	eventID         uuid.UUID
+	reader          Reader[Viewer]
+	subscribers     []*Subscriber[Viewer]
+	lastHeartbeatAt time.Time
+	lastPollAt      time.Time
 	// failedTopics are the changed topics of the last cycle, if it failed.
 	failedTopics []api.Topic
 }
