@@ -25,28 +25,9 @@ import (
 const (
 	// databaseCount bounds the servers that run at once, over all packages, so that they stay within PostgreSQL's 100 connections.
 	databaseCount = 9
-	// maxReusableBytes is the size above which creating a database is faster than emptying it.
-	maxReusableBytes = 32 << 20
 	// idleTimeout is how long a process keeps a database that none of its tests uses.
 	idleTimeout = 200 * time.Millisecond
 )
-
-// deleteAllRowsSQL uses one DELETE statement, at whose end the foreign keys hold again.
-const deleteAllRowsSQL = `
-	DO $$
-	DECLARE
-		append_only_tables regclass[] := ARRAY(SELECT tgrelid FROM pg_trigger WHERE tgname LIKE '%append_only');
-		table_id regclass;
-	BEGIN
-		FOREACH table_id IN ARRAY append_only_tables LOOP
-			EXECUTE format('ALTER TABLE %s DISABLE TRIGGER USER', table_id);
-		END LOOP;
-		EXECUTE (SELECT 'WITH ' || string_agg(format('%I AS (DELETE FROM %I)', 'delete_' || tablename, tablename), ', ') || ' SELECT'
-		         FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'goose_db_version');
-		FOREACH table_id IN ARRAY append_only_tables LOOP
-			EXECUTE format('ALTER TABLE %s ENABLE TRIGGER USER', table_id);
-		END LOOP;
-	END $$`
 
 // hashMigrations identifies the schema. It is the comment of each database that is empty and current.
 var hashMigrations = sync.OnceValues(func() (string, error) {
@@ -72,6 +53,8 @@ type lockedDatabase struct {
 	// admin is connected to the database "postgres".
 	admin *pgx.Conn
 	db    *gorm.DB
+	// usedTablesSQL selects a usedTable for each table that has rows.
+	usedTablesSQL string
 }
 
 // idleDatabases passes an emptied database to the next test of this process, with its connections.
@@ -150,7 +133,7 @@ func openEmptyDatabase(tb testing.TB, addresses localservices.Addresses, admin *
 	databaseURL := addresses.BuildDatabaseURL(name)
 	db, err := database.Open(ctx, databaseURL, 2)
 	require.NoError(tb, err)
-	return lockedDatabase{name: name, url: databaseURL, admin: admin, db: db}
+	return lockedDatabase{name: name, url: databaseURL, admin: admin, db: db, usedTablesSQL: buildUsedTablesSQL(tb, db)}
 }
 
 // release empties the database for the next test, or unlocks it when it cannot be reused.
@@ -159,7 +142,7 @@ func (d lockedDatabase) release(tb testing.TB) {
 	if tb.Failed() {
 		tb.Logf("database %s keeps its rows until another test claims it", d.name)
 	}
-	if tb.Failed() || isBenchmark(tb) || !d.deleteAllRows(tb) {
+	if tb.Failed() || isBenchmark(tb) || !d.emptyForReuse(tb) {
 		d.unlock()
 		return
 	}
@@ -189,15 +172,6 @@ func (d lockedDatabase) setComment(tb testing.TB, comment string) {
 	ctx := context.Background() // The test's context ends before its cleanup.
 	_, err := d.admin.Exec(ctx, fmt.Sprintf("COMMENT ON DATABASE %s IS '%s'", d.name, comment))
 	require.NoError(tb, err)
-}
-
-// deleteAllRows empties the database unless it is larger than maxReusableBytes.
-func (d lockedDatabase) deleteAllRows(tb testing.TB) (isEmpty bool) {
-	tb.Helper()
-	var sizeBytes int64
-	return assert.NoError(tb, d.db.Raw("SELECT pg_database_size(current_database())").Scan(&sizeBytes).Error) &&
-		sizeBytes <= maxReusableBytes &&
-		assert.NoError(tb, d.db.Exec(deleteAllRowsSQL).Error)
 }
 
 // restoreDatabase replaces the schema with that of schemaVersion, and executes rowsSQL.
