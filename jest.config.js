@@ -12,6 +12,7 @@ const transformedPackages = [
 ];
 
 // A module reads these as local variables. In Jest's sandbox, each read of a global calls into C++.
+// Symbol is left out because react-native-svg declares a class of that name.
 const injectedGlobals = [
   'Array',
   'Boolean',
