@@ -26,6 +26,7 @@ import rounds from './en/rounds.json';
 import safety from './en/safety.json';
 import scanner from './en/scanner.json';
 import sessions from './en/sessions.json';
+import shop from './en/shop.json';
 import spray from './en/spray.json';
 import staff from './en/staff.json';
 import tables from './en/tables.json';
@@ -64,6 +65,7 @@ const translation = {
   safety,
   scanner,
   sessions,
+  shop,
   spray,
   staff,
   tables,
