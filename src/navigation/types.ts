@@ -108,7 +108,7 @@ export type StackRoutes = {
   EditRounds: {eventId: string};
 
   /** `checkpointId` is preselected once on each phone. */
-  Scanner: {eventId: string; checkpointId?: string};
+  Scanner: {eventId: string; checkpointId?: string; collectsOrders?: boolean};
   Gates: {eventId: string};
 
   Sessions: {eventId: string};

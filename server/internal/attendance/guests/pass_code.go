@@ -13,9 +13,14 @@ const passMACBytes = 8
 
 // BuildPassCode returns the guest id, a dot, and the first 16 hex characters of its HMAC-SHA256.
 func BuildPassCode(eventSecret []byte, guestID uuid.UUID) string {
+	return SignCode(eventSecret, guestID.String())
+}
+
+// SignCode appends a dot and the truncated MAC to subject, so that a scanner can verify it offline.
+func SignCode(eventSecret []byte, subject string) string {
 	mac := hmac.New(sha256.New, eventSecret)
-	mac.Write([]byte(guestID.String()))
-	return guestID.String() + "." + hex.EncodeToString(mac.Sum(nil)[:passMACBytes])
+	mac.Write([]byte(subject))
+	return subject + "." + hex.EncodeToString(mac.Sum(nil)[:passMACBytes])
 }
 
 // VerifyPassCode returns the guest id of a passCode that was built with eventSecret.

@@ -24,6 +24,8 @@ const (
 type Order struct {
 	orders.Order
 	Links
+	// EventSecret is the key of the collection code.
+	EventSecret []byte `gorm:"->"`
 }
 
 // Links connects an order to its page and its people.
@@ -66,7 +68,9 @@ func storeOrder(tx *gorm.DB, order Order, lines basket, takeStock func() error) 
 }
 
 func selectOrders(db *gorm.DB) *gorm.DB {
-	return db.Table("orders").Select("shop_orders.*, " + orders.ColumnsSQL).Joins("JOIN shop_orders ON shop_orders.order_id = orders.id")
+	return db.Table("orders").
+		Select("shop_orders.*, (SELECT secret FROM events WHERE events.id = orders.event_id) AS event_secret, " + orders.ColumnsSQL).
+		Joins("JOIN shop_orders ON shop_orders.order_id = orders.id")
 }
 
 // SelectPlacedOrders selects the Order rows that an event's staff see: all but its unpaid checkouts.

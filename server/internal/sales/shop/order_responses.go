@@ -78,7 +78,8 @@ func (s *Service) toOrderResponse(order Order, products Products) api.ShopOrder 
 		BuyerName: order.BuyerName, BuyerPhone: order.BuyerPhone, BuyerEmail: order.BuyerEmail, GuestID: order.GuestID,
 		TotalKobo: order.TotalKobo, PaidKobo: order.PaidKobo, OwedKobo: order.ComputeOwedKobo(),
 		DisputedKobo: order.SumDisputedKobo(), HandBackKobo: order.SumHandBackKobo(),
-		Token: order.Token, OrderURL: s.BuildOrderURL(order), CollectedAt: optional.ConvertToUTC(order.CollectedAt), CreatedAt: order.CreatedAt.UTC(),
+		Token: order.Token, OrderURL: s.BuildOrderURL(order), CollectionCode: text.ToOptional(order.BuildCollectionCode()),
+		CollectedAt: optional.ConvertToUTC(order.CollectedAt), CreatedAt: order.CreatedAt.UTC(),
 		Lines: database.MapRows(order.Lines, func(line orders.Line) api.ShopOrderLine {
 			product, _, _ := products.findVariant(line.StockID)
 			return api.ShopOrderLine{
