@@ -13,11 +13,11 @@ import (
 
 // GetSummary returns the totals of an event's seating. It is zero without tables.
 func GetSummary(db *gorm.DB, event events.Event) (api.SeatingSummary, error) {
-	var tableCount int64
-	if err := selectTables(db, event.ID).Count(&tableCount).Error; err != nil {
+	var tableCount, minCapacity int
+	if err := selectTables(db, event.ID).Select("count(*), coalesce(min(capacity), 0)").Row().Scan(&tableCount, &minCapacity); err != nil {
 		return api.SeatingSummary{}, fmt.Errorf("count tables of event %s: %w", event.ID, err)
 	}
-	summary := api.SeatingSummary{TableCount: int(tableCount)}
+	summary := api.SeatingSummary{TableCount: tableCount}
 	if tableCount == 0 {
 		return summary, nil
 	}
@@ -28,7 +28,7 @@ func GetSummary(db *gorm.DB, event events.Event) (api.SeatingSummary, error) {
 	if err != nil {
 		return api.SeatingSummary{}, fmt.Errorf("count seats of event %s: %w", event.ID, err)
 	}
-	overfullTables, err := listOverfullTables(db, event)
+	overfullTables, err := listOverfullTables(db, event, minCapacity)
 	if len(overfullTables) > 0 {
 		summary.OverfullTableCount, summary.FirstOverfullTable = len(overfullTables), &overfullTables[0]
 	}
@@ -36,10 +36,11 @@ func GetSummary(db *gorm.DB, event events.Event) (api.SeatingSummary, error) {
 }
 
 // listOverfullTables reads the guests of only those tables whose upper bound in table_totals exceeds their capacity.
-func listOverfullTables(db *gorm.DB, event events.Event) ([]api.Table, error) {
+// minCapacity, that of the smallest table, excludes most totals before the join.
+func listOverfullTables(db *gorm.DB, event events.Event, minCapacity int) ([]api.Table, error) {
 	var candidates []seatingTable
 	err := selectTables(db, event.ID).Joins("JOIN table_totals USING (event_id)").
-		Where("table_label = label AND max_seat_count > capacity").Order("sort_key, id").Find(&candidates).Error
+		Where("table_label = label AND max_seat_count > capacity AND max_seat_count > ?", minCapacity).Order("sort_key, id").Find(&candidates).Error
 	if err != nil {
 		return nil, fmt.Errorf("find overfull tables of event %s: %w", event.ID, err)
 	}
