@@ -1981,6 +1981,19 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/ShopCatalog'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/shop-order-list:
+    get:
+      operationId: exportShopOrders
+      summary: Export the orders with their lines, balances and collection
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: A UTF-8 CSV file, oldest order first, with amounts in naira, a quantity column for each variant, and no links.
+          content:
+            text/csv:
+              schema: {type: string}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/shop-orders:
     get:
       operationId: listShopOrders
@@ -2155,6 +2168,18 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/ShopRefundPreview'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/shop-orders/{orderId}/reminders:
+    post:
+      operationId: remindShopOrder
+      summary: Send the balance and link of one order by SMS, or else by email
+      description: Returns 409 `nothing_owed`, `no_contact` or `already_reminded`. The order's `lastReminder` has the outcome.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/ShopOrderId'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '204': {description: The reminder is queued.}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/shop-quantities:
     get:
       operationId: getShopQuantities
@@ -2167,6 +2192,28 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/ShopQuantities'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/shop-reminders:
+    get:
+      operationId: previewShopReminders
+      summary: Count the buyers and messages of a reminder to everyone who owes
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ShopReminderPreview'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: remindOwingOrders
+      summary: Remind every owing order that can be reached and has no reminder today
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '204': {description: The reminders are queued. With nobody to remind the response is 409 `nobody_to_remind`.}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/shop-totals:
     get:
@@ -4418,6 +4465,7 @@ components:
       required: [hasTickets, hasSpray, giftStyle, hasGifts, hasBoard, publicSlug]
       properties:
         hasTickets: {type: boolean}
+        hasShop: {type: boolean, x-go-type-skip-optional-pointer: true}
         hasSpray: {type: boolean}
         giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         hasGifts: {type: boolean, description: Funds or registry items.}
@@ -5348,7 +5396,7 @@ components:
         payUrl: {type: string, description: The personal link. It is a secret.}
         createdAt: {type: string, format: date-time}
         payments: {type: array, description: Oldest first., items: {$ref: '#/components/schemas/PledgePayment'}}
-        lastReminder: {$ref: '#/components/schemas/PledgeReminder'}
+        lastReminder: {$ref: '#/components/schemas/ReminderOutcome'}
         whatsAppUrl: {type: string, description: Opens a chat with the reminder. It holds the personal link.}
         restriction: {$ref: '#/components/schemas/Restriction'}
     PledgeAmountKobo: {title: The amount, type: integer, format: int64, minimum: 10000, maximum: 100000000000}
@@ -5393,13 +5441,6 @@ components:
         recordedByName: {type: string}
         receivedAt: {type: string, format: date-time}
     PledgePhone: {title: The phone number, type: string, maxLength: 40, description: An empty string is no phone.}
-    PledgeReminder:
-      type: object
-      required: [status, createdAt]
-      properties:
-        status: {$ref: '#/components/schemas/MessageStatus'}
-        cause: {type: string, description: Why it was not sent or is late.}
-        createdAt: {type: string, format: date-time}
     PledgeStatus: {title: The status, type: string, enum: [open, paid, written_off]}
     PledgeTotals:
       type: object
@@ -5756,6 +5797,13 @@ components:
         kind: {$ref: '#/components/schemas/ReminderKind'}
         isOn: {type: boolean}
     ReminderKind: {title: The reminder, type: string, enum: [reply_by, day_before]}
+    ReminderOutcome:
+      type: object
+      required: [status, createdAt]
+      properties:
+        status: {$ref: '#/components/schemas/MessageStatus'}
+        cause: {type: string, description: Why it was not sent or is late.}
+        createdAt: {type: string, format: date-time}
     ReminderState:
       type: string
       description: Only an `available` reminder can be switched on.
@@ -6112,6 +6160,8 @@ components:
         payments: {type: array, items: {$ref: '#/components/schemas/OrderPayment'}}
         refunds: {type: array, items: {$ref: '#/components/schemas/PaymentRefund'}}
         collectedByName: {type: string, description: The member of staff who handed the order over.}
+        lastReminder: {$ref: '#/components/schemas/ReminderOutcome'}
+        whatsAppUrl: {type: string, description: Opens a chat with the buyer that holds the order's link and balance.}
     ShopOrderFilter: {title: The filter, type: string, enum: [owing, paid, collected, cancelled]}
     ShopOrderInput:
       type: object
@@ -6171,6 +6221,17 @@ components:
         remainingOwedKobo: {type: integer, format: int64}
         walletDebitKobo: {type: integer, format: int64, description: What the refund takes from the wallet.}
         shortfallKobo: {type: integer, format: int64, description: The wallet's shortfall after the refund.}
+    ShopReminderPreview:
+      type: object
+      required: [owingCount, reachedCount, alreadyRemindedCount, unreachableCount, smsCount, emailCount, remainingSmsCount]
+      properties:
+        owingCount: {type: integer, description: The sum of the next three.}
+        reachedCount: {type: integer}
+        alreadyRemindedCount: {type: integer, description: 'Orders whose reminder was sent today, or is still queued.'}
+        unreachableCount: {type: integer}
+        smsCount: {type: integer}
+        emailCount: {type: integer}
+        remainingSmsCount: {type: integer, description: What is left of today's limits.}
     ShopSettings:
       type: object
       required: [collectionAddress, collectionTimes, allowsPartPayment, minPaymentPercent, shopUrl, needsInvitation]

@@ -161,6 +161,7 @@ components:
       required: [hasTickets, hasSpray, giftStyle, hasGifts, hasBoard, publicSlug]
       properties:
         hasTickets: { type: boolean }
+        hasShop: { type: boolean, x-go-type-skip-optional-pointer: true }
         hasSpray: { type: boolean }
         giftStyle: { $ref: '#/components/schemas/GiftStyle' }
         hasGifts: { type: boolean, description: Funds or registry items. }

@@ -190,7 +190,7 @@ components:
         payUrl: { type: string, description: The personal link. It is a secret. }
         createdAt: { type: string, format: date-time }
         payments: { type: array, description: Oldest first., items: { $ref: '#/components/schemas/PledgePayment' } }
-        lastReminder: { $ref: '#/components/schemas/PledgeReminder' }
+        lastReminder: { $ref: '#/components/schemas/ReminderOutcome' }
         whatsAppUrl: { type: string, description: Opens a chat with the reminder. It holds the personal link. }
         restriction: { $ref: '#/components/schemas/Restriction' }
     PledgePayment:
@@ -203,7 +203,7 @@ components:
         isCounted: { type: boolean, description: 'False once the gift is voided, refunded or disputed.' }
         recordedByName: { type: string }
         receivedAt: { type: string, format: date-time }
-    PledgeReminder:
+    ReminderOutcome:
       type: object
       required: [status, createdAt]
       properties:

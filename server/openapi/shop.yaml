@@ -649,6 +649,8 @@ components:
         payments: { type: array, items: { $ref: '#/components/schemas/OrderPayment' } }
         refunds: { type: array, items: { $ref: '#/components/schemas/PaymentRefund' } }
         collectedByName: { type: string, description: The member of staff who handed the order over. }
+        lastReminder: { $ref: '#/components/schemas/ReminderOutcome' }
+        whatsAppUrl: { type: string, description: Opens a chat with the buyer that holds the order's link and balance. }
     CollectionPoint:
       type: object
       required: [address, times, productNames]

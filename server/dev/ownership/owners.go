@@ -65,6 +65,7 @@ var ownerByTable = map[string]string{
 	"stock_reservations": "sales/orders",
 	"shop_settings":      "sales/shop",
 	"shop_orders":        "sales/shop",
+	"order_notices":      "sales/shop",
 	"products":           "sales/shop",
 	"product_variants":   "sales/shop",
 	"ticket_tiers":       "sales/tickets",

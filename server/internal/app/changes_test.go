@@ -29,7 +29,7 @@ var tablesWithoutTopic = []string{
 	"guest_totals", "table_totals",
 	"admissions", "stock_reservations", "ticket_orders", "shop_orders", "order_lines", "order_payments", "read_marks",
 	"operator_sessions", "audit_entries", "task_alerts", "ledger_differences",
-	"archived_outcomes", "givers", "giver_gifts", "giver_changes",
+	"archived_outcomes", "order_notices", "givers", "giver_gifts", "giver_changes",
 }
 
 func selectChangeTriggers(db *gorm.DB) *gorm.DB {

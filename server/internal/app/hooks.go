@@ -21,7 +21,9 @@ import (
 func registerHooks(r *resources, s *services) {
 	s.notify.OutcomeHandlers = map[notify.Kind]notify.OutcomeHandler{notify.KindInvitation: s.invitations.RecordDelivery}
 	s.notify.RefreshMessage = s.deliveries.RefreshMessage
-	s.notify.StaleCauseFinders = map[notify.Kind]notify.StaleCauseFinder{notify.KindPledgeReminder: s.pledges.FindStaleCause}
+	s.notify.StaleCauseFinders = map[notify.Kind]notify.StaleCauseFinder{
+		notify.KindPledgeReminder: s.pledges.FindStaleCause, notify.KindOrderReminder: s.shop.FindStaleCause,
+	}
 	s.auth.ContactChangeHooks = []auth.ContactChangeHook{
 		payments.ApplyContactChange, events.ApplyContactChange, s.handover.ApplyContactChange, s.guests.ApplyContactChange, orders.ApplyContactChange,
 	}

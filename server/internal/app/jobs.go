@@ -8,6 +8,7 @@ import (
 	"ariya/internal/gifting/transferaccounts"
 	"ariya/internal/platform/jobs"
 	"ariya/internal/sales/orders"
+	"ariya/internal/sales/shop"
 	"ariya/internal/sales/tickets"
 )
 
@@ -41,6 +42,8 @@ func registerJobs(runner *jobs.Runner, s *services) {
 
 	runner.RegisterSweep(jobs.QueueMoney, "orders:expire-reservations", s.orders.ReleaseExpiredReservations)
 	runner.RegisterSweep(jobs.QueueMoney, orders.CancellationSweepName, s.orders.RefundCancelledEvents)
+	runner.RegisterTask(jobs.QueueDefault, shop.NoticeTaskName, s.shop.SendOrderNotices)
+	runner.RegisterSweep(jobs.QueueDefault, "shop:send-due-notices", s.shop.SendDueNotices)
 	runner.RegisterTask(jobs.QueueDefault, tickets.DeliveryTaskName, s.tickets.DeliverPasses)
 	runner.RegisterSweep(jobs.QueueDefault, "tickets:deliver-due-passes", s.tickets.DeliverDuePasses)
 

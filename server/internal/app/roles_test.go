@@ -55,6 +55,7 @@ var eventOperations = []struct {
 		"ListGifts", "GetGiftTotals", "GetGiftOptions", "SuggestGivers", "RecordGift", "VoidGift",
 		"GetShopSettings", "ListProducts", "GetShopTotals", "GetShopQuantities", "ListShopOrders", "GetShopOrder", "AddShopOrder",
 		"RecordOrderPayment", "VoidOrderPayment", "CancelShopOrder", "MarkOrderCollected", "UndoOrderCollection",
+		"PreviewShopReminders", "RemindOwingOrders", "RemindShopOrder", "ExportShopOrders",
 		"ListPledges", "GetPledgeTotals", "GetPledge", "CreatePledge", "UpdatePledge", "RemovePledge",
 		"ReplacePledgeLink", "RemindPledge", "RemindOpenPledges", "ExportPledges",
 	}},

@@ -119,7 +119,7 @@ function SendNowRow({pledge, phone}: {pledge: Schemas['Pledge']; phone: string})
   );
 }
 
-function describeReminder({status, cause, createdAt}: Schemas['PledgeReminder']): string {
+function describeReminder({status, cause, createdAt}: Schemas['ReminderOutcome']): string {
   const outcome = i18n.t(`pledges.reminders.outcomes.${status}`, {
     time: formatRecentTime(createdAt),
   });

@@ -48,8 +48,9 @@ type Recipient struct {
 	Phone   *string
 	Email   *string
 	GuestID uuid.UUID
-	// BatchID, if set, replaces that of the Dispatch.
-	BatchID uuid.UUID
+	// BatchID and PaymentID, if set, replace those of the Dispatch.
+	BatchID   uuid.UUID
+	PaymentID uuid.UUID
 }
 
 // Summary counts the recipients of a send, and the SMS and emails that reach them.

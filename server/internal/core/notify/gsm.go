@@ -49,6 +49,19 @@ func CountSegments(body string) int {
 	return (length + multipartSegmentLength - 1) / multipartSegmentLength
 }
 
+// BuildTitledSMS returns "title: body" in GSM-7. It drops words from the end of title where that saves a segment.
+func BuildTitledSMS(title, body string) string {
+	titleWords := strings.Fields(TransliterateToGSM(title))
+	buildText := func(wordCount int) string {
+		return text.JoinNonEmpty(": ", strings.Join(titleWords[:wordCount], " "), TransliterateToGSM(body))
+	}
+	wordCount := len(titleWords)
+	for wordCount > 1 && CountSegments(buildText(wordCount)) > CountSegments(buildText(1)) {
+		wordCount--
+	}
+	return buildText(wordCount)
+}
+
 // ComputeCapacity returns the number of characters that fit an SMS of segmentCount segments.
 func ComputeCapacity(segmentCount int) int {
 	return max(SegmentLength, segmentCount*multipartSegmentLength)

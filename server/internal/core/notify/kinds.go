@@ -9,8 +9,10 @@ const (
 	KindAnnouncement   Kind = "announcement"
 	KindReminder       Kind = "reminder"
 	KindPledgeReminder Kind = "pledge_reminder"
+	KindOrderReminder  Kind = "order_reminder"
 
 	KindPass            Kind = "pass"
+	KindOrder           Kind = "order"
 	KindApproval        Kind = "approval"
 	KindCancellation    Kind = "cancellation"
 	KindRevocation      Kind = "revocation"
@@ -42,6 +44,7 @@ var policyByKind = map[Kind]policy{
 	KindAnnouncement:   {isBulk: true, isBroadcast: true},
 	KindReminder:       {isBulk: true, isBroadcast: true},
 	KindPledgeReminder: {isBulk: true},
+	KindOrderReminder:  {isBulk: true},
 	KindCancellation:   {isBroadcast: true},
 	KindRefund:         {isQuotaExempt: true},
 	KindPayout:         {isQuotaExempt: true},

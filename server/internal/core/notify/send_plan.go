@@ -198,7 +198,7 @@ func (p *sendPlan) newMessage(recipient Recipient) Message {
 		ID: uuid.New(), Content: recipient.Content, Outcome: Outcome{Status: api.MessageStatusQueued},
 		Kind: p.dispatch.Kind, Route: p.dispatch.Route, IsBulk: p.policy.isBulk, StaleAt: p.dispatch.StaleAt, CreatedAt: p.createdAt,
 		EventID: toOptionalID(p.dispatch.EventID), BatchID: toOptionalID(batchID),
-		GuestID: toOptionalID(recipient.GuestID), ReferenceID: toOptionalID(p.dispatch.PaymentID),
+		GuestID: toOptionalID(recipient.GuestID), ReferenceID: toOptionalID(cmp.Or(recipient.PaymentID, p.dispatch.PaymentID)),
 	}
 }
 

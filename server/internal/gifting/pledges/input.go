@@ -44,7 +44,7 @@ func (p *Pledge) setDueAt(dueAt *time.Time, now time.Time) error {
 	switch {
 	case dueAt == nil:
 		p.RemindAt = nil
-	case p.DueAt != nil && isSameDay(*p.DueAt, *dueAt):
+	case p.DueAt != nil && clock.IsSameDay(*p.DueAt, *dueAt):
 	case dueAt.Before(now.AddDate(-maxDueYearOffset, 0, 0)) || dueAt.After(now.AddDate(maxDueYearOffset, 0, 0)):
 		return apperror.InvalidField("dueAt", "Choose a date within "+text.FormatCount(maxDueYearOffset)+" years of today.")
 	default:
@@ -121,8 +121,4 @@ func parsePhone(input string) (*string, error) {
 	}
 	phone, err := contact.NormalizePhone("phone", input)
 	return &phone, err
-}
-
-func isSameDay(first, second time.Time) bool {
-	return clock.TruncateToDay(first).Equal(clock.TruncateToDay(second))
 }

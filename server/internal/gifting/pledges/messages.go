@@ -2,7 +2,6 @@ package pledges
 
 import (
 	"fmt"
-	"strings"
 
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
@@ -12,17 +11,9 @@ import (
 	"ariya/internal/platform/text"
 )
 
-// buildReminderSMS drops words from the end of the event's title until the text fits one segment.
 func (s *Service) buildReminderSMS(event events.Event, pledge Pledge) string {
-	titleWords := strings.Fields(event.Title)
-	for {
-		message := notify.TransliterateToGSM(fmt.Sprintf("%s: thank you for your pledge. %s remains%s. Pay: %s",
-			strings.Join(titleWords, " "), money.FormatNaira(pledge.BalanceKobo), describeDueDate(pledge), s.buildPayURL(pledge)))
-		if len(titleWords) <= 1 || notify.CountSegments(message) == 1 {
-			return message
-		}
-		titleWords = titleWords[:len(titleWords)-1]
-	}
+	return notify.BuildTitledSMS(event.Title, fmt.Sprintf("thank you for your pledge. %s remains%s. Pay: %s",
+		money.FormatNaira(pledge.BalanceKobo), describeDueDate(pledge), s.buildPayURL(pledge)))
 }
 
 func (s *Service) buildWhatsAppURL(event events.Event, pledge Pledge) string {

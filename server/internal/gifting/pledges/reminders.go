@@ -11,7 +11,6 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"ariya/internal/api"
 	"ariya/internal/core/events"
 	"ariya/internal/core/notify"
 	"ariya/internal/platform/apperror"
@@ -135,8 +134,7 @@ func (s *Service) sendReminders(tx *gorm.DB, event events.Event, dispatch notify
 
 // isRepeatOf reports whether previous reached the pledge's phone today, or is still on its way there.
 func (s *Service) isRepeatOf(previous notify.Message, pledge Pledge) bool {
-	isSentToday := previous.Status == api.MessageStatusSent && isSameDay(previous.CreatedAt, s.Clock.Now())
-	return previous.Recipient == text.FromOptional(pledge.Phone) && (isSentToday || previous.Status == api.MessageStatusQueued)
+	return previous.Recipient == text.FromOptional(pledge.Phone) && previous.IsQueuedOrSentToday(s.Clock.Now())
 }
 
 func (s *Service) sendOnce(ctx context.Context, event events.Event, key, pledgeID uuid.UUID, send func(tx *gorm.DB) error) error {
@@ -149,19 +147,8 @@ func (s *Service) sendOnce(ctx context.Context, event events.Event, key, pledgeI
 	})
 }
 
-// findLastReminders returns the latest message of each pledge that has one. A pledge's id is the batch of its messages.
 func findLastReminders(db *gorm.DB, eventID uuid.UUID, pledges []Pledge) (map[uuid.UUID]notify.Message, error) {
-	var messages []notify.Message
-	err := notify.SelectOutcomes(db, eventID, database.MapRows(pledges, func(pledge Pledge) uuid.UUID { return pledge.ID })...).
-		Order("created_at, status IN ('queued', 'sent')").Find(&messages).Error
-	if err != nil {
-		return nil, fmt.Errorf("read pledge reminders of event %s: %w", eventID, err)
-	}
-	lastByPledgeID := make(map[uuid.UUID]notify.Message, len(pledges))
-	for _, message := range messages {
-		lastByPledgeID[*message.BatchID] = message
-	}
-	return lastByPledgeID, nil
+	return notify.FindLastReminders(db, eventID, database.MapRows(pledges, func(pledge Pledge) uuid.UUID { return pledge.ID })...)
 }
 
 func lockPledges(tx *gorm.DB, condition clause.Expr) ([]Pledge, error) {

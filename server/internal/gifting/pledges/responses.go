@@ -73,7 +73,7 @@ func (s *Service) buildResponses(db *gorm.DB, eventID uuid.UUID, pledges ...Pled
 		response := s.toResponse(pledge)
 		response.FundTitle = findFundTitle(pledge, titleByFundID)
 		if last, isFound := lastByPledgeID[pledge.ID]; isFound {
-			response.LastReminder = &api.PledgeReminder{Status: last.Status, Cause: text.ToOptional(last.DescribeOutcome()), CreatedAt: last.CreatedAt}
+			response.LastReminder = last.ToReminderOutcome()
 		}
 		return response
 	}), err

@@ -9,6 +9,7 @@ import (
 	"ariya/internal/core/events"
 	"ariya/internal/outreach/announcements"
 	"ariya/internal/sales/orders"
+	"ariya/internal/sales/shop"
 )
 
 // Service cancels an event across features.
@@ -28,6 +29,9 @@ func (s *Service) CancelEvent(tx *gorm.DB, eventID, cancellerID uuid.UUID) (even
 	}
 	if cancelled.WasPublished() {
 		s.Orders.StartCancellationRefunds(tx)
+		if err := shop.AnnounceCancellation(tx, cancelled); err != nil {
+			return events.Event{}, err
+		}
 		if err := s.Announcements.AnnounceCancellation(tx, cancelled); err != nil {
 			return events.Event{}, err
 		}

@@ -83,8 +83,9 @@ func (s *Service) GetPublicEvent(ctx context.Context, eventID uuid.UUID) (Public
 	}
 	links, err := s.Invitations.FindLinks(db, event)
 	isTicketRequired := event.RequireTicket && links.HasTickets
-	// Approval precedes purchase, so tickets are then offered on the approved guest's invitation.
+	// Approval precedes purchase, so tickets and the shop are then offered on the approved guest's invitation.
 	links.HasTickets = links.HasTickets && !event.RequireApproval
+	links.HasShop = links.HasShop && !event.RequireApproval
 	return PublicEvent{
 		Event: event, HostName: hostName, PageURL: s.PublicURL + "/e/" + eventID.String(),
 		Links: links, Questions: asked, IsTicketRequired: isTicketRequired,

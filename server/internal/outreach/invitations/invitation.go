@@ -99,6 +99,7 @@ func (s *Service) buildInvitation(db *gorm.DB, event events.Event, guest guests.
 		return Invitation{}, err
 	}
 	links.HasTickets = links.HasTickets && guest.IsApproved()
+	links.HasShop = links.HasShop && guest.IsApproved()
 	links.HasBoard = (links.HasSpray || links.HasGifts) && guest.HasPass()
 	hostName, err := events.FindHostName(db, event)
 	if err != nil {

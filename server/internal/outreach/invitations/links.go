@@ -6,6 +6,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/core/events"
 	"ariya/internal/gifting/registry"
+	"ariya/internal/sales/shop"
 	"ariya/internal/sales/tickets"
 )
 
@@ -23,12 +24,16 @@ func (s *Service) FindLinks(db *gorm.DB, event events.Event) (api.EventLinks, er
 	if err != nil {
 		return api.EventLinks{}, err
 	}
-	hasGifts, err := registry.HasEntries(db, event.ID)
+	// One statement answers both, because every invitation reads them.
+	var listings struct{ HasGifts, HasProducts bool }
+	err = db.Raw("SELECT fund_count + item_count > 0 AS has_gifts, EXISTS (?) AS has_products FROM (?) AS entries",
+		shop.SelectListedProducts(db, event.ID), registry.SelectEntryCounts(db, event.ID)).Scan(&listings).Error
 	return api.EventLinks{
 		HasTickets: hasTiers && event.Allows(api.EventActionSellTickets),
+		HasShop:    listings.HasProducts && event.Allows(api.EventActionSellProducts),
 		HasSpray:   sprayConfig.IsGiftingOpen(event),
 		GiftStyle:  sprayConfig.GetGiftStyle(event),
-		HasGifts:   hasGifts && event.Allows(api.EventActionGive),
+		HasGifts:   listings.HasGifts && event.Allows(api.EventActionGive),
 		LeadFund:   leadFund,
 		PublicSlug: sprayConfig.PublicSlug,
 	}, err

@@ -25,6 +25,11 @@ func TruncateToDay(timestamp time.Time) time.Time {
 	return time.Date(year, month, day, 0, 0, 0, 0, WAT)
 }
 
+// IsSameDay reports whether first and second are in one Lagos day.
+func IsSameDay(first, second time.Time) bool {
+	return TruncateToDay(first).Equal(TruncateToDay(second))
+}
+
 // FormatDateTime formats timestamp as "Sat 13 Feb, 2:00 PM WAT".
 func FormatDateTime(timestamp time.Time) string {
 	return timestamp.In(WAT).Format("Mon 2 Jan, 3:04 PM MST")

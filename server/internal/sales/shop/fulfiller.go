@@ -17,9 +17,15 @@ func (s *Service) FulfillPayment(tx *gorm.DB, payment payments.Payment) error {
 		return err
 	}
 	if order.Status != orders.StatusPending {
-		return s.Orders.AcceptCheckout(tx, order, payment)
+		if err := s.Orders.AcceptCheckout(tx, order, payment); err != nil {
+			return err
+		}
+		return s.queueNotice(tx, order.ID, noticeBalance)
 	}
-	return s.Orders.PlaceOrder(tx, payment, func(tx *gorm.DB) error { return orders.AssignNumber(tx, order) })
+	if err := s.Orders.PlaceOrder(tx, payment, func(tx *gorm.DB) error { return orders.AssignNumber(tx, order) }); err != nil {
+		return err
+	}
+	return s.queueNotice(tx, order.ID, noticePlaced)
 }
 
 // ReleasePayment implements payments.Fulfiller.

@@ -82,6 +82,10 @@ func getOrder(db *gorm.DB, eventID, orderID uuid.UUID) (Order, error) {
 	return database.TakeRow[Order](SelectPlacedOrders(db, eventID).Where("orders.id = ?", orderID), "order")
 }
 
+func getOrderByID(db *gorm.DB, orderID uuid.UUID) (Order, error) {
+	return database.TakeRow[Order](selectOrders(db).Where("orders.id = ?", orderID), "order")
+}
+
 // LockOrder returns a placed order, which nothing else changes until tx ends.
 func LockOrder(tx *gorm.DB, eventID, orderID uuid.UUID) (Order, error) {
 	if err := payments.LockRefunds(tx, eventID); err != nil {

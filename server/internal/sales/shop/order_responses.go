@@ -30,8 +30,17 @@ func (s *Service) GetOrderDetails(ctx context.Context, eventID, orderID uuid.UUI
 	if err != nil {
 		return api.ShopOrderDetails{}, err
 	}
+	event, err := s.Events.GetEvent(db, eventID)
+	if err != nil {
+		return api.ShopOrderDetails{}, err
+	}
+	lastReminder, err := findLastReminder(db, order)
+	if err != nil {
+		return api.ShopOrderDetails{}, err
+	}
 	refunds, err := listRefunds(db, orderID)
 	return api.ShopOrderDetails{
+		LastReminder: lastReminder, WhatsAppURL: new(s.buildWhatsAppURL(event, order)),
 		Order: s.toOrderResponse(order, products), Refunds: refunds, CollectedByName: nameByUserID[optional.GetOr(order.CollectedBy, uuid.Nil)],
 		Payments: database.MapRows(order.Payments, func(payment orders.Payment) api.OrderPayment {
 			response := toPaymentResponse(payment)

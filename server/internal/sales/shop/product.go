@@ -93,6 +93,11 @@ func ListAllProducts(db *gorm.DB, eventID uuid.UUID) (Products, error) {
 	return products, loadVariants(db, products)
 }
 
+// SelectListedProducts selects the products of an event that are not archived.
+func SelectListedProducts(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return db.Model(&Product{}).Where("event_id = ? AND archived_at IS NULL", eventID)
+}
+
 var oldestProductFirst = database.KeysetOrder[Product, int64]{
 	KeyColumn:   "sequence",
 	IDColumn:    "id",

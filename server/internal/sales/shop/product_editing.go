@@ -86,10 +86,14 @@ func (s *Service) saveChanges(tx *gorm.DB, product Product, changes api.ProductC
 	if product.Name == "" {
 		return Product{}, apperror.InvalidField("name", "The name is required.")
 	}
+	previousTerms := product.Terms
 	product.Terms, err = product.applyChanges(termChanges{
 		deadline: changes.OrderDeadline, clearDeadline: changes.ClearOrderDeadline, address: changes.CollectionAddress, times: changes.CollectionTimes,
 	})
 	if err != nil {
+		return Product{}, err
+	}
+	if err := s.queueCollectionNotices(tx, product.EventID, previousTerms, product.Terms); err != nil {
 		return Product{}, err
 	}
 	if changes.ImageID != nil {

@@ -10,6 +10,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/core/audit"
+	"ariya/internal/core/notify"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/idempotency"
@@ -80,7 +81,7 @@ func (s *Service) RefundOrder(ctx context.Context, eventID, orderID, idempotency
 		if err := s.recordAction(tx, order, audit.ActionRefundOrder, plan.OnlineKobo+plan.HandBackKobo); err != nil {
 			return err
 		}
-		return s.refundUnits(tx, plan)
+		return s.refundUnits(tx, order, plan)
 	})
 }
 
@@ -98,21 +99,34 @@ func (s *Service) CancelOrder(ctx context.Context, eventID, orderID uuid.UUID) e
 		if err := s.recordAction(tx, order, audit.ActionCancelOrder, order.TotalKobo); err != nil {
 			return err
 		}
-		return s.refundUnits(tx, order.planWholeRefund())
+		return s.refundUnits(tx, order, order.planWholeRefund())
 	})
 }
 
 // RefundCancelledOrder refunds an order of a cancelled event. The refund of disputed money waits until its dispute ends.
 func (s *Service) RefundCancelledOrder(tx *gorm.DB, orderID uuid.UUID) error {
-	order, err := database.TakeRow[Order](selectOrders(tx).Where("orders.id = ?", orderID), "order")
+	order, err := getOrderByID(tx, orderID)
 	if err != nil {
 		return err
 	}
-	return s.refundUnits(tx, order.planWholeRefund())
+	return s.refundUnits(tx, order, order.planWholeRefund())
 }
 
-// refundUnits has nothing to revoke, because an order's status decides whether it can be collected.
-func (s *Service) refundUnits(tx *gorm.DB, plan orders.RefundPlan) error {
-	_, err := s.Orders.RefundUnits(tx, plan, nil)
-	return err
+// refundUnits carries out plan and tells the buyer. It has nothing to revoke, because an order's status decides whether it can be collected.
+func (s *Service) refundUnits(tx *gorm.DB, order Order, plan orders.RefundPlan) error {
+	event, err := s.Events.GetEvent(tx, order.EventID)
+	if err != nil {
+		return err
+	}
+	refunds, err := s.Orders.RefundUnits(tx, plan, nil)
+	if err != nil {
+		return err
+	}
+	kind := notify.KindOrder
+	if len(refunds) > 0 {
+		kind = notify.KindRefund
+	} else if event.IsCancelled() {
+		kind = notify.KindCancellation
+	}
+	return s.sendToBuyer(tx, event, order, kind, composeRefund(event, plan, refunds))
 }

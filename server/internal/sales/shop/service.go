@@ -2,12 +2,16 @@
 package shop
 
 import (
+	"log/slog"
+
 	"gorm.io/gorm"
 
 	"ariya/internal/core/events"
 	"ariya/internal/core/media"
+	"ariya/internal/core/notify"
 	"ariya/internal/finance/payments"
 	"ariya/internal/platform/clock"
+	"ariya/internal/platform/jobs"
 	"ariya/internal/sales/buyers"
 	"ariya/internal/sales/orders"
 )
@@ -16,9 +20,12 @@ import (
 type Service struct {
 	DB        *gorm.DB
 	Clock     clock.Clock
+	Logger    *slog.Logger
+	Jobs      jobs.Queue
 	PublicURL string
 	Events    *events.Service
 	Media     *media.Service
+	Notify    *notify.Service
 	Payments  *payments.Service
 	Buyers    *buyers.Service
 	Orders    *orders.Service

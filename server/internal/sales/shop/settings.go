@@ -95,10 +95,14 @@ func (s *Service) UpdateSettings(ctx context.Context, eventID uuid.UUID, changes
 		}
 		settings.AllowsPartPayment = optional.GetOr(changes.AllowsPartPayment, settings.AllowsPartPayment)
 		settings.MinPaymentPercent = optional.GetOr(changes.MinPaymentPercent, settings.MinPaymentPercent)
+		previousTerms := settings.Terms
 		settings.Terms, err = settings.applyChanges(termChanges{
 			deadline: changes.OrderDeadline, clearDeadline: changes.ClearOrderDeadline, address: changes.CollectionAddress, times: changes.CollectionTimes,
 		})
 		if err != nil {
+			return err
+		}
+		if err := s.queueCollectionNotices(tx, eventID, previousTerms, settings.Terms); err != nil {
 			return err
 		}
 		return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&settings).Error

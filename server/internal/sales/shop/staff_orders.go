@@ -95,7 +95,10 @@ func (s *Service) placeStaffOrder(tx *gorm.DB, event events.Event, order Order, 
 	if err := storeOrder(tx, order, lines, func() error { return s.Orders.PlaceUnpaidOrder(tx, order.Order) }); err != nil {
 		return err
 	}
-	return orders.AssignNumber(tx, order.Order)
+	if err := orders.AssignNumber(tx, order.Order); err != nil {
+		return err
+	}
+	return s.queueNotice(tx, order.ID, noticePlaced)
 }
 
 // RecordPayment counts cash or a transfer that the caller received for an order. It never enters the wallet.
@@ -111,6 +114,9 @@ func (s *Service) RecordPayment(ctx context.Context, access events.Access, order
 
 func (s *Service) recordPayment(tx *gorm.DB, order Order, input api.RecordedPaymentInput, userID uuid.UUID) error {
 	if err := s.Orders.RecordPayment(tx, order.Order, orders.Method(input.Method), input.AmountKobo, userID); err != nil {
+		return err
+	}
+	if err := s.queueNotice(tx, order.ID, noticeBalance); err != nil {
 		return err
 	}
 	return s.recordAction(tx, order, audit.ActionRecordOrderPayment, input.AmountKobo)
@@ -131,6 +137,9 @@ func (s *Service) VoidPayment(ctx context.Context, eventID, orderID, recordedPay
 			return nil
 		}
 		if err := s.Orders.VoidPayment(tx, payment, reason); err != nil {
+			return err
+		}
+		if err := s.queueNotice(tx, order.ID, noticeBalance); err != nil {
 			return err
 		}
 		return s.recordAction(tx, order, audit.ActionVoidOrderPayment, payment.AmountKobo)
