@@ -2763,6 +2763,23 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/RefundPreview'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/tickets/{ticketId}/transfer:
+    post:
+      operationId: transferTicket
+      summary: Transfer a ticket on behalf of its holder
+      description: Returns 409 `already_checked_in`, `ticket_not_valid` or `holder_changed`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: ticketId, in: path, required: true, schema: {type: string, format: uuid}}
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TicketTransferInput'}
+      responses:
+        '204': {description: The new holder's pass is on its way to them.}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/transfer-account:
     delete:
       operationId: closeTransferAccount
@@ -3242,6 +3259,24 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Invitation'}
+        default: {$ref: '#/components/responses/Error'}
+  /invitations/{token}/ticket-transfer:
+    post:
+      operationId: transferOwnTicket
+      summary: Transfer the ticket of a personal link to someone else
+      description: >-
+        Returns 409 `already_checked_in`, `ticket_not_valid` or `transfer_limit`. A repeated `Idempotency-Key` succeeds although the transfer has revoked the link.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/InviteToken'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TicketRecipient'}
+      responses:
+        '204': {description: The new holder's pass is on its way to them.}
         default: {$ref: '#/components/responses/Error'}
   /invite-links/{token}:
     get:
@@ -4272,6 +4307,7 @@ components:
         sprayCount: {type: integer}
         giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         activity: {type: array, items: {$ref: '#/components/schemas/Activity'}}
+    CompanyName: {title: The company name, type: string, maxLength: 100, description: Printed on the payer's receipt.}
     Contact:
       type: object
       description: Exactly one of `phone` and `email`.
@@ -4913,6 +4949,8 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/HiddenName'}}
         nextCursor: {type: string, nullable: true}
+    HolderContact: {title: The contact, type: string, maxLength: 254, description: A phone number or an email address.}
+    HolderName: {title: The name, type: string, maxLength: 100}
     HostContact:
       type: object
       properties:
@@ -5298,6 +5336,7 @@ components:
         eventTitle: {type: string}
         hostName: {type: string, description: 'Absent in a list, and until the payment has succeeded.'}
         purpose: {type: string, description: 'The fund, item or ticket tier, such as `2 × VIP`. Absent for a spray, and whenever `hostName` is.'}
+        order: {$ref: '#/components/schemas/ReceiptOrder'}
         giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         providerRef: {type: string}
         receiptUrl: {type: string, description: The permanent status page.}
@@ -5631,6 +5670,23 @@ components:
         entry: {$ref: '#/components/schemas/QueueEntry'}
         queue: {$ref: '#/components/schemas/WhatsAppQueue'}
     QueueEntryStatus: {title: The status, type: string, enum: [pending, sent, skipped]}
+    ReceiptLine:
+      type: object
+      required: [name, quantity, unitPriceKobo, amountKobo]
+      properties:
+        name: {type: string}
+        quantity: {type: integer}
+        unitPriceKobo: {type: integer, format: int64}
+        amountKobo: {type: integer, format: int64, description: Before the discount.}
+    ReceiptOrder:
+      type: object
+      description: The order of a payment that has succeeded, as it was at checkout. Absent in a list.
+      required: [lines, discountKobo, totalKobo]
+      properties:
+        companyName: {type: string}
+        lines: {type: array, items: {$ref: '#/components/schemas/ReceiptLine'}}
+        discountKobo: {type: integer, format: int64}
+        totalKobo: {type: integer, format: int64, description: More than the payment's amount for a part payment.}
     ReceivedOffer:
       type: object
       required: [id, hostName, expiresAt, title, startAt, venue, eventStatus, themeColor, coverPattern]
@@ -5776,6 +5832,7 @@ components:
         anonymous: {type: boolean}
         message: {$ref: '#/components/schemas/GiverMessage'}
         payerEmail: {title: Email, type: string, maxLength: 254}
+        companyName: {$ref: '#/components/schemas/CompanyName'}
         inviteToken: {$ref: '#/components/schemas/GiverInviteToken'}
     Reminder:
       type: object
@@ -6172,6 +6229,7 @@ components:
         lines: {$ref: '#/components/schemas/Basket'}
         buyerName: {title: Your name, type: string, maxLength: 100}
         buyerPhone: {title: Phone number, type: string, maxLength: 40, description: Required without `payerEmail`.}
+        companyName: {$ref: '#/components/schemas/CompanyName'}
         payerEmail: {title: Email, type: string, maxLength: 254}
         inviteToken: {title: The invitation link, type: string, maxLength: 100}
         partAmountKobo: {$ref: '#/components/schemas/PartAmountKobo'}
@@ -6592,6 +6650,9 @@ components:
         refundStatus: {$ref: '#/components/schemas/RefundStatus'}
         priceKobo: {type: integer, format: int64}
         holderName: {type: string}
+        holderPhone: {type: string}
+        holderEmail: {type: string}
+        transferredAt: {type: string, format: date-time, description: The latest transfer.}
         buyerName: {type: string}
         buyerPhone: {type: string}
         buyerEmail: {type: string}
@@ -6635,6 +6696,13 @@ components:
           type: array
           maxItems: 10
           items: {title: A name, type: string, maxLength: 100}
+        attendeeContacts:
+          title: Attendee contacts
+          description: Where each pass is sent. A missing or blank one is the buyer's, and any other needs its attendee's name.
+          type: array
+          maxItems: 10
+          items: {$ref: '#/components/schemas/HolderContact'}
+        companyName: {$ref: '#/components/schemas/CompanyName'}
         attendeeAnswers:
           title: The answers
           description: One element for each ticket.
@@ -6649,7 +6717,7 @@ components:
         nextCursor: {type: string, nullable: true}
     TicketPass:
       type: object
-      required: [ticketId, guestId, holderName, status, isDisputed, inviteUrl]
+      required: [ticketId, guestId, holderName, status, isDisputed]
       properties:
         ticketId: {type: string, format: uuid}
         guestId: {type: string, format: uuid}
@@ -6657,9 +6725,17 @@ components:
         status: {$ref: '#/components/schemas/TicketStatus'}
         isDisputed: {type: boolean, description: 'The status is `refunded` for now, and `valid` again if the dispute is won.'}
         refundStatus: {$ref: '#/components/schemas/RefundStatus'}
-        passCode: {type: string, description: Absent once the pass is revoked.}
-        inviteUrl: {type: string, description: The page of this pass alone.}
+        passCode: {type: string, description: Absent once the pass is revoked or transferred.}
+        inviteUrl: {type: string, x-go-type-skip-optional-pointer: true, description: The page of this pass alone. Absent once it is transferred.}
+        isTransferred: {type: boolean, x-go-type-skip-optional-pointer: true}
     TicketPriceKobo: {title: The price, type: integer, format: int64, minimum: 0, maximum: 1000000000, description: Zero for a free tier.}
+    TicketRecipient:
+      type: object
+      additionalProperties: false
+      required: [name, contact]
+      properties:
+        name: {$ref: '#/components/schemas/HolderName'}
+        contact: {$ref: '#/components/schemas/HolderContact'}
     TicketSales:
       type: object
       required: [tiers, sold, capacity, revenueKobo]
@@ -6727,6 +6803,14 @@ components:
       type: string
       description: A tier is `reserved` while all of its unsold tickets are in open checkouts.
       enum: [on_sale, reserved, sold_out, scheduled, ended, archived]
+    TicketTransferInput:
+      type: object
+      additionalProperties: false
+      required: [guestId, name, contact]
+      properties:
+        guestId: {title: The holder, type: string, format: uuid, description: The ticket's `guestId` as the caller last read it.}
+        name: {$ref: '#/components/schemas/HolderName'}
+        contact: {$ref: '#/components/schemas/HolderContact'}
     TierReport:
       type: object
       required: [id, name, sold, quantity, revenueKobo]

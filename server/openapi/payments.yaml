@@ -138,6 +138,24 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Payment' } }
         nextCursor: { type: string, nullable: true }
+    CompanyName: { title: The company name, type: string, maxLength: 100, description: Printed on the payer's receipt. }
+    ReceiptLine:
+      type: object
+      required: [name, quantity, unitPriceKobo, amountKobo]
+      properties:
+        name: { type: string }
+        quantity: { type: integer }
+        unitPriceKobo: { type: integer, format: int64 }
+        amountKobo: { type: integer, format: int64, description: Before the discount. }
+    ReceiptOrder:
+      type: object
+      description: The order of a payment that has succeeded, as it was at checkout. Absent in a list.
+      required: [lines, discountKobo, totalKobo]
+      properties:
+        companyName: { type: string }
+        lines: { type: array, items: { $ref: '#/components/schemas/ReceiptLine' } }
+        discountKobo: { type: integer, format: int64 }
+        totalKobo: { type: integer, format: int64, description: More than the payment's amount for a part payment. }
     Payment:
       type: object
       required: [id, status, amountKobo, kind, eventTitle, providerRef, receiptUrl, isInProgress, refunds, createdAt]
@@ -149,6 +167,7 @@ components:
         eventTitle: { type: string }
         hostName: { type: string, description: 'Absent in a list, and until the payment has succeeded.' }
         purpose: { type: string, description: 'The fund, item or ticket tier, such as `2 × VIP`. Absent for a spray, and whenever `hostName` is.' }
+        order: { $ref: '#/components/schemas/ReceiptOrder' }
         giftStyle: { $ref: '#/components/schemas/GiftStyle' }
         providerRef: { type: string }
         receiptUrl: { type: string, description: The permanent status page. }

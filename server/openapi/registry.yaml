@@ -290,4 +290,5 @@ components:
         anonymous: { type: boolean }
         message: { $ref: '#/components/schemas/GiverMessage' }
         payerEmail: { title: Email, type: string, maxLength: 254 }
+        companyName: { $ref: '#/components/schemas/CompanyName' }
         inviteToken: { $ref: '#/components/schemas/GiverInviteToken' }

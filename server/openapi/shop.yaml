@@ -525,6 +525,7 @@ components:
         lines: { $ref: '#/components/schemas/Basket' }
         buyerName: { title: Your name, type: string, maxLength: 100 }
         buyerPhone: { title: Phone number, type: string, maxLength: 40, description: Required without `payerEmail`. }
+        companyName: { $ref: '#/components/schemas/CompanyName' }
         payerEmail: { title: Email, type: string, maxLength: 254 }
         inviteToken: { title: The invitation link, type: string, maxLength: 100 }
         partAmountKobo: { $ref: '#/components/schemas/PartAmountKobo' }

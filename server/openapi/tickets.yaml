@@ -262,6 +262,9 @@ components:
         refundStatus: { $ref: '#/components/schemas/RefundStatus' }
         priceKobo: { type: integer, format: int64 }
         holderName: { type: string }
+        holderPhone: { type: string }
+        holderEmail: { type: string }
+        transferredAt: { type: string, format: date-time, description: The latest transfer. }
         buyerName: { type: string }
         buyerPhone: { type: string }
         buyerEmail: { type: string }
@@ -307,6 +310,13 @@ components:
           type: array
           maxItems: 10
           items: { title: A name, type: string, maxLength: 100 }
+        attendeeContacts:
+          title: Attendee contacts
+          description: Where each pass is sent. A missing or blank one is the buyer's, and any other needs its attendee's name.
+          type: array
+          maxItems: 10
+          items: { $ref: '#/components/schemas/HolderContact' }
+        companyName: { $ref: '#/components/schemas/CompanyName' }
         attendeeAnswers:
           title: The answers
           description: One element for each ticket.
@@ -315,7 +325,7 @@ components:
           items: { $ref: '#/components/schemas/Answers' }
     TicketPass:
       type: object
-      required: [ticketId, guestId, holderName, status, isDisputed, inviteUrl]
+      required: [ticketId, guestId, holderName, status, isDisputed]
       properties:
         ticketId: { type: string, format: uuid }
         guestId: { type: string, format: uuid }
@@ -323,8 +333,9 @@ components:
         status: { $ref: '#/components/schemas/TicketStatus' }
         isDisputed: { type: boolean, description: 'The status is `refunded` for now, and `valid` again if the dispute is won.' }
         refundStatus: { $ref: '#/components/schemas/RefundStatus' }
-        passCode: { type: string, description: Absent once the pass is revoked. }
-        inviteUrl: { type: string, description: The page of this pass alone. }
+        passCode: { type: string, description: Absent once the pass is revoked or transferred. }
+        inviteUrl: { type: string, x-go-type-skip-optional-pointer: true, description: The page of this pass alone. Absent once it is transferred. }
+        isTransferred: { type: boolean, x-go-type-skip-optional-pointer: true }
     TicketOrder:
       type: object
       required: [event, tierName, quantity, totalKobo, passes, isBuyerUnreachable]

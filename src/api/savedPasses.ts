@@ -66,17 +66,11 @@ export function buildPass(event: Pass['event'], guest: PassHolder): Pass {
 }
 
 export function listOrderPasses({event, passes, tierName}: Schemas['TicketOrder']): Pass[] {
-  return passes
-    .filter(pass => pass.passCode && isActionAllowed(event, 'scan'))
-    .map(({guestId, holderName, inviteUrl, passCode}) =>
-      buildPass(event, {
-        id: guestId,
-        name: holderName,
-        inviteUrl,
-        passCode,
-        partySize: 1,
-        tableLabel: '',
-        ticketTierName: tierName,
-      }),
-    );
+  if (!isActionAllowed(event, 'scan')) {
+    return [];
+  }
+  return passes.flatMap(({guestId: id, holderName: name, inviteUrl, passCode}) => {
+    const guest = {id, name, passCode, partySize: 1, tableLabel: '', ticketTierName: tierName};
+    return passCode && inviteUrl ? buildPass(event, {...guest, inviteUrl}) : [];
+  });
 }

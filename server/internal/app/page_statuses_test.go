@@ -32,6 +32,8 @@ var guestPages = []guestPage{
 	{"POST /i/:token/answers", api.EventActionReply, true},
 	{"GET /i/:token/calendar.ics", api.EventActionShowToGuests, true},
 	{"GET /i/:token/pass.png", api.EventActionScan, true},
+	{"GET /i/:token/transfer", api.EventActionScan, false},
+	{"POST /i/:token/transfer", api.EventActionScan, false},
 	{"GET /i/:token/spray", api.EventActionSpray, true},
 	{"GET /i/:token/gifts", api.EventActionGive, true},
 	{"GET /i/:token/tickets", api.EventActionSellTickets, true},
@@ -151,6 +153,7 @@ func createPageResources(f testserver.EventFixture) *strings.Replacer {
 	tableCards := apiclient.Decode[api.SignTableCardsLink200JSONResponse](f.Host.Post(f.BuildPath("/spray-config/table-cards"), nil))
 	guestList := apiclient.Decode[api.PrintedListLink](f.Host.Post(f.BuildPath("/seating/print-link"), apiclient.JSON{"order": "name"}))
 	return strings.NewReplacer(
+		"/i/:token/transfer", f.Public.ListPasses(paidOrder)[0].InviteURL+"/transfer",
 		"/i/:token", guest.InviteURL,
 		"/j/:token", f.Host.ListInviteLinks(f.Event)[0].URL,
 		"/e/:id", "/e/"+f.Event.ID.String(),

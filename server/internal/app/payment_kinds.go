@@ -3,6 +3,7 @@ package app
 import (
 	"ariya/internal/api"
 	"ariya/internal/finance/payments"
+	"ariya/internal/sales/orders"
 )
 
 const giftConfirmation = "Your gift has arrived. This page is your receipt."
@@ -20,15 +21,18 @@ func listPaymentKinds(s *services) map[api.PaymentKind]payments.Kind {
 			Label: "Contribution", Confirmation: giftConfirmation,
 		},
 		api.PaymentKindRegistry: {
-			Fulfiller: s.registry, Action: api.EventActionCreditGifts, CheckOrigin: s.sprays.CheckOrigin,
+			DescribeOrder: orders.DescribeForReceipt,
+			Fulfiller:     s.registry, Action: api.EventActionCreditGifts, CheckOrigin: s.sprays.CheckOrigin,
 			Label: "Registry gift", Confirmation: giftConfirmation,
 		},
 		api.PaymentKindTicket: {
-			Fulfiller: s.tickets, Action: api.EventActionIssueTickets, CheckOrigin: s.buyers.CheckOrigin, RefundCancelledOrder: s.tickets.RefundCancelledOrder,
+			DescribeOrder: orders.DescribeForReceipt,
+			Fulfiller:     s.tickets, Action: api.EventActionIssueTickets, CheckOrigin: s.buyers.CheckOrigin, RefundCancelledOrder: s.tickets.RefundCancelledOrder,
 			Label: "Tickets", Confirmation: "Your order is confirmed.", PurchasePathSuffix: "/tickets", PurchaseLinkLabel: "View your tickets",
 		},
 		api.PaymentKindShop: {
-			Fulfiller: s.shop, Action: api.EventActionSettleOrders, CheckOrigin: s.shop.CheckOrigin, RefundCancelledOrder: s.shop.RefundCancelledOrder,
+			DescribeOrder: orders.DescribeForReceipt,
+			Fulfiller:     s.shop, Action: api.EventActionSettleOrders, CheckOrigin: s.shop.CheckOrigin, RefundCancelledOrder: s.shop.RefundCancelledOrder,
 			CanBeOverpaid: true, Label: "Shop order", Confirmation: "Your order is confirmed.",
 		},
 		api.PaymentKindTopUp: {

@@ -46,7 +46,7 @@ var eventOperations = []struct {
 		"GetRegistry", "CreateFund", "UpdateFund", "RemoveFund",
 		"CreateRegistryItem", "UpdateRegistryItem", "RemoveRegistryItem",
 		"CreateVendor", "UpdateVendor", "RemoveVendor",
-		"PreviewTicketRefund", "RetryRefund", "StartTopUp",
+		"TransferTicket", "PreviewTicketRefund", "RetryRefund", "StartTopUp",
 		"GetThankYouQueue", "UpdateThankYouQueue", "ListThankYous", "GetThankYou", "SetThankYouStatus",
 		"GetDashboard", "GetCommandCenter", "GetAnalytics",
 	}},

@@ -59,7 +59,7 @@ func (s *Service) lockScanLog(tx *gorm.DB, event events.Event, guestIDs, checkpo
 	return log, err
 }
 
-// findHolder returns the guest whose pass had guestID at scannedAt, or nil. After a reissue, that is the tombstone.
+// findHolder returns the guest whose pass had guestID at scannedAt, or nil. After a reissue or a transfer, that is the tombstone.
 // A time before the guest's creation comes from a wrong clock, and proves nothing.
 func (l *scanLog) findHolder(guestID uuid.UUID, scannedAt time.Time) *guests.Guest {
 	guest, current := l.guestsByID[guestID], l.guestsByID[l.getCurrentID(guestID)]
@@ -69,10 +69,10 @@ func (l *scanLog) findHolder(guestID uuid.UUID, scannedAt time.Time) *guests.Gue
 	return guest
 }
 
-// getCurrentID returns the id under which the admissions of guestID are stored, which a reissue changes.
+// getCurrentID returns the id under which the admissions of guestID are stored, which a reissue or a transfer changes.
 func (l *scanLog) getCurrentID(guestID uuid.UUID) uuid.UUID {
-	if guest := l.guestsByID[guestID]; guest != nil && guest.ReplacedByID != nil {
-		return *guest.ReplacedByID
+	if guest := l.guestsByID[guestID]; guest != nil && guest.GetSuccessorID() != nil {
+		return l.getCurrentID(*guest.GetSuccessorID())
 	}
 	return guestID
 }

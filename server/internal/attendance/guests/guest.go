@@ -78,6 +78,8 @@ type Guest struct {
 	RemovedAt *time.Time
 	// ReplacedByID is set on the tombstone that holds the previous id of a reissued guest.
 	ReplacedByID *uuid.UUID
+	// TransferredToID is set on the removed entry of a holder who transferred their ticket.
+	TransferredToID *uuid.UUID
 }
 
 // HasPass reports whether the guest's pass admits them.

@@ -105,7 +105,7 @@ func (l LockedList) insertGuests(newGuests []Guest) error {
 	}
 	for index := range newGuests {
 		guest := &newGuests[index]
-		guest.ID, guest.EventID, guest.CreatedAt = cmp.Or(guest.ID, uuid.New()), l.eventID, l.now
+		guest.ID, guest.EventID, guest.CreatedAt = cmp.Or(guest.ID, uuid.New()), l.eventID, cmp.Or(guest.CreatedAt, l.now)
 		guest.InviteToken, guest.InviteStatus = generateInviteToken(), api.InviteStatusNotSent
 		guest.Version = previousVersion + int64(index) + 1
 	}

@@ -1,6 +1,7 @@
 package guests
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 
@@ -83,7 +84,12 @@ func LockCurrentVersion(tx *gorm.DB, eventID, guestID uuid.UUID) (Guest, error) 
 	return LockCurrentVersion(tx, eventID, *guest.ReplacedByID)
 }
 
-// FindWithReplacements returns the event's guests and tombstones among guestIDs, and the guests who replaced those tombstones.
+// GetSuccessorID returns the guest whose pass took the place of this one in a reissue or a transfer, or nil.
+func (g Guest) GetSuccessorID() *uuid.UUID {
+	return cmp.Or(g.ReplacedByID, g.TransferredToID)
+}
+
+// FindWithReplacements returns the event's guests and tombstones among guestIDs, and all successors of those tombstones.
 func FindWithReplacements(db *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UUID) ([]Guest, error) {
 	if len(guestIDs) == 0 {
 		return nil, nil
@@ -94,8 +100,8 @@ func FindWithReplacements(db *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UUID) 
 	}
 	var replacementIDs []uuid.UUID
 	for _, guest := range rows {
-		if guest.ReplacedByID != nil {
-			replacementIDs = append(replacementIDs, *guest.ReplacedByID)
+		if successorID := guest.GetSuccessorID(); successorID != nil {
+			replacementIDs = append(replacementIDs, *successorID)
 		}
 	}
 	replacements, err := FindWithReplacements(db, eventID, replacementIDs)

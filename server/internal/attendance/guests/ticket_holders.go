@@ -40,14 +40,16 @@ type TicketHolder struct {
 // CreateTicketHolders adds one accepted guest for each holder, in order. It refuses none, because
 // the tickets are paid for: a checkout calls CheckCapacity when it starts.
 func (l LockedList) CreateTicketHolders(holders []TicketHolder) ([]Guest, error) {
-	newGuests := database.MapRows(holders, func(holder TicketHolder) Guest {
-		guest := l.newAcceptedGuest(Details{Name: cmp.Or(holder.Name, fallbackName), MaxPartySize: 1})
-		guest.Phone, guest.Email, guest.IsSelfRegistered = holder.Phone, holder.Email, true
-		guest.TicketID, guest.TicketTierID, guest.TicketTierName = &holder.TicketID, &holder.TierID, &holder.TierName
-		guest.Answers = holder.Answers
-		return guest
-	})
+	newGuests := database.MapRows(holders, l.newTicketGuest)
 	return newGuests, l.insertGuests(newGuests)
+}
+
+func (l LockedList) newTicketGuest(holder TicketHolder) Guest {
+	guest := l.newAcceptedGuest(Details{Name: cmp.Or(holder.Name, fallbackName), MaxPartySize: 1})
+	guest.Phone, guest.Email, guest.IsSelfRegistered = holder.Phone, holder.Email, true
+	guest.TicketID, guest.TicketTierID, guest.TicketTierName = &holder.TicketID, &holder.TierID, &holder.TierName
+	guest.Answers = holder.Answers
+	return guest
 }
 
 // AttachTicket makes a guest without a valid ticket the holder of this one. An invited guest keeps the

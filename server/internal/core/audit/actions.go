@@ -13,6 +13,7 @@ const (
 	ActionWithdraw       Action = "withdraw"
 	ActionCloseWallet    Action = "close_wallet"
 	ActionRefundTicket   Action = "refund_ticket"
+	ActionTransferTicket Action = "transfer_ticket"
 	ActionRetryRefund    Action = "retry_refund"
 
 	ActionOpenTransferAccount  Action = "open_transfer_account"
@@ -62,6 +63,7 @@ var descriptionsByAction = map[Action]string{
 	ActionWithdraw:       "Withdrew",
 	ActionCloseWallet:    "Closed the wallet",
 	ActionRefundTicket:   "Refunded a ticket",
+	ActionTransferTicket: "Transferred a ticket",
 	ActionRetryRefund:    "Retried a refund",
 	ActionFreezeWallet:   "Froze payouts",
 	ActionUnfreezeWallet: "Unfroze payouts",

@@ -30,6 +30,8 @@ type Kind struct {
 	PurchasePathSuffix string
 	// PurchaseLinkLabel is the text of the receipt's link to that page, if it has one.
 	PurchaseLinkLabel string
+	// DescribeOrder returns the Purpose and the Order of a receipt. It is nil for a kind that sells no stock.
+	DescribeOrder func(db *gorm.DB, paymentID uuid.UUID) (ReceiptDetails, error)
 }
 
 // IsRefundedOnCancellation reports whether cancelling an event refunds its orders of this kind.

@@ -44,6 +44,8 @@ type ReceiptDetails struct {
 	HostName string
 	// Purpose is like "The new roof" or "2 × Dinner set". It is empty for a spray and a top-up.
 	Purpose string
+	// Order is nil for a kind that sells no stock.
+	Order *api.ReceiptOrder
 }
 
 // GetReceiptDetails returns the zero value until the payment has succeeded, so polling an unpaid one costs no query.
@@ -56,11 +58,17 @@ func (s *Service) GetReceiptDetails(ctx context.Context, receipt Receipt) (Recei
 	if err != nil {
 		return ReceiptDetails{}, err
 	}
+	if describeOrder := receipt.Registration.DescribeOrder; describeOrder != nil {
+		details, err := describeOrder(db, receipt.ID)
+		details.HostName = hostName
+		return details, err
+	}
 	purchaseByPaymentID, err := s.FindPurchases(db, []uuid.UUID{receipt.ID})
-	return ReceiptDetails{HostName: hostName, Purpose: purchaseByPaymentID[receipt.ID].formatPurpose()}, err
+	return ReceiptDetails{HostName: hostName, Purpose: purchaseByPaymentID[receipt.ID].FormatPurpose()}, err
 }
 
-func (p Purchase) formatPurpose() string {
+// FormatPurpose returns the Purpose of ReceiptDetails.
+func (p Purchase) FormatPurpose() string {
 	if p.Quantity > 1 {
 		return fmt.Sprintf("%d × %s", p.Quantity, p.Title)
 	}

@@ -9,6 +9,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/finance/payments"
 	"ariya/internal/gifting/gifts"
+	"ariya/internal/platform/apperror"
 	"ariya/internal/sales/buyers"
 	"ariya/internal/sales/orders"
 	"ariya/internal/sales/stock"
@@ -28,8 +29,12 @@ func (s *Service) CreatePurchase(ctx context.Context, idempotencyKey uuid.UUID, 
 	if err := stock.CheckOrderQuantity(input.Quantity); err != nil {
 		return api.Checkout{}, err
 	}
+	companyName, err := buyers.ParseCompanyName(input.CompanyName)
+	if err != nil {
+		return api.Checkout{}, err
+	}
 	line := orders.Line{StockID: item.ID, Name: item.Name, UnitPriceKobo: item.PriceKobo, Quantity: input.Quantity}
-	order := orders.NewOrder(event.ID, api.PaymentKindRegistry, buyers.Buyer{}, line)
+	order := orders.NewOrder(event.ID, api.PaymentKindRegistry, buyers.Buyer{CompanyName: companyName}, line)
 	// A repeated web form names its own first checkout as the previous one, and is still the same request.
 	requestBody := input
 	requestBody.PreviousPaymentID = nil
@@ -43,6 +48,9 @@ func (s *Service) CreatePurchase(ctx context.Context, idempotencyKey uuid.UUID, 
 		Prepare: func(tx *gorm.DB, payment payments.Payment) error {
 			if err := s.checkOpen(event, item.ArchivedAt != nil); err != nil {
 				return err
+			}
+			if companyName != "" && payment.PayerName == "" {
+				return apperror.InvalidField("companyName", "An anonymous gift keeps no name. Clear the company name, or give under a name.")
 			}
 			return s.Orders.OpenOrder(tx, order, payment, input.PreviousPaymentID)
 		},

@@ -51,6 +51,16 @@ func Parse(phone, email *string) (Contact, error) {
 	}
 }
 
+// ParseText normalizes input, a phone number or an email address. An error is attached to the request field named field.
+func ParseText(field, input string) (Contact, error) {
+	if strings.Contains(input, "@") {
+		email, err := NormalizeEmail(field, input)
+		return Contact{Email: email}, err
+	}
+	phone, err := NormalizePhone(field, input)
+	return Contact{Phone: phone}, err
+}
+
 // NormalizePhone returns input in E.164. An error is attached to the request field named field.
 func NormalizePhone(field, input string) (string, error) {
 	// Spreadsheets prefix text cells with an apostrophe and append ".0" to numeric ones.

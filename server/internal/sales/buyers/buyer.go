@@ -17,11 +17,18 @@ type Buyer struct {
 	BuyerName  string
 	BuyerPhone *string
 	BuyerEmail *string
+	// CompanyName is shown only on the receipt.
+	CompanyName string
 }
 
 // HasContact reports whether the buyer gave a phone number or an email address.
 func (b Buyer) HasContact() bool {
 	return b.BuyerPhone != nil || b.BuyerEmail != nil
+}
+
+// IsReachedAt reports whether address, a normalized phone number or email address, is one of the buyer's.
+func (b Buyer) IsReachedAt(address string) bool {
+	return address != "" && (address == text.FromOptional(b.BuyerPhone) || address == text.FromOptional(b.BuyerEmail))
 }
 
 // ParseBuyer validates the request fields buyerName, buyerPhone and payerEmail. Both contacts are optional.
@@ -52,4 +59,12 @@ func ParseName(field, input, fallback string) (string, error) {
 		return "", apperror.InvalidField(field, fmt.Sprintf("A name can have at most %d characters.", maxNameLength))
 	}
 	return name, nil
+}
+
+// ParseCompanyName validates the optional request field companyName.
+func ParseCompanyName(input *string) (string, error) {
+	if text.CleanLine(text.FromOptional(input)) == "" {
+		return "", nil
+	}
+	return ParseName("companyName", *input, "")
 }

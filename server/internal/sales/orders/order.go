@@ -39,7 +39,7 @@ type Order struct {
 	Status  Status
 	// Number is set by AssignNumber.
 	Number *int
-	// Buyer is empty for a registry purchase, whose gift names its giver or is anonymous.
+	// Buyer has at most a CompanyName for a registry purchase, whose gift names its giver or is anonymous.
 	buyers.Buyer
 	// DiscountID is the stock of a discount code. DiscountUseCount of its units are reserved and sold with the lines.
 	DiscountID       *uuid.UUID
@@ -112,9 +112,9 @@ const HasPaymentSQL = "orders.id = (SELECT order_id FROM order_payments WHERE or
 // insertOrderSQL is one statement, because every checkout runs it.
 const insertOrderSQL = `
 	WITH new_order AS (
-		INSERT INTO orders (id, event_id, kind, buyer_name, buyer_phone, buyer_email, discount_id, discount_use_count,
+		INSERT INTO orders (id, event_id, kind, buyer_name, buyer_phone, buyer_email, company_name, discount_id, discount_use_count,
 		                    unit_count, total_kobo, created_at, placed_at)
-		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
 	), new_lines AS (
 		INSERT INTO order_lines SELECT * FROM json_populate_recordset(NULL::order_lines, ?::json)
 	)
@@ -136,7 +136,7 @@ func (s *Service) insertOrder(tx *gorm.DB, order Order, unpaidCheckouts []Paymen
 		return err
 	}
 	err = tx.Exec(insertOrderSQL,
-		order.ID, order.EventID, order.Kind, order.BuyerName, order.BuyerPhone, order.BuyerEmail, order.DiscountID, order.DiscountUseCount,
+		order.ID, order.EventID, order.Kind, order.BuyerName, order.BuyerPhone, order.BuyerEmail, order.CompanyName, order.DiscountID, order.DiscountUseCount,
 		order.UnitCount, order.TotalKobo, s.Clock.Now(), order.PlacedAt, string(linesJSON), string(checkoutsJSON)).Error
 	if errors.Is(err, gorm.ErrForeignKeyViolated) { // The host has just deleted a stock.
 		return apperror.NotFound("item")

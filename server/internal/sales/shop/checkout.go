@@ -73,6 +73,9 @@ func (s *Service) parseRequest(ctx context.Context, input api.ShopOrderInput) (o
 	if !buyer.HasContact() {
 		return orderRequest{}, apperror.InvalidField("buyerPhone", "Enter your phone number, so we can send you your order.")
 	}
+	if buyer.CompanyName, err = buyers.ParseCompanyName(input.CompanyName); err != nil {
+		return orderRequest{}, err
+	}
 	order := newOrder(input.EventID, buyer, lines)
 	order.GuestID, order.UserID = findGuestID(access, buyer.BuyerName), buyers.FindUserID(ctx)
 	settings, err := GetSettings(db, input.EventID)

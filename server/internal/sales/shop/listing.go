@@ -9,9 +9,9 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
-	"ariya/internal/attendance/guests"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
+	"ariya/internal/sales/orders"
 )
 
 var newestOrderFirst = database.KeysetOrder[Order, int]{
@@ -38,19 +38,10 @@ func (s *Service) ListOrders(ctx context.Context, eventID uuid.UUID, params api.
 
 // filterBySearch keeps the orders whose number or phone matches search, or whose buyer's name contains every word of it.
 func filterBySearch(query *gorm.DB, eventID uuid.UUID, search string) *gorm.DB {
-	const trigramsSQL = "list_event_trigrams(orders.event_id, orders.search_name || ' ' || coalesce(orders.buyer_phone, ''))"
 	search = strings.TrimPrefix(text.FoldForSearch(text.CleanLine(search)), "#")
-	isCandidate := guests.BuildIndexCondition(trigramsSQL, eventID, search)
-	if !guests.IsPhoneSearch(search) {
-		query = query.Where(isCandidate)
-		for word := range strings.FieldsSeq(search) {
-			query = query.Where("orders.search_name LIKE ?", "%"+database.EscapeLike(word)+"%")
-		}
-		return query
-	}
-	phoneCondition := gorm.Expr("? AND (?)", isCandidate, guests.BuildPhoneCondition("orders.buyer_phone", search))
+	buyerCondition := orders.BuildBuyerCondition(eventID, search)
 	if number, err := strconv.ParseInt(search, 10, 32); err == nil {
-		return query.Where("orders.number = ? OR ?", number, phoneCondition)
+		return query.Where("orders.number = ? OR ?", number, buyerCondition)
 	}
-	return query.Where("(?)", phoneCondition)
+	return query.Where(buyerCondition)
 }

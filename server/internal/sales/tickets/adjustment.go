@@ -32,12 +32,21 @@ func (s *Service) AdjustPurchase(tx *gorm.DB, payment payments.Payment, remainde
 	if deliveredKobo, err = orders.KeepPaidUnits(tx, order, units); err != nil {
 		return 0, err
 	}
+	var changedTickets []TicketDetails
 	for index, ticket := range tickets {
-		if err := setTicketState(tx, list, order.Lines[0], ticket.Ticket, units[index]); err != nil {
+		adjusted := ticket.withStateOf(units[index])
+		if err := saveTicketState(tx, list, order.Lines[0], ticket.Ticket, adjusted.Ticket); err != nil {
 			return 0, err
 		}
+		if adjusted.Status != ticket.Status {
+			changedTickets = append(changedTickets, adjusted)
+		}
 	}
-	return deliveredKobo, nil
+	event, err := s.Events.GetEvent(tx, payment.EventID)
+	if err != nil {
+		return 0, err
+	}
+	return deliveredKobo, s.notifyHolders(tx, event, changedTickets)
 }
 
 func (t TicketDetails) toUnit() orders.Unit {
@@ -45,18 +54,22 @@ func (t TicketDetails) toUnit() orders.Unit {
 	return orders.Unit{PriceKobo: t.PriceKobo, IsDeliverable: isValid || t.CanBeRestored, IsSold: isValid || t.IsDisputed}
 }
 
-func setTicketState(tx *gorm.DB, list guests.LockedList, line orders.Line, ticket Ticket, unit orders.Unit) error {
-	status := api.TicketStatusRefunded
+func (t TicketDetails) withStateOf(unit orders.Unit) TicketDetails {
+	t.Status, t.IsDisputed = api.TicketStatusRefunded, unit.IsDisputed
 	if unit.IsSold && !unit.IsDisputed {
-		status = api.TicketStatusValid
+		t.Status = api.TicketStatusValid
 	}
-	if status == ticket.Status && unit.IsDisputed == ticket.IsDisputed {
+	return t
+}
+
+func saveTicketState(tx *gorm.DB, list guests.LockedList, line orders.Line, ticket, adjusted Ticket) error {
+	if adjusted.Status == ticket.Status && adjusted.IsDisputed == ticket.IsDisputed {
 		return nil
 	}
-	if err := updateHolder(list, line, ticket, status); err != nil {
+	if err := updateHolder(list, line, ticket, adjusted.Status); err != nil {
 		return err
 	}
-	return tx.Model(&ticket).Updates(map[string]any{"status": status, "is_disputed": unit.IsDisputed}).Error
+	return tx.Model(&ticket).Updates(map[string]any{"status": adjusted.Status, "is_disputed": adjusted.IsDisputed}).Error
 }
 
 func updateHolder(list guests.LockedList, line orders.Line, ticket Ticket, newStatus api.TicketStatus) error {

@@ -70,6 +70,12 @@ func (s *Service) parseRequest(ctx context.Context, input api.TicketOrderInput) 
 	if order.AttendeeAnswers, err = parseAttendeeAnswers(s.DB.WithContext(ctx), order, input.AttendeeAnswers); err != nil {
 		return orderRequest{}, err
 	}
+	if order.CompanyName, err = buyers.ParseCompanyName(input.CompanyName); err != nil {
+		return orderRequest{}, err
+	}
+	if order.AttendeeContacts, err = s.parseAttendeeContacts(input, order.Buyer); err != nil {
+		return orderRequest{}, err
+	}
 	order.OwnGuestIDs = listHolderIDs(access)
 	if dependsOnGuest(access) {
 		order.BuyerGuestID = &access.OwnGuests[0].ID
@@ -100,6 +106,9 @@ func (s *Service) startCheckout(ctx context.Context, idempotencyKey uuid.UUID, r
 				return err
 			}
 			if err := s.checkBuyerSeat(tx, request.access); err != nil {
+				return err
+			}
+			if err := s.limitAttendeeSMS(tx, order, request.access); err != nil {
 				return err
 			}
 			return s.openOrder(tx, order, payment, input.PreviousPaymentID)

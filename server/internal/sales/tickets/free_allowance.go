@@ -17,7 +17,7 @@ import (
 	"ariya/internal/sales/stock"
 )
 
-// maxFreeTicketCount is the allowance of one user, contact or invitation in one tier.
+// maxFreeTicketCount is the allowance of one user, contact or invitation in one tier. A revoked ticket does not count.
 const maxFreeTicketCount = stock.MaxOrderQuantity
 
 // claimFreeTickets sets the ClaimantID of a free order, and refuses an order past that claimant's allowance.
@@ -32,7 +32,7 @@ func claimFreeTickets(tx *gorm.DB, order *ticketOrder, access buyers.Access) (er
 		return err
 	}
 	var claimedCount int
-	err = tx.Model(&Delivery{}).Select("coalesce(sum(quantity), 0)").
+	err = tx.Model(&Delivery{}).Select("coalesce(sum(quantity - refunded_count), 0)").
 		Joins("JOIN order_payments USING (payment_id) JOIN order_lines USING (order_id)").
 		Where("tier_id = ? AND claimant_id = ?", order.TierID, order.ClaimantID).Scan(&claimedCount).Error
 	if err != nil {

@@ -43,3 +43,15 @@ func TestHostHasNoLimitOnFreeTickets(t *testing.T) {
 
 	f.Host.PostTicketOrder(f.tier, nil).RequireSuccess()
 }
+
+func TestRevokedFreeTicketReturnsItsAllowance(t *testing.T) {
+	t.Parallel()
+	f := startWithLargeFreeTier(t)
+	buyer := f.CreateAccount()
+	buyer.OrderTickets(f.tier, apiclient.JSON{"quantity": 10})
+
+	f.Host.PostTicketRefund(f.Event, f.Host.ListTickets(f.tier)[0]).RequireSuccess()
+
+	actual := []int{buyer.PostTicketOrder(f.tier, nil).Status, buyer.PostTicketOrder(f.tier, nil).Status}
+	assert.Equal(t, []int{http.StatusCreated, http.StatusConflict}, actual)
+}

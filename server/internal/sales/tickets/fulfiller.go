@@ -35,10 +35,11 @@ func (s *Service) ReleasePayment(tx *gorm.DB, payment payments.Payment) error {
 
 func (s *Service) issueTickets(tx *gorm.DB, list guests.LockedList, order ticketOrder) error {
 	holders := database.MapRows(order.listHolderNames(), func(name string) guests.TicketHolder {
-		return guests.TicketHolder{
-			TicketID: uuid.New(), TierID: order.TierID, TierName: order.getLine().Name, Name: name, Phone: order.BuyerPhone, Email: order.BuyerEmail,
-		}
+		return guests.TicketHolder{TicketID: uuid.New(), TierID: order.TierID, TierName: order.getLine().Name, Name: name}
 	})
+	for index := range holders {
+		holders[index].Phone, holders[index].Email = order.getPassContacts(index)
+	}
 	for index, answers := range order.AttendeeAnswers {
 		holders[index].Answers = answers
 	}

@@ -5,10 +5,11 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/platform/database"
+	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
 )
 
-// Handler serves the operations of openapi/tickets.yaml.
+// Handler serves the operations of openapi/tickets.yaml and openapi/tickettransfers.yaml.
 type Handler struct{ Service *Service }
 
 func (h Handler) GetTicketCatalog(ctx context.Context, request api.GetTicketCatalogRequestObject) (api.GetTicketCatalogResponseObject, error) {
@@ -60,6 +61,7 @@ func toTicketResponse(ticket TicketDetails) api.Ticket {
 	return api.Ticket{
 		ID: ticket.ID, TierID: ticket.TierID, GuestID: ticket.GuestID, Status: ticket.Status, RefundStatus: ticket.RefundStatus,
 		IsDisputed: ticket.IsDisputed, PriceKobo: ticket.PriceKobo, HolderName: ticket.HolderName, CheckedInAt: ticket.CheckedInAt,
+		HolderPhone: ticket.HolderPhone, HolderEmail: ticket.HolderEmail, TransferredAt: optional.ConvertToUTC(ticket.TransferredAt),
 		BuyerName: ticket.BuyerName, BuyerPhone: ticket.BuyerPhone, BuyerEmail: ticket.BuyerEmail, CreatedAt: ticket.CreatedAt.UTC(),
 	}
 }

@@ -33,7 +33,7 @@ func (s *Service) DeliverDuePasses(ctx context.Context) error {
 	return nil
 }
 
-// DeliverPasses queues one SMS for an order and one email for each of its passes. It runs apart
+// DeliverPasses queues the messages with the passes of an order. It runs apart
 // from the payment's transaction, because every event shares the row of the global SMS budget.
 func (s *Service) DeliverPasses(ctx context.Context, paymentID uuid.UUID) error {
 	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
@@ -52,18 +52,12 @@ func (s *Service) DeliverPasses(ctx context.Context, paymentID uuid.UUID) error 
 		if err != nil {
 			return err
 		}
-		passes, err := s.listPasses(tx, event, paymentID)
+		recipients, err := s.listPassRecipients(tx, event, order)
 		if err != nil {
 			return err
 		}
-		recipients := make([]notify.Recipient, len(passes))
-		for index, pass := range passes {
-			holderEvent, err := narrowToPasses(tx, event, pass)
-			if err != nil {
-				return err
-			}
-			content := s.buildPassContent(holderEvent, order, pass)
-			recipients[index] = notify.Recipient{Content: content, Phone: order.BuyerPhone, Email: order.BuyerEmail, GuestID: pass.GuestID}
+		if err := clearAttendeeContacts(tx, order); err != nil {
+			return err
 		}
 		dispatch := order.newDispatch(event, notify.KindPass)
 		dispatch.Route = notify.RouteSMSAndEmail
@@ -72,10 +66,37 @@ func (s *Service) DeliverPasses(ctx context.Context, paymentID uuid.UUID) error 
 	})
 }
 
+// listPassRecipients gives an attendee with a contact their own pass. The buyer gets one SMS, and an email for each other pass.
+func (s *Service) listPassRecipients(tx *gorm.DB, event events.Event, order ticketOrder) (recipients []notify.Recipient, err error) {
+	passes, err := s.listPasses(tx, event, order.PaymentID)
+	if err != nil {
+		return nil, err
+	}
+	for index, pass := range passes {
+		if pass.IsTransferred {
+			continue
+		}
+		holderEvent, err := narrowToPasses(tx, event, pass)
+		if err != nil {
+			return nil, err
+		}
+		recipient := notify.Recipient{Content: s.buildPassContent(holderEvent, order, pass), GuestID: pass.GuestID}
+		recipient.Phone, recipient.Email = order.getPassContacts(index)
+		if _, hasOwnContact := order.AttendeeContacts[index]; hasOwnContact {
+			recipient.SMSBody = buildTicketSMS(event, pass.InviteURL)
+		}
+		recipients = append(recipients, recipient)
+	}
+	if len(order.AttendeeContacts) == len(passes) {
+		recipients = append(recipients, s.buildBuyerNotice(event, order, "Your order for "+event.Title, "We’ve sent each attendee their pass for "+event.Title+"."))
+	}
+	return recipients, nil
+}
+
 // buildPassContent gives all passes of an order the same SMSBody, which is therefore sent once.
 func (s *Service) buildPassContent(event events.Event, order ticketOrder, pass api.TicketPass) notify.Content {
 	instruction := fmt.Sprintf("This pass admits %s. Show it at the gate.", pass.HolderName)
-	smsBody := fmt.Sprintf("Your ticket for %s: %s", event.Title, pass.InviteURL)
+	smsBody := buildTicketSMS(event, pass.InviteURL)
 	if order.getLine().Quantity > 1 {
 		smsBody = fmt.Sprintf("Your %d tickets for %s: %s", order.getLine().Quantity, event.Title, s.buildOrderURL(order))
 	}
@@ -123,13 +144,18 @@ func describeTickets(tickets []TicketDetails) string {
 }
 
 func (s *Service) notifyBuyer(tx *gorm.DB, event events.Event, order ticketOrder, kind notify.Kind, notice string) error {
+	recipient := s.buildBuyerNotice(event, order, "A change to your tickets for "+event.Title, notice)
+	_, err := s.Notify.SendMessages(tx, order.newDispatch(event, kind), recipient)
+	return err
+}
+
+func (s *Service) buildBuyerNotice(event events.Event, order ticketOrder, subject, notice string) notify.Recipient {
 	orderURL := s.buildOrderURL(order)
 	content := notify.Content{
-		Subject: "A change to your tickets for " + event.Title, Body: notice + " " + orderURL,
+		Subject: subject, Body: notice + " " + orderURL,
 		Layout: notify.EmailLayout{HeaderColor: string(event.ThemeColor), Text: notice, ButtonLabel: "View your order", ButtonURL: orderURL},
 	}
-	_, err := s.Notify.SendMessages(tx, order.newDispatch(event, kind), notify.Recipient{Content: content, Phone: order.BuyerPhone, Email: order.BuyerEmail})
-	return err
+	return notify.Recipient{Content: content, Phone: order.BuyerPhone, Email: order.BuyerEmail}
 }
 
 func (s *Service) buildOrderURL(order ticketOrder) string {

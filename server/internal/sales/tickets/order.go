@@ -8,6 +8,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/platform/contact"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/optional"
 	"ariya/internal/sales/buyers"
@@ -27,6 +28,8 @@ type Delivery struct {
 	TierID    uuid.UUID
 	// AttendeeNames has one name for each ticket, until the buyer deletes their account.
 	AttendeeNames []string `gorm:"serializer:json"`
+	// AttendeeContacts holds, by ticket index, the contacts that are not the buyer's, until their passes are sent.
+	AttendeeContacts map[int]contact.Contact `gorm:"serializer:json"`
 	// AttendeeAnswers has one element for each ticket, or none.
 	AttendeeAnswers []api.Answers `gorm:"serializer:json"`
 	// BuyerGuestID is the guest whose approval or invitation the order depends on.

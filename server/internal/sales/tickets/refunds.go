@@ -109,6 +109,12 @@ func (s *Service) refundTickets(tx *gorm.DB, paymentID uuid.UUID, tickets []Tick
 	if err != nil {
 		return err
 	}
+	for index := range tickets {
+		tickets[index].Status = api.TicketStatusRefunded
+	}
+	if err := s.notifyHolders(tx, event, tickets); err != nil {
+		return err
+	}
 	if len(refunds) == 0 {
 		return s.notifyRevocation(tx, event, order, tickets)
 	}

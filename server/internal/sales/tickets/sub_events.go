@@ -51,7 +51,7 @@ func narrowToPasses(db *gorm.DB, event events.Event, passes ...api.TicketPass) (
 	}
 	var holderIDs []uuid.UUID
 	for _, pass := range passes {
-		if pass.Status == api.TicketStatusValid {
+		if pass.Status == api.TicketStatusValid && !pass.IsTransferred {
 			holderIDs = append(holderIDs, pass.GuestID)
 		}
 	}

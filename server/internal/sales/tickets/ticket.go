@@ -28,14 +28,21 @@ type Ticket struct {
 	IsDisputed bool
 	// RefundID is nil for a free ticket, and for a refund or dispute that started at Paystack.
 	// Its row is gone when one of those has replaced an unsent refund.
-	RefundID  *uuid.UUID
-	CreatedAt time.Time
+	RefundID *uuid.UUID
+	// TransferredAt is the time of the last of TransferCount transfers.
+	TransferredAt *time.Time
+	TransferCount int
+	CreatedAt     time.Time
 }
 
 // TicketDetails is a Ticket with the columns of its guest, order and refund.
 type TicketDetails struct {
 	Ticket
+	// TierName is the name on the pass. It can be empty for a ticket that is not valid.
+	TierName     string
 	HolderName   string
+	HolderPhone  *string
+	HolderEmail  *string
 	InviteToken  string
 	CheckedInAt  *time.Time
 	BuyerName    string
@@ -53,13 +60,17 @@ var newestFirst = database.KeysetOrder[TicketDetails, time.Time]{
 	GetPosition:  func(ticket TicketDetails) (time.Time, uuid.UUID) { return ticket.CreatedAt, ticket.ID },
 }
 
-// ListTickets returns a page of a tier's tickets whose holder matches search.
+// ListTickets returns a page of a tier's tickets whose holder or buyer matches search.
 func (s *Service) ListTickets(ctx context.Context, eventID, tierID uuid.UUID, search string, page database.PageRequest) (database.Page[TicketDetails], error) {
 	db := s.DB.WithContext(ctx)
-	if _, err := getTier(db, eventID, tierID); err != nil {
+	tier, err := getTier(db, eventID, tierID)
+	if err != nil {
 		return database.Page[TicketDetails]{}, err
 	}
-	return database.FindPage(selectTicketDetails(db).Where("tickets.tier_id = ?", tierID).Scopes(guests.FilterBySearch(eventID, search)), newestFirst, page)
+	if search != "" {
+		return searchTickets(db, tier, search, page)
+	}
+	return database.FindPage(selectTicketDetails(db).Where("tickets.tier_id = ?", tierID), newestFirst, page)
 }
 
 // GetOrder returns an order and its passes. Knowing paymentID is the only right that it requires.
@@ -90,14 +101,19 @@ func (s *Service) getOrderWithEvent(db *gorm.DB, paymentID uuid.UUID) (ticketOrd
 	return order, event, err
 }
 
+// listPasses returns the tickets of an order as its buyer sees them. The pass of a transferred one is no longer theirs.
 func (s *Service) listPasses(db *gorm.DB, event events.Event, paymentID uuid.UUID) ([]api.TicketPass, error) {
 	var tickets []TicketDetails
 	err := selectTicketDetails(db).Where("tickets.payment_id = ?", paymentID).Order("order_index").Find(&tickets).Error
 	return database.MapRows(tickets, func(ticket TicketDetails) api.TicketPass {
 		pass := api.TicketPass{
 			TicketID: ticket.ID, GuestID: ticket.GuestID, HolderName: ticket.HolderName, Status: ticket.Status, RefundStatus: ticket.RefundStatus,
-			IsDisputed: ticket.IsDisputed, InviteURL: s.Guests.BuildInviteURL(guests.Guest{InviteToken: ticket.InviteToken}),
+			IsDisputed: ticket.IsDisputed, IsTransferred: ticket.TransferCount > 0,
 		}
+		if pass.IsTransferred {
+			return pass
+		}
+		pass.InviteURL = s.Guests.BuildInviteURL(guests.Guest{InviteToken: ticket.InviteToken})
 		if ticket.Status == api.TicketStatusValid && event.Allows(api.EventActionRecordScans) {
 			pass.PassCode = new(guests.BuildPassCode(event.Secret, ticket.GuestID))
 		}
@@ -115,13 +131,18 @@ func getTicketDetails(db *gorm.DB, eventID, ticketID uuid.UUID) (TicketDetails, 
 	return database.TakeRow[TicketDetails](selectTicketDetails(db).Where("tickets.id = ? AND tickets.event_id = ?", ticketID, eventID), "ticket")
 }
 
+const (
+	joinHolderSQL = "JOIN guests ON guests.id = tickets.guest_id"
+	joinOrderSQL  = "JOIN order_payments ON order_payments.payment_id = tickets.payment_id JOIN orders ON orders.id = order_id"
+)
+
 func selectTicketDetails(db *gorm.DB) *gorm.DB {
 	return db.Table("tickets").
 		Select(`tickets.*, guests.name AS holder_name, guests.invite_token,
+			guests.phone AS holder_phone, guests.email AS holder_email, coalesce(guests.ticket_tier_name, '') AS tier_name,
 			(SELECT admitted_at FROM admissions WHERE admissions.guest_id = guests.id AND is_first_entry) AS checked_in_at,
 			guests.removed_at IS NULL AND (guests.ticket_id IS NULL OR guests.is_refunded) AS can_be_restored,
 			orders.buyer_name, orders.buyer_phone, orders.buyer_email, refunds.status AS refund_status`).
-		Joins("JOIN guests ON guests.id = tickets.guest_id").
-		Joins("JOIN order_payments ON order_payments.payment_id = tickets.payment_id JOIN orders ON orders.id = order_id").
+		Joins(joinHolderSQL).Joins(joinOrderSQL).
 		Joins("LEFT JOIN refunds ON refunds.id = tickets.refund_id")
 }

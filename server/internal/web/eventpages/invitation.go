@@ -35,6 +35,11 @@ func (i invitationPage) CanChangeReply() bool {
 	return i.GetState() == api.InvitationStateGoing && (i.Guest.TicketID == nil || i.Guest.MaxPartySize > 1)
 }
 
+// CanTransferTicket reports whether the pass has a ticket that no gate has admitted yet.
+func (i invitationPage) CanTransferTicket() bool {
+	return i.Guest.HasValidTicket() && i.Guest.CheckedInAt == nil
+}
+
 // BuildGreeting returns the line above the title.
 func (i invitationPage) BuildGreeting() string {
 	if i.GetState() == api.InvitationStateInvited {

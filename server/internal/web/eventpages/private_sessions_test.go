@@ -76,6 +76,8 @@ func (f privacyFixture) readOutputs() map[string]string {
 	for _, path := range []string{"/invitations", "/discover", "/discover/" + eventID, f.BuildPath(""), f.BuildPath("/ticket-catalog")} {
 		outputs[path] = string(f.account.Get(path).RequireSuccess().Body)
 	}
+	transferURL := f.Public.ListPasses(f.order)[0].InviteURL + "/transfer"
+	outputs[transferURL] = f.GetPage(transferURL)
 	outputs["reply"] = string(f.Public.RecordRsvp(f.guests[1], JSON{"rsvp": "accepted"}).RequireSuccess().Body)
 	return outputs
 }
@@ -98,10 +100,12 @@ func (f privacyFixture) sendMessages() map[string]string {
 		f.RunSweeps()
 		f.WaitForDeliveries()
 	}
+	f.Public.PostOwnTicketTransfer(f.Public.ListPasses(f.order)[0].InviteURL, JSON{"contact": "zainab@example.com"}).RequireSuccess()
+	f.WaitForDeliveries()
 	f.CancelEvent()
 	f.WaitForDeliveries()
 
-	for _, recipient := range []string{testserver.GuestPhone, "bola@example.com", "ada@example.com", "musa@example.com", "hauwa@example.com", "emeka@example.com"} {
+	for _, recipient := range []string{testserver.GuestPhone, "bola@example.com", "ada@example.com", "musa@example.com", "hauwa@example.com", "emeka@example.com", "zainab@example.com"} {
 		f.WaitForMessage(recipient)
 		for index, message := range f.Outbox.ListMessages(recipient) {
 			outputs[fmt.Sprintf("message %d to %s", index, recipient)] = message.Subject + message.Body + message.HTML

@@ -47,6 +47,7 @@ func (p Pages) submitPurchase(c fiber.Ctx) error {
 	input := api.RegistryPurchaseInput{
 		PublicSlug: registry.PublicSlug, ItemID: item.ID, Quantity: readQuantity(c), PayerEmail: new(c.FormValue(refundEmailField.Name)),
 		PreviousPaymentID: site.FindPreviousPaymentID(c), ExpectedAmountKobo: site.ReadExpectedAmount(c, readQuantity(c)),
+		CompanyName: site.ReadCompanyName(c),
 	}
 	return p.Site.SubmitGift(c, func(idempotencyKey uuid.UUID, giver site.GiverForm) (api.Checkout, error) {
 		input.DisplayName, input.Anonymous, input.Message = &giver.DisplayName, &giver.IsAnonymous, &giver.Message

@@ -20,7 +20,11 @@ type CheckoutForm struct {
 	FormError string
 	// SentPayment is the form's previous payment, when its money is on its way or has arrived.
 	SentPayment *payments.Receipt
+	// CompanyField is the data of the companyField partial.
+	CompanyField InputField
 }
+
+var companyField = InputField{Name: "companyName", Label: "Company name", Type: "text", Autocomplete: "organization", IsOptional: true}
 
 // InputField is the data of the inputField partial.
 type InputField struct {
@@ -37,7 +41,13 @@ func NewCheckoutForm(c fiber.Ctx, apiError api.Error) CheckoutForm {
 	} else {
 		form.FormError = apiError.Message
 	}
+	form.CompanyField = form.FillField(c, companyField)
 	return form
+}
+
+// ReadCompanyName returns the value of the companyField partial.
+func ReadCompanyName(c fiber.Ctx) *string {
+	return new(c.FormValue(companyField.Name))
 }
 
 // FillField adds the payer's input and its error to field.

@@ -44,7 +44,7 @@ func SubmitVerificationForm(
 func (f *VerificationForm) advance(
 	ctx context.Context, authService *auth.Service, code string, finish func(destination contact.Contact, code string) error,
 ) error {
-	destination, err := parseContact(f.Contact)
+	destination, err := contact.ParseText("contact", f.Contact)
 	if err != nil {
 		return err
 	}
@@ -56,11 +56,4 @@ func (f *VerificationForm) advance(
 	err = authService.SendCode(ctx, destination)
 	f.IsCodeSent = err == nil
 	return err
-}
-
-func parseContact(input string) (contact.Contact, error) {
-	if strings.Contains(input, "@") {
-		return contact.Parse(nil, &input)
-	}
-	return contact.Parse(&input, nil)
 }

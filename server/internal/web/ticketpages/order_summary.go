@@ -2,7 +2,6 @@ package ticketpages
 
 import (
 	"cmp"
-	"fmt"
 	"slices"
 
 	"github.com/gofiber/fiber/v3"
@@ -22,14 +21,12 @@ import (
 type orderSummaryPage struct {
 	ticketsPage
 	site.CheckoutForm
-	Tier           api.TicketTier
-	Quantity       int
-	TotalKobo      int64
-	NameField      site.InputField
-	ContactFields  []site.InputField
-	AttendeeFields []site.InputField
-	// QuestionFields has one element for each of AttendeeFields.
-	QuestionFields [][]site.QuestionField
+	Tier          api.TicketTier
+	Quantity      int
+	TotalKobo     int64
+	NameField     site.InputField
+	ContactFields []site.InputField
+	Attendees     []attendeeForm
 	// Verification replaces ContactFields when NeedsCode.
 	Verification site.VerificationForm
 }
@@ -61,12 +58,14 @@ func (p Pages) submitTicketOrder(c fiber.Ctx) error {
 	}
 	httpserver.SetErrorRenderer(c, func(c fiber.Ctx, apiError api.Error) error { return p.renderOrderSummary(c, page, apiError) })
 
-	attendeeNames := database.MapRows(listAttendeeFields(page.Quantity), func(field site.InputField) string { return c.FormValue(field.Name) })
+	attendeeNames := readAttendeeValues(c, page.Quantity, buildNameField)
 	input := api.TicketOrderInput{
 		TierID: page.Tier.ID, Quantity: page.Quantity, InviteToken: new(c.Params("token")), AttendeeNames: &attendeeNames,
 		BuyerName: c.FormValue("buyerName"), BuyerPhone: new(c.FormValue("buyerPhone")), PayerEmail: new(c.FormValue("payerEmail")),
 		PreviousPaymentID: site.FindPreviousPaymentID(c), ExpectedAmountKobo: site.ReadExpectedAmount(c, page.Quantity),
 	}
+	input.AttendeeContacts = new(readAttendeeValues(c, page.Quantity, tickets.BuildContactField))
+	input.CompanyName = site.ReadCompanyName(c)
 	if len(page.Questions) > 0 {
 		input.AttendeeAnswers = new(readAttendeeAnswers(c, page.Quantity))
 	}
@@ -122,22 +121,8 @@ func (p Pages) renderOrderSummary(c fiber.Ctx, page orderSummaryPage, apiError a
 	page.NameField = fillField(nameField)
 	page.NameField.Value = cmp.Or(page.NameField.Value, page.GuestName)
 	page.ContactFields = database.MapRows(contactFields, fillField)
-	page.AttendeeFields = database.MapRows(listAttendeeFields(page.Quantity), fillField)
-	for index := range page.Quantity {
-		form := site.QuestionForm{Field: tickets.BuildAnswersField(index), Questions: page.Questions}
-		page.QuestionFields = append(page.QuestionFields, form.ListFields(c, apiError))
-	}
+	page.Attendees = page.listAttendeeForms(c, apiError)
 	return p.Site.RenderPage(c, area, "order-summary", site.View{Title: "Tickets for " + page.Event.Title, Theme: newResponseTheme(page.Event), Data: page})
-}
-
-func listAttendeeFields(quantity int) []site.InputField {
-	fields := make([]site.InputField, quantity)
-	for index := range fields {
-		fields[index] = site.InputField{
-			Name: fmt.Sprintf("attendeeNames.%d", index), Label: fmt.Sprintf("Ticket %d", index+1), Type: "text", Autocomplete: "off", IsOptional: true,
-		}
-	}
-	return fields
 }
 
 func readAttendeeAnswers(c fiber.Ctx, quantity int) []api.Answers {

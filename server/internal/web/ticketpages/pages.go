@@ -1,4 +1,4 @@
-// Package ticketpages serves ticket sales and the passes of an order.
+// Package ticketpages serves ticket sales, the passes of an order and the transfer of a ticket.
 package ticketpages
 
 import (
@@ -38,4 +38,6 @@ func (p Pages) RegisterRoutes(router fiber.Router) {
 		router.Post(salesPath+"/:tierId", site.UseErrorPage, loadDraft, p.Site.NewBuyerVerifier(p.Auth), p.submitTicketOrder)
 	}
 	router.Get("/p/:id/tickets", site.UseErrorPage, p.showTicketOrder)
+	router.Get("/i/:token/transfer", site.UseErrorPage, p.showTransfer)
+	router.Post("/i/:token/transfer", site.UseErrorPage, p.submitTransfer)
 }

@@ -11,6 +11,7 @@
     <h1 class="pass-heading">Your pass</h1>
     {{template "passCard" .BuildPassCard}}
     <a class="button" href="{{.Details.Path}}/pass.png" download="ariya-pass.png">{{inlineIcon "download"}}Save pass as image</a>
+    {{if .CanTransferTicket}}<a class="button outline" href="{{.Details.Path}}/transfer">{{inlineIcon "ticket"}}Transfer ticket</a>{{end}}
     {{else if eq $state "declined"}}<p class="notice neutral"><b>You declined</b>
       {{- with .Event.FindReplyRestriction}}{{.Reason}}. If you’d still like to come, ask your host.{{else}}If your plans change, you can still accept.{{end}}</p>
     {{else if eq $state "awaiting_approval"}}<p class="notice warning"><b>Awaiting approval</b>We’ll message you when the host approves your request.</p>

@@ -1,4 +1,4 @@
-{{define "styles"}}{{inlineStyle "payment"}}{{end}}
+{{define "styles"}}{{inlineStyle "payment"}}{{if eq .Data.Status "succeeded"}}{{inlineStyle "receipt"}}{{end}}{{end}}
 
 {{define "head"}}
   {{- with .Data.Refresh}}
@@ -94,19 +94,4 @@
   {{- else}}
   <p class="notice warning"><strong>{{$amount}} is on its way back.</strong> It can take up to 10 working days.</p>
   {{- end}}
-{{end}}
-
-{{define "paymentDetails"}}
-<section class="card receipt" aria-label="Payment details">
-  <p class="amount">{{if .AmountKobo}}{{formatNaira .AmountKobo}}{{else}}Free{{end}}</p>
-  <dl>
-    <div><dt>For</dt><dd>{{.Registration.Label}}</dd></div>
-    {{with .Purpose}}<div><dt>Purpose</dt><dd>{{.}}</dd></div>{{end}}
-    <div><dt>Event</dt><dd>{{.Event.Title}}</dd></div>
-    {{with .HostName}}<div><dt>Host</dt><dd>{{.}}</dd></div>{{end}}
-    <div><dt>From</dt><dd>{{or .PayerName "Anonymous"}}</dd></div>
-    <div><dt>Date</dt><dd>{{with or .CompletedAt .CreatedAt}}{{formatDateWithYear .}}, {{formatTime .}} WAT{{end}}</dd></div>
-    <div><dt>Reference</dt><dd class="reference">{{.ProviderRef}}</dd></div>
-  </dl>
-</section>
 {{end}}

@@ -32,5 +32,6 @@
 {{- end}}
 {{template "giverFields" .Giver}}
 {{template "inputField" .EmailField}}
+{{template "companyField" .CompanyField}}
 {{- if $hasChoice}}{{template "payBar" "Buy this gift"}}{{else}}{{template "payBar" (print "Pay " (formatNaira .Item.PriceKobo))}}{{end}}
 {{end}}

@@ -6,4 +6,7 @@ html { scroll-padding-bottom: 112px; }
 .section-title { margin-top: 4px; font-size: 1.125rem; letter-spacing: -0.02em; }
 h1 > .caption, h2 > .caption { display: block; font-weight: 400; letter-spacing: 0; }
 .text-link { align-self: center; padding: 12px 20px; font-size: 0.9375rem; text-decoration: none; }
+.optional-field summary { padding: 12px 0; color: var(--text-brand); font-size: 0.875rem; font-weight: 600; line-height: 20px; cursor: pointer; }
+.optional-field:not([open]) { margin-bottom: -12px; }
+.stack > .optional-field { margin-top: -4px; }
 .pay-bar { position: sticky; bottom: 0; display: grid; gap: 8px; margin: 0 -20px -12px; padding: 8px 20px 12px; background: var(--surface); text-align: center; }

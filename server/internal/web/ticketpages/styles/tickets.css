@@ -26,3 +26,6 @@
 .pass-links { display: flex; flex-wrap: wrap; margin: -4px -4px 8px; }
 .pass-links .button { flex: auto; width: auto; margin: 4px; }
 .refunded-pass p { width: 100%; margin-top: 4px; }
+
+.attendee { display: grid; grid-template-columns: minmax(0, 1fr); gap: 4px; }
+.transferred-badge { display: flex; align-items: center; justify-content: center; width: 80px; height: 80px; margin: 0 auto 12px; border-radius: 50%; font-size: 1.75rem; }

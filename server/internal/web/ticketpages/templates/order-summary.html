@@ -23,12 +23,8 @@
     {{- if .NeedsCode}}<div class="field">{{template "verificationFields" .Verification}}</div>
     {{- else}}{{range .ContactFields}}{{template "inputField" .}}{{end}}
     {{- end}}
-    <h2 class="section-title">Names on the passes <span class="caption">A pass without a name gets yours.</span></h2>
-    {{- range $index, $nameField := .AttendeeFields}}
-    {{- with index $.Data.QuestionFields $index}}
-    <div class="card stack" role="group" aria-label="{{$nameField.Label}}">{{template "inputField" $nameField}}{{template "questionFields" .}}</div>
-    {{- else}}{{template "inputField" $nameField}}{{end}}
-    {{- end}}
+    {{template "attendeeFields" .Attendees}}
+    {{- if .TotalKobo}}{{template "companyField" .CompanyField}}{{end}}
     {{- if .TotalKobo}}{{template "payBar" (print "Pay " (formatNaira .TotalKobo))}}
     {{- else if and .NeedsCode (not .Verification.IsCodeSent)}}
     <button class="button">Send code</button>

@@ -20,6 +20,12 @@
         <a class="button outline" href="{{.InviteURL}}">Open pass</a>
         <a class="button" href="https://wa.me/?text={{.ShareMessage}}">Send on WhatsApp</a>
       </div>
+      {{- else if and .IsTransferred (eq .Status "valid")}}
+      <div class="card refunded-pass">
+        <strong>{{.HolderName}}</strong>
+        <span class="chip closed">Transferred</span>
+        <p class="secondary">They have their own pass now. A refund would still come to you.</p>
+      </div>
       {{- else}}{{template "refundedPass" .}}{{end}}
     </section>
     {{- else}}

@@ -34,6 +34,11 @@
 </div>
 {{end}}
 
+{{/* companyField takes the CompanyField of a CheckoutForm. */}}
+{{define "companyField"}}
+<details class="optional-field"{{if or .Value .Error}} open{{end}}><summary>Add a company to the receipt</summary>{{template "inputField" .}}</details>
+{{end}}
+
 {{/* payBar takes the label of the submit button. */}}
 {{define "payBar"}}
 <div class="pay-bar">
