@@ -84,3 +84,32 @@ export function buildShopOrder(
     ...overrides,
   };
 }
+
+export function buildShopOrderDetails(
+  overrides: Partial<Schemas['ShopOrderDetails']> = {},
+): Schemas['ShopOrderDetails'] {
+  return {
+    order: buildShopOrder(),
+    payments: [],
+    refunds: [],
+    whatsAppUrl: 'https://wa.me/2348035550164?text=Hello',
+    ...overrides,
+  };
+}
+
+export function buildShopTotals(
+  overrides: Partial<Schemas['ShopTotals']> = {},
+): Schemas['ShopTotals'] {
+  return {
+    orderCount: 0,
+    owingCount: 0,
+    paidCount: 0,
+    collectedCount: 0,
+    cancelledCount: 0,
+    uncollectedCount: 0,
+    orderedKobo: 0,
+    receivedKobo: 0,
+    owedKobo: 0,
+    ...overrides,
+  };
+}

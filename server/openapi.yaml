@@ -4368,6 +4368,7 @@ components:
         pendingKobo: {type: integer, format: int64}
         owedRefundKobo: {type: integer, format: int64, description: Refunds that have failed or await funds.}
         questionCount: {type: integer, description: The questions that guests are asked.}
+        shop: {$ref: '#/components/schemas/ShopSummary'}
         wrapUp: {$ref: '#/components/schemas/WrapUp'}
     DeviceReport:
       type: object
@@ -6311,6 +6312,13 @@ components:
         collectionTimes: {$ref: '#/components/schemas/CollectionTimes'}
         allowsPartPayment: {type: boolean}
         minPaymentPercent: {title: The smallest first payment, type: integer, minimum: 1, maximum: 99}
+    ShopSummary:
+      type: object
+      description: Present once the event has a product.
+      required: [productCount, totals]
+      properties:
+        productCount: {type: integer, description: The products that are not archived.}
+        totals: {$ref: '#/components/schemas/ShopTotals'}
     ShopTotals:
       type: object
       required: [orderCount, owingCount, paidCount, collectedCount, cancelledCount, uncollectedCount, orderedKobo, receivedKobo, owedKobo]

@@ -98,7 +98,15 @@ components:
         pendingKobo: { type: integer, format: int64 }
         owedRefundKobo: { type: integer, format: int64, description: Refunds that have failed or await funds. }
         questionCount: { type: integer, description: The questions that guests are asked. }
+        shop: { $ref: '#/components/schemas/ShopSummary' }
         wrapUp: { $ref: '#/components/schemas/WrapUp' }
+    ShopSummary:
+      type: object
+      description: Present once the event has a product.
+      required: [productCount, totals]
+      properties:
+        productCount: { type: integer, description: The products that are not archived. }
+        totals: { $ref: '#/components/schemas/ShopTotals' }
     WrapUp:
       type: object
       description: Present once the event has ended or was cancelled.

@@ -5,8 +5,17 @@ import {ApiError} from './errors';
 /** The requests that save one kind of record. A form that only creates or only edits needs one. */
 export interface RecordRequests<Input, Saved> {
   create?(api: ApiClient, body: Input, idempotencyKey: string): Promise<Saved & {id: string}>;
-  /** A field that was cleared is in `changes` as undefined. `input` has every field. */
-  update?(api: ApiClient, recordId: string, changes: Partial<Input>, input: Input): Promise<Saved>;
+  /**
+   * A field that was cleared is in `changes` as undefined. `input` has every field.
+   * `earlierInputs` are the versions that the server may hold.
+   */
+  update?(
+    api: ApiClient,
+    recordId: string,
+    changes: Partial<Input>,
+    input: Input,
+    earlierInputs: Input[],
+  ): Promise<Saved>;
 }
 
 /** Returns the fields of `input` that differ from any of `earlierInputs`. */
@@ -74,8 +83,9 @@ export class RecordSaver<Input extends object, Saved> {
     if (!requests.update) {
       throw createAlreadySavedError();
     }
-    const changes = selectChanges(input, [savedInput, ...this.unconfirmedInputs]);
-    return this.trackRequest(input, requests.update(api, recordId, changes, input));
+    const earlierInputs = [savedInput, ...this.unconfirmedInputs];
+    const changes = selectChanges(input, earlierInputs);
+    return this.trackRequest(input, requests.update(api, recordId, changes, input, earlierInputs));
   }
 
   /** Every attempt has the same key, so an edited retry cannot create a second record. */

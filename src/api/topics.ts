@@ -19,6 +19,7 @@ const reportTopics: Topic[] = [
   'guests',
   'checkins',
   'tickets',
+  'shop',
   'gifts',
   'spray',
   'registry',

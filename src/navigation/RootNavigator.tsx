@@ -22,6 +22,7 @@ import {registryScreens} from '../screens/Registry/routes';
 import {roundScreens} from '../screens/Rounds/routes';
 import {scannerScreens} from '../screens/Scanner/routes';
 import {sessionScreens} from '../screens/Sessions/routes';
+import {shopScreens} from '../screens/Shop/routes';
 import {sprayScreens} from '../screens/Spray/routes';
 import {staffScreens} from '../screens/Staff/routes';
 import {tableScreens} from '../screens/Tables/routes';
@@ -60,6 +61,7 @@ const signedInScreens = (
     {pledgeScreens}
     {scannerScreens}
     {sessionScreens}
+    {shopScreens}
     {sprayScreens}
     {staffScreens}
     {tableScreens}

@@ -113,6 +113,12 @@ export type StackRoutes = {
 
   Sessions: {eventId: string};
 
+  Shop: {eventId: string; filter?: Schemas['ShopOrderFilter']};
+  /** `isAdding` opens the form of a new product. */
+  Products: {eventId: string; isAdding?: boolean};
+  AddOrder: {eventId: string};
+  OrderDetails: {eventId: string; orderId: string};
+
   SpraySetup: {eventId: string};
   /** A new `previousPaymentId` clears the form for the next spray. */
   Spray: {

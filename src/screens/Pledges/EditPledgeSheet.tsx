@@ -57,7 +57,7 @@ export function EditPledgeSheet({
           <GiverField
             ref={ref}
             eventId={pledge.eventId}
-            isRequired
+            placeholder={t('pledges.form.giverPlaceholder')}
             value={value}
             error={error?.message}
             onChange={onChange}

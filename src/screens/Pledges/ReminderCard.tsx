@@ -11,10 +11,9 @@ import {DividedRows} from '../../components/layout/Divider';
 import {ListRow} from '../../components/lists/ListRow';
 import {showErrorToast} from '../../components/overlays/Toast';
 import {useWhatsApp} from '../../components/whatsApp/useWhatsApp';
-import {i18n} from '../../locales/i18n';
-import {formatDate, formatRecentTime} from '../../utils/dates';
+import {formatDate} from '../../utils/dates';
 import {formatPhone, removeUrlScheme} from '../../utils/text';
-import {hasFailedReminder} from './pledgeLabels';
+import {describeReminder, hasFailedReminder} from './pledgeLabels';
 
 interface ReminderCardProps {
   pledge: Schemas['Pledge'];
@@ -117,12 +116,4 @@ function SendNowRow({pledge, phone}: {pledge: Schemas['Pledge']; phone: string})
       }
     />
   );
-}
-
-function describeReminder({status, cause, createdAt}: Schemas['ReminderOutcome']): string {
-  const outcome = i18n.t(`pledges.reminders.outcomes.${status}`, {
-    time: formatRecentTime(createdAt),
-  });
-  // The server's advice for an unreachable number is email, which a pledge does not have.
-  return cause && status !== 'unreachable' ? `${outcome} ${cause}` : outcome;
 }

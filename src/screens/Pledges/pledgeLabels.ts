@@ -1,7 +1,7 @@
 import type {Schemas} from '../../api/types';
 import type {Tone} from '../../constants/colors';
 import {i18n} from '../../locales/i18n';
-import {formatCalendarDate} from '../../utils/dates';
+import {formatCalendarDate, formatRecentTime} from '../../utils/dates';
 import {formatNaira} from '../../utils/money';
 
 type Pledge = Schemas['Pledge'];
@@ -47,8 +47,16 @@ export function describeDueDate({status, dueAt, isOverdue}: Pledge): string | un
   return i18n.t(isOverdue ? 'pledges.wasDue' : 'pledges.due', {date: formatCalendarDate(dueAt)});
 }
 
-export function hasFailedReminder({lastReminder}: Pledge): boolean {
+export function hasFailedReminder({lastReminder}: Pick<Pledge, 'lastReminder'>): boolean {
   return lastReminder?.status === 'failed' || lastReminder?.status === 'unreachable';
+}
+
+export function describeReminder({status, cause, createdAt}: Schemas['ReminderOutcome']): string {
+  const outcome = i18n.t(`pledges.reminders.outcomes.${status}`, {
+    time: formatRecentTime(createdAt),
+  });
+  // The server's advice for an unreachable number is email, which a reminder does not fall back to.
+  return cause && status !== 'unreachable' ? `${outcome} ${cause}` : outcome;
 }
 
 export function summarizePledge({displayName, amountKobo}: Pledge): string {

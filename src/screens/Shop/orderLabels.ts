@@ -22,11 +22,11 @@ export function formatUnits(quantity: number, name: string): string {
 }
 
 /** Lists the units that are not refunded. */
-export function summarizeLines(lines: Schemas['ShopOrderLine'][]): string {
+export function summarizeLines(lines: Schemas['ShopOrderLine'][], separator = ', '): string {
   return lines
     .filter(line => line.quantity > 0)
     .map(line => formatUnits(line.quantity, formatItemName(line.productName, line.variantName)))
-    .join(', ');
+    .join(separator);
 }
 
 /** A pending order has no number. */

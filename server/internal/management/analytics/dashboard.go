@@ -16,13 +16,14 @@ import (
 	"ariya/internal/management/closingaccount"
 	"ariya/internal/outreach/announcements"
 	"ariya/internal/platform/optional"
+	"ariya/internal/sales/shop"
 	"ariya/internal/sales/tickets"
 )
 
 // dashboardReaders each add the figures of one feature to the dashboard.
 var dashboardReaders = []func(snapshot, *api.Dashboard) error{
 	addOverview, addGuests, addCurrentSubEvent,
-	addOpenReplies, addSeating, addQuestions, addMessages, addTicketSales, addRegistryEntries, addStaff,
+	addOpenReplies, addSeating, addQuestions, addMessages, addTicketSales, addShop, addRegistryEntries, addStaff,
 	addGiftStyle, addRecordedGifts, addBalances, addOwedRefunds, addBankAccount, addWrapUp,
 }
 
@@ -90,6 +91,11 @@ func addMessages(s snapshot, d *api.Dashboard) error {
 func addTicketSales(s snapshot, d *api.Dashboard) error {
 	sales, err := tickets.GetSales(s.tx, s.Event.ID)
 	d.TicketsSold, d.TicketCapacity = sales.Sold, sales.Capacity
+	return err
+}
+
+func addShop(s snapshot, d *api.Dashboard) (err error) {
+	d.Shop, err = shop.FindSummary(s.tx, s.Event.ID)
 	return err
 }
 

@@ -61,6 +61,31 @@ func TestDashboardDatesTheOldestRequest(t *testing.T) {
 	assert.WithinDuration(t, expected, *getDashboard(f).OldestRequestAt, time.Second)
 }
 
+func TestDashboardHasNoShopWithoutAProduct(t *testing.T) {
+	t.Parallel()
+
+	assert.Nil(t, getDashboard(testserver.StartWithEvent(t)).Shop)
+}
+
+func TestDashboardCountsTheProductsOfAShop(t *testing.T) {
+	t.Parallel()
+
+	assert.Equal(t, 1, getDashboard(testserver.StartWithShop(t).EventFixture).Shop.ProductCount)
+}
+
+func TestDashboardKeepsTheOrdersOfAnArchivedProduct(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithShop(t)
+	f.PayPartOfOrder()
+	f.Host.Delete(f.BuildPath("/products/" + f.Product.ID.String())).RequireSuccess()
+
+	summary := getDashboard(f.EventFixture).Shop
+
+	require.NotNil(t, summary)
+	assert.Zero(t, summary.ProductCount)
+	assert.EqualValues(t, 42_000_00, summary.Totals.OwedKobo)
+}
+
 func TestDashboardCountsOnlyTheVendorsWhoAreOwed(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)

@@ -4,6 +4,7 @@ import {buildEvent, buildPage} from '../../../../jest/fixtures';
 import {mockServer} from '../../../../jest/mockServer';
 import {advanceTime, pressButton, renderScreen} from '../../../../jest/renderScreen';
 import {buildDashboard, buildGuestCounts} from '../../../../jest/reportFixtures';
+import {buildShopTotals} from '../../../../jest/shopFixtures';
 import {eventScreens} from '../routes';
 import {CollapsedHeader} from './DashboardCover';
 
@@ -21,6 +22,15 @@ const overfullSeating = {
   unseatedCount: 42,
   overfullTableCount: 1,
   firstOverfullTable: {label: '3', seatedCount: 12, capacity: 10},
+};
+const shop = {
+  productCount: 3,
+  totals: buildShopTotals({
+    orderCount: 33,
+    owingCount: 4,
+    paidCount: 29,
+    receivedKobo: 2_255_000_00,
+  }),
 };
 const requests = {guests: {...guests, pendingRequest: 8}, oldestRequestAt: '2037-01-21T09:00:00Z'};
 
@@ -102,6 +112,18 @@ describe('tiles', () => {
 
     expect(externalRoutes).toEqual([{name: 'Scanner', params: {eventId}}]);
   });
+
+  test.each([
+    [shop, /₦2,255,000/],
+    [{...shop, totals: buildShopTotals()}, /3 products/],
+  ])(
+    'the shop shows its money, or its products until an order comes (%#)',
+    async (summary, expected) => {
+      await renderDashboard({}, {guests, shop: summary});
+
+      expect(screen.getByRole('button', {name: /^Shop/})).toHaveTextContent(expected);
+    },
+  );
 
   test('a feature with data shows its figure, from the dashboard’s response alone', async () => {
     await renderDashboard({}, {guests, seating: overfullSeating});
@@ -204,6 +226,8 @@ describe('tasks', () => {
       {filter: 'expected'},
     ],
     ['View: 2 vendors are still owed', 'ended', {vendorOwedCount: 2}, 'Vendors', {}],
+    ['View: 4 orders have a balance', 'published', {shop}, 'Shop', {filter: 'owing'}],
+    ['View: 29 orders to hand over', 'ended', {shop}, 'Shop', {filter: 'paid'}],
     ['Add: No bank account yet', 'ended', {pendingKobo: 900_00}, 'BankAccount', {}],
     ['View: Refunds are waiting', 'cancelled', {owedRefundKobo: 5000_00}, 'Wallet', {}],
   ])('"%s" opens its screen', async (label, status, dashboard, name, params) => {

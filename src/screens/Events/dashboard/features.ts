@@ -10,6 +10,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Share2 from 'lucide-react-native/icons/share-2';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Store from 'lucide-react-native/icons/store';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -84,6 +85,16 @@ const dashboardFeatures: DashboardFeature[] = [
     leadingPhases: ['planning'],
     findFigure: figures.findTableFigure,
     moreToolsHint: 'tables',
+  },
+  {
+    name: 'shop',
+    icon: ShoppingBag,
+    tone: 'warning',
+    destination: {name: 'Shop'},
+    permission: 'manage_orders',
+    leadingPhases: ['planning', 'ended'],
+    findFigure: figures.findShopFigure,
+    moreToolsHint: 'shop',
   },
   {
     name: 'messages',

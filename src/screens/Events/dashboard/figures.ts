@@ -139,6 +139,22 @@ export function findTicketFigure({dashboard}: DashboardState): Figure | undefine
   };
 }
 
+export function findShopFigure({dashboard: {shop}}: DashboardState): Figure | undefined {
+  if (shop?.totals.orderCount) {
+    return {
+      value: formatNaira(shop.totals.receivedKobo),
+      caption: i18n.t('dashboard.figures.fromOrders', toPluralValues(shop.totals.orderCount)),
+    };
+  }
+  if (!shop?.productCount) {
+    return undefined;
+  }
+  return {
+    value: i18n.t('dashboard.figures.productCount', {count: shop.productCount}),
+    caption: i18n.t('dashboard.figures.noOrders'),
+  };
+}
+
 export function findQuestionFigure({dashboard}: DashboardState): Figure | undefined {
   if (dashboard.questionCount === 0) {
     return undefined;

@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Heart from 'lucide-react-native/icons/heart';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Send from 'lucide-react-native/icons/send';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Store from 'lucide-react-native/icons/store';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -191,6 +192,39 @@ const taskRules: TaskRule[] = [
       vendorOwedCount > 0 && {
         title: i18n.t('dashboard.tasks.owedVendors.title', {count: vendorOwedCount}),
         caption: i18n.t('dashboard.figures.toPay', {amount: formatNaira(vendorOwedKobo)}),
+      },
+  },
+  {
+    name: 'owingOrders',
+    icon: ShoppingBag,
+    tone: 'warning',
+    phases: ['noGuests', 'planning', 'ended'],
+    permission: 'manage_orders',
+    destination: {name: 'Shop', params: {filter: 'owing'}},
+    findText: ({dashboard: {shop}}) =>
+      shop &&
+      shop.totals.owingCount > 0 && {
+        title: i18n.t('dashboard.tasks.owingOrders.title', toPluralValues(shop.totals.owingCount)),
+        caption: i18n.t('dashboard.tasks.owingOrders.caption', {
+          amount: formatNaira(shop.totals.owedKobo),
+        }),
+      },
+  },
+  {
+    name: 'uncollectedOrders',
+    icon: ShoppingBag,
+    tone: 'info',
+    phases: ['ended'],
+    permission: 'manage_orders',
+    destination: {name: 'Shop', params: {filter: 'paid'}},
+    findText: ({dashboard: {shop}}) =>
+      shop &&
+      shop.totals.paidCount > 0 && {
+        title: i18n.t(
+          'dashboard.tasks.uncollectedOrders.title',
+          toPluralValues(shop.totals.paidCount),
+        ),
+        caption: i18n.t('dashboard.tasks.uncollectedOrders.caption'),
       },
   },
 ];

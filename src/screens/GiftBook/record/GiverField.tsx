@@ -34,7 +34,8 @@ export interface Giver {
 interface GiverFieldProps {
   eventId: string;
   value: Giver;
-  isRequired?: boolean;
+  label?: string;
+  placeholder?: string;
   /** Also suggests the open pledges that match the name. */
   canPayPledge?: boolean;
   error?: string;
@@ -51,7 +52,8 @@ function describePledge(label: string, {fundTitle, balanceKobo}: Schemas['Pledge
 export function GiverField({
   eventId,
   value,
-  isRequired,
+  label = i18n.t('giftBook.record.giver'),
+  placeholder = i18n.t('giftBook.record.giverPlaceholder'),
   canPayPledge = false,
   error,
   onChange,
@@ -80,10 +82,8 @@ export function GiverField({
       <TextField
         {...inputPresets.name}
         ref={ref}
-        label={t('giftBook.record.giver')}
-        placeholder={t(
-          isRequired ? 'pledges.form.giverPlaceholder' : 'giftBook.record.giverPlaceholder',
-        )}
+        label={label}
+        placeholder={placeholder}
         hint={hint}
         error={error}
         maxLength={maxNameLength}

@@ -104,7 +104,7 @@ function RecordGiftForm({eventId, options, defaultMethod}: RecordGiftFormProps) 
             <GiverField
               ref={ref}
               eventId={eventId}
-              isRequired={isPledge}
+              placeholder={isPledge ? t('pledges.form.giverPlaceholder') : undefined}
               canPayPledge={canPayPledge(chosenMethod)}
               error={error?.message}
               value={value}

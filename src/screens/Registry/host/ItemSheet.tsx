@@ -3,13 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {buildItemRequests} from '../../../api/registry';
 import type {Schemas} from '../../../api/types';
 import {FormAmountField} from '../../../components/forms/FormAmountField';
+import {FormPhotoField} from '../../../components/forms/FormPhotoField';
 import {FormQuantityField} from '../../../components/forms/FormQuantityField';
 import {FormSheet} from '../../../components/forms/FormSheet';
 import {useSaveForm} from '../../../components/forms/useSaveForm';
 import {FormTextField} from '../../../components/forms/FormTextField';
 import {formatNaira, requireKobo} from '../../../utils/money';
+import {ItemImage} from '../ItemImage';
 import {buildSheetActions, type EntrySheetProps} from './buildSheetActions';
-import {ItemPhotoField} from './ItemPhotoField';
 
 export function ItemSheet({
   eventId,
@@ -43,7 +44,7 @@ export function ItemSheet({
       {...buildSheetActions(item, onRemove)}
       onSubmit={saveItem}
       onClose={onClose}>
-      <ItemPhotoField initialUrl={item?.imageUrl} />
+      <FormPhotoField initialUrl={item?.imageUrl} renderPhoto={url => <ItemImage url={url} />} />
       <FormTextField
         control={form.control}
         name="name"

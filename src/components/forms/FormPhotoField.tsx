@@ -1,18 +1,23 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {getErrorMessage} from '../../../api/errors';
-import {Button} from '../../../components/buttons/Button';
-import {useImageUpload} from '../../../components/forms/useImageUpload';
-import {FieldError} from '../../../components/inputs/FieldError';
-import {TextButton} from '../../../components/buttons/TextButton';
-import {spacing} from '../../../constants/layout';
-import {ItemImage} from '../ItemImage';
+import {getErrorMessage} from '../../api/errors';
+import {Button} from '../buttons/Button';
+import {useImageUpload} from './useImageUpload';
+import {FieldError} from '../inputs/FieldError';
+import {TextButton} from '../buttons/TextButton';
+import {spacing} from '../../constants/layout';
+
+interface FormPhotoFieldProps {
+  initialUrl?: string;
+  /** `url` is undefined while there is no photo. */
+  renderPhoto: (url: string | undefined) => ReactNode;
+}
 
 /** Uploads a picked photo at once, and keeps its id in the form's `imageId`. */
-export function ItemPhotoField({initialUrl}: {initialUrl?: string}) {
+export function FormPhotoField({initialUrl, renderPhoto}: FormPhotoFieldProps) {
   const {t} = useTranslation();
   const [url, setUrl] = useState(initialUrl);
   const {control, setError} = useFormContext<{imageId: string}>();
@@ -34,7 +39,7 @@ export function ItemPhotoField({initialUrl}: {initialUrl?: string}) {
   return (
     <>
       <View style={styles.row}>
-        <ItemImage url={url} />
+        {renderPhoto(url)}
         <View style={styles.buttons}>
           <Button
             label={t(url ? 'registry.item.changePhoto' : 'registry.item.addPhoto')}
