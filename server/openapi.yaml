@@ -6207,6 +6207,7 @@ components:
         handBackKobo: {type: integer, format: int64, description: Recorded money that refunds have left for the host to return in person.}
         token: {type: string}
         orderUrl: {type: string, description: The buyer's page of the order.}
+        collectionUrl: {type: string, description: 'A page with `collectionCode` for whoever collects. It has no token, money or contact.'}
         collectionCode: {type: string, description: The content of the collection QR code. Absent for a pending or cancelled order.}
         collectedAt: {type: string, format: date-time}
         createdAt: {type: string, format: date-time}

@@ -43,7 +43,10 @@ func TestLogHoldsNoTokenSecretPhoneOrAccountNumber(t *testing.T) {
 	bigScreenURL, checkout := f.Host.GetSprayConfig(f.Event).BigScreenURL, f.PaySpray(nil)
 	mcURL := f.Host.IssueMcLink(f.Event)
 	pledgeURL := f.Host.CreatePledge(f.Event, api.PledgeInput{DisplayName: "Tola", AmountKobo: 5_000_00}).PayURL
-	for _, url := range []string{guest.InviteURL, guest.InviteURL + "/unknown", bigScreenURL, mcURL, pledgeURL, "/p/" + checkout.PaymentID.String()} {
+	order := f.Host.AddShopOrder(f.Event, apiclient.BuildBasket(f.Host.CreateProduct(f.Event, nil), 1), nil)
+	for _, url := range []string{
+		order.OrderURL, *order.CollectionURL, guest.InviteURL, guest.InviteURL + "/unknown", bigScreenURL, mcURL, pledgeURL, "/p/" + checkout.PaymentID.String(),
+	} {
 		f.Public.Get(url)
 	}
 	// An unreachable Paystack produces errors that could quote the request's URL.
@@ -53,7 +56,7 @@ func TestLogHoldsNoTokenSecretPhoneOrAccountNumber(t *testing.T) {
 	f.WaitUntil("the failed request is logged", func() bool { return strings.Contains(deployment.Process.Log.String(), "request failed") })
 
 	for _, secret := range []string{
-		guestPhone[4:], (*f.Host.User.Phone)[4:], accountNumber,
+		guestPhone[4:], (*f.Host.User.Phone)[4:], accountNumber, order.Token, path.Base(*order.CollectionURL),
 		f.Host.Token, path.Base(guest.InviteURL), path.Base(bigScreenURL), path.Base(mcURL), path.Base(pledgeURL), checkout.PaymentID.String(),
 		f.Host.GetScannerList(f.Event, 0).EventSecret, f.Environment["AUTH_SECRET"], f.Environment["PAYSTACK_SECRET_KEY"],
 	} {

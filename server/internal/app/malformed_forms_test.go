@@ -24,6 +24,11 @@ func listValidForms(f testserver.EventFixture) map[string]map[string]string {
 	itemPath := sprayPath + "/items/" + f.Host.CreateRegistryItem(f.Event, apiclient.JSON{"quantity": 100}).ID.String()
 	ticketPath := eventPath + "/tickets/" + f.Host.CreateTicketTier(f.Event, apiclient.JSON{"quantity": 1000}).ID.String() + "?quantity=2"
 	pledgeURL := f.Host.CreatePledge(f.Event, api.PledgeInput{DisplayName: "Tola", AmountKobo: 5_000_00}).PayURL
+	product := f.Host.CreateProduct(f.Event, apiclient.JSON{"variants": []apiclient.JSON{{"name": "", "priceKobo": 5_000_00, "quantity": 5000}}})
+	f.Host.UpdateShopSettings(f.Event, apiclient.JSON{"allowsPartPayment": true})
+	variantID := product.Variants[0].ID.String()
+	selectionPath, basketPath := eventPath+"/shop/selection", eventPath+"/shop?basket="+variantID+"_1"
+	orderURL := f.Host.AddShopOrder(f.Event, apiclient.BuildBasket(product, 1), nil).OrderURL
 	notesPath := "/p/" + f.PaySpray(nil).PaymentID.String() + "/notes"
 	answerField := "answers." + f.Host.CreateQuestion(f.Event, apiclient.JSON{"kind": "text"}).ID.String()
 
@@ -33,6 +38,9 @@ func listValidForms(f testserver.EventFixture) map[string]map[string]string {
 		pledgeURL:                   {"amount": "", "preset": "5000", "displayName": "Tola", "message": "Congratulations"},
 		itemPath:                    {"quantity": "1", "displayName": "Tola", "message": "Congratulations", "payerEmail": "tola@example.com"},
 		ticketPath:                  {"buyerName": "Tola", "buyerPhone": "08035550199", "payerEmail": "tola@example.com", "attendeeNames.1": "Bísí"},
+		selectionPath:               {variantID: "1"},
+		basketPath:                  {"buyerName": "Tola", "buyerPhone": "08035550199", "prices": "500000", "change": ""},
+		orderURL:                    {"payment": "part", "partAmountKobo": "1000"},
 		notesPath:                   {"thrownCount": "1"},
 		invitationPath:              {"rsvp": "accepted", "partySize": "2", answerField: "Sweet Mother"},
 		inviteLinkPath:              {"name": "Tola", "contact": "08035550198", "rsvp": "accepted", "partySize": "1", "code": ""},

@@ -39,6 +39,9 @@ var guestPages = []guestPage{
 	{"GET /i/:token/tickets", api.EventActionSellTickets, true},
 	{"GET /i/:token/tickets/:tierId", api.EventActionSellTickets, true},
 	{"POST /i/:token/tickets/:tierId", api.EventActionSellTickets, true},
+	{"GET /i/:token/shop", api.EventActionSellProducts, true},
+	{"POST /i/:token/shop", api.EventActionSellProducts, true},
+	{"POST /i/:token/shop/selection", api.EventActionShowToGuests, true},
 	{"GET /j/:token", api.EventActionRequest, true},
 	{"POST /j/:token", api.EventActionRequest, true},
 	{"GET /j/:token/calendar.ics", api.EventActionShowToGuests, true},
@@ -48,6 +51,9 @@ var guestPages = []guestPage{
 	{"POST /e/:id/request", api.EventActionRequest, true},
 	{"GET /e/:id/spray", api.EventActionSpray, true},
 	{"GET /e/:id/gifts", api.EventActionGive, true},
+	{"GET /e/:id/shop", api.EventActionSellProducts, true},
+	{"POST /e/:id/shop", api.EventActionSellProducts, true},
+	{"POST /e/:id/shop/selection", api.EventActionShowToGuests, true},
 	{"GET /e/:id/tickets", api.EventActionSellTickets, true},
 	{"GET /e/:id/tickets/:tierId", api.EventActionSellTickets, true},
 	{"POST /e/:id/tickets/:tierId", api.EventActionSellTickets, true},
@@ -62,6 +68,11 @@ var guestPages = []guestPage{
 	{"POST /s/:slug/items/:itemId", api.EventActionGive, true},
 	{"GET /pledge/:token", api.EventActionCreditGifts, true},
 	{"POST /pledge/:token", api.EventActionCreditGifts, true},
+	{"GET /o/:token", api.EventActionSettleOrders, false},
+	{"POST /o/:token", api.EventActionSettleOrders, false},
+	{"GET /p/:id/order", api.EventActionSettleOrders, false},
+	{"GET /c/:key", api.EventActionSettleOrders, false},
+	{"GET /c/:key/code.png", api.EventActionSettleOrders, false},
 	{"GET /b/:token", api.EventActionSpray, false},
 	{"GET /m/:token", api.EventActionSpray, false},
 	{"GET /m/:token/content", api.EventActionSpray, false},
@@ -152,8 +163,15 @@ func createPageResources(f testserver.EventFixture) *strings.Replacer {
 	cards := apiclient.Decode[api.AccessCardLink](f.Host.Post(f.BuildPath("/access-cards"), apiclient.JSON{}))
 	tableCards := apiclient.Decode[api.SignTableCardsLink200JSONResponse](f.Host.Post(f.BuildPath("/spray-config/table-cards"), nil))
 	guestList := apiclient.Decode[api.PrintedListLink](f.Host.Post(f.BuildPath("/seating/print-link"), apiclient.JSON{"order": "name"}))
+	shop := f.OpenShop()
+	owingOrder, orderCheckout := shop.PayPartOfOrder()
 	return strings.NewReplacer(
 		"/i/:token/transfer", f.Public.ListPasses(paidOrder)[0].InviteURL+"/transfer",
+		"/shop/selection", "/shop/selection",
+		"/shop", "/shop?basket="+shop.Product.Variants[0].ID.String()+"_1",
+		"/o/:token", owingOrder.OrderURL,
+		"/c/:key", *owingOrder.CollectionURL,
+		":id/order", orderCheckout.PaymentID.String()+"/order",
 		"/i/:token", guest.InviteURL,
 		"/j/:token", f.Host.ListInviteLinks(f.Event)[0].URL,
 		"/e/:id", "/e/"+f.Event.ID.String(),
@@ -199,5 +217,6 @@ func requestPage(f testserver.EventFixture, route string) apiclient.Response {
 	return f.Public.PostForm(target, url.Values{
 		"idempotencyKey": {uuid.NewString()}, "rsvp": {"accepted"}, "amount": {"1000"}, "thrownCount": {"1"}, "giftIds": {uuid.NewString()},
 		"name": {"Bísí"}, "contact": {"08035550000"}, "buyerName": {"Bísí"}, "buyerPhone": {"08035550000"},
+		uuid.NewString(): {"1"}, // The shop names each quantity by its variant's id.
 	})
 }

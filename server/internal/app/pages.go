@@ -13,6 +13,7 @@ import (
 	"ariya/internal/web/eventpages"
 	"ariya/internal/web/paymentpages"
 	"ariya/internal/web/registrypages"
+	"ariya/internal/web/shoppages"
 	"ariya/internal/web/site"
 	"ariya/internal/web/spraypages"
 	"ariya/internal/web/staffpages"
@@ -34,6 +35,7 @@ func registerPages(router fiber.Router, cfg config.Config, r *resources, s *serv
 	emceepages.Pages{Site: guestSite, Clock: r.clock, Broker: r.broker, Emcee: s.emcee, Rounds: s.rounds}.RegisterRoutes(router)
 	ticketpages.Pages{Site: guestSite, DB: r.db, Events: s.events, Tickets: s.tickets, Auth: s.auth, Payments: s.payments}.RegisterRoutes(router)
 	registrypages.Pages{Site: guestSite, Auth: s.auth, Registry: s.registry, Pledges: s.pledges, Payments: s.payments}.RegisterRoutes(router)
+	shoppages.Pages{Site: guestSite, DB: r.db, Auth: s.auth, Shop: s.shop, Payments: s.payments}.RegisterRoutes(router)
 	closingpages.Pages{Site: guestSite, ClosingAccounts: s.closing}.RegisterRoutes(router)
 	accountpages.Pages{Site: guestSite, SupportURL: cfg.SupportURL, Auth: s.auth, Notify: s.notify, Accounts: s.accounts}.RegisterRoutes(router)
 	staffpages.Pages{

@@ -33,7 +33,7 @@ func listPaymentKinds(s *services) map[api.PaymentKind]payments.Kind {
 		api.PaymentKindShop: {
 			DescribeOrder: orders.DescribeForReceipt,
 			Fulfiller:     s.shop, Action: api.EventActionSettleOrders, CheckOrigin: s.shop.CheckOrigin, RefundCancelledOrder: s.shop.RefundCancelledOrder,
-			CanBeOverpaid: true, Label: "Shop order", Confirmation: "Your order is confirmed.",
+			CanBeOverpaid: true, Label: "Shop order", Confirmation: "Your order is confirmed.", PurchasePathSuffix: "/order", PurchaseLinkLabel: "View your order",
 		},
 		api.PaymentKindTopUp: {
 			Fulfiller: payments.TopUpFulfiller{Service: s.payments}, HasNoPlatformFee: true,

@@ -3,6 +3,7 @@ package passimage
 
 import (
 	"bytes"
+	"cmp"
 	"context"
 	"image"
 	"image/color"
@@ -55,6 +56,8 @@ type Pass struct {
 	Code       string
 	ThemeColor api.ThemeColor
 	Pattern    api.CoverPattern
+	// Hint replaces "Show this at the gate" under a code that is not for a gate.
+	Hint string
 }
 
 // EncodePNG draws pass.
@@ -86,7 +89,7 @@ func (p Pass) getDrawableName() string {
 func drawPass(pass Pass, tile, code image.Image) image.Image {
 	title, subtitle := titleStyle.layOutText(pass.Title, maxLineWidth), subtitleStyle.layOutLines(pass.Subtitle, maxLineWidth)
 	name, details := nameStyle.layOutText(pass.getDrawableName(), maxLineWidth), detailsStyle.layOutText(pass.Details, maxLineWidth)
-	hint, wordmark := hintStyle.layOutText("Show this at the gate", maxLineWidth), wordmarkStyle.layOutText("Ariya", maxLineWidth)
+	hint, wordmark := hintStyle.layOutText(cmp.Or(pass.Hint, "Show this at the gate"), maxLineWidth), wordmarkStyle.layOutText("Ariya", maxLineWidth)
 
 	titleTop := patternEnd + gap
 	coverEnd := titleTop + title.getHeight() + subtitle.getHeight() + gap

@@ -32,10 +32,18 @@ type basketLine struct {
 
 type basket []basketLine
 
+// CheckLineCount refuses a basket that is empty or has too many lines.
+func CheckLineCount(lineCount int) error {
+	if lineCount == 0 || lineCount > maxLineCount {
+		return apperror.InvalidField("lines", fmt.Sprintf("Choose from 1 to %d different items.", maxLineCount))
+	}
+	return nil
+}
+
 // parseBasket validates all of input, because the web form does not pass through the OpenAPI schema.
 func parseBasket(db *gorm.DB, eventID uuid.UUID, input api.Basket, maxQuantity int) (basket, error) {
-	if len(input) == 0 || len(input) > maxLineCount {
-		return nil, apperror.InvalidField("lines", fmt.Sprintf("Choose from 1 to %d different items.", maxLineCount))
+	if err := CheckLineCount(len(input)); err != nil {
+		return nil, err
 	}
 	products, err := ListAllProducts(db, eventID)
 	if err != nil {
@@ -46,18 +54,19 @@ func parseBasket(db *gorm.DB, eventID uuid.UUID, input api.Basket, maxQuantity i
 		product, variant, isFound := products.findVariant(requested.VariantID)
 		switch {
 		case !isFound:
-			return nil, attachToField(apperror.NotFound("item"), buildLineField(index), "")
+			return nil, attachToField(apperror.NotFound("item"), BuildLineField(index), "")
 		case lines.findIndex(variant.ID) >= 0:
-			return nil, apperror.InvalidField(buildLineField(index), "This item is in the basket twice.")
+			return nil, apperror.InvalidField(BuildLineField(index), "This item is in the basket twice.")
 		case requested.Quantity < 1 || requested.Quantity > maxQuantity:
-			return nil, apperror.InvalidField(buildLineField(index), "Choose a quantity from 1 to "+text.FormatCount(maxQuantity)+".")
+			return nil, apperror.InvalidField(BuildLineField(index), "Choose a quantity from 1 to "+text.FormatCount(maxQuantity)+".")
 		}
 		lines = append(lines, basketLine{product: product, variant: variant, quantity: requested.Quantity})
 	}
 	return lines, nil
 }
 
-func buildLineField(index int) string {
+// BuildLineField returns the request field to which a refusal of the line at index is attached.
+func BuildLineField(index int) string {
 	return fmt.Sprintf("lines.%d.quantity", index)
 }
 
@@ -94,7 +103,7 @@ func (b basket) nameSoldOutLine(err error) error {
 }
 
 func (b basket) attachToLine(err error, index int) error {
-	return attachToField(err, buildLineField(index), b[index].toOrderLine().FormatName())
+	return attachToField(err, BuildLineField(index), b[index].toOrderLine().FormatName())
 }
 
 // attachToField moves a refusal to field, and starts its overall message with subject, unless that is empty.

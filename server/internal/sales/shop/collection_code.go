@@ -14,5 +14,9 @@ func (o Order) BuildCollectionCode() string {
 	if o.Status == orders.StatusPending || o.Status == orders.StatusCancelled {
 		return ""
 	}
+	return o.signCollectionCode()
+}
+
+func (o Order) signCollectionCode() string {
 	return guests.SignCode(o.EventSecret, collectionCodePrefix+o.ID.String())
 }

@@ -89,6 +89,7 @@ func (s *Service) toOrderResponse(order Order, products Products) api.ShopOrder 
 		DisputedKobo: order.SumDisputedKobo(), HandBackKobo: order.SumHandBackKobo(),
 		Token: order.Token, OrderURL: s.BuildOrderURL(order), CollectionCode: text.ToOptional(order.BuildCollectionCode()),
 		CollectedAt: optional.ConvertToUTC(order.CollectedAt), CreatedAt: order.CreatedAt.UTC(),
+		CollectionURL: s.buildCollectionURL(order),
 		Lines: database.MapRows(order.Lines, func(line orders.Line) api.ShopOrderLine {
 			product, _, _ := products.findVariant(line.StockID)
 			return api.ShopOrderLine{

@@ -30,6 +30,8 @@ type privacyFixture struct {
 	link   api.InviteLink
 	tier   api.TicketTier
 	order  api.Checkout
+	// shopOrder owes its whole total.
+	shopOrder api.ShopOrder
 }
 
 func startPrivacyFixture(t *testing.T) privacyFixture {
@@ -45,6 +47,7 @@ func startPrivacyFixture(t *testing.T) privacyFixture {
 	f.Public.PostLinkReply(f.link, JSON{"email": "hauwa@example.com"}).RequireSuccess()
 	f.order = f.Public.OrderTickets(f.tier, JSON{"payerEmail": "emeka@example.com"})
 	f.PayCheckout(f.order)
+	f.shopOrder = f.Host.AddShopOrder(f.Event, apiclient.BuildBasket(f.Host.CreateProduct(f.Event, nil), 1), JSON{"payerEmail": "emeka@example.com"})
 	f.UpdateEvent(JSON{"requireApproval": true})
 	request := apiclient.Decode[api.Guest](f.SignIn("musa@example.com").RequestAttendance(f.Event))
 	f.guests = []api.Guest{
@@ -60,6 +63,8 @@ func (f privacyFixture) readOutputs() map[string]string {
 	eventID, orderID := f.Event.ID.String(), f.order.PaymentID.String()
 	paths := []string{
 		"/e/" + eventID, "/e/" + eventID + "/calendar.ics", "/e/" + eventID + "/request", "/e/" + eventID + "/tickets",
+		"/e/" + eventID + "/shop", f.guests[0].InviteURL + "/shop?basket=" + f.shopOrder.Lines[0].VariantID.String() + "_1",
+		f.shopOrder.OrderURL, *f.shopOrder.CollectionURL,
 		f.link.URL, f.link.URL + "/calendar.ics", "/invite-links/" + f.link.Token,
 		"/p/" + orderID, "/p/" + orderID + "/tickets", "/payments/" + orderID, "/ticket-orders/" + orderID,
 		apiclient.Decode[api.AccessCardLink](f.Host.Post(f.BuildPath("/access-cards"), JSON{})).URL,
@@ -94,6 +99,7 @@ func (f privacyFixture) sendMessages() map[string]string {
 		f.Host.CreateAnnouncement(f.Event, JSON{"channel": channel})
 		f.WaitForDeliveries()
 	}
+	f.Host.Post(f.BuildPath("/shop-reminders"), nil).RequireSuccess()
 	f.Host.SetReminder(f.Event, api.ReminderKindDayBefore, true).RequireSuccess()
 	for _, day := range []int{18, 22} {
 		f.AdvanceClockTo(time.Date(2027, time.January, day, 10, 0, 0, 0, clock.WAT))
@@ -103,6 +109,7 @@ func (f privacyFixture) sendMessages() map[string]string {
 	f.Public.PostOwnTicketTransfer(f.Public.ListPasses(f.order)[0].InviteURL, JSON{"contact": "zainab@example.com"}).RequireSuccess()
 	f.WaitForDeliveries()
 	f.CancelEvent()
+	f.RunSweeps()
 	f.WaitForDeliveries()
 
 	for _, recipient := range []string{testserver.GuestPhone, "bola@example.com", "ada@example.com", "musa@example.com", "hauwa@example.com", "emeka@example.com", "zainab@example.com"} {

@@ -12,6 +12,7 @@ import (
 	"ariya/internal/finance/payments"
 	"ariya/internal/gifting/pledges"
 	"ariya/internal/platform/apperror"
+	"ariya/internal/sales/shop"
 	"ariya/internal/web/site"
 )
 
@@ -66,6 +67,20 @@ func (page receiptPage) CanPay() bool {
 // IsForPledge reports whether BackPath is a pledge's page.
 func (page receiptPage) IsForPledge() bool {
 	return pledges.IsLinkPayment(page.Payment)
+}
+
+// DescribeBackPath completes "Back to".
+func (page receiptPage) DescribeBackPath() string {
+	switch {
+	case page.IsForPledge():
+		return "your pledge"
+	case strings.HasPrefix(page.BackPath, shop.OrderPathPrefix):
+		return "your order"
+	case page.Kind == api.PaymentKindShop:
+		return "the shop"
+	default:
+		return "the event"
+	}
 }
 
 // showReceipt shows idleState for a pending payment of which Paystack reports no attempt.

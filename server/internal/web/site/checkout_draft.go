@@ -96,8 +96,8 @@ func deleteDraftCookie(c fiber.Ctx) {
 	c.Cookie(&fiber.Cookie{Name: buildDraftCookieName(c), Path: c.Path(), MaxAge: -1})
 }
 
-// saveDraft stores the submitted fields, without the name of an anonymous giver.
-func (s Site) saveDraft(c fiber.Ctx, paymentID *uuid.UUID) {
+// SaveDraft stores the submitted fields, without the name of an anonymous giver.
+func (s Site) SaveDraft(c fiber.Ctx, paymentID *uuid.UUID) {
 	fields := map[string]string{}
 	for name, value := range c.Request().PostArgs().All() {
 		fields[string(name)] = string(value)
@@ -107,8 +107,9 @@ func (s Site) saveDraft(c fiber.Ctx, paymentID *uuid.UUID) {
 		delete(fields, "displayName")
 	}
 	encoded, _ := json.Marshal(checkoutDraft{Fields: fields, PaymentID: paymentID}) // Strings always encode.
-	if len(encoded) > maxDraftByteCount {                                           // The buyer's details take priority over the ticket holders' answers.
-		maps.DeleteFunc(fields, func(name, _ string) bool { return strings.HasPrefix(name, "attendeeAnswers.") })
+	if len(encoded) > maxDraftByteCount {
+		// The buyer's details take priority over the ticket holders' answers and a shop's selection.
+		maps.DeleteFunc(fields, func(name, _ string) bool { return strings.HasPrefix(name, "attendeeAnswers.") || name == "selection" })
 		encoded, _ = json.Marshal(checkoutDraft{Fields: fields, PaymentID: paymentID})
 	}
 	if len(encoded) > maxDraftByteCount {

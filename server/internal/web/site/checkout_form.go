@@ -82,10 +82,10 @@ func (s Site) SubmitCheckout(c fiber.Ctx, startCheckout func(idempotencyKey uuid
 	}
 	checkout, err := startCheckout(idempotencyKey)
 	if err != nil {
-		s.saveDraft(c, FindPreviousPaymentID(c))
+		s.SaveDraft(c, FindPreviousPaymentID(c))
 		return err
 	}
-	s.saveDraft(c, &checkout.PaymentID)
+	s.SaveDraft(c, &checkout.PaymentID)
 	return c.Redirect().Status(fiber.StatusSeeOther).To(checkout.CheckoutURL)
 }
 

@@ -53,6 +53,11 @@ func NewTheme(event events.Event) Theme {
 	return result
 }
 
+// NewResponseTheme is NewTheme for an event in an API response. It has no FlyerSize.
+func NewResponseTheme(event api.Event) Theme {
+	return NewTheme(events.Event{ThemeColor: event.ThemeColor, CoverPattern: event.CoverPattern, CoverImageID: event.CoverImageID})
+}
+
 // BuildPatternPath returns the path of a seamless tile in the theme's colour.
 func (t Theme) BuildPatternPath(pattern api.CoverPattern) string {
 	return "/" + patterns.BuildTilePath(pattern, api.ThemeColor(t.Base))

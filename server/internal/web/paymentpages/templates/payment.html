@@ -75,7 +75,7 @@
   {{- if and .BackPath (eq .ReturnReason "charge_reversed") (not .FindRestriction)}}
     <a class="button" href="{{.BackPath}}">Start a new payment</a>
   {{- else if and .BackPath (not (eq $state "checking" "unconfirmed"))}}
-    <a class="button outline" href="{{.BackPath}}">Back to {{if .IsForPledge}}your pledge{{else}}the event{{end}}</a>
+    <a class="button outline" href="{{.BackPath}}">Back to {{.DescribeBackPath}}</a>
   {{- else if and .OriginPath (not .BackPath)}}
     <p class="notice neutral">The link that you paid from no longer works. Ask your host for the current one.</p>
   {{- end}}

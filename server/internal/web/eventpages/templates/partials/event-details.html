@@ -53,12 +53,19 @@
   <a class="button outline" href="{{$.Path}}/spray">{{inlineIcon "hand-heart"}} Give to this fund</a>
 </section>
 {{- end}}
-{{if or .Links.HasTickets .Links.HasSpray .Links.HasGifts}}
+{{if or .Links.HasTickets .Links.HasShop .Links.HasSpray .Links.HasGifts}}
 <nav class="rows" aria-label="Tickets and gifts">
   {{if .Links.HasTickets}}
   <a class="row" href="{{.Path}}/tickets">
     <span class="badge">{{inlineIcon "ticket"}}</span>
     <span class="row-text"><b>Tickets</b><span class="caption">Choose a ticket and get your pass</span></span>
+    {{inlineIcon "chevron-right"}}
+  </a>
+  {{end}}
+  {{if .Links.HasShop}}
+  <a class="row" href="{{.Path}}/shop">
+    <span class="badge">{{inlineIcon "shopping-bag"}}</span>
+    <span class="row-text"><b>Shop</b><span class="caption">Order, pay and collect from your host</span></span>
     {{inlineIcon "chevron-right"}}
   </a>
   {{end}}
