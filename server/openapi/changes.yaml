@@ -35,4 +35,4 @@ components:
       description: >-
         A part of an event's data. The response to a write lists the topics that it changed, separated by commas,
         in its `Changed-Topics` header.
-      enum: [announcements, checkins, event, gifts, guests, registry, shop, spray, staff, tickets, vendors, wallet]
+      enum: [announcements, checkins, collection, event, gifts, guests, registry, shop, spray, staff, tickets, vendors, wallet]

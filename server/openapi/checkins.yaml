@@ -89,6 +89,7 @@ components:
         signingKey: { type: string, description: The caller's own 32-byte key for scan signatures in hex. }
         subEvents: { type: array, items: { $ref: '#/components/schemas/ScannerSubEvent' }, description: Complete on every page. }
         checkpoints: { type: array, items: { $ref: '#/components/schemas/Checkpoint' }, description: Complete on every page. }
+        orderCheckpoint: { $ref: '#/components/schemas/OrderCheckpoint' }
         guests: { type: array, items: { $ref: '#/components/schemas/ScannerGuest' } }
         version: { type: integer, format: int64, description: Every change up to this version has been returned. }
         hasMore: { type: boolean }
@@ -155,7 +156,9 @@ components:
         guestId:
           type: string
           format: uuid
-          description: Replaces `passCode`, so that a device's queue need not store pass codes.
+          description: >-
+            Replaces `passCode`, so that a device's queue need not store pass codes.
+            At the order checkpoint it is the order's id.
         passCode:
           type: string
           x-go-type-skip-optional-pointer: true
@@ -170,7 +173,7 @@ components:
           type: integer
           minimum: 1
           maximum: 10000
-          description: Absent means the whole party.
+          description: Absent means the whole party. At the order checkpoint it is the number of units handed over.
         voidedAt:
           type: string
           format: date-time
@@ -191,7 +194,10 @@ components:
         checkpointId: { type: string, format: uuid, description: The checkpoint that the scanner has selected. }
         queuedCount: { title: The queue size, type: integer, minimum: 0, maximum: 1000000 }
         oldestQueuedAt: { type: string, format: date-time }
-    ScanStatus: { type: string, enum: [checked_in, duplicate, revoked, not_eligible, invalid] }
+    ScanStatus:
+      type: string
+      description: Only the scan of an order is `owing` or `partly_refunded`. It makes the order collected, and flags it.
+      enum: [checked_in, duplicate, revoked, not_eligible, invalid, owing, partly_refunded]
     ScanUploadResult:
       type: object
       required: [id, status, checkedInAt]

@@ -37,7 +37,7 @@ paths:
       summary: Edit a checkpoint
       description: >-
         Its kind and sub-event are fixed while it has admitted anyone (409 `checkpoint_in_use`).
-        An entry follows its sub-event (409 `entry_checkpoint`).
+        An entry follows its sub-event (409 `entry_checkpoint`), and the order checkpoint is fixed (409 `order_checkpoint`).
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/CheckpointId'
@@ -100,6 +100,7 @@ components:
       required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Checkpoint' } }
+        orderCheckpoint: { $ref: '#/components/schemas/OrderCheckpoint' }
         nextCursor: { type: string, nullable: true, description: Always null. }
     CheckpointCount:
       type: object

@@ -13,6 +13,7 @@ const storedPaths: (keyof typeof responseValidators)[] = [
   '/events/{id}/announcements',
   '/events/{id}/answer-totals',
   '/events/{id}/checkpoints',
+  '/events/{id}/collection-conflicts',
   '/events/{id}/command-center',
   '/events/{id}/dashboard',
   '/events/{id}/gift-options',

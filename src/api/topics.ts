@@ -42,6 +42,7 @@ const topicsByQuery = {
   '/events/{id}/board': [], // It has a stream of its own.
   '/events/{id}/cancellation-preview': ['event', 'guests', 'tickets', 'gifts', 'wallet'],
   '/events/{id}/checkpoints': ['event'],
+  '/events/{id}/collection-conflicts': ['shop'],
   '/events/{id}/command-center': reportTopics,
   '/events/{id}/dashboard': [...reportTopics, 'announcements'],
   '/events/{id}/gift-options': ['event', 'gifts', 'registry', 'spray'],

@@ -107,9 +107,10 @@ export type StackRoutes = {
   Rounds: {eventId: string};
   EditRounds: {eventId: string};
 
-  /** `checkpointId` is preselected once on each phone. */
+  /** `checkpointId` is preselected once on each phone, and the order checkpoint on each visit with `collectsOrders`. */
   Scanner: {eventId: string; checkpointId?: string; collectsOrders?: boolean};
   Gates: {eventId: string};
+  FlaggedOrders: {eventId: string};
 
   Sessions: {eventId: string};
 

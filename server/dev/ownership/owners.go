@@ -68,6 +68,7 @@ var ownerByTable = map[string]string{
 	"order_notices":      "sales/shop",
 	"products":           "sales/shop",
 	"product_variants":   "sales/shop",
+	"order_versions":     "sales/shop",
 	"ticket_tiers":       "sales/tickets",
 	"ticket_orders":      "sales/tickets",
 	"tickets":            "sales/tickets",

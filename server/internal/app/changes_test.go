@@ -25,7 +25,7 @@ var tablesWithoutTopic = []string{
 	"users", "sign_in_codes", "checkout_addresses", "host_blocks", "event_reports",
 	"ledger_totals", "gift_totals", "name_totals", "stale_names",
 	"imported_settlements", "settlement_imports", "settlement_rows", "settled_transactions", "unmatched_transfers",
-	"gate_codes", "guest_imports", "guest_list_versions", "card_batches", "invite_link_replies", "invitation_batches", "announcement_guests",
+	"gate_codes", "guest_imports", "guest_list_versions", "order_versions", "card_batches", "invite_link_replies", "invitation_batches", "announcement_guests",
 	"guest_totals", "table_totals",
 	"admissions", "stock_reservations", "ticket_orders", "shop_orders", "order_lines", "order_payments", "read_marks",
 	"operator_sessions", "audit_entries", "task_alerts", "ledger_differences",

@@ -14,6 +14,7 @@ import (
 	"ariya/internal/outreach/announcements"
 	"ariya/internal/outreach/invitelinks"
 	"ariya/internal/sales/orders"
+	"ariya/internal/sales/shop"
 	"ariya/internal/sales/tickets"
 )
 
@@ -43,6 +44,8 @@ func registerHooks(r *resources, s *services) {
 	s.guests.ResolveTables = seating.ResolveTables
 	s.guests.FindSeatLimit = invitelinks.FindSeatLimit
 	s.guests.GroupRenameHooks = []guests.GroupRenameHook{seating.RenameGroup, checkins.RenameGroup, invitelinks.RenameGroup, announcements.RenameGroup}
+	s.checkins.LockOrders = shop.LockScannedOrders
+	s.checkins.SaveCollections = shop.SaveCollections
 	s.seating.RenameHooks = []seating.RenameHook{announcements.RenameTable}
 	s.invitations.ListUpdates = s.announcements.ListUpdates
 	s.queues.UpdateAnnouncementText = announcements.UpdateText

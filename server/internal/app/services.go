@@ -171,7 +171,7 @@ func createServices(cfg config.Config, r *resources) *services {
 	}
 	s.shop = &shop.Service{
 		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, PublicURL: cfg.PublicURL,
-		Events: s.events, Media: s.media, Notify: s.notify, Payments: s.payments, Buyers: s.buyers, Orders: s.orders,
+		Events: s.events, Media: s.media, Notify: s.notify, Payments: s.payments, Buyers: s.buyers, Orders: s.orders, Checkins: s.checkins,
 	}
 
 	s.gifts = &gifts.Service{DB: r.db, Clock: r.clock, Broker: r.broker, Events: s.events, Payments: s.payments, FindRoundID: rounds.FindIDAt}

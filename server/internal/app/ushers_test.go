@@ -31,7 +31,7 @@ func TestEveryAuthenticatedOperationButScanningRefusesAnUsher(t *testing.T) {
 
 	actual := listAllowedOperationIDs(t, createUsher(f), f.Event)
 
-	assert.ElementsMatch(t, []string{"GetScannerList", "SyncCheckIns", "ListCheckpoints", "GetHostContact", "StreamChanges"}, actual)
+	assert.ElementsMatch(t, []string{"GetScannerList", "GetScannerOrders", "SyncCheckIns", "ListCheckpoints", "GetHostContact", "StreamChanges"}, actual)
 }
 
 func TestEveryAuthenticatedOperationRefusesAnUsherOfAnotherEvent(t *testing.T) {

@@ -40,7 +40,7 @@ func ListAdmissions(db *gorm.DB, event events.Event) ([]CheckpointAdmissions, er
 	hasOneEntry := !event.HasSeveralSubEvents() && len(event.RemovedSubEvents) == 0
 	var listed []CheckpointAdmissions
 	for _, checkpoint := range checkpoints {
-		if hasOneEntry && checkpoint.ID == event.ID {
+		if checkpoint.isForOrders() || hasOneEntry && checkpoint.ID == event.ID {
 			continue
 		}
 		var rows []admission

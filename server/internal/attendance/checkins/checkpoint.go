@@ -12,7 +12,7 @@ import (
 	"ariya/internal/platform/apperror"
 )
 
-// Checkpoint is a place that scans passes. An entry has its sub-event's id and no row.
+// Checkpoint is a place that scans passes, or the one that hands shop orders over. An entry has its sub-event's id and no row.
 type Checkpoint struct {
 	ID         uuid.UUID
 	EventID    uuid.UUID
@@ -28,12 +28,17 @@ type Checkpoint struct {
 }
 
 // checkpointSet holds the checkpoints of one event, with the removed ones, by sub-event and then by creation.
+// The order checkpoint is last.
 type checkpointSet []Checkpoint
 
-// ListCheckpoints returns the checkpoints of event by sub-event, each with its entry first.
+// ListCheckpoints returns the checkpoints of event that scan passes, by sub-event, each with its entry first.
 func ListCheckpoints(db *gorm.DB, event events.Event) ([]Checkpoint, error) {
 	checkpoints, err := loadCheckpoints(db, event)
-	return slices.DeleteFunc(checkpoints, func(checkpoint Checkpoint) bool { return checkpoint.IsRemoved }), err
+	return checkpoints.listForPasses(), err
+}
+
+func (s checkpointSet) listForPasses() []Checkpoint {
+	return slices.DeleteFunc(slices.Clone(s), func(checkpoint Checkpoint) bool { return checkpoint.IsRemoved || checkpoint.isForOrders() })
 }
 
 // GetCheckpoint returns a checkpoint of event that is not removed.
@@ -85,6 +90,9 @@ func buildCheckpointSet(event events.Event, rows []Checkpoint) (checkpoints chec
 			}
 		}
 	}
+	if index := slices.IndexFunc(rows, Checkpoint.isForOrders); index >= 0 {
+		checkpoints = append(checkpoints, rows[index])
+	}
 	return checkpoints
 }
 
@@ -103,7 +111,7 @@ func (s checkpointSet) formatLabel(checkpointID uuid.UUID) string {
 	switch {
 	case checkpoint == nil || len(s) == 1:
 		return ""
-	case slices.ContainsFunc(s, func(other Checkpoint) bool {
+	case !checkpoint.isForOrders() && slices.ContainsFunc(s, func(other Checkpoint) bool {
 		return other.Name == checkpoint.Name && other.SubEventID != checkpoint.SubEventID
 	}):
 		return checkpoint.Name + " (" + checkpoint.subEvent.Title + ")"

@@ -79,6 +79,9 @@ func (s *Service) RemoveCheckpoint(ctx context.Context, eventID, checkpointID uu
 		if _, isEntry := event.FindSubEvent(checkpointID); isEntry {
 			return errEntryCheckpoint
 		}
+		if checkpointID == deriveOrderCheckpointID(eventID) {
+			return errOrderCheckpoint
+		}
 		result := tx.Model(&Checkpoint{}).Where("event_id = ? AND id = ?", eventID, checkpointID).Update("is_removed", true)
 		if result.Error != nil {
 			return fmt.Errorf("remove checkpoint %s: %w", checkpointID, result.Error)
@@ -139,6 +142,9 @@ func applyInput(checkpoint Checkpoint, input api.CheckpointInput) Checkpoint {
 func checkEdit(tx *gorm.DB, previous, edited Checkpoint) error {
 	if previous.Kind == api.CheckpointKindEntry {
 		return errEntryCheckpoint
+	}
+	if previous.isForOrders() {
+		return errOrderCheckpoint
 	}
 	if edited.Kind == previous.Kind && edited.SubEventID == previous.SubEventID {
 		return nil

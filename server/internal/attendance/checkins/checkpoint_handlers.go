@@ -12,8 +12,10 @@ func (h Handler) ListCheckpoints(ctx context.Context, request api.ListCheckpoint
 	if err != nil {
 		return nil, err
 	}
-	checkpoints, err := ListCheckpoints(h.Service.DB.WithContext(ctx), access.Event)
-	return api.ListCheckpoints200JSONResponse{Items: database.MapRows(checkpoints, toCheckpointResponse)}, err
+	checkpoints, err := loadCheckpoints(h.Service.DB.WithContext(ctx), access.Event)
+	return api.ListCheckpoints200JSONResponse{
+		Items: database.MapRows(checkpoints.listForPasses(), toCheckpointResponse), OrderCheckpoint: checkpoints.findOrderCheckpoint(),
+	}, err
 }
 
 func (h Handler) CreateCheckpoint(ctx context.Context, request api.CreateCheckpointRequestObject) (api.CreateCheckpointResponseObject, error) {

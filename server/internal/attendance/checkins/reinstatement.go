@@ -30,8 +30,8 @@ func (s *Service) ReinstateEventScans(tx *gorm.DB, _, edited events.Event) error
 }
 
 func selectRefusedScans(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
-	return joinCorrections(db).
-		Where("scans.event_id = ? AND status IN ('revoked', 'not_eligible') AND voided_at IS NULL AND reinstated_at IS NULL", eventID)
+	return joinCorrections(db).Where("scans.event_id = ? AND guest_id IS NOT NULL", eventID).
+		Where("status IN ('revoked', 'not_eligible') AND voided_at IS NULL AND reinstated_at IS NULL")
 }
 
 // reinstateScans reconsiders the guests of the scans that refusedScans selects.

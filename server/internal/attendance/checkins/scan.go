@@ -12,13 +12,14 @@ import (
 	"ariya/internal/api"
 )
 
-// scan is one read of a pass. Its row never changes; a scanVoid or a scanReinstatement corrects it.
+// scan is one read of a pass or of an order's collection code. Its row never changes; a scanVoid or a scanReinstatement corrects it.
 type scan struct {
 	EventID      uuid.UUID
 	ID           uuid.UUID
 	CheckpointID uuid.UUID
-	// GuestID is nil when Status is invalid.
+	// One of GuestID and OrderID is set, unless Status is invalid.
 	GuestID       *uuid.UUID
+	OrderID *uuid.UUID
 	UserID        uuid.UUID
 	DeviceID      string
 	Status        api.ScanStatus
@@ -38,11 +39,13 @@ type scanVoid struct {
 }
 
 // isAdmittingSQL is scan.hasValidPass in SQL.
-const isAdmittingSQL = "(scans.status IN ('checked_in', 'duplicate') OR reinstated_at IS NOT NULL)"
+const isAdmittingSQL = "(scans.status IN ('checked_in', 'duplicate', 'owing', 'partly_refunded') OR reinstated_at IS NOT NULL)"
 
-// hasValidPass includes a duplicate, which can still be the earliest scan.
+// countedStatuses includes a duplicate, which can still be the earliest scan.
+var countedStatuses = []api.ScanStatus{api.ScanStatusCheckedIn, api.ScanStatusDuplicate, api.ScanStatusOwing, api.ScanStatusPartlyRefunded}
+
 func (s scan) hasValidPass() bool {
-	return s.Status == api.ScanStatusCheckedIn || s.Status == api.ScanStatusDuplicate || s.ReinstatedAt != nil
+	return slices.Contains(countedStatuses, s.Status) || s.ReinstatedAt != nil
 }
 
 func (s scan) isAdmission() bool {

@@ -26,20 +26,26 @@ type scanBatch struct {
 	uploader   author
 	authSecret string
 	receivedAt time.Time
+	// orderCheckpointID is set whether or not the event has that checkpoint.
+	orderCheckpointID uuid.UUID
 
 	log         *scanLog
+	orders orderLog
 	scansByID   map[uuid.UUID]*scan
 	signersByID map[uuid.UUID]events.Checker
 }
 
-// loadScanBatch reads the guests of the request's scans, the scans that it replays, and its signers.
+// loadScanBatch reads the guests and orders of the request's scans, the scans that it replays, and its signers.
 func (s *Service) loadScanBatch(tx *gorm.DB, uploader Uploader, request api.ScanBatch) (batch *scanBatch, err error) {
 	eventID := uploader.Event.ID
 	batch = &scanBatch{
 		event: uploader.Event, uploader: author{uploader.Checker, request.DeviceID}, authSecret: s.AuthSecret,
-		receivedAt: s.Clock.Now(), scansByID: map[uuid.UUID]*scan{},
+		receivedAt: s.Clock.Now(), orderCheckpointID: deriveOrderCheckpointID(eventID), scansByID: map[uuid.UUID]*scan{},
 	}
 	if batch.signersByID, err = s.Events.FindCheckers(tx, eventID, listSignerIDs(request.Scans)); err != nil {
+		return nil, err
+	}
+	if batch.orders, err = s.lockOrderLog(tx, eventID, batch.listOrderIDs(request.Scans)); err != nil {
 		return nil, err
 	}
 	guestIDs, checkpointIDs := database.MapRows(request.Scans, batch.getGuestID), database.MapRows(request.Scans, batch.getCheckpointID)
@@ -49,16 +55,21 @@ func (s *Service) loadScanBatch(tx *gorm.DB, uploader Uploader, request api.Scan
 	var replayedScans []*scan
 	scanIDs := database.MapRows(request.Scans, func(upload api.ScanUpload) uuid.UUID { return upload.ID })
 	err = selectScans(tx).Where("scans.event_id = ? AND scans.id IN ?", eventID, scanIDs).Find(&replayedScans).Error
-	for _, stored := range replayedScans {
-		batch.scansByID[stored.ID] = stored
-	}
-	// An undo must change the log's own copy of a scan.
+	batch.indexScans(replayedScans)
+	// An undo must change the logs' own copy of a scan.
 	for _, guestScans := range batch.log.scansByGuestID {
-		for _, stored := range guestScans {
-			batch.scansByID[stored.ID] = stored
-		}
+		batch.indexScans(guestScans)
+	}
+	for _, orderScans := range batch.orders.scansByOrderID {
+		batch.indexScans(orderScans)
 	}
 	return batch, err
+}
+
+func (b *scanBatch) indexScans(scans []*scan) {
+	for _, stored := range scans {
+		b.scansByID[stored.ID] = stored
+	}
 }
 
 func listSignerIDs(uploads []api.ScanUpload) (userIDs []uuid.UUID) {
@@ -128,10 +139,24 @@ func (b *scanBatch) applyScan(upload api.ScanUpload, defaultAuthor author) {
 		EventID: b.event.ID, ID: upload.ID, CheckpointID: b.getCheckpointID(upload), UserID: scanAuthor.UserID, DeviceID: scanAuthor.deviceID,
 		ScannedAt: clampTime(upload.ScannedAt, b.receivedAt), ReceivedAt: b.receivedAt,
 	}
+	switch {
+	case !scanAuthor.WasStaffAt(added.ScannedAt):
+		added.Status = api.ScanStatusInvalid
+	case added.CheckpointID == b.orderCheckpointID:
+		b.decideOrderScan(added, guestID, upload.AdmittedCount)
+	default:
+		b.decidePassScan(added, guestID, upload.AdmittedCount)
+	}
+	b.scansByID[added.ID] = added
+	b.log.addScan(added)
+}
+
+// decidePassScan sets the guest, the count and the status of added.
+func (b *scanBatch) decidePassScan(added *scan, guestID uuid.UUID, enteringCount *int) {
 	request := admissionRequest{isEventOpen: b.event.WasOpenAt(added.ScannedAt), scannedAt: added.ScannedAt}
 	guest, checkpoint := b.log.findHolder(guestID, added.ScannedAt), b.log.checkpoints.findByID(added.CheckpointID)
-	if guest != nil && checkpoint != nil && scanAuthor.WasStaffAt(added.ScannedAt) {
-		added.GuestID, added.AdmittedCount = &guest.ID, optional.GetOr(upload.AdmittedCount, guest.GetPassSize())
+	if guest != nil && checkpoint != nil {
+		added.GuestID, added.AdmittedCount = &guest.ID, optional.GetOr(enteringCount, guest.GetPassSize())
 		if checkpoint.Kind == api.CheckpointKindPerParty {
 			added.AdmittedCount = 1
 		}
@@ -139,8 +164,6 @@ func (b *scanBatch) applyScan(upload api.ScanUpload, defaultAuthor author) {
 		request.admittedCount = b.log.computeAdmissionAt(guest.ID, checkpoint.ID).AdmittedCount
 	}
 	added.Status = decideScan(request)
-	b.scansByID[added.ID] = added
-	b.log.addScan(added)
 }
 
 // applyUndo voids the scan of upload, and first records it if the undo has overtaken it.
@@ -154,9 +177,11 @@ func (b *scanBatch) applyUndo(upload api.ScanUpload) {
 	if target == nil || target.VoidedAt != nil {
 		return
 	}
-	isSamePass := target.GuestID != nil && b.log.getCurrentID(*target.GuestID) == b.log.getCurrentID(b.getGuestID(upload))
+	guestID := b.getGuestID(upload)
+	isSamePass := target.GuestID != nil && b.log.getCurrentID(*target.GuestID) == b.log.getCurrentID(guestID)
+	isVoidable := isSamePass || b.canVoidOrderScan(target, guestID, voidedAt)
 	isAllowed := undoAuthor.CanUndoAnyScan || undoAuthor.UserID == target.UserID
-	if isSamePass && isAllowed && undoAuthor.WasStaffAt(voidedAt) {
+	if isVoidable && isAllowed && undoAuthor.WasStaffAt(voidedAt) {
 		b.log.voidScan(target, voidedAt)
 	}
 }
@@ -168,7 +193,13 @@ func (b *scanBatch) buildResult(upload api.ScanUpload) api.ScanUploadResult {
 		return api.ScanUploadResult{ID: upload.ID, Status: api.ScanStatusInvalid}
 	}
 	result := api.ScanUploadResult{ID: stored.ID, Status: stored.Status}
-	if stored.GuestID != nil && b.uploader.RemovedAt == nil {
+	if b.uploader.RemovedAt != nil {
+		return result
+	}
+	if stored.OrderID != nil {
+		result.CheckedInAt = b.orders.computeCollection(*stored.OrderID).CollectedAt
+	}
+	if stored.GuestID != nil {
 		if admitted := b.log.computeAdmissionAt(*stored.GuestID, stored.CheckpointID); admitted.AdmittedCount > 0 {
 			result.CheckedInAt = &admitted.AdmittedAt
 		}

@@ -41,7 +41,7 @@ func (s *Service) GetScannerList(ctx context.Context, access events.Access, para
 	if err != nil {
 		return api.ScannerList{}, err
 	}
-	checkpoints, err := ListCheckpoints(db, event)
+	checkpoints, err := loadCheckpoints(db, event)
 	if err != nil {
 		return api.ScannerList{}, err
 	}
@@ -50,7 +50,8 @@ func (s *Service) GetScannerList(ctx context.Context, access events.Access, para
 		EventSecret: hex.EncodeToString(event.Secret),
 		SigningKey:  hex.EncodeToString(deriveSigningKey(s.AuthSecret, event.ID, access.User.ID)),
 		SubEvents:   database.MapRows(event.ListSubEvents(), toScannerSubEvent),
-		Checkpoints: database.MapRows(checkpoints, toCheckpointResponse),
+		Checkpoints: database.MapRows(checkpoints.listForPasses(), toCheckpointResponse),
+		OrderCheckpoint: checkpoints.findOrderCheckpoint(),
 		Guests:      delta.Guests,
 		Version:     delta.Version,
 		HasMore:     hasMore,

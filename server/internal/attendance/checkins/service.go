@@ -17,4 +17,7 @@ type Service struct {
 	AuthSecret string
 	Events     *events.Service
 	Guests     *guests.Service
+	// LockOrders and SaveCollections are supplied by the owner of shop orders, which imports this package.
+	LockOrders OrderLocker
+	SaveCollections CollectionSaver
 }

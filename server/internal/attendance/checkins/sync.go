@@ -2,6 +2,7 @@ package checkins
 
 import (
 	"context"
+	"slices"
 
 	"gorm.io/gorm"
 
@@ -29,6 +30,9 @@ func (s *Service) recordScans(tx *gorm.DB, uploader Uploader, request api.ScanBa
 	}
 	batch.applyUploads(request.Scans)
 	if err := batch.log.saveChanges(); err != nil {
+		return nil, err
+	}
+	if err := s.saveCollections(tx, batch.orders, slices.Concat(batch.log.newScans, batch.log.voidedScans)); err != nil {
 		return nil, err
 	}
 	return database.MapRows(request.Scans, batch.buildResult), s.saveDeviceReport(tx, uploader, request)

@@ -107,8 +107,13 @@ func (g Guest) HasValidTicket() bool {
 
 // GetPhoneSuffix returns the digits with which a gate tells namesakes apart.
 func (g Guest) GetPhoneSuffix() string {
-	phone := text.FromOptional(g.Phone)
-	return phone[max(0, len(phone)-phoneSuffixLength):]
+	return ExtractPhoneSuffix(g.Phone)
+}
+
+// ExtractPhoneSuffix returns the only digits of phone that a scanner receives.
+func ExtractPhoneSuffix(phone *string) string {
+	digits := text.FromOptional(phone)
+	return digits[max(0, len(digits)-phoneSuffixLength):]
 }
 
 // BuildInviteURL returns the guest's personal link.

@@ -14,7 +14,7 @@ import (
 )
 
 // usherOperationIDs are the only operations that accept an usher's token. Each also checks the role at its event.
-var usherOperationIDs = []string{"GetScannerList", "SyncCheckIns", "ListCheckpoints", "GetHostContact", "StreamChanges", "SignOut"}
+var usherOperationIDs = []string{"GetScannerList", "GetScannerOrders", "SyncCheckIns", "ListCheckpoints", "GetHostContact", "StreamChanges", "SignOut"}
 
 // UsherSignOutHook runs in the transaction that ends the session of usherID.
 type UsherSignOutHook func(tx *gorm.DB, usherID uuid.UUID) error

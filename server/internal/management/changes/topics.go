@@ -15,6 +15,7 @@ import (
 var permissionByTopic = map[api.Topic]api.Permission{
 	api.TopicAnnouncements: api.PermissionManageGuests,
 	api.TopicCheckins:      api.PermissionScanPasses,
+	api.TopicCollection:    api.PermissionScanPasses,
 	api.TopicEvent:         api.PermissionViewEvent,
 	api.TopicGifts:         api.PermissionViewGiftBook,
 	api.TopicGuests:        api.PermissionScanPasses,

@@ -1,11 +1,16 @@
 package orders
 
 import (
+	"encoding/json"
 	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"ariya/internal/platform/database"
 )
 
 const firstOrderNumber = 1001
@@ -21,10 +26,16 @@ func AssignNumber(tx *gorm.DB, order Order) error {
 	return nil
 }
 
-// SetCollectedAt stores when an order was handed over, or nil to undo that. A cancellation refunds no collected order.
-func SetCollectedAt(tx *gorm.DB, orderID uuid.UUID, collectedAt *time.Time) error {
-	if err := tx.Exec("UPDATE orders SET collected_at = ? WHERE id = ?", collectedAt, orderID).Error; err != nil {
-		return fmt.Errorf("set collected_at of order %s: %w", orderID, err)
+// SetCollectionTimes stores when each order was handed over, or nil to undo that. A cancellation refunds no collected order.
+func SetCollectionTimes(tx *gorm.DB, timeByOrderID map[uuid.UUID]*time.Time) error {
+	timesJSON, err := json.Marshal(timeByOrderID)
+	if err != nil {
+		return err
+	}
+	err = tx.Exec("UPDATE orders SET collected_at = (?::jsonb ->> id::text)::timestamptz WHERE id = ANY(?::uuid[])",
+		string(timesJSON), database.FormatUUIDArray(slices.Collect(maps.Keys(timeByOrderID)))).Error
+	if err != nil {
+		return fmt.Errorf("set collected_at of %d orders: %w", len(timeByOrderID), err)
 	}
 	return nil
 }

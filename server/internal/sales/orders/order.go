@@ -58,9 +58,11 @@ type Order struct {
 	Payments []Payment `gorm:"->;serializer:json"`
 }
 
+// LinesSQL reads the Lines of an Order from a row of orders.
+const LinesSQL = "(SELECT json_agg(line ORDER BY line.line_index) FROM order_lines AS line WHERE line.order_id = orders.id) AS lines"
+
 // ColumnsSQL reads an Order from a row of orders. PostgreSQL evaluates its subqueries for the rows of one page only.
-const ColumnsSQL = `orders.*,
-	(SELECT json_agg(line ORDER BY line.line_index) FROM order_lines AS line WHERE line.order_id = orders.id) AS lines,
+const ColumnsSQL = "orders.*, " + LinesSQL + `,
 	(SELECT json_agg(payment ORDER BY payment.received_at, payment.sequence) FROM order_payments AS payment
 	 WHERE payment.order_id = orders.id AND payment.received_at IS NOT NULL) AS payments`
 

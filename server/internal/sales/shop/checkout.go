@@ -77,14 +77,13 @@ func (s *Service) parseRequest(ctx context.Context, input api.ShopOrderInput) (o
 		return orderRequest{}, err
 	}
 	order := newOrder(input.EventID, buyer, lines)
-	order.GuestID, order.UserID = findGuestID(access, buyer.BuyerName), buyers.FindUserID(ctx)
+	order.GuestID, order.UserID = findGuestID(access.ListTrustedGuests(), buyer.BuyerName), buyers.FindUserID(ctx)
 	settings, err := GetSettings(db, input.EventID)
 	return orderRequest{input: input, access: access, settings: settings, basket: lines, order: order}, err
 }
 
-// findGuestID returns the buyer's entry on the guest list. In a family it prefers the one named buyerName.
-func findGuestID(access buyers.Access, buyerName string) *uuid.UUID {
-	entries := access.ListTrustedGuests()
+// findGuestID returns the buyer's among entries, which share a contact. In a family it prefers the one named buyerName.
+func findGuestID(entries []guests.Guest, buyerName string) *uuid.UUID {
 	if len(entries) == 0 {
 		return nil
 	}

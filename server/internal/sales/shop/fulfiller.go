@@ -22,7 +22,7 @@ func (s *Service) FulfillPayment(tx *gorm.DB, payment payments.Payment) error {
 		}
 		return s.queueNotice(tx, order.ID, noticeBalance)
 	}
-	if err := s.Orders.PlaceOrder(tx, payment, func(tx *gorm.DB) error { return orders.AssignNumber(tx, order) }); err != nil {
+	if err := s.Orders.PlaceOrder(tx, payment, func(tx *gorm.DB) error { return numberOrder(tx, order) }); err != nil {
 		return err
 	}
 	return s.queueNotice(tx, order.ID, noticePlaced)

@@ -6,6 +6,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"ariya/internal/attendance/checkins"
 	"ariya/internal/core/events"
 	"ariya/internal/core/media"
 	"ariya/internal/core/notify"
@@ -29,4 +30,5 @@ type Service struct {
 	Payments  *payments.Service
 	Buyers    *buyers.Service
 	Orders    *orders.Service
+	Checkins *checkins.Service
 }

@@ -95,7 +95,7 @@ func (s *Service) placeStaffOrder(tx *gorm.DB, event events.Event, order Order, 
 	if err := storeOrder(tx, order, lines, func() error { return s.Orders.PlaceUnpaidOrder(tx, order.Order) }); err != nil {
 		return err
 	}
-	if err := orders.AssignNumber(tx, order.Order); err != nil {
+	if err := numberOrder(tx, order.Order); err != nil {
 		return err
 	}
 	return s.queueNotice(tx, order.ID, noticePlaced)

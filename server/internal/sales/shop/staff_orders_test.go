@@ -207,5 +207,5 @@ func TestRecordedCashAnnouncesTheShopTopic(t *testing.T) {
 	f := testserver.StartWithShop(t)
 	order, _ := f.PayPartOfOrder()
 
-	assert.Equal(t, "shop", f.Host.PostOrderCash(order, 1_000_00).Header.Get("Changed-Topics"))
+	assert.Equal(t, "collection,shop", f.Host.PostOrderCash(order, 1_000_00).Header.Get("Changed-Topics"))
 }

@@ -1,0 +1,105 @@
+package shop
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
+	"ariya/internal/attendance/guests"
+	"ariya/internal/platform/database"
+	"ariya/internal/platform/optional"
+	"ariya/internal/platform/text"
+	"ariya/internal/sales/orders"
+)
+
+const downloadPageSize = 1000
+
+// downloadedOrder is an order without its payments and its token, which a scanner must not receive.
+type downloadedOrder struct {
+	orders.Order
+	GuestID *uuid.UUID
+	Version int64
+}
+
+// GetScannerOrders returns the next page of the orders that changed, or whose guests did, after the versions of params.
+func (s *Service) GetScannerOrders(ctx context.Context, eventID uuid.UUID, params api.GetScannerOrdersParams) (api.ScannerOrderList, error) {
+	db, afterVersion := s.DB.WithContext(ctx), optional.GetOr(params.AfterVersion, 0)
+	// The guests' version is read first, so a guest who changes during this download is in the next one.
+	guestChanges, err := readGuestChanges(db, eventID, params.AfterGuestVersion)
+	if err != nil {
+		return api.ScannerOrderList{}, err
+	}
+	list := api.ScannerOrderList{Version: afterVersion, GuestVersion: guestChanges.version, ServerTime: s.Clock.Now()}
+
+	var changedOrders []downloadedOrder
+	err = selectDownloadedOrders(db).Where("order_versions.event_id = ? AND version > ?", eventID, afterVersion).
+		Order("version").Limit(downloadPageSize).Find(&changedOrders).Error
+	if err != nil {
+		return api.ScannerOrderList{}, fmt.Errorf("list orders of event %s after version %d: %w", eventID, afterVersion, err)
+	}
+	if len(changedOrders) > 0 {
+		list.Version = changedOrders[len(changedOrders)-1].Version
+	}
+	list.HasMore = len(changedOrders) == downloadPageSize || len(guestChanges.guestIDs) == downloadPageSize
+
+	guestsOrders, err := listOrdersOfGuests(db, eventID, guestChanges.guestIDs, afterVersion)
+	if err != nil {
+		return api.ScannerOrderList{}, err
+	}
+	products, err := ListAllProducts(db, eventID)
+	if err != nil {
+		return api.ScannerOrderList{}, err
+	}
+	list.ImageUrls = s.buildImageURLs(products)
+	list.Orders, err = buildScannerOrders(db, eventID, slices.Concat(guestsOrders, changedOrders), products)
+	return list, err
+}
+
+func selectDownloadedOrders(db *gorm.DB) *gorm.DB {
+	return db.Table("order_versions").Select("orders.*, guest_id, version, " + orders.LinesSQL).
+		Joins("JOIN orders ON orders.id = order_versions.order_id").Joins("JOIN shop_orders ON shop_orders.order_id = orders.id")
+}
+
+func (s *Service) buildImageURLs(products Products) map[string]string {
+	urlsByProductID := map[string]string{}
+	for _, product := range products {
+		if imageURL := s.Media.BuildURL(product.ImageID); imageURL != nil {
+			urlsByProductID[product.ID.String()] = *imageURL
+		}
+	}
+	return urlsByProductID
+}
+
+func buildScannerOrders(db *gorm.DB, eventID uuid.UUID, rows []downloadedOrder, products Products) ([]api.ScannerOrder, error) {
+	if err := matchGuestsByPhone(db, eventID, rows); err != nil {
+		return nil, err
+	}
+	scans, err := checkins.FindDownloadedOrderScans(db, database.MapRows(rows, func(order downloadedOrder) uuid.UUID { return order.ID }))
+	return database.MapRows(rows, func(order downloadedOrder) api.ScannerOrder {
+		return api.ScannerOrder{
+			ID: order.ID, Number: *order.Number, Name: order.BuyerName, PhoneSuffix: text.ToOptional(guests.ExtractPhoneSuffix(order.BuyerPhone)),
+			GuestID: order.GuestID, Status: toScannerStatus(order.Status), Lines: toScannerLines(order.Lines, products), Scans: scans[order.ID],
+		}
+	}), err
+}
+
+func toScannerLines(lines []orders.Line, products Products) []api.ScannerOrderLine {
+	keptLines := slices.DeleteFunc(slices.Clone(lines), func(line orders.Line) bool { return line.CountKept() == 0 })
+	return database.MapRows(keptLines, func(line orders.Line) api.ScannerOrderLine {
+		product, _, _ := products.findVariant(line.StockID)
+		return api.ScannerOrderLine{ProductID: product.ID, ProductName: line.Name, VariantName: line.VariantName, Quantity: line.CountKept()}
+	})
+}
+
+// toScannerStatus takes the status of a placed order.
+func toScannerStatus(status orders.Status) api.ScannerOrderStatus {
+	if status == orders.StatusCollected {
+		return api.ScannerOrderStatusPaid
+	}
+	return api.ScannerOrderStatus(status)
+}

@@ -1,0 +1,26 @@
+package shop
+
+import (
+	"context"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/database"
+)
+
+func (h Handler) GetScannerOrders(ctx context.Context, request api.GetScannerOrdersRequestObject) (api.GetScannerOrdersResponseObject, error) {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionScanPasses); err != nil {
+		return nil, err
+	}
+	list, err := h.Service.GetScannerOrders(ctx, request.ID, request.Params)
+	return api.GetScannerOrders200JSONResponse(list), err
+}
+
+func (h Handler) ListCollectionConflicts(
+	ctx context.Context, request api.ListCollectionConflictsRequestObject,
+) (api.ListCollectionConflictsResponseObject, error) {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageOrders); err != nil {
+		return nil, err
+	}
+	page, err := h.Service.ListCollectionConflicts(ctx, request.ID, database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor})
+	return api.ListCollectionConflicts200JSONResponse(page), err
+}

@@ -1,0 +1,97 @@
+paths:
+  /events/{id}/scanner-orders:
+    get:
+      operationId: getScannerOrders
+      summary: Download the shop orders that changed after a version, for scanning offline
+      description: >-
+        Repeat the request with the returned `version` and `guestVersion`: at once while `hasMore` is true,
+        and later when the topic `collection` changes. A page covers at most 1,000 changes of each kind.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: afterVersion, in: query, schema: { type: integer, format: int64, minimum: 0 } }
+        - name: afterGuestVersion
+          in: query
+          description: Adds the orders of the guests who changed after this version, because their `guestId` can have changed.
+          schema: { type: integer, format: int64, minimum: 0 }
+      responses:
+        '200':
+          description: The changed orders.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ScannerOrderList' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/collection-conflicts:
+    get:
+      operationId: listCollectionConflicts
+      summary: List the orders that were handed over twice, after a refund or with a balance
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of orders, most recently scanned first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CollectionConflictPage' }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  schemas:
+    OrderCheckpoint:
+      type: object
+      description: The checkpoint at which shop orders are handed over. Absent until the event has an order.
+      required: [id, name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+    ScannerOrderList:
+      type: object
+      required: [orders, imageUrls, version, guestVersion, hasMore, serverTime]
+      properties:
+        orders: { type: array, items: { $ref: '#/components/schemas/ScannerOrder' } }
+        imageUrls: { type: object, additionalProperties: { type: string }, description: By product id. Complete on every page. }
+        version: { type: integer, format: int64, description: Every change to an order up to this version has been returned. }
+        guestVersion: { type: integer, format: int64 }
+        hasMore: { type: boolean }
+        serverTime: { type: string, format: date-time }
+    ScannerOrderStatus:
+      type: string
+      description: An order's scans say whether it is collected.
+      enum: [paid, owing, cancelled]
+    ScannerOrder:
+      type: object
+      description: It has no amount, token or full contact.
+      required: [id, number, name, status, lines, scans]
+      properties:
+        id: { type: string, format: uuid }
+        number: { type: integer }
+        name: { type: string, description: The buyer's name. Empty once they have deleted their account. }
+        phoneSuffix: { type: string, description: The last four digits. }
+        guestId: { type: string, format: uuid, description: "The buyer's entry on the guest list, or else one with the buyer's phone." }
+        status: { $ref: '#/components/schemas/ScannerOrderStatus' }
+        lines: { type: array, items: { $ref: '#/components/schemas/ScannerOrderLine' }, description: The units that are not refunded. }
+        scans: { type: array, items: { $ref: '#/components/schemas/GuestScan' } }
+    ScannerOrderLine:
+      type: object
+      required: [productId, productName, variantName, quantity]
+      properties:
+        productId: { type: string, format: uuid }
+        productName: { type: string }
+        variantName: { type: string }
+        quantity: { type: integer }
+    CollectionConflictKind: { type: string, enum: [collected_after_refund, collected_twice, collected_owing] }
+    CollectionConflict:
+      type: object
+      required: [id, number, buyerName, kind, scans]
+      properties:
+        id: { type: string, format: uuid, description: The order's id. }
+        number: { type: integer }
+        buyerName: { type: string }
+        kind: { $ref: '#/components/schemas/CollectionConflictKind' }
+        scans: { type: array, items: { $ref: '#/components/schemas/GuestScan' } }
+    CollectionConflictPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/CollectionConflict' } }
+        nextCursor: { type: string, nullable: true }
