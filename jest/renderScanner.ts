@@ -14,21 +14,28 @@ export const guest = buildScannerGuest({
   phoneSuffix: '4567',
 });
 
-export const openScanner = (device, checkpointId) =>
-  renderScreen(scannerScreens, 'Scanner', {eventId: 'event-1', checkpointId}, device);
+export const openScanner = (device, checkpointId, collectsOrders) =>
+  renderScreen(
+    scannerScreens,
+    'Scanner',
+    {eventId: 'event-1', checkpointId, collectsOrders},
+    device,
+  );
 
 export async function renderScanner({
   guests = [guest],
   event = buildEvent(),
   device = createFakeDevice(),
   rules = singleEntryRules,
+  orders = [],
   checkpointId = undefined,
+  collectsOrders = false,
 } = {}) {
-  const server = createFakeCheckInServer(guests, {rules});
+  const server = createFakeCheckInServer(guests, {rules, orders});
   server.serveRequests(mockServer);
   mockServer.onGet('/events/event-1').reply(200, event);
-  const rendered = await openScanner(device, checkpointId);
-  await screen.findByText('Search name');
+  const rendered = await openScanner(device, checkpointId, collectsOrders);
+  await screen.findByText('Recent scans');
   await advanceTime(100);
   return {...rendered, server};
 }

@@ -50,3 +50,11 @@ export const weddingRules = {
   subEvents: [friday, saturday],
   checkpoints: [fridayEntry, saturdayEntry, food, souvenir, lounge],
 };
+
+export const orderCheckpoint = {id: randomUUID(), name: 'Order collection'};
+
+export const shopRules = {
+  subEvents: [saturday],
+  checkpoints: [saturdayEntry, souvenir],
+  orderCheckpoint,
+};

@@ -22,6 +22,10 @@ export function useScanConflicts(id: string) {
   );
 }
 
+export function useCollectionConflicts(id: string) {
+  return usePagedQuery('/events/{id}/collection-conflicts', {path: {id}});
+}
+
 /** A walk-in is accepted with their whole party. */
 export function buildWalkInRequests(
   id: string,
@@ -52,8 +56,8 @@ export function useDismissDevice(id: string) {
 /** Undoes a scan that the server has, from outside the scanner. */
 export function useUndoScan(eventId: string) {
   const device = useDevice();
-  return useApiMutation(async (api, {id, guestId, scannedAt}: Scan) => {
-    const scans = [{id, guestId, scannedAt, voidedAt: new Date().toISOString()}];
+  return useApiMutation(async (api, {id, guestId, checkpointId, scannedAt}: Scan) => {
+    const scans = [{id, guestId, checkpointId, scannedAt, voidedAt: new Date().toISOString()}];
     const deviceId = await getDeviceId(device);
     return api.sendRequest('post', '/checkins/sync', {body: {eventId, deviceId, scans}});
   });

@@ -5,8 +5,11 @@ import {
   checkpointRulesSchema,
   type CheckpointList,
   type CheckpointRules,
+  type OrderCheckpoint,
   type ScannerSubEvent,
+  type SelectableCheckpoint,
 } from './checkpoint';
+import {ChunkedList} from './ChunkedList';
 import {scannerGuestSchema, type ScannerGuest} from './scan';
 import {
   buildRecordKey,
@@ -22,10 +25,7 @@ import {
   type RecordFormat,
 } from './storedRecord';
 
-/** Small enough that a delta of a few guests rewrites little, also with 20 scans on each pass. */
-const chunkSize = 100;
-
-interface Chunk {
+interface GuestChunk {
   index: number;
   guests: ScannerGuest[];
 }
@@ -42,7 +42,7 @@ interface ListCursor {
   rules?: CheckpointRules;
 }
 
-const chunkFormat: RecordFormat<Chunk> = {
+const chunkFormat: RecordFormat<GuestChunk> = {
   version: 1,
   schema: v.object({index: v.number(), guests: v.array(scannerGuestSchema)}),
 };
@@ -83,9 +83,9 @@ export class GuestList {
   cursor = initialCursor;
   /** By sub-event, each with its entry first. The objects are replaced only when a rule changes. */
   checkpoints: CheckpointList;
-  private chunks: Chunk[] = [];
-  private readonly locations = new Map<string, {chunk: Chunk; guestIndex: number}>();
-  private readonly unsavedChunks = new Set<Chunk>();
+  /** Absent until the event has a shop order. */
+  orderCheckpoint?: OrderCheckpoint;
+  private guests = new ChunkedList<ScannerGuest>();
 
   constructor(private readonly device: CheckInDevice, private readonly scope: RecordScope) {
     this.checkpoints = buildCheckpoints(scope.eventId);
@@ -100,13 +100,21 @@ export class GuestList {
     return this.cursor.rules?.subEvents ?? [];
   }
 
+  get hasSeveralCheckpoints(): boolean {
+    return this.checkpoints.length > 1 || this.orderCheckpoint !== undefined;
+  }
+
+  findCheckpoint(checkpointId: string): SelectableCheckpoint | undefined {
+    const {checkpoints, orderCheckpoint} = this;
+    return [...checkpoints, orderCheckpoint].find(checkpoint => checkpoint?.id === checkpointId);
+  }
+
   findGuest(guestId: string): ScannerGuest | undefined {
-    const location = this.locations.get(guestId);
-    return location?.chunk.guests[location.guestIndex];
+    return this.guests.findItem(guestId);
   }
 
   listGuests(): ScannerGuest[] {
-    return this.chunks.flatMap(chunk => chunk.guests);
+    return this.guests.listItems();
   }
 
   async loadList(): Promise<void> {
@@ -127,17 +135,12 @@ export class GuestList {
     this.eventSecret = eventSecret;
     this.signingKey = signingKey;
     this.setCursor(cursor ?? initialCursor);
-    this.chunks = chunks.sort((left, right) => left.index - right.index);
-    for (const chunk of chunks) {
-      chunk.guests.forEach((guest, guestIndex) =>
-        this.locations.set(guest.id, {chunk, guestIndex}),
-      );
-    }
+    this.guests = new ChunkedList(chunks.map(({index, guests}) => ({index, items: guests})));
   }
 
   /** The cursor advances in the same write as the guests, so a failed write repeats the page. */
   async savePage(page: Schemas['ScannerList'], clockOffsetMs: number): Promise<void> {
-    page.guests.forEach(guest => this.putGuest(guest));
+    page.guests.forEach(guest => this.guests.putItem(guest));
     if (page.eventSecret !== this.eventSecret) {
       await this.openSecret('secret').write(page.eventSecret);
       this.eventSecret = page.eventSecret;
@@ -147,17 +150,17 @@ export class GuestList {
       this.signingKey = page.signingKey;
     }
     const hasClockMoved = Math.abs(clockOffsetMs - this.cursor.clockOffsetMs) > clockToleranceMs;
-    const {subEvents, checkpoints} = page;
+    const {subEvents, checkpoints, orderCheckpoint} = page;
     const cursor = {
       afterVersion: page.version,
       isComplete: this.cursor.isComplete || !page.hasMore,
       clockOffsetMs: hasClockMoved ? clockOffsetMs : this.cursor.clockOffsetMs,
       restriction: page.restriction,
       // New rules would refuse the guests whose new group or tier is on a later page.
-      rules: page.hasMore ? this.cursor.rules : {subEvents, checkpoints},
+      rules: page.hasMore ? this.cursor.rules : {subEvents, checkpoints, orderCheckpoint},
     };
     const hasCursorChanged = JSON.stringify(cursor) !== JSON.stringify(this.cursor);
-    if (this.unsavedChunks.size > 0 || hasCursorChanged) {
+    if (this.guests.unsavedChunks.size > 0 || hasCursorChanged) {
       await this.writeChanges(cursor);
     }
   }
@@ -168,7 +171,7 @@ export class GuestList {
       return false;
     }
     if (this.cursor.afterVersion < delta.version) {
-      delta.guests.forEach(guest => this.putGuest(guest));
+      delta.guests.forEach(guest => this.guests.putItem(guest));
       await this.writeChanges({...this.cursor, afterVersion: delta.version});
     }
     return true;
@@ -178,44 +181,29 @@ export class GuestList {
     this.eventSecret = undefined;
     this.signingKey = undefined;
     this.setCursor(initialCursor);
-    this.chunks = [];
-    this.locations.clear();
-    this.unsavedChunks.clear();
+    this.guests = new ChunkedList();
     await this.openSecret('secret').remove();
     await this.openSecret('signing-key').remove();
     await deleteRecords(this.device.storage, this.scope, 'cursor');
     await deleteRecords(this.device.storage, this.scope, 'guests');
   }
 
-  private putGuest(guest: ScannerGuest): void {
-    const location = this.locations.get(guest.id) ?? this.allocateLocation();
-    location.chunk.guests[location.guestIndex] = guest;
-    this.locations.set(guest.id, location);
-    this.unsavedChunks.add(location.chunk);
-  }
-
-  private allocateLocation() {
-    let chunk = this.chunks.at(-1);
-    if (!chunk || chunk.guests.length >= chunkSize) {
-      chunk = {index: this.chunks.length, guests: []};
-      this.chunks.push(chunk);
-    }
-    return {chunk, guestIndex: chunk.guests.length};
-  }
-
   private async writeChanges(cursor: ListCursor): Promise<void> {
     const entries = {[buildRecordKey(this.scope, 'cursor')]: encodeRecord(cursorFormat, cursor)};
-    for (const chunk of this.unsavedChunks) {
-      entries[buildRecordKey(this.scope, 'guests', chunk.index)] = encodeRecord(chunkFormat, chunk);
+    for (const {index, items} of this.guests.unsavedChunks) {
+      const chunkKey = buildRecordKey(this.scope, 'guests', index);
+      entries[chunkKey] = encodeRecord(chunkFormat, {index, guests: items});
     }
     await this.device.storage.setMany(entries);
-    this.unsavedChunks.clear();
+    this.guests.unsavedChunks.clear();
     this.setCursor(cursor);
   }
 
   private setCursor(cursor: ListCursor): void {
     if (JSON.stringify(cursor.rules) !== JSON.stringify(this.cursor.rules)) {
+      const orderCheckpoint = cursor.rules?.orderCheckpoint;
       this.checkpoints = buildCheckpoints(this.scope.eventId, cursor.rules);
+      this.orderCheckpoint = orderCheckpoint && {...orderCheckpoint, kind: 'order_collection'};
     }
     this.cursor = cursor;
   }

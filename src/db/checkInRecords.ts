@@ -15,6 +15,8 @@ export type RecordKind =
   | 'signing-key'
   | 'cursor'
   | 'guests'
+  | 'order-cursor'
+  | 'orders'
   | 'scan'
   | 'queue'
   | 'link'

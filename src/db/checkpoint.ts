@@ -5,10 +5,16 @@ import {createOpenEnumSchema} from './storedRecord';
 export type CheckpointKind = Schemas['CheckpointKind'];
 export type ScannerSubEvent = Schemas['ScannerSubEvent'];
 export type ScannerCheckpoint = Schemas['Checkpoint'] & {subEvent: ScannerSubEvent};
+/** Hands shop orders over. It belongs to no sub-event and scans no pass. */
+export type OrderCheckpoint = Schemas['OrderCheckpoint'] & {kind: 'order_collection'};
+export type SelectableCheckpoint = ScannerCheckpoint | OrderCheckpoint;
 export type Audience = Pick<ScannerSubEvent, 'isForEveryone' | 'groupNames' | 'tierIds'>;
 
 /** What a download says about where passes are scanned, and for whom. */
-export type CheckpointRules = Pick<Schemas['ScannerList'], 'subEvents' | 'checkpoints'>;
+export type CheckpointRules = Pick<
+  Schemas['ScannerList'],
+  'subEvents' | 'checkpoints' | 'orderCheckpoint'
+>;
 
 /** An event has at least one entry. */
 export type CheckpointList = [ScannerCheckpoint, ...ScannerCheckpoint[]];
@@ -43,6 +49,7 @@ export const checkpointRulesSchema: v.GenericSchema<CheckpointRules> = v.object(
       subEventId: v.string(),
     }),
   ),
+  orderCheckpoint: v.optional(v.object({id: v.string(), name: v.string()})),
 });
 
 /**

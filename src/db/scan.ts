@@ -9,6 +9,7 @@ export type ScannerGuest = Schemas['ScannerGuest'];
 /**
  * One admission. An undo is the same record with `voidedAt` set.
  * A scan at the original entry, whose id is the event's, has no `checkpointId`.
+ * At the order checkpoint, `guestId` is the order's id and `admittedCount` its number of units.
  */
 export type Scan = GuestScan & Signatures & {guestId: string};
 
@@ -18,12 +19,15 @@ interface Signatures {
   voidSignature?: string;
 }
 
+/** The API's limit. */
+export const maxAdmittedCount = 10_000;
+
 const timeSchema = v.pipe(
   v.string(),
   v.check(time => !Number.isNaN(Date.parse(time))),
 );
 
-const guestScanSchema = v.object({
+export const guestScanSchema = v.object({
   id: v.string(),
   checkpointId: v.optional(v.string()),
   scannedAt: timeSchema,

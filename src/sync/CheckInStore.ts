@@ -6,9 +6,10 @@ import {
   type CheckInDevice,
   type RecordScope,
 } from '../db/checkInRecords';
-import type {ScannerCheckpoint} from '../db/checkpoint';
+import type {ScannerCheckpoint, SelectableCheckpoint} from '../db/checkpoint';
 import {openCheckpointChoice} from '../db/checkpointChoice';
 import {GuestList} from '../db/GuestList';
+import {OrderList} from '../db/OrderList';
 import {ScanLog, type LoggedScan} from '../db/ScanLog';
 import {convertToUpload, ScanQueue, type ScanUpload} from '../db/ScanQueue';
 import {findCheckIn, mergeScans, type CheckIn, type GuestScan, type Scan} from '../db/scan';
@@ -25,7 +26,7 @@ export interface CheckInStoreState {
   unreadableCount: number;
   /** The passes that a linked device scanned without a signature, and has yet to upload itself. */
   unsignedCount: number;
-  /** Increases whenever a guest or a scan changes. */
+  /** Increases whenever a guest, an order or a scan changes. */
   revision: number;
 }
 
@@ -34,6 +35,7 @@ type ScanListener = (scans: Scan[]) => void;
 /** Everything that one user's device knows about one event. It makes no network request. */
 export class CheckInStore {
   readonly list: GuestList;
+  readonly orders: OrderList;
   readonly log: ScanLog;
   readonly queue: ScanQueue;
   readonly selection: CheckpointSelection;
@@ -54,6 +56,7 @@ export class CheckInStore {
 
   constructor(readonly device: CheckInDevice, readonly scope: RecordScope) {
     this.list = new GuestList(device, scope);
+    this.orders = new OrderList(device.storage, scope);
     this.log = new ScanLog(device.storage, scope);
     this.queue = new ScanQueue(device.storage, scope);
     this.selection = new CheckpointSelection(
@@ -88,9 +91,11 @@ export class CheckInStore {
       await this.selection.loadChoice();
       // An unreadable list is downloaded again.
       await this.list.loadList().catch(() => this.list.deleteList());
+      await this.orders.loadList().catch(() => this.orders.deleteList());
       this.areGuestsLoaded = true;
       this.publishState([
         ...this.list.listGuests().map(guest => guest.id),
+        ...this.orders.listOrders().map(order => order.id),
         ...this.log.listScans().map(scan => scan.guestId),
       ]);
     });
@@ -118,9 +123,9 @@ export class CheckInStore {
     };
   }
 
-  /** Returns the scans of a guest at `checkpoint` that are not voided, from every source. */
-  listActiveScans(guestId: string, checkpoint: ScannerCheckpoint): Scan[] {
-    return this.mergeActiveScans(guestId).filter(
+  /** Returns the scans of a guest or an order at `checkpoint` that are not voided, from every source. */
+  listActiveScans(scannedId: string, checkpoint: SelectableCheckpoint): Scan[] {
+    return this.mergeActiveScans(scannedId).filter(
       scan => this.getCheckpointId(scan) === checkpoint.id,
     );
   }
@@ -176,6 +181,16 @@ export class CheckInStore {
     });
   }
 
+  saveOrderPage(page: Schemas['ScannerOrderList']): Promise<void> {
+    return this.runExclusively(async () => {
+      // A response that arrives after `deleteGuestData` must not restore the orders.
+      if (this.list.orderCheckpoint) {
+        await this.orders.savePage(page);
+        this.publishState(page.orders.map(order => order.id));
+      }
+    });
+  }
+
   /** Dequeues `uploads`. `rejectedUploads` are those among them that the server does not count. */
   async acknowledgeUploads(uploads: ScanUpload[], rejectedUploads: ScanUpload[]): Promise<void> {
     if (rejectedUploads.length > 0) {
@@ -193,9 +208,10 @@ export class CheckInStore {
   deleteGuestData(): Promise<void> {
     return this.runExclusively(async () => {
       this.store.setState({isReady: false});
-      this.counter.clearPasses();
+      this.counter.clearCounts();
       this.unsignedIds.clear();
       await this.list.deleteList();
+      await this.orders.deleteList();
       await this.selection.deleteChoice();
       await deleteRecords(this.device.storage, this.scope, 'link');
       // Until the queue is uploaded, only the log knows that its passes were admitted.
@@ -217,14 +233,17 @@ export class CheckInStore {
     return scan.checkpointId ?? this.scope.eventId;
   }
 
-  private mergeActiveScans(guestId: string): Scan[] {
-    const serverScans = this.listServerScans(guestId).map(scan => ({...scan, guestId}));
-    const copies = [...serverScans, ...this.log.listGuestScans(guestId)];
+  private mergeActiveScans(scannedId: string): Scan[] {
+    const serverScans = this.listServerScans(scannedId).map(scan => ({
+      ...scan,
+      guestId: scannedId,
+    }));
+    const copies = [...serverScans, ...this.log.listGuestScans(scannedId)];
     return mergeScans(copies).filter(scan => !scan.voidedAt);
   }
 
-  private listServerScans(guestId: string): GuestScan[] {
-    return this.list.findGuest(guestId)?.scans ?? [];
+  private listServerScans(scannedId: string): GuestScan[] {
+    return (this.list.findGuest(scannedId) ?? this.orders.findOrder(scannedId))?.scans ?? [];
   }
 
   private isOnServer({id, guestId, voidedAt}: Scan): boolean {
@@ -233,12 +252,12 @@ export class CheckInStore {
     );
   }
 
-  private recountGuest(guestId: string): void {
-    const guest = this.list.findGuest(guestId);
+  private recountScans(scannedId: string): void {
+    const guest = this.list.findGuest(scannedId);
     const isAdmissible =
       isPassAdmissible(guest?.status ?? 'invited') && !this.list.cursor.restriction;
     // Only the server knows whether a revoked pass was still valid when it was scanned.
-    const scans = this.mergeActiveScans(guestId)
+    const scans = this.mergeActiveScans(scannedId)
       .filter(
         scan => this.isOnServer(scan) || (isAdmissible && !this.log.findScan(scan)?.isRejected),
       )
@@ -247,27 +266,32 @@ export class CheckInStore {
         admittedCount: scan.admittedCount,
         isOnServer: this.isOnServer(scan),
       }));
-    this.counter.setPass(guestId, {guest, scans});
+    const order = this.orders.findOrder(scannedId);
+    if (order) {
+      this.counter.setOrder(order, scans.length > 0);
+    } else {
+      this.counter.setPass(scannedId, {guest, scans});
+    }
 
     const hasUnsignedScan = this.log
-      .listGuestScans(guestId)
+      .listGuestScans(scannedId)
       .some(scan => !scan.isOwn && !isSigned(scan) && !this.isOnServer(scan));
     if (isAdmissible && hasUnsignedScan) {
-      this.unsignedIds.add(guestId);
+      this.unsignedIds.add(scannedId);
     } else {
-      this.unsignedIds.delete(guestId);
+      this.unsignedIds.delete(scannedId);
     }
   }
 
-  /** Recounts only `changedGuestIds`, so a scan costs the same at any list size. */
-  private publishState(changedGuestIds: string[]): void {
-    changedGuestIds.forEach(guestId => this.recountGuest(guestId));
+  /** Recounts only the guests and orders of `changedIds`, so a scan costs the same at any list size. */
+  private publishState(changedIds: string[]): void {
+    changedIds.forEach(scannedId => this.recountScans(scannedId));
     this.store.setState(({revision}) => ({
       isReady: this.list.eventSecret !== undefined && this.list.cursor.isComplete,
       queuedCount: this.queue.countPasses(),
       unreadableCount: this.queue.unreadableCount,
       unsignedCount: this.unsignedIds.size,
-      revision: changedGuestIds.length > 0 ? revision + 1 : revision,
+      revision: changedIds.length > 0 ? revision + 1 : revision,
     }));
   }
 }

@@ -1,8 +1,9 @@
-import {buildEntry, type ScannerCheckpoint} from '../db/checkpoint';
+import {buildEntry, type ScannerCheckpoint, type SelectableCheckpoint} from '../db/checkpoint';
+import type {ScannerOrder} from '../db/OrderList';
 import {countAdmitted, type ScannerGuest} from '../db/scan';
 import {findIneligibility, isInAudience} from './eligibility';
 
-/** An entry and a `per_party` checkpoint count passes. The other kinds count people. */
+/** An entry and a `per_party` checkpoint count passes, the order checkpoint orders, and the others people. */
 export interface CheckpointCounts {
   admittedCount: number;
   /** Those whom the checkpoint is for, and who have accepted its sub-event or entered it. */
@@ -28,8 +29,14 @@ interface Total extends CheckpointCounts {
 export class CheckpointCounter {
   private readonly passesByGuestId = new Map<string, CountedPass>();
   private readonly totalsByCheckpointId = new Map<string, Total>();
+  private readonly collectedOrderIds = new Set<string>();
+  private readonly uncollectedOrderIds = new Set<string>();
 
-  getCounts(checkpoint: ScannerCheckpoint): CheckpointCounts {
+  getCounts(checkpoint: SelectableCheckpoint): CheckpointCounts {
+    if (checkpoint.kind === 'order_collection') {
+      const admittedCount = this.collectedOrderIds.size;
+      return {admittedCount, expectedCount: admittedCount + this.uncollectedOrderIds.size};
+    }
     const knownTotal = this.totalsByCheckpointId.get(checkpoint.id);
     const {admittedCount, expectedCount} =
       knownTotal?.checkpoint === checkpoint ? knownTotal : this.sumPasses(checkpoint);
@@ -45,7 +52,17 @@ export class CheckpointCounter {
     }
   }
 
-  clearPasses(): void {
+  setOrder({id, status}: ScannerOrder, isCollected: boolean): void {
+    this.collectedOrderIds.delete(id);
+    this.uncollectedOrderIds.delete(id);
+    if (status !== 'cancelled') {
+      (isCollected ? this.collectedOrderIds : this.uncollectedOrderIds).add(id);
+    }
+  }
+
+  clearCounts(): void {
+    this.collectedOrderIds.clear();
+    this.uncollectedOrderIds.clear();
     this.passesByGuestId.clear();
     this.totalsByCheckpointId.clear();
   }

@@ -1,4 +1,4 @@
-import type {ScannerCheckpoint, ScannerSubEvent} from '../db/checkpoint';
+import type {ScannerCheckpoint, ScannerSubEvent, SelectableCheckpoint} from '../db/checkpoint';
 import type {CheckpointChoice} from '../db/checkpointChoice';
 import type {GuestList} from '../db/GuestList';
 import type {StoredRecord} from '../db/storedRecord';
@@ -21,7 +21,7 @@ export class CheckpointSelection {
   }
 
   /** Returns the chosen checkpoint while that choice lasts, and otherwise the current entry. */
-  getCheckpoint(): ScannerCheckpoint {
+  getCheckpoint(): SelectableCheckpoint {
     return this.findChosenCheckpoint() ?? this.getCurrentEntry();
   }
 
@@ -44,6 +44,18 @@ export class CheckpointSelection {
     this.saveChoice(checkpointId, this.choice?.presetId);
   }
 
+  /** Chooses without storing. The returned function restores the earlier choice, unless a later one was made. */
+  chooseTemporarily(checkpointId: string): () => void {
+    const previous = this.choice;
+    const temporary = {...previous, checkpointId, chosenAtMs: this.list.getServerTimeMs()};
+    this.choice = temporary;
+    return () => {
+      if (this.choice === temporary) {
+        this.choice = previous;
+      }
+    };
+  }
+
   /** Makes a preselected checkpoint the choice. It does not renew an existing one. */
   keepCheckpoint(checkpointId: string): void {
     if (this.choice?.checkpointId !== checkpointId) {
@@ -63,11 +75,20 @@ export class CheckpointSelection {
     await this.record.remove();
   }
 
-  private findChosenCheckpoint(): ScannerCheckpoint | undefined {
+  private hasSubEventStartedSince(timeMs: number): boolean {
+    const startTimesMs = this.list.listSubEvents().map(({startAt}) => Date.parse(startAt));
+    return startTimesMs.some(startMs => timeMs < startMs && startMs <= this.list.getServerTimeMs());
+  }
+
+  private findChosenCheckpoint(): SelectableCheckpoint | undefined {
     const {choice, list} = this;
-    const checkpoint = list.checkpoints.find(({id}) => id === choice?.checkpointId);
+    const checkpoint = choice && list.findCheckpoint(choice.checkpointId);
     if (!choice || !checkpoint) {
       return undefined;
+    }
+    // Collection goes on for weeks, and the same phone is often needed at the gate on the day.
+    if (checkpoint.kind === 'order_collection') {
+      return this.hasSubEventStartedSince(choice.chosenAtMs) ? undefined : checkpoint;
     }
     const isRecentOverride =
       !this.isOnSchedule(checkpoint.subEvent, choice.chosenAtMs) &&

@@ -1,7 +1,6 @@
 import type {ScannerCheckpoint} from '../db/checkpoint';
-import {compareScans, type Scan, type ScannerGuest} from '../db/scan';
-import type {CheckInStore} from './CheckInStore';
-import {verifyPassCode} from './passCode';
+import type {ScannerGuest} from '../db/scan';
+import {ScanRecorder} from './ScanRecorder';
 import {
   decideScan,
   decideSearch,
@@ -13,25 +12,12 @@ import {
 } from './scanResult';
 import {signScan, voidScan} from './scanSignature';
 
-const recentScanCount = 50;
-
-/**
- * What a checker does at one checkpoint. No method waits for the network. Each resolves only after
- * its scan is stored, and rejects without any effect when the storage write fails.
- */
-export class ScanProcessor {
-  constructor(
-    private readonly checkIns: CheckInStore,
-    private readonly checkerName: string,
-    private readonly checkpoint: ScannerCheckpoint,
-  ) {}
-
-  /** Returns undefined unless `code` is a pass of this event. */
-  findGuestId(code: string): string | undefined {
-    return verifyPassCode(this.checkIns.device.crypto, this.checkIns.getEventSecret(), code);
-  }
-
-  scanPass(code: string): Promise<ScanResult> {
+/** What a checker does at a checkpoint that scans passes. */
+export class ScanProcessor extends ScanRecorder<ScannerCheckpoint> {
+  async scanPass(code: string): Promise<ScanResult> {
+    if (this.findOrderId(code)) {
+      return {kind: 'order_code'};
+    }
     return this.attemptAdmission(() => {
       const guestId = this.findGuestId(code);
       return decideScan(guestId ? this.buildRequest(guestId) : {checkpoint: this.checkpoint});
@@ -77,27 +63,6 @@ export class ScanProcessor {
     });
   }
 
-  undoScan(scan: Scan): Promise<void> {
-    return this.checkIns.runExclusively(() => this.saveUndos([scan]));
-  }
-
-  /** Undoes a guest's scans at this checkpoint. The server accepts that only from a host or a co-host. */
-  undoCheckIn(guestId: string): Promise<void> {
-    const {checkIns} = this;
-    return checkIns.runExclusively(() =>
-      this.saveUndos(checkIns.listActiveScans(guestId, this.checkpoint)),
-    );
-  }
-
-  /** Returns this device's latest admissions at this checkpoint, newest first. */
-  listRecentScans(): Scan[] {
-    const {checkIns} = this;
-    const isActive = (scan: Scan) =>
-      checkIns.listActiveScans(scan.guestId, this.checkpoint).some(({id}) => id === scan.id);
-    const ownScans = checkIns.log.listScans().filter(scan => scan.isOwn && isActive(scan));
-    return ownScans.sort(compareScans).reverse().slice(0, recentScanCount);
-  }
-
   private buildRequest(guestId: string): AdmissionRequest {
     const {checkIns, checkpoint} = this;
     return {
@@ -121,27 +86,7 @@ export class ScanProcessor {
     admittedCount,
     ...pass
   }: Admission): Promise<AdmittedResult> {
-    const {checkIns, checkerName, checkpoint} = this;
-    const isOriginalEntry = checkpoint.id === checkIns.scope.eventId;
-    const author = await checkIns.getScanAuthor();
-    const scan = signScan(author, {
-      id: author.crypto.createUuid(),
-      guestId,
-      ...(!isOriginalEntry && {checkpointId: checkpoint.id}),
-      scannedAt: checkIns.getCorrectedTime(),
-      checkerName,
-      admittedCount,
-    });
-    await checkIns.saveScans([scan]);
-    checkIns.selection.keepCheckpoint(checkpoint.id);
+    const scan = await this.saveScan(guestId, admittedCount);
     return {...pass, kind: 'admitted', scan, maxCount: admittedCount ?? 1};
-  }
-
-  private async saveUndos(scans: Scan[]): Promise<void> {
-    const {checkIns} = this;
-    const author = await checkIns.getScanAuthor();
-    await checkIns.saveScans(
-      scans.map(scan => voidScan(author, scan, checkIns.getCorrectedTime())),
-    );
   }
 }

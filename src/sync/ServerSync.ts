@@ -5,7 +5,7 @@ import {fallbackPollIntervalMs, type ChangeListener, type Topic} from '../api/to
 import type {Schemas} from '../api/types';
 import type {CheckInStore} from './CheckInStore';
 import {RetryLoop} from './RetryLoop';
-import {fetchListPage, uploadBatch} from './serverRequests';
+import {fetchListPage, fetchOrderPage, uploadBatch} from './serverRequests';
 
 /** How often an open scanner with nothing to upload tells the host that it is still in contact. */
 export const reportIntervalMs = 60_000;
@@ -15,17 +15,20 @@ const streamedDownloadIntervalMs = 5 * 60_000;
 export interface SyncState {
   /** Why the last download failed. */
   downloadError?: unknown;
+  /** Why the last download of shop orders failed. */
+  orderDownloadError?: unknown;
   /** Why the last upload failed. */
   uploadError?: unknown;
   /** Whether the server says that this user may no longer scan for the event. */
   isAccessRevoked: boolean;
 }
 
-/** Uploads a gate's queue at any time, and downloads its list while the scanner is open. */
+/** Uploads a gate's queue at any time, and downloads its lists while the scanner is open. */
 export class ServerSync implements ChangeListener {
   readonly store = createStore<SyncState>(() => ({isAccessRevoked: false}));
   private readonly uploadLoop = new RetryLoop(() => this.uploadScans());
   private readonly downloadLoop = new RetryLoop(() => this.downloadChanges());
+  private readonly orderLoop = new RetryLoop(() => this.downloadOrders());
   private unsubscribeFromScans?: () => void;
   private isScannerOpen = false;
   private isStreamConnected = false;
@@ -48,11 +51,13 @@ export class ServerSync implements ChangeListener {
     this.unsubscribeFromScans = undefined;
     this.uploadLoop.stopLoop();
     this.downloadLoop.stopLoop();
+    this.orderLoop.stopLoop();
   }
 
   setScannerOpen(isScannerOpen: boolean): void {
     this.isScannerOpen = isScannerOpen;
     this.downloadLoop.stopLoop();
+    this.orderLoop.stopLoop();
     this.syncNow();
   }
 
@@ -71,6 +76,8 @@ export class ServerSync implements ChangeListener {
   handleChange(topics: Topic[]): void {
     if (topics.includes('event')) {
       this.downloadNow();
+    } else if (topics.includes('collection')) {
+      this.downloadOrdersNow();
     }
   }
 
@@ -78,11 +85,18 @@ export class ServerSync implements ChangeListener {
     if (!this.isStarted || !this.isScannerOpen) {
       return;
     }
+    // The server matches orders to guests by phone.
+    const canMatchOrders = delta.guests.some(({id, phoneSuffix}) => {
+      const knownGuest = this.checkIns.list.findGuest(id);
+      return !knownGuest || knownGuest.phoneSuffix !== phoneSuffix;
+    });
     // A download in flight can be older than the delta, and would overwrite it.
     const isSaved =
       !this.downloadLoop.isRunning && (await this.checkIns.saveListDelta(delta).catch(() => false));
     if (!isSaved) {
       this.downloadNow();
+    } else if (canMatchOrders) {
+      this.downloadOrdersNow();
     }
   }
 
@@ -97,6 +111,13 @@ export class ServerSync implements ChangeListener {
   retryDownload(): void {
     this.store.setState({downloadError: undefined});
     this.syncNow();
+  }
+
+  /** Does nothing for an event without shop orders. */
+  downloadOrdersNow(): void {
+    if (this.isStarted && this.isScannerOpen && this.checkIns.list.orderCheckpoint) {
+      this.orderLoop.runNow();
+    }
   }
 
   /** Whether the server refuses this user's uploads, so that no connection would drain the queue. */
@@ -144,12 +165,26 @@ export class ServerSync implements ChangeListener {
         await this.checkIns.saveListPage(page, clockOffsetMs);
       }
       this.store.setState({downloadError: undefined, isAccessRevoked: false});
+      this.downloadOrdersNow();
       const intervalMs = this.isStreamConnected
         ? streamedDownloadIntervalMs
         : fallbackPollIntervalMs;
       return page.hasMore ? 0 : intervalMs;
     } catch (error) {
       this.store.setState({downloadError: error});
+      return this.handleFailure(error);
+    }
+  }
+
+  /** Runs after each download of the guests, so it needs no interval of its own. */
+  private async downloadOrders(): Promise<number | undefined> {
+    try {
+      const page = await fetchOrderPage(this.api, this.checkIns);
+      await this.checkIns.saveOrderPage(page);
+      this.store.setState({orderDownloadError: undefined});
+      return page.hasMore ? 0 : undefined;
+    } catch (error) {
+      this.store.setState({orderDownloadError: error});
       return this.handleFailure(error);
     }
   }

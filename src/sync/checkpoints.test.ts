@@ -71,7 +71,7 @@ describe('scans', () => {
     await scanAt(gate, saturdayEntry);
     await scanAt(gate, food);
 
-    await gate.createProcessor(food).undoCheckIn(relative.id);
+    await gate.createProcessor(food).undoAllScans(relative.id);
 
     expect(await scanAt(gate, food)).toMatchObject({kind: 'admitted'});
     expect(await scanAt(gate, saturdayEntry)).toMatchObject({kind: 'duplicate'});

@@ -5,7 +5,9 @@ const hookedLetters: Record<string, string> = {ɓ: 'b', ɗ: 'd', ƙ: 'k', ƴ: 'y
 
 const phoneSuffixLength = 4;
 
-const searchNames = new WeakMap<ScannerGuest, string>();
+type Person = Pick<ScannerGuest, 'name' | 'phoneSuffix'>;
+
+const searchNames = new WeakMap<Person, string>();
 
 /** Returns the form in which names are compared. It equals the server's text.FoldForSearch. */
 export function foldForSearch(text: string): string {
@@ -21,23 +23,25 @@ export function foldForSearch(text: string): string {
     .replace(/’/g, "'");
 }
 
-function getSearchName(guest: ScannerGuest): string {
-  const searchName = searchNames.get(guest) ?? foldForSearch(guest.name);
-  searchNames.set(guest, searchName);
+function getSearchName(person: Person): string {
+  const searchName = searchNames.get(person) ?? foldForSearch(person.name);
+  searchNames.set(person, searchName);
   return searchName;
 }
 
-/** Returns the guests whose name has every word of `query`, or whose phone ends as it does. */
-export function searchGuests(guests: ScannerGuest[], query: string): ScannerGuest[] {
+/** Returns the people whose name has every word of `query`, or whose phone ends as it does. */
+export function searchPeople<Match extends Person>(people: Match[], query: string): Match[] {
   const words = foldForSearch(query).split(' ');
   const digits = /^[\d\s()+-]+$/.test(query)
     ? query.replace(/\D/g, '').slice(-phoneSuffixLength)
     : '';
-  const matchesName = (guest: ScannerGuest) =>
-    words.every(word => getSearchName(guest).includes(word));
-  const matchesPhone = (guest: ScannerGuest) =>
-    digits !== '' && guest.phoneSuffix?.endsWith(digits);
-  return guests
-    .filter(guest => guest.status !== 'removed' && (matchesName(guest) || matchesPhone(guest)))
+  const matchesName = (person: Person) => words.every(word => getSearchName(person).includes(word));
+  const matchesPhone = (person: Person) => digits !== '' && person.phoneSuffix?.endsWith(digits);
+  return people
+    .filter(person => matchesName(person) || matchesPhone(person))
     .sort((left, right) => (getSearchName(left) < getSearchName(right) ? -1 : 1));
+}
+
+export function searchGuests(guests: ScannerGuest[], query: string): ScannerGuest[] {
+  return searchPeople(guests, query).filter(guest => guest.status !== 'removed');
 }

@@ -4,7 +4,7 @@ import type {CheckIn, Scan, ScannerGuest} from '../db/scan';
 import {findIneligibility, type Ineligibility} from './eligibility';
 
 /** `guest` is absent when the downloaded list does not have the pass. */
-export type ScanResult = AdmittedResult | DeniedResult;
+export type ScanResult = AdmittedResult | DeniedResult | {kind: 'order_code'};
 
 type DeniedResult =
   | DuplicateResult
@@ -50,7 +50,7 @@ export interface IneligibleResult {
 }
 
 /** The event admits nobody, for the server's `reason`. */
-interface ClosedResult {
+export interface ClosedResult {
   kind: 'closed';
   reason: string;
 }

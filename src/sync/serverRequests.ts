@@ -25,6 +25,17 @@ export async function fetchListPage(api: ApiClient, checkIns: CheckInStore): Pro
   return {page, clockOffsetMs: Math.max(minOffsetMs, Math.min(clockOffsetMs, maxOffsetMs))};
 }
 
+export function fetchOrderPage(
+  api: ApiClient,
+  checkIns: CheckInStore,
+): Promise<Schemas['ScannerOrderList']> {
+  const {afterVersion, afterGuestVersion} = checkIns.orders.cursor;
+  return api.sendRequest('get', '/events/{id}/scanner-orders', {
+    path: {id: checkIns.scope.eventId},
+    query: {afterVersion, afterGuestVersion},
+  });
+}
+
 /** Uploads the oldest queued scans with a report of the rest, and dequeues the acknowledged ones. */
 export async function uploadBatch(
   api: ApiClient,
@@ -34,7 +45,7 @@ export async function uploadBatch(
   const deviceId = await getDeviceId(checkIns.device);
   const scans = checkIns.queue.listUploads().slice(0, uploadBatchSize);
   const remainingScans = checkIns.queue.listUploads().slice(uploadBatchSize);
-  const hasSeveralCheckpoints = checkIns.list.checkpoints.length > 1;
+  const {hasSeveralCheckpoints} = checkIns.list;
   const report = {
     isScannerOpen,
     checkpointId: hasSeveralCheckpoints ? checkIns.selection.getCheckpoint().id : undefined,

@@ -10,6 +10,7 @@ import type {IconButtonProps} from '../../components/buttons/IconButton';
 import {Screen} from '../../components/layout/Screen';
 import {colors} from '../../constants/colors';
 import {useDevice} from '../../context/services';
+import type {StackRoutes} from '../../navigation/types';
 import type {SyncedStore} from '../../sync/CheckInSession';
 import {CameraBackdrop} from './CameraBackdrop';
 import {CameraNotice} from './CameraNotice';
@@ -18,11 +19,15 @@ import {CheckpointSheet} from './checkpoints/CheckpointSheet';
 import {formatProgress} from './checkpoints/checkpointText';
 import {useSelectedCheckpoint} from './checkpoints/useSelectedCheckpoint';
 import {NewLinkButton} from './NewLinkButton';
+import {OrderOverlay} from './orders/OrderOverlay';
+import {OrderPanel} from './orders/OrderPanel';
+import {useCollecting} from './orders/useCollecting';
+import type {OpenOverlay, PanelProps} from './panelProps';
+import {PassPanel} from './PassPanel';
 import {resultAppearances} from './result/resultAppearance';
-import {ResultPanel} from './result/ResultPanel';
-import {ScannerOverlay, type OpenOverlay} from './sheets/ScannerOverlay';
+import {LinkSheet} from './sheets/LinkSheet';
+import {PassOverlay} from './sheets/PassOverlay';
 import {getSyncStatus, SyncBanner} from './SyncBanner';
-import {ToolPanel} from './ToolPanel';
 import {useCameraAccess} from './useCameraAccess';
 import {useGateLink, useLinkStatusText} from './useGateLink';
 import {useScanning} from './useScanning';
@@ -30,34 +35,36 @@ import {Viewfinder} from './Viewfinder';
 
 interface ScannerProps extends SyncedStore {
   isVisible: boolean;
-  presetCheckpointId?: string;
+  routeParams: StackRoutes['Scanner'];
 }
 
 /** The scanner of a device that has the guest list. */
-export function Scanner({checkIns, sync, isVisible, presetCheckpointId}: ScannerProps) {
+export function Scanner({checkIns, sync, isVisible, routeParams}: ScannerProps) {
   const {t} = useTranslation();
   const {CodeScanner} = useDevice();
   const counts = useStore(checkIns.store);
-  const syncError = useStore(sync.store, state => state.uploadError ?? state.downloadError);
+  const syncError = useStore(
+    sync.store,
+    state => state.uploadError ?? state.downloadError ?? state.orderDownloadError,
+  );
   const isOffline =
     !useIsOnline() || (syncError instanceof ApiError && syncError.isConnectionError);
-  const canUndoAnyScan = useEvent(checkIns.scope.eventId).data?.permissions.includes(
-    'manage_guests',
-  );
+  const permissions = useEvent(checkIns.scope.eventId).data?.permissions ?? [];
   const link = useGateLink(checkIns);
   const linkStatus = useLinkStatusText(link);
   const camera = useCameraAccess();
-  const {checkpoint, isExpired, confirmCheckpoint} = useSelectedCheckpoint(
-    checkIns,
-    presetCheckpointId,
-  );
+  const {checkpoint, isExpired, confirmCheckpoint} = useSelectedCheckpoint(checkIns, routeParams);
+  // The checkpoint decides which one of these two is defined.
   const scanning = useScanning(checkIns, link, checkpoint);
+  const collecting = useCollecting({checkIns, sync}, link, checkpoint);
+  const reader = scanning ?? collecting;
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [openOverlay, setOpenOverlay] = useState<OpenOverlay>();
+  const closeOverlay = () => setOpenOverlay(undefined);
   const [isSelectorOpen, setIsSelectorOpen] = useState(false);
-  const {result} = scanning;
+  const result = reader?.result;
   const hasCamera = camera.status === 'granted';
-  const hasSelector = checkIns.list.checkpoints.length > 1;
+  const hasSelector = checkIns.list.hasSeveralCheckpoints;
   const isChoosingCheckpoint = (isSelectorOpen || isExpired) && isVisible && !openOverlay;
   const syncStatus = getSyncStatus(counts, {isOffline, hasSyncFailed: Boolean(syncError)});
   // Beside a selector, a status that needs no attention leaves its space to the viewfinder.
@@ -76,11 +83,19 @@ export function Scanner({checkIns, sync, isVisible, presetCheckpointId}: Scanner
     variant: isTorchOn ? 'primary' : 'onDark',
     onPress: () => setIsTorchOn(!isTorchOn),
   };
+  const panelProps: PanelProps = {
+    checkIns,
+    permissions,
+    hasCamera,
+    isOffline,
+    onOpen: setOpenOverlay,
+    onChooseCheckpoint: confirmCheckpoint,
+  };
   const cameraView = hasCamera && (
     <CodeScanner
       isActive={isVisible && !openOverlay && !isChoosingCheckpoint}
       isTorchOn={isTorchOn}
-      onCodeRead={scanning.readCode}
+      onCodeRead={code => reader?.readCode(code)}
       onUnavailable={camera.reportUnavailable}
     />
   );
@@ -108,39 +123,39 @@ export function Scanner({checkIns, sync, isVisible, presetCheckpointId}: Scanner
         <SyncBanner status={syncStatus} counts={counts} linkStatus={linkStatus} />
       )}
       {camera.status === 'denied' || camera.status === 'unavailable' ? (
-        <CameraNotice status={camera.status} onRetry={camera.requestAccess} />
+        <CameraNotice
+          status={camera.status}
+          message={collecting && t('scanner.orders.noCamera')}
+          onRetry={camera.requestAccess}
+        />
       ) : (
         <Viewfinder color={result ? resultAppearances[result.kind].background : 'textOnDark'} />
       )}
       <NewLinkButton link={link} onStarted={() => setOpenOverlay({name: 'link'})} />
-      {result ? (
-        <ResultPanel
-          key={scanning.resultCount}
-          result={result}
-          scanning={scanning}
-          isOffline={isOffline}
-          hasCamera={hasCamera}
-          onUndoCheckIn={
-            canUndoAnyScan ? guestId => setOpenOverlay({name: 'undo', guestId}) : undefined
-          }
-          onSearch={() => setOpenOverlay({name: 'search'})}
-        />
-      ) : (
-        <ToolPanel
-          eventId={checkIns.scope.eventId}
-          checkpoint={checkpoint}
-          hasCamera={hasCamera}
-          onOpen={setOpenOverlay}
+      {scanning && <PassPanel {...panelProps} scanning={scanning} />}
+      {collecting && (
+        <OrderPanel
+          {...panelProps}
+          collecting={collecting}
+          isStale={isOffline || Boolean(syncError)}
         />
       )}
-      {openOverlay && (
-        <ScannerOverlay
+      {openOverlay?.name === 'link' && <LinkSheet link={link} onClose={closeOverlay} />}
+      {openOverlay && scanning && (
+        <PassOverlay
           overlay={openOverlay}
           checkIns={checkIns}
-          link={link}
           scanning={scanning}
           isCheckpointExpired={isExpired}
           onChange={setOpenOverlay}
+        />
+      )}
+      {openOverlay && collecting && (
+        <OrderOverlay
+          overlay={openOverlay}
+          checkIns={checkIns}
+          collecting={collecting}
+          onClose={closeOverlay}
         />
       )}
       {isChoosingCheckpoint && (

@@ -18,7 +18,7 @@ import {advanceTime, goOffline, pressButton} from '../../../jest/renderScreen';
 import {fallbackPollIntervalMs} from '../../api/topics';
 import {buildRecordKey} from '../../db/checkInRecords';
 import {repeatWindowMs} from './repeatFilter';
-import {admissionHoldMs} from './useScanning';
+import {admissionHoldMs} from './useResultDisplay';
 
 const checkerEvent = buildEvent({role: 'checker', permissions: ['view_event', 'scan_passes']});
 const partialScan = {

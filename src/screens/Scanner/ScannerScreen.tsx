@@ -11,7 +11,7 @@ import {Scanner} from './Scanner';
 import {ScannerPlaceholder} from './ScannerPlaceholder';
 
 export function ScannerScreen({route}: ScreenProps<'Scanner'>) {
-  const {eventId, checkpointId} = route.params;
+  const {eventId} = route.params;
   const {checkIns, sync} = useCheckInStore(eventId);
   const {display} = useDevice();
   const isReady = useStore(checkIns.store, state => state.isReady);
@@ -41,7 +41,7 @@ export function ScannerScreen({route}: ScreenProps<'Scanner'>) {
       checkIns={checkIns}
       sync={sync}
       isVisible={isVisible}
-      presetCheckpointId={checkpointId}
+      routeParams={route.params}
     />
   );
 }

@@ -4,7 +4,6 @@ import Search from 'lucide-react-native/icons/search';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useEvent} from '../../api/events';
 import {Button} from '../../components/buttons/Button';
 import {useButtonAppearance} from '../../components/buttons/buttonAppearance';
 import {Icon} from '../../components/graphics/Icon';
@@ -13,30 +12,36 @@ import {Text} from '../../components/text/Text';
 import {Touchable} from '../../components/buttons/Touchable';
 import {colors} from '../../constants/colors';
 import {radii, spacing} from '../../constants/layout';
-import type {ScannerCheckpoint} from '../../db/checkpoint';
+import type {SelectableCheckpoint} from '../../db/checkpoint';
 import {BottomPanel} from './BottomPanel';
-import type {OpenOverlay} from './sheets/ScannerOverlay';
+import type {PanelProps} from './panelProps';
 
-interface ToolPanelProps {
-  eventId: string;
-  checkpoint: ScannerCheckpoint;
-  hasCamera: boolean;
-  onOpen: (overlay: OpenOverlay) => void;
+interface ToolPanelProps extends PanelProps {
+  checkpoint: SelectableCheckpoint;
+  note?: string;
 }
 
 /** The panel while no result is shown. */
-export function ToolPanel({eventId, checkpoint, hasCamera, onOpen}: ToolPanelProps) {
+export function ToolPanel({checkpoint, note, permissions, hasCamera, onOpen}: ToolPanelProps) {
   const {t} = useTranslation();
-  const canAddGuests = useEvent(eventId).data?.permissions.includes('manage_guests');
+  const context = checkpoint.kind;
   // A walk-in has no group or tier.
-  const canAddWalkIn = canAddGuests && checkpoint.isForEveryone;
+  const canAddWalkIn =
+    permissions.includes('manage_guests') &&
+    checkpoint.kind !== 'order_collection' &&
+    checkpoint.isForEveryone;
   return (
     <BottomPanel>
       {hasCamera && (
         <Text variant="title" color="textOnDark" align="center" style={styles.hint}>
-          {t('scanner.ready')}
+          {t('scanner.ready', {context})}
         </Text>
       )}
+      {note ? (
+        <Text color="textOnDarkSecondary" align="center">
+          {note}
+        </Text>
+      ) : null}
       <View style={styles.tools}>
         <Tool
           icon={History}
@@ -58,7 +63,7 @@ export function ToolPanel({eventId, checkpoint, hasCamera, onOpen}: ToolPanelPro
         )}
       </View>
       <Button
-        label={t('scanner.searchName')}
+        label={t('scanner.searchName', {context})}
         icon={Search}
         variant={hasCamera ? 'onDark' : 'primary'}
         onPress={() => onOpen({name: 'search'})}

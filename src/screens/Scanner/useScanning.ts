@@ -1,147 +1,89 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {showErrorToast, showSuccessToast} from '../../components/overlays/Toast';
+import {useRef} from 'react';
 import {useCurrentUser} from '../../context/services';
 import {ScanProcessor} from '../../sync/ScanProcessor';
 import type {CheckInStore} from '../../sync/CheckInStore';
 import type {GateLink} from '../../sync/lan/GateLink';
-import {isLinkCode} from '../../sync/lan/linkCode';
 import {isInvitedTo} from '../../sync/eligibility';
-import type {ScannerCheckpoint} from '../../db/checkpoint';
+import type {SelectableCheckpoint} from '../../db/checkpoint';
 import type {ScannerGuest} from '../../db/scan';
 import type {AdmittedResult, ScanResult} from '../../sync/scanResult';
-import {createRepeatFilter} from './repeatFilter';
-import {resultAppearances, type ShownResult} from './result/resultAppearance';
-import {playVibration} from './vibration';
+import {useResultDisplay} from './useResultDisplay';
 
 /** A result must not stay so long that it passes for the next guest's. */
 const resultTimeoutMs = 30_000;
-/** For this long after green appears or changes, its own pass does not replace it with amber. */
-export const admissionHoldMs = 10_000;
 const doubleTapWindowMs = 700;
 
-export type Scanning = ReturnType<typeof useScanning>;
+export type Scanning = NonNullable<ReturnType<typeof useScanning>>;
 
-/** Holds the result on screen, and the checker's actions that change it. */
-export function useScanning(checkIns: CheckInStore, link: GateLink, checkpoint: ScannerCheckpoint) {
-  const {t} = useTranslation();
+/** Holds a pass's result, and the checker's actions that change it. Returns undefined at the order checkpoint. */
+export function useScanning(
+  checkIns: CheckInStore,
+  link: GateLink,
+  checkpoint: SelectableCheckpoint,
+) {
   const {displayName} = useCurrentUser();
-  const processor = useMemo(
-    () => new ScanProcessor(checkIns, displayName, checkpoint),
-    [checkIns, displayName, checkpoint],
-  );
-  const [isNewCode] = useState(createRepeatFilter);
-  const [result, setResult] = useState<ShownResult>();
-  const [resultCount, setResultCount] = useState(0);
-  const [isPassRepeated, setIsPassRepeated] = useState(false);
-  const isCorrecting = useRef(false);
+  const display = useResultDisplay<ScanResult>(link, checkpoint, resultTimeoutMs);
   const remainderAdmittedAtMs = useRef(0);
-  const heldGuestId = useRef<string | undefined>(undefined);
-
-  // A result must not be shown in the words of another checkpoint.
-  const [resultCheckpoint, setResultCheckpoint] = useState(checkpoint);
-  if (resultCheckpoint.id !== checkpoint.id || resultCheckpoint.kind !== checkpoint.kind) {
-    setResultCheckpoint(checkpoint);
-    setResult(undefined);
+  if (checkpoint.kind === 'order_collection') {
+    return undefined;
   }
-
-  useEffect(() => {
-    const timer = setTimeout(() => setResult(undefined), resultTimeoutMs);
-    return () => clearTimeout(timer);
-  }, [result]);
-
-  useEffect(() => {
-    heldGuestId.current = result?.kind === 'admitted' ? result.scan.guestId : undefined;
-    const timer = setTimeout(() => (heldGuestId.current = undefined), admissionHoldMs);
-    return () => clearTimeout(timer);
-  }, [result]);
-
-  function showRepeatedPass() {
-    setIsPassRepeated(true);
-    playVibration(resultAppearances.duplicate.pulseCount);
-  }
-
-  function showResult(newResult: ShownResult) {
-    if (newResult.kind === 'duplicate' && newResult.guestId === heldGuestId.current) {
-      showRepeatedPass();
-      return;
-    }
-    setIsPassRepeated(false);
-    setResult(newResult);
-    setResultCount(count => count + 1);
-    playVibration(resultAppearances[newResult.kind].pulseCount);
-  }
+  const processor = new ScanProcessor(checkIns, displayName, checkpoint);
 
   function showOutcome(attempt: Promise<ScanResult>) {
-    return attempt.then(showResult, () => showResult({kind: 'not_saved'}));
+    return attempt.then(
+      result =>
+        result.kind === 'duplicate' && display.isHeld(result.guestId)
+          ? display.showRepeat()
+          : display.showResult(result),
+      () => display.showResult({kind: 'not_saved'}),
+    );
   }
 
   function readPass(code: string) {
     // A `re_entry` checkpoint has no duplicates, and would record the held pass as another visit.
-    const heldVisitorId = checkpoint.kind === 're_entry' && heldGuestId.current;
-    if (heldVisitorId && heldVisitorId === processor.findGuestId(code)) {
-      showRepeatedPass();
+    if (checkpoint.kind === 're_entry' && display.isHeld(processor.findGuestId(code))) {
+      display.showRepeat();
     } else {
       showOutcome(processor.scanPass(code));
     }
   }
 
-  function readCode(code: string) {
-    if (!isNewCode(`${checkpoint.id}:${code}`)) {
-      return;
-    }
-    if (!isLinkCode(code)) {
-      readPass(code);
-    } else if (link.joinByCode(code)) {
-      setResult(undefined);
-      playVibration(1);
-    } else {
-      showResult({kind: 'foreign_link'});
-    }
-  }
-
-  /**
-   * Ignores a second tap while the first is being stored, because it refers to a replaced scan.
-   * It also ignores one that lands on Undo, which appears where "Admit the remaining" was.
-   */
+  /** Ignores a second tap that lands on Undo, which appears where "Admit the remaining" was. */
   async function correctResult(applyCorrection: () => Promise<void>) {
-    const isDoubleTap = Math.abs(Date.now() - remainderAdmittedAtMs.current) < doubleTapWindowMs;
-    if (!isCorrecting.current && !isDoubleTap) {
-      isCorrecting.current = true;
-      await applyCorrection().catch(showErrorToast);
-      isCorrecting.current = false;
+    if (Math.abs(Date.now() - remainderAdmittedAtMs.current) >= doubleTapWindowMs) {
+      await display.correctResult(applyCorrection);
     }
   }
 
   function admitGuest(guest: ScannerGuest) {
-    heldGuestId.current = undefined;
+    display.releaseHold();
     return showOutcome(processor.admitGuest(guest));
   }
 
   function admitWalkIn(guest: ScannerGuest) {
-    heldGuestId.current = undefined;
+    display.releaseHold();
     return showOutcome(processor.admitWalkIn(guest));
   }
 
-  function undoResult(saveUndo: () => Promise<void>) {
-    return correctResult(async () => {
-      await saveUndo();
-      setResult(undefined);
-      showSuccessToast(t('scanner.undone', {context: checkpoint.kind}));
-    });
+  /** Only a checkpoint that gives something to each party shows what the guest bought. */
+  function listPurchases() {
+    const {result} = display;
+    const guest = (result?.kind === 'admitted' || result?.kind === 'duplicate') && result.guest;
+    return guest && checkpoint.kind === 'per_party' ? checkIns.orders.listPurchases(guest.id) : [];
   }
 
   return {
     processor,
     checkpoint,
-    result,
-    resultCount,
-    isPassRepeated,
-    readCode,
+    result: display.result,
+    resultCount: display.resultCount,
+    isPassRepeated: display.isRepeated,
+    purchases: listPurchases(),
+    readCode: (code: string) => display.readCode(code, readPass),
     getCorrectedTime: () => checkIns.getCorrectedTime(),
     listInvitedSubEvents: (guest: ScannerGuest) =>
       checkIns.list.listSubEvents().filter(subEvent => isInvitedTo(guest, subEvent)),
-    clearResult: () => setResult(undefined),
+    clearResult: display.clearResult,
     admitGuest,
     admitWalkIn,
     admitRemaining: (guestId: string) =>
@@ -150,11 +92,12 @@ export function useScanning(checkIns: CheckInStore, link: GateLink, checkpoint: 
         remainderAdmittedAtMs.current = Date.now();
       }),
     changeAdmittedCount: (admitted: AdmittedResult, count: number) =>
-      correctResult(async () => {
-        setResult(await processor.changeAdmittedCount(admitted, count));
-        setIsPassRepeated(false);
-      }),
-    undoAdmission: ({scan}: AdmittedResult) => undoResult(() => processor.undoScan(scan)),
-    undoCheckIn: (guestId: string) => undoResult(() => processor.undoCheckIn(guestId)),
+      correctResult(() =>
+        processor.changeAdmittedCount(admitted, count).then(display.updateResult),
+      ),
+    undoAdmission: ({scan}: AdmittedResult) =>
+      correctResult(() => processor.undoScan(scan).then(display.showUndone)),
+    undoCheckIn: (guestId: string) =>
+      correctResult(() => processor.undoAllScans(guestId).then(display.showUndone)),
   };
 }

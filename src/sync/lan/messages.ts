@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {uuidPattern} from '../passCode';
-import type {Scan} from '../../db/scan';
+import {maxAdmittedCount, type Scan} from '../../db/scan';
 
 /** Version 2 adds `checkpointId`. A `hello` without a version is from version 1. */
 export const linkProtocolVersion = 2;
@@ -15,7 +15,6 @@ export type LinkMessage =
 /** Keeps a message under the frame limit even when every checker name has the maximum length. */
 const maxScansPerMessage = 50;
 const maxTextLength = 200;
-const maxAdmittedCount = 10_000;
 
 const uuidSchema = v.pipe(v.string(), v.regex(uuidPattern));
 const textSchema = v.pipe(v.string(), v.maxLength(maxTextLength));

@@ -5,11 +5,11 @@ import {SelectionMark} from '../../../components/inputs/SelectionMark';
 import {Text} from '../../../components/text/Text';
 import {colors} from '../../../constants/colors';
 import {radii, spacing} from '../../../constants/layout';
-import type {ScannerCheckpoint} from '../../../db/checkpoint';
+import type {SelectableCheckpoint} from '../../../db/checkpoint';
 import {checkpointIcons} from '../../Checkpoints/checkpointIcons';
 
 interface CheckpointOptionProps {
-  checkpoint: ScannerCheckpoint;
+  checkpoint: SelectableCheckpoint;
   progress: string;
   isSelected: boolean;
   onPress: () => void;

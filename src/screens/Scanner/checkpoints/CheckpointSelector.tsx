@@ -12,7 +12,7 @@ import {
   screenPadding,
   spacing,
 } from '../../../constants/layout';
-import type {ScannerCheckpoint} from '../../../db/checkpoint';
+import type {ScannerSubEvent, SelectableCheckpoint} from '../../../db/checkpoint';
 import type {CheckInStore} from '../../../sync/CheckInStore';
 import {joinDetails} from '../../../utils/text';
 import {checkpointIcons} from '../../Checkpoints/checkpointIcons';
@@ -21,19 +21,20 @@ import {formatProgress} from './checkpointText';
 
 interface CheckpointSelectorProps {
   checkIns: CheckInStore;
-  checkpoint: ScannerCheckpoint;
+  checkpoint: SelectableCheckpoint;
   onPress: () => void;
 }
 
 export function CheckpointSelector({checkIns, checkpoint, onPress}: CheckpointSelectorProps) {
   const {t} = useTranslation();
   const isSmallScreen = useIsSmallScreen();
-  const {name, kind, subEvent} = checkpoint;
+  const {name, kind} = checkpoint;
+  const subEvent = kind === 'order_collection' ? undefined : checkpoint.subEvent;
   const progress = formatProgress(checkIns, checkpoint, 'short');
-  const warning = useScheduleWarning(checkIns, checkpoint);
+  const warning = useScheduleWarning(checkIns, subEvent);
   // An entry's name already has its sub-event's title.
   const hasTitle = kind !== 'entry' && checkIns.list.listSubEvents().length > 1;
-  const caption = warning ?? (hasTitle ? subEvent.title : undefined);
+  const caption = warning ?? (hasTitle ? subEvent?.title : undefined);
 
   return (
     <View style={styles.frame}>
@@ -72,9 +73,9 @@ export function CheckpointSelector({checkIns, checkpoint, onPress}: CheckpointSe
   );
 }
 
-function useScheduleWarning({list, selection}: CheckInStore, {subEvent}: ScannerCheckpoint) {
+function useScheduleWarning({list, selection}: CheckInStore, subEvent?: ScannerSubEvent) {
   const {t} = useTranslation();
-  if (selection.isOnSchedule(subEvent)) {
+  if (!subEvent || selection.isOnSchedule(subEvent)) {
     return undefined;
   }
   return Date.parse(subEvent.startAt) > list.getServerTimeMs()

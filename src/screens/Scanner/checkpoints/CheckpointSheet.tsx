@@ -7,7 +7,8 @@ import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
 import {Text} from '../../../components/text/Text';
 import {screenPadding, spacing} from '../../../constants/layout';
-import type {ScannerCheckpoint, ScannerSubEvent} from '../../../db/checkpoint';
+import type {SelectableCheckpoint} from '../../../db/checkpoint';
+import {i18n} from '../../../locales/i18n';
 import type {CheckInStore} from '../../../sync/CheckInStore';
 import {formatDateTime} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
@@ -17,7 +18,7 @@ import {formatProgress} from './checkpointText';
 interface CheckpointSheetProps {
   checkIns: CheckInStore;
   /** The checkpoint on screen, when it was removed or its sub-event is over. */
-  expiredCheckpoint?: ScannerCheckpoint;
+  expiredCheckpoint?: SelectableCheckpoint;
   onChoose: (checkpointId: string) => void;
   onClose: () => void;
 }
@@ -32,7 +33,7 @@ export function CheckpointSheet({
   const overlay = useOverlay(onClose);
   const [pressedId, setPressedId] = useState<string>();
   const selectedId = pressedId ?? checkIns.selection.getCheckpoint().id;
-  const sections = buildSections(checkIns);
+  const hasHeadings = checkIns.list.listSubEvents().length > 1;
 
   function chooseCheckpoint(checkpointId: string) {
     setPressedId(checkpointId);
@@ -44,11 +45,11 @@ export function CheckpointSheet({
       {expiredCheckpoint && <ExpiryNotice checkIns={checkIns} checkpoint={expiredCheckpoint} />}
       <SectionList
         role="radiogroup"
-        sections={sections}
+        sections={buildSections(checkIns)}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={styles.content}
         renderSectionHeader={({section}) =>
-          sections.length > 1 ? <SubEventHeading subEvent={section.subEvent} /> : null
+          hasHeadings ? <SectionHeading title={section.title} /> : null
         }
         renderItem={({item: checkpoint}) => (
           <CheckpointOption
@@ -68,22 +69,31 @@ export function CheckpointSheet({
   );
 }
 
-/** Starts at the current sub-event. The earlier ones come last. */
-function buildSections({list, selection}: CheckInStore) {
-  const sections = list.listSubEvents().map(subEvent => ({
-    key: subEvent.id,
-    subEvent,
-    data: list.checkpoints.filter(({subEventId}) => subEventId === subEvent.id),
-  }));
-  const currentId = selection.getCurrentEntry().subEventId;
-  const currentIndex = sections.findIndex(({key}) => key === currentId);
-  return [...sections.slice(currentIndex), ...sections.slice(0, currentIndex)];
+interface Section {
+  key: string;
+  title: string;
+  data: SelectableCheckpoint[];
 }
 
-function SubEventHeading({subEvent}: {subEvent: ScannerSubEvent}) {
+/** Starts at the current sub-event. The shop follows the later ones, and the earlier ones come last. */
+function buildSections({list, selection}: CheckInStore): Section[] {
+  const sections = list.listSubEvents().map(subEvent => ({
+    key: subEvent.id,
+    title: joinDetails(subEvent.title, formatDateTime(subEvent.startAt)),
+    data: list.checkpoints.filter(({subEventId}) => subEventId === subEvent.id),
+  }));
+  const shopSections = list.orderCheckpoint
+    ? [{key: 'shop', title: i18n.t('scanner.checkpoints.shop'), data: [list.orderCheckpoint]}]
+    : [];
+  const currentId = selection.getCurrentEntry().subEventId;
+  const currentIndex = sections.findIndex(({key}) => key === currentId);
+  return [...sections.slice(currentIndex), ...shopSections, ...sections.slice(0, currentIndex)];
+}
+
+function SectionHeading({title}: {title: string}) {
   return (
     <Text variant="caption" weight="semibold" color="textSecondary" style={styles.label}>
-      {joinDetails(subEvent.title, formatDateTime(subEvent.startAt))}
+      {title}
     </Text>
   );
 }
@@ -93,12 +103,13 @@ function ExpiryNotice({
   checkpoint,
 }: {
   checkIns: CheckInStore;
-  checkpoint: ScannerCheckpoint;
+  checkpoint: SelectableCheckpoint;
 }) {
   const {t} = useTranslation();
   const next = checkIns.selection.getCheckpoint();
-  const title = checkIns.list.checkpoints.includes(checkpoint)
-    ? t('scanner.checkpoints.nextSession', {title: next.subEvent.title})
+  const nextTitle = next.kind === 'order_collection' ? next.name : next.subEvent.title;
+  const title = checkIns.list.findCheckpoint(checkpoint.id)
+    ? t('scanner.checkpoints.nextSession', {title: nextTitle})
     : t('scanner.checkpoints.removed');
   return (
     <View style={styles.content}>

@@ -1,4 +1,4 @@
-import type {ScannerCheckpoint} from '../../../db/checkpoint';
+import type {SelectableCheckpoint} from '../../../db/checkpoint';
 import {i18n} from '../../../locales/i18n';
 import type {CheckInStore} from '../../../sync/CheckInStore';
 import {formatCount} from '../../../utils/text';
@@ -6,7 +6,7 @@ import {formatCount} from '../../../utils/text';
 /** Formats as "286 of 312 checked in", "286 in" or "286 of 312 passes checked in". */
 export function formatProgress(
   checkIns: CheckInStore,
-  checkpoint: ScannerCheckpoint,
+  checkpoint: SelectableCheckpoint,
   variant: 'header' | 'short' | 'long',
 ): string {
   const counts = checkIns.counter.getCounts(checkpoint);

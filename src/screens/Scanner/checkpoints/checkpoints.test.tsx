@@ -24,7 +24,7 @@ import {
 } from '../../../../jest/scannerCheckpoints';
 import {fallbackPollIntervalMs} from '../../../api/topics';
 import {repeatWindowMs} from '../repeatFilter';
-import {admissionHoldMs} from '../useScanning';
+import {admissionHoldMs} from '../useResultDisplay';
 import {scheduleCheckIntervalMs} from './useSelectedCheckpoint';
 
 const relative = {...guest, groupName: 'Family'};

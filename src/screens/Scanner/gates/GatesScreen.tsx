@@ -2,17 +2,17 @@ import {useNavigation} from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useScanConflicts, useScannerDevices, useUndoScan} from '../../../api/checkIns';
+import {useScanConflicts, useScannerDevices} from '../../../api/checkIns';
 import {EventHeader} from '../../../components/layout/EventHeader';
 import {PagedList} from '../../../components/lists/PagedList';
 import {Screen} from '../../../components/layout/Screen';
 import {SegmentedControl} from '../../../components/inputs/SegmentedControl';
-import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
 import {EmptyState} from '../../../components/states/EmptyState';
 import type {Scan} from '../../../db/scan';
 import type {ScreenProps} from '../../../navigation/types';
 import {ConflictCard} from './ConflictCard';
 import {DeviceRow} from './DeviceRow';
+import {UndoScanDialog} from './UndoScanDialog';
 
 const tabs = ['devices', 'conflicts'] as const;
 
@@ -66,7 +66,6 @@ function DeviceList({eventId, header}: TabProps) {
 function ConflictList({eventId, header}: TabProps) {
   const {t} = useTranslation();
   const conflicts = useScanConflicts(eventId);
-  const undoScan = useUndoScan(eventId);
   const [selectedScan, setSelectedScan] = useState<Scan>();
   return (
     <>
@@ -85,12 +84,9 @@ function ConflictList({eventId, header}: TabProps) {
         }
       />
       {selectedScan && (
-        <ConfirmDialog
-          title={t('scanner.gates.undoTitle', {name: selectedScan.checkerName})}
-          message={t('scanner.gates.undoMessage')}
-          confirmLabel={t('scanner.undo')}
-          isDestructive
-          sendWrite={() => undoScan.mutateAsync(selectedScan)}
+        <UndoScanDialog
+          eventId={eventId}
+          scan={selectedScan}
           onClose={() => setSelectedScan(undefined)}
         />
       )}

@@ -1,13 +1,10 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/buttons/Button';
-import {IconButton} from '../../../components/buttons/IconButton';
 import {Stepper} from '../../../components/inputs/Stepper';
 import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
-import type {CheckpointKind} from '../../../db/checkpoint';
 import type {
   AdmittedResult,
   DuplicateResult,
@@ -16,16 +13,19 @@ import type {
 } from '../../../sync/scanResult';
 import {formatElapsedTime} from '../../../utils/dates';
 import {getFirstName, joinDetails} from '../../../utils/text';
+import {formatGuestDetails} from '../guestText';
+import {BuyerRow} from '../orders/BuyerRow';
+import {Purchases} from '../orders/Purchases';
+import type {PanelProps} from '../panelProps';
 import type {Scanning} from '../useScanning';
+import {Advice, FailureAdvice} from './Advice';
 import {GuestSummary} from './GuestSummary';
 import type {ShownResult} from './resultAppearance';
+import {SwitchCheckpointButton, UndoAllButton, UndoButton} from './ResultButtons';
 
-export interface ResultDetailsProps<Result = ShownResult> {
+interface ResultDetailsProps<Result = ShownResult> extends PanelProps {
   result: Result;
   scanning: Scanning;
-  isOffline: boolean;
-  /** Absent for a user who can undo only their own scans. */
-  onUndoCheckIn?: (guestId: string) => void;
 }
 
 export function ResultDetails({result, ...props}: ResultDetailsProps) {
@@ -69,24 +69,20 @@ export function ResultDetails({result, ...props}: ResultDetailsProps) {
           message={t('scanner.result.invalidAdvice')}
         />
       );
+    case 'order_code':
+      return <OrderCodeDetails {...props} />;
     case 'not_saved':
-      return (
-        <Advice
-          title={t('scanner.result.notSavedTitle')}
-          message={t('scanner.result.notSavedAdvice')}
-        />
-      );
     case 'foreign_link':
-      return (
-        <Advice
-          title={t('scanner.link.otherEventTitle')}
-          message={t('scanner.link.otherEventAdvice')}
-        />
-      );
+      return <FailureAdvice kind={result.kind} />;
   }
 }
 
-function AdmittedDetails({result, scanning, isOffline}: ResultDetailsProps<AdmittedResult>) {
+function AdmittedDetails({
+  result,
+  checkIns,
+  scanning,
+  isOffline,
+}: ResultDetailsProps<AdmittedResult>) {
   const {t} = useTranslation();
   const {guest, scan, maxCount} = result;
   const context = scanning.checkpoint.kind;
@@ -96,6 +92,21 @@ function AdmittedDetails({result, scanning, isOffline}: ResultDetailsProps<Admit
     remainingCount > 0 && t('scanner.result.stillToCome', {context, count: remainingCount}),
     isOffline ? t('scanner.result.savedOffline') : t('scanner.result.saved'),
   );
+  const undoButton = <UndoButton onPress={() => scanning.undoAdmission(result)} />;
+  if (guest && scanning.purchases.length > 0) {
+    const details = formatGuestDetails(guest, scanning.checkpoint);
+    return (
+      <>
+        <BuyerRow
+          name={guest.name}
+          caption={scanning.isPassRepeated ? t('scanner.result.repeated') : details}
+          isWarning={scanning.isPassRepeated}
+          action={undoButton}
+        />
+        <Purchases checkIns={checkIns} orders={scanning.purchases} />
+      </>
+    );
+  }
   return (
     <>
       <GuestSummary
@@ -105,13 +116,7 @@ function AdmittedDetails({result, scanning, isOffline}: ResultDetailsProps<Admit
         isWarning={scanning.isPassRepeated}
       />
       <View style={styles.corrections}>
-        <Button
-          label={t('scanner.undo')}
-          icon={Undo2}
-          variant="onDark"
-          size="small"
-          onPress={() => scanning.undoAdmission(result)}
-        />
+        {undoButton}
         {maxCount > 1 && (
           <>
             <Text variant="caption" color="textOnDarkSecondary" align="right" style={styles.label}>
@@ -132,7 +137,7 @@ function AdmittedDetails({result, scanning, isOffline}: ResultDetailsProps<Admit
   );
 }
 
-function DuplicateDetails({result, scanning, onUndoCheckIn}: ResultDetailsProps<DuplicateResult>) {
+function DuplicateDetails({result, scanning, ...props}: ResultDetailsProps<DuplicateResult>) {
   const {t} = useTranslation();
   const {guestId, guest, firstScan, remainingCount} = result;
   const {kind} = scanning.checkpoint;
@@ -147,10 +152,9 @@ function DuplicateDetails({result, scanning, onUndoCheckIn}: ResultDetailsProps<
         guest={guest}
         checkpoint={scanning.checkpoint}
         note={note}
-        action={
-          onUndoCheckIn && <UndoCheckInButton kind={kind} onPress={() => onUndoCheckIn(guestId)} />
-        }
+        action={<UndoAllButton {...props} checkpoint={scanning.checkpoint} scannedId={guestId} />}
       />
+      <Purchases checkIns={props.checkIns} orders={scanning.purchases} />
       {remainingCount > 0 && (
         <Button
           label={t('scanner.result.admitRemaining', {context: kind, count: remainingCount})}
@@ -166,7 +170,7 @@ function DuplicateDetails({result, scanning, onUndoCheckIn}: ResultDetailsProps<
 function RefusedDetails({
   result,
   scanning,
-  onUndoCheckIn,
+  ...props
 }: ResultDetailsProps<RevokedResult | IneligibleResult>) {
   const {t} = useTranslation();
   const {guest, reason, isCheckedIn} = result;
@@ -188,40 +192,33 @@ function RefusedDetails({
       checkpoint={scanning.checkpoint}
       note={getNote()}
       action={
-        isCheckedIn &&
-        onUndoCheckIn && <UndoCheckInButton kind={kind} onPress={() => onUndoCheckIn(guest.id)} />
+        isCheckedIn && (
+          <UndoAllButton {...props} checkpoint={scanning.checkpoint} scannedId={guest.id} />
+        )
       }
     />
   );
 }
 
-function UndoCheckInButton({kind, onPress}: {kind: CheckpointKind; onPress: () => void}) {
+function OrderCodeDetails(props: PanelProps) {
   const {t} = useTranslation();
+  const {orderCheckpoint} = props.checkIns.list;
   return (
-    <IconButton
-      icon={Undo2}
-      label={t('scanner.undoCheckIn.label', {context: kind})}
-      variant="onDark"
-      onPress={onPress}
-    />
-  );
-}
-
-function Advice({title, message}: {title: string; message: string}) {
-  return (
-    <View style={styles.advice}>
-      <Text variant="title" color="textOnDark">
-        {title}
-      </Text>
-      <Text variant="bodyLarge" color="textOnDarkSecondary">
-        {message}
-      </Text>
-    </View>
+    <>
+      <Advice
+        title={t('scanner.result.orderCodeTitle')}
+        message={t('scanner.result.orderCodeAdvice')}
+      />
+      {orderCheckpoint ? (
+        <SwitchCheckpointButton {...props} checkpoint={orderCheckpoint} />
+      ) : (
+        <Text color="textOnDarkSecondary">{t('scanner.orders.neverSynced')}</Text>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   corrections: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   label: {flex: 1},
-  advice: {gap: spacing.xs, paddingVertical: spacing.xs},
 });

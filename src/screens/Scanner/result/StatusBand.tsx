@@ -5,25 +5,24 @@ import {Icon} from '../../../components/graphics/Icon';
 import {Text} from '../../../components/text/Text';
 import {colors} from '../../../constants/colors';
 import {contentWidthStyle, screenPadding, spacing} from '../../../constants/layout';
-import type {ScannerCheckpoint} from '../../../db/checkpoint';
 import {useIsSmallScreen} from '../useIsSmallScreen';
-import {resultAppearances, type ShownResult} from './resultAppearance';
-import {describeResult} from './resultText';
+import {resultAppearances, type ResultKind} from './resultAppearance';
+import type {ResultText} from './resultText';
 
 const rayRadius = 33;
 const rayWidth = 1.6;
 const rayCount = 28;
 const rayDashes = [rayWidth, (2 * Math.PI * rayRadius) / rayCount - rayWidth];
 
-interface StatusBandProps {
-  result: ShownResult;
-  checkpoint: ScannerCheckpoint;
+export interface StatusBandProps {
+  kind: ResultKind;
+  text: ResultText;
 }
 
-export function StatusBand({result, checkpoint}: StatusBandProps) {
+export function StatusBand({kind, text}: StatusBandProps) {
   const isSmallScreen = useIsSmallScreen();
-  const {icon, background, foreground} = resultAppearances[result.kind];
-  const [title, detail] = describeResult(result, checkpoint);
+  const {icon, background, foreground} = resultAppearances[kind];
+  const [title, detail] = text;
   const sealSize = isSmallScreen ? 56 : 76;
 
   useEffect(

@@ -1,9 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
+import type {CollectionResult} from '../../../sync/collectionResult';
 import type {ScanResult} from '../../../sync/scanResult';
 
-export type ShownResult = ScanResult | {kind: 'not_saved'} | {kind: 'foreign_link'};
+/** A code that was read but not decided. */
+export type Failure = {kind: 'not_saved' | 'foreign_link'};
+export type ShownResult = ScanResult | Failure;
+export type ShownOrderResult = CollectionResult | Failure;
+export type ResultKind = (ShownResult | ShownOrderResult)['kind'];
 
 const green = {
   icon: Check,
@@ -24,8 +29,16 @@ export const resultAppearances = {
   duplicate: amber,
   revoked: red,
   not_eligible: red,
+  order_code: red,
+  handed_over: green,
+  collectable: amber,
+  collected: amber,
+  owing: amber,
+  unlisted: amber,
+  cancelled: red,
+  gate_pass: red,
   closed: red,
   invalid: red,
   not_saved: red,
   foreign_link: red,
-} satisfies Record<ShownResult['kind'], unknown>;
+} satisfies Record<ResultKind, unknown>;

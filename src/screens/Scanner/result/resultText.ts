@@ -4,18 +4,25 @@ import type {AdmittedResult, DuplicateResult, IneligibleResult} from '../../../s
 import {formatRecentTime} from '../../../utils/dates';
 import type {ShownResult} from './resultAppearance';
 
-type ResultText = [title: string, detail: string];
+export type ResultText = [title: string, detail: string];
 
 const maxNamedGroupCount = 3;
 
 /** A `per_party` checkpoint with another name may give out anything, such as a parking voucher. */
 const souvenirPattern = /souvenir/i;
 
-export function describeResult(result: ShownResult, checkpoint: ScannerCheckpoint): ResultText {
+export function describeResult(
+  result: ShownResult,
+  checkpoint: ScannerCheckpoint,
+  {hasPurchases}: {hasPurchases: boolean},
+): ResultText {
   const nobodyAdmitted = i18n.t('scanner.result.nobodyAdmitted', {context: checkpoint.kind});
   switch (result.kind) {
     case 'admitted': {
       const [title, detail] = describeAdmission(result, checkpoint);
+      if (hasPurchases) {
+        return [title, i18n.t('scanner.orders.isBuyer')];
+      }
       return [title, result.isNewerThanList ? i18n.t('scanner.result.unlisted') : detail];
     }
     case 'duplicate':
@@ -30,6 +37,8 @@ export function describeResult(result: ShownResult, checkpoint: ScannerCheckpoin
       return [result.reason, nobodyAdmitted];
     case 'invalid':
       return [i18n.t('scanner.result.invalid'), nobodyAdmitted];
+    case 'order_code':
+      return [i18n.t('scanner.result.orderCode'), nobodyAdmitted];
     case 'not_saved':
       return [i18n.t('scanner.result.notSaved'), nobodyAdmitted];
     case 'foreign_link':

@@ -1,42 +1,37 @@
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
 import type {CheckInStore} from '../../../sync/CheckInStore';
-import type {GateLink} from '../../../sync/lan/GateLink';
+import {searchGuests} from '../../../sync/guestSearch';
 import type {ScannerGuest} from '../../../db/scan';
+import {formatScanDetails} from '../guestText';
+import type {OpenOverlay} from '../panelProps';
 import type {Scanning} from '../useScanning';
-import {LinkSheet} from './LinkSheet';
+import {GuestMatchRow} from './GuestMatchRow';
 import {RecentScansSheet} from './RecentScansSheet';
 import {SearchSheet} from './SearchSheet';
 import {WalkInSheet} from './WalkInSheet';
 
-export type OpenOverlay =
-  | {name: 'search' | 'recent' | 'walkIn' | 'link'}
-  | {name: 'confirm'; guest: ScannerGuest}
-  | {name: 'undo'; guestId: string};
-
-interface ScannerOverlayProps {
+interface PassOverlayProps {
   overlay: OpenOverlay;
   checkIns: CheckInStore;
-  link: GateLink;
   scanning: Scanning;
   /** A search then admits nobody, because the checker must first choose a checkpoint. */
   isCheckpointExpired: boolean;
   onChange: (overlay: OpenOverlay | undefined) => void;
 }
 
-/** Renders whichever sheet or dialog is open over the scanner. */
-export function ScannerOverlay({
+/** Renders the open sheet or dialog of a checkpoint that scans passes. */
+export function PassOverlay({
   overlay,
   checkIns,
-  link,
   scanning,
   isCheckpointExpired,
   onChange,
-}: ScannerOverlayProps) {
+}: PassOverlayProps) {
   const {t} = useTranslation();
   const {checkpoint, processor} = scanning;
   const context = checkpoint.kind;
-  const checkpointName = checkIns.list.checkpoints.length > 1 ? checkpoint.name : undefined;
+  const checkpointName = checkIns.list.hasSeveralCheckpoints ? checkpoint.name : undefined;
   const closeOverlay = () => onChange(undefined);
 
   function selectGuest(guest: ScannerGuest) {
@@ -56,8 +51,12 @@ export function ScannerOverlay({
       return (
         <SearchSheet
           checkIns={checkIns}
-          scanning={scanning}
+          checkpoint={checkpoint}
           caption={checkpointName}
+          findMatches={query => searchGuests(checkIns.list.listGuests(), query)}
+          renderMatch={(guest, onSelect) => (
+            <GuestMatchRow key={guest.id} scanning={scanning} guest={guest} onSelect={onSelect} />
+          )}
           onSelect={selectGuest}
           onClose={closeOverlay}
         />
@@ -65,9 +64,12 @@ export function ScannerOverlay({
     case 'recent':
       return (
         <RecentScansSheet
-          checkIns={checkIns}
-          scanning={scanning}
+          recorder={processor}
           caption={checkpointName}
+          describeScan={scan => ({
+            name: checkIns.list.findGuest(scan.guestId)?.name || t('scanner.unlistedGuest'),
+            details: formatScanDetails(scan),
+          })}
           onClose={closeOverlay}
         />
       );
@@ -80,8 +82,6 @@ export function ScannerOverlay({
           onClose={closeOverlay}
         />
       );
-    case 'link':
-      return <LinkSheet link={link} onClose={closeOverlay} />;
     case 'undo':
       return (
         <ConfirmDialog
@@ -93,7 +93,7 @@ export function ScannerOverlay({
           }
           confirmLabel={t('scanner.undo')}
           isDestructive
-          onConfirmed={() => scanning.undoCheckIn(overlay.guestId)}
+          onConfirmed={() => scanning.undoCheckIn(overlay.scannedId)}
           onClose={closeOverlay}
         />
       );
@@ -107,5 +107,7 @@ export function ScannerOverlay({
           onClose={closeOverlay}
         />
       );
+    default:
+      return null;
   }
 }

@@ -10,31 +10,39 @@ import {Sheet} from '../../../components/overlays/Sheet';
 import {useOverlay} from '../../../components/overlays/useOverlay';
 import {StatusChip} from '../../../components/indicators/StatusChip';
 import {Text} from '../../../components/text/Text';
-import type {CheckInStore} from '../../../sync/CheckInStore';
-import type {CheckpointKind} from '../../../db/checkpoint';
+import type {SelectableCheckpoint} from '../../../db/checkpoint';
 import type {Scan} from '../../../db/scan';
-import {formatScanDetails} from '../guestText';
-import type {Scanning} from '../useScanning';
+import type {ScanRecorder} from '../../../sync/ScanRecorder';
+
+interface ScanDescription {
+  name: string;
+  details: string;
+}
 
 interface RecentScansSheetProps {
-  checkIns: CheckInStore;
-  scanning: Scanning;
+  recorder: ScanRecorder;
   caption?: string;
+  describeScan: (scan: Scan) => ScanDescription;
   onClose: () => void;
 }
 
-export function RecentScansSheet({checkIns, scanning, caption, onClose}: RecentScansSheetProps) {
+export function RecentScansSheet({
+  recorder,
+  caption,
+  describeScan,
+  onClose,
+}: RecentScansSheetProps) {
   const {t} = useTranslation();
-  const {processor, checkpoint} = scanning;
+  const {checkpoint} = recorder;
   const overlay = useOverlay(onClose);
   // An undone row stays in place, so a second tap cannot land on the next guest's button.
-  const [scans] = useState(() => processor.listRecentScans());
+  const [scans] = useState(() => recorder.listRecentScans());
   const [undoneIds, setUndoneIds] = useState<string[]>([]);
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function undoScan(scan: Scan) {
     try {
-      await processor.undoScan(scan);
+      await recorder.undoScan(scan);
       setUndoneIds(ids => [...ids, scan.id]);
       setErrorMessage(undefined);
     } catch (error) {
@@ -55,8 +63,7 @@ export function RecentScansSheet({checkIns, scanning, caption, onClose}: RecentS
         {scans.map(scan => (
           <RecentScanRow
             key={scan.id}
-            name={checkIns.list.findGuest(scan.guestId)?.name || t('scanner.unlistedGuest')}
-            scan={scan}
+            {...describeScan(scan)}
             kind={checkpoint.kind}
             isUndone={undoneIds.includes(scan.id)}
             onUndo={() => undoScan(scan)}
@@ -67,15 +74,13 @@ export function RecentScansSheet({checkIns, scanning, caption, onClose}: RecentS
   );
 }
 
-interface RecentScanRowProps {
-  name: string;
-  scan: Scan;
-  kind: CheckpointKind;
+interface RecentScanRowProps extends ScanDescription {
+  kind: SelectableCheckpoint['kind'];
   isUndone: boolean;
   onUndo: () => void;
 }
 
-function RecentScanRow({name, scan, kind, isUndone, onUndo}: RecentScanRowProps) {
+function RecentScanRow({name, details, kind, isUndone, onUndo}: RecentScanRowProps) {
   const {t} = useTranslation();
   const action = isUndone ? (
     <StatusChip tone="neutral" label={t('scanner.recent.undone')} />
@@ -89,11 +94,6 @@ function RecentScanRow({name, scan, kind, isUndone, onUndo}: RecentScanRowProps)
     />
   );
   return (
-    <ListRow
-      title={name}
-      caption={formatScanDetails(scan)}
-      leading={<Avatar name={name} />}
-      action={action}
-    />
+    <ListRow title={name} caption={details} leading={<Avatar name={name} />} action={action} />
   );
 }

@@ -19,7 +19,7 @@ interface GateFieldsProps {
 /** Chooses the gate and, at an event with several, the checkpoint. */
 export function GateFields({eventId, gateNames, input, onChange}: GateFieldsProps) {
   const {t} = useTranslation();
-  const checkpoints = useCheckpoints(eventId).data?.items ?? [];
+  const {items: checkpoints = [], orderCheckpoint} = useCheckpoints(eventId).data ?? {};
   const subEvents = useSubEventSummaries(eventId);
   const [openSheet, setOpenSheet] = useState<'gate' | 'checkpoint'>();
   const closeSheet = () => setOpenSheet(undefined);
@@ -34,7 +34,11 @@ export function GateFields({eventId, gateNames, input, onChange}: GateFieldsProp
     title: name,
     caption: subEvents.find(subEvent => subEvent.id === subEventId)?.title,
   }));
-  const choices = subEvents.length > 1 ? [defaultChoice, ...checkpointChoices] : checkpointChoices;
+  const choices: Choice[] = [
+    ...(subEvents.length > 1 ? [defaultChoice] : []),
+    ...checkpointChoices,
+    ...(orderCheckpoint ? [{value: orderCheckpoint.id, title: orderCheckpoint.name}] : []),
+  ];
   const selectedChoice = choices.find(({value}) => value === input.checkpointId) ?? choices[0];
 
   const gateField = (

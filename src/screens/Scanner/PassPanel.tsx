@@ -1,0 +1,24 @@
+import type {PanelProps} from './panelProps';
+import {ResultDetails} from './result/ResultDetails';
+import {ResultPanel} from './result/ResultPanel';
+import {describeResult} from './result/resultText';
+import {ToolPanel} from './ToolPanel';
+import type {Scanning} from './useScanning';
+
+export function PassPanel({scanning, ...props}: PanelProps & {scanning: Scanning}) {
+  const {checkpoint, result, purchases} = scanning;
+  if (!result) {
+    return <ToolPanel {...props} checkpoint={checkpoint} />;
+  }
+  return (
+    <ResultPanel
+      key={scanning.resultCount}
+      {...props}
+      checkpoint={checkpoint}
+      kind={result.kind}
+      text={describeResult(result, checkpoint, {hasPurchases: purchases.length > 0})}
+      onDismiss={scanning.clearResult}>
+      <ResultDetails {...props} result={result} scanning={scanning} />
+    </ResultPanel>
+  );
+}

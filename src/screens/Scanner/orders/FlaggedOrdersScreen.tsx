@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCollectionConflicts} from '../../../api/checkIns';
+import type {Schemas} from '../../../api/types';
+import {Avatar} from '../../../components/graphics/Avatar';
+import {Card} from '../../../components/layout/Card';
+import {Divider} from '../../../components/layout/Divider';
+import {EventHeader} from '../../../components/layout/EventHeader';
+import {Screen} from '../../../components/layout/Screen';
+import {ListRow} from '../../../components/lists/ListRow';
+import {PagedList} from '../../../components/lists/PagedList';
+import {EmptyState} from '../../../components/states/EmptyState';
+import type {Scan} from '../../../db/scan';
+import type {ScreenProps} from '../../../navigation/types';
+import {formatOrderNumber, getBuyerName} from '../../Shop/orderLabels';
+import {ConflictScans} from '../gates/ConflictScans';
+import {UndoScanDialog} from '../gates/UndoScanDialog';
+import {formatOrderScan} from './orderText';
+
+export function FlaggedOrdersScreen({route}: ScreenProps<'FlaggedOrders'>) {
+  const {eventId} = route.params;
+  const {t} = useTranslation();
+  const conflicts = useCollectionConflicts(eventId);
+  const [selectedScan, setSelectedScan] = useState<Scan>();
+  return (
+    <Screen header={<EventHeader eventId={eventId} title={t('scanner.flaggedOrders.title')} />}>
+      <PagedList
+        query={conflicts}
+        separator="gap"
+        renderItem={conflict => <FlaggedOrderCard conflict={conflict} onUndo={setSelectedScan} />}
+        empty={
+          <EmptyState
+            illustration="guests"
+            title={t('scanner.gates.noConflictsTitle')}
+            message={t('scanner.flaggedOrders.empty')}
+          />
+        }
+      />
+      {selectedScan && (
+        <UndoScanDialog
+          eventId={eventId}
+          scan={selectedScan}
+          onClose={() => setSelectedScan(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface FlaggedOrderCardProps {
+  conflict: Schemas['CollectionConflict'];
+  onUndo: (scan: Scan) => void;
+}
+
+function FlaggedOrderCard({conflict, onUndo}: FlaggedOrderCardProps) {
+  const {t} = useTranslation();
+  const name = getBuyerName(conflict);
+  return (
+    <Card hasRows>
+      <ListRow
+        overline={formatOrderNumber(conflict)}
+        title={name}
+        caption={t(`scanner.flaggedOrders.kinds.${conflict.kind}`)}
+        captionColor={conflict.kind === 'collected_after_refund' ? 'error' : 'warning'}
+        leading={<Avatar name={name} />}
+      />
+      <Divider />
+      <ConflictScans conflict={conflict} formatScan={formatOrderScan} onUndo={onUndo} />
+    </Card>
+  );
+}
