@@ -520,7 +520,7 @@ paths:
       operationId: updateCheckpoint
       summary: Edit a checkpoint
       description: >-
-        Its kind and sub-event are fixed while it has admitted anyone (409 `checkpoint_in_use`). An entry follows its sub-event (409 `entry_checkpoint`).
+        Its kind and sub-event are fixed while it has admitted anyone (409 `checkpoint_in_use`). An entry follows its sub-event (409 `entry_checkpoint`), and the order checkpoint is fixed (409 `order_checkpoint`).
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/CheckpointId'
@@ -549,6 +549,21 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/ClosingAccountLink'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/collection-conflicts:
+    get:
+      operationId: listCollectionConflicts
+      summary: List the orders that were handed over twice, after a refund or with a balance
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of orders, most recently scanned first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CollectionConflictPage'}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/command-center:
     get:
@@ -1894,6 +1909,26 @@ paths:
         - {name: deviceId, in: path, required: true, schema: {type: string, format: uuid}}
       responses:
         '204': {description: The phone no longer affects the event's health.}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/scanner-orders:
+    get:
+      operationId: getScannerOrders
+      summary: Download the shop orders that changed after a version, for scanning offline
+      description: >-
+        Repeat the request with the returned `version` and `guestVersion`: at once while `hasMore` is true, and later when the topic `collection` changes. A page covers at most 1,000 changes of each kind.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: afterVersion, in: query, schema: {type: integer, format: int64, minimum: 0}}
+        - name: afterGuestVersion
+          in: query
+          description: Adds the orders of the guests who changed after this version, because their `guestId` can have changed.
+          schema: {type: integer, format: int64, minimum: 0}
+      responses:
+        '200':
+          description: The changed orders.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ScannerOrderList'}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/seating:
     get:
@@ -4253,6 +4288,7 @@ components:
       required: [items, nextCursor]
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Checkpoint'}}
+        orderCheckpoint: {$ref: '#/components/schemas/OrderCheckpoint'}
         nextCursor: {type: string, nullable: true, description: Always null.}
     ChoiceTotal:
       type: object
@@ -4275,6 +4311,22 @@ components:
         email: {title: Email, type: string, maxLength: 254}
         code: {title: The code, type: string, pattern: '^[0-9]{6}$'}
     CollectionAddress: {title: The collection address, type: string, maxLength: 200}
+    CollectionConflict:
+      type: object
+      required: [id, number, buyerName, kind, scans]
+      properties:
+        id: {type: string, format: uuid, description: The order's id.}
+        number: {type: integer}
+        buyerName: {type: string}
+        kind: {$ref: '#/components/schemas/CollectionConflictKind'}
+        scans: {type: array, items: {$ref: '#/components/schemas/GuestScan'}}
+    CollectionConflictKind: {type: string, enum: [collected_after_refund, collected_twice, collected_owing]}
+    CollectionConflictPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/CollectionConflict'}}
+        nextCursor: {type: string, nullable: true}
     CollectionPoint:
       type: object
       required: [address, times, productNames]
@@ -5287,6 +5339,13 @@ components:
         offer: {$ref: '#/components/schemas/ReceivedOffer'}
         balanceKobo: {type: integer, format: int64, description: Pending plus available.}
         refusal: {type: string, description: 'Why the offer cannot be accepted now, written for its recipient.'}
+    OrderCheckpoint:
+      type: object
+      description: The checkpoint at which shop orders are handed over. Absent until the event has an order.
+      required: [id, name]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
     OrderDeadline: {title: The order deadline, type: string, format: date-time}
     OrderPayment:
       type: object
@@ -5975,7 +6034,10 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/ScanConflict'}}
         nextCursor: {type: string, nullable: true}
-    ScanStatus: {type: string, enum: [checked_in, duplicate, revoked, not_eligible, invalid]}
+    ScanStatus:
+      type: string
+      description: Only the scan of an order is `owing` or `partly_refunded`. It makes the order collected, and flags it.
+      enum: [checked_in, duplicate, revoked, not_eligible, invalid, owing, partly_refunded]
     ScanUpload:
       type: object
       additionalProperties: false
@@ -5986,7 +6048,8 @@ components:
         guestId:
           type: string
           format: uuid
-          description: Replaces `passCode`, so that a device's queue need not store pass codes.
+          description: >-
+            Replaces `passCode`, so that a device's queue need not store pass codes. At the order checkpoint it is the order's id.
         passCode:
           type: string
           x-go-type-skip-optional-pointer: true
@@ -6001,7 +6064,7 @@ components:
           type: integer
           minimum: 1
           maximum: 10000
-          description: Absent means the whole party.
+          description: Absent means the whole party. At the order checkpoint it is the number of units handed over.
         voidedAt:
           type: string
           format: date-time
@@ -6072,11 +6135,47 @@ components:
         signingKey: {type: string, description: The caller's own 32-byte key for scan signatures in hex.}
         subEvents: {type: array, items: {$ref: '#/components/schemas/ScannerSubEvent'}, description: Complete on every page.}
         checkpoints: {type: array, items: {$ref: '#/components/schemas/Checkpoint'}, description: Complete on every page.}
+        orderCheckpoint: {$ref: '#/components/schemas/OrderCheckpoint'}
         guests: {type: array, items: {$ref: '#/components/schemas/ScannerGuest'}}
         version: {type: integer, format: int64, description: Every change up to this version has been returned.}
         hasMore: {type: boolean}
         serverTime: {type: string, format: date-time}
         restriction: {$ref: '#/components/schemas/Restriction'}
+    ScannerOrder:
+      type: object
+      description: It has no amount, token or full contact.
+      required: [id, number, name, status, lines, scans]
+      properties:
+        id: {type: string, format: uuid}
+        number: {type: integer}
+        name: {type: string, description: The buyer's name. Empty once they have deleted their account.}
+        phoneSuffix: {type: string, description: The last four digits.}
+        guestId: {type: string, format: uuid, description: "The buyer's entry on the guest list, or else one with the buyer's phone."}
+        status: {$ref: '#/components/schemas/ScannerOrderStatus'}
+        lines: {type: array, items: {$ref: '#/components/schemas/ScannerOrderLine'}, description: The units that are not refunded.}
+        scans: {type: array, items: {$ref: '#/components/schemas/GuestScan'}}
+    ScannerOrderLine:
+      type: object
+      required: [productId, productName, variantName, quantity]
+      properties:
+        productId: {type: string, format: uuid}
+        productName: {type: string}
+        variantName: {type: string}
+        quantity: {type: integer}
+    ScannerOrderList:
+      type: object
+      required: [orders, imageUrls, version, guestVersion, hasMore, serverTime]
+      properties:
+        orders: {type: array, items: {$ref: '#/components/schemas/ScannerOrder'}}
+        imageUrls: {type: object, additionalProperties: {type: string}, description: By product id. Complete on every page.}
+        version: {type: integer, format: int64, description: Every change to an order up to this version has been returned.}
+        guestVersion: {type: integer, format: int64}
+        hasMore: {type: boolean}
+        serverTime: {type: string, format: date-time}
+    ScannerOrderStatus:
+      type: string
+      description: An order's scans say whether it is collected.
+      enum: [paid, owing, cancelled]
     ScannerSubEvent:
       type: object
       required: [id, title, startAt, endAt, hasTables, isForEveryone, groupNames, tierIds]
@@ -6854,7 +6953,7 @@ components:
       type: string
       description: >-
         A part of an event's data. The response to a write lists the topics that it changed, separated by commas, in its `Changed-Topics` header.
-      enum: [announcements, checkins, event, gifts, guests, registry, shop, spray, staff, tickets, vendors, wallet]
+      enum: [announcements, checkins, collection, event, gifts, guests, registry, shop, spray, staff, tickets, vendors, wallet]
     TransactionFilter: {title: The filter, type: string, enum: [spray, contribution, registry, ticket, shop, refund, payout]}
     TransactionKind:
       type: string

@@ -19,7 +19,7 @@ type scan struct {
 	CheckpointID uuid.UUID
 	// One of GuestID and OrderID is set, unless Status is invalid.
 	GuestID       *uuid.UUID
-	OrderID *uuid.UUID
+	OrderID       *uuid.UUID
 	UserID        uuid.UUID
 	DeviceID      string
 	Status        api.ScanStatus

@@ -30,7 +30,7 @@ type scanBatch struct {
 	orderCheckpointID uuid.UUID
 
 	log         *scanLog
-	orders orderLog
+	orders      orderLog
 	scansByID   map[uuid.UUID]*scan
 	signersByID map[uuid.UUID]events.Checker
 }

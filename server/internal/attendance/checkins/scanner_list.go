@@ -47,16 +47,16 @@ func (s *Service) GetScannerList(ctx context.Context, access events.Access, para
 	}
 
 	return api.ScannerList{
-		EventSecret: hex.EncodeToString(event.Secret),
-		SigningKey:  hex.EncodeToString(deriveSigningKey(s.AuthSecret, event.ID, access.User.ID)),
-		SubEvents:   database.MapRows(event.ListSubEvents(), toScannerSubEvent),
-		Checkpoints: database.MapRows(checkpoints.listForPasses(), toCheckpointResponse),
+		EventSecret:     hex.EncodeToString(event.Secret),
+		SigningKey:      hex.EncodeToString(deriveSigningKey(s.AuthSecret, event.ID, access.User.ID)),
+		SubEvents:       database.MapRows(event.ListSubEvents(), toScannerSubEvent),
+		Checkpoints:     database.MapRows(checkpoints.listForPasses(), toCheckpointResponse),
 		OrderCheckpoint: checkpoints.findOrderCheckpoint(),
-		Guests:      delta.Guests,
-		Version:     delta.Version,
-		HasMore:     hasMore,
-		ServerTime:  s.Clock.Now(),
-		Restriction: event.FindRestriction(api.EventActionRecordScans),
+		Guests:          delta.Guests,
+		Version:         delta.Version,
+		HasMore:         hasMore,
+		ServerTime:      s.Clock.Now(),
+		Restriction:     event.FindRestriction(api.EventActionRecordScans),
 	}, nil
 }
 

@@ -18,6 +18,6 @@ type Service struct {
 	Events     *events.Service
 	Guests     *guests.Service
 	// LockOrders and SaveCollections are supplied by the owner of shop orders, which imports this package.
-	LockOrders OrderLocker
+	LockOrders      OrderLocker
 	SaveCollections CollectionSaver
 }

@@ -126,7 +126,9 @@ func TestConcurrentChangesEachGetAVersion(t *testing.T) {
 	actual := f.downloadAfter(func() {
 		var writers sync.WaitGroup
 		for index := range orderCount {
-			writers.Go(func() { assert.NoError(t, f.DB.Exec("UPDATE orders SET buyer_name = '' WHERE number = ?", 1001+index).Error) })
+			writers.Go(func() {
+				assert.NoError(t, f.DB.Exec("UPDATE orders SET buyer_name = '' WHERE number = ?", 1001+index).Error)
+			})
 		}
 		writers.Wait()
 	})

@@ -30,5 +30,5 @@ type Service struct {
 	Payments  *payments.Service
 	Buyers    *buyers.Service
 	Orders    *orders.Service
-	Checkins *checkins.Service
+	Checkins  *checkins.Service
 }

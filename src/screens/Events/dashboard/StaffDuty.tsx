@@ -42,7 +42,7 @@ function EndedGate({eventId, reason}: {eventId: string; reason: string}) {
   const navigation = useNavigation();
   const orderCheckpoint = useCheckpoints(eventId).data?.orderCheckpoint;
   const collectAction = {
-    label: t('scanner.orders.open'),
+    label: t('shop.orders.scan'),
     icon: ScanLine,
     onPress: () => navigation.navigate('Scanner', {eventId, collectsOrders: true}),
   };

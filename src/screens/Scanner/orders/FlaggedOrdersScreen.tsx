@@ -17,7 +17,7 @@ import {ConflictScans} from '../gates/ConflictScans';
 import {UndoScanDialog} from '../gates/UndoScanDialog';
 import {formatOrderScan} from './orderText';
 
-export function FlaggedOrdersScreen({route}: ScreenProps<'FlaggedOrders'>) {
+export function FlaggedOrdersScreen({route, navigation}: ScreenProps<'FlaggedOrders'>) {
   const {eventId} = route.params;
   const {t} = useTranslation();
   const conflicts = useCollectionConflicts(eventId);
@@ -27,7 +27,13 @@ export function FlaggedOrdersScreen({route}: ScreenProps<'FlaggedOrders'>) {
       <PagedList
         query={conflicts}
         separator="gap"
-        renderItem={conflict => <FlaggedOrderCard conflict={conflict} onUndo={setSelectedScan} />}
+        renderItem={conflict => (
+          <FlaggedOrderCard
+            conflict={conflict}
+            onOpen={() => navigation.navigate('OrderDetails', {eventId, orderId: conflict.id})}
+            onUndo={setSelectedScan}
+          />
+        )}
         empty={
           <EmptyState
             illustration="guests"
@@ -49,10 +55,11 @@ export function FlaggedOrdersScreen({route}: ScreenProps<'FlaggedOrders'>) {
 
 interface FlaggedOrderCardProps {
   conflict: Schemas['CollectionConflict'];
+  onOpen: () => void;
   onUndo: (scan: Scan) => void;
 }
 
-function FlaggedOrderCard({conflict, onUndo}: FlaggedOrderCardProps) {
+function FlaggedOrderCard({conflict, onOpen, onUndo}: FlaggedOrderCardProps) {
   const {t} = useTranslation();
   const name = getBuyerName(conflict);
   return (
@@ -63,6 +70,8 @@ function FlaggedOrderCard({conflict, onUndo}: FlaggedOrderCardProps) {
         caption={t(`scanner.flaggedOrders.kinds.${conflict.kind}`)}
         captionColor={conflict.kind === 'collected_after_refund' ? 'error' : 'warning'}
         leading={<Avatar name={name} />}
+        hasChevron
+        onPress={onOpen}
       />
       <Divider />
       <ConflictScans conflict={conflict} formatScan={formatOrderScan} onUndo={onUndo} />

@@ -19,6 +19,7 @@ import {EmptyState} from '../../../components/states/EmptyState';
 import {useDebouncedValue} from '../../../utils/useDebouncedValue';
 import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
 import {toPluralValues} from '../../Guests/guestLabels';
+import {FlaggedOrdersNotice} from '../../Scanner/orders/FlaggedOrdersNotice';
 import {getShopActions} from '../allowedActions';
 import {OrderRow} from './OrderRow';
 import {RemindOwingSheet} from './RemindOwingSheet';
@@ -67,6 +68,7 @@ export function OrdersView({event, totals, initialFilter, header, tabs}: OrdersV
     <>
       {tabs}
       <RestrictionNotice restriction={findRestriction(event, 'settle_orders')} />
+      {!isSearching && <FlaggedOrdersNotice eventId={event.id} />}
       {!isSearching && !hasFailed && <TotalsCard totals={totals} themeColor={event.themeColor} />}
       <SearchField label={t('shop.orders.search')} value={searchText} onChange={setSearchText} />
       {!isSearching && (
