@@ -3,6 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {GuestSegment} from '../api/guests';
 import type {AudienceChoice} from '../api/messages';
 import type {EventDetails} from '../api/relativeSchedule';
+import type {TransferSource} from '../api/ticketTransfers';
 import type {Schemas} from '../api/types';
 
 export type TabRoutes = {
@@ -149,6 +150,7 @@ export type StackRoutes = {
     inviteToken?: string;
   };
   TicketOrder: {paymentId: string};
+  TransferTicket: {source: TransferSource; holderName: string; tierName?: string};
 
   AddUsher: {eventId: string};
   ScanGateCode: undefined;

@@ -52,6 +52,18 @@ func (s *seeder) seedTickets() {
 	s.organizer.PostTicketRefund(fair, s.organizer.ListTickets(workshop)[0]).RequireSuccess()
 
 	s.payForPurchase(s.guest.PostTicketOrder(workshop, apiclient.JSON{"buyerName": guestLogin.Name, "buyerPhone": guestLogin.Phone}))
+	s.seedCompanyOrder(fair, workshop)
+}
+
+// seedCompanyOrder buys tickets for two colleagues, and transfers the second one.
+func (s *seeder) seedCompanyOrder(event api.Event, tier api.TicketTier) {
+	response := s.guest.PostTicketOrder(tier, apiclient.JSON{
+		"quantity": 2, "buyerName": guestLogin.Name, "buyerPhone": guestLogin.Phone, "companyName": "Indigo House Textiles Ltd",
+		"attendeeNames": []string{"Amina Gambo", "Ebere Udoh"}, "attendeeContacts": []string{"amina.gambo@example.com", "+2348055550201"},
+	})
+	s.payForPurchase(response)
+	pass := s.guest.ListPasses(apiclient.Decode[api.Checkout](response))[1]
+	s.organizer.PostTicketTransfer(event, api.Ticket{ID: pass.TicketID, GuestID: pass.GuestID}, nil).RequireSuccess()
 }
 
 // buildSampleOrder returns the order of a family that shares a surname.

@@ -5,10 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useIsOnline} from '../../api/connectivity';
 import type {Schemas} from '../../api/types';
-import {Card} from '../../components/layout/Card';
-import {DetailRow} from '../../components/lists/DetailRow';
-import {DividedRows} from '../../components/layout/Divider';
-import {FittedNumber} from '../../components/text/FittedNumber';
 import {ErrorNotice, Notice} from '../../components/indicators/Notice';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {Skeleton} from '../../components/states/Skeleton';
@@ -17,10 +13,9 @@ import {TextButton} from '../../components/buttons/TextButton';
 import {showErrorToast, showSuccessToast} from '../../components/overlays/Toast';
 import {spacing} from '../../constants/layout';
 import {useDevice} from '../../context/services';
-import {formatDateTimeWithYear} from '../../utils/dates';
-import {formatNaira} from '../../utils/money';
 import {useVoiceOverAnnouncement} from '../../utils/useVoiceOverAnnouncement';
 import {OutcomeBadge} from './OutcomeBadge';
+import {PaymentDetails} from './PaymentDetails';
 import {isCheckoutClosed, type PaymentOutcome} from './paymentOutcome';
 
 interface PaymentStatusProps {
@@ -78,33 +73,6 @@ function getMessageKey(outcome: PaymentOutcome, payment?: Schemas['Payment']) {
   return `checkout.messages.${outcome}` as const;
 }
 
-function PaymentDetails({payment}: {payment: Schemas['Payment']}) {
-  const {t} = useTranslation();
-  return (
-    <Card variant="muted" hasRows>
-      <DividedRows>
-        <View style={styles.amount}>
-          <FittedNumber variant="headingLarge" align="center">
-            {formatNaira(payment.amountKobo)}
-          </FittedNumber>
-        </View>
-        <DetailRow label={t('checkout.details.kind')} value={t(`checkout.kinds.${payment.kind}`)} />
-        {payment.purpose ? (
-          <DetailRow label={t('checkout.details.purpose')} value={payment.purpose} />
-        ) : null}
-        <DetailRow label={t('checkout.details.event')} value={payment.eventTitle} />
-        {payment.hostName ? (
-          <DetailRow label={t('checkout.details.host')} value={payment.hostName} />
-        ) : null}
-        <DetailRow
-          label={t('checkout.details.date')}
-          value={formatDateTimeWithYear(payment.completedAt ?? payment.createdAt)}
-        />
-      </DividedRows>
-    </Card>
-  );
-}
-
 function ReceiptLink({outcome, url}: {outcome: PaymentOutcome; url: string}) {
   const {t} = useTranslation();
   const {sharing} = useDevice();
@@ -134,5 +102,4 @@ function ReceiptLink({outcome, url}: {outcome: PaymentOutcome; url: string}) {
 const styles = StyleSheet.create({
   content: {justifyContent: 'center'},
   texts: {maxWidth: 290, alignSelf: 'center', gap: spacing.xs, marginBottom: spacing.xs},
-  amount: {paddingVertical: spacing.lg},
 });

@@ -11,6 +11,10 @@ import {createSubmitHandler} from '../../components/forms/createSubmitHandler';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
 import {emptyContactValues, selectContact} from '../../components/forms/FormContactField';
 import {FormError} from '../../components/forms/FormError';
+import {
+  FormRecipientFields,
+  type RecipientValues,
+} from '../../components/forms/FormRecipientFields';
 import {Notice} from '../../components/indicators/Notice';
 import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
 import {showSuccessToast} from '../../components/overlays/Toast';
@@ -19,7 +23,6 @@ import {useFreshCode} from '../Auth/useFreshCode';
 import {formatContact} from './formatContact';
 import {HandoverEffects} from './HandoverEffects';
 import {HandoverFrame} from './HandoverFrame';
-import {RecipientFields, type RecipientValues} from './RecipientFields';
 import {RoleChangeCard} from './RoleChangeCard';
 
 interface OfferFormProps {
@@ -75,7 +78,7 @@ export function OfferForm({eventId, handover, notices}: OfferFormProps) {
           />
         )}
         <RoleChangeCard firstName={firstName} />
-        <RecipientFields form={form} />
+        <FormRecipientFields form={form} nameLabel={t('handover.form.name')} isNameOptional />
         <FormError control={form.control} />
         <HandoverEffects handover={handover} firstName={firstName} />
         <Notice

@@ -1,10 +1,13 @@
+import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MailOpen from 'lucide-react-native/icons/mail-open';
+import Ticket from 'lucide-react-native/icons/ticket';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {usePass} from '../../api/invitations';
 import {getPassState, hasPass} from '../../api/passes';
 import {useKeepPasses} from '../../api/savedPasses';
+import {Button} from '../../components/buttons/Button';
 import {Header} from '../../components/layout/Header';
 import {Icon} from '../../components/graphics/Icon';
 import {Screen} from '../../components/layout/Screen';
@@ -41,6 +44,7 @@ export function PassScreen({navigation, route}: ScreenProps<'Pass'>) {
             chip={<InvitationChip state={getPassState(pass)} />}
           />
           <SavedNote pass={pass} />
+          <TransferButton pass={pass} />
         </>
       );
     }
@@ -87,6 +91,23 @@ function SavedNote({pass}: {pass: Pass}) {
         {t('invitations.pass.saved')}
       </Text>
     </View>
+  );
+}
+
+function TransferButton({pass: {token, state, guest, checkedInSubEventIds = []}}: {pass: Pass}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {name: holderName, ticketTierName: tierName} = guest;
+  if (!tierName || state === 'checked_in' || checkedInSubEventIds.length > 0) {
+    return null;
+  }
+  return (
+    <Button
+      label={t('tickets.transfer.action')}
+      icon={Ticket}
+      variant="onDark"
+      onPress={() => navigation.navigate('TransferTicket', {source: {token}, holderName, tierName})}
+    />
   );
 }
 

@@ -4,6 +4,7 @@ import {OrderSummaryScreen} from './buyer/OrderSummaryScreen';
 import {TicketOrderScreen} from './buyer/TicketOrderScreen';
 import {TicketsScreen} from './host/TicketsScreen';
 import {TierBuyersScreen} from './host/TierBuyersScreen';
+import {TransferTicketScreen} from './TransferTicketScreen';
 
 export const ticketScreens = (
   <>
@@ -12,5 +13,6 @@ export const ticketScreens = (
     <Stack.Screen name="BuyTickets" getComponent={() => BuyTicketsScreen} />
     <Stack.Screen name="OrderSummary" getComponent={() => OrderSummaryScreen} />
     <Stack.Screen name="TicketOrder" getComponent={() => TicketOrderScreen} />
+    <Stack.Screen name="TransferTicket" getComponent={() => TransferTicketScreen} />
   </>
 );

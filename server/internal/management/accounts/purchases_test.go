@@ -78,6 +78,21 @@ func TestDeletionErasesTheContactOfOwnTickets(t *testing.T) {
 	assert.Nil(t, f.Host.ListGuests(f.Event, "")[0].Phone)
 }
 
+func TestDeletionErasesTheCompanyAndAttendeesOfAnUnpaidOrder(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	buyer := createVisitor(f)
+	buyer.OrderTickets(f.Host.CreateTicketTier(f.Event, nil), apiclient.JSON{
+		"companyName": "Kano Mills Ltd", "attendeeNames": []string{"Zainab"}, "attendeeContacts": []string{"zainab@example.com"},
+	})
+
+	buyer.Delete("/me").RequireSuccess()
+
+	var actual string
+	require.NoError(t, f.DB.Raw("SELECT concat(company_name, attendee_contacts) FROM orders, ticket_orders").Row().Scan(&actual))
+	assert.Empty(t, actual)
+}
+
 func TestScannersReceiveTheAnonymizedRequestOfADeletedUser(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)

@@ -18,7 +18,7 @@ func ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error {
 	return subject.ExecuteStatements(tx,
 		`UPDATE order_payments SET void_reason = ''
 		 WHERE void_reason <> '' AND order_id IN (SELECT id FROM orders WHERE event_id IN @hostedEvents)`,
-		`UPDATE orders SET buyer_name = '', buyer_phone = NULL, buyer_email = NULL
+		`UPDATE orders SET buyer_name = '', buyer_phone = NULL, buyer_email = NULL, company_name = ''
 		 WHERE event_id IN @hostedEvents OR id = ANY (ARRAY(SELECT order_id FROM order_payments WHERE payment_id IN @payments))`,
 	)
 }

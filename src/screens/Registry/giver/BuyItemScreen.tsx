@@ -18,11 +18,12 @@ import {Stepper} from '../../../components/inputs/Stepper';
 import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
 import type {ScreenProps} from '../../../navigation/types';
+import {CompanyField} from '../../Checkout/CompanyField';
 import {useInviteToken} from '../../Checkout/useInviteToken';
 import {ItemRow} from '../ItemRow';
 import {GiftFormScreen} from './GiftFormScreen';
 
-type PurchaseValues = GiverValues & {payerEmail: string};
+type PurchaseValues = GiverValues & {payerEmail: string; companyName: string};
 
 export function BuyItemScreen({route}: ScreenProps<'BuyItem'>) {
   const {publicSlug, itemId, guestName} = route.params;
@@ -31,7 +32,7 @@ export function BuyItemScreen({route}: ScreenProps<'BuyItem'>) {
   const createPurchase = useCreatePurchase();
   const inviteToken = useInviteToken();
   const form = useGiverForm<PurchaseValues>(
-    {defaultValues: {...emptyGiverValues, payerEmail: ''}},
+    {defaultValues: {...emptyGiverValues, payerEmail: '', companyName: ''}},
     guestName,
   );
   const [chosenQuantity, setChosenQuantity] = useState(1);
@@ -42,12 +43,16 @@ export function BuyItemScreen({route}: ScreenProps<'BuyItem'>) {
   const amountKobo = item && quantity > 0 ? item.priceKobo * quantity : undefined;
   const quantityLabel = t('registry.item.quantity');
 
-  function startCheckout({payerEmail, ...giver}: PurchaseValues, previousPaymentId?: string) {
+  function startCheckout(
+    {payerEmail, companyName, ...giver}: PurchaseValues,
+    previousPaymentId?: string,
+  ) {
     return createPurchase.mutateAsync({
       publicSlug,
       itemId,
       quantity,
       payerEmail,
+      companyName: companyName || undefined,
       previousPaymentId,
       expectedAmountKobo: amountKobo,
       ...selectGiver(giver, inviteToken),
@@ -101,6 +106,7 @@ export function BuyItemScreen({route}: ScreenProps<'BuyItem'>) {
             hint={t('registry.item.emailHint')}
             isOptional
           />
+          <CompanyField control={form.control} name="companyName" />
         </>
       )}
     </GiftFormScreen>

@@ -54,9 +54,43 @@ test('orders the chosen tier, quantity and names', async () => {
         buyerPhone: '+234 809 000 0001',
         payerEmail: '',
         attendeeNames: ['', 'Zainab Bello'],
+        attendeeContacts: ['', ''],
+        companyName: '',
       },
     ]),
   );
+});
+
+test('sends the contact of an attendee with their ticket', async () => {
+  await renderCatalog();
+  await pressButton('Increase Quantity');
+  await pressButton('Continue');
+
+  await pressButton('Send this pass to them, ticket 2');
+  fireEvent.changeText(screen.getByLabelText('Their phone or email'), 'zainab@example.com');
+  await pressButton('Pay ₦10,000');
+
+  await waitFor(() =>
+    expect(getRequestBodies('post', '/ticket-orders')).toMatchObject([
+      {attendeeContacts: ['', 'zainab@example.com']},
+    ]),
+  );
+});
+
+test('asks for no second contact in an order of one ticket', async () => {
+  await renderCatalog();
+
+  await pressButton('Continue');
+  await screen.findByLabelText('Another name on the pass');
+
+  expect(screen.queryByText('Send this pass to them')).not.toBeOnTheScreen();
+});
+
+test('shows a transferred ticket without its pass', async () => {
+  await renderOrder([{...pass, passCode: undefined, inviteUrl: undefined, isTransferred: true}]);
+
+  expect(await screen.findByText('Transferred')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/QR pass/)).not.toBeOnTheScreen();
 });
 
 test('opens the checkout of an order', async () => {

@@ -2,6 +2,7 @@ import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Schemas} from '../../../api/types';
+import {FormCollapsedField} from '../../../components/forms/FormCollapsedField';
 import {FormTextField} from '../../../components/forms/FormTextField';
 import {inputPresets} from '../../../components/inputs/inputPresets';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
@@ -12,7 +13,13 @@ import {AnswerFields} from '../../Questions/answers/AnswerFields';
 export type BuyerValues = Required<
   Pick<
     Schemas['TicketOrderInput'],
-    'buyerName' | 'buyerPhone' | 'payerEmail' | 'attendeeNames' | 'attendeeAnswers'
+    | 'buyerName'
+    | 'buyerPhone'
+    | 'payerEmail'
+    | 'attendeeNames'
+    | 'attendeeContacts'
+    | 'attendeeAnswers'
+    | 'companyName'
   >
 >;
 
@@ -48,34 +55,52 @@ export function BuyerFields({quantity, questions}: BuyerFieldsProps) {
         hint={t('tickets.summary.contactHint')}
         {...inputPresets.email}
       />
-      <SectionHeader title={t('tickets.summary.attendeesHeading')} />
+      {quantity > 1 && <SectionHeader title={t('tickets.summary.attendeesHeading')} />}
       {Array.from({length: quantity}, (_, index) => (
-        <AttendeeFields key={index} index={index} questions={questions} />
+        <AttendeeFields key={index} index={index} quantity={quantity} questions={questions} />
       ))}
     </>
   );
 }
 
-function AttendeeFields({index, questions}: {index: number; questions: Schemas['Question'][]}) {
+function AttendeeFields({index, quantity, questions}: BuyerFieldsProps & {index: number}) {
   const {t} = useTranslation();
   const {control} = useFormContext<BuyerValues>();
   const buyerName = useWatch({control, name: 'buyerName'});
-  const nameField = (
-    <FormTextField
-      control={control}
-      name={`attendeeNames.${index}`}
-      label={t('tickets.summary.attendee', {number: index + 1})}
-      placeholder={buyerName}
-      isOptional
-      {...inputPresets.name}
-    />
+  const number = index + 1;
+  const fields = (
+    <>
+      <FormTextField
+        control={control}
+        name={`attendeeNames.${index}`}
+        label={
+          quantity > 1 ? t('tickets.summary.attendee', {number}) : t('tickets.summary.onlyAttendee')
+        }
+        placeholder={buyerName}
+        isOptional
+        {...inputPresets.name}
+      />
+      {quantity > 1 && (
+        <FormCollapsedField
+          control={control}
+          name={`attendeeContacts.${index}`}
+          expandButton={{
+            label: t('tickets.summary.sendPass'),
+            accessibilityLabel: t('tickets.summary.sendPassNumbered', {number}),
+          }}
+          label={t('common.recipient.contact')}
+          hint={t('tickets.summary.attendeeContactHint')}
+          {...inputPresets.email}
+        />
+      )}
+    </>
   );
   if (questions.length === 0) {
-    return nameField;
+    return fields;
   }
   return (
     <Card style={styles.card}>
-      {nameField}
+      {fields}
       <AnswerFields name={`attendeeAnswers.${index}`} questions={questions} />
     </Card>
   );

@@ -24,11 +24,19 @@ export function OrderPass({order, pass, number}: OrderPassProps) {
   const {sharing} = useDevice();
 
   if (!pass.passCode) {
+    const isHeldByOther = pass.isTransferred && pass.status === 'valid';
+    const chip = isHeldByOther ? (
+      <StatusChip tone="neutral" label={t('tickets.transfer.transferred')} />
+    ) : (
+      <RefundChip ticket={pass} />
+    );
     return (
       <Card variant="onDark" hasRows>
-        <ListRow title={pass.holderName} trailing={<RefundChip ticket={pass} />} isOnDark />
+        <ListRow title={pass.holderName} trailing={chip} isOnDark />
         <Text color="textOnDarkSecondary" style={styles.lastChild}>
-          {t(`tickets.refund.buyerNotes.${getRefundOutcome(pass)}`)}
+          {isHeldByOther
+            ? t('tickets.transfer.buyerNote')
+            : t(`tickets.refund.buyerNotes.${getRefundOutcome(pass)}`)}
         </Text>
       </Card>
     );

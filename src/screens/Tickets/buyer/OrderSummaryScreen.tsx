@@ -15,6 +15,7 @@ import {Text} from '../../../components/text/Text';
 import {useSession} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
 import {formatPhone} from '../../../utils/text';
+import {CompanyField} from '../../Checkout/CompanyField';
 import {RepeatPaymentGuard} from '../../Checkout/RepeatPaymentGuard';
 import {useCheckoutSubmit} from '../../Checkout/useCheckoutSubmit';
 import {useProductCheckout} from '../../Checkout/useProductCheckout';
@@ -42,6 +43,8 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
       buyerPhone: formatPhone(user?.phone ?? ''),
       payerEmail: user?.email ?? '',
       attendeeNames: Array.from({length: quantity}, () => ''),
+      attendeeContacts: Array.from({length: quantity}, () => ''),
+      companyName: '',
       attendeeAnswers: Array.from({length: quantity}, () => fillAnswers(questions)),
     },
   });
@@ -101,6 +104,7 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
         <FormProvider {...form}>
           <BuyerFields quantity={quantity} questions={questions} />
         </FormProvider>
+        {!isFree && <CompanyField control={form.control} name="companyName" />}
       </ScrollContent>
       <DiscardGuard control={form.control} />
     </Screen>

@@ -21,6 +21,7 @@ interface TicketSheetProps {
   eventId: string;
   ticket: Schemas['Ticket'];
   onRefund: (preview: Schemas['RefundPreview']) => void;
+  onTransfer: () => void;
   onViewOwedRefunds: () => void;
   onClose: () => void;
 }
@@ -29,6 +30,7 @@ export function TicketSheet({
   eventId,
   ticket,
   onRefund,
+  onTransfer,
   onViewOwedRefunds,
   onClose,
 }: TicketSheetProps) {
@@ -36,12 +38,23 @@ export function TicketSheet({
   const overlay = useOverlay(onClose);
   const refundOutcome = getRefundOutcome(ticket);
   const isOwed = refundOutcome === 'failed' || refundOutcome === 'awaiting_funds';
-  const refundButton = (
-    <RefundButton
-      eventId={eventId}
-      ticket={ticket}
-      onRefund={preview => overlay.close(() => onRefund(preview))}
-    />
+  const holderContact = findOwnContact(ticket);
+  const validButtons = (
+    <>
+      {!ticket.checkedInAt && (
+        <Button
+          label={t('tickets.transfer.action')}
+          variant="outline"
+          requiresNetwork
+          onPress={() => overlay.close(onTransfer)}
+        />
+      )}
+      <RefundButton
+        eventId={eventId}
+        ticket={ticket}
+        onRefund={preview => overlay.close(() => onRefund(preview))}
+      />
+    </>
   );
   const owedButton = isOwed && (
     <Button label={t('wallet.owed.viewLabel')} onPress={() => overlay.close(onViewOwedRefunds)} />
@@ -51,13 +64,22 @@ export function TicketSheet({
     <Sheet
       overlay={overlay}
       title={ticket.holderName}
-      footer={ticket.status === 'valid' ? refundButton : owedButton}>
+      footer={ticket.status === 'valid' ? validButtons : owedButton}>
       {refundOutcome !== 'refunded' && (
         <Notice tone="warning" icon={Info} title={t(`tickets.refund.hostNotes.${refundOutcome}`)} />
       )}
       <Card variant="muted" hasRows>
         <DividedRows>
           <DetailRow label={t('tickets.buyers.status')} control={<TicketChip ticket={ticket} />} />
+          {holderContact ? (
+            <DetailRow label={t('tickets.transfer.holderContact')} value={holderContact} />
+          ) : null}
+          {ticket.transferredAt ? (
+            <DetailRow
+              label={t('tickets.transfer.transferred')}
+              value={formatDateTime(ticket.transferredAt)}
+            />
+          ) : null}
           <DetailRow label={t('tickets.buyers.buyer')} value={ticket.buyerName} />
           {ticket.buyerPhone ? (
             <DetailRow label={t('common.contact.phone')} value={formatPhone(ticket.buyerPhone)} />
@@ -71,6 +93,14 @@ export function TicketSheet({
       </Card>
     </Sheet>
   );
+}
+
+/** Returns the holder's contact, unless it is the buyer's. */
+function findOwnContact({holderPhone, holderEmail, buyerPhone, buyerEmail}: Schemas['Ticket']) {
+  if (holderPhone && holderPhone !== buyerPhone) {
+    return formatPhone(holderPhone);
+  }
+  return holderEmail === buyerEmail ? undefined : holderEmail;
 }
 
 type RefundButtonProps = Pick<TicketSheetProps, 'eventId' | 'ticket' | 'onRefund'>;

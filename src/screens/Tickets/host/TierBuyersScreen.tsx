@@ -30,6 +30,11 @@ export function TierBuyersScreen({route, navigation}: ScreenProps<'TierBuyers'>)
   const openOwedRefunds = () => navigation.navigate('OwedRefunds', {eventId});
   const emptyReason = search ? 'noMatch' : 'empty';
 
+  function openTransfer({id: ticketId, guestId, holderName}: Schemas['Ticket']) {
+    const source = {eventId, ticketId, guestId};
+    navigation.navigate('TransferTicket', {source, holderName, tierName: tier?.name});
+  }
+
   return (
     <Screen header={<EventHeader eventId={eventId} title={t('tickets.buyers.title')} />}>
       <PagedList
@@ -67,6 +72,7 @@ export function TierBuyersScreen({route, navigation}: ScreenProps<'TierBuyers'>)
           eventId={eventId}
           ticket={openOverlay.ticket}
           onRefund={preview => setOpenOverlay({...openOverlay, name: 'refund', preview})}
+          onTransfer={() => openTransfer(openOverlay.ticket)}
           onViewOwedRefunds={openOwedRefunds}
           onClose={closeOverlay}
         />

@@ -3,17 +3,13 @@ import {useState} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {TextButton} from '../../components/buttons/TextButton';
-import {
-  emptyContactValues,
-  FormContactField,
-  type ContactValues,
-} from '../../components/forms/FormContactField';
-import {FormTextField} from '../../components/forms/FormTextField';
-import {addDefaultCallingCode} from '../../components/inputs/PhoneField';
-import {useContactPicker} from '../../components/inputs/useContactPicker';
-import {ChoiceSheet} from '../../components/overlays/ChoiceSheet';
-import {Text} from '../../components/text/Text';
+import {TextButton} from '../buttons/TextButton';
+import {emptyContactValues, FormContactField, type ContactValues} from './FormContactField';
+import {FormTextField} from './FormTextField';
+import {addDefaultCallingCode} from '../inputs/PhoneField';
+import {useContactPicker} from '../inputs/useContactPicker';
+import {ChoiceSheet} from '../overlays/ChoiceSheet';
+import {Text} from '../text/Text';
 import {spacing} from '../../constants/layout';
 import type {PickedContact} from '../../device/types';
 
@@ -29,13 +25,19 @@ function convertToValues({name, emails}: PickedContact, address: string): Recipi
     : {...emptyContactValues, name, phone: addDefaultCallingCode(address)};
 }
 
-/** The new host's name and contact, typed or picked from the phone's contacts. */
-export function RecipientFields({form}: {form: UseFormReturn<RecipientValues>}) {
+interface FormRecipientFieldsProps {
+  form: UseFormReturn<RecipientValues>;
+  nameLabel: string;
+  isNameOptional?: boolean;
+}
+
+/** A person's name and contact, typed or picked from the phone's contacts. */
+export function FormRecipientFields({form, nameLabel, isNameOptional}: FormRecipientFieldsProps) {
   const {t} = useTranslation();
   const [ambiguousContact, setAmbiguousContact] = useState<PickedContact>();
   const [fillCount, setFillCount] = useState(0);
   const {pickContact, deniedNotice} = useContactPicker(
-    t('handover.form.contactsDenied'),
+    t('common.recipient.contactsDenied'),
     contact => {
       const addresses = listAddresses(contact);
       if (addresses.length > 1) {
@@ -56,14 +58,14 @@ export function RecipientFields({form}: {form: UseFormReturn<RecipientValues>}) 
       <FormTextField
         control={form.control}
         name="name"
-        label={t('handover.form.name')}
+        label={nameLabel}
         autoCapitalize="words"
         autoCorrect={false}
-        isOptional
+        isOptional={isNameOptional}
       />
       <View style={styles.labelRow}>
         <Text weight="semibold" style={styles.label}>
-          {t('handover.form.contact')}
+          {t('common.recipient.contact')}
         </Text>
         {!deniedNotice && (
           <TextButton
@@ -78,7 +80,7 @@ export function RecipientFields({form}: {form: UseFormReturn<RecipientValues>}) 
       <FormContactField key={fillCount} control={form.control} />
       {ambiguousContact && (
         <ChoiceSheet
-          title={t('handover.form.chooseAddress')}
+          title={t('common.recipient.chooseAddress')}
           choices={listAddresses(ambiguousContact).map(address => ({
             value: address,
             title: address,
