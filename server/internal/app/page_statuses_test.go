@@ -32,8 +32,6 @@ var guestPages = []guestPage{
 	{"POST /i/:token/answers", api.EventActionReply, true},
 	{"GET /i/:token/calendar.ics", api.EventActionShowToGuests, true},
 	{"GET /i/:token/pass.png", api.EventActionScan, true},
-	{"GET /i/:token/transfer", api.EventActionScan, false},
-	{"POST /i/:token/transfer", api.EventActionScan, false},
 	{"GET /i/:token/spray", api.EventActionSpray, true},
 	{"GET /i/:token/gifts", api.EventActionGive, true},
 	{"GET /i/:token/tickets", api.EventActionSellTickets, true},
@@ -81,6 +79,8 @@ var guestPages = []guestPage{
 	{"GET /p/:paymentId/cancel", api.EventActionIssueTickets, false},
 	{"GET /p/:paymentId/return", api.EventActionIssueTickets, false},
 	{"GET /p/:id/tickets", api.EventActionScan, false},
+	{"GET /i/:token/transfer", api.EventActionScan, false},
+	{"POST /i/:token/transfer", api.EventActionScan, false},
 
 	// These work in every status.
 	{route: "GET /p/:id/notes"},

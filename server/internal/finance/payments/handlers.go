@@ -26,6 +26,7 @@ func (h Handler) GetPayment(ctx context.Context, request api.GetPaymentRequestOb
 		return nil, err
 	}
 	response.HostName, response.Purpose = text.ToOptional(details.HostName), text.ToOptional(details.Purpose)
+	response.Order = details.Order
 	originPath, err := h.Service.FindOriginPath(ctx, receipt.Payment)
 	if originPath != "" {
 		response.OriginURL = new(h.Service.PublicURL + originPath)
