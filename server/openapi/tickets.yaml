@@ -127,6 +127,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Id'
         - { name: inviteToken, in: query, schema: { type: string, maxLength: 100 } }
+        - { name: discountCode, in: query, schema: { $ref: '#/components/schemas/EnteredDiscountCode' } }
       responses:
         '200':
           description: The event and its tiers.
@@ -189,6 +190,7 @@ components:
         quantity: { $ref: '#/components/schemas/TicketTierQuantity' }
         salesStart: { title: The sales start, type: string, format: date-time }
         salesEnd: { title: The sales end, type: string, format: date-time }
+        isHidden: { type: boolean, description: Shows and sells the tier only with a discount code that names it. }
     TicketTierChanges:
       type: object
       additionalProperties: false
@@ -200,6 +202,7 @@ components:
         salesStart: { title: The sales start, type: string, format: date-time }
         salesEnd: { title: The sales end, type: string, format: date-time }
         clearSalesWindow: { type: boolean, description: Removes the stored times before `salesStart` and `salesEnd` apply. }
+        isHidden: { type: boolean }
         isArchived: { type: boolean }
     TicketTierStatus:
       type: string
@@ -220,6 +223,11 @@ components:
         salesStart: { type: string, format: date-time }
         salesEnd: { type: string, format: date-time }
         status: { $ref: '#/components/schemas/TicketTierStatus' }
+        isHidden: { type: boolean }
+        discountedPriceKobo:
+          type: integer
+          format: int64
+          description: The price with the catalog's code. Only for a tier that the code unlocks or makes cheaper, whose order sends that code.
         maxOrderQuantity: { type: integer, description: Zero when the tier takes no orders. }
         revenueKobo: { type: integer, format: int64, description: The price paid for the tickets that are not refunded. Only in ticket sales. }
         subEvents:
@@ -260,7 +268,10 @@ components:
         status: { $ref: '#/components/schemas/TicketStatus' }
         isDisputed: { type: boolean, description: 'The status is `refunded` for now, and `valid` again if the dispute is won.' }
         refundStatus: { $ref: '#/components/schemas/RefundStatus' }
-        priceKobo: { type: integer, format: int64 }
+        priceKobo: { type: integer, format: int64, description: What was paid. }
+        discountCode: { type: string, description: The code that the ticket was bought with. }
+        isComplimentary: { type: boolean }
+        inviteUrl: { type: string, description: The pass of a valid complimentary ticket. }
         holderName: { type: string }
         holderPhone: { type: string }
         holderEmail: { type: string }
@@ -288,6 +299,8 @@ components:
       properties:
         event: { $ref: '#/components/schemas/Event' }
         tiers: { type: array, items: { $ref: '#/components/schemas/TicketTier' } }
+        discount: { $ref: '#/components/schemas/AppliedDiscount' }
+        discountError: { type: string, description: Why `discountCode` was refused. The tiers are then those without a code. }
         needsApproval: { type: boolean, description: The host must approve the caller before an order. }
         guestName: { type: string, description: The caller's name on the guest list. A ticket in that name joins their entry. }
         questions: { $ref: '#/components/schemas/AskedQuestions' }
@@ -302,6 +315,7 @@ components:
         buyerPhone: { title: Phone number, type: string, maxLength: 40 }
         payerEmail: { title: Email, type: string, maxLength: 254 }
         inviteToken: { title: The invitation link, type: string, maxLength: 100 }
+        discountCode: { $ref: '#/components/schemas/EnteredDiscountCode' }
         previousPaymentId: { $ref: '#/components/schemas/PreviousPaymentId' }
         expectedAmountKobo: { $ref: '#/components/schemas/ExpectedAmount' }
         attendeeNames:

@@ -69,6 +69,7 @@ var ownerByTable = map[string]string{
 	"products":           "sales/shop",
 	"product_variants":   "sales/shop",
 	"order_versions":     "sales/shop",
+	"discount_codes":     "sales/discounts",
 	"ticket_tiers":       "sales/tickets",
 	"ticket_orders":      "sales/tickets",
 	"tickets":            "sales/tickets",

@@ -52,6 +52,7 @@ func (s *seeder) seedTickets() {
 	s.organizer.PostTicketRefund(fair, s.organizer.ListTickets(workshop)[0]).RequireSuccess()
 
 	s.payForPurchase(s.guest.PostTicketOrder(workshop, apiclient.JSON{"buyerName": guestLogin.Name, "buyerPhone": guestLogin.Phone}))
+	s.seedDiscounts(fair, workshop)
 	s.seedCompanyOrder(fair, workshop)
 }
 

@@ -41,6 +41,7 @@ import (
 	"ariya/internal/outreach/invitations"
 	"ariya/internal/outreach/invitelinks"
 	"ariya/internal/outreach/whatsappqueues"
+	"ariya/internal/sales/discounts"
 	"ariya/internal/sales/shop"
 	"ariya/internal/sales/tickets"
 )
@@ -58,6 +59,7 @@ type (
 	checkinsHandler      = checkins.Handler
 	closingHandler       = closingaccount.Handler
 	deliveriesHandler    = deliveries.Handler
+	discountsHandler     = discounts.Handler
 	discoverHandler      = discover.Handler
 	emceeHandler         = emcee.Handler
 	eventsHandler        = events.Handler
@@ -105,6 +107,7 @@ type apiHandler struct {
 	checkinsHandler
 	closingHandler
 	deliveriesHandler
+	discountsHandler
 	discoverHandler
 	emceeHandler
 	eventsHandler
@@ -152,6 +155,7 @@ func createAPIHandler(r *resources, s *services) apiHandler {
 		checkinsHandler:      checkins.Handler{Service: s.checkins},
 		closingHandler:       closingaccount.Handler{Service: s.closing},
 		deliveriesHandler:    deliveries.Handler{Service: s.deliveries},
+		discountsHandler:     discounts.Handler{Service: s.discounts},
 		discoverHandler:      discover.Handler{Service: s.discover},
 		emceeHandler:         emcee.Handler{Service: s.emcee},
 		eventsHandler:        events.Handler{Service: s.events},

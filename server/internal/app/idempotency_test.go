@@ -32,6 +32,7 @@ type createFunc func(t *testing.T, f testserver.EventFixture, host apiclient.Cli
 var createsByOperationID = map[string]createFunc{
 	"AddGuest":           postToEvent("/guests", apiclient.JSON{"name": "Bísí"}),
 	"AddStaff":           postToEvent("/staff", apiclient.JSON{"phone": "+2348035550144", "role": "checker"}),
+	"CreateDiscountCode": postToEvent("/discount-codes", apiclient.JSON{"code": "EARLY20", "percentOff": 20}),
 	"CreateFund":         postToEvent("/funds", apiclient.JSON{"title": "Our home", "goalKobo": 100_000_00}),
 	"CreateGateCode":     postToEvent("/gate-codes", apiclient.JSON{"gateName": "Main gate"}),
 	"CreateInviteLink":   postToEvent("/invite-links", apiclient.JSON{"groupName": "Choir"}),

@@ -33,7 +33,9 @@ func registerPages(router fiber.Router, cfg config.Config, r *resources, s *serv
 	spraypages.Pages{Site: guestSite, DB: r.db, Gifts: s.gifts, Sprays: s.sprays, Payments: s.payments}.RegisterRoutes(router)
 	boardpages.Pages{Site: guestSite, DB: r.db, Board: s.board, Sprays: s.sprays}.RegisterRoutes(router)
 	emceepages.Pages{Site: guestSite, Clock: r.clock, Broker: r.broker, Emcee: s.emcee, Rounds: s.rounds}.RegisterRoutes(router)
-	ticketpages.Pages{Site: guestSite, DB: r.db, Events: s.events, Tickets: s.tickets, Auth: s.auth, Payments: s.payments}.RegisterRoutes(router)
+	ticketpages.Pages{
+		Site: guestSite, DB: r.db, Events: s.events, Tickets: s.tickets, Discounts: s.discounts, Auth: s.auth, Payments: s.payments,
+	}.RegisterRoutes(router)
 	registrypages.Pages{Site: guestSite, Auth: s.auth, Registry: s.registry, Pledges: s.pledges, Payments: s.payments}.RegisterRoutes(router)
 	shoppages.Pages{Site: guestSite, DB: r.db, Auth: s.auth, Shop: s.shop, Payments: s.payments}.RegisterRoutes(router)
 	closingpages.Pages{Site: guestSite, ClosingAccounts: s.closing}.RegisterRoutes(router)

@@ -41,6 +41,7 @@ var eventOperations = []struct {
 		"GetSprayConfig", "UpdateSprayConfig", "ReplaceSprayLink", "SignTableCardsLink", "UpdateGift", "ListHiddenNames", "SetNameHidden",
 		"ListRounds", "CreateRound", "UpdateRound", "RemoveRound", "StartRound", "EndRound", "GetMcLink", "IssueMcLink", "RevokeMcLink",
 		"GetTransferAccount", "UpdateTransferAccount", "CloseTransferAccount",
+		"ListDiscountCodes", "CreateDiscountCode", "UpdateDiscountCode", "RemoveDiscountCode", "IssueComplimentaryTickets",
 		"ListTicketTiers", "CreateTicketTier", "UpdateTicketTier", "RemoveTicketTier", "ListTickets", "GetTicketSales", "RefundTicket",
 		"UpdateShopSettings", "CreateProduct", "UpdateProduct", "RemoveProduct", "PreviewShopRefund", "RefundShopOrder",
 		"GetRegistry", "CreateFund", "UpdateFund", "RemoveFund",

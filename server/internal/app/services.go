@@ -51,6 +51,7 @@ import (
 	"ariya/internal/platform/streams"
 	"ariya/internal/platform/text"
 	"ariya/internal/sales/buyers"
+	"ariya/internal/sales/discounts"
 	"ariya/internal/sales/orders"
 	"ariya/internal/sales/shop"
 	"ariya/internal/sales/tickets"
@@ -78,6 +79,7 @@ type services struct {
 	gatecodes     *gatecodes.Service
 	buyers        *buyers.Service
 	orders        *orders.Service
+	discounts     *discounts.Service
 	tickets       *tickets.Service
 	shop          *shop.Service
 	gifts         *gifts.Service
@@ -163,11 +165,14 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.seating = &seating.Service{DB: r.db, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events, Guests: s.guests}
 
 	s.buyers = &buyers.Service{DB: r.db, Events: s.events}
+	s.discounts = &discounts.Service{
+		DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events, ListTiers: tickets.ListTiersForDiscounts,
+	}
 	s.tickets = &tickets.Service{
 		DB: r.db, Clock: r.clock, Jobs: r.jobs,
 		PublicURL: cfg.PublicURL,
 		Auth:      s.auth, Events: s.events, Guests: s.guests, Notify: s.notify, Payments: s.payments,
-		Buyers: s.buyers, Orders: s.orders,
+		Buyers: s.buyers, Orders: s.orders, Discounts: s.discounts,
 	}
 	s.shop = &shop.Service{
 		DB: r.db, Clock: r.clock, Logger: r.logger, Jobs: r.jobs, PublicURL: cfg.PublicURL,

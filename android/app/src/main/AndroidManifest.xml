@@ -48,6 +48,7 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="https" android:host="${serverHost}" />
                 <data android:pathPattern="/i/...................." />
+                <data android:pathPattern="/d/................" />
                 <data android:pathPattern="/j/............" />
                 <data android:pathPattern="/s/........" />
                 <data android:pathPattern="/e/........-....-....-....-............" />

@@ -12,6 +12,7 @@ const (
 	ActionSetBankAccount Action = "set_bank_account"
 	ActionWithdraw       Action = "withdraw"
 	ActionCloseWallet    Action = "close_wallet"
+	ActionGiveTickets    Action = "give_tickets"
 	ActionRefundTicket   Action = "refund_ticket"
 	ActionTransferTicket Action = "transfer_ticket"
 	ActionRetryRefund    Action = "retry_refund"
@@ -62,6 +63,7 @@ var descriptionsByAction = map[Action]string{
 	ActionSetBankAccount: "Set the bank account",
 	ActionWithdraw:       "Withdrew",
 	ActionCloseWallet:    "Closed the wallet",
+	ActionGiveTickets:    "Gave complimentary tickets",
 	ActionRefundTicket:   "Refunded a ticket",
 	ActionTransferTicket: "Transferred a ticket",
 	ActionRetryRefund:    "Retried a refund",

@@ -48,7 +48,9 @@ type Event struct {
 	ThemeColor      api.ThemeColor
 	Visibility      api.Visibility
 	RequireApproval bool
-	// RequireTicket applies only when the event has ticket tiers.
+	// HiddenTierIDs are the ticket tiers whose sub-events a visitor must not see.
+	HiddenTierIDs []uuid.UUID `gorm:"column:hidden_tier_ids;serializer:json"`
+	// RequireTicket applies only when the event has a ticket tier that is not hidden.
 	RequireTicket bool
 	Status        api.EventStatus
 	// IsCancelledDraft marks an event that was cancelled before it was published.

@@ -41,7 +41,7 @@ func (e Event) Narrow(isVisible func(SubEvent) bool) Event {
 	return e
 }
 
-// NarrowForVisitor keeps the sub-events that are for everyone or, if there is none, those that a ticket gives.
+// NarrowForVisitor keeps the sub-events that are for everyone or, if there is none, those of the tiers that are not hidden.
 func (e Event) NarrowForVisitor() Event {
 	return e.NarrowForGroup("")
 }
@@ -52,7 +52,7 @@ func (e Event) NarrowForGroup(groupName string) Event {
 	if len(narrowed.SubEvents) > 0 {
 		return narrowed
 	}
-	return e.Narrow(func(subEvent SubEvent) bool { return len(subEvent.TierIDs) > 0 })
+	return e.Narrow(e.hasListedTier)
 }
 
 // narrowForRole keeps a private sub-event from a guest or a visitor for whom the caller has not narrowed the event.

@@ -1,6 +1,7 @@
 package tickets
 
 import (
+	"cmp"
 	"context"
 	"errors"
 
@@ -16,6 +17,7 @@ import (
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
 	"ariya/internal/sales/buyers"
+	"ariya/internal/sales/discounts"
 	"ariya/internal/sales/stock"
 )
 
@@ -27,6 +29,10 @@ type orderRequest struct {
 	order  ticketOrder
 	// codeError is why the buyer's code was not accepted. A replay ignores it, because the first request used the code.
 	codeError error
+	// discount is nil without a working discount code.
+	discount *discounts.Code
+	// discountError refuses the discount code, or its absence. A replay ignores it, because the first request may have taken the last use.
+	discountError error
 }
 
 // CreateOrder reserves the tickets of input and starts their checkout. A free order is fulfilled at once.
@@ -80,7 +86,12 @@ func (s *Service) parseRequest(ctx context.Context, input api.TicketOrderInput) 
 	if dependsOnGuest(access) {
 		order.BuyerGuestID = &access.OwnGuests[0].ID
 	}
-	return orderRequest{input: input, tier: tier, access: access, order: order}, nil
+	request := orderRequest{input: input, tier: tier, access: access, order: order}
+	request.discount, request.discountError = s.findTierDiscount(ctx, tier, text.FromOptional(input.DiscountCode))
+	if request.discount != nil {
+		applyDiscount(&request.order, *request.discount)
+	}
+	return request, nil
 }
 
 func (s *Service) startCheckout(ctx context.Context, idempotencyKey uuid.UUID, request orderRequest) (api.Checkout, error) {
@@ -88,18 +99,22 @@ func (s *Service) startCheckout(ctx context.Context, idempotencyKey uuid.UUID, r
 	// A repeated web form names its own first checkout as the previous one, and is still the same request.
 	requestBody := input
 	requestBody.PreviousPaymentID = nil
+	// The buyer is told about their code, and not about the price without it.
+	if request.discountError != nil {
+		input.ExpectedAmountKobo = nil
+	}
 
-	return s.Payments.StartCheckout(ctx, payments.Order{
+	checkout, err := s.Payments.StartCheckout(ctx, payments.Order{
 		Event: request.access.Event, Kind: api.PaymentKindTicket, AmountKobo: order.TotalKobo,
 		ExpectedAmountKobo: input.ExpectedAmountKobo, PreviousPaymentID: input.PreviousPaymentID,
 		IdempotencyKey: idempotencyKey, RequestBody: requestBody,
 		PayerName: order.BuyerName, PayerPhone: order.BuyerPhone, PayerEmail: order.BuyerEmail, PayerUserID: buyers.FindUserID(ctx),
 		OriginPath: BuildSalesPath(order.EventID, text.FromOptional(input.InviteToken)),
 		Prepare: func(tx *gorm.DB, payment payments.Payment) error {
-			if request.codeError != nil {
-				return request.codeError
+			if err := cmp.Or(request.discountError, request.codeError); err != nil {
+				return err
 			}
-			if err := s.checkOrderable(request.tier, request.access); err != nil {
+			if err := s.checkOrderable(request.tier, request.access, order.TotalKobo); err != nil {
 				return err
 			}
 			if err := claimFreeTickets(tx, &order, request.access); err != nil {
@@ -114,6 +129,10 @@ func (s *Service) startCheckout(ctx context.Context, idempotencyKey uuid.UUID, r
 			return s.openOrder(tx, order, payment, input.PreviousPaymentID)
 		},
 	})
+	if request.discount != nil {
+		err = request.discount.DescribeShortage(err)
+	}
+	return checkout, err
 }
 
 // BuildSalesPath returns the web page that sells an event's tickets. inviteToken may be empty.
@@ -121,7 +140,7 @@ func BuildSalesPath(eventID uuid.UUID, inviteToken string) string {
 	return buyers.BuildPagePath(eventID, inviteToken, "tickets")
 }
 
-func (s *Service) checkOrderable(tier Tier, access buyers.Access) error {
+func (s *Service) checkOrderable(tier Tier, access buyers.Access, totalKobo int64) error {
 	if err := buyers.CheckSalesOpen(access.Event, api.EventActionSellTickets); err != nil {
 		return err
 	}
@@ -135,7 +154,7 @@ func (s *Service) checkOrderable(tier Tier, access buyers.Access) error {
 		return apperror.Conflict("sales_ended", "Sales ended")
 	case status == api.TicketTierStatusScheduled:
 		return apperror.Conflict("sales_not_started", "Sales start "+clock.FormatDateTime(*tier.SalesStart)+".")
-	case tier.PriceKobo == 0 && access.BuyerID == uuid.Nil:
+	case totalKobo == 0 && access.BuyerID == uuid.Nil:
 		return &apperror.Error{
 			Kind: apperror.KindUnauthenticated, Code: "unauthenticated",
 			Message: "To get a free ticket, confirm your phone number or email address.",

@@ -52,7 +52,7 @@ func (s *Service) issueTickets(tx *gorm.DB, list guests.LockedList, order ticket
 		tickets[index] = Ticket{
 			ID: holder.TicketID, EventID: order.EventID, TierID: order.TierID, PaymentID: order.PaymentID, OrderIndex: index,
 			GuestID: guestIDsByTicketID[holder.TicketID], PriceKobo: order.getLine().ComputeUnitKobo(index),
-			Status: api.TicketStatusValid, CreatedAt: s.Clock.Now(),
+			Status: api.TicketStatusValid, IsComplimentary: order.IsComplimentary, CreatedAt: s.Clock.Now(),
 		}
 	}
 	return tx.Create(&tickets).Error

@@ -13,7 +13,7 @@ import (
 type Handler struct{ Service *Service }
 
 func (h Handler) GetTicketCatalog(ctx context.Context, request api.GetTicketCatalogRequestObject) (api.GetTicketCatalogResponseObject, error) {
-	catalog, err := h.Service.GetCatalog(ctx, request.ID, text.FromOptional(request.Params.InviteToken))
+	catalog, err := h.Service.GetCatalog(ctx, request.ID, text.FromOptional(request.Params.InviteToken), text.FromOptional(request.Params.DiscountCode))
 	return api.GetTicketCatalog200JSONResponse(catalog), err
 }
 
@@ -36,7 +36,7 @@ func (h Handler) ListTickets(ctx context.Context, request api.ListTicketsRequest
 	if err != nil {
 		return nil, err
 	}
-	return api.ListTickets200JSONResponse{Items: database.MapRows(page.Rows, toTicketResponse), NextCursor: page.NextCursor}, nil
+	return api.ListTickets200JSONResponse{Items: database.MapRows(page.Rows, h.Service.toTicketResponse), NextCursor: page.NextCursor}, nil
 }
 
 func (h Handler) PreviewTicketRefund(
@@ -54,14 +54,26 @@ func (h Handler) RefundTicket(ctx context.Context, request api.RefundTicketReque
 		return nil, err
 	}
 	ticket, err := h.Service.RefundTicket(ctx, request.ID, request.TicketID, request.Params.IdempotencyKey)
-	return api.RefundTicket200JSONResponse(toTicketResponse(ticket)), err
+	return api.RefundTicket200JSONResponse(h.Service.toTicketResponse(ticket)), err
 }
 
-func toTicketResponse(ticket TicketDetails) api.Ticket {
+func (h Handler) IssueComplimentaryTickets(
+	ctx context.Context, request api.IssueComplimentaryTicketsRequestObject,
+) (api.IssueComplimentaryTicketsResponseObject, error) {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageTickets)
+	if err != nil {
+		return nil, err
+	}
+	issued, err := h.Service.IssueComplimentaryTickets(ctx, access.Event, request.Params.IdempotencyKey, *request.Body)
+	return api.IssueComplimentaryTickets201JSONResponse(issued), err
+}
+
+func (s *Service) toTicketResponse(ticket TicketDetails) api.Ticket {
 	return api.Ticket{
 		ID: ticket.ID, TierID: ticket.TierID, GuestID: ticket.GuestID, Status: ticket.Status, RefundStatus: ticket.RefundStatus,
 		IsDisputed: ticket.IsDisputed, PriceKobo: ticket.PriceKobo, HolderName: ticket.HolderName, CheckedInAt: ticket.CheckedInAt,
 		HolderPhone: ticket.HolderPhone, HolderEmail: ticket.HolderEmail, TransferredAt: optional.ConvertToUTC(ticket.TransferredAt),
 		BuyerName: ticket.BuyerName, BuyerPhone: ticket.BuyerPhone, BuyerEmail: ticket.BuyerEmail, CreatedAt: ticket.CreatedAt.UTC(),
+		DiscountCode: ticket.DiscountCode, IsComplimentary: &ticket.IsComplimentary, InviteURL: s.findSharedPassURL(ticket),
 	}
 }

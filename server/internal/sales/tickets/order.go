@@ -38,6 +38,8 @@ type Delivery struct {
 	OwnGuestIDs []uuid.UUID `gorm:"serializer:json"`
 	// ClaimantID is the user, guest or verified contact whose allowance a free order uses.
 	ClaimantID *uuid.UUID
+	// IsComplimentary marks an order that the host placed. Its buyer is its holder, who may have no contact.
+	IsComplimentary bool
 	// IsDeliveryDue is true from the payment until the messages with the passes are queued.
 	IsDeliveryDue bool
 }
@@ -87,12 +89,15 @@ func parseOrder(tier Tier, input api.TicketOrderInput) (ticketOrder, error) {
 	if !buyer.HasContact() {
 		return ticketOrder{}, apperror.InvalidField("buyerPhone", "Enter a phone number or an email address, so we can send your passes.")
 	}
-	line := orders.Line{StockID: tier.ID, Name: tier.Name, UnitPriceKobo: tier.PriceKobo, Quantity: input.Quantity}
-	attendeeNames, err := parseAttendeeNames(input, buyer.BuyerName)
-	return ticketOrder{
-		Order:    orders.NewOrder(tier.EventID, api.PaymentKindTicket, buyer, line),
-		Delivery: Delivery{TierID: tier.ID, AttendeeNames: attendeeNames},
-	}, err
+	order := newTicketOrder(tier, buyer, input.Quantity)
+	order.AttendeeNames, err = parseAttendeeNames(input, buyer.BuyerName)
+	return order, err
+}
+
+// newTicketOrder returns an unsaved order at the tier's price, without attendees.
+func newTicketOrder(tier Tier, buyer buyers.Buyer, quantity int) ticketOrder {
+	line := orders.Line{StockID: tier.ID, Name: tier.Name, UnitPriceKobo: tier.PriceKobo, Quantity: quantity}
+	return ticketOrder{Order: orders.NewOrder(tier.EventID, api.PaymentKindTicket, buyer, line), Delivery: Delivery{TierID: tier.ID}}
 }
 
 func parseAttendeeNames(input api.TicketOrderInput, buyerName string) (names []string, err error) {

@@ -17,7 +17,7 @@ func (s *Service) SyncRequirement(tx *gorm.DB, eventID uuid.UUID) error {
 	}
 	var isRequired bool
 	err = tx.Raw(`
-		SELECT require_ticket AND EXISTS (SELECT FROM ticket_tiers WHERE event_id = events.id AND archived_at IS NULL)
+		SELECT require_ticket AND EXISTS (SELECT FROM ticket_tiers WHERE event_id = events.id AND `+isTierListedSQL+`)
 		FROM events WHERE id = ?`, eventID).Scan(&isRequired).Error
 	if err != nil {
 		return err

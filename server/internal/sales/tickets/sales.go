@@ -54,10 +54,13 @@ func selectTiersWithRevenue(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 	) AS revenue_kobo`)
 }
 
-// HasTiers reports whether eventID has a tier that is not archived.
+// isTierListedSQL is a condition on a row of ticket_tiers: a buyer without a code sees it.
+const isTierListedSQL = "archived_at IS NULL AND NOT is_hidden"
+
+// HasTiers reports whether eventID has a tier that is neither archived nor hidden.
 func HasTiers(db *gorm.DB, eventID uuid.UUID) (bool, error) {
 	var tierCount int64
-	err := db.Model(&Tier{}).Where("event_id = ? AND archived_at IS NULL", eventID).Count(&tierCount).Error
+	err := db.Model(&Tier{}).Where("event_id = ?", eventID).Where(isTierListedSQL).Count(&tierCount).Error
 	return tierCount > 0, err
 }
 

@@ -12,6 +12,7 @@ import (
 	"ariya/internal/platform/clock"
 	"ariya/internal/platform/jobs"
 	"ariya/internal/sales/buyers"
+	"ariya/internal/sales/discounts"
 	"ariya/internal/sales/orders"
 )
 
@@ -28,4 +29,5 @@ type Service struct {
 	Payments  *payments.Service
 	Buyers    *buyers.Service
 	Orders    *orders.Service
+	Discounts *discounts.Service
 }

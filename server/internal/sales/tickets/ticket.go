@@ -22,8 +22,10 @@ type Ticket struct {
 	// OrderIndex is the ticket's position in its order, from 0.
 	OrderIndex int
 	GuestID    uuid.UUID
-	PriceKobo  int64
-	Status     api.TicketStatus
+	// PriceKobo is what was paid, after any discount.
+	PriceKobo       int64
+	IsComplimentary bool
+	Status          api.TicketStatus
 	// IsDisputed marks a ticket whose pass is revoked, and whose stock is held, until a dispute ends.
 	IsDisputed bool
 	// RefundID is nil for a free ticket, and for a refund or dispute that started at Paystack.
@@ -48,6 +50,7 @@ type TicketDetails struct {
 	BuyerName    string
 	BuyerPhone   *string
 	BuyerEmail   *string
+	DiscountCode *string
 	RefundStatus *api.RefundStatus
 	// CanBeRestored is true while the holder is listed and has no valid ticket.
 	CanBeRestored bool
@@ -142,7 +145,8 @@ func selectTicketDetails(db *gorm.DB) *gorm.DB {
 			guests.phone AS holder_phone, guests.email AS holder_email, coalesce(guests.ticket_tier_name, '') AS tier_name,
 			(SELECT admitted_at FROM admissions WHERE admissions.guest_id = guests.id AND is_first_entry) AS checked_in_at,
 			guests.removed_at IS NULL AND (guests.ticket_id IS NULL OR guests.is_refunded) AS can_be_restored,
-			orders.buyer_name, orders.buyer_phone, orders.buyer_email, refunds.status AS refund_status`).
+			orders.buyer_name, orders.buyer_phone, orders.buyer_email, refunds.status AS refund_status, discount_codes.text AS discount_code`).
 		Joins(joinHolderSQL).Joins(joinOrderSQL).
+		Joins("LEFT JOIN discount_codes ON discount_codes.id = orders.discount_id").
 		Joins("LEFT JOIN refunds ON refunds.id = tickets.refund_id")
 }

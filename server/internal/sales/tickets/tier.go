@@ -21,6 +21,8 @@ type Tier struct {
 	stock.Counts
 	SalesStart *time.Time
 	SalesEnd   *time.Time
+	// IsHidden shows and sells the tier only with a discount code that names it.
+	IsHidden   bool
 	ArchivedAt *time.Time
 	CreatedAt  time.Time
 	// Sequence is the order of creation.
@@ -56,7 +58,7 @@ func (t Tier) computeStatus(event events.Event, now time.Time) api.TicketTierSta
 
 func (s *Service) toTierResponse(tier Tier, event events.Event) api.TicketTier {
 	response := api.TicketTier{
-		ID: tier.ID, EventID: tier.EventID, Name: tier.Name, Description: tier.Description, PriceKobo: tier.PriceKobo,
+		ID: tier.ID, EventID: tier.EventID, Name: tier.Name, Description: tier.Description, PriceKobo: tier.PriceKobo, IsHidden: &tier.IsHidden,
 		Quantity: tier.Quantity, Sold: tier.Sold, Reserved: tier.Reserved, SalesStart: tier.SalesStart, SalesEnd: tier.SalesEnd,
 		Status: tier.computeStatus(event, s.Clock.Now()), RevenueKobo: tier.RevenueKobo, SubEvents: tier.listSubEvents(event),
 	}

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/idempotency"
@@ -26,7 +27,7 @@ const (
 // CreateTier adds a tier to an event.
 func (s *Service) CreateTier(ctx context.Context, eventID uuid.UUID, key *uuid.UUID, input api.TicketTierInput) (Tier, error) {
 	tier, err := normalizeTier(Tier{
-		EventID: eventID, Name: input.Name, Description: text.FromOptional(input.Description),
+		EventID: eventID, Name: input.Name, Description: text.FromOptional(input.Description), IsHidden: optional.GetOr(input.IsHidden, false),
 		PriceKobo: input.PriceKobo, SalesStart: input.SalesStart, SalesEnd: input.SalesEnd, CreatedAt: s.Clock.Now(),
 	})
 	if err != nil {
@@ -35,7 +36,14 @@ func (s *Service) CreateTier(ctx context.Context, eventID uuid.UUID, key *uuid.U
 	request := idempotency.NewRequest("ticket-tiers:"+eventID.String(), key, input)
 	tier, err = idempotency.CreateOnce(ctx, s.DB, request, func(tx *gorm.DB, tierID uuid.UUID) (Tier, error) {
 		tier.ID = tierID
-		if err := s.checkTierLimit(tx, eventID); err != nil {
+		event, err := s.Events.LockEvent(tx, eventID)
+		if err != nil {
+			return Tier{}, err
+		}
+		if err := checkTierLimit(tx, eventID); err != nil {
+			return Tier{}, err
+		}
+		if err := events.SetTierHidden(tx, event, tierID, tier.IsHidden); err != nil {
 			return Tier{}, err
 		}
 		return tier, stock.Create(tx, tierID, eventID, api.TopicTickets, input.Quantity)
@@ -49,11 +57,8 @@ func (s *Service) CreateTier(ctx context.Context, eventID uuid.UUID, key *uuid.U
 	return getTier(s.DB.WithContext(ctx), eventID, tier.ID)
 }
 
-// checkTierLimit locks the event, and refuses when it already has maxTierCount tiers.
-func (s *Service) checkTierLimit(tx *gorm.DB, eventID uuid.UUID) error {
-	if _, err := s.Events.LockEvent(tx, eventID); err != nil {
-		return err
-	}
+// checkTierLimit refuses when the event, which the caller has locked, already has maxTierCount tiers.
+func checkTierLimit(tx *gorm.DB, eventID uuid.UUID) error {
 	var tierCount int64
 	if err := tx.Model(&Tier{}).Where("event_id = ?", eventID).Count(&tierCount).Error; err != nil {
 		return err
@@ -67,17 +72,24 @@ func (s *Service) checkTierLimit(tx *gorm.DB, eventID uuid.UUID) error {
 // UpdateTier changes the fields that changes sets. A new price applies to later orders only.
 func (s *Service) UpdateTier(ctx context.Context, eventID, tierID uuid.UUID, changes api.TicketTierChanges) (Tier, error) {
 	var tier Tier
-	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
+	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		event, err := s.Events.LockEvent(tx, eventID)
+		if err != nil {
+			return err
+		}
 		if tier, err = getTier(tx.Clauses(database.ForUpdate), eventID, tierID); err != nil {
 			return err
 		}
 		if tier, err = normalizeTier(s.applyTierChanges(tier, changes)); err != nil {
 			return err
 		}
+		if err := events.SetTierHidden(tx, event, tierID, tier.IsHidden); err != nil {
+			return err
+		}
 		if tier.Counts, err = stock.SetQuantity(tx, tierID, optional.GetOr(changes.Quantity, tier.Quantity)); err != nil {
 			return err
 		}
-		return tx.Select("name", "description", "price_kobo", "sales_start", "sales_end", "archived_at").Updates(&tier).Error
+		return tx.Select("name", "description", "price_kobo", "sales_start", "sales_end", "is_hidden", "archived_at").Updates(&tier).Error
 	})
 	if err != nil {
 		return Tier{}, err
@@ -108,6 +120,7 @@ func (s *Service) applyTierChanges(tier Tier, changes api.TicketTierChanges) Tie
 	tier.Name = optional.GetOr(changes.Name, tier.Name)
 	tier.Description = optional.GetOr(changes.Description, tier.Description)
 	tier.PriceKobo = optional.GetOr(changes.PriceKobo, tier.PriceKobo)
+	tier.IsHidden = optional.GetOr(changes.IsHidden, tier.IsHidden)
 	tier.ArchivedAt = optional.ResolveTimestamp(changes.IsArchived, tier.ArchivedAt, s.Clock.Now())
 	if changes.ClearSalesWindow != nil && *changes.ClearSalesWindow {
 		tier.SalesStart, tier.SalesEnd = nil, nil

@@ -72,6 +72,10 @@ func (p Pages) loadInvitationPage(c fiber.Ctx) (invitationPage, error) {
 		return invitationPage{}, err
 	}
 	details := eventDetails{Event: invitation.Event, HostName: invitation.HostName, Links: *invitation.Links, Path: "/i/" + invitation.Guest.InviteToken}
+	// A saved code can unlock a tier where none is listed.
+	if site.FindSavedDiscount(c, invitation.Event.ID) != "" {
+		details.Links.HasTickets = invitation.Guest.IsApproved() && invitation.Event.Allows(api.EventActionSellTickets)
+	}
 	state := invitation.GetState()
 	details.IsReplyByHidden = state != api.InvitationStateInvited && state != api.InvitationStateDeclined
 	submittedReplies, _ := readSubEventReplies(c)

@@ -69,6 +69,8 @@ func (f privacyFixture) readOutputs() map[string]string {
 		"/p/" + orderID, "/p/" + orderID + "/tickets", "/payments/" + orderID, "/ticket-orders/" + orderID,
 		apiclient.Decode[api.AccessCardLink](f.Host.Post(f.BuildPath("/access-cards"), JSON{})).URL,
 	}
+	discount := f.Host.CreateDiscountCode(f.Event, JSON{"percentOff": 20})
+	paths = append(paths, "/discount-links/"+discount.Token, "/e/"+eventID+"/tickets?discountCode="+discount.Token)
 	for _, guest := range f.guests {
 		paths = append(paths, apiclient.BuildInvitationPath(guest), guest.InviteURL, guest.InviteURL+"/calendar.ics",
 			guest.InviteURL+"/tickets", guest.InviteURL+"/tickets/"+f.tier.ID.String()+"?quantity=1")

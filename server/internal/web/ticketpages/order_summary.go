@@ -12,6 +12,7 @@ import (
 	"ariya/internal/platform/contact"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/httpserver"
+	"ariya/internal/platform/text"
 	"ariya/internal/sales/stock"
 	"ariya/internal/sales/tickets"
 	"ariya/internal/web/site"
@@ -21,8 +22,11 @@ import (
 type orderSummaryPage struct {
 	ticketsPage
 	site.CheckoutForm
-	Tier          api.TicketTier
+	Tier tierCard
+	// IsTierOffered is false when Tier has only its id. A repeated submission still leads to its order, which may have used up the tier's code.
+	IsTierOffered bool
 	Quantity      int
+	DiscountKobo  int64
 	TotalKobo     int64
 	NameField     site.InputField
 	ContactFields []site.InputField
@@ -63,6 +67,7 @@ func (p Pages) submitTicketOrder(c fiber.Ctx) error {
 		TierID: page.Tier.ID, Quantity: page.Quantity, InviteToken: new(c.Params("token")), AttendeeNames: &attendeeNames,
 		BuyerName: c.FormValue("buyerName"), BuyerPhone: new(c.FormValue("buyerPhone")), PayerEmail: new(c.FormValue("payerEmail")),
 		PreviousPaymentID: site.FindPreviousPaymentID(c), ExpectedAmountKobo: site.ReadExpectedAmount(c, page.Quantity),
+		DiscountCode: text.ToOptional(readOrderDiscount(c)),
 	}
 	input.AttendeeContacts = new(readAttendeeValues(c, page.Quantity, tickets.BuildContactField))
 	input.CompanyName = site.ReadCompanyName(c)
@@ -101,22 +106,35 @@ func (p Pages) submitOrderByCode(c fiber.Ctx, page orderSummaryPage, input api.T
 }
 
 func (p Pages) loadOrderSummary(c fiber.Ctx) (orderSummaryPage, error) {
-	page, err := p.loadTicketsPage(c)
+	eventID, err := p.getEventID(c)
 	if err != nil {
 		return orderSummaryPage{}, err
 	}
-	tierIndex := slices.IndexFunc(page.Tiers, func(tier tierCard) bool { return tier.ID.String() == c.Params("tierId") })
-	if tierIndex < 0 {
+	page, err := p.loadTicketsPage(c, eventID, readOrderDiscount(c))
+	if err != nil {
+		return orderSummaryPage{}, err
+	}
+	var tier tierCard
+	tier.ID, _ = uuid.Parse(c.Params("tierId")) // A malformed id matches no tier.
+	tierIndex := slices.IndexFunc(page.Tiers, func(card tierCard) bool { return card.ID == tier.ID })
+	if tierIndex >= 0 {
+		tier = page.Tiers[tierIndex]
+	} else if page.Discount.Error == "" {
 		return orderSummaryPage{}, apperror.NotFound("ticket")
 	}
-	tier, quantity := page.Tiers[tierIndex].TicketTier, fiber.Query(c, "quantity", 1)
+	quantity := fiber.Query(c, "quantity", 1)
 	return orderSummaryPage{
-		ticketsPage: page, Tier: tier, Quantity: quantity, TotalKobo: tier.PriceKobo * int64(quantity),
+		ticketsPage: page, Tier: tier, IsTierOffered: tierIndex >= 0, Quantity: quantity,
+		DiscountKobo: (tier.PriceKobo - tier.PayableKobo) * int64(quantity), TotalKobo: tier.PayableKobo * int64(quantity),
 	}, stock.CheckOrderQuantity(quantity)
 }
 
 func (p Pages) renderOrderSummary(c fiber.Ctx, page orderSummaryPage, apiError api.Error) error {
+	if !page.IsTierOffered {
+		return p.renderTickets(c, page.ticketsPage)
+	}
 	page.CheckoutForm = site.NewCheckoutForm(c, apiError)
+	page.FormError = cmp.Or(page.FormError, page.Errors[discountField], page.Discount.Error)
 	fillField := func(field site.InputField) site.InputField { return page.FillField(c, field) }
 	page.NameField = fillField(nameField)
 	page.NameField.Value = cmp.Or(page.NameField.Value, page.GuestName)

@@ -10,6 +10,7 @@ import (
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/finance/payments"
+	"ariya/internal/sales/discounts"
 	"ariya/internal/sales/tickets"
 	"ariya/internal/web/site"
 )
@@ -21,16 +22,18 @@ var area = site.NewArea(files)
 
 // Pages holds what the pages call.
 type Pages struct {
-	Site     site.Site
-	DB       *gorm.DB
-	Auth     *auth.Service
-	Events   *events.Service
-	Tickets  *tickets.Service
-	Payments *payments.Service
+	Site      site.Site
+	DB        *gorm.DB
+	Auth      *auth.Service
+	Events    *events.Service
+	Tickets   *tickets.Service
+	Discounts *discounts.Service
+	Payments  *payments.Service
 }
 
 // RegisterRoutes adds the pages to router.
 func (p Pages) RegisterRoutes(router fiber.Router) {
+	router.Get("/d/:token", site.UseErrorPage, p.openDiscountLink)
 	loadDraft := site.NewDraftLoader(p.Payments)
 	for _, salesPath := range []string{"/e/:id/tickets", "/i/:token/tickets"} {
 		router.Get(salesPath, site.UseErrorPage, p.showTickets)

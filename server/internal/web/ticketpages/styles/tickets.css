@@ -5,6 +5,7 @@
 .tier-heading, .refunded-pass { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; }
 .tier-heading h2 { margin-right: 4px; font-size: 1rem; font-weight: 600; }
 .tier-price { font-size: 1.5rem; }
+.tier-price s { display: inline-block; font-weight: 400; }
 .tier-sessions { margin-top: 6px; padding-top: 8px; border-top: 1px solid var(--border); font-size: 0.875rem; }
 .tier-sessions span { display: inline-block; }
 .tier-note { margin-top: 2px; color: var(--text-brand); font-size: 0.75rem; font-weight: 600; }
@@ -13,12 +14,22 @@
 .tier-form .button { padding: 8px; }
 .chip.closed { background: var(--border); color: var(--text-secondary); }
 
+.code-row, .applied-code { display: flex; align-items: center; }
+.code-row .input { min-width: 0; text-transform: uppercase; }
+.code-row .button { flex: none; width: auto; margin-left: 8px; padding: 8px 20px; }
+.applied-code p { flex: 1; margin: 0 4px 0 12px; }
+.applied-code a { flex: none; margin: -12px -16px -12px 0; padding: 0 16px 0 8px; color: inherit; line-height: 44px; }
+.code-link { justify-self: start; margin: -12px 0; font-size: 0.875rem; line-height: 44px; text-decoration: none; }
+.saved-code { margin: 4px 0; padding: 12px 20px; border: 2px dashed var(--primary); border-radius: 16px; background: var(--primary-subtle); font-size: 1.25rem; font-weight: 700; letter-spacing: 0.04em; }
+
 .order-lines { padding: 0 16px; border-radius: 20px; background: var(--primary-subtle); font-size: 0.875rem; }
 .order-lines div { display: flex; align-items: center; justify-content: space-between; padding: 14px 0; }
 .order-lines div > * + * { margin-left: 16px; }
 .order-lines div + div { border-top: 1px solid var(--primary-muted); }
 .order-lines dt { flex: none; color: var(--text-secondary); }
 .order-lines dd { font-weight: 600; text-align: right; }
+.order-lines .code-name { flex: 0 1 auto; }
+.order-lines .saving { flex: none; color: var(--success); }
 .order-lines .amount { font-size: 1.25rem; }
 
 .order-headline { padding: 12px 0 4px; text-align: center; }

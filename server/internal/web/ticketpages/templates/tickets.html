@@ -16,6 +16,7 @@
     <h2 class="display-small">No tickets on sale</h2>
     <p class="secondary">The host isn’t selling tickets for this event.</p>
   </div>
+  <div class="stack">{{template "discountForm" .Data.Discount}}</div>
   {{- end}}
   <a class="text-link" href="{{.Data.EventPath}}">About this event</a>
   <footer class="page-footer">{{template "wordmark"}}</footer>
@@ -28,10 +29,14 @@
   {{- else if .NeedsApproval}}
   <p class="notice warning"><strong>The host approves guests first.</strong> <a href="/e/{{.Event.ID}}/request">Ask to attend</a>. Once you’re approved, you can get your ticket.</p>
   {{- end}}
+  {{- $hasCode := or .Discount.Applied .Discount.Error}}
+  {{- if and $hasCode (not .Restriction)}}{{template "discountForm" .Discount}}{{end}}
   {{- range .Tiers}}
   <section class="tier" aria-label="{{.Name}}">
     <div class="tier-heading"><h2>{{.Name}}</h2>{{template "tierStatus" .Status}}</div>
-    <p class="amount tier-price">{{template "price" .PriceKobo}}</p>
+    <p class="amount tier-price">{{template "price" .PayableKobo}}
+      {{- if lt .PayableKobo .PriceKobo}} <s class="secondary"><span class="visually-hidden">instead of </span>{{formatNaira .PriceKobo}}</s>{{end}}</p>
+    {{- if .IsUnlocked}}<p class="tier-note">Unlocked by your code</p>{{end}}
     {{- with .Description}}<p class="secondary">{{.}}</p>{{end}}
     {{- with .SubEvents}}
     <div class="tier-sessions">
@@ -43,11 +48,13 @@
     {{- if and .QuantityOptions (not $.NeedsApproval)}}
       <form class="tier-form" action="{{$.SalesPath}}/{{.ID}}">
         <select class="input" name="quantity" aria-label="Quantity">{{range .QuantityOptions}}<option>{{.Quantity}}</option>{{end}}</select>
+        {{- with .DiscountToken}}<input type="hidden" name="discountCode" value="{{.}}">{{end}}
         <button class="button">Continue</button>
       </form>
     {{- end}}
   </section>
   {{- end}}
+  {{- if not (or $hasCode .Restriction)}}{{template "discountForm" .Discount}}{{end}}
 </div>
 {{end}}
 
