@@ -3,6 +3,7 @@ import {useCurrentUser, useDevice, useSession} from '../context/services';
 import {openOwnPaymentIds} from '../db/ownPaymentIds';
 import {removePendingPayments} from '../db/pendingPayments';
 import {openRememberedGiver} from '../db/rememberedGiver';
+import {openSavedDiscount} from '../db/savedDiscount';
 import {openSeenUpdates} from '../db/seenUpdates';
 import {useApiMutation, useApiQuery} from './hooks';
 
@@ -33,6 +34,7 @@ export function useDeleteAccount() {
       openOwnPaymentIds(secureStorage, userId).removeAll(),
       removePendingPayments(storage, userId),
       openRememberedGiver(storage, userId).remove(),
+      openSavedDiscount(secureStorage, userId).remove(),
       openSeenUpdates(storage, userId).removeAll(),
     ]);
   });

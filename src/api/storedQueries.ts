@@ -16,6 +16,7 @@ const storedPaths: (keyof typeof responseValidators)[] = [
   '/events/{id}/collection-conflicts',
   '/events/{id}/command-center',
   '/events/{id}/dashboard',
+  '/events/{id}/discount-codes',
   '/events/{id}/gift-options',
   '/events/{id}/gift-totals',
   '/events/{id}/gifts',

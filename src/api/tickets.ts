@@ -1,5 +1,9 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useApiClient} from '../context/services';
+import {ApiError} from './errors';
 import {useApiMutation, useApiQuery, usePagedQuery} from './hooks';
 import type {RecordRequests} from './RecordSaver';
+import {useSavedDiscount, useSaveDiscount} from './savedDiscount';
 import {fallbackPollIntervalMs} from './topics';
 import type {Schemas} from './types';
 
@@ -65,8 +69,39 @@ export function useRefundTicket(id: string, ticketId: string) {
   );
 }
 
+export function buildComplimentaryRequests(
+  id: string,
+): RecordRequests<Schemas['ComplimentaryTicketsInput'], Schemas['ComplimentaryTickets']> {
+  return {
+    create: (api, body, idempotencyKey) =>
+      api.sendRequest('post', '/events/{id}/complimentary-tickets', {path: {id}, body, idempotencyKey}),
+  };
+}
+
+const catalogPath = '/events/{id}/ticket-catalog';
+
+/** Reads the catalog with the user's saved discount code. */
 export function useTicketCatalog(id: string, inviteToken?: string) {
-  return useApiQuery('/events/{id}/ticket-catalog', {path: {id}, query: {inviteToken}});
+  const {token, isPending} = useSavedDiscount(id);
+  return useApiQuery(catalogPath, {path: {id}, query: {inviteToken, discountCode: token}}, {enabled: !isPending});
+}
+
+/** Returns the function that checks a typed code and saves it. It rejects with the server's reason. */
+export function useApplyDiscountCode(id: string, inviteToken?: string) {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  const saveDiscount = useSaveDiscount();
+  const buildInput = (discountCode: string) => ({path: {id}, query: {inviteToken, discountCode}});
+
+  return async (text: string): Promise<void> => {
+    const catalog = await api.sendRequest('get', catalogPath, buildInput(text));
+    const {discount, discountError: message = ''} = catalog;
+    if (!discount) {
+      throw new ApiError({code: 'invalid_discount_code', message, fields: {discountCode: message}});
+    }
+    queryClient.setQueryData([catalogPath, buildInput(discount.token)], catalog);
+    saveDiscount({eventId: id, token: discount.token});
+  };
 }
 
 export function useCreateTicketOrder() {

@@ -30,6 +30,7 @@ const reportTopics: Topic[] = [
 /** The topics whose changes make each query stale. A query key does not compile without an entry. */
 const topicsByQuery = {
   '/banks': [],
+  '/discount-links/{token}': ['event', 'tickets'],
   '/discover': ['event', 'guests', 'tickets'],
   '/discover/{id}': ['event', 'guests', 'tickets', 'spray', 'registry'],
   '/events': ['event', 'staff'],
@@ -87,6 +88,7 @@ const topicsByQuery = {
   '/events/{id}/sub-events': ['event', 'guests', 'checkins'],
   '/events/{id}/thank-you-queue': ['event', 'gifts', 'guests', 'registry'],
   '/events/{id}/thank-yous': ['event', 'gifts', 'guests', 'registry'],
+  '/events/{id}/discount-codes': ['tickets', 'wallet'],
   '/events/{id}/ticket-catalog': ['event', 'tickets', 'guests'],
   '/events/{id}/ticket-sales': ['event', 'tickets', 'wallet'],
   '/events/{id}/ticket-tiers/{tierId}/tickets': ['tickets', 'guests', 'wallet'],
@@ -119,6 +121,7 @@ const topicsByQuery = {
   'open-gate-code': ['event', 'staff'],
   'own-payments': ['wallet'],
   passes: ['event', 'guests', 'tickets'],
+  'saved-discount': [],
   'saved-passes': [],
 } satisfies Record<string, Topic[]>;
 

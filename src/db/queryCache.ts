@@ -23,11 +23,12 @@ const keychainMarker = 'keychain';
 /** Matches a non-empty JSON field that grants access: a pass code, a private link or a token. */
 const secretFieldPattern =
   /"(passCode|inviteUrl|bigScreenUrl|livestreamUrl|payUrl|whatsAppUrl|\w*[tT]oken)":"[^"]+"/g;
-/** A host's lists of guests and pledges are too large for the keychain, and open without their secret fields. */
+/** A host's lists of people are too large for the keychain, and open without their secret fields. */
 const largeListHashPrefixes = [
   '["/events/{id}/guests"',
   '["/events/{id}/message-batches/{batchId}/messages"',
   '["/events/{id}/pledges"',
+  '["/events/{id}/ticket-tiers/{tierId}/tickets"',
 ];
 /** Matches the hash of a query without parameters, such as `["/events",{},"pages"]`. */
 const emptyInputPattern = /^\["[^"]+",\{\}/;

@@ -9,6 +9,7 @@ import commandCenter from './en/commandCenter.json';
 import common from './en/common.json';
 import dashboard from './en/dashboard.json';
 import deliveries from './en/deliveries.json';
+import discounts from './en/discounts.json';
 import discover from './en/discover.json';
 import events from './en/events.json';
 import giftBook from './en/giftBook.json';
@@ -48,6 +49,7 @@ const translation = {
   common,
   dashboard,
   deliveries,
+  discounts,
   discover,
   events,
   giftBook,

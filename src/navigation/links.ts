@@ -4,7 +4,7 @@ import {useStore} from 'zustand';
 import {useIsUsher, useLinkStore, useSession} from '../context/services';
 
 /** Matches a guest page of any host, or ariya://. React Native's URL class parses only http(s). */
-const linkPattern = /^(?:https?:\/\/[^/]+|ariya:\/)\/([ijsegt])\/([\w-]+)\/?(?:[?#]|$)/;
+const linkPattern = /^(?:https?:\/\/[^/]+|ariya:\/)\/([ijsedgt])\/([\w-]+)\/?(?:[?#]|$)/;
 
 /** Returns the token of a gate link anywhere in `text`, which can be a whole pasted message. */
 export function findGateToken(text: string): string | undefined {
@@ -28,6 +28,8 @@ function parseLink(url: string, {isSignedIn, isUsher}: {isSignedIn: boolean; isU
       return StackActions.push('Spray', {publicSlug: id});
     case 'e':
       return StackActions.push('PublicEvent', {eventId: id});
+    case 'd':
+      return StackActions.push('DiscountLink', {token: id});
     case 't':
       return StackActions.push('EventDashboard', {eventId: id});
     default:

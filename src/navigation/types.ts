@@ -142,6 +142,9 @@ export type StackRoutes = {
 
   Tickets: {eventId: string};
   TierBuyers: {eventId: string; tierId: string};
+  /** `hiddenTier` opens the form of a code that unlocks it. */
+  DiscountCodes: {eventId: string; hiddenTier?: Pick<Schemas['TicketTier'], 'id' | 'name'>};
+  DiscountLink: {token: string};
   BuyTickets: {eventId: string; inviteToken?: string};
   OrderSummary: {
     eventTitle: string;

@@ -8,8 +8,8 @@ export function FormQuantityField<Values extends FieldValues>(
   props: Omit<FormTextFieldProps<Values>, 'rules'>,
 ) {
   const {t} = useTranslation();
-  const validateQuantity = (input: string) =>
-    /^\d{1,9}$/.test(input.trim()) || t('tickets.quantityError');
+  const pattern = props.isOptional ? /^\d{0,9}$/ : /^\d{1,9}$/;
+  const validateQuantity = (input: string) => pattern.test(input.trim()) || t('tickets.quantityError');
   return (
     <FormTextField {...inputPresets.integer} {...props} rules={{validate: validateQuantity}} />
   );

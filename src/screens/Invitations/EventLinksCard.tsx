@@ -5,6 +5,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
 import {useTranslation} from 'react-i18next';
+import {useSavedDiscount} from '../../api/savedDiscount';
 import type {Schemas} from '../../api/types';
 import {Button} from '../../components/buttons/Button';
 import {Card} from '../../components/layout/Card';
@@ -31,7 +32,9 @@ export function EventLinksCard({
 }: EventLinksCardProps) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const {hasTickets, hasSpray, hasGifts, hasBoard, leadFund, publicSlug} = links;
+  // A saved code can unlock a tier where none is listed.
+  const hasTickets = useSavedDiscount(eventId).token !== undefined || links.hasTickets;
+  const {hasSpray, hasGifts, hasBoard, leadFund, publicSlug} = links;
   const isCalm = links.giftStyle === 'calm';
   const calmLinkName = leadFund ? 'general' : 'give';
   useCurrentSprayLink(publicSlug, refetchLinks);

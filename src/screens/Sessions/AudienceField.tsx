@@ -4,8 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useGuestGroups} from '../../api/guests';
 import type {SubEvent} from '../../api/subEvents';
 import {useTicketSales} from '../../api/tickets';
-import {FieldError} from '../../components/inputs/FieldError';
-import {FilterPill} from '../../components/inputs/FilterPill';
+import {FormPillField} from '../../components/forms/FormPillField';
 import {SegmentedControl} from '../../components/inputs/SegmentedControl';
 import {QueryState} from '../../components/states/QueryState';
 import {Skeleton} from '../../components/states/Skeleton';
@@ -57,7 +56,7 @@ function GroupsAndTiers({eventId}: {eventId: string}) {
     <>
       <QueryState query={groupsQuery} skeleton={<Skeleton height={minTouchSize} />}>
         {({groups}) => (
-          <PillField
+          <FormPillField
             name="groupNames"
             label={t('sessions.form.groups')}
             // A chosen group stays visible after its last guest has left it.
@@ -71,7 +70,7 @@ function GroupsAndTiers({eventId}: {eventId: string}) {
           />
         )}
       </QueryState>
-      <PillField
+      <FormPillField
         name="tierIds"
         label={t('sessions.form.tiers')}
         options={tiers.map(tier => ({value: tier.id, label: tier.name, count: tier.sold}))}
@@ -80,47 +79,6 @@ function GroupsAndTiers({eventId}: {eventId: string}) {
   );
 }
 
-interface PillFieldProps {
-  name: 'groupNames' | 'tierIds';
-  label: string;
-  options: {value: string; label: string; count: number}[];
-}
-
-function PillField({name, label, options}: PillFieldProps) {
-  const {field, fieldState} = useController<AudienceValues, typeof name>({name});
-  if (options.length === 0) {
-    return <FieldError message={fieldState.error?.message} />;
-  }
-
-  function toggleValue(value: string) {
-    const others = field.value.filter(chosen => chosen !== value);
-    field.onChange(field.value.includes(value) ? others : [...others, value]);
-  }
-
-  return (
-    <View>
-      <Text variant="caption" weight="semibold" color="textSecondary">
-        {label}
-      </Text>
-      <View style={styles.pills}>
-        {options.map(({value, ...option}) => (
-          <FilterPill
-            key={value}
-            {...option}
-            role="checkbox"
-            isSelected={field.value.includes(value)}
-            onPress={() => toggleValue(value)}
-            style={styles.pill}
-          />
-        ))}
-      </View>
-      <FieldError message={fieldState.error?.message} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   field: {gap: spacing.sm},
-  pills: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
-  pill: {maxWidth: '100%'},
 });

@@ -51,7 +51,7 @@ func TestLatePaymentIsRefundedWhenItsUseIsTaken(t *testing.T) {
 
 	f.PayCheckout(late)
 
-	assert.EqualValues(t, 4_000_00, f.WaitForRefunds(late, 1)[0].Amount)
+	assert.Equal(t, int64(4_000_00), f.WaitForRefunds(late, 1)[0].AmountKobo)
 	assert.Equal(t, 1, f.reloadCode().UseCount)
 }
 

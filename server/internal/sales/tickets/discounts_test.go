@@ -69,7 +69,7 @@ func TestRefundReturnsWhatWasPaid(t *testing.T) {
 
 	f.Host.PostTicketRefund(f.Event, f.Host.ListTickets(f.tier)[0]).RequireSuccess()
 
-	assert.EqualValues(t, 4_000_00, f.WaitForRefunds(checkout, 1)[0].Amount)
+	assert.Equal(t, int64(4_000_00), f.WaitForRefunds(checkout, 1)[0].AmountKobo)
 	assert.Equal(t, int64(4_000_00), f.reloadCode().RevenueKobo)
 }
 

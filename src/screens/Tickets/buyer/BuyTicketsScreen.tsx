@@ -18,6 +18,7 @@ import {Text} from '../../../components/text/Text';
 import type {ScreenProps} from '../../../navigation/types';
 import {describeEventVenue, formatEventStart} from '../../../utils/subEvents';
 import {joinDetails} from '../../../utils/text';
+import {DiscountField} from './DiscountField';
 import {QuantityBar} from './QuantityBar';
 import {TierOption} from './TierOption';
 
@@ -27,11 +28,12 @@ export function BuyTicketsScreen({route, navigation}: ScreenProps<'BuyTickets'>)
   const catalogQuery = useTicketCatalog(eventId, inviteToken);
   const [selectedTierId, setSelectedTierId] = useState<string>();
 
-  function renderCatalog({event, tiers, needsApproval}: Schemas['TicketCatalog']) {
+  function renderCatalog(catalog: Schemas['TicketCatalog']) {
+    const {event, tiers, needsApproval} = catalog;
     const restriction = findRestriction(event, 'sell_tickets');
     const orderableTiers = needsApproval ? [] : tiers.filter(tier => tier.maxOrderQuantity > 0);
     const selectedTier =
-      orderableTiers.find(tier => tier.id === selectedTierId) ?? orderableTiers[0];
+      orderableTiers.find(tier => tier.id === selectedTierId) ?? orderableTiers.find(tier => tier.discountedPriceKobo !== undefined) ?? orderableTiers[0];
     const footer = selectedTier && (
       <QuantityBar
         tier={selectedTier}
@@ -58,6 +60,7 @@ export function BuyTicketsScreen({route, navigation}: ScreenProps<'BuyTickets'>)
               message={t('tickets.buy.approvalMessage')}
             />
           )}
+          {!restriction && <DiscountField catalog={catalog} inviteToken={inviteToken} />}
           {tiers.length === 0 && (
             <EmptyState
               illustration="event"

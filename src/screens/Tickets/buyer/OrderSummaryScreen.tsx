@@ -14,6 +14,7 @@ import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {Text} from '../../../components/text/Text';
 import {useSession} from '../../../context/services';
 import type {ScreenProps} from '../../../navigation/types';
+import {formatNaira} from '../../../utils/money';
 import {formatPhone} from '../../../utils/text';
 import {CompanyField} from '../../Checkout/CompanyField';
 import {RepeatPaymentGuard} from '../../Checkout/RepeatPaymentGuard';
@@ -23,6 +24,8 @@ import {fillAnswers} from '../../Questions/answers/answerValues';
 import {formatPrice} from '../formatPrice';
 import {TierSessions} from '../TierSessions';
 import {BuyerFields, type BuyerValues} from './BuyerFields';
+import {DiscountField} from './DiscountField';
+import {useOffer} from './useOffer';
 
 export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
   const {eventTitle, tier: chosenTier, quantity, inviteToken} = route.params;
@@ -34,8 +37,10 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
   const tier = listedTier ?? chosenTier;
   const questions = catalog?.questions ?? [];
   const checkout = useProductCheckout(tier.id);
-  const expectedAmountKobo = tier.priceKobo * quantity;
-  const isFree = tier.priceKobo === 0;
+  const {offer, holdOffer} = useOffer(tier, catalog?.discount);
+  const expectedAmountKobo = offer.payableKobo * quantity;
+  const discountKobo = offer.regularKobo * quantity - expectedAmountKobo;
+  const isFree = expectedAmountKobo === 0;
   const total = formatPrice(expectedAmountKobo);
   const form = useForm<BuyerValues>({
     defaultValues: {
@@ -50,7 +55,7 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
   });
 
   const submitOrder = useCheckoutSubmit(form, checkout, (values, previousPaymentId) =>
-    createOrder.mutateAsync({
+    holdOffer(createOrder.mutateAsync({
       ...values,
       attendeeAnswers: questions.length > 0 ? values.attendeeAnswers : undefined,
       tierId: tier.id,
@@ -58,7 +63,8 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
       inviteToken,
       previousPaymentId,
       expectedAmountKobo,
-    }),
+      discountCode: offer.discount?.token,
+    })),
   );
 
   const footer = (
@@ -89,8 +95,11 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
             {listedTier?.subEvents && <TierSessions subEvents={listedTier.subEvents} />}
             <DetailRow
               label={t('tickets.buy.quantity')}
-              value={t('tickets.summary.line', {quantity, name: formatPrice(tier.priceKobo)})}
+              value={t('tickets.summary.line', {quantity, name: formatPrice(offer.regularKobo)})}
             />
+            {offer.discount && discountKobo > 0 && (
+              <DetailRow label={t('discounts.buyer.line', {code: offer.discount.code})} value={formatNaira(-discountKobo)} />
+            )}
             <DetailRow
               label={t('tickets.buy.total')}
               control={
@@ -101,6 +110,7 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
             />
           </DividedRows>
         </Card>
+        {catalog && (!isFree || offer.discount || catalog.discountError) ? <DiscountField catalog={catalog} inviteToken={inviteToken} /> : null}
         <FormProvider {...form}>
           <BuyerFields quantity={quantity} questions={questions} />
         </FormProvider>

@@ -8,6 +8,7 @@ import {Stepper} from '../../../components/inputs/Stepper';
 import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
 import {formatPrice} from '../formatPrice';
+import {getPayableKobo} from './useOffer';
 
 interface QuantityBarProps {
   tier: Schemas['TicketTier'];
@@ -25,7 +26,7 @@ export function QuantityBar({tier, onContinue}: QuantityBarProps) {
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {t('tickets.summary.line', {quantity, name: tier.name})}
           </Text>
-          <FittedNumber>{formatPrice(tier.priceKobo * quantity)}</FittedNumber>
+          <FittedNumber>{formatPrice(getPayableKobo(tier) * quantity)}</FittedNumber>
         </View>
         <Stepper
           label={t('tickets.buy.quantity')}

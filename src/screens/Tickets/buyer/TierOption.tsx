@@ -7,8 +7,10 @@ import {Touchable} from '../../../components/buttons/Touchable';
 import {spacing} from '../../../constants/layout';
 import {i18n} from '../../../locales/i18n';
 import {formatDateTime} from '../../../utils/dates';
+import {joinDetails} from '../../../utils/text';
 import {formatPrice} from '../formatPrice';
 import {TierFrame} from '../TierFrame';
+import {getPayableKobo} from './useOffer';
 
 const lowStockThreshold = 10;
 
@@ -21,7 +23,9 @@ interface TierOptionProps {
 }
 
 export function TierOption({tier, tierIndex, isSelected, isDisabled, onSelect}: TierOptionProps) {
-  const availability = describeAvailability(tier);
+  const availability = joinDetails(tier.isHidden && i18n.t('discounts.buyer.unlocked'), describeAvailability(tier));
+  const payableKobo = getPayableKobo(tier);
+  const regularPrice = formatPrice(tier.priceKobo);
   return (
     <Touchable role="radio" aria-checked={isSelected} disabled={isDisabled} onPress={onSelect}>
       <TierFrame tier={tier} tierIndex={tierIndex} isSelected={isSelected}>
@@ -30,8 +34,13 @@ export function TierOption({tier, tierIndex, isSelected, isDisabled, onSelect}: 
             <FittedNumber
               variant="headingMedium"
               color={isDisabled ? 'textSecondary' : 'textPrimary'}>
-              {formatPrice(tier.priceKobo)}
+              {formatPrice(payableKobo)}
             </FittedNumber>
+            {payableKobo < tier.priceKobo && (
+              <Text aria-label={i18n.t('discounts.buyer.regularPrice', {price: regularPrice})} color="textSecondary" isNumeric style={styles.regularPrice}>
+                {regularPrice}
+              </Text>
+            )}
           </View>
           {!isDisabled && <SelectionMark isSelected={isSelected} />}
         </View>
@@ -60,5 +69,6 @@ function describeAvailability(tier: Schemas['TicketTier']): string | undefined {
 const styles = StyleSheet.create({
   priceRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.xs},
   price: {flex: 1},
+  regularPrice: {textDecorationLine: 'line-through'},
   availability: {marginTop: spacing.xs},
 });

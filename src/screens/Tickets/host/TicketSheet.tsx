@@ -1,6 +1,8 @@
 import Info from 'lucide-react-native/icons/info';
+import Share2 from 'lucide-react-native/icons/share-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useEvent} from '../../../api/events';
 import {useFetchRefundPreview} from '../../../api/refunds';
 import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/buttons/Button';
@@ -9,7 +11,8 @@ import {DetailRow} from '../../../components/lists/DetailRow';
 import {DividedRows} from '../../../components/layout/Divider';
 import {ErrorNotice, Notice} from '../../../components/indicators/Notice';
 import {Sheet} from '../../../components/overlays/Sheet';
-import {useOverlay} from '../../../components/overlays/useOverlay';
+import {useOverlay, type Overlay} from '../../../components/overlays/useOverlay';
+import {useDevice} from '../../../context/services';
 import {formatDateTime} from '../../../utils/dates';
 import {formatPhone} from '../../../utils/text';
 import {formatPrice} from '../formatPrice';
@@ -80,17 +83,19 @@ export function TicketSheet({
               value={formatDateTime(ticket.transferredAt)}
             />
           ) : null}
-          <DetailRow label={t('tickets.buyers.buyer')} value={ticket.buyerName} />
+          <DetailRow label={t(`tickets.buyers.${ticket.isComplimentary ? 'givenTo' : 'buyer'}`)} value={ticket.buyerName} />
           {ticket.buyerPhone ? (
             <DetailRow label={t('common.contact.phone')} value={formatPhone(ticket.buyerPhone)} />
           ) : null}
           {ticket.buyerEmail ? (
             <DetailRow label={t('common.contact.email')} value={ticket.buyerEmail} />
           ) : null}
-          <DetailRow label={t('tickets.buyers.paid')} value={formatPrice(ticket.priceKobo)} />
-          <DetailRow label={t('tickets.buyers.date')} value={formatDateTime(ticket.createdAt)} />
+          <DetailRow label={t('tickets.buyers.paid')} value={ticket.isComplimentary ? t('tickets.buyers.complimentary') : formatPrice(ticket.priceKobo)} />
+{ticket.discountCode ? <DetailRow label={t('discounts.form.code')} value={ticket.discountCode} /> : null}
+          <DetailRow label={t(`tickets.buyers.${ticket.isComplimentary ? 'givenDate' : 'date'}`)} value={formatDateTime(ticket.createdAt)} />
         </DividedRows>
       </Card>
+      {ticket.inviteUrl ? <SharePassButton eventId={eventId} url={ticket.inviteUrl} overlay={overlay} /> : null}
     </Sheet>
   );
 }
@@ -101,6 +106,15 @@ function findOwnContact({holderPhone, holderEmail, buyerPhone, buyerEmail}: Sche
     return formatPhone(holderPhone);
   }
   return holderEmail === buyerEmail ? undefined : holderEmail;
+}
+
+function SharePassButton({eventId, url, overlay}: {eventId: string; url: string; overlay: Overlay}) {
+  const {t} = useTranslation();
+  const {sharing} = useDevice();
+  const message = t('tickets.order.shareMessage', {title: useEvent(eventId).data?.title, url});
+  return (
+    <Button label={t('tickets.order.share')} icon={Share2} variant="outline" onPress={() => overlay.close(() => sharing.shareText(message))} />
+  );
 }
 
 type RefundButtonProps = Pick<TicketSheetProps, 'eventId' | 'ticket' | 'onRefund'>;

@@ -69,7 +69,7 @@ test('creates a tier with its price in kobo', async () => {
 
   await waitFor(() =>
     expect(getRequestBodies('post', tiersPath)).toEqual([
-      {name: 'VIP', description: '', priceKobo: 25_000_00, quantity: 60},
+      {name: 'VIP', description: '', priceKobo: 25_000_00, quantity: 60, isHidden: false},
     ]),
   );
 });

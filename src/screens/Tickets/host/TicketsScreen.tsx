@@ -17,6 +17,7 @@ import type {ScreenProps} from '../../../navigation/types';
 import {RemoveTierDialog} from './RemoveTierDialog';
 import {SalesSettings} from './SalesSettings';
 import {SalesSummary} from './SalesSummary';
+import {TicketTools} from './TicketTools';
 import {TierList} from './TierList';
 import {TierSheet} from './TierSheet';
 
@@ -26,7 +27,7 @@ type OpenOverlay =
 
 const skeleton = [108, 144, 144].map((height, index) => <Skeleton key={index} height={height} />);
 
-export function TicketsScreen({route}: ScreenProps<'Tickets'>) {
+export function TicketsScreen({route, navigation}: ScreenProps<'Tickets'>) {
   const {eventId} = route.params;
   const {t} = useTranslation();
   const {sharing} = useDevice();
@@ -75,7 +76,8 @@ export function TicketsScreen({route}: ScreenProps<'Tickets'>) {
                   tiers={sales.tiers}
                   onEdit={tier => setOpenOverlay({name: 'form', tier})}
                 />
-                {event && <SalesSettings event={event} />}
+                {event && <TicketTools event={event} tiers={sales.tiers} />}
+                {event && <SalesSettings event={event} tiers={sales.tiers} />}
               </>
             )
           }
@@ -85,6 +87,7 @@ export function TicketsScreen({route}: ScreenProps<'Tickets'>) {
         <TierSheet
           eventId={eventId}
           tier={openOverlay.tier}
+          onHide={({id, name}) => navigation.navigate('DiscountCodes', {eventId, hiddenTier: {id, name}})}
           onRemove={tier => setOpenOverlay({name: 'remove', tier})}
           onClose={closeOverlay}
         />

@@ -1,7 +1,11 @@
+import Gift from 'lucide-react-native/icons/gift';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {isActionAllowed} from '../../../api/eventActions';
+import {useEvent} from '../../../api/events';
 import {useTicketSales, useTierTickets} from '../../../api/tickets';
 import type {Schemas} from '../../../api/types';
+import {Button} from '../../../components/buttons/Button';
 import {EventHeader} from '../../../components/layout/EventHeader';
 import {PagedList} from '../../../components/lists/PagedList';
 import {Screen} from '../../../components/layout/Screen';
@@ -9,12 +13,14 @@ import {SearchField} from '../../../components/inputs/SearchField';
 import {EmptyState} from '../../../components/states/EmptyState';
 import type {ScreenProps} from '../../../navigation/types';
 import {useDebouncedValue} from '../../../utils/useDebouncedValue';
+import {GiveTicketsFlow} from './GiveTicketsFlow';
 import {RefundTicketDialog} from './RefundTicketDialog';
 import {SalesSummary} from './SalesSummary';
 import {TicketRow} from './TicketRow';
 import {TicketSheet} from './TicketSheet';
 
 type OpenOverlay =
+  | {name: 'give'}
   | {name: 'details'; ticket: Schemas['Ticket']}
   | {name: 'refund'; ticket: Schemas['Ticket']; preview: Schemas['RefundPreview']};
 
@@ -29,6 +35,11 @@ export function TierBuyersScreen({route, navigation}: ScreenProps<'TierBuyers'>)
   const closeOverlay = () => setOpenOverlay(undefined);
   const openOwedRefunds = () => navigation.navigate('OwedRefunds', {eventId});
   const emptyReason = search ? 'noMatch' : 'empty';
+  const event = useEvent(eventId).data;
+  const canGive = event && isActionAllowed(event, 'issue_tickets') && tier?.status !== 'archived';
+  const giveButton = (
+    <Button label={t('tickets.give.title')} icon={Gift} variant="outline" requiresNetwork onPress={() => setOpenOverlay({name: 'give'})} />
+  );
 
   function openTransfer({id: ticketId, guestId, holderName}: Schemas['Ticket']) {
     const source = {eventId, ticketId, guestId};
@@ -36,7 +47,7 @@ export function TierBuyersScreen({route, navigation}: ScreenProps<'TierBuyers'>)
   }
 
   return (
-    <Screen header={<EventHeader eventId={eventId} title={t('tickets.buyers.title')} />}>
+    <Screen header={<EventHeader eventId={eventId} title={t('tickets.buyers.title')} />} footer={canGive && giveButton}>
       <PagedList
         query={tickets}
         header={
@@ -67,6 +78,9 @@ export function TierBuyersScreen({route, navigation}: ScreenProps<'TierBuyers'>)
           />
         }
       />
+      {openOverlay?.name === 'give' && tier && event && (
+        <GiveTicketsFlow tier={tier} eventTitle={event.title} onClose={closeOverlay} />
+      )}
       {openOverlay?.name === 'details' && (
         <TicketSheet
           eventId={eventId}

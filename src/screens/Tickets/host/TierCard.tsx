@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -42,6 +43,14 @@ export function TierCard({tier, tierIndex, onEdit}: TierCardProps) {
             <Text variant="caption" color="textSecondary">
               {describeSalesWindow(tier)}
             </Text>
+            {tier.isHidden && (
+              <View style={styles.hiddenNote}>
+                <Icon icon={EyeOff} color="textBrand" size={14} />
+                <Text variant="caption" weight="semibold" color="textBrand" style={styles.hiddenText}>
+                  {t('tickets.tier.hiddenNote')}
+                </Text>
+              </View>
+            )}
           </View>
           <ProgressBar
             label={soldLabel}
@@ -87,6 +96,8 @@ function describeSalesWindow({salesStart, salesEnd}: Schemas['TicketTier']): str
 const styles = StyleSheet.create({
   card: {justifyContent: 'center'},
   terms: {marginRight: spacing.xxl, marginBottom: spacing.md},
+  hiddenNote: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs},
+  hiddenText: {flexShrink: 1},
   sales: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,5 @@
-import {useForm} from 'react-hook-form';
+import {useRef} from 'react';
+import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {buildTierRequests} from '../../../api/tickets';
 import type {Schemas} from '../../../api/types';
@@ -7,6 +8,9 @@ import {FormQuantityField} from '../../../components/forms/FormQuantityField';
 import {FormSheet} from '../../../components/forms/FormSheet';
 import {useSaveForm} from '../../../components/forms/useSaveForm';
 import {FormTextField} from '../../../components/forms/FormTextField';
+import {Toggle} from '../../../components/inputs/Toggle';
+import {Card} from '../../../components/layout/Card';
+import {ListRow} from '../../../components/lists/ListRow';
 import {formatNaira, requireKobo} from '../../../utils/money';
 import {SalesWindowFields} from './SalesWindowFields';
 
@@ -15,10 +19,12 @@ interface TierSheetProps {
   /** Absent for a new tier. */
   tier?: Schemas['TicketTier'];
   onRemove: (tier: Schemas['TicketTier']) => void;
+  /** Runs after the sheet has closed, when its save has hidden the tier. */
+  onHide: (tier: Schemas['TicketTier']) => void;
   onClose: () => void;
 }
 
-export function TierSheet({eventId, tier, onRemove, onClose}: TierSheetProps) {
+export function TierSheet({eventId, tier, onRemove, onHide, onClose}: TierSheetProps) {
   const {t} = useTranslation();
   const isArchived = tier?.status === 'archived';
   const form = useForm({
@@ -29,8 +35,11 @@ export function TierSheet({eventId, tier, onRemove, onClose}: TierSheetProps) {
       quantity: tier ? String(tier.quantity) : '',
       salesStart: tier?.salesStart ?? '',
       salesEnd: tier?.salesEnd ?? '',
+      isHidden: tier?.isHidden ?? false,
     },
   });
+  const isHidden = useController({control: form.control, name: 'isHidden'}).field;
+  const savedTier = useRef<Schemas['TicketTier']>(undefined);
   const saveTier = useSaveForm(form, {
     requests: buildTierRequests(eventId, isArchived ? {isArchived: false} : {}),
     recordId: tier?.id,
@@ -43,12 +52,21 @@ export function TierSheet({eventId, tier, onRemove, onClose}: TierSheetProps) {
     }),
   });
 
+  function finishEditing() {
+    onClose();
+    if (savedTier.current?.isHidden && !tier?.isHidden) {
+      onHide(savedTier.current);
+    }
+  }
+
   return (
     <FormSheet
       title={t(tier ? 'tickets.tier.edit' : 'tickets.tier.add')}
       form={form}
       submitLabel={t(isArchived ? 'tickets.tier.restore' : 'common.save')}
-      onSubmit={saveTier}
+      onSubmit={async values => {
+ savedTier.current = await saveTier(values);
+}}
       secondaryAction={
         tier && !isArchived
           ? {
@@ -59,7 +77,7 @@ export function TierSheet({eventId, tier, onRemove, onClose}: TierSheetProps) {
             }
           : undefined
       }
-      onClose={onClose}>
+      onClose={finishEditing}>
       <FormTextField
         control={form.control}
         name="name"
@@ -85,6 +103,13 @@ export function TierSheet({eventId, tier, onRemove, onClose}: TierSheetProps) {
         isOptional
       />
       <SalesWindowFields />
+      <Card variant="muted" hasRows>
+        <ListRow
+          title={t('tickets.tier.hidden')}
+          caption={t('tickets.tier.hiddenCaption')}
+          action={<Toggle label={t('tickets.tier.hidden')} value={isHidden.value} onChange={isHidden.onChange} />}
+        />
+      </Card>
     </FormSheet>
   );
 }
