@@ -5,7 +5,10 @@ import {fillField, getButton, getSharedText, getText, openTile, pressButton} fro
 import {payOnWeb} from './support/payments';
 import {createTier} from './support/tickets';
 
-test('a host hides a tier, and its link sells it at a discount without JavaScript', async ({page, browser}) => {
+test('a host hides a tier, and its link sells it at a discount without JavaScript', async ({
+  page,
+  browser,
+}) => {
   const {host, event} = await createHostedEvent({visibility: 'public'});
   await createTier(host, event, {name: 'Sponsor'});
   await openTile(page, host, event, 'Tickets');

@@ -95,6 +95,20 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Checkout'}
         default: {$ref: '#/components/responses/Error'}
+  /discount-links/{token}:
+    get:
+      operationId: getDiscountLink
+      summary: Find the event of a discount code's link
+      security: []
+      parameters:
+        - {name: token, in: path, required: true, schema: {type: string, maxLength: 100}}
+      responses:
+        '200':
+          description: Where the link leads.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DiscountLink'}
+        default: {$ref: '#/components/responses/Error'}
   /discover:
     get:
       operationId: discoverEvents
@@ -579,6 +593,26 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/CommandCenter'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/complimentary-tickets:
+    post:
+      operationId: issueComplimentaryTickets
+      summary: Give tickets of a tier to someone, free of charge
+      description: They use the tier's stock, also outside its sales window. Without enough stock it returns 409 `sold_out`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ComplimentaryTicketsInput'}
+      responses:
+        '201':
+          description: The tickets.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ComplimentaryTickets'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/dashboard:
     get:
       operationId: getDashboard
@@ -591,6 +625,68 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Dashboard'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/discount-codes:
+    get:
+      operationId: listDiscountCodes
+      summary: List an event's discount codes with their uses and revenue, including archived ones
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of codes, newest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DiscountCodePage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createDiscountCode
+      summary: Create a discount code
+      description: A text that the event already has returns 409 `discount_code_taken`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/OptionalIdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/DiscountCodeInput'}
+      responses:
+        '201':
+          description: The code.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DiscountCode'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/discount-codes/{codeId}:
+    delete:
+      operationId: removeDiscountCode
+      summary: Delete a discount code, or archive it when it has orders
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: codeId, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '204': {description: The code no longer works.}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateDiscountCode
+      summary: Change, archive or restore a discount code
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: codeId, in: path, required: true, schema: {type: string, format: uuid}}
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/DiscountCodeChanges'}
+      responses:
+        '200':
+          description: The code.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DiscountCode'}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/end:
     post:
@@ -2671,6 +2767,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Id'
         - {name: inviteToken, in: query, schema: {type: string, maxLength: 100}}
+        - {name: discountCode, in: query, schema: {$ref: '#/components/schemas/EnteredDiscountCode'}}
       responses:
         '200':
           description: The event and its tiers.
@@ -4014,6 +4111,15 @@ components:
         Each answer's text by its question's id. In a request, an empty text clears an answer and a missing id keeps it. Required questions are enforced only in a guest's request that has this field.
       x-go-type-skip-optional-pointer: true
       additionalProperties: {title: An answer, type: string, maxLength: 200}
+    AppliedDiscount:
+      type: object
+      required: [code, token]
+      properties:
+        code: {type: string}
+        token: {type: string, description: 'Send it as `discountCode`, because the limit on wrong codes never refuses a token.'}
+        percentOff: {type: integer}
+        amountOffKobo: {type: integer, format: int64}
+        remainingUseCount: {type: integer, description: Only when it is below the size of a full order.}
     AskedQuestions:
       type: array
       description: The questions that a guest is asked. Absent when there are none.
@@ -4360,6 +4466,23 @@ components:
         giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         activity: {type: array, items: {$ref: '#/components/schemas/Activity'}}
     CompanyName: {title: The company name, type: string, maxLength: 100, description: Printed on the payer's receipt.}
+    ComplimentaryTickets:
+      type: object
+      required: [id, tickets, isHolderUnreachable]
+      properties:
+        id: {type: string, format: uuid, description: The id of the order.}
+        tickets: {type: array, items: {$ref: '#/components/schemas/Ticket'}}
+        isHolderUnreachable: {type: boolean, description: 'No SMS or email brings the passes, so the host shares each `inviteUrl`.'}
+    ComplimentaryTicketsInput:
+      type: object
+      additionalProperties: false
+      required: [tierId, name, quantity]
+      properties:
+        tierId: {title: The ticket, type: string, format: uuid}
+        name: {title: The name, type: string, maxLength: 100}
+        phone: {title: Phone number, type: string, maxLength: 40}
+        email: {title: Email, type: string, maxLength: 254}
+        quantity: {title: The number of tickets, type: integer, minimum: 1, maximum: 10}
     Contact:
       type: object
       description: Exactly one of `phone` and `email`.
@@ -4432,6 +4555,79 @@ components:
         checkpointId: {type: string, format: uuid, description: The checkpoint that the scanner has selected.}
         queuedCount: {title: The queue size, type: integer, minimum: 0, maximum: 1000000}
         oldestQueuedAt: {type: string, format: date-time}
+    DiscountAmountOffKobo: {title: The amount, type: integer, format: int64, minimum: 100, maximum: 1000000000, description: Taken off each ticket.}
+    DiscountCode:
+      type: object
+      required: [id, eventId, code, tierIds, status, useCount, reservedCount, revenueKobo, token, url]
+      properties:
+        id: {type: string, format: uuid}
+        eventId: {type: string, format: uuid}
+        code: {type: string}
+        percentOff: {type: integer}
+        amountOffKobo: {type: integer, format: int64}
+        maxUses: {type: integer}
+        tierIds: {$ref: '#/components/schemas/DiscountTierIds'}
+        expiresAt: {type: string, format: date-time}
+        status: {$ref: '#/components/schemas/DiscountCodeStatus'}
+        useCount: {type: integer, description: 'The tickets sold with the code, refunded ones included.'}
+        reservedCount: {type: integer, description: The uses in open checkouts.}
+        revenueKobo: {type: integer, format: int64, description: 'What buyers paid with the code, less refunds and disputes.'}
+        token: {type: string}
+        url: {type: string, description: Opens the event's tickets with the code applied.}
+    DiscountCodeChanges:
+      type: object
+      description: '`percentOff` and `amountOffKobo` replace each other. New terms apply to later orders only.'
+      additionalProperties: false
+      properties:
+        code: {$ref: '#/components/schemas/DiscountCodeText'}
+        percentOff: {$ref: '#/components/schemas/DiscountPercentOff'}
+        amountOffKobo: {$ref: '#/components/schemas/DiscountAmountOffKobo'}
+        maxUses: {$ref: '#/components/schemas/DiscountMaxUses'}
+        tierIds: {$ref: '#/components/schemas/DiscountTierIds'}
+        expiresAt: {title: The expiry, type: string, format: date-time}
+        clearDiscount: {type: boolean, description: The code then only unlocks its hidden tiers.}
+        clearMaxUses: {type: boolean}
+        clearExpiry: {type: boolean}
+        isArchived: {type: boolean}
+    DiscountCodeInput:
+      type: object
+      description: Has `percentOff` or `amountOffKobo`. A code that names a hidden tier may have neither.
+      additionalProperties: false
+      required: [code]
+      properties:
+        code: {$ref: '#/components/schemas/DiscountCodeText'}
+        percentOff: {$ref: '#/components/schemas/DiscountPercentOff'}
+        amountOffKobo: {$ref: '#/components/schemas/DiscountAmountOffKobo'}
+        maxUses: {$ref: '#/components/schemas/DiscountMaxUses'}
+        tierIds: {$ref: '#/components/schemas/DiscountTierIds'}
+        expiresAt: {title: The expiry, type: string, format: date-time}
+    DiscountCodePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/DiscountCode'}}
+        nextCursor: {type: string, nullable: true}
+    DiscountCodeStatus: {type: string, enum: [active, used_up, expired, archived]}
+    DiscountCodeText:
+      title: The code
+      type: string
+      maxLength: 100
+      description: 3 to 32 letters, digits, hyphens or underscores. Case, marks and spaces do not matter.
+    DiscountLink:
+      type: object
+      required: [eventId, needsInvitation]
+      properties:
+        eventId: {type: string, format: uuid}
+        needsInvitation: {type: boolean, description: 'The event is private, and the caller has no role in it.'}
+        code: {type: string, description: Absent when the code no longer works.}
+    DiscountMaxUses: {title: The number of tickets, type: integer, minimum: 1, maximum: 50000, description: Each ticket is one use. Absent for no limit.}
+    DiscountPercentOff: {title: The percentage, type: integer, minimum: 1, maximum: 100}
+    DiscountTierIds:
+      title: Ticket tiers
+      description: Empty for every tier that is not hidden. A hidden tier is sold only with a code that names it.
+      type: array
+      maxItems: 50
+      items: {type: string, format: uuid}
     DiscoveredEvent:
       x-go-type: EventWithAttendance
       allOf:
@@ -4446,6 +4642,7 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/DiscoveredEvent'}}
         nextCursor: {type: string, nullable: true}
+    EnteredDiscountCode: {title: The code, type: string, maxLength: 100, description: 'The text of a code, or the token of its link.'}
     Error:
       type: object
       required: [code, message]
@@ -6756,7 +6953,10 @@ components:
         status: {$ref: '#/components/schemas/TicketStatus'}
         isDisputed: {type: boolean, description: 'The status is `refunded` for now, and `valid` again if the dispute is won.'}
         refundStatus: {$ref: '#/components/schemas/RefundStatus'}
-        priceKobo: {type: integer, format: int64}
+        priceKobo: {type: integer, format: int64, description: What was paid.}
+        discountCode: {type: string, description: The code that the ticket was bought with.}
+        isComplimentary: {type: boolean}
+        inviteUrl: {type: string, description: The pass of a valid complimentary ticket.}
         holderName: {type: string}
         holderPhone: {type: string}
         holderEmail: {type: string}
@@ -6772,6 +6972,8 @@ components:
       properties:
         event: {$ref: '#/components/schemas/Event'}
         tiers: {type: array, items: {$ref: '#/components/schemas/TicketTier'}}
+        discount: {$ref: '#/components/schemas/AppliedDiscount'}
+        discountError: {type: string, description: Why `discountCode` was refused. The tiers are then those without a code.}
         needsApproval: {type: boolean, description: The host must approve the caller before an order.}
         guestName: {type: string, description: The caller's name on the guest list. A ticket in that name joins their entry.}
         questions: {$ref: '#/components/schemas/AskedQuestions'}
@@ -6796,6 +6998,7 @@ components:
         buyerPhone: {title: Phone number, type: string, maxLength: 40}
         payerEmail: {title: Email, type: string, maxLength: 254}
         inviteToken: {title: The invitation link, type: string, maxLength: 100}
+        discountCode: {$ref: '#/components/schemas/EnteredDiscountCode'}
         previousPaymentId: {$ref: '#/components/schemas/PreviousPaymentId'}
         expectedAmountKobo: {$ref: '#/components/schemas/ExpectedAmount'}
         attendeeNames:
@@ -6869,6 +7072,11 @@ components:
         salesStart: {type: string, format: date-time}
         salesEnd: {type: string, format: date-time}
         status: {$ref: '#/components/schemas/TicketTierStatus'}
+        isHidden: {type: boolean}
+        discountedPriceKobo:
+          type: integer
+          format: int64
+          description: The price with the catalog's code. Only for a tier that the code unlocks or makes cheaper, whose order sends that code.
         maxOrderQuantity: {type: integer, description: Zero when the tier takes no orders.}
         revenueKobo: {type: integer, format: int64, description: The price paid for the tickets that are not refunded. Only in ticket sales.}
         subEvents:
@@ -6886,6 +7094,7 @@ components:
         salesStart: {title: The sales start, type: string, format: date-time}
         salesEnd: {title: The sales end, type: string, format: date-time}
         clearSalesWindow: {type: boolean, description: Removes the stored times before `salesStart` and `salesEnd` apply.}
+        isHidden: {type: boolean}
         isArchived: {type: boolean}
     TicketTierDescription: {title: The description, type: string, maxLength: 140}
     TicketTierInput:
@@ -6899,6 +7108,7 @@ components:
         quantity: {$ref: '#/components/schemas/TicketTierQuantity'}
         salesStart: {title: The sales start, type: string, format: date-time}
         salesEnd: {title: The sales end, type: string, format: date-time}
+        isHidden: {type: boolean, description: Shows and sells the tier only with a discount code that names it.}
     TicketTierName: {title: The name, type: string, minLength: 1, maxLength: 60}
     TicketTierPage:
       type: object

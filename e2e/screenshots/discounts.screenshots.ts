@@ -9,8 +9,17 @@ import {captureScreen, captureStates, longName} from './capture';
 
 async function createEventWithCodes(visibility = 'public') {
   const {host, event} = await createHostedEvent({visibility});
-  const regular = await createTier(host, event, {name: 'Regular', priceKobo: 25_000_00, quantity: 300});
-  const sponsor = await createTier(host, event, {name: 'Sponsor', priceKobo: 100_000_00, quantity: 20, isHidden: true});
+  const regular = await createTier(host, event, {
+    name: 'Regular',
+    priceKobo: 25_000_00,
+    quantity: 300,
+  });
+  const sponsor = await createTier(host, event, {
+    name: 'Sponsor',
+    priceKobo: 100_000_00,
+    quantity: 20,
+    isHidden: true,
+  });
   const createCode = terms => host.post(`/events/${event.id}/discount-codes`, terms);
   await createCode({code: 'OLDSTUDENTSASSOCIATION2027', amountOffKobo: 5_000_00, maxUses: 2});
   await createCode({code: 'SPONSOR-7K2Q', tierIds: [sponsor.id]});
@@ -32,7 +41,9 @@ test('a host’s codes', async ({page}) => {
   await openTile(page, host, event, 'Tickets');
   await getText(page, 'Give free tickets').scrollIntoViewIfNeeded();
   await captureScreen(page, 'discounts-tickets');
-  await captureStates(page, 'discounts', /\/discount-codes/, () => pressButton(page, /^Discount codes/));
+  await captureStates(page, 'discounts', /\/discount-codes/, () =>
+    pressButton(page, /^Discount codes/),
+  );
   await pressButton(page, /^EARLY20/);
   await captureScreen(page, 'discounts-actions');
   await pressButton(page, 'Edit code');

@@ -74,7 +74,11 @@ export function buildComplimentaryRequests(
 ): RecordRequests<Schemas['ComplimentaryTicketsInput'], Schemas['ComplimentaryTickets']> {
   return {
     create: (api, body, idempotencyKey) =>
-      api.sendRequest('post', '/events/{id}/complimentary-tickets', {path: {id}, body, idempotencyKey}),
+      api.sendRequest('post', '/events/{id}/complimentary-tickets', {
+        path: {id},
+        body,
+        idempotencyKey,
+      }),
   };
 }
 
@@ -83,7 +87,11 @@ const catalogPath = '/events/{id}/ticket-catalog';
 /** Reads the catalog with the user's saved discount code. */
 export function useTicketCatalog(id: string, inviteToken?: string) {
   const {token, isPending} = useSavedDiscount(id);
-  return useApiQuery(catalogPath, {path: {id}, query: {inviteToken, discountCode: token}}, {enabled: !isPending});
+  return useApiQuery(
+    catalogPath,
+    {path: {id}, query: {inviteToken, discountCode: token}},
+    {enabled: !isPending},
+  );
 }
 
 /** Returns the function that checks a typed code and saves it. It rejects with the server's reason. */

@@ -9,7 +9,8 @@ export function FormQuantityField<Values extends FieldValues>(
 ) {
   const {t} = useTranslation();
   const pattern = props.isOptional ? /^\d{0,9}$/ : /^\d{1,9}$/;
-  const validateQuantity = (input: string) => pattern.test(input.trim()) || t('tickets.quantityError');
+  const validateQuantity = (input: string) =>
+    pattern.test(input.trim()) || t('tickets.quantityError');
   return (
     <FormTextField {...inputPresets.integer} {...props} rules={{validate: validateQuantity}} />
   );

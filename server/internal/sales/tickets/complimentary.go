@@ -94,7 +94,7 @@ func listGuestIDsByContact(db *gorm.DB, eventID uuid.UUID, holder buyers.Buyer) 
 	if err := guests.SelectGuests(db, eventID).Scopes(hasContact).Find(&entries).Error; err != nil {
 		return nil, fmt.Errorf("find the holder of a complimentary ticket in event %s: %w", eventID, err)
 	}
-	var guestIDs []uuid.UUID
+	guestIDs := []uuid.UUID{}
 	for _, entry := range entries {
 		// A full invite link must not refuse the host's own ticket.
 		if !entry.NeedsLinkSeat() && !entry.IsContactUnverified {

@@ -33,7 +33,9 @@ export function BuyTicketsScreen({route, navigation}: ScreenProps<'BuyTickets'>)
     const restriction = findRestriction(event, 'sell_tickets');
     const orderableTiers = needsApproval ? [] : tiers.filter(tier => tier.maxOrderQuantity > 0);
     const selectedTier =
-      orderableTiers.find(tier => tier.id === selectedTierId) ?? orderableTiers.find(tier => tier.discountedPriceKobo !== undefined) ?? orderableTiers[0];
+      orderableTiers.find(tier => tier.id === selectedTierId) ??
+      orderableTiers.find(tier => tier.discountedPriceKobo !== undefined) ??
+      orderableTiers[0];
     const footer = selectedTier && (
       <QuantityBar
         tier={selectedTier}

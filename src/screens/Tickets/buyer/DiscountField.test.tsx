@@ -78,7 +78,12 @@ test('keeps the code of a private event until its invitation is opened after a r
   await screen.findByText('EARLY is saved');
   unmount();
 
-  await renderScreen(ticketScreens, 'BuyTickets', {eventId: event.id, inviteToken: 'invite-1'}, device);
+  await renderScreen(
+    ticketScreens,
+    'BuyTickets',
+    {eventId: event.id, inviteToken: 'invite-1'},
+    device,
+  );
 
   expect(await screen.findByText('EARLY applied')).toBeOnTheScreen();
 });

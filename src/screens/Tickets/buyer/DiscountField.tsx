@@ -32,11 +32,19 @@ export function DiscountField({catalog, inviteToken}: DiscountFieldProps) {
         <CodeNotice discount={catalog.discount} />
       ) : (
         <Card variant="muted" hasRows>
-          <DetailRow icon={Percent} label={t('discounts.buyer.prompt')} onPress={() => setIsEntering(true)} />
+          <DetailRow
+            icon={Percent}
+            label={t('discounts.buyer.prompt')}
+            onPress={() => setIsEntering(true)}
+          />
         </Card>
       )}
       {isEntering && (
-        <CodeEntrySheet eventId={catalog.event.id} inviteToken={inviteToken} onClose={() => setIsEntering(false)} />
+        <CodeEntrySheet
+          eventId={catalog.event.id}
+          inviteToken={inviteToken}
+          onClose={() => setIsEntering(false)}
+        />
       )}
     </>
   );
@@ -56,7 +64,12 @@ function CodeNotice({discount}: {discount?: Schemas['AppliedDiscount']}) {
   );
   if (!discount) {
     return (
-      <Notice tone="warning" icon={CircleAlert} title={t('discounts.buyer.refusedTitle')} trailing={removeButton} />
+      <Notice
+        tone="warning"
+        icon={CircleAlert}
+        title={t('discounts.buyer.refusedTitle')}
+        trailing={removeButton}
+      />
     );
   }
   const count = discount.remainingUseCount;
@@ -65,7 +78,10 @@ function CodeNotice({discount}: {discount?: Schemas['AppliedDiscount']}) {
       tone="success"
       icon={CircleCheck}
       title={t('discounts.buyer.applied', {code: discount.code})}
-      message={joinDetails(describeDiscount(discount), count !== undefined && t('discounts.terms.covers', {count}))}
+      message={joinDetails(
+        describeDiscount(discount),
+        count !== undefined && t('discounts.terms.covers', {count}),
+      )}
       trailing={removeButton}
     />
   );

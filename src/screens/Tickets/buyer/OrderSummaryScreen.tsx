@@ -55,16 +55,18 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
   });
 
   const submitOrder = useCheckoutSubmit(form, checkout, (values, previousPaymentId) =>
-    holdOffer(createOrder.mutateAsync({
-      ...values,
-      attendeeAnswers: questions.length > 0 ? values.attendeeAnswers : undefined,
-      tierId: tier.id,
-      quantity,
-      inviteToken,
-      previousPaymentId,
-      expectedAmountKobo,
-      discountCode: offer.discount?.token,
-    })),
+    holdOffer(
+      createOrder.mutateAsync({
+        ...values,
+        attendeeAnswers: questions.length > 0 ? values.attendeeAnswers : undefined,
+        tierId: tier.id,
+        quantity,
+        inviteToken,
+        previousPaymentId,
+        expectedAmountKobo,
+        discountCode: offer.discount?.token,
+      }),
+    ),
   );
 
   const footer = (
@@ -98,7 +100,10 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
               value={t('tickets.summary.line', {quantity, name: formatPrice(offer.regularKobo)})}
             />
             {offer.discount && discountKobo > 0 && (
-              <DetailRow label={t('discounts.buyer.line', {code: offer.discount.code})} value={formatNaira(-discountKobo)} />
+              <DetailRow
+                label={t('discounts.buyer.line', {code: offer.discount.code})}
+                value={formatNaira(-discountKobo)}
+              />
             )}
             <DetailRow
               label={t('tickets.buy.total')}
@@ -110,7 +115,9 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
             />
           </DividedRows>
         </Card>
-        {catalog && (!isFree || offer.discount || catalog.discountError) ? <DiscountField catalog={catalog} inviteToken={inviteToken} /> : null}
+        {catalog && (!isFree || offer.discount || catalog.discountError) ? (
+          <DiscountField catalog={catalog} inviteToken={inviteToken} />
+        ) : null}
         <FormProvider {...form}>
           <BuyerFields quantity={quantity} questions={questions} />
         </FormProvider>

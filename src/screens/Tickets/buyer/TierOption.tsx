@@ -23,7 +23,10 @@ interface TierOptionProps {
 }
 
 export function TierOption({tier, tierIndex, isSelected, isDisabled, onSelect}: TierOptionProps) {
-  const availability = joinDetails(tier.isHidden && i18n.t('discounts.buyer.unlocked'), describeAvailability(tier));
+  const availability = joinDetails(
+    tier.isHidden && i18n.t('discounts.buyer.unlocked'),
+    describeAvailability(tier),
+  );
   const payableKobo = getPayableKobo(tier);
   const regularPrice = formatPrice(tier.priceKobo);
   return (
@@ -37,7 +40,11 @@ export function TierOption({tier, tierIndex, isSelected, isDisabled, onSelect}: 
               {formatPrice(payableKobo)}
             </FittedNumber>
             {payableKobo < tier.priceKobo && (
-              <Text aria-label={i18n.t('discounts.buyer.regularPrice', {price: regularPrice})} color="textSecondary" isNumeric style={styles.regularPrice}>
+              <Text
+                aria-label={i18n.t('discounts.buyer.regularPrice', {price: regularPrice})}
+                color="textSecondary"
+                isNumeric
+                style={styles.regularPrice}>
                 {regularPrice}
               </Text>
             )}

@@ -43,7 +43,10 @@ export function CodeCard({code, tiers, onPress}: CodeCardProps) {
         />
         <View style={styles.terms}>
           <View style={styles.spreadRow}>
-            <Text variant="title" color={isActive ? 'textPrimary' : 'textSecondary'} style={styles.code}>
+            <Text
+              variant="title"
+              color={isActive ? 'textPrimary' : 'textSecondary'}
+              style={styles.code}>
               {code.code}
             </Text>
             <StatusChip

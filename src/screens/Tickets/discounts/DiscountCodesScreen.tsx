@@ -60,7 +60,11 @@ export function DiscountCodesScreen({route}: ScreenProps<'DiscountCodes'>) {
           )
         }
         renderItem={code => (
-          <CodeCard code={code} tiers={tiers} onPress={() => setOpenOverlay({name: 'actions', code})} />
+          <CodeCard
+            code={code}
+            tiers={tiers}
+            onPress={() => setOpenOverlay({name: 'actions', code})}
+          />
         )}
         empty={
           <EmptyState
@@ -88,7 +92,11 @@ export function DiscountCodesScreen({route}: ScreenProps<'DiscountCodes'>) {
         />
       )}
       {openOverlay?.name === 'stop' && (
-        <StopCodeDialog code={openOverlay.code} action={openOverlay.action} onClose={closeOverlay} />
+        <StopCodeDialog
+          code={openOverlay.code}
+          action={openOverlay.action}
+          onClose={closeOverlay}
+        />
       )}
     </Screen>
   );

@@ -35,7 +35,9 @@ export function DiscountLinkScreen({route, navigation}: ScreenProps<'DiscountLin
           title={t('discounts.buyer.refusedTitle')}
           message={t('discounts.buyer.refusedMessage')}
           action={
-            link.needsInvitation ? undefined : {label: t('tickets.buy.kicker'), onPress: openTickets}
+            link.needsInvitation
+              ? undefined
+              : {label: t('tickets.buy.kicker'), onPress: openTickets}
           }
         />
       );

@@ -35,7 +35,9 @@ export function GiveTicketsFlow({eventTitle, onClose, ...props}: GiveTicketsProp
   const {sharing} = useDevice();
   const [issued, setIssued] = useState<IssuedTickets>();
   if (!issued) {
-    return <GiveTicketsSheet {...props} onClose={result => (result ? setIssued(result) : onClose())} />;
+    return (
+      <GiveTicketsSheet {...props} onClose={result => (result ? setIssued(result) : onClose())} />
+    );
   }
   const count = issued.tickets.length;
   const name = issued.tickets[0]?.holderName;
@@ -46,7 +48,9 @@ export function GiveTicketsFlow({eventTitle, onClose, ...props}: GiveTicketsProp
       message={t(`tickets.give.${issued.isHolderUnreachable ? 'unsent' : 'sent'}`, {count, name})}
       confirmLabel={t('tickets.give.share', {count})}
       cancelLabel={t('common.done')}
-      onConfirmed={() => sharing.shareText(t('tickets.give.shareMessage', {count, title: eventTitle, urls}))}
+      onConfirmed={() =>
+        sharing.shareText(t('tickets.give.shareMessage', {count, title: eventTitle, urls}))
+      }
       onClose={onClose}
     />
   );
@@ -58,7 +62,9 @@ interface GiveTicketsSheetProps extends Pick<GiveTicketsProps, 'tier' | 'choices
 
 function GiveTicketsSheet({tier, choices = [tier], onClose}: GiveTicketsSheetProps) {
   const {t} = useTranslation();
-  const form = useForm({defaultValues: {tierId: tier.id, name: '', phone: '', email: '', quantity: 1}});
+  const form = useForm({
+    defaultValues: {tierId: tier.id, name: '', phone: '', email: '', quantity: 1},
+  });
   const {control} = form;
   const tierId = useController({control, name: 'tierId'}).field;
   const quantity = useController({control, name: 'quantity'}).field;
@@ -68,7 +74,9 @@ function GiveTicketsSheet({tier, choices = [tier], onClose}: GiveTicketsSheetPro
     convertToInput: values => values,
   });
   const describeStock = (choice: Tier) =>
-    t('tickets.give.left', {available: formatCount(choice.quantity - choice.sold - choice.reserved)});
+    t('tickets.give.left', {
+      available: formatCount(choice.quantity - choice.sold - choice.reserved),
+    });
 
   return (
     <FormSheet
@@ -81,18 +89,33 @@ function GiveTicketsSheet({tier, choices = [tier], onClose}: GiveTicketsSheetPro
       onClose={() => onClose(issued.current)}>
       {choices.length > 1 && (
         <OptionList
-          options={choices.map(choice => ({value: choice.id, label: choice.name, caption: describeStock(choice)}))}
+          options={choices.map(choice => ({
+            value: choice.id,
+            label: choice.name,
+            caption: describeStock(choice),
+          }))}
           value={tierId.value}
           onChange={tierId.onChange}
         />
       )}
-      <FormTextField control={control} name="name" label={t('tickets.give.name')} {...inputPresets.name} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('tickets.give.name')}
+        {...inputPresets.name}
+      />
       <Card variant="muted" hasRows>
         <ListRow
           title={t('tickets.title')}
           caption={describeStock(choices.find(choice => choice.id === tierId.value) ?? tier)}
           action={
-            <Stepper label={t('tickets.title')} value={quantity.value} min={1} max={maxQuantity} onChange={quantity.onChange} />
+            <Stepper
+              label={t('tickets.title')}
+              value={quantity.value}
+              min={1}
+              max={maxQuantity}
+              onChange={quantity.onChange}
+            />
           }
         />
       </Card>

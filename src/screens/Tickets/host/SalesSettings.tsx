@@ -43,7 +43,12 @@ export function SalesSettings({event, tiers}: SalesSettingsProps) {
         />
       </Card>
       {event.requireTicket && !hasListedTier && (
-        <Notice tone="warning" icon={TriangleAlert} title={t('tickets.requireTicket.unlistedTitle')} message={t('tickets.requireTicket.unlistedMessage')} />
+        <Notice
+          tone="warning"
+          icon={TriangleAlert}
+          title={t('tickets.requireTicket.unlistedTitle')}
+          message={t('tickets.requireTicket.unlistedMessage')}
+        />
       )}
     </>
   );

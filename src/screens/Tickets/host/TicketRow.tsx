@@ -14,11 +14,11 @@ export function TicketRow({ticket, onPress}: {ticket: Schemas['Ticket']; onPress
     <ListRow
       title={ticket.holderName}
       caption={joinDetails(
- ticket.isComplimentary ? t('tickets.buyers.complimentary') : ticket.discountCode,
+        ticket.isComplimentary ? t('tickets.buyers.complimentary') : ticket.discountCode,
         ticket.buyerName === ticket.holderName
           ? formatDateTime(ticket.createdAt)
-          : t('tickets.buyers.boughtBy', {name: ticket.buyerName}))
-      }
+          : t('tickets.buyers.boughtBy', {name: ticket.buyerName}),
+      )}
       avatar={<Avatar name={ticket.holderName} />}
       trailing={<TicketChip ticket={ticket} />}
       onPress={onPress}
@@ -29,7 +29,11 @@ export function TicketRow({ticket, onPress}: {ticket: Schemas['Ticket']; onPress
 export function TicketChip({ticket}: {ticket: Schemas['Ticket']}) {
   const {t} = useTranslation();
   if (ticket.status === 'refunded') {
-    return ticket.priceKobo === 0 ? <StatusChip tone="neutral" label={t('tickets.buyers.revoked')} /> : <RefundChip ticket={ticket} />;
+    return ticket.priceKobo === 0 ? (
+      <StatusChip tone="neutral" label={t('tickets.buyers.revoked')} />
+    ) : (
+      <RefundChip ticket={ticket} />
+    );
   }
   return ticket.checkedInAt ? (
     <StatusChip tone="success" icon={Check} label={t('tickets.buyers.checkedIn')} />

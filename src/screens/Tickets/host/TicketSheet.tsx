@@ -83,19 +83,36 @@ export function TicketSheet({
               value={formatDateTime(ticket.transferredAt)}
             />
           ) : null}
-          <DetailRow label={t(`tickets.buyers.${ticket.isComplimentary ? 'givenTo' : 'buyer'}`)} value={ticket.buyerName} />
+          <DetailRow
+            label={t(`tickets.buyers.${ticket.isComplimentary ? 'givenTo' : 'buyer'}`)}
+            value={ticket.buyerName}
+          />
           {ticket.buyerPhone ? (
             <DetailRow label={t('common.contact.phone')} value={formatPhone(ticket.buyerPhone)} />
           ) : null}
           {ticket.buyerEmail ? (
             <DetailRow label={t('common.contact.email')} value={ticket.buyerEmail} />
           ) : null}
-          <DetailRow label={t('tickets.buyers.paid')} value={ticket.isComplimentary ? t('tickets.buyers.complimentary') : formatPrice(ticket.priceKobo)} />
-{ticket.discountCode ? <DetailRow label={t('discounts.form.code')} value={ticket.discountCode} /> : null}
-          <DetailRow label={t(`tickets.buyers.${ticket.isComplimentary ? 'givenDate' : 'date'}`)} value={formatDateTime(ticket.createdAt)} />
+          <DetailRow
+            label={t('tickets.buyers.paid')}
+            value={
+              ticket.isComplimentary
+                ? t('tickets.buyers.complimentary')
+                : formatPrice(ticket.priceKobo)
+            }
+          />
+          {ticket.discountCode ? (
+            <DetailRow label={t('discounts.form.code')} value={ticket.discountCode} />
+          ) : null}
+          <DetailRow
+            label={t(`tickets.buyers.${ticket.isComplimentary ? 'givenDate' : 'date'}`)}
+            value={formatDateTime(ticket.createdAt)}
+          />
         </DividedRows>
       </Card>
-      {ticket.inviteUrl ? <SharePassButton eventId={eventId} url={ticket.inviteUrl} overlay={overlay} /> : null}
+      {ticket.inviteUrl ? (
+        <SharePassButton eventId={eventId} url={ticket.inviteUrl} overlay={overlay} />
+      ) : null}
     </Sheet>
   );
 }
@@ -108,12 +125,25 @@ function findOwnContact({holderPhone, holderEmail, buyerPhone, buyerEmail}: Sche
   return holderEmail === buyerEmail ? undefined : holderEmail;
 }
 
-function SharePassButton({eventId, url, overlay}: {eventId: string; url: string; overlay: Overlay}) {
+function SharePassButton({
+  eventId,
+  url,
+  overlay,
+}: {
+  eventId: string;
+  url: string;
+  overlay: Overlay;
+}) {
   const {t} = useTranslation();
   const {sharing} = useDevice();
   const message = t('tickets.order.shareMessage', {title: useEvent(eventId).data?.title, url});
   return (
-    <Button label={t('tickets.order.share')} icon={Share2} variant="outline" onPress={() => overlay.close(() => sharing.shareText(message))} />
+    <Button
+      label={t('tickets.order.share')}
+      icon={Share2}
+      variant="outline"
+      onPress={() => overlay.close(() => sharing.shareText(message))}
+    />
   );
 }
 

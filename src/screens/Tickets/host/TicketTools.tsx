@@ -44,7 +44,12 @@ export function TicketTools({event, tiers}: TicketToolsProps) {
         )}
       </DividedRows>
       {isGiving && firstChoice && (
-        <GiveTicketsFlow tier={firstChoice} choices={choices} eventTitle={event.title} onClose={() => setIsGiving(false)} />
+        <GiveTicketsFlow
+          tier={firstChoice}
+          choices={choices}
+          eventTitle={event.title}
+          onClose={() => setIsGiving(false)}
+        />
       )}
     </Card>
   );

@@ -87,7 +87,9 @@ export function TicketsScreen({route, navigation}: ScreenProps<'Tickets'>) {
         <TierSheet
           eventId={eventId}
           tier={openOverlay.tier}
-          onHide={({id, name}) => navigation.navigate('DiscountCodes', {eventId, hiddenTier: {id, name}})}
+          onHide={({id, name}) =>
+            navigation.navigate('DiscountCodes', {eventId, hiddenTier: {id, name}})
+          }
           onRemove={tier => setOpenOverlay({name: 'remove', tier})}
           onClose={closeOverlay}
         />

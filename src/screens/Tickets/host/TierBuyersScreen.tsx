@@ -38,7 +38,13 @@ export function TierBuyersScreen({route, navigation}: ScreenProps<'TierBuyers'>)
   const event = useEvent(eventId).data;
   const canGive = event && isActionAllowed(event, 'issue_tickets') && tier?.status !== 'archived';
   const giveButton = (
-    <Button label={t('tickets.give.title')} icon={Gift} variant="outline" requiresNetwork onPress={() => setOpenOverlay({name: 'give'})} />
+    <Button
+      label={t('tickets.give.title')}
+      icon={Gift}
+      variant="outline"
+      requiresNetwork
+      onPress={() => setOpenOverlay({name: 'give'})}
+    />
   );
 
   function openTransfer({id: ticketId, guestId, holderName}: Schemas['Ticket']) {
@@ -47,7 +53,9 @@ export function TierBuyersScreen({route, navigation}: ScreenProps<'TierBuyers'>)
   }
 
   return (
-    <Screen header={<EventHeader eventId={eventId} title={t('tickets.buyers.title')} />} footer={canGive && giveButton}>
+    <Screen
+      header={<EventHeader eventId={eventId} title={t('tickets.buyers.title')} />}
+      footer={canGive && giveButton}>
       <PagedList
         query={tickets}
         header={

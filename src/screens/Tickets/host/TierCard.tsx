@@ -46,7 +46,11 @@ export function TierCard({tier, tierIndex, onEdit}: TierCardProps) {
             {tier.isHidden && (
               <View style={styles.hiddenNote}>
                 <Icon icon={EyeOff} color="textBrand" size={14} />
-                <Text variant="caption" weight="semibold" color="textBrand" style={styles.hiddenText}>
+                <Text
+                  variant="caption"
+                  weight="semibold"
+                  color="textBrand"
+                  style={styles.hiddenText}>
                   {t('tickets.tier.hiddenNote')}
                 </Text>
               </View>

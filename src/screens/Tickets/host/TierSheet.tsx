@@ -65,8 +65,8 @@ export function TierSheet({eventId, tier, onRemove, onHide, onClose}: TierSheetP
       form={form}
       submitLabel={t(isArchived ? 'tickets.tier.restore' : 'common.save')}
       onSubmit={async values => {
- savedTier.current = await saveTier(values);
-}}
+        savedTier.current = await saveTier(values);
+      }}
       secondaryAction={
         tier && !isArchived
           ? {
@@ -107,7 +107,13 @@ export function TierSheet({eventId, tier, onRemove, onHide, onClose}: TierSheetP
         <ListRow
           title={t('tickets.tier.hidden')}
           caption={t('tickets.tier.hiddenCaption')}
-          action={<Toggle label={t('tickets.tier.hidden')} value={isHidden.value} onChange={isHidden.onChange} />}
+          action={
+            <Toggle
+              label={t('tickets.tier.hidden')}
+              value={isHidden.value}
+              onChange={isHidden.onChange}
+            />
+          }
         />
       </Card>
     </FormSheet>
