@@ -40,11 +40,11 @@ func openResources(ctx context.Context, cfg config.Config, dependencies Dependen
 
 	redisClient := redis.NewClient(redisOptions)
 	channel := pubsub.Channel{Client: redisClient, Name: cfg.RedisNamespace + ":notifications"}
-	shutdownSignal := make(chan struct{})
-	broker := pubsub.NewBroker(channel, dependencies.Logger, shutdownSignal)
+	broker := pubsub.NewBroker(channel, dependencies.Logger)
 
 	db, err := openMigratedDatabase(ctx, cfg, broker)
 	if err != nil {
+		broker.Close()
 		return nil, errors.Join(err, redisClient.Close())
 	}
 	return &resources{
@@ -54,7 +54,7 @@ func openResources(ctx context.Context, cfg config.Config, dependencies Dependen
 		db:             db,
 		broker:         broker,
 		jobs:           jobs.NewRunner(redisClient, cfg.RedisNamespace, cfg.SweepInterval, dependencies.Logger),
-		shutdownSignal: shutdownSignal,
+		shutdownSignal: make(chan struct{}),
 		redisClient:    redisClient,
 	}, nil
 }
@@ -76,6 +76,7 @@ func openMigratedDatabase(ctx context.Context, cfg config.Config, broker *pubsub
 }
 
 func (r *resources) close() error {
+	r.broker.Close()
 	r.senders.Mailer.Close()
 	return errors.Join(r.redisClient.Close(), database.Close(r.db))
 }

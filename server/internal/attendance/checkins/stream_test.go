@@ -54,6 +54,17 @@ func TestLargeChangeIsStreamedAsAGap(t *testing.T) {
 	assert.Equal(t, api.ScannerDelta{AfterVersion: version, Version: version, Guests: []api.ScannerGuest{}}, stream.WaitForScannerDelta())
 }
 
+func TestUnannouncedChangeIsStreamedWithinAMinute(t *testing.T) {
+	t.Parallel()
+	f := startGate(t)
+	stream := f.checker.WatchChanges(f.Event)
+	require.NoError(t, f.DB.Exec("UPDATE guests SET name = 'Bísí', version = version + 100").Error)
+
+	f.Clock.Advance(time.Minute)
+
+	assert.Equal(t, "Bísí", stream.WaitForScannerDelta().Guests[0].Name)
+}
+
 func TestRoleThatCannotScanIsStreamedNoGuest(t *testing.T) {
 	t.Parallel()
 	f := startGate(t)

@@ -69,7 +69,7 @@ func (r *reader) SendMessages(ctx context.Context, subscribers []*subscriber, wo
 	}
 	if len(subscribers) == 0 {
 		r.listVersion, err = guests.GetListVersion(db, r.eventID)
-	} else if work.HasChanged(api.TopicGuests) {
+	} else if work.IsPollDue || work.HasChanged(api.TopicGuests) {
 		err = r.sendScannerDelta(db, subscribers)
 	}
 	if err != nil {

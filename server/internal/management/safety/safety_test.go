@@ -105,6 +105,17 @@ func TestTakeDownCancelsTheEventAndRemovesItsContent(t *testing.T) {
 	assert.Equal(t, "Removed event", event.Title)
 }
 
+func TestTakeDownReachesAnOpenBoard(t *testing.T) {
+	t.Parallel()
+	deployment := testserver.StartDeployment(t)
+	f := deployment.CreateEventFixture()
+	stream := f.Host.WatchBoard(f.Event)
+
+	runCommand(t, deployment, "take-down", f.Event.ID.String())
+
+	assert.Equal(t, "Removed event", stream.WaitForSnapshot().Settings.Title)
+}
+
 func TestCommandRecordsItsReason(t *testing.T) {
 	t.Parallel()
 	deployment := testserver.StartDeployment(t)

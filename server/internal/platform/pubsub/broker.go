@@ -40,19 +40,26 @@ type Broker struct {
 	handlers []func(Notification)
 }
 
-// NewBroker creates a broker that relays over channel until shutdownSignal is closed.
-func NewBroker(channel Channel, logger *slog.Logger, shutdownSignal <-chan struct{}) *Broker {
+// NewBroker creates a broker that relays over channel until Close.
+func NewBroker(channel Channel, logger *slog.Logger) *Broker {
 	broker := &Broker{}
 	broker.relay = &redisRelay{
-		channel:        channel,
-		logger:         logger,
-		shutdownSignal: shutdownSignal,
-		instanceID:     uuid.New(),
-		queue:          make(chan Notification, maxQueuedNotifications),
-		deliver:        broker.callHandlers,
-		lastSequences:  map[uuid.UUID]uint64{},
+		channel:       channel,
+		logger:        logger,
+		stopSignal:    make(chan struct{}),
+		instanceID:    uuid.New(),
+		queue:         make(chan Notification, maxQueuedNotifications),
+		deliver:       broker.callHandlers,
+		lastSequences: map[uuid.UUID]uint64{},
 	}
+	broker.relay.sender.Go(broker.relay.runSender)
 	return broker
+}
+
+// Close returns once the queued notifications have been offered to Redis, so that a process can exit right after a write.
+func (b *Broker) Close() {
+	close(b.relay.stopSignal)
+	b.relay.sender.Wait()
 }
 
 // PublishChange is the database's change handler. No feature calls it.
@@ -69,12 +76,11 @@ func (b *Broker) PublishNotesThrown(eventID uuid.UUID, notes ThrownNotes) {
 	b.publish(Notification{EventID: eventID, Notes: notes})
 }
 
-// Subscribe calls handler with every instance's notifications until shutdown. The handler must not block.
+// Subscribe calls handler with every instance's notifications until Close. The handler must not block.
 func (b *Broker) Subscribe(handler func(Notification)) {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	b.handlers = append(b.handlers, handler)
-	b.relay.startSending()
 	b.relay.startReceiving()
 }
 

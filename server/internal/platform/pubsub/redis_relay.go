@@ -27,52 +27,46 @@ type batch struct {
 
 // redisRelay exchanges notifications with the other instances over one Redis channel.
 type redisRelay struct {
-	channel        Channel
-	logger         *slog.Logger
-	shutdownSignal <-chan struct{}
-	instanceID     uuid.UUID
-	queue          chan Notification
-	deliver        func(Notification)
+	channel    Channel
+	logger     *slog.Logger
+	stopSignal chan struct{}
+	instanceID uuid.UUID
+	queue      chan Notification
+	deliver    func(Notification)
 
 	// sequence belongs to the sender's goroutine, and lastSequences, by instance id, to the receiver's.
 	sequence      uint64
 	lastSequences map[uuid.UUID]uint64
 
-	senderStart   sync.Once
+	sender        sync.WaitGroup
 	receiverStart sync.Once
 }
 
 // enqueue drops the notification when the queue is full, which happens only while Redis is unreachable.
 func (r *redisRelay) enqueue(notification Notification) {
-	r.startSending()
 	select {
 	case r.queue <- notification:
 	default:
 	}
 }
 
-func (r *redisRelay) startSending() {
-	r.senderStart.Do(func() { go r.runSender() })
-}
-
 func (r *redisRelay) startReceiving() {
-	r.receiverStart.Do(func() { go r.channel.receive(r.shutdownSignal, r.deliverBatch) })
+	r.receiverStart.Do(func() { go r.channel.receive(r.stopSignal, r.deliverBatch) })
 }
 
 func (r *redisRelay) runSender() {
 	heartbeats := time.Tick(heartbeatInterval)
 	isFailing := false
-	for {
+	for isStopped := false; !isStopped; {
 		var err error
 		select {
-		case <-r.shutdownSignal:
-			return
-		case first := <-r.queue:
-			notifications := []Notification{first}
-			for range len(r.queue) {
-				notifications = append(notifications, <-r.queue)
+		case <-r.stopSignal:
+			isStopped = true
+			if len(r.queue) > 0 {
+				err = r.publishBatch(r.appendQueued(nil))
 			}
-			err = r.publishBatch(notifications)
+		case first := <-r.queue:
+			err = r.publishBatch(r.appendQueued([]Notification{first}))
 		case <-heartbeats:
 			// An instance that cannot publish cannot receive either.
 			if err = r.publishBatch(nil); err != nil {
@@ -84,6 +78,13 @@ func (r *redisRelay) runSender() {
 		}
 		isFailing = err != nil
 	}
+}
+
+func (r *redisRelay) appendQueued(notifications []Notification) []Notification {
+	for range len(r.queue) {
+		notifications = append(notifications, <-r.queue)
+	}
+	return notifications
 }
 
 func (r *redisRelay) publishBatch(notifications []Notification) error {
