@@ -52,6 +52,7 @@ var ownerByTable = map[string]string{
 	"guests":              "attendance/guests",
 	"guest_imports":       "attendance/guestfiles",
 	"guest_list_versions": "attendance/guests",
+	"renewed_versions":    "attendance/guests",
 	"guest_totals":        "attendance/guests",
 	"table_totals":        "attendance/guests",
 	"questions":           "attendance/questions",

@@ -54,9 +54,14 @@ func GetCheckpoint(db *gorm.DB, event events.Event, checkpointID uuid.UUID) (Che
 	return *checkpoint, nil
 }
 
+// SelectStoredCheckpoints selects the checkpoints of an event that have a row, with the removed ones.
+func SelectStoredCheckpoints(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return db.Model(&Checkpoint{}).Where("event_id = ?", eventID)
+}
+
 func loadCheckpoints(db *gorm.DB, event events.Event) (checkpointSet, error) {
 	var rows []Checkpoint
-	if err := db.Where("event_id = ?", event.ID).Order("sequence").Find(&rows).Error; err != nil {
+	if err := SelectStoredCheckpoints(db, event.ID).Order("sequence").Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("list checkpoints of event %s: %w", event.ID, err)
 	}
 	return buildCheckpointSet(event, rows), nil

@@ -1,6 +1,7 @@
 package checkins
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"maps"
@@ -39,17 +40,22 @@ type ScannerDevice struct {
 
 var deviceKeyColumns = []clause.Column{{Name: "event_id"}, {Name: "user_id"}, {Name: "device_id"}}
 
+var (
+	reportAssignments        = clause.AssignmentColumns([]string{"is_scanner_open", "queued_count", "oldest_queued_at", "last_contact_at"})
+	latestContactAssignments = clause.Assignments(map[string]any{
+		"last_contact_at": gorm.Expr("greatest(scanner_devices.last_contact_at, excluded.last_contact_at)"),
+	})
+)
+
 var deviceOrder = database.KeysetOrder[ScannerDevice, string]{
 	KeyColumn:   "users.display_name",
 	IDColumn:    "devices.id",
 	GetPosition: func(device ScannerDevice) (string, uuid.UUID) { return device.CheckerName, device.ID },
 }
 
-// ListDevices returns every device of an event.
-func ListDevices(db *gorm.DB, eventID uuid.UUID) ([]ScannerDevice, error) {
-	var devices []ScannerDevice
-	err := selectDevices(db, eventID).Order("users.display_name, devices.id").Find(&devices).Error
-	return devices, err
+// SelectSortedDevices selects every ScannerDevice of an event, by checker.
+func SelectSortedDevices(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return selectDevices(db, eventID).Order("users.display_name, devices.id")
 }
 
 // ListDevicePage returns a page of an event's devices.
@@ -64,24 +70,28 @@ func (s *Service) ListDevicePage(ctx context.Context, event events.Event, reques
 	return api.ScannerDevicePage{Items: items, NextCursor: page.NextCursor}, err
 }
 
-// saveDeviceReport treats a removed checker's scanner as closed, because it soon cannot report again.
-func (s *Service) saveDeviceReport(tx *gorm.DB, uploader Uploader, request api.ScanBatch) error {
+// saveDevices stores the uploader's report, and adds each of newScans to the device that made it.
+// It treats a removed checker's scanner as closed, because it soon cannot report again.
+func (s *Service) saveDevices(tx *gorm.DB, uploader Uploader, request api.ScanBatch, newScans []*scan) error {
+	devicesByKey := summarizeScansByDevice(newScans)
+	key := deviceKey{uploader.Event.ID, uploader.UserID, request.DeviceID}
 	now := s.Clock.Now()
 	device := ScannerDevice{
-		ID: uuid.New(), EventID: uploader.Event.ID, UserID: uploader.UserID, DeviceID: request.DeviceID, LastContactAt: now,
+		ID: uuid.New(), EventID: key.eventID, UserID: key.userID, DeviceID: key.deviceID, LastContactAt: now,
+		ScanCount: devicesByKey[key].ScanCount, CheckpointID: devicesByKey[key].CheckpointID,
 	}
 	if report := request.Report; report != nil {
 		device.IsScannerOpen = report.IsScannerOpen && uploader.RemovedAt == nil
-		device.QueuedCount, device.CheckpointID = report.QueuedCount, report.CheckpointID
+		device.QueuedCount, device.CheckpointID = report.QueuedCount, cmp.Or(report.CheckpointID, device.CheckpointID)
 		if report.QueuedCount > 0 && report.OldestQueuedAt != nil {
 			device.OldestQueuedAt = new(clampTime(*report.OldestQueuedAt, now))
 		}
 	}
-	updatedColumns := []string{"is_scanner_open", "queued_count", "oldest_queued_at", "last_contact_at"}
-	if device.CheckpointID != nil {
-		updatedColumns = append(updatedColumns, "checkpoint_id")
+	delete(devicesByKey, key)
+	if err := upsertDevices(tx, slices.Collect(maps.Values(devicesByKey)), latestContactAssignments); err != nil {
+		return err
 	}
-	return tx.Clauses(clause.OnConflict{Columns: deviceKeyColumns, DoUpdates: clause.AssignmentColumns(updatedColumns)}).Create(&device).Error
+	return upsertDevices(tx, []ScannerDevice{device}, reportAssignments)
 }
 
 // DismissDevice marks a device as closed and its queue as not overdue. Its next report replaces both.
@@ -107,9 +117,9 @@ func (s scan) getDeviceKey() deviceKey {
 	return deviceKey{s.EventID, s.UserID, s.DeviceID}
 }
 
-// recordContacts treats each scan as contact with the device that made it, so a gate that is
-// online only through a link is not silent. It also adds the scans to its ScanCount.
-func recordContacts(tx *gorm.DB, newScans []*scan) error {
+// summarizeScansByDevice treats each scan as contact with the device that made it, so a gate that is
+// online only through a link is not silent. Each ScanCount is that of newScans alone.
+func summarizeScansByDevice(newScans []*scan) map[deviceKey]ScannerDevice {
 	devicesByKey := map[deviceKey]ScannerDevice{}
 	for _, added := range slices.SortedFunc(slices.Values(newScans), compareScans) {
 		scanCount := devicesByKey[added.getDeviceKey()].ScanCount
@@ -121,12 +131,16 @@ func recordContacts(tx *gorm.DB, newScans []*scan) error {
 			LastContactAt: added.ScannedAt, CheckpointID: &added.CheckpointID, ScanCount: scanCount,
 		}
 	}
-	lastContactAt := gorm.Expr("greatest(scanner_devices.last_contact_at, excluded.last_contact_at)")
-	upsert := clause.OnConflict{Columns: deviceKeyColumns, DoUpdates: clause.Assignments(map[string]any{
-		"last_contact_at": lastContactAt, "checkpoint_id": gorm.Expr("excluded.checkpoint_id"),
-		"scan_count": gorm.Expr("scanner_devices.scan_count + excluded.scan_count"),
-	})}
-	return insertRows(tx.Clauses(upsert), slices.Collect(maps.Values(devicesByKey)))
+	return devicesByKey
+}
+
+// upsertDevices adds each ScanCount to the stored one, keeps a stored checkpoint for a nil one, and applies assignments.
+func upsertDevices(tx *gorm.DB, devices []ScannerDevice, assignments clause.Set) error {
+	scanAssignments := clause.Assignments(map[string]any{
+		"checkpoint_id": gorm.Expr("coalesce(excluded.checkpoint_id, scanner_devices.checkpoint_id)"),
+		"scan_count":    gorm.Expr("scanner_devices.scan_count + excluded.scan_count"),
+	})
+	return insertRows(tx.Clauses(clause.OnConflict{Columns: deviceKeyColumns, DoUpdates: slices.Concat(scanAssignments, assignments)}), devices)
 }
 
 // updateScanCounts changes the ScanCount of the devices that made the scans, whichever device uploaded them.

@@ -128,12 +128,9 @@ func (l *scanLog) computeAdmissions(guestID uuid.UUID) guestAdmissions {
 	return admissions
 }
 
-// saveChanges stores the changes, and what follows from them for each device and guest.
+// saveChanges stores the changes, and what follows from them for each device and guest. saveDevices has counted newScans.
 func (l *scanLog) saveChanges() error {
 	if err := l.insertChanges(); err != nil {
-		return err
-	}
-	if err := recordContacts(l.tx, l.newScans); err != nil {
 		return err
 	}
 	if err := updateScanCounts(l.tx, l.reinstatedScans, l.voidedScans); err != nil {

@@ -76,12 +76,8 @@ func ReadScannerDelta(db *gorm.DB, eventID uuid.UUID, afterVersion int64) (api.S
 
 // listChangedGuests can end a page at any guest, because no two guests of an event share a version.
 func listChangedGuests(db *gorm.DB, eventID uuid.UUID, afterVersion int64, pageSize int) (page []guests.Guest, hasMore bool, err error) {
-	// The subquery hides afterVersion from the planner, so that one cached plan serves every scan.
-	err = db.Where("event_id = ? AND version > (SELECT ?::bigint)", eventID, afterVersion).Order("version").Limit(pageSize + 1).Find(&page).Error
-	if err != nil {
-		return nil, false, fmt.Errorf("list guests of event %s after version %d: %w", eventID, afterVersion, err)
-	}
-	return page[:min(len(page), pageSize)], len(page) > pageSize, nil
+	page, err = guests.ListChanged(db, eventID, afterVersion, pageSize+1)
+	return page[:min(len(page), pageSize)], len(page) > pageSize, err
 }
 
 // buildDelta gives each of changedGuests their admitting scans among those that scanQuery selects.

@@ -54,6 +54,35 @@ func TestDeltaCarriesAnotherGatesScan(t *testing.T) {
 	assert.Equal(t, expected, delta.Guests[0].Scans)
 }
 
+func listNames(list api.ScannerList) (names []string) {
+	for _, guest := range list.Guests {
+		names = append(names, guest.Name)
+	}
+	return names
+}
+
+func TestScannedGuestIsListedOnceAfterEarlierChanges(t *testing.T) {
+	t.Parallel()
+	f := startGate(t)
+	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Emeka Obi"})
+	f.uploadScans(f.buildScan(0))
+	f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Zainab Sule"})
+
+	actual := listNames(f.checker.GetScannerList(f.Event, 0))
+
+	assert.Equal(t, []string{"Emeka Obi", f.guest.Name, "Zainab Sule"}, actual)
+}
+
+func TestGuestEditedAfterTheirScanIsListedOnce(t *testing.T) {
+	t.Parallel()
+	f := startGate(t)
+	f.uploadScans(f.buildScan(0))
+
+	f.Host.UpdateGuest(f.guest, apiclient.JSON{"name": "Bísí"})
+
+	assert.Equal(t, []string{"Bísí"}, listNames(f.checker.GetScannerList(f.Event, 0)))
+}
+
 func TestDeltaCarriesAnUndo(t *testing.T) {
 	t.Parallel()
 	f := startGate(t)

@@ -27,6 +27,15 @@ func CountGuests(db *gorm.DB, event events.Event) (api.GuestCounts, error) {
 
 // CountSegment is CountGuests for the guests of segment, by the rules of FilterWithin.
 func CountSegment(db *gorm.DB, event events.Event, segment guests.Segment) (api.GuestCounts, error) {
+	var counts api.GuestCounts
+	if err := SelectSegmentCounts(db, event, segment).Find(&counts).Error; err != nil {
+		return api.GuestCounts{}, fmt.Errorf("count guests of event %s: %w", event.ID, err)
+	}
+	return counts, nil
+}
+
+// SelectSegmentCounts selects the result of CountSegment.
+func SelectSegmentCounts(db *gorm.DB, event events.Event, segment guests.Segment) *gorm.DB {
 	query, attendance := selectTotals(db, event, segment)
 	columns := []string{
 		`coalesce(sum(guest_count), 0) AS "all"`,
@@ -39,11 +48,7 @@ func CountSegment(db *gorm.DB, event events.Event, segment guests.Segment) (api.
 		columns = append(columns, "coalesce(sum(guest_count) FILTER (WHERE ?), 0) AS "+string(filter))
 		values = append(values, conditions[filter])
 	}
-	var counts api.GuestCounts
-	if err := query.Select(strings.Join(columns, ", "), values...).Scan(&counts).Error; err != nil {
-		return api.GuestCounts{}, fmt.Errorf("count guests of event %s: %w", event.ID, err)
-	}
-	return counts, nil
+	return query.Select(strings.Join(columns, ", "), values...)
 }
 
 // SelectConfirmed selects the guests who have accepted or were admitted, joined to their check_ins.

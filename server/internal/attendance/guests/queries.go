@@ -86,7 +86,7 @@ func FindReplies(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UUID) (map[uuid.
 			  AND NOT needs_approval AND (phone = users.phone OR email = users.email) AND `+belongsToContactOwnerSQL+`
 			ORDER BY rsvp = 'accepted' DESC LIMIT 1
 		) AS entry
-		WHERE users.id = ANY(?::uuid[])`, eventID, database.FormatUUIDArray(userIDs)).Scan(&rows).Error
+		WHERE users.id = `+database.AnyOfBatchSQL, eventID, database.FormatUUIDArray(userIDs)).Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("read replies to event %s: %w", eventID, err)
 	}

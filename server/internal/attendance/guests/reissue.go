@@ -95,7 +95,8 @@ func FindWithReplacements(db *gorm.DB, eventID uuid.UUID, guestIDs []uuid.UUID) 
 		return nil, nil
 	}
 	var rows []Guest
-	if err := db.Where("event_id = ?", eventID).Scopes(FilterByIDs(guestIDs)).Find(&rows).Error; err != nil {
+	// With the array of FilterByIDs, PostgreSQL would plan this statement again for every scan.
+	if err := db.Where("event_id = ? AND id IN ?", eventID, guestIDs).Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("read %d guests of event %s: %w", len(guestIDs), eventID, err)
 	}
 	var replacementIDs []uuid.UUID

@@ -75,19 +75,11 @@ type GuestReplyFinder func(db *gorm.DB, eventID uuid.UUID, userIDs []uuid.UUID) 
 
 // Authorize loads the event and the caller's role, and refuses a role without permission.
 func (s *Service) Authorize(ctx context.Context, eventID uuid.UUID, permission api.Permission) (Access, error) {
-	db := s.DB.WithContext(ctx)
-	event, err := s.GetEvent(db, eventID)
+	access, err := s.readAccess(ctx, eventID)
 	if err != nil {
 		return Access{}, err
 	}
-	access := Access{Event: event, Role: api.RoleVisitor}
-	if user, isSignedIn := auth.FindCaller(ctx); isSignedIn {
-		access.User = user
-		if access.Role, err = s.findRole(db, event, user); err != nil {
-			return Access{}, err
-		}
-	}
-	if !event.IsVisibleTo(access.Role) {
+	if !access.Event.IsVisibleTo(access.Role) {
 		return Access{}, apperror.NotFound("event")
 	}
 	if !access.HasPermission(permission) {
@@ -99,28 +91,46 @@ func (s *Service) Authorize(ctx context.Context, eventID uuid.UUID, permission a
 	return access, nil
 }
 
-// findRole reads no more than it needs: a host takes no query, and staff take one.
-func (s *Service) findRole(db *gorm.DB, event Event, user auth.User) (api.Role, error) {
-	if event.HostID == user.ID {
-		return api.RoleHost, nil
+// eventWithStaffRole is an event with one user's staff assignment, if they have one.
+type eventWithStaffRole struct {
+	Event
+	StaffRole *api.Role
+}
+
+// readAccess takes one statement for a host or staff, and a second for another user's invitation.
+func (s *Service) readAccess(ctx context.Context, eventID uuid.UUID) (Access, error) {
+	db := s.DB.WithContext(ctx)
+	user, isSignedIn := auth.FindCaller(ctx)
+	if !isSignedIn {
+		event, err := s.GetEvent(db, eventID)
+		return Access{Event: event, Role: api.RoleVisitor}, err
 	}
 	staffRole := selectStaffRole(db, user.Phone, user.Email)
 	if user.IsUsher {
 		staffRole = selectUsherAssignment(db, user.ID).Select("role")
 	}
-	var staffRoles []api.Role
-	if err := staffRole.Where("event_id = ?", event.ID).Scan(&staffRoles).Error; err != nil {
-		return "", err
-	}
-	if len(staffRoles) > 0 {
-		return staffRoles[0], nil
-	}
-	replies, err := s.FindGuestReplies(db, event.ID, []uuid.UUID{user.ID})
+	query := selectEvent(db, eventID).Select("*, (?) AS staff_role", staffRole.Where("event_id = events.id"))
+	row, err := database.TakeRow[eventWithStaffRole](query, "event")
 	if err != nil {
-		return "", err
+		return Access{}, err
 	}
-	_, isInvited := replies[user.ID]
-	return event.GetAttendeeRole(isInvited), nil
+
+	access := Access{Event: row.AdvanceStatus(s.Clock.Now()), User: user}
+	switch {
+	case row.HostID == user.ID:
+		access.Role = api.RoleHost
+	case row.StaffRole != nil:
+		access.Role = *row.StaffRole
+	default:
+		access.Role, err = s.findAttendeeRole(db, access.Event, user.ID)
+	}
+	return access, err
+}
+
+func (s *Service) findAttendeeRole(db *gorm.DB, event Event, userID uuid.UUID) (api.Role, error) {
+	replies, err := s.FindGuestReplies(db, event.ID, []uuid.UUID{userID})
+	_, isInvited := replies[userID]
+	return event.GetAttendeeRole(isInvited), err
 }
 
 // FindBoardViewers returns those of userIDs who may watch the board of eventID: the users

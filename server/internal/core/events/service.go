@@ -53,9 +53,14 @@ type MoveHook func(tx *gorm.DB, previous, moved Event) error
 // GetEvent returns an event without checking the caller's rights. db may be a transaction.
 // From then on, the request or job uses the event's share of the connection pool.
 func (s *Service) GetEvent(db *gorm.DB, eventID uuid.UUID) (Event, error) {
-	database.AttributeToEvent(db.Statement.Context, eventID)
-	event, err := database.TakeRow[Event](db.Where("id = ?", eventID), "event")
+	event, err := database.TakeRow[Event](selectEvent(db, eventID), "event")
 	return event.AdvanceStatus(s.Clock.Now()), err
+}
+
+// selectEvent also attributes the request or job of db to the event.
+func selectEvent(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	database.AttributeToEvent(db.Statement.Context, eventID)
+	return db.Table("events").Where("id = ?", eventID)
 }
 
 // LockEvent is GetEvent with the row locked until tx ends.

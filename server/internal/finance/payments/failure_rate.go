@@ -1,7 +1,6 @@
 package payments
 
 import (
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -21,14 +20,13 @@ WITH attempts AS NOT MATERIALIZED (
 SELECT failed_count, (SELECT count(*) FROM (SELECT FROM attempts LIMIT failed_count * 100 / @maxPercent + 1) AS counted) AS attempt_count
 FROM failures`
 
-// FindFailureRate returns the failure rate of the payments to eventID that completed after since, if it exceeds maxPercent.
-func FindFailureRate(db *gorm.DB, eventID uuid.UUID, since time.Time, maxPercent int) (rate FailureRate, isExceeded bool, err error) {
-	err = db.Raw(failureRateQuery, map[string]any{"eventID": eventID, "since": since, "maxPercent": maxPercent}).Scan(&rate).Error
-	if err != nil {
-		return FailureRate{}, false, fmt.Errorf("count failed payments of event %s: %w", eventID, err)
-	}
-	if rate.FailedCount*100 <= rate.AttemptCount*maxPercent {
-		return FailureRate{}, false, nil
-	}
-	return rate, true, nil
+// SelectFailureRate selects the FailureRate of the payments to eventID that completed after since.
+// Its AttemptCount is complete only if the rate exceeds maxPercent.
+func SelectFailureRate(db *gorm.DB, eventID uuid.UUID, since time.Time, maxPercent int) *gorm.DB {
+	return db.Raw(failureRateQuery, map[string]any{"eventID": eventID, "since": since, "maxPercent": maxPercent})
+}
+
+// ExceedsPercent reports whether more than maxPercent of the attempts failed.
+func (r FailureRate) ExceedsPercent(maxPercent int) bool {
+	return r.FailedCount*100 > r.AttemptCount*maxPercent
 }

@@ -39,7 +39,13 @@ func selectTotals(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 // GetTotals reads the totals of an event in one statement. db may be a transaction.
 func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
 	var totals Totals
-	err := db.Raw(`
+	err := SelectTotals(db, eventID).Find(&totals).Error
+	return totals, err
+}
+
+// SelectTotals selects the Totals of an event.
+func SelectTotals(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return db.Raw(`
 		SELECT coalesce(sum(gross_kobo) FILTER (WHERE kind = 'credit' AND source <> 'top_up'), 0) AS collected_kobo,
 		       coalesce(sum(gross_kobo) FILTER (WHERE kind = 'credit' AND source = 'top_up'), 0) AS topped_up_kobo,
 		       coalesce(sum(provider_fee_kobo), 0) AS provider_fee_kobo,
@@ -49,8 +55,7 @@ func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
 		       coalesce(-sum(available_kobo) FILTER (WHERE kind IN ('payout', 'payout_reversal')), 0) AS paid_out_kobo,
 		       coalesce(sum(pending_kobo), 0) AS pending_kobo,
 		       coalesce(sum(available_kobo), 0) AS available_kobo
-		FROM ledger_totals WHERE event_id = ?`, eventID).Scan(&totals).Error
-	return totals, err
+		FROM ledger_totals WHERE event_id = ?`, eventID)
 }
 
 // GetTotalsBySource splits what an event collected by source. A source without payments is absent.

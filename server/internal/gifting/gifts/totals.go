@@ -15,9 +15,9 @@ type Total struct {
 
 // Totals sums the gifts of an event that count, by kind.
 type Totals struct {
-	Sprays        Total
-	Contributions Total
-	Purchases     Total
+	Sprays        Total `gorm:"embedded;embeddedPrefix:spray_"`
+	Contributions Total `gorm:"embedded;embeddedPrefix:contribution_"`
+	Purchases     Total `gorm:"embedded;embeddedPrefix:purchase_"`
 }
 
 // SumRegistry returns the total of the contributions and registry purchases.
@@ -43,18 +43,24 @@ func SelectCountedTotals(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 	return db.Table("gift_totals").Where("event_id = ? AND status = 'succeeded'", eventID)
 }
 
+// SelectTotals selects the Totals of eventID.
+func SelectTotals(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return SelectCountedTotals(db, eventID).Select(`
+		coalesce(sum(gift_count) FILTER (WHERE kind = 'spray'), 0) AS spray_count,
+		coalesce(sum(amount_kobo) FILTER (WHERE kind = 'spray'), 0) AS spray_kobo,
+		coalesce(sum(gift_count) FILTER (WHERE kind = 'contribution'), 0) AS contribution_count,
+		coalesce(sum(amount_kobo) FILTER (WHERE kind = 'contribution'), 0) AS contribution_kobo,
+		coalesce(sum(gift_count) FILTER (WHERE kind = 'registry'), 0) AS purchase_count,
+		coalesce(sum(amount_kobo) FILTER (WHERE kind = 'registry'), 0) AS purchase_kobo`)
+}
+
 // GetTotals sums the gifts of eventID. db may be a transaction.
 func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
-	var t Totals
-	err := SelectCountedTotals(db, eventID).Select(`
-		coalesce(sum(gift_count) FILTER (WHERE kind = 'spray'), 0)::bigint, coalesce(sum(amount_kobo) FILTER (WHERE kind = 'spray'), 0)::bigint,
-		coalesce(sum(gift_count) FILTER (WHERE kind = 'contribution'), 0)::bigint, coalesce(sum(amount_kobo) FILTER (WHERE kind = 'contribution'), 0)::bigint,
-		coalesce(sum(gift_count) FILTER (WHERE kind = 'registry'), 0)::bigint, coalesce(sum(amount_kobo) FILTER (WHERE kind = 'registry'), 0)::bigint`).
-		Row().Scan(&t.Sprays.Count, &t.Sprays.Kobo, &t.Contributions.Count, &t.Contributions.Kobo, &t.Purchases.Count, &t.Purchases.Kobo)
-	if err != nil {
+	var totals Totals
+	if err := SelectTotals(db, eventID).Find(&totals).Error; err != nil {
 		return Totals{}, fmt.Errorf("sum gifts of event %s: %w", eventID, err)
 	}
-	return t, nil
+	return totals, nil
 }
 
 const fundKoboSQL = "SELECT coalesce(sum(amount_kobo), 0) FROM gift_totals WHERE gift_totals.event_id = funds.event_id AND fund_id = funds.id"

@@ -73,7 +73,12 @@ func CreateDefaultConfig(tx *gorm.DB, eventID uuid.UUID) error {
 
 // GetConfig returns the settings of an event. db may be a transaction.
 func (s *Service) GetConfig(db *gorm.DB, eventID uuid.UUID) (SprayConfig, error) {
-	return database.TakeRow[SprayConfig](db.Where("event_id = ?", eventID), "event")
+	return database.TakeRow[SprayConfig](SelectConfig(db, eventID), "event")
+}
+
+// SelectConfig selects the SprayConfig of an event.
+func SelectConfig(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return db.Model(&SprayConfig{}).Where("event_id = ?", eventID)
 }
 
 // GetConfigBySlug returns the settings and event of a spray link. The slug is case-insensitive.

@@ -26,6 +26,6 @@ func (c SprayConfig) GetGiftStyle(event events.Event) api.GiftStyle {
 
 // ReadGiftStyle is GetGiftStyle for a caller that needs no other setting.
 func ReadGiftStyle(db *gorm.DB, event events.Event) (api.GiftStyle, error) {
-	config, err := database.TakeRow[SprayConfig](db.Where("event_id = ?", event.ID), "event")
+	config, err := database.TakeRow[SprayConfig](SelectConfig(db, event.ID), "event")
 	return config.GetGiftStyle(event), err
 }

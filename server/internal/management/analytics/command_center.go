@@ -2,13 +2,21 @@ package analytics
 
 import (
 	"database/sql"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guestlists"
+	"ariya/internal/attendance/guests"
 	"ariya/internal/finance/wallet"
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/sprays"
 	"ariya/internal/management/vendors"
+	"ariya/internal/platform/database"
 )
 
 // maxActivityCountSQL is a literal, because PostgreSQL plans a statement again on every execution when its LIMIT is a parameter.
@@ -31,61 +39,74 @@ const activitySQL = `
 	 FROM vendors WHERE event_id = @event AND arrived_at IS NOT NULL)
 	ORDER BY occurred_at DESC, id LIMIT ` + maxActivityCountSQL
 
-func buildCommandCenter(s snapshot) (api.CommandCenter, error) {
-	totals, err := readOverview(s)
-	if err != nil {
-		return api.CommandCenter{}, err
-	}
-	counts, err := countSubEventGuests(s)
-	if err != nil {
-		return api.CommandCenter{}, err
-	}
-	checkpoints, err := guestlists.CountCheckpoints(s.tx, s.Event, s.subEvent.ID)
-	if err != nil {
-		return api.CommandCenter{}, err
-	}
-	ledger, err := wallet.GetTotals(s.tx, s.Event.ID)
-	if err != nil {
-		return api.CommandCenter{}, err
-	}
-	expectedVendors, err := listExpectedVendors(s, totals.vendors)
-	if err != nil {
-		return api.CommandCenter{}, err
-	}
-	giftStyle, err := sprays.ReadGiftStyle(s.tx, s.Event)
-	if err != nil {
-		return api.CommandCenter{}, err
-	}
-	activity := []api.Activity{}
-	err = s.tx.Raw(activitySQL, sql.Named("event", s.Event.ID), sql.Named("entry", s.subEvent.ID),
-		sql.Named("gifts", gifts.SelectCounted(s.tx, s.Event.ID))).Scan(&activity).Error
-
-	return api.CommandCenter{
-		Status:                  s.Event.Status,
-		Health:                  classifyHealth(totals.healthIssues),
-		HealthIssues:            totals.healthIssues,
-		SubEventID:              &s.subEvent.ID,
-		HasSubEventStarted:      new(s.Event.HasSubEventStarted(s.subEvent.ID)),
-		Checkpoints:             checkpoints,
-		ConfirmedCount:          counts.Accepted,
-		CheckedInCount:          counts.CheckedIn,
-		AttendanceCount:         counts.AdmittedPeople,
-		ExpectedAttendanceCount: counts.ExpectedPeople,
-		NoShowCount:             counts.NoShow,
-		VendorCount:             totals.vendors.VendorCount,
-		VendorArrivedCount:      totals.vendors.ArrivedCount,
-		ExpectedVendors:         expectedVendors,
-		CollectedKobo:           ledger.CollectedKobo,
-		SprayedKobo:             totals.gifts.Sprays.Kobo,
-		SprayCount:              totals.gifts.Sprays.Count,
-		GiftStyle:               giftStyle,
-		Activity:                activity,
-	}, err
+// commandCenterFigures holds what the Command Center reads for every event.
+type commandCenterFigures struct {
+	overview
+	guests      api.GuestCounts
+	ledger      wallet.Totals
+	sprayConfig sprays.SprayConfig
+	activity    []api.Activity
+	// checkpointIDs has the stored checkpoints of the report's sub-event.
+	checkpointIDs []uuid.UUID
 }
 
-func listExpectedVendors(s snapshot, totals vendors.Totals) ([]api.Vendor, error) {
-	if totals.ArrivedCount == totals.VendorCount {
-		return []api.Vendor{}, nil
+// readCommandCenterFigures takes one round trip, because an open Command Center reloads after every scan and gift.
+func readCommandCenterFigures(db *gorm.DB, scope reportScope) (commandCenterFigures, error) {
+	event, subEventID := scope.Event, scope.subEvent.ID
+	activity := db.Raw(activitySQL, sql.Named("event", event.ID), sql.Named("entry", subEventID), sql.Named("gifts", gifts.SelectCounted(db, event.ID)))
+	var figures commandCenterFigures
+	err := database.RunPipeline(db, slices.Concat(figures.listReads(db, scope), []database.Read{
+		{Destination: &figures.guests, Query: guestlists.SelectSegmentCounts(db, event, guests.Segment{SubEventID: &subEventID})},
+		{Destination: &figures.ledger, Query: wallet.SelectTotals(db, event.ID)},
+		{Destination: &figures.sprayConfig, Query: sprays.SelectConfig(db, event.ID)},
+		{Destination: &figures.activity, Query: activity},
+		{Destination: &figures.checkpointIDs, Query: checkins.SelectStoredCheckpoints(db, event.ID).Where("sub_event_id = ?", subEventID).Select("id")},
+	}))
+	if err != nil {
+		return commandCenterFigures{}, fmt.Errorf("read Command Center of event %s: %w", event.ID, err)
 	}
-	return vendors.ListResponses(s.tx, s.Access, new(api.VendorFilterExpected))
+	return figures, nil
+}
+
+// readCommandCenter reads the checkpoints and the expected vendors only if there are any, and so after the figures' snapshot.
+// A change in between is announced, and the app reloads.
+func readCommandCenter(db *gorm.DB, scope reportScope) (api.CommandCenter, error) {
+	figures, err := readCommandCenterFigures(db, scope)
+	if err != nil {
+		return api.CommandCenter{}, err
+	}
+	report := buildCommandCenter(scope, figures)
+	if len(figures.checkpointIDs) > 0 {
+		if report.Checkpoints, err = guestlists.CountCheckpoints(db, scope.Event, scope.subEvent.ID); err != nil {
+			return api.CommandCenter{}, err
+		}
+	}
+	if report.VendorArrivedCount < report.VendorCount {
+		report.ExpectedVendors, err = vendors.ListResponses(db, scope.Access, new(api.VendorFilterExpected))
+	}
+	return report, err
+}
+
+func buildCommandCenter(scope reportScope, figures commandCenterFigures) api.CommandCenter {
+	healthIssues := figures.findHealthIssues(scope)
+	return api.CommandCenter{
+		Status:                  scope.Event.Status,
+		Health:                  classifyHealth(healthIssues),
+		HealthIssues:            healthIssues,
+		SubEventID:              &scope.subEvent.ID,
+		HasSubEventStarted:      new(scope.Event.HasSubEventStarted(scope.subEvent.ID)),
+		ConfirmedCount:          figures.guests.Accepted,
+		CheckedInCount:          figures.guests.CheckedIn,
+		AttendanceCount:         figures.guests.AdmittedPeople,
+		ExpectedAttendanceCount: figures.guests.ExpectedPeople,
+		NoShowCount:             figures.guests.NoShow,
+		VendorCount:             figures.vendors.VendorCount,
+		VendorArrivedCount:      figures.vendors.ArrivedCount,
+		ExpectedVendors:         []api.Vendor{},
+		CollectedKobo:           figures.ledger.CollectedKobo,
+		SprayedKobo:             figures.gifts.Sprays.Kobo,
+		SprayCount:              figures.gifts.Sprays.Count,
+		GiftStyle:               figures.sprayConfig.GetGiftStyle(scope.Event),
+		Activity:                figures.activity,
+	}
 }

@@ -39,7 +39,7 @@ func buildDashboard(s snapshot) (api.Dashboard, error) {
 
 func addOverview(s snapshot, d *api.Dashboard) error {
 	totals, err := readOverview(s)
-	d.Health = classifyHealth(totals.healthIssues)
+	d.Health = classifyHealth(totals.findHealthIssues(s.reportScope))
 	d.SprayedKobo, d.SprayCount = totals.gifts.Sprays.Kobo, totals.gifts.Sprays.Count
 	d.GiftedKobo, d.GiftCount = totals.gifts.SumRegistry().Kobo, totals.gifts.SumRegistry().Count
 	d.VendorCount, d.VendorArrivedCount = totals.vendors.VendorCount, totals.vendors.ArrivedCount

@@ -15,7 +15,11 @@ func (h Handler) GetDashboard(ctx context.Context, request api.GetDashboardReque
 }
 
 func (h Handler) GetCommandCenter(ctx context.Context, request api.GetCommandCenterRequestObject) (api.GetCommandCenterResponseObject, error) {
-	report, err := readReport(ctx, h.Service, request.ID, request.Params.SubEventID, buildCommandCenter)
+	scope, err := h.Service.authorizeReport(ctx, request.ID, request.Params.SubEventID)
+	if err != nil {
+		return nil, err
+	}
+	report, err := readCommandCenter(h.Service.DB.WithContext(ctx), scope)
 	return api.GetCommandCenter200JSONResponse(report), err
 }
 

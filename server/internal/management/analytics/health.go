@@ -5,7 +5,6 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/attendance/checkins"
-	"ariya/internal/finance/payments"
 )
 
 const (
@@ -15,27 +14,20 @@ const (
 )
 
 // findHealthIssues returns every current issue, with a cancellation first.
-func findHealthIssues(s snapshot) ([]api.HealthIssue, error) {
+func (o *overview) findHealthIssues(scope reportScope) []api.HealthIssue {
 	issues := []api.HealthIssue{}
-	if s.Event.IsCancelled() {
+	if scope.Event.IsCancelled() {
 		issues = append(issues, api.HealthIssue{Code: api.HealthIssueCodeEventCancelled})
 	}
-
-	devices, err := checkins.ListDevices(s.tx, s.Event.ID)
-	if err != nil {
-		return nil, err
-	}
-	for _, device := range devices {
-		if issue, hasIssue := checkDevice(device, s.now); hasIssue {
+	for _, device := range o.devices {
+		if issue, hasIssue := checkDevice(device, scope.now); hasIssue {
 			issues = append(issues, issue)
 		}
 	}
-
-	issue, hasIssue, err := checkPayments(s)
-	if hasIssue {
-		issues = append(issues, issue)
+	if rate := o.failureRate; rate.ExceedsPercent(maxPaymentFailurePercent) {
+		issues = append(issues, api.HealthIssue{Code: api.HealthIssueCodePaymentFailures, FailedCount: &rate.FailedCount, AttemptCount: &rate.AttemptCount})
 	}
-	return issues, err
+	return issues
 }
 
 func classifyHealth(issues []api.HealthIssue) api.Health {
@@ -58,9 +50,4 @@ func checkDevice(device checkins.ScannerDevice, now time.Time) (issue api.Health
 	}
 	issue.Code, issue.Since = api.HealthIssueCodeSilentScanner, &device.LastContactAt
 	return issue, device.IsScannerOpen && now.Sub(device.LastContactAt) > maxSyncDelay
-}
-
-func checkPayments(s snapshot) (issue api.HealthIssue, hasIssue bool, err error) {
-	rate, isExceeded, err := payments.FindFailureRate(s.tx, s.Event.ID, s.now.Add(-paymentWindow), maxPaymentFailurePercent)
-	return api.HealthIssue{Code: api.HealthIssueCodePaymentFailures, FailedCount: &rate.FailedCount, AttemptCount: &rate.AttemptCount}, isExceeded, err
 }

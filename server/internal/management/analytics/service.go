@@ -23,30 +23,41 @@ type Service struct {
 	Events *events.Service
 }
 
-// snapshot is one consistent view of an event, so the figures of a report agree with each other.
-type snapshot struct {
+// reportScope is what a report is about, and for whom.
+type reportScope struct {
 	events.Access
-	tx  *gorm.DB
 	now time.Time
 	// subEvent is the one whose guests the report counts.
 	subEvent events.SubEvent
 }
 
-// readReport authorizes the caller and runs build on a snapshot of the event. subEventID defaults to the current sub-event.
+// snapshot is one consistent view of an event, so the figures of a report agree with each other.
+type snapshot struct {
+	reportScope
+	tx *gorm.DB
+}
+
+// authorizeReport defaults subEventID to the current sub-event.
+func (s *Service) authorizeReport(ctx context.Context, eventID uuid.UUID, subEventID *uuid.UUID) (reportScope, error) {
+	access, err := s.Events.Authorize(ctx, eventID, api.PermissionViewReports)
+	if err != nil {
+		return reportScope{}, err
+	}
+	subEvent, err := access.Event.GetSubEvent(optional.GetOr(subEventID, access.Event.GetCurrentSubEvent().ID))
+	return reportScope{Access: access, now: s.Clock.Now(), subEvent: subEvent}, err
+}
+
+// readReport authorizes the caller and runs build on a snapshot of the event.
 func readReport[Report any](
 	ctx context.Context, s *Service, eventID uuid.UUID, subEventID *uuid.UUID, build func(snapshot) (Report, error),
 ) (Report, error) {
 	var report Report
-	access, err := s.Events.Authorize(ctx, eventID, api.PermissionViewReports)
-	if err != nil {
-		return report, err
-	}
-	subEvent, err := access.Event.GetSubEvent(optional.GetOr(subEventID, access.Event.GetCurrentSubEvent().ID))
+	scope, err := s.authorizeReport(ctx, eventID, subEventID)
 	if err != nil {
 		return report, err
 	}
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		report, err = build(snapshot{Access: access, tx: tx, now: s.Clock.Now(), subEvent: subEvent})
+		report, err = build(snapshot{reportScope: scope, tx: tx})
 		return err
 	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 	return report, err

@@ -67,10 +67,15 @@ func ListVendors(db *gorm.DB, eventID uuid.UUID, filter *api.VendorFilter, page 
 // GetTotals counts an event's vendors and adds up their amounts.
 func GetTotals(db *gorm.DB, eventID uuid.UUID) (Totals, error) {
 	var totals Totals
-	err := selectVendors(db, eventID).Select(`count(*) AS vendor_count, count(arrived_at) AS arrived_count,
-		coalesce(sum(fee_kobo), 0) AS fee_kobo, coalesce(sum(paid_kobo), 0) AS paid_kobo,
-		coalesce(sum(greatest(fee_kobo - paid_kobo, 0)), 0) AS owed_kobo, count(*) FILTER (WHERE fee_kobo > paid_kobo) AS owed_count`).Scan(&totals).Error
+	err := SelectTotals(db, eventID).Find(&totals).Error
 	return totals, err
+}
+
+// SelectTotals selects the Totals of an event.
+func SelectTotals(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
+	return selectVendors(db, eventID).Select(`count(*) AS vendor_count, count(arrived_at) AS arrived_count,
+		coalesce(sum(fee_kobo), 0) AS fee_kobo, coalesce(sum(paid_kobo), 0) AS paid_kobo,
+		coalesce(sum(greatest(fee_kobo - paid_kobo, 0)), 0) AS owed_kobo, count(*) FILTER (WHERE fee_kobo > paid_kobo) AS owed_count`)
 }
 
 // SetArrival records or undoes an arrival. Repeating an arrival keeps its first time.

@@ -52,21 +52,29 @@ func (p *scheduledPool) ExecContext(ctx context.Context, query string, arguments
 
 // QueryContext implements gorm.ConnPool.
 func (p *scheduledPool) QueryContext(ctx context.Context, query string, arguments ...any) (*sql.Rows, error) {
-	key := getClient(ctx).buildQueueKey(false)
-	if err := p.scheduler.acquire(ctx, key); err != nil {
-		return nil, err
-	}
-	connection, err := p.connections.Conn(ctx)
+	connection, release, err := p.acquireConnection(ctx)
 	if err != nil {
-		p.scheduler.release(key)
 		return nil, err
 	}
 	rows, err := connection.QueryContext(ctx, query, arguments...)
-	go func() {
-		_ = connection.Close() // Blocks until the caller closes rows, and fails only if the connection is already closed.
-		p.scheduler.release(key)
-	}()
+	go release()
 	return rows, err
+}
+
+// acquireConnection waits for the scheduler. release blocks until the connection's rows are closed.
+func (p *scheduledPool) acquireConnection(ctx context.Context) (connection *sql.Conn, release func(), err error) {
+	key := getClient(ctx).buildQueueKey(false)
+	if err := p.scheduler.acquire(ctx, key); err != nil {
+		return nil, nil, err
+	}
+	if connection, err = p.connections.Conn(ctx); err != nil {
+		p.scheduler.release(key)
+		return nil, nil, err
+	}
+	return connection, func() {
+		_ = connection.Close() // Fails only if the connection is already closed.
+		p.scheduler.release(key)
+	}, nil
 }
 
 // QueryRowContext implements gorm.ConnPool. When ctx ends during the wait, the row carries its error.

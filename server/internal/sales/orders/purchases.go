@@ -15,7 +15,7 @@ func FindPurchases(db *gorm.DB, paymentIDs []uuid.UUID) ([]payments.Purchase, er
 		PaymentID uuid.UUID
 	}
 	err := db.Table("order_payments").Joins("JOIN order_lines USING (order_id)").Select("payment_id, name, variant_name, quantity").
-		Where("payment_id = ANY(?::uuid[])", database.FormatUUIDArray(paymentIDs)).Order("line_index").Find(&rows).Error
+		Where("payment_id = "+database.AnyOfBatchSQL, database.FormatUUIDArray(paymentIDs)).Order("line_index").Find(&rows).Error
 	linesByPaymentID := map[uuid.UUID][]Line{}
 	for _, row := range rows {
 		linesByPaymentID[row.PaymentID] = append(linesByPaymentID[row.PaymentID], row.Line)
