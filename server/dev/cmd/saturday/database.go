@@ -33,7 +33,8 @@ const listEventsSQL = `
 	SELECT id, secret, public_slug, version, host_id,
 	       ARRAY(SELECT id FROM staff_assignments WHERE event_id = events.id),
 	       ARRAY(SELECT id FROM users WHERE phone > host.phone ORDER BY phone OFFSET @scannerCount LIMIT @boardViewerCount),
-	       ARRAY(SELECT id FROM guests WHERE event_id = events.id ORDER BY guests.version LIMIT @scanCount)
+	       ARRAY(SELECT id FROM guests WHERE event_id = events.id AND (SELECT count(*) FROM scans WHERE guest_id = guests.id) = 0
+	             ORDER BY guests.version LIMIT @scanCount)
 	FROM generate_series(1, @eventCount::integer) AS number
 	JOIN spray_configs ON public_slug = 'saturday' || number
 	JOIN guest_list_versions USING (event_id)
@@ -49,7 +50,7 @@ type seededEvent struct {
 	HostID      uuid.UUID
 	CheckerIDs  []uuid.UUID
 	ViewerIDs   []uuid.UUID
-	// GuestIDs have the lowest versions, so they are the guests who have not been scanned.
+	// GuestIDs have not been scanned.
 	GuestIDs []uuid.UUID
 }
 

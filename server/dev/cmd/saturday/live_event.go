@@ -99,7 +99,7 @@ func (e *liveEvent) openBoard(viewer phone) error {
 	})
 }
 
-// sendGift opens the spray form, starts a checkout, and polls its payment until it has succeeded.
+// sendGift opens the spray form, starts a checkout, polls its payment until it has succeeded, and loads its notes.
 func (e *liveEvent) sendGift(payer phone, message string) error {
 	if err := payer.sendRequest(http.MethodGet, e.ServerURL+"/spray-pages/"+e.PublicSlug, nil, nil); err != nil {
 		return err
@@ -122,10 +122,13 @@ func (e *liveEvent) sendGift(payer phone, message string) error {
 		e.recordError(payer.sendRequest(http.MethodPost, e.PayURL+"?checkoutUrl="+url.QueryEscape(checkout.CheckoutURL), nil, nil))
 	})
 
+	paymentURL := e.ServerURL + "/payments/" + checkout.PaymentID.String()
 	var payment struct{ Status api.PaymentStatus }
-	for err == nil && payment.Status != api.PaymentStatusSucceeded {
+	for payment.Status != api.PaymentStatusSucceeded {
 		time.Sleep(paymentPollInterval)
-		err = payer.sendRequest(http.MethodGet, e.ServerURL+"/payments/"+checkout.PaymentID.String(), nil, &payment)
+		if err := payer.sendRequest(http.MethodGet, paymentURL, nil, &payment); err != nil {
+			return err
+		}
 	}
-	return err
+	return payer.sendRequest(http.MethodGet, paymentURL+"/notes", nil, nil)
 }
