@@ -68,9 +68,10 @@ func joinCorrections(db *gorm.DB) *gorm.DB {
 		Joins("LEFT JOIN scan_reinstatements ON scan_reinstatements.event_id = scans.event_id AND scan_reinstatements.scan_id = scans.id")
 }
 
+// selectScans looks each checker up, because with stale statistics a join reads every user.
 func selectScans(db *gorm.DB) *gorm.DB {
-	return joinCorrections(db).Joins("JOIN users ON users.id = scans.user_id").
-		Select("scans.*, voided_at, reinstated_at, users.display_name AS checker_name")
+	return joinCorrections(db).
+		Select("scans.*, voided_at, reinstated_at, (SELECT display_name FROM users WHERE users.id = scans.user_id) AS checker_name")
 }
 
 // findScansByGuest returns the scans of guestIDs that query selects, earliest first.

@@ -21,8 +21,9 @@ func FindSessionID(ctx context.Context) uuid.UUID {
 // FindEndedSessions returns those of sessionIDs that are signed out or expired.
 func (s *Service) FindEndedSessions(ctx context.Context, sessionIDs []uuid.UUID) ([]uuid.UUID, error) {
 	var endedIDs []uuid.UUID
-	err := s.DB.WithContext(ctx).Table("unnest(?::uuid[]) AS candidate", database.FormatUUIDArray(sessionIDs)).
-		Where("NOT EXISTS (SELECT FROM sessions WHERE id = candidate AND expires_at > ?)", s.Clock.Now()).
+	// With NOT EXISTS, the planner reads a table of a few thousand sessions whole.
+	err := s.DB.WithContext(ctx).Table("unnest("+database.OpaqueUUIDArraySQL+") AS candidate", database.FormatUUIDArray(sessionIDs)).
+		Where("(SELECT expires_at > ? FROM sessions WHERE id = candidate) IS NOT TRUE", s.Clock.Now()).
 		Pluck("candidate", &endedIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("check %d sessions: %w", len(sessionIDs), err)
