@@ -29,6 +29,12 @@ const resumeEventsSQL = `
 	UPDATE scanner_devices SET last_contact_at = now();
 	UPDATE payments SET verify_due_at = NULL WHERE verify_due_at IS NOT NULL`
 
+// listGrownTablesSQL selects the tables that have grown by a tenth and by 10 pages since their last analysis.
+const listGrownTablesSQL = `
+	SELECT array_agg(oid::regclass::text) FROM pg_class
+	WHERE relkind = 'r' AND relnamespace = 'public'::regnamespace
+	  AND pg_relation_size(oid) / current_setting('block_size')::integer > relpages * 1.1 + 10`
+
 const listEventsSQL = `
 	SELECT id, secret, public_slug, version, host_id,
 	       ARRAY(SELECT id FROM staff_assignments WHERE event_id = events.id),
@@ -107,15 +113,31 @@ func (d benchmarkDatabase) insertMissingEvents(ctx context.Context, eventCount i
 	if err := inserts.Wait(); err != nil {
 		return fmt.Errorf("seed %d events: %w", len(numbers), err)
 	}
-	// The empty tables are left out, because their statistics would make the planner scan them as they fill.
-	_, err = d.pool.Exec(ctx, "VACUUM ANALYZE users, sessions, events, spray_configs, staff_assignments, scanner_devices, guests, guest_list_versions, payments, gifts, ledger_entries")
-	return err
+	return d.vacuumGrownTables(ctx)
+}
+
+// vacuumGrownTables does what autovacuum would have done, so that a level does not depend on its schedule.
+// It leaves out the nearly empty tables, whose statistics would make the planner scan them as they fill.
+func (d benchmarkDatabase) vacuumGrownTables(ctx context.Context) error {
+	var tables []string
+	if err := d.pool.QueryRow(ctx, listGrownTablesSQL).Scan(&tables); err != nil {
+		return fmt.Errorf("list grown tables: %w", err)
+	}
+	for _, table := range tables {
+		if _, err := d.pool.Exec(ctx, "VACUUM ANALYZE "+table); err != nil {
+			return fmt.Errorf("vacuum %s: %w", table, err)
+		}
+	}
+	return nil
 }
 
 // resumeEvents returns the first eventCount events, each with its next scanCount guests.
 func (d benchmarkDatabase) resumeEvents(ctx context.Context, eventCount, scanCount int) ([]seededEvent, error) {
 	if _, err := d.pool.Exec(ctx, resumeEventsSQL); err != nil {
 		return nil, fmt.Errorf("resume events: %w", err)
+	}
+	if err := d.vacuumGrownTables(ctx); err != nil {
+		return nil, err
 	}
 	rows, err := d.pool.Query(ctx, listEventsSQL, pgx.NamedArgs{
 		"eventCount": eventCount, "scanCount": scanCount, "scannerCount": scannerCount, "boardViewerCount": boardViewerCount,

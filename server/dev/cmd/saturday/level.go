@@ -13,8 +13,8 @@ import (
 )
 
 const (
-	// warmUpDuration outlasts one gift, so that webhooks arrive from the start of the measurement.
-	warmUpDuration        = paymentDuration + time.Second
+	// warmUpDuration outlasts the first gifts, so that each connection has planned their statements before the measurement.
+	warmUpDuration        = paymentDuration + 5*time.Second
 	maxEventsPerGenerator = 1000
 	// payPath is where a generator pays a checkout at the fake Paystack.
 	payPath = "/pay"
