@@ -140,7 +140,7 @@ func (p Pages) renderOrderSummary(c fiber.Ctx, page orderSummaryPage, apiError a
 	page.NameField.Value = cmp.Or(page.NameField.Value, page.GuestName)
 	page.ContactFields = database.MapRows(contactFields, fillField)
 	page.Attendees = page.listAttendeeForms(c, apiError)
-	return p.Site.RenderPage(c, area, "order-summary", site.View{Title: "Tickets for " + page.Event.Title, Theme: newResponseTheme(page.Event), Data: page})
+	return p.Site.RenderPage(c, area, "order-summary", site.View{Title: "Tickets for " + page.Event.Title, Theme: site.NewResponseTheme(page.Event), Data: page})
 }
 
 func readAttendeeAnswers(c fiber.Ctx, quantity int) []api.Answers {

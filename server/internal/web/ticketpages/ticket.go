@@ -79,7 +79,7 @@ func (p Pages) showTickets(c fiber.Ctx) error {
 
 func (p Pages) renderTickets(c fiber.Ctx, page ticketsPage) error {
 	return p.Site.RenderPage(c, area, "tickets", site.View{
-		Title: "Tickets for " + page.Event.Title, Theme: newResponseTheme(page.Event), PreviewDescription: site.DescribeDates(page.GetDates()), Data: page,
+		Title: "Tickets for " + page.Event.Title, Theme: site.NewResponseTheme(page.Event), PreviewDescription: site.DescribeDates(page.GetDates()), Data: page,
 	})
 }
 
@@ -117,8 +117,4 @@ func newTierCard(tier api.TicketTier, discountToken string) tierCard {
 	}
 	card.QuantityOptions = site.ListQuantityOptions(tier.MaxOrderQuantity, card.PayableKobo)
 	return card
-}
-
-func newResponseTheme(event api.Event) site.Theme {
-	return site.NewTheme(events.Event{ThemeColor: event.ThemeColor, CoverPattern: event.CoverPattern, CoverImageID: event.CoverImageID})
 }
