@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/guests"
 	"ariya/internal/core/audit"
 	"ariya/internal/core/events"
 	"ariya/internal/finance/payments"
@@ -67,7 +68,7 @@ func (s *Service) AddOrder(ctx context.Context, access events.Access, idempotenc
 	create := func(tx *gorm.DB, orderID uuid.UUID) (uuid.UUID, error) {
 		order := newOrder(access.Event.ID, buyer, lines)
 		order.ID, order.GuestID = orderID, input.GuestID
-		if err := s.placeStaffOrder(tx, access.Event, order, lines); err != nil {
+		if err := s.placeStaffOrder(tx, access, order, lines); err != nil {
 			return uuid.Nil, err
 		}
 		if input.Payment == nil {
@@ -79,14 +80,28 @@ func (s *Service) AddOrder(ctx context.Context, access events.Access, idempotenc
 	return idempotency.RunOnce(ctx, s.DB, request, create, func(_ *gorm.DB, orderID uuid.UUID) (uuid.UUID, error) { return orderID, nil })
 }
 
-func (s *Service) placeStaffOrder(tx *gorm.DB, event events.Event, order Order, lines basket) error {
-	if err := event.CheckAction(api.EventActionSettleOrders); err != nil {
+// copyGuestContact gives a guest's order without a contact that of the guest list.
+// It does not for a treasurer, who could otherwise read any guest's contact by adding an order.
+func (o *Order) copyGuestContact(tx *gorm.DB, access events.Access) error {
+	if o.GuestID == nil || o.HasContact() || !access.HasPermission(api.PermissionManageGuests) {
+		return nil
+	}
+	guest, err := guests.LockCurrentVersion(tx, o.EventID, *o.GuestID)
+	o.BuyerPhone, o.BuyerEmail = guest.Phone, guest.Email
+	return err
+}
+
+func (s *Service) placeStaffOrder(tx *gorm.DB, access events.Access, order Order, lines basket) error {
+	if err := access.Event.CheckAction(api.EventActionSettleOrders); err != nil {
 		return err
 	}
 	if err := lines.checkNotArchived(); err != nil {
 		return err
 	}
-	if err := payments.LockRefunds(tx, event.ID); err != nil {
+	if err := payments.LockRefunds(tx, order.EventID); err != nil {
+		return err
+	}
+	if err := order.copyGuestContact(tx, access); err != nil {
 		return err
 	}
 	if err := s.recordAction(tx, order, audit.ActionAddOrder, order.TotalKobo); err != nil {

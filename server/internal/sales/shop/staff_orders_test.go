@@ -209,3 +209,23 @@ func TestRecordedCashAnnouncesTheShopTopic(t *testing.T) {
 
 	assert.Equal(t, "collection,shop", f.Host.PostOrderCash(order, 1_000_00).Header.Get("Changed-Topics"))
 }
+
+func TestGuestsOrderTakesTheGuestListsContact(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithShop(t)
+	guest := f.Host.AddGuest(f.Event, apiclient.JSON{"name": "Bísí", "phone": "+2348035550199"})
+	cases := map[string]struct {
+		staff      apiclient.Account
+		buyerPhone string
+		expected   *string
+	}{
+		"from a host":          {staff: f.Host, expected: new("+2348035550199")},
+		"unless one is typed":  {staff: f.Host, buyerPhone: "+2348035550100", expected: new("+2348035550100")},
+		"not from a treasurer": {staff: f.CreateStaff(api.StaffRoleTreasurer)},
+	}
+	for name, testCase := range cases {
+		order := testCase.staff.AddShopOrder(f.Event, apiclient.BuildBasket(f.Product, 1), apiclient.JSON{"guestId": guest.ID, "buyerPhone": testCase.buyerPhone})
+
+		assert.Equal(t, testCase.expected, order.BuyerPhone, name)
+	}
+}

@@ -2,7 +2,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {Pattern} from '../../../components/covers/Pattern';
 import {IconBadge} from '../../../components/graphics/IconBadge';
 import {Card} from '../../../components/layout/Card';
@@ -19,6 +19,12 @@ const swatches = [
   {pattern: 'akwete-weave', themeColor: themeColors.wine, position: 'right'},
 ] as const;
 
+const positionStyles = {
+  left: {transform: [{translateY: 8}, {rotate: '-10deg'}]},
+  middle: {zIndex: 1, marginHorizontal: -spacing.xxxl},
+  right: {transform: [{translateY: 8}, {rotate: '10deg'}]},
+} satisfies Record<string, ViewStyle>;
+
 const steps = [
   {name: 'order', icon: ShoppingBag, tone: 'warning'},
   {name: 'pay', icon: HandCoins, tone: 'success'},
@@ -32,7 +38,7 @@ export function ShopIntroduction() {
     <View style={styles.container}>
       <View style={styles.swatches}>
         {swatches.map(({pattern, themeColor, position}) => (
-          <View key={position} style={[styles.swatch, styles[position]]}>
+          <View key={position} style={[styles.swatch, positionStyles[position]]}>
             <Pattern pattern={pattern} themeColor={themeColor} tileSize={132} />
           </View>
         ))}
@@ -67,7 +73,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
-  left: {transform: [{translateY: 8}, {rotate: '-10deg'}]},
-  middle: {zIndex: 1, marginHorizontal: -spacing.xxxl},
-  right: {transform: [{translateY: 8}, {rotate: '10deg'}]},
 });
