@@ -7,15 +7,14 @@ import (
 	"context"
 	"image"
 	"image/color"
-	"image/draw"
 	"image/png"
 	"strings"
 	"unicode"
 
 	"github.com/skip2/go-qrcode"
+	"golang.org/x/sync/semaphore"
 
 	"ariya/internal/api"
-	"ariya/internal/core/media"
 	"ariya/internal/core/patterns"
 )
 
@@ -47,6 +46,12 @@ var (
 	wordmarkStyle = textStyle{font: displayFont, size: 36, lineHeight: 48, color: secondaryColor}
 )
 
+// maxConcurrentPasses bounds memory: a pass allocates about 8 MB.
+const maxConcurrentPasses = 8
+
+// passSlots is apart from media.RunRender, so that a guest at the gate waits for no larger picture.
+var passSlots = semaphore.NewWeighted(maxConcurrentPasses)
+
 // Pass is the content of the picture.
 type Pass struct {
 	Title      string
@@ -62,19 +67,22 @@ type Pass struct {
 
 // EncodePNG draws pass.
 func EncodePNG(ctx context.Context, pass Pass) ([]byte, error) {
-	return media.RunRender(ctx, func() ([]byte, error) {
-		code, err := qrcode.New(pass.Code, qrcode.Medium)
-		if err != nil {
-			return nil, err
-		}
-		tile, err := patterns.DecodeTile(pass.Pattern, pass.ThemeColor)
-		if err != nil {
-			return nil, err
-		}
-		var encoded bytes.Buffer
-		err = (&png.Encoder{CompressionLevel: png.BestSpeed}).Encode(&encoded, drawPass(pass, tile, code.Image(qrSize)))
-		return encoded.Bytes(), err
-	})
+	if err := passSlots.Acquire(ctx, 1); err != nil {
+		return nil, err
+	}
+	defer passSlots.Release(1)
+
+	code, err := qrcode.New(pass.Code, qrcode.Medium)
+	if err != nil {
+		return nil, err
+	}
+	tile, err := patterns.DecodeTile(pass.Pattern, pass.ThemeColor)
+	if err != nil {
+		return nil, err
+	}
+	var encoded bytes.Buffer
+	err = (&png.Encoder{CompressionLevel: png.BestSpeed}).Encode(&encoded, drawPass(pass, tile, code.Bitmap()))
+	return encoded.Bytes(), err
 }
 
 // getDrawableName returns the name, or "Guest 3F2B8C1E" when the fonts have none of its letters.
@@ -86,7 +94,7 @@ func (p Pass) getDrawableName() string {
 	return "Guest " + strings.ToUpper(p.Code[:passNumberLength])
 }
 
-func drawPass(pass Pass, tile, code image.Image) image.Image {
+func drawPass(pass Pass, tile *image.Paletted, codeModules [][]bool) *image.Paletted {
 	title, subtitle := titleStyle.layOutText(pass.Title, maxLineWidth), subtitleStyle.layOutLines(pass.Subtitle, maxLineWidth)
 	name, details := nameStyle.layOutText(pass.getDrawableName(), maxLineWidth), detailsStyle.layOutText(pass.Details, maxLineWidth)
 	hint, wordmark := hintStyle.layOutText(cmp.Or(pass.Hint, "Show this at the gate"), maxLineWidth), wordmarkStyle.layOutText("Ariya", maxLineWidth)
@@ -97,19 +105,19 @@ func drawPass(pass Pass, tile, code image.Image) image.Image {
 	nameTop := perforationY + margin
 	wordmarkTop := nameTop + name.getHeight() + details.getHeight() + margin
 
-	canvas := image.NewRGBA(image.Rect(0, 0, width, wordmarkTop+wordmark.getHeight()+margin))
-	fillArea(canvas, canvas.Bounds(), color.White)
-	tileArea(canvas, image.Rect(0, 0, width, patternEnd), tile)
-	fillArea(canvas, image.Rect(0, patternEnd, width, coverEnd), parseThemeColor(pass.ThemeColor))
-	draw.Draw(canvas, code.Bounds().Add(image.Pt((width-qrSize)/2, coverEnd)), code, image.Point{}, draw.Src)
+	canvas := newPalettedCanvas(image.Rect(0, 0, width, wordmarkTop+wordmark.getHeight()+margin), color.White)
+	canvas.drawPattern(tile, patternEnd)
+	canvas.fillArea(image.Rect(0, patternEnd, width, coverEnd), canvas.addColors(parseThemeColor(pass.ThemeColor)))
+	canvas.drawQRCode(codeModules, image.Rect(0, 0, qrSize, qrSize).Add(image.Pt((width-qrSize)/2, coverEnd)))
+	borderIndex := canvas.addColors(borderColor)
 	for x := margin; x < width-margin; x += 2 * dashLength {
-		fillArea(canvas, image.Rect(x, perforationY, x+dashLength, perforationY+4), borderColor)
+		canvas.fillArea(image.Rect(x, perforationY, x+dashLength, perforationY+4), borderIndex)
 	}
-	title.drawCentered(canvas, titleTop)
-	subtitle.drawCentered(canvas, titleTop+title.getHeight())
-	hint.drawCentered(canvas, coverEnd+qrSize)
-	name.drawCentered(canvas, nameTop)
-	details.drawCentered(canvas, nameTop+name.getHeight())
-	wordmark.drawCentered(canvas, wordmarkTop)
-	return canvas
+	canvas.drawParagraph(title, titleTop)
+	canvas.drawParagraph(subtitle, titleTop+title.getHeight())
+	canvas.drawParagraph(hint, coverEnd+qrSize)
+	canvas.drawParagraph(name, nameTop)
+	canvas.drawParagraph(details, nameTop+name.getHeight())
+	canvas.drawParagraph(wordmark, wordmarkTop)
+	return canvas.Paletted
 }

@@ -7,8 +7,6 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/makiuchi-d/gozxing"
-	"github.com/makiuchi-d/gozxing/qrcode"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -39,11 +37,8 @@ func TestStoryIs1080By1920WithAnyFlyer(t *testing.T) {
 
 func TestStoryWithTheLongestTitleHasAScannableLink(t *testing.T) {
 	t.Parallel()
-	bitmap, err := gozxing.NewBinaryBitmapFromImage(decodeStory(t, strings.Repeat("W", 100), nil))
-	require.NoError(t, err)
 
-	result, err := qrcode.NewQRCodeReader().Decode(bitmap, map[gozxing.DecodeHintType]any{gozxing.DecodeHintType_TRY_HARDER: true})
+	story := decodeStory(t, strings.Repeat("W", 100), nil)
 
-	require.NoError(t, err)
-	assert.Equal(t, storyLink, result.GetText())
+	assert.Equal(t, storyLink, scanQRCode(t, story))
 }

@@ -68,13 +68,22 @@ func (p paragraph) getHeight() int {
 
 // drawCentered draws the paragraph below top, centred between the sides of canvas.
 func (p paragraph) drawCentered(canvas draw.Image, top int) {
-	// Stacked marks reach past their line, so the area has one more line above and below.
-	area := image.Rect(canvas.Bounds().Min.X, top-p.style.lineHeight, canvas.Bounds().Max.X, top+p.getHeight()+p.style.lineHeight)
-	rasterizer := vector.NewRasterizer(area.Dx(), area.Dy())
+	mask := p.rasterizeCentered(canvas.Bounds(), top)
+	draw.DrawMask(canvas, mask.Rect, image.NewUniform(p.style.color), image.Point{}, mask, mask.Rect.Min, draw.Over)
+}
+
+// rasterizeCentered returns the mask of the paragraph below top, centred between the sides of bounds.
+func (p paragraph) rasterizeCentered(bounds image.Rectangle, top int) *image.Alpha {
+	padding := p.style.lineHeight / 2 // Stacked marks reach past their line.
+	// The rasterizer's fast path needs a mask at the origin.
+	mask := image.NewAlpha(image.Rect(0, 0, bounds.Dx(), p.getHeight()+2*padding))
+	rasterizer := vector.NewRasterizer(mask.Rect.Dx(), mask.Rect.Dy())
 	for index, line := range p.lines {
-		traceLine(rasterizer, line, fixed.I((index+1)*p.style.lineHeight+p.style.size))
+		traceLine(rasterizer, line, fixed.I(padding+index*p.style.lineHeight+p.style.size))
 	}
-	rasterizer.Draw(canvas, area, image.NewUniform(p.style.color), image.Point{})
+	rasterizer.Draw(mask, mask.Rect, image.Opaque, image.Point{})
+	mask.Rect = mask.Rect.Add(image.Pt(bounds.Min.X, top-padding))
+	return mask
 }
 
 func traceLine(rasterizer *vector.Rasterizer, line shaping.Line, baseline fixed.Int26_6) {
