@@ -27,6 +27,11 @@ build_preview_svg() {
   echo '<use href="#centre" x="-630"/><use href="#centre" x="630"/></svg>'
 }
 
+# Crops the SVG tile $1 to the proportions of .pass-art in pass.css.
+build_pass_strip_svg() {
+  echo "<svg xmlns=\"http://www.w3.org/2000/svg\" width=\"176\" height=\"92\" viewBox=\"0 0 240 240\" preserveAspectRatio=\"xMidYMin slice\">$1</svg>"
+}
+
 for source_path in design/pattern-*.svg; do
   pattern=$(basename "$source_path" .svg)
   for color in "${theme_colors[@]}"; do
@@ -34,6 +39,7 @@ for source_path in design/pattern-*.svg; do
       -e "s/#242476/#$(mix_color "$color" 0 30)/gI" -e "s/#151543/#$(mix_color "$color" 0 60)/gI" "$source_path")
     render_png 720 48 "src/assets/patterns/${pattern#pattern-}-$color.png" <<<"$tile"
     render_png 480 24 "$pattern_directory/patterns/${pattern#pattern-}-$color.png" <<<"$tile"
+    build_pass_strip_svg "$tile" | render_png 352 12 "$pattern_directory/pass-strips/${pattern#pattern-}-$color.png"
     build_preview_svg "$tile" | render_png 1200 24 "$pattern_directory/previews/${pattern#pattern-}-$color.png"
   done
 done

@@ -1,5 +1,5 @@
 -- +goose Up
--- The size "medium" has at most 46 KB. A deleted variant is rendered again on its next request.
-DELETE FROM image_variants WHERE size = 'medium' AND octet_length(jpeg) > 46000;
+-- The size "medium" has at most 41 KB. A deleted variant is rendered again on its next request.
+DELETE FROM image_variants WHERE size = 'medium' AND octet_length(jpeg) > 41000;
 
 -- +goose Down

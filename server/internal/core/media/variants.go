@@ -29,7 +29,7 @@ type variantFormat struct {
 var formatsBySize = map[api.ImageSize]variantFormat{
 	api.ImageSizeThumbnail: {image.Pt(240, 240), cropToFill, 15_000},
 	api.ImageSizeSmall:     {image.Pt(560, 420), reduceToFit, 28_000},
-	api.ImageSizeMedium:    {image.Pt(880, 720), reduceToFit, 46_000},
+	api.ImageSizeMedium:    {image.Pt(880, 720), reduceToFit, 41_000},
 	api.ImageSizeLarge:     {image.Pt(1200, 1200), reduceToFit, 160_000},
 	// WhatsApp shows no preview image above 300 KB.
 	api.ImageSizePreview: {image.Pt(1200, 630), centerOnBackdrop, 250_000},
@@ -48,12 +48,18 @@ func (s *Service) GetJPEG(ctx context.Context, imageID uuid.UUID, size *api.Imag
 	content, err, _ := variantRenders.Do(imageID.String()+string(*size), func() (any, error) {
 		var variant imageVariant
 		result := db.Where("image_id = ? AND size = ?", imageID, *size).Find(&variant)
-		if result.Error != nil || result.RowsAffected > 0 {
-			return variant.JPEG, result.Error
+		if result.Error != nil {
+			return nil, result.Error
+		}
+		if result.RowsAffected > 0 {
+			return variant.JPEG, nil
 		}
 		return RunRender(ctx, func() ([]byte, error) { return createVariant(db, imageID, *size) })
 	})
-	return content.([]byte), err
+	if err != nil {
+		return nil, err
+	}
+	return content.([]byte), nil
 }
 
 func createVariant(db *gorm.DB, imageID uuid.UUID, size api.ImageSize) ([]byte, error) {

@@ -18,7 +18,7 @@ func TestEveryPatternHasItsImagesUnder300KBInEveryColor(t *testing.T) {
 	for _, patternValue := range schemas["CoverPattern"].Value.Enum {
 		for _, colorValue := range schemas["ThemeColor"].Value.Enum {
 			pattern, color := api.CoverPattern(patternValue.(string)), api.ThemeColor(colorValue.(string))
-			for _, path := range []string{BuildTilePath(pattern, color), BuildPreviewPath(pattern, color)} {
+			for _, path := range []string{BuildTilePath(pattern, color), BuildPassStripPath(pattern, color), BuildPreviewPath(pattern, color)} {
 				content, err := Files.ReadFile(path)
 
 				require.NoError(t, err)

@@ -5,6 +5,7 @@ import (
 	"strings"
 
 	"ariya/internal/api"
+	"ariya/internal/core/patterns"
 )
 
 // colorTokens holds the colours of LOOK.md, which a stylesheet reads as var(--name).
@@ -22,8 +23,9 @@ var colorTokens = map[string]string{
 func newTokenReplacer(theme Theme) *strings.Replacer {
 	tokens := map[string]string{
 		"theme-base": theme.Base, "theme-light": theme.Light, "theme-dark": theme.Dark, "theme-background": theme.Background,
-		"theme-pattern": "url('" + theme.BuildPatternPath(theme.Pattern) + "')",
-		"theme-band":    "url('" + theme.BuildPatternPath(api.CoverPatternAdireGrid) + "')",
+		"theme-pattern":    "url('" + theme.BuildPatternPath(theme.Pattern) + "')",
+		"theme-band":       "url('" + theme.BuildPatternPath(api.CoverPatternAdireGrid) + "')",
+		"theme-pass-strip": "url('/" + patterns.BuildPassStripPath(theme.Pattern, api.ThemeColor(theme.Base)) + "')",
 	}
 	maps.Copy(tokens, colorTokens)
 	pairs := make([]string, 0, 2*len(tokens))

@@ -37,7 +37,7 @@
     </div>
     {{end}}
     {{if .HasPass}}
-    {{if $.Theme.PhotoPath}}<div class="flyer-row">{{template "smallFlyer" $.Theme}}</div>{{end}}
+    {{if $.Theme.PhotoPath}}<div class="flyer-row">{{template "flyer" $.Theme}}</div>{{end}}
     {{with .HostName}}<p class="description">Hosted by {{.}}</p>{{end}}
     {{end}}
     {{template "eventFacts" .Details}}

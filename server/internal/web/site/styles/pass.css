@@ -1,6 +1,6 @@
 .pass { overflow: hidden; border-radius: 24px; color: var(--text-primary); }
 .pass .secondary, .pass .caption { color: var(--text-secondary); }
-.pass-art { height: 92px; background-size: 176px; box-shadow: inset 0 -40px 24px -16px var(--theme-base); }
+.pass-art { height: 92px; background: var(--theme-base) var(--theme-pass-strip) center top / 176px; box-shadow: inset 0 -40px 24px -16px var(--theme-base); }
 .pass-titles { padding: 0 20px 16px; background: var(--theme-base); color: #fff; font-size: 0.875rem; }
 .pass-code { padding: 8px 0 20px; background: var(--surface); text-align: center; }
 .pass-code .qr-code { max-width: 287px; margin: 0 auto; }

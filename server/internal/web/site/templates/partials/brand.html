@@ -10,11 +10,4 @@
 </a>
 {{end}}
 
-{{/* smallFlyer is flyer without the size for dense screens, for a page that also loads a pattern. */}}
-{{define "smallFlyer"}}
-<a class="flyer" href="{{.PhotoPath}}">
-  <img src="{{.PhotoPath}}?size=small" width="{{.FlyerSize.X}}" height="{{.FlyerSize.Y}}" alt="Enlarge the flyer">
-</a>
-{{end}}
-
 {{define "wordmark"}}<span class="wordmark"><img src="{{buildAssetURL "app-icon.svg"}}" alt="" width="24" height="24">Ariya</span>{{end}}

@@ -1,7 +1,7 @@
 {{/* passCard takes a PassCard. The page inlines styles/pass.css. */}}
 {{define "passCard"}}
 <article class="pass">
-  <div class="pass-art pattern"></div>
+  <div class="pass-art"></div>
   <div class="pass-titles">
     <p class="display-small">{{.Title}}</p>
     <p>{{if .SubEvents}}{{.Summary}}{{else}}{{.TimeAndVenue}}{{end}}</p>
