@@ -3,6 +3,7 @@ package media
 import (
 	"bytes"
 	"context"
+	"fmt"
 	"image"
 	"image/color"
 
@@ -16,7 +17,7 @@ import (
 const (
 	maxPixelCount = 50_000_000
 	// maxDecodeBytes allows fewer pixels in the encodings that take more memory, such as progressive JPEG.
-	maxDecodeBytes = bytesPerPixel * maxPixelCount
+	maxDecodeBytes = rgbaBytesPerPixel * maxPixelCount
 	maxStoredSide  = 1600
 	jpegQuality    = 80
 )
@@ -39,9 +40,11 @@ func reencodeImage(ctx context.Context, upload []byte) (Image, error) {
 	if pixelCount > maxPixelCount {
 		return Image{}, apperror.TooLarge("This photo is too large. The limit is 50 megapixels.")
 	}
-	decodeBytes := estimateDecodeBytes(upload, format, header)
+	cost := estimateDecodeCost(upload, format, header)
+	decodeBytes := int64(cost.bytesPerPixel * float64(pixelCount))
 	if decodeBytes > maxDecodeBytes {
-		return Image{}, apperror.TooLarge("This photo is too large for its format. Save it at a smaller size, or as a standard JPEG.")
+		return Image{}, apperror.TooLarge(fmt.Sprintf("This photo is %s, so its limit is %d megapixels. Save it at a smaller size, or as a standard JPEG.",
+			cost.encodingName, int(maxDecodeBytes/cost.bytesPerPixel/1e6)))
 	}
 	release, err := memory.Reserve(ctx, decodeBytes+estimateScalingBytes(header))
 	if err != nil {
@@ -55,7 +58,7 @@ func reencodeImage(ctx context.Context, upload []byte) (Image, error) {
 func estimateScalingBytes(header image.Config) int64 {
 	const copyCount = 4
 	longSide, shortSide := min(max(header.Width, header.Height), maxStoredSide), min(header.Width, header.Height)
-	return bytesPerPixel * int64(longSide) * int64(shortSide+copyCount*min(shortSide, maxStoredSide))
+	return rgbaBytesPerPixel * int64(longSide) * int64(shortSide+copyCount*min(shortSide, maxStoredSide))
 }
 
 func convertToStoredImage(upload []byte) (Image, error) {

@@ -11,6 +11,7 @@ import (
 
 	"ariya/dev/apiclient"
 	"ariya/dev/testserver"
+	"ariya/internal/core/media"
 )
 
 var smallPhoto = image.NewGray(image.Rect(0, 0, 8, 8))
@@ -41,6 +42,22 @@ func TestImageThatIsUsedAgainAfterItsFirstCheckStays(t *testing.T) {
 	runUsageChecks(f, 1)
 
 	f.Host.CreateRegistryItem(f.Host.CreateDraftEvent(nil), apiclient.JSON{"imageId": replaced.ID})
+	runUsageChecks(f, 1)
+
+	assert.Equal(t, http.StatusOK, f.Public.Get(replaced.URL).Status)
+}
+
+func TestImageThatIsBeingAttachedSurvivesItsSecondCheck(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	replaced := f.SetCover(smallPhoto)
+	f.SetCover(smallPhoto)
+	runUsageChecks(f, 1)
+	attachment := f.DB.Begin()
+	defer attachment.Rollback()
+	_, err := new(media.Service).ResolveImageID(attachment, "imageId", replaced.ID.String())
+	require.NoError(t, err)
+
 	runUsageChecks(f, 1)
 
 	assert.Equal(t, http.StatusOK, f.Public.Get(replaced.URL).Status)

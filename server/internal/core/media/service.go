@@ -5,6 +5,7 @@ import (
 	"bytes"
 	"context"
 	"crypto/sha256"
+	"fmt"
 	"image"
 	"image/jpeg"
 	"time"
@@ -82,7 +83,8 @@ func DecodeImage(db *gorm.DB, imageID uuid.UUID) (image.Image, error) {
 }
 
 // ResolveImageID checks the image id in the request field named field. An empty value is no image.
-func (s *Service) ResolveImageID(db *gorm.DB, field, value string) (*uuid.UUID, error) {
+// The image cannot be deleted until tx ends.
+func (s *Service) ResolveImageID(tx *gorm.DB, field, value string) (*uuid.UUID, error) {
 	if value == "" {
 		return nil, nil
 	}
@@ -91,11 +93,11 @@ func (s *Service) ResolveImageID(db *gorm.DB, field, value string) (*uuid.UUID, 
 	if err != nil {
 		return nil, errUnknownImage
 	}
-	var imageCount int64
-	if err := db.Model(&Image{}).Where("id = ?", imageID).Count(&imageCount).Error; err != nil {
-		return nil, err
+	result := tx.Exec("SELECT FROM images WHERE id = ? FOR KEY SHARE", imageID)
+	if result.Error != nil {
+		return nil, fmt.Errorf("lock image %s: %w", imageID, result.Error)
 	}
-	if imageCount == 0 {
+	if result.RowsAffected == 0 {
 		return nil, errUnknownImage
 	}
 	return &imageID, nil
