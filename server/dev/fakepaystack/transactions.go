@@ -36,6 +36,7 @@ type Transaction struct {
 	IsFeeHidden bool
 	CallbackURL string
 	CancelURL   string
+	Metadata    map[string]string
 	CreatedAt   time.Time
 	PaidAt      *time.Time
 	// Domain replaces "test" when it is set.
@@ -57,6 +58,9 @@ func (t *Transaction) toJSON() JSON {
 		"currency": t.Currency, "gateway_response": t.GatewayResponse, "paid_at": t.PaidAt, "fees": nil,
 		"channel": t.getChannel(), "metadata": "", "authorization": t.toAuthorizationJSON(),
 		"customer": JSON{"email": t.Email, "customer_code": t.CustomerCode},
+	}
+	if t.Metadata != nil {
+		data["metadata"] = t.Metadata
 	}
 	if t.PaidAt != nil && !t.IsFeeHidden {
 		data["fees"] = t.FeeKobo
@@ -82,9 +86,7 @@ func (s *Server) initializeTransaction(request *http.Request) response {
 		Reference, Email, Label, Currency string
 		Amount                            int64
 		CallbackURL                       string `json:"callback_url"`
-		Metadata                          struct {
-			CancelAction string `json:"cancel_action"`
-		}
+		Metadata                          map[string]string
 	}
 	decodeError := json.NewDecoder(request.Body).Decode(&input)
 	_, emailError := mail.ParseAddress(input.Email)
@@ -107,7 +109,7 @@ func (s *Server) initializeTransaction(request *http.Request) response {
 		ID: s.generateID(), Reference: input.Reference, Email: input.Email, Label: input.Label,
 		AmountKobo: input.Amount, Currency: input.Currency, Status: "abandoned", CreatedAt: s.options.Clock.Now(),
 		GatewayResponse: "The transaction was not completed",
-		CallbackURL:     input.CallbackURL, CancelURL: input.Metadata.CancelAction,
+		CallbackURL:     input.CallbackURL, CancelURL: input.Metadata["cancel_action"], Metadata: input.Metadata,
 	}
 	return buildSuccess("Authorization URL created", JSON{
 		"authorization_url": s.options.BaseURL + "/checkout/" + input.Reference,

@@ -76,24 +76,22 @@ func RecordAnswers(tx *gorm.DB, list guests.LockedList, guest guests.Guest, inpu
 // UpdateOwnAnswers is RecordAnswers for the holder of a personal link. It leaves the reply as it is, so it
 // also serves a ticket holder and a guest who awaits approval.
 func (s *Service) UpdateOwnAnswers(ctx context.Context, inviteToken string, input api.Answers) error {
+	db := s.DB.WithContext(ctx)
+	guest, err := guests.GetGuestByToken(db, inviteToken)
+	if err != nil {
+		return err
+	}
+	event, err := s.Events.GetEvent(db, guest.EventID)
+	if err != nil {
+		return err
+	}
+	if !event.IsVisibleTo(event.GetAttendeeRole(guest.HasInvitation())) {
+		return apperror.NotFound("invitation")
+	}
+	if err := event.CheckAction(api.EventActionReply); err != nil {
+		return err
+	}
 	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		guest, err := guests.GetGuestByToken(tx, inviteToken)
-		if err != nil {
-			return err
-		}
-		if err := database.RequireAttribution(tx, guest.EventID); err != nil {
-			return err
-		}
-		event, err := s.Events.GetEvent(tx, guest.EventID)
-		if err != nil {
-			return err
-		}
-		if !event.IsVisibleTo(event.GetAttendeeRole(guest.HasInvitation())) {
-			return apperror.NotFound("invitation")
-		}
-		if err := event.CheckAction(api.EventActionReply); err != nil {
-			return err
-		}
 		list, err := s.Guests.LockList(tx, event.ID)
 		if err != nil {
 			return err

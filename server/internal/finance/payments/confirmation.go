@@ -25,6 +25,7 @@ func (s *Service) ConfirmPayment(ctx context.Context, charge paystack.Transactio
 
 // updateUnconfirmed runs update on the locked payment of charge, unless that is unknown or has succeeded.
 func (s *Service) updateUnconfirmed(ctx context.Context, charge paystack.Transaction, update func(tx *gorm.DB, payment Payment) error) error {
+	database.AttributeToEvent(ctx, charge.Metadata.EventID)
 	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		payment, isFound, err := s.lockPayment(tx, charge)
 		if err != nil {
@@ -32,12 +33,6 @@ func (s *Service) updateUnconfirmed(ctx context.Context, charge paystack.Transac
 		}
 		if !isFound || payment.Status == api.PaymentStatusSucceeded {
 			return nil
-		}
-		// A gift of money waits for no lock of its event, so it is spared the restart.
-		if payment.Kind != api.PaymentKindSpray && payment.Kind != api.PaymentKindContribution {
-			if err := database.RequireAttribution(tx, payment.EventID); err != nil {
-				return err
-			}
 		}
 		return update(tx, payment)
 	})

@@ -33,6 +33,7 @@ func (s *Service) initializeCheckout(ctx context.Context, order Order, payment P
 		Label:       order.Event.Title,
 		CallbackURL: s.BuildReceiptURL(payment.ID) + "/return",
 		CancelURL:   s.BuildReceiptURL(payment.ID) + "/cancel",
+		EventID:     payment.EventID,
 	})
 	if err != nil {
 		checkoutError := s.toCheckoutError(payment, err)

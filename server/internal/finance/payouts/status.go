@@ -2,6 +2,7 @@ package payouts
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -36,6 +37,11 @@ func (s *Service) applyTransferStatus(ctx context.Context, payoutID uuid.UUID, s
 
 // updatePayout runs update on the locked payout, unless it is unknown or has failed, which is final.
 func (s *Service) updatePayout(ctx context.Context, payoutID uuid.UUID, update func(tx *gorm.DB, payout Payout) error) error {
+	var unlockedPayout Payout
+	if err := s.DB.WithContext(ctx).Select("event_id").Where("id = ?", payoutID).Find(&unlockedPayout).Error; err != nil {
+		return fmt.Errorf("find the event of payout %s: %w", payoutID, err)
+	}
+	database.AttributeToEvent(ctx, unlockedPayout.EventID)
 	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		var payout Payout
 		result := tx.Clauses(database.ForUpdate).Where("id = ? AND status <> 'failed'", payoutID).Find(&payout)
@@ -44,9 +50,6 @@ func (s *Service) updatePayout(ctx context.Context, payoutID uuid.UUID, update f
 		}
 		if result.RowsAffected == 0 {
 			return nil
-		}
-		if err := database.RequireAttribution(tx, payout.EventID); err != nil {
-			return err
 		}
 		return update(tx, payout)
 	})

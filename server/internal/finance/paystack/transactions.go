@@ -8,6 +8,8 @@ import (
 	"net/http"
 	"net/url"
 	"time"
+
+	"github.com/google/uuid"
 )
 
 // The outcomes of an attempt to pay.
@@ -46,6 +48,7 @@ type Transaction struct {
 	GatewayResponse string     `json:"gateway_response"`
 	Channel         string     `json:"channel"`
 	PaidAt          *time.Time `json:"paid_at"`
+	Metadata        Metadata   `json:"metadata"`
 	// Customer is the owner of the DedicatedAccount that received a transfer.
 	Customer struct {
 		Code string `json:"customer_code"`
@@ -81,6 +84,8 @@ type TransactionInput struct {
 	Label       string
 	CallbackURL string
 	CancelURL   string
+	// EventID returns in the Metadata of the charge.
+	EventID uuid.UUID
 }
 
 // InitializeTransaction creates a checkout and returns its URL.
@@ -95,7 +100,7 @@ func (c *Client) InitializeTransaction(ctx context.Context, input TransactionInp
 		"currency":     Currency,
 		"label":        input.Label,
 		"callback_url": input.CallbackURL,
-		"metadata":     map[string]string{"cancel_action": input.CancelURL},
+		"metadata":     map[string]string{"cancel_action": input.CancelURL, "event_id": input.EventID.String()},
 	})
 	if err != nil {
 		return "", err

@@ -2,9 +2,7 @@ package database
 
 import (
 	"context"
-	"errors"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
@@ -15,29 +13,16 @@ var ForUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
 // ForKeyShare keeps the selected rows from being deleted or given another id, and blocks no other update.
 var ForKeyShare = clause.Locking{Strength: "KEY SHARE"}
 
-var errUnattributed = errors.New("transaction restarts within the share of its event")
-
-type transactionStateKey struct{}
-
-type transactionState struct {
-	commitCallbacks []func()
-	isRestart       bool
-}
+type commitCallbacksKey struct{}
 
 // RunTransaction runs operation in a transaction, then the callbacks given to RunAfterCommit.
 // The operation must use tx alone and make no network call.
 func RunTransaction(ctx context.Context, db *gorm.DB, operation func(tx *gorm.DB) error) error {
-	var state transactionState
-	db = db.WithContext(context.WithValue(ctx, transactionStateKey{}, &state))
-	err := db.Transaction(operation)
-	if errors.Is(err, errUnattributed) {
-		state = transactionState{isRestart: true}
-		err = db.Transaction(operation)
-	}
-	if err != nil {
+	var callbacks []func()
+	if err := db.WithContext(context.WithValue(ctx, commitCallbacksKey{}, &callbacks)).Transaction(operation); err != nil {
 		return err
 	}
-	for _, callback := range state.commitCallbacks {
+	for _, callback := range callbacks {
 		callback()
 	}
 	return nil
@@ -45,22 +30,8 @@ func RunTransaction(ctx context.Context, db *gorm.DB, operation func(tx *gorm.DB
 
 // RunAfterCommit defers callback until tx commits. It panics unless RunTransaction started tx.
 func RunAfterCommit(tx *gorm.DB, callback func()) {
-	state := getTransactionState(tx)
-	state.commitCallbacks = append(state.commitCallbacks, callback)
-}
-
-// RequireAttribution is AttributeToEvent for an operation that learns eventID from its first statement.
-// The operation returns its error, and RunTransaction runs it again within the event's share of the pool.
-func RequireAttribution(tx *gorm.DB, eventID uuid.UUID) error {
-	previousID := getClient(tx.Statement.Context).eventID.Swap(&eventID)
-	if wasAttributed := previousID != nil && *previousID == eventID; wasAttributed || getTransactionState(tx).isRestart {
-		return nil
-	}
-	return errUnattributed
-}
-
-func getTransactionState(tx *gorm.DB) *transactionState {
-	return tx.Statement.Context.Value(transactionStateKey{}).(*transactionState)
+	callbacks := tx.Statement.Context.Value(commitCallbacksKey{}).(*[]func())
+	*callbacks = append(*callbacks, callback)
 }
 
 // LockKey serializes the transactions that lock the same key, until tx ends.
