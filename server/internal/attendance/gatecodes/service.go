@@ -10,6 +10,7 @@ import (
 	"ariya/internal/core/auth"
 	"ariya/internal/core/events"
 	"ariya/internal/platform/clock"
+	"ariya/internal/platform/database"
 )
 
 // retentionPeriod is how long after its expiry a code explains itself, and its claim can be repeated.
@@ -26,5 +27,5 @@ type Service struct {
 
 // DeleteExpiredCodes deletes the codes that are past retentionPeriod.
 func (s *Service) DeleteExpiredCodes(ctx context.Context) error {
-	return s.DB.WithContext(ctx).Where("expires_at < ?", s.Clock.Now().Add(-retentionPeriod)).Delete(&GateCode{}).Error
+	return database.DeleteOldRows(ctx, s.DB, "gate_codes", "expires_at", gorm.Expr("expires_at < ?", s.Clock.Now().Add(-retentionPeriod)))
 }

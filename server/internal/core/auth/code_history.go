@@ -12,9 +12,6 @@ import (
 const (
 	codeLifetime       = 10 * time.Minute
 	maxFailuresPerCode = 5
-	// maxForeignFailuresPerCode is the part of maxFailuresPerCode that is open to all but the code's requester.
-	// A phone can therefore change networks, while a stranger cannot use up the attempts.
-	maxForeignFailuresPerCode = 2
 
 	// These limits apply to one destination and one requester.
 	minCodeInterval   = 30 * time.Second
@@ -34,15 +31,14 @@ const (
 )
 
 var (
-	errWrongCode         = apperror.InvalidField("code", "That code isn’t right. Check it and try again.")
-	errExpiredCode       = apperror.InvalidField("code", "That code has expired. Ask for a new one.")
-	errCodeLocked        = apperror.RateLimited("That’s 5 wrong tries. Ask for a new code.")
-	errForeignCodeLocked = apperror.RateLimited("That code no longer works on this network. Ask for a new one.")
-	errCodeJustSent      = apperror.RateLimited("We just sent you a code. Wait 30 seconds before asking for another.")
-	errTooManyCodes      = apperror.RateLimited("You can ask for 5 codes an hour. Please try again later.")
-	errTooManyFailures   = apperror.RateLimited("That’s 20 wrong codes today. Try again tomorrow, or on another network.")
-	errCodeCeiling       = apperror.RateLimited("You’ve been sent 20 codes this hour. Try later, or on a network where you’ve signed in before.")
-	errFailureCeiling    = apperror.RateLimited("That’s 100 wrong codes today. Try tomorrow, or on a network where you’ve signed in before.")
+	errWrongCode       = apperror.InvalidField("code", "That code isn’t right. Check it and try again.")
+	errExpiredCode     = apperror.InvalidField("code", "That code has expired. Ask for a new one.")
+	errCodeLocked      = apperror.RateLimited("That’s 5 wrong tries. Ask for a new code.")
+	errCodeJustSent    = apperror.RateLimited("We just sent you a code. Wait 30 seconds before asking for another.")
+	errTooManyCodes    = apperror.RateLimited("You can ask for 5 codes an hour. Please try again later.")
+	errTooManyFailures = apperror.RateLimited("That’s 20 wrong codes today. Try again tomorrow, or on another network.")
+	errCodeCeiling     = apperror.RateLimited("You’ve been sent 20 codes this hour. Try later, or on a network where you’ve signed in before.")
+	errFailureCeiling  = apperror.RateLimited("That’s 100 wrong codes today. Try tomorrow, or on a network where you’ve signed in before.")
 )
 
 type signInCode struct {
@@ -137,14 +133,15 @@ func (h codeHistory) listCandidates() ([]signInCode, error) {
 }
 
 func (h codeHistory) checkAttempt(code signInCode) error {
-	foreignFailureCount := len(code.FailedRequesters) - code.countFailuresBy(code.Requester)
+	failureCount := code.FailureCount
+	if h.isOwn(code) { // A stranger cannot use up the attempts of the code's requester.
+		failureCount = code.countFailuresBy(h.requester)
+	}
 	switch {
 	case code.IsUsed:
 		return errExpiredCode
-	case code.FailureCount >= maxFailuresPerCode:
+	case failureCount >= maxFailuresPerCode:
 		return errCodeLocked
-	case foreignFailureCount >= maxForeignFailuresPerCode && !h.isOwn(code):
-		return errForeignCodeLocked
 	}
 	return nil
 }

@@ -159,12 +159,24 @@ func TestStrangerCannotUseUpTheAttemptsOfTheHostsCode(t *testing.T) {
 	assert.Equal(t, http.StatusOK, host.enterCode(phone, code).Status)
 }
 
-func TestCodeHasFiveAttemptsOverAllAddresses(t *testing.T) {
+func TestCodeKeepsItsFiveAttemptsAfterAChangeOfNetwork(t *testing.T) {
 	t.Parallel()
-	host := newVisitor(testserver.Start(t), 0)
-	host.receiveCode(phone)
+	server := testserver.Start(t)
+	onWiFi, code := newVisitor(server, 1), newVisitor(server, 2).receiveCode(phone)
 
-	assert.Equal(t, 5, newVisitor(host.server, 1).enterWrongCodes(5)+host.enterWrongCodes(5))
+	onWiFi.enterWrongCodes(4)
+
+	assert.Equal(t, http.StatusOK, onWiFi.enterCode(phone, code).Status)
+}
+
+func TestChangeOfNetworkAddsNoAttempts(t *testing.T) {
+	t.Parallel()
+	requester := newVisitor(testserver.Start(t), 0)
+	requester.receiveCode(phone)
+
+	actual := requester.enterWrongCodes(2) + newVisitor(requester.server, 1).enterWrongCodes(2) + newVisitor(requester.server, 2).enterWrongCodes(5)
+
+	assert.Equal(t, 5, actual)
 }
 
 func TestStrangersRequestDoesNotReplaceTheHostsCode(t *testing.T) {

@@ -7,9 +7,11 @@ import (
 	"sync"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"ariya/internal/core/notify"
 	"ariya/internal/platform/clock"
+	"ariya/internal/platform/database"
 	"ariya/internal/platform/quota"
 )
 
@@ -35,10 +37,13 @@ type Service struct {
 // DeleteExpiredRows deletes the codes and sessions that no rule reads any more, and the names of expired ushers.
 func (s *Service) DeleteExpiredRows(ctx context.Context) error {
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
-	err := db.Where("(NOT is_used AND created_at < ?) OR (is_used AND created_at < ?)", now.Add(-failureWindow), now.Add(-trustPeriod)).
-		Delete(&signInCode{}).Error
-	if err != nil {
-		return err
+	for _, isExpired := range []clause.Expr{
+		gorm.Expr("NOT is_used AND created_at < ?", now.Add(-failureWindow)),
+		gorm.Expr("is_used AND created_at < ?", now.Add(-trustPeriod)),
+	} {
+		if err := database.DeleteOldRows(ctx, db, "sign_in_codes", "created_at", isExpired); err != nil {
+			return err
+		}
 	}
 	if err := quota.DeleteCounters(db, counterKeyPrefix, clock.TruncateToDay(now)); err != nil {
 		return err
@@ -46,5 +51,5 @@ func (s *Service) DeleteExpiredRows(ctx context.Context) error {
 	if err := eraseUsherNames(db.Where("created_at < ?", now.Add(-sessionLifetime))); err != nil {
 		return err
 	}
-	return db.Where("expires_at < ?", now).Delete(&session{}).Error
+	return database.DeleteOldRows(ctx, db, "sessions", "expires_at", gorm.Expr("expires_at < ?", now))
 }

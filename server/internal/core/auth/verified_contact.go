@@ -46,5 +46,5 @@ func (s *Service) FindContactHash(ctx context.Context) (contactHash string, isVe
 }
 
 func (s *Service) hashContact(destination contact.Contact) string {
-	return hex.EncodeToString(s.computeMAC("contact:" + destination.String()))
+	return hex.EncodeToString(s.computeMAC("contact:" + destination.RemoveAlias().String()))
 }

@@ -37,6 +37,20 @@ type Contact struct {
 // String returns whichever of Phone and Email is set.
 func (c Contact) String() string { return c.Phone + c.Email }
 
+// RemoveAlias returns the mailbox of an email address: without its +tag, and without the dots that Gmail ignores.
+// It is a key for limits, and no address to send to.
+func (c Contact) RemoveAlias() Contact {
+	mailbox, domain, isEmail := strings.Cut(c.Email, "@")
+	if !isEmail {
+		return c
+	}
+	mailbox, _, _ = strings.Cut(mailbox, "+")
+	if domain == "gmail.com" || domain == "googlemail.com" {
+		mailbox, domain = strings.ReplaceAll(mailbox, ".", ""), "gmail.com"
+	}
+	return Contact{Email: mailbox + "@" + domain}
+}
+
 // Parse normalizes the request fields `phone` and `email`, of which exactly one must be given.
 func Parse(phone, email *string) (Contact, error) {
 	switch {

@@ -97,6 +97,16 @@ func TestSignedInBuyerHoldsOneOrderPastTheAddressLimit(t *testing.T) {
 	assert.Equal(t, "hold_limit", buyer.PostTicketOrder(f.tier, nil).RequireError(http.StatusTooManyRequests).Code)
 }
 
+func TestAliasesOfOneMailboxShareAHoldLimit(t *testing.T) {
+	t.Parallel()
+	f, _ := startAtTheAddressLimit(t)
+	f.SignIn("ngozi@gmail.com").OrderTickets(f.tier, tenTickets)
+
+	for _, alias := range []string{"ngozi+2@gmail.com", "n.gozi@googlemail.com"} {
+		assert.Equal(t, http.StatusTooManyRequests, f.SignIn(alias).PostTicketOrder(f.tier, tenTickets).Status, alias)
+	}
+}
+
 func TestSignedInBuyerAlsoHoldsTheShareOfTheirAddress(t *testing.T) {
 	t.Parallel()
 	f := startWithTier(t, apiclient.JSON{"quantity": 60})
