@@ -7,36 +7,30 @@ import (
 	"io/fs"
 	"os"
 	"strings"
-	"sync/atomic"
 
 	"github.com/gofiber/fiber/v3"
 	"golang.org/x/sync/semaphore"
-
-	"ariya/internal/platform/apperror"
 )
 
 const (
 	// maxBufferedBytes is the largest body that is read straight into memory.
 	maxBufferedBytes = 64 << 10
-	// maxSpooledBytes bounds the temporary files of all requests together.
-	maxSpooledBytes = 1 << 30
 	// The budgets of the larger bodies that are in memory at once. JSON takes many times its size once decoded.
 	uploadBudgetBytes = 24 << 20
 	jsonBudgetBytes   = 4 << 20
 )
 
-var errSpoolFull = apperror.Unavailable("unavailable", "Ariya is busy right now. Please try again.")
-
 // bodyReader bounds the memory of request bodies. A large body is first received into a temporary
 // file, so a slow sender holds no part of a budget.
 type bodyReader struct {
-	spooledBytes atomic.Int64
+	spool *spool
 	// The budgets are separate so that no scan waits behind photos or behind another event's writes.
 	uploadBudget, urgentBudget, defaultBudget *semaphore.Weighted
 }
 
 func newBodyReader() *bodyReader {
 	return &bodyReader{
+		spool:         &spool{bytesByAddress: map[string]int64{}},
 		uploadBudget:  semaphore.NewWeighted(uploadBudgetBytes),
 		urgentBudget:  semaphore.NewWeighted(jsonBudgetBytes),
 		defaultBudget: semaphore.NewWeighted(jsonBudgetBytes),
@@ -44,21 +38,6 @@ func newBodyReader() *bodyReader {
 }
 
 type spooledBodyKey struct{}
-
-// spooledBody is a temporary file whose size counts towards totalBytes.
-type spooledBody struct {
-	file       *os.File
-	size       int64
-	totalBytes *atomic.Int64
-}
-
-func (b *spooledBody) Write(data []byte) (int, error) {
-	b.size += int64(len(data))
-	if b.totalBytes.Add(int64(len(data))) > maxSpooledBytes {
-		return 0, errSpoolFull
-	}
-	return b.file.Write(data)
-}
 
 // receiveBody reads the body from the network. It runs before the request's timeout starts.
 func (r *bodyReader) receiveBody(c fiber.Ctx) error {
@@ -69,8 +48,6 @@ func (r *bodyReader) receiveBody(c fiber.Ctx) error {
 		return c.Next()
 	case c.Get(fiber.HeaderContentEncoding) != "": // Fiber would inflate the body after the size checks.
 		return errUnreadableRequest
-	case length > maxUploadBytes:
-		return errFileTooLarge
 	case length > maxBufferedBytes, length == chunkedLength:
 		return r.spoolBody(c, stream, length)
 	}
@@ -83,6 +60,13 @@ func (r *bodyReader) receiveBody(c fiber.Ctx) error {
 }
 
 func (r *bodyReader) spoolBody(c fiber.Ctx, stream io.Reader, declaredLength int) error {
+	maxBytes, errTooLarge := maxJSONBytes, errRequestTooLarge
+	if isMultipart(c) {
+		maxBytes, errTooLarge = maxUploadBytes, errFileTooLarge
+	}
+	if declaredLength > maxBytes {
+		return errTooLarge
+	}
 	file, err := os.CreateTemp("", "ariya-body-")
 	if err != nil {
 		return fmt.Errorf("spool request body: %w", err)
@@ -92,10 +76,10 @@ func (r *bodyReader) spoolBody(c fiber.Ctx, stream io.Reader, declaredLength int
 	if err := os.Remove(file.Name()); err != nil {
 		return fmt.Errorf("spool request body: %w", err)
 	}
-	body := &spooledBody{file: file, totalBytes: &r.spooledBytes}
-	defer func() { r.spooledBytes.Add(-body.size) }()
+	body := &spooledBody{file: file, spool: r.spool, clientAddress: GetClientAddress(c.Context())}
+	defer r.spool.releaseBody(body)
 
-	_, err = io.Copy(body, io.LimitReader(stream, maxUploadBytes+1))
+	_, err = io.Copy(body, io.LimitReader(stream, int64(maxBytes)+1))
 	_, isDiskError := errors.AsType[*fs.PathError](err)
 	switch {
 	case isDiskError, errors.Is(err, errSpoolFull):
@@ -104,8 +88,8 @@ func (r *bodyReader) spoolBody(c fiber.Ctx, stream io.Reader, declaredLength int
 		return errUnreadableRequest
 	case body.size < int64(declaredLength): // The stream reports a closed connection as the end of the body.
 		return errUnreadableRequest
-	case body.size > maxUploadBytes:
-		return errFileTooLarge
+	case body.size > int64(maxBytes):
+		return errTooLarge
 	}
 	c.Locals(spooledBodyKey{}, body)
 	return c.Next()
@@ -119,7 +103,7 @@ func (r *bodyReader) loadBody(c fiber.Ctx) error {
 	}
 	// A chunked body is spooled however small it turns out to be.
 	if body.size > maxBufferedBytes {
-		budget := r.selectBudget(c, body.size)
+		budget := r.selectBudget(c)
 		if err := budget.Acquire(c.Context(), body.size); err != nil {
 			return fmt.Errorf("wait for memory for a body of %d bytes: %w", body.size, err)
 		}
@@ -134,9 +118,9 @@ func (r *bodyReader) loadBody(c fiber.Ctx) error {
 	return c.Next()
 }
 
-func (r *bodyReader) selectBudget(c fiber.Ctx, size int64) *semaphore.Weighted {
+func (r *bodyReader) selectBudget(c fiber.Ctx) *semaphore.Weighted {
 	switch {
-	case isMultipart(c), size > maxJSONBytes:
+	case isMultipart(c):
 		return r.uploadBudget
 	case getWorkload(c).IsUrgent():
 		return r.urgentBudget

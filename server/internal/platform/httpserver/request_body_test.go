@@ -27,7 +27,7 @@ func newEchoServer() *fiber.App {
 // newReaderServer runs handler behind reader alone.
 func newReaderServer(reader *bodyReader, handler fiber.Handler) *fiber.App {
 	server := fiber.New(fiber.Config{StreamRequestBody: true, ErrorHandler: sendError})
-	server.Use(reader.receiveBody, reader.loadBody, handler)
+	server.Use(newAddressHasher("secret"), reader.receiveBody, reader.loadBody, handler)
 	return server
 }
 
@@ -79,10 +79,23 @@ func TestTruncatedBodyIsRefused(t *testing.T) {
 	}
 }
 
-func TestBodyPastTheLimitIsRefusedFromItsHeader(t *testing.T) {
+func TestBodyPastItsLimitIsRefusedFromItsHeader(t *testing.T) {
 	t.Parallel()
 	const prefetchedBytes = 8 << 10
-	status, _ := postRaw(t, newEchoServer(), "/", formatLengthHeader(maxUploadBytes+1), largeBody[:prefetchedBytes])
+	for contentType, maxBytes := range map[string]int{fiber.MIMEMultipartForm: maxUploadBytes, fiber.MIMEApplicationJSON: maxJSONBytes} {
+		header := "Content-Type: " + contentType + "\r\n" + formatLengthHeader(maxBytes+1)
+
+		status, _ := postRaw(t, newEchoServer(), "/", header, largeBody[:prefetchedBytes])
+
+		assert.Equal(t, http.StatusRequestEntityTooLarge, status, contentType)
+	}
+}
+
+func TestChunkedBodyIsRefusedWhenItPassesItsLimit(t *testing.T) {
+	t.Parallel()
+	unfinishedBody := fmt.Sprintf("%x\r\n%s\r\n", maxJSONBytes+1, strings.Repeat("a", maxJSONBytes+1))
+
+	status, _ := postRaw(t, newEchoServer(), "/", "Transfer-Encoding: chunked", unfinishedBody)
 
 	assert.Equal(t, http.StatusRequestEntityTooLarge, status)
 }
@@ -90,12 +103,32 @@ func TestBodyPastTheLimitIsRefusedFromItsHeader(t *testing.T) {
 func TestBodyIsRefusedWhileTheSpoolIsFull(t *testing.T) {
 	t.Parallel()
 	reader := newBodyReader()
-	reader.spooledBytes.Store(maxSpooledBytes)
+	reader.spool.totalBytes = maxSpooledBytes
 
 	status, _ := postRaw(t, newReaderServer(reader, echoBody), "/", "Transfer-Encoding: chunked", "1\r\na\r\n0\r\n\r\n")
 
 	assert.Equal(t, http.StatusServiceUnavailable, status)
-	assert.EqualValues(t, maxSpooledBytes, reader.spooledBytes.Load())
+}
+
+func TestOneAddressLeavesHalfOfTheSpoolToOthers(t *testing.T) {
+	t.Parallel()
+	shared := newBodyReader().spool
+	require.NoError(t, shared.reserveBytes("first", maxSpooledBytes/2))
+
+	assert.ErrorIs(t, shared.reserveBytes("first", 1), errSpoolFull)
+	assert.NoError(t, shared.reserveBytes("second", maxSpooledBytes/2))
+}
+
+func TestTruncatedBodyLeavesTheSpoolEmpty(t *testing.T) {
+	t.Parallel()
+	reader := newBodyReader()
+
+	postRaw(t, newReaderServer(reader, echoBody), "/", formatLengthHeader(len(largeBody)+1), largeBody)
+
+	reader.spool.mutex.Lock()
+	defer reader.spool.mutex.Unlock()
+	assert.Zero(t, reader.spool.totalBytes)
+	assert.Empty(t, reader.spool.bytesByAddress)
 }
 
 func TestLargeBodyHoldsItsBudgetWhileItsHandlerRuns(t *testing.T) {

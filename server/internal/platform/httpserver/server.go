@@ -52,7 +52,7 @@ func New(logger *slog.Logger, trustedProxies []string, addressSecret string) *fi
 		DisablePreParseMultipartForm: true,
 	})
 	bodies := newBodyReader()
-	server.Use(newRequestLogger(logger), recover.New(), bodies.receiveBody, prepareRequest, assignWorkload, newAddressHasher(addressSecret), reportChangedTopics, newFloodLimiter())
+	server.Use(newRequestLogger(logger), recover.New(), newAddressHasher(addressSecret), bodies.receiveBody, prepareRequest, assignWorkload, reportChangedTopics, newFloodLimiter())
 	server.Use(bodies.loadBody, compress.New(compress.Config{Level: compress.LevelBestSpeed}))
 	return server
 }

@@ -25,6 +25,8 @@ const (
 	validatedBodyKey = "x-oapi-codegen-validated-body"
 )
 
+var errRequestTooLarge = apperror.TooLarge("This request is too large. The limit is 1 MB.")
+
 // Authenticator returns ctx with the caller that bearerToken identifies. It refuses a token that is not for operationID.
 type Authenticator func(ctx context.Context, bearerToken, operationID string) (context.Context, error)
 
@@ -98,7 +100,7 @@ func validateRequest(c fiber.Ctx, input *openapi3filter.RequestValidationInput) 
 	requestBody := input.Route.Operation.RequestBody
 	isUpload := requestBody != nil && requestBody.Value.Content[fiber.MIMEMultipartForm] != nil
 	if !isUpload && len(c.BodyRaw()) > maxJSONBytes {
-		return apperror.TooLarge("This request is too large. The limit is 1 MB.")
+		return errRequestTooLarge
 	}
 
 	input.Options = &openapi3filter.Options{
