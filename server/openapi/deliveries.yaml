@@ -82,6 +82,9 @@ components:
         failedCount: { type: integer }
         unreachableCount: { type: integer }
         staleCount: { type: integer }
+        isArchived:
+          type: boolean
+          description: Present once recipients have been deleted for their age. They still count, but are not listed or retried.
     NoticeBatch:
       type: object
       required: [id, kind, counts]

@@ -66,6 +66,22 @@ test('lists the guests of the chosen outcome with the cause', async () => {
   expect(await screen.findByText('No phone number.')).toBeOnTheScreen();
 });
 
+test('says why an archived send lists nobody', async () => {
+  await renderNotices({failedCount: 0, unreachableCount: 0, isArchived: true});
+
+  await pressButton(/^See who/);
+
+  expect(await screen.findByText('Only the totals are left')).toBeOnTheScreen();
+});
+
+test('offers no retry of an archived send', async () => {
+  await renderNotices({isArchived: true});
+
+  await screen.findByRole('button', {name: /^See who/});
+
+  expect(screen.queryByRole('button', {name: /^Retry/})).toBeNull();
+});
+
 test('opens on the unreachable guests when none has failed', async () => {
   await renderNotices({failedCount: 0});
 

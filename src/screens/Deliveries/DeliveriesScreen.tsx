@@ -35,7 +35,13 @@ export function DeliveriesScreen({route}: ScreenProps<'Deliveries'>) {
   const status = statuses.includes(chosenStatus) ? chosenStatus : statuses[0] ?? chosenStatus;
   const outcomes = useMessageOutcomes(eventId, batchId, status);
   const retryButton = useRetryButton(eventId, batchId);
-  const retryCount = counts ? counts.failedCount + counts.unreachableCount : 0;
+  const retryCount = counts && !counts.isArchived ? counts.failedCount + counts.unreachableCount : 0;
+  const emptyText = counts?.isArchived
+    ? {title: t('deliveries.archivedTitle'), message: t('deliveries.archivedMessage')}
+    : {
+        title: t('deliveries.emptyTitle'),
+        message: t('deliveries.emptyMessage', {status: t(`deliveries.statuses.${status}`)}),
+      };
 
   const listHeader = (
     <>
@@ -55,7 +61,7 @@ export function DeliveriesScreen({route}: ScreenProps<'Deliveries'>) {
           />
         ))}
       </PillScroller>
-      {counts && canRetry(status) && (
+      {retryCount > 0 && canRetry(status) && (
         <Text color="textSecondary">{t(`deliveries.advice.${status}`)}</Text>
       )}
     </>
@@ -73,13 +79,7 @@ export function DeliveriesScreen({route}: ScreenProps<'Deliveries'>) {
         query={outcomes}
         header={listHeader}
         renderItem={outcome => <OutcomeRow outcome={outcome} onEdit={setEditedGuest} />}
-        empty={
-          <EmptyState
-            illustration="guests"
-            title={t('deliveries.emptyTitle')}
-            message={t('deliveries.emptyMessage', {status: t(`deliveries.statuses.${status}`)})}
-          />
-        }
+        empty={<EmptyState illustration="guests" {...emptyText} />}
       />
       {editedGuest && (
         <EditGuestSheet

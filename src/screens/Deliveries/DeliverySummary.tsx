@@ -56,7 +56,7 @@ export function DeliverySummary({eventId, batchId, title, counts}: DeliverySumma
         </View>
         <Icon icon={ChevronRight} color="textSecondary" />
       </Touchable>
-      {counts.failedCount > 0 && (
+      {counts.failedCount > 0 && !counts.isArchived && (
         // A list recycles its rows, and the key keeps a pending retry from moving to another batch.
         <RetryButton key={batchId} eventId={eventId} batchId={batchId} counts={counts} />
       )}

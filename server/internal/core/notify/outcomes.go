@@ -46,10 +46,10 @@ func CountOutcomes(db *gorm.DB, eventID uuid.UUID, batchIDs ...uuid.UUID) (map[u
 		api.MessageCounts
 		BatchID uuid.UUID
 	}
-	current := SelectOutcomes(db, eventID, batchIDs...).Select("batch_id, status, 1 AS recipient_count")
-	archived := db.Table("archived_outcomes").Select("batch_id, status, recipient_count").
+	current := SelectOutcomes(db, eventID, batchIDs...).Select("batch_id, status, 1 AS recipient_count, NULL AS is_archived")
+	archived := db.Table("archived_outcomes").Select("batch_id, status, recipient_count, true").
 		Where("event_id = ? AND batch_id = ANY(?::uuid[])", eventID, database.FormatUUIDArray(batchIDs))
-	err := db.Table("(? UNION ALL ?) AS recipients", current, archived).Select(`batch_id,
+	err := db.Table("(? UNION ALL ?) AS recipients", current, archived).Select(`batch_id, bool_or(is_archived) AS is_archived,
 		coalesce(sum(recipient_count) FILTER (WHERE status = 'queued'), 0) AS queued_count,
 		coalesce(sum(recipient_count) FILTER (WHERE status = 'sent'), 0) AS sent_count,
 		coalesce(sum(recipient_count) FILTER (WHERE status = 'failed'), 0) AS failed_count,

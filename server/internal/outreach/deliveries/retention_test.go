@@ -32,7 +32,7 @@ func TestCountsOfARetriedBatchSurviveItsMessages(t *testing.T) {
 	f.sweepOldMessages(t, 31*day)
 
 	assert.Zero(t, f.CountRows("messages"))
-	assert.Equal(t, api.MessageCounts{SentCount: 1, UnreachableCount: 1}, f.getCounts(batchPath))
+	assert.Equal(t, api.MessageCounts{SentCount: 1, UnreachableCount: 1, IsArchived: new(true)}, f.getCounts(batchPath))
 }
 
 func TestInviteStatusSurvivesItsMessage(t *testing.T) {
