@@ -3,6 +3,7 @@ package eventpages_test
 import (
 	"fmt"
 	"maps"
+	"net/url"
 	"regexp"
 	"testing"
 	"time"
@@ -137,6 +138,21 @@ func TestPrivateSubEventReachesNobodyWhoIsNotInvitedToIt(t *testing.T) {
 		}
 	}
 	assert.Empty(t, leakBySource)
+}
+
+func TestBuyerVerificationNamesNoPrivateSubEvent(t *testing.T) {
+	t.Parallel()
+	f := startPrivacyFixture(t)
+	tier := f.Host.CreateTicketTier(f.Event, JSON{"name": "Late entry", "quantity": 60})
+	for range 2 {
+		f.Public.OrderTickets(tier, JSON{"quantity": 10})
+	}
+	form := url.Values{"idempotencyKey": {uuid.NewString()}, "buyerName": {"Ngozi Eze"}, "buyerPhone": {"0803 555 0101"}}
+
+	page := string(f.Public.PostForm("/e/"+f.Event.ID.String()+"/tickets/"+tier.ID.String(), form).Body)
+
+	assert.Contains(t, page, "Confirm it’s you")
+	assert.NotRegexp(t, privateDetails, page)
 }
 
 func TestPrivateSubEventReachesItsGuestWhole(t *testing.T) {
