@@ -5482,6 +5482,9 @@ components:
         failedCount: {type: integer}
         unreachableCount: {type: integer}
         staleCount: {type: integer}
+        isArchived:
+          type: boolean
+          description: Present once recipients have been deleted for their age. They still count, but are not listed or retried.
     MessageOutcome:
       type: object
       required: [id, status, guestName]

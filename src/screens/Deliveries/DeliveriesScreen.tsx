@@ -35,7 +35,8 @@ export function DeliveriesScreen({route}: ScreenProps<'Deliveries'>) {
   const status = statuses.includes(chosenStatus) ? chosenStatus : statuses[0] ?? chosenStatus;
   const outcomes = useMessageOutcomes(eventId, batchId, status);
   const retryButton = useRetryButton(eventId, batchId);
-  const retryCount = counts && !counts.isArchived ? counts.failedCount + counts.unreachableCount : 0;
+  const retryCount =
+    counts && !counts.isArchived ? counts.failedCount + counts.unreachableCount : 0;
   const emptyText = counts?.isArchived
     ? {title: t('deliveries.archivedTitle'), message: t('deliveries.archivedMessage')}
     : {

@@ -9,6 +9,7 @@ import (
 	"image/color"
 	"image/png"
 	"strings"
+	"time"
 	"unicode"
 
 	"github.com/skip2/go-qrcode"
@@ -46,8 +47,12 @@ var (
 	wordmarkStyle = textStyle{font: displayFont, size: 36, lineHeight: 48, color: secondaryColor}
 )
 
-// maxConcurrentPasses bounds memory: a pass allocates about 8 MB.
-const maxConcurrentPasses = 8
+const (
+	// maxConcurrentPasses bounds memory: a pass allocates about 8 MB.
+	maxConcurrentPasses = 8
+	// slotTimeout replaces the request's timeout, because a browser keeps waiting for a download.
+	slotTimeout = 45 * time.Second
+)
 
 // passSlots is apart from media.RunRender, so that a guest at the gate waits for no larger picture.
 var passSlots = semaphore.NewWeighted(maxConcurrentPasses)
@@ -67,6 +72,8 @@ type Pass struct {
 
 // EncodePNG draws pass.
 func EncodePNG(ctx context.Context, pass Pass) ([]byte, error) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), slotTimeout)
+	defer cancel()
 	if err := passSlots.Acquire(ctx, 1); err != nil {
 		return nil, err
 	}

@@ -143,6 +143,7 @@ func TestPrivateSubEventReachesNobodyWhoIsNotInvitedToIt(t *testing.T) {
 func TestBuyerVerificationNamesNoPrivateSubEvent(t *testing.T) {
 	t.Parallel()
 	f := startPrivacyFixture(t)
+	f.UpdateEvent(JSON{"requireApproval": false})
 	tier := f.Host.CreateTicketTier(f.Event, JSON{"name": "Late entry", "quantity": 60})
 	for range 2 {
 		f.Public.OrderTickets(tier, JSON{"quantity": 10})
