@@ -46,12 +46,12 @@ test('a host adds a tier', async ({page}) => {
   await openTile(page, host, event, 'Tickets');
 
   await pressButton(page, 'Add tier');
-  await fillField(page, 'Name', 'Aso-ebi pass');
+  await fillField(page, 'Name', 'Dinner seat');
   await fillField(page, 'Price', '25,000');
   await fillField(page, 'Quantity', '60');
   await pressButton(page, 'Save');
 
-  await expect(getButton(page, /^Aso-ebi pass On sale ₦25,000/)).toBeVisible();
+  await expect(getButton(page, /^Dinner seat On sale ₦25,000/)).toBeVisible();
 });
 
 test('a guest buys two tickets in the app and gets two passes', async ({page}) => {

@@ -10,7 +10,7 @@ import {singleEntryRules} from './scannerCheckpoints';
 
 export const guest = buildScannerGuest({
   tableLabel: '7',
-  ticketTierName: 'Aso-ebi pass',
+  ticketTierName: 'Dinner seat',
   phoneSuffix: '4567',
 });
 

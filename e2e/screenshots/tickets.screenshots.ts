@@ -14,8 +14,8 @@ import {
 
 async function createEventWithSales() {
   const {host, event} = await createHostedEvent({visibility: 'public'});
-  const asoEbi = await createTier(host, event, {
-    name: 'Aso-ebi pass',
+  const dinner = await createTier(host, event, {
+    name: 'Dinner seat',
     description: 'Fabric, a reserved seat and dinner',
     priceKobo: 25_000_00,
     quantity: 12,
@@ -29,7 +29,7 @@ async function createEventWithSales() {
     salesEnd: event.endAt,
   });
   await buyTickets(host, lounge, {quantity: 10});
-  const {paymentId} = await buyTickets(host, asoEbi, {
+  const {paymentId} = await buyTickets(host, dinner, {
     quantity: 4,
     attendeeNames: ['Zainab Bello', '', longName, 'Osas Ehigie'],
   });
@@ -46,11 +46,11 @@ test('a host’s tickets', async ({page}) => {
   );
   await getText(page, 'Require a ticket').scrollIntoViewIfNeeded();
   await captureScreen(page, 'tickets-settings');
-  await pressButton(page, 'Edit Aso-ebi pass');
+  await pressButton(page, 'Edit Dinner seat');
   await captureScreen(page, 'tickets-edit');
   await pressButton(page, 'Close');
   await captureStates(page, 'tickets-buyers', /\/ticket-tiers\/.+\/tickets/, () =>
-    pressButton(page, /^Aso-ebi pass/),
+    pressButton(page, /^Dinner seat/),
   );
   await pressButton(page, /Osas Ehigie/);
   await captureScreen(page, 'tickets-buyer');

@@ -161,7 +161,7 @@ components:
       required: [id, kind, name, detail, amountKobo, occurredAt]
       properties:
         id: { type: string, format: uuid }
-        kind: { type: string, enum: [spray, contribution, registry, ticket, check_in, vendor_arrival] }
+        kind: { type: string, enum: [spray, contribution, registry, ticket, shop, check_in, vendor_arrival] }
         name: { type: string, description: Empty for an anonymous gift. }
         detail: { type: string, description: "A gift's message, a check-in's checker or a vendor's assignment." }
         amountKobo: { type: integer, format: int64 }
@@ -183,7 +183,7 @@ components:
       type: object
       required: [source, collectedKobo]
       properties:
-        source: { type: string, enum: [ticket, spray, contribution, registry] }
+        source: { type: string, enum: [ticket, spray, contribution, registry, shop] }
         collectedKobo: { type: integer, format: int64 }
     TierReport:
       type: object
@@ -213,6 +213,18 @@ components:
         transferKobo: { type: integer, format: int64 }
         chequeKobo: { type: integer, format: int64 }
         itemCount: { type: integer }
+    ShopReport:
+      type: object
+      description: Present once the shop has an order. The last four amounts add up to `orderedKobo`, before fees and after refunds.
+      required: [orderCount, owingCount, orderedKobo, onlineKobo, cashKobo, transferKobo, owedKobo]
+      properties:
+        orderCount: { type: integer }
+        owingCount: { type: integer }
+        orderedKobo: { type: integer, format: int64 }
+        onlineKobo: { type: integer, format: int64 }
+        cashKobo: { type: integer, format: int64 }
+        transferKobo: { type: integer, format: int64 }
+        owedKobo: { type: integer, format: int64 }
     Analytics:
       type: object
       description: '`collectedKobo` and `revenue` are gross and include payments that were later refunded, as in the wallet.'
@@ -229,6 +241,7 @@ components:
         giftStyle: { $ref: '#/components/schemas/GiftStyle' }
         recorded: { $ref: '#/components/schemas/RecordedTotals' }
         pledges: { $ref: '#/components/schemas/PledgeTotals' }
+        shop: { $ref: '#/components/schemas/ShopReport' }
         tiers: { type: array, items: { $ref: '#/components/schemas/TierReport' } }
         funds: { type: array, items: { $ref: '#/components/schemas/FundReport' } }
         vendors: { type: array, items: { $ref: '#/components/schemas/Vendor' } }

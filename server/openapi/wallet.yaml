@@ -72,6 +72,7 @@ components:
         availableKobo: { type: integer, format: int64, description: A refund or dispute can make it negative. }
         pendingKobo: { type: integer, format: int64 }
         collectedKobo: { type: integer, format: int64, description: 'The gross of every payment by a guest, refunded or not.' }
+        revenue: { type: array, description: '`collectedKobo` by source.', items: { $ref: '#/components/schemas/SourceRevenue' } }
         toppedUpKobo: { type: integer, format: int64, description: The gross of the hosts' top-ups. }
         feeKobo: { type: integer, format: int64 }
         providerFeeKobo: { type: integer, format: int64 }

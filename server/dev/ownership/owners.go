@@ -61,6 +61,8 @@ var ownerByTable = map[string]string{
 
 	"stocks":             "sales/stock",
 	"orders":             "sales/orders",
+	"order_totals":       "sales/orders",
+	"recorded_totals":    "sales/orders",
 	"order_lines":        "sales/orders",
 	"order_payments":     "sales/orders",
 	"stock_reservations": "sales/orders",

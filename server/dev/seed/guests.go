@@ -32,7 +32,7 @@ func (s *seeder) seedGuests() {
 
 	s.host.AddAcceptedGuest(s.wedding, apiclient.JSON{
 		"name": guestLogin.Name, "phone": guestLogin.Phone, "maxPartySize": 2, "groupName": "Friends", "tableLabel": "12",
-		"note": "Aso-ebi: Paid",
+		"note": "The bride’s classmate",
 	})
 	s.seedTables()
 	unreached := s.host.AddGuest(s.wedding, apiclient.JSON{"name": "Abasi Etim", "phone": "+2348025550199"})

@@ -73,6 +73,7 @@ func FillEmptyDatabase(db *gorm.DB, standIns *standins.StandIns, serverURL strin
 	s.seedAnnouncements()
 	s.seedTickets()
 	s.seedRegistry()
+	s.seedShop()
 	s.seedWallet()
 	s.seedSprays()
 	s.seedRounds()

@@ -14,7 +14,7 @@ var sampleTiers = []struct {
 	quantity          int
 	orderQuantities   []int
 }{
-	{"Aso-ebi pass", "Fabric, a reserved seat and dinner", 25_000_00, 60, []int{4, 6, 2, 5, 3, 8, 4, 6, 5, 5}},
+	{"Dinner seat", "A reserved seat and three courses", 25_000_00, 60, []int{4, 6, 2, 5, 3, 8, 4, 6, 5, 5}},
 	{"After-party", "Entry from 8 PM, with DJ Kọ́lá", 5_000_00, 150, []int{10, 6, 8, 4, 10, 5, 7, 10, 6, 9, 10, 5}},
 	{"VIP lounge", "A table beside the couple", 150_000_00, 4, []int{2, 2}},
 }

@@ -23,7 +23,7 @@ import (
 var tablesWithoutTopic = []string{
 	"idempotency_keys", "quota_counters", "unsubscriptions", "images", "image_variants",
 	"users", "sign_in_codes", "checkout_addresses", "host_blocks", "event_reports",
-	"ledger_totals", "gift_totals", "name_totals", "stale_names",
+	"ledger_totals", "gift_totals", "name_totals", "stale_names", "order_totals", "recorded_totals",
 	"imported_settlements", "settlement_imports", "settlement_rows", "settled_transactions", "unmatched_transfers",
 	"gate_codes", "guest_imports", "guest_list_versions", "order_versions", "card_batches", "invite_link_replies", "invitation_batches", "announcement_guests",
 	"guest_totals", "table_totals",

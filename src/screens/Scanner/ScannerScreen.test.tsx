@@ -47,7 +47,7 @@ describe('results', () => {
 
     await expectText('Welcome! Admit 2 people.');
     await expectText('Chiamaka Nwosu');
-    await expectText('Party of 2 · Table 7 · Aso-ebi pass');
+    await expectText('Party of 2 · Table 7 · Dinner seat');
   });
 
   test('green admits the whole party of a guest who has not replied', async () => {

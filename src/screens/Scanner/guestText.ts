@@ -4,7 +4,7 @@ import type {GuestScan, ScannerGuest} from '../../db/scan';
 import {formatRecentTime} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 
-/** Formats as "Party of 2 · Table 7 · Aso-ebi pass". A named table, such as "High table", keeps its name. */
+/** Formats as "Party of 2 · Table 7 · Dinner seat". A named table, such as "High table", keeps its name. */
 export function formatGuestDetails(guest: ScannerGuest, {subEvent}: ScannerCheckpoint): string {
   const {status, partySize, tableLabel = '', ticketTierName} = guest;
   const table = /^\d/.test(tableLabel) ? i18n.t('scanner.table', {label: tableLabel}) : tableLabel;

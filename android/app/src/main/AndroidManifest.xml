@@ -41,7 +41,7 @@
                 <action android:name="android.intent.action.MAIN" />
                 <category android:name="android.intent.category.LAUNCHER" />
             </intent-filter>
-            <!-- Each dot is one character of a token, slug or id, so deeper paths stay in the browser. -->
+            <!-- Each dot is one character of a token, slug or id, so other paths stay in the browser. -->
             <intent-filter android:autoVerify="true">
                 <action android:name="android.intent.action.VIEW" />
                 <category android:name="android.intent.category.DEFAULT" />
@@ -52,6 +52,9 @@
                 <data android:pathPattern="/j/............" />
                 <data android:pathPattern="/s/........" />
                 <data android:pathPattern="/e/........-....-....-....-............" />
+                <data android:pathPattern="/e/........-....-....-....-............/shop" />
+                <data android:pathPattern="/i/..................../shop" />
+                <data android:pathPattern="/o/...................." />
                 <data android:pathPattern="/g/...................." />
                 <data android:pathPattern="/t/........-....-....-....-............" />
             </intent-filter>

@@ -17,6 +17,7 @@ func toWalletResponse(access events.Access, summary Summary) api.Wallet {
 		AvailableKobo:        summary.AvailableKobo,
 		PendingKobo:          summary.PendingKobo,
 		CollectedKobo:        summary.CollectedKobo,
+		Revenue:              &summary.Revenue,
 		ToppedUpKobo:         summary.ToppedUpKobo,
 		FeeKobo:              summary.ProviderFeeKobo + summary.PlatformFeeKobo,
 		ProviderFeeKobo:      summary.ProviderFeeKobo,

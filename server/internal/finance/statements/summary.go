@@ -20,6 +20,7 @@ import (
 type Summary struct {
 	wallet.Totals
 	payments.Obligations
+	Revenue []api.SourceRevenue
 	// ShortfallKobo is what a top-up would add.
 	ShortfallKobo int64
 	CanClose      bool
@@ -34,6 +35,9 @@ type Summary struct {
 func (s *Service) GetSummary(ctx context.Context, event events.Event) (summary Summary, err error) {
 	db := s.DB.WithContext(ctx)
 	if summary.Totals, err = wallet.GetTotals(db, event.ID); err != nil {
+		return Summary{}, err
+	}
+	if summary.Revenue, err = wallet.ListRevenue(db, event.ID); err != nil {
 		return Summary{}, err
 	}
 	if summary.Recipient, err = payouts.FindRecipient(db, event.ID); err != nil {

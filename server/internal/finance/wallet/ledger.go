@@ -36,6 +36,7 @@ const (
 	SourceSpray    Source = "spray"
 	SourceRegistry Source = "registry"
 	SourceTicket   Source = "ticket"
+	SourceShop     Source = "shop"
 	SourceTopUp    Source = "top_up"
 )
 

@@ -1,8 +1,14 @@
 package wallet
 
 import (
+	"fmt"
+	"slices"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"ariya/internal/api"
+	"ariya/internal/platform/database"
 )
 
 // Totals sums an event's ledger: Collected + ToppedUp − Fees − Refunded − PaidOut = Pending + Available.
@@ -24,11 +30,9 @@ type Totals struct {
 // BalanceKobo returns pending plus available.
 func (t Totals) BalanceKobo() int64 { return t.PendingKobo + t.AvailableKobo }
 
-// SourceTotal is one source's part of Totals.CollectedKobo.
-type SourceTotal struct {
-	Source        Source
-	PaymentCount  int64
-	CollectedKobo int64
+// standardSources are listed even without a payment.
+var standardSources = []api.SourceRevenueSource{
+	api.SourceRevenueSourceTicket, api.SourceRevenueSourceSpray, api.SourceRevenueSourceContribution, api.SourceRevenueSourceRegistry,
 }
 
 // selectTotals selects the running totals of an event, which a trigger keeps equal to its ledger for each kind and source.
@@ -58,16 +62,23 @@ func SelectTotals(db *gorm.DB, eventID uuid.UUID) *gorm.DB {
 		FROM ledger_totals WHERE event_id = ?`, eventID)
 }
 
-// GetTotalsBySource splits what an event collected by source. A source without payments is absent.
-func GetTotalsBySource(db *gorm.DB, eventID uuid.UUID) (map[Source]SourceTotal, error) {
-	var rows []SourceTotal
-	err := selectTotals(db, eventID).Select("source, sum(entry_count) AS payment_count, sum(gross_kobo) AS collected_kobo").
-		Where("kind = 'credit' AND source <> 'top_up'").Group("source").Scan(&rows).Error
-	totals := make(map[Source]SourceTotal, len(rows))
-	for _, row := range rows {
-		totals[row.Source] = row
+// ListRevenue splits Totals.CollectedKobo by source. The shop is listed only once it has a payment.
+func ListRevenue(db *gorm.DB, eventID uuid.UUID) ([]api.SourceRevenue, error) {
+	var collected []api.SourceRevenue
+	err := selectTotals(db, eventID).Select("source, sum(gross_kobo) AS collected_kobo").
+		Where("kind = 'credit' AND source <> 'top_up'").Group("source").Scan(&collected).Error
+	if err != nil {
+		return nil, fmt.Errorf("sum revenue of event %s: %w", eventID, err)
 	}
-	return totals, err
+	revenue := database.MapRows(standardSources, func(source api.SourceRevenueSource) api.SourceRevenue { return api.SourceRevenue{Source: source} })
+	for _, row := range collected {
+		if index := slices.Index(standardSources, row.Source); index >= 0 {
+			revenue[index] = row
+		} else {
+			revenue = append(revenue, row)
+		}
+	}
+	return revenue, nil
 }
 
 // Overdraft describes a wallet whose pending plus available balance is negative.

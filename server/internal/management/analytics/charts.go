@@ -12,6 +12,7 @@ import (
 	"ariya/internal/gifting/sprays"
 	"ariya/internal/management/vendors"
 	"ariya/internal/platform/database"
+	"ariya/internal/sales/shop"
 	"ariya/internal/sales/tickets"
 )
 
@@ -22,10 +23,6 @@ const (
 	maxClockError = 6 * time.Hour
 )
 
-var revenueSources = []api.SourceRevenueSource{
-	api.SourceRevenueSourceTicket, api.SourceRevenueSourceSpray, api.SourceRevenueSourceContribution, api.SourceRevenueSourceRegistry,
-}
-
 func buildAnalytics(s snapshot) (report api.Analytics, err error) {
 	if err := addGuestCharts(s, &report); err != nil {
 		return api.Analytics{}, err
@@ -34,6 +31,9 @@ func buildAnalytics(s snapshot) (report api.Analytics, err error) {
 		return api.Analytics{}, err
 	}
 	if err := addGiftBook(s, &report); err != nil {
+		return api.Analytics{}, err
+	}
+	if err := addShopReport(s, &report); err != nil {
 		return api.Analytics{}, err
 	}
 	if err := addTiersAndFunds(s, &report); err != nil {
@@ -69,11 +69,24 @@ func addRevenue(s snapshot, report *api.Analytics) error {
 	if err != nil {
 		return err
 	}
-	totalsBySource, err := wallet.GetTotalsBySource(s.tx, s.Event.ID)
 	report.CollectedKobo, report.HasRefunds = totals.CollectedKobo, totals.RefundedKobo > 0
-	report.Revenue = database.MapRows(revenueSources, func(source api.SourceRevenueSource) api.SourceRevenue {
-		return api.SourceRevenue{Source: source, CollectedKobo: totalsBySource[wallet.Source(source)].CollectedKobo}
-	})
+	report.Revenue, err = wallet.ListRevenue(s.tx, s.Event.ID)
+	return err
+}
+
+func addShopReport(s snapshot, report *api.Analytics) error {
+	totals, err := shop.GetTotals(s.tx, s.Event.ID)
+	if err != nil {
+		return err
+	}
+	if totals.OrderCount == 0 {
+		return nil
+	}
+	recorded, err := shop.GetRecordedTotals(s.tx, s.Event.ID)
+	report.Shop = &api.ShopReport{
+		OrderCount: totals.OrderCount, OwingCount: totals.OwingCount, OrderedKobo: totals.OrderedKobo, OwedKobo: totals.OwedKobo,
+		OnlineKobo: totals.ReceivedKobo - recorded.CashKobo - recorded.TransferKobo, CashKobo: recorded.CashKobo, TransferKobo: recorded.TransferKobo,
+	}
 	return err
 }
 

@@ -31,6 +31,9 @@ const activitySQL = `
 	(SELECT id, 'ticket', label, '', gross_kobo, created_at
 	 FROM ledger_entries WHERE event_id = @event AND kind = 'credit' AND source = 'ticket' ORDER BY sequence DESC LIMIT ` + maxActivityCountSQL + `)
 	UNION ALL
+	(SELECT id, 'shop', label, '', gross_kobo, created_at
+	 FROM ledger_entries WHERE event_id = @event AND kind = 'credit' AND source = 'shop' ORDER BY sequence DESC LIMIT ` + maxActivityCountSQL + `)
+	UNION ALL
 	(SELECT guests.id, 'check_in', guests.name, (SELECT display_name FROM users WHERE users.id = admitted_by), 0, admitted_at
 	 FROM admissions JOIN guests ON guests.id = guest_id WHERE checkpoint_id = @entry AND removed_at IS NULL
 	 ORDER BY admitted_at DESC LIMIT ` + maxActivityCountSQL + `)

@@ -14,6 +14,7 @@ import (
 	"ariya/internal/finance/payouts"
 	"ariya/internal/finance/wallet"
 	"ariya/internal/gifting/pledges"
+	"ariya/internal/sales/shop"
 )
 
 // Account is the closing account of an event.
@@ -26,6 +27,10 @@ type Account struct {
 	Income Income
 	// PledgedKobo is still to be paid, so it is not in Income.
 	PledgedKobo int64
+	// Orders has what the shop's buyers still owe, which is not in Income either.
+	Orders api.ShopTotals
+	// HandBackKobo is recorded money of refunded orders, which the host returns in person.
+	HandBackKobo int64
 
 	Wallet      wallet.Totals
 	Returns     wallet.Returns
@@ -39,7 +44,7 @@ type Account struct {
 }
 
 // sectionReaders each add one part to the account.
-var sectionReaders = []func(*gorm.DB, events.Access, *Account) error{addHostName, addIncome, addWallet, addAttendance, addVendors}
+var sectionReaders = []func(*gorm.DB, events.Access, *Account) error{addHostName, addIncome, addOrders, addWallet, addAttendance, addVendors}
 
 // GetAccount returns the account of a token from SignURL. It reads one snapshot, so the figures add up while gifts arrive.
 func (s *Service) GetAccount(ctx context.Context, token string) (Account, error) {
@@ -71,6 +76,15 @@ func addIncome(tx *gorm.DB, access events.Access, account *Account) (err error) 
 	}
 	pledgeTotals, err := pledges.GetTotals(tx, access.Event.ID)
 	account.PledgedKobo = pledgeTotals.BalanceKobo
+	return err
+}
+
+func addOrders(tx *gorm.DB, access events.Access, account *Account) (err error) {
+	if account.Orders, err = shop.GetTotals(tx, access.Event.ID); err != nil {
+		return err
+	}
+	recorded, err := shop.GetRecordedTotals(tx, access.Event.ID)
+	account.HandBackKobo = recorded.HandBackKobo
 	return err
 }
 

@@ -12,6 +12,7 @@ import (
 	"ariya/internal/gifting/gifts"
 	"ariya/internal/gifting/registry"
 	"ariya/internal/gifting/sprays"
+	"ariya/internal/sales/shop"
 )
 
 // IncomeLine is the money that was received for one purpose, by method. It is before fees and after refunds.
@@ -47,7 +48,7 @@ func (i Income) SumAll() IncomeLine {
 }
 
 // salesReaders each return the line of one kind of sale.
-var salesReaders = []func(db *gorm.DB, eventID uuid.UUID) (IncomeLine, error){readTicketLine}
+var salesReaders = []func(db *gorm.DB, eventID uuid.UUID) (IncomeLine, error){readTicketLine, readShopLine}
 
 // ReadIncome returns the income of event. db may be a transaction.
 func ReadIncome(db *gorm.DB, event events.Event) (Income, error) {
@@ -101,6 +102,15 @@ func newGiftLine(purpose string, breakdown gifts.Breakdown) IncomeLine {
 func readTicketLine(db *gorm.DB, eventID uuid.UUID) (IncomeLine, error) {
 	paidKobo, err := wallet.SumRemainingGross(db, eventID, wallet.SourceTicket)
 	return IncomeLine{Purpose: "Tickets", PaidKobo: paidKobo}, err
+}
+
+func readShopLine(db *gorm.DB, eventID uuid.UUID) (IncomeLine, error) {
+	paidKobo, err := wallet.SumRemainingGross(db, eventID, wallet.SourceShop)
+	if err != nil {
+		return IncomeLine{}, err
+	}
+	recorded, err := shop.GetRecordedTotals(db, eventID)
+	return IncomeLine{Purpose: "Shop", PaidKobo: paidKobo, CashKobo: recorded.CashKobo, TransferKobo: recorded.TransferKobo}, err
 }
 
 func removeEmptyLines(lines []IncomeLine) []IncomeLine {

@@ -8,26 +8,37 @@ import (
 	"ariya/internal/platform/database"
 )
 
+// isBalanceSQL tests whether an earlier payment of the same order was received.
+const isBalanceSQL = `EXISTS (
+	SELECT FROM order_payments AS earlier
+	WHERE earlier.order_id = order_payments.order_id AND earlier.sequence < order_payments.sequence AND earlier.received_at IS NOT NULL)`
+
 // FindPurchases is the payments.PurchaseFinder of orders.
 func FindPurchases(db *gorm.DB, paymentIDs []uuid.UUID) ([]payments.Purchase, error) {
 	var rows []struct {
 		Line
 		PaymentID uuid.UUID
+		IsBalance bool
 	}
-	err := db.Table("order_payments").Joins("JOIN order_lines USING (order_id)").Select("payment_id, name, variant_name, quantity").
+	err := db.Table("order_payments").Joins("JOIN order_lines USING (order_id)").Select("payment_id, name, variant_name, quantity, "+isBalanceSQL+" AS is_balance").
 		Where("payment_id = "+database.AnyOfBatchSQL, database.FormatUUIDArray(paymentIDs)).Order("line_index").Find(&rows).Error
-	linesByPaymentID := map[uuid.UUID][]Line{}
+	linesByPaymentID, isBalanceByPaymentID := map[uuid.UUID][]Line{}, map[uuid.UUID]bool{}
 	for _, row := range rows {
 		linesByPaymentID[row.PaymentID] = append(linesByPaymentID[row.PaymentID], row.Line)
+		isBalanceByPaymentID[row.PaymentID] = row.IsBalance
 	}
 	var purchases []payments.Purchase
 	for paymentID, lines := range linesByPaymentID {
-		purchases = append(purchases, buildPurchase(paymentID, lines))
+		purchases = append(purchases, buildPurchase(paymentID, lines, isBalanceByPaymentID[paymentID]))
 	}
 	return purchases, err
 }
 
-func buildPurchase(paymentID uuid.UUID, lines []Line) payments.Purchase {
+// buildPurchase gives a balance no quantity, so that a statement counts each unit once.
+func buildPurchase(paymentID uuid.UUID, lines []Line, isBalance bool) payments.Purchase {
+	if isBalance {
+		return payments.Purchase{PaymentID: paymentID, Title: "Balance of " + DescribeLines(lines)}
+	}
 	if len(lines) > 1 {
 		return payments.Purchase{PaymentID: paymentID, Title: DescribeLines(lines)}
 	}

@@ -12,6 +12,7 @@ const (
 )
 
 // ComputeMinFirstPayment returns the least that a buyer pays to place an order of totalKobo, rounded up to whole naira.
+// testdata/part-payments.json tests it against the app.
 func ComputeMinFirstPayment(totalKobo int64, minPaymentPercent int) int64 {
 	const divisor = 100 * money.KoboPerNaira
 	minNaira := (totalKobo*int64(minPaymentPercent) + divisor - 1) / divisor

@@ -1,15 +1,26 @@
 package shop
 
 import (
+	"encoding/json"
+	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 )
 
 func TestMinFirstPaymentIsWholeNairaAndLeavesAPayableBalance(t *testing.T) {
 	t.Parallel()
-	for totalKobo, expected := range map[int64]int64{102_000_00: 51_000_00, 1_001_00: 501_00, 200_00: 100_00, 150_00: 150_00} {
-		assert.Equal(t, expected, ComputeMinFirstPayment(totalKobo, 50), totalKobo)
+	content, err := os.ReadFile("../../../testdata/part-payments.json")
+	require.NoError(t, err)
+	var vectors []struct {
+		TotalKobo, MinKobo int64
+		Percent            int
+	}
+	require.NoError(t, json.Unmarshal(content, &vectors))
+
+	for _, vector := range vectors {
+		assert.Equal(t, vector.MinKobo, ComputeMinFirstPayment(vector.TotalKobo, vector.Percent), vector)
 	}
 }
 

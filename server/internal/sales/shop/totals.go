@@ -10,22 +10,44 @@ import (
 	"ariya/internal/api"
 )
 
-// GetTotals counts an event's placed orders by status and sums their money, in one statement.
+// GetTotals counts an event's placed orders by status and sums their money, in one statement on their running totals.
 func GetTotals(db *gorm.DB, eventID uuid.UUID) (api.ShopTotals, error) {
 	var totals api.ShopTotals
 	err := db.Raw(`
-		SELECT count(*) FILTER (WHERE status <> 'cancelled') AS order_count,
-		       count(*) FILTER (WHERE status = 'owing') AS owing_count,
-		       count(*) FILTER (WHERE status = 'paid') AS paid_count,
-		       count(*) FILTER (WHERE status = 'collected') AS collected_count,
-		       count(*) FILTER (WHERE status = 'cancelled') AS cancelled_count,
-		       count(*) FILTER (WHERE status <> 'cancelled' AND collected_at IS NULL) AS uncollected_count,
+		SELECT coalesce(sum(order_count) FILTER (WHERE status <> 'cancelled'), 0) AS order_count,
+		       coalesce(sum(order_count) FILTER (WHERE status = 'owing'), 0) AS owing_count,
+		       coalesce(sum(order_count) FILTER (WHERE status = 'paid'), 0) AS paid_count,
+		       coalesce(sum(order_count) FILTER (WHERE status = 'collected'), 0) AS collected_count,
+		       coalesce(sum(order_count) FILTER (WHERE status = 'cancelled'), 0) AS cancelled_count,
+		       coalesce(sum(order_count) FILTER (WHERE status <> 'cancelled' AND NOT is_collected), 0) AS uncollected_count,
 		       coalesce(sum(total_kobo), 0) AS ordered_kobo,
 		       coalesce(sum(paid_kobo), 0) AS received_kobo,
 		       coalesce(sum(total_kobo - paid_kobo) FILTER (WHERE status = 'owing'), 0) AS owed_kobo
-		FROM orders WHERE event_id = ? AND number IS NOT NULL`, eventID).Scan(&totals).Error
+		FROM order_totals WHERE event_id = ?`, eventID).Scan(&totals).Error
 	if err != nil {
 		return api.ShopTotals{}, fmt.Errorf("sum shop orders of event %s: %w", eventID, err)
+	}
+	return totals, nil
+}
+
+// RecordedTotals is the money that staff recorded for an event's orders, outside the wallet.
+type RecordedTotals struct {
+	CashKobo     int64
+	TransferKobo int64
+	// HandBackKobo was refunded, for the host to return in person. The other amounts leave it out.
+	HandBackKobo int64
+}
+
+// GetRecordedTotals reads the running totals of an event's recorded payments.
+func GetRecordedTotals(db *gorm.DB, eventID uuid.UUID) (RecordedTotals, error) {
+	var totals RecordedTotals
+	err := db.Raw(`
+		SELECT coalesce(sum(kept_kobo) FILTER (WHERE method = 'cash'), 0) AS cash_kobo,
+		       coalesce(sum(kept_kobo) FILTER (WHERE method = 'transfer'), 0) AS transfer_kobo,
+		       coalesce(sum(hand_back_kobo), 0) AS hand_back_kobo
+		FROM recorded_totals WHERE event_id = ?`, eventID).Scan(&totals).Error
+	if err != nil {
+		return RecordedTotals{}, fmt.Errorf("sum recorded order payments of event %s: %w", eventID, err)
 	}
 	return totals, nil
 }

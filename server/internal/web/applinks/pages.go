@@ -6,10 +6,12 @@ import "github.com/gofiber/fiber/v3"
 // applicationID is the bundle identifier on iOS and the application id on Android.
 const applicationID = "ng.ariya.app"
 
-// appleLinkPatterns open an invitation, an invite link, a spray page, a public event, a discount code, a gate code
-// or a staff link in the app. The first match wins, so deeper paths, such as a calendar file, stay in the browser.
+// appleLinkPatterns open a shop, an invitation, an invite link, a spray page, a public event, a discount code, a gate code,
+// a staff link or an order in the app. The first match wins, so other deep paths, such as a calendar file, stay in the browser.
 var appleLinkPatterns = []fiber.Map{
-	{"/": "/*/*/*", "exclude": true}, {"/": "/i/*"}, {"/": "/j/*"}, {"/": "/s/*"}, {"/": "/e/*"}, {"/": "/d/*"}, {"/": "/g/*"}, {"/": "/t/*"},
+	{"/": "/e/*/shop"}, {"/": "/i/*/shop"},
+	{"/": "/*/*/*", "exclude": true},
+	{"/": "/i/*"}, {"/": "/j/*"}, {"/": "/s/*"}, {"/": "/e/*"}, {"/": "/d/*"}, {"/": "/g/*"}, {"/": "/t/*"}, {"/": "/o/*"},
 }
 
 // Pages holds what the pages call.

@@ -261,7 +261,7 @@ describe('results', () => {
 
     await readCode();
 
-    await expectText('Party of 2 · Aso-ebi pass');
+    await expectText('Party of 2 · Dinner seat');
   });
 });
 

@@ -22,6 +22,8 @@
     <div><dt>Still owed to vendors</dt><dd>{{formatNaira .Vendors.Total.OwedKobo}}</dd></div>
     {{- else if .PledgedKobo}}
     <div><dt>Still pledged</dt><dd>{{formatNaira .PledgedKobo}}</dd></div>
+    {{- else if .Orders.OwedKobo}}
+    <div><dt>Still owed on orders</dt><dd>{{formatNaira .Orders.OwedKobo}}</dd></div>
     {{- end}}
   </dl>
   {{with .Attendance}}{{template "attendance" .}}{{end}}
@@ -72,6 +74,8 @@
       {{- if and .PledgedKobo .Income.ItemCount}} and{{end}}
       {{- with .Income.ItemCount}} {{formatCount .}} {{if eq . 1}}item{{else}}items{{end}}{{end}}.
     {{- end}}
+    {{- with .Orders.OwingCount}} {{formatCount .}} shop {{if eq . 1}}order still owes{{else}}orders still owe{{end}} {{formatNaira $.Orders.OwedKobo}}, which is not counted.{{end}}
+    {{- with .HandBackKobo}} Refunds left {{formatNaira .}} of recorded shop payments to hand back in person, which is not counted.{{end}}
   </p>
 </section>
 {{end}}
