@@ -21,14 +21,14 @@ export function useInvitation(token: string): ReadResult<Schemas['Invitation']> 
 }
 
 /** Reads a pass. Until the server answers, a newer saved copy stands in, so it opens offline. */
-export function usePass(token: string): ReadResult<Pass> {
+export function usePass(token: string): ReadResult<Pass & Pick<Schemas['Invitation'], 'links'>> {
   const query = useApiQuery('/invitations/{token}', {path: {token}});
   const passes = usePasses();
   const savedPass = passes.data?.find(pass => pass.token === token);
   if (!savedPass || query.dataUpdatedAt > passes.dataUpdatedAt) {
     return query;
   }
-  return {...query, data: savedPass, dataUpdatedAt: passes.dataUpdatedAt};
+  return {...query, data: {...savedPass, links: query.data?.links}, dataUpdatedAt: passes.dataUpdatedAt};
 }
 
 export function useReply(token: string) {

@@ -46,6 +46,7 @@ const storedPaths: (keyof typeof responseValidators)[] = [
   '/events/{id}/shop-orders/{orderId}',
   '/events/{id}/shop-quantities',
   '/events/{id}/shop-totals',
+  '/events/{id}/shop-catalog',
   '/events/{id}/spray-config',
   '/events/{id}/staff',
   '/events/{id}/sub-events',

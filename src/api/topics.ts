@@ -122,6 +122,7 @@ const topicsByQuery = {
   'own-payments': ['wallet'],
   passes: ['event', 'guests', 'tickets'],
   'saved-discount': [],
+  'saved-orders': [],
   'saved-passes': [],
 } satisfies Record<string, Topic[]>;
 

@@ -1,6 +1,7 @@
 import {createStore, type StoreApi} from 'zustand';
 import type {Schemas} from '../api/types';
 import {openPasses} from '../db/passes';
+import {openSavedOrders} from '../db/savedOrders';
 import {deleteCachedQueries} from '../db/queryCache';
 import {openSession} from '../db/session';
 import type {DeviceServices} from '../device/types';
@@ -42,6 +43,7 @@ export function createSessionStore(device: DeviceServices): StoreApi<SessionStat
       await deleteCachedQueries(device);
       if (userId) {
         await openPasses(device.secureStorage, userId).remove();
+        await openSavedOrders(device.secureStorage, userId).remove();
       }
     },
   }));

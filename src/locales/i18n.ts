@@ -28,6 +28,7 @@ import safety from './en/safety.json';
 import scanner from './en/scanner.json';
 import sessions from './en/sessions.json';
 import shop from './en/shop.json';
+import shopping from './en/shopping.json';
 import spray from './en/spray.json';
 import staff from './en/staff.json';
 import tables from './en/tables.json';
@@ -68,6 +69,7 @@ const translation = {
   scanner,
   sessions,
   shop,
+  shopping,
   spray,
   staff,
   tables,

@@ -4,15 +4,16 @@ import {useStore} from 'zustand';
 import {useIsUsher, useLinkStore, useSession} from '../context/services';
 
 /** Matches a guest page of any host, or ariya://. React Native's URL class parses only http(s). */
-const linkPattern = /^(?:https?:\/\/[^/]+|ariya:\/)\/([ijsedgt])\/([\w-]+)\/?(?:[?#]|$)/;
+const linkPattern = /^(?:https?:\/\/[^/]+|ariya:\/)\/([ijsedgto])\/([\w-]+)(\/shop)?\/?(?:[?#]|$)/;
 
 /** Returns the token of a gate link anywhere in `text`, which can be a whole pasted message. */
 export function findGateToken(text: string): string | undefined {
   return /\/g\/([\w-]+)/.exec(text)?.[1];
 }
 
-function parseLink(url: string, {isSignedIn, isUsher}: {isSignedIn: boolean; isUsher: boolean}) {
-  const [, pageType, id] = linkPattern.exec(url) ?? [];
+export function parseLink(url: string, {isSignedIn, isUsher}: {isSignedIn: boolean; isUsher: boolean}) {
+  const [, prefix = '', id, suffix = ''] = linkPattern.exec(url) ?? [];
+  const pageType = prefix + suffix;
   if (pageType === 'g') {
     return StackActions.push('JoinGate', {token: id});
   }
@@ -30,6 +31,12 @@ function parseLink(url: string, {isSignedIn, isUsher}: {isSignedIn: boolean; isU
       return StackActions.push('PublicEvent', {eventId: id});
     case 'd':
       return StackActions.push('DiscountLink', {token: id});
+    case 'e/shop':
+      return StackActions.push('Shopping', {eventId: id});
+    case 'i/shop':
+      return StackActions.push('InvitationShop', {token: id});
+    case 'o':
+      return StackActions.push('BuyerOrder', {token: id});
     case 't':
       return StackActions.push('EventDashboard', {eventId: id});
     default:

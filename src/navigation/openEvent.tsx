@@ -12,6 +12,7 @@ const guestRouteNames: string[] = [
   'Board',
   'BuyTickets',
   'PublicEvent',
+  'Shopping',
 ] satisfies (keyof StackRoutes)[];
 
 function findStaffEventId({name, params}: ScreenRoute): string | undefined {

@@ -4,6 +4,7 @@ import type {GuestSegment} from '../api/guests';
 import type {AudienceChoice} from '../api/messages';
 import type {EventDetails} from '../api/relativeSchedule';
 import type {TransferSource} from '../api/ticketTransfers';
+import type {OrderKey} from '../api/shopping';
 import type {Schemas} from '../api/types';
 
 export type TabRoutes = {
@@ -120,6 +121,9 @@ export type StackRoutes = {
   Products: {eventId: string; isAdding?: boolean};
   AddOrder: {eventId: string};
   OrderDetails: {eventId: string; orderId: string};
+  Shopping: {eventId: string; inviteToken?: string};
+  InvitationShop: {token: string};
+  BuyerOrder: OrderKey;
 
   SpraySetup: {eventId: string};
   /** A new `previousPaymentId` clears the form for the next spray. */

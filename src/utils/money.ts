@@ -1,6 +1,6 @@
 import {formatCount} from './text';
 
-const koboPerNaira = 100;
+export const koboPerNaira = 100;
 const currencyPrefixPattern = /^(₦|ngn|n|#) ?/;
 /** Captures the whole part, the decimals and the thousands suffix. */
 const amountPattern =

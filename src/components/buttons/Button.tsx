@@ -2,6 +2,7 @@ import {ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle} fro
 import {colors} from '../../constants/colors';
 import type {IconComponent} from '../../constants/icons';
 import {controlHeight, minTouchSize, radii, spacing} from '../../constants/layout';
+import {joinDetails} from '../../utils/text';
 import {useButtonAppearance, type ButtonStateProps, type ButtonVariant} from './buttonAppearance';
 import {Icon} from '../graphics/Icon';
 import {Text} from '../text/Text';
@@ -11,6 +12,8 @@ export interface ButtonProps extends ButtonStateProps {
   label: string;
   /** Replaces `label` for screen readers where several buttons share it. */
   accessibilityLabel?: string;
+  /** Shown at the end of the button, which moves `label` to its start. */
+  amount?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   size?: 'regular' | 'small';
@@ -21,6 +24,7 @@ export interface ButtonProps extends ButtonStateProps {
 export function Button({
   label,
   accessibilityLabel,
+  amount,
   onPress,
   variant = 'primary',
   size = 'regular',
@@ -32,7 +36,7 @@ export function Button({
   const isSmall = size === 'small';
   return (
     <Touchable
-      aria-label={accessibilityLabel ?? label}
+      aria-label={accessibilityLabel ?? joinDetails(label, amount)}
       aria-busy={state.isLoading}
       disabled={isPressDisabled}
       onPress={() => onPress()}
@@ -50,6 +54,11 @@ export function Button({
           style={styles.label}>
           {label}
         </Text>
+        {amount ? (
+          <Text variant="bodyLarge" weight="semibold" color={foreground} isNumeric style={styles.amount}>
+            {amount}
+          </Text>
+        ) : null}
       </View>
     </Touchable>
   );
@@ -67,4 +76,5 @@ const styles = StyleSheet.create({
   regular: {minHeight: controlHeight, gap: spacing.sm, borderRadius: radii.control},
   small: {minHeight: 36, gap: 6, borderRadius: radii.pill},
   label: {flexShrink: 1},
+  amount: {marginLeft: 'auto'},
 });

@@ -16,12 +16,14 @@ import {useZoom} from './useZoom';
 
 interface FlyerViewerProps {
   url: string;
+  /** Read by screen readers, for a photo that is not a flyer. */
+  label?: string;
   aspectRatio: number;
   onClose: () => void;
 }
 
 /** A photo across the whole screen, at its full resolution. */
-export function FlyerViewer({url, aspectRatio, onClose}: FlyerViewerProps) {
+export function FlyerViewer({url, label, aspectRatio, onClose}: FlyerViewerProps) {
   const {t} = useTranslation();
   const {CachedImage} = useDevice();
   const overlay = useOverlay(onClose);
@@ -49,7 +51,7 @@ export function FlyerViewer({url, aspectRatio, onClose}: FlyerViewerProps) {
             <Animated.View
               accessible
               role="img"
-              aria-label={t('invitations.flyer.label')}
+              aria-label={label ?? t('invitations.flyer.label')}
               style={[photoSize, zoomStyle]}>
               {/* The phone already has this size, which shows until the full one arrives. */}
               <CachedImage url={buildImageUrl(url, 'large')} />

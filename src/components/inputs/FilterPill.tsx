@@ -14,6 +14,7 @@ interface FilterPillProps {
   count?: number;
   trailingIcon?: IconComponent;
   isSelected: boolean;
+  isStruckThrough?: boolean;
   /** A checkbox pill shows a tick, because several can be selected. */
   role?: 'radio' | 'checkbox' | 'button';
   onPress: () => void;
@@ -26,6 +27,7 @@ export function FilterPill({
   count,
   trailingIcon,
   isSelected,
+  isStruckThrough,
   role = 'radio',
   onPress,
   style,
@@ -40,7 +42,7 @@ export function FilterPill({
       style={[styles.target, style]}>
       <View style={[styles.pill, isSelected && styles.selected]}>
         {role === 'checkbox' && isSelected && <Icon icon={Check} size={15} />}
-        <Text weight={weight} style={styles.label}>
+        <Text weight={weight} style={[styles.label, isStruckThrough && styles.struckThrough]}>
           {label}
         </Text>
         {count !== undefined && (
@@ -74,5 +76,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   label: {flexShrink: 1},
+  struckThrough: {textDecorationLine: 'line-through'},
   selected: {borderColor: colors.primary, backgroundColor: colors.primary},
 });

@@ -14,9 +14,11 @@ interface StepperProps {
   max: number;
   onChange: (value: number) => void;
   isOnDark?: boolean;
+  /** For a value of at most two digits that shares its row. */
+  isNarrow?: boolean;
 }
 
-export function Stepper({label, value, min, max, onChange, isOnDark}: StepperProps) {
+export function Stepper({label, value, min, max, onChange, isOnDark, isNarrow}: StepperProps) {
   const {t} = useTranslation();
   const variant = isOnDark ? 'onDark' : 'outline';
 
@@ -40,7 +42,7 @@ export function Stepper({label, value, min, max, onChange, isOnDark}: StepperPro
         color={isOnDark ? 'textOnDark' : 'textPrimary'}
         isNumeric
         aria-live="polite"
-        style={styles.value}>
+        style={isNarrow ? styles.narrowValue : styles.value}>
         {value}
       </Text>
       <IconButton
@@ -57,4 +59,5 @@ export function Stepper({label, value, min, max, onChange, isOnDark}: StepperPro
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   value: {minWidth: 40},
+  narrowValue: {minWidth: 28},
 });

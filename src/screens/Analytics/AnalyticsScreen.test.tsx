@@ -33,6 +33,11 @@ test.each([
   [/Check-ins: 8,000 by 2:30 PM.*; 20,000 by 3:00 PM/, {checkIns: series}],
   [/RSVPs over time: 8,000 from Today, 2:00 PM.*; 12,000 from/, {acceptances: series}],
   [/Revenue by source: Sprays ₦5,000$/, {revenue: [{source: 'spray', collectedKobo: 5_000_00}]}],
+  [/Revenue by source: Shop ₦600$/, {revenue: [{source: 'shop', collectedKobo: 600_00}]}],
+  [
+    /3 shop orders: Paid online ₦600; Cash ₦300; Owed on 1 order ₦100/,
+    {shop: {orderCount: 3, owingCount: 1, orderedKobo: 1_000_00, onlineKobo: 600_00, cashKobo: 300_00, transferKobo: 0, owedKobo: 100_00}},
+  ],
   [
     /Ticket sales: VIP ₦600, 4 of 10 sold/,
     {tiers: [{id: 'tier-1', name: 'VIP', sold: 4, quantity: 10, revenueKobo: 600_00}]},

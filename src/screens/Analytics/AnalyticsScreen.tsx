@@ -17,6 +17,7 @@ import {PledgeChart, RecordedChart} from './GiftBookCharts';
 import {FundChart, TierChart} from './ProgressCharts';
 import {RevenueChart} from './RevenueChart';
 import {RsvpChart} from './RsvpChart';
+import {ShopChart} from './ShopChart';
 import {VendorChart} from './VendorChart';
 
 const skeleton = Array.from({length: 4}, (_, index) => <Skeleton key={index} height={172} />);
@@ -74,6 +75,7 @@ function MoneyCharts({report}: ChartProps) {
   return (
     <>
       <RevenueChart report={report} />
+      <ShopChart report={report} />
       <RecordedChart report={report} />
       <PledgeChart report={report} />
     </>

@@ -1,18 +1,9 @@
-import BookHeart from 'lucide-react-native/icons/book-heart';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Text} from '../../components/text/Text';
 import {colors} from '../../constants/colors';
-import {radii} from '../../constants/layout';
 import {themeColors} from '../../constants/themes';
-import {formatNaira} from '../../utils/money';
 import {toPluralValues} from '../Guests/guestLabels';
-import {ChartCard, type ChartProps} from './ChartCard';
-import {describeSlices, Legend, type Slice} from './Legend';
-
-function createSlice(label: string, amountKobo: number, color: string): Slice {
-  return {label, value: amountKobo, formattedValue: formatNaira(amountKobo), color};
-}
+import type {ChartProps} from './ChartCard';
+import {createSlice, ShareChart} from './ShareChart';
 
 export function RecordedChart({report: {recorded}}: ChartProps) {
   const {t} = useTranslation();
@@ -53,37 +44,3 @@ export function PledgeChart({report: {pledges}}: ChartProps) {
   );
 }
 
-interface ShareChartProps {
-  title: string;
-  totalKobo: number;
-  slices: Slice[];
-  note: string;
-}
-
-function ShareChart({title, totalKobo, slices, note}: ShareChartProps) {
-  const descriptions = describeSlices(slices);
-  return (
-    <ChartCard
-      title={title}
-      total={formatNaira(totalKobo)}
-      pointDescriptions={descriptions.length > 0 ? [...descriptions, note] : []}
-      emptyIcon={BookHeart}
-      emptyMessage={note}>
-      <View style={styles.bar}>
-        {slices
-          .filter(({value}) => value > 0)
-          .map(({label, value, color}) => (
-            <View key={label} style={{flexGrow: value, backgroundColor: color}} />
-          ))}
-      </View>
-      <Legend slices={slices} />
-      <Text variant="caption" color="textSecondary">
-        {note}
-      </Text>
-    </ChartCard>
-  );
-}
-
-const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', gap: 2, height: 12, borderRadius: radii.badge, overflow: 'hidden'},
-});

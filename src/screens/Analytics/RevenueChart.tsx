@@ -15,6 +15,7 @@ const sourceColors = {
   spray: colors.primary,
   contribution: themeColors.wine,
   registry: themeColors.emerald,
+  shop: themeColors.plum,
 };
 
 export function RevenueChart({report}: ChartProps) {

@@ -80,6 +80,9 @@ export function CheckoutScreen({navigation, route: {params}}: ScreenProps<'Check
     const purchaseRoute = purchaseRoutes[paidKind];
     if (purchaseRoute) {
       navigation.replace(purchaseRoute, {paymentId});
+    } else if (paidKind === 'shop') {
+      // This returns to the order whose balance was paid, and replaces this screen for a new order.
+      navigation.popTo('BuyerOrder', {paymentId});
     }
   }, [paidKind, paymentId, navigation, queryClient]);
 

@@ -1,3 +1,4 @@
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Ticket from 'lucide-react-native/icons/ticket';
 import {useTranslation} from 'react-i18next';
@@ -32,6 +33,15 @@ export function ReceiptScreen({navigation, route: {params}}: ScreenProps<'Receip
           label={t('checkout.actions.viewTickets')}
           icon={Ticket}
           onPress={() => navigation.navigate('TicketOrder', params)}
+        />
+      );
+    }
+    if (kind === 'shop') {
+      return (
+        <Button
+          label={t('checkout.actions.viewOrder')}
+          icon={ShoppingBag}
+          onPress={() => navigation.navigate('BuyerOrder', params)}
         />
       );
     }

@@ -10,8 +10,9 @@ import type {ProductCheckout} from './useProductCheckout';
 /** Shows an unresolved payment in place of `children`, which hold the button that would pay again. */
 export function RepeatPaymentGuard({
   checkout,
+  isOnDark,
   children,
-}: PropsWithChildren<{checkout: ProductCheckout}>) {
+}: PropsWithChildren<{checkout: ProductCheckout; isOnDark?: boolean}>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [ignoredPaymentId, setIgnoredPaymentId] = useState<string>();
@@ -29,6 +30,7 @@ export function RepeatPaymentGuard({
       />
       <TextButton
         label={t('checkout.actions.startAnother')}
+        color={isOnDark ? 'accent' : undefined}
         onPress={() => setIgnoredPaymentId(unresolved.paymentId)}
       />
     </>

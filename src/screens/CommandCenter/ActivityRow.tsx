@@ -1,5 +1,6 @@
 import Gift from 'lucide-react-native/icons/gift';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Store from 'lucide-react-native/icons/store';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -17,6 +18,7 @@ const appearances = {
   contribution: {icon: HandHeart, tone: 'brand', detailKey: 'quotation'},
   registry: {icon: Gift, tone: 'brand', detailKey: 'quotation'},
   ticket: {icon: Ticket, tone: 'info', detailKey: undefined},
+  shop: {icon: ShoppingBag, tone: 'brand', detailKey: undefined},
   check_in: {icon: UserRoundCheck, tone: 'success', detailKey: 'scannedBy'},
   vendor_arrival: {icon: Store, tone: 'info', detailKey: undefined},
 } as const;

@@ -12,6 +12,7 @@ import {Card} from '../../components/layout/Card';
 import {DividedRows} from '../../components/layout/Divider';
 import type {IconComponent} from '../../constants/icons';
 import {FundHero} from '../Registry/FundHero';
+import {ShopLinkRow} from './ShopLinkRow';
 import {ThemedRow} from './ThemedRow';
 import {useCurrentSprayLink} from './useCurrentSprayLink';
 
@@ -34,11 +35,11 @@ export function EventLinksCard({
   const {navigate} = useNavigation();
   // A saved code can unlock a tier where none is listed.
   const hasTickets = useSavedDiscount(eventId).token !== undefined || links.hasTickets;
-  const {hasSpray, hasGifts, hasBoard, leadFund, publicSlug} = links;
+  const {hasShop, hasSpray, hasGifts, hasBoard, leadFund, publicSlug} = links;
   const isCalm = links.giftStyle === 'calm';
   const calmLinkName = leadFund ? 'general' : 'give';
   useCurrentSprayLink(publicSlug, refetchLinks);
-  if (!hasTickets && !hasSpray && !hasGifts && !hasBoard) {
+  if (!hasTickets && !hasShop && !hasSpray && !hasGifts && !hasBoard) {
     return null;
   }
 
@@ -73,6 +74,7 @@ export function EventLinksCard({
         <DividedRows isOnDark>
           {hasTickets &&
             renderLink('tickets', Ticket, () => navigate('BuyTickets', {eventId, inviteToken}))}
+          {hasShop && <ShopLinkRow eventId={eventId} inviteToken={inviteToken} />}
           {hasSpray &&
             renderLink(isCalm ? calmLinkName : 'spray', isCalm ? HandHeart : Sparkles, () =>
               navigate('Spray', {publicSlug, guestName, ...(leadFund && {isGeneralGift: true})}),

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import Svg, {Line} from 'react-native-svg';
 import type {Schemas} from '../../api/types';
 import {CoverArt} from '../../components/covers/CoverArt';
 import {CoverTitle} from '../../components/covers/CoverTitle';
+import {Perforation} from '../../components/graphics/Perforation';
 import {QrCode} from '../../components/graphics/QrCode';
 import {Text} from '../../components/text/Text';
 import {colors} from '../../constants/colors';
@@ -24,7 +24,6 @@ import {usePassDisplay} from './usePassDisplay';
 const maxQrSize = 231;
 /** Keeps the code and its quiet zone inside the card on a narrow phone. */
 const qrWidthRatio = 0.6;
-const notchSize = 28;
 
 interface PassCardProps {
   event: Branding & EventTimes & Pick<Schemas['Event'], 'title'>;
@@ -118,30 +117,6 @@ function PassCover({event}: Pick<PassCardProps, 'event'>) {
   );
 }
 
-/** iOS cannot dash a border on one side, so the line is drawn. */
-function Perforation({notchColor}: {notchColor: string}) {
-  const notch = <View style={[styles.notch, {backgroundColor: notchColor}]} />;
-  return (
-    <View aria-hidden style={styles.perforation}>
-      {notch}
-      <View style={styles.line}>
-        <Svg width="100%" height={2}>
-          <Line
-            x1={0}
-            x2="100%"
-            y1={1}
-            y2={1}
-            stroke={colors.borderButton}
-            strokeWidth={2}
-            strokeDasharray="6 6"
-          />
-        </Svg>
-      </View>
-      {notch}
-    </View>
-  );
-}
-
 interface PassSessionProps {
   subEvent: Schemas['SubEventSummary'];
   tableLabel?: string;
@@ -195,15 +170,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.cover,
     backgroundColor: colors.surface,
   },
-  perforation: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginTop: spacing.xs,
-    marginHorizontal: -notchSize / 2,
-  },
-  notch: {width: notchSize, height: notchSize, borderRadius: radii.pill},
-  line: {flex: 1},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,27 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Ticket from 'lucide-react-native/icons/ticket';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {usePass} from '../../api/invitations';
 import {getPassState, hasPass} from '../../api/passes';
 import {useKeepPasses} from '../../api/savedPasses';
 import {Button} from '../../components/buttons/Button';
+import {Card} from '../../components/layout/Card';
 import {Header} from '../../components/layout/Header';
-import {Icon} from '../../components/graphics/Icon';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {EmptyState} from '../../components/states/EmptyState';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {StaleDataBanner} from '../../components/states/StaleDataBanner';
-import {Text} from '../../components/text/Text';
-import {spacing} from '../../constants/layout';
 import {createEventTheme} from '../../constants/themes';
 import type {Pass} from '../../db/passes';
 import type {ScreenProps} from '../../navigation/types';
 import {InvitationChip} from './InvitationState';
 import {PassCard} from './PassCard';
+import {SavedNote} from './SavedNote';
+import {ShopLinkRow} from './ShopLinkRow';
 
 export function PassScreen({navigation, route}: ScreenProps<'Pass'>) {
   const {t} = useTranslation();
@@ -43,7 +41,7 @@ export function PassScreen({navigation, route}: ScreenProps<'Pass'>) {
             guest={{...guest, passCode: guest.passCode}}
             chip={<InvitationChip state={getPassState(pass)} />}
           />
-          <SavedNote pass={pass} />
+          <PassSavedNote pass={pass} />
           <TransferButton pass={pass} />
         </>
       );
@@ -71,6 +69,11 @@ export function PassScreen({navigation, route}: ScreenProps<'Pass'>) {
           <ScrollContent isRefreshable>
             {renderContent(invitation)}
             <StaleDataBanner query={query} />
+            {invitation.links?.hasShop && (
+              <Card variant="onDark" hasRows>
+                <ShopLinkRow eventId={invitation.event.id} inviteToken={token} />
+              </Card>
+            )}
           </ScrollContent>
         </Screen>
       )}
@@ -78,20 +81,9 @@ export function PassScreen({navigation, route}: ScreenProps<'Pass'>) {
   );
 }
 
-function SavedNote({pass}: {pass: Pass}) {
-  const {t} = useTranslation();
+function PassSavedNote({pass}: {pass: Pass}) {
   const isSaved = useKeepPasses([pass]);
-  if (!isSaved) {
-    return null;
-  }
-  return (
-    <View style={styles.note}>
-      <Icon icon={CircleCheck} color="successStrong" />
-      <Text weight="medium" color="textOnDark" style={styles.noteText}>
-        {t('invitations.pass.saved')}
-      </Text>
-    </View>
-  );
+  return isSaved && <SavedNote />;
 }
 
 function TransferButton({pass: {token, state, guest, checkedInSubEventIds = []}}: {pass: Pass}) {
@@ -111,12 +103,3 @@ function TransferButton({pass: {token, state, guest, checkedInSubEventIds = []}}
   );
 }
 
-const styles = StyleSheet.create({
-  note: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
-  noteText: {flexShrink: 1},
-});

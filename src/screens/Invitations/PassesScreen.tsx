@@ -16,6 +16,7 @@ import {Touchable} from '../../components/buttons/Touchable';
 import type {Pass} from '../../db/passes';
 import {formatEventStart, narrowToAttended} from '../../utils/subEvents';
 import {joinDetails} from '../../utils/text';
+import {SavedOrdersSection} from '../Shopping/SavedOrdersSection';
 import {InvitationChip} from './InvitationState';
 
 const tileHeight = 200;
@@ -24,6 +25,7 @@ export function PassesScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const query = usePasses();
+  const hasPasses = Boolean(query.data?.length);
   const discoverAction = {
     label: t('invitations.discover'),
     onPress: () => navigation.navigate('Tabs', {screen: 'Discover'}),
@@ -37,6 +39,7 @@ export function PassesScreen() {
           </Text>
           <Text color="textSecondary">{t('invitations.passes.caption')}</Text>
         </View>
+        {!hasPasses && <SavedOrdersSection />}
         <QueryState query={query} skeleton={<Skeleton height={tileHeight} />}>
           {passes =>
             passes.length > 0 ? (
@@ -51,6 +54,7 @@ export function PassesScreen() {
             )
           }
         </QueryState>
+        {hasPasses && <SavedOrdersSection />}
       </ScrollContent>
     </Screen>
   );

@@ -1,10 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Gift from 'lucide-react-native/icons/gift';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Ticket from 'lucide-react-native/icons/ticket';
+import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
 import {DividedRows} from '../../components/layout/Divider';
@@ -67,9 +70,33 @@ export function CancellationConsequences({preview}: {preview: Schemas['Cancellat
             title={t('wallet.cancellation.ticketsTitle', buildCountValues(preview.ticketCount))}
             caption={t('wallet.cancellation.ticketsMessage', {
               refund: formatNaira(preview.ticketRefundKobo),
-              debit: formatNaira(preview.walletDebitKobo),
             })}
             leading={<IconBadge icon={Ticket} tone="info" />}
+          />
+        )}
+        {preview.shopOrderCount > 0 && (
+          <ListRow
+            title={t('wallet.cancellation.ordersTitle', buildCountValues(preview.shopOrderCount))}
+            caption={
+              preview.shopRefundKobo > 0
+                ? t('wallet.cancellation.ordersMessage', {refund: formatNaira(preview.shopRefundKobo)})
+                : t('wallet.cancellation.offlineOrdersMessage')
+            }
+            leading={<IconBadge icon={ShoppingBag} tone="info" />}
+          />
+        )}
+        {preview.walletDebitKobo > 0 && (
+          <ListRow
+            title={t('wallet.cancellation.debitTitle', {debit: formatNaira(preview.walletDebitKobo)})}
+            caption={t('wallet.cancellation.debitMessage')}
+            leading={<IconBadge icon={Wallet} />}
+          />
+        )}
+        {preview.handBackKobo > 0 && (
+          <ListRow
+            title={t('wallet.cancellation.handBackTitle', {amount: formatNaira(preview.handBackKobo)})}
+            caption={t('wallet.cancellation.handBackMessage')}
+            leading={<IconBadge icon={HandCoins} tone="warning" />}
           />
         )}
         {preview.unfundedDebitKobo > 0 && (

@@ -1,11 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
+import {SectionHeader} from '../../components/layout/SectionHeader';
 import {DetailRow} from '../../components/lists/DetailRow';
 import {Sheet} from '../../components/overlays/Sheet';
 import {useOverlay} from '../../components/overlays/useOverlay';
 import {Text} from '../../components/text/Text';
 import {formatNaira} from '../../utils/money';
 import {DetailCard} from './DetailCard';
+import {formatFilter} from './transactionAppearance';
 
 export function TotalsSheet({wallet, onClose}: {wallet: Schemas['Wallet']; onClose: () => void}) {
   const {t} = useTranslation();
@@ -39,6 +41,34 @@ export function TotalsSheet({wallet, onClose}: {wallet: Schemas['Wallet']; onClo
       <Text variant="caption" color="textSecondary">
         {t('wallet.totals.feeNote')}
       </Text>
+      <Sources wallet={wallet} />
     </Sheet>
+  );
+}
+
+function Sources({wallet: {revenue = [], giftStyle}}: {wallet: Schemas['Wallet']}) {
+  const {t} = useTranslation();
+  const sources = revenue.filter(({collectedKobo}) => collectedKobo > 0);
+  if (sources.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title={t('wallet.totals.sourcesTitle')} />
+      <DetailCard>
+        {sources.map(({source, collectedKobo}) => (
+          <DetailRow
+            key={source}
+            label={formatFilter(source, giftStyle)}
+            value={formatNaira(collectedKobo)}
+          />
+        ))}
+      </DetailCard>
+      {sources.some(({source}) => source === 'shop') && (
+        <Text variant="caption" color="textSecondary">
+          {t('wallet.totals.shopNote')}
+        </Text>
+      )}
+    </>
   );
 }

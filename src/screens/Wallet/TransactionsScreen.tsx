@@ -9,7 +9,7 @@ import {PillScroller} from '../../components/inputs/PillScroller';
 import {Screen} from '../../components/layout/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import type {ScreenProps} from '../../navigation/types';
-import type {Transaction} from './transactionAppearance';
+import {formatFilter, type Transaction} from './transactionAppearance';
 import {TransactionRow} from './TransactionRow';
 import {TransactionSheet} from './TransactionSheet';
 
@@ -17,6 +17,7 @@ const filters = [
   undefined,
   'spray',
   'ticket',
+  'shop',
   'contribution',
   'registry',
   'payout',
@@ -40,11 +41,7 @@ export function TransactionsScreen({route}: ScreenProps<'Transactions'>) {
             {filters.map(option => (
               <FilterPill
                 key={option ?? 'all'}
-                label={
-                  option === 'spray'
-                    ? t('wallet.filters.spray', {context: giftStyle})
-                    : t(`wallet.filters.${option ?? 'all'}`)
-                }
+                label={formatFilter(option ?? 'all', giftStyle)}
                 isSelected={option === filter}
                 onPress={() => setFilter(option)}
               />

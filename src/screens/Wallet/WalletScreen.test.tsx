@@ -32,6 +32,15 @@ async function renderWallet({
 }
 
 describe('the wallet', () => {
+  test('names the shop among the sources of what was collected', async () => {
+    await renderWallet({wallet: buildWallet({revenue: [{source: 'shop', collectedKobo: 61_000_00}]})});
+
+    await pressButton(/^Collected/);
+
+    expect(await screen.findByText('Shop')).toBeOnTheScreen();
+    expect(screen.getByText('₦61,000')).toBeOnTheScreen();
+  });
+
   test('says when pending money usually arrives', async () => {
     await renderWallet({wallet: buildWallet({expectedSettlementAt: '2037-02-15T23:00:00Z'})});
 
@@ -286,7 +295,16 @@ describe('cancelling an event', () => {
     await renderCancellation();
 
     expect(screen.getByText('We tell 1,200 guests')).toBeOnTheScreen();
-    expect(screen.getByText(/Buyers get ₦5,000 back, and ₦4,725 leaves/)).toBeOnTheScreen();
+    expect(screen.getByText('Buyers get ₦5,000 back.')).toBeOnTheScreen();
+    expect(screen.getByText('₦4,725 leaves your wallet')).toBeOnTheScreen();
+  });
+
+  test('separates the shop’s online refunds from what the host hands back', async () => {
+    await renderCancellation({shopOrderCount: 3, shopRefundKobo: 60_000_00, handBackKobo: 8_000_00});
+
+    expect(screen.getByText('3 shop orders are cancelled')).toBeOnTheScreen();
+    expect(screen.getByText(/the ₦60,000 they paid online/)).toBeOnTheScreen();
+    expect(screen.getByText('You hand back ₦8,000')).toBeOnTheScreen();
   });
 
   test('warns when the wallet cannot cover the refunds', async () => {

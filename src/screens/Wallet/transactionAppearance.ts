@@ -69,6 +69,15 @@ export function formatSource(
     : i18n.t(`wallet.sources.${source}`);
 }
 
+export function formatFilter(
+  filter: Schemas['TransactionFilter'] | 'all',
+  giftStyle: Schemas['GiftStyle'],
+): string {
+  return filter === 'spray'
+    ? i18n.t('wallet.filters.spray', {context: giftStyle})
+    : i18n.t(`wallet.filters.${filter}`);
+}
+
 export function getName({label}: Transaction): string {
   return label || i18n.t('wallet.transactions.anonymous');
 }

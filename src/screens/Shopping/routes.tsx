@@ -1,0 +1,11 @@
+import {Stack} from '../../navigation/Stack';
+import {BuyerOrderScreen} from './order/BuyerOrderScreen';
+import {InvitationShopScreen, ShoppingScreen} from './shop/ShoppingScreen';
+
+export const shoppingScreens = (
+  <>
+    <Stack.Screen name="Shopping" getComponent={() => ShoppingScreen} />
+    <Stack.Screen name="InvitationShop" getComponent={() => InvitationShopScreen} />
+    <Stack.Screen name="BuyerOrder" getComponent={() => BuyerOrderScreen} />
+  </>
+);
