@@ -157,7 +157,7 @@ test('shop money in the reports', async ({page}) => {
   await getText(page, /for an order$/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'shopping-report-activity');
   await pressButton(page, 'Back');
-  await pressButton(page, 'MOREACTIONS');
+  await pressButton(page, 'Event options');
   await pressButton(page, 'Cancel event');
   await getText(page, 'You hand back ₦40,000').waitFor();
   await captureScreen(page, 'shopping-report-cancel');
