@@ -23,7 +23,9 @@ export function buildBuyerOrder(orderOverrides = {}, overrides = {}) {
     order: buildShopOrder({collectionCode: 'order:order-1.0123', collectionUrl, ...orderOverrides}),
     payments: [],
     refunds: [],
-    collectionPoints: [{address: '14 Bode Thomas', times: 'Saturdays', productNames: ['Cord lace']}],
+    collectionPoints: [
+      {address: '14 Bode Thomas', times: 'Saturdays', productNames: ['Cord lace']},
+    ],
     allowsPartPayment: true,
     eventTitle: title,
     themeColor,

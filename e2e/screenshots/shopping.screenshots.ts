@@ -9,7 +9,13 @@ import {openLinkInApp} from '../support/inviteLinks';
 import {payCheckout, payInApp} from '../support/payments';
 import {decodeQrCode} from '../support/qrCode';
 import {openAsInvitedGuest} from '../support/tickets';
-import {captureOnlineAndOffline, captureScreen, captureStates, longName, longTitle} from './capture';
+import {
+  captureOnlineAndOffline,
+  captureScreen,
+  captureStates,
+  longName,
+  longTitle,
+} from './capture';
 
 async function uploadCloth(host, tileName) {
   const tile = await readFile(`server/internal/core/patterns/static/patterns/${tileName}.png`);
@@ -37,8 +43,17 @@ async function createAsoEbiShop() {
     const imageId = (await uploadCloth(host, tileName)).id;
     return host.post(`${eventPath}/products`, {name, description, imageId, variants});
   }
-  const lace = await createProduct('Cord lace, 5 yards', 'lace-3434A8', 45_000_00, {Indigo: 4, Wine: 16});
-  await createProduct('Aso-oke gele', 'aso-oke-stripe-87591A', 12_000_00, {Gold: 18, Indigo: 12}, 'Handwoven in Ìsẹ́yìn');
+  const lace = await createProduct('Cord lace, 5 yards', 'lace-3434A8', 45_000_00, {
+    Indigo: 4,
+    Wine: 16,
+  });
+  await createProduct(
+    'Aso-oke gele',
+    'aso-oke-stripe-87591A',
+    12_000_00,
+    {Gold: 18, Indigo: 12},
+    'Handwoven in Ìsẹ́yìn',
+  );
   await createProduct('Men’s fìlà', 'akwete-weave-9C1C47', 8_000_00, {M: 14, L: 15, XL: 0});
   return {host, event, eventPath, lace};
 }

@@ -28,7 +28,11 @@ export function usePass(token: string): ReadResult<Pass & Pick<Schemas['Invitati
   if (!savedPass || query.dataUpdatedAt > passes.dataUpdatedAt) {
     return query;
   }
-  return {...query, data: {...savedPass, links: query.data?.links}, dataUpdatedAt: passes.dataUpdatedAt};
+  return {
+    ...query,
+    data: {...savedPass, links: query.data?.links},
+    dataUpdatedAt: passes.dataUpdatedAt,
+  };
 }
 
 export function useReply(token: string) {

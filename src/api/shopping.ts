@@ -33,7 +33,9 @@ export type OrderKey = {token: string} | {paymentId: string};
 
 /** A response, or the saved copy that stands in for it. */
 export type BuyerOrder = OrderCopy &
-  Partial<Pick<Schemas['BuyerOrder'], 'payments' | 'refunds' | 'allowsPartPayment' | 'restriction'>> & {
+  Partial<
+    Pick<Schemas['BuyerOrder'], 'payments' | 'refunds' | 'allowsPartPayment' | 'restriction'>
+  > & {
     order: Partial<Pick<Schemas['ShopOrder'], 'disputedKobo' | 'handBackKobo'>>;
   };
 

@@ -11,7 +11,10 @@ export function findGateToken(text: string): string | undefined {
   return /\/g\/([\w-]+)/.exec(text)?.[1];
 }
 
-export function parseLink(url: string, {isSignedIn, isUsher}: {isSignedIn: boolean; isUsher: boolean}) {
+export function parseLink(
+  url: string,
+  {isSignedIn, isUsher}: {isSignedIn: boolean; isUsher: boolean},
+) {
   const [, prefix = '', id, suffix = ''] = linkPattern.exec(url) ?? [];
   const pageType = prefix + suffix;
   if (pageType === 'g') {

@@ -55,7 +55,12 @@ export function Button({
           {label}
         </Text>
         {amount ? (
-          <Text variant="bodyLarge" weight="semibold" color={foreground} isNumeric style={styles.amount}>
+          <Text
+            variant="bodyLarge"
+            weight="semibold"
+            color={foreground}
+            isNumeric
+            style={styles.amount}>
             {amount}
           </Text>
         ) : null}

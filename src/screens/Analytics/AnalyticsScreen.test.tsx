@@ -36,7 +36,17 @@ test.each([
   [/Revenue by source: Shop ₦600$/, {revenue: [{source: 'shop', collectedKobo: 600_00}]}],
   [
     /3 shop orders: Paid online ₦600; Cash ₦300; Owed on 1 order ₦100/,
-    {shop: {orderCount: 3, owingCount: 1, orderedKobo: 1_000_00, onlineKobo: 600_00, cashKobo: 300_00, transferKobo: 0, owedKobo: 100_00}},
+    {
+      shop: {
+        orderCount: 3,
+        owingCount: 1,
+        orderedKobo: 1_000_00,
+        onlineKobo: 600_00,
+        cashKobo: 300_00,
+        transferKobo: 0,
+        owedKobo: 100_00,
+      },
+    },
   ],
   [
     /Ticket sales: VIP ₦600, 4 of 10 sold/,

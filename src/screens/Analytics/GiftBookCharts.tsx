@@ -43,4 +43,3 @@ export function PledgeChart({report: {pledges}}: ChartProps) {
     />
   );
 }
-

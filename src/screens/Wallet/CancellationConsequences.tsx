@@ -79,7 +79,9 @@ export function CancellationConsequences({preview}: {preview: Schemas['Cancellat
             title={t('wallet.cancellation.ordersTitle', buildCountValues(preview.shopOrderCount))}
             caption={
               preview.shopRefundKobo > 0
-                ? t('wallet.cancellation.ordersMessage', {refund: formatNaira(preview.shopRefundKobo)})
+                ? t('wallet.cancellation.ordersMessage', {
+                    refund: formatNaira(preview.shopRefundKobo),
+                  })
                 : t('wallet.cancellation.offlineOrdersMessage')
             }
             leading={<IconBadge icon={ShoppingBag} tone="info" />}
@@ -87,14 +89,18 @@ export function CancellationConsequences({preview}: {preview: Schemas['Cancellat
         )}
         {preview.walletDebitKobo > 0 && (
           <ListRow
-            title={t('wallet.cancellation.debitTitle', {debit: formatNaira(preview.walletDebitKobo)})}
+            title={t('wallet.cancellation.debitTitle', {
+              debit: formatNaira(preview.walletDebitKobo),
+            })}
             caption={t('wallet.cancellation.debitMessage')}
             leading={<IconBadge icon={Wallet} />}
           />
         )}
         {preview.handBackKobo > 0 && (
           <ListRow
-            title={t('wallet.cancellation.handBackTitle', {amount: formatNaira(preview.handBackKobo)})}
+            title={t('wallet.cancellation.handBackTitle', {
+              amount: formatNaira(preview.handBackKobo),
+            })}
             caption={t('wallet.cancellation.handBackMessage')}
             leading={<IconBadge icon={HandCoins} tone="warning" />}
           />

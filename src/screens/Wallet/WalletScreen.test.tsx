@@ -33,7 +33,9 @@ async function renderWallet({
 
 describe('the wallet', () => {
   test('names the shop among the sources of what was collected', async () => {
-    await renderWallet({wallet: buildWallet({revenue: [{source: 'shop', collectedKobo: 61_000_00}]})});
+    await renderWallet({
+      wallet: buildWallet({revenue: [{source: 'shop', collectedKobo: 61_000_00}]}),
+    });
 
     await pressButton(/^Collected/);
 
@@ -300,7 +302,11 @@ describe('cancelling an event', () => {
   });
 
   test('separates the shop’s online refunds from what the host hands back', async () => {
-    await renderCancellation({shopOrderCount: 3, shopRefundKobo: 60_000_00, handBackKobo: 8_000_00});
+    await renderCancellation({
+      shopOrderCount: 3,
+      shopRefundKobo: 60_000_00,
+      handBackKobo: 8_000_00,
+    });
 
     expect(screen.getByText('3 shop orders are cancelled')).toBeOnTheScreen();
     expect(screen.getByText(/the ₦60,000 they paid online/)).toBeOnTheScreen();

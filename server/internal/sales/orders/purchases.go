@@ -29,16 +29,17 @@ func FindPurchases(db *gorm.DB, paymentIDs []uuid.UUID) ([]payments.Purchase, er
 	}
 	var purchases []payments.Purchase
 	for paymentID, lines := range linesByPaymentID {
-		purchases = append(purchases, buildPurchase(paymentID, lines, isBalanceByPaymentID[paymentID]))
+		purchase := buildPurchase(paymentID, lines)
+		// A balance has no quantity, so that a statement counts each unit once.
+		if isBalanceByPaymentID[paymentID] {
+			purchase.Title, purchase.Quantity = "Balance of "+DescribeLines(lines), 0
+		}
+		purchases = append(purchases, purchase)
 	}
 	return purchases, err
 }
 
-// buildPurchase gives a balance no quantity, so that a statement counts each unit once.
-func buildPurchase(paymentID uuid.UUID, lines []Line, isBalance bool) payments.Purchase {
-	if isBalance {
-		return payments.Purchase{PaymentID: paymentID, Title: "Balance of " + DescribeLines(lines)}
-	}
+func buildPurchase(paymentID uuid.UUID, lines []Line) payments.Purchase {
 	if len(lines) > 1 {
 		return payments.Purchase{PaymentID: paymentID, Title: DescribeLines(lines)}
 	}

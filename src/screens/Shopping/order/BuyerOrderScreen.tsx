@@ -2,11 +2,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {
-  useBuyerOrder,
-  usePayBalance,
-  type BuyerOrder,
-} from '../../../api/shopping';
+import {useBuyerOrder, usePayBalance, type BuyerOrder} from '../../../api/shopping';
 import {Button} from '../../../components/buttons/Button';
 import {Header} from '../../../components/layout/Header';
 import {Screen} from '../../../components/layout/Screen';

@@ -148,7 +148,10 @@ describe('a line that the server refuses', () => {
 
   test.each([
     ['Sold out', {indigo: {sold: 30, maxOrderQuantity: 0}}],
-    ['No longer on sale', {products: [buildProduct({variants: [buildVariant({id: 'variant-2'})]})]}],
+    [
+      'No longer on sale',
+      {products: [buildProduct({variants: [buildVariant({id: 'variant-2'})]})]},
+    ],
     ['None left.', {}],
   ])('says "%s" once', async (expected, catalogOverrides) => {
     await refuseIndigo(catalogOverrides);

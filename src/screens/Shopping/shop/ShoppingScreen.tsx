@@ -32,7 +32,13 @@ function EventShop({eventId, inviteToken}: StackRoutes['Shopping']) {
   }
   return (
     <QueryScreen query={query}>
-      {catalog => <Storefront catalog={catalog} inviteToken={inviteToken} banner={<StaleDataBanner query={query} />} />}
+      {catalog => (
+        <Storefront
+          catalog={catalog}
+          inviteToken={inviteToken}
+          banner={<StaleDataBanner query={query} />}
+        />
+      )}
     </QueryScreen>
   );
 }
