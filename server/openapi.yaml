@@ -3974,7 +3974,7 @@ components:
       required: [id, kind, name, detail, amountKobo, occurredAt]
       properties:
         id: {type: string, format: uuid}
-        kind: {type: string, enum: [spray, contribution, registry, ticket, check_in, vendor_arrival]}
+        kind: {type: string, enum: [spray, contribution, registry, ticket, shop, check_in, vendor_arrival]}
         name: {type: string, description: Empty for an anonymous gift.}
         detail: {type: string, description: "A gift's message, a check-in's checker or a vendor's assignment."}
         amountKobo: {type: integer, format: int64}
@@ -3995,6 +3995,7 @@ components:
         giftStyle: {$ref: '#/components/schemas/GiftStyle'}
         recorded: {$ref: '#/components/schemas/RecordedTotals'}
         pledges: {$ref: '#/components/schemas/PledgeTotals'}
+        shop: {$ref: '#/components/schemas/ShopReport'}
         tiers: {type: array, items: {$ref: '#/components/schemas/TierReport'}}
         funds: {type: array, items: {$ref: '#/components/schemas/FundReport'}}
         vendors: {type: array, items: {$ref: '#/components/schemas/Vendor'}}
@@ -6591,6 +6592,18 @@ components:
         smsCount: {type: integer}
         emailCount: {type: integer}
         remainingSmsCount: {type: integer, description: What is left of today's limits.}
+    ShopReport:
+      type: object
+      description: Present once the shop has an order. The last four amounts add up to `orderedKobo`, before fees and after refunds.
+      required: [orderCount, owingCount, orderedKobo, onlineKobo, cashKobo, transferKobo, owedKobo]
+      properties:
+        orderCount: {type: integer}
+        owingCount: {type: integer}
+        orderedKobo: {type: integer, format: int64}
+        onlineKobo: {type: integer, format: int64}
+        cashKobo: {type: integer, format: int64}
+        transferKobo: {type: integer, format: int64}
+        owedKobo: {type: integer, format: int64}
     ShopSettings:
       type: object
       required: [collectionAddress, collectionTimes, allowsPartPayment, minPaymentPercent, shopUrl, needsInvitation]
@@ -6643,7 +6656,7 @@ components:
       type: object
       required: [source, collectedKobo]
       properties:
-        source: {type: string, enum: [ticket, spray, contribution, registry]}
+        source: {type: string, enum: [ticket, spray, contribution, registry, shop]}
         collectedKobo: {type: integer, format: int64}
     SprayConfig:
       type: object
@@ -7352,6 +7365,7 @@ components:
         availableKobo: {type: integer, format: int64, description: A refund or dispute can make it negative.}
         pendingKobo: {type: integer, format: int64}
         collectedKobo: {type: integer, format: int64, description: 'The gross of every payment by a guest, refunded or not.'}
+        revenue: {type: array, description: '`collectedKobo` by source.', items: {$ref: '#/components/schemas/SourceRevenue'}}
         toppedUpKobo: {type: integer, format: int64, description: The gross of the hosts' top-ups.}
         feeKobo: {type: integer, format: int64}
         providerFeeKobo: {type: integer, format: int64}

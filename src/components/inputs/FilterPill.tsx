@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderColor: colors.borderButton,
-    borderRadius: radii.pill,
+    borderRadius: radii.cover,
     backgroundColor: colors.surface,
   },
   label: {flexShrink: 1},

@@ -102,4 +102,3 @@ function TransferButton({pass: {token, state, guest, checkedInSubEventIds = []}}
     />
   );
 }
-

@@ -79,7 +79,11 @@ export function ProductCard({product, basket, canOrder}: ProductCardProps) {
           <Text variant="headingSmall" isNumeric>
             {formatNaira(selected.priceKobo)}
           </Text>
-          {canOrder && <QuantityControl item={selected} basket={basket} />}
+          {canOrder && (
+            <View style={styles.control}>
+              <QuantityControl item={selected} basket={basket} />
+            </View>
+          )}
         </View>
       </View>
     </Card>
@@ -155,13 +159,13 @@ const styles = StyleSheet.create({
   body: {minHeight: 120, padding: spacing.md, paddingBottom: spacing.sm},
   variants: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: 2},
   variant: {maxWidth: '100%'},
+  control: {maxWidth: '100%', marginLeft: 'auto'},
   purchase: {
     minHeight: minTouchSize,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.xs,
     marginTop: 'auto',
   },

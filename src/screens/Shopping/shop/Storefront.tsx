@@ -65,6 +65,9 @@ export function Storefront({catalog, inviteToken, banner}: StorefrontProps) {
         {ownOrders.map(order => (
           <OwnOrderRow key={order.id} order={order} />
         ))}
+        {ownOrders.length > 0 && products.length > 0 && (
+          <SectionHeader title={t('shopping.products')} />
+        )}
         {products.map(product => (
           <ProductCard key={product.id} product={product} basket={basket} canOrder={canOrder} />
         ))}
