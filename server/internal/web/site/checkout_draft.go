@@ -108,8 +108,10 @@ func (s Site) SaveDraft(c fiber.Ctx, paymentID *uuid.UUID) {
 	}
 	encoded, _ := json.Marshal(checkoutDraft{Fields: fields, PaymentID: paymentID}) // Strings always encode.
 	if len(encoded) > maxDraftByteCount {
-		// The buyer's details take priority over the ticket holders' answers and a shop's selection.
-		maps.DeleteFunc(fields, func(name, _ string) bool { return strings.HasPrefix(name, "attendeeAnswers.") || name == "selection" })
+		// The buyer's details take priority over the ticket holders' answers and contacts, and a shop's selection.
+		maps.DeleteFunc(fields, func(name, _ string) bool {
+			return strings.HasPrefix(name, "attendeeAnswers.") || strings.HasPrefix(name, "attendeeContacts.") || name == "selection"
+		})
 		encoded, _ = json.Marshal(checkoutDraft{Fields: fields, PaymentID: paymentID})
 	}
 	if len(encoded) > maxDraftByteCount {
