@@ -72,14 +72,14 @@ export function TransferTicketScreen({navigation, route}: ScreenProps<'TransferT
             <DetailRow label={t('tickets.transfer.holder')} value={holderName} />
           </DividedRows>
         </Card>
-        <SectionHeader title={t('tickets.transfer.heading')} />
-        <FormRecipientFields form={form} nameLabel={t('tickets.transfer.name')} />
         <Notice
           tone="warning"
           icon={TriangleAlert}
           title={t(`tickets.transfer.${actor}Warning`, {name: holderName})}
           message={t(`tickets.transfer.${actor}Detail`)}
         />
+        <SectionHeader title={t('tickets.transfer.heading')} />
+        <FormRecipientFields form={form} nameLabel={t('tickets.transfer.name')} />
       </ScrollContent>
       <DiscardGuard control={form.control} />
     </Screen>
