@@ -12,6 +12,7 @@ import {useOverlay} from '../../../components/overlays/useOverlay';
 import {Text} from '../../../components/text/Text';
 import {useCurrentUser} from '../../../context/services';
 import {formatNaira, parseNaira, requireKobo} from '../../../utils/money';
+import {CompanyField} from '../../Checkout/CompanyField';
 import {CheckoutSheet} from '../CheckoutSheet';
 import {PartAmountField} from '../PartAmountField';
 import {computeMinFirstPayment} from '../partPayment';
@@ -49,6 +50,7 @@ export function BasketSheet({catalog, basket, inviteToken, onClose}: BasketSheet
       buyerName: values.buyerName,
       buyerPhone: values.buyerPhone,
       payerEmail: email,
+      companyName: values.companyName || undefined,
       partAmountKobo: isPart ? requireKobo(values.partAmountKobo) : undefined,
       expectedAmountKobo: totalKobo,
       inviteToken,
@@ -110,6 +112,7 @@ export function BasketSheet({catalog, basket, inviteToken, onClose}: BasketSheet
         isOptional={Boolean(email)}
         {...inputPresets.phone}
       />
+      <CompanyField control={control} name="companyName" />
       {canPayPart && (
         <SegmentedControl
           options={plans.map(value => ({value, label: t(`shopping.payment.${value}`)}))}

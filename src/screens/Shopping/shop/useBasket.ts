@@ -11,6 +11,7 @@ export interface BasketValues extends PartAmountValues {
   lines: BasketLine[];
   buyerName: string;
   buyerPhone: string;
+  companyName: string;
   plan: 'full' | 'part';
 }
 
@@ -27,6 +28,7 @@ export function useBasket({event, products, guestName}: Schemas['ShopCatalog']) 
       ...emptyValues,
       buyerName: guestName ?? user.displayName,
       buyerPhone: formatPhone(user.phone ?? ''),
+      companyName: '',
     },
   });
   const {field} = useController({control: form.control, name: 'lines'});
