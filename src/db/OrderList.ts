@@ -22,6 +22,7 @@ interface OrderCursor {
   syncedAt?: string;
   /** By product id. */
   imageUrls: Record<string, string>;
+  isAsoEbi: boolean;
 }
 
 const orderSchema: v.GenericSchema<ScannerOrder> = v.object({
@@ -54,10 +55,11 @@ const cursorFormat: RecordFormat<OrderCursor> = {
     afterGuestVersion: v.optional(v.number()),
     syncedAt: v.optional(v.string()),
     imageUrls: v.record(v.string(), v.string()),
+    isAsoEbi: v.boolean(),
   }),
 };
 
-const initialCursor: OrderCursor = {afterVersion: 0, imageUrls: {}};
+const initialCursor: OrderCursor = {afterVersion: 0, imageUrls: {}, isAsoEbi: false};
 
 /** The downloaded shop orders of one event. Reads are served from memory. */
 export class OrderList {
@@ -103,6 +105,7 @@ export class OrderList {
       afterGuestVersion: page.guestVersion,
       syncedAt: page.hasMore ? this.cursor.syncedAt : page.serverTime,
       imageUrls: page.imageUrls,
+      isAsoEbi: page.isAsoEbi,
     };
     const entries = {[buildRecordKey(scope, 'order-cursor')]: encodeRecord(cursorFormat, cursor)};
     for (const chunk of orders.unsavedChunks) {

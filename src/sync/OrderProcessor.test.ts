@@ -23,7 +23,7 @@ function downloadOrders(checkIns, orders) {
     orders,
     version: 1,
     guestVersion: 1,
-    imageUrls: {},
+    imageUrls: {}, isAsoEbi: true,
     hasMore: false,
     serverTime,
   });

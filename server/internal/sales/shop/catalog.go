@@ -62,3 +62,8 @@ func listOwnOrders(db *gorm.DB, access buyers.Access) ([]Order, error) {
 	}
 	return ownOrders, nil
 }
+
+// SellsAsoEbi reports whether an event calls its shop's products "aso-ebi".
+func SellsAsoEbi(eventType api.EventType) bool {
+	return eventType == api.EventTypeWedding || eventType == api.EventTypeTraditional
+}

@@ -11,6 +11,7 @@ import (
 	"ariya/internal/api"
 	"ariya/internal/attendance/checkins"
 	"ariya/internal/attendance/guests"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/optional"
 	"ariya/internal/platform/text"
@@ -27,14 +28,14 @@ type downloadedOrder struct {
 }
 
 // GetScannerOrders returns the next page of the orders that changed, or whose guests did, after the versions of params.
-func (s *Service) GetScannerOrders(ctx context.Context, eventID uuid.UUID, params api.GetScannerOrdersParams) (api.ScannerOrderList, error) {
-	db, afterVersion := s.DB.WithContext(ctx), optional.GetOr(params.AfterVersion, 0)
+func (s *Service) GetScannerOrders(ctx context.Context, event events.Event, params api.GetScannerOrdersParams) (api.ScannerOrderList, error) {
+	db, eventID, afterVersion := s.DB.WithContext(ctx), event.ID, optional.GetOr(params.AfterVersion, 0)
 	// The guests' version is read first, so a guest who changes during this download is in the next one.
 	guestChanges, err := readGuestChanges(db, eventID, params.AfterGuestVersion)
 	if err != nil {
 		return api.ScannerOrderList{}, err
 	}
-	list := api.ScannerOrderList{Version: afterVersion, GuestVersion: guestChanges.version, ServerTime: s.Clock.Now()}
+	list := api.ScannerOrderList{Version: afterVersion, GuestVersion: guestChanges.version, IsAsoEbi: SellsAsoEbi(event.Type), ServerTime: s.Clock.Now()}
 
 	var changedOrders []downloadedOrder
 	err = selectDownloadedOrders(db).Where("order_versions.event_id = ? AND version > ?", eventID, afterVersion).

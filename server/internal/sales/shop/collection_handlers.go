@@ -8,10 +8,11 @@ import (
 )
 
 func (h Handler) GetScannerOrders(ctx context.Context, request api.GetScannerOrdersRequestObject) (api.GetScannerOrdersResponseObject, error) {
-	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionScanPasses); err != nil {
+	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionScanPasses)
+	if err != nil {
 		return nil, err
 	}
-	list, err := h.Service.GetScannerOrders(ctx, request.ID, request.Params)
+	list, err := h.Service.GetScannerOrders(ctx, access.Event, request.Params)
 	return api.GetScannerOrders200JSONResponse(list), err
 }
 

@@ -68,7 +68,7 @@ func (p Pages) loadOrderPage(c fiber.Ctx) (orderPage, error) {
 		return orderPage{}, err
 	}
 	described, err := p.Shop.DescribeForBuyer(c.Context(), opened)
-	return orderPage{BuyerOrder: described, opened: opened, Card: newCollectionCard(described), IsAsoEbi: sellsAsoEbi(opened.Event.Type)}, err
+	return orderPage{BuyerOrder: described, opened: opened, Card: newCollectionCard(described), IsAsoEbi: shop.SellsAsoEbi(opened.Event.Type)}, err
 }
 
 func (p Pages) renderOrder(c fiber.Ctx, page orderPage, apiError api.Error) error {

@@ -7,7 +7,6 @@ import (
 	"github.com/gofiber/fiber/v3"
 	"gorm.io/gorm"
 
-	"ariya/internal/api"
 	"ariya/internal/core/auth"
 	"ariya/internal/finance/payments"
 	"ariya/internal/sales/shop"
@@ -43,9 +42,4 @@ func (p Pages) RegisterRoutes(router fiber.Router) {
 	router.Get("/p/:id/order", site.UseErrorPage, p.redirectToOrder)
 	router.Get(shop.CollectionPathPrefix+":key", site.UseErrorPage, p.showCollection)
 	router.Get(shop.CollectionPathPrefix+":key/code.png", site.UseErrorPage, p.sendCollectionImage)
-}
-
-// sellsAsoEbi reports whether the pages of an event call its shop "aso-ebi".
-func sellsAsoEbi(eventType api.EventType) bool {
-	return eventType == api.EventTypeWedding || eventType == api.EventTypeTraditional
 }

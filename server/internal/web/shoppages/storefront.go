@@ -23,7 +23,7 @@ type storefront struct {
 
 // GetName returns what the pages call the shop.
 func (s storefront) GetName() string {
-	if sellsAsoEbi(s.Event.Type) {
+	if shop.SellsAsoEbi(s.Event.Type) {
 		return "Aso-ebi shop"
 	}
 	return "Shop"

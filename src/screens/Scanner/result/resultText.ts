@@ -11,19 +11,13 @@ const maxNamedGroupCount = 3;
 /** A `per_party` checkpoint with another name may give out anything, such as a parking voucher. */
 const souvenirPattern = /souvenir/i;
 
-export function describeResult(
-  result: ShownResult,
-  checkpoint: ScannerCheckpoint,
-  {hasPurchases}: {hasPurchases: boolean},
-): ResultText {
+/** `purchaseNote` replaces the detail of a green result. */
+export function describeResult(result: ShownResult, checkpoint: ScannerCheckpoint, purchaseNote?: string): ResultText {
   const nobodyAdmitted = i18n.t('scanner.result.nobodyAdmitted', {context: checkpoint.kind});
   switch (result.kind) {
     case 'admitted': {
       const [title, detail] = describeAdmission(result, checkpoint);
-      if (hasPurchases) {
-        return [title, i18n.t('scanner.orders.isBuyer')];
-      }
-      return [title, result.isNewerThanList ? i18n.t('scanner.result.unlisted') : detail];
+      return [title, result.isNewerThanList ? i18n.t('scanner.result.unlisted') : purchaseNote ?? detail];
     }
     case 'duplicate':
       return describeDuplicate(result, checkpoint);
