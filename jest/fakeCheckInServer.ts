@@ -37,7 +37,13 @@ export function createFakeCheckInServer(
 
   function getOrderPage(afterVersion) {
     const {rows, ...page} = readPage(rowsByOrderId, afterVersion);
-    return {...page, guestVersion: 0, imageUrls: {}, isAsoEbi: true, orders: rows.map(row => row.order)};
+    return {
+      ...page,
+      guestVersion: 0,
+      imageUrls: {},
+      isAsoEbi: true,
+      orders: rows.map(row => row.order),
+    };
   }
 
   function recordScan({id, guestId, checkpointId, scannedAt, admittedCount, voidedAt}) {

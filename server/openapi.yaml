@@ -6365,10 +6365,11 @@ components:
         quantity: {type: integer}
     ScannerOrderList:
       type: object
-      required: [orders, imageUrls, version, guestVersion, hasMore, serverTime]
+      required: [orders, imageUrls, isAsoEbi, version, guestVersion, hasMore, serverTime]
       properties:
         orders: {type: array, items: {$ref: '#/components/schemas/ScannerOrder'}}
         imageUrls: {type: object, additionalProperties: {type: string}, description: By product id. Complete on every page.}
+        isAsoEbi: {type: boolean, description: Whether the event calls its products aso-ebi.}
         version: {type: integer, format: int64, description: Every change to an order up to this version has been returned.}
         guestVersion: {type: integer, format: int64}
         hasMore: {type: boolean}

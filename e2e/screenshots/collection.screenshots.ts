@@ -97,7 +97,7 @@ test('flagged orders', async ({page}) => {
   await uploadCollections(host, [paidOrder]);
 
   await openTile(page, host, event, 'Shop');
-  await getText(page, '2 collections need a look').waitFor();
+  await getText(page, '2 orders flagged').waitFor();
   await captureScreen(page, 'collection-notice');
   await pressButton(page, 'Review');
   await getText(page, 'Handed over more than once').waitFor();

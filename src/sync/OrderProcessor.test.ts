@@ -23,7 +23,8 @@ function downloadOrders(checkIns, orders) {
     orders,
     version: 1,
     guestVersion: 1,
-    imageUrls: {}, isAsoEbi: true,
+    imageUrls: {},
+    isAsoEbi: true,
     hasMore: false,
     serverTime,
   });

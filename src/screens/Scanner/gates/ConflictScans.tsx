@@ -10,7 +10,8 @@ interface ConflictScansProps {
   /** `id` is the guest's or the order's. */
   conflict: {id: string; scans: GuestScan[]};
   formatScan: (scan: GuestScan) => string;
-  onUndo: (scan: Scan) => void;
+  /** Absent for a user who cannot scan. */
+  onUndo?: (scan: Scan) => void;
 }
 
 export function ConflictScans({conflict, formatScan, onUndo}: ConflictScansProps) {
@@ -25,11 +26,13 @@ export function ConflictScans({conflict, formatScan, onUndo}: ConflictScansProps
               {formatScan(scan)}
             </Text>
           </View>
-          <IconButton
-            icon={Undo2}
-            label={t('scanner.gates.undoScan', {name: scan.checkerName})}
-            onPress={() => onUndo({...scan, guestId: conflict.id})}
-          />
+          {onUndo && (
+            <IconButton
+              icon={Undo2}
+              label={t('scanner.gates.undoScan', {name: scan.checkerName})}
+              onPress={() => onUndo({...scan, guestId: conflict.id})}
+            />
+          )}
         </View>
       ))}
     </View>

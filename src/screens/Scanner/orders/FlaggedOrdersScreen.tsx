@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCollectionConflicts} from '../../../api/checkIns';
+import {useEvent} from '../../../api/events';
 import type {Schemas} from '../../../api/types';
 import {Avatar} from '../../../components/graphics/Avatar';
 import {Card} from '../../../components/layout/Card';
@@ -21,6 +22,7 @@ export function FlaggedOrdersScreen({route, navigation}: ScreenProps<'FlaggedOrd
   const {eventId} = route.params;
   const {t} = useTranslation();
   const conflicts = useCollectionConflicts(eventId);
+  const canUndo = useEvent(eventId).data?.permissions.includes('scan_passes');
   const [selectedScan, setSelectedScan] = useState<Scan>();
   return (
     <Screen header={<EventHeader eventId={eventId} title={t('scanner.flaggedOrders.title')} />}>
@@ -31,7 +33,7 @@ export function FlaggedOrdersScreen({route, navigation}: ScreenProps<'FlaggedOrd
           <FlaggedOrderCard
             conflict={conflict}
             onOpen={() => navigation.navigate('OrderDetails', {eventId, orderId: conflict.id})}
-            onUndo={setSelectedScan}
+            onUndo={canUndo ? setSelectedScan : undefined}
           />
         )}
         empty={
@@ -56,7 +58,7 @@ export function FlaggedOrdersScreen({route, navigation}: ScreenProps<'FlaggedOrd
 interface FlaggedOrderCardProps {
   conflict: Schemas['CollectionConflict'];
   onOpen: () => void;
-  onUndo: (scan: Scan) => void;
+  onUndo?: (scan: Scan) => void;
 }
 
 function FlaggedOrderCard({conflict, onOpen, onUndo}: FlaggedOrderCardProps) {

@@ -59,7 +59,7 @@ describe('at Order collection', () => {
   test('an usher starts there when the route names it', async () => {
     await renderScanner({rules: shopRules, checkpointId: orderCheckpoint.id});
 
-    await expectText('Point the camera at an order code');
+    await expectText('Point the camera at an order');
   });
 
   test('the selector counts the collected orders', async () => {
@@ -190,7 +190,7 @@ describe('at another checkpoint', () => {
 
     await pressButton('Switch to Order collection');
 
-    await expectText('Point the camera at an order code');
+    await expectText('Point the camera at an order');
   });
 
   test('a pass at the souvenirs shows what its guest bought and kept', async () => {

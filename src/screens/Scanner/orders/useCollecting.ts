@@ -55,7 +55,8 @@ export function useCollecting(
     isRepeated: display.isRepeated,
     clearResult: display.clearResult,
     readCode: (code: string) => display.readCode(code, () => showOutcome(processor.scanCode(code))),
-    collectOrder: (orderId: string) => showOutcome(processor.collectOrder(orderId)),
+    collectOrder: (orderId: string) =>
+      display.correctResult(() => showOutcome(processor.collectOrder(orderId))),
     collectUnpaidOrder: (orderId: string) =>
       showOutcome(processor.collectOrder(orderId, {isPaymentWaived: true})),
     undoScan: (scan: Scan) =>

@@ -12,12 +12,19 @@ const maxNamedGroupCount = 3;
 const souvenirPattern = /souvenir/i;
 
 /** `purchaseNote` replaces the detail of a green result. */
-export function describeResult(result: ShownResult, checkpoint: ScannerCheckpoint, purchaseNote?: string): ResultText {
+export function describeResult(
+  result: ShownResult,
+  checkpoint: ScannerCheckpoint,
+  purchaseNote?: string,
+): ResultText {
   const nobodyAdmitted = i18n.t('scanner.result.nobodyAdmitted', {context: checkpoint.kind});
   switch (result.kind) {
     case 'admitted': {
       const [title, detail] = describeAdmission(result, checkpoint);
-      return [title, result.isNewerThanList ? i18n.t('scanner.result.unlisted') : purchaseNote ?? detail];
+      return [
+        title,
+        result.isNewerThanList ? i18n.t('scanner.result.unlisted') : purchaseNote ?? detail,
+      ];
     }
     case 'duplicate':
       return describeDuplicate(result, checkpoint);
