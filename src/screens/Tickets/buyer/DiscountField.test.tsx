@@ -64,6 +64,15 @@ test('orders at the discounted total with the token of a link', async () => {
   );
 });
 
+test('says on the order summary that the code is for another ticket', async () => {
+  mockServer.onGet(catalogPath).reply(200, {...discountedCatalog, tiers: plainCatalog.tiers});
+  await openLink();
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Your code isn’t for this ticket')).toBeOnTheScreen();
+});
+
 test('returns to the full price when the code is removed', async () => {
   await openLink();
 

@@ -20,16 +20,18 @@ import {describeDiscount} from '../discounts/describeDiscount';
 interface DiscountFieldProps {
   catalog: Schemas['TicketCatalog'];
   inviteToken?: string;
+  /** Whether the code, if there is one, has no effect on the tier that is being ordered. */
+  isForOtherTier?: boolean;
 }
 
 /** Shows the buyer's code for the event of `catalog`, or asks for one. */
-export function DiscountField({catalog, inviteToken}: DiscountFieldProps) {
+export function DiscountField({catalog, inviteToken, isForOtherTier}: DiscountFieldProps) {
   const {t} = useTranslation();
   const [isEntering, setIsEntering] = useState(false);
   return (
     <>
       {catalog.discount || catalog.discountError ? (
-        <CodeNotice discount={catalog.discount} />
+        <CodeNotice catalog={catalog} isForOtherTier={isForOtherTier} />
       ) : (
         <Card variant="muted" hasRows>
           <DetailRow
@@ -50,24 +52,23 @@ export function DiscountField({catalog, inviteToken}: DiscountFieldProps) {
   );
 }
 
-/** `discount` is absent when the saved code has stopped working. */
-function CodeNotice({discount}: {discount?: Schemas['AppliedDiscount']}) {
+function CodeNotice({catalog: {discount}, isForOtherTier}: DiscountFieldProps) {
   const {t} = useTranslation();
   const saveDiscount = useSaveDiscount();
   const removeButton = (
     <TextButton
       label={t('common.remove')}
       accessibilityLabel={t('discounts.buyer.remove')}
-      color={discount ? 'success' : 'warning'}
+      color={discount && !isForOtherTier ? 'success' : 'warning'}
       onPress={() => saveDiscount(null)}
     />
   );
-  if (!discount) {
+  if (!discount || isForOtherTier) {
     return (
       <Notice
         tone="warning"
         icon={CircleAlert}
-        title={t('discounts.buyer.refusedTitle')}
+        title={t(`discounts.buyer.${discount ? 'otherTierTitle' : 'refusedTitle'}`)}
         trailing={removeButton}
       />
     );

@@ -41,6 +41,7 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
   const expectedAmountKobo = offer.payableKobo * quantity;
   const discountKobo = offer.regularKobo * quantity - expectedAmountKobo;
   const isFree = expectedAmountKobo === 0;
+  const canChangeCode = !listedTier || (!listedTier.isHidden && listedTier.priceKobo > 0);
   const total = formatPrice(expectedAmountKobo);
   const form = useForm<BuyerValues>({
     defaultValues: {
@@ -115,9 +116,13 @@ export function OrderSummaryScreen({route}: ScreenProps<'OrderSummary'>) {
             />
           </DividedRows>
         </Card>
-        {catalog && (!isFree || offer.discount || catalog.discountError) ? (
-          <DiscountField catalog={catalog} inviteToken={inviteToken} />
-        ) : null}
+        {catalog && canChangeCode && (
+          <DiscountField
+            catalog={catalog}
+            inviteToken={inviteToken}
+            isForOtherTier={!offer.discount}
+          />
+        )}
         <FormProvider {...form}>
           <BuyerFields quantity={quantity} questions={questions} />
         </FormProvider>

@@ -8,7 +8,7 @@
     <img src="{{buildAssetURL "illustration-gifts.svg"}}" alt="" width="260" height="200">
     <h1 class="display-small">Your code is saved</h1>
     <p class="saved-code">{{.Code}}</p>
-    <p class="secondary">This event is by invitation. Open your invitation link and choose Tickets. If you open it in another browser, enter this code there.</p>
+    <p class="secondary">This event is by invitation. Open your invitation link and choose Tickets. If it opens in another browser, open this link there too.</p>
     {{- else}}
     <img src="{{buildAssetURL "illustration-error.svg"}}" alt="" width="260" height="200">
     <h1 class="display-small">This code no longer works</h1>
