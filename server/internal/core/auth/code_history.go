@@ -122,7 +122,7 @@ func (h codeHistory) listCandidates() ([]signInCode, error) {
 		if index != 0 && index != ownIndex {
 			continue
 		}
-		if attemptError = h.checkAttempt(code); attemptError == nil {
+		if attemptError = code.checkAttempt(); attemptError == nil {
 			candidates = append(candidates, code)
 		}
 	}
@@ -132,15 +132,11 @@ func (h codeHistory) listCandidates() ([]signInCode, error) {
 	return candidates, nil
 }
 
-func (h codeHistory) checkAttempt(code signInCode) error {
-	failureCount := code.FailureCount
-	if h.isOwn(code) { // A stranger cannot use up the attempts of the code's requester.
-		failureCount = code.countFailuresBy(h.requester)
-	}
+func (c signInCode) checkAttempt() error {
 	switch {
-	case code.IsUsed:
+	case c.IsUsed:
 		return errExpiredCode
-	case failureCount >= maxFailuresPerCode:
+	case c.FailureCount >= maxFailuresPerCode:
 		return errCodeLocked
 	}
 	return nil

@@ -147,13 +147,25 @@ func TestStrangersWrongCodesDoNotLockOutTheHost(t *testing.T) {
 	assert.Equal(t, http.StatusOK, host.enterCode(phone, host.receiveCode(phone)).Status)
 }
 
-func TestStrangerCannotUseUpTheAttemptsOfTheHostsCode(t *testing.T) {
+func TestCodeAllowsFiveAttemptsOverAllAddresses(t *testing.T) {
 	t.Parallel()
 	host := newVisitor(testserver.Start(t), 0)
 	code := host.receiveCode(phone)
 
-	for index := range 3 {
-		newVisitor(host.server, index+1).enterWrongCodes(5)
+	newVisitor(host.server, 1).enterWrongCodes(5)
+
+	assert.Equal(t, http.StatusTooManyRequests, host.enterCode(phone, code).Status)
+}
+
+func TestStrangerRunsOutOfAttemptsBeforeTheHostRunsOutOfCodes(t *testing.T) {
+	t.Parallel()
+	host := newVisitor(testserver.Start(t), 0)
+	var code string
+
+	for range 5 {
+		host.server.Clock.Advance(time.Minute)
+		code = host.receiveCode(phone)
+		newVisitor(host.server, 1).enterWrongCodes(5)
 	}
 
 	assert.Equal(t, http.StatusOK, host.enterCode(phone, code).Status)
