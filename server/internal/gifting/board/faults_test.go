@@ -31,6 +31,8 @@ func stallViewer(t *testing.T, f testserver.EventFixture, readingStream *apiclie
 	require.NoError(t, err)
 
 	insertGifts(t, f, stallingGiftCount, f.Clock.Now())
+	// The production binary ignores f.Clock, so only an announced change makes it read the gifts.
+	f.Host.Patch(f.BuildPath(""), apiclient.JSON{"description": "Come and dance"}).RequireSuccess()
 	readingStream.WaitForEvent("update")
 	return connection
 }
