@@ -28,6 +28,9 @@ func RunPipeline(db *gorm.DB, reads []Read) error {
 			return fmt.Errorf("build the query for %T: %w", read.Destination, built.Error)
 		}
 		batch.Queue(built.Statement.SQL.String(), built.Statement.Vars...).Query(func(rows pgx.Rows) error {
+			if err := rows.Err(); err != nil {
+				return fmt.Errorf("read %T: %w", read.Destination, err)
+			}
 			gorm.Scan(pipelineRows{rows}, built, 0)
 			return built.Error
 		})
