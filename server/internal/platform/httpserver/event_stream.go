@@ -1,9 +1,10 @@
 package httpserver
 
 import (
-	"bufio"
 	"encoding/json"
 	"fmt"
+	"io"
+	"net"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
@@ -32,20 +33,49 @@ func SendEventStream(c fiber.Ctx, messages <-chan []byte, onClose func()) error 
 	// A later request on this connection would inherit the write deadline.
 	c.RequestCtx().SetConnectionClose()
 
-	// The callback outlives c, which Fiber reuses for other requests.
-	connection := c.RequestCtx().Conn()
-	extendDeadline := func() { _ = connection.SetWriteDeadline(time.Now().Add(streamWriteTimeout)) }
 	recordClose := getObserver(c).ObserveStream(c.Route().Path)
-	return c.SendStreamWriter(func(writer *bufio.Writer) {
-		defer recordClose()
-		defer onClose()
-		for message := range messages {
-			extendDeadline()
-			_, _ = writer.Write(message) // Flush returns the same error.
-			if writer.Flush() != nil {
-				return
+	return c.SendStream(&messageReader{messages: messages, connection: c.RequestCtx().Conn(), onClose: func() {
+		onClose()
+		recordClose()
+	}})
+}
+
+// messageReader is the body of an event stream, which the server flushes after each Read.
+// SendStreamWriter would add a goroutine and a buffer to every stream.
+type messageReader struct {
+	messages   <-chan []byte
+	connection net.Conn
+	onClose    func()
+	// unreadBytes is the rest of the current message.
+	unreadBytes []byte
+}
+
+// Read waits for one message, and adds those that are already queued.
+func (r *messageReader) Read(buffer []byte) (length int, err error) {
+	for length < len(buffer) {
+		if len(r.unreadBytes) == 0 {
+			if length > 0 && len(r.messages) == 0 {
+				break
+			}
+			if isOpen := r.receiveMessage(); !isOpen {
+				return 0, io.EOF
 			}
 		}
-		extendDeadline() // For the chunk that ends the response.
-	})
+		copiedLength := copy(buffer[length:], r.unreadBytes)
+		r.unreadBytes = r.unreadBytes[copiedLength:]
+		length += copiedLength
+	}
+	return length, nil
+}
+
+// receiveMessage extends the write deadline for the message, or for the chunk that ends the response.
+func (r *messageReader) receiveMessage() (isOpen bool) {
+	r.unreadBytes, isOpen = <-r.messages
+	_ = r.connection.SetWriteDeadline(time.Now().Add(streamWriteTimeout)) // The write reports a closed connection.
+	return isOpen
+}
+
+func (r *messageReader) Close() error {
+	r.onClose()
+	return nil
 }
