@@ -73,7 +73,7 @@ func TestGiverReplacesTheirOwnAbandonedCheckout(t *testing.T) {
 	assert.Equal(t, 1, f.getPublicRegistry().Items[0].Reserved)
 }
 
-func TestCheckoutOfAnotherItemReleasesNothing(t *testing.T) {
+func TestCheckoutOfAnotherItemReleasesNoUnitOfThisOne(t *testing.T) {
 	t.Parallel()
 	f := startWithRegistry(t)
 	otherCheckout := f.startPurchase(apiclient.JSON{"itemId": f.Host.CreateRegistryItem(f.Event, nil).ID})

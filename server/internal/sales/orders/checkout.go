@@ -21,7 +21,7 @@ func (s *Service) OpenOrder(tx *gorm.DB, order Order, payment payments.Payment, 
 	if payment.AmountKobo == 0 {
 		return nil
 	}
-	return s.reserveUnits(tx, payment.ID, order.listUnits(), previousPaymentID)
+	return s.reserveUnits(tx, payment, order.listUnits(), previousPaymentID)
 }
 
 // placeOrderSQL is one statement, because a ticket order runs it with its event's guest list locked.

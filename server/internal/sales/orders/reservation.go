@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ariya/internal/finance/payments"
 	"ariya/internal/platform/database"
 	"ariya/internal/sales/stock"
 )
@@ -23,13 +24,13 @@ type stockReservation struct {
 	ExpiresAt time.Time
 }
 
-func (s *Service) reserveUnits(tx *gorm.DB, paymentID uuid.UUID, units stock.Units, previousPaymentID *uuid.UUID) error {
-	previous, isReplaceable, err := s.lockReplaceableReservation(tx, previousPaymentID, units)
+func (s *Service) reserveUnits(tx *gorm.DB, payment payments.Payment, units stock.Units, previousPaymentID *uuid.UUID) error {
+	previous, isReplaceable, err := s.lockReplaceableReservation(tx, previousPaymentID, payment)
 	if err != nil {
 		return err
 	}
 	reservation := stockReservation{
-		PaymentID: paymentID, Units: units, Holder: s.identifyHolder(tx), ExpiresAt: s.Clock.Now().Add(stock.ReservationDuration),
+		PaymentID: payment.ID, Units: units, Holder: s.identifyHolder(tx), ExpiresAt: s.Clock.Now().Add(stock.ReservationDuration),
 	}
 	change := stock.Change{Reserve: units}
 	if isReplaceable {
@@ -66,18 +67,18 @@ func lockReservation(tx *gorm.DB, paymentID uuid.UUID) (reservation stockReserva
 	return reservation, result.RowsAffected == 1, result.Error
 }
 
-// lockReplaceableReservation is lockReservation for a reservation that shares a stock with units,
-// and whose payment is not in progress. paymentID may be nil.
-func (s *Service) lockReplaceableReservation(tx *gorm.DB, paymentID *uuid.UUID, units stock.Units) (stockReservation, bool, error) {
+// lockReplaceableReservation is lockReservation for a reservation whose payment has the event and the kind of replacement,
+// and is not in progress. paymentID may be nil.
+func (s *Service) lockReplaceableReservation(tx *gorm.DB, paymentID *uuid.UUID, replacement payments.Payment) (stockReservation, bool, error) {
 	if paymentID == nil {
 		return stockReservation{}, false, nil
 	}
 	reservation, isFound, err := lockReservation(tx, *paymentID)
-	if !isFound || !reservation.Units.Overlaps(units) {
+	if !isFound {
 		return stockReservation{}, false, err
 	}
 	payment, err := s.Payments.GetPayment(tx, reservation.PaymentID)
-	return reservation, !payment.IsInProgress(), err
+	return reservation, payment.EventID == replacement.EventID && payment.Kind == replacement.Kind && !payment.IsInProgress(), err
 }
 
 // ReleaseReservation ends the reservation of a checkout, if it still has one.

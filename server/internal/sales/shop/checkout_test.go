@@ -88,6 +88,26 @@ func TestChangedBasketReplacesTheBuyersReservation(t *testing.T) {
 	assert.Equal(t, []int{10, 0}, database.MapRows(f.ListVariants(), func(variant api.ProductVariant) int { return variant.Reserved }))
 }
 
+func TestBasketOfOtherVariantsReplacesTheBuyersReservation(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithShop(t)
+	abandoned := f.StartOrder(apiclient.JSON{"lines": apiclient.BuildBasket(f.Product, 2)})
+
+	f.StartOrder(apiclient.JSON{"lines": apiclient.BuildBasket(f.Product, 0, 1), "previousPaymentId": abandoned.PaymentID})
+
+	assert.Zero(t, f.ListVariants()[0].Reserved)
+}
+
+func TestTicketOrderLeavesTheBuyersBasketReserved(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithShop(t)
+	abandoned := f.StartOrder(nil)
+
+	f.Public.OrderTickets(f.Host.CreateTicketTier(f.Event, nil), apiclient.JSON{"previousPaymentId": abandoned.PaymentID})
+
+	assert.Equal(t, 2, f.ListVariants()[0].Reserved)
+}
+
 func TestInvalidOrderIsRefusedAtItsField(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithShop(t)

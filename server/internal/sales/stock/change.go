@@ -21,16 +21,6 @@ const ReservationDuration = 35 * time.Minute
 // Units is a number of units by stock id.
 type Units map[uuid.UUID]int
 
-// Overlaps reports whether u and other have a stock in common.
-func (u Units) Overlaps(other Units) bool {
-	for stockID := range u {
-		if other[stockID] > 0 {
-			return true
-		}
-	}
-	return false
-}
-
 // Change moves units into and out of the reserved and sold counts.
 type Change struct {
 	Reserve, Release Units
