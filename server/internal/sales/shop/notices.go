@@ -62,23 +62,26 @@ func (s *Service) queueNotice(tx *gorm.DB, orderID uuid.UUID, kind noticeKind) e
 	return storeNotices(tx, orderNotice{OrderID: orderID, Kind: kind, DueAt: s.Clock.Now()})
 }
 
-// queueCollectionNotices runs before terms are stored in place of previous. An order whose details end up the same gets no message.
-func (s *Service) queueCollectionNotices(tx *gorm.DB, eventID uuid.UUID, previous, terms Terms) error {
-	if terms.CollectionAddress == previous.CollectionAddress && terms.CollectionTimes == previous.CollectionTimes {
+// queueCollectionNotices runs before changes are applied to current. It reads every uncollected order, so it does not share
+// the edit's transaction, whose locks buyers need. If the edit fails, the details stay the same and no message is sent.
+func (s *Service) queueCollectionNotices(ctx context.Context, eventID uuid.UUID, current Terms, changes termChanges) error {
+	if !changes.altersCollection(current) {
 		return nil
 	}
-	var uncollected []Order
-	err := SelectPlacedOrders(tx, eventID).Where("orders.status IN ('owing', 'paid') AND orders.collected_at IS NULL").Order("orders.id").Find(&uncollected).Error
-	if err != nil {
-		return fmt.Errorf("list uncollected orders of event %s: %w", eventID, err)
-	}
-	describe, err := newCollectionDescriber(tx, eventID)
-	if err != nil {
-		return err
-	}
-	return storeNotices(tx, database.MapRows(uncollected, func(order Order) orderNotice {
-		return orderNotice{OrderID: order.ID, Kind: noticeCollection, DueAt: s.Clock.Now().Add(collectionNoticeDelay), KnownCollection: describe(order)}
-	})...)
+	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		var uncollected []Order
+		err := SelectPlacedOrders(tx, eventID).Where("orders.status IN ('owing', 'paid') AND orders.collected_at IS NULL").Order("orders.id").Find(&uncollected).Error
+		if err != nil {
+			return fmt.Errorf("list uncollected orders of event %s: %w", eventID, err)
+		}
+		describe, err := newCollectionDescriber(tx, eventID)
+		if err != nil {
+			return err
+		}
+		return storeNotices(tx, database.MapRows(uncollected, func(order Order) orderNotice {
+			return orderNotice{OrderID: order.ID, Kind: noticeCollection, DueAt: s.Clock.Now().Add(collectionNoticeDelay), KnownCollection: describe(order)}
+		})...)
+	})
 }
 
 // newCollectionDescriber returns describeCollection for the event's current products and settings.

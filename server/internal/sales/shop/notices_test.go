@@ -1,11 +1,14 @@
 package shop_test
 
 import (
+	"net/http"
 	"strings"
+	"sync"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"ariya/dev/apiclient"
 	"ariya/dev/testserver"
@@ -155,4 +158,36 @@ func TestCollectionDetailsOfAProductReachOnlyItsBuyers(t *testing.T) {
 	bodies := listBuyerMessages(f, collectionUpdateText)
 	assert.Len(t, bodies, 1)
 	assert.Contains(t, bodies[0], "order 1002: Balogun Market.")
+}
+
+func TestRefusedEditOfTheCollectionDetailsSendsNothing(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithShop(t)
+	f.Host.UpdateShopSettings(f.Event, apiclient.JSON{"collectionTimes": "Saturdays"})
+	addUnpaidOrder(f, nil)
+
+	f.Host.Patch(apiclient.BuildProductPath(f.Product), apiclient.JSON{"collectionTimes": "Sundays", "name": " "}).RequireError(http.StatusBadRequest)
+	f.Clock.Advance(10 * time.Minute)
+
+	assert.Empty(t, listBuyerMessages(f, collectionUpdateText))
+}
+
+func TestQueueingCollectionNoticesHoldsNoLockThatBuyersNeed(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithShop(t)
+	f.WaitForMessage(*addUnpaidOrder(f, nil).BuyerPhone)
+
+	for _, path := range []string{f.BuildPath("/shop"), apiclient.BuildProductPath(f.Product)} {
+		blocker := f.DB.Begin()
+		require.NoError(t, blocker.Exec("LOCK TABLE order_notices IN SHARE MODE").Error)
+		var editing sync.WaitGroup
+		editing.Go(func() { f.Host.Patch(path, apiclient.JSON{"collectionTimes": "Sundays"}) })
+		f.WaitUntil("the edit waits for order_notices", func() bool {
+			return f.DB.Exec("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'").RowsAffected > 0
+		})
+
+		assert.NoError(t, blocker.Exec("SELECT FROM events, products FOR SHARE NOWAIT").Error, path)
+		blocker.Rollback()
+		editing.Wait()
+	}
 }

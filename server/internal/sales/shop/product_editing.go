@@ -68,8 +68,14 @@ func (s *Service) checkProductLimit(tx *gorm.DB, eventID uuid.UUID) error {
 
 // UpdateProduct changes the fields and variants that changes sets. A new name or price applies to later orders only.
 func (s *Service) UpdateProduct(ctx context.Context, eventID, productID uuid.UUID, changes api.ProductChanges) (Product, error) {
-	var product Product
-	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
+	product, err := getProduct(s.DB.WithContext(ctx), eventID, productID)
+	if err != nil {
+		return Product{}, err
+	}
+	if err := s.queueCollectionNotices(ctx, eventID, product.Terms, toTermChanges(changes)); err != nil {
+		return Product{}, err
+	}
+	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
 		if product, err = lockProduct(tx, eventID, productID); err != nil {
 			return err
 		}
@@ -79,6 +85,12 @@ func (s *Service) UpdateProduct(ctx context.Context, eventID, productID uuid.UUI
 	return product, err
 }
 
+func toTermChanges(changes api.ProductChanges) termChanges {
+	return termChanges{
+		deadline: changes.OrderDeadline, clearDeadline: changes.ClearOrderDeadline, address: changes.CollectionAddress, times: changes.CollectionTimes,
+	}
+}
+
 func (s *Service) saveChanges(tx *gorm.DB, product Product, changes api.ProductChanges) (saved Product, err error) {
 	product.Name = text.CleanLine(optional.GetOr(changes.Name, product.Name))
 	product.Description = text.CleanLine(optional.GetOr(changes.Description, product.Description))
@@ -86,14 +98,7 @@ func (s *Service) saveChanges(tx *gorm.DB, product Product, changes api.ProductC
 	if product.Name == "" {
 		return Product{}, apperror.InvalidField("name", "The name is required.")
 	}
-	previousTerms := product.Terms
-	product.Terms, err = product.applyChanges(termChanges{
-		deadline: changes.OrderDeadline, clearDeadline: changes.ClearOrderDeadline, address: changes.CollectionAddress, times: changes.CollectionTimes,
-	})
-	if err != nil {
-		return Product{}, err
-	}
-	if err := s.queueCollectionNotices(tx, product.EventID, previousTerms, product.Terms); err != nil {
+	if product.Terms, err = product.applyChanges(toTermChanges(changes)); err != nil {
 		return Product{}, err
 	}
 	if changes.ImageID != nil {

@@ -44,6 +44,11 @@ type termChanges struct {
 	address, times *string
 }
 
+func (c termChanges) altersCollection(current Terms) bool {
+	return optional.GetOr(c.address, current.CollectionAddress) != current.CollectionAddress ||
+		optional.GetOr(c.times, current.CollectionTimes) != current.CollectionTimes
+}
+
 func (t Terms) applyChanges(changes termChanges) (Terms, error) {
 	// PostgreSQL stores extreme years that JSON cannot encode.
 	if changes.deadline != nil && (changes.deadline.Year() < 2000 || changes.deadline.Year() > 2100) {
@@ -85,8 +90,17 @@ func GetSettings(db *gorm.DB, eventID uuid.UUID) (Settings, error) {
 
 // UpdateSettings changes the fields that changes sets.
 func (s *Service) UpdateSettings(ctx context.Context, eventID uuid.UUID, changes api.ShopSettingsChanges) (Settings, error) {
-	var settings Settings
-	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
+	settings, err := GetSettings(s.DB.WithContext(ctx), eventID)
+	if err != nil {
+		return Settings{}, err
+	}
+	changedTerms := termChanges{
+		deadline: changes.OrderDeadline, clearDeadline: changes.ClearOrderDeadline, address: changes.CollectionAddress, times: changes.CollectionTimes,
+	}
+	if err := s.queueCollectionNotices(ctx, eventID, settings.Terms, changedTerms); err != nil {
+		return Settings{}, err
+	}
+	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (err error) {
 		if _, err := s.Events.LockEvent(tx, eventID); err != nil {
 			return err
 		}
@@ -95,14 +109,7 @@ func (s *Service) UpdateSettings(ctx context.Context, eventID uuid.UUID, changes
 		}
 		settings.AllowsPartPayment = optional.GetOr(changes.AllowsPartPayment, settings.AllowsPartPayment)
 		settings.MinPaymentPercent = optional.GetOr(changes.MinPaymentPercent, settings.MinPaymentPercent)
-		previousTerms := settings.Terms
-		settings.Terms, err = settings.applyChanges(termChanges{
-			deadline: changes.OrderDeadline, clearDeadline: changes.ClearOrderDeadline, address: changes.CollectionAddress, times: changes.CollectionTimes,
-		})
-		if err != nil {
-			return err
-		}
-		if err := s.queueCollectionNotices(tx, eventID, previousTerms, settings.Terms); err != nil {
+		if settings.Terms, err = settings.applyChanges(changedTerms); err != nil {
 			return err
 		}
 		return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&settings).Error
