@@ -3,7 +3,7 @@ import {expectAccessible} from './support/accessibility';
 import {createPhoneNumber, waitForMessage} from './support/api';
 import {pressButton} from './support/app';
 import {payOnWeb} from './support/payments';
-import {createShop, fillBasket, orderOnWeb} from './support/shop';
+import {chooseProducts, createShop, fillBasket, orderOnWeb} from './support/shop';
 
 test('a buyer who leaves Paystack finds their basket, changes it and pays', async ({page}) => {
   const {host, event, shopUrl} = await createShop();
@@ -27,6 +27,22 @@ test('a buyer who leaves Paystack finds their basket, changes it and pays', asyn
   await waitForMessage(buyerPhone, /Order 1001 is confirmed/);
   const {items} = await host.get(`/events/${event.id}/products`);
   expect(items[0].variants[0]).toMatchObject({sold: 1, reserved: 0});
+});
+
+test('a basket changes without the network, and keeps the change', async ({page, context}) => {
+  await page.goto((await createShop()).shopUrl);
+  await chooseProducts(page);
+  await pressButton(page, /^Basket · 3 items/);
+  await page.waitForURL(/basket=/);
+  await fillBasket(page, {buyerPhone: createPhoneNumber(), partAmount: '80,000'});
+
+  await context.setOffline(true);
+  await pressButton(page, 'Add one Cord lace, Indigo');
+  await expect(page.getByText('At least ₦73,500. Pay the other ₦67,000')).toBeVisible();
+  await context.setOffline(false);
+  await pressButton(page, 'Remove one Aso-oke gele, Gold');
+
+  await expect(page.getByText('At least ₦67,500. Pay the other ₦55,000')).toBeVisible();
 });
 
 test.describe('without JavaScript', () => {

@@ -85,6 +85,11 @@ func (row basketRow) EncodeChange(step int) string {
 	return encodeLine(api.BasketLine{VariantID: row.VariantID, Quantity: min(row.Quantity+step, row.Variant.MaxOrderQuantity)})
 }
 
+// EncodeVariantID returns the id as a selection holds it.
+func (row basketRow) EncodeVariantID() string {
+	return encodeVariantID(row.VariantID)
+}
+
 // describeShortage lets the basket show every line's problem at once, whereas a checkout is refused for the first.
 func (row basketRow) describeShortage() string {
 	switch maxQuantity := row.Variant.MaxOrderQuantity; {

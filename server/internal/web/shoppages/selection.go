@@ -1,6 +1,7 @@
 package shoppages
 
 import (
+	"encoding/hex"
 	"fmt"
 	"slices"
 	"strconv"
@@ -37,7 +38,12 @@ func parseLine(encoded string) (line api.BasketLine, isValid bool) {
 }
 
 func encodeLine(line api.BasketLine) string {
-	return fmt.Sprintf("%s_%d", line.VariantID, line.Quantity)
+	return fmt.Sprintf("%s_%d", encodeVariantID(line.VariantID), line.Quantity)
+}
+
+// encodeVariantID omits the hyphens, so that the longest basket fits the draft cookie.
+func encodeVariantID(variantID uuid.UUID) string {
+	return hex.EncodeToString(variantID[:])
 }
 
 // Encode is the inverse of parseSelection.

@@ -102,7 +102,7 @@ func (s Site) SaveDraft(c fiber.Ctx, paymentID *uuid.UUID) {
 	for name, value := range c.Request().PostArgs().All() {
 		fields[string(name)] = string(value)
 	}
-	delete(fields, "idempotencyKey")
+	maps.DeleteFunc(fields, func(name, _ string) bool { return name == "idempotencyKey" || name == "prices" })
 	if fields["anonymous"] != "" {
 		delete(fields, "displayName")
 	}

@@ -1,4 +1,4 @@
-// Adds chips, steppers and a running total to the products, and a part payment's amount to the basket's button.
+// Adds chips, steppers and a running total to the products, and changes a basket without a request.
 // Both pages also work without it.
 const wholeNairaPattern = /^₦?(\d{1,3}(,\d{3})*|\d+)$/;
 
@@ -75,24 +75,79 @@ function enhanceProductsForm(form) {
   renderForm();
 }
 
-function enhancePaymentChoice(choice) {
-  const amountInput = document.getElementById('part-amount');
+/** The minimum follows shop.ComputeMinFirstPayment, which the checkout enforces. */
+function renderPartPayment(choice, totalKobo) {
+  const minNaira = Math.max(Math.ceil((totalKobo * choice.dataset.minPercent) / 10000), 100);
+  // The server also reads other spellings, such as 60k, for which the labels stay general.
+  const amount = document.getElementById('part-amount').value.trim();
+  const amountKobo = wholeNairaPattern.test(amount) ? amount.replace(/\D/g, '') * 100 : 0;
+  const remainingKobo = totalKobo - amountKobo;
+  document.getElementById('part-minimum').textContent = formatNaira(minNaira * 100);
+  choice.querySelector('.part-label').textContent = amountKobo
+    ? formatNaira(amountKobo)
+    : 'part now';
+  document.getElementById('part-remainder').textContent =
+    amountKobo && remainingKobo > 0 ? `the other ${formatNaira(remainingKobo)}` : 'the rest';
+}
 
-  function renderAmounts() {
-    // The server also reads other spellings, such as 60k, for which the labels stay general.
-    const amount = amountInput.value.trim();
-    const amountKobo = wholeNairaPattern.test(amount) ? amount.replace(/\D/g, '') * 100 : 0;
-    const remainingKobo = choice.dataset.totalKobo - amountKobo;
-    choice.querySelector('.part-label').textContent = amountKobo
-      ? formatNaira(amountKobo)
-      : 'part now';
-    document.getElementById('part-remainder').textContent =
-      amountKobo && remainingKobo > 0 ? `the other ${formatNaira(remainingKobo)}` : 'the rest';
+/** Removing `line`, or changing one that shows a refusal, still submits the form. */
+function enhanceBasketLine(line, onChange) {
+  const [removeButton, addButton] = line.querySelectorAll('.stepper button');
+  if (line.querySelector('[role="alert"]')) {
+    return;
   }
 
-  amountInput.addEventListener('input', renderAmounts);
+  function changeQuantity(event, step) {
+    const quantity = Number(line.dataset.quantity) + step;
+    if (quantity === 0) {
+      removeButton.value = `${line.dataset.variantId}_0`;
+      return;
+    }
+    event.preventDefault();
+    line.dataset.quantity = quantity;
+    line.querySelector('.stepper b').textContent = quantity;
+    line.querySelector('[data-line-total]').textContent = formatNaira(
+      quantity * line.dataset.priceKobo,
+    );
+    addButton.disabled = quantity === Number(line.dataset.maxQuantity);
+    onChange();
+  }
+
+  removeButton.addEventListener('click', event => changeQuantity(event, -1));
+  addButton.addEventListener('click', event => changeQuantity(event, 1));
+}
+
+function enhanceBasket(form) {
+  const lines = Array.from(form.querySelectorAll('[data-variant-id]'));
+
+  function renderAmounts() {
+    const totalKobo = lines.reduce(
+      (sum, {dataset}) => sum + dataset.quantity * dataset.priceKobo,
+      0,
+    );
+    form
+      .querySelectorAll('[data-total]')
+      .forEach(label => (label.textContent = formatNaira(totalKobo)));
+    form
+      .querySelectorAll('.payment-choice')
+      .forEach(choice => renderPartPayment(choice, totalKobo));
+  }
+
+  /** The form posts to the page's URL, from which the server reads the lines. */
+  function applyQuantities() {
+    const selection = lines
+      .map(({dataset}) => `${dataset.variantId}_${dataset.quantity}`)
+      .join('.');
+    history.replaceState(null, '', `?basket=${selection}`);
+    form.elements.selection.value = selection;
+    form.querySelector('.basket-header a').search = `?selection=${selection}`;
+    renderAmounts();
+  }
+
+  lines.forEach(line => enhanceBasketLine(line, applyQuantities));
+  form.addEventListener('input', renderAmounts);
   renderAmounts();
 }
 
 document.querySelectorAll('.products').forEach(enhanceProductsForm);
-document.querySelectorAll('.payment-choice').forEach(enhancePaymentChoice);
+document.querySelectorAll('.basket').forEach(enhanceBasket);

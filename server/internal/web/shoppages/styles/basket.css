@@ -8,7 +8,7 @@
 .item .button { width: auto; min-height: 44px; font-size: 0.875rem; }
 
 .payment-choice > .field, .payment-choice > .pay-bar { position: static; width: 100%; margin: 16px 0 0; padding: 0; }
-.full-label, .part-label { display: none; }
+.payment-choice .full-label, .part-label { display: none; }
 
 /* Opera Mini does not restyle a page when a radio is checked, so it shows the radios, the field and a button without an amount. */
 @supports (display: grid) {

@@ -1,4 +1,5 @@
 {{define "styles"}}{{inlineStyle "order"}}{{inlineStyle "shop"}}{{inlineStyle "basket"}}{{end}}
+{{define "head"}}<script type="module" src="{{buildAssetURL "shop.js"}}"></script>{{end}}
 
 {{define "content"}}
 <main class="page">
@@ -15,11 +16,11 @@
     <input type="hidden" name="selection" value="{{.Selection.Encode}}">
     <input type="hidden" name="prices" value="{{.EncodePrices}}">
     <ul class="items">{{range .Rows}}{{template "basketRow" .}}{{end}}</ul>
-    <p class="basket-total"><b>Total</b><span class="amount">{{formatNaira .TotalKobo}}</span></p>
+    <p class="basket-total"><b>Total</b><span class="amount" data-total>{{formatNaira .TotalKobo}}</span></p>
     {{- range .BuyerFields}}{{template "inputField" .}}{{end}}
     {{- template "companyField" .CompanyField}}
     {{- if .AcceptsBuyer}}
-    {{- if .MinPartKobo}}{{template "paymentChoice" .}}{{else}}{{template "payBar" (print "Pay " (formatNaira .TotalKobo))}}{{end}}
+    {{- if .MinPartKobo}}{{template "paymentChoice" .}}{{else}}{{template "basketPayBar" .}}{{end}}
     {{- end}}
   </form>
   {{- end}}
@@ -28,17 +29,17 @@
 {{end}}
 
 {{define "basketRow"}}
-<li>
+<li data-variant-id="{{.EncodeVariantID}}" data-quantity="{{.Quantity}}" data-max-quantity="{{.Variant.MaxOrderQuantity}}" data-price-kobo="{{.Variant.PriceKobo}}">
   <div class="item">
     {{template "productPhoto" .Product.ImageURL}}
     <p>
       <b>{{or .Product.Name "An item you chose"}}</b>
-      <span class="secondary">{{with .Variant.Name}}{{.}} · {{end}}{{with .ComputeTotalKobo}}{{formatNaira .}}{{end}}</span>
+      <span class="secondary">{{with .Variant.Name}}{{.}} · {{end}}{{with .ComputeTotalKobo}}<span data-line-total>{{formatNaira .}}</span>{{end}}</span>
     </p>
     {{- if .Variant.MaxOrderQuantity}}
     <div class="stepper">
       <button name="change" value="{{.EncodeChange -1}}" aria-label="Remove one {{.FormatName}}">{{inlineIcon "minus"}}</button>
-      <b>{{.Quantity}}</b>
+      <b aria-live="polite">{{.Quantity}}</b>
       <button name="change" value="{{.EncodeChange 1}}" aria-label="Add one {{.FormatName}}"{{if ge .Quantity .Variant.MaxOrderQuantity}} disabled{{end}}>{{inlineIcon "plus"}}</button>
     </div>
     {{- else}}
@@ -50,17 +51,20 @@
 {{end}}
 
 {{define "paymentChoice"}}
-<div class="payment-choice" data-total-kobo="{{.TotalKobo}}">
+<div class="payment-choice" data-min-percent="{{.Settings.MinPaymentPercent}}">
   <input class="visually-hidden" type="radio" name="payment" value="full" id="pay-full"{{if not .PaysPart}} checked{{end}}><label class="segment" for="pay-full"><span>Pay in full</span></label>
   <input class="visually-hidden" type="radio" name="payment" value="part" id="pay-part"{{if .PaysPart}} checked{{end}}><label class="segment" for="pay-part"><span>Pay part now</span></label>
   <div class="field">
     {{template "partAmountInput" .PartAmount}}
-    <p class="caption">At least {{formatNaira .MinPartKobo}}. Pay <span id="part-remainder">the rest</span> before you collect.</p>
+    <p class="caption">At least <span id="part-minimum">{{formatNaira .MinPartKobo}}</span>. Pay <span id="part-remainder">the rest</span> before you collect.</p>
   </div>
-  <div class="pay-bar">
-    <p class="caption">{{inlineIcon "lock"}} Secure payment with Paystack</p>
-    <button class="button"><span>Pay <span class="full-label">{{formatNaira .TotalKobo}}</span><span class="part-label">part now</span></span></button>
-  </div>
+  {{template "basketPayBar" .}}
 </div>
-<script type="module" src="{{buildAssetURL "shop.js"}}"></script>
+{{end}}
+
+{{define "basketPayBar"}}
+<div class="pay-bar">
+  <p class="caption">{{inlineIcon "lock"}} Secure payment with Paystack</p>
+  <button class="button"><span>Pay <span class="full-label" data-total>{{formatNaira .TotalKobo}}</span>{{if .MinPartKobo}}<span class="part-label">part now</span>{{end}}</span></button>
+</div>
 {{end}}

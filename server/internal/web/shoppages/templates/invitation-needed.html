@@ -3,7 +3,8 @@
   <div class="state">
     <img src="{{buildAssetURL "illustration-gifts.svg"}}" alt="" width="260" height="200">
     <h1 class="display-small">{{.Title}}</h1>
-    <p class="secondary">This link doesn’t open a public shop. If you’re invited, open your invitation and tap Shop. If you don’t have one, ask your host.</p>
+    <p class="secondary">This shop is only for the event’s guests, or is no longer there. Find your own invitation link in your WhatsApp, SMS or email, and open the shop from that page.</p>
+    <p class="secondary">Can’t find it? Ask your host to send it again, or to add your order for you.</p>
   </div>
   <footer class="page-footer">{{template "wordmark"}}</footer>
 </main>
