@@ -70,19 +70,13 @@ END $$;
 -- +goose StatementEnd
 
 -- These are row triggers, because their conditions spare ticket and registry orders a function call.
--- Creating them blocks writers until the commit, so the backfill counts each row once.
+-- No earlier release stored a numbered order or a recorded payment, so both tables start empty.
 CREATE TRIGGER update_totals_on_insert AFTER INSERT ON orders FOR EACH ROW WHEN (NEW.number IS NOT NULL) EXECUTE FUNCTION update_order_totals();
 CREATE TRIGGER update_totals_on_update AFTER UPDATE ON orders FOR EACH ROW
     WHEN (NEW.number IS NOT NULL AND (OLD.number, OLD.status, OLD.collected_at, OLD.total_kobo, OLD.paid_kobo)
                     IS DISTINCT FROM (NEW.number, NEW.status, NEW.collected_at, NEW.total_kobo, NEW.paid_kobo))
     EXECUTE FUNCTION update_order_totals();
 CREATE TRIGGER update_totals AFTER INSERT OR UPDATE ON order_payments FOR EACH ROW WHEN (NEW.method <> 'online') EXECUTE FUNCTION update_recorded_totals();
-
-INSERT INTO order_totals (event_id, status, is_collected, order_count, total_kobo, paid_kobo)
-SELECT event_id, status, collected_at IS NOT NULL, count(*), sum(total_kobo), sum(paid_kobo) FROM orders WHERE number IS NOT NULL GROUP BY 1, 2, 3;
-INSERT INTO recorded_totals (event_id, method, kept_kobo, hand_back_kobo)
-SELECT event_id, method, sum(kept_kobo), sum(compute_hand_back_kobo(order_payments))
-FROM order_payments JOIN orders ON orders.id = order_id WHERE method <> 'online' GROUP BY event_id, method;
 
 -- +goose Down
 DROP FUNCTION update_recorded_totals, compute_hand_back_kobo, update_order_totals, add_order_to_totals CASCADE;
