@@ -6,7 +6,7 @@ import {fillField, getButton, getText, openApp, openTile, pressButton} from '../
 import {openClosingAccount} from '../support/closingAccount';
 import {addAcceptedGuest} from '../support/guests';
 import {openLinkInApp} from '../support/inviteLinks';
-import {payCheckout, payInApp} from '../support/payments';
+import {payCheckout, payInApp, payOnWeb} from '../support/payments';
 import {decodeQrCode} from '../support/qrCode';
 import {openAsInvitedGuest} from '../support/tickets';
 import {
@@ -155,6 +155,18 @@ test('an order from its link, offline and cancelled', async ({page}) => {
   await pressButton(page, /Order 1001/);
   await getText(page, /^The host returns/).waitFor();
   await captureScreen(page, 'shopping-order-cancelled');
+});
+
+test('an order without a sign-in', async ({page}) => {
+  const {order} = await addLaceOrder(await createAsoEbiShop(), 1);
+  await openLinkInApp(page, {url: order.orderUrl});
+  await getText(page, /^Sign in and open/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'shopping-order-signed-out');
+
+  const browserPage = page.context().waitForEvent('page');
+  await pressButton(page, 'Pay the ₦45,000 balance');
+  await payOnWeb(await browserPage);
+  await expect((await browserPage).getByText('Paid', {exact: true})).toBeVisible();
 });
 
 test('shop money in the reports', async ({page}) => {

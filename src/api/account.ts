@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {useCurrentUser, useDevice, useSession} from '../context/services';
+import {removeBaskets} from '../db/baskets';
 import {openOwnPaymentIds} from '../db/ownPaymentIds';
 import {removePendingPayments} from '../db/pendingPayments';
 import {openRememberedGiver} from '../db/rememberedGiver';
@@ -32,6 +33,7 @@ export function useDeleteAccount() {
     await endSession();
     await Promise.all([
       openOwnPaymentIds(secureStorage, userId).removeAll(),
+      removeBaskets(storage, userId),
       removePendingPayments(storage, userId),
       openRememberedGiver(storage, userId).remove(),
       openSavedDiscount(secureStorage, userId).remove(),

@@ -28,6 +28,10 @@ export function usePayBalance(token: string) {
   );
 }
 
+export function useOrderByToken(token: string, isEnabled = true) {
+  return useApiQuery('/shop-orders/{token}', {path: {token}}, {enabled: isEnabled});
+}
+
 /** Either secret opens an order. */
 export type OrderKey = {token: string} | {paymentId: string};
 
@@ -43,7 +47,7 @@ export type BuyerOrder = OrderCopy &
 export function useBuyerOrder(orderKey: OrderKey): ReadResult<BuyerOrder> & {isSaved: boolean} {
   const isToken = 'token' in orderKey;
   const key = isToken ? orderKey.token : orderKey.paymentId;
-  const tokenQuery = useApiQuery('/shop-orders/{token}', {path: {token: key}}, {enabled: isToken});
+  const tokenQuery = useOrderByToken(key, isToken);
   const paymentQuery = useApiQuery(
     '/payments/{id}/shop-order',
     {path: {id: key}},

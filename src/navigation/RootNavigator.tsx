@@ -23,7 +23,7 @@ import {roundScreens} from '../screens/Rounds/routes';
 import {scannerScreens} from '../screens/Scanner/routes';
 import {sessionScreens} from '../screens/Sessions/routes';
 import {shopScreens} from '../screens/Shop/routes';
-import {shoppingScreens} from '../screens/Shopping/routes';
+import {shoppingScreens, signedOutOrderScreen} from '../screens/Shopping/routes';
 import {sprayScreens} from '../screens/Spray/routes';
 import {staffScreens} from '../screens/Staff/routes';
 import {tableScreens} from '../screens/Tables/routes';
@@ -81,6 +81,7 @@ function renderAccountScreens(user: Schemas['User'] | undefined) {
     <>
       {signInScreens}
       {signedOutInviteLinkScreens}
+      {signedOutOrderScreen}
     </>
   );
 }

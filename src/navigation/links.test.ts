@@ -14,3 +14,9 @@ test.each([
 test.each(['/s/slug/shop', '/g/token/shop', '/e/event-1/shop/basket'])('%s opens nothing', path => {
   expect(parseLink(`https://ariya.example${path}`, signedIn)).toBeUndefined();
 });
+
+test('an order opens without a sign-in', () => {
+  const action = parseLink('ariya://o/token', {isSignedIn: false, isUsher: false});
+
+  expect(action.payload).toEqual({name: 'SignedOutOrder', params: {token: 'token'}});
+});

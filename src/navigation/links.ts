@@ -20,7 +20,7 @@ export function parseLink(
   if (pageType === 'g') {
     return StackActions.push('JoinGate', {token: id});
   }
-  if (isUsher || (!isSignedIn && pageType !== 'j')) {
+  if (isUsher || (!isSignedIn && pageType !== 'j' && pageType !== 'o')) {
     return undefined;
   }
   switch (pageType) {
@@ -39,7 +39,7 @@ export function parseLink(
     case 'i/shop':
       return StackActions.push('InvitationShop', {token: id});
     case 'o':
-      return StackActions.push('BuyerOrder', {token: id});
+      return StackActions.push(isSignedIn ? 'BuyerOrder' : 'SignedOutOrder', {token: id});
     case 't':
       return StackActions.push('EventDashboard', {eventId: id});
     default:
@@ -49,7 +49,7 @@ export function parseLink(
 
 /**
  * Opens the link that the app received. A gate link opens at once. Any other waits until an usher
- * has left and, unless it is an invite link, for sign-in.
+ * has left and, unless it is an invite link or an order, for sign-in.
  */
 export function useIncomingLink(): void {
   const navigation = useNavigation();

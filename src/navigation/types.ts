@@ -124,6 +124,7 @@ export type StackRoutes = {
   Shopping: {eventId: string; inviteToken?: string};
   InvitationShop: {token: string};
   BuyerOrder: OrderKey;
+  SignedOutOrder: {token: string};
 
   SpraySetup: {eventId: string};
   /** A new `previousPaymentId` clears the form for the next spray. */

@@ -11,6 +11,7 @@ import {DividedRows} from '../../../components/layout/Divider';
 import {useOverlay} from '../../../components/overlays/useOverlay';
 import {Text} from '../../../components/text/Text';
 import {useCurrentUser} from '../../../context/services';
+import type {BasketValues} from '../../../db/baskets';
 import {formatNaira, parseNaira, requireKobo} from '../../../utils/money';
 import {CompanyField} from '../../Checkout/CompanyField';
 import {CheckoutSheet} from '../CheckoutSheet';
@@ -18,7 +19,7 @@ import {PartAmountField} from '../PartAmountField';
 import {computeMinFirstPayment} from '../partPayment';
 import type {BasketLine} from './basket';
 import {BasketLineRow} from './BasketLineRow';
-import type {Basket, BasketValues} from './useBasket';
+import type {Basket} from './useBasket';
 
 const plans = ['full', 'part'] as const;
 

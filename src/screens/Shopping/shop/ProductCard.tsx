@@ -15,7 +15,7 @@ import {joinDetails} from '../../../utils/text';
 import {useIsLargeText} from '../../../utils/useIsLargeText';
 import {formatItemName} from '../../Shop/orderLabels';
 import {describeDeadline, formatCollectionTitle} from '../termLabels';
-import type {ShopItem} from './basket';
+import {listItems, type ShopItem} from './basket';
 import {ProductPhoto} from './ProductPhoto';
 import type {Basket} from './useBasket';
 
@@ -31,7 +31,7 @@ export function ProductCard({product, basket, canOrder}: ProductCardProps) {
   const {t} = useTranslation();
   const isLargeText = useIsLargeText();
   const [selectedId, setSelectedId] = useState<string>();
-  const items = basket.listItems(product);
+  const items = listItems(product);
   const selected =
     items.find(item => item.variantId === selectedId) ??
     items.find(item => item.maxQuantity > 0) ??

@@ -195,7 +195,7 @@ describe('a checkout that was abandoned with the last unit', () => {
     const app = await renderShop();
     await openBasket();
     await openCheckout();
-    serveCatalog({indigo: {sold: 29, reserved: 1, maxOrderQuantity: 0}});
+    serveCatalog({indigo: {sold: 29, reserved: 1, maxOrderQuantity: 1}});
     await navigateWebView(cancelUrl);
     await pressButton('Leave without paying');
     return app;
@@ -214,7 +214,7 @@ describe('a checkout that was abandoned with the last unit', () => {
     const {device, unmount} = await abandonCheckout();
     unmount();
     await renderShop(device);
-    await openBasket();
+    await pressButton(/^Basket/);
 
     await openCheckout();
 
@@ -249,13 +249,49 @@ test('a payment opens its order and empties the basket', async () => {
   expect(await screen.findByRole('button', {name: addIndigo})).toBeOnTheScreen();
 });
 
-test('asks before a basket is left', async () => {
-  await renderShop();
-  await pressButton(addIndigo);
+test('keeps a basket and its typed details after a restart', async () => {
+  const {device, unmount} = await renderShop();
+  await openBasket();
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Mama Tolu');
+  await advanceTime(0);
+  unmount();
 
-  await pressButton('Back');
+  await renderShop(device);
+  await pressButton('Basket · 1 item · ₦45,000');
 
-  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Mama Tolu');
+});
+
+describe('a basket that was paid for while the app was closed', () => {
+  async function payAndCloseApp() {
+    const {device, unmount} = await renderShop();
+    await openBasket();
+    await openCheckout();
+    unmount();
+    mockPayment({kind: 'shop', status: 'succeeded'});
+    mockServer.onGet(`/payments/${paymentId}/shop-order`).reply(200, buildBuyerOrder());
+    return device;
+  }
+
+  test('is empty when the shop opens first', async () => {
+    await renderShop(await payAndCloseApp());
+    await advanceTime(100);
+
+    expect(screen.getByRole('button', {name: addIndigo})).toBeOnTheScreen();
+  });
+
+  test('is empty after its payment was opened from Home', async () => {
+    const device = await payAndCloseApp();
+    const params = {paymentId, checkoutUrl, initialStep: 'closed'};
+    const {unmount} = await renderScreen(screens, 'Checkout', params, device);
+    await screen.findByLabelText('Collection code of Order 1048');
+    unmount();
+
+    await renderShop(device);
+    await advanceTime(100);
+
+    expect(screen.getByRole('button', {name: addIndigo})).toBeOnTheScreen();
+  });
 });
 
 test.each([

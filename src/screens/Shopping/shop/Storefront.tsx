@@ -9,7 +9,6 @@ import {Button} from '../../../components/buttons/Button';
 import {TextButton} from '../../../components/buttons/TextButton';
 import {Cover} from '../../../components/covers/Cover';
 import {CoverTitle} from '../../../components/covers/CoverTitle';
-import {DiscardGuard} from '../../../components/forms/DiscardGuard';
 import {Icon} from '../../../components/graphics/Icon';
 import {Notice} from '../../../components/indicators/Notice';
 import {RestrictionNotice} from '../../../components/indicators/RestrictionNotice';
@@ -88,7 +87,6 @@ export function Storefront({catalog, inviteToken, banner}: StorefrontProps) {
           onClose={() => setIsBasketOpen(false)}
         />
       )}
-      <DiscardGuard control={basket.form.control} />
     </Screen>
   );
 }

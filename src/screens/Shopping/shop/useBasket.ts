@@ -2,18 +2,11 @@ import {useEffect} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import type {Schemas} from '../../../api/types';
 import {useCurrentUser} from '../../../context/services';
+import type {BasketValues} from '../../../db/baskets';
 import {formatPhone} from '../../../utils/text';
 import {useProductCheckout} from '../../Checkout/useProductCheckout';
-import type {PartAmountValues} from '../PartAmountField';
-import {listItems, refreshLines, setLineQuantity, type BasketLine, type ShopItem} from './basket';
-
-export interface BasketValues extends PartAmountValues {
-  lines: BasketLine[];
-  buyerName: string;
-  buyerPhone: string;
-  companyName: string;
-  plan: 'full' | 'part';
-}
+import {listItems, refreshLines, setLineQuantity, type ShopItem} from './basket';
+import {useBasketRecord} from './useBasketRecord';
 
 export type Basket = ReturnType<typeof useBasket>;
 
@@ -35,23 +28,22 @@ export function useBasket({event, products, guestName}: Schemas['ShopCatalog']) 
   const {payment, previousPaymentId} = checkout;
   const hasSucceeded = payment?.status === 'succeeded';
   const placedPaymentId = hasSucceeded && !payment.refusalReason ? payment.id : undefined;
+  const unpaidPaymentId = hasSucceeded ? undefined : previousPaymentId;
+  const {isRestored} = useBasketRecord(event.id, form, unpaidPaymentId);
 
   useEffect(() => {
-    if (placedPaymentId) {
+    if (placedPaymentId && isRestored) {
       form.reset({...form.getValues(), ...emptyValues});
     }
-  }, [placedPaymentId, form]);
+  }, [placedPaymentId, isRestored, form]);
 
-  const listProductItems = (product: Schemas['Product']) =>
-    listItems(product, previousPaymentId !== undefined && !hasSucceeded);
-  const lines = refreshLines(field.value, products.flatMap(listProductItems));
+  const lines = refreshLines(field.value, products.flatMap(listItems));
   return {
     form,
     checkout,
     lines,
     unitCount: lines.reduce((count, line) => count + line.quantity, 0),
     totalKobo: lines.reduce((total, line) => total + line.quantity * line.priceKobo, 0),
-    listItems: listProductItems,
     getQuantity: (item: ShopItem) =>
       lines.find(line => line.variantId === item.variantId)?.quantity ?? 0,
     setQuantity(item: ShopItem, quantity: number) {
