@@ -19,7 +19,7 @@ export function OrderLineRow({line}: {line: Schemas['ShopOrderLine']}) {
         line.variantName,
         refundedCount > 0 && t('shop.cancelledUnits', {refundedCount}),
       )}
-      leading={<ProductThumbnail name={productName} imageUrl={line.imageUrl} />}
+      leading={<ProductThumbnail imageUrl={line.imageUrl} />}
       trailing={
         hasUnits && (
           <Text variant="bodyLarge" weight="semibold" isNumeric>

@@ -1,51 +1,41 @@
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/types';
-import {CoverArt} from '../../components/covers/CoverArt';
+import {Icon} from '../../components/graphics/Icon';
+import {colors} from '../../constants/colors';
 import {radii} from '../../constants/layout';
-import {themeColors, type Branding} from '../../constants/themes';
+import {useDevice} from '../../context/services';
+import {buildImageUrl} from '../../utils/images';
 
-const placeholders = [
-  {coverPattern: 'lace', themeColor: themeColors.indigo},
-  {coverPattern: 'aso-oke-stripe', themeColor: themeColors.bronze},
-  {coverPattern: 'akwete-weave', themeColor: themeColors.wine},
-  {coverPattern: 'adire-grid', themeColor: themeColors.teal},
-  {coverPattern: 'gele-fan', themeColor: themeColors.rose},
-  {coverPattern: 'arewa-knot', themeColor: themeColors.emerald},
-  {coverPattern: 'adire-rings', themeColor: themeColors.plum},
-] as const satisfies Branding[];
-
-interface ProductImage {
-  /** Selects the pattern, so that a product looks the same in the catalog and in an order's lines. */
-  name: string;
+interface ProductArtProps {
   imageUrl?: string;
-}
-
-interface ProductArtProps extends ProductImage {
-  tileSize?: number;
   photoSize?: Schemas['ImageSize'];
 }
 
-/** Fills its parent with a product's photo. A cloth pattern shows until it loads, and without one. */
-export function ProductArt({name, imageUrl, tileSize = 160, photoSize = 'small'}: ProductArtProps) {
-  const charCodeSum = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  const placeholder = placeholders[charCodeSum % placeholders.length] ?? placeholders[0];
+/** Fills its parent with a product's photo. The placeholder is no pattern, which a buyer could take for the fabric. */
+export function ProductArt({imageUrl, photoSize = 'small'}: ProductArtProps) {
+  const {CachedImage} = useDevice();
   return (
-    <CoverArt
-      branding={{...placeholder, coverUrl: imageUrl}}
-      tileSize={tileSize}
-      photoSize={photoSize}
-    />
+    <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
+      <Icon icon={ShoppingBag} color="textBrand" size={photoSize === 'thumbnail' ? 20 : 28} />
+      {imageUrl ? <CachedImage url={buildImageUrl(imageUrl, photoSize)} /> : null}
+    </View>
   );
 }
 
-export function ProductThumbnail({name, imageUrl, size = 44}: ProductImage & {size?: number}) {
+export function ProductThumbnail({imageUrl, size = 44}: {imageUrl?: string; size?: number}) {
   return (
     <View aria-hidden style={[styles.thumbnail, {width: size, height: size}]}>
-      <ProductArt name={name} imageUrl={imageUrl} tileSize={size * 1.5} photoSize="thumbnail" />
+      <ProductArt imageUrl={imageUrl} photoSize="thumbnail" />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primarySubtle,
+  },
   thumbnail: {borderRadius: radii.badge, overflow: 'hidden'},
 });

@@ -19,11 +19,7 @@ export function OwnOrderRow({order, eventTitle}: {order: OrderCopy['order']; eve
         overline={eventTitle}
         title={formatOrderNumber(order)}
         caption={summarizeLines(order.lines)}
-        avatar={
-          firstLine && (
-            <ProductThumbnail name={firstLine.productName} imageUrl={firstLine.imageUrl} />
-          )
-        }
+        avatar={firstLine && <ProductThumbnail imageUrl={firstLine.imageUrl} />}
         trailing={
           order.status === 'owing' ? (
             <AmountStatus

@@ -20,7 +20,7 @@ export function OrderLines({checkIns, order, caption}: OrderLinesProps) {
       <Text color="textOnDarkSecondary">{caption}</Text>
       {order.lines.map(({productId, productName, variantName, quantity}, index) => (
         <View key={index} style={styles.line}>
-          <ProductThumbnail name={productName} imageUrl={imageUrls[productId]} size={32} />
+          <ProductThumbnail imageUrl={imageUrls[productId]} size={32} />
           <Text variant="bodyLarge" weight="semibold" color="textOnDark" style={styles.name}>
             {formatUnits(quantity, formatItemName(productName, variantName))}
           </Text>

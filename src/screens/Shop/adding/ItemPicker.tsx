@@ -40,7 +40,7 @@ export function ItemPicker({products, quantities, error, onChange}: ItemPickerPr
               t('shop.unitsLeft', toPluralValues(availableCount)),
             )}
             captionColor={availableCount === 0 ? 'error' : undefined}
-            avatar={<ProductThumbnail name={product.name} imageUrl={product.imageUrl} />}
+            avatar={<ProductThumbnail imageUrl={product.imageUrl} />}
             action={
               <Stepper
                 label={formatItemName(product.name, variant.name)}

@@ -26,7 +26,7 @@ export function QuantityCard({product}: {product: Schemas['ProductQuantities']})
           t('shop.quantities.orderedTotal', {total: formatCount(product.orderedCount)}),
           formatNaira(product.orderedKobo),
         )}
-        leading={<ProductThumbnail name={product.name} imageUrl={product.imageUrl} size={40} />}
+        leading={<ProductThumbnail imageUrl={product.imageUrl} size={40} />}
       />
       <DividedRows>
         {!isLargeText && (

@@ -56,7 +56,7 @@ function ProductCard({product, onPress}: {product: Product; onPress: () => void}
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.art}>
-        <ProductArt name={name} imageUrl={product.imageUrl} />
+        <ProductArt imageUrl={product.imageUrl} />
       </View>
       <View style={styles.details}>
         <Text variant="bodyLarge" weight="semibold">
@@ -89,7 +89,7 @@ function ArchivedProductRow({product}: {product: Product}) {
       <ListRow
         title={product.name}
         caption={t('shop.productStatuses.archived')}
-        avatar={<ProductThumbnail name={product.name} imageUrl={product.imageUrl} />}
+        avatar={<ProductThumbnail imageUrl={product.imageUrl} />}
         action={
           <Button
             label={t('shop.products.restore')}

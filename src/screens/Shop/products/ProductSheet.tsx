@@ -51,9 +51,7 @@ export function ProductSheet({eventId, product, onRemove, onClose}: ProductSheet
       onClose={onClose}>
       <FormPhotoField
         initialUrl={product?.imageUrl}
-        renderPhoto={url => (
-          <ProductThumbnail name={product?.name ?? ''} imageUrl={url} size={76} />
-        )}
+        renderPhoto={url => <ProductThumbnail imageUrl={url} size={76} />}
       />
       <FormTextField
         control={form.control}

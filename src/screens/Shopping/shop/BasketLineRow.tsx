@@ -42,7 +42,7 @@ export function BasketLineRow({line, refusal, onChange}: BasketLineRowProps) {
       <ListRow
         title={line.productName}
         caption={joinDetails(line.variantName, formatNaira(line.priceKobo * line.quantity))}
-        avatar={<ProductThumbnail name={line.productName} imageUrl={line.imageUrl} size={48} />}
+        avatar={<ProductThumbnail imageUrl={line.imageUrl} size={48} />}
         action={control}
       />
       <FieldError message={describeShortage(line) ?? refusal} style={styles.error} />

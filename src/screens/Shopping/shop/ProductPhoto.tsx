@@ -17,7 +17,7 @@ export function ProductPhoto({product: {name, imageUrl}}: {product: Schemas['Pro
   const [isEnlarged, setIsEnlarged] = useState(false);
   const sideStyle = useIsCompactWidth() ? styles.narrowSide : styles.side;
   const style = useIsLargeText() ? styles.top : sideStyle;
-  const art = <ProductArt name={name} imageUrl={imageUrl} />;
+  const art = <ProductArt imageUrl={imageUrl} />;
 
   if (!imageUrl) {
     return <View style={style}>{art}</View>;
