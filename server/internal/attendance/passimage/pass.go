@@ -103,7 +103,7 @@ func (p Pass) getDrawableName() string {
 
 func drawPass(pass Pass, tile *image.Paletted, codeModules [][]bool) *image.Paletted {
 	title, subtitle := titleStyle.layOutText(pass.Title, maxLineWidth), subtitleStyle.layOutLines(pass.Subtitle, maxLineWidth)
-	name, details := nameStyle.layOutText(pass.getDrawableName(), maxLineWidth), detailsStyle.layOutText(pass.Details, maxLineWidth)
+	name, details := nameStyle.layOutText(pass.getDrawableName(), maxLineWidth), detailsStyle.layOutLines(pass.Details, maxLineWidth)
 	hint, wordmark := hintStyle.layOutText(cmp.Or(pass.Hint, "Show this at the gate"), maxLineWidth), wordmarkStyle.layOutText("Ariya", maxLineWidth)
 
 	titleTop := patternEnd + gap

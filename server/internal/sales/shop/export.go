@@ -69,7 +69,7 @@ func (o Order) toRecord() []string {
 	return []string{
 		strconv.Itoa(*o.Number), csvexport.EscapeText(o.BuyerName),
 		csvexport.EscapeText(text.FromOptional(o.BuyerPhone)), csvexport.EscapeText(text.FromOptional(o.BuyerEmail)),
-		o.DescribeStatus(), csvexport.EscapeText(o.DescribeKeptLines()),
+		o.DescribeStatus(), csvexport.EscapeText(o.describeKeptLines()),
 		csvexport.FormatAmountCell(o.TotalKobo), csvexport.FormatAmountCell(o.PaidKobo - recordedKobo), csvexport.FormatAmountCell(recordedKobo),
 		csvexport.FormatAmountCell(o.ComputeOwedKobo()), csvexport.FormatAmountCell(o.SumHandBackKobo()),
 		csvexport.FormatTimeCell(*o.PlacedAt), collectedAt,

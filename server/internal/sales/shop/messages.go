@@ -115,8 +115,8 @@ func describeCollection(order Order, products Products, settings Settings) strin
 	}), "; ")
 }
 
-// DescribeKeptLines is orders.DescribeLines without the refunded units.
-func (o Order) DescribeKeptLines() string {
+// describeKeptLines is orders.DescribeLines without the refunded units.
+func (o Order) describeKeptLines() string {
 	return describeUnits(o.Lines, orders.Line.CountKept)
 }
 

@@ -93,11 +93,12 @@ func (p Pages) sendCollectionImage(c fiber.Ctx) error {
 		return apperror.Conflict("nothing_to_collect", "This order has nothing left to collect.")
 	}
 	places := database.MapRows(card.Points, func(point api.CollectionPoint) string { return text.JoinNonEmpty("\n", point.Address, point.Times) })
-	// No-break spaces keep a quantity on the line of its product.
-	items := strings.ReplaceAll(opened.Order.DescribeKeptLines(), " × ", "\u00a0×\u00a0")
+	items := database.MapRows(card.Items, func(item collectionItem) string {
+		return fmt.Sprintf("%d × %s", item.Quantity, text.JoinNonEmpty(", ", item.ProductName, item.VariantName))
+	})
 	picture, err := passimage.EncodePNG(c.Context(), passimage.Pass{
 		Title: card.EventTitle, Subtitle: strings.Join(places, "\n"), Code: card.Code, Hint: "Show this to collect. It is not a gate pass.",
-		Name: fmt.Sprintf("Order %d", card.Number), Details: text.JoinNonEmpty(": ", card.BuyerName, items),
+		Name: fmt.Sprintf("Order %d", card.Number), Details: text.JoinNonEmpty("\n", card.BuyerName, strings.Join(items, "\n")),
 		ThemeColor: opened.Event.ThemeColor, Pattern: opened.Event.CoverPattern,
 	})
 	if err != nil {

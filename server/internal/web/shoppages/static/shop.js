@@ -43,8 +43,8 @@ function enhanceProduct(product) {
 
   chips.forEach((chip, index) => chip.addEventListener('click', () => showVariant(index)));
   const firstChosenIndex = menus.findIndex(menu => menu && menu.selectedIndex > 0);
-  const firstOrderableIndex = menus.findIndex(Boolean);
-  showVariant(Math.max(firstChosenIndex, firstOrderableIndex, 0));
+  const firstInStockIndex = rows.findIndex(row => !row.querySelector('.chip'));
+  showVariant(Math.max(firstChosenIndex, firstInStockIndex, 0));
 
   return () => menus.forEach((menu, index) => menu && renderQuantity(menu, chips[index]));
 }
