@@ -1,6 +1,7 @@
 package guests_test
 
 import (
+	"fmt"
 	"net/http"
 	"net/url"
 	"testing"
@@ -43,6 +44,18 @@ func TestSearchFindsGroupsTablesEmailsAndDisplayedNumbers(t *testing.T) {
 		"+234 803": {"Ada"}, "+234 803 555 0167": {"Ada"}, "555 016": {"Ada"},
 	} {
 		assert.Equal(t, expected, listNames(f, "search="+url.QueryEscape(search)), search)
+	}
+}
+
+func TestSearchFindsNamesAndGroupsInEveryScript(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+
+	for index, word := range []string{"Ƙúnlé", "Jo", "O’Neil", "007", "Ёлка", "أسرة", "कुमार", "குமார்", "ガク", "李"} {
+		f.Host.AddGuest(f.Event, apiclient.JSON{"name": word})
+		member := f.Host.AddGuest(f.Event, apiclient.JSON{"name": fmt.Sprint("Member ", index), "groupName": word})
+
+		assert.ElementsMatch(t, []string{word, member.Name}, listNames(f, "search="+url.QueryEscape(word)), word)
 	}
 }
 
