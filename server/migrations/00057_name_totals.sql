@@ -20,6 +20,7 @@ CREATE TABLE stale_names (
     event_id        uuid             NOT NULL,
     leaderboard_key text COLLATE "C" NOT NULL
 );
+ALTER TABLE stale_names REPLICA IDENTITY FULL;
 CREATE INDEX stale_names_event_id ON stale_names (event_id);
 
 -- +goose StatementBegin

@@ -60,3 +60,15 @@ CREATE INDEX gifts_event_id ON gifts (event_id);
 CREATE INDEX scanner_devices_user_id ON scanner_devices (user_id);
 CREATE INDEX gate_codes_creator_id ON gate_codes (creator_id);
 CREATE INDEX host_blocks_host_id ON host_blocks (host_id);
+
+-- +goose Down
+DROP INDEX payments_payer_phone, payments_payer_email, gifts_event_id, scanner_devices_user_id, gate_codes_creator_id, host_blocks_host_id;
+DROP FUNCTION find_used_images;
+DROP INDEX events_cover_image_id, registry_items_image_id;
+ALTER TABLE images DROP COLUMN checked_at, DROP COLUMN is_unused;
+DROP TABLE archived_outcomes;
+DROP INDEX quota_counters_by_age, messages_unbatched_by_age, messages_batched_by_age;
+ALTER TABLE invite_link_replies DROP COLUMN created_at;
+ALTER TABLE invitation_batches DROP COLUMN created_at;
+ALTER TABLE guest_imports DROP COLUMN created_at;
+ALTER TABLE idempotency_keys DROP COLUMN can_expire, DROP COLUMN created_at;

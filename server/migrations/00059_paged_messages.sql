@@ -28,3 +28,8 @@ CREATE INDEX messages_by_status ON messages (event_id, batch_id, status, sort_na
 
 CREATE INDEX whatsapp_queue_entries_by_status ON whatsapp_queue_entries (queue_id, status, sort_index, id);
 CREATE INDEX whatsapp_queue_entries_handled ON whatsapp_queue_entries (queue_id, handled_by, handled_at, sort_index) WHERE handled_by IS NOT NULL;
+
+-- +goose Down
+DROP INDEX whatsapp_queue_entries_by_status, whatsapp_queue_entries_handled;
+DROP FUNCTION set_message_sort_name, update_message_sort_names CASCADE;
+ALTER TABLE messages DROP COLUMN sort_name;

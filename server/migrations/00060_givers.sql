@@ -45,3 +45,7 @@ CREATE TRIGGER record_giver_change AFTER UPDATE OF guest_id, phone, display_name
 CREATE TRIGGER record_giver_change AFTER INSERT OR DELETE ON thank_you_marks FOR EACH ROW EXECUTE FUNCTION record_giver_change();
 
 INSERT INTO giver_changes SELECT event_id, id FROM gifts WHERE status <> 'pending' AND display_name IS NOT NULL;
+
+-- +goose Down
+DROP FUNCTION record_giver_change CASCADE;
+DROP TABLE giver_changes, giver_gifts, givers;
