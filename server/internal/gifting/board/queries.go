@@ -8,6 +8,7 @@ import (
 
 	"ariya/internal/api"
 	"ariya/internal/gifting/gifts"
+	"ariya/internal/gifting/transferaccounts"
 	"ariya/internal/platform/database"
 )
 
@@ -18,6 +19,9 @@ const (
 	anonymousName = "Anonymous"
 	hiddenName    = "A guest"
 )
+
+const giftColumnsSQL = "id, kind, method, amount_kobo, message, succeeded_at, " +
+	transferaccounts.PublicNameSQL + " AS display_name, " + gifts.IsHiddenSQL + " AS is_hidden"
 
 type giftRow struct {
 	ID          uuid.UUID
@@ -33,16 +37,18 @@ type giftRow struct {
 // ReadGifts returns the gifts of query, newest first, with only the name, message and amount that the hall may see.
 func ReadGifts(query *gorm.DB, settings api.BoardSettings) ([]api.BoardGift, error) {
 	var rows []giftRow
-	err := query.Select("id, kind, method, amount_kobo, display_name, message, succeeded_at, " + gifts.IsHiddenSQL + " AS is_hidden").
-		Order("succeeded_at DESC, id DESC").Find(&rows).Error
+	err := query.Select(giftColumnsSQL).Order("succeeded_at DESC, id DESC").Find(&rows).Error
 	return database.MapRows(rows, func(row giftRow) api.BoardGift { return toBoardGift(row, settings) }), err
 }
 
-func readLeaderboard(tx *gorm.DB, eventID uuid.UUID, settings api.BoardSettings) ([]api.LeaderboardEntry, error) {
-	rows, err := gifts.ListLeaders(tx, eventID, LeaderboardSize)
+func readLeaderboard(tx *gorm.DB, state boardState) ([]api.LeaderboardEntry, error) {
+	if state.isHidingSenders {
+		return []api.LeaderboardEntry{}, nil
+	}
+	rows, err := gifts.ListLeaders(tx, state.event.ID, LeaderboardSize)
 	return database.MapRows(rows, func(row gifts.Leader) api.LeaderboardEntry {
 		return api.LeaderboardEntry{
-			DisplayName: row.DisplayName, Honorific: findHonorific(row.DisplayName), TotalKobo: ToVisibleAmount(row.TotalKobo, settings),
+			DisplayName: row.DisplayName, Honorific: findHonorific(row.DisplayName), TotalKobo: ToVisibleAmount(row.TotalKobo, state.Settings),
 		}
 	}), err
 }

@@ -25,6 +25,8 @@ type boardState struct {
 	event          events.Event
 	// hiddenIDs identifies the hidden names and gifts, including those that have left the feed.
 	hiddenIDs []uuid.UUID
+	// isHidingSenders empties the leaderboard, whose totals still include names that the host has hidden.
+	isHidingSenders bool
 }
 
 // GetSnapshot returns the event's board without checking the caller's rights.
@@ -45,6 +47,9 @@ func (s *Service) runConsistentRead(ctx context.Context, read func(tx *gorm.DB) 
 func (s *Service) readState(tx *gorm.DB, eventID uuid.UUID) (boardState, error) {
 	state, err := s.readSettings(tx, eventID)
 	if err != nil {
+		return boardState{}, err
+	}
+	if state.isHidingSenders, err = transferaccounts.IsHidingSenders(tx, eventID); err != nil {
 		return boardState{}, err
 	}
 	return readGiftFigures(tx, state)
@@ -85,7 +90,7 @@ func readGiftFigures(tx *gorm.DB, state boardState) (boardState, error) {
 	if state.Settings.HideLeaderboard {
 		return state, nil
 	}
-	leaderboard, err := readLeaderboard(tx, eventID, state.Settings)
+	leaderboard, err := readLeaderboard(tx, state)
 	state.Leaderboard = &leaderboard
 	return state, err
 }

@@ -45,6 +45,22 @@ func TestSweepRefreshesTheNamesThatAConcurrentGiftLeftStale(t *testing.T) {
 	assert.Zero(t, f.CountRows("stale_names"))
 }
 
+func TestSweepRemovesANameThatWasErasedDuringAnotherGift(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	giver := f.CreateAccount()
+	f.PayCheckout(giver.StartSpray(f.GetSpraySlug(), nil))
+	writer := f.DB.Begin()
+	defer writer.Rollback()
+	require.NoError(t, writer.Exec("SELECT refresh_name_totals(?)", f.Event.ID).Error)
+	giver.Delete("/me").RequireSuccess()
+	require.NoError(t, writer.Commit().Error)
+
+	f.RunSweeps()
+
+	assert.Zero(t, f.CountRows("name_totals")+f.CountRows("stale_names"))
+}
+
 func TestConsecutiveGiftsShareOneRowOfTotals(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithEvent(t)

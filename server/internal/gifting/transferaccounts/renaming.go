@@ -19,6 +19,22 @@ const (
 	RenameBatchSize = 1000
 )
 
+// isHidingSendersSQL holds for a row of transfer_accounts whose older transfers still have the names that the host has hidden.
+const isHidingSendersSQL = "is_renaming_senders AND hide_sender_names"
+
+// PublicNameSQL is an expression on a row of gifts: its display_name, unless RenameSenders has yet to remove that.
+const PublicNameSQL = `CASE WHEN gifts.sender_name IS NULL
+	OR gifts.event_id NOT IN (SELECT event_id FROM transfer_accounts WHERE ` + isHidingSendersSQL + `) THEN gifts.display_name END`
+
+// IsHidingSenders reports whether RenameSenders has yet to remove hidden names from the gifts of eventID, and so from their totals.
+func IsHidingSenders(db *gorm.DB, eventID uuid.UUID) (bool, error) {
+	var accountCount int64
+	if err := db.Model(&transferAccount{}).Where("event_id = ?", eventID).Where(isHidingSendersSQL).Count(&accountCount).Error; err != nil {
+		return false, fmt.Errorf("read renaming state of event %s: %w", eventID, err)
+	}
+	return accountCount > 0, nil
+}
+
 // startRenaming applies HideSenderNames to the newest transfers, and leaves any others to RenameSenders.
 // The caller holds the row of account, and stores it.
 func (s *Service) startRenaming(tx *gorm.DB, account *transferAccount) (err error) {

@@ -29,5 +29,37 @@ func TestSenderNamesPastTheFirstBatchAreHiddenInTheBackground(t *testing.T) {
 	f.updateAccount(hideNames)
 	f.RunSweeps()
 
+	assert.Zero(t, f.CountRows("name_totals"))
+}
+
+// startWithUnfinishedHiding has one transfer from Ada that the background job has yet to rename.
+func startWithUnfinishedHiding(t *testing.T) fixture {
+	f := startWithAccount(t)
+	require.NoError(t, f.DB.Exec(insertTransfersSQL, f.Event.ID, 1).Error)
+	require.NoError(t, f.DB.Exec("UPDATE transfer_accounts SET hide_sender_names = true, is_renaming_senders = true").Error)
+	return f
+}
+
+func TestLeaderboardOmitsASenderWhoHasYetToBeRenamed(t *testing.T) {
+	t.Parallel()
+	f := startWithUnfinishedHiding(t)
+
 	assert.Empty(t, *f.Host.GetBoard(f.Event).Leaderboard)
+}
+
+func TestBoardOmitsTheNameOfASenderWhoHasYetToBeRenamed(t *testing.T) {
+	t.Parallel()
+	f := startWithUnfinishedHiding(t)
+
+	assert.Equal(t, "Anonymous", f.Host.GetBoard(f.Event).Gifts[0].DisplayName)
+}
+
+func TestLeaderboardReturnsAfterTheLastSenderIsRenamed(t *testing.T) {
+	t.Parallel()
+	f := startWithUnfinishedHiding(t)
+	f.PaySpray(nil)
+
+	f.RunSweeps()
+
+	assert.Len(t, *f.Host.GetBoard(f.Event).Leaderboard, 1)
 }
