@@ -18,6 +18,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/dev/localservices"
+	"ariya/internal/finance/reconcile"
 	"ariya/internal/platform/database"
 	"ariya/migrations"
 )
@@ -139,6 +140,9 @@ func openEmptyDatabase(tb testing.TB, addresses localservices.Addresses, admin *
 // release empties the database for the next test, or unlocks it when it cannot be reused.
 func (d lockedDatabase) release(tb testing.TB) {
 	tb.Helper()
+	if !isBenchmark(tb) {
+		d.assertGuestTotalsMatch(tb)
+	}
 	if tb.Failed() {
 		tb.Logf("database %s keeps its rows until another test claims it", d.name)
 	}
@@ -151,6 +155,14 @@ func (d lockedDatabase) release(tb testing.TB) {
 	d.setComment(tb, schemaHash)
 	idleDatabases <- d
 	time.AfterFunc(idleTimeout, unlockIdleDatabase)
+}
+
+// assertGuestTotalsMatch fails a test in which a statement broke a rule that the triggers of guest_totals rely on.
+func (d lockedDatabase) assertGuestTotalsMatch(tb testing.TB) {
+	tb.Helper()
+	differences, err := reconcile.ListGuestTotalDifferences(d.db)
+	assert.NoError(tb, err)
+	assert.Empty(tb, differences, "see docs/guests.md#stored-totals")
 }
 
 func unlockIdleDatabase() {

@@ -1,10 +1,11 @@
-// Package reconcile checks the ledger against payments, refunds, disputes, payouts and its running totals. It only reads.
+// Package reconcile checks the ledger against payments, refunds, disputes and payouts, and each stored total against its rows. It only reads.
 package reconcile
 
 import (
 	"context"
 	"database/sql"
 	"fmt"
+	"slices"
 	"strings"
 	"time"
 
@@ -30,7 +31,7 @@ type Finding struct {
 
 // Report is the result of all checks.
 type Report struct {
-	// Differences are disagreements between the ledger and the other tables. Each is a defect.
+	// Differences are disagreements between the ledger and the other tables, or between stored totals and their rows. Each is a defect.
 	Differences []Finding
 	// OperatorTasks is most urgent first.
 	OperatorTasks []Task
@@ -40,7 +41,7 @@ type Report struct {
 func BuildReport(ctx context.Context, db *gorm.DB, now time.Time) (Report, error) {
 	var report Report
 	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if report.Differences, err = ListDifferences(tx, now); err != nil {
+		if report.Differences, err = runChecks(tx, now, slices.Concat(ledgerChecks, moneyTotalsChecks, guestTotalsChecks)...); err != nil {
 			return err
 		}
 		report.OperatorTasks, err = ListTasks(tx, now)
