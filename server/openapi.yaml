@@ -2221,6 +2221,28 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/ShopOrderDetails'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/shop-orders/{orderId}/hand-backs:
+    post:
+      operationId: recordOrderHandBack
+      summary: Record that the buyer has received the order's `handBackKobo` in person
+      description: >-
+        Any other amount returns 409 `hand_back_changed`, or `already_handed_back` if nothing is due.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/ShopOrderId'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/OrderHandBackInput'}
+      responses:
+        '201':
+          description: The order.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ShopOrderDetails'}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/shop-orders/{orderId}/recorded-payments:
     post:
       operationId: recordOrderPayment
@@ -5548,15 +5570,22 @@ components:
         id: {type: string, format: uuid}
         name: {type: string}
     OrderDeadline: {title: The order deadline, type: string, format: date-time}
+    OrderHandBackInput:
+      type: object
+      additionalProperties: false
+      required: [amountKobo]
+      properties:
+        amountKobo: {title: The amount, type: integer, format: int64, minimum: 1}
     OrderPayment:
       type: object
-      required: [id, method, amountKobo, receivedAt]
+      required: [id, method, amountKobo, receivedAt, handedBackKobo]
       properties:
         id: {type: string, format: uuid, description: Not the id of a checkout's payment.}
         method: {type: string, enum: [online, cash, transfer]}
         amountKobo: {type: integer, format: int64}
         receivedAt: {type: string, format: date-time}
         recordedByName: {type: string}
+        handedBackKobo: {type: integer, format: int64, description: The part that staff have returned in person.}
         voidedAt: {type: string, format: date-time}
         voidReason: {type: string}
     OrderPaymentVoidInput:
@@ -5798,7 +5827,7 @@ components:
         collectionTimes: {$ref: '#/components/schemas/CollectionTimes'}
         isArchived: {type: boolean}
         variants:
-          title: The options
+          title: The variants
           description: A variant that is not listed stays as it is.
           type: array
           maxItems: 60
@@ -5816,7 +5845,7 @@ components:
         orderDeadline: {$ref: '#/components/schemas/OrderDeadline'}
         collectionAddress: {$ref: '#/components/schemas/CollectionAddress'}
         collectionTimes: {$ref: '#/components/schemas/CollectionTimes'}
-        variants: {title: The options, type: array, minItems: 1, maxItems: 30, items: {$ref: '#/components/schemas/VariantInput'}}
+        variants: {title: The variants, type: array, minItems: 1, maxItems: 30, items: {$ref: '#/components/schemas/VariantInput'}}
     ProductName: {title: The name, type: string, minLength: 1, maxLength: 80}
     ProductPage:
       type: object
@@ -7278,7 +7307,7 @@ components:
         name: {$ref: '#/components/schemas/VariantName'}
         priceKobo: {$ref: '#/components/schemas/VariantPriceKobo'}
         quantity: {$ref: '#/components/schemas/VariantQuantity'}
-    VariantName: {title: The option’s name, type: string, maxLength: 40, description: May be empty for a product's only variant.}
+    VariantName: {title: The variant’s name, type: string, maxLength: 40, description: May be empty for a product's only variant.}
     VariantPriceKobo: {title: The price, type: integer, format: int64, minimum: 10000, maximum: 1000000000}
     VariantQuantities:
       type: object

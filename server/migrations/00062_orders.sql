@@ -83,7 +83,9 @@ CREATE TABLE order_payments (
     received_at   timestamptz,
     recorded_by   uuid REFERENCES users,
     voided_at     timestamptz,
-    void_reason   text   NOT NULL DEFAULT ''
+    void_reason   text   NOT NULL DEFAULT '',
+    -- The refunded part of recorded money that staff have returned in person.
+    handed_back_kobo bigint NOT NULL DEFAULT 0 CHECK (handed_back_kobo BETWEEN 0 AND amount_kobo - kept_kobo)
 );
 CREATE INDEX order_payments_order_id ON order_payments (order_id);
 

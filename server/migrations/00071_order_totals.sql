@@ -49,9 +49,9 @@ BEGIN
 END $$;
 -- +goose StatementEnd
 
--- What refunds took of a recorded payment. It is 0 for a voided payment, and for the OLD of an INSERT.
+-- What refunds took of a recorded payment and staff have not handed back. It is 0 for a voided payment, and for the OLD of an INSERT.
 CREATE FUNCTION compute_hand_back_kobo(payment order_payments) RETURNS bigint LANGUAGE sql IMMUTABLE
-    RETURN coalesce(CASE WHEN (payment).voided_at IS NULL THEN (payment).amount_kobo - (payment).kept_kobo END, 0);
+    RETURN coalesce(CASE WHEN (payment).voided_at IS NULL THEN (payment).amount_kobo - (payment).kept_kobo - (payment).handed_back_kobo END, 0);
 
 -- +goose StatementBegin
 CREATE FUNCTION update_recorded_totals() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -101,6 +101,16 @@ export function useRefundOrder(order: Order) {
   );
 }
 
+export function useRecordHandBack(order: Order) {
+  return useApiMutation((api, amountKobo: number, idempotencyKey) =>
+    api.sendRequest('post', '/events/{id}/shop-orders/{orderId}/hand-backs', {
+      path: buildPath(order),
+      body: {amountKobo},
+      idempotencyKey,
+    }),
+  );
+}
+
 export function useSetOrderCollected(order: Order) {
   return useApiMutation((api, isCollected: boolean) =>
     api.sendRequest(

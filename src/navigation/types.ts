@@ -117,8 +117,7 @@ export type StackRoutes = {
   Sessions: {eventId: string};
 
   Shop: {eventId: string; filter?: Schemas['ShopOrderFilter']};
-  /** `isAdding` opens the form of a new product. */
-  Products: {eventId: string; isAdding?: boolean};
+  Products: {eventId: string};
   AddOrder: {eventId: string};
   OrderDetails: {eventId: string; orderId: string};
   Shopping: {eventId: string; inviteToken?: string};

@@ -119,6 +119,12 @@ func (c Client) PostShopRefund(order api.ShopOrder, input api.ShopRefundInput) R
 	return c.Post(BuildShopOrderPath(order, "/refund"), input)
 }
 
+// PostHandBack records that the buyer of order has received amountKobo in person.
+func (c Client) PostHandBack(order api.ShopOrder, amountKobo int64) Response {
+	c.reporter.Helper()
+	return c.Post(BuildShopOrderPath(order, "/hand-backs"), JSON{"amountKobo": amountKobo})
+}
+
 // MarkOrderCollected marks order as collected by hand.
 func (a Account) MarkOrderCollected(order api.ShopOrder) api.ShopOrder {
 	a.reporter.Helper()

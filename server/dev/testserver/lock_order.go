@@ -17,10 +17,16 @@ func (s *Server) RunBehindLock(t *testing.T, lockSQL string, requests ...func())
 	var running sync.WaitGroup
 	for index, sendRequest := range requests {
 		running.Go(sendRequest)
-		s.WaitUntil("the request waits for a lock", func() bool {
-			return s.DB.Exec("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'").RowsAffected > int64(index)
-		})
+		s.WaitForLockWaiters(index + 1)
 	}
 	require.NoError(t, blocker.Commit().Error)
 	running.Wait()
+}
+
+// WaitForLockWaiters waits until at least waiterCount database sessions wait for a lock.
+func (s *Server) WaitForLockWaiters(waiterCount int) {
+	s.tb.Helper()
+	s.WaitUntil("the request waits for a lock", func() bool {
+		return s.DB.Exec("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'").RowsAffected >= int64(waiterCount)
+	})
 }

@@ -31,7 +31,7 @@ func registerHooks(r *resources, s *services) {
 	s.auth.UsherSignOutHook = s.events.RemoveUsher
 	s.events.CreateHooks = []events.Hook{sprays.CreateDefaultConfig, invitelinks.CreateMainLink}
 	s.events.UpdateHooks = []events.Hook{s.tickets.SyncRequirement, s.announcements.MoveReminders}
-	s.events.MoveHooks = []events.MoveHook{s.tickets.MoveSalesWindows}
+	s.events.MoveHooks = []events.MoveHook{s.tickets.MoveSalesWindows, s.shop.MoveDeadlines}
 	s.events.SubEventHooks = []events.MoveHook{s.guests.SyncOverallReplies, s.checkins.ReinstateEventScans, tickets.FollowEventEnd}
 	s.events.EndHooks = []events.Hook{s.events.EndUsherScanning, s.rounds.EndActiveRound}
 	s.payments.ReadGiftStyle = sprays.ReadGiftStyle

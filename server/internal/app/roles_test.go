@@ -55,6 +55,7 @@ var eventOperations = []struct {
 		"GetWallet", "ListTransactions", "ExportStatement", "ExportGiftList", "ListOwedRefunds", "SignClosingAccountLink",
 		"ListGifts", "GetGiftTotals", "GetGiftOptions", "SuggestGivers", "RecordGift", "VoidGift",
 		"GetShopSettings", "ListProducts", "GetShopTotals", "GetShopQuantities", "ListShopOrders", "GetShopOrder", "AddShopOrder",
+		"RecordOrderHandBack",
 		"RecordOrderPayment", "VoidOrderPayment", "CancelShopOrder", "MarkOrderCollected", "UndoOrderCollection", "ListCollectionConflicts",
 		"PreviewShopReminders", "RemindOwingOrders", "RemindShopOrder", "ExportShopOrders",
 		"ListPledges", "GetPledgeTotals", "GetPledge", "CreatePledge", "UpdatePledge", "RemovePledge",

@@ -28,6 +28,7 @@ const (
 	ActionRefundOrder        Action = "refund_order"
 	ActionRecordOrderPayment Action = "record_order_payment"
 	ActionVoidOrderPayment   Action = "void_order_payment"
+	ActionRecordHandBack     Action = "record_hand_back"
 	ActionMarkCollected      Action = "mark_collected"
 	ActionUndoCollection     Action = "undo_collection"
 )
@@ -82,6 +83,7 @@ var descriptionsByAction = map[Action]string{
 	ActionRefundOrder:        "Refunded an order",
 	ActionRecordOrderPayment: "Recorded money for an order",
 	ActionVoidOrderPayment:   "Voided money for an order",
+	ActionRecordHandBack:     "Handed back money for an order",
 	ActionMarkCollected:      "Marked an order as collected",
 	ActionUndoCollection:     "Marked an order as not collected",
 

@@ -19,6 +19,7 @@ const (
 	// ticketPriceKobo does not divide evenly into the net of an order.
 	ticketPriceKobo  = 333_333_33
 	ampleBalanceKobo = 1_000_000_000_00
+	discountCode     = "EARLY"
 )
 
 type modelPayment struct {
@@ -31,6 +32,8 @@ type modelPayment struct {
 type history struct {
 	testserver.WalletFixture
 	tier              api.TicketTier
+	product           api.Product
+	orders            []*modelOrder
 	payments          []*modelPayment
 	refusedPayments   []*modelPayment
 	returnedCheckouts []api.Checkout
@@ -83,7 +86,11 @@ func (h *history) payRandomGift(t *rapid.T) {
 }
 
 func (h *history) buyTickets(t *rapid.T) {
-	h.payAcceptedCheckout(h.Host.PostTicketOrder(h.tier, apiclient.JSON{"quantity": rapid.IntRange(1, 3).Draw(t, "quantity")}))
+	input := apiclient.JSON{"quantity": rapid.IntRange(1, 3).Draw(t, "quantity")}
+	if rapid.Bool().Draw(t, "hasDiscount") {
+		input["discountCode"] = discountCode
+	}
+	h.payAcceptedCheckout(h.Host.PostTicketOrder(h.tier, input))
 }
 
 func (h *history) payTopUp(*rapid.T) {
@@ -130,6 +137,9 @@ func (h *history) payUnfundedRefund(t *rapid.T) {
 func (h *history) cancelEvent(*rapid.T) {
 	if isAccepted(h.Host.Post(h.BuildPath("/cancel"), nil)) {
 		h.RunSweeps()
+		for _, order := range h.orders {
+			clear(order.quantities)
+		}
 	}
 }
 

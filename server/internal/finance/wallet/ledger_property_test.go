@@ -27,27 +27,18 @@ func TestMain(m *testing.M) {
 
 func TestEveryKoboOfARandomHistoryEndsWithItsOwnerOrOnAnOperatorTask(t *testing.T) {
 	t.Parallel()
-	f := testserver.StartWithWallet(t, testserver.ConsoleSettings)
-	rapid.Check(t, func(t *rapid.T) {
-		h := &history{WalletFixture: f}
-		h.EventFixture = f.CreateEventFixture()
-		h.Host.AddBankAccount(h.Event)
-		h.tier = h.Host.CreateTicketTier(h.Event, apiclient.JSON{"priceKobo": ticketPriceKobo, "quantity": 4})
-		h.Paystack.SetBalance(ampleBalanceKobo)
-		// Few short histories would reach a shortfall by themselves.
-		h.buyTickets(t)
-		h.deliverNewWebhooks(t)
-		if rapid.Bool().Draw(t, "startsWithPayout") {
-			h.settlePayments(t)
-			h.requestPayout(t)
-		}
-		t.Repeat(map[string]func(*rapid.T){
+	checkRandomHistories(t, func(h *history) map[string]func(*rapid.T) {
+		return map[string]func(*rapid.T){
 			"gift":              h.payRandomGift,
 			"ticket order":      h.buyTickets,
 			"two checkouts":     h.payFirstOfTwoCheckouts,
 			"repeated order":    h.orderDuringTransfer,
 			"registry return":   h.returnToAbandonedRegistryCheckout,
 			"returned transfer": h.returnTransfer,
+			"shop order":        h.orderProducts,
+			"balance":           h.payBalance,
+			"cash":              h.recordCash,
+			"line refund":       h.refundLine,
 			"settlement":        h.settlePayments,
 			"ticket refund":     h.refundTicket,
 			"external refund":   h.startExternalRefund,
@@ -64,8 +55,54 @@ func TestEveryKoboOfARandomHistoryEndsWithItsOwnerOrOnAnOperatorTask(t *testing.
 			"closing":           h.closeWallet,
 			"sweeps":            h.runDueSweeps,
 			"replay":            h.replayWebhook,
-			"":                  h.checkInvariants,
-		})
+		}
+	})
+}
+
+// With fewer kinds of action, more of them meet on one order.
+func TestOrdersOfARandomHistoryAgreeWithTheLedgerAndTheStock(t *testing.T) {
+	t.Parallel()
+	checkRandomHistories(t, func(h *history) map[string]func(*rapid.T) {
+		return map[string]func(*rapid.T){
+			"shop order":           h.orderProducts,
+			"balance":              h.payBalance,
+			"cash during checkout": h.recordCashDuringCheckout,
+			"cash":                 h.recordCash,
+			"void":                 h.voidCash,
+			"line refund":          h.refundLine,
+			"hand-back":            h.handBackCash,
+			"ticket refund":        h.refundTicket,
+			"external refund":      h.startExternalRefund,
+			"refund outcome":       h.finishRefunds,
+			"dispute":              h.openDispute,
+			"dispute outcome":      h.endDispute,
+		}
+	})
+}
+
+func checkRandomHistories(t *testing.T, listActions func(*history) map[string]func(*rapid.T)) {
+	t.Helper()
+	f := testserver.StartWithWallet(t, testserver.ConsoleSettings)
+	rapid.Check(t, func(t *rapid.T) {
+		h := &history{WalletFixture: f}
+		h.EventFixture = f.CreateEventFixture()
+		h.Host.AddBankAccount(h.Event)
+		h.tier = h.Host.CreateTicketTier(h.Event, apiclient.JSON{"priceKobo": ticketPriceKobo, "quantity": 4})
+		h.Host.CreateDiscountCode(h.Event, apiclient.JSON{"code": discountCode, "percentOff": rapid.IntRange(1, 99).Draw(t, "percentOff")})
+		h.product = h.Host.CreateProduct(h.Event, nil)
+		h.Host.UpdateShopSettings(h.Event, apiclient.JSON{"allowsPartPayment": true})
+		h.Paystack.SetBalance(ampleBalanceKobo)
+		// Few short histories would reach a shortfall by themselves.
+		h.buyTickets(t)
+		h.orderProducts(t)
+		h.deliverNewWebhooks(t)
+		if rapid.Bool().Draw(t, "startsWithPayout") {
+			h.settlePayments(t)
+			h.requestPayout(t)
+		}
+		actions := listActions(h)
+		actions[""] = h.checkInvariants
+		t.Repeat(actions)
 
 		h.cancelEvent(t)
 		if h.Host.GetWallet(h.Event).UnfundedRefundKobo > 0 && rapid.Bool().Draw(t, "endsWithOverdraw") {
@@ -93,6 +130,9 @@ func (h *history) checkInvariants(t *rapid.T) {
 	report, err := reconcile.BuildReport(t.Context(), h.DB, h.Clock.Now())
 	require.NoError(t, err)
 	require.Empty(t, report.Differences)
+	h.checkShopOrders(t)
+	h.checkTicketOrders(t)
+	h.checkStocks(t)
 }
 
 func (h *history) sumTotals() (paidInKobo, paidOutKobo int64) {
@@ -156,14 +196,16 @@ func (h *history) listTaskRecordIDs(t *rapid.T) (recordIDs []uuid.UUID) {
 
 // storedAmounts is where Ariya's tables have the gross of one payment.
 type storedAmounts struct {
-	// PurchaseKobo is the gift that counts, or the price of the valid tickets.
+	// PurchaseKobo is the gift that counts, the price of the valid tickets, or what a shop order counts as paid.
 	PurchaseKobo, WalletKobo, UnfundedKobo, TaskKobo int64
 }
 
 func (h *history) readStoredAmounts(t *rapid.T, payment *modelPayment, taskRecordIDs []uuid.UUID) (amounts storedAmounts) {
 	require.NoError(t, h.DB.Raw(`
 		SELECT (SELECT coalesce(sum(amount_kobo), 0) FROM gifts WHERE payment_id = @id AND status = 'succeeded')
-		     + (SELECT coalesce(sum(price_kobo), 0) FROM tickets WHERE payment_id = @id AND status = 'valid') AS purchase_kobo,
+		     + (SELECT coalesce(sum(price_kobo), 0) FROM tickets WHERE payment_id = @id AND status = 'valid')
+		     + (SELECT coalesce(sum(kept_kobo - disputed_kobo), 0) FROM order_payments JOIN shop_orders USING (order_id)
+		        WHERE payment_id = @id) AS purchase_kobo,
 		       (SELECT sum(CASE WHEN kind IN ('refund', 'dispute') THEN -gross_kobo ELSE gross_kobo END)
 		        FROM ledger_entries WHERE payment_id = @id) AS wallet_kobo,
 		       (SELECT coalesce(sum(amount_kobo), 0) FROM refunds WHERE payment_id = @id AND status = 'awaiting_funds') AS unfunded_kobo,

@@ -146,3 +146,16 @@ func TestAnalyticsOmitsAShopWithoutOrders(t *testing.T) {
 	assert.Nil(t, report.Shop)
 	assert.False(t, slices.ContainsFunc(report.Revenue, func(revenue api.SourceRevenue) bool { return revenue.Source == api.SourceRevenueSourceShop }))
 }
+
+func TestFootnoteOmitsMoneyThatWasHandedBack(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithWallet(t)
+	order := f.Host.AddShopOrder(f.Event, apiclient.BuildBasket(f.OpenShop().Product, 1), nil)
+	f.Host.PostOrderCash(order, 5_000_00).RequireSuccess()
+	f.Host.PostShopRefund(order, api.ShopRefundInput{}).RequireSuccess()
+	require.Contains(t, getAccountPage(f), "Refunds left")
+
+	f.Host.PostHandBack(order, 5_000_00).RequireSuccess()
+
+	require.NotContains(t, getAccountPage(f), "Refunds left")
+}

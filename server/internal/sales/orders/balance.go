@@ -74,6 +74,9 @@ func (o Order) GetRecordedPayment(id uuid.UUID) (Payment, error) {
 
 // VoidPayment stops a recorded payment from counting.
 func (s *Service) VoidPayment(tx *gorm.DB, payment Payment, reason string) error {
+	if payment.HandedBackKobo > 0 {
+		return apperror.Conflict("already_handed_back", "Money from this payment has been handed back, so it can’t be voided.")
+	}
 	if err := tx.Model(&payment).Updates(map[string]any{"kept_kobo": 0, "voided_at": s.Clock.Now(), "void_reason": reason}).Error; err != nil {
 		return fmt.Errorf("void payment %s of order %s: %w", payment.ID, payment.OrderID, err)
 	}
@@ -84,14 +87,4 @@ func (s *Service) VoidPayment(tx *gorm.DB, payment Payment, reason string) error
 // SumDisputedKobo returns what open disputes claim of the order's payments.
 func (o Order) SumDisputedKobo() int64 {
 	return o.sumKeptKobo() - o.PaidKobo
-}
-
-// SumHandBackKobo returns the recorded money that refunds have left for the host to return in person.
-func (o Order) SumHandBackKobo() (handBackKobo int64) {
-	for _, payment := range o.Payments {
-		if payment.Method != MethodOnline && payment.VoidedAt == nil {
-			handBackKobo += payment.AmountKobo - payment.KeptKobo
-		}
-	}
-	return handBackKobo
 }

@@ -29,6 +29,8 @@ type Payment struct {
 	RecordedBy   *uuid.UUID `json:"recorded_by"`
 	VoidedAt     *time.Time `json:"voided_at"`
 	VoidReason   string     `json:"void_reason"`
+	// HandedBackKobo is the refunded part of recorded money that staff have returned in person.
+	HandedBackKobo int64 `json:"handed_back_kobo"`
 }
 
 // TableName implements gorm's schema.Tabler.

@@ -61,9 +61,11 @@ func replaceReservation(tx *gorm.DB, previous, current stockReservation) error {
 		WHERE payment_id = ?`, current.PaymentID, string(unitsJSON), current.Holder, current.ExpiresAt, previous.PaymentID).Error
 }
 
-// lockReservation returns the reservation that paymentID holds or once held.
+// lockReservation returns the reservation that paymentID holds or once held. The test for an empty array selects a partial index.
 func lockReservation(tx *gorm.DB, paymentID uuid.UUID) (reservation stockReservation, isFound bool, err error) {
-	result := tx.Clauses(database.ForUpdate).Where("? = ANY (replaced_payment_ids || payment_id)", paymentID).Limit(1).Find(&reservation)
+	result := tx.Clauses(database.ForUpdate).
+		Where("payment_id = ? OR (replaced_payment_ids <> '{}' AND replaced_payment_ids @> ?::uuid[])", paymentID, database.FormatUUIDArray([]uuid.UUID{paymentID})).
+		Limit(1).Find(&reservation)
 	return reservation, result.RowsAffected == 1, result.Error
 }
 

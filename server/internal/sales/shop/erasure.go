@@ -7,6 +7,7 @@ import (
 
 	"ariya/internal/core/media"
 	"ariya/internal/platform/erasure"
+	"ariya/internal/sales/orders"
 )
 
 // ErasePersonalData closes the shops of the subject's events, and unlinks the subject from their orders, which can still be collected.
@@ -26,7 +27,6 @@ func ErasePersonalData(tx *gorm.DB, subject erasure.Subject) error {
 		return err
 	}
 	return subject.ExecuteStatements(tx,
-		`UPDATE shop_orders SET user_id = NULL, guest_id = NULL
-		 WHERE order_id = ANY (ARRAY(SELECT order_id FROM order_payments WHERE payment_id IN @payments))`,
+		"UPDATE shop_orders SET user_id = NULL, guest_id = NULL WHERE order_id = ANY ("+orders.SubjectOrderIDsSQL+")",
 	)
 }

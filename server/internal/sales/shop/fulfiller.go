@@ -22,6 +22,9 @@ func (s *Service) FulfillPayment(tx *gorm.DB, payment payments.Payment) error {
 		}
 		return s.queueNotice(tx, order.ID, noticeBalance)
 	}
+	if err := s.checkPlaceable(tx, order.ID); err != nil {
+		return err
+	}
 	if err := s.Orders.PlaceOrder(tx, payment, func(tx *gorm.DB) error { return numberOrder(tx, order) }); err != nil {
 		return err
 	}

@@ -105,6 +105,17 @@ func (h Handler) RefundShopOrder(ctx context.Context, request api.RefundShopOrde
 	return api.RefundShopOrder200JSONResponse(details), err
 }
 
+func (h Handler) RecordOrderHandBack(ctx context.Context, request api.RecordOrderHandBackRequestObject) (api.RecordOrderHandBackResponseObject, error) {
+	if _, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageOrders); err != nil {
+		return nil, err
+	}
+	if err := h.Service.RecordHandBack(ctx, request.ID, request.OrderID, request.Params.IdempotencyKey, request.Body.AmountKobo); err != nil {
+		return nil, err
+	}
+	details, err := h.Service.GetOrderDetails(ctx, request.ID, request.OrderID)
+	return api.RecordOrderHandBack201JSONResponse(details), err
+}
+
 func (h Handler) MarkOrderCollected(ctx context.Context, request api.MarkOrderCollectedRequestObject) (api.MarkOrderCollectedResponseObject, error) {
 	access, err := h.Service.Events.Authorize(ctx, request.ID, api.PermissionManageOrders)
 	if err != nil {

@@ -105,6 +105,6 @@ func (s *Service) toOrderResponse(order Order, products Products) api.ShopOrder 
 func toPaymentResponse(payment orders.Payment) api.OrderPayment {
 	return api.OrderPayment{
 		ID: payment.ID, Method: api.OrderPaymentMethod(payment.Method), AmountKobo: payment.AmountKobo, ReceivedAt: payment.ReceivedAt.UTC(),
-		VoidedAt: optional.ConvertToUTC(payment.VoidedAt), VoidReason: text.ToOptional(payment.VoidReason),
+		VoidedAt: optional.ConvertToUTC(payment.VoidedAt), VoidReason: text.ToOptional(payment.VoidReason), HandedBackKobo: payment.HandedBackKobo,
 	}
 }

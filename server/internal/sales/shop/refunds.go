@@ -85,6 +85,17 @@ func (s *Service) RefundOrder(ctx context.Context, eventID, orderID, idempotency
 	})
 }
 
+// RecordHandBack stores that staff have returned the recorded money of an order's refunds in person.
+func (s *Service) RecordHandBack(ctx context.Context, eventID, orderID, idempotencyKey uuid.UUID, amountKobo int64) error {
+	request := idempotency.Request{Scope: "order-hand-backs:" + eventID.String(), Key: idempotencyKey, Body: []any{orderID, amountKobo}}
+	return s.changeOrderOnce(ctx, eventID, orderID, request, func(tx *gorm.DB, order Order) error {
+		if err := orders.RecordHandBack(tx, order.Order, amountKobo); err != nil {
+			return err
+		}
+		return s.recordAction(tx, order, audit.ActionRecordHandBack, amountKobo)
+	})
+}
+
 // CancelOrder returns the units of an uncollected order that holds no money to stock.
 func (s *Service) CancelOrder(ctx context.Context, eventID, orderID uuid.UUID) error {
 	return s.changeOrder(ctx, eventID, orderID, func(tx *gorm.DB, order Order) error {

@@ -127,6 +127,6 @@ func (s *Service) toSettingsResponse(settings Settings, event events.Event) api.
 		OrderDeadline:     optional.ConvertToUTC(settings.OrderDeadline),
 		CollectionAddress: settings.CollectionAddress, CollectionTimes: settings.CollectionTimes,
 		AllowsPartPayment: settings.AllowsPartPayment, MinPaymentPercent: settings.MinPaymentPercent,
-		ShopURL: s.PublicURL + BuildShopPath(event.ID, ""), NeedsInvitation: !event.IsPublic() || event.RequireApproval,
+		ShopURL: s.PublicURL + BuildShopPath(event.ID, ""), NeedsInvitation: needsInvitation(event),
 	}
 }

@@ -30,7 +30,7 @@ func saveVariants(tx *gorm.DB, product Product, allChanges []api.VariantChanges)
 		case isFound:
 			err = updateVariant(tx, variant, changes, field)
 		case changes.ID != nil:
-			err = apperror.NotFound("option")
+			err = apperror.NotFound("variant")
 		default:
 			err = addVariant(tx, product, changes, field)
 		}
@@ -101,17 +101,17 @@ func checkVariants(variants []Variant) error {
 		}
 		name := strings.ToLower(variant.Name)
 		if isNameUsed[name] {
-			return apperror.InvalidField("variants", "Give each option a different name.")
+			return apperror.InvalidField("variants", "Give each variant a different name.")
 		}
 		isNameUsed[name] = true
 	}
 	switch {
 	case len(isNameUsed) == 0:
-		return apperror.InvalidField("variants", "A product needs at least one option.")
+		return apperror.InvalidField("variants", "A product needs at least one variant.")
 	case len(isNameUsed) > 1 && isNameUsed[""]:
-		return apperror.InvalidField("variants", "Give each option a name.")
+		return apperror.InvalidField("variants", "Give each variant a name.")
 	case len(variants) > maxVariantCount:
-		return apperror.InvalidField("variants", fmt.Sprintf("A product can have at most %d options.", maxVariantCount))
+		return apperror.InvalidField("variants", fmt.Sprintf("A product can have at most %d variants.", maxVariantCount))
 	default:
 		return nil
 	}

@@ -8,6 +8,7 @@ import (
 
 	"ariya/internal/core/events"
 	"ariya/internal/platform/database"
+	"ariya/internal/sales/buyers"
 )
 
 // MoveSalesWindows makes the sales windows of an event follow its new times. It is an events.MoveHook.
@@ -35,20 +36,8 @@ func FollowEventEnd(tx *gorm.DB, previous, edited events.Event) error {
 	return nil
 }
 
-// moveSalesWindow shifts each bound as far as the event's start. A bound that passed before the
-// event began stays, so a postponement neither suspends open sales nor reopens an early-bird tier.
 func (t Tier) moveSalesWindow(previous, moved events.Event, now time.Time) (salesStart, salesEnd *time.Time) {
-	moveBound := func(bound *time.Time) *time.Time {
-		switch {
-		case bound == nil, !bound.After(now) && bound.Before(previous.StartAt):
-			return bound
-		case bound.Equal(previous.EndAt):
-			return &moved.EndAt
-		default:
-			return new(bound.Add(moved.StartAt.Sub(previous.StartAt)))
-		}
-	}
-	salesStart, salesEnd = moveBound(t.SalesStart), moveBound(t.SalesEnd)
+	salesStart, salesEnd = buyers.MoveSalesTime(t.SalesStart, previous, moved, now), buyers.MoveSalesTime(t.SalesEnd, previous, moved, now)
 	// A window that the move would invert keeps its duration.
 	if salesStart != nil && salesEnd != nil && !salesEnd.After(*salesStart) {
 		salesStart = new(salesEnd.Add(-t.SalesEnd.Sub(*t.SalesStart)))

@@ -34,11 +34,24 @@ test('adds a guest’s order with its total in cash, and opens it', async () => 
     {
       buyerName: 'Chiamaka Nwosu',
       buyerPhone: '',
+      payerEmail: '',
       guestId: 'guest-1',
       lines: [{variantId: 'variant-1', quantity: 1}],
       payment: {method: 'cash', amountKobo: 45_000_00},
     },
   ]);
+});
+
+test('sends the buyer’s email address', async () => {
+  mockServer.onPost(ordersPath).reply(201, buildShopOrderDetails());
+  await pressButton('Add an email address');
+  await fireEvent.changeText(screen.getByLabelText(/^Email address/), 'chia@example.com');
+
+  await pressButton(increaseLabel);
+  await pressButton('Add order · ₦45,000');
+
+  await screen.findByText('Order 1048');
+  expect(getRequestBodies('post', ordersPath)).toMatchObject([{payerEmail: 'chia@example.com'}]);
 });
 
 test('asks for an item', async () => {

@@ -1,3 +1,5 @@
+import Mail from 'lucide-react-native/icons/mail';
+import {useState} from 'react';
 import {useController, useForm, useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useEvent} from '../../../api/events';
@@ -5,6 +7,7 @@ import {useProducts} from '../../../api/products';
 import {buildOrderRequests} from '../../../api/shop';
 import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/buttons/Button';
+import {TextButton} from '../../../components/buttons/TextButton';
 import {createSubmitHandler} from '../../../components/forms/createSubmitHandler';
 import {DiscardGuard} from '../../../components/forms/DiscardGuard';
 import {FormAmountField} from '../../../components/forms/FormAmountField';
@@ -117,6 +120,7 @@ function BuyerFields({
   const {t} = useTranslation();
   const guestId = useController({control, name: 'guestId'}).field;
   const {field: name, fieldState} = useController({control, name: 'buyerName'});
+  const [hasEmailField, setHasEmailField] = useState(false);
   const canReadGuestContacts = useEvent(eventId).data?.permissions.includes('manage_guests');
   return (
     <>
@@ -142,6 +146,22 @@ function BuyerFields({
         )}
         isOptional
       />
+      {hasEmailField ? (
+        <FormTextField
+          {...inputPresets.email}
+          control={control}
+          name="payerEmail"
+          label={t('common.contact.emailLabel')}
+          isOptional
+          autoFocus
+        />
+      ) : (
+        <TextButton
+          label={t('shop.add.addEmail')}
+          icon={Mail}
+          onPress={() => setHasEmailField(true)}
+        />
+      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ export interface OrderValues {
   /** Empty unless the buyer was chosen from the guest list. */
   guestId: string;
   buyerPhone: string;
+  payerEmail: string;
   quantities: Quantities;
   method: Schemas['RecordedPaymentInput']['method'] | 'none';
   amountKobo: string;
@@ -18,6 +19,7 @@ export const emptyOrderValues: OrderValues = {
   buyerName: '',
   guestId: '',
   buyerPhone: '',
+  payerEmail: '',
   quantities: {},
   method: 'none',
   amountKobo: '',

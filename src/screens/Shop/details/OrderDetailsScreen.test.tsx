@@ -32,6 +32,16 @@ function expectRequestBodies(method, path, expectedBodies) {
   return waitFor(() => expect(getRequestBodies(method, orderPath + path)).toEqual(expectedBodies));
 }
 
+test('records a hand-back once it is confirmed', async () => {
+  mockServer.onPost().reply(201, buildShopOrderDetails());
+  await renderOrder({handBackKobo: 5_000_00});
+
+  await pressButton('Done handing back');
+  await pressButton('Yes, they have');
+
+  await expectRequestBodies('post', '/hand-backs', [{amountKobo: 5_000_00}]);
+});
+
 test('suggests the balance for a recorded payment', async () => {
   mockServer.onPost().reply(201, buildShopOrderDetails());
   await renderOrder();

@@ -1,4 +1,3 @@
-import HandCoins from 'lucide-react-native/icons/hand-coins';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
@@ -9,6 +8,7 @@ import {Notice} from '../../../components/indicators/Notice';
 import {formatDateTime} from '../../../utils/dates';
 import {formatNaira} from '../../../utils/money';
 import {getFirstName} from '../../../utils/text';
+import {HandBackNotice} from './HandBackNotice';
 
 interface OrderNoticesProps {
   details: Schemas['ShopOrderDetails'];
@@ -55,14 +55,7 @@ export function OrderNotices({
           message={t('shop.dispute.message')}
         />
       )}
-      {order.handBackKobo > 0 && (
-        <Notice
-          tone="warning"
-          icon={HandCoins}
-          title={t('shop.handBack.title', {amount: formatNaira(order.handBackKobo)})}
-          message={t('shop.handBack.message')}
-        />
-      )}
+      <HandBackNotice order={order} />
     </>
   );
 }

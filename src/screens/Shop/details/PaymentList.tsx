@@ -33,7 +33,8 @@ export function PaymentList({
   const {t} = useTranslation();
   const {order, payments, refunds} = details;
   const [paymentToVoid, setPaymentToVoid] = useState<Payment>();
-  const isVoidable = ({method, voidedAt}: Payment) => canVoid && method !== 'online' && !voidedAt;
+  const isVoidable = ({method, voidedAt, handedBackKobo}: Payment) =>
+    canVoid && method !== 'online' && !voidedAt && !handedBackKobo;
   return (
     <View>
       <SectionHeader title={t('shop.payments.title')} />
@@ -74,6 +75,8 @@ function PaymentRow({payment, onVoid}: {payment: Payment; onVoid?: () => void}) 
         formatDate(payment.receivedAt),
         recordedByName && t('shop.payments.recordedBy', {name: getFirstName(recordedByName)}),
         payment.voidReason,
+        payment.handedBackKobo > 0 &&
+          t('shop.handBack.done', {amount: formatNaira(payment.handedBackKobo)}),
       )}
       avatar={<IconBadge icon={methodIcons[method]} tone={isVoided ? 'neutral' : 'success'} />}
       trailing={isVoided && <StatusChip label={t('shop.void.done')} tone="neutral" />}

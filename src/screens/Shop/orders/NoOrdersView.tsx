@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {findRestriction} from '../../../api/eventActions';
 import {useProducts} from '../../../api/products';
@@ -13,6 +14,7 @@ import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {QueryState} from '../../../components/states/QueryState';
 import {getShopActions} from '../allowedActions';
+import {ProductSheet} from '../products/ProductSheet';
 import {ShopIntroduction} from './ShopIntroduction';
 
 interface NoOrdersViewProps {
@@ -24,9 +26,19 @@ export function NoOrdersView({event, shareAction}: NoOrdersViewProps) {
   const {t} = useTranslation();
   const query = useProducts(event.id);
   const {canEditProducts, canShare} = getShopActions(event);
+  const {navigate} = useNavigation();
+  const [sheetState, setSheetState] = useState<'closed' | 'open' | 'saved'>('closed');
+  const hasProducts = Boolean(query.data?.length);
 
-  function renderContent(products: Schemas['Product'][]) {
-    if (products.length > 0) {
+  function closeProductSheet() {
+    setSheetState('closed');
+    if (sheetState === 'saved') {
+      navigate('Products', {eventId: event.id});
+    }
+  }
+
+  function renderContent() {
+    if (hasProducts) {
       return (
         <EmptyState
           illustration="gifts"
@@ -51,16 +63,37 @@ export function NoOrdersView({event, shareAction}: NoOrdersViewProps) {
   return (
     <Screen
       header={<Header title={t('shop.title')} caption={event.title} />}
-      footer={query.data && <Footer event={event} hasProducts={query.data.length > 0} />}>
+      footer={
+        query.data && (
+          <Footer
+            event={event}
+            hasProducts={hasProducts}
+            onAddProduct={() => setSheetState('open')}
+          />
+        )
+      }>
       <ScrollContent isRefreshable>
         <RestrictionNotice restriction={findRestriction(event, 'sell_products')} />
         <QueryState query={query}>{renderContent}</QueryState>
       </ScrollContent>
+      {sheetState !== 'closed' && (
+        <ProductSheet
+          eventId={event.id}
+          onSaved={() => setSheetState('saved')}
+          onClose={closeProductSheet}
+        />
+      )}
     </Screen>
   );
 }
 
-function Footer({event, hasProducts}: {event: Schemas['Event']; hasProducts: boolean}) {
+interface FooterProps {
+  event: Schemas['Event'];
+  hasProducts: boolean;
+  onAddProduct: () => void;
+}
+
+function Footer({event, hasProducts, onAddProduct}: FooterProps) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {canEditProducts, canAddOrder} = getShopActions(event);
@@ -72,7 +105,7 @@ function Footer({event, hasProducts}: {event: Schemas['Event']; hasProducts: boo
           label={t('shop.introduction.start')}
           icon={Plus}
           requiresNetwork
-          onPress={() => navigate('Products', {eventId, isAdding: true})}
+          onPress={onAddProduct}
         />
       )}
       {canEditProducts && hasProducts && (

@@ -7,6 +7,7 @@ import {AmountStatus} from '../../../components/lists/AmountStatus';
 import {ListRow} from '../../../components/lists/ListRow';
 import {Text} from '../../../components/text/Text';
 import {formatNaira} from '../../../utils/money';
+import {joinDetails} from '../../../utils/text';
 import {formatOrderNumber, getBuyerName, statusTones, summarizeLines} from '../orderLabels';
 import {OrderStatusChip} from '../OrderStatusChip';
 
@@ -14,11 +15,13 @@ export function OrderRow({order}: {order: Schemas['ShopOrder']}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const name = getBuyerName(order);
+  const overline = joinDetails(
+    order.status === 'owing' && order.collectedAt && t('shop.orders.collectedOwing'),
+    order.handBackKobo > 0 && t('shop.handBack.due', {amount: formatNaira(order.handBackKobo)}),
+  );
   return (
     <ListRow
-      overline={
-        order.status === 'owing' && order.collectedAt ? t('shop.orders.collectedOwing') : undefined
-      }
+      overline={overline}
       title={name}
       caption={summarizeLines(order.lines, '\n') || formatOrderNumber(order)}
       avatar={<Avatar name={name} />}

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {findRestriction} from '../../../api/eventActions';
 import {useShopOrders} from '../../../api/shop';
 import type {Schemas} from '../../../api/types';
@@ -16,6 +17,7 @@ import {SearchField} from '../../../components/inputs/SearchField';
 import {Screen} from '../../../components/layout/Screen';
 import {PagedList} from '../../../components/lists/PagedList';
 import {EmptyState} from '../../../components/states/EmptyState';
+import {spacing} from '../../../constants/layout';
 import {useDebouncedValue} from '../../../utils/useDebouncedValue';
 import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
 import {toPluralValues} from '../../Guests/guestLabels';
@@ -53,24 +55,37 @@ export function OrdersView({event, totals, initialFilter, header, tabs}: OrdersV
   const hasFailed = orders.isError && !orders.data;
   const emptyKey = search ? 'search' : filter;
 
-  const remindButton = filter === 'owing' &&
-    hasOrders('owing') &&
-    getShopActions(event).canRemind && (
-      <Button
-        label={t('shop.remind.open', toPluralValues(totals.owingCount))}
-        icon={MessageCircle}
-        variant="outline"
-        requiresNetwork
-        onPress={() => setIsReminding(true)}
-      />
-    );
+  const canRemind =
+    !isSearching && filter === 'owing' && hasOrders('owing') && getShopActions(event).canRemind;
+  const remindAction = {
+    label: t('shop.remind.open', toPluralValues(totals.owingCount)),
+    variant: 'outline',
+    requiresNetwork: true,
+    onPress: () => setIsReminding(true),
+  } as const;
   const listHeader = (
     <>
       {tabs}
       <RestrictionNotice restriction={findRestriction(event, 'settle_orders')} />
       {!isSearching && <FlaggedOrdersNotice eventId={event.id} />}
       {!isSearching && !hasFailed && <TotalsCard totals={totals} themeColor={event.themeColor} />}
-      <SearchField label={t('shop.orders.search')} value={searchText} onChange={setSearchText} />
+      <View style={styles.searchRow}>
+        <View style={styles.search}>
+          <SearchField
+            label={t(isCompact ? 'shop.orders.shortSearch' : 'shop.orders.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+        </View>
+        {canRemind && isCompact && (
+          <Button
+            {...remindAction}
+            label={t('shop.remind.send')}
+            accessibilityLabel={remindAction.label}
+            size="small"
+          />
+        )}
+      </View>
       {!isSearching && (
         <PillScroller>
           {allFilters
@@ -86,12 +101,11 @@ export function OrdersView({event, totals, initialFilter, header, tabs}: OrdersV
             ))}
         </PillScroller>
       )}
-      {!isSearching && isCompact && remindButton}
     </>
   );
   const footer = (
     <>
-      {!isCompact && remindButton}
+      {canRemind && !isCompact && <Button {...remindAction} icon={MessageCircle} />}
       <MainActions event={event} />
     </>
   );
@@ -141,3 +155,8 @@ function MainActions({event}: {event: Schemas['Event']}) {
     </ButtonRow>
   );
 }
+
+const styles = StyleSheet.create({
+  searchRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  search: {flex: 1},
+});

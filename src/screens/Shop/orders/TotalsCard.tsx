@@ -8,6 +8,7 @@ import {colors} from '../../../constants/colors';
 import {radii, spacing} from '../../../constants/layout';
 import {createEventTheme} from '../../../constants/themes';
 import {formatNaira} from '../../../utils/money';
+import {useIsCompactWidth} from '../../../utils/useIsCompactWidth';
 
 interface TotalsCardProps {
   totals: Schemas['ShopTotals'];
@@ -19,9 +20,15 @@ export function TotalsCard({
   themeColor,
 }: TotalsCardProps) {
   const {t} = useTranslation();
+  const isCompact = useIsCompactWidth();
   const receivedPercentage = computePercentage(receivedKobo, receivedKobo + owedKobo);
   return (
-    <View style={[styles.card, {backgroundColor: createEventTheme(themeColor).background}]}>
+    <View
+      style={[
+        styles.card,
+        isCompact && styles.compactCard,
+        {backgroundColor: createEventTheme(themeColor).background},
+      ]}>
       <View style={styles.amounts}>
         <View accessible style={styles.received}>
           <Text color="textOnDarkSecondary">{t('shop.orders.received')}</Text>
@@ -38,23 +45,28 @@ export function TotalsCard({
           </FittedNumber>
         </View>
       </View>
-      <View aria-hidden style={styles.bar}>
-        {receivedKobo > 0 && <View style={[styles.segment, {flexGrow: receivedPercentage}]} />}
-        {owedKobo > 0 && (
-          <View
-            style={[styles.segment, styles.owedSegment, {flexGrow: 100 - receivedPercentage}]}
-          />
-        )}
-      </View>
-      <Text variant="caption" color="textOnDarkSecondary">
-        {t('shop.orders.ordered', {amount: formatNaira(orderedKobo)})}
-      </Text>
+      {!isCompact && (
+        <>
+          <View aria-hidden style={styles.bar}>
+            {receivedKobo > 0 && <View style={[styles.segment, {flexGrow: receivedPercentage}]} />}
+            {owedKobo > 0 && (
+              <View
+                style={[styles.segment, styles.owedSegment, {flexGrow: 100 - receivedPercentage}]}
+              />
+            )}
+          </View>
+          <Text variant="caption" color="textOnDarkSecondary">
+            {t('shop.orders.ordered', {amount: formatNaira(orderedKobo)})}
+          </Text>
+        </>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {gap: spacing.sm, padding: spacing.lg, borderRadius: radii.card},
+  compactCard: {paddingVertical: spacing.sm},
   amounts: {flexDirection: 'row', gap: spacing.sm},
   received: {flex: 3},
   owed: {flex: 2, gap: 6},

@@ -18,11 +18,12 @@ interface ProductSheetProps {
   eventId: string;
   /** Absent for a new product. */
   product?: Schemas['Product'];
-  onRemove: (product: Schemas['Product']) => void;
+  onRemove?: (product: Schemas['Product']) => void;
+  onSaved?: () => void;
   onClose: () => void;
 }
 
-export function ProductSheet({eventId, product, onRemove, onClose}: ProductSheetProps) {
+export function ProductSheet({eventId, product, onRemove, onSaved, onClose}: ProductSheetProps) {
   const {t} = useTranslation();
   const form = useForm({defaultValues: convertToProductValues(product)});
   const [hasOwnTerms, setHasOwnTerms] = useState(
@@ -40,14 +41,15 @@ export function ProductSheet({eventId, product, onRemove, onClose}: ProductSheet
       form={form}
       submitLabel={t('common.save')}
       secondaryAction={
-        product && {
+        product &&
+        onRemove && {
           label: t('common.remove'),
           variant: 'danger',
           requiresNetwork: true,
           onPress: () => onRemove(product),
         }
       }
-      onSubmit={saveProduct}
+      onSubmit={values => saveProduct(values).then(onSaved)}
       onClose={onClose}>
       <FormPhotoField
         initialUrl={product?.imageUrl}

@@ -90,13 +90,13 @@ test('a product can be saved after a refusal of its variants as a whole', async 
 test('an added variant cannot repeat a name', async () => {
   await renderProducts();
   await pressButton(/^Cord lace/);
-  await pressButton('Add another option');
+  await pressButton('Add another variant');
 
-  await fillField('Option 3', 'wine ');
+  await fillField('Variant 3', 'wine ');
   await fillField('Total stock', '5', 2);
   await pressButton('Save');
 
-  expect(await screen.findAllByText('Give each option a different name.')).toHaveLength(2);
+  expect(await screen.findAllByText('Give each variant a different name.')).toHaveLength(2);
   expect(getRequestBodies('patch', productPath)).toEqual([]);
 });
 

@@ -30,14 +30,12 @@ type OpenOverlay =
   | {name: 'remove'; product: Product};
 
 export function ProductsScreen({route}: ScreenProps<'Products'>) {
-  const {eventId, isAdding} = route.params;
+  const {eventId} = route.params;
   const {t} = useTranslation();
   const event = useEvent(eventId).data;
   const productsQuery = useProducts(eventId);
   const settingsQuery = useShopSettings(eventId);
-  const [openOverlay, setOpenOverlay] = useState<OpenOverlay | undefined>(
-    isAdding ? {name: 'form'} : undefined,
-  );
+  const [openOverlay, setOpenOverlay] = useState<OpenOverlay>();
   const closeOverlay = () => setOpenOverlay(undefined);
   const canShare = event && getShopActions(event).canShare && Boolean(productsQuery.data?.length);
   const shareAction = {

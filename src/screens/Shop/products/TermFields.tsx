@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {FormTextField} from '../../../components/forms/FormTextField';
 import {SelectField} from '../../../components/inputs/SelectField';
 import {DateTimeSheet} from '../../../components/overlays/DateTimeSheet';
+import {Text} from '../../../components/text/Text';
 import {convertToWat, formatDateTime} from '../../../utils/dates';
 
 export interface TermValues {
@@ -33,6 +34,11 @@ export function TermFields({scope}: {scope: 'shop' | 'product'}) {
         error={fieldState.error?.message}
         onPress={() => setIsSheetOpen(true)}
       />
+      {deadline.value ? (
+        <Text variant="caption" color="textSecondary">
+          {t('shop.terms.deadlineHint')}
+        </Text>
+      ) : null}
       <FormTextField
         control={control}
         name="collectionAddress"
