@@ -24,30 +24,29 @@ var (
 )
 
 // readTimeSeries counts the column `occurred_at` of the query timestamps in at most maxBucketCount buckets.
+// It runs the query once, for buckets of the smallest size, of which every other size is a multiple.
 func readTimeSeries(tx, timestamps *gorm.DB, maxBucketCount int) (api.TimeSeries, error) {
-	var span struct{ First, Last *time.Time }
-	err := tx.Raw("SELECT min(occurred_at) AS first, max(occurred_at) AS last FROM (?) AS timestamps", timestamps).Scan(&span).Error
+	var smallBuckets []api.TimeBucket
+	err := tx.Raw("SELECT date_bin(make_interval(mins => ?), occurred_at, ?) AS start_at, count(*) FROM (?) AS timestamps GROUP BY 1 ORDER BY 1",
+		int(bucketSizes[0].Minutes()), bucketOrigin, timestamps).Scan(&smallBuckets).Error
 	if err != nil {
-		return api.TimeSeries{Buckets: []api.TimeBucket{}}, err
+		return api.TimeSeries{}, err
 	}
-	if span.First == nil {
+	if len(smallBuckets) == 0 {
 		return api.TimeSeries{Buckets: []api.TimeBucket{}}, nil
 	}
 
-	size := chooseBucketSize(*span.First, *span.Last, maxBucketCount)
-	firstStart := truncateToBucket(*span.First, size)
+	first, last := smallBuckets[0].StartAt, smallBuckets[len(smallBuckets)-1].StartAt
+	size := chooseBucketSize(first, last, maxBucketCount)
+	firstStart := truncateToBucket(first, size)
 	series := api.TimeSeries{BucketMinutes: int(size.Minutes())}
-	for start := firstStart; !start.After(*span.Last); start = start.Add(size) {
+	for start := firstStart; !start.After(last); start = start.Add(size) {
 		series.Buckets = append(series.Buckets, api.TimeBucket{StartAt: start.UTC()})
 	}
-
-	var filledBuckets []api.TimeBucket
-	err = tx.Raw("SELECT date_bin(make_interval(mins => ?), occurred_at, ?) AS start_at, count(*) FROM (?) AS timestamps GROUP BY 1",
-		series.BucketMinutes, firstStart, timestamps).Scan(&filledBuckets).Error
-	for _, bucket := range filledBuckets {
-		series.Buckets[bucket.StartAt.Sub(firstStart)/size].Count = bucket.Count
+	for _, bucket := range smallBuckets {
+		series.Buckets[bucket.StartAt.Sub(firstStart)/size].Count += bucket.Count
 	}
-	return series, err
+	return series, nil
 }
 
 // chooseBucketSize returns the smallest size that covers first to last in maxBucketCount buckets.
