@@ -36,7 +36,7 @@ type Transaction struct {
 	IsFeeHidden bool
 	CallbackURL string
 	CancelURL   string
-	Metadata    map[string]string
+	Metadata    map[string]string `gorm:"-"`
 	CreatedAt   time.Time
 	PaidAt      *time.Time
 	// Domain replaces "test" when it is set.
