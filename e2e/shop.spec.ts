@@ -1,11 +1,12 @@
 import {expect, test} from '@playwright/test';
-import {createPhoneNumber} from './support/api';
+import {createPhoneNumber, createStaff} from './support/api';
 import {getText, pressButton} from './support/app';
-import {openCollection} from './support/collection';
+import {openCollection, waitForOrders} from './support/collection';
 import {payOnWeb} from './support/payments';
 import {createPhone} from './support/phones';
 import {decodeQrCode} from './support/qrCode';
-import {presentCodeUntil} from './support/scanner';
+import {linkGates, openScanner, presentCodeUntil} from './support/scanner';
+import {chooseCheckpoint} from './support/scannerCheckpoints';
 import {createShop, orderOnWeb} from './support/shop';
 
 test('an order goes from a part payment to offline collection', async ({page: scanner}) => {
@@ -49,4 +50,29 @@ test('an order goes from a part payment to offline collection', async ({page: sc
     await buyer.reload();
     await expect(getText(buyer, 'Collected').first()).toBeVisible();
   });
+});
+
+test('a linked phone refuses and uploads the hand-over of an offline phone', async ({page}) => {
+  test.slow();
+  const {host, event, lace} = await createShop();
+  const {order} = await host.post(`/events/${event.id}/shop-orders`, {
+    lines: [{variantId: lace.variants[0].id, quantity: 1}],
+    buyerName: 'Chiamaka Nwosu',
+    buyerPhone: createPhoneNumber(),
+    payment: {method: 'cash', amountKobo: 45_000_00},
+  });
+  const offlinePage = await createPhone(page);
+  await openCollection(page, host, event);
+  await openScanner(offlinePage, await createStaff(host, event, 'checker'), event);
+  await chooseCheckpoint(offlinePage, 'Order collection');
+  await waitForOrders(offlinePage);
+  await linkGates(page, offlinePage, host, event);
+  await offlinePage.route('**/api/**', route => route.abort());
+
+  await presentCodeUntil(offlinePage, order.collectionCode, 'Hand over 1 item');
+
+  await presentCodeUntil(page, order.collectionCode, 'Already collected');
+  await expect
+    .poll(() => host.get(`/events/${event.id}/shop-orders/${order.id}`))
+    .toMatchObject({collectedByName: 'Musa Garba'});
 });

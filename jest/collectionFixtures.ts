@@ -9,6 +9,7 @@ export function buildScannerOrder(overrides: Partial<ScannerOrder> = {}): Scanne
   return {
     id: randomUUID(),
     number: 1048,
+    codeVersion: 1,
     name: 'Chiamaka Nwosu',
     phoneSuffix: '0164',
     status: 'paid',
@@ -21,6 +22,6 @@ export function buildScannerOrder(overrides: Partial<ScannerOrder> = {}): Scanne
   };
 }
 
-export function getCollectionCode(order: ScannerOrder): string {
-  return createCollectionCode(nodeCrypto, eventSecret, order.id);
+export function getCollectionCode({id, codeVersion}: ScannerOrder): string {
+  return createCollectionCode(nodeCrypto, eventSecret, {orderId: id, codeVersion});
 }

@@ -46,9 +46,9 @@ export function createFakeCheckInServer(
     };
   }
 
-  function recordScan({id, guestId, checkpointId, scannedAt, admittedCount, voidedAt}) {
-    const [scanned, putScanned] = rowsByOrderId.has(guestId)
-      ? [getOrder(guestId), putOrder]
+  function recordScan({id, guestId, orderId, checkpointId, scannedAt, admittedCount, voidedAt}) {
+    const [scanned, putScanned] = orderId
+      ? [getOrder(orderId), putOrder]
       : [getGuest(guestId), putGuest];
     const storedScan = scanned.scans.find(scan => scan.id === id) ?? {
       id,

@@ -57,4 +57,5 @@ export const shopRules = {
   subEvents: [saturday],
   checkpoints: [saturdayEntry, souvenir],
   orderCheckpoint,
+  hasOrders: true,
 };

@@ -579,6 +579,21 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/CollectionConflictPage'}
         default: {$ref: '#/components/responses/Error'}
+  /events/{id}/collection-conflicts/{orderId}/dismissal:
+    put:
+      operationId: dismissCollectionConflict
+      summary: Stop flagging an order until it has a scan that was not dismissed
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/ShopOrderId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CollectionConflictDismissal'}
+      responses:
+        '204': {description: The scans are dismissed. They still count.}
+        default: {$ref: '#/components/responses/Error'}
   /events/{id}/command-center:
     get:
       operationId: getCommandCenter
@@ -2011,7 +2026,7 @@ paths:
       operationId: getScannerOrders
       summary: Download the shop orders that changed after a version, for scanning offline
       description: >-
-        Repeat the request with the returned `version` and `guestVersion`: at once while `hasMore` is true, and later when the topic `collection` changes. A page covers at most 1,000 changes of each kind.
+        Repeat the request with the returned `version` and `guestVersion`: at once while `hasMore` is true, and later when the topic `collection` changes. A page covers at most 1,000 changes of each kind. An usher who was not added for the order checkpoint receives only what each guest bought, and only while the event has a `per_party` checkpoint.
       parameters:
         - $ref: '#/components/parameters/Id'
         - {name: afterVersion, in: query, schema: {type: integer, format: int64, minimum: 0}}
@@ -2220,6 +2235,17 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/ShopOrderDetails'}
+        default: {$ref: '#/components/responses/Error'}
+  /events/{id}/shop-orders/{orderId}/collection-code:
+    post:
+      operationId: replaceCollectionCode
+      summary: Give an order a new collection code and link, and revoke the earlier ones
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/ShopOrderId'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '204': {description: The code is replaced.}
         default: {$ref: '#/components/responses/Error'}
   /events/{id}/shop-orders/{orderId}/hand-backs:
     post:
@@ -4449,6 +4475,12 @@ components:
         buyerName: {type: string}
         kind: {$ref: '#/components/schemas/CollectionConflictKind'}
         scans: {type: array, items: {$ref: '#/components/schemas/GuestScan'}}
+    CollectionConflictDismissal:
+      type: object
+      additionalProperties: false
+      required: [scanIds]
+      properties:
+        scanIds: {title: The scans, type: array, minItems: 1, maxItems: 1000, items: {type: string, format: uuid}}
     CollectionConflictKind: {type: string, enum: [collected_after_refund, collected_twice, collected_owing]}
     CollectionConflictPage:
       type: object
@@ -5564,7 +5596,8 @@ components:
         refusal: {type: string, description: 'Why the offer cannot be accepted now, written for its recipient.'}
     OrderCheckpoint:
       type: object
-      description: The checkpoint at which shop orders are handed over. Absent until the event has an order.
+      description: >-
+        The checkpoint at which shop orders are handed over. Absent until the event has an order, and from the scanner list of an usher who was not added for it.
       required: [id, name]
       properties:
         id: {type: string, format: uuid}
@@ -6271,15 +6304,15 @@ components:
     ScanUpload:
       type: object
       additionalProperties: false
-      description: Names the guest by `passCode` or by `guestId`.
+      description: Names a guest by `passCode` or `guestId`, or at the order checkpoint an order by `orderId`.
       required: [id, scannedAt]
       properties:
         id: {type: string, format: uuid}
         guestId:
           type: string
           format: uuid
-          description: >-
-            Replaces `passCode`, so that a device's queue need not store pass codes. At the order checkpoint it is the order's id.
+          description: Replaces `passCode`, so that a device's queue need not store pass codes.
+        orderId: {type: string, format: uuid}
         passCode:
           type: string
           x-go-type-skip-optional-pointer: true
@@ -6366,6 +6399,7 @@ components:
         subEvents: {type: array, items: {$ref: '#/components/schemas/ScannerSubEvent'}, description: Complete on every page.}
         checkpoints: {type: array, items: {$ref: '#/components/schemas/Checkpoint'}, description: Complete on every page.}
         orderCheckpoint: {$ref: '#/components/schemas/OrderCheckpoint'}
+        hasOrders: {type: boolean, x-go-type-skip-optional-pointer: true, description: Whether the caller has scanner orders to download.}
         guests: {type: array, items: {$ref: '#/components/schemas/ScannerGuest'}}
         version: {type: integer, format: int64, description: Every change up to this version has been returned.}
         hasMore: {type: boolean}
@@ -6374,10 +6408,11 @@ components:
     ScannerOrder:
       type: object
       description: It has no amount, token or full contact.
-      required: [id, number, name, status, lines, scans]
+      required: [id, number, codeVersion, name, status, lines, scans]
       properties:
         id: {type: string, format: uuid}
         number: {type: integer}
+        codeVersion: {type: integer, description: A collection code with a lower version was replaced.}
         name: {type: string, description: The buyer's name. Empty once they have deleted their account.}
         phoneSuffix: {type: string, description: The last four digits.}
         guestId: {type: string, format: uuid, description: "The buyer's entry on the guest list, or else one with the buyer's phone."}

@@ -1,12 +1,16 @@
 import {test} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import {createPhoneNumber} from '../support/api';
-import {fillField, getText, openTile, pressButton} from '../support/app';
-import {openCollection} from '../support/collection';
+import {fillField, getText, openDashboard, openTile, pressButton} from '../support/app';
+import {openCollection, waitForOrders} from '../support/collection';
 import {createGateEvent, openScanner, presentCodeUntil} from '../support/scanner';
 import {chooseCheckpoint} from '../support/scannerCheckpoints';
 import {createProduct} from '../support/shop';
-import {captureScreen, longName} from './capture';
+import {createGateCode, openAddUsher, scanGateCode, startScanning} from '../support/ushers';
+import {captureOnlineAndOffline, captureScreen, longName} from './capture';
+
+const souvenirInput = {name: 'Souvenir', kind: 'per_party'};
+const busyError = {code: 'unavailable', message: 'Ariya is busy right now. Please try again.'};
 
 async function createShopEvent() {
   const gateEvent = await createGateEvent({phone: createPhoneNumber()});
@@ -69,7 +73,7 @@ test('collecting orders offline', async ({page, context}) => {
 test('orders at other checkpoints', async ({page}) => {
   const {host, event, checker, guest, paidOrder} = await createShopEvent();
   await host.post(`/events/${event.id}/checkpoints`, {name: 'Food'});
-  await host.post(`/events/${event.id}/checkpoints`, {name: 'Souvenir', kind: 'per_party'});
+  await host.post(`/events/${event.id}/checkpoints`, souvenirInput);
   await openScanner(page, checker, event);
 
   await captureResult(page, paidOrder.collectionCode, 'Not a gate pass', 'code-at-gate');
@@ -88,7 +92,7 @@ test('flagged orders', async ({page}) => {
       deviceId: account.user.id,
       scans: orders.map(order => ({
         id: randomUUID(),
-        guestId: order.id,
+        orderId: order.id,
         checkpointId: orderCheckpoint.id,
         scannedAt: new Date(),
       })),
@@ -101,5 +105,76 @@ test('flagged orders', async ({page}) => {
   await captureScreen(page, 'collection-notice');
   await pressButton(page, 'Review');
   await getText(page, 'Handed over more than once').waitFor();
-  await captureScreen(page, 'collection-flagged');
+  await captureOnlineAndOffline(page, 'collection-flagged');
+
+  await pressButton(page, 'Dismiss the flag on order 1002');
+  await page.route(/\/dismissal$/, route => route.fulfill({status: 503, json: busyError}));
+  await pressButton(page, 'Dismiss');
+  await getText(page, busyError.message).waitFor();
+  await captureScreen(page, 'collection-flagged-dismiss-error');
+  await page.unroute(/\/dismissal$/);
+  await pressButton(page, 'Dismiss');
+  await getText(page, 'Handed over, still owing').waitFor({state: 'hidden'});
+  await pressButton(page, 'Undo the scan by Musa Garba');
+  await pressButton(page, 'Undo');
+  await getText(page, /^If offline phones hand/).waitFor();
+  await captureScreen(page, 'collection-flagged-empty');
+});
+
+test('replacing a code', async ({page}) => {
+  const {host, event, owingOrder} = await createShopEvent();
+  await openTile(page, host, event, 'Shop');
+  await getText(page, longName).click();
+
+  await getText(page, 'Sent to the wrong person?').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'collection-code-row');
+  await pressButton(page, 'Replace the collection code');
+  await captureScreen(page, 'collection-code-confirm');
+  await pressButton(page, 'Replace');
+  await getText(page, 'Code replaced').waitFor();
+  await openCollection(page, host, event);
+  await captureResult(page, owingOrder.collectionCode, 'Code replaced', 'replaced');
+});
+
+test('adding an usher for orders', async ({page}) => {
+  const {host, event} = await createShopEvent();
+  await openAddUsher(page, host, event);
+
+  await pressButton(page, 'Scans for: Entry');
+  await captureScreen(page, 'collection-usher-choice');
+});
+
+test('an usher collecting orders', async ({page}) => {
+  const {host, event, paidOrder} = await createShopEvent();
+  const {orderCheckpoint} = await host.get(`/events/${event.id}/checkpoints`);
+  const {url} = await createGateCode(host, event, {checkpointId: orderCheckpoint.id});
+  await scanGateCode(page, url);
+  await fillField(page, 'Your name', 'Blessing Udoh');
+  await pressButton(page, 'Start scanning');
+  await waitForOrders(page);
+
+  await captureResult(page, paidOrder.collectionCode, 'Hand over 3 items', 'usher-green');
+});
+
+test('an usher at the souvenirs', async ({page}) => {
+  const {host, event, guest, paidOrder} = await createShopEvent();
+  const souvenir = await host.post(`/events/${event.id}/checkpoints`, souvenirInput);
+  await scanGateCode(page, (await createGateCode(host, event, {checkpointId: souvenir.id})).url);
+  await startScanning(page);
+
+  await captureResult(page, paidOrder.collectionCode, 'Not a gate pass', 'usher-code');
+  await captureResult(page, guest.passCode, 'This guest bought aso-ebi.', 'usher-souvenir');
+});
+
+test('a checker after the event', async ({page}) => {
+  const {host, event, checker, paidOrder} = await createShopEvent();
+  await host.post(`/events/${event.id}/start`);
+  await host.post(`/events/${event.id}/end`);
+  await openDashboard(page, checker, event);
+
+  await getText(page, 'Scan to collect').waitFor();
+  await captureScreen(page, 'collection-after-event');
+  await pressButton(page, 'Scan to collect');
+  await waitForOrders(page);
+  await captureResult(page, paidOrder.collectionCode, 'Hand over 3 items', 'after-event-green');
 });

@@ -6,6 +6,10 @@ import {expectCheckpoint} from './scannerCheckpoints';
 export async function openCollection(page, host, event) {
   await openTile(page, host, event, 'Shop');
   await pressButton(page, 'Scan to collect');
+  await waitForOrders(page);
+}
+
+export async function waitForOrders(page) {
   await expectCheckpoint(page, 'Order collection');
   await expect(getText(page, 'Getting the orders…')).toBeHidden();
 }

@@ -12,6 +12,10 @@ ALTER TABLE scans ADD COLUMN order_id uuid REFERENCES orders,
 CREATE INDEX scans_order_id ON scans (order_id) WHERE order_id IS NOT NULL;
 CREATE INDEX scans_of_flagged_orders ON scans (event_id) WHERE order_id IS NOT NULL AND status <> 'checked_in';
 
+-- An order is not flagged while all of its unvoided scans are among dismissed_scan_ids.
+ALTER TABLE shop_orders ADD COLUMN code_version integer NOT NULL DEFAULT 1, ADD COLUMN dismissed_scan_ids uuid[] NOT NULL DEFAULT '{}';
+ALTER TABLE staff_assignments ADD COLUMN is_order_usher boolean NOT NULL DEFAULT false;
+
 CREATE INDEX orders_numbered_by_phone ON orders (event_id, buyer_phone) WHERE number IS NOT NULL;
 
 -- The position of each placed shop order in the scanners' download.
@@ -46,6 +50,8 @@ DROP TRIGGER renew_order_version ON orders;
 DROP FUNCTION renew_order_version;
 DROP TABLE order_versions;
 DROP INDEX orders_numbered_by_phone;
+ALTER TABLE staff_assignments DROP COLUMN is_order_usher;
+ALTER TABLE shop_orders DROP COLUMN code_version, DROP COLUMN dismissed_scan_ids;
 DELETE FROM scans WHERE order_id IS NOT NULL;
 ALTER TABLE scans DROP CONSTRAINT scans_check, DROP CONSTRAINT scans_status_check, DROP COLUMN order_id,
     ADD CONSTRAINT scans_check CHECK ((guest_id IS NULL) = (status = 'invalid')),

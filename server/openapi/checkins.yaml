@@ -90,6 +90,7 @@ components:
         subEvents: { type: array, items: { $ref: '#/components/schemas/ScannerSubEvent' }, description: Complete on every page. }
         checkpoints: { type: array, items: { $ref: '#/components/schemas/Checkpoint' }, description: Complete on every page. }
         orderCheckpoint: { $ref: '#/components/schemas/OrderCheckpoint' }
+        hasOrders: { type: boolean, x-go-type-skip-optional-pointer: true, description: Whether the caller has scanner orders to download. }
         guests: { type: array, items: { $ref: '#/components/schemas/ScannerGuest' } }
         version: { type: integer, format: int64, description: Every change up to this version has been returned. }
         hasMore: { type: boolean }
@@ -149,16 +150,15 @@ components:
     ScanUpload:
       type: object
       additionalProperties: false
-      description: Names the guest by `passCode` or by `guestId`.
+      description: Names a guest by `passCode` or `guestId`, or at the order checkpoint an order by `orderId`.
       required: [id, scannedAt]
       properties:
         id: { type: string, format: uuid }
         guestId:
           type: string
           format: uuid
-          description: >-
-            Replaces `passCode`, so that a device's queue need not store pass codes.
-            At the order checkpoint it is the order's id.
+          description: Replaces `passCode`, so that a device's queue need not store pass codes.
+        orderId: { type: string, format: uuid }
         passCode:
           type: string
           x-go-type-skip-optional-pointer: true

@@ -6,6 +6,8 @@ paths:
       description: >-
         Repeat the request with the returned `version` and `guestVersion`: at once while `hasMore` is true,
         and later when the topic `collection` changes. A page covers at most 1,000 changes of each kind.
+        An usher who was not added for the order checkpoint receives only what each guest bought,
+        and only while the event has a `per_party` checkpoint.
       parameters:
         - $ref: '#/components/parameters/Id'
         - { name: afterVersion, in: query, schema: { type: integer, format: int64, minimum: 0 } }
@@ -35,11 +37,39 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/CollectionConflictPage' }
         default: { $ref: '#/components/responses/Error' }
+  /events/{id}/collection-conflicts/{orderId}/dismissal:
+    put:
+      operationId: dismissCollectionConflict
+      summary: Stop flagging an order until it has a scan that was not dismissed
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/ShopOrderId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CollectionConflictDismissal' }
+      responses:
+        '204': { description: The scans are dismissed. They still count. }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/shop-orders/{orderId}/collection-code:
+    post:
+      operationId: replaceCollectionCode
+      summary: Give an order a new collection code and link, and revoke the earlier ones
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/ShopOrderId'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '204': { description: The code is replaced. }
+        default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
     OrderCheckpoint:
       type: object
-      description: The checkpoint at which shop orders are handed over. Absent until the event has an order.
+      description: >-
+        The checkpoint at which shop orders are handed over.
+        Absent until the event has an order, and from the scanner list of an usher who was not added for it.
       required: [id, name]
       properties:
         id: { type: string, format: uuid }
@@ -62,10 +92,11 @@ components:
     ScannerOrder:
       type: object
       description: It has no amount, token or full contact.
-      required: [id, number, name, status, lines, scans]
+      required: [id, number, codeVersion, name, status, lines, scans]
       properties:
         id: { type: string, format: uuid }
         number: { type: integer }
+        codeVersion: { type: integer, description: A collection code with a lower version was replaced. }
         name: { type: string, description: The buyer's name. Empty once they have deleted their account. }
         phoneSuffix: { type: string, description: The last four digits. }
         guestId: { type: string, format: uuid, description: "The buyer's entry on the guest list, or else one with the buyer's phone." }
@@ -90,6 +121,12 @@ components:
         buyerName: { type: string }
         kind: { $ref: '#/components/schemas/CollectionConflictKind' }
         scans: { type: array, items: { $ref: '#/components/schemas/GuestScan' } }
+    CollectionConflictDismissal:
+      type: object
+      additionalProperties: false
+      required: [scanIds]
+      properties:
+        scanIds: { title: The scans, type: array, minItems: 1, maxItems: 1000, items: { type: string, format: uuid } }
     CollectionConflictPage:
       type: object
       required: [items, nextCursor]

@@ -1,6 +1,6 @@
 import {useDevice} from '../context/services';
 import {getDeviceId} from '../db/checkInRecords';
-import type {Scan} from '../db/scan';
+import {selectSubject, type Scan} from '../db/scan';
 import {useApiMutation, usePagedQuery} from './hooks';
 import type {RecordRequests} from './RecordSaver';
 import {fallbackPollIntervalMs} from './topics';
@@ -24,6 +24,15 @@ export function useScanConflicts(id: string) {
 
 export function useCollectionConflicts(id: string) {
   return usePagedQuery('/events/{id}/collection-conflicts', {path: {id}});
+}
+
+export function useDismissCollectionConflict(id: string) {
+  return useApiMutation((api, conflict: Schemas['CollectionConflict']) =>
+    api.sendRequest('put', '/events/{id}/collection-conflicts/{orderId}/dismissal', {
+      path: {id, orderId: conflict.id},
+      body: {scanIds: conflict.scans.map(scan => scan.id)},
+    }),
+  );
 }
 
 /** A walk-in is accepted with their whole party. */
@@ -56,8 +65,10 @@ export function useDismissDevice(id: string) {
 /** Undoes a scan that the server has, from outside the scanner. */
 export function useUndoScan(eventId: string) {
   const device = useDevice();
-  return useApiMutation(async (api, {id, guestId, checkpointId, scannedAt}: Scan) => {
-    const scans = [{id, guestId, checkpointId, scannedAt, voidedAt: new Date().toISOString()}];
+  return useApiMutation(async (api, scan: Scan) => {
+    const {id, checkpointId, scannedAt} = scan;
+    const voidedAt = new Date().toISOString();
+    const scans = [{id, ...selectSubject(scan), checkpointId, scannedAt, voidedAt}];
     const deviceId = await getDeviceId(device);
     return api.sendRequest('post', '/checkins/sync', {body: {eventId, deviceId, scans}});
   });

@@ -121,6 +121,15 @@ export function useSetOrderCollected(order: Order) {
   );
 }
 
+export function useReplaceCollectionCode(order: Order) {
+  return useApiMutation((api, _variables: void, idempotencyKey) =>
+    api.sendRequest('post', '/events/{id}/shop-orders/{orderId}/collection-code', {
+      path: buildPath(order),
+      idempotencyKey,
+    }),
+  );
+}
+
 export function useRemindOrder(order: Order) {
   return useApiMutation((api, _variables: void, idempotencyKey) =>
     api.sendRequest('post', '/events/{id}/shop-orders/{orderId}/reminders', {

@@ -83,7 +83,7 @@ export class GuestList {
   cursor = initialCursor;
   /** By sub-event, each with its entry first. The objects are replaced only when a rule changes. */
   checkpoints: CheckpointList;
-  /** Absent until the event has a shop order. */
+  /** Absent until the event has a shop order, and for an usher who was not added for it. */
   orderCheckpoint?: OrderCheckpoint;
   private guests = new ChunkedList<ScannerGuest>();
 
@@ -102,6 +102,11 @@ export class GuestList {
 
   get hasSeveralCheckpoints(): boolean {
     return this.checkpoints.length > 1 || this.orderCheckpoint !== undefined;
+  }
+
+  /** Whether this user has shop orders to download. */
+  get hasOrders(): boolean {
+    return this.cursor.rules?.hasOrders ?? false;
   }
 
   findCheckpoint(checkpointId: string): SelectableCheckpoint | undefined {
@@ -150,14 +155,16 @@ export class GuestList {
       this.signingKey = page.signingKey;
     }
     const hasClockMoved = Math.abs(clockOffsetMs - this.cursor.clockOffsetMs) > clockToleranceMs;
-    const {subEvents, checkpoints, orderCheckpoint} = page;
+    const {subEvents, checkpoints, orderCheckpoint, hasOrders} = page;
     const cursor = {
       afterVersion: page.version,
       isComplete: this.cursor.isComplete || !page.hasMore,
       clockOffsetMs: hasClockMoved ? clockOffsetMs : this.cursor.clockOffsetMs,
       restriction: page.restriction,
       // New rules would refuse the guests whose new group or tier is on a later page.
-      rules: page.hasMore ? this.cursor.rules : {subEvents, checkpoints, orderCheckpoint},
+      rules: page.hasMore
+        ? this.cursor.rules
+        : {subEvents, checkpoints, orderCheckpoint, hasOrders},
     };
     const hasCursorChanged = JSON.stringify(cursor) !== JSON.stringify(this.cursor);
     if (this.guests.unsavedChunks.size > 0 || hasCursorChanged) {

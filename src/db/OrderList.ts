@@ -28,6 +28,7 @@ interface OrderCursor {
 const orderSchema: v.GenericSchema<ScannerOrder> = v.object({
   id: v.string(),
   number: v.number(),
+  codeVersion: v.number(),
   name: v.string(),
   phoneSuffix: v.optional(v.string()),
   guestId: v.optional(v.string()),

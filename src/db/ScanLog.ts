@@ -1,43 +1,54 @@
 import * as v from 'valibot';
 import type {KeyValueStorage} from '../device/types';
-import {mergeScans, scanSchema, type Scan} from './scan';
+import {
+  getScannedId,
+  mergeScans,
+  scanFieldsSchema,
+  scanSubjectSchema,
+  type Scan,
+  type ScanSubject,
+} from './scan';
 import {buildRecordKey, deleteRecords, type RecordScope} from './checkInRecords';
 import {encodeRecord, readRecords, type RecordFormat} from './storedRecord';
 
-export interface LoggedScan extends Scan {
+export type LoggedScan = Scan & {
   /** False for a scan that a linked device made. */
   isOwn: boolean;
   /** Whether the server answered its upload with `invalid`, `revoked` or `not_eligible`. */
   isRejected?: boolean;
-}
+};
 
-type ScanIdentity = Pick<Scan, 'id' | 'guestId'>;
+type ScanIdentity = ScanSubject & {id: string};
 
 export const loggedScanFormat: RecordFormat<LoggedScan> = {
   version: 1,
-  schema: v.object({
-    ...scanSchema.entries,
-    isOwn: v.boolean(),
-    isRejected: v.optional(v.boolean()),
-  }),
+  schema: v.intersect([
+    scanSubjectSchema,
+    v.object({
+      ...scanFieldsSchema.entries,
+      isOwn: v.boolean(),
+      isRejected: v.optional(v.boolean()),
+    }),
+  ]),
 };
 
 /** The scans made on this device and on linked devices, one storage key each. */
 export class ScanLog {
-  private readonly scansByGuestId = new Map<string, LoggedScan[]>();
+  private readonly scansByScannedId = new Map<string, LoggedScan[]>();
 
   constructor(private readonly storage: KeyValueStorage, private readonly scope: RecordScope) {}
 
   listScans(): LoggedScan[] {
-    return [...this.scansByGuestId.values()].flat();
+    return [...this.scansByScannedId.values()].flat();
   }
 
-  listGuestScans(guestId: string): LoggedScan[] {
-    return this.scansByGuestId.get(guestId) ?? [];
+  /** Returns the scans of a guest or an order. */
+  listSubjectScans(scannedId: string): LoggedScan[] {
+    return this.scansByScannedId.get(scannedId) ?? [];
   }
 
   findScan(scan: ScanIdentity): LoggedScan | undefined {
-    return this.listGuestScans(scan.guestId).find(({id}) => id === scan.id);
+    return this.listSubjectScans(getScannedId(scan)).find(({id}) => id === scan.id);
   }
 
   /** Whether `scan` is unknown, or voids a scan that is still active here. */
@@ -65,10 +76,8 @@ export class ScanLog {
 
   addStoredScans(scans: LoggedScan[]): void {
     for (const scan of scans) {
-      this.scansByGuestId.set(
-        scan.guestId,
-        mergeScans([...this.listGuestScans(scan.guestId), scan]),
-      );
+      const scannedId = getScannedId(scan);
+      this.scansByScannedId.set(scannedId, mergeScans([...this.listSubjectScans(scannedId), scan]));
     }
   }
 
@@ -81,7 +90,7 @@ export class ScanLog {
   }
 
   async deleteLog(): Promise<void> {
-    this.scansByGuestId.clear();
+    this.scansByScannedId.clear();
     await deleteRecords(this.storage, this.scope, 'scan');
   }
 }

@@ -1,16 +1,23 @@
 import * as v from 'valibot';
 import type {KeyValueStorage} from '../device/types';
 import {buildRecordKey, type RecordScope} from './checkInRecords';
-import {scanSchema, type Scan} from './scan';
+import {
+  getScannedId,
+  scanFieldsSchema,
+  scanSubjectSchema,
+  selectSubject,
+  type ScanFields,
+  type ScanSubject,
+} from './scan';
 import {loggedScanFormat, type LoggedScan} from './ScanLog';
 import {encodeRecord, openRecord, readRecords, type RecordFormat} from './storedRecord';
 
-/** An upload names its guest by id, so that the queue holds no pass code. */
-export type ScanUpload = Omit<Scan, 'checkerName'>;
+/** An upload names its guest or order by id, so that the queue holds no code. */
+export type ScanUpload = Omit<ScanFields, 'checkerName'> & ScanSubject;
 
 export const queuedScanFormat: RecordFormat<ScanUpload> = {
   version: 2,
-  schema: v.omit(scanSchema, ['checkerName']),
+  schema: v.intersect([scanSubjectSchema, v.omit(scanFieldsSchema, ['checkerName'])]),
   migrations: {
     2: value => {
       const {passCode, ...scan} = v.parse(v.looseObject({passCode: v.string()}), value);
@@ -21,14 +28,13 @@ export const queuedScanFormat: RecordFormat<ScanUpload> = {
 
 /** The session proves who made this device's own scans, so they are uploaded without signatures. */
 export function convertToUpload(scan: LoggedScan): ScanUpload {
-  const {id, guestId, checkpointId, scannedAt, admittedCount, voidedAt, signature, voidSignature} =
-    scan;
-  const upload = {id, guestId, checkpointId, scannedAt, admittedCount, voidedAt};
+  const {id, checkpointId, scannedAt, admittedCount, voidedAt, signature, voidSignature} = scan;
+  const upload = {id, ...selectSubject(scan), checkpointId, scannedAt, admittedCount, voidedAt};
   return scan.isOwn ? upload : {...upload, signature, voidSignature};
 }
 
-function buildPassKey({guestId, checkpointId = ''}: ScanUpload): string {
-  return `${guestId}:${checkpointId}`;
+function buildPassKey(upload: ScanUpload): string {
+  return `${getScannedId(upload)}:${upload.checkpointId ?? ''}`;
 }
 
 /**

@@ -13,7 +13,7 @@ export type Audience = Pick<ScannerSubEvent, 'isForEveryone' | 'groupNames' | 't
 /** What a download says about where passes are scanned, and for whom. */
 export type CheckpointRules = Pick<
   Schemas['ScannerList'],
-  'subEvents' | 'checkpoints' | 'orderCheckpoint'
+  'subEvents' | 'checkpoints' | 'orderCheckpoint' | 'hasOrders'
 >;
 
 /** An event has at least one entry. */
@@ -50,6 +50,7 @@ export const checkpointRulesSchema: v.GenericSchema<CheckpointRules> = v.object(
     }),
   ),
   orderCheckpoint: v.optional(v.object({id: v.string(), name: v.string()})),
+  hasOrders: v.optional(v.boolean()),
 });
 
 /**

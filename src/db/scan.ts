@@ -6,12 +6,15 @@ import {createOpenEnumSchema} from './storedRecord';
 export type GuestScan = Schemas['GuestScan'];
 export type ScannerGuest = Schemas['ScannerGuest'];
 
+export type ScanSubject = {guestId: string} | {orderId: string};
+
 /**
- * One admission. An undo is the same record with `voidedAt` set.
+ * One admission, or one hand-over of an order. An undo is the same record with `voidedAt` set.
  * A scan at the original entry, whose id is the event's, has no `checkpointId`.
- * At the order checkpoint, `guestId` is the order's id and `admittedCount` its number of units.
+ * The `admittedCount` of a hand-over is its number of units.
  */
-export type Scan = GuestScan & Signatures & {guestId: string};
+export type Scan = ScanFields & ScanSubject;
+export type ScanFields = GuestScan & Signatures;
 
 /** Prove to the server who made a scan and its undo, so that a linked device can upload them. */
 interface Signatures {
@@ -36,9 +39,13 @@ export const guestScanSchema = v.object({
   voidedAt: v.optional(timeSchema),
 });
 
-export const scanSchema = v.object({
+export const scanSubjectSchema = v.union([
+  v.object({guestId: v.string()}),
+  v.object({orderId: v.string()}),
+]);
+
+export const scanFieldsSchema = v.object({
   ...guestScanSchema.entries,
-  guestId: v.string(),
   signature: v.optional(v.string()),
   voidSignature: v.optional(v.string()),
 });
@@ -65,6 +72,15 @@ export interface CheckIn {
   admittedCount: number;
   /** The members of the party whom the checkpoint can still admit once. */
   remainingCount: number;
+}
+
+/** Returns the id of the guest or the order. */
+export function getScannedId(subject: ScanSubject): string {
+  return 'orderId' in subject ? subject.orderId : subject.guestId;
+}
+
+export function selectSubject(scan: ScanSubject): ScanSubject {
+  return 'orderId' in scan ? {orderId: scan.orderId} : {guestId: scan.guestId};
 }
 
 export function compareScans(left: GuestScan, right: GuestScan): number {

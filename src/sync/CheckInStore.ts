@@ -12,7 +12,7 @@ import {GuestList} from '../db/GuestList';
 import {OrderList} from '../db/OrderList';
 import {ScanLog, type LoggedScan} from '../db/ScanLog';
 import {convertToUpload, ScanQueue, type ScanUpload} from '../db/ScanQueue';
-import {findCheckIn, mergeScans, type CheckIn, type GuestScan, type Scan} from '../db/scan';
+import {findCheckIn, getScannedId, mergeScans, type CheckIn, type Scan} from '../db/scan';
 import {CheckpointCounter} from './CheckpointCounter';
 import {CheckpointSelection} from './CheckpointSelection';
 import {isPassAdmissible} from './scanResult';
@@ -96,7 +96,7 @@ export class CheckInStore {
       this.publishState([
         ...this.list.listGuests().map(guest => guest.id),
         ...this.orders.listOrders().map(order => order.id),
-        ...this.log.listScans().map(scan => scan.guestId),
+        ...this.log.listScans().map(getScannedId),
       ]);
     });
   }
@@ -184,7 +184,7 @@ export class CheckInStore {
   saveOrderPage(page: Schemas['ScannerOrderList']): Promise<void> {
     return this.runExclusively(async () => {
       // A response that arrives after `deleteGuestData` must not restore the orders.
-      if (this.list.orderCheckpoint) {
+      if (this.list.hasOrders) {
         await this.orders.savePage(page);
         this.publishState(page.orders.map(order => order.id));
       }
@@ -200,7 +200,7 @@ export class CheckInStore {
     await this.runExclusively(async () => {
       await this.log.markRejected(rejectedUploads);
       await this.queue.removeUploads(uploads);
-      this.publishState(rejectedUploads.map(upload => upload.guestId));
+      this.publishState(rejectedUploads.map(getScannedId));
     });
   }
 
@@ -225,7 +225,7 @@ export class CheckInStore {
   private async writeScans(scans: LoggedScan[], queuedScans: LoggedScan[]): Promise<void> {
     await this.queue.addUploads(queuedScans.map(convertToUpload), this.log.encodeScans(scans));
     this.log.addStoredScans(scans);
-    this.publishState(scans.map(scan => scan.guestId));
+    this.publishState(scans.map(getScannedId));
     this.scanListeners.forEach(listener => listener(scans));
   }
 
@@ -234,21 +234,21 @@ export class CheckInStore {
   }
 
   private mergeActiveScans(scannedId: string): Scan[] {
-    const serverScans = this.listServerScans(scannedId).map(scan => ({
-      ...scan,
-      guestId: scannedId,
-    }));
-    const copies = [...serverScans, ...this.log.listGuestScans(scannedId)];
+    const copies = [...this.listServerScans(scannedId), ...this.log.listSubjectScans(scannedId)];
     return mergeScans(copies).filter(scan => !scan.voidedAt);
   }
 
-  private listServerScans(scannedId: string): GuestScan[] {
-    return (this.list.findGuest(scannedId) ?? this.orders.findOrder(scannedId))?.scans ?? [];
+  private listServerScans(scannedId: string): Scan[] {
+    const order = this.orders.findOrder(scannedId);
+    const guestScans = this.list.findGuest(scannedId)?.scans ?? [];
+    return order
+      ? order.scans.map(scan => ({...scan, orderId: scannedId}))
+      : guestScans.map(scan => ({...scan, guestId: scannedId}));
   }
 
-  private isOnServer({id, guestId, voidedAt}: Scan): boolean {
-    return this.listServerScans(guestId).some(
-      copy => copy.id === id && (!voidedAt || copy.voidedAt),
+  private isOnServer(scan: Scan): boolean {
+    return this.listServerScans(getScannedId(scan)).some(
+      copy => copy.id === scan.id && (!scan.voidedAt || copy.voidedAt),
     );
   }
 
@@ -274,7 +274,7 @@ export class CheckInStore {
     }
 
     const hasUnsignedScan = this.log
-      .listGuestScans(scannedId)
+      .listSubjectScans(scannedId)
       .some(scan => !scan.isOwn && !isSigned(scan) && !this.isOnServer(scan));
     if (isAdmissible && hasUnsignedScan) {
       this.unsignedIds.add(scannedId);

@@ -72,9 +72,10 @@ describe('decideCollection', () => {
 
 describe('a collection code', () => {
   test('matches the server’s', () => {
-    expect(verifyCollectionCode(nodeCrypto, codes.secret, codes.collectionCode)).toBe(
-      codes.orderId,
-    );
+    expect(verifyCollectionCode(nodeCrypto, codes.secret, codes.collectionCode)).toEqual({
+      orderId: codes.orderId,
+      codeVersion: 1,
+    });
   });
 
   test.each([...codes.invalid, codes.passCode])('is not "%s"', invalidCode => {
@@ -100,7 +101,7 @@ describe('the order checkpoint', () => {
     await collector.scanCode(code);
 
     expect(checkIns.queue.listUploads()).toMatchObject([
-      {guestId: order.id, checkpointId: orderCheckpoint.id, admittedCount: 3},
+      {orderId: order.id, checkpointId: orderCheckpoint.id, admittedCount: 3},
     ]);
   });
 
@@ -127,6 +128,26 @@ describe('the order checkpoint', () => {
 
     expect(await restarted.collector.scanCode(code)).toMatchObject({kind: 'collected', order});
     expect(restarted.countOrders()).toEqual({admittedCount: 1, expectedCount: 1});
+  });
+
+  test('keeps a hand-over queued through a restart', async () => {
+    const {collector, device} = await createCollection();
+    await collector.scanCode(code);
+
+    const {checkIns} = await loadStore(device);
+
+    expect(checkIns.queue.listUploads()).toMatchObject([{orderId: order.id}]);
+  });
+
+  test.each([
+    ['refuses a code that was replaced', 1, 'replaced'],
+    ['accepts a code that is newer than the list', 3, 'handed_over'],
+  ])('%s', async (_name, codeVersion, expectedKind) => {
+    const {collector} = await createCollection([{...order, codeVersion: 2}]);
+
+    const {kind} = await collector.scanCode(getCollectionCode({...order, codeVersion}));
+
+    expect(kind).toBe(expectedKind);
   });
 
   test('leaves the order collectable when the write fails', async () => {
@@ -169,7 +190,7 @@ describe('the order checkpoint', () => {
     const {scan} = await first.collector.scanCode(code);
     const message = parseMessage(JSON.stringify(buildScanMessages([scan])[0]));
 
-    await second.checkIns.saveLinkedScans(message.scans);
+    await second.checkIns.saveLinkedScans(message.orderScans);
 
     expect(second.collector.decideOrder(order.id).kind).toBe('collected');
     expect(second.checkIns.queue.listUploads()).toMatchObject([{signature: scan.signature}]);

@@ -4,20 +4,17 @@ import {
   countUnits,
   decideCollection,
   type CollectionDecision,
+  type CollectionOptions,
   type CollectionResult,
 } from './collectionResult';
 import {ScanRecorder} from './ScanRecorder';
 
-interface CollectionOptions {
-  isPaymentWaived?: boolean;
-}
-
 /** What a checker does at the order checkpoint. */
 export class OrderProcessor extends ScanRecorder<OrderCheckpoint> {
   async scanCode(code: string): Promise<CollectionResult> {
-    const orderId = this.findOrderId(code);
-    if (orderId) {
-      return this.collectOrder(orderId);
+    const content = this.parseCollectionCode(code);
+    if (content) {
+      return this.collectOrder(content.orderId, {codeVersion: content.codeVersion});
     }
     return this.findGuestId(code) ? {kind: 'gate_pass'} : decideCollection({});
   }
@@ -43,7 +40,7 @@ export class OrderProcessor extends ScanRecorder<OrderCheckpoint> {
       const {order} = decision;
       // The count lets the server flag units that were refunded after the download.
       const unitCount = order && Math.min(countUnits(order), maxAdmittedCount);
-      return {kind: 'handed_over', orderId, order, scan: await this.saveScan(orderId, unitCount)};
+      return {kind: 'handed_over', orderId, order, scan: await this.saveScan({orderId}, unitCount)};
     });
   }
 }

@@ -15,7 +15,7 @@ import {signScan, voidScan} from './scanSignature';
 /** What a checker does at a checkpoint that scans passes. */
 export class ScanProcessor extends ScanRecorder<ScannerCheckpoint> {
   async scanPass(code: string): Promise<ScanResult> {
-    if (this.findOrderId(code)) {
+    if (this.parseCollectionCode(code)) {
       return {kind: 'order_code'};
     }
     return this.attemptAdmission(() => {
@@ -86,7 +86,7 @@ export class ScanProcessor extends ScanRecorder<ScannerCheckpoint> {
     admittedCount,
     ...pass
   }: Admission): Promise<AdmittedResult> {
-    const scan = await this.saveScan(guestId, admittedCount);
+    const scan = await this.saveScan({guestId}, admittedCount);
     return {...pass, kind: 'admitted', scan, maxCount: admittedCount ?? 1};
   }
 }

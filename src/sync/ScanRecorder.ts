@@ -1,7 +1,7 @@
 import type {SelectableCheckpoint} from '../db/checkpoint';
-import {compareScans, type Scan} from '../db/scan';
+import {compareScans, getScannedId, type Scan, type ScanSubject} from '../db/scan';
 import type {CheckInStore} from './CheckInStore';
-import {verifyCollectionCode, verifyPassCode} from './passCode';
+import {verifyCollectionCode, verifyPassCode, type CollectionCode} from './passCode';
 import {signScan, voidScan} from './scanSignature';
 
 const recentScanCount = 50;
@@ -23,7 +23,7 @@ export abstract class ScanRecorder<Checkpoint extends SelectableCheckpoint = Sel
   }
 
   /** Returns undefined unless `code` is a collection code of this event. */
-  findOrderId(code: string): string | undefined {
+  parseCollectionCode(code: string): CollectionCode | undefined {
     return verifyCollectionCode(this.checkIns.device.crypto, this.checkIns.getEventSecret(), code);
   }
 
@@ -43,19 +43,19 @@ export abstract class ScanRecorder<Checkpoint extends SelectableCheckpoint = Sel
   listRecentScans(): Scan[] {
     const {checkIns} = this;
     const isActive = (scan: Scan) =>
-      checkIns.listActiveScans(scan.guestId, this.checkpoint).some(({id}) => id === scan.id);
+      checkIns.listActiveScans(getScannedId(scan), this.checkpoint).some(({id}) => id === scan.id);
     const ownScans = checkIns.log.listScans().filter(scan => scan.isOwn && isActive(scan));
     return ownScans.sort(compareScans).reverse().slice(0, recentScanCount);
   }
 
   /** Call it inside runExclusively. */
-  protected async saveScan(scannedId: string, admittedCount: number | undefined): Promise<Scan> {
+  protected async saveScan(subject: ScanSubject, admittedCount: number | undefined): Promise<Scan> {
     const {checkIns, checkerName, checkpoint} = this;
     const isOriginalEntry = checkpoint.id === checkIns.scope.eventId;
     const author = await checkIns.getScanAuthor();
     const scan = signScan(author, {
       id: author.crypto.createUuid(),
-      guestId: scannedId,
+      ...subject,
       ...(!isOriginalEntry && {checkpointId: checkpoint.id}),
       scannedAt: checkIns.getCorrectedTime(),
       checkerName,

@@ -115,7 +115,7 @@ export class ServerSync implements ChangeListener {
 
   /** Does nothing for an event without shop orders. */
   downloadOrdersNow(): void {
-    if (this.isStarted && this.isScannerOpen && this.checkIns.list.orderCheckpoint) {
+    if (this.isStarted && this.isScannerOpen && this.checkIns.list.hasOrders) {
       this.orderLoop.runNow();
     }
   }

@@ -10,7 +10,8 @@ export interface ScannedOrder {
 }
 
 export type CollectionDecision =
-  | (ScannedOrder & {kind: 'collectable' | 'owing' | 'unlisted' | 'cancelled'})
+  | (ScannedOrder & {kind: 'collectable' | 'cancelled' | 'replaced'})
+  | (ScannedOrder & {kind: 'owing' | 'unlisted'; codeVersion?: number})
   | (ScannedOrder & {kind: 'collected'; firstScan: GuestScan})
   | ClosedResult
   | {kind: 'invalid'};
@@ -20,21 +21,26 @@ export type CollectionResult =
   | (ScannedOrder & {kind: 'handed_over'; scan: Scan})
   | {kind: 'gate_pass'};
 
+export interface CollectionOptions {
+  /** The version of the scanned code. Absent for an order that was found by search. */
+  codeVersion?: number;
+  /** The checker has chosen to hand over an order that the list does not show as paid. */
+  isPaymentWaived?: boolean;
+}
+
 /** Everything that decides the scan of an order. */
-interface CollectionRequest {
+interface CollectionRequest extends CollectionOptions {
   /** Absent when the code's MAC is invalid. */
   orderId?: string;
   order?: ScannerOrder;
   /** The earliest hand-over that was not undone. */
   firstScan?: GuestScan;
   restriction?: Schemas['Restriction'];
-  /** The checker has chosen to hand over an order that the list does not show as paid. */
-  isPaymentWaived?: boolean;
 }
 
 /** Has a twin of the same name in the server. server/testdata/collection-decisions.json tests both. */
 export function decideCollection(request: CollectionRequest): CollectionDecision {
-  const {orderId, order, firstScan, restriction, isPaymentWaived} = request;
+  const {orderId, order, firstScan, restriction, codeVersion, isPaymentWaived} = request;
   if (!orderId) {
     return {kind: 'invalid'};
   }
@@ -47,10 +53,13 @@ export function decideCollection(request: CollectionRequest): CollectionDecision
   if (firstScan) {
     return {kind: 'collected', orderId, order, firstScan};
   }
+  if (order && codeVersion !== undefined && codeVersion < order.codeVersion) {
+    return {kind: 'replaced', orderId, order};
+  }
   if (order?.status === 'paid' || isPaymentWaived) {
     return {kind: 'collectable', orderId, order};
   }
-  return {kind: order ? 'owing' : 'unlisted', orderId, order};
+  return {kind: order ? 'owing' : 'unlisted', orderId, order, codeVersion};
 }
 
 export function countUnits(order: ScannerOrder): number {

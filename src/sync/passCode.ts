@@ -6,6 +6,13 @@ const collectionCodePrefix = 'order:';
 
 export const uuidPattern = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
+/** What a collection code says. */
+export interface CollectionCode {
+  orderId: string;
+  /** Increases when staff replace the order's code. */
+  codeVersion: number;
+}
+
 export function createPassCode(
   crypto: CryptoProvider,
   eventSecret: string,
@@ -29,21 +36,22 @@ export function verifyPassCode(
 export function createCollectionCode(
   crypto: CryptoProvider,
   eventSecret: string,
-  orderId: string,
+  {orderId, codeVersion}: CollectionCode,
 ): string {
-  return signCode(crypto, eventSecret, collectionCodePrefix + orderId);
+  return signCode(crypto, eventSecret, `${collectionCodePrefix}${orderId}.${codeVersion}`);
 }
 
-/** Returns the order id of `code`, or undefined unless its MAC is valid for `eventSecret`. */
+/** Returns the content of `code`, or undefined unless its MAC is valid for `eventSecret`. */
 export function verifyCollectionCode(
   crypto: CryptoProvider,
   eventSecret: string,
   code: string,
-): string | undefined {
-  const [orderId = ''] = code.slice(collectionCodePrefix.length).split('.', 1);
+): CollectionCode | undefined {
+  const [orderId = '', version] = code.slice(collectionCodePrefix.length).split('.', 2);
+  const content = {orderId, codeVersion: Number(version)};
   const isValid =
-    uuidPattern.test(orderId) && code === createCollectionCode(crypto, eventSecret, orderId);
-  return isValid ? orderId : undefined;
+    uuidPattern.test(orderId) && code === createCollectionCode(crypto, eventSecret, content);
+  return isValid ? content : undefined;
 }
 
 function signCode(crypto: CryptoProvider, eventSecret: string, subject: string): string {

@@ -1,4 +1,4 @@
-import type {Scan} from '../db/scan';
+import {getScannedId, type Scan} from '../db/scan';
 import type {CryptoProvider} from '../device/types';
 
 export interface ScanAuthor {
@@ -11,8 +11,8 @@ export interface ScanAuthor {
 
 /** The signature is for the server. A linked device cannot verify it, and cannot make it. */
 export function signScan(author: ScanAuthor, scan: Scan): Scan {
-  const {id, guestId, checkpointId, scannedAt, admittedCount = 0} = scan;
-  const statement = `scan:${id}:${guestId}:${Date.parse(scannedAt)}:${admittedCount}`;
+  const {id, checkpointId, scannedAt, admittedCount = 0} = scan;
+  const statement = `scan:${id}:${getScannedId(scan)}:${Date.parse(scannedAt)}:${admittedCount}`;
   const suffix = checkpointId ? `:${checkpointId}` : '';
   return {...scan, signature: signStatement(author, statement + suffix)};
 }

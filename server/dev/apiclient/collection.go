@@ -17,7 +17,7 @@ func (c Client) FindOrderCheckpoint(event api.Event) *api.OrderCheckpoint {
 
 // BuildOrderScan returns the hand-over of a whole order.
 func BuildOrderScan(orderID, checkpointID uuid.UUID, scannedAt time.Time) api.ScanUpload {
-	return api.ScanUpload{ID: uuid.New(), GuestID: &orderID, CheckpointID: &checkpointID, ScannedAt: scannedAt}
+	return api.ScanUpload{ID: uuid.New(), OrderID: &orderID, CheckpointID: &checkpointID, ScannedAt: scannedAt}
 }
 
 // GetScannerOrders returns the first page of a scanner's orders.
@@ -37,4 +37,16 @@ func (a Account) GetScannerOrdersAfter(event api.Event, previous api.ScannerOrde
 func (a Account) ListCollectionConflicts(event api.Event) []api.CollectionConflict {
 	a.reporter.Helper()
 	return Decode[api.CollectionConflictPage](a.Get(BuildEventPath(event, "/collection-conflicts"))).Items
+}
+
+// DismissCollectionConflict dismisses the scanIDs of an order.
+func (a Account) DismissCollectionConflict(order api.ShopOrder, scanIDs ...uuid.UUID) {
+	a.reporter.Helper()
+	a.Put(fmt.Sprintf("/events/%s/collection-conflicts/%s/dismissal", order.EventID, order.ID), JSON{"scanIds": scanIDs}).RequireSuccess()
+}
+
+// ReplaceCollectionCode gives an order a new code, once for each idempotencyKey.
+func (a Account) ReplaceCollectionCode(order api.ShopOrder, idempotencyKey uuid.UUID) {
+	a.reporter.Helper()
+	a.WithHeader("Idempotency-Key", idempotencyKey.String()).Post(BuildShopOrderPath(order, "/collection-code"), nil).RequireSuccess()
 }

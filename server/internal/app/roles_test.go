@@ -57,6 +57,7 @@ var eventOperations = []struct {
 		"GetShopSettings", "ListProducts", "GetShopTotals", "GetShopQuantities", "ListShopOrders", "GetShopOrder", "AddShopOrder",
 		"RecordOrderHandBack",
 		"RecordOrderPayment", "VoidOrderPayment", "CancelShopOrder", "MarkOrderCollected", "UndoOrderCollection", "ListCollectionConflicts",
+		"DismissCollectionConflict", "ReplaceCollectionCode",
 		"PreviewShopReminders", "RemindOwingOrders", "RemindShopOrder", "ExportShopOrders",
 		"ListPledges", "GetPledgeTotals", "GetPledge", "CreatePledge", "UpdatePledge", "RemovePledge",
 		"ReplacePledgeLink", "RemindPledge", "RemindOpenPledges", "ExportPledges",

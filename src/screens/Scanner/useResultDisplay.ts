@@ -2,7 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showErrorToast, showSuccessToast} from '../../components/overlays/Toast';
 import type {SelectableCheckpoint} from '../../db/checkpoint';
-import type {Scan} from '../../db/scan';
+import {getScannedId, type Scan} from '../../db/scan';
 import type {GateLink} from '../../sync/lan/GateLink';
 import {isLinkCode} from '../../sync/lan/linkCode';
 import {createRepeatFilter} from './repeatFilter';
@@ -39,7 +39,8 @@ export function useResultDisplay<Result extends {kind: ResultKind; scan?: Scan}>
   }, [result, timeoutMs]);
 
   useEffect(() => {
-    heldId.current = result && 'scan' in result ? result.scan?.guestId : undefined;
+    const scan = result && 'scan' in result ? result.scan : undefined;
+    heldId.current = scan && getScannedId(scan);
     const timer = setTimeout(() => (heldId.current = undefined), admissionHoldMs);
     return () => clearTimeout(timer);
   }, [result]);

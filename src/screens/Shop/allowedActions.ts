@@ -23,6 +23,7 @@ export function getOrderActions(event: Schemas['Event'], order: Schemas['ShopOrd
     canRecordPayment: canSettle && order.owedKobo > 0,
     canRemind: canSettle && order.owedKobo > 0 && Boolean(order.buyerPhone || order.buyerEmail),
     canMarkCollected: canSettle && !isCollected,
+    canReplaceCode: canSettle && !isCollected,
     canUndoCollection: canSettle && isCollected,
     canVoidPayments: isOpen,
     canRefund: canReturnUnits && event.permissions.includes('manage_shop'),

@@ -85,7 +85,9 @@ export class PeerConnection {
     }
     if (message.type === 'scans') {
       // After a failed write, the reconnection delivers the scans again.
-      this.checkIns.saveLinkedScans(message.scans).catch(() => this.closeConnection());
+      this.checkIns
+        .saveLinkedScans([...message.scans, ...message.orderScans])
+        .catch(() => this.closeConnection());
     }
     this.handlers.onMessage(message);
   }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {uuidPattern} from '../passCode';
-import {maxAdmittedCount, type Scan} from '../../db/scan';
+import {maxAdmittedCount, selectSubject, type Scan} from '../../db/scan';
 
 /** Version 2 adds `checkpointId`. A `hello` without a version is from version 1. */
 export const linkProtocolVersion = 2;
@@ -10,7 +10,8 @@ export type LinkMessage =
   /** From a client. The LAN server answers with `status`. */
   | {type: 'ping'}
   | {type: 'status'; gateCount: number}
-  | {type: 'scans'; scans: Scan[]};
+  /** `scans` are those of passes. */
+  | {type: 'scans'; scans: Scan[]; orderScans: Scan[]};
 
 /** Keeps a message under the frame limit even when every checker name has the maximum length. */
 const maxScansPerMessage = 50;
@@ -26,9 +27,8 @@ const timeSchema = v.pipe(
 );
 
 /** As strict as the API's ScanUpload, because one scan that it refuses would block this device's queue. */
-const linkedScanSchema = v.object({
+const scanEntries = {
   id: uuidSchema,
-  guestId: uuidSchema,
   checkpointId: v.optional(uuidSchema),
   scannedAt: timeSchema,
   checkerName: textSchema,
@@ -36,7 +36,7 @@ const linkedScanSchema = v.object({
   voidedAt: v.optional(timeSchema),
   signature: v.optional(textSchema),
   voidSignature: v.optional(textSchema),
-});
+};
 
 const messageSchema = v.variant('type', [
   v.object({
@@ -46,16 +46,24 @@ const messageSchema = v.variant('type', [
   }),
   v.object({type: v.literal('ping')}),
   v.object({type: v.literal('status'), gateCount: countSchema}),
-  v.object({type: v.literal('scans'), scans: v.array(linkedScanSchema)}),
+  v.object({
+    type: v.literal('scans'),
+    scans: v.array(v.object({...scanEntries, guestId: uuidSchema})),
+    orderScans: v.optional(v.array(v.object({...scanEntries, orderId: uuidSchema})), []),
+  }),
 ]);
 
 export function buildScanMessages(scans: Scan[]): LinkMessage[] {
-  return Array.from({length: Math.ceil(scans.length / maxScansPerMessage)}, (_, index) => ({
-    type: 'scans',
-    scans: scans
+  return Array.from({length: Math.ceil(scans.length / maxScansPerMessage)}, (_, index) => {
+    const batch = scans
       .slice(index * maxScansPerMessage, (index + 1) * maxScansPerMessage)
-      .map(selectSharedFields),
-  }));
+      .map(selectSharedFields);
+    return {
+      type: 'scans',
+      scans: batch.filter(scan => 'guestId' in scan),
+      orderScans: batch.filter(scan => 'orderId' in scan),
+    };
+  });
 }
 
 /** Parses a message from a peer. Throws unless it is well formed. */
@@ -66,7 +74,6 @@ export function parseMessage(json: string): LinkMessage {
 function selectSharedFields(scan: Scan): Scan {
   const {
     id,
-    guestId,
     checkpointId,
     scannedAt,
     checkerName,
@@ -77,7 +84,7 @@ function selectSharedFields(scan: Scan): Scan {
   } = scan;
   return {
     id,
-    guestId,
+    ...selectSubject(scan),
     checkpointId,
     scannedAt,
     checkerName,

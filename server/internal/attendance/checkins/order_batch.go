@@ -39,15 +39,21 @@ func decideCollection(request collectionRequest) api.ScanStatus {
 	}
 }
 
-// listOrderIDs returns what uploads name at the order checkpoint. There, the guestId of an upload is an order's id,
-// so that a linked device relays it and its signature as it does any other scan.
-func (b *scanBatch) listOrderIDs(uploads []api.ScanUpload) (orderIDs []uuid.UUID) {
+func listOrderIDs(uploads []api.ScanUpload) (orderIDs []uuid.UUID) {
 	for _, upload := range uploads {
-		if b.getCheckpointID(upload) == b.orderCheckpointID {
-			orderIDs = append(orderIDs, b.getGuestID(upload))
+		if upload.OrderID != nil {
+			orderIDs = append(orderIDs, *upload.OrderID)
 		}
 	}
 	return orderIDs
+}
+
+// getScannedID returns the order of an upload at the order checkpoint, and its guest at any other.
+func (b *scanBatch) getScannedID(upload api.ScanUpload) uuid.UUID {
+	if b.getCheckpointID(upload) == b.orderCheckpointID {
+		return optional.GetOr(upload.OrderID, uuid.Nil)
+	}
+	return b.getGuestID(upload)
 }
 
 // decideOrderScan sets the order, the count and the status of added.

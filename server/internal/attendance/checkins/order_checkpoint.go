@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"ariya/internal/api"
+	"ariya/internal/core/events"
 	"ariya/internal/platform/apperror"
 )
 
@@ -20,6 +21,11 @@ var errOrderCheckpoint = apperror.Conflict("order_checkpoint", "Order collection
 // deriveOrderCheckpointID needs no query, so an upload can tell its scans of orders apart before it takes a lock.
 func deriveOrderCheckpointID(eventID uuid.UUID) uuid.UUID {
 	return uuid.NewSHA1(eventID, []byte(kindOrderCollection))
+}
+
+// IsOrderCheckpoint reports whether checkpointID, which can be nil, is the order checkpoint of eventID.
+func IsOrderCheckpoint(eventID uuid.UUID, checkpointID *uuid.UUID) bool {
+	return checkpointID != nil && *checkpointID == deriveOrderCheckpointID(eventID)
 }
 
 // AddOrderCheckpoint gives an event the checkpoint at which its shop orders are handed over, unless it has it.
@@ -42,4 +48,49 @@ func (s checkpointSet) findOrderCheckpoint() *api.OrderCheckpoint {
 		return nil
 	}
 	return &api.OrderCheckpoint{ID: s[index].ID, Name: s[index].Name}
+}
+
+// OrderAccess is how much of an event's shop orders a scanner receives.
+type OrderAccess int
+
+// The levels of OrderAccess.
+const (
+	OrderAccessNone OrderAccess = iota
+	// OrderAccessPurchases covers what a per_party checkpoint shows with a pass.
+	OrderAccessPurchases
+	// OrderAccessCollection covers the order checkpoint.
+	OrderAccessCollection
+)
+
+// GetOrderAccess returns the OrderAccess of a caller who can scan.
+func GetOrderAccess(db *gorm.DB, access events.Access) (OrderAccess, error) {
+	checkpoints, err := loadCheckpoints(db, access.Event)
+	if err != nil {
+		return OrderAccessNone, err
+	}
+	return checkpoints.getOrderAccess(db, access)
+}
+
+func (s checkpointSet) getOrderAccess(db *gorm.DB, access events.Access) (OrderAccess, error) {
+	if s.findOrderCheckpoint() == nil {
+		return OrderAccessNone, nil
+	}
+	if !access.User.IsUsher {
+		return OrderAccessCollection, nil
+	}
+	isOrderUsher, err := events.IsOrderUsher(db, access.User.ID)
+	switch {
+	case err != nil:
+		return OrderAccessNone, err
+	case isOrderUsher:
+		return OrderAccessCollection, nil
+	case slices.ContainsFunc(s.listForPasses(), Checkpoint.showsPurchases):
+		return OrderAccessPurchases, nil
+	default:
+		return OrderAccessNone, nil
+	}
+}
+
+func (c Checkpoint) showsPurchases() bool {
+	return c.Kind == api.CheckpointKindPerParty
 }

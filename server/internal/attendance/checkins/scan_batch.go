@@ -45,7 +45,7 @@ func (s *Service) loadScanBatch(tx *gorm.DB, uploader Uploader, request api.Scan
 	if batch.signersByID, err = s.Events.FindCheckers(tx, eventID, listSignerIDs(request.Scans)); err != nil {
 		return nil, err
 	}
-	if batch.orders, err = s.lockOrderLog(tx, eventID, batch.listOrderIDs(request.Scans)); err != nil {
+	if batch.orders, err = s.lockOrderLog(tx, eventID, listOrderIDs(request.Scans)); err != nil {
 		return nil, err
 	}
 	guestIDs, checkpointIDs := database.MapRows(request.Scans, batch.getGuestID), database.MapRows(request.Scans, batch.getCheckpointID)
@@ -130,8 +130,8 @@ func (b *scanBatch) applyUploads(uploads []api.ScanUpload) {
 // applyScan records upload unless its id is known. A wrong signature records nothing,
 // so that it cannot take the id of the real scan.
 func (b *scanBatch) applyScan(upload api.ScanUpload, defaultAuthor author) {
-	guestID := b.getGuestID(upload)
-	scanAuthor, isVerified := b.findAuthor(upload.Signature, formatScanStatement(upload, b.event.ID, guestID), defaultAuthor)
+	scannedID := b.getScannedID(upload)
+	scanAuthor, isVerified := b.findAuthor(upload.Signature, formatScanStatement(upload, b.event.ID, scannedID), defaultAuthor)
 	if !isVerified || b.scansByID[upload.ID] != nil {
 		return
 	}
@@ -143,9 +143,9 @@ func (b *scanBatch) applyScan(upload api.ScanUpload, defaultAuthor author) {
 	case !scanAuthor.WasStaffAt(added.ScannedAt):
 		added.Status = api.ScanStatusInvalid
 	case added.CheckpointID == b.orderCheckpointID:
-		b.decideOrderScan(added, guestID, upload.AdmittedCount)
+		b.decideOrderScan(added, scannedID, upload.AdmittedCount)
 	default:
-		b.decidePassScan(added, guestID, upload.AdmittedCount)
+		b.decidePassScan(added, scannedID, upload.AdmittedCount)
 	}
 	b.scansByID[added.ID] = added
 	b.log.addScan(added)
@@ -177,9 +177,9 @@ func (b *scanBatch) applyUndo(upload api.ScanUpload) {
 	if target == nil || target.VoidedAt != nil {
 		return
 	}
-	guestID := b.getGuestID(upload)
-	isSamePass := target.GuestID != nil && b.log.getCurrentID(*target.GuestID) == b.log.getCurrentID(guestID)
-	isVoidable := isSamePass || b.canVoidOrderScan(target, guestID, voidedAt)
+	scannedID := b.getScannedID(upload)
+	isSamePass := target.GuestID != nil && b.log.getCurrentID(*target.GuestID) == b.log.getCurrentID(scannedID)
+	isVoidable := isSamePass || b.canVoidOrderScan(target, scannedID, voidedAt)
 	isAllowed := undoAuthor.CanUndoAnyScan || undoAuthor.UserID == target.UserID
 	if isVoidable && isAllowed && undoAuthor.WasStaffAt(voidedAt) {
 		b.log.voidScan(target, voidedAt)

@@ -45,13 +45,22 @@ func (s *Service) GetScannerList(ctx context.Context, access events.Access, para
 	if err != nil {
 		return api.ScannerList{}, err
 	}
+	orderAccess, err := checkpoints.getOrderAccess(db, access)
+	if err != nil {
+		return api.ScannerList{}, err
+	}
+	var orderCheckpoint *api.OrderCheckpoint
+	if orderAccess == OrderAccessCollection {
+		orderCheckpoint = checkpoints.findOrderCheckpoint()
+	}
 
 	return api.ScannerList{
 		EventSecret:     hex.EncodeToString(event.Secret),
 		SigningKey:      hex.EncodeToString(deriveSigningKey(s.AuthSecret, event.ID, access.User.ID)),
 		SubEvents:       database.MapRows(event.ListSubEvents(), toScannerSubEvent),
 		Checkpoints:     database.MapRows(checkpoints.listForPasses(), toCheckpointResponse),
-		OrderCheckpoint: checkpoints.findOrderCheckpoint(),
+		OrderCheckpoint: orderCheckpoint,
+		HasOrders:       orderAccess != OrderAccessNone,
 		Guests:          delta.Guests,
 		Version:         delta.Version,
 		HasMore:         hasMore,

@@ -36,8 +36,8 @@ func (s signature) isValid(signingKey []byte, statement string) bool {
 
 // formatScanStatement and formatVoidStatement return what the app signs. testdata/scan-signatures.json tests both sides.
 // The original entry, which has eventID, is not named.
-func formatScanStatement(upload api.ScanUpload, eventID, guestID uuid.UUID) string {
-	statement := fmt.Sprintf("scan:%s:%s:%d:%d", upload.ID, guestID, upload.ScannedAt.UnixMilli(), optional.GetOr(upload.AdmittedCount, 0))
+func formatScanStatement(upload api.ScanUpload, eventID, scannedID uuid.UUID) string {
+	statement := fmt.Sprintf("scan:%s:%s:%d:%d", upload.ID, scannedID, upload.ScannedAt.UnixMilli(), optional.GetOr(upload.AdmittedCount, 0))
 	if checkpointID := optional.GetOr(upload.CheckpointID, eventID); checkpointID != eventID {
 		return statement + ":" + checkpointID.String()
 	}

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"ariya/internal/api"
+	"ariya/internal/attendance/checkins"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/platform/text"
@@ -66,7 +67,8 @@ func (s *Service) redeemCode(tx *gorm.DB, code GateCode, keyHash []byte, name st
 	if err != nil {
 		return api.Session{}, err
 	}
-	if err := s.Events.AssignUsher(tx, code.EventID, session.User.ID, code.CreatorID, code.GateName); err != nil {
+	isOrderUsher := checkins.IsOrderCheckpoint(code.EventID, code.CheckpointID)
+	if err := s.Events.AssignUsher(tx, code.EventID, session.User.ID, code.CreatorID, code.GateName, isOrderUsher); err != nil {
 		return api.Session{}, err
 	}
 	code.UsherID, code.ClaimKeyHash = &session.User.ID, keyHash

@@ -31,6 +31,8 @@ const (
 	ActionRecordHandBack     Action = "record_hand_back"
 	ActionMarkCollected      Action = "mark_collected"
 	ActionUndoCollection     Action = "undo_collection"
+	ActionReplaceOrderCode   Action = "replace_order_code"
+	ActionDismissOrderFlag   Action = "dismiss_order_flag"
 )
 
 // ActionLeaveGate is the one action of an usher.
@@ -86,6 +88,8 @@ var descriptionsByAction = map[Action]string{
 	ActionRecordHandBack:     "Handed back money for an order",
 	ActionMarkCollected:      "Marked an order as collected",
 	ActionUndoCollection:     "Marked an order as not collected",
+	ActionReplaceOrderCode:   "Replaced an order’s code",
+	ActionDismissOrderFlag:   "Dismissed an order’s flag",
 
 	ActionOfferHandover:   "Offered the event",
 	ActionCancelHandover:  "Cancelled the handover",

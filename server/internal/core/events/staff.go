@@ -35,6 +35,8 @@ type StaffAssignment struct {
 	UsherID        *uuid.UUID
 	Role           api.StaffRole
 	Responsibility string
+	// IsOrderUsher is set for an usher whose gate code was for the order checkpoint.
+	IsOrderUsher bool
 	// HasOpenedEvent reveals DisplayName to the hosts. Otherwise anyone could look up the name behind a phone number.
 	HasOpenedEvent bool
 	// ScanningEndedAt is when a removal or a change of role last took away the right to scan.

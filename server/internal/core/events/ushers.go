@@ -13,12 +13,12 @@ import (
 )
 
 // AssignUsher makes usherID a checker at gateName, as an action of the user inviterID. The caller holds LockEvent.
-func (s *Service) AssignUsher(tx *gorm.DB, eventID, usherID, inviterID uuid.UUID, gateName string) error {
+func (s *Service) AssignUsher(tx *gorm.DB, eventID, usherID, inviterID uuid.UUID, gateName string, isOrderUsher bool) error {
 	if err := CheckStaffLimit(tx, eventID); err != nil {
 		return err
 	}
 	assignment := StaffAssignment{
-		ID: uuid.New(), EventID: eventID, UsherID: &usherID,
+		ID: uuid.New(), EventID: eventID, UsherID: &usherID, IsOrderUsher: isOrderUsher,
 		Role: api.StaffRoleChecker, Responsibility: gateName, HasOpenedEvent: true, CreatedAt: s.Clock.Now(),
 	}
 	if err := tx.Create(&assignment).Error; err != nil {
@@ -27,6 +27,15 @@ func (s *Service) AssignUsher(tx *gorm.DB, eventID, usherID, inviterID uuid.UUID
 	entry := s.buildStaffEntry(audit.ActionAddStaff, assignment)
 	entry.UserID = &inviterID
 	return audit.Record(tx, entry)
+}
+
+// IsOrderUsher reports whether usherID was added to hand shop orders over.
+func IsOrderUsher(db *gorm.DB, usherID uuid.UUID) (bool, error) {
+	var assignmentCount int64
+	if err := selectUsherAssignment(db, usherID).Where("is_order_usher").Count(&assignmentCount).Error; err != nil {
+		return false, fmt.Errorf("read assignment of usher %s: %w", usherID, err)
+	}
+	return assignmentCount > 0, nil
 }
 
 // RemoveUsher ends the assignment of usherID, if they still have one. It is the auth.UsherSignOutHook.

@@ -39,3 +39,11 @@ func SetCollectionTimes(tx *gorm.DB, timeByOrderID map[uuid.UUID]*time.Time) err
 	}
 	return nil
 }
+
+// AnnounceChange runs the triggers of an order for a change that another table stores, so that screens and scanners reload it.
+func AnnounceChange(tx *gorm.DB, orderID uuid.UUID) error {
+	if err := tx.Exec("UPDATE orders SET collected_at = collected_at WHERE id = ?", orderID).Error; err != nil {
+		return fmt.Errorf("announce change of order %s: %w", orderID, err)
+	}
+	return nil
+}

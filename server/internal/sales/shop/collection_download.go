@@ -23,13 +23,44 @@ const downloadPageSize = 1000
 // downloadedOrder is an order without its payments and its token, which a scanner must not receive.
 type downloadedOrder struct {
 	orders.Order
-	GuestID *uuid.UUID
-	Version int64
+	GuestID     *uuid.UUID
+	CodeVersion int
+	Version     int64
 }
 
-// GetScannerOrders returns the next page of the orders that changed, or whose guests did, after the versions of params.
-func (s *Service) GetScannerOrders(ctx context.Context, event events.Event, params api.GetScannerOrdersParams) (api.ScannerOrderList, error) {
-	db, eventID, afterVersion := s.DB.WithContext(ctx), event.ID, optional.GetOr(params.AfterVersion, 0)
+// GetScannerOrders returns as much of the next page of changed orders as the caller's checkpoints need.
+func (s *Service) GetScannerOrders(ctx context.Context, access events.Access, params api.GetScannerOrdersParams) (api.ScannerOrderList, error) {
+	db := s.DB.WithContext(ctx)
+	orderAccess, err := checkins.GetOrderAccess(db, access)
+	if err != nil {
+		return api.ScannerOrderList{}, err
+	}
+	if orderAccess == checkins.OrderAccessNone {
+		// Version 0 makes the next download start over, in case the caller gains access.
+		return api.ScannerOrderList{Orders: []api.ScannerOrder{}, ImageUrls: map[string]string{}, ServerTime: s.Clock.Now()}, nil
+	}
+	list, err := s.listChangedOrders(db, access.Event, params)
+	if orderAccess == checkins.OrderAccessPurchases {
+		list.Orders = database.MapRows(list.Orders, toPurchase)
+	}
+	return list, err
+}
+
+// toPurchase keeps what a per_party checkpoint shows of an order. It hashes the id, which together with
+// the event's secret would give the collection code. An order without a guest only replaces a scanner's earlier copy.
+func toPurchase(order api.ScannerOrder) api.ScannerOrder {
+	purchase := api.ScannerOrder{
+		ID: uuid.NewSHA1(order.ID, []byte("purchase")), Status: api.ScannerOrderStatusCancelled, Lines: []api.ScannerOrderLine{}, Scans: []api.GuestScan{},
+	}
+	if order.GuestID != nil {
+		purchase.GuestID, purchase.Number, purchase.Status, purchase.Lines = order.GuestID, order.Number, order.Status, order.Lines
+	}
+	return purchase
+}
+
+// listChangedOrders returns the next page of the orders that changed, or whose guests did, after the versions of params.
+func (s *Service) listChangedOrders(db *gorm.DB, event events.Event, params api.GetScannerOrdersParams) (api.ScannerOrderList, error) {
+	eventID, afterVersion := event.ID, optional.GetOr(params.AfterVersion, 0)
 	// The guests' version is read first, so a guest who changes during this download is in the next one.
 	guestChanges, err := readGuestChanges(db, eventID, params.AfterGuestVersion)
 	if err != nil {
@@ -62,7 +93,7 @@ func (s *Service) GetScannerOrders(ctx context.Context, event events.Event, para
 }
 
 func selectDownloadedOrders(db *gorm.DB) *gorm.DB {
-	return db.Table("order_versions").Select("orders.*, guest_id, version, " + orders.LinesSQL).
+	return db.Table("order_versions").Select("orders.*, guest_id, code_version, version, " + orders.LinesSQL).
 		Joins("JOIN orders ON orders.id = order_versions.order_id").Joins("JOIN shop_orders ON shop_orders.order_id = orders.id")
 }
 
@@ -84,7 +115,8 @@ func buildScannerOrders(db *gorm.DB, eventID uuid.UUID, rows []downloadedOrder, 
 	return database.MapRows(rows, func(order downloadedOrder) api.ScannerOrder {
 		return api.ScannerOrder{
 			ID: order.ID, Number: *order.Number, Name: order.BuyerName, PhoneSuffix: text.ToOptional(guests.ExtractPhoneSuffix(order.BuyerPhone)),
-			GuestID: order.GuestID, Status: toScannerStatus(order.Status), Lines: toScannerLines(order.Lines, products), Scans: scans[order.ID],
+			GuestID: order.GuestID, CodeVersion: order.CodeVersion, Status: toScannerStatus(order.Status),
+			Lines: toScannerLines(order.Lines, products), Scans: scans[order.ID],
 		}
 	}), err
 }

@@ -26,7 +26,8 @@ func TestScannerDownloadsPlacedOrdersWithTheirLines(t *testing.T) {
 	f.StartOrder(nil)
 
 	expected := []api.ScannerOrder{{
-		ID: f.order.ID, Number: 1001, Name: "Chiamaka Nwosu", PhoneSuffix: new("0164"), Status: api.ScannerOrderStatusOwing, Scans: []api.GuestScan{},
+		ID: f.order.ID, Number: 1001, CodeVersion: 1, Name: "Chiamaka Nwosu", PhoneSuffix: new("0164"),
+		Status: api.ScannerOrderStatusOwing, Scans: []api.GuestScan{},
 		Lines: []api.ScannerOrderLine{
 			{ProductID: f.Product.ID, ProductName: "Cord lace", VariantName: "Indigo", Quantity: 2},
 			{ProductID: f.Product.ID, ProductName: "Cord lace", VariantName: "Wine", Quantity: 1},

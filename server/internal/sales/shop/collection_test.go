@@ -4,10 +4,8 @@ import (
 	"crypto/hmac"
 	"crypto/sha256"
 	"encoding/hex"
-	"encoding/json"
 	"fmt"
 	"net/http"
-	"os"
 	"sync"
 	"testing"
 	"time"
@@ -20,8 +18,6 @@ import (
 	"ariya/dev/testserver"
 	"ariya/internal/api"
 	"ariya/internal/platform/database"
-	"ariya/internal/sales/orders"
-	"ariya/internal/sales/shop"
 )
 
 // collectionFixture is a shop with a checker and one placed order.
@@ -73,39 +69,6 @@ func (f collectionFixture) getCollectedAt() *time.Time {
 	return f.Host.GetShopOrder(f.order).Order.CollectedAt
 }
 
-func (f collectionFixture) listConflictKinds() []api.CollectionConflictKind {
-	return database.MapRows(f.Host.ListCollectionConflicts(f.Event), func(row api.CollectionConflict) api.CollectionConflictKind { return row.Kind })
-}
-
-func TestCollectionCodeMatchesTheSharedVector(t *testing.T) {
-	t.Parallel()
-	var vector struct {
-		Secret, CollectionCode string
-		OrderID                uuid.UUID
-	}
-	content, err := os.ReadFile("../../../testdata/pass-codes.json")
-	require.NoError(t, err)
-	require.NoError(t, json.Unmarshal(content, &vector))
-	secret, err := hex.DecodeString(vector.Secret)
-	require.NoError(t, err)
-
-	order := shop.Order{Order: orders.Order{ID: vector.OrderID, Status: orders.StatusPaid}, EventSecret: secret}
-
-	assert.Equal(t, vector.CollectionCode, order.BuildCollectionCode())
-}
-
-func TestBuyerAndStaffGetTheCodeThatAScannersSecretVerifies(t *testing.T) {
-	t.Parallel()
-	f := startCollection(t)
-	secret, err := hex.DecodeString(f.checker.GetScannerList(f.Event, 0).EventSecret)
-	require.NoError(t, err)
-
-	expected := shop.Order{Order: orders.Order{ID: f.order.ID}, EventSecret: secret}.BuildCollectionCode()
-
-	assert.Equal(t, &expected, f.order.CollectionCode)
-	assert.Equal(t, &expected, f.Host.GetShopOrder(f.order).Order.CollectionCode)
-}
-
 func TestUnpaidCheckoutHasNoCodeAndAddsNoCheckpoint(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithShop(t)
@@ -134,16 +97,6 @@ func TestOrderCheckpointCannotBeEditedOrRemoved(t *testing.T) {
 
 	assert.Equal(t, "order_checkpoint", f.Host.Patch(path, apiclient.JSON{"name": "Food"}).RequireError(http.StatusConflict).Code)
 	assert.Equal(t, "order_checkpoint", f.Host.Delete(path).RequireError(http.StatusConflict).Code)
-}
-
-func TestUsherCanBeGivenTheOrderCheckpoint(t *testing.T) {
-	t.Parallel()
-	f := startCollection(t)
-	usher := f.Public.ClaimGateCode(f.Host.CreateGateCode(f.Event, apiclient.JSON{"checkpointId": f.checkpointID}), "Blessing Udoh")
-
-	usher.UploadScans(f.Event, f.buildScan())
-
-	assert.Equal(t, new("Blessing Udoh"), f.Host.GetShopOrder(f.order).CollectedByName)
 }
 
 func TestOrderIsCollectedAtItsEarliestScan(t *testing.T) {
@@ -202,6 +155,15 @@ func TestOrdersAndPassesAreValidOnlyAtTheirOwnCheckpoints(t *testing.T) {
 
 	expected := []api.ScanStatus{api.ScanStatusInvalid, api.ScanStatusInvalid, api.ScanStatusInvalid, api.ScanStatusCheckedIn, api.ScanStatusCheckedIn}
 	assert.Equal(t, expected, database.MapRows(results, func(result api.ScanUploadResult) api.ScanStatus { return result.Status }))
+}
+
+func TestGuestIDNamesNoOrder(t *testing.T) {
+	t.Parallel()
+	f := startCollection(t)
+	scan := f.buildScan()
+	scan.GuestID, scan.OrderID = &f.order.ID, nil
+
+	assert.Equal(t, api.ScanStatusInvalid, f.uploadScan(scan))
 }
 
 func TestOrderOfAnotherEventIsInvalid(t *testing.T) {
@@ -280,72 +242,4 @@ func TestUndoAfterTheEventsCancellationLeavesTheOrderCollected(t *testing.T) {
 	f.uploadScan(f.buildUndo(scan))
 
 	assert.NotNil(t, f.getCollectedAt())
-}
-
-func TestDoubleCollectionIsFlaggedUntilOneScanIsUndone(t *testing.T) {
-	t.Parallel()
-	f := startCollection(t)
-	f.collectOrder()
-	second := f.collectOrder()
-	require.Equal(t, []api.CollectionConflictKind{api.CollectionConflictKindCollectedTwice}, f.listConflictKinds())
-
-	f.Host.UploadScans(f.Event, f.buildUndo(second))
-
-	assert.Empty(t, f.listConflictKinds())
-}
-
-func TestCollectionOfARefundedOrderIsFlagged(t *testing.T) {
-	t.Parallel()
-	f := startCollection(t)
-	scan := f.buildScan()
-	f.Host.PostShopRefund(f.order, api.ShopRefundInput{}).RequireSuccess()
-
-	assert.Equal(t, api.ScanStatusRevoked, f.uploadScan(scan))
-	assert.Equal(t, []api.CollectionConflictKind{api.CollectionConflictKindCollectedAfterRefund}, f.listConflictKinds())
-}
-
-func TestCollectionOfARefundedLineCountsAndIsFlagged(t *testing.T) {
-	t.Parallel()
-	f := startCollection(t)
-	scan := f.buildScan()
-	scan.AdmittedCount = new(3)
-	f.Host.PostShopRefund(f.order, api.ShopRefundInput{VariantID: &f.Product.Variants[1].ID}).RequireSuccess()
-
-	f.uploadScan(scan)
-
-	assert.NotNil(t, f.getCollectedAt())
-	assert.Equal(t, []api.CollectionConflictKind{api.CollectionConflictKindCollectedAfterRefund}, f.listConflictKinds())
-}
-
-func TestRefundAfterAnUploadedCollectionIsNotFlagged(t *testing.T) {
-	t.Parallel()
-	f := startCollection(t)
-	f.collectOrder()
-
-	f.Host.PostShopRefund(f.order, api.ShopRefundInput{}).RequireSuccess()
-
-	assert.Empty(t, f.listConflictKinds())
-}
-
-func TestCollectionOfAnOwingOrderIsFlaggedUntilItIsPaid(t *testing.T) {
-	t.Parallel()
-	f := startCollectionOfOwingOrder(t)
-	f.collectOrder()
-	require.Equal(t, []api.CollectionConflictKind{api.CollectionConflictKindCollectedOwing}, f.listConflictKinds())
-
-	f.Host.PostOrderCash(f.order, f.order.OwedKobo).RequireSuccess()
-
-	assert.Empty(t, f.listConflictKinds())
-}
-
-func TestRevokedOrderScanIsNoConcernOfThePasses(t *testing.T) {
-	t.Parallel()
-	f := startCollection(t)
-	f.Host.PostShopRefund(f.order, api.ShopRefundInput{}).RequireSuccess()
-	f.collectOrder()
-	checkpoint := f.Host.CreateCheckpoint(f.Event, nil)
-
-	f.Host.Patch(apiclient.BuildCheckpointPath(f.Event, checkpoint.ID), apiclient.JSON{"name": "Drinks"}).RequireSuccess()
-
-	assert.Empty(t, apiclient.Decode[api.ScanConflictPage](f.Host.Get(f.BuildPath("/scan-conflicts"))).Items)
 }

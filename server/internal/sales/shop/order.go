@@ -38,6 +38,8 @@ type Links struct {
 	UserID  *uuid.UUID
 	// CollectedBy is the member of staff who handed the order over.
 	CollectedBy *uuid.UUID
+	// CodeVersion is part of the collection code, and increases when that is replaced.
+	CodeVersion int
 }
 
 // TableName implements gorm's schema.Tabler.
@@ -45,7 +47,7 @@ func (Links) TableName() string { return "shop_orders" }
 
 func newOrder(eventID uuid.UUID, buyer buyers.Buyer, lines basket) Order {
 	order := orders.NewOrder(eventID, api.PaymentKindShop, buyer, database.MapRows(lines, basketLine.toOrderLine)...)
-	return Order{Order: order, Links: Links{Token: slug.Generate(tokenLength)}}
+	return Order{Order: order, Links: Links{Token: slug.Generate(tokenLength), CodeVersion: 1}}
 }
 
 // storeOrder stores the Links of a new order around takeStock, which stores the order and reserves or sells its units.

@@ -30,7 +30,12 @@ export function ConflictCard({conflict, onUndo}: ConflictCardProps) {
         leading={<Avatar name={guestName} />}
       />
       <Divider />
-      <ConflictScans conflict={conflict} formatScan={formatScanDetails} onUndo={onUndo} />
+      <ConflictScans
+        subject={{guestId: conflict.id}}
+        scans={conflict.scans}
+        formatScan={formatScanDetails}
+        onUndo={onUndo}
+      />
     </Card>
   );
 }

@@ -4,21 +4,21 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {Text} from '../../../components/text/Text';
 import {spacing} from '../../../constants/layout';
-import type {GuestScan, Scan} from '../../../db/scan';
+import type {GuestScan, Scan, ScanSubject} from '../../../db/scan';
 
 interface ConflictScansProps {
-  /** `id` is the guest's or the order's. */
-  conflict: {id: string; scans: GuestScan[]};
+  subject: ScanSubject;
+  scans: GuestScan[];
   formatScan: (scan: GuestScan) => string;
   /** Absent for a user who cannot scan. */
   onUndo?: (scan: Scan) => void;
 }
 
-export function ConflictScans({conflict, formatScan, onUndo}: ConflictScansProps) {
+export function ConflictScans({subject, scans, formatScan, onUndo}: ConflictScansProps) {
   const {t} = useTranslation();
   return (
     <View style={styles.scans}>
-      {conflict.scans.map(scan => (
+      {scans.map(scan => (
         <View key={scan.id} style={styles.scan}>
           <View style={styles.texts}>
             <Text weight="medium">{scan.checkerName}</Text>
@@ -30,7 +30,7 @@ export function ConflictScans({conflict, formatScan, onUndo}: ConflictScansProps
             <IconButton
               icon={Undo2}
               label={t('scanner.gates.undoScan', {name: scan.checkerName})}
-              onPress={() => onUndo({...scan, guestId: conflict.id})}
+              onPress={() => onUndo({...scan, ...subject})}
             />
           )}
         </View>

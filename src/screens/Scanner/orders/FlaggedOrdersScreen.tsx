@@ -1,8 +1,10 @@
+import Check from 'lucide-react-native/icons/check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCollectionConflicts} from '../../../api/checkIns';
+import {useCollectionConflicts, useDismissCollectionConflict} from '../../../api/checkIns';
 import {useEvent} from '../../../api/events';
 import type {Schemas} from '../../../api/types';
+import {TextButton} from '../../../components/buttons/TextButton';
 import {Avatar} from '../../../components/graphics/Avatar';
 import {Card} from '../../../components/layout/Card';
 import {Divider} from '../../../components/layout/Divider';
@@ -10,6 +12,7 @@ import {EventHeader} from '../../../components/layout/EventHeader';
 import {Screen} from '../../../components/layout/Screen';
 import {ListRow} from '../../../components/lists/ListRow';
 import {PagedList} from '../../../components/lists/PagedList';
+import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
 import {EmptyState} from '../../../components/states/EmptyState';
 import type {Scan} from '../../../db/scan';
 import type {ScreenProps} from '../../../navigation/types';
@@ -24,6 +27,8 @@ export function FlaggedOrdersScreen({route, navigation}: ScreenProps<'FlaggedOrd
   const conflicts = useCollectionConflicts(eventId);
   const canUndo = useEvent(eventId).data?.permissions.includes('scan_passes');
   const [selectedScan, setSelectedScan] = useState<Scan>();
+  const [selectedConflict, setSelectedConflict] = useState<Schemas['CollectionConflict']>();
+  const dismissConflict = useDismissCollectionConflict(eventId);
   return (
     <Screen header={<EventHeader eventId={eventId} title={t('scanner.flaggedOrders.title')} />}>
       <PagedList
@@ -34,6 +39,7 @@ export function FlaggedOrdersScreen({route, navigation}: ScreenProps<'FlaggedOrd
             conflict={conflict}
             onOpen={() => navigation.navigate('OrderDetails', {eventId, orderId: conflict.id})}
             onUndo={canUndo ? setSelectedScan : undefined}
+            onDismiss={() => setSelectedConflict(conflict)}
           />
         )}
         empty={
@@ -51,6 +57,15 @@ export function FlaggedOrdersScreen({route, navigation}: ScreenProps<'FlaggedOrd
           onClose={() => setSelectedScan(undefined)}
         />
       )}
+      {selectedConflict && (
+        <ConfirmDialog
+          title={t('scanner.flaggedOrders.dismissTitle')}
+          message={t('scanner.flaggedOrders.dismissMessage', {number: selectedConflict.number})}
+          confirmLabel={t('scanner.flaggedOrders.dismiss')}
+          sendWrite={() => dismissConflict.mutateAsync(selectedConflict)}
+          onClose={() => setSelectedConflict(undefined)}
+        />
+      )}
     </Screen>
   );
 }
@@ -59,9 +74,10 @@ interface FlaggedOrderCardProps {
   conflict: Schemas['CollectionConflict'];
   onOpen: () => void;
   onUndo?: (scan: Scan) => void;
+  onDismiss: () => void;
 }
 
-function FlaggedOrderCard({conflict, onOpen, onUndo}: FlaggedOrderCardProps) {
+function FlaggedOrderCard({conflict, onOpen, onUndo, onDismiss}: FlaggedOrderCardProps) {
   const {t} = useTranslation();
   const name = getBuyerName(conflict);
   return (
@@ -76,7 +92,19 @@ function FlaggedOrderCard({conflict, onOpen, onUndo}: FlaggedOrderCardProps) {
         onPress={onOpen}
       />
       <Divider />
-      <ConflictScans conflict={conflict} formatScan={formatOrderScan} onUndo={onUndo} />
+      <ConflictScans
+        subject={{orderId: conflict.id}}
+        scans={conflict.scans}
+        formatScan={formatOrderScan}
+        onUndo={onUndo}
+      />
+      <Divider />
+      <TextButton
+        label={t('scanner.flaggedOrders.dismiss')}
+        accessibilityLabel={t('scanner.flaggedOrders.dismissOrder', {number: conflict.number})}
+        icon={Check}
+        onPress={onDismiss}
+      />
     </Card>
   );
 }

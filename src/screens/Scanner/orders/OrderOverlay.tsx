@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
+import {getScannedId} from '../../../db/scan';
 import type {CheckInStore} from '../../../sync/CheckInStore';
 import {searchOrders} from '../../../sync/orderSearch';
 import type {OpenOverlay} from '../panelProps';
@@ -42,7 +43,7 @@ export function OrderOverlay({overlay, checkIns, collecting, onClose}: OrderOver
           recorder={processor}
           caption={processor.checkpoint.name}
           describeScan={scan => {
-            const order = orders.findOrder(scan.guestId);
+            const order = orders.findOrder(getScannedId(scan));
             return {name: formatBuyerName(order), details: formatOrderScan(scan, order)};
           }}
           onClose={onClose}

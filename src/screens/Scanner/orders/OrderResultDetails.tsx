@@ -32,7 +32,8 @@ export function OrderResultDetails({result, ...props}: DetailsProps<ShownOrderRe
     case 'unlisted':
       return <UnpaidDetails {...props} result={result} />;
     case 'cancelled':
-      return <Refusal result={result} advice={t('scanner.orders.cancelledAdvice')} />;
+    case 'replaced':
+      return <Refusal result={result} advice={t(`scanner.orders.${result.kind}Advice`)} />;
     case 'gate_pass':
       return (
         <>

@@ -52,6 +52,7 @@ export function describeOrderResult(result: ShownOrderResult, lastSync?: string)
     case 'unlisted':
       return [i18n.t(`scanner.orders.${result.kind}`), lastSync ?? i18n.t('scanner.orders.wait')];
     case 'cancelled':
+    case 'replaced':
     case 'gate_pass':
     case 'invalid':
       return [i18n.t(`scanner.orders.${result.kind}`), giveNothing];

@@ -108,6 +108,15 @@ describe('at Order collection', () => {
     await expectText('Order cancelled');
   });
 
+  test('a replaced code is red once its order has been downloaded', async () => {
+    const {server} = await renderCollection([]);
+    server.putOrder({...order, codeVersion: 2});
+
+    await readCode(code);
+
+    await expectText('Code replaced');
+  });
+
   test('a pass is red, and offers the entry', async () => {
     await renderCollection();
     await readCode();
@@ -203,6 +212,15 @@ describe('at another checkpoint', () => {
     expect(await screen.findByText(/^Bought/)).toHaveTextContent('Bought · order 1048');
   });
 
+  test('an usher without Order collection sees purchases at the souvenirs', async () => {
+    const rules = {...shopRules, orderCheckpoint: undefined};
+    await renderScanner({rules, orders: [order], checkpointId: souvenir.id});
+
+    await readCode();
+
+    await expectText('Bought · order 1048');
+  });
+
   test('a pass at the entry shows no purchase', async () => {
     await renderScanner({rules: shopRules, orders: [order]});
 
@@ -235,7 +253,7 @@ test('the host undoes one scan of a flagged order', async () => {
   expect(listUploadedScans()).toMatchObject([
     {
       id: 'scan-1',
-      guestId: order.id,
+      orderId: order.id,
       checkpointId: orderCheckpoint.id,
       voidedAt: expect.any(String),
     },

@@ -44,7 +44,7 @@ export function useCollecting(
   function getCurrentResult() {
     const {result} = display;
     return result?.kind === 'owing' || result?.kind === 'unlisted'
-      ? processor.decideOrder(result.orderId)
+      ? processor.decideOrder(result.orderId, {codeVersion: result.codeVersion})
       : result;
   }
 

@@ -212,7 +212,7 @@ function OrderCodeDetails(props: PanelProps) {
       {orderCheckpoint ? (
         <SwitchCheckpointButton {...props} checkpoint={orderCheckpoint} />
       ) : (
-        <Text color="textOnDarkSecondary">{t('scanner.orders.neverSynced')}</Text>
+        <Text color="textOnDarkSecondary">{t('scanner.orders.elsewhere')}</Text>
       )}
     </>
   );

@@ -36,6 +36,7 @@ export const resultAppearances = {
   owing: amber,
   unlisted: amber,
   cancelled: red,
+  replaced: red,
   gate_pass: red,
   closed: red,
   invalid: red,

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '../../../components/overlays/ConfirmDialog';
 import type {CheckInStore} from '../../../sync/CheckInStore';
 import {searchGuests} from '../../../sync/guestSearch';
-import type {ScannerGuest} from '../../../db/scan';
+import {getScannedId, type ScannerGuest} from '../../../db/scan';
 import {formatScanDetails} from '../guestText';
 import type {OpenOverlay} from '../panelProps';
 import type {Scanning} from '../useScanning';
@@ -67,7 +67,7 @@ export function PassOverlay({
           recorder={processor}
           caption={checkpointName}
           describeScan={scan => ({
-            name: checkIns.list.findGuest(scan.guestId)?.name || t('scanner.unlistedGuest'),
+            name: checkIns.list.findGuest(getScannedId(scan))?.name || t('scanner.unlistedGuest'),
             details: formatScanDetails(scan),
           })}
           onClose={closeOverlay}

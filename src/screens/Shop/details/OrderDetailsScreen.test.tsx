@@ -65,6 +65,16 @@ test('voids recorded money with a reason', async () => {
   await expectRequestBodies('post', '/recorded-payments/payment-1/void', [{reason: 'Wrong order'}]);
 });
 
+test('replaces the collection code after a confirmation', async () => {
+  mockServer.onPost(`${orderPath}/collection-code`).reply(204);
+  await renderOrder();
+
+  await pressButton('Replace the collection code');
+  fireEvent.press(screen.getByLabelText('Replace'));
+
+  expect(await screen.findByText('Code replaced')).toBeOnTheScreen();
+});
+
 test('an online payment cannot be voided', async () => {
   await renderOrder({}, [{...cashPayment, method: 'online'}]);
 

@@ -97,7 +97,11 @@ function OrderDetails({event, details, staleDataBanner}: OrderDetailsProps) {
         <OrderNotices details={details} canUndoCollection={actions.canUndoCollection} />
         <LinesCard order={order} />
         <PaymentList details={details} canVoid={actions.canVoidPayments} />
-        <OrderLinkCard details={details} canRemind={actions.canRemind} />
+        <OrderLinkCard
+          details={details}
+          canRemind={actions.canRemind}
+          canReplaceCode={actions.canReplaceCode}
+        />
         <ButtonRow>
           {actions.canRefund && (
             <TextButton

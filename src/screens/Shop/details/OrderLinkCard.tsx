@@ -12,11 +12,18 @@ import {ListRow} from '../../../components/lists/ListRow';
 import {showErrorToast} from '../../../components/overlays/Toast';
 import {useDevice} from '../../../context/services';
 import {describeReminder, hasFailedReminder} from '../../Pledges/pledgeLabels';
+import {CollectionCodeRow} from './CollectionCodeRow';
 
 type Details = Schemas['ShopOrderDetails'];
 
+interface OrderLinkCardProps {
+  details: Details;
+  canRemind: boolean;
+  canReplaceCode: boolean;
+}
+
 /** The buyer's link to the order, and the ways to send it. */
-export function OrderLinkCard({details, canRemind}: {details: Details; canRemind: boolean}) {
+export function OrderLinkCard({details, canRemind, canReplaceCode}: OrderLinkCardProps) {
   const {t} = useTranslation();
   const {sharing} = useDevice();
   const {number, status, orderUrl} = details.order;
@@ -51,6 +58,7 @@ export function OrderLinkCard({details, canRemind}: {details: Details; canRemind
           }
         />
         {canRemind && <ReminderRow details={details} />}
+        {canReplaceCode && <CollectionCodeRow order={details.order} />}
       </DividedRows>
     </Card>
   );

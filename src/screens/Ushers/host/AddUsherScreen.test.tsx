@@ -13,10 +13,16 @@ const food = {id: 'food-1', name: 'Food', kind: 'per_person', subEventId: 'event
 const checker = {id: 'staff-1', eventId: 'event-1', role: 'checker', responsibility: 'Main gate'};
 
 /** Returns the codes that the screen creates, by idempotency key. */
-async function renderAddUsher({checkpoints = [entry], staff = []} = {}) {
+async function renderAddUsher({
+  checkpoints = [entry],
+  orderCheckpoint = undefined,
+  staff = [],
+} = {}) {
   const codes = new Map();
   mockServer.onGet('/events/event-1').reply(200, buildEvent());
-  mockServer.onGet('/events/event-1/checkpoints').reply(200, buildPage(checkpoints));
+  mockServer
+    .onGet('/events/event-1/checkpoints')
+    .reply(200, {...buildPage(checkpoints), orderCheckpoint});
   mockServer.onGet('/events/event-1/staff').reply(200, buildPage(staff));
   mockServer.onPost(codesPath).reply(({headers}) => {
     const key = headers['Idempotency-Key'];
@@ -109,6 +115,17 @@ test('makes a code for the chosen checkpoint', async () => {
   await screen.findByRole('button', {name: 'Scans for: Food'});
   await advanceTime(100);
   expect(getRequestBodies('post', codesPath).at(-1).checkpointId).toBe('food-1');
+});
+
+test('makes a code for Order collection', async () => {
+  await renderAddUsher({orderCheckpoint: {id: 'orders-1', name: 'Order collection'}});
+
+  await pressButton('Scans for: Entry');
+  await pressButton(/^Order collection/);
+
+  await screen.findByRole('button', {name: 'Scans for: Order collection'});
+  await advanceTime(100);
+  expect(getRequestBodies('post', codesPath).at(-1).checkpointId).toBe('orders-1');
 });
 
 test('lists only ushers', async () => {

@@ -37,7 +37,15 @@ export function GateFields({eventId, gateNames, input, onChange}: GateFieldsProp
   const choices: Choice[] = [
     ...(subEvents.length > 1 ? [defaultChoice] : []),
     ...checkpointChoices,
-    ...(orderCheckpoint ? [{value: orderCheckpoint.id, title: orderCheckpoint.name}] : []),
+    ...(orderCheckpoint
+      ? [
+          {
+            value: orderCheckpoint.id,
+            title: orderCheckpoint.name,
+            caption: t('ushers.add.ordersCaption'),
+          },
+        ]
+      : []),
   ];
   const selectedChoice = choices.find(({value}) => value === input.checkpointId) ?? choices[0];
 
