@@ -119,6 +119,7 @@ components:
         name: { type: string, description: Empty for a removed guest. }
         status: { $ref: '#/components/schemas/ScannerGuestStatus' }
         isReplaced: { type: boolean, description: Set on a `removed` entry whose guest has a new pass. }
+        isTransferred: { type: boolean, description: Set on a `removed` entry whose ticket someone else now holds. }
         partySize: { type: integer, description: The whole invitation while the guest has not replied. }
         phoneSuffix: { type: string, description: The last four digits. }
         tableLabel: { type: string }

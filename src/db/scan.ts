@@ -56,6 +56,7 @@ export const scannerGuestSchema: v.GenericSchema<ScannerGuest> = v.object({
   status: createOpenEnumSchema<ScannerGuest['status']>(),
   partySize: v.number(),
   isReplaced: v.optional(v.boolean()),
+  isTransferred: v.optional(v.boolean()),
   phoneSuffix: v.optional(v.string()),
   tableLabel: v.optional(v.string()),
   ticketTierName: v.optional(v.string()),

@@ -75,6 +75,14 @@ describe('results', () => {
     await expectText('The host replaced this pass');
   });
 
+  test('red says that a ticket was transferred', async () => {
+    await renderScanner({guests: [{...guest, status: 'removed', isTransferred: true}]});
+
+    await readCode();
+
+    await expectText('This ticket was transferred');
+  });
+
   test('amber shows the first time and checker', async () => {
     const scans = [{id: 'scan-1', scannedAt: '2027-01-01T14:18:00Z', checkerName: 'Musa Garba'}];
     await renderScanner({guests: [{...guest, scans}]});

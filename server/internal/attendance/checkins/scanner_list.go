@@ -117,6 +117,9 @@ func toScannerGuest(guest guests.Guest, guestScans []*scan) api.ScannerGuest {
 		if guest.ReplacedByID != nil {
 			removed.IsReplaced = new(true)
 		}
+		if guest.TransferredToID != nil {
+			removed.IsTransferred = new(true)
+		}
 		return removed
 	}
 	return api.ScannerGuest{

@@ -86,6 +86,16 @@ func TestGateDownloadsBothHoldersOfATransfer(t *testing.T) {
 	assert.Equal(t, map[uuid.UUID]api.ScannerGuestStatus{f.holder.ID: "removed", newHolder.ID: "accepted"}, actual)
 }
 
+func TestGateLearnsThatAPassWasTransferred(t *testing.T) {
+	t.Parallel()
+	f := startWithTicket(t)
+
+	f.transferTicket()
+
+	expected := api.ScannerGuest{ID: f.holder.ID, Status: "removed", IsTransferred: new(true), PartySize: 1, Scans: []api.GuestScan{}}
+	assert.Contains(t, f.Host.GetScannerList(f.Event, 0).Guests, expected)
+}
+
 func TestTransferByTheHostTellsThePreviousHolder(t *testing.T) {
 	t.Parallel()
 	f := startWithTicket(t)

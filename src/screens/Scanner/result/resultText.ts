@@ -1,6 +1,6 @@
 import type {ScannerCheckpoint} from '../../../db/checkpoint';
 import {i18n} from '../../../locales/i18n';
-import type {AdmittedResult, DuplicateResult, IneligibleResult} from '../../../sync/scanResult';
+import type {AdmittedResult, DuplicateResult, IneligibleResult, RevokedResult} from '../../../sync/scanResult';
 import {formatRecentTime} from '../../../utils/dates';
 import type {ShownResult} from './resultAppearance';
 
@@ -28,10 +28,8 @@ export function describeResult(
     }
     case 'duplicate':
       return describeDuplicate(result, checkpoint);
-    case 'revoked': {
-      const reason = result.guest.isReplaced ? 'replaced' : result.reason;
-      return [i18n.t('scanner.result.revoked'), i18n.t(`scanner.result.reasons.${reason}`)];
-    }
+    case 'revoked':
+      return [i18n.t('scanner.result.revoked'), describeRevocation(result)];
     case 'not_eligible':
       return [i18n.t(`scanner.status.${result.reason}`), describeIneligibility(result, checkpoint)];
     case 'closed':
@@ -82,6 +80,13 @@ function describeDuplicate(result: DuplicateResult, {kind}: ScannerCheckpoint): 
       : i18n.t('scanner.result.duplicate', {context: kind}),
     i18n.t('scanner.result.firstScanned', {time: formatRecentTime(firstScan.scannedAt)}),
   ];
+}
+
+function describeRevocation({guest, reason}: RevokedResult) {
+  if (guest.isTransferred) {
+    return i18n.t('scanner.result.reasons.transferred');
+  }
+  return i18n.t(`scanner.result.reasons.${guest.isReplaced ? 'replaced' : reason}`);
 }
 
 function describeIneligibility({reason}: IneligibleResult, checkpoint: ScannerCheckpoint): string {
