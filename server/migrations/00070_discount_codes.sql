@@ -25,7 +25,13 @@ ALTER TABLE events ADD COLUMN hidden_tier_ids jsonb;
 ALTER TABLE ticket_orders ADD COLUMN is_complimentary boolean NOT NULL DEFAULT false;
 ALTER TABLE tickets ADD COLUMN is_complimentary boolean NOT NULL DEFAULT false;
 
+ALTER TABLE payments
+    DROP CONSTRAINT payments_refusal_reason_check,
+    ADD CONSTRAINT payments_refusal_reason_check CHECK (refusal_reason IN (
+        '', 'sold_out', 'discount_used_up', 'event_cancelled', 'event_ended', 'host_deleted', 'not_approved', 'not_owed'));
+
 -- +goose Down
+UPDATE payments SET refusal_reason = 'sold_out' WHERE refusal_reason = 'discount_used_up';
 ALTER TABLE tickets DROP COLUMN is_complimentary;
 ALTER TABLE ticket_orders DROP COLUMN is_complimentary;
 ALTER TABLE events DROP COLUMN hidden_tier_ids;

@@ -104,7 +104,7 @@ components:
     PaymentStatus: { type: string, enum: [pending, succeeded, failed], description: A failed payment can still succeed. }
     RefusalReason:
       type: string
-      enum: [sold_out, event_cancelled, event_ended, host_deleted, not_approved, not_owed]
+      enum: [sold_out, discount_used_up, event_cancelled, event_ended, host_deleted, not_approved, not_owed]
       description: Why a succeeded payment bought nothing and is being refunded.
     ReturnReason:
       type: string

@@ -131,6 +131,8 @@ func (s *Service) fulfillPayment(tx *gorm.DB, payment Payment) (api.RefusalReaso
 		return reason, fulfiller.ReleasePayment(tx, payment)
 	}
 	switch err := fulfiller.FulfillPayment(tx, payment); {
+	case errors.Is(err, ErrDiscountUsedUp):
+		return api.RefusalReasonDiscountUsedUp, nil
 	case errors.Is(err, ErrSoldOut):
 		return api.RefusalReasonSoldOut, nil
 	case errors.Is(err, ErrNotOwed):

@@ -12,6 +12,9 @@ import (
 // The payment is then refunded and never enters the wallet.
 var ErrSoldOut = errors.New("no stock is left for the payment")
 
+// ErrDiscountUsedUp is a Fulfiller's answer that the order's discount code has too few uses left. It has the effect of ErrSoldOut.
+var ErrDiscountUsedUp = errors.New("the discount code of the payment has too few uses left")
+
 // ErrNotApproved is a Fulfiller's answer that the payer has lost the host's approval. It has the effect of ErrSoldOut.
 var ErrNotApproved = apperror.Forbidden("You’re no longer on the guest list of this event.")
 
@@ -21,7 +24,7 @@ var ErrNotOwed = errors.New("the order of the payment has no balance")
 // Fulfiller delivers what one kind of payment buys. Each method runs in the transaction that changes the payment.
 type Fulfiller interface {
 	// FulfillPayment runs once, when the payment succeeds. It may return ErrSoldOut,
-	// ErrNotApproved or ErrNotOwed before it writes anything.
+	// ErrDiscountUsedUp, ErrNotApproved or ErrNotOwed before it writes anything.
 	FulfillPayment(tx *gorm.DB, payment Payment) error
 	// ReleasePayment frees the stock of a payment that will never be fulfilled, because its
 	// checkout could not be created or it was refused.

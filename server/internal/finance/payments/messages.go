@@ -15,6 +15,7 @@ import (
 
 var refusalExplanations = map[api.RefusalReason]string{
 	api.RefusalReasonSoldOut:        " because what you chose sold out before your payment arrived",
+	api.RefusalReasonDiscountUsedUp: " because your code was used up before your payment arrived",
 	api.RefusalReasonEventCancelled: " because the event was cancelled",
 	api.RefusalReasonEventEnded:     " because the event ended before your payment arrived",
 	api.RefusalReasonHostDeleted:    " because the host has closed their account",

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -42,17 +43,65 @@ func TestBuyerWhoOrdersAgainTakesOverTheirUse(t *testing.T) {
 	assert.Equal(t, api.DiscountCodeStatusUsedUp, f.reloadCode().Status)
 }
 
-func TestLatePaymentIsRefundedWhenItsUseIsTaken(t *testing.T) {
-	t.Parallel()
+// startWithTakenUse has an expired checkout whose code another buyer has used up since.
+func startWithTakenUse(t *testing.T) (fixture, api.Checkout) {
+	t.Helper()
 	f, _ := startWithCode(t, apiclient.JSON{"percentOff": 20, "maxUses": 1})
 	late := f.Public.OrderTickets(f.tier, withCode)
 	f.expireReservations()
 	f.buyTickets(withCode)
+	return f, late
+}
+
+func TestLatePaymentIsRefundedWhenItsUseIsTaken(t *testing.T) {
+	t.Parallel()
+	f, late := startWithTakenUse(t)
 
 	f.PayCheckout(late)
 
 	assert.Equal(t, int64(4_000_00), f.WaitForRefunds(late, 1)[0].AmountKobo)
 	assert.Equal(t, 1, f.reloadCode().UseCount)
+}
+
+func TestLatePayerIsToldThatTheCodeWasUsedUp(t *testing.T) {
+	t.Parallel()
+	f, late := startWithTakenUse(t)
+
+	f.PayCheckout(late)
+
+	assert.Contains(t, f.GetPage("/p/"+late.PaymentID.String()), "Your code was used up")
+}
+
+func TestLatePaymentKeepsTheDiscountOfAnExpiredAndEndedCode(t *testing.T) {
+	t.Parallel()
+	f, code := startWithCode(t, apiclient.JSON{"percentOff": 20})
+	late := f.Public.OrderTickets(f.tier, withCode)
+	f.Host.Patch(apiclient.BuildDiscountCodePath(code), apiclient.JSON{"expiresAt": f.Clock.Now().Add(time.Minute), "isArchived": true}).RequireSuccess()
+	f.expireReservations()
+
+	f.PayCheckout(late)
+
+	assert.Equal(t, int64(4_000_00), f.getSales().RevenueKobo)
+}
+
+func TestUnpaidOrdersOfOneAddressHoldOnlyAShareOfACode(t *testing.T) {
+	t.Parallel()
+	f, _ := startWithCode(t, apiclient.JSON{"percentOff": 20, "maxUses": 25})
+	for range 2 {
+		f.Public.OrderTickets(f.tier, apiclient.JSON{"discountCode": "EARLY", "quantity": 10})
+	}
+
+	assert.Equal(t, "address_limit", f.Public.PostTicketOrder(f.tier, withCode).RequireError(http.StatusTooManyRequests).Code)
+}
+
+func TestCodeSurvivesTheVerificationPastTheAddressLimit(t *testing.T) {
+	t.Parallel()
+	f, _ := startAtTheAddressLimit(t)
+	code := f.Host.CreateDiscountCode(f.Event, apiclient.JSON{"percentOff": 20})
+
+	response := f.Public.PostForm(f.buildFormPath(), f.requestBuyerCode(buildDiscountedForm(code.Token)))
+
+	assert.Equal(t, int64(4_000_00), f.GetPayment(f.ReadFormCheckout(response)).AmountKobo)
 }
 
 func TestConcurrentCheckoutsReserveNoMoreUsesThanTheCodeHas(t *testing.T) {

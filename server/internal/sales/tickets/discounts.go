@@ -2,15 +2,18 @@ package tickets
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ariya/internal/finance/payments"
 	"ariya/internal/platform/apperror"
 	"ariya/internal/platform/database"
 	"ariya/internal/sales/discounts"
+	"ariya/internal/sales/stock"
 )
 
 // ListTiersForDiscounts is the ListTiers of discounts.Service.
@@ -58,6 +61,22 @@ func (s *Service) findTierDiscount(ctx context.Context, tier Tier, input string)
 	default:
 		return nil, nil
 	}
+}
+
+// markDiscountShortage adds payments.ErrDiscountUsedUp to a placementError that the order's code caused, and returns any other unchanged.
+func markDiscountShortage(tx *gorm.DB, paymentID uuid.UUID, placementError error) error {
+	stockID, isSoldOut := stock.FindSoldOutID(placementError)
+	if !isSoldOut {
+		return placementError
+	}
+	order, err := getOrder(tx, paymentID)
+	if err != nil {
+		return err
+	}
+	if stockID == order.TierID {
+		return placementError
+	}
+	return errors.Join(payments.ErrDiscountUsedUp, placementError)
 }
 
 // applyDiscount lowers the price of an unsaved order, and makes each of its tickets take one use of discount.

@@ -13,19 +13,29 @@ import (
 
 // FulfillPayment implements payments.Fulfiller.
 func (s *Service) FulfillPayment(tx *gorm.DB, payment payments.Payment) error {
-	return s.Orders.PlaceOrder(tx, payment, func(tx *gorm.DB) error {
-		// The list comes before the order's row, which a reissue updates with the list locked.
-		list, err := s.Guests.LockList(tx, payment.EventID)
-		if err != nil {
+	err := s.Orders.PlaceOrder(tx, payment, func(tx *gorm.DB) error { return s.deliverOrder(tx, payment) })
+	return markDiscountShortage(tx, payment.ID, err)
+}
+
+// deliverOrder issues the tickets of payment, and queues the task that sends their passes.
+func (s *Service) deliverOrder(tx *gorm.DB, payment payments.Payment) error {
+	// Every buyer waits for the list's lock, so an order that refers to no guest is updated before it.
+	order, isUpdated, err := setDeliveryDue(tx, payment.ID, true, refersToNoGuestSQL)
+	if err != nil {
+		return err
+	}
+	list, err := s.Guests.LockList(tx, payment.EventID)
+	if err != nil {
+		return err
+	}
+	// A reissue updates any other order with the list locked.
+	if !isUpdated {
+		if order, _, err = setDeliveryDue(tx, payment.ID, true); err != nil {
 			return err
 		}
-		order, _, err := setDeliveryDue(tx, payment.ID, true)
-		if err != nil {
-			return err
-		}
-		database.RunAfterCommit(tx, func() { s.Jobs.EnqueueTask(DeliveryTaskName, payment.ID) })
-		return s.issueTickets(tx, list, order)
-	})
+	}
+	database.RunAfterCommit(tx, func() { s.Jobs.EnqueueTask(DeliveryTaskName, payment.ID) })
+	return s.issueTickets(tx, list, order)
 }
 
 // ReleasePayment implements payments.Fulfiller.

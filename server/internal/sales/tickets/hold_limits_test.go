@@ -28,9 +28,9 @@ func buildOrderForm() url.Values {
 	return url.Values{"idempotencyKey": {uuid.NewString()}, "buyerName": {"Ngozi Eze"}, "buyerPhone": {otherBuyerPhone}}
 }
 
-// requestBuyerCode submits the order and the contact step as a browser does, and returns the form of the code step.
-func (f fixture) requestBuyerCode() url.Values {
-	form := f.Public.PostForm(f.buildFormPath(), buildOrderForm()).ReadHiddenFields()
+// requestBuyerCode submits orderForm and the contact step as a browser does, and returns the form of the code step.
+func (f fixture) requestBuyerCode(orderForm url.Values) url.Values {
+	form := f.Public.PostForm(f.buildFormPath(), orderForm).ReadHiddenFields()
 	form.Set("contact", otherBuyerPhone)
 	form = f.Public.PostForm(f.buildFormPath(), form).ReadHiddenFields()
 	form.Set("code", f.Outbox.FindCode(otherBuyerPhone))
@@ -121,7 +121,7 @@ func TestVisitorPastTheAddressLimitOrdersWithACode(t *testing.T) {
 	t.Parallel()
 	f, _ := startAtTheAddressLimit(t)
 
-	response := f.Public.PostForm(f.buildFormPath(), f.requestBuyerCode())
+	response := f.Public.PostForm(f.buildFormPath(), f.requestBuyerCode(buildOrderForm()))
 
 	require.Equal(t, http.StatusSeeOther, response.Status)
 	f.PayCheckout(api.Checkout{CheckoutURL: response.Header.Get("Location")})
@@ -131,7 +131,7 @@ func TestVisitorPastTheAddressLimitOrdersWithACode(t *testing.T) {
 func TestWrongCodeHoldsNothingPastTheAddressLimit(t *testing.T) {
 	t.Parallel()
 	f, _ := startAtTheAddressLimit(t)
-	form := f.requestBuyerCode()
+	form := f.requestBuyerCode(buildOrderForm())
 	form.Set("code", "wrong")
 
 	response := f.Public.PostForm(f.buildFormPath(), form)
@@ -143,7 +143,7 @@ func TestWrongCodeHoldsNothingPastTheAddressLimit(t *testing.T) {
 func TestCodeStepPastTheAddressLimitCanBeRepeated(t *testing.T) {
 	t.Parallel()
 	f, _ := startAtTheAddressLimit(t)
-	form := f.requestBuyerCode()
+	form := f.requestBuyerCode(buildOrderForm())
 
 	first, second := f.Public.PostForm(f.buildFormPath(), form), f.Public.PostForm(f.buildFormPath(), form)
 
@@ -154,7 +154,7 @@ func TestCodeStepPastTheAddressLimitCanBeRepeated(t *testing.T) {
 func TestVerifiedBrowserNeedsNoSecondCodeAtTheAddressLimit(t *testing.T) {
 	t.Parallel()
 	f, _ := startAtTheAddressLimit(t)
-	verification := f.Public.PostForm(f.buildFormPath(), f.requestBuyerCode())
+	verification := f.Public.PostForm(f.buildFormPath(), f.requestBuyerCode(buildOrderForm()))
 	f.PayCheckout(api.Checkout{CheckoutURL: verification.Header.Get("Location")})
 
 	assert.Equal(t, http.StatusSeeOther, f.Public.WithCookies(verification).PostForm(f.buildFormPath(), buildOrderForm()).Status)

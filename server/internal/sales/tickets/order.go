@@ -2,6 +2,7 @@ package tickets
 
 import (
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -68,11 +69,14 @@ func getOrder(db *gorm.DB, paymentID uuid.UUID) (ticketOrder, error) {
 	return database.TakeRow[ticketOrder](selectOrders(db).Where("payment_id = ?", paymentID), "order")
 }
 
-// setDeliveryDue returns the order of paymentID, unless its IsDeliveryDue already equals isDue.
-func setDeliveryDue(tx *gorm.DB, paymentID uuid.UUID, isDue bool) (order ticketOrder, isChanged bool, err error) {
+// refersToNoGuestSQL is a condition on a row of ticket_orders: its buyer is not on the guest list.
+const refersToNoGuestSQL = "buyer_guest_id IS NULL AND own_guest_ids -> 0 IS NULL"
+
+// setDeliveryDue returns the order of paymentID, unless its IsDeliveryDue already equals isDue or it fails one of conditions.
+func setDeliveryDue(tx *gorm.DB, paymentID uuid.UUID, isDue bool, conditions ...string) (order ticketOrder, isChanged bool, err error) {
 	update := tx.Raw(`
 		UPDATE ticket_orders SET is_delivery_due = ? FROM orders
-		WHERE payment_id = ? AND is_delivery_due <> ? AND `+orders.HasPaymentSQL+`
+		WHERE payment_id = ? AND is_delivery_due <> ? AND `+strings.Join(append(conditions, orders.HasPaymentSQL), " AND ")+`
 		RETURNING `+orderColumnsSQL, isDue, paymentID, isDue, paymentID).Scan(&order)
 	return order, update.RowsAffected == 1, update.Error
 }

@@ -45,6 +45,7 @@
   {{- else if eq $state "returned"}}It arrived late or wasn’t the exact amount, so Paystack is sending it back to your bank. If you’ve already paid again, that counts as soon as it arrives.
   {{- else if eq $state "declined"}}{{with .DeclineReason}}Your bank said: “{{.}}”. {{end}}Try another card or a bank transfer. Nobody else sees this.
   {{- else if eq .RefusalReason "sold_out"}}What you chose sold out before your payment arrived, so you get all of it back.
+  {{- else if eq .RefusalReason "discount_used_up"}}Your code was used up before your payment arrived, so you get all of it back.
   {{- else if eq .RefusalReason "host_deleted"}}The host closed their account before your payment arrived, so you get all of it back.
   {{- else if eq .RefusalReason "not_approved"}}You were no longer on the guest list when your payment arrived, so you get all of it back.
   {{- else if eq .RefusalReason "not_owed"}}Your order had nothing left to pay when this payment arrived, so you get all of it back.
