@@ -2,6 +2,7 @@ package tickets_test
 
 import (
 	"net/http"
+	"regexp"
 	"testing"
 	"time"
 
@@ -10,6 +11,7 @@ import (
 
 	"ariya/dev/apiclient"
 	"ariya/internal/api"
+	"ariya/internal/platform/text"
 )
 
 func (f fixture) giveTickets(overrides apiclient.JSON) api.ComplimentaryTickets {
@@ -102,4 +104,38 @@ func TestRevokedComplimentaryTicketReturnsToSale(t *testing.T) {
 	f.Host.PostTicketRefund(f.Event, f.giveTickets(nil).Tickets[0]).RequireSuccess()
 
 	assert.Zero(t, f.reloadTier().Sold)
+}
+
+func TestComplimentaryTicketAdmitsAStrangerToARestrictedEvent(t *testing.T) {
+	t.Parallel()
+	f := startWithTier(t, nil)
+	for _, restriction := range []apiclient.JSON{{"requireApproval": true}, {"visibility": "private"}} {
+		f.updateEvent(restriction)
+
+		ticket := f.giveTickets(nil).Tickets[0]
+
+		assert.Contains(t, f.GetPage(*ticket.InviteURL), "QR pass", restriction)
+	}
+}
+
+func TestComplimentaryTicketApprovesItsHoldersRequest(t *testing.T) {
+	t.Parallel()
+	f := startWithTier(t, nil)
+	_, request := f.requestAttendance()
+
+	f.giveTickets(apiclient.JSON{"name": request.Name, "phone": text.FromOptional(request.Phone), "email": text.FromOptional(request.Email)})
+
+	assert.Equal(t, api.RsvpAccepted, f.Host.ReloadGuest(request).Rsvp)
+	assert.Equal(t, 1, f.CountRows("guests"))
+}
+
+func TestCorrectedContactTakesAComplimentaryPassFromTheWrongRecipient(t *testing.T) {
+	t.Parallel()
+	f := startWithTier(t, nil)
+	ticket := f.giveTickets(apiclient.JSON{"phone": buyerPhone, "quantity": 2}).Tickets[0]
+	orderURL := regexp.MustCompile(`http\S+`).FindString(f.waitForMessage(buyerPhone, "Your 2 tickets"))
+
+	corrected := f.Host.UpdateGuest(api.Guest{ID: ticket.GuestID, EventID: f.Event.ID}, apiclient.JSON{"phone": otherBuyerPhone})
+
+	assert.NotContains(t, f.GetPage(orderURL), apiclient.GetInviteToken(corrected))
 }

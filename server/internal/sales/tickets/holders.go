@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ariya/internal/api"
 	"ariya/internal/attendance/guestnames"
 	"ariya/internal/attendance/guests"
 	"ariya/internal/finance/payments"
@@ -64,8 +65,14 @@ func listEntriesWithoutTicket(tx *gorm.DB, order ticketOrder) ([]guests.Guest, e
 		}
 	}
 	return slices.DeleteFunc(entries, func(entry guests.Guest) bool {
-		return !slices.Contains(order.OwnGuestIDs, entry.ID) || !entry.IsApproved() || entry.HasValidTicket()
+		isApproved := entry.IsApproved() || order.approvesRequest(entry)
+		return !slices.Contains(order.OwnGuestIDs, entry.ID) || !isApproved || entry.HasValidTicket()
 	}), nil
+}
+
+// approvesRequest reports whether the order is the host's, and entry a pending request whose pass would admit one person.
+func (o ticketOrder) approvesRequest(entry guests.Guest) bool {
+	return o.IsComplimentary && entry.Rsvp == api.RsvpPendingRequest && entry.RemovedAt == nil && (entry.NeedsTicket || entry.MaxPartySize == 1)
 }
 
 // findEntryIndex returns the index of the entry that a ticket for holderName belongs to, or -1. An entry

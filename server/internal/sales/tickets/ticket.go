@@ -111,7 +111,7 @@ func (s *Service) listPasses(db *gorm.DB, event events.Event, paymentID uuid.UUI
 	return database.MapRows(tickets, func(ticket TicketDetails) api.TicketPass {
 		pass := api.TicketPass{
 			TicketID: ticket.ID, GuestID: ticket.GuestID, HolderName: ticket.HolderName, Status: ticket.Status, RefundStatus: ticket.RefundStatus,
-			IsDisputed: ticket.IsDisputed, IsTransferred: ticket.TransferCount > 0,
+			IsDisputed: ticket.IsDisputed, IsTransferred: ticket.isTransferred(),
 		}
 		if pass.IsTransferred {
 			return pass
@@ -122,6 +122,11 @@ func (s *Service) listPasses(db *gorm.DB, event events.Event, paymentID uuid.UUI
 		}
 		return pass
 	}), err
+}
+
+// isTransferred also holds for a complimentary ticket whose contact the host has changed, because its order may have reached a stranger.
+func (t TicketDetails) isTransferred() bool {
+	return t.TransferCount > 0 || (t.IsComplimentary && t.hasOwnContact())
 }
 
 func listValidTickets(db *gorm.DB, paymentID uuid.UUID) ([]TicketDetails, error) {
