@@ -1,8 +1,10 @@
 package tickets_test
 
 import (
+	"fmt"
 	"net/http"
 	"net/url"
+	"strings"
 	"testing"
 	"time"
 
@@ -66,6 +68,23 @@ func TestRefusedOrderFormKeepsItsInput(t *testing.T) {
 
 	assert.Contains(t, html, "Enter a full phone number")
 	assert.Contains(t, html, `value="Emeka &lt;Okafor&gt;"`)
+}
+
+func TestCancelledCheckoutKeepsTheContactsOfTenAttendees(t *testing.T) {
+	t.Parallel()
+	f := startWithTier(t, nil)
+	formPath, form := f.buildFormPath()+"?quantity=10", buildOrderForm()
+	for index, name := range []string{
+		"Oluwaseun Adeyemi", "Chukwuemeka Nwosu", "Hauwa Abdullahi", "Temitope Balogun", "Ifeoma Okonkwo",
+		"Babatunde Fashola", "Zainab Danjuma", "Eseoghene Akpomudje", "Yetunde Ogunleye", "Aniekan Udofia",
+	} {
+		form.Set(fmt.Sprint("attendeeNames.", index), name)
+		form.Set(fmt.Sprint("attendeeContacts.", index), strings.ToLower(strings.ReplaceAll(name, " ", "."))+"@example.com")
+	}
+
+	browser := f.Public.WithCookies(f.Public.PostForm(formPath, form))
+
+	assert.Equal(t, 10, strings.Count(string(browser.Get(formPath).Body), `@example.com"`))
 }
 
 func TestOrderFormSubmittedTwiceStartsOneCheckout(t *testing.T) {

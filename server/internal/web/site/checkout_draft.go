@@ -1,10 +1,13 @@
 package site
 
 import (
+	"bytes"
+	"compress/flate"
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
 	"hash/crc32"
+	"io"
 	"maps"
 	"strings"
 	"time"
@@ -22,7 +25,13 @@ const (
 	draftLifetime = time.Hour
 	// maxDraftByteCount keeps the cookies of a request within the server's 4 KB for headers.
 	maxDraftByteCount = 950
+	// maxDraftJSONByteCount bounds what a cookie inflates to.
+	maxDraftJSONByteCount = 16 << 10
 )
+
+// draftEvictionPrefixes name the fields that an oversized draft loses, in order. The attendees' names
+// go with their contacts, or the form would look complete and send no pass to them.
+var draftEvictionPrefixes = []string{"selection", "attendeeAnswers.", "attendee", ""}
 
 type draftKey struct{}
 
@@ -86,10 +95,27 @@ func buildDraftCookieName(c fiber.Ctx) string {
 // readDraftCookie returns an empty draft for a missing or malformed cookie.
 func readDraftCookie(c fiber.Ctx) (draft checkoutDraft) {
 	encoded, _ := base64.RawURLEncoding.DecodeString(c.Cookies(buildDraftCookieName(c)))
-	if json.Unmarshal(encoded, &draft) != nil {
+	if len(encoded) == 0 {
+		return checkoutDraft{}
+	}
+	if json.NewDecoder(io.LimitReader(flate.NewReader(bytes.NewReader(encoded)), maxDraftJSONByteCount)).Decode(&draft) != nil {
 		return checkoutDraft{}
 	}
 	return draft
+}
+
+// encodeDraft returns draft as deflated JSON, and whether a cookie can hold it.
+func encodeDraft(draft checkoutDraft) (encoded []byte, isWithinLimits bool) {
+	// Strings always encode, the level is valid, and a buffer accepts every write.
+	draftJSON, _ := json.Marshal(draft)
+	if len(draftJSON) > maxDraftJSONByteCount {
+		return nil, false
+	}
+	var buffer bytes.Buffer
+	writer, _ := flate.NewWriter(&buffer, flate.DefaultCompression)
+	_, _ = writer.Write(draftJSON)
+	_ = writer.Close()
+	return buffer.Bytes(), buffer.Len() <= maxDraftByteCount
 }
 
 func deleteDraftCookie(c fiber.Ctx) {
@@ -106,16 +132,13 @@ func (s Site) SaveDraft(c fiber.Ctx, paymentID *uuid.UUID) {
 	if fields["anonymous"] != "" {
 		delete(fields, "displayName")
 	}
-	encoded, _ := json.Marshal(checkoutDraft{Fields: fields, PaymentID: paymentID}) // Strings always encode.
-	if len(encoded) > maxDraftByteCount {
-		// The buyer's details take priority over the ticket holders' answers and contacts, and a shop's selection.
-		maps.DeleteFunc(fields, func(name, _ string) bool {
-			return strings.HasPrefix(name, "attendeeAnswers.") || strings.HasPrefix(name, "attendeeContacts.") || name == "selection"
-		})
-		encoded, _ = json.Marshal(checkoutDraft{Fields: fields, PaymentID: paymentID})
-	}
-	if len(encoded) > maxDraftByteCount {
-		encoded, _ = json.Marshal(checkoutDraft{PaymentID: paymentID})
+	encoded, isWithinLimits := encodeDraft(checkoutDraft{Fields: fields, PaymentID: paymentID})
+	for _, prefix := range draftEvictionPrefixes {
+		if isWithinLimits {
+			break
+		}
+		maps.DeleteFunc(fields, func(name, _ string) bool { return strings.HasPrefix(name, prefix) })
+		encoded, isWithinLimits = encodeDraft(checkoutDraft{Fields: fields, PaymentID: paymentID})
 	}
 	s.SetCookie(c, Cookie{
 		Name: buildDraftCookieName(c), Value: base64.RawURLEncoding.EncodeToString(encoded), Path: c.Path(), Lifetime: draftLifetime,
