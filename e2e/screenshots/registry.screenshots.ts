@@ -77,6 +77,9 @@ test('giving in the app', async ({page}) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Buy: Dinner set');
   await captureOnlineAndOffline(page, 'registry-buy');
+  await pressButton(page, 'Add a company to the receipt');
+  await page.getByLabel('Company name').fill('Kano Mills Ltd');
+  await captureScreen(page, 'registry-buy-company');
 });
 
 test('giving on the web', async ({page}) => {
@@ -86,6 +89,9 @@ test('giving on the web', async ({page}) => {
   await captureScreen(page, 'web-registry');
   await page.getByRole('link', {name: 'Buy: Dinner set'}).click();
   await captureScreen(page, 'web-registry-item');
+  await page.getByText('Add a company to the receipt').click();
+  await page.getByLabel('Company name').fill('Kano Mills Ltd');
+  await captureScreen(page, 'web-registry-item-company');
   await page.goto(fundUrl);
   await captureScreen(page, 'web-registry-fund');
 });

@@ -80,6 +80,9 @@ test('from a basket to a paid order', async ({page}) => {
   await page.getByRole('tab', {name: 'Pay part now'}).click();
   await fillField(page, 'Amount to pay now', '60000');
   await captureOnlineAndOffline(page, 'shopping-basket');
+  await pressButton(page, 'Add a company to the receipt');
+  await page.getByLabel('Company name').fill('Kano Mills Ltd');
+  await captureScreen(page, 'shopping-basket-company');
   await pressButton(page, 'Pay ₦60,000');
   await captureStates(page, 'shopping-order', /\/shop-order$/, () => payInApp(page));
 

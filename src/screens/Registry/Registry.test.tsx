@@ -204,6 +204,21 @@ describe('a guest', () => {
     await waitFor(() => expect(externalRoutes).toEqual([{name: 'Checkout', params: checkout}]));
   });
 
+  test('sends the company for the receipt', async () => {
+    await renderRegistry();
+    await pressButton('Buy: Dinner set');
+    await pressButton('Add a company to the receipt');
+    fireEvent.changeText(screen.getByLabelText(/^Company name/), 'Kano Mills Ltd');
+
+    await pressButton('Pay ₦45,000');
+
+    await waitFor(() =>
+      expect(getRequestBodies('post', '/registry-purchases')).toMatchObject([
+        {companyName: 'Kano Mills Ltd'},
+      ]),
+    );
+  });
+
   test('replaces an abandoned checkout when paying again', async () => {
     const {externalRoutes} = await renderRegistry();
     await pressButton('Buy: Dinner set');

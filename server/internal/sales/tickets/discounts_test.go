@@ -51,6 +51,16 @@ func TestAmountComesOffEachTicket(t *testing.T) {
 	assert.Equal(t, int64(7_000_00), f.GetPayment(checkout).AmountKobo)
 }
 
+func TestReceiptShowsTheDiscountToTheKobo(t *testing.T) {
+	t.Parallel()
+	f := startWithTier(t, apiclient.JSON{"priceKobo": 4_999_00})
+	f.Host.CreateDiscountCode(f.Event, apiclient.JSON{"percentOff": 15})
+
+	checkout := f.buyTickets(apiclient.JSON{"discountCode": "EARLY", "quantity": 3})
+
+	assert.Regexp(t, `(?s)₦14,997<.*Discount.*−₦2,249\.55<.*Total.*₦12,747\.45<`, f.GetPage("/p/"+checkout.PaymentID.String()))
+}
+
 func TestRevenueIsWhatWasPaid(t *testing.T) {
 	t.Parallel()
 	f, _ := startWithCode(t, apiclient.JSON{"percentOff": 20})

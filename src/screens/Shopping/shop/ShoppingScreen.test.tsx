@@ -80,6 +80,17 @@ test('orders each chosen variant at the displayed total', async () => {
   ]);
 });
 
+test('sends the company for the receipt', async () => {
+  await renderShop();
+  await openBasket();
+  await pressButton('Add a company to the receipt');
+  fireEvent.changeText(screen.getByLabelText(/^Company name/), 'Kano Mills Ltd');
+
+  await openCheckout();
+
+  expect(listOrderRequests()).toMatchObject([{companyName: 'Kano Mills Ltd'}]);
+});
+
 test('sends a part payment with the whole total', async () => {
   await renderShop();
   await openBasket();
