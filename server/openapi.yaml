@@ -6082,7 +6082,7 @@ components:
     RefundStatus: {type: string, enum: [awaiting_funds, requested, processing, needs_attention, processed, failed]}
     RefusalReason:
       type: string
-      enum: [sold_out, event_cancelled, event_ended, host_deleted, not_approved, not_owed]
+      enum: [sold_out, discount_used_up, event_cancelled, event_ended, host_deleted, not_approved, not_owed]
       description: Why a succeeded payment bought nothing and is being refunded.
     Registry:
       type: object
@@ -6378,6 +6378,7 @@ components:
         name: {type: string, description: Empty for a removed guest.}
         status: {$ref: '#/components/schemas/ScannerGuestStatus'}
         isReplaced: {type: boolean, description: Set on a `removed` entry whose guest has a new pass.}
+        isTransferred: {type: boolean, description: Set on a `removed` entry whose ticket someone else now holds.}
         partySize: {type: integer, description: The whole invitation while the guest has not replied.}
         phoneSuffix: {type: string, description: The last four digits.}
         tableLabel: {type: string}

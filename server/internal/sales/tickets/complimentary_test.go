@@ -11,7 +11,6 @@ import (
 
 	"ariya/dev/apiclient"
 	"ariya/internal/api"
-	"ariya/internal/platform/text"
 )
 
 func (f fixture) giveTickets(overrides apiclient.JSON) api.ComplimentaryTickets {
@@ -121,9 +120,9 @@ func TestComplimentaryTicketAdmitsAStrangerToARestrictedEvent(t *testing.T) {
 func TestComplimentaryTicketApprovesItsHoldersRequest(t *testing.T) {
 	t.Parallel()
 	f := startWithTier(t, nil)
-	_, request := f.requestAttendance()
+	requester, request := f.requestAttendance()
 
-	f.giveTickets(apiclient.JSON{"name": request.Name, "phone": text.FromOptional(request.Phone), "email": text.FromOptional(request.Email)})
+	f.giveTickets(apiclient.JSON{"name": request.Name, "phone": requester.User.Phone})
 
 	assert.Equal(t, api.RsvpAccepted, f.Host.ReloadGuest(request).Rsvp)
 	assert.Equal(t, 1, f.CountRows("guests"))

@@ -1,6 +1,11 @@
 import type {ScannerCheckpoint} from '../../../db/checkpoint';
 import {i18n} from '../../../locales/i18n';
-import type {AdmittedResult, DuplicateResult, IneligibleResult, RevokedResult} from '../../../sync/scanResult';
+import type {
+  AdmittedResult,
+  DuplicateResult,
+  IneligibleResult,
+  RevokedResult,
+} from '../../../sync/scanResult';
 import {formatRecentTime} from '../../../utils/dates';
 import type {ShownResult} from './resultAppearance';
 
