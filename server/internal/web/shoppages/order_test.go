@@ -114,3 +114,15 @@ func TestCollectionCodeDownloadsAsAnImage(t *testing.T) {
 
 	assert.Equal(t, 780, dimensions.X)
 }
+
+func TestOrderPageSubtractsCashThatTheHostReturned(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithShop(t)
+	order, _ := f.PayPartOfOrder()
+	f.Host.PostOrderCash(order, 10_000_00).RequireSuccess()
+	f.Host.PostShopRefund(order, api.ShopRefundInput{}).RequireSuccess()
+
+	f.Host.PostHandBack(order, 10_000_00).RequireSuccess()
+
+	assert.Contains(t, f.GetPage(order.OrderURL), "<dt>Returned by the host</dt><dd>−₦10,000</dd>")
+}

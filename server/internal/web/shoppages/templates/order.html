@@ -63,6 +63,7 @@
     <dt>Paid {{if eq .Method "cash"}}in cash{{else if eq .Method "transfer"}}by transfer{{end}} on {{formatShortDate .ReceivedAt}}</dt>
     <dd>{{formatNaira .AmountKobo}}</dd>
   </div>
+  {{- with .HandedBackKobo}}<div><dt>Returned by the host</dt><dd>−{{formatNaira .}}</dd></div>{{end}}
   {{- end}}
   {{- range .Refunds}}<div><dt>{{template "refundStatus" .Status}}</dt><dd>−{{formatNaira .AmountKobo}}</dd></div>{{end}}
   {{- with .Order.HandBackKobo}}<div><dt>For the host to return to you</dt><dd>−{{formatNaira .}}</dd></div>{{end}}
