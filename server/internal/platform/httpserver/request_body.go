@@ -18,6 +18,8 @@ const (
 	// The budgets of the larger bodies that are in memory at once. JSON takes many times its size once decoded.
 	uploadBudgetBytes = 24 << 20
 	jsonBudgetBytes   = 4 << 20
+	// maxDiscardedBytes is the largest refused body that is still read to its end.
+	maxDiscardedBytes = 2 * maxUploadBytes
 )
 
 // bodyReader bounds the memory of request bodies. A large body is first received into a temporary
@@ -65,6 +67,10 @@ func (r *bodyReader) spoolBody(c fiber.Ctx, stream io.Reader, declaredLength int
 		maxBytes, errTooLarge = maxUploadBytes, errFileTooLarge
 	}
 	if declaredLength > maxBytes {
+		// Closing a connection with unread bytes resets it, and a client that is still sending then loses the message.
+		if declaredLength <= maxDiscardedBytes {
+			_, _ = io.Copy(io.Discard, stream)
+		}
 		return errTooLarge
 	}
 	file, err := os.CreateTemp("", "ariya-body-")

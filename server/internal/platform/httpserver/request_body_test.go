@@ -79,11 +79,11 @@ func TestTruncatedBodyIsRefused(t *testing.T) {
 	}
 }
 
-func TestBodyPastItsLimitIsRefusedFromItsHeader(t *testing.T) {
+func TestBodyFarPastItsLimitIsRefusedFromItsHeader(t *testing.T) {
 	t.Parallel()
 	const prefetchedBytes = 8 << 10
-	for contentType, maxBytes := range map[string]int{fiber.MIMEMultipartForm: maxUploadBytes, fiber.MIMEApplicationJSON: maxJSONBytes} {
-		header := "Content-Type: " + contentType + "\r\n" + formatLengthHeader(maxBytes+1)
+	for _, contentType := range []string{fiber.MIMEMultipartForm, fiber.MIMEApplicationJSON} {
+		header := "Content-Type: " + contentType + "\r\n" + formatLengthHeader(maxDiscardedBytes+1)
 
 		status, _ := postRaw(t, newEchoServer(), "/", header, largeBody[:prefetchedBytes])
 
