@@ -39,5 +39,5 @@ test('an attendee transfers their ticket without JavaScript, and only the new pa
   await presentCode(page, newPassCode);
   await expect(getText(page, 'Checked in')).toBeVisible();
   await presentCode(page, passes[1].passCode);
-  await expect(getText(page, /removed/i)).toBeVisible();
+  await expect(getText(page, /This ticket was transferred/)).toBeVisible();
 });

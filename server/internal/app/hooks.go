@@ -44,8 +44,6 @@ func registerHooks(r *resources, s *services) {
 	s.guests.ResolveTables = seating.ResolveTables
 	s.guests.FindSeatLimit = invitelinks.FindSeatLimit
 	s.guests.GroupRenameHooks = []guests.GroupRenameHook{seating.RenameGroup, checkins.RenameGroup, invitelinks.RenameGroup, announcements.RenameGroup}
-	s.checkins.LockOrders = shop.LockScannedOrders
-	s.checkins.SaveCollections = shop.SaveCollections
 	s.seating.RenameHooks = []seating.RenameHook{announcements.RenameTable}
 	s.invitations.ListUpdates = s.announcements.ListUpdates
 	s.queues.UpdateAnnouncementText = announcements.UpdateText

@@ -158,7 +158,10 @@ func createServices(cfg config.Config, r *resources) *services {
 	s.guests = &guests.Service{DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL, Events: s.events, Notify: s.notify}
 	s.guestlists = &guestlists.Service{DB: r.db, Events: s.events, Guests: s.guests}
 	s.guestfiles = &guestfiles.Service{DB: r.db, Jobs: r.jobs, Events: s.events, Guests: s.guests}
-	s.checkins = &checkins.Service{DB: r.db, Clock: r.clock, AuthSecret: cfg.AuthSecret, Events: s.events, Guests: s.guests}
+	s.checkins = &checkins.Service{
+		DB: r.db, Clock: r.clock, AuthSecret: cfg.AuthSecret, Events: s.events, Guests: s.guests,
+		LockOrders: shop.LockScannedOrders, SaveCollections: shop.SaveCollections,
+	}
 	s.gatecodes = &gatecodes.Service{DB: r.db, Clock: r.clock, PublicURL: cfg.PublicURL, Auth: s.auth, Events: s.events}
 	s.questions = &questions.Service{DB: r.db, Events: s.events, Guests: s.guests}
 	s.subevents = &subevents.Service{DB: r.db, Clock: r.clock, Events: s.events, Guests: s.guests}

@@ -17,7 +17,7 @@ func newPalettedCanvas(bounds image.Rectangle, background color.Color) palettedC
 }
 
 func (c palettedCanvas) addColors(colors ...color.Color) (firstIndex uint8) {
-	firstIndex = uint8(len(c.Palette))
+	firstIndex = uint8(len(c.Palette)) //nolint:gosec // png.Encode refuses a palette of more than 256 colours.
 	c.Palette = append(c.Palette, colors...)
 	return firstIndex
 }
@@ -74,7 +74,7 @@ func listShades(background, foreground color.Color) []color.Color {
 	shades := make([]color.Color, shadeCount)
 	for index := range shades {
 		mixChannel := func(start, end uint8) uint8 {
-			return uint8((int(start)*(lastIndex-index) + int(end)*index) / lastIndex)
+			return uint8((int(start)*(lastIndex-index) + int(end)*index) / lastIndex) //nolint:gosec // The result is between start and end.
 		}
 		shades[index] = color.RGBA{mixChannel(from.R, to.R), mixChannel(from.G, to.G), mixChannel(from.B, to.B), 0xFF}
 	}

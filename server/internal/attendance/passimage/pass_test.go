@@ -45,15 +45,18 @@ func TestPassHasAScannableCode(t *testing.T) {
 }
 
 // synctest fails the test with a deadlock if the pass waits.
+//
+//nolint:paralleltest // It occupies every render slot of the process.
 func TestPassDoesNotWaitForOtherRenders(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		const renderCount = 20
-		renderUntilTheEnd := func() ([]byte, error) {
-			<-t.Context().Done()
-			return nil, context.Canceled
-		}
 		for range renderCount {
-			go func() { _, _ = media.RunRender(t.Context(), renderUntilTheEnd) }()
+			go func() {
+				_, _ = media.RunRender(t.Context(), func() ([]byte, error) {
+					<-t.Context().Done()
+					return nil, context.Canceled
+				})
+			}()
 		}
 		synctest.Wait()
 

@@ -34,5 +34,5 @@ func TestTreasurerLearnsOfMoneyAndOfNoGuestOrVendor(t *testing.T) {
 	f := testserver.StartWithWallet(t)
 	stream := f.CreateStaff(api.StaffRoleTreasurer).OpenStream(f.BuildPath("/changes"))
 
-	assert.Equal(t, []api.Topic{api.TopicEvent, api.TopicGifts, api.TopicRegistry, api.TopicSpray, api.TopicWallet}, stream.WaitForChange())
+	assert.Equal(t, []api.Topic{api.TopicEvent, api.TopicGifts, api.TopicRegistry, api.TopicShop, api.TopicSpray, api.TopicWallet}, stream.WaitForChange())
 }

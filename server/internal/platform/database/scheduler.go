@@ -104,7 +104,7 @@ func (s *scheduler) acquire(ctx context.Context, key queueKey) error {
 	if isGranted {
 		return nil
 	}
-	startedAt := time.Now()
+	startedAt := time.Now() //nolint:forbidigo // The metric is the real duration of the wait.
 	select {
 	case <-pending.granted:
 	case <-ctx.Done():

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
+//nolint:paralleltest // The budget belongs to the process.
 func TestWorkAboveTheBudgetRunsAlone(t *testing.T) {
 	release, err := Reserve(t.Context(), 2*budgetBytes)
 	require.NoError(t, err)
@@ -16,6 +17,7 @@ func TestWorkAboveTheBudgetRunsAlone(t *testing.T) {
 	assert.False(t, budget.TryAcquire(1))
 }
 
+//nolint:paralleltest // The budget belongs to the process.
 func TestReservationFailsWithTheDeadlineOfItsRequest(t *testing.T) {
 	release, err := Reserve(t.Context(), budgetBytes)
 	require.NoError(t, err)
