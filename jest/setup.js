@@ -35,4 +35,4 @@ console.warn = (message, ...details) => {
 Error.stackTraceLimit = 10;
 
 // The preset's version is a mock function, which records each of React's thousands of calls.
-performance.now = Date.now;
+global.performance.now = Date.now;

@@ -14,7 +14,6 @@ import (
 	"ariya/internal/outreach/announcements"
 	"ariya/internal/outreach/invitelinks"
 	"ariya/internal/sales/orders"
-	"ariya/internal/sales/shop"
 	"ariya/internal/sales/tickets"
 )
 
