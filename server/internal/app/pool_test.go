@@ -8,6 +8,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"ariya/dev/apiclient"
 	"ariya/dev/testserver"
@@ -16,11 +17,15 @@ import (
 // blockedRequestCount exceeds the pool of the test server.
 const blockedRequestCount = 10
 
-// blockOnGuestList locks the event's guest list, and returns when every request waits for that lock or for a connection.
 func blockOnGuestList(t *testing.T, f testserver.EventFixture, sendRequest func(index int)) (unblock func()) {
 	blocker := f.DB.Begin()
+	assert.EqualValues(t, 1, blocker.Exec("SELECT FROM guest_list_versions WHERE event_id = ? FOR UPDATE", f.Event.ID).RowsAffected)
+	return blockRequests(t, f, blocker, sendRequest)
+}
+
+// blockRequests returns when every request waits for a lock of blocker or for a connection.
+func blockRequests(t *testing.T, f testserver.EventFixture, blocker *gorm.DB, sendRequest func(index int)) (unblock func()) {
 	t.Cleanup(func() { blocker.Rollback() })
-	require.EqualValues(t, 1, blocker.Exec("SELECT FROM guest_list_versions WHERE event_id = ? FOR UPDATE", f.Event.ID).RowsAffected)
 	var requests sync.WaitGroup
 	for index := range blockedRequestCount {
 		requests.Go(func() { sendRequest(index) })
@@ -89,6 +94,25 @@ func TestEventWithWaitingWritesStillConfirmsGifts(t *testing.T) {
 	f.PayCheckout(checkout)
 
 	assert.EqualValues(t, "succeeded", f.GetPayment(checkout).Status)
+}
+
+func TestGiftReachesTheBoardWhileReadsHoldThePool(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithEvent(t)
+	checkout, board := f.StartSpray(nil), f.Host.WatchBoard(f.Event)
+	var otherEvents []testserver.EventFixture
+	for range blockedRequestCount {
+		otherEvents = append(otherEvents, f.CreateEventFixture())
+	}
+	blocker := f.DB.Begin()
+	assert.NoError(t, blocker.Exec("LOCK TABLE vendors").Error)
+	unblock := blockRequests(t, f, blocker, func(index int) { otherEvents[index].Host.Get(otherEvents[index].BuildPath("/vendors")) })
+	defer unblock()
+
+	require.NoError(t, f.Paystack.PayCheckout(checkout.CheckoutURL))
+
+	assert.Len(t, board.WaitForUpdate().Gifts, 1)
+	assert.Positive(t, f.GetPoolStats().WaitingCount, "the reads timed out first")
 }
 
 func TestFailedRequestsReturnTheirConnections(t *testing.T) {

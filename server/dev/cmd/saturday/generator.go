@@ -74,7 +74,7 @@ type generator struct {
 	workload
 	measured                                           period
 	scannerNetwork, commandCenterNetwork, guestNetwork *network
-	uploads, scans, gifts                              *deliveryTracker
+	uploads, scans, gifts, reads                       *deliveryTracker
 
 	errorMutex sync.Mutex
 	errors     []error
@@ -84,7 +84,7 @@ func runGenerator() error {
 	debug.SetGCPercent(400) // The generator shares its cores with the server.
 	g := &generator{
 		scannerNetwork: newNetwork(), commandCenterNetwork: newNetwork(), guestNetwork: newNetwork(),
-		uploads: newDeliveryTracker(), scans: newDeliveryTracker(), gifts: newDeliveryTracker(),
+		uploads: newDeliveryTracker(), scans: newDeliveryTracker(), gifts: newDeliveryTracker(), reads: newDeliveryTracker(),
 	}
 	input, output := json.NewDecoder(os.Stdin), json.NewEncoder(os.Stdout)
 	if err := input.Decode(&g.workload); err != nil {
@@ -127,6 +127,9 @@ func (g *generator) collectSamples() (result samples) {
 	var unansweredCount int
 	if result.UploadDelays, unansweredCount = g.uploads.waitForDeliveries(deadline); unansweredCount > 0 {
 		g.recordError(fmt.Errorf("%d uploads were not acknowledged", unansweredCount))
+	}
+	if result.ReadDelays, unansweredCount = g.reads.waitForDeliveries(deadline); unansweredCount > 0 {
+		g.recordError(fmt.Errorf("%d reads of the Command Center were not answered", unansweredCount))
 	}
 	result.AmberDelays, result.MissingScanCount = g.scans.waitForDeliveries(deadline)
 	result.BoardDelays, result.MissingGiftCount = g.gifts.waitForDeliveries(deadline)

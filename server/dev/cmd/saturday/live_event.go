@@ -59,10 +59,17 @@ func (e *liveEvent) openStreams() error {
 	return streams.Wait()
 }
 
+func (e *liveEvent) readCommandCenter() {
+	read := delivery{uuid.NewString(), e.host.userID}
+	if now := time.Now(); e.measured.containsTime(now) {
+		e.reads.expectDelivery(read, now)
+	}
+	e.recordError(e.host.sendRequest(http.MethodGet, e.url+"/command-center", nil, nil))
+	e.reads.recordDelivery(read)
+}
+
 func (e *liveEvent) startLoad() {
-	go e.commandCenterLoop.repeatTask(e.Behaviour.CommandCenterInterval, func() {
-		e.recordError(e.host.sendRequest(http.MethodGet, e.url+"/command-center", nil, nil))
-	})
+	go e.commandCenterLoop.repeatTask(e.Behaviour.CommandCenterInterval, e.readCommandCenter)
 	for _, gate := range e.scanners {
 		gate.startLoops()
 	}

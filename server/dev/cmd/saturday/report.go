@@ -40,6 +40,7 @@ func (r levelResult) printReport(settings options) {
 		fmt.Printf("  Scan upload       %s\n", formatDelays(r.UploadDelays))
 		fmt.Printf("  Webhook to board  %s, %d missing\n", formatDelays(r.BoardDelays), r.MissingGiftCount)
 		fmt.Printf("  Scan to amber     %s, %d missing\n", formatDelays(r.AmberDelays), r.MissingScanCount)
+		fmt.Printf("  Command Center    %s\n", formatDelays(r.ReadDelays))
 	}
 	fmt.Printf("  Errors            %d %s\n", r.ErrorCount, r.FirstError)
 	fmt.Printf("  KB an hour        scanner %.0f, Command Center %.0f\n",

@@ -10,7 +10,7 @@ import (
 
 // samples is what a generator has measured.
 type samples struct {
-	UploadDelays, BoardDelays, AmberDelays []time.Duration
+	UploadDelays, BoardDelays, AmberDelays, ReadDelays []time.Duration
 	// A gift or a scan counts once for each phone that it did not reach.
 	MissingGiftCount, MissingScanCount int
 	ErrorCount                         int
@@ -22,6 +22,7 @@ func (s *samples) addSamples(other samples) {
 	s.UploadDelays = append(s.UploadDelays, other.UploadDelays...)
 	s.BoardDelays = append(s.BoardDelays, other.BoardDelays...)
 	s.AmberDelays = append(s.AmberDelays, other.AmberDelays...)
+	s.ReadDelays = append(s.ReadDelays, other.ReadDelays...)
 	s.MissingGiftCount += other.MissingGiftCount
 	s.MissingScanCount += other.MissingScanCount
 	s.ErrorCount += other.ErrorCount

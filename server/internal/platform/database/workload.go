@@ -16,11 +16,13 @@ const (
 	WorkloadBackground
 	WorkloadScan
 	WorkloadWebhook
+	// WorkloadBroadcast reads a change for an event's open streams, which is how a scan or a gift reaches other screens.
+	WorkloadBroadcast
 )
 
 // IsUrgent reports whether w is served before the other workloads.
 func (w Workload) IsUrgent() bool {
-	return w == WorkloadScan || w == WorkloadWebhook
+	return w == WorkloadScan || w == WorkloadWebhook || w == WorkloadBroadcast
 }
 
 // client is one request or job, which its context carries to the scheduler.

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"ariya/internal/api"
+	"ariya/internal/platform/database"
 	"ariya/internal/platform/httpserver"
 )
 
@@ -65,6 +66,10 @@ func (g *subscriberGroup[Viewer]) sendMessages(previousSubscribers []*Subscriber
 	work.IsPollDue = now.Sub(g.lastPollAt) >= pollInterval
 	work.ChangedTopics = slices.Compact(slices.Sorted(slices.Values(append(g.failedTopics, work.ChangedTopics...))))
 	g.failedTopics = nil
+	if len(work.ChangedTopics) > 0 {
+		ctx = database.WithWorkload(ctx, database.WorkloadBroadcast)
+		database.AttributeToEvent(ctx, g.eventID)
+	}
 	if err := g.reader.SendMessages(ctx, previousSubscribers, work); err != nil {
 		g.failedTopics = work.ChangedTopics
 		return err
